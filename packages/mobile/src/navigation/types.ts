@@ -1,0 +1,49 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Departure, TransitStop } from '@shoreline/shared';
+
+export type TabParamList = {
+  Navigate: undefined;
+  Explore: undefined;
+  Transit: undefined;
+  Saved: undefined;
+  Settings: undefined;
+};
+
+export type CodePurpose = 'signIn' | 'resetPassword';
+
+export type RootStackParamList = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  RequestCode: { purpose: CodePurpose; email: string };
+  EnterCode: { purpose: CodePurpose; email: string };
+  NewPassword: undefined;
+  FirstUse: undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Search: undefined;
+  RouteOptions: undefined;
+  RouteSteps: undefined;
+  Guidance: undefined;
+  Arrival: undefined;
+  Departures: { stop: TransitStop };
+  RideDestination: { departure: Departure };
+  RideTracking: undefined;
+  SavedPlace: { savedPlaceId: string };
+  Voice: undefined;
+
+  Cane: undefined;
+  RoutePreferences: undefined;
+  ExploreCategories: undefined;
+  Permissions: undefined;
+  Subscription: undefined;
+  Account: undefined;
+  ConfirmEmail: undefined;
+  DeleteAccount: undefined;
+  Help: undefined;
+  About: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;

@@ -1,0 +1,72 @@
+import type { StorePlatform } from '@shoreline/shared';
+import type { VibrationPattern } from '../domain/cane/types';
+
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  getNowMs(): number;
+}
+
+/** A native 1 s tick that continues while JavaScript timers are suspended. */
+export interface Ticker {
+  /** Starts the only tick subscription. */
+  start(onTick: () => void): Unsubscribe;
+  /** On Android, a partial wake lock keeps the tick regular while the screen is off. */
+  setWakeLockHeld(isHeld: boolean): void;
+}
+
+export interface AppLifecycle {
+  /** False while the phone is locked or the app is in the background. */
+  isVisible(): boolean;
+  onVisibilityChange(listener: (isVisible: boolean) => void): Unsubscribe;
+}
+
+export interface Connectivity {
+  /** Also calls `listener` with the current state. */
+  onChange(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface BatteryState {
+  levelPct: number;
+  isCharging: boolean;
+}
+
+export interface DeviceInfo {
+  os: StorePlatform;
+  locale: string;
+  appVersion: string;
+  /** Returns the system text size as a multiple of the default. */
+  getFontScale(): number;
+  /** Resolves to null when the phone does not report its battery. */
+  getBatteryState(): Promise<BatteryState | null>;
+}
+
+export interface Vibration {
+  /** Also works while the phone is locked. */
+  vibrate(pattern: VibrationPattern): void;
+  playSelectionHaptic(): void;
+}
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** The keychain. It is readable while the phone is locked. */
+export interface SecureStorage {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  clearToken(): Promise<void>;
+}
+
+export interface Links {
+  /** Fires for `shoreline://voice`, including the launch URL, and for the Android accessibility button. */
+  onVoiceShortcut(listener: () => void): Unsubscribe;
+  openUrl(url: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
+
+export interface CrashReporter {
+  reportError(error: unknown): void;
+}

@@ -1,0 +1,45 @@
+// Everything that the app needs from the phone. An entry point passes one `Platform` in.
+
+import type { Billing } from './billing';
+import type { CaneLink } from './caneLink';
+import type { Compass, LocationProvider } from './location';
+import type { MapComponent } from './map';
+import type { ForegroundService, Notifications } from './notifications';
+import type { Permissions } from './permissions';
+import type { ScreenReader, SpeechOutput, SpeechRecognition } from './speech';
+import type {
+  AppLifecycle,
+  Clock,
+  Connectivity,
+  CrashReporter,
+  DeviceInfo,
+  KeyValueStorage,
+  Links,
+  SecureStorage,
+  Ticker,
+  Vibration,
+} from './system';
+
+export interface Platform {
+  billing: Billing;
+  caneLink: CaneLink;
+  clock: Clock;
+  compass: Compass;
+  connectivity: Connectivity;
+  crashReporter: CrashReporter;
+  deviceInfo: DeviceInfo;
+  foregroundService: ForegroundService;
+  lifecycle: AppLifecycle;
+  links: Links;
+  location: LocationProvider;
+  MapView: MapComponent;
+  notifications: Notifications;
+  permissions: Permissions;
+  screenReader: ScreenReader;
+  secureStorage: SecureStorage;
+  speechOutput: SpeechOutput;
+  speechRecognition: SpeechRecognition;
+  storage: KeyValueStorage;
+  ticker: Ticker;
+  vibration: Vibration;
+}

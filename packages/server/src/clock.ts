@@ -1,0 +1,5 @@
+export interface Clock {
+  getNowMs(): number;
+}
+
+export const systemClock: Clock = { getNowMs: () => Date.now() };

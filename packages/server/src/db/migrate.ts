@@ -1,0 +1,26 @@
+import { Migrator } from 'kysely';
+import type { Database } from './database';
+import * as regions from './migrations/001_regions';
+import * as streets from './migrations/002_streets';
+import * as places from './migrations/003_places';
+import * as transit from './migrations/004_transit';
+import * as accounts from './migrations/005_accounts';
+import * as sync from './migrations/006_sync';
+
+const MIGRATIONS = {
+  '001_regions': regions,
+  '002_streets': streets,
+  '003_places': places,
+  '004_transit': transit,
+  '005_accounts': accounts,
+  '006_sync': sync,
+};
+
+export async function migrateDatabase(db: Database): Promise<void> {
+  const migrator = new Migrator({
+    db,
+    provider: { getMigrations: async () => MIGRATIONS },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

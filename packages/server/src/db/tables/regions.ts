@@ -1,0 +1,13 @@
+import type { Generated } from 'kysely';
+
+export interface RegionTables {
+  regions: {
+    id: Generated<number>;
+    name: string;
+    import_version: string;
+    min_lat: number;
+    min_lon: number;
+    max_lat: number;
+    max_lon: number;
+  };
+}

@@ -1,0 +1,5 @@
+import type { Endpoint } from '../http/endpoint';
+
+export function createVoiceEndpoints(): Endpoint[] {
+  return [];
+}

@@ -1,0 +1,3 @@
+export function createAccountServices(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,37 @@
+// The contract between the streaming OSM reader and the importers that consume it.
+
+import type { Coordinates } from '@shoreline/shared';
+
+export type OsmTags = Readonly<Record<string, string | undefined>>;
+
+export interface OsmNode extends Coordinates {
+  id: number;
+  tags: OsmTags;
+}
+
+export interface OsmWay {
+  id: number;
+  nodeIds: number[];
+  tags: OsmTags;
+}
+
+export interface OsmRelation {
+  id: number;
+  members: { type: 'node' | 'way' | 'relation'; id: number; role: string }[];
+  tags: OsmTags;
+}
+
+/** Receives each tagged element once, in file order, and retains only what it needs. */
+export interface OsmCollector {
+  addNode(node: OsmNode): void;
+  addWay(way: OsmWay): void;
+  addRelation(relation: OsmRelation): void;
+}
+
+/** Geometry lookups, available after the whole file is read. */
+export interface OsmGeometry {
+  /** Returns undefined for a node that is missing from the extract or outside `--bbox`. */
+  getNodeCoordinates(nodeId: number): Coordinates | undefined;
+  /** Returns the node ids of each outer ring of a multipolygon. */
+  getOuterRings(relation: OsmRelation): number[][];
+}

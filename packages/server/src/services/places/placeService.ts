@@ -1,0 +1,3 @@
+export function createPlaceService(_dependencies: object) {
+  return {};
+}

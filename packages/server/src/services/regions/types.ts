@@ -1,0 +1,44 @@
+import type { Database } from '../../db/database';
+
+export interface BoundingBox {
+  minLat: number;
+  minLon: number;
+  maxLat: number;
+  maxLon: number;
+}
+
+export interface Region {
+  id: number;
+  name: string;
+  /** Changes with every import. In-process caches use it as their key. */
+  importVersion: string;
+  bounds: BoundingBox;
+}
+
+export type CopyRow = (string | number | boolean | null)[];
+
+/** The single transaction in which an import replaces a region's data. */
+export interface ImportContext {
+  db: Database;
+  regionId: number;
+  regionName: string;
+  /** The `--bbox` option. */
+  clipBounds: BoundingBox | null;
+  /** Streams `rows` into `tableName` with COPY. */
+  copyRows(
+    tableName: string,
+    columnNames: string[],
+    rows: Iterable<CopyRow> | AsyncIterable<CopyRow>
+  ): Promise<void>;
+  /** `fraction` is from 0 to 1. */
+  reportProgress(stageName: string, fraction: number): void;
+}
+
+/** What one importer contributes to the printed summary. */
+export interface ImportSummary {
+  countByLabel: Record<string, number>;
+  warnings: string[];
+}
+
+/** A fault in the input. The command prints its message without a stack trace. */
+export class RegionImportError extends Error {}

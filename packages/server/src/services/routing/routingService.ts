@@ -1,0 +1,3 @@
+export function createRoutingService(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,42 @@
+import type {
+  Coordinates,
+  DoorType,
+  LocationDescription,
+  RoutePreferences,
+  RouteProfile,
+  StreetSide,
+  WalkingRoute,
+} from '@shoreline/shared';
+
+export interface Entrance extends Coordinates {
+  isMain: boolean;
+  doorType: DoorType | null;
+}
+
+export interface RouteDestination extends Coordinates {
+  placeId: string | null;
+  name: string | null;
+  /** Mapped public entrances. The route ends at a main one when there is one. */
+  entrances: Entrance[];
+}
+
+export interface WalkingRouteQuery {
+  origin: Coordinates;
+  destination: RouteDestination;
+  preferences: RoutePreferences;
+  /** Requests a single route of this kind instead of alternatives. */
+  profile?: RouteProfile;
+  originSide?: StreetSide;
+}
+
+export type StreetLocation = Pick<
+  LocationDescription,
+  'streetName' | 'crossStreets'
+>;
+
+export interface RoutingService {
+  /** Returns 1 to 3 routes, recommended first. Throws an ApiError with status 422 when there is none. */
+  findWalkingRoutes(query: WalkingRouteQuery): Promise<WalkingRoute[]>;
+  /** Returns the named street or park at `coordinates` and its cross streets. */
+  findStreetLocation(coordinates: Coordinates): Promise<StreetLocation>;
+}

@@ -1,0 +1,3 @@
+export function createSyncService(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createTransitService(_dependencies: object) {
+  return {};
+}

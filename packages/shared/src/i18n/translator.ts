@@ -1,0 +1,39 @@
+// Typed i18next resources. The app adds its own sections to `TranslationResources`.
+
+import { createInstance, type i18n, type TFunction } from 'i18next';
+import { instructions } from '../instructions/en';
+import type { Units, Verbosity } from '../schemas/settings';
+import { quantities } from './en';
+
+export interface TranslationResources {
+  instructions: typeof instructions;
+  quantities: typeof quantities;
+}
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: TranslationResources };
+  }
+}
+
+/** Everything that a formatter needs to produce text for one user. */
+export interface FormatContext {
+  t: TFunction;
+  units: Units;
+  verbosity: Verbosity;
+}
+
+/** Returns an initialized i18next instance with the shared sections and `additionalSections`. */
+export function createTranslator(additionalSections: object = {}): i18n {
+  const translator = createInstance();
+  void translator.init({
+    lng: 'en',
+    initAsync: false,
+    // The output is native text and speech, never HTML.
+    interpolation: { escapeValue: false },
+    resources: {
+      en: { translation: { instructions, quantities, ...additionalSections } },
+    },
+  });
+  return translator;
+}

@@ -1,0 +1,146 @@
+import { z } from 'zod';
+import {
+  crossingControlSchema,
+  doorTypeSchema,
+  featureSchema,
+} from './features';
+import { placeIdSchema } from './places';
+import {
+  coordinatesSchema,
+  createTextSchema,
+  sideSchema,
+  timestampSchema,
+} from './primitives';
+import { routePreferencesSchema } from './settings';
+import { rideLegSchema } from './transit';
+
+/** Maximum straight-line distance between the endpoints of a walking route. */
+export const MAX_WALKING_DISTANCE_M = 10_000;
+
+export const maneuverSchema = z.enum([
+  'straight',
+  'left',
+  'right',
+  'slight_left',
+  'slight_right',
+  'u_turn',
+  'arrive',
+]);
+export type Maneuver = z.infer<typeof maneuverSchema>;
+
+/** A maneuver at `lat`/`lon` and the walk after it. The first step is `straight` and the last is `arrive`. */
+export const stepSchema = coordinatesSchema.extend({
+  index: z.int(),
+  /** English text derived from the structured fields. */
+  instruction: z.string(),
+  maneuver: maneuverSchema,
+  /** Distance along the route polyline to the step point. */
+  offsetM: z.number(),
+  /** Distance from this step point to the next. */
+  distanceM: z.int(),
+  /** Direction of travel after the maneuver, clockwise from true north. */
+  bearingDeg: z.number(),
+  wayType: z.enum(['sidewalk', 'road', 'path', 'crossing', 'stairs']),
+  name: z.string().nullable(),
+  /** How the walked way relates to `name`: along a street, across it, through a park, or toward a landmark. */
+  nameRelation: z.enum(['along', 'across', 'through', 'toward']),
+  /** The walker's side that the road is on after the maneuver. Null when the map does not say. */
+  roadSide: sideSchema.nullable(),
+  /** The street whose corner is at the step point, if any. */
+  cornerStreetName: z.string().nullable(),
+  /** Features from this step point to the next, in order. */
+  features: z.array(featureSchema),
+});
+export type Step = z.infer<typeof stepSchema>;
+
+/** The entrance, or else the destination point, relative to the end of the polyline. */
+export const arrivalSchema = coordinatesSchema.extend({
+  /** Null when it is straight ahead or at the end point. */
+  side: sideSchema.nullable(),
+  distanceM: z.int(),
+  isEntranceMapped: z.boolean(),
+  doorType: doorTypeSchema.nullable(),
+});
+export type Arrival = z.infer<typeof arrivalSchema>;
+
+/** The cost model that produced a route. A re-route sends it back to get the same kind. */
+export const routeProfileSchema = z.enum([
+  'easiest_crossings',
+  'shortest',
+  'no_stairs',
+  'fewest_turns',
+]);
+export type RouteProfile = z.infer<typeof routeProfileSchema>;
+
+export const routeLabelSchema = z.enum([
+  ...routeProfileSchema.options,
+  'least_walking',
+  'fastest',
+]);
+export type RouteLabel = z.infer<typeof routeLabelSchema>;
+
+export const walkingRouteSchema = z.object({
+  id: z.string(),
+  origin: coordinatesSchema,
+  destination: coordinatesSchema,
+  destPlaceId: z.string().nullable(),
+  durationSec: z.int(),
+  /** Distance on foot. */
+  distanceM: z.int(),
+  /** Precision 6. It starts and ends on the walking network. */
+  polyline: z.string(),
+  steps: z.array(stepSchema),
+  arrival: arrivalSchema,
+  hasTransit: z.boolean(),
+  crossingCount: z.int(),
+  crossingCountByControl: z.record(crossingControlSchema, z.int()),
+  stairsCount: z.int(),
+  turnCount: z.int(),
+  /** The name that the route follows for the longest distance. */
+  viaName: z.string().nullable(),
+  profile: routeProfileSchema,
+  /** What is true of this route among those returned with it, most important first. May be empty. */
+  labels: z.array(routeLabelSchema),
+});
+export type WalkingRoute = z.infer<typeof walkingRouteSchema>;
+
+export const legSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('walk'), route: walkingRouteSchema }),
+  rideLegSchema,
+]);
+export type Leg = z.infer<typeof legSchema>;
+
+export const routeSchema = walkingRouteSchema.extend({
+  /** Present when `hasTransit` is true. The other fields then cover all legs. */
+  legs: z.array(legSchema).optional(),
+});
+export type Route = z.infer<typeof routeSchema>;
+
+/** The side of a street that the walker is known to be on, which GPS cannot measure. */
+export const streetSideSchema = z.object({
+  streetName: createTextSchema(300),
+  /** Direction from the walker to the road's centerline. */
+  bearingToRoadDeg: z.number().min(0).max(360),
+});
+export type StreetSide = z.infer<typeof streetSideSchema>;
+
+export const routeRequestSchema = z
+  .object({
+    origin: coordinatesSchema,
+    destPlaceId: placeIdSchema.optional(),
+    /** Used when `destPlaceId` is absent or no longer in the region. */
+    destination: coordinatesSchema.optional(),
+    includeTransit: z.boolean().default(false),
+    departAt: timestampSchema.optional(),
+    preferences: routePreferencesSchema.prefault({}),
+    /** Requests a single route of this kind instead of alternatives. */
+    profile: routeProfileSchema.optional(),
+    originSide: streetSideSchema.optional(),
+  })
+  .refine(request => request.destPlaceId ?? request.destination, {
+    message: 'destPlaceId or destination is required',
+  });
+export type RouteRequest = z.input<typeof routeRequestSchema>;
+
+export const routesResponseSchema = z.object({ routes: z.array(routeSchema) });
+export type RoutesResponse = z.infer<typeof routesResponseSchema>;

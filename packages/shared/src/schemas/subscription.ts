@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { timestampSchema } from './primitives';
+
+export const subscriptionStatusSchema = z.enum([
+  'none',
+  'trial',
+  'active',
+  'grace',
+  'expired',
+]);
+export type SubscriptionStatus = z.infer<typeof subscriptionStatusSchema>;
+
+export const storePlatformSchema = z.enum(['ios', 'android']);
+export type StorePlatform = z.infer<typeof storePlatformSchema>;
+
+export const SUBSCRIPTION_PRODUCT_ID = 'app.shoreline.monthly';
+
+export const subscriptionSchema = z.object({
+  userId: z.string(),
+  status: subscriptionStatusSchema,
+  productId: z.string().nullable(),
+  trialEndsAt: timestampSchema.nullable(),
+  expiresAt: timestampSchema.nullable(),
+  platform: storePlatformSchema.nullable(),
+});
+export type Subscription = z.infer<typeof subscriptionSchema>;
+
+export const receiptSchema = z.object({
+  platform: storePlatformSchema,
+  /** The StoreKit transaction JWS, or the Play purchase token. */
+  token: z.string().min(1).max(16_384),
+});
+export type Receipt = z.infer<typeof receiptSchema>;

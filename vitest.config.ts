@@ -1,0 +1,31 @@
+import { defineConfig } from 'vitest/config';
+
+const DATA_TEST_PATTERN = '**/*.data.test.ts';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'node',
+          include: [
+            'packages/{shared,server}/src/**/*.test.ts',
+            'packages/mobile/src/domain/**/*.test.ts',
+            'dev/{api,sample-region}/**/*.test.ts',
+          ],
+          exclude: [DATA_TEST_PATTERN],
+          testTimeout: 60_000,
+          hookTimeout: 120_000,
+        },
+      },
+      {
+        test: {
+          name: 'data',
+          include: [`packages/{shared,server}/src/${DATA_TEST_PATTERN}`],
+          testTimeout: 600_000,
+          hookTimeout: 600_000,
+        },
+      },
+    ],
+  },
+});
