@@ -1,1 +1,4 @@
-export {};
+export * from './formatArrival';
+export * from './formatFeatures';
+export * from './formatRoutes';
+export * from './formatSteps';

@@ -13,6 +13,12 @@ export const crossingControlSchema = z.enum([
 ]);
 export type CrossingControl = z.infer<typeof crossingControlSchema>;
 
+export const SIGNAL_CONTROLS: readonly CrossingControl[] = [
+  'audible_signal',
+  'vibrating_signal',
+  'signal',
+];
+
 export const doorTypeSchema = z.enum([
   'automatic',
   'revolving',
@@ -31,7 +37,7 @@ const baseFeatureSchema = coordinatesSchema.extend({
 export const featureSchema = z.discriminatedUnion('type', [
   baseFeatureSchema.extend({
     type: z.literal('crossing'),
-    crossedWayType: z.enum(['road', 'rail', 'tram']),
+    crossedWayType: z.enum(['road', 'service_road', 'rail', 'tram']),
     streetNames: z.array(z.string()),
     control: crossingControlSchema,
     /** Distance from the near curb to the far curb. */

@@ -28,6 +28,20 @@ export const maneuverSchema = z.enum([
 ]);
 export type Maneuver = z.infer<typeof maneuverSchema>;
 
+/** What a cane can find at a step point. */
+export const landmarkSchema = z.enum([
+  'corner',
+  'crossing',
+  'far_curb',
+  'island',
+  'stairs',
+  'stairs_end',
+  'junction',
+  'path_end',
+  'bend',
+]);
+export type Landmark = z.infer<typeof landmarkSchema>;
+
 /** A maneuver at `lat`/`lon` and the walk after it. The first step is `straight` and the last is `arrive`. */
 export const stepSchema = coordinatesSchema.extend({
   index: z.int(),
@@ -48,6 +62,10 @@ export const stepSchema = coordinatesSchema.extend({
   roadSide: sideSchema.nullable(),
   /** The street whose corner is at the step point, if any. */
   cornerStreetName: z.string().nullable(),
+  /** Absent on the first and last steps. */
+  landmark: landmarkSchema.optional(),
+  /** Positive is to the right. Absent on the first and last steps. */
+  turnAngleDeg: z.int().optional(),
   /** Features from this step point to the next, in order. */
   features: z.array(featureSchema),
 });

@@ -1,0 +1,78 @@
+// Route summaries state what is mapped. A crossing with no signal tag may still have a signal.
+
+import { formatList } from '../i18n/formatQuantities';
+import type { FormatContext } from '../i18n/translator';
+import { crossingControlSchema, SIGNAL_CONTROLS } from '../schemas/features';
+import type { Route, RouteLabel } from '../schemas/routes';
+
+type CrossingCounts = Pick<Route, 'crossingCount' | 'crossingCountByControl'>;
+
+export function formatRouteLabel(
+  label: RouteLabel,
+  { t }: FormatContext
+): string {
+  return t(`instructions.routeLabel.${label}`);
+}
+
+/** Returns the name of the route's first label, or a neutral title when it has none. */
+export function formatRouteTitle(
+  { labels }: Pick<Route, 'labels'>,
+  context: FormatContext
+): string {
+  return labels.length > 0
+    ? formatRouteLabel(labels[0], context)
+    : context.t('instructions.unlabeledRoute');
+}
+
+export function countSignalCrossings(route: CrossingCounts): number {
+  return SIGNAL_CONTROLS.reduce(
+    (sum, control) => sum + route.crossingCountByControl[control],
+    0
+  );
+}
+
+/** Example: "4 crossings, all with signals". */
+export function formatCrossingSummary(
+  route: CrossingCounts,
+  { t }: FormatContext
+): string {
+  const { crossingCount } = route;
+  const count = countSignalCrossings(route);
+  if (crossingCount === 0) return t('instructions.crossingSummary.none');
+  if (count === crossingCount) {
+    return t('instructions.crossingSummary.allSignals', { count });
+  }
+  const total = t('instructions.crossingSummary.count', {
+    count: crossingCount,
+  });
+  return count === 0
+    ? t('instructions.crossingSummary.noSignals', { total })
+    : t('instructions.crossingSummary.someSignals', { total, count });
+}
+
+/** Example: "3 crossings: 2 with audible signals and 1 marked". */
+export function formatCrossingBreakdown(
+  { crossingCount, crossingCountByControl }: CrossingCounts,
+  { t }: FormatContext
+): string {
+  if (crossingCount === 0) return t('instructions.crossingSummary.none');
+  const kinds = crossingControlSchema.options
+    .filter(control => crossingCountByControl[control] > 0)
+    .map(control =>
+      t(`instructions.crossingKind.${control}`, {
+        count: crossingCountByControl[control],
+      })
+    );
+  return t('instructions.crossingSummary.breakdown', {
+    total: t('instructions.crossingSummary.count', { count: crossingCount }),
+    kinds: formatList(kinds, t),
+  });
+}
+
+/** Examples: "No stairs", "2 staircases". */
+export function formatStairsSummary(
+  { stairsCount }: Pick<Route, 'stairsCount'>,
+  { t }: FormatContext
+): string {
+  return t('instructions.stairsSummary', { count: stairsCount });
+}

@@ -1,0 +1,130 @@
+import type { TFunction } from 'i18next';
+import {
+  formatCompassDirection,
+  formatSpokenDistance,
+} from '../i18n/formatQuantities';
+import type { FormatContext } from '../i18n/translator';
+import type { Landmark, Step } from '../schemas/routes';
+import { capitalizeText, formatSentence } from './sentences';
+
+const MIN_SHARP_TURN_DEG = 130;
+
+const DEFAULT_LANDMARK_BY_WAY_TYPE: Record<Step['wayType'], Landmark> = {
+  sidewalk: 'corner',
+  road: 'corner',
+  path: 'junction',
+  crossing: 'crossing',
+  stairs: 'stairs',
+};
+
+function isDeparture(step: Step): boolean {
+  return step.index === 0 && step.maneuver === 'straight';
+}
+
+function formatActionClause(step: Step, t: TFunction): string {
+  const { maneuver, turnAngleDeg = 0 } = step;
+  if (isDeparture(step)) {
+    const direction = formatCompassDirection(step.bearingDeg, t);
+    return t('instructions.departure', { direction });
+  }
+  const isSharp = Math.abs(turnAngleDeg) >= MIN_SHARP_TURN_DEG;
+  return isSharp && (maneuver === 'left' || maneuver === 'right')
+    ? t(`instructions.sharpManeuver.${maneuver}`)
+    : t(`instructions.maneuver.${maneuver}`);
+}
+
+function getStepTemplateName(step: Step) {
+  if (step.nameRelation === 'along') {
+    const staysOnWay = step.maneuver === 'straight' || step.landmark === 'bend';
+    return staysOnWay ? 'along' : 'onto';
+  }
+  if (step.nameRelation === 'toward') {
+    if (step.wayType === 'path') return 'pathToward';
+    if (step.wayType === 'stairs') return 'stairsToward';
+  }
+  return step.nameRelation;
+}
+
+function formatStepClause(step: Step, t: TFunction): string {
+  const action = formatActionClause(step, t);
+  const { name } = step;
+  if (step.maneuver === 'arrive') return action;
+  return name === null
+    ? t(`instructions.unnamedStep.${step.wayType}`, { action })
+    : t(`instructions.step.${getStepTemplateName(step)}`, { action, name });
+}
+
+/** Example: "Turn left onto 5th Avenue". */
+export function formatStepInstruction(
+  step: Step,
+  { t }: FormatContext
+): string {
+  return capitalizeText(formatStepClause(step, t));
+}
+
+/** Example: "Turn left". */
+export function formatManeuver(step: Step, { t }: FormatContext): string {
+  return capitalizeText(formatActionClause(step, t));
+}
+
+/** Example: "In 30 meters, turn left onto 5th Avenue." */
+export function formatStepPreview(
+  step: Step,
+  distanceM: number,
+  context: FormatContext
+): string {
+  return context.t('instructions.preview', {
+    distance: formatSpokenDistance(distanceM, context),
+    clause: formatStepClause(step, context.t),
+  });
+}
+
+/** Example: "Turn left in 10 meters." */
+export function formatManeuverInDistance(
+  step: Step,
+  distanceM: number,
+  context: FormatContext
+): string {
+  const { t } = context;
+  const clause = t('instructions.inDistance', {
+    subject: formatActionClause(step, t),
+    distance: formatSpokenDistance(distanceM, context),
+  });
+  return formatSentence(clause, t);
+}
+
+/**
+ * Example: "At the corner of Mill Lane, turn left." A location fix can be 10 m
+ * out, so the cue always names a landmark instead of a moment.
+ */
+export function formatTurnCue(step: Step, { t }: FormatContext): string {
+  if (step.maneuver === 'arrive' || isDeparture(step)) {
+    return formatSentence(formatStepClause(step, t), t);
+  }
+  const { cornerStreetName: name } = step;
+  const landmarkType =
+    step.landmark ?? DEFAULT_LANDMARK_BY_WAY_TYPE[step.wayType];
+  const landmark =
+    name === null
+      ? t(`instructions.landmark.${landmarkType}`)
+      : t('instructions.namedCorner', { name });
+  const isNameRepeated =
+    name !== null && name === step.name && step.nameRelation === 'along';
+  const clause = isNameRepeated
+    ? formatActionClause(step, t)
+    : formatStepClause(step, t);
+  return capitalizeText(t('instructions.turnCue', { landmark, clause }));
+}
+
+/** Example: "Then turn right to cross Mill Lane." */
+export function formatThenClause(step: Step, { t }: FormatContext): string {
+  return t('instructions.then', { clause: formatStepClause(step, t) });
+}
+
+/** Example: "The road will be on your right." Returns null when `roadSide` is null. */
+export function formatRoadSide(
+  { roadSide }: Pick<Step, 'roadSide'>,
+  { t }: FormatContext
+): string | null {
+  return roadSide && t(`instructions.roadSide.${roadSide}`);
+}
