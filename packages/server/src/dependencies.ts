@@ -1,8 +1,16 @@
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
+import type { RateLimits } from './config/rateLimits';
 import type { DatabaseConnection } from './db/database';
+import type { Mailer } from './services/mail/mailer';
+import type { ReceiptVerifiers } from './services/subscriptions/receiptVerifier';
 
 export interface AppDependencies extends DatabaseConnection {
   clock: Clock;
   logger: Logger;
+  mailer: Mailer;
+  receiptVerifiers: ReceiptVerifiers;
+  rateLimits: RateLimits;
+  /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
+  trustedProxyCount: number;
 }

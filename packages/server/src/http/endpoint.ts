@@ -40,7 +40,8 @@ export interface Endpoint extends EndpointSchemas<
   handleRequest(request: Request, authenticate: Authenticate): Promise<unknown>;
 }
 
-function parseInputPart<Value>(
+/** Returns the parsed `value`, or throws `invalid_input` naming the first invalid field. */
+export function parseInputPart<Value>(
   partName: string,
   schema: z.ZodType<Value> | undefined,
   value: unknown

@@ -1,0 +1,79 @@
+import type { RequestListener } from 'node:http';
+import { createApp } from '@shoreline/server/src/app';
+import { createLogger } from '@shoreline/server/src/config/logger';
+import { connectDatabase } from '@shoreline/server/src/db/database';
+import { migrateDatabase } from '@shoreline/server/src/db/migrate';
+import { handleErrors } from '@shoreline/server/src/middleware/handleErrors';
+import cors from 'cors';
+import express from 'express';
+import { createDevClock } from './devClock';
+import { DEV_RATE_LIMITS } from './devRateLimits';
+import { createFakeReceiptVerifiers } from './fakeStore';
+import { createDatabaseIfMissing } from './localDatabase';
+import { startLoopbackServer, type LoopbackServer } from './loopbackServer';
+import { startMailInbox } from './mailInbox';
+import { seedTestLogins } from './seedTestLogins';
+import { createSimulatorRouter } from './simulatorRouter';
+
+const allowLoopbackOrigins = cors({
+  origin: /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/,
+  exposedHeaders: 'Retry-After',
+});
+
+/** Dispatches by path prefix, so that benchmarks measure `app` without the dev routers in front of it. */
+function combineApps(
+  app: RequestListener,
+  devApp: RequestListener
+): RequestListener {
+  return (request, response) => {
+    const handleRequest = request.url?.startsWith('/dev/') ? devApp : app;
+    allowLoopbackOrigins(request, response, () =>
+      handleRequest(request, response)
+    );
+  };
+}
+
+interface DevApiOptions {
+  /** 0 selects a free port. */
+  port: number;
+  databaseUrl: string;
+}
+
+/** Prepares the database, then serves the real API on loopback with a mail inbox and a fake store. */
+export async function startDevApi({
+  port,
+  databaseUrl,
+}: DevApiOptions): Promise<LoopbackServer> {
+  const clock = createDevClock();
+  const logger = createLogger(process.env.LOG_LEVEL ?? 'warn');
+  await createDatabaseIfMissing(databaseUrl);
+  const connection = connectDatabase(databaseUrl);
+  const { db } = connection;
+  await migrateDatabase(db);
+  await seedTestLogins(db, clock.getNowMs());
+  const inbox = await startMailInbox();
+
+  const app = createApp({
+    ...connection,
+    clock,
+    logger,
+    mailer: inbox.mailer,
+    receiptVerifiers: createFakeReceiptVerifiers(clock),
+    rateLimits: DEV_RATE_LIMITS,
+    trustedProxyCount: 0,
+  });
+  const devApp = express().use(
+    createSimulatorRouter({ db, clock, messages: inbox.messages }),
+    handleErrors(logger)
+  );
+  const server = await startLoopbackServer(combineApps(app, devApp), port);
+
+  return {
+    url: server.url,
+    async close() {
+      await server.close();
+      await inbox.close();
+      await db.destroy();
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { runDevApi } from './api/runDevApi';
+
+await runDevApi();

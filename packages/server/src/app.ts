@@ -1,0 +1,65 @@
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import { ApiError } from './ApiError';
+import type { AppDependencies } from './dependencies';
+import type { Authenticate, Endpoint } from './http/endpoint';
+import { generateOpenApiDocument } from './http/openApi';
+import { createAuthenticator } from './middleware/authenticate';
+import { handleErrors } from './middleware/handleErrors';
+import { limitRequestsByIp } from './middleware/limitRequestsByIp';
+import { logRequests } from './middleware/logRequests';
+import { parseJsonBody } from './middleware/parseJsonBody';
+import { createEndpoints } from './routes';
+import { createServices } from './services/createServices';
+
+function createEndpointHandlers(
+  endpoint: Endpoint,
+  authenticate: Authenticate
+): RequestHandler[] {
+  const sendResult: RequestHandler = async (request, response) => {
+    const result = await endpoint.handleRequest(request, authenticate);
+    // Keeps tokens and locations out of the HTTP caches of phones and proxies.
+    response.setHeader('Cache-Control', 'no-store');
+    if (endpoint.response) response.json(result);
+    else response.status(204).end();
+  };
+  return endpoint.body ? [parseJsonBody, sendResult] : [sendResult];
+}
+
+function createOpenApiHandler(endpoints: Endpoint[]): RequestHandler {
+  let document: object | undefined;
+  return (_request, response) => {
+    document ??= generateOpenApiDocument(endpoints);
+    response.json(document);
+  };
+}
+
+export function createApp(dependencies: AppDependencies): Express {
+  const { logger, rateLimits, trustedProxyCount } = dependencies;
+  const services = createServices(dependencies);
+  const endpoints = createEndpoints(services);
+  const authenticate = createAuthenticator(
+    services.sessions,
+    rateLimits.requestsPerUser
+  );
+
+  const app = express();
+  app.disable('etag');
+  app.disable('x-powered-by');
+  app.set('trust proxy', trustedProxyCount);
+  app.use(logRequests(logger));
+  app.use(helmet());
+  app.use(limitRequestsByIp(rateLimits.requestsPerIp));
+  for (const endpoint of endpoints) {
+    app[endpoint.method](
+      endpoint.path,
+      createEndpointHandlers(endpoint, authenticate)
+    );
+  }
+  app.get('/openapi.json', createOpenApiHandler(endpoints));
+  app.use(() => {
+    throw new ApiError('not_found', 'No endpoint has this method and path');
+  });
+  app.use(handleErrors(logger));
+  return app;
+}

@@ -1,0 +1,28 @@
+import type { StorePlatform, SubscriptionStatus } from '@shoreline/shared';
+
+/** A store's current record of one subscription. */
+export interface StorePurchase {
+  /** Identifies the subscription across its renewals. */
+  purchaseId: string;
+  status: SubscriptionStatus;
+  /** The end of the trial, the paid period or the grace period. */
+  expiresAt: Date | null;
+  /** The user id that the app passed to the store. Absent for a purchase made outside the app. */
+  purchaserId?: string;
+  /** The earlier purchase that this one supersedes. */
+  replacedPurchaseId?: string;
+  /** Present while the store waits for an acknowledgement. */
+  acknowledgePurchase?(): Promise<unknown>;
+}
+
+/**
+ * Both methods throw the ApiError `invalid_receipt` when the store rejects the
+ * purchase. Any other error means that the store is unavailable.
+ */
+export interface ReceiptVerifier {
+  verifyReceipt(token: string): Promise<StorePurchase>;
+  fetchPurchase(purchaseId: string): Promise<StorePurchase>;
+}
+
+/** A platform is absent when its store is not configured. */
+export type ReceiptVerifiers = Partial<Record<StorePlatform, ReceiptVerifier>>;
