@@ -5,6 +5,7 @@ export interface RegionTables {
     id: Generated<number>;
     name: string;
     import_version: string;
+    has_streets: Generated<boolean>;
     min_lat: number;
     min_lon: number;
     max_lat: number;

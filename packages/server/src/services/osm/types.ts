@@ -35,3 +35,14 @@ export interface OsmGeometry {
   /** Returns the node ids of each outer ring of a multipolygon. */
   getOuterRings(relation: OsmRelation): number[][];
 }
+
+export type OsmElement =
+  | ({ type: 'node' } & OsmNode)
+  | ({ type: 'way' } & OsmWay)
+  | ({ type: 'relation' } & OsmRelation);
+
+/** An incremental parser of one file format. Both methods throw on malformed input. */
+export interface OsmParser {
+  writeChunk(chunk: Buffer): void;
+  endInput(): Promise<void>;
+}

@@ -15,6 +15,19 @@ export interface Region {
   bounds: BoundingBox;
 }
 
+export interface FeedSource {
+  /** A path or an HTTP(S) URL. */
+  gtfsSource: string;
+  tripUpdatesUrl?: string;
+  vehiclePositionsUrl?: string;
+  alertsUrl?: string;
+  /** `Name: value`, sent with each realtime request. */
+  authHeader?: string;
+}
+
+/** `fraction` is from 0 to 1. */
+export type ReportProgress = (stageName: string, fraction: number) => void;
+
 export type CopyRow = (string | number | boolean | null)[];
 
 /** The single transaction in which an import replaces a region's data. */
@@ -30,8 +43,7 @@ export interface ImportContext {
     columnNames: string[],
     rows: Iterable<CopyRow> | AsyncIterable<CopyRow>
   ): Promise<void>;
-  /** `fraction` is from 0 to 1. */
-  reportProgress(stageName: string, fraction: number): void;
+  reportProgress: ReportProgress;
 }
 
 /** What one importer contributes to the printed summary. */

@@ -1,0 +1,122 @@
+import path from 'node:path';
+import { Command, InvalidArgumentError } from 'commander';
+import type { ImportRegionOptions } from '../services/regions/importRegion';
+import { isHttpUrl } from '../services/regions/resolveSource';
+import type { BoundingBox, FeedSource } from '../services/regions/types';
+
+export type ImportArguments = Pick<
+  ImportRegionOptions,
+  'name' | 'osmSource' | 'feeds' | 'clipBounds'
+>;
+
+type RealtimeOptions = Omit<FeedSource, 'gtfsSource'>;
+
+/** The name is a part of stop ids (`FEED:STOP_ID`), so it cannot contain a colon. */
+function parseRegionName(value: string): string {
+  const name = value.trim().normalize();
+  if (/^[\p{L}\p{N}][\p{L}\p{M}\p{N} ._-]{0,49}$/u.test(name)) return name;
+  throw new InvalidArgumentError(
+    'Expected 1 to 50 letters, digits, spaces, periods, hyphens or underscores.'
+  );
+}
+
+function parseBoundingBox(value: string): BoundingBox {
+  const numbers = value
+    .trim()
+    .split(/[\s,]+/)
+    .filter(Boolean)
+    .map(Number);
+  const [minLon, minLat, maxLon, maxLat] = numbers;
+  const hasValidLons = -180 <= minLon && minLon < maxLon && maxLon <= 180;
+  const hasValidLats = -90 <= minLat && minLat < maxLat && maxLat <= 90;
+  if (numbers.length === 4 && hasValidLons && hasValidLats) {
+    return { minLat, minLon, maxLat, maxLon };
+  }
+  throw new InvalidArgumentError(
+    'Expected MIN_LON,MIN_LAT,MAX_LON,MAX_LAT in degrees, with each minimum below its maximum.'
+  );
+}
+
+function parseHttpUrl(value: string): string {
+  if (isHttpUrl(value.trim())) return value.trim();
+  throw new InvalidArgumentError('Expected an http:// or https:// URL.');
+}
+
+function parseHeader(value: string): string {
+  const match = /^([\w-]+) *: *([ -~]+)$/.exec(value.trim());
+  if (match) return `${match[1]}: ${match[2]}`;
+  throw new InvalidArgumentError('Expected "Name: value".');
+}
+
+/** Assigns each realtime option to the preceding --gtfs, or to the first one when none precedes it. */
+function createFeedCollector() {
+  const feeds: FeedSource[] = [];
+  const leadingOptions: RealtimeOptions = {};
+  return {
+    feeds,
+    addFeed(gtfsSource: string): void {
+      feeds.push({ ...(feeds.length === 0 && leadingOptions), gtfsSource });
+    },
+    setOption(name: keyof RealtimeOptions, value: string): void {
+      const options = feeds.at(-1) ?? leadingOptions;
+      if (options[name]) {
+        throw new InvalidArgumentError(
+          'The option is already set for this feed. Put it after the --gtfs that it belongs to.'
+        );
+      }
+      options[name] = value;
+    },
+  };
+}
+
+/**
+ * Resolves relative paths from `baseDirectory`. After it prints help or a usage
+ * error, it throws a CommanderError.
+ */
+export function parseImportArguments(
+  argumentList: string[],
+  baseDirectory: string
+): ImportArguments {
+  const { feeds, addFeed, setOption } = createFeedCollector();
+  const parseSource = (source: string) =>
+    isHttpUrl(source) ? source : path.resolve(baseDirectory, source);
+
+  const { name, osm, bbox } = new Command('npm run region:import --')
+    .description(
+      'Imports a region, or replaces the region of the same name. A realtime option applies to the preceding --gtfs.'
+    )
+    .requiredOption('--name <name>', 'region name', parseRegionName)
+    .option('--osm <path-or-url>', '.osm.pbf or .osm XML extract', parseSource)
+    .option(
+      '--bbox <bounds>',
+      'import only MIN_LON,MIN_LAT,MAX_LON,MAX_LAT',
+      parseBoundingBox
+    )
+    .option(
+      '--gtfs <path-or-url>',
+      'GTFS feed; repeat for each agency',
+      value => addFeed(parseSource(value))
+    )
+    .option('--trip-updates-url <url>', 'GTFS-realtime trip updates', value =>
+      setOption('tripUpdatesUrl', parseHttpUrl(value))
+    )
+    .option(
+      '--vehicle-positions-url <url>',
+      'GTFS-realtime vehicle positions',
+      value => setOption('vehiclePositionsUrl', parseHttpUrl(value))
+    )
+    .option('--alerts-url <url>', 'GTFS-realtime service alerts', value =>
+      setOption('alertsUrl', parseHttpUrl(value))
+    )
+    .option(
+      '--realtime-auth-header <header>',
+      '"Name: value" to send with realtime requests',
+      value => setOption('authHeader', parseHeader(value))
+    )
+    .showHelpAfterError('Run with --help to list the options.')
+    .exitOverride()
+    .parse(argumentList, { from: 'user' })
+    .opts<{ name: string; osm?: string; bbox?: BoundingBox }>();
+
+  return { name, osmSource: osm, feeds, clipBounds: bbox };
+}
