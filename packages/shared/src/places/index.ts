@@ -1,1 +1,3 @@
-export {};
+export * from './categorySynonyms';
+export * from './findCategories';
+export * from './searchText';

@@ -57,6 +57,7 @@ export const GROUP_BY_CATEGORY = {
   building: null,
   address: null,
   street: null,
+  neighborhood: null,
 } as const satisfies Record<string, CategoryGroup | null>;
 export type PlaceCategory = keyof typeof GROUP_BY_CATEGORY;
 

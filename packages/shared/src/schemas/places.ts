@@ -9,6 +9,8 @@ import {
 
 export const MAX_SEARCH_QUERY_LENGTH = 120;
 export const MAX_NEARBY_RADIUS_M = 500;
+/** A nearby response of this length may omit the farthest places within its radius. */
+export const MAX_NEARBY_PLACE_COUNT = 1000;
 
 export const placeIdSchema = createTextSchema(200).min(1);
 
