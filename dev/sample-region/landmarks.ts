@@ -1,0 +1,22 @@
+// The browser preview imports this module, so it must not depend on Node.
+
+import type { Coordinates } from '@shoreline/shared';
+import {
+  convertToCoordinates,
+  X_AXIS_BEARING_DEG,
+} from './geometry/projection';
+import { WATER_AREAS } from './town/landscape';
+import { SIDEWALK_OFFSET_M } from './town/streets';
+
+/** The south sidewalk by 412 Alder Street, between 4th and 5th Avenue. */
+export const SAMPLE_START: Coordinates = convertToCoordinates([
+  0,
+  -SIDEWALK_OFFSET_M,
+]);
+
+/** East along Alder Street, toward Juniper Café and 5th Avenue. */
+export const SAMPLE_START_HEADING_DEG = X_AXIS_BEARING_DEG;
+
+export const SAMPLE_WATER_AREAS: Coordinates[][] = WATER_AREAS.map(
+  ({ points }) => points.map(convertToCoordinates)
+);
