@@ -1,0 +1,42 @@
+import type { Ref } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { useAccessibility } from '../hooks/useAccessibility';
+import type { ColorName } from '../theme/themes';
+import { getTextStyle, type TextVariant } from '../theme/typography';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  ref?: Ref<Text>;
+}
+
+export function AppText({
+  variant = 'body',
+  color = variant === 'secondary' ? 'textSecondary' : 'text',
+  isCentered = false,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const { colors } = useTheme();
+  const { fontScale } = useAccessibility();
+  return (
+    <Text
+      {...textProps}
+      allowFontScaling={false}
+      style={[
+        styles.text,
+        getTextStyle(variant, fontScale),
+        { color: colors[color] },
+        isCentered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,106 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { radii, spacing, targets } from '../theme/metrics';
+import { TONES, type ColorPair } from '../theme/tones';
+import { AppText } from './AppText';
+import { Icon, type IconComponent } from './Icon';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: TONES.solid,
+  secondary: TONES.primary,
+  accent: TONES.accent,
+  danger: TONES.danger,
+  plain: { foreground: 'primary' },
+  heroOutline: { foreground: 'onHero' },
+} satisfies Record<string, ColorPair>;
+
+const DISABLED_COLORS: ColorPair = {
+  foreground: 'outline',
+  background: 'fill',
+};
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  size?: 'regular' | 'large' | 'voice';
+  icon?: IconComponent;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  /** Replaces `label` for screen readers. */
+  spokenLabel?: string;
+  hint?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  spokenLabel = label,
+  hint,
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const { foreground, background }: ColorPair = isDisabled
+    ? DISABLED_COLORS
+    : VARIANTS[variant];
+  const isVoiceSize = size === 'voice';
+
+  return (
+    <Touchable
+      role="button"
+      aria-label={spokenLabel}
+      aria-busy={isLoading}
+      accessibilityHint={hint}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
+      style={[
+        styles.button,
+        styles[size],
+        background && { backgroundColor: colors[background] },
+        variant === 'heroOutline' && {
+          borderWidth: 2,
+          borderColor: colors[foreground],
+        },
+      ]}
+    >
+      {isLoading && (
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
+      )}
+      {icon && !isLoading && (
+        <Icon
+          icon={icon}
+          color={foreground}
+          size={isVoiceSize ? 34 : 24}
+          isScaled
+        />
+      )}
+      <AppText
+        variant={isVoiceSize ? 'title' : 'headline'}
+        color={foreground}
+        isCentered
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  regular: { minHeight: targets.button, borderRadius: radii.control },
+  large: { minHeight: targets.large, borderRadius: radii.card },
+  voice: { minHeight: targets.voice, borderRadius: radii.sheet },
+});

@@ -1,0 +1,33 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccessibility } from '../hooks/useAccessibility';
+import { spacing } from '../theme/metrics';
+
+interface ButtonRowProps {
+  /** The relative width of each button. They are equal by default. */
+  weights?: number[];
+  children: ReactNode;
+}
+
+/** Places buttons side by side, and stacks them at large text. */
+export function ButtonRow({ weights = [], children }: ButtonRowProps) {
+  const { isLargeText } = useAccessibility();
+  return (
+    <View style={[styles.buttons, !isLargeText && styles.row]}>
+      {Children.map(
+        children,
+        (button, index) =>
+          button && (
+            <View style={!isLargeText && { flex: weights[index] ?? 1 }}>
+              {button}
+            </View>
+          )
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+});

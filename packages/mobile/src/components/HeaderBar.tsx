@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, targets } from '../theme/metrics';
+import { BackButton } from './BackButton';
+import { VoiceButton } from './connected/VoiceButton';
+
+interface HeaderBarProps {
+  hasBackButton: boolean;
+  onBack?: () => void;
+  children?: ReactNode;
+}
+
+/** The top row of a screen: Back, `children` and Voice. */
+export function HeaderBar({ hasBackButton, onBack, children }: HeaderBarProps) {
+  return (
+    <View style={styles.bar}>
+      {hasBackButton && <BackButton onBack={onBack} />}
+      <View style={styles.content}>{children}</View>
+      <VoiceButton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  content: { flex: 1, minHeight: targets.minimum, justifyContent: 'center' },
+});

@@ -1,0 +1,120 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../context/ThemeContext';
+import { useAccessibility } from '../hooks/useAccessibility';
+import { useSheetStyle } from '../hooks/useSheetStyle';
+import { radii, spacing } from '../theme/metrics';
+import { HeaderBar } from './HeaderBar';
+import { MapBackdrop, type MapContent } from './MapBackdrop';
+import { ScreenBody } from './ScreenBody';
+import { ScreenFooter } from './ScreenFooter';
+import { ScreenFrame } from './ScreenFrame';
+import { Snackbar } from './Snackbar';
+
+interface HeroScreenProps {
+  /** The top row of the panel, beside the Voice button. */
+  heroHeader?: ReactNode;
+  hero: ReactNode;
+  /** Fills the space between the panel and the footer, except at large text. */
+  map?: MapContent;
+  footer?: ReactNode;
+  hasBackButton?: boolean;
+  onBack?: () => void;
+  children?: ReactNode;
+}
+
+interface MapBodyProps {
+  panel: ReactNode;
+  map: MapContent;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+function MapBody({ panel, map, footer, children }: MapBodyProps) {
+  const sheetStyle = useSheetStyle();
+  const [coveredHeight, setCoveredHeight] = useState(0);
+
+  return (
+    <>
+      <View style={styles.viewport}>
+        <MapBackdrop
+          {...map}
+          insets={{ top: coveredHeight, bottom: radii.sheet }}
+          style={styles.map}
+        />
+        <ScrollView
+          bounces={false}
+          onContentSizeChange={(_width, height) => setCoveredHeight(height)}
+        >
+          {panel}
+          <View style={styles.mapOverlay}>{children}</View>
+        </ScrollView>
+        <Snackbar bottomOffset={spacing.sm} />
+      </View>
+      <ScreenFooter style={[sheetStyle, styles.footerPanel]}>
+        {footer}
+      </ScreenFooter>
+    </>
+  );
+}
+
+/** The layout of a journey: a navy panel above a map or cards, and footer actions. */
+export function HeroScreen({
+  heroHeader,
+  hero,
+  map,
+  footer,
+  hasBackButton = false,
+  onBack,
+  children,
+}: HeroScreenProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { isLargeText } = useAccessibility();
+  const isHeaderInBar = !(isLargeText && hasBackButton);
+  const panel = (
+    <View style={[styles.panel, { backgroundColor: colors.hero }]}>
+      <HeaderBar hasBackButton={hasBackButton} onBack={onBack}>
+        {isHeaderInBar && heroHeader}
+      </HeaderBar>
+      <View style={styles.panelContent}>
+        {!isHeaderInBar && heroHeader}
+        {hero}
+      </View>
+    </View>
+  );
+
+  return (
+    <ScreenFrame hasDarkTop onBack={onBack}>
+      <View style={{ height: insets.top, backgroundColor: colors.hero }} />
+      {map && !isLargeText ? (
+        <MapBody panel={panel} map={map} footer={footer}>
+          {children}
+        </MapBody>
+      ) : (
+        <ScreenBody header={panel} footer={footer} isFooterFixed={!isLargeText}>
+          {children}
+        </ScreenBody>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    marginBottom: spacing.sm,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+  },
+  panelContent: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  viewport: { flex: 1 },
+  // The map continues under the footer's rounded corners.
+  map: { top: 0, bottom: -radii.sheet },
+  mapOverlay: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  footerPanel: { paddingTop: spacing.lg },
+});

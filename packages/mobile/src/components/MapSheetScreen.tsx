@@ -1,0 +1,107 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccessibility } from '../hooks/useAccessibility';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { useSheetStyle } from '../hooks/useSheetStyle';
+import { radii, spacing, targets } from '../theme/metrics';
+import { HeaderBar } from './HeaderBar';
+import { MapBackdrop, type MapContent } from './MapBackdrop';
+import { MapSheet } from './MapSheet';
+import { ScreenFooter } from './ScreenFooter';
+import { ScreenFrame } from './ScreenFrame';
+import { Snackbar } from './Snackbar';
+
+const LAYOUT_WITH_HEADER = {
+  topMargin: targets.minimum + 2 * spacing.sm,
+  collapsedFraction: 0.81,
+};
+const LAYOUT_WITHOUT_HEADER = {
+  topMargin: spacing.sm,
+  collapsedFraction: 0.72,
+};
+
+interface MapSheetScreenProps {
+  map: MapContent;
+  /** Shows the Back and Voice buttons over the map. */
+  hasHeader?: boolean;
+  footer?: ReactNode;
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+/** A map under a bottom sheet. With a screen reader or large text, the sheet is fixed at full height. */
+export function MapSheetScreen({
+  map,
+  hasHeader = false,
+  footer,
+  onBack,
+  children,
+}: MapSheetScreenProps) {
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const sheetStyle = useSheetStyle();
+  const { isScreenReaderEnabled, isLargeText } = useAccessibility();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [expandedHeight, setExpandedHeight] = useState(0);
+
+  const { topMargin, collapsedFraction } = hasHeader
+    ? LAYOUT_WITH_HEADER
+    : LAYOUT_WITHOUT_HEADER;
+  const expandedTop = insets.top + topMargin;
+  const collapsedOffset = expandedHeight * (1 - collapsedFraction);
+  const paddingBottom = footer ? spacing.sm : bottomInset;
+  const content = (
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+
+  return (
+    <ScreenFrame surface="card" onBack={onBack}>
+      <MapBackdrop
+        {...map}
+        insets={{ top: insets.top, bottom: radii.sheet }}
+        style={{ height: expandedTop + collapsedOffset + radii.sheet }}
+      />
+      <View style={{ height: expandedTop, paddingTop: insets.top }}>
+        {hasHeader && <HeaderBar hasBackButton onBack={onBack} />}
+      </View>
+      <View
+        style={styles.fill}
+        onLayout={event => setExpandedHeight(event.nativeEvent.layout.height)}
+      >
+        {isScreenReaderEnabled || isLargeText ? (
+          <View style={[styles.fixedSheet, sheetStyle]}>{content}</View>
+        ) : (
+          <MapSheet
+            collapsedFraction={collapsedFraction}
+            isExpanded={isExpanded}
+            onExpandedChange={setIsExpanded}
+          >
+            {/* A collapsed sheet keeps its full height and extends below the viewport. */}
+            <View
+              style={[
+                styles.fill,
+                !isExpanded && { paddingBottom: collapsedOffset },
+              ]}
+            >
+              {content}
+            </View>
+          </MapSheet>
+        )}
+        <Snackbar bottomOffset={paddingBottom} />
+      </View>
+      <ScreenFooter>{footer}</ScreenFooter>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  fixedSheet: { flex: 1, paddingTop: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+});

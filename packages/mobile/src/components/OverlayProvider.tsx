@@ -1,0 +1,110 @@
+// Hosts the one modal and the one snackbar that `useOverlays` opens.
+
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import type { ElementRef } from '../context/AccessibilityContext';
+import {
+  OverlayContext,
+  SnackbarContext,
+  type ModalRequest,
+  type OverlayController,
+  type SnackbarOptions,
+} from '../context/OverlayContext';
+import { useAccessibility } from '../hooks/useAccessibility';
+import { useGlobalAnnouncement } from '../hooks/useAnnouncement';
+import { useFocusScheduler } from '../hooks/useFocusScheduler';
+import { ActionMenu } from './ActionMenu';
+import { ConfirmDialog } from './ConfirmDialog';
+
+const SNACKBAR_TIMEOUT_MS = 10_000;
+
+function useSnackbarState() {
+  const { isScreenReaderEnabled } = useAccessibility();
+  const [snackbar, setSnackbar] = useState<SnackbarOptions | null>(null);
+  useGlobalAnnouncement(snackbar?.message ?? null);
+
+  useEffect(() => {
+    // Reaching Undo with a screen reader can take any amount of time.
+    if (!snackbar || (snackbar.onUndo && isScreenReaderEnabled))
+      return undefined;
+    const timer = setTimeout(() => setSnackbar(null), SNACKBAR_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [snackbar, isScreenReaderEnabled]);
+
+  return { snackbar, setSnackbar };
+}
+
+/** Returns focus to the control that opened the modal when it closes. */
+function useFocusReturn(isModalOpen: boolean) {
+  const { lastPressedControlRef } = useAccessibility();
+  const scheduleFocus = useFocusScheduler();
+  const openerRef = useRef<ElementRef>(undefined);
+
+  useEffect(() => {
+    if (isModalOpen) {
+      openerRef.current = lastPressedControlRef.current?.elementRef;
+      return undefined;
+    }
+    return openerRef.current && scheduleFocus(openerRef.current);
+  }, [isModalOpen, lastPressedControlRef, scheduleFocus]);
+}
+
+function ModalWindow({
+  request,
+  onClose,
+}: {
+  request: ModalRequest;
+  onClose: () => void;
+}) {
+  const { isReducedMotion } = useAccessibility();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={request.options.title}
+      animationType={isReducedMotion ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      {request.type === 'confirmDialog' ? (
+        <ConfirmDialog {...request.options} onClose={onClose} />
+      ) : (
+        <ActionMenu {...request.options} onClose={onClose} />
+      )}
+    </Modal>
+  );
+}
+
+export function OverlayProvider({ children }: { children: ReactNode }) {
+  const [modal, setModal] = useState<ModalRequest | null>(null);
+  const { snackbar, setSnackbar } = useSnackbarState();
+  useFocusReturn(modal !== null);
+
+  const controller = useMemo<OverlayController>(
+    () => ({
+      openModal: setModal,
+      closeModal: request =>
+        setModal(openRequest => (openRequest === request ? null : openRequest)),
+      setSnackbar,
+    }),
+    [setSnackbar]
+  );
+
+  return (
+    <OverlayContext value={controller}>
+      <View aria-hidden={modal !== null} collapsable={false} style={styles.app}>
+        <SnackbarContext value={snackbar}>{children}</SnackbarContext>
+      </View>
+      {modal && (
+        <ModalWindow
+          request={modal}
+          onClose={() => controller.closeModal(modal)}
+        />
+      )}
+    </OverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+});

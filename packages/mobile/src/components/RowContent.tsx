@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAccessibility } from '../hooks/useAccessibility';
+import { spacing, targets } from '../theme/metrics';
+import { AppText } from './AppText';
+import type { IconComponent } from './Icon';
+import { IconTile } from './IconTile';
+
+export interface RowContentProps {
+  title: string;
+  /** One or more lines under the title. Empty lines are skipped. */
+  subtitle?: string | string[];
+  /** Shown in a tile, except at large text, where the title needs the width. */
+  icon?: IconComponent;
+  isDestructive?: boolean;
+  leading?: ReactNode;
+  value?: string;
+  trailing?: ReactNode;
+  /** Content under the subtitle. */
+  children?: ReactNode;
+}
+
+/** The visual layout of a row. Its parts stack at large text. */
+export function RowContent({
+  title,
+  subtitle = [],
+  icon,
+  isDestructive = false,
+  leading,
+  value,
+  trailing,
+  children,
+}: RowContentProps) {
+  const { isLargeText } = useAccessibility();
+  const subtitleLines = [subtitle].flat().filter(Boolean);
+
+  return (
+    <View
+      style={[styles.content, isLargeText ? styles.stacked : styles.inline]}
+    >
+      {icon && !isLargeText && (
+        <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
+      )}
+      {leading}
+      <View style={isLargeText ? styles.stackedText : styles.inlineText}>
+        <AppText variant="headline" color={isDestructive ? 'danger' : 'text'}>
+          {title}
+        </AppText>
+        {subtitleLines.map((line, index) => (
+          <AppText key={index} variant="secondary">
+            {line}
+          </AppText>
+        ))}
+        {children}
+      </View>
+      {value ? <AppText variant="headline">{value}</AppText> : null}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: targets.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stacked: { alignItems: 'flex-start', gap: spacing.xs },
+  inlineText: { flex: 1 },
+  stackedText: { alignSelf: 'stretch' },
+});

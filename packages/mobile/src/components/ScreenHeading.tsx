@@ -1,0 +1,38 @@
+import { useFocusEffect, useRoute } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import type { Text } from 'react-native';
+import type { ElementRef } from '../context/AccessibilityContext';
+import { useAccessibility } from '../hooks/useAccessibility';
+import { useFocusScheduler } from '../hooks/useFocusScheduler';
+import { AppText, type AppTextProps } from './AppText';
+
+/**
+ * The heading that takes screen reader focus on entry. On return from another
+ * screen, focus goes to the control that opened that screen instead.
+ */
+export function ScreenHeading({
+  variant = 'display',
+  ...textProps
+}: Omit<AppTextProps, 'ref'>) {
+  const { lastPressedControlRef } = useAccessibility();
+  const scheduleFocus = useFocusScheduler();
+  const routeKey = useRoute().key;
+  const headingRef = useRef<Text>(null);
+  const openerRef = useRef<ElementRef>(undefined);
+
+  useFocusEffect(
+    useCallback(() => {
+      const cancelFocus = scheduleFocus(openerRef.current, headingRef);
+      return () => {
+        cancelFocus();
+        const control = lastPressedControlRef.current;
+        openerRef.current =
+          control?.routeKey === routeKey ? control.elementRef : undefined;
+      };
+    }, [lastPressedControlRef, routeKey, scheduleFocus])
+  );
+
+  return (
+    <AppText {...textProps} ref={headingRef} role="heading" variant={variant} />
+  );
+}

@@ -1,0 +1,42 @@
+import Search from 'lucide-react-native/icons/search';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { radii, spacing, targets } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface SearchButtonProps {
+  label: string;
+  hint?: string;
+  onPress: () => void;
+}
+
+/** A button that looks like a search field. */
+export function SearchButton({ label, hint, onPress }: SearchButtonProps) {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      role="button"
+      aria-label={label}
+      accessibilityHint={hint}
+      onPress={onPress}
+      style={[styles.button, { borderColor: colors.outline }]}
+    >
+      <Icon icon={Search} color="primary" isScaled />
+      <AppText color="textSecondary">{label}</AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: targets.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderWidth: 2,
+    borderRadius: radii.control,
+  },
+});

@@ -1,0 +1,35 @@
+// Icons that Lucide lacks, drawn on its 24-point grid.
+
+import Svg, { Path } from 'react-native-svg';
+import type { GlyphProps, IconComponent } from '../Icon';
+
+function createIcon(pathData: string): IconComponent {
+  return function CustomIcon({
+    size = 24,
+    color,
+    strokeWidth = 2,
+  }: GlyphProps) {
+    return (
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path
+          d={pathData}
+          fill="none"
+          stroke={color}
+          strokeWidth={strokeWidth}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    );
+  };
+}
+
+export const CaneIcon = createIcon(
+  'M6.3 18 15 8M14 7l3.7-4.2a1.4 1.4 0 0 1 2.1 1.9L16.1 8.9ZM3 19.5a2 2 0 1 0 4 0a2 2 0 1 0-4 0'
+);
+
+export const StairsIcon = createIcon('M3 20h4.5v-5H12v-5h4.5V5H21');
+
+export const CrossingIcon = createIcon(
+  'M6 5 3 19M10 5 9 19M14 5l1 14M18 5l3 14'
+);

@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { usePlatform } from '../context/PlatformContext';
+import { FOCUS_DELAY_MS } from './useFocusScheduler';
+
+/** A focus move interrupts an announcement, so the announcement comes second. */
+const ANNOUNCEMENT_DELAY_MS = FOCUS_DELAY_MS + 100;
+
+/** Announces `text` through the screen reader whenever it changes, on any screen. */
+export function useGlobalAnnouncement(text: string | null): void {
+  const { screenReader } = usePlatform();
+
+  useEffect(() => {
+    if (!text) return undefined;
+    const timer = setTimeout(
+      () => screenReader.announce(text),
+      ANNOUNCEMENT_DELAY_MS
+    );
+    return () => clearTimeout(timer);
+  }, [screenReader, text]);
+}
+
+/** Announces `text` through the screen reader whenever it changes while the caller's screen is focused. */
+export function useAnnouncement(text: string | null): void {
+  useGlobalAnnouncement(useIsFocused() ? text : null);
+}

@@ -1,0 +1,40 @@
+import palette from './colors.json';
+
+export const LIGHT_THEME = {
+  isDark: false,
+  colors: {
+    ...palette.light,
+    heroFill: '#2C4890',
+    caneTip: '#E8382E',
+    scrim: '#0B1426A6',
+    shadow: '#0B142624',
+  },
+  mapColors: {
+    land: '#E9ECF1',
+    street: '#FFFFFF',
+    park: '#CBE8CF',
+    water: '#BCD9F7',
+    markerOutline: '#FFFFFF',
+  },
+};
+
+export type Theme = typeof LIGHT_THEME;
+export type ColorName = keyof Theme['colors'];
+
+export const DARK_THEME: Theme = {
+  isDark: true,
+  colors: {
+    ...palette.dark,
+    heroFill: '#2F4C9A',
+    caneTip: '#E8382E',
+    scrim: '#000000B3',
+    shadow: '#00000080',
+  },
+  mapColors: {
+    land: '#121A2B',
+    street: '#2A3550',
+    park: '#14332A',
+    water: '#102A4D',
+    markerOutline: '#FFFFFF',
+  },
+};
