@@ -1,0 +1,87 @@
+import { formatArrivalSentence } from '@shoreline/shared';
+import { joinSentences } from './formatWaypoints';
+import { emitText } from './speechEffects';
+import { STEP_ADVANCE_DISTANCE_M } from './stepAdvance';
+import type { GuidanceState, Update, WalkTotals } from './types';
+import { getRemainingWalk } from './upcoming';
+import { getRouteFeatures } from './waypoints';
+
+/** The entrance is described from the end of the route, so a moving walker is guided this near to it. */
+const ARRIVAL_DISTANCE_M = 3;
+/** A walker who stops within this many standard deviations of GPS error from the end may be there. */
+const ARRIVAL_SIGMA_COUNT = 3.5;
+const MAX_ARRIVAL_DISTANCE_M = 35;
+const STOP_DURATION_MS = { withinStepRadius: 5000, withinGpsError: 20_000 };
+
+export function getWalkTotals({
+  route,
+  progressM,
+  previousTotals,
+}: GuidanceState): WalkTotals {
+  const crossings = getRouteFeatures(route).filter(
+    ({ type, offsetM }) => type === 'crossing' && offsetM < progressM
+  );
+  return {
+    walkedDistanceM: previousTotals.walkedDistanceM + Math.round(progressM),
+    crossingCount: previousTotals.crossingCount + crossings.length,
+  };
+}
+
+function hasStoppedAtEnd(state: GuidanceState, remainingM: number): boolean {
+  const { route, track, direction, stepIndex, progressM } = state;
+  const stopDurationMs = track.timestampMs - direction.advancedAtMs;
+  if (stepIndex === route.steps.length - 1)
+    return stopDurationMs >= STOP_DURATION_MS.withinStepRadius;
+
+  const errorRangeM = Math.min(
+    MAX_ARRIVAL_DISTANCE_M,
+    ARRIVAL_SIGMA_COUNT * track.errorSigmaM
+  );
+  if (
+    remainingM > errorRangeM ||
+    stopDurationMs < STOP_DURATION_MS.withinGpsError
+  )
+    return false;
+  // A stop at a curb is a wait to cross.
+  return !getRouteFeatures(route).some(
+    ({ type, offsetM }) =>
+      type === 'crossing' && offsetM > progressM - STEP_ADVANCE_DISTANCE_M
+  );
+}
+
+export function hasArrived(state: GuidanceState): boolean {
+  const { distanceM } = getRemainingWalk(state);
+  // Arrival cannot be undone, so dead reckoning alone does not establish it.
+  const isMeasured =
+    state.progressM - state.track.offsetM <= STEP_ADVANCE_DISTANCE_M;
+  return (
+    (distanceM <= ARRIVAL_DISTANCE_M && isMeasured) ||
+    hasStoppedAtEnd(state, distanceM)
+  );
+}
+
+export function completeWalk(update: Update): void {
+  const { state, effects, format } = update;
+  const { distanceM } = getRemainingWalk(state);
+  const isAtEnd =
+    distanceM <= STEP_ADVANCE_DISTANCE_M ||
+    state.stepIndex === state.route.steps.length - 1;
+  state.status = 'arrived';
+  state.progressM += distanceM;
+  state.stepIndex = state.route.steps.length - 1;
+
+  const text = joinSentences([
+    format.t(`guidance.speech.${isAtEnd ? 'arrived' : 'arrivedNearby'}`, {
+      name: state.destinationName,
+    }),
+    state.isFinalLeg
+      ? formatArrivalSentence(state.route.arrival, format)
+      : null,
+  ]);
+  // Without a guidance key, the announcement is not cancelled by the start of the next leg.
+  emitText(update, text, { priority: 'alert' });
+  effects.push(
+    { type: 'vibrate', pattern: 'arrival' },
+    { type: 'reportArrival', totals: getWalkTotals(state) }
+  );
+}

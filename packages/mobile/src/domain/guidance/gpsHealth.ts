@@ -1,0 +1,42 @@
+const LOST_TIMEOUT_MS = 15_000;
+const WEAK_ACCURACY_M = 30;
+const RECOVERED_ACCURACY_M = 20;
+const QUALITY_DEBOUNCE_MS = 5000;
+
+export type GpsQuality = 'good' | 'weak' | 'lost';
+
+export interface GpsHealth {
+  quality: GpsQuality;
+  lastFixAtMs: number;
+  /** When a fix last agreed with `quality`. */
+  confirmedAtMs: number;
+}
+
+export function createGpsHealth(
+  nowMs: number,
+  quality: GpsQuality = 'good'
+): GpsHealth {
+  return { quality, lastFixAtMs: nowMs, confirmedAtMs: nowMs };
+}
+
+export function recordFixAccuracy(
+  health: GpsHealth,
+  accuracyM: number,
+  nowMs: number
+): GpsHealth {
+  const thresholdM =
+    health.quality === 'weak' ? RECOVERED_ACCURACY_M : WEAK_ACCURACY_M;
+  const quality = accuracyM > thresholdM ? 'weak' : 'good';
+  const isDebouncing =
+    health.quality !== 'lost' &&
+    quality !== health.quality &&
+    nowMs - health.confirmedAtMs < QUALITY_DEBOUNCE_MS;
+  return isDebouncing
+    ? { ...health, lastFixAtMs: nowMs }
+    : createGpsHealth(nowMs, quality);
+}
+
+export function checkFixTimeout(health: GpsHealth, nowMs: number): GpsHealth {
+  const hasTimedOut = nowMs - health.lastFixAtMs >= LOST_TIMEOUT_MS;
+  return hasTimedOut ? { ...health, quality: 'lost' } : health;
+}

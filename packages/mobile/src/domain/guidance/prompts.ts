@@ -1,0 +1,177 @@
+// Times the three prompts of each waypoint by progress: preview, approach and cue.
+
+import type { Maneuver } from '@shoreline/shared';
+import type { VibrationPattern } from '../cane/types';
+import { formatApproach, formatCue, formatPreview } from './formatWaypoints';
+import { createChainedPrompt, isRightAfterTurn } from './promptChain';
+import { emitPrompt, INSTRUCTION_KEY_PREFIX } from './speechEffects';
+import type { PromptStage, PromptState, RouteState, Update } from './types';
+import {
+  getWaypoints,
+  hasCrossing,
+  isDestination,
+  type Waypoint,
+} from './waypoints';
+
+// Each trigger precedes its nominal distance by about the 1 s between fixes.
+const PREVIEW_DISTANCE_M = 32;
+const APPROACH_DISTANCE_M = 11;
+const CUE_DISTANCE_M = 2.5;
+/** A preview nearer than this would run into the 10 m prompt, so it replaces that prompt. */
+const MIN_PREVIEW_DISTANCE_M = 16;
+/** A cue this far past its turn could be taken for the next corner. */
+const MAX_CUE_OVERSHOOT_M = 10;
+const PROMPT_TTL_MS = 8000;
+
+const VIBRATION_BY_MANEUVER: Partial<Record<Maneuver, VibrationPattern>> = {
+  left: 'left',
+  slight_left: 'left',
+  right: 'right',
+  slight_right: 'right',
+  u_turn: 'warning',
+};
+
+type RoutePosition = Pick<RouteState, 'route' | 'progressM'>;
+
+/** Returns the state in which every waypoint ahead of `progressM` is still to be announced. */
+export function createPromptState({
+  route,
+  progressM,
+}: RoutePosition): PromptState {
+  const waypointIndex = getWaypoints(route).findIndex(
+    waypoint =>
+      isDestination(waypoint) ||
+      (waypoint.step ? waypoint.offsetM : waypoint.endOffsetM) >= progressM
+  );
+  return {
+    waypointIndex,
+    hasSpokenApproach: false,
+    describedCount: waypointIndex,
+    lastIntersectionOffsetM: progressM,
+    lastPromptOffsetM: progressM,
+  };
+}
+
+/** Records that the waypoints in `waypointIndexes` were spoken, unless the first is still beyond preview range. */
+export function recordPrompt(
+  state: RouteState,
+  waypointIndexes: number[]
+): void {
+  const { prompts, progressM } = state;
+  const distanceM =
+    getWaypoints(state.route)[prompts.waypointIndex].offsetM - progressM;
+  state.restateAtMs = null;
+  if (distanceM > PREVIEW_DISTANCE_M + APPROACH_DISTANCE_M) return;
+  state.prompts = {
+    ...prompts,
+    hasSpokenApproach: distanceM < MIN_PREVIEW_DISTANCE_M,
+    describedCount: Math.max(
+      prompts.describedCount,
+      ...waypointIndexes.map(index => index + 1)
+    ),
+    lastPromptOffsetM: progressM,
+  };
+}
+
+function needsApproach(waypoints: Waypoint[], index: number): boolean {
+  const { step, feature, offsetM } = waypoints[index];
+  if (isDestination(waypoints[index]) || isRightAfterTurn(waypoints, index))
+    return false;
+  if (step) return true;
+  // At one curb, "Crossing in 10 meters" about the next would suggest that the road is still 10 m away.
+  const previous = waypoints[index - 1];
+  if (
+    hasCrossing(previous) &&
+    offsetM - previous.endOffsetM < APPROACH_DISTANCE_M
+  )
+    return false;
+  return feature.type !== 'entrance';
+}
+
+function getDueStage({
+  route,
+  prompts,
+  progressM,
+}: RouteState): PromptStage | null {
+  const { waypointIndex, describedCount, hasSpokenApproach } = prompts;
+  const waypoints = getWaypoints(route);
+  const waypoint = waypoints[waypointIndex];
+  const distanceM = waypoint.offsetM - progressM;
+  const isDescribed = waypointIndex < describedCount;
+
+  if (distanceM <= CUE_DISTANCE_M) {
+    return isDestination(waypoint) || (isDescribed && !waypoint.step)
+      ? null
+      : 'cue';
+  }
+  if (distanceM <= APPROACH_DISTANCE_M) {
+    const isDue =
+      !isDescribed ||
+      (!hasSpokenApproach && needsApproach(waypoints, waypointIndex));
+    return isDue ? 'approach' : null;
+  }
+  // A walker listens to traffic while crossing, so a preview waits for the far curb.
+  const previous = waypoints[waypointIndex - 1];
+  const isCrossing = hasCrossing(previous) && progressM < previous.endOffsetM;
+  return distanceM <= PREVIEW_DISTANCE_M && !isDescribed && !isCrossing
+    ? 'preview'
+    : null;
+}
+
+function formatStage({ state, format }: Update, stage: PromptStage): string {
+  const { waypointIndex, describedCount } = state.prompts;
+  const waypoints = getWaypoints(state.route);
+  const waypoint = waypoints[waypointIndex];
+  const distanceM = waypoint.offsetM - state.progressM;
+  const isDescribed = waypointIndex < describedCount;
+
+  if (stage === 'cue') return formatCue(waypoint, isDescribed, format);
+  if (!isDescribed) return formatPreview(waypoint, distanceM, format);
+  const previous = waypoints[waypointIndex - 1];
+  const isAfterCrossing =
+    hasCrossing(previous) && state.progressM < previous.endOffsetM;
+  return formatApproach(waypoint, distanceM, isAfterCrossing, format);
+}
+
+function speakStage(update: Update, stage: PromptStage): void {
+  const { state, effects, format } = update;
+  const { waypointIndex, describedCount } = state.prompts;
+  const waypoints = getWaypoints(state.route);
+  const prompt = createChainedPrompt(
+    formatStage(update, stage),
+    { waypoints, waypointIndex, stage, describedCount },
+    format
+  );
+  emitPrompt(update, prompt, {
+    priority: 'alert',
+    key: `${INSTRUCTION_KEY_PREFIX}${waypointIndex}`,
+    ttlMs: PROMPT_TTL_MS,
+  });
+  recordPrompt(state, prompt.waypointIndexes);
+
+  const { step } = waypoints[waypointIndex];
+  const pattern = step && VIBRATION_BY_MANEUVER[step.maneuver];
+  if (stage === 'cue' && pattern) effects.push({ type: 'vibrate', pattern });
+}
+
+/** Moves to the next waypoint when the current one is at or before `offsetM`. Returns true when it moved. */
+function passWaypoint(state: RouteState, offsetM: number): boolean {
+  const { waypointIndex } = state.prompts;
+  const waypoint = getWaypoints(state.route)[waypointIndex];
+  if (isDestination(waypoint) || waypoint.offsetM > offsetM) return false;
+  state.prompts = {
+    ...state.prompts,
+    waypointIndex: waypointIndex + 1,
+    hasSpokenApproach: false,
+  };
+  return true;
+}
+
+/** Speaks at most one prompt. */
+export function speakDuePrompt(update: Update): void {
+  const { state } = update;
+  while (passWaypoint(state, state.progressM - MAX_CUE_OVERSHOOT_M));
+  const stage = getDueStage(state);
+  if (stage) speakStage(update, stage);
+  passWaypoint(state, state.progressM + CUE_DISTANCE_M);
+}

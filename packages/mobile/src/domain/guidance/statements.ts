@@ -1,0 +1,171 @@
+// A statement is the whole current instruction: at the start, on Repeat, and after any interruption.
+
+import {
+  formatSpokenDistance,
+  formatSpokenDuration,
+  formatStepPreview,
+  type FormatContext,
+} from '@shoreline/shared';
+import {
+  formatOrientation,
+  formatRouteDirection,
+  formatVectorToRoute,
+  type DirectionContext,
+} from './formatOrientation';
+import {
+  formatCue,
+  formatPreview,
+  joinSentences,
+  roundPromptDistanceM,
+} from './formatWaypoints';
+import { getNoticeType } from './notice';
+import { createChainedPrompt } from './promptChain';
+import { createPromptState, recordPrompt } from './prompts';
+import { emitPrompt, STATEMENT_OPTIONS, type Prompt } from './speechEffects';
+import { STEP_ADVANCE_DISTANCE_M } from './stepAdvance';
+import type { GuidanceState, Update } from './types';
+import { findCurrentWaypointIndex, getRemainingWalk } from './upcoming';
+import { getWaypoints, isDestination } from './waypoints';
+
+/** While the walker is away from the route, its distance and direction are restated at this interval. */
+const DIRECTION_INTERVAL_MS = 20_000;
+
+function describeWaypoint(
+  { route, progressM }: GuidanceState,
+  waypointIndex: number,
+  format: FormatContext
+): Prompt {
+  const waypoints = getWaypoints(route);
+  const waypoint = waypoints[waypointIndex];
+  const distanceM = waypoint.offsetM - progressM;
+  const cueRangeM = waypoint.step ? STEP_ADVANCE_DISTANCE_M : 0;
+  const text =
+    distanceM <= cueRangeM && !isDestination(waypoint)
+      ? formatCue(waypoint, false, format)
+      : formatPreview(waypoint, distanceM, format);
+  const stage =
+    distanceM <= 2 * STEP_ADVANCE_DISTANCE_M ? 'approach' : 'preview';
+  return createChainedPrompt(
+    text,
+    { waypoints, waypointIndex, stage, describedCount: 0 },
+    format
+  );
+}
+
+/** Describes the current waypoint and, when that is only a feature, also the next turn. */
+function describeWayAhead(state: GuidanceState, format: FormatContext): Prompt {
+  const waypoints = getWaypoints(state.route);
+  const currentIndex = findCurrentWaypointIndex(state);
+  const prompt = describeWaypoint(state, currentIndex, format);
+  const turnIndex = waypoints.findIndex(
+    ({ step }, index) => index >= currentIndex && step
+  );
+  const { step } = waypoints[turnIndex];
+  if (!step || prompt.waypointIndexes.includes(turnIndex)) return prompt;
+  const distanceM = roundPromptDistanceM(step.offsetM - state.progressM);
+  return {
+    text: joinSentences([
+      prompt.text,
+      formatStepPreview(step, distanceM, format),
+    ]),
+    waypointIndexes: [...prompt.waypointIndexes, turnIndex],
+  };
+}
+
+/** Returns the statement for a state in which the route's next instruction does not apply, else null. */
+function formatException(
+  state: GuidanceState,
+  context: DirectionContext
+): string | null {
+  const { t } = context.format;
+  const type = getNoticeType(state);
+  if (type === 'paused' || type === 'rerouting')
+    return t(`guidance.speech.${type}`);
+  if (type === 'wrongWay')
+    return joinSentences([
+      t('guidance.speech.wrongWay'),
+      formatRouteDirection(state, context),
+    ]);
+  return type && formatVectorToRoute(state, context);
+}
+
+export function createStatement(
+  state: GuidanceState,
+  context: DirectionContext
+): Prompt {
+  const exception = formatException(state, context);
+  const prompt = exception
+    ? { text: exception, waypointIndexes: [] }
+    : describeWayAhead(state, context.format);
+  if (state.gps.quality !== 'lost' || state.status === 'paused') return prompt;
+  return {
+    ...prompt,
+    text: joinSentences([
+      context.format.t('guidance.speech.gps.lost'),
+      prompt.text,
+    ]),
+  };
+}
+
+/** Example: "610 meters to Riverside Chemist, about 9 minutes." */
+export function formatRemainingWalk(
+  state: GuidanceState,
+  format: FormatContext
+): string {
+  const { distanceM, durationSec } = getRemainingWalk(state);
+  return format.t('guidance.speech.remaining', {
+    distance: formatSpokenDistance(distanceM, format),
+    duration: formatSpokenDuration(durationSec, format.t),
+    name: state.destinationName,
+  });
+}
+
+export function speakStatement(
+  update: Update,
+  introduction: string | null = null,
+  options = STATEMENT_OPTIONS
+): void {
+  const { state, nowMs } = update;
+  const statement = createStatement(state, update);
+  emitPrompt(
+    update,
+    { ...statement, text: joinSentences([introduction, statement.text]) },
+    options
+  );
+  const isAwayFromRoute =
+    state.status === 'joining' || state.rerouteFailure !== null;
+  state.restateAtMs = isAwayFromRoute ? nowMs + DIRECTION_INTERVAL_MS : null;
+}
+
+/** Speaks `sentences` and the next waypoint, and restarts the prompts from the current progress. */
+export function restartPrompts(
+  update: Update,
+  sentences: (string | null)[]
+): void {
+  const { state, format } = update;
+  state.needsOrientation = false;
+  state.prompts = createPromptState(state);
+  const { text, waypointIndexes } = describeWaypoint(
+    state,
+    state.prompts.waypointIndex,
+    format
+  );
+  emitPrompt(
+    update,
+    { text: joinSentences([...sentences, text]), waypointIndexes },
+    STATEMENT_OPTIONS
+  );
+  recordPrompt(state, waypointIndexes);
+}
+
+export function speakOrientation(
+  update: Update,
+  introduction: string | null,
+  sideNotice: string | null = null
+): void {
+  restartPrompts(update, [
+    introduction,
+    formatOrientation(update.state, update),
+    sideNotice,
+  ]);
+}

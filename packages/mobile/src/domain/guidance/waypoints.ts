@@ -1,0 +1,57 @@
+// A waypoint is a place that needs the walker's attention: a turn, a crossing, stairs or the destination.
+
+import type { Feature, Step, WalkingRoute } from '@shoreline/shared';
+import { memoizeByRoute } from './memoizeByRoute';
+
+/** A feature that begins this soon after a turn is announced as part of that turn. */
+const MAX_TURN_FEATURE_GAP_M = 6;
+
+export type Waypoint = {
+  offsetM: number;
+  /** The far curb of a crossing. Otherwise the offset of the feature or step. */
+  endOffsetM: number;
+} & (
+  { step: Step; feature: Feature | null } | { step: null; feature: Feature }
+);
+
+export function getFeatureEndOffsetM(feature: Feature): number {
+  return feature.offsetM + (feature.type === 'crossing' ? feature.lengthM : 0);
+}
+
+function createStepWaypoints(step: Step): Waypoint[] {
+  const featureWaypoints = step.features
+    .filter(feature => feature.type !== 'intersection')
+    .map(feature => ({
+      offsetM: feature.offsetM,
+      endOffsetM: getFeatureEndOffsetM(feature),
+      step: null,
+      feature,
+    }));
+  if (step.index === 0 && step.maneuver !== 'arrive') return featureWaypoints;
+
+  const { offsetM } = step;
+  const [first, ...remaining] = featureWaypoints;
+  return first && first.offsetM - offsetM <= MAX_TURN_FEATURE_GAP_M
+    ? [{ ...first, offsetM, step }, ...remaining]
+    : [
+        { offsetM, endOffsetM: offsetM, step, feature: null },
+        ...featureWaypoints,
+      ];
+}
+
+/** Returns the waypoints in route order. The last one is the destination. */
+export const getWaypoints = memoizeByRoute((route: WalkingRoute) =>
+  route.steps.flatMap(createStepWaypoints)
+);
+
+export const getRouteFeatures = memoizeByRoute((route: WalkingRoute) =>
+  route.steps.flatMap(step => step.features)
+);
+
+export function isDestination({ step }: Waypoint): boolean {
+  return step?.maneuver === 'arrive';
+}
+
+export function hasCrossing(waypoint: Waypoint | undefined): boolean {
+  return waypoint?.feature?.type === 'crossing';
+}

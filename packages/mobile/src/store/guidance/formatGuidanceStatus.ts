@@ -1,0 +1,46 @@
+import {
+  formatStepInstruction,
+  formatWrittenDistance,
+  formatWrittenDuration,
+  type FormatContext,
+} from '@shoreline/shared';
+import { roundPromptDistanceM } from '../../domain/guidance/formatWaypoints';
+import { formatNotice } from '../../domain/guidance/notice';
+import {
+  getRemainingWalk,
+  getUpcomingStep,
+} from '../../domain/guidance/upcoming';
+import type { NotificationContent } from '../../platform/notifications';
+import { selectHeadingDeg } from '../device/slice';
+import type { RootState } from '../types';
+import { selectGuidance } from './slice';
+
+/** Returns the current instruction for the journey bar and the service notification. */
+export function formatGuidanceStatus(
+  state: RootState,
+  format: FormatContext
+): NotificationContent | null {
+  const session = selectGuidance(state);
+  if (!session) return null;
+  const notice = formatNotice(session, {
+    headingDeg: selectHeadingDeg(state),
+    format,
+  });
+  if (notice) return { title: notice.title, body: notice.detail };
+
+  const step = getUpcomingStep(session);
+  return {
+    title: formatStepInstruction(step, format),
+    body: format.t('guidance.screen.statusLine', {
+      distance: formatWrittenDistance(
+        roundPromptDistanceM(step.offsetM - session.progressM),
+        format
+      ),
+      duration: formatWrittenDuration(
+        getRemainingWalk(session).durationSec,
+        format.t
+      ),
+      name: session.destinationName,
+    }),
+  };
+}

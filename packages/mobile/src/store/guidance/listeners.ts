@@ -1,0 +1,74 @@
+import {
+  GUIDANCE_KEY_PREFIX,
+  INSTRUCTION_KEY_PREFIX,
+} from '../../domain/guidance/speechEffects';
+import { fixReceived, tickReceived } from '../device/slice';
+import { selectIsJourneyActive } from '../journey/slice';
+import { selectIsScreenReaderAvailable } from '../speech/channels';
+import { utteranceEnded } from '../speech/slice';
+import { cancelSpeech, speakText } from '../speech/thunks';
+import type { AppThunk, ListenerContext } from '../types';
+import { watchState } from '../watchState';
+import { selectIsStoppedByLock } from './selectors';
+import { sendGuidanceEvent } from './sendGuidanceEvent';
+import { selectGuidance } from './slice';
+import { resumeGuidance } from './thunks';
+
+function handleLockChange(isStoppedByLock: boolean): AppThunk {
+  return (dispatch, getState, { t }) => {
+    const status = selectGuidance(getState())?.status;
+    if (
+      !selectIsJourneyActive(getState()) ||
+      !status ||
+      status === 'paused' ||
+      status === 'arrived'
+    )
+      return;
+    dispatch(cancelSpeech(GUIDANCE_KEY_PREFIX));
+    dispatch(
+      isStoppedByLock
+        ? speakText({
+            text: t('guidance.speech.stoppedByLock'),
+            priority: 'alert',
+            key: `${GUIDANCE_KEY_PREFIX}lock`,
+          })
+        : resumeGuidance()
+    );
+  };
+}
+
+export function startGuidanceListeners(context: ListenerContext): void {
+  const { dispatch, getState, startListening } = context;
+
+  startListening({
+    actionCreator: fixReceived,
+    effect: ({ payload: fix }) =>
+      dispatch(sendGuidanceEvent({ type: 'fixReceived', fix })),
+  });
+
+  startListening({
+    actionCreator: tickReceived,
+    effect: () => {
+      if (!selectIsStoppedByLock(getState()))
+        dispatch(sendGuidanceEvent({ type: 'tick' }));
+    },
+  });
+
+  startListening({
+    actionCreator: utteranceEnded,
+    effect: ({ payload: { utterance, outcome } }) => {
+      if (!utterance.key?.startsWith(INSTRUCTION_KEY_PREFIX)) return;
+      // An available screen reader has already spoken a failed utterance.
+      if (
+        outcome === 'interrupted' ||
+        (outcome === 'failed' && !selectIsScreenReaderAvailable(getState()))
+      ) {
+        dispatch(sendGuidanceEvent({ type: 'speechLost', outcome }));
+      }
+    },
+  });
+
+  watchState(context, selectIsStoppedByLock, isStoppedByLock =>
+    dispatch(handleLockChange(isStoppedByLock))
+  );
+}

@@ -1,0 +1,19 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { DirectionContext } from '../../domain/guidance/formatOrientation';
+import { selectHeadingDeg, selectIsVisible } from '../device/slice';
+import { selectIsPermissionGranted } from '../permissions/slice';
+import { selectFormatContext } from '../settings/slice';
+import type { RootState } from '../types';
+
+export const selectDirectionContext = createSelector(
+  [selectHeadingDeg, selectFormatContext],
+  (headingDeg, format): DirectionContext => ({ headingDeg, format })
+);
+
+/** True while the phone is locked and may not use its location in the background. */
+export function selectIsStoppedByLock(state: RootState): boolean {
+  return (
+    !selectIsVisible(state) &&
+    !selectIsPermissionGranted(state, 'backgroundLocation')
+  );
+}

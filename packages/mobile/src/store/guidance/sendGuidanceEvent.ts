@@ -1,0 +1,91 @@
+// Runs the guidance state machine and executes its effects.
+
+import type { RoutesResponse, WalkingRoute } from '@shoreline/shared';
+import { reduceGuidance } from '../../domain/guidance/guidanceMachine';
+import { GUIDANCE_KEY_PREFIX } from '../../domain/guidance/speechEffects';
+import type {
+  GuidanceEffect,
+  GuidanceInput,
+  RerouteRequest,
+} from '../../domain/guidance/types';
+import { getErrorCode } from '../../services/RequestError';
+import { playVibrationCue } from '../cane/thunks';
+import { selectIsJourneyActive } from '../journey/slice';
+import { selectAccountSettings } from '../settings/slice';
+import { cancelSpeech, speakText } from '../speech/thunks';
+import type { AppThunk } from '../types';
+import { selectDirectionContext } from './selectors';
+import { guidanceArrived, guidanceChanged, selectGuidance } from './slice';
+
+function loadReroute(
+  { requestedAtMs, origin, originSide }: RerouteRequest,
+  { destination, destPlaceId, profile }: WalkingRoute
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { flushStorage, http }) => {
+    const response = await http
+      .post<RoutesResponse>('/routes', {
+        origin,
+        originSide: originSide ?? undefined,
+        destination,
+        destPlaceId: destPlaceId ?? undefined,
+        profile,
+        preferences: selectAccountSettings(getState()).routePreferences,
+      })
+      .then(
+        ({
+          data: {
+            routes: [route],
+          },
+        }): GuidanceInput => ({
+          type: 'rerouteSucceeded',
+          requestedAtMs,
+          route,
+        }),
+        (error): GuidanceInput => ({
+          type: 'rerouteFailed',
+          requestedAtMs,
+          failure:
+            getErrorCode(error) === 'offline' ? 'offline' : 'unavailable',
+        })
+      );
+    dispatch(sendGuidanceEvent(response));
+    await flushStorage();
+  };
+}
+
+function executeEffect(effect: GuidanceEffect, route: WalkingRoute): AppThunk {
+  return dispatch => {
+    switch (effect.type) {
+      case 'speak':
+        dispatch(speakText(effect.request));
+        break;
+      case 'cancelSpeech':
+        dispatch(cancelSpeech(GUIDANCE_KEY_PREFIX));
+        break;
+      case 'vibrate':
+        dispatch(playVibrationCue(effect.pattern));
+        break;
+      case 'requestReroute':
+        void dispatch(loadReroute(effect, route));
+        break;
+      case 'reportArrival':
+        dispatch(guidanceArrived(effect.totals));
+        break;
+    }
+  };
+}
+
+/** Does nothing unless a walk is in progress. */
+export function sendGuidanceEvent(input: GuidanceInput): AppThunk {
+  return (dispatch, getState, { platform, t }) => {
+    const session = selectGuidance(getState());
+    if (!session || !selectIsJourneyActive(getState())) return;
+    const { state, effects } = reduceGuidance(session, {
+      ...input,
+      ...selectDirectionContext(getState(), t),
+      nowMs: platform.clock.getNowMs(),
+    });
+    if (state !== session) dispatch(guidanceChanged(state));
+    for (const effect of effects) dispatch(executeEffect(effect, state.route));
+  };
+}
