@@ -1,5 +1,6 @@
 // Creates and drops databases on the PostgreSQL server that DATABASE_URL names.
 
+import { createDatabaseIfMissing } from '@shoreline/server/src/db/createDatabaseIfMissing';
 import pg from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/shoreline';
@@ -15,47 +16,28 @@ export function getSiblingDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-function getDatabaseName(databaseUrl: string): string {
-  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
-}
-
-async function runMaintenanceQuery(
-  text: string,
-  values: string[] = []
-): Promise<pg.QueryResult> {
-  const client = new pg.Client(getSiblingDatabaseUrl('postgres'));
+/** Creates the database if it is missing. A failure says what to start or set. */
+export async function prepareDatabase(databaseUrl: string): Promise<void> {
   try {
-    await client.connect();
+    await createDatabaseIfMissing(databaseUrl);
   } catch (cause) {
+    const { host, username } = new URL(databaseUrl);
     throw new Error(
-      `Cannot connect to PostgreSQL at ${client.host}:${client.port} as "${client.user}". Start PostgreSQL, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE.`,
+      `Cannot use PostgreSQL at ${host} as "${username}" (${cause}). Start PostgreSQL, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE for a user who can create databases.`,
       { cause }
-    );
-  }
-  try {
-    return await client.query(text, values);
-  } finally {
-    await client.end();
-  }
-}
-
-export async function createDatabaseIfMissing(
-  databaseUrl: string
-): Promise<void> {
-  const databaseName = getDatabaseName(databaseUrl);
-  const { rowCount } = await runMaintenanceQuery(
-    'SELECT 1 FROM pg_database WHERE datname = $1',
-    [databaseName]
-  );
-  if (rowCount === 0) {
-    await runMaintenanceQuery(
-      `CREATE DATABASE ${pg.escapeIdentifier(databaseName)}`
     );
   }
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await runMaintenanceQuery(
-    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`
-  );
+  const databaseName = new URL(databaseUrl).pathname.slice(1);
+  const client = new pg.Client(getSiblingDatabaseUrl('postgres'));
+  await client.connect();
+  try {
+    await client.query(
+      `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`
+    );
+  } finally {
+    await client.end();
+  }
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
-  createDatabaseIfMissing,
+  prepareDatabase,
   dropDatabase,
   getSiblingDatabaseUrl,
 } from '@shoreline/dev/api/localDatabase';
@@ -18,7 +18,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   const databaseUrl = getSiblingDatabaseUrl(
     `shoreline_test_${randomUUID().slice(0, 8)}`
   );
-  await createDatabaseIfMissing(databaseUrl);
+  await prepareDatabase(databaseUrl);
   const connection = connectDatabase(databaseUrl);
   await migrateDatabase(connection.db);
   return {

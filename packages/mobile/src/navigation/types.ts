@@ -31,7 +31,6 @@ export type RootStackParamList = {
   RideDestination: { departure: Departure };
   RideTracking: undefined;
   SavedPlace: { savedPlaceId: string };
-  Voice: undefined;
 
   Cane: undefined;
   RoutePreferences: undefined;
@@ -47,3 +46,11 @@ export type RootStackParamList = {
 
 export type ScreenProps<Name extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types `useNavigation` through this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -19,3 +19,39 @@ export interface SpeechRequest {
   /** The request is dropped when it has not started within this time. Each priority has a default. */
   ttlMs?: number;
 }
+
+export interface Utterance extends SpeechRequest {
+  id: number;
+  rate: number;
+  expiresAtMs: number;
+}
+
+/**
+ * `interrupted`: cut off by the system, or by a more urgent request after it had expired.
+ * `expired`: not started in time. `cancelled`: replaced or withdrawn by the app.
+ */
+export type SpeechOutcome =
+  'finished' | 'interrupted' | 'expired' | 'cancelled' | 'failed';
+
+export interface SpeechQueueState {
+  current: { utterance: Utterance; deadlineAtMs: number } | null;
+  /** In the order of speaking. */
+  pending: Utterance[];
+  nextId: number;
+  /** While the microphone is open, only obstacles and alerts are spoken. */
+  isListening: boolean;
+}
+
+export type SpeechEvent = { nowMs: number } & (
+  | { type: 'requested'; request: SpeechRequest; rate: number }
+  | { type: 'ended'; utteranceId: number; outcome: SpeechOutcome }
+  /** Without `keyPrefix`, it cancels everything. */
+  | { type: 'cancelled'; keyPrefix?: string }
+  | { type: 'listeningChanged'; isListening: boolean }
+  | { type: 'tick' }
+);
+
+export type SpeechEffect =
+  | { type: 'startUtterance'; utterance: Utterance }
+  | { type: 'stopUtterance' }
+  | { type: 'reportOutcome'; utterance: Utterance; outcome: SpeechOutcome };

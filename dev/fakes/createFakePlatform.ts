@@ -1,0 +1,132 @@
+// A simulated phone for tests and the preview. Each fake adds its controls to the real interface.
+
+import type { VibrationPattern } from '@shoreline/mobile/src/domain/cane/types';
+import type { MapComponent } from '@shoreline/mobile/src/platform/map';
+import type { NotificationContent } from '@shoreline/mobile/src/platform/notifications';
+import type { PermissionStatus } from '@shoreline/mobile/src/platform/permissions';
+import type { KeyValueStorage } from '@shoreline/mobile/src/platform/system';
+import type { Coordinates, StorePlatform } from '@shoreline/shared';
+import {
+  SAMPLE_START,
+  SAMPLE_START_HEADING_DEG,
+} from '../sample-region/landmarks';
+import { createFakeBilling } from './billing';
+import { createFakeCaneLink } from './caneLink';
+import { createFakeClock } from './clock';
+import { createFakeDeviceInfo } from './deviceInfo';
+import { createEmitter, createObservableValue } from './emitter';
+import { createFakeForegroundService } from './foregroundService';
+import { createFakeLocation } from './location';
+import { createOutputLog, type OutputLog } from './outputLog';
+import { createFakePermissions } from './permissions';
+import { createFakeSpeechOutput } from './speechOutput';
+import { createFakeSpeechRecognition } from './speechRecognition';
+import { createFakeSecureStorage, createMemoryStorage } from './storage';
+
+export interface FakePlatformOptions {
+  os: StorePlatform;
+  nowMs: number;
+  locale?: string;
+  MapView?: MapComponent;
+  /** The initial status of every permission. */
+  permissionStatus?: PermissionStatus;
+  position?: Coordinates;
+  storage?: KeyValueStorage;
+}
+
+/** Returns the fakes whose calls only reach `log`. */
+function createLoggingFakes(log: OutputLog) {
+  const screenReaderState = createObservableValue(false);
+  const voiceShortcuts = createEmitter();
+  return {
+    crashReporter: {
+      reportError: (error: unknown) =>
+        log.addEntry('error', String((error as Error).stack ?? error)),
+    },
+    links: {
+      onVoiceShortcut: voiceShortcuts.subscribe,
+      openUrl: async (url: string) => log.addEntry('link', url),
+      shareText: async (text: string) => log.addEntry('share', text),
+      emitVoiceShortcut: voiceShortcuts.emit,
+    },
+    notifications: {
+      showAlert: async ({ title, body }: NotificationContent) =>
+        log.addEntry('notification', `${title}: ${body}`),
+    },
+    screenReader: {
+      onEnabledChange: screenReaderState.subscribe,
+      announce: (text: string) => log.addEntry('screenReader', text),
+      moveFocus: () => {},
+      setEnabled: screenReaderState.setValue,
+    },
+    vibration: {
+      vibrate: (pattern: VibrationPattern) =>
+        log.addEntry('phoneVibration', pattern),
+      playSelectionHaptic: () => {},
+    },
+  };
+}
+
+export function createFakePlatform({
+  os,
+  nowMs,
+  locale = 'en-CA',
+  MapView = () => null,
+  permissionStatus = 'granted',
+  position = SAMPLE_START,
+  storage = createMemoryStorage(),
+}: FakePlatformOptions) {
+  const clock = createFakeClock(nowMs);
+  // Subscribed first, so that the app's tick precedes the fix and speech events of the same second.
+  const ticks = createEmitter();
+  clock.onTick(ticks.emit);
+
+  const log = createOutputLog(clock);
+  const visibility = createObservableValue(true);
+  const network = createObservableValue(true);
+  const wakeLock = createObservableValue(false);
+  const permissions = createFakePermissions(os, permissionStatus, log);
+  const phone = { os, clock, log, permissions, isVisible: visibility.getValue };
+  const foregroundService = createFakeForegroundService(phone);
+  const caneLink = createFakeCaneLink({ clock });
+  caneLink.onVibration(({ level, pattern }) =>
+    log.addEntry('caneVibration', `${pattern}, level ${level}`)
+  );
+
+  return {
+    ...createLoggingFakes(log),
+    ...createFakeLocation(phone, foregroundService, {
+      position,
+      headingDeg: SAMPLE_START_HEADING_DEG,
+    }),
+    billing: createFakeBilling({ os }),
+    caneLink,
+    clock,
+    connectivity: {
+      onChange: network.subscribe,
+      isOnline: network.getValue,
+      setOnline: network.setValue,
+    },
+    deviceInfo: createFakeDeviceInfo(os, locale),
+    foregroundService,
+    lifecycle: {
+      isVisible: visibility.getValue,
+      onVisibilityChange: visibility.onChange,
+      setVisible: visibility.setValue,
+    },
+    log,
+    MapView,
+    permissions,
+    secureStorage: createFakeSecureStorage(storage),
+    speechOutput: createFakeSpeechOutput(phone),
+    speechRecognition: createFakeSpeechRecognition(phone, foregroundService),
+    storage,
+    ticker: {
+      start: ticks.subscribe,
+      setWakeLockHeld: wakeLock.setValue,
+      isWakeLockHeld: wakeLock.getValue,
+    },
+  };
+}
+
+export type FakePlatform = ReturnType<typeof createFakePlatform>;

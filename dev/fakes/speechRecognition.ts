@@ -1,0 +1,37 @@
+import type { RecognitionHandlers } from '@shoreline/mobile/src/platform/speech';
+import type { FakeForegroundService } from './foregroundService';
+import type { FakePhone } from './phone';
+
+export function createFakeSpeechRecognition(
+  { os, permissions, isVisible }: FakePhone,
+  foregroundService: FakeForegroundService
+) {
+  let activeHandlers: RecognitionHandlers | null = null;
+
+  return {
+    async start(handlers: RecognitionHandlers): Promise<void> {
+      if (!permissions.isGranted('microphone'))
+        throw new Error('The microphone permission is not granted');
+      if (
+        !isVisible() &&
+        !foregroundService.getTypes().includes('microphone')
+      ) {
+        throw new Error('The microphone cannot start from the background');
+      }
+      activeHandlers = handlers;
+    },
+    async stop(): Promise<void> {
+      activeHandlers = null;
+    },
+
+    isListening: () => activeHandlers !== null,
+    /** Simulates the user speaking and falling silent. As on the phones, only Android reports the end. */
+    emitTranscript(transcript: string): void {
+      activeHandlers?.onPartialTranscript(transcript);
+      if (os === 'android') activeHandlers?.onFinalTranscript(transcript);
+    },
+    emitPartialTranscript: (transcript: string) =>
+      activeHandlers?.onPartialTranscript(transcript),
+    emitError: () => activeHandlers?.onError(),
+  };
+}

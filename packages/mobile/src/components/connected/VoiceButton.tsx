@@ -1,0 +1,31 @@
+import Mic from 'lucide-react-native/icons/mic';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { selectRootFlow } from '../../navigation/selectRootFlow';
+import { selectIsPermissionGranted } from '../../store/permissions/slice';
+import { openVoiceAssistant } from '../../store/voice/thunks';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+
+/** Opens the voice assistant. It is hidden before sign-in and without the microphone permission. */
+export function VoiceButton({ isLarge = false }: { isLarge?: boolean }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isAvailable = useAppSelector(
+    state =>
+      selectRootFlow(state) === 'main' &&
+      selectIsPermissionGranted(state, 'microphone')
+  );
+  if (!isAvailable) return null;
+
+  const props = {
+    icon: Mic,
+    label: t('tabs.voiceButton'),
+    onPress: () => dispatch(openVoiceAssistant()),
+  };
+  return isLarge ? (
+    <Button {...props} variant="accent" size="voice" />
+  ) : (
+    <IconButton {...props} variant="accent" />
+  );
+}

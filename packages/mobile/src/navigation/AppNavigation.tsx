@@ -1,0 +1,48 @@
+// The navigator and what lies above it: the voice overlay and the speech live region.
+
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { SpeechLiveRegion } from '../components/connected/SpeechLiveRegion';
+import { useTheme } from '../context/ThemeContext';
+import { useAppDispatch, useAppSelector } from '../hooks/store';
+import { VoiceOverlay } from '../screens/voice/VoiceOverlay';
+import { selectIsVoiceOpen } from '../store/voice/slice';
+import { openVoiceAssistant } from '../store/voice/thunks';
+import type { Navigator } from './navigator';
+import { RootNavigator } from './RootNavigator';
+
+export function AppNavigation({
+  navigator: { containerRef, runPendingRequest },
+}: {
+  navigator: Navigator;
+}) {
+  const dispatch = useAppDispatch();
+  const isVoiceOpen = useAppSelector(selectIsVoiceOpen);
+  const { isDark } = useTheme();
+
+  return (
+    <NavigationContainer
+      ref={containerRef}
+      onReady={runPendingRequest}
+      theme={isDark ? DarkTheme : DefaultTheme}
+    >
+      <View
+        collapsable={false}
+        onMagicTap={() => dispatch(openVoiceAssistant())}
+        style={styles.fill}
+      >
+        <View aria-hidden={isVoiceOpen} collapsable={false} style={styles.fill}>
+          <RootNavigator />
+        </View>
+        {isVoiceOpen && <VoiceOverlay />}
+        <SpeechLiveRegion />
+      </View>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,3 @@
+export function EnterCodeScreen() {
+  return null;
+}

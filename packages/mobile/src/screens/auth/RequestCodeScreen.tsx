@@ -1,0 +1,3 @@
+export function RequestCodeScreen() {
+  return null;
+}

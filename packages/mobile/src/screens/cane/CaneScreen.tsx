@@ -1,0 +1,3 @@
+export function CaneScreen() {
+  return null;
+}

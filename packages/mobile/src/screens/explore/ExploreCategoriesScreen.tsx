@@ -1,0 +1,3 @@
+export function ExploreCategoriesScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FirstUseScreen() {
+  return null;
+}

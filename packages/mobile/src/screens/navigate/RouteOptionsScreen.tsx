@@ -1,0 +1,3 @@
+export function RouteOptionsScreen() {
+  return null;
+}

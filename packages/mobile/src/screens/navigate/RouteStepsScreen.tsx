@@ -1,0 +1,3 @@
+export function RouteStepsScreen() {
+  return null;
+}

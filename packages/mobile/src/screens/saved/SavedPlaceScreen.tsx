@@ -1,0 +1,3 @@
+export function SavedPlaceScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SavedPlacesScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RoutePreferencesScreen() {
+  return null;
+}

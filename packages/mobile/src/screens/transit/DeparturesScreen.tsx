@@ -1,0 +1,3 @@
+export function DeparturesScreen() {
+  return null;
+}

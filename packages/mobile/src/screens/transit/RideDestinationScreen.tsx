@@ -1,0 +1,3 @@
+export function RideDestinationScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RideTrackingScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TransitStopsScreen() {
+  return null;
+}

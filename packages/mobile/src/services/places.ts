@@ -1,0 +1,40 @@
+import type {
+  Coordinates,
+  LocationDescription,
+  NearbyPlacesResponse,
+  PlaceResult,
+  PlaceSearchResponse,
+} from '@shoreline/shared';
+import type { HttpClient } from './httpClient';
+
+export async function fetchPlaceMatches(
+  http: HttpClient,
+  query: string,
+  { lat, lon }: Coordinates
+): Promise<PlaceSearchResponse> {
+  const { data } = await http.get<PlaceSearchResponse>('/places/search', {
+    params: { q: query, lat, lon },
+  });
+  return data;
+}
+
+export async function fetchNearbyPlaces(
+  http: HttpClient,
+  { lat, lon }: Coordinates,
+  radiusM: number
+): Promise<PlaceResult[]> {
+  const { data } = await http.get<NearbyPlacesResponse>('/places/nearby', {
+    params: { lat, lon, radius: radiusM },
+  });
+  return data.places;
+}
+
+export async function fetchLocationDescription(
+  http: HttpClient,
+  { lat, lon }: Coordinates
+): Promise<LocationDescription> {
+  const { data } = await http.get<LocationDescription>('/places/reverse', {
+    params: { lat, lon },
+  });
+  return data;
+}

@@ -1,0 +1,96 @@
+// Keeps the location watch, compass, wake lock and foreground service in step with the state.
+
+import { getTurnAngleDeg } from '@shoreline/shared';
+import type { Unsubscribe } from '../../platform/system';
+import {
+  compassHeadingChanged,
+  selectIsVisible,
+  tickReceived,
+} from '../device/slice';
+import { selectIsSpeaking } from '../speech/slice';
+import type { ListenerContext } from '../types';
+import { watchState } from '../watchState';
+import {
+  selectForegroundServiceTypes,
+  selectIsTracking,
+  selectLocationMode,
+} from './selectors';
+import { formatServiceNotification } from './serviceNotification';
+
+const MIN_COMPASS_CHANGE_DEG = 4;
+
+/** Runs the compass only while the app is visible: in a pocket, the phone does not point where the user faces. */
+function controlCompass(context: ListenerContext): void {
+  const { dispatch, getState, platform } = context;
+  let stopCompass: Unsubscribe | null = null;
+
+  function handleHeading(headingDeg: number | null): void {
+    const previousDeg = getState().device.compassHeadingDeg;
+    const hasChanged =
+      headingDeg === null || previousDeg === null
+        ? headingDeg !== previousDeg
+        : Math.abs(getTurnAngleDeg(previousDeg, headingDeg)) >=
+          MIN_COMPASS_CHANGE_DEG;
+    if (hasChanged) dispatch(compassHeadingChanged(headingDeg));
+  }
+
+  watchState(context, selectIsVisible, isVisible => {
+    stopCompass?.();
+    handleHeading(null);
+    stopCompass = isVisible ? platform.compass.start(handleHeading) : null;
+  });
+}
+
+function controlForegroundService(context: ListenerContext): void {
+  const { getState, platform, startListening, t } = context;
+  const { crashReporter, foregroundService } = platform;
+  let service: { typesKey: string; notificationJson: string } | null = null;
+
+  // Android lets the service start, or change its types, only while the app is visible.
+  watchState(
+    context,
+    state =>
+      selectIsVisible(state) ? selectForegroundServiceTypes(state).join() : '',
+    typesKey => {
+      if (typesKey === '' || typesKey === service?.typesKey) return;
+      const notification = formatServiceNotification(getState(), t);
+      service = { typesKey, notificationJson: JSON.stringify(notification) };
+      foregroundService
+        .start(selectForegroundServiceTypes(getState()), notification)
+        .catch(error => {
+          service = null;
+          crashReporter.reportError(error);
+        });
+    }
+  );
+
+  startListening({
+    actionCreator: tickReceived,
+    effect: async () => {
+      if (!service) return;
+      const state = getState();
+      if (selectForegroundServiceTypes(state).length === 0) {
+        // Without the service, Android mutes the arrival announcement.
+        if (selectIsSpeaking(state)) return;
+        service = null;
+        await foregroundService.stop();
+        return;
+      }
+      const notification = formatServiceNotification(state, t);
+      const notificationJson = JSON.stringify(notification);
+      if (notificationJson === service.notificationJson) return;
+      service.notificationJson = notificationJson;
+      await foregroundService.updateNotification(notification);
+    },
+  });
+}
+
+export function startBackgroundListeners(context: ListenerContext): void {
+  const { location, ticker } = context.platform;
+  watchState(context, selectLocationMode, mode => location.setMode(mode));
+  watchState(context, selectIsTracking, isTracking =>
+    ticker.setWakeLockHeld(isTracking)
+  );
+  controlCompass(context);
+  controlForegroundService(context);
+}

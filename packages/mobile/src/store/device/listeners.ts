@@ -1,0 +1,61 @@
+// Turns device events into actions.
+
+import { selectLocationMode } from '../background/selectors';
+import { STORAGE_FLUSH_INTERVAL_MS } from '../persistence';
+import type { ListenerContext } from '../types';
+import {
+  connectivityChanged,
+  fixReceived,
+  screenReaderChanged,
+  selectNowMs,
+  tickReceived,
+  visibilityChanged,
+} from './slice';
+
+const LATE_TICK_THRESHOLD_MS = 1500;
+
+export function startDeviceListeners({
+  dispatch,
+  flushStorage,
+  getState,
+  platform,
+  scheduler,
+}: ListenerContext): void {
+  let lastFlushAtMs = platform.clock.getNowMs();
+
+  function handleTick(): void {
+    const nowMs = platform.clock.getNowMs();
+    dispatch(tickReceived(nowMs));
+    scheduler.runDueTimers();
+    // redux-persist writes on a JavaScript timer, which stalls on a locked phone.
+    if (Math.abs(nowMs - lastFlushAtMs) >= STORAGE_FLUSH_INTERVAL_MS) {
+      lastFlushAtMs = nowMs;
+      void flushStorage();
+    }
+  }
+
+  handleTick();
+  dispatch(visibilityChanged(platform.lifecycle.isVisible()));
+  platform.ticker.start(handleTick);
+  platform.lifecycle.onVisibilityChange(isVisible => {
+    handleTick();
+    dispatch(visibilityChanged(isVisible));
+    void flushStorage();
+  });
+  platform.location.onFix(fix => {
+    if (
+      platform.clock.getNowMs() - selectNowMs(getState()) >
+      LATE_TICK_THRESHOLD_MS
+    )
+      handleTick();
+    // A standby fix can be hundreds of meters out.
+    if (selectLocationMode(getState()) === 'navigation')
+      dispatch(fixReceived(fix));
+  });
+  platform.connectivity.onChange(isOnline =>
+    dispatch(connectivityChanged(isOnline))
+  );
+  platform.screenReader.onEnabledChange(isEnabled =>
+    dispatch(screenReaderChanged(isEnabled))
+  );
+}

@@ -1,0 +1,103 @@
+// A journey is a sequence of walk and ride legs. Guidance and ride tracking each run one leg.
+
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Leg, Place } from '@shoreline/shared';
+import type { Persistence } from '../persistence';
+import type { RootState } from '../types';
+
+export interface WalkTotals {
+  walkedDistanceM: number;
+  crossingCount: number;
+}
+
+export interface JourneyPlan {
+  /** Null for a ride that was started from a departure. */
+  destination: Place | null;
+  legs: Leg[];
+}
+
+interface JourneyState extends JourneyPlan, WalkTotals {
+  /** `interrupted` follows an app restart, until the user resumes or ends the journey. */
+  status: 'idle' | 'active' | 'interrupted' | 'arrived';
+  legIndex: number;
+  startedAtMs: number;
+  arrivedAtMs: number;
+}
+
+const initialState: JourneyState = {
+  status: 'idle',
+  destination: null,
+  legs: [],
+  legIndex: 0,
+  startedAtMs: 0,
+  arrivedAtMs: 0,
+  walkedDistanceM: 0,
+  crossingCount: 0,
+};
+
+export const journeyPersistence: Persistence<JourneyState> = {
+  version: 1,
+  fields: [
+    'status',
+    'destination',
+    'legs',
+    'legIndex',
+    'startedAtMs',
+    'walkedDistanceM',
+    'crossingCount',
+  ],
+};
+
+export const journeySlice = createSlice({
+  name: 'journey',
+  initialState,
+  reducers: {
+    journeyStarted(
+      _state,
+      { payload }: PayloadAction<JourneyPlan & { startedAtMs: number }>
+    ) {
+      return { ...initialState, ...payload, status: 'active' };
+    },
+    walkCompleted(state, { payload }: PayloadAction<WalkTotals>) {
+      state.walkedDistanceM += payload.walkedDistanceM;
+      state.crossingCount += payload.crossingCount;
+    },
+    legAdvanced(state) {
+      state.legIndex += 1;
+    },
+    journeyArrived(state, { payload: arrivedAtMs }: PayloadAction<number>) {
+      state.status = 'arrived';
+      state.arrivedAtMs = arrivedAtMs;
+    },
+    journeyInterrupted(state) {
+      state.status = 'interrupted';
+    },
+    journeyResumed(state) {
+      state.status = 'active';
+    },
+    journeyClosed: () => initialState,
+  },
+});
+
+export const {
+  journeyArrived,
+  journeyClosed,
+  journeyInterrupted,
+  journeyResumed,
+  journeyStarted,
+  legAdvanced,
+  walkCompleted,
+} = journeySlice.actions;
+
+export const selectJourney = (state: RootState) => state.journey;
+export const selectJourneyStatus = (state: RootState) => state.journey.status;
+export const selectIsJourneyActive = (state: RootState) =>
+  state.journey.status === 'active';
+
+export function selectCurrentLeg({ journey }: RootState): Leg | null {
+  return journey.legs[journey.legIndex] ?? null;
+}
+
+export function selectNextLeg({ journey }: RootState): Leg | null {
+  return journey.legs[journey.legIndex + 1] ?? null;
+}

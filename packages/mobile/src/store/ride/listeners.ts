@@ -1,0 +1,3 @@
+import type { ListenerContext } from '../types';
+
+export function startRideListeners(_context: ListenerContext): void {}

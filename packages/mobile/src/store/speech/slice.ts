@@ -1,0 +1,58 @@
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import { INITIAL_SPEECH_QUEUE } from '../../domain/speech/speechQueue';
+import type {
+  SpeechOutcome,
+  SpeechQueueState,
+  Utterance,
+} from '../../domain/speech/types';
+import type { RootState } from '../types';
+
+interface SpeechState {
+  queue: SpeechQueueState;
+  lastUtterance: Utterance | null;
+  /** What the Android live region shows. */
+  liveRegionUtterance: Utterance | null;
+}
+
+const initialState: SpeechState = {
+  queue: INITIAL_SPEECH_QUEUE,
+  lastUtterance: null,
+  liveRegionUtterance: null,
+};
+
+export const speechSlice = createSlice({
+  name: 'speech',
+  initialState,
+  reducers: {
+    speechQueueChanged(state, { payload }: PayloadAction<SpeechQueueState>) {
+      state.queue = payload;
+    },
+    utteranceStarted(state, { payload }: PayloadAction<Utterance>) {
+      state.lastUtterance = payload;
+    },
+    liveRegionChanged(state, { payload }: PayloadAction<Utterance>) {
+      state.liveRegionUtterance = payload;
+    },
+  },
+});
+
+export const { liveRegionChanged, speechQueueChanged, utteranceStarted } =
+  speechSlice.actions;
+
+/** Dispatched exactly once for each request. */
+export const utteranceEnded = createAction<{
+  utterance: Utterance;
+  outcome: SpeechOutcome;
+}>('speech/utteranceEnded');
+
+export const selectSpeechQueue = (state: RootState) => state.speech.queue;
+export const selectIsSpeaking = (state: RootState) =>
+  state.speech.queue.current !== null;
+export const selectLastUtterance = (state: RootState) =>
+  state.speech.lastUtterance;
+export const selectLiveRegionUtterance = (state: RootState) =>
+  state.speech.liveRegionUtterance;

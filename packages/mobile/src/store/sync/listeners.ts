@@ -1,0 +1,3 @@
+import type { ListenerContext } from '../types';
+
+export function startSyncListeners(_context: ListenerContext): void {}

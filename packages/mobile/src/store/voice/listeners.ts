@@ -1,0 +1,3 @@
+import type { ListenerContext } from '../types';
+
+export function startVoiceListeners(_context: ListenerContext): void {}

@@ -1,0 +1,5 @@
+import type { AppThunk } from '../types';
+
+export function openVoiceAssistant(): AppThunk {
+  return () => {};
+}

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+import { speakCurrentLocation } from '../../src/store/address/thunks';
+import { selectIsSignedIn } from '../../src/store/session/slice';
+import {
+  accountSettingsChanged,
+  selectAccountSettings,
+} from '../../src/store/settings/slice';
+import { setUpTestApi } from '../testApp';
+
+const { launchApp } = setUpTestApi();
+
+describe('session', () => {
+  it('shows the tabs after a restart without a new sign-in', async () => {
+    const app = await launchApp();
+    await app.advanceSeconds(5);
+
+    await app.restartApp();
+
+    expect(await screen.findByLabelText('Transit')).toBeOnTheScreen();
+  });
+
+  it('stores the token only in the keychain', async () => {
+    const app = await launchApp({ isRendered: false });
+    await app.runtime.flushStorage();
+
+    const token = String(app.runtime.tokenStore.getToken());
+    const keysWithToken = Object.entries(app.getStoredItems())
+      .filter(([, value]) => value.includes(token))
+      .map(([key]) => key);
+
+    expect(keysWithToken).toEqual(['keychain:token']);
+  });
+
+  it('discards a keychain token that outlived an uninstall', async () => {
+    const app = await launchApp({
+      isRendered: false,
+      isSignedIn: false,
+      storedItems: { 'keychain:token': 'stale' },
+    });
+
+    expect(await app.platform.secureStorage.getToken()).toBeNull();
+  });
+
+  it('signs out when the server rejects the token', async () => {
+    const app = await launchApp({ isRendered: false });
+    await app.runtime.http.post('/auth/sign-out');
+
+    await app.dispatch(speakCurrentLocation());
+
+    expect(selectIsSignedIn(app.getState())).toBe(false);
+    expect(await app.platform.secureStorage.getToken()).toBeNull();
+  });
+});
+
+describe('persistence', () => {
+  it('keeps a setting across a restart', async () => {
+    const app = await launchApp({ isRendered: false });
+    app.dispatch(accountSettingsChanged({ units: 'imperial' }));
+    await app.advanceSeconds(5);
+
+    const restartedApp = await app.restartApp();
+
+    expect(selectAccountSettings(restartedApp.getState()).units).toBe(
+      'imperial'
+    );
+  });
+});
