@@ -1,6 +1,59 @@
-import type { Endpoint } from '../http/endpoint';
+import {
+  coordinatesQuerySchema,
+  departuresParamsSchema,
+  departuresQuerySchema,
+  departuresResponseSchema,
+  transitAgenciesResponseSchema,
+  transitStopsQuerySchema,
+  transitStopsResponseSchema,
+  tripParamsSchema,
+  tripSchema,
+} from '@shoreline/shared';
+import { defineEndpoint, type Endpoint } from '../http/endpoint';
 import type { Services } from '../services/createServices';
 
-export function createTransitEndpoints(_services: Services): Endpoint[] {
-  return [];
+export function createTransitEndpoints({ transit }: Services): Endpoint[] {
+  return [
+    defineEndpoint(
+      {
+        method: 'get',
+        path: '/transit/stops',
+        summary: 'List the stops and stations within a radius, nearest first',
+        query: transitStopsQuerySchema,
+        response: transitStopsResponseSchema,
+      },
+      ({ query }) => transit.findStops(query, query.radius)
+    ),
+    defineEndpoint(
+      {
+        method: 'get',
+        path: '/transit/stops/:gtfsId/departures',
+        summary: 'List the next departures from a stop or station',
+        params: departuresParamsSchema,
+        query: departuresQuerySchema,
+        response: departuresResponseSchema,
+      },
+      ({ params, query }) => transit.findDepartures(params.gtfsId, query)
+    ),
+    defineEndpoint(
+      {
+        method: 'get',
+        path: '/transit/trips/:tripId',
+        summary: 'Get the calls, vehicle position and alerts of a trip',
+        params: tripParamsSchema,
+        response: tripSchema,
+      },
+      ({ params }) => transit.getTrip(params.tripId)
+    ),
+    defineEndpoint(
+      {
+        method: 'get',
+        path: '/transit/agencies',
+        summary: 'List the agencies whose data covers a point',
+        query: coordinatesQuerySchema,
+        response: transitAgenciesResponseSchema,
+      },
+      async ({ query }) => ({ agencies: await transit.listAgencies(query) })
+    ),
+  ];
 }

@@ -1,5 +1,16 @@
 import { z } from 'zod';
-import { coordinatesSchema, timestampSchema } from './primitives';
+import {
+  coordinatesQuerySchema,
+  coordinatesSchema,
+  createQueryNumberSchema,
+  createTextSchema,
+  timestampSchema,
+} from './primitives';
+
+const MAX_STOP_RADIUS_M = 2000;
+const MAX_DEPARTURE_COUNT = 100;
+const MAX_TRANSIT_ID_LENGTH = 500;
+const MAX_LINE_QUERY_LENGTH = 100;
 
 export const transitModeSchema = z.enum([
   'bus',
@@ -26,10 +37,16 @@ export const transitStopSchema = coordinatesSchema.extend({
   distanceM: z.int(),
   mode: transitModeSchema,
   lines: z.array(transitLineSchema),
-  /** The most frequent headsigns, which distinguish two stops of one name. */
+  /** The most frequent headsigns, which distinguish two stops of one name. Empty when the stop is drop-off only. */
   headsigns: z.array(z.string()),
 });
 export type TransitStop = z.infer<typeof transitStopSchema>;
+
+export const transitStopsQuerySchema = coordinatesQuerySchema.extend({
+  radius: createQueryNumberSchema(
+    z.number().positive().max(MAX_STOP_RADIUS_M)
+  ).default(500),
+});
 
 export const transitStopsResponseSchema = z.object({
   stops: z.array(transitStopSchema),
@@ -47,7 +64,7 @@ export type ServiceAlert = z.infer<typeof serviceAlertSchema>;
 export const departureSchema = transitLineSchema.extend({
   /** The `gtfsId` of the stop or platform. */
   stopId: z.string(),
-  /** Opaque id of one run of a trip on one service date. */
+  /** Identifies one run of a trip: `FEED:TRIP_ID:YYYYMMDD`, with a suffix when the trip is frequency-based. */
   tripId: z.string(),
   stopSequence: z.int(),
   headsign: z.string(),
@@ -59,6 +76,21 @@ export const departureSchema = transitLineSchema.extend({
   isCancelled: z.boolean(),
 });
 export type Departure = z.infer<typeof departureSchema>;
+
+const transitIdSchema = createTextSchema(MAX_TRANSIT_ID_LENGTH).min(1);
+
+export const departuresParamsSchema = z.object({ gtfsId: transitIdSchema });
+
+export const departuresQuerySchema = z.object({
+  limit: createQueryNumberSchema(
+    z.int().min(1).max(MAX_DEPARTURE_COUNT)
+  ).default(10),
+  /** Defaults to the current time. */
+  from: timestampSchema.optional(),
+  /** A line name as typed or spoken, for example "14", "bus 14" or "red". */
+  line: createTextSchema(MAX_LINE_QUERY_LENGTH).optional(),
+});
+export type DeparturesQuery = z.infer<typeof departuresQuerySchema>;
 
 export const departuresResponseSchema = z.object({
   departures: z.array(departureSchema),
@@ -90,11 +122,14 @@ export const vehiclePositionSchema = coordinatesSchema.extend({
 });
 export type VehiclePosition = z.infer<typeof vehiclePositionSchema>;
 
+export const tripParamsSchema = z.object({ tripId: transitIdSchema });
+
 /** The response of `GET /transit/trips/{tripId}`. */
 export const tripSchema = transitLineSchema.extend({
   tripId: z.string(),
   headsign: z.string(),
   isCancelled: z.boolean(),
+  /** A trip that exists only in the realtime feed omits the calls that it has passed. */
   calls: z.array(stopCallSchema),
   vehicle: vehiclePositionSchema.nullable(),
   alerts: z.array(serviceAlertSchema),
@@ -107,5 +142,22 @@ export const rideLegSchema = z.object({
   trip: tripSchema,
   fromStopSequence: z.int(),
   toStopSequence: z.int(),
+  /** The station entrance at which the preceding walk ends, when it has a name. */
+  entranceName: z.string().optional(),
+  /** The station exit at which the following walk starts, when it has a name. */
+  exitName: z.string().optional(),
 });
 export type RideLeg = z.infer<typeof rideLegSchema>;
+
+export const transitAgencySchema = z.object({
+  name: z.string(),
+  url: z.string(),
+});
+export type TransitAgency = z.infer<typeof transitAgencySchema>;
+
+export const transitAgenciesResponseSchema = z.object({
+  agencies: z.array(transitAgencySchema),
+});
+export type TransitAgenciesResponse = z.infer<
+  typeof transitAgenciesResponseSchema
+>;

@@ -1,1 +1,62 @@
-export type TransitTables = object;
+import type { Generated, JSONColumnType } from 'kysely';
+import type {
+  AgencyRecord,
+  CallRecord,
+  PathwayAccess,
+  RealtimeConfig,
+  StopRecord,
+  TimingRecord,
+  TransferRule,
+} from '../../services/transit/feedRecords';
+
+export interface TransitTables {
+  transit_feeds: {
+    id: Generated<number>;
+    region_id: number;
+    name: string;
+    time_zone: string;
+    last_service_day: number;
+    agencies: JSONColumnType<AgencyRecord[]>;
+    realtime_config: JSONColumnType<RealtimeConfig>;
+  };
+  transit_stops: {
+    feed_id: number;
+    id: string;
+    kind: StopRecord['kind'];
+    name: string;
+    lat: number;
+    lon: number;
+    parent_id: string | null;
+    platform_code: string | null;
+    is_step_free: boolean;
+    pathway_access: JSONColumnType<PathwayAccess | null>;
+    transfer_rules: JSONColumnType<TransferRule[]>;
+  };
+  transit_routes: {
+    feed_id: number;
+    id: string;
+    agency_id: string;
+    short_name: string;
+    long_name: string;
+    route_type: number;
+    color: string | null;
+  };
+  transit_calendars: {
+    feed_id: number;
+    id: string;
+    weekday_mask: number;
+    start_day: number;
+    end_day: number;
+    added_days: JSONColumnType<number[]>;
+    removed_days: JSONColumnType<number[]>;
+  };
+  transit_patterns: {
+    feed_id: number;
+    index: number;
+    route_id: string;
+    direction_id: number | null;
+    headsign: string;
+    calls: JSONColumnType<CallRecord[]>;
+    timings: JSONColumnType<TimingRecord[]>;
+  };
+}

@@ -1,3 +1,135 @@
-export function createTransitService(_dependencies: object) {
-  return {};
+import type {
+  Coordinates,
+  DeparturesQuery,
+  DeparturesResponse,
+  Place,
+  Route,
+  TransitAgency,
+  TransitStopsResponse,
+  Trip,
+} from '@shoreline/shared';
+import type { Logger } from 'pino';
+import { ApiError } from '../../ApiError';
+import type { Clock } from '../../clock';
+import type { Database } from '../../db/database';
+import { containsCoordinates } from '../regions/boundingBox';
+import type { RegionService } from '../regions/regionService';
+import type { Region } from '../regions/types';
+import type { RouteDestination, RoutingService } from '../routing/types';
+import { toStopPlace, toTransitStop } from './describeStop';
+import { describeTrip, findRun } from './describeTrip';
+import { listDepartures } from './listDepartures';
+import { createNetworkStore } from './network/networkStore';
+import { planRoute } from './planning/planRoute';
+import type { TransitRouteQuery } from './planning/types';
+import { createRealtimeCache } from './realtime/realtimeCache';
+import { isFeedExpired } from './serviceDays';
+import { toStopDestination } from './stationAccess';
+
+interface TransitDependencies {
+  db: Database;
+  clock: Clock;
+  logger: Logger;
+  regions: RegionService;
+  routing: Pick<RoutingService, 'findWalkingRoutes'>;
 }
+
+export function createTransitService(dependencies: TransitDependencies) {
+  const { db, clock, logger, regions, routing } = dependencies;
+  const networks = createNetworkStore(db, regions);
+  const getRealtimeState = createRealtimeCache(clock, logger);
+
+  /** Returns `timestamp`, or else the current time, in epoch seconds. */
+  function getTimeSec(timestamp?: string): number {
+    const timeMs = timestamp ? Date.parse(timestamp) : clock.getNowMs();
+    return Math.floor(timeMs / 1000);
+  }
+
+  async function findStops(
+    center: Coordinates,
+    radiusM: number
+  ): Promise<TransitStopsResponse> {
+    const network = await networks.requireNetwork(center);
+    const nearbyStops = network.findNearbyStations(center, radiusM);
+    const feeds =
+      nearbyStops.length > 0
+        ? nearbyStops.map(stop => stop.feed)
+        : network.feeds;
+    return {
+      stops: nearbyStops.map(stop => toTransitStop(stop, center)),
+      isTimetableExpired: feeds.some(feed => isFeedExpired(feed, getTimeSec())),
+    };
+  }
+
+  async function findDepartures(
+    gtfsId: string,
+    { from, limit, line }: DeparturesQuery
+  ): Promise<DeparturesResponse> {
+    const stop = await networks.findStop(gtfsId);
+    if (!stop) throw new ApiError('not_found', `Unknown gtfsId "${gtfsId}"`);
+    const realtime = await getRealtimeState(stop.feed);
+    const fromSec = getTimeSec(from);
+    return listDepartures(stop, realtime, { fromSec, limit, line });
+  }
+
+  async function getTrip(tripId: string): Promise<Trip> {
+    const feed = await networks.findFeed(tripId);
+    if (feed) {
+      const realtime = await getRealtimeState(feed);
+      const run = findRun(feed, tripId, realtime);
+      if (run) return describeTrip(run, realtime);
+    }
+    throw new ApiError('not_found', `Unknown tripId "${tripId}"`);
+  }
+
+  async function listAgencies(point: Coordinates): Promise<TransitAgency[]> {
+    const { feeds } = await networks.requireNetwork(point);
+    const agencyByName = new Map(
+      feeds
+        .flatMap(feed => feed.agencies)
+        .map(({ name, url }) => [name, { name, url }])
+    );
+    return [...agencyByName.values()];
+  }
+
+  /** Returns a place for each station or stop inside the bounds of `region`. */
+  async function listStopPlaces(region: Region): Promise<Place[]> {
+    const { stations } = await networks.getNetwork(region);
+    return stations
+      .filter(station => containsCoordinates(region.bounds, station))
+      .map(toStopPlace);
+  }
+
+  async function findStopDestination(
+    gtfsId: string
+  ): Promise<RouteDestination | null> {
+    const stop = await networks.findStop(gtfsId);
+    return stop ? toStopDestination(stop) : null;
+  }
+
+  /** Returns null unless a journey saves time or much walking over `query.walkingRoute`. */
+  async function findTransitRoute(
+    query: TransitRouteQuery
+  ): Promise<Route | null> {
+    const network = await networks.findNetwork(query.origin);
+    if (!network) return null;
+    const departSec = getTimeSec(query.departAt);
+    const profile = query.walkingRoute?.profile ?? 'easiest_crossings';
+    return planRoute(
+      { ...query, departSec, profile },
+      { network, routing, getRealtimeState }
+    );
+  }
+
+  return {
+    findStops,
+    findDepartures,
+    getTrip,
+    listAgencies,
+    listStopPlaces,
+    findStopDestination,
+    findTransitRoute,
+  };
+}
+
+export type TransitService = ReturnType<typeof createTransitService>;

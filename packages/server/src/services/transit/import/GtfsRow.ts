@@ -1,0 +1,89 @@
+import { RegionImportError } from '../../regions/types';
+import { parseServiceDay, parseTimeSec } from '../serviceDays';
+
+const MAX_INTEGER = 2 ** 31 - 1;
+
+export function createLineError(
+  fileName: string,
+  lineNumber: number,
+  message: string
+): RegionImportError {
+  return new RegionImportError(`${fileName} line ${lineNumber}: ${message}`);
+}
+
+/** One record of a GTFS file. A getter throws an error that names the file, line, column and value. */
+export class GtfsRow {
+  constructor(
+    readonly fileName: string,
+    readonly lineNumber: number,
+    private readonly indexByColumn: Map<string, number>,
+    private readonly fields: string[]
+  ) {}
+
+  createError(message: string): RegionImportError {
+    return createLineError(this.fileName, this.lineNumber, message);
+  }
+
+  /** Returns an empty string for an absent column. */
+  getText(column: string): string {
+    const index = this.indexByColumn.get(column);
+    return index === undefined ? '' : (this.fields[index] ?? '').trim();
+  }
+
+  /** Returns text for display, with each run of whitespace as one space. */
+  getName(column: string): string {
+    return this.getText(column).replace(/\s+/g, ' ').normalize();
+  }
+
+  getRequiredText(column: string): string {
+    const text = this.getText(column);
+    if (!text) throw this.createError(`${column} is empty`);
+    return text;
+  }
+
+  getNumber(column: string, min: number, max: number): number {
+    const value = Number(this.getRequiredText(column));
+    if (value >= min && value <= max) return value;
+    throw this.createValueError(column, `a number from ${min} to ${max}`);
+  }
+
+  getInteger(column: string, min = 0, max = MAX_INTEGER): number {
+    const value = this.getNumber(column, min, max);
+    if (Number.isInteger(value)) return value;
+    throw this.createValueError(column, 'an integer');
+  }
+
+  getOptionalInteger(column: string): number | null {
+    return this.getText(column) ? this.getInteger(column) : null;
+  }
+
+  getDay(column: string): number {
+    const day = parseServiceDay(this.getRequiredText(column));
+    if (day === null) throw this.createValueError(column, 'a date (YYYYMMDD)');
+    return day;
+  }
+
+  getTimeSec(column: string): number {
+    const timeSec = parseTimeSec(this.getRequiredText(column));
+    if (timeSec !== null) return timeSec;
+    throw this.createValueError(column, 'a time (HH:MM:SS)');
+  }
+
+  getOptionalTimeSec(column: string): number | null {
+    return this.getText(column) ? this.getTimeSec(column) : null;
+  }
+
+  /** Returns the value that the foreign key in `column` refers to. */
+  getReference<Value>(column: string, valueById: Map<string, Value>): Value {
+    const id = this.getRequiredText(column);
+    const value = valueById.get(id);
+    if (value !== undefined) return value;
+    throw this.createError(`unknown ${column} "${id}"`);
+  }
+
+  private createValueError(column: string, expected: string) {
+    return this.createError(
+      `${column} "${this.getText(column)}" is not ${expected}`
+    );
+  }
+}

@@ -1,0 +1,111 @@
+import { isDeepStrictEqual } from 'node:util';
+import { getDistanceM } from '@shoreline/shared';
+import type { StopRecord } from '../feedRecords';
+import { DAY_SEC } from '../serviceDays';
+import type { GtfsArchive } from './GtfsArchive';
+import { createLineError } from './GtfsRow';
+import { STOP_TIMES_FILE } from './readStopTimes';
+import { BLANK_TIME, type StopTime } from './StopTimeStore';
+
+function hasTime(stopTime: StopTime): boolean {
+  return stopTime.arrivalSec !== BLANK_TIME;
+}
+
+function removeRepeatedRows(stopTimes: StopTime[]): StopTime[] {
+  return stopTimes.filter((stopTime, index) => {
+    const { lineNumber, stopSequence } = stopTime;
+    if (index === 0) return true;
+    const previous = stopTimes[index - 1];
+    if (previous.stopSequence !== stopSequence) return true;
+    if (isDeepStrictEqual({ ...previous, lineNumber }, stopTime)) return false;
+    throw createLineError(
+      STOP_TIMES_FILE.name,
+      lineNumber,
+      `duplicate stop_sequence ${stopSequence}, first used on line ${previous.lineNumber}`
+    );
+  });
+}
+
+/** A blank time can be interpolated only between two timed calls. */
+function removeUntimedEnds(stopTimes: StopTime[], archive: GtfsArchive) {
+  const firstIndex = stopTimes.findIndex(hasTime);
+  const lastIndex = stopTimes.findLastIndex(hasTime);
+  return stopTimes.filter(({ lineNumber }, index) => {
+    if (index >= firstIndex && index <= lastIndex) return true;
+    archive.addWarning(
+      STOP_TIMES_FILE.name,
+      lineNumber,
+      'a call at the start or end of a trip has no time and is omitted'
+    );
+    return false;
+  });
+}
+
+/** Some feeds write 00:10:00 for 24:10:00, and some have times that decrease slightly. */
+function makeTimesMonotonic(stopTimes: StopTime[], archive: GtfsArchive): void {
+  let latestSec = 0;
+
+  function advanceTime(timeSec: number, lineNumber: number): number {
+    const hasWrapped = latestSec - timeSec > DAY_SEC / 2;
+    const unwrappedSec = hasWrapped ? timeSec + DAY_SEC : timeSec;
+    if (unwrappedSec < latestSec) {
+      archive.addWarning(
+        STOP_TIMES_FILE.name,
+        lineNumber,
+        "a time precedes the trip's previous time, which replaces it"
+      );
+    }
+    latestSec = Math.max(latestSec, unwrappedSec);
+    return latestSec;
+  }
+
+  for (const stopTime of stopTimes.filter(hasTime)) {
+    const { arrivalSec, departureSec, lineNumber } = stopTime;
+    stopTime.arrivalSec = advanceTime(arrivalSec, lineNumber);
+    stopTime.departureSec = advanceTime(departureSec, lineNumber);
+  }
+}
+
+/** Sets the times between the two ends of `span` in proportion to the distance between its stops. */
+function interpolateSpan(
+  span: StopTime[],
+  stopById: Map<string, StopRecord>
+): void {
+  const stops = span.flatMap(({ stopId }) => stopById.get(stopId) ?? []);
+  const lastIndex = span.length - 1;
+  const offsetsM = [0];
+  for (let index = 0; index < lastIndex; index++) {
+    offsetsM.push(
+      offsetsM[index] + getDistanceM(stops[index], stops[index + 1])
+    );
+  }
+  const lengthM = offsetsM[lastIndex];
+  const startSec = span[0].departureSec;
+  const durationSec = span[lastIndex].arrivalSec - startSec;
+  for (let index = 1; index < lastIndex; index++) {
+    const fraction =
+      lengthM > 0 ? offsetsM[index] / lengthM : index / lastIndex;
+    const timeSec = startSec + Math.round(durationSec * fraction);
+    span[index].arrivalSec = timeSec;
+    span[index].departureSec = timeSec;
+  }
+}
+
+/** Returns the calls of one trip with unique sequences and complete, non-decreasing times. */
+export function normalizeStopTimes(
+  sortedRows: StopTime[],
+  stopById: Map<string, StopRecord>,
+  archive: GtfsArchive
+): StopTime[] {
+  const stopTimes = removeUntimedEnds(removeRepeatedRows(sortedRows), archive);
+  makeTimesMonotonic(stopTimes, archive);
+  let spanStartIndex = 0;
+  stopTimes.forEach((stopTime, index) => {
+    if (!hasTime(stopTime)) return;
+    if (index - spanStartIndex > 1) {
+      interpolateSpan(stopTimes.slice(spanStartIndex, index + 1), stopById);
+    }
+    spanStartIndex = index;
+  });
+  return stopTimes;
+}

@@ -1,0 +1,38 @@
+import { IANAZone } from 'luxon';
+import { RegionImportError } from '../../regions/types';
+import type { AgencyRecord } from '../feedRecords';
+import type { GtfsArchive, GtfsFile } from './GtfsArchive';
+
+const AGENCY_FILE: GtfsFile = {
+  name: 'agency.txt',
+  requiredColumns: ['agency_name', 'agency_timezone'],
+};
+
+/** GTFS requires all agencies of a feed to have one time zone, which applies to every stop time. */
+export async function readAgencies(archive: GtfsArchive) {
+  const agencies: AgencyRecord[] = [];
+  let timeZone = '';
+  await archive.readRows(AGENCY_FILE, row => {
+    const agencyTimeZone = row.getRequiredText('agency_timezone');
+    if (!IANAZone.isValidZone(agencyTimeZone)) {
+      throw row.createError(`unknown agency_timezone "${agencyTimeZone}"`);
+    }
+    timeZone ||= agencyTimeZone;
+    if (agencyTimeZone !== timeZone) {
+      archive.addWarning(
+        row.fileName,
+        row.lineNumber,
+        `agency_timezone differs from the first agency's; all times are read in ${timeZone}`
+      );
+    }
+    agencies.push({
+      id: row.getText('agency_id'),
+      name: row.getName('agency_name'),
+      url: row.getText('agency_url'),
+    });
+  });
+  if (agencies.length === 0) {
+    throw new RegionImportError('agency.txt has no rows');
+  }
+  return { agencies, timeZone };
+}

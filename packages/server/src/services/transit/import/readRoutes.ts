@@ -1,0 +1,26 @@
+import type { RouteRecord } from '../feedRecords';
+import type { GtfsArchive, GtfsFile } from './GtfsArchive';
+
+const ROUTES_FILE: GtfsFile = {
+  name: 'routes.txt',
+  requiredColumns: ['route_id', 'route_type'],
+};
+
+function parseColor(text: string): string | null {
+  const match = /^#?([0-9a-f]{6})$/i.exec(text);
+  return match && `#${match[1].toUpperCase()}`;
+}
+
+export function readRoutes(
+  archive: GtfsArchive,
+  defaultAgencyId: string
+): Promise<Map<string, RouteRecord>> {
+  return archive.readRecords(ROUTES_FILE, row => ({
+    id: row.getRequiredText('route_id'),
+    agencyId: row.getText('agency_id') || defaultAgencyId,
+    shortName: row.getName('route_short_name'),
+    longName: row.getName('route_long_name'),
+    routeType: row.getInteger('route_type'),
+    color: parseColor(row.getText('route_color')),
+  }));
+}

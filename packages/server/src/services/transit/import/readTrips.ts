@@ -1,0 +1,84 @@
+import type { CalendarRecord, RouteRecord } from '../feedRecords';
+import { DAY_SEC } from '../serviceDays';
+import type { GtfsArchive, GtfsFile } from './GtfsArchive';
+import type { GtfsRow } from './GtfsRow';
+
+const TRIPS_FILE: GtfsFile = {
+  name: 'trips.txt',
+  requiredColumns: ['trip_id', 'route_id', 'service_id'],
+};
+const FREQUENCIES_FILE: GtfsFile = {
+  name: 'frequencies.txt',
+  requiredColumns: ['trip_id', 'start_time', 'end_time', 'headway_secs'],
+  isOptional: true,
+};
+const MAX_FREQUENCY_START_COUNT = 2_000_000;
+
+export interface TripRecord {
+  id: string;
+  routeId: string;
+  serviceId: string;
+  directionId: number | null;
+  headsign: string;
+  /** The start times that frequencies.txt generates, which replace the trip's own. */
+  frequencyStartOffsetsSec: Set<number> | null;
+}
+
+/** `end_time` is exclusive. */
+function listStartOffsetsSec(row: GtfsRow): number[] {
+  const startSec = row.getTimeSec('start_time');
+  const endSec = row.getTimeSec('end_time');
+  const headwaySec = row.getInteger('headway_secs', 1);
+  const durationSec = endSec - startSec + (endSec < startSec ? DAY_SEC : 0);
+  return Array.from(
+    { length: Math.max(1, Math.ceil(durationSec / headwaySec)) },
+    (_value, index) => startSec + index * headwaySec
+  );
+}
+
+function addFrequencies(
+  archive: GtfsArchive,
+  tripById: Map<string, TripRecord>
+): Promise<void> {
+  let startCount = 0;
+  return archive.readRows(FREQUENCIES_FILE, row => {
+    const trip = row.getReference('trip_id', tripById);
+    trip.frequencyStartOffsetsSec ??= new Set();
+    for (const startOffsetSec of listStartOffsetsSec(row)) {
+      trip.frequencyStartOffsetsSec.add(startOffsetSec);
+      startCount++;
+    }
+    if (startCount > MAX_FREQUENCY_START_COUNT) {
+      throw row.createError(
+        `the file generates more than ${MAX_FREQUENCY_START_COUNT} trips`
+      );
+    }
+  });
+}
+
+export async function readTrips(
+  archive: GtfsArchive,
+  routeById: Map<string, RouteRecord>,
+  calendarById: Map<string, CalendarRecord>
+): Promise<TripRecord[]> {
+  const tripById = await archive.readRecords<TripRecord>(TRIPS_FILE, row => {
+    const serviceId = row.getRequiredText('service_id');
+    if (!calendarById.has(serviceId)) {
+      archive.addWarning(
+        row.fileName,
+        row.lineNumber,
+        'service_id is in neither calendar file; the trip is omitted'
+      );
+    }
+    return {
+      id: row.getRequiredText('trip_id'),
+      routeId: row.getReference('route_id', routeById).id,
+      serviceId,
+      directionId: row.getOptionalInteger('direction_id'),
+      headsign: row.getName('trip_headsign'),
+      frequencyStartOffsetsSec: null,
+    };
+  });
+  await addFrequencies(archive, tripById);
+  return [...tripById.values()];
+}

@@ -1,0 +1,51 @@
+// The timetable with trip updates applied.
+
+import type { Call, Stop } from './network/types';
+import type { RealtimeState } from './realtime/realtimeCache';
+import { findVehiclePosition } from './realtime/vehicles';
+import { getBoardingSec, listScheduledRuns, type Run } from './runs';
+
+/** Returns the scheduled and added calls at `stop`. */
+export function listCalls(stop: Stop, realtime: RealtimeState): Call[] {
+  const extraCalls = realtime.tripUpdates?.extraCallsByStop.get(stop);
+  return extraCalls ? [...stop.calls, ...extraCalls] : stop.calls;
+}
+
+export function listBoardingCalls(stop: Stop, realtime: RealtimeState): Call[] {
+  return listCalls(stop, realtime).filter(call => call.allowsPickup);
+}
+
+/** Returns true when `call` has no prediction and the vehicle reports a later call. */
+function hasVehiclePassed(run: Run, call: Call, realtime: RealtimeState) {
+  // Before its start, a run's vehicle can still report a call of its previous trip.
+  if (run.startSec > realtime.nowSec) return false;
+  if (run.predictions?.[call.index].isLive) return false;
+  const vehicle = findVehiclePosition(realtime.vehicles, run, realtime.nowSec);
+  return (vehicle?.stopSequence ?? -1) > call.stopSequence;
+}
+
+/**
+ * Returns, in no order, the runs that are expected to leave `call` in
+ * [fromSec, untilSec), with the cancelled ones.
+ */
+export function listRuns(
+  call: Call,
+  realtime: RealtimeState,
+  fromSec: number,
+  untilSec: number
+): Run[] {
+  const updatedRuns =
+    realtime.tripUpdates?.runsByPattern.get(call.pattern) ?? [];
+  const isUpdated = ({ trip, serviceDay }: Run) =>
+    updatedRuns.some(run => run.trip === trip && run.serviceDay === serviceDay);
+  const runs = listScheduledRuns(call, fromSec, untilSec).filter(
+    run => !isUpdated(run)
+  );
+  for (const run of updatedRuns) {
+    const boardingSec = getBoardingSec(run, call);
+    if (boardingSec >= fromSec && boardingSec < untilSec) runs.push(run);
+  }
+  return runs.filter(
+    run => run.status !== 'deleted' && !hasVehiclePassed(run, call, realtime)
+  );
+}

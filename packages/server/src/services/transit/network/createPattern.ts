@@ -1,0 +1,65 @@
+import assert from 'node:assert';
+import type { CalendarRecord, PatternRecord } from '../feedRecords';
+import { getStation } from './stops';
+import type { Feed, Pattern, Stop, TransitRoute } from './types';
+
+function getRequired<Value>(valueById: Map<string, Value>, id: string): Value {
+  const value = valueById.get(id);
+  assert(value, 'A pattern refers to a record that its feed does not contain');
+  return value;
+}
+
+/** The last stop says nothing about where a loop goes, so a loop takes its route's name. */
+function getDefaultHeadsign(route: TransitRoute, stops: Stop[]): string {
+  const lastStation = getStation(stops[stops.length - 1]);
+  const isLoop = stops.length > 1 && lastStation === getStation(stops[0]);
+  return (isLoop && route.longName) || lastStation.name;
+}
+
+/** Links `record` to the stops and routes of `feed`, which it leaves unchanged. */
+export function createPattern(
+  feed: Feed,
+  record: PatternRecord,
+  calendarById: Map<string, CalendarRecord>
+): Pattern {
+  const route = getRequired(feed.routeById, record.routeId);
+  const stops = record.calls.map(call =>
+    getRequired(feed.stopById, call.stopId)
+  );
+  const pattern: Pattern = {
+    feed,
+    route,
+    directionId: record.directionId,
+    headsign:
+      record.headsign ||
+      record.calls[0].headsign ||
+      getDefaultHeadsign(route, stops),
+    calls: [],
+    trips: [],
+  };
+  pattern.calls = record.calls.map((call, index) => ({
+    pattern,
+    index,
+    stop: stops[index],
+    stopSequence: call.stopSequence,
+    headsign: call.headsign || pattern.headsign,
+    allowsPickup: call.allowsPickup && index < stops.length - 1,
+    allowsDropOff: call.allowsDropOff,
+    maxOffsetSec: record.timings.reduce(
+      (maxSec, timing) => Math.max(maxSec, timing.departureOffsetsSec[index]),
+      0
+    ),
+  }));
+  pattern.trips = record.timings
+    .flatMap(({ trips, ...timing }) =>
+      trips.map(({ id, serviceId, startOffsetSec }) => ({
+        id,
+        pattern,
+        calendar: getRequired(calendarById, serviceId),
+        startOffsetSec,
+        timing,
+      }))
+    )
+    .sort((first, second) => first.startOffsetSec - second.startOffsetSec);
+  return pattern;
+}

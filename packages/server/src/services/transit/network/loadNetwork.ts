@@ -1,0 +1,163 @@
+import type { Selectable } from 'kysely';
+import type { Database, Tables } from '../../../db/database';
+import { createRadiusSearch } from '../../places/spatialIndex';
+import type { Region } from '../../regions/types';
+import { appendValue } from '../multimap';
+import { addMappedEntrances } from './addMappedEntrances';
+import { createPattern } from './createPattern';
+import { toTransitLine } from './lines';
+import { listServedCalls } from './stops';
+import type { Feed, Pattern, TransitNetwork } from './types';
+
+/** Other requests run between pages, so a large feed does not block the event loop. */
+const PATTERN_PAGE_SIZE = 50;
+
+async function loadStops(db: Database, feedId: number, feed: Feed) {
+  const rows = await db
+    .selectFrom('transit_stops')
+    .selectAll()
+    .where('feed_id', '=', feedId)
+    .orderBy('id')
+    .execute();
+  for (const row of rows) {
+    feed.stopById.set(row.id, {
+      id: row.id,
+      kind: row.kind,
+      name: row.name,
+      lat: row.lat,
+      lon: row.lon,
+      parentId: row.parent_id,
+      platformCode: row.platform_code,
+      isStepFree: row.is_step_free,
+      pathwayAccess: row.pathway_access,
+      transferRules: row.transfer_rules,
+      feed,
+      parent: null,
+      platforms: [],
+      entrances: [],
+      calls: [],
+    });
+  }
+  for (const stop of feed.stopById.values()) {
+    stop.parent = feed.stopById.get(stop.parentId ?? '') ?? null;
+    if (stop.kind === 'entrance') stop.parent?.entrances.push(stop);
+    else stop.parent?.platforms.push(stop);
+  }
+}
+
+async function loadRoutes(db: Database, feedId: number) {
+  const routes = await db
+    .selectFrom('transit_routes')
+    .select([
+      'id',
+      'agency_id as agencyId',
+      'short_name as shortName',
+      'long_name as longName',
+      'route_type as routeType',
+      'color',
+    ])
+    .where('feed_id', '=', feedId)
+    .execute();
+  return new Map(
+    routes.map(route => [
+      route.id,
+      { ...route, line: toTransitLine(route), patterns: [] },
+    ])
+  );
+}
+
+async function loadCalendars(db: Database, feedId: number) {
+  const calendars = await db
+    .selectFrom('transit_calendars')
+    .select([
+      'id',
+      'weekday_mask as weekdayMask',
+      'start_day as startDay',
+      'end_day as endDay',
+      'added_days as addedDays',
+      'removed_days as removedDays',
+    ])
+    .where('feed_id', '=', feedId)
+    .execute();
+  return new Map(calendars.map(calendar => [calendar.id, calendar]));
+}
+
+function registerPattern(pattern: Pattern): void {
+  pattern.route.patterns.push(pattern);
+  for (const call of pattern.calls) call.stop.calls.push(call);
+  for (const trip of pattern.trips) {
+    appendValue(pattern.feed.tripsById, trip.id, trip);
+  }
+}
+
+async function loadPatterns(db: Database, feedId: number, feed: Feed) {
+  const calendarById = await loadCalendars(db, feedId);
+  for (let firstIndex = 0; ; firstIndex += PATTERN_PAGE_SIZE) {
+    const records = await db
+      .selectFrom('transit_patterns')
+      .select([
+        'route_id as routeId',
+        'direction_id as directionId',
+        'headsign',
+        'calls',
+        'timings',
+      ])
+      .where('feed_id', '=', feedId)
+      .where('index', '>=', firstIndex)
+      .orderBy('index')
+      .limit(PATTERN_PAGE_SIZE)
+      .execute();
+    for (const record of records) {
+      registerPattern(createPattern(feed, record, calendarById));
+    }
+    if (records.length < PATTERN_PAGE_SIZE) return;
+  }
+}
+
+async function loadFeed(
+  db: Database,
+  row: Selectable<Tables['transit_feeds']>
+): Promise<Feed> {
+  const feed: Feed = {
+    name: row.name,
+    timeZone: row.time_zone,
+    lastServiceDay: row.last_service_day,
+    agencies: row.agencies,
+    realtimeConfig: row.realtime_config,
+    stopById: new Map(),
+    routeById: await loadRoutes(db, row.id),
+    tripsById: new Map(),
+  };
+  await loadStops(db, row.id, feed);
+  await loadPatterns(db, row.id, feed);
+  return feed;
+}
+
+export async function loadNetwork(
+  db: Database,
+  region: Region
+): Promise<TransitNetwork> {
+  const rows = await db
+    .selectFrom('transit_feeds')
+    .selectAll()
+    .where('region_id', '=', region.id)
+    .orderBy('id')
+    .execute();
+  const feeds: Feed[] = [];
+  for (const row of rows) feeds.push(await loadFeed(db, row));
+
+  const servedStops = feeds
+    .flatMap(feed => [...feed.stopById.values()])
+    .filter(stop => listServedCalls(stop).length > 0);
+  const stations = servedStops.filter(stop => !stop.parent);
+  const findNearbyStations = createRadiusSearch(stations);
+  await addMappedEntrances(db, region, findNearbyStations);
+  return {
+    feeds,
+    stations,
+    findNearbyStations,
+    findNearbyPlatforms: createRadiusSearch(
+      servedStops.filter(stop => stop.calls.length > 0)
+    ),
+  };
+}

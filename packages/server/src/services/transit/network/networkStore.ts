@@ -1,0 +1,71 @@
+import type { Coordinates } from '@shoreline/shared';
+import type { Database } from '../../../db/database';
+import {
+  containsCoordinates,
+  getBoundsAround,
+} from '../../regions/boundingBox';
+import { createRegionCache } from '../../regions/regionCache';
+import type { RegionService } from '../../regions/regionService';
+import type { Region } from '../../regions/types';
+import { loadNetwork } from './loadNetwork';
+import type { Feed, Stop, TransitNetwork } from './types';
+
+/** A point outside every region is still covered this close to a stop. */
+const STOP_COVERAGE_RADIUS_M = 2000;
+
+/** Loads each region's network on first use, and finds networks, feeds and stops. */
+export function createNetworkStore(db: Database, regions: RegionService) {
+  const getNetwork = createRegionCache(db, loadNetwork);
+
+  async function findRegionByStops(point: Coordinates, candidates: Region[]) {
+    const bounds = getBoundsAround([point], STOP_COVERAGE_RADIUS_M);
+    const rows = await db
+      .selectFrom('transit_stops')
+      .innerJoin('transit_feeds', 'transit_feeds.id', 'feed_id')
+      .select('region_id')
+      .distinct()
+      .where(({ between }) => between('lat', bounds.minLat, bounds.maxLat))
+      .where(({ between }) => between('lon', bounds.minLon, bounds.maxLon))
+      .execute();
+    return candidates.find(({ id }) => rows.some(row => row.region_id === id));
+  }
+
+  /** A feed usually reaches beyond its region's streets, so stops count as coverage too. */
+  async function findNetwork(
+    point: Coordinates
+  ): Promise<TransitNetwork | undefined> {
+    const allRegions = await regions.listRegions();
+    const region =
+      allRegions.find(({ bounds }) => containsCoordinates(bounds, point)) ??
+      (await findRegionByStops(point, allRegions));
+    return region && getNetwork(region);
+  }
+
+  /** Like findNetwork, but throws `outside_coverage` when there is none. */
+  async function requireNetwork(point: Coordinates): Promise<TransitNetwork> {
+    return (
+      (await findNetwork(point)) ??
+      getNetwork(await regions.requireRegion(point))
+    );
+  }
+
+  /** `qualifiedId` is a stop or trip id, which starts with `FEED:`. */
+  async function findFeed(qualifiedId: string): Promise<Feed | undefined> {
+    for (const region of await regions.listRegions()) {
+      const prefixes = [`${region.name}:`, `${region.name}.`];
+      if (!prefixes.some(prefix => qualifiedId.startsWith(prefix))) continue;
+      const { feeds } = await getNetwork(region);
+      const feed = feeds.find(({ name }) => qualifiedId.startsWith(`${name}:`));
+      if (feed) return feed;
+    }
+    return undefined;
+  }
+
+  async function findStop(gtfsId: string): Promise<Stop | undefined> {
+    const feed = await findFeed(gtfsId);
+    const stop = feed?.stopById.get(gtfsId.slice(`${feed.name}:`.length));
+    return stop?.kind === 'entrance' ? undefined : stop;
+  }
+
+  return { getNetwork, findNetwork, requireNetwork, findFeed, findStop };
+}

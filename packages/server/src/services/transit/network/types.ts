@@ -1,0 +1,82 @@
+// A region's timetables as an in-memory object graph.
+
+import type { TransitLine } from '@shoreline/shared';
+import type { RadiusSearch } from '../../places/spatialIndex';
+import type {
+  AgencyRecord,
+  CalendarRecord,
+  CallRecord,
+  RealtimeConfig,
+  RouteRecord,
+  StopRecord,
+  Timing,
+} from '../feedRecords';
+
+export interface Feed {
+  name: string;
+  timeZone: string;
+  lastServiceDay: number;
+  agencies: AgencyRecord[];
+  realtimeConfig: RealtimeConfig;
+  stopById: Map<string, Stop>;
+  routeById: Map<string, TransitRoute>;
+  /** A frequency-based `trip_id` has one trip for each start time. */
+  tripsById: Map<string, ScheduledTrip[]>;
+}
+
+/** A station door from the feed or from OpenStreetMap, where `id` and `name` are empty. */
+export type Door = Pick<
+  StopRecord,
+  'id' | 'name' | 'lat' | 'lon' | 'isStepFree'
+>;
+
+/** A stop, a station, or a station's platform or entrance. */
+export interface Stop extends StopRecord {
+  feed: Feed;
+  parent: Stop | null;
+  platforms: Stop[];
+  entrances: Door[];
+  calls: Call[];
+}
+
+export interface TransitRoute extends RouteRecord {
+  line: TransitLine;
+  patterns: Pattern[];
+}
+
+/** The trips of one route that make the same calls. */
+export interface Pattern {
+  feed: Feed;
+  route: TransitRoute;
+  directionId: number | null;
+  headsign: string;
+  calls: Call[];
+  /** In ascending order of `startOffsetSec`. */
+  trips: ScheduledTrip[];
+}
+
+export interface Call extends Omit<CallRecord, 'stopId'> {
+  pattern: Pattern;
+  /** The index in `pattern.calls`. */
+  index: number;
+  stop: Stop;
+  /** The longest time that any of the pattern's trips takes to leave this call. */
+  maxOffsetSec: number;
+}
+
+export interface ScheduledTrip {
+  id: string;
+  pattern: Pattern;
+  calendar: CalendarRecord;
+  startOffsetSec: number;
+  timing: Timing;
+}
+
+export interface TransitNetwork {
+  feeds: Feed[];
+  /** The served stations, and the served stops that belong to none. */
+  stations: Stop[];
+  findNearbyStations: RadiusSearch<Stop>;
+  /** Searches the stops and platforms at which vehicles call. */
+  findNearbyPlatforms: RadiusSearch<Stop>;
+}

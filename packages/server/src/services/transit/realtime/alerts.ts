@@ -1,0 +1,156 @@
+import type { ServiceAlert } from '@shoreline/shared';
+import type { Call, Feed } from '../network/types';
+import type { Run } from '../runs';
+import { parseServiceDay } from '../serviceDays';
+import { matchRun } from './matchRun';
+import { getNumberField, type GtfsRealtime } from './messages';
+
+const MAX_ALERT_COUNT = 20;
+const ENGLISH_LANGUAGE_PATTERN = /^en(-|$)/i;
+
+/** An informed entity. All of its fields must match, and a null or empty one matches anything. */
+interface AlertSelector {
+  agencyId: string;
+  routeId: string;
+  routeType: number | null;
+  directionId: number | null;
+  stopId: string;
+  matchesRun: ((run: Run) => boolean) | null;
+}
+
+export interface FeedAlert {
+  content: ServiceAlert;
+  severityLevel: number;
+  /** Empty when the alert is always active. */
+  periods: { startSec: number; endSec: number }[];
+  selectors: AlertSelector[];
+}
+
+/** What a passenger is looking at: some calls, the runs shown for them, and a period. */
+interface AlertScope {
+  calls: Call[];
+  runs: Run[];
+  fromSec: number;
+  untilSec: number;
+}
+
+/** The reference's order of preference: the app's language, no language, any language. */
+function getEnglishText(text: GtfsRealtime.IAlert['headerText']): string {
+  const translations = text?.translation ?? [];
+  const translation =
+    translations.find(({ language }) =>
+      ENGLISH_LANGUAGE_PATTERN.test(language ?? '')
+    ) ??
+    translations.find(({ language }) => !language) ??
+    translations.at(0);
+  return translation?.text.trim() ?? '';
+}
+
+function createRunPredicate(
+  feed: Feed,
+  descriptor: GtfsRealtime.ITripDescriptor,
+  timestampSec: number
+): AlertSelector['matchesRun'] {
+  const { tripId, startTime, startDate } = descriptor;
+  if (!tripId && !startTime) return null;
+  const serviceDay = parseServiceDay(startDate ?? '');
+  const trip = matchRun(feed, descriptor, { timeSec: timestampSec })?.trip;
+  return run =>
+    (trip ? run.trip === trip : run.trip.id === tripId) &&
+    (serviceDay === null || run.serviceDay === serviceDay);
+}
+
+function parseSelector(
+  feed: Feed,
+  selector: GtfsRealtime.IEntitySelector,
+  timestampSec: number
+): AlertSelector {
+  const { trip } = selector;
+  return {
+    // A feed with one agency need not give it an id.
+    agencyId: (feed.agencies[0].id && selector.agencyId) || '',
+    routeId: selector.routeId || trip?.routeId || '',
+    routeType: getNumberField(selector, 'routeType'),
+    directionId: getNumberField(selector, 'directionId'),
+    stopId: selector.stopId ?? '',
+    matchesRun: trip ? createRunPredicate(feed, trip, timestampSec) : null,
+  };
+}
+
+/** Returns the alerts that have text, most severe first. */
+export function createAlertSnapshot(
+  feed: Feed,
+  entities: GtfsRealtime.IFeedEntity[],
+  timestampSec: number
+): FeedAlert[] {
+  return entities
+    .flatMap(({ id, alert }) => {
+      const [header, description = ''] = [
+        getEnglishText(alert?.headerText),
+        getEnglishText(alert?.descriptionText),
+      ].filter(Boolean);
+      if (!alert || !header) return [];
+      return {
+        content: { id: `${feed.name}:${id}`, header, description },
+        severityLevel: alert.severityLevel ?? 0,
+        periods: (alert.activePeriod ?? []).map(period => ({
+          startSec: getNumberField(period, 'start') ?? -Infinity,
+          endSec: getNumberField(period, 'end') || Infinity,
+        })),
+        selectors: (alert.informedEntity ?? []).map(selector =>
+          parseSelector(feed, selector, timestampSec)
+        ),
+      };
+    })
+    .sort((first, second) => second.severityLevel - first.severityLevel);
+}
+
+function matchesStop(stopId: string, { stop }: Call): boolean {
+  return (
+    stopId === stop.id ||
+    stopId === stop.parentId ||
+    (stop.parent?.entrances.some(({ id }) => id === stopId) ?? false)
+  );
+}
+
+function matchesCall(selector: AlertSelector, call: Call): boolean {
+  const { route, directionId } = call.pattern;
+  return (
+    (!selector.routeId || selector.routeId === route.id) &&
+    (!selector.agencyId || selector.agencyId === route.agencyId) &&
+    (selector.routeType ?? route.routeType) === route.routeType &&
+    (selector.directionId ?? directionId) === directionId &&
+    (!selector.stopId || matchesStop(selector.stopId, call))
+  );
+}
+
+function matchesScope(selector: AlertSelector, scope: AlertScope): boolean {
+  return (
+    (!selector.matchesRun || scope.runs.some(selector.matchesRun)) &&
+    scope.calls.some(call => matchesCall(selector, call))
+  );
+}
+
+function isActive({ periods }: FeedAlert, scope: AlertScope): boolean {
+  return (
+    periods.length === 0 ||
+    periods.some(
+      ({ startSec, endSec }) =>
+        startSec <= scope.untilSec && endSec > scope.fromSec
+    )
+  );
+}
+
+export function findAlerts(
+  alerts: FeedAlert[],
+  scope: AlertScope
+): ServiceAlert[] {
+  return alerts
+    .filter(
+      alert =>
+        isActive(alert, scope) &&
+        alert.selectors.some(selector => matchesScope(selector, scope))
+    )
+    .slice(0, MAX_ALERT_COUNT)
+    .map(alert => alert.content);
+}

@@ -1,0 +1,124 @@
+// Resolves the identifiers in realtime messages to runs and calls of the timetable.
+
+import { findMinBy } from '../findMinBy';
+import { getStation } from '../network/stops';
+import type { Call, Feed, ScheduledTrip } from '../network/types';
+import { createRun, getScheduledArrivalSec, type Run } from '../runs';
+import {
+  DAY_SEC,
+  getServiceDay,
+  isCalendarActive,
+  parseServiceDay,
+  parseTimeSec,
+} from '../serviceDays';
+import { getNumberField, type GtfsRealtime } from './messages';
+
+/** A larger difference from the timetable belongs to another day's run. */
+export const MAX_DELAY_SEC = DAY_SEC / 2;
+
+export interface CallSelector {
+  stopSequence: number | null;
+  stopId: string | null | undefined;
+}
+
+/** A time at which a vehicle is on its run, at `call` if that is known. */
+export interface Observation {
+  timeSec: number;
+  call?: CallSelector;
+}
+
+/** Returns the `calls` with the selector's sequence or, if there is none, at its stop's station. */
+export function filterCalls(calls: Call[], selector: CallSelector): Call[] {
+  const sequenceMatch = calls.find(
+    call => call.stopSequence === selector.stopSequence
+  );
+  const stop = calls.at(0)?.stop.feed.stopById.get(selector.stopId ?? '');
+  const isAtStation = (call: Call) =>
+    stop !== undefined && getStation(call.stop) === getStation(stop);
+  if (sequenceMatch && (!stop || isAtStation(sequenceMatch))) {
+    return [sequenceMatch];
+  }
+  // Some producers number the calls differently from stop_times.txt.
+  const stationMatches = calls.filter(isAtStation);
+  return stationMatches.length === 0 && sequenceMatch
+    ? [sequenceMatch]
+    : stationMatches;
+}
+
+/** Ignores whole days, since some producers write 00:30:00 for a trip that starts at 24:30:00. */
+function getStartDifferenceSec(trip: ScheduledTrip, startOffsetSec: number) {
+  return Math.abs(trip.startOffsetSec - startOffsetSec) % DAY_SEC;
+}
+
+function listCandidateTrips(
+  feed: Feed,
+  descriptor: GtfsRealtime.ITripDescriptor
+): ScheduledTrip[] {
+  const startOffsetSec = parseTimeSec(descriptor.startTime ?? '');
+  const trips = feed.tripsById.get(descriptor.tripId ?? '');
+  if (startOffsetSec === null) return trips ?? [];
+
+  // A frequency-based trip without exact times can start at any time.
+  const nearestTrip = findMinBy(trips ?? [], trip =>
+    getStartDifferenceSec(trip, startOffsetSec)
+  );
+  if (nearestTrip) return [nearestTrip];
+
+  const directionId = getNumberField(descriptor, 'directionId');
+  const patterns = feed.routeById.get(descriptor.routeId ?? '')?.patterns ?? [];
+  return patterns
+    .filter(
+      pattern => directionId !== null && pattern.directionId === directionId
+    )
+    .flatMap(pattern =>
+      pattern.trips.filter(
+        trip => getStartDifferenceSec(trip, startOffsetSec) === 0
+      )
+    );
+}
+
+/** Returns how far `observation` is from the timetable of `run`. */
+function getDeviationSec(run: Run, { timeSec, call }: Observation): number {
+  const { calls } = run.trip.pattern;
+  const observedCall = call && filterCalls(calls, call).at(0);
+  if (observedCall) {
+    return Math.abs(timeSec - getScheduledArrivalSec(run, observedCall));
+  }
+  const endSec = getScheduledArrivalSec(run, calls[calls.length - 1]);
+  return Math.max(0, run.startSec - timeSec, timeSec - endSec);
+}
+
+/** Returns the scheduled run that `descriptor` refers to, or null when there is none or it is ambiguous. */
+export function matchRun(
+  feed: Feed,
+  descriptor: GtfsRealtime.ITripDescriptor,
+  observation: Observation
+): Run | null {
+  const trips = listCandidateTrips(feed, descriptor);
+  const listRuns = (day: number) =>
+    trips
+      .filter(trip => isCalendarActive(trip.calendar, day))
+      .map(trip => createRun(trip, day));
+  const isPlausible = (run: Run) =>
+    getDeviationSec(run, observation) < MAX_DELAY_SEC;
+
+  const startDay = parseServiceDay(descriptor.startDate ?? '');
+  const today = getServiceDay(observation.timeSec, feed.timeZone);
+  let runs: Run[];
+  if (startDay === null) {
+    runs = [today - 1, today, today + 1].flatMap(listRuns).filter(isPlausible);
+  } else {
+    // Some producers give the calendar date for a trip that starts after 24:00:00.
+    const overnightRuns = listRuns(startDay - 1).filter(
+      run => run.trip.startOffsetSec >= DAY_SEC && isPlausible(run)
+    );
+    const isUnderway = observation.call !== undefined;
+    runs =
+      isUnderway && overnightRuns.length > 0
+        ? overnightRuns
+        : listRuns(startDay);
+  }
+
+  if (runs.length > 1 && !observation.call) return null;
+  return findMinBy(runs, run => getDeviationSec(run, observation)) ?? null;
+}

@@ -1,0 +1,137 @@
+// A run is one trip on one service day. Times in this module are epoch seconds.
+
+import type { Call, ScheduledTrip, Stop } from './network/types';
+import {
+  formatIsoDate,
+  getDayStartSec,
+  getServiceDay,
+  isCalendarActive,
+  parseServiceDay,
+} from './serviceDays';
+
+export interface CallPrediction {
+  arrivalDelaySec: number;
+  departureDelaySec: number;
+  /** When false, the delays are only the last ones known. */
+  isLive: boolean;
+  isSkipped: boolean;
+  /** The scheduled stop, or the platform that replaces it. */
+  stop: Stop;
+}
+
+export interface Run {
+  trip: ScheduledTrip;
+  serviceDay: number;
+  /** The scheduled first departure. */
+  startSec: number;
+  /** A deleted run is not shown at all, and a cancelled one is shown as such. */
+  status: 'running' | 'cancelled' | 'deleted';
+  /** One for each call, or null when the realtime feed has no update for the run. */
+  predictions: CallPrediction[] | null;
+}
+
+const RUN_ID_PATTERN = /^[^:]+:(.+):(\d{8})(?:-\d+)?$/s;
+
+export function createRun(trip: ScheduledTrip, serviceDay: number): Run {
+  const dayStartSec = getDayStartSec(serviceDay, trip.pattern.feed.timeZone);
+  return {
+    trip,
+    serviceDay,
+    startSec: dayStartSec + trip.startOffsetSec,
+    status: 'running',
+    predictions: null,
+  };
+}
+
+/** Returns true when `run` comes from the realtime feed and not from the timetable. */
+export function isExtraRun({ trip: { pattern } }: Run): boolean {
+  return !pattern.route.patterns.includes(pattern);
+}
+
+/** Returns the `tripId` of the API. */
+export function getRunId({ trip, serviceDay }: Run): string {
+  const { feed } = trip.pattern;
+  const date = formatIsoDate(serviceDay).replaceAll('-', '');
+  const startCount = feed.tripsById.get(trip.id)?.length ?? 0;
+  const suffix = startCount > 1 ? `-${trip.startOffsetSec}` : '';
+  return `${feed.name}:${trip.id}:${date}${suffix}`;
+}
+
+export function parseRunId(runId: string) {
+  const [, gtfsTripId, date = ''] = RUN_ID_PATTERN.exec(runId) ?? [];
+  const serviceDay = parseServiceDay(date);
+  return serviceDay === null ? null : { gtfsTripId, serviceDay };
+}
+
+export function getScheduledArrivalSec(run: Run, call: Call): number {
+  return run.startSec + run.trip.timing.arrivalOffsetsSec[call.index];
+}
+
+export function getScheduledDepartureSec(run: Run, call: Call): number {
+  return run.startSec + run.trip.timing.departureOffsetsSec[call.index];
+}
+
+/** Applies the last known delay where the prediction is not live. */
+export function getExpectedArrivalSec(run: Run, call: Call): number {
+  const delaySec = run.predictions?.[call.index].arrivalDelaySec ?? 0;
+  return getScheduledArrivalSec(run, call) + delaySec;
+}
+
+/** Applies only a live delay, since a passenger who relies on an older one can miss the vehicle. */
+export function getBoardingSec(run: Run, call: Call): number {
+  const prediction = run.predictions?.[call.index];
+  const delaySec = prediction?.isLive ? prediction.departureDelaySec : 0;
+  return getScheduledDepartureSec(run, call) + delaySec;
+}
+
+export function getCallStop(run: Run, call: Call): Stop {
+  return run.predictions?.[call.index].stop ?? call.stop;
+}
+
+export function isCallCancelled(run: Run, call: Call): boolean {
+  return (
+    run.status !== 'running' ||
+    (run.predictions?.[call.index].isSkipped ?? false)
+  );
+}
+
+/** Returns the index of the first trip that starts at or after `startOffsetSec`. */
+function findFirstTripIndex(trips: ScheduledTrip[], startOffsetSec: number) {
+  let lowIndex = 0;
+  let highIndex = trips.length;
+  while (lowIndex < highIndex) {
+    const index = (lowIndex + highIndex) >>> 1;
+    if (trips[index].startOffsetSec < startOffsetSec) lowIndex = index + 1;
+    else highIndex = index;
+  }
+  return lowIndex;
+}
+
+/** Returns, in no order, the runs that are scheduled to leave `call` in [fromSec, untilSec). */
+export function listScheduledRuns(
+  call: Call,
+  fromSec: number,
+  untilSec: number
+): Run[] {
+  const { trips, feed } = call.pattern;
+  const minStartSec = fromSec - call.maxOffsetSec;
+  const lastStartOffsetSec = trips[trips.length - 1].startOffsetSec;
+  const firstDay = getServiceDay(
+    minStartSec - lastStartOffsetSec,
+    feed.timeZone
+  );
+  const runs: Run[] = [];
+  for (let day = firstDay; day <= feed.lastServiceDay; day++) {
+    const dayStartSec = getDayStartSec(day, feed.timeZone);
+    if (dayStartSec >= untilSec) break;
+    const firstIndex = findFirstTripIndex(trips, minStartSec - dayStartSec);
+    const endIndex = findFirstTripIndex(trips, untilSec - dayStartSec);
+    for (let index = firstIndex; index < endIndex; index++) {
+      if (!isCalendarActive(trips[index].calendar, day)) continue;
+      const run = createRun(trips[index], day);
+      const departureSec = getScheduledDepartureSec(run, call);
+      if (departureSec >= fromSec && departureSec < untilSec) runs.push(run);
+    }
+  }
+  return runs;
+}

@@ -1,0 +1,47 @@
+// Where a walk to or from a stop meets the street.
+
+import { toCoordinates } from '@shoreline/shared';
+import type { RouteDestination } from '../routing/types';
+import { getStation, getStopPlaceId } from './network/stops';
+import type { Door, Stop } from './network/types';
+
+/** A station's bus and tram stops are on the street, unless the feed's data puts them inside. */
+export function isInsideStation(stop: Stop): boolean {
+  if (stop.pathwayAccess && !stop.pathwayAccess.isStreetLevel) return true;
+  return stop.calls.some(({ pattern }) =>
+    ['subway', 'train'].includes(pattern.route.line.mode)
+  );
+}
+
+/** Returns the doors that lead to or from `stop`: those that pathways connect, or else all of its station's. */
+export function listDoors(
+  stop: Stop,
+  direction: 'entranceIds' | 'exitIds'
+): Door[] {
+  if (stop.platforms.length > 0) {
+    const doors = stop.platforms
+      .filter(platform => platform.calls.length > 0)
+      .flatMap(platform => listDoors(platform, direction));
+    return doors.length > 0 ? [...new Set(doors)] : stop.entrances;
+  }
+  if (!isInsideStation(stop)) return [];
+  return getStation(stop).entrances.filter(
+    ({ id }) => stop.pathwayAccess?.[direction].includes(id) ?? true
+  );
+}
+
+export function toStopDestination(
+  stop: Stop,
+  entrances = listDoors(stop, 'entranceIds')
+): RouteDestination {
+  return {
+    ...toCoordinates(stop),
+    placeId: getStopPlaceId(stop),
+    name: getStation(stop).name,
+    entrances: entrances.map(entrance => ({
+      ...toCoordinates(entrance),
+      isMain: false,
+      doorType: null,
+    })),
+  };
+}
