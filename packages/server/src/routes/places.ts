@@ -1,6 +1,49 @@
-import type { Endpoint } from '../http/endpoint';
+import {
+  coordinatesQuerySchema,
+  locationDescriptionSchema,
+  MAX_NEARBY_PLACE_COUNT,
+  nearbyPlacesQuerySchema,
+  nearbyPlacesResponseSchema,
+  placeSearchQuerySchema,
+  placeSearchResponseSchema,
+} from '@shoreline/shared';
+import { defineEndpoint, type Endpoint } from '../http/endpoint';
 import type { Services } from '../services/createServices';
 
-export function createPlaceEndpoints(_services: Services): Endpoint[] {
-  return [];
+export function createPlaceEndpoints({ places }: Services): Endpoint[] {
+  return [
+    defineEndpoint(
+      {
+        method: 'get',
+        path: '/places/search',
+        summary: 'Search places, addresses, streets and stops',
+        query: placeSearchQuerySchema,
+        response: placeSearchResponseSchema,
+      },
+      ({ query: { q: queryText, ...origin } }) =>
+        places.searchPlaces(queryText, origin)
+    ),
+    defineEndpoint(
+      {
+        method: 'get',
+        path: '/places/nearby',
+        summary: `List up to ${MAX_NEARBY_PLACE_COUNT} named places within a radius, nearest first`,
+        query: nearbyPlacesQuerySchema,
+        response: nearbyPlacesResponseSchema,
+      },
+      async ({ query: { radius, ...origin } }) => ({
+        places: await places.listNearbyPlaces(origin, radius),
+      })
+    ),
+    defineEndpoint(
+      {
+        method: 'get',
+        path: '/places/reverse',
+        summary: 'Get the address and cross streets of a location',
+        query: coordinatesQuerySchema,
+        response: locationDescriptionSchema,
+      },
+      ({ query }) => places.describeLocation(query)
+    ),
+  ];
 }

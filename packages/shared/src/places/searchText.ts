@@ -31,6 +31,8 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase()
     .replace(ACCENT_PATTERN, '')
     .replace(/[^ -~]/g, letter => REPLACEMENT_BY_LETTER[letter] ?? letter)
+    .replace(/&/g, ' and ')
+    .replace(/@/g, ' at ')
     .replace(SEPARATOR_PATTERN, ' ')
     .normalize('NFC')
     .trim();

@@ -1,1 +1,45 @@
-export type PlaceTables = object;
+import type { PlaceCategory } from '@shoreline/shared';
+import type { Entrance } from '../../services/routing/types';
+
+export interface PlaceRow {
+  id: string;
+  name: string;
+  category: PlaceCategory;
+  lat: number;
+  lon: number;
+  address: string;
+  /** The city or town. Empty when unknown. */
+  locality: string;
+  alternative_names: string[];
+  /** Phrases that are more specific than `category`: the brand, cuisines and kind of shop. */
+  keywords: string[];
+  /** False when `name` only states the kind, as in "Public toilets". */
+  is_named: boolean;
+  /** True when the place has a Wikipedia article or a Wikidata item. */
+  is_notable: boolean;
+  entrances: Entrance[];
+  /** Encoded points along a street, in no particular order. Empty for other categories. */
+  street_polyline: string;
+}
+
+export interface AddressRow {
+  id: string;
+  /** `house_number` and `street`, in the order that the region uses. */
+  name: string;
+  street: string;
+  house_number: string;
+  /** The range of the numbers in `house_number`: 12 and 16 for "12-16". */
+  min_number: number;
+  max_number: number;
+  locality: string;
+  lat: number;
+  lon: number;
+  entrances: Entrance[];
+}
+
+export interface PlaceTables {
+  places: PlaceRow & { region_id: number };
+  addresses: AddressRow & { region_id: number };
+  /** Normalized names of the cities, districts and states that can end a query. */
+  localities: { region_id: number; name: string };
+}

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@shoreline/shared';
+import CheapRuler from 'cheap-ruler';
 import type { BoundingBox } from './types';
 
 export function containsCoordinates(
@@ -15,4 +16,23 @@ export function containsCoordinates(
 
 export function getAreaDeg2(bounds: BoundingBox): number {
   return (bounds.maxLat - bounds.minLat) * (bounds.maxLon - bounds.minLon);
+}
+
+/** Returns the smallest box that contains `points`, widened by `marginM` on every side. */
+export function getBoundsAround(
+  points: Coordinates[],
+  marginM: number
+): BoundingBox {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { lat, lon } of points) {
+    west = Math.min(west, lon);
+    south = Math.min(south, lat);
+    east = Math.max(east, lon);
+    north = Math.max(north, lat);
+  }
+  const [minLon, minLat, maxLon, maxLat] = new CheapRuler(
+    south,
+    'meters'
+  ).bufferBBox([west, south, east, north], marginM);
+  return { minLat, minLon, maxLat, maxLon };
 }

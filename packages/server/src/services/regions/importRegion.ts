@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Database, DatabaseConnection } from '../../db/database';
 import { readOsmFile } from '../osm/readOsmFile';
+import { createPlaceImporter } from '../places/import/placeImporter';
 import { createStreetImporter } from '../routing/import/streetImporter';
 import { importTransitFeeds } from '../transit/import/importTransitFeeds';
 import { runImportTransaction } from './importTransaction';
@@ -89,8 +90,9 @@ async function importOsmFile(
   { clipBounds, signal }: ImportRegionOptions
 ): Promise<ImportSummary[]> {
   const streetImporter = createStreetImporter();
+  const placeImporter = createPlaceImporter();
   const geometry = await readOsmFile(filePath, {
-    collectors: [streetImporter],
+    collectors: [streetImporter, placeImporter],
     clipBounds,
     signal,
     onProgress: fraction =>
@@ -105,7 +107,7 @@ async function importOsmFile(
   await buildBoundsUpdate(context, streetSummary.bounds)
     .set({ has_streets: true })
     .execute();
-  return [streetSummary];
+  return [streetSummary, await placeImporter.importPlaces(context, geometry)];
 }
 
 async function importSourceFiles(

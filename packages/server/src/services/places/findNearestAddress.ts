@@ -1,0 +1,31 @@
+import { getDistanceM, type Coordinates } from '@shoreline/shared';
+import type { Database } from '../../db/database';
+import { listAddressesNear } from './placeQueries';
+import { getNameKey } from './search/words';
+
+const MAX_ADDRESS_DISTANCE_M = 80;
+/** An address on another street than the user's is only given for a building beside them. */
+const MAX_OTHER_STREET_DISTANCE_M = 20;
+
+/** Prefers an address on `streetName`, the street that the user is on. */
+export async function findNearestAddress(
+  db: Database,
+  regionId: number,
+  position: Coordinates,
+  streetName: string | null
+): Promise<string | undefined> {
+  const rows = await listAddressesNear(
+    db,
+    regionId,
+    position,
+    MAX_ADDRESS_DISTANCE_M
+  );
+  if (streetName === null) return rows.at(0)?.name;
+  const streetKey = getNameKey(streetName);
+  const row =
+    rows.find(({ street }) => getNameKey(street) === streetKey) ??
+    rows.find(
+      address => getDistanceM(position, address) <= MAX_OTHER_STREET_DISTANCE_M
+    );
+  return row?.name;
+}

@@ -1,0 +1,80 @@
+import { toCoordinates } from '@shoreline/shared';
+import type { PlaceRow } from '../../../db/tables/places';
+import { normalizeAddressText } from '../houseNumbers';
+import { classifyPlace } from './classifyPlace';
+import type { MappedObject } from './mappedObject';
+import { mergeDuplicatePlaces } from './mergeDuplicatePlaces';
+import { listKeywords } from './placeKeywords';
+import type { PlaceLookups } from './placeLookups';
+import {
+  cleanName,
+  getGenericName,
+  getMappedName,
+  listAlternativeNames,
+  listNames,
+} from './placeNames';
+
+/** Returns the address of the building around `place`, unless it has several or one on another street. */
+function findBuildingAddress(
+  place: MappedObject,
+  { findBuilding, readAddress }: PlaceLookups
+): string | null {
+  const objects = findBuilding(place)?.addresses ?? [];
+  const outline = objects.find(({ tags }) => tags.building);
+  const addresses = (outline ? [outline] : objects).flatMap(
+    object => readAddress(object) ?? []
+  );
+  const distinctTexts = new Set(
+    addresses.map(({ text }) => normalizeAddressText(text))
+  );
+  if (distinctTexts.size !== 1) return null;
+  const [{ street, text }] = addresses;
+  return street === (place.tags['addr:street'] ?? street) ? text : null;
+}
+
+function toPlaceRow(
+  object: MappedObject,
+  lookups: PlaceLookups
+): PlaceRow | null {
+  const { tags } = object;
+  const mappedName = getMappedName(tags);
+  const name = mappedName ?? getGenericName(tags);
+  const category = classifyPlace(tags);
+  if (!name || !category) return null;
+  return {
+    id: object.id,
+    name,
+    category,
+    ...toCoordinates(object),
+    address:
+      lookups.readAddress(object)?.text ??
+      findBuildingAddress(object, lookups) ??
+      cleanName(tags['addr:street'] ?? ''),
+    locality: lookups.findLocality(object),
+    alternative_names: listAlternativeNames(name, listNames(tags)),
+    keywords: listKeywords(tags),
+    is_named: mappedName !== null,
+    is_notable: Boolean(tags.wikidata ?? tags.wikipedia),
+    entrances: lookups.listPlaceEntrances(object),
+    street_polyline: '',
+  };
+}
+
+/** Distances and clock directions then refer to the door and not to the middle of the building. */
+function moveToMainEntrance(row: PlaceRow): PlaceRow {
+  const mainEntrances = row.entrances.filter(({ isMain }) => isMain);
+  return mainEntrances.length === 1
+    ? { ...row, ...toCoordinates(mainEntrances[0]) }
+    : row;
+}
+
+export function buildPlaceRows(
+  objects: MappedObject[],
+  lookups: PlaceLookups
+): PlaceRow[] {
+  const places = objects.flatMap(object => {
+    const row = toPlaceRow(object, lookups);
+    return row ? { object, row } : [];
+  });
+  return mergeDuplicatePlaces(places).map(moveToMainEntrance);
+}

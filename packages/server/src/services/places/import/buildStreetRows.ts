@@ -1,0 +1,118 @@
+// Joins the ways of each named street or square into one searchable place.
+
+import {
+  encodePolyline,
+  getBearingDeg,
+  getDistanceM,
+  normalizeSearchText,
+  offsetCoordinates,
+  type Coordinates,
+} from '@shoreline/shared';
+import type { PlaceRow } from '../../../db/tables/places';
+import type { OsmGeometry } from '../../osm/types';
+import { getBoundsAround } from '../../regions/boundingBox';
+import type { BoundingBox } from '../../regions/types';
+import { groupBy } from '../groupBy';
+import { createBoundsSearch } from '../spatialIndex';
+import type { MappedObject } from './mappedObject';
+import type { PlaceLookups } from './placeLookups';
+import { getMappedName, listAlternativeNames, listNames } from './placeNames';
+
+const MAX_POINT_SPACING_M = 20;
+/** Ways of one name that are farther apart than this are different streets. */
+const MAX_GAP_M = 400;
+
+interface Segment {
+  object: MappedObject;
+  name: string;
+  points: Coordinates[];
+  bounds: BoundingBox;
+}
+
+/** Returns each node, and points between consecutive nodes. It adds none across a missing node. */
+function samplePoints(nodeIds: number[], geometry: OsmGeometry): Coordinates[] {
+  return nodeIds
+    .map(geometry.getNodeCoordinates)
+    .flatMap((from, index, points) => {
+      const to = points[index + 1];
+      if (!from || !to) return from ?? [];
+      const lengthM = getDistanceM(from, to);
+      const bearingDeg = getBearingDeg(from, to);
+      const pointCount = Math.ceil(lengthM / MAX_POINT_SPACING_M);
+      return Array.from({ length: pointCount }, (_, pointIndex) =>
+        offsetCoordinates(from, (lengthM * pointIndex) / pointCount, bearingDeg)
+      );
+    });
+}
+
+function toSegment(object: MappedObject, geometry: OsmGeometry): Segment {
+  const points = samplePoints(object.nodeIds, geometry);
+  const bounds = getBoundsAround(points, MAX_GAP_M / 2);
+  return { object, name: getMappedName(object.tags) ?? '', points, bounds };
+}
+
+/** Returns the connected components of `segments`, where segments with intersecting bounds are connected. */
+function clusterSegments(segments: Segment[]): Segment[][] {
+  const searchSegments = createBoundsSearch(segments, ({ bounds }) => bounds);
+  const unvisitedSegments = new Set(segments);
+  const clusters: Segment[][] = [];
+  for (const firstSegment of unvisitedSegments) {
+    unvisitedSegments.delete(firstSegment);
+    const cluster = [firstSegment];
+    for (const { bounds } of cluster) {
+      cluster.push(
+        ...searchSegments(bounds).filter(neighbor =>
+          unvisitedSegments.delete(neighbor)
+        )
+      );
+    }
+    clusters.push(cluster);
+  }
+  return clusters;
+}
+
+/** Ignores empty values, and returns '' when there is no other. */
+function findMostCommonValue(values: string[]): string {
+  const groups = [...groupBy(values.filter(Boolean), value => value).values()];
+  groups.sort((first, second) => second.length - first.length);
+  return groups.at(0)?.[0] ?? '';
+}
+
+function toStreetRow(segments: Segment[], lookups: PlaceLookups): PlaceRow {
+  const [{ object, name }] = segments;
+  const locality = findMostCommonValue(
+    segments.map(segment => lookups.findLocality(segment.object))
+  );
+  return {
+    id: `street:${object.id}`,
+    name,
+    category: 'street',
+    lat: object.lat,
+    lon: object.lon,
+    address: locality,
+    locality,
+    alternative_names: listAlternativeNames(
+      name,
+      segments.flatMap(segment => listNames(segment.object.tags))
+    ),
+    keywords: [],
+    is_named: true,
+    is_notable: false,
+    entrances: [],
+    street_polyline: encodePolyline(segments.flatMap(({ points }) => points)),
+  };
+}
+
+export function buildStreetRows(
+  objects: MappedObject[],
+  lookups: PlaceLookups,
+  geometry: OsmGeometry
+): PlaceRow[] {
+  const segments = objects.map(object => toSegment(object, geometry));
+  const segmentsByName = groupBy(segments, ({ name }) =>
+    normalizeSearchText(name)
+  );
+  return [...segmentsByName.values()]
+    .flatMap(clusterSegments)
+    .map(cluster => toStreetRow(cluster, lookups));
+}

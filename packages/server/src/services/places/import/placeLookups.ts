@@ -1,0 +1,61 @@
+import type { Coordinates } from '@shoreline/shared';
+import type { OsmGeometry } from '../../osm/types';
+import { createRadiusSearch } from '../spatialIndex';
+import { createBuildingLookup, type Building } from './buildingLookup';
+import { createEntranceLookup } from './entranceLookup';
+import type { MappedObject } from './mappedObject';
+import type { PlaceElements } from './placeElements';
+import { cleanName } from './placeNames';
+import { createAddressReader } from './streetAddress';
+
+const LOCALITY_RADIUS_M = 400;
+/** A grid cell of about 200 m. */
+const LOCALITY_CELLS_PER_DEGREE = 500;
+
+/** Returns a lookup of the `addr:city` of nearby addresses, of which it keeps one for each grid cell. */
+function createLocalityLookup(addresses: MappedObject[]) {
+  const toCellIndex = (degrees: number) =>
+    Math.round(degrees * LOCALITY_CELLS_PER_DEGREE);
+  const addressByCell = new Map<string, MappedObject>();
+  for (const address of addresses) {
+    if (!address.tags['addr:city']) continue;
+    addressByCell.set(
+      `${toCellIndex(address.lat)},${toCellIndex(address.lon)}`,
+      address
+    );
+  }
+  const searchAddresses = createRadiusSearch([...addressByCell.values()]);
+  const findNearbyCity = (point: Coordinates) =>
+    searchAddresses(point, LOCALITY_RADIUS_M).at(0)?.tags['addr:city'];
+  return (object: MappedObject) =>
+    cleanName(object.tags['addr:city'] ?? findNearbyCity(object) ?? '');
+}
+
+/** Returns lookups of the facts about an object that come from the objects around it. */
+export function createPlaceLookups(
+  elements: PlaceElements,
+  objects: Pick<Building, 'places' | 'addresses'>,
+  geometry: OsmGeometry
+) {
+  const findBuilding = createBuildingLookup(
+    elements.buildings,
+    objects,
+    geometry
+  );
+  const doorByNodeId = new Map(
+    elements.doors
+      .filter(({ id }) => geometry.getNodeCoordinates(id))
+      .map(door => [door.id, door])
+  );
+  return {
+    findBuilding,
+    findLocality: createLocalityLookup(objects.addresses),
+    readAddress: createAddressReader(
+      objects.addresses,
+      elements.streetRelations
+    ),
+    ...createEntranceLookup(doorByNodeId, elements.stopAreas, findBuilding),
+  };
+}
+
+export type PlaceLookups = ReturnType<typeof createPlaceLookups>;

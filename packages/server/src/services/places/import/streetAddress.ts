@@ -1,0 +1,50 @@
+import { listTagValues } from '../../osm/tagValues';
+import type { OsmRelation } from '../../osm/types';
+import { getObjectId, type MappedObject } from './mappedObject';
+import { cleanName } from './placeNames';
+
+export interface StreetAddress {
+  street: string;
+  houseNumber: string;
+  text: string;
+}
+
+export type ReadAddress = (object: MappedObject) => StreetAddress | null;
+
+/** English- and French-speaking countries write the house number first. Most others write it last. */
+const NUMBER_FIRST_STREET_PATTERN =
+  /\b(?:street|road|avenue|lane|drive|rue|chemin)\b/i;
+const MIN_NUMBER_FIRST_FRACTION = 0.15;
+
+/** `streetRelations` are associatedStreet relations, which name the street of members without `addr:street`. */
+export function createAddressReader(
+  addressObjects: MappedObject[],
+  streetRelations: OsmRelation[]
+): ReadAddress {
+  const streetByMemberId = new Map(
+    streetRelations.flatMap(({ members, tags }) =>
+      members.map(member => [getObjectId(member), tags.name] as const)
+    )
+  );
+  const getStreet = ({ id, tags }: MappedObject) =>
+    tags['addr:street'] ?? tags['addr:place'] ?? streetByMemberId.get(id) ?? '';
+
+  const streets = addressObjects.map(getStreet).filter(Boolean);
+  const numberFirstCount = streets.filter(street =>
+    NUMBER_FIRST_STREET_PATTERN.test(street)
+  ).length;
+  const isNumberFirst =
+    numberFirstCount >= MIN_NUMBER_FIRST_FRACTION * streets.length;
+
+  return object => {
+    const street = cleanName(getStreet(object));
+    const houseNumber = cleanName(
+      listTagValues(object.tags, ['addr:housenumber']).join(', ')
+    );
+    if (!street || !houseNumber) return null;
+    const text = isNumberFirst
+      ? `${houseNumber} ${street}`
+      : `${street} ${houseNumber}`;
+    return { street, houseNumber, text: cleanName(text) };
+  };
+}

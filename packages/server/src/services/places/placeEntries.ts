@@ -1,0 +1,87 @@
+import {
+  decodePolyline,
+  getDistanceM,
+  normalizeSearchText,
+  SYNONYMS_BY_CATEGORY,
+  toCoordinates,
+  type Coordinates,
+  type Place,
+  type PlaceResult,
+} from '@shoreline/shared';
+import type { AddressRow, PlaceRow } from '../../db/tables/places';
+import { findNearestPoint } from './spatialIndex';
+import type { PlaceEntry } from './types';
+
+/** Returns the OSM element at the end of a place id in the form `way/123`. */
+function getProviderPlaceId(placeId: string): string {
+  return placeId.split(':').slice(-2).join('/');
+}
+
+export function createEntry(place: Place): PlaceEntry {
+  return {
+    ...place,
+    names: [place.name],
+    kinds: SYNONYMS_BY_CATEGORY[place.category],
+    locality: '',
+    isNamed: true,
+    isNotable: false,
+    entrances: [],
+    streetPoints: [],
+  };
+}
+
+export function createPlaceEntry(row: PlaceRow): PlaceEntry {
+  const { id, name, category, lat, lon, address } = row;
+  return {
+    id,
+    providerPlaceId: getProviderPlaceId(id),
+    name,
+    category,
+    lat,
+    lon,
+    address,
+    names: [name, ...row.alternative_names],
+    kinds: [...SYNONYMS_BY_CATEGORY[category], ...row.keywords],
+    locality: normalizeSearchText(row.locality),
+    isNamed: row.is_named,
+    isNotable: row.is_notable,
+    entrances: row.entrances,
+    streetPoints: decodePolyline(row.street_polyline),
+  };
+}
+
+export function createAddressEntry(row: AddressRow): PlaceEntry {
+  const { id, name, lat, lon, locality, entrances } = row;
+  const providerPlaceId = getProviderPlaceId(id);
+  return {
+    ...createEntry({
+      id,
+      providerPlaceId,
+      name,
+      category: 'address',
+      lat,
+      lon,
+      address: locality,
+    }),
+    locality: normalizeSearchText(locality),
+    entrances,
+  };
+}
+
+/** For a street, returns its point nearest to `origin`. */
+export function getPosition(
+  entry: PlaceEntry,
+  origin: Coordinates
+): Coordinates {
+  return findNearestPoint(entry.streetPoints, origin) ?? toCoordinates(entry);
+}
+
+export function toPlaceResult(
+  entry: PlaceEntry,
+  origin: Coordinates
+): PlaceResult {
+  const { id, providerPlaceId, name, category, address } = entry;
+  const { lat, lon } = getPosition(entry, origin);
+  const distanceM = Math.round(getDistanceM(origin, { lat, lon }));
+  return { id, providerPlaceId, name, category, address, lat, lon, distanceM };
+}

@@ -1,0 +1,113 @@
+import type { Coordinates } from '@shoreline/shared';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database';
+import type { AddressRow, PlaceRow } from '../../db/tables/places';
+import { getBoundsAround } from '../regions/boundingBox';
+import { selectWithinRadius } from './spatialIndex';
+
+const PAGE_SIZE = 1000;
+
+export async function* streamPlaceRows(
+  db: Database,
+  regionId: number
+): AsyncIterable<PlaceRow> {
+  let lastId: string | undefined = '';
+  while (lastId !== undefined) {
+    const rows: PlaceRow[] = await db
+      .selectFrom('places')
+      .selectAll()
+      .where('region_id', '=', regionId)
+      .where('id', '>', lastId)
+      .orderBy('id')
+      .limit(PAGE_SIZE)
+      .execute();
+    yield* rows;
+    lastId = rows.at(-1)?.id;
+  }
+}
+
+export async function listLocalities(
+  db: Database,
+  regionId: number
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('localities')
+    .select('name')
+    .where('region_id', '=', regionId)
+    .execute();
+  return rows.map(({ name }) => name);
+}
+
+export async function listAddressStreets(
+  db: Database,
+  regionId: number
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('addresses')
+    .select('street')
+    .distinct()
+    .where('region_id', '=', regionId)
+    .execute();
+  return rows.map(({ street }) => street);
+}
+
+/** Returns the addresses on `streets` whose range of numbers contains `number`. */
+export function listAddressesByNumber(
+  db: Database,
+  regionId: number,
+  streets: string[],
+  number: number
+): Promise<AddressRow[]> {
+  return db
+    .selectFrom('addresses')
+    .selectAll()
+    .where('region_id', '=', regionId)
+    .where('street', '=', sql<string>`ANY(${streets})`)
+    .where('min_number', '<=', number)
+    .where('max_number', '>=', number)
+    .execute();
+}
+
+/** Returns the addresses within `radiusM` of `center`, nearest first. */
+export async function listAddressesNear(
+  db: Database,
+  regionId: number,
+  center: Coordinates,
+  radiusM: number
+): Promise<AddressRow[]> {
+  const { minLon, minLat, maxLon, maxLat } = getBoundsAround([center], radiusM);
+  const rows = await db
+    .selectFrom('addresses')
+    .selectAll()
+    .where('region_id', '=', regionId)
+    .where(
+      sql<boolean>`point(lon, lat) <@ box(point(${minLon}, ${minLat}), point(${maxLon}, ${maxLat}))`
+    )
+    .execute();
+  return selectWithinRadius(rows, center, radiusM);
+}
+
+/** Regions can overlap, so one id can have a row in each. The row of `preferredRegionId` is returned first. */
+export function findPlaceRow(
+  db: Database,
+  placeId: string,
+  preferredRegionId: number
+): Promise<PlaceRow | undefined> {
+  return db
+    .selectFrom('places')
+    .selectAll()
+    .where('id', '=', placeId)
+    .orderBy(sql`region_id = ${preferredRegionId}`, 'desc')
+    .executeTakeFirst();
+}
+
+export function findAddressRow(
+  db: Database,
+  placeId: string
+): Promise<AddressRow | undefined> {
+  return db
+    .selectFrom('addresses')
+    .selectAll()
+    .where('id', '=', placeId)
+    .executeTakeFirst();
+}

@@ -1,0 +1,130 @@
+// An inverted index that assigns a match tier to each item that a query matches.
+
+import { normalizeSearchText } from '@shoreline/shared';
+import { appendValue } from '../../transit/multimap';
+import {
+  createDocumentMatcher,
+  MatchTier,
+  type DocumentMatch,
+  type Phrase,
+  type PhraseSet,
+} from './matchDocument';
+import { createWordMatcher, WordMatch, type Word } from './matchWord';
+import { getStem, splitWords } from './words';
+
+export interface SearchTerms {
+  names: string[];
+  /** Phrases that say what the item is, such as "drugstore" or "sushi". */
+  kinds: string[];
+}
+
+export interface TextMatch<Item> extends DocumentMatch {
+  item: Item;
+}
+
+interface IndexedDocument<Item> extends PhraseSet {
+  item: Item;
+}
+
+interface IndexedWord<Item> extends Word {
+  documents: IndexedDocument<Item>[];
+}
+
+export class TextIndex<Item> {
+  private readonly wordByText = new Map<string, IndexedWord<Item>>();
+  private readonly phraseByText = new Map<string, IndexedWord<Item>[]>();
+  /** Keyed by a name without its spaces, so that "Wal Mart" matches "Walmart". */
+  private readonly itemsByJoinedName = new Map<string, Item[]>();
+
+  addItem(item: Item, terms: SearchTerms): void {
+    const names = terms.names.map(text => this.internPhrase(text));
+    const kinds = terms.kinds.map(text => this.internPhrase(text));
+    const document = { item, names, kinds };
+    for (const word of new Set([...names, ...kinds].flat()))
+      word.documents.push(document);
+    for (const name of names)
+      appendValue(this.itemsByJoinedName, joinWords(name), item);
+  }
+
+  findMatches(normalizedText: string): TextMatch<Item>[] {
+    const queryWords = splitWords(normalizedText).map(text => ({
+      text,
+      stem: getStem(text),
+    }));
+    if (queryWords.length === 0) return [];
+    const matchByItem = new Map(
+      this.matchWords(queryWords).map(match => [match.item, match])
+    );
+    for (const item of this.itemsByJoinedName.get(joinWords(queryWords)) ??
+      []) {
+      if (matchByItem.get(item)?.tier === MatchTier.whole) continue;
+      matchByItem.set(item, {
+        item,
+        tier: MatchTier.whole,
+        isKindMatch: false,
+      });
+    }
+    return [...matchByItem.values()];
+  }
+
+  private matchWords(queryWords: Word[]): TextMatch<Item>[] {
+    const wordMatches = [];
+    for (const queryWord of queryWords) {
+      const matchByWord = this.matchVocabulary(queryWord);
+      if (matchByWord.size === 0) return [];
+      wordMatches.push({ queryWord, matchByWord });
+    }
+    const [candidates] = wordMatches
+      .map(({ matchByWord }) => listDocuments(matchByWord.keys()))
+      .sort((first, second) => first.size - second.size);
+
+    const matchDocument = createDocumentMatcher(wordMatches);
+    return [...candidates]
+      .map(document => ({ item: document.item, ...matchDocument(document) }))
+      .filter(({ tier }) => tier !== MatchTier.none);
+  }
+
+  private matchVocabulary(queryWord: Word): Map<IndexedWord<Item>, number> {
+    const matchWord = createWordMatcher(queryWord);
+    const matchByWord = new Map<IndexedWord<Item>, number>();
+    for (const word of this.wordByText.values()) {
+      const match = matchWord(word);
+      if (match !== WordMatch.none) matchByWord.set(word, match);
+    }
+    return matchByWord;
+  }
+
+  private internWord(text: string): IndexedWord<Item> {
+    const word = this.wordByText.get(text) ?? {
+      text,
+      stem: getStem(text),
+      documents: [],
+    };
+    this.wordByText.set(text, word);
+    return word;
+  }
+
+  private internPhrase(text: string): IndexedWord<Item>[] {
+    const phrase =
+      this.phraseByText.get(text) ??
+      splitWords(normalizeSearchText(text)).map(wordText =>
+        this.internWord(wordText)
+      );
+    this.phraseByText.set(text, phrase);
+    return phrase;
+  }
+}
+
+function joinWords(phrase: Phrase): string {
+  return phrase.map(({ text }) => text).join('');
+}
+
+function listDocuments<Item>(
+  words: Iterable<IndexedWord<Item>>
+): Set<IndexedDocument<Item>> {
+  const documents = new Set<IndexedDocument<Item>>();
+  for (const word of words) {
+    for (const document of word.documents) documents.add(document);
+  }
+  return documents;
+}

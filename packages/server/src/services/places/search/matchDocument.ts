@@ -1,0 +1,107 @@
+import { WordMatch, type Word } from './matchWord';
+
+/** Lower is better. In every tier but `none`, each query word matches some word. */
+export const MatchTier = {
+  /** The query covers a whole name or kind. */
+  whole: 0,
+  words: 1,
+  prefixes: 2,
+  wholeWithTypo: 3,
+  wordsWithTypo: 4,
+  fragments: 5,
+  none: 6,
+} as const;
+
+export type Phrase = Word[];
+
+export interface PhraseSet {
+  names: Phrase[];
+  kinds: Phrase[];
+}
+
+export interface DocumentMatch {
+  tier: number;
+  /** True when the kinds reach `tier` without any name. */
+  isKindMatch: boolean;
+}
+
+interface QueryWordMatches {
+  queryWord: Word;
+  matchByWord: ReadonlyMap<Word, number>;
+}
+
+/** Otherwise the first letters of a name, such as "sto", would list every store. */
+const MIN_KIND_PREFIX_LENGTH = 4;
+
+function findBestMatch(
+  { matchByWord }: QueryWordMatches,
+  phrases: Phrase[]
+): number {
+  let bestMatch: number = WordMatch.none;
+  for (const phrase of phrases) {
+    for (const word of phrase) {
+      bestMatch = Math.min(bestMatch, matchByWord.get(word) ?? WordMatch.none);
+    }
+  }
+  return bestMatch;
+}
+
+function findBestKindMatch(
+  wordMatches: QueryWordMatches,
+  kinds: Phrase[]
+): number {
+  const match = findBestMatch(wordMatches, kinds);
+  const isShortPrefix =
+    match === WordMatch.prefix &&
+    wordMatches.queryWord.text.length < MIN_KIND_PREFIX_LENGTH;
+  return isShortPrefix ? WordMatch.none : match;
+}
+
+/**
+ * Returns a function that matches one query against a document. The query's
+ * words can come from one name and from any kinds, as in "Luigi's pizza restaurant".
+ */
+export function createDocumentMatcher(
+  query: QueryWordMatches[]
+): (document: PhraseSet) => DocumentMatch {
+  function isCovered(phrase: Phrase, worstMatch: number): boolean {
+    return phrase.every(word =>
+      query.some(
+        ({ matchByWord }) =>
+          (matchByWord.get(word) ?? WordMatch.none) <= worstMatch
+      )
+    );
+  }
+
+  function getTier(matches: number[], phrases: Phrase[]): number {
+    const worstMatch = Math.max(...matches);
+    const isWhole = () => phrases.some(phrase => isCovered(phrase, worstMatch));
+    switch (worstMatch) {
+      case WordMatch.exact:
+        return isWhole() ? MatchTier.whole : MatchTier.words;
+      case WordMatch.prefix:
+        return MatchTier.prefixes;
+      case WordMatch.typo:
+        return isWhole() ? MatchTier.wholeWithTypo : MatchTier.wordsWithTypo;
+      case WordMatch.fragment:
+        return MatchTier.fragments;
+      default:
+        return MatchTier.none;
+    }
+  }
+
+  return ({ names, kinds }) => {
+    const kindMatches = query.map(wordMatches =>
+      findBestKindMatch(wordMatches, kinds)
+    );
+    const kindTier = getTier(kindMatches, kinds);
+    let tier = kindTier;
+    for (const name of names) {
+      const matches = query.map((wordMatches, index) =>
+        Math.min(findBestMatch(wordMatches, [name]), kindMatches[index])
+      );
+      tier = Math.min(tier, getTier(matches, [name]));
+    }
+    return { tier, isKindMatch: tier === kindTier };
+  };
+}

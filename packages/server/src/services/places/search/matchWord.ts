@@ -1,0 +1,63 @@
+import getEditDistance from 'damerau-levenshtein';
+
+/** Lower is better. */
+export const WordMatch = {
+  exact: 0,
+  prefix: 1,
+  typo: 2,
+  /** A part of a compound word, or a prefix with a typo. */
+  fragment: 3,
+  none: 4,
+} as const;
+
+export interface Word {
+  text: string;
+  stem: string;
+}
+
+const MIN_TYPO_LENGTH = 4;
+const MIN_FRAGMENT_LENGTH = 5;
+
+/** Scripts that are written without spaces between words. */
+const UNSPACED_SCRIPT_PATTERN =
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
+
+/** Returns a test for one inserted, deleted, replaced or transposed letter. */
+function createTypoTest(queryText: string): (text: string) => boolean {
+  if (queryText.length < MIN_TYPO_LENGTH || /\d/.test(queryText))
+    return () => false;
+  // One edit leaves either the head or the tail intact, which is cheap to check first.
+  const halfLength = Math.floor((queryText.length - 1) / 2);
+  const head = queryText.slice(0, halfLength);
+  const tail = queryText.slice(-halfLength);
+  return text =>
+    Math.abs(text.length - queryText.length) <= 1 &&
+    (text.startsWith(head) || text.endsWith(tail)) &&
+    getEditDistance(queryText, text).steps <= 1;
+}
+
+/** Returns a function that gives the WordMatch of an indexed word. */
+export function createWordMatcher(queryWord: Word): (word: Word) => number {
+  const queryText = queryWord.text;
+  const isTypoOf = createTypoTest(queryText);
+  const isNumber = /^\d+$/.test(queryText);
+  const canBeFragment =
+    queryText.length >= MIN_FRAGMENT_LENGTH ||
+    UNSPACED_SCRIPT_PATTERN.test(queryText);
+
+  function isFragmentOf(text: string): boolean {
+    if (!canBeFragment || text.length <= queryText.length) return false;
+    return (
+      text.includes(queryText) ||
+      (text[0] === queryText[0] && isTypoOf(text.slice(0, queryText.length)))
+    );
+  }
+
+  return ({ text, stem }) => {
+    if (stem === queryWord.stem) return WordMatch.exact;
+    if (isNumber) return WordMatch.none;
+    if (text.startsWith(queryText)) return WordMatch.prefix;
+    if (isTypoOf(text)) return WordMatch.typo;
+    return isFragmentOf(text) ? WordMatch.fragment : WordMatch.none;
+  };
+}

@@ -1,0 +1,91 @@
+import type { AddressRow } from '../../../db/tables/places';
+import { groupBy } from '../groupBy';
+import { listCoveredNumbers, normalizeAddressText } from '../houseNumbers';
+import { createAddressEntry } from '../placeEntries';
+import { listAddressesByNumber } from '../placeQueries';
+import { findStreets } from './findStreets';
+import { MatchTier } from './matchDocument';
+import { parseAddress, type ParsedAddress } from './parseAddress';
+import type { QueryVariant } from './queryVariants';
+import {
+  createOutcome,
+  NO_RESULTS,
+  preferLocalities,
+  type SearchContext,
+  type SearchOutcome,
+} from './searchResults';
+
+/** Prefers the exact house number. Without it, "12" finds "12A" and "10-14", and "12A" finds "12". */
+function selectHouses(
+  sameStreetRows: AddressRow[],
+  { number, houseNumber }: ParsedAddress
+): AddressRow[] {
+  for (const expectedText of [
+    normalizeAddressText(houseNumber),
+    String(number),
+  ]) {
+    const exactRows = sameStreetRows.filter(
+      row => normalizeAddressText(row.house_number) === expectedText
+    );
+    if (exactRows.length > 0) return exactRows;
+  }
+  return sameStreetRows.filter(row =>
+    listCoveredNumbers(row.house_number).includes(number)
+  );
+}
+
+async function findHouses(
+  { db, index }: SearchContext,
+  spellings: string[],
+  address: ParsedAddress
+): Promise<AddressRow[]> {
+  const rows = await listAddressesByNumber(
+    db,
+    index.regionId,
+    spellings,
+    address.number
+  );
+  const rowsByStreet = groupBy(
+    rows,
+    ({ street, locality }) => `${street}\n${locality}`
+  );
+  return [...rowsByStreet.values()].flatMap(streetRows =>
+    selectHouses(streetRows, address)
+  );
+}
+
+export async function searchAddresses(
+  context: SearchContext,
+  { text, localities }: QueryVariant
+): Promise<SearchOutcome> {
+  const [bestParse] = parseAddress(text)
+    .map(address => ({
+      address,
+      ...findStreets(context.index, address.streetText),
+    }))
+    .sort((first, second) => first.tier - second.tier);
+  if (!bestParse || bestParse.tier === MatchTier.none) return NO_RESULTS;
+  const { address, tier, streets, addressSpellings } = bestParse;
+
+  const houses = (await findHouses(context, addressSpellings, address)).map(
+    createAddressEntry
+  );
+  if (houses.length > 0) {
+    return createOutcome(
+      tier,
+      [preferLocalities(houses, localities)],
+      context.origin
+    );
+  }
+  if (streets.length === 0) return NO_RESULTS;
+  // A name that contains every word, such as "Pier 4 Cafe", ranks above a street without the number.
+  const streetTier = Math.max(tier, MatchTier.prefixes);
+  return {
+    ...createOutcome(
+      streetTier,
+      [preferLocalities(streets, localities)],
+      context.origin
+    ),
+    unmatchedHouseNumber: address.houseNumber,
+  };
+}

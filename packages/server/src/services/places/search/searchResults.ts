@@ -1,0 +1,91 @@
+import {
+  getDistanceM,
+  type Coordinates,
+  type PlaceResult,
+  type PlaceSearchResponse,
+} from '@shoreline/shared';
+import type { Database } from '../../../db/database';
+import { toPlaceResult } from '../placeEntries';
+import type { PlaceEntry, PlaceIndex } from '../types';
+import { MatchTier } from './matchDocument';
+
+const MAX_RESULT_COUNT = 10;
+const DUPLICATE_RADIUS_M = 100;
+
+export interface SearchContext {
+  db: Database;
+  index: PlaceIndex;
+  origin: Coordinates;
+}
+
+/** The results of one interpretation of a query. */
+export interface SearchOutcome extends PlaceSearchResponse {
+  tier: number;
+}
+
+export const NO_RESULTS: SearchOutcome = {
+  tier: MatchTier.none,
+  places: [],
+  unmatchedHouseNumber: null,
+};
+
+export function getBestTier(matches: { tier: number }[]): number {
+  return matches.reduce<number>(
+    (bestTier, { tier }) => Math.min(bestTier, tier),
+    MatchTier.none
+  );
+}
+
+/** Among outcomes of equal tier, returns the first. */
+export function selectBestOutcome(outcomes: SearchOutcome[]): SearchOutcome {
+  const bestTier = getBestTier(outcomes);
+  return outcomes.find(({ tier }) => tier === bestTier) ?? NO_RESULTS;
+}
+
+/** When some of `entries` are in one of `localities`, removes those known to be elsewhere. */
+export function preferLocalities(
+  entries: PlaceEntry[],
+  localities: string[]
+): PlaceEntry[] {
+  const isInLocality = ({ locality }: PlaceEntry) =>
+    localities.includes(locality);
+  if (!entries.some(isInLocality)) return entries;
+  return entries.filter(entry => !entry.locality || isInLocality(entry));
+}
+
+function compareByDistance(first: PlaceResult, second: PlaceResult): number {
+  return first.distanceM - second.distanceM;
+}
+
+/** A user could not tell such results apart. */
+function isDuplicate(first: PlaceResult, second: PlaceResult): boolean {
+  return (
+    first.name === second.name &&
+    first.category === second.category &&
+    first.address === second.address &&
+    getDistanceM(first, second) <= DUPLICATE_RADIUS_M
+  );
+}
+
+/** Takes the nearest entries of each of `entryGroups` in turn, up to MAX_RESULT_COUNT, and orders them by distance. */
+export function createOutcome(
+  tier: number,
+  entryGroups: PlaceEntry[][],
+  origin: Coordinates
+): SearchOutcome {
+  const candidates = entryGroups.flatMap(entries =>
+    entries.map(entry => toPlaceResult(entry, origin)).sort(compareByDistance)
+  );
+  const places: PlaceResult[] = [];
+  for (const candidate of candidates) {
+    if (places.length === MAX_RESULT_COUNT) break;
+    if (!places.some(place => isDuplicate(place, candidate)))
+      places.push(candidate);
+  }
+  if (places.length === 0) return NO_RESULTS;
+  return {
+    tier,
+    places: places.sort(compareByDistance),
+    unmatchedHouseNumber: null,
+  };
+}

@@ -1,0 +1,30 @@
+import type { Coordinates, Place } from '@shoreline/shared';
+import type { Entrance } from '../routing/types';
+import type { SearchTerms, TextIndex } from './search/TextIndex';
+import type { RadiusSearch } from './spatialIndex';
+
+export interface PlaceEntry extends Place, SearchTerms {
+  /** Normalized. Empty when unknown. */
+  locality: string;
+  isNamed: boolean;
+  isNotable: boolean;
+  entrances: Entrance[];
+  /** Points along a street. Empty for other categories. */
+  streetPoints: Coordinates[];
+}
+
+/** Everything in a region that has one street name. */
+export interface StreetName {
+  /** The values of `addresses.street` that spell the name. */
+  addressSpellings: string[];
+  streets: PlaceEntry[];
+}
+
+/** A region's places, streets and stops. Its addresses stay in PostgreSQL. */
+export interface PlaceIndex {
+  regionId: number;
+  places: TextIndex<PlaceEntry>;
+  streetNames: TextIndex<StreetName>;
+  localities: ReadonlySet<string>;
+  findWithinRadius: RadiusSearch<PlaceEntry>;
+}
