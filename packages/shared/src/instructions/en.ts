@@ -15,6 +15,15 @@ export const instructions = {
     right: 'turn right sharply',
   },
   departure: 'head {{direction}}',
+  crossAndContinue: '{{action}} to cross {{name}}, and continue',
+  sideChange: {
+    unnamedRoad: 'the road',
+    left: 'cross {{name}} on your left',
+    right: 'cross {{name}} on your right',
+    onward:
+      '{{action}}, and follow the other side in the same direction as before',
+    back: '{{action}}, and walk back along the other side',
+  },
   step: {
     along: '{{action}} along {{name}}',
     onto: '{{action}} onto {{name}}',
@@ -41,6 +50,7 @@ export const instructions = {
     junction: 'where the paths meet',
     path_end: 'at the end of the path',
     bend: 'at the bend',
+    roundabout: 'at the roundabout',
   },
   namedCorner: 'at the corner of {{name}}',
   sentence: '{{clause}}.',
@@ -107,6 +117,7 @@ export const instructions = {
     fewest_turns: 'Fewest turns',
     least_walking: 'Least walking',
     fastest: 'Fastest',
+    recommended: 'Recommended',
   },
   unlabeledRoute: 'Another way',
   crossingSummary: {

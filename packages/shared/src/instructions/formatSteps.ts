@@ -27,6 +27,10 @@ function formatActionClause(step: Step, t: TFunction): string {
     const direction = formatCompassDirection(step.bearingDeg, t);
     return t('instructions.departure', { direction });
   }
+  if (step.crossingSide) {
+    const name = step.name ?? t('instructions.sideChange.unnamedRoad');
+    return t(`instructions.sideChange.${step.crossingSide}`, { name });
+  }
   const isSharp = Math.abs(turnAngleDeg) >= MIN_SHARP_TURN_DEG;
   return isSharp && (maneuver === 'left' || maneuver === 'right')
     ? t(`instructions.sharpManeuver.${maneuver}`)
@@ -35,7 +39,10 @@ function formatActionClause(step: Step, t: TFunction): string {
 
 function getStepTemplateName(step: Step) {
   if (step.nameRelation === 'along') {
-    const staysOnWay = step.maneuver === 'straight' || step.landmark === 'bend';
+    const staysOnWay =
+      step.maneuver === 'straight' ||
+      step.landmark === 'bend' ||
+      step.crossedStreetName !== undefined;
     return staysOnWay ? 'along' : 'onto';
   }
   if (step.nameRelation === 'toward') {
@@ -46,9 +53,19 @@ function getStepTemplateName(step: Step) {
 }
 
 function formatStepClause(step: Step, t: TFunction): string {
-  const action = formatActionClause(step, t);
-  const { name } = step;
-  if (step.maneuver === 'arrive') return action;
+  const { name, maneuver, crossedStreetName } = step;
+  let action = formatActionClause(step, t);
+  if (maneuver === 'arrive') return action;
+  if (step.crossingSide) {
+    const direction = maneuver === 'u_turn' ? 'back' : 'onward';
+    return t(`instructions.sideChange.${direction}`, { action });
+  }
+  if (crossedStreetName !== undefined) {
+    action = t('instructions.crossAndContinue', {
+      action,
+      name: crossedStreetName,
+    });
+  }
   return name === null
     ? t(`instructions.unnamedStep.${step.wayType}`, { action })
     : t(`instructions.step.${getStepTemplateName(step)}`, { action, name });
@@ -109,7 +126,7 @@ export function formatTurnCue(step: Step, { t }: FormatContext): string {
       ? t(`instructions.landmark.${landmarkType}`)
       : t('instructions.namedCorner', { name });
   const isNameRepeated =
-    name !== null && name === step.name && step.nameRelation === 'along';
+    name !== null && name === step.name && getStepTemplateName(step) === 'onto';
   const clause = isNameRepeated
     ? formatActionClause(step, t)
     : formatStepClause(step, t);

@@ -40,6 +40,8 @@ export const featureSchema = z.discriminatedUnion('type', [
     crossedWayType: z.enum(['road', 'service_road', 'rail', 'tram']),
     streetNames: z.array(z.string()),
     control: crossingControlSchema,
+    /** True for a tertiary or larger road. */
+    isMajorRoad: z.boolean().optional(),
     /** Distance from the near curb to the far curb. */
     lengthM: z.number(),
     hasTactilePaving: z.boolean().nullable(),

@@ -39,6 +39,7 @@ export const landmarkSchema = z.enum([
   'junction',
   'path_end',
   'bend',
+  'roundabout',
 ]);
 export type Landmark = z.infer<typeof landmarkSchema>;
 
@@ -66,6 +67,10 @@ export const stepSchema = coordinatesSchema.extend({
   landmark: landmarkSchema.optional(),
   /** Positive is to the right. Absent on the first and last steps. */
   turnAngleDeg: z.int().optional(),
+  /** A street that is crossed right after the maneuver, before the walk along `name`. */
+  crossedStreetName: z.string().optional(),
+  /** Present when the maneuver is a change to the other side of the street, which lies on this side before it. */
+  crossingSide: sideSchema.optional(),
   /** Features from this step point to the next, in order. */
   features: z.array(featureSchema),
 });
@@ -94,6 +99,7 @@ export const routeLabelSchema = z.enum([
   ...routeProfileSchema.options,
   'least_walking',
   'fastest',
+  'recommended',
 ]);
 export type RouteLabel = z.infer<typeof routeLabelSchema>;
 

@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+import {
+  encodePolyline,
+  getBearingDeg,
+  getDistanceM,
+  getTurnAngleDeg,
+  SIGNAL_CONTROLS,
+  toCoordinates,
+  WALKING_SPEED_MPS,
+  type Arrival,
+  type Feature,
+  type Step,
+  type WalkingRoute,
+} from '@shoreline/shared';
+import { getTurnSide } from '../graph/planarGeometry';
+import type { ProfiledPath } from '../search/alternatives';
+import type { RouteTarget } from '../search/routeTerminals';
+import type { WalkingRouteQuery } from '../types';
+import type { WalkingNetwork } from '../walkingNetwork';
+import { createFeatures } from './features';
+import { findCrossings } from './findCrossings';
+import { findIntersections } from './intersections';
+import { writeRouteText } from './routeText';
+import { findStepPoints } from './stepPoints';
+import { createSteps } from './steps';
+import { createWalkedPath } from './walkedPath';
+
+const SIGNAL_DELAY_SEC = 25;
+const CROSSING_DELAY_SEC = 8;
+const DELAY_SEC_BY_FEATURE_TYPE = {
+  crossing: CROSSING_DELAY_SEC,
+  stairs: 15,
+  elevator: 45,
+  entrance: 5,
+  intersection: 0,
+};
+const MAX_AHEAD_ANGLE_DEG = 30;
+
+function getDelaySec(feature: Feature): number {
+  return feature.type === 'crossing' &&
+    SIGNAL_CONTROLS.includes(feature.control)
+    ? SIGNAL_DELAY_SEC
+    : DELAY_SEC_BY_FEATURE_TYPE[feature.type];
+}
+
+function createArrival(
+  arrivalStep: Step,
+  { goal, entrance }: RouteTarget
+): Arrival {
+  const distanceM = Math.round(getDistanceM(arrivalStep, goal));
+  const angleDeg = getTurnAngleDeg(
+    arrivalStep.bearingDeg,
+    getBearingDeg(arrivalStep, goal)
+  );
+  const isAhead = distanceM === 0 || Math.abs(angleDeg) <= MAX_AHEAD_ANGLE_DEG;
+  return {
+    lat: goal.lat,
+    lon: goal.lon,
+    side: isAhead ? null : getTurnSide(angleDeg),
+    distanceM,
+    isEntranceMapped: entrance !== null,
+    doorType: entrance?.doorType ?? null,
+  };
+}
+
+function countCrossingsByControl(features: Feature[]) {
+  const countByControl: WalkingRoute['crossingCountByControl'] = {
+    audible_signal: 0,
+    vibrating_signal: 0,
+    signal: 0,
+    marked: 0,
+    unmarked: 0,
+    unknown: 0,
+  };
+  for (const feature of features) {
+    if (feature.type === 'crossing') countByControl[feature.control] += 1;
+  }
+  return countByControl;
+}
+
+function findViaName(steps: Step[]): string | null {
+  const distanceMByName = new Map<string, number>();
+  for (const { name, nameRelation, distanceM } of steps) {
+    if (
+      name !== null &&
+      (nameRelation === 'along' || nameRelation === 'through')
+    ) {
+      distanceMByName.set(name, (distanceMByName.get(name) ?? 0) + distanceM);
+    }
+  }
+  const [longest] = [...distanceMByName].sort(
+    (first, second) => second[1] - first[1]
+  );
+  return longest?.[0] ?? null;
+}
+
+/** Returns the route without labels, which depend on the routes returned with it. */
+export function describeRoute(
+  network: WalkingNetwork,
+  { path: arcPath, profile }: ProfiledPath<RouteTarget>,
+  { origin, destination, preferences }: WalkingRouteQuery
+): WalkingRoute {
+  const path = createWalkedPath(network, arcPath);
+  const crossings = findCrossings(path);
+  const intersections = findIntersections(network, path);
+  const features = createFeatures(path, crossings, intersections);
+  const stepPoints = findStepPoints(path, crossings, destination.name);
+  const steps = createSteps(
+    { path, crossings, intersections },
+    stepPoints,
+    features
+  );
+  const arrival = createArrival(steps[steps.length - 1], arcPath.target);
+  writeRouteText(steps, arrival);
+
+  const walkingSec = path.lengthM / WALKING_SPEED_MPS[preferences.walkingPace];
+  const delaySec = features.reduce(
+    (sum, feature) => sum + getDelaySec(feature),
+    0
+  );
+  return {
+    id: randomUUID(),
+    origin: toCoordinates(origin),
+    destination: toCoordinates(destination),
+    destPlaceId: destination.placeId,
+    durationSec: Math.round(walkingSec + delaySec),
+    distanceM: Math.round(path.lengthM),
+    polyline: encodePolyline(path.points),
+    steps,
+    arrival,
+    hasTransit: false,
+    crossingCount: features.filter(({ type }) => type === 'crossing').length,
+    crossingCountByControl: countCrossingsByControl(features),
+    stairsCount: features.filter(({ type }) => type === 'stairs').length,
+    turnCount: stepPoints.filter(({ angleDeg }) => angleDeg !== 0).length,
+    viaName: findViaName(steps),
+    profile,
+    labels: [],
+  };
+}

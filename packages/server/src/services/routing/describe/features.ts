@@ -1,0 +1,135 @@
+import type { Feature, StairsFeature } from '@shoreline/shared';
+import { isForwardArm } from '../graph/edges';
+import { createCrossingFeatures } from './crossingFeatures';
+import type { Crossing } from './findCrossings';
+import { groupConsecutive } from './groupConsecutive';
+import type { Intersection } from './intersections';
+import {
+  getPathPosition,
+  getSpanLengthM,
+  type WalkedEdge,
+  type WalkedPath,
+} from './walkedPath';
+
+const MAX_LANDING_LENGTH_M = 4;
+/** One intersection or elevator can be mapped as several nodes within this distance. */
+const SAME_FEATURE_DISTANCE_M = 25;
+
+function getIncline({ way, arm }: WalkedEdge): StairsFeature['incline'] {
+  const incline = way.stairs?.incline;
+  if (!incline) return null;
+  return (incline === 'up') === isForwardArm(arm) ? 'up' : 'down';
+}
+
+function isSameStaircase(previous: WalkedEdge, edge: WalkedEdge): boolean {
+  return (
+    edge.startOffsetM - previous.endOffsetM <= MAX_LANDING_LENGTH_M &&
+    getIncline(previous) === getIncline(edge) &&
+    previous.way.stairs?.isEscalator === edge.way.stairs?.isEscalator &&
+    previous.way.stairs?.hasHandrail === edge.way.stairs?.hasHandrail
+  );
+}
+
+function createStairsFeatures(path: WalkedPath): Feature[] {
+  const stairsEdges = path.edges.filter(
+    edge => edge.way.stairs && getSpanLengthM(edge) > 0
+  );
+  return groupConsecutive(stairsEdges, isSameStaircase).map(edges => {
+    const flights = [...new Set(edges.flatMap(({ way }) => way.stairs ?? []))];
+    const stepCounts = flights.flatMap(flight => flight.stepCount ?? []);
+    return {
+      type: 'stairs',
+      ...getPathPosition(path, edges[0].startOffsetM),
+      note: '',
+      incline: getIncline(edges[0]),
+      stepCount:
+        stepCounts.length === flights.length
+          ? stepCounts.reduce((sum, count) => sum + count)
+          : null,
+      hasHandrail: flights[0].hasHandrail,
+      isEscalator: flights[0].isEscalator,
+    };
+  });
+}
+
+function createElevatorFeatures(path: WalkedPath): Feature[] {
+  const elevatorVisits = path.visits.filter(
+    ({ node, outgoing }) =>
+      outgoing.way.kind === 'elevator' ||
+      path.graph.attributesByNode.get(node)?.isElevator
+  );
+  return groupConsecutive(
+    elevatorVisits,
+    (_previous, visit) => visit.incoming.way.kind === 'elevator'
+  ).map(([{ offsetM }]) => ({
+    type: 'elevator',
+    ...getPathPosition(path, offsetM),
+    note: '',
+  }));
+}
+
+function createEntranceFeatures(path: WalkedPath): Feature[] {
+  const features: Feature[] = [];
+  for (const { node, offsetM } of path.visits) {
+    const entrance = path.graph.attributesByNode.get(node)?.entrance;
+    if (!entrance) continue;
+    const position = getPathPosition(path, offsetM);
+    features.push({ type: 'entrance', ...position, note: '', ...entrance });
+  }
+  return features;
+}
+
+/** A crossing of the cross street already announces its intersection. */
+function isAnnouncedByCrossing(
+  { offsetM, crossStreetNames }: Intersection,
+  crossings: Crossing[]
+): boolean {
+  return crossings.some(
+    ({ way, startOffsetM }) =>
+      Math.abs(startOffsetM - offsetM) <= SAME_FEATURE_DISTANCE_M &&
+      crossStreetNames.some(name => name === way.name)
+  );
+}
+
+function createIntersectionFeatures(
+  path: WalkedPath,
+  intersections: Intersection[],
+  crossings: Crossing[]
+): Feature[] {
+  const passedIntersections = intersections.filter(
+    intersection =>
+      Math.round(intersection.offsetM) > 0 &&
+      Math.round(path.lengthM - intersection.offsetM) > 0 &&
+      !isAnnouncedByCrossing(intersection, crossings)
+  );
+  return groupConsecutive(
+    passedIntersections,
+    (previous, { offsetM }) =>
+      offsetM - previous.offsetM <= SAME_FEATURE_DISTANCE_M
+  ).map(group => ({
+    type: 'intersection',
+    ...getPathPosition(path, group[0].offsetM),
+    note: '',
+    streetNames: [
+      ...new Set([
+        ...group.flatMap(({ crossStreetNames }) => crossStreetNames),
+        ...group.flatMap(({ walkedStreetName }) => walkedStreetName ?? []),
+      ]),
+    ],
+  }));
+}
+
+/** Returns the features in walking order, with empty notes. */
+export function createFeatures(
+  path: WalkedPath,
+  crossings: Crossing[],
+  intersections: Intersection[]
+): Feature[] {
+  return [
+    ...createCrossingFeatures(path, crossings),
+    ...createIntersectionFeatures(path, intersections, crossings),
+    ...createEntranceFeatures(path),
+    ...createStairsFeatures(path),
+    ...createElevatorFeatures(path),
+  ].sort((first, second) => first.offsetM - second.offsetM);
+}

@@ -1,0 +1,101 @@
+// Finds what a cane can detect at a step point.
+
+import { getTurnAngleDeg, type Landmark, type Step } from '@shoreline/shared';
+import type { Crossing } from './findCrossings';
+import type { Intersection } from './intersections';
+import type { StepPoint } from './stepPoints';
+import { listBranchBearings } from './turns';
+import {
+  findVisitsNear,
+  getPathBearingDeg,
+  type WalkedPath,
+} from './walkedPath';
+
+const LANDMARK_RADIUS_M = 4;
+const FAR_CURB_RADIUS_M = 6;
+const CORNER_RADIUS_M = 12;
+const APPROACH_LENGTH_M = 10;
+const MAX_STRAIGHT_AHEAD_DEG = 50;
+
+export interface Surroundings {
+  path: WalkedPath;
+  crossings: Crossing[];
+  intersections: Intersection[];
+}
+
+function findUnderfootLandmark(
+  { path, crossings }: Surroundings,
+  { offsetM, way, crossedStreetName, crossingSide }: StepPoint
+): Landmark | undefined {
+  const visits = findVisitsNear(path, offsetM, LANDMARK_RADIUS_M);
+  if (visits.some(({ incoming }) => incoming.way.stairs)) return 'stairs_end';
+  if (visits.some(({ outgoing }) => outgoing.way.stairs)) return 'stairs';
+  const isAtFarCurb = crossings.some(
+    crossing =>
+      crossing.way.road &&
+      !crossing.crossingSide &&
+      offsetM >= (crossing.startOffsetM + crossing.endOffsetM) / 2 - 1 &&
+      offsetM <= crossing.endOffsetM + FAR_CURB_RADIUS_M
+  );
+  if (isAtFarCurb) {
+    const isOnIsland = visits.some(
+      ({ outgoing }) => outgoing.way.kind === 'island'
+    );
+    return isOnIsland ? 'island' : 'far_curb';
+  }
+  const startsCrossing =
+    way.wayType === 'crossing' || crossedStreetName || crossingSide;
+  const nextCrossing = crossings.find(
+    crossing => crossing.endOffsetM > offsetM
+  );
+  if (startsCrossing && nextCrossing?.attributes) return 'crossing';
+  const entersRoundabout = visits.some(
+    ({ incoming, outgoing }) =>
+      outgoing.way.road?.isRoundabout && !incoming.way.road?.isRoundabout
+  );
+  return entersRoundabout ? 'roundabout' : undefined;
+}
+
+function classifyPathJunction(path: WalkedPath, offsetM: number): Landmark {
+  const branchBearingsDeg = listBranchBearings(path, offsetM);
+  if (branchBearingsDeg.length === 0) return 'bend';
+  const approachDeg = getPathBearingDeg(
+    path,
+    offsetM - APPROACH_LENGTH_M,
+    offsetM
+  );
+  const continuesAhead = branchBearingsDeg.some(
+    bearingDeg =>
+      Math.abs(getTurnAngleDeg(approachDeg, bearingDeg)) <=
+      MAX_STRAIGHT_AHEAD_DEG
+  );
+  return continuesAhead ? 'junction' : 'path_end';
+}
+
+export function findLandmark(
+  surroundings: Surroundings,
+  stepPoint: StepPoint,
+  previousStepPoint: StepPoint
+): Pick<Step, 'landmark' | 'cornerStreetName'> {
+  const { offsetM, way } = stepPoint;
+  // A street has two corners, so a curb or a crossing is the more exact landmark.
+  const landmark = findUnderfootLandmark(surroundings, stepPoint);
+  if (landmark) return { landmark, cornerStreetName: null };
+
+  const cornerNames = surroundings.intersections
+    .filter(corner => Math.abs(corner.offsetM - offsetM) <= CORNER_RADIUS_M)
+    .flatMap(corner => [...corner.crossStreetNames, corner.walkedStreetName])
+    .filter(name => name !== null && name !== previousStepPoint.way.name);
+  if (cornerNames.length === 0) {
+    return {
+      landmark: classifyPathJunction(surroundings.path, offsetM),
+      cornerStreetName: null,
+    };
+  }
+  return {
+    landmark: 'corner',
+    cornerStreetName: cornerNames.includes(way.name)
+      ? way.name
+      : cornerNames[0],
+  };
+}

@@ -1,0 +1,189 @@
+// Chooses the points of a path that need an instruction, and names the way after each.
+
+import type { Side } from '@shoreline/shared';
+import { getOppositeSide } from '../graph/planarGeometry';
+import type { Crossing } from './findCrossings';
+import {
+  findDominantStretch,
+  findStretches,
+  getOverlapM,
+  type Stretch,
+  type WayDescription,
+} from './stretches';
+import { findTurns, type Turn } from './turns';
+import type { Span, WalkedPath } from './walkedPath';
+
+/** A step is named after the way that it follows over this distance. */
+const NAMING_WINDOW_M = 50;
+/** A new name gets its own step when it lasts at least this far. */
+const MIN_RENAMED_LENGTH_M = 60;
+/** A crossing is the purpose of a turn when its near curb is within this distance of the turn. */
+const MAX_CROSSING_LEAD_M = 8;
+/** A step that ends within this distance of the far curb is only a crossing. */
+const MAX_CROSSING_TAIL_M = 15;
+const SAME_POINT_DISTANCE_M = 3;
+export const MIN_U_TURN_DEG = 160;
+
+export interface StepPoint extends Turn {
+  way: WayDescription;
+  crossedStreetName?: string;
+  crossingSide?: Side;
+}
+
+interface Maneuver extends Turn {
+  sideChange?: Crossing;
+}
+
+/** Returns the departure, the turns and the changes of side, in walking order. */
+function listManeuvers(path: WalkedPath, crossings: Crossing[]): Maneuver[] {
+  const maneuvers: Maneuver[] = findTurns(path, crossings);
+  for (const crossing of crossings) {
+    if (!crossing.crossingSide) continue;
+    const offsetM = Math.min(path.lengthM, Math.max(0, crossing.startOffsetM));
+    const uTurn = maneuvers.find(
+      turn =>
+        Math.abs(turn.angleDeg) >= MIN_U_TURN_DEG &&
+        Math.abs(turn.offsetM - offsetM) <= SAME_POINT_DISTANCE_M
+    );
+    if (uTurn) uTurn.sideChange = crossing;
+    else maneuvers.push({ offsetM, angleDeg: 0, sideChange: crossing });
+  }
+  maneuvers.sort((first, second) => first.offsetM - second.offsetM);
+  return [{ offsetM: 0, angleDeg: 0 }, ...maneuvers];
+}
+
+function findLeadingCrossing(
+  crossings: Crossing[],
+  span: Span
+): Crossing | undefined {
+  return crossings.find(({ way, crossingSide, startOffsetM, endOffsetM }) => {
+    const centerOffsetM = (startOffsetM + endOffsetM) / 2;
+    return (
+      way.road &&
+      !crossingSide &&
+      startOffsetM <= span.startOffsetM + MAX_CROSSING_LEAD_M &&
+      centerOffsetM > span.startOffsetM + 1 &&
+      centerOffsetM <= span.endOffsetM + 1
+    );
+  });
+}
+
+function describeManeuver(
+  { offsetM, angleDeg, sideChange }: Maneuver,
+  span: Span,
+  stretches: Stretch[],
+  crossings: Crossing[]
+): StepPoint {
+  if (sideChange?.crossingSide) {
+    const { crossingSide, way } = sideChange;
+    const roadSide = getOppositeSide(crossingSide);
+    return {
+      offsetM,
+      angleDeg,
+      crossingSide,
+      way: { wayType: 'road', name: way.name, nameRelation: 'along', roadSide },
+    };
+  }
+  const crossing = findLeadingCrossing(crossings, span);
+  const crossedName = crossing?.way.name ?? null;
+  const startOffsetM = crossing?.endOffsetM ?? offsetM;
+  const endOffsetM = Math.min(span.endOffsetM, startOffsetM + NAMING_WINDOW_M);
+  const way = findDominantStretch(stretches, { startOffsetM, endOffsetM });
+  if (!way || (crossing && endOffsetM - startOffsetM <= MAX_CROSSING_TAIL_M)) {
+    return {
+      offsetM,
+      angleDeg,
+      way: {
+        wayType: 'crossing',
+        name: crossedName,
+        nameRelation: 'across',
+        roadSide: null,
+      },
+    };
+  }
+  return {
+    offsetM,
+    angleDeg,
+    way,
+    crossedStreetName: crossedName ?? undefined,
+  };
+}
+
+/** Returns a straight step wherever the way takes a new name or the road moves to the other side. */
+function findWayChanges(
+  initialWay: WayDescription,
+  span: Span,
+  stretches: Stretch[]
+): StepPoint[] {
+  const stepPoints: StepPoint[] = [];
+  for (const stretch of stretches) {
+    if (stretch.startOffsetM <= span.startOffsetM) continue;
+    if (getOverlapM(stretch, span) < MIN_RENAMED_LENGTH_M) continue;
+    const { name, roadSide } = stepPoints.at(-1)?.way ?? initialWay;
+    const isRenamed = stretch.name !== null && stretch.name !== name;
+    const isSideStale = roadSide !== null && stretch.roadSide !== roadSide;
+    if (isRenamed || isSideStale) {
+      stepPoints.push({
+        offsetM: stretch.startOffsetM,
+        angleDeg: 0,
+        way: stretch,
+      });
+    }
+  }
+  return stepPoints;
+}
+
+/** Names an unnamed way by the next street that the path crosses or follows, else by the destination. */
+function nameByNextStreet(
+  stepPoint: StepPoint,
+  laterStepPoints: StepPoint[],
+  crossings: Crossing[],
+  destinationName: string | null
+): StepPoint {
+  const { wayType, roadSide } = stepPoint.way;
+  const nextNamedPoint = laterStepPoints.find(({ way }) => way.name !== null);
+  const nextCrossing = crossings.find(
+    ({ way, startOffsetM }) =>
+      way.road &&
+      way.name !== null &&
+      way.name !== stepPoint.crossedStreetName &&
+      startOffsetM > stepPoint.offsetM &&
+      startOffsetM < (nextNamedPoint?.offsetM ?? Infinity)
+  );
+  const name =
+    nextCrossing?.way.name ??
+    nextNamedPoint?.crossedStreetName ??
+    nextNamedPoint?.way.name ??
+    destinationName;
+  return {
+    ...stepPoint,
+    way: { wayType, roadSide, name, nameRelation: 'toward' },
+  };
+}
+
+export function findStepPoints(
+  path: WalkedPath,
+  crossings: Crossing[],
+  destinationName: string | null
+): StepPoint[] {
+  const stretches = findStretches(path);
+  const maneuvers = listManeuvers(path, crossings);
+  const stepPoints = maneuvers.flatMap((maneuver, index) => {
+    const span = {
+      startOffsetM: maneuver.offsetM,
+      endOffsetM: maneuvers[index + 1]?.offsetM ?? path.lengthM,
+    };
+    const stepPoint = describeManeuver(maneuver, span, stretches, crossings);
+    return [stepPoint, ...findWayChanges(stepPoint.way, span, stretches)];
+  });
+  return stepPoints.map((stepPoint, index) =>
+    stepPoint.way.name === null
+      ? nameByNextStreet(
+          stepPoint,
+          stepPoints.slice(index + 1),
+          crossings,
+          destinationName
+        )
+      : stepPoint
+  );
+}

@@ -1,0 +1,100 @@
+// A stretch is a part of a path that has one name and has the road on one side.
+
+import type { Side, Step } from '@shoreline/shared';
+import { getSegmentAreaName, isForwardArm } from '../graph/edges';
+import { NO_INDEX, type WayAttributes } from '../graph/streetData';
+import { getSegmentStreetName, type StreetGraph } from '../graph/streetGraph';
+import { isDrivable, isPartOfCrossing } from '../graph/wayKinds';
+import type { Span, WalkedPath, WalkedSegment } from './walkedPath';
+
+export type WayDescription = Pick<
+  Step,
+  'wayType' | 'name' | 'nameRelation' | 'roadSide'
+>;
+
+export interface Stretch extends WayDescription, Span {}
+
+function getRoadSide(
+  graph: StreetGraph,
+  { segment, edge }: WalkedSegment
+): Side | null {
+  if (graph.roadEdgeBySegment[segment] === NO_INDEX) return edge.roadSide;
+  const isRoadOnRight = graph.isRoadOnRightBySegment[segment] === 1;
+  return isRoadOnRight === isForwardArm(edge.arm) ? 'right' : 'left';
+}
+
+function getWayType(
+  way: WayAttributes,
+  roadSide: Side | null
+): Step['wayType'] {
+  if (way.stairs) return 'stairs';
+  if (isPartOfCrossing(way)) return 'crossing';
+  if (isDrivable(way)) return 'road';
+  return way.kind === 'sidewalk' || roadSide ? 'sidewalk' : 'path';
+}
+
+function describeSegment(
+  graph: StreetGraph,
+  walkedSegment: WalkedSegment
+): Stretch {
+  const { segment, edge, startOffsetM, endOffsetM } = walkedSegment;
+  const roadSide = getRoadSide(graph, walkedSegment);
+  const streetName = getSegmentStreetName(graph, segment);
+  const areaName =
+    streetName === null ? getSegmentAreaName(graph, segment) : null;
+  return {
+    wayType: getWayType(edge.way, roadSide),
+    name: streetName ?? areaName,
+    nameRelation: areaName === null ? 'along' : 'through',
+    roadSide,
+    startOffsetM,
+    endOffsetM,
+  };
+}
+
+function isSameWay(first: WayDescription, second: WayDescription): boolean {
+  return first.name === second.name && first.roadSide === second.roadSide;
+}
+
+/** Crossings are left out, so a stretch continues across a side street. */
+export function findStretches({ graph, segments }: WalkedPath): Stretch[] {
+  const stretches: Stretch[] = [];
+  for (const segment of segments) {
+    const stretch = describeSegment(graph, segment);
+    if (stretch.wayType === 'crossing') continue;
+    const previous = stretches.at(-1);
+    if (
+      previous &&
+      isSameWay(previous, stretch) &&
+      previous.wayType === stretch.wayType
+    ) {
+      previous.endOffsetM = stretch.endOffsetM;
+    } else {
+      stretches.push(stretch);
+    }
+  }
+  return stretches;
+}
+
+export function getOverlapM(first: Span, second: Span): number {
+  return (
+    Math.min(first.endOffsetM, second.endOffsetM) -
+    Math.max(first.startOffsetM, second.startOffsetM)
+  );
+}
+
+/** Returns the first stretch of the way that covers most of `span`. */
+export function findDominantStretch(
+  stretches: Stretch[],
+  span: Span
+): Stretch | undefined {
+  const overlapping = stretches.filter(
+    stretch => getOverlapM(stretch, span) > 0
+  );
+  const lengthsM = overlapping.map(stretch =>
+    overlapping
+      .filter(other => isSameWay(stretch, other))
+      .reduce((sum, other) => sum + getOverlapM(other, span), 0)
+  );
+  return overlapping[lengthsM.indexOf(Math.max(...lengthsM))];
+}

@@ -1,0 +1,157 @@
+// Finds the turns that a walker has to make, from the path's geometry.
+
+import { getTurnAngleDeg } from '@shoreline/shared';
+import simplify from 'simplify-js';
+import { getArmWay, getOppositeArm } from '../graph/edges';
+import { getPlanarBearingDeg } from '../graph/planarGeometry';
+import { listNodeArms } from '../graph/streetGraph';
+import type { Crossing } from './findCrossings';
+import {
+  findVisitsNear,
+  getPathBearingDeg,
+  type PathPoint,
+  type Span,
+  type WalkedPath,
+} from './walkedPath';
+
+/** A smaller deviation stays within the width of a sidewalk. */
+const SIMPLIFY_TOLERANCE_M = 2;
+/** Two opposite bends that shift the path sideways by less than this are one straight line. */
+const MAX_JOG_OFFSET_M = 5;
+/** Two bends in one direction within this distance are one rounded corner. */
+const MAX_CORNER_LENGTH_M = 12;
+const MAX_CORNER_ANGLE_DEG = 135;
+/** Directions before and after a turn are measured over this distance. */
+const BEARING_WINDOW_M = 12;
+const MIN_TURN_DEG = 40;
+/** A smaller bend is an instruction where another way is straighter, or at the start of a crossing. */
+const MIN_FORK_TURN_DEG = 25;
+const FORK_RADIUS_M = 4;
+const MIN_END_DISTANCE_M = 3;
+
+export interface Turn {
+  offsetM: number;
+  /** Positive is to the right. */
+  angleDeg: number;
+}
+
+interface Bend extends Turn, Span {}
+
+function findBends(path: WalkedPath): Bend[] {
+  const vertices = simplify(
+    path.points,
+    SIMPLIFY_TOLERANCE_M,
+    true
+  ) as PathPoint[];
+  return vertices.slice(1, -1).map((vertex, index) => ({
+    offsetM: vertex.offsetM,
+    startOffsetM: vertex.offsetM,
+    endOffsetM: vertex.offsetM,
+    angleDeg: getTurnAngleDeg(
+      getPlanarBearingDeg(vertices[index], vertex),
+      getPlanarBearingDeg(vertex, vertices[index + 2])
+    ),
+  }));
+}
+
+function isOneBend(first: Bend, second: Bend): boolean {
+  if (first.angleDeg * second.angleDeg > 0) {
+    return (
+      second.offsetM - first.startOffsetM <= MAX_CORNER_LENGTH_M &&
+      Math.abs(first.angleDeg + second.angleDeg) <= MAX_CORNER_ANGLE_DEG
+    );
+  }
+  const gapM = second.offsetM - first.offsetM;
+  const angleDeg = Math.min(
+    Math.abs(first.angleDeg),
+    Math.abs(second.angleDeg),
+    90
+  );
+  const sidewaysM = gapM * Math.sin((angleDeg * Math.PI) / 180);
+  return gapM <= MAX_CORNER_LENGTH_M && sidewaysM < MAX_JOG_OFFSET_M;
+}
+
+function mergeBends(bends: Bend[]): Bend[] {
+  const mergedBends: Bend[] = [];
+  for (const bend of bends) {
+    const previous = mergedBends.at(-1);
+    if (previous && isOneBend(previous, bend)) {
+      if (Math.abs(bend.angleDeg) > Math.abs(previous.angleDeg)) {
+        previous.offsetM = bend.offsetM;
+      }
+      previous.angleDeg += bend.angleDeg;
+      previous.endOffsetM = bend.endOffsetM;
+    } else {
+      mergedBends.push(bend);
+    }
+  }
+  return mergedBends;
+}
+
+/** Returns the bearings of the walkable ways near `offsetM` that the path does not take. */
+export function listBranchBearings(
+  path: WalkedPath,
+  offsetM: number
+): number[] {
+  const { graph } = path;
+  return findVisitsNear(path, offsetM, FORK_RADIUS_M).flatMap(
+    ({ node, incoming, outgoing }) =>
+      listNodeArms(graph, node)
+        .filter(
+          arm =>
+            arm !== outgoing.arm &&
+            arm !== getOppositeArm(incoming.arm) &&
+            getArmWay(graph, arm).isWalkable
+        )
+        .map(arm => graph.bearingDegByArm[arm])
+  );
+}
+
+function needsInstruction(
+  path: WalkedPath,
+  crossings: Crossing[],
+  { offsetM, angleDeg }: Turn,
+  approachBearingDeg: number
+): boolean {
+  const magnitudeDeg = Math.abs(angleDeg);
+  if (Math.min(offsetM, path.lengthM - offsetM) < MIN_END_DISTANCE_M)
+    return false;
+  if (magnitudeDeg >= MIN_TURN_DEG) return true;
+  if (magnitudeDeg < MIN_FORK_TURN_DEG) return false;
+  return (
+    crossings.some(
+      ({ way, startOffsetM }) =>
+        way.road && Math.abs(startOffsetM - offsetM) <= FORK_RADIUS_M
+    ) ||
+    listBranchBearings(path, offsetM).some(
+      bearingDeg =>
+        Math.abs(getTurnAngleDeg(approachBearingDeg, bearingDeg)) < magnitudeDeg
+    )
+  );
+}
+
+export function findTurns(path: WalkedPath, crossings: Crossing[]): Turn[] {
+  const bends = mergeBends(findBends(path));
+  return bends.flatMap(({ offsetM, startOffsetM, endOffsetM }, index) => {
+    // Simplification turns a long curve into sharp vertices, so each angle is measured again locally.
+    const previousOffsetM = bends[index - 1]?.endOffsetM ?? 0;
+    const nextOffsetM = bends[index + 1]?.startOffsetM ?? path.lengthM;
+    const approachBearingDeg = getPathBearingDeg(
+      path,
+      Math.max(previousOffsetM, startOffsetM - BEARING_WINDOW_M),
+      startOffsetM
+    );
+    const exitBearingDeg = getPathBearingDeg(
+      path,
+      endOffsetM,
+      Math.min(nextOffsetM, endOffsetM + BEARING_WINDOW_M)
+    );
+    const turn = {
+      offsetM,
+      angleDeg: getTurnAngleDeg(approachBearingDeg, exitBearingDeg),
+    };
+    return needsInstruction(path, crossings, turn, approachBearingDeg)
+      ? [turn]
+      : [];
+  });
+}

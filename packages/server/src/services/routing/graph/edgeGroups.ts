@@ -1,0 +1,103 @@
+// Groups of connected edges: the components of the walking network, and street blocks.
+
+import {
+  getArmEdge,
+  getEdgeWay,
+  getLongestSegment,
+  getOppositeArm,
+  getStartArm,
+} from './edges';
+import { NO_INDEX } from './streetData';
+import {
+  getEdgeLengthM,
+  listNodeArms,
+  listRoadArms,
+  type StreetGraph,
+} from './streetGraph';
+
+/** A component is an isolated path when it is below both limits. */
+const MIN_COMPONENT_LENGTH_M = 10_000;
+const MIN_SHARE_OF_LARGEST_COMPONENT = 0.25;
+
+/** A block is the stretch of a road between two junctions, with the sidewalks beside it. */
+export interface Blocks {
+  /** An edge that is beside no road is a block of its own. */
+  blockByEdge: Int32Array;
+  junctionsByBlock: Map<number, number[]>;
+}
+
+/** Flood-fills the member edges. A group's id is the index of its first edge; other edges get NO_INDEX. */
+function groupEdges(
+  graph: StreetGraph,
+  isMemberEdge: (edge: number) => boolean,
+  isConnectingNode: (node: number) => boolean
+): Int32Array {
+  const groupByEdge = new Int32Array(graph.edgeCount).fill(NO_INDEX);
+  for (let group = 0; group < graph.edgeCount; group += 1) {
+    const pendingEdges = [group];
+    for (const edge of pendingEdges) {
+      if (groupByEdge[edge] !== NO_INDEX || !isMemberEdge(edge)) continue;
+      groupByEdge[edge] = group;
+      const startArm = getStartArm(edge);
+      for (const arm of [startArm, getOppositeArm(startArm)]) {
+        const node = graph.nodeByArm[arm];
+        if (isConnectingNode(node)) {
+          pendingEdges.push(...listNodeArms(graph, node).map(getArmEdge));
+        }
+      }
+    }
+  }
+  return groupByEdge;
+}
+
+/** Returns each edge's component, or NO_INDEX for an edge that is isolated or not walkable. */
+export function findComponents(graph: StreetGraph): Int32Array {
+  const componentByEdge = groupEdges(
+    graph,
+    edge => getEdgeWay(graph, edge).isWalkable,
+    node => graph.attributesByNode.get(node)?.barrier !== 'impassable'
+  );
+  const lengthMByComponent = new Float64Array(graph.edgeCount);
+  componentByEdge.forEach((component, edge) => {
+    if (component === NO_INDEX) return;
+    lengthMByComponent[component] += getEdgeLengthM(graph, edge);
+  });
+  const largestLengthM = lengthMByComponent.reduce((largestM, lengthM) =>
+    Math.max(largestM, lengthM)
+  );
+  const minLengthM = Math.min(
+    MIN_COMPONENT_LENGTH_M,
+    largestLengthM * MIN_SHARE_OF_LARGEST_COMPONENT
+  );
+  return componentByEdge.map(component =>
+    component !== NO_INDEX && lengthMByComponent[component] >= minLengthM
+      ? component
+      : NO_INDEX
+  );
+}
+
+export function findBlocks(graph: StreetGraph): Blocks {
+  const blockByRoadEdge = groupEdges(
+    graph,
+    edge => getEdgeWay(graph, edge).kind === 'road',
+    node => listRoadArms(graph, node).length === 2
+  );
+  const blockByEdge = blockByRoadEdge.map((block, edge) => {
+    if (block !== NO_INDEX) return block;
+    const roadEdge = graph.roadEdgeBySegment[getLongestSegment(graph, edge)];
+    return roadEdge === NO_INDEX ? edge : blockByRoadEdge[roadEdge];
+  });
+  const junctionsByBlock = new Map<number, number[]>();
+  for (let node = 0; node < graph.nodeCount; node += 1) {
+    const roadArms = listRoadArms(graph, node);
+    if (roadArms.length < 3) continue;
+    for (const arm of roadArms) {
+      const block = blockByEdge[getArmEdge(arm)];
+      junctionsByBlock.set(block, [
+        ...(junctionsByBlock.get(block) ?? []),
+        node,
+      ]);
+    }
+  }
+  return { blockByEdge, junctionsByBlock };
+}

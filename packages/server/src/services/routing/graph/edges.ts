@@ -1,0 +1,117 @@
+// Accessors for the typed arrays of StreetData.
+
+import type { Side } from '@shoreline/shared';
+import {
+  getPlanarBearingDeg,
+  getPlanarDistanceM,
+  interpolatePoint,
+  type Point,
+} from './planarGeometry';
+import {
+  NO_INDEX,
+  SIDEWALK_STATES,
+  type SidewalkState,
+  type StreetData,
+  type WayAttributes,
+} from './streetData';
+
+export function listRange(start: number, end: number): number[] {
+  const values: number[] = [];
+  for (let value = start; value < end; value += 1) values.push(value);
+  return values;
+}
+
+export function getArmEdge(arm: number): number {
+  return arm >> 1;
+}
+
+export function getStartArm(edge: number): number {
+  return edge * 2;
+}
+
+export function getOppositeArm(arm: number): number {
+  return arm ^ 1;
+}
+
+/** Returns true when leaving a node by `arm` follows the order of the way's nodes. */
+export function isForwardArm(arm: number): boolean {
+  return arm % 2 === 0;
+}
+
+export function getEdgeWay(data: StreetData, edge: number): WayAttributes {
+  return data.ways[data.wayByEdge[edge]];
+}
+
+export function getArmWay(data: StreetData, arm: number): WayAttributes {
+  return getEdgeWay(data, getArmEdge(arm));
+}
+
+export function getSidewalkState(
+  data: StreetData,
+  edge: number,
+  side: Side
+): SidewalkState {
+  return SIDEWALK_STATES[data.sidewalkByEdge[side][edge]];
+}
+
+export function getPoint(data: StreetData, pointIndex: number): Point {
+  return { x: data.xByPoint[pointIndex], y: data.yByPoint[pointIndex] };
+}
+
+/** Returns the points of an arm's edge, starting at the arm's node. */
+export function listArmPoints(data: StreetData, arm: number): Point[] {
+  const edge = getArmEdge(arm);
+  const points = listRange(
+    data.firstPointByEdge[edge],
+    data.firstPointByEdge[edge + 1]
+  ).map(pointIndex => getPoint(data, pointIndex));
+  return isForwardArm(arm) ? points : points.reverse();
+}
+
+export function listEdgeSegments(data: StreetData, edge: number): number[] {
+  return listRange(
+    data.firstPointByEdge[edge],
+    data.firstPointByEdge[edge + 1] - 1
+  );
+}
+
+export function getSegmentLengthM(data: StreetData, segment: number): number {
+  return getPlanarDistanceM(
+    getPoint(data, segment),
+    getPoint(data, segment + 1)
+  );
+}
+
+export function getSegmentBearingDeg(
+  data: StreetData,
+  segment: number
+): number {
+  return getPlanarBearingDeg(
+    getPoint(data, segment),
+    getPoint(data, segment + 1)
+  );
+}
+
+export function getSegmentMidpoint(data: StreetData, segment: number): Point {
+  return interpolatePoint(
+    getPoint(data, segment),
+    getPoint(data, segment + 1),
+    0.5
+  );
+}
+
+export function getLongestSegment(data: StreetData, edge: number): number {
+  return listEdgeSegments(data, edge).reduce((longest, segment) =>
+    getSegmentLengthM(data, segment) > getSegmentLengthM(data, longest)
+      ? segment
+      : longest
+  );
+}
+
+export function getSegmentAreaName(
+  data: StreetData,
+  segment: number
+): string | null {
+  const areaIndex = data.areaBySegment[segment];
+  return areaIndex === NO_INDEX ? null : data.areas[areaIndex].name;
+}

@@ -1,0 +1,150 @@
+// Adds adjacency, lengths and a spatial index to the stored StreetData.
+
+import Flatbush from 'flatbush';
+import {
+  getArmEdge,
+  getArmWay,
+  getEdgeWay,
+  getPoint,
+  getSegmentLengthM,
+  isForwardArm,
+  listEdgeSegments,
+} from './edges';
+import { getPlanarBearingDeg, type Point } from './planarGeometry';
+import { NO_INDEX, type StreetData, type WayAttributes } from './streetData';
+
+export interface StreetGraph extends StreetData {
+  edgeCount: number;
+  edgeByPoint: Uint32Array;
+  /** Distance from the start of the point's edge. */
+  edgeOffsetMByPoint: Float32Array;
+  /** Direction in which the arm leaves its node. */
+  bearingDegByArm: Float32Array;
+  /** Every arm, grouped by node and clockwise within a node. */
+  sortedArms: Uint32Array;
+  firstArmIndexByNode: Uint32Array;
+  spatialIndex: Flatbush;
+  segmentBySpatialItem: Uint32Array;
+}
+
+function getArmPointIndex(data: StreetData, arm: number): number {
+  const edge = getArmEdge(arm);
+  return isForwardArm(arm)
+    ? data.firstPointByEdge[edge]
+    : data.firstPointByEdge[edge + 1] - 1;
+}
+
+function buildAdjacency(data: StreetData) {
+  const { nodeByArm } = data;
+  const bearingDegByArm = Float32Array.from(nodeByArm, (_node, arm) => {
+    const pointIndex = getArmPointIndex(data, arm);
+    return getPlanarBearingDeg(
+      getPoint(data, pointIndex),
+      getPoint(data, pointIndex + (isForwardArm(arm) ? 1 : -1))
+    );
+  });
+  const sortedArms = Uint32Array.from(nodeByArm.keys()).sort(
+    (first, second) =>
+      nodeByArm[first] - nodeByArm[second] ||
+      bearingDegByArm[first] - bearingDegByArm[second]
+  );
+  const firstArmIndexByNode = new Uint32Array(data.nodeCount + 1);
+  sortedArms.forEach((arm, armIndex) => {
+    firstArmIndexByNode[nodeByArm[arm] + 1] = armIndex + 1;
+  });
+  return { bearingDegByArm, sortedArms, firstArmIndexByNode };
+}
+
+function indexSegments(data: StreetData) {
+  const { xByPoint, yByPoint } = data;
+  const edgeCount = data.wayByEdge.length;
+  const segmentCount = xByPoint.length - edgeCount;
+  const edgeByPoint = new Uint32Array(xByPoint.length);
+  const edgeOffsetMByPoint = new Float32Array(xByPoint.length);
+  const spatialIndex = new Flatbush(segmentCount);
+  const segmentBySpatialItem = new Uint32Array(segmentCount);
+  for (let edge = 0; edge < edgeCount; edge += 1) {
+    for (const segment of listEdgeSegments(data, edge)) {
+      edgeByPoint.fill(edge, segment, segment + 2);
+      edgeOffsetMByPoint[segment + 1] =
+        edgeOffsetMByPoint[segment] + getSegmentLengthM(data, segment);
+      const item = spatialIndex.add(
+        Math.min(xByPoint[segment], xByPoint[segment + 1]),
+        Math.min(yByPoint[segment], yByPoint[segment + 1]),
+        Math.max(xByPoint[segment], xByPoint[segment + 1]),
+        Math.max(yByPoint[segment], yByPoint[segment + 1])
+      );
+      segmentBySpatialItem[item] = segment;
+    }
+  }
+  spatialIndex.finish();
+  return {
+    edgeCount,
+    edgeByPoint,
+    edgeOffsetMByPoint,
+    spatialIndex,
+    segmentBySpatialItem,
+  };
+}
+
+/** The graph shares the arrays and maps of `data`. */
+export function createStreetGraph(data: StreetData): StreetGraph {
+  return { ...data, ...buildAdjacency(data), ...indexSegments(data) };
+}
+
+/** Returns the arms of `node` in clockwise order. */
+export function listNodeArms(graph: StreetGraph, node: number): number[] {
+  const arms: number[] = [];
+  const endIndex = graph.firstArmIndexByNode[node + 1];
+  for (
+    let index = graph.firstArmIndexByNode[node];
+    index < endIndex;
+    index += 1
+  ) {
+    arms.push(graph.sortedArms[index]);
+  }
+  return arms;
+}
+
+export function listRoadArms(graph: StreetGraph, node: number): number[] {
+  return listNodeArms(graph, node).filter(arm => getArmWay(graph, arm).road);
+}
+
+export function getNodePoint(graph: StreetGraph, node: number): Point {
+  const arm = graph.sortedArms[graph.firstArmIndexByNode[node]];
+  return getPoint(graph, getArmPointIndex(graph, arm));
+}
+
+export function getEdgeLengthM(graph: StreetGraph, edge: number): number {
+  return graph.edgeOffsetMByPoint[graph.firstPointByEdge[edge + 1] - 1];
+}
+
+export function getSegmentWay(
+  graph: StreetGraph,
+  segment: number
+): WayAttributes {
+  return getEdgeWay(graph, graph.edgeByPoint[segment]);
+}
+
+/** A sidewalk takes the name of its road. Another path does so only when it has no name of its own. */
+export function getSegmentStreetName(
+  graph: StreetGraph,
+  segment: number
+): string | null {
+  const { kind, name } = getSegmentWay(graph, segment);
+  const roadEdge = graph.roadEdgeBySegment[segment];
+  const roadName =
+    roadEdge === NO_INDEX ? null : getEdgeWay(graph, roadEdge).name;
+  return kind === 'sidewalk' ? (roadName ?? name) : (name ?? roadName);
+}
+
+/** Returns the distinct names of the roads and pedestrian streets that meet at `node`. */
+export function listStreetNames(graph: StreetGraph, node: number): string[] {
+  const names: string[] = [];
+  for (const arm of listNodeArms(graph, node)) {
+    const { kind, name } = getArmWay(graph, arm);
+    const isStreet = kind === 'road' || kind === 'pedestrian_street';
+    if (isStreet && name !== null && !names.includes(name)) names.push(name);
+  }
+  return names;
+}

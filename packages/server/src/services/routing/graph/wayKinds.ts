@@ -1,0 +1,25 @@
+import type { WayAttributes } from './streetData';
+
+export function isMajorRoad({ road }: WayAttributes): boolean {
+  return road?.roadClass === 'arterial' || road?.roadClass === 'collector';
+}
+
+export function isServiceRoad({ kind }: WayAttributes): boolean {
+  return kind === 'service_road' || kind === 'parking_aisle';
+}
+
+export function isRailway({ kind }: WayAttributes): boolean {
+  return kind === 'rail' || kind === 'tram';
+}
+
+export function isDrivable(way: WayAttributes): boolean {
+  return way.kind === 'road' || isServiceRoad(way);
+}
+
+export function isTrafficWay(way: WayAttributes): boolean {
+  return isDrivable(way) || isRailway(way);
+}
+
+export function isPartOfCrossing({ kind }: WayAttributes): boolean {
+  return kind === 'crossing' || kind === 'island';
+}

@@ -1,0 +1,133 @@
+// Retains the OSM elements that routing needs and assembles them into StreetData.
+
+import { toCoordinates, type Coordinates } from '@shoreline/shared';
+import type {
+  OsmCollector,
+  OsmGeometry,
+  OsmRelation,
+  OsmWay,
+} from '../../osm/types';
+import { getBoundsAround } from '../../regions/boundingBox';
+import { RegionImportError, type BoundingBox } from '../../regions/types';
+import { createProjection, projectCoordinates } from '../graph/planarGeometry';
+import type {
+  NodeAttributes,
+  StreetData,
+  WayAttributes,
+} from '../graph/streetData';
+import { createStreetGraph } from '../graph/streetGraph';
+import {
+  assignAreas,
+  locateAreas,
+  parseAreaTags,
+  type SourceArea,
+} from './areas';
+import { buildEdges, locateWay, type SourceWay } from './buildEdges';
+import { hasSignalTags } from './commonTags';
+import { matchSidewalks } from './matchSidewalks';
+import { parseNodeTags } from './nodeTags';
+import { markNodesNearSignal, resolveCrossings } from './resolveCrossings';
+import { parseWayTags } from './wayTags';
+
+/** Buildings beside the outermost street are inside the region. */
+const COVERAGE_MARGIN_M = 100;
+
+interface StreetSource {
+  ways: SourceWay[];
+  areas: SourceArea[];
+  signals: Coordinates[];
+  attributesByNodeId: Map<number, NodeAttributes>;
+}
+
+interface AssembledStreets {
+  data: StreetData;
+  bounds: BoundingBox;
+}
+
+interface StreetCollector extends OsmCollector {
+  /** Throws a RegionImportError when no way is walkable. */
+  buildStreets(geometry: OsmGeometry): AssembledStreets;
+}
+
+function assembleStreets(
+  source: StreetSource,
+  geometry: OsmGeometry
+): AssembledStreets {
+  const ways = source.ways.flatMap(way => locateWay(way, geometry));
+  const walkableWays = ways.filter(way => way.attributes.isWalkable);
+  if (walkableWays.length === 0) {
+    throw new RegionImportError(
+      'The OSM data has no walkable ways. Check --osm and --bbox.'
+    );
+  }
+  const bounds = getBoundsAround(
+    walkableWays.flatMap(way => way.nodes),
+    COVERAGE_MARGIN_M
+  );
+  const projection = createProjection({
+    lat: (bounds.minLat + bounds.maxLat) / 2,
+    lon: (bounds.minLon + bounds.maxLon) / 2,
+  });
+  const data = {
+    ...buildEdges(ways, source.attributesByNodeId, projection),
+    areas: locateAreas(source.areas, geometry),
+  };
+  // These passes write through the graph into the arrays of `data`.
+  const graph = createStreetGraph(data);
+  matchSidewalks(graph);
+  assignAreas(graph);
+  resolveCrossings(graph);
+  for (const signal of source.signals) {
+    markNodesNearSignal(graph, projectCoordinates(projection, signal));
+  }
+  return { data, bounds };
+}
+
+export function createStreetCollector(): StreetCollector {
+  const source: StreetSource = {
+    ways: [],
+    areas: [],
+    signals: [],
+    attributesByNodeId: new Map(),
+  };
+  const multipolygons: OsmRelation[] = [];
+  // Ways with equal attributes share one object, which is stored once.
+  const wayAttributesByJson = new Map<string, WayAttributes>();
+
+  function addWay({ nodeIds, tags }: Omit<OsmWay, 'id'>): void {
+    const isClosed = nodeIds[0] === nodeIds[nodeIds.length - 1];
+    const area = isClosed && parseAreaTags(tags);
+    if (area) source.areas.push({ ...area, nodeIds });
+
+    const parsedAttributes = parseWayTags(tags);
+    if (!parsedAttributes) return;
+    const json = JSON.stringify(parsedAttributes);
+    const attributes = wayAttributesByJson.get(json) ?? parsedAttributes;
+    // Each flight of stairs keeps its own object, because its identity decides whether steps are summed.
+    if (!attributes.stairs) wayAttributesByJson.set(json, attributes);
+    source.ways.push({ attributes, nodeIds });
+  }
+
+  return {
+    addWay,
+    addNode(node) {
+      const attributes = parseNodeTags(node.tags);
+      if (attributes) source.attributesByNodeId.set(node.id, attributes);
+      if (hasSignalTags(node.tags)) source.signals.push(toCoordinates(node));
+    },
+    addRelation(relation) {
+      const { tags } = relation;
+      const isRelevant = tags.highway === 'pedestrian' || parseAreaTags(tags);
+      if (tags.type === 'multipolygon' && isRelevant)
+        multipolygons.push(relation);
+    },
+    buildStreets(geometry) {
+      for (const relation of multipolygons) {
+        for (const nodeIds of geometry.getOuterRings(relation)) {
+          addWay({ nodeIds, tags: { ...relation.tags, area: 'yes' } });
+        }
+      }
+      return assembleStreets(source, geometry);
+    },
+  };
+}

@@ -1,0 +1,122 @@
+// Finds alternatives by searching again with other weights and a penalty on the
+// blocks already used. The opposite sidewalk is in the same block, so it is not an alternative.
+
+import type { RoutePreferences, RouteProfile } from '@shoreline/shared';
+import { getArmEdge } from '../graph/edges';
+import type { WalkingNetwork } from '../walkingNetwork';
+import { getCostWeights } from './costModel';
+import type { Path, Terminal } from './PathFinder';
+
+export const MAX_ROUTE_COUNT = 3;
+const MAX_SHARED_LENGTH_RATIO = 0.75;
+const MAX_LENGTH_RATIO = 1.4;
+const LENGTH_ALLOWANCE_M = 100;
+
+interface Attempt {
+  profile: RouteProfile;
+  penaltyFactor: number;
+  heuristicWeight: number;
+}
+
+const FIRST_HEURISTIC_WEIGHT = 1.15;
+const STAIR_FREE_ATTEMPT: Attempt = {
+  profile: 'no_stairs',
+  penaltyFactor: 1.2,
+  heuristicWeight: 1.5,
+};
+const ATTEMPTS: Attempt[] = [
+  { profile: 'shortest', penaltyFactor: 1.25, heuristicWeight: 1.3 },
+  { profile: 'fewest_turns', penaltyFactor: 1.8, heuristicWeight: 2 },
+  { profile: 'easiest_crossings', penaltyFactor: 3, heuristicWeight: 2.2 },
+  { profile: 'shortest', penaltyFactor: 3, heuristicWeight: 1.8 },
+];
+
+export interface PathRequest<Target extends Terminal> {
+  sources: Terminal[];
+  targets: Target[];
+  preferences: RoutePreferences;
+  /** Requests a single path. */
+  profile?: RouteProfile;
+}
+
+export interface ProfiledPath<Target extends Terminal = Terminal> {
+  path: Path<Target>;
+  profile: RouteProfile;
+  lengthM: number;
+  lengthMByBlock: Map<number, number>;
+}
+
+function measurePath({ arcs, blockByEdge }: WalkingNetwork, path: Path) {
+  const lengthMByBlock = new Map<number, number>();
+  let lengthM = 0;
+  path.arcs.forEach((arc, index) => {
+    const startFraction = index === 0 ? path.source.fraction : 0;
+    const endFraction =
+      index === path.arcs.length - 1 ? path.target.fraction : 1;
+    const walkedM = arcs.lengthMByArc[arc] * (endFraction - startFraction);
+    const block = blockByEdge[getArmEdge(arcs.armByArc[arc])];
+    lengthMByBlock.set(block, (lengthMByBlock.get(block) ?? 0) + walkedM);
+    lengthM += walkedM;
+  });
+  return { lengthM, lengthMByBlock };
+}
+
+function runAttempt<Target extends Terminal>(
+  network: WalkingNetwork,
+  { sources, targets, preferences }: PathRequest<Target>,
+  { profile, penaltyFactor, heuristicWeight }: Attempt,
+  earlierPaths: ProfiledPath[]
+): ProfiledPath<Target> | null {
+  const path = network.pathFinder.findPath({
+    sources,
+    targets,
+    weights: getCostWeights(profile, preferences),
+    heuristicWeight,
+    penalizedBlocks: earlierPaths.flatMap(({ lengthMByBlock }) => [
+      ...lengthMByBlock.keys(),
+    ]),
+    penaltyFactor,
+  });
+  return path && { path, profile, ...measurePath(network, path) };
+}
+
+function areDistinct(first: ProfiledPath, second: ProfiledPath): boolean {
+  let sharedLengthM = 0;
+  for (const [block, lengthM] of first.lengthMByBlock) {
+    sharedLengthM += Math.min(lengthM, second.lengthMByBlock.get(block) ?? 0);
+  }
+  const shorterLengthM = Math.min(first.lengthM, second.lengthM);
+  return sharedLengthM < shorterLengthM * MAX_SHARED_LENGTH_RATIO;
+}
+
+/** Returns up to MAX_ROUTE_COUNT distinct paths, recommended first. */
+export function findDistinctPaths<Target extends Terminal>(
+  network: WalkingNetwork,
+  request: PathRequest<Target>
+): ProfiledPath<Target>[] {
+  const firstAttempt = {
+    profile: request.profile ?? 'easiest_crossings',
+    penaltyFactor: 1,
+    heuristicWeight: FIRST_HEURISTIC_WEIGHT,
+  };
+  const recommended = runAttempt(network, request, firstAttempt, []);
+  if (!recommended) return [];
+  const paths = [recommended];
+  if (request.profile) return paths;
+
+  const maxLengthM =
+    recommended.lengthM * MAX_LENGTH_RATIO + LENGTH_ALLOWANCE_M;
+  const hasStairs = recommended.path.arcs.some(
+    arc => network.arcs.stairsCostMByArc[arc] > 0
+  );
+  for (const attempt of hasStairs
+    ? [STAIR_FREE_ATTEMPT, ...ATTEMPTS]
+    : ATTEMPTS) {
+    const candidate = runAttempt(network, request, attempt, paths);
+    if (!candidate || candidate.lengthM > maxLengthM) continue;
+    if (paths.every(path => areDistinct(path, candidate)))
+      paths.push(candidate);
+    if (paths.length === MAX_ROUTE_COUNT) break;
+  }
+  return paths;
+}

@@ -1,0 +1,175 @@
+// An arc is one direction of travel along an edge. A road has an arc for each
+// side in each direction, so a route always knows which side of the street it is on.
+
+import type { Side } from '@shoreline/shared';
+import {
+  getArmEdge,
+  getArmWay,
+  getOppositeArm,
+  getSidewalkState,
+  isForwardArm,
+  listArmPoints,
+} from '../graph/edges';
+import { getOppositeSide, getPlanarBearingDeg } from '../graph/planarGeometry';
+import { NO_INDEX, type WayAttributes } from '../graph/streetData';
+import {
+  getEdgeLengthM,
+  getNodePoint,
+  type StreetGraph,
+} from '../graph/streetGraph';
+import {
+  getNodeCostM,
+  getStairsCostM,
+  getTurnCostM,
+  getWayCostPerM,
+} from './costModel';
+import {
+  createJunction,
+  getSector,
+  listArmsBetween,
+  sumCrossingCostM,
+} from './sectors';
+import simplify from 'simplify-js';
+
+/** Smaller deviations within an edge do not count as bends. */
+const BEND_TOLERANCE_M = 2;
+const ROAD_SIDES = [null, 'left', 'right'] as const;
+
+function listRoadSides(way: WayAttributes): (Side | null)[] {
+  if (!way.isWalkable) return [];
+  return way.road ? ['left', 'right'] : [null];
+}
+
+function allocateArcs(graph: StreetGraph) {
+  const { nodeCount } = graph;
+  const arcCount = graph.sortedArms.reduce(
+    (count, arm) => count + listRoadSides(getArmWay(graph, arm)).length,
+    0
+  );
+  return {
+    arcCount,
+    /** The arcs that leave a node are consecutive. */
+    firstArcByNode: new Uint32Array(nodeCount + 1),
+    xByNode: new Float32Array(nodeCount),
+    yByNode: new Float32Array(nodeCount),
+    costMByNode: new Float32Array(nodeCount),
+    /** Cost of crossing every road at the node. */
+    circuitCostMByNode: new Float32Array(nodeCount),
+    armByArc: new Uint32Array(arcCount),
+    /** Index into ROAD_SIDES. */
+    roadSideByArc: new Uint8Array(arcCount),
+    /** The arc on the same ground in the opposite direction. */
+    reverseArcByArc: new Uint32Array(arcCount),
+    endNodeByArc: new Uint32Array(arcCount),
+    startBearingDegByArc: new Uint16Array(arcCount),
+    endBearingDegByArc: new Uint16Array(arcCount),
+    /** Cost of crossing clockwise from sector 0 of the start node to the arc's sector. */
+    sectorCostMByArc: new Float32Array(arcCount),
+    lengthMByArc: new Float32Array(arcCount),
+    /** Infinity against the direction of a one-way path. */
+    wayCostMByArc: new Float32Array(arcCount),
+    bendCostMByArc: new Float32Array(arcCount),
+    stairsCostMByArc: new Uint16Array(arcCount),
+  };
+}
+
+export type Arcs = ReturnType<typeof allocateArcs>;
+
+/** Returns the walker's side that the centerline is on, or null for an arc that is not a road. */
+export function getArcRoadSide(arcs: Arcs, arc: number): Side | null {
+  return ROAD_SIDES[arcs.roadSideByArc[arc]];
+}
+
+export function findArc(
+  graph: StreetGraph,
+  arcs: Arcs,
+  arm: number,
+  roadSide: Side | null
+): number {
+  const node = graph.nodeByArm[arm];
+  const endArc = arcs.firstArcByNode[node + 1];
+  for (let arc = arcs.firstArcByNode[node]; arc < endArc; arc += 1) {
+    if (arcs.armByArc[arc] === arm && getArcRoadSide(arcs, arc) === roadSide) {
+      return arc;
+    }
+  }
+  return NO_INDEX;
+}
+
+function writeArcShape(graph: StreetGraph, arcs: Arcs, arc: number): void {
+  const arm = arcs.armByArc[arc];
+  const points = simplify(listArmPoints(graph, arm), BEND_TOLERANCE_M, true);
+  const bearingsDeg = points
+    .slice(1)
+    .map((point, index) => getPlanarBearingDeg(points[index], point));
+  arcs.endNodeByArc[arc] = graph.nodeByArm[getOppositeArm(arm)];
+  arcs.lengthMByArc[arc] = getEdgeLengthM(graph, getArmEdge(arm));
+  arcs.startBearingDegByArc[arc] = bearingsDeg[0];
+  arcs.endBearingDegByArc[arc] = bearingsDeg[bearingsDeg.length - 1];
+  for (let index = 1; index < bearingsDeg.length; index += 1) {
+    arcs.bendCostMByArc[arc] += getTurnCostM(
+      bearingsDeg[index - 1],
+      bearingsDeg[index]
+    );
+  }
+}
+
+function writeArcCosts(graph: StreetGraph, arcs: Arcs, arc: number): void {
+  const arm = arcs.armByArc[arc];
+  const way = getArmWay(graph, arm);
+  const isForward = isForwardArm(arm);
+  const isLeftOfWay = (getArcRoadSide(arcs, arc) === 'right') === isForward;
+  const sidewalkState = getSidewalkState(
+    graph,
+    getArmEdge(arm),
+    isLeftOfWay ? 'left' : 'right'
+  );
+  const isWrongWay = way.footDirection === (isForward ? 'backward' : 'forward');
+  arcs.wayCostMByArc[arc] = isWrongWay
+    ? Infinity
+    : arcs.lengthMByArc[arc] * getWayCostPerM(way, sidewalkState);
+  arcs.stairsCostMByArc[arc] = getStairsCostM(way);
+}
+
+function writeNode(graph: StreetGraph, arcs: Arcs, node: number): void {
+  const junction = createJunction(graph, node);
+  const { x, y } = getNodePoint(graph, node);
+  arcs.xByNode[node] = x;
+  arcs.yByNode[node] = y;
+  arcs.circuitCostMByNode[node] = sumCrossingCostM(junction.roadArms);
+  arcs.costMByNode[node] = getNodeCostM(
+    graph.attributesByNode.get(node) ?? {},
+    junction.arms.map(arm => getArmWay(graph, arm))
+  );
+  let arc = arcs.firstArcByNode[node];
+  for (const arm of junction.arms) {
+    for (const roadSide of listRoadSides(getArmWay(graph, arm))) {
+      arcs.armByArc[arc] = arm;
+      arcs.roadSideByArc[arc] = ROAD_SIDES.indexOf(roadSide);
+      arcs.sectorCostMByArc[arc] = sumCrossingCostM(
+        listArmsBetween(junction, 0, getSector(junction, arm, roadSide))
+      );
+      writeArcShape(graph, arcs, arc);
+      writeArcCosts(graph, arcs, arc);
+      arc += 1;
+    }
+  }
+  arcs.firstArcByNode[node + 1] = arc;
+}
+
+export function createArcs(graph: StreetGraph): Arcs {
+  const arcs = allocateArcs(graph);
+  for (let node = 0; node < graph.nodeCount; node += 1) {
+    writeNode(graph, arcs, node);
+  }
+  arcs.armByArc.forEach((arm, arc) => {
+    const roadSide = getArcRoadSide(arcs, arc);
+    arcs.reverseArcByArc[arc] = findArc(
+      graph,
+      arcs,
+      getOppositeArm(arm),
+      roadSide && getOppositeSide(roadSide)
+    );
+  });
+  return arcs;
+}

@@ -1,0 +1,169 @@
+// Every cost is in meters: the extra distance that is worth walking to avoid something.
+
+import {
+  SIGNAL_CONTROLS,
+  type CrossingControl,
+  type RoutePreferences,
+  type RouteProfile,
+} from '@shoreline/shared';
+import type {
+  NodeAttributes,
+  RoadClass,
+  SidewalkState,
+  WayAttributes,
+  WayKind,
+} from '../graph/streetData';
+import { isRailway, isServiceRoad } from '../graph/wayKinds';
+
+/** Multipliers of each kind of cost. Distance always has a weight of 1. */
+export interface CostWeights {
+  way: number;
+  crossing: number;
+  turn: number;
+  stairs: number;
+}
+
+const WEIGHTS_BY_PROFILE: Record<RouteProfile, CostWeights> = {
+  easiest_crossings: { way: 1, crossing: 1, turn: 1, stairs: 1 },
+  shortest: { way: 0.35, crossing: 0.15, turn: 0.3, stairs: 0.2 },
+  no_stairs: { way: 1, crossing: 1, turn: 1, stairs: 100 },
+  fewest_turns: { way: 1, crossing: 0.6, turn: 2.5, stairs: 1 },
+};
+const CROSSING_WEIGHT_WITHOUT_SIGNAL_PREFERENCE = 0.3;
+
+// prettier-ignore
+const CROSSING_COST_M: Record<RoadClass, Record<CrossingControl | 'near_signal', number>> = {
+  arterial:  { audible_signal: 10, vibrating_signal: 15, signal: 30, near_signal: 70, marked: 600, unknown: 750, unmarked: 800 },
+  collector: { audible_signal: 8,  vibrating_signal: 12, signal: 25, near_signal: 55, marked: 400, unknown: 500, unmarked: 550 },
+  local:     { audible_signal: 4,  vibrating_signal: 6,  signal: 12, near_signal: 18, marked: 20,  unknown: 25,  unmarked: 30 },
+  shared:    { audible_signal: 2,  vibrating_signal: 3,  signal: 5,  near_signal: 6,  marked: 6,   unknown: 8,   unmarked: 8 },
+};
+
+/** Cost per meter of following one side of a road's centerline. */
+// prettier-ignore
+const ROADSIDE_COST_PER_M: Record<RoadClass, Record<SidewalkState, number>> = {
+  arterial:  { present: 0.5,  unknown: 1,    separate: 3,   absent: 6,   median: 8 },
+  collector: { present: 0.4,  unknown: 0.8,  separate: 3,   absent: 4,   median: 6 },
+  local:     { present: 0.05, unknown: 0.15, separate: 1.5, absent: 1.5, median: 2 },
+  shared:    { present: 0.05, unknown: 0.1,  separate: 0.5, absent: 0.3, median: 0.5 },
+};
+
+const PATH_COST_PER_M: Partial<Record<WayKind, number>> = {
+  footway: 0.05,
+  pedestrian_street: 0.1,
+  shared_cycleway: 0.2,
+  trail: 0.3,
+  service_road: 0.5,
+  square: 0.6,
+  cycleway: 1,
+  parking_aisle: 1.5,
+};
+
+/** Location fixes fail underground and indoors, and buildings close. */
+const LEVEL_COST_PER_M = { ground: 0, bridge: 0, tunnel: 1, indoor: 3 };
+const RESTRICTED_COST_PER_M = 0.5;
+const ROUNDABOUT_COST_PER_M = 1;
+
+const MID_BLOCK_CROSSING_COST_M = 40;
+const PROHIBITED_CROSSING_COST_M = 3000;
+const RAIL_CROSSING_COST_M = 60;
+const TRAM_CROSSING_COST_M = 10;
+const SERVICE_ROAD_CROSSING_COST_M = 3;
+const ELEVATOR_COST_M = 60;
+const ENTRANCE_COST_M = 40;
+const DIFFICULT_BARRIER_COST_M = 200;
+const STAIRS_COST_M = 60;
+/** An escalator of unmapped direction may run against the walker. */
+const UNDIRECTED_ESCALATOR_COST_M = 200;
+
+export const TURN_COST_M = 25;
+const MAX_FREE_TURN_DEG = 20;
+const MIN_FULL_TURN_DEG = 70;
+
+export function getCostWeights(
+  profile: RouteProfile,
+  { avoidStairs, preferSignals }: RoutePreferences
+): CostWeights {
+  const { way, crossing, turn, stairs } = WEIGHTS_BY_PROFILE[profile];
+  return {
+    way,
+    crossing: preferSignals
+      ? crossing
+      : Math.min(crossing, CROSSING_WEIGHT_WITHOUT_SIGNAL_PREFERENCE),
+    turn,
+    stairs: avoidStairs ? WEIGHTS_BY_PROFILE.no_stairs.stairs : stairs,
+  };
+}
+
+export function getWayCostPerM(
+  { kind, road, level, isRestricted }: WayAttributes,
+  sidewalkState: SidewalkState
+): number {
+  const kindCost = road
+    ? ROADSIDE_COST_PER_M[road.roadClass][sidewalkState]
+    : (PATH_COST_PER_M[kind] ?? 0);
+  return (
+    kindCost +
+    LEVEL_COST_PER_M[level] +
+    (isRestricted ? RESTRICTED_COST_PER_M : 0) +
+    (road?.isRoundabout ? ROUNDABOUT_COST_PER_M : 0)
+  );
+}
+
+export function getStairsCostM({
+  stairs,
+  footDirection,
+}: WayAttributes): number {
+  if (!stairs) return 0;
+  return stairs.isEscalator && footDirection === null
+    ? UNDIRECTED_ESCALATOR_COST_M
+    : STAIRS_COST_M;
+}
+
+/** Both bearings are in [0, 360]. */
+export function getTurnCostM(
+  fromBearingDeg: number,
+  toBearingDeg: number
+): number {
+  const angleDeg =
+    180 - Math.abs(Math.abs(toBearingDeg - fromBearingDeg) - 180);
+  if (angleDeg <= MAX_FREE_TURN_DEG) return 0;
+  if (angleDeg >= MIN_FULL_TURN_DEG) return TURN_COST_M;
+  return (
+    (TURN_COST_M * (angleDeg - MAX_FREE_TURN_DEG)) /
+    (MIN_FULL_TURN_DEG - MAX_FREE_TURN_DEG)
+  );
+}
+
+/** `isAtCorner` is true where a junction or a path marks the point at which to cross. */
+export function getCrossingCostM(
+  roadClass: RoadClass,
+  { crossing, isNearSignal, isCrossingProhibited }: NodeAttributes,
+  isAtCorner: boolean
+): number {
+  if (isCrossingProhibited) return PROHIBITED_CROSSING_COST_M;
+  const control = crossing?.control ?? 'unknown';
+  const isLikelySignalized =
+    isNearSignal &&
+    !crossing?.isUnsignalized &&
+    !SIGNAL_CONTROLS.includes(control);
+  return (
+    CROSSING_COST_M[roadClass][isLikelySignalized ? 'near_signal' : control] +
+    (crossing || isAtCorner ? 0 : MID_BLOCK_CROSSING_COST_M)
+  );
+}
+
+/** Returns the cost of passing a node at which `ways` meet, apart from turns and road crossings. */
+export function getNodeCostM(
+  { barrier, isElevator, entrance }: NodeAttributes,
+  ways: WayAttributes[]
+): number {
+  if (barrier) {
+    return barrier === 'impassable' ? Infinity : DIFFICULT_BARRIER_COST_M;
+  }
+  if (isElevator) return ELEVATOR_COST_M;
+  if (entrance) return ENTRANCE_COST_M;
+  if (ways.some(way => way.kind === 'rail')) return RAIL_CROSSING_COST_M;
+  if (ways.some(isRailway)) return TRAM_CROSSING_COST_M;
+  return ways.some(isServiceRoad) ? SERVICE_ROAD_CROSSING_COST_M : 0;
+}

@@ -1,0 +1,78 @@
+// Chooses where on the network a route can start and end.
+
+import type { Coordinates } from '@shoreline/shared';
+import { ApiError } from '../../../ApiError';
+import { projectCoordinates } from '../graph/planarGeometry';
+import type { Entrance, RouteDestination, WalkingRouteQuery } from '../types';
+import type { WalkingNetwork } from '../walkingNetwork';
+import type { Terminal } from './PathFinder';
+import { MAX_SNAP_DISTANCE_M, moveToStreetSide, snapPoint } from './snapping';
+
+const MAX_ENTRANCE_COUNT = 12;
+
+export interface RouteTarget extends Terminal {
+  /** The entrance, or else the destination point. */
+  goal: Coordinates;
+  entrance: Entrance | null;
+}
+
+function snapOrigin(
+  network: WalkingNetwork,
+  { origin, originSide }: WalkingRouteQuery
+): Terminal[] {
+  const fix = projectCoordinates(network.graph.projection, origin);
+  const point = originSide
+    ? moveToStreetSide(network.graph, fix, originSide)
+    : fix;
+  return snapPoint(network, point, originSide?.streetName);
+}
+
+function snapGoal(
+  network: WalkingNetwork,
+  goal: Coordinates,
+  entrance: Entrance | null
+): RouteTarget[] {
+  const point = projectCoordinates(network.graph.projection, goal);
+  return snapPoint(network, point).map(terminal => ({
+    ...terminal,
+    goal,
+    entrance,
+  }));
+}
+
+function snapDestination(
+  network: WalkingNetwork,
+  destination: RouteDestination
+): RouteTarget[] {
+  const mainEntrances = destination.entrances.filter(({ isMain }) => isMain);
+  const targets = (
+    mainEntrances.length > 0 ? mainEntrances : destination.entrances
+  )
+    .slice(0, MAX_ENTRANCE_COUNT)
+    .flatMap(entrance => snapGoal(network, entrance, entrance));
+  return targets.length > 0 ? targets : snapGoal(network, destination, null);
+}
+
+/** Returns no targets when none is connected to a source. Throws `outside_coverage` when the origin has no terminal. */
+export function findTerminals(
+  network: WalkingNetwork,
+  query: WalkingRouteQuery
+): { sources: Terminal[]; targets: RouteTarget[] } {
+  const sources = snapOrigin(network, query);
+  const targets = snapDestination(network, query.destination);
+  if (sources.length === 0) {
+    throw new ApiError(
+      'outside_coverage',
+      `No walkable way is within ${MAX_SNAP_DISTANCE_M} m of origin`
+    );
+  }
+  const getComponent = ({ segment }: Terminal) =>
+    network.componentByEdge[network.graph.edgeByPoint[segment]];
+  const sourceComponents = sources.map(getComponent);
+  return {
+    sources,
+    targets: targets.filter(target =>
+      sourceComponents.includes(getComponent(target))
+    ),
+  };
+}

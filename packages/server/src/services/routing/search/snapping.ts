@@ -1,0 +1,249 @@
+// Connects a point to the walking network.
+
+import type { Side, StreetSide } from '@shoreline/shared';
+import {
+  getOppositeArm,
+  getPoint,
+  getSidewalkState,
+  getStartArm,
+} from '../graph/edges';
+import {
+  getOppositeSide,
+  getPlanarBearingDeg,
+  getPlanarDistanceM,
+  getSideOfLine,
+  offsetPoint,
+  type Point,
+} from '../graph/planarGeometry';
+import {
+  castRay,
+  findNearbyPositions,
+  getEdgeOffsetM,
+  type SegmentPosition,
+} from '../graph/spatialQueries';
+import {
+  NO_INDEX,
+  type SidewalkState,
+  type WayKind,
+} from '../graph/streetData';
+import {
+  getEdgeLengthM,
+  getNodePoint,
+  getSegmentStreetName,
+  getSegmentWay,
+  type StreetGraph,
+} from '../graph/streetGraph';
+import type { WalkingNetwork } from '../walkingNetwork';
+import { findArc } from './arcs';
+import type { Terminal } from './PathFinder';
+import { createJunction, getSector, getSectorAtBearing } from './sectors';
+
+export const MAX_SNAP_DISTANCE_M = 300;
+const SEARCH_RADII_M = [30, 90, MAX_SNAP_DISTANCE_M];
+/** Candidates within this of the best score are left for the search to choose between. */
+const SCORE_TOLERANCE_M = 6;
+const MAX_CANDIDATE_COUNT = 4;
+/** A connector has no instructions, so it costs more per meter than any ordinary path. */
+const CONNECTOR_COST_PER_M = 5;
+/** A connector may touch a road within this distance of either end. */
+const CONNECTOR_END_TOLERANCE_M = 0.3;
+
+/** A point is taken to be on a bridge only when no ground-level way is nearly as close. */
+const BRIDGE_PENALTY_M = 40;
+const PENALTY_M_BY_KIND: Partial<Record<WayKind, number>> = {
+  crossing: 6,
+  island: 6,
+  cycleway: 8,
+  service_road: 8,
+  parking_aisle: 12,
+  stairs: 15,
+  elevator: 15,
+};
+const PENALTY_M_BY_SIDEWALK: Partial<Record<SidewalkState, number>> = {
+  absent: 10,
+  separate: 20,
+  median: 20,
+};
+const OBSTACLE_KINDS: WayKind[] = ['road', 'rail', 'river'];
+
+const MAX_SIDE_CORRECTION_M = 30;
+const ROADSIDE_OFFSET_M = 4;
+
+interface Candidate extends SegmentPosition {
+  scoreM: number;
+}
+
+function getSideOfSegment(graph: StreetGraph, segment: number, point: Point) {
+  const start = getPoint(graph, segment);
+  return getSideOfLine(start, getPoint(graph, segment + 1), point);
+}
+
+function getPenaltyM(
+  graph: StreetGraph,
+  segment: number,
+  point: Point,
+  knownStreetName: string | undefined
+): number {
+  const { kind, level } = getSegmentWay(graph, segment);
+  const side = getSideOfSegment(graph, segment, point);
+  const sidewalk = getSidewalkState(graph, graph.edgeByPoint[segment], side);
+  const mayBeOverhead =
+    level === 'bridge' &&
+    getSegmentStreetName(graph, segment) !== knownStreetName;
+  return (
+    (PENALTY_M_BY_KIND[kind] ?? 0) +
+    (PENALTY_M_BY_SIDEWALK[sidewalk] ?? 0) +
+    (mayBeOverhead ? BRIDGE_PENALTY_M : 0)
+  );
+}
+
+function isSnappable(
+  { graph, componentByEdge }: WalkingNetwork,
+  segment: number
+): boolean {
+  const { level } = getSegmentWay(graph, segment);
+  return (
+    componentByEdge[graph.edgeByPoint[segment]] !== NO_INDEX &&
+    (level === 'ground' || level === 'bridge')
+  );
+}
+
+function isConnectorBlocked(
+  graph: StreetGraph,
+  point: Point,
+  position: SegmentPosition
+): boolean {
+  const connectorLevel = getSegmentWay(graph, position.segment).level;
+  return castRay(graph, point, position.point).some(
+    ({ segment, distanceM }) => {
+      const { kind, level } = getSegmentWay(graph, segment);
+      return (
+        OBSTACLE_KINDS.includes(kind) &&
+        level === connectorLevel &&
+        distanceM > CONNECTOR_END_TOLERANCE_M &&
+        distanceM < position.distanceM - CONNECTOR_END_TOLERANCE_M
+      );
+    }
+  );
+}
+
+function getRoadSide(
+  graph: StreetGraph,
+  segment: number,
+  point: Point
+): Side | null {
+  return getSegmentWay(graph, segment).road
+    ? getOppositeSide(getSideOfSegment(graph, segment, point))
+    : null;
+}
+
+/** A connector that ends at a node crosses a road when its edge leaves from another corner of that node. */
+function isOnOtherCorner(
+  graph: StreetGraph,
+  point: Point,
+  position: SegmentPosition
+): boolean {
+  if (position.distanceM <= CONNECTOR_END_TOLERANCE_M) return false;
+  const startArm = getStartArm(graph.edgeByPoint[position.segment]);
+  const roadSide = getRoadSide(graph, position.segment, point);
+  return [startArm, getOppositeArm(startArm)].some(arm => {
+    const node = graph.nodeByArm[arm];
+    const gapM = getPlanarDistanceM(getNodePoint(graph, node), position.point);
+    if (gapM > CONNECTOR_END_TOLERANCE_M) return false;
+    const junction = createJunction(graph, node);
+    const armRoadSide =
+      arm === startArm ? roadSide : roadSide && getOppositeSide(roadSide);
+    const bearingDeg = getPlanarBearingDeg(position.point, point);
+    return (
+      getSector(junction, arm, armRoadSide) !==
+      getSectorAtBearing(graph, junction, bearingDeg)
+    );
+  });
+}
+
+/** Returns the best unblocked candidates, at most one on each edge. */
+function selectCandidates(
+  graph: StreetGraph,
+  point: Point,
+  candidates: Candidate[]
+): Candidate[] {
+  const candidateByEdge = new Map<number, Candidate>();
+  let maxScoreM = Infinity;
+  candidates.sort((first, second) => first.scoreM - second.scoreM);
+  for (const candidate of candidates) {
+    if (candidate.scoreM > maxScoreM) break;
+    const edge = graph.edgeByPoint[candidate.segment];
+    if (candidateByEdge.has(edge)) continue;
+    if (isConnectorBlocked(graph, point, candidate)) continue;
+    if (isOnOtherCorner(graph, point, candidate)) continue;
+    candidateByEdge.set(edge, candidate);
+    if (candidateByEdge.size === MAX_CANDIDATE_COUNT) break;
+    maxScoreM = Math.min(maxScoreM, candidate.scoreM + SCORE_TOLERANCE_M);
+  }
+  return [...candidateByEdge.values()];
+}
+
+/** Returns a terminal for each direction of travel, on the side of the road where `point` is. */
+function createTerminals(
+  { graph, arcs }: WalkingNetwork,
+  point: Point,
+  candidate: Candidate
+): Terminal[] {
+  const edge = graph.edgeByPoint[candidate.segment];
+  const roadSide = getRoadSide(graph, candidate.segment, point);
+  const arc = findArc(graph, arcs, getStartArm(edge), roadSide);
+  const lengthM = getEdgeLengthM(graph, edge);
+  const fraction =
+    lengthM > 0 ? Math.min(1, getEdgeOffsetM(graph, candidate) / lengthM) : 0;
+  const costM = candidate.scoreM * CONNECTOR_COST_PER_M;
+  const { segment, point: snappedPoint } = candidate;
+  const terminal = { arc, segment, fraction, point: snappedPoint, costM };
+  return [
+    terminal,
+    { ...terminal, arc: arcs.reverseArcByArc[arc], fraction: 1 - fraction },
+  ];
+}
+
+/** Returns an empty list when the network is more than MAX_SNAP_DISTANCE_M away or behind an obstacle. */
+export function snapPoint(
+  network: WalkingNetwork,
+  point: Point,
+  knownStreetName?: string
+): Terminal[] {
+  const { graph } = network;
+  let selected: Candidate[] = [];
+  for (const radiusM of SEARCH_RADII_M) {
+    const candidates = findNearbyPositions(graph, point, radiusM)
+      .filter(({ segment }) => isSnappable(network, segment))
+      .map(({ segment, distanceM, point: nearestPoint }) => ({
+        segment,
+        distanceM,
+        point: nearestPoint,
+        scoreM: distanceM + getPenaltyM(graph, segment, point, knownStreetName),
+      }));
+    selected = selectCandidates(graph, point, candidates);
+    if (selected.length > 0 && selected[0].scoreM <= radiusM) break;
+  }
+  return selected.flatMap(candidate =>
+    createTerminals(network, point, candidate)
+  );
+}
+
+/** Moves a location fix across the named street when it is not on the side that the walker is known to be on. */
+export function moveToStreetSide(
+  graph: StreetGraph,
+  point: Point,
+  { streetName, bearingToRoadDeg }: StreetSide
+): Point {
+  const awayBearingDeg = bearingToRoadDeg + 180;
+  // The ray starts toward the road so that it also finds a centerline under the fix.
+  const start = offsetPoint(point, ROADSIDE_OFFSET_M, bearingToRoadDeg);
+  const end = offsetPoint(point, MAX_SIDE_CORRECTION_M, awayBearingDeg);
+  const lastCarriageway = castRay(graph, start, end).findLast(({ segment }) => {
+    const { road, name } = getSegmentWay(graph, segment);
+    return road && name === streetName;
+  });
+  if (!lastCarriageway) return point;
+  const distanceM = lastCarriageway.distanceM + ROADSIDE_OFFSET_M;
+  return offsetPoint(start, distanceM, awayBearingDeg);
+}
