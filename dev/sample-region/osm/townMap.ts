@@ -3,7 +3,12 @@
 import type { OsmNode, OsmWay } from '@shoreline/server/src/services/osm/types';
 import { getPointKey, type Point } from '../geometry/points';
 import { convertToCoordinates } from '../geometry/projection';
-import { OPEN_SPACES, RIVER, WATER_AREAS } from '../town/landscape';
+import {
+  NEIGHBORHOODS,
+  OPEN_SPACES,
+  RIVER,
+  WATER_AREAS,
+} from '../town/landscape';
 import { ELEVATORS, PATHS } from '../town/paths';
 import { RAILWAYS, TRAM_STOPS } from '../town/railways';
 import type { PlanElement, PlanWay, Tags } from '../town/types';
@@ -29,6 +34,7 @@ function listElements(): PlanElement[] {
     ...createAddressNodes([...RAILWAYS, ...PATHS], areas),
     ...ELEVATORS,
     ...TRAM_STOPS,
+    ...NEIGHBORHOODS,
     ...areas,
     RIVER,
   ];

@@ -1,6 +1,6 @@
 import { offsetPolyline } from '../geometry/polylines';
 import { createCurve, createRing } from '../geometry/shapes';
-import type { PlanWay } from './types';
+import type { PlanNode, PlanWay } from './types';
 
 export const RIVER_WIDTH_M = 70;
 
@@ -65,4 +65,9 @@ export const OPEN_SPACES: PlanWay[] = [
     tags: { amenity: 'marketplace', name: 'Farmers Market' },
     points: createRing([262, 156], [398, 156], [398, 203], [262, 203]),
   },
+];
+
+export const NEIGHBORHOODS: PlanNode[] = [
+  { point: [490, 215], tags: { place: 'neighbourhood', name: 'Old Town' } },
+  { point: [-40, -620], tags: { place: 'neighbourhood', name: 'Saltmarsh' } },
 ];

@@ -21,6 +21,7 @@ export const STOP_SITES = {
   'Ferry Terminal': ['Harbor Boulevard', [645, -480]],
   Hospital: ['Eastbank Road', [1033, -310]],
   'Chapel Street': ['Chapel Street', [200, -290]],
+  'Union Way': ['Union Way', [490, 640]],
   Northfield: ['Airport Road', [-130, 880]],
   Airport: ['Airport Road', [-690, 880]],
 } satisfies Record<string, [streetName: string, point: Point]>;
@@ -114,7 +115,7 @@ export const LINES: Line[] = [
       'Ferry Terminal',
       'Chapel Street',
       'Market Square',
-      'Central',
+      'Union Way',
       'Northfield',
       'Airport',
     ],

@@ -90,6 +90,11 @@ const STREETS_WITH_SIDEWALKS: StreetRow[] = [
 
 const CENTERLINE_STREETS: StreetRow[] = [
   [
+    'Lido Crescent',
+    'residential',
+    createCurve([-60, 880], [-40, 980], [230, 980], [250, 880]),
+  ],
+  [
     'Orchard Hill',
     'tertiary',
     createCurve(

@@ -1,0 +1,126 @@
+import {
+  createTestApi,
+  type TestApi,
+  type TestClient,
+} from '@shoreline/server/test/testApi';
+import {
+  toCoordinates,
+  type Departure,
+  type Place,
+  type Route,
+} from '@shoreline/shared';
+import express from 'express';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import {
+  startLoopbackServer,
+  type LoopbackServer,
+} from '../../api/loopbackServer';
+import { createSampleFeedRouter, importSampleRegion } from '../index';
+import { SAMPLE_START } from '../landmarks';
+
+const NOW_MS = Date.parse('2030-06-03T08:02:00Z');
+
+let api: TestApi;
+let client: TestClient;
+let feedServer: LoopbackServer;
+
+beforeAll(async () => {
+  api = await createTestApi({ nowMs: NOW_MS });
+  feedServer = await startLoopbackServer(
+    express().use(createSampleFeedRouter(api.clock))
+  );
+  await importSampleRegion(api.database, {
+    apiUrl: feedServer.url,
+    nowMs: NOW_MS,
+  });
+  ({ client } = await api.signUp());
+});
+
+afterAll(async () => {
+  await feedServer.close();
+  await api.close();
+});
+
+async function searchPlaces(queryText: string): Promise<Place[]> {
+  const { body } = await client
+    .get('/places/search')
+    .query({ ...SAMPLE_START, q: queryText })
+    .expect(200);
+  return body.places;
+}
+
+async function findRoutes(
+  placeName: string,
+  origin = SAMPLE_START
+): Promise<Route[]> {
+  const [{ id }] = await searchPlaces(placeName);
+  const { body } = await client
+    .post('/routes')
+    .send({ origin, destPlaceId: id, includeTransit: true })
+    .expect(200);
+  return body.routes;
+}
+
+function listRiddenLines(routes: Route[]): string[] {
+  return routes
+    .flatMap(({ legs }) => legs ?? [])
+    .flatMap(leg => (leg.type === 'ride' ? leg.trip.line : []));
+}
+
+it('starts at 412 Alder Street, between 4th and 5th Avenue', async () => {
+  const { body } = await client.get('/places/reverse').query(SAMPLE_START);
+
+  expect(body).toMatchObject({
+    address: '412 Alder Street',
+    crossStreets: [{ name: '4th Avenue' }, { name: '5th Avenue' }],
+  });
+});
+
+it.each([
+  ['pharmacy', 'Market Drugs'],
+  ['coffee', 'Juniper Café'],
+  ['train station', 'Central Station'],
+])('ranks first for "%s" the place %s', async (queryText, expectedName) => {
+  const [place] = await searchPlaces(queryText);
+
+  expect(place.name).toBe(expectedName);
+});
+
+it('has walking routes with and without stairs to Market Drugs', async () => {
+  const routes = await findRoutes('Market Drugs');
+
+  expect(
+    routes.filter(route => !route.hasTransit).map(route => route.stairsCount)
+  ).toEqual(expect.arrayContaining([0, 1]));
+});
+
+it('offers bus 14 to Riverside Chemist', async () => {
+  expect(listRiddenLines(await findRoutes('Riverside Chemist'))).toEqual([
+    '14',
+  ]);
+});
+
+it('needs one transfer from Hill Apothecary to the hospital', async () => {
+  const [origin] = await searchPlaces('Hill Apothecary');
+
+  const routes = await findRoutes(
+    'Sedgemouth General Hospital',
+    toCoordinates(origin)
+  );
+
+  expect(listRiddenLines(routes)).toHaveLength(2);
+});
+
+it('lists live departures before scheduled ones at Alder & 5th', async () => {
+  const { body } = await client
+    .get('/transit/stops/sample:alder-5th-east/departures')
+    .query({ limit: 5 });
+
+  expect(body.departures.map(({ realtime }: Departure) => realtime)).toEqual([
+    true,
+    true,
+    true,
+    false,
+    false,
+  ]);
+});
