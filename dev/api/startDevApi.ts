@@ -6,14 +6,18 @@ import { migrateDatabase } from '@shoreline/server/src/db/migrate';
 import { handleErrors } from '@shoreline/server/src/middleware/handleErrors';
 import cors from 'cors';
 import express from 'express';
+import { createSampleFeedRouter } from '../sample-region';
 import { createDevClock } from './devClock';
 import { DEV_RATE_LIMITS } from './devRateLimits';
 import { createFakeReceiptVerifiers } from './fakeStore';
-import { createDatabaseIfMissing } from './localDatabase';
+import { prepareDatabase } from './localDatabase';
 import { startLoopbackServer, type LoopbackServer } from './loopbackServer';
 import { startMailInbox } from './mailInbox';
+import { createMapRouter } from './mapRouter';
+import { prepareSampleRegion } from './prepareSampleRegion';
 import { seedTestLogins } from './seedTestLogins';
 import { createSimulatorRouter } from './simulatorRouter';
+import { createStartLocationRouter } from './startLocationRouter';
 
 const allowLoopbackOrigins = cors({
   origin: /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/,
@@ -46,7 +50,7 @@ export async function startDevApi({
 }: DevApiOptions): Promise<LoopbackServer> {
   const clock = createDevClock();
   const logger = createLogger(process.env.LOG_LEVEL ?? 'warn');
-  await createDatabaseIfMissing(databaseUrl);
+  await prepareDatabase(databaseUrl);
   const connection = connectDatabase(databaseUrl);
   const { db } = connection;
   await migrateDatabase(db);
@@ -64,9 +68,16 @@ export async function startDevApi({
   });
   const devApp = express().use(
     createSimulatorRouter({ db, clock, messages: inbox.messages }),
+    createStartLocationRouter({ db }),
+    createMapRouter({ db }),
+    createSampleFeedRouter(clock),
     handleErrors(logger)
   );
   const server = await startLoopbackServer(combineApps(app, devApp), port);
+  await prepareSampleRegion(connection, {
+    apiUrl: server.url,
+    nowMs: clock.getNowMs(),
+  });
 
   return {
     url: server.url,
