@@ -30,7 +30,7 @@ interface MapSheetScreenProps {
   children: ReactNode;
 }
 
-/** A map under a bottom sheet. With a screen reader or large text, the sheet is fixed at full height. */
+/** A map under a bottom sheet. With a screen reader or large text, the sheet is fixed at full height and the map is not drawn. */
 export function MapSheetScreen({
   map,
   hasHeader = false,
@@ -48,11 +48,13 @@ export function MapSheetScreen({
   const { topMargin, collapsedFraction } = hasHeader
     ? LAYOUT_WITH_HEADER
     : LAYOUT_WITHOUT_HEADER;
+  const isFullHeight = isScreenReaderEnabled || isLargeText;
   const expandedTop = insets.top + topMargin;
   const collapsedOffset = expandedHeight * (1 - collapsedFraction);
   const paddingBottom = footer ? spacing.sm : bottomInset;
   const content = (
     <ScrollView
+      tabIndex={0}
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
@@ -61,12 +63,14 @@ export function MapSheetScreen({
   );
 
   return (
-    <ScreenFrame surface="card" onBack={onBack}>
-      <MapBackdrop
-        {...map}
-        insets={{ top: insets.top, bottom: radii.sheet }}
-        style={{ height: expandedTop + collapsedOffset + radii.sheet }}
-      />
+    <ScreenFrame onBack={onBack}>
+      {!isFullHeight && (
+        <MapBackdrop
+          {...map}
+          insets={{ top: insets.top, bottom: radii.sheet }}
+          style={{ height: expandedTop + collapsedOffset + radii.sheet }}
+        />
+      )}
       <View style={{ height: expandedTop, paddingTop: insets.top }}>
         {hasHeader && <HeaderBar hasBackButton onBack={onBack} />}
       </View>
@@ -74,7 +78,7 @@ export function MapSheetScreen({
         style={styles.fill}
         onLayout={event => setExpandedHeight(event.nativeEvent.layout.height)}
       >
-        {isScreenReaderEnabled || isLargeText ? (
+        {isFullHeight ? (
           <View style={[styles.fixedSheet, sheetStyle]}>{content}</View>
         ) : (
           <MapSheet
@@ -95,7 +99,9 @@ export function MapSheetScreen({
         )}
         <Snackbar bottomOffset={paddingBottom} />
       </View>
-      <ScreenFooter>{footer}</ScreenFooter>
+      <ScreenFooter style={{ backgroundColor: sheetStyle.backgroundColor }}>
+        {footer}
+      </ScreenFooter>
     </ScreenFrame>
   );
 }

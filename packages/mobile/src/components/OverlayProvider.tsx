@@ -1,8 +1,7 @@
 // Hosts the one modal and the one snackbar that `useOverlays` opens.
 
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import type { ElementRef } from '../context/AccessibilityContext';
 import {
   OverlayContext,
   SnackbarContext,
@@ -12,7 +11,7 @@ import {
 } from '../context/OverlayContext';
 import { useAccessibility } from '../hooks/useAccessibility';
 import { useGlobalAnnouncement } from '../hooks/useAnnouncement';
-import { useFocusScheduler } from '../hooks/useFocusScheduler';
+import { useFocusReturn } from '../hooks/useFocusReturn';
 import { ActionMenu } from './ActionMenu';
 import { ConfirmDialog } from './ConfirmDialog';
 
@@ -32,21 +31,6 @@ function useSnackbarState() {
   }, [snackbar, isScreenReaderEnabled]);
 
   return { snackbar, setSnackbar };
-}
-
-/** Returns focus to the control that opened the modal when it closes. */
-function useFocusReturn(isModalOpen: boolean) {
-  const { lastPressedControlRef } = useAccessibility();
-  const scheduleFocus = useFocusScheduler();
-  const openerRef = useRef<ElementRef>(undefined);
-
-  useEffect(() => {
-    if (isModalOpen) {
-      openerRef.current = lastPressedControlRef.current?.elementRef;
-      return undefined;
-    }
-    return openerRef.current && scheduleFocus(openerRef.current);
-  }, [isModalOpen, lastPressedControlRef, scheduleFocus]);
 }
 
 function ModalWindow({

@@ -39,7 +39,7 @@ function RouteLine({
   );
 }
 
-function UserMarker({
+export function UserMarker({
   x,
   y,
   headingDeg,
@@ -60,7 +60,7 @@ function UserMarker({
   );
 }
 
-function DestinationMarker({ x, y }: Point) {
+export function DestinationMarker({ x, y }: Point) {
   const { colors } = useTheme();
   return (
     <Circle

@@ -51,7 +51,7 @@ export function RowContent({
             {line}
           </AppText>
         ))}
-        {children}
+        {children ? <View style={styles.details}>{children}</View> : null}
       </View>
       {value ? <AppText variant="headline">{value}</AppText> : null}
       {trailing}
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   },
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stacked: { alignItems: 'flex-start', gap: spacing.xs },
+  details: { gap: 2, marginTop: 2 },
   inlineText: { flex: 1 },
   stackedText: { alignSelf: 'stretch' },
 });

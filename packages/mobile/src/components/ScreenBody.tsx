@@ -28,6 +28,7 @@ export function ScreenBody({
     <>
       <View style={styles.viewport}>
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.scrollContent}

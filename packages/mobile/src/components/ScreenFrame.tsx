@@ -11,7 +11,7 @@ import { useTheme } from '../context/ThemeContext';
 import { useBackAction } from '../hooks/useBackAction';
 
 interface ScreenFrameProps {
-  surface?: 'background' | 'card' | 'hero' | 'scrim';
+  surface?: 'background' | 'hero' | 'scrim';
   /** True when the content under the status bar is dark in both themes. */
   hasDarkTop?: boolean;
   onBack?: () => void;

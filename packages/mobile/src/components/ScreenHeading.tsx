@@ -1,5 +1,8 @@
-import { useFocusEffect, useRoute } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import {
+  NavigationRouteContext,
+  useFocusEffect,
+} from '@react-navigation/native';
+import { useCallback, useContext, useRef } from 'react';
 import type { Text } from 'react-native';
 import type { ElementRef } from '../context/AccessibilityContext';
 import { useAccessibility } from '../hooks/useAccessibility';
@@ -16,7 +19,7 @@ export function ScreenHeading({
 }: Omit<AppTextProps, 'ref'>) {
   const { lastPressedControlRef } = useAccessibility();
   const scheduleFocus = useFocusScheduler();
-  const routeKey = useRoute().key;
+  const routeKey = useContext(NavigationRouteContext)?.key;
   const headingRef = useRef<Text>(null);
   const openerRef = useRef<ElementRef>(undefined);
 

@@ -27,7 +27,7 @@ export function SegmentedControl<Value extends string>({
 
   return (
     <View style={styles.control}>
-      <AppText variant="headline">{label}</AppText>
+      <AppText variant={isLargeText ? 'label' : 'headline'}>{label}</AppText>
       <View
         role="radiogroup"
         aria-label={label}

@@ -48,9 +48,9 @@ export function Snackbar({ bottomOffset }: { bottomOffset: number }) {
             role="button"
             aria-label={t('common.undo')}
             onPress={undoChange}
-            style={styles.undo}
+            style={[styles.undo, { backgroundColor: colors.heroFill }]}
           >
-            <AppText variant="headline" color="accent">
+            <AppText variant="headline" color="onHero">
               {t('common.undo')}
             </AppText>
           </Touchable>
@@ -84,6 +84,8 @@ const styles = StyleSheet.create({
   undo: {
     minHeight: targets.minimum,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    marginHorizontal: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
   },
 });

@@ -21,7 +21,7 @@ const TYPE_SCALE = {
   distance: { weight: 'extraBold', size: 64, lineHeight: 70, growth: 0.25 },
   display: { weight: 'extraBold', size: 32, lineHeight: 37, growth: 0.4 },
   title: { weight: 'extraBold', size: 24, lineHeight: 29, growth: 0.7 },
-  headline: { weight: 'bold', size: 19, lineHeight: 24 },
+  headline: { weight: 'bold', size: 19, lineHeight: 24, growth: 0.9 },
   body: { weight: 'medium', size: 18, lineHeight: 24 },
   bodyStrong: { weight: 'bold', size: 18, lineHeight: 24 },
   paragraph: { weight: 'regular', size: 18, lineHeight: 25 },

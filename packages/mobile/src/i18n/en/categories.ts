@@ -45,7 +45,7 @@ export const categories = {
     building: 'Building',
     address: 'Address',
     street: 'Street',
-    neighborhood: 'Neighborhood',
+    neighborhood: 'Area',
   } satisfies Record<PlaceCategory, string>,
   groups: {
     food: 'Food',

@@ -1,0 +1,133 @@
+// The stand-in for Google Maps: the imported region's streets under the app's route sketch.
+
+import {
+  createMapProjection,
+  getPathData,
+  type MapProjection,
+} from '@shoreline/mobile/src/components/mapProjection';
+import { RouteSketch } from '@shoreline/mobile/src/components/RouteSketch';
+import { useTheme } from '@shoreline/mobile/src/context/ThemeContext';
+import type { MapViewProps } from '@shoreline/mobile/src/platform/map';
+import type { BoundingBox } from '@shoreline/server/src/services/regions/types';
+import type { Coordinates } from '@shoreline/shared';
+import { useEffect, useState } from 'react';
+import type { MapResponse } from '../api/mapRouter';
+import { SAMPLE_WATER_AREAS } from '../sample-region/landmarks';
+import { devApi } from './devApi';
+
+/** Requests are aligned to this grid, so that a moving camera rarely needs a new one. */
+const GRID_SIZE_DEG = 0.004;
+const LINE_WIDTHS_M = { path: 2.5, minor: 13, major: 20 };
+
+type Layers = Awaited<ReturnType<typeof loadLayers>>;
+
+function getGridBounds({
+  unproject,
+  width,
+  height,
+}: MapProjection): BoundingBox {
+  const southwest = unproject({ x: 0, y: height });
+  const northeast = unproject({ x: width, y: 0 });
+  const floorToGrid = (valueDeg: number) =>
+    Math.floor(valueDeg / GRID_SIZE_DEG) * GRID_SIZE_DEG;
+  return {
+    minLat: floorToGrid(southwest.lat),
+    minLon: floorToGrid(southwest.lon),
+    maxLat: floorToGrid(northeast.lat) + GRID_SIZE_DEG,
+    maxLon: floorToGrid(northeast.lon) + GRID_SIZE_DEG,
+  };
+}
+
+/** Projects the shapes once. A camera move then changes only their transform. */
+async function loadLayers(bounds: BoundingBox) {
+  const { data } = await devApi.get<MapResponse>('/map', { params: bounds });
+  const projection = createMapProjection(
+    {
+      focusPoints: [
+        { lat: (bounds.minLat + bounds.maxLat) / 2, lon: bounds.minLon },
+      ],
+      insets: { top: 0, bottom: 0 },
+    },
+    { width: 300, height: 300 }
+  );
+  const joinShapes = (shapes: Coordinates[][]) =>
+    shapes.map(points => getPathData(points, projection)).join('');
+
+  return {
+    boundsKey: JSON.stringify(bounds),
+    projection,
+    water: joinShapes(SAMPLE_WATER_AREAS),
+    parks: joinShapes(data.parks),
+    lines: Object.entries(LINE_WIDTHS_M).map(([type, widthM]) => ({
+      type,
+      strokeWidth: widthM * projection.pointsPerMeter,
+      pathData: joinShapes(
+        data.lines.filter(line => line.type === type).map(line => line.points)
+      ),
+    })),
+  };
+}
+
+function LayerGroup({
+  layers,
+  projection,
+}: {
+  layers: Layers;
+  projection: MapProjection;
+}) {
+  const { mapColors } = useTheme();
+  const { x, y } = projection.project(
+    layers.projection.unproject({ x: 0, y: 0 })
+  );
+  const scale = projection.pointsPerMeter / layers.projection.pointsPerMeter;
+
+  return (
+    <g
+      transform={`translate(${x} ${y}) scale(${scale})`}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
+      <path d={layers.parks} fill={mapColors.park} />
+      <path d={layers.water} fill={mapColors.water} />
+      {layers.lines.map(({ type, pathData, strokeWidth }) => (
+        <path
+          key={type}
+          d={pathData}
+          fill="none"
+          stroke={mapColors.street}
+          strokeWidth={strokeWidth}
+        />
+      ))}
+    </g>
+  );
+}
+
+function Streets({ projection }: { projection: MapProjection }) {
+  const [layers, setLayers] = useState<Layers | null>(null);
+  const boundsKey = JSON.stringify(getGridBounds(projection));
+
+  useEffect(() => {
+    let isCurrent = true;
+    void loadLayers(JSON.parse(boundsKey)).then(
+      loadedLayers => isCurrent && setLayers(loadedLayers)
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [boundsKey]);
+
+  return (
+    <g data-map-loading={layers?.boundsKey !== boundsKey}>
+      {layers && <LayerGroup layers={layers} projection={projection} />}
+    </g>
+  );
+}
+
+export function StreetMap(props: MapViewProps) {
+  return (
+    <RouteSketch
+      {...props}
+      renderBackdrop={projection => <Streets projection={projection} />}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { FakeClock } from '../fakes/clock';
+import { createObservableValue } from '../fakes/emitter';
+import { devApi } from './devApi';
+
+const POLL_INTERVAL_MS = 100;
+/** A longer backlog, as after the computer sleeps, is skipped instead of replayed. */
+const MAX_BACKLOG_MS = 60_000;
+
+/** Advances `clock` in real time. Returns the speed, in simulated seconds per real second. */
+export function startClockDriver(clock: FakeClock, initialSpeed: number) {
+  const speed = createObservableValue(initialSpeed);
+  let lastPollAtMs = Date.now();
+  let backlogMs = 0;
+
+  async function advanceClock(): Promise<void> {
+    const pollAtMs = Date.now();
+    backlogMs += (pollAtMs - lastPollAtMs) * speed.getValue();
+    lastPollAtMs = pollAtMs;
+    const durationMs = backlogMs - (backlogMs % 1000);
+    backlogMs -= durationMs;
+
+    if (durationMs > MAX_BACKLOG_MS) clock.skipTime(durationMs);
+    else await clock.advanceTime(durationMs);
+    // At high speed, time spent rendering does not count, so that the backlog cannot grow.
+    if (speed.getValue() > 1) lastPollAtMs = Date.now();
+    setTimeout(advanceClock, POLL_INTERVAL_MS);
+  }
+
+  // The next page load starts from the API's clock.
+  window.addEventListener('pagehide', () => {
+    void devApi.put(
+      '/clock',
+      { nowMs: clock.getNowMs() },
+      { adapter: 'fetch', fetchOptions: { keepalive: true } }
+    );
+  });
+  void advanceClock();
+  return speed;
+}

@@ -1,0 +1,109 @@
+// Runs the app on a simulated phone. The panel and the browser tests use the same controls.
+
+import type {
+  PermissionName,
+  PermissionStatus,
+} from '@shoreline/mobile/src/platform/permissions';
+import {
+  createAppRuntime,
+  type AppRuntime,
+} from '@shoreline/mobile/src/runtime/createAppRuntime';
+import { fetchSubscription } from '@shoreline/mobile/src/services/subscription';
+import { checkPermissions } from '@shoreline/mobile/src/store/permissions/thunks';
+import { selectUser } from '@shoreline/mobile/src/store/session/slice';
+import { subscriptionReceived } from '@shoreline/mobile/src/store/subscription/slice';
+import type { SubscriptionStatus } from '@shoreline/shared';
+import type { StartLocation } from '../api/startLocationRouter';
+import {
+  createFakePlatform,
+  type FakePlatform,
+} from '../fakes/createFakePlatform';
+import { createSimulation } from '../fakes/simulation';
+import { startClockDriver } from './clockDriver';
+import { API_PATH, devApi } from './devApi';
+import type { LaunchOptions } from './launchOptions';
+import { browserStorage, loadPhoneState, savePhoneState } from './phoneStorage';
+import { StreetMap } from './StreetMap';
+import { createTraveler } from './traveler';
+
+async function createPhone(
+  { lat, lon, nowMs, ...options }: LaunchOptions,
+  defaultStart?: StartLocation
+): Promise<FakePlatform> {
+  const savedState = loadPhoneState();
+  const lastPosition =
+    savedState.newestRegionName === defaultStart?.regionName
+      ? savedState.position
+      : defaultStart;
+  const platform = createFakePlatform({
+    ...options,
+    nowMs: nowMs ?? (await devApi.get<{ nowMs: number }>('/clock')).data.nowMs,
+    position:
+      lat !== undefined && lon !== undefined ? { lat, lon } : lastPosition,
+    storage: browserStorage,
+    MapView: StreetMap,
+  });
+  for (const [name, status] of savedState.permissions ?? []) {
+    platform.permissions.setStatus(name, status);
+  }
+  window.addEventListener('pagehide', () =>
+    savePhoneState(platform, defaultStart?.regionName)
+  );
+  return platform;
+}
+
+/** Returns the controls that change a system setting and then notify the app of it. */
+function createSettingControls(
+  { store, http }: AppRuntime,
+  platform: FakePlatform
+) {
+  return {
+    setFontScale(fontScale: number): void {
+      platform.deviceInfo.setFontScale(fontScale);
+      // A phone reports a new text size as a change of window dimensions.
+      window.visualViewport?.dispatchEvent(new Event('resize'));
+    },
+    async setPermission(
+      name: PermissionName,
+      status: PermissionStatus
+    ): Promise<void> {
+      platform.permissions.setStatus(name, status);
+      await store.dispatch(checkPermissions());
+    },
+    async setSubscription(status: SubscriptionStatus): Promise<void> {
+      await devApi.put('/subscription', {
+        email: selectUser(store.getState())?.email,
+        status,
+      });
+      store.dispatch(subscriptionReceived(await fetchSubscription(http)));
+    },
+  };
+}
+
+export async function createSimulator(options: LaunchOptions) {
+  const { data } = await devApi.get<{ locations: StartLocation[] }>(
+    '/start-locations'
+  );
+  const platform = await createPhone(options, data.locations[0]);
+  const runtime = createAppRuntime({ platform, apiUrl: API_PATH });
+  const simulation = createSimulation(runtime, platform);
+  await runtime.ready;
+
+  return {
+    ...simulation,
+    ...createSettingControls(runtime, platform),
+    platform,
+    runtime,
+    startLocations: data.locations,
+    speed: startClockDriver(platform.clock, options.speed),
+    traveler: createTraveler(runtime, platform),
+  };
+}
+
+export type Simulator = Awaited<ReturnType<typeof createSimulator>>;
+
+declare global {
+  interface Window {
+    simulator: Simulator;
+  }
+}

@@ -1,0 +1,34 @@
+import { DARK_THEME, LIGHT_THEME } from '@shoreline/mobile/src/theme/themes';
+import { useSyncExternalStore } from 'react';
+import { useColorScheme } from 'react-native';
+import type { Simulator } from '../createSimulator';
+import { AccountSection } from './AccountSection';
+import { CaneSection, PermissionSection, PhoneSection } from './deviceSections';
+import { MovementSection } from './MovementSection';
+import { SpeechSection } from './SpeechSection';
+
+export function SimulatorPanel({ simulator }: { simulator: Simulator }) {
+  const { store } = simulator.runtime;
+  // The sections read the app and the fakes directly, so each action renders them again.
+  useSyncExternalStore(store.subscribe, store.getState);
+  const { colors } = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const colorVariables = Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [`--${name}`, color])
+  );
+
+  return (
+    <aside className="panel" aria-label="Simulator" style={colorVariables}>
+      <div className="column">
+        <h2>Simulator</h2>
+        <MovementSection {...simulator} />
+        <PhoneSection {...simulator} />
+        <CaneSection {...simulator} />
+      </div>
+      <div className="column">
+        <SpeechSection {...simulator} />
+        <AccountSection {...simulator} />
+        <PermissionSection {...simulator} />
+      </div>
+    </aside>
+  );
+}

@@ -1,0 +1,54 @@
+import { useSyncExternalStore } from 'react';
+import type { OutputChannel } from '../../fakes/outputLog';
+import type { Simulator } from '../createSimulator';
+import { Section, TextForm } from './fields';
+
+const MAX_ENTRY_COUNT = 200;
+const CHANNEL_LABELS: Record<OutputChannel, string> = {
+  speech: 'Speech',
+  screenReader: 'Screen reader',
+  phoneVibration: 'Phone vibration',
+  caneVibration: 'Cane vibration',
+  notification: 'Notification',
+  link: 'Link',
+  share: 'Share sheet',
+  error: 'Error',
+};
+const timeFormat = new Intl.DateTimeFormat('en', { timeStyle: 'medium' });
+
+export function SpeechSection({
+  platform: { log, speechRecognition },
+}: Simulator) {
+  const entries = useSyncExternalStore(log.onChange, log.getEntries);
+  const newestEntries = entries.slice(-MAX_ENTRY_COUNT).reverse();
+
+  return (
+    <Section title="Speech, vibration and notifications">
+      <TextForm
+        label="Utterance"
+        placeholder={
+          speechRecognition.isListening()
+            ? 'The microphone is on'
+            : 'Press Voice in the app first'
+        }
+        submitLabel="Say"
+        onSubmit={speechRecognition.emitTranscript}
+      />
+      <div
+        className="log"
+        role="log"
+        aria-label="Output, newest first"
+        tabIndex={0}
+      >
+        {newestEntries.map(({ channel, text, atMs }, index) => (
+          <div key={entries.length - index}>
+            <small>
+              {timeFormat.format(atMs)} · {CHANNEL_LABELS[channel]}
+            </small>
+            {text}
+          </div>
+        ))}
+      </div>
+    </Section>
+  );
+}

@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './support/findChromium';
+import { PHONE_VIEWPORT } from './support/displayModes';
+
+// Workers inherit the value. Playwright empties `outputDir`, so concurrent runs each need their own.
+process.env.E2E_RUN_ID ??= String(process.pid);
+
+export default defineConfig({
+  testMatch: ['flows/**/*.spec.ts', 'accessibility.spec.ts'],
+  globalSetup: './support/buildPreview.ts',
+  outputDir: `../test-results/${process.env.E2E_RUN_ID}`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 15_000,
+    viewport: PHONE_VIEWPORT,
+    timezoneId: 'UTC',
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath: findChromium() },
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,7 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from './playwright.config';
+
+export default defineConfig(baseConfig, {
+  testMatch: 'screenshots.spec.ts',
+  use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
+});

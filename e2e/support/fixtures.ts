@@ -1,0 +1,71 @@
+import { createRequire } from 'node:module';
+import { test as base, expect } from '@playwright/test';
+import { preview } from 'vite';
+import {
+  createViteConfig,
+  getServerOptions,
+} from '../../dev/preview/viteConfig';
+import type * as TestApiProcess from '../../packages/mobile/test/testApiProcess';
+import type { AppDriver } from './appDriver';
+import { launchApp, START_TIME_MS, type AppLaunchOptions } from './launchApp';
+
+// packages/mobile is CommonJS, and Node cannot detect the named exports of its TypeScript files.
+const { startTestApiProcess }: typeof TestApiProcess = createRequire(
+  import.meta.url
+)('../../packages/mobile/test/testApiProcess.ts');
+
+/** Chromium logs each refused request: a client error, or the 503 of `failRequests`. */
+const EXPECTED_RESPONSE_PATTERN = /^Failed to load resource: .* (4\d\d|503)\b/;
+
+interface TestFixtures {
+  launchApp: (options?: AppLaunchOptions) => Promise<AppDriver>;
+}
+
+interface WorkerFixtures {
+  previewUrl: string;
+}
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
+  // A test sets the API's clock, so each worker has its own API and database.
+  previewUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+    async ({}, use) => {
+      const api = await startTestApiProcess(START_TIME_MS);
+      const server = await preview({
+        ...createViteConfig(),
+        build: { outDir: process.env.PREVIEW_BUILD_DIRECTORY },
+        preview: getServerOptions({ port: 0, apiUrl: api.url }),
+      });
+      await use(String(server.resolvedUrls?.local[0]));
+      await server.close();
+      await api.close();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  baseURL: ({ previewUrl }, use) => use(previewUrl),
+
+  async launchApp({ page }, use) {
+    const errors: string[] = [];
+    page.on('pageerror', error => errors.push(error.stack ?? error.message));
+    page.on('console', message => {
+      if (
+        message.type() === 'error' &&
+        !EXPECTED_RESPONSE_PATTERN.test(message.text())
+      )
+        errors.push(message.text());
+    });
+
+    await use(options => launchApp(page, options));
+
+    const crashReports = await page.evaluate(
+      () => window.simulator?.platform.log.getTexts('error') ?? []
+    );
+    expect(
+      [...errors, ...crashReports],
+      'console errors and crash reports'
+    ).toEqual([]);
+  },
+});
+
+export { expect };

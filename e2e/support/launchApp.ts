@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import type { Coordinates, SubscriptionStatus } from '@shoreline/shared';
+import { TEST_PASSWORD } from '../../dev/api/testLogins';
+import type { LaunchOptions } from '../../dev/preview/launchOptions';
+import { AppDriver } from './appDriver';
+
+/** A fixed start makes departures and screenshots repeatable. */
+export const START_TIME_MS = Date.parse('2027-03-02T08:02:00Z');
+
+export interface AppLaunchOptions extends Partial<
+  Pick<LaunchOptions, 'os' | 'locale' | 'nowMs' | 'permissionStatus'>
+> {
+  /** When true, the default, the app starts on Home with a new account. */
+  isSignedIn?: boolean;
+  subscriptionStatus?: SubscriptionStatus;
+  position?: Coordinates;
+  /** When false, no location fix arrives. */
+  hasGpsSignal?: boolean;
+}
+
+export async function launchApp(
+  page: Page,
+  {
+    isSignedIn = true,
+    subscriptionStatus = 'trial',
+    hasGpsSignal = true,
+    position,
+    ...options
+  }: AppLaunchOptions = {}
+): Promise<AppDriver> {
+  const email = `user-${randomUUID().slice(0, 6)}@shoreline.test`;
+  const app = new AppDriver(page, email);
+  await app.loadPage({
+    nowMs: START_TIME_MS,
+    permissionStatus: 'granted',
+    ...position,
+    ...options,
+  });
+
+  if (!hasGpsSignal)
+    await app.runInPage(({ platform }) => platform.location.setAccuracyM(null));
+  if (isSignedIn) {
+    await app.runInPage(
+      async ({ runtime, devApi, signIn }, { status, ...credentials }) => {
+        await runtime.http.post('/auth/sign-up', credentials);
+        await devApi.put('/subscription', { email: credentials.email, status });
+        await signIn(credentials);
+      },
+      { email, password: TEST_PASSWORD, status: subscriptionStatus }
+    );
+  }
+  // Delivers the first location fix.
+  await app.advanceSeconds(1);
+  return app;
+}
