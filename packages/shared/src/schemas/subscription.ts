@@ -28,6 +28,9 @@ export type Subscription = z.infer<typeof subscriptionSchema>;
 export const receiptSchema = z.object({
   platform: storePlatformSchema,
   /** The StoreKit transaction JWS, or the Play purchase token. */
-  token: z.string().min(1).max(16_384),
+  token: z
+    .string()
+    .max(16_384)
+    .regex(/^[!-~]+$/, 'must be printable ASCII without spaces'),
 });
 export type Receipt = z.infer<typeof receiptSchema>;

@@ -1,4 +1,9 @@
-import type { StorePlatform, SubscriptionStatus } from '@shoreline/shared';
+import {
+  SUBSCRIPTION_PRODUCT_ID,
+  type StorePlatform,
+  type SubscriptionStatus,
+} from '@shoreline/shared';
+import { ApiError } from '../../ApiError';
 
 /** A store's current record of one subscription. */
 export interface StorePurchase {
@@ -26,3 +31,17 @@ export interface ReceiptVerifier {
 
 /** A platform is absent when its store is not configured. */
 export type ReceiptVerifiers = Partial<Record<StorePlatform, ReceiptVerifier>>;
+
+export function createWrongProductError(): ApiError {
+  return new ApiError(
+    'invalid_receipt',
+    `token is not a purchase of "${SUBSCRIPTION_PRODUCT_ID}"`
+  );
+}
+
+/** `time` is Unix milliseconds from Apple, or an RFC 3339 string from Google. */
+export function parseStoreTime(
+  time: number | string | null | undefined
+): Date | null {
+  return time ? new Date(time) : null;
+}

@@ -1,0 +1,168 @@
+import {
+  AppStoreServerAPIClient,
+  SignedDataVerifier,
+  Status,
+} from '@apple/app-store-server-library';
+import { startLoopbackServer } from '@shoreline/dev/api/loopbackServer';
+import { SUBSCRIPTION_PRODUCT_ID } from '@shoreline/shared';
+import express from 'express';
+import { expect, it, onTestFinished } from 'vitest';
+import { ApiError } from '../../../ApiError';
+import { createAppleVerifier, type SignedEnvironment } from '../appleVerifier';
+import { createCertificateChain, signPayload } from './appleCertificates';
+
+const CHAIN = createCertificateChain();
+const GRACE_END_MS = Date.UTC(2030, 0, 17);
+const TRANSACTION = {
+  bundleId: 'app.shoreline',
+  environment: 'Production',
+  productId: SUBSCRIPTION_PRODUCT_ID,
+  originalTransactionId: '2000000001',
+  appAccountToken: '7e3fb20b-4cdb-47cc-936d-99d65f608138',
+  expiresDate: Date.UTC(2030, 0, 1),
+};
+
+function connectMock(mockUrl: string, environment: SignedEnvironment) {
+  class LoopbackClient extends AppStoreServerAPIClient {
+    // The client reads only `ok`, `status` and `json()`, which a standard Response also has.
+    protected override makeFetchRequest(path: string) {
+      return fetch(`${mockUrl}/${environment}${path}`) as never;
+    }
+  }
+  const { bundleId } = TRANSACTION;
+  return {
+    client: new LoopbackClient(
+      CHAIN.leaf.privateKey,
+      'key',
+      'issuer',
+      bundleId,
+      environment
+    ),
+    verifier: new SignedDataVerifier(
+      [CHAIN.root.der],
+      false,
+      environment,
+      bundleId,
+      1
+    ),
+  };
+}
+
+/** Returns a verifier for an App Store that has one subscription, with `overrides` applied to TRANSACTION. */
+async function startAppStoreMock({
+  status = Status.ACTIVE,
+  overrides = {},
+  httpStatus = 200,
+} = {}) {
+  const transaction = { ...TRANSACTION, ...overrides };
+  const { environment, originalTransactionId } = transaction;
+  const item = {
+    status,
+    originalTransactionId,
+    signedTransactionInfo: signPayload(transaction, CHAIN),
+    signedRenewalInfo: signPayload(
+      { environment, gracePeriodExpiresDate: GRACE_END_MS },
+      CHAIN
+    ),
+  };
+  const server = await startLoopbackServer(
+    express().get(
+      `/${environment}/inApps/v1/subscriptions/${originalTransactionId}`,
+      (_request, response) => {
+        response
+          .status(httpStatus)
+          .json({ data: [{ lastTransactions: [item] }] });
+      }
+    )
+  );
+  onTestFinished(() => server.close());
+  return createAppleVerifier(environment =>
+    connectMock(server.url, environment)
+  );
+}
+
+function createToken(overrides = {}, chain = CHAIN): string {
+  return signPayload({ ...TRANSACTION, ...overrides }, chain);
+}
+
+it("returns the App Store's current state, not the state in the receipt", async () => {
+  const renewedUntilMs = Date.UTC(2030, 1, 1);
+  const verifier = await startAppStoreMock({
+    overrides: { expiresDate: renewedUntilMs },
+  });
+
+  expect(await verifier.verifyReceipt(createToken())).toEqual({
+    purchaseId: 'Production:2000000001',
+    purchaserId: TRANSACTION.appAccountToken,
+    status: 'active',
+    expiresAt: new Date(renewedUntilMs),
+  });
+});
+
+it('reports a free trial offer as trial', async () => {
+  const verifier = await startAppStoreMock({
+    overrides: { offerDiscountType: 'FREE_TRIAL' },
+  });
+
+  const { status } = await verifier.verifyReceipt(createToken());
+
+  expect(status).toBe('trial');
+});
+
+it('reports a grace period with its end', async () => {
+  const verifier = await startAppStoreMock({
+    status: Status.BILLING_GRACE_PERIOD,
+  });
+
+  expect(await verifier.verifyReceipt(createToken())).toMatchObject({
+    status: 'grace',
+    expiresAt: new Date(GRACE_END_MS),
+  });
+});
+
+it.each(['EXPIRED', 'BILLING_RETRY', 'REVOKED'] as const)(
+  'reports %s as expired',
+  async statusName => {
+    const verifier = await startAppStoreMock({ status: Status[statusName] });
+
+    const { status } = await verifier.verifyReceipt(createToken());
+
+    expect(status).toBe('expired');
+  }
+);
+
+it('validates a sandbox receipt with the sandbox API', async () => {
+  const overrides = { environment: 'Sandbox' };
+  const verifier = await startAppStoreMock({ overrides });
+
+  const { purchaseId } = await verifier.verifyReceipt(createToken(overrides));
+
+  expect(purchaseId).toBe('Sandbox:2000000001');
+});
+
+it.each([
+  ['is not a JWS', 'text'],
+  ['has no signature', createToken().replace(/[^.]+$/, '')],
+  ['has an untrusted root', createToken({}, createCertificateChain())],
+  ['is for another app', createToken({ bundleId: 'app.other' })],
+  ['is for another product', createToken({ productId: 'other' })],
+  ['comes from Xcode', createToken({ environment: 'Xcode' })],
+  ['comes from local testing', createToken({ environment: 'LocalTesting' })],
+])('rejects a receipt that %s', async (_description, token) => {
+  const verifier = await startAppStoreMock();
+
+  await expect(verifier.verifyReceipt(token)).rejects.toMatchObject({
+    code: 'invalid_receipt',
+  });
+});
+
+it.each([401, 429, 500])(
+  'does not treat HTTP %i as an invalid receipt',
+  async httpStatus => {
+    const verifier = await startAppStoreMock({ httpStatus });
+
+    await expect(
+      verifier.verifyReceipt(createToken())
+    ).rejects.not.toBeInstanceOf(ApiError);
+  }
+);

@@ -1,0 +1,147 @@
+import {
+  AppStoreServerAPIClient,
+  Environment,
+  OfferDiscountType,
+  SignedDataVerifier,
+  Status,
+  VerificationException,
+  VerificationStatus,
+  type LastTransactionsItem,
+} from '@apple/app-store-server-library';
+import { SUBSCRIPTION_PRODUCT_ID } from '@shoreline/shared';
+import { ApiError } from '../../ApiError';
+import {
+  createWrongProductError,
+  parseStoreTime,
+  type ReceiptVerifier,
+  type StorePurchase,
+} from './receiptVerifier';
+
+export interface AppleSettings {
+  bundleId: string;
+  appAppleId: number;
+  issuerId: string;
+  keyId: string;
+  privateKey: string;
+  rootCertificate: Buffer;
+}
+
+/**
+ * App Review makes sandbox purchases against the production server. The Xcode
+ * and LocalTesting environments are excluded, since they skip signature checks.
+ */
+export type SignedEnvironment = Environment.PRODUCTION | Environment.SANDBOX;
+
+export interface AppStoreConnection {
+  client: AppStoreServerAPIClient;
+  verifier: SignedDataVerifier;
+}
+
+export function connectAppStore(
+  settings: AppleSettings,
+  environment: SignedEnvironment
+): AppStoreConnection {
+  const { bundleId, appAppleId, issuerId, keyId, privateKey } = settings;
+  const shouldCheckRevocation = true;
+  return {
+    client: new AppStoreServerAPIClient(
+      privateKey,
+      keyId,
+      issuerId,
+      bundleId,
+      environment
+    ),
+    verifier: new SignedDataVerifier(
+      [settings.rootCertificate],
+      shouldCheckRevocation,
+      environment,
+      bundleId,
+      appAppleId
+    ),
+  };
+}
+
+async function decodeSubscriptionState(
+  verifier: SignedDataVerifier,
+  item: LastTransactionsItem
+): Promise<Omit<StorePurchase, 'purchaseId'>> {
+  const { status, signedTransactionInfo = '', signedRenewalInfo = '' } = item;
+  const transaction = await verifier.verifyAndDecodeTransaction(
+    signedTransactionInfo
+  );
+  const purchaserId = transaction.appAccountToken;
+  if (status === Status.BILLING_GRACE_PERIOD) {
+    const renewal =
+      await verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo);
+    const expiresAt = parseStoreTime(renewal.gracePeriodExpiresDate);
+    return { status: 'grace', expiresAt, purchaserId };
+  }
+  const expiresAt = parseStoreTime(
+    transaction.revocationDate ?? transaction.expiresDate
+  );
+  if (status !== Status.ACTIVE) {
+    return { status: 'expired', expiresAt, purchaserId };
+  }
+  const isTrial =
+    transaction.offerDiscountType === OfferDiscountType.FREE_TRIAL;
+  return { status: isTrial ? 'trial' : 'active', expiresAt, purchaserId };
+}
+
+function isPermanentVerificationFailure(error: unknown): boolean {
+  return (
+    error instanceof VerificationException &&
+    error.status !== VerificationStatus.RETRYABLE_VERIFICATION_FAILURE
+  );
+}
+
+export function createAppleVerifier(
+  connectEnvironment: (environment: SignedEnvironment) => AppStoreConnection
+): ReceiptVerifier {
+  const connections = {
+    [Environment.PRODUCTION]: connectEnvironment(Environment.PRODUCTION),
+    [Environment.SANDBOX]: connectEnvironment(Environment.SANDBOX),
+  };
+
+  /** Returns the purchase id of `token`, as `ENVIRONMENT:ORIGINAL_TRANSACTION_ID`. */
+  async function decodePurchaseId(token: string): Promise<string> {
+    for (const [environment, { verifier }] of Object.entries(connections)) {
+      try {
+        const { productId, originalTransactionId } =
+          await verifier.verifyAndDecodeTransaction(token);
+        if (productId !== SUBSCRIPTION_PRODUCT_ID)
+          throw createWrongProductError();
+        return `${environment}:${originalTransactionId}`;
+      } catch (error) {
+        if (!isPermanentVerificationFailure(error)) throw error;
+      }
+    }
+    throw new ApiError(
+      'invalid_receipt',
+      'token is not a transaction that the App Store signed for this app'
+    );
+  }
+
+  async function fetchPurchase(purchaseId: string): Promise<StorePurchase> {
+    const [environment, transactionId] = purchaseId.split(':');
+    const { client, verifier } = connections[environment as SignedEnvironment];
+    const { data: groups = [] } =
+      await client.getAllSubscriptionStatuses(transactionId);
+    const item = groups
+      .flatMap(group => group.lastTransactions ?? [])
+      .find(
+        ({ originalTransactionId }) => originalTransactionId === transactionId
+      );
+    if (!item) {
+      throw new ApiError(
+        'invalid_receipt',
+        'The App Store has no subscription for token'
+      );
+    }
+    return { purchaseId, ...(await decodeSubscriptionState(verifier, item)) };
+  }
+
+  return {
+    verifyReceipt: async token => fetchPurchase(await decodePurchaseId(token)),
+    fetchPurchase,
+  };
+}
