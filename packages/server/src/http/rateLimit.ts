@@ -1,4 +1,3 @@
-import { isIPv6 } from 'node:net';
 import ipaddr from 'ipaddr.js';
 import {
   RateLimiterMemory,
@@ -37,7 +36,7 @@ export async function enforceRateLimit(
 
 /** Returns the rate limit key of `ipAddress`: an IPv4 address, or an IPv6 /64 prefix. */
 export function getNetworkKey(ipAddress: string): string {
-  if (!isIPv6(ipAddress)) return ipAddress;
+  if (!ipaddr.IPv6.isValid(ipAddress)) return ipAddress;
   const address = ipaddr.IPv6.parse(ipAddress);
   return address.isIPv4MappedAddress()
     ? address.toIPv4Address().toString()

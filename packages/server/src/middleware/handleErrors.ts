@@ -2,6 +2,10 @@ import type { ErrorResponse } from '@shoreline/shared';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ApiError } from '../ApiError';
+import {
+  createDatabaseUnavailableError,
+  isConnectionError,
+} from '../http/databaseErrors';
 import { RateLimitError } from '../http/rateLimit';
 import { MAX_BODY_BYTES } from './parseJsonBody';
 
@@ -14,6 +18,7 @@ function isRequestError(error: unknown): error is Error & { status: number } {
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  if (isConnectionError(error)) return createDatabaseUnavailableError();
   if (!isRequestError(error)) {
     return new ApiError('internal_error', 'Internal server error');
   }
@@ -25,7 +30,7 @@ function convertToApiError(error: unknown): ApiError {
 export function handleErrors(logger: Logger): ErrorRequestHandler {
   return (error, request, response, _next) => {
     const { status, code, message } = convertToApiError(error);
-    if (code === 'internal_error') {
+    if (status >= 500 && !(error instanceof ApiError)) {
       logger.error(
         { err: error, route: request.route?.path },
         'Request failed'

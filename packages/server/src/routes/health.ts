@@ -1,7 +1,11 @@
+import pTimeout from 'p-timeout';
 import { z } from 'zod';
 import { ApiError } from '../ApiError';
+import { createDatabaseUnavailableError } from '../http/databaseErrors';
 import { definePublicEndpoint, type Endpoint } from '../http/endpoint';
 import type { Services } from '../services/createServices';
+
+const DATABASE_TIMEOUT_MS = 3000;
 
 export function createHealthEndpoints({ regions }: Services): Endpoint[] {
   return [
@@ -13,11 +17,10 @@ export function createHealthEndpoints({ regions }: Services): Endpoint[] {
         response: z.object({ status: z.literal('ok') }),
       },
       async () => {
-        const importedRegions = await regions.listRegions().catch(() => {
-          throw new ApiError(
-            'service_unavailable',
-            'The database does not answer'
-          );
+        const importedRegions = await pTimeout(regions.listRegions(), {
+          milliseconds: DATABASE_TIMEOUT_MS,
+        }).catch(() => {
+          throw createDatabaseUnavailableError();
         });
         if (importedRegions.length === 0) {
           throw new ApiError(

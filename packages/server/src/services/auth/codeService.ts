@@ -64,7 +64,6 @@ export function createCodeService(
 
   /** Deletes the stored code when `code` matches it, and throws `invalid_code` otherwise. */
   async function redeemCode(email: string, purpose: CodePurpose, code: string) {
-    await authLimiter.enforceLimit('codeAttemptsPerEmail', email);
     const emailHash = hashLookupKey(email);
     // Counting the attempt first limits concurrent guesses too.
     const { code_hash: codeHash } = await db
@@ -76,6 +75,7 @@ export function createCodeService(
       .where('expires_at', '>', new Date(clock.getNowMs()))
       .returning('code_hash')
       .executeTakeFirstOrThrow(createInvalidCodeError);
+    await authLimiter.enforceLimit('codeAttemptsPerEmail', email);
     if (!(await verifySecret(codeHash, code))) throw createInvalidCodeError();
     await db
       .deleteFrom('one_time_codes')

@@ -1,0 +1,107 @@
+import { sql } from 'kysely';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { expectApiError, signIn } from '../../test/authFlows';
+import { startSiblingApi } from '../../test/siblingApi';
+import {
+  createFailingDatabaseUrl,
+  startSilentServer,
+} from '../../test/tcpServers';
+import { createTestApi, type TestApi } from '../../test/testApi';
+import type { Database } from '../db/database';
+import { createSmtpMailer } from '../services/mail/mailer';
+
+const WAIT_TIMEOUT_MS = 10_000;
+
+let api: TestApi;
+beforeAll(async () => {
+  api = await createTestApi();
+});
+afterAll(() => api.close());
+
+describe('a lost database connection', () => {
+  async function terminateOtherConnections(db: Database): Promise<void> {
+    await sql`
+      SELECT pg_terminate_backend(pid, ${WAIT_TIMEOUT_MS}) FROM pg_stat_activity
+      WHERE datname = current_database() AND pid <> pg_backend_pid()
+    `.execute(db);
+  }
+
+  async function hasBlockedQuery(db: Database): Promise<boolean> {
+    const { rows } = await sql`
+      SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))
+    `.execute(db);
+    return rows.length > 0;
+  }
+
+  it('is replaced when it was idle', async () => {
+    const { user } = await api.signUp();
+
+    await terminateOtherConnections(api.database.db);
+
+    await signIn(api, user.email).expect(200);
+  });
+
+  it('fails only the request whose transaction it held', async () => {
+    const { client } = await api.signUp();
+
+    const response = await api.database.db
+      .transaction()
+      .execute(async transaction => {
+        await sql`LOCK TABLE users`.execute(transaction);
+        const blockedRequest = client.delete('/account').then();
+        await vi.waitUntil(() => hasBlockedQuery(transaction), WAIT_TIMEOUT_MS);
+        await terminateOtherConnections(transaction);
+        return blockedRequest;
+      });
+
+    expectApiError(response, 'service_unavailable');
+    await client.get('/account').expect(200);
+  });
+
+  it('is not reported as an invalid session, which would sign the user out', async () => {
+    const { token } = await api.signUp();
+    const databaseUrl = await createFailingDatabaseUrl();
+    const failingApi = await startSiblingApi(api, {
+      database: { ...api.database, databaseUrl },
+    });
+
+    const response = await failingApi.createClient(token).get('/account');
+
+    expectApiError(response, 'service_unavailable');
+  });
+});
+
+describe('a faulty mail server', () => {
+  it('delays no response while it hangs', async () => {
+    const { sockets, ...address } = await startSilentServer();
+    const mailer = createSmtpMailer({
+      ...address,
+      fromAddress: 'no-reply@shoreline.test',
+    });
+    const hungApi = await startSiblingApi(api, { mailer });
+    const signUpCount = hungApi.dependencies.pool.options.max + 1;
+
+    const [{ user }] = await Promise.all(
+      Array.from({ length: signUpCount }, () => hungApi.signUp())
+    );
+    await vi.waitUntil(() => sockets.length === signUpCount, WAIT_TIMEOUT_MS);
+    await signIn(hungApi, user.email).expect(200);
+
+    expect(hungApi.logLines.join()).not.toContain('Mail delivery failed');
+  });
+
+  it('is logged without the recipient when it refuses a message', async () => {
+    const refusingApi = await startSiblingApi(api, {
+      mailer: {
+        sendMail: ({ to }) => Promise.reject(new Error(`550 ${to} rejected`)),
+      },
+    });
+
+    const { user } = await refusingApi.signUp();
+
+    await expect
+      .poll(() => refusingApi.logLines.join())
+      .toContain('Mail delivery failed');
+    expect(refusingApi.logLines.join()).not.toContain(user.email);
+  });
+});

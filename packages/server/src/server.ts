@@ -1,0 +1,70 @@
+// The production entry.
+
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import dotenv from 'dotenv';
+import { createApp } from './app';
+import { ConfigError, parseConfig } from './config/environment';
+import { createProductionDependencies } from './config/productionDependencies';
+import { migrateDatabase } from './db/migrate';
+import type { AppDependencies } from './dependencies';
+import { deleteExpiredRows } from './services/accounts/deleteExpiredRows';
+
+const CLEANUP_INTERVAL_MS = 10 * 60_000;
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+/** Above the common 60 s idle timeout of proxies, which would otherwise reuse a closing socket. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** With the default of 10, the stack of a query error contains only library frames. */
+const STACK_FRAME_LIMIT = 25;
+
+function scheduleCleanup({ db, clock, logger }: AppDependencies): void {
+  setInterval(() => {
+    deleteExpiredRows(db, clock.getNowMs()).catch(error =>
+      logger.warn({ err: error }, 'Cleanup of expired rows failed')
+    );
+  }, CLEANUP_INTERVAL_MS).unref();
+}
+
+/** Lets requests and mail in progress finish, for at most SHUTDOWN_TIMEOUT_MS. */
+async function stopServer(server: Server, { db, logger }: AppDependencies) {
+  logger.info('Shutting down');
+  setTimeout(() => process.exit(), SHUTDOWN_TIMEOUT_MS).unref();
+  // `close` ends only idle connections. This ends the others after their response.
+  server.keepAliveTimeout = 1;
+  await once(server.close(), 'close');
+  await db.destroy();
+  logger.info('Stopped');
+}
+
+async function runServer(): Promise<void> {
+  Error.stackTraceLimit = STACK_FRAME_LIMIT;
+  dotenv.config({ quiet: true });
+  const config = parseConfig(process.env);
+  const dependencies = createProductionDependencies(config);
+  await migrateDatabase(dependencies.db).catch(error => {
+    throw new ConfigError(
+      `Cannot migrate the database at DATABASE_URL: ${error.message || error.code}`
+    );
+  });
+  scheduleCleanup(dependencies);
+
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(dependencies)
+  ).listen(config.server.PORT, config.server.HOST);
+  await once(server, 'listening').catch(error => {
+    throw new ConfigError(`Cannot listen on HOST and PORT: ${error.message}`);
+  });
+  dependencies.logger.info({ address: server.address() }, 'Listening');
+
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await stopServer(server, dependencies);
+}
+
+try {
+  await runServer();
+} catch (error) {
+  if (!(error instanceof ConfigError)) throw error;
+  process.stderr.write(`${error.message}\n`);
+  process.exit(1);
+}
