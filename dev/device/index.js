@@ -1,0 +1,12 @@
+// The device dev entry: native adapters, with the fake cane and fake billing.
+
+import { startApp } from '@shoreline/mobile/src/platform/native/startApp';
+import { createFakeBilling } from '../fakes/billing';
+import { createFakeCaneLink } from '../fakes/caneLink';
+import { addCaneMenuItems } from './caneMenu';
+
+startApp(({ clock, deviceInfo }) => {
+  const caneLink = createFakeCaneLink({ clock });
+  addCaneMenuItems(caneLink);
+  return { caneLink, billing: createFakeBilling({ os: deviceInfo.os }) };
+});

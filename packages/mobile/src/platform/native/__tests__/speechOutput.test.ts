@@ -1,0 +1,172 @@
+import { DeviceEventEmitter } from 'react-native';
+import Tts from 'react-native-tts';
+import type { SpeechOutput } from '../../speech';
+import { createSpeechOutput } from '../speechOutput';
+import { describeOnPlatform, flushPromises } from './mockHelpers';
+
+jest.mock('react-native-tts', () => {
+  const emitter = jest.requireActual('react-native').DeviceEventEmitter;
+  const methodNames = [
+    'getInitStatus',
+    'setDefaultLanguage',
+    'setDefaultRate',
+    'setDucking',
+    'setIgnoreSilentSwitch',
+    'speak',
+    'stop',
+  ];
+  return {
+    ...Object.fromEntries(
+      methodNames.map(name => [name, jest.fn(async () => 'success')])
+    ),
+    addListener: emitter.addListener.bind(emitter),
+  };
+});
+
+const tts = jest.mocked(Tts);
+let speechOutput: SpeechOutput;
+
+/** Returns a mock that is called with the outcome. */
+async function startUtterance(
+  utteranceId: number | Promise<number>,
+  rate = 1
+): Promise<jest.Mock> {
+  const onOutcome = jest.fn();
+  tts.speak.mockImplementation(async () => utteranceId);
+  void speechOutput.speak('Turn left', rate).then(onOutcome);
+  await flushPromises();
+  return onOutcome;
+}
+
+async function emitEvent(
+  eventName: string,
+  utteranceId: number
+): Promise<void> {
+  DeviceEventEmitter.emit(eventName, { utteranceId });
+  await flushPromises();
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  DeviceEventEmitter.removeAllListeners();
+  speechOutput = createSpeechOutput('en-GB');
+});
+
+it.each([
+  ['finished', 'tts-finish'],
+  ['cancelled', 'tts-cancel'],
+])('resolves to %s on %s', async (expectedOutcome, eventName) => {
+  const onOutcome = await startUtterance(1);
+
+  await emitEvent(eventName, 1);
+
+  expect(onOutcome).toHaveBeenCalledWith(expectedOutcome);
+});
+
+it.each([
+  [0.5, 0.25],
+  [1, 0.5],
+  [2, 0.75],
+])(
+  'converts rate multiplier %d to library rate %d',
+  async (multiplier, expectedRate) => {
+    await startUtterance(1, multiplier);
+
+    expect(tts.setDefaultRate).toHaveBeenCalledWith(expectedRate);
+  }
+);
+
+it('resolves to cancelled on stop without an engine event', async () => {
+  const onOutcome = await startUtterance(1);
+
+  speechOutput.stop();
+  await flushPromises();
+
+  expect(onOutcome).toHaveBeenCalledWith('cancelled');
+});
+
+it('ignores the late cancel event of a stopped utterance', async () => {
+  await startUtterance(1);
+  speechOutput.stop();
+  const onOutcome = await startUtterance(2);
+
+  await emitEvent('tts-cancel', 1);
+
+  expect(onOutcome).not.toHaveBeenCalled();
+});
+
+it('handles an event that precedes the utterance id', async () => {
+  let resolveId = (_utteranceId: number) => {};
+  const onOutcome = await startUtterance(
+    new Promise(resolve => (resolveId = resolve))
+  );
+
+  await emitEvent('tts-finish', 1);
+  resolveId(1);
+  await flushPromises();
+
+  expect(onOutcome).toHaveBeenCalledWith('finished');
+});
+
+it('does not speak an utterance that is stopped during engine initialization', async () => {
+  void speechOutput.speak('Turn left', 1);
+
+  speechOutput.stop();
+  await flushPromises();
+
+  expect(tts.speak).not.toHaveBeenCalled();
+});
+
+it.each(['getInitStatus', 'speak'] as const)(
+  'resolves to failed when %s rejects',
+  async methodName => {
+    tts[methodName].mockRejectedValueOnce(new Error('no_engine'));
+
+    expect(await speechOutput.speak('Turn left', 1)).toBe('failed');
+  }
+);
+
+it('selects the ducking playback session', async () => {
+  await startUtterance(1);
+
+  expect(tts.setIgnoreSilentSwitch).toHaveBeenCalledWith('ignore');
+  expect(tts.setDucking).toHaveBeenCalledWith(true);
+});
+
+it('retains the default voice of an English locale', async () => {
+  await startUtterance(1);
+
+  expect(tts.setDefaultLanguage).not.toHaveBeenCalled();
+});
+
+it('selects an English voice for another locale', async () => {
+  speechOutput = createSpeechOutput('fi-FI');
+
+  await startUtterance(1);
+
+  expect(tts.setDefaultLanguage).toHaveBeenCalledWith('en-US');
+});
+
+describeOnPlatform('android', () => {
+  it('resolves to failed on tts-error', async () => {
+    const onOutcome = await startUtterance(1);
+
+    await emitEvent('tts-error', 1);
+
+    expect(onOutcome).toHaveBeenCalledWith('failed');
+  });
+});
+
+describeOnPlatform('ios', () => {
+  it('stops an utterance that an audio interruption paused', async () => {
+    await startUtterance(1);
+
+    await emitEvent('tts-pause', 1);
+
+    expect(tts.stop).toHaveBeenCalledWith(false);
+  });
+
+  it('does not subscribe to the unsupported tts-error event', () => {
+    expect(DeviceEventEmitter.listenerCount('tts-error')).toBe(0);
+  });
+});

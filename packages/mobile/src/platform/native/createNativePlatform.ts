@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { RouteSketch } from '../../components/RouteSketch';
+import type { BuildConfig } from '../../config/buildConfig';
+import type { Platform } from '../types';
+import { createBilling } from './billing';
+import { createBleCaneLink } from './cane/bleCaneLink';
+import { createCompass } from './compass';
+import { createConnectivity } from './connectivity';
+import { createCrashReporter } from './crashReporter';
+import { createDeviceInfo } from './deviceInfo';
+import { createForegroundService } from './foregroundService';
+import { createLifecycle } from './lifecycle';
+import { createLinks } from './links';
+import { createLocationProvider } from './location';
+import { GoogleMap } from './map/GoogleMap';
+import { createNotifications } from './notifications';
+import { createPermissions } from './permissions';
+import { createScreenReader } from './screenReader';
+import { createSecureStorage } from './secureStorage';
+import { createSpeechOutput } from './speechOutput';
+import { createSpeechRecognition } from './speechRecognition';
+import { createTicker } from './ticker';
+import { createVibration } from './vibration';
+
+export function createNativePlatform(config: BuildConfig): Platform {
+  // Created first, so that it reports a failure of any other adapter.
+  const crashReporter = createCrashReporter(config.sentryDsn);
+  const clock = { getNowMs: () => Date.now() };
+  const deviceInfo = createDeviceInfo();
+
+  return {
+    billing: createBilling(deviceInfo.os),
+    caneLink: createBleCaneLink(clock),
+    clock,
+    compass: createCompass(),
+    connectivity: createConnectivity(config.apiUrl),
+    crashReporter,
+    deviceInfo,
+    foregroundService: createForegroundService(),
+    lifecycle: createLifecycle(),
+    links: createLinks(),
+    location: createLocationProvider(),
+    // Google Maps crashes when it is mounted without a key.
+    MapView: config.hasMapsKey[deviceInfo.os] ? GoogleMap : RouteSketch,
+    notifications: createNotifications(),
+    permissions: createPermissions(),
+    screenReader: createScreenReader(),
+    secureStorage: createSecureStorage(),
+    speechOutput: createSpeechOutput(deviceInfo.locale),
+    speechRecognition: createSpeechRecognition(deviceInfo.locale),
+    storage: AsyncStorage,
+    ticker: createTicker(),
+    vibration: createVibration(),
+  };
+}

@@ -1,0 +1,87 @@
+// getCurrentPosition is never called: on iOS it stops the active watch and does not restart it.
+
+import Geolocation, {
+  type GeolocationOptions,
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
+import mitt from 'mitt';
+import { Platform } from 'react-native';
+import type { LocationFix } from '../../domain/location/types';
+import type { LocationMode, LocationProvider } from '../location';
+
+const WATCH_OPTIONS: Record<
+  Exclude<LocationMode, 'off'>,
+  GeolocationOptions
+> = {
+  navigation: {
+    enableHighAccuracy: true,
+    distanceFilter: 0,
+    interval: 1000,
+    maximumAge: 0,
+  },
+  // iOS can suspend a background app whose low-accuracy watch has a distance filter.
+  standby: {
+    enableHighAccuracy: false,
+    distanceFilter: 0,
+    interval: 60_000,
+    maximumAge: 0,
+  },
+};
+
+/** An unknown heading or speed is negative on iOS and 0 on Android. */
+function createFix({ coords, timestamp }: GeolocationResponse): LocationFix {
+  const headingDeg = coords.heading ?? -1;
+  const speedMps = coords.speed ?? -1;
+  const hasHeading =
+    Platform.OS === 'android' ? headingDeg > 0 : headingDeg >= 0;
+  return {
+    lat: coords.latitude,
+    lon: coords.longitude,
+    accuracyM: coords.accuracy,
+    courseDeg: hasHeading && speedMps > 0 ? headingDeg : null,
+    speedMps: speedMps >= 0 ? speedMps : null,
+    timestampMs: timestamp,
+  };
+}
+
+/** The watch continues after an error, and the store detects a lost signal from the age of the last fix. */
+function ignoreWatchError(): void {}
+
+export function createLocationProvider(): LocationProvider {
+  const events = mitt<{ fix: LocationFix }>();
+  let currentMode: LocationMode = 'off';
+  let watchId: number | null = null;
+
+  Geolocation.setRNConfiguration({
+    // `auto` never selects the fused provider. `playServices` falls back when it is missing.
+    locationProvider: 'playServices',
+    skipPermissionRequests: true,
+    enableBackgroundLocationUpdates: true,
+  });
+
+  function emitFix(position: GeolocationResponse): void {
+    // accuracy is negative for an invalid position on iOS, and 0 when unknown on Android.
+    if (position.coords.accuracy > 0) events.emit('fix', createFix(position));
+  }
+
+  return {
+    setMode(mode) {
+      if (mode === currentMode) return;
+      currentMode = mode;
+      // The library applies only the options of the first active watch.
+      if (watchId !== null) Geolocation.clearWatch(watchId);
+      watchId =
+        mode === 'off'
+          ? null
+          : Geolocation.watchPosition(
+              emitFix,
+              ignoreWatchError,
+              WATCH_OPTIONS[mode]
+            );
+    },
+    onFix(listener) {
+      events.on('fix', listener);
+      return () => events.off('fix', listener);
+    },
+  };
+}
