@@ -1,0 +1,67 @@
+// Builds both release bundles, checks that they contain no dev or test module, and compiles one to Hermes bytecode.
+
+import path from 'node:path';
+import {
+  MOBILE_DIRECTORY,
+  readText,
+  runCommand,
+  runReactNativeCli,
+  WORKSPACE_DIRECTORY,
+} from './project';
+
+const ENTRY_PATH = path.join(MOBILE_DIRECTORY, 'index.js');
+const EXCLUDED_MODULE_PATTERN =
+  /^(dev\/|packages\/\w+\/(test\/|src\/.*__tests__\/))/;
+const HERMESC_PATH = path.join(
+  WORKSPACE_DIRECTORY,
+  'node_modules/hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  'hermesc'
+);
+
+/** Returns the workspace-relative paths of the modules that a release bundle must not contain. */
+export function findExcludedModules(modulePaths: string[]): string[] {
+  return modulePaths
+    .map(modulePath => path.relative(WORKSPACE_DIRECTORY, modulePath))
+    .filter(relativePath => EXCLUDED_MODULE_PATTERN.test(relativePath));
+}
+
+async function checkBundle(
+  platform: 'android' | 'ios',
+  bundlePath: string
+): Promise<string[]> {
+  const sourceMapPath = `${bundlePath}.map`;
+  await runReactNativeCli([
+    'bundle',
+    '--dev=false',
+    `--platform=${platform}`,
+    `--entry-file=${ENTRY_PATH}`,
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+    // The native builds also leave minification to Hermes.
+    '--minify=false',
+  ]);
+  const { sources }: { sources: string[] } = JSON.parse(
+    readText(sourceMapPath)
+  );
+  if (!sources.includes(ENTRY_PATH))
+    return [`The ${platform} source map does not list ${ENTRY_PATH}`];
+  return findExcludedModules(sources).map(
+    modulePath => `The ${platform} bundle contains ${modulePath}`
+  );
+}
+
+export async function checkBundles(outputDirectory: string): Promise<string[]> {
+  const androidBundlePath = path.join(outputDirectory, 'android.js');
+  const failures = [
+    ...(await checkBundle('android', androidBundlePath)),
+    ...(await checkBundle('ios', path.join(outputDirectory, 'ios.js'))),
+  ];
+  await runCommand(HERMESC_PATH, [
+    '-w',
+    '-emit-binary',
+    `-out=${androidBundlePath}.hbc`,
+    androidBundlePath,
+  ]);
+  return failures;
+}
