@@ -7,16 +7,23 @@ import { VoiceButton } from './connected/VoiceButton';
 interface HeaderBarProps {
   hasBackButton: boolean;
   onBack?: () => void;
+  /** The trailing button. By default, Voice. */
+  action?: ReactNode;
   children?: ReactNode;
 }
 
 /** The top row of a screen: Back, `children` and Voice. */
-export function HeaderBar({ hasBackButton, onBack, children }: HeaderBarProps) {
+export function HeaderBar({
+  hasBackButton,
+  onBack,
+  action = <VoiceButton />,
+  children,
+}: HeaderBarProps) {
   return (
     <View style={styles.bar}>
       {hasBackButton && <BackButton onBack={onBack} />}
       <View style={styles.content}>{children}</View>
-      <VoiceButton />
+      {action}
     </View>
   );
 }

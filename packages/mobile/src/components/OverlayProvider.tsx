@@ -16,17 +16,21 @@ import { ActionMenu } from './ActionMenu';
 import { ConfirmDialog } from './ConfirmDialog';
 
 const SNACKBAR_TIMEOUT_MS = 10_000;
+/** Reaching Undo with a screen reader can take a swipe through every row. */
+const SCREEN_READER_UNDO_TIMEOUT_MS = 120_000;
 
 function useSnackbarState() {
   const { isScreenReaderEnabled } = useAccessibility();
   const [snackbar, setSnackbar] = useState<SnackbarOptions | null>(null);
-  useGlobalAnnouncement(snackbar?.message ?? null);
+  useGlobalAnnouncement(snackbar?.message ?? null, snackbar);
 
   useEffect(() => {
-    // Reaching Undo with a screen reader can take any amount of time.
-    if (!snackbar || (snackbar.onUndo && isScreenReaderEnabled))
-      return undefined;
-    const timer = setTimeout(() => setSnackbar(null), SNACKBAR_TIMEOUT_MS);
+    if (!snackbar) return undefined;
+    const timeoutMs =
+      snackbar.onUndo && isScreenReaderEnabled
+        ? SCREEN_READER_UNDO_TIMEOUT_MS
+        : SNACKBAR_TIMEOUT_MS;
+    const timer = setTimeout(() => setSnackbar(null), timeoutMs);
     return () => clearTimeout(timer);
   }, [snackbar, isScreenReaderEnabled]);
 

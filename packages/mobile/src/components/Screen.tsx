@@ -25,6 +25,8 @@ interface TitleProps {
 
 interface ScreenProps extends TitleProps {
   surface?: 'background' | 'hero';
+  /** Replaces the Voice button. */
+  headerAction?: ReactNode;
   footer?: ReactNode;
   /** Replaces the default action of the back button and the escape gesture. */
   onBack?: () => void;
@@ -64,6 +66,7 @@ function Title({
 export function Screen({
   header = 'back',
   surface,
+  headerAction,
   footer,
   onBack,
   children,
@@ -80,7 +83,11 @@ export function Screen({
     <ScreenFrame surface={surface} onBack={onBack}>
       <View style={{ paddingTop: insets.top }}>
         {hasHeader && (
-          <HeaderBar hasBackButton={header !== 'large'} onBack={onBack}>
+          <HeaderBar
+            action={headerAction}
+            hasBackButton={header !== 'large'}
+            onBack={onBack}
+          >
             {isTitleInBar && title}
           </HeaderBar>
         )}

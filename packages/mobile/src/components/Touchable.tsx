@@ -1,4 +1,7 @@
-import { NavigationRouteContext } from '@react-navigation/native';
+import {
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
 import { useContext, useRef } from 'react';
 import {
   Pressable,
@@ -28,10 +31,15 @@ export function Touchable({
 }: TouchableProps) {
   const { lastPressedControlRef } = useAccessibility();
   const routeKey = useContext(NavigationRouteContext)?.key;
+  const navigation = useContext(NavigationContext);
   const elementRef = useRef<View>(null);
 
   function recordPress() {
-    lastPressedControlRef.current = { elementRef, routeKey };
+    lastPressedControlRef.current = {
+      elementRef,
+      routeKey,
+      isScreenFocused: () => navigation?.isFocused() ?? true,
+    };
   }
 
   return (

@@ -21,10 +21,11 @@ const LARGE_TEXT_FONT_SCALE = 1.3;
 
 export type ElementRef = RefObject<HostInstance | null>;
 
-interface PressedControl {
+export interface PressedControl {
   elementRef: ElementRef;
   /** The key of the navigation route that contains the control. */
   routeKey: string | undefined;
+  isScreenFocused(): boolean;
 }
 
 export interface AccessibilityState {

@@ -6,8 +6,11 @@ import { FOCUS_DELAY_MS } from './useFocusScheduler';
 /** A focus move interrupts an announcement, so the announcement comes second. */
 const ANNOUNCEMENT_DELAY_MS = FOCUS_DELAY_MS + 100;
 
-/** Announces `text` through the screen reader whenever it changes, on any screen. */
-export function useGlobalAnnouncement(text: string | null): void {
+/** Announces `text` through the screen reader whenever it or `repeatKey` changes, on any screen. */
+export function useGlobalAnnouncement(
+  text: string | null,
+  repeatKey?: unknown
+): void {
   const { screenReader } = usePlatform();
 
   useEffect(() => {
@@ -17,7 +20,7 @@ export function useGlobalAnnouncement(text: string | null): void {
       ANNOUNCEMENT_DELAY_MS
     );
     return () => clearTimeout(timer);
-  }, [screenReader, text]);
+  }, [screenReader, text, repeatKey]);
 }
 
 /** Announces `text` through the screen reader whenever it changes while the caller's screen is focused. */

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import type { ElementRef } from '../context/AccessibilityContext';
+import type { PressedControl } from '../context/AccessibilityContext';
 import { useAccessibility } from './useAccessibility';
 import { useFocusScheduler } from './useFocusScheduler';
 
@@ -7,13 +7,17 @@ import { useFocusScheduler } from './useFocusScheduler';
 export function useFocusReturn(isModalOpen: boolean): void {
   const { lastPressedControlRef } = useAccessibility();
   const scheduleFocus = useFocusScheduler();
-  const openerRef = useRef<ElementRef>(undefined);
+  const openerRef = useRef<PressedControl>(null);
 
   useEffect(() => {
     if (isModalOpen) {
-      openerRef.current = lastPressedControlRef.current?.elementRef;
+      openerRef.current = lastPressedControlRef.current;
       return undefined;
     }
-    return openerRef.current && scheduleFocus(openerRef.current);
+    // When the modal's action opened another screen, that screen's heading takes focus.
+    const opener = openerRef.current;
+    return opener?.isScreenFocused()
+      ? scheduleFocus(opener.elementRef)
+      : undefined;
   }, [isModalOpen, lastPressedControlRef, scheduleFocus]);
 }
