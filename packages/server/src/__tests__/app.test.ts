@@ -129,4 +129,15 @@ describe('GET /openapi.json', () => {
       properties: { password: { minLength: 8, maxLength: 128 } },
     });
   });
+
+  it('describes a numeric query parameter as a bounded number', async () => {
+    const { body } = await api.anonymousClient.get('/openapi.json');
+
+    expect(body.paths['/places/nearby'].get.parameters).toContainEqual({
+      name: 'lat',
+      in: 'query',
+      required: true,
+      schema: { type: 'number', minimum: -90, maximum: 90 },
+    });
+  });
 });

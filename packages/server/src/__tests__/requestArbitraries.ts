@@ -1,8 +1,9 @@
 // Generates requests from an endpoint's schemas, so that a new endpoint needs no test data of its own.
 
 import fc from 'fast-check';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Endpoint } from '../http/endpoint';
+import { convertToJsonSchema } from '../http/openApi';
 
 type JsonSchema = z.core.JSONSchema.JSONSchema;
 
@@ -81,7 +82,10 @@ function createValueArbitrary(
           ? fc.constantFrom(...knownValues[name])
           : createChild(fieldSchema),
       ]);
-      return fc.record(Object.fromEntries(fields), { requiredKeys: required });
+      return fc.record<Record<string, unknown>, string>(
+        Object.fromEntries(fields),
+        { requiredKeys: required }
+      );
     }
     case 'array':
       return fc.array(createChild(schema.items ?? {}), { maxLength: 2 });
@@ -105,10 +109,7 @@ function createPartArbitrary(
 ) {
   const schema = endpoint[partName];
   if (!schema) return fc.constant({});
-  const jsonSchema = z.toJSONSchema(schema, {
-    io: 'input',
-    unrepresentable: 'any',
-  });
+  const jsonSchema = convertToJsonSchema(schema, 'input');
   const validValues = fc
     .sample(createValueArbitrary(jsonSchema, knownValues), {
       numRuns: SCHEMA_SAMPLE_COUNT,

@@ -14,7 +14,7 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH)
-  .pipe(z.email());
+  .check(z.email());
 
 /** A password that is being checked. NFKC makes it independent of the keyboard that typed it. */
 export const passwordSchema = z

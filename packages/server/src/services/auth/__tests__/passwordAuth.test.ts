@@ -17,13 +17,11 @@ beforeAll(async () => {
 afterAll(() => api.close());
 
 function postSignUp(fields: object) {
-  return api.anonymousClient
-    .post('/auth/sign-up')
-    .send({
-      email: createUniqueEmail(),
-      password: 'valid password',
-      ...fields,
-    });
+  return api.anonymousClient.post('/auth/sign-up').send({
+    email: createUniqueEmail(),
+    password: 'valid password',
+    ...fields,
+  });
 }
 
 describe('POST /auth/sign-up', () => {

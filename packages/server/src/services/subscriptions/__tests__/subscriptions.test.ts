@@ -178,16 +178,14 @@ describe('GET /subscription', () => {
   it('reports none before any purchase', async () => {
     const { client, user } = await api.signUp();
 
-    await client
-      .get('/subscription')
-      .expect(200, {
-        userId: user.id,
-        status: 'none',
-        productId: null,
-        trialEndsAt: null,
-        expiresAt: null,
-        platform: null,
-      });
+    await client.get('/subscription').expect(200, {
+      userId: user.id,
+      status: 'none',
+      productId: null,
+      trialEndsAt: null,
+      expiresAt: null,
+      platform: null,
+    });
   });
 
   it('does not query the store before the stored expiry', async () => {
