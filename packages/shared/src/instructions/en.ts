@@ -47,7 +47,7 @@ export const instructions = {
     island: 'on the traffic island',
     stairs: 'at the stairs',
     stairs_end: 'after the stairs',
-    junction: 'where the paths meet',
+    junction: 'where the path branches',
     path_end: 'at the end of the path',
     bend: 'at the bend',
     roundabout: 'at the roundabout',

@@ -115,7 +115,8 @@ export function formatManeuverInDistance(
  * out, so the cue always names a landmark instead of a moment.
  */
 export function formatTurnCue(step: Step, { t }: FormatContext): string {
-  if (step.maneuver === 'arrive' || isDeparture(step)) {
+  const isStraightOn = step.maneuver === 'straight' && !step.crossingSide;
+  if (step.maneuver === 'arrive' || isStraightOn) {
     return formatSentence(formatStepClause(step, t), t);
   }
   const { cornerStreetName: name } = step;

@@ -42,6 +42,8 @@ export const featureSchema = z.discriminatedUnion('type', [
     control: crossingControlSchema,
     /** True for a tertiary or larger road. */
     isMajorRoad: z.boolean().optional(),
+    /** True when a signal is mapped at the junction, whatever the crossing's own tags say. It ranks routes and is never spoken. */
+    isNearSignal: z.boolean().optional(),
     /** Distance from the near curb to the far curb. */
     lengthM: z.number(),
     hasTactilePaving: z.boolean().nullable(),

@@ -1,6 +1,7 @@
 import { findBlocks, findComponents, type Blocks } from './graph/edgeGroups';
 import type { StreetGraph } from './graph/streetGraph';
 import { createArcs, type Arcs } from './search/arcs';
+import { computeAnchorCosts, type AnchorCosts } from './search/heuristic';
 import { PathFinder } from './search/PathFinder';
 
 /** Everything that a process keeps in memory to route within one region. */
@@ -9,16 +10,14 @@ export interface WalkingNetwork extends Blocks {
   arcs: Arcs;
   componentByEdge: Int32Array;
   pathFinder: PathFinder;
+  anchorCosts: AnchorCosts;
 }
 
 export function createWalkingNetwork(graph: StreetGraph): WalkingNetwork {
   const arcs = createArcs(graph);
   const blocks = findBlocks(graph);
-  return {
-    ...blocks,
-    graph,
-    arcs,
-    componentByEdge: findComponents(graph),
-    pathFinder: new PathFinder(arcs, blocks.blockByEdge),
-  };
+  const componentByEdge = findComponents(graph);
+  const pathFinder = new PathFinder(arcs, blocks.blockByEdge);
+  const anchorCosts = computeAnchorCosts(arcs, pathFinder, componentByEdge);
+  return { ...blocks, graph, arcs, componentByEdge, pathFinder, anchorCosts };
 }

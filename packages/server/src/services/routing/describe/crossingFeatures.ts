@@ -22,7 +22,7 @@ function getCrossedWayType({
 
 function createCrossingFeature(
   path: WalkedPath,
-  { way, attributes, startOffsetM, endOffsetM }: Crossing,
+  { way, attributes, isNearSignal, startOffsetM, endOffsetM }: Crossing,
   stageNumber = 1,
   stageCount = 1
 ): CrossingFeature {
@@ -37,6 +37,7 @@ function createCrossingFeature(
     streetNames: way.name === null || isRailway(way) ? [] : [way.name],
     control: attributes?.control ?? 'unknown',
     isMajorRoad: isMajorRoad(way),
+    isNearSignal,
     lengthM: roundToDecimeter(endOffsetM - startOffsetM),
     hasTactilePaving: attributes?.hasTactilePaving ?? null,
     hasIsland: attributes?.hasIsland ?? null,

@@ -34,6 +34,7 @@ const CORNER_SETBACK_M = 8;
 export interface Crossing extends Span {
   way: WayAttributes;
   attributes: CrossingAttributes | undefined;
+  isNearSignal: boolean;
   /** Present when the walker changes sides without a turn in the polyline: the side to cross toward. */
   crossingSide?: Side;
 }
@@ -55,9 +56,11 @@ function createCrossing(
   crossedArm: number
 ): Crossing {
   const way = getArmWay(graph, crossedArm);
+  const nodeAttributes = graph.attributesByNode.get(node);
   return {
     way,
-    attributes: graph.attributesByNode.get(node)?.crossing,
+    attributes: nodeAttributes?.crossing,
+    isNearSignal: nodeAttributes?.isNearSignal ?? false,
     startOffsetM: offsetM - getCurbDistanceM(graph, incoming, way),
     endOffsetM: offsetM + getCurbDistanceM(graph, outgoing, way),
     crossingSide: undefined,

@@ -10,9 +10,10 @@ import {
   type FormatContext,
   type Step,
 } from '@shoreline/shared';
+import { cacheTemplates } from './cacheTemplates';
 
 const context: FormatContext = {
-  t: createTranslator().t,
+  t: cacheTemplates(createTranslator().t),
   units: 'metric',
   verbosity: 'detailed',
 };

@@ -16,7 +16,7 @@ import type { Span, WalkedPath } from './walkedPath';
 /** A step is named after the way that it follows over this distance. */
 const NAMING_WINDOW_M = 50;
 /** A new name gets its own step when it lasts at least this far. */
-const MIN_RENAMED_LENGTH_M = 60;
+const MIN_RENAMED_LENGTH_M = 150;
 /** A crossing is the purpose of a turn when its near curb is within this distance of the turn. */
 const MAX_CROSSING_LEAD_M = 8;
 /** A step that ends within this distance of the far curb is only a crossing. */

@@ -24,6 +24,8 @@ const MAX_CORNER_ANGLE_DEG = 135;
 /** Directions before and after a turn are measured over this distance. */
 const BEARING_WINDOW_M = 12;
 const MIN_TURN_DEG = 40;
+/** Where nothing branches off, the curb or the path's edge leads the walker around a smaller bend. */
+const MIN_UNBRANCHED_TURN_DEG = 60;
 /** A smaller bend is an instruction where another way is straighter, or at the start of a crossing. */
 const MIN_FORK_TURN_DEG = 25;
 const FORK_RADIUS_M = 4;
@@ -116,7 +118,7 @@ function needsInstruction(
   const magnitudeDeg = Math.abs(angleDeg);
   if (Math.min(offsetM, path.lengthM - offsetM) < MIN_END_DISTANCE_M)
     return false;
-  if (magnitudeDeg >= MIN_TURN_DEG) return true;
+  if (magnitudeDeg >= MIN_UNBRANCHED_TURN_DEG) return true;
   if (magnitudeDeg < MIN_FORK_TURN_DEG) return false;
   return (
     crossings.some(
@@ -125,6 +127,7 @@ function needsInstruction(
     ) ||
     listBranchBearings(path, offsetM).some(
       bearingDeg =>
+        magnitudeDeg >= MIN_TURN_DEG ||
         Math.abs(getTurnAngleDeg(approachBearingDeg, bearingDeg)) < magnitudeDeg
     )
   );

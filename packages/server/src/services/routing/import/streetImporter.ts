@@ -8,6 +8,8 @@ import type { StreetData } from '../graph/streetData';
 import { saveStreetData } from '../graph/streetStore';
 import { createStreetCollector } from './streetCollector';
 
+const STAGE_NAME = 'Building the street graph';
+
 interface StreetImporter extends OsmCollector {
   /** Replaces the region's stored street graph. */
   importStreets(
@@ -23,10 +25,10 @@ function countStreetElements({
 }: StreetData): ImportSummary['countByLabel'] {
   const nodes = [...attributesByNode.values()];
   return {
-    'Walkable edges': wayByEdge.filter(way => ways[way].isWalkable).length,
-    Crossings: nodes.filter(node => node.crossing).length,
-    Staircases: ways.filter(way => way.stairs).length,
-    Elevators: nodes.filter(node => node.isElevator).length,
+    'walkable edges': wayByEdge.filter(way => ways[way].isWalkable).length,
+    crossings: nodes.filter(node => node.crossing).length,
+    staircases: ways.filter(way => way.stairs).length,
+    elevators: nodes.filter(node => node.isElevator).length,
   };
 }
 
@@ -35,10 +37,10 @@ export function createStreetImporter(): StreetImporter {
   return {
     ...collector,
     async importStreets(context, geometry) {
-      context.reportProgress('Streets', 0);
+      context.reportProgress(STAGE_NAME, 0);
       const { data, bounds } = buildStreets(geometry);
       await saveStreetData(context.db, context.regionId, data);
-      context.reportProgress('Streets', 1);
+      context.reportProgress(STAGE_NAME, 1);
       return {
         countByLabel: countStreetElements(data),
         warnings: [],

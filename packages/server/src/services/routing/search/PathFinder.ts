@@ -2,12 +2,13 @@
 
 import FlatQueue from 'flatqueue';
 import { getArmEdge } from '../graph/edges';
-import { getPlanarDistanceM, type Point } from '../graph/planarGeometry';
+import type { Point } from '../graph/planarGeometry';
 import { NO_INDEX } from '../graph/streetData';
-import type { Arcs } from './arcs';
-import { getTurnCostM, TURN_COST_M, type CostWeights } from './costModel';
+import { getArcCostM, getTransitionCostM } from './arcCosts';
+import { listNodeArcs, type Arcs } from './arcs';
+import { BASE_WEIGHTS, type CostWeights } from './costModel';
 
-const MAX_EXPANDED_ARC_COUNT = 1_000_000;
+const MAX_EXPANDED_ARC_COUNT = 500_000;
 
 /** A point on an arc at which a path can start or end. */
 export interface Terminal {
@@ -20,15 +21,14 @@ export interface Terminal {
   costM: number;
 }
 
-export interface PathQuery<Target extends Terminal> {
+interface PathQuery<Target extends Terminal> {
   sources: Terminal[];
   targets: Target[];
   weights: CostWeights;
-  /** Above 1, the search is faster and its path can cost up to this multiple of the optimum. */
-  heuristicWeight: number;
-  /** Blocks whose length is multiplied by `penaltyFactor`. */
+  estimateRemainingCostM(arc: number): number;
   penalizedBlocks: number[];
-  penaltyFactor: number;
+  /** Extra cost of each meter in `penalizedBlocks`. */
+  penaltyPerM: number;
 }
 
 export interface Path<Target extends Terminal = Terminal> {
@@ -37,11 +37,9 @@ export interface Path<Target extends Terminal = Terminal> {
   target: Target;
 }
 
-interface Search<Target extends Terminal> {
+interface Search<Target extends Terminal = Terminal> {
   query: PathQuery<Target>;
-  /** The heuristic is the distance to a circle that contains every target. */
-  goalCenter: Point;
-  goalRadiusM: number;
+  allowsReversal: boolean;
   bestCostM: number;
   bestPath: Path<Target> | null;
 }
@@ -76,26 +74,43 @@ export class PathFinder {
   findPath<Target extends Terminal>(
     query: PathQuery<Target>
   ): Path<Target> | null {
-    const goalCenter = query.targets[0].point;
-    const goalRadiusM = Math.max(
-      ...query.targets.map(({ point }) => getPlanarDistanceM(goalCenter, point))
-    );
     const search: Search<Target> = {
       query,
-      goalCenter,
-      goalRadiusM,
+      allowsReversal: false,
       bestCostM: Infinity,
       bestPath: null,
     };
-    try {
-      this.setQueryFlags(query, 1);
-      for (const source of query.sources) this.addSource(search, source);
-      this.runSearch(search);
-      return search.bestPath;
-    } finally {
-      this.setQueryFlags(query, 0);
-      this.resetBuffers();
+    this.setQueryFlags(query, 1);
+    for (const source of query.sources) this.addSource(search, source);
+    this.runSearch(search, MAX_EXPANDED_ARC_COUNT);
+    this.setQueryFlags(query, 0);
+    this.resetBuffers();
+    return search.bestPath;
+  }
+
+  /** Returns the cost from `node` to the end of every arc. Turning back is allowed, so that dead ends have a cost in both directions. */
+  computeCostsFrom(node: number): Float32Array {
+    const query = {
+      sources: [],
+      targets: [],
+      weights: BASE_WEIGHTS,
+      estimateRemainingCostM: () => 0,
+      penalizedBlocks: [],
+      penaltyPerM: 0,
+    };
+    const search = {
+      query,
+      allowsReversal: true,
+      bestCostM: Infinity,
+      bestPath: null,
+    };
+    for (const arc of listNodeArcs(this.arcs, node)) {
+      this.relaxArc(search, arc, NO_INDEX, this.getPenalizedCostM(query, arc));
     }
+    this.runSearch(search, this.arcs.arcCount);
+    const costMByArc = this.costMByArc.slice();
+    this.resetBuffers();
+    return costMByArc;
   }
 
   private setQueryFlags(query: PathQuery<Terminal>, value: 0 | 1): void {
@@ -114,9 +129,10 @@ export class PathFinder {
     this.queue.clear();
   }
 
-  private addSource(search: Search<Terminal>, source: Terminal): void {
+  private addSource(search: Search, source: Terminal): void {
     const { arc, fraction, costM } = source;
-    const arcCostM = this.getArcCostM(search.query, arc);
+    const arcCostM = this.getPenalizedCostM(search.query, arc);
+    if (arcCostM === Infinity) return;
     this.relaxArc(search, arc, NO_INDEX, costM + (1 - fraction) * arcCostM);
     for (const target of search.query.targets) {
       if (target.arc !== arc || target.fraction < fraction) continue;
@@ -129,13 +145,10 @@ export class PathFinder {
     }
   }
 
-  private runSearch(search: Search<Terminal>): void {
-    const minTargetCostM = Math.min(
-      ...search.query.targets.map(target => target.costM)
-    );
+  private runSearch(search: Search, maxExpandedArcCount: number): void {
     let expandedArcCount = 0;
-    while (expandedArcCount < MAX_EXPANDED_ARC_COUNT) {
-      const estimateM = (this.queue.peekValue() ?? Infinity) + minTargetCostM;
+    while (expandedArcCount < maxExpandedArcCount) {
+      const estimateM = this.queue.peekValue() ?? Infinity;
       const arc = this.queue.pop();
       if (arc === undefined || estimateM >= search.bestCostM) return;
       if (this.isExpandedByArc[arc]) continue;
@@ -145,14 +158,11 @@ export class PathFinder {
     }
   }
 
-  private expandArc(search: Search<Terminal>, arc: number): void {
+  private expandArc(search: Search, arc: number): void {
     const { arcs } = this;
-    const { weights } = search.query;
+    const { query, allowsReversal } = search;
     const node = arcs.endNodeByArc[arc];
-    const reverseArc = arcs.reverseArcByArc[arc];
-    const nodeCostM = this.costMByArc[arc] + arcs.costMByNode[node];
-    const circuitCostM = arcs.circuitCostMByNode[node];
-    const sectorCostM = arcs.sectorCostMByArc[reverseArc];
+    const excludedArc = allowsReversal ? NO_INDEX : arcs.reverseArcByArc[arc];
     const endArc = arcs.firstArcByNode[node + 1];
     for (
       let nextArc = arcs.firstArcByNode[node];
@@ -160,78 +170,48 @@ export class PathFinder {
       nextArc += 1
     ) {
       const isTarget = this.isTargetByArc[nextArc];
-      if (nextArc === reverseArc) continue;
+      if (nextArc === excludedArc) continue;
       if (this.isExpandedByArc[nextArc] && !isTarget) continue;
-      const oneWayRoundM = Math.abs(
-        arcs.sectorCostMByArc[nextArc] - sectorCostM
-      );
       const entryCostM =
-        nodeCostM +
-        weights.crossing * Math.min(oneWayRoundM, circuitCostM - oneWayRoundM) +
-        weights.turn * this.getManeuverCostM(arc, nextArc);
+        this.costMByArc[arc] +
+        getTransitionCostM(arcs, query.weights, arc, nextArc);
       if (isTarget) this.reachTargets(search, arc, nextArc, entryCostM);
-      const costM = entryCostM + this.getArcCostM(search.query, nextArc);
+      const costM = entryCostM + this.getPenalizedCostM(query, nextArc);
       this.relaxArc(search, nextArc, arc, costM);
     }
   }
 
-  private getManeuverCostM(arc: number, nextArc: number): number {
-    const { roadSideByArc, endBearingDegByArc, startBearingDegByArc } =
-      this.arcs;
-    const roadSide = roadSideByArc[arc];
-    const nextRoadSide = roadSideByArc[nextArc];
-    const changesSide = roadSide && nextRoadSide && roadSide !== nextRoadSide;
-    const turnCostM = getTurnCostM(
-      endBearingDegByArc[arc],
-      startBearingDegByArc[nextArc]
-    );
-    // Changing sides takes one turn at a corner, and two on a straight road.
-    return changesSide ? 2 * TURN_COST_M - turnCostM : turnCostM;
-  }
-
-  private getArcCostM(
-    { weights, penaltyFactor }: PathQuery<Terminal>,
+  private getPenalizedCostM(
+    { weights, penaltyPerM }: PathQuery<Terminal>,
     arc: number
   ): number {
-    const { arcs } = this;
-    const isPenalized = this.isPenalizedByBlock[this.blockByArc[arc]];
-    return (
-      arcs.lengthMByArc[arc] * (isPenalized ? penaltyFactor : 1) +
-      arcs.wayCostMByArc[arc] * weights.way +
-      arcs.bendCostMByArc[arc] * weights.turn +
-      arcs.stairsCostMByArc[arc] * weights.stairs
-    );
+    const costM = getArcCostM(this.arcs, weights, arc);
+    return this.isPenalizedByBlock[this.blockByArc[arc]]
+      ? costM + this.arcs.lengthMByArc[arc] * penaltyPerM
+      : costM;
   }
 
   private relaxArc(
-    { query, goalCenter, goalRadiusM }: Search<Terminal>,
+    { query }: Search,
     arc: number,
     previousArc: number,
     costM: number
   ): void {
     const knownCostM = this.costMByArc[arc];
-    if (!(costM < knownCostM)) return;
+    if (costM >= knownCostM || this.isExpandedByArc[arc]) return;
     if (knownCostM === Infinity) this.reachedArcs[this.reachedArcCount++] = arc;
     this.costMByArc[arc] = costM;
     this.previousArcByArc[arc] = previousArc;
-    const node = this.arcs.endNodeByArc[arc];
-    const deltaX = this.arcs.xByNode[node] - goalCenter.x;
-    const deltaY = this.arcs.yByNode[node] - goalCenter.y;
-    const remainingM =
-      Math.sqrt(deltaX * deltaX + deltaY * deltaY) - goalRadiusM;
-    this.queue.push(
-      arc,
-      costM + query.heuristicWeight * Math.max(0, remainingM)
-    );
+    this.queue.push(arc, Math.floor(costM + query.estimateRemainingCostM(arc)));
   }
 
   private reachTargets(
-    search: Search<Terminal>,
+    search: Search,
     previousArc: number,
     arc: number,
     entryCostM: number
   ): void {
-    const arcCostM = this.getArcCostM(search.query, arc);
+    const arcCostM = this.getPenalizedCostM(search.query, arc);
     for (const target of search.query.targets) {
       const costM = entryCostM + target.fraction * arcCostM + target.costM;
       if (target.arc === arc && costM < search.bestCostM) {

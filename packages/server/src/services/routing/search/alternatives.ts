@@ -5,6 +5,7 @@ import type { RoutePreferences, RouteProfile } from '@shoreline/shared';
 import { getArmEdge } from '../graph/edges';
 import type { WalkingNetwork } from '../walkingNetwork';
 import { getCostWeights } from './costModel';
+import { createHeuristic } from './heuristic';
 import type { Path, Terminal } from './PathFinder';
 
 export const MAX_ROUTE_COUNT = 3;
@@ -14,21 +15,21 @@ const LENGTH_ALLOWANCE_M = 100;
 
 interface Attempt {
   profile: RouteProfile;
-  penaltyFactor: number;
-  heuristicWeight: number;
+  penaltyPerM: number;
+  inflationFactor: number;
 }
 
-const FIRST_HEURISTIC_WEIGHT = 1.15;
+const FIRST_INFLATION_FACTOR = 1.05;
 const STAIR_FREE_ATTEMPT: Attempt = {
   profile: 'no_stairs',
-  penaltyFactor: 1.2,
-  heuristicWeight: 1.5,
+  penaltyPerM: 0,
+  inflationFactor: 1.2,
 };
 const ATTEMPTS: Attempt[] = [
-  { profile: 'shortest', penaltyFactor: 1.25, heuristicWeight: 1.3 },
-  { profile: 'fewest_turns', penaltyFactor: 1.8, heuristicWeight: 2 },
-  { profile: 'easiest_crossings', penaltyFactor: 3, heuristicWeight: 2.2 },
-  { profile: 'shortest', penaltyFactor: 3, heuristicWeight: 1.8 },
+  { profile: 'shortest', penaltyPerM: 0.25, inflationFactor: 1.45 },
+  { profile: 'fewest_turns', penaltyPerM: 1, inflationFactor: 1.7 },
+  { profile: 'easiest_crossings', penaltyPerM: 2.5, inflationFactor: 2 },
+  { profile: 'shortest', penaltyPerM: 2, inflationFactor: 2 },
 ];
 
 export interface PathRequest<Target extends Terminal> {
@@ -64,18 +65,24 @@ function measurePath({ arcs, blockByEdge }: WalkingNetwork, path: Path) {
 function runAttempt<Target extends Terminal>(
   network: WalkingNetwork,
   { sources, targets, preferences }: PathRequest<Target>,
-  { profile, penaltyFactor, heuristicWeight }: Attempt,
+  { profile, penaltyPerM, inflationFactor }: Attempt,
   earlierPaths: ProfiledPath[]
 ): ProfiledPath<Target> | null {
+  const weights = getCostWeights(profile, preferences);
   const path = network.pathFinder.findPath({
     sources,
     targets,
-    weights: getCostWeights(profile, preferences),
-    heuristicWeight,
+    weights,
+    estimateRemainingCostM: createHeuristic(network.arcs, network.anchorCosts, {
+      sources,
+      targets,
+      weights,
+      inflationFactor,
+    }),
     penalizedBlocks: earlierPaths.flatMap(({ lengthMByBlock }) => [
       ...lengthMByBlock.keys(),
     ]),
-    penaltyFactor,
+    penaltyPerM,
   });
   return path && { path, profile, ...measurePath(network, path) };
 }
@@ -96,8 +103,8 @@ export function findDistinctPaths<Target extends Terminal>(
 ): ProfiledPath<Target>[] {
   const firstAttempt = {
     profile: request.profile ?? 'easiest_crossings',
-    penaltyFactor: 1,
-    heuristicWeight: FIRST_HEURISTIC_WEIGHT,
+    penaltyPerM: 0,
+    inflationFactor: FIRST_INFLATION_FACTOR,
   };
   const recommended = runAttempt(network, request, firstAttempt, []);
   if (!recommended) return [];

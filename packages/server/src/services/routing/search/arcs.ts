@@ -9,6 +9,7 @@ import {
   getSidewalkState,
   isForwardArm,
   listArmPoints,
+  listRange,
 } from '../graph/edges';
 import { getOppositeSide, getPlanarBearingDeg } from '../graph/planarGeometry';
 import { NO_INDEX, type WayAttributes } from '../graph/streetData';
@@ -63,8 +64,9 @@ function allocateArcs(graph: StreetGraph) {
     endNodeByArc: new Uint32Array(arcCount),
     startBearingDegByArc: new Uint16Array(arcCount),
     endBearingDegByArc: new Uint16Array(arcCount),
-    /** Cost of crossing clockwise from sector 0 of the start node to the arc's sector. */
-    sectorCostMByArc: new Float32Array(arcCount),
+    /** Cost of crossing clockwise from sector 0 of the node to the arc's sector. */
+    startSectorCostMByArc: new Float32Array(arcCount),
+    endSectorCostMByArc: new Float32Array(arcCount),
     lengthMByArc: new Float32Array(arcCount),
     /** Infinity against the direction of a one-way path. */
     wayCostMByArc: new Float32Array(arcCount),
@@ -78,6 +80,10 @@ export type Arcs = ReturnType<typeof allocateArcs>;
 /** Returns the walker's side that the centerline is on, or null for an arc that is not a road. */
 export function getArcRoadSide(arcs: Arcs, arc: number): Side | null {
   return ROAD_SIDES[arcs.roadSideByArc[arc]];
+}
+
+export function listNodeArcs(arcs: Arcs, node: number): number[] {
+  return listRange(arcs.firstArcByNode[node], arcs.firstArcByNode[node + 1]);
 }
 
 export function findArc(
@@ -146,7 +152,7 @@ function writeNode(graph: StreetGraph, arcs: Arcs, node: number): void {
     for (const roadSide of listRoadSides(getArmWay(graph, arm))) {
       arcs.armByArc[arc] = arm;
       arcs.roadSideByArc[arc] = ROAD_SIDES.indexOf(roadSide);
-      arcs.sectorCostMByArc[arc] = sumCrossingCostM(
+      arcs.startSectorCostMByArc[arc] = sumCrossingCostM(
         listArmsBetween(junction, 0, getSector(junction, arm, roadSide))
       );
       writeArcShape(graph, arcs, arc);
@@ -170,6 +176,8 @@ export function createArcs(graph: StreetGraph): Arcs {
       getOppositeArm(arm),
       roadSide && getOppositeSide(roadSide)
     );
+    arcs.endSectorCostMByArc[arc] =
+      arcs.startSectorCostMByArc[arcs.reverseArcByArc[arc]];
   });
   return arcs;
 }

@@ -23,11 +23,18 @@ export interface CostWeights {
   stairs: number;
 }
 
+export const BASE_WEIGHTS: CostWeights = {
+  way: 1,
+  crossing: 1,
+  turn: 1,
+  stairs: 1,
+};
+
 const WEIGHTS_BY_PROFILE: Record<RouteProfile, CostWeights> = {
-  easiest_crossings: { way: 1, crossing: 1, turn: 1, stairs: 1 },
-  shortest: { way: 0.35, crossing: 0.15, turn: 0.3, stairs: 0.2 },
+  easiest_crossings: BASE_WEIGHTS,
+  shortest: { way: 0.35, crossing: 0.15, turn: 0.15, stairs: 0.2 },
   no_stairs: { way: 1, crossing: 1, turn: 1, stairs: 100 },
-  fewest_turns: { way: 1, crossing: 0.6, turn: 2.5, stairs: 1 },
+  fewest_turns: { way: 1, crossing: 1, turn: 2, stairs: 1 },
 };
 const CROSSING_WEIGHT_WITHOUT_SIGNAL_PREFERENCE = 0.3;
 
@@ -64,7 +71,7 @@ const LEVEL_COST_PER_M = { ground: 0, bridge: 0, tunnel: 1, indoor: 3 };
 const RESTRICTED_COST_PER_M = 0.5;
 const ROUNDABOUT_COST_PER_M = 1;
 
-const MID_BLOCK_CROSSING_COST_M = 40;
+const MID_BLOCK_CROSSING_COST_M = 150;
 const PROHIBITED_CROSSING_COST_M = 3000;
 const RAIL_CROSSING_COST_M = 60;
 const TRAM_CROSSING_COST_M = 10;
@@ -76,9 +83,9 @@ const STAIRS_COST_M = 60;
 /** An escalator of unmapped direction may run against the walker. */
 const UNDIRECTED_ESCALATOR_COST_M = 200;
 
-export const TURN_COST_M = 25;
-const MAX_FREE_TURN_DEG = 20;
-const MIN_FULL_TURN_DEG = 70;
+export const TURN_COST_M = 60;
+const MAX_FREE_TURN_DEG = 30;
+const MIN_FULL_TURN_DEG = 60;
 
 export function getCostWeights(
   profile: RouteProfile,
@@ -142,15 +149,13 @@ export function getCrossingCostM(
   isAtCorner: boolean
 ): number {
   if (isCrossingProhibited) return PROHIBITED_CROSSING_COST_M;
+  const costMByControl = CROSSING_COST_M[roadClass];
+  if (!crossing && !isAtCorner)
+    return costMByControl.unknown + MID_BLOCK_CROSSING_COST_M;
   const control = crossing?.control ?? 'unknown';
-  const isLikelySignalized =
-    isNearSignal &&
-    !crossing?.isUnsignalized &&
-    !SIGNAL_CONTROLS.includes(control);
-  return (
-    CROSSING_COST_M[roadClass][isLikelySignalized ? 'near_signal' : control] +
-    (crossing || isAtCorner ? 0 : MID_BLOCK_CROSSING_COST_M)
-  );
+  return isNearSignal && !SIGNAL_CONTROLS.includes(control)
+    ? costMByControl.near_signal
+    : costMByControl[control];
 }
 
 /** Returns the cost of passing a node at which `ways` meet, apart from turns and road crossings. */

@@ -41,7 +41,7 @@ import { createJunction, getSector, getSectorAtBearing } from './sectors';
 export const MAX_SNAP_DISTANCE_M = 300;
 const SEARCH_RADII_M = [30, 90, MAX_SNAP_DISTANCE_M];
 /** Candidates within this of the best score are left for the search to choose between. */
-const SCORE_TOLERANCE_M = 6;
+const SCORE_TOLERANCE_M = 10;
 const MAX_CANDIDATE_COUNT = 4;
 /** A connector has no instructions, so it costs more per meter than any ordinary path. */
 const CONNECTOR_COST_PER_M = 5;
