@@ -12,6 +12,7 @@ export default defineConfig({
             'packages/{shared,server}/src/**/*.test.ts',
             'packages/mobile/src/domain/**/*.test.ts',
             'dev/{api,sample-region}/**/*.test.ts',
+            'bench/**/*.test.ts',
           ],
           exclude: [DATA_TEST_PATTERN],
           testTimeout: 60_000,

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { SpeechLiveRegion } from '../components/connected/SpeechLiveRegion';
 import { useTheme } from '../context/ThemeContext';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
+import { useFocusReturn } from '../hooks/useFocusReturn';
 import { VoiceOverlay } from '../screens/voice/VoiceOverlay';
 import { selectIsVoiceOpen } from '../store/voice/slice';
 import { openVoiceAssistant } from '../store/voice/thunks';
@@ -23,6 +24,7 @@ export function AppNavigation({
   const dispatch = useAppDispatch();
   const isVoiceOpen = useAppSelector(selectIsVoiceOpen);
   const { isDark } = useTheme();
+  useFocusReturn(isVoiceOpen);
 
   return (
     <NavigationContainer

@@ -22,7 +22,7 @@ export type RootStackParamList = {
   FirstUse: undefined;
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Search: undefined;
+  Search: { query: string } | undefined;
   RouteOptions: undefined;
   RouteSteps: undefined;
   Guidance: undefined;

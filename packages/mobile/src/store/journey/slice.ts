@@ -2,13 +2,9 @@
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Leg, Place } from '@shoreline/shared';
+import type { WalkTotals } from '../../domain/guidance/types';
 import type { Persistence } from '../persistence';
 import type { RootState } from '../types';
-
-export interface WalkTotals {
-  walkedDistanceM: number;
-  crossingCount: number;
-}
 
 export interface JourneyPlan {
   /** Null for a ride that was started from a departure. */
