@@ -25,6 +25,13 @@ function scheduleCleanup({ db, clock, logger }: AppDependencies): void {
   }, CLEANUP_INTERVAL_MS).unref();
 }
 
+/** The listeners stay registered, so a repeated signal does not interrupt the shutdown. */
+function waitForStopSignal(): Promise<unknown> {
+  return new Promise(resolve => {
+    process.on('SIGTERM', resolve).on('SIGINT', resolve);
+  });
+}
+
 /** Lets requests and mail in progress finish, for at most SHUTDOWN_TIMEOUT_MS. */
 async function stopServer(server: Server, { db, logger }: AppDependencies) {
   logger.info('Shutting down');
@@ -57,7 +64,7 @@ async function runServer(): Promise<void> {
   });
   dependencies.logger.info({ address: server.address() }, 'Listening');
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await waitForStopSignal();
   await stopServer(server, dependencies);
 }
 

@@ -7,10 +7,14 @@ const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../../..');
 const OUTPUT_TIMEOUT_MS = 55_000;
 
 /** Runs a TypeScript entry with `env` as its whole environment, in a directory that has no .env file. */
-export function spawnEntry(entryPath: string, env: Record<string, string>) {
+export function spawnEntry(
+  entryPath: string,
+  env: Record<string, string>,
+  argumentList: string[] = []
+) {
   const child = spawn(
     process.execPath,
-    ['--import', 'tsx', path.join(REPOSITORY_ROOT, entryPath)],
+    ['--import', 'tsx', path.join(REPOSITORY_ROOT, entryPath), ...argumentList],
     { env, cwd: import.meta.dirname }
   );
   const closeEvent = once(child, 'close');

@@ -128,3 +128,18 @@ it('signs up an address that has reached its code limit', async () => {
 
   await client.get('/account').expect(200);
 });
+
+it.each(['/account/confirmation-codes', '/account/email-confirmation'])(
+  'limits %s by IP address, since deleting an account resets its own counters',
+  async path => {
+    const limitedApi = await startLimitedApi('authRequestsPerIp');
+    const { token } = await api.signUp();
+
+    const response = await limitedApi
+      .createClient(token)
+      .post(path)
+      .send({ code: '123456' });
+
+    expectApiError(response, 'rate_limited');
+  }
+);

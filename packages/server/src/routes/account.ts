@@ -6,7 +6,10 @@ import {
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
 import type { Services } from '../services/createServices';
 
-export function createAccountEndpoints({ accounts }: Services): Endpoint[] {
+export function createAccountEndpoints({
+  accounts,
+  authLimiter,
+}: Services): Endpoint[] {
   return [
     defineEndpoint(
       {
@@ -35,7 +38,10 @@ export function createAccountEndpoints({ accounts }: Services): Endpoint[] {
         path: '/account/confirmation-codes',
         summary: 'Mail a new code to confirm the address',
       },
-      ({ session }) => accounts.sendConfirmationCode(session.userId)
+      async ({ session, ipAddress }) => {
+        await authLimiter.enforceIpLimit(ipAddress);
+        await accounts.sendConfirmationCode(session.userId);
+      }
     ),
     defineEndpoint(
       {
@@ -45,9 +51,10 @@ export function createAccountEndpoints({ accounts }: Services): Endpoint[] {
         body: emailConfirmationRequestSchema,
         response: accountResponseSchema,
       },
-      async ({ session, body }) => ({
-        user: await accounts.confirmEmail(session.userId, body.code),
-      })
+      async ({ session, body, ipAddress }) => {
+        await authLimiter.enforceIpLimit(ipAddress);
+        return { user: await accounts.confirmEmail(session.userId, body.code) };
+      }
     ),
     defineEndpoint(
       {

@@ -12,7 +12,6 @@ import {
   definePublicEndpoint,
   type Endpoint,
 } from '../http/endpoint';
-import { getNetworkKey } from '../http/rateLimit';
 import type { Services } from '../services/createServices';
 
 export function createAuthEndpoints(services: Services): Endpoint[] {
@@ -22,8 +21,7 @@ export function createAuthEndpoints(services: Services): Endpoint[] {
     handleBody: (body: Body) => Promise<Result>
   ) {
     return async (input: { body: Body; ipAddress: string }) => {
-      const networkKey = getNetworkKey(input.ipAddress);
-      await authLimiter.enforceLimit('authRequestsPerIp', networkKey);
+      await authLimiter.enforceIpLimit(input.ipAddress);
       return handleBody(input.body);
     };
   }

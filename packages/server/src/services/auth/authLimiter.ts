@@ -4,7 +4,7 @@ import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import type { RateLimits } from '../../config/rateLimits';
 import type { Database } from '../../db/database';
 import type { AppDependencies } from '../../dependencies';
-import { enforceRateLimit } from '../../http/rateLimit';
+import { enforceRateLimit, getNetworkKey } from '../../http/rateLimit';
 import { hashLookupKey } from './hashing';
 
 export function createAuthLimiter({ pool, rateLimits }: AppDependencies) {
@@ -33,6 +33,10 @@ export function createAuthLimiter({ pool, rateLimits }: AppDependencies) {
     return enforceRateLimit(limiters[limitName], hashLookupKey(key));
   }
 
+  function enforceIpLimit(ipAddress: string): Promise<void> {
+    return enforceLimit('authRequestsPerIp', getNetworkKey(ipAddress));
+  }
+
   async function resetLimit(limitName: LimitName, key: string): Promise<void> {
     await limiters[limitName].delete(hashLookupKey(key));
   }
@@ -47,7 +51,7 @@ export function createAuthLimiter({ pool, rateLimits }: AppDependencies) {
       .execute();
   }
 
-  return { enforceLimit, resetLimit, deleteCounters };
+  return { enforceLimit, enforceIpLimit, resetLimit, deleteCounters };
 }
 
 export type AuthLimiter = ReturnType<typeof createAuthLimiter>;
