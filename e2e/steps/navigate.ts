@@ -1,0 +1,21 @@
+import type { AppDriver } from '../support/appDriver';
+
+/** Opens Search from Home and submits `query`. */
+export async function searchFor(app: AppDriver, query: string): Promise<void> {
+  await app.pressButton('Where to?');
+  await app.fillField('Search for a place', query);
+  await app.page.keyboard.press('Enter');
+  await app.waitUntilIdle();
+}
+
+export function choosePlace(app: AppDriver, placeName: string): Promise<void> {
+  return app.pressButton(new RegExp(`^${placeName}, `));
+}
+
+export async function openRoutesTo(
+  app: AppDriver,
+  placeName: string
+): Promise<void> {
+  await searchFor(app, placeName);
+  await choosePlace(app, placeName);
+}

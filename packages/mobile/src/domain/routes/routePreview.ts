@@ -1,0 +1,177 @@
+// A whole route as rows to read or hear before leaving.
+
+import {
+  formatArrivalSentence,
+  formatFeatureSentence,
+  formatRoadSide,
+  formatSpokenDistance,
+  formatSpokenDuration,
+  formatStepInstruction,
+  isFeatureSpoken,
+  type Feature,
+  type FormatContext,
+  type Leg,
+  type Maneuver,
+  type RideLeg,
+  type Route,
+  type Step,
+  type TransitLine,
+  type WalkingRoute,
+} from '@shoreline/shared';
+import { listRiddenCalls } from './rideTiming';
+
+type PreviewAction =
+  | { type: 'walk'; maneuver: Maneuver }
+  | { type: 'board'; line: TransitLine }
+  | { type: 'alight' };
+
+export interface PreviewRow {
+  action: PreviewAction;
+  /** It has no final period. */
+  title: string;
+  /** Whole sentences. */
+  detail: string;
+  features: Feature[];
+}
+
+/** The rows of one leg. */
+export interface PreviewSection {
+  heading: string;
+  rows: PreviewRow[];
+}
+
+function joinSentences(sentences: (string | null | undefined)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}
+
+function createStepRow(step: Step, context: FormatContext): PreviewRow {
+  const distance = formatSpokenDistance(step.distanceM, context);
+  return {
+    action: { type: 'walk', maneuver: step.maneuver },
+    title: formatStepInstruction(step, context),
+    detail: joinSentences([
+      step.distanceM > 0
+        ? context.t('navigate.steps.walk', { distance })
+        : null,
+      formatRoadSide(step, context),
+    ]),
+    features: step.features.filter(feature =>
+      isFeatureSpoken(feature, context.verbosity)
+    ),
+  };
+}
+
+function createWalkSection(
+  { steps, arrival }: WalkingRoute,
+  name: string,
+  context: FormatContext
+): PreviewSection {
+  const { t } = context;
+  const arrivalText = {
+    title: t('navigate.steps.arrive', { name }),
+    detail: formatArrivalSentence(arrival, context),
+  };
+  return {
+    heading: t('navigate.steps.walkHeading', { name }),
+    rows: steps.map(step => ({
+      ...createStepRow(step, context),
+      ...(step.maneuver === 'arrive' && arrivalText),
+    })),
+  };
+}
+
+/** A walk to a stop omits its arrival row, since the boarding row follows. */
+function createAccessSection(
+  route: WalkingRoute,
+  ride: RideLeg,
+  context: FormatContext
+): PreviewSection {
+  const [{ name }] = listRiddenCalls(ride);
+  const { heading, rows } = createWalkSection(route, name, context);
+  return { heading, rows: rows.slice(0, -1) };
+}
+
+function createBoardingRow(leg: RideLeg, { t }: FormatContext): PreviewRow {
+  const { trip, entranceName } = leg;
+  const [{ name, platform, realtime, expectedDepartureAt }] =
+    listRiddenCalls(leg);
+  const departureKey = realtime ? 'expectedDeparture' : 'scheduledDeparture';
+  return {
+    action: { type: 'board', line: trip },
+    title: t('navigate.steps.board', {
+      line: trip.line,
+      headsign: trip.headsign,
+    }),
+    detail: joinSentences([
+      platform
+        ? t('navigate.steps.fromPlatform', { name, platform })
+        : t('navigate.steps.from', { name }),
+      entranceName && t('navigate.steps.entrance', { name: entranceName }),
+      t(`navigate.steps.${departureKey}`, {
+        time: new Date(expectedDepartureAt),
+      }),
+    ]),
+    features: [],
+  };
+}
+
+function createRideSection(
+  leg: RideLeg,
+  context: FormatContext
+): PreviewSection {
+  const { t } = context;
+  const calls = listRiddenCalls(leg);
+  const { name, expectedArrivalAt } = calls[calls.length - 1];
+  const durationMs =
+    Date.parse(expectedArrivalAt) - Date.parse(calls[0].expectedDepartureAt);
+  const alightingRow: PreviewRow = {
+    action: { type: 'alight' },
+    title: t('navigate.steps.alight', { name }),
+    detail: joinSentences([
+      t('navigate.steps.rideLength', {
+        count: calls.length - 1,
+        duration: formatSpokenDuration(durationMs / 1000, t),
+      }),
+      leg.exitName && t('navigate.steps.exit', { name: leg.exitName }),
+    ]),
+    features: [],
+  };
+  return {
+    heading: t('navigate.steps.rideHeading', { name }),
+    rows: [createBoardingRow(leg, context), alightingRow],
+  };
+}
+
+export function createRoutePreview(
+  route: Route,
+  destinationName: string,
+  context: FormatContext
+): PreviewSection[] {
+  const legs: Leg[] = route.legs ?? [{ type: 'walk', route }];
+  return legs.map((leg, index) => {
+    if (leg.type === 'ride') return createRideSection(leg, context);
+    const nextLeg = legs.at(index + 1);
+    return nextLeg?.type === 'ride'
+      ? createAccessSection(leg.route, nextLeg, context)
+      : createWalkSection(leg.route, destinationName, context);
+  });
+}
+
+/** A preview is for study, so it gives every mapped detail of a feature at any verbosity. */
+export function getFeatureContext(context: FormatContext): FormatContext {
+  return { ...context, verbosity: 'detailed' };
+}
+
+/** Features have no distance, so that they cannot be mistaken for live guidance. */
+export function formatSpokenPreviewRow(
+  { title, detail, features }: PreviewRow,
+  context: FormatContext
+): string {
+  return joinSentences([
+    context.t('instructions.sentence', { clause: title }),
+    detail,
+    ...features.map(feature =>
+      formatFeatureSentence(feature, null, getFeatureContext(context))
+    ),
+  ]);
+}
