@@ -70,11 +70,13 @@
         tools:replace="android:allowBackup,android:supportsRtl"
         tools:targetApi="31">
 
+        <!-- CompassModule computes the heading for portrait orientation. -->
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
+            android:screenOrientation="portrait"
             android:theme="@style/LaunchTheme"
             android:windowSoftInputMode="adjustResize">
             <intent-filter>
