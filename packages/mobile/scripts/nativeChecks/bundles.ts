@@ -59,6 +59,8 @@ export async function checkBundles(outputDirectory: string): Promise<string[]> {
   ];
   await runCommand(HERMESC_PATH, [
     '-w',
+    // Optimization takes most of the compile time and rejects no further input.
+    '-O0',
     '-emit-binary',
     `-out=${androidBundlePath}.hbc`,
     androidBundlePath,
