@@ -48,23 +48,24 @@ function parseHeader(value: string): string {
   throw new InvalidArgumentError('Expected "Name: value".');
 }
 
-/** Assigns each realtime option to the preceding --gtfs, or to the first one when none precedes it. */
+/** Assigns each realtime option to the preceding --gtfs. With a single feed, the order does not matter. */
 function createFeedCollector() {
   const feeds: FeedSource[] = [];
   const leadingOptions: RealtimeOptions = {};
+  let hasRepeatedOption = false;
   return {
     feeds,
     addFeed(gtfsSource: string): void {
-      feeds.push({ ...(feeds.length === 0 && leadingOptions), gtfsSource });
+      feeds.push({ ...leadingOptions, gtfsSource });
     },
     setOption(name: keyof RealtimeOptions, value: string): void {
       const options = feeds.at(-1) ?? leadingOptions;
-      if (options[name]) {
-        throw new InvalidArgumentError(
-          'The option is already set for this feed. Put it after the --gtfs that it belongs to.'
-        );
-      }
+      hasRepeatedOption ||= name in options;
       options[name] = value;
+    },
+    isAmbiguous(): boolean {
+      const hasLeadingOption = Object.keys(leadingOptions).length > 0;
+      return hasRepeatedOption || (hasLeadingOption && feeds.length !== 1);
     },
   };
 }
@@ -77,16 +78,27 @@ export function parseImportArguments(
   argumentList: string[],
   baseDirectory: string
 ): ImportArguments {
-  const { feeds, addFeed, setOption } = createFeedCollector();
+  const { feeds, addFeed, setOption, isAmbiguous } = createFeedCollector();
   const parseSource = (source: string) =>
     isHttpUrl(source) ? source : path.resolve(baseDirectory, source);
 
-  const { name, osm, bbox } = new Command('npm run region:import --')
+  function parseOsmSource(source: string, previousSource?: string): string {
+    if (previousSource === undefined) return parseSource(source);
+    throw new InvalidArgumentError(
+      'A region has one extract. Combine several with "osmium merge".'
+    );
+  }
+
+  const command = new Command('npm run region:import --')
     .description(
       'Imports a region, or replaces the region of the same name. A realtime option applies to the preceding --gtfs.'
     )
     .requiredOption('--name <name>', 'region name', parseRegionName)
-    .option('--osm <path-or-url>', '.osm.pbf or .osm XML extract', parseSource)
+    .option(
+      '--osm <path-or-url>',
+      '.osm.pbf or .osm XML extract',
+      parseOsmSource
+    )
     .option(
       '--bbox <bounds>',
       'import only MIN_LON,MIN_LAT,MAX_LON,MAX_LAT',
@@ -115,8 +127,17 @@ export function parseImportArguments(
     )
     .showHelpAfterError('Run with --help to list the options.')
     .exitOverride()
-    .parse(argumentList, { from: 'user' })
-    .opts<{ name: string; osm?: string; bbox?: BoundingBox }>();
+    .parse(argumentList, { from: 'user' });
+  if (isAmbiguous()) {
+    command.error(
+      'error: put each realtime option after the --gtfs that it belongs to'
+    );
+  }
 
+  const { name, osm, bbox } = command.opts<{
+    name: string;
+    osm?: string;
+    bbox?: BoundingBox;
+  }>();
   return { name, osmSource: osm, feeds, clipBounds: bbox };
 }

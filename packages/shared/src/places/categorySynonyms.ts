@@ -92,6 +92,8 @@ export const SYNONYMS_BY_CATEGORY: Record<PlaceCategory, string[]> = {
     'underground station',
     'underground',
     'tube station',
+    't station',
+    't stop',
     'station',
     ...TRANSIT_SYNONYMS,
   ],

@@ -1,8 +1,5 @@
 import type { Database } from '../../db/database';
-import {
-  createIntersectionEntry,
-  INTERSECTION_ID_SEPARATOR,
-} from './intersections';
+import { listIntersections, INTERSECTION_ID_SEPARATOR } from './intersections';
 import { createAddressEntry, createPlaceEntry } from './placeEntries';
 import { findAddressRow, findPlaceRow } from './placeQueries';
 import type { PlaceEntry } from './types';
@@ -18,7 +15,8 @@ export async function findEntry(
     const [first, second] = await Promise.all(
       streetIds.map(id => findEntry(db, id, preferredRegionId))
     );
-    return first && second && createIntersectionEntry(first, second);
+    if (!first || !second) return null;
+    return listIntersections(first, [second]).at(0) ?? null;
   }
   if (placeId.startsWith('address:')) {
     const row = await findAddressRow(db, placeId);

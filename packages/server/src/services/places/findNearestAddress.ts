@@ -4,8 +4,7 @@ import { listAddressesNear } from './placeQueries';
 import { getNameKey } from './search/words';
 
 const MAX_ADDRESS_DISTANCE_M = 80;
-/** An address on another street than the user's is only given for a building beside them. */
-const MAX_OTHER_STREET_DISTANCE_M = 20;
+const MAX_OTHER_STREET_DISTANCE_M = 50;
 
 /** Prefers an address on `streetName`, the street that the user is on. */
 export async function findNearestAddress(

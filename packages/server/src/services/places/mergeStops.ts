@@ -1,5 +1,6 @@
 import { getDistanceM, type PlaceCategory } from '@shoreline/shared';
-import { listStems } from './search/words';
+import { isRoadsideStop } from './placeEntries';
+import { getNameKey, listStems } from './search/words';
 import { createRadiusSearch } from './spatialIndex';
 import type { PlaceEntry } from './types';
 
@@ -13,43 +14,66 @@ const MODE_BY_CATEGORY: Partial<Record<PlaceCategory, string>> = {
   ferry_terminal: 'ferry',
 };
 
-const SAME_POSITION_RADIUS_M = 30;
+const SAME_POSITION_RADIUS_M = 100;
 const SAME_NAME_RADIUS_M = 300;
 
-/** "Central" and "Central Station" are similar. */
+/** "Central" and "Central Station" are similar, as are inflected forms such as "Kallio" and "Kallion". */
 function haveSimilarNames(first: PlaceEntry, second: PlaceEntry): boolean {
-  const [shorterStems, longerStems] = [first, second]
-    .map(({ name }) => listStems(name))
-    .sort((firstStems, secondStems) => firstStems.length - secondStems.length);
-  return shorterStems.every(stem => longerStems.includes(stem));
+  const [shorterStems, longerStems] = [first.name, second.name]
+    .sort((firstName, secondName) => firstName.length - secondName.length)
+    .map(listStems);
+  return shorterStems.every(stem =>
+    longerStems.some(other => other.startsWith(stem))
+  );
 }
 
-function isSameStop(osmEntry: PlaceEntry, stop: PlaceEntry): boolean {
-  if (MODE_BY_CATEGORY[osmEntry.category] !== MODE_BY_CATEGORY[stop.category])
-    return false;
-  const isSamePosition =
-    osmEntry.category === stop.category &&
+/** A feed's train station can include its subway platforms, but a subway station does not include a train station. */
+function isSameStationOfOtherKind(
+  osmEntry: PlaceEntry,
+  stop: PlaceEntry
+): boolean {
+  return (
+    osmEntry.category !== 'train_station' &&
+    getNameKey(osmEntry.name) === getNameKey(stop.name)
+  );
+}
+
+function findSameStop(
+  osmEntry: PlaceEntry,
+  nearbyStops: PlaceEntry[]
+): PlaceEntry | undefined {
+  const sameCategoryStops = nearbyStops.filter(
+    ({ category }) => category === osmEntry.category
+  );
+  const isStationAtSamePosition = (stop: PlaceEntry) =>
+    !isRoadsideStop(stop) &&
     getDistanceM(osmEntry, stop) <= SAME_POSITION_RADIUS_M;
-  return isSamePosition || haveSimilarNames(osmEntry, stop);
+  return (
+    sameCategoryStops.find(stop => haveSimilarNames(osmEntry, stop)) ??
+    sameCategoryStops.find(isStationAtSamePosition) ??
+    nearbyStops.find(stop => isSameStationOfOtherKind(osmEntry, stop))
+  );
 }
 
 /**
- * Returns a function that merges an OSM entry into the matching GTFS stop of
- * `stops`, and returns false when there is none.
+ * Returns a function that adds an OSM entry's names and entrances to the same
+ * stop among the GTFS `stops`. It returns true when the entry is then redundant.
  */
 export function createStopMerger(
   stops: PlaceEntry[]
 ): (osmEntry: PlaceEntry) => boolean {
   const findStops = createRadiusSearch(stops);
   return osmEntry => {
-    if (!MODE_BY_CATEGORY[osmEntry.category]) return false;
-    const candidates = findStops(osmEntry, SAME_NAME_RADIUS_M).filter(stop =>
-      isSameStop(osmEntry, stop)
+    const mode = MODE_BY_CATEGORY[osmEntry.category];
+    if (!mode) return false;
+    const nearbyStops = findStops(osmEntry, SAME_NAME_RADIUS_M).filter(
+      ({ category }) => MODE_BY_CATEGORY[category] === mode
     );
-    const stop =
-      candidates.find(({ category }) => category === osmEntry.category) ??
-      candidates.at(0);
-    if (!stop) return false;
+    const stop = findSameStop(osmEntry, nearbyStops);
+    // Where a feed has stops, a roadside stop that it lacks is renamed or has no service.
+    if (!stop) {
+      return isRoadsideStop(osmEntry) && nearbyStops.some(isRoadsideStop);
+    }
     stop.names = [...new Set([...stop.names, ...osmEntry.names])];
     stop.kinds = [...new Set([...stop.kinds, ...osmEntry.kinds])];
     stop.entrances = [...stop.entrances, ...osmEntry.entrances];

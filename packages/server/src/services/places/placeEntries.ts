@@ -9,6 +9,7 @@ import {
   type PlaceResult,
 } from '@shoreline/shared';
 import type { AddressRow, PlaceRow } from '../../db/tables/places';
+import { listShortNames } from './search/shortNames';
 import { findNearestPoint } from './spatialIndex';
 import type { PlaceEntry } from './types';
 
@@ -40,7 +41,7 @@ export function createPlaceEntry(row: PlaceRow): PlaceEntry {
     lat,
     lon,
     address,
-    names: [name, ...row.alternative_names],
+    names: [name, ...row.alternative_names, ...listShortNames(row)],
     kinds: [...SYNONYMS_BY_CATEGORY[category], ...row.keywords],
     locality: normalizeSearchText(row.locality),
     isNamed: row.is_named,
@@ -84,4 +85,8 @@ export function toPlaceResult(
   const { lat, lon } = getPosition(entry, origin);
   const distanceM = Math.round(getDistanceM(origin, { lat, lon }));
   return { id, providerPlaceId, name, category, address, lat, lon, distanceM };
+}
+
+export function isRoadsideStop({ category }: PlaceEntry): boolean {
+  return category === 'bus_stop' || category === 'tram_stop';
 }

@@ -74,8 +74,9 @@ export function createPlaceService({
     position: Coordinates
   ): Promise<LocationDescription> {
     const region = await regions.requireRegion(position);
-    const { streetName, crossStreets } =
-      await routing.findStreetLocation(position);
+    const { streetName, crossStreets } = region.hasStreets
+      ? await routing.findStreetLocation(position)
+      : { streetName: null, crossStreets: [] };
     const address =
       (await findNearestAddress(db, region.id, position, streetName)) ??
       streetName ??

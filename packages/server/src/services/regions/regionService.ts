@@ -15,6 +15,7 @@ async function loadRegions(db: Database): Promise<Region[]> {
       id: row.id,
       name: row.name,
       importVersion: row.import_version,
+      hasStreets: row.has_streets,
       bounds: {
         minLat: row.min_lat,
         minLon: row.min_lon,

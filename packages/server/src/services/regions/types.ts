@@ -12,6 +12,8 @@ export interface Region {
   name: string;
   /** Changes with every import. In-process caches use it as their key. */
   importVersion: string;
+  /** False for a region that has only transit feeds. */
+  hasStreets: boolean;
   bounds: BoundingBox;
 }
 

@@ -49,15 +49,19 @@ function toAddressRow(
   };
 }
 
-export function buildAddressRows(
+/** Yields the rows one at a time, since a city can have a million. */
+export function* buildAddressRows(
   objects: MappedObject[],
   lookups: PlaceLookups
-): AddressRow[] {
+): Iterable<AddressRow> {
   const objectsByAddress = groupBy(objects, object =>
     normalizeAddressText(lookups.readAddress(object)?.text ?? '')
   );
   objectsByAddress.delete('');
-  return [...objectsByAddress.values()]
-    .flatMap(removeDuplicates)
-    .flatMap(object => toAddressRow(object, lookups) ?? []);
+  for (const sameAddressObjects of objectsByAddress.values()) {
+    for (const object of removeDuplicates(sameAddressObjects)) {
+      const row = toAddressRow(object, lookups);
+      if (row) yield row;
+    }
+  }
 }

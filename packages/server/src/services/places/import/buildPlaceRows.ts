@@ -32,6 +32,14 @@ function findBuildingAddress(
   return street === (place.tags['addr:street'] ?? street) ? text : null;
 }
 
+function getAddress(object: MappedObject, lookups: PlaceLookups): string {
+  return (
+    lookups.readAddress(object)?.text ??
+    findBuildingAddress(object, lookups) ??
+    cleanName(object.tags['addr:street'] ?? '')
+  );
+}
+
 function toPlaceRow(
   object: MappedObject,
   lookups: PlaceLookups
@@ -46,10 +54,7 @@ function toPlaceRow(
     name,
     category,
     ...toCoordinates(object),
-    address:
-      lookups.readAddress(object)?.text ??
-      findBuildingAddress(object, lookups) ??
-      cleanName(tags['addr:street'] ?? ''),
+    address: category === 'neighborhood' ? '' : getAddress(object, lookups),
     locality: lookups.findLocality(object),
     alternative_names: listAlternativeNames(name, listNames(tags)),
     keywords: listKeywords(tags),

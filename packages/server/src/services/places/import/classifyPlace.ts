@@ -45,7 +45,7 @@ const CATEGORY_RULES: CategoryRule[] = [
   ['museum', 'tourism', 'museum'],
   ['hotel', 'tourism', 'hotel motel hostel guest_house'],
   ['shop', 'shop'],
-  ['shop', 'amenity', 'marketplace'],
+  ['shop', 'amenity', 'marketplace fuel'],
   ['park', 'leisure', 'park garden nature_reserve common dog_park playground'],
   ['park', 'landuse', 'recreation_ground village_green'],
   ['gym', 'leisure', 'fitness_centre sports_centre sports_hall'],

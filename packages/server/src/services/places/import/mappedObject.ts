@@ -56,6 +56,7 @@ export function resolveOutline(
   element: OsmElement,
   geometry: OsmGeometry
 ): Outline {
+  if (element.type === 'node') return { nodeIds: [element.id], rings: [] };
   const sequences = listNodeIdSequences(element, geometry);
   const rings = sequences
     .filter(
@@ -114,7 +115,9 @@ export function resolveObject(
   return {
     id: getObjectId(element),
     tags: element.tags,
-    ...outline,
-    ...position,
+    nodeIds: outline.nodeIds,
+    rings: outline.rings,
+    lat: position.lat,
+    lon: position.lon,
   };
 }

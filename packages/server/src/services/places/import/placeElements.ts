@@ -46,6 +46,24 @@ const ADDRESS_LOCALITY_KEYS = [
 ];
 const LOCALITY_NAME_KEYS = ['name', 'name:en', 'alt_name', 'short_name'];
 
+const BUILDING_KEYS = ['building', 'name'];
+const ADDRESS_KEYS = [
+  ...BUILDING_KEYS,
+  'addr:housenumber',
+  'addr:street',
+  'addr:place',
+  'addr:city',
+];
+
+/** Most elements of a city are buildings and addresses, so their unused tags would dominate memory. */
+function retainTags(element: OsmElement, keys: string[]): OsmElement {
+  const retainedKeys = keys.filter(key => key in element.tags);
+  const tags = Object.fromEntries(
+    retainedKeys.map(key => [key, element.tags[key]])
+  );
+  return { ...element, tags };
+}
+
 function isNamedStreet({ type, tags }: OsmElement): boolean {
   if (!tags.name?.trim()) return false;
   if (tags.place === 'square') return true;
@@ -98,13 +116,11 @@ export function createPlaceCollector(): OsmCollector & {
       elements.places.push(element);
     }
     if (isNamedStreet(element)) elements.streets.push(element);
-    if (tags['addr:housenumber']) elements.addresses.push(element);
+    if (tags['addr:housenumber']) {
+      elements.addresses.push(retainTags(element, ADDRESS_KEYS));
+    }
     if (type !== 'node' && isTagSet(tags.building)) {
-      // Most ways of a city are buildings, so their other tags are not retained.
-      elements.buildings.push({
-        ...element,
-        tags: { building: tags.building, name: tags.name },
-      });
+      elements.buildings.push(retainTags(element, BUILDING_KEYS));
     }
   }
 

@@ -1,11 +1,6 @@
 import { normalizeSearchText } from '@shoreline/shared';
-import type { PlaceTables } from '../../../db/tables/places';
 import type { OsmElement, OsmGeometry } from '../../osm/types';
-import type {
-  CopyRow,
-  ImportContext,
-  ImportSummary,
-} from '../../regions/types';
+import type { ImportContext, ImportSummary } from '../../regions/types';
 import { buildAddressRows } from './buildAddressRows';
 import { buildPlaceRows } from './buildPlaceRows';
 import { buildStreetRows } from './buildStreetRows';
@@ -13,34 +8,9 @@ import { resolveObject } from './mappedObject';
 import { createPlaceCollector, type PlaceElements } from './placeElements';
 import { createPlaceLookups } from './placeLookups';
 import { cleanName } from './placeNames';
+import { replaceRows } from './replaceRows';
 
 const STAGE_NAME = 'Importing places and addresses';
-
-/** Array values are written as JSON. */
-async function replaceRows<TableName extends keyof PlaceTables>(
-  { db, regionId, copyRows }: ImportContext,
-  tableName: TableName,
-  rows: Omit<PlaceTables[TableName], 'region_id'>[]
-): Promise<void> {
-  await db
-    .deleteFrom<keyof PlaceTables>(tableName)
-    .where('region_id', '=', regionId)
-    .execute();
-  if (rows.length === 0) return;
-  const columnNames = Object.keys(rows[0]);
-  function* listCopyRows(): Iterable<CopyRow> {
-    for (const row of rows as Record<string, CopyRow[number] | unknown[]>[]) {
-      const values = columnNames.map(columnName => row[columnName]);
-      yield [
-        regionId,
-        ...values.map(value =>
-          Array.isArray(value) ? JSON.stringify(value) : value
-        ),
-      ];
-    }
-  }
-  await copyRows(tableName, ['region_id', ...columnNames], listCopyRows());
-}
 
 async function importPlaces(
   context: ImportContext,
@@ -63,8 +33,11 @@ async function importPlaces(
   await replaceRows(context, 'places', [...placeRows, ...streetRows]);
 
   context.reportProgress(STAGE_NAME, 0.5);
-  const addressRows = buildAddressRows(addresses, lookups);
-  await replaceRows(context, 'addresses', addressRows);
+  const addressCount = await replaceRows(
+    context,
+    'addresses',
+    buildAddressRows(addresses, lookups)
+  );
   const localityNames = new Set(
     [...elements.localityNames].map(name =>
       normalizeSearchText(cleanName(name))
@@ -81,7 +54,7 @@ async function importPlaces(
     countByLabel: {
       places: placeRows.length,
       'named streets': streetRows.length,
-      addresses: addressRows.length,
+      addresses: addressCount,
     },
     warnings:
       placeRows.length === 0

@@ -16,6 +16,20 @@ const KIND_KEYS = [
   'landuse',
   'natural',
 ];
+/** As keywords, these would hide the places that have the word in their name. */
+const VAGUE_VALUES = [
+  'yes',
+  'no',
+  'building',
+  'centre',
+  'common',
+  'company',
+  'general',
+  'grass',
+  'house',
+  'regional',
+  'water',
+];
 const DIETS = ['vegan', 'vegetarian', 'halal', 'kosher', 'gluten_free'];
 
 /** What people call the things that OSM tag values denote. */
@@ -75,7 +89,9 @@ function listWorshipKinds(tags: OsmTags): string[] {
 
 export function listKeywords(tags: OsmTags): string[] {
   const kinds = [
-    ...listTagValues(tags, KIND_KEYS).filter(value => value !== 'yes'),
+    ...listTagValues(tags, KIND_KEYS).filter(
+      value => !VAGUE_VALUES.includes(value)
+    ),
     ...listWorshipKinds(tags),
     ...DIETS.filter(diet =>
       ['yes', 'only'].includes(tags[`diet:${diet}`] ?? '')

@@ -1,4 +1,3 @@
-import { listTagValues } from '../../osm/tagValues';
 import type { OsmRelation } from '../../osm/types';
 import { getObjectId, type MappedObject } from './mappedObject';
 import { cleanName } from './placeNames';
@@ -39,7 +38,7 @@ export function createAddressReader(
   return object => {
     const street = cleanName(getStreet(object));
     const houseNumber = cleanName(
-      listTagValues(object.tags, ['addr:housenumber']).join(', ')
+      object.tags['addr:housenumber']?.replace(/\s*[,;]\s*/g, ', ') ?? ''
     );
     if (!street || !houseNumber) return null;
     const text = isNumberFirst

@@ -3,14 +3,18 @@
 import { normalizeSearchText } from '@shoreline/shared';
 import { appendValue } from '../../transit/multimap';
 import {
-  createDocumentMatcher,
+  matchDocument,
   MatchTier,
   type DocumentMatch,
   type Phrase,
   type PhraseSet,
+  type QueryWordMatches,
 } from './matchDocument';
 import { createWordMatcher, WordMatch, type Word } from './matchWord';
 import { getStem, splitWords } from './words';
+
+/** Bounds the work of one query. */
+const MAX_QUERY_WORD_COUNT = 16;
 
 export interface SearchTerms {
   names: string[];
@@ -51,7 +55,9 @@ export class TextIndex<Item> {
       text,
       stem: getStem(text),
     }));
-    if (queryWords.length === 0) return [];
+    if (queryWords.length === 0 || queryWords.length > MAX_QUERY_WORD_COUNT) {
+      return [];
+    }
     const matchByItem = new Map(
       this.matchWords(queryWords).map(match => [match.item, match])
     );
@@ -68,7 +74,7 @@ export class TextIndex<Item> {
   }
 
   private matchWords(queryWords: Word[]): TextMatch<Item>[] {
-    const wordMatches = [];
+    const wordMatches: QueryWordMatches<IndexedWord<Item>>[] = [];
     for (const queryWord of queryWords) {
       const matchByWord = this.matchVocabulary(queryWord);
       if (matchByWord.size === 0) return [];
@@ -78,9 +84,11 @@ export class TextIndex<Item> {
       .map(({ matchByWord }) => listDocuments(matchByWord.keys()))
       .sort((first, second) => first.size - second.size);
 
-    const matchDocument = createDocumentMatcher(wordMatches);
     return [...candidates]
-      .map(document => ({ item: document.item, ...matchDocument(document) }))
+      .map(document => ({
+        item: document.item,
+        ...matchDocument(wordMatches, document),
+      }))
       .filter(({ tier }) => tier !== MatchTier.none);
   }
 

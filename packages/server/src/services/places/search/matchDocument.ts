@@ -25,9 +25,9 @@ export interface DocumentMatch {
   isKindMatch: boolean;
 }
 
-interface QueryWordMatches {
+export interface QueryWordMatches<IndexedWord = Word> {
   queryWord: Word;
-  matchByWord: ReadonlyMap<Word, number>;
+  matchByWord: ReadonlyMap<IndexedWord, number>;
 }
 
 /** Otherwise the first letters of a name, such as "sto", would list every store. */
@@ -57,51 +57,64 @@ function findBestKindMatch(
   return isShortPrefix ? WordMatch.none : match;
 }
 
-/**
- * Returns a function that matches one query against a document. The query's
- * words can come from one name and from any kinds, as in "Luigi's pizza restaurant".
- */
-export function createDocumentMatcher(
-  query: QueryWordMatches[]
-): (document: PhraseSet) => DocumentMatch {
-  function isCovered(phrase: Phrase, worstMatch: number): boolean {
-    return phrase.every(word =>
-      query.some(
-        ({ matchByWord }) =>
-          (matchByWord.get(word) ?? WordMatch.none) <= worstMatch
-      )
-    );
+function getTier(worstMatch: number, isWhole: boolean): number {
+  switch (worstMatch) {
+    case WordMatch.exact:
+      return isWhole ? MatchTier.whole : MatchTier.words;
+    case WordMatch.prefix:
+      return MatchTier.prefixes;
+    case WordMatch.typo:
+      return isWhole ? MatchTier.wholeWithTypo : MatchTier.wordsWithTypo;
+    case WordMatch.fragment:
+      return MatchTier.fragments;
+    default:
+      return MatchTier.none;
   }
+}
 
-  function getTier(matches: number[], phrases: Phrase[]): number {
+/** Returns true when each word of `phrase` matches a query word at least as well as `worstMatch`. */
+function isCovered(
+  query: QueryWordMatches[],
+  phrase: Phrase,
+  worstMatch: number
+): boolean {
+  return phrase.every(word =>
+    query.some(
+      ({ matchByWord }) =>
+        (matchByWord.get(word) ?? WordMatch.none) <= worstMatch
+    )
+  );
+}
+
+function getKindTier(
+  query: QueryWordMatches[],
+  kinds: Phrase[],
+  worstMatch: number
+): number {
+  if (worstMatch === WordMatch.none) return MatchTier.none;
+  const coveredKinds = kinds.filter(kind => isCovered(query, kind, worstMatch));
+  const isWhole = query.every(
+    wordMatches => findBestMatch(wordMatches, coveredKinds) <= worstMatch
+  );
+  return getTier(worstMatch, isWhole);
+}
+
+/** The query's words can come from one name and from any kinds, as in "Luigi's pizza restaurant". */
+export function matchDocument(
+  query: QueryWordMatches[],
+  { names, kinds }: PhraseSet
+): DocumentMatch {
+  const kindMatches = query.map(wordMatches =>
+    findBestKindMatch(wordMatches, kinds)
+  );
+  const kindTier = getKindTier(query, kinds, Math.max(...kindMatches));
+  const nameTiers = names.map(name => {
+    const matches = query.map((wordMatches, index) =>
+      Math.min(findBestMatch(wordMatches, [name]), kindMatches[index])
+    );
     const worstMatch = Math.max(...matches);
-    const isWhole = () => phrases.some(phrase => isCovered(phrase, worstMatch));
-    switch (worstMatch) {
-      case WordMatch.exact:
-        return isWhole() ? MatchTier.whole : MatchTier.words;
-      case WordMatch.prefix:
-        return MatchTier.prefixes;
-      case WordMatch.typo:
-        return isWhole() ? MatchTier.wholeWithTypo : MatchTier.wordsWithTypo;
-      case WordMatch.fragment:
-        return MatchTier.fragments;
-      default:
-        return MatchTier.none;
-    }
-  }
-
-  return ({ names, kinds }) => {
-    const kindMatches = query.map(wordMatches =>
-      findBestKindMatch(wordMatches, kinds)
-    );
-    const kindTier = getTier(kindMatches, kinds);
-    let tier = kindTier;
-    for (const name of names) {
-      const matches = query.map((wordMatches, index) =>
-        Math.min(findBestMatch(wordMatches, [name]), kindMatches[index])
-      );
-      tier = Math.min(tier, getTier(matches, [name]));
-    }
-    return { tier, isKindMatch: tier === kindTier };
-  };
+    return getTier(worstMatch, isCovered(query, name, worstMatch));
+  });
+  const tier = Math.min(kindTier, ...nameTiers);
+  return { tier, isKindMatch: tier === kindTier };
 }

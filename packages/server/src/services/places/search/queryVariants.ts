@@ -1,10 +1,16 @@
 import { normalizeSearchText, removeFillerWords } from '@shoreline/shared';
+import { groupBy } from '../groupBy';
 
 export interface QueryVariant {
   text: string;
   /** The names of cities and states that were removed from the end of `text`. */
   localities: string[];
+  /** True when words that could be a part of a name were removed. */
+  isTruncated: boolean;
 }
+
+/** A unit, district, city, state, postcode and country. */
+const MAX_SUFFIX_COUNT = 6;
 
 const POSTCODE_PATTERNS = [
   /\d{5,6}(?: \d{4})?/,
@@ -34,45 +40,58 @@ function findTrailingLocality(
     .find(phrase => localities.has(phrase));
 }
 
-/** Returns `variant`, then what remains as each trailing postcode, unit or locality is removed. */
-function listShortenedVariants(
-  variant: QueryVariant,
+/** Removes one trailing postcode, unit or locality. Returns null when there is none, or when only a number would remain. */
+function removeSuffix(
+  { text, localities }: QueryVariant,
   knownLocalities: ReadonlySet<string>
-): QueryVariant[] {
-  const { text, localities } = variant;
+): QueryVariant | null {
   const locality = findTrailingLocality(text, knownLocalities);
-  const shorterVariant = locality
-    ? {
-        text: text.slice(0, -locality.length - 1).replace(/ in$/, ''),
-        localities: [locality, ...localities],
-      }
-    : { text: text.replace(ADDRESS_SUFFIX_PATTERN, ''), localities };
-  if (shorterVariant.text === text) return [variant];
-  return [variant, ...listShortenedVariants(shorterVariant, knownLocalities)];
+  const shorterText = locality
+    ? text.slice(0, -locality.length - 1).replace(/ in$/, '')
+    : text.replace(ADDRESS_SUFFIX_PATTERN, '');
+  if (shorterText === text || /^\d+\w?$/.test(shorterText)) return null;
+  return {
+    text: shorterText,
+    localities: locality ? [locality, ...localities] : localities,
+    isTruncated: true,
+  };
 }
 
-/** Returns the normalized forms of a query, the most literal first. */
+function* generateVariants(
+  queryText: string,
+  knownLocalities: ReadonlySet<string>
+): Iterable<QueryVariant> {
+  let variant: QueryVariant = {
+    text: normalizeSearchText(queryText),
+    localities: [],
+    isTruncated: false,
+  };
+  yield variant;
+  variant = { ...variant, text: removeFillerWords(variant.text) };
+  yield variant;
+  for (let suffixCount = 0; suffixCount < MAX_SUFFIX_COUNT; suffixCount++) {
+    variant = removeSuffix(variant, knownLocalities) ?? variant;
+    yield variant;
+  }
+  const textBeforeComma = removeFillerWords(
+    normalizeSearchText(queryText.split(',')[0])
+  );
+  for (const text of [
+    variant.text.replace(GENERIC_NOUN_PATTERN, ''),
+    textBeforeComma,
+  ]) {
+    yield { ...variant, text, isTruncated: true };
+  }
+}
+
+/** Returns the distinct normalized forms of a query, the most literal first. */
 export function listQueryVariants(
   queryText: string,
   knownLocalities: ReadonlySet<string>
 ): QueryVariant[] {
-  const literalText = normalizeSearchText(queryText);
-  const shortenedVariants = listShortenedVariants(
-    { text: removeFillerWords(literalText), localities: [] },
-    knownLocalities
+  const variantsByText = groupBy(
+    [...generateVariants(queryText, knownLocalities)],
+    ({ text }) => text
   );
-  const { text: shortestText, localities } =
-    shortenedVariants[shortenedVariants.length - 1];
-  const textBeforeComma = removeFillerWords(
-    normalizeSearchText(queryText.split(',')[0])
-  );
-  return [
-    { text: literalText, localities: [] },
-    ...shortenedVariants,
-    { text: shortestText.replace(GENERIC_NOUN_PATTERN, ''), localities },
-    { text: textBeforeComma, localities },
-  ].filter(
-    ({ text }, index, variants) =>
-      text && variants.findIndex(other => other.text === text) === index
-  );
+  return [...variantsByText.values()].map(([firstVariant]) => firstVariant);
 }

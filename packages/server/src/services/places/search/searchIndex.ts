@@ -2,7 +2,6 @@ import type { PlaceSearchResponse } from '@shoreline/shared';
 import { MatchTier } from './matchDocument';
 import { listQueryVariants, type QueryVariant } from './queryVariants';
 import { searchAddresses } from './searchAddresses';
-import { searchIntersections } from './searchIntersections';
 import { searchNames } from './searchNames';
 import { searchNearLandmark } from './searchNearLandmark';
 import {
@@ -19,7 +18,6 @@ async function searchVariant(
   return selectBestOutcome([
     await searchAddresses(context, variant),
     searchNames(context, variant),
-    searchIntersections(context, variant.text),
   ]);
 }
 
@@ -38,7 +36,7 @@ export async function searchIndex(
     ]);
   }
   for (const { text } of variants) {
-    if (outcome.tier <= MatchTier.prefixes) break;
+    if (outcome.tier <= MatchTier.words || outcome.unmatchedHouseNumber) break;
     outcome = selectBestOutcome([outcome, searchNearLandmark(context, text)]);
   }
   return {

@@ -1,7 +1,9 @@
 // Search by name, brand, category or keyword.
 
 import { findCategories, GROUP_BY_CATEGORY } from '@shoreline/shared';
+import { isRoadsideStop } from '../placeEntries';
 import type { PlaceEntry, PlaceIndex } from '../types';
+import { findIntersectionMatches } from './findIntersectionMatches';
 import { MatchTier } from './matchDocument';
 import type { QueryVariant } from './queryVariants';
 import {
@@ -11,94 +13,124 @@ import {
   type SearchContext,
   type SearchOutcome,
 } from './searchResults';
-import type { TextMatch } from './TextIndex';
+import { getStem, listStems, splitWords } from './words';
 
-type PlaceMatch = TextMatch<PlaceEntry>;
+/** A last word up to this length may be unfinished: "star" also finds "Starbucks". */
+const MAX_UNFINISHED_WORD_LENGTH = 4;
 
-export interface NameMatches {
+interface NameMatches {
   tier: number;
+  isKindMatch: boolean;
   entries: PlaceEntry[];
-  /** Matches of the next tier that are listed when `entries` leaves room. */
+  /** Matches of the next tier that are listed when `entries` has fewer than the result limit. */
   fallbackEntries: PlaceEntry[];
 }
 
 /** Returns what the branches of a chain have in common, or null for a category without chains. */
 function getChainSector({ category }: PlaceEntry): string | null {
   const group = GROUP_BY_CATEGORY[category];
-  if (group === 'food' || group === 'shops' || group === 'money') return group;
-  return ['pharmacy', 'optician', 'hotel', 'gym'].includes(category)
-    ? category
-    : null;
+  if (group === 'food' || group === 'money') return group;
+  if (group === 'shops' || ['pharmacy', 'optician'].includes(category))
+    return 'shops';
+  return ['hotel', 'gym'].includes(category) ? category : null;
 }
 
-function isRoadsideStop({ category }: PlaceEntry): boolean {
-  return category === 'bus_stop' || category === 'tram_stop';
+/** Such an entry often shares its name with a place near it, which it must not hide. */
+function isNamedAfterSurroundings(entry: PlaceEntry): boolean {
+  return isRoadsideStop(entry) || entry.category === 'neighborhood';
 }
 
-/** "Library" means libraries and not a bar of that name, but "Subway" also means the fast food chain. */
-function selectCategoryMatches(bestMatches: PlaceMatch[]): PlaceEntry[] {
-  return bestMatches
-    .filter(
-      ({ isKindMatch, item }) => isKindMatch || item.category === 'fast_food'
-    )
-    .map(({ item }) => item);
+function isLandmarkNamedAfter(
+  { isNotable, names }: PlaceEntry,
+  word: string
+): boolean {
+  return isNotable && names.some(name => listStems(name)[0] === getStem(word));
 }
 
 /**
- * Returns a test for the partial matches that rank with the whole matches: "Tesco
- * Express" for "Tesco", and a landmark such as "Fenway Park" for the single word "Fenway".
+ * Selects the `partialMatches` that rank with the `wholeMatches`: "Tesco Express"
+ * for "Tesco", and a landmark such as "Fenway Park" for the single word "Fenway".
  */
-function createPeerTest(
-  text: string,
-  wholeMatches: PlaceEntry[]
-): (entry: PlaceEntry) => boolean {
-  const sectors = new Set(wholeMatches.map(getChainSector).filter(Boolean));
-  const isSingleWord = !text.includes(' ');
-  return entry =>
-    sectors.has(getChainSector(entry)) || (isSingleWord && entry.isNotable);
+function selectPeers(
+  words: string[],
+  wholeMatches: PlaceEntry[],
+  partialMatches: PlaceEntry[]
+): PlaceEntry[] {
+  const sectors = new Set(wholeMatches.map(getChainSector));
+  // A chain's office, depot or building has its bare name too.
+  const matchesEverySector =
+    words.length === 1 &&
+    wholeMatches.some(({ category }) =>
+      ['office', 'service', 'building'].includes(category)
+    );
+  return partialMatches.filter(entry => {
+    if (words.length === 1 && isLandmarkNamedAfter(entry, words[0]))
+      return true;
+    const sector = getChainSector(entry);
+    return sector !== null && (matchesEverySector || sectors.has(sector));
+  });
 }
 
 export function findNameMatches(index: PlaceIndex, text: string): NameMatches {
-  const matches = index.places.findMatches(text);
+  const matches = [
+    ...index.places.findMatches(text),
+    ...findIntersectionMatches(index, text),
+  ];
   const tier = getBestTier(matches);
   const bestMatches = matches.filter(match => match.tier === tier);
-  if (
-    bestMatches.some(({ isKindMatch }) => isKindMatch) &&
-    findCategories(text).length > 0
-  ) {
-    return {
-      tier,
-      entries: selectCategoryMatches(bestMatches),
-      fallbackEntries: [],
-    };
+  const isKindMatch = bestMatches.some(match => match.isKindMatch);
+  if (isKindMatch && findCategories(text).length > 0) {
+    // "Library" means libraries and not a bar of that name, but "Subway" also means the fast food chain.
+    const entries = bestMatches
+      .filter(match => match.isKindMatch || match.item.category === 'fast_food')
+      .map(({ item }) => item);
+    return { tier, isKindMatch, entries, fallbackEntries: [] };
   }
 
+  const words = splitWords(text);
   const entries = bestMatches.map(({ item }) => item);
   const nextTierEntries = matches
     .filter(match => match.tier === tier + 1)
     .map(({ item }) => item);
-  const isWholeTier =
-    tier === MatchTier.whole || tier === MatchTier.wholeWithTypo;
-  // A stop is named after what is near it, and a user who has typed "star" may mean "Starbucks".
-  if (
-    tier === MatchTier.words ||
-    (isWholeTier && entries.every(isRoadsideStop))
-  ) {
-    return { tier, entries, fallbackEntries: nextTierEntries };
+  if (tier === MatchTier.whole || tier === MatchTier.wholeWithTypo) {
+    return {
+      tier,
+      isKindMatch,
+      entries: [...entries, ...selectPeers(words, entries, nextTierEntries)],
+      fallbackEntries: entries.every(isNamedAfterSurroundings)
+        ? nextTierEntries
+        : [],
+    };
   }
-  const peers = isWholeTier
-    ? nextTierEntries.filter(createPeerTest(text, entries))
-    : [];
-  return { tier, entries: [...entries, ...peers], fallbackEntries: [] };
+  const isUnfinished =
+    tier === MatchTier.words &&
+    words[words.length - 1].length <= MAX_UNFINISHED_WORD_LENGTH;
+  return {
+    tier,
+    isKindMatch,
+    entries,
+    fallbackEntries: isUnfinished ? nextTierEntries : [],
+  };
 }
 
 export function searchNames(
   { index, origin }: SearchContext,
-  { text, localities }: QueryVariant
+  { text, localities, isTruncated }: QueryVariant
 ): SearchOutcome {
-  const { tier, entries, fallbackEntries } = findNameMatches(index, text);
-  const entryGroups = [entries, fallbackEntries].map(group =>
-    preferLocalities(group, localities)
+  const { tier, isKindMatch, entries, fallbackEntries } = findNameMatches(
+    index,
+    text
   );
-  return createOutcome(tier, entryGroups, origin);
+  // "Royal Gwent" without the county must not prefer a bar named "Royal" to "Royal Gwent Hospital".
+  const isUnconfirmed =
+    isTruncated &&
+    !isKindMatch &&
+    !entries.some(({ locality }) => localities.includes(locality));
+  return createOutcome(
+    isUnconfirmed ? Math.max(tier, MatchTier.words) : tier,
+    [entries, fallbackEntries].map(group =>
+      preferLocalities(group, localities)
+    ),
+    origin
+  );
 }

@@ -1,0 +1,66 @@
+import type { PlaceTables } from '../../../db/tables/places';
+import type { CopyRow, ImportContext } from '../../regions/types';
+
+type TableName = keyof PlaceTables;
+type Row<Name extends TableName> = Omit<PlaceTables[Name], 'region_id'>;
+
+const COLUMN_NAMES_BY_TABLE: {
+  [Name in TableName]: (keyof Row<Name> & string)[];
+} = {
+  places: [
+    'id',
+    'name',
+    'category',
+    'lat',
+    'lon',
+    'address',
+    'locality',
+    'alternative_names',
+    'keywords',
+    'is_named',
+    'is_notable',
+    'entrances',
+    'street_polyline',
+  ],
+  addresses: [
+    'id',
+    'name',
+    'street',
+    'house_number',
+    'min_number',
+    'max_number',
+    'locality',
+    'lat',
+    'lon',
+    'entrances',
+  ],
+  localities: ['name'],
+};
+
+/** An array is the value of a jsonb column. */
+function toCopyValue(value: unknown): string {
+  return Array.isArray(value) ? JSON.stringify(value) : String(value);
+}
+
+/** Replaces the region's rows in `tableName`, and returns the new row count. */
+export async function replaceRows<Name extends TableName>(
+  { db, regionId, copyRows }: ImportContext,
+  tableName: Name,
+  rows: Iterable<Row<Name>>
+): Promise<number> {
+  const columnNames: (keyof Row<Name> & string)[] =
+    COLUMN_NAMES_BY_TABLE[tableName];
+  let rowCount = 0;
+  function* generateCopyRows(): Iterable<CopyRow> {
+    for (const row of rows) {
+      rowCount++;
+      yield [regionId, ...columnNames.map(name => toCopyValue(row[name]))];
+    }
+  }
+  await db
+    .deleteFrom<TableName>(tableName)
+    .where('region_id', '=', regionId)
+    .execute();
+  await copyRows(tableName, ['region_id', ...columnNames], generateCopyRows());
+  return rowCount;
+}

@@ -1,0 +1,31 @@
+import { listIntersections } from '../intersections';
+import type { PlaceEntry, PlaceIndex } from '../types';
+import { findStreets } from './findStreets';
+import type { TextMatch } from './TextIndex';
+
+/** A phrase that matches more streets than this does not identify one. */
+const MAX_STREET_COUNT = 40;
+
+const INTERSECTION_PATTERN =
+  /^(?:(?:corner|intersection|junction) of )?(.+?) (?:and|at) (.+)$/;
+
+/** Matches "Main Street and Park Road". */
+export function findIntersectionMatches(
+  index: PlaceIndex,
+  text: string
+): TextMatch<PlaceEntry>[] {
+  const streetTexts = INTERSECTION_PATTERN.exec(text)?.slice(1);
+  if (!streetTexts) return [];
+  const [first, second] = streetTexts.map(streetText =>
+    findStreets(index, streetText)
+  );
+  if (
+    Math.max(first.streets.length, second.streets.length) > MAX_STREET_COUNT
+  ) {
+    return [];
+  }
+  const tier = Math.max(first.tier, second.tier);
+  return first.streets
+    .flatMap(street => listIntersections(street, second.streets))
+    .map(item => ({ item, tier, isKindMatch: false }));
+}
