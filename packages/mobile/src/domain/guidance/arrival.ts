@@ -11,7 +11,7 @@ const ARRIVAL_DISTANCE_M = 3;
 /** A walker who stops within this many standard deviations of GPS error from the end may be there. */
 const ARRIVAL_SIGMA_COUNT = 3.5;
 const MAX_ARRIVAL_DISTANCE_M = 35;
-const STOP_DURATION_MS = { withinStepRadius: 5000, withinGpsError: 20_000 };
+const STOP_DURATION_MS = { withinStepRadius: 5000, withinGpsError: 15_000 };
 
 export function getWalkTotals({
   route,
@@ -27,15 +27,31 @@ export function getWalkTotals({
   };
 }
 
+function isWithinStepRadius(state: GuidanceState): boolean {
+  return (
+    state.stepIndex === state.route.steps.length - 1 ||
+    getRemainingWalk(state).distanceM <= STEP_ADVANCE_DISTANCE_M
+  );
+}
+
+function hasCrossingAhead({ route, progressM }: GuidanceState): boolean {
+  return getRouteFeatures(route).some(
+    feature =>
+      feature.type === 'crossing' &&
+      progressM <
+        feature.offsetM + Math.min(feature.lengthM, STEP_ADVANCE_DISTANCE_M)
+  );
+}
+
 function hasStoppedAtEnd(state: GuidanceState, remainingM: number): boolean {
-  const { route, track, direction, stepIndex, progressM } = state;
+  const { track, direction } = state;
   const stopDurationMs = track.timestampMs - direction.advancedAtMs;
-  if (stepIndex === route.steps.length - 1)
+  if (isWithinStepRadius(state))
     return stopDurationMs >= STOP_DURATION_MS.withinStepRadius;
 
   const errorRangeM = Math.min(
     MAX_ARRIVAL_DISTANCE_M,
-    ARRIVAL_SIGMA_COUNT * track.errorSigmaM
+    ARRIVAL_SIGMA_COUNT * track.error.sigmaM
   );
   if (
     remainingM > errorRangeM ||
@@ -43,10 +59,7 @@ function hasStoppedAtEnd(state: GuidanceState, remainingM: number): boolean {
   )
     return false;
   // A stop at a curb is a wait to cross.
-  return !getRouteFeatures(route).some(
-    ({ type, offsetM }) =>
-      type === 'crossing' && offsetM > progressM - STEP_ADVANCE_DISTANCE_M
-  );
+  return !hasCrossingAhead(state);
 }
 
 export function hasArrived(state: GuidanceState): boolean {
@@ -63,9 +76,7 @@ export function hasArrived(state: GuidanceState): boolean {
 export function completeWalk(update: Update): void {
   const { state, effects, format } = update;
   const { distanceM } = getRemainingWalk(state);
-  const isAtEnd =
-    distanceM <= STEP_ADVANCE_DISTANCE_M ||
-    state.stepIndex === state.route.steps.length - 1;
+  const isAtEnd = isWithinStepRadius(state);
   state.status = 'arrived';
   state.progressM += distanceM;
   state.stepIndex = state.route.steps.length - 1;

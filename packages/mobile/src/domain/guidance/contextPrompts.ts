@@ -1,6 +1,6 @@
-// Low-priority prompts between waypoints: intersections and reassurance. Brief verbosity omits both.
+// Low-priority prompts between waypoints: intersections, name changes and reassurance. Brief verbosity omits them.
 
-import { formatFeatureSentence } from '@shoreline/shared';
+import { formatFeatureSentence, formatTurnCue } from '@shoreline/shared';
 import { formatPromptDistance, roundPromptDistanceM } from './formatWaypoints';
 import {
   emitText,
@@ -9,7 +9,12 @@ import {
 } from './speechEffects';
 import { getWalkedStep } from './stepAdvance';
 import type { Update } from './types';
-import { getRouteFeatures, getWaypoints, isDestination } from './waypoints';
+import {
+  getRouteFeatures,
+  getWaypoints,
+  isDestination,
+  isStraightOn,
+} from './waypoints';
 
 const INTERSECTION_DISTANCE_M = 21;
 /** A turn or crossing this near an intersection already describes it. */
@@ -55,6 +60,26 @@ function announceIntersection(update: Update): void {
   );
 }
 
+function announceNameChange(update: Update): void {
+  const { state, format } = update;
+  const step = getWalkedStep(state);
+  if (
+    !isStraightOn(step) ||
+    step.offsetM <= state.prompts.lastNameChangeOffsetM
+  )
+    return;
+  state.prompts = {
+    ...state.prompts,
+    lastNameChangeOffsetM: step.offsetM,
+    lastPromptOffsetM: state.progressM,
+  };
+  // After the preview of a turn, "continue straight" would seem to cancel it.
+  const isPreviewed =
+    state.prompts.describedCount > state.prompts.waypointIndex;
+  if (!isPreviewed)
+    emitText(update, formatTurnCue(step, format), CONTEXT_OPTIONS);
+}
+
 function announceReassurance(update: Update): void {
   const { state, format } = update;
   const { route, progressM, prompts } = state;
@@ -78,6 +103,7 @@ function announceReassurance(update: Update): void {
 
 export function speakContextPrompts(update: Update): void {
   if (update.format.verbosity === 'brief') return;
+  announceNameChange(update);
   announceIntersection(update);
   announceReassurance(update);
 }

@@ -7,6 +7,7 @@ import {
 } from '@shoreline/shared';
 import { formatPromptDistance } from './formatWaypoints';
 import {
+  BEARING_SPAN_M,
   getBearingAtOffsetDeg,
   getPlaneBearingDeg,
   getPlaneDistanceM,
@@ -16,21 +17,22 @@ import {
 import { getWalkedStep } from './stepAdvance';
 import type { EventContext, GuidanceState } from './types';
 
-/** Within this distance of a step point, the step's own bearing applies. */
-const STEP_BEARING_RANGE_M = 10;
+/** Within this distance of the start, the bearing of the first step applies. */
+const DEPARTURE_RANGE_M = 5;
 
 export type DirectionContext = Pick<EventContext, 'headingDeg' | 'format'>;
 
 /** Returns the route's direction at `progressM`, without looking past the next turn. */
 export function getRouteBearingDeg(state: GuidanceState): number {
   const step = getWalkedStep(state);
-  const offsetM = Math.min(
-    state.progressM,
-    step.offsetM + step.distanceM - STEP_BEARING_RANGE_M
+  if (step.index === 0 && state.progressM < DEPARTURE_RANGE_M)
+    return step.bearingDeg;
+  const lastOffsetM =
+    step.offsetM + Math.max(0, step.distanceM - BEARING_SPAN_M);
+  return getBearingAtOffsetDeg(
+    getRouteGeometry(state.route),
+    Math.min(state.progressM, lastOffsetM)
   );
-  return offsetM - step.offsetM < STEP_BEARING_RANGE_M
-    ? step.bearingDeg
-    : getBearingAtOffsetDeg(getRouteGeometry(state.route), offsetM);
 }
 
 /** Examples: "at 2 o'clock", or "to the northeast" when `headingDeg` is null. */
@@ -51,8 +53,10 @@ export function formatOrientation(
 ): string {
   const { headingDeg, format } = context;
   const bearingDeg = getRouteBearingDeg(state);
+  // A crossing at the start of the step is announced separately while it is still ahead.
+  const { crossedStreetName, crossingSide, ...step } = getWalkedStep(state);
   const departureStep: Step = {
-    ...getWalkedStep(state),
+    ...step,
     index: 0,
     maneuver: 'straight',
     bearingDeg,

@@ -8,12 +8,12 @@ import {
   formatManeuverInDistance,
   formatRoadSide,
   formatSpokenDistance,
-  formatStepInstruction,
   formatStepPreview,
   formatTurnCue,
   type FormatContext,
+  type Step,
 } from '@shoreline/shared';
-import { isDestination, type Waypoint } from './waypoints';
+import { hasCrossing, isDestination, type Waypoint } from './waypoints';
 
 /** A finer spoken distance would claim more precision than GPS has. */
 const DISTANCE_INCREMENT_M = 5;
@@ -38,17 +38,23 @@ export function joinSentences(sentences: (string | null)[]): string {
   return sentences.filter(Boolean).join(' ');
 }
 
+function getCrossedStreetName(step: Step): string | null {
+  const crossesOwnStreet = step.nameRelation === 'across' || step.crossingSide;
+  return step.crossedStreetName ?? (crossesOwnStreet ? step.name : null);
+}
+
 /** Describes the feature that begins at a turn, without repeating the street that the turn names. */
 function formatTurnFeature(
   { step, feature }: Waypoint,
   format: FormatContext
 ): string | null {
   if (!feature) return null;
+  const crossedName = step && getCrossedStreetName(step);
   const isNamedByStep =
     feature.type === 'crossing' &&
     feature.crossedWayType === 'road' &&
-    step?.nameRelation === 'across' &&
-    feature.streetNames.every(name => name === step.name);
+    crossedName !== null &&
+    feature.streetNames.every(name => name === crossedName);
   if (!isNamedByStep) return formatFeatureSentence(feature, null, format);
   const unnamedCrossing = { ...feature, streetNames: [] };
   return formatFeatureDetail(unnamedCrossing, format)
@@ -85,11 +91,15 @@ export function formatApproach(
       distance,
     });
   }
+  const values = { maneuver: formatManeuver(waypoint.step, format), distance };
+  if (hasCrossing(waypoint) && !waypoint.step.crossingSide) {
+    return format.t(
+      `guidance.speech.${isAfterCrossing ? 'turnToCrossAgain' : 'turnToCross'}`,
+      values
+    );
+  }
   return isAfterCrossing
-    ? format.t('guidance.speech.turnAfterCrossing', {
-        maneuver: formatManeuver(waypoint.step, format),
-        distance,
-      })
+    ? format.t('guidance.speech.turnAfterCrossing', values)
     : formatManeuverInDistance(
         waypoint.step,
         roundPromptDistanceM(distanceM),
@@ -105,7 +115,9 @@ export function formatCue(
 ): string {
   const { step } = waypoint;
   if (!step) return formatFeatureSentence(waypoint.feature, null, format);
-  const isFeatureImplied = step.wayType === waypoint.feature?.type;
+  const isFeatureImplied =
+    step.wayType === waypoint.feature?.type ||
+    (hasCrossing(waypoint) && getCrossedStreetName(step) !== null);
   return joinSentences([
     formatTurnCue(step, format),
     isDescribed && isFeatureImplied
@@ -123,18 +135,17 @@ function formatChainedSentence(
   const { t } = format;
   if (isDestination(waypoint)) return t('guidance.speech.destination');
   if (!waypoint.step) {
-    return isDescribed
-      ? t('instructions.sentence', {
-          clause: formatFeatureTitle(waypoint.feature, format),
-        })
+    return isDescribed && hasCrossing(waypoint)
+      ? t('guidance.speech.nextCrossing')
       : formatFeatureSentence(waypoint.feature, null, format);
   }
-  const formatStep =
-    waypoint.step.wayType === 'crossing'
-      ? formatStepInstruction
-      : formatManeuver;
+  const { step } = waypoint;
+  const action = formatManeuver(step, format);
+  const name = step.crossingSide ? null : getCrossedStreetName(step);
+  const clause =
+    name === null ? action : t('instructions.step.across', { action, name });
   return joinSentences([
-    t('instructions.sentence', { clause: formatStep(waypoint.step, format) }),
+    t('instructions.sentence', { clause }),
     isDescribed ? null : formatTurnFeature(waypoint, format),
   ]);
 }
@@ -142,16 +153,20 @@ function formatChainedSentence(
 /** Examples: "Then turn right.", "Then, after 20 meters, stairs: going up." */
 export function formatChained(
   waypoint: Waypoint,
-  gapM: number,
+  previous: Waypoint,
   isDescribed: boolean,
   format: FormatContext
 ): string {
   const text = formatChainedSentence(waypoint, isDescribed, format);
   const sentence = text.charAt(0).toLowerCase() + text.slice(1);
-  return gapM <= CLOSE_GAP_M
-    ? format.t('guidance.speech.then', { sentence })
-    : format.t('guidance.speech.thenAfter', {
-        sentence,
-        distance: formatPromptDistance(gapM, format),
-      });
+  const gapM = waypoint.offsetM - previous.endOffsetM;
+  if (gapM > CLOSE_GAP_M) {
+    const distance = formatPromptDistance(gapM, format);
+    return format.t('guidance.speech.thenAfter', { sentence, distance });
+  }
+  const isTurnAtFarCurb = hasCrossing(previous) && waypoint.step !== null;
+  return format.t(
+    `guidance.speech.${isTurnAtFarCurb ? 'thenOnceAcross' : 'then'}`,
+    { sentence }
+  );
 }

@@ -56,7 +56,7 @@ function handleResume(update: Update): void {
   state.needsOrientation = true;
   state.lastFix = null;
   state.gps = createGpsHealth(nowMs);
-  state.deviationStartedAtMs = null;
+  state.deviation = null;
   state.rerouteFailure = null;
   state.restateAtMs = nowMs + RESTATE_DELAY_MS.interrupted;
   emitText(update, format.t('guidance.speech.resumed'));

@@ -1,7 +1,7 @@
-// A histogram filter over the distance along the route. GPS error changes
-// slowly, so the likely offsets are those that keep the error vector (fix minus
-// route point) near its previous value. Unlike a nearest-point projection, the
-// estimate does not cut corners or jump to a parallel part of the route.
+// A histogram filter over the distance and speed along the route. GPS error
+// changes slowly, so the likely offsets are those that keep the error vector
+// (fix minus route point) near its previous value. Unlike a nearest-point
+// projection, the estimate neither cuts corners nor jumps to a parallel segment.
 
 import {
   getPointAtOffset,
@@ -9,57 +9,126 @@ import {
   type RouteGeometry,
 } from './routeGeometry';
 
-const BIN_WIDTH_M = 2;
-const MIN_BIN_PROBABILITY = 1e-5;
-/** Variance that the GPS error gains per axis in one second. */
-const ERROR_DIFFUSION_M2_PER_SEC = 1.7;
-/** Wide enough that the fixes outweigh the speed estimate when the walker stops or reverses. */
-const MOTION_DIFFUSION_M2_PER_SEC = 5;
-const SPEED_SIGMA_MPS = 0.8;
+/** Walking back, standing, and four paces. */
+const SPEED_MODES = [
+  { speedMps: -1, prior: 0.02 },
+  { speedMps: 0, prior: 0.3 },
+  { speedMps: 0.75, prior: 0.2 },
+  { speedMps: 1.1, prior: 0.27 },
+  { speedMps: 1.45, prior: 0.2 },
+  { speedMps: 2.2, prior: 0.01 },
+];
+const MEAN_MODE_DURATION_SEC = 50;
+const MOTION_DIFFUSION_M2_PER_SEC = 0.5;
+/** Uncertainty of the mean speed over a gap in the fixes. */
+const GAP_SPEED_SIGMA_MPS = 0.45;
+const MOTION_SIGMA_COUNT = 2;
+/** Lower bound of the variance that the GPS error gains per axis. It also covers cutting a corner. */
+const MIN_ERROR_DIFFUSION_M2_PER_SEC = 0.8;
+const MAX_ERROR_TIME_CONSTANT_SEC = 60;
+const MIN_BIN_PROBABILITY = 1e-6;
 
+/** A bin is 1 m wide. */
 export interface OffsetBin {
   offsetM: number;
-  probability: number;
+  /** The joint probability of this offset and each of SPEED_MODES. */
+  probabilities: number[];
 }
 
-export interface Observation {
+interface Observation {
   previousPoint: PlanePoint;
   point: PlanePoint;
   elapsedSec: number;
-  expectedAdvanceM: number;
   /** Standard deviation of the GPS error per axis. */
   errorSigmaM: number;
   minOffsetM: number;
   maxOffsetM: number;
 }
 
-/** Returns, for each bin, its expected next offset and GPS error. */
-function predictBins(
-  bins: OffsetBin[],
-  geometry: RouteGeometry,
-  observation: Observation,
-  errorCorrelation: number
-) {
-  const { previousPoint, expectedAdvanceM } = observation;
-  return bins.map(({ offsetM, probability }) => {
-    const routePoint = getPointAtOffset(geometry, offsetM);
+export function createOffsetBins(offsetM: number): OffsetBin[] {
+  return [
+    {
+      offsetM: Math.round(offsetM),
+      probabilities: SPEED_MODES.map(mode => mode.prior),
+    },
+  ];
+}
+
+function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Lists each possible advance in whole meters, with its likelihood under each speed mode. */
+function listAdvances({ elapsedSec, minOffsetM, maxOffsetM }: Observation) {
+  const sigmaM = Math.max(
+    Math.sqrt(MOTION_DIFFUSION_M2_PER_SEC * elapsedSec),
+    GAP_SPEED_SIGMA_MPS * elapsedSec
+  );
+  const meansM = SPEED_MODES.map(mode => mode.speedMps * elapsedSec);
+  const windowM = maxOffsetM - minOffsetM;
+  const minAdvanceM = Math.floor(
+    Math.max(-windowM, Math.min(...meansM) - MOTION_SIGMA_COUNT * sigmaM)
+  );
+  const maxAdvanceM = Math.ceil(
+    Math.min(windowM, Math.max(...meansM) + MOTION_SIGMA_COUNT * sigmaM)
+  );
+  return Array.from({ length: maxAdvanceM - minAdvanceM + 1 }, (_, index) => {
+    const advanceM = minAdvanceM + index;
     return {
-      probability,
-      offsetM: offsetM + expectedAdvanceM,
-      errorEastM: errorCorrelation * (previousPoint.eastM - routePoint.eastM),
-      errorNorthM:
-        errorCorrelation * (previousPoint.northM - routePoint.northM),
+      advanceM,
+      likelihoods: meansM.map(meanM =>
+        Math.exp(-(((advanceM - meanM) / sigmaM) ** 2) / 2)
+      ),
     };
   });
 }
 
+/** Returns the likelihood of a move between two route points when the GPS error is a first-order Gauss-Markov process. */
+function createErrorModel({
+  previousPoint,
+  point,
+  elapsedSec,
+  errorSigmaM,
+}: Observation) {
+  const timeConstantSec = Math.min(
+    MAX_ERROR_TIME_CONSTANT_SEC,
+    (2 * errorSigmaM ** 2) / MIN_ERROR_DIFFUSION_M2_PER_SEC
+  );
+  const correlation = Math.exp(-elapsedSec / timeConstantSec);
+  const varianceM2 = errorSigmaM ** 2 * (1 - correlation ** 2);
+  return (from: PlanePoint, to: PlanePoint): number => {
+    const eastM =
+      point.eastM - to.eastM - correlation * (previousPoint.eastM - from.eastM);
+    const northM =
+      point.northM -
+      to.northM -
+      correlation * (previousPoint.northM - from.northM);
+    return Math.exp(-(eastM * eastM + northM * northM) / (2 * varianceM2));
+  };
+}
+
+function mixSpeedModes(
+  { probabilities }: OffsetBin,
+  changeProbability: number
+): number[] {
+  const changedProbability = changeProbability * sumValues(probabilities);
+  return SPEED_MODES.map(
+    ({ prior }, index) =>
+      (1 - changeProbability) * probabilities[index] +
+      changedProbability * prior
+  );
+}
+
+/** Drops negligible bins and scales the others to a total of 1. */
 function normalizeBins(bins: OffsetBin[]): OffsetBin[] {
-  const total = bins.reduce((sum, bin) => sum + bin.probability, 0);
+  const weights = bins.map(bin => sumValues(bin.probabilities));
+  const minWeight = MIN_BIN_PROBABILITY * sumValues(weights);
+  const total = sumValues(weights.filter(weight => weight > minWeight));
   return bins
-    .filter(bin => bin.probability > total * MIN_BIN_PROBABILITY)
-    .map(({ offsetM, probability }) => ({
+    .filter((_bin, index) => weights[index] > minWeight)
+    .map(({ offsetM, probabilities }) => ({
       offsetM,
-      probability: probability / total,
+      probabilities: probabilities.map(probability => probability / total),
     }));
 }
 
@@ -69,53 +138,53 @@ export function updateOffsetBins(
   geometry: RouteGeometry,
   observation: Observation
 ): OffsetBin[] {
-  const { point, elapsedSec, errorSigmaM, minOffsetM, maxOffsetM } =
-    observation;
-  // The error is modeled as a first-order Gauss-Markov process.
-  const timeConstantSec = (2 * errorSigmaM ** 2) / ERROR_DIFFUSION_M2_PER_SEC;
-  const errorCorrelation = Math.exp(-elapsedSec / timeConstantSec);
-  const errorVarianceM2 = errorSigmaM ** 2 * (1 - errorCorrelation ** 2);
-  const motionVarianceM2 = Math.max(
-    MOTION_DIFFUSION_M2_PER_SEC * elapsedSec,
-    (SPEED_SIGMA_MPS * elapsedSec) ** 2
-  );
-  const predictions = predictBins(
-    bins,
-    geometry,
-    observation,
-    errorCorrelation
-  );
-
+  const firstOffsetM = Math.ceil(observation.minOffsetM);
   const posterior: OffsetBin[] = [];
   for (
-    let offsetM = minOffsetM;
-    offsetM <= maxOffsetM;
-    offsetM += BIN_WIDTH_M
+    let offsetM = firstOffsetM;
+    offsetM <= observation.maxOffsetM;
+    offsetM++
   ) {
-    const routePoint = getPointAtOffset(geometry, offsetM);
-    let probability = 0;
-    for (const prediction of predictions) {
-      const eastM = point.eastM - routePoint.eastM - prediction.errorEastM;
-      const northM = point.northM - routePoint.northM - prediction.errorNorthM;
-      const alongM = offsetM - prediction.offsetM;
-      const chiSquared =
-        (eastM * eastM + northM * northM) / errorVarianceM2 +
-        (alongM * alongM) / motionVarianceM2;
-      probability += prediction.probability * Math.exp(-chiSquared / 2);
+    posterior.push({ offsetM, probabilities: SPEED_MODES.map(() => 0) });
+  }
+  const routePoints = posterior.map(bin =>
+    getPointAtOffset(geometry, bin.offsetM)
+  );
+  const advances = listAdvances(observation);
+  const getErrorLikelihood = createErrorModel(observation);
+  const changeProbability =
+    1 - Math.exp(-observation.elapsedSec / MEAN_MODE_DURATION_SEC);
+
+  for (const bin of bins) {
+    const fromPoint = getPointAtOffset(geometry, bin.offsetM);
+    const priors = mixSpeedModes(bin, changeProbability);
+    for (const { advanceM, likelihoods } of advances) {
+      const binIndex = bin.offsetM + advanceM - firstOffsetM;
+      if (binIndex < 0 || binIndex >= posterior.length) continue;
+      const errorLikelihood = getErrorLikelihood(
+        fromPoint,
+        routePoints[binIndex]
+      );
+      const { probabilities } = posterior[binIndex];
+      for (let modeIndex = 0; modeIndex < priors.length; modeIndex++) {
+        probabilities[modeIndex] +=
+          priors[modeIndex] * likelihoods[modeIndex] * errorLikelihood;
+      }
     }
-    posterior.push({ offsetM, probability });
   }
   return normalizeBins(posterior);
 }
 
-/** Returns the median of `bins`, interpolated within its bin. */
-export function getMedianOffsetM(bins: OffsetBin[]): number {
-  let remainingProbability = 0.5;
-  let index = 0;
-  while (bins[index].probability < remainingProbability) {
-    remainingProbability -= bins[index].probability;
-    index += 1;
+export function getMeanMotion(bins: OffsetBin[]): {
+  offsetM: number;
+  speedMps: number;
+} {
+  const mean = { offsetM: 0, speedMps: 0 };
+  for (const { offsetM, probabilities } of bins) {
+    probabilities.forEach((probability, modeIndex) => {
+      mean.offsetM += probability * offsetM;
+      mean.speedMps += probability * SPEED_MODES[modeIndex].speedMps;
+    });
   }
-  const { offsetM, probability } = bins[index];
-  return offsetM + (remainingProbability / probability - 0.5) * BIN_WIDTH_M;
+  return mean;
 }

@@ -1,8 +1,11 @@
 // Matches fixes to the route within a bounded window, rejects jumps, and extrapolates over lag and gaps.
 
 import type { LocationFix } from '../location/types';
+
+import { updateErrorEstimate, type ErrorEstimate } from './errorEstimate';
 import {
-  getMedianOffsetM,
+  createOffsetBins,
+  getMeanMotion,
   updateOffsetBins,
   type OffsetBin,
 } from './offsetFilter';
@@ -15,21 +18,16 @@ import {
   type RouteGeometry,
 } from './routeGeometry';
 
-export const OFF_ROUTE_DISTANCE_M = 25;
-
 /** The window extends this far on each side of the last match, plus the distance that could be walked since. */
 const WINDOW_MARGIN_M = 36;
+const MAX_MATCH_DISTANCE_M = 35;
 const MAX_WALKING_SPEED_MPS = 2.5;
 const JUMP_TOLERANCE_M = 8;
 /** A displaced position that persists for this long is accepted. */
 const MAX_JUMP_DURATION_SEC = 7;
 const MAX_EXTRAPOLATION_SEC = 20;
-const MAX_EXTRAPOLATION_SPEED_MPS = 1.7;
+
 const MAX_STANDING_SPEED_MPS = 0.3;
-const SPEED_TIME_CONSTANT_SEC = 10;
-const ERROR_TIME_CONSTANT_SEC = 120;
-const INITIAL_ERROR_SIGMA_M = 5;
-const MIN_ERROR_SIGMA_M = 2.5;
 
 export interface Track {
   /** Distance along the route at the last matched fix. Negative before the start. */
@@ -38,11 +36,10 @@ export interface Track {
   /** The last matched fix. Null before the first. */
   point: PlanePoint | null;
   timestampMs: number;
-  /** Smoothed speed along the route. Negative toward the start. */
+  /** Speed along the route. Negative toward the start. */
   speedMps: number;
   isStanding: boolean;
-  /** GPS error per axis, measured as the distance from the route. The reported accuracy is unreliable downtown. */
-  errorSigmaM: number;
+  error: ErrorEstimate;
 }
 
 export interface MatchResult {
@@ -53,10 +50,7 @@ export interface MatchResult {
   projection: Projection;
 }
 
-export function createTrack(
-  nowMs: number,
-  errorSigmaM = INITIAL_ERROR_SIGMA_M
-): Track {
+export function createTrack(nowMs: number, error: ErrorEstimate): Track {
   return {
     offsetM: 0,
     bins: [],
@@ -64,30 +58,8 @@ export function createTrack(
     timestampMs: nowMs,
     speedMps: 0,
     isStanding: false,
-    errorSigmaM,
+    error,
   };
-}
-
-function smoothValue(
-  average: number,
-  sample: number,
-  elapsedSec: number,
-  timeConstantSec: number
-): number {
-  return sample + (average - sample) * Math.exp(-elapsedSec / timeConstantSec);
-}
-
-function estimateErrorSigmaM(
-  { errorSigmaM }: Track,
-  { distanceM }: Projection
-): number {
-  const varianceM2 = smoothValue(
-    errorSigmaM ** 2,
-    distanceM ** 2,
-    1,
-    ERROR_TIME_CONSTANT_SEC
-  );
-  return Math.max(MIN_ERROR_SIGMA_M, Math.sqrt(varianceM2));
 }
 
 /** `fix.timestampMs` must be later than that of the previous fix. */
@@ -110,7 +82,7 @@ export function matchFix(
     geometry.lengthM + WINDOW_MARGIN_M
   );
   const projection = projectOntoRoute(geometry, point, minOffsetM, maxOffsetM);
-  if (projection.distanceM > OFF_ROUTE_DISTANCE_M)
+  if (projection.distanceM > MAX_MATCH_DISTANCE_M)
     return { outcome: 'distant', track, projection };
 
   const isJump =
@@ -118,44 +90,30 @@ export function matchFix(
   if (isJump && elapsedSec < MAX_JUMP_DURATION_SEC)
     return { outcome: 'jump', track, projection };
 
-  const bins =
+  const posterior =
     track.point === null || isJump
       ? []
       : updateOffsetBins(track.bins, geometry, {
           previousPoint: track.point,
           point,
           elapsedSec,
-          expectedAdvanceM:
-            track.speedMps * Math.min(elapsedSec, MAX_EXTRAPOLATION_SEC),
-          errorSigmaM: track.errorSigmaM,
+          errorSigmaM: track.error.sigmaM,
           minOffsetM,
           maxOffsetM,
         });
+  const isMatched = posterior.length > 0;
+  const bins = isMatched ? posterior : createOffsetBins(projection.offsetM);
   const nextTrack: Track = {
-    ...track,
+    ...getMeanMotion(bins),
+    bins,
     point,
     timestampMs: fix.timestampMs,
     isStanding: fix.speedMps !== null && fix.speedMps < MAX_STANDING_SPEED_MPS,
-    errorSigmaM: estimateErrorSigmaM(track, projection),
+    error: updateErrorEstimate(track.error, projection.distanceM),
   };
-  if (bins.length === 0) {
-    const { offsetM } = projection;
-    return {
-      outcome: 'relocated',
-      track: { ...nextTrack, offsetM, bins: [{ offsetM, probability: 1 }] },
-      projection,
-    };
-  }
-  const offsetM = getMedianOffsetM(bins);
-  const speedMps = smoothValue(
-    track.speedMps,
-    (offsetM - track.offsetM) / elapsedSec,
-    elapsedSec,
-    SPEED_TIME_CONSTANT_SEC
-  );
   return {
-    outcome: 'matched',
-    track: { ...nextTrack, offsetM, bins, speedMps },
+    outcome: isMatched ? 'matched' : 'relocated',
+    track: nextTrack,
     projection,
   };
 }
@@ -171,8 +129,6 @@ export function estimateProgressM(
     0,
     MAX_EXTRAPOLATION_SEC
   );
-  const speedMps = track.isStanding
-    ? 0
-    : clampValue(track.speedMps, 0, MAX_EXTRAPOLATION_SPEED_MPS);
+  const speedMps = track.isStanding ? 0 : Math.max(0, track.speedMps);
   return clampValue(track.offsetM + speedMps * ageSec, 0, lengthM);
 }

@@ -2,8 +2,7 @@
 
 import type { FormatContext } from '@shoreline/shared';
 import { CLOSE_GAP_M, formatChained, joinSentences } from './formatWaypoints';
-import type { Prompt } from './speechEffects';
-import type { PromptStage } from './types';
+import type { Prompt, PromptStage } from './types';
 import type { Waypoint } from './waypoints';
 
 /** After a shorter gap, a separate preview would end too late. */
@@ -80,7 +79,7 @@ export function createChainedPrompt(
   const sentences = chainedIndexes.map(index =>
     formatChained(
       waypoints[index],
-      getGapBeforeM(waypoints, index),
+      waypoints[index - 1],
       index < describedCount,
       format
     )

@@ -7,6 +7,7 @@ import { createChainedPrompt, isRightAfterTurn } from './promptChain';
 import { emitPrompt, INSTRUCTION_KEY_PREFIX } from './speechEffects';
 import type { PromptStage, PromptState, RouteState, Update } from './types';
 import {
+  findWaypointIndex,
   getWaypoints,
   hasCrossing,
   isDestination,
@@ -19,8 +20,9 @@ const APPROACH_DISTANCE_M = 11;
 const CUE_DISTANCE_M = 2.5;
 /** A preview nearer than this would run into the 10 m prompt, so it replaces that prompt. */
 const MIN_PREVIEW_DISTANCE_M = 16;
-/** A cue this far past its turn could be taken for the next corner. */
-const MAX_CUE_OVERSHOOT_M = 10;
+/** A cue for a turn that is certainly behind the walker could be taken for the next corner. */
+const MIN_STALE_DISTANCE_M = 10;
+const STALE_SIGMA_COUNT = 2;
 const PROMPT_TTL_MS = 8000;
 
 const VIBRATION_BY_MANEUVER: Partial<Record<Maneuver, VibrationPattern>> = {
@@ -38,16 +40,13 @@ export function createPromptState({
   route,
   progressM,
 }: RoutePosition): PromptState {
-  const waypointIndex = getWaypoints(route).findIndex(
-    waypoint =>
-      isDestination(waypoint) ||
-      (waypoint.step ? waypoint.offsetM : waypoint.endOffsetM) >= progressM
-  );
+  const waypointIndex = findWaypointIndex(route, progressM);
   return {
     waypointIndex,
     hasSpokenApproach: false,
     describedCount: waypointIndex,
     lastIntersectionOffsetM: progressM,
+    lastNameChangeOffsetM: progressM,
     lastPromptOffsetM: progressM,
   };
 }
@@ -142,36 +141,51 @@ function speakStage(update: Update, stage: PromptStage): void {
     { waypoints, waypointIndex, stage, describedCount },
     format
   );
-  emitPrompt(update, prompt, {
-    priority: 'alert',
-    key: `${INSTRUCTION_KEY_PREFIX}${waypointIndex}`,
-    ttlMs: PROMPT_TTL_MS,
-  });
+  emitPrompt(
+    update,
+    { ...prompt, stage },
+    {
+      priority: 'alert',
+      key: `${INSTRUCTION_KEY_PREFIX}${waypointIndex}`,
+      ttlMs: PROMPT_TTL_MS,
+    }
+  );
   recordPrompt(state, prompt.waypointIndexes);
 
   const { step } = waypoints[waypointIndex];
-  const pattern = step && VIBRATION_BY_MANEUVER[step.maneuver];
+  const pattern =
+    step && (step.crossingSide ?? VIBRATION_BY_MANEUVER[step.maneuver]);
   if (stage === 'cue' && pattern) effects.push({ type: 'vibrate', pattern });
 }
 
-/** Moves to the next waypoint when the current one is at or before `offsetM`. Returns true when it moved. */
-function passWaypoint(state: RouteState, offsetM: number): boolean {
-  const { waypointIndex } = state.prompts;
-  const waypoint = getWaypoints(state.route)[waypointIndex];
-  if (isDestination(waypoint) || waypoint.offsetM > offsetM) return false;
-  state.prompts = {
-    ...state.prompts,
-    waypointIndex: waypointIndex + 1,
-    hasSpokenApproach: false,
-  };
-  return true;
+function isWaypointBefore(
+  { route, prompts }: RouteState,
+  offsetM: number
+): boolean {
+  const waypoint = getWaypoints(route)[prompts.waypointIndex];
+  return !isDestination(waypoint) && waypoint.offsetM <= offsetM;
+}
+
+function advanceWaypoint(state: RouteState): void {
+  const waypointIndex = state.prompts.waypointIndex + 1;
+  state.prompts = { ...state.prompts, waypointIndex, hasSpokenApproach: false };
+}
+
+function skipStaleWaypoints(state: RouteState): void {
+  const staleDistanceM = Math.max(
+    MIN_STALE_DISTANCE_M,
+    STALE_SIGMA_COUNT * state.track.error.sigmaM
+  );
+  while (isWaypointBefore(state, state.progressM - staleDistanceM))
+    advanceWaypoint(state);
 }
 
 /** Speaks at most one prompt. */
 export function speakDuePrompt(update: Update): void {
   const { state } = update;
-  while (passWaypoint(state, state.progressM - MAX_CUE_OVERSHOOT_M));
+  skipStaleWaypoints(state);
   const stage = getDueStage(state);
   if (stage) speakStage(update, stage);
-  passWaypoint(state, state.progressM + CUE_DISTANCE_M);
+  if (isWaypointBefore(state, state.progressM + CUE_DISTANCE_M))
+    advanceWaypoint(state);
 }

@@ -2,7 +2,7 @@
 
 import type { WalkingRoute } from '@shoreline/shared';
 import { getWalkTotals } from './arrival';
-import { requestReroute } from './deviation';
+import { requestReroute } from './offRoute';
 import { emitText } from './speechEffects';
 import { speakStatement } from './statements';
 import { getAssumedSide, getOppositeSide } from './streetSide';
@@ -20,7 +20,7 @@ export function isAwaitingReroute(
 export function applyNewRoute(update: Update, route: WalkingRoute): void {
   const { state, nowMs, format } = update;
   state.previousTotals = getWalkTotals(state);
-  Object.assign(state, createRouteState(route, nowMs, state.track.errorSigmaM));
+  Object.assign(state, createRouteState(route, nowMs, state.track.error));
   beginRoute(update, state.lastFix, format.t('guidance.speech.newRoute'));
 }
 

@@ -10,7 +10,7 @@ import {
 import { memoizeByRoute } from './memoizeByRoute';
 
 /** A bearing is measured over this length, which smooths short polyline segments. */
-const BEARING_SPAN_M = 5;
+export const BEARING_SPAN_M = 5;
 const SCALE_SAMPLE_DEG = 0.001;
 
 export interface PlanePoint {

@@ -1,15 +1,9 @@
 import type { SpeechRequest } from '../speech/types';
-import type { Update } from './types';
+import type { Prompt, Update } from './types';
 
 export const GUIDANCE_KEY_PREFIX = 'guidance:';
 /** An utterance with this key prefix is restated after an interruption. */
 export const INSTRUCTION_KEY_PREFIX = `${GUIDANCE_KEY_PREFIX}instruction:`;
-
-/** Text to speak, with the waypoints that it mentions. */
-export interface Prompt {
-  text: string;
-  waypointIndexes: number[];
-}
 
 export type SpeechOptions = Omit<SpeechRequest, 'text'>;
 
@@ -30,13 +24,13 @@ export const GPS_NOTICE_OPTIONS: SpeechOptions = {
 
 export function emitPrompt(
   { effects }: Update,
-  { text, waypointIndexes }: Prompt,
+  { text, ...subject }: Prompt,
   options: SpeechOptions
 ): void {
   effects.push({
     type: 'speak',
     request: { text, ...options },
-    waypointIndexes,
+    ...subject,
   });
 }
 

@@ -21,14 +21,23 @@ import {
 import { getNoticeType } from './notice';
 import { createChainedPrompt } from './promptChain';
 import { createPromptState, recordPrompt } from './prompts';
-import { emitPrompt, STATEMENT_OPTIONS, type Prompt } from './speechEffects';
+import {
+  emitPrompt,
+  emitText,
+  GPS_NOTICE_OPTIONS,
+  STATEMENT_OPTIONS,
+} from './speechEffects';
 import { STEP_ADVANCE_DISTANCE_M } from './stepAdvance';
-import type { GuidanceState, Update } from './types';
+import { formatAssumedSide } from './streetSide';
+import type { GuidanceState, Prompt, Update } from './types';
 import { findCurrentWaypointIndex, getRemainingWalk } from './upcoming';
 import { getWaypoints, isDestination } from './waypoints';
 
 /** While the walker is away from the route, its distance and direction are restated at this interval. */
 const DIRECTION_INTERVAL_MS = 20_000;
+const GPS_LOSS_PREVIEW_DISTANCE_M = 80;
+/** A statement includes the direction to walk until the walker has gone this far in it. */
+const ORIENTATION_HOLD_DISTANCE_M = 10;
 
 function describeWaypoint(
   { route, progressM }: GuidanceState,
@@ -89,21 +98,34 @@ function formatException(
   return type && formatVectorToRoute(state, context);
 }
 
+function formatDeparture(
+  state: GuidanceState,
+  context: DirectionContext
+): string {
+  return joinSentences([
+    formatOrientation(state, context),
+    formatAssumedSide(state, context.format),
+  ]);
+}
+
 export function createStatement(
   state: GuidanceState,
   context: DirectionContext
 ): Prompt {
+  const { format } = context;
+  const isGpsLost = state.gps.quality === 'lost' && state.status !== 'paused';
+  const gpsNotice = isGpsLost ? format.t('guidance.speech.gps.lost') : null;
   const exception = formatException(state, context);
-  const prompt = exception
-    ? { text: exception, waypointIndexes: [] }
-    : describeWayAhead(state, context.format);
-  if (state.gps.quality !== 'lost' || state.status === 'paused') return prompt;
+  if (exception)
+    return { text: joinSentences([gpsNotice, exception]), waypointIndexes: [] };
+
+  const hasSetOff =
+    state.progressM - state.orientedAtOffsetM > ORIENTATION_HOLD_DISTANCE_M;
+  const orientation = hasSetOff ? null : formatDeparture(state, context);
+  const { text, waypointIndexes } = describeWayAhead(state, format);
   return {
-    ...prompt,
-    text: joinSentences([
-      context.format.t('guidance.speech.gps.lost'),
-      prompt.text,
-    ]),
+    text: joinSentences([gpsNotice, orientation, text]),
+    waypointIndexes,
   };
 }
 
@@ -137,13 +159,34 @@ export function speakStatement(
   state.restateAtMs = isAwayFromRoute ? nowMs + DIRECTION_INTERVAL_MS : null;
 }
 
-/** Speaks `sentences` and the next waypoint, and restarts the prompts from the current progress. */
-export function restartPrompts(
+/** No prompt follows until GPS returns, so a nearby waypoint that is not yet described is described here. */
+export function announceGpsLoss(update: Update): void {
+  const { state, effects, format } = update;
+  const { waypointIndex, describedCount } = state.prompts;
+  const distanceM =
+    getWaypoints(state.route)[waypointIndex].offsetM - state.progressM;
+  const needsPreview =
+    getNoticeType(state) === null &&
+    waypointIndex >= describedCount &&
+    distanceM <= GPS_LOSS_PREVIEW_DISTANCE_M;
+  effects.push({ type: 'vibrate', pattern: 'warning' });
+  emitText(update, format.t('guidance.speech.gps.lost'), GPS_NOTICE_OPTIONS);
+  if (needsPreview)
+    emitPrompt(
+      update,
+      describeWaypoint(state, waypointIndex, format),
+      STATEMENT_OPTIONS
+    );
+}
+
+/** Speaks the direction to walk and the next waypoint, and restarts the prompts from the current progress. */
+export function speakOrientation(
   update: Update,
-  sentences: (string | null)[]
+  introduction: string | null
 ): void {
   const { state, format } = update;
   state.needsOrientation = false;
+  state.orientedAtOffsetM = state.progressM;
   state.prompts = createPromptState(state);
   const { text, waypointIndexes } = describeWaypoint(
     state,
@@ -152,20 +195,11 @@ export function restartPrompts(
   );
   emitPrompt(
     update,
-    { text: joinSentences([...sentences, text]), waypointIndexes },
+    {
+      text: joinSentences([introduction, formatDeparture(state, update), text]),
+      waypointIndexes,
+    },
     STATEMENT_OPTIONS
   );
   recordPrompt(state, waypointIndexes);
-}
-
-export function speakOrientation(
-  update: Update,
-  introduction: string | null,
-  sideNotice: string | null = null
-): void {
-  restartPrompts(update, [
-    introduction,
-    formatOrientation(update.state, update),
-    sideNotice,
-  ]);
 }

@@ -6,8 +6,11 @@ import {
   type StreetSide,
 } from '@shoreline/shared';
 import { getRouteBearingDeg } from './formatOrientation';
+import { getNoticeType } from './notice';
 import { getWalkedStep } from './stepAdvance';
 import type { GuidanceState } from './types';
+
+const OTHER_SIDE_OFFER_DISTANCE_M = 50;
 
 /** Returns the side that the route assumes at `progressM`, or null when it is not beside a named street. */
 export function getAssumedSide(state: GuidanceState): StreetSide | null {
@@ -23,6 +26,18 @@ export function getAssumedSide(state: GuidanceState): StreetSide | null {
   };
 }
 
+/** The side is in doubt only where the route begins. After that, the route's own crossings determine it. */
+export function isOtherSideOffered(state: GuidanceState): boolean {
+  const isNearStart =
+    getWalkedStep(state).index === 0 &&
+    state.progressM <= OTHER_SIDE_OFFER_DISTANCE_M;
+  return (
+    isNearStart &&
+    getNoticeType(state) === null &&
+    getAssumedSide(state) !== null
+  );
+}
+
 export function getOppositeSide(side: StreetSide): StreetSide {
   return {
     ...side,
@@ -35,7 +50,7 @@ export function formatAssumedSide(
   { t, verbosity }: FormatContext
 ): string | null {
   const { roadSide } = getWalkedStep(state);
-  if (!roadSide || !getAssumedSide(state)) return null;
+  if (!roadSide || !isOtherSideOffered(state)) return null;
   const assumption = t(`guidance.speech.assumedSide.${roadSide}`);
   const offersCorrection = state.lastReroute === null && verbosity !== 'brief';
   return offersCorrection

@@ -1,11 +1,13 @@
 // Applies fixes and ticks to the state.
 
-import type { WalkingRoute } from '@shoreline/shared';
+import { getTurnAngleDeg, type WalkingRoute } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
 import { completeWalk, hasArrived } from './arrival';
 import { speakContextPrompts } from './contextPrompts';
-import { checkDeviation } from './deviation';
+import { isBeyondLimit, updateDeviation } from './deviation';
+import { INITIAL_ERROR_ESTIMATE } from './errorEstimate';
 import { checkFixTimeout, recordFixAccuracy } from './gpsHealth';
+import { checkOffRoute, getDeviationLimitM } from './offRoute';
 import {
   createTrack,
   estimateProgressM,
@@ -13,29 +15,38 @@ import {
   type MatchResult,
 } from './progress';
 import { createPromptState, speakDuePrompt } from './prompts';
-import { getRouteGeometry } from './routeGeometry';
+import { getBearingAtOffsetDeg, getRouteGeometry } from './routeGeometry';
 import { emitText, GPS_NOTICE_OPTIONS } from './speechEffects';
-import { restartPrompts, speakOrientation, speakStatement } from './statements';
+import {
+  announceGpsLoss,
+  speakOrientation,
+  speakStatement,
+} from './statements';
 import { advanceStepIndex, getWalkedStep } from './stepAdvance';
-import { formatAssumedSide } from './streetSide';
+
 import {
   createTravelDirection,
   updateTravelDirection,
 } from './travelDirection';
 import type { GuidanceState, RouteState, Update } from './types';
 
-/** Below the off-route distance, so that the status does not oscillate at the boundary. */
-const JOIN_DISTANCE_M = 15;
+/** From farther away, guidance first leads to the start of the route. */
+const MAX_START_DISTANCE_M = 15;
+const JOIN_DISTANCE_M = 8;
+/** Walking this far beside the route also joins it, since GPS error can exceed JOIN_DISTANCE_M. */
+const JOIN_ADVANCE_M = 8;
 /** A less accurate fix comes from a cell tower or Wi-Fi, and cannot place a walker on a street. */
 const MAX_USABLE_ACCURACY_M = 60;
 const MAX_FIX_AGE_MS = 20_000;
+/** When one fix moves the estimate back by this distance, the prompts after it are spoken again. */
+const MIN_REWIND_DISTANCE_M = 12;
 
 export function createRouteState(
   route: WalkingRoute,
   nowMs: number,
-  errorSigmaM?: number
+  error = INITIAL_ERROR_ESTIMATE
 ): RouteState {
-  const track = createTrack(nowMs, errorSigmaM);
+  const track = createTrack(nowMs, error);
   return {
     route,
     status: 'guiding',
@@ -45,10 +56,11 @@ export function createRouteState(
     nearestOffsetM: 0,
     direction: createTravelDirection(track),
     prompts: createPromptState({ route, progressM: 0 }),
-    deviationStartedAtMs: null,
+    deviation: null,
     rerouteFailure: null,
     reportedSide: null,
     needsOrientation: false,
+    orientedAtOffsetM: 0,
     restateAtMs: null,
   };
 }
@@ -63,7 +75,7 @@ function updatePosition(
 ): MatchResult {
   const geometry = getRouteGeometry(state.route);
   const match = matchFix(state.track, geometry, fix);
-  const hasMovedBack = match.track.offsetM < state.track.offsetM;
+  const previousProgressM = state.progressM;
   state.lastFix = fix;
   state.track = match.track;
   state.nearestOffsetM = match.projection.offsetM;
@@ -72,8 +84,10 @@ function updatePosition(
   state.progressM = estimateProgressM(match.track, geometry, nowMs);
   if (match.outcome === 'relocated') {
     state.direction = createTravelDirection(match.track);
-    state.stepIndex = 0;
-    if (hasMovedBack) state.prompts = createPromptState(state);
+  }
+  if (previousProgressM - state.progressM >= MIN_REWIND_DISTANCE_M) {
+    state.stepIndex = getWalkedStep(state).index;
+    state.prompts = createPromptState(state);
   }
   state.stepIndex = advanceStepIndex(state, state.stepIndex, fix);
   return match;
@@ -85,16 +99,16 @@ export function beginRoute(
   fix: LocationFix | null,
   introduction: string | null
 ): void {
-  const { state, format } = update;
+  const { state } = update;
   const match =
     fix && fix.accuracyM <= MAX_USABLE_ACCURACY_M
       ? updatePosition(update, fix)
       : null;
-  if (match && match.projection.distanceM > JOIN_DISTANCE_M) {
+  if (match && match.projection.distanceM > MAX_START_DISTANCE_M) {
     state.status = 'joining';
     speakStatement(update, introduction);
   } else {
-    speakOrientation(update, introduction, formatAssumedSide(state, format));
+    speakOrientation(update, introduction);
   }
 }
 
@@ -108,29 +122,33 @@ function isAwayFromRoute({ status, lastReroute }: GuidanceState): boolean {
 
 function joinRoute(update: Update): void {
   const { state, format } = update;
-  const previousStatus = state.status;
+  const introduction = format.t(
+    `guidance.speech.${state.status === 'joining' ? 'nearRoute' : 'backOnRoute'}`
+  );
   state.status = 'guiding';
   state.rerouteFailure = null;
   state.direction = createTravelDirection(state.track);
   state.stepIndex = getWalkedStep(state).index;
-  if (previousStatus === 'joining') {
-    speakOrientation(
-      update,
-      format.t('guidance.speech.nearRoute'),
-      formatAssumedSide(state, format)
-    );
-  } else {
-    speakOrientation(
-      update,
-      state.needsOrientation ? null : format.t('guidance.speech.backOnRoute')
-    );
-  }
+  speakOrientation(update, state.needsOrientation ? null : introduction);
 }
 
-function checkTravelDirection(update: Update): void {
+function checkTravelDirection(
+  update: Update,
+  { courseDeg }: LocationFix
+): void {
   const { state, effects } = update;
   const wasWrongWay = state.direction.isWrongWay;
-  state.direction = updateTravelDirection(state.direction, state.track);
+  const bearingDeg = getBearingAtOffsetDeg(
+    getRouteGeometry(state.route),
+    state.track.offsetM
+  );
+  const courseAngleDeg =
+    courseDeg === null ? null : getTurnAngleDeg(bearingDeg, courseDeg);
+  state.direction = updateTravelDirection(
+    state.direction,
+    state.track,
+    courseAngleDeg
+  );
   if (state.direction.isWrongWay === wasWrongWay) return;
   if (wasWrongWay) {
     joinRoute(update);
@@ -143,7 +161,7 @@ function checkTravelDirection(update: Update): void {
 function isFollowingRoute(state: GuidanceState): boolean {
   return (
     state.status === 'guiding' &&
-    state.deviationStartedAtMs === null &&
+    !isBeyondLimit(state.deviation) &&
     !state.direction.isWrongWay &&
     !state.needsOrientation
   );
@@ -161,15 +179,29 @@ function announceProgress(update: Update): void {
 
 function applyFix(update: Update, fix: LocationFix): void {
   const { state } = update;
+  const wasDeviating = isBeyondLimit(state.deviation);
   const match = updatePosition(update, fix);
-  checkDeviation(update, fix, match.projection.distanceM);
-  if (!isOnRoute(match)) return;
+  const excessM = match.projection.distanceM - getDeviationLimitM(state);
+  state.deviation = updateDeviation(
+    state.deviation,
+    excessM,
+    state.track.error.sigmaM,
+    update.nowMs
+  );
+  checkOffRoute(update);
+  if (!isOnRoute(match) || isBeyondLimit(state.deviation)) return;
   if (isAwayFromRoute(state)) {
-    if (match.projection.distanceM <= JOIN_DISTANCE_M) joinRoute(update);
+    if (wasDeviating) state.direction = createTravelDirection(state.track);
+    const advanceM = state.track.offsetM - state.direction.farthestOffsetM;
+    if (
+      match.projection.distanceM <= JOIN_DISTANCE_M ||
+      advanceM >= JOIN_ADVANCE_M
+    )
+      joinRoute(update);
   } else if (state.needsOrientation) {
     joinRoute(update);
   } else if (state.status === 'guiding') {
-    checkTravelDirection(update);
+    checkTravelDirection(update, fix);
   }
 }
 
@@ -180,22 +212,20 @@ export function handleFix(update: Update, fix: LocationFix): void {
   if (isOutOfOrder || nowMs - fix.timestampMs > MAX_FIX_AGE_MS) return;
 
   const previousQuality = state.gps.quality;
-  const wasFollowingRoute = isFollowingRoute(state);
+
   state.gps = recordFixAccuracy(state.gps, fix.accuracyM, nowMs);
   if (fix.accuracyM <= MAX_USABLE_ACCURACY_M) applyFix(update, fix);
 
   const { quality } = state.gps;
   if (quality !== previousQuality) {
     const notice = format.t(`guidance.speech.gps.${quality}`);
-    if (quality === 'good' && wasFollowingRoute && isFollowingRoute(state))
-      restartPrompts(update, [notice]);
-    else emitText(update, notice, GPS_NOTICE_OPTIONS);
+    emitText(update, notice, GPS_NOTICE_OPTIONS);
   }
   announceProgress(update);
 }
 
 export function handleTick(update: Update): void {
-  const { state, effects, nowMs } = update;
+  const { state, nowMs } = update;
   const wasLost = state.gps.quality === 'lost';
   state.gps = checkFixTimeout(state.gps, nowMs);
   if (!wasLost && isFollowingRoute(state)) {
@@ -207,10 +237,10 @@ export function handleTick(update: Update): void {
   }
 
   if (state.gps.quality !== 'lost') {
+    checkOffRoute(update);
     announceProgress(update);
   } else if (!wasLost) {
-    effects.push({ type: 'vibrate', pattern: 'warning' });
-    speakStatement(update);
+    announceGpsLoss(update);
   }
   if (
     state.status !== 'arrived' &&

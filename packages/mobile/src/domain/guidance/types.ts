@@ -8,6 +8,7 @@ import type { VibrationPattern } from '../cane/types';
 import type { LocationFix } from '../location/types';
 import type { SpeechRequest } from '../speech/types';
 import type { Transition } from '../transition';
+import type { Deviation } from './deviation';
 import type { GpsHealth } from './gpsHealth';
 import type { Track } from './progress';
 import type { TravelDirection } from './travelDirection';
@@ -18,6 +19,14 @@ export type GuidanceStatus =
 
 export type PromptStage = 'preview' | 'approach' | 'cue';
 
+export interface Prompt {
+  text: string;
+  /** The waypoints that `text` mentions. */
+  waypointIndexes: number[];
+  /** The stage of the first waypoint, when progress triggered the prompt. */
+  stage?: PromptStage;
+}
+
 export interface PromptState {
   /** The first waypoint that has not been reached. */
   waypointIndex: number;
@@ -26,6 +35,7 @@ export interface PromptState {
   describedCount: number;
   /** Intersections up to this offset are announced or skipped. */
   lastIntersectionOffsetM: number;
+  lastNameChangeOffsetM: number;
   lastPromptOffsetM: number;
 }
 
@@ -56,12 +66,14 @@ export interface RouteState {
   nearestOffsetM: number;
   direction: TravelDirection;
   prompts: PromptState;
-  deviationStartedAtMs: number | null;
+  deviation: Deviation | null;
   rerouteFailure: RerouteFailure | null;
   /** A side of the street that the user reported and that `route` does not reflect. */
   reportedSide: StreetSide | null;
   /** True from a resume until the next fix on the route. */
   needsOrientation: boolean;
+  /** Where the direction to walk was last spoken. */
+  orientedAtOffsetM: number;
   /** When to state the current instruction again. */
   restateAtMs: number | null;
 }
@@ -109,8 +121,7 @@ export interface RerouteRequest {
 }
 
 export type GuidanceEffect =
-  /** `waypointIndexes` lists the waypoints that the text mentions. */
-  | { type: 'speak'; request: SpeechRequest; waypointIndexes: number[] }
+  | ({ type: 'speak'; request: SpeechRequest } & Omit<Prompt, 'text'>)
   /** Withdraws all queued and current guidance speech. */
   | { type: 'cancelSpeech' }
   | { type: 'vibrate'; pattern: VibrationPattern }

@@ -6,40 +6,41 @@ import {
   type Step,
   type Verbosity,
 } from '@shoreline/shared';
-import { getRouteGeometry } from './routeGeometry';
+import { clampValue, getRouteGeometry } from './routeGeometry';
 import type { RouteState } from './types';
 import {
+  findWaypointIndex,
   getFeatureEndOffsetM,
   getRouteFeatures,
-  getWaypoints,
-  isDestination,
+  isStraightOn,
 } from './waypoints';
 
 /** A turn stays current this far past its point, because the estimate can be ahead of the walker. */
 const TURN_HOLD_DISTANCE_M = 5;
 
-export function findCurrentWaypointIndex({
-  route,
+/** An orientation gives the direction onward, so it supersedes a turn that is just behind. */
+function getPassedOffsetM({
   progressM,
+  orientedAtOffsetM,
 }: RouteState): number {
-  return getWaypoints(route).findIndex(
-    waypoint =>
-      isDestination(waypoint) ||
-      progressM <
-        (waypoint.step ? waypoint.offsetM : waypoint.endOffsetM) +
-          TURN_HOLD_DISTANCE_M
+  return clampValue(
+    orientedAtOffsetM,
+    progressM - TURN_HOLD_DISTANCE_M,
+    progressM
   );
 }
 
+export function findCurrentWaypointIndex(state: RouteState): number {
+  return findWaypointIndex(state.route, getPassedOffsetM(state));
+}
+
 /** Returns the step whose maneuver is to be carried out next. */
-export function getUpcomingStep({
-  route: { steps },
-  progressM,
-}: RouteState): Step {
+export function getUpcomingStep(state: RouteState): Step {
+  const { steps } = state.route;
+  const passedOffsetM = getPassedOffsetM(state);
   return (
-    steps.find(
-      step => step.index > 0 && progressM < step.offsetM + TURN_HOLD_DISTANCE_M
-    ) ?? steps[steps.length - 1]
+    steps.find(step => !isStraightOn(step) && step.offsetM >= passedOffsetM) ??
+    steps[steps.length - 1]
   );
 }
 

@@ -18,6 +18,11 @@ export function getFeatureEndOffsetM(feature: Feature): number {
   return feature.offsetM + (feature.type === 'crossing' ? feature.lengthM : 0);
 }
 
+/** Returns true for a step that asks nothing of the walker: the departure, or a change of name. */
+export function isStraightOn(step: Step): boolean {
+  return step.maneuver === 'straight' && !step.crossingSide;
+}
+
 function createStepWaypoints(step: Step): Waypoint[] {
   const featureWaypoints = step.features
     .filter(feature => feature.type !== 'intersection')
@@ -27,7 +32,7 @@ function createStepWaypoints(step: Step): Waypoint[] {
       step: null,
       feature,
     }));
-  if (step.index === 0 && step.maneuver !== 'arrive') return featureWaypoints;
+  if (isStraightOn(step)) return featureWaypoints;
 
   const { offsetM } = step;
   const [first, ...remaining] = featureWaypoints;
@@ -54,4 +59,16 @@ export function isDestination({ step }: Waypoint): boolean {
 
 export function hasCrossing(waypoint: Waypoint | undefined): boolean {
   return waypoint?.feature?.type === 'crossing';
+}
+
+/** Returns the index of the first waypoint that is not behind `offsetM`. A crossing extends to its far curb. */
+export function findWaypointIndex(
+  route: WalkingRoute,
+  offsetM: number
+): number {
+  return getWaypoints(route).findIndex(
+    waypoint =>
+      isDestination(waypoint) ||
+      (waypoint.step ? waypoint.offsetM : waypoint.endOffsetM) >= offsetM
+  );
 }

@@ -1,6 +1,6 @@
 // Runs the guidance state machine and executes its effects.
 
-import type { RoutesResponse, WalkingRoute } from '@shoreline/shared';
+import type { RouteRequest, WalkingRoute } from '@shoreline/shared';
 import { reduceGuidance } from '../../domain/guidance/guidanceMachine';
 import { GUIDANCE_KEY_PREFIX } from '../../domain/guidance/speechEffects';
 import type {
@@ -8,7 +8,9 @@ import type {
   GuidanceInput,
   RerouteRequest,
 } from '../../domain/guidance/types';
+import type { HttpClient } from '../../services/httpClient';
 import { getErrorCode } from '../../services/RequestError';
+import { fetchRoutes } from '../../services/routes';
 import { playVibrationCue } from '../cane/thunks';
 import { selectIsJourneyActive } from '../journey/slice';
 import { selectAccountSettings } from '../settings/slice';
@@ -17,38 +19,37 @@ import type { AppThunk } from '../types';
 import { selectDirectionContext } from './selectors';
 import { guidanceArrived, guidanceChanged, selectGuidance } from './slice';
 
+async function fetchRerouteResult(
+  http: HttpClient,
+  request: RouteRequest,
+  requestedAtMs: number
+): Promise<GuidanceInput> {
+  try {
+    const [route] = await fetchRoutes(http, request);
+    return { type: 'rerouteSucceeded', requestedAtMs, route };
+  } catch (error) {
+    const failure =
+      getErrorCode(error) === 'offline' ? 'offline' : 'unavailable';
+    return { type: 'rerouteFailed', requestedAtMs, failure };
+  }
+}
+
 function loadReroute(
   { requestedAtMs, origin, originSide }: RerouteRequest,
   { destination, destPlaceId, profile }: WalkingRoute
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { flushStorage, http }) => {
-    const response = await http
-      .post<RoutesResponse>('/routes', {
-        origin,
-        originSide: originSide ?? undefined,
-        destination,
-        destPlaceId: destPlaceId ?? undefined,
-        profile,
-        preferences: selectAccountSettings(getState()).routePreferences,
-      })
-      .then(
-        ({
-          data: {
-            routes: [route],
-          },
-        }): GuidanceInput => ({
-          type: 'rerouteSucceeded',
-          requestedAtMs,
-          route,
-        }),
-        (error): GuidanceInput => ({
-          type: 'rerouteFailed',
-          requestedAtMs,
-          failure:
-            getErrorCode(error) === 'offline' ? 'offline' : 'unavailable',
-        })
-      );
-    dispatch(sendGuidanceEvent(response));
+    const request: RouteRequest = {
+      origin,
+      originSide: originSide ?? undefined,
+      destination,
+      destPlaceId: destPlaceId ?? undefined,
+      profile,
+      preferences: selectAccountSettings(getState()).routePreferences,
+    };
+    dispatch(
+      sendGuidanceEvent(await fetchRerouteResult(http, request, requestedAtMs))
+    );
     await flushStorage();
   };
 }

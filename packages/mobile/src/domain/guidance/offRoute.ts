@@ -1,0 +1,61 @@
+// Announces a departure from the route and requests re-routes.
+
+import { toCoordinates } from '@shoreline/shared';
+import type { LocationFix } from '../location/types';
+import { isOffRoute, OFF_ROUTE_DISTANCE_M } from './deviation';
+import { getPlaneDistanceM, getRouteGeometry } from './routeGeometry';
+import { emitText } from './speechEffects';
+import { getAssumedSide } from './streetSide';
+import type { GuidanceState, RerouteReason, Update } from './types';
+
+const MIN_REROUTE_INTERVAL_MS = 15_000;
+
+/** While joining, the limit includes the distance from the route's origin to the mapped path. */
+export function getDeviationLimitM({ status, route }: GuidanceState): number {
+  if (status !== 'joining') return OFF_ROUTE_DISTANCE_M;
+  const { points, toPlanePoint } = getRouteGeometry(route);
+  return (
+    OFF_ROUTE_DISTANCE_M +
+    getPlaneDistanceM(toPlanePoint(route.origin), points[0])
+  );
+}
+
+export function requestReroute(
+  { state, effects, nowMs }: Update,
+  reason: RerouteReason,
+  fix: LocationFix
+): void {
+  state.status = 'rerouting';
+  state.lastReroute = { requestedAtMs: nowMs, reason };
+  effects.push({
+    type: 'requestReroute',
+    requestedAtMs: nowMs,
+    origin: toCoordinates(fix),
+    originSide: state.reportedSide ?? getAssumedSide(state),
+  });
+}
+
+function announceOffRoute(update: Update): void {
+  const { state, effects, format } = update;
+  state.status = 'offRoute';
+  state.restateAtMs = null;
+  effects.push(
+    { type: 'cancelSpeech' },
+    { type: 'vibrate', pattern: 'warning' }
+  );
+  emitText(update, format.t('guidance.speech.offRoute'));
+}
+
+export function checkOffRoute(update: Update): void {
+  const { state, nowMs } = update;
+  const fix = state.lastFix;
+  if (!fix || !isOffRoute(state.deviation, nowMs)) return;
+
+  if (state.status === 'guiding' || state.status === 'joining')
+    announceOffRoute(update);
+  const isThrottled =
+    state.lastReroute !== null &&
+    nowMs - state.lastReroute.requestedAtMs < MIN_REROUTE_INTERVAL_MS;
+  if (state.status === 'offRoute' && !isThrottled)
+    requestReroute(update, 'offRoute', fix);
+}
