@@ -43,6 +43,16 @@ export const landmarkSchema = z.enum([
 ]);
 export type Landmark = z.infer<typeof landmarkSchema>;
 
+const wayDescriptionSchema = z.object({
+  wayType: z.enum(['sidewalk', 'road', 'path', 'crossing', 'stairs']),
+  name: z.string().nullable(),
+  /** How the walked way relates to `name`: along a street, across it, through a park, or toward a landmark. */
+  nameRelation: z.enum(['along', 'across', 'through', 'toward']),
+  /** The walker's side that the road is on. Null when the map does not say. */
+  roadSide: sideSchema.nullable(),
+});
+export type WayDescription = z.infer<typeof wayDescriptionSchema>;
+
 /** A maneuver at `lat`/`lon` and the walk after it. The first step is `straight` and the last is `arrive`. */
 export const stepSchema = coordinatesSchema.extend({
   index: z.int(),
@@ -55,15 +65,14 @@ export const stepSchema = coordinatesSchema.extend({
   distanceM: z.int(),
   /** Direction of travel after the maneuver, clockwise from true north. */
   bearingDeg: z.number(),
-  wayType: z.enum(['sidewalk', 'road', 'path', 'crossing', 'stairs']),
-  name: z.string().nullable(),
-  /** How the walked way relates to `name`: along a street, across it, through a park, or toward a landmark. */
-  nameRelation: z.enum(['along', 'across', 'through', 'toward']),
-  /** The walker's side that the road is on after the maneuver. Null when the map does not say. */
-  roadSide: sideSchema.nullable(),
+  ...wayDescriptionSchema.shape,
+  /** Later points of the step where the way is renamed or leaves the road, with no maneuver. */
+  wayChanges: z
+    .array(wayDescriptionSchema.extend({ offsetM: z.number() }))
+    .optional(),
   /** The street whose corner is at the step point, if any. */
   cornerStreetName: z.string().nullable(),
-  /** Absent on the first and last steps. */
+  /** Present on a turn or a change of side. */
   landmark: landmarkSchema.optional(),
   /** Positive is to the right. Absent on the first and last steps. */
   turnAngleDeg: z.int().optional(),
@@ -75,6 +84,14 @@ export const stepSchema = coordinatesSchema.extend({
   features: z.array(featureSchema),
 });
 export type Step = z.infer<typeof stepSchema>;
+
+/** Returns the way that `step` follows at `offsetM` along the route. */
+export function getWayAtOffset(step: Step, offsetM: number): WayDescription {
+  const passedChanges = step.wayChanges?.filter(
+    change => change.offsetM <= offsetM
+  );
+  return passedChanges?.pop() ?? step;
+}
 
 /** The entrance, or else the destination point, relative to the end of the polyline. */
 export const arrivalSchema = coordinatesSchema.extend({

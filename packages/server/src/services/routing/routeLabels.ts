@@ -2,27 +2,35 @@
 
 import {
   SIGNAL_CONTROLS,
+  type Feature,
   type RouteLabel,
   type WalkingRoute,
 } from '@shoreline/shared';
 
-/** Each tier outweighs any realistic number of crossings in the tiers below it. */
+/** One major road with no signal outweighs any realistic number of other crossings. */
 const DIFFICULTY = {
-  unsignalizedMajor: 1_000_000,
-  unsignalizedMinor: 1000,
+  unsignalizedMajor: 1000,
+  unsignalizedMinor: 8,
+  nearSignal: 8,
   silentSignal: 2,
   accessibleSignal: 1,
 };
 
+function getFeatureDifficulty(feature: Feature): number {
+  if (feature.type !== 'crossing') return 0;
+  if (feature.control === 'signal') return DIFFICULTY.silentSignal;
+  if (SIGNAL_CONTROLS.includes(feature.control))
+    return DIFFICULTY.accessibleSignal;
+  if (feature.isNearSignal) return DIFFICULTY.nearSignal;
+  return feature.isMajorRoad
+    ? DIFFICULTY.unsignalizedMajor
+    : DIFFICULTY.unsignalizedMinor;
+}
+
 function getCrossingDifficulty({ steps }: WalkingRoute): number {
   let difficulty = 0;
-  for (const feature of steps.flatMap(step => step.features)) {
-    if (feature.type !== 'crossing') continue;
-    if (feature.control === 'signal') difficulty += DIFFICULTY.silentSignal;
-    else if (SIGNAL_CONTROLS.includes(feature.control))
-      difficulty += DIFFICULTY.accessibleSignal;
-    else if (feature.isMajorRoad) difficulty += DIFFICULTY.unsignalizedMajor;
-    else difficulty += DIFFICULTY.unsignalizedMinor;
+  for (const { features } of steps) {
+    for (const feature of features) difficulty += getFeatureDifficulty(feature);
   }
   return difficulty;
 }

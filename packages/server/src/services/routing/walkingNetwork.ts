@@ -1,7 +1,12 @@
 import { findBlocks, findComponents, type Blocks } from './graph/edgeGroups';
 import type { StreetGraph } from './graph/streetGraph';
+import {
+  computePotentials,
+  selectAnchors,
+  type Potential,
+} from './search/anchors';
 import { createArcs, type Arcs } from './search/arcs';
-import { computeAnchorCosts, type AnchorCosts } from './search/heuristic';
+
 import { PathFinder } from './search/PathFinder';
 
 /** Everything that a process keeps in memory to route within one region. */
@@ -10,7 +15,7 @@ export interface WalkingNetwork extends Blocks {
   arcs: Arcs;
   componentByEdge: Int32Array;
   pathFinder: PathFinder;
-  anchorCosts: AnchorCosts;
+  potentials: Potential[];
 }
 
 export function createWalkingNetwork(graph: StreetGraph): WalkingNetwork {
@@ -18,6 +23,8 @@ export function createWalkingNetwork(graph: StreetGraph): WalkingNetwork {
   const blocks = findBlocks(graph);
   const componentByEdge = findComponents(graph);
   const pathFinder = new PathFinder(arcs, blocks.blockByEdge);
-  const anchorCosts = computeAnchorCosts(arcs, pathFinder, componentByEdge);
-  return { ...blocks, graph, arcs, componentByEdge, pathFinder, anchorCosts };
+  const potentials = selectAnchors(arcs, componentByEdge).flatMap(anchor =>
+    computePotentials(arcs, pathFinder, anchor)
+  );
+  return { ...blocks, graph, arcs, componentByEdge, pathFinder, potentials };
 }

@@ -57,8 +57,9 @@ function isNextStage(
   }
   const isDividedRoad =
     previous.way.name === crossing.way.name &&
-    previous.way.road?.isOneWay &&
-    crossing.way.road?.isOneWay;
+    [previous, crossing].every(
+      ({ way, attributes }) => way.road?.isOneWay || attributes?.hasIsland
+    );
   return (
     isDividedRoad ||
     path.edges.some(

@@ -103,13 +103,10 @@ export function describeRoute(
   const path = createWalkedPath(network, arcPath);
   const crossings = findCrossings(path);
   const intersections = findIntersections(network, path);
-  const features = createFeatures(path, crossings, intersections);
+  const surroundings = { path, crossings, intersections };
   const stepPoints = findStepPoints(path, crossings, destination.name);
-  const steps = createSteps(
-    { path, crossings, intersections },
-    stepPoints,
-    features
-  );
+  const features = createFeatures(surroundings, stepPoints);
+  const steps = createSteps(surroundings, stepPoints, features);
   const arrival = createArrival(steps[steps.length - 1], arcPath.target);
   writeRouteText(steps, arrival);
 

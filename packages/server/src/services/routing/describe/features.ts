@@ -4,6 +4,8 @@ import { createCrossingFeatures } from './crossingFeatures';
 import type { Crossing } from './findCrossings';
 import { groupConsecutive } from './groupConsecutive';
 import type { Intersection } from './intersections';
+import type { Surroundings } from './landmarks';
+import type { StepPoint } from './stepPoints';
 import {
   getPathPosition,
   getSpanLengthM,
@@ -12,7 +14,7 @@ import {
 } from './walkedPath';
 
 const MAX_LANDING_LENGTH_M = 4;
-/** One intersection or elevator can be mapped as several nodes within this distance. */
+/** One intersection can be mapped as several nodes within this distance. */
 const SAME_FEATURE_DISTANCE_M = 25;
 
 function getIncline({ way, arm }: WalkedEdge): StairsFeature['incline'] {
@@ -79,28 +81,35 @@ function createEntranceFeatures(path: WalkedPath): Feature[] {
   return features;
 }
 
-/** A crossing of the cross street already announces its intersection. */
-function isAnnouncedByCrossing(
+/** Crossing the cross street, or turning onto it, already announces its intersection. */
+function isAlreadyAnnounced(
   { offsetM, crossStreetNames }: Intersection,
-  crossings: Crossing[]
+  crossings: Crossing[],
+  stepPoints: StepPoint[]
 ): boolean {
-  return crossings.some(
-    ({ way, startOffsetM }) =>
-      Math.abs(startOffsetM - offsetM) <= SAME_FEATURE_DISTANCE_M &&
-      crossStreetNames.some(name => name === way.name)
+  return (
+    crossings.some(
+      ({ way, startOffsetM }) =>
+        Math.abs(startOffsetM - offsetM) <= SAME_FEATURE_DISTANCE_M &&
+        crossStreetNames.some(name => name === way.name)
+    ) ||
+    stepPoints.some(
+      stepPoint =>
+        Math.abs(stepPoint.offsetM - offsetM) <= SAME_FEATURE_DISTANCE_M &&
+        crossStreetNames.every(name => name === stepPoint.way.name)
+    )
   );
 }
 
 function createIntersectionFeatures(
-  path: WalkedPath,
-  intersections: Intersection[],
-  crossings: Crossing[]
+  { path, intersections, crossings }: Surroundings,
+  stepPoints: StepPoint[]
 ): Feature[] {
   const passedIntersections = intersections.filter(
     intersection =>
       Math.round(intersection.offsetM) > 0 &&
       Math.round(path.lengthM - intersection.offsetM) > 0 &&
-      !isAnnouncedByCrossing(intersection, crossings)
+      !isAlreadyAnnounced(intersection, crossings, stepPoints)
   );
   return groupConsecutive(
     passedIntersections,
@@ -121,13 +130,13 @@ function createIntersectionFeatures(
 
 /** Returns the features in walking order, with empty notes. */
 export function createFeatures(
-  path: WalkedPath,
-  crossings: Crossing[],
-  intersections: Intersection[]
+  surroundings: Surroundings,
+  stepPoints: StepPoint[]
 ): Feature[] {
+  const { path, crossings } = surroundings;
   return [
     ...createCrossingFeatures(path, crossings),
-    ...createIntersectionFeatures(path, intersections, crossings),
+    ...createIntersectionFeatures(surroundings, stepPoints),
     ...createEntranceFeatures(path),
     ...createStairsFeatures(path),
     ...createElevatorFeatures(path),

@@ -29,10 +29,13 @@ const MAX_HALF_CROSSING_LENGTH_M = 15;
 const MAX_ALONGSIDE_ANGLE_DEG = 35;
 const MIN_TURN_ACROSS_ROAD_DEG = 45;
 const CORNER_SETBACK_M = 8;
+export const MIN_U_TURN_DEG = 150;
 
 /** The span runs from the near curb to the far curb. */
 export interface Crossing extends Span {
   way: WayAttributes;
+  wayBearingDeg: number;
+  nodeOffsetM: number;
   attributes: CrossingAttributes | undefined;
   isNearSignal: boolean;
   /** Present when the walker changes sides without a turn in the polyline: the side to cross toward. */
@@ -59,6 +62,8 @@ function createCrossing(
   const nodeAttributes = graph.attributesByNode.get(node);
   return {
     way,
+    wayBearingDeg: graph.bearingDegByArm[crossedArm],
+    nodeOffsetM: offsetM,
     attributes: nodeAttributes?.crossing,
     isNearSignal: nodeAttributes?.isNearSignal ?? false,
     startOffsetM: offsetM - getCurbDistanceM(graph, incoming, way),
@@ -91,41 +96,68 @@ function findCrossedArms(
   return { isClockwise, roadArms: isClockwise ? clockwiseArms : otherArms };
 }
 
-function findRoadCrossings(graph: StreetGraph, visit: NodeVisit): Crossing[] {
+interface ArmCrossing {
+  arm: number;
+  isClockwise: boolean;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/**
+ * A road ahead is crossed before any turn at the node. A road beside the walker is
+ * crossed after a turn toward it or, when the polyline has no such turn, as a change of side.
+ */
+function placeRoadCrossing(
+  graph: StreetGraph,
+  visit: NodeVisit,
+  { arm, isClockwise, isFirst, isLast }: ArmCrossing
+): Crossing {
   const { incoming, outgoing, offsetM } = visit;
+  const crossing = createCrossing(graph, visit, arm);
+  const approachDeg = graph.bearingDegByArm[getOppositeArm(incoming.arm)] + 180;
+  const isAlongside =
+    incoming.way.kind !== 'crossing' &&
+    getAxisAngleDeg(approachDeg, crossing.wayBearingDeg) <
+      MAX_ALONGSIDE_ANGLE_DEG;
+  if (!isAlongside) return crossing;
+
+  const turnDeg = getTurnAngleDeg(
+    approachDeg,
+    graph.bearingDegByArm[outgoing.arm]
+  );
+  const isReversal = Math.abs(turnDeg) >= MIN_U_TURN_DEG;
+  const isTurn = !isReversal && Math.abs(turnDeg) >= MIN_TURN_ACROSS_ROAD_DEG;
+  const isAhead =
+    Math.abs(getTurnAngleDeg(approachDeg, crossing.wayBearingDeg)) < 90;
+  const side = isClockwise === isAhead ? 'right' : 'left';
+  if (isTurn && isLast && getTurnSide(turnDeg) === side) {
+    return moveCrossing(crossing, offsetM);
+  }
+  // The walker keeps the same curb and crosses a road that forks off at a shallow angle.
+  if (
+    incoming.roadSide === outgoing.roadSide &&
+    isFirst &&
+    isLast &&
+    !isReversal
+  )
+    return crossing;
+
+  const isAtNode = isFirst && isLast && !isTurn;
+  const setbackM = isAtNode ? 0 : CORNER_SETBACK_M;
+  const startOffsetM = offsetM + (isAhead ? setbackM : -setbackM);
+  return { ...moveCrossing(crossing, startOffsetM), crossingSide: side };
+}
+
+function findRoadCrossings(graph: StreetGraph, visit: NodeVisit): Crossing[] {
   const { isClockwise, roadArms } = findCrossedArms(graph, visit);
-  const { bearingDegByArm } = graph;
-  const approachDeg = bearingDegByArm[getOppositeArm(incoming.arm)] + 180;
-  const turnDeg = getTurnAngleDeg(approachDeg, bearingDegByArm[outgoing.arm]);
-  const isReversal = outgoing.arm === getOppositeArm(incoming.arm);
-
-  return roadArms.map(({ arm }, index) => {
-    const crossing = createCrossing(graph, visit, arm);
-    const isAlongside =
-      incoming.way.kind !== 'crossing' &&
-      getAxisAngleDeg(approachDeg, bearingDegByArm[arm]) <
-        MAX_ALONGSIDE_ANGLE_DEG;
-    if (!isAlongside) return crossing;
-
-    const isAhead =
-      Math.abs(getTurnAngleDeg(approachDeg, bearingDegByArm[arm])) < 90;
-    const side = isClockwise === isAhead ? 'right' : 'left';
-    const turnsAcrossRoad =
-      !isReversal &&
-      index === roadArms.length - 1 &&
-      getTurnSide(turnDeg) === side &&
-      Math.abs(turnDeg) >= MIN_TURN_ACROSS_ROAD_DEG;
-    if (turnsAcrossRoad) return moveCrossing(crossing, offsetM);
-    if (!incoming.way.road && !outgoing.way.road) return crossing;
-
-    // At a junction, the change of side is at the corner before or after the node.
-    const isAtNode =
-      isReversal ||
-      (roadArms.length === 1 && Math.abs(turnDeg) < MAX_ALONGSIDE_ANGLE_DEG);
-    const setbackM = isAtNode ? 0 : CORNER_SETBACK_M;
-    const startOffsetM = offsetM + (isAhead ? setbackM : -setbackM);
-    return { ...moveCrossing(crossing, startOffsetM), crossingSide: side };
-  });
+  return roadArms.map(({ arm }, index) =>
+    placeRoadCrossing(graph, visit, {
+      arm,
+      isClockwise,
+      isFirst: index === 0,
+      isLast: index === roadArms.length - 1,
+    })
+  );
 }
 
 /** Tracks and service roads have no sectors. They are crossed when they leave the node on both sides of the path. */
@@ -151,7 +183,9 @@ function findVisitCrossings(graph: StreetGraph, visit: NodeVisit): Crossing[] {
     getArmWay(graph, arm)
   );
   if (!ways.some(isTrafficWay)) return [];
-  const crossings = findRoadCrossings(graph, visit);
+  const crossings = ways.some(way => way.road)
+    ? findRoadCrossings(graph, visit)
+    : [];
 
   const serviceArm =
     crossings.length === 0 &&

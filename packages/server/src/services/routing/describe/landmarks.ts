@@ -1,6 +1,7 @@
 // Finds what a cane can detect at a step point.
 
 import { getTurnAngleDeg, type Landmark, type Step } from '@shoreline/shared';
+import { isStreet } from '../graph/wayKinds';
 import type { Crossing } from './findCrossings';
 import type { Intersection } from './intersections';
 import type { StepPoint } from './stepPoints';
@@ -59,6 +60,14 @@ function findUnderfootLandmark(
 function classifyPathJunction(path: WalkedPath, offsetM: number): Landmark {
   const branchBearingsDeg = listBranchBearings(path, offsetM);
   if (branchBearingsDeg.length === 0) return 'bend';
+  const visits = findVisitsNear(path, offsetM, LANDMARK_RADIUS_M);
+  if (
+    visits.some(
+      ({ incoming, outgoing }) =>
+        isStreet(incoming.way) && isStreet(outgoing.way)
+    )
+  )
+    return 'corner';
   const approachDeg = getPathBearingDeg(
     path,
     offsetM - APPROACH_LENGTH_M,

@@ -1,6 +1,6 @@
 // Chooses the points of a path that need an instruction, and names the way after each.
 
-import type { Side } from '@shoreline/shared';
+import type { Side, WayDescription } from '@shoreline/shared';
 import { getOppositeSide } from '../graph/planarGeometry';
 import type { Crossing } from './findCrossings';
 import {
@@ -8,24 +8,25 @@ import {
   findStretches,
   getOverlapM,
   type Stretch,
-  type WayDescription,
+  isSameWay,
 } from './stretches';
 import { findTurns, type Turn } from './turns';
 import type { Span, WalkedPath } from './walkedPath';
 
 /** A step is named after the way that it follows over this distance. */
 const NAMING_WINDOW_M = 50;
-/** A new name gets its own step when it lasts at least this far. */
-const MIN_RENAMED_LENGTH_M = 150;
+/** A shorter stretch is treated as part of the way around it. */
+const MIN_STRETCH_LENGTH_M = 50;
 /** A crossing is the purpose of a turn when its near curb is within this distance of the turn. */
 const MAX_CROSSING_LEAD_M = 8;
 /** A step that ends within this distance of the far curb is only a crossing. */
 const MAX_CROSSING_TAIL_M = 15;
 const SAME_POINT_DISTANCE_M = 3;
-export const MIN_U_TURN_DEG = 160;
+const MIN_REVERSAL_DEG = 120;
 
 export interface StepPoint extends Turn {
   way: WayDescription;
+  wayChanges?: Stretch[];
   crossedStreetName?: string;
   crossingSide?: Side;
 }
@@ -42,7 +43,7 @@ function listManeuvers(path: WalkedPath, crossings: Crossing[]): Maneuver[] {
     const offsetM = Math.min(path.lengthM, Math.max(0, crossing.startOffsetM));
     const uTurn = maneuvers.find(
       turn =>
-        Math.abs(turn.angleDeg) >= MIN_U_TURN_DEG &&
+        Math.abs(turn.angleDeg) >= MIN_REVERSAL_DEG &&
         Math.abs(turn.offsetM - offsetM) <= SAME_POINT_DISTANCE_M
     );
     if (uTurn) uTurn.sideChange = crossing;
@@ -68,6 +69,16 @@ function findLeadingCrossing(
   });
 }
 
+/** Returns the far curb of the last carriageway of the road. */
+function getFarCurbOffsetM(first: Crossing, crossings: Crossing[]): number {
+  const last = crossings.findLast(
+    ({ way, startOffsetM }) =>
+      way.name === first.way.name &&
+      startOffsetM <= first.endOffsetM + MAX_CROSSING_TAIL_M
+  );
+  return (last ?? first).endOffsetM;
+}
+
 function describeManeuver(
   { offsetM, angleDeg, sideChange }: Maneuver,
   span: Span,
@@ -76,7 +87,9 @@ function describeManeuver(
 ): StepPoint {
   if (sideChange?.crossingSide) {
     const { crossingSide, way } = sideChange;
-    const roadSide = getOppositeSide(crossingSide);
+    // Crossing and walking back leaves the road on the same hand.
+    const roadSide =
+      angleDeg === 0 ? getOppositeSide(crossingSide) : crossingSide;
     return {
       offsetM,
       angleDeg,
@@ -86,7 +99,9 @@ function describeManeuver(
   }
   const crossing = findLeadingCrossing(crossings, span);
   const crossedName = crossing?.way.name ?? null;
-  const startOffsetM = crossing?.endOffsetM ?? offsetM;
+  const startOffsetM = crossing
+    ? getFarCurbOffsetM(crossing, crossings)
+    : offsetM;
   const endOffsetM = Math.min(span.endOffsetM, startOffsetM + NAMING_WINDOW_M);
   const way = findDominantStretch(stretches, { startOffsetM, endOffsetM });
   if (!way || (crossing && endOffsetM - startOffsetM <= MAX_CROSSING_TAIL_M)) {
@@ -109,25 +124,32 @@ function describeManeuver(
   };
 }
 
-/** Returns a straight step wherever the way takes a new name or the road moves to the other side. */
-function findWayChanges(
-  initialWay: WayDescription,
+/** Entering a park, or having the road move to the other hand, is a step. A new street name is not. */
+function addWayChanges(
+  firstStepPoint: StepPoint,
   span: Span,
   stretches: Stretch[]
 ): StepPoint[] {
-  const stepPoints: StepPoint[] = [];
+  const stepPoints = [firstStepPoint];
   for (const stretch of stretches) {
     if (stretch.startOffsetM <= span.startOffsetM) continue;
-    if (getOverlapM(stretch, span) < MIN_RENAMED_LENGTH_M) continue;
-    const { name, roadSide } = stepPoints.at(-1)?.way ?? initialWay;
-    const isRenamed = stretch.name !== null && stretch.name !== name;
-    const isSideStale = roadSide !== null && stretch.roadSide !== roadSide;
-    if (isRenamed || isSideStale) {
+    if (getOverlapM(stretch, span) < MIN_STRETCH_LENGTH_M) continue;
+    const stepPoint = stepPoints[stepPoints.length - 1];
+    const { way, wayChanges = [] } = stepPoint;
+    if (isSameWay(stretch, wayChanges.at(-1) ?? way)) continue;
+    const entersArea =
+      stretch.nameRelation === 'through' && stretch.name !== way.name;
+    const hasRoadMoved =
+      way.roadSide !== null &&
+      stretch.roadSide === getOppositeSide(way.roadSide);
+    if (entersArea || hasRoadMoved) {
       stepPoints.push({
         offsetM: stretch.startOffsetM,
         angleDeg: 0,
         way: stretch,
       });
+    } else {
+      stepPoint.wayChanges = [...wayChanges, stretch];
     }
   }
   return stepPoints;
@@ -174,7 +196,7 @@ export function findStepPoints(
       endOffsetM: maneuvers[index + 1]?.offsetM ?? path.lengthM,
     };
     const stepPoint = describeManeuver(maneuver, span, stretches, crossings);
-    return [stepPoint, ...findWayChanges(stepPoint.way, span, stretches)];
+    return addWayChanges(stepPoint, span, stretches);
   });
   return stepPoints.map((stepPoint, index) =>
     stepPoint.way.name === null

@@ -1,17 +1,18 @@
 import type { Feature, Maneuver, Step } from '@shoreline/shared';
 import { getTurnSide } from '../graph/planarGeometry';
+import { MIN_U_TURN_DEG } from './findCrossings';
 import { findLandmark, type Surroundings } from './landmarks';
-import { MIN_U_TURN_DEG, type StepPoint } from './stepPoints';
+import type { StepPoint } from './stepPoints';
 import { getPathBearingDeg, getPathPosition } from './walkedPath';
 
 const MAX_SLIGHT_TURN_DEG = 55;
 const MIN_BEARING_LENGTH_M = 2;
 const MAX_BEARING_LENGTH_M = 15;
 
-function classifyTurn(angleDeg: number): Maneuver {
+function classifyTurn({ angleDeg, crossingSide }: StepPoint): Maneuver {
   const magnitudeDeg = Math.abs(angleDeg);
   if (magnitudeDeg === 0) return 'straight';
-  if (magnitudeDeg >= MIN_U_TURN_DEG) return 'u_turn';
+  if (crossingSide || magnitudeDeg >= MIN_U_TURN_DEG) return 'u_turn';
   const side = getTurnSide(angleDeg);
   return magnitudeDeg <= MAX_SLIGHT_TURN_DEG ? `slight_${side}` : side;
 }
@@ -35,13 +36,13 @@ function createStep(
     )
   );
   const location =
-    index > 0
+    angleDeg !== 0 || stepPoint.crossingSide
       ? findLandmark(surroundings, stepPoint, stepPoints[index - 1])
       : null;
   return {
     index,
     instruction: '',
-    maneuver: classifyTurn(angleDeg),
+    maneuver: classifyTurn(stepPoint),
     lat,
     lon,
     offsetM,
@@ -51,6 +52,12 @@ function createStep(
     name: way.name,
     nameRelation: way.nameRelation,
     roadSide: way.roadSide,
+    wayChanges: stepPoint.wayChanges?.map(
+      ({ startOffsetM, endOffsetM, ...description }) => ({
+        ...description,
+        offsetM: Math.round(startOffsetM),
+      })
+    ),
     cornerStreetName: location?.cornerStreetName ?? null,
     landmark: location?.landmark,
     turnAngleDeg: index > 0 ? Math.round(angleDeg) : undefined,

@@ -1,16 +1,11 @@
 // A stretch is a part of a path that has one name and has the road on one side.
 
-import type { Side, Step } from '@shoreline/shared';
+import type { Side, Step, WayDescription } from '@shoreline/shared';
 import { getSegmentAreaName, isForwardArm } from '../graph/edges';
 import { NO_INDEX, type WayAttributes } from '../graph/streetData';
 import { getSegmentStreetName, type StreetGraph } from '../graph/streetGraph';
 import { isDrivable, isPartOfCrossing } from '../graph/wayKinds';
 import type { Span, WalkedPath, WalkedSegment } from './walkedPath';
-
-export type WayDescription = Pick<
-  Step,
-  'wayType' | 'name' | 'nameRelation' | 'roadSide'
->;
 
 export interface Stretch extends WayDescription, Span {}
 
@@ -52,7 +47,10 @@ function describeSegment(
   };
 }
 
-function isSameWay(first: WayDescription, second: WayDescription): boolean {
+export function isSameWay(
+  first: WayDescription,
+  second: WayDescription
+): boolean {
   return first.name === second.name && first.roadSide === second.roadSide;
 }
 

@@ -3,7 +3,7 @@
 import { getTurnAngleDeg } from '@shoreline/shared';
 import simplify from 'simplify-js';
 import { getArmWay, getOppositeArm } from '../graph/edges';
-import { getPlanarBearingDeg } from '../graph/planarGeometry';
+import { getAxisAngleDeg, getPlanarBearingDeg } from '../graph/planarGeometry';
 import { listNodeArms } from '../graph/streetGraph';
 import type { Crossing } from './findCrossings';
 import {
@@ -18,6 +18,8 @@ import {
 const SIMPLIFY_TOLERANCE_M = 2;
 /** Two opposite bends that shift the path sideways by less than this are one straight line. */
 const MAX_JOG_OFFSET_M = 5;
+/** Centerlines that are offset by less than a road's width meet at one junction. */
+const MAX_CENTERLINE_JOG_OFFSET_M = 8;
 /** Two bends in one direction within this distance are one rounded corner. */
 const MAX_CORNER_LENGTH_M = 12;
 const MAX_CORNER_ANGLE_DEG = 135;
@@ -56,28 +58,71 @@ function findBends(path: WalkedPath): Bend[] {
   }));
 }
 
-function isOneBend(first: Bend, second: Bend): boolean {
-  if (first.angleDeg * second.angleDeg > 0) {
-    return (
-      second.offsetM - first.startOffsetM <= MAX_CORNER_LENGTH_M &&
-      Math.abs(first.angleDeg + second.angleDeg) <= MAX_CORNER_ANGLE_DEG
-    );
-  }
+function isRoundedCorner(first: Bend, second: Bend): boolean {
+  return (
+    first.angleDeg * second.angleDeg > 0 &&
+    second.offsetM - first.startOffsetM <= MAX_CORNER_LENGTH_M &&
+    Math.abs(first.angleDeg + second.angleDeg) <= MAX_CORNER_ANGLE_DEG
+  );
+}
+
+function isJog(path: WalkedPath, first: Bend, second: Bend): boolean {
   const gapM = second.offsetM - first.offsetM;
+  if (first.angleDeg * second.angleDeg > 0 || gapM > MAX_CORNER_LENGTH_M)
+    return false;
   const angleDeg = Math.min(
     Math.abs(first.angleDeg),
     Math.abs(second.angleDeg),
     90
   );
   const sidewaysM = gapM * Math.sin((angleDeg * Math.PI) / 180);
-  return gapM <= MAX_CORNER_LENGTH_M && sidewaysM < MAX_JOG_OFFSET_M;
+  const middleEdge = path.edges.find(
+    edge => edge.endOffsetM >= first.offsetM + gapM / 2
+  );
+  return (
+    sidewaysM <
+    (middleEdge?.way.road ? MAX_CENTERLINE_JOG_OFFSET_M : MAX_JOG_OFFSET_M)
+  );
 }
 
-function mergeBends(bends: Bend[]): Bend[] {
+/** Both turns of a short leg matter when the walker turns to cross a road and turns again on its far side. */
+function crossesRoadBetween(
+  path: WalkedPath,
+  crossings: Crossing[],
+  first: Bend,
+  second: Bend
+): boolean {
+  if (
+    Math.min(Math.abs(first.angleDeg), Math.abs(second.angleDeg)) < MIN_TURN_DEG
+  )
+    return false;
+  const legBearingDeg = getPathBearingDeg(
+    path,
+    first.endOffsetM,
+    second.offsetM
+  );
+  return crossings.some(
+    ({ way, wayBearingDeg, nodeOffsetM }) =>
+      way.road &&
+      nodeOffsetM >= first.endOffsetM &&
+      nodeOffsetM <= second.offsetM &&
+      getAxisAngleDeg(legBearingDeg, wayBearingDeg) >= MIN_UNBRANCHED_TURN_DEG
+  );
+}
+
+function mergeBends(
+  path: WalkedPath,
+  crossings: Crossing[],
+  bends: Bend[]
+): Bend[] {
   const mergedBends: Bend[] = [];
   for (const bend of bends) {
     const previous = mergedBends.at(-1);
-    if (previous && isOneBend(previous, bend)) {
+    if (
+      previous &&
+      (isRoundedCorner(previous, bend) || isJog(path, previous, bend)) &&
+      !crossesRoadBetween(path, crossings, previous, bend)
+    ) {
       if (Math.abs(bend.angleDeg) > Math.abs(previous.angleDeg)) {
         previous.offsetM = bend.offsetM;
       }
@@ -134,7 +179,7 @@ function needsInstruction(
 }
 
 export function findTurns(path: WalkedPath, crossings: Crossing[]): Turn[] {
-  const bends = mergeBends(findBends(path));
+  const bends = mergeBends(path, crossings, findBends(path));
   return bends.flatMap(({ offsetM, startOffsetM, endOffsetM }, index) => {
     // Simplification turns a long curve into sharp vertices, so each angle is measured again locally.
     const previousOffsetM = bends[index - 1]?.endOffsetM ?? 0;

@@ -12,6 +12,7 @@ import {
 } from './edges';
 import { getPlanarBearingDeg, type Point } from './planarGeometry';
 import { NO_INDEX, type StreetData, type WayAttributes } from './streetData';
+import { isStreet } from './wayKinds';
 
 export interface StreetGraph extends StreetData {
   edgeCount: number;
@@ -142,9 +143,10 @@ export function getSegmentStreetName(
 export function listStreetNames(graph: StreetGraph, node: number): string[] {
   const names: string[] = [];
   for (const arm of listNodeArms(graph, node)) {
-    const { kind, name } = getArmWay(graph, arm);
-    const isStreet = kind === 'road' || kind === 'pedestrian_street';
-    if (isStreet && name !== null && !names.includes(name)) names.push(name);
+    const way = getArmWay(graph, arm);
+    const { name } = way;
+    if (isStreet(way) && name !== null && !names.includes(name))
+      names.push(name);
   }
   return names;
 }

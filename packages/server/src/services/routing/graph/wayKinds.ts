@@ -23,3 +23,7 @@ export function isTrafficWay(way: WayAttributes): boolean {
 export function isPartOfCrossing({ kind }: WayAttributes): boolean {
   return kind === 'crossing' || kind === 'island';
 }
+
+export function isStreet({ kind }: WayAttributes): boolean {
+  return kind === 'road' || kind === 'pedestrian_street';
+}

@@ -7,6 +7,7 @@ import { NO_INDEX } from '../graph/streetData';
 import { getArcCostM, getTransitionCostM } from './arcCosts';
 import { listNodeArcs, type Arcs } from './arcs';
 import { BASE_WEIGHTS, type CostWeights } from './costModel';
+import { estimateCostM, getPotentialScale, type Goal } from './heuristic';
 
 const MAX_EXPANDED_ARC_COUNT = 500_000;
 
@@ -25,7 +26,10 @@ interface PathQuery<Target extends Terminal> {
   sources: Terminal[];
   targets: Target[];
   weights: CostWeights;
-  estimateRemainingCostM(arc: number): number;
+  /** Null searches in all directions. */
+  goal: Goal | null;
+  /** Multiplies the heuristic. Above 1, the search is faster and its path can cost up to this multiple of the optimum. */
+  inflationFactor: number;
   penalizedBlocks: number[];
   /** Extra cost of each meter in `penalizedBlocks`. */
   penaltyPerM: number;
@@ -40,8 +44,22 @@ export interface Path<Target extends Terminal = Terminal> {
 interface Search<Target extends Terminal = Terminal> {
   query: PathQuery<Target>;
   allowsReversal: boolean;
+  potentialScale: number;
   bestCostM: number;
   bestPath: Path<Target> | null;
+}
+
+function createSearch<Target extends Terminal>(
+  query: PathQuery<Target>,
+  allowsReversal: boolean
+): Search<Target> {
+  return {
+    query,
+    allowsReversal,
+    potentialScale: getPotentialScale(query.weights),
+    bestCostM: Infinity,
+    bestPath: null,
+  };
 }
 
 /** Reuses its buffers between searches, which is safe because a search is synchronous. */
@@ -74,12 +92,7 @@ export class PathFinder {
   findPath<Target extends Terminal>(
     query: PathQuery<Target>
   ): Path<Target> | null {
-    const search: Search<Target> = {
-      query,
-      allowsReversal: false,
-      bestCostM: Infinity,
-      bestPath: null,
-    };
+    const search = createSearch(query, false);
     this.setQueryFlags(query, 1);
     for (const source of query.sources) this.addSource(search, source);
     this.runSearch(search, MAX_EXPANDED_ARC_COUNT);
@@ -94,16 +107,12 @@ export class PathFinder {
       sources: [],
       targets: [],
       weights: BASE_WEIGHTS,
-      estimateRemainingCostM: () => 0,
+      goal: null,
+      inflationFactor: 1,
       penalizedBlocks: [],
       penaltyPerM: 0,
     };
-    const search = {
-      query,
-      allowsReversal: true,
-      bestCostM: Infinity,
-      bestPath: null,
-    };
+    const search = createSearch(query, true);
     for (const arc of listNodeArcs(this.arcs, node)) {
       this.relaxArc(search, arc, NO_INDEX, this.getPenalizedCostM(query, arc));
     }
@@ -192,7 +201,7 @@ export class PathFinder {
   }
 
   private relaxArc(
-    { query }: Search,
+    { query, potentialScale }: Search,
     arc: number,
     previousArc: number,
     costM: number
@@ -202,7 +211,12 @@ export class PathFinder {
     if (knownCostM === Infinity) this.reachedArcs[this.reachedArcCount++] = arc;
     this.costMByArc[arc] = costM;
     this.previousArcByArc[arc] = previousArc;
-    this.queue.push(arc, Math.floor(costM + query.estimateRemainingCostM(arc)));
+    const { goal, inflationFactor } = query;
+    const remainingCostM = goal
+      ? estimateCostM(this.arcs, goal, potentialScale, arc) * inflationFactor +
+        goal.connectorCostM
+      : 0;
+    this.queue.push(arc, Math.floor(costM + remainingCostM));
   }
 
   private reachTargets(

@@ -5,7 +5,7 @@ import type { RoutePreferences, RouteProfile } from '@shoreline/shared';
 import { getArmEdge } from '../graph/edges';
 import type { WalkingNetwork } from '../walkingNetwork';
 import { getCostWeights } from './costModel';
-import { createHeuristic } from './heuristic';
+import { createGoal, type Goal } from './heuristic';
 import type { Path, Terminal } from './PathFinder';
 
 export const MAX_ROUTE_COUNT = 3;
@@ -65,6 +65,7 @@ function measurePath({ arcs, blockByEdge }: WalkingNetwork, path: Path) {
 function runAttempt<Target extends Terminal>(
   network: WalkingNetwork,
   { sources, targets, preferences }: PathRequest<Target>,
+  goal: Goal,
   { profile, penaltyPerM, inflationFactor }: Attempt,
   earlierPaths: ProfiledPath[]
 ): ProfiledPath<Target> | null {
@@ -73,12 +74,8 @@ function runAttempt<Target extends Terminal>(
     sources,
     targets,
     weights,
-    estimateRemainingCostM: createHeuristic(network.arcs, network.anchorCosts, {
-      sources,
-      targets,
-      weights,
-      inflationFactor,
-    }),
+    goal,
+    inflationFactor,
     penalizedBlocks: earlierPaths.flatMap(({ lengthMByBlock }) => [
       ...lengthMByBlock.keys(),
     ]),
@@ -106,7 +103,13 @@ export function findDistinctPaths<Target extends Terminal>(
     penaltyPerM: 0,
     inflationFactor: FIRST_INFLATION_FACTOR,
   };
-  const recommended = runAttempt(network, request, firstAttempt, []);
+  const goal = createGoal(
+    network.arcs,
+    network.potentials,
+    request.sources[0],
+    request.targets
+  );
+  const recommended = runAttempt(network, request, goal, firstAttempt, []);
   if (!recommended) return [];
   const paths = [recommended];
   if (request.profile) return paths;
@@ -119,7 +122,7 @@ export function findDistinctPaths<Target extends Terminal>(
   for (const attempt of hasStairs
     ? [STAIR_FREE_ATTEMPT, ...ATTEMPTS]
     : ATTEMPTS) {
-    const candidate = runAttempt(network, request, attempt, paths);
+    const candidate = runAttempt(network, request, goal, attempt, paths);
     if (!candidate || candidate.lengthM > maxLengthM) continue;
     if (paths.every(path => areDistinct(path, candidate)))
       paths.push(candidate);

@@ -1,10 +1,9 @@
 import { getOppositeArm } from '../graph/edges';
 import type { Arcs } from './arcs';
-import { getTurnCostM, TURN_COST_M, type CostWeights } from './costModel';
+import { getTurnFraction, type CostWeights } from './costModel';
 
-/** The direction of a shorter edge, such as a curb ramp, says little about the turn that a walker makes. */
-const MIN_FULL_TURN_LENGTH_M = 5;
-const SHORT_EDGE_TURN_RATIO = 0.4;
+/** Crossing a road to walk back along it is harder to follow than its two turns. */
+const REVERSAL_TURN_COUNT = 3;
 
 export function getArcCostM(
   arcs: Arcs,
@@ -19,26 +18,19 @@ export function getArcCostM(
   );
 }
 
-function getManeuverCostM(arcs: Arcs, arc: number, nextArc: number): number {
-  const roadSide = arcs.roadSideByArc[arc];
-  const nextRoadSide = arcs.roadSideByArc[nextArc];
-  const changesSide = roadSide && nextRoadSide && roadSide !== nextRoadSide;
-  const turnCostM = getTurnCostM(
+function countTurns(arcs: Arcs, arc: number, nextArc: number): number {
+  const turnCount = getTurnFraction(
     arcs.endBearingDegByArc[arc],
     arcs.startBearingDegByArc[nextArc]
   );
+  const roadSide = arcs.roadSideByArc[arc];
+  const nextRoadSide = arcs.roadSideByArc[nextArc];
+  if (!roadSide || !nextRoadSide) return turnCount;
   // Changing sides takes one turn at a corner, and two on a straight road.
-  if (changesSide)
-    return arcs.armByArc[nextArc] === getOppositeArm(arcs.armByArc[arc])
-      ? 2 * TURN_COST_M
-      : 2 * TURN_COST_M - turnCostM;
-  const shorterLengthM = Math.min(
-    arcs.lengthMByArc[arc],
-    arcs.lengthMByArc[nextArc]
-  );
-  return shorterLengthM < MIN_FULL_TURN_LENGTH_M
-    ? turnCostM * SHORT_EDGE_TURN_RATIO
-    : turnCostM;
+  if (roadSide !== nextRoadSide) return 2 - turnCount;
+  const isReversal =
+    arcs.armByArc[nextArc] === getOppositeArm(arcs.armByArc[arc]);
+  return isReversal ? REVERSAL_TURN_COUNT : turnCount;
 }
 
 /** Returns the cost of passing through the node between `arc` and `nextArc`. */
@@ -59,6 +51,6 @@ export function getTransitionCostM(
   return (
     arcs.costMByNode[node] +
     crossingCostM * weights.crossing +
-    getManeuverCostM(arcs, arc, nextArc) * weights.turn
+    countTurns(arcs, arc, nextArc) * arcs.turnCostMByNode[node] * weights.turn
   );
 }

@@ -22,6 +22,7 @@ import {
   getNodeCostM,
   getStairsCostM,
   getTurnCostM,
+  getTurnFraction,
   getWayCostPerM,
 } from './costModel';
 import {
@@ -54,6 +55,7 @@ function allocateArcs(graph: StreetGraph) {
     xByNode: new Float32Array(nodeCount),
     yByNode: new Float32Array(nodeCount),
     costMByNode: new Float32Array(nodeCount),
+    turnCostMByNode: new Uint8Array(nodeCount),
     /** Cost of crossing every road at the node. */
     circuitCostMByNode: new Float32Array(nodeCount),
     armByArc: new Uint32Array(arcCount),
@@ -113,10 +115,9 @@ function writeArcShape(graph: StreetGraph, arcs: Arcs, arc: number): void {
   arcs.startBearingDegByArc[arc] = bearingsDeg[0];
   arcs.endBearingDegByArc[arc] = bearingsDeg[bearingsDeg.length - 1];
   for (let index = 1; index < bearingsDeg.length; index += 1) {
-    arcs.bendCostMByArc[arc] += getTurnCostM(
-      bearingsDeg[index - 1],
-      bearingsDeg[index]
-    );
+    arcs.bendCostMByArc[arc] +=
+      getTurnCostM(getArmWay(graph, arm)) *
+      getTurnFraction(bearingsDeg[index - 1], bearingsDeg[index]);
   }
 }
 
@@ -143,9 +144,11 @@ function writeNode(graph: StreetGraph, arcs: Arcs, node: number): void {
   arcs.xByNode[node] = x;
   arcs.yByNode[node] = y;
   arcs.circuitCostMByNode[node] = sumCrossingCostM(junction.roadArms);
+  const ways = junction.arms.map(arm => getArmWay(graph, arm));
+  arcs.turnCostMByNode[node] = Math.min(...ways.map(getTurnCostM));
   arcs.costMByNode[node] = getNodeCostM(
     graph.attributesByNode.get(node) ?? {},
-    junction.arms.map(arm => getArmWay(graph, arm))
+    ways
   );
   let arc = arcs.firstArcByNode[node];
   for (const arm of junction.arms) {

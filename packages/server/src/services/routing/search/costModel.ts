@@ -13,7 +13,7 @@ import type {
   WayAttributes,
   WayKind,
 } from '../graph/streetData';
-import { isRailway, isServiceRoad } from '../graph/wayKinds';
+import { isPartOfCrossing, isRailway, isServiceRoad } from '../graph/wayKinds';
 
 /** Multipliers of each kind of cost. Distance always has a weight of 1. */
 export interface CostWeights {
@@ -32,16 +32,16 @@ export const BASE_WEIGHTS: CostWeights = {
 
 const WEIGHTS_BY_PROFILE: Record<RouteProfile, CostWeights> = {
   easiest_crossings: BASE_WEIGHTS,
-  shortest: { way: 0.35, crossing: 0.15, turn: 0.15, stairs: 0.2 },
+  shortest: { way: 0.35, crossing: 0.1, turn: 0.1, stairs: 0.2 },
   no_stairs: { way: 1, crossing: 1, turn: 1, stairs: 100 },
   fewest_turns: { way: 1, crossing: 1, turn: 2, stairs: 1 },
 };
-const CROSSING_WEIGHT_WITHOUT_SIGNAL_PREFERENCE = 0.3;
+const CROSSING_WEIGHT_WITHOUT_SIGNAL_PREFERENCE = 0.1;
 
 // prettier-ignore
 const CROSSING_COST_M: Record<RoadClass, Record<CrossingControl | 'near_signal', number>> = {
-  arterial:  { audible_signal: 10, vibrating_signal: 15, signal: 30, near_signal: 70, marked: 600, unknown: 750, unmarked: 800 },
-  collector: { audible_signal: 8,  vibrating_signal: 12, signal: 25, near_signal: 55, marked: 400, unknown: 500, unmarked: 550 },
+  arterial:  { audible_signal: 10, vibrating_signal: 15, signal: 30, near_signal: 70, marked: 1400, unknown: 1800, unmarked: 1900 },
+  collector: { audible_signal: 8,  vibrating_signal: 12, signal: 25, near_signal: 55, marked: 900,  unknown: 1200, unmarked: 1300 },
   local:     { audible_signal: 4,  vibrating_signal: 6,  signal: 12, near_signal: 18, marked: 20,  unknown: 25,  unmarked: 30 },
   shared:    { audible_signal: 2,  vibrating_signal: 3,  signal: 5,  near_signal: 6,  marked: 6,   unknown: 8,   unmarked: 8 },
 };
@@ -49,8 +49,8 @@ const CROSSING_COST_M: Record<RoadClass, Record<CrossingControl | 'near_signal',
 /** Cost per meter of following one side of a road's centerline. */
 // prettier-ignore
 const ROADSIDE_COST_PER_M: Record<RoadClass, Record<SidewalkState, number>> = {
-  arterial:  { present: 0.5,  unknown: 1,    separate: 3,   absent: 6,   median: 8 },
-  collector: { present: 0.4,  unknown: 0.8,  separate: 3,   absent: 4,   median: 6 },
+  arterial:  { present: 0.8,  unknown: 1.2,  separate: 3,   absent: 6,   median: 8 },
+  collector: { present: 0.7,  unknown: 1.1,  separate: 3,   absent: 4,   median: 6 },
   local:     { present: 0.05, unknown: 0.15, separate: 1.5, absent: 1.5, median: 2 },
   shared:    { present: 0.05, unknown: 0.1,  separate: 0.5, absent: 0.3, median: 0.5 },
 };
@@ -72,18 +72,20 @@ const RESTRICTED_COST_PER_M = 0.5;
 const ROUNDABOUT_COST_PER_M = 1;
 
 const MID_BLOCK_CROSSING_COST_M = 150;
-const PROHIBITED_CROSSING_COST_M = 3000;
+const PROHIBITED_CROSSING_COST_M = 6000;
 const RAIL_CROSSING_COST_M = 60;
 const TRAM_CROSSING_COST_M = 10;
 const SERVICE_ROAD_CROSSING_COST_M = 3;
-const ELEVATOR_COST_M = 60;
+const ELEVATOR_COST_M = 120;
 const ENTRANCE_COST_M = 40;
-const DIFFICULT_BARRIER_COST_M = 200;
-const STAIRS_COST_M = 60;
+const DIFFICULT_BARRIER_COST_M = 1000;
+const STAIRS_COST_M = 150;
 /** An escalator of unmapped direction may run against the walker. */
-const UNDIRECTED_ESCALATOR_COST_M = 200;
+const UNDIRECTED_ESCALATOR_COST_M = 400;
 
-export const TURN_COST_M = 60;
+const TURN_COST_M = 135;
+/** A turn on a mapped sidewalk is at a known curb, which is easier to find. */
+const SIDEWALK_TURN_COST_M = 35;
 const MAX_FREE_TURN_DEG = 30;
 const MIN_FULL_TURN_DEG = 60;
 
@@ -127,18 +129,23 @@ export function getStairsCostM({
     : STAIRS_COST_M;
 }
 
-/** Both bearings are in [0, 360]. */
-export function getTurnCostM(
+export function getTurnCostM(way: WayAttributes): number {
+  return way.kind === 'sidewalk' || isPartOfCrossing(way)
+    ? SIDEWALK_TURN_COST_M
+    : TURN_COST_M;
+}
+
+/** Returns how much of a turn a change of direction is, from 0 to 1. Both bearings are in [0, 360]. */
+export function getTurnFraction(
   fromBearingDeg: number,
   toBearingDeg: number
 ): number {
   const angleDeg =
     180 - Math.abs(Math.abs(toBearingDeg - fromBearingDeg) - 180);
   if (angleDeg <= MAX_FREE_TURN_DEG) return 0;
-  if (angleDeg >= MIN_FULL_TURN_DEG) return TURN_COST_M;
+  if (angleDeg >= MIN_FULL_TURN_DEG) return 1;
   return (
-    (TURN_COST_M * (angleDeg - MAX_FREE_TURN_DEG)) /
-    (MIN_FULL_TURN_DEG - MAX_FREE_TURN_DEG)
+    (angleDeg - MAX_FREE_TURN_DEG) / (MIN_FULL_TURN_DEG - MAX_FREE_TURN_DEG)
   );
 }
 
