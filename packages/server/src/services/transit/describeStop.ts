@@ -49,62 +49,67 @@ function listLines(calls: Call[]): TransitLine[] {
   );
 }
 
-function listFrequentHeadsigns(calls: Call[]): string[] {
+/** Returns the headsigns of the departures among `calls`, most frequent first. */
+function listHeadsigns(calls: Call[], maxCount: number): string[] {
   const tripCountByHeadsign = new Map<string, number>();
-  for (const { headsign, pattern } of calls) {
+  for (const { headsign, pattern, allowsPickup } of calls) {
+    if (!allowsPickup) continue;
     const tripCount = tripCountByHeadsign.get(headsign) ?? 0;
     tripCountByHeadsign.set(headsign, tripCount + pattern.trips.length);
   }
   return [...tripCountByHeadsign]
     .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
-    .slice(0, MAX_HEADSIGN_COUNT)
+    .slice(0, maxCount)
     .map(([headsign]) => headsign);
 }
 
-/** A drop-off-only stop has the lines that arrive there, and no headsigns. */
-function summarizeService(station: Stop) {
+/** Returns the departures of `station`, or its arrivals when it is drop-off only. */
+function listDescribedCalls(station: Stop): Call[] {
   const calls = listServedCalls(station);
   const boardingCalls = calls.filter(call => call.allowsPickup);
-  const lines = listLines(boardingCalls.length > 0 ? boardingCalls : calls);
+  return boardingCalls.length > 0 ? boardingCalls : calls;
+}
+
+export function toTransitStop(station: Stop, origin: Coordinates): TransitStop {
+  const calls = listDescribedCalls(station);
+  const lines = listLines(calls);
   return {
+    gtfsId: getGtfsId(station),
+    name: station.name,
+    lat: station.lat,
+    lon: station.lon,
+    distanceM: Math.round(getDistanceM(origin, station)),
     mode: lines[0].mode,
     lines,
-    headsigns: listFrequentHeadsigns(boardingCalls),
+    headsigns: listHeadsigns(calls, MAX_HEADSIGN_COUNT),
   };
 }
 
-export function toTransitStop(stop: Stop, origin: Coordinates): TransitStop {
-  return {
-    gtfsId: getGtfsId(stop),
-    name: stop.name,
-    lat: stop.lat,
-    lon: stop.lon,
-    distanceM: Math.round(getDistanceM(origin, stop)),
-    ...summarizeService(stop),
-  };
-}
-
-/** Returns, for example, "14, 22 toward Central or Airport". */
-function formatService(lines: TransitLine[], headsigns: string[]): string {
-  const lineList = lines
+function formatLines(calls: Call[]): string {
+  return listLines(calls)
     .slice(0, MAX_ADDRESS_LINE_COUNT)
     .map(({ line }) => line)
     .join(', ');
-  if (headsigns.length === 0) return `${lineList}, drop-off only`;
-  const destinations = headsigns.slice(0, MAX_ADDRESS_HEADSIGN_COUNT);
-  return `${lineList} toward ${destinations.join(' or ')}`;
+}
+
+/** Returns the main headsigns and their lines, for example "14, 22 toward Central or Airport". */
+function formatService(calls: Call[]): string {
+  const headsigns = listHeadsigns(calls, MAX_ADDRESS_HEADSIGN_COUNT);
+  if (headsigns.length === 0) return `${formatLines(calls)}, drop-off only`;
+  const mainCalls = calls.filter(call => headsigns.includes(call.headsign));
+  return `${formatLines(mainCalls)} toward ${headsigns.join(' or ')}`;
 }
 
 /** The `address` gives lines and directions, which tell two stops of one name apart. */
 export function toStopPlace(station: Stop): Place {
-  const { mode, lines, headsigns } = summarizeService(station);
+  const calls = listDescribedCalls(station);
   return {
     id: getStopPlaceId(station),
     providerPlaceId: getGtfsId(station),
     name: station.name.slice(0, MAX_PLACE_TEXT_LENGTH),
-    category: CATEGORY_BY_MODE[mode],
+    category: CATEGORY_BY_MODE[listLines(calls)[0].mode],
     lat: station.lat,
     lon: station.lon,
-    address: formatService(lines, headsigns).slice(0, MAX_PLACE_TEXT_LENGTH),
+    address: formatService(calls).slice(0, MAX_PLACE_TEXT_LENGTH),
   };
 }

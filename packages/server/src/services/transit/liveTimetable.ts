@@ -15,6 +15,10 @@ export function listBoardingCalls(stop: Stop, realtime: RealtimeState): Call[] {
   return listCalls(stop, realtime).filter(call => call.allowsPickup);
 }
 
+function includesRun(runs: Run[], { trip, serviceDay }: Run): boolean {
+  return runs.some(run => run.trip === trip && run.serviceDay === serviceDay);
+}
+
 /** Returns true when `call` has no prediction and the vehicle reports a later call. */
 function hasVehiclePassed(run: Run, call: Call, realtime: RealtimeState) {
   // Before its start, a run's vehicle can still report a call of its previous trip.
@@ -36,10 +40,8 @@ export function listRuns(
 ): Run[] {
   const updatedRuns =
     realtime.tripUpdates?.runsByPattern.get(call.pattern) ?? [];
-  const isUpdated = ({ trip, serviceDay }: Run) =>
-    updatedRuns.some(run => run.trip === trip && run.serviceDay === serviceDay);
   const runs = listScheduledRuns(call, fromSec, untilSec).filter(
-    run => !isUpdated(run)
+    run => !includesRun(updatedRuns, run)
   );
   for (const run of updatedRuns) {
     const boardingSec = getBoardingSec(run, call);

@@ -5,6 +5,8 @@ import type { RouteDestination } from '../routing/types';
 import { getStation, getStopPlaceId } from './network/stops';
 import type { Door, Stop } from './network/types';
 
+export type DoorDirection = 'entranceIds' | 'exitIds';
+
 /** A station's bus and tram stops are on the street, unless the feed's data puts them inside. */
 export function isInsideStation(stop: Stop): boolean {
   if (stop.pathwayAccess && !stop.pathwayAccess.isStreetLevel) return true;
@@ -14,10 +16,7 @@ export function isInsideStation(stop: Stop): boolean {
 }
 
 /** Returns the doors that lead to or from `stop`: those that pathways connect, or else all of its station's. */
-export function listDoors(
-  stop: Stop,
-  direction: 'entranceIds' | 'exitIds'
-): Door[] {
+export function listDoors(stop: Stop, direction: DoorDirection): Door[] {
   if (stop.platforms.length > 0) {
     const doors = stop.platforms
       .filter(platform => platform.calls.length > 0)

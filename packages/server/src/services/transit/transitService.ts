@@ -15,13 +15,13 @@ import type { Database } from '../../db/database';
 import { containsCoordinates } from '../regions/boundingBox';
 import type { RegionService } from '../regions/regionService';
 import type { Region } from '../regions/types';
-import type { RouteDestination, RoutingService } from '../routing/types';
+import type { RouteDestination } from '../routing/types';
 import { toStopPlace, toTransitStop } from './describeStop';
 import { describeTrip, findRun } from './describeTrip';
 import { listDepartures } from './listDepartures';
 import { createNetworkStore } from './network/networkStore';
 import { planRoute } from './planning/planRoute';
-import type { TransitRouteQuery } from './planning/types';
+import type { TransitRouteQuery, WalkingRouter } from './planning/types';
 import { createRealtimeCache } from './realtime/realtimeCache';
 import { isFeedExpired } from './serviceDays';
 import { toStopDestination } from './stationAccess';
@@ -31,7 +31,7 @@ interface TransitDependencies {
   clock: Clock;
   logger: Logger;
   regions: RegionService;
-  routing: Pick<RoutingService, 'findWalkingRoutes'>;
+  routing: WalkingRouter;
 }
 
 export function createTransitService(dependencies: TransitDependencies) {

@@ -1,73 +1,24 @@
+import { openAsBlob } from 'node:fs';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
+import { Readable } from 'node:stream';
 import { isDeepStrictEqual } from 'node:util';
-import { CsvError, parse, type Options } from 'csv-parse';
-import yauzl, { type Entry, type ZipFile } from 'yauzl';
+import { BlobReader, ZipReader, type FileEntry } from '@zip.js/zip.js';
 import { RegionImportError, type ReportProgress } from '../../regions/types';
-import { createLineError, GtfsRow } from './GtfsRow';
-
-const CSV_OPTIONS: Options = {
-  bom: true,
-  trim: true,
-  record_delimiter: ['\r\n', '\n', '\r'],
-  relax_quotes: true,
-  relax_column_count: true,
-  skip_empty_lines: true,
-  max_record_size: 100_000,
-};
-
-export interface GtfsFile {
-  name: string;
-  requiredColumns: string[];
-  isOptional?: boolean;
-}
-
-function parseHeader(file: GtfsFile, fields: string[], lineNumber: number) {
-  const columns = fields.map(field => field.trim().toLowerCase());
-  const missingColumn = file.requiredColumns.find(
-    column => !columns.includes(column)
-  );
-  if (missingColumn) {
-    throw createLineError(
-      file.name,
-      lineNumber,
-      `the comma-separated header has no ${missingColumn} column`
-    );
-  }
-  return new Map(columns.map((column, index) => [column, index]));
-}
-
-function createRowParser(file: GtfsFile, handleRow: (row: GtfsRow) => void) {
-  let indexByColumn: Map<string, number> | undefined;
-  let columnCount = 0;
-  return parse({
-    ...CSV_OPTIONS,
-    on_record(fields, { lines: lineNumber }) {
-      const fieldCount = fields.findLastIndex(field => field !== '') + 1;
-      if (fieldCount === 0) return null;
-      if (!indexByColumn) {
-        indexByColumn = parseHeader(file, fields, lineNumber);
-        columnCount = fields.length;
-        return null;
-      }
-      const row = new GtfsRow(file.name, lineNumber, indexByColumn, fields);
-      if (fieldCount > columnCount) {
-        throw row.createError(
-          `the row has ${fieldCount} fields and the header has ${columnCount}`
-        );
-      }
-      handleRow(row);
-      return null;
-    },
-  });
-}
+import type { GtfsRow } from './GtfsRow';
+import { parseRows, type GtfsFile } from './parseRows';
 
 /** Returns the entries of the shallowest directory that contains stop_times.txt, by file name. */
-async function findFeedEntries(zipFile: ZipFile): Promise<Map<string, Entry>> {
-  const files = [];
-  for await (const entry of zipFile.eachEntry()) {
-    files.push({ entry, ...path.posix.parse(entry.fileName.toLowerCase()) });
-  }
+async function findFeedEntries(
+  filePath: string
+): Promise<Map<string, FileEntry>> {
+  const zipReader = new ZipReader(new BlobReader(await openAsBlob(filePath)));
+  // The Windows parser accepts both path separators.
+  const files = (await zipReader.getEntries())
+    .filter(entry => !entry.directory)
+    .map(entry => ({
+      entry,
+      ...path.win32.parse(entry.filename.toLowerCase()),
+    }));
   const feedDirectory = files
     .filter(file => file.base === 'stop_times.txt')
     .map(file => file.dir)
@@ -83,11 +34,17 @@ async function findFeedEntries(zipFile: ZipFile): Promise<Map<string, Entry>> {
   );
 }
 
+function createEntryStream(entry: FileEntry): Readable {
+  const { readable, writable } = new TransformStream();
+  const stream = Readable.fromWeb(readable);
+  entry
+    .getData(writable, { checkCrc32: true, useWebWorkers: false })
+    .catch((error: Error) => stream.destroy(error));
+  return stream;
+}
+
 function toImportError(error: unknown, prefix: string): RegionImportError {
   if (error instanceof RegionImportError) return error;
-  if (error instanceof CsvError) {
-    return createLineError(prefix, Number(error.lines), error.message);
-  }
   const message = error instanceof Error ? error.message : String(error);
   return new RegionImportError(`${prefix}: ${message}`, { cause: error });
 }
@@ -100,25 +57,16 @@ export class GtfsArchive {
   >();
 
   private constructor(
-    private readonly zipFile: ZipFile,
-    private readonly entryByFileName: Map<string, Entry>,
+    private readonly entryByFileName: Map<string, FileEntry>,
     private readonly reportProgress: ReportProgress
   ) {}
 
   static async open(filePath: string, reportProgress: ReportProgress) {
-    let zipFile: ZipFile | undefined;
     try {
-      zipFile = await yauzl.openPromise(filePath, { autoClose: false });
-      const entryByFileName = await findFeedEntries(zipFile);
-      return new GtfsArchive(zipFile, entryByFileName, reportProgress);
+      return new GtfsArchive(await findFeedEntries(filePath), reportProgress);
     } catch (error) {
-      zipFile?.close();
       throw toImportError(error, 'not a readable zip archive');
     }
-  }
-
-  close(): void {
-    this.zipFile.close();
   }
 
   async readRows(file: GtfsFile, handleRow: (row: GtfsRow) => void) {
@@ -128,13 +76,13 @@ export class GtfsArchive {
       throw new RegionImportError(`${file.name} is missing`);
     }
     try {
-      const input = await this.zipFile.openReadStreamPromise(entry);
+      const input = createEntryStream(entry);
       let byteCount = 0;
       input.on('data', (chunk: Buffer) => {
         byteCount += chunk.length;
         this.reportProgress(file.name, byteCount / entry.uncompressedSize);
       });
-      await pipeline(input, createRowParser(file, handleRow).resume());
+      await parseRows(input, file, handleRow);
     } catch (error) {
       throw toImportError(error, file.name);
     }

@@ -3,7 +3,8 @@
 
 import type { StopRecord } from '../feedRecords';
 import { appendValue } from '../multimap';
-import type { GtfsArchive, GtfsFile } from './GtfsArchive';
+import type { GtfsArchive } from './GtfsArchive';
+import type { GtfsFile } from './parseRows';
 
 const PATHWAYS_FILE: GtfsFile = {
   name: 'pathways.txt',

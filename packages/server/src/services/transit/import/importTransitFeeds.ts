@@ -42,9 +42,8 @@ async function readFeedFile(
 ) {
   const addSource = (message: string) =>
     `${describeSource(gtfsSource)}: ${message}`;
-  let archive: GtfsArchive | undefined;
   try {
-    archive = await GtfsArchive.open(filePath, (fileName, fraction) =>
+    const archive = await GtfsArchive.open(filePath, (fileName, fraction) =>
       reportProgress(`Reading ${fileName}`, fraction)
     );
     const records = await readFeed(archive, clipBounds);
@@ -56,8 +55,6 @@ async function readFeedFile(
   } catch (error) {
     if (!(error instanceof RegionImportError)) throw error;
     throw new RegionImportError(addSource(error.message), { cause: error });
-  } finally {
-    archive?.close();
   }
 }
 

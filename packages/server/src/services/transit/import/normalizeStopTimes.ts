@@ -41,28 +41,26 @@ function removeUntimedEnds(stopTimes: StopTime[], archive: GtfsArchive) {
   });
 }
 
-/** Some feeds write 00:10:00 for 24:10:00, and some have times that decrease slightly. */
-function makeTimesMonotonic(stopTimes: StopTime[], archive: GtfsArchive): void {
-  let latestSec = 0;
+/** Some feeds write 00:10:00 for 24:10:00. */
+function unwrapTime(timeSec: number, previousSec: number): number {
+  return previousSec - timeSec > DAY_SEC / 2 ? timeSec + DAY_SEC : timeSec;
+}
 
-  function advanceTime(timeSec: number, lineNumber: number): number {
-    const hasWrapped = latestSec - timeSec > DAY_SEC / 2;
-    const unwrappedSec = hasWrapped ? timeSec + DAY_SEC : timeSec;
-    if (unwrappedSec < latestSec) {
+function makeTimesMonotonic(stopTimes: StopTime[], archive: GtfsArchive): void {
+  let previousSec = 0;
+  for (const stopTime of stopTimes.filter(hasTime)) {
+    const arrivalSec = unwrapTime(stopTime.arrivalSec, previousSec);
+    const departureSec = unwrapTime(stopTime.departureSec, arrivalSec);
+    if (arrivalSec < previousSec || departureSec < arrivalSec) {
       archive.addWarning(
         STOP_TIMES_FILE.name,
-        lineNumber,
+        stopTime.lineNumber,
         "a time precedes the trip's previous time, which replaces it"
       );
     }
-    latestSec = Math.max(latestSec, unwrappedSec);
-    return latestSec;
-  }
-
-  for (const stopTime of stopTimes.filter(hasTime)) {
-    const { arrivalSec, departureSec, lineNumber } = stopTime;
-    stopTime.arrivalSec = advanceTime(arrivalSec, lineNumber);
-    stopTime.departureSec = advanceTime(departureSec, lineNumber);
+    stopTime.arrivalSec = Math.max(arrivalSec, previousSec);
+    stopTime.departureSec = Math.max(departureSec, stopTime.arrivalSec);
+    previousSec = stopTime.departureSec;
   }
 }
 

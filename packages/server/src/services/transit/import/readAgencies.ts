@@ -1,7 +1,8 @@
 import { IANAZone } from 'luxon';
 import { RegionImportError } from '../../regions/types';
 import type { AgencyRecord } from '../feedRecords';
-import type { GtfsArchive, GtfsFile } from './GtfsArchive';
+import type { GtfsArchive } from './GtfsArchive';
+import type { GtfsFile } from './parseRows';
 
 const AGENCY_FILE: GtfsFile = {
   name: 'agency.txt',

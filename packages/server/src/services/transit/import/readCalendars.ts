@@ -1,7 +1,8 @@
 import { RegionImportError } from '../../regions/types';
 import type { CalendarRecord } from '../feedRecords';
 import { createCalendar } from '../serviceDays';
-import type { GtfsArchive, GtfsFile } from './GtfsArchive';
+import type { GtfsArchive } from './GtfsArchive';
+import type { GtfsFile } from './parseRows';
 import type { GtfsRow } from './GtfsRow';
 
 const WEEKDAY_COLUMNS = [

@@ -1,5 +1,6 @@
 import type { RouteRecord } from '../feedRecords';
-import type { GtfsArchive, GtfsFile } from './GtfsArchive';
+import type { GtfsArchive } from './GtfsArchive';
+import type { GtfsFile } from './parseRows';
 
 const ROUTES_FILE: GtfsFile = {
   name: 'routes.txt',

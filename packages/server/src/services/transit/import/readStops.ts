@@ -1,5 +1,6 @@
 import type { StopRecord } from '../feedRecords';
-import type { GtfsArchive, GtfsFile } from './GtfsArchive';
+import type { GtfsArchive } from './GtfsArchive';
+import type { GtfsFile } from './parseRows';
 import type { GtfsRow } from './GtfsRow';
 import { addPathwayAccess } from './addPathwayAccess';
 

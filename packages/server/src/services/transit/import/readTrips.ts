@@ -1,6 +1,7 @@
 import type { CalendarRecord, RouteRecord } from '../feedRecords';
 import { DAY_SEC } from '../serviceDays';
-import type { GtfsArchive, GtfsFile } from './GtfsArchive';
+import type { GtfsArchive } from './GtfsArchive';
+import type { GtfsFile } from './parseRows';
 import type { GtfsRow } from './GtfsRow';
 
 const TRIPS_FILE: GtfsFile = {

@@ -34,6 +34,9 @@ const GENERIC_LINE_WORDS = new Set(
   'the line route number bus tram train subway ferry'.split(' ')
 );
 
+/** Passengers call every rail vehicle a train. */
+const RAIL_MODES: TransitMode[] = ['train', 'subway', 'tram'];
+
 function getMode(routeType: number): TransitMode {
   const groupType =
     routeType < EXTENDED_GROUP_SIZE
@@ -50,21 +53,35 @@ export function toTransitLine(route: RouteRecord): TransitLine {
   };
 }
 
+function listWords(text: string): string[] {
+  return normalizeSearchText(text).split(' ').filter(Boolean);
+}
+
 function listSpecificWords(lineName: string): string[] {
-  return normalizeSearchText(lineName)
-    .split(' ')
-    .filter(word => word && !GENERIC_LINE_WORDS.has(word));
+  return listWords(lineName).filter(word => !GENERIC_LINE_WORDS.has(word));
+}
+
+function filterRoutesByMode(routes: TransitRoute[], words: string[]) {
+  return routes.filter(
+    ({ line: { mode } }) =>
+      words.includes(mode) ||
+      (words.includes('train') && RAIL_MODES.includes(mode))
+  );
 }
 
 /**
  * Returns the routes that `lineQuery` names: "bus 14" is line 14. Without an exact
  * match, the start of a long name counts: "green line" is "Green Line B".
+ * A mode alone, such as "bus", names all of its routes.
  */
 export function filterRoutesByLine(
   routes: TransitRoute[],
   lineQuery: string
 ): TransitRoute[] {
   const queryWords = listSpecificWords(lineQuery);
+  if (queryWords.length === 0) {
+    return filterRoutesByMode(routes, listWords(lineQuery));
+  }
   const exactMatches = routes.filter(
     ({ line }) => listSpecificWords(line.line).join('') === queryWords.join('')
   );

@@ -153,6 +153,7 @@ export async function loadNetwork(
   const findNearbyStations = createRadiusSearch(stations);
   await addMappedEntrances(db, region, findNearbyStations);
   return {
+    regionBounds: region.bounds,
     feeds,
     stations,
     findNearbyStations,

@@ -2,6 +2,7 @@
 
 import type { TransitLine } from '@shoreline/shared';
 import type { RadiusSearch } from '../../places/spatialIndex';
+import type { BoundingBox } from '../../regions/types';
 import type {
   AgencyRecord,
   CalendarRecord,
@@ -73,6 +74,8 @@ export interface ScheduledTrip {
 }
 
 export interface TransitNetwork {
+  /** Stops can lie outside these, but streets cannot. */
+  regionBounds: BoundingBox;
   feeds: Feed[];
   /** The served stations, and the served stops that belong to none. */
   stations: Stop[];

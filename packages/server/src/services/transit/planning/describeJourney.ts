@@ -9,7 +9,6 @@ import {
   type Leg,
   type RideLeg,
   type Route,
-  type RouteLabel,
   type Step,
   type WalkingRoute,
 } from '@shoreline/shared';
@@ -107,30 +106,22 @@ function sumWalks(walks: WalkingRoute[]) {
   };
 }
 
-/** An offered journey always has less walking than `walkingRoute`. */
-function listLabels(
-  durationSec: number,
-  walkingRoute: WalkingRoute | null
-): RouteLabel[] {
-  return walkingRoute && durationSec < walkingRoute.durationSec
-    ? ['least_walking', 'fastest']
-    : ['least_walking'];
-}
-
-/** `durationSec` counts from the query's departure time, so it includes waiting. */
+/**
+ * `durationSec` counts from the query's departure time, so it includes waiting.
+ * `labels` is empty, since labels compare the routes that are returned together.
+ */
 export function describeJourney(journey: Journey, query: JourneyQuery): Route {
   const legs = listLegs(journey);
   const walks = legs.flatMap(leg => (leg.type === 'walk' ? leg.route : []));
   const { points, steps } = joinLegs(legs);
   const destination = toCoordinates(query.destination);
-  const durationSec = journey.arrivalSec - query.departSec;
   return {
     ...sumWalks(walks),
     id: randomUUID(),
     origin: toCoordinates(query.origin),
     destination,
     destPlaceId: query.destination.placeId,
-    durationSec,
+    durationSec: journey.arrivalSec - query.departSec,
     polyline: encodePolyline(points),
     steps,
     arrival: journey.finalWalk.route?.arrival ?? {
@@ -145,7 +136,7 @@ export function describeJourney(journey: Journey, query: JourneyQuery): Route {
     hasTransit: true,
     viaName: null,
     profile: query.profile,
-    labels: listLabels(durationSec, query.walkingRoute),
+    labels: [],
     legs,
   };
 }

@@ -15,10 +15,16 @@ const TRANSFER_MARGIN_SEC = 300;
 const STATION_TRAVERSAL_SEC = 120;
 
 const MIN_SAVED_DURATION_SEC = 120;
-const MIN_SAVED_DISTANCE_M = 400;
+const MIN_SAVED_DISTANCE_PER_RIDE_M = 450;
 const MAX_WALKED_FRACTION = 0.5;
 const MAX_EXTRA_DURATION_SEC = 15 * 60;
 const MAX_JOURNEY_DURATION_SEC = 4 * HOUR_SEC;
+
+interface JourneyTotals {
+  durationSec: number;
+  walkedM: number;
+  rideCount: number;
+}
 
 /** Returns true when a passenger changes between the two stops without going to the street. */
 export function isIndoorTransfer(fromStop: Stop | null, toStop: Stop | null) {
@@ -71,8 +77,7 @@ export function getMaxDurationSec(walkingRoute: WalkingRoute | null): number {
 
 /** Returns true when a journey saves time or much walking over `walkingRoute`. */
 export function isWorthOffering(
-  durationSec: number,
-  walkedM: number,
+  { durationSec, walkedM, rideCount }: JourneyTotals,
   walkingRoute: WalkingRoute | null
 ): boolean {
   if (durationSec > getMaxDurationSec(walkingRoute)) return false;
@@ -82,7 +87,7 @@ export function isWorthOffering(
     walkingRoute.durationSec - durationSec >= MIN_SAVED_DURATION_SEC &&
     savedM > 0;
   const savesWalking =
-    savedM >= MIN_SAVED_DISTANCE_M &&
+    savedM >= MIN_SAVED_DISTANCE_PER_RIDE_M * rideCount &&
     walkedM <= walkingRoute.distanceM * MAX_WALKED_FRACTION;
   return savesTime || savesWalking;
 }

@@ -1,18 +1,18 @@
 import type { Route } from '@shoreline/shared';
-import type { RoutingService } from '../../routing/types';
 import type { TransitNetwork } from '../network/types';
 import type { GetRealtimeState } from '../realtime/realtimeCache';
 import { describeJourney } from './describeJourney';
+import { routeWalk } from './routeWalk';
 import { searchJourney } from './searchJourney';
 import { createSearchSpace } from './searchSpace';
-import type { Journey, JourneyQuery, Walk } from './types';
+import type { Journey, JourneyQuery, Walk, WalkingRouter } from './types';
 import { createWalkTable } from './walkTable';
 
 const MAX_REFINEMENT_COUNT = 4;
 
 interface PlanningDependencies {
   network: TransitNetwork;
-  routing: Pick<RoutingService, 'findWalkingRoutes'>;
+  routing: WalkingRouter;
   getRealtimeState: GetRealtimeState;
 }
 
@@ -32,13 +32,18 @@ export async function planRoute(
   { network, routing, getRealtimeState }: PlanningDependencies
 ): Promise<Route | null> {
   const space = await createSearchSpace(query, network, getRealtimeState);
-  const walkTable = createWalkTable(query, routing);
+  const walkTable = createWalkTable(query, network.regionBounds);
   for (let passCount = 0; passCount < MAX_REFINEMENT_COUNT; passCount++) {
     const journey = searchJourney(query, space, walkTable.getWalk);
     if (!journey) return null;
     const estimates = listEstimatedWalks(journey);
     if (estimates.length === 0) return describeJourney(journey, query);
-    for (const estimate of estimates) await walkTable.routeWalk(estimate);
+    for (const estimate of estimates) {
+      walkTable.setRoutedWalk(
+        estimate,
+        await routeWalk(estimate, query, routing)
+      );
+    }
   }
   const journey = searchJourney(query, space, walkTable.getRoutedWalk);
   return journey && describeJourney(journey, query);

@@ -15,7 +15,7 @@ import {
 import type { SearchSpace } from './searchSpace';
 import type { GetWalk, Journey, JourneyQuery, Ride, Walk } from './types';
 
-const TRANSFER_PENALTY_SEC = 480;
+const TRANSFER_PENALTY_SEC = 600;
 
 /** The best known way to a stop. */
 interface Label {
@@ -143,9 +143,14 @@ function updateBestJourney(search: Search, arrivals: Map<Stop, Label>): void {
     const finalWalk = arrival && search.getWalk(stop, null);
     if (!finalWalk) continue;
     const end = addWalk(arrival, finalWalk);
+    const totals = {
+      durationSec: end.timeSec - departSec,
+      walkedM: end.walkedM,
+      rideCount: end.rides.length,
+    };
     if (
       getCostSec(end) < search.bestCostSec &&
-      isWorthOffering(end.timeSec - departSec, end.walkedM, walkingRoute)
+      isWorthOffering(totals, walkingRoute)
     ) {
       search.bestCostSec = getCostSec(end);
       search.bestJourney = {

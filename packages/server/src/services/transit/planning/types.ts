@@ -4,10 +4,12 @@ import type {
   RouteProfile,
   WalkingRoute,
 } from '@shoreline/shared';
-import type { RouteDestination } from '../../routing/types';
+import type { RouteDestination, RoutingService } from '../../routing/types';
 import type { Call, Door, Stop } from '../network/types';
 import type { RealtimeState } from '../realtime/realtimeCache';
 import type { Run } from '../runs';
+
+export type WalkingRouter = Pick<RoutingService, 'findWalkingRoutes'>;
 
 export interface TransitRouteQuery {
   origin: Coordinates;
@@ -30,6 +32,7 @@ export interface Walk {
   fromStop: Stop | null;
   /** Null for the destination. */
   toStop: Stop | null;
+  /** The distance and duration include the way between a door and its platform. */
   distanceM: number;
   durationSec: number;
   /** True until the walk has been routed on streets. */

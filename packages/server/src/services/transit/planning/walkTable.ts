@@ -1,34 +1,19 @@
-import {
-  getDistanceM,
-  toCoordinates,
-  WALKING_SPEED_MPS,
-  type Coordinates,
-  type WalkingRoute,
-} from '@shoreline/shared';
-import { ApiError } from '../../../ApiError';
-import type { RouteDestination, RoutingService } from '../../routing/types';
-import { findMinBy } from '../findMinBy';
+import { getDistanceM, WALKING_SPEED_MPS } from '@shoreline/shared';
+import { containsCoordinates } from '../../regions/boundingBox';
+import type { BoundingBox } from '../../regions/types';
 import { getStation, getStopPlaceId } from '../network/stops';
-import type { Door, Stop } from '../network/types';
-import { listDoors, toStopDestination } from '../stationAccess';
+import type { Stop } from '../network/types';
 import { isIndoorTransfer } from './journeyRules';
+import { NEGLIGIBLE_DISTANCE_M } from './routeWalk';
 import type { GetWalk, JourneyQuery, Walk } from './types';
 
-/** Typical ratios of a routed walk to the straight line. Waiting at crossings adds to the duration. */
-const DISTANCE_DETOUR_FACTOR = 1.3;
-const DURATION_DETOUR_FACTOR = 1.5;
-/** A walk up to this long needs no guidance, unless it crosses a street. */
-const NEGLIGIBLE_DISTANCE_M = 15;
-const UNPROCESSABLE_STATUS = 422;
+/** The typical ratio of a routed walk to the straight line. */
+const DETOUR_FACTOR = 1.3;
 
-function findNearestDoor(doors: Door[], point: Coordinates): Door | undefined {
-  return findMinBy(doors, door => getDistanceM(door, point));
-}
-
-/** Holds the walks of one journey search. A walk is a straight-line estimate until `routeWalk` replaces it. */
+/** Holds the walks of one journey search. A walk is a straight-line estimate until `setRoutedWalk` replaces it. */
 export function createWalkTable(
-  { origin, destination, preferences, profile }: JourneyQuery,
-  routing: Pick<RoutingService, 'findWalkingRoutes'>
+  { origin, destination, preferences }: JourneyQuery,
+  streetBounds: BoundingBox
 ) {
   const routedWalks = new Map<Stop | null, Map<Stop | null, Walk | null>>();
   const speedMps = WALKING_SPEED_MPS[preferences.walkingPace];
@@ -39,19 +24,21 @@ export function createWalkTable(
     );
   }
 
-  function estimateWalk(fromStop: Stop | null, toStop: Stop | null): Walk {
+  const estimateWalk: GetWalk = (fromStop, toStop) => {
+    const start = fromStop ?? origin;
+    const end = toStop ?? destination;
     const isEmpty = toStop ? fromStop === toStop : isDestination(fromStop);
-    const straightM = isEmpty
-      ? 0
-      : getDistanceM(fromStop ?? origin, toStop ?? destination);
-    return {
-      fromStop,
-      toStop,
-      distanceM: straightM * DISTANCE_DETOUR_FACTOR,
-      durationSec: Math.round((straightM * DURATION_DETOUR_FACTOR) / speedMps),
-      isEstimate: !isEmpty && !isIndoorTransfer(fromStop, toStop),
-    };
-  }
+    const straightM = isEmpty ? 0 : getDistanceM(start, end);
+    const isEstimate = !isEmpty && !isIndoorTransfer(fromStop, toStop);
+    const hasStreets =
+      containsCoordinates(streetBounds, start) &&
+      containsCoordinates(streetBounds, end);
+    if (isEstimate && !hasStreets && straightM > NEGLIGIBLE_DISTANCE_M)
+      return null;
+    const distanceM = straightM * DETOUR_FACTOR;
+    const durationSec = Math.round(distanceM / speedMps);
+    return { fromStop, toStop, distanceM, durationSec, isEstimate };
+  };
 
   const getWalk: GetWalk = (fromStop, toStop) => {
     const routedWalk = routedWalks.get(fromStop)?.get(toStop);
@@ -65,62 +52,10 @@ export function createWalkTable(
     return walk?.isEstimate ? null : walk;
   };
 
-  function preferStepFree(doors: Door[]): Door[] {
-    const stepFreeDoors = doors.filter(door => door.isStepFree);
-    return preferences.avoidStairs && stepFreeDoors.length > 0
-      ? stepFreeDoors
-      : doors;
-  }
-
-  async function findStreetRoute(
-    start: Coordinates,
-    end: RouteDestination
-  ): Promise<WalkingRoute | null> {
-    try {
-      const [route] = await routing.findWalkingRoutes({
-        origin: toCoordinates(start),
-        destination: end,
-        preferences,
-        profile,
-      });
-      return route;
-    } catch (error) {
-      if (error instanceof ApiError && error.status === UNPROCESSABLE_STATUS) {
-        return null;
-      }
-      throw error;
-    }
-  }
-
-  async function findRoutedWalk(estimate: Walk): Promise<Walk | null> {
-    const { fromStop, toStop } = estimate;
-    const exits = fromStop
-      ? preferStepFree(listDoors(fromStop, 'exitIds'))
-      : [];
-    const entrances = toStop
-      ? preferStepFree(listDoors(toStop, 'entranceIds'))
-      : [];
-    const end = toStop ? toStopDestination(toStop, entrances) : destination;
-    const exit = findNearestDoor(exits, end);
-    const start = exit ?? fromStop ?? origin;
-    const route = await findStreetRoute(start, end);
-    const entrance = findNearestDoor(entrances, route?.arrival ?? start);
-
-    const walk = { ...estimate, isEstimate: false, exit, entrance };
-    const isNegligible =
-      getDistanceM(start, entrance ?? end) <= NEGLIGIBLE_DISTANCE_M &&
-      !route?.crossingCount;
-    if (isNegligible) return { ...walk, distanceM: 0, durationSec: 0 };
-    if (!route) return null;
-    const { distanceM, durationSec } = route;
-    return { ...walk, distanceM, durationSec, route };
-  }
-
-  async function routeWalk(estimate: Walk): Promise<void> {
-    const walk = await findRoutedWalk(estimate);
+  function setRoutedWalk(estimate: Walk, walk: Walk | null): void {
     const walkByToStop = routedWalks.get(estimate.fromStop) ?? new Map();
     routedWalks.set(estimate.fromStop, walkByToStop.set(estimate.toStop, walk));
   }
 
-  return { getWalk, getRoutedWalk, routeWalk };
+  return { getWalk, getRoutedWalk, setRoutedWalk };
 }

@@ -65,15 +65,18 @@ export function createDuplicatedRun(
   });
 }
 
+/** A call without a time, such as a skipped one, takes the time of the call before it. */
 function listTimedCalls(
   feed: Feed,
   updates: GtfsRealtime.TripUpdate.IStopTimeUpdate[],
   timestampSec: number
 ) {
+  let previousDepartureSec = 0;
   return updates.flatMap((update, index) => {
     const stop = feed.stopById.get(update.stopId ?? '');
-    const arrivalSec = getUpdateTimeSec(update) ?? 0;
+    const arrivalSec = getUpdateTimeSec(update) ?? previousDepartureSec;
     const departureSec = getEventTimeSec(update.departure) ?? arrivalSec;
+    previousDepartureSec = departureSec;
     const hasPlausibleTimes = [arrivalSec, departureSec].every(
       timeSec => Math.abs(timeSec - timestampSec) < MAX_PREDICTION_HORIZON_SEC
     );

@@ -52,8 +52,11 @@ export function createSnapshotCache<Snapshot>({
   }
 
   async function refreshEntry(): Promise<void> {
-    entry = await fetchEntry().catch((error: unknown) => {
-      logger.warn({ err: error }, 'The GTFS-realtime feed is unusable');
+    entry = await fetchEntry().catch((error: Error) => {
+      logger.warn(
+        { reason: error.message },
+        'The GTFS-realtime feed is unusable'
+      );
       return null;
     });
     fetchedAtMs = clock.getNowMs();

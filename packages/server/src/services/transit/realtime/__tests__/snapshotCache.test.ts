@@ -1,0 +1,87 @@
+import { setImmediate } from 'node:timers/promises';
+import { pino } from 'pino';
+import { expect, it, vi } from 'vitest';
+import { encodeFeedMessage } from '../../../../../test/feedServer';
+import { FeedMessage } from '../messages';
+import { createSnapshotCache } from '../snapshotCache';
+
+const START_SEC = 1_900_000_000;
+
+function createMessage(id: string, timestamp?: number) {
+  return FeedMessage.decode(encodeFeedMessage([{ id }], { timestamp }));
+}
+
+/** The snapshot is the id of the message's only entity. */
+function createCache() {
+  let nowSec = START_SEC;
+  const fetchMessage = vi.fn(async () => createMessage('first'));
+  const getSnapshot = createSnapshotCache({
+    clock: { getNowMs: () => nowSec * 1000 },
+    logger: pino({ enabled: false }),
+    fetchMessage,
+    createSnapshot: ([entity]) => entity.id,
+  });
+  return {
+    fetchMessage,
+    getSnapshotAt(elapsedSec: number) {
+      nowSec = START_SEC + elapsedSec;
+      return getSnapshot();
+    },
+  };
+}
+
+it('fetches once for concurrent requests and those within 10 s', async () => {
+  const { fetchMessage, getSnapshotAt } = createCache();
+
+  await Promise.all([getSnapshotAt(0), getSnapshotAt(0)]);
+  await getSnapshotAt(9);
+
+  expect(fetchMessage).toHaveBeenCalledOnce();
+});
+
+it('refreshes in the background after 10 s', async () => {
+  const { fetchMessage, getSnapshotAt } = createCache();
+  await getSnapshotAt(0);
+  fetchMessage.mockResolvedValue(createMessage('second'));
+
+  expect(await getSnapshotAt(10)).toBe('first');
+  await setImmediate();
+  expect(await getSnapshotAt(10)).toBe('second');
+});
+
+it.each([30, -30])(
+  'waits for a new fetch when the clock has moved by %i s',
+  async elapsedSec => {
+    const { fetchMessage, getSnapshotAt } = createCache();
+    await getSnapshotAt(0);
+    fetchMessage.mockResolvedValue(createMessage('second'));
+
+    expect(await getSnapshotAt(elapsedSec)).toBe('second');
+  }
+);
+
+it('expires a cached snapshot 90 s after its header timestamp', async () => {
+  const { fetchMessage, getSnapshotAt } = createCache();
+  fetchMessage.mockResolvedValue(createMessage('first', START_SEC - 85));
+
+  expect(await getSnapshotAt(0)).toBe('first');
+  expect(await getSnapshotAt(6)).toBeNull();
+});
+
+it('recovers after a failed fetch', async () => {
+  const { fetchMessage, getSnapshotAt } = createCache();
+  fetchMessage.mockRejectedValueOnce(new Error('ECONNRESET'));
+
+  expect(await getSnapshotAt(0)).toBeNull();
+  expect(await getSnapshotAt(30)).toBe('first');
+});
+
+it('does not wait again for a fetch that is past the wait timeout', async () => {
+  const { fetchMessage, getSnapshotAt } = createCache();
+  fetchMessage.mockReturnValue(new Promise(() => {}));
+  await getSnapshotAt(0);
+
+  expect(
+    await Promise.race([getSnapshotAt(1), setImmediate('pending')])
+  ).toBeNull();
+});
