@@ -1,0 +1,6 @@
+export * from './applyChanges';
+export * from './changeSchemas';
+export * from './labels';
+export * from './recordSchemas';
+export * from './savedPlaceChanges';
+export * from './settingsPatch';
