@@ -19,9 +19,9 @@ const APOSTROPHE_PATTERN = /['`´‘’ʻʼ]/g;
 const SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}]+/gu;
 
 const LEADING_FILLER_PATTERN =
-  /^(?:(?:the|an?|any|some|my|nearest|closest|nearby|local|find(?: me)?|search for|where is|wheres|(?:take me|go|navigate|directions) to) )+/;
+  /^(?:(?:the|an?|any|some|good|nearest|closest|nearby|local|find(?: me)?|search for|where is|wheres|(?:take me|go|navigate|directions) to) )+/;
 const TRAILING_FILLER_PATTERN =
-  /(?: (?:(?:near|around|close to) (?:me|here)|near ?by|close by|please))+$/;
+  /(?: (?:(?:near|around|close to) (?:me|here)|near ?by|close by|open now|please))+$/;
 
 /** Returns the words of `text` in lower case, without accents, apostrophes or punctuation. */
 export function normalizeSearchText(text: string): string {

@@ -129,6 +129,7 @@ export function createEntranceLookup(
 
   function listPlaceDoors(place: MappedObject): OsmNode[] {
     if (place.tags.entrance) return listDoors(place.nodeIds);
+    if (place.tags.highway === 'bus_stop') return [];
     const stationDoors = listStationDoors(place);
     if (stationDoors.length > 0) return stationDoors;
 

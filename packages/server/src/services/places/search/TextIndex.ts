@@ -10,8 +10,13 @@ import {
   type PhraseSet,
   type QueryWordMatches,
 } from './matchDocument';
-import { createWordMatcher, WordMatch, type Word } from './matchWord';
-import { getStem, splitWords } from './words';
+import {
+  createWord,
+  createWordMatcher,
+  WordMatch,
+  type Word,
+} from './matchWord';
+import { splitWords } from './words';
 
 /** Bounds the work of one query. */
 const MAX_QUERY_WORD_COUNT = 16;
@@ -51,10 +56,7 @@ export class TextIndex<Item> {
   }
 
   findMatches(normalizedText: string): TextMatch<Item>[] {
-    const queryWords = splitWords(normalizedText).map(text => ({
-      text,
-      stem: getStem(text),
-    }));
+    const queryWords = splitWords(normalizedText).map(createWord);
     if (queryWords.length === 0 || queryWords.length > MAX_QUERY_WORD_COUNT) {
       return [];
     }
@@ -104,9 +106,8 @@ export class TextIndex<Item> {
 
   private internWord(text: string): IndexedWord<Item> {
     const word = this.wordByText.get(text) ?? {
-      text,
-      stem: getStem(text),
       documents: [],
+      ...createWord(text),
     };
     this.wordByText.set(text, word);
     return word;

@@ -1,4 +1,5 @@
 import getEditDistance from 'damerau-levenshtein';
+import { getStem } from './words';
 
 /** Lower is better. */
 export const WordMatch = {
@@ -13,6 +14,8 @@ export const WordMatch = {
 export interface Word {
   text: string;
   stem: string;
+  /** One bit for each character code in `text`, modulo 30. */
+  characterMask: number;
 }
 
 const MIN_TYPO_LENGTH = 4;
@@ -21,6 +24,19 @@ const MIN_FRAGMENT_LENGTH = 5;
 /** Scripts that are written without spaces between words. */
 const UNSPACED_SCRIPT_PATTERN =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
+
+export function createWord(text: string): Word {
+  let characterMask = 0;
+  for (const character of text)
+    characterMask |= 1 << (character.charCodeAt(0) % 30);
+  return { text, stem: getStem(text), characterMask };
+}
+
+/** A fast test that rejects most of the vocabulary: a typo explains only one missing character. */
+function lacksTwoCharacters(word: Word, queryWord: Word): boolean {
+  const missingBits = queryWord.characterMask & ~word.characterMask;
+  return (missingBits & (missingBits - 1)) !== 0;
+}
 
 /** Returns a test for one inserted, deleted, replaced or transposed letter. */
 function createTypoTest(queryText: string): (text: string) => boolean {
@@ -53,9 +69,10 @@ export function createWordMatcher(queryWord: Word): (word: Word) => number {
     );
   }
 
-  return ({ text, stem }) => {
+  return word => {
+    const { text, stem } = word;
     if (stem === queryWord.stem) return WordMatch.exact;
-    if (isNumber) return WordMatch.none;
+    if (isNumber || lacksTwoCharacters(word, queryWord)) return WordMatch.none;
     if (text.startsWith(queryText)) return WordMatch.prefix;
     if (isTypoOf(text)) return WordMatch.typo;
     return isFragmentOf(text) ? WordMatch.fragment : WordMatch.none;

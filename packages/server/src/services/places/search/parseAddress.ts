@@ -3,35 +3,39 @@ import { convertNumberWords } from './words';
 export interface ParsedAddress {
   streetText: string;
   number: number;
-  /** `number` and its letter, as in "12A". */
+  /** `number` and what follows it, as in "12A" or "12-14". */
   houseNumber: string;
 }
 
-const NUMBER = '(?<number>\\d{1,6})';
 const STREET = '(?<street>.*\\p{L}.*)';
 
 const ADDRESS_PATTERNS = [
   // "12 Main Street", "12a Main Street"
-  `${NUMBER}(?<letter>\\p{L})? ${STREET}`,
+  `(?<house>\\d{1,6}\\p{L}?) ${STREET}`,
   // "12 A Main Street"
-  `${NUMBER} (?<letter>\\p{L}|bis) ${STREET}`,
-  // "12-14 Main Street"
-  `${NUMBER} \\d+ ${STREET}`,
+  `(?<house>\\d{1,6} (?:\\p{L}|bis)) ${STREET}`,
+  // "12-14 Main Street", "12, 12A Main Street"
+  `(?<house>\\d{1,6}\\p{L}?(?: \\d+\\p{L}?)+) ${STREET}`,
   // "Kerkstraat 12", "Kerkstraat 12 a", "Kirkkokatu 12 B 7"
-  `(?<street>.*?\\p{L}\\p{M}*) ${NUMBER}(?: ?(?<letter>\\p{L}|bis))?(?: \\d+)?`,
+  '(?<street>.*?\\p{L}\\p{M}*) (?<house>\\d{1,6}(?: ?(?:\\p{L}{1,2}|bis))?(?: \\d+)?)',
 ].map(source => new RegExp(`^(?:number |no )?${source}$`, 'u'));
+
+/** The end of a numbered street's name, as in "West 5th" or "West 42 St". */
+const NUMBERED_STREET_PATTERN = /\d ?(?:st|nd|rd|th)$/;
 
 /** Returns each way to read `normalizedText` as an address. In "12 A Street", the letter can belong to either part. */
 export function parseAddress(normalizedText: string): ParsedAddress[] {
   const text = convertNumberWords(normalizedText);
   return ADDRESS_PATTERNS.flatMap(pattern => {
     const groups = pattern.exec(text)?.groups;
-    if (!groups) return [];
-    const { street, number, letter = '' } = groups;
+    if (!groups || NUMBERED_STREET_PATTERN.test(groups.house)) return [];
     return {
-      streetText: street,
-      number: Number(number),
-      houseNumber: number + letter.toUpperCase(),
+      streetText: groups.street,
+      number: parseInt(groups.house, 10),
+      houseNumber: groups.house
+        .replace(/ (?=\d)/g, '-')
+        .replaceAll(' ', '')
+        .toUpperCase(),
     };
   });
 }

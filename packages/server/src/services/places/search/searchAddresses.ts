@@ -20,10 +20,9 @@ function selectHouses(
   sameStreetRows: AddressRow[],
   { number, houseNumber }: ParsedAddress
 ): AddressRow[] {
-  for (const expectedText of [
-    normalizeAddressText(houseNumber),
-    String(number),
-  ]) {
+  const withoutUnit = houseNumber.split('-')[0];
+  for (const text of [houseNumber, withoutUnit, String(number)]) {
+    const expectedText = normalizeAddressText(text);
     const exactRows = sameStreetRows.filter(
       row => normalizeAddressText(row.house_number) === expectedText
     );

@@ -1,15 +1,10 @@
 import getEditDistance from 'damerau-levenshtein';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createWordMatcher, WordMatch } from '../matchWord';
-import { getStem } from '../words';
+import { createWord, createWordMatcher, WordMatch } from '../matchWord';
 
 function matchTexts(queryText: string, text: string): number {
-  const matchWord = createWordMatcher({
-    text: queryText,
-    stem: getStem(queryText),
-  });
-  return matchWord({ text, stem: getStem(text) });
+  return createWordMatcher(createWord(queryText))(createWord(text));
 }
 
 describe('createWordMatcher', () => {

@@ -5,13 +5,14 @@ describe('parseAddress', () => {
   it.each([
     ['12a main street', '12A', 'main street'],
     ['12 a street', '12', 'a street'],
-    ['12 14 main street', '12', 'main street'],
+    ['12 14 main street', '12-14', 'main street'],
     ['twenty one main street', '21', 'main street'],
     ['one hundred and five main street', '105', 'main street'],
     ['one hundred fifth avenue', '100', '5th avenue'],
     ['number 10 main street', '10', 'main street'],
     ['kerkstraat 12 bis', '12BIS', 'kerkstraat'],
-    ['kirkkokatu 12 b 7', '12B', 'kirkkokatu'],
+    ['kerkstraat 7 bs', '7BS', 'kerkstraat'],
+    ['kirkkokatu 12 b 7', '12B-7', 'kirkkokatu'],
     ['тверская 7а', '7А', 'тверская'],
   ])('reads %j as number %s of %j', (text, houseNumber, streetText) => {
     expect(parseAddress(text)).toContainEqual(
@@ -19,7 +20,7 @@ describe('parseAddress', () => {
     );
   });
 
-  it.each(['5th avenue', 'main street', '7 11'])(
+  it.each(['5th avenue', 'west 5th', 'west 42 st', 'main street', '7 11'])(
     'finds no address in %j',
     text => {
       expect(parseAddress(text)).toEqual([]);
