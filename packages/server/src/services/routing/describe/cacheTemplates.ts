@@ -29,8 +29,11 @@ export function cacheTemplates(t: Translate): Translate {
 
   function formatText(key: string, values: Values = {}): string {
     const cacheKey = 'count' in values ? `${key}:${values.count}` : key;
-    const parts = partsByKey.get(cacheKey) ?? resolveParts(key, values);
-    partsByKey.set(cacheKey, parts);
+    let parts = partsByKey.get(cacheKey);
+    if (!parts) {
+      parts = resolveParts(key, values);
+      partsByKey.set(cacheKey, parts);
+    }
     return parts.reduce(
       (text, part, index) => text + (index % 2 === 0 ? part : values[part])
     );

@@ -50,6 +50,7 @@ export interface NodeVisit {
   offsetM: number;
   incoming: WalkedEdge;
   outgoing: WalkedEdge;
+  crossesRoad: boolean;
 }
 
 export interface WalkedPath {
@@ -102,7 +103,16 @@ function appendArc(
   const incoming = walkedPath.edges.at(-1);
   if (incoming) {
     const node = graph.nodeByArm[arm];
-    walkedPath.visits.push({ node, offsetM, incoming, outgoing: edge });
+    const crossesRoad =
+      arcs.endSectorCostMByArc[pathArcs[arcIndex - 1]] !==
+      arcs.startSectorCostMByArc[pathArcs[arcIndex]];
+    walkedPath.visits.push({
+      node,
+      offsetM,
+      incoming,
+      outgoing: edge,
+      crossesRoad,
+    });
   }
   walkedPath.edges.push(edge);
 
@@ -145,11 +155,21 @@ function clampOffsetM(path: WalkedPath, offsetM: number): number {
   return Math.min(path.lengthM, Math.max(0, offsetM));
 }
 
+/** Binary search for the first segment that ends at or after `offsetM`. */
+function findSegmentIndex({ segments }: WalkedPath, offsetM: number): number {
+  let lowIndex = 0;
+  let highIndex = segments.length - 1;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >> 1;
+    if (segments[middleIndex].endOffsetM < offsetM) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
 function getPointAtOffset(path: WalkedPath, unclampedOffsetM: number): Point {
   const offsetM = clampOffsetM(path, unclampedOffsetM);
-  const index = path.segments.findIndex(
-    segment => segment.endOffsetM >= offsetM
-  );
+  const index = findSegmentIndex(path, offsetM);
   const segment = path.segments[index];
   return interpolatePoint(
     path.points[index],

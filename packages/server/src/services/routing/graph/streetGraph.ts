@@ -93,6 +93,10 @@ export function createStreetGraph(data: StreetData): StreetGraph {
   return { ...data, ...buildAdjacency(data), ...indexSegments(data) };
 }
 
+export function countNodeArms(graph: StreetGraph, node: number): number {
+  return graph.firstArmIndexByNode[node + 1] - graph.firstArmIndexByNode[node];
+}
+
 /** Returns the arms of `node` in clockwise order. */
 export function listNodeArms(graph: StreetGraph, node: number): number[] {
   const arms: number[] = [];

@@ -11,6 +11,8 @@ import {
   type WayAttributes,
 } from '../graph/streetData';
 
+const ROW_HEIGHT_DEG = 0.001;
+
 export interface SourceWay {
   attributes: WayAttributes;
   nodeIds: number[];
@@ -70,6 +72,17 @@ function splitWays(
   });
 }
 
+/** Orders edges in west-to-east rows, so that a search reads neighboring array elements. */
+function compareByLocation(
+  { nodes: [first] }: LocatedWay,
+  { nodes: [second] }: LocatedWay
+): number {
+  const rowDifference =
+    Math.floor(first.lat / ROW_HEIGHT_DEG) -
+    Math.floor(second.lat / ROW_HEIGHT_DEG);
+  return rowDifference || first.lon - second.lon;
+}
+
 /** Numbers the distinct `values` in order of first appearance. */
 function enumerateValues<Value>(values: Value[]) {
   const indexByValue = new Map<Value, number>();
@@ -93,7 +106,9 @@ export function buildEdges(
   attributesByNodeId: Map<number, NodeAttributes>,
   projection: Projection
 ): Omit<StreetData, 'areas'> {
-  const edges = splitWays(locatedWays, attributesByNodeId);
+  const edges = splitWays(locatedWays, attributesByNodeId).sort(
+    compareByLocation
+  );
   const ways = enumerateValues(edges.map(edge => edge.attributes));
   const nodeIds = enumerateValues(
     edges.flatMap(({ nodes }) => [nodes[0].id, nodes[nodes.length - 1].id])

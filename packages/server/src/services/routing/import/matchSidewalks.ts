@@ -59,6 +59,17 @@ function findSegmentsBeside(
   );
 }
 
+function findRoadBeside(
+  graph: StreetGraph,
+  segment: number,
+  side: Side,
+  maxDistanceM: number
+): SegmentMatch | undefined {
+  return findSegmentsBeside(graph, segment, side, maxDistanceM).find(
+    hit => getSegmentWay(graph, hit.segment).road
+  );
+}
+
 function areParallel(
   graph: StreetGraph,
   firstSegment: number,
@@ -77,9 +88,7 @@ function assignRoad(graph: StreetGraph, segment: number): void {
       ? MAX_SIDEWALK_DISTANCE_M
       : MAX_ROADSIDE_PATH_DISTANCE_M;
   for (const side of sideSchema.options) {
-    const roadHit = findSegmentsBeside(graph, segment, side, maxDistanceM).find(
-      hit => getSegmentWay(graph, hit.segment).road
-    );
+    const roadHit = findRoadBeside(graph, segment, side, maxDistanceM);
     if (roadHit && areParallel(graph, segment, roadHit.segment)) {
       graph.roadEdgeBySegment[segment] = graph.edgeByPoint[roadHit.segment];
       graph.isRoadOnRightBySegment[segment] = Number(side === 'right');
@@ -96,15 +105,20 @@ function isMedianSide(
 ): boolean {
   const { road, name } = getSegmentWay(graph, segment);
   if (!road?.isOneWay) return false;
-  const maxDistanceM = road.isRoundabout
-    ? MAX_ROUNDABOUT_DIAMETER_M
-    : MAX_MEDIAN_WIDTH_M;
-  const roadHit = findSegmentsBeside(graph, segment, side, maxDistanceM).find(
-    hit => getSegmentWay(graph, hit.segment).road
-  );
+  if (road.isRoundabout) {
+    return findSegmentsBeside(
+      graph,
+      segment,
+      side,
+      MAX_ROUNDABOUT_DIAMETER_M
+    ).some(hit => {
+      const way = getSegmentWay(graph, hit.segment);
+      return way.road?.isRoundabout && way.name === name;
+    });
+  }
+  const roadHit = findRoadBeside(graph, segment, side, MAX_MEDIAN_WIDTH_M);
   if (!roadHit) return false;
   const otherWay = getSegmentWay(graph, roadHit.segment);
-  if (road.isRoundabout) return otherWay.road?.isRoundabout === true;
   const angleDeg = getTurnAngleDeg(
     getSegmentBearingDeg(graph, segment),
     getSegmentBearingDeg(graph, roadHit.segment)

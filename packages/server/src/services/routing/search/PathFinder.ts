@@ -30,8 +30,8 @@ interface PathQuery<Target extends Terminal> {
   goal: Goal | null;
   /** Multiplies the heuristic. Above 1, the search is faster and its path can cost up to this multiple of the optimum. */
   inflationFactor: number;
-  penalizedBlocks: number[];
-  /** Extra cost of each meter in `penalizedBlocks`. */
+  earlierPaths: Path[];
+  /** Extra cost of each meter in a block that one of `earlierPaths` uses. */
   penaltyPerM: number;
 }
 
@@ -109,7 +109,7 @@ export class PathFinder {
       weights: BASE_WEIGHTS,
       goal: null,
       inflationFactor: 1,
-      penalizedBlocks: [],
+      earlierPaths: [],
       penaltyPerM: 0,
     };
     const search = createSearch(query, true);
@@ -124,8 +124,9 @@ export class PathFinder {
 
   private setQueryFlags(query: PathQuery<Terminal>, value: 0 | 1): void {
     for (const { arc } of query.targets) this.isTargetByArc[arc] = value;
-    for (const block of query.penalizedBlocks) {
-      this.isPenalizedByBlock[block] = value;
+    for (const path of query.earlierPaths) {
+      for (const arc of path.arcs)
+        this.isPenalizedByBlock[this.blockByArc[arc]] = value;
     }
   }
 

@@ -26,10 +26,9 @@ const STAIR_FREE_ATTEMPT: Attempt = {
   inflationFactor: 1.2,
 };
 const ATTEMPTS: Attempt[] = [
-  { profile: 'shortest', penaltyPerM: 0.25, inflationFactor: 1.45 },
-  { profile: 'fewest_turns', penaltyPerM: 1, inflationFactor: 1.7 },
-  { profile: 'easiest_crossings', penaltyPerM: 2.5, inflationFactor: 2 },
-  { profile: 'shortest', penaltyPerM: 2, inflationFactor: 2 },
+  { profile: 'shortest', penaltyPerM: 0.4, inflationFactor: 1.55 },
+  { profile: 'fewest_turns', penaltyPerM: 3, inflationFactor: 2.7 },
+  { profile: 'shortest', penaltyPerM: 2, inflationFactor: 2.5 },
 ];
 
 export interface PathRequest<Target extends Terminal> {
@@ -76,9 +75,7 @@ function runAttempt<Target extends Terminal>(
     weights,
     goal,
     inflationFactor,
-    penalizedBlocks: earlierPaths.flatMap(({ lengthMByBlock }) => [
-      ...lengthMByBlock.keys(),
-    ]),
+    earlierPaths: earlierPaths.map(({ path }) => path),
     penaltyPerM,
   });
   return path && { path, profile, ...measurePath(network, path) };

@@ -9,7 +9,7 @@ import { BASE_WEIGHTS, type CostWeights } from './costModel';
 import type { Terminal } from './PathFinder';
 
 /** A request uses only the potentials that bound it best at its source. */
-const ACTIVE_POTENTIAL_COUNT = 4;
+const ACTIVE_POTENTIAL_COUNT = 6;
 
 /** The part of the heuristic that all searches of one request share. */
 export interface Goal {
