@@ -18,7 +18,7 @@ export type FeedFiles = Record<string, string | null>;
 type Row = Record<string, string | number>;
 
 /** A Monday. */
-export const TEST_DATE = '2030-01-07';
+const TEST_DATE = '2030-01-07';
 
 /** Returns `HH:MM` or `HH:MM:SS` UTC on `date` in the API's format. */
 export function toTimestamp(time: string, date = TEST_DATE): string {
@@ -41,7 +41,7 @@ export function createStopRow(id: string, offset: Offset, fields: Row = {}) {
   return { ...names, stop_lat: lat, stop_lon: lon, ...fields };
 }
 
-export interface TestTrip {
+interface TestTrip {
   /** Comma-separated calls, each a stop id and an optional time: "A 08:00, B, C 08:10". */
   calls: string;
   /** Extra columns of trips.txt. */
@@ -118,7 +118,7 @@ export function zipFeed(overrides: FeedFiles): Uint8Array {
   return zipSync(Object.fromEntries(entries));
 }
 
-export type FeedImportOptions = Partial<ImportRegionOptions> & {
+type FeedImportOptions = Partial<ImportRegionOptions> & {
   realtimeConfig?: RealtimeConfig;
 };
 

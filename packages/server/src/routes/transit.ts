@@ -8,6 +8,7 @@ import {
   transitStopsResponseSchema,
   tripParamsSchema,
   tripSchema,
+  tripSegmentSchema,
 } from '@shoreline/shared';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
 import type { Services } from '../services/createServices';
@@ -41,9 +42,10 @@ export function createTransitEndpoints({ transit }: Services): Endpoint[] {
         path: '/transit/trips/:tripId',
         summary: 'Get the calls, vehicle position and alerts of a trip',
         params: tripParamsSchema,
+        query: tripSegmentSchema,
         response: tripSchema,
       },
-      ({ params }) => transit.getTrip(params.tripId)
+      ({ params, query }) => transit.getTrip(params.tripId, query)
     ),
     defineEndpoint(
       {

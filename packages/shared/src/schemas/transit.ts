@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { PlaceCategory } from './placeCategories';
 import {
   coordinatesQuerySchema,
   coordinatesSchema,
@@ -21,6 +22,15 @@ export const transitModeSchema = z.enum([
   'other',
 ]);
 export type TransitMode = z.infer<typeof transitModeSchema>;
+
+export const STOP_CATEGORY_BY_MODE: Record<TransitMode, PlaceCategory> = {
+  train: 'train_station',
+  subway: 'subway_station',
+  ferry: 'ferry_terminal',
+  tram: 'tram_stop',
+  bus: 'bus_stop',
+  other: 'bus_stop',
+};
 
 export const transitLineSchema = z.object({
   line: z.string(),
@@ -85,8 +95,12 @@ export const departuresQuerySchema = z.object({
   limit: createQueryNumberSchema(
     z.int().min(1).max(MAX_DEPARTURE_COUNT)
   ).default(10),
-  /** Defaults to the current time. */
-  from: timestampSchema.optional(),
+  /** Defaults to the current time. The unescaped `+` of a UTC offset arrives as a space. */
+  from: z
+    .string()
+    .transform(text => text.replace(' ', '+'))
+    .pipe(timestampSchema)
+    .optional(),
   /** A line name as typed or spoken, for example "14", "bus 14" or "red". */
   line: createTextSchema(MAX_LINE_QUERY_LENGTH).optional(),
 });
@@ -124,6 +138,13 @@ export type VehiclePosition = z.infer<typeof vehiclePositionSchema>;
 
 export const tripParamsSchema = z.object({ tripId: transitIdSchema });
 
+/** The part of a trip that a passenger rides, which selects the trip's `headsign` and `alerts`. */
+export const tripSegmentSchema = z.object({
+  fromStopSequence: createQueryNumberSchema(z.int()).optional(),
+  toStopSequence: createQueryNumberSchema(z.int()).optional(),
+});
+export type TripSegment = z.infer<typeof tripSegmentSchema>;
+
 /** The response of `GET /transit/trips/{tripId}`. */
 export const tripSchema = transitLineSchema.extend({
   tripId: z.string(),
@@ -142,6 +163,8 @@ export const rideLegSchema = z.object({
   trip: tripSchema,
   fromStopSequence: z.int(),
   toStopSequence: z.int(),
+  /** The time from the start of the preceding walk until the passenger is ready to board. */
+  accessDurationSec: z.int().optional(),
   /** The station entrance at which the preceding walk ends, when it has a name. */
   entranceName: z.string().optional(),
   /** The station exit at which the following walk starts, when it has a name. */

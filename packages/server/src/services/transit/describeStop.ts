@@ -1,8 +1,8 @@
 import {
   getDistanceM,
+  STOP_CATEGORY_BY_MODE,
   type Coordinates,
   type Place,
-  type PlaceCategory,
   type TransitLine,
   type TransitMode,
   type TransitStop,
@@ -24,15 +24,6 @@ const MODE_ORDER: TransitMode[] = [
   'bus',
   'other',
 ];
-
-const CATEGORY_BY_MODE: Record<TransitMode, PlaceCategory> = {
-  train: 'train_station',
-  subway: 'subway_station',
-  ferry: 'ferry_terminal',
-  tram: 'tram_stop',
-  bus: 'bus_stop',
-  other: 'bus_stop',
-};
 
 const lineCollator = new Intl.Collator('en', { numeric: true });
 
@@ -107,7 +98,7 @@ export function toStopPlace(station: Stop): Place {
     id: getStopPlaceId(station),
     providerPlaceId: getGtfsId(station),
     name: station.name.slice(0, MAX_PLACE_TEXT_LENGTH),
-    category: CATEGORY_BY_MODE[listLines(calls)[0].mode],
+    category: STOP_CATEGORY_BY_MODE[listLines(calls)[0].mode],
     lat: station.lat,
     lon: station.lon,
     address: formatService(calls).slice(0, MAX_PLACE_TEXT_LENGTH),

@@ -1,4 +1,4 @@
-import type { StopCall, Trip } from '@shoreline/shared';
+import type { StopCall, Trip, TripSegment } from '@shoreline/shared';
 import { getGtfsId, getStation } from './network/stops';
 import type { Call, Feed } from './network/types';
 import { findAlerts } from './realtime/alerts';
@@ -52,23 +52,35 @@ function toStopCall(run: Run, call: Call): StopCall {
   };
 }
 
-/** `riddenCalls` limits the alerts to the part of the run that a passenger rides. */
+export function filterSegmentCalls<Item extends { stopSequence: number }>(
+  calls: Item[],
+  { fromStopSequence = 0, toStopSequence = Infinity }: TripSegment
+): Item[] {
+  return calls.filter(
+    ({ stopSequence }) =>
+      stopSequence >= fromStopSequence && stopSequence <= toStopSequence
+  );
+}
+
 export function describeTrip(
   run: Run,
   realtime: RealtimeState,
-  riddenCalls = run.trip.pattern.calls
+  segment: TripSegment
 ): Trip {
   const { route, headsign, calls } = run.trip.pattern;
+  const boardingCall = calls.find(
+    call => call.stopSequence === segment.fromStopSequence
+  );
   const endSec = getExpectedArrivalSec(run, calls[calls.length - 1]);
   return {
     ...route.line,
     tripId: getRunId(run),
-    headsign,
+    headsign: boardingCall?.headsign ?? headsign,
     isCancelled: run.status !== 'running',
     calls: calls.map(call => toStopCall(run, call)),
     vehicle: findVehiclePosition(realtime.vehicles, run, realtime.nowSec),
     alerts: findAlerts(realtime.alerts, {
-      calls: riddenCalls,
+      calls: filterSegmentCalls(calls, segment),
       runs: [run],
       fromSec: Math.max(run.startSec, realtime.nowSec),
       untilSec: Math.max(endSec, realtime.nowSec),

@@ -7,6 +7,7 @@ import type {
   TransitAgency,
   TransitStopsResponse,
   Trip,
+  TripSegment,
 } from '@shoreline/shared';
 import type { Logger } from 'pino';
 import { ApiError } from '../../ApiError';
@@ -72,12 +73,15 @@ export function createTransitService(dependencies: TransitDependencies) {
     return listDepartures(stop, realtime, { fromSec, limit, line });
   }
 
-  async function getTrip(tripId: string): Promise<Trip> {
+  async function getTrip(
+    tripId: string,
+    segment: TripSegment = {}
+  ): Promise<Trip> {
     const feed = await networks.findFeed(tripId);
     if (feed) {
       const realtime = await getRealtimeState(feed);
       const run = findRun(feed, tripId, realtime);
-      if (run) return describeTrip(run, realtime);
+      if (run) return describeTrip(run, realtime, segment);
     }
     throw new ApiError('not_found', `Unknown tripId "${tripId}"`);
   }

@@ -3,6 +3,14 @@ import { parseServiceDay, parseTimeSec } from '../serviceDays';
 
 const MAX_INTEGER = 2 ** 31 - 1;
 
+/** Returns text for display, with each run of whitespace or control characters as one space. */
+export function normalizeName(text: string): string {
+  return text
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize();
+}
+
 export function createLineError(
   fileName: string,
   lineNumber: number,
@@ -30,9 +38,8 @@ export class GtfsRow {
     return index === undefined ? '' : (this.fields[index] ?? '').trim();
   }
 
-  /** Returns text for display, with each run of whitespace as one space. */
   getName(column: string): string {
-    return this.getText(column).replace(/\s+/g, ' ').normalize();
+    return normalizeName(this.getText(column));
   }
 
   getRequiredText(column: string): string {

@@ -11,7 +11,7 @@ const PATHWAYS_FILE: GtfsFile = {
   requiredColumns: [],
   isOptional: true,
 };
-const WALKWAY_PATHWAY_MODE = '1';
+const WALKWAY_PATHWAY_MODE = 1;
 
 type AdjacencyList = Map<string, string[]>;
 
@@ -54,9 +54,10 @@ export async function addPathwayAccess(
     const [fromId, toId] = ['from_stop_id', 'to_stop_id']
       .map(column => row.getText(column))
       .map(id => platformIdByBoardingAreaId.get(id) ?? id);
-    const isWalkway = row.getText('pathway_mode') === WALKWAY_PATHWAY_MODE;
+    const isWalkway =
+      row.getOptionalInteger('pathway_mode') === WALKWAY_PATHWAY_MODE;
     addEdge(fromId, toId, isWalkway);
-    if (row.getText('is_bidirectional') === '1') {
+    if (row.getOptionalInteger('is_bidirectional') === 1) {
       addEdge(toId, fromId, isWalkway);
     }
   });

@@ -1,4 +1,5 @@
 import type { CallRecord, PatternRecord, TimingRecord } from '../feedRecords';
+import { normalizeName } from './GtfsRow';
 import type { TripRecord } from './readTrips';
 import type { StopTime } from './StopTimeStore';
 
@@ -12,7 +13,7 @@ function toCall({
   departureSec,
   ...call
 }: StopTime): CallRecord {
-  return call;
+  return { ...call, headsign: normalizeName(call.headsign) };
 }
 
 function getPatternKey(trip: TripRecord, calls: CallRecord[]): string {

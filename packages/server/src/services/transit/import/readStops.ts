@@ -37,7 +37,7 @@ function parseStop(row: GtfsRow, kind: StopRecord['kind']): StopRecord {
     lon: row.getNumber('stop_lon', -180, 180),
     parentId: (kind !== 'station' && row.getText('parent_station')) || null,
     platformCode: row.getName('platform_code') || null,
-    isStepFree: row.getText('wheelchair_boarding') === '1',
+    isStepFree: Number(row.getText('wheelchair_boarding')) === 1,
     pathwayAccess: null,
     transferRules: [],
   };

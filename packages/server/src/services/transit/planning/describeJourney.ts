@@ -12,27 +12,24 @@ import {
   type Step,
   type WalkingRoute,
 } from '@shoreline/shared';
-import { describeTrip } from '../describeTrip';
-import type { Call } from '../network/types';
+import { describeTrip, filterSegmentCalls } from '../describeTrip';
+import { getRequiredSec } from './journeyRules';
 import type { Journey, JourneyQuery, Ride, Walk } from './types';
-
-function listRiddenCalls({ fromCall, toCall }: Ride): Call[] {
-  return fromCall.pattern.calls.slice(fromCall.index, toCall.index + 1);
-}
 
 function toWalkLegs({ route }: Walk): Leg[] {
   return route ? [{ type: 'walk', route }] : [];
 }
 
 function toRideLeg(ride: Ride, nextWalk: Walk): RideLeg {
-  return {
-    type: 'ride',
-    trip: {
-      ...describeTrip(ride.run, ride.realtime, listRiddenCalls(ride)),
-      headsign: ride.fromCall.headsign,
-    },
+  const segment = {
     fromStopSequence: ride.fromCall.stopSequence,
     toStopSequence: ride.toCall.stopSequence,
+  };
+  return {
+    ...segment,
+    type: 'ride',
+    trip: describeTrip(ride.run, ride.realtime, segment),
+    accessDurationSec: getRequiredSec(ride.accessWalk),
     entranceName: ride.accessWalk.entrance?.name || undefined,
     exitName: nextWalk.exit?.name || undefined,
   };
@@ -49,10 +46,7 @@ function listLegs({ rides, finalWalk }: Journey): Leg[] {
 /** A ride is drawn as straight lines between its stops. */
 function listLegPoints(leg: Leg): Coordinates[] {
   if (leg.type === 'walk') return decodePolyline(leg.route.polyline);
-  return leg.trip.calls.filter(
-    ({ stopSequence }) =>
-      stopSequence >= leg.fromStopSequence && stopSequence <= leg.toStopSequence
-  );
+  return filterSegmentCalls(leg.trip.calls, leg);
 }
 
 function shiftStep(step: Step, index: number, startOffsetM: number): Step {

@@ -27,19 +27,20 @@ export interface Observation {
   call?: CallSelector;
 }
 
-/** Returns the `calls` with the selector's sequence or, if there is none, at its stop's station. */
+/** Returns the `calls` that `selector` can refer to. Where its two fields disagree, the stop applies. */
 export function filterCalls(calls: Call[], selector: CallSelector): Call[] {
   const sequenceMatch = calls.find(
     call => call.stopSequence === selector.stopSequence
   );
   const stop = calls.at(0)?.stop.feed.stopById.get(selector.stopId ?? '');
-  const isAtStation = (call: Call) =>
-    stop !== undefined && getStation(call.stop) === getStation(stop);
-  if (sequenceMatch && (!stop || isAtStation(sequenceMatch))) {
+  const station = stop && getStation(stop);
+  if (sequenceMatch && getStation(sequenceMatch.stop) === station) {
     return [sequenceMatch];
   }
   // Some producers number the calls differently from stop_times.txt.
-  const stationMatches = calls.filter(isAtStation);
+  const stationMatches = calls.filter(
+    call => getStation(call.stop) === station
+  );
   return stationMatches.length === 0 && sequenceMatch
     ? [sequenceMatch]
     : stationMatches;

@@ -28,7 +28,7 @@ function createFeedCache(feed: Feed, clock: Clock, logger: Logger) {
       feed: Feed,
       entities: GtfsRealtime.IFeedEntity[],
       timestampSec: number
-    ) => Snapshot
+    ) => Snapshot | Promise<Snapshot>
   ): () => Promise<Snapshot | null> {
     const { [urlName]: url, authHeader } = feed.realtimeConfig;
     if (!url) return async () => null;

@@ -19,7 +19,7 @@ interface SnapshotCacheOptions<Snapshot> {
   createSnapshot(
     entities: GtfsRealtime.IFeedEntity[],
     timestampSec: number
-  ): Snapshot;
+  ): Snapshot | Promise<Snapshot>;
 }
 
 /**
@@ -46,7 +46,7 @@ export function createSnapshotCache<Snapshot>({
     }
     const currentEntities = entities.filter(entity => !entity.isDeleted);
     return {
-      snapshot: createSnapshot(currentEntities, timestampSec),
+      snapshot: await createSnapshot(currentEntities, timestampSec),
       timestampSec,
     };
   }

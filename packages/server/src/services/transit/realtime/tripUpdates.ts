@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { appendValue } from '../multimap';
 import type { Call, Feed, Pattern, Stop } from '../network/types';
 import { getRunId, isExtraRun, type Run } from '../runs';
@@ -9,6 +10,9 @@ import {
   type GtfsRealtime,
 } from './messages';
 import { getUpdateTimeSec, predictCalls, toCallSelector } from './predictCalls';
+
+/** Other requests run between batches, so a large feed does not block the event loop. */
+const ENTITY_BATCH_SIZE = 100;
 
 /** The runs that differ from the timetable or add to it. */
 export interface TripUpdateSnapshot {
@@ -64,11 +68,11 @@ function resolveRuns(
   }
 }
 
-export function createTripUpdateSnapshot(
+export async function createTripUpdateSnapshot(
   feed: Feed,
   entities: GtfsRealtime.IFeedEntity[],
   timestampSec: number
-): TripUpdateSnapshot {
+): Promise<TripUpdateSnapshot> {
   const snapshot: TripUpdateSnapshot = {
     runById: new Map(),
     runsByPattern: new Map(),
@@ -85,7 +89,8 @@ export function createTripUpdateSnapshot(
     }
   }
 
-  for (const { tripUpdate } of entities) {
+  for (const [index, { tripUpdate }] of entities.entries()) {
+    if (index % ENTITY_BATCH_SIZE === 0) await setImmediate();
     if (!tripUpdate) continue;
     // The reference allows one update for each run, so a repeated one is ignored.
     resolveRuns(feed, tripUpdate, timestampSec)

@@ -63,6 +63,10 @@ describe('text formats', () => {
     ['trailing commas', mapRows(rows => rows.map(row => `${row},,`))],
     ['reversed rows', mapRows(rows => rows.toReversed())],
     ['repeated rows', mapRows(rows => [...rows, ...rows])],
+    [
+      'a NUL after a name',
+      mapFiles(text => text.replace('Stop A', 'Stop A\0')),
+    ],
     ['a nested directory', NESTED_FILES],
     [
       'empty optional files',

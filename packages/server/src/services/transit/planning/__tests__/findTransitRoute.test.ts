@@ -1,113 +1,12 @@
-import {
-  decodePolyline,
-  getDistanceM,
-  routePreferencesSchema,
-  routeSchema,
-  type Route,
-  type RoutePreferences,
-} from '@shoreline/shared';
-import { assert, beforeEach, describe, expect, it } from 'vitest';
-import type { TestEntity } from '../../../../../test/feedServer';
-import {
-  createStopRow,
-  createTripFiles,
-  DEFAULT_STOP_ROWS,
-  formatCsv,
-  toEpochSec,
-  toTimestamp,
-  type FeedFiles,
-} from '../../../../../test/gtfsFixtures';
-import {
-  createOsmMap,
-  getMapCoordinates,
-  importOsmMap,
-  type Offset,
-} from '../../../../../test/osmFixtures';
-import { registerTransitDatabase } from '../../../../../test/transitFixtures';
+import { decodePolyline, getDistanceM } from '@shoreline/shared';
+import { assert, describe, expect, it } from 'vitest';
+import { createTripFiles, toEpochSec } from '../../../../../test/gtfsFixtures';
+import { importOsmMap } from '../../../../../test/osmFixtures';
 import { STATION_FEED_FILES } from '../../__tests__/stationFeed';
 import { TRIP_RELATIONSHIP, TripUpdate } from '../../realtime/messages';
+import { createPathMap, registerJourneyScenarios } from './journeyScenarios';
 
-const { getDatabase, loadRealtimeFeed } = registerTransitDatabase();
-
-/** A path along the stops, and a branch whose end is 120 m from A but 2 km from it on foot. */
-function createPathMap() {
-  const map = createOsmMap();
-  const eastingsM = Array.from(
-    { length: 37 },
-    (_value, index) => index * 100 - 300
-  );
-  map.addWay(
-    eastingsM.map(eastM => [eastM, 0]),
-    { highway: 'footway' }
-  );
-  map.addWay(
-    [
-      [1000, 0],
-      [1000, 120],
-      [0, 120],
-    ],
-    { highway: 'footway' }
-  );
-  return map;
-}
-
-beforeEach(async () => {
-  await importOsmMap(getDatabase(), createPathMap());
-});
-
-interface Scenario {
-  files?: FeedFiles;
-  entities?: TestEntity[];
-  from?: Offset;
-  to?: Offset;
-  departTime?: string;
-  preferences?: Partial<RoutePreferences>;
-}
-
-async function planScenario({
-  files,
-  entities = [],
-  from = [-100, 0],
-  to = [3100, 0],
-  departTime = '07:50',
-  preferences = {},
-}: Scenario) {
-  const { transit, routing } = await loadRealtimeFeed(entities, files);
-  const query = {
-    origin: getMapCoordinates(from),
-    destination: {
-      ...getMapCoordinates(to),
-      placeId: null,
-      name: null,
-      entrances: [],
-    },
-    preferences: routePreferencesSchema.parse(preferences),
-  };
-  const [walkingRoute] = await routing.findWalkingRoutes(query);
-  const route = await transit.findTransitRoute({
-    ...query,
-    walkingRoute,
-    departAt: toTimestamp(departTime),
-  });
-  return routeSchema.nullable().parse(route);
-}
-
-/** Returns "walk" or "TRIP_ID FROM_STOP_ID-TO_STOP_ID" for each leg. */
-function summarizeLegs(route: Route | null): string[] | undefined {
-  return route?.legs?.map(leg => {
-    if (leg.type === 'walk') return 'walk';
-    const stopIds = leg.trip.calls
-      .filter(call =>
-        [leg.fromStopSequence, leg.toStopSequence].includes(call.stopSequence)
-      )
-      .map(call => call.stopId.split(':')[1]);
-    return `${leg.trip.tripId.split(':')[1]} ${stopIds.join('-')}`;
-  });
-}
-
-async function planLegs(scenario: Scenario) {
-  return summarizeLegs(await planScenario(scenario));
-}
+const { getDatabase, planScenario, planLegs } = registerJourneyScenarios();
 
 describe('a direct journey', () => {
   it('is a walk, a ride and a walk', async () => {
@@ -137,6 +36,16 @@ describe('a direct journey', () => {
       3200,
       0
     );
+  });
+
+  it('states the time that the walk to the stop and boarding need', async () => {
+    const route = await planScenario({});
+    const [walkLeg, rideLeg] = route?.legs ?? [];
+    assert(walkLeg.type === 'walk');
+
+    expect(rideLeg).toMatchObject({
+      accessDurationSec: walkLeg.route.durationSec + 120,
+    });
   });
 
   it('omits walks of negligible length', async () => {
@@ -189,99 +98,6 @@ describe('the comparison with walking', () => {
       'walk',
       'first A-B',
     ]);
-  });
-});
-
-describe('transfers', () => {
-  const connectionFiles = createTripFiles({
-    feeder: 'A 08:00, B 08:05',
-    after4Min: 'B 08:09, D 08:14',
-    after5Min: 'B 08:10, D 08:15',
-    after15Min: 'B 08:20, D 08:25',
-  });
-
-  function addTransferRule(rule: string): FeedFiles {
-    return {
-      ...connectionFiles,
-      'transfers.txt': `from_stop_id,to_stop_id,transfer_type,min_transfer_time\n${rule}`,
-    };
-  }
-
-  it('take 5 minutes at one stop', async () => {
-    expect(await planLegs({ files: connectionFiles })).toEqual([
-      'walk',
-      'feeder A-B',
-      'after5Min B-D',
-      'walk',
-    ]);
-  });
-
-  it('respect a longer min_transfer_time', async () => {
-    expect(await planLegs({ files: addTransferRule('B,B,2,600') })).toContain(
-      'after15Min B-D'
-    );
-  });
-
-  it('are not made where transfers.txt forbids them', async () => {
-    expect(await planScenario({ files: addTransferRule('B,B,3,') })).toBeNull();
-  });
-
-  it('add a walk leg and its time between two stops', async () => {
-    const files = {
-      'stops.txt': formatCsv([
-        ...DEFAULT_STOP_ROWS,
-        createStopRow('B2', [1200, 0]),
-      ]),
-      ...createTripFiles({
-        feeder: 'A 08:00, B 08:05',
-        after6Min: 'B2 08:11, D 08:16',
-        after9Min: 'B2 08:14, D 08:19',
-      }),
-    };
-
-    expect(await planLegs({ files })).toEqual([
-      'walk',
-      'feeder A-B',
-      'walk',
-      'after9Min B2-D',
-      'walk',
-    ]);
-  });
-
-  it('are not made without guidance between stops on opposite sides of a way', async () => {
-    const files = {
-      'stops.txt': formatCsv([
-        ...DEFAULT_STOP_ROWS,
-        createStopRow('north', [1500, 6]),
-        createStopRow('south', [1500, -6]),
-      ]),
-      ...createTripFiles({
-        feeder: 'A 08:00, north 08:05',
-        connection: 'south 08:15, D 08:20',
-      }),
-    };
-
-    expect(await planScenario({ files })).toBeNull();
-  });
-
-  it('are avoided when a direct ride is only slightly slower', async () => {
-    const files = createTripFiles({
-      feeder: 'A 08:00, B 08:05',
-      connection: 'B 08:10, D 08:15',
-      direct: 'A 08:01, D 08:20',
-    });
-
-    expect(await planLegs({ files })).toEqual(['walk', 'direct A-D', 'walk']);
-  });
-
-  it('are limited to one', async () => {
-    const files = createTripFiles({
-      first: 'A 08:00, B 08:01',
-      second: 'B 08:07, C 08:08',
-      third: 'C 08:14, D 08:15',
-    });
-
-    expect(await planScenario({ files })).toBeNull();
   });
 });
 

@@ -1,0 +1,102 @@
+import {
+  routePreferencesSchema,
+  routeSchema,
+  type Route,
+  type RoutePreferences,
+} from '@shoreline/shared';
+import { beforeEach } from 'vitest';
+import { toTimestamp, type FeedFiles } from '../../../../../test/gtfsFixtures';
+import {
+  createOsmMap,
+  getMapCoordinates,
+  importOsmMap,
+  type Offset,
+} from '../../../../../test/osmFixtures';
+import { registerTransitDatabase } from '../../../../../test/transitFixtures';
+
+/** A path along the stops, and a branch whose end is 120 m from A but 2 km from it on foot. */
+export function createPathMap() {
+  const map = createOsmMap();
+  const eastingsM = Array.from(
+    { length: 37 },
+    (_value, index) => index * 100 - 300
+  );
+  map.addWay(
+    eastingsM.map(eastM => [eastM, 0]),
+    { highway: 'footway' }
+  );
+  map.addWay(
+    [
+      [1000, 0],
+      [1000, 120],
+      [0, 120],
+    ],
+    { highway: 'footway' }
+  );
+  return map;
+}
+
+interface Scenario {
+  files?: FeedFiles;
+  entities?: TestEntity[];
+  from?: Offset;
+  to?: Offset;
+  departTime?: string;
+  preferences?: Partial<RoutePreferences>;
+}
+
+/** Returns "walk" or "TRIP_ID FROM_STOP_ID-TO_STOP_ID" for each leg. */
+function summarizeLegs(route: Route | null): string[] | undefined {
+  return route?.legs?.map(leg => {
+    if (leg.type === 'walk') return 'walk';
+    const stopIds = leg.trip.calls
+      .filter(call =>
+        [leg.fromStopSequence, leg.toStopSequence].includes(call.stopSequence)
+      )
+      .map(call => call.stopId.split(':')[1]);
+    return `${leg.trip.tripId.split(':')[1]} ${stopIds.join('-')}`;
+  });
+}
+
+/** Registers hooks that import the path map before each test. */
+export function registerJourneyScenarios() {
+  const { getDatabase, loadRealtimeFeed } = registerTransitDatabase();
+
+  beforeEach(async () => {
+    await importOsmMap(getDatabase(), createPathMap());
+  });
+
+  async function planScenario({
+    files,
+    entities = [],
+    from = [-100, 0],
+    to = [3100, 0],
+    departTime = '07:50',
+    preferences = {},
+  }: Scenario) {
+    const { transit, routing } = await loadRealtimeFeed(entities, files);
+    const query = {
+      origin: getMapCoordinates(from),
+      destination: {
+        ...getMapCoordinates(to),
+        placeId: null,
+        name: null,
+        entrances: [],
+      },
+      preferences: routePreferencesSchema.parse(preferences),
+    };
+    const [walkingRoute] = await routing.findWalkingRoutes(query);
+    const route = await transit.findTransitRoute({
+      ...query,
+      walkingRoute,
+      departAt: toTimestamp(departTime),
+    });
+    return routeSchema.nullable().parse(route);
+  }
+
+  async function planLegs(scenario: Scenario) {
+    return summarizeLegs(await planScenario(scenario));
+  }
+
+  return { getDatabase, planScenario, planLegs };
+}
