@@ -11,7 +11,7 @@ const ARRIVAL_DISTANCE_M = 3;
 /** A walker who stops within this many standard deviations of GPS error from the end may be there. */
 const ARRIVAL_SIGMA_COUNT = 3.5;
 const MAX_ARRIVAL_DISTANCE_M = 35;
-const STOP_DURATION_MS = { withinStepRadius: 5000, withinGpsError: 15_000 };
+const STOP_DURATION_MS = { withinStepRadius: 5000, withinGpsError: 10_000 };
 
 export function getWalkTotals({
   route,

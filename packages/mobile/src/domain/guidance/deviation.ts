@@ -5,8 +5,10 @@ export const OFF_ROUTE_DURATION_MS = 10_000;
 
 /** Noise carries a departing walker back and forth across the limit by up to this distance. */
 const HYSTERESIS_M = 8;
-/** The duration for a deviation that is interrupted, or that severe GPS error could explain. */
-const EXTENDED_DURATION_MS = 15_000;
+/** The duration for a deviation with a gap in the fixes or a dip within the limit. */
+const INTERRUPTED_DURATION_MS = 14_000;
+/** The duration for a deviation that severe GPS error could explain. */
+const SEVERE_ERROR_DURATION_MS = 15_000;
 const SEVERE_ERROR_SIGMA_M = 10;
 const MIN_DEPARTURE_SPEED_MPS = 0.45;
 
@@ -55,11 +57,12 @@ export function isOffRoute(
     excessM >= Math.min(HYSTERESIS_M, MIN_DEPARTURE_SPEED_MPS * observedSec);
 
   // For a walker who is moving away, neither a gap in the fixes nor a dip within the limit restarts the timer.
-  if (isMovingAway && nowMs - startedAtMs >= EXTENDED_DURATION_MS) return true;
+  if (isMovingAway && nowMs - startedAtMs >= INTERRUPTED_DURATION_MS)
+    return true;
   const isLikelyNoise =
     !isMovingAway && deviation.errorSigmaM >= SEVERE_ERROR_SIGMA_M;
   return (
     continuousDurationMs >=
-    (isLikelyNoise ? EXTENDED_DURATION_MS : OFF_ROUTE_DURATION_MS)
+    (isLikelyNoise ? SEVERE_ERROR_DURATION_MS : OFF_ROUTE_DURATION_MS)
   );
 }

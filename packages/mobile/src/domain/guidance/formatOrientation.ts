@@ -46,7 +46,7 @@ export function formatRelativeDirection(
   });
 }
 
-/** Example: "Head north along Alder Street, at 2 o'clock." */
+/** Example: "Head north along Alder Street, at 2 o'clock". */
 export function formatOrientation(
   state: GuidanceState,
   context: DirectionContext
@@ -63,7 +63,7 @@ export function formatOrientation(
   };
   const instruction = formatStepInstruction(departureStep, format);
   return headingDeg === null
-    ? format.t('instructions.sentence', { clause: instruction })
+    ? instruction
     : format.t('guidance.speech.orientation', {
         instruction,
         direction: formatRelativeDirection(bearingDeg, context),

@@ -48,7 +48,7 @@ function formatNoticeDetail(
     case 'offline':
     case 'unavailable':
       return joinSentences([
-        t('guidance.notice.keepFollowing'),
+        t(`guidance.notice.${type}Detail`),
         formatVectorToRoute(state, context),
       ]);
     case 'wrongWay':

@@ -30,14 +30,16 @@ import {
 import { STEP_ADVANCE_DISTANCE_M } from './stepAdvance';
 import { formatAssumedSide } from './streetSide';
 import type { GuidanceState, Prompt, Update } from './types';
-import { findCurrentWaypointIndex, getRemainingWalk } from './upcoming';
+import {
+  findCurrentWaypointIndex,
+  getRemainingWalk,
+  hasSetOff,
+} from './upcoming';
 import { getWaypoints, isDestination } from './waypoints';
 
 /** While the walker is away from the route, its distance and direction are restated at this interval. */
 const DIRECTION_INTERVAL_MS = 20_000;
 const GPS_LOSS_PREVIEW_DISTANCE_M = 80;
-/** A statement includes the direction to walk until the walker has gone this far in it. */
-const ORIENTATION_HOLD_DISTANCE_M = 10;
 
 function describeWaypoint(
   { route, progressM }: GuidanceState,
@@ -102,9 +104,14 @@ function formatDeparture(
   state: GuidanceState,
   context: DirectionContext
 ): string {
+  const { t, verbosity } = context.format;
+  const assumedSide = formatAssumedSide(state, context.format);
+  const offersCorrection =
+    assumedSide !== null && state.lastReroute === null && verbosity !== 'brief';
   return joinSentences([
-    formatOrientation(state, context),
-    formatAssumedSide(state, context.format),
+    t('instructions.sentence', { clause: formatOrientation(state, context) }),
+    assumedSide,
+    offersCorrection ? t('guidance.speech.otherSideOffer') : null,
   ]);
 }
 
@@ -119,9 +126,7 @@ export function createStatement(
   if (exception)
     return { text: joinSentences([gpsNotice, exception]), waypointIndexes: [] };
 
-  const hasSetOff =
-    state.progressM - state.orientedAtOffsetM > ORIENTATION_HOLD_DISTANCE_M;
-  const orientation = hasSetOff ? null : formatDeparture(state, context);
+  const orientation = hasSetOff(state) ? null : formatDeparture(state, context);
   const { text, waypointIndexes } = describeWayAhead(state, format);
   return {
     text: joinSentences([gpsNotice, orientation, text]),

@@ -45,15 +45,13 @@ export function getOppositeSide(side: StreetSide): StreetSide {
   };
 }
 
+/** Returns null once the correction is no longer offered. */
 export function formatAssumedSide(
   state: GuidanceState,
-  { t, verbosity }: FormatContext
+  { t }: FormatContext
 ): string | null {
   const { roadSide } = getWalkedStep(state);
-  if (!roadSide || !isOtherSideOffered(state)) return null;
-  const assumption = t(`guidance.speech.assumedSide.${roadSide}`);
-  const offersCorrection = state.lastReroute === null && verbosity !== 'brief';
-  return offersCorrection
-    ? `${assumption} ${t('guidance.speech.otherSideOffer')}`
-    : assumption;
+  return roadSide && isOtherSideOffered(state)
+    ? t(`guidance.speech.assumedSide.${roadSide}`)
+    : null;
 }

@@ -10,7 +10,7 @@ const MIN_WRONG_WAY_SPEED_MPS = 0.5;
 const OPPOSED_COURSE_DURATION_MS = 15_000;
 const MIN_OPPOSED_ANGLE_DEG = 150;
 const RECOVERY_DISTANCE_M = 5;
-const MIN_ADVANCE_M = 2;
+const MIN_ADVANCE_M = 3;
 
 export interface TravelDirection {
   isWrongWay: boolean;

@@ -17,6 +17,15 @@ import {
 
 /** A turn stays current this far past its point, because the estimate can be ahead of the walker. */
 const TURN_HOLD_DISTANCE_M = 5;
+const ORIENTATION_HOLD_DISTANCE_M = 10;
+
+/** Returns false while the walker still needs the direction that was last given. */
+export function hasSetOff({
+  progressM,
+  orientedAtOffsetM,
+}: RouteState): boolean {
+  return progressM - orientedAtOffsetM > ORIENTATION_HOLD_DISTANCE_M;
+}
 
 /** An orientation gives the direction onward, so it supersedes a turn that is just behind. */
 function getPassedOffsetM({

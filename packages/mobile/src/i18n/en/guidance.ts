@@ -4,10 +4,10 @@ export const guidance = {
     compass: 'to the {{direction}}',
   },
   speech: {
-    orientation: '{{instruction}}, {{direction}}.',
+    orientation: '{{instruction}}, {{direction}}',
     assumedSide: {
-      left: 'The road should then be on your left.',
-      right: 'The road should then be on your right.',
+      left: 'The road should be on your left.',
+      right: 'The road should be on your right.',
     },
     otherSideOffer: 'If not, choose “I’m on the other side”.',
     otherSide: 'Re-routing from the other side of {{name}}.',
@@ -85,8 +85,9 @@ export const guidance = {
     rerouting: 'Re-routing',
     reroutingDetail: 'Finding a new way to {{name}}.',
     offline: 'No connection',
-    unavailable: 'No new route found',
-    keepFollowing: 'Keep following the last route.',
+    offlineDetail: 'Keep following the last route.',
+    unavailable: 'Off route',
+    unavailableDetail: 'No new route was found.',
     wrongWay: 'Wrong way',
   },
   arrival: {

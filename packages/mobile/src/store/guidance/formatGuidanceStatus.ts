@@ -22,6 +22,12 @@ export function formatGuidanceStatus(
 ): NotificationContent | null {
   const session = selectGuidance(state);
   if (!session) return null;
+  if (session.status === 'arrived') {
+    return {
+      title: format.t('guidance.arrival.heading'),
+      body: session.destinationName,
+    };
+  }
   const notice = formatNotice(session, {
     headingDeg: selectHeadingDeg(state),
     format,

@@ -2,13 +2,12 @@ import {
   GUIDANCE_KEY_PREFIX,
   INSTRUCTION_KEY_PREFIX,
 } from '../../domain/guidance/speechEffects';
-import { fixReceived, tickReceived } from '../device/slice';
+import { fixReceived, tickReceived, visibilityChanged } from '../device/slice';
 import { selectIsJourneyActive } from '../journey/slice';
 import { selectIsScreenReaderAvailable } from '../speech/channels';
 import { utteranceEnded } from '../speech/slice';
 import { cancelSpeech, speakText } from '../speech/thunks';
 import type { AppThunk, ListenerContext } from '../types';
-import { watchState } from '../watchState';
 import { selectIsStoppedByLock } from './selectors';
 import { sendGuidanceEvent } from './sendGuidanceEvent';
 import { selectGuidance } from './slice';
@@ -68,7 +67,13 @@ export function startGuidanceListeners(context: ListenerContext): void {
     },
   });
 
-  watchState(context, selectIsStoppedByLock, isStoppedByLock =>
-    dispatch(handleLockChange(isStoppedByLock))
-  );
+  startListening({
+    actionCreator: visibilityChanged,
+    effect: (_action, { getOriginalState }) => {
+      const isStoppedByLock = selectIsStoppedByLock(getState());
+      if (isStoppedByLock !== selectIsStoppedByLock(getOriginalState())) {
+        dispatch(handleLockChange(isStoppedByLock));
+      }
+    },
+  });
 }

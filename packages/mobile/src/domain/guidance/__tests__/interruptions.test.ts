@@ -92,7 +92,7 @@ describe('Repeat', () => {
     const replay = walkNorth(0).sendInput({ type: 'repeatRequested' });
 
     expect(replay.getTranscript()).toEqual([
-      'Head north along Alder Street. The road should then be on your right. If not, choose “I’m on the other side”. In 100 meters, turn left onto 5th Avenue.',
+      'Head north along Alder Street. The road should be on your right. If not, choose “I’m on the other side”. In 100 meters, turn left onto 5th Avenue.',
     ]);
   });
 

@@ -116,7 +116,7 @@ describe('re-route response', () => {
 
     expect(replay.getTranscript()).toEqual([
       'Off route. Re-routing.',
-      'New route. Head north along Quay Road. The road should then be on your left. In 80 meters, arrive at your destination.',
+      'New route. Head north along Quay Road. The road should be on your left. In 80 meters, arrive at your destination.',
     ]);
   });
 

@@ -31,7 +31,7 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "0 m: Head north along Alder Street, at 2 o'clock. The road should then be on your right. If not, choose “I’m on the other side”. In 100 meters, turn left onto 5th Avenue.",
+        "0 m: Head north along Alder Street, at 2 o'clock. The road should be on your right. If not, choose “I’m on the other side”. In 100 meters, turn left onto 5th Avenue.",
         "67 m: In 30 meters, turn left onto 5th Avenue.",
         "88 m: Turn left in 10 meters.",
         "98 m: At the corner of 5th Avenue, turn left.",
@@ -49,7 +49,7 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "0 m: Head north along Alder Street. The road should then be on your right. If not, choose “I’m on the other side”. In 330 feet, turn left onto 5th Avenue.",
+        "0 m: Head north along Alder Street. The road should be on your right. If not, choose “I’m on the other side”. In 330 feet, turn left onto 5th Avenue.",
         "67 m: In 100 feet, turn left onto 5th Avenue.",
         "88 m: Turn left in 35 feet.",
         "98 m: At the corner of 5th Avenue, turn left.",
@@ -240,7 +240,7 @@ describe('speech transcript', () => {
         "0 m: The route starts about 60 meters away, to the west.",
         "20 m: The route starts about 40 meters away, to the west.",
         "40 m: The route starts about 20 meters away, to the west.",
-        "52 m: The route starts near here. Head north along Alder Street. The road should then be on your right. If not, choose “I’m on the other side”. In 95 meters, turn left onto 5th Avenue.",
+        "52 m: The route starts near here. Head north along Alder Street. The road should be on your right. If not, choose “I’m on the other side”. In 95 meters, turn left onto 5th Avenue.",
       ]
     `);
   });
@@ -253,7 +253,7 @@ describe('speech transcript', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "65 m: You seem to be walking the wrong way. The route continues to the north.",
-        "81 m: Back on route. Head north along Alder Street. The road should then be on your right. If not, choose “I’m on the other side”. In 70 meters, turn left onto 5th Avenue.",
+        "81 m: Back on route. Head north along Alder Street. The road should be on your right. If not, choose “I’m on the other side”. In 70 meters, turn left onto 5th Avenue.",
         "118 m: In 30 meters, turn left onto 5th Avenue.",
         "139 m: Turn left in 10 meters.",
         "148 m: At the corner of 5th Avenue, turn left.",

@@ -1,0 +1,18 @@
+import type { AppDriver } from '../support/appDriver';
+import { openRoutesTo } from './navigate';
+
+/** Starts the recommended walking route to the sample town's nearest pharmacy. */
+export async function startWalk(app: AppDriver): Promise<void> {
+  await openRoutesTo(app, 'Market Drugs');
+  await app.pressButton(/^Start/);
+}
+
+/** Walks away from the route until guidance requests a re-route. */
+export function leaveRoute(app: AppDriver): Promise<void> {
+  return app.runInPage(({ advanceUntil, runtime, traveler }) => {
+    traveler.leaveRoute();
+    return advanceUntil(() =>
+      Boolean(runtime.store.getState().guidance.session?.lastReroute)
+    );
+  });
+}

@@ -1,0 +1,110 @@
+import type { Place } from '@shoreline/shared';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import Flag from 'lucide-react-native/icons/flag';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { HeroScreen } from '../../components/HeroScreen';
+import { Icon } from '../../components/Icon';
+import { ScreenHeading } from '../../components/ScreenHeading';
+import { useTheme } from '../../context/ThemeContext';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useSavePlace } from '../../hooks/store/useSavePlace';
+import { selectJourney } from '../../store/journey/slice';
+import { endJourney } from '../../store/journey/thunks';
+import { selectSavedPlaceByPlaceId } from '../../store/savedPlaces/slice';
+import { radii, spacing } from '../../theme/metrics';
+import { EntranceCard } from './EntranceCard';
+import { JourneyTotals } from './JourneyTotals';
+
+const BADGE_SIZE = 88;
+
+function ArrivalHero({
+  destination: { name, address },
+}: {
+  destination: Place;
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.hero}>
+      <View style={[styles.badge, { backgroundColor: colors.accent }]}>
+        <Icon icon={Flag} size={BADGE_SIZE / 2} color="onAccent" />
+      </View>
+      <AppText aria-hidden color="onHeroSecondary">
+        {t('guidance.arrival.heading')}
+      </AppText>
+      <ScreenHeading
+        color="onHero"
+        aria-label={t('guidance.speech.arrived', { name })}
+      >
+        {name}
+      </ScreenHeading>
+      {address !== '' && address !== name && (
+        <AppText color="onHeroSecondary">{address}</AppText>
+      )}
+    </View>
+  );
+}
+
+function SavePlaceButton({ place }: { place: Place }) {
+  const { t } = useTranslation();
+  const savePlace = useSavePlace();
+  const isSaved = useAppSelector(state =>
+    Boolean(selectSavedPlaceByPlaceId(state, place.id))
+  );
+  return (
+    <Button
+      icon={isSaved ? BookmarkCheck : Bookmark}
+      label={t(isSaved ? 'guidance.arrival.saved' : 'guidance.arrival.save')}
+      isDisabled={isSaved}
+      onPress={() => savePlace(place)}
+    />
+  );
+}
+
+export function ArrivalScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { destination } = useAppSelector(selectJourney);
+  const closeSummary = () => dispatch(endJourney());
+  if (!destination) return null;
+
+  return (
+    <HeroScreen
+      hero={<ArrivalHero destination={destination} />}
+      onBack={closeSummary}
+      footer={
+        <>
+          <SavePlaceButton place={destination} />
+          <Button
+            variant="secondary"
+            label={t('common.done')}
+            onPress={closeSummary}
+          />
+        </>
+      }
+    >
+      <EntranceCard />
+      <JourneyTotals />
+    </HeroScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+  badge: {
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    marginBottom: spacing.lg,
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
