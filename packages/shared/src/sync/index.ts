@@ -1,6 +1,7 @@
 export * from './applyChanges';
 export * from './changeSchemas';
 export * from './labels';
+export * from './outbox';
 export * from './recordSchemas';
 export * from './savedPlaceChanges';
 export * from './settingsPatch';

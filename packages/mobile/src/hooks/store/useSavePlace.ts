@@ -1,0 +1,44 @@
+import type { Place, SavedPlace } from '@shoreline/shared';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+import { useAppDispatch, useAppSelector } from '.';
+import { selectSavedPlaces } from '../../store/savedPlaces/slice';
+import {
+  deleteSavedPlace,
+  formatSaveFailure,
+  savePlace,
+} from '../../store/savedPlaces/thunks';
+import type { RootState } from '../../store/types';
+import { useOverlays } from '../useOverlays';
+
+/** Returns a function that reports, in a snackbar, the result of a save that began after this render. */
+export function useShowSaveOutcome(): (savedPlace: SavedPlace | null) => void {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
+  const { showSnackbar } = useOverlays();
+  const recordsBeforeSave = useAppSelector(selectSavedPlaces);
+
+  return savedPlace => {
+    if (!savedPlace) {
+      showSnackbar({ message: formatSaveFailure(store.getState(), t) });
+      return;
+    }
+    const { id, label } = savedPlace;
+    showSnackbar(
+      recordsBeforeSave.some(record => record.id === id)
+        ? { message: t('saved.alreadySaved', { label }) }
+        : {
+            message: t('saved.placeSaved', { label }),
+            onUndo: () => dispatch(deleteSavedPlace(id)),
+          }
+    );
+  };
+}
+
+/** Returns a function that saves a place and reports the outcome. */
+export function useSavePlace(): (place: Place) => void {
+  const dispatch = useAppDispatch();
+  const showSaveOutcome = useShowSaveOutcome();
+  return place => showSaveOutcome(dispatch(savePlace(place)));
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { SavedPlace, SavedPlaceDetails } from '@shoreline/shared';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share-2';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import type { MenuAction } from '../../context/OverlayContext';
+import { toDestination } from '../../domain/savedPlaces/toDestination';
+import { useAppDispatch } from '../../hooks/store';
+import { useOverlays } from '../../hooks/useOverlays';
+import { openRouteOptions } from '../../store/routeOptions/thunks';
+import {
+  deleteSavedPlace,
+  restoreSavedPlace,
+  shareSavedPlace,
+} from '../../store/savedPlaces/thunks';
+
+/** Returns the actions of a row. The first is Navigate. */
+export function useSavedPlaceActions(savedPlace: SavedPlace): MenuAction[] {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { showSnackbar } = useOverlays();
+  const { id, label, note } = savedPlace;
+
+  function openRoutes(): void {
+    void dispatch(openRouteOptions(toDestination(savedPlace)));
+  }
+
+  function openForm(focusedField: keyof SavedPlaceDetails): void {
+    navigation.navigate('SavedPlace', { savedPlaceId: id, focusedField });
+  }
+
+  function sharePlace(): void {
+    dispatch(shareSavedPlace(savedPlace)).catch(() =>
+      showSnackbar({ message: t('saved.shareFailed') })
+    );
+  }
+
+  function restorePlace(): void {
+    dispatch(restoreSavedPlace(savedPlace));
+    showSnackbar({ message: t('saved.placeRestored', { label }) });
+  }
+
+  function deletePlace(): void {
+    dispatch(deleteSavedPlace(id));
+    showSnackbar({
+      message: t('saved.placeDeleted', { label }),
+      onUndo: restorePlace,
+    });
+  }
+
+  return [
+    {
+      label: t('saved.actions.navigate'),
+      icon: Navigation,
+      onPress: openRoutes,
+    },
+    {
+      label: t('saved.actions.rename'),
+      icon: Pencil,
+      onPress: () => openForm('label'),
+    },
+    {
+      label: t(note ? 'saved.actions.editNote' : 'saved.actions.addNote'),
+      icon: StickyNote,
+      onPress: () => openForm('note'),
+    },
+    { label: t('saved.actions.share'), icon: Share, onPress: sharePlace },
+    {
+      label: t('common.delete'),
+      icon: Trash,
+      isDestructive: true,
+      onPress: deletePlace,
+    },
+  ];
+}
