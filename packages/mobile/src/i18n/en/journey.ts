@@ -8,6 +8,8 @@ export const journey = {
   interrupted: 'Journey to {{name}} was interrupted',
   resumeOffer:
     'Your journey to {{name}} was interrupted. Choose Resume to continue.',
+  walkToRide: 'Walk {{distance}} to {{name}} for {{service}}.',
+  walkAfterRide: 'Now walk {{distance}} to {{name}}.',
   lowBattery: 'Phone battery is low, {{levelPct}} percent.',
   locationNeeded:
     'Navigation is off because Shoreline cannot use your precise location. You can allow it in Settings.',

@@ -1,3 +1,110 @@
-export function DeparturesScreen() {
-  return null;
+import {
+  formatDirection,
+  formatSpokenDistance,
+  formatWrittenDistance,
+  getBearingDeg,
+  getDistanceM,
+  type TransitStop,
+} from '@shoreline/shared';
+import Footprints from 'lucide-react-native/icons/footprints';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { joinSpokenParts } from '../../components/joinSpokenParts';
+import { Screen } from '../../components/Screen';
+import { MAX_LIVE_AGE_MS } from '../../domain/transit/departures';
+import { toStopDestination } from '../../domain/transit/stops';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormatContext,
+} from '../../hooks/store';
+import { useIsShown, useThrottledFix } from '../../hooks/store/useThrottledFix';
+import type { ScreenProps } from '../../navigation/types';
+import { selectHeadingDeg, selectIsOnline } from '../../store/device/slice';
+import { openRouteOptions } from '../../store/routeOptions/thunks';
+import { selectDepartures } from '../../store/transit/slice';
+import { loadDepartures } from '../../store/transit/thunks';
+import { DepartureList } from './DepartureList';
+import { RequestNotice } from './RequestNotice';
+import { useNowMs } from './useNowMs';
+
+const REFRESH_INTERVAL_MS = 20_000;
+
+/** Returns the distance and direction of `stop` as props of Screen. */
+function useStopSubtitle(stop: TransitStop) {
+  const format = useFormatContext();
+  const fix = useThrottledFix();
+  const direction = useAppSelector(
+    state =>
+      fix &&
+      formatDirection(
+        getBearingDeg(fix, stop),
+        selectHeadingDeg(state),
+        format.t
+      )
+  );
+  if (!fix) return {};
+  const distanceM = getDistanceM(fix, stop);
+  return {
+    subtitle: `${formatWrittenDistance(distanceM, format)} · ${direction}`,
+    spokenSubtitle: joinSpokenParts([
+      formatSpokenDistance(distanceM, format),
+      direction,
+    ]),
+  };
+}
+
+function StopDepartures({ gtfsId }: { gtfsId: string }) {
+  const dispatch = useAppDispatch();
+  const isShown = useIsShown();
+  const isOnline = useAppSelector(selectIsOnline);
+  const refreshedAtMs = useNowMs(REFRESH_INTERVAL_MS);
+  const { result, errorCode } = useAppSelector(selectDepartures);
+
+  useEffect(() => {
+    if (isShown) void dispatch(loadDepartures(gtfsId));
+  }, [dispatch, gtfsId, isOnline, isShown, refreshedAtMs]);
+
+  // An outdated result is shown only when a reload fails.
+  const shownResult =
+    result?.query === gtfsId &&
+    (errorCode || refreshedAtMs - result.fetchedAtMs <= MAX_LIVE_AGE_MS)
+      ? result
+      : null;
+  return (
+    <>
+      <RequestNotice
+        resultKind="departures"
+        errorCode={errorCode}
+        fetchedAtMs={shownResult?.fetchedAtMs}
+        onRetry={() => dispatch(loadDepartures(gtfsId))}
+      />
+      {shownResult && (
+        <DepartureList
+          {...shownResult.data}
+          fetchedAtMs={shownResult.fetchedAtMs}
+        />
+      )}
+    </>
+  );
+}
+
+export function DeparturesScreen({ route }: ScreenProps<'Departures'>) {
+  const { stop } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const subtitleProps = useStopSubtitle(stop);
+
+  return (
+    <Screen title={stop.name} {...subtitleProps}>
+      <Button
+        variant="secondary"
+        icon={Footprints}
+        label={t('transit.departures.walk')}
+        onPress={() => dispatch(openRouteOptions(toStopDestination(stop)))}
+      />
+      <StopDepartures gtfsId={stop.gtfsId} />
+    </Screen>
+  );
 }

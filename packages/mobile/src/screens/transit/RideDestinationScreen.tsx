@@ -1,3 +1,142 @@
-export function RideDestinationScreen() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { Departure, RideLeg, Trip } from '@shoreline/shared';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { joinSpokenParts } from '../../components/joinSpokenParts';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { listRiddenCalls } from '../../domain/routes/rideTiming';
+import {
+  formatServiceName,
+  formatTimeOfDay,
+} from '../../domain/transit/formatDepartures';
+import {
+  createRideLeg,
+  listDestinationCalls,
+} from '../../domain/transit/tripCalls';
+import { useAppDispatch, useFormatContext } from '../../hooks/store';
+import type { ScreenProps } from '../../navigation/types';
+import { startRideJourney } from '../../store/journey/thunks';
+import type { RequestOutcome } from '../../store/remoteResult';
+import { loadTrip } from '../../store/transit/thunks';
+import { RequestNotice } from './RequestNotice';
+
+function useTrip({ tripId, stopSequence }: Departure) {
+  const dispatch = useAppDispatch();
+  const [outcome, setOutcome] = useState<RequestOutcome<Trip> | null>(null);
+  const reloadTrip = useCallback(() => {
+    void dispatch(loadTrip(tripId, { fromStopSequence: stopSequence })).then(
+      setOutcome
+    );
+  }, [dispatch, stopSequence, tripId]);
+  useEffect(reloadTrip, [reloadTrip]);
+  return {
+    trip: outcome?.data,
+    errorCode: outcome?.errorCode ?? null,
+    reloadTrip,
+  };
+}
+
+function DestinationRow({ leg }: { leg: RideLeg }) {
+  const dispatch = useAppDispatch();
+  const format = useFormatContext();
+  const { t } = format;
+  const calls = listRiddenCalls(leg);
+  const count = calls.length - 1;
+  const { name, expectedArrivalAt } = calls[count];
+  const stopCount = t('transit.destination.stopCount', { count });
+  const time = formatTimeOfDay(Date.parse(expectedArrivalAt), format);
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={stopCount}
+      value={time}
+      hasChevron
+      spokenLabel={joinSpokenParts([
+        name,
+        stopCount,
+        t('transit.destination.arrival', { time }),
+      ])}
+      hint={t('transit.destination.hint')}
+      onPress={() => dispatch(startRideJourney(leg))}
+    />
+  );
+}
+
+function DestinationList({
+  trip,
+  fromStopSequence,
+}: {
+  trip: Trip;
+  fromStopSequence: number;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const legs = listDestinationCalls(trip, fromStopSequence).map(call =>
+    createRideLeg(trip, fromStopSequence, call)
+  );
+
+  if (legs.length === 0) {
+    return (
+      <EmptyState
+        icon={CircleX}
+        tone="warning"
+        title={t('transit.destination.unavailable.title')}
+        message={t('transit.destination.unavailable.message')}
+      >
+        <Button
+          label={t('transit.destination.otherDepartures')}
+          onPress={() => navigation.goBack()}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <SectionHeading>
+        {t('transit.destination.heading', {
+          name: listRiddenCalls(legs[0])[0].name,
+        })}
+      </SectionHeading>
+      <ListGroup>
+        {legs.map(leg => (
+          <DestinationRow key={leg.toStopSequence} leg={leg} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+export function RideDestinationScreen({
+  route,
+}: ScreenProps<'RideDestination'>) {
+  const { departure } = route.params;
+  const format = useFormatContext();
+  const { trip, errorCode, reloadTrip } = useTrip(departure);
+
+  return (
+    <Screen
+      title={format.t('transit.destination.title')}
+      subtitle={formatServiceName(departure, format)}
+    >
+      {trip ? (
+        <DestinationList
+          trip={trip}
+          fromStopSequence={departure.stopSequence}
+        />
+      ) : (
+        <RequestNotice
+          resultKind="stops"
+          errorCode={errorCode}
+          onRetry={reloadTrip}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,30 +1,42 @@
 // Starts each leg of a journey and hands over to the next.
 
-import { toCoordinates, type Place, type RideLeg } from '@shoreline/shared';
-import { startGuidance } from '../guidance/thunks';
+import {
+  formatSpokenDistance,
+  type Place,
+  type WalkingRoute,
+} from '@shoreline/shared';
+import { GUIDANCE_KEY_PREFIX } from '../../domain/guidance/speechEffects';
+import { listRiddenCalls } from '../../domain/routes/rideTiming';
+import { formatServiceName } from '../../domain/transit/formatDepartures';
+import { toStopDestination } from '../../domain/transit/stops';
+import { startGuidance, stopGuidance } from '../guidance/thunks';
 import { startRide } from '../ride/thunks';
+import { selectFormatContext } from '../settings/slice';
+import { speakText } from '../speech/thunks';
 import type { AppThunk } from '../types';
 import {
   journeyArrived,
   legAdvanced,
+  legReverted,
   selectCurrentLeg,
   selectJourney,
   selectNextLeg,
+  type JourneyPlan,
 } from './slice';
 
-function getBoardingPlace({ trip, fromStopSequence }: RideLeg): Place | null {
-  const call = trip.calls.find(
-    ({ stopSequence }) => stopSequence === fromStopSequence
-  );
-  if (!call) return null;
-  return {
-    ...toCoordinates(call),
-    id: `stop:${call.stopId}`,
-    providerPlaceId: call.stopId,
-    name: call.name,
-    category: 'bus_stop',
-    address: '',
-  };
+/** Returns the end of the walk at `legIndex`: the next boarding stop, or the journey's destination. */
+export function getWalkDestination(
+  { legs, destination }: JourneyPlan,
+  legIndex: number
+): Place | null {
+  const nextLeg = legs[legIndex + 1];
+  if (nextLeg?.type !== 'ride') return destination;
+  const [call] = listRiddenCalls(nextLeg);
+  return toStopDestination({
+    ...call,
+    gtfsId: call.stopId,
+    mode: nextLeg.trip.mode,
+  });
 }
 
 /** Opens the screen of the current leg, or Arrival. */
@@ -38,24 +50,51 @@ export function showJourney(): AppThunk {
   };
 }
 
+/** Says where a walk before or after a ride leads. */
+function announceWalk(route: WalkingRoute, { name }: Place): AppThunk {
+  return (dispatch, getState, { t }) => {
+    const nextLeg = selectNextLeg(getState());
+
+    const format = selectFormatContext(getState(), t);
+    const distance = formatSpokenDistance(route.distanceM, format);
+    const text =
+      nextLeg?.type === 'ride'
+        ? t('journey.walkToRide', {
+            distance,
+            name,
+            service: formatServiceName(nextLeg.trip, format),
+          })
+        : t('journey.walkAfterRide', { distance, name });
+    dispatch(
+      speakText({ text, priority: 'alert', key: `${GUIDANCE_KEY_PREFIX}leg` })
+    );
+  };
+}
+
+function startWalkLeg(route: WalkingRoute): AppThunk {
+  return (dispatch, getState) => {
+    const journey = selectJourney(getState());
+    const destination = getWalkDestination(journey, journey.legIndex);
+    if (!destination) return;
+    if (journey.legs.length > 1) dispatch(announceWalk(route, destination));
+    dispatch(
+      startGuidance({
+        route,
+        destination,
+        isFinalLeg: selectNextLeg(getState()) === null,
+      })
+    );
+  };
+}
+
 export function startCurrentLeg(): AppThunk {
   return (dispatch, getState, { flushStorage }) => {
     const leg = selectCurrentLeg(getState());
     const nextLeg = selectNextLeg(getState());
-    const destination =
-      nextLeg?.type === 'ride'
-        ? getBoardingPlace(nextLeg)
-        : selectJourney(getState()).destination;
+    const walkOrigin = nextLeg?.type === 'walk' ? nextLeg.route.origin : null;
     dispatch(showJourney());
-    if (leg?.type === 'ride') dispatch(startRide(leg));
-    else if (leg && destination)
-      dispatch(
-        startGuidance({
-          route: leg.route,
-          destination,
-          isFinalLeg: nextLeg === null,
-        })
-      );
+    if (leg?.type === 'ride') dispatch(startRide({ leg, walkOrigin }));
+    if (leg?.type === 'walk') dispatch(startWalkLeg(leg.route));
     void flushStorage();
   };
 }
@@ -70,5 +109,14 @@ export function completeCurrentLeg(): AppThunk {
     dispatch(journeyArrived(platform.clock.getNowMs()));
     if (selectJourney(getState()).destination) dispatch(showJourney());
     void flushStorage();
+  };
+}
+
+/** Undoes the hand-over to a walk that started while the user was still on the vehicle. */
+export function returnToRide(): AppThunk {
+  return dispatch => {
+    dispatch(legReverted());
+    dispatch(showJourney());
+    dispatch(stopGuidance());
   };
 }

@@ -1,8 +1,8 @@
 import { guidanceArrived } from '../guidance/slice';
-import { rideCompleted } from '../ride/slice';
+import { rideCompleted, rideResumed } from '../ride/slice';
 import { speakText } from '../speech/thunks';
 import type { AppThunk, ListenerContext } from '../types';
-import { completeCurrentLeg } from './legs';
+import { completeCurrentLeg, returnToRide } from './legs';
 import { warnOfLowBattery, warnOfSpeechFailure } from './phoneWarnings';
 import {
   journeyInterrupted,
@@ -50,6 +50,10 @@ export function startJourneyListeners(context: ListenerContext): void {
   startListening({
     actionCreator: rideCompleted,
     effect: () => dispatch(completeCurrentLeg()),
+  });
+  startListening({
+    actionCreator: rideResumed,
+    effect: () => dispatch(returnToRide()),
   });
   platform.foregroundService.onAction(actionId =>
     dispatch(actionId === 'repeat' ? repeatJourneyStatus() : endJourney())

@@ -61,6 +61,9 @@ export const journeySlice = createSlice({
     legAdvanced(state) {
       state.legIndex += 1;
     },
+    legReverted(state) {
+      state.legIndex -= 1;
+    },
     journeyArrived(state, { payload: arrivedAtMs }: PayloadAction<number>) {
       state.status = 'arrived';
       state.arrivedAtMs = arrivedAtMs;
@@ -82,6 +85,7 @@ export const {
   journeyResumed,
   journeyStarted,
   legAdvanced,
+  legReverted,
   walkCompleted,
 } = journeySlice.actions;
 

@@ -1,3 +1,93 @@
-import type { ListenerContext } from '../types';
+import { getBoardingCall, getDestinationCall } from '../../domain/ride/calls';
+import { RIDE_KEY_PREFIX } from '../../domain/ride/effects';
+import { getExpectedDepartureMs } from '../../domain/ride/progress';
+import type { RideState } from '../../domain/ride/types';
+import { fixReceived, tickReceived } from '../device/slice';
+import { selectIsJourneyActive } from '../journey/slice';
+import { utteranceEnded } from '../speech/slice';
+import { loadTrip } from '../transit/thunks';
+import type { AppThunk, ListenerContext, RootState } from '../types';
+import { watchState } from '../watchState';
+import { sendRideEvent } from './sendRideEvent';
+import { selectActiveRide } from './slice';
+import { loadNextDeparture, repeatRideStatus } from './thunks';
 
-export function startRideListeners(_context: ListenerContext): void {}
+const POLL_INTERVAL_MS = 10_000;
+const SLOW_POLL_INTERVAL_MS = 30_000;
+const SLOW_POLL_MIN_WAIT_MS = 15 * 60_000;
+const RESTATE_DELAY_MS = 3000;
+
+function getPollIntervalMs(ride: RideState, nowMs: number): number {
+  return ride.disruption ||
+    getExpectedDepartureMs(ride) - nowMs > SLOW_POLL_MIN_WAIT_MS
+    ? SLOW_POLL_INTERVAL_MS
+    : POLL_INTERVAL_MS;
+}
+
+/** Identifies what is polled. Null when nothing is. */
+function selectPollKey(state: RootState): string | null {
+  const ride = selectActiveRide(state);
+  return ride?.isTripIdentified && selectIsJourneyActive(state)
+    ? `${ride.trip.tripId} ${ride.disruption}`
+    : null;
+}
+
+function pollTrip(ride: RideState): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const { data: trip } = await dispatch(
+      loadTrip(ride.trip.tripId, {
+        fromStopSequence: getBoardingCall(ride).stopSequence,
+        toStopSequence: getDestinationCall(ride).stopSequence,
+      })
+    );
+    dispatch(sendRideEvent({ type: 'tripPolled', trip }));
+  };
+}
+
+/** Polls the trip or, after a disruption, the next departure. */
+function startPolling(context: ListenerContext): void {
+  const { dispatch, getState, platform, startListening } = context;
+  let nextPollAtMs = 0;
+
+  function pollRide(): void {
+    const ride = selectActiveRide(getState());
+    if (!ride || selectPollKey(getState()) === null) return;
+    const nowMs = platform.clock.getNowMs();
+    nextPollAtMs = nowMs + getPollIntervalMs(ride, nowMs);
+    void dispatch(ride.disruption ? loadNextDeparture() : pollTrip(ride));
+  }
+
+  watchState(context, selectPollKey, pollRide);
+  startListening({
+    actionCreator: tickReceived,
+    effect: ({ payload: nowMs }) => {
+      if (nowMs >= nextPollAtMs) pollRide();
+    },
+  });
+}
+
+export function startRideListeners(context: ListenerContext): void {
+  const { dispatch, getState, scheduler, startListening } = context;
+  startListening({
+    actionCreator: fixReceived,
+    effect: ({ payload: fix }) =>
+      dispatch(sendRideEvent({ type: 'fixReceived', fix })),
+  });
+  startListening({
+    actionCreator: tickReceived,
+    effect: () => dispatch(sendRideEvent({ type: 'tick' })),
+  });
+  startListening({
+    actionCreator: utteranceEnded,
+    effect: async ({ payload: { utterance, outcome } }) => {
+      if (
+        outcome !== 'interrupted' ||
+        !utterance.key?.startsWith(RIDE_KEY_PREFIX)
+      )
+        return;
+      await scheduler.waitForDelay(RESTATE_DELAY_MS);
+      if (selectActiveRide(getState())) dispatch(repeatRideStatus());
+    },
+  });
+  startPolling(context);
+}

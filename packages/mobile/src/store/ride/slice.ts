@@ -1,12 +1,48 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import type { RideState } from '../../domain/ride/types';
 import type { Persistence } from '../persistence';
+import type { RootState } from '../types';
 
-export const ridePersistence: Persistence<object> = { version: 1, fields: [] };
+interface RideSliceState {
+  session: RideState | null;
+}
+
+const initialState: RideSliceState = { session: null };
+
+export const ridePersistence: Persistence<RideSliceState> = {
+  version: 1,
+  fields: ['session'],
+  isThrottled: true,
+};
 
 export const rideSlice = createSlice({
   name: 'ride',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    rideChanged(state, { payload }: PayloadAction<RideState | null>) {
+      state.session = payload;
+    },
+  },
 });
 
+export const { rideChanged } = rideSlice.actions;
+
 export const rideCompleted = createAction('ride/completed');
+/** The user was still on the vehicle after `rideCompleted`. */
+export const rideResumed = createAction('ride/resumed');
+
+/** The current or last completed ride of the journey. */
+export const selectRide = (state: RootState) => state.ride.session;
+
+export function selectActiveRide(state: RootState): RideState | null {
+  const ride = selectRide(state);
+  return ride?.status === 'arrived' ? null : ride;
+}
+
+export function selectRemainingStops(state: RootState): number | null {
+  return selectActiveRide(state)?.remainingStops ?? null;
+}

@@ -4,6 +4,7 @@ import type {
   TransitStopsResponse,
 } from '@shoreline/shared';
 import { createRemoteResultSlice } from '../remoteResult';
+import type { RootState } from '../types';
 
 export const nearbyStopsSlice = createRemoteResultSlice<
   Coordinates,
@@ -15,3 +16,6 @@ export const departuresSlice = createRemoteResultSlice<
   string,
   DeparturesResponse
 >('departures');
+
+export const selectNearbyStops = (state: RootState) => state.nearbyStops;
+export const selectDepartures = (state: RootState) => state.departures;

@@ -1,0 +1,123 @@
+import {
+  formatSpokenDuration,
+  type Departure,
+  type FormatContext,
+  type TransitLine,
+} from '@shoreline/shared';
+import {
+  getDelayMinutes,
+  getDepartureStatus,
+  getMinutesLeft,
+  type DepartureStatus,
+} from './departures';
+
+/** A later departure is given as a time of day. */
+export const MAX_COUNTDOWN_MINUTES = 60;
+
+/** Examples: "Bus 14", "Red Line train", "Hingham Ferry". */
+export function formatLineName(
+  { line, mode }: TransitLine,
+  { t }: FormatContext
+): string {
+  const hasVehicleNoun = line
+    .toLowerCase()
+    .split(' ')
+    .includes(t(`transit.vehicle.${mode}`));
+  return hasVehicleNoun ? line : t(`transit.lineName.${mode}`, { line });
+}
+
+/** Example: "Bus 14 to Central". */
+export function formatServiceName(
+  service: TransitLine & { headsign: string },
+  context: FormatContext
+): string {
+  return context.t('transit.serviceName', {
+    lineName: formatLineName(service, context),
+    headsign: service.headsign,
+  });
+}
+
+/** Uses the phone's time zone. */
+export function formatTimeOfDay(timeMs: number, { t }: FormatContext): string {
+  return t('transit.time.timeOfDay', { time: new Date(timeMs) });
+}
+
+/** Returns "Tomorrow" or a weekday, or null for the day of `nowMs`. */
+export function formatDay(
+  timeMs: number,
+  nowMs: number,
+  { t }: FormatContext
+): string | null {
+  const time = new Date(timeMs);
+  const today = new Date(nowMs);
+  const tomorrow = new Date(
+    today.getFullYear(),
+    today.getMonth(),
+    today.getDate() + 1
+  );
+  if (time.toDateString() === today.toDateString()) return null;
+  return time.toDateString() === tomorrow.toDateString()
+    ? t('transit.time.tomorrow')
+    : t('transit.time.weekday', { time });
+}
+
+/** Examples: "now", "in 4 minutes", "at 9:15 PM", "Tomorrow at 5:40 AM". */
+export function formatSpokenWait(
+  expectedAtMs: number,
+  nowMs: number,
+  context: FormatContext
+): string {
+  const { t } = context;
+  const minutesLeft = getMinutesLeft(expectedAtMs, nowMs);
+  if (minutesLeft === 0) return t('transit.time.now');
+  if (minutesLeft <= MAX_COUNTDOWN_MINUTES)
+    return t('transit.time.in', {
+      duration: formatSpokenDuration(minutesLeft * 60, t),
+    });
+  const time = formatTimeOfDay(expectedAtMs, context);
+  const day = formatDay(expectedAtMs, nowMs, context);
+  return day
+    ? t('transit.time.dayAt', { day, time })
+    : t('transit.time.at', { time });
+}
+
+/** Example: "2 minutes late". Returns null for a departure that is on time. */
+export function formatDelay(
+  departure: Departure,
+  { t }: FormatContext,
+  formatDuration = formatSpokenDuration
+): string | null {
+  const delayMinutes = getDelayMinutes(departure);
+  if (delayMinutes === 0) return null;
+  return t(delayMinutes > 0 ? 'transit.late' : 'transit.early', {
+    duration: formatDuration(Math.abs(delayMinutes) * 60, t),
+  });
+}
+
+/** Example: "Bus 6 to Quay Road, in 4 minutes, live, 2 minutes late, platform 2". */
+export function formatSpokenDeparture(
+  departure: Departure,
+  nowMs: number,
+  context: FormatContext,
+  status: DepartureStatus = getDepartureStatus(departure, nowMs)
+): string {
+  const { t } = context;
+  const { platform } = departure;
+  const service = formatServiceName(departure, context);
+  const expectedAtMs = Date.parse(departure.expectedAt);
+  if (status === 'cancelled' || status === 'expired') {
+    return t(`transit.spokenStatus.${status}`, {
+      service,
+      time: formatTimeOfDay(expectedAtMs, context),
+    });
+  }
+  return [
+    service,
+    formatSpokenWait(expectedAtMs, nowMs, context),
+    t(`transit.spokenStatus.${status}`),
+    status === 'live' && formatDelay(departure, context),
+    platform && t('transit.spokenPlatform', { platform }),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

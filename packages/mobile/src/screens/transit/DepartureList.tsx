@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { DeparturesResponse } from '@shoreline/shared';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListGroup } from '../../components/ListGroup';
+import { SectionHeading } from '../../components/SectionHeading';
+import {
+  getDepartureKey,
+  getDepartureStatus,
+} from '../../domain/transit/departures';
+import { DepartureRow } from './DepartureRow';
+import { ExpiredTimetableBanner } from './ExpiredTimetableBanner';
+import { ServiceAlerts } from './ServiceAlerts';
+import { useNowMs } from './useNowMs';
+import { useStableList } from './useStableList';
+
+const COUNTDOWN_INTERVAL_MS = 5000;
+
+export function DepartureList({
+  departures,
+  alerts,
+  isTimetableExpired,
+  fetchedAtMs,
+}: DeparturesResponse & { fetchedAtMs: number }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const nowMs = useNowMs(COUNTDOWN_INTERVAL_MS);
+  const stableDepartures = useStableList(departures, getDepartureKey);
+
+  return (
+    <>
+      {isTimetableExpired && <ExpiredTimetableBanner />}
+      <ServiceAlerts alerts={alerts} isAnnounced />
+      {stableDepartures.length > 0 ? (
+        <SectionHeading>{t('transit.departures.heading')}</SectionHeading>
+      ) : (
+        <EmptyState
+          icon={CalendarClock}
+          title={t('transit.departures.empty.title')}
+          message={t('transit.departures.empty.message')}
+        >
+          <Button
+            label={t('transit.departures.otherStops')}
+            onPress={() => navigation.goBack()}
+          />
+        </EmptyState>
+      )}
+      <ListGroup>
+        {stableDepartures.map(departure => (
+          <DepartureRow
+            key={getDepartureKey(departure)}
+            departure={departure}
+            status={
+              departures.includes(departure)
+                ? getDepartureStatus(departure, nowMs, fetchedAtMs)
+                : 'expired'
+            }
+            nowMs={nowMs}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatWrittenDuration, type Departure } from '@shoreline/shared';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
+import Radio from 'lucide-react-native/icons/radio';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { LineBadge } from '../../components/LineBadge';
+import { ListRow } from '../../components/ListRow';
+import {
+  getMinutesLeft,
+  type DepartureStatus,
+} from '../../domain/transit/departures';
+import {
+  formatDay,
+  formatDelay,
+  formatSpokenDeparture,
+  formatTimeOfDay,
+  MAX_COUNTDOWN_MINUTES,
+} from '../../domain/transit/formatDepartures';
+import { useFormatContext } from '../../hooks/store';
+import { useAccessibility } from '../../hooks/useAccessibility';
+import { useOverlays } from '../../hooks/useOverlays';
+import { spacing } from '../../theme/metrics';
+import { StatusLine } from './StatusLine';
+
+const STATUS_STYLES = {
+  live: { icon: Radio, color: 'success', variant: 'label' },
+  estimated: { icon: Clock },
+  scheduled: { icon: CalendarClock },
+  cancelled: { icon: CircleX, color: 'danger', variant: 'label' },
+  expired: { icon: Clock },
+} as const;
+
+interface DepartureRowProps {
+  departure: Departure;
+  status: DepartureStatus;
+  nowMs: number;
+}
+
+function DepartureTime({ departure, status, nowMs }: DepartureRowProps) {
+  const format = useFormatContext();
+  const { isLargeText } = useAccessibility();
+  const expectedAtMs = Date.parse(departure.expectedAt);
+  const minutesLeft = getMinutesLeft(expectedAtMs, nowMs);
+  const isUnavailable = status === 'cancelled' || status === 'expired';
+
+  if (isUnavailable || minutesLeft > MAX_COUNTDOWN_MINUTES) {
+    const day = formatDay(expectedAtMs, nowMs, format);
+    return (
+      <View style={!isLargeText && styles.timeOfDay}>
+        <AppText
+          variant="headline"
+          color={isUnavailable ? 'textSecondary' : 'text'}
+          style={isUnavailable && styles.struckThrough}
+        >
+          {formatTimeOfDay(expectedAtMs, format)}
+        </AppText>
+        {day && <AppText variant="secondary">{day}</AppText>}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.countdown}>
+      <AppText variant="title">
+        {minutesLeft === 0 ? format.t('transit.time.now') : minutesLeft}
+      </AppText>
+      {minutesLeft > 0 && (
+        <AppText variant="secondary">
+          {format.t('quantities.symbol.minutes')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export function DepartureRow({ departure, status, nowMs }: DepartureRowProps) {
+  const navigation = useNavigation();
+  const { showSnackbar } = useOverlays();
+  const format = useFormatContext();
+  const { t } = format;
+  const { line, color, headsign, platform, isCancelled } = departure;
+  const statusParts = [
+    t(`transit.status.${status}`),
+    status === 'live' && formatDelay(departure, format, formatWrittenDuration),
+  ];
+
+  function chooseDeparture(): void {
+    if (isCancelled)
+      showSnackbar({ message: t('transit.departures.cancelledMessage') });
+    else navigation.navigate('RideDestination', { departure });
+  }
+
+  return (
+    <ListRow
+      leading={<LineBadge line={line} color={color} />}
+      title={headsign}
+      subtitle={platform ? t('transit.platform', { platform }) : undefined}
+      trailing={
+        <DepartureTime departure={departure} status={status} nowMs={nowMs} />
+      }
+      spokenLabel={formatSpokenDeparture(departure, nowMs, format, status)}
+      hint={isCancelled ? undefined : t('transit.departures.hint')}
+      onPress={chooseDeparture}
+    >
+      <StatusLine {...STATUS_STYLES[status]}>
+        {statusParts.filter(Boolean).join(' · ')}
+      </StatusLine>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  countdown: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  timeOfDay: { alignItems: 'flex-end' },
+  struckThrough: { textDecorationLine: 'line-through' },
+});

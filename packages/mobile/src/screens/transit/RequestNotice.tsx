@@ -1,0 +1,56 @@
+import { formatSpokenDuration } from '@shoreline/shared';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { ErrorState } from '../../components/ErrorState';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import type { RequestErrorCode } from '../../services/RequestError';
+import { useNowMs } from './useNowMs';
+
+const AGE_INTERVAL_MS = 10_000;
+
+interface RequestNoticeProps {
+  resultKind: 'stops' | 'departures';
+  errorCode: RequestErrorCode | null;
+  /** Undefined when the screen has no results to show. */
+  fetchedAtMs?: number;
+  onRetry: () => void;
+}
+
+/** Without results, it is the loading or error state. Above results, it gives their age after a failed refresh. */
+export function RequestNotice({
+  resultKind,
+  errorCode,
+  fetchedAtMs,
+  onRetry,
+}: RequestNoticeProps) {
+  const { t } = useTranslation();
+  const nowMs = useNowMs(AGE_INTERVAL_MS);
+  const isOffline = errorCode === 'offline';
+
+  if (fetchedAtMs === undefined) {
+    return errorCode ? (
+      <ErrorState
+        title={t(
+          isOffline ? 'common.offline' : `transit.${resultKind}.errorTitle`
+        )}
+        onRetry={onRetry}
+      />
+    ) : (
+      <SkeletonRows />
+    );
+  }
+  if (!errorCode) return null;
+  const ageMs = nowMs - fetchedAtMs;
+  return isOffline ? (
+    <OfflineBanner ageMs={ageMs} resultKind={resultKind} />
+  ) : (
+    <Banner
+      title={t('transit.refreshFailed')}
+      message={t(`common.offlineResults.${resultKind}`, {
+        age: formatSpokenDuration(ageMs / 1000, t),
+      })}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import { useAppSelector } from '../../hooks/store';
+import { useIsShown } from '../../hooks/store/useThrottledFix';
+import { selectNowMs } from '../../store/device/slice';
+
+/** Returns the time. It changes every `intervalMs`, and only while the screen is shown. */
+export function useNowMs(intervalMs: number): number {
+  const isShown = useIsShown();
+  return useAppSelector(
+    selectNowMs,
+    (previousMs, nextMs) =>
+      !isShown || Math.abs(nextMs - previousMs) < intervalMs
+  );
+}
