@@ -10,14 +10,14 @@ import { useTheme } from '@shoreline/mobile/src/context/ThemeContext';
 import type { MapViewProps } from '@shoreline/mobile/src/platform/map';
 import type { BoundingBox } from '@shoreline/server/src/services/regions/types';
 import type { Coordinates } from '@shoreline/shared';
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import type { MapResponse } from '../api/mapRouter';
 import { SAMPLE_WATER_AREAS } from '../sample-region/landmarks';
 import { devApi } from './devApi';
 
 /** Requests are aligned to this grid, so that a moving camera rarely needs a new one. */
 const GRID_SIZE_DEG = 0.004;
-const LINE_WIDTHS_M = { path: 2.5, minor: 13, major: 20 };
+const LINE_WIDTHS_M = { path: 2, minor: 15, major: 22 };
 
 type Layers = Awaited<ReturnType<typeof loadLayers>>;
 
@@ -76,6 +76,7 @@ function LayerGroup({
   projection: MapProjection;
 }) {
   const { mapColors } = useTheme();
+  const clipId = useId();
   const { x, y } = projection.project(
     layers.projection.unproject({ x: 0, y: 0 })
   );
@@ -89,9 +90,15 @@ function LayerGroup({
     >
       <path d={layers.parks} fill={mapColors.park} />
       <path d={layers.water} fill={mapColors.water} />
+      {/* Outside parks and bridges, paths are mostly sidewalks, which would blur the streets. */}
+      <clipPath id={clipId}>
+        <path d={layers.parks} />
+        <path d={layers.water} />
+      </clipPath>
       {layers.lines.map(({ type, pathData, strokeWidth }) => (
         <path
           key={type}
+          clipPath={type === 'path' ? `url(#${clipId})` : undefined}
           d={pathData}
           fill="none"
           stroke={mapColors.street}

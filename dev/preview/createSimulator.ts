@@ -19,6 +19,7 @@ import {
   type FakePlatform,
 } from '../fakes/createFakePlatform';
 import { createSimulation } from '../fakes/simulation';
+import { batchRenders } from './batchRenders';
 import { startClockDriver } from './clockDriver';
 import { API_PATH, devApi } from './devApi';
 import type { LaunchOptions } from './launchOptions';
@@ -93,7 +94,8 @@ export async function createSimulator(options: LaunchOptions) {
     ...simulation,
     ...createSettingControls(runtime, platform),
     platform,
-    runtime,
+    runtime:
+      options.speed === 0 ? batchRenders(runtime, platform.clock) : runtime,
     startLocations: data.locations,
     speed: startClockDriver(platform.clock, options.speed),
     traveler: createTraveler(runtime, platform),

@@ -10,6 +10,7 @@ import { selectGuidance } from '@shoreline/mobile/src/store/guidance/slice';
 import { selectCurrentLeg } from '@shoreline/mobile/src/store/journey/slice';
 import {
   decodePolyline,
+  getBearingDeg,
   getDistanceM,
   offsetCoordinates,
   type Coordinates,
@@ -24,9 +25,17 @@ function getRemainingPoints({
   progressM,
 }: GuidanceState): Coordinates[] {
   const { offsetsM } = getRouteGeometry(route);
-  return decodePolyline(route.polyline).filter(
-    (_point, index) => offsetsM[index] >= progressM
+  const points = decodePolyline(route.polyline);
+  const nextIndex = offsetsM.findIndex(offsetM => offsetM > progressM);
+  if (nextIndex <= 0) return points.slice(nextIndex);
+
+  const nextPoint = points[nextIndex];
+  const progressPoint = offsetCoordinates(
+    nextPoint,
+    offsetsM[nextIndex] - progressM,
+    getBearingDeg(nextPoint, points[nextIndex - 1])
   );
+  return [progressPoint, ...points.slice(nextIndex)];
 }
 
 /** Travels in a straight line from each stop to the next, at the trip's expected times. */

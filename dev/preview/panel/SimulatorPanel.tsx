@@ -1,13 +1,16 @@
 import { DARK_THEME, LIGHT_THEME } from '@shoreline/mobile/src/theme/themes';
 import { useSyncExternalStore } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import type { Simulator } from '../createSimulator';
 import { AccountSection } from './AccountSection';
 import { CaneSection, PermissionSection, PhoneSection } from './deviceSections';
 import { MovementSection } from './MovementSection';
 import { SpeechSection } from './SpeechSection';
 
-export function SimulatorPanel({ simulator }: { simulator: Simulator }) {
+/** Matches the breakpoint in phone.css. A narrower window shows only the app. */
+const MIN_WINDOW_WIDTH = 760;
+
+function Panel({ simulator }: { simulator: Simulator }) {
   const { store } = simulator.runtime;
   // The sections read the app and the fakes directly, so each action renders them again.
   useSyncExternalStore(store.subscribe, store.getState);
@@ -31,4 +34,9 @@ export function SimulatorPanel({ simulator }: { simulator: Simulator }) {
       </div>
     </aside>
   );
+}
+
+export function SimulatorPanel({ simulator }: { simulator: Simulator }) {
+  const { width } = useWindowDimensions();
+  return width >= MIN_WINDOW_WIDTH && <Panel simulator={simulator} />;
 }

@@ -18,10 +18,6 @@
   color: var(--text);
   font: 14px/1.35 AtkinsonHyperlegibleNext-Medium;
 
-  @media (max-width: 759px) {
-    display: none;
-  }
-
   h2,
   h3 {
     margin: 0;
@@ -37,7 +33,8 @@
     flex-basis: 100%;
   }
   p,
-  small {
+  small,
+  ::placeholder {
     color: var(--textSecondary);
   }
 

@@ -1,7 +1,7 @@
 // Hosts the one modal and the one snackbar that `useOverlays` opens.
 
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   OverlayContext,
   SnackbarContext,
@@ -14,6 +14,7 @@ import { useGlobalAnnouncement } from '../hooks/useAnnouncement';
 import { useFocusReturn } from '../hooks/useFocusReturn';
 import { ActionMenu } from './ActionMenu';
 import { ConfirmDialog } from './ConfirmDialog';
+import { ModalWindow } from './ModalWindow';
 
 const SNACKBAR_TIMEOUT_MS = 10_000;
 /** Reaching Undo with a screen reader can take a swipe through every row. */
@@ -37,29 +38,21 @@ function useSnackbarState() {
   return { snackbar, setSnackbar };
 }
 
-function ModalWindow({
+function RequestedModal({
   request,
   onClose,
 }: {
   request: ModalRequest;
   onClose: () => void;
 }) {
-  const { isReducedMotion } = useAccessibility();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={request.options.title}
-      animationType={isReducedMotion ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <ModalWindow label={request.options.title} onClose={onClose}>
       {request.type === 'confirmDialog' ? (
         <ConfirmDialog {...request.options} onClose={onClose} />
       ) : (
         <ActionMenu {...request.options} onClose={onClose} />
       )}
-    </Modal>
+    </ModalWindow>
   );
 }
 
@@ -84,7 +77,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
         <SnackbarContext value={snackbar}>{children}</SnackbarContext>
       </View>
       {modal && (
-        <ModalWindow
+        <RequestedModal
           request={modal}
           onClose={() => controller.closeModal(modal)}
         />

@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { Circle, Defs, G, Path, Pattern, Rect } from 'react-native-svg';
 import { useTheme } from '../context/ThemeContext';
 import type { MapViewProps } from '../platform/map';
 import {
@@ -16,6 +16,27 @@ const HEADING_CONE_PATH = 'M0 0L-22.8 -48.9A54 54 0 0 1 22.8 -48.9Z';
 interface RouteSketchProps extends MapViewProps {
   /** Returns SVG elements to draw under the routes. */
   renderBackdrop?: (projection: MapProjection) => ReactNode;
+}
+
+/** The dots of tactile paving, shown where there are no streets to draw. */
+function DotGrid() {
+  const { mapColors } = useTheme();
+  const patternId = useId();
+  return (
+    <Svg width="100%" height="100%">
+      <Defs>
+        <Pattern
+          id={patternId}
+          width={32}
+          height={32}
+          patternUnits="userSpaceOnUse"
+        >
+          <Circle cx={16} cy={16} r={4} fill={mapColors.street} />
+        </Pattern>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
+    </Svg>
+  );
 }
 
 function RouteLine({
@@ -99,6 +120,7 @@ export function RouteSketch({
       onLayout={event => setSize(event.nativeEvent.layout)}
       style={[styles.sketch, { backgroundColor: mapColors.land }]}
     >
+      {!(projection && renderBackdrop) && <DotGrid />}
       {projection && (
         <Svg
           width={size.width}

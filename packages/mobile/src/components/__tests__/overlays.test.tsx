@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { Platform } from 'react-native';
 import { useOverlays } from '../../hooks/useOverlays';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
@@ -79,7 +80,7 @@ describe('showConfirmDialog', () => {
     }
   );
 
-  it.each(['accessibilityEscape', 'requestClose'])(
+  it.each([Platform.OS === 'ios' ? 'accessibilityEscape' : 'requestClose'])(
     'closes on %s',
     eventName => {
       openOverlay('Dialog');
