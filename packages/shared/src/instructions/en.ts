@@ -31,6 +31,7 @@ export const instructions = {
     through: '{{action}} through {{name}}',
     toward: '{{action}} toward {{name}}',
     pathToward: '{{action}} on the path toward {{name}}',
+    crossingToward: '{{action}} to cross toward {{name}}',
     stairsToward: '{{action}} and take the stairs toward {{name}}',
   },
   unnamedStep: {
@@ -84,6 +85,7 @@ export const instructions = {
       unmarked: 'unmarked',
     },
     stage: 'stage {{stageNumber}} of {{stageCount}}',
+    tramTracks: 'tram tracks',
     tactilePaving: 'tactile paving',
     noTactilePaving: 'no tactile paving',
     island: 'traffic island',

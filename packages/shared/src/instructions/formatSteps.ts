@@ -47,6 +47,7 @@ function getStepTemplateName(step: Step) {
   }
   if (step.nameRelation === 'toward') {
     if (step.wayType === 'path') return 'pathToward';
+    if (step.wayType === 'crossing') return 'crossingToward';
     if (step.wayType === 'stairs') return 'stairsToward';
   }
   return step.nameRelation;

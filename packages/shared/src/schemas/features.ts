@@ -48,6 +48,8 @@ export const featureSchema = z.discriminatedUnion('type', [
     lengthM: z.number(),
     hasTactilePaving: z.boolean().nullable(),
     hasIsland: z.boolean().nullable(),
+    /** True when tram tracks run in the crossed road. */
+    hasTramTracks: z.boolean().optional(),
     /** Position within a multi-stage crossing, counted from 1. */
     stageNumber: z.int(),
     stageCount: z.int(),

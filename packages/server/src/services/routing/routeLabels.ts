@@ -10,14 +10,16 @@ import {
 /** One major road with no signal outweighs any realistic number of other crossings. */
 const DIFFICULTY = {
   unsignalizedMajor: 1000,
-  unsignalizedMinor: 8,
-  nearSignal: 8,
+  unsignalizedMinor: 5,
+  nearSignal: 4,
   silentSignal: 2,
   accessibleSignal: 1,
+  serviceRoad: 1,
 };
 
 function getFeatureDifficulty(feature: Feature): number {
   if (feature.type !== 'crossing') return 0;
+  if (feature.crossedWayType === 'service_road') return DIFFICULTY.serviceRoad;
   if (feature.control === 'signal') return DIFFICULTY.silentSignal;
   if (SIGNAL_CONTROLS.includes(feature.control))
     return DIFFICULTY.accessibleSignal;

@@ -2,10 +2,11 @@ import type { Database } from '../../db/database';
 import { createRegionCache } from '../regions/regionCache';
 import type { RegionService } from '../regions/regionService';
 import { findRoutes } from './findRoutes';
+import type { StreetGraph } from './graph/streetGraph';
 import { loadStreetGraph } from './graph/streetStore';
 import { describeStreetLocation } from './streetLocation';
 import type { RoutingService } from './types';
-import { createWalkingNetwork } from './walkingNetwork';
+import { createWalkingNetwork, type WalkingNetwork } from './walkingNetwork';
 
 export function createRoutingService({
   db,
@@ -14,9 +15,15 @@ export function createRoutingService({
   db: Database;
   regions: RegionService;
 }): RoutingService {
-  const getNetwork = createRegionCache(db, async (snapshot, region) =>
-    createWalkingNetwork(await loadStreetGraph(snapshot, region))
-  );
+  const getGraph = createRegionCache(db, loadStreetGraph);
+  // A street lookup needs only the graph, so the network is built for the first route and evicted with its graph.
+  const networkByGraph = new WeakMap<StreetGraph, Promise<WalkingNetwork>>();
+
+  function getNetwork(graph: StreetGraph): Promise<WalkingNetwork> {
+    const network = networkByGraph.get(graph) ?? createWalkingNetwork(graph);
+    networkByGraph.set(graph, network);
+    return network;
+  }
 
   return {
     async findWalkingRoutes(query) {
@@ -24,12 +31,11 @@ export function createRoutingService({
         query.origin,
         query.destination
       );
-      return findRoutes(await getNetwork(region), query);
+      return findRoutes(await getNetwork(await getGraph(region)), query);
     },
     async findStreetLocation(coordinates) {
       const region = await regions.requireRegion(coordinates);
-      const { graph } = await getNetwork(region);
-      return describeStreetLocation(graph, coordinates);
+      return describeStreetLocation(await getGraph(region), coordinates);
     },
   };
 }

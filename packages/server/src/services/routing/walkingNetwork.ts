@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { findBlocks, findComponents, type Blocks } from './graph/edgeGroups';
 import type { StreetGraph } from './graph/streetGraph';
 import {
@@ -18,13 +19,20 @@ export interface WalkingNetwork extends Blocks {
   potentials: Potential[];
 }
 
-export function createWalkingNetwork(graph: StreetGraph): WalkingNetwork {
-  const arcs = createArcs(graph);
+/** Yields to the event loop between stages, because a large region takes seconds. */
+export async function createWalkingNetwork(
+  graph: StreetGraph
+): Promise<WalkingNetwork> {
   const blocks = findBlocks(graph);
+  await setImmediate();
   const componentByEdge = findComponents(graph);
+  await setImmediate();
+  const arcs = createArcs(graph);
   const pathFinder = new PathFinder(arcs, blocks.blockByEdge);
-  const potentials = selectAnchors(arcs, componentByEdge).flatMap(anchor =>
-    computePotentials(arcs, pathFinder, anchor)
-  );
+  const potentials: Potential[] = [];
+  for (const anchor of selectAnchors(arcs, componentByEdge)) {
+    await setImmediate();
+    potentials.push(...computePotentials(arcs, pathFinder, anchor));
+  }
   return { ...blocks, graph, arcs, componentByEdge, pathFinder, potentials };
 }

@@ -4,13 +4,15 @@ import { isMajorRoad, isRailway } from '../graph/wayKinds';
 import type { Crossing } from './findCrossings';
 import { groupConsecutive } from './groupConsecutive';
 import {
+  getOverlapM,
   getPathPosition,
   roundToDecimeter,
   type WalkedPath,
 } from './walkedPath';
 
 const MAX_ISLAND_LENGTH_M = 20;
-const MAX_TRACK_GAP_M = 6;
+const MAX_MERGED_GAP_M = 6;
+const MIN_TRACK_OVERLAP_M = 2;
 
 function getCrossedWayType({
   kind,
@@ -22,9 +24,7 @@ function getCrossedWayType({
 
 function createCrossingFeature(
   path: WalkedPath,
-  { way, attributes, isNearSignal, startOffsetM, endOffsetM }: Crossing,
-  stageNumber = 1,
-  stageCount = 1
+  { way, attributes, isNearSignal, startOffsetM, endOffsetM }: Crossing
 ): CrossingFeature {
   const { lat, lon, offsetM } = getPathPosition(path, startOffsetM);
   return {
@@ -41,13 +41,14 @@ function createCrossingFeature(
     lengthM: roundToDecimeter(endOffsetM - startOffsetM),
     hasTactilePaving: attributes?.hasTactilePaving ?? null,
     hasIsland: attributes?.hasIsland ?? null,
-    stageNumber,
-    stageCount,
+    hasTramTracks: false,
+    stageNumber: 1,
+    stageCount: 1,
   };
 }
 
 /** Stages are the carriageways of one divided road, or roads on either side of a mapped island. */
-function isNextStage(
+export function isNextStage(
   path: WalkedPath,
   previous: Crossing,
   crossing: Crossing
@@ -71,28 +72,51 @@ function isNextStage(
   );
 }
 
+function isTramInRoad(track: Crossing, road: Crossing): boolean {
+  return (
+    track.way.kind === 'tram' && getOverlapM(track, road) >= MIN_TRACK_OVERLAP_M
+  );
+}
+
+/** Parallel tracks, or the lanes of one driveway, are one crossing. */
+function mergeAdjacentCrossings(crossings: Crossing[]): Crossing[] {
+  return groupConsecutive(
+    crossings,
+    (previous, crossing) =>
+      !previous.way.road &&
+      !crossing.way.road &&
+      crossing.startOffsetM - previous.endOffsetM <= MAX_MERGED_GAP_M
+  ).map(group =>
+    group.length === 1
+      ? group[0]
+      : { ...group[0], endOffsetM: group[group.length - 1].endOffsetM }
+  );
+}
+
 export function createCrossingFeatures(
   path: WalkedPath,
   crossings: Crossing[]
 ): CrossingFeature[] {
-  const roadFeatures = groupConsecutive(
-    crossings.filter(({ way }) => !isRailway(way)),
-    (previous, crossing) => isNextStage(path, previous, crossing)
-  ).flatMap(stages =>
-    stages.map((stage, index) =>
-      createCrossingFeature(path, stage, index + 1, stages.length)
-    )
+  const roads = mergeAdjacentCrossings(
+    crossings.filter(({ way }) => !isRailway(way))
   );
-  // Parallel tracks are one crossing.
-  const trackFeatures = groupConsecutive(
-    crossings.filter(({ way }) => isRailway(way)),
-    (previous, track) =>
-      track.startOffsetM - previous.endOffsetM <= MAX_TRACK_GAP_M
-  ).map(tracks =>
-    createCrossingFeature(path, {
-      ...tracks[0],
-      endOffsetM: tracks[tracks.length - 1].endOffsetM,
-    })
+  const tracks = mergeAdjacentCrossings(
+    crossings.filter(({ way }) => isRailway(way))
   );
-  return [...roadFeatures, ...trackFeatures];
+  const features = tracks
+    .filter(track => !roads.some(road => isTramInRoad(track, road)))
+    .map(track => createCrossingFeature(path, track));
+  const stageGroups = groupConsecutive(roads, (previous, road) =>
+    isNextStage(path, previous, road)
+  );
+  for (const stages of stageGroups) {
+    stages.forEach((road, index) => {
+      const feature = createCrossingFeature(path, road);
+      feature.stageNumber = index + 1;
+      feature.stageCount = stages.length;
+      feature.hasTramTracks = tracks.some(track => isTramInRoad(track, road));
+      features.push(feature);
+    });
+  }
+  return features;
 }

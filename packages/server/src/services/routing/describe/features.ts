@@ -128,6 +128,15 @@ function createIntersectionFeatures(
   }));
 }
 
+/** The near curb is an estimate. It cannot come before the turn that faces the walker toward the road. */
+function startAfterTurn(crossing: Crossing, stepPoints: StepPoint[]): Crossing {
+  const turn = stepPoints.findLast(
+    ({ offsetM }) =>
+      offsetM > crossing.startOffsetM && offsetM < crossing.nodeOffsetM
+  );
+  return turn ? { ...crossing, startOffsetM: turn.offsetM } : crossing;
+}
+
 /** Returns the features in walking order, with empty notes. */
 export function createFeatures(
   surroundings: Surroundings,
@@ -135,7 +144,10 @@ export function createFeatures(
 ): Feature[] {
   const { path, crossings } = surroundings;
   return [
-    ...createCrossingFeatures(path, crossings),
+    ...createCrossingFeatures(
+      path,
+      crossings.map(crossing => startAfterTurn(crossing, stepPoints))
+    ),
     ...createIntersectionFeatures(surroundings, stepPoints),
     ...createEntranceFeatures(path),
     ...createStairsFeatures(path),

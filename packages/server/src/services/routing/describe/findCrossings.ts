@@ -27,6 +27,8 @@ const MAX_ALONGSIDE_ANGLE_DEG = 35;
 const MIN_TURN_ACROSS_ROAD_DEG = 45;
 const CORNER_SETBACK_M = 8;
 export const MIN_U_TURN_DEG = 150;
+/** A turn within this distance of the middle of a crossing comes after the crossing. */
+export const CENTER_TOLERANCE_M = 1;
 
 /** The span runs from the near curb to the far curb. */
 export interface Crossing extends Span {

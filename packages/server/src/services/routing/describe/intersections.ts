@@ -9,6 +9,8 @@ import type { WalkingNetwork } from '../walkingNetwork';
 import type { WalkedPath } from './walkedPath';
 
 const MAX_JUNCTION_DISTANCE_M = 22;
+/** A shorter segment is a curb ramp or part of a corner, and does not follow its road. */
+const MIN_SIDEWALK_SEGMENT_M = 4;
 
 export interface Intersection {
   offsetM: number;
@@ -25,11 +27,16 @@ function findNearestApproaches(
   { segments, points }: WalkedPath
 ): Map<number, Approach> {
   const approachByNode = new Map<number, Approach>();
-  segments.forEach(({ segment, edge, startOffsetM }, index) => {
+  segments.forEach(({ segment, edge, startOffsetM, endOffsetM }, index) => {
+    if (!edge.way.road && endOffsetM - startOffsetM < MIN_SIDEWALK_SEGMENT_M)
+      return;
     const roadEdge = edge.way.road
       ? getArmEdge(edge.arm)
       : graph.roadEdgeBySegment[segment];
     if (roadEdge === NO_INDEX) return;
+    const walkedStreetName = getEdgeWay(graph, roadEdge).name;
+    // A sidewalk beside an unnamed slip lane would report its own street as a cross street.
+    if (walkedStreetName === null && !edge.way.road) return;
     for (const node of junctionsByBlock.get(blockByEdge[roadEdge]) ?? []) {
       const nodePoint = getNodePoint(graph, node);
       const nearest = getNearestPoint(
@@ -44,7 +51,7 @@ function findNearestApproaches(
       approachByNode.set(node, {
         distanceM,
         offsetM: startOffsetM + getPlanarDistanceM(points[index], nearest),
-        walkedStreetName: getEdgeWay(graph, roadEdge).name,
+        walkedStreetName,
       });
     }
   });

@@ -2,13 +2,15 @@
 
 import { getTurnAngleDeg, type Landmark, type Step } from '@shoreline/shared';
 import { isStreet } from '../graph/wayKinds';
-import type { Crossing } from './findCrossings';
+import { isNextStage } from './crossingFeatures';
+import { CENTER_TOLERANCE_M, type Crossing } from './findCrossings';
 import type { Intersection } from './intersections';
 import type { StepPoint } from './stepPoints';
 import { listBranchBearings } from './turns';
 import {
   findVisitsNear,
   getPathBearingDeg,
+  getSpanCenterM,
   type WalkedPath,
 } from './walkedPath';
 
@@ -24,6 +26,16 @@ export interface Surroundings {
   intersections: Intersection[];
 }
 
+/** On a centerline, the turn after a crossing is drawn at the middle of the road. */
+function isAtFarCurb(crossing: Crossing, offsetM: number): boolean {
+  return (
+    crossing.way.kind === 'road' &&
+    !crossing.crossingSide &&
+    offsetM >= getSpanCenterM(crossing) - CENTER_TOLERANCE_M &&
+    offsetM <= crossing.endOffsetM + FAR_CURB_RADIUS_M
+  );
+}
+
 function findUnderfootLandmark(
   { path, crossings }: Surroundings,
   { offsetM, way, crossedStreetName, crossingSide }: StepPoint
@@ -31,17 +43,15 @@ function findUnderfootLandmark(
   const visits = findVisitsNear(path, offsetM, LANDMARK_RADIUS_M);
   if (visits.some(({ incoming }) => incoming.way.stairs)) return 'stairs_end';
   if (visits.some(({ outgoing }) => outgoing.way.stairs)) return 'stairs';
-  const isAtFarCurb = crossings.some(
-    crossing =>
-      crossing.way.road &&
-      !crossing.crossingSide &&
-      offsetM >= (crossing.startOffsetM + crossing.endOffsetM) / 2 - 1 &&
-      offsetM <= crossing.endOffsetM + FAR_CURB_RADIUS_M
+  const crossedIndex = crossings.findLastIndex(crossing =>
+    isAtFarCurb(crossing, offsetM)
   );
-  if (isAtFarCurb) {
-    const isOnIsland = visits.some(
-      ({ outgoing }) => outgoing.way.kind === 'island'
-    );
+  if (crossedIndex >= 0) {
+    const nextRoad = crossings
+      .slice(crossedIndex + 1)
+      .find(crossing => crossing.way.road);
+    const isOnIsland =
+      nextRoad && isNextStage(path, crossings[crossedIndex], nextRoad);
     return isOnIsland ? 'island' : 'far_curb';
   }
   const startsCrossing =

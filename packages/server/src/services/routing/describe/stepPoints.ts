@@ -2,16 +2,21 @@
 
 import type { Side, WayDescription } from '@shoreline/shared';
 import { getOppositeSide } from '../graph/planarGeometry';
-import type { Crossing } from './findCrossings';
+import { CENTER_TOLERANCE_M, type Crossing } from './findCrossings';
 import {
   findDominantStretch,
   findStretches,
-  getOverlapM,
-  type Stretch,
   isSameWay,
+  type Stretch,
 } from './stretches';
 import { findTurns, type Turn } from './turns';
-import type { Span, WalkedPath } from './walkedPath';
+import {
+  getOverlapM,
+  getSpanCenterM,
+  getSpanLengthM,
+  type Span,
+  type WalkedPath,
+} from './walkedPath';
 
 /** A step is named after the way that it follows over this distance. */
 const NAMING_WINDOW_M = 50;
@@ -19,6 +24,8 @@ const NAMING_WINDOW_M = 50;
 const MIN_STRETCH_LENGTH_M = 50;
 /** A crossing is the purpose of a turn when its near curb is within this distance of the turn. */
 const MAX_CROSSING_LEAD_M = 8;
+/** In a shorter step, a crossing is its purpose wherever the curb is. */
+const MAX_CROSSING_STEP_LENGTH_M = 30;
 /** A step that ends within this distance of the far curb is only a crossing. */
 const MAX_CROSSING_TAIL_M = 15;
 const SAME_POINT_DISTANCE_M = 3;
@@ -57,26 +64,39 @@ function findLeadingCrossing(
   crossings: Crossing[],
   span: Span
 ): Crossing | undefined {
-  return crossings.find(({ way, crossingSide, startOffsetM, endOffsetM }) => {
-    const centerOffsetM = (startOffsetM + endOffsetM) / 2;
+  const isShortStep = getSpanLengthM(span) <= MAX_CROSSING_STEP_LENGTH_M;
+  return crossings.find(crossing => {
+    const { way, crossingSide, startOffsetM } = crossing;
+    const centerOffsetM = getSpanCenterM(crossing);
     return (
       way.road &&
       !crossingSide &&
-      startOffsetM <= span.startOffsetM + MAX_CROSSING_LEAD_M &&
-      centerOffsetM > span.startOffsetM + 1 &&
-      centerOffsetM <= span.endOffsetM + 1
+      (isShortStep ||
+        startOffsetM <= span.startOffsetM + MAX_CROSSING_LEAD_M) &&
+      centerOffsetM > span.startOffsetM + CENTER_TOLERANCE_M &&
+      centerOffsetM < span.endOffsetM - CENTER_TOLERANCE_M
     );
   });
 }
 
-/** Returns the far curb of the last carriageway of the road. */
-function getFarCurbOffsetM(first: Crossing, crossings: Crossing[]): number {
-  const last = crossings.findLast(
-    ({ way, startOffsetM }) =>
-      way.name === first.way.name &&
-      startOffsetM <= first.endOffsetM + MAX_CROSSING_TAIL_M
+/** Returns the last carriageway of the road. An unnamed slip lane belongs to the road after it. */
+function findLastStage(
+  first: Crossing,
+  crossings: Crossing[],
+  span: Span
+): Crossing {
+  const maxOffsetM = Math.min(
+    span.endOffsetM - CENTER_TOLERANCE_M,
+    first.endOffsetM + MAX_CROSSING_TAIL_M
   );
-  return (last ?? first).endOffsetM;
+  const lastStage = crossings.findLast(
+    ({ way, startOffsetM }) =>
+      way.road &&
+      (first.way.name === null || way.name === first.way.name) &&
+      startOffsetM > first.startOffsetM &&
+      startOffsetM <= maxOffsetM
+  );
+  return lastStage ?? first;
 }
 
 function describeManeuver(
@@ -98,10 +118,9 @@ function describeManeuver(
     };
   }
   const crossing = findLeadingCrossing(crossings, span);
-  const crossedName = crossing?.way.name ?? null;
-  const startOffsetM = crossing
-    ? getFarCurbOffsetM(crossing, crossings)
-    : offsetM;
+  const lastStage = crossing && findLastStage(crossing, crossings, span);
+  const crossedName = lastStage?.way.name ?? null;
+  const startOffsetM = lastStage?.endOffsetM ?? offsetM;
   const endOffsetM = Math.min(span.endOffsetM, startOffsetM + NAMING_WINDOW_M);
   const way = findDominantStretch(stretches, { startOffsetM, endOffsetM });
   if (!way || (crossing && endOffsetM - startOffsetM <= MAX_CROSSING_TAIL_M)) {

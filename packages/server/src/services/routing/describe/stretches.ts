@@ -5,7 +5,15 @@ import { getSegmentAreaName, isForwardArm } from '../graph/edges';
 import { NO_INDEX, type WayAttributes } from '../graph/streetData';
 import { getSegmentStreetName, type StreetGraph } from '../graph/streetGraph';
 import { isDrivable, isPartOfCrossing } from '../graph/wayKinds';
-import type { Span, WalkedPath, WalkedSegment } from './walkedPath';
+import {
+  getOverlapM,
+  type Span,
+  type WalkedPath,
+  type WalkedSegment,
+} from './walkedPath';
+
+/** A sidewalk beside a slip lane has no name, and the street that it leads into describes it better. */
+const UNNAMED_SIDEWALK_WEIGHT = 0.25;
 
 export interface Stretch extends WayDescription, Span {}
 
@@ -74,11 +82,8 @@ export function findStretches({ graph, segments }: WalkedPath): Stretch[] {
   return stretches;
 }
 
-export function getOverlapM(first: Span, second: Span): number {
-  return (
-    Math.min(first.endOffsetM, second.endOffsetM) -
-    Math.max(first.startOffsetM, second.startOffsetM)
-  );
+function getNamingWeight({ wayType, name }: Stretch): number {
+  return wayType === 'sidewalk' && name === null ? UNNAMED_SIDEWALK_WEIGHT : 1;
 }
 
 /** Returns the first stretch of the way that covers most of `span`. */
@@ -92,7 +97,10 @@ export function findDominantStretch(
   const lengthsM = overlapping.map(stretch =>
     overlapping
       .filter(other => isSameWay(stretch, other))
-      .reduce((sum, other) => sum + getOverlapM(other, span), 0)
+      .reduce(
+        (sum, other) => sum + getOverlapM(other, span) * getNamingWeight(other),
+        0
+      )
   );
   return overlapping[lengthsM.indexOf(Math.max(...lengthsM))];
 }

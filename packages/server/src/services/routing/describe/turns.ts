@@ -22,6 +22,8 @@ const MAX_JOG_OFFSET_M = 5;
 const MAX_CENTERLINE_JOG_OFFSET_M = 8;
 /** Two bends in one direction within this distance are one rounded corner. */
 const MAX_CORNER_LENGTH_M = 12;
+/** Gentle bends within this distance add up to one turn. */
+const MAX_CURVE_LENGTH_M = 25;
 const MAX_CORNER_ANGLE_DEG = 135;
 /** Directions before and after a turn are measured over this distance. */
 const BEARING_WINDOW_M = 12;
@@ -39,7 +41,10 @@ export interface Turn {
   angleDeg: number;
 }
 
-interface Bend extends Turn, Span {}
+/** One or more vertices. `offsetM` is that of the sharpest. */
+interface Bend extends Turn, Span {
+  sharpestAngleDeg: number;
+}
 
 function findBends(path: WalkedPath): Bend[] {
   const vertices = simplify(
@@ -47,21 +52,30 @@ function findBends(path: WalkedPath): Bend[] {
     SIMPLIFY_TOLERANCE_M,
     true
   ) as PathPoint[];
-  return vertices.slice(1, -1).map((vertex, index) => ({
-    offsetM: vertex.offsetM,
-    startOffsetM: vertex.offsetM,
-    endOffsetM: vertex.offsetM,
-    angleDeg: getTurnAngleDeg(
+  return vertices.slice(1, -1).map((vertex, index) => {
+    const { offsetM } = vertex;
+    const angleDeg = getTurnAngleDeg(
       getPlanarBearingDeg(vertices[index], vertex),
       getPlanarBearingDeg(vertex, vertices[index + 2])
-    ),
-  }));
+    );
+    return {
+      offsetM,
+      startOffsetM: offsetM,
+      endOffsetM: offsetM,
+      angleDeg,
+      sharpestAngleDeg: Math.abs(angleDeg),
+    };
+  });
 }
 
 function isRoundedCorner(first: Bend, second: Bend): boolean {
+  const isCurve =
+    Math.max(first.sharpestAngleDeg, second.sharpestAngleDeg) <
+    MIN_UNBRANCHED_TURN_DEG;
   return (
     first.angleDeg * second.angleDeg > 0 &&
-    second.offsetM - first.startOffsetM <= MAX_CORNER_LENGTH_M &&
+    second.offsetM - first.startOffsetM <=
+      (isCurve ? MAX_CURVE_LENGTH_M : MAX_CORNER_LENGTH_M) &&
     Math.abs(first.angleDeg + second.angleDeg) <= MAX_CORNER_ANGLE_DEG
   );
 }
@@ -123,7 +137,8 @@ function mergeBends(
       (isRoundedCorner(previous, bend) || isJog(path, previous, bend)) &&
       !crossesRoadBetween(path, crossings, previous, bend)
     ) {
-      if (Math.abs(bend.angleDeg) > Math.abs(previous.angleDeg)) {
+      if (bend.sharpestAngleDeg > previous.sharpestAngleDeg) {
+        previous.sharpestAngleDeg = bend.sharpestAngleDeg;
         previous.offsetM = bend.offsetM;
       }
       previous.angleDeg += bend.angleDeg;

@@ -151,6 +151,17 @@ export function getSpanLengthM({ startOffsetM, endOffsetM }: Span): number {
   return endOffsetM - startOffsetM;
 }
 
+export function getSpanCenterM({ startOffsetM, endOffsetM }: Span): number {
+  return (startOffsetM + endOffsetM) / 2;
+}
+
+export function getOverlapM(first: Span, second: Span): number {
+  return (
+    Math.min(first.endOffsetM, second.endOffsetM) -
+    Math.max(first.startOffsetM, second.startOffsetM)
+  );
+}
+
 function clampOffsetM(path: WalkedPath, offsetM: number): number {
   return Math.min(path.lengthM, Math.max(0, offsetM));
 }

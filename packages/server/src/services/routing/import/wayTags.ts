@@ -46,6 +46,12 @@ function parseRoadClass(tags: OsmTags): RoadClass | undefined {
   return ROAD_CLASS_BY_HIGHWAY.get(tags.highway?.replace(/_link$/, ''));
 }
 
+/** A slip lane carries the number of the road that it joins, which would misname it. */
+function parseRoadNumber(tags: OsmTags): string | null {
+  const isMainCarriageway = ROAD_CLASS_BY_HIGHWAY.has(tags.highway);
+  return (isMainCarriageway && tags.ref?.split(';')[0]) || null;
+}
+
 function parsePathKind(tags: OsmTags): WayKind | undefined {
   const kind = PATH_KIND_BY_HIGHWAY.get(tags.highway);
   if (!kind) return undefined;
@@ -169,7 +175,7 @@ export function parseWayTags(tags: OsmTags): WayAttributes | null {
   if (!kind) return null;
   return {
     kind,
-    name: parseName(tags) ?? ((kind === 'road' && tags.ref) || null),
+    name: parseName(tags) ?? parseRoadNumber(tags),
     level: parseLevel(tags),
     isWalkable: isWalkable(tags, kind),
     isRestricted: parseFootAccess(tags) === 'restricted',

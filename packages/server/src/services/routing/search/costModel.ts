@@ -13,7 +13,7 @@ import type {
   WayAttributes,
   WayKind,
 } from '../graph/streetData';
-import { isPartOfCrossing, isRailway, isServiceRoad } from '../graph/wayKinds';
+import { isRailway, isServiceRoad } from '../graph/wayKinds';
 
 /** Multipliers of each kind of cost. Distance always has a weight of 1. */
 export interface CostWeights {
@@ -42,15 +42,15 @@ const CROSSING_WEIGHT_WITHOUT_SIGNAL_PREFERENCE = 0.1;
 const CROSSING_COST_M: Record<RoadClass, Record<CrossingControl | 'near_signal', number>> = {
   arterial:  { audible_signal: 8, vibrating_signal: 12, signal: 25, near_signal: 40, marked: 1200, unknown: 1600, unmarked: 1700 },
   collector: { audible_signal: 6, vibrating_signal: 10, signal: 20, near_signal: 30, marked: 850,  unknown: 1100, unmarked: 1200 },
-  local:     { audible_signal: 4, vibrating_signal: 6,  signal: 12, near_signal: 18, marked: 20,   unknown: 25,   unmarked: 30 },
+  local:     { audible_signal: 4, vibrating_signal: 6,  signal: 12, near_signal: 22, marked: 35,   unknown: 40,   unmarked: 50 },
   shared:    { audible_signal: 2, vibrating_signal: 3,  signal: 5,  near_signal: 6,  marked: 6,    unknown: 8,    unmarked: 8 },
 };
 
 /** Cost per meter of following one side of a road's centerline. */
 // prettier-ignore
 const ROADSIDE_COST_PER_M: Record<RoadClass, Record<SidewalkState, number>> = {
-  arterial:  { present: 1,    unknown: 1.35, separate: 3,   absent: 15,  median: 15 },
-  collector: { present: 0.9,  unknown: 1.2,  separate: 3,   absent: 8,   median: 10 },
+  arterial:  { present: 1,    unknown: 1.3,  separate: 3,   absent: 15,  median: 15 },
+  collector: { present: 0.9,  unknown: 1.15, separate: 3,   absent: 8,   median: 10 },
   local:     { present: 0.05, unknown: 0.15, separate: 1.5, absent: 1.5, median: 2 },
   shared:    { present: 0.05, unknown: 0.1,  separate: 0.5, absent: 0.3, median: 0.5 },
 };
@@ -79,13 +79,13 @@ const SERVICE_ROAD_CROSSING_COST_M = 3;
 const ELEVATOR_COST_M = 120;
 const ENTRANCE_COST_M = 40;
 const DIFFICULT_BARRIER_COST_M = 1000;
-const STAIRS_COST_M = 100;
+const STAIRS_COST_M = 180;
 /** An escalator of unmapped direction may run against the walker. */
 const UNDIRECTED_ESCALATOR_COST_M = 400;
 
 const TURN_COST_M = 135;
 /** A turn on a mapped sidewalk is at a known curb, which is easier to find. */
-const SIDEWALK_TURN_COST_M = 75;
+const SIDEWALK_TURN_COST_M = 45;
 const MAX_FREE_TURN_DEG = 30;
 const MIN_FULL_TURN_DEG = 60;
 
@@ -130,9 +130,7 @@ export function getStairsCostM({
 }
 
 export function getTurnCostM(way: WayAttributes): number {
-  return way.kind === 'sidewalk' || isPartOfCrossing(way)
-    ? SIDEWALK_TURN_COST_M
-    : TURN_COST_M;
+  return way.kind === 'sidewalk' ? SIDEWALK_TURN_COST_M : TURN_COST_M;
 }
 
 /** Returns how much of a turn a change of direction is, from 0 to 1. Both bearings are in [0, 360]. */
