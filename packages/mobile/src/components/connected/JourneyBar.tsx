@@ -6,28 +6,92 @@ import { shallowEqual } from 'react-redux';
 import { useTheme } from '../../context/ThemeContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useAccessibility } from '../../hooks/useAccessibility';
+import { useOverlays } from '../../hooks/useOverlays';
 import { formatJourneyStatus } from '../../store/journey/formatJourneyStatus';
 import { showJourney } from '../../store/journey/legs';
 import { selectJourney } from '../../store/journey/slice';
 import { endJourney, resumeJourney } from '../../store/journey/thunks';
-import { spacing, targets } from '../../theme/metrics';
+import { radii, spacing, targets } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { joinSpokenParts } from '../joinSpokenParts';
 import { Touchable } from '../Touchable';
 
-function ResumeOffer({ destinationName }: { destinationName: string }) {
+function JourneyIcon() {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.icon, { backgroundColor: colors.heroFill }]}>
+      <Icon icon={Navigation} size={20} color="accent" />
+    </View>
+  );
+}
+
+interface JourneyLinesProps {
+  caption: string;
+  title: string;
+  /** The only line at large text, where the bar must leave room for the screen. */
+  shortTitle: string;
+}
+
+function JourneyLines({ caption, title, shortTitle }: JourneyLinesProps) {
+  const { isLargeText } = useAccessibility();
+  if (isLargeText) {
+    return (
+      <AppText
+        variant="label"
+        color="onHero"
+        numberOfLines={1}
+        style={styles.fill}
+      >
+        {shortTitle}
+      </AppText>
+    );
+  }
+  return (
+    <>
+      <JourneyIcon />
+      <View style={styles.fill}>
+        {caption ? (
+          <AppText variant="secondary" color="onHeroSecondary">
+            {caption}
+          </AppText>
+        ) : null}
+        <AppText variant="bodyStrong" color="onHero">
+          {title}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+function ResumeOffer({ name }: { name: string }) {
   const { t } = useTranslation();
   const { isLargeText } = useAccessibility();
+  const { showConfirmDialog } = useOverlays();
   const dispatch = useAppDispatch();
+
+  function confirmEnd() {
+    showConfirmDialog({
+      title: t('guidance.screen.endDialog.title'),
+      confirmLabel: t('guidance.screen.endDialog.confirm'),
+      isDestructive: true,
+      onConfirm: () => dispatch(endJourney()),
+    });
+  }
+
   return (
     <View style={styles.offer}>
-      <AppText variant={isLargeText ? 'label' : 'headline'} color="onHero">
-        {isLargeText
-          ? destinationName
-          : t('journey.interrupted', { name: destinationName })}
-      </AppText>
+      <SpokenGroup
+        label={t('journey.interrupted', { name })}
+        style={styles.row}
+      >
+        <JourneyLines
+          caption={t('navigate.journeyBar.interrupted')}
+          title={name}
+          shortTitle={name}
+        />
+      </SpokenGroup>
       <View style={styles.buttons}>
         <View style={styles.fill}>
           <Button
@@ -40,7 +104,7 @@ function ResumeOffer({ destinationName }: { destinationName: string }) {
           <Button
             variant="heroOutline"
             label={t('journey.end')}
-            onPress={() => dispatch(endJourney())}
+            onPress={confirmEnd}
           />
         </View>
       </View>
@@ -48,39 +112,27 @@ function ResumeOffer({ destinationName }: { destinationName: string }) {
   );
 }
 
-function JourneyStatus() {
+function JourneyStatus({ name }: { name?: string }) {
   const { t } = useTranslation();
-  const { isLargeText } = useAccessibility();
   const dispatch = useAppDispatch();
   const { title, body } = useAppSelector(
     state => formatJourneyStatus(state, t),
     shallowEqual
   );
+  // The label omits the status, which a screen reader would repeat over guidance at each change.
   return (
     <Touchable
       role="button"
-      aria-label={joinSpokenParts([t('journey.return'), title, body])}
+      aria-label={joinSpokenParts([t('journey.return'), name])}
       onPress={() => dispatch(showJourney())}
-      style={styles.status}
+      style={[styles.row, styles.status]}
     >
-      <Icon icon={Navigation} color="accent" />
-      <View style={styles.fill}>
-        {isLargeText ? (
-          <AppText variant="label" color="onHero">
-            {t('journey.return')}
-          </AppText>
-        ) : (
-          <>
-            <AppText variant="headline" color="onHero">
-              {title}
-            </AppText>
-            <AppText variant="secondary" color="onHeroSecondary">
-              {body}
-            </AppText>
-          </>
-        )}
-      </View>
-      <Icon icon={ChevronRight} color="onHero" />
+      <JourneyLines
+        caption={body}
+        title={title}
+        shortTitle={t('navigate.journeyBar.current')}
+      />
+      <Icon icon={ChevronRight} color="onHero" isScaled />
     </Touchable>
   );
 }
@@ -94,24 +146,27 @@ export function JourneyBar() {
   return (
     <View style={{ backgroundColor: colors.hero }}>
       {status === 'interrupted' && destination ? (
-        <ResumeOffer destinationName={destination.name} />
+        <ResumeOffer name={destination.name} />
       ) : (
-        <JourneyStatus />
+        <JourneyStatus name={destination?.name} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  offer: { gap: spacing.md, padding: spacing.lg },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  offer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   status: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     minHeight: targets.button,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  icon: { padding: spacing.md, borderRadius: radii.pill },
   fill: { flex: 1 },
 });

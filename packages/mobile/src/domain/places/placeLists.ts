@@ -8,7 +8,7 @@ import {
 export function filterPlacesByName(places: Place[], query: string): Place[] {
   const normalizedQuery = removeFillerWords(normalizeSearchText(query));
   if (normalizedQuery === '') return [];
-  const queryWords = normalizedQuery.split(' ');
+  const queryWords = normalizedQuery.replace(/^my /, '').split(' ');
   return places.filter(place => {
     const nameWords = normalizeSearchText(place.name).split(' ');
     return queryWords.every(queryWord =>

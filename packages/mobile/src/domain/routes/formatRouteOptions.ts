@@ -9,6 +9,7 @@ import {
   type Place,
   type Route,
 } from '@shoreline/shared';
+import { formatLineName } from '../transit/formatDepartures';
 import { getLeaveAtMs, isRideMissed, listRideLegs } from './rideTiming';
 import type { RouteErrorCode } from './types';
 
@@ -43,13 +44,29 @@ export function formatLeaveTime(
       });
 }
 
-function formatRides(route: Route, { t }: FormatContext): string {
+/** `stairsCount` covers only the walking legs, so a route through a station qualifies it. */
+export function formatRouteStairs(
+  route: Route,
+  context: FormatContext
+): string {
+  const stairs = formatStairsSummary(route, context);
+  const usesStation = listRideLegs(route).some(
+    leg => leg.trip.mode !== 'bus' || leg.entranceName || leg.exitName
+  );
+  return usesStation
+    ? context.t('navigate.routes.stairsOutsideStations', { stairs })
+    : stairs;
+}
+
+function formatRides(route: Route, context: FormatContext): string {
+  const { t } = context;
   if (!route.hasTransit) return t('navigate.routes.walkOnly');
-  return listRideLegs(route)
-    .map(({ trip }) => trip.line)
+  const lines = listRideLegs(route)
+    .map(({ trip }) => formatLineName(trip, context))
     .reduce((first, second) =>
       t('navigate.routes.transfer', { first, second })
     );
+  return t('navigate.routes.take', { lines });
 }
 
 /** Returns everything on a route's card as sentences. */
@@ -70,7 +87,7 @@ export function formatSpokenRoute(
       ),
     }),
     formatCrossingBreakdown(route, context),
-    formatStairsSummary(route, context),
+    formatRouteStairs(route, context),
     formatRides(route, context),
     formatLeaveTime(route, nowMs, context),
   ]

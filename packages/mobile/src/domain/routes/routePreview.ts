@@ -18,6 +18,7 @@ import {
   type TransitLine,
   type WalkingRoute,
 } from '@shoreline/shared';
+import { formatLineName, formatTimeOfDay } from '../transit/formatDepartures';
 import { listRiddenCalls } from './rideTiming';
 
 type PreviewAction =
@@ -30,7 +31,7 @@ export interface PreviewRow {
   /** It has no final period. */
   title: string;
   /** Whole sentences. */
-  detail: string;
+  details: string[];
   features: Feature[];
 }
 
@@ -40,8 +41,8 @@ export interface PreviewSection {
   rows: PreviewRow[];
 }
 
-function joinSentences(sentences: (string | null | undefined)[]): string {
-  return sentences.filter(Boolean).join(' ');
+function omitMissing(sentences: (string | null | undefined)[]): string[] {
+  return sentences.flatMap(sentence => sentence || []);
 }
 
 function createStepRow(step: Step, context: FormatContext): PreviewRow {
@@ -49,7 +50,7 @@ function createStepRow(step: Step, context: FormatContext): PreviewRow {
   return {
     action: { type: 'walk', maneuver: step.maneuver },
     title: formatStepInstruction(step, context),
-    detail: joinSentences([
+    details: omitMissing([
       step.distanceM > 0
         ? context.t('navigate.steps.walk', { distance })
         : null,
@@ -69,7 +70,7 @@ function createWalkSection(
   const { t } = context;
   const arrivalText = {
     title: t('navigate.steps.arrive', { name }),
-    detail: formatArrivalSentence(arrival, context),
+    details: [formatArrivalSentence(arrival, context)],
   };
   return {
     heading: t('navigate.steps.walkHeading', { name }),
@@ -91,7 +92,8 @@ function createAccessSection(
   return { heading, rows: rows.slice(0, -1) };
 }
 
-function createBoardingRow(leg: RideLeg, { t }: FormatContext): PreviewRow {
+function createBoardingRow(leg: RideLeg, context: FormatContext): PreviewRow {
+  const { t } = context;
   const { trip, entranceName } = leg;
   const [{ name, platform, realtime, expectedDepartureAt }] =
     listRiddenCalls(leg);
@@ -99,16 +101,16 @@ function createBoardingRow(leg: RideLeg, { t }: FormatContext): PreviewRow {
   return {
     action: { type: 'board', line: trip },
     title: t('navigate.steps.board', {
-      line: trip.line,
+      line: formatLineName(trip, context),
       headsign: trip.headsign,
     }),
-    detail: joinSentences([
+    details: omitMissing([
       platform
         ? t('navigate.steps.fromPlatform', { name, platform })
         : t('navigate.steps.from', { name }),
       entranceName && t('navigate.steps.entrance', { name: entranceName }),
       t(`navigate.steps.${departureKey}`, {
-        time: new Date(expectedDepartureAt),
+        time: formatTimeOfDay(Date.parse(expectedDepartureAt), context),
       }),
     ]),
     features: [],
@@ -127,7 +129,7 @@ function createRideSection(
   const alightingRow: PreviewRow = {
     action: { type: 'alight' },
     title: t('navigate.steps.alight', { name }),
-    detail: joinSentences([
+    details: omitMissing([
       t('navigate.steps.rideLength', {
         count: calls.length - 1,
         duration: formatSpokenDuration(durationMs / 1000, t),
@@ -164,14 +166,14 @@ export function getFeatureContext(context: FormatContext): FormatContext {
 
 /** Features have no distance, so that they cannot be mistaken for live guidance. */
 export function formatSpokenPreviewRow(
-  { title, detail, features }: PreviewRow,
+  { title, details, features }: PreviewRow,
   context: FormatContext
 ): string {
-  return joinSentences([
+  return [
     context.t('instructions.sentence', { clause: title }),
-    detail,
+    ...details,
     ...features.map(feature =>
       formatFeatureSentence(feature, null, getFeatureContext(context))
     ),
-  ]);
+  ].join(' ');
 }

@@ -38,8 +38,8 @@ export const navigate = {
         message: 'Waiting for a GPS signal.',
       },
       offline: {
-        title: 'Offline',
-        message: 'The address will update when you are online.',
+        title: 'No address',
+        message: 'Offline. It will update when you reconnect.',
       },
       outside_coverage: {
         title: 'No map here yet',
@@ -48,6 +48,7 @@ export const navigate = {
       failed: { title: 'No address', message: 'The address didn’t load.' },
     },
   },
+  journeyBar: { current: 'Your journey', interrupted: 'Journey interrupted' },
   search: {
     title: 'Search',
     field: 'Search for a place',
@@ -82,7 +83,6 @@ export const navigate = {
       message: 'Your search will run as soon as you are back online.',
     },
     newSearch: 'New search',
-    openSaved: 'Open saved places',
   },
   routes: {
     loading: 'Finding routes',
@@ -92,7 +92,9 @@ export const navigate = {
     overview: '{{title}}, {{duration}}, {{distance}}',
     via: '{{distance}} via {{name}}',
     onFoot: '{{distance}} on foot',
+    stairsOutsideStations: '{{stairs}} outside stations',
     walkOnly: 'Walk only',
+    take: 'Take {{lines}}',
     transfer: '{{first}}, then {{second}}',
     leaveNow: 'Leave now',
     leaveIn: 'Leave in {{duration}}',
@@ -106,7 +108,7 @@ export const navigate = {
     departed: 'The transit times are out of date.',
     changed: {
       title: 'The routes have changed',
-      message: 'Check your route, then choose Start again.',
+      message: 'Check yours, then choose Start.',
     },
     spokenChange:
       'Your route has changed. {{summary}} Choose Start again to take it.',
@@ -170,8 +172,8 @@ export const navigate = {
     from: 'From {{name}}.',
     fromPlatform: 'From {{name}}, platform {{platform}}.',
     entrance: 'Entrance: {{name}}.',
-    expectedDeparture: 'Expected at {{time, datetime(timeStyle: short)}}.',
-    scheduledDeparture: 'Scheduled for {{time, datetime(timeStyle: short)}}.',
+    expectedDeparture: 'Expected at {{time}}.',
+    scheduledDeparture: 'Scheduled for {{time}}.',
     alight: 'Get off at {{name}}',
     rideLength_one: 'After {{count}} stop, about {{duration}}.',
     rideLength_other: 'After {{count}} stops, about {{duration}}.',

@@ -1,3 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CaneStatusChip } from '../../components/connected/CaneStatusChip';
+import { VoiceButton } from '../../components/connected/VoiceButton';
+import { MapSheetScreen } from '../../components/MapSheetScreen';
+import { SearchButton } from '../../components/SearchButton';
+import { CurrentAddress } from './home/CurrentAddress';
+import { PlaceShortcuts } from './home/PlaceShortcuts';
+import { useUserMarker } from './useUserMarker';
+
+/** A component of its own, so that a compass update does not re-render `children`. */
+function HomeLayout({ children }: { children: ReactNode }) {
+  const marker = useUserMarker();
+  const focusPoints = marker.userLocation ? [marker.userLocation] : [];
+  return (
+    <MapSheetScreen
+      map={{ ...marker, focusPoints, routeLines: [], destination: null }}
+      footer={<VoiceButton isLarge />}
+    >
+      {children}
+    </MapSheetScreen>
+  );
+}
+
 export function HomeScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <HomeLayout>
+      <CurrentAddress />
+      <CaneStatusChip />
+      <SearchButton
+        label={t('navigate.home.whereTo')}
+        onPress={() => navigation.navigate('Search')}
+      />
+      <PlaceShortcuts />
+    </HomeLayout>
+  );
 }

@@ -1,3 +1,129 @@
+import type { Place } from '@shoreline/shared';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import { useEffect, useEffectEvent } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { LocationNotice } from '../../components/connected/LocationNotice';
+import { joinSpokenParts } from '../../components/joinSpokenParts';
+import { MapSheetScreen } from '../../components/MapSheetScreen';
+import { ScreenHeading } from '../../components/ScreenHeading';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { getDistinctAddress } from '../../domain/places/formatPlaces';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useAccessibility } from '../../hooks/useAccessibility';
+import { selectCurrentFix, selectIsOnline } from '../../store/device/slice';
+import { selectIsPermissionGranted } from '../../store/permissions/slice';
+import {
+  routeRequestCancelled,
+  selectRouteOptions,
+  selectRoutes,
+} from '../../store/routeOptions/slice';
+import { loadRoutes } from '../../store/routeOptions/thunks';
+import { RouteError } from './routes/RouteError';
+import { RouteList } from './routes/RouteList';
+import { StaleRoutesBanner } from './routes/StaleRoutesBanner';
+import { StartButton } from './routes/StartButton';
+import { useRouteMap } from './routes/useRouteMap';
+
+/** Retries a failed first load when the connection, the permission or the fix returns. */
+function useAutomaticRetry(destination: Place): void {
+  const dispatch = useAppDispatch();
+  const { errorCode, routeSet } = useAppSelector(selectRouteOptions);
+  const canLoad = useAppSelector(
+    state =>
+      selectIsOnline(state) &&
+      selectIsPermissionGranted(state, 'location') &&
+      selectCurrentFix(state) !== null
+  );
+  const retryLoad = useEffectEvent(() => {
+    if (errorCode && !routeSet) void dispatch(loadRoutes(destination));
+  });
+
+  useEffect(() => {
+    if (canLoad) retryLoad();
+  }, [canLoad]);
+}
+
+function RouteResults({ destination }: { destination: Place }) {
+  const { t } = useTranslation();
+  const { errorCode, routeSet, selectedIndex } =
+    useAppSelector(selectRouteOptions);
+  useAutomaticRetry(destination);
+
+  if (routeSet)
+    return <RouteList routes={routeSet.routes} selectedIndex={selectedIndex} />;
+  if (errorCode === 'no_permission') return <LocationNotice />;
+  if (errorCode)
+    return <RouteError errorCode={errorCode} destination={destination} />;
+  return <SkeletonRows rowCount={3} label={t('navigate.routes.loading')} />;
+}
+
+function RouteActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ButtonRow weights={[2, 3]}>
+      <Button
+        variant="secondary"
+        icon={ListOrdered}
+        label={t('navigate.routes.steps')}
+        onPress={() => navigation.navigate('RouteSteps')}
+      />
+      <StartButton />
+    </ButtonRow>
+  );
+}
+
+function RouteOptions({ destination }: { destination: Place }) {
+  const { t } = useTranslation();
+  const { isLargeText } = useAccessibility();
+  const map = useRouteMap(destination);
+  const count = useAppSelector(selectRoutes).length;
+  const details = [
+    getDistinctAddress(destination) ||
+      t(`categories.names.${destination.category}`),
+    ...(count > 0 ? [t('navigate.routes.count', { count })] : []),
+  ];
+  // The banner stays beside Start, except at large text, where it would fill the screen.
+  const footer = (
+    <>
+      {!isLargeText && <StaleRoutesBanner />}
+      <RouteActions />
+    </>
+  );
+
+  return (
+    <MapSheetScreen hasHeader map={map} footer={count > 0 && footer}>
+      <View>
+        <ScreenHeading key={destination.id} variant="title">
+          {destination.name}
+        </ScreenHeading>
+        <AppText variant="secondary" aria-label={joinSpokenParts(details)}>
+          {details.join(' · ')}
+        </AppText>
+      </View>
+      {isLargeText && <StaleRoutesBanner />}
+      <RouteResults destination={destination} />
+    </MapSheetScreen>
+  );
+}
+
 export function RouteOptionsScreen() {
-  return null;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { destination } = useAppSelector(selectRouteOptions);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () =>
+        dispatch(routeRequestCancelled())
+      ),
+    [dispatch, navigation]
+  );
+
+  return destination && <RouteOptions destination={destination} />;
 }

@@ -1,0 +1,42 @@
+import type { AppDriver } from '../support/appDriver';
+import type { Scene } from '../support/scenes';
+
+function scrollToText(app: AppDriver, text: string): Promise<void> {
+  return app.page
+    .getByText(text)
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'settings',
+    expectedText: 'Speech rate',
+    reachState: app => app.openTab('Settings'),
+  },
+  {
+    name: 'settings-end',
+    expectedText: 'Appearance',
+    async reachState(app) {
+      await app.openTab('Settings');
+      await scrollToText(app, 'About');
+    },
+  },
+  {
+    name: 'route-preferences',
+    expectedText: 'Walking pace',
+    reachState: app => app.openScreen('RoutePreferences'),
+  },
+  {
+    name: 'about',
+    expectedText: 'Your data',
+    reachState: app => app.openScreen('About'),
+  },
+  {
+    name: 'about-credits',
+    expectedText: 'OpenStreetMap',
+    async reachState(app) {
+      await app.openScreen('About');
+      await scrollToText(app, 'Atkinson');
+    },
+  },
+];

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { CATEGORY_ICONS } from '../../../components/icons/categoryIcons';
+import { IconTile } from '../../../components/IconTile';
+import { Touchable } from '../../../components/Touchable';
+import { useAccessibility } from '../../../hooks/useAccessibility';
+import { radii, spacing } from '../../../theme/metrics';
+
+const CATEGORIES = ['cafe', 'supermarket', 'pharmacy', 'bus_stop'] as const;
+
+/** One-tap searches, shown until the user has a saved or recent place. */
+export function CategoryShortcuts() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isLargeText } = useAccessibility();
+
+  return (
+    <View style={styles.section}>
+      <View style={!isLargeText && styles.row}>
+        {CATEGORIES.map(category => {
+          const query = t(`navigate.home.categories.${category}`);
+          return (
+            <Touchable
+              key={category}
+              role="button"
+              aria-label={t('navigate.home.findNearby', { query })}
+              onPress={() => navigation.navigate('Search', { query })}
+              style={[styles.shortcut, isLargeText && styles.wideShortcut]}
+            >
+              <IconTile icon={CATEGORY_ICONS[category]} />
+              <AppText variant="label">{query}</AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+      <AppText variant="secondary" isCentered={!isLargeText}>
+        {t('navigate.home.noShortcuts')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  shortcut: {
+    flexGrow: 1,
+    minWidth: '25%',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
+  wideShortcut: { flexDirection: 'row', gap: spacing.md },
+});

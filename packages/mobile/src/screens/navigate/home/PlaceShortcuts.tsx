@@ -1,0 +1,77 @@
+import {
+  formatSpokenDistance,
+  formatWrittenDistance,
+  getDistanceM,
+  type Place,
+} from '@shoreline/shared';
+import History from 'lucide-react-native/icons/history';
+import { getSavedPlaceIcon } from '../../../components/icons/savedPlaceIcon';
+import { joinSpokenParts } from '../../../components/joinSpokenParts';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { excludePlaces } from '../../../domain/places/placeLists';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormatContext,
+} from '../../../hooks/store';
+import { selectRecentDestinations } from '../../../store/recents/slice';
+import { openRouteOptions } from '../../../store/routeOptions/thunks';
+import { useSavedDestinations } from '../useSavedDestinations';
+import { useThrottledFix } from '../../../hooks/store/useThrottledFix';
+import { CategoryShortcuts } from './CategoryShortcuts';
+
+const MAX_SAVED_COUNT = 2;
+const MAX_SHORTCUT_COUNT = 5;
+
+interface ShortcutRowProps {
+  place: Place;
+  source: 'saved' | 'recent';
+}
+
+function ShortcutRow({ place, source }: ShortcutRowProps) {
+  const dispatch = useAppDispatch();
+  const context = useFormatContext();
+  const fix = useThrottledFix();
+  const sourceName = context.t(`navigate.home.${source}`);
+  const formatSubtitle = (formatDistance: typeof formatWrittenDistance) =>
+    fix
+      ? `${sourceName} · ${formatDistance(getDistanceM(fix, place), context)}`
+      : sourceName;
+
+  return (
+    <ListRow
+      icon={source === 'saved' ? getSavedPlaceIcon(place) : History}
+      title={place.name}
+      subtitle={formatSubtitle(formatWrittenDistance)}
+      spokenLabel={joinSpokenParts([
+        place.name,
+        formatSubtitle(formatSpokenDistance),
+      ])}
+      hasChevron
+      onPress={() => void dispatch(openRouteOptions(place))}
+    />
+  );
+}
+
+export function PlaceShortcuts() {
+  const recentDestinations = useAppSelector(selectRecentDestinations);
+  const savedPlaces = useSavedDestinations().slice(0, MAX_SAVED_COUNT);
+  const recentPlaces = excludePlaces(recentDestinations, savedPlaces).slice(
+    0,
+    MAX_SHORTCUT_COUNT - savedPlaces.length
+  );
+  if (savedPlaces.length + recentPlaces.length === 0)
+    return <CategoryShortcuts />;
+
+  return (
+    <ListGroup isPlain>
+      {savedPlaces.map(place => (
+        <ShortcutRow key={place.id} place={place} source="saved" />
+      ))}
+      {recentPlaces.map(place => (
+        <ShortcutRow key={place.id} place={place} source="recent" />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,40 @@
+import { formatCrossingBreakdown, type Route } from '@shoreline/shared';
+import { AppText } from '../../../components/AppText';
+import { SelectableCard } from '../../../components/SelectableCard';
+import { useAppDispatch, useFormatContext } from '../../../hooks/store';
+import { routeSelected } from '../../../store/routeOptions/slice';
+import { RouteChips } from './RouteChips';
+import { useRouteText } from './useRouteText';
+
+interface RouteCardProps {
+  route: Route;
+  index: number;
+  isSelected: boolean;
+}
+
+export function RouteCard({ route, index, isSelected }: RouteCardProps) {
+  const dispatch = useAppDispatch();
+  const context = useFormatContext();
+  const { summary, ...text } = useRouteText(route);
+  // The chip alone describes crossings that are all audible.
+  const hasBreakdown =
+    route.crossingCountByControl.audible_signal < route.crossingCount;
+  return (
+    <SelectableCard
+      {...text}
+      spokenLabel={context.t('navigate.routes.numbered', {
+        number: index + 1,
+        summary,
+      })}
+      isSelected={isSelected}
+      onSelect={() => dispatch(routeSelected(index))}
+    >
+      <RouteChips route={route} />
+      {isSelected && hasBreakdown && (
+        <AppText variant="secondary">
+          {formatCrossingBreakdown(route, context)}
+        </AppText>
+      )}
+    </SelectableCard>
+  );
+}
