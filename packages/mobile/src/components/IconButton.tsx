@@ -58,7 +58,7 @@ export function IconButton({
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon icon={icon} color={foreground} />
+      <Icon icon={icon} color={foreground} isScaled />
     </Touchable>
   );
 }

@@ -30,7 +30,9 @@ export function ScreenHeading({
         cancelFocus();
         const control = lastPressedControlRef.current;
         openerRef.current =
-          control?.routeKey === routeKey ? control.elementRef : undefined;
+          control && control.routeKey === routeKey
+            ? control.elementRef
+            : undefined;
       };
     }, [lastPressedControlRef, routeKey, scheduleFocus])
   );

@@ -11,6 +11,8 @@ interface SearchFieldProps {
   placeholder?: string;
   value: string;
   maxLength?: number;
+  /** True by default. */
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
   onSubmit?: () => void;
 }
@@ -27,10 +29,10 @@ export function SearchField({ onSubmit, ...inputProps }: SearchFieldProps) {
   return (
     <InputBox
       placeholder={inputProps.label}
+      autoFocus
       {...inputProps}
       ref={inputRef}
       role="searchbox"
-      autoFocus
       autoCorrect={false}
       enterKeyHint="search"
       onSubmitEditing={onSubmit}
