@@ -5,6 +5,7 @@ import {
   type RoutePreferences,
 } from '@shoreline/shared';
 import { beforeEach } from 'vitest';
+import type { TestEntity } from '../../../../../test/feedServer';
 import { toTimestamp, type FeedFiles } from '../../../../../test/gtfsFixtures';
 import {
   createOsmMap,
