@@ -3,7 +3,11 @@ import type { KeyValueStorage } from '../platform/system';
 import { addressSlice } from './address/slice';
 import { canePersistence, caneSlice } from './cane/slice';
 import { deviceSlice } from './device/slice';
-import { explorePersistence, exploreSlice } from './explore/slice';
+import {
+  explorePersistence,
+  exploreSlice,
+  placeAreaSlice,
+} from './explore/slice';
 import { firstUsePersistence, firstUseSlice } from './firstUse/slice';
 import { guidancePersistence, guidanceSlice } from './guidance/slice';
 import { journeyPersistence, journeySlice } from './journey/slice';
@@ -57,6 +61,11 @@ export function createRootReducer(storage: KeyValueStorage) {
     nearbyStops: createPersistedReducer(
       storage,
       nearbyStopsSlice,
+      remoteResultPersistence
+    ),
+    placeArea: createPersistedReducer(
+      storage,
+      placeAreaSlice,
       remoteResultPersistence
     ),
     recents: createPersistedReducer(storage, recentsSlice, recentsPersistence),
