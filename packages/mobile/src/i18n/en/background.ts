@@ -7,4 +7,8 @@ export const background = {
     title: 'Ready for your cane',
     body: 'Press the cane button to talk to Shoreline.',
   },
+  reconnecting: {
+    title: 'Looking for your cane',
+    body: 'Check that it is on and nearby.',
+  },
 } as const;

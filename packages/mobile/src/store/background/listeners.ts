@@ -1,19 +1,21 @@
 // Keeps the location watch, compass, wake lock and foreground service in step with the state.
 
 import { getTurnAngleDeg } from '@shoreline/shared';
+import type { LocationMode } from '../../platform/location';
 import type { Unsubscribe } from '../../platform/system';
 import {
   compassHeadingChanged,
   selectIsVisible,
   tickReceived,
 } from '../device/slice';
-import { selectIsSpeaking } from '../speech/slice';
-import type { ListenerContext } from '../types';
+import { selectIsPermissionGranted } from '../permissions/slice';
+import type { ListenerContext, RootState } from '../types';
 import { watchState } from '../watchState';
 import {
   selectForegroundServiceTypes,
-  selectIsTracking,
+  selectIsAudioInUse,
   selectLocationMode,
+  selectNeedsWakeLock,
 } from './selectors';
 import { formatServiceNotification } from './serviceNotification';
 
@@ -39,6 +41,29 @@ function controlCompass(context: ListenerContext): void {
     handleHeading(null);
     stopCompass = isVisible ? platform.compass.start(handleHeading) : null;
   });
+}
+
+function controlLocation(context: ListenerContext): void {
+  const { location } = context.platform;
+  let currentMode: LocationMode = 'off';
+
+  // iOS suspends a locked app without a watch, so a running one outlasts the last utterance.
+  function selectNextMode(state: RootState): LocationMode {
+    const mode = selectLocationMode(state);
+    const isStopDeferred =
+      mode === 'off' &&
+      currentMode !== 'off' &&
+      selectIsAudioInUse(state) &&
+      selectIsPermissionGranted(state, 'backgroundLocation');
+    return isStopDeferred ? 'standby' : mode;
+  }
+
+  watchState(context, selectNextMode, mode => {
+    currentMode = mode;
+    location.setMode(mode);
+  });
+  // A watch that was requested while the phone was locked has not started.
+  watchState(context, selectIsVisible, () => location.setMode(currentMode));
 }
 
 function controlForegroundService(context: ListenerContext): void {
@@ -71,7 +96,7 @@ function controlForegroundService(context: ListenerContext): void {
       const state = getState();
       if (selectForegroundServiceTypes(state).length === 0) {
         // Without the service, Android mutes the arrival announcement.
-        if (selectIsSpeaking(state)) return;
+        if (selectIsAudioInUse(state)) return;
         service = null;
         await foregroundService.stop();
         return;
@@ -86,11 +111,10 @@ function controlForegroundService(context: ListenerContext): void {
 }
 
 export function startBackgroundListeners(context: ListenerContext): void {
-  const { location, ticker } = context.platform;
-  watchState(context, selectLocationMode, mode => location.setMode(mode));
-  watchState(context, selectIsTracking, isTracking =>
-    ticker.setWakeLockHeld(isTracking)
+  watchState(context, selectNeedsWakeLock, isHeld =>
+    context.platform.ticker.setWakeLockHeld(isHeld)
   );
+  controlLocation(context);
   controlCompass(context);
   controlForegroundService(context);
 }

@@ -1,24 +1,46 @@
 // What the app needs from the phone in order to keep working while locked.
 
+import { isConnecting } from '../../domain/cane/linkMachine';
 import type { LocationMode } from '../../platform/location';
 import type { ForegroundServiceType } from '../../platform/notifications';
-import { selectIsCaneLinkActive } from '../cane/slice';
+import {
+  selectCane,
+  selectIsCaneLinkActive,
+  selectIsScanning,
+} from '../cane/slice';
 import { selectIsVisible } from '../device/slice';
 import { selectIsExploreEnabled } from '../explore/slice';
 import { selectIsJourneyActive } from '../journey/slice';
 import { selectIsPermissionGranted } from '../permissions/slice';
 import { selectDeviceSettings } from '../settings/slice';
+import { selectIsSpeaking } from '../speech/slice';
 import type { RootState } from '../types';
+import { selectIsVoiceOpen } from '../voice/slice';
 
 /** True while a journey or Explore follows the user's position. */
-export function selectIsTracking(state: RootState): boolean {
+function selectIsTracking(state: RootState): boolean {
   return selectIsJourneyActive(state) || selectIsExploreEnabled(state);
 }
 
-export function selectIsCaneStandbyActive(state: RootState): boolean {
+function selectIsCaneStandbyActive(state: RootState): boolean {
   return (
     selectIsCaneLinkActive(state) &&
     selectDeviceSettings(state).isCaneStandbyEnabled
+  );
+}
+
+export function selectIsAudioInUse(state: RootState): boolean {
+  return selectIsSpeaking(state) || selectIsVoiceOpen(state);
+}
+
+/** True while something depends on a regular tick. Standby alone lets the processor sleep. */
+export function selectNeedsWakeLock(state: RootState): boolean {
+  return (
+    selectIsTracking(state) ||
+    selectIsAudioInUse(state) ||
+    selectIsScanning(state) ||
+    isConnecting(selectCane(state)) ||
+    state.device.fixRequestCount > 0
   );
 }
 
@@ -36,7 +58,8 @@ export function selectForegroundServiceTypes(
   state: RootState
 ): ForegroundServiceType[] {
   if (!selectIsTracking(state) && !selectIsCaneStandbyActive(state)) return [];
-  const hasCane = selectIsCaneLinkActive(state);
+  // A paired cane can reconnect while the phone is locked, when no type can be added.
+  const hasCane = selectCane(state).device !== null;
   const hasVoiceShortcut =
     hasCane || selectIsPermissionGranted(state, 'accessibilityService');
 

@@ -1,9 +1,15 @@
 import type { TFunction } from 'i18next';
 import type { ServiceNotification } from '../../platform/notifications';
+import { selectCane } from '../cane/slice';
 import { selectIsExploreEnabled } from '../explore/slice';
 import { formatJourneyStatus } from '../journey/formatJourneyStatus';
 import { selectIsJourneyActive } from '../journey/slice';
 import type { RootState } from '../types';
+
+function selectActivity(state: RootState) {
+  if (selectIsExploreEnabled(state)) return 'explore';
+  return selectCane(state).status === 'connected' ? 'standby' : 'reconnecting';
+}
 
 /** Returns the one notification that journeys, Explore and cane standby share. */
 export function formatServiceNotification(
@@ -19,7 +25,7 @@ export function formatServiceNotification(
       ],
     };
   }
-  const activity = selectIsExploreEnabled(state) ? 'explore' : 'standby';
+  const activity = selectActivity(state);
   return {
     title: t(`background.${activity}.title`),
     body: t(`background.${activity}.body`),

@@ -1,0 +1,24 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useTranslation } from 'react-i18next';
+import { usePlatform } from '../../context/PlatformContext';
+import { useAppSelector } from '../../hooks/store';
+import { selectIsPermissionGranted } from '../../store/permissions/slice';
+import { Banner } from '../Banner';
+
+/** Says what does not work on a locked phone. It renders nothing once background location is granted. */
+export function BackgroundLocationBanner({ title }: { title: string }) {
+  const { t } = useTranslation();
+  const { permissions } = usePlatform();
+  const isGranted = useAppSelector(state =>
+    selectIsPermissionGranted(state, 'backgroundLocation')
+  );
+  if (isGranted) return null;
+
+  const action = {
+    label: t('common.openSettings'),
+    onPress: () => void permissions.openSettings(),
+  };
+  return (
+    <Banner icon={LockKeyhole} title={title} action={action} isAnnounced />
+  );
+}

@@ -1,0 +1,48 @@
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import { useTranslation } from 'react-i18next';
+import { usePlatform } from '../../context/PlatformContext';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { selectCane } from '../../store/cane/slice';
+import { selectPermissionStatus } from '../../store/permissions/slice';
+import { requestPermission } from '../../store/permissions/thunks';
+
+/** Returns why Bluetooth is unavailable and how to enable it, or null when it is available. */
+export function useBluetoothNotice() {
+  const { t } = useTranslation();
+  const { deviceInfo, permissions } = usePlatform();
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(state =>
+    selectPermissionStatus(state, 'bluetooth')
+  );
+  const isBluetoothOn = useAppSelector(
+    state => selectCane(state).isBluetoothOn
+  );
+
+  if (status === 'granted') {
+    if (isBluetoothOn) return null;
+    // The app's own settings page has no Bluetooth switch.
+    return {
+      icon: BluetoothOff,
+      title: t('cane.bluetooth.off.title'),
+      message: t('cane.bluetooth.off.message'),
+      action: undefined,
+    };
+  }
+  const canRequest = status === 'denied';
+  return {
+    icon: BluetoothOff,
+    title: t('cane.bluetooth.refused.title'),
+    message: t(
+      `cane.bluetooth.refused.${canRequest ? 'request' : deviceInfo.os}`
+    ),
+    action: canRequest
+      ? {
+          label: t('cane.bluetooth.allow'),
+          onPress: () => void dispatch(requestPermission('bluetooth')),
+        }
+      : {
+          label: t('common.openSettings'),
+          onPress: () => void permissions.openSettings(),
+        },
+  };
+}
