@@ -16,6 +16,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { joinSpokenParts } from '../joinSpokenParts';
+import { SpokenGroup } from '../SpokenGroup';
 import { Touchable } from '../Touchable';
 
 function JourneyIcon() {

@@ -33,6 +33,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
           label={t('navigate.search.field')}
           placeholder={t('navigate.search.placeholder')}
           maxLength={MAX_SEARCH_QUERY_LENGTH}
+          autoFocus={!route.params}
           value={text}
           onChangeText={setText}
           onSubmit={submitQuery}

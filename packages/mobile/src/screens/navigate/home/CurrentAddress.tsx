@@ -15,10 +15,15 @@ import { joinSpokenParts } from '../../../components/joinSpokenParts';
 import { ScreenHeading } from '../../../components/ScreenHeading';
 import { SpokenGroup } from '../../../components/SpokenGroup';
 import { formatSurroundings } from '../../../domain/location/formatSurroundings';
-import { useAppDispatch, useFormatContext } from '../../../hooks/store';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormatContext,
+} from '../../../hooks/store';
 import { useAccessibility } from '../../../hooks/useAccessibility';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { speakCurrentLocation } from '../../../store/address/thunks';
+import { selectIsSpeaking } from '../../../store/speech/slice';
 import { spacing, targets } from '../../../theme/metrics';
 import { useUserMarker } from '../useUserMarker';
 import { useCurrentAddress, type AddressStatus } from './useCurrentAddress';
@@ -102,7 +107,11 @@ export function CurrentAddress() {
     message,
   ]);
   const isSettled = status !== 'loading' && status !== 'no_signal';
-  useEntryAnnouncement(hasLocation && isSettled ? spokenText : null);
+  // The announcement waits for the app's own speech, such as the offer to resume a journey.
+  const isSpeaking = useAppSelector(selectIsSpeaking);
+  useEntryAnnouncement(
+    hasLocation && isSettled && !isSpeaking ? spokenText : null
+  );
 
   const heading = context.t('navigate.home.heading');
   const besideButton = !isLargeText && styles.besideButton;
