@@ -11,7 +11,8 @@ const ARRIVAL_DISTANCE_M = 3;
 /** A walker who stops within this many standard deviations of GPS error from the end may be there. */
 const ARRIVAL_SIGMA_COUNT = 3.5;
 const MAX_ARRIVAL_DISTANCE_M = 35;
-const STOP_DURATION_MS = { withinStepRadius: 5000, withinGpsError: 10_000 };
+const STOP_DURATION_MS = { withinStepRadius: 5000, withinGpsError: 14_000 };
+const MAX_STOP_SPEED_MPS = 0.6;
 
 export function getWalkTotals({
   route,
@@ -46,20 +47,19 @@ function hasCrossingAhead({ route, progressM }: GuidanceState): boolean {
 function hasStoppedAtEnd(state: GuidanceState, remainingM: number): boolean {
   const { track, direction } = state;
   const stopDurationMs = track.timestampMs - direction.advancedAtMs;
-  if (isWithinStepRadius(state))
+  if (isWithinStepRadius(state)) {
     return stopDurationMs >= STOP_DURATION_MS.withinStepRadius;
+  }
 
   const errorRangeM = Math.min(
     MAX_ARRIVAL_DISTANCE_M,
     ARRIVAL_SIGMA_COUNT * track.error.sigmaM
   );
-  if (
-    remainingM > errorRangeM ||
-    stopDurationMs < STOP_DURATION_MS.withinGpsError
-  )
-    return false;
+  const hasStopped =
+    stopDurationMs >= STOP_DURATION_MS.withinGpsError &&
+    track.speedMps <= MAX_STOP_SPEED_MPS;
   // A stop at a curb is a wait to cross.
-  return !hasCrossingAhead(state);
+  return hasStopped && remainingM <= errorRangeM && !hasCrossingAhead(state);
 }
 
 export function hasArrived(state: GuidanceState): boolean {

@@ -1,6 +1,6 @@
-// Low-priority prompts between waypoints: intersections, name changes and reassurance. Brief verbosity omits them.
+// Low-priority prompts between waypoints: intersections and reassurance. Brief verbosity omits them.
 
-import { formatFeatureSentence, formatTurnCue } from '@shoreline/shared';
+import { formatFeatureSentence } from '@shoreline/shared';
 import { formatPromptDistance, roundPromptDistanceM } from './formatWaypoints';
 import {
   emitText,
@@ -9,12 +9,7 @@ import {
 } from './speechEffects';
 import { getWalkedStep } from './stepAdvance';
 import type { Update } from './types';
-import {
-  getRouteFeatures,
-  getWaypoints,
-  isDestination,
-  isStraightOn,
-} from './waypoints';
+import { getRouteFeatures, getWaypoints, isDestination } from './waypoints';
 
 const INTERSECTION_DISTANCE_M = 21;
 /** A turn or crossing this near an intersection already describes it. */
@@ -38,8 +33,9 @@ function announceIntersection(update: Update): void {
   if (
     !intersection ||
     intersection.offsetM - progressM > INTERSECTION_DISTANCE_M
-  )
+  ) {
     return;
+  }
 
   state.prompts = {
     ...prompts,
@@ -60,26 +56,6 @@ function announceIntersection(update: Update): void {
   );
 }
 
-function announceNameChange(update: Update): void {
-  const { state, format } = update;
-  const step = getWalkedStep(state);
-  if (
-    !isStraightOn(step) ||
-    step.offsetM <= state.prompts.lastNameChangeOffsetM
-  )
-    return;
-  state.prompts = {
-    ...state.prompts,
-    lastNameChangeOffsetM: step.offsetM,
-    lastPromptOffsetM: state.progressM,
-  };
-  // After the preview of a turn, "continue straight" would seem to cancel it.
-  const isPreviewed =
-    state.prompts.describedCount > state.prompts.waypointIndex;
-  if (!isPreviewed)
-    emitText(update, formatTurnCue(step, format), CONTEXT_OPTIONS);
-}
-
 function announceReassurance(update: Update): void {
   const { state, format } = update;
   const { route, progressM, prompts } = state;
@@ -88,8 +64,9 @@ function announceReassurance(update: Update): void {
   if (
     progressM - prompts.lastPromptOffsetM < REASSURANCE_INTERVAL_M ||
     distanceM < MIN_REASSURANCE_CLEARANCE_M
-  )
+  ) {
     return;
+  }
 
   state.prompts = { ...prompts, lastPromptOffsetM: progressM };
   const { name, nameRelation } = getWalkedStep(state);
@@ -103,7 +80,6 @@ function announceReassurance(update: Update): void {
 
 export function speakContextPrompts(update: Update): void {
   if (update.format.verbosity === 'brief') return;
-  announceNameChange(update);
   announceIntersection(update);
   announceReassurance(update);
 }

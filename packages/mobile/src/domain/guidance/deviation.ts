@@ -57,8 +57,9 @@ export function isOffRoute(
     excessM >= Math.min(HYSTERESIS_M, MIN_DEPARTURE_SPEED_MPS * observedSec);
 
   // For a walker who is moving away, neither a gap in the fixes nor a dip within the limit restarts the timer.
-  if (isMovingAway && nowMs - startedAtMs >= INTERRUPTED_DURATION_MS)
+  if (isMovingAway && nowMs - startedAtMs >= INTERRUPTED_DURATION_MS) {
     return true;
+  }
   const isLikelyNoise =
     !isMovingAway && deviation.errorSigmaM >= SEVERE_ERROR_SIGMA_M;
   return (

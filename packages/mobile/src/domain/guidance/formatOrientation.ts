@@ -25,8 +25,9 @@ export type DirectionContext = Pick<EventContext, 'headingDeg' | 'format'>;
 /** Returns the route's direction at `progressM`, without looking past the next turn. */
 export function getRouteBearingDeg(state: GuidanceState): number {
   const step = getWalkedStep(state);
-  if (step.index === 0 && state.progressM < DEPARTURE_RANGE_M)
+  if (step.index === 0 && state.progressM < DEPARTURE_RANGE_M) {
     return step.bearingDeg;
+  }
   const lastOffsetM =
     step.offsetM + Math.max(0, step.distanceM - BEARING_SPAN_M);
   return getBearingAtOffsetDeg(

@@ -34,7 +34,9 @@ export function formatPromptDistance(
   return formatSpokenDistance(roundPromptDistanceM(distanceM), format);
 }
 
-export function joinSentences(sentences: (string | null)[]): string {
+export function joinSentences(
+  sentences: (string | null | undefined)[]
+): string {
   return sentences.filter(Boolean).join(' ');
 }
 
@@ -69,8 +71,9 @@ export function formatPreview(
   format: FormatContext
 ): string {
   const roundedM = roundPromptDistanceM(distanceM);
-  if (!waypoint.step)
+  if (!waypoint.step) {
     return formatFeatureSentence(waypoint.feature, roundedM, format);
+  }
   return joinSentences([
     formatStepPreview(waypoint.step, roundedM, format),
     formatTurnFeature(waypoint, format),
@@ -150,6 +153,21 @@ function formatChainedSentence(
   ]);
 }
 
+function lowercaseFirstLetter(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+/** Example: "Once across, turn left." */
+export function formatPreviewAtCurb(
+  waypoint: Waypoint,
+  format: FormatContext
+): string {
+  const sentence = lowercaseFirstLetter(
+    formatChainedSentence(waypoint, false, format)
+  );
+  return format.t('guidance.speech.onceAcross', { sentence });
+}
+
 /** Examples: "Then turn right.", "Then, after 20 meters, stairs: going up." */
 export function formatChained(
   waypoint: Waypoint,
@@ -157,8 +175,9 @@ export function formatChained(
   isDescribed: boolean,
   format: FormatContext
 ): string {
-  const text = formatChainedSentence(waypoint, isDescribed, format);
-  const sentence = text.charAt(0).toLowerCase() + text.slice(1);
+  const sentence = lowercaseFirstLetter(
+    formatChainedSentence(waypoint, isDescribed, format)
+  );
   const gapM = waypoint.offsetM - previous.endOffsetM;
   if (gapM > CLOSE_GAP_M) {
     const distance = formatPromptDistance(gapM, format);

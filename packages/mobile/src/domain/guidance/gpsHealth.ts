@@ -1,3 +1,8 @@
+import type { LocationFix } from '../location/types';
+
+/** A less accurate fix comes from a cell tower or Wi-Fi, and cannot locate a walker on a street. */
+const MAX_USABLE_ACCURACY_M = 60;
+const MAX_FIX_AGE_MS = 20_000;
 const LOST_TIMEOUT_MS = 15_000;
 const WEAK_ACCURACY_M = 30;
 const RECOVERED_ACCURACY_M = 20;
@@ -10,6 +15,15 @@ export interface GpsHealth {
   lastFixAtMs: number;
   /** When a fix last agreed with `quality`. */
   confirmedAtMs: number;
+}
+
+export function isUsableFix(
+  { accuracyM, timestampMs }: LocationFix,
+  nowMs: number
+): boolean {
+  return (
+    accuracyM <= MAX_USABLE_ACCURACY_M && nowMs - timestampMs <= MAX_FIX_AGE_MS
+  );
 }
 
 export function createGpsHealth(

@@ -8,14 +8,10 @@ import {
   handleRerouteFailure,
   isAwaitingReroute,
 } from './rerouting';
+import { beginRoute, createRouteState } from './routeEntry';
 import { emitText, STATEMENT_OPTIONS } from './speechEffects';
-import { speakStatement } from './statements';
-import {
-  beginRoute,
-  createRouteState,
-  handleFix,
-  handleTick,
-} from './tracking';
+import { speakStatement } from './speakStatements';
+import { handleFix, handleTick } from './tracking';
 import type {
   GuidanceEffect,
   GuidanceEvent,
@@ -66,12 +62,13 @@ function acceptsEvent(
   { status }: GuidanceState,
   { type }: GuidanceEvent
 ): boolean {
-  if (status === 'paused')
+  if (status === 'paused') {
     return (
       type === 'resumed' ||
       type === 'repeatRequested' ||
       type === 'otherSideReported'
     );
+  }
   return status !== 'arrived';
 }
 
@@ -96,12 +93,14 @@ function applyEvent(update: Update, event: GuidanceEvent): void {
     case 'otherSideReported':
       return handleOtherSideReport(update);
     case 'rerouteSucceeded':
-      if (isAwaitingReroute(state, event.requestedAtMs))
+      if (isAwaitingReroute(state, event.requestedAtMs)) {
         applyNewRoute(update, event.route);
+      }
       return;
     case 'rerouteFailed':
-      if (isAwaitingReroute(state, event.requestedAtMs))
+      if (isAwaitingReroute(state, event.requestedAtMs)) {
         handleRerouteFailure(update, event.failure);
+      }
       return;
     case 'speechLost':
       state.restateAtMs = event.nowMs + RESTATE_DELAY_MS[event.outcome];

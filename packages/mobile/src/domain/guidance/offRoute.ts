@@ -9,6 +9,16 @@ import { getAssumedSide } from './streetSide';
 import type { GuidanceState, RerouteReason, Update } from './types';
 
 const MIN_REROUTE_INTERVAL_MS = 15_000;
+/** While the walker is away from the route, its distance and direction are restated at this interval. */
+export const DIRECTION_INTERVAL_MS = 20_000;
+
+export function isAwayFromRoute({
+  status,
+  lastReroute,
+}: GuidanceState): boolean {
+  if (status === 'rerouting') return lastReroute?.reason === 'offRoute';
+  return status === 'joining' || status === 'offRoute';
+}
 
 /** While joining, the limit includes the distance from the route's origin to the mapped path. */
 export function getDeviationLimitM({ status, route }: GuidanceState): number {
@@ -38,7 +48,7 @@ export function requestReroute(
 function announceOffRoute(update: Update): void {
   const { state, effects, format } = update;
   state.status = 'offRoute';
-  state.restateAtMs = null;
+  state.restateAtMs = update.nowMs + DIRECTION_INTERVAL_MS;
   effects.push(
     { type: 'cancelSpeech' },
     { type: 'vibrate', pattern: 'warning' }
@@ -51,11 +61,13 @@ export function checkOffRoute(update: Update): void {
   const fix = state.lastFix;
   if (!fix || !isOffRoute(state.deviation, nowMs)) return;
 
-  if (state.status === 'guiding' || state.status === 'joining')
+  if (state.status === 'guiding' || state.status === 'joining') {
     announceOffRoute(update);
+  }
   const isThrottled =
     state.lastReroute !== null &&
     nowMs - state.lastReroute.requestedAtMs < MIN_REROUTE_INTERVAL_MS;
-  if (state.status === 'offRoute' && !isThrottled)
+  if (state.status === 'offRoute' && !isThrottled) {
     requestReroute(update, 'offRoute', fix);
+  }
 }

@@ -1,7 +1,6 @@
 // Matches fixes to the route within a bounded window, rejects jumps, and extrapolates over lag and gaps.
 
 import type { LocationFix } from '../location/types';
-
 import { updateErrorEstimate, type ErrorEstimate } from './errorEstimate';
 import {
   createOffsetBins,
@@ -26,7 +25,6 @@ const JUMP_TOLERANCE_M = 8;
 /** A displaced position that persists for this long is accepted. */
 const MAX_JUMP_DURATION_SEC = 7;
 const MAX_EXTRAPOLATION_SEC = 20;
-
 const MAX_STANDING_SPEED_MPS = 0.3;
 
 export interface Track {
@@ -82,13 +80,15 @@ export function matchFix(
     geometry.lengthM + WINDOW_MARGIN_M
   );
   const projection = projectOntoRoute(geometry, point, minOffsetM, maxOffsetM);
-  if (projection.distanceM > MAX_MATCH_DISTANCE_M)
+  if (projection.distanceM > MAX_MATCH_DISTANCE_M) {
     return { outcome: 'distant', track, projection };
+  }
 
   const isJump =
     track.point !== null && displacementM > walkableM + JUMP_TOLERANCE_M;
-  if (isJump && elapsedSec < MAX_JUMP_DURATION_SEC)
+  if (isJump && elapsedSec < MAX_JUMP_DURATION_SEC) {
     return { outcome: 'jump', track, projection };
+  }
 
   const posterior =
     track.point === null || isJump

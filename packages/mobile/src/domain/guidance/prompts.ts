@@ -2,8 +2,18 @@
 
 import type { Maneuver } from '@shoreline/shared';
 import type { VibrationPattern } from '../cane/types';
-import { formatApproach, formatCue, formatPreview } from './formatWaypoints';
-import { createChainedPrompt, isRightAfterTurn } from './promptChain';
+import {
+  CLOSE_GAP_M,
+  formatApproach,
+  formatCue,
+  formatPreview,
+  formatPreviewAtCurb,
+} from './formatWaypoints';
+import {
+  createChainedPrompt,
+  getGapBeforeM,
+  isRightAfterTurn,
+} from './promptChain';
 import { emitPrompt, INSTRUCTION_KEY_PREFIX } from './speechEffects';
 import type { PromptStage, PromptState, RouteState, Update } from './types';
 import {
@@ -19,11 +29,13 @@ const PREVIEW_DISTANCE_M = 32;
 const APPROACH_DISTANCE_M = 11;
 const CUE_DISTANCE_M = 2.5;
 /** A preview nearer than this would run into the 10 m prompt, so it replaces that prompt. */
-const MIN_PREVIEW_DISTANCE_M = 16;
+export const MIN_PREVIEW_DISTANCE_M = 16;
 /** A cue for a turn that is certainly behind the walker could be taken for the next corner. */
 const MIN_STALE_DISTANCE_M = 10;
 const STALE_SIGMA_COUNT = 2;
 const PROMPT_TTL_MS = 8000;
+/** A late "in 10 meters" overstates the distance, so it is dropped sooner when it says nothing new. */
+const REMINDER_TTL_MS = 3000;
 
 const VIBRATION_BY_MANEUVER: Partial<Record<Maneuver, VibrationPattern>> = {
   left: 'left',
@@ -46,7 +58,6 @@ export function createPromptState({
     hasSpokenApproach: false,
     describedCount: waypointIndex,
     lastIntersectionOffsetM: progressM,
-    lastNameChangeOffsetM: progressM,
     lastPromptOffsetM: progressM,
   };
 }
@@ -72,18 +83,30 @@ export function recordPrompt(
   };
 }
 
+/** Returns true while `progressM` is short of the far curb of a crossing that precedes the waypoint at `index`. */
+function isCrossingBefore(
+  waypoints: Waypoint[],
+  index: number,
+  progressM: number
+): boolean {
+  const previous = waypoints[index - 1];
+  return hasCrossing(previous) && progressM < previous.endOffsetM;
+}
+
 function needsApproach(waypoints: Waypoint[], index: number): boolean {
   const { step, feature, offsetM } = waypoints[index];
-  if (isDestination(waypoints[index]) || isRightAfterTurn(waypoints, index))
+  if (isDestination(waypoints[index]) || isRightAfterTurn(waypoints, index)) {
     return false;
+  }
   if (step) return true;
   // At one curb, "Crossing in 10 meters" about the next would suggest that the road is still 10 m away.
   const previous = waypoints[index - 1];
   if (
     hasCrossing(previous) &&
     offsetM - previous.endOffsetM < APPROACH_DISTANCE_M
-  )
+  ) {
     return false;
+  }
   return feature.type !== 'entrance';
 }
 
@@ -109,10 +132,14 @@ function getDueStage({
       (!hasSpokenApproach && needsApproach(waypoints, waypointIndex));
     return isDue ? 'approach' : null;
   }
-  // A walker listens to traffic while crossing, so a preview waits for the far curb.
-  const previous = waypoints[waypointIndex - 1];
-  const isCrossing = hasCrossing(previous) && progressM < previous.endOffsetM;
-  return distanceM <= PREVIEW_DISTANCE_M && !isDescribed && !isCrossing
+  // A walker listens to traffic while crossing, so a preview waits for the far curb unless a turn follows there.
+  const isDeferred =
+    isCrossingBefore(waypoints, waypointIndex, progressM) &&
+    !(
+      waypoint.step &&
+      getGapBeforeM(waypoints, waypointIndex) < MIN_PREVIEW_DISTANCE_M
+    );
+  return distanceM <= PREVIEW_DISTANCE_M && !isDescribed && !isDeferred
     ? 'preview'
     : null;
 }
@@ -125,11 +152,17 @@ function formatStage({ state, format }: Update, stage: PromptStage): string {
   const isDescribed = waypointIndex < describedCount;
 
   if (stage === 'cue') return formatCue(waypoint, isDescribed, format);
-  if (!isDescribed) return formatPreview(waypoint, distanceM, format);
-  const previous = waypoints[waypointIndex - 1];
-  const isAfterCrossing =
-    hasCrossing(previous) && state.progressM < previous.endOffsetM;
-  return formatApproach(waypoint, distanceM, isAfterCrossing, format);
+  const isAfterCrossing = isCrossingBefore(
+    waypoints,
+    waypointIndex,
+    state.progressM
+  );
+  if (isDescribed)
+    return formatApproach(waypoint, distanceM, isAfterCrossing, format);
+  return isAfterCrossing &&
+    getGapBeforeM(waypoints, waypointIndex) <= CLOSE_GAP_M
+    ? formatPreviewAtCurb(waypoint, format)
+    : formatPreview(waypoint, distanceM, format);
 }
 
 function speakStage(update: Update, stage: PromptStage): void {
@@ -141,13 +174,16 @@ function speakStage(update: Update, stage: PromptStage): void {
     { waypoints, waypointIndex, stage, describedCount },
     format
   );
+  const isReminder =
+    stage === 'approach' &&
+    prompt.waypointIndexes.every(index => index < describedCount);
   emitPrompt(
     update,
     { ...prompt, stage },
     {
       priority: 'alert',
       key: `${INSTRUCTION_KEY_PREFIX}${waypointIndex}`,
-      ttlMs: PROMPT_TTL_MS,
+      ttlMs: isReminder ? REMINDER_TTL_MS : PROMPT_TTL_MS,
     }
   );
   recordPrompt(state, prompt.waypointIndexes);
@@ -176,8 +212,9 @@ function skipStaleWaypoints(state: RouteState): void {
     MIN_STALE_DISTANCE_M,
     STALE_SIGMA_COUNT * state.track.error.sigmaM
   );
-  while (isWaypointBefore(state, state.progressM - staleDistanceM))
+  while (isWaypointBefore(state, state.progressM - staleDistanceM)) {
     advanceWaypoint(state);
+  }
 }
 
 /** Speaks at most one prompt. */
@@ -186,6 +223,7 @@ export function speakDuePrompt(update: Update): void {
   skipStaleWaypoints(state);
   const stage = getDueStage(state);
   if (stage) speakStage(update, stage);
-  if (isWaypointBefore(state, state.progressM + CUE_DISTANCE_M))
+  if (isWaypointBefore(state, state.progressM + CUE_DISTANCE_M)) {
     advanceWaypoint(state);
+  }
 }

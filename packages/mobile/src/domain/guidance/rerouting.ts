@@ -4,9 +4,9 @@ import type { WalkingRoute } from '@shoreline/shared';
 import { getWalkTotals } from './arrival';
 import { requestReroute } from './offRoute';
 import { emitText } from './speechEffects';
-import { speakStatement } from './statements';
+import { speakStatement } from './speakStatements';
 import { getAssumedSide, getOppositeSide } from './streetSide';
-import { beginRoute, createRouteState } from './tracking';
+import { beginRoute, createRouteState } from './routeEntry';
 import type { GuidanceState, RerouteFailure, Update } from './types';
 
 /** Returns false for a request that was superseded, or abandoned by a pause or a return to the route. */

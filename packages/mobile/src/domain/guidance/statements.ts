@@ -1,6 +1,7 @@
 // A statement is the whole current instruction: at the start, on Repeat, and after any interruption.
 
 import {
+  formatFeatureSentence,
   formatSpokenDistance,
   formatSpokenDuration,
   formatStepPreview,
@@ -20,28 +21,29 @@ import {
 } from './formatWaypoints';
 import { getNoticeType } from './notice';
 import { createChainedPrompt } from './promptChain';
-import { createPromptState, recordPrompt } from './prompts';
-import {
-  emitPrompt,
-  emitText,
-  GPS_NOTICE_OPTIONS,
-  STATEMENT_OPTIONS,
-} from './speechEffects';
+import { MIN_PREVIEW_DISTANCE_M } from './prompts';
 import { STEP_ADVANCE_DISTANCE_M } from './stepAdvance';
 import { formatAssumedSide } from './streetSide';
-import type { GuidanceState, Prompt, Update } from './types';
+import type { GuidanceState, Prompt } from './types';
 import {
   findCurrentWaypointIndex,
   getRemainingWalk,
   hasSetOff,
 } from './upcoming';
-import { getWaypoints, isDestination } from './waypoints';
+import { getWaypoints, isDestination, type Waypoint } from './waypoints';
 
-/** While the walker is away from the route, its distance and direction are restated at this interval. */
-const DIRECTION_INTERVAL_MS = 20_000;
-const GPS_LOSS_PREVIEW_DISTANCE_M = 80;
+/** Describes a crossing or stairs that is still ahead although the turn onto it is behind. */
+function formatPendingFeature(
+  passedWaypoint: Waypoint | undefined,
+  progressM: number,
+  format: FormatContext
+): string | null {
+  return passedWaypoint?.feature && progressM < passedWaypoint.endOffsetM
+    ? formatFeatureSentence(passedWaypoint.feature, null, format)
+    : null;
+}
 
-function describeWaypoint(
+export function describeWaypoint(
   { route, progressM }: GuidanceState,
   waypointIndex: number,
   format: FormatContext
@@ -54,10 +56,14 @@ function describeWaypoint(
     distanceM <= cueRangeM && !isDestination(waypoint)
       ? formatCue(waypoint, false, format)
       : formatPreview(waypoint, distanceM, format);
-  const stage =
-    distanceM <= 2 * STEP_ADVANCE_DISTANCE_M ? 'approach' : 'preview';
+  const stage = distanceM < MIN_PREVIEW_DISTANCE_M ? 'approach' : 'preview';
+  const pendingFeature = formatPendingFeature(
+    waypoints[waypointIndex - 1],
+    progressM,
+    format
+  );
   return createChainedPrompt(
-    text,
+    joinSentences([pendingFeature, text]),
     { waypoints, waypointIndex, stage, describedCount: 0 },
     format
   );
@@ -90,17 +96,19 @@ function formatException(
 ): string | null {
   const { t } = context.format;
   const type = getNoticeType(state);
-  if (type === 'paused' || type === 'rerouting')
+  if (type === 'paused' || type === 'rerouting') {
     return t(`guidance.speech.${type}`);
-  if (type === 'wrongWay')
+  }
+  if (type === 'wrongWay') {
     return joinSentences([
       t('guidance.speech.wrongWay'),
       formatRouteDirection(state, context),
     ]);
+  }
   return type && formatVectorToRoute(state, context);
 }
 
-function formatDeparture(
+export function formatDeparture(
   state: GuidanceState,
   context: DirectionContext
 ): string {
@@ -123,8 +131,9 @@ export function createStatement(
   const isGpsLost = state.gps.quality === 'lost' && state.status !== 'paused';
   const gpsNotice = isGpsLost ? format.t('guidance.speech.gps.lost') : null;
   const exception = formatException(state, context);
-  if (exception)
+  if (exception) {
     return { text: joinSentences([gpsNotice, exception]), waypointIndexes: [] };
+  }
 
   const orientation = hasSetOff(state) ? null : formatDeparture(state, context);
   const { text, waypointIndexes } = describeWayAhead(state, format);
@@ -145,66 +154,4 @@ export function formatRemainingWalk(
     duration: formatSpokenDuration(durationSec, format.t),
     name: state.destinationName,
   });
-}
-
-export function speakStatement(
-  update: Update,
-  introduction: string | null = null,
-  options = STATEMENT_OPTIONS
-): void {
-  const { state, nowMs } = update;
-  const statement = createStatement(state, update);
-  emitPrompt(
-    update,
-    { ...statement, text: joinSentences([introduction, statement.text]) },
-    options
-  );
-  const isAwayFromRoute =
-    state.status === 'joining' || state.rerouteFailure !== null;
-  state.restateAtMs = isAwayFromRoute ? nowMs + DIRECTION_INTERVAL_MS : null;
-}
-
-/** No prompt follows until GPS returns, so a nearby waypoint that is not yet described is described here. */
-export function announceGpsLoss(update: Update): void {
-  const { state, effects, format } = update;
-  const { waypointIndex, describedCount } = state.prompts;
-  const distanceM =
-    getWaypoints(state.route)[waypointIndex].offsetM - state.progressM;
-  const needsPreview =
-    getNoticeType(state) === null &&
-    waypointIndex >= describedCount &&
-    distanceM <= GPS_LOSS_PREVIEW_DISTANCE_M;
-  effects.push({ type: 'vibrate', pattern: 'warning' });
-  emitText(update, format.t('guidance.speech.gps.lost'), GPS_NOTICE_OPTIONS);
-  if (needsPreview)
-    emitPrompt(
-      update,
-      describeWaypoint(state, waypointIndex, format),
-      STATEMENT_OPTIONS
-    );
-}
-
-/** Speaks the direction to walk and the next waypoint, and restarts the prompts from the current progress. */
-export function speakOrientation(
-  update: Update,
-  introduction: string | null
-): void {
-  const { state, format } = update;
-  state.needsOrientation = false;
-  state.orientedAtOffsetM = state.progressM;
-  state.prompts = createPromptState(state);
-  const { text, waypointIndexes } = describeWaypoint(
-    state,
-    state.prompts.waypointIndex,
-    format
-  );
-  emitPrompt(
-    update,
-    {
-      text: joinSentences([introduction, formatDeparture(state, update), text]),
-      waypointIndexes,
-    },
-    STATEMENT_OPTIONS
-  );
-  recordPrompt(state, waypointIndexes);
 }

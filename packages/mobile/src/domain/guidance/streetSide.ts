@@ -15,8 +15,9 @@ const OTHER_SIDE_OFFER_DISTANCE_M = 50;
 /** Returns the side that the route assumes at `progressM`, or null when it is not beside a named street. */
 export function getAssumedSide(state: GuidanceState): StreetSide | null {
   const { name, nameRelation, roadSide } = getWalkedStep(state);
-  if (name === null || nameRelation !== 'along' || roadSide === null)
+  if (name === null || nameRelation !== 'along' || roadSide === null) {
     return null;
+  }
   const angleToRoadDeg = roadSide === 'right' ? 90 : -90;
   return {
     streetName: name,

@@ -39,8 +39,9 @@ function hasTurnedBack(
   if (
     opposedSinceMs !== null &&
     track.timestampMs - opposedSinceMs >= OPPOSED_COURSE_DURATION_MS
-  )
+  ) {
     return true;
+  }
   const minRetreatM = Math.max(
     MIN_WRONG_WAY_DISTANCE_M,
     WRONG_WAY_SIGMA_COUNT * track.error.sigmaM
@@ -59,8 +60,9 @@ export function updateTravelDirection(
 ): TravelDirection {
   const { isWrongWay, farthestOffsetM } = previous;
   const advanceM = (track.offsetM - farthestOffsetM) * (isWrongWay ? -1 : 1);
-  if (advanceM >= MIN_ADVANCE_M)
+  if (advanceM >= MIN_ADVANCE_M) {
     return createTravelDirection(track, isWrongWay);
+  }
 
   const isOpposed =
     !track.isStanding && Math.abs(courseAngleDeg ?? 0) >= MIN_OPPOSED_ANGLE_DEG;

@@ -35,7 +35,6 @@ export interface PromptState {
   describedCount: number;
   /** Intersections up to this offset are announced or skipped. */
   lastIntersectionOffsetM: number;
-  lastNameChangeOffsetM: number;
   lastPromptOffsetM: number;
 }
 

@@ -18,7 +18,7 @@ export function getFeatureEndOffsetM(feature: Feature): number {
   return feature.offsetM + (feature.type === 'crossing' ? feature.lengthM : 0);
 }
 
-/** Returns true for a step that asks nothing of the walker: the departure, or a change of name. */
+/** Returns true for a step that asks for no turn, such as the departure. */
 export function isStraightOn(step: Step): boolean {
   return step.maneuver === 'straight' && !step.crossingSide;
 }

@@ -23,6 +23,7 @@ export const guidance = {
     turnToCross: '{{maneuver}} in {{distance}} to cross.',
     turnToCrossAgain: '{{maneuver}} in {{distance}} to cross again.',
     then: 'Then {{sentence}}',
+    onceAcross: 'Once across, {{sentence}}',
     thenOnceAcross: 'Then, once across, {{sentence}}',
     thenAfter: 'Then, after {{distance}}, {{sentence}}',
     destination: 'Your destination.',

@@ -24,8 +24,9 @@ function formatEntranceDirection(
 ): string {
   const { t } = context.format;
   if (arrival.distanceM === 0) return t('guidance.arrival.side.here');
-  if (context.headingDeg === null)
+  if (context.headingDeg === null) {
     return t(`guidance.arrival.side.${arrival.side ?? 'ahead'}`);
+  }
   return formatRelativeDirection(
     getBearingDeg(steps[steps.length - 1], arrival),
     context

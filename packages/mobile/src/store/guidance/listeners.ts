@@ -21,8 +21,9 @@ function handleLockChange(isStoppedByLock: boolean): AppThunk {
       !status ||
       status === 'paused' ||
       status === 'arrived'
-    )
+    ) {
       return;
+    }
     dispatch(cancelSpeech(GUIDANCE_KEY_PREFIX));
     dispatch(
       isStoppedByLock
@@ -48,8 +49,9 @@ export function startGuidanceListeners(context: ListenerContext): void {
   startListening({
     actionCreator: tickReceived,
     effect: () => {
-      if (!selectIsStoppedByLock(getState()))
+      if (!selectIsStoppedByLock(getState())) {
         dispatch(sendGuidanceEvent({ type: 'tick' }));
+      }
     },
   });
 

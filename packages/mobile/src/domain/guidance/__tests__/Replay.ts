@@ -69,8 +69,9 @@ export class Replay {
     this.state = state;
     this.effects.push(...effects);
     for (const effect of effects) {
-      if (effect.type === 'speak')
+      if (effect.type === 'speak') {
         this.timeline.push(`${this.walkedM} m: ${effect.request.text}`);
+      }
     }
     return this;
   }
@@ -81,11 +82,12 @@ export class Replay {
     for (let elapsedSec = 0; elapsedSec < durationSec; elapsedSec++) {
       this.nowMs += 1000;
       const { accuracyM } = this;
-      if (accuracyM !== null)
+      if (accuracyM !== null) {
         this.sendInput({
           type: 'fixReceived',
           fix: this.createFix({ accuracyM }),
         });
+      }
       this.sendInput({ type: 'tick' });
     }
     return this;

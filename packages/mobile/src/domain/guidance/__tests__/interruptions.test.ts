@@ -137,6 +137,29 @@ describe('Pause', () => {
     ]);
   });
 
+  it('warns of a crossing when it resumes just after the turn onto it', () => {
+    const route = createRoute([
+      { name: 'Mill Lane', bearingDeg: 0, lengthM: 100 },
+      {
+        name: 'Quay Road',
+        crossedStreetName: 'Mill Lane',
+        bearingDeg: 90,
+        lengthM: 85,
+        features: [{ type: 'crossing', atM: 6 }],
+      },
+    ]);
+    const replay = walkNorth(100, route)
+      .walkTo([5, 100])
+      .sendInput({ type: 'paused' })
+      .sendInput({ type: 'resumed' });
+
+    replay.clearEffects().waitSeconds(1);
+
+    expect(replay.getTranscript()).toEqual([
+      'Head east along Quay Road. Crossing: Mill Lane, audible signal. In 80 meters, arrive at your destination.',
+    ]);
+  });
+
   it('gives no instruction on resuming until there is a fix', () => {
     const replay = walkNorth(85).sendInput({ type: 'paused' }).clearEffects();
 

@@ -183,8 +183,9 @@ describe('progress', () => {
     );
     restored.state = JSON.parse(JSON.stringify(restored.state));
 
-    for (const replay of [expected, restored])
+    for (const replay of [expected, restored]) {
       replay.walkTo([0, 100], [-60, 100]);
+    }
 
     expect(restored.getTimeline()).toEqual(expected.getTimeline());
   });

@@ -227,6 +227,57 @@ describe('speech transcript', () => {
     `);
   });
 
+  it('previews a turn at the far curb before the crossing', () => {
+    const route = createRoute([
+      { name: 'Alder Street', bearingDeg: 0, lengthM: 60 },
+      {
+        name: 'Quay Road',
+        bearingDeg: 90,
+        lengthM: 34,
+        features: [{ type: 'crossing', atM: 8, lengthM: 25 }],
+      },
+      { name: 'Mill Lane', landmark: 'far_curb', bearingDeg: 0, lengthM: 60 },
+    ]);
+
+    const replay = new Replay(route).clearEffects().walkTo([0, 60], [34, 60]);
+
+    expect(replay.getTimeline()).toMatchInlineSnapshot(`
+      [
+        "28 m: In 30 meters, turn right onto Quay Road. Then crossing: Mill Lane, audible signal.",
+        "49 m: Turn right in 10 meters.",
+        "59 m: At the corner, turn right onto Quay Road. Then the next crossing.",
+        "66 m: Once across, turn left.",
+        "83 m: Turn left in 10 meters, after the crossing.",
+        "92 m: At the far curb, turn left onto Mill Lane.",
+      ]
+    `);
+  });
+
+  it('cues a change to the other side of the street like a turn', () => {
+    const route = createRoute([
+      { name: 'Mill Lane', bearingDeg: 0, lengthM: 60 },
+      {
+        name: 'Mill Lane',
+        maneuver: 'straight',
+        crossingSide: 'left',
+        landmark: 'crossing',
+        bearingDeg: 270,
+        lengthM: 80,
+        features: [{ type: 'crossing', atM: 1 }],
+      },
+    ]);
+
+    const replay = new Replay(route).clearEffects().walkTo([0, 60]);
+
+    expect(replay.getTimeline()).toMatchInlineSnapshot(`
+      [
+        "28 m: In 30 meters, cross Mill Lane on your left, and follow the other side in the same direction as before. Crossing: audible signal.",
+        "49 m: Cross Mill Lane on your left in 10 meters.",
+        "59 m: At the crossing, cross Mill Lane on your left, and follow the other side in the same direction as before.",
+      ]
+    `);
+  });
+
   it('guides to the start from off the mapped path', () => {
     const route = { ...ONE_TURN_ROUTE, origin: getCoordinates([60, 0]) };
 
@@ -253,7 +304,7 @@ describe('speech transcript', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "65 m: You seem to be walking the wrong way. The route continues to the north.",
-        "81 m: Back on route. Head north along Alder Street. The road should be on your right. If not, choose “I’m on the other side”. In 70 meters, turn left onto 5th Avenue.",
+        "82 m: Back on route. Head north along Alder Street. The road should be on your right. If not, choose “I’m on the other side”. In 70 meters, turn left onto 5th Avenue.",
         "118 m: In 30 meters, turn left onto 5th Avenue.",
         "139 m: Turn left in 10 meters.",
         "148 m: At the corner of 5th Avenue, turn left.",

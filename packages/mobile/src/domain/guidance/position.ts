@@ -1,0 +1,40 @@
+// Updates the walker's position on the route from one fix. It has no effects.
+
+import type { LocationFix } from '../location/types';
+import { estimateProgressM, matchFix, type MatchResult } from './progress';
+import { createPromptState } from './prompts';
+import { getRouteGeometry } from './routeGeometry';
+import { advanceStepIndex, getWalkedStep } from './stepAdvance';
+import { createTravelDirection } from './travelDirection';
+import type { Update } from './types';
+
+/** When one fix moves the estimate back by this distance, the prompts after it are spoken again. */
+const MIN_REWIND_DISTANCE_M = 12;
+
+export function isOnRoute({ outcome }: MatchResult): boolean {
+  return outcome === 'matched' || outcome === 'relocated';
+}
+
+export function updatePosition(
+  { state, nowMs }: Update,
+  fix: LocationFix
+): MatchResult {
+  const geometry = getRouteGeometry(state.route);
+  const match = matchFix(state.track, geometry, fix);
+  const previousProgressM = state.progressM;
+  state.lastFix = fix;
+  state.track = match.track;
+  state.nearestOffsetM = match.projection.offsetM;
+  if (!isOnRoute(match)) return match;
+
+  state.progressM = estimateProgressM(match.track, geometry, nowMs);
+  if (match.outcome === 'relocated') {
+    state.direction = createTravelDirection(match.track);
+  }
+  if (previousProgressM - state.progressM >= MIN_REWIND_DISTANCE_M) {
+    state.stepIndex = getWalkedStep(state).index;
+    state.prompts = createPromptState(state);
+  }
+  state.stepIndex = advanceStepIndex(state, state.stepIndex, fix);
+  return match;
+}

@@ -1,0 +1,82 @@
+import { joinSentences } from './formatWaypoints';
+import { getNoticeType } from './notice';
+import { DIRECTION_INTERVAL_MS, isAwayFromRoute } from './offRoute';
+import { createPromptState, recordPrompt } from './prompts';
+import {
+  emitPrompt,
+  emitText,
+  GPS_NOTICE_OPTIONS,
+  STATEMENT_OPTIONS,
+} from './speechEffects';
+import {
+  createStatement,
+  describeWaypoint,
+  formatDeparture,
+} from './statements';
+import type { Update } from './types';
+import { getWaypoints } from './waypoints';
+
+const GPS_LOSS_PREVIEW_DISTANCE_M = 80;
+
+export function speakStatement(
+  update: Update,
+  introduction: string | null = null,
+  options = STATEMENT_OPTIONS
+): void {
+  const { state, nowMs } = update;
+  const statement = createStatement(state, update);
+  emitPrompt(
+    update,
+    { ...statement, text: joinSentences([introduction, statement.text]) },
+    options
+  );
+  state.restateAtMs = isAwayFromRoute(state)
+    ? nowMs + DIRECTION_INTERVAL_MS
+    : null;
+}
+
+/** No prompt follows until GPS returns, so a nearby waypoint that is not yet described is described here. */
+export function announceGpsLoss(update: Update): void {
+  const { state, effects, format } = update;
+  const { waypointIndex, describedCount } = state.prompts;
+  const distanceM =
+    getWaypoints(state.route)[waypointIndex].offsetM - state.progressM;
+  const needsPreview =
+    getNoticeType(state) === null &&
+    waypointIndex >= describedCount &&
+    distanceM <= GPS_LOSS_PREVIEW_DISTANCE_M;
+  effects.push({ type: 'vibrate', pattern: 'warning' });
+  emitText(update, format.t('guidance.speech.gps.lost'), GPS_NOTICE_OPTIONS);
+  if (needsPreview) {
+    emitPrompt(
+      update,
+      describeWaypoint(state, waypointIndex, format),
+      STATEMENT_OPTIONS
+    );
+  }
+}
+
+/** Speaks the direction to walk and the next waypoint, and restarts the prompts from the current progress. */
+export function speakOrientation(
+  update: Update,
+  introduction: string | null
+): void {
+  const { state, format } = update;
+  state.needsOrientation = false;
+  state.orientedAtOffsetM = state.progressM;
+  state.prompts = createPromptState(state);
+  const { text, waypointIndexes } = describeWaypoint(
+    state,
+    state.prompts.waypointIndex,
+    format
+  );
+  emitPrompt(
+    update,
+    {
+      text: joinSentences([introduction, formatDeparture(state, update), text]),
+      waypointIndexes,
+    },
+    STATEMENT_OPTIONS
+  );
+  recordPrompt(state, waypointIndexes);
+}
