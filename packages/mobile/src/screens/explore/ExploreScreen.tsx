@@ -1,3 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Coordinates } from '@shoreline/shared';
+import Compass from 'lucide-react-native/icons/compass';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { LocationNotice } from '../../components/connected/LocationNotice';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useIsShown, useThrottledFix } from '../../hooks/store/useThrottledFix';
+import { selectHeadingDeg } from '../../store/device/slice';
+import { selectUnavailableCause } from '../../store/explore/selectors';
+import { refreshPlaceArea } from '../../store/explore/thunks';
+import { RequestNotice } from '../transit/RequestNotice';
+import { CategoryFilter } from './CategoryFilter';
+import { ClockDial } from './ClockDial';
+import { ExploreControls } from './ExploreControls';
+import { NearbyPlaceList } from './NearbyPlaceList';
+import { NoPlacesState } from './NoPlacesState';
+import { useNearbyPlaces } from './useNearbyPlaces';
+
+function Surroundings({ origin }: { origin: Coordinates }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isShown = useIsShown();
+  const headingDeg = useAppSelector(
+    selectHeadingDeg,
+    (previous, next) => !isShown || previous === next
+  );
+  const { places, groups, hasResults, isFiltered, ...request } =
+    useNearbyPlaces(origin);
+  const hasPlaces = places.length > 0;
+
+  return (
+    <>
+      <ExploreControls>
+        {hasPlaces && <ClockDial places={places} headingDeg={headingDeg} />}
+      </ExploreControls>
+      {request.errorCode === 'outside_coverage' ? (
+        <EmptyState
+          icon={MapPinOff}
+          title={t('explore.outsideCoverage.title')}
+          message={t('explore.outsideCoverage.message')}
+        />
+      ) : (
+        <RequestNotice
+          {...request}
+          resultKind="places"
+          onRetry={() => dispatch(refreshPlaceArea(origin))}
+        />
+      )}
+      {hasResults && <CategoryFilter />}
+      {hasPlaces && (
+        <NearbyPlaceList
+          key={groups.join()}
+          places={places}
+          origin={origin}
+          headingDeg={headingDeg}
+        />
+      )}
+      {hasResults && !hasPlaces && <NoPlacesState isFiltered={isFiltered} />}
+    </>
+  );
+}
+
+function SubscriptionNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={Compass}
+      title={t('explore.subscriptionNeeded.title')}
+      message={t('explore.subscriptionNeeded.message')}
+    >
+      <Button
+        label={t('explore.subscriptionNeeded.action')}
+        onPress={() => navigation.navigate('Subscription')}
+      />
+    </EmptyState>
+  );
+}
+
 export function ExploreScreen() {
-  return null;
+  const { t } = useTranslation();
+  const fix = useThrottledFix();
+  const unavailableCause = useAppSelector(selectUnavailableCause);
+
+  return (
+    <Screen header="large" title={t('tabs.Explore')}>
+      {fix && !unavailableCause ? (
+        <Surroundings origin={fix} />
+      ) : (
+        <>
+          {unavailableCause !== 'location' && <ExploreControls />}
+          {unavailableCause === 'subscription' ? (
+            <SubscriptionNotice />
+          ) : (
+            <LocationNotice />
+          )}
+        </>
+      )}
+    </Screen>
+  );
 }

@@ -1,16 +1,43 @@
-import { createSlice } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import type { Coordinates, Place, PlaceResult } from '@shoreline/shared';
+import {
+  INITIAL_EXPLORE_STATE,
+  type ExploreState,
+} from '../../domain/explore/exploreMachine';
+import { createRemoteResultSlice } from '../remoteResult';
 import type { Persistence } from '../persistence';
 import type { RootState } from '../types';
 
-export const explorePersistence: Persistence<object> = {
+/** Explore is off after every launch. */
+export const explorePersistence: Persistence<ExploreState> = {
   version: 1,
-  fields: [],
+  fields: ['spokenPlaces'],
+  isThrottled: true,
 };
 
 export const exploreSlice = createSlice({
   name: 'explore',
-  initialState: {},
-  reducers: {},
+  initialState: INITIAL_EXPLORE_STATE,
+  reducers: {
+    exploreChanged: (_state, { payload }: PayloadAction<ExploreState>) =>
+      payload,
+  },
 });
 
-export const selectIsExploreEnabled = (_state: RootState): boolean => false;
+export const placeAreaSlice = createRemoteResultSlice<
+  Coordinates,
+  PlaceResult[]
+>('placeArea');
+
+export const { exploreChanged } = exploreSlice.actions;
+
+export const placeAnnounced = createAction<Place>('explore/placeAnnounced');
+
+export const selectExplore = (state: RootState) => state.explore;
+export const selectIsExploreEnabled = (state: RootState) =>
+  state.explore.isEnabled;
+export const selectPlaceArea = (state: RootState) => state.placeArea;

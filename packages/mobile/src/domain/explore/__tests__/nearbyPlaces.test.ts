@@ -1,0 +1,117 @@
+import { MAX_NEARBY_PLACE_COUNT, type FormatContext } from '@shoreline/shared';
+import { describe, expect, it } from 'vitest';
+import { createAppTranslator } from '../../../i18n';
+import { getCoordinates } from '../../guidance/__tests__/routeFixtures';
+import { layOutDialMarkers } from '../dialMarkers';
+import {
+  formatNearbyPlaceDetails,
+  formatPlaceAnnouncement,
+} from '../formatNearbyPlace';
+import {
+  filterPlacesByGroups,
+  isCoveredByArea,
+  listNearbyPlaces,
+  locatePlace,
+  needsNewArea,
+} from '../nearbyPlaces';
+import { createPlace, ORIGIN } from './fixtures';
+
+const CAFE = locatePlace(createPlace('Juniper Cafe', [21, 13]), ORIGIN);
+const BAR = locatePlace(createPlace('Barnacle', [-99, 0], 'bar'), ORIGIN);
+const BANK = locatePlace(createPlace('Tidewater', [0, 101], 'bank'), ORIGIN);
+
+it('lists the places within 100 m, nearest first', () => {
+  expect(listNearbyPlaces([BANK, BAR, CAFE], ORIGIN)).toEqual([CAFE, BAR]);
+});
+
+it('filters places by category group', () => {
+  expect(filterPlacesByGroups([BANK, BAR, CAFE], ['money', 'health'])).toEqual([
+    BANK,
+  ]);
+});
+
+describe('prefetched area', () => {
+  const area = { query: ORIGIN, data: [], fetchedAtMs: 0 };
+
+  it('serves the first 200 m of a walk', () => {
+    expect(needsNewArea(area, getCoordinates([0, 200]), 0)).toBe(false);
+  });
+
+  it('is replaced while it still covers the list', () => {
+    const position = getCoordinates([0, 240]);
+
+    expect(needsNewArea(area, position, 0)).toBe(true);
+    expect(isCoveredByArea(area, position)).toBe(true);
+  });
+
+  it('is replaced after an hour', () => {
+    expect(needsNewArea(area, ORIGIN, 3_600_001)).toBe(true);
+  });
+
+  it('ends at the last place of a truncated response', () => {
+    const data = Array.from({ length: MAX_NEARBY_PLACE_COUNT }, () =>
+      createPlace('Stall', [0, 250])
+    );
+
+    expect(isCoveredByArea({ ...area, data }, getCoordinates([0, 200]))).toBe(
+      false
+    );
+  });
+});
+
+describe('text', () => {
+  const context: FormatContext = {
+    t: createAppTranslator().t,
+    units: 'metric',
+    verbosity: 'normal',
+  };
+
+  it('writes the category, distance and clock direction', () => {
+    expect(formatNearbyPlaceDetails(CAFE, 0, context)).toBe(
+      "Café · 25 m · 2 o'clock"
+    );
+  });
+
+  it('omits a category that the name states', () => {
+    expect(formatPlaceAnnouncement(CAFE, 0, context)).toBe(
+      "Juniper Cafe, 25 meters, 2 o'clock."
+    );
+  });
+
+  it('speaks a category that is only part of a word in the name', () => {
+    expect(formatPlaceAnnouncement(BAR, 275, context)).toBe(
+      "Barnacle, Bar, 100 meters, 12 o'clock."
+    );
+  });
+
+  it('uses a compass word without a heading', () => {
+    expect(formatPlaceAnnouncement(CAFE, null, context)).toBe(
+      'Juniper Cafe, 25 meters, northeast.'
+    );
+  });
+
+  it('omits the distance at brief verbosity', () => {
+    expect(
+      formatPlaceAnnouncement(CAFE, 0, { ...context, verbosity: 'brief' })
+    ).toBe("Juniper Cafe, 2 o'clock.");
+  });
+});
+
+describe('dial', () => {
+  const layout = { radius: 100, markerSize: 20 };
+
+  it('draws a place to the west on the right of a user who faces south', () => {
+    expect(layOutDialMarkers([BAR], 180, layout)).toMatchObject([
+      { right: expect.closeTo(99.5, 0), down: expect.closeTo(0, 0) },
+    ]);
+  });
+
+  it('omits a marker that would cover a nearer one', () => {
+    const neighbor = locatePlace(createPlace('Neighbor', [23, 14]), ORIGIN);
+
+    expect(layOutDialMarkers([CAFE, neighbor, BAR], 0, layout)).toMatchObject([
+      { place: CAFE },
+      { place: BAR },
+    ]);
+  });
+});

@@ -1,0 +1,117 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { CATEGORY_ICONS } from '../../components/icons/categoryIcons';
+import { useTheme } from '../../context/ThemeContext';
+import {
+  layOutDialMarkers,
+  scaleToDial,
+} from '../../domain/explore/dialMarkers';
+import { ANNOUNCEMENT_RADIUS_M } from '../../domain/explore/exploreMachine';
+import type { NearbyPlace } from '../../domain/explore/nearbyPlaces';
+import { radii, spacing } from '../../theme/metrics';
+
+const FACE_RADIUS = 78;
+const FACE_SIZE = 2 * FACE_RADIUS;
+const MARKER_SIZE = 28;
+const MARKER_LAYOUT = { radius: 68, markerSize: MARKER_SIZE + 1 };
+
+/** Clockwise from the top. */
+const CLOCK_LABELS = ['12', '3', '6', '9'];
+const COMPASS_POINTS = ['north', 'east', 'south', 'west'] as const;
+
+interface ClockDialProps {
+  places: NearbyPlace[];
+  /** When null, north is up. */
+  headingDeg: number | null;
+}
+
+function DialFace({ places, headingDeg }: ClockDialProps) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.centered}>
+      <Svg
+        width={FACE_SIZE}
+        height={FACE_SIZE}
+        viewBox={`${-FACE_RADIUS} ${-FACE_RADIUS} ${FACE_SIZE} ${FACE_SIZE}`}
+      >
+        <Circle r={FACE_RADIUS} fill={colors.primaryTint} />
+        <Circle
+          r={scaleToDial(ANNOUNCEMENT_RADIUS_M, MARKER_LAYOUT.radius)}
+          fill="none"
+          stroke={colors.outline}
+          strokeWidth={1.5}
+          strokeDasharray={[4, 4]}
+        />
+        {headingDeg === null ? (
+          <Circle r={6} fill={colors.text} />
+        ) : (
+          <Path d="M0-13 10 10 0 5-10 10Z" fill={colors.text} />
+        )}
+      </Svg>
+      {layOutDialMarkers(places, headingDeg ?? 0, MARKER_LAYOUT).map(
+        ({ place, right, down }) => (
+          <View
+            key={place.id}
+            style={[
+              styles.centered,
+              styles.marker,
+              {
+                backgroundColor: colors.primary,
+                transform: [{ translateX: right }, { translateY: down }],
+              },
+            ]}
+          >
+            <Icon
+              icon={CATEGORY_ICONS[place.category]}
+              size={17}
+              color="onPrimary"
+            />
+          </View>
+        )
+      )}
+    </View>
+  );
+}
+
+/** Shows where `places` are around the user. The list has the same information for screen readers. */
+export function ClockDial(props: ClockDialProps) {
+  const { t } = useTranslation();
+  const labels =
+    props.headingDeg === null
+      ? COMPASS_POINTS.map(point => t(`explore.dial.${point}`))
+      : CLOCK_LABELS;
+  const [top, right, bottom, left] = labels.map(label => (
+    <AppText key={label} variant="label" color="textSecondary">
+      {label}
+    </AppText>
+  ));
+
+  return (
+    <View aria-hidden style={[styles.centered, styles.dial]}>
+      {top}
+      <View style={[styles.centered, styles.middleRow]}>
+        <View style={styles.leftLabel}>{left}</View>
+        <DialFace {...props} />
+        <View style={styles.rightLabel}>{right}</View>
+      </View>
+      {bottom}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  dial: { paddingVertical: spacing.xs },
+  middleRow: { alignSelf: 'stretch', flexDirection: 'row', gap: spacing.sm },
+  leftLabel: { flex: 1, alignItems: 'flex-end' },
+  rightLabel: { flex: 1 },
+  marker: {
+    position: 'absolute',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    borderRadius: radii.pill,
+  },
+});

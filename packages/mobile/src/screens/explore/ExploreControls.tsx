@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackgroundLocationBanner } from '../../components/connected/BackgroundLocationBanner';
+import { ListGroup } from '../../components/ListGroup';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { selectIsExploreEnabled } from '../../store/explore/slice';
+import { setExploreEnabled } from '../../store/explore/thunks';
+
+/** The card with the Explore switch. `children` appears under the switch. */
+export function ExploreControls({ children }: { children?: ReactNode }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isEnabled = useAppSelector(selectIsExploreEnabled);
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          title={t('explore.toggle.title')}
+          subtitle={t(isEnabled ? 'explore.toggle.on' : 'explore.toggle.off')}
+          isOn={isEnabled}
+          onChange={isOn => dispatch(setExploreEnabled(isOn))}
+        />
+        {children}
+      </ListGroup>
+      {isEnabled && (
+        <BackgroundLocationBanner title={t('explore.lockWarning')} />
+      )}
+    </>
+  );
+}

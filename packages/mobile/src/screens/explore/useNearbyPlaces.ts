@@ -1,0 +1,45 @@
+import type { Coordinates } from '@shoreline/shared';
+import { useEffect, useMemo } from 'react';
+import {
+  filterPlacesByGroups,
+  isCoveredByArea,
+  listNearbyPlaces,
+} from '../../domain/explore/nearbyPlaces';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useIsShown } from '../../hooks/store/useThrottledFix';
+import { selectIsOnline } from '../../store/device/slice';
+import { selectExploreCategories } from '../../store/explore/selectors';
+import { selectPlaceArea } from '../../store/explore/slice';
+import { refreshPlaceArea } from '../../store/explore/thunks';
+
+/** Returns the places around `origin`, and keeps their area loaded while the screen is shown. */
+export function useNearbyPlaces(origin: Coordinates) {
+  const dispatch = useAppDispatch();
+  const isShown = useIsShown();
+  const isOnline = useAppSelector(selectIsOnline);
+  const groups = useAppSelector(selectExploreCategories);
+  const { result: area, errorCode } = useAppSelector(selectPlaceArea);
+  const allPlaces = useMemo(
+    () => listNearbyPlaces(area?.data ?? [], origin),
+    [area, origin]
+  );
+  const places = useMemo(
+    () => filterPlacesByGroups(allPlaces, groups),
+    [allPlaces, groups]
+  );
+
+  useEffect(() => {
+    if (isShown) dispatch(refreshPlaceArea(origin));
+  }, [dispatch, isOnline, isShown, origin]);
+
+  const hasResults =
+    area !== null && (allPlaces.length > 0 || isCoveredByArea(area, origin));
+  return {
+    places,
+    groups,
+    hasResults,
+    isFiltered: places.length < allPlaces.length,
+    errorCode: isOnline ? errorCode : 'offline',
+    fetchedAtMs: hasResults ? area.fetchedAtMs : undefined,
+  };
+}
