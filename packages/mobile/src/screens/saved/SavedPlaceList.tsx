@@ -3,20 +3,16 @@ import {
   getDistanceM,
   type SavedPlace,
 } from '@shoreline/shared';
-import Briefcase from 'lucide-react-native/icons/briefcase';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import House from 'lucide-react-native/icons/house';
-import { CATEGORY_ICONS } from '../../components/icons/categoryIcons';
+import { getSavedPlaceIcon } from '../../components/icons/savedPlaceIcon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { formatSpokenSavedPlace } from '../../domain/savedPlaces/formatSavedPlace';
-import { findPinnedLabel } from '../../domain/savedPlaces/sortSavedPlaces';
+import { toDestination } from '../../domain/savedPlaces/toDestination';
 import { useFormatContext } from '../../hooks/store';
 import { useOverlays } from '../../hooks/useOverlays';
-import { useThrottledFix } from '../navigate/useThrottledFix';
+import { useThrottledFix } from '../../hooks/store/useThrottledFix';
 import { useSavedPlaceActions } from './useSavedPlaceActions';
-
-const ICONS_BY_PINNED_LABEL = { home: House, work: Briefcase };
 
 function SavedPlaceRow({
   savedPlace,
@@ -29,18 +25,13 @@ function SavedPlaceRow({
   const { showActionMenu } = useOverlays();
   const actions = useSavedPlaceActions(savedPlace);
   const [navigateAction] = actions;
-  const { label, note, place } = savedPlace;
-  const pinnedLabel = findPinnedLabel(label);
+  const { label, note } = savedPlace;
   const distanceText =
     distanceM === null ? '' : formatWrittenDistance(distanceM, context);
 
   return (
     <ListRow
-      icon={
-        pinnedLabel
-          ? ICONS_BY_PINNED_LABEL[pinnedLabel]
-          : CATEGORY_ICONS[place.category]
-      }
+      icon={getSavedPlaceIcon(toDestination(savedPlace))}
       title={label}
       subtitle={[distanceText, note].filter(Boolean).join(' · ')}
       spokenLabel={formatSpokenSavedPlace(savedPlace, distanceM, context)}
