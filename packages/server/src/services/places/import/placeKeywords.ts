@@ -71,6 +71,9 @@ const SYNONYMS_BY_TAG_VALUE = new Map(
   })
 );
 
+/** A value of three or more words is a name or a description, not a kind. */
+const FREE_TEXT_PATTERN = /\s\S+\s/;
+
 const BUILDING_BY_RELIGION = new Map([
   ['buddhist', 'temple'],
   ['christian', 'church'],
@@ -90,7 +93,7 @@ function listWorshipKinds(tags: OsmTags): string[] {
 export function listKeywords(tags: OsmTags): string[] {
   const kinds = [
     ...listTagValues(tags, KIND_KEYS).filter(
-      value => !VAGUE_VALUES.includes(value)
+      value => !VAGUE_VALUES.includes(value) && !FREE_TEXT_PATTERN.test(value)
     ),
     ...listWorshipKinds(tags),
     ...DIETS.filter(diet =>
