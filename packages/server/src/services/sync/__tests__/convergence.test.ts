@@ -193,5 +193,10 @@ it('converges and loses no saved place with dropped, repeated and reordered requ
     }
   );
 
-  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
+  // Shrinking through the API would exceed the test timeout and hide the counterexample.
+  await fc.assert(property, {
+    seed: SEED,
+    numRuns: RUN_COUNT,
+    endOnFailure: true,
+  });
 });
