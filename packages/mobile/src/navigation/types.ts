@@ -30,7 +30,7 @@ export type RootStackParamList = {
   Departures: { stop: TransitStop };
   RideDestination: { departure: Departure };
   RideTracking: undefined;
-  SavedPlace: { savedPlaceId: string };
+  SavedPlace: { savedPlaceId: string; focusedField: 'label' | 'note' };
 
   Cane: undefined;
   RoutePreferences: undefined;
