@@ -1,6 +1,7 @@
 // Launches the whole app on a simulated phone against the real API.
 
 import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 import { TEST_PASSWORD } from '@shoreline/dev/api/testLogins';
 import {
   createFakePlatform,
@@ -16,6 +17,7 @@ import type { StorePlatform, SubscriptionStatus } from '@shoreline/shared';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { App } from '../App';
+import type { TabParamList } from '../src/navigation/types';
 import {
   createAppRuntime,
   type AppRuntime,
@@ -25,6 +27,9 @@ import { startTestApiProcess, type TestApiProcess } from './testApiProcess';
 
 /** A fixed start makes departures and transcripts repeatable. */
 export const TEST_START_MS = Date.parse('2027-03-02T13:05:00Z');
+
+/** The tab navigator updates its state from a 32 ms timer. */
+const TAB_TRANSITION_MS = 80;
 
 export interface LaunchOptions extends Partial<
   Pick<
@@ -51,6 +56,7 @@ export interface TestApp extends Simulation {
   /** Runs `action`, then waits for the requests and renders that it causes. */
   runAction(action: () => unknown): Promise<void>;
   pressButton(name: string | RegExp): Promise<void>;
+  openTab(name: keyof TabParamList): Promise<void>;
   /** Kills the app and launches it again from what it had stored. */
   restartApp(options?: LaunchOptions): Promise<TestApp>;
 }
@@ -141,6 +147,11 @@ export function setUpTestApi() {
       async pressButton(name) {
         const button = await screen.findByRole('button', { name });
         await app.runAction(() => fireEvent.press(button));
+      },
+      async openTab(name) {
+        fireEvent.press(await screen.findByLabelText(name));
+        await act(() => delay(TAB_TRANSITION_MS));
+        await app.waitForRequests();
       },
       restartApp(restartOptions) {
         view?.unmount();

@@ -19,13 +19,9 @@ const EMPTY_MESSAGE = 'No saved places yet. Use Explore or Search to add one.';
 
 const { launchApp } = setUpTestApi();
 
-function openTab(app: TestApp, name: string): Promise<void> {
-  return app.runAction(() => fireEvent.press(screen.getByLabelText(name)));
-}
-
 async function launchOnSavedTab(options?: LaunchOptions): Promise<TestApp> {
   const app = await launchApp(options);
-  await openTab(app, 'Saved');
+  await app.openTab('Saved');
   return app;
 }
 
@@ -51,9 +47,9 @@ function fillField(app: TestApp, label: string, text: string): Promise<void> {
 
 it('check 6: saves a place from Explore, renames it and deletes it', async () => {
   const app = await launchApp();
-  await openTab(app, 'Explore');
+  await app.openTab('Explore');
   await app.pressButton('Save, Juniper Café');
-  await openTab(app, 'Saved');
+  await app.openTab('Saved');
 
   await chooseCafeAction(app, 'Rename');
   await fillField(app, 'Name', 'Lunch');
