@@ -5,6 +5,7 @@ import {
 import { useCallback, useContext, useRef } from 'react';
 import type { Text } from 'react-native';
 import type { ElementRef } from '../context/AccessibilityContext';
+import { ScreenCoveredContext } from '../context/ScreenCoveredContext';
 import { useAccessibility } from '../hooks/useAccessibility';
 import { useFocusScheduler } from '../hooks/useFocusScheduler';
 import { AppText, type AppTextProps } from './AppText';
@@ -20,11 +21,13 @@ export function ScreenHeading({
   const { lastPressedControlRef } = useAccessibility();
   const scheduleFocus = useFocusScheduler();
   const routeKey = useContext(NavigationRouteContext)?.key;
+  const isCovered = useContext(ScreenCoveredContext);
   const headingRef = useRef<Text>(null);
   const openerRef = useRef<ElementRef>(undefined);
 
   useFocusEffect(
     useCallback(() => {
+      if (isCovered) return undefined;
       const cancelFocus = scheduleFocus(openerRef.current, headingRef);
       return () => {
         cancelFocus();
@@ -34,7 +37,7 @@ export function ScreenHeading({
             ? control.elementRef
             : undefined;
       };
-    }, [lastPressedControlRef, routeKey, scheduleFocus])
+    }, [isCovered, lastPressedControlRef, routeKey, scheduleFocus])
   );
 
   return (

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { usePlatform } from '../context/PlatformContext';
+import { ScreenCoveredContext } from '../context/ScreenCoveredContext';
 import { FOCUS_DELAY_MS } from './useFocusScheduler';
 
 /** A focus move interrupts an announcement, so the announcement comes second. */
@@ -12,15 +13,17 @@ export function useGlobalAnnouncement(
   repeatKey?: unknown
 ): void {
   const { screenReader } = usePlatform();
+  const isCovered = useContext(ScreenCoveredContext);
+  // An effect event, so that closing the overlay does not repeat the announcement.
+  const announceText = useEffectEvent((announcement: string) => {
+    if (!isCovered) screenReader.announce(announcement);
+  });
 
   useEffect(() => {
     if (!text) return undefined;
-    const timer = setTimeout(
-      () => screenReader.announce(text),
-      ANNOUNCEMENT_DELAY_MS
-    );
+    const timer = setTimeout(() => announceText(text), ANNOUNCEMENT_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [screenReader, text, repeatKey]);
+  }, [text, repeatKey]);
 }
 
 /** Announces `text` through the screen reader whenever it changes while the caller's screen is focused. */

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { ScreenCoveredContext } from '../../context/ScreenCoveredContext';
 import { AppText } from '../AppText';
+import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { MapSheetScreen } from '../MapSheetScreen';
 import { Screen } from '../Screen';
@@ -35,6 +37,26 @@ describe('Screen', () => {
     fireEvent(screen.getByText('Second screen'), 'accessibilityEscape');
 
     expect(screen.getByRole('heading')).toHaveTextContent('Saved');
+  });
+});
+
+describe('a covered Screen', () => {
+  const content = (
+    <ScreenCoveredContext value>
+      <Screen title="Transit">
+        <Banner title="Offline" isAnnounced />
+      </Screen>
+    </ScreenCoveredContext>
+  );
+
+  it('does not move focus', () => {
+    const { platform } = renderScreen(content);
+
+    expect(platform.screenReader.moveFocus).not.toHaveBeenCalled();
+  });
+
+  it('does not announce', () => {
+    expect(renderScreen(content).getAnnouncements()).toEqual([]);
   });
 });
 
