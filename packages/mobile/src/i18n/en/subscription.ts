@@ -1,1 +1,106 @@
-export const subscription = {} as const;
+export const subscription = {
+  title: 'Subscription',
+  stores: { ios: 'the App Store', android: 'Google Play' },
+  status: {
+    unknown: 'Not checked yet',
+    none: 'Not subscribed',
+    trial: 'Free trial',
+    trialUntil: 'Trial ends {{date, datetime(month: long; day: numeric)}}',
+    active: 'Active',
+    activeUntil: 'Paid until {{date, datetime(dateStyle: long)}}',
+    grace: 'Payment needs attention',
+    expired: 'Subscription ended',
+  },
+  headlines: {
+    trial: 'Your free trial is on',
+    active: 'You’re subscribed',
+    grace: 'Everything still works',
+  },
+  grace: {
+    title: 'Your last payment failed',
+    message: 'Update how you pay in {{store}} to keep your subscription.',
+  },
+  expired: 'Your subscription has ended',
+  checking: 'Checking your subscription',
+  unknown: {
+    title: 'Can’t check your subscription',
+    spoken:
+      'Can’t check your subscription. Check your connection and try again.',
+  },
+  features: {
+    guidance: 'Spoken guidance',
+    rides: 'Ride alerts',
+    explore: 'Explore',
+    voice: 'Voice assistant',
+    included: '{{name}}, included',
+    free: 'Search, saved places and transit stops are always free.',
+  },
+  offer: {
+    trialHeadline_one: 'Try everything free for {{count}} day',
+    trialHeadline_other: 'Try everything free for {{count}} days',
+    paidHeadline: 'Get all of Shoreline',
+    trialSummary: 'Then {{price}}. Cancel any time.',
+    paidSummary: '{{price}}. Cancel any time.',
+    price: { month: '{{amount}} a month', year: '{{amount}} a year' },
+    plans: { label: 'Plan', month: 'Monthly', year: 'Yearly' },
+    startTrial: 'Start free trial',
+    subscribe: 'Subscribe',
+    loading: 'Getting the price',
+    unavailable: 'Can’t reach {{store}}',
+  },
+  terms: {
+    trial: 'Billed through {{store}} when the trial ends.',
+    paid: 'Billed through {{store}}.',
+    renewal:
+      'Renews automatically unless you cancel there at least 24 hours before.',
+  },
+  restore: 'Restore purchases',
+  manage: 'Manage subscription',
+  manageHint: 'Opens {{store}}',
+  successes: {
+    purchased: 'Your subscription has started',
+    restored: 'Your subscription is up to date',
+  },
+  notices: {
+    pending: {
+      title: 'Waiting for approval',
+      message:
+        'Your subscription starts as soon as {{store}} confirms the payment.',
+    },
+    cancelled: {
+      title: 'Purchase cancelled',
+      message: 'You were not charged.',
+    },
+    failed: {
+      title: 'The purchase didn’t go through',
+      message:
+        'Check how you pay in {{store}} and try again. If you already subscribe, choose Restore purchases.',
+    },
+    unconfirmed: {
+      title: 'Confirming your purchase',
+      message:
+        'This is taking longer than usual. Shoreline keeps trying, so don’t buy again.',
+    },
+    receiptInUse: {
+      title: 'Bought with another account',
+      message: 'Sign in with the e-mail address you used when you subscribed.',
+    },
+    invalidReceipt: {
+      title: 'This purchase can’t be confirmed',
+      message:
+        'Check your subscriptions in {{store}}, then choose Restore purchases.',
+    },
+    nothingToRestore: {
+      title: 'Nothing to restore',
+      message: 'There is no current subscription for you in {{store}}.',
+    },
+    restoreFailed: {
+      title: 'Purchases weren’t restored',
+      message: 'Check that you are signed in to {{store}} and try again.',
+    },
+    offline: {
+      title: 'Offline',
+      message: 'Check your connection and try again.',
+    },
+  },
+} as const;

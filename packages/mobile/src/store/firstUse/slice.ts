@@ -1,25 +1,50 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PermissionName } from '../../platform/permissions';
 import type { Persistence } from '../persistence';
 import type { RootState } from '../types';
 
-const initialState = { isComplete: false };
+export type SetupStep = 'safety' | 'speechChannel' | PermissionName;
 
-export const firstUsePersistence: Persistence<typeof initialState> = {
+interface FirstUseState {
+  isComplete: boolean;
+  /** Stored, because changing a permission in the system settings can terminate the app. */
+  dismissedSteps: SetupStep[];
+  isNarrationMuted: boolean;
+}
+
+const initialState: FirstUseState = {
+  isComplete: false,
+  dismissedSteps: [],
+  isNarrationMuted: false,
+};
+
+export const firstUsePersistence: Persistence<FirstUseState> = {
   version: 1,
-  fields: ['isComplete'],
+  fields: ['isComplete', 'dismissedSteps', 'isNarrationMuted'],
 };
 
 export const firstUseSlice = createSlice({
   name: 'firstUse',
   initialState,
   reducers: {
+    setupStepDismissed(state, { payload }: PayloadAction<SetupStep>) {
+      state.dismissedSteps.push(payload);
+    },
+    narrationToggled(state) {
+      state.isNarrationMuted = !state.isNarrationMuted;
+    },
     firstUseCompleted(state) {
       state.isComplete = true;
     },
   },
 });
 
-export const { firstUseCompleted } = firstUseSlice.actions;
+export const { firstUseCompleted, narrationToggled, setupStepDismissed } =
+  firstUseSlice.actions;
 
 export const selectIsFirstUseComplete = (state: RootState) =>
   state.firstUse.isComplete;
+export const selectIsNarrationMuted = (state: RootState) =>
+  state.firstUse.isNarrationMuted;
+export const selectIsStepDismissed = (state: RootState, step: SetupStep) =>
+  state.firstUse.dismissedSteps.includes(step);

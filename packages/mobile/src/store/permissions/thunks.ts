@@ -4,7 +4,12 @@ import {
   type PermissionStatus,
 } from '../../platform/permissions';
 import type { AppThunk } from '../types';
-import { permissionChecked, permissionRequestAnswered } from './slice';
+import { selectIsLocationRefused } from './selectors';
+import {
+  permissionChecked,
+  permissionRequestAnswered,
+  selectPermissionStatus,
+} from './slice';
 
 export function checkPermissions(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { platform }) => {
@@ -28,5 +33,20 @@ export function requestPermission(
     const status = await platform.permissions.request(name);
     dispatch(permissionRequestAnswered({ name, status }));
     return status;
+  };
+}
+
+/** Shows the system prompt for `name`, or the system settings where no prompt can grant it. */
+export function remedyPermission(
+  name: PermissionName
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { platform }) => {
+    if (name === 'backgroundLocation' && selectIsLocationRefused(getState())) {
+      await dispatch(remedyPermission('location'));
+      if (selectIsLocationRefused(getState())) return;
+    }
+    if (selectPermissionStatus(getState(), name) === 'denied')
+      await dispatch(requestPermission(name));
+    else await platform.permissions.openSettings();
   };
 }

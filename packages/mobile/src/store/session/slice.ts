@@ -3,22 +3,29 @@ import type { User } from '@shoreline/shared';
 import type { Persistence } from '../persistence';
 import type { RootState } from '../types';
 
+/** A form that follows sign-in until the user submits or skips it. */
+export type SessionPrompt = 'emailConfirmation' | 'newPassword';
+
+export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
+
 interface SessionState {
   /** The owner of the data on this phone. It outlives the session, so that unsynced edits do too. */
   user: User | null;
   isSignedIn: boolean;
-  isNewPasswordRequired: boolean;
+  prompt: SessionPrompt | null;
+  endReason: SessionEndReason | null;
 }
 
 const initialState: SessionState = {
   user: null,
   isSignedIn: false,
-  isNewPasswordRequired: false,
+  prompt: null,
+  endReason: null,
 };
 
 export const sessionPersistence: Persistence<SessionState> = {
   version: 1,
-  fields: ['user', 'isNewPasswordRequired'],
+  fields: ['user', 'prompt', 'endReason'],
 };
 
 export const sessionSlice = createSlice({
@@ -27,23 +34,41 @@ export const sessionSlice = createSlice({
   reducers: {
     sessionStarted(
       _state,
-      { payload }: PayloadAction<{ user: User; isNewPasswordRequired: boolean }>
+      { payload }: PayloadAction<{ user: User; prompt: SessionPrompt | null }>
     ) {
-      return { ...payload, isSignedIn: true };
+      return { ...payload, isSignedIn: true, endReason: null };
     },
     sessionRestored(state) {
       state.isSignedIn = true;
     },
-    sessionEnded(state) {
+    sessionEnded(state, { payload }: PayloadAction<SessionEndReason | null>) {
       state.isSignedIn = false;
+      state.endReason = payload;
+    },
+    /** Ignores a late response for a previous user. */
+    userReceived(state, { payload }: PayloadAction<User>) {
+      if (state.user?.id === payload.id) state.user = payload;
+    },
+    sessionPromptClosed(state) {
+      state.prompt = null;
     },
   },
 });
 
-export const { sessionEnded, sessionRestored, sessionStarted } =
-  sessionSlice.actions;
+export const {
+  sessionEnded,
+  sessionPromptClosed,
+  sessionRestored,
+  sessionStarted,
+  userReceived,
+} = sessionSlice.actions;
 
 export const selectUser = (state: RootState) => state.session.user;
+export const selectEmail = (state: RootState) =>
+  state.session.user?.email ?? '';
 export const selectIsSignedIn = (state: RootState) => state.session.isSignedIn;
+export const selectSessionPrompt = (state: RootState) => state.session.prompt;
+export const selectSessionEndReason = (state: RootState) =>
+  state.session.endReason;
 export const selectIsNewPasswordRequired = (state: RootState) =>
-  state.session.isNewPasswordRequired;
+  state.session.prompt === 'newPassword';

@@ -1,17 +1,27 @@
+// Starts and ends the session.
+
 import type { SessionResponse } from '@shoreline/shared';
+import { sendAccountDeletion } from '../../services/account';
+import { sendSignOut } from '../../services/auth';
+import { getErrorCode } from '../../services/RequestError';
+import { selectJourneyStatus } from '../journey/slice';
+import { endJourney } from '../journey/thunks';
 import { userDataCleared } from '../persistence';
 import { accountSettingsReceived } from '../settings/slice';
 import type { AppThunk } from '../types';
 import {
+  selectIsSignedIn,
   selectUser,
   sessionEnded,
   sessionRestored,
   sessionStarted,
+  type SessionEndReason,
+  type SessionPrompt,
 } from './slice';
 
 export function startSession(
   { token, user }: SessionResponse,
-  isNewPasswordRequired = false
+  prompt: SessionPrompt | null = null
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { flushStorage, tokenStore }) => {
     const previousUser = selectUser(getState());
@@ -23,7 +33,7 @@ export function startSession(
       await flushStorage();
     }
     await tokenStore.saveToken(token);
-    dispatch(sessionStarted({ user, isNewPasswordRequired }));
+    dispatch(sessionStarted({ user, prompt }));
   };
 }
 
@@ -31,6 +41,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { tokenStore }) => {
     // The iOS keychain outlives an uninstall, so a token without a stored user is discarded.
     if (!selectUser(getState())) {
+      dispatch(sessionEnded(null));
       await tokenStore.clearToken();
       return;
     }
@@ -39,10 +50,54 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Clears the credentials. User data stays for the same user's next sign-in. */
+/** Clears credentials that the server rejected. User data stays for the same user's next sign-in. */
 export function endSession(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { tokenStore }) => {
-    dispatch(sessionEnded());
+  return async (dispatch, getState, { tokenStore }) => {
+    if (selectIsSignedIn(getState())) dispatch(sessionEnded('expired'));
     await tokenStore.clearToken();
+  };
+}
+
+function endOpenJourney(): AppThunk {
+  return (dispatch, getState) => {
+    if (selectJourneyStatus(getState()) !== 'idle') dispatch(endJourney());
+  };
+}
+
+/** Takes effect at once, also offline. User data stays for the same user's next sign-in. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http, platform, tokenStore }) => {
+    const token = tokenStore.getToken();
+    dispatch(endOpenJourney());
+    dispatch(sessionEnded('signedOut'));
+    // The copy in memory remains until it has authorized its own revocation.
+    await platform.secureStorage.clearToken();
+    // The server expires an unused token that could not be revoked.
+    await sendSignOut(http).catch(() => {});
+    if (tokenStore.getToken() === token) await tokenStore.clearToken();
+  };
+}
+
+function eraseLocalData(reason: SessionEndReason): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { flushStorage, tokenStore }) => {
+    dispatch(endOpenJourney());
+    dispatch(userDataCleared());
+    dispatch(sessionEnded(reason));
+    await Promise.all([tokenStore.clearToken(), flushStorage()]);
+  };
+}
+
+/** Rejects with a RequestError when the server does not confirm the deletion. */
+export function deleteAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http }) => {
+    try {
+      await sendAccountDeletion(http);
+    } catch (error) {
+      // An earlier request whose response was lost may have deleted the account.
+      if (getErrorCode(error) === 'unauthorized')
+        await dispatch(eraseLocalData('expired'));
+      throw error;
+    }
+    await dispatch(eraseLocalData('accountDeleted'));
   };
 }

@@ -1,17 +1,64 @@
-import { fetchSubscription } from '../../services/subscription';
-import { sessionStarted } from '../session/slice';
-import type { ListenerContext } from '../types';
-import { subscriptionReceived } from './slice';
+import {
+  selectIsOnline,
+  selectNowMs,
+  tickReceived,
+  visibilityChanged,
+} from '../device/slice';
+import { selectIsSignedIn } from '../session/slice';
+import type { ListenerContext, RootState } from '../types';
+import { watchState } from '../watchState';
+import {
+  selectIsEntitled,
+  selectIsRetryNeeded,
+  selectSubscription,
+} from './slice';
+import { refreshSubscription, submitReceipt } from './thunks';
 
-export function startSubscriptionListeners({
-  dispatch,
-  http,
-  startListening,
-}: ListenerContext): void {
+const STALE_REFRESH_INTERVAL_MS = 60_000;
+
+function selectCanRefresh(state: RootState): boolean {
+  return selectIsSignedIn(state) && selectIsOnline(state);
+}
+
+/** A passed expiry does not end the entitlement, since the store may have renewed it. */
+function selectIsRecordStale(state: RootState): boolean {
+  if (selectIsRetryNeeded(state)) return true;
+  const expiresAt = selectSubscription(state)?.expiresAt;
+  if (!expiresAt || !selectIsEntitled(state)) return false;
+  return Date.parse(expiresAt) <= selectNowMs(state);
+}
+
+export function startSubscriptionListeners(context: ListenerContext): void {
+  const { dispatch, getState, platform, startListening } = context;
+  let lastRefreshAtMs = 0;
+
+  function startRefresh(): void {
+    if (!selectCanRefresh(getState())) return;
+    lastRefreshAtMs = platform.clock.getNowMs();
+    void dispatch(refreshSubscription());
+  }
+
+  // Covers launch, sign-in and reconnection.
+  watchState(context, selectCanRefresh, startRefresh);
   startListening({
-    actionCreator: sessionStarted,
-    effect: async () => {
-      dispatch(subscriptionReceived(await fetchSubscription(http)));
+    actionCreator: visibilityChanged,
+    effect: ({ payload: isVisible }) => {
+      if (isVisible) startRefresh();
     },
+  });
+  startListening({
+    actionCreator: tickReceived,
+    effect: ({ payload: nowMs }) => {
+      const elapsedMs = Math.abs(nowMs - lastRefreshAtMs);
+      if (
+        elapsedMs >= STALE_REFRESH_INTERVAL_MS &&
+        selectIsRecordStale(getState())
+      )
+        startRefresh();
+    },
+  });
+  // A receipt that is skipped here stays unfinished until the next refresh.
+  platform.billing.onReceipt(receipt => {
+    if (selectCanRefresh(getState())) void dispatch(submitReceipt(receipt));
   });
 }

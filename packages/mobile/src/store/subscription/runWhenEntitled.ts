@@ -1,14 +1,75 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { selectIsVisible } from '../device/slice';
+import { selectIsVisible, selectNowMs } from '../device/slice';
 import { speakText } from '../speech/thunks';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import { waitForState } from '../waitForState';
 import {
   pendingStartCleared,
   selectIsEntitled,
+  selectIsRefreshing,
   selectPendingStartId,
+  selectSubscription,
   startDeferred,
 } from './slice';
+
+/** After this, the Subscription page opens. It shows no offer until the status is known. */
+const REFRESH_TIMEOUT_MS = 3000;
+/** A purchase that is approved hours later must not start a journey. */
+const PURCHASE_TIMEOUT_MS = 10 * 60_000;
+
+/** Resolves once `predicate` holds or `timeoutMs` has passed. */
+function waitWithTimeout(
+  predicate: (state: RootState) => boolean,
+  timeoutMs: number
+): AppThunk<Promise<RootState>> {
+  return (dispatch, _getState, { platform }) => {
+    const deadlineAtMs = platform.clock.getNowMs() + timeoutMs;
+    return dispatch(
+      waitForState(
+        state => predicate(state) || selectNowMs(state) >= deadlineAtMs
+      )
+    );
+  };
+}
+
+function openSubscriptionPage(): AppThunk {
+  return (dispatch, getState, { navigator, t }) => {
+    navigator.openScreen('Subscription');
+    if (selectIsVisible(getState())) return;
+    const text = selectSubscription(getState())
+      ? t('journey.subscriptionNeeded')
+      : t('subscription.unknown.spoken');
+    dispatch(speakText({ text, priority: 'answer' }));
+  };
+}
+
+/** Resolves to false when the page closes, another start replaces this one, or the wait times out. */
+function waitForEntitlement(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { navigator }) => {
+    const startId = nanoid();
+    const isCancelled = (state: RootState) =>
+      selectPendingStartId(state) !== startId;
+    const isSettled = (state: RootState) =>
+      selectIsEntitled(state) || isCancelled(state);
+
+    dispatch(startDeferred(startId));
+    if (selectIsRefreshing(getState()))
+      await dispatch(
+        waitWithTimeout(state => !selectIsRefreshing(state), REFRESH_TIMEOUT_MS)
+      );
+    const isPageNeeded = !isSettled(getState());
+    if (isPageNeeded) {
+      dispatch(openSubscriptionPage());
+      await dispatch(waitWithTimeout(isSettled, PURCHASE_TIMEOUT_MS));
+    }
+    if (isCancelled(getState())) return false;
+
+    dispatch(pendingStartCleared());
+    const isEntitled = selectIsEntitled(getState());
+    if (isEntitled && isPageNeeded) navigator.goBack();
+    return isEntitled;
+  };
+}
 
 /**
  * The app's one subscription gate. Dispatches `startFeature` synchronously when the user is
@@ -17,29 +78,8 @@ import {
 export function runWhenEntitled(
   startFeature: AppThunk<unknown>
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { navigator, t }) => {
-    if (!selectIsEntitled(getState())) {
-      const startId = nanoid();
-      dispatch(startDeferred(startId));
-      navigator.openScreen('Subscription');
-      if (!selectIsVisible(getState())) {
-        dispatch(
-          speakText({
-            text: t('journey.subscriptionNeeded'),
-            priority: 'answer',
-          })
-        );
-      }
-      await dispatch(
-        waitForState(
-          state =>
-            selectIsEntitled(state) || selectPendingStartId(state) !== startId
-        )
-      );
-      if (selectPendingStartId(getState()) !== startId) return;
-      dispatch(pendingStartCleared());
-      navigator.goBack();
-    }
-    await dispatch(startFeature);
+  return async (dispatch, getState) => {
+    if (selectIsEntitled(getState()) || (await dispatch(waitForEntitlement())))
+      await dispatch(startFeature);
   };
 }
