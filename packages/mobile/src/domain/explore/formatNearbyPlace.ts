@@ -31,11 +31,12 @@ export function formatNearbyPlaceDetails(
   context: FormatContext
 ): string {
   const { category, direction } = formatParts(place, headingDeg, context);
-  return [
-    category,
-    formatWrittenDistance(place.distanceM, context),
-    direction,
-  ].join(' · ');
+  const distance = formatWrittenDistance(place.distanceM, context);
+  // Non-breaking spaces keep each number on the line of its unit.
+  const position = [distance, direction].map(text =>
+    text.replace(' ', '\u00A0')
+  );
+  return [category, ...position].join(' · ');
 }
 
 /** Example: "Juniper Café, Café, 25 meters, 2 o'clock". */
@@ -53,7 +54,7 @@ export function formatSpokenNearbyPlace(
   ].join(', ');
 }
 
-/** Omits a category that the name already states, and the distance at brief verbosity. */
+/** Omits a category that is generic or that the name states, and the distance at brief verbosity. */
 export function formatPlaceAnnouncement(
   place: NearbyPlace,
   headingDeg: number | null,
@@ -62,7 +63,9 @@ export function formatPlaceAnnouncement(
   const { category, direction } = formatParts(place, headingDeg, context);
   const parts = [
     place.name,
-    !containsWords(place.name, category) && category,
+    place.category !== 'service' &&
+      !containsWords(place.name, category) &&
+      category,
     context.verbosity !== 'brief' &&
       formatSpokenDistance(place.distanceM, context),
     direction,

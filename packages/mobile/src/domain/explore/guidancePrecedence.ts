@@ -1,8 +1,8 @@
 import type { GuidanceState } from '../guidance/types';
 import { getWaypoints } from '../guidance/waypoints';
 
-/** An announcement that starts farther away ends before the prompt at 10 m. */
-const MUTED_BEFORE_WAYPOINT_M = 25;
+/** An announcement that starts farther away ends before the prompt at 30 m. */
+const MUTED_BEFORE_WAYPOINT_M = 40;
 /** The estimate can be ahead of a walker who is still in the road. */
 const MUTED_AFTER_WAYPOINT_M = 8;
 

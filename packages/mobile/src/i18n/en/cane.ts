@@ -44,8 +44,8 @@ export const cane = {
       subtitle: 'Left and right vibrate differently',
     },
     voice: {
-      title: 'Leave your phone in your pocket',
-      subtitle: 'Press the cane button to use Shoreline',
+      title: 'Go without the screen',
+      subtitle: 'Press the cane button instead',
     },
   },
   scan: 'Scan for canes',
@@ -67,7 +67,7 @@ export const cane = {
     },
     otherPhone: {
       title: 'Is another phone using it?',
-      subtitle: 'A cane connects to one phone at a time',
+      subtitle: 'Only one can connect at a time',
     },
     location: {
       title: 'Is location on?',
@@ -101,8 +101,7 @@ export const cane = {
   },
   linkDown: {
     title: 'The phone cannot detect obstacles',
-    message:
-      'It vibrates for turns until your cane is back. Check that the cane is on and nearby.',
+    message: 'Turns vibrate on the phone for now. Check that your cane is on.',
   },
   reconnect: 'Reconnect',
 

@@ -22,6 +22,10 @@ export const explore = {
   },
   lockWarning: 'To hear places while locked, allow location all the time.',
   dial: { north: 'N', east: 'E', south: 'S', west: 'W' },
+  filter: {
+    title: 'Categories',
+    summary: '{{selectedCount}} of {{totalCount}} on',
+  },
   placeCount_one: '{{count}} place within {{distance}}',
   placeCount_other: '{{count}} places within {{distance}}',
   navigate: 'Navigate',
@@ -49,8 +53,7 @@ export const explore = {
   },
   categories: {
     title: 'Explore categories',
-    introduction:
-      'Explore lists and announces only the kinds of places that are on.',
+    introduction: 'Choose what Explore lists and announces.',
     noneSelected: {
       title: 'All categories are off',
       message: 'Explore has nothing to announce.',
@@ -62,7 +65,7 @@ export const explore = {
       money: 'Banks, ATMs',
       transit: 'Stops, stations',
       leisure: 'Parks, museums, gyms',
-      services: 'Restrooms, libraries, hotels',
+      services: 'Restrooms, hotels',
     } satisfies Record<CategoryGroup, string>,
   },
 } as const;

@@ -44,9 +44,8 @@ export function CaneStatusCard({ device }: { device: PairedCane }) {
   const { t } = useTranslation();
   const badgeName = useAppSelector(selectBadgeName);
   const batteryPct = useAppSelector(state => selectCane(state).batteryPct);
-  const isConnected = badgeName === 'connected';
   const detailText = useAppSelector(state =>
-    isConnected
+    badgeName !== 'disconnected'
       ? t('cane.firmware', { firmware: device.firmware })
       : formatLastSeen(selectNowMs(state) - device.lastSeenAtMs, t)
   );
@@ -63,7 +62,7 @@ export function CaneStatusCard({ device }: { device: PairedCane }) {
         batteryText,
         detailText,
       ])}
-      hasWaves={isConnected}
+      hasWaves={badgeName === 'connected'}
       badge={<Chip label={badgeText} {...BADGES[badgeName]} />}
     >
       {batteryText ? (

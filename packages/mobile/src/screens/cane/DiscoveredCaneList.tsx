@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { CaneIcon } from '../../components/icons/customIcons';
 import { ListGroup } from '../../components/ListGroup';
@@ -29,10 +30,12 @@ export function DiscoveredCaneList() {
               title={cane.name}
               spokenLabel={`${actionLabel} ${cane.name}`}
               trailing={
-                <Chip
-                  label={actionLabel}
-                  tone={isPairing ? 'neutral' : 'solid'}
-                />
+                <View>
+                  <Chip
+                    label={actionLabel}
+                    tone={isPairing ? 'neutral' : 'solid'}
+                  />
+                </View>
               }
               onPress={() =>
                 status !== 'pairing' && void dispatch(pairCane(cane))

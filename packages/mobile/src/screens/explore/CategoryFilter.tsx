@@ -1,20 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import { categoryGroupSchema } from '@shoreline/shared';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { ChipRow } from '../../components/ChipRow';
 import { FilterChip } from '../../components/FilterChip';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useAccessibility } from '../../hooks/useAccessibility';
 import { selectExploreCategories } from '../../store/explore/selectors';
 import { setExploreCategory } from '../../store/explore/thunks';
 import { spacing } from '../../theme/metrics';
 
-/** One scrolling row of chips. With a screen reader or large text they wrap, so that none needs a drag. */
-export function CategoryFilter() {
+function CategoryChips() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const selectedGroups = useAppSelector(selectExploreCategories);
-  const { isLargeText, isScreenReaderEnabled } = useAccessibility();
 
   const chips = categoryGroupSchema.options.map(group => {
     const isSelected = selectedGroups.includes(group);
@@ -28,7 +28,6 @@ export function CategoryFilter() {
     );
   });
 
-  if (isLargeText || isScreenReaderEnabled) return <ChipRow>{chips}</ChipRow>;
   return (
     <ScrollView
       horizontal
@@ -38,6 +37,33 @@ export function CategoryFilter() {
     >
       {chips}
     </ScrollView>
+  );
+}
+
+function CategoriesLink() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const selectedCount = useAppSelector(selectExploreCategories).length;
+  const totalCount = categoryGroupSchema.options.length;
+  return (
+    <ListGroup>
+      <ListRow
+        title={t('explore.filter.title')}
+        subtitle={t('explore.filter.summary', { selectedCount, totalCount })}
+        hasChevron
+        onPress={() => navigation.navigate('ExploreCategories')}
+      />
+    </ListGroup>
+  );
+}
+
+/** With a screen reader or large text, one link replaces the chips, which would be seven stops before the list. */
+export function CategoryFilter() {
+  const { isLargeText, isScreenReaderEnabled } = useAccessibility();
+  return isLargeText || isScreenReaderEnabled ? (
+    <CategoriesLink />
+  ) : (
+    <CategoryChips />
   );
 }
 

@@ -7,8 +7,8 @@ import { ListGroup } from '../../components/ListGroup';
 import { usePlatform } from '../../context/PlatformContext';
 import { NEARBY_RADIUS_M } from '../../domain/explore/nearbyPlaces';
 import { useFormatContext } from '../../hooks/store';
+import { useStableList } from '../../hooks/store/useStableList';
 import { useAccessibility } from '../../hooks/useAccessibility';
-import { useStableList } from '../transit/useStableList';
 import { NearbyPlaceRow, type Viewpoint } from './NearbyPlaceRow';
 
 /** A downtown block has over 100 places, and every row renders again when the user turns. */

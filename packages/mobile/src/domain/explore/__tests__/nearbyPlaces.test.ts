@@ -68,7 +68,7 @@ describe('text', () => {
 
   it('writes the category, distance and clock direction', () => {
     expect(formatNearbyPlaceDetails(CAFE, 0, context)).toBe(
-      "Café · 25 m · 2 o'clock"
+      "Café · 25\u00A0m · 2\u00A0o'clock"
     );
   });
 
