@@ -8,7 +8,7 @@ import {
   offsetCoordinates,
   type WalkingRoute,
 } from '@shoreline/shared';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { isStraightOn } from '../../src/domain/guidance/waypoints';
 import { createAppTranslator } from '../../src/i18n';
 import { fetchPlaceMatches } from '../../src/services/places';
@@ -51,15 +51,17 @@ function getRoute(app: TestApp): WalkingRoute {
 /** Starts the shortest route to Market Drugs without using a screen. */
 async function startShortestRoute(app: TestApp): Promise<TestApp> {
   const { http } = app.runtime;
-  const {
-    places: [place],
-  } = await fetchPlaceMatches(http, 'Market Drugs', SAMPLE_START);
-  const [route] = await fetchRoutes(http, {
-    origin: SAMPLE_START,
-    destPlaceId: place.id,
-    profile: 'shortest',
+  await act(async () => {
+    const {
+      places: [place],
+    } = await fetchPlaceMatches(http, 'Market Drugs', SAMPLE_START);
+    const [route] = await fetchRoutes(http, {
+      origin: SAMPLE_START,
+      destPlaceId: place.id,
+      profile: 'shortest',
+    });
+    app.dispatch(startJourney(route, place));
   });
-  await app.runAction(() => app.dispatch(startJourney(route, place)));
   return app;
 }
 
@@ -221,7 +223,7 @@ describe('a walk in progress', () => {
 
   it('continues to the destination after a 401 has cleared the token', async () => {
     const app = await startWalk();
-    await app.runtime.http.post('/auth/sign-out');
+    await app.runAction(() => app.runtime.http.post('/auth/sign-out'));
     await leaveRoute(app);
     expect(await app.platform.secureStorage.getToken()).toBeNull();
 
@@ -232,7 +234,7 @@ describe('a walk in progress', () => {
 
   it('shows sign-in only when it ends after a 401', async () => {
     const app = await startWalk({ isRendered: true });
-    await app.runtime.http.post('/auth/sign-out');
+    await app.runAction(() => app.runtime.http.post('/auth/sign-out'));
     await leaveRoute(app);
 
     await app.pressButton('End');

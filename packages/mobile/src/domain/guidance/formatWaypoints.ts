@@ -8,11 +8,15 @@ import {
   formatManeuverInDistance,
   formatRoadSide,
   formatSpokenDistance,
-  formatStepPreview,
   formatTurnCue,
   type FormatContext,
   type Step,
 } from '@shoreline/shared';
+import {
+  formatStepAhead,
+  formatStepTitle,
+  type WalkFormat,
+} from './formatStep';
 import { hasCrossing, isDestination, type Waypoint } from './waypoints';
 
 /** A finer spoken distance would claim more precision than GPS has. */
@@ -68,14 +72,14 @@ function formatTurnFeature(
 export function formatPreview(
   waypoint: Waypoint,
   distanceM: number,
-  format: FormatContext
+  format: WalkFormat
 ): string {
   const roundedM = roundPromptDistanceM(distanceM);
   if (!waypoint.step) {
     return formatFeatureSentence(waypoint.feature, roundedM, format);
   }
   return joinSentences([
-    formatStepPreview(waypoint.step, roundedM, format),
+    formatStepAhead(waypoint.step, roundedM, format),
     formatTurnFeature(waypoint, format),
   ]);
 }
@@ -133,17 +137,15 @@ export function formatCue(
 function formatChainedSentence(
   waypoint: Waypoint,
   isDescribed: boolean,
-  format: FormatContext
+  format: WalkFormat
 ): string {
   const { t } = format;
-  if (isDestination(waypoint)) return t('guidance.speech.destination');
-  if (!waypoint.step) {
-    return isDescribed && hasCrossing(waypoint)
-      ? t('guidance.speech.nextCrossing')
-      : formatFeatureSentence(waypoint.feature, null, format);
-  }
-  const { step } = waypoint;
-  const action = formatManeuver(step, format);
+  const { step, feature } = waypoint;
+  if (!step) return formatFeatureSentence(feature, null, format);
+
+  const action = isDestination(waypoint)
+    ? formatStepTitle(step, format)
+    : formatManeuver(step, format);
   const name = step.crossingSide ? null : getCrossedStreetName(step);
   const clause =
     name === null ? action : t('instructions.step.across', { action, name });
@@ -160,7 +162,7 @@ function lowercaseFirstLetter(text: string): string {
 /** Example: "Once across, turn left." */
 export function formatPreviewAtCurb(
   waypoint: Waypoint,
-  format: FormatContext
+  format: WalkFormat
 ): string {
   const sentence = lowercaseFirstLetter(
     formatChainedSentence(waypoint, false, format)
@@ -173,15 +175,20 @@ export function formatChained(
   waypoint: Waypoint,
   previous: Waypoint,
   isDescribed: boolean,
-  format: FormatContext
+  format: WalkFormat
 ): string {
+  const gapM = waypoint.offsetM - previous.endOffsetM;
   const sentence = lowercaseFirstLetter(
     formatChainedSentence(waypoint, isDescribed, format)
   );
-  const gapM = waypoint.offsetM - previous.endOffsetM;
   if (gapM > CLOSE_GAP_M) {
     const distance = formatPromptDistance(gapM, format);
     return format.t('guidance.speech.thenAfter', { sentence, distance });
+  }
+  if (isDescribed && !waypoint.step && hasCrossing(waypoint)) {
+    return format.t(
+      `guidance.speech.${hasCrossing(previous) ? 'thenNextCrossing' : 'thenCrossing'}`
+    );
   }
   const isTurnAtFarCurb = hasCrossing(previous) && waypoint.step !== null;
   return format.t(

@@ -1,6 +1,7 @@
 // The walking guidance state machine. docs/guidance.md lists its rules.
 
 import type { Transition } from '../transition';
+import { getWalkFormat } from './formatStep';
 import { createGpsHealth } from './gpsHealth';
 import {
   applyNewRoute,
@@ -112,7 +113,8 @@ export function reduceGuidance(
   event: GuidanceEvent
 ): Transition<GuidanceState, GuidanceEffect> {
   if (!acceptsEvent(state, event)) return { state, effects: [] };
-  const { nowMs, headingDeg, format } = event;
+  const { nowMs, headingDeg } = event;
+  const format = getWalkFormat(state, event.format);
   const update: Update = {
     state: { ...state },
     effects: [],

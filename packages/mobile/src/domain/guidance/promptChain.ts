@@ -1,6 +1,6 @@
 // Appends the waypoints that follow closely to a prompt, each with "then".
 
-import type { FormatContext } from '@shoreline/shared';
+import type { WalkFormat } from './formatStep';
 import { CLOSE_GAP_M, formatChained, joinSentences } from './formatWaypoints';
 import type { Prompt, PromptStage } from './types';
 import type { Waypoint } from './waypoints';
@@ -73,7 +73,7 @@ function selectChainedIndexes({
 export function createChainedPrompt(
   text: string,
   options: ChainOptions,
-  format: FormatContext
+  format: WalkFormat
 ): Prompt {
   const { waypoints, waypointIndex, describedCount } = options;
   const chainedIndexes = selectChainedIndexes(options);

@@ -4,7 +4,6 @@ import {
   formatFeatureSentence,
   formatSpokenDistance,
   formatSpokenDuration,
-  formatStepPreview,
   type FormatContext,
 } from '@shoreline/shared';
 import {
@@ -13,6 +12,7 @@ import {
   formatVectorToRoute,
   type DirectionContext,
 } from './formatOrientation';
+import { formatStepAhead, getWalkFormat, type WalkFormat } from './formatStep';
 import {
   formatCue,
   formatPreview,
@@ -46,7 +46,7 @@ function formatPendingFeature(
 export function describeWaypoint(
   { route, progressM }: GuidanceState,
   waypointIndex: number,
-  format: FormatContext
+  format: WalkFormat
 ): Prompt {
   const waypoints = getWaypoints(route);
   const waypoint = waypoints[waypointIndex];
@@ -70,7 +70,7 @@ export function describeWaypoint(
 }
 
 /** Describes the current waypoint and, when that is only a feature, also the next turn. */
-function describeWayAhead(state: GuidanceState, format: FormatContext): Prompt {
+function describeWayAhead(state: GuidanceState, format: WalkFormat): Prompt {
   const waypoints = getWaypoints(state.route);
   const currentIndex = findCurrentWaypointIndex(state);
   const prompt = describeWaypoint(state, currentIndex, format);
@@ -83,7 +83,7 @@ function describeWayAhead(state: GuidanceState, format: FormatContext): Prompt {
   return {
     text: joinSentences([
       prompt.text,
-      formatStepPreview(step, distanceM, format),
+      formatStepAhead(step, distanceM, format),
     ]),
     waypointIndexes: [...prompt.waypointIndexes, turnIndex],
   };
@@ -127,7 +127,7 @@ export function createStatement(
   state: GuidanceState,
   context: DirectionContext
 ): Prompt {
-  const { format } = context;
+  const format = getWalkFormat(state, context.format);
   const isGpsLost = state.gps.quality === 'lost' && state.status !== 'paused';
   const gpsNotice = isGpsLost ? format.t('guidance.speech.gps.lost') : null;
   const exception = formatException(state, context);

@@ -9,6 +9,7 @@ import type { LocationFix } from '../location/types';
 import type { SpeechRequest } from '../speech/types';
 import type { Transition } from '../transition';
 import type { Deviation } from './deviation';
+import type { WalkFormat } from './formatStep';
 import type { GpsHealth } from './gpsHealth';
 import type { Track } from './progress';
 import type { TravelDirection } from './travelDirection';
@@ -129,4 +130,6 @@ export type GuidanceEffect =
 
 /** The transition under construction. `state` is a shallow copy: assign its fields, never their contents. */
 export interface Update
-  extends Transition<GuidanceState, GuidanceEffect>, EventContext {}
+  extends Transition<GuidanceState, GuidanceEffect>, EventContext {
+  format: WalkFormat;
+}

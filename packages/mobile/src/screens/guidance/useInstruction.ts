@@ -1,10 +1,4 @@
-import {
-  formatRoadSide,
-  formatStepInstruction,
-  formatStepPreview,
-  formatTurnCue,
-  type FormatContext,
-} from '@shoreline/shared';
+import { formatRoadSide, formatTurnCue } from '@shoreline/shared';
 import Compass from 'lucide-react-native/icons/compass';
 import Footprints from 'lucide-react-native/icons/footprints';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -19,6 +13,12 @@ import {
   formatOrientation,
   getVectorToRoute,
 } from '../../domain/guidance/formatOrientation';
+import {
+  formatStepAhead,
+  formatStepTitle,
+  getWalkFormat,
+  type WalkFormat,
+} from '../../domain/guidance/formatStep';
 import { roundPromptDistanceM } from '../../domain/guidance/formatWaypoints';
 import {
   formatNotice,
@@ -75,7 +75,7 @@ function describeNotice(
 
 function describeUpcomingStep(
   guidance: GuidanceState,
-  format: FormatContext
+  format: WalkFormat
 ): Instruction {
   const step = getUpcomingStep(guidance);
   const isAtTurn = step.index <= guidance.stepIndex;
@@ -83,10 +83,11 @@ function describeUpcomingStep(
   return {
     icon: MANEUVER_ICONS[step.crossingSide ?? step.maneuver],
     distanceM: isAtTurn ? null : distanceM,
-    title: formatStepInstruction(step, format),
-    spokenTitle: isAtTurn
-      ? formatTurnCue(step, format)
-      : formatStepPreview(step, distanceM, format),
+    title: formatStepTitle(step, format),
+    spokenTitle:
+      isAtTurn && step.maneuver !== 'arrive'
+        ? formatTurnCue(step, format)
+        : formatStepAhead(step, distanceM, format),
     detail: formatAssumedSide(guidance, format) ?? formatRoadSide(step, format),
     phase: isAtTurn ? 'atTurn' : 'approach',
   };
@@ -98,7 +99,10 @@ export function useInstruction(guidance: GuidanceState): Instruction {
   const notice = formatNotice(guidance, context);
   if (notice) return describeNotice(guidance, notice);
 
-  const instruction = describeUpcomingStep(guidance, context.format);
+  const instruction = describeUpcomingStep(
+    guidance,
+    getWalkFormat(guidance, context.format)
+  );
   if (hasSetOff(guidance) || instruction.phase === 'atTurn') return instruction;
   const title = formatOrientation(guidance, context);
   const detail = formatAssumedSide(guidance, context.format);

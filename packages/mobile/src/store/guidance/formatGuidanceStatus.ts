@@ -1,9 +1,12 @@
 import {
-  formatStepInstruction,
   formatWrittenDistance,
   formatWrittenDuration,
   type FormatContext,
 } from '@shoreline/shared';
+import {
+  formatStepTitle,
+  getWalkFormat,
+} from '../../domain/guidance/formatStep';
 import { roundPromptDistanceM } from '../../domain/guidance/formatWaypoints';
 import { formatNotice } from '../../domain/guidance/notice';
 import {
@@ -36,7 +39,7 @@ export function formatGuidanceStatus(
 
   const step = getUpcomingStep(session);
   return {
-    title: formatStepInstruction(step, format),
+    title: formatStepTitle(step, getWalkFormat(session, format)),
     body: format.t('guidance.screen.statusLine', {
       distance: formatWrittenDistance(
         roundPromptDistanceM(step.offsetM - session.progressM),

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { DirectionContext } from '../../domain/guidance/formatOrientation';
 import { selectHeadingDeg, selectIsVisible } from '../device/slice';
 import { selectIsPermissionGranted } from '../permissions/slice';
@@ -7,7 +7,9 @@ import type { RootState } from '../types';
 
 export const selectDirectionContext = createSelector(
   [selectHeadingDeg, selectFormatContext],
-  (headingDeg, format): DirectionContext => ({ headingDeg, format })
+  (headingDeg, format): DirectionContext => ({ headingDeg, format }),
+  // The default cache would keep an entry for every heading.
+  { memoize: lruMemoize }
 );
 
 /** True while the phone is locked and may not use its location in the background. */

@@ -133,7 +133,7 @@ describe('Pause', () => {
 
     expect(replay.getTranscript()).toEqual([
       'Guidance resumed.',
-      'Head north along Alder Street. In 100 meters, arrive at your destination.',
+      'Head north along Alder Street. In 100 meters, arrive at Riverside Chemist.',
     ]);
   });
 
@@ -156,7 +156,7 @@ describe('Pause', () => {
     replay.clearEffects().waitSeconds(1);
 
     expect(replay.getTranscript()).toEqual([
-      'Head east along Quay Road. Crossing: Mill Lane, audible signal. In 80 meters, arrive at your destination.',
+      'Head east along Quay Road. Crossing: Mill Lane, audible signal. In 80 meters, arrive at Riverside Chemist.',
     ]);
   });
 

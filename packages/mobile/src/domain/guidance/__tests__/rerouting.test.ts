@@ -116,7 +116,7 @@ describe('re-route response', () => {
 
     expect(replay.getTranscript()).toEqual([
       'Off route. Re-routing.',
-      'New route. Head north along Quay Road. The road should be on your left. In 80 meters, arrive at your destination.',
+      'New route. Head north along Quay Road. The road should be on your left. In 80 meters, arrive at Riverside Chemist.',
     ]);
   });
 
@@ -174,7 +174,7 @@ describe('re-route response', () => {
       'Off route. Re-routing.',
       'No connection, keep following last route. The route is about 40 meters away, to the west.',
       'The route is about 20 meters away, to the west.',
-      'Back on route. Head north along Alder Street. In 250 meters, arrive at your destination.',
+      'Back on route. Head north along Alder Street. In 250 meters, arrive at Riverside Chemist.',
     ]);
   });
 

@@ -35,7 +35,7 @@ describe('speech transcript', () => {
         "67 m: In 30 meters, turn left onto 5th Avenue.",
         "88 m: Turn left in 10 meters.",
         "98 m: At the corner of 5th Avenue, turn left.",
-        "128 m: In 30 meters, arrive at your destination.",
+        "128 m: In 30 meters, arrive at Riverside Chemist.",
         "157 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
       ]
     `);
@@ -53,7 +53,7 @@ describe('speech transcript', () => {
         "67 m: In 100 feet, turn left onto 5th Avenue.",
         "88 m: Turn left in 35 feet.",
         "98 m: At the corner of 5th Avenue, turn left.",
-        "128 m: In 100 feet, arrive at your destination.",
+        "128 m: In 100 feet, arrive at Riverside Chemist.",
         "157 m: You have arrived at Riverside Chemist. The entrance is on your right, about 20 feet away.",
       ]
     `);
@@ -77,7 +77,7 @@ describe('speech transcript', () => {
         "398 m: At the corner, turn right onto Quay Road.",
         "418 m: Elevator in 30 meters.",
         "439 m: Elevator in 10 meters.",
-        "468 m: In 30 meters, arrive at your destination.",
+        "468 m: In 30 meters, arrive at Riverside Chemist.",
         "497 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
       ]
     `);
@@ -133,7 +133,7 @@ describe('speech transcript', () => {
         "49 m: Turn left in 10 meters.",
         "59 m: At the corner, turn left onto Quay Road. Then turn right.",
         "66 m: At the corner, turn right onto Union Way.",
-        "96 m: In 30 meters, arrive at your destination.",
+        "96 m: In 30 meters, arrive at Riverside Chemist.",
         "125 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
       ]
     `);
@@ -183,7 +183,7 @@ describe('speech transcript', () => {
         "74 m: At the far curb, turn right to cross Alder Street.",
         "83 m: Turn left in 10 meters, after the crossing.",
         "92 m: At the far curb, turn left onto Alder Street.",
-        "122 m: In 30 meters, arrive at your destination.",
+        "122 m: In 30 meters, arrive at Riverside Chemist.",
         "151 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
       ]
     `);
@@ -221,7 +221,7 @@ describe('speech transcript', () => {
         "0 m: Head north along Alder Street. Crossing in 60 meters: Mill Lane, audible signal, stage 1 of 2. Then crossing: Mill Lane, audible signal, stage 2 of 2.",
         "28 m: Crossing in 30 meters: Mill Lane, audible signal, stage 1 of 2. Then crossing: Mill Lane, audible signal, stage 2 of 2.",
         "49 m: Crossing in 10 meters.",
-        "118 m: In 30 meters, arrive at your destination.",
+        "118 m: In 30 meters, arrive at Riverside Chemist.",
         "147 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
       ]
     `);
@@ -245,7 +245,7 @@ describe('speech transcript', () => {
       [
         "28 m: In 30 meters, turn right onto Quay Road. Then crossing: Mill Lane, audible signal.",
         "49 m: Turn right in 10 meters.",
-        "59 m: At the corner, turn right onto Quay Road. Then the next crossing.",
+        "59 m: At the corner, turn right onto Quay Road. Then the crossing.",
         "66 m: Once across, turn left.",
         "83 m: Turn left in 10 meters, after the crossing.",
         "92 m: At the far curb, turn left onto Mill Lane.",
