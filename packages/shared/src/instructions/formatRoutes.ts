@@ -56,15 +56,19 @@ export function formatCrossingBreakdown(
   { t }: FormatContext
 ): string {
   if (crossingCount === 0) return t('instructions.crossingSummary.none');
+  const total = t('instructions.crossingSummary.count', {
+    count: crossingCount,
+  });
   const kinds = crossingControlSchema.options
     .filter(control => crossingCountByControl[control] > 0)
-    .map(control =>
-      t(`instructions.crossingKind.${control}`, {
-        count: crossingCountByControl[control],
-      })
-    );
+    .map(control => {
+      const count = crossingCountByControl[control];
+      const subject = count === crossingCount ? total : count;
+      return t(`instructions.crossingKind.${control}`, { count, subject });
+    });
+  if (kinds.length === 1) return kinds[0];
   return t('instructions.crossingSummary.breakdown', {
-    total: t('instructions.crossingSummary.count', { count: crossingCount }),
+    total,
     kinds: formatList(kinds, t),
   });
 }

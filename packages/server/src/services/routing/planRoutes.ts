@@ -12,7 +12,12 @@ import type { RouteDestination } from './types';
 const MAX_RECOMMENDED_WALK_SEC = 30 * 60;
 
 type ParsedRouteRequest = z.output<typeof routeRequestSchema>;
-type PlanningServices = Pick<Services, 'places' | 'routing' | 'transit'>;
+
+interface PlanningServices {
+  places: Pick<Services['places'], 'findDestination'>;
+  routing: Pick<Services['routing'], 'findWalkingRoutes'>;
+  transit: Pick<Services['transit'], 'findTransitRoute'>;
+}
 
 async function resolveDestination(
   places: PlanningServices['places'],

@@ -5,6 +5,7 @@ import simplify from 'simplify-js';
 import { getArmWay, getOppositeArm } from '../graph/edges';
 import { getAxisAngleDeg, getPlanarBearingDeg } from '../graph/planarGeometry';
 import { listNodeArms } from '../graph/streetGraph';
+import { isStreet } from '../graph/wayKinds';
 import type { Crossing } from './findCrossings';
 import {
   findVisitsNear,
@@ -150,23 +151,29 @@ function mergeBends(
   return mergedBends;
 }
 
-/** Returns the bearings of the walkable ways near `offsetM` that the path does not take. */
+/** Returns the bearings of the ways near `offsetM` that a walker could take by mistake. */
 export function listBranchBearings(
   path: WalkedPath,
   offsetM: number
 ): number[] {
   const { graph } = path;
-  return findVisitsNear(path, offsetM, FORK_RADIUS_M).flatMap(
-    ({ node, incoming, outgoing }) =>
-      listNodeArms(graph, node)
-        .filter(
-          arm =>
-            arm !== outgoing.arm &&
-            arm !== getOppositeArm(incoming.arm) &&
-            getArmWay(graph, arm).isWalkable
-        )
-        .map(arm => graph.bearingDegByArm[arm])
-  );
+  const bearingsDeg: number[] = [];
+  for (const { node, incoming, outgoing } of findVisitsNear(
+    path,
+    offsetM,
+    FORK_RADIUS_M
+  )) {
+    // A curb leads past driveways and paths.
+    const followsCurb = incoming.way.road && outgoing.way.road;
+    for (const arm of listNodeArms(graph, node)) {
+      if (arm === outgoing.arm || arm === getOppositeArm(incoming.arm))
+        continue;
+      const way = getArmWay(graph, arm);
+      if (followsCurb ? isStreet(way) : way.isWalkable)
+        bearingsDeg.push(graph.bearingDegByArm[arm]);
+    }
+  }
+  return bearingsDeg;
 }
 
 function needsInstruction(

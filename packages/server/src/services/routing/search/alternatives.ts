@@ -81,6 +81,10 @@ function runAttempt<Target extends Terminal>(
   return path && { path, profile, ...measurePath(network, path) };
 }
 
+function hasStairs({ arcs }: WalkingNetwork, { path }: ProfiledPath): boolean {
+  return path.arcs.some(arc => arcs.stairsCostMByArc[arc] > 0);
+}
+
 function areDistinct(first: ProfiledPath, second: ProfiledPath): boolean {
   let sharedLengthM = 0;
   for (const [block, lengthM] of first.lengthMByBlock) {
@@ -113,16 +117,18 @@ export function findDistinctPaths<Target extends Terminal>(
 
   const maxLengthM =
     recommended.lengthM * MAX_LENGTH_RATIO + LENGTH_ALLOWANCE_M;
-  const hasStairs = recommended.path.arcs.some(
-    arc => network.arcs.stairsCostMByArc[arc] > 0
-  );
-  for (const attempt of hasStairs
-    ? [STAIR_FREE_ATTEMPT, ...ATTEMPTS]
-    : ATTEMPTS) {
+  // A way around the stairs is worth offering even when the rest of it is the same.
+  if (hasStairs(network, recommended) && !request.preferences.avoidStairs) {
+    const detour = runAttempt(network, request, goal, STAIR_FREE_ATTEMPT, []);
+    if (detour && detour.lengthM <= maxLengthM && !hasStairs(network, detour))
+      paths.push(detour);
+  }
+  for (const attempt of ATTEMPTS) {
     const candidate = runAttempt(network, request, goal, attempt, paths);
     if (!candidate || candidate.lengthM > maxLengthM) continue;
-    if (paths.every(path => areDistinct(path, candidate)))
+    if (paths.every(path => areDistinct(path, candidate))) {
       paths.push(candidate);
+    }
     if (paths.length === MAX_ROUTE_COUNT) break;
   }
   return paths;

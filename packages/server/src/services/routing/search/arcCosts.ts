@@ -48,9 +48,13 @@ export function getTransitionCostM(
     sectorDifferenceM,
     arcs.circuitCostMByNode[node] - sectorDifferenceM
   );
+  const turnCostM = Math.min(
+    arcs.turnCostMByArc[arc],
+    arcs.turnCostMByArc[nextArc]
+  );
   return (
     arcs.costMByNode[node] +
     crossingCostM * weights.crossing +
-    countTurns(arcs, arc, nextArc) * arcs.turnCostMByNode[node] * weights.turn
+    countTurns(arcs, arc, nextArc) * turnCostM * weights.turn
   );
 }

@@ -55,7 +55,7 @@ function allocateArcs(graph: StreetGraph) {
     xByNode: new Float32Array(nodeCount),
     yByNode: new Float32Array(nodeCount),
     costMByNode: new Float32Array(nodeCount),
-    turnCostMByNode: new Uint8Array(nodeCount),
+
     /** Cost of crossing every road at the node. */
     circuitCostMByNode: new Float32Array(nodeCount),
     armByArc: new Uint32Array(arcCount),
@@ -72,6 +72,7 @@ function allocateArcs(graph: StreetGraph) {
     lengthMByArc: new Float32Array(arcCount),
     /** Infinity against the direction of a one-way path. */
     wayCostMByArc: new Float32Array(arcCount),
+    turnCostMByArc: new Uint8Array(arcCount),
     bendCostMByArc: new Float32Array(arcCount),
     stairsCostMByArc: new Uint16Array(arcCount),
   };
@@ -112,11 +113,15 @@ function writeArcShape(graph: StreetGraph, arcs: Arcs, arc: number): void {
     .map((point, index) => getPlanarBearingDeg(points[index], point));
   arcs.endNodeByArc[arc] = graph.nodeByArm[getOppositeArm(arm)];
   arcs.lengthMByArc[arc] = getEdgeLengthM(graph, getArmEdge(arm));
+  arcs.turnCostMByArc[arc] = getTurnCostM(
+    getArmWay(graph, arm),
+    arcs.lengthMByArc[arc]
+  );
   arcs.startBearingDegByArc[arc] = bearingsDeg[0];
   arcs.endBearingDegByArc[arc] = bearingsDeg[bearingsDeg.length - 1];
   for (let index = 1; index < bearingsDeg.length; index += 1) {
     arcs.bendCostMByArc[arc] +=
-      getTurnCostM(getArmWay(graph, arm)) *
+      arcs.turnCostMByArc[arc] *
       getTurnFraction(bearingsDeg[index - 1], bearingsDeg[index]);
   }
 }
@@ -145,7 +150,7 @@ function writeNode(graph: StreetGraph, arcs: Arcs, node: number): void {
   arcs.yByNode[node] = y;
   arcs.circuitCostMByNode[node] = sumCrossingCostM(junction.roadArms);
   const ways = junction.arms.map(arm => getArmWay(graph, arm));
-  arcs.turnCostMByNode[node] = Math.min(...ways.map(getTurnCostM));
+
   arcs.costMByNode[node] = getNodeCostM(
     graph.attributesByNode.get(node) ?? {},
     ways

@@ -40,9 +40,9 @@ const CROSSING_WEIGHT_WITHOUT_SIGNAL_PREFERENCE = 0.1;
 
 // prettier-ignore
 const CROSSING_COST_M: Record<RoadClass, Record<CrossingControl | 'near_signal', number>> = {
-  arterial:  { audible_signal: 8, vibrating_signal: 12, signal: 25, near_signal: 40, marked: 1200, unknown: 1600, unmarked: 1700 },
-  collector: { audible_signal: 6, vibrating_signal: 10, signal: 20, near_signal: 30, marked: 850,  unknown: 1100, unmarked: 1200 },
-  local:     { audible_signal: 4, vibrating_signal: 6,  signal: 12, near_signal: 22, marked: 35,   unknown: 40,   unmarked: 50 },
+  arterial:  { audible_signal: 6, vibrating_signal: 10, signal: 20, near_signal: 31, marked: 1000, unknown: 1300, unmarked: 1400 },
+  collector: { audible_signal: 5, vibrating_signal: 8,  signal: 15, near_signal: 22, marked: 700,  unknown: 900,  unmarked: 1000 },
+  local:     { audible_signal: 4, vibrating_signal: 6,  signal: 12, near_signal: 20, marked: 35,   unknown: 40,   unmarked: 50 },
   shared:    { audible_signal: 2, vibrating_signal: 3,  signal: 5,  near_signal: 6,  marked: 6,    unknown: 8,    unmarked: 8 },
 };
 
@@ -79,13 +79,16 @@ const SERVICE_ROAD_CROSSING_COST_M = 3;
 const ELEVATOR_COST_M = 120;
 const ENTRANCE_COST_M = 40;
 const DIFFICULT_BARRIER_COST_M = 1000;
-const STAIRS_COST_M = 180;
+const STAIRS_COST_M = 160;
 /** An escalator of unmapped direction may run against the walker. */
 const UNDIRECTED_ESCALATOR_COST_M = 400;
 
-const TURN_COST_M = 135;
-/** A turn on a mapped sidewalk is at a known curb, which is easier to find. */
-const SIDEWALK_TURN_COST_M = 45;
+const TURN_COST_M = 140;
+/** A mapped crossing is easy to find, and its own cost already counts. */
+const CROSSING_TURN_COST_M = 25;
+/** The direction of a short edge, such as a curb ramp, is seldom a turn that a walker makes. */
+const CURB_RAMP_TURN_COST_M = 40;
+const MAX_CURB_RAMP_LENGTH_M = 3.5;
 const MAX_FREE_TURN_DEG = 30;
 const MIN_FULL_TURN_DEG = 60;
 
@@ -129,8 +132,10 @@ export function getStairsCostM({
     : STAIRS_COST_M;
 }
 
-export function getTurnCostM(way: WayAttributes): number {
-  return way.kind === 'sidewalk' ? SIDEWALK_TURN_COST_M : TURN_COST_M;
+/** Returns the cost of a full turn onto, off or within an edge. */
+export function getTurnCostM(way: WayAttributes, edgeLengthM: number): number {
+  if (edgeLengthM < MAX_CURB_RAMP_LENGTH_M) return CURB_RAMP_TURN_COST_M;
+  return way.kind === 'crossing' ? CROSSING_TURN_COST_M : TURN_COST_M;
 }
 
 /** Returns how much of a turn a change of direction is, from 0 to 1. Both bearings are in [0, 360]. */

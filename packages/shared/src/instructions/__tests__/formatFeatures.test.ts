@@ -1,0 +1,70 @@
+import { describe, expect, it } from 'vitest';
+import type { CrossingFeature } from '../../schemas/features';
+import {
+  formatFeatureDetail,
+  formatFeatureSentence,
+  isFeatureSpoken,
+} from '../formatFeatures';
+import { context } from './formatContext';
+
+const CROSSING: CrossingFeature = {
+  type: 'crossing',
+  lat: 0,
+  lon: 0,
+  offsetM: 0,
+  note: '',
+  crossedWayType: 'road',
+  streetNames: ['Mill Lane'],
+  control: 'audible_signal',
+  lengthM: 8,
+  hasTactilePaving: true,
+  hasIsland: true,
+  stageNumber: 1,
+  stageCount: 2,
+};
+
+describe('feature text', () => {
+  it.each([
+    [
+      'brief',
+      'Crossing in 20 meters: Mill Lane, audible signal, stage 1 of 2.',
+    ],
+    [
+      'detailed',
+      'Crossing in 20 meters: Mill Lane, audible signal, stage 1 of 2, tactile paving, traffic island.',
+    ],
+  ] as const)(
+    'speaks a crossing at %s verbosity',
+    (verbosity, expectedText) => {
+      expect(
+        formatFeatureSentence(CROSSING, 21, { ...context, verbosity })
+      ).toBe(expectedText);
+    }
+  );
+
+  it('says only "Crossing" of an untagged crossing', () => {
+    const crossing: CrossingFeature = {
+      ...CROSSING,
+      streetNames: [],
+      control: 'unknown',
+      stageCount: 1,
+    };
+
+    expect(formatFeatureSentence(crossing, null, context)).toBe('Crossing.');
+  });
+
+  it('writes a short detail line', () => {
+    expect(formatFeatureDetail({ ...CROSSING, stageCount: 1 }, context)).toBe(
+      'Mill Lane · audible signal'
+    );
+  });
+
+  it('speaks crossings but not intersections at brief verbosity', () => {
+    const features = [CROSSING, { ...CROSSING, type: 'intersection' as const }];
+
+    expect(features.map(feature => isFeatureSpoken(feature, 'brief'))).toEqual([
+      true,
+      false,
+    ]);
+  });
+});

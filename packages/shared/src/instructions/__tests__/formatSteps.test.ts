@@ -1,0 +1,91 @@
+import { describe, expect, it } from 'vitest';
+import type { Step } from '../../schemas/routes';
+import {
+  formatManeuverInDistance,
+  formatRoadSide,
+  formatStepInstruction,
+  formatStepPreview,
+  formatThenClause,
+  formatTurnCue,
+} from '../formatSteps';
+import { context } from './formatContext';
+
+const STEP: Step = {
+  index: 1,
+  instruction: '',
+  maneuver: 'left',
+  lat: 0,
+  lon: 0,
+  offsetM: 50,
+  distanceM: 80,
+  bearingDeg: 0,
+  wayType: 'sidewalk',
+  name: 'Mill Lane',
+  nameRelation: 'along',
+  roadSide: 'right',
+  cornerStreetName: null,
+  features: [],
+};
+
+describe('formatStepInstruction', () => {
+  it.each<[Partial<Step>, string]>([
+    [{}, 'Turn left onto Mill Lane'],
+    [{ index: 0, maneuver: 'straight' }, 'Head north along Mill Lane'],
+    [{ nameRelation: 'across' }, 'Turn left to cross Mill Lane'],
+    [{ landmark: 'bend' }, 'Turn left along Mill Lane'],
+    [{ turnAngleDeg: -140 }, 'Turn left sharply onto Mill Lane'],
+    [
+      { crossedStreetName: 'Quay Road' },
+      'Turn left to cross Quay Road, and continue along Mill Lane',
+    ],
+    [
+      { wayType: 'stairs', nameRelation: 'toward' },
+      'Turn left and take the stairs toward Mill Lane',
+    ],
+    [{ wayType: 'path', name: null }, 'Turn left along the path'],
+  ])('formats %o as "%s"', (overrides, expectedText) => {
+    expect(formatStepInstruction({ ...STEP, ...overrides }, context)).toBe(
+      expectedText
+    );
+  });
+});
+
+describe('formatTurnCue', () => {
+  it.each<[Partial<Step>, string]>([
+    [
+      { cornerStreetName: 'Mill Lane' },
+      'At the corner of Mill Lane, turn left.',
+    ],
+    [{ landmark: 'far_curb' }, 'At the far curb, turn left onto Mill Lane.'],
+    [{}, 'At the corner, turn left onto Mill Lane.'],
+    [{ maneuver: 'straight' }, 'Continue straight along Mill Lane.'],
+  ])('formats %o as "%s"', (overrides, expectedText) => {
+    expect(formatTurnCue({ ...STEP, ...overrides }, context)).toBe(
+      expectedText
+    );
+  });
+});
+
+describe('prompts before a step', () => {
+  it('gives the maneuver and its distance', () => {
+    expect(formatManeuverInDistance(STEP, 10, context)).toBe(
+      'Turn left in 10 meters.'
+    );
+  });
+
+  it("previews a step in the user's units", () => {
+    expect(formatStepPreview(STEP, 30, { ...context, units: 'imperial' })).toBe(
+      'In 100 feet, turn left onto Mill Lane.'
+    );
+  });
+
+  it('chains a step with "then"', () => {
+    expect(formatThenClause(STEP, context)).toBe(
+      'Then turn left onto Mill Lane.'
+    );
+  });
+
+  it('says nothing of a road side that is not known', () => {
+    expect(formatRoadSide({ roadSide: null }, context)).toBeNull();
+  });
+});
