@@ -1,3 +1,4 @@
 export * from './categorySynonyms';
 export * from './findCategories';
 export * from './searchText';
+export * from './words';

@@ -1,7 +1,6 @@
-import { getDistanceM, type Coordinates } from '@shoreline/shared';
+import { getDistanceM, getNameKey, type Coordinates } from '@shoreline/shared';
 import type { Database } from '../../db/database';
 import { listAddressesNear } from './placeQueries';
-import { getNameKey } from './search/words';
 
 const MAX_ADDRESS_DISTANCE_M = 80;
 const MAX_OTHER_STREET_DISTANCE_M = 50;

@@ -1,5 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import type { Place } from '@shoreline/shared';
+import { getNameKey, type Place } from '@shoreline/shared';
 import type { Database } from '../../db/database';
 import { containsCoordinates } from '../regions/boundingBox';
 import type { Region } from '../regions/types';
@@ -11,7 +11,6 @@ import {
   streamPlaceRows,
 } from './placeQueries';
 import { TextIndex } from './search/TextIndex';
-import { getNameKey } from './search/words';
 import { createRadiusSearch } from './spatialIndex';
 import type { PlaceEntry, PlaceIndex, StreetName } from './types';
 

@@ -1,6 +1,10 @@
-import { getDistanceM, type PlaceCategory } from '@shoreline/shared';
+import {
+  getDistanceM,
+  getNameKey,
+  listStems,
+  type PlaceCategory,
+} from '@shoreline/shared';
 import { isRoadsideStop } from './placeEntries';
-import { getNameKey, listStems } from './search/words';
 import { createRadiusSearch } from './spatialIndex';
 import type { PlaceEntry } from './types';
 

@@ -1,6 +1,6 @@
 // An inverted index that assigns a match tier to each item that a query matches.
 
-import { normalizeSearchText } from '@shoreline/shared';
+import { normalizeSearchText, splitWords } from '@shoreline/shared';
 import { appendValue } from '../../transit/multimap';
 import {
   matchDocument,
@@ -16,7 +16,6 @@ import {
   WordMatch,
   type Word,
 } from './matchWord';
-import { splitWords } from './words';
 
 /** Bounds the work of one query. */
 const MAX_QUERY_WORD_COUNT = 16;

@@ -1,5 +1,5 @@
+import { getStem } from '@shoreline/shared';
 import getEditDistance from 'damerau-levenshtein';
-import { getStem } from './words';
 
 /** Lower is better. */
 export const WordMatch = {

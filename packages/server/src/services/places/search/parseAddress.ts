@@ -1,4 +1,4 @@
-import { convertNumberWords } from './words';
+import { convertNumberWords } from '@shoreline/shared';
 
 export interface ParsedAddress {
   streetText: string;

@@ -1,6 +1,12 @@
 // Search by name, brand, category or keyword.
 
-import { findCategories, GROUP_BY_CATEGORY } from '@shoreline/shared';
+import {
+  findCategories,
+  getStem,
+  GROUP_BY_CATEGORY,
+  listStems,
+  splitWords,
+} from '@shoreline/shared';
 import { isRoadsideStop } from '../placeEntries';
 import type { PlaceEntry, PlaceIndex } from '../types';
 import { findIntersectionMatches } from './findIntersectionMatches';
@@ -13,7 +19,6 @@ import {
   type SearchContext,
   type SearchOutcome,
 } from './searchResults';
-import { getStem, listStems, splitWords } from './words';
 
 /** A last word up to this length may be unfinished: "star" also finds "Starbucks". */
 const MAX_UNFINISHED_WORD_LENGTH = 4;

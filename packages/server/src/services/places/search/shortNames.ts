@@ -1,6 +1,5 @@
-import { normalizeSearchText } from '@shoreline/shared';
+import { normalizeSearchText, splitWords } from '@shoreline/shared';
 import type { PlaceRow } from '../../../db/tables/places';
-import { splitWords } from './words';
 
 const ACRONYM_CATEGORIES = ['hospital', 'library', 'museum', 'school'];
 const MIN_ACRONYM_LENGTH = 3;

@@ -1,8 +1,8 @@
 // Splits normalized text into words, and maps a word's spellings to one stem.
 
-import { normalizeSearchText } from '@shoreline/shared';
 import numberToWords from 'number-to-words';
 import pluralize from 'pluralize';
+import { normalizeSearchText } from './searchText';
 
 const STOP_WORDS = new Set(['the', 'of', 'and', 'at']);
 
