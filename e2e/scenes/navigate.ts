@@ -37,11 +37,8 @@ async function saveRiversideChemist(app: AppDriver): Promise<void> {
   await app.pressButton('Back');
 }
 
-async function selectTransitRoute(
-  app: AppDriver,
-  placeName = 'Riverside Chemist'
-): Promise<void> {
-  await openRoutesTo(app, placeName);
+async function selectTransitRoute(app: AppDriver): Promise<void> {
+  await openRoutesTo(app, 'Riverside Chemist');
   await app.pressControl('radio', /on foot/);
 }
 
@@ -69,6 +66,10 @@ const homeScenes: Scene[] = [
     name: 'home-journey',
     expectedText: 'Return to journey',
     async reachState(app) {
+      await app.pressButton('No cane paired');
+      await app.pressButton('Scan for canes');
+      await app.pressButton('Pair Smart Cane');
+      await app.pressButton('Back');
       await saveRiversideChemist(app);
       await startWalk(app);
     },
@@ -293,7 +294,7 @@ const routeScenes: Scene[] = [
     name: 'steps-transit-reading',
     expectedText: 'Get off at',
     async reachState(app) {
-      await selectTransitRoute(app, 'Northfield Software');
+      await selectTransitRoute(app);
       await app.pressButton('Steps');
       await app.pressButton('Read aloud');
       await app.advanceSeconds(16);

@@ -142,6 +142,20 @@ describe('Search', () => {
     ).toBeOnTheScreen();
   });
 
+  it('searches for dictated text without a subscription', async () => {
+    const app = await launchApp({ subscriptionStatus: 'expired' });
+    await app.pressButton('Where to?');
+    await app.pressButton('Dictate');
+    const { speechOutput, speechRecognition } = app.platform;
+    await app.advanceUntil(speechRecognition.isListening);
+
+    await app.runAction(() => speechRecognition.emitTranscript('pharmacy'));
+    await app.advanceUntil(speechOutput.isSpeaking);
+    await app.finishSpeech();
+
+    await waitForAnnouncement(app, '5 places, nearest first');
+  });
+
   it('offers the street for an unmapped house number', async () => {
     const app = await launchApp();
 

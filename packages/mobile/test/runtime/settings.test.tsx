@@ -6,20 +6,31 @@ import {
   recordRequests,
   searchFor,
 } from '../navigateSteps';
-import { setUpTestApi, type TestApp } from '../testApp';
+import { setUpTestApi } from '../testApp';
 
 const { launchApp } = setUpTestApi();
 
-function openSettings(app: TestApp): Promise<void> {
-  return app.runAction(() =>
-    app.runtime.navigator.openScreen('Tabs', { screen: 'Settings' })
-  );
-}
-
 describe('Settings', () => {
+  it('gives each row its current value', async () => {
+    const app = await launchApp();
+
+    await app.openTab('Settings');
+
+    for (const name of [
+      'Cane, No cane paired',
+      'Route preferences, Prefer signals, Normal pace',
+      'Explore categories, All categories',
+      /^Subscription, Trial ends March 1\d/,
+      `Account, ${app.email}`,
+      'Permissions, All allowed',
+    ]) {
+      expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    }
+  });
+
   it('speaks a sample at the new speech rate', async () => {
     const app = await launchApp();
-    await openSettings(app);
+    await app.openTab('Settings');
 
     await app.pressButton('Increase Speech rate');
 
@@ -29,7 +40,7 @@ describe('Settings', () => {
 
   it('applies the units to search results', async () => {
     const app = await launchApp();
-    await openSettings(app);
+    await app.openTab('Settings');
 
     await pressControl(app, 'radio', 'Feet');
     await searchFor(app, 'Market Drugs');
@@ -43,7 +54,7 @@ describe('Settings', () => {
 
   it('stores the speech channel and the appearance', async () => {
     const app = await launchApp();
-    await openSettings(app);
+    await app.openTab('Settings');
 
     await pressControl(app, 'switch', /^Speak through my screen reader/);
     await pressControl(app, 'radio', 'Dark');
@@ -57,7 +68,7 @@ describe('Settings', () => {
   it('sends the route preferences and includeTransit with a route request', async () => {
     const app = await launchApp();
     const requests = recordRequests(app, '/routes');
-    await openSettings(app);
+    await app.openTab('Settings');
     await app.pressButton(/^Route preferences/);
 
     await pressControl(app, 'switch', /^Avoid stairs/);
@@ -78,7 +89,7 @@ describe('Settings', () => {
 
   it('credits OpenStreetMap and the local transit agency', async () => {
     const app = await launchApp();
-    await openSettings(app);
+    await app.openTab('Settings');
 
     await app.pressButton(/^About/);
 

@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { filterPlacesByName } from '../../domain/places/placeLists';
 import type { ScreenProps } from '../../navigation/types';
+import { DictateButton } from './search/DictateButton';
 import { PlaceList } from './search/PlaceList';
 import { RecentDestinations } from './search/RecentDestinations';
 import { SearchResults } from './search/SearchResults';
@@ -28,6 +29,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
   return (
     <Screen
       title={t('navigate.search.title')}
+      headerAction={<DictateButton onDictate={setText} />}
       headerContent={
         <SearchField
           label={t('navigate.search.field')}

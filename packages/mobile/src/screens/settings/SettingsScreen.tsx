@@ -13,11 +13,13 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { usePlatform } from '../../context/PlatformContext';
 import { formatCaneStatus } from '../../domain/cane/formatCaneStatus';
+import { formatSubscriptionStatus } from '../../domain/subscription/formatSubscriptionStatus';
 import { useAppSelector } from '../../hooks/store';
 import type { settings } from '../../i18n/en/settings';
 import { selectCane } from '../../store/cane/slice';
 import { selectUser } from '../../store/session/slice';
 import { selectAccountSettings } from '../../store/settings/slice';
+import { selectSubscription } from '../../store/subscription/slice';
 import { PhoneSettings } from './PhoneSettings';
 import {
   formatExploreCategories,
@@ -55,6 +57,7 @@ export function SettingsScreen() {
   const caneStatus = useAppSelector(state =>
     formatCaneStatus(selectCane(state), t)
   );
+  const subscription = useAppSelector(selectSubscription);
   const user = useAppSelector(selectUser);
   const missingPermissions = useAppSelector(state =>
     formatMissingPermissions(state, t)
@@ -75,7 +78,11 @@ export function SettingsScreen() {
           icon={Compass}
           value={formatExploreCategories(exploreCategories, t)}
         />
-        <LinkRow screen="Subscription" icon={CreditCard} />
+        <LinkRow
+          screen="Subscription"
+          icon={CreditCard}
+          value={formatSubscriptionStatus(subscription, t)}
+        />
         <LinkRow screen="Account" icon={UserRound} value={user?.email} />
       </ListGroup>
       <PhoneSettings />

@@ -15,16 +15,11 @@ import { joinSpokenParts } from '../../../components/joinSpokenParts';
 import { ScreenHeading } from '../../../components/ScreenHeading';
 import { SpokenGroup } from '../../../components/SpokenGroup';
 import { formatSurroundings } from '../../../domain/location/formatSurroundings';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useFormatContext,
-} from '../../../hooks/store';
+import { useAppDispatch, useFormatContext } from '../../../hooks/store';
 import { useAccessibility } from '../../../hooks/useAccessibility';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { speakCurrentLocation } from '../../../store/address/thunks';
-import { selectIsSpeaking } from '../../../store/speech/slice';
 import { spacing, targets } from '../../../theme/metrics';
+import { useDeferredAnnouncement } from '../useDeferredAnnouncement';
 import { useUserMarker } from '../useUserMarker';
 import { useCurrentAddress, type AddressStatus } from './useCurrentAddress';
 
@@ -67,7 +62,7 @@ function useEntryAnnouncement(text: string | null): void {
   const [entryText, setEntryText] = useState<string | null>(null);
   const nextEntryText = isFocused ? (entryText ?? text) : null;
   if (nextEntryText !== entryText) setEntryText(nextEntryText);
-  useAnnouncement(entryText);
+  useDeferredAnnouncement(entryText);
 }
 
 function AddressButton({
@@ -107,11 +102,7 @@ export function CurrentAddress() {
     message,
   ]);
   const isSettled = status !== 'loading' && status !== 'no_signal';
-  // The announcement waits for the app's own speech, such as the offer to resume a journey.
-  const isSpeaking = useAppSelector(selectIsSpeaking);
-  useEntryAnnouncement(
-    hasLocation && isSettled && !isSpeaking ? spokenText : null
-  );
+  useEntryAnnouncement(hasLocation && isSettled ? spokenText : null);
 
   const heading = context.t('navigate.home.heading');
   const besideButton = !isLargeText && styles.besideButton;

@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { joinSpokenParts } from '../../../components/joinSpokenParts';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useDeferredAnnouncement } from '../useDeferredAnnouncement';
 
 interface SearchNoticeProps extends Pick<
   ComponentProps<typeof EmptyState>,
@@ -21,7 +21,7 @@ export function SearchNotice({
   const { t } = useTranslation();
   const title = t(`navigate.search.${name}.title`);
   const message = t(`navigate.search.${name}.message`, { query });
-  useAnnouncement(joinSpokenParts([title, message]));
+  useDeferredAnnouncement(joinSpokenParts([title, message]));
 
   return <EmptyState {...emptyStateProps} title={title} message={message} />;
 }

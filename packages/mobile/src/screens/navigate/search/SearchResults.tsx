@@ -11,9 +11,9 @@ import { SkeletonRows } from '../../../components/SkeletonRows';
 import { formatHouseNumberNotice } from '../../../domain/places/formatPlaces';
 import { excludePlaces } from '../../../domain/places/placeLists';
 import { useAppSelector, useFormatContext } from '../../../hooks/store';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { selectIsOnline } from '../../../store/device/slice';
 import { selectSearch } from '../../../store/search/slice';
+import { useDeferredAnnouncement } from '../useDeferredAnnouncement';
 import { OfflineResults } from './OfflineResults';
 import { PlaceList } from './PlaceList';
 import { SearchNotice } from './SearchNotice';
@@ -46,7 +46,7 @@ function PlaceMatches({
     places.length > 0 ? heading : null,
     notice,
   ]);
-  useAnnouncement(isPending ? null : summary);
+  useDeferredAnnouncement(isPending ? null : summary);
 
   if (places.length + savedMatches.length > 0) {
     return (
