@@ -8,15 +8,15 @@ import type { GuidanceState } from '@shoreline/mobile/src/domain/guidance/types'
 import type { AppRuntime } from '@shoreline/mobile/src/runtime/createAppRuntime';
 import { selectGuidance } from '@shoreline/mobile/src/store/guidance/slice';
 import { selectCurrentLeg } from '@shoreline/mobile/src/store/journey/slice';
+import { selectRide } from '@shoreline/mobile/src/store/ride/slice';
 import {
   decodePolyline,
   getBearingDeg,
-  getDistanceM,
   offsetCoordinates,
   type Coordinates,
-  type RideLeg,
 } from '@shoreline/shared';
 import type { FakePlatform } from '../fakes/createFakePlatform';
+import { createPassenger } from './passenger';
 
 const DEVIATION_DISTANCE_M = 50;
 
@@ -38,33 +38,9 @@ function getRemainingPoints({
   return [progressPoint, ...points.slice(nextIndex)];
 }
 
-/** Travels in a straight line from each stop to the next, at the trip's expected times. */
-function moveWithVehicle(
-  { trip, fromStopSequence, toStopSequence }: RideLeg,
-  { clock, location }: FakePlatform
-): void {
-  const nowMs = clock.getNowMs();
-  const calls = trip.calls.filter(
-    call =>
-      call.stopSequence >= fromStopSequence &&
-      call.stopSequence <= toStopSequence
-  );
-  const departedCallCount = calls
-    .slice(0, -1)
-    .filter(call => Date.parse(call.expectedDepartureAt) <= nowMs).length;
-  const nextCall = calls[departedCallCount];
-  const remainingSec = Math.max(
-    1,
-    (Date.parse(nextCall.expectedArrivalAt) - nowMs) / 1000
-  );
-  location.followPath(
-    [nextCall],
-    getDistanceM(location.getPosition(), nextCall) / remainingSec
-  );
-}
-
 export function createTraveler({ store }: AppRuntime, platform: FakePlatform) {
   const { clock, location } = platform;
+  const passenger = createPassenger(platform);
   let isFollowing = false;
   let followedPolyline: string | null = null;
 
@@ -79,7 +55,8 @@ export function createTraveler({ store }: AppRuntime, platform: FakePlatform) {
     if (!leg) {
       stopAt(location.getPosition());
     } else if (leg.type === 'ride') {
-      moveWithVehicle(leg, platform);
+      const ride = selectRide(store.getState());
+      if (ride) passenger.followRide(ride);
     } else if (guidance && guidance.route.polyline !== followedPolyline) {
       followedPolyline = guidance.route.polyline;
       location.followPath(getRemainingPoints(guidance));
@@ -95,6 +72,7 @@ export function createTraveler({ store }: AppRuntime, platform: FakePlatform) {
       if (isFollowing) return;
       isFollowing = true;
       followedPolyline = null;
+      passenger.resetTrip();
       followCurrentLeg();
     },
     /** Walks DEVIATION_DISTANCE_M to the left of the route. */

@@ -2,7 +2,7 @@
 
 import { clearArrivalNotices, emitSpeech } from './effects';
 import { hasVehicleLeftUser } from './measurements';
-import { getSlowDurationMs } from './motion';
+import { getSlowDurationMs, isGpsLost } from './motion';
 import { isMeasurementCurrent } from './progress';
 import { formatCompletion } from './statements';
 import type { Motion, RideState, Update } from './types';
@@ -19,8 +19,10 @@ const REQUIRED_SLOW_DURATION_MS = {
   surfaced: 10_000,
   /** Longer than an ordinary dwell time. */
   gpsOnly: 45_000,
-  vehiclePresent: 120_000,
+  /** The vehicle is still there, or stopped short of the stop. */
+  doubtful: 120_000,
 };
+const FINAL_STOP_DELAY_MS = 30_000;
 const RESUMABLE_DURATION_MS = 5 * 60_000;
 
 export function completeRide(update: Update): void {
@@ -28,7 +30,7 @@ export function completeRide(update: Update): void {
   state.status = 'arrived';
   state.disruption = null;
   state.nextLeg = null;
-  emitSpeech(update, 'position', formatCompletion(state, format));
+  emitSpeech(update, 'transition', formatCompletion(state, format));
   effects.push(
     { type: 'vibrate', pattern: 'arrival' },
     { type: 'reportCompletion' }
@@ -60,20 +62,19 @@ function getRequiredSlowDurationMs(
     (trip.mode === 'subway' || (trip.mode !== 'bus' && hasReachedDestination))
   )
     return REQUIRED_SLOW_DURATION_MS.surfaced;
-  if (!hasReachedDestination) return Infinity;
 
   const isVehiclePresent =
     isMeasurementCurrent(vehicleMeasurement, nowMs) &&
     vehicleMeasurement.progress <= destinationIndex &&
     !hasVehicleFinishedTrip(state);
-  return isVehiclePresent
-    ? REQUIRED_SLOW_DURATION_MS.vehiclePresent
+  return isVehiclePresent || !hasReachedDestination
+    ? REQUIRED_SLOW_DURATION_MS.doubtful
     : REQUIRED_SLOW_DURATION_MS.gpsOnly;
 }
 
 /** Without GPS the user may still be on board, so a following walk waits for a fix or for "I got off". */
 function checkVehicleDeparture(update: Update): void {
-  const { state } = update;
+  const { state, nowMs } = update;
   const vehicleProgress = state.vehicleMeasurement?.progress ?? 0;
   const hasVehicleLeft = vehicleProgress > state.destinationIndex;
   if (hasVehicleLeft)
@@ -82,20 +83,34 @@ function checkVehicleDeparture(update: Update): void {
       'vehicleLeft',
       listAlightingCalls(state, vehicleProgress)[0]
     );
-  if (!state.walkOrigin && (hasVehicleLeft || hasVehicleFinishedTrip(state)))
+  const hasTripEnded =
+    hasVehicleFinishedTrip(state) &&
+    nowMs - state.lastAlertAtMs >= FINAL_STOP_DELAY_MS;
+  if (!state.walkOrigin && (hasVehicleLeft || hasTripEnded))
     completeRide(update);
+}
+
+function hasAlighted(update: Update, motion: Motion): boolean {
+  const { state, nowMs } = update;
+  // Slow traffic before the arrival alert does not count.
+  const slowDurationMs = Math.min(
+    getSlowDurationMs(motion),
+    nowMs - state.lastAlertAtMs
+  );
+  return (
+    isNearDestination(state, motion) &&
+    slowDurationMs >= getRequiredSlowDurationMs(update, motion)
+  );
 }
 
 export function checkAlighting(update: Update, motion: Motion | null): void {
   const { state, nowMs } = update;
-  if (!motion) {
+  if (isGpsLost(state.motion, nowMs)) {
     checkVehicleDeparture(update);
-  } else if (
-    isNearDestination(state, motion) &&
-    getSlowDurationMs(motion) >= getRequiredSlowDurationMs(update, motion)
-  ) {
+  } else if (motion && hasAlighted(update, motion)) {
     state.resumableUntilMs = nowMs + RESUMABLE_DURATION_MS;
     state.warning = null;
+    clearArrivalNotices(update);
     completeRide(update);
   }
 }
@@ -106,6 +121,5 @@ export function checkResumption(update: Update, motion: Motion): void {
   if (!isRidingAwayFromDestination(state, motion)) return;
   state.status = 'onboard';
   state.resumableUntilMs = 0;
-  clearArrivalNotices(update);
   effects.push({ type: 'reportResumption' });
 }

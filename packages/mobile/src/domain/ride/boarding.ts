@@ -14,7 +14,7 @@ import {
   recordUserPosition,
 } from './measurements';
 import { isRiding } from './motion';
-import { getDelayMs, getExpectedDepartureMs, hasLiveData } from './progress';
+import { getDelayMs, getExpectedDepartureMs } from './progress';
 import { getDelayAtMs } from './timeline';
 import type { Motion, RideState, Update } from './types';
 
@@ -54,7 +54,7 @@ function enterOnboard(
     warning: null,
     announcedStopCount: null,
   } satisfies Partial<RideState>);
-  emitSpeech(update, 'boarding', text);
+  emitSpeech(update, 'transition', text);
 }
 
 /** Boards when GPS shows the user traveling from the stop. Returns true when it did. */
@@ -98,9 +98,9 @@ export function assumeBoarding(
   update: Update,
   hasVehicleDeparted: boolean
 ): void {
-  const { state, format, nowMs } = update;
+  const { state, format } = update;
   const lastFixAtMs = state.motion?.fix.timestampMs ?? 0;
-  if (!hasLiveData(state, nowMs) && lastFixAtMs > getExpectedDepartureMs(state))
+  if (!hasVehicleDeparted && lastFixAtMs > getExpectedDepartureMs(state))
     setBoardingTime(update, lastFixAtMs);
   const departure = format.t(
     hasVehicleDeparted
@@ -121,7 +121,7 @@ export function confirmBoarding(update: Update): void {
   const text = format.t('ride.speech.onBoard');
   if (isOnBoard(state)) {
     state.isBoardingConfirmed = true;
-    emitSpeech(update, 'boarding', text);
+    emitSpeech(update, 'transition', text);
     return;
   }
   const offsetMs = nowMs - getExpectedDepartureMs(state);

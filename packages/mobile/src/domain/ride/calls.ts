@@ -11,6 +11,10 @@ export function isDestinationBehind({ notices }: RideState): boolean {
   return notices.includes('passed') || notices.includes('vehicleLeft');
 }
 
+export function hasEndedAtDestination(state: RideState): boolean {
+  return state.remainingStops === 0 && !isDestinationBehind(state);
+}
+
 export function getBoardingCall({ trip, boardingIndex }: RideState): RideCall {
   return trip.calls[boardingIndex];
 }

@@ -1,5 +1,6 @@
 // Announces each change of the stop count once, and the arrival.
 
+import { joinSentences } from '../guidance/formatWaypoints';
 import { getDestinationCall } from './calls';
 import {
   clearArrivalNotices,
@@ -18,16 +19,21 @@ const MIN_NEAR_ESTIMATE_INTERVAL_MS = 30_000;
 
 /** Returns the correction, or the wording of an alert whose count was never observed. */
 function formatPreface({
-  state: { remainingStops, announcedStopCount },
+  state: { remainingStops, announcedStopCount, notices },
   format: { t },
-}: Update): string | null {
+}: Update): string {
   const previousCount = announcedStopCount ?? Infinity;
   if (remainingStops > previousCount) return t('ride.speech.correction');
-  if (remainingStops === 0 && previousCount > 1)
-    return t('ride.speech.nextPreface');
-  return remainingStops === 1 && previousCount > ALERT_STOP_COUNT
-    ? t('ride.speech.stopCount', { count: 1 })
-    : null;
+  const needsCount =
+    remainingStops <= 1 &&
+    previousCount > ALERT_STOP_COUNT &&
+    !notices.includes('oneStopRide');
+  return joinSentences([
+    needsCount ? t('ride.speech.stopCount', { count: 1 }) : null,
+    remainingStops === 0 && previousCount > 1
+      ? t('ride.speech.nextPreface')
+      : null,
+  ]);
 }
 
 function announceStopCount(update: Update): void {
@@ -65,10 +71,10 @@ function announceArrival(update: Update): void {
 }
 
 /** Alerts by time when the position is too old to trigger the approach alert before the stop. */
-export function announceNearEstimate(update: Update): void {
+function announceNearEstimate(update: Update): void {
   const { state, nowMs, format } = update;
   const hasRecentAlert =
-    state.announcedStopCount !== null &&
+    state.remainingStops <= ALERT_STOP_COUNT &&
     nowMs - state.lastAlertAtMs < MIN_NEAR_ESTIMATE_INTERVAL_MS;
   if (
     state.remainingStops === 0 ||

@@ -8,7 +8,12 @@ const ALERT_TTL_MS = 60_000;
 
 /** An utterance replaces a queued one of the same topic. */
 type SpeechTopic =
-  'position' | 'boarding' | 'warning' | 'offer' | 'serviceAlert';
+  | 'position'
+  | 'transition'
+  | 'rideLength'
+  | 'warning'
+  | 'offer'
+  | 'serviceAlert';
 
 export function emitSpeech(
   { effects }: Update,
@@ -31,7 +36,7 @@ export function emitSpeech(
 /** Alerts by speech, vibration and a notification. */
 export function emitAlert(
   update: Update,
-  topic: 'position' | 'warning',
+  topic: SpeechTopic,
   text: string
 ): void {
   const { state, effects, format, nowMs } = update;

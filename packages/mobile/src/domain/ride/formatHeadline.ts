@@ -6,6 +6,7 @@ import {
 import {
   getBoardingCall,
   getDestinationCall,
+  hasEndedAtDestination,
   isDestinationBehind,
   isOnBoard,
   listRemainingCalls,
@@ -79,7 +80,7 @@ export function formatRideHeadline(
   const { t } = context.format;
   const { disruption } = state;
   if (state.status === 'arrived') {
-    return state.remainingStops === 0 && !state.warning
+    return hasEndedAtDestination(state)
       ? {
           count: null,
           title: t('ride.headline.arrived'),

@@ -10,13 +10,18 @@ const SPEED_WINDOW_MS = 8000;
 /** A less accurate fix comes from a cell tower or Wi-Fi, and cannot distinguish adjacent stops. */
 const MAX_FIX_ACCURACY_M = 50;
 const MAX_FIX_AGE_MS = 15_000;
-const MIN_OUTAGE_DURATION_MS = 60_000;
+/** A shorter gap between fixes is not a loss of signal. */
+export const MIN_OUTAGE_DURATION_MS = 30_000;
 
 export function isUsableFix(fix: LocationFix, nowMs: number): boolean {
   return (
     fix.accuracyM <= MAX_FIX_ACCURACY_M &&
     nowMs - fix.timestampMs <= MAX_FIX_AGE_MS
   );
+}
+
+export function isGpsLost(motion: Motion | null, nowMs: number): boolean {
+  return !motion || nowMs - motion.fix.timestampMs >= MIN_OUTAGE_DURATION_MS;
 }
 
 /** Returns null until SPEED_WINDOW_MS has passed since `referenceFix`. */
@@ -30,14 +35,13 @@ function getAverageSpeedMps(
 }
 
 export function updateMotion(motion: Motion | null, fix: LocationFix): Motion {
-  const gapMs = fix.timestampMs - (motion?.fix.timestampMs ?? -Infinity);
-  if (!motion || gapMs > MAX_FIX_AGE_MS) {
+  if (!motion || isGpsLost(motion, fix.timestampMs)) {
     return {
       fix,
       referenceFix: fix,
       isAtVehicleSpeed: (fix.speedMps ?? 0) >= MIN_VEHICLE_SPEED_MPS,
       sinceMs: fix.timestampMs,
-      followsOutage: gapMs >= MIN_OUTAGE_DURATION_MS,
+      followsOutage: true,
     };
   }
   const averageSpeedMps = getAverageSpeedMps(motion.referenceFix, fix);
@@ -58,7 +62,7 @@ export function updateMotion(motion: Motion | null, fix: LocationFix): Motion {
       };
 }
 
-/** Returns null while there is no GPS signal. */
+/** Returns null when the last fix is older than MAX_FIX_AGE_MS. */
 export function getCurrentMotion(
   { motion }: RideState,
   nowMs: number

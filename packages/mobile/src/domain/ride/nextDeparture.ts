@@ -9,7 +9,7 @@ import { replaceLeg } from './rideState';
 import { formatOffer } from './statements';
 import { getStopRadii } from './tripMatching';
 import type { LookupFailure, Update } from './types';
-import { VEHICLE_SOON_LEAD_MS } from './waiting';
+import { VEHICLE_SOON_LEAD_MS } from './waitingAnnouncements';
 
 type LookupResult = RideLeg | LookupFailure;
 

@@ -8,11 +8,15 @@ import {
   isOnBoard,
   listRemainingCalls,
 } from './calls';
+import { MIN_OUTAGE_DURATION_MS } from './motion';
 import { getDelayAtMs, getExpectedProgress } from './timeline';
 import type { Measurement, RideState, Update } from './types';
 
 export const APPROACH_DISTANCE_M = 300;
-const MAX_MEASUREMENT_AGE_MS = { vehicle: MAX_LIVE_AGE_MS, gps: 60_000 };
+const MAX_MEASUREMENT_AGE_MS = {
+  vehicle: MAX_LIVE_AGE_MS,
+  gps: MIN_OUTAGE_DURATION_MS,
+};
 /** In this time a vehicle can reach another stop, so an older measurement is spoken as an estimate. */
 const MAX_EXACT_AGE_MS = 25_000;
 
@@ -50,6 +54,13 @@ export function isProgressEstimated(state: RideState, nowMs: number): boolean {
   );
 }
 
+/** After a failed poll no newer position is coming, so the timetable takes over early. */
+export function expireVehicleMeasurement({ state, nowMs }: Update): void {
+  const measurement = state.vehicleMeasurement;
+  if (measurement && nowMs - measurement.atMs > MAX_EXACT_AGE_MS)
+    state.vehicleMeasurement = { ...measurement, source: 'schedule' };
+}
+
 export function hasLiveData(
   { predictedAtMs, vehicleMeasurement }: RideState,
   nowMs: number
@@ -65,12 +76,17 @@ export function getDelayMs(state: RideState): number {
   const { predictedAtMs, trip } = state;
   const measurement = getLeadingMeasurement(state);
   if (!measurement) return 0;
+  const delayMs = getDelayAtMs(trip.calls, measurement);
   if (
     predictedAtMs !== null &&
     measurement.atMs - predictedAtMs <= MAX_EXACT_AGE_MS
-  )
-    return 0;
-  const delayMs = getDelayAtMs(trip.calls, measurement);
+  ) {
+    // A prediction is corrected only for a vehicle that stays at a call beyond it.
+    const isAtPredictedCall =
+      Number.isInteger(measurement.progress) &&
+      trip.calls[measurement.progress].realtime;
+    return isAtPredictedCall ? Math.max(0, delayMs) : 0;
+  }
   // A vehicle that is early at its first stop waits there.
   return measurement.progress === 0 && state.isTripIdentified
     ? Math.max(0, delayMs)

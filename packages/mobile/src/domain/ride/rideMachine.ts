@@ -13,6 +13,7 @@ import {
   offerDeparture,
 } from './nextDeparture';
 import { updateOnboard } from './onboard';
+import { expireVehicleMeasurement } from './progress';
 import { applyTrip, INTRODUCTION_TIMEOUT_MS } from './rideState';
 import { formatRideStatement } from './statements';
 import type { RideEffect, RideEvent, RideState, Update } from './types';
@@ -38,6 +39,7 @@ function applyEvent(update: Update, event: RideEvent): void {
       return;
     case 'tripPolled':
       if (event.trip) applyTrip(update, event.trip);
+      else expireVehicleMeasurement(update);
       if (state.introductionDueAtMs !== null && getCurrentMotion(state, nowMs))
         state.introductionDueAtMs = nowMs;
       return;

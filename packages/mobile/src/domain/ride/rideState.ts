@@ -44,6 +44,7 @@ export function createRideState(
       destinationIndex,
     }).length,
     introductionDueAtMs: nowMs + INTRODUCTION_TIMEOUT_MS,
+    announcedDepartureMs: trip.calls[boardingIndex].departureMs,
     announcedStopCount: null,
     lastAlertAtMs: 0,
     notices: [],

@@ -13,6 +13,7 @@ import {
   getBoardingCall,
   getDestinationCall,
   getLegDepartureMs,
+  hasEndedAtDestination,
   isDestinationBehind,
   isOnBoard,
   listRemainingCalls,
@@ -180,7 +181,7 @@ export function formatCompletion(
   state: RideState,
   { t }: FormatContext
 ): string {
-  return state.remainingStops === 0
+  return hasEndedAtDestination(state)
     ? t('ride.speech.finishedAt', { name: getDestinationCall(state).name })
     : t('ride.speech.finished');
 }

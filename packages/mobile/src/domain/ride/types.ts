@@ -31,7 +31,7 @@ export interface TimedProgress {
   atMs: number;
 }
 
-/** The source is `schedule` for a boarding time that was reported or assumed. */
+/** The source is `schedule` for a point that only sets the delay: an expired position, or a reported or assumed boarding. */
 export interface Measurement extends TimedProgress, Coordinates {
   source: PositionSource;
 }
@@ -72,6 +72,7 @@ export type NoticeName =
   | 'vehicleSoon'
   | 'vehicleDue'
   | 'vehicleArriving'
+  | 'oneStopRide'
   | 'nearEstimate'
   | 'estimatedArrival'
   | 'arrival'
@@ -118,6 +119,7 @@ export interface RideState
 
   /** The first announcement waits until this time for current data. Null once it is made. */
   introductionDueAtMs: number | null;
+  announcedDepartureMs: number;
   announcedStopCount: number | null;
   lastAlertAtMs: number;
   notices: NoticeName[];

@@ -1,30 +1,21 @@
-// Before boarding: the approach of the vehicle, its departure, and disruptions.
+// Before boarding: detects the departure of the vehicle, and disruptions.
 
 import { getDistanceM } from '@shoreline/shared';
-import { formatServiceName } from '../transit/formatDepartures';
 import { assumeBoarding, detectBoarding } from './boarding';
 import {
   getBoardingCall,
   getDestinationCall,
   listRemainingCalls,
 } from './calls';
-import { announceNearEstimate } from './countdown';
-import { emitAlert, emitSpeech, recordNotice } from './effects';
+import { emitAlert } from './effects';
 import { hasVehicleLeftUser } from './measurements';
-import { getCurrentMotion } from './motion';
-import {
-  APPROACH_DISTANCE_M,
-  getExpectedDepartureMs,
-  isMeasurementCurrent,
-} from './progress';
-import { formatDepartureTime, formatRideStatement } from './statements';
+import { getCurrentMotion, isGpsLost } from './motion';
+import { getExpectedDepartureMs, isMeasurementCurrent } from './progress';
+import { formatRideStatement } from './statements';
 import { getStopRadii } from './tripMatching';
 import type { Disruption, Motion, RideState, Update } from './types';
+import { announceWait, introduceRide } from './waitingAnnouncements';
 
-export const VEHICLE_SOON_LEAD_MS = 120_000;
-const VEHICLE_DUE_LEAD_MS = 45_000;
-/** The introduction replaces an announcement of the wait that would follow within this time. */
-const MIN_REMINDER_INTERVAL_MS = 45_000;
 const ASSUMED_DEPARTURE_DELAY_MS = 10_000;
 const OVERDUE_DELAY_MS = 120_000;
 const READY_TOLERANCE_MS = 30_000;
@@ -57,70 +48,31 @@ function reportDisruption(update: Update, disruption: Disruption): void {
   emitAlert(update, 'warning', formatRideStatement(state, update));
 }
 
-function checkDeparture(update: Update, motion: Motion | null): void {
-  const { state, nowMs } = update;
-  const { boardingIndex, vehicleMeasurement } = state;
-  const departureMs = getExpectedDepartureMs(state);
-  const wasReady = state.readyAtMs <= departureMs + READY_TOLERANCE_MS;
-
-  if (vehicleMeasurement && vehicleMeasurement.progress > boardingIndex) {
-    if (!motion && wasReady) assumeBoarding(update, true);
-    else if (!motion || hasVehicleLeftUser(state, motion.fix, boardingIndex))
-      reportDisruption(update, 'missed');
-  } else if (isMeasurementCurrent(vehicleMeasurement, nowMs)) {
-    // A short ride can end before the vehicle's next position arrives.
-    if (!motion && wasReady && nowMs >= departureMs)
-      announceNearEstimate(update);
-  } else if (nowMs >= departureMs + ASSUMED_DEPARTURE_DELAY_MS) {
-    if (!motion && wasReady) assumeBoarding(update, false);
-    else if (!wasReady || nowMs >= departureMs + OVERDUE_DELAY_MS)
-      reportDisruption(update, 'overdue');
-  }
-}
-
-function isVehicleArriving(state: RideState, nowMs: number): boolean {
-  const { vehicleMeasurement, boardingIndex } = state;
+/** Returns true when the departure time has passed, and no vehicle position contradicts it. */
+function isPastDepartureTime(state: RideState, nowMs: number): boolean {
   return (
-    isMeasurementCurrent(vehicleMeasurement, nowMs) &&
-    vehicleMeasurement.progress > boardingIndex - 1 &&
-    vehicleMeasurement.progress <= boardingIndex &&
-    getDistanceM(vehicleMeasurement, getBoardingCall(state)) <=
-      APPROACH_DISTANCE_M
+    !isMeasurementCurrent(state.vehicleMeasurement, nowMs) &&
+    nowMs >= getExpectedDepartureMs(state) + ASSUMED_DEPARTURE_DELAY_MS
   );
 }
 
-function announceVehicleApproach(update: Update): void {
-  const { state, nowMs, format } = update;
-  const waitMs = getExpectedDepartureMs(state) - nowMs;
-  if (
-    waitMs > VEHICLE_SOON_LEAD_MS ||
-    state.notices.includes('vehicleArriving')
-  )
-    return;
-  if (isVehicleArriving(state, nowMs)) {
-    recordNotice(update, 'vehicleArriving');
-    emitAlert(
-      update,
-      'position',
-      format.t('ride.speech.vehicleArriving', {
-        service: formatServiceName(state.trip, format),
-      })
-    );
-  } else if (waitMs <= VEHICLE_DUE_LEAD_MS) {
-    if (recordNotice(update, 'vehicleDue'))
-      emitAlert(update, 'position', formatDepartureTime(state, update));
-  } else if (recordNotice(update, 'vehicleSoon')) {
-    emitSpeech(update, 'position', formatDepartureTime(state, update));
-  }
-}
-
-function introduceRide(update: Update): void {
+function checkDeparture(update: Update, motion: Motion | null): void {
   const { state, nowMs } = update;
-  const waitMs =
-    getExpectedDepartureMs(state) - nowMs - MIN_REMINDER_INTERVAL_MS;
-  if (waitMs <= VEHICLE_SOON_LEAD_MS) recordNotice(update, 'vehicleSoon');
-  if (waitMs <= 0) recordNotice(update, 'vehicleDue');
-  emitSpeech(update, 'boarding', formatRideStatement(state, update));
+  const hasVehicleDeparted =
+    (state.vehicleMeasurement?.progress ?? 0) > state.boardingIndex;
+  if (!hasVehicleDeparted && !isPastDepartureTime(state, nowMs)) return;
+  const departureMs = getExpectedDepartureMs(state);
+  const wasReady = state.readyAtMs <= departureMs + READY_TOLERANCE_MS;
+  const isLeftBehind =
+    motion !== null &&
+    (hasVehicleDeparted
+      ? hasVehicleLeftUser(state, motion.fix, state.boardingIndex)
+      : nowMs >= departureMs + OVERDUE_DELAY_MS);
+
+  if (wasReady && isGpsLost(state.motion, nowMs))
+    assumeBoarding(update, hasVehicleDeparted);
+  else if (isLeftBehind || (!wasReady && !motion?.isAtVehicleSpeed))
+    reportDisruption(update, hasVehicleDeparted ? 'missed' : 'overdue');
 }
 
 export function updateWaiting(
@@ -144,5 +96,5 @@ export function updateWaiting(
 
   if (state.status !== 'waiting' || state.disruption) return;
   if (needsIntroduction) introduceRide(update);
-  announceVehicleApproach(update);
+  announceWait(update);
 }

@@ -1,21 +1,11 @@
 import {
+  STOP_CATEGORY_BY_MODE,
   toCoordinates,
   type Place,
-  type PlaceCategory,
-  type TransitMode,
   type TransitStop,
 } from '@shoreline/shared';
 
 export const NEARBY_STOP_RADIUS_M = 500;
-
-const STOP_CATEGORY_BY_MODE: Record<TransitMode, PlaceCategory> = {
-  bus: 'bus_stop',
-  tram: 'tram_stop',
-  subway: 'subway_station',
-  train: 'train_station',
-  ferry: 'ferry_terminal',
-  other: 'bus_stop',
-};
 
 /** Returns `stop` as the destination of a walk. */
 export function toStopDestination(

@@ -7,6 +7,8 @@ export const ride = {
     boardAtPlatform: 'Board at {{name}}, platform {{platform}}.',
     rideLength_one: 'Ride {{count}} stop to {{name}}.',
     rideLength_other: 'Ride {{count}} stops to {{name}}.',
+    oneStopRide: 'Short ride: once on board, you have 1 stop to go, {{name}}.',
+    timeChange: 'New time: {{statement}}',
     vehicleArriving: '{{service}} is arriving.',
     expectedOffer: '{{service}} is next, expected {{wait}}.',
     scheduledOffer: '{{service}} is next, scheduled {{wait}}.',

@@ -76,7 +76,6 @@ export const transit = {
       title: 'No transit here yet',
       message: 'Shoreline has no timetables for this area.',
     },
-    errorTitle: 'The stops didn’t load',
   },
   departures: {
     heading: 'Choose a departure to follow',
@@ -88,7 +87,6 @@ export const transit = {
       message: 'None is listed here for the next 7 days. Try another stop.',
     },
     otherStops: 'Other stops',
-    errorTitle: 'The departures didn’t load',
   },
   destination: {
     title: 'Where do you get off?',

@@ -13,8 +13,8 @@ import {
 import { DepartureRow } from './DepartureRow';
 import { ExpiredTimetableBanner } from './ExpiredTimetableBanner';
 import { ServiceAlerts } from './ServiceAlerts';
-import { useNowMs } from './useNowMs';
-import { useStableList } from './useStableList';
+import { useNowMs } from '../../hooks/store/useNowMs';
+import { useStableList } from '../../hooks/store/useStableList';
 
 const COUNTDOWN_INTERVAL_MS = 5000;
 

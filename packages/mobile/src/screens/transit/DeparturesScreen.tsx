@@ -26,8 +26,8 @@ import { openRouteOptions } from '../../store/routeOptions/thunks';
 import { selectDepartures } from '../../store/transit/slice';
 import { loadDepartures } from '../../store/transit/thunks';
 import { DepartureList } from './DepartureList';
-import { RequestNotice } from './RequestNotice';
-import { useNowMs } from './useNowMs';
+import { RequestNotice } from '../../components/connected/RequestNotice';
+import { useNowMs } from '../../hooks/store/useNowMs';
 
 const REFRESH_INTERVAL_MS = 20_000;
 

@@ -24,7 +24,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { startRideJourney } from '../../store/journey/thunks';
 import type { RequestOutcome } from '../../store/remoteResult';
 import { loadTrip } from '../../store/transit/thunks';
-import { RequestNotice } from './RequestNotice';
+import { RequestNotice } from '../../components/connected/RequestNotice';
 
 function useTrip({ tripId, stopSequence }: Departure) {
   const dispatch = useAppDispatch();

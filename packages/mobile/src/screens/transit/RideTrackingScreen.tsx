@@ -1,4 +1,7 @@
+import { shallowEqual } from 'react-redux';
 import { HeroScreen } from '../../components/HeroScreen';
+import { getDelayMs } from '../../domain/ride/progress';
+import type { RideState } from '../../domain/ride/types';
 import { useAppSelector } from '../../hooks/store';
 import { useIsShown } from '../../hooks/store/useThrottledFix';
 import { selectRide } from '../../store/ride/slice';
@@ -12,13 +15,32 @@ import { RidePanel } from './ride/RidePanel';
 import { RideTimeline } from './ride/RideTimeline';
 import { ServiceAlerts } from './ServiceAlerts';
 
-export function RideTrackingScreen() {
+const DELAY_STEP_MS = 30_000;
+
+/** Omits or rounds the fields that change with every fix. */
+function getDisplayedValues(ride: RideState | null) {
+  if (!ride) return null;
+  const { motion, userMeasurement, progress, ...values } = ride;
+  return {
+    ...values,
+    reachedIndex: Math.floor(progress),
+    isAtCall: Number.isInteger(progress),
+    delayStep: Math.round(getDelayMs(ride) / DELAY_STEP_MS),
+  };
+}
+
+function useDisplayedRide(): RideState | null {
   const isShown = useIsShown();
-  // The ride changes every second, which a locked phone need not render.
-  const ride = useAppSelector(
+  return useAppSelector(
     selectRide,
-    (previous, next) => previous === next || (!isShown && previous !== null)
+    (previous, next) =>
+      (!isShown && previous !== null) ||
+      shallowEqual(getDisplayedValues(previous), getDisplayedValues(next))
   );
+}
+
+export function RideTrackingScreen() {
+  const ride = useDisplayedRide();
   if (!ride) return null;
   const hasArrived = ride.status === 'arrived';
 
@@ -36,8 +58,8 @@ export function RideTrackingScreen() {
       )}
       {!hasArrived && (
         <>
-          <RideCorrections ride={ride} />
           <NextLegCard />
+          <RideCorrections ride={ride} />
           <ServiceAlerts alerts={ride.trip.alerts} />
         </>
       )}

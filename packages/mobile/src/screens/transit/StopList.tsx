@@ -17,7 +17,7 @@ import {
   MAX_LISTED_LINE_COUNT,
 } from '../../domain/transit/formatStops';
 import { useFormatContext } from '../../hooks/store';
-import { useStableList } from './useStableList';
+import { useStableList } from '../../hooks/store/useStableList';
 
 function StopRow({ stop }: { stop: TransitStop }) {
   const navigation = useNavigation();

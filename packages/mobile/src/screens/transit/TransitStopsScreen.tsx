@@ -28,7 +28,7 @@ import { selectIsOnline } from '../../store/device/slice';
 import { selectNearbyStops } from '../../store/transit/slice';
 import { loadStops } from '../../store/transit/thunks';
 import { ExpiredTimetableBanner } from './ExpiredTimetableBanner';
-import { RequestNotice } from './RequestNotice';
+import { RequestNotice } from '../../components/connected/RequestNotice';
 import { StopList } from './StopList';
 
 const REFRESH_DISTANCE_M = 20;

@@ -1,16 +1,16 @@
 import { formatSpokenDuration } from '@shoreline/shared';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
-import { ErrorState } from '../../components/ErrorState';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { SkeletonRows } from '../../components/SkeletonRows';
+import { Banner } from '../Banner';
+import { ErrorState } from '../ErrorState';
+import { OfflineBanner } from '../OfflineBanner';
+import { SkeletonRows } from '../SkeletonRows';
 import type { RequestErrorCode } from '../../services/RequestError';
-import { useNowMs } from './useNowMs';
+import { useNowMs } from '../../hooks/store/useNowMs';
 
 const AGE_INTERVAL_MS = 10_000;
 
 interface RequestNoticeProps {
-  resultKind: 'stops' | 'departures';
+  resultKind: 'places' | 'stops' | 'departures';
   errorCode: RequestErrorCode | null;
   /** Undefined when the screen has no results to show. */
   fetchedAtMs?: number;
@@ -31,9 +31,7 @@ export function RequestNotice({
   if (fetchedAtMs === undefined) {
     return errorCode ? (
       <ErrorState
-        title={t(
-          isOffline ? 'common.offline' : `transit.${resultKind}.errorTitle`
-        )}
+        title={isOffline ? t('common.offline') : undefined}
         onRetry={onRetry}
       />
     ) : (

@@ -1,5 +1,5 @@
-import { useAppSelector } from '../../hooks/store';
-import { useIsShown } from '../../hooks/store/useThrottledFix';
+import { useAppSelector } from './index';
+import { useIsShown } from './useThrottledFix';
 import { selectNowMs } from '../../store/device/slice';
 
 /** Returns the time. It changes every `intervalMs`, and only while the screen is shown. */

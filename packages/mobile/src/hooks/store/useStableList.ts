@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useIsShown } from '../../hooks/store/useThrottledFix';
-import { useAccessibility } from '../../hooks/useAccessibility';
+import { useIsShown } from './useThrottledFix';
+import { useAccessibility } from '../useAccessibility';
 
 /**
  * While a screen reader is on the screen, returns every item seen since entry, in the order first

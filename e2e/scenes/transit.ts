@@ -1,0 +1,128 @@
+import type {
+  DeparturesResponse,
+  TransitStopsResponse,
+  Trip,
+} from '@shoreline/shared';
+import {
+  chooseDeparture,
+  editResponses,
+  openDepartures,
+} from '../steps/transit';
+import type { Scene } from '../support/scenes';
+
+export const scenes: Scene[] = [
+  {
+    name: 'stops',
+    expectedText: 'Stops within 500 m',
+    reachState: app => app.openTab('Transit'),
+  },
+  {
+    name: 'stops-loading',
+    expectedText: 'Loading',
+    async reachState(app) {
+      await app.stallRequests('/transit');
+      await app.openTab('Transit');
+    },
+  },
+  {
+    name: 'stops-error',
+    expectedText: 'Retry',
+    async reachState(app) {
+      await app.failRequests('/transit');
+      await app.openTab('Transit');
+    },
+  },
+  {
+    name: 'stops-offline',
+    expectedText: 'Showing stops from 4 minutes ago',
+    async reachState(app) {
+      await app.openTab('Transit');
+      await app.setOnline(false);
+      await app.advanceSeconds(240);
+    },
+  },
+  {
+    name: 'stops-empty',
+    expectedText: 'No stops within 500 m',
+    async reachState(app) {
+      await editResponses<TransitStopsResponse>(app, /stops$/, body => ({
+        ...body,
+        stops: [],
+      }));
+      await app.openTab('Transit');
+    },
+  },
+  {
+    name: 'stops-outside-coverage',
+    launchOptions: { position: { lat: 10, lon: 10 } },
+    expectedText: 'No transit here yet',
+    reachState: app => app.openTab('Transit'),
+  },
+  {
+    name: 'stops-no-permission',
+    launchOptions: { permissionStatus: 'blocked' },
+    expectedText: 'Open Settings',
+    reachState: app => app.openTab('Transit'),
+  },
+  {
+    name: 'departures',
+    expectedText: 'Live · 2 min late',
+    reachState: app => openDepartures(app),
+  },
+  {
+    name: 'departures-disrupted',
+    expectedText: 'Cancelled',
+    async reachState(app) {
+      await editResponses<DeparturesResponse>(
+        app,
+        /departures$/,
+        ({ departures: [first, second, third], ...body }) => ({
+          ...body,
+          departures: [
+            { ...first, isCancelled: true },
+            second,
+            { ...third, realtime: false, expectedAt: '2027-03-03T05:40:00Z' },
+          ],
+        })
+      );
+      await openDepartures(app, /^Market Square, .*subway station/);
+    },
+  },
+  {
+    name: 'departures-offline',
+    expectedText: 'No longer due',
+    async reachState(app) {
+      await openDepartures(app);
+      await app.setOnline(false);
+      await app.advanceSeconds(340);
+    },
+  },
+  {
+    name: 'departures-expired',
+    expectedText: 'The timetable is out of date',
+    async reachState(app) {
+      await editResponses<DeparturesResponse>(app, /departures$/, body => ({
+        ...body,
+        departures: [],
+        isTimetableExpired: true,
+      }));
+      await openDepartures(app);
+    },
+  },
+  {
+    name: 'destination',
+    expectedText: 'Stops after Alder & 5th',
+    reachState: chooseDeparture,
+  },
+  {
+    name: 'destination-cancelled',
+    expectedText: 'Other departures',
+    async reachState(app) {
+      await editResponses<Trip>(app, /trips/, trip => ({
+        ...trip,
+        isCancelled: true,
+      }));
+      await chooseDeparture(app);
+    },
+  },
+];

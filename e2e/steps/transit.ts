@@ -1,0 +1,65 @@
+import type { RideState } from '@shoreline/mobile/src/domain/ride/types';
+import type { AppDriver } from '../support/appDriver';
+import { openRoutesTo } from './navigate';
+
+export async function openDepartures(
+  app: AppDriver,
+  stopLabel = /^Alder & 5th, 60 meters/
+): Promise<void> {
+  await app.openTab('Transit');
+  await app.pressButton(stopLabel);
+}
+
+export async function chooseDeparture(app: AppDriver): Promise<void> {
+  await openDepartures(app);
+  await app.pressButton(/^Bus 14 to Central/);
+}
+
+export async function startRide(
+  app: AppDriver,
+  stopName = 'Union Bridge'
+): Promise<void> {
+  await chooseDeparture(app);
+  await app.pressButton(new RegExp(`^${stopName}, `));
+}
+
+/** Follows the journey until the ride has every value of `expectedValues`. */
+export function rideUntil(
+  app: AppDriver,
+  expectedValues: Pick<RideState, 'status' | 'remainingStops'>
+): Promise<void> {
+  return app.runInPage(
+    ({ advanceUntil, runtime, traveler }, { status, remainingStops }) => {
+      traveler.followJourney();
+      return advanceUntil(() => {
+        const ride = runtime.store.getState().ride.session;
+        return (
+          ride?.status === status && ride?.remainingStops === remainingStops
+        );
+      });
+    },
+    expectedValues
+  );
+}
+
+/** Replaces each response from a path that matches `pathPattern` with the result of `editBody`. */
+export async function editResponses<Body>(
+  app: AppDriver,
+  pathPattern: RegExp,
+  editBody: (body: Body) => Body
+): Promise<void> {
+  await app.page.route(
+    url => pathPattern.test(url.pathname),
+    async route => {
+      const response = await route.fetch();
+      await route.fulfill({ json: editBody(await response.json()) });
+    }
+  );
+}
+
+/** Starts a walk, a ride of 2 stops on bus 14, and a walk. */
+export async function startTransitJourney(app: AppDriver): Promise<void> {
+  await openRoutesTo(app, 'Riverside Chemist');
+  await app.pressControl('radio', /on foot/);
+  await app.pressButton(/^Start/);
+}

@@ -1,0 +1,272 @@
+import { getDestinationCall } from '../../src/domain/ride/calls';
+import type { RideState } from '../../src/domain/ride/types';
+import { selectGuidance } from '../../src/store/guidance/slice';
+import {
+  selectCurrentLeg,
+  selectJourney,
+  selectJourneyStatus,
+} from '../../src/store/journey/slice';
+import { startJourney } from '../../src/store/journey/thunks';
+import { selectRemainingStops, selectRide } from '../../src/store/ride/slice';
+import { reportGotOff, reportLaterVehicle } from '../../src/store/ride/thunks';
+import {
+  selectRouteOptions,
+  selectRoutes,
+} from '../../src/store/routeOptions/slice';
+import { findPlace, openRoutesTo, setOnline } from '../navigateSteps';
+import { followJourney, RIDE_START_MS } from '../rideSteps';
+import { setUpTestApi, type TestApp } from '../testApp';
+
+const { launchApp } = setUpTestApi();
+
+function getRide(app: TestApp): RideState {
+  const ride = selectRide(app.getState());
+  if (!ride) throw new Error('selectRide returned null');
+  return ride;
+}
+
+/** By default: a walk, bus 14 for 2 stops to Quay Road, and a walk. */
+async function startTransitJourney(
+  placeName = 'Riverside Chemist',
+  originName?: string
+): Promise<TestApp> {
+  const app = await launchApp({ isRendered: false, nowMs: RIDE_START_MS });
+  if (originName) {
+    app.platform.location.moveTo(await findPlace(app, originName));
+    await app.advanceSeconds(1);
+  }
+  await openRoutesTo(app, placeName);
+  const route = selectRoutes(app.getState()).find(
+    ({ hasTransit }) => hasTransit
+  );
+  const { destination } = selectRouteOptions(app.getState());
+  if (!route || !destination)
+    throw new Error(`No route with transit to placeName "${placeName}"`);
+  await app.runAction(() => app.dispatch(startJourney(route, destination)));
+  return app;
+}
+
+/** Follows the journey until `predicate` is true, and then stands still. */
+async function travelUntil(
+  app: TestApp,
+  predicate: () => boolean
+): Promise<void> {
+  const traveler = followJourney(app);
+  await app.advanceUntil(predicate);
+  traveler.stopAt(app.platform.location.getPosition());
+}
+
+function travelToLeg(app: TestApp, legIndex: number): Promise<void> {
+  return travelUntil(
+    app,
+    () => selectJourney(app.getState()).legIndex === legIndex
+  );
+}
+
+async function travelToEnd(app: TestApp): Promise<void> {
+  await travelUntil(
+    app,
+    () => selectJourneyStatus(app.getState()) === 'arrived'
+  );
+  await app.finishSpeech();
+}
+
+async function rideToPreviousStop(): Promise<TestApp> {
+  const app = await startTransitJourney();
+  await travelUntil(app, () => selectRemainingStops(app.getState()) === 1);
+  return app;
+}
+
+function filterSpeech(app: TestApp, pattern: RegExp): string[] {
+  return app.getSpeech().filter(text => pattern.test(text));
+}
+
+describe('hand-overs', () => {
+  it('runs walk, ride and walk on a locked phone with no component mounted', async () => {
+    const app = await startTransitJourney();
+    app.platform.lifecycle.setVisible(false);
+
+    await travelToEnd(app);
+
+    expect(
+      filterSpeech(app, /Bus 14|Ride |stop|Approaching|Now walk|arrived/)
+    ).toEqual([
+      expect.stringMatching(
+        /^Walk \d+ meters to Alder & 5th for Bus 14 to Central\.$/
+      ),
+      'You have arrived at Alder & 5th.',
+      'Bus 14 to Central is expected in 3 minutes. Board at Alder & 5th. Ride 2 stops to Quay Road.',
+      'Bus 14 to Central is arriving.',
+      'Ride started.',
+      '2 stops to go. First Market Square, then your stop, Quay Road.',
+      'Stay on at Market Square. Your stop is next: Quay Road.',
+      'Approaching Quay Road. Signal the driver and get ready to get off.',
+      'This is your stop: Quay Road.',
+      'Ride finished at Quay Road.',
+      expect.stringMatching(/^Now walk \d+ meters to Riverside Chemist\.$/),
+      expect.stringMatching(/^You have arrived at Riverside Chemist\./),
+    ]);
+  });
+
+  it('runs a transfer with no taps', async () => {
+    const app = await startTransitJourney(
+      'Sedgemouth General Hospital',
+      'Hill Apothecary'
+    );
+
+    await travelToEnd(app);
+
+    expect(filterSpeech(app, /^Ride (started|finished)/)).toEqual([
+      'Ride started.',
+      expect.stringMatching(/^Ride finished at /),
+      'Ride started.',
+      'Ride finished at Hospital.',
+    ]);
+  });
+
+  it('takes the next departure after reaching the stop late', async () => {
+    const app = await startTransitJourney();
+    await app.advanceSeconds(400);
+
+    await travelToEnd(app);
+
+    expect(
+      filterSpeech(app, /without you|is next, |^Ride (started|finished)/)
+    ).toEqual([
+      'Bus 14 has left without you.',
+      expect.stringMatching(
+        /^Bus 14 to Central is next, expected in \d minutes/
+      ),
+      'Ride started.',
+      'Ride finished at Quay Road.',
+    ]);
+  });
+
+  it('starts the walk only on "I got off" when there is no GPS or network', async () => {
+    const app = await startTransitJourney();
+    await travelToLeg(app, 1);
+    app.platform.location.setAccuracyM(null);
+    await setOnline(app, false);
+
+    await app.advanceSeconds(900);
+    expect(selectCurrentLeg(app.getState())?.type).toBe('ride');
+    await app.runAction(() => app.dispatch(reportGotOff()));
+
+    expect(selectCurrentLeg(app.getState())?.type).toBe('walk');
+  });
+
+  it('returns to the ride when the walk started on the vehicle, and re-routes from the next stop', async () => {
+    const app = await startTransitJourney();
+    await travelToLeg(app, 2);
+    const { trip, destinationIndex } = getRide(app);
+
+    await app.walkPath([trip.calls[destinationIndex + 1]], 7);
+    expect(selectGuidance(app.getState())).toBeNull();
+    expect(app.getSpeech()).toContain(
+      'You have passed Quay Road. Get off at the next stop, Union Bridge.'
+    );
+    await app.advanceUntil(() =>
+      Boolean(selectGuidance(app.getState())?.lastReroute)
+    );
+
+    expect(getDestinationCall(getRide(app)).name).toBe('Union Bridge');
+  });
+
+  it('finds the trip that just left after "I took a later one"', async () => {
+    const app = await startTransitJourney();
+    await travelToLeg(app, 1);
+    app.platform.location.setAccuracyM(null);
+    await app.advanceUntil(
+      () => app.platform.clock.getNowMs() >= Date.parse('2027-03-02T08:14:00Z')
+    );
+
+    await app.runAction(() => app.dispatch(reportLaterVehicle()));
+
+    expect(getRide(app)).toMatchObject({
+      remainingStops: 2,
+      source: 'vehicle',
+    });
+  });
+});
+
+describe('after a restart', () => {
+  it('continues a ride offline without repeating an alert', async () => {
+    const app = await (await rideToPreviousStop()).restartApp();
+    await setOnline(app, false);
+
+    await travelToLeg(app, 2);
+
+    expect(app.platform.log.getTexts('notification')).toEqual([
+      expect.stringContaining('Approaching Quay Road'),
+      expect.stringContaining('This is your stop'),
+    ]);
+  });
+
+  it('offers to resume the walk after a ride', async () => {
+    const firstApp = await startTransitJourney();
+    await travelToLeg(firstApp, 2);
+
+    const app = await firstApp.restartApp();
+
+    expect(selectJourney(app.getState())).toMatchObject({
+      status: 'interrupted',
+      legIndex: 2,
+    });
+  });
+
+  it('discards a journey from the day before', async () => {
+    const firstApp = await startTransitJourney();
+
+    const app = await firstApp.restartApp({
+      nowMs: RIDE_START_MS + 24 * 3_600_000,
+    });
+
+    expect(selectJourneyStatus(app.getState())).toBe('idle');
+  });
+});
+
+describe('during a ride', () => {
+  it('restates the position after an interrupted alert', async () => {
+    const app = await rideToPreviousStop();
+
+    app.platform.speechOutput.stop();
+    await app.advanceSeconds(5);
+
+    expect(filterSpeech(app, /Your stop is next/)).toHaveLength(2);
+  });
+
+  it('repeats from the notification', async () => {
+    const app = await rideToPreviousStop();
+
+    await app.runAction(() =>
+      app.platform.foregroundService.pressAction('repeat')
+    );
+
+    expect(filterSpeech(app, /Your stop is next/)).toHaveLength(2);
+  });
+
+  it('ends from the notification, and gives no later alert', async () => {
+    const app = await rideToPreviousStop();
+
+    await app.runAction(() =>
+      app.platform.foregroundService.pressAction('end')
+    );
+    await app.advanceSeconds(200);
+
+    expect(app.getSpeech().at(-1)).toBe('Journey ended.');
+  });
+});
+
+it('announces each low battery level once', async () => {
+  const app = await startTransitJourney();
+
+  for (const levelPct of [19, 15, 9]) {
+    app.platform.deviceInfo.setBatteryState({ levelPct, isCharging: false });
+    await app.advanceSeconds(70);
+  }
+
+  expect(filterSpeech(app, /battery/)).toEqual([
+    'Phone battery is low, 19 percent.',
+    'Phone battery is low, 9 percent.',
+  ]);
+});
