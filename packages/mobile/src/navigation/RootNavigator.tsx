@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAppSelector } from '../hooks/store';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
 import { ConfirmEmailScreen } from '../screens/account/ConfirmEmailScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { SubscriptionScreen } from '../screens/account/SubscriptionScreen';
 import { EnterCodeScreen } from '../screens/auth/EnterCodeScreen';
 import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
 import { RequestCodeScreen } from '../screens/auth/RequestCodeScreen';
+import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
@@ -42,6 +44,7 @@ const SCREENS_BY_FLOW: Record<RootFlow, ReactNode> = {
       <Stack.Screen name="SignUp" component={SignUpScreen} />
       <Stack.Screen name="RequestCode" component={RequestCodeScreen} />
       <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     </>
   ),
   newPassword: (
@@ -72,6 +75,7 @@ const SCREENS_BY_FLOW: Record<RootFlow, ReactNode> = {
       <Stack.Screen name="Permissions" component={PermissionsScreen} />
       <Stack.Screen name="Subscription" component={SubscriptionScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Help" component={HelpScreen} />

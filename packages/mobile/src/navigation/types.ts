@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Departure, TransitStop } from '@shoreline/shared';
+import type { CodeRequest, Departure, TransitStop } from '@shoreline/shared';
 
 export type TabParamList = {
   Navigate: undefined;
@@ -10,14 +10,13 @@ export type TabParamList = {
   Settings: undefined;
 };
 
-export type CodePurpose = 'signIn' | 'resetPassword';
-
 export type RootStackParamList = {
   Welcome: undefined;
-  SignIn: undefined;
+  SignIn: { email: string };
   SignUp: undefined;
-  RequestCode: { purpose: CodePurpose; email: string };
-  EnterCode: { purpose: CodePurpose; email: string };
+  RequestCode: CodeRequest;
+  EnterCode: { email: string };
+  ResetPassword: { email: string };
   NewPassword: undefined;
   FirstUse: undefined;
 
@@ -38,6 +37,7 @@ export type RootStackParamList = {
   Permissions: undefined;
   Subscription: undefined;
   Account: undefined;
+  ChangePassword: undefined;
   ConfirmEmail: undefined;
   DeleteAccount: undefined;
   Help: undefined;

@@ -1,1 +1,19 @@
-export const firstUse = {} as const;
+export const firstUse = {
+  progress: 'Step {{stepNumber}} of {{stepCount}}',
+  notNow: 'Not now',
+  narration: { mute: 'Stop reading aloud', unmute: 'Read aloud' },
+  acceptSafetyNotice: 'I understand',
+  speechChannel: {
+    title: 'Who should speak your directions?',
+    message:
+      'Choose your screen reader if you use a braille display. You can change this in Settings.',
+    tts: {
+      title: 'Shoreline’s own voice',
+      subtitle: 'Keeps talking while you touch the screen.',
+    },
+    screenReader: {
+      title: 'My screen reader',
+      subtitle: 'Shoreline’s voice takes over while the phone is locked.',
+    },
+  },
+} as const;

@@ -13,14 +13,13 @@ export const subscription = {
   },
   headlines: {
     trial: 'Your free trial is on',
-    active: 'You’re subscribed',
-    grace: 'Everything still works',
+    paid: 'You’re subscribed',
+    expired: 'Your subscription has ended',
   },
   grace: {
     title: 'Your last payment failed',
-    message: 'Update how you pay in {{store}} to keep your subscription.',
+    message: 'Everything still works for now. Update how you pay in {{store}}.',
   },
-  expired: 'Your subscription has ended',
   checking: 'Checking your subscription',
   unknown: {
     title: 'Can’t check your subscription',
@@ -41,19 +40,16 @@ export const subscription = {
     paidHeadline: 'Get all of Shoreline',
     trialSummary: 'Then {{price}}. Cancel any time.',
     paidSummary: '{{price}}. Cancel any time.',
+    unpricedSummary: 'One plan includes everything.',
     price: { month: '{{amount}} a month', year: '{{amount}} a year' },
-    plans: { label: 'Plan', month: 'Monthly', year: 'Yearly' },
+    plans: { month: 'Monthly', year: 'Yearly' },
     startTrial: 'Start free trial',
     subscribe: 'Subscribe',
     loading: 'Getting the price',
     unavailable: 'Can’t reach {{store}}',
   },
-  terms: {
-    trial: 'Billed through {{store}} when the trial ends.',
-    paid: 'Billed through {{store}}.',
-    renewal:
-      'Renews automatically unless you cancel there at least 24 hours before.',
-  },
+  terms:
+    'Renews automatically unless you cancel in {{store}} at least a day before.',
   restore: 'Restore purchases',
   manage: 'Manage subscription',
   manageHint: 'Opens {{store}}',

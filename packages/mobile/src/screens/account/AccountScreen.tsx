@@ -1,3 +1,81 @@
-export function AccountScreen() {
-  return null;
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useOverlays } from '../../hooks/useOverlays';
+import type { ScreenProps } from '../../navigation/types';
+import { selectIsJourneyActive } from '../../store/journey/slice';
+import { refreshUser } from '../../store/session/account';
+import { selectHasPassword } from '../../store/session/slice';
+import { signOut } from '../../store/session/thunks';
+import { selectHasUnsyncedChanges } from '../../store/sync/slice';
+import { AccountCard } from './AccountCard';
+
+function SignOutRow() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showConfirmDialog } = useOverlays();
+  const isJourneyActive = useAppSelector(selectIsJourneyActive);
+  const hasUnsyncedChanges = useAppSelector(selectHasUnsyncedChanges);
+
+  function confirmSignOut(): void {
+    const sentences = [
+      isJourneyActive && t('account.endsJourney'),
+      t('account.signOut.message'),
+      hasUnsyncedChanges && t('account.signOut.unsynced'),
+    ];
+    showConfirmDialog({
+      title: t('account.signOut.title'),
+      message: sentences.filter(Boolean).join(' '),
+      confirmLabel: t('account.signOut.label'),
+      onConfirm: () => void dispatch(signOut()),
+    });
+  }
+
+  return (
+    <ListRow
+      icon={LogOut}
+      title={t('account.signOut.label')}
+      onPress={confirmSignOut}
+    />
+  );
+}
+
+export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const hasPassword = useAppSelector(selectHasPassword);
+
+  useEffect(() => void dispatch(refreshUser()), [dispatch]);
+
+  return (
+    <Screen title={t('account.title')}>
+      <AccountCard />
+      <ListGroup>
+        <ListRow
+          icon={KeyRound}
+          title={t(
+            hasPassword ? 'account.password.change' : 'account.password.add'
+          )}
+          hasChevron
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <SignOutRow />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon={Trash}
+          title={t('account.deletion.title')}
+          isDestructive
+          hasChevron
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ListGroup>
+    </Screen>
+  );
 }

@@ -1,3 +1,19 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useAppDispatch } from '../../hooks/store';
+import { pendingStartCleared } from '../../store/subscription/slice';
+import { refreshSubscription } from '../../store/subscription/thunks';
+import { SubscriptionPage } from './subscription/SubscriptionPage';
+
 export function SubscriptionScreen() {
-  return null;
+  const dispatch = useAppDispatch();
+
+  useFocusEffect(
+    useCallback(() => {
+      void dispatch(refreshSubscription());
+      return () => void dispatch(pendingStartCleared());
+    }, [dispatch])
+  );
+
+  return <SubscriptionPage />;
 }

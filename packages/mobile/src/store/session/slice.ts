@@ -66,6 +66,10 @@ export const {
 export const selectUser = (state: RootState) => state.session.user;
 export const selectEmail = (state: RootState) =>
   state.session.user?.email ?? '';
+export const selectHasPassword = (state: RootState) =>
+  state.session.user?.hasPassword ?? false;
+export const selectIsEmailConfirmed = (state: RootState) =>
+  state.session.user?.isEmailConfirmed ?? false;
 export const selectIsSignedIn = (state: RootState) => state.session.isSignedIn;
 export const selectSessionPrompt = (state: RootState) => state.session.prompt;
 export const selectSessionEndReason = (state: RootState) =>

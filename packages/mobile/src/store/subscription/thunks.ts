@@ -1,9 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import {
-  SUBSCRIPTION_PRODUCT_ID,
-  type Receipt,
-  type StorePlatform,
-} from '@shoreline/shared';
+import type { Receipt } from '@shoreline/shared';
 import type { Offer } from '../../platform/billing';
 import { getErrorCode } from '../../services/RequestError';
 import { fetchSubscription, sendReceipt } from '../../services/subscription';
@@ -15,14 +11,8 @@ import {
   refreshEnded,
   refreshStarted,
   selectIsEntitled,
-  selectSubscription,
   subscriptionReceived,
 } from './slice';
-
-const MANAGEMENT_URLS: Record<StorePlatform, string> = {
-  ios: 'https://apps.apple.com/account/subscriptions',
-  android: `https://play.google.com/store/account/subscriptions?package=app.shoreline.mobile&sku=${SUBSCRIPTION_PRODUCT_ID}`,
-};
 
 /** `unconfirmed` is temporary: the receipt stays unfinished and is submitted again. */
 type ReceiptFailure = 'receiptInUse' | 'invalidReceipt' | 'unconfirmed';
@@ -110,14 +100,5 @@ export function restorePurchases(): AppThunk<Promise<BillingOutcome>> {
     const failure = await dispatch(submitReceipts(receipts));
     if (failure) return failure;
     return selectIsEntitled(getState()) ? 'restored' : 'nothingToRestore';
-  };
-}
-
-/** Opens the page of the store that sold the subscription, which need not be this phone's. */
-export function openSubscriptionManagement(): AppThunk<Promise<void>> {
-  return (_dispatch, getState, { platform }) => {
-    const storePlatform =
-      selectSubscription(getState())?.platform ?? platform.deviceInfo.os;
-    return platform.links.openUrl(MANAGEMENT_URLS[storePlatform]);
   };
 }

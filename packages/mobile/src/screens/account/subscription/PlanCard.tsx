@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Logo } from '../../../components/Logo';
+import { ScreenHeading } from '../../../components/ScreenHeading';
+import { useAccessibility } from '../../../hooks/useAccessibility';
+import { spacing } from '../../../theme/metrics';
+
+interface PlanCardProps {
+  headline: string;
+  summary: string;
+  /** Makes `headline` the heading that takes focus, on a screen with no header. */
+  isScreenHeading?: boolean;
+}
+
+export function PlanCard({
+  headline,
+  summary,
+  isScreenHeading = false,
+}: PlanCardProps) {
+  const { isLargeText } = useAccessibility();
+  const Headline = isScreenHeading ? ScreenHeading : AppText;
+
+  return (
+    <Card surface="hero" style={!isLargeText && styles.card}>
+      <Logo size={52} />
+      <View style={styles.text}>
+        <Headline
+          key={headline}
+          variant={isLargeText ? 'title' : 'display'}
+          color="onHero"
+        >
+          {headline}
+        </Headline>
+        <AppText color="onHeroSecondary">{summary}</AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg + spacing.xs },
+  text: { gap: spacing.xs },
+});

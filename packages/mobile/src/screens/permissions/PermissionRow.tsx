@@ -1,0 +1,67 @@
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { joinSpokenParts } from '../../components/joinSpokenParts';
+import { ListRow } from '../../components/ListRow';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useOverlays } from '../../hooks/useOverlays';
+import type { PermissionName } from '../../platform/permissions';
+import { usePermission } from './usePermission';
+
+export function PermissionRow({ name }: { name: PermissionName }) {
+  const { t } = useTranslation();
+  const { showConfirmDialog } = useOverlays();
+  const { status, remedy, applyRemedy, ...permission } = usePermission(name);
+  const [wasPressed, setWasPressed] = useState(false);
+
+  const title = t(`permissions.${name}.name`);
+  const subtitle = remedy ? permission.limit : t(`permissions.${name}.use`);
+  const statusText = t(
+    `permissions.statuses.${status === 'granted' || status === 'approximate' ? status : 'refused'}`
+  );
+  const remedyText = remedy && t(`permissions.remedies.${remedy}`);
+  useAnnouncement(
+    wasPressed && !remedy ? joinSpokenParts([title, statusText]) : null
+  );
+
+  function handlePress(): void {
+    setWasPressed(true);
+    if (!permission.isConsentRequired) {
+      void applyRemedy();
+      return;
+    }
+    showConfirmDialog({
+      title: permission.title,
+      message: `${permission.reason}\n\n${permission.settingsStep}`,
+      confirmLabel: t('permissions.agree'),
+      onConfirm: () => void applyRemedy(),
+    });
+  }
+
+  return (
+    <ListRow
+      icon={permission.icon}
+      title={title}
+      subtitle={subtitle}
+      spokenLabel={joinSpokenParts([
+        title,
+        statusText,
+        [subtitle, remedyText].filter(Boolean).join(' '),
+      ])}
+      hint={remedy === 'settings' ? permission.settingsStep : undefined}
+      onPress={remedy ? handlePress : undefined}
+    >
+      <ChipRow>
+        <Chip
+          label={statusText}
+          icon={remedy ? TriangleAlert : Check}
+          tone={remedy ? 'warning' : 'success'}
+        />
+        {remedyText ? <Chip label={remedyText} tone="solid" /> : null}
+      </ChipRow>
+    </ListRow>
+  );
+}
