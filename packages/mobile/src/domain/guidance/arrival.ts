@@ -1,4 +1,4 @@
-import { formatArrivalSentence } from '@shoreline/shared';
+import { formatArrivalSentence, type FormatContext } from '@shoreline/shared';
 import { joinSentences } from './formatWaypoints';
 import { emitText } from './speechEffects';
 import { STEP_ADVANCE_DISTANCE_M } from './stepAdvance';
@@ -73,22 +73,34 @@ export function hasArrived(state: GuidanceState): boolean {
   );
 }
 
+/** The distance to the entrance is given only from the end of the route. */
+function formatArrival(state: GuidanceState, format: FormatContext): string {
+  const { t } = format;
+  const {
+    route: { arrival },
+    destinationName: name,
+    isFinalLeg,
+  } = state;
+  if (!isWithinStepRadius(state)) {
+    return joinSentences([
+      t('guidance.speech.arrivedNearby', { name }),
+      arrival.side && t(`guidance.speech.expectedSide.${arrival.side}`),
+    ]);
+  }
+  return joinSentences([
+    t('guidance.speech.arrived', { name }),
+    isFinalLeg ? formatArrivalSentence(arrival, format) : null,
+  ]);
+}
+
 export function completeWalk(update: Update): void {
   const { state, effects, format } = update;
   const { distanceM } = getRemainingWalk(state);
-  const isAtEnd = isWithinStepRadius(state);
+  const text = formatArrival(state, format);
   state.status = 'arrived';
   state.progressM += distanceM;
   state.stepIndex = state.route.steps.length - 1;
 
-  const text = joinSentences([
-    format.t(`guidance.speech.${isAtEnd ? 'arrived' : 'arrivedNearby'}`, {
-      name: state.destinationName,
-    }),
-    state.isFinalLeg
-      ? formatArrivalSentence(state.route.arrival, format)
-      : null,
-  ]);
   // Without a guidance key, the announcement is not cancelled by the start of the next leg.
   emitText(update, text, { priority: 'alert' });
   effects.push(

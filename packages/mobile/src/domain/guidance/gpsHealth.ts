@@ -8,7 +8,7 @@ const WEAK_ACCURACY_M = 30;
 const RECOVERED_ACCURACY_M = 20;
 const QUALITY_DEBOUNCE_MS = 5000;
 
-export type GpsQuality = 'good' | 'weak' | 'lost';
+type GpsQuality = 'good' | 'weak' | 'lost';
 
 export interface GpsHealth {
   quality: GpsQuality;

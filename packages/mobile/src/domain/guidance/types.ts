@@ -15,7 +15,7 @@ import type { Track } from './progress';
 import type { TravelDirection } from './travelDirection';
 
 /** `joining` leads from a position off the mapped paths to the start of the route. */
-export type GuidanceStatus =
+type GuidanceStatus =
   'joining' | 'guiding' | 'offRoute' | 'rerouting' | 'paused' | 'arrived';
 
 export type PromptStage = 'preview' | 'approach' | 'cue';
@@ -42,7 +42,7 @@ export interface PromptState {
 export type RerouteReason = 'offRoute' | 'otherSide';
 export type RerouteFailure = 'offline' | 'unavailable';
 
-export interface RerouteState {
+interface RerouteState {
   /** Also identifies the request. */
   requestedAtMs: number;
   reason: RerouteReason;

@@ -54,6 +54,10 @@ export const guidance = {
     stoppedByLock: 'Guidance stopped. Open Shoreline to continue.',
     remaining: '{{distance}} to {{name}}, about {{duration}}.',
     arrived: 'You have arrived at {{name}}.',
+    expectedSide: {
+      left: 'It should be on your left.',
+      right: 'It should be on your right.',
+    },
     arrivedNearby:
       'You are near {{name}}. GPS is not exact here, so it may be a little farther on.',
   },

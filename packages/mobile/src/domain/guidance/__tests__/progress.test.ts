@@ -208,6 +208,16 @@ describe('arrival', () => {
     ).toBe('arrived');
   });
 
+  it('is worded as an estimate after a stop within the GPS error of the destination', () => {
+    const replay = new Replay(STRAIGHT_ROUTE)
+      .walkTo([10, 30], [10, 280])
+      .clearEffects();
+
+    expect(replay.waitSeconds(30).getTranscript()).toEqual([
+      'You are near Riverside Chemist. GPS is not exact here, so it may be a little farther on. It should be on your right.',
+    ]);
+  });
+
   it('does not follow a wait at the last crossing', () => {
     const route = createRoute([
       { bearingDeg: 0, lengthM: 72, features: [{ type: 'crossing', atM: 60 }] },
