@@ -7,7 +7,6 @@ import {
   type Potential,
 } from './search/anchors';
 import { createArcs, type Arcs } from './search/arcs';
-
 import { PathFinder } from './search/PathFinder';
 
 /** Everything that a process keeps in memory to route within one region. */

@@ -128,7 +128,7 @@ function describeManeuver(
       offsetM,
       angleDeg,
       way: {
-        wayType: 'crossing',
+        wayType: crossing ? 'crossing' : 'path',
         name: crossedName,
         nameRelation: 'across',
         roadSide: null,

@@ -49,8 +49,8 @@ const CROSSING_COST_M: Record<RoadClass, Record<CrossingControl | 'near_signal',
 /** Cost per meter of following one side of a road's centerline. */
 // prettier-ignore
 const ROADSIDE_COST_PER_M: Record<RoadClass, Record<SidewalkState, number>> = {
-  arterial:  { present: 1,    unknown: 1.3,  separate: 3,   absent: 15,  median: 15 },
-  collector: { present: 0.9,  unknown: 1.15, separate: 3,   absent: 8,   median: 10 },
+  arterial:  { present: 1,    unknown: 1.45, separate: 3,   absent: 15,  median: 15 },
+  collector: { present: 0.9,  unknown: 1.3,  separate: 3,   absent: 8,   median: 10 },
   local:     { present: 0.05, unknown: 0.15, separate: 1.5, absent: 1.5, median: 2 },
   shared:    { present: 0.05, unknown: 0.1,  separate: 0.5, absent: 0.3, median: 0.5 },
 };
@@ -79,15 +79,15 @@ const SERVICE_ROAD_CROSSING_COST_M = 3;
 const ELEVATOR_COST_M = 120;
 const ENTRANCE_COST_M = 40;
 const DIFFICULT_BARRIER_COST_M = 1000;
-const STAIRS_COST_M = 160;
+const STAIRS_COST_M = 220;
 /** An escalator of unmapped direction may run against the walker. */
 const UNDIRECTED_ESCALATOR_COST_M = 400;
 
-const TURN_COST_M = 140;
+const TURN_COST_M = 155;
 /** A mapped crossing is easy to find, and its own cost already counts. */
 const CROSSING_TURN_COST_M = 25;
 /** The direction of a short edge, such as a curb ramp, is seldom a turn that a walker makes. */
-const CURB_RAMP_TURN_COST_M = 40;
+const CURB_RAMP_TURN_COST_M = 45;
 const MAX_CURB_RAMP_LENGTH_M = 3.5;
 const MAX_FREE_TURN_DEG = 30;
 const MIN_FULL_TURN_DEG = 60;

@@ -1,0 +1,154 @@
+// Reduces a path's vertices to the bends that a walker notices.
+
+import { getTurnAngleDeg } from '@shoreline/shared';
+import simplify from 'simplify-js';
+import {
+  getAxisAngleDeg,
+  getPlanarBearingDeg,
+  offsetPoint,
+} from '../graph/planarGeometry';
+import type { Crossing } from './findCrossings';
+import {
+  getPathBearingDeg,
+  type PathPoint,
+  type Span,
+  type WalkedPath,
+} from './walkedPath';
+
+/** A smaller deviation stays within the width of a sidewalk. */
+const SIMPLIFY_TOLERANCE_M = 2;
+/** Two opposite bends that shift the path sideways by less than this are one straight line. */
+const MAX_JOG_OFFSET_M = 5;
+/** Centerlines that are offset by less than a road's width meet at one junction. */
+const MAX_CENTERLINE_JOG_OFFSET_M = 8;
+/** Two bends in one direction within this distance are one rounded corner. */
+const MAX_CORNER_LENGTH_M = 12;
+/** Gentle bends within this distance add up to one turn. */
+const MAX_CURVE_LENGTH_M = 25;
+const MAX_CORNER_ANGLE_DEG = 135;
+export const MIN_TURN_DEG = 45;
+/** Where nothing branches off, the curb or the path's edge leads the walker around a smaller bend. */
+export const MIN_UNBRANCHED_TURN_DEG = 60;
+
+/** One or more vertices. `offsetM` is at a vertex that turns in the direction of the whole. */
+interface Bend extends Span {
+  offsetM: number;
+  /** Positive is to the right. */
+  angleDeg: number;
+  sharpestAngleDeg: number;
+}
+
+function findVertices(path: WalkedPath): Bend[] {
+  const vertices = simplify(
+    path.points,
+    SIMPLIFY_TOLERANCE_M,
+    true
+  ) as PathPoint[];
+  return vertices.slice(1, -1).map((vertex, index) => {
+    const { offsetM } = vertex;
+    const angleDeg = getTurnAngleDeg(
+      getPlanarBearingDeg(vertices[index], vertex),
+      getPlanarBearingDeg(vertex, vertices[index + 2])
+    );
+    return {
+      offsetM,
+      startOffsetM: offsetM,
+      endOffsetM: offsetM,
+      angleDeg,
+      sharpestAngleDeg: Math.abs(angleDeg),
+    };
+  });
+}
+
+function isRoundedCorner(first: Bend, second: Bend): boolean {
+  const isCurve =
+    Math.max(first.sharpestAngleDeg, second.sharpestAngleDeg) <
+    MIN_UNBRANCHED_TURN_DEG;
+  return (
+    first.angleDeg * second.angleDeg > 0 &&
+    second.offsetM - first.startOffsetM <=
+      (isCurve ? MAX_CURVE_LENGTH_M : MAX_CORNER_LENGTH_M) &&
+    Math.abs(first.angleDeg + second.angleDeg) <= MAX_CORNER_ANGLE_DEG
+  );
+}
+
+function getSidewaysDistanceM(lengthM: number, angleDeg: number): number {
+  return offsetPoint({ x: 0, y: 0 }, lengthM, Math.min(angleDeg, 90)).x;
+}
+
+function isJog(path: WalkedPath, first: Bend, second: Bend): boolean {
+  const lengthM = second.offsetM - first.offsetM;
+  if (first.angleDeg * second.angleDeg > 0 || lengthM > MAX_CORNER_LENGTH_M) {
+    return false;
+  }
+  const anglesDeg = [Math.abs(first.angleDeg), Math.abs(second.angleDeg)];
+  // When a turn remains, the merge hides only the smaller bend.
+  const isStillTurn =
+    Math.abs(first.angleDeg + second.angleDeg) >= MIN_UNBRANCHED_TURN_DEG;
+  const hiddenAngleDeg = isStillTurn
+    ? Math.min(...anglesDeg)
+    : Math.max(...anglesDeg);
+  const middleEdge = path.edges.find(
+    edge => edge.endOffsetM >= second.offsetM - lengthM / 2
+  );
+  const maxOffsetM = middleEdge?.way.road
+    ? MAX_CENTERLINE_JOG_OFFSET_M
+    : MAX_JOG_OFFSET_M;
+  return getSidewaysDistanceM(lengthM, hiddenAngleDeg) < maxOffsetM;
+}
+
+/** Both turns of a short leg matter when the walker turns to cross a road and turns again on its far side. */
+function crossesRoadBetween(
+  path: WalkedPath,
+  crossings: Crossing[],
+  first: Bend,
+  second: Bend
+): boolean {
+  if (
+    Math.min(Math.abs(first.angleDeg), Math.abs(second.angleDeg)) < MIN_TURN_DEG
+  )
+    return false;
+  const legBearingDeg = getPathBearingDeg(
+    path,
+    first.endOffsetM,
+    second.offsetM
+  );
+  return crossings.some(
+    ({ way, wayBearingDeg, nodeOffsetM }) =>
+      way.road &&
+      nodeOffsetM >= first.endOffsetM &&
+      nodeOffsetM <= second.offsetM &&
+      getAxisAngleDeg(legBearingDeg, wayBearingDeg) >= MIN_UNBRANCHED_TURN_DEG
+  );
+}
+
+function mergeBends(first: Bend, second: Bend): Bend {
+  const isSameDirection = first.angleDeg * second.angleDeg > 0;
+  const isSecondDominant = isSameDirection
+    ? second.sharpestAngleDeg > first.sharpestAngleDeg
+    : Math.abs(second.angleDeg) > Math.abs(first.angleDeg);
+  return {
+    offsetM: (isSecondDominant ? second : first).offsetM,
+    startOffsetM: first.startOffsetM,
+    endOffsetM: second.endOffsetM,
+    angleDeg: first.angleDeg + second.angleDeg,
+    sharpestAngleDeg: Math.max(first.sharpestAngleDeg, second.sharpestAngleDeg),
+  };
+}
+
+export function findBends(path: WalkedPath, crossings: Crossing[]): Bend[] {
+  const mergedBends: Bend[] = [];
+  for (const bend of findVertices(path)) {
+    const previous = mergedBends.at(-1);
+    if (
+      previous &&
+      (isRoundedCorner(previous, bend) || isJog(path, previous, bend)) &&
+      !crossesRoadBetween(path, crossings, previous, bend)
+    ) {
+      mergedBends[mergedBends.length - 1] = mergeBends(previous, bend);
+    } else {
+      mergedBends.push(bend);
+    }
+  }
+  return mergedBends;
+}
