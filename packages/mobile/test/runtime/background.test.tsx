@@ -1,0 +1,186 @@
+import { Platform } from 'react-native';
+import { unpairCane } from '../../src/store/cane/thunks';
+import { setExploreEnabled } from '../../src/store/explore/thunks';
+import { deviceSettingsChanged } from '../../src/store/settings/slice';
+import { speakText } from '../../src/store/speech/thunks';
+import { openVoiceAssistant } from '../../src/store/voice/thunks';
+import {
+  followRoute,
+  pairFakeCane,
+  revokePermission,
+  setCaneInRange,
+  setLocked,
+  startSampleJourney,
+} from '../caneSteps';
+import { setUpTestApi, type TestApp } from '../testApp';
+
+const { launchApp } = setUpTestApi();
+let app: TestApp;
+
+const getLocationMode = () => app.platform.location.getMode();
+const isWakeLockHeld = () => app.platform.ticker.isWakeLockHeld();
+
+async function enterStandby(): Promise<void> {
+  await pairFakeCane(app);
+  await setLocked(app, true);
+  await app.advanceSeconds(60);
+}
+
+beforeEach(async () => {
+  app = await launchApp({ isRendered: false });
+});
+
+describe('location', () => {
+  it('stops on a locked phone with nothing in progress', async () => {
+    await setLocked(app, true);
+
+    expect(getLocationMode()).toBe('off');
+  });
+
+  it('runs at low power, without the wake lock, in standby', async () => {
+    await enterStandby();
+
+    expect(getLocationMode()).toBe('standby');
+    expect(isWakeLockHeld()).toBe(false);
+  });
+
+  it('stops when standby is disabled', async () => {
+    app.dispatch(deviceSettingsChanged({ isCaneStandbyEnabled: false }));
+
+    await enterStandby();
+
+    expect(getLocationMode()).toBe('off');
+  });
+
+  it('stops without the background permission', async () => {
+    await revokePermission(app, 'backgroundLocation');
+
+    await enterStandby();
+
+    expect(getLocationMode()).toBe('off');
+  });
+
+  it('guides a journey that starts in standby, and then returns to standby', async () => {
+    await enterStandby();
+
+    await startSampleJourney(app);
+    await followRoute(app);
+    await app.finishSpeech();
+
+    expect(app.getSpeech().join()).toContain('arrived');
+    expect(getLocationMode()).toBe('standby');
+  });
+
+  it('outlasts the arrival announcement', async () => {
+    await startSampleJourney(app);
+    await setLocked(app, true);
+
+    await followRoute(app);
+    expect(getLocationMode()).toBe('standby');
+
+    await app.finishSpeech();
+    expect(getLocationMode()).toBe('off');
+  });
+
+  it('starts on unlocking when it was requested while locked', async () => {
+    await setLocked(app, true);
+    app.dispatch(setExploreEnabled(true));
+
+    await setLocked(app, false);
+
+    expect(getLocationMode()).toBe('navigation');
+  });
+});
+
+describe('wake lock', () => {
+  it('is held until the cane retries end', async () => {
+    await enterStandby();
+    await setCaneInRange(app, false);
+
+    await app.advanceSeconds(60);
+    expect(isWakeLockHeld()).toBe(true);
+
+    await app.advanceSeconds(80);
+    expect(isWakeLockHeld()).toBe(false);
+  });
+
+  it('is held until speech ends', async () => {
+    app.dispatch(speakText({ text: 'Near Alder Street.', priority: 'answer' }));
+    expect(isWakeLockHeld()).toBe(true);
+
+    await app.finishSpeech();
+    expect(isWakeLockHeld()).toBe(false);
+  });
+
+  it('is held while the voice assistant is open', async () => {
+    await app.runAction(() => app.dispatch(openVoiceAssistant()));
+
+    expect(isWakeLockHeld()).toBe(true);
+  });
+});
+
+// iOS has no foreground service.
+if (Platform.OS === 'android') {
+  describe('foreground service', () => {
+    const getTypes = () => app.platform.foregroundService.getTypes();
+    const getTitle = () =>
+      app.platform.foregroundService.getNotification()?.title;
+
+    it('runs in standby with every type and a notification', async () => {
+      await enterStandby();
+
+      expect(getTypes()).toEqual(['location', 'connectedDevice', 'microphone']);
+      expect(getTitle()).toBe('Ready for your cane');
+    });
+
+    it('omits the types whose permission is refused', async () => {
+      await revokePermission(app, 'location');
+      await revokePermission(app, 'microphone');
+
+      await enterStandby();
+
+      expect(getTypes()).toEqual(['connectedDevice']);
+    });
+
+    it('starts only once the app is visible', async () => {
+      await setLocked(app, true);
+
+      await pairFakeCane(app);
+      expect(getTypes()).toEqual([]);
+
+      await setLocked(app, false);
+      expect(getTypes()).toContain('connectedDevice');
+    });
+
+    it('does not report a lost cane as ready', async () => {
+      await enterStandby();
+
+      await setCaneInRange(app, false);
+      await app.advanceSeconds(1);
+
+      expect(getTitle()).toBe('Looking for your cane');
+    });
+
+    it('outlasts the arrival announcement', async () => {
+      await startSampleJourney(app);
+      await setLocked(app, true);
+
+      await followRoute(app);
+      await app.advanceSeconds(2);
+      expect(getTypes()).toContain('location');
+
+      await app.finishSpeech();
+      await app.advanceSeconds(1);
+      expect(getTypes()).toEqual([]);
+    });
+
+    it('stops after unpairing', async () => {
+      await enterStandby();
+
+      app.dispatch(unpairCane());
+      await app.advanceSeconds(1);
+
+      expect(getTypes()).toEqual([]);
+    });
+  });
+}
