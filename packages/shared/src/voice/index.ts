@@ -1,1 +1,3 @@
-export {};
+export * from './parseVoiceCommand';
+export * from './schemas';
+export { capitalizeText } from '../instructions/sentences';

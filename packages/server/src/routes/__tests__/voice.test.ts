@@ -1,0 +1,56 @@
+import { MAX_TRANSCRIPT_LENGTH } from '@shoreline/shared';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { expectApiError } from '../../../test/authFlows';
+import {
+  createTestApi,
+  type TestApi,
+  type TestClient,
+} from '../../../test/testApi';
+
+let api: TestApi;
+let client: TestClient;
+
+beforeAll(async () => {
+  api = await createTestApi();
+  ({ client } = await api.signUp());
+});
+afterAll(() => api.close());
+
+describe('POST /voice/resolve', () => {
+  it('returns the intent and its slots', async () => {
+    const { body } = await client
+      .post('/voice/resolve')
+      .send({ transcript: 'When’s the next fourteen bus from Mill Lane?' })
+      .expect(200);
+
+    expect(body).toEqual({
+      intent: 'next_departure',
+      slots: { line: '14', mode: 'bus', stop: 'mill lane' },
+    });
+  });
+
+  it('resolves a blank transcript to unknown', async () => {
+    const { body } = await client
+      .post('/voice/resolve')
+      .send({ transcript: ' ' })
+      .expect(200);
+
+    expect(body).toEqual({ intent: 'unknown', slots: {} });
+  });
+
+  it('rejects a transcript longer than MAX_TRANSCRIPT_LENGTH', async () => {
+    const response = await client
+      .post('/voice/resolve')
+      .send({ transcript: 'a'.repeat(MAX_TRANSCRIPT_LENGTH + 1) });
+
+    expectApiError(response, 'invalid_input');
+  });
+
+  it('requires a session', async () => {
+    const response = await api.anonymousClient
+      .post('/voice/resolve')
+      .send({ transcript: 'repeat' });
+
+    expectApiError(response, 'unauthorized');
+  });
+});

@@ -1,0 +1,85 @@
+import { defineRules, matchAny, matchAnywhere } from '../patterns';
+import { ASK, DETERMINER, JOURNEY, NUMBER, ORDINAL } from '../vocabulary';
+
+const AGREEMENT = matchAny(`
+  yes, yeah, yep, yup, sure, ok, okay, alright, all right, correct, confirm, absolutely, definitely, of course,
+  (please )?do( it| that)?, go ahead, go for it, sounds good, that is (right|fine|correct), (that|this) 1, i am sure`);
+const REFUSAL = matchAny(`
+  no, nope, nah, not (yet|now|really|that 1), neither, none( of (them|those))?, that is (wrong|not (it|right)),
+  wrong( 1| place)?, (i )?do not( want to)?( (stop|end|cancel|start|delete|do)( it| that| ${DETERMINER}${JOURNEY})?)?`);
+const HESITATION = '((um+|uh+|oh|well|actually|please) )*';
+const THANKS = '( (please|thanks|thank you))?';
+
+/** Matched before politeness is removed, since a reply consists of little else. */
+export const REPLY_RULES = [
+  ...defineRules('yes', [
+    `${HESITATION}${AGREEMENT}( ${AGREEMENT}){0,2}( please)?`,
+    `yes${THANKS}`,
+  ]),
+  ...defineRules('no', [`${HESITATION}${REFUSAL}( ${REFUSAL}){0,2}${THANKS}`]),
+  ...defineRules('repeat', ['(i am )?sorry|excuse me|pardon( me)?']),
+  ...defineRules('dismiss', [
+    '((ok|okay|great) )?(thanks|thank you)( very much| a lot)?',
+  ]),
+  ...defineRules('choose', [`no (stairs|steps)${THANKS}`], {
+    routeLabel: 'no_stairs',
+  }),
+];
+
+export const DIALOGUE_RULES = [
+  ...defineRules('dismiss', [
+    '(stop|quit|cease) (talking|speaking|reading|listening)( .*)?',
+    '(be )?(quiet|silent)|silence|hush|shush|shut up|(that is )?enough',
+    'never ?mind( that)?|forget (about )?(it|that)|nothing|that is (all|it)|(good ?)?bye|go away|(i am )?done',
+    '(close|dismiss)( (the )?(voice )?(assistant|voice|this|it))?',
+  ]),
+  ...defineRules('help', [
+    'help( me)?|i need (some )?help|how does (this|it) work',
+    `${ASK}what (else )?(can|do|should) (i|you) (say|do|ask)( you)?`,
+    `${ASK}what (i|you) can (say|do|ask)`,
+    `${ASK}${DETERMINER}(voice )?commands`,
+  ]),
+  ...defineRules('choose', [
+    `((i will )?(choose|pick|select|take|use)|i (want|would like)|(what|how) about|go with)? ?(the )?(?<ordinal>${ORDINAL})( (1|option|result|place|choice|route))?`,
+    `((choose|pick|select|take|use|(what|how) about) )?((number|option|route|choice) )?(?<ordinal>${NUMBER})`,
+  ]),
+  ...defineRules('choose', ['(the )?(nearest|closest) 1|won'], { ordinal: 1 }),
+  // A recognizer has no context for a lone "two".
+  ...defineRules('choose', ['((number|option|route) )?too?'], { ordinal: 2 }),
+  ...defineRules('next_result', [
+    '((what|how) about |when is |what is )?(the )?(1|bus|train|tram|ferry|departure) after( that| this| it)?( 1)?',
+    '((what|how) about |when is |is there )?(the |an? )?(next|following|later|another|other|different) 1',
+    'after that|next|later|(what|anything|where) else|any others?|((tell|show|give|read) (me )?|any )?more( (results|options|places|stops))?',
+  ]),
+];
+
+const SAY = matchAny(
+  'say, saying, said, tell, telling, told, hear, read, state, go over, give, run, explain, mention(ed)?'
+);
+/** The words that can accompany a request to repeat. Any other word names something else: "repeat this song". */
+const REPEAT_FILLER = matchAny(`
+  i, you, me, it, that, this, the, your, yourself, what, was, were, is, did, do, have, just, last, previous, latest,
+  current, 1, all, thing, part, bit, words?, sentence, statement, phrase, message, answer, response, reply, comment,
+  question, instructions?, directions?, step, announcement, information, prompt, ${SAY}, again, over, back, by, to,
+  for, of, and, so, a, little, more, once, time, please, can, could, would, will, need, want, like, go, mind, not,
+  quite, catch, understand, get, missed, sorry, louder, slower, slowly, clearly, before, earlier, ago, moment, 2nd,
+  minute, about, talking, am, forgot, remind, whole, exactly, properly, well, very, 1st, sure, but, speak, up`);
+const REPEAT_CUE = matchAny(`
+  repeat(ed|ing)?, replay, reiterate, restate, rephrase, again, (1|once) more, another time, a 2nd time, say (that|it) over,
+  you (just |last )?(say|said|saying|tell me|told me), you were (just )?saying,
+  not (quite |really )?(hear|catch|get|understand) (you|that|it|what), not (quite )?(hear|catch), missed (that|what),
+  what was (that|(just )?said|the last|your last), (last|previous) (instruction|announcement|direction)`);
+
+export const REPEAT_RULES = defineRules('repeat', [
+  `(?=(.* )?${REPEAT_CUE}\\b)(${REPEAT_FILLER} )*(${REPEAT_CUE})( ${REPEAT_FILLER})*`,
+  'what|huh|come again|say what|(i )?beg your pardon|pardon( me)?',
+]);
+
+/** The same request, with a reason or an apology in any words. */
+export const LOOSE_REPEAT_RULES = defineRules('repeat', [
+  `(?!(do not|how|never) )${matchAnywhere(
+    matchAny(`
+    (please|you) repeat$, repeat(ing)? (that|it|yourself|what), say (that|it) (again|1 more time),
+    what (did )?you( just)? (say$|said), not (quite )?(hear|catch) (you|that|what)`)
+  )}`,
+]);

@@ -1,0 +1,120 @@
+import { defineRules, matchAny, matchAnywhere } from '../patterns';
+import {
+  ASK,
+  CATEGORY,
+  PROXIMITY,
+  TELL,
+  TRAVEL_MODE,
+  VEHICLE,
+} from '../vocabulary';
+
+const AREA = matchAny(`
+  street, road, avenue, intersection, junction, corner, block, neighbou?rhood, area, district, town, city, county,
+  state, country, place, building, address, location, (zip|post) ?code`);
+const POSITION = matchAny(
+  'location, position, whereabouts, coordinates, latitude, longitude, locale, cross streets?'
+);
+/** The words that can accompany the question. Any other word asks for something else: "send Ann my location". */
+const LOCATION_FILLER = matchAny(`
+  ${AREA}, position, coordinates, latitude, longitude, tell, show, give, get, find, finding, out, let, know, see, check,
+  look, bring, pull, up, display, provide, figure, figuring, determine, identify, pinpoint, locate, describe, say, read,
+  talk, inform, reveal, explain, help, need, want, like, wish, knew, i, me, my, we, us, our, you, it, this, that, the, an?,
+  is, am, are, be, do, does, can, could, would, have, not, no, sure, idea, clue, think, lost, what, which, where, how, to, of,
+  on, in, at, by, for, with, about, and, so, name, called, current(ly)?, present(ly)?, exact(ly)?, precise(ly)?, specific,
+  physical, geographic(al)?, approximate, right, now, here, located, situated, standing, walking, gps, maps?, using, use,
+  according, based, earth, world, heck, hell, part, please, details, info(rmation)?, moment, again, ended, wound`);
+const LOCATION_CUE = matchAny(`
+  where(abouts)?( \\w+){0,3} (am i|are we), where (on earth )?(i|we) (\\w+ )?(am|are|ended up), where (is this|this is), (i am|we are|i got) lost,
+  (my|our|current|present|this|gps|exact)( \\w+){0,2} ${POSITION}, (current|nearest|closest) (address|street|intersection|corner|cross streets?),
+  ${AREA} (that )?(am i|are we|is this|i am|we are|this is), (is|of) this ${AREA}, address here, (what|which) ${POSITION}( \\w+){1,3} me, (locate|find|pinpoint) me`);
+
+export const LOCATION_RULES = defineRules('where_am_i', [
+  `(?=(.* )?${LOCATION_CUE}\\b)(${LOCATION_FILLER} )*${LOCATION_CUE}( ${LOCATION_FILLER})*`,
+  `${ASK}(which|what) (way|direction) (am i|i am) (facing|heading|going|walking|pointing)`,
+  `${ASK}(the )?(${POSITION}|my heading)`,
+  'am i (still )?on (\\w+ ){1,3}(street|road|avenue|lane|boulevard)',
+]);
+
+const THIRD_PARTY =
+  '(.* )?((tell|let|inform|notify|give|show|alert|update) (?!(me|us|the|my (current|exact|location))\\b)|(to|with|for) (?!(me|us|know|find|get|see|tell|figure)\\b)|knows\\b)';
+
+export const LOOSE_LOCATION_RULES = defineRules('where_am_i', [
+  `(?!${THIRD_PARTY}|.*\\b(find me|from my|this place)\\b)${matchAnywhere(LOCATION_CUE)}`,
+]);
+
+const LEAD = matchAny(`
+  take, taking, get, bring, walk, guide, guiding, lead, direct, directing, navigate, route, point, steer, drive`);
+const TRAVEL = matchAny(
+  'get, getting, go, going, walk, walking, travel, head, drive, navigate, make it, (find|make) my way'
+);
+const PATH = matchAny(
+  'directions?, route, navigation, guidance, path, map, gps'
+);
+const DESTINATION = '(?<destination>.+)';
+/** "Home" and "there" need no preposition. */
+const TO = '(back |over |down |up )?((to|towards?) |(?=(home|there)\\b))';
+const ORIGIN = '(from .+? )?';
+/** After "way to" or "directions to", these words begin a task, not a place. */
+const TASK_VERB = matchAny(`
+  make, making, cook, cooking, bake, baking, grill, fry, boil, prepare, change, changing, fix, replace, install, build,
+  assemble, clean, remove, jump, do, use, set, reset, pay, save, earn, improve, raise, increase, lower, lose, learn, say,
+  spell, apply, order, check, know, sleep, bed, be, keep, start, stop, cancel, transfer, send, report, convert, tell,
+  contact, redeem, get (?!to|there|home)\\w+, (the )?(next|previous)`);
+/** Any word that takes an object is a verb too. */
+const PLACE = `(?!${TASK_VERB}\\b|\\w+ (an?|my|your) |your )${DESTINATION}`;
+
+export const EXPLICIT_PLACE_RULES = [
+  ...defineRules(
+    'navigate_to',
+    [
+      `navigate|(${TELL} )?directions|(take me|go) somewhere( else)?|(new|change( the| my)?|set a) destination|plan a (route|journey)`,
+    ],
+    { value: 'new' }
+  ),
+  ...defineRules(
+    'navigate_to',
+    [
+      `walk( me| us)? ${TO}${DESTINATION}`,
+      `(.* )?walking ${PATH} ${TO}${PLACE}`,
+    ],
+    { mode: 'walk' }
+  ),
+  ...defineRules('navigate_to', [
+    `(${LEAD} (me|us)|navigate) ${ORIGIN}${TO}${DESTINATION}`,
+    `(${TRAVEL}|navigating|i am (heading|walking|going(?= home| to (the|an?|work)\\b))) ${ORIGIN}${TO}(?!(\\w+ ){6})${PLACE}`,
+    `${ASK}how ((do|can|would|should|could|to) )?((i|we|you|1) )?((can|would|should) )?${TRAVEL} ${ORIGIN}${TO}${PLACE}`,
+    `((${TELL}|start|begin|plan) )?(the |an? |some )?${PATH} ${ORIGIN}(to ${TRAVEL} )?${TO}${PLACE}`,
+    `(take|catch|get) (the |an? )?(?<mode>${TRAVEL_MODE}) ${TO}${PLACE}`,
+    `(set|change) (the |my )?destination (to|as) ${DESTINATION}`,
+  ]),
+  ...defineRules('nearby', [
+    `${ASK}(where (is|are) )?(the )?(?<query>(nearest|closest) (?!.*\\b(${VEHICLE} (time|leav)|departure))\\w+( \\w+){0,2})`,
+    `${ASK}what (else )?is (around|here|near|close|in front of me)`,
+    'look around|(describe|what are) (my|the) surroundings|what am i (near|passing|next to|close to)',
+  ]),
+];
+
+export const LOOSE_PLACE_RULES = [
+  ...defineRules('navigate_to', [
+    `(.* )?(${PATH}|way|how|where|roads?|streets?|turns?|steps|instructions|${VEHICLE})( .+?)? (${TRAVEL}|goes|takes me) ${ORIGIN}${TO}${PLACE}`,
+    `(.* )?(${PATH}|(the|\\w+est|which|my) way)( .+?)?? ${TO}${PLACE}`,
+    `${TRAVEL} ${TO}(?=.* (${PATH}|way|there|how|${LEAD} me)\\b)${PLACE}`,
+    `(.* )?(${LEAD} (me|us)|navigate|(?<!do i )(need|want|like|have) to ${TRAVEL}) ${TO}${PLACE}`,
+    `(.* )?(${PATH} (for|of)|how (do i|can i|to) (reach|find the)|which way is|set a course for) ${PLACE}`,
+    `(${TELL} )?${PLACE} directions`,
+  ]),
+  ...defineRules('nearby', [
+    `(?<query>${matchAnywhere(PROXIMITY)})`,
+    `(?<query>(${TELL}|what|which|where|is there|are there|any) (.* )?(local .+|around|close|near))`,
+    `${ASK}(where|how (far|close)( away)?) (is|are) (it to )?(?!(you|your|it|that|he|she|they)\\b)(?<query>\\w+( \\w+){0,4})`,
+    `(${TELL}|do you know) where (?!(you|your|it|my|he|she)\\b)(?<query>\\w+( \\w+){0,4}) is`,
+    'where (can|could|do) (i|we) (?<query>(get|buy|find|grab) (an? |some )?\\w+( \\w+){0,2})',
+    `(?<query>(${TELL}|recommend|suggest|name|where|what (is|are) (the best|some|a good)|is there|are there|any) ((?!(for|my|about) )\\w+ ){0,3}${CATEGORY}( (in|near|close|around|downtown|open)( \\w+){0,3})?)`,
+    '(search for|look for|(i am )?looking for|find( me)?|locate) (?!(my|out|how|what|when|the (time|\\w+ of))\\b)(?<query>\\w+( \\w+){0,3})',
+  ]),
+  ...defineRules(
+    'nearby',
+    ['i am (hungry|starving)|where (can|should) (i|we) eat'],
+    { query: 'food', category: 'restaurant' }
+  ),
+];
