@@ -1,0 +1,379 @@
+import { TEST_PASSWORD } from '@shoreline/dev/api/testLogins';
+import { screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+import { sendSignIn } from '../../src/services/auth';
+import { selectJourneyStatus } from '../../src/store/journey/slice';
+import { selectIsSignedIn, selectUser } from '../../src/store/session/slice';
+import { deleteAccount } from '../../src/store/session/thunks';
+import {
+  accountSettingsChanged,
+  selectAccountSettings,
+} from '../../src/store/settings/slice';
+import { loadNearbyStops } from '../../src/store/transit/thunks';
+import {
+  expectText,
+  getScreenName,
+  openScreen,
+  pressButtons,
+  resumeApp,
+  submitCredentials,
+  submitForm,
+  waitForMailedCode,
+} from '../authSteps';
+import { pairFakeCane, startSampleJourney } from '../caneSteps';
+import {
+  delayNextRequest,
+  failNextRequest,
+  findPlace,
+  recordRequests,
+  setOnline,
+} from '../navigateSteps';
+import { addSavedPlace, getSavedLabels } from '../savedPlaceSteps';
+import { setUpTestApi, type TestApp } from '../testApp';
+
+const NEW_PASSWORD = 'a longer passphrase';
+const DELETION_BUTTON_NAMES = ['Delete account', 'Delete my account', 'Delete'];
+
+const { launchApp } = setUpTestApi();
+
+/** Launches a signed-out phone whose `email` has an unconfirmed account. */
+async function launchSecondPhone(): Promise<TestApp> {
+  const firstApp = await launchApp({ isRendered: false });
+  await waitForMailedCode(firstApp);
+  return launchApp({ email: firstApp.email, isSignedIn: false });
+}
+
+async function launchAccountScreen(): Promise<TestApp> {
+  const app = await launchApp();
+  await openScreen(app, 'Account');
+  return app;
+}
+
+async function requestCode(
+  app: TestApp,
+  buttonName = 'E-mail me a code instead'
+): Promise<void> {
+  await app.pressButton('Sign in');
+  await submitForm(app, { 'E-mail': app.email }, buttonName);
+  await app.pressButton('Send code');
+}
+
+function sendPassword({ email, runtime }: TestApp, password: string) {
+  return sendSignIn(runtime.http, { email, password });
+}
+
+function getStoredFields(app: TestApp): Record<string, Record<string, string>> {
+  return Object.fromEntries(
+    Object.entries(app.getStoredItems()).map(([key, value]) => [
+      key,
+      JSON.parse(value),
+    ])
+  );
+}
+
+describe('password forms', () => {
+  it('sends the device locale at sign-up', async () => {
+    const app = await launchApp({ isSignedIn: false, locale: 'en-US' });
+
+    await submitCredentials(app, 'Create account');
+
+    expect(selectAccountSettings(app.getState()).units).toBe('imperial');
+  });
+
+  it('shows each invalid field and sends nothing', async () => {
+    const app = await launchApp({ isSignedIn: false });
+    const requests = recordRequests(app, '/auth/sign-up');
+
+    await submitCredentials(app, 'Create account', {
+      email: 'name',
+      password: 'short',
+    });
+
+    expectText(/^Enter an e-mail address/);
+    expectText('Use 8 to 128 characters.');
+    expect(requests).toEqual([]);
+  });
+
+  it('carries a taken address over to sign-in', async () => {
+    const app = await launchSecondPhone();
+    await submitCredentials(app, 'Create account');
+
+    await app.pressButton('Sign in instead');
+    await submitForm(app, { Password: TEST_PASSWORD }, 'Sign in');
+
+    expect(selectIsSignedIn(app.getState())).toBe(true);
+  });
+
+  it('ignores case and surrounding spaces in the address', async () => {
+    const app = await launchSecondPhone();
+
+    await submitCredentials(app, 'Sign in', {
+      email: ` ${app.email.toUpperCase()} `,
+    });
+
+    expect(selectUser(app.getState())?.email).toBe(app.email);
+  });
+
+  it('accepts the right password after a wrong one', async () => {
+    const app = await launchSecondPhone();
+    await submitCredentials(app, 'Sign in', { password: NEW_PASSWORD });
+    expectText('That e-mail or password is not right.');
+
+    await submitForm(app, { Password: TEST_PASSWORD }, 'Sign in');
+
+    expect(selectIsSignedIn(app.getState())).toBe(true);
+  });
+
+  it.each([
+    ['offline', /^Can’t reach Shoreline/],
+    ['rate_limited', /^Too many tries/],
+  ] as const)(
+    'explains %s and keeps the input',
+    async (errorCode, expectedText) => {
+      const app = await launchApp({ isSignedIn: false });
+      failNextRequest(app, '/auth/sign-up', errorCode);
+      await submitCredentials(app, 'Create account');
+      expectText(expectedText);
+
+      await app.pressButton('Create account');
+
+      expect(selectIsSignedIn(app.getState())).toBe(true);
+    }
+  );
+
+  it('does not retry a sign-up after a timeout', async () => {
+    const app = await launchApp({ isSignedIn: false });
+    const adapter = jest.fn(config =>
+      Promise.reject(new AxiosError('timeout', AxiosError.ETIMEDOUT, config))
+    );
+    app.runtime.http.defaults.adapter = adapter;
+
+    await submitCredentials(app, 'Create account');
+    await app.advanceSeconds(5);
+
+    expect(adapter).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('one-time codes', () => {
+  it('signs in with a code that is pasted with spaces', async () => {
+    const app = await launchApp({ isSignedIn: false });
+    await requestCode(app);
+    const code = await waitForMailedCode(app);
+
+    await submitForm(
+      app,
+      { 'Sign-in code': ` ${code.slice(0, 3)} ${code.slice(3)}\n` },
+      'Sign in'
+    );
+
+    expectText('Your own skills come first');
+  });
+
+  it('accepts a resent code after a wrong one', async () => {
+    const app = await launchApp({ isSignedIn: false });
+    await requestCode(app);
+    const wrongCode =
+      (await waitForMailedCode(app)) === '000000' ? '111111' : '000000';
+    await submitForm(app, { 'Sign-in code': wrongCode }, 'Sign in');
+    expectText(/^That code is not right/);
+
+    await app.pressButton('Send a new code');
+    await submitForm(
+      app,
+      { 'Sign-in code': await waitForMailedCode(app, 2) },
+      'Sign in'
+    );
+
+    expect(selectIsSignedIn(app.getState())).toBe(true);
+  });
+
+  it('resets a forgotten password', async () => {
+    const app = await launchSecondPhone();
+    await requestCode(app, 'Forgot password?');
+    const code = await waitForMailedCode(app, 2);
+
+    await submitForm(
+      app,
+      { 'Reset code': code, 'New password': NEW_PASSWORD },
+      'Save password'
+    );
+
+    expect(getScreenName(app)).toBe('FirstUse');
+    expect(await sendPassword(app, NEW_PASSWORD)).toHaveProperty('token');
+  });
+
+  it('asks for a new password after a code sign-in to an unconfirmed address', async () => {
+    const app = await launchSecondPhone();
+    await requestCode(app);
+    await submitForm(
+      app,
+      { 'Sign-in code': await waitForMailedCode(app, 2) },
+      'Sign in'
+    );
+
+    await submitForm(app, { 'New password': NEW_PASSWORD }, 'Save password');
+
+    expect(getScreenName(app)).toBe('FirstUse');
+    expect(await sendPassword(app, NEW_PASSWORD)).toHaveProperty('token');
+  });
+
+  it('confirms the address right after sign-up', async () => {
+    const app = await launchApp({ isSignedIn: false });
+    await submitCredentials(app, 'Create account');
+
+    await submitForm(
+      app,
+      { 'Confirmation code': await waitForMailedCode(app) },
+      'Confirm'
+    );
+
+    expect(selectUser(app.getState())?.isEmailConfirmed).toBe(true);
+    expectText('Your own skills come first');
+  });
+
+  it('confirms the address later from Account', async () => {
+    const app = await launchAccountScreen();
+    await waitForMailedCode(app);
+    await app.pressButton('Confirm your e-mail');
+
+    await submitForm(
+      app,
+      { 'Confirmation code': await waitForMailedCode(app, 2) },
+      'Confirm'
+    );
+
+    expect(
+      screen.getByLabelText(`Signed in as ${app.email}, E-mail confirmed`)
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('password change', () => {
+  it('requires the current password', async () => {
+    const app = await launchAccountScreen();
+    await app.pressButton('Change password');
+    await submitForm(
+      app,
+      { 'Current password': 'wrong', 'New password': NEW_PASSWORD },
+      'Save password'
+    );
+    expectText('That is not your current password.');
+
+    await submitForm(
+      app,
+      { 'Current password': TEST_PASSWORD },
+      'Save password'
+    );
+
+    expect(getScreenName(app)).toBe('Account');
+    expect(await sendPassword(app, NEW_PASSWORD)).toHaveProperty('token');
+  });
+});
+
+describe('sign-out', () => {
+  it('explains a 401, also after a restart', async () => {
+    const app = await launchApp();
+    await app.runtime.http.post('/auth/sign-out');
+    await resumeApp(app);
+    await app.runtime.flushStorage();
+
+    await app.restartApp();
+
+    expectText('Please sign in again');
+  });
+
+  it('revokes the token', async () => {
+    const app = await launchAccountScreen();
+    const token = String(app.runtime.tokenStore.getToken());
+
+    await pressButtons(app, 'Sign out', 'Sign out');
+
+    await app.runtime.tokenStore.saveToken(token);
+    await expect(app.runtime.http.get('/account')).rejects.toMatchObject({
+      code: 'unauthorized',
+    });
+  });
+
+  it('ends a journey and works offline', async () => {
+    const app = await launchApp();
+    await startSampleJourney(app);
+    await setOnline(app, false);
+    await openScreen(app, 'Account');
+
+    await pressButtons(app, 'Sign out', 'Sign out');
+
+    expectText('You are signed out');
+    expect(selectJourneyStatus(app.getState())).toBe('idle');
+    expect(await app.platform.secureStorage.getToken()).toBeNull();
+  });
+
+  it('does not wait for a slow server', async () => {
+    const app = await launchAccountScreen();
+    delayNextRequest(app, '/auth/sign-out');
+
+    await pressButtons(app, 'Sign out', 'Sign out');
+
+    expect(getScreenName(app)).toBe('Welcome');
+    expect(await app.platform.secureStorage.getToken()).toBeNull();
+  });
+});
+
+describe('account deletion', () => {
+  it('deletes the account after confirmation and signs out', async () => {
+    const app = await launchAccountScreen();
+
+    await pressButtons(app, ...DELETION_BUTTON_NAMES);
+
+    expectText('Your account is deleted');
+    await expect(sendPassword(app, TEST_PASSWORD)).rejects.toMatchObject({
+      code: 'invalid_credentials',
+    });
+  });
+
+  it('explains that the subscription is cancelled in the store', async () => {
+    const app = await launchAccountScreen();
+
+    await app.pressButton('Delete account');
+
+    expectText(/^Cancel your subscription in /);
+  });
+
+  it('leaves storage as it is after a fresh install', async () => {
+    const freshApp = await launchApp({ isRendered: false, isSignedIn: false });
+    await freshApp.runtime.flushStorage();
+    const app = await launchApp({ isRendered: false });
+    await addSavedPlace(app, await findPlace(app, 'Market Drugs'));
+    await pairFakeCane(app);
+    await startSampleJourney(app);
+    await app.dispatch(loadNearbyStops());
+    app.dispatch(accountSettingsChanged({ speechRate: 1.7 }));
+    await app.advanceSeconds(5);
+
+    await app.dispatch(deleteAccount());
+
+    const expectedFields = getStoredFields(freshApp);
+    expectedFields['persist:session'].endReason = '"accountDeleted"';
+    expect(getStoredFields(app)).toEqual(expectedFields);
+  });
+
+  it('keeps everything when the server is unreachable', async () => {
+    const app = await launchAccountScreen();
+    await addSavedPlace(app, await findPlace(app, 'Market Drugs'));
+    await setOnline(app, false);
+
+    await pressButtons(app, ...DELETION_BUTTON_NAMES);
+
+    expectText(/^Can’t reach Shoreline/);
+    expect(getSavedLabels(app)).toEqual(['Market Drugs']);
+  });
+
+  it('erases the phone when an earlier request already deleted the account', async () => {
+    const app = await launchAccountScreen();
+    await app.runtime.http.delete('/account');
+
+    await pressButtons(app, ...DELETION_BUTTON_NAMES);
+
+    expect(JSON.stringify(app.getStoredItems())).not.toContain(app.email);
+  });
+});
