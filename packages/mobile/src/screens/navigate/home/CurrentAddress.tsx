@@ -105,14 +105,13 @@ export function CurrentAddress() {
   useEntryAnnouncement(hasLocation && isSettled ? spokenText : null);
 
   const heading = context.t('navigate.home.heading');
-  const besideButton = !isLargeText && styles.besideButton;
   return (
     <View style={!hasLocation && styles.spaced}>
       {/* The heading omits the address, which the announcement would otherwise repeat. */}
       <ScreenHeading
         variant={hasLocation ? 'secondary' : 'title'}
         aria-label={heading}
-        style={besideButton}
+        style={[styles.besideButton, isLargeText && styles.largeHeading]}
       >
         {hasLocation && caption ? caption : heading}
       </ScreenHeading>
@@ -120,14 +119,15 @@ export function CurrentAddress() {
       {hasLocation && (
         <>
           <SpokenGroup label={spokenText}>
-            <AppText variant="title" style={besideButton}>
+            <AppText
+              variant="title"
+              style={!isLargeText && styles.besideButton}
+            >
               {title}
             </AppText>
             <AppText variant="secondary">{message}</AppText>
           </SpokenGroup>
-          <View
-            style={isLargeText ? styles.stackedButton : styles.cornerButton}
-          >
+          <View style={styles.cornerButton}>
             <AddressButton status={status} onRetry={reloadAddress} />
           </View>
         </>
@@ -140,5 +140,5 @@ const styles = StyleSheet.create({
   spaced: { gap: spacing.md },
   besideButton: { paddingRight: targets.minimum + spacing.sm },
   cornerButton: { position: 'absolute', top: 0, right: 0 },
-  stackedButton: { marginTop: spacing.sm },
+  largeHeading: { minHeight: targets.minimum },
 });
