@@ -7,9 +7,9 @@ import {
 } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { SpeechLiveRegion } from '../components/connected/SpeechLiveRegion';
+import { ScreenCoveredContext } from '../context/ScreenCoveredContext';
 import { useTheme } from '../context/ThemeContext';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
-import { useFocusReturn } from '../hooks/useFocusReturn';
 import { VoiceOverlay } from '../screens/voice/VoiceOverlay';
 import { selectIsVoiceOpen } from '../store/voice/slice';
 import { openVoiceAssistant } from '../store/voice/thunks';
@@ -24,7 +24,6 @@ export function AppNavigation({
   const dispatch = useAppDispatch();
   const isVoiceOpen = useAppSelector(selectIsVoiceOpen);
   const { isDark } = useTheme();
-  useFocusReturn(isVoiceOpen);
 
   return (
     <NavigationContainer
@@ -38,7 +37,9 @@ export function AppNavigation({
         style={styles.fill}
       >
         <View aria-hidden={isVoiceOpen} collapsable={false} style={styles.fill}>
-          <RootNavigator />
+          <ScreenCoveredContext value={isVoiceOpen}>
+            <RootNavigator />
+          </ScreenCoveredContext>
         </View>
         {isVoiceOpen && <VoiceOverlay />}
         <SpeechLiveRegion />

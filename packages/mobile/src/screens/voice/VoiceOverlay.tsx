@@ -1,3 +1,125 @@
-export function VoiceOverlay() {
-  return null;
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BackHandler,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/IconButton';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { ScreenHeading } from '../../components/ScreenHeading';
+import { useTheme } from '../../context/ThemeContext';
+import type { SessionState } from '../../domain/voice/types';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useSheetStyle } from '../../hooks/useSheetStyle';
+import { selectVoiceSession } from '../../store/voice/slice';
+import { closeVoiceAssistant } from '../../store/voice/thunks';
+import { spacing } from '../../theme/metrics';
+import { CaneMenu } from './CaneMenu';
+import { Conversation } from './Conversation';
+import { VoiceControls } from './VoiceControls';
+
+function getTitleKey({ menu, trigger }: SessionState) {
+  if (menu) return 'voice.menu.title';
+  return trigger === 'dictation' ? 'voice.dictationTitle' : 'voice.title';
 }
+
+export function VoiceOverlay() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const session = useAppSelector(selectVoiceSession);
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomInset();
+  const sheetStyle = useSheetStyle();
+  const closeOverlay = useCallback(
+    () => dispatch(closeVoiceAssistant()),
+    [dispatch]
+  );
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        closeOverlay();
+        return true;
+      }
+    );
+    return () => subscription.remove();
+  }, [closeOverlay]);
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <ScreenFrame surface="scrim" onBack={closeOverlay}>
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={closeOverlay}
+          style={[styles.dismissArea, { minHeight: insets.top + spacing.sm }]}
+        />
+        <View
+          style={[
+            styles.sheet,
+            sheetStyle,
+            { backgroundColor: colors.hero, paddingBottom },
+          ]}
+        >
+          <View style={styles.header}>
+            <ScreenHeading
+              variant="body"
+              color="onHeroSecondary"
+              style={styles.title}
+            >
+              {t(getTitleKey(session))}
+            </ScreenHeading>
+            <IconButton
+              icon={X}
+              label={t('common.close')}
+              variant="hero"
+              onPress={closeOverlay}
+            />
+          </View>
+          <ScrollView
+            alwaysBounceVertical={false}
+            tabIndex={0}
+            contentContainerStyle={styles.content}
+          >
+            {session.status === 'menu' && session.menu ? (
+              <CaneMenu menu={session.menu} answer={session.answer} />
+            ) : (
+              <Conversation session={session} />
+            )}
+          </ScrollView>
+          <View style={styles.footer}>
+            <VoiceControls status={session.status} />
+          </View>
+        </View>
+      </ScreenFrame>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dismissArea: { flexGrow: 1 },
+  sheet: {
+    flexShrink: 1,
+    minHeight: '58%',
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  title: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  footer: { paddingHorizontal: spacing.lg },
+});

@@ -1,3 +1,85 @@
+import { selectRootFlow } from '../../navigation/selectRootFlow';
+import { caneButtonPressed } from '../cane/slice';
+import { tickReceived } from '../device/slice';
+import { placeAnnounced } from '../explore/slice';
+import {
+  journeyArrived,
+  journeyStarted,
+  selectJourney,
+} from '../journey/slice';
+import { destinationChosen } from '../routeOptions/slice';
+import { utteranceStarted } from '../speech/slice';
 import type { ListenerContext } from '../types';
+import { watchState } from '../watchState';
+import { sendVoiceEvent } from './sendVoiceEvent';
+import { announcementStarted, selectIsVoiceOpen } from './slice';
+import { isAssistantUtterance, selectIsSpeechInProgress } from './speech';
+import {
+  closeVoiceAssistant,
+  handleCaneButton,
+  sendOpeningEvent,
+} from './thunks';
+import { updateDialogue } from './updateDialogue';
 
-export function startVoiceListeners(_context: ListenerContext): void {}
+/** "Repeat", "save it" and "take me there" also refer to what other features have said or shown. */
+function trackReferences({
+  dispatch,
+  getState,
+  startListening,
+}: ListenerContext): void {
+  startListening({
+    actionCreator: utteranceStarted,
+    effect: ({ payload: utterance }) => {
+      if (!isAssistantUtterance(utterance) && utterance.priority !== 'obstacle')
+        dispatch(announcementStarted(utterance.text));
+    },
+  });
+  startListening({
+    actionCreator: placeAnnounced,
+    effect: ({ payload: place }) =>
+      dispatch(updateDialogue({ place, answer: null })),
+  });
+  startListening({
+    actionCreator: destinationChosen,
+    effect: ({ payload: place }) =>
+      dispatch(updateDialogue({ place, answer: null })),
+  });
+  startListening({
+    actionCreator: journeyStarted,
+    effect: () => dispatch(updateDialogue({ departures: null, answer: null })),
+  });
+  startListening({
+    actionCreator: journeyArrived,
+    effect: () =>
+      dispatch(
+        updateDialogue({
+          place: selectJourney(getState()).destination,
+          answer: null,
+        })
+      ),
+  });
+}
+
+export function startVoiceListeners(context: ListenerContext): void {
+  const { dispatch, getState, platform, startListening } = context;
+
+  function sendTick(): void {
+    if (selectIsVoiceOpen(getState()))
+      dispatch(sendVoiceEvent({ type: 'tick' }));
+  }
+
+  startListening({ actionCreator: tickReceived, effect: sendTick });
+  watchState(context, selectIsSpeechInProgress, sendTick);
+  watchState(context, selectRootFlow, rootFlow => {
+    if (rootFlow !== 'main' && selectIsVoiceOpen(getState()))
+      dispatch(closeVoiceAssistant());
+  });
+  startListening({
+    actionCreator: caneButtonPressed,
+    effect: ({ payload: gesture }) => dispatch(handleCaneButton(gesture)),
+  });
+  platform.links.onVoiceShortcut(() =>
+    dispatch(sendOpeningEvent({ type: 'activated', trigger: 'shortcut' }))
+  );
+  trackReferences(context);
+}

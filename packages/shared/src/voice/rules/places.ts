@@ -67,7 +67,7 @@ export const EXPLICIT_PLACE_RULES = [
   ...defineRules(
     'navigate_to',
     [
-      `navigate|(${TELL} )?directions|(take me|go) somewhere( else)?|(new|change( the| my)?|set a) destination|plan a (route|journey)`,
+      `(navigate|(${TELL} )?directions|${LEAD} me)( to)?|(take me|go) somewhere( else)?|(new|change( the| my)?|set a) destination|plan a (route|journey)`,
     ],
     { value: 'new' }
   ),

@@ -1,0 +1,87 @@
+import type { AppDriver } from '../support/appDriver';
+import type { Scene } from '../support/scenes';
+
+/** Stops at the start of the read-back. */
+async function speakTranscript(app: AppDriver, transcript: string) {
+  await app.runInPage(
+    ({ platform }, text) => platform.speechRecognition.emitTranscript(text),
+    transcript
+  );
+  await app.advanceSeconds(2);
+}
+
+async function runDialogue(app: AppDriver, ...transcripts: string[]) {
+  await app.pressButton('Voice');
+  for (const transcript of transcripts) {
+    await speakTranscript(app, transcript);
+    // The read-back, and then the answer.
+    await app.finishSpeech();
+    await app.finishSpeech();
+  }
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'listening',
+    reachState: app => app.pressButton('Voice'),
+    expectedText: 'Listening…',
+  },
+  {
+    name: 'working',
+    async reachState(app) {
+      await app.pressButton('Voice');
+      await speakTranscript(app, 'Take me to the train station');
+    },
+    expectedText: 'Working on it…',
+  },
+  {
+    name: 'answer',
+    reachState: app => runDialogue(app, 'When is the next bus?'),
+    expectedText: 'Listening. Try “take me there”.',
+  },
+  {
+    name: 'question',
+    reachState: app => runDialogue(app, 'Take me to Market Drugs'),
+    expectedText: 'Start, or compare routes?',
+  },
+  {
+    name: 'choice',
+    reachState: app => runDialogue(app, 'Find a pharmacy'),
+    expectedText: 'Alder Pharmacy',
+  },
+  {
+    name: 'not-understood',
+    reachState: app => runDialogue(app, 'Make me a sandwich'),
+    expectedText: "Sorry, I didn't understand.",
+  },
+  {
+    name: 'offline',
+    async reachState(app) {
+      await app.setOnline(false);
+      await runDialogue(app, 'Find a bakery');
+    },
+    expectedText: '“Cane battery”',
+  },
+  {
+    name: 'menu',
+    async reachState(app) {
+      await runDialogue(app, 'Pair my cane');
+      await app.advanceSeconds(3);
+      await app.pressButton('Yes');
+      await app.finishSpeech();
+      await app.runInPage(({ platform: { caneLink } }) => {
+        caneLink.emitButton('hold');
+        caneLink.emitButton('press');
+      });
+    },
+    expectedText: 'Cane menu',
+  },
+  {
+    name: 'help',
+    async reachState(app) {
+      await app.openScreen('Help');
+      await app.pressButton('Around you');
+    },
+    expectedText: 'Hear places near you',
+  },
+];

@@ -1,0 +1,88 @@
+// Decides which place a spoken name means.
+
+import {
+  findCategories,
+  GROUP_BY_CATEGORY,
+  type Place,
+  type SavedPlace,
+} from '@shoreline/shared';
+import { filterByName, isSameName } from './names';
+
+const STOP_REQUEST_PATTERN = /\b(stop|station|terminal)$/;
+const PERSONAL_LABEL_PATTERNS = {
+  home: /^(my (home|house|place|apartment|flat)|home)$/,
+  work: /^(my (work|office|job|workplace)|work)$/,
+};
+
+/** Returns the label for a name that only a saved place can answer, such as "my house". */
+export function findPersonalLabel(
+  spokenName: string
+): 'home' | 'work' | undefined {
+  return (['home', 'work'] as const).find(label =>
+    PERSONAL_LABEL_PATTERNS[label].test(spokenName)
+  );
+}
+
+/** By default only "my ..." matches part of a label or a category, so that "the park" is not "Park Dental". */
+export function findSavedPlaces(
+  savedPlaces: SavedPlace[],
+  spokenName: string,
+  {
+    allowsPartialMatch = spokenName.startsWith('my ') &&
+      !findPersonalLabel(spokenName),
+  } = {}
+): SavedPlace[] {
+  const bareName = spokenName.replace(/^my /, '');
+  const labels = [
+    spokenName,
+    bareName,
+    findPersonalLabel(spokenName) ?? bareName,
+  ];
+  const exactMatches = savedPlaces.filter(({ label }) =>
+    labels.some(spokenLabel => isSameName(label, spokenLabel))
+  );
+  if (exactMatches.length > 0 || !allowsPartialMatch) return exactMatches;
+
+  const nameMatches = filterByName(savedPlaces, bareName, ({ label }) => label);
+  const categories = findCategories(bareName);
+  return nameMatches.length > 0
+    ? nameMatches
+    : savedPlaces.filter(({ place }) => categories.includes(place.category));
+}
+
+function preferMatches<Item>(
+  items: Item[],
+  isPreferred: (item: Item) => boolean
+): Item[] {
+  return items.some(isPreferred) ? items.filter(isPreferred) : items;
+}
+
+/** Returns the search results that `spokenName` most likely means, in their order of distance. */
+export function filterSearchResults<Result extends Place>(
+  results: Result[],
+  spokenName: string
+): Result[] {
+  const categories = findCategories(spokenName);
+  if (categories.length > 0)
+    return preferMatches(results, ({ category }) =>
+      categories.includes(category)
+    );
+
+  const isStopRequested = STOP_REQUEST_PATTERN.test(spokenName);
+  return preferMatches(
+    preferMatches(results, ({ name }) => isSameName(name, spokenName)),
+    ({ category }) =>
+      (GROUP_BY_CATEGORY[category] === 'transit') === isStopRequested
+  );
+}
+
+/** A category, or a chain's name, means the nearest one. Differing names need a question. */
+export function isAmbiguousDestination(
+  candidates: Place[],
+  spokenName: string
+): boolean {
+  return (
+    findCategories(spokenName).length === 0 &&
+    candidates.some(({ name }) => !isSameName(name, candidates[0].name))
+  );
+}

@@ -1,0 +1,50 @@
+import { capitalizeText } from '@shoreline/shared';
+import type { TFunction } from 'i18next';
+import { CHOICE_PAGE_SIZE, listOfferedChoices } from './dialogue';
+import type { Answer, Choice } from './types';
+
+/** Joins the non-empty `clauses`, and ends each with a period unless it has its own punctuation. */
+export function joinSentences(
+  clauses: (string | null | undefined | false)[]
+): string {
+  return clauses
+    .flatMap(clause => (clause ? [clause.replace(/[^.?!]$/, '$&.')] : []))
+    .join(' ');
+}
+
+export function formatSpokenAnswer(answer: Answer, t: TFunction): string {
+  const { text, examples, choices = [], question } = answer;
+  return joinSentences([
+    text,
+    examples &&
+      t('voice.examples.spoken', {
+        first: examples[0],
+        second: examples[1],
+        third: examples[2],
+      }),
+    ...listOfferedChoices(answer).map(({ spokenText }, index) =>
+      t('voice.choices.item', { position: index + 1, text: spokenText })
+    ),
+    question?.text,
+    choices.length > CHOICE_PAGE_SIZE && t('voice.choices.more'),
+  ]);
+}
+
+/** Returns the introduction of a menu and its first `item`. `answer` is null for the main menu. */
+export function formatSpokenMenu(
+  item: Choice,
+  answer: Answer | null,
+  t: TFunction
+): string {
+  return joinSentences([
+    answer ? answer.text : t('voice.menu.opened'),
+    !answer?.menuItems && answer?.question?.text,
+    item.spokenText,
+    t('voice.menu.instructions'),
+  ]);
+}
+
+/** Recognizers vary in capitalization and final punctuation. */
+export function formatLabel(dictatedText: string): string {
+  return capitalizeText(dictatedText.replace(/[.?!]+$/, ''));
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { joinSpokenParts } from '../../components/joinSpokenParts';
+import { SpokenGroup } from '../../components/SpokenGroup';
+import { useTheme } from '../../context/ThemeContext';
+import type { Answer, Menu } from '../../domain/voice/types';
+import { radii, spacing } from '../../theme/metrics';
+import { AnswerCard } from './AnswerCard';
+
+interface CaneMenuProps {
+  menu: Menu;
+  answer: Answer | null;
+}
+
+export function CaneMenu({ menu: { items, index }, answer }: CaneMenuProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { title, subtitle } = items[index];
+  const position = t('voice.menu.position', {
+    position: index + 1,
+    count: items.length,
+  });
+
+  return (
+    <>
+      {answer?.text ? <AnswerCard answer={answer} /> : null}
+      {answer?.question && (
+        <AppText variant="headline" color="onHero">
+          {answer.question.text}
+        </AppText>
+      )}
+      <SpokenGroup
+        label={joinSpokenParts([title, position])}
+        style={[
+          styles.item,
+          { backgroundColor: colors.heroFill, borderColor: colors.accent },
+        ]}
+      >
+        <AppText variant="secondary" color="onHeroSecondary" isCentered>
+          {position}
+        </AppText>
+        <AppText variant="display" color="onHero" isCentered>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText color="onHeroSecondary" isCentered>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </SpokenGroup>
+      <AppText color="onHeroSecondary" isCentered>
+        {t('voice.menu.instructions')}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.lg,
+    borderWidth: 2,
+    borderRadius: radii.card,
+  },
+});

@@ -1,0 +1,164 @@
+import { joinSentences } from '../../../domain/voice/formatAnswer';
+import type { Answer, VoiceRequest } from '../../../domain/voice/types';
+import { describeCurrentLocation } from '../../address/thunks';
+import { selectIsOnline } from '../../device/slice';
+import { selectIsExploreEnabled } from '../../explore/slice';
+import {
+  describeNextInstruction,
+  describeRemainingWalk,
+  pauseGuidance,
+  reportOtherSide,
+  resumeGuidance,
+} from '../../guidance/thunks';
+import {
+  selectCurrentLeg,
+  selectIsJourneyActive,
+  selectJourney,
+} from '../../journey/slice';
+import {
+  endJourney,
+  repeatJourneyStatus,
+  resumeJourney,
+} from '../../journey/thunks';
+import { describeRide } from '../../ride/thunks';
+import type { AppThunk } from '../../types';
+import {
+  selectIsJourneyInProgress,
+  selectIsJourneyResumable,
+} from '../journeySelectors';
+import { selectVoiceSession } from '../slice';
+import { waitForResult, type IntentHandlers, type Turn } from '../turn';
+import { updateDialogue } from '../updateDialogue';
+import { declineQuestion } from './dialogue';
+import { describePlaces } from './placeAnswers';
+
+function describeMissingJourney({ getState, t }: Turn): Answer {
+  return {
+    text: t(
+      selectJourney(getState()).status === 'arrived'
+        ? 'voice.journey.arrived'
+        : 'voice.journey.none'
+    ),
+  };
+}
+
+function stopActivity(
+  { isConfirmed, slots }: VoiceRequest,
+  turn: Turn
+): Answer | null {
+  const { dispatch, getState, t } = turn;
+  const { status, destination } = selectJourney(getState());
+  if (isConfirmed || (status === 'arrived' && slots.value === 'journey')) {
+    dispatch(endJourney());
+    return status === 'active'
+      ? null
+      : { text: t('journey.ended'), closesOverlay: true };
+  }
+  if (
+    selectVoiceSession(getState()).answer?.question &&
+    slots.value !== 'journey'
+  )
+    return declineQuestion(turn);
+
+  if (selectIsJourneyInProgress(getState())) {
+    const text = destination
+      ? t('voice.journey.confirmEnd', { name: destination.name })
+      : t('voice.journey.confirmEndRide');
+    return {
+      text: '',
+      question: {
+        text,
+        confirmation: { intent: 'stop', slots: {}, isConfirmed: true },
+      },
+    };
+  }
+  if (selectIsExploreEnabled(getState()) && slots.value !== 'journey') {
+    return {
+      text: '',
+      question: {
+        text: t('voice.explore.confirmOff'),
+        confirmation: { intent: 'set_explore', slots: { value: 'off' } },
+      },
+    };
+  }
+  return describeMissingJourney(turn);
+}
+
+export function resumeActivity(turn: Turn): Answer | null {
+  const { dispatch, getState } = turn;
+  if (!selectIsJourneyInProgress(getState()))
+    return describeMissingJourney(turn);
+  if (!selectIsJourneyActive(getState())) dispatch(resumeJourney());
+  else
+    dispatch(
+      selectIsJourneyResumable(getState())
+        ? resumeGuidance()
+        : repeatJourneyStatus()
+    );
+  return null;
+}
+
+/** `control` speaks its own confirmation. */
+function runWalkControl(control: AppThunk, turn: Turn): Answer | null {
+  const { dispatch, getState, t } = turn;
+  if (!selectIsJourneyInProgress(getState()))
+    return describeMissingJourney(turn);
+  if (selectIsJourneyResumable(getState()))
+    return { text: t('voice.journey.paused') };
+  if (selectCurrentLeg(getState())?.type !== 'walk')
+    return { text: t('voice.journey.walkOnly') };
+  dispatch(control);
+  return null;
+}
+
+function describeCurrentLeg(
+  describeWalk: AppThunk<string | null>,
+  { dispatch }: Turn
+): Answer | null {
+  const text = dispatch(describeRide()) ?? dispatch(describeWalk);
+  return text ? { text } : null;
+}
+
+async function describeRemainingDistance(
+  _request: VoiceRequest,
+  turn: Turn
+): Promise<Answer> {
+  const { place } = turn.dialogue;
+  return (
+    describeCurrentLeg(describeRemainingWalk(), turn) ??
+    (place ? describePlaces([place], turn) : describeMissingJourney(turn))
+  );
+}
+
+async function describeLocation(
+  _request: VoiceRequest,
+  turn: Turn
+): Promise<Answer> {
+  const { dispatch, getState, t } = turn;
+  const locationText = await waitForResult(
+    turn,
+    dispatch(describeCurrentLocation())
+  );
+  // "Save it" now means this spot.
+  dispatch(updateDialogue({ place: null }));
+  // Without an address, the position on the route is the best that is known.
+  const journeyText =
+    dispatch(describeRide()) ??
+    (!selectIsOnline(getState()) && dispatch(describeNextInstruction()));
+  return {
+    title: t('voice.places.locationTitle'),
+    text: joinSentences([locationText, journeyText]),
+  };
+}
+
+export const journeyHandlers = {
+  stop: stopActivity,
+  pause: (_request, turn) => runWalkControl(pauseGuidance(), turn),
+  resume: (_request, turn) => resumeActivity(turn),
+  other_side: (_request, turn) => runWalkControl(reportOtherSide(), turn),
+  how_far: describeRemainingDistance,
+  whats_next: (_request, turn) =>
+    describeCurrentLeg(describeNextInstruction(), turn) ??
+    describeMissingJourney(turn),
+  where_am_i: describeLocation,
+} satisfies IntentHandlers;

@@ -1,0 +1,216 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import {
+  selectJourney,
+  selectJourneyStatus,
+} from '../../src/store/journey/slice';
+import { selectActiveRide } from '../../src/store/ride/slice';
+import {
+  selectRouteOptions,
+  selectRoutes,
+} from '../../src/store/routeOptions/slice';
+import {
+  followRoute,
+  pairFakeCane,
+  revokePermission,
+  setLocked,
+} from '../caneSteps';
+import { followJourney, RIDE_START_MS } from '../rideSteps';
+import {
+  addSavedPlace,
+  fetchSamplePlace,
+  getSavedLabels,
+} from '../savedPlaceSteps';
+import { setUpTestApi, type TestApp } from '../testApp';
+import {
+  chooseMenuItem,
+  emitCaneGesture,
+  getVoiceStatus,
+  speakCommand,
+} from '../voiceSteps';
+
+const { launchApp } = setUpTestApi();
+
+async function launchWithCane(): Promise<TestApp> {
+  const app = await launchApp({ isRendered: false, nowMs: RIDE_START_MS });
+  await pairFakeCane(app);
+  return app;
+}
+
+/** An iPhone cannot listen while locked. Android can, unless the microphone is refused. */
+async function lockWithoutRecognition(app: TestApp): Promise<void> {
+  if (app.platform.deviceInfo.os === 'android')
+    await revokePermission(app, 'microphone');
+  await setLocked(app, true);
+  await app.advanceSeconds(30);
+}
+
+describe('the overlay', () => {
+  it('check 11: "take me to the train station" opens Route Options', async () => {
+    const app = await launchApp();
+    const postSpy = jest.spyOn(app.runtime.http, 'post');
+    await app.pressButton('Voice');
+
+    const reply = await speakCommand(app, 'take me to the train station');
+
+    const callIndex = postSpy.mock.calls.findIndex(
+      ([path]) => path === '/voice/resolve'
+    );
+    expect((await postSpy.mock.results[callIndex].value).data.intent).toBe(
+      'navigate_to'
+    );
+    expect(reply).toMatch(
+      /^You said: take me to the train station\. To Central Station/
+    );
+    expect(
+      screen.getByLabelText('You said: take me to the train station')
+    ).toBeOnTheScreen();
+    expect(app.runtime.navigator.containerRef.getCurrentRoute()?.name).toBe(
+      'RouteOptions'
+    );
+    await app.advanceUntil(() => getVoiceStatus(app) === 'closed', 10);
+    expect(screen.getByRole('radio', { name: /^Route 1: / })).toBeOnTheScreen();
+  });
+
+  it('takes a choice by touch', async () => {
+    const app = await launchApp();
+    await speakCommand(app, 'where is the nearest pharmacy');
+
+    await app.pressButton(/^2: Alder Pharmacy/);
+
+    expect(selectRouteOptions(app.getState()).destination?.name).toBe(
+      'Alder Pharmacy'
+    );
+  });
+
+  it('opens on Magic Tap and closes on the escape gesture', async () => {
+    const app = await launchApp();
+
+    await app.runAction(() =>
+      fireEvent(screen.getByRole('button', { name: 'Voice' }), 'magicTap')
+    );
+    expect(app.platform.speechRecognition.isListening()).toBe(true);
+    await app.runAction(() =>
+      fireEvent(screen.getByText('Voice assistant'), 'accessibilityEscape')
+    );
+
+    expect(screen.queryByText('Voice assistant')).toBeNull();
+    expect(app.platform.speechRecognition.isListening()).toBe(false);
+  });
+
+  it('closes on the back button', async () => {
+    const app = await launchApp();
+    const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    await app.pressButton('Voice');
+
+    await app.runAction(addListenerSpy.mock.lastCall?.[1] as () => boolean);
+
+    expect(getVoiceStatus(app)).toBe('closed');
+  });
+});
+
+describe('with the cane button and voice, and no component mounted', () => {
+  it('completes a walk', async () => {
+    const app = await launchWithCane();
+
+    expect(
+      await speakCommand(app, 'I need to get to the nearest pharmacy')
+    ).toMatch(/To Market Drugs.*Start, or compare routes\?$/);
+    expect(await speakCommand(app, 'compare them')).toMatch(
+      /1: .* 2: .*Which one\?$/
+    );
+    await speakCommand(app, 'the second one');
+    await speakCommand(app, 'yes');
+    expect(selectJourney(app.getState()).legs).toEqual([
+      { type: 'walk', route: selectRoutes(app.getState())[1] },
+    ]);
+    expect(await speakCommand(app, 'where am I')).toContain('Alder Street');
+    await followRoute(app);
+    await speakCommand(app, 'save this place');
+
+    expect(getSavedLabels(app)).toEqual(['Market Drugs']);
+  });
+
+  it('completes a ride', async () => {
+    const app = await launchWithCane();
+
+    expect(await speakCommand(app, 'when is the next fourteen')).toMatch(
+      /Bus 14 to Central, in \d minutes, live\. It leaves from Alder & 5th/
+    );
+    expect(await speakCommand(app, 'follow it')).toContain(
+      'Where do you get off?'
+    );
+    await speakCommand(app, 'Union Bridge');
+    followJourney(app);
+    await app.advanceUntil(
+      () => selectActiveRide(app.getState())?.status === 'onboard',
+      600
+    );
+    expect(await speakCommand(app, 'how many stops are left')).toContain(
+      '3 stops'
+    );
+    await app.advanceUntil(
+      () => selectJourneyStatus(app.getState()) === 'arrived',
+      900
+    );
+
+    expect(app.getSpeech().join(' ')).toContain('2 stops to go');
+  });
+});
+
+describe('the cane menu on a locked phone that cannot listen', () => {
+  it('moves through its items on each press', async () => {
+    const app = await launchWithCane();
+    await addSavedPlace(app, await fetchSamplePlace(app), 'Home');
+    await lockWithoutRecognition(app);
+
+    const replies: string[] = [];
+    for (let pressCount = 0; pressCount < 6; pressCount += 1)
+      replies.push(await emitCaneGesture(app, 'press'));
+
+    expect(replies).toEqual([
+      'Menu. Repeat. Hold to choose, or press for the next.',
+      'Where am I.',
+      'Nearby.',
+      'Next departure.',
+      'Home.',
+      'Close menu.',
+    ]);
+  });
+
+  it('guides to a saved place', async () => {
+    const app = await launchWithCane();
+    await addSavedPlace(
+      app,
+      await fetchSamplePlace(app, 'Market Drugs'),
+      'Work'
+    );
+    await lockWithoutRecognition(app);
+
+    await chooseMenuItem(app, 'Work');
+    await chooseMenuItem(app, 'Start');
+    await app.advanceUntil(
+      () => selectJourneyStatus(app.getState()) === 'active',
+      10
+    );
+    await followRoute(app);
+
+    expect(selectJourney(app.getState())).toMatchObject({
+      status: 'arrived',
+      destination: { name: 'Work' },
+    });
+  });
+
+  it('follows a departure', async () => {
+    const app = await launchWithCane();
+    await lockWithoutRecognition(app);
+
+    for (const title of ['Next departure', 'Follow it', 'Quay Road'])
+      await chooseMenuItem(app, title);
+
+    expect(selectActiveRide(app.getState())).toMatchObject({
+      status: 'waiting',
+      trip: { line: '14' },
+    });
+  });
+});

@@ -1,0 +1,324 @@
+import { selectCane } from '../../src/store/cane/slice';
+import { selectIsExploreEnabled } from '../../src/store/explore/slice';
+import { selectGuidance } from '../../src/store/guidance/slice';
+import { selectJourneyStatus } from '../../src/store/journey/slice';
+import {
+  selectRouteOptions,
+  selectSelectedRoute,
+} from '../../src/store/routeOptions/slice';
+import { selectSavedPlaces } from '../../src/store/savedPlaces/slice';
+import { selectIsSignedIn } from '../../src/store/session/slice';
+import { selectAccountSettings } from '../../src/store/settings/slice';
+import { speakText } from '../../src/store/speech/thunks';
+import { dictateText, openVoiceAssistant } from '../../src/store/voice/thunks';
+import { startSampleJourney } from '../caneSteps';
+import { RIDE_START_MS } from '../rideSteps';
+import {
+  addSavedPlace,
+  fetchSamplePlace,
+  getSavedLabels,
+} from '../savedPlaceSteps';
+import { setUpTestApi, type LaunchOptions, type TestApp } from '../testApp';
+import { getVoiceStatus, speakCommand } from '../voiceSteps';
+
+const { launchApp } = setUpTestApi();
+
+const NOT_UNDERSTOOD_PATTERN =
+  /Sorry, I didn't understand\..* “.+”, “.+” or “.+”\.$/;
+
+function launchRuntime(options: LaunchOptions = {}): Promise<TestApp> {
+  return launchApp({ isRendered: false, nowMs: RIDE_START_MS, ...options });
+}
+
+async function launchOnJourney(): Promise<TestApp> {
+  const app = await launchRuntime();
+  await startSampleJourney(app);
+  await app.finishSpeech();
+  return app;
+}
+
+/** Returns the reply to the last of `transcripts`. */
+async function speakCommands(
+  app: TestApp,
+  ...transcripts: string[]
+): Promise<string> {
+  let reply = '';
+  for (const transcript of transcripts)
+    reply = await speakCommand(app, transcript);
+  return reply;
+}
+
+function getDestinationName(app: TestApp): string | undefined {
+  return selectRouteOptions(app.getState()).destination?.name;
+}
+
+describe('destinations', () => {
+  it.each([
+    [['where is the nearest café', 'take me there'], 'Juniper Café'],
+    [['find a pharmacy', 'the second one'], 'Alder Pharmacy'],
+    [['find a pharmacy', 'more', 'the first one'], 'Riverside Chemist'],
+    [['find a pharmacy', 'Hill Apothecary'], 'Hill Apothecary'],
+    [['navigate', 'Harbor Books please'], 'Harbor Books'],
+  ])('resolves %j to %s', async (transcripts, expectedName) => {
+    const app = await launchRuntime();
+
+    await speakCommands(app, ...transcripts);
+
+    expect(getDestinationName(app)).toBe(expectedName);
+  });
+
+  it('prefers a saved label to a search result', async () => {
+    const app = await launchRuntime();
+    const place = await fetchSamplePlace(app, 'Riverside Chemist');
+    await addSavedPlace(app, place, 'Pharmacy');
+
+    await speakCommand(app, 'take me to the pharmacy');
+
+    expect(selectRouteOptions(app.getState()).destination?.id).toBe(place.id);
+  });
+
+  it('says when a house number is not mapped', async () => {
+    const app = await launchRuntime();
+
+    expect(
+      await speakCommand(app, 'take me to nine ninety nine Alder Street')
+    ).toMatch(/999.* map/);
+  });
+
+  it('selects the transit route when asked to go by bus', async () => {
+    const app = await launchRuntime();
+
+    await speakCommand(app, 'how do I get to Riverside Chemist by bus');
+
+    expect(selectSelectedRoute(app.getState())?.hasTransit).toBe(true);
+  });
+
+  it('does nothing when the user interrupts the read-back', async () => {
+    const app = await launchRuntime();
+    await app.runAction(() => app.dispatch(openVoiceAssistant()));
+    await app.runAction(() =>
+      app.platform.speechRecognition.emitTranscript('take me to the hospital')
+    );
+    await app.advanceUntil(app.platform.speechOutput.isSpeaking, 5);
+
+    await app.runAction(() => app.dispatch(openVoiceAssistant()));
+    await app.advanceSeconds(4);
+
+    expect(getDestinationName(app)).toBeUndefined();
+  });
+});
+
+describe('during a journey', () => {
+  it.each([
+    [['stop', 'yes'], 'idle'],
+    [['stop', 'end the journey'], 'idle'],
+    [['end the journey'], 'active'],
+    [['stop', 'no'], 'active'],
+    [['stop', 'cancel', 'yes'], 'active'],
+    [['stop talking', 'yes'], 'active'],
+    [['nearest bus stop', 'yes'], 'active'],
+  ])('%j leaves the journey %s', async (transcripts, expectedStatus) => {
+    const app = await launchOnJourney();
+
+    await speakCommands(app, ...transcripts);
+
+    expect(selectJourneyStatus(app.getState())).toBe(expectedStatus);
+  });
+
+  it('does not end on a "yes" that comes after the question has closed', async () => {
+    const app = await launchOnJourney();
+    await speakCommand(app, 'stop');
+    await app.advanceSeconds(60);
+
+    await speakCommand(app, 'yes');
+
+    expect(selectJourneyStatus(app.getState())).toBe('active');
+  });
+
+  it('releases the microphone for a turn prompt, and then listens again', async () => {
+    const app = await launchOnJourney();
+    const { speechRecognition } = app.platform;
+    await app.runAction(() => app.dispatch(openVoiceAssistant()));
+
+    await app.runAction(() =>
+      app.dispatch(
+        speakText({ text: 'Turn left in 10 meters.', priority: 'alert' })
+      )
+    );
+    expect(speechRecognition.isListening()).toBe(false);
+    await app.finishSpeech();
+
+    expect(speechRecognition.isListening()).toBe(true);
+  });
+
+  it('keeps its controls offline', async () => {
+    const app = await launchOnJourney();
+    await app.runAction(() => app.platform.connectivity.setOnline(false));
+
+    expect(await speakCommand(app, 'repeat')).toMatch(/\d+ meters/);
+    expect(await speakCommand(app, 'where am I')).toMatch(
+      /Offline.*Facing east.*\d+ meters/
+    );
+    await speakCommand(app, 'pause');
+    expect(selectGuidance(app.getState())?.status).toBe('paused');
+    await speakCommand(app, 'resume');
+    expect(selectGuidance(app.getState())?.status).toBe('guiding');
+  });
+
+  it('keeps its controls after a 401', async () => {
+    const app = await launchOnJourney();
+    await app.runtime.http.post('/auth/sign-out');
+
+    expect(await speakCommand(app, 'what is nearby')).toContain(
+      'Sign in again'
+    );
+    await speakCommand(app, 'pause');
+
+    expect(selectIsSignedIn(app.getState())).toBe(false);
+    expect(selectGuidance(app.getState())?.status).toBe('paused');
+  });
+});
+
+describe('failures and gating', () => {
+  it('suggests three commands after an unknown request', async () => {
+    expect(await speakCommand(await launchRuntime(), 'sing me a song')).toMatch(
+      NOT_UNDERSTOOD_PATTERN
+    );
+  });
+
+  it('gives the same answer when the API is unreachable', async () => {
+    const app = await launchRuntime();
+    await app.runAction(() => app.platform.connectivity.setOnline(false));
+
+    expect(await speakCommand(app, 'take me to the library')).toMatch(
+      NOT_UNDERSTOOD_PATTERN
+    );
+  });
+
+  it.each<[LaunchOptions, string]>([
+    [{}, 'listening'],
+    [{ isSignedIn: false }, 'closed'],
+    [{ subscriptionStatus: 'expired' }, 'closed'],
+  ])(
+    'with %j, the shortcut leaves the assistant %s',
+    async (options, expectedStatus) => {
+      const app = await launchRuntime(options);
+
+      await app.runAction(app.platform.links.emitVoiceShortcut);
+
+      expect(getVoiceStatus(app)).toBe(expectedStatus);
+    }
+  );
+
+  it('takes dictation without a subscription', async () => {
+    const app = await launchRuntime({ subscriptionStatus: 'expired' });
+    const dictation = app.dispatch(dictateText());
+
+    await speakCommand(app, 'Harbor Books');
+
+    await expect(dictation).resolves.toBe('Harbor Books');
+  });
+
+  it('only opens the screen for account deletion', async () => {
+    const app = await launchRuntime();
+    const openScreenSpy = jest.spyOn(app.runtime.navigator, 'openScreen');
+
+    await speakCommands(app, 'delete my account', 'yes');
+
+    expect(openScreenSpy).toHaveBeenCalledWith('DeleteAccount');
+    expect(selectIsSignedIn(app.getState())).toBe(true);
+  });
+});
+
+describe('other features', () => {
+  it('gives the departure after the last one', async () => {
+    expect(
+      await speakCommands(
+        await launchRuntime(),
+        'next bus',
+        'and the one after'
+      )
+    ).toContain('Bus 6 to Quay Road');
+  });
+
+  it('saves, renames and annotates the place under discussion', async () => {
+    const app = await launchRuntime();
+
+    await speakCommands(
+      app,
+      'nearest café',
+      'save it',
+      'rename it',
+      'breakfast.',
+      'add a note',
+      'Bus stop is by the door'
+    );
+
+    expect(selectSavedPlaces(app.getState())).toMatchObject([
+      {
+        label: 'Breakfast',
+        note: 'Bus stop is by the door',
+        place: { name: 'Juniper Café' },
+      },
+    ]);
+  });
+
+  it('deletes a place after a question, and restores it', async () => {
+    const app = await launchRuntime();
+    await speakCommands(app, 'save this place as home', 'delete home');
+    expect(getSavedLabels(app)).toEqual(['Home']);
+
+    await speakCommand(app, 'yes');
+    expect(getSavedLabels(app)).toEqual([]);
+    await speakCommand(app, 'undo');
+    expect(getSavedLabels(app)).toEqual(['Home']);
+  });
+
+  it('pairs and adjusts the cane', async () => {
+    const app = await launchRuntime();
+
+    await speakCommands(
+      app,
+      'pair my cane',
+      'yes',
+      'set vibration to two',
+      'sensitivity far'
+    );
+
+    expect(selectCane(app.getState())).toMatchObject({
+      status: 'connected',
+      settings: { vibrationLevel: 2, sensitivity: 'far' },
+    });
+  });
+
+  it('turns on Explore with the named categories', async () => {
+    const app = await launchRuntime();
+
+    await speakCommands(app, 'only announce cafés and banks', 'yes');
+
+    expect(selectIsExploreEnabled(app.getState())).toBe(true);
+    expect(selectAccountSettings(app.getState()).exploreCategories).toEqual([
+      'food',
+      'money',
+    ]);
+  });
+
+  it('changes settings', async () => {
+    const app = await launchRuntime();
+
+    await speakCommands(
+      app,
+      'speak faster',
+      'less detail',
+      'use feet',
+      'avoid stairs'
+    );
+
+    expect(selectAccountSettings(app.getState())).toMatchObject({
+      speechRate: 1.25,
+      verbosity: 'brief',
+      units: 'imperial',
+      routePreferences: { avoidStairs: true },
+    });
+  });
+});
