@@ -10,7 +10,7 @@ const INTERRUPTED_DURATION_MS = 14_000;
 /** The duration for a deviation that severe GPS error could explain. */
 const SEVERE_ERROR_DURATION_MS = 15_000;
 const SEVERE_ERROR_SIGMA_M = 10;
-const MIN_DEPARTURE_SPEED_MPS = 0.45;
+const MIN_DEPARTURE_SPEED_MPS = { normal: 0.25, severe: 0.45 };
 
 export interface Deviation {
   /** The first fix beyond the limit since the walker was clearly within it. */
@@ -53,15 +53,17 @@ export function isOffRoute(
   const { startedAtMs, continuousSinceMs, excessM, updatedAtMs } = deviation;
   const continuousDurationMs = updatedAtMs - continuousSinceMs;
   const observedSec = (updatedAtMs - startedAtMs) / 1000;
+  const isErrorSevere = deviation.errorSigmaM >= SEVERE_ERROR_SIGMA_M;
+  const minSpeedMps =
+    MIN_DEPARTURE_SPEED_MPS[isErrorSevere ? 'severe' : 'normal'];
   const isMovingAway =
-    excessM >= Math.min(HYSTERESIS_M, MIN_DEPARTURE_SPEED_MPS * observedSec);
+    excessM >= Math.min(HYSTERESIS_M, minSpeedMps * observedSec);
 
   // For a walker who is moving away, neither a gap in the fixes nor a dip within the limit restarts the timer.
   if (isMovingAway && nowMs - startedAtMs >= INTERRUPTED_DURATION_MS) {
     return true;
   }
-  const isLikelyNoise =
-    !isMovingAway && deviation.errorSigmaM >= SEVERE_ERROR_SIGMA_M;
+  const isLikelyNoise = isErrorSevere && !isMovingAway;
   return (
     continuousDurationMs >=
     (isLikelyNoise ? SEVERE_ERROR_DURATION_MS : OFF_ROUTE_DURATION_MS)
