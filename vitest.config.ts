@@ -15,6 +15,8 @@ export default defineConfig({
             'bench/**/*.test.ts',
           ],
           exclude: [DATA_TEST_PATTERN],
+          // Each worker loads the server and its libraries once, not once per file.
+          isolate: false,
           testTimeout: 60_000,
           hookTimeout: 120_000,
         },
@@ -23,6 +25,7 @@ export default defineConfig({
         test: {
           name: 'data',
           include: [`packages/{shared,server}/src/${DATA_TEST_PATTERN}`],
+          isolate: false,
           testTimeout: 600_000,
           hookTimeout: 600_000,
         },

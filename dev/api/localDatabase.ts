@@ -1,13 +1,10 @@
 // Creates and drops databases on the PostgreSQL server that DATABASE_URL names.
 
+import { getDatabaseUrl } from '@shoreline/server/src/config/databaseUrl';
 import { createDatabaseIfMissing } from '@shoreline/server/src/db/createDatabaseIfMissing';
 import pg from 'pg';
 
-const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/shoreline';
-
-export function getDatabaseUrl(): string {
-  return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
-}
+export { getDatabaseUrl };
 
 /** Returns the URL of `databaseName` on the same server. */
 export function getSiblingDatabaseUrl(databaseName: string): string {

@@ -1,7 +1,5 @@
 // Builds small GTFS feeds for tests. Positions are offsets on the map of osmFixtures.ts.
 
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { strToU8, zipSync } from 'fflate';
 import type { DatabaseConnection } from '../src/db/database';
@@ -11,6 +9,7 @@ import {
 } from '../src/services/regions/importRegion';
 import type { RealtimeConfig } from '../src/services/transit/feedRecords';
 import { getMapCoordinates, type Offset } from './osmFixtures';
+import { withTemporaryDirectory } from './temporaryDirectory';
 
 /** File contents by path. Null omits a file. */
 export type FeedFiles = Record<string, string | null>;
@@ -123,27 +122,26 @@ type FeedImportOptions = Partial<ImportRegionOptions> & {
 };
 
 /** Imports feeds, each given as overrides of DEFAULT_FEED_FILES, by default as the region "test". */
-export async function importFeeds(
+export function importFeeds(
   connection: DatabaseConnection,
   feedOverrides: FeedFiles[],
   { realtimeConfig, ...options }: FeedImportOptions = {}
 ) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'shoreline-test-'));
-  try {
-    const feeds = await Promise.all(
-      feedOverrides.map(async (overrides, index) => {
-        const gtfsSource = path.join(directory, `feed-${index}.zip`);
-        await writeFile(gtfsSource, zipFeed(overrides));
-        return { gtfsSource, ...realtimeConfig };
-      })
-    );
-    return await importRegion(connection, {
+  const zipByFileName = Object.fromEntries(
+    feedOverrides.map((overrides, index) => [
+      `feed-${index}.zip`,
+      zipFeed(overrides),
+    ])
+  );
+  return withTemporaryDirectory(zipByFileName, directory =>
+    importRegion(connection, {
       name: 'test',
-      feeds,
+      feeds: Object.keys(zipByFileName).map(fileName => ({
+        gtfsSource: path.join(directory, fileName),
+        ...realtimeConfig,
+      })),
       nowMs: toEpochSec('00:00') * 1000,
       ...options,
-    });
-  } finally {
-    await rm(directory, { recursive: true });
-  }
+    })
+  );
 }

@@ -1,7 +1,5 @@
 // Builds small OSM maps for tests, in meters east and north of TEST_MAP_ORIGIN.
 
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { offsetCoordinates, type Coordinates } from '@shoreline/shared';
 import type { DatabaseConnection } from '../src/db/database';
@@ -11,6 +9,7 @@ import {
   type ImportRegionOptions,
 } from '../src/services/regions/importRegion';
 import type { ImportSummary } from '../src/services/regions/types';
+import { withTemporaryDirectory } from './temporaryDirectory';
 
 export const TEST_MAP_ORIGIN: Coordinates = { lat: 45, lon: 10 };
 
@@ -115,18 +114,13 @@ export function createOsmMap() {
 export type OsmMap = ReturnType<typeof createOsmMap>;
 
 /** Calls `useFile` with the path of a file that holds `content`, then deletes the file. */
-export async function withTemporaryFile<Result>(
+export function withTemporaryFile<Result>(
   content: string | Uint8Array,
   useFile: (filePath: string) => Promise<Result>
 ): Promise<Result> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'shoreline-test-'));
-  try {
-    const filePath = path.join(directory, 'map.osm');
-    await writeFile(filePath, content);
-    return await useFile(filePath);
-  } finally {
-    await rm(directory, { recursive: true });
-  }
+  return withTemporaryDirectory({ 'map.osm': content }, directory =>
+    useFile(path.join(directory, 'map.osm'))
+  );
 }
 
 /** Imports `map` through the real importer, by default as the region "test". */

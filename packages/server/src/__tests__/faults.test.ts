@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { expectApiError, signIn } from '../../test/authFlows';
+import { importFeeds, toEpochSec } from '../../test/gtfsFixtures';
+import { TEST_MAP_ORIGIN } from '../../test/osmFixtures';
 import { startSiblingApi } from '../../test/siblingApi';
 import {
   createFailingDatabaseUrl,
@@ -103,5 +105,30 @@ describe('a faulty mail server', () => {
       .poll(() => refusingApi.logLines.join())
       .toContain('Mail delivery failed');
     expect(refusingApi.logLines.join()).not.toContain(user.email);
+  });
+});
+
+describe('a hung realtime server', () => {
+  it('delays no response until its fetch times out', async () => {
+    const { host, port, sockets } = await startSilentServer();
+    await importFeeds(api.database, [{}], {
+      realtimeConfig: { tripUpdatesUrl: `http://${host}:${port}` },
+    });
+    const hungApi = await startSiblingApi(api, {
+      nowMs: toEpochSec('07:50') * 1000,
+    });
+    const { client } = await hungApi.signUp();
+    const requestCount = hungApi.dependencies.pool.options.max + 1;
+
+    await Promise.all([
+      ...Array.from({ length: requestCount }, () =>
+        client.get('/transit/stops/test:A/departures').expect(200)
+      ),
+      client.get('/transit/stops').query(TEST_MAP_ORIGIN).expect(200),
+      client.get('/account').expect(200),
+    ]);
+
+    expect(sockets).toHaveLength(1);
+    expect(hungApi.logLines.join()).not.toContain('feed is unusable');
   });
 });

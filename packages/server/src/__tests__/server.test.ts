@@ -1,4 +1,4 @@
-// Runs the production entry as a child process.
+// Runs the production entry as two child processes on one database.
 
 import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
@@ -7,18 +7,24 @@ import { LOOPBACK_HOST } from '@shoreline/dev/api/loopbackServer';
 import { startMailInbox } from '@shoreline/dev/api/mailInbox';
 import { TEST_LOGINS, TEST_PASSWORD } from '@shoreline/dev/api/testLogins';
 import supertest from 'supertest';
-import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, expect, it } from 'vitest';
 import { expectApiError } from '../../test/authFlows';
 import { spawnEntry } from '../../test/childProcess';
 import { createFailingDatabaseUrl } from '../../test/tcpServers';
 import { createUniqueEmail } from '../../test/testApi';
 import { createTestDatabase, type TestDatabase } from '../../test/testDatabase';
+import {
+  createChange,
+  createSave,
+  sendChanges,
+} from '../services/sync/__tests__/syncFixtures';
 
 const ENTRY_PATH = 'packages/server/src/server.ts';
 
 let database: TestDatabase;
 let inbox: Awaited<ReturnType<typeof startMailInbox>>;
 let server: Awaited<ReturnType<typeof startServer>>;
+let secondServer: typeof server;
 
 function spawnServer(databaseUrl: string) {
   return spawnEntry(ENTRY_PATH, {
@@ -47,14 +53,14 @@ async function signUp() {
 
 beforeAll(async () => {
   database = await createTestDatabase();
-  // The entry must migrate an empty database.
+  // The processes must migrate an empty database concurrently.
   await database.pool.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
   inbox = await startMailInbox();
-  server = await startServer();
+  [server, secondServer] = await Promise.all([startServer(), startServer()]);
 });
 
 afterAll(async () => {
-  await server.terminate();
+  await Promise.all([server.terminate(), secondServer.terminate()]);
   await inbox.close();
   await database.close();
 });
@@ -101,12 +107,37 @@ it.each(['ios', 'android'] as const)(
   }
 );
 
+it('revokes a session in both processes at once', async () => {
+  const { token } = await signUp();
+  const headers = { Authorization: `Bearer ${token}` };
+  await secondServer.client.get('/account').set(headers).expect(200);
+
+  await server.client.post('/auth/sign-out').set(headers).expect(204);
+
+  expectApiError(
+    await secondServer.client.get('/account').set(headers),
+    'unauthorized'
+  );
+});
+
+it('applies a change once when both processes receive it concurrently', async () => {
+  const { token } = await signUp();
+  const clients = [server, secondServer].map(({ url }) =>
+    supertest.agent(url).auth(token, { type: 'bearer' })
+  );
+  const change = createChange(createSave('Cafe'));
+
+  const [firstSnapshot, secondSnapshot] = await Promise.all(
+    clients.map(client => sendChanges(client, [change]))
+  );
+
+  expect(firstSnapshot.savedPlaces).toHaveLength(1);
+  expect(secondSnapshot).toEqual(firstSnapshot);
+});
+
+// It stops `secondServer`, so it follows every other test that uses that process.
 it('completes a request in progress after SIGTERM and exits with code 0', async () => {
   const { user } = await signUp();
-  const secondServer = await startServer();
-  onTestFinished(async () => {
-    await secondServer.terminate();
-  });
   const request = createRequest(`${secondServer.url}/auth/sign-in`, {
     method: 'POST',
     headers: { Expect: '100-continue' },

@@ -47,7 +47,9 @@ export function parseInputPart<Value>(
   value: unknown
 ): Value {
   if (!schema) return undefined as Value;
-  const result = schema.safeParse(value);
+  const result = schema.safeParse(value, {
+    error: ({ input }) => (input === undefined ? 'is required' : undefined),
+  });
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   const fieldPath = [partName, ...issue.path].join('.');

@@ -139,5 +139,8 @@ export function parseImportArguments(
     osm?: string;
     bbox?: BoundingBox;
   }>();
+  if (!osm && feeds.length === 0) {
+    command.error('error: at least one of --osm and --gtfs is required');
+  }
   return { name, osmSource: osm, feeds, clipBounds: bbox };
 }

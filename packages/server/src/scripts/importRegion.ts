@@ -4,6 +4,8 @@ import { setFlagsFromString } from 'node:v8';
 import { Presets, SingleBar } from 'cli-progress';
 import { CommanderError } from 'commander';
 import { config as loadEnvFile } from 'dotenv';
+import pg from 'pg';
+import { getDatabaseUrl } from '../config/databaseUrl';
 import { createDatabaseIfMissing } from '../db/createDatabaseIfMissing';
 import { connectDatabase, type DatabaseConnection } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
@@ -15,16 +17,18 @@ import {
 import { parseImportArguments, type ImportArguments } from './importArguments';
 
 async function openDatabase(): Promise<DatabaseConnection> {
-  const databaseUrl = process.env.DATABASE_URL?.trim();
-  if (!databaseUrl || !/^postgres(ql)?:\/\//.test(databaseUrl)) {
+  const databaseUrl = getDatabaseUrl();
+  if (!/^postgres(ql)?:\/\//.test(databaseUrl)) {
     throw new RegionImportError(
       'Set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE, in the environment or in .env'
     );
   }
+  const { host, port, database } = new pg.Client(databaseUrl);
+  console.error(`Using database "${database}" at ${host}:${port}`);
   await createDatabaseIfMissing(databaseUrl).catch(
     (cause: NodeJS.ErrnoException) => {
       throw new RegionImportError(
-        `Cannot open the database in DATABASE_URL (${cause.message || cause.code}). Start PostgreSQL, or correct DATABASE_URL.`,
+        `Cannot open the database (${cause.message || cause.code}). Start PostgreSQL, or set DATABASE_URL.`,
         { cause }
       );
     }

@@ -74,7 +74,7 @@ export type ServiceAlert = z.infer<typeof serviceAlertSchema>;
 export const departureSchema = transitLineSchema.extend({
   /** The `gtfsId` of the stop or platform. */
   stopId: z.string(),
-  /** Identifies one run of a trip: `FEED:TRIP_ID:YYYYMMDD`, with a suffix when the trip is frequency-based. */
+  /** Identifies one run of a trip: `FEED:YYYYMMDD:TRIP_ID`. The date has a suffix when the trip is frequency-based. */
   tripId: z.string(),
   stopSequence: z.int(),
   headsign: z.string(),
@@ -89,18 +89,32 @@ export type Departure = z.infer<typeof departureSchema>;
 
 const transitIdSchema = createTextSchema(MAX_TRANSIT_ID_LENGTH).min(1);
 
+/** Also accepts a time without seconds, an offset without a colon, and the space that an unescaped `+` becomes in a URL. */
+export const departureTimeSchema = z
+  .string()
+  .trim()
+  .transform(text =>
+    text
+      .replace(/ (?=\d\d:?\d\d$)/, '+')
+      .replace(/(?<=T\d\d:\d\d)(?!:)/, ':00')
+      .replace(/(?<=[+-]\d\d)(?=\d\d$)/, ':')
+  )
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error:
+        'must be an ISO 8601 time with a UTC offset, such as 2030-05-01T08:00:00Z',
+    })
+  );
+
 export const departuresParamsSchema = z.object({ gtfsId: transitIdSchema });
 
 export const departuresQuerySchema = z.object({
   limit: createQueryNumberSchema(
     z.int().min(1).max(MAX_DEPARTURE_COUNT)
   ).default(10),
-  /** Defaults to the current time. The unescaped `+` of a UTC offset arrives as a space. */
-  from: z
-    .string()
-    .transform(text => text.replace(' ', '+'))
-    .pipe(timestampSchema)
-    .optional(),
+  /** Defaults to the current time. */
+  from: departureTimeSchema.optional(),
   /** A line name as typed or spoken, for example "14", "bus 14" or "red". */
   line: createTextSchema(MAX_LINE_QUERY_LENGTH).optional(),
 });

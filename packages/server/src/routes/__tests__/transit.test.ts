@@ -60,7 +60,7 @@ it('lists the next 10 departures from the current time by default', async () => 
   expect(body.departures).toHaveLength(10);
   expect(body.departures[0]).toEqual({
     stopId: 'test:A',
-    tripId: `test:${GTFS_TRIP_ID}:20300107`,
+    tripId: `test:20300107:${GTFS_TRIP_ID}`,
     stopSequence: 1,
     line: '14',
     mode: 'bus',
@@ -74,10 +74,15 @@ it('lists the next 10 departures from the current time by default', async () => 
   });
 });
 
-it('applies limit and a from time with an offset', async () => {
+it.each([
+  '2030-01-07T10:30:00+02:00',
+  '2030-01-07T10:30:00 02:00',
+  '2030-01-07T04:30:00-0400',
+  '2030-01-07T08:30Z',
+])('lists departures from %j', async from => {
   const { body } = await client
     .get('/transit/stops/test:A/departures')
-    .query({ limit: 1, from: '2030-01-07T10:30:00+02:00' })
+    .query({ limit: 1, from })
     .expect(200);
 
   expect(body.departures).toMatchObject([
@@ -130,9 +135,10 @@ it.each([
   ['/transit/stops/test:A/departures?limit=0', 'invalid_input'],
   ['/transit/stops/test:A/departures?limit=101', 'invalid_input'],
   ['/transit/stops/test:A/departures?from=tomorrow', 'invalid_input'],
+  ['/transit/stops/test:A/departures?from=2030-01-07T08:30', 'invalid_input'],
   ['/transit/stops/test:Z/departures', 'not_found'],
   ['/transit/trips/test:second', 'not_found'],
-  ['/transit/trips/test:second:20310107', 'not_found'],
+  ['/transit/trips/test:20310107:second', 'not_found'],
 ])('refuses %s with %s', async (url, code) => {
   const { body } = await client.get(url);
 

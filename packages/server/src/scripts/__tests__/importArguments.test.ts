@@ -62,6 +62,7 @@ describe('parseImportArguments', () => {
 
   it.each([
     ['--osm a.osm', "required option '--name"],
+    ['--name city', '--osm and --gtfs'],
     ['--name a:b --osm a.osm', 'Expected 1 to 50 letters'],
     ['--name city --osm a.osm --osm b.osm', 'osmium merge'],
     ['--name city --osm a.osm --bbox 1,2,3', 'Expected MIN_LON'],

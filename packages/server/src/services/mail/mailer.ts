@@ -14,7 +14,7 @@ export interface Mailer {
   sendMail(message: MailMessage): Promise<unknown>;
 }
 
-export interface SmtpSettings {
+interface SmtpSettings {
   host: string;
   port: number;
   auth?: { user: string; pass: string };

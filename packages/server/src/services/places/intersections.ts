@@ -1,4 +1,4 @@
-import { groupBy } from './groupBy';
+import { group } from 'd3-array';
 import type { PlaceEntry } from './types';
 
 /** An intersection's place id is the ids of its two streets, joined by this. */
@@ -12,7 +12,7 @@ export function listIntersections(
   street: PlaceEntry,
   crossStreets: PlaceEntry[]
 ): PlaceEntry[] {
-  const pointsByLat = groupBy(street.streetPoints, ({ lat }) => lat);
+  const pointsByLat = group(street.streetPoints, ({ lat }) => lat);
   return crossStreets
     .filter(({ id }) => id !== street.id)
     .map(crossStreet => ({

@@ -11,7 +11,7 @@ import {
   streamPlaceRows,
 } from './placeQueries';
 import { TextIndex } from './search/TextIndex';
-import { createRadiusSearch } from './spatialIndex';
+import { createRadiusSearch } from '../regions/spatialIndex';
 import type { PlaceEntry, PlaceIndex, StreetName } from './types';
 
 const BATCH_SIZE = 500;

@@ -5,7 +5,7 @@ import {
   type PlaceCategory,
 } from '@shoreline/shared';
 import { isRoadsideStop } from './placeEntries';
-import { createRadiusSearch } from './spatialIndex';
+import { createRadiusSearch } from '../regions/spatialIndex';
 import type { PlaceEntry } from './types';
 
 /** OSM and an agency often disagree on the kind of a rail station, so those share a mode. */

@@ -10,7 +10,7 @@ import {
 } from '@shoreline/shared';
 import type { AddressRow, PlaceRow } from '../../db/tables/places';
 import { listShortNames } from './search/shortNames';
-import { findNearestPoint } from './spatialIndex';
+import { findNearestPoint } from '../regions/spatialIndex';
 import type { PlaceEntry } from './types';
 
 /** Returns the OSM element at the end of a place id in the form `way/123`. */

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { AddressRow, PlaceRow } from '../../db/tables/places';
 import { getBoundsAround } from '../regions/boundingBox';
-import { selectWithinRadius } from './spatialIndex';
+import { selectWithinRadius } from '../regions/spatialIndex';
 
 const PAGE_SIZE = 1000;
 

@@ -126,5 +126,3 @@ export function createPlaceService({
 
   return { searchPlaces, listNearbyPlaces, describeLocation, findDestination };
 }
-
-export type PlaceService = ReturnType<typeof createPlaceService>;

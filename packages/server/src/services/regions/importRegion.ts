@@ -22,7 +22,7 @@ export interface ImportRegionOptions {
   name: string;
   /** A path or an HTTP(S) URL. Without it, the region keeps its streets and places. */
   osmSource?: string;
-  /** When empty, the region keeps its feeds. */
+  /** When empty, `osmSource` is required and the region keeps its feeds. */
   feeds: FeedSource[];
   clipBounds?: BoundingBox;
   nowMs: number;
@@ -54,13 +54,20 @@ async function resolveSourceFiles(
   return { osmFile, feedFiles };
 }
 
-/** The row lock that this takes serializes concurrent imports of one region. */
-function upsertRegion(db: Database, name: string) {
+/**
+ * A region keeps the letter case of its first import, because stop ids contain its
+ * name. The row lock that this takes serializes concurrent imports of one region.
+ */
+async function upsertRegion(db: Database, name: string) {
+  const regions = await db.selectFrom('regions').select('name').execute();
+  const existingRegion = regions.find(
+    region => region.name.toLowerCase() === name.toLowerCase()
+  );
   const version = { import_version: randomUUID() };
   return db
     .insertInto('regions')
     .values({
-      name,
+      name: existingRegion?.name ?? name,
       ...version,
       min_lat: 0,
       min_lon: 0,
@@ -68,7 +75,7 @@ function upsertRegion(db: Database, name: string) {
       max_lon: 0,
     })
     .onConflict(conflict => conflict.column('name').doUpdateSet(version))
-    .returning('id')
+    .returning(['id', 'name'])
     .executeTakeFirstOrThrow();
 }
 
@@ -139,10 +146,6 @@ export async function importRegion(
   options: ImportRegionOptions
 ): Promise<ImportSummary> {
   const { name, signal, onProgress: reportProgress = () => {} } = options;
-  if (!options.osmSource && options.feeds.length === 0) {
-    throw new RegionImportError('At least one of --osm and --gtfs is required');
-  }
-
   const downloadDirectory = await mkdtemp(
     path.join(tmpdir(), 'shoreline-import-')
   );
@@ -155,7 +158,7 @@ export async function importRegion(
       const context: ImportContext = {
         ...transaction,
         regionId: region.id,
-        regionName: name,
+        regionName: region.name,
         clipBounds: options.clipBounds ?? null,
         reportProgress,
       };

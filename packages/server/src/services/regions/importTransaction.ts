@@ -8,7 +8,7 @@ import { from as copyFrom } from 'pg-copy-streams';
 import type { Database } from '../../db/database';
 import type { CopyRow, ImportContext } from './types';
 
-export type ImportTransaction = Pick<ImportContext, 'db' | 'copyRows'>;
+type ImportTransaction = Pick<ImportContext, 'db' | 'copyRows'>;
 
 const COPY_CHUNK_LENGTH = 64 * 1024;
 

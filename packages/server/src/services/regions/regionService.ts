@@ -1,4 +1,5 @@
 import type { Coordinates } from '@shoreline/shared';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { ApiError } from '../../ApiError';
 import type { Database } from '../../db/database';
@@ -9,13 +10,21 @@ import type { Region } from './types';
 const REGION_LIST_TTL_MS = 1000;
 
 async function loadRegions(db: Database): Promise<Region[]> {
-  const rows = await db.selectFrom('regions').selectAll().execute();
+  const rows = await db
+    .selectFrom('regions')
+    .selectAll()
+    .select(
+      sql<boolean>`id IN (SELECT region_id FROM transit_feeds)`.as('has_feeds')
+    )
+    .orderBy('id', 'desc')
+    .execute();
   return rows
     .map(row => ({
       id: row.id,
       name: row.name,
       importVersion: row.import_version,
       hasStreets: row.has_streets,
+      hasFeeds: row.has_feeds,
       bounds: {
         minLat: row.min_lat,
         minLon: row.min_lon,
@@ -24,7 +33,9 @@ async function loadRegions(db: Database): Promise<Region[]> {
       },
     }))
     .sort(
-      (first, second) => getAreaDeg2(first.bounds) - getAreaDeg2(second.bounds)
+      (first, second) =>
+        Number(second.hasStreets) - Number(first.hasStreets) ||
+        getAreaDeg2(first.bounds) - getAreaDeg2(second.bounds)
     );
 }
 
@@ -35,12 +46,12 @@ export function createRegionService({ db }: { db: Database }) {
     fetchMethod: () => loadRegions(db),
   });
 
-  /** Returns every region, smallest first. */
+  /** Returns every region in order of preference: those with streets first, then the smallest, then the newest. */
   function listRegions(): Promise<Region[]> {
     return cache.forceFetch('regions');
   }
 
-  /** Returns the smallest region that contains all `points`, or throws `outside_coverage`. */
+  /** Returns the preferred region that contains all `points`, or throws `outside_coverage`. */
   async function requireRegion(...points: Coordinates[]): Promise<Region> {
     const regions = await listRegions();
     const region = regions.find(({ bounds }) =>

@@ -14,6 +14,7 @@ export interface Region {
   importVersion: string;
   /** False for a region that has only transit feeds. */
   hasStreets: boolean;
+  hasFeeds: boolean;
   bounds: BoundingBox;
 }
 

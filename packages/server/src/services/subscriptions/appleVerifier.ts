@@ -17,7 +17,7 @@ import {
   type StorePurchase,
 } from './receiptVerifier';
 
-export interface AppleSettings {
+interface AppleSettings {
   bundleId: string;
   appAppleId: number;
   issuerId: string;
@@ -32,7 +32,7 @@ export interface AppleSettings {
  */
 export type SignedEnvironment = Environment.PRODUCTION | Environment.SANDBOX;
 
-export interface AppStoreConnection {
+interface AppStoreConnection {
   client: AppStoreServerAPIClient;
   verifier: SignedDataVerifier;
 }

@@ -1,13 +1,13 @@
 import type { AccountSettings } from '@shoreline/shared';
-import { ApiError } from '../../ApiError';
 import type { Database } from '../../db/database';
+import { createUnauthorizedError } from '../auth/sessionService';
 
 /** Also locks the user's row until the transaction ends, which serializes the account's sync requests. */
-export async function readSettingsForUpdate(
+export function readSettingsForUpdate(
   db: Database,
   userId: string
 ): Promise<AccountSettings> {
-  const settings = await db
+  return db
     .selectFrom('users')
     .select([
       'speech_rate as speechRate',
@@ -18,10 +18,7 @@ export async function readSettingsForUpdate(
     ])
     .where('id', '=', userId)
     .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!settings)
-    throw new ApiError('unauthorized', `user ${userId} has been deleted`);
-  return settings;
+    .executeTakeFirstOrThrow(createUnauthorizedError);
 }
 
 export async function writeSettings(

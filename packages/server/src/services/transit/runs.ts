@@ -1,5 +1,6 @@
 // A run is one trip on one service day. Times in this module are epoch seconds.
 
+import { bisector } from 'd3-array';
 import type { Call, ScheduledTrip, Stop } from './network/types';
 import {
   formatIsoDate,
@@ -30,7 +31,9 @@ export interface Run {
   predictions: CallPrediction[] | null;
 }
 
-const RUN_ID_PATTERN = /^[^:]+:(.+):(\d{8})(?:-\d+)?$/s;
+const RUN_ID_PATTERN = /^[^:]+:(\d{8})(?:-\d+)?:(.+)$/s;
+
+const tripBisector = bisector((trip: ScheduledTrip) => trip.startOffsetSec);
 
 export function createRun(trip: ScheduledTrip, serviceDay: number): Run {
   const dayStartSec = getDayStartSec(serviceDay, trip.pattern.feed.timeZone);
@@ -48,17 +51,17 @@ export function isExtraRun({ trip: { pattern } }: Run): boolean {
   return !pattern.route.patterns.includes(pattern);
 }
 
-/** Returns the `tripId` of the API. */
+/** Returns the `tripId` of the API. The GTFS trip_id is last, because it can contain colons. */
 export function getRunId({ trip, serviceDay }: Run): string {
   const { feed } = trip.pattern;
   const date = formatIsoDate(serviceDay).replaceAll('-', '');
   const startCount = feed.tripsById.get(trip.id)?.length ?? 0;
   const suffix = startCount > 1 ? `-${trip.startOffsetSec}` : '';
-  return `${feed.name}:${trip.id}:${date}${suffix}`;
+  return `${feed.name}:${date}${suffix}:${trip.id}`;
 }
 
 export function parseRunId(runId: string) {
-  const [, gtfsTripId, date = ''] = RUN_ID_PATTERN.exec(runId) ?? [];
+  const [, date = '', gtfsTripId] = RUN_ID_PATTERN.exec(runId) ?? [];
   const serviceDay = parseServiceDay(date);
   return serviceDay === null ? null : { gtfsTripId, serviceDay };
 }
@@ -95,18 +98,6 @@ export function isCallCancelled(run: Run, call: Call): boolean {
   );
 }
 
-/** Returns the index of the first trip that starts at or after `startOffsetSec`. */
-function findFirstTripIndex(trips: ScheduledTrip[], startOffsetSec: number) {
-  let lowIndex = 0;
-  let highIndex = trips.length;
-  while (lowIndex < highIndex) {
-    const index = (lowIndex + highIndex) >>> 1;
-    if (trips[index].startOffsetSec < startOffsetSec) lowIndex = index + 1;
-    else highIndex = index;
-  }
-  return lowIndex;
-}
-
 /** Returns, in no order, the runs that are scheduled to leave `call` in [fromSec, untilSec). */
 export function listScheduledRuns(
   call: Call,
@@ -124,8 +115,8 @@ export function listScheduledRuns(
   for (let day = firstDay; day <= feed.lastServiceDay; day++) {
     const dayStartSec = getDayStartSec(day, feed.timeZone);
     if (dayStartSec >= untilSec) break;
-    const firstIndex = findFirstTripIndex(trips, minStartSec - dayStartSec);
-    const endIndex = findFirstTripIndex(trips, untilSec - dayStartSec);
+    const firstIndex = tripBisector.left(trips, minStartSec - dayStartSec);
+    const endIndex = tripBisector.left(trips, untilSec - dayStartSec);
     for (let index = firstIndex; index < endIndex; index++) {
       if (!isCalendarActive(trips[index].calendar, day)) continue;
       const run = createRun(trips[index], day);

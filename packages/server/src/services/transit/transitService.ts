@@ -67,7 +67,11 @@ export function createTransitService(dependencies: TransitDependencies) {
     { from, limit, line }: DeparturesQuery
   ): Promise<DeparturesResponse> {
     const stop = await networks.findStop(gtfsId);
-    if (!stop) throw new ApiError('not_found', `Unknown gtfsId "${gtfsId}"`);
+    if (!stop)
+      throw new ApiError(
+        'not_found',
+        `Unknown gtfsId "${gtfsId}". Its form is FEED:STOP_ID`
+      );
     const realtime = await getRealtimeState(stop.feed);
     const fromSec = getTimeSec(from);
     return listDepartures(stop, realtime, { fromSec, limit, line });

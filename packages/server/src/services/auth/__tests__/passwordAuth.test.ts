@@ -8,6 +8,8 @@ import {
 } from '../../../../test/testApi';
 import { selectUserByEmail } from '../../accounts/users';
 
+// Test files share a module cache, and the mock applies only to modules that load after it.
+vi.hoisted(() => vi.resetModules());
 vi.mock('@node-rs/argon2', { spy: true });
 
 let api: TestApi;

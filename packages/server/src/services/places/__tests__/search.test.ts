@@ -164,6 +164,7 @@ describe('search by address', () => {
     ['22 Main St', ['20-24 Main Street']],
     ['5th Ave', ['Fifth Avenue']],
     ['main & 5th', ['Main Street & Fifth Avenue']],
+    ['M&P', []],
   ])('finds for %j exactly %j', async (queryText, expectedNames) => {
     const { places, unmatchedHouseNumber } = await requestSearch(
       client,

@@ -1,6 +1,6 @@
 import { getDistanceM } from '@shoreline/shared';
+import { group } from 'd3-array';
 import type { AddressRow } from '../../../db/tables/places';
-import { groupBy } from '../groupBy';
 import { listCoveredNumbers, normalizeAddressText } from '../houseNumbers';
 import type { MappedObject } from './mappedObject';
 import type { PlaceLookups } from './placeLookups';
@@ -54,7 +54,7 @@ export function* buildAddressRows(
   objects: MappedObject[],
   lookups: PlaceLookups
 ): Iterable<AddressRow> {
-  const objectsByAddress = groupBy(objects, object =>
+  const objectsByAddress = group(objects, object =>
     normalizeAddressText(lookups.readAddress(object)?.text ?? '')
   );
   objectsByAddress.delete('');

@@ -8,12 +8,12 @@ import {
   offsetCoordinates,
   type Coordinates,
 } from '@shoreline/shared';
+import { group } from 'd3-array';
 import type { PlaceRow } from '../../../db/tables/places';
 import type { OsmGeometry } from '../../osm/types';
 import { getBoundsAround } from '../../regions/boundingBox';
 import type { BoundingBox } from '../../regions/types';
-import { groupBy } from '../groupBy';
-import { createBoundsSearch } from '../spatialIndex';
+import { createBoundsSearch } from '../../regions/spatialIndex';
 import type { MappedObject } from './mappedObject';
 import type { PlaceLookups } from './placeLookups';
 import { getMappedName, listAlternativeNames, listNames } from './placeNames';
@@ -73,7 +73,7 @@ function clusterSegments(segments: Segment[]): Segment[][] {
 
 /** Ignores empty values, and returns '' when there is no other. */
 function findMostCommonValue(values: string[]): string {
-  const groups = [...groupBy(values.filter(Boolean), value => value).values()];
+  const groups = [...group(values.filter(Boolean), value => value).values()];
   groups.sort((first, second) => second.length - first.length);
   return groups.at(0)?.[0] ?? '';
 }
@@ -109,7 +109,7 @@ export function buildStreetRows(
   geometry: OsmGeometry
 ): PlaceRow[] {
   const segments = objects.map(object => toSegment(object, geometry));
-  const segmentsByName = groupBy(segments, ({ name }) =>
+  const segmentsByName = group(segments, ({ name }) =>
     normalizeSearchText(name)
   );
   return [...segmentsByName.values()]

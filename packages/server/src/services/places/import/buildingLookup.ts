@@ -1,6 +1,6 @@
 import type { OsmElement, OsmGeometry, OsmTags } from '../../osm/types';
 import { getBoundsAround } from '../../regions/boundingBox';
-import { createBoundsSearch } from '../spatialIndex';
+import { createBoundsSearch } from '../../regions/spatialIndex';
 import {
   containsPoint,
   getAreaM2,

@@ -7,8 +7,8 @@ import { listTagValues } from '../../osm/tagValues';
 import type { OsmNode, OsmRelation, OsmTags } from '../../osm/types';
 import { isOneOf, parseFootAccess } from '../../routing/import/commonTags';
 import type { Entrance } from '../../routing/types';
-import { appendValue } from '../../transit/multimap';
-import { findNearestPoint } from '../spatialIndex';
+import { appendValue } from '../../../multimap';
+import { findNearestPoint } from '../../regions/spatialIndex';
 import type { Building, FindBuilding } from './buildingLookup';
 import { getObjectId, type MappedObject } from './mappedObject';
 

@@ -12,7 +12,7 @@ const INTERIOR_POINT_PRECISION_DEG = 0.00002;
 /** A closed ring of `[lon, lat]` points. */
 type Ring = [number, number][];
 
-export interface Outline {
+interface Outline {
   /** The node itself, or the nodes of the way or the outer rings. */
   nodeIds: number[];
   /** Empty for a node or an unclosed way. */

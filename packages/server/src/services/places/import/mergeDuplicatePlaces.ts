@@ -6,8 +6,8 @@ import {
   normalizeSearchText,
   type PlaceCategory,
 } from '@shoreline/shared';
+import { group } from 'd3-array';
 import type { PlaceRow } from '../../../db/tables/places';
-import { groupBy } from '../groupBy';
 import { containsPoint, getAreaM2, type MappedObject } from './mappedObject';
 import { listAlternativeNames } from './placeNames';
 
@@ -39,10 +39,10 @@ function isSameKind(first: PlaceCategory, second: PlaceCategory): boolean {
   ) {
     return false;
   }
-  const group = GROUP_BY_CATEGORY[first];
+  const firstGroup = GROUP_BY_CATEGORY[first];
   return (
     categories.includes('building') ||
-    (group !== 'transit' && group === GROUP_BY_CATEGORY[second])
+    (firstGroup !== 'transit' && firstGroup === GROUP_BY_CATEGORY[second])
   );
 }
 
@@ -92,7 +92,7 @@ function mergeSameNamePlaces(places: MappedPlace[]): PlaceRow[] {
 }
 
 export function mergeDuplicatePlaces(places: MappedPlace[]): PlaceRow[] {
-  const placesByName = groupBy(places, ({ row }) =>
+  const placesByName = group(places, ({ row }) =>
     normalizeSearchText(row.name).replace(/^the /, '')
   );
   return [...placesByName.values()].flatMap(mergeSameNamePlaces);

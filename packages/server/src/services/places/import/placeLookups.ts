@@ -1,6 +1,6 @@
 import type { Coordinates } from '@shoreline/shared';
 import type { OsmGeometry } from '../../osm/types';
-import { createRadiusSearch } from '../spatialIndex';
+import { createRadiusSearch } from '../../regions/spatialIndex';
 import { createBuildingLookup, type Building } from './buildingLookup';
 import { createEntranceLookup } from './entranceLookup';
 import type { MappedObject } from './mappedObject';

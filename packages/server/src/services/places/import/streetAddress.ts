@@ -2,13 +2,13 @@ import type { OsmRelation } from '../../osm/types';
 import { getObjectId, type MappedObject } from './mappedObject';
 import { cleanName } from './placeNames';
 
-export interface StreetAddress {
+interface StreetAddress {
   street: string;
   houseNumber: string;
   text: string;
 }
 
-export type ReadAddress = (object: MappedObject) => StreetAddress | null;
+type ReadAddress = (object: MappedObject) => StreetAddress | null;
 
 /** English- and French-speaking countries write the house number first. Most others write it last. */
 const NUMBER_FIRST_STREET_PATTERN =

@@ -1,7 +1,7 @@
 // An inverted index that assigns a match tier to each item that a query matches.
 
 import { normalizeSearchText, splitWords } from '@shoreline/shared';
-import { appendValue } from '../../transit/multimap';
+import { appendValue } from '../../../multimap';
 import {
   matchDocument,
   MatchTier,
@@ -13,6 +13,8 @@ import {
 import {
   createWord,
   createWordMatcher,
+  getCharacterMask,
+  lacksTwoCharacters,
   WordMatch,
   type Word,
 } from './matchWord';
@@ -40,6 +42,10 @@ interface IndexedWord<Item> extends Word {
 
 export class TextIndex<Item> {
   private readonly wordByText = new Map<string, IndexedWord<Item>>();
+  private readonly wordsByStem = new Map<string, IndexedWord<Item>[]>();
+  private readonly words: IndexedWord<Item>[] = [];
+  /** Parallel to `words`, so that a scan of the vocabulary reads contiguous memory. */
+  private readonly characterMasks: number[] = [];
   private readonly phraseByText = new Map<string, IndexedWord<Item>[]>();
   /** Keyed by a name without its spaces, so that "Wal Mart" matches "Walmart". */
   private readonly itemsByJoinedName = new Map<string, Item[]>();
@@ -93,10 +99,20 @@ export class TextIndex<Item> {
       .filter(({ tier }) => tier !== MatchTier.none);
   }
 
+  /** Returns the words that can match `queryWord`. */
+  private listCandidateWords({ text, stem }: Word): IndexedWord<Item>[] {
+    const queryMask = getCharacterMask(text);
+    const similarWords = this.words.filter(
+      (_word, index) =>
+        !lacksTwoCharacters(this.characterMasks[index], queryMask)
+    );
+    return [...similarWords, ...(this.wordsByStem.get(stem) ?? [])];
+  }
+
   private matchVocabulary(queryWord: Word): Map<IndexedWord<Item>, number> {
     const matchWord = createWordMatcher(queryWord);
     const matchByWord = new Map<IndexedWord<Item>, number>();
-    for (const word of this.wordByText.values()) {
+    for (const word of this.listCandidateWords(queryWord)) {
       const match = matchWord(word);
       if (match !== WordMatch.none) matchByWord.set(word, match);
     }
@@ -104,11 +120,13 @@ export class TextIndex<Item> {
   }
 
   private internWord(text: string): IndexedWord<Item> {
-    const word = this.wordByText.get(text) ?? {
-      documents: [],
-      ...createWord(text),
-    };
+    const knownWord = this.wordByText.get(text);
+    if (knownWord) return knownWord;
+    const word = { documents: [], ...createWord(text) };
     this.wordByText.set(text, word);
+    appendValue(this.wordsByStem, word.stem, word);
+    this.words.push(word);
+    this.characterMasks.push(getCharacterMask(text));
     return word;
   }
 

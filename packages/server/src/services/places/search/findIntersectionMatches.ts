@@ -1,6 +1,7 @@
 import { listIntersections } from '../intersections';
 import type { PlaceEntry, PlaceIndex } from '../types';
 import { findStreets } from './findStreets';
+import { MatchTier } from './matchDocument';
 import type { TextMatch } from './TextIndex';
 
 /** A phrase that matches more streets than this does not identify one. */
@@ -25,6 +26,9 @@ export function findIntersectionMatches(
     return [];
   }
   const tier = Math.max(first.tier, second.tier);
+  // "A & B" can be two streets of those names, but "M&S" is not Main and Spring.
+  const hasInitial = streetTexts.some(({ length }) => length === 1);
+  if (hasInitial && tier >= MatchTier.prefixes) return [];
   return first.streets
     .flatMap(street => listIntersections(street, second.streets))
     .map(item => ({ item, tier, isKindMatch: false }));

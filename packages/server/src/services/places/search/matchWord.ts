@@ -14,10 +14,10 @@ export const WordMatch = {
 export interface Word {
   text: string;
   stem: string;
-  /** One bit for each character code in `text`, modulo 30. */
-  characterMask: number;
 }
 
+/** A mask of this size is a small integer in V8. */
+const MASK_BIT_COUNT = 30;
 const MIN_TYPO_LENGTH = 4;
 const MIN_FRAGMENT_LENGTH = 5;
 
@@ -26,15 +26,23 @@ const UNSPACED_SCRIPT_PATTERN =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
 
 export function createWord(text: string): Word {
-  let characterMask = 0;
+  return { text, stem: getStem(text) };
+}
+
+/** Sets one bit for each character code in `text`. */
+export function getCharacterMask(text: string): number {
+  let mask = 0;
   for (const character of text)
-    characterMask |= 1 << (character.charCodeAt(0) % 30);
-  return { text, stem: getStem(text), characterMask };
+    mask |= 1 << (character.charCodeAt(0) % MASK_BIT_COUNT);
+  return mask;
 }
 
 /** A fast test that rejects most of the vocabulary: a typo explains only one missing character. */
-function lacksTwoCharacters(word: Word, queryWord: Word): boolean {
-  const missingBits = queryWord.characterMask & ~word.characterMask;
+export function lacksTwoCharacters(
+  wordMask: number,
+  queryMask: number
+): boolean {
+  const missingBits = queryMask & ~wordMask;
   return (missingBits & (missingBits - 1)) !== 0;
 }
 
@@ -69,10 +77,9 @@ export function createWordMatcher(queryWord: Word): (word: Word) => number {
     );
   }
 
-  return word => {
-    const { text, stem } = word;
+  return ({ text, stem }) => {
     if (stem === queryWord.stem) return WordMatch.exact;
-    if (isNumber || lacksTwoCharacters(word, queryWord)) return WordMatch.none;
+    if (isNumber) return WordMatch.none;
     if (text.startsWith(queryText)) return WordMatch.prefix;
     if (isTypoOf(text)) return WordMatch.typo;
     return isFragmentOf(text) ? WordMatch.fragment : WordMatch.none;

@@ -1,5 +1,5 @@
 import { normalizeSearchText, removeFillerWords } from '@shoreline/shared';
-import { groupBy } from '../groupBy';
+import { group } from 'd3-array';
 
 export interface QueryVariant {
   text: string;
@@ -89,7 +89,7 @@ export function listQueryVariants(
   queryText: string,
   knownLocalities: ReadonlySet<string>
 ): QueryVariant[] {
-  const variantsByText = groupBy(
+  const variantsByText = group(
     [...generateVariants(queryText, knownLocalities)],
     ({ text }) => text
   );

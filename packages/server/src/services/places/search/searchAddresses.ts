@@ -1,5 +1,5 @@
+import { group } from 'd3-array';
 import type { AddressRow } from '../../../db/tables/places';
-import { groupBy } from '../groupBy';
 import { listCoveredNumbers, normalizeAddressText } from '../houseNumbers';
 import { createAddressEntry } from '../placeEntries';
 import { listAddressesByNumber } from '../placeQueries';
@@ -44,7 +44,7 @@ async function findHouses(
     spellings,
     address.number
   );
-  const rowsByStreet = groupBy(
+  const rowsByStreet = group(
     rows,
     ({ street, locality }) => `${street}\n${locality}`
   );

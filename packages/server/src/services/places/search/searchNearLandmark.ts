@@ -1,7 +1,7 @@
 // Queries that say where to look: "pharmacy on Main Street", "coffee near the station".
 
 import type { Coordinates } from '@shoreline/shared';
-import { createRadiusSearch } from '../spatialIndex';
+import { createRadiusSearch } from '../../regions/spatialIndex';
 import type { PlaceEntry } from '../types';
 import { MatchTier } from './matchDocument';
 import { findStreets } from './findStreets';

@@ -11,6 +11,7 @@ const REGION: Region = {
   name: 'test',
   importVersion: 'first',
   hasStreets: true,
+  hasFeeds: false,
   bounds: { minLat: 0, minLon: 0, maxLat: 1, maxLon: 1 },
 };
 

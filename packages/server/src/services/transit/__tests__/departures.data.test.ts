@@ -20,7 +20,7 @@ const LOOKAHEAD_MS = 7 * 24 * 3_600_000;
 const { getDatabase } = registerTransitDatabase();
 
 function matchesReference(departure: Departure, reference: ReferenceDeparture) {
-  const runId = departure.tripId.replace(/^test:|(?<=:\d{8})-\d+$/g, '');
+  const runId = departure.tripId.replace(/^test:(\d{8})(-\d+)?/, '$1');
   const timeMs = Date.parse(departure.scheduledAt);
   return (
     timeMs >= reference.earliestMs &&

@@ -163,8 +163,8 @@ describe('calls', () => {
     );
 
     expect(await listDepartures('B')).toMatchObject([
-      { tripId: 'test:loop:20300107', stopSequence: 2 },
-      { tripId: 'test:loop:20300107', stopSequence: 4 },
+      { tripId: 'test:20300107:loop', stopSequence: 2 },
+      { tripId: 'test:20300107:loop', stopSequence: 4 },
     ]);
   });
 
@@ -186,8 +186,8 @@ describe('calls', () => {
     );
 
     expect(await listDepartures('B')).toMatchObject([
-      { tripId: 'test:fast:20300107' },
-      { tripId: 'test:slow:20300107' },
+      { tripId: 'test:20300107:fast' },
+      { tripId: 'test:20300107:slow' },
     ]);
   });
 });

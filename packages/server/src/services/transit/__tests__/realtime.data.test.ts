@@ -56,7 +56,7 @@ async function startReplay(gtfsPath: string) {
 type Replay = Awaited<ReturnType<typeof startReplay>>;
 
 function getTripId({ trip }: GtfsRealtime.ITripUpdate): string {
-  return `test:${trip.tripId}:${trip.startDate}`;
+  return `test:${trip.startDate}:${trip.tripId}`;
 }
 
 function formatEventTime(event: GtfsRealtime.TripUpdate.IStopTimeEvent) {

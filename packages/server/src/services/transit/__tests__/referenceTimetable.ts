@@ -9,7 +9,7 @@ import { DateTime } from 'luxon';
 type Row = Record<string, string>;
 
 export interface ReferenceDeparture {
-  /** `TRIP_ID:YYYYMMDD#STOP_SEQUENCE`. */
+  /** `YYYYMMDD:TRIP_ID#STOP_SEQUENCE`. */
   key: string;
   /** The two are equal for a timed call. For a blank time, they are those of the timed calls around it. */
   earliestMs: number;
@@ -110,7 +110,7 @@ export async function readReferenceTimetable(zipPath: string) {
         const [minMs, maxMs] = getOffsetRangeMs(calls, calls.indexOf(call));
         return listStartsMs(calls, frequenciesByTripId[call.trip_id]).map(
           startMs => ({
-            key: `${call.trip_id}:${date}#${Number(call.stop_sequence)}`,
+            key: `${date}:${call.trip_id}#${Number(call.stop_sequence)}`,
             earliestMs: dayStartMs + startMs + minMs,
             latestMs: dayStartMs + startMs + maxMs,
           })

@@ -1,24 +1,19 @@
-import { openAsBlob } from 'node:fs';
 import path from 'node:path';
-import { Readable } from 'node:stream';
 import { isDeepStrictEqual } from 'node:util';
-import { BlobReader, ZipReader, type FileEntry } from '@zip.js/zip.js';
 import { RegionImportError, type ReportProgress } from '../../regions/types';
 import type { GtfsRow } from './GtfsRow';
+import { listFeedEntries, type FeedEntry } from './listFeedEntries';
 import { parseRows, type GtfsFile } from './parseRows';
 
 /** Returns the entries of the shallowest directory that contains stop_times.txt, by file name. */
 async function findFeedEntries(
   filePath: string
-): Promise<Map<string, FileEntry>> {
-  const zipReader = new ZipReader(new BlobReader(await openAsBlob(filePath)));
+): Promise<Map<string, FeedEntry>> {
   // The Windows parser accepts both path separators.
-  const files = (await zipReader.getEntries())
-    .filter(entry => !entry.directory)
-    .map(entry => ({
-      entry,
-      ...path.win32.parse(entry.filename.toLowerCase()),
-    }));
+  const files = (await listFeedEntries(filePath)).map(entry => ({
+    entry,
+    ...path.win32.parse(entry.relativePath.toLowerCase()),
+  }));
   const feedDirectory = files
     .filter(file => file.base === 'stop_times.txt')
     .map(file => file.dir)
@@ -34,22 +29,13 @@ async function findFeedEntries(
   );
 }
 
-function createEntryStream(entry: FileEntry): Readable {
-  const { readable, writable } = new TransformStream();
-  const stream = Readable.fromWeb(readable);
-  entry
-    .getData(writable, { checkCrc32: true, useWebWorkers: false })
-    .catch((error: Error) => stream.destroy(error));
-  return stream;
-}
-
 function toImportError(error: unknown, prefix: string): RegionImportError {
   if (error instanceof RegionImportError) return error;
   const message = error instanceof Error ? error.message : String(error);
   return new RegionImportError(`${prefix}: ${message}`, { cause: error });
 }
 
-/** Streams the files of a GTFS zip archive and collects warnings about them. */
+/** Streams the files of a GTFS feed and collects warnings about them. */
 export class GtfsArchive {
   private readonly warnings = new Map<
     string,
@@ -57,7 +43,7 @@ export class GtfsArchive {
   >();
 
   private constructor(
-    private readonly entryByFileName: Map<string, FileEntry>,
+    private readonly entryByFileName: Map<string, FeedEntry>,
     private readonly reportProgress: ReportProgress
   ) {}
 
@@ -76,11 +62,11 @@ export class GtfsArchive {
       throw new RegionImportError(`${file.name} is missing`);
     }
     try {
-      const input = createEntryStream(entry);
+      const input = entry.openStream();
       let byteCount = 0;
       input.on('data', (chunk: Buffer) => {
         byteCount += chunk.length;
-        this.reportProgress(file.name, byteCount / entry.uncompressedSize);
+        this.reportProgress(file.name, byteCount / entry.sizeBytes);
       });
       await parseRows(input, file, handleRow);
     } catch (error) {

@@ -2,7 +2,7 @@
 // pathways.txt is the directed graph that tells them apart.
 
 import type { StopRecord } from '../feedRecords';
-import { appendValue } from '../multimap';
+import { appendValue } from '../../../multimap';
 import type { GtfsArchive } from './GtfsArchive';
 import type { GtfsFile } from './parseRows';
 

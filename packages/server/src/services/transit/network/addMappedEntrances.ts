@@ -1,5 +1,5 @@
 import type { Database } from '../../../db/database';
-import type { RadiusSearch } from '../../places/spatialIndex';
+import type { RadiusSearch } from '../../regions/spatialIndex';
 import type { Region } from '../../regions/types';
 import { listServedCalls } from './stops';
 import type { Stop } from './types';

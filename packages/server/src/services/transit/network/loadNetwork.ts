@@ -1,8 +1,8 @@
 import type { Selectable } from 'kysely';
 import type { Database, Tables } from '../../../db/database';
-import { createRadiusSearch } from '../../places/spatialIndex';
+import { createRadiusSearch } from '../../regions/spatialIndex';
 import type { Region } from '../../regions/types';
-import { appendValue } from '../multimap';
+import { appendValue } from '../../../multimap';
 import { addMappedEntrances } from './addMappedEntrances';
 import { createPattern } from './createPattern';
 import { toTransitLine } from './lines';

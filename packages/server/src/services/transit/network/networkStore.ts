@@ -35,13 +35,14 @@ export function createNetworkStore(db: Database, regions: RegionService) {
     point: Coordinates
   ): Promise<TransitNetwork | undefined> {
     const allRegions = await regions.listRegions();
+    const feedRegions = allRegions.filter(({ hasFeeds }) => hasFeeds);
     const region =
-      allRegions.find(({ bounds }) => containsCoordinates(bounds, point)) ??
-      (await findRegionByStops(point, allRegions));
+      feedRegions.find(({ bounds }) => containsCoordinates(bounds, point)) ??
+      (await findRegionByStops(point, feedRegions));
     return region && getNetwork(region);
   }
 
-  /** Like findNetwork, but throws `outside_coverage` when there is none. */
+  /** Like findNetwork, but returns an empty network in a region without feeds and throws `outside_coverage` elsewhere. */
   async function requireNetwork(point: Coordinates): Promise<TransitNetwork> {
     return (
       (await findNetwork(point)) ??

@@ -1,7 +1,7 @@
 // A region's timetables as an in-memory object graph.
 
 import type { TransitLine } from '@shoreline/shared';
-import type { RadiusSearch } from '../../places/spatialIndex';
+import type { RadiusSearch } from '../../regions/spatialIndex';
 import type { BoundingBox } from '../../regions/types';
 import type {
   AgencyRecord,

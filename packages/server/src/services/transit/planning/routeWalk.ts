@@ -2,12 +2,11 @@ import {
   getDistanceM,
   toCoordinates,
   WALKING_SPEED_MPS,
-  type Coordinates,
   type WalkingRoute,
 } from '@shoreline/shared';
 import { ApiError } from '../../../ApiError';
+import { findNearestPoint } from '../../regions/spatialIndex';
 import type { WalkingRouteQuery } from '../../routing/types';
-import { findMinBy } from '../findMinBy';
 import type { Door, Stop } from '../network/types';
 import {
   listDoors,
@@ -21,10 +20,6 @@ export const NEGLIGIBLE_DISTANCE_M = 15;
 /** Two stops farther apart than this can be on opposite sides of a street. */
 const SAME_POSITION_DISTANCE_M = 5;
 const UNPROCESSABLE_STATUS = 422;
-
-function findNearestDoor(doors: Door[], point: Coordinates): Door | undefined {
-  return findMinBy(doors, door => getDistanceM(door, point));
-}
 
 function listUsableDoors(
   stop: Stop | null,
@@ -88,7 +83,7 @@ export async function routeWalk(
   const destination = toStop
     ? toStopDestination(toStop, entrances)
     : query.destination;
-  const exit = findNearestDoor(exits, destination);
+  const exit = findNearestPoint(exits, destination);
   const origin = toCoordinates(exit ?? fromStop ?? query.origin);
   const route = await findStreetRoute(routing, {
     origin,
@@ -96,7 +91,7 @@ export async function routeWalk(
     preferences,
     profile,
   });
-  const entrance = findNearestDoor(entrances, route?.arrival ?? origin);
+  const entrance = findNearestPoint(entrances, route?.arrival ?? origin);
 
   const indoorM =
     getIndoorDistanceM(fromStop, exit) + getIndoorDistanceM(toStop, entrance);

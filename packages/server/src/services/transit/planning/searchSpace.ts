@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import { listCalls, listRuns } from '../liveTimetable';
-import { appendValue } from '../multimap';
+import { appendValue } from '../../../multimap';
 import type { Call, Pattern, Stop, TransitNetwork } from '../network/types';
 import type {
   GetRealtimeState,

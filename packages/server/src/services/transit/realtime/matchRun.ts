@@ -1,6 +1,6 @@
 // Resolves the identifiers in realtime messages to runs and calls of the timetable.
 
-import { findMinBy } from '../findMinBy';
+import { least } from 'd3-array';
 import { getStation } from '../network/stops';
 import type { Call, Feed, ScheduledTrip } from '../network/types';
 import { createRun, getScheduledArrivalSec, type Run } from '../runs';
@@ -60,7 +60,7 @@ function listCandidateTrips(
   if (startOffsetSec === null) return trips ?? [];
 
   // A frequency-based trip without exact times can start at any time.
-  const nearestTrip = findMinBy(trips ?? [], trip =>
+  const nearestTrip = least(trips ?? [], trip =>
     getStartDifferenceSec(trip, startOffsetSec)
   );
   if (nearestTrip) return [nearestTrip];
@@ -121,5 +121,5 @@ export function matchRun(
   }
 
   if (runs.length > 1 && !observation.call) return null;
-  return findMinBy(runs, run => getDeviationSec(run, observation)) ?? null;
+  return least(runs, run => getDeviationSec(run, observation)) ?? null;
 }

@@ -1,4 +1,4 @@
-import { findMinBy } from '../findMinBy';
+import { least } from 'd3-array';
 import { getStation } from '../network/stops';
 import type { Call } from '../network/types';
 import {
@@ -37,7 +37,7 @@ function matchUpdates(run: Run, updates: StopTimeUpdate[]) {
   for (const update of updates) {
     const timeSec = getUpdateTimeSec(update);
     const matches = filterCalls(run.trip.pattern.calls, toCallSelector(update));
-    const call = findMinBy(
+    const call = least(
       matches.filter(
         ({ index }) => matches.length === 1 || index > previousIndex
       ),

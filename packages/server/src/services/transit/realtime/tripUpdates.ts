@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { appendValue } from '../multimap';
+import { appendValue } from '../../../multimap';
 import type { Call, Feed, Pattern, Stop } from '../network/types';
 import { getRunId, isExtraRun, type Run } from '../runs';
 import { createAddedRun, createDuplicatedRun } from './createExtraRun';

@@ -97,9 +97,10 @@ export function findVehiclePosition(
   run: Run,
   nowSec: number
 ): VehiclePositionResult | null {
+  if (!snapshot) return null;
   const vehicle =
-    snapshot?.vehicleByRunId.get(getRunId(run)) ??
-    (isExtraRun(run) ? snapshot?.vehicleByExtraTripId.get(run.trip.id) : null);
+    snapshot.vehicleByRunId.get(getRunId(run)) ??
+    (isExtraRun(run) ? snapshot.vehicleByExtraTripId.get(run.trip.id) : null);
   if (!vehicle || nowSec - vehicle.measuredAtSec > MAX_REALTIME_AGE_SEC) {
     return null;
   }

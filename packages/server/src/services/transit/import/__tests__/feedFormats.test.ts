@@ -14,7 +14,7 @@ const { loadFeed } = registerTransitDatabase();
 
 async function loadFirstTrip(overrides: FeedFiles = {}) {
   const { transit, summary } = await loadFeed(overrides);
-  const trip = await transit.getTrip('test:first:20300107');
+  const trip = await transit.getTrip('test:20300107:first');
   const arrivalTimes = trip.calls.map(call => call.scheduledArrivalAt);
   return { trip, arrivalTimes, warnings: summary.warnings };
 }

@@ -14,6 +14,7 @@ import {
   TEST_MAP_ORIGIN,
   withTemporaryFile,
 } from '../../../../../test/osmFixtures';
+import { withTemporaryDirectory } from '../../../../../test/temporaryDirectory';
 import {
   createTransitFixture,
   registerTransitDatabase,
@@ -37,14 +38,16 @@ function replaceText(
   };
 }
 
+function importSource(gtfsSource: string) {
+  return importRegion(getDatabase(), {
+    name: 'test',
+    feeds: [{ gtfsSource }],
+    nowMs: 0,
+  });
+}
+
 function importArchive(content: string | Uint8Array) {
-  return withTemporaryFile(content, gtfsSource =>
-    importRegion(getDatabase(), {
-      name: 'test',
-      feeds: [{ gtfsSource }],
-      nowMs: 0,
-    })
-  );
+  return withTemporaryFile(content, importSource);
 }
 
 async function listStopIdsAtOrigin(): Promise<string[]> {
@@ -232,4 +235,13 @@ it("excludes a stop at 0,0 from the region's bounds", async () => {
   const [{ bounds }] = await regions.listRegions();
 
   expect(bounds.minLat).toBeCloseTo(TEST_MAP_ORIGIN.lat, 1);
+});
+
+it('imports a directory of extracted files', async () => {
+  const summary = await withTemporaryDirectory(
+    DEFAULT_FEED_FILES,
+    importSource
+  );
+
+  expect(summary.countByLabel).toEqual({ 'transit stops': 4, trips: 2 });
 });

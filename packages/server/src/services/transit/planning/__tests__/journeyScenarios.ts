@@ -55,7 +55,7 @@ function summarizeLegs(route: Route | null): string[] | undefined {
         [leg.fromStopSequence, leg.toStopSequence].includes(call.stopSequence)
       )
       .map(call => call.stopId.split(':')[1]);
-    return `${leg.trip.tripId.split(':')[1]} ${stopIds.join('-')}`;
+    return `${leg.trip.tripId.split(':').at(-1)} ${stopIds.join('-')}`;
   });
 }
 

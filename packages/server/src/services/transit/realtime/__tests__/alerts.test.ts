@@ -95,7 +95,7 @@ it.each([
   async (segment, alertCount) => {
     const { transit } = await loadAlert({ informedEntity: [{ stopId: 'D' }] });
 
-    const { alerts } = await transit.getTrip('test:first:20300107', segment);
+    const { alerts } = await transit.getTrip('test:20300107:first', segment);
 
     expect(alerts).toHaveLength(alertCount);
   }

@@ -13,7 +13,7 @@ import { TRIP_RELATIONSHIP, TripUpdate, type GtfsRealtime } from '../messages';
 type StopTimeUpdate = GtfsRealtime.TripUpdate.IStopTimeUpdate;
 
 const { SKIPPED, NO_DATA } = TripUpdate.StopTimeUpdate.ScheduleRelationship;
-const FIRST_RUN_ID = 'test:first:20300107';
+const FIRST_RUN_ID = 'test:20300107:first';
 const ONE_MINUTE_LATE = [{ stopSequence: 1, departure: { delay: 60 } }];
 
 const { loadRealtimeFeed } = registerTransitDatabase();
@@ -236,7 +236,7 @@ describe('service changes', () => {
     ]);
 
     expect(await listDepartures('A', { limit: 1 })).toMatchObject([
-      { tripId: 'test:second:20300107' },
+      { tripId: 'test:20300107:second' },
     ]);
   });
 
@@ -282,7 +282,7 @@ describe('service changes', () => {
 
       expect(await listDepartures('B')).toMatchObject([
         {
-          tripId: 'test:extra:20300107',
+          tripId: 'test:20300107:extra',
           line: '14',
           headsign: 'Stop C',
           expectedAt: toTimestamp('07:55'),
@@ -305,7 +305,7 @@ describe('service changes', () => {
       ),
     ]);
 
-    const { calls } = await transit.getTrip('test:extra:20300107');
+    const { calls } = await transit.getTrip('test:20300107:extra');
 
     expect(calls.map(call => call.isSkipped)).toEqual([false, false, true]);
   });
@@ -326,7 +326,7 @@ describe('service changes', () => {
 
     expect(await listDepartures('B')).toMatchObject([
       { tripId: FIRST_RUN_ID },
-      { tripId: 'test:copy:20300107', expectedAt: toTimestamp('08:15') },
+      { tripId: 'test:20300107:copy', expectedAt: toTimestamp('08:15') },
     ]);
   });
 
@@ -339,7 +339,7 @@ describe('service changes', () => {
 
     expect(await listDepartures('B')).toMatchObject([
       { tripId: FIRST_RUN_ID, expectedAt: toTimestamp('07:55') },
-      { tripId: 'test:second:20300107' },
+      { tripId: 'test:20300107:second' },
     ]);
     expect(await transit.getTrip(FIRST_RUN_ID)).toMatchObject({
       isCancelled: false,

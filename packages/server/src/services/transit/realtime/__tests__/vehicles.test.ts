@@ -23,7 +23,7 @@ async function loadVehicle(
   };
   const fixture = await loadRealtimeFeed([{ vehicle }], files);
   fixture.clock.nowSec = toEpochSec('08:04');
-  const trip = await fixture.transit.getTrip('test:first:20300107');
+  const trip = await fixture.transit.getTrip('test:20300107:first');
   return { ...fixture, vehicle: trip.vehicle };
 }
 
@@ -73,6 +73,6 @@ it('omits a scheduled departure whose vehicle has passed the stop', async () => 
   const { listDepartures } = await loadVehicle({ currentStopSequence: 3 });
 
   expect(await listDepartures('B', { limit: 1 })).toMatchObject([
-    { tripId: 'test:second:20300107' },
+    { tripId: 'test:20300107:second' },
   ]);
 });

@@ -1,8 +1,9 @@
 import { getDistanceM, type Coordinates } from '@shoreline/shared';
 import CheapRuler from 'cheap-ruler';
+import { least } from 'd3-array';
 import Flatbush from 'flatbush';
-import { getBoundsAround } from '../regions/boundingBox';
-import type { BoundingBox } from '../regions/types';
+import { getBoundsAround } from './boundingBox';
+import type { BoundingBox } from './types';
 
 /** Returns a search for the `items` whose bounds intersect a box. */
 export function createBoundsSearch<Item>(
@@ -34,24 +35,14 @@ export function selectWithinRadius<Item extends Coordinates>(
     .map(({ item }) => item);
 }
 
-export function findNearestPoint(
-  points: Coordinates[],
+export function findNearestPoint<Point extends Coordinates>(
+  points: Point[],
   origin: Coordinates
-): Coordinates | undefined {
+): Point | undefined {
   const ruler = new CheapRuler(origin.lat, 'meters');
-  let nearestPoint: Coordinates | undefined;
-  let minDistanceM = Infinity;
-  for (const point of points) {
-    const distanceM = ruler.distance(
-      [origin.lon, origin.lat],
-      [point.lon, point.lat]
-    );
-    if (distanceM < minDistanceM) {
-      minDistanceM = distanceM;
-      nearestPoint = point;
-    }
-  }
-  return nearestPoint;
+  return least(points, ({ lon, lat }) =>
+    ruler.distance([origin.lon, origin.lat], [lon, lat])
+  );
 }
 
 /** Returns the items within `radiusM` of `center`, nearest first. */
