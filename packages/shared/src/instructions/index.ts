@@ -2,3 +2,4 @@ export * from './formatArrival';
 export * from './formatFeatures';
 export * from './formatRoutes';
 export * from './formatSteps';
+export { capitalizeText } from './sentences';

@@ -12,6 +12,7 @@ import {
   type Step,
   type WalkingRoute,
 } from '@shoreline/shared';
+import { greatest, sum } from 'd3-array';
 import { getTurnSide } from '../graph/planarGeometry';
 import type { ProfiledPath } from '../search/alternatives';
 import type { RouteTarget } from '../search/routeTerminals';
@@ -26,9 +27,9 @@ import { createSteps } from './steps';
 import { createWalkedPath } from './walkedPath';
 
 const SIGNAL_DELAY_SEC = 25;
-const CROSSING_DELAY_SEC = 8;
+
 const DELAY_SEC_BY_FEATURE_TYPE = {
-  crossing: CROSSING_DELAY_SEC,
+  crossing: 8,
   stairs: 15,
   elevator: 45,
   entrance: 5,
@@ -88,10 +89,9 @@ function findViaName(steps: Step[]): string | null {
       distanceMByName.set(name, (distanceMByName.get(name) ?? 0) + distanceM);
     }
   }
-  const [longest] = [...distanceMByName].sort(
-    (first, second) => second[1] - first[1]
+  return (
+    greatest(distanceMByName.keys(), name => distanceMByName.get(name)) ?? null
   );
-  return longest?.[0] ?? null;
 }
 
 /** Returns the route without labels, which depend on the routes returned with it. */
@@ -111,10 +111,7 @@ export function describeRoute(
   writeRouteText(steps, arrival);
 
   const walkingSec = path.lengthM / WALKING_SPEED_MPS[preferences.walkingPace];
-  const delaySec = features.reduce(
-    (sum, feature) => sum + getDelaySec(feature),
-    0
-  );
+  const delaySec = sum(features, getDelaySec);
   return {
     id: randomUUID(),
     origin: toCoordinates(origin),

@@ -1,4 +1,5 @@
 import type { Feature, StairsFeature } from '@shoreline/shared';
+import { sum } from 'd3-array';
 import { isForwardArm } from '../graph/edges';
 import { createCrossingFeatures } from './crossingFeatures';
 import type { Crossing } from './findCrossings';
@@ -44,10 +45,7 @@ function createStairsFeatures(path: WalkedPath): Feature[] {
       ...getPathPosition(path, edges[0].startOffsetM),
       note: '',
       incline: getIncline(edges[0]),
-      stepCount:
-        stepCounts.length === flights.length
-          ? stepCounts.reduce((sum, count) => sum + count)
-          : null,
+      stepCount: stepCounts.length === flights.length ? sum(stepCounts) : null,
       hasHandrail: flights[0].hasHandrail,
       isEscalator: flights[0].isEscalator,
     };
@@ -101,6 +99,17 @@ function isAlreadyAnnounced(
   );
 }
 
+/** Cross streets come first. */
+function listIntersectionNames(group: Intersection[]): string[] {
+  const names = new Set<string>();
+  for (const { crossStreetNames } of group) {
+    for (const name of crossStreetNames) names.add(name);
+  }
+  const { walkedStreetName } = group[0];
+  if (walkedStreetName !== null) names.add(walkedStreetName);
+  return [...names];
+}
+
 function createIntersectionFeatures(
   { path, intersections, crossings }: Surroundings,
   stepPoints: StepPoint[]
@@ -119,12 +128,7 @@ function createIntersectionFeatures(
     type: 'intersection',
     ...getPathPosition(path, group[0].offsetM),
     note: '',
-    streetNames: [
-      ...new Set([
-        ...group.flatMap(({ crossStreetNames }) => crossStreetNames),
-        ...group.flatMap(({ walkedStreetName }) => walkedStreetName ?? []),
-      ]),
-    ],
+    streetNames: listIntersectionNames(group),
   }));
 }
 

@@ -1,12 +1,17 @@
 // An intersection is a junction of a road that the path follows, on its centerline
 // or on its sidewalk. A junction that is merely nearby, as under a bridge, is not one.
 
+import type { RoadJunction } from '../graph/edgeGroups';
 import { getArmEdge, getEdgeWay } from '../graph/edges';
 import { getNearestPoint, getPlanarDistanceM } from '../graph/planarGeometry';
 import { NO_INDEX } from '../graph/streetData';
-import { getNodePoint, listStreetNames } from '../graph/streetGraph';
+import type { StreetGraph } from '../graph/streetGraph';
 import type { WalkingNetwork } from '../walkingNetwork';
-import type { WalkedPath } from './walkedPath';
+import {
+  getSpanLengthM,
+  type WalkedPath,
+  type WalkedSegment,
+} from './walkedPath';
 
 const MAX_JUNCTION_DISTANCE_M = 22;
 /** A shorter segment is a curb ramp or part of a corner, and does not follow its road. */
@@ -18,44 +23,53 @@ export interface Intersection {
   crossStreetNames: string[];
 }
 
-interface Approach extends Omit<Intersection, 'crossStreetNames'> {
+interface Approach {
   distanceM: number;
+  offsetM: number;
+  walkedStreetName: string | null;
+}
+
+/** Returns the road edge that a segment is on or beside, or NO_INDEX. */
+function getFollowedRoadEdge(
+  graph: StreetGraph,
+  walkedSegment: WalkedSegment
+): number {
+  const { segment, edge } = walkedSegment;
+  if (edge.way.road) return getArmEdge(edge.arm);
+  const roadEdge = graph.roadEdgeBySegment[segment];
+  // A sidewalk beside an unnamed slip lane would report its own street as a cross street.
+  const followsNamedRoad =
+    roadEdge !== NO_INDEX &&
+    getSpanLengthM(walkedSegment) >= MIN_SIDEWALK_SEGMENT_M &&
+    getEdgeWay(graph, roadEdge).name !== null;
+  return followsNamedRoad ? roadEdge : NO_INDEX;
 }
 
 function findNearestApproaches(
   { graph, blockByEdge, junctionsByBlock }: WalkingNetwork,
   { segments, points }: WalkedPath
-): Map<number, Approach> {
-  const approachByNode = new Map<number, Approach>();
-  segments.forEach(({ segment, edge, startOffsetM, endOffsetM }, index) => {
-    if (!edge.way.road && endOffsetM - startOffsetM < MIN_SIDEWALK_SEGMENT_M)
-      return;
-    const roadEdge = edge.way.road
-      ? getArmEdge(edge.arm)
-      : graph.roadEdgeBySegment[segment];
+): Map<RoadJunction, Approach> {
+  const approachByJunction = new Map<RoadJunction, Approach>();
+  segments.forEach((segment, index) => {
+    const roadEdge = getFollowedRoadEdge(graph, segment);
     if (roadEdge === NO_INDEX) return;
-    const walkedStreetName = getEdgeWay(graph, roadEdge).name;
-    // A sidewalk beside an unnamed slip lane would report its own street as a cross street.
-    if (walkedStreetName === null && !edge.way.road) return;
-    for (const node of junctionsByBlock.get(blockByEdge[roadEdge]) ?? []) {
-      const nodePoint = getNodePoint(graph, node);
-      const nearest = getNearestPoint(
-        points[index],
-        points[index + 1],
-        nodePoint
-      );
-      const distanceM = getPlanarDistanceM(nearest, nodePoint);
+    const start = points[index];
+    const reachM = getSpanLengthM(segment) + MAX_JUNCTION_DISTANCE_M;
+    junctionsByBlock.get(blockByEdge[roadEdge])?.forEach(junction => {
+      if (getPlanarDistanceM(start, junction.point) > reachM) return;
+      const nearest = getNearestPoint(start, points[index + 1], junction.point);
+      const distanceM = getPlanarDistanceM(nearest, junction.point);
       const maxDistanceM =
-        approachByNode.get(node)?.distanceM ?? MAX_JUNCTION_DISTANCE_M;
-      if (distanceM >= maxDistanceM) continue;
-      approachByNode.set(node, {
+        approachByJunction.get(junction)?.distanceM ?? MAX_JUNCTION_DISTANCE_M;
+      if (distanceM >= maxDistanceM) return;
+      approachByJunction.set(junction, {
         distanceM,
-        offsetM: startOffsetM + getPlanarDistanceM(points[index], nearest),
-        walkedStreetName,
+        offsetM: start.offsetM + getPlanarDistanceM(start, nearest),
+        walkedStreetName: getEdgeWay(graph, roadEdge).name,
       });
-    }
+    });
   });
-  return approachByNode;
+  return approachByJunction;
 }
 
 /** Returns the junctions with a named cross street, in walking order. */
@@ -63,14 +77,16 @@ export function findIntersections(
   network: WalkingNetwork,
   path: WalkedPath
 ): Intersection[] {
-  return [...findNearestApproaches(network, path)]
-    .map(([node, { offsetM, walkedStreetName }]) => ({
-      offsetM,
-      walkedStreetName,
-      crossStreetNames: listStreetNames(network.graph, node).filter(
+  const intersections: Intersection[] = [];
+  findNearestApproaches(network, path).forEach(
+    ({ offsetM, walkedStreetName }, { streetNames }) => {
+      const crossStreetNames = streetNames.filter(
         name => name !== walkedStreetName
-      ),
-    }))
-    .filter(({ crossStreetNames }) => crossStreetNames.length > 0)
-    .sort((first, second) => first.offsetM - second.offsetM);
+      );
+      if (crossStreetNames.length > 0) {
+        intersections.push({ offsetM, walkedStreetName, crossStreetNames });
+      }
+    }
+  );
+  return intersections.sort((first, second) => first.offsetM - second.offsetM);
 }

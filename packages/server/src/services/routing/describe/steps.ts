@@ -53,8 +53,11 @@ function createStep(
     nameRelation: way.nameRelation,
     roadSide: way.roadSide,
     wayChanges: stepPoint.wayChanges?.map(
-      ({ startOffsetM, endOffsetM, ...description }) => ({
-        ...description,
+      ({ startOffsetM, wayType, name, nameRelation, roadSide }) => ({
+        wayType,
+        name,
+        nameRelation,
+        roadSide,
         offsetM: Math.round(startOffsetM),
       })
     ),

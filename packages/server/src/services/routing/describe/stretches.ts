@@ -1,6 +1,7 @@
 // A stretch is a part of a path that has one name and has the road on one side.
 
 import type { Side, Step, WayDescription } from '@shoreline/shared';
+import { greatest } from 'd3-array';
 import { getSegmentAreaName, isForwardArm } from '../graph/edges';
 import { NO_INDEX, type WayAttributes } from '../graph/streetData';
 import { getSegmentStreetName, type StreetGraph } from '../graph/streetGraph';
@@ -94,13 +95,13 @@ export function findDominantStretch(
   const overlapping = stretches.filter(
     stretch => getOverlapM(stretch, span) > 0
   );
-  const lengthsM = overlapping.map(stretch =>
-    overlapping
-      .filter(other => isSameWay(stretch, other))
-      .reduce(
-        (sum, other) => sum + getOverlapM(other, span) * getNamingWeight(other),
-        0
-      )
+  return greatest(overlapping, stretch =>
+    overlapping.reduce(
+      (sum, other) =>
+        isSameWay(stretch, other)
+          ? sum + getOverlapM(other, span) * getNamingWeight(other)
+          : sum,
+      0
+    )
   );
-  return overlapping[lengthsM.indexOf(Math.max(...lengthsM))];
 }

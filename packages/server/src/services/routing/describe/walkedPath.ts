@@ -1,6 +1,7 @@
 // Expands a path of arcs into the geometry that is walked, in the direction of travel.
 
 import { getDistanceM, type Coordinates, type Side } from '@shoreline/shared';
+import { bisector } from 'd3-array';
 import {
   getArmEdge,
   getArmWay,
@@ -166,26 +167,20 @@ function clampOffsetM(path: WalkedPath, offsetM: number): number {
   return Math.min(path.lengthM, Math.max(0, offsetM));
 }
 
-/** Binary search for the first segment that ends at or after `offsetM`. */
-function findSegmentIndex({ segments }: WalkedPath, offsetM: number): number {
-  let lowIndex = 0;
-  let highIndex = segments.length - 1;
-  while (lowIndex < highIndex) {
-    const middleIndex = (lowIndex + highIndex) >> 1;
-    if (segments[middleIndex].endOffsetM < offsetM) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
-}
+/** Binary search for the first item at or after an offset. */
+const findOffsetIndex = bisector(
+  (item: { offsetM: number }) => item.offsetM
+).left;
 
 function getPointAtOffset(path: WalkedPath, unclampedOffsetM: number): Point {
   const offsetM = clampOffsetM(path, unclampedOffsetM);
-  const index = findSegmentIndex(path, offsetM);
-  const segment = path.segments[index];
+  const endIndex = findOffsetIndex(path.points, offsetM, 1);
+  const start = path.points[endIndex - 1];
+  const end = path.points[endIndex];
   return interpolatePoint(
-    path.points[index],
-    path.points[index + 1],
-    (offsetM - segment.startOffsetM) / getSpanLengthM(segment)
+    start,
+    end,
+    (offsetM - start.offsetM) / (end.offsetM - start.offsetM)
   );
 }
 
@@ -215,11 +210,12 @@ export function getPathBearingDeg(
 }
 
 export function findVisitsNear(
-  path: WalkedPath,
+  { visits }: WalkedPath,
   offsetM: number,
   radiusM: number
 ): NodeVisit[] {
-  return path.visits.filter(
-    visit => Math.abs(visit.offsetM - offsetM) <= radiusM
+  return visits.slice(
+    findOffsetIndex(visits, offsetM - radiusM),
+    findOffsetIndex(visits, offsetM + radiusM)
   );
 }

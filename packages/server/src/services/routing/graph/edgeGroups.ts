@@ -7,11 +7,14 @@ import {
   getOppositeArm,
   getStartArm,
 } from './edges';
+import type { Point } from './planarGeometry';
 import { NO_INDEX } from './streetData';
 import {
   getEdgeLengthM,
+  getNodePoint,
   listNodeArms,
   listRoadArms,
+  listStreetNames,
   type StreetGraph,
 } from './streetGraph';
 
@@ -19,11 +22,16 @@ import {
 const MIN_COMPONENT_LENGTH_M = 10_000;
 const MIN_SHARE_OF_LARGEST_COMPONENT = 0.25;
 
+export interface RoadJunction {
+  point: Point;
+  streetNames: string[];
+}
+
 /** A block is the stretch of a road between two junctions, with the sidewalks beside it. */
 export interface Blocks {
   /** An edge that is beside no road is a block of its own. */
   blockByEdge: Int32Array;
-  junctionsByBlock: Map<number, number[]>;
+  junctionsByBlock: Map<number, RoadJunction[]>;
 }
 
 /** Flood-fills the member edges. A group's id is the index of its first edge; other edges get NO_INDEX. */
@@ -87,15 +95,19 @@ export function findBlocks(graph: StreetGraph): Blocks {
     const roadEdge = graph.roadEdgeBySegment[getLongestSegment(graph, edge)];
     return roadEdge === NO_INDEX ? edge : blockByRoadEdge[roadEdge];
   });
-  const junctionsByBlock = new Map<number, number[]>();
+  const junctionsByBlock = new Map<number, RoadJunction[]>();
   for (let node = 0; node < graph.nodeCount; node += 1) {
     const roadArms = listRoadArms(graph, node);
     if (roadArms.length < 3) continue;
+    const junction = {
+      point: getNodePoint(graph, node),
+      streetNames: listStreetNames(graph, node),
+    };
     for (const arm of roadArms) {
       const block = blockByEdge[getArmEdge(arm)];
       junctionsByBlock.set(block, [
         ...(junctionsByBlock.get(block) ?? []),
-        node,
+        junction,
       ]);
     }
   }

@@ -1,6 +1,7 @@
 // Accessors for the typed arrays of StreetData.
 
 import type { Side } from '@shoreline/shared';
+import { range } from 'd3-array';
 import {
   getPlanarBearingDeg,
   getPlanarDistanceM,
@@ -14,12 +15,6 @@ import {
   type StreetData,
   type WayAttributes,
 } from './streetData';
-
-export function listRange(start: number, end: number): number[] {
-  const values: number[] = [];
-  for (let value = start; value < end; value += 1) values.push(value);
-  return values;
-}
 
 export function getArmEdge(arm: number): number {
   return arm >> 1;
@@ -61,7 +56,7 @@ export function getPoint(data: StreetData, pointIndex: number): Point {
 /** Returns the points of an arm's edge, starting at the arm's node. */
 export function listArmPoints(data: StreetData, arm: number): Point[] {
   const edge = getArmEdge(arm);
-  const points = listRange(
+  const points = range(
     data.firstPointByEdge[edge],
     data.firstPointByEdge[edge + 1]
   ).map(pointIndex => getPoint(data, pointIndex));
@@ -69,7 +64,7 @@ export function listArmPoints(data: StreetData, arm: number): Point[] {
 }
 
 export function listEdgeSegments(data: StreetData, edge: number): number[] {
-  return listRange(
+  return range(
     data.firstPointByEdge[edge],
     data.firstPointByEdge[edge + 1] - 1
   );

@@ -61,7 +61,9 @@ export function unprojectPoint(
 }
 
 export function getPlanarDistanceM(from: Point, to: Point): number {
-  return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
+  const deltaX = to.x - from.x;
+  const deltaY = to.y - from.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 export function getPlanarBearingDeg(from: Point, to: Point): number {
@@ -107,7 +109,7 @@ export function getNearestPoint(start: Point, end: Point, point: Point): Point {
   const deltaY = end.y - start.y;
   const dotProduct =
     (point.x - start.x) * deltaX + (point.y - start.y) * deltaY;
-  const fraction = dotProduct / (deltaX ** 2 + deltaY ** 2 || 1);
+  const fraction = dotProduct / (deltaX * deltaX + deltaY * deltaY || 1);
   return interpolatePoint(start, end, Math.min(1, Math.max(0, fraction)));
 }
 

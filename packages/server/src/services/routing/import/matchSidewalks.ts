@@ -1,6 +1,7 @@
 // OSM rarely links a sidewalk to its street, so the link is inferred from geometry.
 
 import { getTurnAngleDeg, sideSchema, type Side } from '@shoreline/shared';
+import { range } from 'd3-array';
 import {
   getEdgeWay,
   getLongestSegment,
@@ -8,7 +9,6 @@ import {
   getSegmentMidpoint,
   getSidewalkState,
   listEdgeSegments,
-  listRange,
 } from '../graph/edges';
 import { getAxisAngleDeg, offsetPoint } from '../graph/planarGeometry';
 import { castRay, type SegmentMatch } from '../graph/spatialQueries';
@@ -170,7 +170,7 @@ function inferSidewalkState(
 
 /** Records the road beside each path segment, then what lies on each side of each road. */
 export function matchSidewalks(graph: StreetGraph): void {
-  const edges = listRange(0, graph.edgeCount);
+  const edges = range(0, graph.edgeCount);
   for (const edge of edges) {
     if (!ROADSIDE_KINDS.includes(getEdgeWay(graph, edge).kind)) continue;
     for (const segment of listEdgeSegments(graph, edge))

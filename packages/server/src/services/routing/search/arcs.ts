@@ -2,6 +2,7 @@
 // side in each direction, so a route always knows which side of the street it is on.
 
 import type { Side } from '@shoreline/shared';
+import { range } from 'd3-array';
 import {
   getArmEdge,
   getArmWay,
@@ -9,7 +10,6 @@ import {
   getSidewalkState,
   isForwardArm,
   listArmPoints,
-  listRange,
 } from '../graph/edges';
 import { getOppositeSide, getPlanarBearingDeg } from '../graph/planarGeometry';
 import { NO_INDEX, type WayAttributes } from '../graph/streetData';
@@ -86,7 +86,7 @@ export function getArcRoadSide(arcs: Arcs, arc: number): Side | null {
 }
 
 export function listNodeArcs(arcs: Arcs, node: number): number[] {
-  return listRange(arcs.firstArcByNode[node], arcs.firstArcByNode[node + 1]);
+  return range(arcs.firstArcByNode[node], arcs.firstArcByNode[node + 1]);
 }
 
 export function findArc(

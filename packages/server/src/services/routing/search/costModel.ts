@@ -42,15 +42,15 @@ const CROSSING_WEIGHT_WITHOUT_SIGNAL_PREFERENCE = 0.1;
 const CROSSING_COST_M: Record<RoadClass, Record<CrossingControl | 'near_signal', number>> = {
   arterial:  { audible_signal: 6, vibrating_signal: 10, signal: 20, near_signal: 31, marked: 1000, unknown: 1300, unmarked: 1400 },
   collector: { audible_signal: 5, vibrating_signal: 8,  signal: 15, near_signal: 22, marked: 700,  unknown: 900,  unmarked: 1000 },
-  local:     { audible_signal: 4, vibrating_signal: 6,  signal: 12, near_signal: 20, marked: 35,   unknown: 40,   unmarked: 50 },
+  local:     { audible_signal: 4, vibrating_signal: 6,  signal: 12, near_signal: 20, marked: 25,   unknown: 30,   unmarked: 35 },
   shared:    { audible_signal: 2, vibrating_signal: 3,  signal: 5,  near_signal: 6,  marked: 6,    unknown: 8,    unmarked: 8 },
 };
 
 /** Cost per meter of following one side of a road's centerline. */
 // prettier-ignore
 const ROADSIDE_COST_PER_M: Record<RoadClass, Record<SidewalkState, number>> = {
-  arterial:  { present: 1,    unknown: 1.45, separate: 3,   absent: 15,  median: 15 },
-  collector: { present: 0.9,  unknown: 1.3,  separate: 3,   absent: 8,   median: 10 },
+  arterial:  { present: 1,    unknown: 1.55, separate: 3,   absent: 15,  median: 15 },
+  collector: { present: 0.9,  unknown: 1.35, separate: 3,   absent: 8,   median: 10 },
   local:     { present: 0.05, unknown: 0.15, separate: 1.5, absent: 1.5, median: 2 },
   shared:    { present: 0.05, unknown: 0.1,  separate: 0.5, absent: 0.3, median: 0.5 },
 };
