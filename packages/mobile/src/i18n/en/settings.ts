@@ -63,7 +63,7 @@ export const settings = {
         'About {{distance}} in {{duration}}. It sets walking times and the time allowed to reach a stop.',
     },
     remark:
-      'These choose the first route you are offered. Every route still lists its crossings and stairs.',
+      'These apply to every route where the map allows it. Each route lists its crossings and stairs.',
   },
   about: {
     appName: 'Shoreline',

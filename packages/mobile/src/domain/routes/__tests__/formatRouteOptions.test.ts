@@ -18,7 +18,7 @@ const DESTINATION = { name: 'Market Drugs' };
 describe('formatSpokenRoute', () => {
   it('gives the label, duration, distance, crossings by kind, stairs and mode', () => {
     expect(formatSpokenRoute(WALKING_ROUTE, 0, context)).toBe(
-      'Easiest crossings, 4 minutes, 300 meters via Alder Street. 3 crossings: 2 with audible signals and 1 marked. No stairs. Walk only.'
+      'Easiest crossings, 4 minutes, 300 meters via Alder Street. 3 crossings: 2 with audible signals and 1 with markings. No stairs. Walk only.'
     );
   });
 
