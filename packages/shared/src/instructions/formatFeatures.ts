@@ -28,8 +28,9 @@ function listCrossingDetails(
   if (stageCount > 1) {
     details.push(t('instructions.feature.stage', { stageNumber, stageCount }));
   }
-  if (crossing.hasTramTracks)
+  if (crossing.hasTramTracks) {
     details.push(t('instructions.feature.tramTracks'));
+  }
   if (isDetailed && crossing.hasTactilePaving !== null) {
     const key = crossing.hasTactilePaving ? 'tactilePaving' : 'noTactilePaving';
     details.push(t(`instructions.feature.${key}`));

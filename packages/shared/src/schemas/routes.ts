@@ -5,14 +5,9 @@ import {
   featureSchema,
 } from './features';
 import { placeIdSchema } from './places';
-import {
-  coordinatesSchema,
-  createTextSchema,
-  sideSchema,
-  timestampSchema,
-} from './primitives';
+import { coordinatesSchema, createTextSchema, sideSchema } from './primitives';
 import { routePreferencesSchema } from './settings';
-import { rideLegSchema } from './transit';
+import { departureTimeSchema, rideLegSchema } from './transit';
 
 /** Maximum straight-line distance between the endpoints of a walking route. */
 export const MAX_WALKING_DISTANCE_M = 10_000;
@@ -168,11 +163,11 @@ export type StreetSide = z.infer<typeof streetSideSchema>;
 export const routeRequestSchema = z
   .object({
     origin: coordinatesSchema,
-    destPlaceId: placeIdSchema.optional(),
+    destPlaceId: placeIdSchema.nullish(),
     /** Used when `destPlaceId` is absent or no longer in the region. */
     destination: coordinatesSchema.optional(),
     includeTransit: z.boolean().default(false),
-    departAt: timestampSchema.optional(),
+    departAt: departureTimeSchema.optional(),
     preferences: routePreferencesSchema.prefault({}),
     /** Requests a single route of this kind instead of alternatives. */
     profile: routeProfileSchema.optional(),

@@ -21,8 +21,9 @@ function getFeatureDifficulty(feature: Feature): number {
   if (feature.type !== 'crossing') return 0;
   if (feature.crossedWayType === 'service_road') return DIFFICULTY.serviceRoad;
   if (feature.control === 'signal') return DIFFICULTY.silentSignal;
-  if (SIGNAL_CONTROLS.includes(feature.control))
+  if (SIGNAL_CONTROLS.includes(feature.control)) {
     return DIFFICULTY.accessibleSignal;
+  }
   if (feature.isNearSignal) return DIFFICULTY.nearSignal;
   return feature.isMajorRoad
     ? DIFFICULTY.unsignalizedMajor

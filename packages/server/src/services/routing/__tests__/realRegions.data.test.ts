@@ -6,6 +6,7 @@ import {
   type Coordinates,
   type WalkingRoute,
 } from '@shoreline/shared';
+import { sum } from 'd3-array';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { getTestDataPath } from '../../../../test/testData';
@@ -25,8 +26,9 @@ async function samplePlacePairs(osmPath: string): Promise<Coordinates[][]> {
     collectors: [
       {
         addNode({ lat, lon, tags }) {
-          if (tags.name && (tags.shop || tags.amenity))
+          if (tags.name && (tags.shop || tags.amenity)) {
             places.push({ lat, lon });
+          }
         },
         addWay() {},
         addRelation() {},
@@ -51,10 +53,6 @@ function findRoutesOrNone(
     if (error instanceof ApiError) return [];
     throw error;
   }
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 describe.each(['boston', 'helsinki', 'newport'])('routes in %s', regionName => {
@@ -93,15 +91,13 @@ describe.each(['boston', 'helsinki', 'newport'])('routes in %s', regionName => {
   it('has step distances that add up to the length of the polyline', () => {
     for (const { polyline, steps } of routes) {
       const points = decodePolyline(polyline);
-      const lengthM = sumValues(
+      const lengthM = sum(
         points
           .slice(1)
           .map((point, index) => getDistanceM(points[index], point))
       );
 
-      expect(sumValues(steps.map(step => step.distanceM))).toBe(
-        Math.round(lengthM)
-      );
+      expect(sum(steps.map(step => step.distanceM))).toBe(Math.round(lengthM));
     }
   });
 

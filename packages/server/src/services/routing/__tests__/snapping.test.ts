@@ -56,6 +56,18 @@ describe('the start of a route', () => {
     expect(listNotes(route)).toEqual(['Crossing: Alder Street.']);
   });
 
+  it('changes sides from a roadside path that has its own name', async () => {
+    const map = createMap({
+      ...SIDEWALK_CROSSROADS,
+      '8,-100 8,-8 100,-8': { ...FOOTWAY, name: 'Harbor Walk' },
+    });
+    const originSide = { streetName: 'Harbor Walk', bearingToRoadDeg: 90 };
+
+    const [route] = await findMapRoutes(map, '7,-50 8,80', { originSide });
+
+    expect(route.steps[0].roadSide).toBe('right');
+  });
+
   it('is on the corner where the walker stands', async () => {
     const [route] = await findMapRoutes(
       createMap(CENTERLINE_CROSSROADS),

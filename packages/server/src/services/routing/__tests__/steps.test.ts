@@ -188,8 +188,9 @@ describe('turns on random paths', () => {
         let cornerOffsetM = 0;
         for (const [index, leg] of legs.slice(0, -1).entries()) {
           cornerOffsetM += leg.lengthM;
-          if (Math.abs(legs[index + 1].bearingDeg - leg.bearingDeg) < 65)
+          if (Math.abs(legs[index + 1].bearingDeg - leg.bearingDeg) < 65) {
             continue;
+          }
           const gapsM = steps.map(step =>
             Math.abs(step.offsetM - cornerOffsetM)
           );

@@ -106,8 +106,9 @@ function crossesRoadBetween(
 ): boolean {
   if (
     Math.min(Math.abs(first.angleDeg), Math.abs(second.angleDeg)) < MIN_TURN_DEG
-  )
+  ) {
     return false;
+  }
   const legBearingDeg = getPathBearingDeg(
     path,
     first.endOffsetM,

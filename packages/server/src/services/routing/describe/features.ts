@@ -54,9 +54,8 @@ function createStairsFeatures(path: WalkedPath): Feature[] {
 
 function createElevatorFeatures(path: WalkedPath): Feature[] {
   const elevatorVisits = path.visits.filter(
-    ({ node, outgoing }) =>
-      outgoing.way.kind === 'elevator' ||
-      path.graph.attributesByNode.get(node)?.isElevator
+    ({ attributes, outgoing }) =>
+      outgoing.way.kind === 'elevator' || attributes?.isElevator
   );
   return groupConsecutive(
     elevatorVisits,
@@ -70,8 +69,8 @@ function createElevatorFeatures(path: WalkedPath): Feature[] {
 
 function createEntranceFeatures(path: WalkedPath): Feature[] {
   const features: Feature[] = [];
-  for (const { node, offsetM } of path.visits) {
-    const entrance = path.graph.attributesByNode.get(node)?.entrance;
+  for (const { attributes, offsetM } of path.visits) {
+    const entrance = attributes?.entrance;
     if (!entrance) continue;
     const position = getPathPosition(path, offsetM);
     features.push({ type: 'entrance', ...position, note: '', ...entrance });

@@ -54,17 +54,17 @@ function getCurbDistanceM(
 
 function createCrossing(
   graph: StreetGraph,
-  { node, offsetM, incoming, outgoing }: NodeVisit,
+  { attributes, offsetM, incoming, outgoing }: NodeVisit,
   crossedArm: number
 ): Crossing {
   const way = getArmWay(graph, crossedArm);
-  const nodeAttributes = graph.attributesByNode.get(node);
+
   return {
     way,
     wayBearingDeg: graph.bearingDegByArm[crossedArm],
     nodeOffsetM: offsetM,
-    attributes: nodeAttributes?.crossing,
-    isNearSignal: nodeAttributes?.isNearSignal ?? false,
+    attributes: attributes?.crossing,
+    isNearSignal: attributes?.isNearSignal ?? false,
     startOffsetM: offsetM - getCurbDistanceM(graph, incoming, way),
     endOffsetM: offsetM + getCurbDistanceM(graph, outgoing, way),
     crossingSide: undefined,
@@ -138,8 +138,9 @@ function placeRoadCrossing(
     isFirst &&
     isLast &&
     !isReversal
-  )
+  ) {
     return crossing;
+  }
 
   const isAtNode = isFirst && isLast && !isTurn;
   const setbackM = isAtNode ? 0 : CORNER_SETBACK_M;
@@ -184,8 +185,9 @@ function findServiceRoadCrossing(
   graph: StreetGraph,
   visit: NodeVisit
 ): Crossing | null {
-  if (visit.crossesRoad || visit.incoming.way.road || visit.outgoing.way.road)
+  if (visit.crossesRoad || visit.incoming.way.road || visit.outgoing.way.road) {
     return null;
+  }
   const crossing = findThroughCrossing(graph, visit, isDrivable);
   // An unnamed driveway with no mapped crossing is part of the sidewalk.
   return crossing?.attributes || crossing?.way.name ? crossing : null;

@@ -76,8 +76,9 @@ function classifyPathJunction(path: WalkedPath, offsetM: number): Landmark {
       ({ incoming, outgoing }) =>
         isStreet(incoming.way) && isStreet(outgoing.way)
     )
-  )
+  ) {
     return 'corner';
+  }
   const approachDeg = getPathBearingDeg(
     path,
     offsetM - APPROACH_LENGTH_M,

@@ -19,8 +19,9 @@ const context: FormatContext = {
 };
 
 function formatInstruction(step: Step, arrival: Arrival): string {
-  if (step.maneuver === 'arrive')
+  if (step.maneuver === 'arrive') {
     return formatArrivalSentence(arrival, context);
+  }
   const instruction = `${formatStepInstruction(step, context)}.`;
   const roadSide = formatRoadSide(step, context);
   return roadSide ? `${instruction} ${roadSide}` : instruction;

@@ -45,11 +45,13 @@ export function listBranchBearings(
       !crossesRoad && incoming.way.name === outgoing.way.name;
     if (followsCurb && staysOnStreet) continue;
     for (const arm of listNodeArms(graph, node)) {
-      if (arm === outgoing.arm || arm === getOppositeArm(incoming.arm))
+      if (arm === outgoing.arm || arm === getOppositeArm(incoming.arm)) {
         continue;
+      }
       const way = getArmWay(graph, arm);
-      if (followsCurb ? isStreet(way) : way.isWalkable)
+      if (followsCurb ? isStreet(way) : way.isWalkable) {
         bearingsDeg.push(graph.bearingDegByArm[arm]);
+      }
     }
   }
   return bearingsDeg;
@@ -62,8 +64,9 @@ function needsInstruction(
   approachBearingDeg: number
 ): boolean {
   const magnitudeDeg = Math.abs(angleDeg);
-  if (Math.min(offsetM, path.lengthM - offsetM) < MIN_END_DISTANCE_M)
+  if (Math.min(offsetM, path.lengthM - offsetM) < MIN_END_DISTANCE_M) {
     return false;
+  }
   if (magnitudeDeg >= MIN_UNBRANCHED_TURN_DEG) return true;
   if (magnitudeDeg < MIN_FORK_TURN_DEG) return false;
   return (

@@ -15,7 +15,7 @@ import {
   unprojectPoint,
   type Point,
 } from '../graph/planarGeometry';
-import type { WayAttributes } from '../graph/streetData';
+import type { NodeAttributes, WayAttributes } from '../graph/streetData';
 import type { StreetGraph } from '../graph/streetGraph';
 import { getArcRoadSide } from '../search/arcs';
 import type { Path } from '../search/PathFinder';
@@ -52,6 +52,7 @@ export interface NodeVisit {
   incoming: WalkedEdge;
   outgoing: WalkedEdge;
   crossesRoad: boolean;
+  attributes: NodeAttributes | undefined;
 }
 
 export interface WalkedPath {
@@ -113,6 +114,7 @@ function appendArc(
       incoming,
       outgoing: edge,
       crossesRoad,
+      attributes: graph.attributesByNode.get(node),
     });
   }
   walkedPath.edges.push(edge);

@@ -16,7 +16,7 @@ export interface Point {
   y: number;
 }
 
-export type Line = [start: Point, end: Point];
+type Line = [start: Point, end: Point];
 
 export interface Projection {
   center: Coordinates;

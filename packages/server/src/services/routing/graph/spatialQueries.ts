@@ -68,8 +68,9 @@ export function castRay(
       [start, end],
       [getPoint(graph, segment), getPoint(graph, segment + 1)]
     );
-    if (fraction !== null)
+    if (fraction !== null) {
       hits.push({ segment, distanceM: fraction * lengthM });
+    }
   }
   return hits.sort((first, second) => first.distanceM - second.distanceM);
 }

@@ -149,8 +149,9 @@ export function listStreetNames(graph: StreetGraph, node: number): string[] {
   for (const arm of listNodeArms(graph, node)) {
     const way = getArmWay(graph, arm);
     const { name } = way;
-    if (isStreet(way) && name !== null && !names.includes(name))
+    if (isStreet(way) && name !== null && !names.includes(name)) {
       names.push(name);
+    }
   }
   return names;
 }

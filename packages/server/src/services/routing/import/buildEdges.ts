@@ -54,8 +54,9 @@ function splitWays(
 ): LocatedWay[] {
   const isSharedByNodeId = new Map<number, boolean>();
   for (const { nodes } of ways) {
-    for (const { id } of nodes)
+    for (const { id } of nodes) {
       isSharedByNodeId.set(id, isSharedByNodeId.has(id));
+    }
   }
   return ways.flatMap(({ attributes, nodes }) => {
     const edges: LocatedWay[] = [];

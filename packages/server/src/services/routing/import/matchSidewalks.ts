@@ -173,8 +173,9 @@ export function matchSidewalks(graph: StreetGraph): void {
   const edges = range(0, graph.edgeCount);
   for (const edge of edges) {
     if (!ROADSIDE_KINDS.includes(getEdgeWay(graph, edge).kind)) continue;
-    for (const segment of listEdgeSegments(graph, edge))
+    for (const segment of listEdgeSegments(graph, edge)) {
       assignRoad(graph, segment);
+    }
   }
   for (const edge of edges) {
     if (!getEdgeWay(graph, edge).road) continue;

@@ -118,8 +118,9 @@ export function createStreetCollector(): StreetCollector {
     addRelation(relation) {
       const { tags } = relation;
       const isRelevant = tags.highway === 'pedestrian' || parseAreaTags(tags);
-      if (tags.type === 'multipolygon' && isRelevant)
+      if (tags.type === 'multipolygon' && isRelevant) {
         multipolygons.push(relation);
+      }
     },
     buildStreets(geometry) {
       for (const relation of multipolygons) {

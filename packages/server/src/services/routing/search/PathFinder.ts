@@ -125,8 +125,9 @@ export class PathFinder {
   private setQueryFlags(query: PathQuery<Terminal>, value: 0 | 1): void {
     for (const { arc } of query.targets) this.isTargetByArc[arc] = value;
     for (const path of query.earlierPaths) {
-      for (const arc of path.arcs)
+      for (const arc of path.arcs) {
         this.isPenalizedByBlock[this.blockByArc[arc]] = value;
+      }
     }
   }
 

@@ -26,12 +26,12 @@ const STAIR_FREE_ATTEMPT: Attempt = {
   inflationFactor: 1.2,
 };
 const ATTEMPTS: Attempt[] = [
-  { profile: 'shortest', penaltyPerM: 0.4, inflationFactor: 1.55 },
-  { profile: 'fewest_turns', penaltyPerM: 3, inflationFactor: 2.7 },
-  { profile: 'shortest', penaltyPerM: 2, inflationFactor: 2.5 },
+  { profile: 'shortest', penaltyPerM: 0.6, inflationFactor: 1.9 },
+  { profile: 'fewest_turns', penaltyPerM: 3, inflationFactor: 3.4 },
+  { profile: 'shortest', penaltyPerM: 3, inflationFactor: 3.5 },
 ];
 
-export interface PathRequest<Target extends Terminal> {
+interface PathRequest<Target extends Terminal> {
   sources: Terminal[];
   targets: Target[];
   preferences: RoutePreferences;
@@ -120,8 +120,9 @@ export function findDistinctPaths<Target extends Terminal>(
   // A way around the stairs is worth offering even when the rest of it is the same.
   if (hasStairs(network, recommended) && !request.preferences.avoidStairs) {
     const detour = runAttempt(network, request, goal, STAIR_FREE_ATTEMPT, []);
-    if (detour && detour.lengthM <= maxLengthM && !hasStairs(network, detour))
+    if (detour && detour.lengthM <= maxLengthM && !hasStairs(network, detour)) {
       paths.push(detour);
+    }
   }
   for (const attempt of ATTEMPTS) {
     const candidate = runAttempt(network, request, goal, attempt, paths);

@@ -160,8 +160,9 @@ export function getCrossingCostM(
 ): number {
   if (isCrossingProhibited) return PROHIBITED_CROSSING_COST_M;
   const costMByControl = CROSSING_COST_M[roadClass];
-  if (!crossing && !isAtCorner)
+  if (!crossing && !isAtCorner) {
     return costMByControl.unknown + MID_BLOCK_CROSSING_COST_M;
+  }
   const control = crossing?.control ?? 'unknown';
   return isNearSignal && !SIGNAL_CONTROLS.includes(control)
     ? costMByControl.near_signal

@@ -38,8 +38,9 @@ function listApproaches(arcs: Arcs, targets: Terminal[]): Approach[] {
       const arc = arcs.reverseArcByArc[nodeArc];
       const remainingCostM =
         getTransitionCostM(arcs, BASE_WEIGHTS, arc, target.arc) + finalCostM;
-      if (Number.isFinite(remainingCostM))
+      if (Number.isFinite(remainingCostM)) {
         approaches.push({ arc, remainingCostM });
+      }
     }
   }
   return approaches;

@@ -6,7 +6,8 @@ import { projectCoordinates } from '../graph/planarGeometry';
 import type { Entrance, RouteDestination, WalkingRouteQuery } from '../types';
 import type { WalkingNetwork } from '../walkingNetwork';
 import type { Terminal } from './PathFinder';
-import { MAX_SNAP_DISTANCE_M, moveToStreetSide, snapPoint } from './snapping';
+import { MAX_SNAP_DISTANCE_M, snapPoint } from './snapping';
+import { moveToStreetSide } from './streetSide';
 
 const MAX_ENTRANCE_COUNT = 12;
 
@@ -32,12 +33,18 @@ function snapGoal(
   goal: Coordinates,
   entrance: Entrance | null
 ): RouteTarget[] {
-  const point = projectCoordinates(network.graph.projection, goal);
-  return snapPoint(network, point).map(terminal => ({
-    ...terminal,
-    goal,
-    entrance,
-  }));
+  const goalPoint = projectCoordinates(network.graph.projection, goal);
+  return snapPoint(network, goalPoint).map(
+    ({ arc, segment, fraction, point, costM }) => ({
+      arc,
+      segment,
+      fraction,
+      point,
+      costM,
+      goal,
+      entrance,
+    })
+  );
 }
 
 function snapDestination(

@@ -9,13 +9,13 @@ import { listNodeArms, type StreetGraph } from '../graph/streetGraph';
 import { isTrafficWay } from '../graph/wayKinds';
 import { getCrossingCostM } from './costModel';
 
-export interface RoadArm {
+interface RoadArm {
   arm: number;
   crossingCostM: number;
 }
 
 /** Sector `i` lies between road arms `i - 1` and `i`. */
-export interface Junction {
+interface Junction {
   /** Clockwise. */
   arms: number[];
   /** Clockwise. */

@@ -1,6 +1,6 @@
 // Connects a point to the walking network.
 
-import type { Side, StreetSide } from '@shoreline/shared';
+import type { Side } from '@shoreline/shared';
 import {
   getOppositeArm,
   getPoint,
@@ -12,7 +12,6 @@ import {
   getPlanarBearingDeg,
   getPlanarDistanceM,
   getSideOfLine,
-  offsetPoint,
   type Point,
 } from '../graph/planarGeometry';
 import {
@@ -65,9 +64,6 @@ const PENALTY_M_BY_SIDEWALK: Partial<Record<SidewalkState, number>> = {
   median: 20,
 };
 const OBSTACLE_KINDS: WayKind[] = ['road', 'rail', 'river'];
-
-const MAX_SIDE_CORRECTION_M = 30;
-const ROADSIDE_OFFSET_M = 4;
 
 interface Candidate extends SegmentPosition {
   scoreM: number;
@@ -227,23 +223,4 @@ export function snapPoint(
   return selected.flatMap(candidate =>
     createTerminals(network, point, candidate)
   );
-}
-
-/** Moves a location fix across the named street when it is not on the side that the walker is known to be on. */
-export function moveToStreetSide(
-  graph: StreetGraph,
-  point: Point,
-  { streetName, bearingToRoadDeg }: StreetSide
-): Point {
-  const awayBearingDeg = bearingToRoadDeg + 180;
-  // The ray starts toward the road so that it also finds a centerline under the fix.
-  const start = offsetPoint(point, ROADSIDE_OFFSET_M, bearingToRoadDeg);
-  const end = offsetPoint(point, MAX_SIDE_CORRECTION_M, awayBearingDeg);
-  const lastCarriageway = castRay(graph, start, end).findLast(({ segment }) => {
-    const { road, name } = getSegmentWay(graph, segment);
-    return road && name === streetName;
-  });
-  if (!lastCarriageway) return point;
-  const distanceM = lastCarriageway.distanceM + ROADSIDE_OFFSET_M;
-  return offsetPoint(start, distanceM, awayBearingDeg);
 }
