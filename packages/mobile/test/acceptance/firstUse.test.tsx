@@ -218,6 +218,16 @@ describe('setup steps', () => {
     }
   );
 
+  it('names the Settings page of this OS', async () => {
+    await launchSetup({ location: 'approximate' });
+
+    expectText(
+      Platform.OS === 'ios'
+        ? /choose Location and/
+        : /choose Permissions, then Location/
+    );
+  });
+
   it('resumes at the same step after a restart', async () => {
     const app = await launchApp({
       isSignedIn: false,

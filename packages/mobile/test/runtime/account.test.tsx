@@ -25,6 +25,7 @@ import {
   delayNextRequest,
   failNextRequest,
   findPlace,
+  openRoutesTo,
   recordRequests,
   setOnline,
 } from '../navigateSteps';
@@ -232,6 +233,15 @@ describe('one-time codes', () => {
     expectText('Your own skills come first');
   });
 
+  it('deletes a new account whose address was mistyped', async () => {
+    const app = await launchApp({ isSignedIn: false });
+    await submitCredentials(app, 'Create account');
+
+    await pressButtons(app, 'Wrong address?', 'Start again');
+
+    expectText('Your account is deleted');
+  });
+
   it('confirms the address later from Account', async () => {
     const app = await launchAccountScreen();
     await waitForMailedCode(app);
@@ -274,7 +284,7 @@ describe('password change', () => {
 describe('sign-out', () => {
   it('explains a 401, also after a restart', async () => {
     const app = await launchApp();
-    await app.runtime.http.post('/auth/sign-out');
+    await app.runAction(() => app.runtime.http.post('/auth/sign-out'));
     await resumeApp(app);
     await app.runtime.flushStorage();
 
@@ -297,7 +307,8 @@ describe('sign-out', () => {
 
   it('ends a journey and works offline', async () => {
     const app = await launchApp();
-    await startSampleJourney(app);
+    await openRoutesTo(app, 'Market Drugs');
+    await app.pressButton(/^Start/);
     await setOnline(app, false);
     await openScreen(app, 'Account');
 
@@ -370,7 +381,7 @@ describe('account deletion', () => {
 
   it('erases the phone when an earlier request already deleted the account', async () => {
     const app = await launchAccountScreen();
-    await app.runtime.http.delete('/account');
+    await app.runAction(() => app.runtime.http.delete('/account'));
 
     await pressButtons(app, ...DELETION_BUTTON_NAMES);
 

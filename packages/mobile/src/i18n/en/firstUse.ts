@@ -2,6 +2,11 @@ export const firstUse = {
   progress: 'Step {{stepNumber}} of {{stepCount}}',
   notNow: 'Not now',
   narration: { mute: 'Stop reading aloud', unmute: 'Read aloud' },
+  wrongAddress: {
+    label: 'Wrong address?',
+    message: 'This deletes the account you just created for {{email}}.',
+    confirm: 'Start again',
+  },
   acceptSafetyNotice: 'I understand',
   speechChannel: {
     title: 'Who should speak your directions?',

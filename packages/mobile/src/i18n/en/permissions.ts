@@ -16,13 +16,16 @@ export const permissions = {
       'Allow precise location, and Shoreline can guide you and name what is around you. Without it, navigation is off.',
     limitTitle: 'Navigation is off',
     limit: 'Shoreline can’t guide you or find places and stops near you.',
-    settingsStep: 'In Settings, choose Location and allow it.',
+    settingsStep: 'In Settings, choose Location, then While Using the App.',
+    settingsStep_android: 'In Settings, choose Permissions and allow Location.',
   },
   approximateLocation: {
     limitTitle: 'Precise location is off',
     limit:
       'An approximate location can be many streets out, so navigation is off.',
-    settingsStep: 'In Settings, choose Location and turn on precise location.',
+    settingsStep: 'In Settings, choose Location and turn on Precise Location.',
+    settingsStep_android:
+      'In Settings, choose Permissions, then Location, and turn on precise location.',
   },
   backgroundLocation: {
     name: 'Location all the time',
@@ -32,7 +35,9 @@ export const permissions = {
       'Allow location all the time, and Shoreline keeps speaking from your pocket. Without it, guidance stops when the screen locks.',
     limitTitle: 'Keep your screen on',
     limit: 'Guidance and alerts stop when the screen locks.',
-    settingsStep: 'In Settings, choose Location and allow it all the time.',
+    settingsStep: 'In Settings, choose Location, then Always.',
+    settingsStep_android:
+      'In Settings, choose Permissions, then Location, then Allow all the time.',
   },
   microphone: {
     name: 'Microphone',
@@ -42,8 +47,9 @@ export const permissions = {
       'Allow the microphone, and you can say where to go. Shoreline listens only when you ask. Without it, the Voice button is hidden.',
     limitTitle: 'Voice is off',
     limit: 'The Voice button is hidden, and you can’t speak commands.',
-    settingsStep:
-      'In Settings, allow Microphone, and Speech Recognition if it is listed.',
+    settingsStep: 'In Settings, turn on Microphone and Speech Recognition.',
+    settingsStep_android:
+      'In Settings, choose Permissions and allow Microphone.',
   },
   bluetooth: {
     name: 'Bluetooth',
@@ -53,7 +59,9 @@ export const permissions = {
       'Allow Bluetooth, and your cane can mark turns and open the voice assistant. Without it, you can’t pair a cane.',
     limitTitle: 'A cane can’t connect',
     limit: 'You can’t pair a cane. Your phone vibrates for turns instead.',
-    settingsStep: 'In Settings, allow Bluetooth or Nearby devices.',
+    settingsStep: 'In Settings, turn on Bluetooth.',
+    settingsStep_android:
+      'In Settings, choose Permissions and allow Nearby devices.',
   },
   notifications: {
     name: 'Notifications',

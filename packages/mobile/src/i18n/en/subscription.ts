@@ -46,7 +46,6 @@ export const subscription = {
     startTrial: 'Start free trial',
     subscribe: 'Subscribe',
     loading: 'Getting the price',
-    unavailable: 'Can’t reach {{store}}',
   },
   terms:
     'Renews automatically unless you cancel in {{store}} at least a day before.',
@@ -93,6 +92,10 @@ export const subscription = {
     restoreFailed: {
       title: 'Purchases weren’t restored',
       message: 'Check that you are signed in to {{store}} and try again.',
+    },
+    storeUnreachable: {
+      title: 'Can’t reach {{store}}',
+      message: 'Check your connection and try again.',
     },
     offline: {
       title: 'Offline',

@@ -1,11 +1,10 @@
 import { signInRequestSchema, type CodeRequest } from '@shoreline/shared';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useAppDispatch } from '../../hooks/store';
 import type { ScreenProps } from '../../navigation/types';
 import { signInWithPassword } from '../../store/session/signIn';
-import { spacing } from '../../theme/metrics';
+import { FieldLink } from './form/FieldLink';
 import { CurrentPasswordField, EmailField } from './form/fields';
 import { FormScreen } from './form/FormScreen';
 import { useRequestForm } from './form/useRequestForm';
@@ -50,22 +49,10 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
         name="password"
         label={t('auth.password.label')}
       />
-      <View style={styles.link}>
-        <Button
-          variant="plain"
-          label={t('auth.forgotPassword')}
-          onPress={() => openCodeRequest('password_reset')}
-        />
-      </View>
+      <FieldLink
+        label={t('auth.forgotPassword')}
+        onPress={() => openCodeRequest('password_reset')}
+      />
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  link: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    marginTop: -spacing.sm,
-    marginLeft: -spacing.sm,
-  },
-});

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Bus from 'lucide-react-native/icons/bus';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Info from 'lucide-react-native/icons/info';
@@ -13,7 +14,6 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeading } from '../../components/ScreenHeading';
 import { useAppSelector } from '../../hooks/store';
 import { useAccessibility } from '../../hooks/useAccessibility';
-import type { ScreenProps } from '../../navigation/types';
 import { selectEmail, selectSessionEndReason } from '../../store/session/slice';
 import { spacing } from '../../theme/metrics';
 import { NarrationButton } from '../firstUse/NarrationButton';
@@ -51,10 +51,34 @@ function BrandRow() {
   );
 }
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+/** Sign in comes first on a phone that has had an account. */
+function WelcomeButtons() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const email = useAppSelector(selectEmail);
+  const signUpAction = {
+    label: t('auth.createAccount'),
+    onPress: () => navigation.navigate('SignUp'),
+  };
+  const signInAction = {
+    label: t('auth.signIn'),
+    onPress: () => navigation.navigate('SignIn', { email }),
+  };
+
+  return (
+    <>
+      <Button variant="accent" {...(email ? signInAction : signUpAction)} />
+      <Button
+        variant="heroOutline"
+        {...(email ? signUpAction : signInAction)}
+      />
+    </>
+  );
+}
+
+export function WelcomeScreen() {
   const { t } = useTranslation();
   const { isLargeText } = useAccessibility();
-  const email = useAppSelector(selectEmail);
   const endReason = useAppSelector(selectSessionEndReason);
   const notice = endReason && {
     title: t(`auth.sessionEnd.${endReason}.title`),
@@ -65,24 +89,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   );
 
   return (
-    <Screen
-      header="none"
-      surface="hero"
-      footer={
-        <>
-          <Button
-            variant="accent"
-            label={t('auth.createAccount')}
-            onPress={() => navigation.navigate('SignUp')}
-          />
-          <Button
-            variant="heroOutline"
-            label={t('auth.signIn')}
-            onPress={() => navigation.navigate('SignIn', { email })}
-          />
-        </>
-      }
-    >
+    <Screen header="none" surface="hero" footer={<WelcomeButtons />}>
       <BrandRow />
       {!isLargeText && <WelcomeArtwork />}
       <View style={styles.text}>

@@ -1,14 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { selectRemainingSetupSteps } from '../../store/firstUse/selectors';
 import { setupStepDismissed, type SetupStep } from '../../store/firstUse/slice';
-import {
-  selectSessionPrompt,
-  sessionPromptClosed,
-} from '../../store/session/slice';
-import { EmailConfirmationForm } from '../auth/form/EmailConfirmationForm';
+import { selectSessionPrompt } from '../../store/session/slice';
+import { ConfirmationStep } from './ConfirmationStep';
 import { PermissionStep } from './PermissionStep';
 import { SafetyStep } from './SafetyStep';
 import { SpeechChannelStep } from './SpeechChannelStep';
@@ -50,19 +46,10 @@ function SetupStepper() {
 }
 
 export function FirstUseScreen() {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const prompt = useAppSelector(selectSessionPrompt);
-  if (prompt !== 'emailConfirmation') return <SetupStepper />;
-
-  const closePrompt = () => dispatch(sessionPromptClosed());
-  return (
-    <EmailConfirmationForm
-      skipAction={{
-        label: t('account.confirmation.skip'),
-        onPress: closePrompt,
-      }}
-      onConfirmed={closePrompt}
-    />
+  return prompt === 'emailConfirmation' ? (
+    <ConfirmationStep />
+  ) : (
+    <SetupStepper />
   );
 }

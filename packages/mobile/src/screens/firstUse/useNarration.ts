@@ -13,17 +13,17 @@ const NARRATION_DELAY_MS = 500;
  * Speaks `text` through the screen reader when one runs, and otherwise through TTS.
  * Only TTS includes `heading`, because a screen reader reads it on focus.
  */
-export function useNarration(text: string, heading?: string): void {
+export function useNarration(text: string | null, heading?: string): void {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const { isScreenReaderEnabled } = useAccessibility();
   const isMuted = useAppSelector(selectIsNarrationMuted);
   const isTtsUsed = isFocused && !isScreenReaderEnabled && !isMuted;
-  const ttsText = heading ? `${heading}. ${text}` : text;
+  const ttsText = text && heading ? `${heading}. ${text}` : text;
 
   useAnnouncement(isScreenReaderEnabled ? text : null);
   useEffect(() => {
-    if (!isTtsUsed) return undefined;
+    if (!isTtsUsed || !ttsText) return undefined;
     const timer = setTimeout(
       () => dispatch(startNarration(ttsText)),
       NARRATION_DELAY_MS

@@ -3,7 +3,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
 import { joinSpokenParts } from '../../components/joinSpokenParts';
 import { ListRow } from '../../components/ListRow';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -22,7 +21,6 @@ export function PermissionRow({ name }: { name: PermissionName }) {
   const statusText = t(
     `permissions.statuses.${status === 'granted' || status === 'approximate' ? status : 'refused'}`
   );
-  const remedyText = remedy && t(`permissions.remedies.${remedy}`);
   useAnnouncement(
     wasPressed && !remedy ? joinSpokenParts([title, statusText]) : null
   );
@@ -46,22 +44,16 @@ export function PermissionRow({ name }: { name: PermissionName }) {
       icon={permission.icon}
       title={title}
       subtitle={subtitle}
-      spokenLabel={joinSpokenParts([
-        title,
-        statusText,
-        [subtitle, remedyText].filter(Boolean).join(' '),
-      ])}
+      spokenLabel={joinSpokenParts([title, statusText, subtitle])}
+      hasChevron={remedy !== null}
       hint={remedy === 'settings' ? permission.settingsStep : undefined}
       onPress={remedy ? handlePress : undefined}
     >
-      <ChipRow>
-        <Chip
-          label={statusText}
-          icon={remedy ? TriangleAlert : Check}
-          tone={remedy ? 'warning' : 'success'}
-        />
-        {remedyText ? <Chip label={remedyText} tone="solid" /> : null}
-      </ChipRow>
+      <Chip
+        label={statusText}
+        icon={remedy ? TriangleAlert : Check}
+        tone={remedy ? 'warning' : 'success'}
+      />
     </ListRow>
   );
 }

@@ -26,7 +26,7 @@ const PERMISSION_ICONS: Record<PermissionName, IconComponent> = {
 export function usePermission(name: PermissionName) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { crashReporter } = usePlatform();
+  const { crashReporter, deviceInfo } = usePlatform();
   const status = useAppSelector(state => selectPermissionStatus(state, name));
   const remedy = useAppSelector(state => selectPermissionRemedy(state, name));
   const textKey =
@@ -42,7 +42,9 @@ export function usePermission(name: PermissionName) {
     reason: t(`permissions.${name}.reason`),
     limitTitle: t(`permissions.${textKey}.limitTitle`),
     limit: t(`permissions.${textKey}.limit`),
-    settingsStep: t(`permissions.${textKey}.settingsStep`),
+    settingsStep: t(`permissions.${textKey}.settingsStep`, {
+      context: deviceInfo.os,
+    }),
     /** Google Play requires agreement to `reason` before the system page opens. */
     isConsentRequired: name === 'accessibilityService',
     applyRemedy: () =>

@@ -16,6 +16,7 @@ const NOTICE_STYLES: Record<
   cancelled: { tone: 'primary', icon: Info },
   nothingToRestore: { tone: 'primary', icon: Info },
   offline: { tone: 'warning', icon: WifiOff },
+  storeUnreachable: { tone: 'warning' },
   restoreFailed: { tone: 'warning' },
   receiptInUse: { tone: 'warning' },
   failed: { tone: 'danger' },

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Screen } from '../../../components/Screen';
 import { SelectableCard } from '../../../components/SelectableCard';
+import type { Offer } from '../../../platform/billing';
+import { useNarration } from '../../firstUse/useNarration';
 import { BillingNotice } from './BillingNotice';
 import { FeatureList } from './FeatureList';
 import { formatOffer, formatPrice } from './formatOffer';
@@ -18,50 +19,59 @@ interface OfferViewProps {
   onSkip?: () => void;
 }
 
-function UnreachableStoreBanner({ onRetry }: { onRetry: () => void }) {
+interface PlanChoiceProps {
+  offers: Offer[];
+  selectedIndex: number;
+  onSelect: (index: number) => void;
+}
+
+function PlanChoice({ offers, selectedIndex, onSelect }: PlanChoiceProps) {
   const { t } = useTranslation();
-  const store = useStoreName();
-  return (
-    <Banner
-      title={t('subscription.offer.unavailable', { store })}
-      message={t('common.errorMessage')}
-      action={{ label: t('common.retry'), onPress: onRetry }}
-      isAnnounced
+  if (offers.length < 2) return null;
+
+  return offers.map((offer, index) => (
+    <SelectableCard
+      key={offer.period}
+      title={t(`subscription.offer.plans.${offer.period}`)}
+      subtitle={formatPrice(offer, t)}
+      isSelected={index === selectedIndex}
+      onSelect={() => onSelect(index)}
     />
-  );
+  ));
 }
 
 export function OfferView({ isExpired, onSkip }: OfferViewProps) {
   const { t } = useTranslation();
   const store = useStoreName();
-  const { noticeName, isPurchasing, startPurchase, restoreAction } =
-    useBilling();
+  const billing = useBilling();
   const { offers, reloadOffers } = useOffers();
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const selectedOffer = offers?.at(selectedIndex);
-  const { headline, summary, purchaseLabel } = formatOffer(
-    selectedOffer,
-    isExpired,
-    t
-  );
+
+  const isFirstUse = onSkip !== undefined;
+  const isStoreUnreachable = offers?.length === 0;
+  const noticeName =
+    billing.noticeName ?? (isStoreUnreachable ? 'storeUnreachable' : null);
+  const offer = offers?.at(selectedIndex);
+  const { headline, summary, purchaseLabel } = formatOffer(offer, isExpired, t);
+  useNarration(isFirstUse && offer ? summary : null, headline);
 
   const footer = (
     <>
       <BillingNotice name={noticeName} />
-      {offers?.length === 0 ? (
-        <UnreachableStoreBanner onRetry={reloadOffers} />
+      {isStoreUnreachable ? (
+        <Button label={t('common.retry')} onPress={reloadOffers} />
       ) : (
         <Button
           label={purchaseLabel}
           hint={summary}
-          isLoading={isPurchasing || !selectedOffer}
+          isLoading={billing.isPurchasing || !offer}
           isDisabled={noticeName === 'pending' || noticeName === 'unconfirmed'}
-          onPress={() => selectedOffer && startPurchase(selectedOffer)}
+          onPress={() => offer && billing.startPurchase(offer)}
         />
       )}
       <ButtonRow weights={[3, 2]}>
-        <Button variant="plain" {...restoreAction} />
-        {onSkip && (
+        <Button variant="plain" {...billing.restoreAction} />
+        {isFirstUse && (
           <Button
             variant="plain"
             label={t('firstUse.notNow')}
@@ -74,27 +84,22 @@ export function OfferView({ isExpired, onSkip }: OfferViewProps) {
 
   return (
     <Screen
-      header={onSkip ? 'none' : 'back'}
+      header={isFirstUse ? 'none' : 'back'}
       title={t('subscription.title')}
       footer={footer}
     >
       <PlanCard
         headline={headline}
         summary={summary}
-        isScreenHeading={Boolean(onSkip)}
+        isScreenHeading={isFirstUse}
       />
-      {offers &&
-        offers.length > 1 &&
-        offers.map((offer, index) => (
-          <SelectableCard
-            key={offer.period}
-            title={t(`subscription.offer.plans.${offer.period}`)}
-            subtitle={formatPrice(offer, t)}
-            isSelected={index === selectedIndex}
-            onSelect={() => setSelectedIndex(index)}
-          />
-        ))}
-      <FeatureList />
+      <PlanChoice
+        offers={offers ?? []}
+        selectedIndex={selectedIndex}
+        onSelect={setSelectedIndex}
+      />
+      {/* A notice takes the list's height, so that the terms stay visible. */}
+      {!noticeName && <FeatureList />}
       <AppText variant="secondary">
         {t('subscription.terms', { store })} {t('subscription.features.free')}
       </AppText>

@@ -1,7 +1,7 @@
 import type { Subscription } from '@shoreline/shared';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { formatSubscriptionStatus } from '../../../domain/subscription/formatSubscriptionStatus';
@@ -11,6 +11,20 @@ import { PlanCard } from './PlanCard';
 import { useBilling } from './useBilling';
 import { useManagement } from './useManagement';
 
+function formatPlan(subscription: Subscription, store: string, t: TFunction) {
+  if (subscription.status === 'grace') {
+    return {
+      headline: t('subscription.grace.title'),
+      summary: t('subscription.grace.message', { store }),
+    };
+  }
+  const planName = subscription.status === 'trial' ? 'trial' : 'paid';
+  return {
+    headline: t(`subscription.headlines.${planName}`),
+    summary: formatSubscriptionStatus(subscription, t),
+  };
+}
+
 export function SubscriberView({
   subscription,
 }: {
@@ -19,7 +33,6 @@ export function SubscriberView({
   const { t } = useTranslation();
   const { noticeName, restoreAction } = useBilling();
   const { store, manageAction } = useManagement();
-  const { status } = subscription;
 
   return (
     <Screen
@@ -35,21 +48,8 @@ export function SubscriberView({
         </>
       }
     >
-      {status === 'grace' && (
-        <Banner
-          title={t('subscription.grace.title')}
-          message={t('subscription.grace.message', { store })}
-        />
-      )}
-      <PlanCard
-        headline={t(
-          status === 'trial'
-            ? 'subscription.headlines.trial'
-            : 'subscription.headlines.paid'
-        )}
-        summary={formatSubscriptionStatus(subscription, t)}
-      />
-      <FeatureList />
+      <PlanCard {...formatPlan(subscription, store, t)} />
+      {!noticeName && <FeatureList />}
       <AppText variant="secondary">
         {t('subscription.terms', { store })}
       </AppText>

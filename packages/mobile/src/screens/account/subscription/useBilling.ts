@@ -13,10 +13,8 @@ import type { AppThunk } from '../../../store/types';
 
 type Operation = 'purchase' | 'restore';
 
-export type BillingNoticeName = Exclude<
-  BillingOutcome,
-  'purchased' | 'restored'
->;
+export type BillingNoticeName =
+  Exclude<BillingOutcome, 'purchased' | 'restored'> | 'storeUnreachable';
 
 export function useStoreName(): string {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { emailConfirmationRequestSchema } from '@shoreline/shared';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { useOverlays } from '../../../hooks/useOverlays';
@@ -17,11 +18,13 @@ interface EmailConfirmationFormProps extends Pick<
   'skipAction'
 > {
   onConfirmed: () => void;
+  children?: ReactNode;
 }
 
 export function EmailConfirmationForm({
   skipAction,
   onConfirmed,
+  children,
 }: EmailConfirmationFormProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -52,6 +55,7 @@ export function EmailConfirmationForm({
         name="code"
         label={t('auth.code.labels.confirmation')}
       />
+      {children}
     </CodeFormScreen>
   );
 }
