@@ -30,7 +30,7 @@ export function completeRide(update: Update): void {
   state.status = 'arrived';
   state.disruption = null;
   state.nextLeg = null;
-  emitSpeech(update, 'transition', formatCompletion(state, format));
+  emitSpeech(update, 'completion', formatCompletion(state, format));
   effects.push(
     { type: 'vibrate', pattern: 'arrival' },
     { type: 'reportCompletion' }

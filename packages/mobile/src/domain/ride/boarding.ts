@@ -1,4 +1,4 @@
-// The transitions into `onboard`.
+// The transitions between `waiting` and `onboard`.
 
 import { toCoordinates } from '@shoreline/shared';
 import {
@@ -164,4 +164,16 @@ export function boardUnknownTrip(update: Update): void {
           name: getBoardingCall(state).name,
         })
   );
+}
+
+export function returnToWaiting(update: Update): void {
+  Object.assign(update.state, {
+    status: 'waiting',
+    isBoardingConfirmed: false,
+    progress: update.state.boardingIndex,
+    userMeasurement: null,
+    announcedStopCount: null,
+    warning: null,
+  } satisfies Partial<RideState>);
+  clearArrivalNotices(update);
 }

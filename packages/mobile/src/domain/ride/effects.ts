@@ -10,6 +10,7 @@ const ALERT_TTL_MS = 60_000;
 type SpeechTopic =
   | 'position'
   | 'transition'
+  | 'completion'
   | 'rideLength'
   | 'warning'
   | 'offer'

@@ -7,6 +7,7 @@ import {
 } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
 import { getBoardingCall } from './calls';
+import { getSlowDurationMs } from './motion';
 import { getDelayAtMs } from './timeline';
 import {
   getStopRadii,
@@ -19,6 +20,7 @@ import type { Motion, RideState, Update } from './types';
 /** A vehicle that seems earlier than this is still on its previous trip. */
 const MAX_EARLINESS_MS = 5 * 60_000;
 const MAX_VEHICLE_SPEED_MPS = 35;
+const MAX_SUBWAY_DWELL_MS = 60_000;
 const MAX_EXIT_DISTANCE_M = 60;
 
 export function recordVehiclePosition(
@@ -84,7 +86,8 @@ export function recordUserPosition(
   // Underground, a phone can keep reporting the last station that it recognized.
   if (
     state.trip.mode === 'subway' &&
-    progress === state.userMeasurement?.progress
+    progress === state.userMeasurement?.progress &&
+    getSlowDurationMs(motion) > MAX_SUBWAY_DWELL_MS
   )
     return;
   state.userMeasurement = {

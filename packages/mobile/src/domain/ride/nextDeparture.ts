@@ -1,7 +1,7 @@
 // Offers and follows another departure after a disruption or a correction.
 
 import { getDistanceM, type RideLeg } from '@shoreline/shared';
-import { boardLaterTrip, boardUnknownTrip } from './boarding';
+import { boardLaterTrip, boardUnknownTrip, returnToWaiting } from './boarding';
 import { getBoardingCall, getLegDepartureMs } from './calls';
 import { emitSpeech } from './effects';
 import { getCurrentMotion } from './motion';
@@ -38,8 +38,14 @@ export function offerDeparture(update: Update, result: LookupResult): void {
 }
 
 export function followDeparture(update: Update, result: LookupResult): void {
-  if (typeof result === 'string') announceLookupFailure(update, result);
-  else replaceLeg(update, result);
+  if (typeof result !== 'string') {
+    replaceLeg(update, result);
+    return;
+  }
+  returnToWaiting(update);
+  update.state.disruption ??= 'missed';
+  update.state.lookupFailure = result;
+  announceLookupFailure(update, result);
 }
 
 /** Staying at the stop accepts the offer, so that a journey needs no taps. */

@@ -1,8 +1,9 @@
 import { getDistanceM } from '@shoreline/shared';
 import { checkAlighting } from './alighting';
+import { returnToWaiting } from './boarding';
 import { getBoardingCall } from './calls';
 import { announceProgress } from './countdown';
-import { clearArrivalNotices, emitSpeech } from './effects';
+import { emitSpeech } from './effects';
 import { matchFix, recordUserPosition } from './measurements';
 import { getCurrentMotion, getSlowDurationMs, isRiding } from './motion';
 import { updateProgress } from './progress';
@@ -26,15 +27,10 @@ function contradictsAssumedBoarding(state: RideState, motion: Motion): boolean {
   );
 }
 
-function returnToWaiting(update: Update): void {
+function retractAssumedBoarding(update: Update): void {
   const { state, format, nowMs } = update;
-  state.status = 'waiting';
-  state.progress = state.boardingIndex;
-  state.userMeasurement = null;
-  state.announcedStopCount = null;
-  state.warning = null;
+  returnToWaiting(update);
   state.introductionDueAtMs = nowMs;
-  clearArrivalNotices(update);
   emitSpeech(
     update,
     'position',
@@ -58,7 +54,7 @@ export function updateOnboard(
   const motion = getCurrentMotion(state, nowMs);
   if (motion && contradictsAssumedBoarding(state, motion)) {
     if (getSlowDurationMs(motion) >= MIN_STATIONARY_DURATION_MS)
-      returnToWaiting(update);
+      retractAssumedBoarding(update);
     return;
   }
   if (motion) applyMotion(update, motion);

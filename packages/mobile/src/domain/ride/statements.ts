@@ -59,6 +59,10 @@ function formatWaitingStatement(
       count: state.remainingStops,
       name: getDestinationCall(state).name,
     }),
+    // Inside a station, GPS cannot detect an earlier boarding.
+    state.entranceName || state.trip.mode === 'subway'
+      ? t('ride.speech.earlierBoarding')
+      : null,
   ]);
 }
 
@@ -113,11 +117,27 @@ export function formatWarning(
   };
 }
 
-function formatStopCount(
+/** Names the previous stop while there, because "Your stop is next" as its doors open would be misunderstood. */
+function formatNextStopAlert(
   state: RideState,
   isEstimate: boolean,
   { t }: FormatContext
 ): string {
+  const { name } = getDestinationCall(state);
+  if (!isAtServedStop(state) || state.progress === state.boardingIndex)
+    return t('ride.speech.next', { name });
+  return t(isEstimate ? 'ride.speech.nextAfter' : 'ride.speech.stayOn', {
+    name,
+    previousName: state.trip.calls[state.progress].name,
+  });
+}
+
+function formatStopCount(
+  state: RideState,
+  isEstimate: boolean,
+  format: FormatContext
+): string {
+  const { t } = format;
   const { remainingStops, progress, trip } = state;
   const { name } = getDestinationCall(state);
   if (progress === state.destinationIndex)
@@ -132,17 +152,8 @@ function formatStopCount(
         : 'ride.speech.approach',
       { name }
     );
-  if (remainingStops === 1) {
-    // "Your stop is next" alone, as the doors open at the previous stop, would be misunderstood.
-    const isAtPreviousStop =
-      !isEstimate && isAtServedStop(state) && progress > state.boardingIndex;
-    return joinSentences([
-      isAtPreviousStop
-        ? t('ride.speech.stayOn', { name: trip.calls[progress].name })
-        : null,
-      t('ride.speech.next', { name }),
-    ]);
-  }
+  if (remainingStops === 1)
+    return formatNextStopAlert(state, isEstimate, format);
   const nextName = listRemainingCalls(state)[0].name;
   return joinSentences([
     t('ride.speech.stopCount', { count: remainingStops }),

@@ -4,9 +4,9 @@ import {
   type FormatContext,
   type TransitStop,
 } from '@shoreline/shared';
+import { listMainLines } from './stops';
 
-/** A hub can have dozens of lines. */
-export const MAX_LISTED_LINE_COUNT = 6;
+const MAX_LISTED_HEADSIGN_COUNT = 2;
 
 /** Returns "Toward Central", which distinguishes two stops of one name. */
 export function formatStopDirection(
@@ -14,15 +14,15 @@ export function formatStopDirection(
   { t }: FormatContext
 ): string {
   return headsigns.length > 0
-    ? t('transit.stops.toward', { headsigns: formatList(headsigns, t) })
+    ? t('transit.stops.toward', {
+        headsigns: formatList(headsigns.slice(0, MAX_LISTED_HEADSIGN_COUNT), t),
+      })
     : t('transit.stops.dropOffOnly');
 }
 
-function formatSpokenLines(
-  { lines, mode }: TransitStop,
-  { t }: FormatContext
-): string {
-  const names = lines.slice(0, MAX_LISTED_LINE_COUNT).map(({ line }) => line);
+function formatSpokenLines(stop: TransitStop, { t }: FormatContext): string {
+  const { lines, mode } = stop;
+  const names = listMainLines(stop).map(({ line }) => line);
   const unlistedCount = lines.length - names.length;
   if (unlistedCount > 0)
     names.push(t('transit.stops.moreLines', { count: unlistedCount }));

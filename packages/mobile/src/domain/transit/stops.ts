@@ -2,10 +2,23 @@ import {
   STOP_CATEGORY_BY_MODE,
   toCoordinates,
   type Place,
+  type TransitLine,
   type TransitStop,
 } from '@shoreline/shared';
 
 export const NEARBY_STOP_RADIUS_M = 500;
+/** A hub can have dozens of lines. */
+const MAX_LISTED_LINE_COUNT = 4;
+
+/** Returns the lines that a stop's row names. They are taken from each mode in turn, so that no mode is hidden. */
+export function listMainLines({ lines }: TransitStop): TransitLine[] {
+  const getIndexInMode = (line: TransitLine) =>
+    lines.filter(({ mode }) => mode === line.mode).indexOf(line);
+  const mainLines = [...lines]
+    .sort((first, second) => getIndexInMode(first) - getIndexInMode(second))
+    .slice(0, MAX_LISTED_LINE_COUNT);
+  return lines.filter(line => mainLines.includes(line));
+}
 
 /** Returns `stop` as the destination of a walk. */
 export function toStopDestination(

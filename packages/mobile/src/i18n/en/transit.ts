@@ -89,7 +89,7 @@ export const transit = {
     otherStops: 'Other stops',
   },
   destination: {
-    title: 'Where do you get off?',
+    title: 'Choose your stop',
     heading: 'Stops after {{name}}',
     stopCount_one: '{{count}} stop',
     stopCount_other: '{{count}} stops',

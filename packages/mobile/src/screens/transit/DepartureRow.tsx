@@ -6,6 +6,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import Radio from 'lucide-react-native/icons/radio';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { ChipRow } from '../../components/ChipRow';
+import { TRANSIT_MODE_ICONS } from '../../components/icons/routeIcons';
 import { LineBadge } from '../../components/LineBadge';
 import { ListRow } from '../../components/ListRow';
 import {
@@ -24,6 +26,9 @@ import { useAccessibility } from '../../hooks/useAccessibility';
 import { useOverlays } from '../../hooks/useOverlays';
 import { spacing } from '../../theme/metrics';
 import { StatusLine } from './StatusLine';
+
+/** A longer line name goes under the headsign. */
+const MAX_LEADING_LINE_LENGTH = 11;
 
 const STATUS_STYLES = {
   live: { icon: Radio, color: 'success', variant: 'label' },
@@ -80,7 +85,8 @@ export function DepartureRow({ departure, status, nowMs }: DepartureRowProps) {
   const { showSnackbar } = useOverlays();
   const format = useFormatContext();
   const { t } = format;
-  const { line, color, headsign, platform, isCancelled } = departure;
+  const { line, mode, color, headsign, platform, isCancelled } = departure;
+  const isLongLine = line.length > MAX_LEADING_LINE_LENGTH;
   const statusParts = [
     t(`transit.status.${status}`),
     status === 'live' && formatDelay(departure, format, formatWrittenDuration),
@@ -94,7 +100,8 @@ export function DepartureRow({ departure, status, nowMs }: DepartureRowProps) {
 
   return (
     <ListRow
-      leading={<LineBadge line={line} color={color} />}
+      icon={isLongLine ? TRANSIT_MODE_ICONS[mode] : undefined}
+      leading={!isLongLine && <LineBadge line={line} color={color} />}
       title={headsign}
       subtitle={platform ? t('transit.platform', { platform }) : undefined}
       trailing={
@@ -104,6 +111,11 @@ export function DepartureRow({ departure, status, nowMs }: DepartureRowProps) {
       hint={isCancelled ? undefined : t('transit.departures.hint')}
       onPress={chooseDeparture}
     >
+      {isLongLine && (
+        <ChipRow>
+          <LineBadge line={line} color={color} size="small" />
+        </ChipRow>
+      )}
       <StatusLine {...STATUS_STYLES[status]}>
         {statusParts.filter(Boolean).join(' · ')}
       </StatusLine>

@@ -14,15 +14,16 @@ import { ListRow } from '../../components/ListRow';
 import {
   formatSpokenStop,
   formatStopDirection,
-  MAX_LISTED_LINE_COUNT,
 } from '../../domain/transit/formatStops';
+import { listMainLines } from '../../domain/transit/stops';
 import { useFormatContext } from '../../hooks/store';
 import { useStableList } from '../../hooks/store/useStableList';
 
 function StopRow({ stop }: { stop: TransitStop }) {
   const navigation = useNavigation();
   const format = useFormatContext();
-  const unlistedLineCount = stop.lines.length - MAX_LISTED_LINE_COUNT;
+  const mainLines = listMainLines(stop);
+  const unlistedLineCount = stop.lines.length - mainLines.length;
 
   return (
     <ListRow
@@ -35,16 +36,14 @@ function StopRow({ stop }: { stop: TransitStop }) {
       onPress={() => navigation.navigate('Departures', { stop })}
     >
       <ChipRow>
-        {stop.lines
-          .slice(0, MAX_LISTED_LINE_COUNT)
-          .map(({ line, mode, color }) => (
-            <LineBadge
-              key={`${mode} ${line}`}
-              line={line}
-              color={color}
-              size="small"
-            />
-          ))}
+        {mainLines.map(({ line, mode, color }) => (
+          <LineBadge
+            key={`${mode} ${line}`}
+            line={line}
+            color={color}
+            size="small"
+          />
+        ))}
         {unlistedLineCount > 0 && (
           <AppText variant="secondary">
             {format.t('transit.stops.moreLines', { count: unlistedLineCount })}

@@ -27,7 +27,8 @@ function getPollIntervalMs(ride: RideState, nowMs: number): number {
 /** Identifies what is polled. Null when nothing is. */
 function selectPollKey(state: RootState): string | null {
   const ride = selectActiveRide(state);
-  return ride?.isTripIdentified && selectIsJourneyActive(state)
+  if (!ride || !selectIsJourneyActive(state)) return null;
+  return ride.isTripIdentified || ride.disruption
     ? `${ride.trip.tripId} ${ride.disruption}`
     : null;
 }

@@ -47,6 +47,12 @@ describe('with a measured position', () => {
     ]);
   });
 
+  it('gives no estimate on a subway that has GPS throughout', () => {
+    const replay = new RideReplay({ mode: 'subway' }).advanceTo(600);
+
+    expect(replay.listSpeech().join()).not.toContain('Estimate');
+  });
+
   it('omits the stops before the alerts at brief verbosity', () => {
     const replay = new RideReplay({
       destinationIndex: 6,
@@ -109,7 +115,7 @@ describe('with a measured position', () => {
     });
 
     expect(replay.advanceTo(430).sendEvent(REPEAT).listSpeech(430)).toEqual([
-      'Estimate: Your stop is next: Dock. Check the stop name first.',
+      'Estimate: Your stop is next: Dock, the one after Cedar. Check the stop name first.',
     ]);
   });
 
@@ -137,7 +143,7 @@ describe('with only the timetable', () => {
       'Red train should have left by now. If you are not on it, choose “I took a later one” when you board.',
       'Estimate: 3 stops to go. Next is Birch.',
       'Estimate: 2 stops to go. First Cedar, then your stop, Dock.',
-      'Estimate: Your stop is next: Dock. Check the stop name first.',
+      'Estimate: Your stop is next: Dock, the one after Cedar. Check the stop name first.',
       'Estimate: Dock is about a minute away or less. Listen for its name.',
       'Estimate: Approaching Dock. Get ready to get off. Check the stop name first.',
       'Estimate: You should be at Dock about now. Check the stop name first. Leave by Dock Street. Once you are off, choose “I got off”.',

@@ -215,6 +215,14 @@ describe('corrections', () => {
     ]);
   });
 
+  it('stops counting when the user missed the vehicle and the lookup fails', () => {
+    const replay = new RideReplay(NO_GPS)
+      .advanceTo(260)
+      .sendEvent({ type: 'nextDepartureChosen', result: 'unavailable' });
+
+    expect(replay.advanceTo(600).listSpeech(261)).toEqual([]);
+  });
+
   it('completes on "I got off" without claiming the destination', () => {
     const replay = new RideReplay()
       .advanceTo(310)

@@ -130,11 +130,12 @@ describe('stops', () => {
     );
   });
 
-  it('shortens the lines of a hub', () => {
+  it('shortens the lines of a hub without hiding a mode', () => {
     const lines = [...'12345678'].map(line => ({ ...BUS, line }));
+    lines.push({ ...BUS, line: 'Red', mode: 'subway' });
 
     expect(formatSpokenStop({ ...stop, lines }, format)).toContain(
-      '1, 2, 3, 4, 5, 6 and 2 more'
+      '1, 2, 3, Red and 5 more'
     );
   });
 });
