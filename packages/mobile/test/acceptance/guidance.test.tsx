@@ -21,7 +21,6 @@ import {
 } from '../../src/store/guidance/thunks';
 import { selectJourneyStatus } from '../../src/store/journey/slice';
 import { endJourney, startJourney } from '../../src/store/journey/thunks';
-import { checkPermissions } from '../../src/store/permissions/thunks';
 import { selectRoutes } from '../../src/store/routeOptions/slice';
 import {
   accountSettingsChanged,
@@ -31,6 +30,7 @@ import {
   selectIsEntitled,
   subscriptionReceived,
 } from '../../src/store/subscription/slice';
+import { revokePermission, setLocked } from '../caneSteps';
 import { setUpTestApi, type LaunchOptions, type TestApp } from '../testApp';
 
 const { launchApp } = setUpTestApi();
@@ -78,10 +78,6 @@ async function leaveRoute(app: TestApp): Promise<void> {
 async function walkToDestination(app: TestApp): Promise<void> {
   await app.walkPath(decodePolyline(getRoute(app).polyline));
   await app.finishSpeech();
-}
-
-function setLocked(app: TestApp, isLocked: boolean): Promise<void> {
-  return app.runAction(() => app.platform.lifecycle.setVisible(!isLocked));
 }
 
 afterEach(() => jest.useRealTimers());
@@ -298,8 +294,7 @@ describe('a walk in progress', () => {
 describe('without background location', () => {
   async function startForegroundWalk(): Promise<TestApp> {
     const app = await launchApp({ isRendered: false });
-    app.platform.permissions.setStatus('backgroundLocation', 'denied');
-    await app.dispatch(checkPermissions());
+    await revokePermission(app, 'backgroundLocation');
     return startShortestRoute(app);
   }
 
