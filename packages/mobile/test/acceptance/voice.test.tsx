@@ -83,29 +83,33 @@ describe('the overlay', () => {
     );
   });
 
-  it('opens on Magic Tap and closes on the escape gesture', async () => {
+  it('opens on Magic Tap', async () => {
     const app = await launchApp();
 
     await app.runAction(() =>
       fireEvent(screen.getByRole('button', { name: 'Voice' }), 'magicTap')
     );
-    expect(app.platform.speechRecognition.isListening()).toBe(true);
-    await app.runAction(() =>
-      fireEvent(screen.getByText('Voice assistant'), 'accessibilityEscape')
-    );
 
-    expect(screen.queryByText('Voice assistant')).toBeNull();
-    expect(app.platform.speechRecognition.isListening()).toBe(false);
+    expect(app.platform.speechRecognition.isListening()).toBe(true);
   });
 
-  it('closes on the back button', async () => {
+  it('closes on the back button or the escape gesture', async () => {
     const app = await launchApp();
     const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
     await app.pressButton('Voice');
 
-    await app.runAction(addListenerSpy.mock.lastCall?.[1] as () => boolean);
+    await app.runAction(
+      app.platform.deviceInfo.os === 'android'
+        ? (addListenerSpy.mock.lastCall?.[1] as () => boolean)
+        : () =>
+            fireEvent(
+              screen.getByText('Voice assistant'),
+              'accessibilityEscape'
+            )
+    );
 
-    expect(getVoiceStatus(app)).toBe('closed');
+    expect(screen.queryByText('Voice assistant')).toBeNull();
+    expect(app.platform.speechRecognition.isListening()).toBe(false);
   });
 });
 

@@ -1,7 +1,10 @@
 import { selectCane } from '../../src/store/cane/slice';
 import { selectIsExploreEnabled } from '../../src/store/explore/slice';
 import { selectGuidance } from '../../src/store/guidance/slice';
-import { selectJourneyStatus } from '../../src/store/journey/slice';
+import {
+  selectJourneyStatus,
+  selectNextLeg,
+} from '../../src/store/journey/slice';
 import {
   selectRouteOptions,
   selectSelectedRoute,
@@ -59,6 +62,7 @@ describe('destinations', () => {
     [['find a pharmacy', 'more', 'the first one'], 'Riverside Chemist'],
     [['find a pharmacy', 'Hill Apothecary'], 'Hill Apothecary'],
     [['navigate', 'Harbor Books please'], 'Harbor Books'],
+    [['navigate', 'the library'], 'Sedgemouth Public Library'],
   ])('resolves %j to %s', async (transcripts, expectedName) => {
     const app = await launchRuntime();
 
@@ -151,6 +155,12 @@ describe('during a journey', () => {
     expect(speechRecognition.isListening()).toBe(true);
   });
 
+  it('refuses to say whether a crossing is safe', async () => {
+    expect(
+      await speakCommand(await launchOnJourney(), 'can I cross now')
+    ).toContain('I cannot tell you when to cross');
+  });
+
   it('keeps its controls offline', async () => {
     const app = await launchOnJourney();
     await app.runAction(() => app.platform.connectivity.setOnline(false));
@@ -210,6 +220,12 @@ describe('failures and gating', () => {
     }
   );
 
+  it('repeats the explanation of a failure', async () => {
+    expect(
+      await speakCommands(await launchRuntime(), 'next ferry', 'pardon')
+    ).toContain('I found no ferries');
+  });
+
   it('takes dictation without a subscription', async () => {
     const app = await launchRuntime({ subscriptionStatus: 'expired' });
     const dictation = app.dispatch(dictateText());
@@ -241,6 +257,39 @@ describe('other features', () => {
     ).toContain('Bus 6 to Quay Road');
   });
 
+  it('answers "when is my bus" with the planned ride', async () => {
+    const app = await launchRuntime();
+    await startSampleJourney(app, true);
+    const leg = selectNextLeg(app.getState());
+
+    await speakCommand(app, 'when is my bus');
+
+    expect(leg).toMatchObject({
+      trip: {
+        tripId:
+          app.getState().voice.dialogue.departures?.current.departure.tripId,
+      },
+    });
+  });
+
+  it('mentions a service alert with a departure', async () => {
+    expect(
+      await speakCommand(await launchRuntime(), 'next Red Line train')
+    ).toContain('The elevator at Northfield');
+  });
+
+  it('does not take a later command as the note that it asked for', async () => {
+    const app = await launchRuntime();
+    await speakCommands(app, 'save this place', 'add a note');
+    await app.runAction(() => app.platform.lifecycle.setVisible(false));
+    await app.advanceUntil(() => getVoiceStatus(app) === 'closed', 10);
+    await app.runAction(() => app.platform.lifecycle.setVisible(true));
+
+    await speakCommand(app, 'cane battery');
+
+    expect(selectSavedPlaces(app.getState())).toMatchObject([{ note: '' }]);
+  });
+
   it('saves, renames and annotates the place under discussion', async () => {
     const app = await launchRuntime();
 
@@ -261,6 +310,20 @@ describe('other features', () => {
         place: { name: 'Juniper Café' },
       },
     ]);
+  });
+
+  it('takes a note that directly follows the label', async () => {
+    const app = await launchRuntime();
+
+    await speakCommands(
+      app,
+      'save this place as work',
+      'add a note to work ring the bell'
+    );
+
+    expect(await speakCommand(app, 'read my note for work')).toContain(
+      'Your note: ring the bell'
+    );
   });
 
   it('deletes a place after a question, and restores it', async () => {

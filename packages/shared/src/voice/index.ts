@@ -1,3 +1,2 @@
 export * from './parseVoiceCommand';
 export * from './schemas';
-export { capitalizeText } from '../instructions/sentences';

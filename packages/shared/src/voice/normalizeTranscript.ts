@@ -19,6 +19,12 @@ const REWRITES: [RegExp, string][] = [
   [/\bnear by\b/g, 'nearby'],
   // A recognizer's spellings of "cane".
   [/\b(my|the) (cain|kane)\b/g, '$1 cane'],
+  [/\b(the|nearest|closest|next) t(?=$| (to|from|please)\b)/g, '$1 subway'],
+  // Line codes are spelled out: "S L five".
+  [
+    /\b(?!st|rd|dr|mt|ln|sq)([b-df-hj-np-tv-xz]) ?([b-df-hj-np-tv-xz]) (?=\d{1,2}\b)/g,
+    '$1$2',
+  ],
   // House and line numbers are said in groups: "four twelve", "one oh one".
   [/\b(\d+) oh? (?=\d\b)/g, '$1 0'],
   [/\b(\d{1,2}) (?=\d{1,2}\b)/g, '$1'],

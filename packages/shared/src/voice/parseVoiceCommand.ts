@@ -9,13 +9,9 @@ import {
 } from './rules/dialogue';
 import { EXPLORE_RULES } from './rules/explore';
 import { JOURNEY_RULES, LOOSE_STOP_RULES, STOP_RULES } from './rules/journey';
+import { LOCATION_RULES, LOOSE_LOCATION_RULES } from './rules/location';
 import { OUT_OF_SCOPE_RULES } from './rules/outOfScope';
-import {
-  EXPLICIT_PLACE_RULES,
-  LOCATION_RULES,
-  LOOSE_LOCATION_RULES,
-  LOOSE_PLACE_RULES,
-} from './rules/places';
+import { EXPLICIT_PLACE_RULES, LOOSE_PLACE_RULES } from './rules/places';
 import { ROUTE_RULES } from './rules/routes';
 import {
   EXPLICIT_SAVED_PLACE_RULES,

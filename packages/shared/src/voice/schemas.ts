@@ -29,12 +29,14 @@ export const voiceIntentSchema = z.enum([
 
   'compare_routes',
   'start_route',
+  'describe_route',
   'read_steps',
   'pause',
   'resume',
   'how_far',
   'whats_next',
   'other_side',
+  'describe_entrance',
 
   'other_direction',
   'follow_departure',
@@ -44,6 +46,7 @@ export const voiceIntentSchema = z.enum([
   'got_off',
   'missed_ride',
 
+  'describe_place',
   'save_place',
   'list_saved_places',
   'list_recent_places',
@@ -92,6 +95,7 @@ export const voiceScreenSchema = z.enum([
   'delete_account',
   'help',
   'about',
+  'previous',
 ]);
 export type VoiceScreen = z.infer<typeof voiceScreenSchema>;
 
@@ -106,7 +110,8 @@ export const voiceSlotsSchema = z
     category: placeCategorySchema,
     isNearest: z.boolean(),
     line: z.string(),
-    mode: z.enum([...transitModeSchema.options, 'walk', 'transit']),
+    /** `train` is any rail vehicle, and `rail` excludes subways and trams. */
+    mode: z.enum([...transitModeSchema.options, 'rail', 'transit', 'walk']),
     /** Where to board for `next_departure`, and where to alight for `follow_departure`. */
     stop: z.string(),
     /** A 1-based position in the last list. -1 is its last item. */
@@ -115,8 +120,9 @@ export const voiceSlotsSchema = z
     label: z.string(),
     note: z.string(),
     /**
-     * A setting's new value, or `increase`, `decrease`, `minimum` or `maximum`. It is `journey` for a
-     * `stop` that names the journey, and `new` for a `navigate_to` that leaves the destination open.
+     * For a setting: its new value, or `increase`, `decrease`, `minimum` or `maximum`.
+     * For `stop`: `journey` when the journey is named. For `navigate_to`: `new` when the destination
+     * is left open. For `whats_next`: `crossing` when the user asks whether to cross.
      */
     value: z.string(),
     groups: z.array(categoryGroupSchema),

@@ -105,7 +105,8 @@ function parseDestination(text: string): VoiceSlots {
   const destination = phrase
     .replace(MODE_PHRASE_PATTERN, '')
     .replace(/^(the|an?)( |$)/, '');
-  const isNearest = NEAREST_PATTERN.test(text) || undefined;
+  const isNearest =
+    NEAREST_PATTERN.test(text) || /^an? /.test(text) || undefined;
 
   if (isNearest && destination === '1') return { ordinal: 1, mode };
   if (destination === '' || PRONOUN_PATTERN.test(destination)) return { mode };

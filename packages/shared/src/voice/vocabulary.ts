@@ -13,7 +13,8 @@ export const WORDS_BY_MODE: Partial<
   bus: matchAny('buss?es, bus, coach, shuttle'),
   tram: matchAny('trams?, street ?cars?, trolleys?, light rail'),
   subway: matchAny('subways?( train)?, metro, tube, underground'),
-  train: matchAny('trains?, (commuter )?rail, railway'),
+  train: matchAny('trains?'),
+  rail: matchAny('commuter (rail|train), rail, railway'),
   ferry: matchAny('ferry, ferries, boats?'),
   transit: matchAny('(public )?(transit|transport|transportation)'),
   walk: matchAny('foot, walk, walking'),
@@ -31,8 +32,8 @@ export const WORDS_BY_ROUTE_LABEL: Record<RouteLabel, string> = {
   recommended: matchAny('recommended, best'),
 };
 
-const { bus, tram, subway, train, ferry, transit } = WORDS_BY_MODE;
-export const VEHICLE = `(${[bus, tram, subway, train, ferry, transit].join('|')})`;
+const { bus, tram, subway, rail, train, ferry, transit } = WORDS_BY_MODE;
+export const VEHICLE = `(${[bus, tram, subway, rail, train, ferry, transit].join('|')})`;
 export const TRAVEL_MODE = `(${Object.values(WORDS_BY_MODE).join('|')})`;
 export const ROUTE_LABEL = `(${Object.values(WORDS_BY_ROUTE_LABEL).join('|')})`;
 

@@ -6,7 +6,9 @@ import {
   type TransitStop,
   type VoiceSlots,
 } from '@shoreline/shared';
-import { filterByName, filterByStopName } from './names';
+import { getMinutesLeft } from '../transit/departures';
+import { MAX_COUNTDOWN_MINUTES } from '../transit/formatDepartures';
+import { filterByStopName, isSameName } from './names';
 import type { StopDeparture } from './types';
 
 /** Passengers use the words for rail vehicles loosely. */
@@ -17,8 +19,21 @@ const MODES_BY_SPOKEN_MODE: Partial<
   ferry: ['ferry'],
   tram: ['tram'],
   subway: ['subway', 'tram'],
+  rail: ['train'],
   train: ['train', 'subway', 'tram'],
 };
+
+/** "Silver" names "Silver", "Silver Line" and its numbered branches, such as "SL1". */
+function isLineName(spokenName: string, lineName: string): boolean {
+  const branchPrefix = /^([a-z]l)\d+$/.exec(lineName.toLowerCase())?.[1];
+  const isBranch =
+    /^[a-z]{3,}$/.test(spokenName) && branchPrefix === `${spokenName[0]}l`;
+  return (
+    isBranch ||
+    isSameName(spokenName, lineName) ||
+    isSameName(`${spokenName} line`, lineName)
+  );
+}
 
 export function isRequestedLine(
   transitLine: TransitLine,
@@ -26,23 +41,52 @@ export function isRequestedLine(
 ): boolean {
   const modes = mode && MODES_BY_SPOKEN_MODE[mode];
   if (modes && !modes.includes(transitLine.mode)) return false;
-  return (
-    !line || filterByName([transitLine.line], line, name => name).length > 0
-  );
+  return !line || isLineName(line, transitLine.line);
 }
 
-/** Returns the `stops` at which the requested service can be boarded, nearest first. */
+function listServiceKeys({ headsigns, lines }: TransitStop): string[] {
+  return lines.map(({ line }) => `${line}|${headsigns[0]}`);
+}
+
+/** Returns the nearest of `stops` for each line and direction that can be the requested service. */
 export function filterBoardingStops(
   stops: TransitStop[],
-  slots: VoiceSlots
+  { line, mode, stop: stopName }: VoiceSlots
 ): TransitStop[] {
-  const boardingStops = stops.filter(
-    ({ headsigns, lines }) =>
-      headsigns.length > 0 && lines.some(line => isRequestedLine(line, slots))
-  );
-  return slots.stop
-    ? filterByStopName(boardingStops, slots.stop, ({ name }) => name)
-    : boardingStops;
+  const filterByLine = (slots: VoiceSlots) =>
+    stops.filter(
+      ({ headsigns, lines }) =>
+        headsigns.length > 0 &&
+        lines.some(transitLine => isRequestedLine(transitLine, slots))
+    );
+  const lineStops = filterByLine({ line, mode });
+  // Only the API knows long names, for example that line B is the Green Line.
+  const canBeLongName = lineStops.length === 0 && !/\d/.test(line ?? '');
+  const servedStops = canBeLongName ? filterByLine({ mode }) : lineStops;
+  const namedStops = stopName
+    ? filterByStopName(servedStops, stopName, ({ name }) => name)
+    : servedStops;
+
+  const seenKeys = new Set<string>();
+  return namedStops.filter(stop => {
+    const newKeys = listServiceKeys(stop).filter(key => !seenKeys.has(key));
+    for (const key of newKeys) seenKeys.add(key);
+    return newKeys.length > 0;
+  });
+}
+
+/** Keeps the order of distance, except that a stop with no service within the hour comes last. */
+export function rankDepartures(
+  candidates: StopDeparture[],
+  nowMs: number
+): StopDeparture[] {
+  const isSoon = ({ departure }: StopDeparture) =>
+    getMinutesLeft(Date.parse(departure.expectedAt), nowMs) <=
+    MAX_COUNTDOWN_MINUTES;
+  return [
+    ...candidates.filter(isSoon),
+    ...candidates.filter(candidate => !isSoon(candidate)),
+  ];
 }
 
 /** The same platform keeps the direction of travel. */

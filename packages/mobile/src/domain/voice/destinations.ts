@@ -6,9 +6,10 @@ import {
   type Place,
   type SavedPlace,
 } from '@shoreline/shared';
-import { filterByName, isSameName } from './names';
+import { filterByName, filterByStopName, isSameName } from './names';
 
-const STOP_REQUEST_PATTERN = /\b(stop|station|terminal)$/;
+const STOP_REQUEST_PATTERN =
+  /(?<!\b(gas|petrol|fire|police)) (stop|station|terminal)$/;
 const PERSONAL_LABEL_PATTERNS = {
   home: /^(my (home|house|place|apartment|flat)|home)$/,
   work: /^(my (work|office|job|workplace)|work)$/,
@@ -68,12 +69,27 @@ export function filterSearchResults<Result extends Place>(
       categories.includes(category)
     );
 
-  const isStopRequested = STOP_REQUEST_PATTERN.test(spokenName);
-  return preferMatches(
+  const isStop = ({ category }: Place) =>
+    GROUP_BY_CATEGORY[category] === 'transit';
+  if (STOP_REQUEST_PATTERN.test(spokenName)) {
+    const namedResults = filterByStopName(
+      results,
+      spokenName,
+      ({ name }) => name
+    );
+    return preferMatches(preferMatches(results, isStop), result =>
+      namedResults.includes(result)
+    );
+  }
+  const nonStops = results.filter(result => !isStop(result));
+  const bestMatches = preferMatches(
     preferMatches(results, ({ name }) => isSameName(name, spokenName)),
-    ({ category }) =>
-      (GROUP_BY_CATEGORY[category] === 'transit') === isStopRequested
+    result => !isStop(result)
   );
+  // A stop is often named after a place: "Aquarium" serves "City Aquarium".
+  return bestMatches.some(isStop) && nonStops.length > 0
+    ? [bestMatches[0], ...nonStops]
+    : bestMatches;
 }
 
 /** A category, or a chain's name, means the nearest one. Differing names need a question. */

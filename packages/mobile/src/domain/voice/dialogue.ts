@@ -86,15 +86,18 @@ export function parseDestinationReply(transcript: string): VoiceCommand {
 
 function completeDictation(
   { request, slotName }: NonNullable<Question['dictation']>,
-  { intent }: VoiceCommand,
+  { intent, slots }: VoiceCommand,
   transcript: string
 ): VoiceRequest | null {
   if (ESCAPE_INTENTS.includes(intent)) return null;
   if (slotName !== 'destination')
     return { ...request, slots: { ...request.slots, [slotName]: transcript } };
-  return intent === 'unknown'
-    ? { ...request, slots: parseDestinationReply(transcript).slots }
-    : null;
+
+  const replySlots = parseDestinationReply(transcript).slots;
+  const isBareName =
+    intent === 'unknown' ||
+    (intent === 'nearby' && slots.query === replySlots.destination);
+  return isBareName ? { ...request, slots: replySlots } : null;
 }
 
 function findNamedChoice(

@@ -1,5 +1,10 @@
-import { capitalizeText } from '@shoreline/shared';
+import {
+  capitalizeText,
+  GROUP_BY_CATEGORY,
+  type Place,
+} from '@shoreline/shared';
 import type { TFunction } from 'i18next';
+import { getDistinctAddress } from '../places/formatPlaces';
 import { CHOICE_PAGE_SIZE, listOfferedChoices } from './dialogue';
 import type { Answer, Choice } from './types';
 
@@ -47,4 +52,13 @@ export function formatSpokenMenu(
 /** Recognizers vary in capitalization and final punctuation. */
 export function formatLabel(dictatedText: string): string {
   return capitalizeText(dictatedText.replace(/[.?!]+$/, ''));
+}
+
+/** The address of a stop lists its lines, which would sound like part of the route. */
+export function formatDestination(place: Place, t: TFunction): string {
+  const detail =
+    GROUP_BY_CATEGORY[place.category] === 'transit'
+      ? t(`categories.names.${place.category}`)
+      : getDistinctAddress(place);
+  return [place.name, detail].filter(Boolean).join(', ');
 }

@@ -1,5 +1,6 @@
 import type {
   Departure,
+  DeparturesResponse,
   Place,
   RideLeg,
   SavedPlace,
@@ -54,7 +55,7 @@ export interface Answer {
   closesOverlay?: boolean;
 }
 
-export interface StopDeparture {
+export interface StopDeparture extends Omit<DeparturesResponse, 'departures'> {
   stop: TransitStop;
   departure: Departure;
 }

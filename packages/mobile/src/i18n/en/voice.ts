@@ -86,6 +86,8 @@ export const voice = {
   },
   places: {
     locationTitle: 'Your location',
+    noReference: 'Name a place, or ask what is nearby first.',
+    noAddress: 'No address is mapped.',
     whereTo: 'Where to?',
     notFound: 'I found no place for “{{name}}”.',
     unsaved: {
@@ -106,6 +108,7 @@ export const voice = {
     start: 'Start',
     compare: 'Compare',
     count: 'There are {{count}} routes.',
+    wholeWalk: 'The whole walk: {{summary}}',
     onlyOne: 'There is only one route.',
     none: 'There is no route yet. Say “take me to” and a place.',
     noTransit: 'I found no ride that is better than walking.',
@@ -117,6 +120,10 @@ export const voice = {
     arrived: 'You have arrived.',
     confirmEnd: 'End the journey to {{name}}? Yes or no?',
     confirmEndRide: 'Stop following this ride? Yes or no?',
+    entrance:
+      'From the end of the route, facing the way you walked: {{sentence}}',
+    cannotJudgeCrossing:
+      'I cannot detect traffic or signals, so I cannot tell you when to cross.',
     continues: 'The journey continues.',
     paused: 'Guidance is paused. Say “resume” to continue.',
     walkOnly: 'That works only while walking. Ride alerts stay on.',
@@ -129,6 +136,7 @@ export const voice = {
       tram: 'trams',
       subway: 'subway trains',
       train: 'trains',
+      rail: 'trains',
       ferry: 'ferries',
       other: 'departures',
     },
@@ -212,6 +220,7 @@ export const voice = {
       'Delete account is open. Nothing is deleted unless you confirm on that screen.',
     help: 'Help is open.',
     about: 'About is open.',
+    previous: 'Going back.',
   },
   help: voiceHelp,
 } as const;

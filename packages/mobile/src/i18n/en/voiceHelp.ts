@@ -25,6 +25,11 @@ const sections: CommandSection[] = [
         action: 'Pick a route, place or stop',
       },
       {
+        intent: 'describe_route',
+        phrase: 'How many crossings?',
+        action: 'Hear its crossings and stairs',
+      },
+      {
         intent: 'read_steps',
         phrase: 'Read the steps',
         action: 'Hear the whole route first',
@@ -56,6 +61,11 @@ const sections: CommandSection[] = [
         action: 'Hear the distance and time left',
       },
       {
+        intent: 'describe_entrance',
+        phrase: 'Where is the entrance?',
+        action: 'Hear where the door is',
+      },
+      {
         intent: 'other_side',
         phrase: 'I’m on the other side',
         action: 'Correct your side of the street',
@@ -81,6 +91,11 @@ const sections: CommandSection[] = [
         intent: 'next_result',
         phrase: 'And the one after?',
         action: 'Hear more places, or a later departure',
+      },
+      {
+        intent: 'describe_place',
+        phrase: 'Tell me more about it',
+        action: 'Hear a place’s address and your note',
       },
       {
         intent: 'set_explore',

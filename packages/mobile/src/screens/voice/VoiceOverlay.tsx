@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
   Keyboard,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -42,8 +43,9 @@ export function VoiceOverlay() {
     [dispatch]
   );
 
+  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
-    Keyboard.dismiss();
+    if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
@@ -109,7 +111,7 @@ const styles = StyleSheet.create({
   dismissArea: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
-    minHeight: '58%',
+    minHeight: '74%',
     gap: spacing.md,
     paddingTop: spacing.lg,
   },

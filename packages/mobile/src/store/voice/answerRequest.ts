@@ -19,7 +19,7 @@ import {
   createUnresolvedAnswer,
 } from './failures';
 import { HANDLER_BY_INTENT } from './handlers';
-import { selectVoiceSession } from './slice';
+import { announcementStarted, selectVoiceSession } from './slice';
 import { speakTranscript } from './speech';
 import { createTurn, TurnError, waitForResult, type Turn } from './turn';
 import { updateDialogue } from './updateDialogue';
@@ -38,7 +38,12 @@ function resolveOnPhone(
   { dialogue, getState }: Turn
 ): VoiceRequest | null {
   const command = parseVoiceCommand(transcript);
-  const reply = interpretReply(command, transcript, dialogue.answer);
+  // After the overlay has closed, a new command must not become a label or a note.
+  const isStaleDictation =
+    dialogue.answer?.question?.dictation &&
+    !selectVoiceSession(getState()).answer;
+  const reply =
+    !isStaleDictation && interpretReply(command, transcript, dialogue.answer);
   if (reply) return reply;
   if (command.intent !== 'unknown')
     return ONLINE_INTENTS.includes(command.intent) ? null : command;
@@ -102,6 +107,9 @@ function runTurn(
     try {
       const answer = await waitForResult(turn, findAnswer(turn));
       if (!answer?.failure) dispatch(updateDialogue({ answer }));
+      // "Repeat" also covers an explanation, such as why there is no route.
+      if (answer?.failure === 'unavailable' && !answer.question)
+        dispatch(announcementStarted(answer.text));
       return answer;
     } catch (error) {
       if (error instanceof TurnError || error instanceof RequestError)

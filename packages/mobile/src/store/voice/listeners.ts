@@ -7,13 +7,18 @@ import {
   journeyStarted,
   selectJourney,
 } from '../journey/slice';
+import { userDataCleared } from '../persistence';
 import { destinationChosen } from '../routeOptions/slice';
 import { utteranceStarted } from '../speech/slice';
 import type { ListenerContext } from '../types';
 import { watchState } from '../watchState';
 import { sendVoiceEvent } from './sendVoiceEvent';
 import { announcementStarted, selectIsVoiceOpen } from './slice';
-import { isAssistantUtterance, selectIsSpeechInProgress } from './speech';
+import {
+  isAssistantUtterance,
+  releaseSpeech,
+  selectIsSpeechInProgress,
+} from './speech';
 import {
   closeVoiceAssistant,
   handleCaneButton,
@@ -77,6 +82,11 @@ export function startVoiceListeners(context: ListenerContext): void {
   startListening({
     actionCreator: caneButtonPressed,
     effect: ({ payload: gesture }) => dispatch(handleCaneButton(gesture)),
+  });
+  // Clearing the slice bypasses the session machine.
+  startListening({
+    actionCreator: userDataCleared,
+    effect: () => dispatch(releaseSpeech()),
   });
   platform.links.onVoiceShortcut(() =>
     dispatch(sendOpeningEvent({ type: 'activated', trigger: 'shortcut' }))

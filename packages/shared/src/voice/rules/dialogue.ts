@@ -63,7 +63,7 @@ const REPEAT_FILLER = matchAny(`
   question, instructions?, directions?, step, announcement, information, prompt, ${SAY}, again, over, back, by, to,
   for, of, and, so, a, little, more, once, time, please, can, could, would, will, need, want, like, go, mind, not,
   quite, catch, understand, get, missed, sorry, louder, slower, slowly, clearly, before, earlier, ago, moment, 2nd,
-  minute, about, talking, am, forgot, remind, whole, exactly, properly, well, very, 1st, sure, but, speak, up`);
+  minute, about, talking, am, forgot, remind, whole, exactly, properly, well, very, 1st, sure, but, speak, up, play`);
 const REPEAT_CUE = matchAny(`
   repeat(ed|ing)?, replay, reiterate, restate, rephrase, again, (1|once) more, another time, a 2nd time, say (that|it) over,
   you (just |last )?(say|said|saying|tell me|told me), you were (just )?saying,
@@ -79,7 +79,7 @@ export const REPEAT_RULES = defineRules('repeat', [
 export const LOOSE_REPEAT_RULES = defineRules('repeat', [
   `(?!(do not|how|never) )${matchAnywhere(
     matchAny(`
-    (please|you) repeat$, repeat(ing)? (that|it|yourself|what), say (that|it) (again|1 more time),
+    (?<!\\b(on|to|off) )repeat$, repeat(ing)? (that|it|yourself|what), say (that|it) (again|1 more time),
     what (did )?you( just)? (say$|said), not (quite )?(hear|catch) (you|that|what)`)
   )}`,
 ]);

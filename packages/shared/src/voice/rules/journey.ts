@@ -14,6 +14,7 @@ export const JOURNEY_RULES = [
   ]),
   ...defineRules('how_far', [
     `${ASK}how (far|long|close|much (further|farther|longer|more|time))( away)?( (is it|it is|is that|is there|is|am i|are we|(do|have) (i|we)( have| got)?|(will|does) it take))?( (left|remaining|to go|to walk))?( (to get|from|(until|till|before) (i|we) (get|arrive|reach)))?( ${GOAL})?`,
+    'where (am i|are we) (going|heading|headed)( to)?|where are you taking me|what is my destination',
     '(are we|am i) (nearly |almost )?(there|close)( yet)?',
     `(when|what time) (will|do) (i|we) (arrive|(get|be) ${GOAL})`,
     `${ASK}${DETERMINER}(eta|arrival time|remaining (distance|time)|(distance|time) (left|remaining|to go)|distance)`,
@@ -23,6 +24,16 @@ export const JOURNEY_RULES = [
     `${ASK}((where|when) is |how far (is it )?(is|to|until) )?${DETERMINER}next (turn|step|instruction|direction|crossing|intersection)`,
     '(where|which way|when|which direction) (do|should) i (go|turn|walk|head)( next)?',
     'which way|where (to )?next|am i (still )?(going the right way|on (the )?(right )?(route|track|path))',
+  ]),
+  ...defineRules(
+    'whats_next',
+    [
+      '(is it (safe|ok|okay|clear) to |(should|do) i )?cross( here| the (street|road))?|is the (light|signal) (green|red)',
+    ],
+    { value: 'crossing' }
+  ),
+  ...defineRules('describe_entrance', [
+    '(where is|find|(which|what) side is) the (front |main )?(door|entrance|way in)( on)?',
   ]),
   ...defineRules('other_side', [
     '(i am )?(on )?(the )?(other|opposite|wrong) side( of the (street|road))?',
@@ -48,7 +59,7 @@ export const STOP_RULES = [
     'stop',
     [
       `(${STOP_VERB}|finish|close|leave|(turn|switch|shut) off) ${DETERMINER}(current )?${JOURNEY}`,
-      `(turn|switch) ${DETERMINER}${JOURNEY} off`,
+      `(turn|switch) ${DETERMINER}${JOURNEY} off|finish|i have arrived`,
       `${STOP_VERB} (following|tracking)( ${DETERMINER}(${VEHICLE}|ride))?`,
     ],
     { value: 'journey' }
@@ -58,8 +69,8 @@ export const STOP_RULES = [
   ]),
 ];
 
-/** The same request, before or after a reason in any words. */
+/** The same request, before or after a reason in any words. A time, place or companion marks a booking. */
 export const LOOSE_STOP_RULES = defineRules('stop', [
-  `(?!${NON_COMMAND}|(how|when|where|why|should) ).* (please ${STOP_VERB}|${STOP_VERB} (that|it)|cancel|abort)`,
+  `(?!${NON_COMMAND}|(how|when|where|why|should) |.* (at|for|with) ).* (please ${STOP_VERB}|${STOP_VERB} (that|it)|cancel|abort)`,
   `${STOP_VERB}( that| it)? (i|because|that is|it is|this is) .*`,
 ]);

@@ -27,11 +27,16 @@ export const ROUTE_RULES = [
   ...defineRules('compare_routes', [
     `compare( them| (all )?${DETERMINER}(routes?|options|ways))?`,
     `${ASK}(all )?${DETERMINER}(other |different |alternative )?(routes|(route )?options|alternatives|choices)`,
+    're ?route( me)?|(recalculate|update|refresh)( the)?( routes?)?|(find )?(a )?(new|different) route',
     '(what|which|how many) (other )?(routes|options) (are there|do i have)',
     '((is|are) there |(show|give|find) me )?(an?|any|another|any other) ?(different |alternative |better )?(routes?|ways?)',
   ]),
+  ...defineRules('describe_route', [
+    '(how many|(are there|does it have)( any)?|any) (crossings|stairs|staircases|signals)( are there| does it have)?( on (the|this|that) (way|route))?',
+    `(tell me( more)? about|describe|summarize|what is) ${DETERMINER}route`,
+  ]),
   ...defineRules('read_steps', [
-    `(read|list|tell|preview|describe|what are)( me)?( out| through)? (all )?${DETERMINER}(steps|directions|route|turns)( aloud)?`,
+    `(read|list|tell|preview|what are)( me)?( out| through)? (all )?${DETERMINER}(steps|directions|route|turns)( aloud)?`,
   ]),
   ...defineRules('start_route', [
     `${START}( it| that( 1)?| this( 1)?| ${DETERMINER}${JOURNEY})?`,

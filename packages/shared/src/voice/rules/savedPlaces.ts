@@ -10,7 +10,8 @@ const REFERENCE = `(?<destination>${matchAny(`
   ${DETERMINER}(current )?(place|location|position|spot|address|stop)`)})`;
 const DESTINATION = '(?<destination>.+?)';
 const SHORT_NAME = '(?<destination>\\w+( \\w+){0,3}?)';
-const AS_LABEL = '( (as|under|and (call|name) it) (my )?(?<label>.+))?';
+const AS_LABEL =
+  '( (as|under|and (call|name) it) (my (?=(home|work)$))?(?<label>.+))?';
 const ADD_NOTE = `(add|leave|put|write|set|attach|change|edit|update) ${DETERMINER}note`;
 const SAYING = matchAny('saying, that says, which says, to say, that reads');
 
@@ -24,7 +25,7 @@ export const EXPLICIT_SAVED_PLACE_RULES = [
   ]),
   ...defineRules('save_place', [
     `save|${SAVE} ${REFERENCE}( for later)?${AS_LABEL}`,
-    `save as (my )?(?<label>.+)`,
+    `save as (my (?=(home|work)$))?(?<label>.+)`,
     `(${SAVE}|add|put) ${DESTINATION} (to|in) ${SAVED_LIST}${AS_LABEL}`,
     `set ${REFERENCE} as (my )?(?<label>home|work)`,
   ]),

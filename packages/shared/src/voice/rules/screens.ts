@@ -24,6 +24,7 @@ const NAMES_BY_SCREEN: Record<VoiceScreen, string> = {
   account: 'account, profile',
   delete_account: 'delete account, account deletion',
   help: 'help(?= ), (?<= )help, user guide',
+  previous: 'previous(?= (screen|page)), (go )?back',
   about: 'about, credits, privacy',
 };
 

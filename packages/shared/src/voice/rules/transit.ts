@@ -61,6 +61,7 @@ export const DEPARTURE_RULES = defineRules('next_departure', [
   `(?=${matchAnywhere(TIMING)}$)(?<service>${matchAnywhere(`(${RUNNING_VEHICLE}|\\w+ line|(line|route) ${LINE_CODE})`)})`,
   `(?<service>${matchAnywhere('departures?')})`,
   `${ASK}((when|what time) (is|does|will)|how long (until|till|before|for)) (?<service>(the next|the|next) ${LINE}( (to|towards?|from|at) .+| (due|leave|leaving|come|coming|arrive|get here))?)`,
+  `(what|how) about (?<service>the ${LINE}( ${VEHICLE})?)`,
   `(?<service>(the )?next ${LINE}( (to|towards?|from|at) .+)?)`,
   `(is there|are there|what|which) (an? |any )?(?<service>${VEHICLE}( stops? here)?)`,
   `((${TELL}|is there|are there|what|which) )?(an? |any |the |all )?(?<service>${VEHICLE}( going| go| goes)? (to|from) .+)`,

@@ -35,6 +35,13 @@ describe('filterSearchResults', () => {
     ).toEqual([stop]);
   });
 
+  it('keeps other places when only a stop has the exact name', () => {
+    expect(filterSearchResults([cafe, stop], 'union square')).toEqual([
+      stop,
+      cafe,
+    ]);
+  });
+
   it('prefers a category to a name that contains its word', () => {
     const station = createPlace('Central', 'train_station');
 

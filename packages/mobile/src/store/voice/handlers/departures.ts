@@ -5,6 +5,7 @@ import {
   getBearingDeg,
   type VoiceSlots,
 } from '@shoreline/shared';
+import { listRiddenCalls } from '../../../domain/routes/rideTiming';
 import {
   formatSpokenDeparture,
   formatSpokenWait,
@@ -23,6 +24,7 @@ import type {
   VoiceRequest,
 } from '../../../domain/voice/types';
 import { selectHeadingDeg, selectLastFix } from '../../device/slice';
+import { selectNextLeg } from '../../journey/slice';
 import { selectActiveRide } from '../../ride/slice';
 import { describeRide } from '../../ride/thunks';
 import type { IntentHandlers, Turn } from '../turn';
@@ -40,7 +42,7 @@ function describeDeparture(
   departures: DepartureContext,
   { dispatch, format, getNowMs, getState, t }: Turn
 ): Answer {
-  const { departure, stop } = departures.current;
+  const { alerts, departure, isTimetableExpired, stop } = departures.current;
   const bearingDeg = getBearingDeg(selectLastFix(getState()) ?? stop, stop);
   dispatch(updateDialogue({ departures, place: toStopDestination(stop) }));
   return {
@@ -55,6 +57,9 @@ function describeDeparture(
         distance: formatSpokenDistance(stop.distanceM, format),
         direction: formatDirection(bearingDeg, selectHeadingDeg(getState()), t),
       }),
+      alerts.length > 0 &&
+        `${t('transit.serviceAlerts', { count: alerts.length })}: ${alerts[0].header}`,
+      isTimetableExpired && t('transit.expiredTimetable.title'),
     ]),
     menuItems: MENU_INTENTS.map(intent =>
       createChoice(t(`voice.transit.menuItems.${intent}`), {
@@ -95,19 +100,38 @@ export function describeMissingDeparture(
   };
 }
 
+/** Returns null unless the user is waiting for, or walking to, a ride that `slots` can mean. */
+async function describePlannedRide(
+  slots: VoiceSlots,
+  turn: Turn
+): Promise<Answer | null> {
+  const { dispatch, getState } = turn;
+  if (slots.stop ?? slots.destination) return null;
+  const ride = selectActiveRide(getState());
+  const text =
+    ride?.status === 'waiting' &&
+    isRequestedLine(ride.trip, slots) &&
+    dispatch(describeRide());
+  if (text) return { text };
+
+  const leg = selectNextLeg(getState());
+  if (leg?.type !== 'ride' || !isRequestedLine(leg.trip, slots)) return null;
+  const [{ name, stopId }] = listRiddenCalls(leg);
+  const candidates = (
+    await findDepartures({ line: leg.trip.line, stop: name }, turn)
+  ).filter(({ departure }) => departure.stopId === stopId);
+  const current =
+    candidates.find(({ departure }) => departure.tripId === leg.trip.tripId) ??
+    candidates[0];
+  return current ? describeDeparture({ current, candidates }, turn) : null;
+}
+
 async function describeNextDeparture(
   { slots }: VoiceRequest,
   turn: Turn
 ): Promise<Answer> {
-  // A passenger who is waiting for a ride is asking about that one.
-  const ride = selectActiveRide(turn.getState());
-  const isAboutRide =
-    ride?.status === 'waiting' &&
-    !slots.stop &&
-    !slots.destination &&
-    isRequestedLine(ride.trip, slots);
-  const rideText = isAboutRide && turn.dispatch(describeRide());
-  if (rideText) return { text: rideText };
+  const plannedRide = await describePlannedRide(slots, turn);
+  if (plannedRide) return plannedRide;
 
   const candidates = await findDepartures(slots, turn);
   return candidates.length > 0

@@ -1,12 +1,10 @@
-import { CHOICE_PAGE_SIZE } from '../../../domain/voice/dialogue';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import { selectIsJourneyActive } from '../../journey/slice';
 import { repeatJourneyStatus } from '../../journey/thunks';
 import { createNotUnderstoodAnswer, listExamples } from '../failures';
 import { selectLastAnnouncement } from '../slice';
 import type { IntentHandlers, Turn } from '../turn';
-import { updateDialogue } from '../updateDialogue';
-import { describeLaterDeparture } from './departures';
+import { describeNextResult } from './nextResult';
 
 /** During a journey, "repeat" means the current instruction once an answer is this old. */
 const ANSWER_REPEAT_WINDOW_MS = 30_000;
@@ -25,22 +23,6 @@ function repeatLastSpeech(
   return null;
 }
 
-function describeNextResult(_request: VoiceRequest, turn: Turn): Answer {
-  const { answer, departures } = turn.dialogue;
-  if (departures && !answer?.choices) return describeLaterDeparture(turn);
-
-  const choices = answer?.choices?.slice(CHOICE_PAGE_SIZE) ?? [];
-  if (choices.length === 0)
-    return {
-      failure: 'unavailable',
-      text: turn.t('voice.choices.noMore'),
-      question: answer?.question,
-    };
-  const { place } = choices[0].request;
-  if (place) turn.dispatch(updateDialogue({ place }));
-  return { ...answer, text: '', choices };
-}
-
 /** A "yes" to a question that can be confirmed never arrives here. */
 function acknowledgeAgreement(
   _request: VoiceRequest,
@@ -50,13 +32,24 @@ function acknowledgeAgreement(
   return answer.question ? { ...answer, text: '' } : null;
 }
 
-export function declineQuestion({ dialogue, t }: Turn): Answer | null {
+export function declineQuestion({
+  dialogue,
+  getState,
+  t,
+}: Turn): Answer | null {
   const { answer } = dialogue;
   switch (answer?.question?.confirmation?.intent) {
     case 'stop':
       return { text: t('voice.journey.continues') };
     case 'start_route':
-      return { text: t('voice.routes.notStarted'), closesOverlay: true };
+      return {
+        text: t(
+          selectIsJourneyActive(getState())
+            ? 'voice.journey.continues'
+            : 'voice.routes.notStarted'
+        ),
+        closesOverlay: true,
+      };
     default:
       return answer?.question ? { text: t('voice.cancelled') } : null;
   }

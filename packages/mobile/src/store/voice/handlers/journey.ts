@@ -1,8 +1,10 @@
+import { formatArrivalSentence } from '@shoreline/shared';
 import { joinSentences } from '../../../domain/voice/formatAnswer';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import { describeCurrentLocation } from '../../address/thunks';
 import { selectIsOnline } from '../../device/slice';
 import { selectIsExploreEnabled } from '../../explore/slice';
+import { selectGuidance } from '../../guidance/slice';
 import {
   describeNextInstruction,
   describeRemainingWalk,
@@ -119,6 +121,23 @@ function describeCurrentLeg(
   return text ? { text } : null;
 }
 
+export function describeNextStep(turn: Turn): Answer {
+  return (
+    describeCurrentLeg(describeNextInstruction(), turn) ??
+    describeMissingJourney(turn)
+  );
+}
+
+function describeEntrance(_request: VoiceRequest, turn: Turn): Answer {
+  const arrival = selectGuidance(turn.getState())?.route.arrival;
+  if (!arrival) return describeNextStep(turn);
+  return {
+    text: turn.t('voice.journey.entrance', {
+      sentence: formatArrivalSentence(arrival, turn.format),
+    }),
+  };
+}
+
 async function describeRemainingDistance(
   _request: VoiceRequest,
   turn: Turn
@@ -157,8 +176,10 @@ export const journeyHandlers = {
   resume: (_request, turn) => resumeActivity(turn),
   other_side: (_request, turn) => runWalkControl(reportOtherSide(), turn),
   how_far: describeRemainingDistance,
-  whats_next: (_request, turn) =>
-    describeCurrentLeg(describeNextInstruction(), turn) ??
-    describeMissingJourney(turn),
+  whats_next: ({ slots }, turn) =>
+    slots.value === 'crossing'
+      ? { text: turn.t('voice.journey.cannotJudgeCrossing') }
+      : describeNextStep(turn),
+  describe_entrance: describeEntrance,
   where_am_i: describeLocation,
 } satisfies IntentHandlers;

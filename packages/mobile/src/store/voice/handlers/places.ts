@@ -1,9 +1,11 @@
 import { MAX_NEARBY_RADIUS_M } from '@shoreline/shared';
+import { getDistinctAddress } from '../../../domain/places/formatPlaces';
 import { isAmbiguousDestination } from '../../../domain/voice/destinations';
 import { joinSentences } from '../../../domain/voice/formatAnswer';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import { fetchNearbyPlaces } from '../../../services/places';
 import { loadNearbyPlaces } from '../../explore/thunks';
+import { selectSavedPlaceByPlaceId } from '../../savedPlaces/slice';
 import {
   requireData,
   requireFix,
@@ -17,7 +19,7 @@ import {
   describePlaces,
   findPlaces,
 } from './placeAnswers';
-import { offerRoutes } from './routes';
+import { offerRoutes } from './routeOffers';
 
 function askForDestination({ t }: Turn): Answer {
   return {
@@ -84,13 +86,46 @@ async function describeNearbyPlaces(
   turn: Turn
 ): Promise<Answer> {
   if (!slots.query) return describeSurroundings(turn);
-  const { places, notice } = await findPlaces(slots.query, slots, turn);
+  const { places, notice } = await findPlaces(
+    slots.query,
+    { isNearest: slots.isNearest ?? slots.category !== undefined },
+    turn
+  );
   return places.length > 0
     ? describePlaces(places, turn, notice)
     : describeMissingPlace(slots.query, turn);
 }
 
+/** Adds the address and the user's note to the place's position. */
+async function describePlaceDetails(
+  request: VoiceRequest,
+  turn: Turn
+): Promise<Answer> {
+  const { dialogue, getState, t } = turn;
+  const { destination } = request.slots;
+  const isNamed = destination !== undefined && destination !== 'here';
+  const place = isNamed
+    ? (await findPlaces(destination, request.slots, turn)).places[0]
+    : (request.place ?? dialogue.place);
+  if (!place)
+    return isNamed
+      ? describeMissingPlace(destination, turn)
+      : { failure: 'unavailable', text: t('voice.places.noReference') };
+
+  const answer = await describePlaces([place], turn);
+  const note = selectSavedPlaceByPlaceId(getState(), place.id)?.note;
+  return {
+    ...answer,
+    text: joinSentences([
+      answer.text,
+      place.address ? getDistinctAddress(place) : t('voice.places.noAddress'),
+      note && t('saved.arrivalNote', { note }),
+    ]),
+  };
+}
+
 export const placeHandlers = {
+  describe_place: describePlaceDetails,
   navigate_to: navigateToPlace,
   nearby: describeNearbyPlaces,
 } satisfies IntentHandlers;

@@ -2,37 +2,34 @@ import {
   formatCrossingSummary,
   formatRouteTitle,
   formatWrittenDuration,
-  type Place,
   type Route,
-  type VoiceSlots,
 } from '@shoreline/shared';
-import { getDistinctAddress } from '../../../domain/places/formatPlaces';
-import {
-  formatRouteError,
-  formatSpokenRoute,
-} from '../../../domain/routes/formatRouteOptions';
-import { joinSentences } from '../../../domain/voice/formatAnswer';
-import { findRouteIndex } from '../../../domain/voice/findRouteIndex';
-import { createChoice } from '../../../domain/voice/menuItems';
+import { formatSpokenRoute } from '../../../domain/routes/formatRouteOptions';
 import type { Answer, Choice, VoiceRequest } from '../../../domain/voice/types';
+import { selectGuidance } from '../../guidance/slice';
 import { selectJourney } from '../../journey/slice';
 import { readRouteSteps } from '../../routeOptions/readAloud';
 import {
-  routeSelected,
   selectRouteOptions,
   selectRoutes,
   selectSelectedRoute,
 } from '../../routeOptions/slice';
-import {
-  openRouteOptions,
-  startSelectedRoute,
-} from '../../routeOptions/thunks';
+import { startSelectedRoute } from '../../routeOptions/thunks';
 import { selectIsJourneyInProgress } from '../journeySelectors';
-import { waitForResult, type IntentHandlers, type Turn } from '../turn';
-import { resumeActivity } from './journey';
+import type { IntentHandlers, Turn } from '../turn';
+import { describeNextStep, resumeActivity } from './journey';
+import {
+  applyRouteSelection,
+  describeMissingRoutes,
+  isChoosingRoute,
+  loadRoutesTo,
+  offerRoutes,
+  offerSelectedRoute,
+} from './routeOffers';
 
-function describeMissingRoutes({ t }: Turn): Answer {
-  return { failure: 'unavailable', text: t('voice.routes.none') };
+/** True when "the route" means the journey in progress, not one that was just offered. */
+function isAboutJourney(turn: Turn): boolean {
+  return selectIsJourneyInProgress(turn.getState()) && !isChoosingRoute(turn);
 }
 
 function createRouteChoice(
@@ -48,109 +45,6 @@ function createRouteChoice(
   };
 }
 
-/** Describes the selected route and asks whether to start it. */
-function offerSelectedRoute(turn: Turn, introduction = ''): Answer {
-  const { format, getNowMs, getState, t } = turn;
-  const route = selectSelectedRoute(getState());
-  const { destination } = selectRouteOptions(getState());
-  if (!route || !destination) return describeMissingRoutes(turn);
-
-  const confirmation: VoiceRequest = {
-    intent: 'start_route',
-    slots: {},
-    isConfirmed: true,
-  };
-  const hasAlternatives = selectRoutes(getState()).length > 1;
-  return {
-    title: destination.name,
-    text: joinSentences([
-      introduction,
-      formatSpokenRoute(route, getNowMs(), format),
-      selectIsJourneyInProgress(getState()) &&
-        t('voice.routes.replacesJourney'),
-    ]),
-    question: {
-      text: t(
-        hasAlternatives && introduction
-          ? 'voice.routes.startOrCompare'
-          : 'voice.routes.confirmStart'
-      ),
-      confirmation,
-    },
-    menuItems: [
-      createChoice(t('voice.routes.start'), confirmation),
-      ...(hasAlternatives
-        ? [
-            createChoice(t('voice.routes.compare'), {
-              intent: 'compare_routes',
-              slots: {},
-            }),
-          ]
-        : []),
-    ],
-    closesOverlay: true,
-  };
-}
-
-/** Returns false, and keeps the selection, when `slots` describe a route that does not exist. */
-function applyRouteSelection(
-  slots: VoiceSlots,
-  { dispatch, getState }: Turn
-): boolean {
-  const index = findRouteIndex(selectRoutes(getState()), slots);
-  if (index !== null) dispatch(routeSelected(index));
-  return index !== -1;
-}
-
-/** Opens Route Options. Resolves to the reason when there is no route. */
-async function loadRoutesTo(place: Place, turn: Turn): Promise<Answer | null> {
-  const { errorCode } = await waitForResult(
-    turn,
-    turn.dispatch(openRouteOptions(place))
-  );
-  return (
-    errorCode && {
-      failure: 'unavailable',
-      text: turn.t(
-        'navigate.routes.spokenError',
-        formatRouteError(errorCode, place, turn.format)
-      ),
-      closesOverlay: true,
-    }
-  );
-}
-
-export async function offerRoutes(
-  place: Place,
-  { mode }: VoiceSlots,
-  turn: Turn
-): Promise<Answer> {
-  const failure = await loadRoutesTo(place, turn);
-  if (failure) return failure;
-  const hasRequestedRoute = applyRouteSelection({ mode }, turn);
-  const name = [place.name, getDistinctAddress(place)]
-    .filter(Boolean)
-    .join(', ');
-  return offerSelectedRoute(
-    turn,
-    joinSentences([
-      turn.t('voice.routes.destination', { name }),
-      !hasRequestedRoute &&
-        turn.t(
-          mode === 'walk' ? 'voice.routes.noWalk' : 'voice.routes.noTransit'
-        ),
-    ])
-  );
-}
-
-/** True when the last answer offered routes, rather than places or stops. */
-export function isChoosingRoute({ dialogue: { answer } }: Turn): boolean {
-  return (
-    answer?.question?.confirmation?.intent === 'start_route' ||
-    answer?.choices?.[0].request.intent === 'choose'
-  );
-}
-
 async function compareRoutes(
   _request: VoiceRequest,
   turn: Turn
@@ -158,11 +52,7 @@ async function compareRoutes(
   const { getState, t } = turn;
   const { destination } = selectJourney(getState());
   // The stored routes start where the journey did.
-  if (
-    destination &&
-    selectIsJourneyInProgress(getState()) &&
-    !isChoosingRoute(turn)
-  ) {
+  if (destination && isAboutJourney(turn)) {
     const failure = await loadRoutesTo(destination, turn);
     if (failure) return failure;
   }
@@ -222,7 +112,20 @@ async function startRoute(
   return null;
 }
 
+function describeRoute(_request: VoiceRequest, turn: Turn): Answer {
+  const route = selectGuidance(turn.getState())?.route;
+  if (!isAboutJourney(turn)) return offerSelectedRoute(turn);
+  if (!route) return describeNextStep(turn);
+  return {
+    text: turn.t('voice.routes.wholeWalk', {
+      summary: formatSpokenRoute(route, turn.getNowMs(), turn.format),
+    }),
+  };
+}
+
 function readSteps(_request: VoiceRequest, turn: Turn): Answer | null {
+  // The stored steps begin behind the user, and predate any reroute.
+  if (isAboutJourney(turn)) return describeNextStep(turn);
   if (!selectSelectedRoute(turn.getState())) return describeMissingRoutes(turn);
   turn.dispatch(readRouteSteps());
   return null;
@@ -232,5 +135,6 @@ export const routeHandlers = {
   compare_routes: compareRoutes,
   choose: chooseRoute,
   start_route: startRoute,
+  describe_route: describeRoute,
   read_steps: readSteps,
 } satisfies IntentHandlers;

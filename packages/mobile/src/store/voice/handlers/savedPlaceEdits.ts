@@ -1,6 +1,7 @@
 import {
   MAX_LABEL_LENGTH,
   MAX_NOTE_LENGTH,
+  normalizeSearchText,
   savedPlaceDetailsSchema,
   type SavedPlace,
 } from '@shoreline/shared';
@@ -155,6 +156,22 @@ const sharePlace: EditHandler = async (
   return null;
 };
 
+/** In "add a note to work use the side door", only the saved labels show where the note begins. */
+function splitLabelFromNote(
+  request: VoiceRequest,
+  { getState }: Turn
+): VoiceRequest {
+  const { destination = '', note } = request.slots;
+  const [label] = selectSavedPlaces(getState())
+    .map(record => normalizeSearchText(record.label))
+    .filter(candidate => `${destination} `.startsWith(`${candidate} `))
+    .sort((first, second) => second.length - first.length);
+  const remainder = label && destination.slice(label.length).trim();
+  return remainder && note === undefined
+    ? { ...request, slots: { destination: label, note: remainder } }
+    : request;
+}
+
 function undoDeletion(
   _request: VoiceRequest,
   { dialogue: { deletedPlace }, dispatch, t }: Turn
@@ -171,7 +188,8 @@ function undoDeletion(
 
 export const savedPlaceEditHandlers = {
   rename_place: createEditHandler(renamePlace),
-  annotate_place: createEditHandler(annotatePlace),
+  annotate_place: (request, turn) =>
+    createEditHandler(annotatePlace)(splitLabelFromNote(request, turn), turn),
   delete_place: createEditHandler(deletePlace),
   share_place: createEditHandler(sharePlace),
   undo: undoDeletion,

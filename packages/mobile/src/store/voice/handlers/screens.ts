@@ -8,7 +8,7 @@ import { selectJourneyStatus } from '../../journey/slice';
 import type { IntentHandlers, Turn } from '../turn';
 
 const ROUTE_BY_SCREEN: Record<
-  Exclude<VoiceScreen, 'journey'>,
+  Exclude<VoiceScreen, 'journey' | 'previous'>,
   Parameters<Navigator['openScreen']>
 > = {
   home: ['Tabs', { screen: 'Navigate' }],
@@ -32,7 +32,9 @@ function openScreen(
   { slots: { screen = 'home' } }: VoiceRequest,
   { dispatch, getState, navigator, t }: Turn
 ): Answer {
-  if (screen !== 'journey') navigator.openScreen(...ROUTE_BY_SCREEN[screen]);
+  if (screen === 'previous') navigator.goBack();
+  else if (screen !== 'journey')
+    navigator.openScreen(...ROUTE_BY_SCREEN[screen]);
   else if (selectJourneyStatus(getState()) !== 'idle') dispatch(showJourney());
   else return { text: t('voice.journey.none') };
 

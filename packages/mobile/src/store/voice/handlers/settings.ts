@@ -15,7 +15,7 @@ import {
   selectDeviceSettings,
 } from '../../settings/slice';
 import type { IntentHandlers, Turn } from '../turn';
-import { isChoosingRoute, offerRoutes } from './routes';
+import { isChoosingRoute, offerRoutes } from './routeOffers';
 
 const SPEECH_RATES = [
   MIN_SPEECH_RATE,
