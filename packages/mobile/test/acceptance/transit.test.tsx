@@ -1,7 +1,7 @@
 import type { DeparturesResponse } from '@shoreline/shared';
 import { screen } from '@testing-library/react-native';
 import { selectJourneyStatus } from '../../src/store/journey/slice';
-import { selectRemainingStops, selectRide } from '../../src/store/ride/slice';
+import { selectRide } from '../../src/store/ride/slice';
 import { failNextRequest, setOnline } from '../navigateSteps';
 import { followJourney, RIDE_START_MS } from '../rideSteps';
 import { setUpTestApi, type LaunchOptions, type TestApp } from '../testApp';
@@ -58,10 +58,12 @@ it('check 7: lists line, headsign and minutes left, and speaks a non-realtime en
 
 it('check 8: alerts with "2 stops to go" after 1 of 3 stops', async () => {
   const app = await startRide();
-  expect(selectRemainingStops(app.getState())).toBe(3);
+  expect(selectRide(app.getState())?.remainingStops).toBe(3);
 
   followJourney(app);
-  await app.advanceUntil(() => selectRemainingStops(app.getState()) !== 3);
+  await app.advanceUntil(
+    () => selectRide(app.getState())?.remainingStops !== 3
+  );
   await app.finishSpeech();
 
   const alertText =

@@ -13,7 +13,7 @@ import {
   selectJourneyStatus,
 } from '../../src/store/journey/slice';
 import { startJourney } from '../../src/store/journey/thunks';
-import { selectRemainingStops, selectRide } from '../../src/store/ride/slice';
+import { selectRide } from '../../src/store/ride/slice';
 import { reportGotOff, reportLaterVehicle } from '../../src/store/ride/thunks';
 import {
   selectRouteOptions,
@@ -95,7 +95,10 @@ async function travelToEnd(app: TestApp): Promise<void> {
 
 async function rideToPreviousStop(): Promise<TestApp> {
   const app = await startTransitJourney();
-  await travelUntil(app, () => selectRemainingStops(app.getState()) === 1);
+  await travelUntil(
+    app,
+    () => selectRide(app.getState())?.remainingStops === 1
+  );
   return app;
 }
 

@@ -42,7 +42,3 @@ export function selectActiveRide(state: RootState): RideState | null {
   const ride = selectRide(state);
   return ride?.status === 'arrived' ? null : ride;
 }
-
-export function selectRemainingStops(state: RootState): number | null {
-  return selectActiveRide(state)?.remainingStops ?? null;
-}
