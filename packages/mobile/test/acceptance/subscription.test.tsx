@@ -248,6 +248,7 @@ describe('page', () => {
     const app = await launchApp({ subscriptionStatus: 'none' });
     app.platform.billing.setStoreAvailable(false);
     await openScreen(app, 'Subscription');
+    expectText(/^Can’t reach (the App Store|Google Play)$/);
 
     app.platform.billing.setStoreAvailable(true);
     await pressButtons(app, 'Retry', 'Start free trial');

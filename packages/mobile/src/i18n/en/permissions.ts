@@ -1,3 +1,7 @@
+function shareAcrossPlatforms<Text extends string>(text: Text) {
+  return { ios: text, android: text };
+}
+
 export const permissions = {
   title: 'Permissions',
   statuses: {
@@ -16,16 +20,20 @@ export const permissions = {
       'Allow precise location, and Shoreline can guide you and name what is around you. Without it, navigation is off.',
     limitTitle: 'Navigation is off',
     limit: 'Shoreline can’t guide you or find places and stops near you.',
-    settingsStep: 'In Settings, choose Location, then While Using the App.',
-    settingsStep_android: 'In Settings, choose Permissions and allow Location.',
+    settingsStep: {
+      ios: 'In Settings, choose Location, then While Using the App.',
+      android: 'In Settings, choose Permissions and allow Location.',
+    },
   },
   approximateLocation: {
     limitTitle: 'Precise location is off',
     limit:
       'An approximate location can be many streets out, so navigation is off.',
-    settingsStep: 'In Settings, choose Location and turn on Precise Location.',
-    settingsStep_android:
-      'In Settings, choose Permissions, then Location, and turn on precise location.',
+    settingsStep: {
+      ios: 'In Settings, choose Location and turn on Precise Location.',
+      android:
+        'In Settings, choose Permissions, then Location, and turn on precise location.',
+    },
   },
   backgroundLocation: {
     name: 'Location all the time',
@@ -35,9 +43,11 @@ export const permissions = {
       'Allow location all the time, and Shoreline keeps speaking from your pocket. Without it, guidance stops when the screen locks.',
     limitTitle: 'Keep your screen on',
     limit: 'Guidance and alerts stop when the screen locks.',
-    settingsStep: 'In Settings, choose Location, then Always.',
-    settingsStep_android:
-      'In Settings, choose Permissions, then Location, then Allow all the time.',
+    settingsStep: {
+      ios: 'In Settings, choose Location, then Always.',
+      android:
+        'In Settings, choose Permissions, then Location, then Allow all the time.',
+    },
   },
   microphone: {
     name: 'Microphone',
@@ -47,9 +57,10 @@ export const permissions = {
       'Allow the microphone, and you can say where to go. Shoreline listens only when you ask. Without it, the Voice button is hidden.',
     limitTitle: 'Voice is off',
     limit: 'The Voice button is hidden, and you can’t speak commands.',
-    settingsStep: 'In Settings, turn on Microphone and Speech Recognition.',
-    settingsStep_android:
-      'In Settings, choose Permissions and allow Microphone.',
+    settingsStep: {
+      ios: 'In Settings, turn on Microphone and Speech Recognition.',
+      android: 'In Settings, choose Permissions and allow Microphone.',
+    },
   },
   bluetooth: {
     name: 'Bluetooth',
@@ -59,9 +70,10 @@ export const permissions = {
       'Allow Bluetooth, and your cane can mark turns and open the voice assistant. Without it, you can’t pair a cane.',
     limitTitle: 'A cane can’t connect',
     limit: 'You can’t pair a cane. Your phone vibrates for turns instead.',
-    settingsStep: 'In Settings, turn on Bluetooth.',
-    settingsStep_android:
-      'In Settings, choose Permissions and allow Nearby devices.',
+    settingsStep: {
+      ios: 'In Settings, turn on Bluetooth.',
+      android: 'In Settings, choose Permissions and allow Nearby devices.',
+    },
   },
   notifications: {
     name: 'Notifications',
@@ -71,7 +83,9 @@ export const permissions = {
       'Allow notifications, and ride alerts also reach your lock screen. Without them, alerts only speak and vibrate.',
     limitTitle: 'Notifications are off',
     limit: 'Ride alerts speak and vibrate, but don’t reach the lock screen.',
-    settingsStep: 'In Settings, choose Notifications and allow them.',
+    settingsStep: shareAcrossPlatforms(
+      'In Settings, choose Notifications and allow them.'
+    ),
   },
   accessibilityService: {
     name: 'Voice shortcut',
@@ -81,7 +95,8 @@ export const permissions = {
       'Shoreline uses Android’s accessibility service only to open the voice assistant when you press the accessibility button. It does not read your screen, see what you type, or collect or share any data.',
     limitTitle: 'The voice shortcut is off',
     limit: 'The accessibility button won’t open the voice assistant.',
-    settingsStep:
-      'In Accessibility settings, choose Shoreline voice assistant and turn it on.',
+    settingsStep: shareAcrossPlatforms(
+      'In Accessibility settings, choose Shoreline voice assistant and turn it on.'
+    ),
   },
 } as const;

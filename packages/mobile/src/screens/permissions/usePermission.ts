@@ -42,9 +42,7 @@ export function usePermission(name: PermissionName) {
     reason: t(`permissions.${name}.reason`),
     limitTitle: t(`permissions.${textKey}.limitTitle`),
     limit: t(`permissions.${textKey}.limit`),
-    settingsStep: t(`permissions.${textKey}.settingsStep`, {
-      context: deviceInfo.os,
-    }),
+    settingsStep: t(`permissions.${textKey}.settingsStep.${deviceInfo.os}`),
     /** Google Play requires agreement to `reason` before the system page opens. */
     isConsentRequired: name === 'accessibilityService',
     applyRemedy: () =>

@@ -31,7 +31,7 @@ export function BillingNotice({ name }: { name: BillingNoticeName | null }) {
   return (
     <Banner
       {...NOTICE_STYLES[name]}
-      title={t(`subscription.notices.${name}.title`)}
+      title={t(`subscription.notices.${name}.title`, { store })}
       message={t(`subscription.notices.${name}.message`, { store })}
       isAnnounced
     />
