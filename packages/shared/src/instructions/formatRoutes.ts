@@ -3,16 +3,9 @@
 import { formatList } from '../i18n/formatQuantities';
 import type { FormatContext } from '../i18n/translator';
 import { crossingControlSchema, SIGNAL_CONTROLS } from '../schemas/features';
-import type { Route, RouteLabel } from '../schemas/routes';
+import type { Route } from '../schemas/routes';
 
 type CrossingCounts = Pick<Route, 'crossingCount' | 'crossingCountByControl'>;
-
-export function formatRouteLabel(
-  label: RouteLabel,
-  { t }: FormatContext
-): string {
-  return t(`instructions.routeLabel.${label}`);
-}
 
 /** Returns the name of the route's first label, or a neutral title when it has none. */
 export function formatRouteTitle(
@@ -20,7 +13,7 @@ export function formatRouteTitle(
   context: FormatContext
 ): string {
   return labels.length > 0
-    ? formatRouteLabel(labels[0], context)
+    ? context.t(`instructions.routeLabel.${labels[0]}`)
     : context.t('instructions.unlabeledRoute');
 }
 

@@ -32,7 +32,7 @@ type QueryOverrides = Partial<Omit<WalkingRouteQuery, 'destination'>> & {
 };
 
 /** Parses "0,0 100,0" into offsets. */
-export function parseOffsets(text: string): Offset[] {
+function parseOffsets(text: string): Offset[] {
   return text.split(' ').map(pair => {
     const [eastM, northM] = pair.split(',').map(Number);
     return [eastM, northM];
@@ -114,7 +114,7 @@ export function listInstructions(route: WalkingRoute): string[] {
   return route.steps.slice(0, -1).map(step => step.instruction);
 }
 
-export function listFeatures(route: WalkingRoute): Feature[] {
+function listFeatures(route: WalkingRoute): Feature[] {
   return route.steps.flatMap(step => step.features);
 }
 

@@ -68,6 +68,18 @@ describe('the start of a route', () => {
     expect(route.steps[0].roadSide).toBe('right');
   });
 
+  it('does not skip stairs that are a few meters ahead', async () => {
+    const map = createMap({
+      '0,-50 0,0': FOOTWAY,
+      '0,0 0,5': { highway: 'steps' },
+      '0,5 0,90': FOOTWAY,
+    });
+
+    const [route] = await findMapRoutes(map, '0,-2 0,90');
+
+    expect(listNotes(route)).toEqual(['Stairs.']);
+  });
+
   it('is on the corner where the walker stands', async () => {
     const [route] = await findMapRoutes(
       createMap(CENTERLINE_CROSSROADS),
@@ -106,6 +118,20 @@ describe('the end of a route', () => {
     expect(route.steps.at(-1)?.instruction).toBe(
       'Your destination is on your left, about 15 meters away. The door is not mapped.'
     );
+  });
+
+  it('follows a short path all the way to the door', async () => {
+    const entrances = [
+      { ...getMapCoordinates([6, 100]), isMain: true, doorType: null },
+    ];
+
+    const [route] = await findMapRoutes(
+      createMap({ ...PATH, '0,100 6,100': FOOTWAY }),
+      '0,0 20,100',
+      { destination: { entrances } }
+    );
+
+    expect(route.arrival.distanceM).toBe(0);
   });
 
   it('is at the main entrance even when another is nearer', async () => {

@@ -21,7 +21,7 @@ import { getArcRoadSide } from '../search/arcs';
 import type { Path } from '../search/PathFinder';
 import type { WalkingNetwork } from '../walkingNetwork';
 
-export interface PathPosition extends Coordinates {
+interface PathPosition extends Coordinates {
   offsetM: number;
 }
 

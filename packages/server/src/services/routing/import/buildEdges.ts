@@ -22,7 +22,7 @@ interface LocatedNode extends Coordinates {
   id: number;
 }
 
-export interface LocatedWay {
+interface LocatedWay {
   attributes: WayAttributes;
   nodes: LocatedNode[];
 }

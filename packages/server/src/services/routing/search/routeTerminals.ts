@@ -2,7 +2,10 @@
 
 import type { Coordinates } from '@shoreline/shared';
 import { ApiError } from '../../../ApiError';
-import { projectCoordinates } from '../graph/planarGeometry';
+import {
+  getPlanarDistanceM,
+  projectCoordinates,
+} from '../graph/planarGeometry';
 import type { Entrance, RouteDestination, WalkingRouteQuery } from '../types';
 import type { WalkingNetwork } from '../walkingNetwork';
 import type { Terminal } from './PathFinder';
@@ -10,6 +13,7 @@ import { MAX_SNAP_DISTANCE_M, snapPoint } from './snapping';
 import { moveToStreetSide } from './streetSide';
 
 const MAX_ENTRANCE_COUNT = 12;
+const MAX_DOOR_DISTANCE_M = 1;
 
 export interface RouteTarget extends Terminal {
   /** The entrance, or else the destination point. */
@@ -34,7 +38,13 @@ function snapGoal(
   entrance: Entrance | null
 ): RouteTarget[] {
   const goalPoint = projectCoordinates(network.graph.projection, goal);
-  return snapPoint(network, goalPoint).map(
+  const terminals = snapPoint(network, goalPoint);
+  // When a path leads to the door, the route follows it all the way.
+  const doorTerminals = terminals.filter(
+    ({ point }) =>
+      entrance && getPlanarDistanceM(point, goalPoint) <= MAX_DOOR_DISTANCE_M
+  );
+  return (doorTerminals.length > 0 ? doorTerminals : terminals).map(
     ({ arc, segment, fraction, point, costM }) => ({
       arc,
       segment,

@@ -1,6 +1,7 @@
 // Connects a point to the walking network.
 
 import type { Side } from '@shoreline/shared';
+import { min } from 'd3-array';
 import {
   getOppositeArm,
   getPoint,
@@ -164,12 +165,20 @@ function selectCandidates(
   candidates: Candidate[]
 ): Candidate[] {
   const candidateByEdge = new Map<number, Candidate>();
+  const stairsDistanceM =
+    min(candidates, ({ segment, distanceM }) =>
+      getSegmentWay(graph, segment).stairs ? distanceM : undefined
+    ) ?? Infinity;
   let maxScoreM = Infinity;
   candidates.sort((first, second) => first.scoreM - second.scoreM);
   for (const candidate of candidates) {
     if (candidate.scoreM > maxScoreM) break;
     const edge = graph.edgeByPoint[candidate.segment];
     if (candidateByEdge.has(edge)) continue;
+    // The search would prefer a connector past the stairs, which would leave them unannounced.
+    if (candidateByEdge.size > 0 && candidate.distanceM > stairsDistanceM) {
+      continue;
+    }
     if (isConnectorBlocked(graph, point, candidate)) continue;
     if (isOnOtherCorner(graph, point, candidate)) continue;
     candidateByEdge.set(edge, candidate);
