@@ -5,6 +5,7 @@ import { createServer, type Server } from 'node:http';
 import dotenv from 'dotenv';
 import { createApp } from './app';
 import { ConfigError, parseConfig } from './config/environment';
+import { limitHeapGrowth } from './config/limitHeapGrowth';
 import { createProductionDependencies } from './config/productionDependencies';
 import { migrateDatabase } from './db/migrate';
 import type { AppDependencies } from './dependencies';
@@ -45,6 +46,7 @@ async function stopServer(server: Server, { db, logger }: AppDependencies) {
 
 async function runServer(): Promise<void> {
   Error.stackTraceLimit = STACK_FRAME_LIMIT;
+  limitHeapGrowth();
   dotenv.config({ quiet: true });
   const config = parseConfig(process.env);
   const dependencies = createProductionDependencies(config);

@@ -4,8 +4,8 @@ import {
   listStems,
   type PlaceCategory,
 } from '@shoreline/shared';
-import { isRoadsideStop } from './placeEntries';
 import { createRadiusSearch } from '../regions/spatialIndex';
+import { isRoadsideStop } from './placeEntries';
 import type { PlaceEntry } from './types';
 
 /** OSM and an agency often disagree on the kind of a rail station, so those share a mode. */

@@ -20,7 +20,6 @@ function getProviderPlaceId(placeId: string): string {
 
 export function createEntry(place: Place): PlaceEntry {
   return {
-    ...place,
     names: [place.name],
     kinds: SYNONYMS_BY_CATEGORY[place.category],
     locality: '',
@@ -28,6 +27,7 @@ export function createEntry(place: Place): PlaceEntry {
     isNotable: false,
     entrances: [],
     streetPoints: [],
+    ...place,
   };
 }
 

@@ -73,8 +73,8 @@ export function describeTrip(
   );
   const endSec = getExpectedArrivalSec(run, calls[calls.length - 1]);
   return {
-    ...route.line,
     tripId: getRunId(run),
+    ...route.line,
     headsign: boardingCall?.headsign ?? headsign,
     isCancelled: run.status !== 'running',
     calls: calls.map(call => toStopCall(run, call)),

@@ -70,7 +70,6 @@ function toDeparture({ run, call }: RunCall): Departure {
   const stop = getCallStop(run, call);
   const isCancelled = isCallCancelled(run, call);
   return {
-    ...call.pattern.route.line,
     stopId: getGtfsId(stop),
     tripId: getRunId(run),
     stopSequence: call.stopSequence,
@@ -80,6 +79,8 @@ function toDeparture({ run, call }: RunCall): Departure {
     expectedAt: formatTimestamp(getBoardingSec(run, call)),
     realtime: isCancelled || (run.predictions?.[call.index].isLive ?? false),
     isCancelled,
+    // Last, because Node 20 creates a hidden class for each object that adds keys after a leading spread.
+    ...call.pattern.route.line,
   };
 }
 

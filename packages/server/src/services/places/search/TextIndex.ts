@@ -92,10 +92,10 @@ export class TextIndex<Item> {
       .sort((first, second) => first.size - second.size);
 
     return [...candidates]
-      .map(document => ({
-        item: document.item,
-        ...matchDocument(wordMatches, document),
-      }))
+      .map(document => {
+        const { tier, isKindMatch } = matchDocument(wordMatches, document);
+        return { item: document.item, tier, isKindMatch };
+      })
       .filter(({ tier }) => tier !== MatchTier.none);
   }
 

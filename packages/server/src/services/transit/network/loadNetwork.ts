@@ -61,7 +61,7 @@ async function loadRoutes(db: Database, feedId: number) {
   return new Map(
     routes.map(route => [
       route.id,
-      { ...route, line: toTransitLine(route), patterns: [] },
+      { line: toTransitLine(route), patterns: [], ...route },
     ])
   );
 }
