@@ -4,6 +4,7 @@ const DATA_TEST_PATTERN = '**/*.data.test.ts';
 
 export default defineConfig({
   test: {
+    globalSetup: 'packages/server/test/globalSetup.ts',
     projects: [
       {
         test: {

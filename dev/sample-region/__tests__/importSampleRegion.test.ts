@@ -100,8 +100,8 @@ it('offers bus 14 to Riverside Chemist', async () => {
   ]);
 });
 
-it('needs one transfer from Hill Apothecary to the hospital', async () => {
-  const [origin] = await searchPlaces('Hill Apothecary');
+it('needs one transfer from Station Pharmacy to the hospital', async () => {
+  const [origin] = await searchPlaces('Station Pharmacy');
 
   const routes = await findRoutes(
     'Sedgemouth General Hospital',

@@ -73,7 +73,7 @@ describe('trip updates', () => {
     ({ tripUpdate }) => tripUpdate ?? []
   );
 
-  it('reports line 6 two minutes late and omits line 20', () => {
+  it('reports the delay of each line that has realtime data', () => {
     const delays = updates.map(({ trip, stopTimeUpdate }) => [
       trip.routeId,
       stopTimeUpdate?.[0].departure?.delay,

@@ -77,13 +77,11 @@ describe('error responses', () => {
 });
 
 describe('response headers', () => {
-  it('forbids caching and requires HTTPS', async () => {
-    const { client } = await api.signUp();
-
-    await client
-      .get('/account')
-      .expect('Cache-Control', 'no-store')
-      .expect('Strict-Transport-Security', /max-age/);
+  it.each([
+    ['Cache-Control', /^no-store$/],
+    ['Strict-Transport-Security', /max-age/],
+  ])('sets %s to %s', async (name, expectedValue) => {
+    await api.anonymousClient.head('/reachability').expect(name, expectedValue);
   });
 });
 

@@ -109,7 +109,7 @@ describe('a faulty mail server', () => {
 });
 
 describe('a hung realtime server', () => {
-  it('delays no response until its fetch times out', async () => {
+  it('lets every request complete before its fetch times out', async () => {
     const { host, port, sockets } = await startSilentServer();
     await importFeeds(api.database, [{}], {
       realtimeConfig: { tripUpdatesUrl: `http://${host}:${port}` },
