@@ -49,8 +49,8 @@ const CROSSING_COST_M: Record<RoadClass, Record<CrossingControl | 'near_signal',
 /** Cost per meter of following one side of a road's centerline. */
 // prettier-ignore
 const ROADSIDE_COST_PER_M: Record<RoadClass, Record<SidewalkState, number>> = {
-  arterial:  { present: 1,    unknown: 1.55, separate: 3,   absent: 15,  median: 15 },
-  collector: { present: 0.9,  unknown: 1.35, separate: 3,   absent: 8,   median: 10 },
+  arterial:  { present: 1,    unknown: 1.45, separate: 3,   absent: 15,  median: 15 },
+  collector: { present: 0.9,  unknown: 1.3,  separate: 3,   absent: 8,   median: 10 },
   local:     { present: 0.05, unknown: 0.15, separate: 1.5, absent: 1.5, median: 2 },
   shared:    { present: 0.05, unknown: 0.1,  separate: 0.5, absent: 0.3, median: 0.5 },
 };
@@ -84,6 +84,9 @@ const STAIRS_COST_M = 220;
 const UNDIRECTED_ESCALATOR_COST_M = 400;
 
 const TURN_COST_M = 155;
+/** A long sidewalk turns at the corner of a block, where the curb leads the walker. */
+const BLOCK_CORNER_TURN_COST_M = 80;
+const MIN_BLOCK_LENGTH_M = 50;
 /** A mapped crossing is easy to find, and its own cost already counts. */
 const CROSSING_TURN_COST_M = 25;
 /** The direction of a short edge, such as a curb ramp, is seldom a turn that a walker makes. */
@@ -135,7 +138,10 @@ export function getStairsCostM({
 /** Returns the cost of a full turn onto, off or within an edge. */
 export function getTurnCostM(way: WayAttributes, edgeLengthM: number): number {
   if (edgeLengthM < MAX_CURB_RAMP_LENGTH_M) return CURB_RAMP_TURN_COST_M;
-  return way.kind === 'crossing' ? CROSSING_TURN_COST_M : TURN_COST_M;
+  if (way.kind === 'crossing') return CROSSING_TURN_COST_M;
+  return way.kind === 'sidewalk' && edgeLengthM > MIN_BLOCK_LENGTH_M
+    ? BLOCK_CORNER_TURN_COST_M
+    : TURN_COST_M;
 }
 
 /** Returns how much of a turn a change of direction is, from 0 to 1. Both bearings are in [0, 360]. */
