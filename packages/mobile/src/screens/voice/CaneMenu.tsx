@@ -8,6 +8,8 @@ import type { Answer, Menu } from '../../domain/voice/types';
 import { radii, spacing } from '../../theme/metrics';
 import { AnswerCard } from './AnswerCard';
 
+const UPCOMING_ITEM_COUNT = 3;
+
 interface CaneMenuProps {
   menu: Menu;
   answer: Answer | null;
@@ -49,6 +51,20 @@ export function CaneMenu({ menu: { items, index }, answer }: CaneMenuProps) {
           </AppText>
         ) : null}
       </SpokenGroup>
+      <View style={styles.upcomingItems}>
+        {items
+          .slice(index + 1, index + 1 + UPCOMING_ITEM_COUNT)
+          .map((item, offset) => (
+            <AppText
+              key={offset}
+              variant="headline"
+              color="onHeroSecondary"
+              isCentered
+            >
+              {item.title}
+            </AppText>
+          ))}
+      </View>
       <AppText color="onHeroSecondary" isCentered>
         {t('voice.menu.instructions')}
       </AppText>
@@ -57,9 +73,8 @@ export function CaneMenu({ menu: { items, index }, answer }: CaneMenuProps) {
 }
 
 const styles = StyleSheet.create({
+  upcomingItems: { flexGrow: 1, gap: spacing.xl, paddingVertical: spacing.md },
   item: {
-    flexGrow: 1,
-    justifyContent: 'center',
     gap: spacing.xs,
     padding: spacing.lg,
     borderWidth: 2,

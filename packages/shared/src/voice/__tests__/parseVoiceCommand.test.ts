@@ -32,6 +32,7 @@ const SLOTS_BY_TRANSCRIPT: Partial<
     },
     'navigate to the College of Music': { destination: 'college of music' },
     'take me to Stop & Shop': { destination: 'stop and shop' },
+    'go to Pret a Manger': { destination: 'pret a manger' },
     'take me there': {},
     'take me to the second one': { ordinal: 2 },
   },

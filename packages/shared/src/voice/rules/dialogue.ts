@@ -40,6 +40,7 @@ export const DIALOGUE_RULES = [
     `${ASK}${DETERMINER}(voice )?commands`,
   ]),
   ...defineRules('choose', [
+    // "I will take the second one"
     `((i will )?(choose|pick|select|take|use)|i (want|would like)|(what|how) about|go with)? ?(the )?(?<ordinal>${ORDINAL})( (1|option|result|place|choice|route))?`,
     `((choose|pick|select|take|use|(what|how) about) )?((number|option|route|choice) )?(?<ordinal>${NUMBER})`,
   ]),
@@ -47,6 +48,7 @@ export const DIALOGUE_RULES = [
   // A recognizer has no context for a lone "two".
   ...defineRules('choose', ['((number|option|route) )?too?'], { ordinal: 2 }),
   ...defineRules('next_result', [
+    // "what about the one after that"
     '((what|how) about |when is |what is )?(the )?(1|bus|train|tram|ferry|departure) after( that| this| it)?( 1)?',
     '((what|how) about |when is |is there )?(the |an? )?(next|following|later|another|other|different) 1',
     'after that|next|later|(what|anything|where) else|any others?|((tell|show|give|read) (me )?|any )?more( (results|options|places|stops))?',

@@ -1,6 +1,16 @@
 import { defineRules, matchAny } from '../patterns';
 import { ASK, DETERMINER, JOURNEY, VEHICLE } from '../vocabulary';
 
+const EXTENT = matchAny(
+  'far, long, close, much (further|farther|longer|more|time)'
+);
+const LINKING_VERB = matchAny(
+  'is( it| that| there)?, it is, am i, are we, (do|have) (i|we)( have| got)?, (will|does) it take'
+);
+const REMAINING = matchAny('left, remaining, to go, to walk');
+const APPROACH = matchAny(
+  'to get, from, (until|till|before) (i|we) (get|arrive|reach)'
+);
 const GOAL = '(there|(to )?(my|the) destination)';
 
 export const JOURNEY_RULES = [
@@ -13,7 +23,8 @@ export const JOURNEY_RULES = [
     `keep ${JOURNEY}`,
   ]),
   ...defineRules('how_far', [
-    `${ASK}how (far|long|close|much (further|farther|longer|more|time))( away)?( (is it|it is|is that|is there|is|am i|are we|(do|have) (i|we)( have| got)?|(will|does) it take))?( (left|remaining|to go|to walk))?( (to get|from|(until|till|before) (i|we) (get|arrive|reach)))?( ${GOAL})?`,
+    // "how much further do I have to go to my destination"
+    `${ASK}how ${EXTENT}( away)?( ${LINKING_VERB})?( ${REMAINING})?( ${APPROACH})?( ${GOAL})?`,
     'where (am i|are we) (going|heading|headed)( to)?|where are you taking me|what is my destination',
     '(are we|am i) (nearly |almost )?(there|close)( yet)?',
     `(when|what time) (will|do) (i|we) (arrive|(get|be) ${GOAL})`,

@@ -20,6 +20,7 @@ export const RIDE_RULES = [
     `${ASK}how many (more )?(stops|stations)( (are|is|do|to|until|till|before|left|more|remain\\w*)\\b.*)?`,
     `${ASK}${DETERMINER}(next (stop|station)|stops (left|remaining|to go))`,
     '(what|which) (stop|station) is (this|next|it|mine)',
+    // "how long until my stop"
     '(is (this|it|that|the next (1|stop))|when is|how (far|long) (is it )?(is|to|until)|are we (at|near)) my stop( yet)?',
     `${ASK}(when|where) (do i|should i|to) get off`,
   ]),
@@ -46,6 +47,7 @@ export const RIDE_RULES = [
     // "Take the bus to the museum" names no line, so it asks for a route.
     `(?!(take|catch) (the |an? )?${VEHICLE} to )${FOLLOW} (?<service>${SERVICE})( (to|until|and get off at) ${STOP})?`,
     `(${ALIGHT} at|my stop is|change my stop to) ${STOP}`,
+    // "tell me when we get to Quay Road"
     `${ALERT} (at|before|when (i|we) (get to|reach|arrive at|(am|are) (at|near))) (?!\\d+( ?[ap]m| oclock|$))(?<stop>\\w+( \\w+){0,4})`,
     'follow',
   ]),
@@ -58,12 +60,15 @@ const TIMING = matchAny(`
 const RUNNING_VEHICLE = `(?<!\\b(i|to) )${VEHICLE}(?! (stops?|stations?|terminal|entrance)\\b)`;
 
 export const DEPARTURE_RULES = defineRules('next_departure', [
+  // "how long do I have to wait for the bus"
   `(?=${matchAnywhere(TIMING)}$)(?<service>${matchAnywhere(`(${RUNNING_VEHICLE}|\\w+ line|(line|route) ${LINE_CODE})`)})`,
   `(?<service>${matchAnywhere('departures?')})`,
+  // "when does the 14 come"
   `${ASK}((when|what time) (is|does|will)|how long (until|till|before|for)) (?<service>(the next|the|next) ${LINE}( (to|towards?|from|at) .+| (due|leave|leaving|come|coming|arrive|get here))?)`,
   `(what|how) about (?<service>the ${LINE}( ${VEHICLE})?)`,
   `(?<service>(the )?next ${LINE}( (to|towards?|from|at) .+)?)`,
   `(is there|are there|what|which) (an? |any )?(?<service>${VEHICLE}( stops? here)?)`,
+  // "are there any trains to the airport"
   `((${TELL}|is there|are there|what|which) )?(an? |any |the |all )?(?<service>${VEHICLE}( going| go| goes)? (to|from) .+)`,
   `where is (?<service>(my|the) (${LINE} )?(bus|train|tram))`,
 ]);
