@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { joinSpokenParts } from '../../components/joinSpokenParts';
 import { SpokenGroup } from '../../components/SpokenGroup';
