@@ -22,7 +22,7 @@ test('rides from a departure to Done with the panel’s Ride control', async ({
     expect.stringContaining('This is your stop'),
   ]);
   await app.pressButton('Done');
-  await app.expectText('Stops within 500 m');
+  await app.expectText('Where to?');
 });
 
 test('shows each leg of a door-to-door journey with no taps', async ({
