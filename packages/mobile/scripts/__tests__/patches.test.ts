@@ -3,6 +3,9 @@
 import path from 'node:path';
 import { readText, WORKSPACE_DIRECTORY } from '../nativeChecks/project';
 
+const VIEW = 'react-native/Libraries/Components/View/View.js';
+const VIEW_CONFIG_IOS =
+  'react-native/Libraries/NativeComponent/BaseViewConfig.ios.js';
 const TTS_GRADLE = 'react-native-tts/android/build.gradle';
 const TTS_ANDROID =
   'react-native-tts/android/src/main/java/net/no_mad/tts/TextToSpeechModule.java';
@@ -23,20 +26,26 @@ function readInstalledFile(relativePath: string): string {
 it.each([
   [/jcenter/, TTS_GRADLE],
   [/hashCode/, TTS_ANDROID],
+  [/(engines|setDefaultEngine)\(.+\s+if\(notReady/, TTS_ANDROID],
   [/BOOL \*/, TTS_IOS],
   [/jcenter/, VOICE_GRADLE],
   [/com\.android\.support/, VOICE_GRADLE],
   [/capture results and error\s+\[self teardown]/, VOICE_IOS],
+  [/setCategory:self\.priorAudioCategory/, VOICE_IOS],
 ])('removes %s from %s', (pattern, relativePath) => {
   expect(readInstalledFile(relativePath)).not.toMatch(pattern);
 });
 
 it.each([
+  ['onAccessibilityMagicTap = true', VIEW],
+  ['onAccessibilityMagicTap: true', VIEW_CONFIG_IOS],
+  ['(utteranceCount).equals(utteranceId)', TTS_ANDROID],
   ['MixWithOthers | AVAudioSessionCategoryOptionDuckOthers', TTS_IOS],
   ['utterance == _latestUtterance', TTS_IOS],
   ['return "Voice";', VOICE_ANDROID],
   ['matches != null', VOICE_ANDROID],
   ['RecognizerIntent.EXTRA_PREFER_OFFLINE', VOICE_ANDROID],
+  ['[SFSpeechRecognizer authorizationStatus]', VOICE_IOS],
   ['requiresOnDeviceRecognition', VOICE_IOS],
   ['setAllowHapticsAndSystemSoundsDuringRecording:YES', VOICE_IOS],
   ['locationCallback == mLocationCallback', GEOLOCATION_ANDROID],

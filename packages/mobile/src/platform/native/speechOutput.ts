@@ -13,9 +13,22 @@ interface Utterance {
 /** The app's text is English, which the voice of another language would mispronounce. */
 const FALLBACK_VOICE_LOCALE = 'en-US';
 
+/** The library's Android codes for an engine that has lost its binding or failed to initialize. */
+const UNBOUND_ENGINE_ERROR_CODES = ['error', 'no_engine'];
+
 /** Inverts the library's Android mapping, in which 0.25, 0.5 and 0.75 are half, normal and double speed. */
 function convertRate(multiplier: number): number {
   return multiplier < 1 ? multiplier / 2 : (multiplier + 1) / 4;
+}
+
+async function selectEnglishVoice(deviceLocale: string): Promise<void> {
+  const isEnglish = deviceLocale.startsWith('en');
+  // On iOS, deviceLocale has the app's language, while the default voice has the phone's.
+  if (isEnglish && Platform.OS === 'android') return;
+  await Tts.setDefaultLanguage(isEnglish ? deviceLocale : FALLBACK_VOICE_LOCALE)
+    .catch(() => Tts.setDefaultLanguage(FALLBACK_VOICE_LOCALE))
+    // Without an English voice, the default voice remains in use.
+    .catch(() => {});
 }
 
 async function configureEngine(deviceLocale: string): Promise<void> {
@@ -23,10 +36,13 @@ async function configureEngine(deviceLocale: string): Promise<void> {
   // Selects the playback audio session, which speech on a locked iPhone requires.
   await Tts.setIgnoreSilentSwitch('ignore');
   await Tts.setDucking(true);
-  if (!deviceLocale.startsWith('en')) {
-    // Without an English voice, the default voice remains in use.
-    await Tts.setDefaultLanguage(FALLBACK_VOICE_LOCALE).catch(() => {});
-  }
+  await selectEnglishVoice(deviceLocale);
+}
+
+/** Android does not bind the engine again after its process has been killed or updated. */
+async function restartEngine(): Promise<void> {
+  const engine = (await Tts.engines()).find(candidate => candidate.default);
+  if (engine) await Tts.setDefaultEngine(engine.name);
 }
 
 export function createSpeechOutput(deviceLocale: string): SpeechOutput {
@@ -46,19 +62,29 @@ export function createSpeechOutput(deviceLocale: string): SpeechOutput {
     }
 
     async function submitText(): Promise<UtteranceId | null> {
-      try {
-        if (!isEngineConfigured) await configureEngine(deviceLocale);
-        isEngineConfigured = true;
-        await Tts.setDefaultRate(convertRate(rate));
-        return isSettled ? null : await Tts.speak(text);
-      } catch {
+      if (!isEngineConfigured) await configureEngine(deviceLocale);
+      isEngineConfigured = true;
+      await Tts.setDefaultRate(convertRate(rate));
+      return isSettled ? null : Tts.speak(text);
+    }
+
+    async function retrySubmission(error: {
+      code: string;
+    }): Promise<UtteranceId | null> {
+      if (!UNBOUND_ENGINE_ERROR_CODES.includes(error.code)) throw error;
+      isEngineConfigured = false;
+      await restartEngine();
+      return submitText();
+    }
+
+    const id = submitText()
+      .catch(retrySubmission)
+      .catch(() => {
         // Android rejects when it has no engine or refuses audio focus, as during a call.
         settle('failed');
         return null;
-      }
-    }
-
-    return { id: submitText(), settle };
+      });
+    return { id, settle };
   }
 
   function stop(): void {

@@ -8,6 +8,7 @@ jest.mock('react-native-tts', () => {
   const emitter = jest.requireActual('react-native').DeviceEventEmitter;
   const methodNames = [
     'getInitStatus',
+    'setDefaultEngine',
     'setDefaultLanguage',
     'setDefaultRate',
     'setDucking',
@@ -19,6 +20,10 @@ jest.mock('react-native-tts', () => {
     ...Object.fromEntries(
       methodNames.map(name => [name, jest.fn(async () => 'success')])
     ),
+    engines: async () => [
+      { name: 'other.engine', default: false },
+      { name: 'default.engine', default: true },
+    ],
     addListener: emitter.addListener.bind(emitter),
   };
 });
@@ -133,12 +138,6 @@ it('selects the ducking playback session', async () => {
   expect(tts.setDucking).toHaveBeenCalledWith(true);
 });
 
-it('retains the default voice of an English locale', async () => {
-  await startUtterance(1);
-
-  expect(tts.setDefaultLanguage).not.toHaveBeenCalled();
-});
-
 it('selects an English voice for another locale', async () => {
   speechOutput = createSpeechOutput('fi-FI');
 
@@ -148,6 +147,28 @@ it('selects an English voice for another locale', async () => {
 });
 
 describeOnPlatform('android', () => {
+  it('retains the default voice of an English locale', async () => {
+    await startUtterance(1);
+
+    expect(tts.setDefaultLanguage).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['speak', 'error'],
+    ['getInitStatus', 'no_engine'],
+  ] as const)(
+    'speaks on a restarted engine after %s rejects with code %p',
+    async (methodName, code) => {
+      tts[methodName].mockRejectedValueOnce({ code });
+      const onOutcome = await startUtterance(1);
+
+      await emitEvent('tts-finish', 1);
+
+      expect(tts.setDefaultEngine).toHaveBeenCalledWith('default.engine');
+      expect(onOutcome).toHaveBeenCalledWith('finished');
+    }
+  );
+
   it('resolves to failed on tts-error', async () => {
     const onOutcome = await startUtterance(1);
 
@@ -158,6 +179,21 @@ describeOnPlatform('android', () => {
 });
 
 describeOnPlatform('ios', () => {
+  it('selects the English voice of the region', async () => {
+    await startUtterance(1);
+
+    expect(tts.setDefaultLanguage.mock.calls).toEqual([['en-GB']]);
+  });
+
+  it('selects en-US in a region that has no English voice', async () => {
+    tts.setDefaultLanguage.mockRejectedValueOnce({ code: 'not_found' });
+    speechOutput = createSpeechOutput('en-FI');
+
+    await startUtterance(1);
+
+    expect(tts.setDefaultLanguage).toHaveBeenLastCalledWith('en-US');
+  });
+
   it('stops an utterance that an audio interruption paused', async () => {
     await startUtterance(1);
 
