@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { RouteSketch } from '../../components/RouteSketch';
 import type { BuildConfig } from '../../config/buildConfig';
 import type { Platform } from '../types';
@@ -19,6 +18,7 @@ import { createScreenReader } from './screenReader';
 import { createSecureStorage } from './secureStorage';
 import { createSpeechOutput } from './speechOutput';
 import { createSpeechRecognition } from './speechRecognition';
+import { createStorage } from './storage';
 import { createTicker } from './ticker';
 import { createVibration } from './vibration';
 
@@ -27,6 +27,7 @@ export function createNativePlatform(config: BuildConfig): Platform {
   const crashReporter = createCrashReporter(config.sentryDsn);
   const clock = { getNowMs: () => Date.now() };
   const deviceInfo = createDeviceInfo();
+  const lifecycle = createLifecycle();
 
   return {
     billing: createBilling(deviceInfo.os),
@@ -37,7 +38,7 @@ export function createNativePlatform(config: BuildConfig): Platform {
     crashReporter,
     deviceInfo,
     foregroundService: createForegroundService(),
-    lifecycle: createLifecycle(),
+    lifecycle,
     links: createLinks(),
     location: createLocationProvider(),
     // Google Maps crashes when it is mounted without a key.
@@ -48,7 +49,7 @@ export function createNativePlatform(config: BuildConfig): Platform {
     secureStorage: createSecureStorage(),
     speechOutput: createSpeechOutput(deviceInfo.locale),
     speechRecognition: createSpeechRecognition(deviceInfo.locale),
-    storage: AsyncStorage,
+    storage: createStorage(lifecycle),
     ticker: createTicker(),
     vibration: createVibration(),
   };
