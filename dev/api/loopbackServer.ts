@@ -1,6 +1,7 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import type { RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { createHttpServer } from '@shoreline/server/src/http/createHttpServer';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
@@ -14,7 +15,7 @@ export async function startLoopbackServer(
   listener: RequestListener,
   port = 0
 ): Promise<LoopbackServer> {
-  const server = createServer(listener).listen(port, LOOPBACK_HOST);
+  const server = createHttpServer(listener).listen(port, LOOPBACK_HOST);
   await once(server, 'listening');
   const address = server.address() as AddressInfo;
   return {

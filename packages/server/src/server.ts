@@ -1,7 +1,7 @@
 // The production entry.
 
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import dotenv from 'dotenv';
 import { createApp } from './app';
 import { ConfigError, parseConfig } from './config/environment';
@@ -9,12 +9,11 @@ import { limitHeapGrowth } from './config/limitHeapGrowth';
 import { createProductionDependencies } from './config/productionDependencies';
 import { migrateDatabase } from './db/migrate';
 import type { AppDependencies } from './dependencies';
+import { createHttpServer } from './http/createHttpServer';
 import { deleteExpiredRows } from './services/accounts/deleteExpiredRows';
 
 const CLEANUP_INTERVAL_MS = 10 * 60_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
-/** Above the common 60 s idle timeout of proxies, which would otherwise reuse a closing socket. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 /** With the default of 10, the stack of a query error contains only library frames. */
 const STACK_FRAME_LIMIT = 25;
 
@@ -57,10 +56,10 @@ async function runServer(): Promise<void> {
   });
   scheduleCleanup(dependencies);
 
-  const server = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createApp(dependencies)
-  ).listen(config.server.PORT, config.server.HOST);
+  const server = createHttpServer(createApp(dependencies)).listen(
+    config.server.PORT,
+    config.server.HOST
+  );
   await once(server, 'listening').catch(error => {
     throw new ConfigError(`Cannot listen on HOST and PORT: ${error.message}`);
   });
