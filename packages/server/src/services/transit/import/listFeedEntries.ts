@@ -12,7 +12,7 @@ export interface FeedEntry {
 
 function createZipEntryStream(entry: FileEntry): Readable {
   const { readable, writable } = new TransformStream();
-  const stream = Readable.fromWeb(readable);
+  const stream = Readable.from(readable, { objectMode: false });
   entry
     .getData(writable, { checkCrc32: true, useWebWorkers: false })
     .catch((error: Error) => stream.destroy(error));
