@@ -35,7 +35,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       PRIMARY KEY (id, region_id)
     );
     CREATE INDEX addresses_by_street ON addresses (street, min_number, max_number);
-    CREATE INDEX addresses_by_position ON addresses USING spgist (point(lon, lat));
+    -- The default quadtree fails with "getQuadrant: impossible case" on points 1e-6 apart.
+    CREATE INDEX addresses_by_position ON addresses USING spgist (point(lon, lat) kd_point_ops);
 
     CREATE TABLE localities (
       region_id integer NOT NULL REFERENCES regions ON DELETE CASCADE,
