@@ -8,9 +8,17 @@ import {
   type PlaceCategory,
 } from '../schemas/placeCategories';
 import { findOriginalText } from './normalizeTranscript';
-import { compilePattern, matchAny } from './patterns';
+import { parseService } from './parseService';
+import {
+  compilePattern,
+  compileWordPattern,
+  findMatchingKey,
+  matchAny,
+  removeMatches,
+} from './patterns';
 import type { VoiceSlots } from './schemas';
 import {
+  CLAUSE_START,
   GROUP,
   NEAREST,
   NUMBER,
@@ -18,19 +26,19 @@ import {
   PROXIMITY,
   TELL,
   TRAVEL_MODE,
-  VEHICLE,
   WORDS_BY_MODE,
   WORDS_BY_ROUTE_LABEL,
 } from './vocabulary';
 
-const NEAREST_PATTERN = new RegExp(`\\b${NEAREST}\\b`);
+const NEAREST_PATTERN = compileWordPattern(NEAREST);
 const MODE_PHRASE_PATTERN = new RegExp(
   ` (by|on|via|using|taking) (the |a )?(?<mode>${TRAVEL_MODE})$`
 );
-const DESTINATION_NOISE_PATTERN = new RegExp(
-  `\\b${matchAny(`
+const DESTINATION_NOISE_PATTERN = compileWordPattern(
+  matchAny(`
     ${PROXIMITY}, from (here|where i am|my (current )?(location|position)), (is|are)( located)?$, located$,
-    (and )?(please |(can|could) you )*(give|show|tell|get|take|guide|help) me .*, how (do|can) i .*`)}\\b`,
+    as \\w+ as (possible|you can), (?<= )(today|tonight|tomorrow|by (car|bike))$,
+    (?<= )((and|so|but) )?${CLAUSE_START} .*`),
   'g'
 );
 const PRONOUN_PATTERN = compilePattern(
@@ -47,40 +55,21 @@ const POSITION_PATTERN = compilePattern(
 
 const QUERY_FILLER = matchAny(`
   ${TELL}, what, where, which, how (far|close)( away)?, is, are, there, it, do, does, can, could, you, i, we, am, me,
-  to, of, for, if, the, an?, any, some, all, good, best, great, nice, local, open, located, (location|address|name)s?,
+  to, of, for, if, the, an?, any, some, all, good, best, great, nice, decent, cheap, interesting, local,
+  open, located, (location|address|name)s?,
   kinds?, recommend, suggest, looking, need, want, buy, go, grab, around, near, close, here, at, in, that, have,
-  (any|some)(thing|where)(?! to), places?(?! (to|of)), things, stuff, points of interest, businesses, else`);
+  (any|some)(thing|where)(?! to), places?(?! (to|of)), things, stuff, points of interest, businesses, else,
+  about, (my )?options, (?<!to )eat, places? to (visit|go|see|get|buy), spots?,
+  they, sells?, serves?, got, top, (highly )?rated, popular, today, tonight`);
 const QUERY_EDGE_PATTERN = new RegExp(
   `^(${QUERY_FILLER}( |$))| ${QUERY_FILLER}$`
 );
-const PROXIMITY_PATTERN = new RegExp(`\\b${PROXIMITY}\\b`, 'g');
+const QUERY_NOISE_PATTERN = compileWordPattern(
+  `(my (?=${NEAREST}))?${PROXIMITY}|right now|in downtown$`,
+  'g'
+);
 
-const GROUP_PATTERN = new RegExp(`\\b${GROUP}\\b`, 'g');
-
-const VEHICLE_PATTERN = new RegExp(`\\b${VEHICLE}\\b`);
-const LINE_PATTERNS = [
-  /\b(?<line>(red|orange|yellow|green|blue|purple|pink|brown|silver|gold)( line)?( [b-e]\b)?)/,
-  /\b(?<line>[a-z]{0,2}\d+[a-z]?)\b(?! (am|pm|oclock|minutes?))/,
-  /\b(?!(the|next|this|that|my|which|what) )(?<line>\w+) line\b/,
-  /\b(the|next) (?<line>[a-z]) (train|bus|tram)\b/,
-];
-const SERVICE_VERBS = matchAny(`
-  is, are, will, does, due, be, here, going, expected, scheduled, leav\\w+, depart\\w*, arriv\\w+, com(e|es|ing),
-  run\\w*, late, on time, soon, today, tonight`);
-const SERVICE_ENDING_PATTERN = new RegExp(`( (to )?${SERVICE_VERBS})+$`);
-const TIME_PATTERN = /\b(at|after|before|around) \d+( ?[ap]m| oclock|$)/;
-
-function findKey<Key extends string>(
-  wordsByKey: Partial<Record<Key, string>>,
-  text = ''
-): Key | undefined {
-  const entries = Object.entries(wordsByKey) as [Key, string][];
-  return entries.find(([, words]) => compilePattern(words).test(text))?.[0];
-}
-
-function collapseSpaces(text: string): string {
-  return text.replace(/ +/g, ' ').trim();
-}
+const GROUP_PATTERN = compileWordPattern(GROUP, 'g');
 
 /** Of several categories, it prefers the one whose own name `text` is: `shop` for "shops". */
 function findCategory(text: string): PlaceCategory | undefined {
@@ -97,14 +86,14 @@ function parseOrdinal(text: string): VoiceSlots {
 }
 
 function parseDestination(text: string): VoiceSlots {
-  const phrase = collapseSpaces(text.replace(DESTINATION_NOISE_PATTERN, ''));
-  const mode = findKey(
+  const phrase = removeMatches(text, DESTINATION_NOISE_PATTERN);
+  const mode = findMatchingKey(
     WORDS_BY_MODE,
     MODE_PHRASE_PATTERN.exec(phrase)?.groups?.mode
   );
   const destination = phrase
     .replace(MODE_PHRASE_PATTERN, '')
-    .replace(/^(the|an?)( |$)/, '');
+    .replace(/^(the( next(?= .*(stop|station)$))?|an?)( |$)/, '');
   const isNearest =
     NEAREST_PATTERN.test(text) || /^an? /.test(text) || undefined;
 
@@ -123,36 +112,12 @@ function trimQuery(text: string): string {
 
 /** Reduces a whole question, such as "are there any banks near me", to its subject. */
 function parseQuery(text: string): VoiceSlots {
-  const query = trimQuery(collapseSpaces(text.replace(PROXIMITY_PATTERN, '')));
+  const query = trimQuery(removeMatches(text, QUERY_NOISE_PATTERN));
   if (query === '') return {};
   return {
     query,
     category: findCategory(query),
     isNearest: NEAREST_PATTERN.test(text) || undefined,
-  };
-}
-
-/** Reads a phrase such as "the next 14 bus from mill lane to central". */
-function parseService(text: string): VoiceSlots {
-  const [vehicleText, ...parts] = text
-    .replace(TIME_PATTERN, '')
-    .trim()
-    .replace(SERVICE_ENDING_PATTERN, '')
-    .split(/ (?=(?:from|at|towards?|to) )/);
-  const findObject = (preposition: RegExp) =>
-    parts
-      .find(part => preposition.test(part))
-      ?.replace(/^\w+ (the )?/, '')
-      .replace(SERVICE_ENDING_PATTERN, '');
-  return {
-    mode: findKey(WORDS_BY_MODE, VEHICLE_PATTERN.exec(vehicleText)?.[0]),
-    line: LINE_PATTERNS.map(pattern => pattern.exec(vehicleText)?.groups?.line)
-      .find(Boolean)
-      ?.replace(' line', ''),
-    stop: findObject(
-      /^(from|at) (?!here|(this|my|the( nearest| closest)?) (bus )?(stop|station))/
-    ),
-    destination: findObject(/^to(wards?)? /),
   };
 }
 
@@ -176,8 +141,10 @@ const PARSER_BY_GROUP_NAME: Record<
   service: parseService,
   ordinal: parseOrdinal,
   stop: text => ({ stop: text.replace(/^the /, '') }),
-  mode: text => ({ mode: findKey(WORDS_BY_MODE, text) }),
-  routeLabel: text => ({ routeLabel: findKey(WORDS_BY_ROUTE_LABEL, text) }),
+  mode: text => ({ mode: findMatchingKey(WORDS_BY_MODE, text) }),
+  routeLabel: text => ({
+    routeLabel: findMatchingKey(WORDS_BY_ROUTE_LABEL, text),
+  }),
   groups: text => ({ groups: parseGroups(text) }),
   value: value => ({ value }),
   label: (text, transcript) => ({ label: findOriginalText(transcript, text) }),

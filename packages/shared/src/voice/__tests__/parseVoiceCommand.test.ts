@@ -33,11 +33,25 @@ const SLOTS_BY_TRANSCRIPT: Partial<
     'navigate to the College of Music': { destination: 'college of music' },
     'take me to Stop & Shop': { destination: 'stop and shop' },
     'go to Pret a Manger': { destination: 'pret a manger' },
+    'I have a meeting at the Guildhall at ten, how do I get there': {
+      destination: 'guildhall',
+    },
+    'find Harbor Books and take me there': { destination: 'harbor books' },
+    'I’m heading to the pier can you guide me': { destination: 'pier' },
+    'I’m hungry, take me to Juniper': { destination: 'juniper' },
+    'navigate 88 Alder Street': { destination: '88 alder street' },
+    'I’m off to the fish market': { destination: 'fish market' },
+    'take me back': { value: 'new' },
     'take me there': {},
     'take me to the second one': { ordinal: 2 },
   },
   nearby: {
     'anything close by': {},
+    'where can I buy milk': { query: 'supermarket', category: 'supermarket' },
+    'where can I find Milk Street': { query: 'milk street' },
+    'I need to withdraw some money': { query: 'atm', category: 'atm' },
+    'my son needs a dentist today': { query: 'dentist', category: 'dentist' },
+    'any ticket offices round here': { query: 'ticket offices' },
     'nearest bus stop': {
       query: 'bus stop',
       category: 'bus_stop',
@@ -67,6 +81,15 @@ const SLOTS_BY_TRANSCRIPT: Partial<
     'when is the next S L five': { line: 'sl5' },
     'next Green Line B train': { line: 'green b', mode: 'train' },
     'what about the 6': { line: '6' },
+    'has the 6 gone yet': { line: '6' },
+    'how long must I wait for a tram': { mode: 'tram' },
+    'next inbound Red Line': { line: 'red' },
+    'I’m at Mill Lane when is the next bus': { mode: 'bus', stop: 'mill lane' },
+    'when does the ferry leave Quay Road for Gull Island this evening': {
+      mode: 'ferry',
+      stop: 'quay road',
+      destination: 'gull island',
+    },
     'next bus from this stop': { mode: 'bus' },
     'when is the next bus at 5 pm': { mode: 'bus' },
   },
@@ -75,6 +98,9 @@ const SLOTS_BY_TRANSCRIPT: Partial<
     'I want to get off at the hospital': { stop: 'hospital' },
     'tell me when we get to Quay Road': { stop: 'quay road' },
   },
+  other_direction: { 'no, inbound': {} },
+  where_am_i: { 'I’ve lost my way': {}, 'is this Quay Road': {} },
+  repeat: { louder: {}, 'a siren went past, say that once more': {} },
   choose: {
     'the second one': { ordinal: 2 },
     'number three please': { ordinal: 3 },
@@ -88,6 +114,8 @@ const SLOTS_BY_TRANSCRIPT: Partial<
   },
   stop: {
     'end the journey': { value: 'journey' },
+    'I don’t want to go there any more': { value: 'journey' },
+    'call it off': {},
     'I changed my mind, cancel that': {},
   },
   save_place: {
@@ -176,6 +204,13 @@ describe('parseVoiceCommand', () => {
     'stop the music',
     'how do I cancel it',
     'stop for a moment',
+    'tell me about that stop',
+    'no need to stop',
+    'it will stop here',
+    'let me know if I need to stop',
+    'my trip was cancelled',
+    'I want to quit my job',
+    'I can’t make dinner so cancel it',
   ])('does not resolve "%s" to stop', transcript => {
     expect(parseVoiceCommand(transcript).intent).not.toBe('stop');
   });
@@ -192,12 +227,28 @@ describe('parseVoiceCommand', () => {
     'delete my alarm',
     'when should I train my dog',
     'where is my phone',
+    'where is my umbrella',
+    'I don’t want to go to the park',
+    'I need milk can you add it to my list',
+    'how do you say where am I in French',
   ])('resolves "%s" to unknown', transcript => {
     expect(parseVoiceCommand(transcript)).toEqual({
       intent: 'unknown',
       slots: {},
     });
   });
+
+  it.each([
+    ['repeat', 'go over '],
+    ['stop', 'asked for '],
+  ])(
+    'rejects "%s" before many "%s" without exponential backtracking',
+    (command, filler) => {
+      const transcript = `${command} ${filler.repeat(48)}zebra`;
+
+      expect(parseVoiceCommand(transcript).intent).toBe('unknown');
+    }
+  );
 
   it('returns a valid command for any sequence of words', () => {
     const word = fc.oneof(

@@ -1,5 +1,17 @@
-import { defineRules, matchAny, matchAnywhere } from '../patterns';
-import { ASK, DETERMINER, JOURNEY, NUMBER, ORDINAL } from '../vocabulary';
+import {
+  defineCueRule,
+  defineRules,
+  matchAny,
+  matchAnywhere,
+} from '../patterns';
+import {
+  ASK,
+  DETERMINER,
+  JOURNEY,
+  NEUTRAL_WORD,
+  NUMBER,
+  ORDINAL,
+} from '../vocabulary';
 
 const AGREEMENT = matchAny(`
   yes, yeah, yep, yup, sure, ok, okay, alright, all right, correct, confirm, absolutely, definitely, of course,
@@ -19,6 +31,7 @@ export const REPLY_RULES = [
   ...defineRules('no', [`${HESITATION}${REFUSAL}( ${REFUSAL}){0,2}${THANKS}`]),
   ...defineRules('repeat', ['(i am )?sorry|excuse me|pardon( me)?']),
   ...defineRules('dismiss', [
+    `${HESITATION}never ?mind( that| it)?`,
     '((ok|okay|great) )?(thanks|thank you)( very much| a lot)?',
   ]),
   ...defineRules('choose', [`no (stairs|steps)${THANKS}`], {
@@ -30,7 +43,7 @@ export const DIALOGUE_RULES = [
   ...defineRules('dismiss', [
     '(stop|quit|cease) (talking|speaking|reading|listening)( .*)?',
     '(be )?(quiet|silent)|silence|hush|shush|shut up|(that is )?enough',
-    'never ?mind( that)?|forget (about )?(it|that)|nothing|that is (all|it)|(good ?)?bye|go away|(i am )?done',
+    'never ?mind|(forget( about)?|disregard|ignore|drop|leave) (it|that)|nothing|that is (all|it)|(good ?)?bye|go away|(i am )?done',
     '(close|dismiss)( (the )?(voice )?(assistant|voice|this|it))?',
   ]),
   ...defineRules('help', [
@@ -56,32 +69,37 @@ export const DIALOGUE_RULES = [
 ];
 
 const SAY = matchAny(
-  'say, saying, said, tell, telling, told, hear, read, state, go over, give, run, explain, mention(ed)?'
+  'say, saying, said, tell, telling, told, hear, read, state, go (over|through), give, run, explain, mention(ed)?'
 );
 /** The words that can accompany a request to repeat. Any other word names something else: "repeat this song". */
 const REPEAT_FILLER = matchAny(`
-  i, you, me, it, that, this, the, your, yourself, what, was, were, is, did, do, have, just, last, previous, latest,
-  current, 1, all, thing, part, bit, words?, sentence, statement, phrase, message, answer, response, reply, comment,
-  question, instructions?, directions?, step, announcement, information, prompt, ${SAY}, again, over, back, by, to,
-  for, of, and, so, a, little, more, once, time, please, can, could, would, will, need, want, like, go, mind, not,
-  quite, catch, understand, get, missed, sorry, louder, slower, slowly, clearly, before, earlier, ago, moment, 2nd,
-  minute, about, talking, am, forgot, remind, whole, exactly, properly, well, very, 1st, sure, but, speak, up, play`);
+  ${NEUTRAL_WORD}, ${SAY}, last, previous, latest, 1st, 2nd, whole, part, bit, words?, sentence, statement, phrase,
+  message, answer, response, reply, comment, question, instructions?, directions?, step, turn(ing)?, announcement,
+  information, prompt, over, through, back, little, more, once, time, minute, before, earlier, ago, mind, catch,
+  understand, missed, forgot, remind, speak, spoke, talking, play, slower, slowly, clearly, properly, well, too, fast,
+  quiet(ly)?, went, noise, noisy, loud, traffic`);
+const AGAIN = matchAny('again, (1|once) more, another time, a 2nd time');
+/** These refer to the assistant's speech, whatever else is said. */
+const SPEECH_CUE = matchAny(`
+  (repeat(ing)?|restat(e|ing)) (that|it|yourself|what), ${SAY}( me)? (that|it) (${AGAIN}|over|back),
+  what (did |was it |was that )?you (just |last )?(say|said|tell me$|told me), (you were|were you) (just )?(saying|talking about),
+  not (quite |really )?(hear(?! (the|my|an?|from|about) )|catch (you|that|what)), come again,
+  repeat the (\\w+ )?(name|street|address|number|distance|time|turn|list|options), (was|am) not (listening|paying attention)`);
 const REPEAT_CUE = matchAny(`
-  repeat(ed|ing)?, replay, reiterate, restate, rephrase, again, (1|once) more, another time, a 2nd time, say (that|it) over,
-  you (just |last )?(say|said|saying|tell me|told me), you were (just )?saying,
-  not (quite |really )?(hear|catch|get|understand) (you|that|it|what), not (quite )?(hear|catch), missed (that|what),
-  what was (that|(just )?said|the last|your last), (last|previous) (instruction|announcement|direction)`);
+  ${SPEECH_CUE}, ${AGAIN}, repeat(ed|ing)?, replay(ing)?, (reiterat|restat|rephras)(e|ed|ing), louder, speak up, rewind,
+  you (just |last )?(say|said|saying|tell me|told me), not (quite |really )?(get|follow) (you|that|it|what),
+  not (quite |really |able to )?(hear|catch|understand|make (that |it )?out), lost you, missed (that|what),
+  what was (that|(just )?said|the last|your (last|answer|response|reply)),
+  (last|previous) (instruction|announcement|direction), ${SAY}( me)? (the|that|your) (last|previous)`);
 
-export const REPEAT_RULES = defineRules('repeat', [
-  `(?=(.* )?${REPEAT_CUE}\\b)(${REPEAT_FILLER} )*(${REPEAT_CUE})( ${REPEAT_FILLER})*`,
-  'what|huh|come again|say what|(i )?beg your pardon|pardon( me)?',
-]);
+export const REPEAT_RULES = [
+  defineCueRule('repeat', REPEAT_CUE, REPEAT_FILLER),
+  ...defineRules('repeat', [
+    'what|huh|eh|come again|say what|(i )?beg (your )?pardon|pardon( me)?',
+  ]),
+];
 
 /** The same request, with a reason or an apology in any words. */
 export const LOOSE_REPEAT_RULES = defineRules('repeat', [
-  `(?!(do not|how|never) )${matchAnywhere(
-    matchAny(`
-    (?<!\\b(on|to|off) )repeat$, repeat(ing)? (that|it|yourself|what), say (that|it) (again|1 more time),
-    what (did )?you( just)? (say$|said), not (quite )?(hear|catch) (you|that|what)`)
-  )}`,
+  `(?!(do not|how|never) )${matchAnywhere(`(${SPEECH_CUE}|(?<!\\b(on|to|off) )repeat$)`)}`,
 ]);

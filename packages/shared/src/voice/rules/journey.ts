@@ -1,5 +1,11 @@
-import { defineRules, matchAny } from '../patterns';
-import { ASK, DETERMINER, JOURNEY, VEHICLE } from '../vocabulary';
+import {
+  compilePattern,
+  defineCueRule,
+  defineRules,
+  matchAny,
+  matchAnywhere,
+} from '../patterns';
+import { ASK, DETERMINER, JOURNEY, NEUTRAL_WORD, VEHICLE } from '../vocabulary';
 
 const EXTENT = matchAny(
   'far, long, close, much (further|farther|longer|more|time)'
@@ -53,35 +59,42 @@ export const JOURNEY_RULES = [
 
 const STOP_VERB = matchAny(`
   stop(ping)?, cancel(l?ing|l?ed)?, end(ing)?, quit, abort, halt, terminate, exit, cease, discontinue, abandon,
-  scrap, scratch, kill, call off, put an? (stop|end) to`);
+  scrap, scratch, kill, call( it| that)? off, shut( it| that| this)? down, put an? (stop|end) to`);
+/** These mean "stop" only when the journey is their object. */
+const FINISH = matchAny(`
+  finish, close, leave, clear, delete, drop, forget( about)?, (turn|switch|shut) off, give up( on)?, no more,
+  enough( of| with)?, (i am |we are )?(done|finished)( with)?`);
 /** The words that can accompany a request to stop. Any other word names something else: "cancel my reservation". */
 const STOP_FILLER = matchAny(`
-  ${JOURNEY}, i, you, it, that, this, the, my, your, all, everything, what(ever)?, are, were, is, was, have, been, just,
-  doing, do, said, say, asked( for)?, told, requested, current(ly)?, present, last, previous, ongoing, active, running,
-  working, processing, happening, going, action, activity, task, job, command, request, process, program, operation,
-  procedure, function, mission, session, query, question, search, instruction, thing, 1, on, with, of, to, and, now, right,
-  there, here, please, repeat, want, need, not, anymore, changed, mind, never ?mind, forget, about, already, desist,
-  altogether, completely, for, no( longer)?, enough`);
-/** After these words, "stop" and "end" are nouns or are negated. */
-const NON_COMMAND = `(.* )?(the|my|your|this|last|previous|current|what|not( want to| need to)?) ${STOP_VERB}\\b`;
+  ${JOURNEY}, (the|this|that|current) job, ${NEUTRAL_WORD}, action, activity, task( at hand)?, command, request(ed)?,
+  process(ing)?, program, operation, procedure, function, mission, session, query, question, search, instruction, last,
+  previous, ongoing, active, running, working, performing, executing, happening, asked, repeat, desist, altogether,
+  completely, anymore, longer, changed, mind, never ?mind, forget, bother, mistake, wrong, heard, enough, done, finished`);
+/** Wording in which a stop verb is not a command. */
+const NON_COMMANDS = {
+  question:
+    '^(is|are|was|were|do(?! not)|does|did|will|would|can|could|have|what|should)',
+  noun: '(the|an?|any|my|our|your|this|that|last|previous|current|what|1|right|wrong|is no) (stop|end|exit)|(stop|exit) 1',
+  negation: `(not|never|no(?= need to))( (\\w+ ){0,3}(to|should)| say| said| mean| just| you)? ${STOP_VERB}`,
+  prediction: `((it|this|that|${JOURNEY}) (will|would|should|can|could|does|did)|might) ${STOP_VERB}`,
+  condition: `if (i|we|it) (\\w+ ){0,2}${STOP_VERB}`,
+  report: '(i|you|is|was|been|got) (cancell?ed|ending|stopping)',
+};
+const NON_COMMAND = `(.* )?(${Object.values(NON_COMMANDS).join('|')})\\b`;
 
 export const STOP_RULES = [
   ...defineRules(
     'stop',
     [
-      `(${STOP_VERB}|finish|close|leave|(turn|switch|shut) off) ${DETERMINER}(current )?${JOURNEY}`,
+      `(${STOP_VERB}|${FINISH}) ${DETERMINER}(current |whole )?${JOURNEY}`,
       `(turn|switch) ${DETERMINER}${JOURNEY} off|finish|i have arrived`,
-      `${STOP_VERB} (following|tracking)( ${DETERMINER}(${VEHICLE}|ride))?`,
+      `i (do not|no longer) (want|need) (to (go|continue)( there)?|${DETERMINER}(directions|guidance|navigation))( anymore)?`,
+      `${STOP_VERB} (following|tracking)( ${DETERMINER}(${VEHICLE}|${JOURNEY}))?`,
     ],
     { value: 'journey' }
   ),
-  ...defineRules('stop', [
-    `(?!${NON_COMMAND}|(is|are|was|do|have|what|that is (?!enough)\\w+)\\b)(${STOP_FILLER} )*${STOP_VERB}( (${STOP_FILLER}|${STOP_VERB}))*`,
-  ]),
+  {
+    ...defineCueRule('stop', STOP_VERB, STOP_FILLER),
+    pattern: compilePattern(`(?!${NON_COMMAND})${matchAnywhere(STOP_VERB)}`),
+  },
 ];
-
-/** The same request, before or after a reason in any words. A time, place or companion marks a booking. */
-export const LOOSE_STOP_RULES = defineRules('stop', [
-  `(?!${NON_COMMAND}|(how|when|where|why|should) |.* (at|for|with) ).* (please ${STOP_VERB}|${STOP_VERB} (that|it)|cancel|abort)`,
-  `${STOP_VERB}( that| it)? (i|because|that is|it is|this is) .*`,
-]);

@@ -1,32 +1,46 @@
-import { defineRules, matchAny, matchAnywhere } from '../patterns';
-import { ASK } from '../vocabulary';
+import {
+  defineCueRule,
+  defineRules,
+  matchAny,
+  matchAnywhere,
+} from '../patterns';
+import { ASK, NEUTRAL_WORD } from '../vocabulary';
 
 const AREA = matchAny(`
   street, road, avenue, intersection, junction, corner, block, neighbou?rhood, area, district, town, city, county,
-  state, country, place, building, address, location, (zip|post) ?code`);
+  state, country, place, spot, building, address, location, (zip|post) ?code`);
 const POSITION = matchAny(
   'location, position, whereabouts, coordinates, latitude, longitude, locale, cross streets?'
 );
 /** The words that can accompany the question. Any other word asks for something else: "send Ann my location". */
 const LOCATION_FILLER = matchAny(`
-  ${AREA}, position, coordinates, latitude, longitude, tell, show, give, get, find, finding, out, let, know, see, check,
-  look, bring, pull, up, display, provide, figure, figuring, determine, identify, pinpoint, locate, describe, say, read,
-  talk, inform, reveal, explain, help, need, want, like, wish, knew, i, me, my, we, us, our, you, it, this, that, the, an?,
-  is, am, are, be, do, does, can, could, would, have, not, no, sure, idea, clue, think, lost, what, which, where, how, to, of,
-  on, in, at, by, for, with, about, and, so, name, called, current(ly)?, present(ly)?, exact(ly)?, precise(ly)?, specific,
-  physical, geographic(al)?, approximate, right, now, here, located, situated, standing, walking, gps, maps?, using, use,
-  according, based, earth, world, heck, hell, part, please, details, info(rmation)?, moment, again, ended, wound`);
-const LOCATION_CUE = matchAny(`
-  where(abouts)?( \\w+){0,3} (am i|are we), where (on earth |is it that )?(i|we) (\\w+ )?(am|are|ended up), where (is this|this is), (i am|we are|i got) lost,
-  (my|our|current|present|this|gps|exact)( \\w+){0,2} ${POSITION}, (current|nearest|closest) (address|street|intersection|corner|cross streets?),
-  ${AREA} (that )?(am i|are we|is this|i am|we are|this is), (is|of) this ${AREA}, address here, (what|which) ${POSITION}( \\w+){1,3} me, (locate|find|pinpoint) me`);
+  ${NEUTRAL_WORD}, ${AREA}, ${POSITION}, show, give, find, finding, see, check, look, bring, pull, display, provide,
+  figure, figuring, determine, identify, pinpoint, locate, describe, read, talk, inform, reveal, explain, help, knew,
+  idea, clue, lost, which, where, how, name, called, precise(ly)?, specific, physical, geographic(al)?, approximate,
+  located, situated, standing, walking, gps, maps?, using, use, according, based, earth, world, heck, hell, part,
+  details, info(rmation)?, again`);
+const WHERE_CUE = matchAny(`
+  where(abouts)?( \\w+){0,4} (am i|are we|i am|we are), where (is this|this is),
+  where (have |do |did |might |could )?(i|we) (\\w+ |(happen|seem) to )?(am|are|be|end(ed)? up|got to)`);
+const LOST_CUE = matchAny(`
+  (i|we) (am|are|(have )?got(ten)?|(seem to|might) be) (\\w+ ){0,2}(lost|disorient(at)?ed|turned around),
+  lost (my|our) (way|bearings)`);
+const POSITION_CUE = matchAny(`
+  (my|our|current|present|this|gps|exact)( \\w+){0,2} ${POSITION}, (current|exact) (spot|place),
+  (what|which) ${POSITION}( \\w+){1,3} me, (locate|find|pinpoint) me, me on (the|a) map`);
+const AREA_CUE = matchAny(`
+  (current|nearest|closest) (address|street|intersection|corner|cross streets?),
+  ${AREA} (that )?(am i|are we|is this|i am|we are|this is|here), (is|of|not (know|recogni[sz]e)) this ${AREA}s?`);
+const LOCATION_CUE = `(${WHERE_CUE}|${LOST_CUE}|${POSITION_CUE}|${AREA_CUE})`;
 
-export const LOCATION_RULES = defineRules('where_am_i', [
-  `(?=(.* )?${LOCATION_CUE}\\b)(${LOCATION_FILLER} )*${LOCATION_CUE}( ${LOCATION_FILLER})*`,
-  `${ASK}(which|what) (way|direction) (am i|i am) (facing|heading|going|walking|pointing)`,
-  `${ASK}(the )?(${POSITION}|my heading)`,
-  'am i (still )?on (\\w+ ){1,3}(street|road|avenue|lane|boulevard)',
-]);
+export const LOCATION_RULES = [
+  defineCueRule('where_am_i', LOCATION_CUE, LOCATION_FILLER),
+  ...defineRules('where_am_i', [
+    `${ASK}(which|what) (way|direction) (am i|i am) (facing|heading|going|walking|pointing)`,
+    `${ASK}(the )?(${POSITION}|my heading)`,
+    '((am i|are we) (still )?(on|in|at)|is this) (\\w+ ){1,3}(street|road|avenue|lane|boulevard|square)',
+  ]),
+];
 
 /** The location is for someone else, or is only the setting of another question. */
 const OTHER_PURPOSE = matchAny(`

@@ -9,7 +9,8 @@ const REFERENCE = `(?<destination>${matchAny(`
   it, here, where i am( standing)?, (this|that)( 1)?, the ${ORDINAL}( 1)?, number \\d,
   ${DETERMINER}(current )?(place|location|position|spot|address|stop)`)})`;
 const DESTINATION = '(?<destination>.+?)';
-const SHORT_NAME = '(?<destination>\\w+( \\w+){0,3}?)';
+const SHORT_NAME =
+  '(?!(me|us|up|all|everything) )(?<destination>\\w+( \\w+){0,3}?)';
 const AS_LABEL =
   '( (as|under|and (call|name) it) (my (?=(home|work)$))?(?<label>.+))?';
 const ADD_NOTE = `(add|leave|put|write|set|attach|change|edit|update) ${DETERMINER}note`;
