@@ -26,6 +26,9 @@ import { createFakeSecureStorage, createMemoryStorage } from './storage';
 export interface FakePlatformOptions {
   os: StorePlatform;
   nowMs: number;
+  isOnline?: boolean;
+  /** False simulates a launch in the background. */
+  isVisible?: boolean;
   locale?: string;
   MapView?: MapComponent;
   /** The initial status of every permission. */
@@ -70,6 +73,8 @@ function createLoggingFakes(log: OutputLog) {
 export function createFakePlatform({
   os,
   nowMs,
+  isOnline = true,
+  isVisible = true,
   locale = 'en-CA',
   MapView = () => null,
   permissionStatus = 'granted',
@@ -82,8 +87,8 @@ export function createFakePlatform({
   clock.onTick(ticks.emit);
 
   const log = createOutputLog(clock);
-  const visibility = createObservableValue(true);
-  const network = createObservableValue(true);
+  const visibility = createObservableValue(isVisible);
+  const network = createObservableValue(isOnline);
   const wakeLock = createObservableValue(false);
   const permissions = createFakePermissions(os, permissionStatus, log);
   const phone = { os, clock, log, permissions, isVisible: visibility.getValue };
@@ -109,6 +114,10 @@ export function createFakePlatform({
     },
     deviceInfo: createFakeDeviceInfo(os, locale),
     foregroundService,
+    legalUrls: {
+      termsOfUse: 'https://example.com/terms',
+      privacyPolicy: 'https://example.com/privacy',
+    },
     lifecycle: {
       isVisible: visibility.getValue,
       onVisibilityChange: visibility.onChange,

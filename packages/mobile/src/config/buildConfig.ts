@@ -2,11 +2,13 @@
 
 import type { StorePlatform } from '@shoreline/shared';
 import { z } from 'zod';
+import type { LegalUrls } from '../platform/system';
 
 export interface BuildConfig {
   /** Has no trailing slash. */
   apiUrl: string;
   hasMapsKey: Record<StorePlatform, boolean>;
+  legalUrls: LegalUrls;
   sentryDsn: string | null;
 }
 
@@ -18,6 +20,10 @@ const httpUrlSchema = z.url({
   protocol: /^https?$/,
   error: 'must be an http or https URL',
 });
+const optionalUrlSchema = z.preprocess(
+  value => value || null,
+  httpsUrlSchema.nullable()
+);
 
 export function parseBuildConfig(
   variables: object,
@@ -27,7 +33,9 @@ export function parseBuildConfig(
     API_URL: isRelease ? httpsUrlSchema : httpUrlSchema,
     GOOGLE_MAPS_ANDROID_KEY: z.string().optional(),
     GOOGLE_MAPS_IOS_KEY: z.string().optional(),
-    SENTRY_DSN: z.preprocess(value => value || null, httpsUrlSchema.nullable()),
+    PRIVACY_POLICY_URL: isRelease ? httpsUrlSchema : optionalUrlSchema,
+    SENTRY_DSN: optionalUrlSchema,
+    TERMS_OF_USE_URL: isRelease ? httpsUrlSchema : optionalUrlSchema,
   });
   const { data, error } = schema.safeParse(variables);
   if (error) {
@@ -43,6 +51,10 @@ export function parseBuildConfig(
     hasMapsKey: {
       android: Boolean(data.GOOGLE_MAPS_ANDROID_KEY),
       ios: Boolean(data.GOOGLE_MAPS_IOS_KEY),
+    },
+    legalUrls: {
+      termsOfUse: data.TERMS_OF_USE_URL,
+      privacyPolicy: data.PRIVACY_POLICY_URL,
     },
     sentryDsn: data.SENTRY_DSN,
   };

@@ -67,6 +67,12 @@ export interface Links {
   shareText(text: string): Promise<void>;
 }
 
+/** Both stores require these links beside a subscription offer. Only a debug build can lack one. */
+export interface LegalUrls {
+  termsOfUse: string | null;
+  privacyPolicy: string | null;
+}
+
 export interface CrashReporter {
   reportError(error: unknown): void;
 }

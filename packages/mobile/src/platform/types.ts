@@ -14,6 +14,7 @@ import type {
   CrashReporter,
   DeviceInfo,
   KeyValueStorage,
+  LegalUrls,
   Links,
   SecureStorage,
   Ticker,
@@ -29,6 +30,7 @@ export interface Platform {
   crashReporter: CrashReporter;
   deviceInfo: DeviceInfo;
   foregroundService: ForegroundService;
+  legalUrls: LegalUrls;
   lifecycle: AppLifecycle;
   links: Links;
   location: LocationProvider;

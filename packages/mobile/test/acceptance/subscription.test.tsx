@@ -1,6 +1,6 @@
 import { TEST_PASSWORD } from '@shoreline/dev/api/testLogins';
 import type { SubscriptionStatus } from '@shoreline/shared';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { selectIsJourneyActive } from '../../src/store/journey/slice';
 import { selectUser } from '../../src/store/session/slice';
@@ -12,6 +12,7 @@ import {
   openScreen,
   pressButtons,
   resumeApp,
+  setServerSubscription,
 } from '../authSteps';
 import {
   delayNextRequest,
@@ -26,13 +27,6 @@ const { launchApp } = setUpTestApi();
 
 function getStatus(app: TestApp): SubscriptionStatus | undefined {
   return selectSubscription(app.getState())?.status;
-}
-
-async function setServerStatus(
-  app: TestApp,
-  status: SubscriptionStatus
-): Promise<void> {
-  await app.devApi.put('/subscription', { email: app.email, status });
 }
 
 function recordStorePurchase(app: TestApp, purchaserApp = app): void {
@@ -106,7 +100,7 @@ describe('gate', () => {
     await app.runAction(() => app.dispatch(runWhenEntitled(startFeature)));
 
     await app.advanceSeconds(600);
-    await setServerStatus(app, 'active');
+    await setServerSubscription(app, 'active');
     await resumeApp(app);
 
     expect(getStatus(app)).toBe('active');
@@ -146,7 +140,7 @@ describe('refresh', () => {
     ],
   ])('fetches the status on %s', async (_name, triggerRefresh) => {
     const app = await launchApp({ isRendered: false });
-    await setServerStatus(app, 'grace');
+    await setServerSubscription(app, 'grace');
 
     await triggerRefresh(app);
 
@@ -156,7 +150,7 @@ describe('refresh', () => {
   it('fetches the status at launch', async () => {
     const app = await launchApp({ isRendered: false });
     await app.runtime.flushStorage();
-    await setServerStatus(app, 'grace');
+    await setServerSubscription(app, 'grace');
 
     expect(getStatus(await app.restartApp())).toBe('grace');
   });
@@ -177,7 +171,7 @@ describe('refresh', () => {
 
   it('keeps the last known status until a retry succeeds', async () => {
     const app = await launchApp({ isRendered: false });
-    await setServerStatus(app, 'active');
+    await setServerSubscription(app, 'active');
     failNextRequest(app, '/subscription', 'offline');
 
     await resumeApp(app);
@@ -254,6 +248,18 @@ describe('page', () => {
     await pressButtons(app, 'Retry', 'Start free trial');
 
     expect(getStatus(app)).toBe('trial');
+  });
+
+  it('links to the Terms of Use and the Privacy Policy', async () => {
+    const { legalUrls, log } = (await launchPage()).platform;
+
+    fireEvent.press(screen.getByRole('link', { name: 'Terms of Use' }));
+    fireEvent.press(screen.getByRole('link', { name: 'Privacy Policy' }));
+
+    expect(log.getTexts('link')).toEqual([
+      legalUrls.termsOfUse,
+      legalUrls.privacyPolicy,
+    ]);
   });
 
   it('opens the management page of the store', async () => {

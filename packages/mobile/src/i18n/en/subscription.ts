@@ -49,6 +49,7 @@ export const subscription = {
   },
   terms:
     'Renews automatically unless you cancel in {{store}} at least a day before.',
+  legal: { termsOfUse: 'Terms of Use', privacyPolicy: 'Privacy Policy' },
   restore: 'Restore purchases',
   manage: 'Manage subscription',
   manageHint: 'Opens {{store}}',

@@ -38,6 +38,7 @@ export function createNativePlatform(config: BuildConfig): Platform {
     crashReporter,
     deviceInfo,
     foregroundService: createForegroundService(),
+    legalUrls: config.legalUrls,
     lifecycle,
     links: createLinks(),
     location: createLocationProvider(),

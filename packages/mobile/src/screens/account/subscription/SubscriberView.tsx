@@ -7,6 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { formatSubscriptionStatus } from '../../../domain/subscription/formatSubscriptionStatus';
 import { BillingNotice } from './BillingNotice';
 import { FeatureList } from './FeatureList';
+import { LegalLinks } from './LegalLinks';
 import { PlanCard } from './PlanCard';
 import { useBilling } from './useBilling';
 import { useManagement } from './useManagement';
@@ -53,6 +54,7 @@ export function SubscriberView({
       <AppText variant="secondary">
         {t('subscription.terms', { store })}
       </AppText>
+      <LegalLinks />
     </Screen>
   );
 }
