@@ -9,10 +9,13 @@ const REWRITES: [RegExp, string][] = [
   [/\b(did|do|does|could|would|was|is|have)nt\b/g, '$1 not'],
   [/\b(cant|cannot)\b/g, 'can not'],
   [/\bim\b/g, 'i am'],
-  [/\bive\b/g, 'i have'],
+  [/\b(i|we|where)ve\b/g, '$1 have'],
   [/\bid (like|love|rather|prefer|appreciate)\b/g, 'i would $1'],
   [/^ill\b/, 'i will'],
-  [/^were(?! (you|we|they|there)\b)\b/, 'we are'],
+  [
+    /^were\b(?! (you|we|they|there)\b)|(?<!\b(you|we|they) )\bwere(?= (on|in|at|lost)$)/g,
+    'we are',
+  ],
   [/\byoure\b/g, 'you are'],
   [/\bwanna\b/g, 'want to'],
   [/\bgotta\b/g, 'have to'],
@@ -49,7 +52,7 @@ const INTERJECTION = matchAny(`
 const REQUEST_OPENING = matchAny(`
   (can|could|would|will) (you|u)( mind| be able to| be so kind as to)?, do you (mind|think you (can|could)),
   are you able to, is it possible( for you)? to, i (want|need|would like)( for)? you to,
-  i would (like|love|appreciate) it if you( would| could)?, i (was|am) wondering( if you (can|could))?, i wonder,
+  i would (like|love|appreciate) it if you( would| could)?, i (was|am) wondering( if you (can|could))?, i wonder, any idea,
   ((i|we) )?(really |just )?(want|wanted|need|would like|would love|have|have got|wish|am trying) to, (i|we) (must|should),
   (i (need|want|would like) (some )?)?(help|assist)( me)?( to| with| in)?, (can|could|may) (i|we), go ahead and,
   i would rather, try (to|and), lets, let us, you (can|should|need to), (it is )?time to`);

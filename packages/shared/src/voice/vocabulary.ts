@@ -108,4 +108,4 @@ export const PROXIMITY = matchAny(`
   (near|around|close to|next to|closest to|nearest to|near to|by) (me|us|here|where i am|(my|this) (current )?(location|position|area|place|spot|house|home)),
   (?<=. )(on|along|down) this (street|road|block), (any|some)where (near|close|around)( by| here| me)?,
   (in|around) (the|this|my) (local )?(area|neighbou?rhood|vicinity|locality|(part of (the )?)?(town|city)), in town, (with)?in walking distance,
-  (with)?in (\\w+ ){1,3}(miles?|blocks?|meters|metres|feet|kilometers?|km)( radius)?( (of|from) (me|here))?, nearby, close by, ${NEAREST}`);
+  (within|in(?= .*radius)) (\\w+ ){1,3}(miles?|blocks?|meters|metres|feet|yards|kilomet(er|re)s?|km)( radius)?( (of|from) (me|here))?, nearby, close by, ${NEAREST}`);

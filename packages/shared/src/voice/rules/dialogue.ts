@@ -43,7 +43,7 @@ export const DIALOGUE_RULES = [
   ...defineRules('dismiss', [
     '(stop|quit|cease) (talking|speaking|reading|listening)( .*)?',
     '(be )?(quiet|silent)|silence|hush|shush|shut up|(that is )?enough',
-    'never ?mind|(forget( about)?|disregard|ignore|drop|leave) (it|that)|nothing|that is (all|it)|(good ?)?bye|go away|(i am )?done',
+    'never ?mind|(forget( about)?|disregard|ignore|drop|leave) (it|that|everything|the whole thing|what i said)|nothing|that is (all|it)|(good ?)?bye|go away|(i am )?done',
     '(close|dismiss)( (the )?(voice )?(assistant|voice|this|it))?',
   ]),
   ...defineRules('help', [

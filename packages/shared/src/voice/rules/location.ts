@@ -8,7 +8,7 @@ import { ASK, NEUTRAL_WORD } from '../vocabulary';
 
 const AREA = matchAny(`
   street, road, avenue, intersection, junction, corner, block, neighbou?rhood, area, district, town, city, county,
-  state, country, place, spot, building, address, location, (zip|post) ?code`);
+  state, country, place, spot, cross streets, building, address, location, (zip|post) ?code`);
 const POSITION = matchAny(
   'location, position, whereabouts, coordinates, latitude, longitude, locale, cross streets?'
 );
@@ -20,7 +20,7 @@ const LOCATION_FILLER = matchAny(`
   located, situated, standing, walking, gps, maps?, using, use, according, based, earth, world, heck, hell, part,
   details, info(rmation)?, again`);
 const WHERE_CUE = matchAny(`
-  where(abouts)?( \\w+){0,4} (am i|are we|i am|we are), where (is this|this is),
+  where(abouts)?( \\w+){0,4} (am i|are we|i am|we are), where (is this|this is|is here),
   where (have |do |did |might |could )?(i|we) (\\w+ |(happen|seem) to )?(am|are|be|end(ed)? up|got to)`);
 const LOST_CUE = matchAny(`
   (i|we) (am|are|(have )?got(ten)?|(seem to|might) be) (\\w+ ){0,2}(lost|disorient(at)?ed|turned around),
@@ -37,7 +37,7 @@ export const LOCATION_RULES = [
   defineCueRule('where_am_i', LOCATION_CUE, LOCATION_FILLER),
   ...defineRules('where_am_i', [
     `${ASK}(which|what) (way|direction) (am i|i am) (facing|heading|going|walking|pointing)`,
-    `${ASK}(the )?(${POSITION}|my heading)`,
+    `${ASK}(the )?(${POSITION}|my heading|(street|road) name)`,
     '((am i|are we) (still )?(on|in|at)|is this) (\\w+ ){1,3}(street|road|avenue|lane|boulevard|square)',
   ]),
 ];

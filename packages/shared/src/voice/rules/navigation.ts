@@ -18,14 +18,14 @@ const PATH = matchAny(
 const DESTINATION = '(?<destination>.+)';
 /** Adverbs such as "home" need no preposition. */
 const TO =
-  '(back |over |down |up )?((to|towards?) |(?=(home|there|downtown|uptown)\\b))';
+  '((back|over|down|up|along|across|straight|round) )?((to|towards?) |(?=(home|there|downtown|uptown)\\b))';
 const ORIGIN = '(from .+? |to get )?';
 /** After "way to" or "directions to", these words begin a task, not a place. */
 const TASK_VERB = matchAny(`
   make, making, cook, cooking, bake, baking, grill, fry, boil, prepare, change, changing, fix, replace, install, build,
   assemble, clean, remove, jump, do, use, set, reset, pay, save, earn, improve, raise, increase, lower, lose, learn, say,
   spell, apply, order, check, know, sleep, bed, be, keep, start, stop, cancel, transfer, send, report, convert, tell,
-  contact, redeem, get (?!to|there|home)\\w+, (the )?(next|previous|bottom of)`);
+  contact, redeem, reach, get (?!to|there|home)\\w+, (the )?(next|previous|bottom of)`);
 const PLACE = `(?!${TASK_VERB}\\b|your )${DESTINATION}`;
 /** In loose wording, any word that takes an object counts as a verb. */
 const NON_VERB_PLACE = `(?!\\w+ (an?|my|your) )${PLACE}`;
@@ -37,11 +37,11 @@ const WAY_TO_TASK = `(?<=(best|easiest|a) way) to (?!(the|an?|my|work|${TRAVEL}|
 const WAY = `(^|(the|an?|\\w+est|direct|which|my) )way(?!${WAY_TO_TASK})`;
 /** Excludes "close to" and "a place to". */
 const DIRECTIONAL_TO =
-  '(?<!(near|close|next|est|where|places?) (\\w+ ){0,2})to';
+  '(?<!(near(est)?|close(st)?|next|where|places?) (\\w+ ){0,2})to';
 
 // One clause can name a place, and a later clause ask for the route.
 const PLACE_INTRODUCTION = matchAny(`
-  (?<!(am|are) )at, find( me)?, locate, where is, to(?! (be|meet|visit|see|find|know|${TRAVEL}) )`);
+  (?<!(am|are) )at, (late|looking) for, find( me)?, locate, where is, to(?! (be|meet|visit|see|find|know|${TRAVEL}) )`);
 const PLACE_CLAUSE = `${PLACE_INTRODUCTION} (?!${CLAUSE_START} )(?<destination>\\w+( \\w+){0,7}?)( (at|by|in) \\d\\w*( \\w+)??)?`;
 const ROUTE_REQUEST = matchAny(`
   (${TRAVEL}|${LEAD} (me|us)) there, (guide|direct) me, directions, the (\\w+est )?(way|route)`);
@@ -91,11 +91,11 @@ export const LOOSE_NAVIGATION_RULES = defineRules('navigate_to', [
   // "it is late, take me home"
   `(.* )?(${LEAD} (me|us)|navigate|(?<!do i )(need|want|like|have) to ${TRAVEL}) ${TO}${NON_VERB_PLACE}`,
   // "which way is the pier"
-  `(.* )?((${PATH}|(way|where) (do i|to) go) (for|of)|how (do i|can i|to) (reach|find the)|(which|what) (way|direction) is) ${NON_VERB_PLACE}`,
+  `(.* )?((${PATH}|(way|where) ((do|should) i|to) ${TRAVEL}) (for|of)|how (do i|can i|to) (reach|find the)|(which|what) (way|direction) is) ${NON_VERB_PLACE}`,
   `(${TELL} )?${NON_VERB_PLACE} directions`,
   // Terse wording drops the preposition: "directions city hall", "go hospital".
   `((${TRAVEL_MODE} )?directions|destination( is)?|visit|reach|be at) (?!(to|for|on|about|from|out|with) )${NON_VERB_PLACE}`,
-  `(how (to|do i|can i) )?(go|take me) ${EVIDENT_PLACE}`,
+  `(how (to|do i|can i) )?(go|(take|guide|walk|lead) me) ${EVIDENT_PLACE}`,
   // Any other wording that ends with "to" and a kind of place: "I am off to the market".
   `(?!how (far|close)|.*\\b(went|been|was|did|not)\\b)(.* )?${DIRECTIONAL_TO} ${EVIDENT_PLACE}`,
 ]);

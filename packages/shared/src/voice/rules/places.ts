@@ -12,10 +12,10 @@ import {
 
 /** "My gym" can be a saved place, and "my umbrella" cannot. */
 const POSSESSION = `my(?! (\\w+ )?(${CATEGORY}|home|house|flat|apartment|work|place|church)\\b)`;
-const PLACE_NAME = `(?!(you|your|it|that|he|she|we|they|${POSSESSION})\\b)(?<query>\\w+( \\w+){0,4})`;
+const PLACE_NAME = `(?!(you|your|it|that|here|he|she|we|they|${POSSESSION})\\b)(?<query>\\w+( \\w+){0,4})`;
 
 const LOCATIVE = matchAny(
-  '(any|some)?where, places?, spots?, near, close, around, local(ly)?, recommendations?'
+  '(any|some)?where, places?, spots?, near, (?<!\\b(does|do|will) .*)close, around, local(ly)?, recommendations?'
 );
 const DESIRE = matchAny(`
   needs?, wants?, would like, fancy, craving, feel like, in the mood for, (looking|searching) for, i am after, could use`);
@@ -57,7 +57,7 @@ export const LOOSE_PLACE_RULES = defineRules('nearby', [
   `(search for|look for|(i am )?(looking|searching) for|find( me)?|locate) (?!(out|how|what|when|the time|(the|an?) \\w+ (of|for))\\b)${PLACE_NAME}`,
   // "where is a good place to get noodles"
   `(.* )?(places?|spots?|(some|any)where) ((to|i can) (get|buy|grab|have|eat|drink)|that (sells?|serves?)) ${PLACE_NAME}`,
-  `i am (craving|in the mood for) ${PLACE_NAME}`,
+  `i am (after|craving|in the mood for) ${PLACE_NAME}`,
   `is ${PLACE_NAME} (far|close|near)( away| from (here|me))?`,
   // "noodle places", "hardware store"
   `(?<query>((?!(my|your|this|that|the|an?|what|which|is) )\\w+ ){1,2}(places?|spots?|shops?|stores?|restaurants?))`,

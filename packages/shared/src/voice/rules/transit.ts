@@ -65,7 +65,7 @@ export const RIDE_RULES = [
 ];
 
 const TIMING = matchAny(`
-  when, times?, timings?, how (long|soon|often|many minutes), how (far|close)(?= (away )?is (the|my) (?!nearest|closest)), next, upcoming, schedules?, scheduled, timetables?, due, late,
+  when, times?, timings?, how (long|much longer|soon|often|many minutes), how (far|close)(?= (away )?is (the|my) (?!nearest|closest)), next, upcoming, schedules?, scheduled, timetables?, due, late,
   delay(s|ed)?, leav(e|es|ing), depart\\w*, arriv\\w+, com(e|es|ing), running, soon, status, eta, available, earliest, latest,
   wait(ing)?, (1st|last|more|another)(?= ${VEHICLE}), on (it is|the) way, gone, left, yet, runs?, cancell?ed, (nearly|almost) here`);
 /** A vehicle word that is neither a verb nor part of a place, as it is in "train station". */
@@ -82,7 +82,7 @@ export const DEPARTURE_RULES = defineRules('next_departure', [
   `(?=${matchAnywhere(TIMING)}$)(?<service>${matchAnywhere(ANY_SERVICE)})`,
   `(?<service>${matchAnywhere('(departures?|arrivals|timetables?)')})`,
   // "what is leaving from Mill Lane"
-  `${ASK}what (is )?(leav\\w+|depart\\w+|arriv\\w+|due)( next| soon)?(?<service> (from|at|here)\\b.*)?`,
+  `${ASK}(what|(is )?anything) (is )?(coming|leav\\w+|depart\\w+|arriv\\w+|due)( next| soon)?(?<service> (from|at|here)\\b.*)?`,
   `(what|how) about (?<service>the ${LINE}( ${VEHICLE})?)`,
   `(?<service>${SERVICE} ${LINE_DIRECTION}|${DETERMINER}${LINE_DIRECTION} ${SERVICE})`,
   `(is there|are there|what|which|any) (an? |any )?(?<service>${VEHICLE}( stops? here| (at|after|before|around|in|this|today|tonight|tomorrow)\\b.*)?)`,
