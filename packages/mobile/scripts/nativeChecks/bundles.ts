@@ -53,10 +53,11 @@ async function checkBundle(
 
 export async function checkBundles(outputDirectory: string): Promise<string[]> {
   const androidBundlePath = path.join(outputDirectory, 'android.js');
-  const failures = [
-    ...(await checkBundle('android', androidBundlePath)),
-    ...(await checkBundle('ios', path.join(outputDirectory, 'ios.js'))),
-  ];
+  // On two cores, Metro transforms in a single thread, so the platforms build concurrently.
+  const failures = await Promise.all([
+    checkBundle('android', androidBundlePath),
+    checkBundle('ios', path.join(outputDirectory, 'ios.js')),
+  ]);
   await runCommand(HERMESC_PATH, [
     '-w',
     // Optimization takes most of the compile time and rejects no further input.
@@ -65,5 +66,5 @@ export async function checkBundles(outputDirectory: string): Promise<string[]> {
     `-out=${androidBundlePath}.hbc`,
     androidBundlePath,
   ]);
-  return failures;
+  return failures.flat();
 }
