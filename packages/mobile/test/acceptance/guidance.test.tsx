@@ -17,6 +17,7 @@ import { fetchSubscription } from '../../src/services/subscription';
 import { selectGuidance } from '../../src/store/guidance/slice';
 import {
   describeRemainingWalk,
+  repeatInstruction,
   reportOtherSide,
 } from '../../src/store/guidance/thunks';
 import { selectJourneyStatus } from '../../src/store/journey/slice';
@@ -306,6 +307,20 @@ describe('without background location', () => {
     expect(app.getSpeech()).toEqual([
       'Guidance stops when the screen locks, because background location is off.',
       expect.stringMatching(/^Head east/),
+    ]);
+  });
+
+  it('gives no instruction from a fix or from Repeat while locked', async () => {
+    const app = await startForegroundWalk();
+    await app.finishSpeech();
+    await setLocked(app, true);
+
+    await leaveRoute(app);
+    app.dispatch(repeatInstruction());
+
+    expect(app.getSpeech().slice(2)).toEqual([
+      'Guidance stopped. Open Shoreline to continue.',
+      'Guidance stopped. Open Shoreline to continue.',
     ]);
   });
 

@@ -58,7 +58,6 @@ export const instructions = {
   inDistance: '{{subject}} in {{distance}}',
   preview: 'In {{distance}}, {{clause}}.',
   turnCue: '{{landmark}}, {{clause}}.',
-  then: 'Then {{clause}}.',
   roadSide: {
     left: 'The road will be on your left.',
     right: 'The road will be on your right.',

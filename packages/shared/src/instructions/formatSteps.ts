@@ -135,11 +135,6 @@ export function formatTurnCue(step: Step, { t }: FormatContext): string {
   return capitalizeText(t('instructions.turnCue', { landmark, clause }));
 }
 
-/** Example: "Then turn right to cross Mill Lane." */
-export function formatThenClause(step: Step, { t }: FormatContext): string {
-  return t('instructions.then', { clause: formatStepClause(step, t) });
-}
-
 /** Example: "The road will be on your right." Returns null when `roadSide` is null. */
 export function formatRoadSide(
   { roadSide }: Pick<Step, 'roadSide'>,

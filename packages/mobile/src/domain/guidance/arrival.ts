@@ -1,10 +1,10 @@
 import { formatArrivalSentence, type FormatContext } from '@shoreline/shared';
-import { joinSentences } from './formatWaypoints';
-import { emitText } from './speechEffects';
-import { STEP_ADVANCE_DISTANCE_M } from './stepAdvance';
+import { joinSentences } from '../speech/joinSentences';
+import { STEP_ADVANCE_DISTANCE_M } from './position/stepAdvance';
+import { emitText } from './prompts/speechEffects';
 import type { GuidanceState, Update, WalkTotals } from './types';
 import { getRemainingWalk } from './upcoming';
-import { getRouteFeatures } from './waypoints';
+import { getRouteCrossings } from './waypoints';
 
 /** The entrance is described from the end of the route, so a moving walker is guided this near to it. */
 const ARRIVAL_DISTANCE_M = 3;
@@ -19,8 +19,8 @@ export function getWalkTotals({
   progressM,
   previousTotals,
 }: GuidanceState): WalkTotals {
-  const crossings = getRouteFeatures(route).filter(
-    ({ type, offsetM }) => type === 'crossing' && offsetM < progressM
+  const crossings = getRouteCrossings(route).filter(
+    ({ offsetM }) => offsetM < progressM
   );
   return {
     walkedDistanceM: previousTotals.walkedDistanceM + Math.round(progressM),
@@ -35,16 +35,20 @@ function isWithinStepRadius(state: GuidanceState): boolean {
   );
 }
 
-function hasCrossingAhead({ route, progressM }: GuidanceState): boolean {
-  return getRouteFeatures(route).some(
-    feature =>
-      feature.type === 'crossing' &&
-      progressM <
-        feature.offsetM + Math.min(feature.lengthM, STEP_ADVANCE_DISTANCE_M)
+/** Returns true when a stop at `progressM` may be a wait at a curb. */
+function hasCrossingAhead(
+  { route, progressM }: GuidanceState,
+  remainingM: number
+): boolean {
+  return getRouteCrossings(route).some(
+    ({ offsetM, lengthM }) =>
+      progressM - offsetM <
+      Math.min(lengthM, remainingM, STEP_ADVANCE_DISTANCE_M)
   );
 }
 
 function hasStoppedAtEnd(state: GuidanceState, remainingM: number): boolean {
+  if (hasCrossingAhead(state, remainingM)) return false;
   const { track, direction } = state;
   const stopDurationMs = track.timestampMs - direction.advancedAtMs;
   if (isWithinStepRadius(state)) {
@@ -58,8 +62,7 @@ function hasStoppedAtEnd(state: GuidanceState, remainingM: number): boolean {
   const hasStopped =
     stopDurationMs >= STOP_DURATION_MS.withinGpsError &&
     track.speedMps <= MAX_STOP_SPEED_MPS;
-  // A stop at a curb is a wait to cross.
-  return hasStopped && remainingM <= errorRangeM && !hasCrossingAhead(state);
+  return hasStopped && remainingM <= errorRangeM;
 }
 
 export function hasArrived(state: GuidanceState): boolean {

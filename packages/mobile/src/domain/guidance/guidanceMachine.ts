@@ -1,8 +1,11 @@
 // The walking guidance state machine. docs/guidance.md lists its rules.
 
+import type { LocationFix } from '../location/types';
 import type { Transition } from '../transition';
-import { getWalkFormat } from './formatStep';
-import { createGpsHealth } from './gpsHealth';
+import { createGpsHealth } from './position/gpsHealth';
+import { createTravelDirection } from './position/travelDirection';
+import { speakStatement } from './prompts/speakStatements';
+import { emitText, STATEMENT_OPTIONS } from './prompts/speechEffects';
 import {
   applyNewRoute,
   handleOtherSideReport,
@@ -10,8 +13,6 @@ import {
   isAwaitingReroute,
 } from './rerouting';
 import { beginRoute, createRouteState } from './routeEntry';
-import { emitText, STATEMENT_OPTIONS } from './speechEffects';
-import { speakStatement } from './speakStatements';
 import { handleFix, handleTick } from './tracking';
 import type {
   GuidanceEffect,
@@ -20,6 +21,7 @@ import type {
   GuidanceState,
   Update,
 } from './types';
+import { getWalkFormat } from './wording/formatStep';
 
 /** An engine that failed, as during a phone call, is retried less often. */
 const RESTATE_DELAY_MS = { interrupted: 3000, failed: 15_000 };
@@ -59,6 +61,26 @@ function handleResume(update: Update): void {
   emitText(update, format.t('guidance.speech.resumed'));
 }
 
+/** After the clock is set back, every new fix would count as out of order and no timeout would expire. */
+function restartTimers({ state, nowMs }: Update): void {
+  state.lastFix = null;
+  state.gps = createGpsHealth(nowMs, state.gps.quality);
+  state.track = { ...state.track, timestampMs: nowMs };
+  state.direction = createTravelDirection(
+    state.track,
+    state.direction.isWrongWay
+  );
+  state.deviation = null;
+  if (state.restateAtMs !== null) {
+    state.restateAtMs = nowMs + RESTATE_DELAY_MS.interrupted;
+  }
+}
+
+/** A fix with a future timestamp would make the fixes after it count as out of order. */
+function clampTimestamp(fix: LocationFix, nowMs: number): LocationFix {
+  return { ...fix, timestampMs: Math.min(fix.timestampMs, nowMs) };
+}
+
 function acceptsEvent(
   { status }: GuidanceState,
   { type }: GuidanceEvent
@@ -74,12 +96,16 @@ function acceptsEvent(
 }
 
 function applyEvent(update: Update, event: GuidanceEvent): void {
-  const { state } = update;
+  const { state, nowMs } = update;
   switch (event.type) {
     case 'started':
-      return beginRoute(update, event.fix, null);
+      return beginRoute(
+        update,
+        event.fix && clampTimestamp(event.fix, nowMs),
+        null
+      );
     case 'fixReceived':
-      return handleFix(update, event.fix);
+      return handleFix(update, clampTimestamp(event.fix, nowMs));
     case 'tick':
       return handleTick(update);
     case 'paused':
@@ -104,7 +130,7 @@ function applyEvent(update: Update, event: GuidanceEvent): void {
       }
       return;
     case 'speechLost':
-      state.restateAtMs = event.nowMs + RESTATE_DELAY_MS[event.outcome];
+      state.restateAtMs = nowMs + RESTATE_DELAY_MS[event.outcome];
   }
 }
 
@@ -113,15 +139,17 @@ export function reduceGuidance(
   event: GuidanceEvent
 ): Transition<GuidanceState, GuidanceEffect> {
   if (!acceptsEvent(state, event)) return { state, effects: [] };
-  const { nowMs, headingDeg } = event;
+  const { nowMs, headingDeg, isSpeechBusy } = event;
   const format = getWalkFormat(state, event.format);
   const update: Update = {
     state: { ...state },
     effects: [],
     nowMs,
     headingDeg,
+    isSpeechBusy,
     format,
   };
+  if (nowMs < state.gps.lastFixAtMs) restartTimers(update);
   applyEvent(update, event);
   return { state: update.state, effects: update.effects };
 }

@@ -2,9 +2,8 @@
 
 import { toCoordinates } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
-import { isOffRoute, OFF_ROUTE_DISTANCE_M } from './deviation';
-import { getPlaneDistanceM, getRouteGeometry } from './routeGeometry';
-import { emitText } from './speechEffects';
+import { isOffRoute } from './position/deviation';
+import { emitText } from './prompts/speechEffects';
 import { getAssumedSide } from './streetSide';
 import type { GuidanceState, RerouteReason, Update } from './types';
 
@@ -18,16 +17,6 @@ export function isAwayFromRoute({
 }: GuidanceState): boolean {
   if (status === 'rerouting') return lastReroute?.reason === 'offRoute';
   return status === 'joining' || status === 'offRoute';
-}
-
-/** While joining, the limit includes the distance from the route's origin to the mapped path. */
-export function getDeviationLimitM({ status, route }: GuidanceState): number {
-  if (status !== 'joining') return OFF_ROUTE_DISTANCE_M;
-  const { points, toPlanePoint } = getRouteGeometry(route);
-  return (
-    OFF_ROUTE_DISTANCE_M +
-    getPlaneDistanceM(toPlanePoint(route.origin), points[0])
-  );
 }
 
 export function requestReroute(
@@ -64,9 +53,10 @@ export function checkOffRoute(update: Update): void {
   if (state.status === 'guiding' || state.status === 'joining') {
     announceOffRoute(update);
   }
+  // The difference is negative after the clock is set back.
   const isThrottled =
     state.lastReroute !== null &&
-    nowMs - state.lastReroute.requestedAtMs < MIN_REROUTE_INTERVAL_MS;
+    Math.abs(nowMs - state.lastReroute.requestedAtMs) < MIN_REROUTE_INTERVAL_MS;
   if (state.status === 'offRoute' && !isThrottled) {
     requestReroute(update, 'offRoute', fix);
   }

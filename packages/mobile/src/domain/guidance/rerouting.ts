@@ -1,12 +1,13 @@
 // Handles re-route responses and the user's correction of the side of the street.
 
 import type { WalkingRoute } from '@shoreline/shared';
+import { joinSentences } from '../speech/joinSentences';
 import { getWalkTotals } from './arrival';
 import { requestReroute } from './offRoute';
-import { emitText } from './speechEffects';
-import { speakStatement } from './speakStatements';
-import { getAssumedSide, getOppositeSide } from './streetSide';
+import { speakStatement, speakWayToRoute } from './prompts/speakStatements';
+import { emitText } from './prompts/speechEffects';
 import { beginRoute, createRouteState } from './routeEntry';
+import { getAssumedSide, getOppositeSide } from './streetSide';
 import type { GuidanceState, RerouteFailure, Update } from './types';
 
 /** Returns false for a request that was superseded, or abandoned by a pause or a return to the route. */
@@ -34,14 +35,14 @@ export function handleRerouteFailure(
     state.status = 'guiding';
     emitText(
       update,
-      `${notice} ${format.t('guidance.speech.otherSideUnchanged')}`
+      joinSentences([notice, format.t('guidance.speech.otherSideUnchanged')])
     );
     return;
   }
   const isFirstFailure = state.rerouteFailure === null;
   state.status = 'offRoute';
   state.rerouteFailure = failure;
-  if (isFirstFailure) speakStatement(update, notice);
+  if (isFirstFailure) speakWayToRoute(update, notice);
 }
 
 export function handleOtherSideReport(update: Update): void {

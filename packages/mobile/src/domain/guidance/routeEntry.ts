@@ -2,14 +2,16 @@
 
 import type { WalkingRoute } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
-import { INITIAL_ERROR_ESTIMATE } from './errorEstimate';
-import { isUsableFix } from './gpsHealth';
-import { updatePosition } from './position';
-import { createTrack } from './progress';
-import { createPromptState } from './prompts';
-import { speakOrientation, speakStatement } from './speakStatements';
-import { getWalkedStep } from './stepAdvance';
-import { createTravelDirection } from './travelDirection';
+import { OFF_ROUTE_DISTANCE_M } from './position/deviation';
+import { INITIAL_ERROR_ESTIMATE } from './position/errorEstimate';
+import { isUsableFix } from './position/gpsHealth';
+import { createTrack } from './position/progress';
+import { getWalkedStep } from './position/stepAdvance';
+import { createTravelDirection } from './position/travelDirection';
+import { updatePosition } from './position/updatePosition';
+import { speakOrientation, speakWayToRoute } from './prompts/speakStatements';
+import { createPromptState } from './prompts/waypointPrompts';
+import { getPlaneDistanceM, getRouteGeometry } from './routeGeometry';
 import type { RouteState, Update } from './types';
 
 /** From farther away, guidance first leads to the start of the route. */
@@ -17,6 +19,23 @@ const MAX_START_DISTANCE_M = 15;
 const JOIN_DISTANCE_M = 8;
 /** Walking this far beside the route also joins it, since GPS error can exceed JOIN_DISTANCE_M. */
 const JOIN_ADVANCE_M = 8;
+
+/** From an origin off the mapped paths, a re-route would return the same route, so the limit includes the distance to them. */
+function getInitialDeviationLimitM(route: WalkingRoute): number {
+  const { points, toPlanePoint } = getRouteGeometry(route);
+  const distanceM = getPlaneDistanceM(toPlanePoint(route.origin), points[0]);
+  return distanceM > MAX_START_DISTANCE_M
+    ? distanceM + MAX_START_DISTANCE_M
+    : OFF_ROUTE_DISTANCE_M;
+}
+
+/** The initial limit applies until a fix is within JOIN_DISTANCE_M of the route. */
+export function updateDeviationLimitM(
+  limitM: number,
+  distanceM: number
+): number {
+  return distanceM <= JOIN_DISTANCE_M ? OFF_ROUTE_DISTANCE_M : limitM;
+}
 
 export function createRouteState(
   route: WalkingRoute,
@@ -34,6 +53,7 @@ export function createRouteState(
     direction: createTravelDirection(track),
     prompts: createPromptState({ route, progressM: 0 }),
     deviation: null,
+    deviationLimitM: getInitialDeviationLimitM(route),
     rerouteFailure: null,
     reportedSide: null,
     needsOrientation: false,
@@ -52,7 +72,7 @@ export function beginRoute(
     fix && isUsableFix(fix, update.nowMs) ? updatePosition(update, fix) : null;
   if (match && match.projection.distanceM > MAX_START_DISTANCE_M) {
     update.state.status = 'joining';
-    speakStatement(update, introduction);
+    speakWayToRoute(update, introduction);
   } else {
     speakOrientation(update, introduction);
   }

@@ -5,10 +5,10 @@ import {
   type FormatContext,
   type StreetSide,
 } from '@shoreline/shared';
-import { getRouteBearingDeg } from './formatOrientation';
-import { getNoticeType } from './notice';
-import { getWalkedStep } from './stepAdvance';
+import { getWalkedStep } from './position/stepAdvance';
 import type { GuidanceState } from './types';
+import { getRouteBearingDeg } from './wording/formatOrientation';
+import { getNoticeType } from './wording/notice';
 
 const OTHER_SIDE_OFFER_DISTANCE_M = 50;
 

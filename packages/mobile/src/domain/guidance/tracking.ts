@@ -3,21 +3,29 @@
 import { getTurnAngleDeg } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
 import { completeWalk, hasArrived } from './arrival';
-import { speakContextPrompts } from './contextPrompts';
-import { isBeyondLimit, updateDeviation } from './deviation';
-import { checkFixTimeout, isUsableFix, recordFixAccuracy } from './gpsHealth';
-import { checkOffRoute, getDeviationLimitM, isAwayFromRoute } from './offRoute';
-import { isOnRoute, updatePosition } from './position';
-import { estimateProgressM } from './progress';
-import { speakDuePrompt } from './prompts';
-import { hasReachedRoute, joinRoute } from './routeEntry';
-import { getBearingAtOffsetDeg, getRouteGeometry } from './routeGeometry';
-import { announceGpsLoss, speakStatement } from './speakStatements';
-import { emitText, GPS_NOTICE_OPTIONS } from './speechEffects';
+import { checkOffRoute, isAwayFromRoute } from './offRoute';
+import { isBeyondLimit, updateDeviation } from './position/deviation';
+import {
+  checkFixTimeout,
+  isUsableFix,
+  recordFixAccuracy,
+} from './position/gpsHealth';
+import { estimateProgressM } from './position/progress';
 import {
   createTravelDirection,
   updateTravelDirection,
-} from './travelDirection';
+} from './position/travelDirection';
+import { isOnRoute, updatePosition } from './position/updatePosition';
+import { speakContextPrompts } from './prompts/contextPrompts';
+import { announceGpsLoss, speakStatement } from './prompts/speakStatements';
+import { emitText, GPS_NOTICE_OPTIONS } from './prompts/speechEffects';
+import { speakDuePrompt } from './prompts/waypointPrompts';
+import {
+  hasReachedRoute,
+  joinRoute,
+  updateDeviationLimitM,
+} from './routeEntry';
+import { getBearingAtOffsetDeg, getRouteGeometry } from './routeGeometry';
 import type { GuidanceState, Update } from './types';
 
 function checkTravelDirection(
@@ -69,18 +77,22 @@ function applyFix(update: Update, fix: LocationFix): void {
   const { state } = update;
   const wasDeviating = isBeyondLimit(state.deviation);
   const match = updatePosition(update, fix);
-  const excessM = match.projection.distanceM - getDeviationLimitM(state);
+  const { distanceM } = match.projection;
+  state.deviationLimitM = updateDeviationLimitM(
+    state.deviationLimitM,
+    distanceM
+  );
   state.deviation = updateDeviation(
     state.deviation,
-    excessM,
-    state.track.error.sigmaM,
+    match,
+    state.deviationLimitM,
     update.nowMs
   );
   checkOffRoute(update);
   if (!isOnRoute(match) || isBeyondLimit(state.deviation)) return;
   if (isAwayFromRoute(state)) {
     if (wasDeviating) state.direction = createTravelDirection(state.track);
-    if (hasReachedRoute(state, match.projection.distanceM)) joinRoute(update);
+    if (hasReachedRoute(state, distanceM)) joinRoute(update);
   } else if (state.needsOrientation) {
     joinRoute(update);
   } else if (state.status === 'guiding') {
@@ -111,11 +123,7 @@ export function handleTick(update: Update): void {
   const wasLost = state.gps.quality === 'lost';
   state.gps = checkFixTimeout(state.gps, nowMs);
   if (!wasLost && isFollowingRoute(state)) {
-    state.progressM = estimateProgressM(
-      state.track,
-      getRouteGeometry(state.route),
-      nowMs
-    );
+    state.progressM = estimateProgressM(state.track, state.route, nowMs);
   }
 
   if (state.gps.quality !== 'lost') {

@@ -8,11 +8,11 @@ import type { VibrationPattern } from '../cane/types';
 import type { LocationFix } from '../location/types';
 import type { SpeechRequest } from '../speech/types';
 import type { Transition } from '../transition';
-import type { Deviation } from './deviation';
-import type { WalkFormat } from './formatStep';
-import type { GpsHealth } from './gpsHealth';
-import type { Track } from './progress';
-import type { TravelDirection } from './travelDirection';
+import type { Deviation } from './position/deviation';
+import type { GpsHealth } from './position/gpsHealth';
+import type { Track } from './position/progress';
+import type { TravelDirection } from './position/travelDirection';
+import type { WalkFormat } from './wording/formatStep';
 
 /** `joining` leads from a position off the mapped paths to the start of the route. */
 type GuidanceStatus =
@@ -67,6 +67,8 @@ export interface RouteState {
   direction: TravelDirection;
   prompts: PromptState;
   deviation: Deviation | null;
+  /** The distance from the route beyond which a deviation starts. */
+  deviationLimitM: number;
   rerouteFailure: RerouteFailure | null;
   /** A side of the street that the user reported and that `route` does not reflect. */
   reportedSide: StreetSide | null;
@@ -97,6 +99,8 @@ export type GuidancePlan = Pick<
 export interface EventContext {
   nowMs: number;
   headingDeg: number | null;
+  /** True when a new prompt would have to wait for the utterance in progress. */
+  isSpeechBusy: boolean;
   format: FormatContext;
 }
 

@@ -5,17 +5,9 @@ import {
 } from '@shoreline/shared';
 import type { TFunction } from 'i18next';
 import { getDistinctAddress } from '../places/formatPlaces';
+import { joinSentences } from '../speech/joinSentences';
 import { CHOICE_PAGE_SIZE, listOfferedChoices } from './dialogue';
 import type { Answer, Choice } from './types';
-
-/** Joins the non-empty `clauses`, and ends each with a period unless it has its own punctuation. */
-export function joinSentences(
-  clauses: (string | null | undefined | false)[]
-): string {
-  return clauses
-    .flatMap(clause => (clause ? [clause.replace(/[^.?!]$/, '$&.')] : []))
-    .join(' ');
-}
 
 export function formatSpokenAnswer(answer: Answer, t: TFunction): string {
   const { text, examples, choices = [], question } = answer;

@@ -12,7 +12,7 @@ import { ListRow } from '../../components/ListRow';
 import {
   formatRelativeDirection,
   type DirectionContext,
-} from '../../domain/guidance/formatOrientation';
+} from '../../domain/guidance/wording/formatOrientation';
 import { useAppSelector } from '../../hooks/store';
 import { selectDirectionContext } from '../../store/guidance/selectors';
 import { selectGuidance } from '../../store/guidance/slice';

@@ -11,11 +11,12 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FEATURE_ICONS } from '../../components/icons/routeIcons';
 import { ScreenHeading } from '../../components/ScreenHeading';
-import { roundPromptDistanceM } from '../../domain/guidance/formatWaypoints';
 import { isOtherSideOffered } from '../../domain/guidance/streetSide';
 import type { GuidanceState } from '../../domain/guidance/types';
 import { findUpcomingFeature } from '../../domain/guidance/upcoming';
+import { roundPromptDistanceM } from '../../domain/guidance/wording/formatWaypoints';
 import { useAppDispatch, useFormatContext } from '../../hooks/store';
+import { useAccessibility } from '../../hooks/useAccessibility';
 import { reportOtherSide } from '../../store/guidance/thunks';
 import { spacing } from '../../theme/metrics';
 import type { Instruction } from './useInstruction';
@@ -76,21 +77,31 @@ export function InstructionPanel({
   instruction,
 }: InstructionPanelProps) {
   const { title, spokenTitle, detail, phase } = instruction;
+  const { isLargeText } = useAccessibility();
+  const longTitleVariant = isLargeText ? 'headline' : 'title';
+  const detailText = detail ? (
+    <AppText color="onHeroSecondary">{detail}</AppText>
+  ) : null;
+
+  // At large text the crossing or stairs precede the detail, so that they show without scrolling.
   return (
     <>
       <View style={styles.text}>
         <ScreenHeading
           color="onHero"
           variant={
-            title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'
+            title.length > MAX_DISPLAY_TITLE_LENGTH
+              ? longTitleVariant
+              : 'display'
           }
           aria-label={spokenTitle}
         >
           {title}
         </ScreenHeading>
-        {detail && <AppText color="onHeroSecondary">{detail}</AppText>}
+        {!isLargeText && detailText}
       </View>
       {phase !== 'notice' && <FeatureBanner guidance={guidance} />}
+      {isLargeText && detailText}
       {isOtherSideOffered(guidance) && <OtherSideButton />}
     </>
   );

@@ -9,25 +9,25 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import type { IconComponent } from '../../components/Icon';
 import { MANEUVER_ICONS } from '../../components/icons/routeIcons';
+import { formatAssumedSide } from '../../domain/guidance/streetSide';
+import type { GuidanceState } from '../../domain/guidance/types';
+import { getUpcomingStep, hasSetOff } from '../../domain/guidance/upcoming';
 import {
   formatOrientation,
   getVectorToRoute,
-} from '../../domain/guidance/formatOrientation';
+} from '../../domain/guidance/wording/formatOrientation';
 import {
   formatStepAhead,
   formatStepTitle,
   getWalkFormat,
   type WalkFormat,
-} from '../../domain/guidance/formatStep';
-import { roundPromptDistanceM } from '../../domain/guidance/formatWaypoints';
+} from '../../domain/guidance/wording/formatStep';
+import { roundPromptDistanceM } from '../../domain/guidance/wording/formatWaypoints';
 import {
   formatNotice,
   type Notice,
   type NoticeType,
-} from '../../domain/guidance/notice';
-import { formatAssumedSide } from '../../domain/guidance/streetSide';
-import type { GuidanceState } from '../../domain/guidance/types';
-import { getUpcomingStep, hasSetOff } from '../../domain/guidance/upcoming';
+} from '../../domain/guidance/wording/notice';
 import { useAppSelector } from '../../hooks/store';
 import { selectDirectionContext } from '../../store/guidance/selectors';
 

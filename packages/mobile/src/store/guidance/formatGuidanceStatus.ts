@@ -4,15 +4,15 @@ import {
   type FormatContext,
 } from '@shoreline/shared';
 import {
-  formatStepTitle,
-  getWalkFormat,
-} from '../../domain/guidance/formatStep';
-import { roundPromptDistanceM } from '../../domain/guidance/formatWaypoints';
-import { formatNotice } from '../../domain/guidance/notice';
-import {
   getRemainingWalk,
   getUpcomingStep,
 } from '../../domain/guidance/upcoming';
+import {
+  formatStepTitle,
+  getWalkFormat,
+} from '../../domain/guidance/wording/formatStep';
+import { roundPromptDistanceM } from '../../domain/guidance/wording/formatWaypoints';
+import { formatNotice } from '../../domain/guidance/wording/notice';
 import type { NotificationContent } from '../../platform/notifications';
 import { selectHeadingDeg } from '../device/slice';
 import type { RootState } from '../types';

@@ -1,20 +1,20 @@
 import {
   GUIDANCE_KEY_PREFIX,
   INSTRUCTION_KEY_PREFIX,
-} from '../../domain/guidance/speechEffects';
+} from '../../domain/guidance/prompts/speechEffects';
 import { fixReceived, tickReceived, visibilityChanged } from '../device/slice';
 import { selectIsJourneyActive } from '../journey/slice';
 import { selectIsScreenReaderAvailable } from '../speech/channels';
 import { utteranceEnded } from '../speech/slice';
-import { cancelSpeech, speakText } from '../speech/thunks';
+import { cancelSpeech } from '../speech/thunks';
 import type { AppThunk, ListenerContext } from '../types';
 import { selectIsStoppedByLock } from './selectors';
-import { sendGuidanceEvent } from './sendGuidanceEvent';
+import { sendEventUnlessLocked } from './sendGuidanceEvent';
 import { selectGuidance } from './slice';
-import { resumeGuidance } from './thunks';
+import { announceStopByLock, resumeGuidance } from './thunks';
 
 function handleLockChange(isStoppedByLock: boolean): AppThunk {
-  return (dispatch, getState, { t }) => {
+  return (dispatch, getState) => {
     const status = selectGuidance(getState())?.status;
     if (
       !selectIsJourneyActive(getState()) ||
@@ -25,15 +25,7 @@ function handleLockChange(isStoppedByLock: boolean): AppThunk {
       return;
     }
     dispatch(cancelSpeech(GUIDANCE_KEY_PREFIX));
-    dispatch(
-      isStoppedByLock
-        ? speakText({
-            text: t('guidance.speech.stoppedByLock'),
-            priority: 'alert',
-            key: `${GUIDANCE_KEY_PREFIX}lock`,
-          })
-        : resumeGuidance()
-    );
+    dispatch(isStoppedByLock ? announceStopByLock() : resumeGuidance());
   };
 }
 
@@ -43,16 +35,12 @@ export function startGuidanceListeners(context: ListenerContext): void {
   startListening({
     actionCreator: fixReceived,
     effect: ({ payload: fix }) =>
-      dispatch(sendGuidanceEvent({ type: 'fixReceived', fix })),
+      dispatch(sendEventUnlessLocked({ type: 'fixReceived', fix })),
   });
 
   startListening({
     actionCreator: tickReceived,
-    effect: () => {
-      if (!selectIsStoppedByLock(getState())) {
-        dispatch(sendGuidanceEvent({ type: 'tick' }));
-      }
-    },
+    effect: () => dispatch(sendEventUnlessLocked({ type: 'tick' })),
   });
 
   startListening({
@@ -64,7 +52,7 @@ export function startGuidanceListeners(context: ListenerContext): void {
         outcome === 'interrupted' ||
         (outcome === 'failed' && !selectIsScreenReaderAvailable(getState()))
       ) {
-        dispatch(sendGuidanceEvent({ type: 'speechLost', outcome }));
+        dispatch(sendEventUnlessLocked({ type: 'speechLost', outcome }));
       }
     },
   });

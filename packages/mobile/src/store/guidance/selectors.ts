@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import type { DirectionContext } from '../../domain/guidance/formatOrientation';
+import type { DirectionContext } from '../../domain/guidance/wording/formatOrientation';
 import { selectHeadingDeg, selectIsVisible } from '../device/slice';
 import { selectIsPermissionGranted } from '../permissions/slice';
 import { selectFormatContext } from '../settings/slice';

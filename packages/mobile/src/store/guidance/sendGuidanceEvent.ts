@@ -2,7 +2,10 @@
 
 import type { RouteRequest, WalkingRoute } from '@shoreline/shared';
 import { reduceGuidance } from '../../domain/guidance/guidanceMachine';
-import { GUIDANCE_KEY_PREFIX } from '../../domain/guidance/speechEffects';
+import {
+  GUIDANCE_KEY_PREFIX,
+  isAlertInProgress,
+} from '../../domain/guidance/prompts/speechEffects';
 import type {
   GuidanceEffect,
   GuidanceInput,
@@ -14,9 +17,10 @@ import { fetchRoutes } from '../../services/routes';
 import { playVibrationCue } from '../cane/thunks';
 import { selectIsJourneyActive } from '../journey/slice';
 import { selectAccountSettings } from '../settings/slice';
+import { selectSpeechQueue } from '../speech/slice';
 import { cancelSpeech, speakText } from '../speech/thunks';
 import type { AppThunk } from '../types';
-import { selectDirectionContext } from './selectors';
+import { selectDirectionContext, selectIsStoppedByLock } from './selectors';
 import { guidanceArrived, guidanceChanged, selectGuidance } from './slice';
 
 async function fetchRerouteResult(
@@ -47,9 +51,8 @@ function loadReroute(
       profile,
       preferences: selectAccountSettings(getState()).routePreferences,
     };
-    dispatch(
-      sendGuidanceEvent(await fetchRerouteResult(http, request, requestedAtMs))
-    );
+    const result = await fetchRerouteResult(http, request, requestedAtMs);
+    dispatch(sendEventUnlessLocked(result));
     await flushStorage();
   };
 }
@@ -85,8 +88,16 @@ export function sendGuidanceEvent(input: GuidanceInput): AppThunk {
       ...input,
       ...selectDirectionContext(getState(), t),
       nowMs: platform.clock.getNowMs(),
+      isSpeechBusy: isAlertInProgress(selectSpeechQueue(getState())),
     });
     if (state !== session) dispatch(guidanceChanged(state));
     for (const effect of effects) dispatch(executeEffect(effect, state.route));
+  };
+}
+
+/** Once the user has heard that guidance stopped, no instruction may follow from a position that is out of date. */
+export function sendEventUnlessLocked(input: GuidanceInput): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectIsStoppedByLock(getState())) dispatch(sendGuidanceEvent(input));
   };
 }

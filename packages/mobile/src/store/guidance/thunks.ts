@@ -1,18 +1,27 @@
 import type { Place, WalkingRoute } from '@shoreline/shared';
 import { createGuidanceState } from '../../domain/guidance/guidanceMachine';
-import { GUIDANCE_KEY_PREFIX } from '../../domain/guidance/speechEffects';
+import {
+  GUIDANCE_KEY_PREFIX,
+  type SpeechOptions,
+} from '../../domain/guidance/prompts/speechEffects';
+import type { GuidanceInput } from '../../domain/guidance/types';
 import {
   createStatement,
   formatRemainingWalk,
-} from '../../domain/guidance/statements';
+} from '../../domain/guidance/wording/statements';
 import { selectCurrentFix } from '../device/slice';
 import { selectIsPermissionGranted } from '../permissions/slice';
 import { selectFormatContext } from '../settings/slice';
 import { cancelSpeech, speakText } from '../speech/thunks';
 import type { AppThunk } from '../types';
-import { selectDirectionContext } from './selectors';
+import { selectDirectionContext, selectIsStoppedByLock } from './selectors';
 import { sendGuidanceEvent } from './sendGuidanceEvent';
 import { guidanceChanged, selectGuidance } from './slice';
+
+const LOCK_NOTICE_OPTIONS: SpeechOptions = {
+  priority: 'alert',
+  key: `${GUIDANCE_KEY_PREFIX}lock`,
+};
 
 interface WalkLeg {
   route: WalkingRoute;
@@ -26,9 +35,31 @@ function warnOfLockScreenLimit(): AppThunk {
     dispatch(
       speakText({
         text: t('guidance.speech.stopsOnLock'),
-        priority: 'alert',
-        key: `${GUIDANCE_KEY_PREFIX}lock`,
+        ...LOCK_NOTICE_OPTIONS,
       })
+    );
+  };
+}
+
+export function announceStopByLock(): AppThunk {
+  return (dispatch, _getState, { t }) => {
+    dispatch(
+      speakText({
+        text: t('guidance.speech.stoppedByLock'),
+        ...LOCK_NOTICE_OPTIONS,
+      })
+    );
+  };
+}
+
+/** A command can also come from the cane or the notification while the phone is locked. */
+function sendCommand(input: GuidanceInput): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectGuidance(getState())) return;
+    dispatch(
+      selectIsStoppedByLock(getState())
+        ? announceStopByLock()
+        : sendGuidanceEvent(input)
     );
   };
 }
@@ -63,7 +94,7 @@ export function pauseGuidance(): AppThunk {
 }
 
 export function resumeGuidance(): AppThunk {
-  return sendGuidanceEvent({ type: 'resumed' });
+  return sendCommand({ type: 'resumed' });
 }
 
 /** Continues stored guidance after an app restart. */
@@ -75,11 +106,11 @@ export function restoreGuidance(): AppThunk {
 }
 
 export function repeatInstruction(): AppThunk {
-  return sendGuidanceEvent({ type: 'repeatRequested' });
+  return sendCommand({ type: 'repeatRequested' });
 }
 
 export function reportOtherSide(): AppThunk {
-  return sendGuidanceEvent({ type: 'otherSideReported' });
+  return sendCommand({ type: 'otherSideReported' });
 }
 
 /** Returns the answer to "what is next", or null when there is no walk in progress. */

@@ -5,12 +5,18 @@ import {
   type Place,
   type WalkingRoute,
 } from '@shoreline/shared';
-import { GUIDANCE_KEY_PREFIX } from '../../domain/guidance/speechEffects';
+import { GUIDANCE_KEY_PREFIX } from '../../domain/guidance/prompts/speechEffects';
 import { listRiddenCalls } from '../../domain/routes/rideTiming';
 import { formatServiceName } from '../../domain/transit/formatDepartures';
 import { toStopDestination } from '../../domain/transit/stops';
-import { startGuidance, stopGuidance } from '../guidance/thunks';
-import { startRide } from '../ride/thunks';
+import { selectGuidance } from '../guidance/slice';
+import {
+  restoreGuidance,
+  startGuidance,
+  stopGuidance,
+} from '../guidance/thunks';
+import { selectRide } from '../ride/slice';
+import { restoreRide, startRide } from '../ride/thunks';
 import { selectFormatContext } from '../settings/slice';
 import { speakText } from '../speech/thunks';
 import type { AppThunk } from '../types';
@@ -96,6 +102,22 @@ export function startCurrentLeg(): AppThunk {
     if (leg?.type === 'ride') dispatch(startRide({ leg, walkOrigin }));
     if (leg?.type === 'walk') dispatch(startWalkLeg(leg.route));
     void flushStorage();
+  };
+}
+
+/** Slices are stored separately, so the state of the leg can be missing or belong to an earlier one. */
+export function restoreCurrentLeg(): AppThunk {
+  return (dispatch, getState) => {
+    const isRide = selectCurrentLeg(getState())?.type === 'ride';
+    const session = isRide
+      ? selectRide(getState())
+      : selectGuidance(getState());
+    if (!session || session.status === 'arrived') {
+      dispatch(startCurrentLeg());
+      return;
+    }
+    dispatch(showJourney());
+    dispatch(isRide ? restoreRide() : restoreGuidance());
   };
 }
 

@@ -1,9 +1,9 @@
 // Runs the session machine and executes its effects.
 
+import { joinSentences } from '../../domain/speech/joinSentences';
 import {
   formatSpokenAnswer,
   formatSpokenMenu,
-  joinSentences,
 } from '../../domain/voice/formatAnswer';
 import { listReplyMenuItems } from '../../domain/voice/menuItems';
 import { reduceSession } from '../../domain/voice/sessionMachine';

@@ -1,7 +1,7 @@
 // The assistant's use of the speech queue.
 
+import { joinSentences } from '../../domain/speech/joinSentences';
 import type { Utterance } from '../../domain/speech/types';
-import { joinSentences } from '../../domain/voice/formatAnswer';
 import { stopReadingRouteSteps } from '../routeOptions/readAloud';
 import { selectSpeechQueue } from '../speech/slice';
 import { cancelSpeech, sendSpeechEvent, speakText } from '../speech/thunks';

@@ -25,6 +25,7 @@ export class Replay {
   position: Position;
   /** Null stops the fixes. */
   accuracyM: number | null = 5;
+  isSpeechBusy = false;
   private effects: GuidanceEffect[] = [];
   private walkedM = 0;
   private courseDeg: number | null = null;
@@ -64,6 +65,7 @@ export class Replay {
       ...input,
       nowMs: this.nowMs,
       headingDeg,
+      isSpeechBusy: this.isSpeechBusy,
       format: { t, units, verbosity },
     });
     this.state = state;

@@ -63,13 +63,30 @@ describe('off-route rule', () => {
     expect(replay.getEffects('requestReroute')).toHaveLength(1);
   });
 
-  it('allows 15 s just beyond the limit when the GPS error has been severe', () => {
+  it('applies the same 10 s when the GPS error has been severe', () => {
     const replay = startWalk()
       .walkTo([18, 70], [18, 170])
-      .standAt([26, 170], 15);
-    expect(replay.getEffects('requestReroute')).toHaveLength(0);
+      .standAt([26, 170], 1);
 
-    expect(replay.waitSeconds(1).getEffects('requestReroute')).toHaveLength(1);
+    replay.waitSeconds(10);
+
+    expect(replay.getEffects('requestReroute')).toHaveLength(1);
+  });
+
+  it('does not re-route during a gap that follows a jump', () => {
+    const replay = startWalk().standAt([50, 50], 2);
+
+    replay.accuracyM = null;
+
+    expect(replay.waitSeconds(14).getEffects('requestReroute')).toEqual([]);
+  });
+
+  it('does not re-route when drift crosses the limit twice for 5 s', () => {
+    const replay = startWalk().walkTo([15, 90], [23, 170]);
+
+    replay.walkTo([26, 176], [24, 182], [26, 188], [23, 194]);
+
+    expect(replay.getEffects('requestReroute')).toEqual([]);
   });
 
   it('restarts the 10 s after a return to the route', () => {
@@ -167,12 +184,33 @@ describe('re-route response', () => {
     expect(replay.getEffects('requestReroute')).toHaveLength(1);
   });
 
+  it('causes no further re-route on an unmapped path 30 m beside the new route', () => {
+    const replay = new Replay(
+      { ...STRAIGHT_ROUTE, origin: getCoordinates([30, 0]) },
+      { position: [30, 0] }
+    );
+
+    expect(replay.walkTo([30, 100]).getEffects('requestReroute')).toEqual([]);
+  });
+
+  it('has the 25 m limit once the walker has reached a route that started farther away', () => {
+    const replay = new Replay(
+      { ...STRAIGHT_ROUTE, origin: getCoordinates([30, 0]) },
+      { position: [30, 0] }
+    );
+
+    replay.walkTo([0, 0], [26, 0]).waitSeconds(10);
+
+    expect(replay.getEffects('requestReroute')).toHaveLength(1);
+  });
+
   it('leads back to the last route when there is no connection', () => {
     const replay = rejectReroute(leaveRoute()).walkTo([0, 50]);
 
     expect(replay.getTranscript()).toEqual([
       'Off route. Re-routing.',
       'No connection, keep following last route. The route is about 40 meters away, to the west.',
+      'There may be a road in between.',
       'The route is about 20 meters away, to the west.',
       'Back on route. Head north along Alder Street. In 250 meters, arrive at Riverside Chemist.',
     ]);

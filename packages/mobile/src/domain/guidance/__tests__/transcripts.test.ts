@@ -178,10 +178,8 @@ describe('speech transcript', () => {
       [
         "0 m: Head north along Alder Street. Crossing in 60 meters: Mill Lane, audible signal. Then, once across, turn right to cross Alder Street. Crossing: marked.",
         "28 m: Crossing in 30 meters: Mill Lane, audible signal. Then, once across, turn right to cross Alder Street. Crossing: marked.",
-        "49 m: Crossing in 10 meters.",
-        "64 m: Turn right in 10 meters to cross again. Then, once across, turn left.",
-        "74 m: At the far curb, turn right to cross Alder Street.",
-        "83 m: Turn left in 10 meters, after the crossing.",
+        "49 m: Crossing in 10 meters. Then, once across, turn right to cross Alder Street.",
+        "74 m: At the far curb, turn right to cross Alder Street. Then, once across, turn left.",
         "92 m: At the far curb, turn left onto Alder Street.",
         "122 m: In 30 meters, arrive at Riverside Chemist.",
         "151 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
@@ -218,8 +216,8 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "0 m: Head north along Alder Street. Crossing in 60 meters: Mill Lane, audible signal, stage 1 of 2. Then crossing: Mill Lane, audible signal, stage 2 of 2.",
-        "28 m: Crossing in 30 meters: Mill Lane, audible signal, stage 1 of 2. Then crossing: Mill Lane, audible signal, stage 2 of 2.",
+        "0 m: Head north along Alder Street. Crossing in 60 meters: Mill Lane, audible signal, stage 1 of 2. Then a crossing: Mill Lane, audible signal, stage 2 of 2.",
+        "28 m: Crossing in 30 meters: Mill Lane, audible signal, stage 1 of 2. Then a crossing: Mill Lane, audible signal, stage 2 of 2.",
         "49 m: Crossing in 10 meters.",
         "118 m: In 30 meters, arrive at Riverside Chemist.",
         "147 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
@@ -243,11 +241,10 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "28 m: In 30 meters, turn right onto Quay Road. Then crossing: Mill Lane, audible signal.",
+        "28 m: In 30 meters, turn right onto Quay Road. Then a crossing: Mill Lane, audible signal.",
         "49 m: Turn right in 10 meters.",
         "59 m: At the corner, turn right onto Quay Road. Then the crossing.",
         "66 m: Once across, turn left.",
-        "83 m: Turn left in 10 meters, after the crossing.",
         "92 m: At the far curb, turn left onto Mill Lane.",
       ]
     `);
@@ -289,6 +286,7 @@ describe('speech transcript', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "0 m: The route starts about 60 meters away, to the west.",
+        "0 m: There may be a road in between.",
         "20 m: The route starts about 40 meters away, to the west.",
         "40 m: The route starts about 20 meters away, to the west.",
         "52 m: The route starts near here. Head north along Alder Street. The road should be on your right. If not, choose “I’m on the other side”. In 95 meters, turn left onto 5th Avenue.",

@@ -5,7 +5,7 @@ import {
   type DiscoveredCane,
   type VibrationLevel,
 } from '../../../domain/cane/types';
-import { joinSentences } from '../../../domain/voice/formatAnswer';
+import { joinSentences } from '../../../domain/speech/joinSentences';
 import { createChoice } from '../../../domain/voice/menuItems';
 import { resolveSettingValue } from '../../../domain/voice/resolveSettingValue';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';

@@ -6,6 +6,7 @@ import {
   type VoiceSlots,
 } from '@shoreline/shared';
 import { listRiddenCalls } from '../../../domain/routes/rideTiming';
+import { joinSentences } from '../../../domain/speech/joinSentences';
 import {
   formatSpokenDeparture,
   formatSpokenWait,
@@ -16,7 +17,6 @@ import {
   findOppositeDeparture,
   isRequestedLine,
 } from '../../../domain/voice/departures';
-import { joinSentences } from '../../../domain/voice/formatAnswer';
 import { createChoice } from '../../../domain/voice/menuItems';
 import type {
   Answer,

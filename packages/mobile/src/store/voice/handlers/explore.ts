@@ -1,5 +1,5 @@
 import { categoryGroupSchema, formatList } from '@shoreline/shared';
-import { joinSentences } from '../../../domain/voice/formatAnswer';
+import { joinSentences } from '../../../domain/speech/joinSentences';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import { formatExploreStatus } from '../../explore/formatExploreStatus';
 import { selectExploreCategories } from '../../explore/selectors';

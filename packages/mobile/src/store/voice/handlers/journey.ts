@@ -1,5 +1,6 @@
-import { formatArrivalSentence } from '@shoreline/shared';
-import { joinSentences } from '../../../domain/voice/formatAnswer';
+import { formatArrivalSentence, formatSpokenDistance } from '@shoreline/shared';
+import { joinSentences } from '../../../domain/speech/joinSentences';
+import { formatServiceName } from '../../../domain/transit/formatDepartures';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import { describeCurrentLocation } from '../../address/thunks';
 import { selectIsOnline } from '../../device/slice';
@@ -16,6 +17,7 @@ import {
   selectCurrentLeg,
   selectIsJourneyActive,
   selectJourney,
+  selectNextLeg,
 } from '../../journey/slice';
 import {
   endJourney,
@@ -138,15 +140,25 @@ function describeEntrance(_request: VoiceRequest, turn: Turn): Answer {
   };
 }
 
+function formatNextLeg({ format, getState, t }: Turn): string | null {
+  const leg = selectNextLeg(getState());
+  if (!leg) return null;
+  return leg.type === 'ride'
+    ? t('journey.thenRide', { service: formatServiceName(leg.trip, format) })
+    : t('journey.thenWalk', {
+        distance: formatSpokenDistance(leg.route.distanceM, format),
+      });
+}
+
 async function describeRemainingDistance(
   _request: VoiceRequest,
   turn: Turn
 ): Promise<Answer> {
+  const answer = describeCurrentLeg(describeRemainingWalk(), turn);
+  if (answer)
+    return { text: joinSentences([answer.text, formatNextLeg(turn)]) };
   const { place } = turn.dialogue;
-  return (
-    describeCurrentLeg(describeRemainingWalk(), turn) ??
-    (place ? describePlaces([place], turn) : describeMissingJourney(turn))
-  );
+  return place ? describePlaces([place], turn) : describeMissingJourney(turn);
 }
 
 async function describeLocation(

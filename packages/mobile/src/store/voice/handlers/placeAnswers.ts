@@ -11,12 +11,12 @@ import {
   getDistinctAddress,
 } from '../../../domain/places/formatPlaces';
 import { toDestination } from '../../../domain/savedPlaces/toDestination';
+import { joinSentences } from '../../../domain/speech/joinSentences';
 import {
   filterSearchResults,
   findPersonalLabel,
   findSavedPlaces,
 } from '../../../domain/voice/destinations';
-import { joinSentences } from '../../../domain/voice/formatAnswer';
 import type { Answer, Choice, VoiceRequest } from '../../../domain/voice/types';
 import { selectHeadingDeg } from '../../device/slice';
 import { selectSavedPlaces } from '../../savedPlaces/slice';

@@ -1,7 +1,7 @@
 import { MAX_NEARBY_RADIUS_M } from '@shoreline/shared';
 import { getDistinctAddress } from '../../../domain/places/formatPlaces';
+import { joinSentences } from '../../../domain/speech/joinSentences';
 import { isAmbiguousDestination } from '../../../domain/voice/destinations';
-import { joinSentences } from '../../../domain/voice/formatAnswer';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import { fetchNearbyPlaces } from '../../../services/places';
 import { loadNearbyPlaces } from '../../explore/thunks';

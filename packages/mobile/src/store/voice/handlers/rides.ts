@@ -1,15 +1,17 @@
 import type { Departure, RideLeg } from '@shoreline/shared';
+import { isOnBoard } from '../../../domain/ride/calls';
 import { listRiddenCalls } from '../../../domain/routes/rideTiming';
+import { joinSentences } from '../../../domain/speech/joinSentences';
 import { formatServiceName } from '../../../domain/transit/formatDepartures';
 import {
   createRideLeg,
   listDestinationCalls,
 } from '../../../domain/transit/tripCalls';
 import { isRequestedLine } from '../../../domain/voice/departures';
-import { joinSentences } from '../../../domain/voice/formatAnswer';
 import { filterByStopName } from '../../../domain/voice/names';
 import type { Answer, Choice, VoiceRequest } from '../../../domain/voice/types';
-import { startRideJourney } from '../../journey/thunks';
+import { selectFinalWalk } from '../../journey/slice';
+import { replaceCurrentRide, startRideJourney } from '../../journey/thunks';
 import { selectActiveRide } from '../../ride/slice';
 import {
   describeRide,
@@ -33,12 +35,19 @@ function startRide(
   isConfirmed: boolean,
   { dispatch, getState, t }: Turn
 ): Answer | null {
+  const ride = selectActiveRide(getState());
+  const isSameTrip = ride?.trip.tripId === leg.trip.tripId;
   if (selectIsJourneyInProgress(getState()) && !isConfirmed) {
     const [{ name }] = listRiddenCalls(leg).slice(-1);
     return {
       text: '',
       question: {
-        text: t('voice.transit.confirmReplace', { name }),
+        text: t(
+          isSameTrip && selectFinalWalk(getState())
+            ? 'voice.transit.confirmNewStop'
+            : 'voice.transit.confirmReplace',
+          { name }
+        ),
         confirmation: {
           intent: 'follow_departure',
           slots: {},
@@ -48,13 +57,8 @@ function startRide(
       },
     };
   }
-  const previousRide = selectActiveRide(getState());
-  dispatch(startRideJourney(leg));
-  if (
-    previousRide?.trip.tripId === leg.trip.tripId &&
-    previousRide.status !== 'waiting'
-  )
-    dispatch(reportOnBoard());
+  dispatch(isSameTrip ? replaceCurrentRide(leg) : startRideJourney(leg));
+  if (isSameTrip && isOnBoard(ride)) dispatch(reportOnBoard());
   return null;
 }
 

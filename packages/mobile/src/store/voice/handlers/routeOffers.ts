@@ -3,11 +3,9 @@ import {
   formatRouteError,
   formatSpokenRoute,
 } from '../../../domain/routes/formatRouteOptions';
+import { joinSentences } from '../../../domain/speech/joinSentences';
 import { findRouteIndex } from '../../../domain/voice/findRouteIndex';
-import {
-  formatDestination,
-  joinSentences,
-} from '../../../domain/voice/formatAnswer';
+import { formatDestination } from '../../../domain/voice/formatAnswer';
 import { createChoice } from '../../../domain/voice/menuItems';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import {

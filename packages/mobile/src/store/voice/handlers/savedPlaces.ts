@@ -1,7 +1,8 @@
 import { getDistanceM, type Place, type SavedPlace } from '@shoreline/shared';
 import { toDestination } from '../../../domain/savedPlaces/toDestination';
+import { joinSentences } from '../../../domain/speech/joinSentences';
 import { isAmbiguousDestination } from '../../../domain/voice/destinations';
-import { formatLabel, joinSentences } from '../../../domain/voice/formatAnswer';
+import { formatLabel } from '../../../domain/voice/formatAnswer';
 import { createChoice } from '../../../domain/voice/menuItems';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import { selectJourney } from '../../journey/slice';

@@ -1,5 +1,5 @@
 import type { VoiceScreen } from '@shoreline/shared';
-import { joinSentences } from '../../../domain/voice/formatAnswer';
+import { joinSentences } from '../../../domain/speech/joinSentences';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import type { Navigator } from '../../../navigation/navigator';
 import { selectIsVisible } from '../../device/slice';

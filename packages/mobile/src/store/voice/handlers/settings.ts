@@ -5,7 +5,7 @@ import {
   walkingPaceSchema,
   type RoutePreferences,
 } from '@shoreline/shared';
-import { joinSentences } from '../../../domain/voice/formatAnswer';
+import { joinSentences } from '../../../domain/speech/joinSentences';
 import { resolveSettingValue } from '../../../domain/voice/resolveSettingValue';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import {

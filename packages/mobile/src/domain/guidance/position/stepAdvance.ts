@@ -4,7 +4,7 @@ import {
   type Coordinates,
   type Step,
 } from '@shoreline/shared';
-import type { RouteState } from './types';
+import type { RouteState } from '../types';
 
 export const STEP_ADVANCE_DISTANCE_M = 8;
 

@@ -7,7 +7,7 @@ import {
   getPointAtOffset,
   type PlanePoint,
   type RouteGeometry,
-} from './routeGeometry';
+} from '../routeGeometry';
 
 /** Walking back, standing, and four paces. */
 const SPEED_MODES = [

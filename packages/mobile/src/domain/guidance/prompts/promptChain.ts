@@ -1,9 +1,11 @@
 // Appends the waypoints that follow closely to a prompt, each with "then".
 
-import type { WalkFormat } from './formatStep';
-import { CLOSE_GAP_M, formatChained, joinSentences } from './formatWaypoints';
-import type { Prompt, PromptStage } from './types';
-import type { Waypoint } from './waypoints';
+import { joinSentences } from '../../speech/joinSentences';
+import type { Prompt, PromptStage } from '../types';
+import { getGapM, type Waypoint } from '../waypoints';
+import type { WalkFormat } from '../wording/formatStep';
+import { CLOSE_GAP_M, formatChained } from '../wording/formatWaypoints';
+import { isApproachChained } from './promptTiming';
 
 /** After a shorter gap, a separate preview would end too late. */
 const MAX_CHAIN_GAP_M = 25;
@@ -20,22 +22,6 @@ interface ChainOptions {
   waypointIndex: number;
   stage: PromptStage;
   describedCount: number;
-}
-
-export function getGapBeforeM(waypoints: Waypoint[], index: number): number {
-  return waypoints[index].offsetM - waypoints[index - 1].endOffsetM;
-}
-
-/** Returns true when the waypoint at `index` follows a turn too closely for its own 10 m prompt. */
-export function isRightAfterTurn(
-  waypoints: Waypoint[],
-  index: number
-): boolean {
-  const previous = waypoints[index - 1];
-  return (
-    Boolean(previous?.step) &&
-    waypoints[index].offsetM - previous.offsetM <= CLOSE_GAP_M
-  );
 }
 
 function selectChainedIndexes({
@@ -55,7 +41,7 @@ function selectChainedIndexes({
       isFirst && stage !== 'preview' ? MAX_CHAIN_GAP_M : CLOSE_GAP_M;
     const spanM = waypoints[index].offsetM - waypoints[waypointIndex].offsetM;
     if (
-      getGapBeforeM(waypoints, index) > maxGapM ||
+      getGapM(waypoints[index - 1], waypoints[index]) > maxGapM ||
       (!isFirst && spanM > MAX_CHAIN_SPAN_M[stage])
     ) {
       break;
@@ -64,9 +50,13 @@ function selectChainedIndexes({
   }
   // A described waypoint is repeated only to keep the order clear, or in place of its 10 m prompt.
   if (indexes.some(index => index >= describedCount)) return indexes;
+  const waypoint = waypoints[waypointIndex];
+  const isLastPrompt = stage === (waypoint.step ? 'cue' : 'approach');
   return indexes
     .slice(0, 1)
-    .filter(index => stage === 'cue' && isRightAfterTurn(waypoints, index));
+    .filter(
+      index => isLastPrompt && isApproachChained(waypoint, waypoints[index])
+    );
 }
 
 /** `text` is the prompt for the waypoint at `options.waypointIndex`. */

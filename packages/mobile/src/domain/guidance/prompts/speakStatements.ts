@@ -1,20 +1,20 @@
-import { joinSentences } from './formatWaypoints';
-import { getNoticeType } from './notice';
-import { DIRECTION_INTERVAL_MS, isAwayFromRoute } from './offRoute';
-import { createPromptState, recordPrompt } from './prompts';
+import { joinSentences } from '../../speech/joinSentences';
+import { DIRECTION_INTERVAL_MS, isAwayFromRoute } from '../offRoute';
+import type { Update } from '../types';
+import { getWaypoints } from '../waypoints';
+import { getNoticeType } from '../wording/notice';
+import {
+  createStatement,
+  describeWaypoint,
+  formatDeparture,
+} from '../wording/statements';
 import {
   emitPrompt,
   emitText,
   GPS_NOTICE_OPTIONS,
   STATEMENT_OPTIONS,
 } from './speechEffects';
-import {
-  createStatement,
-  describeWaypoint,
-  formatDeparture,
-} from './statements';
-import type { Update } from './types';
-import { getWaypoints } from './waypoints';
+import { createPromptState, recordPrompt } from './waypointPrompts';
 
 const GPS_LOSS_PREVIEW_DISTANCE_M = 80;
 
@@ -33,6 +33,15 @@ export function speakStatement(
   state.restateAtMs = isAwayFromRoute(state)
     ? nowMs + DIRECTION_INTERVAL_MS
     : null;
+}
+
+/** The direction to the route is a straight line that may cross a road, so its first statement has a warning. */
+export function speakWayToRoute(
+  update: Update,
+  introduction: string | null
+): void {
+  speakStatement(update, introduction);
+  emitText(update, update.format.t('guidance.speech.straightLineWarning'));
 }
 
 /** No prompt follows until GPS returns, so a nearby waypoint that is not yet described is described here. */

@@ -1,6 +1,17 @@
 // Matches fixes to the route within a bounded window, rejects jumps, and extrapolates over lag and gaps.
 
-import type { LocationFix } from '../location/types';
+import type { WalkingRoute } from '@shoreline/shared';
+import type { LocationFix } from '../../location/types';
+import {
+  clampValue,
+  getPlaneDistanceM,
+  getRouteGeometry,
+  projectOntoRoute,
+  type PlanePoint,
+  type Projection,
+  type RouteGeometry,
+} from '../routeGeometry';
+import { getRouteCrossings } from '../waypoints';
 import { updateErrorEstimate, type ErrorEstimate } from './errorEstimate';
 import {
   createOffsetBins,
@@ -8,14 +19,6 @@ import {
   updateOffsetBins,
   type OffsetBin,
 } from './offsetFilter';
-import {
-  clampValue,
-  getPlaneDistanceM,
-  projectOntoRoute,
-  type PlanePoint,
-  type Projection,
-  type RouteGeometry,
-} from './routeGeometry';
 
 /** The window extends this far on each side of the last match, plus the distance that could be walked since. */
 const WINDOW_MARGIN_M = 36;
@@ -60,7 +63,6 @@ export function createTrack(nowMs: number, error: ErrorEstimate): Track {
   };
 }
 
-/** `fix.timestampMs` must be later than that of the previous fix. */
 export function matchFix(
   track: Track,
   geometry: RouteGeometry,
@@ -80,18 +82,17 @@ export function matchFix(
     geometry.lengthM + WINDOW_MARGIN_M
   );
   const projection = projectOntoRoute(geometry, point, minOffsetM, maxOffsetM);
-  if (projection.distanceM > MAX_MATCH_DISTANCE_M) {
-    return { outcome: 'distant', track, projection };
-  }
-
   const isJump =
     track.point !== null && displacementM > walkableM + JUMP_TOLERANCE_M;
   if (isJump && elapsedSec < MAX_JUMP_DURATION_SEC) {
     return { outcome: 'jump', track, projection };
   }
+  if (projection.distanceM > MAX_MATCH_DISTANCE_M) {
+    return { outcome: 'distant', track, projection };
+  }
 
   const posterior =
-    track.point === null || isJump
+    track.point === null || isJump || elapsedSec === 0
       ? []
       : updateOffsetBins(track.bins, geometry, {
           previousPoint: track.point,
@@ -121,7 +122,7 @@ export function matchFix(
 /** Returns the distance along the route at `nowMs`, by dead reckoning from the last matched fix. */
 export function estimateProgressM(
   track: Track,
-  { lengthM }: RouteGeometry,
+  route: WalkingRoute,
   nowMs: number
 ): number {
   const ageSec = clampValue(
@@ -130,5 +131,10 @@ export function estimateProgressM(
     MAX_EXTRAPOLATION_SEC
   );
   const speedMps = track.isStanding ? 0 : Math.max(0, track.speedMps);
-  return clampValue(track.offsetM + speedMps * ageSec, 0, lengthM);
+  // The walker may wait at the next curb, where a prompt for what follows the crossing would mislead.
+  const crossing = getRouteCrossings(route).find(
+    ({ offsetM }) => offsetM >= track.offsetM
+  );
+  const maxOffsetM = crossing?.offsetM ?? getRouteGeometry(route).lengthM;
+  return clampValue(track.offsetM + speedMps * ageSec, 0, maxOffsetM);
 }

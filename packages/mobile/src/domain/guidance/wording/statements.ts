@@ -6,6 +6,18 @@ import {
   formatSpokenDuration,
   type FormatContext,
 } from '@shoreline/shared';
+import { joinSentences } from '../../speech/joinSentences';
+import { STEP_ADVANCE_DISTANCE_M } from '../position/stepAdvance';
+import { createChainedPrompt } from '../prompts/promptChain';
+import { MIN_PREVIEW_DISTANCE_M } from '../prompts/promptTiming';
+import { formatAssumedSide } from '../streetSide';
+import type { GuidanceState, Prompt } from '../types';
+import {
+  findCurrentWaypointIndex,
+  getRemainingWalk,
+  hasSetOff,
+} from '../upcoming';
+import { getWaypoints, isDestination, type Waypoint } from '../waypoints';
 import {
   formatOrientation,
   formatRouteDirection,
@@ -16,21 +28,12 @@ import { formatStepAhead, getWalkFormat, type WalkFormat } from './formatStep';
 import {
   formatCue,
   formatPreview,
-  joinSentences,
   roundPromptDistanceM,
 } from './formatWaypoints';
 import { getNoticeType } from './notice';
-import { createChainedPrompt } from './promptChain';
-import { MIN_PREVIEW_DISTANCE_M } from './prompts';
-import { STEP_ADVANCE_DISTANCE_M } from './stepAdvance';
-import { formatAssumedSide } from './streetSide';
-import type { GuidanceState, Prompt } from './types';
-import {
-  findCurrentWaypointIndex,
-  getRemainingWalk,
-  hasSetOff,
-} from './upcoming';
-import { getWaypoints, isDestination, type Waypoint } from './waypoints';
+
+/** What follows a more distant waypoint is left to that waypoint's preview. */
+const MAX_CHAIN_DISTANCE_M = 80;
 
 /** Describes a crossing or stairs that is still ahead although the turn onto it is behind. */
 function formatPendingFeature(
@@ -52,7 +55,7 @@ export function describeWaypoint(
   const waypoint = waypoints[waypointIndex];
   const distanceM = waypoint.offsetM - progressM;
   const cueRangeM = waypoint.step ? STEP_ADVANCE_DISTANCE_M : 0;
-  const text =
+  const instruction =
     distanceM <= cueRangeM && !isDestination(waypoint)
       ? formatCue(waypoint, false, format)
       : formatPreview(waypoint, distanceM, format);
@@ -62,8 +65,12 @@ export function describeWaypoint(
     progressM,
     format
   );
+  const text = joinSentences([pendingFeature, instruction]);
+  if (distanceM > MAX_CHAIN_DISTANCE_M) {
+    return { text, waypointIndexes: [waypointIndex] };
+  }
   return createChainedPrompt(
-    joinSentences([pendingFeature, text]),
+    text,
     { waypoints, waypointIndex, stage, describedCount: 0 },
     format
   );

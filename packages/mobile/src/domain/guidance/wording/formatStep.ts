@@ -7,7 +7,7 @@ import {
   type FormatContext,
   type Step,
 } from '@shoreline/shared';
-import type { GuidanceState } from './types';
+import type { GuidanceState } from '../types';
 
 export type WalkFormat = FormatContext & Pick<GuidanceState, 'destinationName'>;
 

@@ -1,18 +1,22 @@
 // Low-priority prompts between waypoints: intersections and reassurance. Brief verbosity omits them.
 
 import { formatFeatureSentence } from '@shoreline/shared';
-import { formatPromptDistance, roundPromptDistanceM } from './formatWaypoints';
+import { getWalkedStep } from '../position/stepAdvance';
+import type { Update } from '../types';
+import { getRouteFeatures, getWaypoints } from '../waypoints';
+import {
+  formatPromptDistance,
+  roundPromptDistanceM,
+} from '../wording/formatWaypoints';
+import { getErrorMarginM, isOnCrossing } from './promptTiming';
 import {
   emitText,
   GUIDANCE_KEY_PREFIX,
   type SpeechOptions,
 } from './speechEffects';
-import { getWalkedStep } from './stepAdvance';
-import type { Update } from './types';
-import { getRouteFeatures, getWaypoints, isDestination } from './waypoints';
 
 const INTERSECTION_DISTANCE_M = 21;
-/** A turn or crossing this near an intersection already describes it. */
+/** An intersection this near a waypoint is not announced. */
 const INTERSECTION_RADIUS_M = 20;
 const REASSURANCE_INTERVAL_M = 100;
 const MIN_REASSURANCE_CLEARANCE_M = 50;
@@ -27,9 +31,9 @@ function announceIntersection(update: Update): void {
   const { state, format } = update;
   const { route, progressM, prompts } = state;
   const minOffsetM = Math.max(progressM, prompts.lastIntersectionOffsetM);
-  const intersection = getRouteFeatures(route).find(
-    ({ type, offsetM }) => type === 'intersection' && offsetM > minOffsetM
-  );
+  const intersection = getRouteFeatures(route)
+    .filter(feature => feature.type === 'intersection')
+    .find(({ offsetM }) => offsetM > minOffsetM);
   if (
     !intersection ||
     intersection.offsetM - progressM > INTERSECTION_DISTANCE_M
@@ -44,14 +48,17 @@ function announceIntersection(update: Update): void {
   };
   const isAtWaypoint = getWaypoints(route).some(
     waypoint =>
-      !isDestination(waypoint) &&
       Math.abs(waypoint.offsetM - intersection.offsetM) <= INTERSECTION_RADIUS_M
   );
   if (isAtWaypoint) return;
   const distanceM = roundPromptDistanceM(intersection.offsetM - progressM);
+  const walkedName = getWalkedStep(state).name;
+  const streetNames = intersection.streetNames.filter(
+    name => name !== walkedName
+  );
   emitText(
     update,
-    formatFeatureSentence(intersection, distanceM, format),
+    formatFeatureSentence({ ...intersection, streetNames }, distanceM, format),
     CONTEXT_OPTIONS
   );
 }
@@ -79,7 +86,9 @@ function announceReassurance(update: Update): void {
 }
 
 export function speakContextPrompts(update: Update): void {
-  if (update.format.verbosity === 'brief') return;
+  const { state, format, isSpeechBusy } = update;
+  if (format.verbosity === 'brief' || isSpeechBusy) return;
+  if (isOnCrossing(state, getErrorMarginM(state))) return;
   announceIntersection(update);
   announceReassurance(update);
 }

@@ -5,7 +5,7 @@ import {
   formatStepInstruction,
   type Step,
 } from '@shoreline/shared';
-import { formatPromptDistance } from './formatWaypoints';
+import { getWalkedStep } from '../position/stepAdvance';
 import {
   BEARING_SPAN_M,
   getBearingAtOffsetDeg,
@@ -13,9 +13,9 @@ import {
   getPlaneDistanceM,
   getPointAtOffset,
   getRouteGeometry,
-} from './routeGeometry';
-import { getWalkedStep } from './stepAdvance';
-import type { EventContext, GuidanceState } from './types';
+} from '../routeGeometry';
+import type { EventContext, GuidanceState } from '../types';
+import { formatPromptDistance } from './formatWaypoints';
 
 /** Within this distance of the start, the bearing of the first step applies. */
 const DEPARTURE_RANGE_M = 5;

@@ -1,4 +1,4 @@
-import type { LocationFix } from '../location/types';
+import type { LocationFix } from '../../location/types';
 
 /** A less accurate fix comes from a cell tower or Wi-Fi, and cannot locate a walker on a street. */
 const MAX_USABLE_ACCURACY_M = 60;

@@ -1,12 +1,12 @@
 // Updates the walker's position on the route from one fix. It has no effects.
 
-import type { LocationFix } from '../location/types';
+import type { LocationFix } from '../../location/types';
+import { rewindPrompts } from '../prompts/waypointPrompts';
+import { getRouteGeometry } from '../routeGeometry';
+import type { Update } from '../types';
 import { estimateProgressM, matchFix, type MatchResult } from './progress';
-import { createPromptState } from './prompts';
-import { getRouteGeometry } from './routeGeometry';
 import { advanceStepIndex, getWalkedStep } from './stepAdvance';
 import { createTravelDirection } from './travelDirection';
-import type { Update } from './types';
 
 /** When one fix moves the estimate back by this distance, the prompts after it are spoken again. */
 const MIN_REWIND_DISTANCE_M = 12;
@@ -27,13 +27,13 @@ export function updatePosition(
   state.nearestOffsetM = match.projection.offsetM;
   if (!isOnRoute(match)) return match;
 
-  state.progressM = estimateProgressM(match.track, geometry, nowMs);
+  state.progressM = estimateProgressM(match.track, state.route, nowMs);
   if (match.outcome === 'relocated') {
     state.direction = createTravelDirection(match.track);
   }
   if (previousProgressM - state.progressM >= MIN_REWIND_DISTANCE_M) {
     state.stepIndex = getWalkedStep(state).index;
-    state.prompts = createPromptState(state);
+    rewindPrompts(state);
   }
   state.stepIndex = advanceStepIndex(state, state.stepIndex, fix);
   return match;

@@ -1,35 +1,33 @@
-// Times the three prompts of each waypoint by progress: preview, approach and cue.
+// Speaks the prompts of each waypoint, and records which have been spoken.
 
 import type { Maneuver } from '@shoreline/shared';
-import type { VibrationPattern } from '../cane/types';
-import {
-  CLOSE_GAP_M,
-  formatApproach,
-  formatCue,
-  formatPreview,
-  formatPreviewAtCurb,
-} from './formatWaypoints';
-import {
-  createChainedPrompt,
-  getGapBeforeM,
-  isRightAfterTurn,
-} from './promptChain';
-import { emitPrompt, INSTRUCTION_KEY_PREFIX } from './speechEffects';
-import type { PromptStage, PromptState, RouteState, Update } from './types';
+import type { VibrationPattern } from '../../cane/types';
+import type { PromptStage, PromptState, RouteState, Update } from '../types';
 import {
   findWaypointIndex,
   getWaypoints,
   hasCrossing,
   isDestination,
-  type Waypoint,
-} from './waypoints';
+} from '../waypoints';
+import {
+  formatApproach,
+  formatCue,
+  formatFeatureAhead,
+  formatPreview,
+  formatPreviewAtCurb,
+} from '../wording/formatWaypoints';
+import { createChainedPrompt } from './promptChain';
+import {
+  APPROACH_DISTANCE_M,
+  CUE_DISTANCE_M,
+  getDueStage,
+  isOnCrossing,
+  isPositionInexact,
+  MIN_PREVIEW_DISTANCE_M,
+  PREVIEW_DISTANCE_M,
+} from './promptTiming';
+import { emitPrompt, INSTRUCTION_KEY_PREFIX } from './speechEffects';
 
-// Each trigger precedes its nominal distance by about the 1 s between fixes.
-const PREVIEW_DISTANCE_M = 32;
-const APPROACH_DISTANCE_M = 11;
-const CUE_DISTANCE_M = 2.5;
-/** A preview nearer than this would run into the 10 m prompt, so it replaces that prompt. */
-export const MIN_PREVIEW_DISTANCE_M = 16;
 /** A cue for a turn that is certainly behind the walker could be taken for the next corner. */
 const MIN_STALE_DISTANCE_M = 10;
 const STALE_SIGMA_COUNT = 2;
@@ -62,6 +60,17 @@ export function createPromptState({
   };
 }
 
+/** A turn within 10 m is not cued again: the walker may have made it, and a second one could lead into the road. */
+export function rewindPrompts(state: RouteState): void {
+  const { route, progressM } = state;
+  const prompts = createPromptState({
+    route,
+    progressM: progressM + APPROACH_DISTANCE_M,
+  });
+  if (prompts.waypointIndex <= state.prompts.waypointIndex)
+    state.prompts = prompts;
+}
+
 /** Records that the waypoints in `waypointIndexes` were spoken, unless the first is still beyond preview range. */
 export function recordPrompt(
   state: RouteState,
@@ -74,7 +83,7 @@ export function recordPrompt(
   if (distanceM > PREVIEW_DISTANCE_M + APPROACH_DISTANCE_M) return;
   state.prompts = {
     ...prompts,
-    hasSpokenApproach: distanceM < MIN_PREVIEW_DISTANCE_M,
+    hasSpokenApproach: distanceM <= MIN_PREVIEW_DISTANCE_M,
     describedCount: Math.max(
       prompts.describedCount,
       ...waypointIndexes.map(index => index + 1)
@@ -83,68 +92,12 @@ export function recordPrompt(
   };
 }
 
-/** Returns true while `progressM` is short of the far curb of a crossing that precedes the waypoint at `index`. */
-function isCrossingBefore(
-  waypoints: Waypoint[],
-  index: number,
-  progressM: number
-): boolean {
-  const previous = waypoints[index - 1];
-  return hasCrossing(previous) && progressM < previous.endOffsetM;
+function wouldWaitInQueue({ isSpeechBusy, effects }: Update): boolean {
+  return isSpeechBusy || effects.some(effect => effect.type === 'speak');
 }
 
-function needsApproach(waypoints: Waypoint[], index: number): boolean {
-  const { step, feature, offsetM } = waypoints[index];
-  if (isDestination(waypoints[index]) || isRightAfterTurn(waypoints, index)) {
-    return false;
-  }
-  if (step) return true;
-  // At one curb, "Crossing in 10 meters" about the next would suggest that the road is still 10 m away.
-  const previous = waypoints[index - 1];
-  if (
-    hasCrossing(previous) &&
-    offsetM - previous.endOffsetM < APPROACH_DISTANCE_M
-  ) {
-    return false;
-  }
-  return feature.type !== 'entrance';
-}
-
-function getDueStage({
-  route,
-  prompts,
-  progressM,
-}: RouteState): PromptStage | null {
-  const { waypointIndex, describedCount, hasSpokenApproach } = prompts;
-  const waypoints = getWaypoints(route);
-  const waypoint = waypoints[waypointIndex];
-  const distanceM = waypoint.offsetM - progressM;
-  const isDescribed = waypointIndex < describedCount;
-
-  if (distanceM <= CUE_DISTANCE_M) {
-    return isDestination(waypoint) || (isDescribed && !waypoint.step)
-      ? null
-      : 'cue';
-  }
-  if (distanceM <= APPROACH_DISTANCE_M) {
-    const isDue =
-      !isDescribed ||
-      (!hasSpokenApproach && needsApproach(waypoints, waypointIndex));
-    return isDue ? 'approach' : null;
-  }
-  // A walker listens to traffic while crossing, so a preview waits for the far curb unless a turn follows there.
-  const isDeferred =
-    isCrossingBefore(waypoints, waypointIndex, progressM) &&
-    !(
-      waypoint.step &&
-      getGapBeforeM(waypoints, waypointIndex) < MIN_PREVIEW_DISTANCE_M
-    );
-  return distanceM <= PREVIEW_DISTANCE_M && !isDescribed && !isDeferred
-    ? 'preview'
-    : null;
-}
-
-function formatStage({ state, format }: Update, stage: PromptStage): string {
+function formatStage(update: Update, stage: PromptStage): string {
+  const { state, format } = update;
   const { waypointIndex, describedCount } = state.prompts;
   const waypoints = getWaypoints(state.route);
   const waypoint = waypoints[waypointIndex];
@@ -152,28 +105,35 @@ function formatStage({ state, format }: Update, stage: PromptStage): string {
   const isDescribed = waypointIndex < describedCount;
 
   if (stage === 'cue') return formatCue(waypoint, isDescribed, format);
-  const isAfterCrossing = isCrossingBefore(
-    waypoints,
-    waypointIndex,
-    state.progressM
-  );
-  if (isDescribed)
-    return formatApproach(waypoint, distanceM, isAfterCrossing, format);
-  return isAfterCrossing &&
-    getGapBeforeM(waypoints, waypointIndex) <= CLOSE_GAP_M
-    ? formatPreviewAtCurb(waypoint, format)
-    : formatPreview(waypoint, distanceM, format);
+  if (!isDescribed) {
+    return isOnCrossing(state, 0)
+      ? formatPreviewAtCurb(waypoint, format)
+      : formatPreview(waypoint, distanceM, format);
+  }
+  // A walker who trusts "in 10 meters" could step off a curb that is already underfoot.
+  return !waypoint.step &&
+    (isPositionInexact(state) || wouldWaitInQueue(update))
+    ? formatFeatureAhead(waypoint.feature, format)
+    : formatApproach(waypoint, distanceM, format);
 }
 
 function speakStage(update: Update, stage: PromptStage): void {
   const { state, effects, format } = update;
   const { waypointIndex, describedCount } = state.prompts;
   const waypoints = getWaypoints(state.route);
-  const prompt = createChainedPrompt(
-    formatStage(update, stage),
-    { waypoints, waypointIndex, stage, describedCount },
-    format
-  );
+  const text = formatStage(update, stage);
+  // Speech at a curb is kept short, so it never looks past a second crossing.
+  const isSecondCrossing =
+    stage === 'preview' &&
+    isOnCrossing(state, 0) &&
+    hasCrossing(waypoints[waypointIndex]);
+  const prompt = isSecondCrossing
+    ? { text, waypointIndexes: [waypointIndex] }
+    : createChainedPrompt(
+        text,
+        { waypoints, waypointIndex, stage, describedCount },
+        format
+      );
   const isReminder =
     stage === 'approach' &&
     prompt.waypointIndexes.every(index => index < describedCount);
@@ -217,12 +177,25 @@ function skipStaleWaypoints(state: RouteState): void {
   }
 }
 
+/** A distance would be out of date after a wait in the speech queue. A cue and "Crossing ahead." have none. */
+function canWaitInQueue(
+  { route, prompts }: RouteState,
+  stage: PromptStage
+): boolean {
+  const { waypointIndex, describedCount } = prompts;
+  const isFeatureReminder =
+    waypointIndex < describedCount && !getWaypoints(route)[waypointIndex].step;
+  return stage === 'cue' || isFeatureReminder;
+}
+
 /** Speaks at most one prompt. */
 export function speakDuePrompt(update: Update): void {
   const { state } = update;
   skipStaleWaypoints(state);
   const stage = getDueStage(state);
-  if (stage) speakStage(update, stage);
+  if (stage && (!wouldWaitInQueue(update) || canWaitInQueue(state, stage))) {
+    speakStage(update, stage);
+  }
   if (isWaypointBefore(state, state.progressM + CUE_DISTANCE_M)) {
     advanceWaypoint(state);
   }

@@ -9,15 +9,24 @@ import {
   formatRoadSide,
   formatSpokenDistance,
   formatTurnCue,
+  type Feature,
   type FormatContext,
-  type Step,
 } from '@shoreline/shared';
+import { joinSentences } from '../../speech/joinSentences';
+import {
+  getCrossedStreetName,
+  getGapM,
+  hasCrossing,
+  isAtFarCurb,
+  isCrossingNamedByStep,
+  isDestination,
+  type Waypoint,
+} from '../waypoints';
 import {
   formatStepAhead,
   formatStepTitle,
   type WalkFormat,
 } from './formatStep';
-import { hasCrossing, isDestination, type Waypoint } from './waypoints';
 
 /** A finer spoken distance would claim more precision than GPS has. */
 const DISTANCE_INCREMENT_M = 5;
@@ -38,30 +47,15 @@ export function formatPromptDistance(
   return formatSpokenDistance(roundPromptDistanceM(distanceM), format);
 }
 
-export function joinSentences(
-  sentences: (string | null | undefined)[]
-): string {
-  return sentences.filter(Boolean).join(' ');
-}
-
-function getCrossedStreetName(step: Step): string | null {
-  const crossesOwnStreet = step.nameRelation === 'across' || step.crossingSide;
-  return step.crossedStreetName ?? (crossesOwnStreet ? step.name : null);
-}
-
 /** Describes the feature that begins at a turn, without repeating the street that the turn names. */
 function formatTurnFeature(
   { step, feature }: Waypoint,
   format: FormatContext
 ): string | null {
   if (!feature) return null;
-  const crossedName = step && getCrossedStreetName(step);
-  const isNamedByStep =
-    feature.type === 'crossing' &&
-    feature.crossedWayType === 'road' &&
-    crossedName !== null &&
-    feature.streetNames.every(name => name === crossedName);
-  if (!isNamedByStep) return formatFeatureSentence(feature, null, format);
+  if (!step || !isCrossingNamedByStep(feature, step)) {
+    return formatFeatureSentence(feature, null, format);
+  }
   const unnamedCrossing = { ...feature, streetNames: [] };
   return formatFeatureDetail(unnamedCrossing, format)
     ? formatFeatureSentence(unnamedCrossing, null, format)
@@ -88,30 +82,33 @@ export function formatPreview(
 export function formatApproach(
   waypoint: Waypoint,
   distanceM: number,
-  isAfterCrossing: boolean,
   format: FormatContext
 ): string {
   const distance = formatPromptDistance(distanceM, format);
   if (!waypoint.step) {
-    return format.t('guidance.speech.featureAhead', {
+    return format.t('guidance.speech.featureIn', {
       title: formatFeatureTitle(waypoint.feature, format),
       distance,
     });
   }
-  const values = { maneuver: formatManeuver(waypoint.step, format), distance };
   if (hasCrossing(waypoint) && !waypoint.step.crossingSide) {
-    return format.t(
-      `guidance.speech.${isAfterCrossing ? 'turnToCrossAgain' : 'turnToCross'}`,
-      values
-    );
+    const maneuver = formatManeuver(waypoint.step, format);
+    return format.t('guidance.speech.turnToCross', { maneuver, distance });
   }
-  return isAfterCrossing
-    ? format.t('guidance.speech.turnAfterCrossing', values)
-    : formatManeuverInDistance(
-        waypoint.step,
-        roundPromptDistanceM(distanceM),
-        format
-      );
+  return formatManeuverInDistance(
+    waypoint.step,
+    roundPromptDistanceM(distanceM),
+    format
+  );
+}
+
+/** Example: "Crossing ahead." */
+export function formatFeatureAhead(
+  feature: Feature,
+  format: FormatContext
+): string {
+  const title = formatFeatureTitle(feature, format);
+  return format.t('guidance.speech.featureAhead', { title });
 }
 
 /** Example: "At the corner of Mill Lane, turn left." `isDescribed` omits a feature that the turn implies. */
@@ -134,6 +131,10 @@ export function formatCue(
   ]);
 }
 
+function lowercaseFirstLetter(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
 function formatChainedSentence(
   waypoint: Waypoint,
   isDescribed: boolean,
@@ -141,7 +142,12 @@ function formatChainedSentence(
 ): string {
   const { t } = format;
   const { step, feature } = waypoint;
-  if (!step) return formatFeatureSentence(feature, null, format);
+  if (!step) {
+    const sentence = lowercaseFirstLetter(
+      formatFeatureSentence(feature, null, format)
+    );
+    return t(`guidance.speech.chainedFeature.${feature.type}`, { sentence });
+  }
 
   const action = isDestination(waypoint)
     ? formatStepTitle(step, format)
@@ -153,10 +159,6 @@ function formatChainedSentence(
     t('instructions.sentence', { clause }),
     isDescribed ? null : formatTurnFeature(waypoint, format),
   ]);
-}
-
-function lowercaseFirstLetter(text: string): string {
-  return text.charAt(0).toLowerCase() + text.slice(1);
 }
 
 /** Example: "Once across, turn left." */
@@ -177,22 +179,23 @@ export function formatChained(
   isDescribed: boolean,
   format: WalkFormat
 ): string {
-  const gapM = waypoint.offsetM - previous.endOffsetM;
+  const gapM = getGapM(previous, waypoint);
   const sentence = lowercaseFirstLetter(
     formatChainedSentence(waypoint, isDescribed, format)
   );
-  if (gapM > CLOSE_GAP_M) {
+  if (isAtFarCurb(previous, waypoint)) {
+    return format.t('guidance.speech.thenOnceAcross', { sentence });
+  }
+  // After a crossing, a bare "then turn" or "after 15 meters" could be carried out in the road.
+  if (gapM > CLOSE_GAP_M || (hasCrossing(previous) && waypoint.step)) {
+    const key = hasCrossing(previous) ? 'thenAfterCrossing' : 'thenAfter';
     const distance = formatPromptDistance(gapM, format);
-    return format.t('guidance.speech.thenAfter', { sentence, distance });
+    return format.t(`guidance.speech.${key}`, { sentence, distance });
   }
   if (isDescribed && !waypoint.step && hasCrossing(waypoint)) {
     return format.t(
       `guidance.speech.${hasCrossing(previous) ? 'thenNextCrossing' : 'thenCrossing'}`
     );
   }
-  const isTurnAtFarCurb = hasCrossing(previous) && waypoint.step !== null;
-  return format.t(
-    `guidance.speech.${isTurnAtFarCurb ? 'thenOnceAcross' : 'then'}`,
-    { sentence }
-  );
+  return format.t('guidance.speech.then', { sentence });
 }

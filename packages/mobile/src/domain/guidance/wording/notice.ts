@@ -1,12 +1,12 @@
 // What the screen and the notification show when the route's next instruction does not apply.
 
+import { joinSentences } from '../../speech/joinSentences';
+import type { GuidanceState, RerouteFailure } from '../types';
 import {
   formatRouteDirection,
   formatVectorToRoute,
   type DirectionContext,
 } from './formatOrientation';
-import { joinSentences } from './formatWaypoints';
-import type { GuidanceState, RerouteFailure } from './types';
 
 export type NoticeType =
   | 'joining'

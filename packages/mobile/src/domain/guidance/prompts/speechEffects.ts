@@ -1,5 +1,5 @@
-import type { SpeechRequest } from '../speech/types';
-import type { Prompt, Update } from './types';
+import type { SpeechQueueState, SpeechRequest } from '../../speech/types';
+import type { Prompt, Update } from '../types';
 
 export const GUIDANCE_KEY_PREFIX = 'guidance:';
 /** An utterance with this key prefix is restated after an interruption. */
@@ -21,6 +21,11 @@ export const GPS_NOTICE_OPTIONS: SpeechOptions = {
   priority: 'alert',
   key: `${GUIDANCE_KEY_PREFIX}gps`,
 };
+
+/** A prompt interrupts an utterance of lower priority, and an obstacle warning is too short to matter. */
+export function isAlertInProgress({ current }: SpeechQueueState): boolean {
+  return current?.utterance.priority === 'alert';
+}
 
 export function emitPrompt(
   { effects }: Update,

@@ -1,0 +1,112 @@
+import { describe, expect, it } from 'vitest';
+import { Replay } from './Replay';
+import { createRoute, ONE_TURN_ROUTE } from './routeFixtures';
+
+/** The first road spans 100 m to 114 m, and the second begins at 142 m. */
+const TWO_CROSSING_ROUTE = createRoute([
+  {
+    name: 'Alder Street',
+    bearingDeg: 0,
+    lengthM: 250,
+    features: [
+      { type: 'crossing', atM: 100, lengthM: 14 },
+      { type: 'crossing', atM: 142, streetNames: ['Quay Road'] },
+    ],
+  },
+]);
+
+describe('a crossing', () => {
+  it('has no speech between its curbs', () => {
+    const replay = new Replay(TWO_CROSSING_ROUTE)
+      .walkTo([0, 95])
+      .clearEffects();
+
+    expect(replay.walkTo([0, 112]).getTranscript()).toEqual([]);
+  });
+
+  it('is not passed by dead reckoning', () => {
+    const replay = new Replay(TWO_CROSSING_ROUTE).walkTo([0, 98]);
+
+    replay.accuracyM = null;
+
+    expect(replay.waitSeconds(14).state.progressM).toBe(100);
+  });
+
+  it('has a reminder without a distance when the GPS error is large', () => {
+    const replay = new Replay(TWO_CROSSING_ROUTE)
+      .walkTo([9, 20], [9, 80])
+      .clearEffects();
+
+    expect(replay.walkTo([9, 87]).getTranscript()).toEqual(['Crossing ahead.']);
+  });
+
+  it('has a reminder without a distance during other speech', () => {
+    const replay = new Replay(TWO_CROSSING_ROUTE)
+      .walkTo([0, 80])
+      .clearEffects();
+
+    replay.isSpeechBusy = true;
+
+    expect(replay.walkTo([0, 95]).getTranscript()).toEqual(['Crossing ahead.']);
+  });
+
+  it('is excluded from the distance to the turn after it', () => {
+    const route = createRoute([
+      {
+        bearingDeg: 0,
+        lengthM: 130,
+        features: [{ type: 'crossing', atM: 100 }],
+      },
+      { bearingDeg: 90, lengthM: 60 },
+    ]);
+    const replay = new Replay(route).walkTo([0, 80]).clearEffects();
+
+    expect(replay.walkTo([0, 95]).getTranscript()).toEqual([
+      'Crossing in 10 meters. Then, 20 meters past the far curb, turn right.',
+    ]);
+  });
+
+  it('is part of a turn 9 m before it that names it', () => {
+    const route = createRoute([
+      { bearingDeg: 0, lengthM: 100 },
+      {
+        name: 'Mill Lane',
+        nameRelation: 'across',
+        bearingDeg: 90,
+        lengthM: 80,
+        features: [{ type: 'crossing', atM: 9 }],
+      },
+    ]);
+    const replay = new Replay(route).clearEffects();
+
+    expect(replay.walkTo([0, 80]).getTranscript()).toEqual([
+      'In 30 meters, turn right to cross Mill Lane. Crossing: audible signal.',
+    ]);
+  });
+
+  it('prevents arrival during a wait at its curb, 7 m from the destination', () => {
+    const route = createRoute([
+      {
+        bearingDeg: 0,
+        lengthM: 67,
+        features: [{ type: 'crossing', atM: 60, lengthM: 6 }],
+      },
+    ]);
+
+    const replay = new Replay(route).walkTo([0, 60]).waitSeconds(60);
+
+    expect(replay.state.status).toBe('guiding');
+  });
+});
+
+describe('a turn that was made', () => {
+  it('is not cued again when the position jumps back to it', () => {
+    const replay = new Replay(ONE_TURN_ROUTE).walkTo([0, 100], [-45, 100]);
+
+    replay.standAt([0, 98], 10);
+
+    expect(
+      replay.getEffects('speak').filter(({ stage }) => stage === 'cue')
+    ).toHaveLength(1);
+  });
+});

@@ -1,0 +1,74 @@
+// The off-route rule: more than 25 m from the route for 10 s.
+
+import type { MatchResult } from './progress';
+
+export const OFF_ROUTE_DISTANCE_M = 25;
+export const OFF_ROUTE_DURATION_MS = 10_000;
+
+/** Noise carries a departing walker back and forth across the limit by up to this distance. */
+const HYSTERESIS_M = 8;
+/** The duration for a deviation with a gap in the fixes or a dip within the limit. */
+const INTERRUPTED_DURATION_MS = 14_000;
+/** GPS drift is slow, so it seldom exceeds its recent mean by this distance. */
+const MIN_DEPARTURE_GROWTH_M = 14;
+/** Progress along the route is evidence against a departure, so each m/s of it adds this distance. */
+const GROWTH_PER_SPEED_SEC = 10;
+
+export interface Deviation {
+  /** The first fix beyond the limit since the walker was clearly within it. */
+  startedAtMs: number;
+  /** The first of the consecutive fixes beyond the limit. Null when the last fix was within it. */
+  continuousSinceMs: number | null;
+  updatedAtMs: number;
+  /** The mean distance of the fixes before `startedAtMs`. */
+  baselineDistanceM: number;
+  hasStartedWithJump: boolean;
+  /** True when the last fix is farther from the route than drift is likely to have carried it. */
+  isWalkingAway: boolean;
+}
+
+export function updateDeviation(
+  deviation: Deviation | null,
+  { outcome, track, projection: { distanceM } }: MatchResult,
+  limitM: number,
+  nowMs: number
+): Deviation | null {
+  const allowsDip =
+    deviation !== null &&
+    nowMs - deviation.startedAtMs <= INTERRUPTED_DURATION_MS;
+  if (distanceM <= limitM - (allowsDip ? HYSTERESIS_M : 0)) return null;
+
+  const start = deviation ?? {
+    startedAtMs: nowMs,
+    baselineDistanceM: track.error.recentDistanceM,
+    hasStartedWithJump: outcome === 'jump',
+  };
+  const minGrowthM =
+    MIN_DEPARTURE_GROWTH_M + GROWTH_PER_SPEED_SEC * Math.max(0, track.speedMps);
+  return {
+    ...start,
+    continuousSinceMs:
+      distanceM > limitM ? (deviation?.continuousSinceMs ?? nowMs) : null,
+    updatedAtMs: nowMs,
+    isWalkingAway:
+      !start.hasStartedWithJump &&
+      distanceM - start.baselineDistanceM >= minGrowthM,
+  };
+}
+
+export function isBeyondLimit(deviation: Deviation | null): boolean {
+  return deviation !== null && deviation.continuousSinceMs !== null;
+}
+
+export function isOffRoute(
+  deviation: Deviation | null,
+  nowMs: number
+): boolean {
+  if (!deviation || deviation.continuousSinceMs === null) return false;
+  const { startedAtMs, continuousSinceMs, updatedAtMs } = deviation;
+  if (updatedAtMs - continuousSinceMs >= OFF_ROUTE_DURATION_MS) return true;
+  // For a departing walker, neither a gap in the fixes nor a dip within the limit restarts the timer.
+  return (
+    deviation.isWalkingAway && nowMs - startedAtMs >= INTERRUPTED_DURATION_MS
+  );
+}
