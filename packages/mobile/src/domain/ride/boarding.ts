@@ -113,6 +113,7 @@ export function assumeBoarding(
     format.t('ride.speech.assumedBoarding', { departure }),
     false
   );
+  if (state.notices.includes('oneStopEstimate')) state.announcedStopCount = 1;
 }
 
 /** Handles "I'm on board". During a ride it only confirms, because a restarted count would alert too late. */

@@ -1,6 +1,6 @@
 // Announces each change of the stop count once, and the arrival.
 
-import { joinSentences } from '../guidance/formatWaypoints';
+import { joinSentences } from '../speech/joinSentences';
 import { getDestinationCall } from './calls';
 import {
   clearArrivalNotices,

@@ -1,6 +1,6 @@
 import type { VibrationPattern } from '../cane/types';
 import type { SpeechRequest } from '../speech/types';
-import { formatServiceName } from '../transit/formatDepartures';
+import { getDestinationCall } from './calls';
 import type { NoticeName, Update } from './types';
 
 export const RIDE_KEY_PREFIX = 'ride.';
@@ -47,7 +47,13 @@ export function emitAlert(
   emitSpeech(update, topic, text);
   effects.push(
     { type: 'vibrate', pattern },
-    { type: 'notify', title: formatServiceName(state.trip, format), body: text }
+    {
+      type: 'notify',
+      title: format.t('ride.notificationTitle', {
+        name: getDestinationCall(state).name,
+      }),
+      body: text,
+    }
   );
 }
 

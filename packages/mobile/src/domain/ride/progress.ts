@@ -132,15 +132,34 @@ export function isAtServedStop({ trip, progress }: RideState): boolean {
   return Number.isInteger(progress) && !trip.calls[progress].isSkipped;
 }
 
+/** Projects an old position along the timetable, since the next one may come only at the stop. */
+function isWithinApproachDistance(
+  state: RideState,
+  measurement: Measurement | null,
+  nowMs: number
+): boolean {
+  if (getRemainingDistanceM(state, measurement) <= APPROACH_DISTANCE_M)
+    return true;
+  if (!isProgressEstimated(state, nowMs)) return false;
+  const progress = Math.min(
+    estimateProgress(state, nowMs),
+    state.destinationIndex
+  );
+  return (
+    getRemainingDistanceM({ ...state, progress }, null) <= APPROACH_DISTANCE_M
+  );
+}
+
 function countRemainingStops(
   state: RideState,
-  measurement: Measurement | null
+  measurement: Measurement | null,
+  nowMs: number
 ): number {
   const stopCount = listRemainingCalls(state).length;
   if (stopCount !== 1 || isAtServedStop(state)) return stopCount;
   const isApproaching =
     state.remainingStops === 0 ||
-    getRemainingDistanceM(state, measurement) <= APPROACH_DISTANCE_M;
+    isWithinApproachDistance(state, measurement, nowMs);
   return isApproaching ? 0 : 1;
 }
 
@@ -160,6 +179,6 @@ export function updateProgress({ state, nowMs }: Update): void {
     state.destinationIndex
   );
   state.source = measurement ? measuredSource : 'schedule';
-  state.remainingStops = countRemainingStops(state, measurement);
+  state.remainingStops = countRemainingStops(state, measurement, nowMs);
   state.status = state.remainingStops === 0 ? 'approaching' : 'onboard';
 }

@@ -1,8 +1,8 @@
 // The spoken descriptions of a ride.
 
 import type { FormatContext, RideLeg } from '@shoreline/shared';
-import { joinSentences } from '../guidance/formatWaypoints';
 import { listRiddenCalls } from '../routes/rideTiming';
+import { joinSentences } from '../speech/joinSentences';
 import {
   formatLineName,
   formatServiceName,

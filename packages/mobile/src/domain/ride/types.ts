@@ -73,6 +73,7 @@ export type NoticeName =
   | 'vehicleDue'
   | 'vehicleArriving'
   | 'oneStopRide'
+  | 'oneStopEstimate'
   | 'nearEstimate'
   | 'estimatedArrival'
   | 'arrival'

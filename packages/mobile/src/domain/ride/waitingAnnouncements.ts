@@ -4,10 +4,12 @@ import { getDistanceM } from '@shoreline/shared';
 import { formatServiceName } from '../transit/formatDepartures';
 import { getBoardingCall, getDestinationCall } from './calls';
 import { emitAlert, emitSpeech, recordNotice } from './effects';
+import { isGpsLost } from './motion';
 import {
   APPROACH_DISTANCE_M,
   getExpectedDepartureMs,
   isMeasurementCurrent,
+  isProgressEstimated,
 } from './progress';
 import { formatDepartureTime, formatRideStatement } from './statements';
 import type { RideState, Update } from './types';
@@ -72,6 +74,28 @@ function announceOneStopRide(update: Update): void {
     );
 }
 
+/** Without GPS, a gap in the vehicle's positions can hide the whole of a one-stop ride. */
+function announceOneStopEstimate(update: Update): void {
+  const { state, nowMs, format } = update;
+  const isDepartureUnobserved =
+    state.vehicleMeasurement?.progress === state.boardingIndex &&
+    nowMs >= getExpectedDepartureMs(state) &&
+    isProgressEstimated(state, nowMs) &&
+    isGpsLost(state.motion, nowMs);
+  if (
+    state.remainingStops === 1 &&
+    isDepartureUnobserved &&
+    recordNotice(update, 'oneStopEstimate')
+  )
+    emitAlert(
+      update,
+      'position',
+      format.t('ride.speech.oneStopEstimate', {
+        name: getDestinationCall(state).name,
+      })
+    );
+}
+
 function announceTimeChange(update: Update): void {
   const { state, format } = update;
   const departureMs = getExpectedDepartureMs(state);
@@ -102,4 +126,5 @@ export function announceWait(update: Update): void {
   announceTimeChange(update);
   announceVehicleApproach(update);
   announceOneStopRide(update);
+  announceOneStopEstimate(update);
 }

@@ -14,16 +14,20 @@ import {
 /** A later departure is given as a time of day. */
 export const MAX_COUNTDOWN_MINUTES = 60;
 
-/** Examples: "Bus 14", "Red Line train", "Hingham Ferry". */
+/** Examples: "Bus 14", "Line E tram", "Red Line train", "Hingham Ferry". */
 export function formatLineName(
   { line, mode }: TransitLine,
   { t }: FormatContext
 ): string {
-  const hasVehicleNoun = line
-    .toLowerCase()
-    .split(' ')
-    .includes(t(`transit.vehicle.${mode}`));
-  return hasVehicleNoun ? line : t(`transit.lineName.${mode}`, { line });
+  const vehicle = t(`transit.vehicle.${mode}`);
+  const words = line.toLowerCase().split(' ');
+  if (words.includes(vehicle)) return line;
+  if (words.includes(t('transit.lineNoun')))
+    return t('transit.namedLine', { line, vehicle });
+  // Speech engines run a lone letter into the word before it, or read "A" as an article.
+  return /^[A-Z]$/i.test(line)
+    ? t('transit.letteredLine', { line, vehicle })
+    : t(`transit.lineName.${mode}`, { line });
 }
 
 /** Example: "Bus 14 to Central". */

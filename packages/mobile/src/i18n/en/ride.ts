@@ -8,6 +8,8 @@ export const ride = {
     rideLength_one: 'Ride {{count}} stop to {{name}}.',
     rideLength_other: 'Ride {{count}} stops to {{name}}.',
     oneStopRide: 'Short ride: once on board, you have 1 stop to go, {{name}}.',
+    oneStopEstimate:
+      'If you are on board, your stop is next: {{name}}. Listen for its name.',
     earlierBoarding: 'If you take an earlier one, choose “I’m on board”.',
     timeChange: 'New time: {{statement}}',
     vehicleArriving: '{{service}} is arriving.',
@@ -52,6 +54,7 @@ export const ride = {
     stopsOnLock:
       'Keep Shoreline open. Ride alerts may stop when the screen locks, because background location is off.',
   },
+  notificationTitle: 'Ride to {{name}}',
   disruption: {
     missed: '{{lineName}} has left without you',
     overdue: '{{lineName}} was due at {{time}}. It is late or has left',

@@ -7,6 +7,9 @@ export const transit = {
     ferry: 'ferry',
     other: 'vehicle',
   },
+  lineNoun: 'line',
+  namedLine: '{{line}} {{vehicle}}',
+  letteredLine: 'Line {{line}} {{vehicle}}',
   lineName: {
     bus: 'Bus {{line}}',
     tram: 'Tram {{line}}',

@@ -43,7 +43,7 @@ describe('with a measured position', () => {
     expect(effects.slice(-3)).toMatchObject([
       { type: 'speak', request: { priority: 'alert' } },
       { type: 'vibrate', pattern: 'rideAlert' },
-      { type: 'notify', title: 'Bus 14 to Central' },
+      { type: 'notify', title: 'Ride to Dock' },
     ]);
   });
 

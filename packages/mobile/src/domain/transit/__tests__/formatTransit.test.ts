@@ -94,6 +94,9 @@ describe('departures', () => {
 
   it.each([
     ['Red Line', 'subway', 'Red Line train'],
+    ['E', 'tram', 'Line E tram'],
+    ['7', 'tram', 'Tram 7'],
+    ['Mattapan Line', 'tram', 'Mattapan Line tram'],
     ['Hingham Ferry', 'ferry', 'Hingham Ferry'],
     ['Busway', 'bus', 'Bus Busway'],
   ] as const)(
