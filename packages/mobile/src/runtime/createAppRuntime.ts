@@ -4,6 +4,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { createAppTranslator } from '../i18n';
 import { createNavigator } from '../navigation/navigator';
+import type { KeyValueStorage } from '../platform/system';
 import type { Platform } from '../platform/types';
 import { createHttpClient } from '../services/httpClient';
 import { createTokenStore } from '../services/tokenStore';
@@ -13,10 +14,14 @@ import { createRootReducer } from '../store/rootReducer';
 import { endSession, restoreSession } from '../store/session/thunks';
 import { startListeners } from '../store/startListeners';
 import type { AppDispatch, RootState, StoreDependencies } from '../store/types';
+import { createRetryingStorage } from './retryingStorage';
 import { createScheduler } from './scheduler';
 
-function createStore(dependencies: StoreDependencies) {
-  const { crashReporter, storage } = dependencies.platform;
+function createStore(
+  dependencies: StoreDependencies,
+  storage: KeyValueStorage
+) {
+  const { crashReporter } = dependencies.platform;
   const { middleware, startListening } = createListenerMiddleware<
     RootState,
     AppDispatch
@@ -45,14 +50,15 @@ export function createAppRuntime({
 }) {
   const translator = createAppTranslator();
   const scheduler = createScheduler(platform.clock);
-  const tokenStore = createTokenStore(platform.secureStorage);
+  const tokenStore = createTokenStore(platform);
+  const { storage, retryFailedWrites } = createRetryingStorage(platform);
   const dependencies: StoreDependencies = {
     platform,
     scheduler,
     tokenStore,
     t: translator.t,
     navigator: createNavigator(),
-    flushStorage: () => persistor.flush(),
+    flushStorage: () => persistor.flush().then(retryFailedWrites),
     http: createHttpClient({
       apiUrl,
       getToken: tokenStore.getToken,
@@ -61,7 +67,7 @@ export function createAppRuntime({
       waitForDelay: scheduler.waitForDelay,
     }),
   };
-  const { store, startListening } = createStore(dependencies);
+  const { store, startListening } = createStore(dependencies, storage);
   const { dispatch, getState } = store;
   const persistor = persistStore(store);
 

@@ -1,9 +1,11 @@
 // Delays that are driven by the native tick, since `setTimeout` stalls on a locked Android phone.
 
+import { hasElapsed } from '../domain/time';
 import type { Clock } from '../platform/system';
 
 interface Timer {
-  dueAtMs: number;
+  startedAtMs: number;
+  delayMs: number;
   resolve: () => void;
 }
 
@@ -13,12 +15,13 @@ export function createScheduler(clock: Clock) {
     /** Resolves on the first tick at or after `delayMs`. */
     waitForDelay(delayMs: number): Promise<void> {
       return new Promise(resolve =>
-        timers.add({ dueAtMs: clock.getNowMs() + delayMs, resolve })
+        timers.add({ startedAtMs: clock.getNowMs(), delayMs, resolve })
       );
     },
     runDueTimers(): void {
       for (const timer of timers) {
-        if (timer.dueAtMs > clock.getNowMs()) continue;
+        if (!hasElapsed(timer.startedAtMs, clock.getNowMs(), timer.delayMs))
+          continue;
         timers.delete(timer);
         timer.resolve();
       }

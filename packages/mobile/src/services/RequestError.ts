@@ -11,8 +11,6 @@ export class RequestError extends Error {
   }
 }
 
-/** Accepts a RequestError or its serialized form from a rejected thunk. Any other error is `internal_error`. */
 export function getErrorCode(error: unknown): RequestErrorCode {
-  const { name, code } = (error ?? {}) as Partial<RequestError>;
-  return name === 'RequestError' && code ? code : 'internal_error';
+  return error instanceof RequestError ? error.code : 'internal_error';
 }

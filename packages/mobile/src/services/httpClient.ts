@@ -7,6 +7,7 @@ import axios, {
   type AxiosInstance,
 } from 'axios';
 import { RequestError } from './RequestError';
+import { reviveCategories } from './reviveCategories';
 
 const REQUEST_TIMEOUT_MS = 8000;
 const RETRY_DELAYS_MS = [1000, 2000];
@@ -45,6 +46,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     baseURL: options.apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
     retryDelaysMs: RETRY_DELAYS_MS,
+    parseReviver: reviveCategories,
   });
 
   function getAuthorizationHeader(): string | undefined {

@@ -1,11 +1,17 @@
 // Holds the session token in the keychain, with a copy in memory. It never enters the Redux state.
 
-import type { SecureStorage } from '../platform/system';
+import type { Platform } from '../platform/types';
 
-export function createTokenStore(secureStorage: SecureStorage) {
+export function createTokenStore({ crashReporter, secureStorage }: Platform) {
   let currentToken: string | null = null;
+  /** Never rejects, since a keychain fault must not prevent a sign-out. */
+  function clearStoredToken(): Promise<void> {
+    return secureStorage.clearToken().catch(crashReporter.reportError);
+  }
+
   return {
     getToken: () => currentToken,
+    clearStoredToken,
     async loadToken(): Promise<void> {
       currentToken = await secureStorage.getToken();
     },
@@ -15,7 +21,7 @@ export function createTokenStore(secureStorage: SecureStorage) {
     },
     async clearToken(): Promise<void> {
       currentToken = null;
-      await secureStorage.clearToken();
+      await clearStoredToken();
     },
   };
 }

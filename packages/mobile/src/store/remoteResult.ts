@@ -19,8 +19,8 @@ export const remoteResultPersistence: Persistence<
   RemoteResult<unknown, unknown>
 > = { version: 1, fields: ['result'] };
 
-export type RequestOutcome<Data> =
-  { data: Data; errorCode: null } | { data: null; errorCode: RequestErrorCode };
+export type RequestOutcome<Data, ErrorCode = RequestErrorCode> =
+  { data: Data; errorCode: null } | { data: null; errorCode: ErrorCode };
 
 /** The response to a superseded request is ignored, so a late one never replaces a newer one. */
 export function createRemoteResultSlice<Query, Data>(name: string) {

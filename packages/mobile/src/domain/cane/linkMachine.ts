@@ -1,5 +1,6 @@
 // The cane link: pairing, reconnection, settings and battery.
 
+import { hasElapsed } from '../time';
 import type { Transition } from '../transition';
 import type {
   DiscoveredCane,
@@ -149,7 +150,7 @@ function handleTick(update: Update): void {
   if (state.hasUnwrittenSettings) writeSettings(update);
   if (
     !isConnecting(state) ||
-    nowMs - state.attempt.startedAtMs < RETRY_INTERVAL_MS
+    !hasElapsed(state.attempt.startedAtMs, nowMs, RETRY_INTERVAL_MS)
   )
     return;
   // The adapter's own timeout is a JavaScript timer, which can stall on a locked phone.

@@ -1,5 +1,6 @@
 // Decides what vibrates for an obstacle or a cue. The ranges and timings are those of docs/cane-protocol.md.
 
+import { hasElapsed } from '../time';
 import type { Transition } from '../transition';
 import {
   MAX_VIBRATION_LEVEL,
@@ -93,8 +94,11 @@ function recordHeadObstacle(
   atMs: number
 ): void {
   if (
-    atMs - (state.lastHeadObstacleAtMs ?? -Infinity) >=
-    HEAD_ANNOUNCEMENT_GAP_MS
+    hasElapsed(
+      state.lastHeadObstacleAtMs ?? -Infinity,
+      atMs,
+      HEAD_ANNOUNCEMENT_GAP_MS
+    )
   )
     effects.push({ type: 'announceHeadObstacle' });
   state.lastHeadObstacleAtMs = atMs;

@@ -3,6 +3,7 @@
 import type { Place, Verbosity } from '@shoreline/shared';
 import { getHeadingDeg } from '../location/heading';
 import type { LocationFix } from '../location/types';
+import { hasElapsed } from '../time';
 import type { Transition } from '../transition';
 import { choosePlace } from './choosePlace';
 import { createMovement, updateMovement, type Movement } from './movement';
@@ -80,7 +81,7 @@ export const INITIAL_EXPLORE_STATE: ExploreState = {
 
 function expireSuppressions({ state, nowMs }: Update): void {
   state.spokenPlaces = state.spokenPlaces.filter(
-    ({ spokenAtMs }) => nowMs - spokenAtMs < SUPPRESSION_DURATION_MS
+    ({ spokenAtMs }) => !hasElapsed(spokenAtMs, nowMs, SUPPRESSION_DURATION_MS)
   );
 }
 
@@ -137,8 +138,11 @@ function canAnnounce(
     !isMuted &&
     !state.currentPlace &&
     state.stationaryAnnouncementCount < MAX_STATIONARY_ANNOUNCEMENT_COUNT &&
-    nowMs - (state.lastSpeechEndedAtMs ?? -Infinity) >=
-      SPEECH_GAP_MS[verbosity] &&
+    hasElapsed(
+      state.lastSpeechEndedAtMs ?? -Infinity,
+      nowMs,
+      SPEECH_GAP_MS[verbosity]
+    ) &&
     isFixUsable(fix, nowMs)
   );
 }

@@ -7,6 +7,9 @@ import {
 } from '@shoreline/shared';
 import type { NearbyPlace } from './nearbyPlaces';
 
+/** GPS error makes the direction of a nearer place arbitrary. */
+const MIN_DIRECTION_DISTANCE_M = 3;
+
 function formatParts(
   place: NearbyPlace,
   headingDeg: number | null,
@@ -46,12 +49,11 @@ export function formatSpokenNearbyPlace(
   context: FormatContext
 ): string {
   const { category, direction } = formatParts(place, headingDeg, context);
-  return [
-    place.name,
-    category,
-    formatSpokenDistance(place.distanceM, context),
-    direction,
-  ].join(', ');
+  const position =
+    place.distanceM < MIN_DIRECTION_DISTANCE_M
+      ? [context.t('explore.rightHere')]
+      : [formatSpokenDistance(place.distanceM, context), direction];
+  return [place.name, category, ...position].join(', ');
 }
 
 /** Omits a category that is generic or that the name states, and the distance at brief verbosity. */

@@ -28,6 +28,7 @@ export const explore = {
   },
   placeCount_one: '{{count}} place within {{distance}}',
   placeCount_other: '{{count}} places within {{distance}}',
+  rightHere: 'right here',
   navigate: 'Navigate',
   saved: 'Saved',
   showMore: 'Show more places',

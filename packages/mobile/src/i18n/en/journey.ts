@@ -10,6 +10,15 @@ export const journey = {
     'Your journey to {{name}} was interrupted. Choose Resume to continue.',
   walkToRide: 'Walk {{distance}} to {{name}} for {{service}}.',
   walkAfterRide: 'Now walk {{distance}} to {{name}}.',
+  thenRide: 'Then take {{service}}.',
+  thenWalk: 'Then walk {{distance}}.',
+  sessionExpired:
+    'You have been signed out. This journey continues, without re-routing or live times.',
+  restarted: {
+    title: 'Shoreline has restarted',
+    body: 'Open it to keep getting directions and alerts.',
+    spoken: '{{title}}. {{body}}',
+  },
   lowBattery: 'Phone battery is low, {{levelPct}} percent.',
   locationNeeded:
     'Navigation is off because Shoreline cannot use your precise location. You can allow it in Settings.',

@@ -31,6 +31,8 @@ export const voice = {
     offline: 'You are offline. Try again once you are connected.',
     error: 'That did not work. Try again in a moment.',
     signedOut: 'Sign in again to use that. Your journey controls still work.',
+    signInNeeded: 'Open Shoreline and sign in to use the voice assistant.',
+    setupNeeded: 'Finish setting up Shoreline to use the voice assistant.',
     subscriptionNeeded:
       'That needs a subscription. Your journey controls still work.',
     silence: {
@@ -151,6 +153,7 @@ export const voice = {
     notServed: 'I found no stop named {{name}} for {{service}}.',
     confirmReplace:
       'This replaces your current journey. Follow the ride to {{name}}?',
+    confirmNewStop: 'Get off at {{name}} instead, and walk from there?',
     noRide:
       'You are not following a ride. Ask for the next bus or train, then say “follow it”.',
     menuItems: {

@@ -103,6 +103,17 @@ describe('createHttpClient', () => {
     await expect(http.get('/')).resolves.toMatchObject({ status: 200 });
   });
 
+  it.each([
+    [{ category: 'spaceport' }, { category: 'building' }],
+    [{ exploreCategories: ['food', 'space'] }, { exploreCategories: ['food'] }],
+  ])('reads %j from a newer API as %j', async (body, expectedData) => {
+    const { http } = await createClient((_request, response) =>
+      sendJson(response, 200, body)
+    );
+
+    expect((await http.get('/')).data).toEqual(expectedData);
+  });
+
   it('fails without a request while offline', async () => {
     const handleRequest = jest.fn();
     const { http, isOnline } = await createClient(handleRequest);

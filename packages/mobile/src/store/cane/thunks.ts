@@ -3,7 +3,7 @@ import type {
   DiscoveredCane,
   VibrationPattern,
 } from '../../domain/cane/types';
-import { selectIsVisible, selectNowMs } from '../device/slice';
+import { selectIsVisible } from '../device/slice';
 import {
   selectIsPermissionGranted,
   selectPermissionStatus,
@@ -55,21 +55,20 @@ export function testCaneVibration(): AppThunk<boolean> {
 }
 
 function runScan(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { platform: { caneLink, clock } }) => {
-    let deadlineAtMs = clock.getNowMs() + SCAN_TIMEOUT_MS;
+  return async (dispatch, getState, { platform }) => {
+    const isEnded = (state: RootState) => !selectIsScanning(state);
+    const hasResult = (state: RootState) =>
+      Boolean(selectCane(state).scan?.canes.length);
+
     dispatch(scanStarted());
-    const stopScan = caneLink.scan(cane => {
-      deadlineAtMs = Math.min(
-        deadlineAtMs,
-        clock.getNowMs() + SCAN_IDLE_TIMEOUT_MS
-      );
-      dispatch(caneDiscovered(cane));
-    });
-    await dispatch(
-      waitForState(
-        state => !selectIsScanning(state) || selectNowMs(state) >= deadlineAtMs
-      )
+    const stopScan = platform.caneLink.scan(cane =>
+      dispatch(caneDiscovered(cane))
     );
+    await dispatch(
+      waitForState(state => isEnded(state) || hasResult(state), SCAN_TIMEOUT_MS)
+    );
+    if (hasResult(getState()))
+      await dispatch(waitForState(isEnded, SCAN_IDLE_TIMEOUT_MS));
     stopScan();
     dispatch(scanEnded());
   };

@@ -1,5 +1,6 @@
 // Turns device events into actions.
 
+import { hasElapsed } from '../../domain/time';
 import { selectLocationMode } from '../background/selectors';
 import { STORAGE_FLUSH_INTERVAL_MS } from '../persistence';
 import type { ListenerContext } from '../types';
@@ -28,7 +29,7 @@ export function startDeviceListeners({
     dispatch(tickReceived(nowMs));
     scheduler.runDueTimers();
     // redux-persist writes on a JavaScript timer, which stalls on a locked phone.
-    if (Math.abs(nowMs - lastFlushAtMs) >= STORAGE_FLUSH_INTERVAL_MS) {
+    if (hasElapsed(lastFlushAtMs, nowMs, STORAGE_FLUSH_INTERVAL_MS)) {
       lastFlushAtMs = nowMs;
       void flushStorage();
     }
@@ -44,8 +45,11 @@ export function startDeviceListeners({
   });
   platform.location.onFix(fix => {
     if (
-      platform.clock.getNowMs() - selectNowMs(getState()) >
-      LATE_TICK_THRESHOLD_MS
+      hasElapsed(
+        selectNowMs(getState()),
+        platform.clock.getNowMs(),
+        LATE_TICK_THRESHOLD_MS
+      )
     )
       handleTick();
     // A standby fix can be hundreds of meters out.

@@ -1,6 +1,7 @@
 // Keeps the stored area ahead of the walker while Explore is on.
 
 import { isCoveredByArea } from '../../domain/explore/nearbyPlaces';
+import { hasElapsed } from '../../domain/time';
 import type { RequestErrorCode } from '../../services/RequestError';
 import { fixReceived, selectNowMs } from '../device/slice';
 import { speakText } from '../speech/thunks';
@@ -17,7 +18,7 @@ export function prefetchPlaces({
   getState,
   startListening,
 }: ListenerContext): void {
-  let nextPrefetchAtMs = 0;
+  let lastPrefetchAtMs = 0;
   startListening({
     actionCreator: fixReceived,
     effect: ({ payload: fix }) => {
@@ -25,10 +26,10 @@ export function prefetchPlaces({
       if (
         !selectIsExploreEnabled(state) ||
         selectIsOnRideLeg(state) ||
-        selectNowMs(state) < nextPrefetchAtMs
+        !hasElapsed(lastPrefetchAtMs, selectNowMs(state), PREFETCH_INTERVAL_MS)
       )
         return;
-      nextPrefetchAtMs = selectNowMs(state) + PREFETCH_INTERVAL_MS;
+      lastPrefetchAtMs = selectNowMs(state);
       dispatch(refreshPlaceArea(fix));
     },
   });

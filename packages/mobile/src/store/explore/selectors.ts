@@ -8,9 +8,9 @@ import { selectIsPermissionGranted } from '../permissions/slice';
 import { selectIsSignedIn } from '../session/slice';
 import { selectAccountSettings } from '../settings/slice';
 import { selectIsSpeaking, selectSpeechQueue } from '../speech/slice';
-import { selectIsEntitled } from '../subscription/slice';
+import { selectIsEntitled, selectSubscription } from '../subscription/slice';
 import type { RootState } from '../types';
-import { selectIsVoiceOpen } from '../voice/slice';
+import { selectVoiceSession } from '../voice/slice';
 import { selectPlaceArea } from './slice';
 
 export const selectExploreCategories = (state: RootState) =>
@@ -25,12 +25,13 @@ export const selectFilteredPlaces = createSelector(
   (area, groups) => filterPlacesByGroups(area?.data ?? [], groups)
 );
 
-/** Why Explore cannot be on, or null when it can. */
+/** Why Explore cannot be on. Null when it can, or while the subscription status is unknown. */
 export function selectUnavailableCause(
   state: RootState
 ): SwitchOffCause | null {
   if (!selectIsSignedIn(state)) return 'signOut';
-  if (!selectIsEntitled(state)) return 'subscription';
+  if (selectSubscription(state) && !selectIsEntitled(state))
+    return 'subscription';
   return selectIsPermissionGranted(state, 'location') ? null : 'location';
 }
 
@@ -45,7 +46,7 @@ export function selectIsExploreMuted(state: RootState): boolean {
   return (
     selectIsSpeaking(state) ||
     selectSpeechQueue(state).isListening ||
-    selectIsVoiceOpen(state) ||
+    !['closed', 'idle'].includes(selectVoiceSession(state).status) ||
     selectIsOnRideLeg(state) ||
     (guidance !== null && hasGuidancePrecedence(guidance))
   );

@@ -12,8 +12,8 @@ import {
   type NearbyPlace,
 } from '../../domain/explore/nearbyPlaces';
 import { fetchNearbyPlaces } from '../../services/places';
-import { waitForCurrentFix } from '../device/thunks';
-import { loadRemoteResult, type RequestOutcome } from '../remoteResult';
+import { loadAtCurrentFix } from '../device/thunks';
+import { loadRemoteResult } from '../remoteResult';
 import { accountSettingsChanged } from '../settings/slice';
 import { runWhenEntitled } from '../subscription/runWhenEntitled';
 import type { AppThunk } from '../types';
@@ -21,9 +21,6 @@ import { waitForState } from '../waitForState';
 import { selectExploreCategories, selectUnavailableCause } from './selectors';
 import { sendExploreEvent } from './sendExploreEvent';
 import { placeAreaSlice, selectPlaceArea } from './slice';
-
-type NearbyPlacesOutcome =
-  RequestOutcome<NearbyPlace[]> | { data: null; errorCode: 'no_location' };
 
 function enableExplore(): AppThunk {
   return (dispatch, getState) => {
@@ -69,11 +66,8 @@ export function refreshPlaceArea(origin: Coordinates): AppThunk {
 }
 
 /** Resolves to the places of every category around the user, nearest first. Offline, it uses the stored area. */
-export function loadNearbyPlaces(): AppThunk<Promise<NearbyPlacesOutcome>> {
-  return async dispatch => {
-    const fix = await dispatch(waitForCurrentFix());
-    if (!fix) return { data: null, errorCode: 'no_location' };
-
+export function loadNearbyPlaces() {
+  return loadAtCurrentFix<NearbyPlace[]>(fix => async dispatch => {
     dispatch(refreshPlaceArea(fix));
     const { result, errorCode } = selectPlaceArea(
       await dispatch(
@@ -83,5 +77,5 @@ export function loadNearbyPlaces(): AppThunk<Promise<NearbyPlacesOutcome>> {
     const isCovered = result !== null && isCoveredByArea(result, fix);
     if (errorCode !== null && !isCovered) return { data: null, errorCode };
     return { data: listNearbyPlaces(result?.data ?? [], fix), errorCode: null };
-  };
+  });
 }

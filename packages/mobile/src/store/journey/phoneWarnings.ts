@@ -1,19 +1,30 @@
 // Warns during a journey when the phone may stop guiding.
 
+import { hasElapsed } from '../../domain/time';
 import { playVibrationCue } from '../cane/thunks';
-import { tickReceived } from '../device/slice';
+import { selectIsVisible, tickReceived } from '../device/slice';
+import { sessionEnded } from '../session/slice';
 import { utteranceEnded } from '../speech/slice';
 import { speakText } from '../speech/thunks';
-import type { ListenerContext } from '../types';
+import type { AppThunk, ListenerContext } from '../types';
+import { waitForState } from '../waitForState';
 import {
   journeyStarted,
   selectIsJourneyActive,
   selectJourneyStatus,
 } from './slice';
 
+/** A warning is given once, so it must outlast a long run of guidance prompts. */
+const WARNING_TTL_MS = 60_000;
+/** An app that the user launches becomes visible within this time. */
+const VISIBILITY_TIMEOUT_MS = 3000;
 const BATTERY_CHECK_INTERVAL_MS = 60_000;
 /** Each level is announced once per journey. */
 const LOW_BATTERY_LEVELS_PCT = [5, 10, 20];
+
+function speakWarning(text: string): AppThunk {
+  return speakText({ text, priority: 'status', ttlMs: WARNING_TTL_MS });
+}
 
 export function warnOfLowBattery({
   dispatch,
@@ -22,13 +33,13 @@ export function warnOfLowBattery({
   startListening,
   t,
 }: ListenerContext): void {
-  let nextCheckAtMs = 0;
+  let lastCheckAtMs = 0;
   let announcedLevelPct = Infinity;
 
   startListening({
     actionCreator: journeyStarted,
     effect: () => {
-      nextCheckAtMs = 0;
+      lastCheckAtMs = 0;
       announcedLevelPct = Infinity;
     },
   });
@@ -36,8 +47,12 @@ export function warnOfLowBattery({
   startListening({
     actionCreator: tickReceived,
     effect: async ({ payload: nowMs }) => {
-      if (!selectIsJourneyActive(getState()) || nowMs < nextCheckAtMs) return;
-      nextCheckAtMs = nowMs + BATTERY_CHECK_INTERVAL_MS;
+      if (
+        !selectIsJourneyActive(getState()) ||
+        !hasElapsed(lastCheckAtMs, nowMs, BATTERY_CHECK_INTERVAL_MS)
+      )
+        return;
+      lastCheckAtMs = nowMs;
       const battery = await platform.deviceInfo.getBatteryState();
       if (!battery || battery.isCharging) return;
       const lowLevelPct = LOW_BATTERY_LEVELS_PCT.find(
@@ -45,13 +60,8 @@ export function warnOfLowBattery({
       );
       if (lowLevelPct === undefined || lowLevelPct >= announcedLevelPct) return;
       announcedLevelPct = lowLevelPct;
-      const text = t('journey.lowBattery', { levelPct: battery.levelPct });
       dispatch(
-        speakText({
-          text,
-          priority: 'status',
-          ttlMs: BATTERY_CHECK_INTERVAL_MS,
-        })
+        speakWarning(t('journey.lowBattery', { levelPct: battery.levelPct }))
       );
     },
   });
@@ -69,4 +79,39 @@ export function warnOfSpeechFailure({
         dispatch(playVibrationCue('warning'));
     },
   });
+}
+
+export function warnOfSessionExpiry({
+  dispatch,
+  getState,
+  startListening,
+  t,
+}: ListenerContext): void {
+  startListening({
+    actionCreator: sessionEnded,
+    effect: () => {
+      if (selectIsJourneyActive(getState()))
+        dispatch(speakWarning(t('journey.sessionExpired')));
+    },
+  });
+}
+
+/** Location cannot start in the background, so a stored journey depends on the user opening the app. */
+export function warnOfBackgroundLaunch(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { platform, t }) => {
+    const state = await dispatch(
+      waitForState(selectIsVisible, VISIBILITY_TIMEOUT_MS)
+    );
+    if (selectIsVisible(state) || selectJourneyStatus(state) === 'idle') return;
+
+    const content = {
+      title: t('journey.restarted.title'),
+      body: t('journey.restarted.body'),
+    };
+    dispatch(speakWarning(t('journey.restarted.spoken', content)));
+    dispatch(playVibrationCue('warning'));
+    await platform.notifications
+      .showAlert(content)
+      .catch(platform.crashReporter.reportError);
+  };
 }

@@ -101,3 +101,9 @@ export function selectCurrentLeg({ journey }: RootState): Leg | null {
 export function selectNextLeg({ journey }: RootState): Leg | null {
   return journey.legs[journey.legIndex + 1] ?? null;
 }
+
+/** The next leg when it is the walk that ends the journey, else null. */
+export function selectFinalWalk(state: RootState): Leg | null {
+  const leg = selectNextLeg(state);
+  return leg?.type === 'walk' && leg === state.journey.legs.at(-1) ? leg : null;
+}

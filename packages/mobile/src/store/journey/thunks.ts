@@ -1,21 +1,19 @@
 import type { Place, RideLeg, Route } from '@shoreline/shared';
-import {
-  repeatInstruction,
-  restoreGuidance,
-  stopGuidance,
-} from '../guidance/thunks';
+import { repeatInstruction, stopGuidance } from '../guidance/thunks';
 import { selectIsPermissionGranted } from '../permissions/slice';
-import { repeatRideStatus, restoreRide, stopRide } from '../ride/thunks';
+import { repeatRideStatus, stopRide } from '../ride/thunks';
 import { speakText } from '../speech/thunks';
 import { runWhenEntitled } from '../subscription/runWhenEntitled';
 import type { AppThunk } from '../types';
-import { showJourney, startCurrentLeg } from './legs';
+import { restoreCurrentLeg, startCurrentLeg } from './legs';
 import {
   journeyClosed,
   journeyResumed,
   journeyStarted,
   selectCurrentLeg,
+  selectFinalWalk,
   selectIsJourneyActive,
+  selectJourney,
   selectJourneyStatus,
   type JourneyPlan,
 } from './slice';
@@ -38,14 +36,21 @@ function startPlan(plan: JourneyPlan): AppThunk<Promise<void>> {
   });
 }
 
-export function startJourney(route: Route, destination: Place): AppThunk {
+/** Returns false, and says why, when walking guidance lacks the location permission. */
+function checkLocationPermission(): AppThunk<boolean> {
   return (dispatch, getState, { t }) => {
-    if (!selectIsPermissionGranted(getState(), 'location')) {
+    const isGranted = selectIsPermissionGranted(getState(), 'location');
+    if (!isGranted)
       dispatch(
         speakText({ text: t('journey.locationNeeded'), priority: 'answer' })
       );
-      return;
-    }
+    return isGranted;
+  };
+}
+
+export function startJourney(route: Route, destination: Place): AppThunk {
+  return dispatch => {
+    if (!dispatch(checkLocationPermission())) return;
     void dispatch(
       startPlan({ destination, legs: route.legs ?? [{ type: 'walk', route }] })
     );
@@ -57,17 +62,29 @@ export function startRideJourney(leg: RideLeg): AppThunk {
     void dispatch(startPlan({ destination: null, legs: [leg] }));
 }
 
+/** Replaces the ride in progress with `leg`. A final walk stays, and re-routes from the new stop. */
+export function replaceCurrentRide(leg: RideLeg): AppThunk {
+  return (dispatch, getState) => {
+    const finalWalk = selectFinalWalk(getState());
+    const { destination } = selectJourney(getState());
+    if (finalWalk)
+      void dispatch(startPlan({ destination, legs: [leg, finalWalk] }));
+    else dispatch(startRideJourney(leg));
+  };
+}
+
 /** Continues a journey that an app restart interrupted. It needs no subscription. */
 export function resumeJourney(): AppThunk {
   return (dispatch, getState) => {
     if (selectJourneyStatus(getState()) !== 'interrupted') return;
+    // Revoking a permission terminates the app, so it is a common cause of a restart.
+    if (
+      selectCurrentLeg(getState())?.type === 'walk' &&
+      !dispatch(checkLocationPermission())
+    )
+      return;
     dispatch(journeyResumed());
-    dispatch(showJourney());
-    dispatch(
-      selectCurrentLeg(getState())?.type === 'ride'
-        ? restoreRide()
-        : restoreGuidance()
-    );
+    dispatch(restoreCurrentLeg());
   };
 }
 

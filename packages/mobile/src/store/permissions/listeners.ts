@@ -1,4 +1,5 @@
 import { visibilityChanged } from '../device/slice';
+import { destinationChosen } from '../routeOptions/slice';
 import type { ListenerContext } from '../types';
 import { checkPermissions } from './thunks';
 
@@ -6,11 +7,11 @@ export function startPermissionListeners({
   dispatch,
   startListening,
 }: ListenerContext): void {
-  // The user may have changed a permission in the system settings.
+  // A permission can change in the system settings and, on iOS, in a prompt that the app does not observe.
   startListening({
-    actionCreator: visibilityChanged,
-    effect: async ({ payload: isVisible }) => {
-      if (isVisible) await dispatch(checkPermissions());
-    },
+    predicate: action =>
+      destinationChosen.match(action) ||
+      (visibilityChanged.match(action) && action.payload),
+    effect: () => dispatch(checkPermissions()),
   });
 }

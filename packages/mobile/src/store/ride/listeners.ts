@@ -2,6 +2,7 @@ import { getBoardingCall, getDestinationCall } from '../../domain/ride/calls';
 import { RIDE_KEY_PREFIX } from '../../domain/ride/effects';
 import { getExpectedDepartureMs } from '../../domain/ride/progress';
 import type { RideState } from '../../domain/ride/types';
+import { hasElapsed } from '../../domain/time';
 import { fixReceived, tickReceived } from '../device/slice';
 import { selectIsJourneyActive } from '../journey/slice';
 import { utteranceEnded } from '../speech/slice';
@@ -48,13 +49,13 @@ function pollTrip(ride: RideState): AppThunk<Promise<void>> {
 /** Polls the trip or, after a disruption, the next departure. */
 function startPolling(context: ListenerContext): void {
   const { dispatch, getState, platform, startListening } = context;
-  let nextPollAtMs = 0;
+  let lastPoll = { atMs: 0, intervalMs: 0 };
 
   function pollRide(): void {
     const ride = selectActiveRide(getState());
     if (!ride || selectPollKey(getState()) === null) return;
     const nowMs = platform.clock.getNowMs();
-    nextPollAtMs = nowMs + getPollIntervalMs(ride, nowMs);
+    lastPoll = { atMs: nowMs, intervalMs: getPollIntervalMs(ride, nowMs) };
     void dispatch(ride.disruption ? loadNextDeparture() : pollTrip(ride));
   }
 
@@ -62,7 +63,7 @@ function startPolling(context: ListenerContext): void {
   startListening({
     actionCreator: tickReceived,
     effect: ({ payload: nowMs }) => {
-      if (nowMs >= nextPollAtMs) pollRide();
+      if (hasElapsed(lastPoll.atMs, nowMs, lastPoll.intervalMs)) pollRide();
     },
   });
 }

@@ -21,6 +21,7 @@ import {
 import { waitForCurrentFix } from '../device/thunks';
 import { startJourney } from '../journey/thunks';
 import { selectIsPermissionGranted } from '../permissions/slice';
+import type { RequestOutcome } from '../remoteResult';
 import { selectAccountSettings, selectFormatContext } from '../settings/slice';
 import { cancelSpeech, speakText } from '../speech/thunks';
 import { runWhenEntitled } from '../subscription/runWhenEntitled';
@@ -38,12 +39,9 @@ import {
 
 const SPEECH_KEY = 'routeOptions';
 
-type Outcome<Data> =
-  { data: Data; errorCode: null } | { data: null; errorCode: RouteErrorCode };
+type RouteSetOutcome = RequestOutcome<RouteSet, RouteErrorCode>;
 
-function fetchRouteSet(
-  destination: Place
-): AppThunk<Promise<Outcome<RouteSet>>> {
+function fetchRouteSet(destination: Place): AppThunk<Promise<RouteSetOutcome>> {
   return async (dispatch, getState, { http, platform }) => {
     if (!selectIsPermissionGranted(getState(), 'location'))
       return { data: null, errorCode: 'no_permission' };
@@ -73,7 +71,7 @@ function fetchRouteSet(
 /** A request that was cancelled or superseded has `isCurrent` false, and leaves the state unchanged. */
 export function loadRoutes(
   destination: Place
-): AppThunk<Promise<Outcome<RouteSet> & { isCurrent: boolean }>> {
+): AppThunk<Promise<RouteSetOutcome & { isCurrent: boolean }>> {
   return async (dispatch, getState) => {
     const requestId = nanoid();
     dispatch(routeRequestStarted(requestId));
@@ -92,7 +90,7 @@ export function loadRoutes(
 
 export function openRouteOptions(
   destination: Place
-): AppThunk<Promise<Outcome<RouteSet>>> {
+): AppThunk<Promise<RouteSetOutcome>> {
   return (dispatch, _getState, { navigator }) => {
     dispatch(destinationChosen(destination));
     navigator.openScreen('RouteOptions');

@@ -1,17 +1,8 @@
-import {
-  MAX_SEARCH_QUERY_LENGTH,
-  type Coordinates,
-  type PlaceSearchResponse,
-} from '@shoreline/shared';
+import { MAX_SEARCH_QUERY_LENGTH, type Coordinates } from '@shoreline/shared';
 import { fetchPlaceMatches } from '../../services/places';
-import { waitForCurrentFix } from '../device/thunks';
-import { loadRemoteResult, type RequestOutcome } from '../remoteResult';
-import type { AppThunk } from '../types';
+import { loadAtCurrentFix } from '../device/thunks';
+import { loadRemoteResult } from '../remoteResult';
 import { searchSlice } from './slice';
-
-type SearchOutcome =
-  | RequestOutcome<PlaceSearchResponse>
-  | { data: null; errorCode: 'no_location' };
 
 export function loadSearchResults(query: string, origin: Coordinates) {
   return loadRemoteResult(searchSlice, query, http =>
@@ -19,12 +10,6 @@ export function loadSearchResults(query: string, origin: Coordinates) {
   );
 }
 
-/** Searches around the current position, and waits for a fix if there is none. */
-export function searchPlaces(query: string): AppThunk<Promise<SearchOutcome>> {
-  return async dispatch => {
-    const fix = await dispatch(waitForCurrentFix());
-    return fix
-      ? dispatch(loadSearchResults(query, fix))
-      : { data: null, errorCode: 'no_location' };
-  };
+export function searchPlaces(query: string) {
+  return loadAtCurrentFix(fix => loadSearchResults(query, fix));
 }

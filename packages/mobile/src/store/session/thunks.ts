@@ -8,9 +8,11 @@ import { selectJourneyStatus } from '../journey/slice';
 import { endJourney } from '../journey/thunks';
 import { userDataCleared } from '../persistence';
 import { accountSettingsReceived } from '../settings/slice';
+import { selectSubscription } from '../subscription/slice';
 import type { AppThunk } from '../types';
 import {
   selectIsSignedIn,
+  selectSessionEndReason,
   selectUser,
   sessionEnded,
   sessionRestored,
@@ -24,9 +26,11 @@ export function startSession(
   prompt: SessionPrompt | null = null
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { flushStorage, tokenStore }) => {
-    const previousUser = selectUser(getState());
-    if (previousUser?.id !== user.id) {
-      if (previousUser) dispatch(userDataCleared());
+    // The subscription record still names the owner when the stored session is unreadable.
+    const ownerId =
+      selectUser(getState())?.id ?? selectSubscription(getState())?.userId;
+    if (ownerId !== user.id) {
+      if (ownerId) dispatch(userDataCleared());
       const { speechRate, units, verbosity } = user;
       dispatch(accountSettingsReceived({ speechRate, units, verbosity }));
       // The new token must never be stored beside the previous user's data.
@@ -34,14 +38,16 @@ export function startSession(
     }
     await tokenStore.saveToken(token);
     dispatch(sessionStarted({ user, prompt }));
+    await flushStorage();
   };
 }
 
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { tokenStore }) => {
-    // The iOS keychain outlives an uninstall, so a token without a stored user is discarded.
-    if (!selectUser(getState())) {
-      dispatch(sessionEnded(null));
+    // A token can outlive its session: after a failed removal and, on iOS, after an uninstall.
+    const hasUser = selectUser(getState()) !== null;
+    if (!hasUser) dispatch(sessionEnded(null));
+    if (!hasUser || selectSessionEndReason(getState())) {
       await tokenStore.clearToken();
       return;
     }
@@ -66,12 +72,12 @@ function endOpenJourney(): AppThunk {
 
 /** Takes effect at once, also offline. User data stays for the same user's next sign-in. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { http, platform, tokenStore }) => {
+  return async (dispatch, _getState, { flushStorage, http, tokenStore }) => {
     const token = tokenStore.getToken();
     dispatch(endOpenJourney());
     dispatch(sessionEnded('signedOut'));
     // The copy in memory remains until it has authorized its own revocation.
-    await platform.secureStorage.clearToken();
+    await Promise.all([tokenStore.clearStoredToken(), flushStorage()]);
     // The server expires an unused token that could not be revoked.
     await sendSignOut(http).catch(() => {});
     if (tokenStore.getToken() === token) await tokenStore.clearToken();

@@ -9,18 +9,17 @@ import type {
   SpeechQueueState,
   Utterance,
 } from '../../domain/speech/types';
+import { userDataCleared } from '../persistence';
 import type { RootState } from '../types';
 
 interface SpeechState {
   queue: SpeechQueueState;
-  lastUtterance: Utterance | null;
   /** What the Android live region shows. */
   liveRegionUtterance: Utterance | null;
 }
 
 const initialState: SpeechState = {
   queue: INITIAL_SPEECH_QUEUE,
-  lastUtterance: null,
   liveRegionUtterance: null,
 };
 
@@ -31,17 +30,21 @@ export const speechSlice = createSlice({
     speechQueueChanged(state, { payload }: PayloadAction<SpeechQueueState>) {
       state.queue = payload;
     },
-    utteranceStarted(state, { payload }: PayloadAction<Utterance>) {
-      state.lastUtterance = payload;
-    },
     liveRegionChanged(state, { payload }: PayloadAction<Utterance>) {
       state.liveRegionUtterance = payload;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(userDataCleared, state => {
+      state.liveRegionUtterance = null;
+    }),
 });
 
-export const { liveRegionChanged, speechQueueChanged, utteranceStarted } =
-  speechSlice.actions;
+export const { liveRegionChanged, speechQueueChanged } = speechSlice.actions;
+
+export const utteranceStarted = createAction<Utterance>(
+  'speech/utteranceStarted'
+);
 
 /** Dispatched exactly once for each request. */
 export const utteranceEnded = createAction<{
@@ -52,7 +55,5 @@ export const utteranceEnded = createAction<{
 export const selectSpeechQueue = (state: RootState) => state.speech.queue;
 export const selectIsSpeaking = (state: RootState) =>
   state.speech.queue.current !== null;
-export const selectLastUtterance = (state: RootState) =>
-  state.speech.lastUtterance;
 export const selectLiveRegionUtterance = (state: RootState) =>
   state.speech.liveRegionUtterance;

@@ -1,3 +1,4 @@
+import { hasElapsed } from '../../domain/time';
 import {
   selectIsOnline,
   selectNowMs,
@@ -49,9 +50,8 @@ export function startSubscriptionListeners(context: ListenerContext): void {
   startListening({
     actionCreator: tickReceived,
     effect: ({ payload: nowMs }) => {
-      const elapsedMs = Math.abs(nowMs - lastRefreshAtMs);
       if (
-        elapsedMs >= STALE_REFRESH_INTERVAL_MS &&
+        hasElapsed(lastRefreshAtMs, nowMs, STALE_REFRESH_INTERVAL_MS) &&
         selectIsRecordStale(getState())
       )
         startRefresh();

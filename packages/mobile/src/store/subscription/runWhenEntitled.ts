@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { selectIsVisible, selectNowMs } from '../device/slice';
+import { selectIsVisible } from '../device/slice';
 import { speakText } from '../speech/thunks';
 import type { AppThunk, RootState } from '../types';
 import { waitForState } from '../waitForState';
@@ -16,21 +16,6 @@ import {
 const REFRESH_TIMEOUT_MS = 3000;
 /** A purchase that is approved hours later must not start a journey. */
 const PURCHASE_TIMEOUT_MS = 10 * 60_000;
-
-/** Resolves once `predicate` holds or `timeoutMs` has passed. */
-function waitWithTimeout(
-  predicate: (state: RootState) => boolean,
-  timeoutMs: number
-): AppThunk<Promise<RootState>> {
-  return (dispatch, _getState, { platform }) => {
-    const deadlineAtMs = platform.clock.getNowMs() + timeoutMs;
-    return dispatch(
-      waitForState(
-        state => predicate(state) || selectNowMs(state) >= deadlineAtMs
-      )
-    );
-  };
-}
 
 function openSubscriptionPage(): AppThunk {
   return (dispatch, getState, { navigator, t }) => {
@@ -55,12 +40,12 @@ function waitForEntitlement(): AppThunk<Promise<boolean>> {
     dispatch(startDeferred(startId));
     if (selectIsRefreshing(getState()))
       await dispatch(
-        waitWithTimeout(state => !selectIsRefreshing(state), REFRESH_TIMEOUT_MS)
+        waitForState(state => !selectIsRefreshing(state), REFRESH_TIMEOUT_MS)
       );
     const isPageNeeded = !isSettled(getState());
     if (isPageNeeded) {
       dispatch(openSubscriptionPage());
-      await dispatch(waitWithTimeout(isSettled, PURCHASE_TIMEOUT_MS));
+      await dispatch(waitForState(isSettled, PURCHASE_TIMEOUT_MS));
     }
     if (isCancelled(getState())) return false;
 

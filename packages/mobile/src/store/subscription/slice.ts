@@ -12,6 +12,8 @@ interface SubscriptionState {
   isRetryNeeded: boolean;
   /** Identifies the gated start that waits for an entitlement. */
   pendingStartId: string | null;
+  /** A purchase that awaits approval in the store, or confirmation by the server. */
+  pendingPurchaseStatus: 'pending' | 'unconfirmed' | null;
 }
 
 const initialState: SubscriptionState = {
@@ -19,6 +21,7 @@ const initialState: SubscriptionState = {
   refreshId: null,
   isRetryNeeded: false,
   pendingStartId: null,
+  pendingPurchaseStatus: null,
 };
 
 export const subscriptionPersistence: Persistence<SubscriptionState> = {
@@ -50,6 +53,13 @@ export const subscriptionSlice = createSlice({
     subscriptionReceived(state, { payload }: PayloadAction<Subscription>) {
       state.record = payload;
       state.refreshId = null;
+      state.pendingPurchaseStatus = null;
+    },
+    purchaseDeferred(
+      state,
+      { payload }: PayloadAction<'pending' | 'unconfirmed'>
+    ) {
+      state.pendingPurchaseStatus = payload;
     },
     receiptSubmissionFailed(state) {
       state.isRetryNeeded = true;
@@ -66,6 +76,7 @@ export const subscriptionSlice = createSlice({
 
 export const {
   pendingStartCleared,
+  purchaseDeferred,
   receiptSubmissionFailed,
   refreshEnded,
   refreshStarted,
@@ -83,3 +94,5 @@ export const selectPendingStartId = (state: RootState) =>
   state.subscription.pendingStartId;
 export const selectIsEntitled = (state: RootState) =>
   isEntitled(state.subscription.record?.status ?? 'none');
+export const selectPendingPurchaseStatus = (state: RootState) =>
+  selectIsEntitled(state) ? null : state.subscription.pendingPurchaseStatus;

@@ -7,6 +7,7 @@ import { selectIsOnline } from '../device/slice';
 import { selectUser } from '../session/slice';
 import type { AppThunk } from '../types';
 import {
+  purchaseDeferred,
   receiptSubmissionFailed,
   refreshEnded,
   refreshStarted,
@@ -78,7 +79,7 @@ export function refreshSubscription(): AppThunk<Promise<void>> {
   };
 }
 
-export function purchaseOffer(offer: Offer): AppThunk<Promise<BillingOutcome>> {
+function runPurchase(offer: Offer): AppThunk<Promise<BillingOutcome>> {
   return async (dispatch, getState, { platform }) => {
     const user = selectUser(getState());
     if (!user) return 'failed';
@@ -88,6 +89,15 @@ export function purchaseOffer(offer: Offer): AppThunk<Promise<BillingOutcome>> {
     if (result.status !== 'purchased') return result.status;
     const failure = await dispatch(submitReceipt(result.receipt));
     return selectIsEntitled(getState()) ? 'purchased' : (failure ?? 'pending');
+  };
+}
+
+export function purchaseOffer(offer: Offer): AppThunk<Promise<BillingOutcome>> {
+  return async dispatch => {
+    const outcome = await dispatch(runPurchase(offer));
+    if (outcome === 'pending' || outcome === 'unconfirmed')
+      dispatch(purchaseDeferred(outcome));
+    return outcome;
   };
 }
 

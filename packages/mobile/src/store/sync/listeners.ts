@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { createSettingsPatch } from '@shoreline/shared';
 import { getRetryDelayMs } from '../../domain/sync/backoff';
+import { hasElapsed } from '../../domain/time';
 import { selectIsOnline, selectIsVisible, tickReceived } from '../device/slice';
 import { selectIsSignedIn } from '../session/slice';
 import {
@@ -42,10 +43,13 @@ function scheduleRequests(context: ListenerContext): void {
   let lastResponseAtMs = 0;
 
   function isRequestDue(): boolean {
-    // The absolute value keeps a clock that was set back from suspending sync.
-    const elapsedMs = Math.abs(platform.clock.getNowMs() - lastResponseAtMs);
     return (
-      isImmediateRequestDue || elapsedMs >= selectNextRequestDelayMs(getState())
+      isImmediateRequestDue ||
+      hasElapsed(
+        lastResponseAtMs,
+        platform.clock.getNowMs(),
+        selectNextRequestDelayMs(getState())
+      )
     );
   }
 

@@ -1,21 +1,16 @@
 import {
   toCoordinates,
   type Coordinates,
-  type TransitStopsResponse,
   type Trip,
   type TripSegment,
 } from '@shoreline/shared';
 import { NEARBY_STOP_RADIUS_M } from '../../domain/transit/stops';
 import { getErrorCode } from '../../services/RequestError';
 import { fetchDepartures, fetchStops, fetchTrip } from '../../services/transit';
-import { waitForCurrentFix } from '../device/thunks';
+import { loadAtCurrentFix } from '../device/thunks';
 import { loadRemoteResult, type RequestOutcome } from '../remoteResult';
 import type { AppThunk } from '../types';
 import { departuresSlice, nearbyStopsSlice } from './slice';
-
-type NearbyStopsOutcome =
-  | RequestOutcome<TransitStopsResponse>
-  | { data: null; errorCode: 'no_location' };
 
 export function loadStops(origin: Coordinates) {
   return loadRemoteResult(nearbyStopsSlice, toCoordinates(origin), http =>
@@ -24,13 +19,8 @@ export function loadStops(origin: Coordinates) {
 }
 
 /** Loads the stops around the user, nearest first. */
-export function loadNearbyStops(): AppThunk<Promise<NearbyStopsOutcome>> {
-  return async dispatch => {
-    const fix = await dispatch(waitForCurrentFix());
-    return fix
-      ? dispatch(loadStops(fix))
-      : { data: null, errorCode: 'no_location' };
-  };
+export function loadNearbyStops() {
+  return loadAtCurrentFix(loadStops);
 }
 
 export function loadDepartures(gtfsId: string) {

@@ -13,7 +13,11 @@ import { utteranceStarted } from '../speech/slice';
 import type { ListenerContext } from '../types';
 import { watchState } from '../watchState';
 import { sendVoiceEvent } from './sendVoiceEvent';
-import { announcementStarted, selectIsVoiceOpen } from './slice';
+import {
+  announcementStarted,
+  selectIsVoiceOpen,
+  selectVoiceSession,
+} from './slice';
 import {
   isAssistantUtterance,
   releaseSpeech,
@@ -82,6 +86,17 @@ export function startVoiceListeners(context: ListenerContext): void {
   startListening({
     actionCreator: caneButtonPressed,
     effect: ({ payload: gesture }) => dispatch(handleCaneButton(gesture)),
+  });
+  // An old answer must not cover the journey's screen once the journey has moved on.
+  startListening({
+    actionCreator: utteranceStarted,
+    effect: ({ payload: { priority } }) => {
+      if (
+        priority === 'alert' &&
+        selectVoiceSession(getState()).status === 'idle'
+      )
+        dispatch(closeVoiceAssistant());
+    },
   });
   // Clearing the slice bypasses the session machine.
   startListening({

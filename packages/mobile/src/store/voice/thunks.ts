@@ -8,16 +8,27 @@ import { waitForState } from '../waitForState';
 import { selectIsJourneyInProgress } from './journeySelectors';
 import { sendVoiceEvent } from './sendVoiceEvent';
 import { selectIsVoiceOpen, selectVoiceSession } from './slice';
+import { speakAssistantText } from './speech';
 import { updateDialogue } from './updateDialogue';
 
 /** Sends an `event` that can open the assistant. A journey keeps its voice controls without a subscription or a session. */
 export function sendOpeningEvent(event: SessionEvent): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { t }) => {
     const state = getState();
     if (selectIsJourneyInProgress(state) || selectIsVoiceOpen(state))
       dispatch(sendVoiceEvent(event));
     else if (selectIsSignedIn(state) && selectRootFlow(state) === 'main')
       void dispatch(runWhenEntitled(sendVoiceEvent(event)));
+    else
+      dispatch(
+        speakAssistantText(
+          t(
+            selectIsSignedIn(state)
+              ? 'voice.failures.setupNeeded'
+              : 'voice.failures.signInNeeded'
+          )
+        )
+      );
   };
 }
 
