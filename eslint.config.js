@@ -91,6 +91,19 @@ export default defineConfig(
     rules: { 'no-console': 'error' },
   },
   {
+    files: ['packages/{mobile,shared}/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'MemberExpression[property.name="toSorted"]',
+          message: 'Hermes has no Array.prototype.toSorted.',
+        },
+      ],
+    },
+  },
+  {
     files: ['packages/mobile/**/*.{ts,tsx}', 'dev/**/*.tsx'],
     extends: [reactHooks.configs.flat.recommended],
     plugins: { 'react-native-a11y': a11y },
