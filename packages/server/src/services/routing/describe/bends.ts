@@ -9,6 +9,7 @@ import {
 } from '../graph/planarGeometry';
 import type { Crossing } from './findCrossings';
 import {
+  getEdgeAtOffset,
   getPathBearingDeg,
   type PathPoint,
   type Span,
@@ -88,10 +89,8 @@ function isJog(path: WalkedPath, first: Bend, second: Bend): boolean {
   const hiddenAngleDeg = isStillTurn
     ? Math.min(...anglesDeg)
     : Math.max(...anglesDeg);
-  const middleEdge = path.edges.find(
-    edge => edge.endOffsetM >= second.offsetM - lengthM / 2
-  );
-  const maxOffsetM = middleEdge?.way.road
+  const middleEdge = getEdgeAtOffset(path, second.offsetM - lengthM / 2);
+  const maxOffsetM = middleEdge.way.road
     ? MAX_CENTERLINE_JOG_OFFSET_M
     : MAX_JOG_OFFSET_M;
   return getSidewaysDistanceM(lengthM, hiddenAngleDeg) < maxOffsetM;

@@ -1,9 +1,10 @@
 import type { CrossingFeature } from '@shoreline/shared';
 import type { WayAttributes } from '../graph/streetData';
 import { isMajorRoad, isRailway } from '../graph/wayKinds';
-import type { Crossing } from './findCrossings';
+import { copyCrossing, type Crossing } from './findCrossings';
 import { groupConsecutive } from './groupConsecutive';
 import {
+  findVisitsBetween,
   getOverlapM,
   getPathPosition,
   roundToDecimeter,
@@ -63,11 +64,8 @@ export function isNextStage(
     );
   return (
     isDividedRoad ||
-    path.edges.some(
-      ({ way, startOffsetM }) =>
-        way.kind === 'island' &&
-        startOffsetM > previous.startOffsetM &&
-        startOffsetM <= crossing.startOffsetM
+    findVisitsBetween(path, previous.nodeOffsetM, crossing.nodeOffsetM).some(
+      ({ outgoing }) => outgoing.way.kind === 'island'
     )
   );
 }
@@ -87,9 +85,11 @@ function mergeAdjacentCrossings(crossings: Crossing[]): Crossing[] {
       !crossing.way.road &&
       crossing.startOffsetM - previous.endOffsetM <= MAX_MERGED_GAP_M
   ).map(group =>
-    group.length === 1
-      ? group[0]
-      : { ...group[0], endOffsetM: group[group.length - 1].endOffsetM }
+    copyCrossing(
+      group[0],
+      group[0].startOffsetM,
+      group[group.length - 1].endOffsetM
+    )
   );
 }
 

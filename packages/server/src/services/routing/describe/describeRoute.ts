@@ -18,13 +18,13 @@ import type { ProfiledPath } from '../search/alternatives';
 import type { RouteTarget } from '../search/routeTerminals';
 import type { WalkingRouteQuery } from '../types';
 import type { WalkingNetwork } from '../walkingNetwork';
+import { createWalkedPath } from './createWalkedPath';
 import { createFeatures } from './features';
 import { findCrossings } from './findCrossings';
 import { findIntersections } from './intersections';
 import { writeRouteText } from './routeText';
 import { findStepPoints } from './stepPoints';
 import { createSteps } from './steps';
-import { createWalkedPath } from './walkedPath';
 
 const SIGNAL_DELAY_SEC = 25;
 

@@ -2,7 +2,7 @@ import type { Feature, StairsFeature } from '@shoreline/shared';
 import { sum } from 'd3-array';
 import { isForwardArm } from '../graph/edges';
 import { createCrossingFeatures } from './crossingFeatures';
-import type { Crossing } from './findCrossings';
+import { copyCrossing, type Crossing } from './findCrossings';
 import { groupConsecutive } from './groupConsecutive';
 import type { Intersection } from './intersections';
 import type { Surroundings } from './landmarks';
@@ -123,12 +123,11 @@ function createIntersectionFeatures(
     passedIntersections,
     (previous, { offsetM }) =>
       offsetM - previous.offsetM <= SAME_FEATURE_DISTANCE_M
-  ).map(group => ({
-    type: 'intersection',
-    ...getPathPosition(path, group[0].offsetM),
-    note: '',
-    streetNames: listIntersectionNames(group),
-  }));
+  ).map(group => {
+    const { lat, lon, offsetM } = getPathPosition(path, group[0].offsetM);
+    const streetNames = listIntersectionNames(group);
+    return { type: 'intersection', lat, lon, offsetM, note: '', streetNames };
+  });
 }
 
 /** The near curb is an estimate. It cannot come before the turn that faces the walker toward the road. */
@@ -137,7 +136,9 @@ function startAfterTurn(crossing: Crossing, stepPoints: StepPoint[]): Crossing {
     ({ offsetM }) =>
       offsetM > crossing.startOffsetM && offsetM < crossing.nodeOffsetM
   );
-  return turn ? { ...crossing, startOffsetM: turn.offsetM } : crossing;
+  return turn
+    ? copyCrossing(crossing, turn.offsetM, crossing.endOffsetM)
+    : crossing;
 }
 
 /** Returns the features in walking order, with empty notes. */

@@ -17,7 +17,13 @@ import {
   listArmsBetween,
   sumCrossingCostM,
 } from '../search/sectors';
-import type { NodeVisit, Span, WalkedEdge, WalkedPath } from './walkedPath';
+import {
+  getSpanLengthM,
+  type NodeVisit,
+  type Span,
+  type WalkedEdge,
+  type WalkedPath,
+} from './walkedPath';
 
 const DEFAULT_WIDTH_M = 4;
 const CROSSROADS_ARM_COUNT = 4;
@@ -58,7 +64,6 @@ function createCrossing(
   crossedArm: number
 ): Crossing {
   const way = getArmWay(graph, crossedArm);
-
   return {
     way,
     wayBearingDeg: graph.bearingDegByArm[crossedArm],
@@ -71,9 +76,22 @@ function createCrossing(
   };
 }
 
-function moveCrossing(crossing: Crossing, startOffsetM: number): Crossing {
-  const endOffsetM = startOffsetM + crossing.endOffsetM - crossing.startOffsetM;
-  return { ...crossing, startOffsetM, endOffsetM };
+/** Lists the fields because a spread gives the copy another hidden class, which slows every scan of the crossings. */
+export function copyCrossing(
+  crossing: Crossing,
+  startOffsetM: number,
+  endOffsetM = startOffsetM + getSpanLengthM(crossing)
+): Crossing {
+  return {
+    way: crossing.way,
+    wayBearingDeg: crossing.wayBearingDeg,
+    nodeOffsetM: crossing.nodeOffsetM,
+    attributes: crossing.attributes,
+    isNearSignal: crossing.isNearSignal,
+    startOffsetM,
+    endOffsetM,
+    crossingSide: crossing.crossingSide,
+  };
 }
 
 /** Returns the cheaper way around the node, as the search costed it. */
@@ -106,7 +124,7 @@ interface ArmCrossing {
  * A road ahead is crossed before any turn at the node. A road beside the walker is
  * crossed after a turn toward it or, when the polyline has no such turn, as a change of side.
  */
-function placeRoadCrossing(
+function createRoadCrossing(
   graph: StreetGraph,
   visit: NodeVisit,
   { arm, isClockwise, isFirst, isLast }: ArmCrossing
@@ -130,7 +148,7 @@ function placeRoadCrossing(
     Math.abs(getTurnAngleDeg(approachDeg, crossing.wayBearingDeg)) < 90;
   const side = isClockwise === isAhead ? 'right' : 'left';
   if (isTurn && isLast && getTurnSide(turnDeg) === side) {
-    return moveCrossing(crossing, offsetM);
+    return copyCrossing(crossing, offsetM);
   }
   // The walker keeps the same curb and crosses a road that forks off at a shallow angle.
   if (
@@ -145,13 +163,14 @@ function placeRoadCrossing(
   const isAtNode = isFirst && isLast && !isTurn;
   const setbackM = isAtNode ? 0 : CORNER_SETBACK_M;
   const startOffsetM = offsetM + (isAhead ? setbackM : -setbackM);
-  return { ...moveCrossing(crossing, startOffsetM), crossingSide: side };
+  crossing.crossingSide = side;
+  return copyCrossing(crossing, startOffsetM);
 }
 
 function findRoadCrossings(graph: StreetGraph, visit: NodeVisit): Crossing[] {
   const { isClockwise, roadArms } = findCrossedArms(graph, visit);
   return roadArms.map(({ arm }, index) =>
-    placeRoadCrossing(graph, visit, {
+    createRoadCrossing(graph, visit, {
       arm,
       isClockwise,
       isFirst: index === 0,
@@ -166,19 +185,22 @@ function findThroughCrossing(
   visit: NodeVisit,
   isMatchingWay: (way: WayAttributes) => boolean
 ): Crossing | null {
-  const arms = listNodeArms(graph, visit.node);
-  const walkedArms = [getOppositeArm(visit.incoming.arm), visit.outgoing.arm];
+  const backArm = getOppositeArm(visit.incoming.arm);
+  let outerArm: number | undefined;
+  let hasInnerArm = false;
   // Going around the node, each walked arm separates one side of the path from the other.
-  const armBySide: (number | undefined)[] = [undefined, undefined];
-  let sideIndex = 0;
-  for (const arm of arms) {
-    if (walkedArms.includes(arm)) sideIndex = 1 - sideIndex;
-    else if (isMatchingWay(getArmWay(graph, arm))) armBySide[sideIndex] = arm;
+  let isBetweenWalkedArms = false;
+  for (const arm of listNodeArms(graph, visit.node)) {
+    if (arm === backArm || arm === visit.outgoing.arm) {
+      isBetweenWalkedArms = !isBetweenWalkedArms;
+    } else if (isMatchingWay(getArmWay(graph, arm))) {
+      if (isBetweenWalkedArms) hasInnerArm = true;
+      else outerArm = arm;
+    }
   }
-  const [firstArm, secondArm] = armBySide;
-  return firstArm === undefined || secondArm === undefined
-    ? null
-    : createCrossing(graph, visit, firstArm);
+  return hasInnerArm && outerArm !== undefined
+    ? createCrossing(graph, visit, outerArm)
+    : null;
 }
 
 function findServiceRoadCrossing(

@@ -50,25 +50,25 @@ function findNearestApproaches(
   { segments, points }: WalkedPath
 ): Map<RoadJunction, Approach> {
   const approachByJunction = new Map<RoadJunction, Approach>();
-  segments.forEach((segment, index) => {
-    const roadEdge = getFollowedRoadEdge(graph, segment);
-    if (roadEdge === NO_INDEX) return;
+  for (let index = 0; index < segments.length; index += 1) {
+    const roadEdge = getFollowedRoadEdge(graph, segments[index]);
+    if (roadEdge === NO_INDEX) continue;
     const start = points[index];
-    const reachM = getSpanLengthM(segment) + MAX_JUNCTION_DISTANCE_M;
-    junctionsByBlock.get(blockByEdge[roadEdge])?.forEach(junction => {
-      if (getPlanarDistanceM(start, junction.point) > reachM) return;
-      const nearest = getNearestPoint(start, points[index + 1], junction.point);
-      const distanceM = getPlanarDistanceM(nearest, junction.point);
+    const reachM = getSpanLengthM(segments[index]) + MAX_JUNCTION_DISTANCE_M;
+    for (const junction of junctionsByBlock.get(blockByEdge[roadEdge]) ?? []) {
+      if (getPlanarDistanceM(start, junction) > reachM) continue;
+      const nearest = getNearestPoint(start, points[index + 1], junction);
+      const distanceM = getPlanarDistanceM(nearest, junction);
       const maxDistanceM =
         approachByJunction.get(junction)?.distanceM ?? MAX_JUNCTION_DISTANCE_M;
-      if (distanceM >= maxDistanceM) return;
+      if (distanceM >= maxDistanceM) continue;
       approachByJunction.set(junction, {
         distanceM,
         offsetM: start.offsetM + getPlanarDistanceM(start, nearest),
         walkedStreetName: getEdgeWay(graph, roadEdge).name,
       });
-    });
-  });
+    }
+  }
   return approachByJunction;
 }
 

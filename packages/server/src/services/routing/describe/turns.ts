@@ -84,7 +84,8 @@ function needsInstruction(
 
 function findLocalTurns(path: WalkedPath, crossings: Crossing[]): Turn[] {
   const bends = findBends(path, crossings);
-  return bends.flatMap(({ offsetM, startOffsetM, endOffsetM }, index) => {
+  const turns: Turn[] = [];
+  bends.forEach(({ offsetM, startOffsetM, endOffsetM }, index) => {
     // Simplification turns a long curve into sharp vertices, so each angle is measured again locally.
     const previousOffsetM = bends[index - 1]?.endOffsetM ?? 0;
     const nextOffsetM = bends[index + 1]?.startOffsetM ?? path.lengthM;
@@ -102,10 +103,11 @@ function findLocalTurns(path: WalkedPath, crossings: Crossing[]): Turn[] {
       offsetM,
       angleDeg: getTurnAngleDeg(approachBearingDeg, exitBearingDeg),
     };
-    return needsInstruction(path, crossings, turn, approachBearingDeg)
-      ? [turn]
-      : [];
+    if (needsInstruction(path, crossings, turn, approachBearingDeg)) {
+      turns.push(turn);
+    }
   });
+  return turns;
 }
 
 /** Half of a wiggle, spoken without the other half, would send the walker off the path. */

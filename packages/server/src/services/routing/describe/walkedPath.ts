@@ -1,14 +1,7 @@
-// Expands a path of arcs into the geometry that is walked, in the direction of travel.
+// The geometry of a route, addressed by the offset from its start.
 
-import { getDistanceM, type Coordinates, type Side } from '@shoreline/shared';
+import type { Coordinates, Side } from '@shoreline/shared';
 import { bisector } from 'd3-array';
-import {
-  getArmEdge,
-  getArmWay,
-  getPoint,
-  isForwardArm,
-  listEdgeSegments,
-} from '../graph/edges';
 import {
   getPlanarBearingDeg,
   interpolatePoint,
@@ -17,9 +10,6 @@ import {
 } from '../graph/planarGeometry';
 import type { NodeAttributes, WayAttributes } from '../graph/streetData';
 import type { StreetGraph } from '../graph/streetGraph';
-import { getArcRoadSide } from '../search/arcs';
-import type { Path } from '../search/PathFinder';
-import type { WalkingNetwork } from '../walkingNetwork';
 
 interface PathPosition extends Coordinates {
   offsetM: number;
@@ -65,91 +55,6 @@ export interface WalkedPath {
   lengthM: number;
 }
 
-function createPathPoint(graph: StreetGraph, point: Point): PathPoint {
-  const { lat, lon } = unprojectPoint(graph.projection, point);
-  return { x: point.x, y: point.y, lat, lon, offsetM: 0 };
-}
-
-function appendSegment(
-  walkedPath: WalkedPath,
-  edge: WalkedEdge,
-  segment: number,
-  end: Point
-): void {
-  const { graph, points, segments, lengthM: startOffsetM } = walkedPath;
-  const point = createPathPoint(graph, end);
-  // Offsets are measured as the phone measures the decoded polyline.
-  point.offsetM = startOffsetM + getDistanceM(points[points.length - 1], point);
-  if (point.offsetM === startOffsetM) return;
-  points.push(point);
-  segments.push({ segment, edge, startOffsetM, endOffsetM: point.offsetM });
-  walkedPath.lengthM = point.offsetM;
-  edge.endOffsetM = point.offsetM;
-}
-
-function appendArc(
-  { graph, arcs }: WalkingNetwork,
-  walkedPath: WalkedPath,
-  { arcs: pathArcs, source, target }: Path,
-  arcIndex: number
-): void {
-  const arm = arcs.armByArc[pathArcs[arcIndex]];
-  const offsetM = walkedPath.lengthM;
-  const edge: WalkedEdge = {
-    arm,
-    way: getArmWay(graph, arm),
-    roadSide: getArcRoadSide(arcs, pathArcs[arcIndex]),
-    startOffsetM: offsetM,
-    endOffsetM: offsetM,
-  };
-  const incoming = walkedPath.edges.at(-1);
-  if (incoming) {
-    const node = graph.nodeByArm[arm];
-    const crossesRoad =
-      arcs.endSectorCostMByArc[pathArcs[arcIndex - 1]] !==
-      arcs.startSectorCostMByArc[pathArcs[arcIndex]];
-    walkedPath.visits.push({
-      node,
-      offsetM,
-      incoming,
-      outgoing: edge,
-      crossesRoad,
-      attributes: graph.attributesByNode.get(node),
-    });
-  }
-  walkedPath.edges.push(edge);
-
-  const segments = listEdgeSegments(graph, getArmEdge(arm));
-  if (!isForwardArm(arm)) segments.reverse();
-  if (arcIndex === 0) segments.splice(0, segments.indexOf(source.segment));
-  for (const segment of segments) {
-    if (arcIndex === pathArcs.length - 1 && segment === target.segment) {
-      appendSegment(walkedPath, edge, segment, target.point);
-      return;
-    }
-    const end = getPoint(graph, isForwardArm(arm) ? segment + 1 : segment);
-    appendSegment(walkedPath, edge, segment, end);
-  }
-}
-
-export function createWalkedPath(
-  network: WalkingNetwork,
-  path: Path
-): WalkedPath {
-  const walkedPath: WalkedPath = {
-    graph: network.graph,
-    points: [createPathPoint(network.graph, path.source.point)],
-    segments: [],
-    edges: [],
-    visits: [],
-    lengthM: 0,
-  };
-  for (const arcIndex of path.arcs.keys()) {
-    appendArc(network, walkedPath, path, arcIndex);
-  }
-  return walkedPath;
-}
-
 export function getSpanLengthM({ startOffsetM, endOffsetM }: Span): number {
   return endOffsetM - startOffsetM;
 }
@@ -174,11 +79,15 @@ const findOffsetIndex = bisector(
   (item: { offsetM: number }) => item.offsetM
 ).left;
 
+function findSegmentIndex(path: WalkedPath, offsetM: number): number {
+  return findOffsetIndex(path.points, offsetM, 1, path.segments.length) - 1;
+}
+
 function getPointAtOffset(path: WalkedPath, unclampedOffsetM: number): Point {
   const offsetM = clampOffsetM(path, unclampedOffsetM);
-  const endIndex = findOffsetIndex(path.points, offsetM, 1);
-  const start = path.points[endIndex - 1];
-  const end = path.points[endIndex];
+  const index = findSegmentIndex(path, offsetM);
+  const start = path.points[index];
+  const end = path.points[index + 1];
   return interpolatePoint(
     start,
     end,
@@ -211,13 +120,25 @@ export function getPathBearingDeg(
   );
 }
 
-export function findVisitsNear(
+export function getEdgeAtOffset(path: WalkedPath, offsetM: number): WalkedEdge {
+  return path.segments[findSegmentIndex(path, offsetM)].edge;
+}
+
+export function findVisitsBetween(
   { visits }: WalkedPath,
+  startOffsetM: number,
+  endOffsetM: number
+): NodeVisit[] {
+  return visits.slice(
+    findOffsetIndex(visits, startOffsetM),
+    findOffsetIndex(visits, endOffsetM)
+  );
+}
+
+export function findVisitsNear(
+  path: WalkedPath,
   offsetM: number,
   radiusM: number
 ): NodeVisit[] {
-  return visits.slice(
-    findOffsetIndex(visits, offsetM - radiusM),
-    findOffsetIndex(visits, offsetM + radiusM)
-  );
+  return findVisitsBetween(path, offsetM - radiusM, offsetM + radiusM);
 }

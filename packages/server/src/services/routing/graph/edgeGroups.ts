@@ -22,8 +22,7 @@ import {
 const MIN_COMPONENT_LENGTH_M = 10_000;
 const MIN_SHARE_OF_LARGEST_COMPONENT = 0.25;
 
-export interface RoadJunction {
-  point: Point;
+export interface RoadJunction extends Point {
   streetNames: string[];
 }
 
@@ -99,10 +98,9 @@ export function findBlocks(graph: StreetGraph): Blocks {
   for (let node = 0; node < graph.nodeCount; node += 1) {
     const roadArms = listRoadArms(graph, node);
     if (roadArms.length < 3) continue;
-    const junction = {
-      point: getNodePoint(graph, node),
-      streetNames: listStreetNames(graph, node),
-    };
+    // Retaining the Point itself would make V8 pretenure the points of every later request.
+    const { x, y } = getNodePoint(graph, node);
+    const junction = { x, y, streetNames: listStreetNames(graph, node) };
     for (const arm of roadArms) {
       const block = blockByEdge[getArmEdge(arm)];
       junctionsByBlock.set(block, [

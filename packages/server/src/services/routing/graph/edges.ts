@@ -70,6 +70,14 @@ export function listEdgeSegments(data: StreetData, edge: number): number[] {
   );
 }
 
+/** Returns the segment by which `arm` leaves its node. */
+export function getArmSegment(data: StreetData, arm: number): number {
+  const edge = getArmEdge(arm);
+  return isForwardArm(arm)
+    ? data.firstPointByEdge[edge]
+    : data.firstPointByEdge[edge + 1] - 2;
+}
+
 export function getSegmentLengthM(data: StreetData, segment: number): number {
   return getPlanarDistanceM(
     getPoint(data, segment),

@@ -196,17 +196,19 @@ function createTerminals(
 ): Terminal[] {
   const edge = graph.edgeByPoint[candidate.segment];
   const roadSide = getRoadSide(graph, candidate.segment, point);
-  const arc = findArc(graph, arcs, getStartArm(edge), roadSide);
+  const forwardArc = findArc(graph, arcs, getStartArm(edge), roadSide);
   const lengthM = getEdgeLengthM(graph, edge);
   const fraction =
     lengthM > 0 ? Math.min(1, getEdgeOffsetM(graph, candidate) / lengthM) : 0;
   const costM = candidate.scoreM * CONNECTOR_COST_PER_M;
   const { segment, point: snappedPoint } = candidate;
-  const terminal = { arc, segment, fraction, point: snappedPoint, costM };
-  return [
-    terminal,
-    { ...terminal, arc: arcs.reverseArcByArc[arc], fraction: 1 - fraction },
-  ];
+  return [forwardArc, arcs.reverseArcByArc[forwardArc]].map(arc => ({
+    arc,
+    segment,
+    fraction: arc === forwardArc ? fraction : 1 - fraction,
+    point: snappedPoint,
+    costM,
+  }));
 }
 
 /** Returns an empty list when the network is more than MAX_SNAP_DISTANCE_M away or behind an obstacle. */

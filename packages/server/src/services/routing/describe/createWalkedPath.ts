@@ -1,0 +1,113 @@
+// Expands a path of arcs into the geometry that is walked, in the direction of travel.
+
+import { getDistanceM } from '@shoreline/shared';
+import {
+  getArmSegment,
+  getArmWay,
+  getOppositeArm,
+  getPoint,
+  isForwardArm,
+} from '../graph/edges';
+import { unprojectPoint, type Point } from '../graph/planarGeometry';
+import { NO_INDEX } from '../graph/streetData';
+import type { StreetGraph } from '../graph/streetGraph';
+import { getArcRoadSide } from '../search/arcs';
+import type { Path, Terminal } from '../search/PathFinder';
+import type { WalkingNetwork } from '../walkingNetwork';
+import type { PathPoint, WalkedEdge, WalkedPath } from './walkedPath';
+
+function createPathPoint(graph: StreetGraph, point: Point): PathPoint {
+  const { lat, lon } = unprojectPoint(graph.projection, point);
+  return { x: point.x, y: point.y, lat, lon, offsetM: 0 };
+}
+
+function appendSegment(
+  walkedPath: WalkedPath,
+  edge: WalkedEdge,
+  segment: number,
+  end: Point
+): void {
+  const { graph, points, segments, lengthM: startOffsetM } = walkedPath;
+  const point = createPathPoint(graph, end);
+  // Offsets are measured as the phone measures the decoded polyline.
+  point.offsetM = startOffsetM + getDistanceM(points[points.length - 1], point);
+  if (point.offsetM === startOffsetM) return;
+  points.push(point);
+  segments.push({ segment, edge, startOffsetM, endOffsetM: point.offsetM });
+  walkedPath.lengthM = point.offsetM;
+  edge.endOffsetM = point.offsetM;
+}
+
+function appendEdge(
+  { graph, arcs }: WalkingNetwork,
+  { edges, visits, lengthM: offsetM }: WalkedPath,
+  previousArc: number,
+  arc: number
+): WalkedEdge {
+  const arm = arcs.armByArc[arc];
+  const edge: WalkedEdge = {
+    arm,
+    way: getArmWay(graph, arm),
+    roadSide: getArcRoadSide(arcs, arc),
+    startOffsetM: offsetM,
+    endOffsetM: offsetM,
+  };
+  if (previousArc !== NO_INDEX) {
+    visits.push({
+      node: graph.nodeByArm[arm],
+      offsetM,
+      incoming: edges[edges.length - 1],
+      outgoing: edge,
+      crossesRoad:
+        arcs.endSectorCostMByArc[previousArc] !==
+        arcs.startSectorCostMByArc[arc],
+      attributes: graph.attributesByNode.get(graph.nodeByArm[arm]),
+    });
+  }
+  edges.push(edge);
+  return edge;
+}
+
+/** Walks `edge` from `source`, or else its start, to `target`, or else its end. */
+function appendEdgeSegments(
+  walkedPath: WalkedPath,
+  edge: WalkedEdge,
+  source: Terminal | null,
+  target: Terminal | null
+): void {
+  const { graph } = walkedPath;
+  const isForward = isForwardArm(edge.arm);
+  const direction = isForward ? 1 : -1;
+  const endSegment = getArmSegment(graph, getOppositeArm(edge.arm)) + direction;
+  let segment = source?.segment ?? getArmSegment(graph, edge.arm);
+  while (segment !== (target?.segment ?? endSegment)) {
+    const end = getPoint(graph, isForward ? segment + 1 : segment);
+    appendSegment(walkedPath, edge, segment, end);
+    segment += direction;
+  }
+  if (target) appendSegment(walkedPath, edge, segment, target.point);
+}
+
+export function createWalkedPath(
+  network: WalkingNetwork,
+  { arcs, source, target }: Path
+): WalkedPath {
+  const walkedPath: WalkedPath = {
+    graph: network.graph,
+    points: [createPathPoint(network.graph, source.point)],
+    segments: [],
+    edges: [],
+    visits: [],
+    lengthM: 0,
+  };
+  arcs.forEach((arc, index) => {
+    const previousArc = index > 0 ? arcs[index - 1] : NO_INDEX;
+    appendEdgeSegments(
+      walkedPath,
+      appendEdge(network, walkedPath, previousArc, arc),
+      index === 0 ? source : null,
+      index === arcs.length - 1 ? target : null
+    );
+  });
+  return walkedPath;
+}
