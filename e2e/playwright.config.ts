@@ -18,9 +18,12 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     viewport: PHONE_VIEWPORT,
-    timezoneId: 'UTC',
-    contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    contextOptions: { timezoneId: 'UTC', reducedMotion: 'reduce' },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Without a GPU, software compositing is cheaper than emulating one.
+      args: ['--disable-gpu'],
+    },
     screenshot: 'only-on-failure',
   },
 });

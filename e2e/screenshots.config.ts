@@ -3,5 +3,10 @@ import baseConfig from './playwright.config';
 
 export default defineConfig(baseConfig, {
   testMatch: 'screenshots.spec.ts',
-  use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
+  use: {
+    contextOptions: {
+      ...baseConfig.use?.contextOptions,
+      deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+    },
+  },
 });

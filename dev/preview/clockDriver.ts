@@ -6,8 +6,12 @@ const POLL_INTERVAL_MS = 100;
 /** A longer backlog, as after the computer sleeps, is skipped instead of replayed. */
 const MAX_BACKLOG_MS = 60_000;
 
-/** Advances `clock` in real time. Returns the speed, in simulated seconds per real second. */
-export function startClockDriver(clock: FakeClock, initialSpeed: number) {
+/** Advances `clock` in real time until `signal` aborts. Returns the speed, in simulated seconds per real second. */
+export function startClockDriver(
+  clock: FakeClock,
+  initialSpeed: number,
+  signal: AbortSignal
+) {
   const speed = createObservableValue(initialSpeed);
   let lastPollAtMs = Date.now();
   let backlogMs = 0;
@@ -23,17 +27,21 @@ export function startClockDriver(clock: FakeClock, initialSpeed: number) {
     else await clock.advanceTime(durationMs);
     // At high speed, time spent rendering does not count, so that the backlog cannot grow.
     if (speed.getValue() > 1) lastPollAtMs = Date.now();
-    setTimeout(advanceClock, POLL_INTERVAL_MS);
+    if (!signal.aborted) setTimeout(advanceClock, POLL_INTERVAL_MS);
   }
 
   // The next page load starts from the API's clock.
-  window.addEventListener('pagehide', () => {
-    void devApi.put(
-      '/clock',
-      { nowMs: clock.getNowMs() },
-      { adapter: 'fetch', fetchOptions: { keepalive: true } }
-    );
-  });
+  window.addEventListener(
+    'pagehide',
+    () => {
+      void devApi.put(
+        '/clock',
+        { nowMs: clock.getNowMs() },
+        { adapter: 'fetch', fetchOptions: { keepalive: true } }
+      );
+    },
+    { signal }
+  );
   void advanceClock();
   return speed;
 }

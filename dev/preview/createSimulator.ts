@@ -47,9 +47,6 @@ async function createPhone(
   for (const [name, status] of savedState.permissions ?? []) {
     platform.permissions.setStatus(name, status);
   }
-  window.addEventListener('pagehide', () =>
-    savePhoneState(platform, defaultStart?.regionName)
-  );
   return platform;
 }
 
@@ -81,11 +78,21 @@ function createSettingControls(
   };
 }
 
-export async function createSimulator(options: LaunchOptions) {
+/** Aborting `signal` detaches the simulator from the page. */
+export async function createSimulator(
+  options: LaunchOptions,
+  signal: AbortSignal
+) {
   const { data } = await devApi.get<{ locations: StartLocation[] }>(
     '/start-locations'
   );
-  const platform = await createPhone(options, data.locations[0]);
+  const defaultStart = data.locations.at(0);
+  const platform = await createPhone(options, defaultStart);
+  window.addEventListener(
+    'pagehide',
+    () => savePhoneState(platform, defaultStart?.regionName),
+    { signal }
+  );
   const runtime = createAppRuntime({ platform, apiUrl: API_PATH });
   const simulation = createSimulation(runtime, platform);
   await runtime.ready;
@@ -97,7 +104,7 @@ export async function createSimulator(options: LaunchOptions) {
     runtime:
       options.speed === 0 ? batchRenders(runtime, platform.clock) : runtime,
     startLocations: data.locations,
-    speed: startClockDriver(platform.clock, options.speed),
+    speed: startClockDriver(platform.clock, options.speed, signal),
     traveler: createTraveler(runtime, platform),
   };
 }
@@ -107,5 +114,7 @@ export type Simulator = Awaited<ReturnType<typeof createSimulator>>;
 declare global {
   interface Window {
     simulator: Simulator;
+    /** Replaces `simulator` with a fresh install that has the URL parameters `query`. It is far cheaper than a page load. */
+    resetSimulator(query: string): Promise<void>;
   }
 }

@@ -1,7 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import type { CommonServerOptions, InlineConfig } from 'vite';
-import { LOOPBACK_HOST } from '../api/loopbackServer';
 import { API_PATH } from './devApi';
 
 /** The `.web` extensions select the libraries' own browser files. The app has none. */
@@ -32,7 +31,7 @@ export function createViteConfig(): InlineConfig {
   };
 }
 
-/** `port` 0 selects a free port. */
+/** Listens on the dev API's loopback address. `port` 0 selects a free port. */
 export function getServerOptions({
   port,
   apiUrl,
@@ -41,7 +40,7 @@ export function getServerOptions({
   apiUrl: string;
 }): CommonServerOptions {
   return {
-    host: LOOPBACK_HOST,
+    host: new URL(apiUrl).hostname,
     port,
     strictPort: true,
     proxy: {

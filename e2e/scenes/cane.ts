@@ -1,3 +1,4 @@
+import { pairCane, startScan } from '../steps/cane';
 import type { AppDriver } from '../support/appDriver';
 import type { Scene } from '../support/scenes';
 
@@ -11,19 +12,9 @@ function turnBluetoothOff(app: AppDriver): Promise<void> {
   );
 }
 
-async function startScan(app: AppDriver): Promise<void> {
-  await app.openScreen('Cane');
-  await app.pressButton('Scan for canes');
-}
-
 async function startEmptyScan(app: AppDriver): Promise<void> {
   await moveOutOfRange(app);
   await startScan(app);
-}
-
-async function pairCane(app: AppDriver): Promise<void> {
-  await startScan(app);
-  await app.pressButton('Pair Smart Cane');
 }
 
 async function loseLink(app: AppDriver): Promise<void> {

@@ -3,6 +3,7 @@ import {
   SAMPLE_START,
   SAMPLE_START_HEADING_DEG,
 } from '../../dev/sample-region/landmarks';
+import { UNMAPPED_POSITION } from '../steps/location';
 import type { AppDriver } from '../support/appDriver';
 import type { Scene } from '../support/scenes';
 
@@ -47,9 +48,7 @@ export const scenes: Scene[] = [
     expectedText: 'Update list',
     async reachState(app) {
       await openExplore(app);
-      await app.runInPage(({ platform }) =>
-        platform.screenReader.setEnabled(true)
-      );
+      await app.enableScreenReader();
     },
   },
   {
@@ -123,7 +122,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'outside-coverage',
-    launchOptions: { position: { lat: 10, lon: 10 } },
+    launchOptions: { position: UNMAPPED_POSITION },
     reachState: openExplore,
     expectedText: 'No map of this area',
   },

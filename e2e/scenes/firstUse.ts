@@ -41,9 +41,7 @@ const androidScenes: Scene[] = [
     name: 'speech-channel',
     expectedText: 'My screen reader',
     async reachState(app) {
-      await app.runInPage(({ platform }) =>
-        platform.screenReader.setEnabled(true)
-      );
+      await app.enableScreenReader();
       await grantPermissions(app, 0);
     },
   },

@@ -30,10 +30,7 @@ async function degradeGps(
   app: AppDriver,
   accuracyM: number | null
 ): Promise<void> {
-  await app.runInPage(
-    ({ platform }, value) => platform.location.setAccuracyM(value),
-    accuracyM
-  );
+  await app.setGpsAccuracy(accuracyM);
   await app.advanceSeconds(16);
 }
 

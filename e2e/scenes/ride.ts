@@ -1,10 +1,5 @@
 import type { Trip } from '@shoreline/shared';
-import {
-  editResponses,
-  rideUntil,
-  startRide,
-  startTransitJourney,
-} from '../steps/transit';
+import { rideUntil, startRide, startTransitJourney } from '../steps/transit';
 import type { Scene } from '../support/scenes';
 
 export const scenes: Scene[] = [
@@ -42,9 +37,7 @@ export const scenes: Scene[] = [
     expectedText: 'This is an estimate',
     async reachState(app) {
       await startRide(app);
-      await app.runInPage(({ platform }) =>
-        platform.location.setAccuracyM(null)
-      );
+      await app.setGpsAccuracy(null);
       await app.setOnline(false);
       await rideUntil(app, { status: 'onboard', remainingStops: 1 });
     },
@@ -55,7 +48,7 @@ export const scenes: Scene[] = [
     async reachState(app) {
       await startRide(app);
       await rideUntil(app, { status: 'onboard', remainingStops: 1 });
-      await editResponses<Trip>(app, /trips/, trip => ({
+      await app.editResponses<Trip>(/trips/, trip => ({
         ...trip,
         calls: trip.calls.map(call => ({
           ...call,
@@ -78,7 +71,7 @@ export const scenes: Scene[] = [
     expectedText: 'No later departure',
     async reachState(app) {
       await startRide(app);
-      await editResponses<Trip>(app, /trips/, trip => ({
+      await app.editResponses<Trip>(/trips/, trip => ({
         ...trip,
         isCancelled: true,
       }));
@@ -91,6 +84,14 @@ export const scenes: Scene[] = [
     async reachState(app) {
       await startRide(app);
       await app.followJourney();
+    },
+  },
+  {
+    name: 'end-confirmation',
+    expectedText: 'End this ride?',
+    async reachState(app) {
+      await startRide(app);
+      await app.pressButton('End ride');
     },
   },
 ];

@@ -1,36 +1,10 @@
 import { TEST_PASSWORD } from '../../dev/api/testLogins';
+import { openSavedPlaces } from '../steps/saved';
 import type { AppDriver } from '../support/appDriver';
 import type { Scene } from '../support/scenes';
 
-const SAMPLE_PLACES = [
-  {
-    query: '47 Orchard Hill',
-    label: 'Home',
-    note: 'Gate on the left, then three steps up',
-  },
-  { query: 'Northfield Software', label: 'Work', note: 'Use the side door' },
-  { query: 'Juniper Café', label: 'Juniper Café', note: '' },
-];
-
-/** Saves SAMPLE_PLACES on the server, as another phone would, and opens the list. */
-async function openList(app: AppDriver): Promise<void> {
-  await app.runInPage(async ({ platform, runtime: { http } }, samples) => {
-    for (const { query, label, note } of samples) {
-      const { data } = await http.get('/places/search', {
-        params: { q: query, ...platform.location.getPosition() },
-      });
-      const id = crypto.randomUUID();
-      const savedPlace = { id, place: data.places[0], label, note };
-      await http.post('/sync', {
-        changes: [{ id, operation: { type: 'savePlace', savedPlace } }],
-      });
-    }
-  }, SAMPLE_PLACES);
-  await app.openTab('Saved');
-}
-
 async function openMenu(app: AppDriver): Promise<void> {
-  await openList(app);
+  await openSavedPlaces(app);
   await app.pressButton('More actions, Home');
 }
 
@@ -74,7 +48,11 @@ export const scenes: Scene[] = [
       await signUpAndOpenTab(app);
     },
   },
-  { name: 'list', reachState: openList, expectedText: 'Use the side door' },
+  {
+    name: 'list',
+    reachState: openSavedPlaces,
+    expectedText: 'Use the side door',
+  },
   { name: 'menu', reachState: openMenu, expectedText: 'Share' },
   {
     name: 'deleted-offline',

@@ -3,11 +3,8 @@ import type {
   TransitStopsResponse,
   Trip,
 } from '@shoreline/shared';
-import {
-  chooseDeparture,
-  editResponses,
-  openDepartures,
-} from '../steps/transit';
+import { UNMAPPED_POSITION } from '../steps/location';
+import { chooseDeparture, openDepartures } from '../steps/transit';
 import type { Scene } from '../support/scenes';
 
 export const scenes: Scene[] = [
@@ -45,7 +42,7 @@ export const scenes: Scene[] = [
     name: 'stops-empty',
     expectedText: 'No stops within 500 m',
     async reachState(app) {
-      await editResponses<TransitStopsResponse>(app, /stops$/, body => ({
+      await app.editResponses<TransitStopsResponse>(/stops$/, body => ({
         ...body,
         stops: [],
       }));
@@ -54,7 +51,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'stops-outside-coverage',
-    launchOptions: { position: { lat: 10, lon: 10 } },
+    launchOptions: { position: UNMAPPED_POSITION },
     expectedText: 'No transit here yet',
     reachState: app => app.openTab('Transit'),
   },
@@ -73,8 +70,7 @@ export const scenes: Scene[] = [
     name: 'departures-disrupted',
     expectedText: 'Cancelled',
     async reachState(app) {
-      await editResponses<DeparturesResponse>(
-        app,
+      await app.editResponses<DeparturesResponse>(
         /departures$/,
         ({ departures: [first, second, third], ...body }) => ({
           ...body,
@@ -101,7 +97,7 @@ export const scenes: Scene[] = [
     name: 'departures-expired',
     expectedText: 'The timetable is out of date',
     async reachState(app) {
-      await editResponses<DeparturesResponse>(app, /departures$/, body => ({
+      await app.editResponses<DeparturesResponse>(/departures$/, body => ({
         ...body,
         departures: [],
         isTimetableExpired: true,
@@ -118,10 +114,40 @@ export const scenes: Scene[] = [
     name: 'destination-cancelled',
     expectedText: 'Other departures',
     async reachState(app) {
-      await editResponses<Trip>(app, /trips/, trip => ({
+      await app.editResponses<Trip>(/trips/, trip => ({
         ...trip,
         isCancelled: true,
       }));
+      await chooseDeparture(app);
+    },
+  },
+  {
+    name: 'stops-waiting-for-location',
+    launchOptions: { hasGpsSignal: false },
+    expectedText: 'Finding your location',
+    reachState: app => app.openTab('Transit'),
+  },
+  {
+    name: 'departures-loading',
+    expectedText: 'Loading',
+    async reachState(app) {
+      await app.stallRequests('/transit/stops/');
+      await openDepartures(app);
+    },
+  },
+  {
+    name: 'departures-error',
+    expectedText: 'Retry',
+    async reachState(app) {
+      await app.failRequests('/transit/stops/');
+      await openDepartures(app);
+    },
+  },
+  {
+    name: 'destination-error',
+    expectedText: 'Retry',
+    async reachState(app) {
+      await app.failRequests('/transit/trips/');
       await chooseDeparture(app);
     },
   },

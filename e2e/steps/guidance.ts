@@ -7,6 +7,12 @@ export async function startWalk(app: AppDriver): Promise<void> {
   await app.pressButton(/^Start/);
 }
 
+export async function startWalkAndOpenHome(app: AppDriver): Promise<void> {
+  await startWalk(app);
+  await app.advanceSeconds(6);
+  await app.openScreen('Tabs');
+}
+
 /** Walks away from the route until guidance requests a re-route. */
 export function leaveRoute(app: AppDriver): Promise<void> {
   return app.runInPage(({ advanceUntil, runtime, traveler }) => {

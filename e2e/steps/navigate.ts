@@ -19,3 +19,9 @@ export async function openRoutesTo(
   await searchFor(app, placeName);
   await choosePlace(app, placeName);
 }
+
+/** Selects a walk, a ride of 2 stops on bus 14, and a walk. */
+export async function selectTransitRoute(app: AppDriver): Promise<void> {
+  await openRoutesTo(app, 'Riverside Chemist');
+  await app.pressControl('radio', /on foot/);
+}

@@ -1,6 +1,6 @@
 import type { RideState } from '@shoreline/mobile/src/domain/ride/types';
 import type { AppDriver } from '../support/appDriver';
-import { openRoutesTo } from './navigate';
+import { selectTransitRoute } from './navigate';
 
 export async function openDepartures(
   app: AppDriver,
@@ -42,24 +42,7 @@ export function rideUntil(
   );
 }
 
-/** Replaces each response from a path that matches `pathPattern` with the result of `editBody`. */
-export async function editResponses<Body>(
-  app: AppDriver,
-  pathPattern: RegExp,
-  editBody: (body: Body) => Body
-): Promise<void> {
-  await app.page.route(
-    url => pathPattern.test(url.pathname),
-    async route => {
-      const response = await route.fetch();
-      await route.fulfill({ json: editBody(await response.json()) });
-    }
-  );
-}
-
-/** Starts a walk, a ride of 2 stops on bus 14, and a walk. */
 export async function startTransitJourney(app: AppDriver): Promise<void> {
-  await openRoutesTo(app, 'Riverside Chemist');
-  await app.pressControl('radio', /on foot/);
+  await selectTransitRoute(app);
   await app.pressButton(/^Start/);
 }

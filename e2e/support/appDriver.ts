@@ -9,6 +9,21 @@ type Role = Parameters<Page['getByRole']>[0];
 /** A string must match the whole accessible name. */
 type Name = string | RegExp;
 
+function formatQuery(options: Partial<LaunchOptions>): string {
+  const parameters = Object.entries({ ...options, speed: 0 }).map(
+    ([name, value]) => [name, String(value)]
+  );
+  return new URLSearchParams(parameters).toString();
+}
+
+export async function loadPreview(
+  page: Page,
+  options: Partial<LaunchOptions> = {}
+): Promise<void> {
+  await page.goto(`/?${formatQuery(options)}`);
+  await page.waitForFunction(() => 'resetSimulator' in window);
+}
+
 /** Operates the app and the simulated phone. Each method returns once the app is idle. Time passes only on request. */
 export class AppDriver {
   constructor(
@@ -17,12 +32,12 @@ export class AppDriver {
     readonly email: string
   ) {}
 
-  async loadPage(options: Partial<LaunchOptions>): Promise<void> {
-    const parameters = Object.entries({ ...options, speed: 0 }).map(
-      ([name, value]) => [name, String(value)]
+  /** Launches the app on a new phone. */
+  async installApp(options: Partial<LaunchOptions>): Promise<void> {
+    await this.page.evaluate(
+      query => window.resetSimulator(query),
+      formatQuery(options)
     );
-    await this.page.goto(`/?${new URLSearchParams(parameters)}`);
-    await this.page.waitForFunction(() => window.simulator !== undefined);
     await this.waitUntilIdle();
   }
 
@@ -50,6 +65,7 @@ export class AppDriver {
       action as (simulator: Simulator, argument: unknown) => Promise<Result>,
       argument
     );
+    await simulator.dispose();
     await this.waitUntilIdle();
     return result;
   }
@@ -125,6 +141,20 @@ export class AppDriver {
     );
   }
 
+  /** Null stops the location fixes. */
+  setGpsAccuracy(accuracyM: number | null): Promise<void> {
+    return this.runInPage(
+      ({ platform }, value) => platform.location.setAccuracyM(value),
+      accuracyM
+    );
+  }
+
+  enableScreenReader(): Promise<void> {
+    return this.runInPage(({ platform }) =>
+      platform.screenReader.setEnabled(true)
+    );
+  }
+
   /** Leaves the app's requests under `pathPrefix` unanswered, for a loading state. */
   stallRequests(pathPrefix: string): Promise<void> {
     return this.runInPage(({ runtime }, prefix) => {
@@ -148,6 +178,20 @@ export class AppDriver {
     );
   }
 
+  /** Replaces each response from a path that matches `pathPattern` with the result of `editBody`. */
+  async editResponses<Body>(
+    pathPattern: RegExp,
+    editBody: (body: Body) => Body
+  ): Promise<void> {
+    await this.page.route(
+      url => pathPattern.test(url.pathname),
+      async route => {
+        const response = await route.fetch();
+        await route.fulfill({ json: editBody(await response.json()) });
+      }
+    );
+  }
+
   getOutput(channel: OutputChannel): Promise<string[]> {
     return this.runInPage(
       ({ platform }, name) => platform.log.getTexts(name),
@@ -168,6 +212,7 @@ export class AppDriver {
 
   /** Kills the app and launches it again from what it had stored. */
   async restartApp(): Promise<void> {
+    await this.runInPage(({ runtime }) => runtime.flushStorage());
     const options = await this.runInPage(
       ({ platform: { clock, deviceInfo } }) => ({
         os: deviceInfo.os,
@@ -175,7 +220,7 @@ export class AppDriver {
         nowMs: clock.getNowMs(),
       })
     );
-    await this.loadPage(options);
+    await loadPreview(this.page, options);
     await this.advanceSeconds(1);
   }
 }

@@ -2,6 +2,14 @@ import type { AppDriver } from './appDriver';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
+/** The same phone with Display Zoom. */
+export const LARGE_TEXT_MODE = {
+  name: 'large',
+  colorScheme: 'light',
+  viewport: { width: 320, height: 693 },
+  fontScale: 2,
+} as const;
+
 export const DISPLAY_MODES = [
   {
     name: 'light',
@@ -10,13 +18,7 @@ export const DISPLAY_MODES = [
     fontScale: 1,
   },
   { name: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT, fontScale: 1 },
-  // The same phone with Display Zoom.
-  {
-    name: 'large',
-    colorScheme: 'light',
-    viewport: { width: 320, height: 693 },
-    fontScale: 2,
-  },
+  LARGE_TEXT_MODE,
 ] as const;
 
 export type DisplayMode = (typeof DISPLAY_MODES)[number];

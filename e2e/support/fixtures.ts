@@ -1,12 +1,18 @@
 import { createRequire } from 'node:module';
-import { test as base, expect } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type ConsoleMessage,
+  type Page,
+} from '@playwright/test';
 import { preview } from 'vite';
 import {
   createViteConfig,
   getServerOptions,
 } from '../../dev/preview/viteConfig';
 import type * as TestApiProcess from '../../packages/mobile/test/testApiProcess';
-import type { AppDriver } from './appDriver';
+import { loadPreview, type AppDriver } from './appDriver';
+import { PHONE_VIEWPORT } from './displayModes';
 import { launchApp, START_TIME_MS, type AppLaunchOptions } from './launchApp';
 
 // packages/mobile is CommonJS, and Node cannot detect the named exports of its TypeScript files.
@@ -23,6 +29,26 @@ interface TestFixtures {
 
 interface WorkerFixtures {
   previewUrl: string;
+  workerPage: Page;
+}
+
+/** Collects the page's errors. The returned function stops collecting and returns them. */
+function collectErrors(page: Page): () => string[] {
+  const errors: string[] = [];
+  const addPageError = (error: Error) =>
+    errors.push(error.stack ?? error.message);
+  const addConsoleError = (message: ConsoleMessage) => {
+    if (
+      message.type() === 'error' &&
+      !EXPECTED_RESPONSE_PATTERN.test(message.text())
+    )
+      errors.push(message.text());
+  };
+  page.on('pageerror', addPageError).on('console', addConsoleError);
+  return () => {
+    page.off('pageerror', addPageError).off('console', addConsoleError);
+    return errors;
+  };
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
@@ -43,26 +69,37 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker', timeout: 120_000 },
   ],
 
-  baseURL: ({ previewUrl }, use) => use(previewUrl),
+  // Loading and compiling the bundle costs more than most tests, so a worker's tests share one page.
+  workerPage: [
+    async ({ browser, previewUrl }, use, { project }) => {
+      const page = await browser.newPage({
+        ...project.use.contextOptions,
+        baseURL: previewUrl,
+      });
+      await loadPreview(page);
+      await use(page);
+      await page.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  async page({ workerPage, viewport }, use) {
+    await workerPage.setViewportSize(viewport ?? PHONE_VIEWPORT);
+    await workerPage.emulateMedia({ colorScheme: 'light' });
+    await use(workerPage);
+    await workerPage.unrouteAll({ behavior: 'wait' });
+  },
 
   async launchApp({ page }, use) {
-    const errors: string[] = [];
-    page.on('pageerror', error => errors.push(error.stack ?? error.message));
-    page.on('console', message => {
-      if (
-        message.type() === 'error' &&
-        !EXPECTED_RESPONSE_PATTERN.test(message.text())
-      )
-        errors.push(message.text());
-    });
+    const stopCollectingErrors = collectErrors(page);
 
     await use(options => launchApp(page, options));
 
-    const crashReports = await page.evaluate(
-      () => window.simulator?.platform.log.getTexts('error') ?? []
+    const crashReports = await page.evaluate(() =>
+      window.simulator.platform.log.getTexts('error')
     );
     expect(
-      [...errors, ...crashReports],
+      [...stopCollectingErrors(), ...crashReports],
       'console errors and crash reports'
     ).toEqual([]);
   },

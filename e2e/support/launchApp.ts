@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Coordinates, SubscriptionStatus } from '@shoreline/shared';
 import { TEST_PASSWORD } from '../../dev/api/testLogins';
@@ -7,6 +6,9 @@ import { AppDriver } from './appDriver';
 
 /** A fixed start makes departures and screenshots repeatable. */
 export const START_TIME_MS = Date.parse('2027-03-02T08:02:00Z');
+
+/** Makes each address unique within the worker's database. */
+let launchCount = 0;
 
 export interface AppLaunchOptions extends Partial<
   Pick<LaunchOptions, 'os' | 'locale' | 'nowMs' | 'permissionStatus'>
@@ -29,9 +31,10 @@ export async function launchApp(
     ...options
   }: AppLaunchOptions = {}
 ): Promise<AppDriver> {
-  const email = `user-${randomUUID().slice(0, 6)}@shoreline.test`;
+  launchCount += 1;
+  const email = `user${launchCount}@shoreline.test`;
   const app = new AppDriver(page, email);
-  await app.loadPage({
+  await app.installApp({
     nowMs: START_TIME_MS,
     permissionStatus: 'granted',
     ...position,

@@ -1,0 +1,120 @@
+import { loseGpsSignal, moveNearby } from '../steps/location';
+import {
+  choosePlace,
+  openRoutesTo,
+  searchFor,
+  selectTransitRoute,
+} from '../steps/navigate';
+import type { Scene } from '../support/scenes';
+
+/** The sample town is too small and too well connected to produce `code`. */
+function createRouteErrorScene(
+  name: string,
+  code: string,
+  expectedText: string
+): Scene {
+  return {
+    name,
+    expectedText,
+    async reachState(app) {
+      await app.page.route('**/api/routes', route =>
+        route.fulfill({ status: 422, json: { error: { code, message: code } } })
+      );
+      await openRoutesTo(app, 'Riverside Chemist');
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'walking',
+    expectedText: '3 routes',
+    reachState: app => openRoutesTo(app, 'Market Drugs'),
+  },
+  {
+    name: 'transit',
+    expectedText: 'Leave',
+    reachState: selectTransitRoute,
+  },
+  {
+    name: 'moved',
+    expectedText: 'Update routes',
+    async reachState(app) {
+      await openRoutesTo(app, 'Market Drugs');
+      await moveNearby(app);
+    },
+  },
+  {
+    name: 'changed',
+    expectedText: 'The routes have changed',
+    async reachState(app) {
+      await selectTransitRoute(app);
+      await app.advanceSeconds(240);
+      await app.pressButton('Start');
+    },
+  },
+  {
+    name: 'loading',
+    expectedText: 'Finding routes',
+    async reachState(app) {
+      await app.stallRequests('/routes');
+      await openRoutesTo(app, 'Market Drugs');
+    },
+  },
+  {
+    name: 'error',
+    expectedText: 'The routes didn’t load',
+    async reachState(app) {
+      await app.failRequests('/routes');
+      await openRoutesTo(app, 'Market Drugs');
+    },
+  },
+  {
+    name: 'offline',
+    expectedText: 'needs a connection',
+    async reachState(app) {
+      await searchFor(app, 'pharmacy');
+      await app.setOnline(false);
+      await choosePlace(app, 'Market Drugs');
+    },
+  },
+  {
+    name: 'no-location',
+    expectedText: 'Can’t find your location',
+    async reachState(app) {
+      await loseGpsSignal(app);
+      await openRoutesTo(app, 'Market Drugs');
+      await app.advanceSeconds(11);
+    },
+  },
+  createRouteErrorScene(
+    'already-there',
+    'already_at_destination',
+    'You are already there'
+  ),
+  createRouteErrorScene(
+    'outside-coverage',
+    'outside_coverage',
+    'Outside the map'
+  ),
+  createRouteErrorScene('unreachable', 'unreachable', 'No route found'),
+  createRouteErrorScene('too-far', 'walking_limit_exceeded', 'Too far to walk'),
+  {
+    name: 'steps',
+    expectedText: 'Walk to Market Drugs',
+    async reachState(app) {
+      await openRoutesTo(app, 'Market Drugs');
+      await app.pressButton('Steps');
+    },
+  },
+  {
+    name: 'steps-transit-reading',
+    expectedText: 'Get off at',
+    async reachState(app) {
+      await selectTransitRoute(app);
+      await app.pressButton('Steps');
+      await app.pressButton('Read aloud');
+      await app.advanceSeconds(16);
+    },
+  },
+];

@@ -1,0 +1,102 @@
+import { startWalkAndOpenHome } from '../steps/guidance';
+import { UNMAPPED_POSITION } from '../steps/location';
+import { searchFor } from '../steps/navigate';
+import type { AppDriver } from '../support/appDriver';
+import type { Scene } from '../support/scenes';
+
+async function saveRiversideChemist(app: AppDriver): Promise<void> {
+  await searchFor(app, 'pharmacy');
+  await app.pressButton('Save, Riverside Chemist');
+  await app.pressButton('Dismiss');
+  await app.pressButton('Back');
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'results',
+    expectedText: '5 places, nearest first',
+    reachState: app => searchFor(app, 'pharmacy'),
+  },
+  {
+    name: 'intro',
+    expectedText: 'Find a place',
+    reachState: app => app.pressButton('Where to?'),
+  },
+  {
+    name: 'recents',
+    expectedText: 'Recent destinations',
+    async reachState(app) {
+      await startWalkAndOpenHome(app);
+      await app.pressButton('Where to?');
+    },
+  },
+  {
+    name: 'saved',
+    expectedText: 'Saved places',
+    async reachState(app) {
+      await saveRiversideChemist(app);
+      await searchFor(app, 'chemist');
+    },
+  },
+  {
+    name: 'house-number',
+    expectedText: 'Number 9999',
+    reachState: app => searchFor(app, '9999 Alder Street'),
+  },
+  {
+    name: 'empty',
+    expectedText: 'No places found',
+    reachState: app => searchFor(app, 'planetarium'),
+  },
+  {
+    name: 'loading',
+    expectedText: 'Loading',
+    async reachState(app) {
+      await app.stallRequests('/places');
+      await searchFor(app, 'pharmacy');
+    },
+  },
+  {
+    name: 'error',
+    expectedText: 'Retry',
+    async reachState(app) {
+      await app.failRequests('/places');
+      await searchFor(app, 'pharmacy');
+    },
+  },
+  {
+    name: 'offline',
+    expectedText: 'Showing results from 3 minutes ago',
+    async reachState(app) {
+      await searchFor(app, 'pharmacy');
+      await app.setOnline(false);
+      await app.advanceSeconds(180);
+    },
+  },
+  {
+    name: 'outside-coverage',
+    launchOptions: { position: UNMAPPED_POSITION },
+    expectedText: 'can’t search here',
+    reachState: app => searchFor(app, 'pharmacy'),
+  },
+  {
+    name: 'no-permission',
+    launchOptions: { permissionStatus: 'blocked' },
+    expectedText: 'Open Settings',
+    reachState: app => searchFor(app, 'pharmacy'),
+  },
+  {
+    name: 'offline-without-results',
+    expectedText: /offline/i,
+    async reachState(app) {
+      await app.setOnline(false);
+      await searchFor(app, 'pharmacy');
+    },
+  },
+  {
+    name: 'waiting-for-location',
+    launchOptions: { hasGpsSignal: false },
+    expectedText: 'Finding your location',
+    reachState: app => searchFor(app, 'pharmacy'),
+  },
+];
