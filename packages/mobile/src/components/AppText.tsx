@@ -1,9 +1,10 @@
-import type { Ref } from 'react';
+import { Children, type Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { useAccessibility } from '../hooks/useAccessibility';
 import type { ColorName } from '../theme/themes';
 import { getTextStyle, type TextVariant } from '../theme/typography';
+import { preventUnitWrapping } from './preventUnitWrapping';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -17,6 +18,7 @@ export function AppText({
   color = variant === 'secondary' ? 'textSecondary' : 'text',
   isCentered = false,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
@@ -32,7 +34,11 @@ export function AppText({
         isCentered && styles.centered,
         style,
       ]}
-    />
+    >
+      {Children.map(children, child =>
+        typeof child === 'string' ? preventUnitWrapping(child) : child
+      )}
+    </Text>
   );
 }
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useBackAction } from '../hooks/useBackAction';
 import { IconButton } from './IconButton';
 
-export function BackButton({ onBack }: { onBack?: () => void }) {
+export function BackButton() {
   const { t } = useTranslation();
-  const goBack = useBackAction(onBack);
+  const goBack = useBackAction();
   return (
     <IconButton
       variant="card"

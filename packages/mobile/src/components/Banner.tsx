@@ -15,6 +15,7 @@ interface BannerProps {
   title: string;
   message?: string;
   tone?: Tone;
+  /** Omitted at large text, where the title needs the width. */
   icon?: IconComponent;
   action?: { label: string; onPress: () => void };
   spokenLabel?: string;
@@ -38,8 +39,8 @@ export function Banner({
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <SpokenGroup label={spokenLabel} style={!isLargeText && styles.inline}>
-        <Icon icon={icon} color={foreground} isScaled />
+      <SpokenGroup label={spokenLabel} style={styles.inline}>
+        {!isLargeText && <Icon icon={icon} color={foreground} isScaled />}
         <View style={styles.text}>
           <AppText
             variant={message ? 'headline' : 'bodyStrong'}

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useAccessibility } from '../hooks/useAccessibility';
 import { radii, spacing, targets } from '../theme/metrics';
 import { TONES, type ColorPair } from '../theme/tones';
 import { AppText } from './AppText';
@@ -19,6 +20,9 @@ const DISABLED_COLORS: ColorPair = {
   foreground: 'outline',
   background: 'fill',
 };
+
+/** At large text, a longer label would wrap beside an icon. */
+const MAX_LABEL_LENGTH_WITH_ICON = 10;
 
 interface ButtonProps {
   label: string;
@@ -46,10 +50,13 @@ export function Button({
   hint,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const { isLargeText } = useAccessibility();
   const { foreground, background }: ColorPair = isDisabled
     ? DISABLED_COLORS
     : VARIANTS[variant];
   const isVoiceSize = size === 'voice';
+  const isIconShown =
+    !isLoading && !(isLargeText && label.length > MAX_LABEL_LENGTH_WITH_ICON);
 
   return (
     <Touchable
@@ -72,7 +79,7 @@ export function Button({
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       )}
-      {icon && !isLoading && (
+      {icon && isIconShown && (
         <Icon
           icon={icon}
           color={foreground}

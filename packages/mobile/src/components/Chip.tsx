@@ -1,22 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import { radii } from '../theme/metrics';
+import { useAccessibility } from '../hooks/useAccessibility';
+import { radii, spacing } from '../theme/metrics';
 import { TONES, type Tone } from '../theme/tones';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 
 interface ChipProps {
   label: string;
+  /** Omitted at large text, where the label needs the width. */
   icon?: IconComponent;
   tone?: Tone;
 }
 
 export function Chip({ label, icon, tone = 'neutral' }: ChipProps) {
   const { colors } = useTheme();
+  const { isLargeText } = useAccessibility();
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.chip, { backgroundColor: colors[background] }]}>
-      {icon && <Icon icon={icon} size={18} color={foreground} isScaled />}
+      {icon && !isLargeText && (
+        <Icon icon={icon} size={18} color={foreground} isScaled />
+      )}
       <AppText variant="label" color={foreground}>
         {label}
       </AppText>
@@ -32,7 +37,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 10,
-    paddingVertical: 5,
+    paddingVertical: spacing.xs,
     borderRadius: radii.chip,
   },
 });

@@ -28,10 +28,17 @@ function DottedRing({ icon, tone }: { icon: IconComponent; tone: Tone }) {
   const { colors } = useTheme();
   const { isLargeText } = useAccessibility();
   const { foreground, background } = TONES[tone];
-  const size = isLargeText ? 96 : 148;
+  const size = isLargeText ? 72 : 148;
 
   return (
-    <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.ring,
+        !isLargeText && styles.centered,
+        { width: size, height: size },
+      ]}
+    >
       <Svg
         viewBox="-74 -74 148 148"
         width={size}
@@ -58,6 +65,7 @@ function DottedRing({ icon, tone }: { icon: IconComponent; tone: Tone }) {
   );
 }
 
+/** Centered in the free space. At large text it is left-aligned, since many centered lines are hard to follow. */
 export function EmptyState({
   icon,
   title,
@@ -69,14 +77,14 @@ export function EmptyState({
   const { isLargeText } = useAccessibility();
   const Title = isScreenHeading ? ScreenHeading : AppText;
   return (
-    <View style={styles.state}>
+    <View style={isLargeText ? styles.compactState : styles.state}>
       <DottedRing icon={icon} tone={tone} />
       <View style={[styles.text, !isLargeText && styles.narrowText]}>
-        <Title key={title} variant="title" isCentered>
+        <Title key={title} variant="title" isCentered={!isLargeText}>
           {title}
         </Title>
         {message ? (
-          <AppText color="textSecondary" isCentered>
+          <AppText color="textSecondary" isCentered={!isLargeText}>
             {message}
           </AppText>
         ) : null}
@@ -93,7 +101,9 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.lg,
   },
-  ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  compactState: { gap: spacing.md },
+  centered: { alignSelf: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   text: { gap: spacing.sm },
   narrowText: { paddingHorizontal: spacing.xl },
   actions: { gap: spacing.md },

@@ -1,31 +1,36 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { joinSpokenParts } from './joinSpokenParts';
+import { RetryButton } from './RetryButton';
 
 interface ErrorStateProps {
   title?: string;
-  message?: string;
+  isOffline?: boolean;
   onRetry: () => void;
 }
 
-export function ErrorState({ onRetry, ...text }: ErrorStateProps) {
+export function ErrorState({
+  title,
+  isOffline = false,
+  onRetry,
+}: ErrorStateProps) {
   const { t } = useTranslation();
-  const { title = t('common.errorTitle'), message = t('common.errorMessage') } =
-    text;
-  useAnnouncement(joinSpokenParts([title, message]));
+  const text = {
+    title: title ?? t(isOffline ? 'common.offline' : 'common.errorTitle'),
+    message: t('common.errorMessage'),
+  };
+  useAnnouncement(joinSpokenParts([text.title, text.message]));
 
   return (
     <EmptyState
-      icon={TriangleAlert}
-      tone="danger"
-      title={title}
-      message={message}
+      {...text}
+      icon={isOffline ? WifiOff : TriangleAlert}
+      tone={isOffline ? 'warning' : 'danger'}
     >
-      <Button icon={RotateCw} label={t('common.retry')} onPress={onRetry} />
+      <RetryButton onPress={onRetry} />
     </EmptyState>
   );
 }

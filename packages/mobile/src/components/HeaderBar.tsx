@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAccessibility } from '../hooks/useAccessibility';
 import { spacing, targets } from '../theme/metrics';
 import { BackButton } from './BackButton';
 import { VoiceButton } from './connected/VoiceButton';
 
 interface HeaderBarProps {
   hasBackButton: boolean;
-  onBack?: () => void;
   /** The trailing button. By default, Voice. */
   action?: ReactNode;
   children?: ReactNode;
@@ -15,13 +15,13 @@ interface HeaderBarProps {
 /** The top row of a screen: Back, `children` and Voice. */
 export function HeaderBar({
   hasBackButton,
-  onBack,
   action = <VoiceButton />,
   children,
 }: HeaderBarProps) {
+  const { isLargeText } = useAccessibility();
   return (
-    <View style={styles.bar}>
-      {hasBackButton && <BackButton onBack={onBack} />}
+    <View style={[styles.bar, isLargeText && styles.topAligned]}>
+      {hasBackButton && <BackButton />}
       <View style={styles.content}>{children}</View>
       {action}
     </View>
@@ -36,5 +36,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  topAligned: { alignItems: 'flex-start' },
   content: { flex: 1, minHeight: targets.minimum, justifyContent: 'center' },
 });

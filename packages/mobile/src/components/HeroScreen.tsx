@@ -7,19 +7,17 @@ import { useSheetStyle } from '../hooks/useSheetStyle';
 import { radii, spacing } from '../theme/metrics';
 import { HeaderBar } from './HeaderBar';
 import { MapBackdrop, type MapContent } from './MapBackdrop';
-import { ScreenBody } from './ScreenBody';
+import { ScreenBody, type FooterProps } from './ScreenBody';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenFrame } from './ScreenFrame';
 import { Snackbar } from './Snackbar';
 
-interface HeroScreenProps {
+interface HeroScreenProps extends FooterProps {
   /** The top row of the panel, beside the Voice button. */
   heroHeader?: ReactNode;
   hero: ReactNode;
   /** Fills the space between the panel and the footer, except at large text. */
   map?: MapContent;
-  footer?: ReactNode;
-  hasBackButton?: boolean;
   onBack?: () => void;
   children?: ReactNode;
 }
@@ -65,23 +63,18 @@ export function HeroScreen({
   hero,
   map,
   footer,
-  hasBackButton = false,
+  pinnedAction,
   onBack,
   children,
 }: HeroScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { isLargeText } = useAccessibility();
-  const isHeaderInBar = !(isLargeText && hasBackButton);
+
   const panel = (
     <View style={[styles.panel, { backgroundColor: colors.hero }]}>
-      <HeaderBar hasBackButton={hasBackButton} onBack={onBack}>
-        {isHeaderInBar && heroHeader}
-      </HeaderBar>
-      <View style={styles.panelContent}>
-        {!isHeaderInBar && heroHeader}
-        {hero}
-      </View>
+      <HeaderBar hasBackButton={false}>{heroHeader}</HeaderBar>
+      <View style={styles.panelContent}>{hero}</View>
     </View>
   );
 
@@ -93,7 +86,7 @@ export function HeroScreen({
           {children}
         </MapBody>
       ) : (
-        <ScreenBody header={panel} footer={footer} isFooterFixed={!isLargeText}>
+        <ScreenBody header={panel} footer={footer} pinnedAction={pinnedAction}>
           {children}
         </ScreenBody>
       )}

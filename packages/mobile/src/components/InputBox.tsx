@@ -6,6 +6,7 @@ import { radii, spacing, targets } from '../theme/metrics';
 import { getTextStyle } from '../theme/typography';
 
 const BORDER_WIDTH = 2;
+const MULTILINE_HEIGHT = 112;
 
 export interface InputBoxProps extends TextInputProps {
   label: string;
@@ -67,7 +68,10 @@ export function InputBox({
           styles.input,
           { fontFamily, fontSize, color: colors.text },
           isCode && styles.code,
-          inputProps.multiline && styles.multiline,
+          inputProps.multiline && [
+            styles.multiline,
+            { minHeight: MULTILINE_HEIGHT * fontScale },
+          ],
           Boolean(trailing) && styles.beforeTrailing,
           style,
         ]}
@@ -99,6 +103,6 @@ const styles = StyleSheet.create({
     letterSpacing: spacing.md,
     textAlign: 'center',
   },
-  multiline: { minHeight: 2 * targets.button, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
   beforeTrailing: { paddingRight: 0 },
 });

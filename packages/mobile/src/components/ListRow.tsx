@@ -55,6 +55,9 @@ export function ListRow({
     accessibilityHint: hint,
     style: [styles.inline, !isLargeText && styles.fill],
   };
+  const inlineActionStyle = actions.every(({ variant }) => variant === 'plain')
+    ? styles.plainActions
+    : styles.inlineActions;
   const content = (
     <>
       <RowContent {...contentProps} />
@@ -90,7 +93,7 @@ export function ListRow({
           }
           style={[
             styles.actions,
-            isLargeText ? styles.stackedActions : styles.inlineActions,
+            isLargeText ? styles.stackedActions : inlineActionStyle,
           ]}
         >
           {actions.map((action, index) => (
@@ -112,5 +115,7 @@ const styles = StyleSheet.create({
   chevron: { marginLeft: -spacing.md, marginRight: spacing.md },
   actions: { flexDirection: 'row', gap: spacing.sm },
   inlineActions: { marginLeft: -spacing.sm, marginRight: spacing.lg },
+  // A plain button has no background, so its own padding is the margin.
+  plainActions: { marginLeft: -spacing.lg },
   stackedActions: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
 });

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccessibility } from '../hooks/useAccessibility';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useScrollOverflow } from '../hooks/useScrollOverflow';
 import { useSheetStyle } from '../hooks/useSheetStyle';
 import { radii, spacing, targets } from '../theme/metrics';
 import { HeaderBar } from './HeaderBar';
@@ -14,7 +15,7 @@ import { Snackbar } from './Snackbar';
 
 const LAYOUT_WITH_HEADER = {
   topMargin: targets.minimum + 2 * spacing.sm,
-  collapsedFraction: 0.81,
+  collapsedFraction: 0.86,
 };
 const LAYOUT_WITHOUT_HEADER = {
   topMargin: spacing.sm,
@@ -26,7 +27,6 @@ interface MapSheetScreenProps {
   /** Shows the Back and Voice buttons over the map. */
   hasHeader?: boolean;
   footer?: ReactNode;
-  onBack?: () => void;
   children: ReactNode;
 }
 
@@ -35,13 +35,13 @@ export function MapSheetScreen({
   map,
   hasHeader = false,
   footer,
-  onBack,
   children,
 }: MapSheetScreenProps) {
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const sheetStyle = useSheetStyle();
   const { isScreenReaderEnabled, isLargeText } = useAccessibility();
+  const { isOverflowing, scrollProps } = useScrollOverflow();
   const [isExpanded, setIsExpanded] = useState(false);
   const [expandedHeight, setExpandedHeight] = useState(0);
 
@@ -54,6 +54,7 @@ export function MapSheetScreen({
   const paddingBottom = footer ? spacing.sm : bottomInset;
   const content = (
     <ScrollView
+      {...scrollProps}
       tabIndex={0}
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.content, { paddingBottom }]}
@@ -63,7 +64,7 @@ export function MapSheetScreen({
   );
 
   return (
-    <ScreenFrame onBack={onBack}>
+    <ScreenFrame>
       {!isFullHeight && (
         <MapBackdrop
           {...map}
@@ -72,7 +73,7 @@ export function MapSheetScreen({
         />
       )}
       <View style={{ height: expandedTop, paddingTop: insets.top }}>
-        {hasHeader && <HeaderBar hasBackButton onBack={onBack} />}
+        {hasHeader && <HeaderBar hasBackButton />}
       </View>
       <View
         style={styles.fill}
@@ -99,7 +100,10 @@ export function MapSheetScreen({
         )}
         <Snackbar bottomOffset={paddingBottom} />
       </View>
-      <ScreenFooter style={{ backgroundColor: sheetStyle.backgroundColor }}>
+      <ScreenFooter
+        hasDivider={isOverflowing}
+        style={{ backgroundColor: sheetStyle.backgroundColor }}
+      >
         {footer}
       </ScreenFooter>
     </ScreenFrame>

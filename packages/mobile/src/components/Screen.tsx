@@ -5,7 +5,7 @@ import { useAccessibility } from '../hooks/useAccessibility';
 import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { HeaderBar } from './HeaderBar';
-import { ScreenBody } from './ScreenBody';
+import { ScreenBody, type FooterProps } from './ScreenBody';
 import { ScreenFrame } from './ScreenFrame';
 import { ScreenHeading } from './ScreenHeading';
 
@@ -23,13 +23,10 @@ interface TitleProps {
   headerContent?: ReactNode;
 }
 
-interface ScreenProps extends TitleProps {
+interface ScreenProps extends TitleProps, FooterProps {
   surface?: 'background' | 'hero';
   /** Replaces the Voice button. */
   headerAction?: ReactNode;
-  footer?: ReactNode;
-  /** Replaces the default action of the back button and the escape gesture. */
-  onBack?: () => void;
   children?: ReactNode;
 }
 
@@ -68,7 +65,7 @@ export function Screen({
   surface,
   headerAction,
   footer,
-  onBack,
+  pinnedAction,
   children,
   ...titleProps
 }: ScreenProps) {
@@ -80,21 +77,18 @@ export function Screen({
   const title = <Title header={header} {...titleProps} />;
 
   return (
-    <ScreenFrame surface={surface} onBack={onBack}>
+    <ScreenFrame surface={surface}>
       <View style={{ paddingTop: insets.top }}>
         {hasHeader && (
-          <HeaderBar
-            action={headerAction}
-            hasBackButton={header !== 'large'}
-            onBack={onBack}
-          >
+          <HeaderBar action={headerAction} hasBackButton={header !== 'large'}>
             {isTitleInBar && title}
           </HeaderBar>
         )}
       </View>
       <ScreenBody
         footer={footer}
-        isFooterFixed={!isLargeText && header !== 'form'}
+        pinnedAction={pinnedAction}
+        isFooterScrolling={header === 'form'}
       >
         {hasHeader && !isTitleInBar && title}
         {children}

@@ -1,16 +1,24 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAccessibility } from '../hooks/useAccessibility';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useScrollOverflow } from '../hooks/useScrollOverflow';
 import { spacing } from '../theme/metrics';
 import { ScreenFooter } from './ScreenFooter';
 import { Snackbar } from './Snackbar';
 
-interface ScreenBodyProps {
+export interface FooterProps {
+  /** Fixed, except at large text, where it could fill the viewport and so follows the content. */
+  footer?: ReactNode;
+  /** Shown only at large text, where it stays on screen while `footer` scrolls. */
+  pinnedAction?: ReactNode;
+}
+
+interface ScreenBodyProps extends FooterProps {
   /** Full-width content that scrolls above `children`. */
   header?: ReactNode;
-  footer?: ReactNode;
-  /** When false, the footer follows the content, so that it cannot fill a small viewport. */
-  isFooterFixed: boolean;
+  /** Makes `footer` follow the content at every text size. */
+  isFooterScrolling?: boolean;
   children?: ReactNode;
 }
 
@@ -18,37 +26,37 @@ interface ScreenBodyProps {
 export function ScreenBody({
   header,
   footer,
-  isFooterFixed,
+  pinnedAction,
+  isFooterScrolling = false,
   children,
 }: ScreenBodyProps) {
   const bottomInset = useBottomInset();
-  const footerElement = <ScreenFooter>{footer}</ScreenFooter>;
+  const { isOverflowing, scrollProps } = useScrollOverflow();
+  const isFooterFixed = !useAccessibility().isLargeText && !isFooterScrolling;
+  const scrollingFooter = !isFooterFixed && footer;
+  const fixedFooter = isFooterFixed ? footer : pinnedAction;
+  const paddingBottom =
+    scrollingFooter || fixedFooter ? spacing.sm : bottomInset;
 
   return (
     <>
       <View style={styles.viewport}>
         <ScrollView
+          {...scrollProps}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.scrollContent}
         >
           {header}
-          <View
-            style={[
-              styles.content,
-              { paddingBottom: footer ? spacing.sm : bottomInset },
-            ]}
-          >
-            {children}
-          </View>
-          {!isFooterFixed && footerElement}
+          <View style={[styles.content, { paddingBottom }]}>{children}</View>
+          <ScreenFooter style={Boolean(fixedFooter) && styles.aboveFixedFooter}>
+            {scrollingFooter}
+          </ScreenFooter>
         </ScrollView>
-        <Snackbar
-          bottomOffset={footer && isFooterFixed ? spacing.xs : bottomInset}
-        />
+        <Snackbar bottomOffset={fixedFooter ? spacing.xs : bottomInset} />
       </View>
-      {isFooterFixed && footerElement}
+      <ScreenFooter hasDivider={isOverflowing}>{fixedFooter}</ScreenFooter>
     </>
   );
 }
@@ -56,6 +64,7 @@ export function ScreenBody({
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
   scrollContent: { flexGrow: 1 },
+  aboveFixedFooter: { paddingBottom: spacing.md },
   content: {
     flexGrow: 1,
     gap: spacing.md,

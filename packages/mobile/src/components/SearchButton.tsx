@@ -8,18 +8,16 @@ import { Touchable } from './Touchable';
 
 interface SearchButtonProps {
   label: string;
-  hint?: string;
   onPress: () => void;
 }
 
 /** A button that looks like a search field. */
-export function SearchButton({ label, hint, onPress }: SearchButtonProps) {
+export function SearchButton({ label, onPress }: SearchButtonProps) {
   const { colors } = useTheme();
   return (
     <Touchable
       role="button"
       aria-label={label}
-      accessibilityHint={hint}
       onPress={onPress}
       style={[styles.button, { borderColor: colors.outline }]}
     >

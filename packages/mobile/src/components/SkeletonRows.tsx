@@ -19,14 +19,9 @@ interface SkeletonRowsProps {
   rowCount?: number;
   /** What a screen reader says. By default: "Loading". */
   label?: string;
-  isPlain?: boolean;
 }
 
-export function SkeletonRows({
-  rowCount = 4,
-  label,
-  isPlain,
-}: SkeletonRowsProps) {
+export function SkeletonRows({ rowCount = 4, label }: SkeletonRowsProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isReducedMotion } = useAccessibility();
@@ -39,7 +34,7 @@ export function SkeletonRows({
       aria-label={label ?? t('common.loading')}
       aria-busy
     >
-      <ListGroup isPlain={isPlain}>
+      <ListGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <Animated.View
             key={index}

@@ -31,7 +31,7 @@ export function Snackbar({ bottomOffset }: { bottomOffset: number }) {
     <View
       style={[
         styles.snackbar,
-        !isLargeText && styles.row,
+        !(isLargeText && snackbar.onUndo) && styles.row,
         {
           bottom: bottomOffset,
           backgroundColor: colors.hero,

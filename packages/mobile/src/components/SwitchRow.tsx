@@ -17,6 +17,8 @@ interface SwitchRowProps {
   title: string;
   subtitle?: string;
   icon?: IconComponent;
+  /** By default, the title and the subtitle. */
+  spokenLabel?: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
@@ -54,7 +56,12 @@ function SwitchTrack({ isOn }: { isOn: boolean }) {
 }
 
 /** A row that is a switch as a whole. */
-export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps) {
+export function SwitchRow({
+  spokenLabel,
+  isOn,
+  onChange,
+  ...contentProps
+}: SwitchRowProps) {
   const { vibration } = usePlatform();
 
   function toggleSwitch() {
@@ -65,7 +72,10 @@ export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps) {
   return (
     <Touchable
       role="switch"
-      aria-label={joinSpokenParts([contentProps.title, contentProps.subtitle])}
+      aria-label={
+        spokenLabel ??
+        joinSpokenParts([contentProps.title, contentProps.subtitle])
+      }
       aria-checked={isOn}
       onPress={toggleSwitch}
     >

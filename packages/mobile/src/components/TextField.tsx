@@ -60,7 +60,14 @@ export function TextField({
           )
         }
       />
-      {error ? <Banner tone="danger" title={error} isAnnounced /> : null}
+      {error ? (
+        <Banner
+          tone="danger"
+          title={error}
+          spokenLabel={`${inputProps.label}: ${error}`}
+          isAnnounced
+        />
+      ) : null}
       {helperText && !error ? (
         <AppText variant="secondary" style={styles.caption}>
           {helperText}

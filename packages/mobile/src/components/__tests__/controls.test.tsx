@@ -145,7 +145,7 @@ describe('TextField', () => {
       <TextField label="Code" error="That code is not right." />
     );
 
-    expect(getAnnouncements()).toEqual(['That code is not right.']);
+    expect(getAnnouncements()).toEqual(['Code: That code is not right.']);
   });
 
   it('masks a password until it is revealed', () => {

@@ -6,7 +6,7 @@ import { isBatteryLow } from '../../domain/cane/linkMachine';
 import { useAppSelector } from '../../hooks/store';
 import { selectCane } from '../../store/cane/slice';
 import type { RootState } from '../../store/types';
-import { targets } from '../../theme/metrics';
+import { targets, spacing } from '../../theme/metrics';
 import type { Tone } from '../../theme/tones';
 import { Chip } from '../Chip';
 import { CaneIcon } from '../icons/customIcons';
@@ -45,5 +45,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: targets.minimum,
     justifyContent: 'center',
+    // The target is taller than the chip, and extends into the gaps around it.
+    paddingVertical: spacing.sm,
+    marginVertical: -spacing.sm,
   },
 });

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useTheme } from '../../context/ThemeContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useEndJourneyDialog } from '../../hooks/store/useEndJourneyDialog';
 import { useAccessibility } from '../../hooks/useAccessibility';
-import { useOverlays } from '../../hooks/useOverlays';
 import { formatJourneyStatus } from '../../store/journey/formatJourneyStatus';
 import { showJourney } from '../../store/journey/legs';
 import { selectJourney } from '../../store/journey/slice';
-import { endJourney, resumeJourney } from '../../store/journey/thunks';
+import { resumeJourney } from '../../store/journey/thunks';
 import { radii, spacing, targets } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -69,17 +69,8 @@ function JourneyLines({ caption, title, shortTitle }: JourneyLinesProps) {
 function ResumeOffer({ name }: { name: string }) {
   const { t } = useTranslation();
   const { isLargeText } = useAccessibility();
-  const { showConfirmDialog } = useOverlays();
   const dispatch = useAppDispatch();
-
-  function confirmEnd() {
-    showConfirmDialog({
-      title: t('guidance.screen.endDialog.title'),
-      confirmLabel: t('guidance.screen.endDialog.confirm'),
-      isDestructive: true,
-      onConfirm: () => dispatch(endJourney()),
-    });
-  }
+  const confirmEnd = useEndJourneyDialog('guidance');
 
   return (
     <View style={styles.offer}>

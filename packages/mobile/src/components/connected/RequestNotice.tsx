@@ -30,10 +30,7 @@ export function RequestNotice({
 
   if (fetchedAtMs === undefined) {
     return errorCode ? (
-      <ErrorState
-        title={isOffline ? t('common.offline') : undefined}
-        onRetry={onRetry}
-      />
+      <ErrorState isOffline={isOffline} onRetry={onRetry} />
     ) : (
       <SkeletonRows />
     );

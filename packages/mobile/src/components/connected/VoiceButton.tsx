@@ -7,15 +7,19 @@ import { openVoiceAssistant } from '../../store/voice/thunks';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 
-/** Opens the voice assistant. It is hidden before sign-in and without the microphone permission. */
-export function VoiceButton({ isLarge = false }: { isLarge?: boolean }) {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const isAvailable = useAppSelector(
+/** Returns false before sign-in and without the microphone permission, when VoiceButton renders nothing. */
+export function useIsVoiceAvailable(): boolean {
+  return useAppSelector(
     state =>
       selectRootFlow(state) === 'main' &&
       selectIsPermissionGranted(state, 'microphone')
   );
+}
+
+export function VoiceButton({ isLarge = false }: { isLarge?: boolean }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isAvailable = useIsVoiceAvailable();
   if (!isAvailable) return null;
 
   const props = {

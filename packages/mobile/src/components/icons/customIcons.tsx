@@ -1,5 +1,6 @@
 // Icons that Lucide lacks, drawn on its 24-point grid.
 
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Svg, { Path } from 'react-native-svg';
 import type { GlyphProps, IconComponent } from '../Icon';
 
@@ -33,3 +34,7 @@ export const StairsIcon = createIcon('M3 20h4.5v-5H12v-5h4.5V5H21');
 export const CrossingIcon = createIcon(
   'M6 5 3 19M10 5 9 19M14 5l1 14M18 5l3 14'
 );
+
+export function FilledBookmarkIcon(props: GlyphProps) {
+  return <Bookmark {...props} fill={props.color} />;
+}

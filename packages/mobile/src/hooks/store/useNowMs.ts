@@ -1,5 +1,5 @@
 import { useAppSelector } from './index';
-import { useIsShown } from './useThrottledFix';
+import { useIsShown } from './useIsShown';
 import { selectNowMs } from '../../store/device/slice';
 
 /** Returns the time. It changes every `intervalMs`, and only while the screen is shown. */

@@ -2,7 +2,10 @@ import type { Place, SavedPlace } from '@shoreline/shared';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { useAppDispatch, useAppSelector } from '.';
-import { selectSavedPlaces } from '../../store/savedPlaces/slice';
+import {
+  selectSavedPlaces,
+  selectSavedPlaceByPlaceId,
+} from '../../store/savedPlaces/slice';
 import {
   deleteSavedPlace,
   formatSaveFailure,
@@ -36,9 +39,12 @@ export function useShowSaveOutcome(): (savedPlace: SavedPlace | null) => void {
   };
 }
 
-/** Returns a function that saves a place and reports the outcome. */
-export function useSavePlace(): (place: Place) => void {
+/** Returns whether `place` is saved, and `onSave`, which saves it and reports the outcome. */
+export function useSavePlace(place: Place) {
   const dispatch = useAppDispatch();
   const showSaveOutcome = useShowSaveOutcome();
-  return place => showSaveOutcome(dispatch(savePlace(place)));
+  const isSaved = useAppSelector(state =>
+    Boolean(selectSavedPlaceByPlaceId(state, place.id))
+  );
+  return { isSaved, onSave: () => showSaveOutcome(dispatch(savePlace(place))) };
 }

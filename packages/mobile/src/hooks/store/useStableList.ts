@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useIsShown } from './useThrottledFix';
+import { useIsShown } from './useIsShown';
 import { useAccessibility } from '../useAccessibility';
 
 /**

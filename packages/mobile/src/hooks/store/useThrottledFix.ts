@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { getDistanceM } from '@shoreline/shared';
 import type { LocationFix } from '../../domain/location/types';
 import { useAppSelector } from '.';
-import { selectIsVisible, selectLastFix } from '../../store/device/slice';
+import { selectLastFix } from '../../store/device/slice';
 import { selectIsPermissionGranted } from '../../store/permissions/slice';
 import type { RootState } from '../../store/types';
+import { useIsShown } from './useIsShown';
 
 /** Moves a map marker or a listed distance visibly, and exceeds the jitter of a good fix. */
 const DEFAULT_MIN_DISTANCE_M = 5;
@@ -13,12 +13,6 @@ function selectPermittedFix(state: RootState): LocationFix | null {
   return selectIsPermissionGranted(state, 'location')
     ? selectLastFix(state)
     : null;
-}
-
-/** Returns true while the caller's screen is focused and the phone is unlocked. */
-export function useIsShown(): boolean {
-  const isFocused = useIsFocused();
-  return useAppSelector(selectIsVisible) && isFocused;
 }
 
 /** Returns the last fix. It changes only while the screen is shown, after a move of `minDistanceM`. */

@@ -55,6 +55,7 @@ export const subscription = {
   manageHint: 'Opens {{store}}',
   successes: {
     purchased: 'Your subscription has started',
+    trialStarted: 'Your free trial has started',
     restored: 'Your subscription is up to date',
   },
   notices: {

@@ -17,7 +17,7 @@ import { deleteAccount } from '../../store/session/thunks';
 import { useRequestAction } from '../auth/form/useRequestAction';
 import { useManagement } from './subscription/useManagement';
 
-function DeleteButton() {
+function useAccountDeletion() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showConfirmDialog } = useOverlays();
@@ -40,10 +40,18 @@ function DeleteButton() {
     });
   }
 
-  return (
+  return { request, confirmDeletion };
+}
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation();
+  const email = useAppSelector(selectEmail);
+  const { store, manageAction } = useManagement();
+  const { request, confirmDeletion } = useAccountDeletion();
+  const footer = (
     <>
       {request.status === 'failed' && (
-        <Banner title={request.message} isAnnounced />
+        <Banner tone="danger" title={request.message} isAnnounced />
       )}
       <Button
         variant="danger"
@@ -53,15 +61,9 @@ function DeleteButton() {
       />
     </>
   );
-}
-
-export function DeleteAccountScreen() {
-  const { t } = useTranslation();
-  const email = useAppSelector(selectEmail);
-  const { store, manageAction } = useManagement();
 
   return (
-    <Screen title={t('account.deletion.title')} footer={<DeleteButton />}>
+    <Screen title={t('account.deletion.title')} footer={footer}>
       <AppText color="textSecondary">{t('account.deletion.summary')}</AppText>
       <ListGroup>
         <ListRow

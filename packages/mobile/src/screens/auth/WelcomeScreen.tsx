@@ -52,7 +52,7 @@ function BrandRow() {
 }
 
 /** Sign in comes first on a phone that has had an account. */
-function WelcomeButtons() {
+function useWelcomeActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const email = useAppSelector(selectEmail);
@@ -65,20 +65,14 @@ function WelcomeButtons() {
     onPress: () => navigation.navigate('SignIn', { email }),
   };
 
-  return (
-    <>
-      <Button variant="accent" {...(email ? signInAction : signUpAction)} />
-      <Button
-        variant="heroOutline"
-        {...(email ? signUpAction : signInAction)}
-      />
-    </>
-  );
+  return email ? [signInAction, signUpAction] : [signUpAction, signInAction];
 }
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const { isLargeText } = useAccessibility();
+  const [mainAction, secondaryAction] = useWelcomeActions();
+  const mainButton = <Button variant="accent" {...mainAction} />;
   const endReason = useAppSelector(selectSessionEndReason);
   const notice = endReason && {
     title: t(`auth.sessionEnd.${endReason}.title`),
@@ -89,7 +83,17 @@ export function WelcomeScreen() {
   );
 
   return (
-    <Screen header="none" surface="hero" footer={<WelcomeButtons />}>
+    <Screen
+      header="none"
+      surface="hero"
+      pinnedAction={mainButton}
+      footer={
+        <>
+          {!isLargeText && mainButton}
+          <Button variant="heroOutline" {...secondaryAction} />
+        </>
+      }
+    >
       <BrandRow />
       {!isLargeText && <WelcomeArtwork />}
       <View style={styles.text}>

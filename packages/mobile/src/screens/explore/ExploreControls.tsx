@@ -18,6 +18,7 @@ export function ExploreControls({ children }: { children?: ReactNode }) {
         <SwitchRow
           title={t('explore.toggle.title')}
           subtitle={t(isEnabled ? 'explore.toggle.on' : 'explore.toggle.off')}
+          spokenLabel={t('explore.toggle.title')}
           isOn={isEnabled}
           onChange={isOn => dispatch(setExploreEnabled(isOn))}
         />

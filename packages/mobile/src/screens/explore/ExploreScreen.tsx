@@ -9,8 +9,9 @@ import { RequestNotice } from '../../components/connected/RequestNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useIsShown, useThrottledFix } from '../../hooks/store/useThrottledFix';
-import { selectHeadingDeg } from '../../store/device/slice';
+import { useHeadingDeg } from '../../hooks/store/useHeadingDeg';
+import { useThrottledFix } from '../../hooks/store/useThrottledFix';
+import { useAccessibility } from '../../hooks/useAccessibility';
 import { selectUnavailableCause } from '../../store/explore/selectors';
 import { refreshPlaceArea } from '../../store/explore/thunks';
 import { CategoryFilter } from './CategoryFilter';
@@ -23,11 +24,8 @@ import { useNearbyPlaces } from './useNearbyPlaces';
 function Surroundings({ origin }: { origin: Coordinates }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isShown = useIsShown();
-  const headingDeg = useAppSelector(
-    selectHeadingDeg,
-    (previous, next) => !isShown || previous === next
-  );
+  const { isLargeText } = useAccessibility();
+  const headingDeg = useHeadingDeg();
   const { places, groups, hasResults, isFiltered, ...request } =
     useNearbyPlaces(origin);
   const hasPlaces = places.length > 0;
@@ -35,11 +33,14 @@ function Surroundings({ origin }: { origin: Coordinates }) {
   return (
     <>
       <ExploreControls>
-        {hasPlaces && <ClockDial places={places} headingDeg={headingDeg} />}
+        {hasPlaces && !isLargeText && (
+          <ClockDial places={places} headingDeg={headingDeg} />
+        )}
       </ExploreControls>
       {request.errorCode === 'outside_coverage' ? (
         <EmptyState
           icon={MapPinOff}
+          tone="warning"
           title={t('explore.outsideCoverage.title')}
           message={t('explore.outsideCoverage.message')}
         />

@@ -1,21 +1,16 @@
 import type { Coordinates, Place } from '@shoreline/shared';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Navigation from 'lucide-react-native/icons/navigation';
+import { FilledBookmarkIcon } from '../../components/icons/customIcons';
 import { ListRow } from '../../components/ListRow';
 import {
   formatNearbyPlaceDetails,
   formatSpokenNearbyPlace,
 } from '../../domain/explore/formatNearbyPlace';
 import { locatePlace } from '../../domain/explore/nearbyPlaces';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useFormatContext,
-} from '../../hooks/store';
+import { useAppDispatch, useFormatContext } from '../../hooks/store';
 import { useSavePlace } from '../../hooks/store/useSavePlace';
 import { openRouteOptions } from '../../store/routeOptions/thunks';
-import { selectSavedPlaceByPlaceId } from '../../store/savedPlaces/slice';
 
 export interface Viewpoint {
   origin: Coordinates;
@@ -30,18 +25,8 @@ export function NearbyPlaceRow({
   const format = useFormatContext();
   const { t } = format;
   const dispatch = useAppDispatch();
-  const savePlace = useSavePlace();
-  const isSaved = useAppSelector(
-    state => selectSavedPlaceByPlaceId(state, place.id) !== null
-  );
+  const { isSaved, onSave } = useSavePlace(place);
   const nearbyPlace = locatePlace(place, origin);
-  const saveButton = isSaved
-    ? ({
-        label: t('explore.saved'),
-        icon: BookmarkCheck,
-        variant: 'solid',
-      } as const)
-    : { label: t('common.save'), icon: Bookmark };
 
   return (
     <ListRow
@@ -54,7 +39,11 @@ export function NearbyPlaceRow({
           icon: Navigation,
           onPress: () => void dispatch(openRouteOptions(place)),
         },
-        { ...saveButton, onPress: () => savePlace(place) },
+        {
+          label: t(isSaved ? 'explore.saved' : 'common.save'),
+          icon: isSaved ? FilledBookmarkIcon : Bookmark,
+          onPress: onSave,
+        },
       ]}
     />
   );

@@ -6,7 +6,7 @@ import {
   listNearbyPlaces,
 } from '../../domain/explore/nearbyPlaces';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useIsShown } from '../../hooks/store/useThrottledFix';
+import { useIsShown } from '../../hooks/store/useIsShown';
 import { selectIsOnline } from '../../store/device/slice';
 import { selectExploreCategories } from '../../store/explore/selectors';
 import { selectPlaceArea } from '../../store/explore/slice';

@@ -1,6 +1,5 @@
 import type { Place } from '@shoreline/shared';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,13 +7,14 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { HeroScreen } from '../../components/HeroScreen';
 import { Icon } from '../../components/Icon';
+import { FilledBookmarkIcon } from '../../components/icons/customIcons';
 import { ScreenHeading } from '../../components/ScreenHeading';
 import { useTheme } from '../../context/ThemeContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useSavePlace } from '../../hooks/store/useSavePlace';
+import { useAccessibility } from '../../hooks/useAccessibility';
 import { selectJourney } from '../../store/journey/slice';
 import { endJourney } from '../../store/journey/thunks';
-import { selectSavedPlaceByPlaceId } from '../../store/savedPlaces/slice';
 import { radii, spacing } from '../../theme/metrics';
 import { EntranceCard } from './EntranceCard';
 import { JourneyTotals } from './JourneyTotals';
@@ -51,16 +51,13 @@ function ArrivalHero({
 
 function SavePlaceButton({ place }: { place: Place }) {
   const { t } = useTranslation();
-  const savePlace = useSavePlace();
-  const isSaved = useAppSelector(state =>
-    Boolean(selectSavedPlaceByPlaceId(state, place.id))
-  );
+  const { isSaved, onSave } = useSavePlace(place);
   return (
     <Button
-      icon={isSaved ? BookmarkCheck : Bookmark}
+      icon={isSaved ? FilledBookmarkIcon : Bookmark}
       label={t(isSaved ? 'guidance.arrival.saved' : 'guidance.arrival.save')}
       isDisabled={isSaved}
-      onPress={() => savePlace(place)}
+      onPress={onSave}
     />
   );
 }
@@ -69,21 +66,26 @@ export function ArrivalScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { destination } = useAppSelector(selectJourney);
+  const { isLargeText } = useAccessibility();
   const closeSummary = () => dispatch(endJourney());
   if (!destination) return null;
+  const doneButton = (
+    <Button
+      variant="secondary"
+      label={t('common.done')}
+      onPress={closeSummary}
+    />
+  );
 
   return (
     <HeroScreen
       hero={<ArrivalHero destination={destination} />}
       onBack={closeSummary}
+      pinnedAction={doneButton}
       footer={
         <>
           <SavePlaceButton place={destination} />
-          <Button
-            variant="secondary"
-            label={t('common.done')}
-            onPress={closeSummary}
-          />
+          {!isLargeText && doneButton}
         </>
       }
     >

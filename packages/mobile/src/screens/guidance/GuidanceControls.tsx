@@ -8,46 +8,46 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { useAppDispatch } from '../../hooks/store';
-import { useOverlays } from '../../hooks/useOverlays';
+import { useAccessibility } from '../../hooks/useAccessibility';
 import { speakCurrentLocation } from '../../store/address/thunks';
 import {
   pauseGuidance,
   repeatInstruction,
   resumeGuidance,
 } from '../../store/guidance/thunks';
-import { endJourney } from '../../store/journey/thunks';
+
+export function RepeatButton({ isPaused }: { isPaused: boolean }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <Button
+      size="large"
+      variant={isPaused ? 'secondary' : 'primary'}
+      icon={RotateCcw}
+      label={t('journey.repeat')}
+      onPress={() => dispatch(repeatInstruction())}
+    />
+  );
+}
+
+interface GuidanceControlsProps {
+  isPaused: boolean;
+  onEnd: () => void;
+}
 
 /** Memoized, because its parent renders on every location fix. */
 export const GuidanceControls = memo(function GuidanceControls({
   isPaused,
-}: {
-  isPaused: boolean;
-}) {
+  onEnd,
+}: GuidanceControlsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { showConfirmDialog } = useOverlays();
-
-  function confirmEnd(): void {
-    showConfirmDialog({
-      title: t('guidance.screen.endDialog.title'),
-      message: t('guidance.screen.endDialog.message'),
-      confirmLabel: t('guidance.screen.endDialog.confirm'),
-      cancelLabel: t('guidance.screen.endDialog.cancel'),
-      isDestructive: true,
-      onConfirm: () => dispatch(endJourney()),
-    });
-  }
+  const { isLargeText } = useAccessibility();
 
   return (
     <>
       <ButtonRow>
-        <Button
-          size="large"
-          variant={isPaused ? 'secondary' : 'primary'}
-          icon={RotateCcw}
-          label={t('journey.repeat')}
-          onPress={() => dispatch(repeatInstruction())}
-        />
+        {!isLargeText && <RepeatButton isPaused={isPaused} />}
         <Button
           size="large"
           variant="secondary"
@@ -69,7 +69,7 @@ export const GuidanceControls = memo(function GuidanceControls({
           variant="danger"
           icon={X}
           label={t('journey.end')}
-          onPress={confirmEnd}
+          onPress={onEnd}
         />
       </ButtonRow>
     </>

@@ -1,9 +1,10 @@
 import { HeroScreen } from '../../components/HeroScreen';
 import { useAppSelector } from '../../hooks/store';
+import { useEndJourneyDialog } from '../../hooks/store/useEndJourneyDialog';
 import { selectGuidance } from '../../store/guidance/slice';
 import type { GuidanceState } from '../../domain/guidance/types';
 import { GuidanceBanners } from './GuidanceBanners';
-import { GuidanceControls } from './GuidanceControls';
+import { GuidanceControls, RepeatButton } from './GuidanceControls';
 import { InstructionHeader } from './InstructionHeader';
 import { InstructionPanel } from './InstructionPanel';
 import { useGuidanceMap } from './useGuidanceMap';
@@ -13,16 +14,19 @@ import { WalkProgress } from './WalkProgress';
 function GuidanceContent({ guidance }: { guidance: GuidanceState }) {
   const instruction = useInstruction(guidance);
   const map = useGuidanceMap(guidance);
+  const confirmEnd = useEndJourneyDialog('guidance');
+  const isPaused = guidance.status === 'paused';
 
   return (
     <HeroScreen
       heroHeader={<InstructionHeader instruction={instruction} />}
       hero={<InstructionPanel guidance={guidance} instruction={instruction} />}
       map={map}
+      pinnedAction={<RepeatButton isPaused={isPaused} />}
       footer={
         <>
           <WalkProgress guidance={guidance} />
-          <GuidanceControls isPaused={guidance.status === 'paused'} />
+          <GuidanceControls isPaused={isPaused} onEnd={confirmEnd} />
         </>
       }
     >

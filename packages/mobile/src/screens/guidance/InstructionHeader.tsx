@@ -39,7 +39,7 @@ export function InstructionHeader({
         </View>
       )}
       {phase === 'atTurn' && (
-        <AppText variant="display" color="onHero">
+        <AppText variant={isLargeText ? 'label' : 'display'} color="onHero">
           {t('guidance.screen.nearby')}
         </AppText>
       )}

@@ -62,19 +62,16 @@ function RouteResults({ destination }: { destination: Place }) {
   return <SkeletonRows rowCount={3} label={t('navigate.routes.loading')} />;
 }
 
-function RouteActions() {
+function StepsButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <ButtonRow weights={[2, 3]}>
-      <Button
-        variant="secondary"
-        icon={ListOrdered}
-        label={t('navigate.routes.steps')}
-        onPress={() => navigation.navigate('RouteSteps')}
-      />
-      <StartButton />
-    </ButtonRow>
+    <Button
+      variant="secondary"
+      icon={ListOrdered}
+      label={t('navigate.routes.steps')}
+      onPress={() => navigation.navigate('RouteSteps')}
+    />
   );
 }
 
@@ -88,11 +85,16 @@ function RouteOptions({ destination }: { destination: Place }) {
       t(`categories.names.${destination.category}`),
     ...(count > 0 ? [t('navigate.routes.count', { count })] : []),
   ];
-  // The banner stays beside Start, except at large text, where it would fill the screen.
-  const footer = (
+  // At large text only Start is fixed, since more would fill the screen.
+  const footer = isLargeText ? (
+    <StartButton />
+  ) : (
     <>
-      {!isLargeText && <StaleRoutesBanner />}
-      <RouteActions />
+      <StaleRoutesBanner />
+      <ButtonRow weights={[2, 3]}>
+        <StepsButton />
+        <StartButton />
+      </ButtonRow>
     </>
   );
 
@@ -108,6 +110,7 @@ function RouteOptions({ destination }: { destination: Place }) {
       </View>
       {isLargeText && <StaleRoutesBanner />}
       <RouteResults destination={destination} />
+      {isLargeText && count > 0 && <StepsButton />}
     </MapSheetScreen>
   );
 }

@@ -76,20 +76,24 @@ export function RouteStepsScreen() {
   if (!destination || !route)
     return <Screen title={t('navigate.steps.title')} />;
 
-  // At large text the footer follows the last step, too far away for Read aloud.
+  const footer = (
+    <>
+      <StaleRoutesBanner />
+      <ButtonRow>
+        <ReadAloudButton />
+        <StartButton />
+      </ButtonRow>
+    </>
+  );
+
+  // At large text the footer would follow the last step, so its parts are placed separately.
   return (
     <Screen
       title={t('navigate.steps.title')}
-      footer={
-        <>
-          <StaleRoutesBanner />
-          <ButtonRow>
-            {!isLargeText && <ReadAloudButton />}
-            <StartButton />
-          </ButtonRow>
-        </>
-      }
+      footer={!isLargeText && footer}
+      pinnedAction={<StartButton />}
     >
+      {isLargeText && <StaleRoutesBanner />}
       {isLargeText && <ReadAloudButton />}
       <RouteOverview route={route} />
       {createRoutePreview(route, destination.name, context).map(

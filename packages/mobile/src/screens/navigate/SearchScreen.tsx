@@ -8,6 +8,7 @@ import {
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { filterPlacesByName } from '../../domain/places/placeLists';
+import { useAccessibility } from '../../hooks/useAccessibility';
 import type { ScreenProps } from '../../navigation/types';
 import { DictateButton } from './search/DictateButton';
 import { PlaceList } from './search/PlaceList';
@@ -18,6 +19,7 @@ import { useSavedDestinations } from './useSavedDestinations';
 
 export function SearchScreen({ route }: ScreenProps<'Search'>) {
   const { t } = useTranslation();
+  const { isLargeText } = useAccessibility();
   const hasLocation = useHasLocation();
   const [text, setText] = useState(route.params?.query ?? '');
   const query = text.trim();
@@ -33,7 +35,11 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
       headerContent={
         <SearchField
           label={t('navigate.search.field')}
-          placeholder={t('navigate.search.placeholder')}
+          placeholder={t(
+            isLargeText
+              ? 'navigate.home.whereTo'
+              : 'navigate.search.placeholder'
+          )}
           maxLength={MAX_SEARCH_QUERY_LENGTH}
           autoFocus={!route.params}
           value={text}

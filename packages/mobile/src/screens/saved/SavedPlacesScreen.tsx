@@ -74,6 +74,7 @@ export function SavedPlacesScreen() {
     state => selectHasUnsyncedChanges(state) && selectIsSyncUnavailable(state)
   );
   const isEmpty = savedPlaces.length === 0;
+  const isAccountEmpty = useAppSelector(selectHasSnapshot) && isEmpty;
   const requestSync = useCallback(
     () => void dispatch(syncRequested()),
     [dispatch]
@@ -86,8 +87,10 @@ export function SavedPlacesScreen() {
       title={t('saved.title')}
       footer={
         <>
-          {isEmpty && <EmptyListActions />}
-          <SaveLocationButton variant={isEmpty ? 'plain' : 'secondary'} />
+          {isAccountEmpty && <EmptyListActions />}
+          <SaveLocationButton
+            variant={isAccountEmpty ? 'plain' : 'secondary'}
+          />
         </>
       }
     >

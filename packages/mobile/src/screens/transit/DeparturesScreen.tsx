@@ -19,7 +19,8 @@ import {
   useAppSelector,
   useFormatContext,
 } from '../../hooks/store';
-import { useIsShown, useThrottledFix } from '../../hooks/store/useThrottledFix';
+import { useIsShown } from '../../hooks/store/useIsShown';
+import { useThrottledFix } from '../../hooks/store/useThrottledFix';
 import type { ScreenProps } from '../../navigation/types';
 import { selectHeadingDeg, selectIsOnline } from '../../store/device/slice';
 import { openRouteOptions } from '../../store/routeOptions/thunks';

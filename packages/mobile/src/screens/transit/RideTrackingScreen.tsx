@@ -1,14 +1,17 @@
 import { shallowEqual } from 'react-redux';
+import { ButtonRow } from '../../components/ButtonRow';
 import { HeroScreen } from '../../components/HeroScreen';
 import { getDelayMs } from '../../domain/ride/progress';
 import type { RideState } from '../../domain/ride/types';
 import { useAppSelector } from '../../hooks/store';
-import { useIsShown } from '../../hooks/store/useThrottledFix';
+import { useEndJourneyDialog } from '../../hooks/store/useEndJourneyDialog';
+import { useIsShown } from '../../hooks/store/useIsShown';
+import { useAccessibility } from '../../hooks/useAccessibility';
 import { selectRide } from '../../store/ride/slice';
 import { NextDepartureOffer } from './ride/NextDepartureOffer';
 import { NextLegCard } from './ride/NextLegCard';
 import { RideBanners } from './ride/RideBanners';
-import { RideControls } from './ride/RideControls';
+import { EndRideButton, MainRideButton } from './ride/RideControls';
 import { RideCorrections } from './ride/RideCorrections';
 import { RideHeader } from './ride/RideHeader';
 import { RidePanel } from './ride/RidePanel';
@@ -41,14 +44,28 @@ function useDisplayedRide(): RideState | null {
 
 export function RideTrackingScreen() {
   const ride = useDisplayedRide();
+  const { isLargeText } = useAccessibility();
+  const confirmEnd = useEndJourneyDialog('ride');
   if (!ride) return null;
   const hasArrived = ride.status === 'arrived';
+  const mainButton = <MainRideButton hasArrived={hasArrived} />;
+  const endButton = !hasArrived && <EndRideButton onPress={confirmEnd} />;
 
   return (
     <HeroScreen
       heroHeader={<RideHeader ride={ride} />}
       hero={<RidePanel ride={ride} />}
-      footer={<RideControls hasArrived={hasArrived} />}
+      pinnedAction={mainButton}
+      footer={
+        isLargeText ? (
+          endButton
+        ) : (
+          <ButtonRow>
+            {mainButton}
+            {endButton}
+          </ButtonRow>
+        )
+      }
     >
       <RideBanners ride={ride} />
       {ride.disruption ? (

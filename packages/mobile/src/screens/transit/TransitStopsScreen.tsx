@@ -22,7 +22,8 @@ import {
   useAppSelector,
   useFormatContext,
 } from '../../hooks/store';
-import { useIsShown, useThrottledFix } from '../../hooks/store/useThrottledFix';
+import { useIsShown } from '../../hooks/store/useIsShown';
+import { useThrottledFix } from '../../hooks/store/useThrottledFix';
 import { useAccessibility } from '../../hooks/useAccessibility';
 import { selectIsOnline } from '../../store/device/slice';
 import { selectNearbyStops } from '../../store/transit/slice';
@@ -90,6 +91,7 @@ function NearbyStops({ origin }: { origin: Coordinates }) {
     return (
       <EmptyState
         icon={MapPinOff}
+        tone="warning"
         title={t('transit.stops.outsideCoverage.title')}
         message={t('transit.stops.outsideCoverage.message')}
       />

@@ -5,12 +5,10 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import type { SessionState } from '../../domain/voice/types';
 import { useAppDispatch } from '../../hooks/store';
-import { useAccessibility } from '../../hooks/useAccessibility';
 import { handleCaneButton, openVoiceAssistant } from '../../store/voice/thunks';
 
 export function VoiceControls({ status }: Pick<SessionState, 'status'>) {
   const { t } = useTranslation();
-  const { isLargeText } = useAccessibility();
   const dispatch = useAppDispatch();
 
   if (status === 'menu') {
@@ -35,7 +33,7 @@ export function VoiceControls({ status }: Pick<SessionState, 'status'>) {
   return (
     <Button
       label={t(status === 'listening' ? 'voice.stopListening' : 'voice.speak')}
-      icon={isLargeText ? undefined : Mic}
+      icon={Mic}
       variant="accent"
       size="large"
       onPress={() => dispatch(openVoiceAssistant())}

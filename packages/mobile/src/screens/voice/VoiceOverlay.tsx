@@ -16,6 +16,7 @@ import { ScreenHeading } from '../../components/ScreenHeading';
 import { useTheme } from '../../context/ThemeContext';
 import type { SessionState } from '../../domain/voice/types';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useAccessibility } from '../../hooks/useAccessibility';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useSheetStyle } from '../../hooks/useSheetStyle';
 import { selectVoiceSession } from '../../store/voice/slice';
@@ -33,6 +34,7 @@ function getTitleKey({ menu, trigger }: SessionState) {
 export function VoiceOverlay() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isLargeText } = useAccessibility();
   const dispatch = useAppDispatch();
   const session = useAppSelector(selectVoiceSession);
   const insets = useSafeAreaInsets();
@@ -74,7 +76,7 @@ export function VoiceOverlay() {
         >
           <View style={styles.header}>
             <ScreenHeading
-              variant="body"
+              variant={isLargeText ? 'secondary' : 'body'}
               color="onHeroSecondary"
               style={styles.title}
             >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { RetryButton } from '../../../components/RetryButton';
 import { Screen } from '../../../components/Screen';
 import { SelectableCard } from '../../../components/SelectableCard';
 import type { Offer } from '../../../platform/billing';
@@ -10,6 +11,7 @@ import { useNarration } from '../../firstUse/useNarration';
 import { BillingNotice } from './BillingNotice';
 import { FeatureList } from './FeatureList';
 import { formatOffer, formatPrice } from './formatOffer';
+import { LegalLinks } from './LegalLinks';
 import { PlanCard } from './PlanCard';
 import { useBilling, useStoreName } from './useBilling';
 import { useOffers } from './useOffers';
@@ -59,7 +61,7 @@ export function OfferView({ isExpired, onSkip }: OfferViewProps) {
     <>
       <BillingNotice name={noticeName} />
       {isStoreUnreachable ? (
-        <Button label={t('common.retry')} onPress={reloadOffers} />
+        <RetryButton onPress={reloadOffers} />
       ) : (
         <Button
           label={purchaseLabel}
@@ -103,6 +105,7 @@ export function OfferView({ isExpired, onSkip }: OfferViewProps) {
       <AppText variant="secondary">
         {t('subscription.terms', { store })} {t('subscription.features.free')}
       </AppText>
+      <LegalLinks />
     </Screen>
   );
 }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../../context/PlatformContext';
-import { useAppDispatch } from '../../../hooks/store';
+import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { useOverlays } from '../../../hooks/useOverlays';
 import type { Offer } from '../../../platform/billing';
+import { selectPendingPurchaseStatus } from '../../../store/subscription/slice';
 import {
   purchaseOffer,
   restorePurchases,
@@ -26,6 +27,7 @@ export function useBilling() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showSnackbar } = useOverlays();
+  const pendingPurchaseStatus = useAppSelector(selectPendingPurchaseStatus);
   const [runningOperation, setRunningOperation] = useState<Operation | null>(
     null
   );
@@ -33,7 +35,8 @@ export function useBilling() {
 
   async function runOperation(
     operation: Operation,
-    thunk: AppThunk<Promise<BillingOutcome>>
+    thunk: AppThunk<Promise<BillingOutcome>>,
+    successName: 'purchased' | 'trialStarted' | 'restored'
   ): Promise<void> {
     if (runningOperation) return;
     setNoticeName(null);
@@ -41,19 +44,24 @@ export function useBilling() {
     const outcome = await dispatch(thunk);
     setRunningOperation(null);
     if (outcome === 'purchased' || outcome === 'restored')
-      showSnackbar({ message: t(`subscription.successes.${outcome}`) });
+      showSnackbar({ message: t(`subscription.successes.${successName}`) });
     else setNoticeName(outcome);
   }
 
   return {
-    noticeName,
+    noticeName: noticeName ?? (runningOperation ? null : pendingPurchaseStatus),
     isPurchasing: runningOperation === 'purchase',
     startPurchase: (offer: Offer) =>
-      void runOperation('purchase', purchaseOffer(offer)),
+      void runOperation(
+        'purchase',
+        purchaseOffer(offer),
+        offer.trialDayCount ? 'trialStarted' : 'purchased'
+      ),
     restoreAction: {
       label: t('subscription.restore'),
       isLoading: runningOperation === 'restore',
-      onPress: () => void runOperation('restore', restorePurchases()),
+      onPress: () =>
+        void runOperation('restore', restorePurchases(), 'restored'),
     },
   };
 }

@@ -1,14 +1,37 @@
-import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { spacing } from '../../../theme/metrics';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Touchable';
+import { spacing, targets } from '../../../theme/metrics';
 
-/** A plain button under a field, aligned with the field's label. */
-export function FieldLink(props: ComponentProps<typeof Button>) {
+interface FieldLinkProps {
+  label: string;
+  /** Ignores presses. */
+  isLoading?: boolean;
+  onPress: () => void;
+}
+
+/** A text button under a field, aligned with the field's label. */
+export function FieldLink({
+  label,
+  isLoading = false,
+  onPress,
+}: FieldLinkProps) {
   return (
-    <View style={styles.link}>
-      <Button variant="plain" {...props} />
-    </View>
+    <Touchable
+      role="button"
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isLoading}
+      onPress={onPress}
+      style={styles.link}
+    >
+      <AppText
+        variant="bodyStrong"
+        color={isLoading ? 'textSecondary' : 'primary'}
+      >
+        {label}
+      </AppText>
+    </Touchable>
   );
 }
 
@@ -16,7 +39,9 @@ const styles = StyleSheet.create({
   link: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    marginTop: -spacing.sm,
-    marginLeft: -spacing.sm,
+    minHeight: targets.minimum,
+    justifyContent: 'center',
+    marginTop: -spacing.xs,
+    paddingHorizontal: spacing.xs,
   },
 });

@@ -43,8 +43,8 @@ export function CategoryShortcuts() {
 }
 
 const styles = StyleSheet.create({
-  section: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  section: { gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginTop: spacing.sm },
   shortcut: {
     flexGrow: 1,
     minWidth: '25%',

@@ -111,7 +111,12 @@ export function CurrentAddress() {
       <ScreenHeading
         variant={hasLocation ? 'secondary' : 'title'}
         aria-label={heading}
-        style={[styles.besideButton, isLargeText && styles.largeHeading]}
+        style={
+          hasLocation && [
+            styles.besideButton,
+            isLargeText && styles.largeHeading,
+          ]
+        }
       >
         {hasLocation && caption ? caption : heading}
       </ScreenHeading>

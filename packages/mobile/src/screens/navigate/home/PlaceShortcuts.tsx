@@ -34,9 +34,10 @@ function ShortcutRow({ place, source }: ShortcutRowProps) {
   const context = useFormatContext();
   const fix = useThrottledFix();
   const sourceName = context.t(`navigate.home.${source}`);
+  const distanceM = fix ? Math.round(getDistanceM(fix, place)) : 0;
   const formatSubtitle = (formatDistance: typeof formatWrittenDistance) =>
-    fix
-      ? `${sourceName} · ${formatDistance(getDistanceM(fix, place), context)}`
+    distanceM > 0
+      ? `${sourceName} · ${formatDistance(distanceM, context)}`
       : sourceName;
 
   return (

@@ -5,10 +5,8 @@ import { selectAddress } from '../../../store/address/slice';
 import { loadAddress } from '../../../store/address/thunks';
 import { selectCurrentFix, selectIsOnline } from '../../../store/device/slice';
 import type { RootState } from '../../../store/types';
-import {
-  useIsShown,
-  useThrottledFix,
-} from '../../../hooks/store/useThrottledFix';
+import { useIsShown } from '../../../hooks/store/useIsShown';
+import { useThrottledFix } from '../../../hooks/store/useThrottledFix';
 
 const REFRESH_DISTANCE_M = 20;
 /** An address that was looked up farther away than this is no longer where the user is. */

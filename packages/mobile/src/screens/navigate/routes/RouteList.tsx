@@ -2,7 +2,7 @@ import type { Route } from '@shoreline/shared';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useGlobalAnnouncement } from '../../../hooks/useAnnouncement';
 import { spacing } from '../../../theme/metrics';
 import { RouteCard } from './RouteCard';
 
@@ -15,7 +15,8 @@ export function RouteList({
 }) {
   const { t } = useTranslation();
   const countText = t('navigate.routes.count', { count: routes.length });
-  useAnnouncement(countText);
+  // Not repeated on return from Steps.
+  useGlobalAnnouncement(countText);
 
   return (
     <>

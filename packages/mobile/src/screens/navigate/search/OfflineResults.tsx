@@ -1,8 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { OfflineBanner } from '../../../components/OfflineBanner';
+import { RetryButton } from '../../../components/RetryButton';
 import { useAppSelector } from '../../../hooks/store';
 import { selectIsOnline, selectNowMs } from '../../../store/device/slice';
 import { selectSearch } from '../../../store/search/slice';
@@ -19,12 +18,7 @@ export function OfflineResults({ onRetry }: { onRetry: () => void }) {
   const { result } = useAppSelector(selectSearch);
   // A phone with no network searches again by itself. An unreachable server needs a retry.
   const retryButton = useAppSelector(selectIsOnline) && (
-    <Button
-      variant="secondary"
-      icon={RotateCw}
-      label={t('common.retry')}
-      onPress={onRetry}
-    />
+    <RetryButton onPress={onRetry} />
   );
 
   if (!result || result.data.places.length === 0) {

@@ -5,10 +5,9 @@ import {
   type PlaceResult,
 } from '@shoreline/shared';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import { Keyboard } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { CATEGORY_ICONS } from '../../../components/icons/categoryIcons';
+import { FilledBookmarkIcon } from '../../../components/icons/customIcons';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -16,15 +15,9 @@ import {
   formatSpokenPlace,
   getDistinctAddress,
 } from '../../../domain/places/formatPlaces';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useFormatContext,
-} from '../../../hooks/store';
+import { useAppDispatch, useFormatContext } from '../../../hooks/store';
 import { useSavePlace } from '../../../hooks/store/useSavePlace';
-import { useAccessibility } from '../../../hooks/useAccessibility';
 import { openRouteOptions } from '../../../store/routeOptions/thunks';
-import { selectSavedPlaceByPlaceId } from '../../../store/savedPlaces/slice';
 import { useThrottledFix } from '../../../hooks/store/useThrottledFix';
 
 function PlaceRow({
@@ -37,12 +30,7 @@ function PlaceRow({
   const dispatch = useAppDispatch();
   const context = useFormatContext();
   const { t } = context;
-  const { isLargeText } = useAccessibility();
-  const savePlace = useSavePlace();
-  const isSaved = useAppSelector(state =>
-    Boolean(selectSavedPlaceByPlaceId(state, place.id))
-  );
-  const address = getDistinctAddress(place);
+  const { isSaved, onSave } = useSavePlace(place);
 
   function choosePlace() {
     Keyboard.dismiss();
@@ -53,30 +41,26 @@ function PlaceRow({
     <ListRow
       icon={CATEGORY_ICONS[place.category]}
       title={place.name}
+      subtitle={[
+        t(`categories.names.${place.category}`),
+        getDistinctAddress(place),
+      ]}
+      value={
+        distanceM === null
+          ? undefined
+          : formatWrittenDistance(distanceM, context)
+      }
       spokenLabel={formatSpokenPlace(place, distanceM, context)}
       onPress={choosePlace}
       actions={[
         {
-          icon: isSaved ? BookmarkCheck : Bookmark,
-          variant: isSaved ? 'solid' : 'fill',
+          icon: isSaved ? FilledBookmarkIcon : Bookmark,
+          variant: 'plain',
           label: t(isSaved ? 'navigate.home.saved' : 'common.save'),
-          onPress: () => savePlace(place),
+          onPress: onSave,
         },
       ]}
-    >
-      <AppText variant="secondary">
-        {distanceM !== null && (
-          <>
-            <AppText variant="label">
-              {formatWrittenDistance(distanceM, context)}
-            </AppText>
-            {isLargeText ? '\n' : ' · '}
-          </>
-        )}
-        {t(`categories.names.${place.category}`)}
-        {address && `\n${address}`}
-      </AppText>
-    </ListRow>
+    />
   );
 }
 

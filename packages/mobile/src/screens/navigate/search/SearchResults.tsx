@@ -2,11 +2,11 @@ import type { Place, PlaceSearchResponse } from '@shoreline/shared';
 import Info from 'lucide-react-native/icons/info';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ErrorState } from '../../../components/ErrorState';
 import { joinSpokenParts } from '../../../components/joinSpokenParts';
+import { RetryButton } from '../../../components/RetryButton';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { formatHouseNumberNotice } from '../../../domain/places/formatPlaces';
 import { excludePlaces } from '../../../domain/places/placeLists';
@@ -59,11 +59,7 @@ function PlaceMatches({
   if (isPending) return <SkeletonRows />;
   return (
     <SearchNotice name="noResults" icon={SearchX} query={query}>
-      <Button
-        variant="secondary"
-        label={t('navigate.search.newSearch')}
-        onPress={onClear}
-      />
+      <Button label={t('navigate.search.newSearch')} onPress={onClear} />
     </SearchNotice>
   );
 }
@@ -74,7 +70,6 @@ function isQueryRefinement(query: string, previousQuery: string): boolean {
 }
 
 export function SearchResults(props: SearchResultsProps) {
-  const { t } = useTranslation();
   const { query, isPending, onRetry } = props;
   const { result, errorCode: lastErrorCode } = useAppSelector(selectSearch);
   const isOnline = useAppSelector(selectIsOnline);
@@ -85,11 +80,7 @@ export function SearchResults(props: SearchResultsProps) {
   if (errorCode === 'outside_coverage') {
     return (
       <SearchNotice name="outsideCoverage" icon={MapPinOff} tone="warning">
-        <Button
-          variant="secondary"
-          label={t('common.retry')}
-          onPress={onRetry}
-        />
+        <RetryButton onPress={onRetry} />
       </SearchNotice>
     );
   }

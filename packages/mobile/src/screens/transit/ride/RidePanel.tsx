@@ -18,6 +18,7 @@ import {
 import type { RideState } from '../../../domain/ride/types';
 import { formatLineName } from '../../../domain/transit/formatDepartures';
 import { useAppSelector, useFormatContext } from '../../../hooks/store';
+import { useAccessibility } from '../../../hooks/useAccessibility';
 import { selectNowMs } from '../../../store/device/slice';
 import { spacing } from '../../../theme/metrics';
 
@@ -52,6 +53,7 @@ export function RidePanel({ ride }: { ride: RideState }) {
     state => formatRideHeadline(ride, { nowMs: selectNowMs(state), format }),
     shallowEqual
   );
+  const { isLargeText } = useAccessibility();
   const prompt = formatPrompt(ride, format);
 
   return (
@@ -59,11 +61,17 @@ export function RidePanel({ ride }: { ride: RideState }) {
       <View>
         <View style={styles.headline}>
           {headline.count !== null && (
-            <AppText aria-hidden variant="distance" color="onHero">
+            <AppText
+              aria-hidden
+              variant="distance"
+              color="onHero"
+              style={styles.count}
+            >
               {headline.count}
             </AppText>
           )}
           <ScreenHeading
+            variant={isLargeText ? 'title' : 'display'}
             color="onHero"
             aria-label={formatHeadlineTitle(headline)}
           >
@@ -78,9 +86,9 @@ export function RidePanel({ ride }: { ride: RideState }) {
 }
 
 const styles = StyleSheet.create({
+  count: { flexShrink: 0 },
   headline: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.md,
   },

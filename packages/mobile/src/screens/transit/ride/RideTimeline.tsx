@@ -51,7 +51,7 @@ function TimelineRow({
       label={joinSpokenParts([call.name, statusText, time])}
       style={styles.row}
     >
-      <Connector {...connectorProps} isPassed={status === 'passed'}>
+      <Connector {...connectorProps}>
         <CallMarker status={status} />
       </Connector>
       <View style={[styles.content, !isLargeText && styles.inline]}>
@@ -79,6 +79,7 @@ export function RideTimeline({ ride }: { ride: RideState }) {
         <Fragment key={index}>
           <TimelineRow
             row={row}
+            isPassed={row.status === 'passed' || ride.status === 'arrived'}
             isFirst={index === 0}
             isLast={index === rows.length - 1}
           />
