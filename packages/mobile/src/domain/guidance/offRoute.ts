@@ -2,6 +2,7 @@
 
 import { toCoordinates } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
+import { hasElapsed } from '../time';
 import { isOffRoute } from './position/deviation';
 import { emitText } from './prompts/speechEffects';
 import { getAssumedSide } from './streetSide';
@@ -53,10 +54,13 @@ export function checkOffRoute(update: Update): void {
   if (state.status === 'guiding' || state.status === 'joining') {
     announceOffRoute(update);
   }
-  // The difference is negative after the clock is set back.
   const isThrottled =
     state.lastReroute !== null &&
-    Math.abs(nowMs - state.lastReroute.requestedAtMs) < MIN_REROUTE_INTERVAL_MS;
+    !hasElapsed(
+      state.lastReroute.requestedAtMs,
+      nowMs,
+      MIN_REROUTE_INTERVAL_MS
+    );
   if (state.status === 'offRoute' && !isThrottled) {
     requestReroute(update, 'offRoute', fix);
   }

@@ -13,9 +13,12 @@ import { speakOrientation, speakWayToRoute } from './prompts/speakStatements';
 import { createPromptState } from './prompts/waypointPrompts';
 import { getPlaneDistanceM, getRouteGeometry } from './routeGeometry';
 import type { RouteState, Update } from './types';
+import { getRouteCrossings } from './waypoints';
 
 /** From farther away, guidance first leads to the start of the route. */
 const MAX_START_DISTANCE_M = 15;
+/** GPS error can put the first fix this far along the route. */
+const MAX_START_DRIFT_M = 25;
 const JOIN_DISTANCE_M = 8;
 /** Walking this far beside the route also joins it, since GPS error can exceed JOIN_DISTANCE_M. */
 const JOIN_ADVANCE_M = 8;
@@ -62,6 +65,14 @@ export function createRouteState(
   };
 }
 
+/** Returns true when the first fix is past a curb that the walker may not have reached. */
+function mayHaveSkippedCrossing({ route, progressM }: RouteState): boolean {
+  return (
+    progressM <= MAX_START_DRIFT_M &&
+    getRouteCrossings(route).some(({ offsetM }) => offsetM < progressM)
+  );
+}
+
 /** Speaks the first instruction of `state.route`, or the way to its start. */
 export function beginRoute(
   update: Update,
@@ -73,9 +84,10 @@ export function beginRoute(
   if (match && match.projection.distanceM > MAX_START_DISTANCE_M) {
     update.state.status = 'joining';
     speakWayToRoute(update, introduction);
-  } else {
-    speakOrientation(update, introduction);
+    return;
   }
+  if (mayHaveSkippedCrossing(update.state)) update.state.progressM = 0;
+  speakOrientation(update, introduction);
 }
 
 export function hasReachedRoute(

@@ -109,13 +109,14 @@ export function handleFix(update: Update, fix: LocationFix): void {
   const previousQuality = state.gps.quality;
   state.gps = recordFixAccuracy(state.gps, fix.accuracyM, nowMs);
   applyFix(update, fix);
+  // A prompt that fell due during a gap is more urgent than the notice.
+  announceProgress(update);
 
   const { quality } = state.gps;
-  if (quality !== previousQuality) {
+  if (quality !== previousQuality && state.status !== 'arrived') {
     const notice = format.t(`guidance.speech.gps.${quality}`);
     emitText(update, notice, GPS_NOTICE_OPTIONS);
   }
-  announceProgress(update);
 }
 
 export function handleTick(update: Update): void {

@@ -21,7 +21,7 @@ export const guidance = {
     nearRoute: 'The route starts near here.',
     featureIn: '{{title}} in {{distance}}.',
     featureAhead: '{{title}} ahead.',
-    turnToCross: '{{maneuver}} in {{distance}} to cross.',
+    turnToCross: '{{maneuver}} in {{distance}}, at the crossing.',
     then: 'Then {{sentence}}',
     onceAcross: 'Once across, {{sentence}}',
     thenOnceAcross: 'Then, once across, {{sentence}}',

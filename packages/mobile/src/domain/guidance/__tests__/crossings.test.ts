@@ -24,6 +24,21 @@ describe('a crossing', () => {
     expect(replay.walkTo([0, 112]).getTranscript()).toEqual([]);
   });
 
+  it('is announced when the first fix is just past it', () => {
+    const route = createRoute([
+      {
+        name: 'Alder Street',
+        bearingDeg: 0,
+        lengthM: 200,
+        features: [{ type: 'crossing', atM: 5 }],
+      },
+    ]);
+
+    expect(new Replay(route, { position: [0, 18] }).getTranscript()).toEqual([
+      'Head north along Alder Street. Crossing in 5 meters: Mill Lane, audible signal.',
+    ]);
+  });
+
   it('is not passed by dead reckoning', () => {
     const replay = new Replay(TWO_CROSSING_ROUTE).walkTo([0, 98]);
 

@@ -2,7 +2,7 @@
 
 import { joinSentences } from '../../speech/joinSentences';
 import type { Prompt, PromptStage } from '../types';
-import { getGapM, type Waypoint } from '../waypoints';
+import { getGapM, isDestination, type Waypoint } from '../waypoints';
 import type { WalkFormat } from '../wording/formatStep';
 import { CLOSE_GAP_M, formatChained } from '../wording/formatWaypoints';
 import { isApproachChained } from './promptTiming';
@@ -55,7 +55,10 @@ function selectChainedIndexes({
   return indexes
     .slice(0, 1)
     .filter(
-      index => isLastPrompt && isApproachChained(waypoint, waypoints[index])
+      index =>
+        isLastPrompt &&
+        !isDestination(waypoints[index]) &&
+        isApproachChained(waypoint, waypoints[index])
     );
 }
 
