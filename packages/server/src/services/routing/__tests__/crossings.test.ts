@@ -21,6 +21,8 @@ describe('mapped crossings', () => {
     [{ ...SIGNAL, 'traffic_signals:vibration': 'yes' }, 'vibrating_signal'],
     [{ ...SIGNAL, 'traffic_signals:sound': 'locate' }, 'signal'],
     [{ crossing: 'marked', 'crossing:signals': 'yes' }, 'signal'],
+    [{ crossing: 'marked', 'crossing:signals': 'ped_sign' }, 'marked'],
+    [{ crossing: 'uncontrolled', 'crossing:signals': 'yes' }, 'marked'],
     [{ crossing: 'uncontrolled' }, 'marked'],
     [{ crossing: 'uncontrolled', 'crossing:markings': 'no' }, 'unmarked'],
     [{ highway: 'crossing', 'traffic_signals:sound': 'yes' }, 'unknown'],
@@ -68,6 +70,22 @@ describe('mapped crossings', () => {
     const [route] = await findMapRoutes(map, '8,-80 8,80');
 
     expect(listCrossings(route)).toMatchObject([{ control: 'marked' }]);
+  });
+
+  it('claims no sound when the node contradicts the way', async () => {
+    const map = createMap({
+      ...SIDEWALK_CROSSROADS,
+      '8,0': { ...SIGNAL, 'traffic_signals:sound': 'no' },
+      '8,-8 8,0 8,8': {
+        ...CROSSING,
+        crossing: 'traffic_signals',
+        'traffic_signals:sound': 'yes',
+      },
+    });
+
+    const [route] = await findMapRoutes(map, '8,-80 8,80');
+
+    expect(listCrossings(route)).toMatchObject([{ control: 'signal' }]);
   });
 
   it('spans a crossing from the near curb to the far curb', async () => {
@@ -202,6 +220,30 @@ describe('crossings inferred from centerlines', () => {
         'Cross Alder Street on your right, and follow the other side in the same direction as before. The road will be on your left.',
       features: [{ control: 'signal' }],
     });
+  });
+
+  it('gives one step for a change of side at a slight bend', async () => {
+    const map = createMap({
+      '0,-100 0,0 -50,87': ALDER_STREET,
+      '0,0': SIGNAL,
+    });
+
+    const [route] = await findMapRoutes(map, '5,-60 -35,49');
+
+    expect(route.steps.slice(1, -1)).toMatchObject([{ crossingSide: 'left' }]);
+  });
+
+  it('gives one step for crossing into a path that forks off the other side', async () => {
+    const map = createMap({
+      '0,-100 0,0 0,100': ALDER_STREET,
+      '0,0 -60,80': FOOTWAY,
+    });
+
+    const [route] = await findMapRoutes(map, '5,-60 -60,80');
+
+    expect(route.steps.slice(1, -1)).toMatchObject([
+      { maneuver: 'slight_left', crossedStreetName: 'Alder Street' },
+    ]);
   });
 
   it('keeps the road on the same hand when it crosses and walks back', async () => {

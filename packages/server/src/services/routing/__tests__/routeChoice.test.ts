@@ -120,6 +120,27 @@ describe('preferences', () => {
     }
   );
 
+  it.each([
+    ['traffic_signals', 1],
+    ['uncontrolled', 0],
+  ])(
+    'with crossing=%s a short detour from an underpass, has %i road crossings',
+    async (crossing, expectedCount) => {
+      const map = createMap({
+        '-300,20 36,20 300,20': { highway: 'primary', foot: 'no' },
+        '0,-140 0,-100 0,0': FOOTWAY,
+        '0,0 0,40': { ...FOOTWAY, tunnel: 'yes' },
+        '0,40 0,140 0,180': FOOTWAY,
+        '0,-100 36,20 0,140': FOOTWAY,
+        '36,20': { crossing },
+      });
+
+      const [route] = await findMapRoutes(map, '0,-140 0,180');
+
+      expect(route.crossingCount).toBe(expectedCount);
+    }
+  );
+
   it('offers the signalized and the shortest route with their labels', async () => {
     const routes = await findMapRoutes(createMap(SIGNAL_DETOUR), ENDPOINTS);
 

@@ -37,6 +37,17 @@ describe('the start of a route', () => {
     expect(route.distanceM).toBe(300);
   });
 
+  it('is not on a bridge that is too far away to stand on', async () => {
+    const map = createMap({
+      '40,0 40,300': { ...FOOTWAY, bridge: 'yes' },
+      '40,300 -100,300 -100,0': FOOTWAY,
+    });
+
+    const [route] = await findMapRoutes(map, '0,50 0,300');
+
+    expect(route.distanceM).toBe(350);
+  });
+
   it('is not on an isolated path', async () => {
     const map = createMap({ '15,0 15,200': FOOTWAY, '0,0 0,20': FOOTWAY });
 
@@ -54,6 +65,31 @@ describe('the start of a route', () => {
     const [route] = await findMapRoutes(map, '-3,10 4,50');
 
     expect(listNotes(route)).toEqual(['Crossing: Alder Street.']);
+  });
+
+  it.each([{ railway: 'tram' }, { highway: 'service', name: 'Dock Alley' }])(
+    'is not on a nearer path across a way with %o',
+    async tags => {
+      const map = createMap({
+        '0,-99 0,100 0,199': { ...tags, foot: 'no' },
+        '-25,0 -25,100 0,100 4,100 4,0': FOOTWAY,
+      });
+
+      const [route] = await findMapRoutes(map, '-3,10 4,50');
+
+      expect(route.crossingCount).toBe(1);
+    }
+  );
+
+  it('is on a street that has tram tracks beside its centerline', async () => {
+    const map = createMap({
+      '0,0 0,200': ALDER_STREET,
+      '2,0 2,200': { railway: 'tram' },
+    });
+
+    const [route] = await findMapRoutes(map, '8,50 8,150');
+
+    expect(route.distanceM).toBe(100);
   });
 
   it('changes sides from a roadside path that has its own name', async () => {

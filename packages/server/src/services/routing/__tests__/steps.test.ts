@@ -5,6 +5,7 @@ import { offsetPoint } from '../graph/planarGeometry';
 import { findContradictedTurns } from './routeChecks';
 import {
   ALDER_STREET,
+  CENTERLINE_CROSSROADS,
   createMap,
   CROSSING,
   findMapRoutes,
@@ -12,6 +13,7 @@ import {
   listInstructions,
   listNotes,
   MILL_LANE,
+  SIDEWALK,
   SIDEWALK_CROSSROADS,
 } from './routeFixtures';
 
@@ -35,6 +37,35 @@ describe('step names', () => {
     );
 
     expect(route.steps[1].cornerStreetName).toBe('Mill Lane');
+  });
+
+  it('ties a turn to a corner that is far from the junction of its streets', async () => {
+    const map = createMap({
+      ...CENTERLINE_CROSSROADS,
+      '24,-100 24,-24 100,-24': SIDEWALK,
+      '24,-24 0,0': CROSSING,
+    });
+
+    const [route] = await findMapRoutes(map, '24,-90 90,-24');
+
+    expect(route.steps[1].cornerStreetName).toBe('Mill Lane');
+  });
+
+  it('gives the side of the road that is true before a crossing of that road', async () => {
+    const map = createMap({
+      '0,-50 0,15 0,200': { ...ALDER_STREET, foot: 'no' },
+      '2,0 2,12': SIDEWALK,
+      '2,12 0,15 -2,18': CROSSING,
+      '-2,18 -2,200': SIDEWALK,
+    });
+
+    const [route] = await findMapRoutes(map, '2,0 -2,200');
+
+    expect(route.steps.map(step => step.roadSide)).toEqual([
+      'left',
+      'right',
+      null,
+    ]);
   });
 
   it('names a path after its park', async () => {

@@ -25,6 +25,7 @@ import { findIntersections } from './intersections';
 import { writeRouteText } from './routeText';
 import { findStepPoints } from './stepPoints';
 import { createSteps } from './steps';
+import { findStretches } from './stretches';
 
 const SIGNAL_DELAY_SEC = 25;
 
@@ -101,10 +102,13 @@ export function describeRoute(
   { origin, destination, preferences }: WalkingRouteQuery
 ): WalkingRoute {
   const path = createWalkedPath(network, arcPath);
-  const crossings = findCrossings(path);
-  const intersections = findIntersections(network, path);
-  const surroundings = { path, crossings, intersections };
-  const stepPoints = findStepPoints(path, crossings, destination.name);
+  const surroundings = {
+    path,
+    crossings: findCrossings(path),
+    intersections: findIntersections(network, path),
+    stretches: findStretches(path),
+  };
+  const stepPoints = findStepPoints(surroundings, destination.name);
   const features = createFeatures(surroundings, stepPoints);
   const steps = createSteps(surroundings, stepPoints, features);
   const arrival = createArrival(steps[steps.length - 1], arcPath.target);

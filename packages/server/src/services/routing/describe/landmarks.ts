@@ -6,6 +6,7 @@ import { isNextStage } from './crossingFeatures';
 import { CENTER_TOLERANCE_M, type Crossing } from './findCrossings';
 import type { Intersection } from './intersections';
 import type { StepPoint } from './stepPoints';
+import { findDominantStretch, type Stretch } from './stretches';
 import { listBranchBearings } from './turns';
 import {
   findVisitsNear,
@@ -24,6 +25,7 @@ export interface Surroundings {
   path: WalkedPath;
   crossings: Crossing[];
   intersections: Intersection[];
+  stretches: Stretch[];
 }
 
 /** On a centerline, the turn after a crossing is drawn at the middle of the road. */
@@ -92,6 +94,24 @@ function classifyPathJunction(path: WalkedPath, offsetM: number): Landmark {
   return continuesAhead ? 'junction' : 'path_end';
 }
 
+/** The corner of two wide streets can be farther than CORNER_RADIUS_M from their junction. */
+function isStreetCorner(
+  stretches: Stretch[],
+  { offsetM, way }: StepPoint
+): boolean {
+  if (way.roadSide === null || way.nameRelation !== 'along') return false;
+  const before = findDominantStretch(stretches, {
+    startOffsetM: offsetM - CORNER_RADIUS_M,
+    endOffsetM: offsetM,
+  });
+  const after = findDominantStretch(stretches, {
+    startOffsetM: offsetM,
+    endOffsetM: offsetM + CORNER_RADIUS_M,
+  });
+  if (!before?.roadSide || before.name === null) return false;
+  return before.name !== way.name && after?.name === way.name;
+}
+
 export function findLandmark(
   surroundings: Surroundings,
   stepPoint: StepPoint,
@@ -106,16 +126,14 @@ export function findLandmark(
     .filter(corner => Math.abs(corner.offsetM - offsetM) <= CORNER_RADIUS_M)
     .flatMap(corner => [...corner.crossStreetNames, corner.walkedStreetName])
     .filter(name => name !== null && name !== previousStepPoint.way.name);
-  if (cornerNames.length === 0) {
-    return {
-      landmark: classifyPathJunction(surroundings.path, offsetM),
-      cornerStreetName: null,
-    };
+  if (cornerNames.length > 0) {
+    const name = cornerNames.includes(way.name) ? way.name : cornerNames[0];
+    return { landmark: 'corner', cornerStreetName: name };
   }
-  return {
-    landmark: 'corner',
-    cornerStreetName: cornerNames.includes(way.name)
-      ? way.name
-      : cornerNames[0],
-  };
+  return isStreetCorner(surroundings.stretches, stepPoint)
+    ? { landmark: 'corner', cornerStreetName: way.name }
+    : {
+        landmark: classifyPathJunction(surroundings.path, offsetM),
+        cornerStreetName: null,
+      };
 }

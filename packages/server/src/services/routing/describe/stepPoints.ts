@@ -3,19 +3,15 @@
 import type { Side, WayDescription } from '@shoreline/shared';
 import { getOppositeSide } from '../graph/planarGeometry';
 import { CENTER_TOLERANCE_M, type Crossing } from './findCrossings';
-import {
-  findDominantStretch,
-  findStretches,
-  isSameWay,
-  type Stretch,
-} from './stretches';
-import { findTurns, type Turn } from './turns';
+import type { Surroundings } from './landmarks';
+import { listManeuvers, type PathManeuver } from './maneuvers';
+import { findDominantStretch, isSameWay, type Stretch } from './stretches';
+import type { Turn } from './turns';
 import {
   getOverlapM,
   getSpanCenterM,
   getSpanLengthM,
   type Span,
-  type WalkedPath,
 } from './walkedPath';
 
 /** A step is named after the way that it follows over this distance. */
@@ -28,36 +24,12 @@ const MAX_CROSSING_LEAD_M = 8;
 const MAX_CROSSING_STEP_LENGTH_M = 30;
 /** A step that ends within this distance of the far curb is only a crossing. */
 const MAX_CROSSING_TAIL_M = 15;
-const SAME_POINT_DISTANCE_M = 3;
-const MIN_REVERSAL_DEG = 120;
 
 export interface StepPoint extends Turn {
   way: WayDescription;
   wayChanges?: Stretch[];
   crossedStreetName?: string;
   crossingSide?: Side;
-}
-
-interface Maneuver extends Turn {
-  sideChange?: Crossing;
-}
-
-/** Returns the departure, the turns and the changes of side, in walking order. */
-function listManeuvers(path: WalkedPath, crossings: Crossing[]): Maneuver[] {
-  const maneuvers: Maneuver[] = findTurns(path, crossings);
-  for (const crossing of crossings) {
-    if (!crossing.crossingSide) continue;
-    const offsetM = Math.min(path.lengthM, Math.max(0, crossing.startOffsetM));
-    const uTurn = maneuvers.find(
-      turn =>
-        Math.abs(turn.angleDeg) >= MIN_REVERSAL_DEG &&
-        Math.abs(turn.offsetM - offsetM) <= SAME_POINT_DISTANCE_M
-    );
-    if (uTurn) uTurn.sideChange = crossing;
-    else maneuvers.push({ offsetM, angleDeg: 0, sideChange: crossing });
-  }
-  maneuvers.sort((first, second) => first.offsetM - second.offsetM);
-  return [{ offsetM: 0, angleDeg: 0 }, ...maneuvers];
 }
 
 function findLeadingCrossing(
@@ -99,8 +71,28 @@ function findLastStage(
   return lastStage ?? first;
 }
 
+/** Returns the dominant way of `span`, but not one on the far side of its own street, whose `roadSide` is not yet true. */
+function findWayAhead(
+  stretches: Stretch[],
+  crossings: Crossing[],
+  span: Span
+): Stretch | undefined {
+  const stretch = findDominantStretch(stretches, span);
+  const { startOffsetM } = span;
+  if (!stretch?.name || stretch.startOffsetM <= startOffsetM) return stretch;
+  const endOffsetM = crossings.find(
+    crossing =>
+      crossing.way.name === stretch.name &&
+      crossing.startOffsetM > startOffsetM + MAX_CROSSING_LEAD_M &&
+      crossing.startOffsetM <= stretch.startOffsetM
+  )?.startOffsetM;
+  return endOffsetM === undefined
+    ? stretch
+    : findDominantStretch(stretches, { startOffsetM, endOffsetM });
+}
+
 function describeManeuver(
-  { offsetM, angleDeg, sideChange }: Maneuver,
+  { offsetM, angleDeg, sideChange }: PathManeuver,
   span: Span,
   stretches: Stretch[],
   crossings: Crossing[]
@@ -122,7 +114,7 @@ function describeManeuver(
   const crossedName = lastStage?.way.name ?? null;
   const startOffsetM = lastStage?.endOffsetM ?? offsetM;
   const endOffsetM = Math.min(span.endOffsetM, startOffsetM + NAMING_WINDOW_M);
-  const way = findDominantStretch(stretches, { startOffsetM, endOffsetM });
+  const way = findWayAhead(stretches, crossings, { startOffsetM, endOffsetM });
   if (!way || (crossing && endOffsetM - startOffsetM <= MAX_CROSSING_TAIL_M)) {
     return {
       offsetM,
@@ -175,12 +167,12 @@ function addWayChanges(
 }
 
 /** Names an unnamed way by the next street that the path crosses or follows, else by the destination. */
-function nameByNextStreet(
+function describeUnnamedWay(
   stepPoint: StepPoint,
   laterStepPoints: StepPoint[],
   crossings: Crossing[],
   destinationName: string | null
-): StepPoint {
+): WayDescription {
   const { wayType, roadSide } = stepPoint.way;
   const nextNamedPoint = laterStepPoints.find(({ way }) => way.name !== null);
   const nextCrossing = crossings.find(
@@ -196,35 +188,32 @@ function nameByNextStreet(
     nextNamedPoint?.crossedStreetName ??
     nextNamedPoint?.way.name ??
     destinationName;
-  return {
-    ...stepPoint,
-    way: { wayType, roadSide, name, nameRelation: 'toward' },
-  };
+  return { wayType, name, nameRelation: 'toward', roadSide };
 }
 
 export function findStepPoints(
-  path: WalkedPath,
-  crossings: Crossing[],
+  { path, crossings, stretches }: Surroundings,
   destinationName: string | null
 ): StepPoint[] {
-  const stretches = findStretches(path);
   const maneuvers = listManeuvers(path, crossings);
-  const stepPoints = maneuvers.flatMap((maneuver, index) => {
+  const stepPoints: StepPoint[] = [];
+  maneuvers.forEach((maneuver, index) => {
     const span = {
       startOffsetM: maneuver.offsetM,
       endOffsetM: maneuvers[index + 1]?.offsetM ?? path.lengthM,
     };
     const stepPoint = describeManeuver(maneuver, span, stretches, crossings);
-    return addWayChanges(stepPoint, span, stretches);
+    stepPoints.push(...addWayChanges(stepPoint, span, stretches));
   });
-  return stepPoints.map((stepPoint, index) =>
-    stepPoint.way.name === null
-      ? nameByNextStreet(
-          stepPoint,
-          stepPoints.slice(index + 1),
-          crossings,
-          destinationName
-        )
-      : stepPoint
-  );
+  stepPoints.forEach((stepPoint, index) => {
+    if (stepPoint.way.name !== null) return;
+    const laterStepPoints = stepPoints.slice(index + 1);
+    stepPoint.way = describeUnnamedWay(
+      stepPoint,
+      laterStepPoints,
+      crossings,
+      destinationName
+    );
+  });
+  return stepPoints;
 }

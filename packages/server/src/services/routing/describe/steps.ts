@@ -1,4 +1,9 @@
-import type { Feature, Maneuver, Step } from '@shoreline/shared';
+import {
+  getWayAtOffset,
+  type Feature,
+  type Maneuver,
+  type Step,
+} from '@shoreline/shared';
 import { getTurnSide } from '../graph/planarGeometry';
 import { MIN_U_TURN_DEG } from './findCrossings';
 import { findLandmark, type Surroundings } from './landmarks';
@@ -75,12 +80,18 @@ function createArrivalStep({ path }: Surroundings, lastStep: Step): Step {
     path.lengthM - MIN_BEARING_LENGTH_M,
     Math.max(lastStep.offsetM, path.lengthM - MAX_BEARING_LENGTH_M)
   );
-  const { wayType, name, nameRelation } = lastStep;
+  const { wayType, name, nameRelation } = getWayAtOffset(
+    lastStep,
+    path.lengthM
+  );
+  const { lat, lon, offsetM } = getPathPosition(path, path.lengthM);
   return {
     index: lastStep.index + 1,
     instruction: '',
     maneuver: 'arrive',
-    ...getPathPosition(path, path.lengthM),
+    lat,
+    lon,
+    offsetM,
     distanceM: 0,
     bearingDeg:
       Math.round(getPathBearingDeg(path, approachOffsetM, path.lengthM)) % 360,

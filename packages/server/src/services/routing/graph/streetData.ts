@@ -50,6 +50,8 @@ export interface CrossingAttributes {
   control: CrossingControl;
   /** True when a tag states that there is no signal. */
   isUnsignalized: boolean;
+  /** True when a tag states that no sound indicates the walk phase. Only an import reads it. */
+  isSilent?: boolean;
   hasTactilePaving: boolean | null;
   hasIsland: boolean | null;
 }

@@ -17,11 +17,18 @@ const DENIED_ACCESS_VALUES = [
 const RESTRICTED_ACCESS_VALUES = ['customers', 'destination', 'delivery'];
 const SIGNAL_CROSSING_TYPES = [
   'traffic_signals',
+  'pedestrian_signals',
   'pelican',
   'puffin',
   'toucan',
   'pegasus',
   'hawk',
+];
+const CROSSING_SIGNALS_VALUES = [
+  'yes',
+  'traffic_signals',
+  'dedicated',
+  'shared',
 ];
 
 export function isOneOf(
@@ -57,8 +64,10 @@ export function hasFootPermission(tags: OsmTags): boolean {
 }
 
 function parseHasSignal(tags: OsmTags): boolean | null {
-  if (tags['crossing:signals']) return isTagSet(tags['crossing:signals']);
-  if (isOneOf(tags.crossing, ['uncontrolled', 'unmarked'])) return false;
+  const signals = tags['crossing:signals'];
+  if (signals === 'no' || tags.crossing === 'uncontrolled') return false;
+  if (isOneOf(signals, CROSSING_SIGNALS_VALUES)) return true;
+  if (tags.crossing === 'unmarked') return false;
   const hasSignal =
     isOneOf(tags.crossing, SIGNAL_CROSSING_TYPES) ||
     isOneOf(tags.crossing_ref, SIGNAL_CROSSING_TYPES) ||
@@ -89,6 +98,7 @@ export function parseCrossingTags(tags: OsmTags): CrossingAttributes {
   return {
     control: parseControl(tags),
     isUnsignalized: parseHasSignal(tags) === false,
+    isSilent: isOneOf(tags['traffic_signals:sound'], ['no', 'locate']),
     hasTactilePaving: parseBooleanTag(tags.tactile_paving),
     hasIsland:
       tags.crossing === 'island' || parseBooleanTag(tags['crossing:island']),

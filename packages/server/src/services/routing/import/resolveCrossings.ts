@@ -20,20 +20,23 @@ const CONTROL_PRECEDENCE: CrossingControl[] = [
   'marked',
 ];
 
-/** A signal is reported only when no tag of the crossing contradicts it. */
+/** A signal or its sound is reported only when no tag of the crossing contradicts it. */
 function mergeCrossings(
   first: CrossingAttributes,
   second: CrossingAttributes
 ): CrossingAttributes {
   const isUnsignalized = first.isUnsignalized || second.isUnsignalized;
+  const isSilent = first.isSilent || second.isSilent;
   const control = CONTROL_PRECEDENCE.find(
     candidate =>
       (candidate === first.control || candidate === second.control) &&
-      !(isUnsignalized && SIGNAL_CONTROLS.includes(candidate))
+      !(isUnsignalized && SIGNAL_CONTROLS.includes(candidate)) &&
+      !(isSilent && candidate === 'audible_signal')
   );
   return {
     control: control ?? 'unknown',
     isUnsignalized,
+    isSilent,
     hasTactilePaving: first.hasTactilePaving ?? second.hasTactilePaving,
     hasIsland: first.hasIsland ?? second.hasIsland,
   };

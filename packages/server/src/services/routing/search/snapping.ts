@@ -1,22 +1,9 @@
 // Connects a point to the walking network.
 
-import type { Side } from '@shoreline/shared';
 import { min } from 'd3-array';
+import { getSidewalkState, getStartArm } from '../graph/edges';
+import type { Point } from '../graph/planarGeometry';
 import {
-  getOppositeArm,
-  getPoint,
-  getSidewalkState,
-  getStartArm,
-} from '../graph/edges';
-import {
-  getOppositeSide,
-  getPlanarBearingDeg,
-  getPlanarDistanceM,
-  getSideOfLine,
-  type Point,
-} from '../graph/planarGeometry';
-import {
-  castRay,
   findNearbyPositions,
   getEdgeOffsetM,
   type SegmentPosition,
@@ -28,15 +15,19 @@ import {
 } from '../graph/streetData';
 import {
   getEdgeLengthM,
-  getNodePoint,
   getSegmentStreetName,
   getSegmentWay,
   type StreetGraph,
 } from '../graph/streetGraph';
 import type { WalkingNetwork } from '../walkingNetwork';
 import { findArc } from './arcs';
+import {
+  getRoadSide,
+  getSideOfSegment,
+  isConnectorBlocked,
+  MAX_DECK_DISTANCE_M,
+} from './connectors';
 import type { Terminal } from './PathFinder';
-import { createJunction, getSector, getSectorAtBearing } from './sectors';
 
 export const MAX_SNAP_DISTANCE_M = 300;
 const SEARCH_RADII_M = [30, 90, MAX_SNAP_DISTANCE_M];
@@ -45,11 +36,10 @@ const SCORE_TOLERANCE_M = 10;
 const MAX_CANDIDATE_COUNT = 4;
 /** A connector has no instructions, so it costs more per meter than any ordinary path. */
 const CONNECTOR_COST_PER_M = 5;
-/** A connector may touch a road within this distance of either end. */
-const CONNECTOR_END_TOLERANCE_M = 0.3;
 
 /** A point is taken to be on a bridge only when no ground-level way is nearly as close. */
 const BRIDGE_PENALTY_M = 40;
+const OFF_DECK_PENALTY_PER_M = 5;
 const PENALTY_M_BY_KIND: Partial<Record<WayKind, number>> = {
   crossing: 6,
   island: 6,
@@ -64,20 +54,14 @@ const PENALTY_M_BY_SIDEWALK: Partial<Record<SidewalkState, number>> = {
   separate: 20,
   median: 20,
 };
-const OBSTACLE_KINDS: WayKind[] = ['road', 'rail', 'river'];
 
 interface Candidate extends SegmentPosition {
   scoreM: number;
 }
 
-function getSideOfSegment(graph: StreetGraph, segment: number, point: Point) {
-  const start = getPoint(graph, segment);
-  return getSideOfLine(start, getPoint(graph, segment + 1), point);
-}
-
 function getPenaltyM(
   graph: StreetGraph,
-  segment: number,
+  { segment, distanceM }: SegmentPosition,
   point: Point,
   knownStreetName: string | undefined
 ): number {
@@ -87,10 +71,13 @@ function getPenaltyM(
   const mayBeOverhead =
     level === 'bridge' &&
     getSegmentStreetName(graph, segment) !== knownStreetName;
+  const offDeckM =
+    level === 'bridge' ? Math.max(0, distanceM - MAX_DECK_DISTANCE_M) : 0;
   return (
     (PENALTY_M_BY_KIND[kind] ?? 0) +
     (PENALTY_M_BY_SIDEWALK[sidewalk] ?? 0) +
-    (mayBeOverhead ? BRIDGE_PENALTY_M : 0)
+    (mayBeOverhead ? BRIDGE_PENALTY_M : 0) +
+    offDeckM * OFF_DECK_PENALTY_PER_M
   );
 }
 
@@ -103,59 +90,6 @@ function isSnappable(
     componentByEdge[graph.edgeByPoint[segment]] !== NO_INDEX &&
     (level === 'ground' || level === 'bridge')
   );
-}
-
-function isConnectorBlocked(
-  graph: StreetGraph,
-  point: Point,
-  position: SegmentPosition
-): boolean {
-  const connectorLevel = getSegmentWay(graph, position.segment).level;
-  return castRay(graph, point, position.point).some(
-    ({ segment, distanceM }) => {
-      const { kind, level } = getSegmentWay(graph, segment);
-      return (
-        OBSTACLE_KINDS.includes(kind) &&
-        level === connectorLevel &&
-        distanceM > CONNECTOR_END_TOLERANCE_M &&
-        distanceM < position.distanceM - CONNECTOR_END_TOLERANCE_M
-      );
-    }
-  );
-}
-
-function getRoadSide(
-  graph: StreetGraph,
-  segment: number,
-  point: Point
-): Side | null {
-  return getSegmentWay(graph, segment).road
-    ? getOppositeSide(getSideOfSegment(graph, segment, point))
-    : null;
-}
-
-/** A connector that ends at a node crosses a road when its edge leaves from another corner of that node. */
-function isOnOtherCorner(
-  graph: StreetGraph,
-  point: Point,
-  position: SegmentPosition
-): boolean {
-  if (position.distanceM <= CONNECTOR_END_TOLERANCE_M) return false;
-  const startArm = getStartArm(graph.edgeByPoint[position.segment]);
-  const roadSide = getRoadSide(graph, position.segment, point);
-  return [startArm, getOppositeArm(startArm)].some(arm => {
-    const node = graph.nodeByArm[arm];
-    const gapM = getPlanarDistanceM(getNodePoint(graph, node), position.point);
-    if (gapM > CONNECTOR_END_TOLERANCE_M) return false;
-    const junction = createJunction(graph, node);
-    const armRoadSide =
-      arm === startArm ? roadSide : roadSide && getOppositeSide(roadSide);
-    const bearingDeg = getPlanarBearingDeg(position.point, point);
-    return (
-      getSector(junction, arm, armRoadSide) !==
-      getSectorAtBearing(graph, junction, bearingDeg)
-    );
-  });
 }
 
 /** Returns the best unblocked candidates, at most one on each edge. */
@@ -180,7 +114,6 @@ function selectCandidates(
       continue;
     }
     if (isConnectorBlocked(graph, point, candidate)) continue;
-    if (isOnOtherCorner(graph, point, candidate)) continue;
     candidateByEdge.set(edge, candidate);
     if (candidateByEdge.size === MAX_CANDIDATE_COUNT) break;
     maxScoreM = Math.min(maxScoreM, candidate.scoreM + SCORE_TOLERANCE_M);
@@ -222,11 +155,13 @@ export function snapPoint(
   for (const radiusM of SEARCH_RADII_M) {
     const candidates = findNearbyPositions(graph, point, radiusM)
       .filter(({ segment }) => isSnappable(network, segment))
-      .map(({ segment, distanceM, point: nearestPoint }) => ({
-        segment,
-        distanceM,
-        point: nearestPoint,
-        scoreM: distanceM + getPenaltyM(graph, segment, point, knownStreetName),
+      .map(position => ({
+        segment: position.segment,
+        distanceM: position.distanceM,
+        point: position.point,
+        scoreM:
+          position.distanceM +
+          getPenaltyM(graph, position, point, knownStreetName),
       }));
     selected = selectCandidates(graph, point, candidates);
     if (selected.length > 0 && selected[0].scoreM <= radiusM) break;

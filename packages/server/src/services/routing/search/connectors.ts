@@ -1,0 +1,119 @@
+// A connector is the straight line between an end of a route and the walking network.
+// It has no instructions, so it must cross no traffic.
+
+import type { Side } from '@shoreline/shared';
+import { getOppositeArm, getPoint, getStartArm } from '../graph/edges';
+import {
+  getOppositeSide,
+  getPlanarBearingDeg,
+  getPlanarDistanceM,
+  getSideOfLine,
+  type Point,
+} from '../graph/planarGeometry';
+import { castRay, type SegmentPosition } from '../graph/spatialQueries';
+import type { WayAttributes } from '../graph/streetData';
+import {
+  getNodePoint,
+  getSegmentWay,
+  type StreetGraph,
+} from '../graph/streetGraph';
+import { isStreet } from '../graph/wayKinds';
+import { createJunction, getSector, getSectorAtBearing } from './sectors';
+
+/** A connector may touch a road within this distance of either end. */
+const CONNECTOR_END_TOLERANCE_M = 0.3;
+/** Tram tracks within this distance of a street's centerline run in that street. */
+const MAX_STREET_TRACK_DISTANCE_M = 5;
+/** A point farther from a bridge than its half-width plus a location error is not on its deck. */
+export const MAX_DECK_DISTANCE_M = 15;
+
+export function getSideOfSegment(
+  graph: StreetGraph,
+  segment: number,
+  point: Point
+) {
+  const start = getPoint(graph, segment);
+  return getSideOfLine(start, getPoint(graph, segment + 1), point);
+}
+
+function isObstacle({ kind, name }: WayAttributes): boolean {
+  return (
+    kind === 'road' ||
+    kind === 'rail' ||
+    kind === 'tram' ||
+    kind === 'river' ||
+    (kind === 'service_road' && name !== null)
+  );
+}
+
+function crossesObstacle(
+  graph: StreetGraph,
+  point: Point,
+  position: SegmentPosition
+): boolean {
+  const targetWay = getSegmentWay(graph, position.segment);
+  return castRay(graph, point, position.point).some(
+    ({ segment, distanceM }) => {
+      const way = getSegmentWay(graph, segment);
+      const isOnLevel =
+        way.level === targetWay.level ||
+        (way.level === 'ground' && position.distanceM > MAX_DECK_DISTANCE_M);
+      const endToleranceM =
+        way.kind === 'tram' && isStreet(targetWay)
+          ? MAX_STREET_TRACK_DISTANCE_M
+          : CONNECTOR_END_TOLERANCE_M;
+      return (
+        isObstacle(way) &&
+        isOnLevel &&
+        distanceM > CONNECTOR_END_TOLERANCE_M &&
+        distanceM < position.distanceM - endToleranceM
+      );
+    }
+  );
+}
+
+/** Returns the side that a road's centerline is on for a walker at `point` who follows the order of its nodes. */
+export function getRoadSide(
+  graph: StreetGraph,
+  segment: number,
+  point: Point
+): Side | null {
+  return getSegmentWay(graph, segment).road
+    ? getOppositeSide(getSideOfSegment(graph, segment, point))
+    : null;
+}
+
+/** A connector that ends at a node crosses a road when its edge leaves from another corner of that node. */
+function isOnOtherCorner(
+  graph: StreetGraph,
+  point: Point,
+  position: SegmentPosition
+): boolean {
+  if (position.distanceM <= CONNECTOR_END_TOLERANCE_M) return false;
+  const startArm = getStartArm(graph.edgeByPoint[position.segment]);
+  const roadSide = getRoadSide(graph, position.segment, point);
+  return [startArm, getOppositeArm(startArm)].some(arm => {
+    const node = graph.nodeByArm[arm];
+    const gapM = getPlanarDistanceM(getNodePoint(graph, node), position.point);
+    if (gapM > CONNECTOR_END_TOLERANCE_M) return false;
+    const junction = createJunction(graph, node);
+    const armRoadSide =
+      arm === startArm ? roadSide : roadSide && getOppositeSide(roadSide);
+    const bearingDeg = getPlanarBearingDeg(position.point, point);
+    return (
+      getSector(junction, arm, armRoadSide) !==
+      getSectorAtBearing(graph, junction, bearingDeg)
+    );
+  });
+}
+
+export function isConnectorBlocked(
+  graph: StreetGraph,
+  point: Point,
+  position: SegmentPosition
+): boolean {
+  return (
+    crossesObstacle(graph, point, position) ||
+    isOnOtherCorner(graph, point, position)
+  );
+}
