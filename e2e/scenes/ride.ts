@@ -94,4 +94,20 @@ export const scenes: Scene[] = [
       await app.pressButton('End ride');
     },
   },
+  {
+    name: 'long-names',
+    expectedText: 'Harborside Express',
+    async reachState(app) {
+      await app.editResponses<Trip>(/trips/, trip => ({
+        ...trip,
+        line: 'Harborside Express',
+        headsign: 'International Airport via Convention Center',
+        calls: trip.calls.map(call => ({
+          ...call,
+          name: `${call.name}, Metropolitan Interchange`,
+        })),
+      }));
+      await startRide(app);
+    },
+  },
 ];

@@ -1,13 +1,15 @@
+import type { PlaceSearchResponse } from '@shoreline/shared';
 import { startWalkAndOpenHome } from '../steps/guidance';
 import { UNMAPPED_POSITION } from '../steps/location';
 import { searchFor } from '../steps/navigate';
 import type { AppDriver } from '../support/appDriver';
 import type { Scene } from '../support/scenes';
 
+const LONG_NAME = 'Northeastern Metropolitan University Hospital Pharmacy';
+
 async function saveRiversideChemist(app: AppDriver): Promise<void> {
   await searchFor(app, 'pharmacy');
   await app.pressButton('Save, Riverside Chemist');
-  await app.pressButton('Dismiss');
   await app.pressButton('Back');
 }
 
@@ -98,5 +100,16 @@ export const scenes: Scene[] = [
     launchOptions: { hasGpsSignal: false },
     expectedText: 'Finding your location',
     reachState: app => searchFor(app, 'pharmacy'),
+  },
+  {
+    name: 'long-names',
+    expectedText: LONG_NAME,
+    async reachState(app) {
+      await app.editResponses<PlaceSearchResponse>(/search$/, body => ({
+        ...body,
+        places: body.places.map(place => ({ ...place, name: LONG_NAME })),
+      }));
+      await searchFor(app, 'pharmacy');
+    },
   },
 ];

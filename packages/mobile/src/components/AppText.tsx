@@ -1,4 +1,4 @@
-import { Children, type Ref } from 'react';
+import type { Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { useAccessibility } from '../hooks/useAccessibility';
@@ -35,9 +35,7 @@ export function AppText({
         style,
       ]}
     >
-      {Children.map(children, child =>
-        typeof child === 'string' ? preventUnitWrapping(child) : child
-      )}
+      {typeof children === 'string' ? preventUnitWrapping(children) : children}
     </Text>
   );
 }

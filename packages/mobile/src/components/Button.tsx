@@ -21,8 +21,8 @@ const DISABLED_COLORS: ColorPair = {
   background: 'fill',
 };
 
-/** At large text, a longer label would wrap beside an icon. */
-const MAX_LABEL_LENGTH_WITH_ICON = 10;
+/** In a narrow layout, a longer label would wrap beside an icon. */
+const MAX_LABEL_LENGTH_WITH_ICON = 8;
 
 interface ButtonProps {
   label: string;
@@ -50,13 +50,13 @@ export function Button({
   hint,
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { isLargeText } = useAccessibility();
+  const { isNarrow } = useAccessibility();
   const { foreground, background }: ColorPair = isDisabled
     ? DISABLED_COLORS
     : VARIANTS[variant];
   const isVoiceSize = size === 'voice';
   const isIconShown =
-    !isLoading && !(isLargeText && label.length > MAX_LABEL_LENGTH_WITH_ICON);
+    !isLoading && !(isNarrow && label.length > MAX_LABEL_LENGTH_WITH_ICON);
 
   return (
     <Touchable

@@ -8,18 +8,18 @@ import { Icon, type IconComponent } from './Icon';
 
 interface ChipProps {
   label: string;
-  /** Omitted at large text, where the label needs the width. */
+  /** Omitted in a narrow layout. */
   icon?: IconComponent;
   tone?: Tone;
 }
 
 export function Chip({ label, icon, tone = 'neutral' }: ChipProps) {
   const { colors } = useTheme();
-  const { isLargeText } = useAccessibility();
+  const { isNarrow } = useAccessibility();
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.chip, { backgroundColor: colors[background] }]}>
-      {icon && !isLargeText && (
+      {icon && !isNarrow && (
         <Icon icon={icon} size={18} color={foreground} isScaled />
       )}
       <AppText variant="label" color={foreground}>

@@ -10,7 +10,7 @@ export interface RowContentProps {
   title: string;
   /** One or more lines under the title. Empty lines are skipped. */
   subtitle?: string | string[];
-  /** Shown in a tile, except at large text, where the title needs the width. */
+  /** Shown in a tile, except where the title needs the width. */
   icon?: IconComponent;
   isDestructive?: boolean;
   leading?: ReactNode;
@@ -31,14 +31,15 @@ export function RowContent({
   trailing,
   children,
 }: RowContentProps) {
-  const { isLargeText } = useAccessibility();
+  const { isLargeText, isNarrow } = useAccessibility();
+  const isIconShown = value ? !isNarrow : !isLargeText;
   const subtitleLines = [subtitle].flat().filter(Boolean);
 
   return (
     <View
       style={[styles.content, isLargeText ? styles.stacked : styles.inline]}
     >
-      {icon && !isLargeText && (
+      {icon && isIconShown && (
         <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
       )}
       {leading}

@@ -18,6 +18,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { Platform } from '../platform/types';
 
 const LARGE_TEXT_FONT_SCALE = 1.3;
+/** In points at 100% text. */
+const MIN_REGULAR_WIDTH = 350;
 
 export type ElementRef = RefObject<HostInstance | null>;
 
@@ -33,6 +35,8 @@ export interface AccessibilityState {
   isReducedMotion: boolean;
   /** True when side-by-side content must stack. */
   isLargeText: boolean;
+  /** True at large text and on a narrow screen, where text needs the width of decorative icons. */
+  isNarrow: boolean;
   fontScale: number;
   /** The control that focus returns to when the screen or modal that it opened closes. */
   lastPressedControlRef: RefObject<PressedControl | null>;
@@ -56,8 +60,10 @@ export function AccessibilityProvider({
   const lastPressedControlRef = useRef<PressedControl>(null);
 
   // The system reports a new text size as a change of window dimensions.
-  useWindowDimensions();
+  const { width } = useWindowDimensions();
   const fontScale = platform.deviceInfo.getFontScale();
+  const isLargeText = fontScale >= LARGE_TEXT_FONT_SCALE;
+  const isNarrow = isLargeText || width < MIN_REGULAR_WIDTH * fontScale;
 
   useEffect(
     () => platform.screenReader.onEnabledChange(setIsScreenReaderEnabled),
@@ -76,11 +82,12 @@ export function AccessibilityProvider({
     () => ({
       isScreenReaderEnabled,
       isReducedMotion,
-      isLargeText: fontScale >= LARGE_TEXT_FONT_SCALE,
+      isLargeText,
+      isNarrow,
       fontScale,
       lastPressedControlRef,
     }),
-    [isScreenReaderEnabled, isReducedMotion, fontScale]
+    [isScreenReaderEnabled, isReducedMotion, isLargeText, isNarrow, fontScale]
   );
 
   return <AccessibilityContext value={state}>{children}</AccessibilityContext>;

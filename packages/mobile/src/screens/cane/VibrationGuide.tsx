@@ -36,7 +36,7 @@ export function VibrationGuide() {
             title={t(`cane.patterns.${pattern}.title`)}
             subtitle={t(`cane.patterns.${pattern}.subtitle`)}
             hint={t('cane.patterns.hint')}
-            trailing={<Icon icon={Vibrate} color="textSecondary" />}
+            trailing={<Icon icon={Vibrate} color="textSecondary" isScaled />}
             onPress={() => dispatch(playVibrationCue(pattern))}
           />
         ))}

@@ -14,11 +14,11 @@ const CATEGORIES = ['cafe', 'supermarket', 'pharmacy', 'bus_stop'] as const;
 export function CategoryShortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isLargeText } = useAccessibility();
+  const { isNarrow } = useAccessibility();
 
   return (
     <View style={styles.section}>
-      <View style={!isLargeText && styles.row}>
+      <View style={!isNarrow && styles.row}>
         {CATEGORIES.map(category => {
           const query = t(`navigate.home.categories.${category}`);
           return (
@@ -27,7 +27,7 @@ export function CategoryShortcuts() {
               role="button"
               aria-label={t('navigate.home.findNearby', { query })}
               onPress={() => navigation.navigate('Search', { query })}
-              style={[styles.shortcut, isLargeText && styles.wideShortcut]}
+              style={[styles.shortcut, isNarrow && styles.wideShortcut]}
             >
               <IconTile icon={CATEGORY_ICONS[category]} />
               <AppText variant="label">{query}</AppText>
@@ -35,7 +35,7 @@ export function CategoryShortcuts() {
           );
         })}
       </View>
-      <AppText variant="secondary" isCentered={!isLargeText}>
+      <AppText variant="secondary" isCentered={!isNarrow}>
         {t('navigate.home.noShortcuts')}
       </AppText>
     </View>

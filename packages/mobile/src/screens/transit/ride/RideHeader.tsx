@@ -16,6 +16,9 @@ import { selectNowMs } from '../../../store/device/slice';
 import { spacing } from '../../../theme/metrics';
 import { StatusLine } from '../StatusLine';
 
+/** A longer line name goes above the headsign. */
+const MAX_INLINE_LINE_LENGTH = 6;
+
 const SOURCE_ICONS = {
   vehicle: Radio,
   gps: LocateFixed,
@@ -42,6 +45,7 @@ export function RideHeader({ ride }: { ride: RideState }) {
   );
   const sourceText = sourceName && format.t(`ride.screen.source.${sourceName}`);
   const { line, color, headsign } = ride.trip;
+  const isStacked = isLargeText || line.length > MAX_INLINE_LINE_LENGTH;
 
   return (
     <SpokenGroup
@@ -49,7 +53,7 @@ export function RideHeader({ ride }: { ride: RideState }) {
         formatServiceName(ride.trip, format),
         sourceText,
       ])}
-      style={isLargeText ? styles.stacked : styles.inline}
+      style={isStacked ? styles.stacked : styles.inline}
     >
       <LineBadge line={line} color={color} isOnHero />
       <View style={styles.text}>
