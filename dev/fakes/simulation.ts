@@ -58,12 +58,19 @@ export function createSimulation(
     }
   }
 
+  async function openSession(session: SessionResponse): Promise<void> {
+    await store.dispatch(startSession(session));
+    store.dispatch(firstUseCompleted());
+    await waitForRequests();
+  }
+
   return {
     /** A client for the dev API's `/dev` endpoints. */
     devApi,
     waitForRequests,
     advanceSeconds,
     advanceUntil,
+    openSession,
     finishSpeech: () => advanceUntil(() => !selectIsSpeaking(store.getState())),
     async walkPath(waypoints: Coordinates[], speedMps?: number): Promise<void> {
       platform.location.followPath(waypoints, speedMps);
@@ -78,9 +85,7 @@ export function createSimulation(
         '/auth/sign-in',
         credentials
       );
-      await store.dispatch(startSession(data));
-      store.dispatch(firstUseCompleted());
-      await waitForRequests();
+      await openSession(data);
     },
   };
 }

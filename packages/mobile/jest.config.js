@@ -1,4 +1,7 @@
-function createProject(platform) {
+/** To save time, the runtime tests that do not involve background operation run on one OS. */
+const IOS_ONLY_TESTS = '<rootDir>/test/runtime/(?!background|journey|recovery)';
+
+function createProject(platform, ignoredPaths = []) {
   return {
     displayName: platform,
     rootDir: __dirname,
@@ -7,11 +10,20 @@ function createProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     testMatch: ['<rootDir>/{scripts,src,test}/**/*.test.{ts,tsx}'],
     // Vitest runs the domain tests, which need no React Native.
-    testPathIgnorePatterns: ['<rootDir>/src/domain/'],
+    testPathIgnorePatterns: ['<rootDir>/src/domain/', ...ignoredPaths],
     moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/jest.setup.js',
+    ],
+    // Reading a global is slow inside Jest's sandbox.
+    sandboxInjectedGlobals: [
+      'Array',
+      'Error',
+      'Math',
+      'Object',
+      'Symbol',
+      'process',
     ],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
@@ -21,6 +33,11 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [createProject('ios'), createProject('android', [IOS_ONLY_TESTS])],
+  globalSetup: '<rootDir>/test/globalSetup.ts',
+  globalTeardown: '<rootDir>/test/globalTeardown.ts',
+  // Each worker has an API process of its own.
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1.5GB',
   testTimeout: 120_000,
 };

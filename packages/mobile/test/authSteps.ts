@@ -2,9 +2,10 @@
 
 import { setTimeout as delay } from 'node:timers/promises';
 import { TEST_PASSWORD } from '@shoreline/dev/api/testLogins';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { SubscriptionStatus } from '@shoreline/shared';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { RootStackParamList } from '../src/navigation/types';
-import { REAL_TIMER_OPTIONS } from './navigateSteps';
+import { fillField, REAL_TIMER_OPTIONS } from './navigateSteps';
 import type { TestApp } from './testApp';
 
 /** Longer than the delays of narration and of announcements. */
@@ -33,11 +34,8 @@ export async function submitForm(
   textByLabel: Record<string, string>,
   buttonName: string
 ): Promise<void> {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    await app.runAction(() =>
-      fireEvent.changeText(screen.getByLabelText(label), text)
-    );
-  }
+  for (const [label, text] of Object.entries(textByLabel))
+    await fillField(app, label, text);
   await app.pressButton(buttonName);
 }
 
@@ -78,4 +76,11 @@ export async function waitForNarration(): Promise<void> {
 
 export function expectText(text: string | RegExp): void {
   expect(screen.getByText(text)).toBeOnTheScreen();
+}
+
+export async function setServerSubscription(
+  app: TestApp,
+  status: SubscriptionStatus
+): Promise<void> {
+  await app.devApi.put('/subscription', { email: app.email, status });
 }

@@ -21,6 +21,14 @@ export function getPositionAhead(distanceM: number) {
   return offsetCoordinates(SAMPLE_START, distanceM, SAMPLE_START_HEADING_DEG);
 }
 
+/** Juniper Café is 25 m from the first position and behind the second. */
+export const BEFORE_CAFE = getPositionAhead(20);
+export const PAST_CAFE = getPositionAhead(85);
+
+export function getCafeSpeech(app: TestApp): string[] {
+  return app.getSpeech().filter(text => text.startsWith('Juniper Café'));
+}
+
 export async function moveAhead(
   app: TestApp,
   distanceM: number
@@ -95,15 +103,19 @@ export function delayNextRequest(
   return () => app.runAction(() => releaseRequest());
 }
 
-function typeQuery(app: TestApp, query: string): Promise<void> {
+export function fillField(
+  app: TestApp,
+  label: string,
+  text: string
+): Promise<void> {
   return app.runAction(() =>
-    fireEvent.changeText(screen.getByLabelText('Search for a place'), query)
+    fireEvent.changeText(screen.getByLabelText(label), text)
   );
 }
 
 export async function searchFor(app: TestApp, query: string): Promise<void> {
   await app.runAction(() => app.runtime.navigator.openScreen('Search'));
-  await typeQuery(app, query);
+  await fillField(app, 'Search for a place', query);
   await app.runAction(() =>
     fireEvent(screen.getByLabelText('Search for a place'), 'submitEditing')
   );

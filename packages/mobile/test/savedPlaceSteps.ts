@@ -43,7 +43,3 @@ export async function fetchServerRecords(app: TestApp): Promise<SavedPlace[]> {
   const { data } = await app.runtime.http.get('/saved-places');
   return savedPlacesResponseSchema.parse(data).savedPlaces;
 }
-
-export function setOnline(app: TestApp, isOnline: boolean): Promise<void> {
-  return app.runAction(() => app.platform.connectivity.setOnline(isOnline));
-}

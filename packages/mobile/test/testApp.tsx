@@ -22,19 +22,28 @@ import {
   createAppRuntime,
   type AppRuntime,
 } from '../src/runtime/createAppRuntime';
+import { sendSignUp } from '../src/services/auth';
 import type { AppDispatch, RootState } from '../src/store/types';
-import { startTestApiProcess, type TestApiProcess } from './testApiProcess';
 
 /** A fixed start makes departures and transcripts repeatable. */
 export const TEST_START_MS = Date.parse('2027-03-02T13:05:00Z');
 
-/** The tab navigator updates its state from a 32 ms timer. */
-const TAB_TRANSITION_MS = 80;
+/** Set by globalSetup.ts. */
+const API_URL = String(
+  process.env[`TEST_API_URL_${process.env.JEST_WORKER_ID}`]
+);
+
+const TAB_TIMER_DELAY_MS = 40;
 
 export interface LaunchOptions extends Partial<
   Pick<
     FakePlatformOptions,
-    'locale' | 'nowMs' | 'permissionStatus' | 'position'
+    | 'isOnline'
+    | 'isVisible'
+    | 'locale'
+    | 'nowMs'
+    | 'permissionStatus'
+    | 'position'
   >
 > {
   /** Signs in to this existing account instead of creating one. */
@@ -45,7 +54,7 @@ export interface LaunchOptions extends Partial<
   subscriptionStatus?: SubscriptionStatus;
 }
 
-export interface TestApp extends Simulation {
+export interface TestApp extends Omit<Simulation, 'openSession'> {
   email: string;
   platform: FakePlatform;
   runtime: AppRuntime;
@@ -69,17 +78,18 @@ function wrapInAct<Args extends unknown[]>(
   };
 }
 
+/** The tab navigator ends its animation on one timer, and then updates its state on a second one of 32 ms. */
+async function waitForTabTransition(): Promise<void> {
+  await act(() => delay(TAB_TIMER_DELAY_MS));
+  await act(() => delay(TAB_TIMER_DELAY_MS));
+}
+
 /** Call once at the top level of a test file. */
 export function setUpTestApi() {
-  let api: TestApiProcess;
   let platforms: FakePlatform[] = [];
 
   const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
 
-  beforeAll(async () => {
-    api = await startTestApiProcess(TEST_START_MS);
-  });
-  afterAll(() => api.close());
   afterEach(() => {
     // redux-persist's write timers would keep Jest from exiting.
     for (const { value } of setIntervalSpy.mock.results) clearInterval(value);
@@ -107,20 +117,20 @@ export function setUpTestApi() {
       storage,
     });
     platforms.push(platform);
-    const runtime = createAppRuntime({ platform, apiUrl: api.url });
+    const runtime = createAppRuntime({ platform, apiUrl: API_URL });
     const simulation = createSimulation(runtime, platform);
     await runtime.ready;
 
-    if (isSignedIn) {
-      const credentials = { email, password: TEST_PASSWORD };
-      if (!options.email) {
-        await runtime.http.post('/auth/sign-up', credentials);
-        await simulation.devApi.put('/subscription', {
-          email,
-          status: subscriptionStatus,
-        });
-      }
+    const credentials = { email, password: TEST_PASSWORD };
+    if (isSignedIn && options.email) {
       await simulation.signIn(credentials);
+    } else if (isSignedIn) {
+      const session = await sendSignUp(runtime.http, credentials);
+      await simulation.devApi.put('/subscription', {
+        email,
+        status: subscriptionStatus,
+      });
+      await simulation.openSession(session);
     }
     const view = isRendered ? render(<App runtime={runtime} />) : null;
 
@@ -150,7 +160,7 @@ export function setUpTestApi() {
       },
       async openTab(name) {
         fireEvent.press(await screen.findByLabelText(name));
-        await act(() => delay(TAB_TRANSITION_MS));
+        await waitForTabTransition();
         await app.waitForRequests();
       },
       restartApp(restartOptions) {
@@ -168,6 +178,7 @@ export function setUpTestApi() {
     };
     // Delivers the first location fix.
     await app.advanceSeconds(1);
+    if (view) await waitForTabTransition();
     await app.waitForRequests();
     return app;
   }

@@ -7,6 +7,7 @@ import {
 } from '../../src/store/cane/thunks';
 import { userDataCleared } from '../../src/store/persistence';
 import { endSession } from '../../src/store/session/thunks';
+import { openScreen } from '../authSteps';
 import {
   followRoute,
   pairFakeCane,
@@ -35,7 +36,7 @@ async function launchWithCane(options?: LaunchOptions): Promise<TestApp> {
 
 async function launchOnCaneScreen(options?: LaunchOptions): Promise<TestApp> {
   const app = await launchApp(options);
-  await app.runAction(() => app.runtime.navigator.openScreen('Cane'));
+  await openScreen(app, 'Cane');
   return app;
 }
 

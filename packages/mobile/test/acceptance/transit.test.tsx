@@ -1,51 +1,21 @@
-import type { DeparturesResponse } from '@shoreline/shared';
 import { screen } from '@testing-library/react-native';
-import { selectJourneyStatus } from '../../src/store/journey/slice';
 import { selectRide } from '../../src/store/ride/slice';
-import { failNextRequest, setOnline } from '../navigateSteps';
-import { followJourney, RIDE_START_MS } from '../rideSteps';
-import { setUpTestApi, type LaunchOptions, type TestApp } from '../testApp';
+import { pressButtons } from '../authSteps';
+import {
+  followJourney,
+  listDepartureLabels,
+  RIDE_BUTTON_NAMES,
+  RIDE_START_MS,
+  STOP_LABEL,
+} from '../rideSteps';
+import { setUpTestApi } from '../testApp';
 
 const { launchApp } = setUpTestApi();
 
-const STOP_LABEL = /^Alder & 5th, 60 meters, Toward Central/;
-const DEPARTURE_LABEL = /Bus \d+ to /;
-
-async function openStops(options?: LaunchOptions): Promise<TestApp> {
-  const app = await launchApp({ nowMs: RIDE_START_MS, ...options });
-  await app.openTab('Transit');
-  return app;
-}
-
-async function openDepartures(
-  editResponse = (response: DeparturesResponse) => response
-): Promise<TestApp> {
-  const app = await openStops();
-  app.runtime.http.interceptors.response.use(response =>
-    response.config.url?.endsWith('/departures')
-      ? { ...response, data: editResponse(response.data) }
-      : response
-  );
-  await app.pressButton(STOP_LABEL);
-  return app;
-}
-
-async function startRide(options?: LaunchOptions): Promise<TestApp> {
-  const app = await openStops(options);
-  await app.pressButton(STOP_LABEL);
-  await app.pressButton('Bus 14 to Central, in 4 minutes, live');
-  await app.pressButton(/^Union Bridge, 3 stops/);
-  return app;
-}
-
-function listDepartureLabels(): string[] {
-  return screen
-    .getAllByRole('button', { name: DEPARTURE_LABEL })
-    .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
-}
-
 it('check 7: lists line, headsign and minutes left, and speaks a non-realtime entry as scheduled', async () => {
-  await openDepartures();
+  const app = await launchApp({ nowMs: RIDE_START_MS });
+  await app.openTab('Transit');
+  await app.pressButton(STOP_LABEL);
 
   const labels = listDepartureLabels();
   expect(labels).toHaveLength(10);
@@ -57,7 +27,9 @@ it('check 7: lists line, headsign and minutes left, and speaks a non-realtime en
 });
 
 it('check 8: alerts with "2 stops to go" after 1 of 3 stops', async () => {
-  const app = await startRide();
+  const app = await launchApp({ nowMs: RIDE_START_MS });
+  await app.openTab('Transit');
+  await pressButtons(app, ...RIDE_BUTTON_NAMES);
   expect(selectRide(app.getState())?.remainingStops).toBe(3);
 
   followJourney(app);
@@ -73,158 +45,4 @@ it('check 8: alerts with "2 stops to go" after 1 of 3 stops', async () => {
   expect(log.getTexts('notification').at(-1)).toContain(alertText);
   expect(log.getTexts('phoneVibration').at(-1)).toBe('rideAlert');
   expect(screen.getByRole('heading', { name: '2 stops to go' })).toBeVisible();
-});
-
-describe('Transit Stops', () => {
-  it('keeps its stops offline, with their age', async () => {
-    const app = await openStops();
-
-    await setOnline(app, false);
-    await app.advanceSeconds(120);
-
-    expect(screen.getByText('Showing stops from 2 minutes ago')).toBeVisible();
-    expect(screen.getByRole('button', { name: STOP_LABEL })).toBeVisible();
-  });
-
-  it('loads after Retry', async () => {
-    const app = await launchApp();
-    failNextRequest(app, '/transit/stops', 'internal_error');
-    await app.openTab('Transit');
-
-    await app.pressButton('Retry');
-
-    expect(screen.getByRole('button', { name: STOP_LABEL })).toBeVisible();
-  });
-});
-
-describe('Departures', () => {
-  it('opens the routes to the stop', async () => {
-    const app = await openDepartures();
-
-    await app.pressButton('Walk to this stop');
-
-    expect(screen.getByRole('radio', { name: /^Route 1: / })).toBeOnTheScreen();
-  });
-
-  it('drops a departed vehicle on refresh', async () => {
-    const app = await openDepartures();
-
-    await app.advanceSeconds(280);
-    await app.waitForRequests();
-
-    expect(listDepartureLabels()[0]).toMatch(/^Bus 6 to Quay Road/);
-  });
-
-  it('keeps its rows in order under a screen reader', async () => {
-    const app = await openDepartures();
-    await app.runAction(() => app.platform.screenReader.setEnabled(true));
-
-    await app.advanceSeconds(280);
-    await app.waitForRequests();
-
-    expect(listDepartureLabels().slice(0, 2)).toEqual([
-      expect.stringMatching(/^No longer due, Bus 14/),
-      expect.stringMatching(/^Bus 6 to Quay Road, in 1 minute/),
-    ]);
-  });
-
-  it('says neither "now" nor "live" for old results offline', async () => {
-    const app = await openDepartures();
-
-    await setOnline(app, false);
-    await app.advanceSeconds(300);
-
-    expect(listDepartureLabels().slice(0, 2)).toEqual([
-      expect.stringMatching(/^No longer due, Bus 14/),
-      'Bus 6 to Quay Road, in 1 minute, estimated',
-    ]);
-    expect(
-      screen.getByText('Showing departures from 5 minutes ago')
-    ).toBeVisible();
-  });
-
-  it('says that the timetable is out of date', async () => {
-    await openDepartures(() => ({
-      departures: [],
-      alerts: [],
-      isTimetableExpired: true,
-    }));
-
-    expect(screen.getByText('The timetable is out of date')).toBeVisible();
-  });
-
-  it('refuses a cancelled departure', async () => {
-    const app = await openDepartures(response => ({
-      ...response,
-      departures: [{ ...response.departures[0], isCancelled: true }],
-    }));
-
-    await app.pressButton(/^Cancelled, Bus 14/);
-
-    expect(
-      screen.getByText('That one is cancelled. Choose another.')
-    ).toBeOnTheScreen();
-  });
-
-  it('gives the platforms and the service alert of a station', async () => {
-    const app = await openStops();
-
-    await app.pressButton(/^Market Square, .*subway station/);
-
-    expect(
-      screen.getAllByLabelText(/^Red train to .*, platform [12]$/)
-    ).toHaveLength(10);
-    expect(
-      screen.getByText('The elevator at Northfield is out of service')
-    ).toBeVisible();
-  });
-});
-
-describe('Ride Tracking', () => {
-  it('needs a subscription', async () => {
-    const app = await startRide({ subscriptionStatus: 'expired' });
-
-    expect(selectRide(app.getState())).toBeNull();
-    expect(app.runtime.navigator.containerRef.getCurrentRoute()?.name).toBe(
-      'Subscription'
-    );
-  });
-
-  it('shows the arrival of a ride-only journey until Done', async () => {
-    const app = await startRide();
-    followJourney(app);
-    await app.advanceUntil(
-      () => selectJourneyStatus(app.getState()) === 'arrived'
-    );
-    expect(
-      screen.getByRole('heading', { name: 'You have arrived' })
-    ).toBeVisible();
-
-    await app.pressButton('Done');
-
-    expect(selectJourneyStatus(app.getState())).toBe('idle');
-  });
-
-  it('follows the next departure that serves the destination', async () => {
-    const app = await startRide();
-    await app.advanceSeconds(270);
-
-    await app.pressButton('Follow the next one');
-    await app.finishSpeech();
-
-    expect(app.getSpeech().at(-1)).toBe(
-      'Bus 14 to Central is expected in 7 minutes. Board at Alder & 5th. Ride 3 stops to Union Bridge.'
-    );
-  });
-
-  it('asks before "I got off" ends the alerts early', async () => {
-    const app = await startRide();
-    await app.pressButton('I’m on board');
-
-    await app.pressButton('I got off');
-    expect(selectJourneyStatus(app.getState())).toBe('active');
-    await app.pressButton('Yes, I’m off');
-
-    expect(selectJourneyStatus(app.getState())).toBe('arrived');
-  });
 });

@@ -9,11 +9,14 @@ import {
   selectRouteOptions,
   selectRoutes,
 } from '../../src/store/routeOptions/slice';
+import { signOut } from '../../src/store/session/thunks';
+import { getScreenName } from '../authSteps';
 import {
   followRoute,
   pairFakeCane,
   revokePermission,
   setLocked,
+  startSampleJourney,
 } from '../caneSteps';
 import { followJourney, RIDE_START_MS } from '../rideSteps';
 import {
@@ -65,9 +68,7 @@ describe('the overlay', () => {
     expect(
       screen.getByLabelText('You said: take me to the train station')
     ).toBeOnTheScreen();
-    expect(app.runtime.navigator.containerRef.getCurrentRoute()?.name).toBe(
-      'RouteOptions'
-    );
+    expect(getScreenName(app)).toBe('RouteOptions');
     await app.advanceUntil(() => getVoiceStatus(app) === 'closed', 10);
     expect(screen.getByRole('radio', { name: /^Route 1: / })).toBeOnTheScreen();
   });
@@ -81,6 +82,26 @@ describe('the overlay', () => {
     expect(selectRouteOptions(app.getState()).destination?.name).toBe(
       'Alder Pharmacy'
     );
+  });
+
+  it('closes an old answer when the journey gives its next instruction', async () => {
+    const app = await launchApp({ isRendered: false });
+    await startSampleJourney(app);
+    await speakCommand(app, 'how far');
+
+    await followRoute(app, () =>
+      /^In \d+ meters/.test(app.getSpeech().at(-1) ?? '')
+    );
+
+    expect(getVoiceStatus(app)).toBe('closed');
+  });
+
+  it('has no Voice button without the microphone permission', async () => {
+    const app = await launchApp();
+
+    await revokePermission(app, 'microphone');
+
+    expect(screen.queryByLabelText('Voice')).toBeNull();
   });
 
   it('opens on Magic Tap', async () => {
@@ -133,6 +154,42 @@ describe('with the cane button and voice, and no component mounted', () => {
     await speakCommand(app, 'save this place');
 
     expect(getSavedLabels(app)).toEqual(['Market Drugs']);
+  });
+
+  it('asks a signed-out user to sign in', async () => {
+    const app = await launchWithCane();
+    await app.dispatch(signOut());
+
+    expect(await emitCaneGesture(app, 'press')).toContain('sign in');
+  });
+
+  it('adds the next leg to "how far"', async () => {
+    const app = await launchWithCane();
+    await startSampleJourney(app, true);
+
+    expect(await speakCommand(app, 'how far')).toContain(
+      'Then take Bus 14 to Central.'
+    );
+  });
+
+  it('keeps the final walk when the stop changes during a ride', async () => {
+    const app = await launchWithCane();
+    await startSampleJourney(app, true);
+    followJourney(app);
+    await app.advanceUntil(
+      () => selectActiveRide(app.getState())?.status === 'onboard'
+    );
+
+    await speakCommand(app, 'get off at Union Bridge');
+    await speakCommand(app, 'yes');
+    await app.advanceUntil(
+      () => selectJourneyStatus(app.getState()) === 'arrived'
+    );
+    await app.finishSpeech();
+
+    expect(app.getSpeech().join(' ')).toMatch(
+      /Ride finished at Union Bridge.*arrived at Riverside Chemist/
+    );
   });
 
   it('completes a ride', async () => {

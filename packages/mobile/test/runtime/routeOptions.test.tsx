@@ -6,6 +6,7 @@ import {
 } from '../../src/store/journey/slice';
 import { selectSelectedRoute } from '../../src/store/routeOptions/slice';
 import { startSelectedRoute } from '../../src/store/routeOptions/thunks';
+import { getScreenName } from '../authSteps';
 import {
   delayNextRequest,
   failNextRequest,
@@ -16,11 +17,10 @@ import {
   searchFor,
   setOnline,
 } from '../navigateSteps';
+import { RIDE_START_MS } from '../rideSteps';
 import { setUpTestApi, type TestApp } from '../testApp';
 
 const { launchApp } = setUpTestApi();
-
-const TRANSIT_START_MS = Date.parse('2027-03-02T08:02:00Z');
 
 describe('Route Options', () => {
   it.each([
@@ -48,9 +48,7 @@ describe('Route Options', () => {
       expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
       await app.pressButton(actionName);
 
-      expect(app.runtime.navigator.containerRef.getCurrentRoute()?.name).toBe(
-        expectedScreenName
-      );
+      expect(getScreenName(app)).toBe(expectedScreenName);
     }
   );
 
@@ -93,13 +91,14 @@ describe('Route Options', () => {
   it('starts the same kind of route from the new position after a move', async () => {
     const app = await launchApp();
     await openRoutesTo(app, 'Market Drugs');
-    await pressControl(app, 'radio', /Shortest/);
+    await pressControl(app, 'radio', /^Route 2: /);
+    const profile = selectSelectedRoute(app.getState())?.profile;
     await moveAhead(app, 40);
 
     await app.pressButton('Start');
 
     expect(selectJourney(app.getState()).legs).toMatchObject([
-      { route: { profile: 'shortest', origin: getPositionAhead(40) } },
+      { route: { profile, origin: getPositionAhead(40) } },
     ]);
   });
 
@@ -130,7 +129,7 @@ describe('Route Options', () => {
   });
 
   it('needs a second Start when the chosen departure was missed', async () => {
-    const app = await launchApp({ nowMs: TRANSIT_START_MS });
+    const app = await launchApp({ nowMs: RIDE_START_MS });
     await openRoutesTo(app, 'Riverside Chemist');
     await pressControl(app, 'radio', /on foot/);
     await app.advanceSeconds(240);
@@ -163,7 +162,7 @@ describe('Route Options', () => {
 
 describe('Steps', () => {
   async function startReading(): Promise<TestApp> {
-    const app = await launchApp({ nowMs: TRANSIT_START_MS });
+    const app = await launchApp({ nowMs: RIDE_START_MS });
     await openRoutesTo(app, 'Riverside Chemist');
     await pressControl(app, 'radio', /on foot/);
     await app.pressButton('Steps');

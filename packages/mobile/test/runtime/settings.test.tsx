@@ -52,17 +52,22 @@ describe('Settings', () => {
     ).toBeOnTheScreen();
   });
 
-  it('stores the speech channel and the appearance', async () => {
+  it.each([
+    [
+      { speechChannel: 'screenReader' },
+      'switch',
+      /^Speak through my screen reader/,
+    ],
+    [{ appearance: 'dark' }, 'radio', /Dark/],
+  ] as const)('stores %j', async (expectedSettings, role, name) => {
     const app = await launchApp();
     await app.openTab('Settings');
 
-    await pressControl(app, 'switch', /^Speak through my screen reader/);
-    await pressControl(app, 'radio', 'Dark');
+    await pressControl(app, role, name);
 
-    expect(selectDeviceSettings(app.getState())).toMatchObject({
-      speechChannel: 'screenReader',
-      appearance: 'dark',
-    });
+    expect(selectDeviceSettings(app.getState())).toMatchObject(
+      expectedSettings
+    );
   });
 
   it('sends the route preferences and includeTransit with a route request', async () => {

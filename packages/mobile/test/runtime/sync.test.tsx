@@ -21,12 +21,12 @@ import {
   selectAccountSettings,
 } from '../../src/store/settings/slice';
 import { queueChange } from '../../src/store/sync/thunks';
+import { setOnline } from '../navigateSteps';
 import {
   addSavedPlace,
   fetchSamplePlace,
   fetchServerRecords,
   getSavedLabels,
-  setOnline,
 } from '../savedPlaceSteps';
 import {
   setUpTestApi,
