@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import type { RequestListener } from 'node:http';
+import type { RequestListener, ServerOptions } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createHttpServer } from '@shoreline/server/src/http/createHttpServer';
 
@@ -13,9 +13,13 @@ export interface LoopbackServer {
 /** Starts an HTTP server on loopback. `port` 0 selects a free port. */
 export async function startLoopbackServer(
   listener: RequestListener,
-  port = 0
+  port = 0,
+  options: ServerOptions = {}
 ): Promise<LoopbackServer> {
-  const server = createHttpServer(listener).listen(port, LOOPBACK_HOST);
+  const server = createHttpServer(listener, options).listen(
+    port,
+    LOOPBACK_HOST
+  );
   await once(server, 'listening');
   const address = server.address() as AddressInfo;
   return {

@@ -3,6 +3,7 @@ import { createApp } from '@shoreline/server/src/app';
 import { createLogger } from '@shoreline/server/src/config/logger';
 import { connectDatabase } from '@shoreline/server/src/db/database';
 import { migrateDatabase } from '@shoreline/server/src/db/migrate';
+import { installMessageClasses } from '@shoreline/server/src/http/createHttpServer';
 import { handleErrors } from '@shoreline/server/src/middleware/handleErrors';
 import cors from 'cors';
 import express from 'express';
@@ -73,7 +74,11 @@ export async function startDevApi({
     createSampleFeedRouter(clock),
     handleErrors(logger)
   );
-  const server = await startLoopbackServer(combineApps(app, devApp), port);
+  const server = await startLoopbackServer(
+    combineApps(app, devApp),
+    port,
+    installMessageClasses(app)
+  );
   await prepareSampleRegion(connection, {
     apiUrl: server.url,
     nowMs: clock.getNowMs(),

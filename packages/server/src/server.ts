@@ -9,7 +9,10 @@ import { limitHeapGrowth } from './config/limitHeapGrowth';
 import { createProductionDependencies } from './config/productionDependencies';
 import { migrateDatabase } from './db/migrate';
 import type { AppDependencies } from './dependencies';
-import { createHttpServer } from './http/createHttpServer';
+import {
+  createHttpServer,
+  installMessageClasses,
+} from './http/createHttpServer';
 import { deleteExpiredRows } from './services/accounts/deleteExpiredRows';
 
 const CLEANUP_INTERVAL_MS = 10 * 60_000;
@@ -56,7 +59,8 @@ async function runServer(): Promise<void> {
   });
   scheduleCleanup(dependencies);
 
-  const server = createHttpServer(createApp(dependencies)).listen(
+  const app = createApp(dependencies);
+  const server = createHttpServer(app, installMessageClasses(app)).listen(
     config.server.PORT,
     config.server.HOST
   );

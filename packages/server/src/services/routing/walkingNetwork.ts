@@ -8,11 +8,13 @@ import {
 } from './search/anchors';
 import { createArcs, type Arcs } from './search/arcs';
 import { PathFinder } from './search/PathFinder';
+import { createTransitions, type Transitions } from './search/transitions';
 
 /** Everything that a process keeps in memory to route within one region. */
 export interface WalkingNetwork extends Blocks {
   graph: StreetGraph;
   arcs: Arcs;
+  transitions: Transitions;
   componentByEdge: Int32Array;
   pathFinder: PathFinder;
   potentials: Potential[];
@@ -22,16 +24,26 @@ export interface WalkingNetwork extends Blocks {
 export async function createWalkingNetwork(
   graph: StreetGraph
 ): Promise<WalkingNetwork> {
-  const blocks = findBlocks(graph);
+  const { blockByEdge, junctionsByBlock } = findBlocks(graph);
   await setImmediate();
   const componentByEdge = findComponents(graph);
   await setImmediate();
   const arcs = createArcs(graph);
-  const pathFinder = new PathFinder(arcs, blocks.blockByEdge);
+  const transitions = createTransitions(arcs);
+  const pathFinder = new PathFinder(arcs, transitions, blockByEdge);
   const potentials: Potential[] = [];
   for (const anchor of selectAnchors(arcs, componentByEdge)) {
     await setImmediate();
     potentials.push(...computePotentials(arcs, pathFinder, anchor));
   }
-  return { ...blocks, graph, arcs, componentByEdge, pathFinder, potentials };
+  return {
+    blockByEdge,
+    junctionsByBlock,
+    graph,
+    arcs,
+    transitions,
+    componentByEdge,
+    pathFinder,
+    potentials,
+  };
 }

@@ -34,9 +34,11 @@ export function cacheTemplates(t: Translate): Translate {
       parts = resolveParts(key, values);
       partsByKey.set(cacheKey, parts);
     }
-    return parts.reduce(
-      (text, part, index) => text + (index % 2 === 0 ? part : values[part])
-    );
+    let text = parts[0];
+    for (let index = 1; index < parts.length; index += 2) {
+      text += values[parts[index]] + parts[index + 1];
+    }
+    return text;
   }
 
   return formatText as unknown as Translate;

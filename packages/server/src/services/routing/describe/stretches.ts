@@ -66,17 +66,14 @@ export function isSameWay(
 /** Crossings are left out, so a stretch continues across a side street. */
 export function findStretches({ graph, segments }: WalkedPath): Stretch[] {
   const stretches: Stretch[] = [];
+  let current: Stretch | undefined;
   for (const segment of segments) {
+    if (isPartOfCrossing(segment.edge.way)) continue;
     const stretch = describeSegment(graph, segment);
-    if (stretch.wayType === 'crossing') continue;
-    const previous = stretches.at(-1);
-    if (
-      previous &&
-      isSameWay(previous, stretch) &&
-      previous.wayType === stretch.wayType
-    ) {
-      previous.endOffsetM = stretch.endOffsetM;
+    if (current?.wayType === stretch.wayType && isSameWay(current, stretch)) {
+      current.endOffsetM = stretch.endOffsetM;
     } else {
+      current = stretch;
       stretches.push(stretch);
     }
   }
@@ -95,6 +92,7 @@ export function findDominantStretch(
   const overlapping = stretches.filter(
     stretch => getOverlapM(stretch, span) > 0
   );
+  if (overlapping.length < 2) return overlapping[0];
   return greatest(overlapping, stretch =>
     overlapping.reduce(
       (sum, other) =>

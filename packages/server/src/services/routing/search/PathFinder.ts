@@ -4,10 +4,10 @@ import FlatQueue from 'flatqueue';
 import { getArmEdge } from '../graph/edges';
 import type { Point } from '../graph/planarGeometry';
 import { NO_INDEX } from '../graph/streetData';
-import { getArcCostM, getTransitionCostM } from './arcCosts';
-import { listNodeArcs, type Arcs } from './arcs';
+import { getArcCostM, listNodeArcs, type Arcs } from './arcs';
 import { BASE_WEIGHTS, type CostWeights } from './costModel';
 import { estimateCostM, getPotentialScale, type Goal } from './heuristic';
+import { getTransitionCostM, type Transitions } from './transitions';
 
 const MAX_EXPANDED_ARC_COUNT = 500_000;
 
@@ -64,7 +64,7 @@ function createSearch<Target extends Terminal>(
 
 /** Reuses its buffers between searches, which is safe because a search is synchronous. */
 export class PathFinder {
-  private readonly queue = new FlatQueue<number>();
+  private readonly queue: FlatQueue<number>;
   /** Cost of the best known path to the end of each arc. */
   private readonly costMByArc: Float32Array;
   private readonly previousArcByArc: Int32Array;
@@ -77,8 +77,12 @@ export class PathFinder {
 
   constructor(
     private readonly arcs: Arcs,
+    private readonly transitions: Transitions,
     blockByEdge: Int32Array
   ) {
+    // A search queues each source and follows each transition at most once.
+    const queueCapacity = arcs.arcCount + transitions.turnCostsM.length;
+    this.queue = new FlatQueue(queueCapacity, Float32Array);
     this.costMByArc = new Float32Array(arcs.arcCount).fill(Infinity);
     this.previousArcByArc = new Int32Array(arcs.arcCount);
     this.isExpandedByArc = new Uint8Array(arcs.arcCount);
@@ -170,10 +174,11 @@ export class PathFinder {
   }
 
   private expandArc(search: Search, arc: number): void {
-    const { arcs } = this;
+    const { arcs, transitions } = this;
     const { query, allowsReversal } = search;
     const node = arcs.endNodeByArc[arc];
     const excludedArc = allowsReversal ? NO_INDEX : arcs.reverseArcByArc[arc];
+    const nodeCostM = this.costMByArc[arc] + arcs.costMByNode[node];
     const endArc = arcs.firstArcByNode[node + 1];
     for (
       let nextArc = arcs.firstArcByNode[node];
@@ -184,8 +189,8 @@ export class PathFinder {
       if (nextArc === excludedArc) continue;
       if (this.isExpandedByArc[nextArc] && !isTarget) continue;
       const entryCostM =
-        this.costMByArc[arc] +
-        getTransitionCostM(arcs, query.weights, arc, nextArc);
+        nodeCostM +
+        getTransitionCostM(transitions, query.weights, arc, nextArc);
       if (isTarget) this.reachTargets(search, arc, nextArc, entryCostM);
       const costM = entryCostM + this.getPenalizedCostM(query, nextArc);
       this.relaxArc(search, nextArc, arc, costM);

@@ -104,12 +104,7 @@ export function findDistinctPaths<Target extends Terminal>(
     penaltyPerM: 0,
     inflationFactor: FIRST_INFLATION_FACTOR,
   };
-  const goal = createGoal(
-    network.arcs,
-    network.potentials,
-    request.sources[0],
-    request.targets
-  );
+  const goal = createGoal(network, request.sources[0], request.targets);
   const recommended = runAttempt(network, request, goal, firstAttempt, []);
   if (!recommended) return [];
   const paths = [recommended];

@@ -4,8 +4,7 @@
 import { getArmEdge } from '../graph/edges';
 import { getPlanarDistanceM, type Point } from '../graph/planarGeometry';
 import { NO_INDEX } from '../graph/streetData';
-import { getArcCostM } from './arcCosts';
-import type { Arcs } from './arcs';
+import { getArcCostM, type Arcs } from './arcs';
 import { BASE_WEIGHTS } from './costModel';
 import type { PathFinder } from './PathFinder';
 

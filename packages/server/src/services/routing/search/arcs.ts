@@ -3,6 +3,7 @@
 
 import type { Side } from '@shoreline/shared';
 import { range } from 'd3-array';
+import simplify from 'simplify-js';
 import {
   getArmEdge,
   getArmWay,
@@ -24,6 +25,7 @@ import {
   getTurnCostM,
   getTurnFraction,
   getWayCostPerM,
+  type CostWeights,
 } from './costModel';
 import {
   createJunction,
@@ -31,7 +33,6 @@ import {
   listArmsBetween,
   sumCrossingCostM,
 } from './sectors';
-import simplify from 'simplify-js';
 
 /** Smaller deviations within an edge do not count as bends. */
 const BEND_TOLERANCE_M = 2;
@@ -55,7 +56,6 @@ function allocateArcs(graph: StreetGraph) {
     xByNode: new Float32Array(nodeCount),
     yByNode: new Float32Array(nodeCount),
     costMByNode: new Float32Array(nodeCount),
-
     /** Cost of crossing every road at the node. */
     circuitCostMByNode: new Float32Array(nodeCount),
     armByArc: new Uint32Array(arcCount),
@@ -87,6 +87,19 @@ export function getArcRoadSide(arcs: Arcs, arc: number): Side | null {
 
 export function listNodeArcs(arcs: Arcs, node: number): number[] {
   return range(arcs.firstArcByNode[node], arcs.firstArcByNode[node + 1]);
+}
+
+export function getArcCostM(
+  arcs: Arcs,
+  weights: CostWeights,
+  arc: number
+): number {
+  return (
+    arcs.lengthMByArc[arc] +
+    arcs.wayCostMByArc[arc] * weights.way +
+    arcs.bendCostMByArc[arc] * weights.turn +
+    arcs.stairsCostMByArc[arc] * weights.stairs
+  );
 }
 
 export function findArc(

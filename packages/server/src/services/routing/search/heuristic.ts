@@ -2,11 +2,12 @@
 // crossings and turns, so it is combined with the anchors' potentials, which include them.
 
 import { getPlanarDistanceM, type Point } from '../graph/planarGeometry';
+import type { WalkingNetwork } from '../walkingNetwork';
 import type { Potential } from './anchors';
-import { getArcCostM, getTransitionCostM } from './arcCosts';
-import { listNodeArcs, type Arcs } from './arcs';
+import { getArcCostM, listNodeArcs, type Arcs } from './arcs';
 import { BASE_WEIGHTS, type CostWeights } from './costModel';
 import type { Terminal } from './PathFinder';
+import { getTransitionCostM } from './transitions';
 
 /** A request uses only the potentials that bound it best at its source. */
 const ACTIVE_POTENTIAL_COUNT = 6;
@@ -27,17 +28,22 @@ interface Approach {
 }
 
 /** Returns each arc that leads onto a target's arc, with the cost from its end to the destination. */
-function listApproaches(arcs: Arcs, targets: Terminal[]): Approach[] {
+function listApproaches(
+  { arcs, transitions }: WalkingNetwork,
+  targets: Terminal[]
+): Approach[] {
   const approaches: Approach[] = [];
   for (const target of targets) {
     const entryNode = arcs.endNodeByArc[arcs.reverseArcByArc[target.arc]];
     const finalCostM =
+      arcs.costMByNode[entryNode] +
       target.fraction * getArcCostM(arcs, BASE_WEIGHTS, target.arc) +
       target.costM;
     for (const nodeArc of listNodeArcs(arcs, entryNode)) {
       const arc = arcs.reverseArcByArc[nodeArc];
       const remainingCostM =
-        getTransitionCostM(arcs, BASE_WEIGHTS, arc, target.arc) + finalCostM;
+        getTransitionCostM(transitions, BASE_WEIGHTS, arc, target.arc) +
+        finalCostM;
       if (Number.isFinite(remainingCostM)) {
         approaches.push({ arc, remainingCostM });
       }
@@ -47,14 +53,13 @@ function listApproaches(arcs: Arcs, targets: Terminal[]): Approach[] {
 }
 
 export function createGoal(
-  arcs: Arcs,
-  potentials: Potential[],
+  network: WalkingNetwork,
   source: Terminal,
   targets: Terminal[]
 ): Goal {
-  const approaches = listApproaches(arcs, targets);
+  const approaches = listApproaches(network, targets);
   const connectorCostM = Math.min(...targets.map(({ costM }) => costM));
-  const bounds = potentials
+  const bounds = network.potentials
     .map(potential => {
       let offsetM = -Infinity;
       for (const { arc, remainingCostM } of approaches) {

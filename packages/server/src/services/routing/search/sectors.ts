@@ -22,20 +22,30 @@ interface Junction {
   roadArms: RoadArm[];
 }
 
+/** A junction of roads or a path marks the point at which to cross. */
+function isCorner(graph: StreetGraph, arms: number[]): boolean {
+  let roadCount = 0;
+  for (const arm of arms) {
+    const way = getArmWay(graph, arm);
+    if (!isTrafficWay(way)) return true;
+    if (way.road) roadCount += 1;
+  }
+  return roadCount > 2;
+}
+
 export function createJunction(graph: StreetGraph, node: number): Junction {
   const arms = listNodeArms(graph, node);
-  const ways = arms.map(arm => getArmWay(graph, arm));
-  const isAtCorner =
-    ways.filter(way => way.road).length > 2 || !ways.every(isTrafficWay);
+  const isAtCorner = isCorner(graph, arms);
   const attributes = graph.attributesByNode.get(node) ?? {};
   const roadArms: RoadArm[] = [];
-  ways.forEach(({ road }, index) => {
-    if (!road) return;
+  for (const arm of arms) {
+    const { road } = getArmWay(graph, arm);
+    if (!road) continue;
     roadArms.push({
-      arm: arms[index],
+      arm,
       crossingCostM: getCrossingCostM(road.roadClass, attributes, isAtCorner),
     });
-  });
+  }
   return { arms, roadArms };
 }
 

@@ -1,0 +1,85 @@
+// A transition passes through a node, from an arc that ends there to an arc that leaves it.
+
+import { getOppositeArm } from '../graph/edges';
+import type { Arcs } from './arcs';
+import { getTurnFraction, type CostWeights } from './costModel';
+
+/** Crossing a road to walk back along it is harder to follow than its two turns. */
+const REVERSAL_TURN_COUNT = 3;
+
+/** The costs from `arc` to `nextArc` are at index `baseIndexByArc[arc] + nextArc`. */
+export interface Transitions {
+  baseIndexByArc: Int32Array;
+  crossingCostsM: Uint16Array;
+  turnCostsM: Float32Array;
+}
+
+function countTurns(arcs: Arcs, arc: number, nextArc: number): number {
+  const turnCount = getTurnFraction(
+    arcs.endBearingDegByArc[arc],
+    arcs.startBearingDegByArc[nextArc]
+  );
+  const roadSide = arcs.roadSideByArc[arc];
+  const nextRoadSide = arcs.roadSideByArc[nextArc];
+  if (!roadSide || !nextRoadSide) return turnCount;
+  // Changing sides takes one turn at a corner, and two on a straight road.
+  if (roadSide !== nextRoadSide) return 2 - turnCount;
+  const isReversal =
+    arcs.armByArc[nextArc] === getOppositeArm(arcs.armByArc[arc]);
+  return isReversal ? REVERSAL_TURN_COUNT : turnCount;
+}
+
+function computeTurnCostM(arcs: Arcs, arc: number, nextArc: number): number {
+  return (
+    countTurns(arcs, arc, nextArc) *
+    Math.min(arcs.turnCostMByArc[arc], arcs.turnCostMByArc[nextArc])
+  );
+}
+
+/** Returns the cost of the cheaper way around the node. */
+function computeCrossingCostM(
+  arcs: Arcs,
+  arc: number,
+  nextArc: number
+): number {
+  const circuitCostM = arcs.circuitCostMByNode[arcs.endNodeByArc[arc]];
+  const sectorDifferenceM = Math.abs(
+    arcs.startSectorCostMByArc[nextArc] - arcs.endSectorCostMByArc[arc]
+  );
+  return Math.min(sectorDifferenceM, circuitCostM - sectorDifferenceM);
+}
+
+export function createTransitions(arcs: Arcs): Transitions {
+  const { endNodeByArc, firstArcByNode } = arcs;
+  const transitionCount = endNodeByArc.reduce(
+    (count, node) => count + firstArcByNode[node + 1] - firstArcByNode[node],
+    0
+  );
+  const baseIndexByArc = new Int32Array(arcs.arcCount);
+  const crossingCostsM = new Uint16Array(transitionCount);
+  const turnCostsM = new Float32Array(transitionCount);
+  let index = 0;
+  endNodeByArc.forEach((node, arc) => {
+    baseIndexByArc[arc] = index - firstArcByNode[node];
+    const endArc = firstArcByNode[node + 1];
+    for (let nextArc = firstArcByNode[node]; nextArc < endArc; nextArc += 1) {
+      crossingCostsM[index] = computeCrossingCostM(arcs, arc, nextArc);
+      turnCostsM[index] = computeTurnCostM(arcs, arc, nextArc);
+      index += 1;
+    }
+  });
+  return { baseIndexByArc, crossingCostsM, turnCostsM };
+}
+
+/** Returns the cost of the turn and the crossings between two arcs, without the cost of their node. */
+export function getTransitionCostM(
+  { baseIndexByArc, crossingCostsM, turnCostsM }: Transitions,
+  weights: CostWeights,
+  arc: number,
+  nextArc: number
+): number {
+  const index = baseIndexByArc[arc] + nextArc;
+  return (
+    crossingCostsM[index] * weights.crossing + turnCostsM[index] * weights.turn
+  );
+}
