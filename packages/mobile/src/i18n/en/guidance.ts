@@ -24,6 +24,7 @@ export const guidance = {
     turnToCross: '{{maneuver}} in {{distance}}, at the crossing.',
     then: 'Then {{sentence}}',
     onceAcross: 'Once across, {{sentence}}',
+    afterCrossing: '{{distance}} past the far curb, {{sentence}}',
     thenOnceAcross: 'Then, once across, {{sentence}}',
     thenAfter: 'Then, after {{distance}}, {{sentence}}',
     thenAfterCrossing: 'Then, {{distance}} past the far curb, {{sentence}}',

@@ -4,8 +4,8 @@ import { joinSentences } from '../../speech/joinSentences';
 import type { Prompt, PromptStage } from '../types';
 import { getGapM, isDestination, type Waypoint } from '../waypoints';
 import type { WalkFormat } from '../wording/formatStep';
-import { CLOSE_GAP_M, formatChained } from '../wording/formatWaypoints';
-import { isApproachChained } from './promptTiming';
+import { formatChained } from '../wording/formatWaypoints';
+import { isApproachChained, MIN_PREVIEW_DISTANCE_M } from './promptTiming';
 
 /** After a shorter gap, a separate preview would end too late. */
 const MAX_CHAIN_GAP_M = 25;
@@ -38,7 +38,7 @@ function selectChainedIndexes({
   for (let index = waypointIndex + 1; index <= lastIndex; index++) {
     const isFirst = indexes.length === 0;
     const maxGapM =
-      isFirst && stage !== 'preview' ? MAX_CHAIN_GAP_M : CLOSE_GAP_M;
+      isFirst && stage !== 'preview' ? MAX_CHAIN_GAP_M : MIN_PREVIEW_DISTANCE_M;
     const spanM = waypoints[index].offsetM - waypoints[waypointIndex].offsetM;
     if (
       getGapM(waypoints[index - 1], waypoints[index]) > maxGapM ||

@@ -95,7 +95,7 @@ export function getDueStage(state: RouteState): PromptStage | null {
     )
   ) {
     const isClose =
-      getGapM(waypoints[waypointIndex - 1], waypoint) <= CLOSE_GAP_M;
+      getGapM(waypoints[waypointIndex - 1], waypoint) <= MIN_PREVIEW_DISTANCE_M;
     return isClose && !isDescribed ? 'preview' : null;
   }
   if (distanceM <= APPROACH_DISTANCE_M + (waypoint.step ? 0 : marginM)) {

@@ -107,7 +107,7 @@ function formatStage(update: Update, stage: PromptStage): string {
   if (stage === 'cue') return formatCue(waypoint, isDescribed, format);
   if (!isDescribed) {
     return isOnCrossing(state, 0)
-      ? formatPreviewAtCurb(waypoint, format)
+      ? formatPreviewAtCurb(waypoint, waypoints[waypointIndex - 1], format)
       : formatPreview(waypoint, distanceM, format);
   }
   // A walker who trusts "in 10 meters" could step off a curb that is already underfoot.

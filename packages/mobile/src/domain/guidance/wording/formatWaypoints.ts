@@ -161,15 +161,20 @@ function formatChainedSentence(
   ]);
 }
 
-/** Example: "Once across, turn left." */
+/** Examples: "Once across, turn left.", "15 meters past the far curb, turn left." */
 export function formatPreviewAtCurb(
   waypoint: Waypoint,
+  previous: Waypoint,
   format: WalkFormat
 ): string {
   const sentence = lowercaseFirstLetter(
     formatChainedSentence(waypoint, false, format)
   );
-  return format.t('guidance.speech.onceAcross', { sentence });
+  if (!waypoint.step || isAtFarCurb(previous, waypoint)) {
+    return format.t('guidance.speech.onceAcross', { sentence });
+  }
+  const distance = formatPromptDistance(getGapM(previous, waypoint), format);
+  return format.t('guidance.speech.afterCrossing', { sentence, distance });
 }
 
 /** Examples: "Then turn right.", "Then, after 20 meters, stairs: going up." */
