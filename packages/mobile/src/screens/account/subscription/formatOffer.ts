@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { joinSentences } from '../../../domain/speech/joinSentences';
 import type { Offer } from '../../../platform/billing';
 
 export function formatPrice(
@@ -15,13 +16,15 @@ export function formatOffer(
   t: TFunction
 ) {
   if (offer?.trialDayCount) {
+    const trialText = t('subscription.offer.trialHeadline', {
+      count: offer.trialDayCount,
+    });
+    const priceText = t('subscription.offer.trialSummary', {
+      price: formatPrice(offer, t),
+    });
     return {
-      headline: t('subscription.offer.trialHeadline', {
-        count: offer.trialDayCount,
-      }),
-      summary: t('subscription.offer.trialSummary', {
-        price: formatPrice(offer, t),
-      }),
+      headline: isExpired ? t('subscription.headlines.expired') : trialText,
+      summary: isExpired ? joinSentences([trialText, priceText]) : priceText,
       purchaseLabel: t('subscription.offer.startTrial'),
     };
   }
