@@ -19,7 +19,7 @@ interface Attempt {
   inflationFactor: number;
 }
 
-const FIRST_INFLATION_FACTOR = 1.05;
+const FIRST_INFLATION_FACTOR = 1.02;
 const STAIR_FREE_ATTEMPT: Attempt = {
   profile: 'no_stairs',
   penaltyPerM: 0,
