@@ -33,6 +33,7 @@ const API_URL = String(
   process.env[`TEST_API_URL_${process.env.JEST_WORKER_ID}`]
 );
 
+const SOCKET_CLOSE_DELAY_MS = 50;
 const TAB_TIMER_DELAY_MS = 40;
 
 export interface LaunchOptions extends Partial<
@@ -79,7 +80,7 @@ function wrapInAct<Args extends unknown[]>(
 }
 
 /** The tab navigator ends its animation on one timer, and then updates its state on a second one of 32 ms. */
-async function waitForTabTransition(): Promise<void> {
+export async function waitForTabTransition(): Promise<void> {
   await act(() => delay(TAB_TIMER_DELAY_MS));
   await act(() => delay(TAB_TIMER_DELAY_MS));
 }
@@ -90,6 +91,8 @@ export function setUpTestApi() {
 
   const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
 
+  // Loading modules blocks the event loop, which must then discard the idle sockets that the API has closed.
+  beforeAll(() => delay(SOCKET_CLOSE_DELAY_MS));
   afterEach(() => {
     // redux-persist's write timers would keep Jest from exiting.
     for (const { value } of setIntervalSpy.mock.results) clearInterval(value);

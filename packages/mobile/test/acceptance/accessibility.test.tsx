@@ -17,7 +17,7 @@ import { followRoute, pairFakeCane, startSampleJourney } from '../caneSteps';
 import { openRoutesTo, searchFor } from '../navigateSteps';
 import { RIDE_BUTTON_NAMES, RIDE_START_MS } from '../rideSteps';
 import { addSavedPlace, fetchSamplePlace } from '../savedPlaceSteps';
-import { setUpTestApi, type TestApp } from '../testApp';
+import { setUpTestApi, waitForTabTransition, type TestApp } from '../testApp';
 import { speakCommand } from '../voiceSteps';
 
 type ScreenName =
@@ -153,7 +153,8 @@ function isControl(element: TreeElement): boolean {
   );
 }
 
-function expectAccessibleTree(): void {
+async function expectAccessibleTree(): Promise<void> {
+  await waitForTabTransition();
   const controls = screen.UNSAFE_root.findAll(isControl);
   const invalidControls = controls
     .filter(
@@ -184,7 +185,7 @@ it.each(Object.entries(STEP_BY_SCREEN))(
     await reachScreen(app);
 
     expect(getScreenName(app)).toBe(screenName);
-    expectAccessibleTree();
+    await expectAccessibleTree();
   }
 );
 
@@ -204,6 +205,6 @@ it.each<[string, ReachState]>([
   async (_name, openOverlay) => {
     await openOverlay(await launchApp());
 
-    expectAccessibleTree();
+    await expectAccessibleTree();
   }
 );

@@ -13,6 +13,7 @@ const { launchApp } = setUpTestApi();
 
 it('check 12: opens the Subscription page instead of guidance when the subscription has expired', async () => {
   const app = await launchApp({ subscriptionStatus: 'expired' });
+  app.platform.billing.setTrialEligible(false);
   await openRoutesTo(app, 'Market Drugs');
 
   await app.pressButton(/^Start/);
