@@ -34,8 +34,8 @@ import {
   sumCrossingCostM,
 } from './sectors';
 
-/** A smaller sideways shift within an edge is not an instruction, so it has no cost. */
-const BEND_TOLERANCE_M = 4;
+/** Smaller deviations within an edge do not count as bends. */
+const BEND_TOLERANCE_M = 2;
 const ROAD_SIDES = [null, 'left', 'right'] as const;
 
 function listRoadSides(way: WayAttributes): (Side | null)[] {
