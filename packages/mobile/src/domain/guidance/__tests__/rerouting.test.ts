@@ -73,6 +73,22 @@ describe('off-route rule', () => {
     expect(replay.getEffects('requestReroute')).toHaveLength(1);
   });
 
+  it('attributes 1 m beyond the limit to a steady GPS bias while progress continues', () => {
+    const replay = startWalk().walkTo([18, 70], [24, 150]);
+
+    replay.walkTo([26, 160], [26, 180]);
+
+    expect(replay.getEffects('requestReroute')).toEqual([]);
+  });
+
+  it('re-routes at 3 m beyond the limit despite a steady GPS bias', () => {
+    const replay = startWalk().walkTo([18, 70], [24, 150]);
+
+    replay.walkTo([28, 160], [28, 175]);
+
+    expect(replay.getEffects('requestReroute')).toHaveLength(1);
+  });
+
   it('does not re-route during a gap that follows a jump', () => {
     const replay = startWalk().standAt([50, 50], 2);
 

@@ -14,6 +14,13 @@ const MIN_DEPARTURE_GROWTH_M = 14;
 /** Progress along the route is evidence against a departure, so each m/s of it adds this distance. */
 const GROWTH_PER_SPEED_SEC = 10;
 
+/** A mean distance above this, over the recent fixes, indicates GPS bias. */
+const MIN_BIAS_M = 8;
+/** The correction is partial and capped, because a parallel path looks like bias too. */
+const BIAS_CORRECTION_FRACTION = 0.25;
+const MAX_BIAS_CORRECTION_M = 2;
+const MIN_PROGRESS_SPEED_MPS = 0.5;
+
 export interface Deviation {
   /** The first fix beyond the limit since the walker was clearly within it. */
   startedAtMs: number;
@@ -25,6 +32,13 @@ export interface Deviation {
   hasStartedWithJump: boolean;
   /** True when the last fix is farther from the route than drift is likely to have carried it. */
   isWalkingAway: boolean;
+}
+
+/** Returns how much of a fix's distance from the route is attributed to GPS bias. It is 0 once progress along the route stops. */
+function getBiasCorrectionM({ error, speedMps }: MatchResult['track']): number {
+  if (speedMps < MIN_PROGRESS_SPEED_MPS) return 0;
+  const biasM = Math.max(0, error.recentDistanceM - MIN_BIAS_M);
+  return Math.min(MAX_BIAS_CORRECTION_M, BIAS_CORRECTION_FRACTION * biasM);
 }
 
 export function updateDeviation(
@@ -45,14 +59,18 @@ export function updateDeviation(
   };
   const minGrowthM =
     MIN_DEPARTURE_GROWTH_M + GROWTH_PER_SPEED_SEC * Math.max(0, track.speedMps);
+  const isWalkingAway =
+    !start.hasStartedWithJump &&
+    distanceM - start.baselineDistanceM >= minGrowthM;
+  const walkerDistanceM = isWalkingAway
+    ? distanceM
+    : distanceM - getBiasCorrectionM(track);
   return {
     ...start,
     continuousSinceMs:
-      distanceM > limitM ? (deviation?.continuousSinceMs ?? nowMs) : null,
+      walkerDistanceM > limitM ? (deviation?.continuousSinceMs ?? nowMs) : null,
     updatedAtMs: nowMs,
-    isWalkingAway:
-      !start.hasStartedWithJump &&
-      distanceM - start.baselineDistanceM >= minGrowthM,
+    isWalkingAway,
   };
 }
 
