@@ -35,8 +35,12 @@ export interface Deviation {
 }
 
 /** Returns how much of a fix's distance from the route is attributed to GPS bias. It is 0 once progress along the route stops. */
-function getBiasCorrectionM({ error, speedMps }: MatchResult['track']): number {
-  if (speedMps < MIN_PROGRESS_SPEED_MPS) return 0;
+function getBiasCorrectionM({
+  error,
+  isStanding,
+  speedMps,
+}: MatchResult['track']): number {
+  if (isStanding || speedMps < MIN_PROGRESS_SPEED_MPS) return 0;
   const biasM = Math.max(0, error.recentDistanceM - MIN_BIAS_M);
   return Math.min(MAX_BIAS_CORRECTION_M, BIAS_CORRECTION_FRACTION * biasM);
 }
