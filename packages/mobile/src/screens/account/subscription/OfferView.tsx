@@ -67,7 +67,7 @@ export function OfferView({ isExpired, onSkip }: OfferViewProps) {
           label={purchaseLabel}
           hint={summary}
           isLoading={billing.isPurchasing || !offer}
-          isDisabled={noticeName === 'pending' || noticeName === 'unconfirmed'}
+          isDisabled={noticeName === 'unconfirmed'}
           onPress={() => offer && billing.startPurchase(offer)}
         />
       )}
