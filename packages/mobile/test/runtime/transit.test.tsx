@@ -40,12 +40,18 @@ async function startRide(options?: LaunchOptions): Promise<TestApp> {
   return app;
 }
 
+/** Unlike `advanceSeconds`, it renders only the last second. */
+function skipSeconds(app: TestApp, durationSec: number): Promise<void> {
+  app.platform.clock.skipTime((durationSec - 1) * 1000);
+  return app.advanceSeconds(1);
+}
+
 describe('Transit Stops', () => {
   it('keeps its stops offline, with their age', async () => {
     const app = await openStops();
 
     await setOnline(app, false);
-    await app.advanceSeconds(120);
+    await skipSeconds(app, 120);
 
     expect(screen.getByText('Showing stops from 2 minutes ago')).toBeVisible();
     expect(screen.getByRole('button', { name: STOP_LABEL })).toBeVisible();
@@ -74,7 +80,7 @@ describe('Departures', () => {
   it('drops a departed vehicle on refresh', async () => {
     const app = await openDepartures();
 
-    await app.advanceSeconds(280);
+    await skipSeconds(app, 280);
     await app.waitForRequests();
 
     expect(listDepartureLabels()[0]).toMatch(/^Bus 6 to Quay Road/);
@@ -97,7 +103,7 @@ describe('Departures', () => {
     const app = await openDepartures();
 
     await setOnline(app, false);
-    await app.advanceSeconds(300);
+    await skipSeconds(app, 300);
 
     expect(listDepartureLabels().slice(0, 2)).toEqual([
       expect.stringMatching(/^No longer due, Bus 14/),
