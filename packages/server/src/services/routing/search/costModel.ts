@@ -66,8 +66,8 @@ const PATH_COST_PER_M: Partial<Record<WayKind, number>> = {
   parking_aisle: 1.5,
 };
 
-/** With no location fix underground or indoors, no turn can be cued there. Buildings also close. */
-const LEVEL_COST_PER_M = { ground: 0, bridge: 0, tunnel: 6, indoor: 8 };
+/** With no location fix underground or indoors, no turn can be cued there. */
+const LEVEL_COST_PER_M = { ground: 0, bridge: 0, tunnel: 12, indoor: 12 };
 const RESTRICTED_COST_PER_M = 0.5;
 const ROUNDABOUT_COST_PER_M = 1;
 
