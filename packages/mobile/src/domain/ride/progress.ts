@@ -17,8 +17,8 @@ const MAX_MEASUREMENT_AGE_MS = {
   vehicle: MAX_LIVE_AGE_MS,
   gps: MIN_OUTAGE_DURATION_MS,
 };
-/** In this time a vehicle can reach another stop, so an older measurement is spoken as an estimate. */
-const MAX_EXACT_AGE_MS = 25_000;
+/** An older measurement is spoken as an estimate. Feeds update a few times a minute, and GPS every second. */
+const MAX_EXACT_AGE_MS = { vehicle: 25_000, gps: 15_000 };
 
 export function isMeasurementCurrent(
   measurement: Measurement | null,
@@ -50,14 +50,14 @@ export function isProgressEstimated(state: RideState, nowMs: number): boolean {
   const measurement = getLeadingMeasurement(state);
   return (
     !isMeasurementCurrent(measurement, nowMs) ||
-    nowMs - measurement.atMs > MAX_EXACT_AGE_MS
+    nowMs - measurement.atMs > MAX_EXACT_AGE_MS[measurement.source]
   );
 }
 
 /** After a failed poll no newer position is coming, so the timetable takes over early. */
 export function expireVehicleMeasurement({ state, nowMs }: Update): void {
   const measurement = state.vehicleMeasurement;
-  if (measurement && nowMs - measurement.atMs > MAX_EXACT_AGE_MS)
+  if (measurement && nowMs - measurement.atMs > MAX_EXACT_AGE_MS.vehicle)
     state.vehicleMeasurement = { ...measurement, source: 'schedule' };
 }
 
@@ -79,7 +79,7 @@ export function getDelayMs(state: RideState): number {
   const delayMs = getDelayAtMs(trip.calls, measurement);
   if (
     predictedAtMs !== null &&
-    measurement.atMs - predictedAtMs <= MAX_EXACT_AGE_MS
+    measurement.atMs - predictedAtMs <= MAX_EXACT_AGE_MS.vehicle
   ) {
     // A prediction is corrected only for a vehicle that stays at a call beyond it.
     const isAtPredictedCall =

@@ -58,77 +58,73 @@ function hasOneTimelyCountAlert(ride: SimulatedRide): boolean {
 }
 
 describe.each([
-  ['vehicle positions', createVehicleScenario, []],
-  // In ride 363, consecutive fixes 21 s apart are at the last two stops.
-  ['GPS', createGpsScenario, [363]],
-])(
-  `${RIDE_COUNT} rides with only %s`,
-  (_name, createScenario, seedsWithoutApproach) => {
-    const listFailingSeeds = setUpRides(createScenario);
+  ['vehicle positions', createVehicleScenario],
+  ['GPS', createGpsScenario],
+])(`${RIDE_COUNT} rides with only %s`, (_name, createScenario) => {
+  const listFailingSeeds = setUpRides(createScenario);
 
-    it('gives the count alert once, at least 20 s before the stop', () => {
-      expect(listFailingSeeds(hasOneTimelyCountAlert)).toEqual([]);
-    });
+  it('gives the count alert once, at least 20 s before the stop', () => {
+    expect(listFailingSeeds(hasOneTimelyCountAlert)).toEqual([]);
+  });
 
-    it('says "Your stop is next" once', () => {
-      expect(
-        listFailingSeeds(ride => ride.listAlerts(NEXT_PATTERN).length === 1)
-      ).toEqual([]);
-    });
+  it('says "Your stop is next" once', () => {
+    expect(
+      listFailingSeeds(ride => ride.listAlerts(NEXT_PATTERN).length === 1)
+    ).toEqual([]);
+  });
 
-    it('gives the approach alert once, or its estimate when no position follows the previous stop', () => {
-      expect(
-        listFailingSeeds(
-          ({ listAlerts }) =>
-            (listAlerts(APPROACH_PATTERN).length ||
-              listAlerts(APPROACH_ESTIMATE_PATTERN).length) === 1
-        )
-      ).toEqual(seedsWithoutApproach);
-    });
+  it('gives the approach alert once, or its estimate when no position follows the previous stop', () => {
+    expect(
+      listFailingSeeds(
+        ({ listAlerts }) =>
+          (listAlerts(APPROACH_PATTERN).length ||
+            listAlerts(APPROACH_ESTIMATE_PATTERN).length) === 1
+      )
+    ).toEqual([]);
+  });
 
-    it('needs that estimate in at most 5% of the rides', () => {
-      expect(
-        listFailingSeeds(ride => ride.listAlerts(APPROACH_PATTERN).length === 1)
-          .length
-      ).toBeLessThanOrEqual(0.05 * RIDE_COUNT);
-    });
+  it('needs that estimate in at most 5% of the rides', () => {
+    expect(
+      listFailingSeeds(ride => ride.listAlerts(APPROACH_PATTERN).length === 1)
+        .length
+    ).toBeLessThanOrEqual(0.05 * RIDE_COUNT);
+  });
 
-    it('never gives the approach alert before the vehicle has left the previous stop', () => {
-      expect(
-        listFailingSeeds(ride =>
-          ride
-            .listAlerts(APPROACH_PATTERN)
-            .every(({ timeSec }) => timeSec > ride.previousDepartureSec)
-        )
-      ).toEqual([]);
-    });
+  it('never gives the approach alert before the vehicle has left the previous stop', () => {
+    expect(
+      listFailingSeeds(ride =>
+        ride
+          .listAlerts(APPROACH_PATTERN)
+          .every(({ timeSec }) => timeSec > ride.previousDepartureSec)
+      )
+    ).toEqual([]);
+  });
 
-    it('gives the arrival alert once', () => {
-      expect(
-        listFailingSeeds(ride => ride.listAlerts(ARRIVAL_PATTERN).length === 1)
-      ).toEqual([]);
-    });
+  it('gives the arrival alert once', () => {
+    expect(
+      listFailingSeeds(ride => ride.listAlerts(ARRIVAL_PATTERN).length === 1)
+    ).toEqual([]);
+  });
 
-    it('gives no false warning or correction', () => {
-      expect(
-        listFailingSeeds(
-          ride =>
-            ride.listAlerts(/Correction|passed|off the route|without you/)
-              .length === 0
-        )
-      ).toEqual([]);
-    });
+  it('gives no false warning or correction', () => {
+    expect(
+      listFailingSeeds(
+        ride =>
+          ride.listAlerts(/Correction|passed|off the route|without you/)
+            .length === 0
+      )
+    ).toEqual([]);
+  });
 
-    it('completes, and only after the vehicle has arrived', () => {
-      expect(
-        listFailingSeeds(
-          ({ completionSec, arrivalSec }) =>
-            completionSec !== null && completionSec >= arrivalSec
-        )
-      ).toEqual([]);
-    });
-  }
-);
+  it('completes, and only after the vehicle has arrived', () => {
+    expect(
+      listFailingSeeds(
+        ({ completionSec, arrivalSec }) =>
+          completionSec !== null && completionSec >= arrivalSec
+      )
+    ).toEqual([]);
+  });
+});
 
 describe(`${RIDE_COUNT} rides that lose both sources underground`, () => {
   const listFailingSeeds = setUpRides(createUndergroundScenario);
