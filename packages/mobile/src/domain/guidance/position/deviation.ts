@@ -10,7 +10,7 @@ const HYSTERESIS_M = 8;
 /** The duration for a deviation with a gap in the fixes or a dip within the limit. */
 const INTERRUPTED_DURATION_MS = 14_000;
 /** GPS drift is slow, so it seldom exceeds its recent mean by this distance. */
-const MIN_DEPARTURE_GROWTH_M = 14;
+const MIN_DEPARTURE_GROWTH_M = 11;
 /** Progress along the route is evidence against a departure, so each m/s of it adds this distance. */
 const GROWTH_PER_SPEED_SEC = 10;
 
