@@ -35,7 +35,7 @@ afterAll(() => dropDatabase(DATABASE_URL));
 
 describe('the first start', () => {
   beforeAll(() => startApi('2024-05-01T08:00:00Z'));
-  afterAll(() => child.terminate());
+  afterAll(() => child.terminateProcess());
 
   it('creates the database and imports the sample region', async () => {
     await client.get('/health').expect(200);
@@ -99,7 +99,7 @@ describe('the first start', () => {
 
 describe('a restart years later on another port', () => {
   beforeAll(() => startApi('2035-05-01T08:00:00Z'));
-  afterAll(() => child.terminate());
+  afterAll(() => child.terminateProcess());
 
   it('puts the trial login in trial again', async () => {
     const { status } = await getAsUser(TRIAL_EMAIL, '/subscription');

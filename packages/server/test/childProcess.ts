@@ -37,10 +37,10 @@ export function spawnEntry(
     return { exitCode: child.exitCode, output };
   }
 
-  function terminate() {
+  function terminateProcess() {
     child.kill('SIGTERM');
     return waitForExit();
   }
 
-  return { waitForOutput, waitForExit, terminate };
+  return { waitForOutput, waitForExit, terminateProcess };
 }

@@ -60,7 +60,10 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  await Promise.all([server.terminate(), secondServer.terminate()]);
+  await Promise.all([
+    server.terminateProcess(),
+    secondServer.terminateProcess(),
+  ]);
   await inbox.close();
   await database.close();
 });
@@ -144,7 +147,7 @@ it('completes a request in progress after SIGTERM and exits with code 0', async 
   });
   await once(request, 'continue');
 
-  const termination = secondServer.terminate();
+  const termination = secondServer.terminateProcess();
   await secondServer.waitForOutput(/Shutting down/);
   request.end(JSON.stringify({ email: user.email, password: TEST_PASSWORD }));
 

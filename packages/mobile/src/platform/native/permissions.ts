@@ -55,7 +55,7 @@ function createHandler(
 function createIosLocationHandler(): PermissionHandler {
   const authorization = createHandler([IOS.LOCATION_WHEN_IN_USE]);
 
-  async function check(): Promise<PermissionStatus> {
+  async function checkStatus(): Promise<PermissionStatus> {
     const status = await authorization.check();
     if (status !== 'granted') return status;
     return (await checkLocationAccuracy()) === 'full'
@@ -63,17 +63,17 @@ function createIosLocationHandler(): PermissionHandler {
       : 'approximate';
   }
 
-  async function request(): Promise<PermissionStatus> {
+  async function requestAccess(): Promise<PermissionStatus> {
     if ((await authorization.request()) === 'granted') {
       // It rejects when iOS declines to show the prompt, which leaves the accuracy unchanged.
       await requestLocationAccuracy({
         purposeKey: PRECISE_LOCATION_PURPOSE_KEY,
       }).catch(() => {});
     }
-    return check();
+    return checkStatus();
   }
 
-  return { check, request };
+  return { check: checkStatus, request: requestAccess };
 }
 
 function createIosBluetoothHandler(): PermissionHandler {

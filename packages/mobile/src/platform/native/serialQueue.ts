@@ -2,7 +2,9 @@
 export function createSerialQueue() {
   let lastResult: Promise<void> = Promise.resolve();
 
-  return function enqueue(operation: () => Promise<void>): Promise<void> {
+  return function enqueueOperation(
+    operation: () => Promise<void>
+  ): Promise<void> {
     lastResult = lastResult.then(operation, operation);
     return lastResult;
   };

@@ -7,7 +7,7 @@ type UtteranceId = string | number;
 interface Utterance {
   /** Resolves to null when the utterance does not reach the engine. */
   id: Promise<UtteranceId | null>;
-  settle(outcome: UtteranceOutcome): void;
+  reportOutcome(outcome: UtteranceOutcome): void;
 }
 
 /** The app's text is English, which the voice of another language would mispronounce. */
@@ -56,7 +56,7 @@ export function createSpeechOutput(deviceLocale: string): SpeechOutput {
   ): Utterance {
     let isSettled = false;
 
-    function settle(outcome: UtteranceOutcome): void {
+    function reportOutcome(outcome: UtteranceOutcome): void {
       isSettled = true;
       onOutcome(outcome);
     }
@@ -81,14 +81,14 @@ export function createSpeechOutput(deviceLocale: string): SpeechOutput {
       .catch(retrySubmission)
       .catch(() => {
         // Android rejects when it has no engine or refuses audio focus, as during a call.
-        settle('failed');
+        reportOutcome('failed');
         return null;
       });
-    return { id, settle };
+    return { id, reportOutcome };
   }
 
-  function stop(): void {
-    currentUtterance?.settle('cancelled');
+  function stopSpeech(): void {
+    currentUtterance?.reportOutcome('cancelled');
     // It rejects only before the engine is ready, when nothing is being spoken.
     Tts.stop(false).catch(() => {});
   }
@@ -98,7 +98,7 @@ export function createSpeechOutput(deviceLocale: string): SpeechOutput {
       // The event can precede the result of Tts.speak, or belong to a stopped utterance.
       const utterance = currentUtterance;
       if (utterance && event.utteranceId === (await utterance.id))
-        utterance.settle(outcome);
+        utterance.reportOutcome(outcome);
     });
   }
 
@@ -108,7 +108,7 @@ export function createSpeechOutput(deviceLocale: string): SpeechOutput {
     settleOnEvent('tts-error', 'failed');
   } else {
     // An audio interruption pauses the synthesizer, which would block every later utterance.
-    Tts.addListener('tts-pause', stop);
+    Tts.addListener('tts-pause', stopSpeech);
   }
 
   return {
@@ -116,6 +116,6 @@ export function createSpeechOutput(deviceLocale: string): SpeechOutput {
       new Promise(resolve => {
         currentUtterance = startUtterance(text, rate, resolve);
       }),
-    stop,
+    stop: stopSpeech,
   };
 }

@@ -76,7 +76,7 @@ describe('npm run region:import', () => {
     const child = spawnImport(`${server.url}/town.osm`);
     await child.waitForOutput(/(Downloading)/);
 
-    const { exitCode, output } = await child.terminate();
+    const { exitCode, output } = await child.terminateProcess();
 
     expect(output).toContain('The import was interrupted.');
     expect(exitCode).toBe(1);

@@ -21,7 +21,7 @@ export function createGattConnection(
       throw new Error(`The connection to device ${deviceId} is closed`);
   }
 
-  async function close(): Promise<void> {
+  async function closeConnection(): Promise<void> {
     if (isClosed) return;
     isClosed = true;
     subscriptions.forEach(subscription => subscription.remove());
@@ -31,7 +31,7 @@ export function createGattConnection(
 
   function handleLinkLoss(): void {
     if (isClosed) return;
-    void close();
+    void closeConnection();
     onLinkLoss();
   }
 
@@ -52,7 +52,7 @@ export function createGattConnection(
   }
 
   return {
-    close,
+    close: closeConnection,
     async open(): Promise<void> {
       assertNotClosed();
       await waitForPoweredOn();
