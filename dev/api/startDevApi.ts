@@ -5,6 +5,8 @@ import { connectDatabase } from '@shoreline/server/src/db/database';
 import { migrateDatabase } from '@shoreline/server/src/db/migrate';
 import { installMessageClasses } from '@shoreline/server/src/http/createHttpServer';
 import { handleErrors } from '@shoreline/server/src/middleware/handleErrors';
+import { createServices } from '@shoreline/server/src/services/createServices';
+import { preloadRegion } from '@shoreline/server/src/services/preloadRegion';
 import cors from 'cors';
 import express from 'express';
 import { createSampleFeedRouter } from '../sample-region';
@@ -58,7 +60,7 @@ export async function startDevApi({
   await seedTestLogins(db, clock.getNowMs());
   const inbox = await startMailInbox();
 
-  const app = createApp({
+  const dependencies = {
     ...connection,
     clock,
     logger,
@@ -66,7 +68,9 @@ export async function startDevApi({
     receiptVerifiers: createFakeReceiptVerifiers(clock),
     rateLimits: DEV_RATE_LIMITS,
     trustedProxyCount: 0,
-  });
+  };
+  const services = createServices(dependencies);
+  const app = createApp(dependencies, services);
   const devApp = express().use(
     createSimulatorRouter({ db, clock, messages: inbox.messages }),
     createStartLocationRouter({ db }),
@@ -83,6 +87,7 @@ export async function startDevApi({
     apiUrl: server.url,
     nowMs: clock.getNowMs(),
   });
+  await preloadRegion(db, services);
 
   return {
     url: server.url,

@@ -34,9 +34,11 @@ function createOpenApiHandler(endpoints: Endpoint[]): RequestHandler {
   };
 }
 
-export function createApp(dependencies: AppDependencies): Express {
+export function createApp(
+  dependencies: AppDependencies,
+  services = createServices(dependencies)
+): Express {
   const { logger, rateLimits, trustedProxyCount } = dependencies;
-  const services = createServices(dependencies);
   const endpoints = createEndpoints(services);
   const authenticate = createAuthenticator(
     services.sessions,

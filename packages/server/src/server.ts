@@ -14,6 +14,8 @@ import {
   installMessageClasses,
 } from './http/createHttpServer';
 import { deleteExpiredRows } from './services/accounts/deleteExpiredRows';
+import { createServices } from './services/createServices';
+import { preloadRegion } from './services/preloadRegion';
 
 const CLEANUP_INTERVAL_MS = 10 * 60_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -59,7 +61,11 @@ async function runServer(): Promise<void> {
   });
   scheduleCleanup(dependencies);
 
-  const app = createApp(dependencies);
+  const services = createServices(dependencies);
+  await preloadRegion(dependencies.db, services).catch(error =>
+    dependencies.logger.warn({ err: error }, 'Region preload failed')
+  );
+  const app = createApp(dependencies, services);
   const server = createHttpServer(app, installMessageClasses(app)).listen(
     config.server.PORT,
     config.server.HOST
