@@ -60,7 +60,7 @@ const PATH_COST_PER_M: Partial<Record<WayKind, number>> = {
   pedestrian_street: 0.1,
   shared_cycleway: 0.3,
   trail: 0.3,
-  service_road: 0.5,
+  service_road: 0.8,
   square: 0.6,
   cycleway: 0.6,
   parking_aisle: 1.5,
@@ -84,6 +84,7 @@ const STAIRS_COST_M = 220;
 const UNDIRECTED_ESCALATOR_COST_M = 400;
 
 const TURN_COST_M = 155;
+const SIDEWALK_TURN_COST_M = 125;
 /** A long sidewalk turns at the corner of a block, where the curb leads the walker. */
 const BLOCK_CORNER_TURN_COST_M = 80;
 const MIN_BLOCK_LENGTH_M = 50;
@@ -139,9 +140,10 @@ export function getStairsCostM({
 export function getTurnCostM(way: WayAttributes, edgeLengthM: number): number {
   if (edgeLengthM < MAX_CURB_RAMP_LENGTH_M) return CURB_RAMP_TURN_COST_M;
   if (way.kind === 'crossing') return CROSSING_TURN_COST_M;
-  return way.kind === 'sidewalk' && edgeLengthM > MIN_BLOCK_LENGTH_M
+  if (way.kind !== 'sidewalk') return TURN_COST_M;
+  return edgeLengthM > MIN_BLOCK_LENGTH_M
     ? BLOCK_CORNER_TURN_COST_M
-    : TURN_COST_M;
+    : SIDEWALK_TURN_COST_M;
 }
 
 /** Returns how much of a turn a change of direction is, from 0 to 1. Both bearings are in [0, 360]. */
