@@ -13,6 +13,8 @@ const ARRIVAL_SIGMA_COUNT = 3.5;
 const MAX_ARRIVAL_DISTANCE_M = 35;
 const STOP_DURATION_MS = { withinStepRadius: 5000, withinGpsError: 14_000 };
 const MAX_STOP_SPEED_MPS = 0.6;
+/** An accepted displacement can still be a GPS jump, so it must last this long before it ends the walk. */
+const DISPLACEMENT_CONFIRMATION_MS = 5000;
 
 export function getWalkTotals({
   route,
@@ -66,6 +68,10 @@ function hasStoppedAtEnd(state: GuidanceState, remainingM: number): boolean {
 }
 
 export function hasArrived(state: GuidanceState): boolean {
+  const { timestampMs, displacedAtMs = -Infinity } = state.track;
+  if (Math.abs(timestampMs - displacedAtMs) < DISPLACEMENT_CONFIRMATION_MS)
+    return false;
+
   const { distanceM } = getRemainingWalk(state);
   // Arrival cannot be undone, so dead reckoning alone does not establish it.
   const isMeasured =

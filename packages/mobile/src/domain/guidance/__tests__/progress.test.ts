@@ -128,7 +128,7 @@ describe('progress', () => {
   it('accepts a displaced position that persists', () => {
     const replay = new Replay(ONE_TURN_ROUTE).walkTo([0, 40]).clearEffects();
 
-    replay.standAt([0, 100], 7);
+    replay.standAt([0, 100], 9);
 
     expect(replay.getTranscript()).toEqual([
       'At the corner of 5th Avenue, turn left.',
@@ -202,6 +202,14 @@ describe('progress', () => {
 });
 
 describe('arrival', () => {
+  it('does not follow an 11 s jump to the destination', () => {
+    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 250]);
+
+    replay.standAt([0, 300], 11).standAt([0, 250], 10);
+
+    expect(replay.getEffects('reportArrival')).toEqual([]);
+  });
+
   it('follows a stop within 8 m of the destination', () => {
     expect(
       new Replay(STRAIGHT_ROUTE).walkTo([0, 293]).waitSeconds(8).state.status

@@ -26,7 +26,7 @@ const MAX_MATCH_DISTANCE_M = 35;
 const MAX_WALKING_SPEED_MPS = 2.5;
 const JUMP_TOLERANCE_M = 8;
 /** A displaced position that persists for this long is accepted. */
-const MAX_JUMP_DURATION_SEC = 7;
+const MAX_JUMP_DURATION_SEC = 9;
 const MAX_EXTRAPOLATION_SEC = 20;
 const MAX_STANDING_SPEED_MPS = 0.3;
 
@@ -40,6 +40,8 @@ export interface Track {
   /** Speed along the route. Negative toward the start. */
   speedMps: number;
   isStanding: boolean;
+  /** When a displaced position was last accepted. Absent before the first. */
+  displacedAtMs?: number;
   error: ErrorEstimate;
 }
 
@@ -104,12 +106,16 @@ export function matchFix(
         });
   const isMatched = posterior.length > 0;
   const bins = isMatched ? posterior : createOffsetBins(projection.offsetM);
+  const isDisplaced =
+    track.point !== null &&
+    displacementM > MAX_WALKING_SPEED_MPS + JUMP_TOLERANCE_M;
   const nextTrack: Track = {
     ...getMeanMotion(bins),
     bins,
     point,
     timestampMs: fix.timestampMs,
     isStanding: fix.speedMps !== null && fix.speedMps < MAX_STANDING_SPEED_MPS,
+    displacedAtMs: isDisplaced ? fix.timestampMs : track.displacedAtMs,
     error: updateErrorEstimate(track.error, projection.distanceM),
   };
   return {
