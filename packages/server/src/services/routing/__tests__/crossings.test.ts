@@ -115,6 +115,27 @@ describe('mapped crossings', () => {
     ]);
   });
 
+  it('starts the second stage midway between the carriageways when no island is mapped', async () => {
+    const carriageway = { ...MILL_LANE, oneway: 'yes' };
+    const map = createMap({
+      '-99,0 0,0 99,0': carriageway,
+      '99,14 0,14 -99,14': carriageway,
+      '0,-60 0,-5': FOOTWAY,
+      '0,-5 0,0 0,14 0,19': CROSSING,
+      '0,19 0,60': FOOTWAY,
+    });
+
+    const [route] = await findMapRoutes(map, '0,-60 0,60');
+
+    const curbOffsetsM = listCrossings(route).map(({ offsetM, lengthM }) =>
+      [offsetM, offsetM + lengthM].map(Math.round)
+    );
+    expect(curbOffsetsM).toEqual([
+      [55, 67],
+      [67, 79],
+    ]);
+  });
+
   it('reports parallel tracks as one railway crossing', async () => {
     const map = createMap({
       '-99,0 0,0 99,0': { railway: 'rail' },

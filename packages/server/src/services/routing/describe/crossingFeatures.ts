@@ -93,12 +93,35 @@ function mergeAdjacentCrossings(crossings: Crossing[]): Crossing[] {
   );
 }
 
+/** One edge can join the centerlines of two roads. Each crossing then spans all of it, so they are cut at its middle. */
+function separateOverlappingCrossings(crossings: Crossing[]): Crossing[] {
+  const separated = [...crossings];
+  for (let index = 1; index < separated.length; index++) {
+    const first = separated[index - 1];
+    const second = separated[index];
+    const middleM = (first.nodeOffsetM + second.nodeOffsetM) / 2;
+    const boundaryM = Math.min(
+      first.endOffsetM,
+      Math.max(second.startOffsetM, middleM)
+    );
+    const isBetweenNodes =
+      first.nodeOffsetM < boundaryM && boundaryM < second.nodeOffsetM;
+    const isWithinBoth =
+      first.startOffsetM < boundaryM && boundaryM < second.endOffsetM;
+    if (getOverlapM(first, second) > 0 && isBetweenNodes && isWithinBoth) {
+      separated[index - 1] = copyCrossing(first, first.startOffsetM, boundaryM);
+      separated[index] = copyCrossing(second, boundaryM, second.endOffsetM);
+    }
+  }
+  return separated;
+}
+
 export function createCrossingFeatures(
   path: WalkedPath,
   crossings: Crossing[]
 ): CrossingFeature[] {
-  const roads = mergeAdjacentCrossings(
-    crossings.filter(({ way }) => !isRailway(way))
+  const roads = separateOverlappingCrossings(
+    mergeAdjacentCrossings(crossings.filter(({ way }) => !isRailway(way)))
   );
   const tracks = mergeAdjacentCrossings(
     crossings.filter(({ way }) => isRailway(way))
