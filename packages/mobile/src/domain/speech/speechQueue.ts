@@ -86,7 +86,10 @@ function preemptCurrent(
   }
   transition.effects.push({ type: 'stopUtterance' });
   transition.state.current = null;
-  transition.state.pending = [utterance, ...transition.state.pending];
+  transition.state.pending = [
+    { ...utterance, wasPreempted: true },
+    ...transition.state.pending,
+  ];
 }
 
 function enqueueRequest(
@@ -122,6 +125,29 @@ function cancelUtterances(transition: QueueTransition, keyPrefix = ''): void {
   if (current && hasKeyPrefix(current.utterance))
     stopCurrent(transition, 'cancelled');
   removePending(transition, hasKeyPrefix, 'cancelled');
+}
+
+function stopStalledUtterance(
+  transition: QueueTransition,
+  nowMs: number
+): void {
+  const { current } = transition.state;
+  if (!current || nowMs <= current.deadlineAtMs) return;
+  const isExpired = nowMs > current.utterance.expiresAtMs;
+  stopCurrent(transition, isExpired ? 'timedOut' : 'failed');
+}
+
+function removeExpiredUtterances(
+  transition: QueueTransition,
+  nowMs: number
+): void {
+  const isExpired = (utterance: Utterance) => nowMs > utterance.expiresAtMs;
+  removePending(
+    transition,
+    utterance => isExpired(utterance) && Boolean(utterance.wasPreempted),
+    'interrupted'
+  );
+  removePending(transition, isExpired, 'expired');
 }
 
 function startNextUtterance(
@@ -162,15 +188,10 @@ export function reduceSpeechQueue(
       transition.state.isListening = event.isListening;
       break;
     case 'tick':
-      if (state.current && event.nowMs > state.current.deadlineAtMs)
-        stopCurrent(transition, 'failed');
+      stopStalledUtterance(transition, event.nowMs);
       break;
   }
-  removePending(
-    transition,
-    utterance => event.nowMs > utterance.expiresAtMs,
-    'expired'
-  );
+  removeExpiredUtterances(transition, event.nowMs);
   startNextUtterance(transition, event.nowMs);
   return transition;
 }

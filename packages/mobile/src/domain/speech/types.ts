@@ -24,14 +24,17 @@ export interface Utterance extends SpeechRequest {
   id: number;
   rate: number;
   expiresAtMs: number;
+  /** True once a more urgent request has stopped it. */
+  wasPreempted?: boolean;
 }
 
 /**
- * `interrupted`: cut off by the system, or by a more urgent request after it had expired.
+ * `interrupted`: cut off by the system, or by a more urgent request with no restart before its expiry.
  * `expired`: not started in time. `cancelled`: replaced or withdrawn by the app.
+ * `failed`: the engine rejected it or stalled. `timedOut`: the engine stalled beyond its expiry.
  */
 export type SpeechOutcome =
-  'finished' | 'interrupted' | 'expired' | 'cancelled' | 'failed';
+  'finished' | 'interrupted' | 'expired' | 'cancelled' | 'failed' | 'timedOut';
 
 export interface SpeechQueueState {
   current: { utterance: Utterance; deadlineAtMs: number } | null;

@@ -47,11 +47,13 @@ export function startGuidanceListeners(context: ListenerContext): void {
     actionCreator: utteranceEnded,
     effect: ({ payload: { utterance, outcome } }) => {
       if (!utterance.key?.startsWith(INSTRUCTION_KEY_PREFIX)) return;
+      if (outcome === 'interrupted' || outcome === 'timedOut') {
+        dispatch(
+          sendEventUnlessLocked({ type: 'speechLost', outcome: 'interrupted' })
+        );
+      }
       // An available screen reader has already spoken a failed utterance.
-      if (
-        outcome === 'interrupted' ||
-        (outcome === 'failed' && !selectIsScreenReaderAvailable(getState()))
-      ) {
+      if (outcome === 'failed' && !selectIsScreenReaderAvailable(getState())) {
         dispatch(sendEventUnlessLocked({ type: 'speechLost', outcome }));
       }
     },

@@ -75,7 +75,8 @@ export function warnOfSpeechFailure({
   startListening({
     actionCreator: utteranceEnded,
     effect: ({ payload: { outcome } }) => {
-      if (outcome === 'failed' && selectJourneyStatus(getState()) !== 'idle')
+      const hasFailed = outcome === 'failed' || outcome === 'timedOut';
+      if (hasFailed && selectJourneyStatus(getState()) !== 'idle')
         dispatch(playVibrationCue('warning'));
     },
   });

@@ -76,6 +76,16 @@ describe('reduceSpeechQueue', () => {
     ]);
   });
 
+  it('reports a preempted utterance that expires before its restart as interrupted', () => {
+    const effects = replayEvents([
+      createRequestEvent('turn', { priority: 'alert', ttlMs: 3000 }),
+      createRequestEvent('branch', { priority: 'obstacle' }, 2000),
+      createFinishEvent(2, 4000),
+    ]);
+
+    expect(effects.at(-1)).toBe('interrupted turn');
+  });
+
   it('drops a request that expires while it waits', () => {
     const effects = replayEvents([
       createRequestEvent('first'),
