@@ -1,6 +1,10 @@
 import { Platform } from 'react-native';
 import { unpairCane } from '../../src/store/cane/thunks';
 import { setExploreEnabled } from '../../src/store/explore/thunks';
+import {
+  describeNextInstruction,
+  describeRemainingWalk,
+} from '../../src/store/guidance/thunks';
 import { deviceSettingsChanged } from '../../src/store/settings/slice';
 import { speakText } from '../../src/store/speech/thunks';
 import { openVoiceAssistant } from '../../src/store/voice/thunks';
@@ -89,6 +93,32 @@ describe('location', () => {
     await setLocked(app, false);
 
     expect(getLocationMode()).toBe('navigation');
+  });
+});
+
+describe.each([
+  ['describeNextInstruction', describeNextInstruction],
+  ['describeRemainingWalk', describeRemainingWalk],
+])('%s', (_name, describeWalk) => {
+  it('gives no distance while a lock has stopped guidance', async () => {
+    await revokePermission(app, 'backgroundLocation');
+    await startSampleJourney(app);
+
+    await setLocked(app, true);
+
+    expect(app.dispatch(describeWalk())).toBe(
+      'Guidance stopped. Open Shoreline to continue.'
+    );
+  });
+
+  it('gives no distance between a restart and Resume', async () => {
+    await startSampleJourney(app);
+
+    app = await app.restartApp();
+
+    expect(app.dispatch(describeWalk())).toBe(
+      'Your journey to Market Drugs was interrupted. Choose Resume to continue.'
+    );
   });
 });
 

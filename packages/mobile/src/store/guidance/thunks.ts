@@ -10,6 +10,7 @@ import {
   formatRemainingWalk,
 } from '../../domain/guidance/wording/statements';
 import { selectCurrentFix } from '../device/slice';
+import { selectJourney } from '../journey/slice';
 import { selectIsPermissionGranted } from '../permissions/slice';
 import { selectFormatContext } from '../settings/slice';
 import { cancelSpeech, speakText } from '../speech/thunks';
@@ -113,20 +114,38 @@ export function reportOtherSide(): AppThunk {
   return sendCommand({ type: 'otherSideReported' });
 }
 
+/** Returns why the position on the route is out of date after a restart or a lock, else null. */
+function describeSuspension(): AppThunk<string | null> {
+  return (_dispatch, getState, { t }) => {
+    if (selectIsStoppedByLock(getState()))
+      return t('guidance.speech.stoppedByLock');
+    const { status, destination } = selectJourney(getState());
+    return status === 'interrupted' && destination
+      ? t('journey.resumeOffer', { name: destination.name })
+      : null;
+  };
+}
+
 /** Returns the answer to "what is next", or null when there is no walk in progress. */
 export function describeNextInstruction(): AppThunk<string | null> {
-  return (_dispatch, getState, { t }) => {
+  return (dispatch, getState, { t }) => {
     const session = selectGuidance(getState());
     if (!session || session.status === 'arrived') return null;
-    return createStatement(session, selectDirectionContext(getState(), t)).text;
+    return (
+      dispatch(describeSuspension()) ??
+      createStatement(session, selectDirectionContext(getState(), t)).text
+    );
   };
 }
 
 /** Returns the answer to "how far", or null when there is no walk in progress. */
 export function describeRemainingWalk(): AppThunk<string | null> {
-  return (_dispatch, getState, { t }) => {
+  return (dispatch, getState, { t }) => {
     const session = selectGuidance(getState());
     if (!session || session.status === 'arrived') return null;
-    return formatRemainingWalk(session, selectFormatContext(getState(), t));
+    return (
+      dispatch(describeSuspension()) ??
+      formatRemainingWalk(session, selectFormatContext(getState(), t))
+    );
   };
 }
