@@ -8,6 +8,7 @@ import mitt from 'mitt';
 import { Platform } from 'react-native';
 import type { LocationFix } from '../../domain/location/types';
 import type { LocationMode, LocationProvider } from '../location';
+import { isAppVisible } from './lifecycle';
 
 const WATCH_OPTIONS: Record<
   Exclude<LocationMode, 'off'>,
@@ -51,6 +52,8 @@ export function createLocationProvider(): LocationProvider {
   const events = mitt<{ fix: LocationFix }>();
   let currentMode: LocationMode = 'off';
   let watchId: number | null = null;
+  // iOS keeps the app running only for a watch that began in the foreground.
+  let wasStartedInBackground = false;
 
   Geolocation.setRNConfiguration({
     // `auto` never selects the fused provider. `playServices` falls back when it is missing.
@@ -66,7 +69,10 @@ export function createLocationProvider(): LocationProvider {
 
   return {
     setMode(mode) {
-      if (mode === currentMode) return;
+      const needsRestart = wasStartedInBackground && isAppVisible();
+      if (mode === currentMode && !needsRestart) return;
+      if (currentMode === 'off' || needsRestart)
+        wasStartedInBackground = !isAppVisible();
       currentMode = mode;
       // The library applies only the options of the first active watch.
       if (watchId !== null) Geolocation.clearWatch(watchId);

@@ -1,6 +1,7 @@
 import Geolocation, {
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
+import { AppState } from 'react-native';
 import type { LocationFix } from '../../../domain/location/types';
 import type { LocationMode } from '../../location';
 import { createLocationProvider } from '../location';
@@ -42,7 +43,10 @@ function convertPosition(
   return fixes[0];
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
+});
 
 it('requests an unfiltered high-accuracy fix each second for navigation', () => {
   applyModes(['navigation']);
@@ -67,6 +71,17 @@ it('does not restart the watch for an unchanged mode', () => {
   applyModes(['navigation', 'navigation']);
 
   expect(watchPosition).toHaveBeenCalledTimes(1);
+});
+
+it('restarts a watch that began in the background once the app is visible', () => {
+  AppState.currentState = 'background';
+  const location = applyModes(['navigation', 'navigation']);
+
+  AppState.currentState = 'active';
+  location.setMode('navigation');
+  location.setMode('navigation');
+
+  expect(watchPosition).toHaveBeenCalledTimes(2);
 });
 
 it('clears the watch in mode off', () => {
