@@ -16,6 +16,8 @@ const VOICE_ANDROID =
 const VOICE_IOS = '@react-native-voice/voice/ios/Voice/Voice.m';
 const GEOLOCATION_ANDROID =
   '@react-native-community/geolocation/android/src/main/java/com/reactnativecommunity/geolocation/PlayServicesLocationManager.java';
+const GEOLOCATION_ANDROID_BASE =
+  '@react-native-community/geolocation/android/src/main/java/com/reactnativecommunity/geolocation/BaseLocationManager.java';
 const GEOLOCATION_IOS =
   '@react-native-community/geolocation/ios/RNCGeolocation.mm';
 
@@ -49,6 +51,7 @@ it.each([
   ['requiresOnDeviceRecognition', VOICE_IOS],
   ['setAllowHapticsAndSystemSoundsDuringRecording:YES', VOICE_IOS],
   ['locationCallback == mLocationCallback', GEOLOCATION_ANDROID],
+  ['location.getElapsedRealtimeNanos()', GEOLOCATION_ANDROID_BASE],
   ['options[@"enableBackgroundLocationUpdates"]', GEOLOCATION_IOS],
   ['pausesLocationUpdatesAutomatically = NO', GEOLOCATION_IOS],
 ])('adds %p to %s', (text, relativePath) => {
