@@ -16,6 +16,7 @@ import { createFakeClock } from './clock';
 import { createFakeDeviceInfo } from './deviceInfo';
 import { createEmitter, createObservableValue } from './emitter';
 import { createFakeForegroundService } from './foregroundService';
+import { createFakeLifecycle } from './lifecycle';
 import { createFakeLocation } from './location';
 import { createOutputLog, type OutputLog } from './outputLog';
 import { createFakePermissions } from './permissions';
@@ -87,11 +88,18 @@ export function createFakePlatform({
   clock.onTick(ticks.emit);
 
   const log = createOutputLog(clock);
-  const visibility = createObservableValue(isVisible);
+  const lifecycle = createFakeLifecycle(os, isVisible);
   const network = createObservableValue(isOnline);
   const wakeLock = createObservableValue(false);
   const permissions = createFakePermissions(os, permissionStatus, log);
-  const phone = { os, clock, log, permissions, isVisible: visibility.getValue };
+  const phone = {
+    os,
+    clock,
+    log,
+    permissions,
+    isVisible: lifecycle.isVisible,
+    isOnScreen: lifecycle.isOnScreen,
+  };
   const foregroundService = createFakeForegroundService(phone);
   const caneLink = createFakeCaneLink({ clock });
   caneLink.onVibration(({ level, pattern }) =>
@@ -118,11 +126,7 @@ export function createFakePlatform({
       termsOfUse: 'https://example.com/terms',
       privacyPolicy: 'https://example.com/privacy',
     },
-    lifecycle: {
-      isVisible: visibility.getValue,
-      onVisibilityChange: visibility.onChange,
-      setVisible: visibility.setValue,
-    },
+    lifecycle,
     log,
     MapView,
     permissions,

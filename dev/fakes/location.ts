@@ -17,7 +17,7 @@ const DEFAULT_SPEED_MPS = 1.2;
 const DEFAULT_ACCURACY_M = 5;
 
 export function createFakeLocation(
-  { os, clock, permissions, isVisible }: FakePhone,
+  { os, clock, permissions, isOnScreen }: FakePhone,
   foregroundService: FakeForegroundService,
   start: { position: Coordinates; headingDeg: number }
 ) {
@@ -33,7 +33,7 @@ export function createFakeLocation(
   function canDeliverFix(): boolean {
     if (mode !== 'navigation' || !permissions.isGranted('location'))
       return false;
-    if (isVisible()) return true;
+    if (isOnScreen()) return true;
     const hasService =
       os === 'ios' || foregroundService.getTypes().includes('location');
     return hasService && permissions.isGranted('backgroundLocation');
@@ -74,7 +74,7 @@ export function createFakeLocation(
 
   const location = {
     setMode(requestedMode: LocationMode): void {
-      if (mode !== 'off' || isVisible()) mode = requestedMode;
+      if (mode !== 'off' || isOnScreen()) mode = requestedMode;
     },
     onFix: fixes.subscribe,
 

@@ -10,4 +10,6 @@ export interface FakePhone {
   log: OutputLog;
   permissions: FakePermissions;
   isVisible(): boolean;
+  /** Unlike `isVisible`, also true under an Android system dialog. */
+  isOnScreen(): boolean;
 }

@@ -16,9 +16,13 @@ export interface Ticker {
 }
 
 export interface AppLifecycle {
-  /** False while the phone is locked or the app is in the background. */
+  /** False while the phone is locked, the app is in the background, or an Android system dialog has paused it. */
   isVisible(): boolean;
   onVisibilityChange(listener: (isVisible: boolean) => void): Unsubscribe;
+  /** Reports the current state and each change of the Android activity, which stays visible under a system dialog. */
+  onActivityVisibilityChange(
+    listener: (isActivityVisible: boolean) => void
+  ): Unsubscribe;
 }
 
 export interface Connectivity {

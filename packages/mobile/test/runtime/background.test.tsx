@@ -122,6 +122,42 @@ describe.each([
   });
 });
 
+describe('a system dialog, without background location,', () => {
+  const listLockNotices = () =>
+    app.getSpeech().filter(text => /^Guidance (stopped|resumed)/.test(text));
+
+  beforeEach(async () => {
+    await revokePermission(app, 'backgroundLocation');
+    await startSampleJourney(app);
+    await app.finishSpeech();
+    await app.runAction(() => app.platform.lifecycle.setSystemDialogOpen(true));
+  });
+
+  it('does not stop guidance', async () => {
+    await followRoute(app);
+    await app.finishSpeech();
+
+    expect(app.getSpeech().at(-1)).toMatch(/^You have arrived/);
+  });
+
+  it('opens and closes without an announcement', async () => {
+    app.platform.lifecycle.setSystemDialogOpen(false);
+    await app.finishSpeech();
+
+    expect(listLockNotices()).toEqual([]);
+  });
+
+  it('does not hide a later lock', async () => {
+    await setLocked(app, true);
+    await app.finishSpeech();
+
+    expect(listLockNotices()).toEqual([
+      'Guidance stopped. Open Shoreline to continue.',
+    ]);
+    expect(getLocationMode()).toBe('off');
+  });
+});
+
 describe('wake lock', () => {
   it('is held until the cane retries end', async () => {
     await enterStandby();

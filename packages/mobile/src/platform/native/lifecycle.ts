@@ -1,4 +1,5 @@
 import { AppState, type AppStateStatus } from 'react-native';
+import NativeActivityVisibility from '../../../specs/NativeActivityVisibility';
 import type { AppLifecycle } from '../system';
 
 /** On iOS, the app is `inactive` but still on screen under a system dialog or Control Center. */
@@ -22,6 +23,11 @@ export function createLifecycle(): AppLifecycle {
         listener(isVisible);
       });
       return () => subscription.remove();
+    },
+    onActivityVisibilityChange(listener) {
+      const subscription = NativeActivityVisibility?.onChange(listener);
+      NativeActivityVisibility?.start();
+      return () => subscription?.remove();
     },
   };
 }

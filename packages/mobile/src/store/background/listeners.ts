@@ -5,6 +5,7 @@ import type { LocationMode } from '../../platform/location';
 import type { Unsubscribe } from '../../platform/system';
 import {
   compassHeadingChanged,
+  selectIsOnScreen,
   selectIsVisible,
   tickReceived,
 } from '../device/slice';
@@ -21,7 +22,7 @@ import { formatServiceNotification } from './serviceNotification';
 
 const MIN_COMPASS_CHANGE_DEG = 4;
 
-/** Runs the compass only while the app is visible: in a pocket, the phone does not point where the user faces. */
+/** Runs the compass only while the app is on screen: in a pocket, the phone does not point where the user faces. */
 function controlCompass(context: ListenerContext): void {
   const { dispatch, getState, platform } = context;
   let stopCompass: Unsubscribe | null = null;
@@ -36,10 +37,10 @@ function controlCompass(context: ListenerContext): void {
     if (hasChanged) dispatch(compassHeadingChanged(headingDeg));
   }
 
-  watchState(context, selectIsVisible, isVisible => {
+  watchState(context, selectIsOnScreen, isOnScreen => {
     stopCompass?.();
     handleHeading(null);
-    stopCompass = isVisible ? platform.compass.start(handleHeading) : null;
+    stopCompass = isOnScreen ? platform.compass.start(handleHeading) : null;
   });
 }
 

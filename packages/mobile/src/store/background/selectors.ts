@@ -8,7 +8,7 @@ import {
   selectIsCaneLinkActive,
   selectIsScanning,
 } from '../cane/slice';
-import { selectIsVisible } from '../device/slice';
+import { selectIsOnScreen } from '../device/slice';
 import { selectIsExploreEnabled } from '../explore/slice';
 import { selectIsJourneyActive } from '../journey/slice';
 import { selectIsPermissionGranted } from '../permissions/slice';
@@ -46,7 +46,7 @@ export function selectNeedsWakeLock(state: RootState): boolean {
 
 export function selectLocationMode(state: RootState): LocationMode {
   if (!selectIsPermissionGranted(state, 'location')) return 'off';
-  if (selectIsVisible(state)) return 'navigation';
+  if (selectIsOnScreen(state)) return 'navigation';
   if (!selectIsPermissionGranted(state, 'backgroundLocation')) return 'off';
   if (selectIsTracking(state)) return 'navigation';
   if (!selectIsCaneStandbyActive(state)) return 'off';

@@ -5,6 +5,7 @@ import { selectLocationMode } from '../background/selectors';
 import { STORAGE_FLUSH_INTERVAL_MS } from '../persistence';
 import type { ListenerContext } from '../types';
 import {
+  activityVisibilityChanged,
   connectivityChanged,
   fixReceived,
   screenReaderChanged,
@@ -43,6 +44,9 @@ export function startDeviceListeners({
     dispatch(visibilityChanged(isVisible));
     void flushStorage();
   });
+  platform.lifecycle.onActivityVisibilityChange(isActivityVisible =>
+    dispatch(activityVisibilityChanged(isActivityVisible))
+  );
   platform.location.onFix(fix => {
     if (
       hasElapsed(

@@ -9,6 +9,8 @@ const MAX_CURRENT_FIX_AGE_MS = 20_000;
 interface DeviceState {
   nowMs: number;
   isVisible: boolean;
+  /** Always false on iOS. */
+  isActivityVisible: boolean;
   isOnline: boolean;
   isScreenReaderEnabled: boolean;
   lastFix: LocationFix | null;
@@ -20,6 +22,7 @@ interface DeviceState {
 const initialState: DeviceState = {
   nowMs: 0,
   isVisible: false,
+  isActivityVisible: false,
   isOnline: true,
   isScreenReaderEnabled: false,
   lastFix: null,
@@ -36,6 +39,9 @@ export const deviceSlice = createSlice({
     },
     visibilityChanged(state, { payload }: PayloadAction<boolean>) {
       state.isVisible = payload;
+    },
+    activityVisibilityChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isActivityVisible = payload;
     },
     connectivityChanged(state, { payload }: PayloadAction<boolean>) {
       state.isOnline = payload;
@@ -59,6 +65,7 @@ export const deviceSlice = createSlice({
 });
 
 export const {
+  activityVisibilityChanged,
   compassHeadingChanged,
   connectivityChanged,
   fixReceived,
@@ -75,6 +82,11 @@ export const selectIsVisible = (state: RootState) => state.device.isVisible;
 export const selectIsOnline = (state: RootState) => state.device.isOnline;
 export const selectIsScreenReaderEnabled = (state: RootState) =>
   state.device.isScreenReaderEnabled;
+
+/** Unlike `selectIsVisible`, also true under an Android system dialog, where location continues but rendering stops. */
+export function selectIsOnScreen({ device }: RootState): boolean {
+  return device.isVisible || device.isActivityVisible;
+}
 
 /** The latest fix of any age. */
 export const selectLastFix = (state: RootState) => state.device.lastFix;

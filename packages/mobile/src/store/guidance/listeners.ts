@@ -1,8 +1,14 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import {
   GUIDANCE_KEY_PREFIX,
   INSTRUCTION_KEY_PREFIX,
 } from '../../domain/guidance/prompts/speechEffects';
-import { fixReceived, tickReceived, visibilityChanged } from '../device/slice';
+import {
+  activityVisibilityChanged,
+  fixReceived,
+  tickReceived,
+  visibilityChanged,
+} from '../device/slice';
 import { selectIsJourneyActive } from '../journey/slice';
 import { selectIsScreenReaderAvailable } from '../speech/channels';
 import { utteranceEnded } from '../speech/slice';
@@ -60,7 +66,7 @@ export function startGuidanceListeners(context: ListenerContext): void {
   });
 
   startListening({
-    actionCreator: visibilityChanged,
+    matcher: isAnyOf(visibilityChanged, activityVisibilityChanged),
     effect: (_action, { getOriginalState }) => {
       const isStoppedByLock = selectIsStoppedByLock(getState());
       if (isStoppedByLock !== selectIsStoppedByLock(getOriginalState())) {

@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { DirectionContext } from '../../domain/guidance/wording/formatOrientation';
-import { selectHeadingDeg, selectIsVisible } from '../device/slice';
+import { selectHeadingDeg, selectIsOnScreen } from '../device/slice';
 import { selectIsPermissionGranted } from '../permissions/slice';
 import { selectFormatContext } from '../settings/slice';
 import type { RootState } from '../types';
@@ -15,7 +15,7 @@ export const selectDirectionContext = createSelector(
 /** True while the phone is locked and may not use its location in the background. */
 export function selectIsStoppedByLock(state: RootState): boolean {
   return (
-    !selectIsVisible(state) &&
+    !selectIsOnScreen(state) &&
     !selectIsPermissionGranted(state, 'backgroundLocation')
   );
 }

@@ -1,6 +1,12 @@
 import { AppState, type AppStateStatus } from 'react-native';
+import type { Spec } from '../../../../specs/NativeActivityVisibility';
 import { createLifecycle } from '../lifecycle';
 import { getLastArguments } from './mockHelpers';
+
+jest.mock('../../../../specs/NativeActivityVisibility', () => ({
+  onChange: jest.fn(),
+  start: jest.fn(),
+}));
 
 function replayAppStates(states: AppStateStatus[]): boolean[] {
   AppState.currentState = 'active';
@@ -19,7 +25,7 @@ it('reports one change for a lock and one for an unlock', () => {
   ).toEqual([false, true]);
 });
 
-it('stays visible under a system dialog', () => {
+it('stays visible under an iOS system dialog', () => {
   expect(replayAppStates(['inactive', 'active'])).toEqual([]);
 });
 
@@ -27,4 +33,19 @@ it('is not visible after a background launch', () => {
   AppState.currentState = 'background';
 
   expect(createLifecycle().isVisible()).toBe(false);
+});
+
+it('reports the activity visibility that start emits', () => {
+  const { onChange, start } = jest.requireMock<jest.Mocked<Spec>>(
+    '../../../../specs/NativeActivityVisibility'
+  );
+  start.mockImplementation(() => {
+    const [emitVisibility] = getLastArguments(onChange);
+    void emitVisibility(true);
+  });
+  const listener = jest.fn();
+
+  createLifecycle().onActivityVisibilityChange(listener);
+
+  expect(listener).toHaveBeenCalledWith(true);
 });
