@@ -6,3 +6,8 @@ export function hasElapsed(
 ): boolean {
   return Math.abs(nowMs - sinceMs) >= durationMs;
 }
+
+/** Returns how far the clock was set back between the consecutive readings `previousMs` and `nowMs`, or 0. */
+export function getClockSetbackMs(previousMs: number, nowMs: number): number {
+  return Math.max(0, previousMs - nowMs);
+}

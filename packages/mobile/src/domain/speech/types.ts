@@ -43,6 +43,7 @@ export interface SpeechQueueState {
   nextId: number;
   /** While the microphone is open, only obstacles and alerts are spoken. */
   isListening: boolean;
+  lastEventAtMs: number;
 }
 
 export type SpeechEvent = { nowMs: number } & (

@@ -176,3 +176,40 @@ describe('reduceSpeechQueue', () => {
     expect(effects).toEqual(['start turn']);
   });
 });
+
+describe('after the clock is set back an hour', () => {
+  const HOUR_MS = 3_600_000;
+  const SETBACK_EVENTS: SpeechEvent[] = [
+    createRequestEvent('first', {}, HOUR_MS),
+    createRequestEvent('second', { ttlMs: 3000 }, HOUR_MS),
+    { type: 'tick', nowMs: 0 },
+  ];
+
+  it('stops a stalled engine', () => {
+    const effects = replayEvents([
+      ...SETBACK_EVENTS,
+      { type: 'tick', nowMs: 6000 },
+    ]);
+
+    expect(effects).toContain('failed first');
+  });
+
+  it.each([
+    [3000, 'start second'],
+    [3001, 'expired second'],
+  ])(
+    'applies ttlMs=3000 to a request that waits %i ms',
+    (nowMs, expectedEffect) => {
+      const effects = replayEvents([
+        ...SETBACK_EVENTS,
+        createFinishEvent(1, nowMs),
+      ]);
+
+      expect(effects).toEqual([
+        'start first',
+        'finished first',
+        expectedEffect,
+      ]);
+    }
+  );
+});
