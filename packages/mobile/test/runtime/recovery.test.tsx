@@ -1,3 +1,4 @@
+import { selectCurrentFix } from '../../src/store/device/slice';
 import { waitForCurrentFix } from '../../src/store/device/thunks';
 import { setExploreEnabled } from '../../src/store/explore/thunks';
 import {
@@ -14,6 +15,7 @@ import {
 import { getPositionAhead } from '../navigateSteps';
 import { RIDE_START_MS } from '../rideSteps';
 import { setUpTestApi, type TestApp } from '../testApp';
+import { speakCommand } from '../voiceSteps';
 
 const HOUR_MS = 60 * 60_000;
 
@@ -122,6 +124,15 @@ describe('after the clock is set back an hour', () => {
     expect(app.getSpeech()).not.toEqual([]);
   });
 
+  it('expires the last fix', async () => {
+    app.platform.location.setAccuracyM(null);
+
+    setClockBack();
+    await app.advanceSeconds(30);
+
+    expect(selectCurrentFix(app.getState())).toBeNull();
+  });
+
   it('ends a wait for a fix', async () => {
     app.platform.location.setAccuracyM(null);
     await app.advanceSeconds(30);
@@ -132,4 +143,14 @@ describe('after the clock is set back an hour', () => {
 
     expect(app.platform.ticker.isWakeLockHeld()).toBe(false);
   });
+});
+
+it('repeats the instruction, not an old answer, after the clock is set back 2 minutes', async () => {
+  await startSampleJourney(app);
+  await speakCommand(app, 'how far');
+  await app.advanceSeconds(40);
+
+  app.platform.clock.skipTime(-120_000);
+
+  expect(await speakCommand(app, 'repeat')).toContain('Head east');
 });

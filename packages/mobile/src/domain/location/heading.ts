@@ -1,3 +1,4 @@
+import { hasElapsed } from '../time';
 import type { LocationFix } from './types';
 
 const MIN_WALKING_SPEED_MPS = 0.5;
@@ -11,7 +12,7 @@ export function getHeadingDeg(
 ): number | null {
   const isWalking =
     fix !== null &&
-    nowMs - fix.timestampMs <= MAX_COURSE_AGE_MS &&
+    !hasElapsed(fix.timestampMs, nowMs, MAX_COURSE_AGE_MS) &&
     (fix.speedMps ?? 0) >= MIN_WALKING_SPEED_MPS;
   return isWalking ? fix.courseDeg : compassHeadingDeg;
 }

@@ -6,6 +6,7 @@ import {
   type VoiceCommand,
   type VoiceIntent,
 } from '@shoreline/shared';
+import { hasElapsed } from '../time';
 import { filterByStopName } from './names';
 import type {
   Answer,
@@ -55,13 +56,13 @@ export function getCurrentContext(
   context: DialogueContext,
   nowMs: number
 ): DialogueContext {
-  const ageMs = nowMs - context.updatedAtMs;
-  if (ageMs > CONTEXT_TTL_MS) return EMPTY_CONTEXT;
+  const { updatedAtMs } = context;
+  if (hasElapsed(updatedAtMs, nowMs, CONTEXT_TTL_MS)) return EMPTY_CONTEXT;
   const pendingIntent = context.answer?.question?.confirmation?.intent;
   const isExpired =
     pendingIntent &&
     DESTRUCTIVE_INTENTS.includes(pendingIntent) &&
-    ageMs > DESTRUCTIVE_QUESTION_TTL_MS;
+    hasElapsed(updatedAtMs, nowMs, DESTRUCTIVE_QUESTION_TTL_MS);
   return isExpired ? { ...context, answer: null } : context;
 }
 

@@ -1,6 +1,7 @@
 // When the assistant listens, works, speaks and closes.
 
 import type { CaneButtonGesture } from '../cane/types';
+import { getClockSetbackMs } from '../time';
 import { advanceMenu, openMenu, updateMenuTimeout } from './menuTransitions';
 import {
   closeSession,
@@ -32,6 +33,7 @@ export const INITIAL_SESSION: SessionState = {
   shouldListenAgain: false,
   deadlineAtMs: 0,
   listeningStartedAtMs: 0,
+  lastEventAtMs: 0,
 };
 
 function toggleListening(
@@ -122,6 +124,14 @@ function handleTick(transition: SessionTransition): void {
   }
 }
 
+/** Preserves the remaining time of each deadline when the clock is set back. */
+function rebaseDeadlines({ state, environment }: SessionTransition): void {
+  const setbackMs = getClockSetbackMs(state.lastEventAtMs, environment.nowMs);
+  state.lastEventAtMs = environment.nowMs;
+  state.deadlineAtMs -= setbackMs;
+  state.listeningStartedAtMs -= setbackMs;
+}
+
 export function reduceSession(
   state: SessionState,
   event: SessionEvent,
@@ -132,6 +142,7 @@ export function reduceSession(
     effects: [],
     environment,
   };
+  rebaseDeadlines(transition);
   const isListening = state.status === 'listening';
   switch (event.type) {
     case 'activated':

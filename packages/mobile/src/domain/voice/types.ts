@@ -109,6 +109,7 @@ export interface SessionState {
   /** The earliest start of listening, or the timeout of listening or of the menu. */
   deadlineAtMs: number;
   listeningStartedAtMs: number;
+  lastEventAtMs: number;
 }
 
 export type SessionEvent =

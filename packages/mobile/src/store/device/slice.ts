@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getHeadingDeg } from '../../domain/location/heading';
 import type { LocationFix } from '../../domain/location/types';
+import { hasElapsed } from '../../domain/time';
 import type { RootState } from '../types';
 
 /** An older fix no longer says where a walker is. */
@@ -95,7 +96,8 @@ export const selectLastFix = (state: RootState) => state.device.lastFix;
 export function selectCurrentFix({
   device: { lastFix, nowMs },
 }: RootState): LocationFix | null {
-  return lastFix && nowMs - lastFix.timestampMs <= MAX_CURRENT_FIX_AGE_MS
+  return lastFix &&
+    !hasElapsed(lastFix.timestampMs, nowMs, MAX_CURRENT_FIX_AGE_MS)
     ? lastFix
     : null;
 }

@@ -1,3 +1,4 @@
+import { hasElapsed } from '../../../domain/time';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import { selectIsJourneyActive } from '../../journey/slice';
 import { repeatJourneyStatus } from '../../journey/thunks';
@@ -17,7 +18,10 @@ function repeatLastSpeech(
   const answer = announcement === null ? dialogue.answer : null;
   if (!selectIsJourneyActive(getState()))
     return answer ?? { text: announcement ?? t('voice.nothingToRepeat') };
-  if (answer && getNowMs() - dialogue.updatedAtMs < ANSWER_REPEAT_WINDOW_MS)
+  if (
+    answer &&
+    !hasElapsed(dialogue.updatedAtMs, getNowMs(), ANSWER_REPEAT_WINDOW_MS)
+  )
     return answer;
   dispatch(repeatJourneyStatus());
   return null;
