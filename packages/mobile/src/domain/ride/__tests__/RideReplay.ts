@@ -33,6 +33,8 @@ const DEFAULT_SCENARIO = {
   /** Returns when the vehicle position that the API has at `timeSec` was measured, or null for none. */
   getVehicleTimeSec: (_timeSec: number): number | null => null,
   getGpsErrorM: (): Point => [0, 0],
+  /** Returns how far the phone's clock is ahead at `timeSec`. */
+  getClockErrorSec: (_timeSec: number): number => 0,
   editTrip: (trip: Trip, _timeSec: number): Trip | null => trip,
 };
 
@@ -70,7 +72,7 @@ export class RideReplay {
     const walkOrigin = hasWalkAfter
       ? toCoordinates(run[destinationIndex].point)
       : null;
-    this.state = createRideState({ leg, walkOrigin }, START_MS);
+    this.state = createRideState({ leg, walkOrigin }, this.getNowMs());
     this.sendInputs();
   }
 
@@ -83,7 +85,7 @@ export class RideReplay {
     } as const;
     const { state, effects } = reduceRide(this.state, {
       ...input,
-      nowMs: START_MS + timeSec * 1000,
+      nowMs: this.getNowMs(),
       format,
     });
     this.state = state;
@@ -120,6 +122,11 @@ export class RideReplay {
     return this.effects.filter(effect => effect.type === type).length;
   }
 
+  private getNowMs(): number {
+    const { timeSec, scenario } = this;
+    return START_MS + (timeSec + scenario.getClockErrorSec(timeSec)) * 1000;
+  }
+
   private getUserPoint(timeSec: number): Point {
     const { run, boardingIndex, destinationIndex, getUserPoint } =
       this.scenario;
@@ -141,7 +148,7 @@ export class RideReplay {
       speedMps: hasReportedSpeed
         ? getLengthM(this.getUserPoint(this.timeSec - 1), point)
         : null,
-      timestampMs: START_MS + this.timeSec * 1000,
+      timestampMs: this.getNowMs(),
     };
     this.sendEvent({ type: 'fixReceived', fix });
   }
