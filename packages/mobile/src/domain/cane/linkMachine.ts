@@ -155,7 +155,11 @@ function handleTick(update: Update): void {
     return;
   // The adapter's own timeout is a JavaScript timer, which can stall on a locked phone.
   failAttempt(update);
-  if (state.retries && state.device) startAttempt(update, state.device);
+  if (!state.retries || !state.device) return;
+  // endAtMs is this far ahead only after the clock is set back.
+  if (state.retries.endAtMs > nowMs + RETRY_DURATION_MS)
+    startRetries(update, state.retries.cause);
+  startAttempt(update, state.device);
 }
 
 export function reduceLink(

@@ -6,7 +6,12 @@ import type { LocationFix } from '../location/types';
 import { hasElapsed } from '../time';
 import type { Transition } from '../transition';
 import { choosePlace } from './choosePlace';
-import { createMovement, updateMovement, type Movement } from './movement';
+import {
+  clampMovementTimes,
+  createMovement,
+  updateMovement,
+  type Movement,
+} from './movement';
 import { listNearbyPlaces, type NearbyPlace } from './nearbyPlaces';
 
 export const ANNOUNCEMENT_RADIUS_M = 30;
@@ -205,6 +210,7 @@ export function reduceExplore(
       update.state.lastSpeechEndedAtMs = event.nowMs;
       break;
     case 'tick':
+      update.state.movement = clampMovementTimes(state.movement, event.nowMs);
       if (event.nowMs - state.movement.lastMovedAtMs >= INACTIVITY_TIMEOUT_MS)
         disableExplore(update, 'inactivity');
       break;

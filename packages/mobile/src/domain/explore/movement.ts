@@ -46,3 +46,17 @@ export function updateMovement(
     ? createMovement(fix, nowMs)
     : { ...movement, displacedSinceMs };
 }
+
+/** Restarts each timer whose start is after `nowMs` because the clock was set back. */
+export function clampMovementTimes(
+  movement: Movement,
+  nowMs: number
+): Movement {
+  const { displacedSinceMs, lastMovedAtMs } = movement;
+  return {
+    ...movement,
+    displacedSinceMs:
+      displacedSinceMs === null ? null : Math.min(displacedSinceMs, nowMs),
+    lastMovedAtMs: Math.min(lastMovedAtMs, nowMs),
+  };
+}

@@ -6,6 +6,7 @@ import {
   type Route,
 } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
+import { hasElapsed } from '../time';
 import { isRideMissed, listRideLegs } from './rideTiming';
 import type { RouteSet } from './types';
 
@@ -35,7 +36,8 @@ export function isRouteStale(
   return (
     hasLeftOrigin(routeSet, fix) ||
     isRideMissed(route, nowMs) ||
-    (route.hasTransit && nowMs - routeSet.fetchedAtMs > MAX_TRANSIT_AGE_MS)
+    (route.hasTransit &&
+      hasElapsed(routeSet.fetchedAtMs, nowMs, MAX_TRANSIT_AGE_MS))
   );
 }
 

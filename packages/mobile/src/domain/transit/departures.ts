@@ -22,7 +22,8 @@ export function getDepartureStatus(
   if (nowMs > Date.parse(expectedAt) + DEPARTURE_GRACE_MS) return 'expired';
   if (isCancelled) return 'cancelled';
   if (!realtime) return 'scheduled';
-  return nowMs - fetchedAtMs > MAX_LIVE_AGE_MS ? 'estimated' : 'live';
+  // The difference is negative after the clock is set back.
+  return Math.abs(nowMs - fetchedAtMs) > MAX_LIVE_AGE_MS ? 'estimated' : 'live';
 }
 
 /** Returns the delay in whole minutes. It is negative for an early departure. */

@@ -41,6 +41,9 @@ function createLink(initialState: LinkState) {
       }),
     failAttempt: (attemptId = state.attempt.id) =>
       sendEvent({ type: 'attemptFailed', attemptId }),
+    setClockBack(durationSec: number): void {
+      nowSec -= durationSec;
+    },
     advanceSeconds(durationSec: number, tickIntervalSec = 1): void {
       for (
         let elapsedSec = 0;
@@ -128,6 +131,15 @@ describe('link loss', () => {
     expect(link.getEffects('connect').map(({ atSec }) => atSec)).toEqual([
       10, 20, 30, 40, 50, 60, 70, 80, 90, 100, 110, 120,
     ]);
+  });
+
+  it('retries for 2 minutes after the clock is set back an hour', () => {
+    const link = createLostLink();
+
+    link.setClockBack(3600);
+    link.advanceSeconds(600);
+
+    expect(link.getEffects('connect')).toHaveLength(13);
   });
 
   it('announces the end of the retries when the last one fails', () => {

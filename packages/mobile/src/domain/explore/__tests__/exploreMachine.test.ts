@@ -79,6 +79,9 @@ function createWalk(places: Place[]) {
     getNames: () => getAnnouncements().map(({ place }) => place.name),
     getSwitchOffs: () =>
       effects.filter(({ type }) => type === 'announceSwitchOff'),
+    setClockBack(durationSec: number): void {
+      nowSec -= durationSec;
+    },
     walkNorth: (distanceM: number, conditions?: Conditions) =>
       advanceSeconds(distanceM, 1, conditions),
     walkSouth: (distanceM: number) => advanceSeconds(distanceM, -1),
@@ -284,4 +287,26 @@ describe('automatic switch-off', () => {
       expect(walk.getSwitchOffs()).toEqual([]);
     }
   );
+});
+
+describe('after the clock is set back an hour', () => {
+  it('switches off after 60 minutes without movement', () => {
+    const walk = createWalk([]);
+
+    walk.setClockBack(3600);
+    walk.waitSeconds(3601);
+
+    expect(walk.getSwitchOffs()).toHaveLength(1);
+  });
+
+  it('counts a displacement that began earlier as movement', () => {
+    const walk = createWalk([]);
+    walk.walkNorth(35);
+
+    walk.setClockBack(3600);
+    walk.walkNorth(600);
+    walk.waitSeconds(3500);
+
+    expect(walk.getSwitchOffs()).toEqual([]);
+  });
 });

@@ -58,6 +58,12 @@ describe('isRouteStale', () => {
     );
   });
 
+  it('is true for a transit route after the clock is set back an hour', () => {
+    expect(
+      isRouteStale(TRANSIT_ROUTE, ROUTE_SET, null, FETCHED_AT_MS - 3_600_000)
+    ).toBe(true);
+  });
+
   it('is true for a transit route older than 90 s', () => {
     expect(
       isRouteStale(TRANSIT_ROUTE, ROUTE_SET, null, FETCHED_AT_MS + 91_000)

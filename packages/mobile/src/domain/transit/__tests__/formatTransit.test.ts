@@ -45,6 +45,12 @@ function createDeparture(
 }
 
 describe('departures', () => {
+  it('does not call a prediction live after the clock is set back an hour', () => {
+    expect(
+      getDepartureStatus(createDeparture(200), START_MS - 3_600_000, START_MS)
+    ).toBe('estimated');
+  });
+
   it.each([
     [-30, 0],
     [0, 0],
