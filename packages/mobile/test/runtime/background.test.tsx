@@ -240,6 +240,21 @@ if (Platform.OS === 'android') {
       expect(getTypes()).toEqual([]);
     });
 
+    it('stops after a journey during which a change of types failed', async () => {
+      const { crashReporter, foregroundService } = app.platform;
+      await startSampleJourney(app);
+      jest.spyOn(crashReporter, 'reportError').mockImplementation();
+      jest
+        .spyOn(foregroundService, 'start')
+        .mockRejectedValue(new Error('start was refused'));
+      await revokePermission(app, 'microphone');
+
+      foregroundService.pressAction('end');
+      await app.advanceSeconds(5);
+
+      expect(getTypes()).toEqual([]);
+    });
+
     it('stops after unpairing', async () => {
       await enterStandby();
 

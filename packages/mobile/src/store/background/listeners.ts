@@ -80,11 +80,12 @@ function controlForegroundService(context: ListenerContext): void {
     typesKey => {
       if (typesKey === '' || typesKey === service?.typesKey) return;
       const notification = formatServiceNotification(getState(), t);
+      const previousService = service;
       service = { typesKey, notificationJson: JSON.stringify(notification) };
       foregroundService
         .start(selectForegroundServiceTypes(getState()), notification)
         .catch(error => {
-          service = null;
+          service = previousService;
           crashReporter.reportError(error);
         });
     }
