@@ -82,7 +82,8 @@ export const permissions = {
     reason:
       'Allow notifications, and ride alerts also reach your lock screen. Without them, alerts only speak and vibrate.',
     limitTitle: 'Notifications are off',
-    limit: 'Ride alerts speak and vibrate, but don’t reach the lock screen.',
+    limit:
+      'Directions and ride alerts speak and vibrate, but don’t reach the lock screen.',
     settingsStep: shareAcrossPlatforms(
       'In Settings, choose Notifications and allow them.'
     ),
