@@ -3,7 +3,8 @@ import {
   SAMPLE_START,
   SAMPLE_START_HEADING_DEG,
 } from '../../dev/sample-region/landmarks';
-import { leaveRoute, startWalk } from '../steps/guidance';
+import { leaveRoute, startWalk, stopBeforeEnd } from '../steps/guidance';
+import { openRoutesTo } from '../steps/navigate';
 import type { AppDriver } from '../support/appDriver';
 import type { Scene } from '../support/scenes';
 
@@ -93,4 +94,14 @@ export const scenes: Scene[] = [
     app.pressButton('End')
   ),
   createWalkScene('arrival', 'Save place', app => app.followJourney()),
+  {
+    name: 'arrival-estimate',
+    expectedText: 'GPS is not exact here',
+    async reachState(app) {
+      await openRoutesTo(app, 'Little Saigon');
+      await app.pressButton(/^Start/);
+      await stopBeforeEnd(app, 18);
+      await app.advanceSeconds(30);
+    },
+  },
 ];

@@ -22,3 +22,21 @@ export function leaveRoute(app: AppDriver): Promise<void> {
     );
   });
 }
+
+/** Follows the route and stops `distanceM` before its end. */
+export function stopBeforeEnd(
+  app: AppDriver,
+  distanceM: number
+): Promise<void> {
+  return app.runInPage(async (simulator, remainingM) => {
+    const { advanceUntil, platform, runtime, traveler } = simulator;
+    traveler.followJourney();
+    await advanceUntil(() => {
+      const { session } = runtime.store.getState().guidance;
+      return (
+        !session || session.route.distanceM - session.progressM <= remainingM
+      );
+    });
+    traveler.stopAt(platform.location.getPosition());
+  }, distanceM);
+}

@@ -33,6 +33,7 @@ import {
 } from '../../src/store/subscription/slice';
 import { revokePermission, setLocked } from '../caneSteps';
 import { setUpTestApi, type LaunchOptions, type TestApp } from '../testApp';
+import { speakCommand } from '../voiceSteps';
 
 const { launchApp } = setUpTestApi();
 const { t } = createAppTranslator();
@@ -292,6 +293,50 @@ describe('a walk in progress', () => {
     expect(
       screen.getByRole('heading', { name: /^Head east along Alder Street/ })
     ).toBeOnTheScreen();
+  });
+});
+
+describe('a stop 15 m before the end, with a GPS error of 10 m,', () => {
+  const WARNING = 'GPS is not exact here, so it may be a little farther on.';
+
+  async function stopBeforeEnd(options?: LaunchOptions): Promise<TestApp> {
+    const app = await startWalk(options);
+    const { location } = app.platform;
+    const { distanceM, polyline } = getRoute(app);
+    location.followPath(
+      decodePolyline(polyline).map(point =>
+        offsetCoordinates(point, 10, SAMPLE_START_HEADING_DEG + 45)
+      )
+    );
+    await app.advanceUntil(
+      () => (selectGuidance(app.getState())?.progressM ?? 0) >= distanceM - 15
+    );
+    location.moveTo(location.getPosition());
+    await app.advanceSeconds(30);
+    return app;
+  }
+
+  it('shows the arrival as an estimate', async () => {
+    await stopBeforeEnd({ isRendered: true });
+
+    expect(
+      screen.getByLabelText('You are near Market Drugs.')
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText(WARNING)).toBeOnTheScreen();
+  });
+
+  it('shows no distance or clock direction to the entrance', async () => {
+    await stopBeforeEnd({ isRendered: true });
+
+    expect(
+      screen.getByLabelText(/^Entrance ahead. At the end of the route/)
+    ).toBeOnTheScreen();
+  });
+
+  it('repeats the estimate when asked what is next', async () => {
+    const app = await stopBeforeEnd();
+
+    expect(await speakCommand(app, 'what is next')).toContain(WARNING);
   });
 });
 

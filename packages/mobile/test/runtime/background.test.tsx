@@ -218,6 +218,16 @@ if (Platform.OS === 'android') {
       expect(getTypes()).toContain('connectedDevice');
     });
 
+    it('shows no instruction while a lock has stopped guidance', async () => {
+      await revokePermission(app, 'backgroundLocation');
+      await startSampleJourney(app);
+
+      await setLocked(app, true);
+      await app.advanceSeconds(1);
+
+      expect(getTitle()).toBe('Guidance stopped');
+    });
+
     it('does not report a lost cane as ready', async () => {
       await enterStandby();
 

@@ -58,8 +58,12 @@ describe('version 1 of the stored state', () => {
       permissionStatus: 'denied',
     });
 
+    // The migration rebuilds the filter's bins from the stored offset.
+    const { session } = slices.guidance;
+    const track = { ...session.track, bins: [{ offsetM: 46 }] };
     expect(app.getState()).toMatchObject({
       ...slices,
+      guidance: { session: { ...session, track } },
       journey: { ...slices.journey, status: 'interrupted' },
     });
   });

@@ -1,17 +1,33 @@
-import { formatArrivalSentence, type FormatContext } from '@shoreline/shared';
-import { joinSentences } from '../speech/joinSentences';
+import { SIGNAL_CONTROLS, type CrossingFeature } from '@shoreline/shared';
 import { STEP_ADVANCE_DISTANCE_M } from './position/stepAdvance';
 import { emitText } from './prompts/speechEffects';
+import { clampValue, getRouteGeometry } from './routeGeometry';
 import type { GuidanceState, Update, WalkTotals } from './types';
 import { getRemainingWalk } from './upcoming';
-import { getRouteCrossings } from './waypoints';
+import {
+  findWaypointIndex,
+  getFeatureEndOffsetM,
+  getRouteCrossings,
+  getWaypoints,
+  isDestination,
+} from './waypoints';
+import { formatArrival } from './wording/formatArrival';
 
 /** The entrance is described from the end of the route, so a moving walker is guided this near to it. */
 const ARRIVAL_DISTANCE_M = 3;
 /** A walker who stops within this many standard deviations of GPS error from the end may be there. */
-const ARRIVAL_SIGMA_COUNT = 3.5;
-const MAX_ARRIVAL_DISTANCE_M = 35;
-const STOP_DURATION_MS = { withinStepRadius: 5000, withinGpsError: 14_000 };
+const STOP_RANGE_SIGMA_COUNT = 3.5;
+/** The error is measured across the route only, so this much is always allowed along its last leg. */
+const MIN_LAST_LEG_STOP_RANGE_M = 25;
+const MAX_STOP_RANGE_M = 35;
+/** The values for a curb exceed a usual wait for a gap in traffic, and a signal cycle. */
+const STOP_DURATION_MS = {
+  withinStepRadius: 5000,
+  atCurb: 25_000,
+  atSignal: 150_000,
+};
+/** Elsewhere, a stop must last longer the farther it is from the end. */
+const STOP_DURATION_MS_PER_M = 1000;
 const MAX_STOP_SPEED_MPS = 0.6;
 /** An accepted displacement can still be a GPS jump, so it must last this long before it ends the walk. */
 const DISPLACEMENT_CONFIRMATION_MS = 5000;
@@ -37,69 +53,75 @@ function isWithinStepRadius(state: GuidanceState): boolean {
   );
 }
 
-/** Returns true when a stop at `progressM` may be a wait at a curb. */
-function hasCrossingAhead(
-  { route, progressM }: GuidanceState,
-  remainingM: number
-): boolean {
-  return getRouteCrossings(route).some(
-    ({ offsetM, lengthM }) =>
-      progressM - offsetM <
-      Math.min(lengthM, remainingM, STEP_ADVANCE_DISTANCE_M)
+/** Returns the crossings whose near curb is ahead, or explains a stop better than the end of the route does. */
+function listPendingCrossings({
+  route,
+  track,
+}: GuidanceState): CrossingFeature[] {
+  const { lengthM } = getRouteGeometry(route);
+  return getRouteCrossings(route).filter(
+    ({ offsetM }) => track.offsetM < (offsetM + lengthM) / 2
   );
 }
 
-function hasStoppedAtEnd(state: GuidanceState, remainingM: number): boolean {
-  if (hasCrossingAhead(state, remainingM)) return false;
+function getCurbStopDurationMs({ control }: CrossingFeature): number {
+  return SIGNAL_CONTROLS.includes(control)
+    ? STOP_DURATION_MS.atSignal
+    : STOP_DURATION_MS.atCurb;
+}
+
+/** Returns the distance from the end within which a stop can be an arrival. */
+function getStopRangeM({ route, progressM, track }: GuidanceState): number {
+  const isOnLastLeg = isDestination(
+    getWaypoints(route)[findWaypointIndex(route, progressM)]
+  );
+  return clampValue(
+    STOP_RANGE_SIGMA_COUNT * track.error.sigmaM,
+    isOnLastLeg ? MIN_LAST_LEG_STOP_RANGE_M : 0,
+    MAX_STOP_RANGE_M
+  );
+}
+
+function hasStoppedAtEnd(state: GuidanceState): boolean {
   const { track, direction } = state;
   const stopDurationMs = track.timestampMs - direction.advancedAtMs;
+  const mayBeWaitingToCross = listPendingCrossings(state).some(
+    crossing => stopDurationMs < getCurbStopDurationMs(crossing)
+  );
+  if (mayBeWaitingToCross) return false;
   if (isWithinStepRadius(state)) {
     return stopDurationMs >= STOP_DURATION_MS.withinStepRadius;
   }
 
-  const errorRangeM = Math.min(
-    MAX_ARRIVAL_DISTANCE_M,
-    ARRIVAL_SIGMA_COUNT * track.error.sigmaM
+  const { distanceM } = getRemainingWalk(state);
+  return (
+    distanceM <= getStopRangeM(state) &&
+    stopDurationMs >= STOP_DURATION_MS_PER_M * distanceM &&
+    track.speedMps <= MAX_STOP_SPEED_MPS
   );
-  const hasStopped =
-    stopDurationMs >= STOP_DURATION_MS.withinGpsError &&
-    track.speedMps <= MAX_STOP_SPEED_MPS;
-  return hasStopped && remainingM <= errorRangeM;
+}
+
+function hasWalkedToEnd(state: GuidanceState): boolean {
+  const { route, progressM, track } = state;
+  // Arrival cannot be undone, so dead reckoning alone does not establish it.
+  const isMeasured = progressM - track.offsetM <= STEP_ADVANCE_DISTANCE_M;
+  // A walker stops on hearing of the arrival, which must not happen in the road.
+  const isPastCrossings = getRouteCrossings(route).every(
+    crossing =>
+      track.offsetM >= getFeatureEndOffsetM(crossing) + track.error.sigmaM
+  );
+  return (
+    getRemainingWalk(state).distanceM <= ARRIVAL_DISTANCE_M &&
+    isMeasured &&
+    isPastCrossings
+  );
 }
 
 export function hasArrived(state: GuidanceState): boolean {
   const { timestampMs, displacedAtMs = -Infinity } = state.track;
   if (Math.abs(timestampMs - displacedAtMs) < DISPLACEMENT_CONFIRMATION_MS)
     return false;
-
-  const { distanceM } = getRemainingWalk(state);
-  // Arrival cannot be undone, so dead reckoning alone does not establish it.
-  const isMeasured =
-    state.progressM - state.track.offsetM <= STEP_ADVANCE_DISTANCE_M;
-  return (
-    (distanceM <= ARRIVAL_DISTANCE_M && isMeasured) ||
-    hasStoppedAtEnd(state, distanceM)
-  );
-}
-
-/** The distance to the entrance is given only from the end of the route. */
-function formatArrival(state: GuidanceState, format: FormatContext): string {
-  const { t } = format;
-  const {
-    route: { arrival },
-    destinationName: name,
-    isFinalLeg,
-  } = state;
-  if (!isWithinStepRadius(state)) {
-    return joinSentences([
-      t('guidance.speech.arrivedNearby', { name }),
-      arrival.side && t(`guidance.speech.expectedSide.${arrival.side}`),
-    ]);
-  }
-  return joinSentences([
-    t('guidance.speech.arrived', { name }),
-    isFinalLeg ? formatArrivalSentence(arrival, format) : null,
-  ]);
+  return hasWalkedToEnd(state) || hasStoppedAtEnd(state);
 }
 
 export function completeWalk(update: Update): void {

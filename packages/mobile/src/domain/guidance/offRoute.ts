@@ -5,6 +5,7 @@ import type { LocationFix } from '../location/types';
 import { hasElapsed } from '../time';
 import { isOffRoute } from './position/deviation';
 import { emitText } from './prompts/speechEffects';
+import { clampValue } from './routeGeometry';
 import { getAssumedSide } from './streetSide';
 import type { GuidanceState, RerouteReason, Update } from './types';
 
@@ -38,6 +39,8 @@ export function requestReroute(
 function announceOffRoute(update: Update): void {
   const { state, effects, format } = update;
   state.status = 'offRoute';
+  // Dead reckoning since the last matched fix assumed that the walker was on the route.
+  state.progressM = clampValue(state.track.offsetM, 0, state.progressM);
   state.restateAtMs = update.nowMs + DIRECTION_INTERVAL_MS;
   effects.push(
     { type: 'cancelSpeech' },

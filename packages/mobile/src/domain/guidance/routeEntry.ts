@@ -13,12 +13,12 @@ import { speakOrientation, speakWayToRoute } from './prompts/speakStatements';
 import { createPromptState } from './prompts/waypointPrompts';
 import { getPlaneDistanceM, getRouteGeometry } from './routeGeometry';
 import type { RouteState, Update } from './types';
-import { getRouteCrossings } from './waypoints';
+import { getWaypoints } from './waypoints';
 
 /** From farther away, guidance first leads to the start of the route. */
 const MAX_START_DISTANCE_M = 15;
-/** GPS error can put the first fix this far along the route. */
-const MAX_START_DRIFT_M = 25;
+/** GPS error can put the first fix this far along the route. A needless warning does less harm than a needless turn. */
+const MAX_START_DRIFT_M = { feature: 25, turn: 15 };
 const JOIN_DISTANCE_M = 8;
 /** Walking this far beside the route also joins it, since GPS error can exceed JOIN_DISTANCE_M. */
 const JOIN_ADVANCE_M = 8;
@@ -65,11 +65,12 @@ export function createRouteState(
   };
 }
 
-/** Returns true when the first fix is past a curb that the walker may not have reached. */
-function mayHaveSkippedCrossing({ route, progressM }: RouteState): boolean {
-  return (
-    progressM <= MAX_START_DRIFT_M &&
-    getRouteCrossings(route).some(({ offsetM }) => offsetM < progressM)
+/** Returns true when the first fix is past a waypoint that the walker may not have reached. */
+function mayHaveSkippedWaypoint({ route, progressM }: RouteState): boolean {
+  return getWaypoints(route).some(
+    ({ offsetM, feature }) =>
+      offsetM < progressM &&
+      progressM <= MAX_START_DRIFT_M[feature ? 'feature' : 'turn']
   );
 }
 
@@ -86,7 +87,7 @@ export function beginRoute(
     speakWayToRoute(update, introduction);
     return;
   }
-  if (mayHaveSkippedCrossing(update.state)) update.state.progressM = 0;
+  if (mayHaveSkippedWaypoint(update.state)) update.state.progressM = 0;
   speakOrientation(update, introduction);
 }
 

@@ -4,7 +4,11 @@ import { getTurnAngleDeg } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
 import { completeWalk, hasArrived } from './arrival';
 import { checkOffRoute, isAwayFromRoute } from './offRoute';
-import { isBeyondLimit, updateDeviation } from './position/deviation';
+import {
+  isBeyondLimit,
+  isLeavingRoute,
+  updateDeviation,
+} from './position/deviation';
 import {
   checkFixTimeout,
   isUsableFix,
@@ -27,6 +31,9 @@ import {
 } from './routeEntry';
 import { getBearingAtOffsetDeg, getRouteGeometry } from './routeGeometry';
 import type { GuidanceState, Update } from './types';
+
+/** Some phones deliver several fixes a second. The filter's 1 m bins cannot resolve the movement between those. */
+const MIN_FIX_INTERVAL_MS = 800;
 
 function checkTravelDirection(
   update: Update,
@@ -57,7 +64,7 @@ function checkTravelDirection(
 function isFollowingRoute(state: GuidanceState): boolean {
   return (
     state.status === 'guiding' &&
-    !isBeyondLimit(state.deviation) &&
+    !isLeavingRoute(state.deviation) &&
     !state.direction.isWrongWay &&
     !state.needsOrientation
   );
@@ -102,9 +109,10 @@ function applyFix(update: Update, fix: LocationFix): void {
 
 export function handleFix(update: Update, fix: LocationFix): void {
   const { state, nowMs, format } = update;
-  const isOutOfOrder =
-    state.lastFix !== null && fix.timestampMs <= state.lastFix.timestampMs;
-  if (isOutOfOrder || !isUsableFix(fix, nowMs)) return;
+  const isTooSoon =
+    state.lastFix !== null &&
+    fix.timestampMs - state.lastFix.timestampMs < MIN_FIX_INTERVAL_MS;
+  if (isTooSoon || !isUsableFix(fix, nowMs)) return;
 
   const previousQuality = state.gps.quality;
   state.gps = recordFixAccuracy(state.gps, fix.accuracyM, nowMs);

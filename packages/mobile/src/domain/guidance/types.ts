@@ -34,6 +34,8 @@ export interface PromptState {
   hasSpokenApproach: boolean;
   /** The number of waypoints, from the start of the route, that need no preview any more. */
   describedCount: number;
+  /** The waypoints that the estimate passed with no cue. */
+  skippedIndexes: number[];
   /** Intersections up to this offset are announced or skipped. */
   lastIntersectionOffsetM: number;
   lastPromptOffsetM: number;

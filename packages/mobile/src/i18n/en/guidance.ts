@@ -35,6 +35,7 @@ export const guidance = {
       elevator: 'an {{sentence}}',
       entrance: 'an {{sentence}}',
     },
+    chainedStage: 'crossing stage {{stageNumber}} of {{stageCount}}.',
     thenCrossing: 'Then the crossing.',
     thenNextCrossing: 'Then the next crossing.',
     arriveAt: 'Arrive at {{name}}',
@@ -67,8 +68,8 @@ export const guidance = {
       left: 'It should be on your left.',
       right: 'It should be on your right.',
     },
-    arrivedNearby:
-      'You are near {{name}}. GPS is not exact here, so it may be a little farther on.',
+    arrivedNearby: 'You are near {{name}}.',
+    otherwise: 'Otherwise, {{sentence}}',
   },
   screen: {
     nearby: 'Near here',
@@ -100,6 +101,8 @@ export const guidance = {
     locatingDetail: 'Guidance continues when GPS has found you.',
     paused: 'Paused',
     pausedDetail: 'You will hear no directions until you resume.',
+    stoppedByLock: 'Guidance stopped',
+    stoppedByLockDetail: 'Open Shoreline to continue.',
     offRoute: 'Off route',
     rerouting: 'Re-routing',
     reroutingDetail: 'Finding a new way to {{name}}.',
@@ -111,6 +114,17 @@ export const guidance = {
   },
   arrival: {
     heading: 'You have arrived',
+    nearHeading: 'You are near',
+    fartherOn: 'GPS is not exact here, so it may be a little farther on.',
+    crossingAhead:
+      'If you have not crossed {{name}} yet, that crossing is still ahead.',
+    crossedWay: {
+      road: 'the road',
+      service_road: 'the driveway',
+      rail: 'the tracks',
+      tram: 'the tram tracks',
+    },
+    atRouteEnd: 'At the end of the route',
     entrance: 'Entrance {{direction}}',
     destination: 'Destination {{direction}}',
     side: {

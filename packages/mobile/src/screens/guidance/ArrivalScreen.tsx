@@ -4,15 +4,26 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { HeroScreen } from '../../components/HeroScreen';
 import { Icon } from '../../components/Icon';
 import { FilledBookmarkIcon } from '../../components/icons/customIcons';
 import { ScreenHeading } from '../../components/ScreenHeading';
 import { useTheme } from '../../context/ThemeContext';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import {
+  formatArrivalHeading,
+  formatArrivalStatus,
+  formatArrivalWarning,
+} from '../../domain/guidance/wording/formatArrival';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormatContext,
+} from '../../hooks/store';
 import { useSavePlace } from '../../hooks/store/useSavePlace';
 import { useAccessibility } from '../../hooks/useAccessibility';
+import { selectFinalWalk } from '../../store/guidance/slice';
 import { selectJourney } from '../../store/journey/slice';
 import { endJourney } from '../../store/journey/thunks';
 import { radii, spacing } from '../../theme/metrics';
@@ -26,7 +37,8 @@ function ArrivalHero({
 }: {
   destination: Place;
 }) {
-  const { t } = useTranslation();
+  const format = useFormatContext();
+  const walk = useAppSelector(selectFinalWalk);
   const { colors } = useTheme();
   return (
     <View style={styles.hero}>
@@ -34,11 +46,11 @@ function ArrivalHero({
         <Icon icon={Flag} size={BADGE_SIZE / 2} color="onAccent" />
       </View>
       <AppText aria-hidden color="onHeroSecondary">
-        {t('guidance.arrival.heading')}
+        {formatArrivalHeading(walk, format)}
       </AppText>
       <ScreenHeading
         color="onHero"
-        aria-label={t('guidance.speech.arrived', { name })}
+        aria-label={formatArrivalStatus(walk, name, format)}
       >
         {name}
       </ScreenHeading>
@@ -47,6 +59,13 @@ function ArrivalHero({
       )}
     </View>
   );
+}
+
+function ArrivalWarning() {
+  const format = useFormatContext();
+  const walk = useAppSelector(selectFinalWalk);
+  const warning = walk && formatArrivalWarning(walk, format);
+  return warning ? <Banner title={warning} /> : null;
 }
 
 function SavePlaceButton({ place }: { place: Place }) {
@@ -89,6 +108,7 @@ export function ArrivalScreen() {
         </>
       }
     >
+      <ArrivalWarning />
       <EntranceCard />
       <JourneyTotals />
     </HeroScreen>

@@ -9,13 +9,15 @@ import { useTranslation } from 'react-i18next';
 import { FEATURE_ICONS } from '../../components/icons/routeIcons';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import type { GuidanceState } from '../../domain/guidance/types';
+import { isArrivalCertain } from '../../domain/guidance/wording/formatArrival';
 import {
   formatRelativeDirection,
   type DirectionContext,
 } from '../../domain/guidance/wording/formatOrientation';
 import { useAppSelector } from '../../hooks/store';
 import { selectDirectionContext } from '../../store/guidance/selectors';
-import { selectGuidance } from '../../store/guidance/slice';
+import { selectFinalWalk } from '../../store/guidance/slice';
 
 /** Measured from the end of the route, since a GPS fix is too coarse at this range. */
 function formatEntranceDirection(
@@ -33,26 +35,39 @@ function formatEntranceDirection(
   );
 }
 
+/** A clock direction and a distance hold only when the walker is known to be at the end of the route. */
+function formatEntrance(walk: GuidanceState, context: DirectionContext) {
+  const { format } = context;
+  const { t } = format;
+  const { arrival } = walk.route;
+  const subject = arrival.isEntranceMapped ? 'entrance' : 'destination';
+  if (!isArrivalCertain(walk)) {
+    const direction = t(`guidance.arrival.side.${arrival.side ?? 'ahead'}`);
+    return {
+      title: t(`guidance.arrival.${subject}`, { direction }),
+      subtitle: t('guidance.arrival.atRouteEnd'),
+    };
+  }
+  const direction = formatEntranceDirection(walk.route, context);
+  return {
+    title: t(`guidance.arrival.${subject}`, { direction }),
+    subtitle: formatArrivalDetail(arrival, format),
+    spokenLabel: formatArrivalSentence(arrival, format),
+  };
+}
+
 export function EntranceCard() {
   const { t } = useTranslation();
-  const guidance = useAppSelector(selectGuidance);
+  const walk = useAppSelector(selectFinalWalk);
   const context = useAppSelector(state => selectDirectionContext(state, t));
-  if (!guidance?.isFinalLeg) return null;
+  if (!walk) return null;
 
-  const { arrival } = guidance.route;
-  const title = t(
-    `guidance.arrival.${arrival.isEntranceMapped ? 'entrance' : 'destination'}`,
-    {
-      direction: formatEntranceDirection(guidance.route, context),
-    }
-  );
+  const { isEntranceMapped } = walk.route.arrival;
   return (
     <ListGroup>
       <ListRow
-        icon={arrival.isEntranceMapped ? FEATURE_ICONS.entrance : MapPin}
-        title={title}
-        subtitle={formatArrivalDetail(arrival, context.format)}
-        spokenLabel={formatArrivalSentence(arrival, context.format)}
+        icon={isEntranceMapped ? FEATURE_ICONS.entrance : MapPin}
+        {...formatEntrance(walk, context)}
       />
     </ListGroup>
   );

@@ -30,7 +30,8 @@ export function JourneyTotals() {
   const { isLargeText } = useAccessibility();
   const { walkedDistanceM, crossingCount, startedAtMs, arrivedAtMs } =
     useAppSelector(selectJourney);
-  const durationSec = (arrivedAtMs - startedAtMs) / 1000;
+  // The difference is negative after the clock is set back.
+  const durationSec = Math.max(0, arrivedAtMs - startedAtMs) / 1000;
   const spokenLabel = t('guidance.arrival.totalsLabel', {
     distance: formatSpokenDistance(walkedDistanceM, format),
     duration: formatSpokenDuration(durationSec, t),

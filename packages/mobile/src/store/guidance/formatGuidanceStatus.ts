@@ -7,6 +7,7 @@ import {
   getRemainingWalk,
   getUpcomingStep,
 } from '../../domain/guidance/upcoming';
+import { formatArrivalHeading } from '../../domain/guidance/wording/formatArrival';
 import {
   formatStepTitle,
   getWalkFormat,
@@ -16,6 +17,7 @@ import { formatNotice } from '../../domain/guidance/wording/notice';
 import type { NotificationContent } from '../../platform/notifications';
 import { selectHeadingDeg } from '../device/slice';
 import type { RootState } from '../types';
+import { selectIsStoppedByLock } from './selectors';
 import { selectGuidance } from './slice';
 
 /** Returns the current instruction for the journey bar and the service notification. */
@@ -27,8 +29,14 @@ export function formatGuidanceStatus(
   if (!session) return null;
   if (session.status === 'arrived') {
     return {
-      title: format.t('guidance.arrival.heading'),
+      title: formatArrivalHeading(session, format),
       body: session.destinationName,
+    };
+  }
+  if (selectIsStoppedByLock(state)) {
+    return {
+      title: format.t('guidance.notice.stoppedByLock'),
+      body: format.t('guidance.notice.stoppedByLockDetail'),
     };
   }
   const notice = formatNotice(session, {

@@ -6,6 +6,7 @@ import {
 import type { GuidanceState, WalkTotals } from '../../domain/guidance/types';
 import type { Persistence } from '../persistence';
 import type { RootState } from '../types';
+import { guidanceMigrations } from './migrations';
 
 interface GuidanceSliceState {
   session: GuidanceState | null;
@@ -14,8 +15,9 @@ interface GuidanceSliceState {
 const initialState: GuidanceSliceState = { session: null };
 
 export const guidancePersistence: Persistence<GuidanceSliceState> = {
-  version: 1,
+  version: 2,
   fields: ['session'],
+  migrations: guidanceMigrations,
   isThrottled: true,
 };
 
@@ -35,3 +37,9 @@ export const guidanceArrived = createAction<WalkTotals>('guidance/arrived');
 
 /** The current or last completed walk of the journey. */
 export const selectGuidance = (state: RootState) => state.guidance.session;
+
+/** The walk to the journey's destination. Null before it, and when the journey ends with a ride. */
+export function selectFinalWalk(state: RootState): GuidanceState | null {
+  const session = selectGuidance(state);
+  return session?.isFinalLeg ? session : null;
+}

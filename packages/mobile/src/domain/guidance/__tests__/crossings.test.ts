@@ -81,6 +81,67 @@ describe('a crossing', () => {
     ]);
   });
 
+  it('has both of two close turns at its far curb described at its near curb', () => {
+    const route = createRoute([
+      {
+        bearingDeg: 0,
+        lengthM: 126,
+        features: [{ type: 'crossing', atM: 100, lengthM: 26 }],
+      },
+      { bearingDeg: 90, lengthM: 6 },
+      { bearingDeg: 0, lengthM: 60 },
+    ]);
+    const replay = new Replay(route).walkTo([0, 80]).clearEffects();
+
+    expect(replay.walkTo([0, 100]).getTranscript()).toEqual([
+      'Crossing in 10 meters. Then, once across, turn right. Then turn left.',
+    ]);
+  });
+
+  it('in two stages has both of two close turns described at its island', () => {
+    const route = createRoute([
+      {
+        bearingDeg: 0,
+        lengthM: 126,
+        features: [
+          { type: 'crossing', atM: 100, stageNumber: 1, stageCount: 2 },
+          { type: 'crossing', atM: 116, stageNumber: 2, stageCount: 2 },
+        ],
+      },
+      { bearingDeg: 90, lengthM: 6 },
+      { bearingDeg: 0, lengthM: 60 },
+    ]);
+    const replay = new Replay(route).walkTo([0, 110]).clearEffects();
+
+    expect(replay.walkTo([0, 116]).waitSeconds(20).getTranscript()).toEqual([
+      'Once across, turn right. Then turn left.',
+    ]);
+  });
+
+  it('has its second stage described in full when the control differs', () => {
+    const route = createRoute([
+      {
+        bearingDeg: 0,
+        lengthM: 200,
+        features: [
+          { type: 'crossing', atM: 100, stageNumber: 1, stageCount: 2 },
+          {
+            type: 'crossing',
+            atM: 114,
+            stageNumber: 2,
+            stageCount: 2,
+            control: 'unmarked',
+          },
+        ],
+      },
+    ]);
+    const replay = new Replay(route).clearEffects();
+
+    expect(replay.walkTo([0, 80]).getTranscript()).toEqual([
+      'Crossing in 30 meters: Mill Lane, audible signal, stage 1 of 2. Then a crossing: Mill Lane, unmarked, stage 2 of 2.',
+    ]);
+  });
+
   it('is part of a turn 9 m before it that names it', () => {
     const route = createRoute([
       { bearingDeg: 0, lengthM: 100 },

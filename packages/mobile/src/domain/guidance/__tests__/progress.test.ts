@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { INITIAL_ERROR_ESTIMATE } from '../position/errorEstimate';
 import { getRouteGeometry } from '../routeGeometry';
 import { Replay } from './Replay';
 import {
   createRoute,
+  getCoordinates,
   ONE_TURN_ROUTE,
   STRAIGHT_ROUTE,
   type LegSpec,
@@ -125,6 +127,41 @@ describe('progress', () => {
     expect(replay.getTranscript()).toEqual([]);
   });
 
+  it('ignores a 15 m jump for longer than it takes to walk 15 m at 2.5 m/s', () => {
+    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 100]).waitSeconds(30);
+
+    expect(replay.standAt([0, 115], 8).state.progressM).toBeCloseTo(100, -1);
+  });
+
+  it('keeps prompting during a jump away from the route', () => {
+    const replay = new Replay(ONE_TURN_ROUTE).walkTo([0, 85]).clearEffects();
+
+    expect(replay.standAt([60, 85], 6).getTranscript()).toEqual([
+      'Turn left in 10 meters.',
+    ]);
+  });
+
+  it('cues a turn that an accepted jump had skipped, once the position returns', () => {
+    const replay = new Replay(ONE_TURN_ROUTE).walkTo([0, 85]);
+    replay.standAt([-25, 100], 12).standAt([0, 92], 10).clearEffects();
+
+    expect(replay.walkTo([0, 100]).getTranscript()).toEqual([
+      'At the corner of 5th Avenue, turn left.',
+    ]);
+  });
+
+  it('does not restart on the return leg after a jump toward it', () => {
+    const route = createRoute([
+      { bearingDeg: 0, lengthM: 100 },
+      { bearingDeg: 90, lengthM: 15 },
+      { bearingDeg: 180, lengthM: 100 },
+    ]);
+
+    const replay = new Replay(route).walkTo([0, 80]).standAt([15, 80], 10);
+
+    expect(replay.state.progressM).toBeCloseTo(80, -1);
+  });
+
   it('accepts a displaced position that persists', () => {
     const replay = new Replay(ONE_TURN_ROUTE).walkTo([0, 40]).clearEffects();
 
@@ -165,6 +202,32 @@ describe('progress', () => {
     }
   );
 
+  describe.each([250, 500, 1000])('with a fix every %d ms', intervalMs => {
+    it.each([0.3, 0.5, 0.9, 1.3, 1.7, 2])(
+      'is within 5 m after 2 minutes at %d m/s, 6 m beside the route',
+      speedMps => {
+        const replay = new Replay(STRAIGHT_ROUTE, { position: [6, 0] });
+
+        while (replay.nowMs < 120_000) {
+          replay.nowMs += intervalMs;
+          replay.position = [6, (speedMps * replay.nowMs) / 1000];
+          const fix = replay.createFix({ speedMps });
+          replay.sendInput({ type: 'fixReceived', fix });
+        }
+
+        expect(replay.state.progressM).toBeCloseTo(120 * speedMps, -1);
+      }
+    );
+  });
+
+  it('does not count the walk to a distant start as GPS error', () => {
+    const route = { ...STRAIGHT_ROUTE, origin: getCoordinates([60, 0]) };
+
+    const replay = new Replay(route, { position: [60, 0] }).walkTo([9, 0]);
+
+    expect(replay.state.track.error).toEqual(INITIAL_ERROR_ESTIMATE);
+  });
+
   it('ignores a fix that is older than the previous one', () => {
     const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 100]);
     const expectedState = replay.state;
@@ -201,56 +264,27 @@ describe('progress', () => {
   });
 });
 
-describe('arrival', () => {
-  it('does not follow an 11 s jump to the destination', () => {
-    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 250]);
-
-    replay.standAt([0, 300], 11).standAt([0, 250], 10);
-
-    expect(replay.getEffects('reportArrival')).toEqual([]);
-  });
-
-  it('follows a stop within 8 m of the destination', () => {
-    expect(
-      new Replay(STRAIGHT_ROUTE).walkTo([0, 293]).waitSeconds(8).state.status
-    ).toBe('arrived');
-  });
-
-  it('is worded as an estimate after a stop within the GPS error of the destination', () => {
-    const replay = new Replay(STRAIGHT_ROUTE)
-      .walkTo([10, 30], [10, 280])
-      .clearEffects();
-
-    expect(replay.waitSeconds(30).getTranscript()).toEqual([
-      'You are near Riverside Chemist. GPS is not exact here, so it may be a little farther on. It should be on your right.',
-    ]);
-  });
-
-  it('does not follow a wait at the last crossing', () => {
+describe('the first fix', () => {
+  it('does not skip stairs to a leg that doubles back beside the start', () => {
     const route = createRoute([
-      { bearingDeg: 0, lengthM: 72, features: [{ type: 'crossing', atM: 60 }] },
+      { bearingDeg: 0, lengthM: 18, features: [{ type: 'stairs', atM: 5 }] },
+      { bearingDeg: 90, lengthM: 4 },
+      { bearingDeg: 180, lengthM: 100 },
     ]);
 
-    expect(new Replay(route).walkTo([6, 60]).waitSeconds(90).state.status).toBe(
-      'guiding'
-    );
+    const [text] = new Replay(route, { position: [4, 0] }).getTranscript();
+
+    expect(text).toContain('Stairs in 5 meters');
   });
 
-  it('does not follow from dead reckoning', () => {
-    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 286]);
+  it('does not skip a turn that is 3 m behind it', () => {
+    const route = createRoute([
+      { name: 'Alder Street', bearingDeg: 0, lengthM: 10 },
+      { name: 'Quay Road', bearingDeg: 270, lengthM: 100 },
+    ]);
 
-    replay.accuracyM = null;
-
-    expect(replay.waitSeconds(60).state.status).toBe('guiding');
-  });
-
-  it('describes no door at a transit stop', () => {
-    const replay = new Replay(STRAIGHT_ROUTE, { isFinalLeg: false })
-      .walkTo([0, 290])
-      .clearEffects();
-
-    expect(replay.walkTo([0, 300]).getTranscript()).toEqual([
-      'You have arrived at Riverside Chemist.',
+    expect(new Replay(route, { position: [-3, 10] }).getTranscript()).toEqual([
+      'Head north along Alder Street. In 10 meters, turn left onto Quay Road.',
     ]);
   });
 });

@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import type { RerouteFailure } from '../types';
 import { Replay } from './Replay';
-import { createRoute, getCoordinates, STRAIGHT_ROUTE } from './routeFixtures';
+import {
+  createRoute,
+  getCoordinates,
+  ONE_TURN_ROUTE,
+  STRAIGHT_ROUTE,
+} from './routeFixtures';
 
 const NEW_ROUTE = createRoute(
   [{ name: 'Quay Road', bearingDeg: 0, lengthM: 80, roadSide: 'left' }],
@@ -123,6 +128,32 @@ describe('off-route rule', () => {
     expect(replay.getEffects('requestReroute')).toHaveLength(1);
   });
 
+  it('re-routes a walker who leaves to 26 m and then stands at 24 m', () => {
+    const replay = startWalk().walkTo([26, 50], [24, 50]).waitSeconds(12);
+
+    expect(replay.getEffects('requestReroute')).toHaveLength(1);
+  });
+
+  it('does not re-route a walker who turns back at 26 m', () => {
+    const replay = startWalk().walkTo([26, 50], [0, 50]);
+
+    expect(replay.getEffects('requestReroute')).toEqual([]);
+  });
+
+  it('does not restart the 10 s for a 2 s jump back to the route', () => {
+    const replay = startWalk().walkTo([30, 50]);
+
+    replay.standAt([0, 50], 2).standAt([32, 50], 4);
+
+    expect(replay.getEffects('requestReroute')).toHaveLength(1);
+  });
+
+  it('does not re-route after a jump to 26 m that decays to 22 m', () => {
+    const replay = startWalk().standAt([26, 50], 3).standAt([22, 50], 60);
+
+    expect(replay.getEffects('requestReroute')).toEqual([]);
+  });
+
   it('requests at most one re-route every 15 s', () => {
     const replay = rejectReroute(leaveRoute()).waitSeconds(20);
 
@@ -229,6 +260,15 @@ describe('re-route response', () => {
       'There may be a road in between.',
       'The route is about 20 meters away, to the west.',
       'Back on route. Head north along Alder Street. In 250 meters, arrive at Riverside Chemist.',
+    ]);
+  });
+
+  it('cues a turn once when the walker rejoins the route at it', () => {
+    const replay = new Replay(ONE_TURN_ROUTE).walkTo([0, 60]);
+    rejectReroute(replay.standAt([40, 80], 12)).clearEffects();
+
+    expect(replay.standAt([0, 99], 15).getTranscript()).toEqual([
+      'Back on route. Head north along Alder Street. At the corner of 5th Avenue, turn left.',
     ]);
   });
 

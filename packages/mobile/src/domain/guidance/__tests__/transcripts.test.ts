@@ -34,9 +34,9 @@ describe('speech transcript', () => {
         "0 m: Head north along Alder Street, at 2 o'clock. The road should be on your right. If not, choose “I’m on the other side”. In 100 meters, turn left onto 5th Avenue.",
         "67 m: In 30 meters, turn left onto 5th Avenue.",
         "88 m: Turn left in 10 meters.",
-        "98 m: At the corner of 5th Avenue, turn left.",
-        "128 m: In 30 meters, arrive at Riverside Chemist.",
-        "157 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
+        "97 m: At the corner of 5th Avenue, turn left.",
+        "127 m: In 30 meters, arrive at Riverside Chemist.",
+        "156 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
       ]
     `);
   });
@@ -52,9 +52,9 @@ describe('speech transcript', () => {
         "0 m: Head north along Alder Street. The road should be on your right. If not, choose “I’m on the other side”. In 330 feet, turn left onto 5th Avenue.",
         "67 m: In 100 feet, turn left onto 5th Avenue.",
         "88 m: Turn left in 35 feet.",
-        "98 m: At the corner of 5th Avenue, turn left.",
-        "128 m: In 100 feet, arrive at Riverside Chemist.",
-        "157 m: You have arrived at Riverside Chemist. The entrance is on your right, about 20 feet away.",
+        "97 m: At the corner of 5th Avenue, turn left.",
+        "127 m: In 100 feet, arrive at Riverside Chemist.",
+        "156 m: You have arrived at Riverside Chemist. The entrance is on your right, about 20 feet away.",
       ]
     `);
   });
@@ -68,17 +68,17 @@ describe('speech transcript', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "0 m: Head north along Alder Street. Crossing in 250 meters: Mill Lane, audible signal.",
-        "218 m: Crossing in 30 meters: Mill Lane, audible signal.",
-        "239 m: Crossing in 10 meters.",
-        "298 m: Stairs in 30 meters: going down, 12 steps.",
-        "319 m: Stairs in 10 meters.",
-        "368 m: In 30 meters, turn right onto Quay Road.",
-        "389 m: Turn right in 10 meters.",
-        "398 m: At the corner, turn right onto Quay Road.",
-        "418 m: Elevator in 30 meters.",
-        "439 m: Elevator in 10 meters.",
-        "468 m: In 30 meters, arrive at Riverside Chemist.",
-        "497 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
+        "217 m: Crossing in 30 meters: Mill Lane, audible signal.",
+        "238 m: Crossing in 10 meters.",
+        "297 m: Stairs in 30 meters: going down, 12 steps.",
+        "318 m: Stairs in 10 meters.",
+        "367 m: In 30 meters, turn right onto Quay Road.",
+        "388 m: Turn right in 10 meters.",
+        "397 m: At the corner, turn right onto Quay Road.",
+        "417 m: Elevator in 30 meters.",
+        "438 m: Elevator in 10 meters.",
+        "467 m: In 30 meters, arrive at Riverside Chemist.",
+        "496 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
       ]
     `);
   });
@@ -89,10 +89,10 @@ describe('speech transcript', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "0 m: Head north along Alder Street. Crossing in 250 meters: Mill Lane, audible signal.",
-        "39 m: Intersection in 20 meters: Union Way.",
-        "139 m: Continue along Alder Street for 110 meters.",
-        "218 m: Crossing in 30 meters: Mill Lane, audible signal.",
-        "239 m: Crossing in 10 meters.",
+        "38 m: Intersection in 20 meters: Union Way.",
+        "138 m: Continue along Alder Street for 110 meters.",
+        "217 m: Crossing in 30 meters: Mill Lane, audible signal.",
+        "238 m: Crossing in 10 meters.",
       ]
     `);
   });
@@ -106,13 +106,13 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "218 m: Crossing in 30 meters: Mill Lane, audible signal, tactile paving.",
-        "239 m: Crossing in 10 meters.",
-        "298 m: Stairs in 30 meters: going down, 12 steps, handrail.",
-        "319 m: Stairs in 10 meters.",
-        "368 m: In 30 meters, turn right onto Quay Road.",
-        "389 m: Turn right in 10 meters.",
-        "398 m: At the corner, turn right onto Quay Road. The road will be on your left.",
+        "217 m: Crossing in 30 meters: Mill Lane, audible signal, tactile paving.",
+        "238 m: Crossing in 10 meters.",
+        "297 m: Stairs in 30 meters: going down, 12 steps, handrail.",
+        "318 m: Stairs in 10 meters.",
+        "367 m: In 30 meters, turn right onto Quay Road.",
+        "388 m: Turn right in 10 meters.",
+        "397 m: At the corner, turn right onto Quay Road. The road will be on your left.",
       ]
     `);
   });
@@ -129,12 +129,12 @@ describe('speech transcript', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "0 m: Head north along Alder Street. In 60 meters, turn left onto Quay Road. Then turn right.",
-        "28 m: In 30 meters, turn left onto Quay Road. Then turn right.",
-        "49 m: Turn left in 10 meters.",
-        "59 m: At the corner, turn left onto Quay Road. Then turn right.",
-        "66 m: At the corner, turn right onto Union Way.",
-        "96 m: In 30 meters, arrive at Riverside Chemist.",
-        "125 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
+        "27 m: In 30 meters, turn left onto Quay Road. Then turn right.",
+        "48 m: Turn left in 10 meters.",
+        "58 m: At the corner, turn left onto Quay Road. Then turn right.",
+        "65 m: At the corner, turn right onto Union Way.",
+        "95 m: In 30 meters, arrive at Riverside Chemist.",
+        "124 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
       ]
     `);
   });
@@ -177,12 +177,12 @@ describe('speech transcript', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "0 m: Head north along Alder Street. Crossing in 60 meters: Mill Lane, audible signal. Then, once across, turn right to cross Alder Street. Crossing: marked.",
-        "28 m: Crossing in 30 meters: Mill Lane, audible signal. Then, once across, turn right to cross Alder Street. Crossing: marked.",
-        "49 m: Crossing in 10 meters. Then, once across, turn right to cross Alder Street.",
+        "27 m: Crossing in 30 meters: Mill Lane, audible signal. Then, once across, turn right to cross Alder Street. Crossing: marked.",
+        "48 m: Crossing in 10 meters. Then, once across, turn right to cross Alder Street.",
         "74 m: At the far curb, turn right to cross Alder Street. Then, once across, turn left.",
-        "92 m: At the far curb, turn left onto Alder Street.",
-        "122 m: In 30 meters, arrive at Riverside Chemist.",
-        "151 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
+        "91 m: At the far curb, turn left onto Alder Street.",
+        "121 m: In 30 meters, arrive at Riverside Chemist.",
+        "150 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
       ]
     `);
   });
@@ -216,11 +216,11 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "0 m: Head north along Alder Street. Crossing in 60 meters: Mill Lane, audible signal, stage 1 of 2. Then a crossing: Mill Lane, audible signal, stage 2 of 2.",
-        "28 m: Crossing in 30 meters: Mill Lane, audible signal, stage 1 of 2. Then a crossing: Mill Lane, audible signal, stage 2 of 2.",
-        "49 m: Crossing in 10 meters.",
-        "118 m: In 30 meters, arrive at Riverside Chemist.",
-        "147 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
+        "0 m: Head north along Alder Street. Crossing in 60 meters: Mill Lane, audible signal, stage 1 of 2. Then crossing stage 2 of 2.",
+        "27 m: Crossing in 30 meters: Mill Lane, audible signal, stage 1 of 2. Then crossing stage 2 of 2.",
+        "48 m: Crossing in 10 meters.",
+        "117 m: In 30 meters, arrive at Riverside Chemist.",
+        "146 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
       ]
     `);
   });
@@ -241,10 +241,10 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "28 m: In 30 meters, turn right onto Quay Road. Then a crossing: Mill Lane, audible signal.",
-        "49 m: Turn right in 10 meters.",
-        "59 m: At the corner, turn right onto Quay Road. Then the crossing.",
-        "66 m: Once across, turn left.",
+        "27 m: In 30 meters, turn right onto Quay Road. Then a crossing: Mill Lane, audible signal.",
+        "48 m: Turn right in 10 meters.",
+        "58 m: At the corner, turn right onto Quay Road. Then the crossing.",
+        "65 m: Once across, turn left.",
         "92 m: At the far curb, turn left onto Mill Lane.",
       ]
     `);
@@ -268,9 +268,9 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "28 m: In 30 meters, cross Mill Lane on your left, and follow the other side in the same direction as before. Crossing: audible signal.",
-        "49 m: Cross Mill Lane on your left in 10 meters.",
-        "59 m: At the crossing, cross Mill Lane on your left, and follow the other side in the same direction as before.",
+        "27 m: In 30 meters, cross Mill Lane on your left, and follow the other side in the same direction as before. Crossing: audible signal.",
+        "48 m: Cross Mill Lane on your left in 10 meters.",
+        "58 m: At the crossing, cross Mill Lane on your left, and follow the other side in the same direction as before.",
       ]
     `);
   });
@@ -301,11 +301,11 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "65 m: You seem to be walking the wrong way. The route continues to the north.",
-        "82 m: Back on route. Head north along Alder Street. The road should be on your right. If not, choose “I’m on the other side”. In 70 meters, turn left onto 5th Avenue.",
-        "118 m: In 30 meters, turn left onto 5th Avenue.",
-        "139 m: Turn left in 10 meters.",
-        "148 m: At the corner of 5th Avenue, turn left.",
+        "66 m: You seem to be walking the wrong way. The route continues to the north.",
+        "81 m: Back on route. Head north along Alder Street. The road should be on your right. If not, choose “I’m on the other side”. In 70 meters, turn left onto 5th Avenue.",
+        "117 m: In 30 meters, turn left onto 5th Avenue.",
+        "138 m: Turn left in 10 meters.",
+        "147 m: At the corner of 5th Avenue, turn left.",
       ]
     `);
   });

@@ -1,6 +1,6 @@
 // The off-route rule: more than 25 m from the route for 10 s.
 
-import type { MatchResult } from './progress';
+import { MAX_JUMP_DURATION_SEC, type MatchResult } from './progress';
 
 export const OFF_ROUTE_DISTANCE_M = 25;
 export const OFF_ROUTE_DURATION_MS = 10_000;
@@ -29,6 +29,7 @@ export interface Deviation {
   updatedAtMs: number;
   /** The mean distance of the fixes before `startedAtMs`. */
   baselineDistanceM: number;
+  /** True when the fixes last passed the limit in a jump. */
   hasStartedWithJump: boolean;
   /** True when the last fix is farther from the route than drift is likely to have carried it. */
   isWalkingAway: boolean;
@@ -51,20 +52,29 @@ export function updateDeviation(
   limitM: number,
   nowMs: number
 ): Deviation | null {
+  const isJump = outcome === 'jump' || outcome === 'relocated';
+  if (isJump && distanceM <= limitM) {
+    // A rejected fix is no evidence that a walker who left on foot has returned.
+    return outcome === 'jump' && deviation && !deviation.hasStartedWithJump
+      ? { ...deviation, isWalkingAway: false }
+      : null;
+  }
   const allowsDip =
     deviation !== null &&
-    nowMs - deviation.startedAtMs <= INTERRUPTED_DURATION_MS;
+    deviation.updatedAtMs - deviation.startedAtMs < INTERRUPTED_DURATION_MS;
   if (distanceM <= limitM - (allowsDip ? HYSTERESIS_M : 0)) return null;
 
   const start = deviation ?? {
     startedAtMs: nowMs,
     baselineDistanceM: track.error.recentDistanceM,
-    hasStartedWithJump: outcome === 'jump',
   };
+  const ongoing = isBeyondLimit(deviation) ? deviation : null;
+  const hasStartedWithJump = ongoing?.hasStartedWithJump ?? isJump;
   const minGrowthM =
     MIN_DEPARTURE_GROWTH_M + GROWTH_PER_SPEED_SEC * Math.max(0, track.speedMps);
   const isWalkingAway =
-    !start.hasStartedWithJump &&
+    !hasStartedWithJump &&
+    !isJump &&
     distanceM - start.baselineDistanceM >= minGrowthM;
   const walkerDistanceM = isWalkingAway
     ? distanceM
@@ -74,6 +84,7 @@ export function updateDeviation(
     continuousSinceMs:
       walkerDistanceM > limitM ? (deviation?.continuousSinceMs ?? nowMs) : null,
     updatedAtMs: nowMs,
+    hasStartedWithJump,
     isWalkingAway,
   };
 }
@@ -82,13 +93,23 @@ export function isBeyondLimit(deviation: Deviation | null): boolean {
   return deviation !== null && deviation.continuousSinceMs !== null;
 }
 
+/** Returns true when the fixes are beyond the limit, and a GPS jump does not explain that. */
+export function isLeavingRoute(deviation: Deviation | null): boolean {
+  if (!deviation || deviation.continuousSinceMs === null) return false;
+  const durationMs = deviation.updatedAtMs - deviation.continuousSinceMs;
+  return (
+    !deviation.hasStartedWithJump || durationMs >= MAX_JUMP_DURATION_SEC * 1000
+  );
+}
+
 export function isOffRoute(
   deviation: Deviation | null,
   nowMs: number
 ): boolean {
-  if (!deviation || deviation.continuousSinceMs === null) return false;
+  if (!deviation) return false;
   const { startedAtMs, continuousSinceMs, updatedAtMs } = deviation;
-  if (updatedAtMs - continuousSinceMs >= OFF_ROUTE_DURATION_MS) return true;
+  const continuousDurationMs = updatedAtMs - (continuousSinceMs ?? updatedAtMs);
+  if (continuousDurationMs >= OFF_ROUTE_DURATION_MS) return true;
   // For a departing walker, neither a gap in the fixes nor a dip within the limit restarts the timer.
   return (
     deviation.isWalkingAway && nowMs - startedAtMs >= INTERRUPTED_DURATION_MS

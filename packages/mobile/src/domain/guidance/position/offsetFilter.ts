@@ -9,14 +9,21 @@ import {
   type RouteGeometry,
 } from '../routeGeometry';
 
-/** Walking back, standing, and four paces. */
+/**
+ * Walking back, standing, and each walking pace. A speed far from every mode biases the offset, so they are closely spaced.
+ * Stored bins have one probability per mode, so a change needs a migration.
+ */
 const SPEED_MODES = [
   { speedMps: -1, prior: 0.02 },
-  { speedMps: 0, prior: 0.3 },
-  { speedMps: 0.75, prior: 0.2 },
-  { speedMps: 1.1, prior: 0.27 },
-  { speedMps: 1.45, prior: 0.2 },
-  { speedMps: 2.2, prior: 0.01 },
+  { speedMps: 0, prior: 0.28 },
+  { speedMps: 0.35, prior: 0.01 },
+  { speedMps: 0.6, prior: 0.05 },
+  { speedMps: 0.85, prior: 0.18 },
+  { speedMps: 1.1, prior: 0.21 },
+  { speedMps: 1.35, prior: 0.16 },
+  { speedMps: 1.6, prior: 0.06 },
+  { speedMps: 1.85, prior: 0.02 },
+  { speedMps: 2.15, prior: 0.01 },
 ];
 const MEAN_MODE_DURATION_SEC = 50;
 const MOTION_DIFFUSION_M2_PER_SEC = 0.5;

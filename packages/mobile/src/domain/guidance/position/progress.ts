@@ -5,6 +5,7 @@ import type { LocationFix } from '../../location/types';
 import {
   clampValue,
   getPlaneDistanceM,
+  getPointAtOffset,
   getRouteGeometry,
   projectOntoRoute,
   type PlanePoint,
@@ -26,7 +27,11 @@ const MAX_MATCH_DISTANCE_M = 35;
 const MAX_WALKING_SPEED_MPS = 2.5;
 const JUMP_TOLERANCE_M = 8;
 /** A displaced position that persists for this long is accepted. */
-const MAX_JUMP_DURATION_SEC = 9;
+export const MAX_JUMP_DURATION_SEC = 9;
+/** Skipping 1 m of the route counts as this much distance from it. */
+const SKIP_COST_FACTOR = 0.5;
+/** Phones smooth their positions, so a fix is at least this much older than its timestamp. */
+const MIN_POSITION_LAG_SEC = 1;
 const MAX_EXTRAPOLATION_SEC = 20;
 const MAX_STANDING_SPEED_MPS = 0.3;
 
@@ -36,6 +41,8 @@ export interface Track {
   bins: OffsetBin[];
   /** The last matched fix. Null before the first. */
   point: PlanePoint | null;
+  /** The last fix, when it was rejected as a jump. */
+  rejectedPoint: PlanePoint | null;
   timestampMs: number;
   /** Speed along the route. Negative toward the start. */
   speedMps: number;
@@ -46,7 +53,7 @@ export interface Track {
 }
 
 export interface MatchResult {
-  /** `relocated` restarts the track at a distant offset. `jump` and `distant` leave it unchanged. */
+  /** `relocated` restarts the track at a distant offset. `jump` and `distant` leave its offset unchanged. */
   outcome: 'matched' | 'relocated' | 'jump' | 'distant';
   track: Track;
   /** The nearest route point within the window. */
@@ -58,11 +65,36 @@ export function createTrack(nowMs: number, error: ErrorEstimate): Track {
     offsetM: 0,
     bins: [],
     point: null,
+    rejectedPoint: null,
     timestampMs: nowMs,
     speedMps: 0,
     isStanding: false,
     error,
   };
+}
+
+/** Returns where to restart the track. Of two legs that both pass near `point`, it takes the one nearer to `track`. */
+function findRestartOffsetM(
+  track: Track,
+  geometry: RouteGeometry,
+  point: PlanePoint,
+  nearest: Projection
+): number {
+  const getCostM = ({ offsetM, distanceM }: Projection) =>
+    distanceM + SKIP_COST_FACTOR * Math.abs(offsetM - track.offsetM);
+  const straightLineM = getPlaneDistanceM(
+    getPointAtOffset(geometry, track.offsetM),
+    point
+  );
+  const onSameLeg = projectOntoRoute(
+    geometry,
+    point,
+    track.offsetM - straightLineM,
+    track.offsetM + straightLineM
+  );
+  return getCostM(onSameLeg) < getCostM(nearest)
+    ? onSameLeg.offsetM
+    : nearest.offsetM;
 }
 
 export function matchFix(
@@ -84,13 +116,29 @@ export function matchFix(
     geometry.lengthM + WINDOW_MARGIN_M
   );
   const projection = projectOntoRoute(geometry, point, minOffsetM, maxOffsetM);
+  const isDisplaced =
+    track.point !== null &&
+    displacementM > MAX_WALKING_SPEED_MPS + JUMP_TOLERANCE_M;
+  // A jump does not become a walk by lasting as long as that walk would take.
+  const continuesJump =
+    track.rejectedPoint !== null &&
+    getPlaneDistanceM(track.rejectedPoint, point) <= JUMP_TOLERANCE_M;
   const isJump =
-    track.point !== null && displacementM > walkableM + JUMP_TOLERANCE_M;
+    isDisplaced &&
+    (continuesJump || displacementM > walkableM + JUMP_TOLERANCE_M);
   if (isJump && elapsedSec < MAX_JUMP_DURATION_SEC) {
-    return { outcome: 'jump', track, projection };
+    return {
+      outcome: 'jump',
+      track: { ...track, rejectedPoint: point },
+      projection,
+    };
   }
   if (projection.distanceM > MAX_MATCH_DISTANCE_M) {
-    return { outcome: 'distant', track, projection };
+    return {
+      outcome: 'distant',
+      track: { ...track, rejectedPoint: null },
+      projection,
+    };
   }
 
   const posterior =
@@ -105,14 +153,14 @@ export function matchFix(
           maxOffsetM,
         });
   const isMatched = posterior.length > 0;
-  const bins = isMatched ? posterior : createOffsetBins(projection.offsetM);
-  const isDisplaced =
-    track.point !== null &&
-    displacementM > MAX_WALKING_SPEED_MPS + JUMP_TOLERANCE_M;
+  const bins = isMatched
+    ? posterior
+    : createOffsetBins(findRestartOffsetM(track, geometry, point, projection));
   const nextTrack: Track = {
     ...getMeanMotion(bins),
     bins,
     point,
+    rejectedPoint: null,
     timestampMs: fix.timestampMs,
     isStanding: fix.speedMps !== null && fix.speedMps < MAX_STANDING_SPEED_MPS,
     displacedAtMs: isDisplaced ? fix.timestampMs : track.displacedAtMs,
@@ -132,7 +180,7 @@ export function estimateProgressM(
   nowMs: number
 ): number {
   const ageSec = clampValue(
-    (nowMs - track.timestampMs) / 1000,
+    (nowMs - track.timestampMs) / 1000 + MIN_POSITION_LAG_SEC,
     0,
     MAX_EXTRAPOLATION_SEC
   );

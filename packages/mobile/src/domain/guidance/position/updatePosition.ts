@@ -1,6 +1,7 @@
 // Updates the walker's position on the route from one fix. It has no effects.
 
 import type { LocationFix } from '../../location/types';
+import { isAwayFromRoute } from '../offRoute';
 import { rewindPrompts } from '../prompts/waypointPrompts';
 import { getRouteGeometry } from '../routeGeometry';
 import type { Update } from '../types';
@@ -23,7 +24,10 @@ export function updatePosition(
   const match = matchFix(state.track, geometry, fix);
   const previousProgressM = state.progressM;
   state.lastFix = fix;
-  state.track = match.track;
+  // Away from the route, the distance from it does not measure GPS error.
+  state.track = isAwayFromRoute(state)
+    ? { ...match.track, error: state.track.error }
+    : match.track;
   state.nearestOffsetM = match.projection.offsetM;
   if (!isOnRoute(match)) return match;
 

@@ -14,15 +14,24 @@ import { CLOSE_GAP_M } from '../wording/formatWaypoints';
 // Each trigger precedes its nominal distance by about the 1 s between fixes.
 export const PREVIEW_DISTANCE_M = 32;
 export const APPROACH_DISTANCE_M = 11;
-export const CUE_DISTANCE_M = 2.5;
+const MIN_CUE_DISTANCE_M = 2.5;
+/** On a crossing, an early turn would lead along the road. */
+const FAR_CURB_CUE_DISTANCE_M = 1.5;
+/** A cue names its landmark first, so its maneuver is heard about this long after it falls due. */
+const CUE_LEAD_SEC = 2.5;
 /** A preview nearer than this would run into the 10 m prompt, so it replaces that prompt. */
 export const MIN_PREVIEW_DISTANCE_M = 16;
+/** The distance walked during a cue that also introduces the next waypoint. */
+const MIN_CUE_PREVIEW_DISTANCE_M = 18;
 /** A reminder nearer than this would delay the turn's cue. */
 const MIN_TURN_REMINDER_DISTANCE_M = 5;
 /** A preview is postponed for a margin past the far curb only while this distance remains. */
 const MIN_POSTPONED_PREVIEW_DISTANCE_M = 25;
 const MIN_INEXACT_SIGMA_M = 5;
 const ERROR_MARGIN_M = 5;
+/** At this speed a long preview would end at its waypoint, so it comes earlier. */
+const MIN_FAST_SPEED_MPS = 1.3;
+const FAST_PREVIEW_MARGIN_M = 5;
 
 /** Returns true when the GPS error is of the order of the distance in a 10 m prompt. */
 export function isPositionInexact({ track }: RouteState): boolean {
@@ -45,6 +54,18 @@ export function isOnCrossing(
       hasCrossing(waypoint) &&
       progressM < waypoint.endOffsetM + marginM
   );
+}
+
+export function getCueDistanceM(state: RouteState): number {
+  return isOnCrossing(state, 0)
+    ? FAR_CURB_CUE_DISTANCE_M
+    : Math.max(MIN_CUE_DISTANCE_M, CUE_LEAD_SEC * state.track.speedMps);
+}
+
+function getPreviewDistanceM(state: RouteState): number {
+  const speedMarginM =
+    state.track.speedMps >= MIN_FAST_SPEED_MPS ? FAST_PREVIEW_MARGIN_M : 0;
+  return PREVIEW_DISTANCE_M + Math.max(speedMarginM, getErrorMarginM(state));
 }
 
 /** Returns true when the last prompt of `previous` replaces the 10 m prompt of `waypoint`. */
@@ -75,6 +96,36 @@ function needsReminder(
   return !isRightAfterCrossing && waypoint.feature.type !== 'entrance';
 }
 
+/** Returns true when `waypoint` follows the turn `previous` so closely that the turn's cue would introduce it too late. */
+export function isTooCloseForCue(
+  previous: Waypoint,
+  waypoint: Waypoint
+): boolean {
+  return (
+    previous.step !== null &&
+    !isDestination(waypoint) &&
+    waypoint.offsetM - previous.offsetM < MIN_CUE_PREVIEW_DISTANCE_M
+  );
+}
+
+/** Returns true when something that closely follows the current crossing is not yet described. */
+function needsPreviewAtCurb({ route, prompts }: RouteState): boolean {
+  const { waypointIndex, describedCount } = prompts;
+  const [previous, waypoint, next] = getWaypoints(route).slice(
+    waypointIndex - 1,
+    waypointIndex + 2
+  );
+  if (getGapM(previous, waypoint) > MIN_PREVIEW_DISTANCE_M) return false;
+  if (describedCount <= waypointIndex) return true;
+  return (
+    describedCount === waypointIndex + 1 &&
+    !isDestination(waypoint) &&
+    !hasCrossing(waypoint) &&
+    isTooCloseForCue(waypoint, next) &&
+    getGapM(waypoint, next) <= MIN_PREVIEW_DISTANCE_M
+  );
+}
+
 export function getDueStage(state: RouteState): PromptStage | null {
   const { waypointIndex, describedCount } = state.prompts;
   const waypoints = getWaypoints(state.route);
@@ -83,7 +134,7 @@ export function getDueStage(state: RouteState): PromptStage | null {
   const isDescribed = waypointIndex < describedCount;
   const marginM = getErrorMarginM(state);
 
-  if (distanceM <= CUE_DISTANCE_M) {
+  if (distanceM <= getCueDistanceM(state)) {
     const needsCue = waypoint.step ? !isDestination(waypoint) : !isDescribed;
     return needsCue ? 'cue' : null;
   }
@@ -94,14 +145,12 @@ export function getDueStage(state: RouteState): PromptStage | null {
       distanceM > MIN_POSTPONED_PREVIEW_DISTANCE_M ? marginM : 0
     )
   ) {
-    const isClose =
-      getGapM(waypoints[waypointIndex - 1], waypoint) <= MIN_PREVIEW_DISTANCE_M;
-    return isClose && !isDescribed ? 'preview' : null;
+    return needsPreviewAtCurb(state) ? 'preview' : null;
   }
   if (distanceM <= APPROACH_DISTANCE_M + (waypoint.step ? 0 : marginM)) {
     return !isDescribed || needsReminder(state, distanceM) ? 'approach' : null;
   }
-  return distanceM <= PREVIEW_DISTANCE_M + marginM && !isDescribed
+  return distanceM <= getPreviewDistanceM(state) && !isDescribed
     ? 'preview'
     : null;
 }

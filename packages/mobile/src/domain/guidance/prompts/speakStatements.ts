@@ -8,13 +8,19 @@ import {
   describeWaypoint,
   formatDeparture,
 } from '../wording/statements';
+import { getDueStage } from './promptTiming';
 import {
   emitPrompt,
   emitText,
   GPS_NOTICE_OPTIONS,
   STATEMENT_OPTIONS,
 } from './speechEffects';
-import { createPromptState, recordPrompt } from './waypointPrompts';
+import {
+  advanceWaypoint,
+  createPromptState,
+  emitTurnVibration,
+  recordPrompt,
+} from './waypointPrompts';
 
 const GPS_LOSS_PREVIEW_DISTANCE_M = 80;
 
@@ -74,6 +80,7 @@ export function speakOrientation(
   state.needsOrientation = false;
   state.orientedAtOffsetM = state.progressM;
   state.prompts = createPromptState(state);
+  const includesCue = getDueStage(state) === 'cue';
   const { text, waypointIndexes } = describeWaypoint(
     state,
     state.prompts.waypointIndex,
@@ -84,8 +91,13 @@ export function speakOrientation(
     {
       text: joinSentences([introduction, formatDeparture(state, update), text]),
       waypointIndexes,
+      stage: includesCue ? 'cue' : undefined,
     },
     STATEMENT_OPTIONS
   );
   recordPrompt(state, waypointIndexes);
+  if (includesCue) {
+    emitTurnVibration(update);
+    advanceWaypoint(state);
+  }
 }

@@ -19,7 +19,7 @@ import {
 import { createChainedPrompt } from './promptChain';
 import {
   APPROACH_DISTANCE_M,
-  CUE_DISTANCE_M,
+  getCueDistanceM,
   getDueStage,
   isOnCrossing,
   isPositionInexact,
@@ -55,20 +55,26 @@ export function createPromptState({
     waypointIndex,
     hasSpokenApproach: false,
     describedCount: waypointIndex,
+    skippedIndexes: [],
     lastIntersectionOffsetM: progressM,
     lastPromptOffsetM: progressM,
   };
 }
 
-/** A turn within 10 m is not cued again: the walker may have made it, and a second one could lead into the road. */
+/** A turn within 10 m is not cued twice: the walker may have made it, and a second one could lead into the road. */
 export function rewindPrompts(state: RouteState): void {
   const { route, progressM } = state;
+  const { waypointIndex, skippedIndexes } = state.prompts;
+  const skippedWaypoint = getWaypoints(route).find(
+    ({ offsetM }, index) =>
+      skippedIndexes.includes(index) &&
+      Math.abs(offsetM - progressM) <= APPROACH_DISTANCE_M
+  );
   const prompts = createPromptState({
     route,
-    progressM: progressM + APPROACH_DISTANCE_M,
+    progressM: skippedWaypoint?.offsetM ?? progressM + APPROACH_DISTANCE_M,
   });
-  if (prompts.waypointIndex <= state.prompts.waypointIndex)
-    state.prompts = prompts;
+  if (prompts.waypointIndex <= waypointIndex) state.prompts = prompts;
 }
 
 /** Records that the waypoints in `waypointIndexes` were spoken, unless the first is still beyond preview range. */
@@ -105,7 +111,7 @@ function formatStage(update: Update, stage: PromptStage): string {
   const isDescribed = waypointIndex < describedCount;
 
   if (stage === 'cue') return formatCue(waypoint, isDescribed, format);
-  if (!isDescribed) {
+  if (!isDescribed || stage === 'preview') {
     return isOnCrossing(state, 0)
       ? formatPreviewAtCurb(waypoint, waypoints[waypointIndex - 1], format)
       : formatPreview(waypoint, distanceM, format);
@@ -117,8 +123,15 @@ function formatStage(update: Update, stage: PromptStage): string {
     : formatApproach(waypoint, distanceM, format);
 }
 
+export function emitTurnVibration({ state, effects }: Update): void {
+  const { step } = getWaypoints(state.route)[state.prompts.waypointIndex];
+  const pattern =
+    step && (step.crossingSide ?? VIBRATION_BY_MANEUVER[step.maneuver]);
+  if (pattern) effects.push({ type: 'vibrate', pattern });
+}
+
 function speakStage(update: Update, stage: PromptStage): void {
-  const { state, effects, format } = update;
+  const { state, format } = update;
   const { waypointIndex, describedCount } = state.prompts;
   const waypoints = getWaypoints(state.route);
   const text = formatStage(update, stage);
@@ -147,11 +160,7 @@ function speakStage(update: Update, stage: PromptStage): void {
     }
   );
   recordPrompt(state, prompt.waypointIndexes);
-
-  const { step } = waypoints[waypointIndex];
-  const pattern =
-    step && (step.crossingSide ?? VIBRATION_BY_MANEUVER[step.maneuver]);
-  if (stage === 'cue' && pattern) effects.push({ type: 'vibrate', pattern });
+  if (stage === 'cue') emitTurnVibration(update);
 }
 
 function isWaypointBefore(
@@ -162,7 +171,7 @@ function isWaypointBefore(
   return !isDestination(waypoint) && waypoint.offsetM <= offsetM;
 }
 
-function advanceWaypoint(state: RouteState): void {
+export function advanceWaypoint(state: RouteState): void {
   const waypointIndex = state.prompts.waypointIndex + 1;
   state.prompts = { ...state.prompts, waypointIndex, hasSpokenApproach: false };
 }
@@ -173,6 +182,11 @@ function skipStaleWaypoints(state: RouteState): void {
     STALE_SIGMA_COUNT * state.track.error.sigmaM
   );
   while (isWaypointBefore(state, state.progressM - staleDistanceM)) {
+    const { skippedIndexes, waypointIndex } = state.prompts;
+    state.prompts = {
+      ...state.prompts,
+      skippedIndexes: [...skippedIndexes, waypointIndex],
+    };
     advanceWaypoint(state);
   }
 }
@@ -196,7 +210,7 @@ export function speakDuePrompt(update: Update): void {
   if (stage && (!wouldWaitInQueue(update) || canWaitInQueue(state, stage))) {
     speakStage(update, stage);
   }
-  if (isWaypointBefore(state, state.progressM + CUE_DISTANCE_M)) {
+  if (isWaypointBefore(state, state.progressM + getCueDistanceM(state))) {
     advanceWaypoint(state);
   }
 }

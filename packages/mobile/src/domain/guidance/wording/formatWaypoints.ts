@@ -9,6 +9,7 @@ import {
   formatRoadSide,
   formatSpokenDistance,
   formatTurnCue,
+  type CrossingFeature,
   type Feature,
   type FormatContext,
 } from '@shoreline/shared';
@@ -131,17 +132,40 @@ export function formatCue(
   ]);
 }
 
-function lowercaseFirstLetter(text: string): string {
+export function lowercaseFirstLetter(text: string): string {
   return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+/** Returns true when `crossing` is the next stage of `previous`, and differs from it in no spoken detail. */
+function isIdenticalStage(
+  crossing: Feature,
+  previous: Feature | null,
+  format: FormatContext
+): crossing is CrossingFeature {
+  if (crossing.type !== 'crossing' || !previous) return false;
+  const asPreviousStage = {
+    ...crossing,
+    stageNumber: crossing.stageNumber - 1,
+  };
+  return (
+    crossing.stageNumber > 1 &&
+    formatFeatureSentence(asPreviousStage, null, format) ===
+      formatFeatureSentence(previous, null, format)
+  );
 }
 
 function formatChainedSentence(
   waypoint: Waypoint,
+  previous: Waypoint,
   isDescribed: boolean,
   format: WalkFormat
 ): string {
   const { t } = format;
   const { step, feature } = waypoint;
+  if (!step && isIdenticalStage(feature, previous.feature, format)) {
+    const { stageNumber, stageCount } = feature;
+    return t('guidance.speech.chainedStage', { stageNumber, stageCount });
+  }
   if (!step) {
     const sentence = lowercaseFirstLetter(
       formatFeatureSentence(feature, null, format)
@@ -168,7 +192,7 @@ export function formatPreviewAtCurb(
   format: WalkFormat
 ): string {
   const sentence = lowercaseFirstLetter(
-    formatChainedSentence(waypoint, false, format)
+    formatChainedSentence(waypoint, previous, false, format)
   );
   if (!waypoint.step || isAtFarCurb(previous, waypoint)) {
     return format.t('guidance.speech.onceAcross', { sentence });
@@ -186,7 +210,7 @@ export function formatChained(
 ): string {
   const gapM = getGapM(previous, waypoint);
   const sentence = lowercaseFirstLetter(
-    formatChainedSentence(waypoint, isDescribed, format)
+    formatChainedSentence(waypoint, previous, isDescribed, format)
   );
   if (isAtFarCurb(previous, waypoint)) {
     return format.t('guidance.speech.thenOnceAcross', { sentence });

@@ -1,11 +1,12 @@
 import { formatArrivalSentence, formatSpokenDistance } from '@shoreline/shared';
+import { formatArrival } from '../../../domain/guidance/wording/formatArrival';
 import { joinSentences } from '../../../domain/speech/joinSentences';
 import { formatServiceName } from '../../../domain/transit/formatDepartures';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import { describeCurrentLocation } from '../../address/thunks';
 import { selectIsOnline } from '../../device/slice';
 import { selectIsExploreEnabled } from '../../explore/slice';
-import { selectGuidance } from '../../guidance/slice';
+import { selectFinalWalk, selectGuidance } from '../../guidance/slice';
 import {
   describeNextInstruction,
   describeRemainingWalk,
@@ -36,7 +37,9 @@ import { updateDialogue } from '../updateDialogue';
 import { declineQuestion } from './dialogue';
 import { describePlaces } from './placeAnswers';
 
-function describeMissingJourney({ getState, t }: Turn): Answer {
+function describeMissingJourney({ format, getState, t }: Turn): Answer {
+  const walk = selectFinalWalk(getState());
+  if (walk?.status === 'arrived') return { text: formatArrival(walk, format) };
   return {
     text: t(
       selectJourney(getState()).status === 'arrived'

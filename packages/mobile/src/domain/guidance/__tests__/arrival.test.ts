@@ -1,0 +1,156 @@
+import type { CrossingFeature } from '@shoreline/shared';
+import { describe, expect, it } from 'vitest';
+import { Replay } from './Replay';
+import { createRoute, STRAIGHT_ROUTE } from './routeFixtures';
+
+describe('arrival', () => {
+  it('does not follow an 11 s jump to the destination', () => {
+    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 250]);
+
+    replay.standAt([0, 300], 11).standAt([0, 250], 10);
+
+    expect(replay.getEffects('reportArrival')).toEqual([]);
+  });
+
+  it('follows a stop within 8 m of the destination', () => {
+    expect(
+      new Replay(STRAIGHT_ROUTE).walkTo([0, 293]).waitSeconds(8).state.status
+    ).toBe('arrived');
+  });
+
+  it('is worded as an estimate after a stop within the GPS error of the destination', () => {
+    const replay = new Replay(STRAIGHT_ROUTE)
+      .walkTo([10, 30], [10, 280])
+      .clearEffects();
+
+    expect(replay.waitSeconds(30).getTranscript()).toEqual([
+      'You are near Riverside Chemist. GPS is not exact here, so it may be a little farther on. It should be on your right.',
+    ]);
+  });
+
+  it('does not follow a wait at the last crossing', () => {
+    const route = createRoute([
+      { bearingDeg: 0, lengthM: 72, features: [{ type: 'crossing', atM: 60 }] },
+    ]);
+
+    expect(new Replay(route).walkTo([6, 60]).waitSeconds(90).state.status).toBe(
+      'guiding'
+    );
+  });
+
+  it('follows a stop 20 m short on the last leg, although every fix was on the route', () => {
+    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 280]);
+
+    expect(replay.waitSeconds(30).state.status).toBe('arrived');
+  });
+
+  it('does not follow a stop 20 m short when a turn remains', () => {
+    const route = createRoute([
+      { bearingDeg: 0, lengthM: 290 },
+      { bearingDeg: 90, lengthM: 10 },
+    ]);
+
+    const replay = new Replay(route).walkTo([0, 280]);
+
+    expect(replay.waitSeconds(300).state.status).toBe('guiding');
+  });
+
+  it('does not follow a 20 s stop 30 m short', () => {
+    const replay = new Replay(STRAIGHT_ROUTE, { position: [12, 0] });
+
+    expect(replay.walkTo([12, 270]).waitSeconds(20).state.status).toBe(
+      'guiding'
+    );
+  });
+
+  it('does not follow from dead reckoning', () => {
+    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 286]);
+
+    replay.accuracyM = null;
+
+    expect(replay.waitSeconds(60).state.status).toBe('guiding');
+  });
+
+  it('describes no door at a transit stop', () => {
+    const replay = new Replay(STRAIGHT_ROUTE, { isFinalLeg: false })
+      .walkTo([0, 290])
+      .clearEffects();
+
+    expect(replay.walkTo([0, 300]).getTranscript()).toEqual([
+      'You have arrived at Riverside Chemist.',
+    ]);
+  });
+});
+
+describe('arrival at the far curb of a 12 m crossing', () => {
+  /** Returns a walk that is at the near curb, with a GPS error of `errorEastM` across the route. */
+  function walkToCurb(
+    crossing: Partial<CrossingFeature>,
+    errorEastM: number
+  ): Replay {
+    const route = createRoute([
+      {
+        bearingDeg: 0,
+        lengthM: 212,
+        features: [{ ...crossing, type: 'crossing', atM: 200, lengthM: 12 }],
+      },
+    ]);
+    return new Replay(route, { position: [errorEastM, 0] })
+      .walkTo([errorEastM, 200])
+      .clearEffects();
+  }
+
+  it('is not announced in the road', () => {
+    expect(walkToCurb({}, 0).walkTo([0, 211]).getTranscript()).toEqual([]);
+  });
+
+  it('is announced without a warning once precise fixes stop at the far curb', () => {
+    const replay = walkToCurb({}, 0).walkTo([0, 212]).waitSeconds(10);
+
+    expect(replay.getTranscript()).toEqual([
+      'You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.',
+    ]);
+  });
+
+  it('is announced to a walker who continues past the far curb', () => {
+    expect(walkToCurb({}, 0).walkTo([0, 216]).state.status).toBe('arrived');
+  });
+
+  it('warns of the crossing when its near curb is within the GPS error', () => {
+    const replay = walkToCurb({}, 7).walkTo([7, 209]).waitSeconds(10);
+
+    expect(replay.getTranscript()).toEqual([
+      'You are near Riverside Chemist. If you have not crossed Mill Lane yet, that crossing is still ahead. Otherwise, the entrance is on your right, about 6 meters away.',
+    ]);
+  });
+
+  it('calls an unnamed railway "the tracks" in the warning', () => {
+    const replay = walkToCurb({ crossedWayType: 'rail', streetNames: [] }, 7);
+
+    replay.walkTo([7, 209]).waitSeconds(10);
+
+    expect(replay.getTranscript()[0]).toContain(
+      'If you have not crossed the tracks yet'
+    );
+  });
+
+  it('never follows a wait that precise fixes put at the near curb', () => {
+    const replay = walkToCurb({ control: 'unmarked' }, 0);
+
+    expect(replay.waitSeconds(300).state.status).toBe('guiding');
+  });
+
+  it.each([
+    { control: 'unmarked', durationSec: 20, expectedStatus: 'guiding' },
+    { control: 'unmarked', durationSec: 35, expectedStatus: 'arrived' },
+    { control: 'signal', durationSec: 140, expectedStatus: 'guiding' },
+    { control: 'signal', durationSec: 160, expectedStatus: 'arrived' },
+  ] as const)(
+    'is $expectedStatus after $durationSec s of imprecise fixes at the near curb, when the control is $control',
+    ({ control, durationSec, expectedStatus }) => {
+      const replay = walkToCurb({ control }, 7).waitSeconds(durationSec);
+
+      expect(replay.state.status).toBe(expectedStatus);
+    }
+  );
+});
