@@ -289,7 +289,7 @@ describe('speech transcript', () => {
         "0 m: There may be a road in between.",
         "20 m: The route starts about 40 meters away, to the west.",
         "40 m: The route starts about 20 meters away, to the west.",
-        "52 m: The route starts near here. Head north along Alder Street. The road should be on your right. If not, choose “I’m on the other side”. In 95 meters, turn left onto 5th Avenue.",
+        "52 m: The route starts near here. Head north along Alder Street. The road should be on your right. If not, choose “I’m on the other side”. In 100 meters, turn left onto 5th Avenue.",
       ]
     `);
   });
