@@ -1,11 +1,11 @@
 import { SIGNAL_CONTROLS, type CrossingFeature } from '@shoreline/shared';
+import { isAtRouteEnd } from './arrivalCertainty';
 import { STEP_ADVANCE_DISTANCE_M } from './position/stepAdvance';
 import { emitText } from './prompts/speechEffects';
 import { clampValue, getRouteGeometry } from './routeGeometry';
 import type { GuidanceState, Update, WalkTotals } from './types';
 import { getRemainingWalk } from './upcoming';
 import {
-  findWaypointIndex,
   getFeatureEndOffsetM,
   getRouteCrossings,
   getWaypoints,
@@ -17,13 +17,19 @@ import { formatArrival } from './wording/formatArrival';
 const ARRIVAL_DISTANCE_M = 3;
 /** A walker who stops within this many standard deviations of GPS error from the end may be there. */
 const STOP_RANGE_SIGMA_COUNT = 3.5;
-/** The error is measured across the route only, so this much is always allowed along its last leg. */
-const MIN_LAST_LEG_STOP_RANGE_M = 25;
+/** The error is measured across the route only, so this much is allowed along it once nothing is left to announce. */
+const MIN_FINAL_STOP_RANGE_M = 25;
+/** A stop nearer than this to the start or the last waypoint may be a wait there. */
+const WAYPOINT_CLEARANCE_M = 10;
 const MAX_STOP_RANGE_M = 35;
-/** The values for a curb exceed a usual wait for a gap in traffic, and a signal cycle. */
 const STOP_DURATION_MS = {
-  withinStepRadius: 5000,
+  /** The fix also reports a standing speed. */
+  reported: 5000,
+  /** Longer than a slow walker needs to register an advance. */
+  inferred: 12_000,
+  /** Longer than a usual wait for a gap in traffic. */
   atCurb: 25_000,
+  /** Longer than a signal cycle. */
   atSignal: 150_000,
 };
 /** Elsewhere, a stop must last longer the farther it is from the end. */
@@ -53,44 +59,53 @@ function isWithinStepRadius(state: GuidanceState): boolean {
   );
 }
 
-/** Returns the crossings whose near curb is ahead, or explains a stop better than the end of the route does. */
-function listPendingCrossings({
-  route,
-  track,
-}: GuidanceState): CrossingFeature[] {
-  const { lengthM } = getRouteGeometry(route);
-  return getRouteCrossings(route).filter(
-    ({ offsetM }) => track.offsetM < (offsetM + lengthM) / 2
-  );
+function isPastCrossing(
+  { track }: GuidanceState,
+  crossing: CrossingFeature
+): boolean {
+  return track.offsetM >= getFeatureEndOffsetM(crossing) + track.error.sigmaM;
 }
 
-function getCurbStopDurationMs({ control }: CrossingFeature): number {
-  return SIGNAL_CONTROLS.includes(control)
-    ? STOP_DURATION_MS.atSignal
-    : STOP_DURATION_MS.atCurb;
+/** Returns how long `crossing` can account for a stop at the estimated position. */
+function getCrossingDelayMs(
+  state: GuidanceState,
+  crossing: CrossingFeature
+): number {
+  const { offsetM } = state.track;
+  const pastNearCurbM = offsetM - crossing.offsetM;
+  const beforeRouteEndM = getRouteGeometry(state.route).lengthM - offsetM;
+  if (pastNearCurbM < beforeRouteEndM) {
+    return SIGNAL_CONTROLS.includes(crossing.control)
+      ? STOP_DURATION_MS.atSignal
+      : STOP_DURATION_MS.atCurb;
+  }
+  return isPastCrossing(state, crossing) ? 0 : STOP_DURATION_MS.inferred;
 }
 
 /** Returns the distance from the end within which a stop can be an arrival. */
 function getStopRangeM({ route, progressM, track }: GuidanceState): number {
-  const isOnLastLeg = isDestination(
-    getWaypoints(route)[findWaypointIndex(route, progressM)]
-  );
+  const lastWaypoint = getWaypoints(route)
+    .filter(waypoint => !isDestination(waypoint))
+    .pop();
+  const isPastWaypoints =
+    progressM - (lastWaypoint?.endOffsetM ?? 0) >= WAYPOINT_CLEARANCE_M;
   return clampValue(
     STOP_RANGE_SIGMA_COUNT * track.error.sigmaM,
-    isOnLastLeg ? MIN_LAST_LEG_STOP_RANGE_M : 0,
+    isPastWaypoints ? MIN_FINAL_STOP_RANGE_M : 0,
     MAX_STOP_RANGE_M
   );
 }
 
 function hasStoppedAtEnd(state: GuidanceState): boolean {
-  const { track, direction } = state;
+  const { route, track, direction } = state;
   const stopDurationMs = track.timestampMs - direction.advancedAtMs;
-  const mayBeWaitingToCross = listPendingCrossings(state).some(
-    crossing => stopDurationMs < getCurbStopDurationMs(crossing)
+  const mayBeAtCrossing = getRouteCrossings(route).some(
+    crossing => stopDurationMs < getCrossingDelayMs(state, crossing)
   );
-  if (mayBeWaitingToCross) return false;
+  if (mayBeAtCrossing) return false;
   if (isWithinStepRadius(state)) {
-    return stopDurationMs >= STOP_DURATION_MS.withinStepRadius;
+    const kind = track.isStanding ? 'reported' : 'inferred';
+    return stopDurationMs >= STOP_DURATION_MS[kind];
   }
 
   const { distanceM } = getRemainingWalk(state);
@@ -102,13 +117,11 @@ function hasStoppedAtEnd(state: GuidanceState): boolean {
 }
 
 function hasWalkedToEnd(state: GuidanceState): boolean {
-  const { route, progressM, track } = state;
-  // Arrival cannot be undone, so dead reckoning alone does not establish it.
-  const isMeasured = progressM - track.offsetM <= STEP_ADVANCE_DISTANCE_M;
-  // A walker stops on hearing of the arrival, which must not happen in the road.
-  const isPastCrossings = getRouteCrossings(route).every(
-    crossing =>
-      track.offsetM >= getFeatureEndOffsetM(crossing) + track.error.sigmaM
+  // Arrival cannot be undone, so only its last meters may come from dead reckoning.
+  const isMeasured = isAtRouteEnd(state);
+  // A walker stops on hearing of the arrival, so it waits for the far curb.
+  const isPastCrossings = getRouteCrossings(state.route).every(crossing =>
+    isPastCrossing(state, crossing)
   );
   return (
     getRemainingWalk(state).distanceM <= ARRIVAL_DISTANCE_M &&

@@ -12,13 +12,14 @@ import { updatePosition } from './position/updatePosition';
 import { speakOrientation, speakWayToRoute } from './prompts/speakStatements';
 import { createPromptState } from './prompts/waypointPrompts';
 import { getPlaneDistanceM, getRouteGeometry } from './routeGeometry';
-import type { RouteState, Update } from './types';
+import type { GuidanceState, RouteState, Update } from './types';
+import { TURN_HOLD_DISTANCE_M } from './upcoming';
 import { getWaypoints } from './waypoints';
 
 /** From farther away, guidance first leads to the start of the route. */
 const MAX_START_DISTANCE_M = 15;
-/** GPS error can put the first fix this far along the route. A needless warning does less harm than a needless turn. */
-const MAX_START_DRIFT_M = { feature: 25, turn: 15 };
+/** GPS error can put the first fix this far along the route. */
+const MAX_START_DRIFT_M = 25;
 const JOIN_DISTANCE_M = 8;
 /** Walking this far beside the route also joins it, since GPS error can exceed JOIN_DISTANCE_M. */
 const JOIN_ADVANCE_M = 8;
@@ -65,13 +66,32 @@ export function createRouteState(
   };
 }
 
-/** Returns true when the first fix is past a waypoint that the walker may not have reached. */
-function mayHaveSkippedWaypoint({ route, progressM }: RouteState): boolean {
-  return getWaypoints(route).some(
-    ({ offsetM, feature }) =>
-      offsetM < progressM &&
-      progressM <= MAX_START_DRIFT_M[feature ? 'feature' : 'turn']
+/**
+ * GPS error can put the first fix past a crossing or stairs, so the first instruction is worded from before them.
+ * It never goes back over a turn that the walker may have made, because a second turn could lead into the road.
+ */
+function getStartProgressM({
+  route,
+  progressM,
+  lastReroute,
+}: GuidanceState): number {
+  const passedWaypoints = getWaypoints(route).filter(
+    ({ offsetM }) => offsetM < progressM
   );
+  if (passedWaypoints.length === 0 || progressM > MAX_START_DRIFT_M) {
+    return progressM;
+  }
+  // A walker stands while starting a journey, but keeps moving during a re-route.
+  const toleranceM = lastReroute === null ? TURN_HOLD_DISTANCE_M : 0;
+  const completedTurn = passedWaypoints
+    .filter(({ step, offsetM }) => step && progressM - offsetM > toleranceM)
+    .pop();
+  if (!completedTurn) return 0;
+  const hasPassedFeature = passedWaypoints.some(
+    ({ feature, offsetM }) => feature && offsetM >= completedTurn.offsetM
+  );
+  const justPastTurnM = Math.min(progressM, completedTurn.offsetM + 1);
+  return hasPassedFeature ? justPastTurnM : progressM;
 }
 
 /** Speaks the first instruction of `state.route`, or the way to its start. */
@@ -87,7 +107,7 @@ export function beginRoute(
     speakWayToRoute(update, introduction);
     return;
   }
-  if (mayHaveSkippedWaypoint(update.state)) update.state.progressM = 0;
+  update.state.progressM = getStartProgressM(update.state);
   speakOrientation(update, introduction);
 }
 

@@ -21,6 +21,7 @@ import {
 } from './position/travelDirection';
 import { isOnRoute, updatePosition } from './position/updatePosition';
 import { speakContextPrompts } from './prompts/contextPrompts';
+import { getDueStage } from './prompts/promptTiming';
 import { announceGpsLoss, speakStatement } from './prompts/speakStatements';
 import { emitText, GPS_NOTICE_OPTIONS } from './prompts/speechEffects';
 import { speakDuePrompt } from './prompts/waypointPrompts';
@@ -72,6 +73,11 @@ function isFollowingRoute(state: GuidanceState): boolean {
 
 function announceProgress(update: Update): void {
   if (!isFollowingRoute(update.state)) return;
+  // A jump away from the route may be a real departure, so it permits warnings, but no cue and no arrival.
+  if (isBeyondLimit(update.state.deviation)) {
+    if (getDueStage(update.state) !== 'cue') speakDuePrompt(update);
+    return;
+  }
   if (hasArrived(update.state)) {
     completeWalk(update);
     return;

@@ -24,7 +24,7 @@ export interface Prompt {
   text: string;
   /** The waypoints that `text` mentions. */
   waypointIndexes: number[];
-  /** The stage of the first waypoint, when progress triggered the prompt. */
+  /** The stage of the first waypoint, when one was due. */
   stage?: PromptStage;
 }
 

@@ -16,7 +16,7 @@ import {
 } from './waypoints';
 
 /** A turn stays current this far past its point, because the estimate can be ahead of the walker. */
-const TURN_HOLD_DISTANCE_M = 5;
+export const TURN_HOLD_DISTANCE_M = 5;
 const ORIENTATION_HOLD_DISTANCE_M = 10;
 
 /** Returns false while the walker still needs the direction that was last given. */

@@ -117,7 +117,8 @@ export const guidance = {
     nearHeading: 'You are near',
     fartherOn: 'GPS is not exact here, so it may be a little farther on.',
     crossingAhead:
-      'If you have not crossed {{name}} yet, that crossing is still ahead.',
+      'If you have not fully crossed {{names}} yet, a crossing is still ahead.',
+    stairsAhead: 'If you have not taken the stairs yet, they are still ahead.',
     crossedWay: {
       road: 'the road',
       service_road: 'the driveway',

@@ -9,8 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { FEATURE_ICONS } from '../../components/icons/routeIcons';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { isArrivalCertain } from '../../domain/guidance/arrivalCertainty';
 import type { GuidanceState } from '../../domain/guidance/types';
-import { isArrivalCertain } from '../../domain/guidance/wording/formatArrival';
 import {
   formatRelativeDirection,
   type DirectionContext,

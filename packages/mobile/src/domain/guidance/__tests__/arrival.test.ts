@@ -63,6 +63,80 @@ describe('arrival', () => {
     );
   });
 
+  it('does not take a pace of 0.4 m/s for a stop', () => {
+    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 270]);
+
+    for (let northM = 270; northM < 295; northM += 0.4) {
+      replay.nowMs += 1000;
+      replay.position = [0, northM];
+      const fix = replay.createFix({ speedMps: 0.4 });
+      replay.sendInput({ type: 'fixReceived', fix });
+    }
+
+    expect(replay.state.status).toBe('guiding');
+  });
+
+  it('does not follow a wait at the start of a 24 m route', () => {
+    const replay = new Replay(createRoute([{ bearingDeg: 0, lengthM: 24 }]));
+
+    expect(replay.waitSeconds(60).state.status).toBe('guiding');
+  });
+
+  it('does not follow a wait between the last turn and its crossing', () => {
+    const route = createRoute([
+      { bearingDeg: 0, lengthM: 200 },
+      {
+        bearingDeg: 90,
+        lengthM: 24,
+        features: [{ type: 'crossing', atM: 4, control: 'marked' }],
+      },
+    ]);
+
+    const replay = new Replay(route).walkTo([0, 200], [3, 200]);
+
+    expect(replay.waitSeconds(60).state.status).toBe('guiding');
+  });
+
+  it('does not follow a jump away from the route just before its end', () => {
+    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 291]);
+
+    expect(replay.standAt([40, 291], 12).state.status).toBe('rerouting');
+  });
+
+  it('names each road that may still be ahead', () => {
+    const route = createRoute([
+      {
+        bearingDeg: 0,
+        lengthM: 224,
+        features: [
+          { type: 'crossing', atM: 200, control: 'marked' },
+          {
+            type: 'crossing',
+            atM: 214,
+            control: 'marked',
+            streetNames: ['Quay Road'],
+          },
+        ],
+      },
+    ]);
+    const replay = new Replay(route, { position: [8, 0] }).walkTo([8, 200]);
+
+    expect(replay.waitSeconds(40).getTranscript().pop()).toContain(
+      'If you have not fully crossed Mill Lane and Quay Road yet'
+    );
+  });
+
+  it('warns of stairs that may still be ahead', () => {
+    const route = createRoute([
+      { bearingDeg: 0, lengthM: 207, features: [{ type: 'stairs', atM: 200 }] },
+    ]);
+    const replay = new Replay(route).walkTo([0, 200]).clearEffects();
+
+    expect(replay.waitSeconds(10).getTranscript()).toEqual([
+      'You are near Riverside Chemist. If you have not taken the stairs yet, they are still ahead. Otherwise, the entrance is on your right, about 6 meters away.',
+    ]);
+  });
+
   it('does not follow from dead reckoning', () => {
     const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 286]);
 
@@ -104,8 +178,18 @@ describe('arrival at the far curb of a 12 m crossing', () => {
     expect(walkToCurb({}, 0).walkTo([0, 211]).getTranscript()).toEqual([]);
   });
 
+  it('is not announced in the road at 0.4 m/s', () => {
+    const replay = walkToCurb({}, 0);
+
+    for (let northM = 200; northM < 211.5; northM += 0.4) {
+      replay.standAt([0, northM], 1);
+    }
+
+    expect(replay.getTranscript()).toEqual([]);
+  });
+
   it('is announced without a warning once precise fixes stop at the far curb', () => {
-    const replay = walkToCurb({}, 0).walkTo([0, 212]).waitSeconds(10);
+    const replay = walkToCurb({}, 0).walkTo([0, 212]).waitSeconds(20);
 
     expect(replay.getTranscript()).toEqual([
       'You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.',
@@ -117,24 +201,24 @@ describe('arrival at the far curb of a 12 m crossing', () => {
   });
 
   it('warns of the crossing when its near curb is within the GPS error', () => {
-    const replay = walkToCurb({}, 7).walkTo([7, 209]).waitSeconds(10);
+    const replay = walkToCurb({}, 7).walkTo([7, 209]).waitSeconds(20);
 
     expect(replay.getTranscript()).toEqual([
-      'You are near Riverside Chemist. If you have not crossed Mill Lane yet, that crossing is still ahead. Otherwise, the entrance is on your right, about 6 meters away.',
+      'You are near Riverside Chemist. If you have not fully crossed Mill Lane yet, a crossing is still ahead. Otherwise, the entrance is on your right, about 6 meters away.',
     ]);
   });
 
   it('calls an unnamed railway "the tracks" in the warning', () => {
     const replay = walkToCurb({ crossedWayType: 'rail', streetNames: [] }, 7);
 
-    replay.walkTo([7, 209]).waitSeconds(10);
+    replay.walkTo([7, 209]).waitSeconds(20);
 
     expect(replay.getTranscript()[0]).toContain(
-      'If you have not crossed the tracks yet'
+      'If you have not fully crossed the tracks yet'
     );
   });
 
-  it('never follows a wait that precise fixes put at the near curb', () => {
+  it('does not follow a 5-minute wait at the near curb after 200 m of precise fixes', () => {
     const replay = walkToCurb({ control: 'unmarked' }, 0);
 
     expect(replay.waitSeconds(300).state.status).toBe('guiding');

@@ -142,6 +142,23 @@ describe('a crossing', () => {
     ]);
   });
 
+  it('of 32 m has the turn after it previewed only once at its curb', () => {
+    const route = createRoute([
+      { bearingDeg: 0, lengthM: 100 },
+      {
+        bearingDeg: 90,
+        lengthM: 55,
+        features: [{ type: 'crossing', atM: 10, lengthM: 32 }],
+      },
+      { bearingDeg: 0, lengthM: 60 },
+    ]);
+    const replay = new Replay(route).walkTo([0, 100], [3, 100]).clearEffects();
+
+    expect(replay.walkTo([10, 100]).waitSeconds(30).getTranscript()).toEqual([
+      '15 meters past the far curb, turn left.',
+    ]);
+  });
+
   it('is part of a turn 9 m before it that names it', () => {
     const route = createRoute([
       { bearingDeg: 0, lengthM: 100 },

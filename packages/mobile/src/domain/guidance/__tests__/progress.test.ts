@@ -133,10 +133,10 @@ describe('progress', () => {
     expect(replay.standAt([0, 115], 8).state.progressM).toBeCloseTo(100, -1);
   });
 
-  it('keeps prompting during a jump away from the route', () => {
-    const replay = new Replay(ONE_TURN_ROUTE).walkTo([0, 85]).clearEffects();
+  it('gives the 10 m prompt during a jump away from the route', () => {
+    const replay = new Replay(ONE_TURN_ROUTE).walkTo([0, 87]).clearEffects();
 
-    expect(replay.standAt([60, 85], 6).getTranscript()).toEqual([
+    expect(replay.standAt([60, 87], 9).getTranscript()).toEqual([
       'Turn left in 10 meters.',
     ]);
   });
@@ -148,6 +148,20 @@ describe('progress', () => {
     expect(replay.walkTo([0, 100]).getTranscript()).toEqual([
       'At the corner of 5th Avenue, turn left.',
     ]);
+  });
+
+  it('gives no cue during a jump away from the route 6 m before a turn', () => {
+    const replay = new Replay(ONE_TURN_ROUTE).walkTo([0, 94]).clearEffects();
+
+    expect(replay.standAt([60, 94], 9).getTranscript()).toEqual([]);
+  });
+
+  it('does not cue a skipped turn that is still behind when the position returns', () => {
+    const replay = new Replay(ONE_TURN_ROUTE).walkTo([0, 90]).waitSeconds(5);
+
+    replay.standAt([-35, 100], 12).standAt([-9, 100], 12);
+
+    expect(replay.getEffects('vibrate')).toEqual([]);
   });
 
   it('does not restart on the return leg after a jump toward it', () => {
@@ -275,6 +289,24 @@ describe('the first fix', () => {
     const [text] = new Replay(route, { position: [4, 0] }).getTranscript();
 
     expect(text).toContain('Stairs in 5 meters');
+  });
+
+  it('warns of the stairs at a turn that is 8 m behind it, without repeating the turn', () => {
+    const route = createRoute([
+      { name: 'Alder Street', bearingDeg: 0, lengthM: 4 },
+      {
+        name: 'Quay Road',
+        bearingDeg: 270,
+        lengthM: 100,
+        features: [{ type: 'stairs', atM: 5 }],
+      },
+    ]);
+
+    const replay = new Replay(route, { position: [-8, 4] }).waitSeconds(5);
+
+    expect(replay.getTranscript()).toEqual([
+      'Head west along Quay Road. Stairs: going down, 12 steps. In 100 meters, arrive at Riverside Chemist.',
+    ]);
   });
 
   it('does not skip a turn that is 3 m behind it', () => {

@@ -134,8 +134,8 @@ describe('off-route rule', () => {
     expect(replay.getEffects('requestReroute')).toHaveLength(1);
   });
 
-  it('does not re-route a walker who turns back at 26 m', () => {
-    const replay = startWalk().walkTo([26, 50], [0, 50]);
+  it('does not re-route a walker who turns back at 26 m and stands at 20 m', () => {
+    const replay = startWalk().walkTo([26, 50], [20, 50]).waitSeconds(30);
 
     expect(replay.getEffects('requestReroute')).toEqual([]);
   });
@@ -181,6 +181,22 @@ describe('re-route response', () => {
     expect(replay.getTranscript()).toEqual([
       'Off route. Re-routing.',
       'New route. Head north along Quay Road. The road should be on your left. In 80 meters, arrive at Riverside Chemist.',
+    ]);
+  });
+
+  it('does not cue a turn that the walker passed during the request', () => {
+    const route = createRoute(
+      [
+        { name: 'Union Way', bearingDeg: 0, lengthM: 4 },
+        { name: 'Quay Road', bearingDeg: 90, lengthM: 100 },
+      ],
+      [37, 46]
+    );
+
+    const replay = resolveReroute(leaveRoute().clearEffects(), route);
+
+    expect(replay.waitSeconds(5).getTranscript()).toEqual([
+      'New route. Head east along Quay Road. In 95 meters, arrive at Riverside Chemist.',
     ]);
   });
 

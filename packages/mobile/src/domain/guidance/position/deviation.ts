@@ -9,6 +9,8 @@ export const OFF_ROUTE_DURATION_MS = 10_000;
 const HYSTERESIS_M = 8;
 /** The duration for a deviation with a gap in the fixes or a dip within the limit. */
 const INTERRUPTED_DURATION_MS = 14_000;
+/** A fix this near the limit does not show that a departing walker has turned back. */
+const LIMIT_TOLERANCE_M = 2;
 /** GPS drift is slow, so it seldom exceeds its recent mean by this distance. */
 const MIN_DEPARTURE_GROWTH_M = 11;
 /** Progress along the route is evidence against a departure, so each m/s of it adds this distance. */
@@ -29,7 +31,7 @@ export interface Deviation {
   updatedAtMs: number;
   /** The mean distance of the fixes before `startedAtMs`. */
   baselineDistanceM: number;
-  /** True when the fixes last passed the limit in a jump. */
+  /** True when the fixes last passed the limit in a jump, whether rejected or accepted. */
   hasStartedWithJump: boolean;
   /** True when the last fix is farther from the route than drift is likely to have carried it. */
   isWalkingAway: boolean;
@@ -52,8 +54,8 @@ export function updateDeviation(
   limitM: number,
   nowMs: number
 ): Deviation | null {
-  const isJump = outcome === 'jump' || outcome === 'relocated';
-  if (isJump && distanceM <= limitM) {
+  const isDiscontinuous = outcome === 'jump' || outcome === 'relocated';
+  if (isDiscontinuous && distanceM <= limitM) {
     // A rejected fix is no evidence that a walker who left on foot has returned.
     return outcome === 'jump' && deviation && !deviation.hasStartedWithJump
       ? { ...deviation, isWalkingAway: false }
@@ -69,12 +71,13 @@ export function updateDeviation(
     baselineDistanceM: track.error.recentDistanceM,
   };
   const ongoing = isBeyondLimit(deviation) ? deviation : null;
-  const hasStartedWithJump = ongoing?.hasStartedWithJump ?? isJump;
+  const hasStartedWithJump = ongoing?.hasStartedWithJump ?? isDiscontinuous;
   const minGrowthM =
     MIN_DEPARTURE_GROWTH_M + GROWTH_PER_SPEED_SEC * Math.max(0, track.speedMps);
   const isWalkingAway =
     !hasStartedWithJump &&
-    !isJump &&
+    !isDiscontinuous &&
+    distanceM > limitM - LIMIT_TOLERANCE_M &&
     distanceM - start.baselineDistanceM >= minGrowthM;
   const walkerDistanceM = isWalkingAway
     ? distanceM

@@ -108,7 +108,7 @@ export function isTooCloseForCue(
   );
 }
 
-/** Returns true when something that closely follows the current crossing is not yet described. */
+/** Returns true when something that closely follows the current crossing is not yet described. Requires `isOnCrossing`. */
 function needsPreviewAtCurb({ route, prompts }: RouteState): boolean {
   const { waypointIndex, describedCount } = prompts;
   const [previous, waypoint, next] = getWaypoints(route).slice(
@@ -117,9 +117,9 @@ function needsPreviewAtCurb({ route, prompts }: RouteState): boolean {
   );
   if (getGapM(previous, waypoint) > MIN_PREVIEW_DISTANCE_M) return false;
   if (describedCount <= waypointIndex) return true;
+  if (isDestination(waypoint)) return false;
   return (
     describedCount === waypointIndex + 1 &&
-    !isDestination(waypoint) &&
     !hasCrossing(waypoint) &&
     isTooCloseForCue(waypoint, next) &&
     getGapM(waypoint, next) <= MIN_PREVIEW_DISTANCE_M

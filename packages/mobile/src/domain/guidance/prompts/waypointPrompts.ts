@@ -68,7 +68,8 @@ export function rewindPrompts(state: RouteState): void {
   const skippedWaypoint = getWaypoints(route).find(
     ({ offsetM }, index) =>
       skippedIndexes.includes(index) &&
-      Math.abs(offsetM - progressM) <= APPROACH_DISTANCE_M
+      offsetM >= progressM &&
+      offsetM <= progressM + APPROACH_DISTANCE_M
   );
   const prompts = createPromptState({
     route,
@@ -77,7 +78,7 @@ export function rewindPrompts(state: RouteState): void {
   if (prompts.waypointIndex <= waypointIndex) state.prompts = prompts;
 }
 
-/** Records that the waypoints in `waypointIndexes` were spoken, unless the first is still beyond preview range. */
+/** Records that the waypoints in `waypointIndexes` were spoken. */
 export function recordPrompt(
   state: RouteState,
   waypointIndexes: number[]
@@ -86,7 +87,9 @@ export function recordPrompt(
   const distanceM =
     getWaypoints(state.route)[prompts.waypointIndex].offsetM - progressM;
   state.restateAtMs = null;
-  if (distanceM > PREVIEW_DISTANCE_M + APPROACH_DISTANCE_M) return;
+  // A distant waypoint still gets its own preview, unless that is the one spoken at a curb.
+  const isDistant = distanceM > PREVIEW_DISTANCE_M + APPROACH_DISTANCE_M;
+  if (isDistant && getDueStage(state) !== 'preview') return;
   state.prompts = {
     ...prompts,
     hasSpokenApproach: distanceM <= MIN_PREVIEW_DISTANCE_M,

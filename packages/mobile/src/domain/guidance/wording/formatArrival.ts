@@ -7,36 +7,13 @@ import {
   type FormatContext,
 } from '@shoreline/shared';
 import { joinSentences } from '../../speech/joinSentences';
-import { getRouteGeometry } from '../routeGeometry';
+import {
+  isArrivalCertain,
+  isAtRouteEnd,
+  listUnconfirmedHazards,
+} from '../arrivalCertainty';
 import type { GuidanceState, RouteState } from '../types';
-import { getRouteCrossings } from '../waypoints';
 import { lowercaseFirstLetter } from './formatWaypoints';
-
-/** A fix that lags behind a walker at the end of the route can be this far from it. */
-const MAX_DISTANCE_FROM_END_M = 11;
-const CURB_SIGMA_COUNT = 3;
-
-function isAtEnd({ route, track }: RouteState): boolean {
-  return (
-    getRouteGeometry(route).lengthM - track.offsetM <= MAX_DISTANCE_FROM_END_M
-  );
-}
-
-/** Returns the last crossing when GPS error leaves it open whether the walker is past its near curb. */
-function findUnconfirmedCrossing({
-  route,
-  track,
-}: RouteState): CrossingFeature | undefined {
-  const minOffsetM = track.offsetM - CURB_SIGMA_COUNT * track.error.sigmaM;
-  return getRouteCrossings(route)
-    .filter(({ offsetM }) => offsetM >= minOffsetM)
-    .pop();
-}
-
-/** `state` is null for a journey that ends with a ride. */
-export function isArrivalCertain(state: RouteState | null): boolean {
-  return !state || (isAtEnd(state) && !findUnconfirmedCrossing(state));
-}
 
 /** Examples: "You have arrived", "You are near". */
 export function formatArrivalHeading(
@@ -60,18 +37,35 @@ export function formatArrivalStatus(
   );
 }
 
+function formatCrossingWarning(
+  crossings: CrossingFeature[],
+  { t }: FormatContext
+): string | null {
+  if (crossings.length === 0) return null;
+  const names = crossings.flatMap(({ streetNames, crossedWayType }) =>
+    streetNames.length > 0
+      ? streetNames
+      : t(`guidance.arrival.crossedWay.${crossedWayType}`)
+  );
+  return t('guidance.arrival.crossingAhead', {
+    names: formatList([...new Set(names)], t),
+  });
+}
+
 /** Returns what may remain of the route, or null when the arrival is certain. */
 export function formatArrivalWarning(
   state: RouteState,
-  { t }: FormatContext
+  format: FormatContext
 ): string | null {
-  const crossing = findUnconfirmedCrossing(state);
-  if (!crossing) return isAtEnd(state) ? null : t('guidance.arrival.fartherOn');
-  const name =
-    crossing.streetNames.length > 0
-      ? formatList(crossing.streetNames, t)
-      : t(`guidance.arrival.crossedWay.${crossing.crossedWayType}`);
-  return t('guidance.arrival.crossingAhead', { name });
+  if (isArrivalCertain(state)) return null;
+  const hazards = listUnconfirmedHazards(state);
+  if (hazards.length === 0) return format.t('guidance.arrival.fartherOn');
+  const crossings = hazards.filter(hazard => hazard.type === 'crossing');
+  const hasStairs = hazards.some(({ type }) => type === 'stairs');
+  return joinSentences([
+    formatCrossingWarning(crossings, format),
+    hasStairs ? format.t('guidance.arrival.stairsAhead') : null,
+  ]);
 }
 
 /** The distance to the entrance is given only from the end of the route. */
@@ -80,7 +74,7 @@ function formatDestinationPosition(
   format: FormatContext
 ): string | null {
   const { arrival } = state.route;
-  if (!isAtEnd(state)) {
+  if (!isAtRouteEnd(state)) {
     return (
       arrival.side && format.t(`guidance.speech.expectedSide.${arrival.side}`)
     );
@@ -96,7 +90,7 @@ export function formatArrival(
   return joinSentences([
     formatArrivalStatus(state, state.destinationName, format),
     formatArrivalWarning(state, format),
-    position && findUnconfirmedCrossing(state)
+    position && listUnconfirmedHazards(state).length > 0
       ? format.t('guidance.speech.otherwise', {
           sentence: lowercaseFirstLetter(position),
         })
