@@ -66,15 +66,22 @@ function isPastCrossing(
   return track.offsetM >= getFeatureEndOffsetM(crossing) + track.error.sigmaM;
 }
 
+/** Returns true when the near curb of `crossing` is ahead of the estimate, or nearer to it than the end of the route. */
+function mayBeAtNearCurb(
+  { route, track }: GuidanceState,
+  crossing: CrossingFeature
+): boolean {
+  const pastNearCurbM = track.offsetM - crossing.offsetM;
+  const beforeRouteEndM = getRouteGeometry(route).lengthM - track.offsetM;
+  return pastNearCurbM < beforeRouteEndM;
+}
+
 /** Returns how long `crossing` can account for a stop at the estimated position. */
 function getCrossingDelayMs(
   state: GuidanceState,
   crossing: CrossingFeature
 ): number {
-  const { offsetM } = state.track;
-  const pastNearCurbM = offsetM - crossing.offsetM;
-  const beforeRouteEndM = getRouteGeometry(state.route).lengthM - offsetM;
-  if (pastNearCurbM < beforeRouteEndM) {
+  if (mayBeAtNearCurb(state, crossing)) {
     return SIGNAL_CONTROLS.includes(crossing.control)
       ? STOP_DURATION_MS.atSignal
       : STOP_DURATION_MS.atCurb;
@@ -130,11 +137,27 @@ function hasWalkedToEnd(state: GuidanceState): boolean {
   );
 }
 
+function hasRecentDisplacement({ track }: GuidanceState): boolean {
+  const { timestampMs, displacedAtMs = -Infinity } = track;
+  return Math.abs(timestampMs - displacedAtMs) < DISPLACEMENT_CONFIRMATION_MS;
+}
+
 export function hasArrived(state: GuidanceState): boolean {
-  const { timestampMs, displacedAtMs = -Infinity } = state.track;
-  if (Math.abs(timestampMs - displacedAtMs) < DISPLACEMENT_CONFIRMATION_MS)
-    return false;
+  if (hasRecentDisplacement(state)) return false;
   return hasWalkedToEnd(state) || hasStoppedAtEnd(state);
+}
+
+/** Fixes stop when the walker goes indoors, so a loss of GPS at the end of the route is an arrival. */
+export function hasArrivedBeforeGpsLoss(state: GuidanceState): boolean {
+  const mayBeWaitingToCross = getRouteCrossings(state.route).some(crossing =>
+    mayBeAtNearCurb(state, crossing)
+  );
+  return (
+    isAtRouteEnd(state) &&
+    state.deviation === null &&
+    !hasRecentDisplacement(state) &&
+    !mayBeWaitingToCross
+  );
 }
 
 export function completeWalk(update: Update): void {

@@ -2,7 +2,7 @@
 
 import { getTurnAngleDeg } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
-import { completeWalk, hasArrived } from './arrival';
+import { completeWalk, hasArrived, hasArrivedBeforeGpsLoss } from './arrival';
 import { checkOffRoute, isAwayFromRoute } from './offRoute';
 import {
   isBeyondLimit,
@@ -133,6 +133,15 @@ export function handleFix(update: Update, fix: LocationFix): void {
   }
 }
 
+function handleGpsLoss(update: Update): void {
+  const { state } = update;
+  if (isFollowingRoute(state) && hasArrivedBeforeGpsLoss(state)) {
+    completeWalk(update);
+  } else {
+    announceGpsLoss(update);
+  }
+}
+
 export function handleTick(update: Update): void {
   const { state, nowMs } = update;
   const wasLost = state.gps.quality === 'lost';
@@ -145,7 +154,7 @@ export function handleTick(update: Update): void {
     checkOffRoute(update);
     announceProgress(update);
   } else if (!wasLost) {
-    announceGpsLoss(update);
+    handleGpsLoss(update);
   }
   if (
     state.status !== 'arrived' &&

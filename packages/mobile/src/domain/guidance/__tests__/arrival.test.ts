@@ -137,6 +137,29 @@ describe('arrival', () => {
     ]);
   });
 
+  it('follows a loss of GPS 6 m from the destination', () => {
+    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 294]);
+
+    replay.accuracyM = null;
+
+    expect(replay.waitSeconds(15).state.status).toBe('arrived');
+  });
+
+  it('does not follow a loss of GPS at a curb 6 m from the destination', () => {
+    const route = createRoute([
+      {
+        bearingDeg: 0,
+        lengthM: 206,
+        features: [{ type: 'crossing', atM: 200, lengthM: 6 }],
+      },
+    ]);
+    const replay = new Replay(route).walkTo([0, 200]);
+
+    replay.accuracyM = null;
+
+    expect(replay.waitSeconds(60).state.status).toBe('guiding');
+  });
+
   it('does not follow from dead reckoning', () => {
     const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 286]);
 
