@@ -31,7 +31,10 @@ export function isStraightOn(step: Step): boolean {
   return step.maneuver === 'straight' && !step.crossingSide;
 }
 
+/** Returns the street that is crossed after the maneuver of `step`. */
 export function getCrossedStreetName(step: Step): string | null {
+  // The arrival step describes the way that leads to it.
+  if (step.maneuver === 'arrive') return null;
   const crossesOwnStreet = step.nameRelation === 'across' || step.crossingSide;
   return step.crossedStreetName ?? (crossesOwnStreet ? step.name : null);
 }

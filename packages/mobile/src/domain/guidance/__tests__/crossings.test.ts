@@ -39,6 +39,19 @@ describe('a crossing', () => {
     ]);
   });
 
+  it('is not named again by an arrival at its far curb', () => {
+    const route = createRoute([
+      { bearingDeg: 0, lengthM: 70, features: [{ type: 'crossing', atM: 60 }] },
+    ]);
+    const arrivalStep = route.steps[1];
+    arrivalStep.name = 'Mill Lane';
+    arrivalStep.nameRelation = 'across';
+
+    expect(new Replay(route).walkTo([0, 40]).getTranscript().pop()).toBe(
+      'Crossing in 30 meters: Mill Lane, audible signal. Then, once across, arrive at Riverside Chemist.'
+    );
+  });
+
   it('is not passed by dead reckoning', () => {
     const replay = new Replay(TWO_CROSSING_ROUTE).walkTo([0, 98]);
 
