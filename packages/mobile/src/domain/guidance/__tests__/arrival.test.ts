@@ -137,12 +137,59 @@ describe('arrival', () => {
     ]);
   });
 
+  it('describes no door at a transit stop', () => {
+    const replay = new Replay(STRAIGHT_ROUTE, { isFinalLeg: false })
+      .walkTo([0, 290])
+      .clearEffects();
+
+    expect(replay.walkTo([0, 300]).getTranscript()).toEqual([
+      'You have arrived at Riverside Chemist.',
+    ]);
+  });
+});
+
+describe('arrival without fixes', () => {
+  function waitWithoutFixes(replay: Replay, durationSec: number): Replay {
+    replay.accuracyM = null;
+    replay.waitSeconds(durationSec);
+    replay.accuracyM = 5;
+    return replay;
+  }
+
   it('follows a loss of GPS 6 m from the destination', () => {
     const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 294]);
 
-    replay.accuracyM = null;
+    expect(waitWithoutFixes(replay, 15).state.status).toBe('arrived');
+  });
 
-    expect(replay.waitSeconds(15).state.status).toBe('arrived');
+  it('does not follow from dead reckoning before GPS counts as lost', () => {
+    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 290]);
+
+    expect(waitWithoutFixes(replay, 14).state.status).toBe('guiding');
+  });
+
+  it('is worded as an estimate when GPS is lost while walking 14 m from the destination', () => {
+    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 286]).clearEffects();
+
+    expect(waitWithoutFixes(replay, 15).getTranscript()).toEqual([
+      'You are near Riverside Chemist. GPS is not exact here, so it may be a little farther on. It should be on your right.',
+    ]);
+  });
+
+  it('does not follow a loss of GPS 30 m from the destination', () => {
+    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 270]);
+
+    expect(waitWithoutFixes(replay, 60).state.status).toBe('guiding');
+  });
+
+  it('does not follow a loss of GPS when a turn remains', () => {
+    const route = createRoute([
+      { bearingDeg: 0, lengthM: 290 },
+      { bearingDeg: 90, lengthM: 10 },
+    ]);
+    const replay = new Replay(route).walkTo([0, 286]);
+
+    expect(waitWithoutFixes(replay, 60).state.status).toBe('guiding');
   });
 
   it('does not follow a loss of GPS at a curb 6 m from the destination', () => {
@@ -155,27 +202,23 @@ describe('arrival', () => {
     ]);
     const replay = new Replay(route).walkTo([0, 200]);
 
-    replay.accuracyM = null;
-
-    expect(replay.waitSeconds(60).state.status).toBe('guiding');
+    expect(waitWithoutFixes(replay, 60).state.status).toBe('guiding');
   });
 
-  it('does not follow from dead reckoning', () => {
-    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 286]);
+  it('follows the first fix after a gap when the walking speed explains it', () => {
+    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 270]);
 
-    replay.accuracyM = null;
+    waitWithoutFixes(replay, 30).standAt([0, 300], 1);
 
-    expect(replay.waitSeconds(60).state.status).toBe('guiding');
+    expect(replay.state.status).toBe('arrived');
   });
 
-  it('describes no door at a transit stop', () => {
-    const replay = new Replay(STRAIGHT_ROUTE, { isFinalLeg: false })
-      .walkTo([0, 290])
-      .clearEffects();
+  it('does not follow the first fix after a gap when it implies twice the walking speed', () => {
+    const replay = new Replay(STRAIGHT_ROUTE).walkTo([0, 240]);
 
-    expect(replay.walkTo([0, 300]).getTranscript()).toEqual([
-      'You have arrived at Riverside Chemist.',
-    ]);
+    waitWithoutFixes(replay, 30).standAt([0, 302], 1);
+
+    expect(replay.state.status).toBe('guiding');
   });
 });
 
@@ -258,6 +301,18 @@ describe('arrival at the far curb of a 12 m crossing', () => {
       const replay = walkToCurb({ control }, 7).waitSeconds(durationSec);
 
       expect(replay.state.status).toBe(expectedStatus);
+    }
+  );
+
+  it.each([
+    { durationSec: 30, expectedStatus: 'guiding' },
+    { durationSec: 50, expectedStatus: 'arrived' },
+  ])(
+    'is $expectedStatus after $durationSec s of imprecise fixes 5 m past the near curb of a signal',
+    ({ durationSec, expectedStatus }) => {
+      const replay = walkToCurb({ control: 'signal' }, 7).walkTo([7, 205]);
+
+      expect(replay.waitSeconds(durationSec).state.status).toBe(expectedStatus);
     }
   );
 });

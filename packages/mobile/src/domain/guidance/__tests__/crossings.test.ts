@@ -52,6 +52,26 @@ describe('a crossing', () => {
     );
   });
 
+  it('has no cue for its far curb when imprecise fixes drift 10 m during a wait at its near curb', () => {
+    const route = createRoute([
+      {
+        bearingDeg: 0,
+        lengthM: 212,
+        features: [{ type: 'crossing', atM: 200, lengthM: 12 }],
+      },
+      { bearingDeg: 90, lengthM: 100, landmark: 'far_curb' },
+    ]);
+    const replay = new Replay(route, { position: [10, 0] })
+      .walkTo([10, 200])
+      .clearEffects();
+
+    for (let northM = 200; northM <= 210; northM += 0.25) {
+      replay.standAt([10, northM], 1);
+    }
+
+    expect(replay.getTranscript()).toEqual([]);
+  });
+
   it('is not passed by dead reckoning', () => {
     const replay = new Replay(TWO_CROSSING_ROUTE).walkTo([0, 98]);
 

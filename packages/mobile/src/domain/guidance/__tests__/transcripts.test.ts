@@ -179,7 +179,7 @@ describe('speech transcript', () => {
         "0 m: Head north along Alder Street. Crossing in 60 meters: Mill Lane, audible signal. Then, once across, turn right to cross Alder Street. Crossing: marked.",
         "27 m: Crossing in 30 meters: Mill Lane, audible signal. Then, once across, turn right to cross Alder Street. Crossing: marked.",
         "48 m: Crossing in 10 meters. Then, once across, turn right to cross Alder Street.",
-        "74 m: At the far curb, turn right to cross Alder Street. Then, once across, turn left.",
+        "75 m: At the far curb, turn right to cross Alder Street. Then, once across, turn left.",
         "91 m: At the far curb, turn left onto Alder Street.",
         "121 m: In 30 meters, arrive at Riverside Chemist.",
         "150 m: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",

@@ -8,24 +8,8 @@ import {
   type PlanePoint,
   type RouteGeometry,
 } from '../routeGeometry';
+import { createModeTransition, SPEED_MODES } from './speedModes';
 
-/**
- * Walking back, standing, and each walking pace. A speed far from every mode biases the offset, so they are closely spaced.
- * Stored bins have one probability per mode, so a change needs a migration.
- */
-const SPEED_MODES = [
-  { speedMps: -1, prior: 0.02 },
-  { speedMps: 0, prior: 0.28 },
-  { speedMps: 0.35, prior: 0.01 },
-  { speedMps: 0.6, prior: 0.05 },
-  { speedMps: 0.85, prior: 0.18 },
-  { speedMps: 1.1, prior: 0.21 },
-  { speedMps: 1.35, prior: 0.16 },
-  { speedMps: 1.6, prior: 0.06 },
-  { speedMps: 1.85, prior: 0.02 },
-  { speedMps: 2.15, prior: 0.01 },
-];
-const MEAN_MODE_DURATION_SEC = 50;
 const MOTION_DIFFUSION_M2_PER_SEC = 0.5;
 /** Uncertainty of the mean speed over a gap in the fixes. */
 const GAP_SPEED_SIGMA_MPS = 0.45;
@@ -50,6 +34,8 @@ interface Observation {
   errorSigmaM: number;
   minOffsetM: number;
   maxOffsetM: number;
+  /** The offsets at which a walker is likely to stop. */
+  stopOffsetsM: number[];
 }
 
 export function createOffsetBins(offsetM: number): OffsetBin[] {
@@ -114,18 +100,6 @@ function createErrorModel({
   };
 }
 
-function mixSpeedModes(
-  { probabilities }: OffsetBin,
-  changeProbability: number
-): number[] {
-  const changedProbability = changeProbability * sumValues(probabilities);
-  return SPEED_MODES.map(
-    ({ prior }, index) =>
-      (1 - changeProbability) * probabilities[index] +
-      changedProbability * prior
-  );
-}
-
 /** Drops negligible bins and scales the others to a total of 1. */
 function normalizeBins(bins: OffsetBin[]): OffsetBin[] {
   const weights = bins.map(bin => sumValues(bin.probabilities));
@@ -159,12 +133,14 @@ export function updateOffsetBins(
   );
   const advances = listAdvances(observation);
   const getErrorLikelihood = createErrorModel(observation);
-  const changeProbability =
-    1 - Math.exp(-observation.elapsedSec / MEAN_MODE_DURATION_SEC);
+  const predictModes = createModeTransition(
+    observation.elapsedSec,
+    observation.stopOffsetsM
+  );
 
   for (const bin of bins) {
     const fromPoint = getPointAtOffset(geometry, bin.offsetM);
-    const priors = mixSpeedModes(bin, changeProbability);
+    const priors = predictModes(bin.offsetM, bin.probabilities);
     for (const { advanceM, likelihoods } of advances) {
       const binIndex = bin.offsetM + advanceM - firstOffsetM;
       if (binIndex < 0 || binIndex >= posterior.length) continue;

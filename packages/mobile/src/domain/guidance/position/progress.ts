@@ -49,7 +49,7 @@ export interface Track {
   /** Speed along the route. Negative toward the start. */
   speedMps: number;
   isStanding: boolean;
-  /** When a displaced position was last accepted. Absent before the first. */
+  /** When a displacement that the walking speed does not explain was last accepted. Absent before the first. */
   displacedAtMs?: number;
   error: ErrorEstimate;
 }
@@ -99,11 +99,24 @@ function findRestartOffsetM(
     : nearest.offsetM;
 }
 
+/** Returns the near curbs and the end of the route, where they are between `minOffsetM` and `maxOffsetM`. */
+function listStopOffsetsM(
+  route: WalkingRoute,
+  minOffsetM: number,
+  maxOffsetM: number
+): number[] {
+  return [
+    ...getRouteCrossings(route).map(crossing => crossing.offsetM),
+    getRouteGeometry(route).lengthM,
+  ].filter(offsetM => offsetM >= minOffsetM && offsetM <= maxOffsetM);
+}
+
 export function matchFix(
   track: Track,
-  geometry: RouteGeometry,
+  route: WalkingRoute,
   fix: LocationFix
 ): MatchResult {
+  const geometry = getRouteGeometry(route);
   const point = geometry.toPlanePoint(fix);
   const elapsedSec = Math.max(0, fix.timestampMs - track.timestampMs) / 1000;
   const walkableM = MAX_WALKING_SPEED_MPS * elapsedSec;
@@ -152,11 +165,15 @@ export function matchFix(
           errorSigmaM: track.error.sigmaM,
           minOffsetM,
           maxOffsetM,
+          stopOffsetsM: listStopOffsetsM(route, minOffsetM, maxOffsetM),
         });
   const isMatched = posterior.length > 0;
   const bins = isMatched
     ? posterior
     : createOffsetBins(findRestartOffsetM(track, geometry, point, projection));
+  const reckonedM = Math.max(0, track.speedMps) * elapsedSec;
+  const isUnexpected =
+    isJump || (isDisplaced && displacementM > reckonedM + JUMP_TOLERANCE_M);
   const nextTrack: Track = {
     ...getMeanMotion(bins),
     bins,
@@ -164,7 +181,7 @@ export function matchFix(
     rejectedPoint: null,
     timestampMs: fix.timestampMs,
     isStanding: fix.speedMps !== null && fix.speedMps < MAX_STANDING_SPEED_MPS,
-    displacedAtMs: isDisplaced ? fix.timestampMs : track.displacedAtMs,
+    displacedAtMs: isUnexpected ? fix.timestampMs : track.displacedAtMs,
     error: updateErrorEstimate(track.error, projection.distanceM),
   };
   return {

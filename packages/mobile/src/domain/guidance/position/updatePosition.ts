@@ -3,7 +3,6 @@
 import type { LocationFix } from '../../location/types';
 import { isAwayFromRoute } from '../offRoute';
 import { rewindPrompts } from '../prompts/waypointPrompts';
-import { getRouteGeometry } from '../routeGeometry';
 import type { Update } from '../types';
 import { estimateProgressM, matchFix, type MatchResult } from './progress';
 import { advanceStepIndex, getWalkedStep } from './stepAdvance';
@@ -20,8 +19,7 @@ export function updatePosition(
   { state, nowMs }: Update,
   fix: LocationFix
 ): MatchResult {
-  const geometry = getRouteGeometry(state.route);
-  const match = matchFix(state.track, geometry, fix);
+  const match = matchFix(state.track, state.route, fix);
   const previousProgressM = state.progressM;
   state.lastFix = fix;
   // Away from the route, the distance from it does not measure GPS error.
