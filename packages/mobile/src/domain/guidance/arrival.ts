@@ -35,16 +35,13 @@ const STOP_DURATION_MS = {
   atCurb: 25_000,
   /** Longer than a signal cycle. */
   atSignal: 150_000,
-  /** The estimate is past the curb of a signal, so a wait there is less likely. */
-  pastSignal: 40_000,
 };
-/** How far toward the end of the route the estimate can be while a wait at the last curb is likely, or still possible. */
-const CURB_WAIT_FRACTION = { likely: 0.25, possible: 0.5 };
 /** Elsewhere, a stop must last longer the farther it is from the end. */
 const STOP_DURATION_MS_PER_M = 1000;
 const MAX_STOP_SPEED_MPS = 0.6;
 /** An accepted displacement can still be a GPS jump, so it must last this long before it ends the walk. */
 const DISPLACEMENT_CONFIRMATION_MS = 5000;
+const MAX_DEAD_RECKONING_DISTANCE_M = 25;
 
 export function getWalkTotals({
   route,
@@ -74,14 +71,14 @@ function isPastCrossing(
   return track.offsetM >= getFeatureEndOffsetM(crossing) + track.error.sigmaM;
 }
 
-/** Returns true until the estimate has covered `fraction` of the distance from the near curb of `crossing` to the end of the route. */
-function isNearCurb(
+/** Returns true when the near curb of `crossing` is ahead of the estimate, or nearer to it than the end of the route. */
+function mayBeAtNearCurb(
   { route, track }: GuidanceState,
-  crossing: CrossingFeature,
-  fraction: number
+  crossing: CrossingFeature
 ): boolean {
-  const curbToEndM = getRouteGeometry(route).lengthM - crossing.offsetM;
-  return track.offsetM - crossing.offsetM < fraction * curbToEndM;
+  const pastNearCurbM = track.offsetM - crossing.offsetM;
+  const beforeRouteEndM = getRouteGeometry(route).lengthM - track.offsetM;
+  return pastNearCurbM < beforeRouteEndM;
 }
 
 /** Returns how long `crossing` can account for a stop at the estimated position. */
@@ -89,32 +86,26 @@ function getCrossingDelayMs(
   state: GuidanceState,
   crossing: CrossingFeature
 ): number {
-  if (!isNearCurb(state, crossing, CURB_WAIT_FRACTION.possible)) {
-    return isPastCrossing(state, crossing) ? 0 : STOP_DURATION_MS.inferred;
+  if (mayBeAtNearCurb(state, crossing)) {
+    return SIGNAL_CONTROLS.includes(crossing.control)
+      ? STOP_DURATION_MS.atSignal
+      : STOP_DURATION_MS.atCurb;
   }
-  if (!SIGNAL_CONTROLS.includes(crossing.control)) {
-    return STOP_DURATION_MS.atCurb;
-  }
-  return isNearCurb(state, crossing, CURB_WAIT_FRACTION.likely)
-    ? STOP_DURATION_MS.atSignal
-    : STOP_DURATION_MS.pastSignal;
+  return isPastCrossing(state, crossing) ? 0 : STOP_DURATION_MS.inferred;
 }
 
-/** Returns the end of the last waypoint before the destination, or 0 when there is none. */
-function getFinalLegOffsetM(route: WalkingRoute): number {
+function isPastWaypoints(route: WalkingRoute, offsetM: number): boolean {
   const lastWaypoint = getWaypoints(route)
     .filter(waypoint => !isDestination(waypoint))
     .pop();
-  return lastWaypoint?.endOffsetM ?? 0;
+  return offsetM - (lastWaypoint?.endOffsetM ?? 0) >= WAYPOINT_CLEARANCE_M;
 }
 
 /** Returns the distance from the end within which a stop can be an arrival. */
 function getStopRangeM({ route, progressM, track }: GuidanceState): number {
-  const isPastWaypoints =
-    progressM - getFinalLegOffsetM(route) >= WAYPOINT_CLEARANCE_M;
   return clampValue(
     STOP_RANGE_SIGMA_COUNT * track.error.sigmaM,
-    isPastWaypoints ? MIN_FINAL_STOP_RANGE_M : 0,
+    isPastWaypoints(route, progressM) ? MIN_FINAL_STOP_RANGE_M : 0,
     MAX_STOP_RANGE_M
   );
 }
@@ -163,15 +154,13 @@ export function hasArrived(state: GuidanceState): boolean {
   return hasWalkedToEnd(state) || hasStoppedAtEnd(state);
 }
 
-/** Returns true when dead reckoning has reached the end from a nearby fix that is past every waypoint. */
-function hasReckonedToEnd(state: GuidanceState): boolean {
+/** Returns true when dead reckoning has reached the last 8 m from a fix in the last 25 m that is past every waypoint. */
+function hasReachedEndByDeadReckoning(state: GuidanceState): boolean {
   const { route, track } = state;
-  const minOffsetM = Math.max(
-    getFinalLegOffsetM(route) + track.error.sigmaM,
-    getRouteGeometry(route).lengthM - MIN_FINAL_STOP_RANGE_M
-  );
+  const measuredDistanceM = getRouteGeometry(route).lengthM - track.offsetM;
   return (
-    track.offsetM >= minOffsetM &&
+    isPastWaypoints(route, track.offsetM) &&
+    measuredDistanceM <= MAX_DEAD_RECKONING_DISTANCE_M &&
     getRemainingWalk(state).distanceM <= STEP_ADVANCE_DISTANCE_M
   );
 }
@@ -179,10 +168,10 @@ function hasReckonedToEnd(state: GuidanceState): boolean {
 /** Fixes stop when the walker goes indoors, so a loss of GPS at the end of the route is an arrival. */
 export function hasArrivedBeforeGpsLoss(state: GuidanceState): boolean {
   const mayBeWaitingToCross = getRouteCrossings(state.route).some(crossing =>
-    isNearCurb(state, crossing, CURB_WAIT_FRACTION.possible)
+    mayBeAtNearCurb(state, crossing)
   );
   return (
-    (isAtRouteEnd(state) || hasReckonedToEnd(state)) &&
+    (isAtRouteEnd(state) || hasReachedEndByDeadReckoning(state)) &&
     state.deviation === null &&
     !hasRecentDisplacement(state) &&
     !mayBeWaitingToCross

@@ -116,6 +116,8 @@ export const guidance = {
     heading: 'You have arrived',
     nearHeading: 'You are near',
     fartherOn: 'GPS is not exact here, so it may be a little farther on.',
+    gpsLost:
+      'GPS signal is lost, so it may be a little ahead of you or behind you.',
     crossingAhead:
       'If you have not fully crossed {{names}} yet, a crossing is still ahead.',
     stairsAhead: 'If you have not taken the stairs yet, they are still ahead.',

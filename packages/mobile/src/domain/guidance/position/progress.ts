@@ -49,7 +49,7 @@ export interface Track {
   /** Speed along the route. Negative toward the start. */
   speedMps: number;
   isStanding: boolean;
-  /** When a displacement that the walking speed does not explain was last accepted. Absent before the first. */
+  /** When a displacement that dead reckoning does not explain was last accepted. Absent before the first. */
   displacedAtMs?: number;
   error: ErrorEstimate;
 }
@@ -171,9 +171,11 @@ export function matchFix(
   const bins = isMatched
     ? posterior
     : createOffsetBins(findRestartOffsetM(track, geometry, point, projection));
-  const reckonedM = Math.max(0, track.speedMps) * elapsedSec;
-  const isUnexpected =
-    isJump || (isDisplaced && displacementM > reckonedM + JUMP_TOLERANCE_M);
+  const expectedAdvanceM =
+    estimateProgressM(track, route, fix.timestampMs) - track.offsetM;
+  const isUnexpectedDisplacement =
+    isJump ||
+    (isDisplaced && displacementM > expectedAdvanceM + JUMP_TOLERANCE_M);
   const nextTrack: Track = {
     ...getMeanMotion(bins),
     bins,
@@ -181,7 +183,9 @@ export function matchFix(
     rejectedPoint: null,
     timestampMs: fix.timestampMs,
     isStanding: fix.speedMps !== null && fix.speedMps < MAX_STANDING_SPEED_MPS,
-    displacedAtMs: isUnexpected ? fix.timestampMs : track.displacedAtMs,
+    displacedAtMs: isUnexpectedDisplacement
+      ? fix.timestampMs
+      : track.displacedAtMs,
     error: updateErrorEstimate(track.error, projection.distanceM),
   };
   return {

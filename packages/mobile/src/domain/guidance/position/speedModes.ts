@@ -24,7 +24,10 @@ const STANDING_DISTRIBUTION = SPEED_MODES.map(mode =>
 );
 /** The mean time until the mode is drawn again from the priors. */
 const MEAN_MODE_DURATION_SEC = { standing: 17, moving: 50 };
-/** Without this, a wait at a curb under GPS error is taken for a slow walk across the road. */
+/**
+ * A walker stops within `radiusM` of a stop offset with `stopProbability`.
+ * A lower value takes GPS drift at a curb for a walk across the road. A higher one delays the cue at the far curb.
+ */
 const STOP_ZONE = { radiusM: 3, stopProbability: 0.5 };
 
 function getRedrawProbability(speedMps: number, elapsedSec: number): number {
@@ -44,13 +47,14 @@ function transferProbability(
   fractions: number[],
   distribution: number[]
 ): number[] {
-  const total = probabilities.reduce(
+  const transferredProbability = probabilities.reduce(
     (sum, probability, index) => sum + probability * fractions[index],
     0
   );
   return probabilities.map(
     (probability, index) =>
-      probability * (1 - fractions[index]) + total * distribution[index]
+      probability * (1 - fractions[index]) +
+      transferredProbability * distribution[index]
   );
 }
 
@@ -66,7 +70,7 @@ export function createModeTransition(
     getStopProbability(speedMps * elapsedSec)
   );
   return (offsetM: number, probabilities: number[]): number[] => {
-    const redrawn = transferProbability(
+    const mixedProbabilities = transferProbability(
       probabilities,
       redrawProbabilities,
       PRIOR_DISTRIBUTION
@@ -75,7 +79,11 @@ export function createModeTransition(
       stopOffsetM => Math.abs(stopOffsetM - offsetM) <= STOP_ZONE.radiusM
     );
     return isInStopZone
-      ? transferProbability(redrawn, stopProbabilities, STANDING_DISTRIBUTION)
-      : redrawn;
+      ? transferProbability(
+          mixedProbabilities,
+          stopProbabilities,
+          STANDING_DISTRIBUTION
+        )
+      : mixedProbabilities;
   };
 }

@@ -54,12 +54,16 @@ function formatCrossingWarning(
 
 /** Returns what may remain of the route, or null when the arrival is certain. */
 export function formatArrivalWarning(
-  state: RouteState,
+  state: GuidanceState,
   format: FormatContext
 ): string | null {
   if (isArrivalCertain(state)) return null;
   const hazards = listUnconfirmedHazards(state);
-  if (hazards.length === 0) return format.t('guidance.arrival.fartherOn');
+  if (hazards.length === 0) {
+    return format.t(
+      `guidance.arrival.${state.gps.quality === 'lost' ? 'gpsLost' : 'fartherOn'}`
+    );
+  }
   const crossings = hazards.filter(hazard => hazard.type === 'crossing');
   const hasStairs = hazards.some(({ type }) => type === 'stairs');
   return joinSentences([
