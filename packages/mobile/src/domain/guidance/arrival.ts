@@ -3,10 +3,10 @@ import {
   type CrossingFeature,
   type WalkingRoute,
 } from '@shoreline/shared';
-import { isAtRouteEnd } from './arrivalCertainty';
+import { getMeasuredDistanceToEndM, isAtRouteEnd } from './arrivalCertainty';
 import { STEP_ADVANCE_DISTANCE_M } from './position/stepAdvance';
 import { emitText } from './prompts/speechEffects';
-import { clampValue, getRouteGeometry } from './routeGeometry';
+import { clampValue } from './routeGeometry';
 import type { GuidanceState, Update, WalkTotals } from './types';
 import { getRemainingWalk } from './upcoming';
 import {
@@ -73,12 +73,11 @@ function isPastCrossing(
 
 /** Returns true when the near curb of `crossing` is ahead of the estimate, or nearer to it than the end of the route. */
 function mayBeAtNearCurb(
-  { route, track }: GuidanceState,
+  state: GuidanceState,
   crossing: CrossingFeature
 ): boolean {
-  const pastNearCurbM = track.offsetM - crossing.offsetM;
-  const beforeRouteEndM = getRouteGeometry(route).lengthM - track.offsetM;
-  return pastNearCurbM < beforeRouteEndM;
+  const pastNearCurbM = state.track.offsetM - crossing.offsetM;
+  return pastNearCurbM < getMeasuredDistanceToEndM(state);
 }
 
 /** Returns how long `crossing` can account for a stop at the estimated position. */
@@ -156,11 +155,9 @@ export function hasArrived(state: GuidanceState): boolean {
 
 /** Returns true when dead reckoning has reached the last 8 m from a fix in the last 25 m that is past every waypoint. */
 function hasReachedEndByDeadReckoning(state: GuidanceState): boolean {
-  const { route, track } = state;
-  const measuredDistanceM = getRouteGeometry(route).lengthM - track.offsetM;
   return (
-    isPastWaypoints(route, track.offsetM) &&
-    measuredDistanceM <= MAX_DEAD_RECKONING_DISTANCE_M &&
+    isPastWaypoints(state.route, state.track.offsetM) &&
+    getMeasuredDistanceToEndM(state) <= MAX_DEAD_RECKONING_DISTANCE_M &&
     getRemainingWalk(state).distanceM <= STEP_ADVANCE_DISTANCE_M
   );
 }

@@ -8,10 +8,16 @@ import { getRouteFeatures } from './waypoints';
 
 const HAZARD_SIGMA_COUNT = 3;
 
-export function isAtRouteEnd({ route, track }: RouteState): boolean {
-  return (
-    getRouteGeometry(route).lengthM - track.offsetM <= STEP_ADVANCE_DISTANCE_M
-  );
+/** Returns the distance from the last matched fix to the end of the route, without dead reckoning. */
+export function getMeasuredDistanceToEndM({
+  route,
+  track,
+}: RouteState): number {
+  return getRouteGeometry(route).lengthM - track.offsetM;
+}
+
+export function isAtRouteEnd(state: RouteState): boolean {
+  return getMeasuredDistanceToEndM(state) <= STEP_ADVANCE_DISTANCE_M;
 }
 
 /** Returns the crossings and stairs that begin ahead of the estimate, or behind it by less than the GPS error. */

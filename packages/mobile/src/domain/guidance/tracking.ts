@@ -115,10 +115,10 @@ function applyFix(update: Update, fix: LocationFix): void {
 
 export function handleFix(update: Update, fix: LocationFix): void {
   const { state, nowMs, format } = update;
-  const isTooSoon =
+  const isThrottled =
     state.lastFix !== null &&
     fix.timestampMs - state.lastFix.timestampMs < MIN_FIX_INTERVAL_MS;
-  if (isTooSoon || !isUsableFix(fix, nowMs)) return;
+  if (isThrottled || !isUsableFix(fix, nowMs)) return;
 
   const previousQuality = state.gps.quality;
   state.gps = recordFixAccuracy(state.gps, fix.accuracyM, nowMs);

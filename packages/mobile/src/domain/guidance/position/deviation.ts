@@ -70,8 +70,9 @@ export function updateDeviation(
     startedAtMs: nowMs,
     baselineDistanceM: track.error.recentDistanceM,
   };
-  const ongoing = isBeyondLimit(deviation) ? deviation : null;
-  const hasStartedWithJump = ongoing?.hasStartedWithJump ?? isDiscontinuous;
+  const activeDeviation = isBeyondLimit(deviation) ? deviation : null;
+  const hasStartedWithJump =
+    activeDeviation?.hasStartedWithJump ?? isDiscontinuous;
   const minGrowthM =
     MIN_DEPARTURE_GROWTH_M + GROWTH_PER_SPEED_SEC * Math.max(0, track.speedMps);
   const isWalkingAway =

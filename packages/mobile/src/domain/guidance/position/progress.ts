@@ -26,8 +26,8 @@ const WINDOW_MARGIN_M = 36;
 const MAX_MATCH_DISTANCE_M = 35;
 const MAX_WALKING_SPEED_MPS = 2.5;
 const JUMP_TOLERANCE_M = 8;
-/** JUMP_TOLERANCE_M plus 1 s at MAX_WALKING_SPEED_MPS. */
-const MIN_JUMP_DISTANCE_M = 10.5;
+/** The jump threshold for fixes that are 1 s apart. */
+const MIN_JUMP_DISTANCE_M = JUMP_TOLERANCE_M + MAX_WALKING_SPEED_MPS;
 /** A displaced position that persists for this long is accepted. */
 export const MAX_JUMP_DURATION_SEC = 9;
 /** Skipping 1 m of the route counts as this much distance from it. */
