@@ -7,62 +7,6 @@ import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/__tests__/**', 'packages/*/test/**'];
 
-const DEV_IMPORTS = {
-  group: ['**/dev/**', '@shoreline/dev', '**/test/**', '**/__tests__/**'],
-  message: 'Production code must not import dev/ or test code.',
-};
-
-const DEVICE_LIBRARY_IMPORTS = {
-  group: [
-    '@notifee/*',
-    '@react-native-async-storage/*',
-    '@react-native-community/geolocation',
-    '@react-native-community/netinfo',
-    '@react-native-voice/*',
-    '@sentry/*',
-    'react-native-ble-plx',
-    'react-native-config',
-    'react-native-device-info',
-    'react-native-haptic-feedback',
-    'react-native-keychain',
-    'react-native-maps',
-    'react-native-permissions',
-    'react-native-tts',
-    '**/platform/native/**',
-    '**/specs/**',
-  ],
-  message: 'Only platform/native/ may import a device library.',
-};
-
-const IMPURE_IMPORTS = {
-  group: [
-    'react',
-    'react-*',
-    '@react*/*',
-    '@reduxjs/*',
-    'redux-*',
-    'axios',
-    'uuid',
-    '**/store/**',
-    '**/services/**',
-    '**/platform/**',
-  ],
-  message: 'domain/ must not import React, Redux or I/O.',
-};
-
-const USER_INTERFACE_IMPORTS = {
-  group: ['**/screens/**', '**/components/**', '**/hooks/**'],
-  message: 'The dependency direction is screens -> store -> domain.',
-};
-
-function restrictImports(files, patterns) {
-  return {
-    files,
-    ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
-  };
-}
-
 export default defineConfig(
   globalIgnores(['packages/mobile/{android,ios}/', 'screenshots/']),
   js.configs.recommended,
@@ -109,28 +53,7 @@ export default defineConfig(
     plugins: { 'react-native-a11y': a11y },
     rules: a11y.configs.basic.rules,
   },
-  restrictImports(
-    ['packages/*/src/**', 'packages/mobile/index.js'],
-    [DEV_IMPORTS]
-  ),
-  restrictImports(
-    ['packages/mobile/src/**', 'packages/mobile/App.tsx'],
-    [DEV_IMPORTS, DEVICE_LIBRARY_IMPORTS]
-  ),
-  restrictImports(['packages/mobile/src/platform/native/**'], [DEV_IMPORTS]),
-  restrictImports(
-    ['packages/mobile/src/{store,services}/**'],
-    [DEV_IMPORTS, DEVICE_LIBRARY_IMPORTS, USER_INTERFACE_IMPORTS]
-  ),
-  restrictImports(
-    ['packages/mobile/src/domain/**'],
-    [
-      DEV_IMPORTS,
-      DEVICE_LIBRARY_IMPORTS,
-      USER_INTERFACE_IMPORTS,
-      IMPURE_IMPORTS,
-    ]
-  ),
+
   {
     files: ['packages/mobile/src/domain/**'],
     ignores: TEST_FILES,

@@ -25,7 +25,10 @@ export default defineConfig({
       {
         test: {
           name: 'data',
-          include: [`packages/{shared,server}/src/${DATA_TEST_PATTERN}`],
+          include: [
+            `packages/{shared,server}/src/${DATA_TEST_PATTERN}`,
+            `bench/${DATA_TEST_PATTERN}`,
+          ],
           isolate: false,
           testTimeout: 600_000,
           hookTimeout: 600_000,

@@ -21,7 +21,7 @@ export default defineConfig({
     contextOptions: { timezoneId: 'UTC', reducedMotion: 'reduce' },
     launchOptions: {
       executablePath: findChromium(),
-      // Without a GPU, software compositing is cheaper than emulating one.
+      // Without a GPU, software compositing is faster than GPU emulation.
       args: ['--disable-gpu'],
     },
     screenshot: 'only-on-failure',

@@ -1,7 +1,7 @@
 import type { Clock } from '@shoreline/server/src/clock';
 
 export interface DevClock extends Clock {
-  /** The clock keeps running from `nowMs`. */
+  /** The clock advances from `nowMs`. */
   setNowMs(nowMs: number): void;
 }
 

@@ -13,7 +13,7 @@ export function getSiblingDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-/** Creates the database if it is missing. A failure says what to start or set. */
+/** Creates the database if it is missing. The error message names the server to start or the variable to set. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
   try {
     await createDatabaseIfMissing(databaseUrl);

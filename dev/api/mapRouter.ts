@@ -1,8 +1,5 @@
 // Serves the imported streets to the browser preview, which has no map tiles.
 
-import { createQueryNumberSchema, type Coordinates } from '@shoreline/shared';
-import express from 'express';
-import { z } from 'zod';
 import type { Database } from '@shoreline/server/src/db/database';
 import { getBoundsAround } from '@shoreline/server/src/services/regions/boundingBox';
 import { createRegionCache } from '@shoreline/server/src/services/regions/regionCache';
@@ -13,15 +10,19 @@ import {
   getStartArm,
   listArmPoints,
 } from '@shoreline/server/src/services/routing/graph/edges';
-import {
-  projectCoordinates,
-  unprojectPoint,
-} from '@shoreline/server/src/services/routing/graph/planarGeometry';
 import { findSegmentsInBox } from '@shoreline/server/src/services/routing/graph/spatialQueries';
 import type { WayAttributes } from '@shoreline/server/src/services/routing/graph/streetData';
 import type { StreetGraph } from '@shoreline/server/src/services/routing/graph/streetGraph';
 import { loadStreetGraph } from '@shoreline/server/src/services/routing/graph/streetStore';
 import { isMajorRoad } from '@shoreline/server/src/services/routing/graph/wayKinds';
+import {
+  createQueryNumberSchema,
+  projectCoordinates,
+  unprojectPoint,
+  type Coordinates,
+} from '@shoreline/shared';
+import express from 'express';
+import { z } from 'zod';
 
 const degreesSchema = createQueryNumberSchema(z.number());
 const boundsSchema = z.object({

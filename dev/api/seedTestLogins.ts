@@ -1,6 +1,6 @@
 import type { Database } from '@shoreline/server/src/db/database';
-import { createUserRow } from '@shoreline/server/src/services/accounts/users';
 import { hashSecret } from '@shoreline/server/src/services/auth/hashing';
+import { createUserRow } from '@shoreline/server/src/services/auth/users';
 import { setFakeSubscription } from './fakeStore';
 import { TEST_LOGINS, TEST_PASSWORD } from './testLogins';
 

@@ -4,7 +4,7 @@ import { ApiError } from '@shoreline/server/src/ApiError';
 import type { Database } from '@shoreline/server/src/db/database';
 import { parseInputPart } from '@shoreline/server/src/http/endpoint';
 import { parseJsonBody } from '@shoreline/server/src/middleware/parseJsonBody';
-import { selectUserByEmail } from '@shoreline/server/src/services/accounts/users';
+import { selectUserByEmail } from '@shoreline/server/src/services/auth/users';
 import { emailSchema, subscriptionStatusSchema } from '@shoreline/shared';
 import { Router } from 'express';
 import { z } from 'zod';

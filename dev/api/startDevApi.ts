@@ -1,14 +1,16 @@
-import type { RequestListener } from 'node:http';
 import { createApp } from '@shoreline/server/src/app';
 import { createLogger } from '@shoreline/server/src/config/logger';
 import { connectDatabase } from '@shoreline/server/src/db/database';
 import { migrateDatabase } from '@shoreline/server/src/db/migrate';
 import { installMessageClasses } from '@shoreline/server/src/http/createHttpServer';
 import { handleErrors } from '@shoreline/server/src/middleware/handleErrors';
-import { createServices } from '@shoreline/server/src/services/createServices';
-import { preloadRegion } from '@shoreline/server/src/services/preloadRegion';
+import {
+  createServices,
+  preloadRegion,
+} from '@shoreline/server/src/services/createServices';
 import cors from 'cors';
 import express from 'express';
+import type { RequestListener } from 'node:http';
 import { createSampleFeedRouter } from '../sample-region';
 import { createDevClock } from './devClock';
 import { DEV_RATE_LIMITS } from './devRateLimits';
@@ -27,7 +29,7 @@ const allowLoopbackOrigins = cors({
   exposedHeaders: 'Retry-After',
 });
 
-/** Dispatches by path prefix, so that benchmarks measure `app` without the dev routers in front of it. */
+/** Dispatches by path prefix, so that requests to `app` bypass the dev routers. */
 function combineApps(
   app: RequestListener,
   devApp: RequestListener
@@ -87,7 +89,7 @@ export async function startDevApi({
     apiUrl: server.url,
     nowMs: clock.getNowMs(),
   });
-  await preloadRegion(db, services);
+  await preloadRegion(services);
 
   return {
     url: server.url,

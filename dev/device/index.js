@@ -1,6 +1,6 @@
 // The device dev entry: native adapters, with the fake cane and fake billing.
 
-import { startApp } from '@shoreline/mobile/src/platform/native/startApp';
+import { startApp } from '@shoreline/mobile/startApp';
 import { createFakeBilling } from '../fakes/billing';
 import { createFakeCaneLink } from '../fakes/caneLink';
 import { addCaneMenuItems } from './caneMenu';

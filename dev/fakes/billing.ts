@@ -68,7 +68,7 @@ export function createFakeBilling({ os }: { os: StorePlatform }) {
     },
     onReceipt: receipts.subscribe,
 
-    /** Records a purchase that the app has not seen, as when it was made on another phone. */
+    /** Records a purchase without notifying the app, as for a purchase on another device. */
     recordPurchase,
     completePendingPurchase(): void {
       if (pendingUserId) receipts.emit(recordPurchase(pendingUserId));

@@ -6,7 +6,7 @@ import type {
   VibrationLevel,
   VibrationPattern,
 } from '@shoreline/mobile/src/domain/cane/types';
-import type { Clock } from '@shoreline/mobile/src/platform/system';
+import type { Clock } from '@shoreline/mobile/src/platform/clock';
 import { createEmitter, createObservableValue } from './emitter';
 
 export const FAKE_CANE = { deviceId: 'fake-cane', name: 'Smart Cane' };

@@ -1,8 +1,9 @@
+import { createClock } from '@shoreline/mobile/src/platform/clock';
 import { createEmitter } from './emitter';
 
 const TICK_INTERVAL_MS = 1000;
 
-/** Lets promise callbacks run. Unlike `setTimeout`, it works while timers are frozen. */
+/** Yields to pending promise callbacks. Unlike `setTimeout`, it resolves under fake timers. */
 export function yieldToEventLoop(): Promise<void> {
   return new Promise(resolve => {
     const { port1, port2 } = new MessageChannel();
@@ -17,9 +18,9 @@ export function yieldToEventLoop(): Promise<void> {
 /** A clock that moves only through `advanceTime`, one second at a time. */
 export function createFakeClock(startMs: number) {
   const ticks = createEmitter();
-  let nowMs = startMs;
+  let wallTimeMs = startMs;
   return {
-    getNowMs: () => nowMs,
+    ...createClock(() => wallTimeMs),
     onTick: ticks.subscribe,
     async advanceTime(durationMs: number): Promise<void> {
       for (
@@ -27,14 +28,14 @@ export function createFakeClock(startMs: number) {
         elapsedMs < durationMs;
         elapsedMs += TICK_INTERVAL_MS
       ) {
-        nowMs += TICK_INTERVAL_MS;
+        wallTimeMs += TICK_INTERVAL_MS;
         ticks.emit();
         await yieldToEventLoop();
       }
     },
-    /** Moves the time with no ticks, as when the OS suspends the app. */
+    /** Changes the wall time with no ticks, as when the OS suspends the app or the user sets the clock. */
     skipTime(durationMs: number): void {
-      nowMs += durationMs;
+      wallTimeMs += durationMs;
     },
   };
 }

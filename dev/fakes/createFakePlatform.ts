@@ -1,7 +1,7 @@
 // A simulated phone for tests and the preview. Each fake adds its controls to the real interface.
 
 import type { VibrationPattern } from '@shoreline/mobile/src/domain/cane/types';
-import type { MapComponent } from '@shoreline/mobile/src/platform/map';
+import type { MapComponent } from '@shoreline/mobile/src/platform/map/types';
 import type { NotificationContent } from '@shoreline/mobile/src/platform/notifications';
 import type { PermissionStatus } from '@shoreline/mobile/src/platform/permissions';
 import type { KeyValueStorage } from '@shoreline/mobile/src/platform/system';

@@ -1,6 +1,6 @@
-// Records what the user would hear and feel.
+// Records speech, vibration and notification output.
 
-import type { Clock } from '@shoreline/mobile/src/platform/system';
+import type { Clock } from '@shoreline/mobile/src/platform/clock';
 import { createObservableValue } from './emitter';
 
 export type OutputChannel =

@@ -35,7 +35,7 @@ export function createFakePermissions(
 
     getStatus,
     isGranted: (name: PermissionName) => getStatus(name) === 'granted',
-    /** Changes a permission in the system settings. The app notices when it next becomes visible. */
+    /** Changes a permission in the system settings. The app reads it when it next becomes visible. */
     setStatus: (name: PermissionName, status: PermissionStatus) =>
       void statusByName.set(name, status),
     /** Sets the user's answer to the system prompt. The default is `granted`. */

@@ -1,9 +1,9 @@
-// Advances a running app through simulated time, in step with the dev API.
+// Advances a running app through simulated time, synchronized with the dev API's clock.
 
 import type { AppRuntime } from '@shoreline/mobile/src/runtime/createAppRuntime';
-import { firstUseCompleted } from '@shoreline/mobile/src/store/firstUse/slice';
-import { startSession } from '@shoreline/mobile/src/store/session/thunks';
-import { selectIsSpeaking } from '@shoreline/mobile/src/store/speech/slice';
+import { selectIsSpeaking } from '@shoreline/mobile/src/store/core/speech/slice';
+import { firstUseCompleted } from '@shoreline/mobile/src/store/features/firstUse/slice';
+import { startSession } from '@shoreline/mobile/src/store/workflows/account/thunks';
 import type { Coordinates, SessionResponse } from '@shoreline/shared';
 import axios from 'axios';
 import { yieldToEventLoop } from './clock';
@@ -22,7 +22,7 @@ export function createSimulation(
   const sendRequest = axios.getAdapter(http.defaults.adapter);
   http.defaults.adapter = config => {
     const request = devApi
-      .put('/clock', { nowMs: platform.clock.getNowMs() })
+      .put('/clock', { nowMs: platform.clock.getWallTimeMs() })
       .then(() => sendRequest(config));
     pendingRequests.add(request);
     return request.finally(() => pendingRequests.delete(request));

@@ -1,4 +1,4 @@
-import { estimateSpeechDurationMs } from '@shoreline/mobile/src/domain/speech/speechDuration';
+import { estimateSpeechDurationMs } from '@shoreline/mobile/src/domain/speech/speechText';
 import type { UtteranceOutcome } from '@shoreline/mobile/src/platform/speech';
 import type { FakePhone } from './phone';
 

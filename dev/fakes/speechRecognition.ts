@@ -25,7 +25,7 @@ export function createFakeSpeechRecognition(
     },
 
     isListening: () => activeHandlers !== null,
-    /** Simulates the user speaking and falling silent. As on the phones, only Android reports the end. */
+    /** Simulates one complete utterance. As on a device, only Android emits a final transcript. */
     emitTranscript(transcript: string): void {
       activeHandlers?.onPartialTranscript(transcript);
       if (os === 'android') activeHandlers?.onFinalTranscript(transcript);

@@ -1,13 +1,13 @@
 // The stand-in for Google Maps: the imported region's streets under the app's route sketch.
 
+import { useTheme } from '@shoreline/mobile/src/context/ThemeContext';
 import {
   createMapProjection,
   getPathData,
   type MapProjection,
-} from '@shoreline/mobile/src/components/mapProjection';
-import { RouteSketch } from '@shoreline/mobile/src/components/RouteSketch';
-import { useTheme } from '@shoreline/mobile/src/context/ThemeContext';
-import type { MapViewProps } from '@shoreline/mobile/src/platform/map';
+} from '@shoreline/mobile/src/platform/map/mapProjection';
+import { RouteSketch } from '@shoreline/mobile/src/platform/map/RouteSketch';
+import type { MapViewProps } from '@shoreline/mobile/src/platform/map/types';
 import type { BoundingBox } from '@shoreline/server/src/services/regions/types';
 import type { Coordinates } from '@shoreline/shared';
 import { useEffect, useId, useState } from 'react';

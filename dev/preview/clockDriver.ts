@@ -36,7 +36,7 @@ export function startClockDriver(
     () => {
       void devApi.put(
         '/clock',
-        { nowMs: clock.getNowMs() },
+        { nowMs: clock.getWallTimeMs() },
         { adapter: 'fetch', fetchOptions: { keepalive: true } }
       );
     },

@@ -9,9 +9,9 @@ import {
   type AppRuntime,
 } from '@shoreline/mobile/src/runtime/createAppRuntime';
 import { fetchSubscription } from '@shoreline/mobile/src/services/subscription';
-import { checkPermissions } from '@shoreline/mobile/src/store/permissions/thunks';
-import { selectUser } from '@shoreline/mobile/src/store/session/slice';
-import { subscriptionReceived } from '@shoreline/mobile/src/store/subscription/slice';
+import { checkPermissions } from '@shoreline/mobile/src/store/core/permissions/thunks';
+import { selectUser } from '@shoreline/mobile/src/store/core/session/slice';
+import { subscriptionReceived } from '@shoreline/mobile/src/store/features/subscription/slice';
 import type { SubscriptionStatus } from '@shoreline/shared';
 import type { StartLocation } from '../api/startLocationRouter';
 import {
@@ -114,7 +114,7 @@ export type Simulator = Awaited<ReturnType<typeof createSimulator>>;
 declare global {
   interface Window {
     simulator: Simulator;
-    /** Replaces `simulator` with a fresh install that has the URL parameters `query`. It is far cheaper than a page load. */
+    /** Replaces `simulator` with a fresh install that has the URL parameters `query`, without a page load. */
     resetSimulator(query: string): Promise<void>;
   }
 }

@@ -46,7 +46,7 @@ export function createPassenger({ clock, location }: FakePlatform) {
     },
     /** Call it on every tick. */
     followRide(ride: RideState): void {
-      const nowMs = clock.getNowMs();
+      const nowMs = clock.getWallTimeMs();
       if (ride.trip.tripId !== tripId) {
         tripId = ride.trip.tripId;
         callIndex = Math.floor(ride.progress);

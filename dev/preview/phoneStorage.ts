@@ -1,4 +1,4 @@
-// Keeps the simulated phone's storage, position and permissions across reloads.
+// Persists the simulated phone's storage, position and permissions across reloads.
 
 import {
   PERMISSION_NAMES,

@@ -6,9 +6,9 @@ import {
 } from '@shoreline/mobile/src/domain/guidance/routeGeometry';
 import type { GuidanceState } from '@shoreline/mobile/src/domain/guidance/types';
 import type { AppRuntime } from '@shoreline/mobile/src/runtime/createAppRuntime';
-import { selectGuidance } from '@shoreline/mobile/src/store/guidance/slice';
-import { selectCurrentLeg } from '@shoreline/mobile/src/store/journey/slice';
-import { selectRide } from '@shoreline/mobile/src/store/ride/slice';
+import { selectGuidance } from '@shoreline/mobile/src/store/features/guidance/slice';
+import { selectCurrentLeg } from '@shoreline/mobile/src/store/features/journey/slice';
+import { selectRide } from '@shoreline/mobile/src/store/features/ride/slice';
 import {
   decodePolyline,
   getBearingDeg,
@@ -24,7 +24,7 @@ function getRemainingPoints({
   route,
   progressM,
 }: GuidanceState): Coordinates[] {
-  const { offsetsM } = getRouteGeometry(route);
+  const offsetsM = getRouteGeometry(route).points.map(({ offsetM }) => offsetM);
   const points = decodePolyline(route.polyline);
   const nextIndex = offsetsM.findIndex(offsetM => offsetM > progressM);
   if (nextIndex <= 0) return points.slice(nextIndex);

@@ -1,13 +1,13 @@
 // Sedgemouth, a fictional town for development and tests.
 
+import type { Clock } from '@shoreline/server/src/clock';
+import type { DatabaseConnection } from '@shoreline/server/src/db/database';
+import { importRegion } from '@shoreline/server/src/services/regionImport/importRegion';
+import type { ImportSummary } from '@shoreline/server/src/services/regions/types';
+import { Router } from 'express';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import type { Clock } from '@shoreline/server/src/clock';
-import type { DatabaseConnection } from '@shoreline/server/src/db/database';
-import { importRegion } from '@shoreline/server/src/services/regions/importRegion';
-import type { ImportSummary } from '@shoreline/server/src/services/regions/types';
-import { Router } from 'express';
 import { formatOsmXml } from './osm/osmXml';
 import { createTownMap } from './osm/townMap';
 import { createGtfsZip } from './transit/gtfsZip';

@@ -24,7 +24,7 @@ export async function loadPreview(
   await page.waitForFunction(() => 'resetSimulator' in window);
 }
 
-/** Operates the app and the simulated phone. Each method returns once the app is idle. Time passes only on request. */
+/** Operates the app and the simulated phone. Each method returns once the app is idle. Only explicit calls advance the clock. */
 export class AppDriver {
   constructor(
     readonly page: Page,
@@ -217,7 +217,7 @@ export class AppDriver {
       ({ platform: { clock, deviceInfo } }) => ({
         os: deviceInfo.os,
         locale: deviceInfo.locale,
-        nowMs: clock.getNowMs(),
+        nowMs: clock.getWallTimeMs(),
       })
     );
     await loadPreview(this.page, options);

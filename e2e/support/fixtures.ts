@@ -69,7 +69,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker', timeout: 120_000 },
   ],
 
-  // Loading and compiling the bundle costs more than most tests, so a worker's tests share one page.
+  // Loading and compiling the bundle takes longer than most tests, so a worker's tests share one page.
   workerPage: [
     async ({ browser, previewUrl }, use, { project }) => {
       const page = await browser.newPage({

@@ -9,7 +9,7 @@ import { ThemeProvider } from './src/context/ThemeContext';
 import { useAppSelector } from './src/hooks/store';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import type { AppRuntime } from './src/runtime/createAppRuntime';
-import { selectDeviceSettings } from './src/store/settings/slice';
+import { selectDeviceSettings } from './src/store/core/settings/slice';
 
 interface AppProps {
   runtime: AppRuntime;

@@ -1,3 +1,3 @@
-import { startApp } from './src/platform/native/startApp';
+import { startApp } from './startApp';
 
 startApp();

@@ -1,4 +1,4 @@
-/** To save time, the runtime tests that do not involve background operation run on one OS. */
+/** The runtime tests that do not involve background operation run on iOS only, which shortens the run. */
 const IOS_ONLY_TESTS = '<rootDir>/test/runtime/(?!background|journey|recovery)';
 
 function createProject(platform, ignoredPaths = []) {

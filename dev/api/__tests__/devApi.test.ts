@@ -77,7 +77,7 @@ describe('the first start', () => {
       ]);
   });
 
-  it('keeps the clock running from a set time', async () => {
+  it('advances the clock from the time that was set', async () => {
     const nowMs = Date.UTC(2024, 4, 2);
 
     await client.put('/dev/clock').send({ nowMs }).expect(204);
@@ -101,7 +101,7 @@ describe('a restart years later on another port', () => {
   beforeAll(() => startApi('2035-05-01T08:00:00Z'));
   afterAll(() => child.terminateProcess());
 
-  it('puts the trial login in trial again', async () => {
+  it('resets the trial login to status trial', async () => {
     const { status } = await getAsUser(TRIAL_EMAIL, '/subscription');
 
     expect(status).toBe('trial');

@@ -1,4 +1,4 @@
-import { selectIsSignedIn } from '@shoreline/mobile/src/store/session/slice';
+import { selectIsSignedIn } from '@shoreline/mobile/src/store/core/session/slice';
 import { subscriptionStatusSchema } from '@shoreline/shared';
 import { useEffect, useState } from 'react';
 import type { InboxMessage } from '../../api/mailInbox';

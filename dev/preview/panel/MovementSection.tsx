@@ -1,4 +1,4 @@
-import { selectCurrentLeg } from '@shoreline/mobile/src/store/journey/slice';
+import { selectCurrentLeg } from '@shoreline/mobile/src/store/features/journey/slice';
 import type { Simulator } from '../createSimulator';
 import { Section, Select, TextForm } from './fields';
 

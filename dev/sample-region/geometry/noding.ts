@@ -7,7 +7,7 @@ export function removeRepeatedPoints(points: Point[]): Point[] {
   return points.filter((_point, index) => keys[index] !== keys[index - 1]);
 }
 
-/** Gives `polylines` a shared vertex wherever they cross or touch. */
+/** Inserts a shared vertex at each intersection of `polylines`. */
 export function insertSharedVertices<Polyline extends { points: Point[] }>(
   polylines: Polyline[]
 ): Polyline[] {

@@ -3,7 +3,7 @@ import { listSegments, projectOntoSegment } from './segments';
 
 const RIGHT_ANGLE_RAD = Math.PI / 2;
 
-interface Projection {
+interface PolylinePosition {
   point: Point;
   alongM: number;
   distanceM: number;
@@ -44,7 +44,7 @@ export function getPointAlong(
 export function projectOntoPolyline(
   target: Point,
   points: Point[]
-): Projection {
+): PolylinePosition {
   const vertexDistancesM = getVertexDistancesM(points);
   return listSegments(points)
     .map((segment, index) => {

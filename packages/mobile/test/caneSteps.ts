@@ -3,15 +3,16 @@
 import { FAKE_CANE } from '@shoreline/dev/fakes/caneLink';
 import { decodePolyline } from '@shoreline/shared';
 import type { PermissionName } from '../src/platform/permissions';
-import { pairCane } from '../src/store/cane/thunks';
-import { selectGuidance } from '../src/store/guidance/slice';
-import { selectJourneyStatus } from '../src/store/journey/slice';
-import { checkPermissions } from '../src/store/permissions/thunks';
-import { routeSelected, selectRoutes } from '../src/store/routeOptions/slice';
+import { checkPermissions } from '../src/store/core/permissions/thunks';
+import { pairCane } from '../src/store/features/cane/thunks';
+import { selectGuidance } from '../src/store/features/guidance/slice';
+import { selectJourneyStatus } from '../src/store/features/journey/slice';
 import {
-  openRouteOptions,
-  startSelectedRoute,
-} from '../src/store/routeOptions/thunks';
+  routeSelected,
+  selectRoutes,
+} from '../src/store/features/routeOptions/slice';
+import { openRouteOptions } from '../src/store/features/routeOptions/thunks';
+import { startSelectedRoute } from '../src/store/workflows/journey/startSelectedRoute';
 import { fetchSamplePlace } from './savedPlaceSteps';
 import type { TestApp } from './testApp';
 

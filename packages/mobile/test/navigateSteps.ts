@@ -10,9 +10,9 @@ import {
   RequestError,
   type RequestErrorCode,
 } from '../src/services/RequestError';
-import { openRouteOptions } from '../src/store/routeOptions/thunks';
-import { searchPlaces } from '../src/store/search/thunks';
-import { type TestApp } from './testApp';
+import { openRouteOptions } from '../src/store/features/routeOptions/thunks';
+import { searchPlaces } from '../src/store/features/search/thunks';
+import type { TestApp } from './testApp';
 
 /** Debouncing and announcements use real timers. */
 export const REAL_TIMER_OPTIONS = { timeout: 10_000 };

@@ -8,8 +8,8 @@ import { fetchPlaceMatches } from '../src/services/places';
 import {
   selectSavedPlaceByPlaceId,
   selectSavedPlaces,
-} from '../src/store/savedPlaces/slice';
-import { savePlace } from '../src/store/savedPlaces/thunks';
+} from '../src/store/features/savedPlaces/slice';
+import { savePlace } from '../src/store/features/savedPlaces/thunks';
 import type { TestApp } from './testApp';
 
 export async function fetchSamplePlace(

@@ -1,7 +1,5 @@
 // Launches the whole app on a simulated phone against the real API.
 
-import { randomUUID } from 'node:crypto';
-import { setTimeout as delay } from 'node:timers/promises';
 import { TEST_PASSWORD } from '@shoreline/dev/api/testLogins';
 import {
   createFakePlatform,
@@ -15,6 +13,8 @@ import {
 import { createMemoryStorage } from '@shoreline/dev/fakes/storage';
 import type { StorePlatform, SubscriptionStatus } from '@shoreline/shared';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 import { Platform } from 'react-native';
 import { App } from '../App';
 import type { TabParamList } from '../src/navigation/types';
@@ -172,7 +172,7 @@ export function setUpTestApi() {
           ...options,
           email,
           isSignedIn: false,
-          nowMs: platform.clock.getNowMs(),
+          nowMs: platform.clock.getWallTimeMs(),
           position: platform.location.getPosition(),
           storedItems: storage.getAllItems(),
           ...restartOptions,

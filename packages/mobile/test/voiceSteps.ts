@@ -1,7 +1,7 @@
 import type { CaneButtonGesture } from '../src/domain/cane/types';
-import { selectVoiceSession } from '../src/store/voice/slice';
-import { openVoiceAssistant } from '../src/store/voice/thunks';
-import { selectCane } from '../src/store/cane/slice';
+import { selectCane } from '../src/store/features/cane/slice';
+import { selectVoiceSession } from '../src/store/workflows/voice/slice';
+import { openVoiceAssistant } from '../src/store/workflows/voice/thunks';
 import type { TestApp } from './testApp';
 
 const TURN_TIMEOUT_SEC = 90;

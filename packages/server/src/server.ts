@@ -1,8 +1,8 @@
 // The production entry.
 
+import dotenv from 'dotenv';
 import { once } from 'node:events';
 import type { Server } from 'node:http';
-import dotenv from 'dotenv';
 import { createApp } from './app';
 import { ConfigError, parseConfig } from './config/environment';
 import { limitHeapGrowth } from './config/limitHeapGrowth';
@@ -14,8 +14,7 @@ import {
   installMessageClasses,
 } from './http/createHttpServer';
 import { deleteExpiredRows } from './services/accounts/deleteExpiredRows';
-import { createServices } from './services/createServices';
-import { preloadRegion } from './services/preloadRegion';
+import { createServices, preloadRegion } from './services/createServices';
 
 const CLEANUP_INTERVAL_MS = 10 * 60_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -62,7 +61,7 @@ async function runServer(): Promise<void> {
   scheduleCleanup(dependencies);
 
   const services = createServices(dependencies);
-  await preloadRegion(dependencies.db, services).catch(error =>
+  await preloadRegion(services).catch(error =>
     dependencies.logger.warn({ err: error }, 'Region preload failed')
   );
   const app = createApp(dependencies, services);

@@ -1,13 +1,13 @@
 // Builds small GTFS feeds for tests. Positions are offsets on the map of osmFixtures.ts.
 
-import path from 'node:path';
 import { strToU8, zipSync } from 'fflate';
+import path from 'node:path';
 import type { DatabaseConnection } from '../src/db/database';
+import type { RealtimeConfig } from '../src/db/tables/feedRecords';
 import {
   importRegion,
   type ImportRegionOptions,
-} from '../src/services/regions/importRegion';
-import type { RealtimeConfig } from '../src/services/transit/feedRecords';
+} from '../src/services/regionImport/importRegion';
 import { getMapCoordinates, type Offset } from './osmFixtures';
 import { withTemporaryDirectory } from './temporaryDirectory';
 

@@ -1,13 +1,13 @@
 // Builds small OSM maps for tests, in meters east and north of TEST_MAP_ORIGIN.
 
-import path from 'node:path';
 import { offsetCoordinates, type Coordinates } from '@shoreline/shared';
+import path from 'node:path';
 import type { DatabaseConnection } from '../src/db/database';
 import type { OsmNode, OsmRelation, OsmTags } from '../src/services/osm/types';
 import {
   importRegion,
   type ImportRegionOptions,
-} from '../src/services/regions/importRegion';
+} from '../src/services/regionImport/importRegion';
 import type { ImportSummary } from '../src/services/regions/types';
 import { withTemporaryDirectory } from './temporaryDirectory';
 

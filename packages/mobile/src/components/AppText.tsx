@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useAccessibility } from '../context/AccessibilityContext';
 import { useTheme } from '../context/ThemeContext';
-import { useAccessibility } from '../hooks/useAccessibility';
 import type { ColorName } from '../theme/themes';
 import { getTextStyle, type TextVariant } from '../theme/typography';
 import { preventUnitWrapping } from './preventUnitWrapping';

@@ -1,14 +1,13 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
+import { useAccessibility } from '../context/AccessibilityContext';
 import { useTheme } from '../context/ThemeContext';
-import { useAccessibility } from '../hooks/useAccessibility';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radii, spacing, targets } from '../theme/metrics';
 import { TONES, type Tone } from '../theme/tones';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
-import { joinSpokenParts } from './joinSpokenParts';
-import { SpokenGroup } from './SpokenGroup';
+import { joinSpokenParts, SpokenGroup } from './SpokenGroup';
 import { Touchable } from './Touchable';
 
 interface BannerProps {

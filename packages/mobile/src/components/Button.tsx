@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useAccessibility } from '../context/AccessibilityContext';
 import { useTheme } from '../context/ThemeContext';
-import { useAccessibility } from '../hooks/useAccessibility';
 import { radii, spacing, targets } from '../theme/metrics';
 import { TONES, type ColorPair } from '../theme/tones';
 import { AppText } from './AppText';

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccessibility } from '../hooks/useAccessibility';
+import { useAccessibility } from '../context/AccessibilityContext';
 import { spacing } from '../theme/metrics';
 
 interface ButtonRowProps {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { useAccessibility } from '../context/AccessibilityContext';
 import { useTheme } from '../context/ThemeContext';
-import { useAccessibility } from '../hooks/useAccessibility';
 import { radii, spacing } from '../theme/metrics';
 import { TONES, type Tone } from '../theme/tones';
 import { AppText } from './AppText';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { useAccessibility } from '../context/AccessibilityContext';
 import { useTheme } from '../context/ThemeContext';
-import { useAccessibility } from '../hooks/useAccessibility';
 import { spacing } from '../theme/metrics';
 import { TONES, type Tone } from '../theme/tones';
 import { AppText } from './AppText';
@@ -65,7 +65,7 @@ function DottedRing({ icon, tone }: { icon: IconComponent; tone: Tone }) {
   );
 }
 
-/** Centered in the free space. At large text it is left-aligned, since many centered lines are hard to follow. */
+/** Centered in the free space, or left-aligned at large text for readability. */
 export function EmptyState({
   icon,
   title,

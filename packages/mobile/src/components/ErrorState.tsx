@@ -1,10 +1,16 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { joinSpokenParts } from './joinSpokenParts';
-import { RetryButton } from './RetryButton';
+import { joinSpokenParts } from './SpokenGroup';
+
+export function RetryButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  return <Button icon={RotateCw} label={t('common.retry')} onPress={onPress} />;
+}
 
 interface ErrorStateProps {
   title?: string;

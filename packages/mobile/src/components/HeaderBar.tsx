@@ -1,9 +1,25 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAccessibility } from '../hooks/useAccessibility';
+import { useAccessibility } from '../context/AccessibilityContext';
+import { useBackAction } from '../hooks/useBackAction';
 import { spacing, targets } from '../theme/metrics';
-import { BackButton } from './BackButton';
 import { VoiceButton } from './connected/VoiceButton';
+import { IconButton } from './IconButton';
+
+function BackButton() {
+  const { t } = useTranslation();
+  const goBack = useBackAction();
+  return (
+    <IconButton
+      variant="card"
+      icon={ChevronLeft}
+      label={t('common.back')}
+      onPress={goBack}
+    />
+  );
+}
 
 interface HeaderBarProps {
   hasBackButton: boolean;

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccessibility } from '../context/AccessibilityContext';
 import { useTheme } from '../context/ThemeContext';
-import { useAccessibility } from '../hooks/useAccessibility';
-import { useSheetStyle } from '../hooks/useSheetStyle';
+import { useSheetStyle } from '../hooks/useScreenLayout';
 import { radii, spacing } from '../theme/metrics';
 import { HeaderBar } from './HeaderBar';
 import { MapBackdrop, type MapContent } from './MapBackdrop';

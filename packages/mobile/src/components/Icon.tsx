@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
+import { useAccessibility } from '../context/AccessibilityContext';
 import { useTheme } from '../context/ThemeContext';
-import { useAccessibility } from '../hooks/useAccessibility';
 import type { ColorName } from '../theme/themes';
 
 const MAX_ICON_SCALE = 1.4;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useAccessibility } from '../context/AccessibilityContext';
 import { useTheme } from '../context/ThemeContext';
-import { useAccessibility } from '../hooks/useAccessibility';
 import { getReadableTextColor } from '../theme/contrast';
 import { radii, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 
-/** A longer line name wraps, which leaves room for the headsign beside it. */
+/** A longer line name wraps, which reserves width for the headsign. */
 const MAX_WIDTH = 120;
 
 interface LineBadgeProps {

@@ -1,12 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { useAccessibility } from '../hooks/useAccessibility';
+import { useAccessibility } from '../context/AccessibilityContext';
 import { spacing } from '../theme/metrics';
 import { Icon } from './Icon';
 import { IconButton, type IconButtonProps } from './IconButton';
-import { joinSpokenParts } from './joinSpokenParts';
 import { RowContent, type RowContentProps } from './RowContent';
-import { SpokenGroup } from './SpokenGroup';
+import { joinSpokenParts, SpokenGroup } from './SpokenGroup';
 import { Touchable } from './Touchable';
 
 type RowAction = Pick<IconButtonProps, 'label' | 'onPress' | 'isDisabled'>;
@@ -14,7 +13,7 @@ type RowAction = Pick<IconButtonProps, 'label' | 'onPress' | 'isDisabled'>;
 interface ListRowProps extends RowContentProps {
   onPress?: () => void;
   hasChevron?: boolean;
-  /** The sentence that a screen reader says. By default: title, subtitle, value. */
+  /** The accessibility label. By default: title, subtitle, value. */
   spokenLabel?: string;
   hint?: string;
   /** Trailing buttons. A screen reader offers them as actions of the row. */

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePlatform } from '../context/PlatformContext';
-import type { MapViewProps } from '../platform/map';
+import type { MapViewProps } from '../platform/map/types';
 
 /** What a screen draws on its map. The layout supplies the insets. */
 export type MapContent = Omit<MapViewProps, 'insets'>;

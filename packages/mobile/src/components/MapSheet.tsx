@@ -5,7 +5,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import { useSheetStyle } from '../hooks/useSheetStyle';
+import { useSheetStyle } from '../hooks/useScreenLayout';
 import { radii, spacing } from '../theme/metrics';
 import { Touchable } from './Touchable';
 

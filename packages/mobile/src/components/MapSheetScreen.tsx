@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAccessibility } from '../hooks/useAccessibility';
-import { useBottomInset } from '../hooks/useBottomInset';
-import { useScrollOverflow } from '../hooks/useScrollOverflow';
-import { useSheetStyle } from '../hooks/useSheetStyle';
+import { useAccessibility } from '../context/AccessibilityContext';
+import {
+  useBottomInset,
+  useScrollOverflow,
+  useSheetStyle,
+} from '../hooks/useScreenLayout';
 import { radii, spacing, targets } from '../theme/metrics';
 import { HeaderBar } from './HeaderBar';
 import { MapBackdrop, type MapContent } from './MapBackdrop';

@@ -2,9 +2,8 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
-import { useBottomInset } from '../hooks/useBottomInset';
 import { useFocusScheduler } from '../hooks/useFocusScheduler';
-import { useSheetStyle } from '../hooks/useSheetStyle';
+import { useBottomInset, useSheetStyle } from '../hooks/useScreenLayout';
 import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 

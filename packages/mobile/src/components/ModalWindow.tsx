@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useAccessibility } from '../hooks/useAccessibility';
+import { useAccessibility } from '../context/AccessibilityContext';
 
 interface ModalWindowProps {
   label: string;

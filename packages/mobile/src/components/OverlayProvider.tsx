@@ -2,6 +2,7 @@
 
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAccessibility } from '../context/AccessibilityContext';
 import {
   OverlayContext,
   SnackbarContext,
@@ -9,7 +10,6 @@ import {
   type OverlayController,
   type SnackbarOptions,
 } from '../context/OverlayContext';
-import { useAccessibility } from '../hooks/useAccessibility';
 import { useGlobalAnnouncement } from '../hooks/useAnnouncement';
 import { useFocusReturn } from '../hooks/useFocusReturn';
 import { ActionMenu } from './ActionMenu';
@@ -17,7 +17,7 @@ import { ConfirmDialog } from './ConfirmDialog';
 import { ModalWindow } from './ModalWindow';
 
 const SNACKBAR_TIMEOUT_MS = 10_000;
-/** Reaching Undo with a screen reader can take a swipe through every row. */
+/** A screen reader user may have to traverse every row before Undo receives focus. */
 const SCREEN_READER_UNDO_TIMEOUT_MS = 120_000;
 
 function useSnackbarState() {

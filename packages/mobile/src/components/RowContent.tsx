@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAccessibility } from '../hooks/useAccessibility';
+import { useAccessibility } from '../context/AccessibilityContext';
 import { spacing, targets } from '../theme/metrics';
 import { AppText } from './AppText';
 import type { IconComponent } from './Icon';

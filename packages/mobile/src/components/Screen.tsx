@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAccessibility } from '../hooks/useAccessibility';
+import { useAccessibility } from '../context/AccessibilityContext';
 import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { HeaderBar } from './HeaderBar';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useAccessibility } from '../hooks/useAccessibility';
-import { useBottomInset } from '../hooks/useBottomInset';
-import { useScrollOverflow } from '../hooks/useScrollOverflow';
+import { useAccessibility } from '../context/AccessibilityContext';
+import { useBottomInset, useScrollOverflow } from '../hooks/useScreenLayout';
 import { spacing } from '../theme/metrics';
 import { ScreenFooter } from './ScreenFooter';
 import { Snackbar } from './Snackbar';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
-import { useBottomInset } from '../hooks/useBottomInset';
+import { useBottomInset } from '../hooks/useScreenLayout';
 import { spacing } from '../theme/metrics';
 
 interface ScreenFooterProps {

@@ -4,9 +4,11 @@ import {
 } from '@react-navigation/native';
 import { useCallback, useContext, useRef } from 'react';
 import type { Text } from 'react-native';
-import type { ElementRef } from '../context/AccessibilityContext';
+import {
+  useAccessibility,
+  type ElementRef,
+} from '../context/AccessibilityContext';
 import { ScreenCoveredContext } from '../context/ScreenCoveredContext';
-import { useAccessibility } from '../hooks/useAccessibility';
 import { useFocusScheduler } from '../hooks/useFocusScheduler';
 import { AppText, type AppTextProps } from './AppText';
 

@@ -11,7 +11,7 @@ interface SearchButtonProps {
   onPress: () => void;
 }
 
-/** A button that looks like a search field. */
+/** A button with the style of SearchField. */
 export function SearchButton({ label, onPress }: SearchButtonProps) {
   const { colors } = useTheme();
   return (

@@ -5,8 +5,8 @@ import { useTheme } from '../context/ThemeContext';
 import { radii, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { joinSpokenParts } from './joinSpokenParts';
 import { RowContent } from './RowContent';
+import { joinSpokenParts } from './SpokenGroup';
 import { Touchable } from './Touchable';
 
 interface SelectableCardProps {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import { useAccessibility } from '../context/AccessibilityContext';
 import { useTheme } from '../context/ThemeContext';
-import { useAccessibility } from '../hooks/useAccessibility';
 import { radii, spacing, targets } from '../theme/metrics';
 import { ListGroup } from './ListGroup';
 
@@ -17,7 +17,7 @@ const TITLE_WIDTHS = ['70%', '55%', '80%'] as const;
 
 interface SkeletonRowsProps {
   rowCount?: number;
-  /** What a screen reader says. By default: "Loading". */
+  /** The accessibility label. By default: "Loading". */
   label?: string;
 }
 

@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useAccessibility } from '../context/AccessibilityContext';
 import { usePlatform } from '../context/PlatformContext';
 import { useTheme } from '../context/ThemeContext';
-import { useAccessibility } from '../hooks/useAccessibility';
 import { radii } from '../theme/metrics';
 import { Icon, type IconComponent } from './Icon';
-import { joinSpokenParts } from './joinSpokenParts';
 import { RowContent } from './RowContent';
+import { joinSpokenParts } from './SpokenGroup';
 import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 22;

@@ -12,7 +12,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
-import { useAccessibility } from '../hooks/useAccessibility';
+import { useAccessibility } from '../context/AccessibilityContext';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   role: Role;

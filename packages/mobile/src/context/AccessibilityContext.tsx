@@ -16,6 +16,7 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Platform } from '../platform/types';
+import { useRequiredContext } from './useRequiredContext';
 
 const LARGE_TEXT_FONT_SCALE = 1.3;
 /** In points at 100% text. */
@@ -47,9 +48,7 @@ interface AccessibilityProviderProps {
   children: ReactNode;
 }
 
-export const AccessibilityContext = createContext<AccessibilityState | null>(
-  null
-);
+const AccessibilityContext = createContext<AccessibilityState | null>(null);
 
 export function AccessibilityProvider({
   platform,
@@ -91,4 +90,8 @@ export function AccessibilityProvider({
   );
 
   return <AccessibilityContext value={state}>{children}</AccessibilityContext>;
+}
+
+export function useAccessibility(): AccessibilityState {
+  return useRequiredContext(AccessibilityContext, 'PlatformProvider');
 }

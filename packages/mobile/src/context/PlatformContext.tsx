@@ -1,7 +1,7 @@
 import { createContext, type ReactNode } from 'react';
-import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { Platform } from '../platform/types';
 import { AccessibilityProvider } from './AccessibilityContext';
+import { useRequiredContext } from './useRequiredContext';
 
 interface PlatformProviderProps {
   platform: Platform;

@@ -4,7 +4,10 @@ export interface Transition<State, Effect> {
   effects: Effect[];
 }
 
-/** An event before the store adds `nowMs`. */
-export type WithoutTimestamp<Event> = Event extends unknown
-  ? Omit<Event, 'nowMs'>
-  : never;
+/** The two readings of the platform's `Clock`, which the store adds to every event. */
+export interface EventTime {
+  /** Monotonic. For timeouts, ages and fix timestamps. */
+  nowMs: number;
+  /** For timetables. */
+  wallTimeMs: number;
+}

@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { usePlatform } from '../context/PlatformContext';
 import { ScreenCoveredContext } from '../context/ScreenCoveredContext';
+import { selectIsSpeaking } from '../store/core/speech/slice';
+import { useAppSelector } from './store';
 import { FOCUS_DELAY_MS } from './useFocusScheduler';
 
 /** A focus move interrupts an announcement, so the announcement comes second. */
@@ -29,4 +31,13 @@ export function useGlobalAnnouncement(
 /** Announces `text` through the screen reader whenever it changes while the caller's screen is focused. */
 export function useAnnouncement(text: string | null): void {
   useGlobalAnnouncement(useIsFocused() ? text : null);
+}
+
+/** Announces each new `text` once the speech queue is empty, so that TTS and the screen reader do not overlap. */
+export function useDeferredAnnouncement(text: string | null): void {
+  const isSpeaking = useAppSelector(selectIsSpeaking);
+  const [releasedText, setReleasedText] = useState<string | null>(null);
+  const nextText = isSpeaking && text !== releasedText ? null : text;
+  if (nextText !== releasedText) setReleasedText(nextText);
+  useAnnouncement(releasedText);
 }

@@ -1,6 +1,8 @@
 import { useEffect, useRef } from 'react';
-import type { PressedControl } from '../context/AccessibilityContext';
-import { useAccessibility } from './useAccessibility';
+import {
+  useAccessibility,
+  type PressedControl,
+} from '../context/AccessibilityContext';
 import { useFocusScheduler } from './useFocusScheduler';
 
 /** When a modal closes, returns screen reader focus to the control that opened it. */

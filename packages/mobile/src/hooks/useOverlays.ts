@@ -6,7 +6,7 @@ import {
   type ModalRequest,
   type SnackbarOptions,
 } from '../context/OverlayContext';
-import { useRequiredContext } from './useRequiredContext';
+import { useRequiredContext } from '../context/useRequiredContext';
 
 interface Overlays {
   showConfirmDialog: (options: ConfirmDialogOptions) => void;

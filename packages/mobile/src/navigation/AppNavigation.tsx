@@ -1,4 +1,4 @@
-// The navigator and what lies above it: the voice overlay and the speech live region.
+// The navigator and its overlays: the voice overlay and the speech live region.
 
 import {
   DarkTheme,
@@ -11,8 +11,8 @@ import { ScreenCoveredContext } from '../context/ScreenCoveredContext';
 import { useTheme } from '../context/ThemeContext';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
 import { VoiceOverlay } from '../screens/voice/VoiceOverlay';
-import { selectIsVoiceOpen } from '../store/voice/slice';
-import { openVoiceAssistant } from '../store/voice/thunks';
+import { selectIsVoiceOpen } from '../store/workflows/voice/slice';
+import { openVoiceAssistant } from '../store/workflows/voice/thunks';
 import type { Navigator } from './navigator';
 import { RootNavigator } from './RootNavigator';
 

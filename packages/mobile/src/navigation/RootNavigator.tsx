@@ -30,7 +30,10 @@ import { DeparturesScreen } from '../screens/transit/DeparturesScreen';
 import { RideDestinationScreen } from '../screens/transit/RideDestinationScreen';
 import { RideTrackingScreen } from '../screens/transit/RideTrackingScreen';
 import { HelpScreen } from '../screens/voice/HelpScreen';
-import { selectRootFlow, type RootFlow } from './selectRootFlow';
+import {
+  selectRootFlow,
+  type RootFlow,
+} from '../store/workflows/account/selectRootFlow';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 

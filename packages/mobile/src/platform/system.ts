@@ -3,10 +3,6 @@ import type { VibrationPattern } from '../domain/cane/types';
 
 export type Unsubscribe = () => void;
 
-export interface Clock {
-  getNowMs(): number;
-}
-
 /** A native 1 s tick that continues while JavaScript timers are suspended. */
 export interface Ticker {
   /** Starts the only tick subscription. */

@@ -1,15 +1,15 @@
-// Everything that the app needs from the phone. An entry point passes one `Platform` in.
+// All device interfaces. An entry point injects one `Platform`.
 
 import type { Billing } from './billing';
 import type { CaneLink } from './caneLink';
+import type { Clock } from './clock';
 import type { Compass, LocationProvider } from './location';
-import type { MapComponent } from './map';
+import type { MapComponent } from './map/types';
 import type { ForegroundService, Notifications } from './notifications';
 import type { Permissions } from './permissions';
 import type { ScreenReader, SpeechOutput, SpeechRecognition } from './speech';
 import type {
   AppLifecycle,
-  Clock,
   Connectivity,
   CrashReporter,
   DeviceInfo,

@@ -8,12 +8,12 @@ import type { KeyValueStorage } from '../platform/system';
 import type { Platform } from '../platform/types';
 import { createHttpClient } from '../services/httpClient';
 import { createTokenStore } from '../services/tokenStore';
-import { selectIsOnline } from '../store/device/slice';
-import { checkPermissions } from '../store/permissions/thunks';
+import { selectIsOnline } from '../store/core/device/slice';
+import { checkPermissions } from '../store/core/permissions/thunks';
 import { createRootReducer } from '../store/rootReducer';
-import { endSession, restoreSession } from '../store/session/thunks';
 import { startListeners } from '../store/startListeners';
 import type { AppDispatch, RootState, StoreDependencies } from '../store/types';
+import { endSession, restoreSession } from '../store/workflows/account/thunks';
 import { createRetryingStorage } from './retryingStorage';
 import { createScheduler } from './scheduler';
 
@@ -75,10 +75,10 @@ export function createAppRuntime({
     await new Promise<void>(resolve => {
       persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
     });
-    // A keychain or permission fault must not keep the cane and a stored journey from starting.
+    // A keychain or permission error must not prevent the cane link or a stored journey from starting.
     await Promise.all([
       dispatch(restoreSession()).catch(platform.crashReporter.reportError),
-      dispatch(checkPermissions()).catch(platform.crashReporter.reportError),
+      dispatch(checkPermissions()),
     ]);
     startListeners({ ...dependencies, dispatch, getState, startListening });
   }

@@ -1,7 +1,6 @@
 // Delays that are driven by the native tick, since `setTimeout` stalls on a locked Android phone.
 
-import { hasElapsed } from '../domain/time';
-import type { Clock } from '../platform/system';
+import type { Clock } from '../platform/clock';
 
 interface Timer {
   startedAtMs: number;
@@ -20,8 +19,7 @@ export function createScheduler(clock: Clock) {
     },
     runDueTimers(): void {
       for (const timer of timers) {
-        if (!hasElapsed(timer.startedAtMs, clock.getNowMs(), timer.delayMs))
-          continue;
+        if (clock.getNowMs() - timer.startedAtMs < timer.delayMs) continue;
         timers.delete(timer);
         timer.resolve();
       }

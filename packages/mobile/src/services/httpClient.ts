@@ -1,13 +1,16 @@
 // The one API client: bearer token, sign-out on 401, and retries with backoff.
 
-import type { ErrorResponse } from '@shoreline/shared';
+import {
+  categoryGroupSchema,
+  placeCategorySchema,
+  type ErrorResponse,
+} from '@shoreline/shared';
 import axios, {
   isAxiosError,
   type AxiosError,
   type AxiosInstance,
 } from 'axios';
 import { RequestError } from './RequestError';
-import { reviveCategories } from './reviveCategories';
 
 const REQUEST_TIMEOUT_MS = 8000;
 const RETRY_DELAYS_MS = [1000, 2000];
@@ -31,7 +34,7 @@ interface HttpClientOptions {
   waitForDelay(delayMs: number): Promise<void>;
 }
 
-/** Returns true when the API itself did not answer. */
+/** Returns true when no response came from the API process. */
 function isConnectionFailure({
   response,
 }: AxiosError<Partial<ErrorResponse>>): boolean {
@@ -80,4 +83,14 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   });
 
   return http;
+}
+
+const knownCategorySchema = placeCategorySchema.catch('building');
+
+/** A `JSON.parse` reviver for the categories of a newer API, for which this build has no name or icon. */
+function reviveCategories(key: string, value: unknown): unknown {
+  if (key === 'category') return knownCategorySchema.parse(value);
+  if (key === 'exploreCategories' && Array.isArray(value))
+    return value.filter(group => categoryGroupSchema.options.includes(group));
+  return value;
 }

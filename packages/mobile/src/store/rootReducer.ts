@@ -1,34 +1,40 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../platform/system';
-import { addressSlice } from './address/slice';
-import { canePersistence, caneSlice } from './cane/slice';
-import { deviceSlice } from './device/slice';
+import { deviceSlice } from './core/device/slice';
+import { permissionsSlice } from './core/permissions/slice';
+import {
+  createClearableReducer,
+  createPersistedReducer,
+} from './core/persistence';
+import { remoteResultPersistence } from './core/remoteResult';
+import { sessionPersistence, sessionSlice } from './core/session/slice';
+import { settingsPersistence, settingsSlice } from './core/settings/slice';
+import { speechSlice } from './core/speech/slice';
+import { addressSlice } from './features/address/slice';
+import { canePersistence, caneSlice } from './features/cane/slice';
 import {
   explorePersistence,
   exploreSlice,
   placeAreaSlice,
-} from './explore/slice';
-import { firstUsePersistence, firstUseSlice } from './firstUse/slice';
-import { guidancePersistence, guidanceSlice } from './guidance/slice';
-import { journeyPersistence, journeySlice } from './journey/slice';
-import { permissionsSlice } from './permissions/slice';
-import { createClearableReducer, createPersistedReducer } from './persistence';
-import { recentsPersistence, recentsSlice } from './recents/slice';
-import { remoteResultPersistence } from './remoteResult';
-import { ridePersistence, rideSlice } from './ride/slice';
-import { routeOptionsSlice } from './routeOptions/slice';
-import { savedPlacesPersistence, savedPlacesSlice } from './savedPlaces/slice';
-import { searchSlice } from './search/slice';
-import { sessionPersistence, sessionSlice } from './session/slice';
-import { settingsPersistence, settingsSlice } from './settings/slice';
-import { speechSlice } from './speech/slice';
+} from './features/explore/slice';
+import { firstUsePersistence, firstUseSlice } from './features/firstUse/slice';
+import { guidancePersistence, guidanceSlice } from './features/guidance/slice';
+import { journeyPersistence, journeySlice } from './features/journey/slice';
+import { recentsPersistence, recentsSlice } from './features/recents/slice';
+import { ridePersistence, rideSlice } from './features/ride/slice';
+import { routeOptionsSlice } from './features/routeOptions/slice';
+import {
+  savedPlacesPersistence,
+  savedPlacesSlice,
+} from './features/savedPlaces/slice';
+import { searchSlice } from './features/search/slice';
 import {
   subscriptionPersistence,
   subscriptionSlice,
-} from './subscription/slice';
-import { syncPersistence, syncSlice } from './sync/slice';
-import { departuresSlice, nearbyStopsSlice } from './transit/slice';
-import { voiceSlice } from './voice/slice';
+} from './features/subscription/slice';
+import { syncPersistence, syncSlice } from './features/sync/slice';
+import { departuresSlice, nearbyStopsSlice } from './features/transit/slice';
+import { voiceSlice } from './workflows/voice/slice';
 
 export function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({

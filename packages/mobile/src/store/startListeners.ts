@@ -1,22 +1,21 @@
-import { startBackgroundListeners } from './background/listeners';
-import { startCaneListeners } from './cane/listeners';
-import { startDeviceListeners } from './device/listeners';
-import { startExploreListeners } from './explore/listeners';
-import { startGuidanceListeners } from './guidance/listeners';
-import { startJourneyListeners } from './journey/listeners';
-import { startPermissionListeners } from './permissions/listeners';
-import { startRideListeners } from './ride/listeners';
-import { startSavedPlacesListeners } from './savedPlaces/listeners';
-import { startSpeechListeners } from './speech/listeners';
-import { startSubscriptionListeners } from './subscription/listeners';
-import { startSyncListeners } from './sync/listeners';
+import { startDeviceListeners } from './core/device/listeners';
+import { startSpeechListeners } from './core/speech/listeners';
+import { startCaneListeners } from './features/cane/listeners';
+import { startGuidanceListeners } from './features/guidance/listeners';
+import { startRideListeners } from './features/ride/listeners';
+import { startSubscriptionListeners } from './features/subscription/listeners';
+import { startSyncListeners } from './features/sync/listeners';
 import type { ListenerContext } from './types';
-import { startVoiceListeners } from './voice/listeners';
+import { startBackgroundListeners } from './workflows/background/listeners';
+import { startExploreListeners } from './workflows/explore/listeners';
+import { startDestinationListeners } from './workflows/journey/destinationListeners';
+import { startJourneyListeners } from './workflows/journey/listeners';
+import { startVoiceListeners } from './workflows/voice/listeners';
 
 export function startListeners(context: ListenerContext): void {
   // First, because the others read the device state when they start.
   startDeviceListeners(context);
-  startPermissionListeners(context);
+
   startSpeechListeners(context);
   startBackgroundListeners(context);
   startCaneListeners(context);
@@ -24,7 +23,7 @@ export function startListeners(context: ListenerContext): void {
   startRideListeners(context);
   startJourneyListeners(context);
   startExploreListeners(context);
-  startSavedPlacesListeners(context);
+  startDestinationListeners(context);
   startSubscriptionListeners(context);
   startSyncListeners(context);
   startVoiceListeners(context);

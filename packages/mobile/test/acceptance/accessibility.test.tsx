@@ -6,7 +6,7 @@ import type {
   RootStackParamList,
   TabParamList,
 } from '../../src/navigation/types';
-import { selectUser, sessionStarted } from '../../src/store/session/slice';
+import { selectUser, sessionStarted } from '../../src/store/core/session/slice';
 import {
   getScreenName,
   openScreen,

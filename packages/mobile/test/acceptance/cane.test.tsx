@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { selectCane } from '../../src/store/cane/slice';
+import { userDataCleared } from '../../src/store/core/persistence';
+import { selectCane } from '../../src/store/features/cane/slice';
 import {
   changeCaneSettings,
   playVibrationCue,
   scanForCanes,
-} from '../../src/store/cane/thunks';
-import { userDataCleared } from '../../src/store/persistence';
-import { endSession } from '../../src/store/session/thunks';
+} from '../../src/store/features/cane/thunks';
+import { endSession } from '../../src/store/workflows/account/thunks';
 import { openScreen } from '../authSteps';
 import {
   followRoute,
@@ -180,7 +180,7 @@ describe('link', () => {
     expect(platform.caneLink.getPairAttemptCount()).toBe(0);
   });
 
-  it('forgets the cane when user data is cleared', async () => {
+  it('unpairs the cane when user data is cleared', async () => {
     const app = await launchWithCane();
 
     await app.runAction(() => app.dispatch(userDataCleared()));

@@ -4,8 +4,8 @@ import type {
   PermissionName,
   PermissionStatus,
 } from '../../src/platform/permissions';
-import { selectDeviceSettings } from '../../src/store/settings/slice';
-import { selectSubscription } from '../../src/store/subscription/slice';
+import { selectDeviceSettings } from '../../src/store/core/settings/slice';
+import { selectSubscription } from '../../src/store/features/subscription/slice';
 import {
   expectText,
   getScreenName,

@@ -14,23 +14,26 @@ import { createAppTranslator } from '../../src/i18n';
 import { fetchPlaceMatches } from '../../src/services/places';
 import { fetchRoutes } from '../../src/services/routes';
 import { fetchSubscription } from '../../src/services/subscription';
-import { selectGuidance } from '../../src/store/guidance/slice';
+import {
+  accountSettingsChanged,
+  selectFormatContext,
+} from '../../src/store/core/settings/slice';
+import { selectGuidance } from '../../src/store/features/guidance/slice';
 import {
   describeRemainingWalk,
   repeatInstruction,
   reportOtherSide,
-} from '../../src/store/guidance/thunks';
-import { selectJourneyStatus } from '../../src/store/journey/slice';
-import { endJourney, startJourney } from '../../src/store/journey/thunks';
-import { selectRoutes } from '../../src/store/routeOptions/slice';
-import {
-  accountSettingsChanged,
-  selectFormatContext,
-} from '../../src/store/settings/slice';
+} from '../../src/store/features/guidance/thunks';
+import { selectJourneyStatus } from '../../src/store/features/journey/slice';
+import { selectRoutes } from '../../src/store/features/routeOptions/slice';
 import {
   selectIsEntitled,
   subscriptionReceived,
-} from '../../src/store/subscription/slice';
+} from '../../src/store/features/subscription/slice';
+import {
+  endJourney,
+  startJourney,
+} from '../../src/store/workflows/journey/thunks';
 import { revokePermission, setLocked } from '../caneSteps';
 import { setUpTestApi, type LaunchOptions, type TestApp } from '../testApp';
 import { speakCommand } from '../voiceSteps';

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { selectIsJourneyActive } from '../../src/store/journey/slice';
+import { selectIsJourneyActive } from '../../src/store/features/journey/slice';
 import {
   expectText,
   getScreenName,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { selectRide } from '../../src/store/ride/slice';
+import { selectRide } from '../../src/store/features/ride/slice';
 import { pressButtons } from '../authSteps';
 import {
   followJourney,

@@ -3,13 +3,13 @@ import { BackHandler } from 'react-native';
 import {
   selectJourney,
   selectJourneyStatus,
-} from '../../src/store/journey/slice';
-import { selectActiveRide } from '../../src/store/ride/slice';
+} from '../../src/store/features/journey/slice';
+import { selectActiveRide } from '../../src/store/features/ride/slice';
 import {
   selectRouteOptions,
   selectRoutes,
-} from '../../src/store/routeOptions/slice';
-import { signOut } from '../../src/store/session/thunks';
+} from '../../src/store/features/routeOptions/slice';
+import { signOut } from '../../src/store/workflows/account/thunks';
 import { getScreenName } from '../authSteps';
 import {
   followRoute,

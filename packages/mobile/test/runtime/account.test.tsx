@@ -2,14 +2,17 @@ import { TEST_PASSWORD } from '@shoreline/dev/api/testLogins';
 import { screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { sendSignIn } from '../../src/services/auth';
-import { selectJourneyStatus } from '../../src/store/journey/slice';
-import { selectIsSignedIn, selectUser } from '../../src/store/session/slice';
-import { deleteAccount } from '../../src/store/session/thunks';
+import {
+  selectIsSignedIn,
+  selectUser,
+} from '../../src/store/core/session/slice';
 import {
   accountSettingsChanged,
   selectAccountSettings,
-} from '../../src/store/settings/slice';
-import { loadNearbyStops } from '../../src/store/transit/thunks';
+} from '../../src/store/core/settings/slice';
+import { selectJourneyStatus } from '../../src/store/features/journey/slice';
+import { loadNearbyStops } from '../../src/store/features/transit/thunks';
+import { deleteAccount } from '../../src/store/workflows/account/thunks';
 import {
   expectText,
   getScreenName,
@@ -95,7 +98,7 @@ describe('password forms', () => {
     expect(requests).toEqual([]);
   });
 
-  it('carries a taken address over to sign-in', async () => {
+  it('prefills sign-in with an already registered address', async () => {
     const app = await launchSecondPhone();
     await submitCredentials(app, 'Create account');
 
@@ -115,7 +118,7 @@ describe('password forms', () => {
     expect(selectUser(app.getState())?.email).toBe(app.email);
   });
 
-  it('accepts the right password after a wrong one', async () => {
+  it('accepts the correct password after an incorrect one', async () => {
     const app = await launchSecondPhone();
     await submitCredentials(app, 'Sign in', { password: NEW_PASSWORD });
     expectText('That e-mail or password is not right.');
@@ -368,7 +371,7 @@ describe('account deletion', () => {
     expect(getStoredFields(app)).toEqual(expectedFields);
   });
 
-  it('keeps everything when the server is unreachable', async () => {
+  it('keeps the session and local data when the server is unreachable', async () => {
     const app = await launchAccountScreen();
     await addSavedPlace(app, await findPlace(app, 'Market Drugs'));
     await setOnline(app, false);

@@ -1,13 +1,13 @@
 import { Platform } from 'react-native';
-import { unpairCane } from '../../src/store/cane/thunks';
-import { setExploreEnabled } from '../../src/store/explore/thunks';
+import { deviceSettingsChanged } from '../../src/store/core/settings/slice';
+import { speakText } from '../../src/store/core/speech/thunks';
+import { unpairCane } from '../../src/store/features/cane/thunks';
+import { setExploreEnabled } from '../../src/store/features/explore/thunks';
 import {
   describeNextInstruction,
   describeRemainingWalk,
-} from '../../src/store/guidance/thunks';
-import { deviceSettingsChanged } from '../../src/store/settings/slice';
-import { speakText } from '../../src/store/speech/thunks';
-import { openVoiceAssistant } from '../../src/store/voice/thunks';
+} from '../../src/store/features/guidance/thunks';
+import { openVoiceAssistant } from '../../src/store/workflows/voice/thunks';
 import {
   followRoute,
   pairFakeCane,
@@ -75,7 +75,7 @@ describe('location', () => {
     expect(getLocationMode()).toBe('standby');
   });
 
-  it('outlasts the arrival announcement', async () => {
+  it('stays active until the arrival announcement ends', async () => {
     await startSampleJourney(app);
     await setLocked(app, true);
 
@@ -147,7 +147,7 @@ describe('a system dialog, without background location,', () => {
     expect(listLockNotices()).toEqual([]);
   });
 
-  it('does not hide a later lock', async () => {
+  it('does not suppress the announcement of a later lock', async () => {
     await setLocked(app, true);
     await app.finishSpeech();
 
@@ -237,7 +237,7 @@ if (Platform.OS === 'android') {
       expect(getTitle()).toBe('Looking for your cane');
     });
 
-    it('outlasts the arrival announcement', async () => {
+    it('stays active until the arrival announcement ends', async () => {
       await startSampleJourney(app);
       await setLocked(app, true);
 

@@ -1,19 +1,19 @@
 import { TEST_PASSWORD } from '@shoreline/dev/api/testLogins';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getWaypoints } from '../../src/domain/guidance/waypoints';
-import { formatExploreStatus } from '../../src/store/explore/formatExploreStatus';
+import { speakText } from '../../src/store/core/speech/thunks';
+import { formatExploreStatus } from '../../src/store/features/explore/selectors';
 import {
   selectExplore,
   selectIsExploreEnabled,
-} from '../../src/store/explore/slice';
+} from '../../src/store/features/explore/slice';
 import {
   loadNearbyPlaces,
   setExploreEnabled,
-} from '../../src/store/explore/thunks';
-import { selectGuidance } from '../../src/store/guidance/slice';
-import { selectCurrentLeg } from '../../src/store/journey/slice';
-import { endSession } from '../../src/store/session/thunks';
-import { speakText } from '../../src/store/speech/thunks';
+} from '../../src/store/features/explore/thunks';
+import { selectGuidance } from '../../src/store/features/guidance/slice';
+import { selectCurrentLeg } from '../../src/store/features/journey/slice';
+import { endSession } from '../../src/store/workflows/account/thunks';
 import { getScreenName, resumeApp, setServerSubscription } from '../authSteps';
 import {
   followRoute,

@@ -6,19 +6,22 @@ import {
   listDestinationCalls,
 } from '../../src/domain/transit/tripCalls';
 import { fetchDepartures, fetchTrip } from '../../src/services/transit';
-import { selectGuidance } from '../../src/store/guidance/slice';
+import { selectGuidance } from '../../src/store/features/guidance/slice';
 import {
   selectCurrentLeg,
   selectJourney,
   selectJourneyStatus,
-} from '../../src/store/journey/slice';
-import { startJourney } from '../../src/store/journey/thunks';
-import { selectRide } from '../../src/store/ride/slice';
-import { reportGotOff, reportLaterVehicle } from '../../src/store/ride/thunks';
+} from '../../src/store/features/journey/slice';
+import { selectRide } from '../../src/store/features/ride/slice';
+import {
+  reportGotOff,
+  reportLaterVehicle,
+} from '../../src/store/features/ride/thunks';
 import {
   selectRouteOptions,
   selectRoutes,
-} from '../../src/store/routeOptions/slice';
+} from '../../src/store/features/routeOptions/slice';
+import { startJourney } from '../../src/store/workflows/journey/thunks';
 import { openRoutesTo, setOnline } from '../navigateSteps';
 import { followJourney, RIDE_START_MS } from '../rideSteps';
 import { setUpTestApi, type TestApp } from '../testApp';
@@ -106,7 +109,7 @@ function filterSpeech(app: TestApp, pattern: RegExp): string[] {
   return app.getSpeech().filter(text => pattern.test(text));
 }
 
-describe('hand-overs', () => {
+describe('leg transitions', () => {
   it('runs walk, ride and walk on a locked phone with no component mounted', async () => {
     const app = await startTransitJourney();
     app.platform.lifecycle.setVisible(false);

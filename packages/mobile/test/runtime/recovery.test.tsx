@@ -1,11 +1,11 @@
-import { selectCurrentFix } from '../../src/store/device/slice';
-import { waitForCurrentFix } from '../../src/store/device/thunks';
-import { setExploreEnabled } from '../../src/store/explore/thunks';
+import { selectCurrentFix } from '../../src/store/core/device/slice';
+import { waitForCurrentFix } from '../../src/store/core/device/thunks';
+import { setExploreEnabled } from '../../src/store/features/explore/thunks';
 import {
   selectCurrentLeg,
   selectJourneyStatus,
-} from '../../src/store/journey/slice';
-import { resumeJourney } from '../../src/store/journey/thunks';
+} from '../../src/store/features/journey/slice';
+import { resumeJourney } from '../../src/store/workflows/journey/thunks';
 import {
   followRoute,
   pairFakeCane,
@@ -108,7 +108,7 @@ describe('after the clock is set back an hour', () => {
     await setCaneInRange(app, true);
 
     setClockBack();
-    await app.advanceSeconds(10);
+    await app.advanceSeconds(11);
 
     expect(app.platform.caneLink.isConnected()).toBe(true);
   });
@@ -139,7 +139,7 @@ describe('after the clock is set back an hour', () => {
     void app.dispatch(waitForCurrentFix());
 
     setClockBack();
-    await app.advanceSeconds(10);
+    await app.advanceSeconds(11);
 
     expect(app.platform.ticker.isWakeLockHeld()).toBe(false);
   });

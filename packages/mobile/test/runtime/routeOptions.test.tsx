@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import {
   selectJourney,
   selectJourneyStatus,
-} from '../../src/store/journey/slice';
-import { selectSelectedRoute } from '../../src/store/routeOptions/slice';
-import { startSelectedRoute } from '../../src/store/routeOptions/thunks';
+} from '../../src/store/features/journey/slice';
+import { selectSelectedRoute } from '../../src/store/features/routeOptions/slice';
+import { startSelectedRoute } from '../../src/store/workflows/journey/startSelectedRoute';
 import { getScreenName } from '../authSteps';
 import {
   delayNextRequest,

@@ -1,11 +1,11 @@
 import { decodePolyline } from '@shoreline/shared';
 import { screen } from '@testing-library/react-native';
-import { selectGuidance } from '../../src/store/guidance/slice';
-import { selectJourneyStatus } from '../../src/store/journey/slice';
+import { selectGuidance } from '../../src/store/features/guidance/slice';
+import { selectJourneyStatus } from '../../src/store/features/journey/slice';
 import {
   deleteSavedPlace,
   setSavedPlaceNote,
-} from '../../src/store/savedPlaces/thunks';
+} from '../../src/store/features/savedPlaces/thunks';
 import { fillField, setOnline } from '../navigateSteps';
 import {
   addSavedPlace,

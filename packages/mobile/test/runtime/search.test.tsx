@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { endJourney } from '../../src/store/journey/thunks';
-import { savePlace } from '../../src/store/savedPlaces/thunks';
+import { savePlace } from '../../src/store/features/savedPlaces/thunks';
+import { endJourney } from '../../src/store/workflows/journey/thunks';
 import {
   delayNextRequest,
   failNextRequest,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { speakCurrentLocation } from '../../src/store/address/thunks';
-import { selectIsSignedIn } from '../../src/store/session/slice';
-import { signOut } from '../../src/store/session/thunks';
+import { selectIsSignedIn } from '../../src/store/core/session/slice';
+import { speakCurrentLocation } from '../../src/store/features/address/thunks';
+import { signOut } from '../../src/store/workflows/account/thunks';
 import { startSampleJourney } from '../caneSteps';
 import { setUpTestApi } from '../testApp';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { selectDeviceSettings } from '../../src/store/settings/slice';
+import { selectDeviceSettings } from '../../src/store/core/settings/slice';
 import {
   openRoutesTo,
   pressControl,

@@ -1,7 +1,7 @@
 import { INSTRUCTION_KEY_PREFIX } from '../../src/domain/guidance/prompts/speechEffects';
-import { repeatInstruction } from '../../src/store/guidance/thunks';
-import { accountSettingsChanged } from '../../src/store/settings/slice';
-import { speakText } from '../../src/store/speech/thunks';
+import { accountSettingsChanged } from '../../src/store/core/settings/slice';
+import { speakText } from '../../src/store/core/speech/thunks';
+import { repeatInstruction } from '../../src/store/features/guidance/thunks';
 import { startSampleJourney } from '../caneSteps';
 import { setUpTestApi, type TestApp } from '../testApp';
 

@@ -1,9 +1,9 @@
 import { TEST_PASSWORD } from '@shoreline/dev/api/testLogins';
-import { selectJourneyStatus } from '../../src/store/journey/slice';
 import {
   accountSettingsChanged,
   selectAccountSettings,
-} from '../../src/store/settings/slice';
+} from '../../src/store/core/settings/slice';
+import { selectJourneyStatus } from '../../src/store/features/journey/slice';
 import { delayNextRequest, setOnline } from '../navigateSteps';
 import { followJourney } from '../rideSteps';
 import {
@@ -16,7 +16,7 @@ import storedState from './storedStateVersion1.json';
 
 const { launchApp } = setUpTestApi();
 
-// The fixture stands for installed phones. Never edit it: add a migration instead.
+// The fixture represents the storage of released builds. Never edit it: add a migration instead.
 describe('version 1 of the stored state', () => {
   const { nowMs, position, slices } = storedState;
 

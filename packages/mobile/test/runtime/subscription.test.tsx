@@ -1,10 +1,10 @@
 import { TEST_PASSWORD } from '@shoreline/dev/api/testLogins';
 import type { SubscriptionStatus } from '@shoreline/shared';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { selectIsJourneyActive } from '../../src/store/journey/slice';
-import { selectUser } from '../../src/store/session/slice';
-import { runWhenEntitled } from '../../src/store/subscription/runWhenEntitled';
-import { selectSubscription } from '../../src/store/subscription/slice';
+import { selectUser } from '../../src/store/core/session/slice';
+import { selectIsJourneyActive } from '../../src/store/features/journey/slice';
+import { runWhenEntitled } from '../../src/store/features/subscription/runWhenEntitled';
+import { selectSubscription } from '../../src/store/features/subscription/slice';
 import {
   expectText,
   getScreenName,
@@ -198,7 +198,7 @@ describe('page', () => {
     expectText(/Renews automatically unless you cancel/);
   });
 
-  it('promises no trial when the offer has none', async () => {
+  it('shows no trial when the offer has none', async () => {
     const app = await launchApp({ subscriptionStatus: 'none' });
     app.platform.billing.setTrialEligible(false);
 
@@ -302,7 +302,7 @@ describe('purchase', () => {
     expect(await getUnfinishedReceipts()).toEqual([]);
   });
 
-  it('charges nothing while offline', async () => {
+  it('starts no purchase while offline', async () => {
     const app = await launchPage();
     await setOnline(app, false);
 
@@ -323,7 +323,7 @@ describe('restore', () => {
     expectText('Your free trial is on');
   });
 
-  it('says when there is nothing to restore', async () => {
+  it('reports that there is no purchase to restore', async () => {
     const app = await launchPage();
 
     await app.pressButton('Restore purchases');
@@ -331,7 +331,7 @@ describe('restore', () => {
     expectText('Nothing to restore');
   });
 
-  it('says when the purchase belongs to another account', async () => {
+  it('reports a purchase that belongs to another account', async () => {
     const purchaserApp = await launchApp({ isRendered: false });
     const app = await launchPage();
     recordStorePurchase(app, purchaserApp);

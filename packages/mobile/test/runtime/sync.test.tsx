@@ -1,26 +1,26 @@
-import { randomUUID } from 'node:crypto';
 import { TEST_PASSWORD } from '@shoreline/dev/api/testLogins';
 import { SAMPLE_START } from '@shoreline/dev/sample-region/landmarks';
 import {
   MAX_SAVED_PLACE_COUNT,
   type RoutePreferences,
 } from '@shoreline/shared';
+import { randomUUID } from 'node:crypto';
 import { fetchRoutes } from '../../src/services/routes';
-import { startJourney } from '../../src/store/journey/thunks';
-import { selectRecentDestinations } from '../../src/store/recents/slice';
-import { selectSavedPlaces } from '../../src/store/savedPlaces/slice';
+import { selectIsSignedIn } from '../../src/store/core/session/slice';
+import {
+  accountSettingsChanged,
+  selectAccountSettings,
+} from '../../src/store/core/settings/slice';
+import { selectRecentDestinations } from '../../src/store/features/recents/slice';
+import { selectSavedPlaces } from '../../src/store/features/savedPlaces/slice';
 import {
   formatSaveFailure,
   renameSavedPlace,
   savePlace,
   setSavedPlaceNote,
-} from '../../src/store/savedPlaces/thunks';
-import { selectIsSignedIn } from '../../src/store/session/slice';
-import {
-  accountSettingsChanged,
-  selectAccountSettings,
-} from '../../src/store/settings/slice';
-import { queueChange } from '../../src/store/sync/thunks';
+} from '../../src/store/features/savedPlaces/thunks';
+import { queueChange } from '../../src/store/features/sync/thunks';
+import { startJourney } from '../../src/store/workflows/journey/thunks';
 import { setOnline } from '../navigateSteps';
 import {
   addSavedPlace,

@@ -1,7 +1,7 @@
 import type { DeparturesResponse } from '@shoreline/shared';
 import { screen } from '@testing-library/react-native';
-import { selectJourneyStatus } from '../../src/store/journey/slice';
-import { selectRide } from '../../src/store/ride/slice';
+import { selectJourneyStatus } from '../../src/store/features/journey/slice';
+import { selectRide } from '../../src/store/features/ride/slice';
 import { getScreenName, pressButtons } from '../authSteps';
 import { failNextRequest, setOnline } from '../navigateSteps';
 import {
@@ -114,7 +114,7 @@ describe('Departures', () => {
     ).toBeVisible();
   });
 
-  it('says that the timetable is out of date', async () => {
+  it('reports an expired timetable', async () => {
     await openDepartures(() => ({
       departures: [],
       alerts: [],

@@ -1,19 +1,22 @@
-import { selectCane } from '../../src/store/cane/slice';
-import { selectIsExploreEnabled } from '../../src/store/explore/slice';
-import { selectGuidance } from '../../src/store/guidance/slice';
+import { selectIsSignedIn } from '../../src/store/core/session/slice';
+import { selectAccountSettings } from '../../src/store/core/settings/slice';
+import { speakText } from '../../src/store/core/speech/thunks';
+import { selectCane } from '../../src/store/features/cane/slice';
+import { selectIsExploreEnabled } from '../../src/store/features/explore/slice';
+import { selectGuidance } from '../../src/store/features/guidance/slice';
 import {
   selectJourneyStatus,
   selectNextLeg,
-} from '../../src/store/journey/slice';
+} from '../../src/store/features/journey/slice';
 import {
   selectRouteOptions,
   selectSelectedRoute,
-} from '../../src/store/routeOptions/slice';
-import { selectSavedPlaces } from '../../src/store/savedPlaces/slice';
-import { selectIsSignedIn } from '../../src/store/session/slice';
-import { selectAccountSettings } from '../../src/store/settings/slice';
-import { speakText } from '../../src/store/speech/thunks';
-import { dictateText, openVoiceAssistant } from '../../src/store/voice/thunks';
+} from '../../src/store/features/routeOptions/slice';
+import { selectSavedPlaces } from '../../src/store/features/savedPlaces/slice';
+import {
+  dictateText,
+  openVoiceAssistant,
+} from '../../src/store/workflows/voice/thunks';
 import { startSampleJourney } from '../caneSteps';
 import { setOnline } from '../navigateSteps';
 import { RIDE_START_MS } from '../rideSteps';

@@ -37,7 +37,7 @@ function probeFrom({ anonymousClient }: TestApi, forwardedFor: string) {
     .set('X-Forwarded-For', forwardedFor);
 }
 
-it('tells a limited user when to retry', async () => {
+it('sends Retry-After to a rate-limited user', async () => {
   const limitedApi = await startLimitedApi('requestsPerUser');
   const { client } = await limitedApi.signUp();
   await client.get('/account');

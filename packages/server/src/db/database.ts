@@ -2,8 +2,7 @@ import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { AccountTables } from './tables/accounts';
 import type { PlaceTables } from './tables/places';
-import type { RegionTables } from './tables/regions';
-import type { StreetTables } from './tables/streets';
+import type { RegionTables, StreetTables } from './tables/regions';
 import type { SyncTables } from './tables/sync';
 import type { TransitTables } from './tables/transit';
 

@@ -14,7 +14,7 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 /**
  * Returns the options with which Node creates requests and responses that already
  * have the prototypes of `app`. Otherwise Express changes the prototype of each
- * one, which gives it a hidden class of its own and slows all code that reads it.
+ * one, which gives it a distinct hidden class and deoptimizes property access.
  */
 export function installMessageClasses(app: Express): ServerOptions {
   class AppRequest extends IncomingMessage {}

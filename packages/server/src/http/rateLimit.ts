@@ -1,3 +1,4 @@
+import type { RequestHandler } from 'express';
 import ipaddr from 'ipaddr.js';
 import {
   RateLimiterMemory,
@@ -41,4 +42,12 @@ export function getNetworkKey(ipAddress: string): string {
   return address.isIPv4MappedAddress()
     ? address.toIPv4Address().toString()
     : address.parts.slice(0, IPV6_PREFIX_GROUP_COUNT).join(':');
+}
+
+export function limitRequestsByIp(rateLimit: RateLimit): RequestHandler {
+  const limiter = createMemoryLimiter(rateLimit);
+  return async (request, _response, next) => {
+    await enforceRateLimit(limiter, getNetworkKey(request.ip ?? ''));
+    next();
+  };
 }

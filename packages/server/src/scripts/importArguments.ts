@@ -1,6 +1,6 @@
-import path from 'node:path';
 import { Command, InvalidArgumentError } from 'commander';
-import type { ImportRegionOptions } from '../services/regions/importRegion';
+import path from 'node:path';
+import type { ImportRegionOptions } from '../services/regionImport/importRegion';
 import { isHttpUrl } from '../services/regions/resolveSource';
 import type { BoundingBox, FeedSource } from '../services/regions/types';
 

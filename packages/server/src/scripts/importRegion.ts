@@ -9,7 +9,7 @@ import { limitHeapGrowth } from '../config/limitHeapGrowth';
 import { createDatabaseIfMissing } from '../db/createDatabaseIfMissing';
 import { connectDatabase, type DatabaseConnection } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
-import { importRegion } from '../services/regions/importRegion';
+import { importRegion } from '../services/regionImport/importRegion';
 import {
   RegionImportError,
   type ImportSummary,

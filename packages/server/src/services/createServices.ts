@@ -22,3 +22,14 @@ export function createServices(dependencies: AppDependencies) {
 }
 
 export type Services = ReturnType<typeof createServices>;
+
+/** Loads the preferred region, so that the first request does not wait. Other regions load on first use. */
+export async function preloadRegion({
+  places,
+  regions,
+  routing,
+}: Services): Promise<void> {
+  const [region] = await regions.listRegions();
+  if (region?.hasStreets)
+    await Promise.all([places.loadRegion(region), routing.loadRegion(region)]);
+}

@@ -1,9 +1,9 @@
-// Rounds and words distances, durations and directions. Speech spells units out; screens use symbols.
+// Rounds and formats distances, durations and directions. Speech uses unit names; screens use symbols.
 
 import type { TFunction } from 'i18next';
 import { getClockHour, getCompassDirection } from '../geo/directions';
 import type { Units } from '../schemas/settings';
-import type { quantities } from './en';
+import type { quantities } from './en/quantities';
 import type { FormatContext } from './translator';
 
 const METERS_PER_FOOT = 0.3048;

@@ -1,9 +1,9 @@
 // Typed i18next resources. The app adds its own sections to `TranslationResources`.
 
 import { createInstance, type i18n, type TFunction } from 'i18next';
-import { instructions } from '../instructions/en';
 import type { Units, Verbosity } from '../schemas/settings';
-import { quantities } from './en';
+import { instructions } from './en/instructions';
+import { quantities } from './en/quantities';
 
 export interface TranslationResources {
   instructions: typeof instructions;

@@ -1,4 +1,4 @@
-// Things that a walker meets along a route. Null means that the map does not say.
+// Features along a route. Null means that the value is not mapped.
 
 import { z } from 'zod';
 import { coordinatesSchema } from './primitives';

@@ -43,7 +43,7 @@ const wayDescriptionSchema = z.object({
   name: z.string().nullable(),
   /** How the walked way relates to `name`: along a street, across it, through a park, or toward a landmark. */
   nameRelation: z.enum(['along', 'across', 'through', 'toward']),
-  /** The walker's side that the road is on. Null when the map does not say. */
+  /** The walker's side that the road is on. Null when it is not mapped. */
   roadSide: sideSchema.nullable(),
 });
 export type WayDescription = z.infer<typeof wayDescriptionSchema>;

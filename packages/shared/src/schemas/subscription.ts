@@ -34,3 +34,8 @@ export const receiptSchema = z.object({
     .regex(/^[!-~]+$/, 'must be printable ASCII without spaces'),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
+
+/** Returns true when `status` allows guidance, Explore, rides and the voice assistant to start. */
+export function isEntitled(status: SubscriptionStatus): boolean {
+  return status === 'trial' || status === 'active' || status === 'grace';
+}

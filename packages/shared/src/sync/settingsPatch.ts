@@ -1,4 +1,4 @@
-// A patch names single preferences and categories, so that it never overwrites a value that the user left alone.
+// A patch names single preferences and categories, so that it never overwrites an unchanged value.
 
 import { z } from 'zod';
 import {

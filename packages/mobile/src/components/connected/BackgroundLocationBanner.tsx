@@ -2,10 +2,10 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../context/PlatformContext';
 import { useAppSelector } from '../../hooks/store';
-import { selectIsPermissionGranted } from '../../store/permissions/slice';
+import { selectIsPermissionGranted } from '../../store/core/permissions/slice';
 import { Banner } from '../Banner';
 
-/** Says what does not work on a locked phone. It renders nothing once background location is granted. */
+/** Lists the features that need background location. It renders nothing once that permission is granted. */
 export function BackgroundLocationBanner({ title }: { title: string }) {
   const { t } = useTranslation();
   const { permissions } = usePlatform();

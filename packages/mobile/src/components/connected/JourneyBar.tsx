@@ -3,20 +3,19 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useEndJourneyDialog } from '../../hooks/store/useEndJourneyDialog';
-import { useAccessibility } from '../../hooks/useAccessibility';
-import { formatJourneyStatus } from '../../store/journey/formatJourneyStatus';
-import { showJourney } from '../../store/journey/legs';
-import { selectJourney } from '../../store/journey/slice';
-import { resumeJourney } from '../../store/journey/thunks';
+import { useEndJourneyDialog } from '../../hooks/store/useJourneyDialogs';
+import { selectJourney } from '../../store/features/journey/slice';
+import { formatJourneyStatus } from '../../store/workflows/journey/formatJourneyStatus';
+import { showJourney } from '../../store/workflows/journey/legs';
+import { resumeJourney } from '../../store/workflows/journey/thunks';
 import { radii, spacing, targets } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
-import { joinSpokenParts } from '../joinSpokenParts';
-import { SpokenGroup } from '../SpokenGroup';
+import { joinSpokenParts, SpokenGroup } from '../SpokenGroup';
 import { Touchable } from '../Touchable';
 
 function JourneyIcon() {
@@ -31,7 +30,7 @@ function JourneyIcon() {
 interface JourneyLinesProps {
   caption: string;
   title: string;
-  /** The only line at large text, where the bar must leave room for the screen. */
+  /** The only line at large text, which limits the height of the bar. */
   shortTitle: string;
 }
 

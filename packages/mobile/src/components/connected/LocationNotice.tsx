@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../context/PlatformContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { selectLastFix } from '../../store/device/slice';
+import { selectLastFix } from '../../store/core/device/slice';
 import {
   selectIsPermissionGranted,
   selectPermissionStatus,
-} from '../../store/permissions/slice';
-import { requestPermission } from '../../store/permissions/thunks';
+} from '../../store/core/permissions/slice';
+import { requestPermission } from '../../store/core/permissions/thunks';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
-import { joinSpokenParts } from '../joinSpokenParts';
+import { joinSpokenParts } from '../SpokenGroup';
 
 /** Returns false exactly when LocationNotice has something to show. */
 export function useHasLocation(): boolean {
@@ -60,7 +60,7 @@ function useNoticeContent() {
   } as const;
 }
 
-/** Says why there is no location and offers the remedy. It fills the screen, or is a banner with `isCompact`. */
+/** Shows why location is unavailable, with the corrective action. With `isCompact`, it is a banner instead of a full screen. */
 export function LocationNotice({ isCompact = false }: { isCompact?: boolean }) {
   const hasLocation = useHasLocation();
   const { action, ...content } = useNoticeContent();

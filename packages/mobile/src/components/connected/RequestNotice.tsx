@@ -1,11 +1,11 @@
 import { formatSpokenDuration } from '@shoreline/shared';
 import { useTranslation } from 'react-i18next';
+import { useTime } from '../../hooks/store/useDeviceState';
+import type { RequestErrorCode } from '../../services/RequestError';
 import { Banner } from '../Banner';
 import { ErrorState } from '../ErrorState';
 import { OfflineBanner } from '../OfflineBanner';
 import { SkeletonRows } from '../SkeletonRows';
-import type { RequestErrorCode } from '../../services/RequestError';
-import { useNowMs } from '../../hooks/store/useNowMs';
 
 const AGE_INTERVAL_MS = 10_000;
 
@@ -25,7 +25,7 @@ export function RequestNotice({
   onRetry,
 }: RequestNoticeProps) {
   const { t } = useTranslation();
-  const nowMs = useNowMs(AGE_INTERVAL_MS);
+  const { nowMs } = useTime(AGE_INTERVAL_MS);
   const isOffline = errorCode === 'offline';
 
   if (fetchedAtMs === undefined) {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/store';
-import { selectLiveRegionUtterance } from '../../store/speech/slice';
+import { selectLiveRegionUtterance } from '../../store/core/speech/slice';
 import { AppText } from '../AppText';
 
-/** Carries guidance to TalkBack and braille displays on Android. */
+/** Exposes guidance text to TalkBack and braille displays on Android. */
 export function SpeechLiveRegion() {
   const utterance = useAppSelector(selectLiveRegionUtterance);
   return (

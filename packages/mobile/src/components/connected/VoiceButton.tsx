@@ -1,9 +1,9 @@
 import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectRootFlow } from '../../navigation/selectRootFlow';
-import { selectIsPermissionGranted } from '../../store/permissions/slice';
-import { openVoiceAssistant } from '../../store/voice/thunks';
+import { selectIsPermissionGranted } from '../../store/core/permissions/slice';
+import { selectRootFlow } from '../../store/workflows/account/selectRootFlow';
+import { openVoiceAssistant } from '../../store/workflows/voice/thunks';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 

@@ -1,4 +1,4 @@
-import type { CategoryGroup, PlaceCategory } from '@shoreline/shared';
+import type { CategoryGroup, Place, PlaceCategory } from '@shoreline/shared';
 import Amphora from 'lucide-react-native/icons/amphora';
 import Banknote from 'lucide-react-native/icons/banknote';
 import BedDouble from 'lucide-react-native/icons/bed-double';
@@ -19,6 +19,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Hamburger from 'lucide-react-native/icons/hamburger';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Hospital from 'lucide-react-native/icons/hospital';
+import House from 'lucide-react-native/icons/house';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Library from 'lucide-react-native/icons/library';
 import Mail from 'lucide-react-native/icons/mail';
@@ -43,6 +44,7 @@ import TramFront from 'lucide-react-native/icons/tram-front';
 import Trees from 'lucide-react-native/icons/trees';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wrench from 'lucide-react-native/icons/wrench';
+import { findPinnedLabel } from '../../domain/savedPlaces/sortSavedPlaces';
 import type { IconComponent } from '../Icon';
 
 export const CATEGORY_ICONS: Record<PlaceCategory, IconComponent> = {
@@ -101,3 +103,13 @@ export const CATEGORY_GROUP_ICONS: Record<CategoryGroup, IconComponent> = {
   leisure: Trees,
   services: Briefcase,
 };
+
+const ICONS_BY_PINNED_LABEL = { home: House, work: Briefcase };
+
+/** `name` is the label of the saved place. */
+export function getSavedPlaceIcon({ name, category }: Place): IconComponent {
+  const pinnedLabel = findPinnedLabel(name);
+  return pinnedLabel
+    ? ICONS_BY_PINNED_LABEL[pinnedLabel]
+    : CATEGORY_ICONS[category];
+}

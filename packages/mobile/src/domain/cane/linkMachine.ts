@@ -1,6 +1,5 @@
 // The cane link: pairing, reconnection, settings and battery.
 
-import { hasElapsed } from '../time';
 import type { Transition } from '../transition';
 import type {
   DiscoveredCane,
@@ -150,16 +149,12 @@ function handleTick(update: Update): void {
   if (state.hasUnwrittenSettings) writeSettings(update);
   if (
     !isConnecting(state) ||
-    !hasElapsed(state.attempt.startedAtMs, nowMs, RETRY_INTERVAL_MS)
+    nowMs - state.attempt.startedAtMs < RETRY_INTERVAL_MS
   )
     return;
   // The adapter's own timeout is a JavaScript timer, which can stall on a locked phone.
   failAttempt(update);
-  if (!state.retries || !state.device) return;
-  // endAtMs is this far ahead only after the clock is set back.
-  if (state.retries.endAtMs > nowMs + RETRY_DURATION_MS)
-    startRetries(update, state.retries.cause);
-  startAttempt(update, state.device);
+  if (state.retries && state.device) startAttempt(update, state.device);
 }
 
 export function reduceLink(

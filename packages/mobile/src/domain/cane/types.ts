@@ -43,7 +43,7 @@ export type CaneButtonGesture = 'press' | 'hold';
 export type LinkStatus =
   'disconnected' | 'pairing' | 'pairingFailed' | 'reconnecting' | 'connected';
 
-/** `automatic` retries, as at launch, end silently: the user may have left the cane at home. */
+/** `automatic` retries, as at launch, end without an announcement, since the cane may not be in use. */
 export type ReconnectCause = 'linkLoss' | 'user' | 'automatic';
 
 export interface LinkState {

@@ -1,6 +1,5 @@
-// Decides what vibrates for an obstacle or a cue. The ranges and timings are those of docs/cane-protocol.md.
+// Selects the device and level for an obstacle or a cue. The ranges and timings are those of docs/cane-protocol.md.
 
-import { hasElapsed } from '../time';
 import type { Transition } from '../transition';
 import {
   MAX_VIBRATION_LEVEL,
@@ -57,15 +56,6 @@ export const INITIAL_VIBRATION_STATE: VibrationState = {
   turnCue: null,
 };
 
-/** Returns false when `atMs` precedes `startMs`, so that setting the clock back suppresses nothing. */
-function isWithinInterval(
-  startMs: number,
-  atMs: number,
-  durationMs: number
-): boolean {
-  return atMs >= startMs && atMs < startMs + durationMs;
-}
-
 /** Returns null for a ground obstacle beyond the range of `sensitivity`. No setting applies to the head zone. */
 function getObstacleLevel(
   { zone, distanceCm }: ObstacleEvent,
@@ -94,11 +84,8 @@ function recordHeadObstacle(
   atMs: number
 ): void {
   if (
-    hasElapsed(
-      state.lastHeadObstacleAtMs ?? -Infinity,
-      atMs,
-      HEAD_ANNOUNCEMENT_GAP_MS
-    )
+    atMs - (state.lastHeadObstacleAtMs ?? -Infinity) >=
+    HEAD_ANNOUNCEMENT_GAP_MS
   )
     effects.push({ type: 'announceHeadObstacle' });
   state.lastHeadObstacleAtMs = atMs;
@@ -113,8 +100,7 @@ function handleObstacle(
   const { lastObstacle } = state;
   const level = getObstacleLevel(obstacle, settings);
   const recentLevel =
-    lastObstacle &&
-    isWithinInterval(lastObstacle.atMs, atMs, MIN_OBSTACLE_INTERVAL_MS)
+    lastObstacle && atMs - lastObstacle.atMs < MIN_OBSTACLE_INTERVAL_MS
       ? lastObstacle.level
       : 0;
 
@@ -140,7 +126,7 @@ function handleCue(
 ): VibrationTransition {
   const isObstaclePlaying =
     state.lastObstacle !== null &&
-    isWithinInterval(state.lastObstacle.atMs, atMs, OBSTACLE_DURATION_MS);
+    atMs - state.lastObstacle.atMs < OBSTACLE_DURATION_MS;
   if (status !== 'connected' || isObstaclePlaying) {
     return {
       state: { ...state, turnCue: null },
@@ -159,10 +145,9 @@ function handleCue(
 
 export function reduceVibration(
   state: VibrationState,
-  event: VibrationEvent,
-  link: Link
+  event: VibrationEvent & { link: Link }
 ): VibrationTransition {
   return event.type === 'obstacleDetected'
-    ? handleObstacle(state, event, link)
-    : handleCue(state, event, link);
+    ? handleObstacle(state, event, event.link)
+    : handleCue(state, event, event.link);
 }

@@ -10,7 +10,7 @@ export interface DialMarker extends DialOffset {
   place: NearbyPlace;
 }
 
-/** The square root gives near places, which matter most, more of the dial. */
+/** The square-root scale allocates more of the radius to near places. */
 export function scaleToDial(distanceM: number, dialRadius: number): number {
   return dialRadius * Math.sqrt(distanceM / NEARBY_RADIUS_M);
 }

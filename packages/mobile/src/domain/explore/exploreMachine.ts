@@ -3,15 +3,9 @@
 import type { Place, Verbosity } from '@shoreline/shared';
 import { getHeadingDeg } from '../location/heading';
 import type { LocationFix } from '../location/types';
-import { hasElapsed } from '../time';
 import type { Transition } from '../transition';
 import { choosePlace } from './choosePlace';
-import {
-  clampMovementTimes,
-  createMovement,
-  updateMovement,
-  type Movement,
-} from './movement';
+import { createMovement, updateMovement, type Movement } from './movement';
 import { listNearbyPlaces, type NearbyPlace } from './nearbyPlaces';
 
 export const ANNOUNCEMENT_RADIUS_M = 30;
@@ -22,7 +16,7 @@ const MAX_FIX_AGE_MS = 5000;
 const MAX_PEDESTRIAN_SPEED_MPS = 5;
 /** A walker who stops may be listening to traffic at a curb. */
 const MAX_STATIONARY_ANNOUNCEMENT_COUNT = 2;
-/** The silence after any speech, in which the walker can hear the street. */
+/** The minimum interval after any utterance, which keeps traffic audible. */
 const SPEECH_GAP_MS: Record<Verbosity, number> = {
   brief: 8000,
   normal: 5000,
@@ -32,7 +26,7 @@ const SPEECH_GAP_MS: Record<Verbosity, number> = {
 export interface ExploreState {
   isEnabled: boolean;
   movement: Movement;
-  /** The last direction of travel. It outlasts a stop, so that a passed place stays passed. */
+  /** The last known course. It is retained while stationary, so that a passed place remains excluded. */
   courseDeg: number | null;
   stationaryAnnouncementCount: number;
   /** The place that is being spoken. */
@@ -41,7 +35,7 @@ export interface ExploreState {
   spokenPlaces: { placeId: string; spokenAtMs: number }[];
 }
 
-export interface Surroundings {
+export interface AnnouncementContext {
   fix: LocationFix;
   headingDeg: number | null;
   /** The prefetched places in the selected categories. */
@@ -58,7 +52,7 @@ export type ExploreEvent = { nowMs: number } & (
   | { type: 'enabled' }
   /** `cause` is absent when the user turns Explore off. */
   | { type: 'disabled'; cause?: SwitchOffCause }
-  | ({ type: 'fixReceived' } & Surroundings)
+  | ({ type: 'fixReceived' } & AnnouncementContext)
   | { type: 'announcementEnded'; wasSpoken: boolean }
   | { type: 'otherSpeechEnded' }
   | { type: 'tick' }
@@ -86,7 +80,7 @@ export const INITIAL_EXPLORE_STATE: ExploreState = {
 
 function expireSuppressions({ state, nowMs }: Update): void {
   state.spokenPlaces = state.spokenPlaces.filter(
-    ({ spokenAtMs }) => !hasElapsed(spokenAtMs, nowMs, SUPPRESSION_DURATION_MS)
+    ({ spokenAtMs }) => nowMs - spokenAtMs < SUPPRESSION_DURATION_MS
   );
 }
 
@@ -120,7 +114,7 @@ function trackMovement(update: Update, fix: LocationFix): void {
   if (courseDeg === null && state.movement.lastMovedAtMs !== nowMs) return;
   state.courseDeg = courseDeg ?? state.courseDeg;
   state.stationaryAnnouncementCount = 0;
-  // Suppression ends only on movement, so a user who sits in a café does not hear it again.
+  // Suppression expires only on movement, so a place is not repeated to a stationary user.
   expireSuppressions(update);
 }
 
@@ -137,24 +131,21 @@ function isFixUsable(
 
 function canAnnounce(
   { state, nowMs }: Update,
-  { fix, isMuted, verbosity }: Surroundings
+  { fix, isMuted, verbosity }: AnnouncementContext
 ): boolean {
   return (
     !isMuted &&
     !state.currentPlace &&
     state.stationaryAnnouncementCount < MAX_STATIONARY_ANNOUNCEMENT_COUNT &&
-    hasElapsed(
-      state.lastSpeechEndedAtMs ?? -Infinity,
-      nowMs,
-      SPEECH_GAP_MS[verbosity]
-    ) &&
+    nowMs - (state.lastSpeechEndedAtMs ?? -Infinity) >=
+      SPEECH_GAP_MS[verbosity] &&
     isFixUsable(fix, nowMs)
   );
 }
 
 function announceNextPlace(
   { state, effects }: Update,
-  { fix, headingDeg, places }: Surroundings
+  { fix, headingDeg, places }: AnnouncementContext
 ): void {
   const suppressedIds = new Set(
     state.spokenPlaces.map(({ placeId }) => placeId)
@@ -210,7 +201,6 @@ export function reduceExplore(
       update.state.lastSpeechEndedAtMs = event.nowMs;
       break;
     case 'tick':
-      update.state.movement = clampMovementTimes(state.movement, event.nowMs);
       if (event.nowMs - state.movement.lastMovedAtMs >= INACTIVITY_TIMEOUT_MS)
         disableExplore(update, 'inactivity');
       break;

@@ -33,7 +33,7 @@ export function updateMovement(
   const thresholdM =
     MIN_DISPLACEMENT_M + referenceFix.accuracyM + fix.accuracyM;
   if (getDistanceM(referenceFix, fix) < thresholdM) {
-    // A coarse reference, such as a first fix from a cell tower, would hide a whole walk.
+    // A reference with a large `accuracyM`, such as a cell tower fix, would raise `thresholdM` above the length of a walk.
     const isFarMoreAccurate = fix.accuracyM < referenceFix.accuracyM / 2;
     return {
       ...movement,
@@ -45,18 +45,4 @@ export function updateMovement(
   return nowMs - displacedSinceMs >= MIN_DISPLACEMENT_DURATION_MS
     ? createMovement(fix, nowMs)
     : { ...movement, displacedSinceMs };
-}
-
-/** Restarts each timer whose start is after `nowMs` because the clock was set back. */
-export function clampMovementTimes(
-  movement: Movement,
-  nowMs: number
-): Movement {
-  const { displacedSinceMs, lastMovedAtMs } = movement;
-  return {
-    ...movement,
-    displacedSinceMs:
-      displacedSinceMs === null ? null : Math.min(displacedSinceMs, nowMs),
-    lastMovedAtMs: Math.min(lastMovedAtMs, nowMs),
-  };
 }

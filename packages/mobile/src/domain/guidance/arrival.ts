@@ -1,4 +1,5 @@
 import {
+  clampValue,
   SIGNAL_CONTROLS,
   type CrossingFeature,
   type WalkingRoute,
@@ -6,7 +7,6 @@ import {
 import { getMeasuredDistanceToEndM, isAtRouteEnd } from './arrivalCertainty';
 import { STEP_ADVANCE_DISTANCE_M } from './position/stepAdvance';
 import { emitText } from './prompts/speechEffects';
-import { clampValue } from './routeGeometry';
 import type { GuidanceState, Update, WalkTotals } from './types';
 import { getRemainingWalk } from './upcoming';
 import {

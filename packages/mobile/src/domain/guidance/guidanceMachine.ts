@@ -1,9 +1,7 @@
 // The walking guidance state machine. docs/guidance.md lists its rules.
 
-import type { LocationFix } from '../location/types';
 import type { Transition } from '../transition';
 import { createGpsHealth } from './position/gpsHealth';
-import { createTravelDirection } from './position/travelDirection';
 import { speakStatement } from './prompts/speakStatements';
 import { emitText, STATEMENT_OPTIONS } from './prompts/speechEffects';
 import {
@@ -61,26 +59,6 @@ function handleResume(update: Update): void {
   emitText(update, format.t('guidance.speech.resumed'));
 }
 
-/** After the clock is set back, every new fix would count as out of order and no timeout would expire. */
-function restartTimers({ state, nowMs }: Update): void {
-  state.lastFix = null;
-  state.gps = createGpsHealth(nowMs, state.gps.quality);
-  state.track = { ...state.track, timestampMs: nowMs };
-  state.direction = createTravelDirection(
-    state.track,
-    state.direction.isWrongWay
-  );
-  state.deviation = null;
-  if (state.restateAtMs !== null) {
-    state.restateAtMs = nowMs + RESTATE_DELAY_MS.interrupted;
-  }
-}
-
-/** A fix with a future timestamp would make the fixes after it count as out of order. */
-function clampTimestamp(fix: LocationFix, nowMs: number): LocationFix {
-  return { ...fix, timestampMs: Math.min(fix.timestampMs, nowMs) };
-}
-
 function acceptsEvent(
   { status }: GuidanceState,
   { type }: GuidanceEvent
@@ -99,13 +77,9 @@ function applyEvent(update: Update, event: GuidanceEvent): void {
   const { state, nowMs } = update;
   switch (event.type) {
     case 'started':
-      return beginRoute(
-        update,
-        event.fix && clampTimestamp(event.fix, nowMs),
-        null
-      );
+      return beginRoute(update, event.fix, null);
     case 'fixReceived':
-      return handleFix(update, clampTimestamp(event.fix, nowMs));
+      return handleFix(update, event.fix);
     case 'tick':
       return handleTick(update);
     case 'paused':
@@ -149,7 +123,7 @@ export function reduceGuidance(
     isSpeechBusy,
     format,
   };
-  if (nowMs < state.gps.lastFixAtMs) restartTimers(update);
+
   applyEvent(update, event);
   return { state: update.state, effects: update.effects };
 }

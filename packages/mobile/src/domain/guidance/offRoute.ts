@@ -1,11 +1,9 @@
 // Announces a departure from the route and requests re-routes.
 
-import { toCoordinates } from '@shoreline/shared';
+import { clampValue, toCoordinates } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
-import { hasElapsed } from '../time';
 import { isOffRoute } from './position/deviation';
 import { emitText } from './prompts/speechEffects';
-import { clampValue } from './routeGeometry';
 import { getAssumedSide } from './streetSide';
 import type { GuidanceState, RerouteReason, Update } from './types';
 
@@ -59,11 +57,7 @@ export function checkOffRoute(update: Update): void {
   }
   const isThrottled =
     state.lastReroute !== null &&
-    !hasElapsed(
-      state.lastReroute.requestedAtMs,
-      nowMs,
-      MIN_REROUTE_INTERVAL_MS
-    );
+    nowMs - state.lastReroute.requestedAtMs < MIN_REROUTE_INTERVAL_MS;
   if (state.status === 'offRoute' && !isThrottled) {
     requestReroute(update, 'offRoute', fix);
   }

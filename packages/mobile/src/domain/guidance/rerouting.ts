@@ -1,7 +1,7 @@
 // Handles re-route responses and the user's correction of the side of the street.
 
 import type { WalkingRoute } from '@shoreline/shared';
-import { joinSentences } from '../speech/joinSentences';
+import { joinSentences } from '../speech/speechText';
 import { getWalkTotals } from './arrival';
 import { requestReroute } from './offRoute';
 import { speakStatement, speakWayToRoute } from './prompts/speakStatements';

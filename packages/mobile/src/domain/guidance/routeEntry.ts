@@ -1,6 +1,6 @@
 // Starts a route, and returns the walker to it.
 
-import type { WalkingRoute } from '@shoreline/shared';
+import { getPlaneDistanceM, type WalkingRoute } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
 import { OFF_ROUTE_DISTANCE_M } from './position/deviation';
 import { INITIAL_ERROR_ESTIMATE } from './position/errorEstimate';
@@ -8,12 +8,12 @@ import { isUsableFix } from './position/gpsHealth';
 import { createTrack } from './position/progress';
 import { getWalkedStep } from './position/stepAdvance';
 import { createTravelDirection } from './position/travelDirection';
-import { updatePosition } from './position/updatePosition';
 import { speakOrientation, speakWayToRoute } from './prompts/speakStatements';
 import { createPromptState } from './prompts/waypointPrompts';
-import { getPlaneDistanceM, getRouteGeometry } from './routeGeometry';
+import { getRouteGeometry } from './routeGeometry';
 import type { GuidanceState, RouteState, Update } from './types';
 import { TURN_HOLD_DISTANCE_M } from './upcoming';
+import { updatePosition } from './updatePosition';
 import { getWaypoints } from './waypoints';
 
 /** From farther away, guidance first leads to the start of the route. */

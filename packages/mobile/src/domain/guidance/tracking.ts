@@ -19,7 +19,6 @@ import {
   createTravelDirection,
   updateTravelDirection,
 } from './position/travelDirection';
-import { isOnRoute, updatePosition } from './position/updatePosition';
 import { speakContextPrompts } from './prompts/contextPrompts';
 import { getDueStage } from './prompts/promptTiming';
 import { announceGpsLoss, speakStatement } from './prompts/speakStatements';
@@ -32,6 +31,7 @@ import {
 } from './routeEntry';
 import { getBearingAtOffsetDeg, getRouteGeometry } from './routeGeometry';
 import type { GuidanceState, Update } from './types';
+import { isOnRoute, updatePosition } from './updatePosition';
 
 /** Some phones deliver several fixes a second. The filter's 1 m bins cannot resolve the movement between those. */
 const MIN_FIX_INTERVAL_MS = 800;

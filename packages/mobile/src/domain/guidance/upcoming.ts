@@ -1,12 +1,13 @@
 // What lies ahead of the walker, for Repeat and for the screen.
 
 import {
+  clampValue,
   isFeatureSpoken,
   type Feature,
   type Step,
   type Verbosity,
 } from '@shoreline/shared';
-import { clampValue, getRouteGeometry } from './routeGeometry';
+import { getRouteGeometry } from './routeGeometry';
 import type { RouteState } from './types';
 import {
   findWaypointIndex,

@@ -6,7 +6,7 @@ import type {
   Step,
   WalkingRoute,
 } from '@shoreline/shared';
-import { memoizeByRoute } from './memoizeByRoute';
+import { memoizeByRoute } from './routeGeometry';
 
 /** A feature that begins this soon after a turn is announced as part of that turn. */
 const MAX_TURN_FEATURE_GAP_M = 6;

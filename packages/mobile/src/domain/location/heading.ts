@@ -1,4 +1,3 @@
-import { hasElapsed } from '../time';
 import type { LocationFix } from './types';
 
 const MIN_WALKING_SPEED_MPS = 0.5;
@@ -12,7 +11,7 @@ export function getHeadingDeg(
 ): number | null {
   const isWalking =
     fix !== null &&
-    !hasElapsed(fix.timestampMs, nowMs, MAX_COURSE_AGE_MS) &&
+    nowMs - fix.timestampMs < MAX_COURSE_AGE_MS &&
     (fix.speedMps ?? 0) >= MIN_WALKING_SPEED_MPS;
   return isWalking ? fix.courseDeg : compassHeadingDeg;
 }

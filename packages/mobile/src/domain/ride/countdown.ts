@@ -1,6 +1,6 @@
 // Announces each change of the stop count once, and the arrival.
 
-import { joinSentences } from '../speech/joinSentences';
+import { joinSentences } from '../speech/speechText';
 import { getDestinationCall } from './calls';
 import {
   clearArrivalNotices,

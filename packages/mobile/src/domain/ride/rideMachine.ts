@@ -4,7 +4,6 @@ import type { Transition } from '../transition';
 import { checkResumption, completeRide } from './alighting';
 import { confirmBoarding } from './boarding';
 import { isOnBoard } from './calls';
-import { clampTimestamps } from './clampTimestamps';
 import { emitSpeech } from './effects';
 import { getCurrentMotion, isUsableFix, updateMotion } from './motion';
 import {
@@ -117,7 +116,7 @@ export function reduceRide(
     format: event.format,
   };
   applyEvent(update, event);
-  clampTimestamps(update);
+
   applyRules(update);
   return { state: update.state, effects: update.effects };
 }

@@ -2,7 +2,7 @@
 
 import type { FormatContext, RideLeg } from '@shoreline/shared';
 import { listRiddenCalls } from '../routes/rideTiming';
-import { joinSentences } from '../speech/joinSentences';
+import { joinSentences } from '../speech/speechText';
 import {
   formatLineName,
   formatServiceName,

@@ -30,13 +30,13 @@ export function formatRouteDistance(
 /** Example: "Leave in 3 minutes", rounded down. Returns null for a walking route. */
 export function formatLeaveTime(
   route: Route,
-  nowMs: number,
+  wallTimeMs: number,
   { t }: FormatContext
 ): string | null {
   const leaveAtMs = getLeaveAtMs(route);
   if (leaveAtMs === null) return null;
-  if (isRideMissed(route, nowMs)) return t('navigate.routes.rideMissed');
-  const minuteCount = Math.floor((leaveAtMs - nowMs) / MINUTE_MS);
+  if (isRideMissed(route, wallTimeMs)) return t('navigate.routes.rideMissed');
+  const minuteCount = Math.floor((leaveAtMs - wallTimeMs) / MINUTE_MS);
   return minuteCount < 1
     ? t('navigate.routes.leaveNow')
     : t('navigate.routes.leaveIn', {
@@ -72,7 +72,7 @@ function formatRides(route: Route, context: FormatContext): string {
 /** Returns everything on a route's card as sentences. */
 export function formatSpokenRoute(
   route: Route,
-  nowMs: number,
+  wallTimeMs: number,
   context: FormatContext
 ): string {
   const { t } = context;
@@ -89,7 +89,7 @@ export function formatSpokenRoute(
     formatCrossingBreakdown(route, context),
     formatRouteStairs(route, context),
     formatRides(route, context),
-    formatLeaveTime(route, nowMs, context),
+    formatLeaveTime(route, wallTimeMs, context),
   ]
     .filter(clause => clause !== null)
     .map(clause => t('instructions.sentence', { clause }))

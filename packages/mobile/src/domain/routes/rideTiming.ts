@@ -32,7 +32,7 @@ export function getLeaveAtMs(route: Route): number | null {
   );
 }
 
-export function isRideMissed(route: Route, nowMs: number): boolean {
+export function isRideMissed(route: Route, wallTimeMs: number): boolean {
   const leaveAtMs = getLeaveAtMs(route);
-  return leaveAtMs !== null && nowMs > leaveAtMs + LATE_START_TOLERANCE_MS;
+  return leaveAtMs !== null && wallTimeMs > leaveAtMs + LATE_START_TOLERANCE_MS;
 }

@@ -1,4 +1,4 @@
-// A whole route as rows to read or hear before leaving.
+// Converts a route to the rows of the Steps screen.
 
 import {
   formatArrivalSentence,
@@ -159,7 +159,7 @@ export function createRoutePreview(
   });
 }
 
-/** A preview is for study, so it gives every mapped detail of a feature at any verbosity. */
+/** A preview includes every mapped detail of a feature, independent of the verbosity. */
 export function getFeatureContext(context: FormatContext): FormatContext {
   return { ...context, verbosity: 'detailed' };
 }

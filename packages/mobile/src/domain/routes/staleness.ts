@@ -1,4 +1,4 @@
-// Decides when routes must be reloaded, and whether a reloaded route is still what the user chose.
+// Determines when routes must be reloaded, and whether a reloaded route is equivalent to the selected one.
 
 import {
   countSignalCrossings,
@@ -6,7 +6,7 @@ import {
   type Route,
 } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
-import { hasElapsed } from '../time';
+import type { EventTime } from '../transition';
 import { isRideMissed, listRideLegs } from './rideTiming';
 import type { RouteSet } from './types';
 
@@ -31,13 +31,12 @@ export function isRouteStale(
   route: Route,
   routeSet: RouteSet,
   fix: LocationFix | null,
-  nowMs: number
+  { nowMs, wallTimeMs }: EventTime
 ): boolean {
   return (
     hasLeftOrigin(routeSet, fix) ||
-    isRideMissed(route, nowMs) ||
-    (route.hasTransit &&
-      hasElapsed(routeSet.fetchedAtMs, nowMs, MAX_TRANSIT_AGE_MS))
+    isRideMissed(route, wallTimeMs) ||
+    (route.hasTransit && nowMs - routeSet.fetchedAtMs >= MAX_TRANSIT_AGE_MS)
   );
 }
 

@@ -3,7 +3,7 @@ import {
   type FormatContext,
   type SavedPlace,
 } from '@shoreline/shared';
-import { COORDINATE_DECIMAL_COUNT } from './createLocationPlace';
+import { COORDINATE_DECIMAL_COUNT } from './destinations';
 
 const MAP_LINK_ZOOM_LEVEL = 19;
 

@@ -1,8 +1,7 @@
 // The app's one speech queue: priority, replacement, expiry and a timeout for a stalled engine.
 
-import { getClockSetbackMs } from '../time';
 import type { Transition } from '../transition';
-import { estimateSpeechDurationMs } from './speechDuration';
+import { estimateSpeechDurationMs } from './speechText';
 import {
   SPEECH_PRIORITIES,
   type SpeechEffect,
@@ -30,7 +29,6 @@ export const INITIAL_SPEECH_QUEUE: SpeechQueueState = {
   pending: [],
   nextId: 1,
   isListening: false,
-  lastEventAtMs: 0,
 };
 
 /** The helpers below update the transition that `reduceSpeechQueue` creates. */
@@ -170,28 +168,12 @@ function startNextUtterance(
   effects.push({ type: 'startUtterance', utterance });
 }
 
-/** Preserves the remaining time of each deadline when the clock is set back. */
-function rebaseDeadlines({ state }: QueueTransition, nowMs: number): void {
-  const setbackMs = getClockSetbackMs(state.lastEventAtMs, nowMs);
-  state.lastEventAtMs = nowMs;
-  if (setbackMs === 0) return;
-  const rebaseExpiry = (utterance: Utterance) => ({
-    ...utterance,
-    expiresAtMs: utterance.expiresAtMs - setbackMs,
-  });
-  state.pending = state.pending.map(rebaseExpiry);
-  state.current = state.current && {
-    utterance: rebaseExpiry(state.current.utterance),
-    deadlineAtMs: state.current.deadlineAtMs - setbackMs,
-  };
-}
-
 export function reduceSpeechQueue(
   state: SpeechQueueState,
   event: SpeechEvent
 ): QueueTransition {
   const transition: QueueTransition = { state: { ...state }, effects: [] };
-  rebaseDeadlines(transition, event.nowMs);
+
   switch (event.type) {
     case 'requested':
       enqueueRequest(transition, event);

@@ -43,7 +43,6 @@ export interface SpeechQueueState {
   nextId: number;
   /** While the microphone is open, only obstacles and alerts are spoken. */
   isListening: boolean;
-  lastEventAtMs: number;
 }
 
 export type SpeechEvent = { nowMs: number } & (

@@ -24,7 +24,7 @@ export function formatLineName(
   if (words.includes(vehicle)) return line;
   if (words.includes(t('transit.lineNoun')))
     return t('transit.namedLine', { line, vehicle });
-  // Speech engines run a lone letter into the word before it, or read "A" as an article.
+  // TTS engines join a single letter to the preceding word, or pronounce "A" as an article.
   return /^[A-Z]$/i.test(line)
     ? t('transit.letteredLine', { line, vehicle })
     : t(`transit.lineName.${mode}`, { line });
@@ -46,14 +46,14 @@ export function formatTimeOfDay(timeMs: number, { t }: FormatContext): string {
   return t('transit.time.timeOfDay', { time: new Date(timeMs) });
 }
 
-/** Returns "Tomorrow" or a weekday, or null for the day of `nowMs`. */
+/** Returns "Tomorrow" or a weekday, or null for the day of `wallTimeMs`. */
 export function formatDay(
   timeMs: number,
-  nowMs: number,
+  wallTimeMs: number,
   { t }: FormatContext
 ): string | null {
   const time = new Date(timeMs);
-  const today = new Date(nowMs);
+  const today = new Date(wallTimeMs);
   const tomorrow = new Date(
     today.getFullYear(),
     today.getMonth(),
@@ -68,18 +68,18 @@ export function formatDay(
 /** Examples: "now", "in 4 minutes", "at 9:15 PM", "Tomorrow at 5:40 AM". */
 export function formatSpokenWait(
   expectedAtMs: number,
-  nowMs: number,
+  wallTimeMs: number,
   context: FormatContext
 ): string {
   const { t } = context;
-  const minutesLeft = getMinutesLeft(expectedAtMs, nowMs);
+  const minutesLeft = getMinutesLeft(expectedAtMs, wallTimeMs);
   if (minutesLeft === 0) return t('transit.time.now');
   if (minutesLeft <= MAX_COUNTDOWN_MINUTES)
     return t('transit.time.in', {
       duration: formatSpokenDuration(minutesLeft * 60, t),
     });
   const time = formatTimeOfDay(expectedAtMs, context);
-  const day = formatDay(expectedAtMs, nowMs, context);
+  const day = formatDay(expectedAtMs, wallTimeMs, context);
   return day
     ? t('transit.time.dayAt', { day, time })
     : t('transit.time.at', { time });
@@ -101,9 +101,9 @@ export function formatDelay(
 /** Example: "Bus 6 to Quay Road, in 4 minutes, live, 2 minutes late, platform 2". */
 export function formatSpokenDeparture(
   departure: Departure,
-  nowMs: number,
+  wallTimeMs: number,
   context: FormatContext,
-  status: DepartureStatus = getDepartureStatus(departure, nowMs)
+  status: DepartureStatus = getDepartureStatus(departure, wallTimeMs)
 ): string {
   const { t } = context;
   const { platform } = departure;
@@ -117,7 +117,7 @@ export function formatSpokenDeparture(
   }
   return [
     service,
-    formatSpokenWait(expectedAtMs, nowMs, context),
+    formatSpokenWait(expectedAtMs, wallTimeMs, context),
     t(`transit.spokenStatus.${status}`),
     status === 'live' && formatDelay(departure, context),
     platform && t('transit.spokenPlatform', { platform }),

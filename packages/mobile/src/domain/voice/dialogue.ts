@@ -6,7 +6,6 @@ import {
   type VoiceCommand,
   type VoiceIntent,
 } from '@shoreline/shared';
-import { hasElapsed } from '../time';
 import { filterByStopName } from './names';
 import type {
   Answer,
@@ -57,12 +56,12 @@ export function getCurrentContext(
   nowMs: number
 ): DialogueContext {
   const { updatedAtMs } = context;
-  if (hasElapsed(updatedAtMs, nowMs, CONTEXT_TTL_MS)) return EMPTY_CONTEXT;
+  if (nowMs - updatedAtMs >= CONTEXT_TTL_MS) return EMPTY_CONTEXT;
   const pendingIntent = context.answer?.question?.confirmation?.intent;
   const isExpired =
     pendingIntent &&
     DESTRUCTIVE_INTENTS.includes(pendingIntent) &&
-    hasElapsed(updatedAtMs, nowMs, DESTRUCTIVE_QUESTION_TTL_MS);
+    nowMs - updatedAtMs >= DESTRUCTIVE_QUESTION_TTL_MS;
   return isExpired ? { ...context, answer: null } : context;
 }
 

@@ -5,7 +5,7 @@ import {
 } from '@shoreline/shared';
 import type { TFunction } from 'i18next';
 import { getDistinctAddress } from '../places/formatPlaces';
-import { joinSentences } from '../speech/joinSentences';
+import { joinSentences } from '../speech/speechText';
 import { CHOICE_PAGE_SIZE, listOfferedChoices } from './dialogue';
 import type { Answer, Choice } from './types';
 

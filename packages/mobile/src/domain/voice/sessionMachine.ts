@@ -1,8 +1,7 @@
 // When the assistant listens, works, speaks and closes.
 
 import type { CaneButtonGesture } from '../cane/types';
-import { getClockSetbackMs } from '../time';
-import { advanceMenu, openMenu, updateMenuTimeout } from './menuTransitions';
+import type { Transition } from '../transition';
 import {
   closeSession,
   finishListening,
@@ -13,8 +12,10 @@ import {
   updateListening,
   type SessionTransition,
 } from './listeningTransitions';
+import { advanceMenu, openMenu, updateMenuTimeout } from './menuTransitions';
 import type {
   Answer,
+  SessionEffect,
   SessionEnvironment,
   SessionEvent,
   SessionState,
@@ -33,7 +34,6 @@ export const INITIAL_SESSION: SessionState = {
   shouldListenAgain: false,
   deadlineAtMs: 0,
   listeningStartedAtMs: 0,
-  lastEventAtMs: 0,
 };
 
 function toggleListening(
@@ -124,25 +124,16 @@ function handleTick(transition: SessionTransition): void {
   }
 }
 
-/** Preserves the remaining time of each deadline when the clock is set back. */
-function rebaseDeadlines({ state, environment }: SessionTransition): void {
-  const setbackMs = getClockSetbackMs(state.lastEventAtMs, environment.nowMs);
-  state.lastEventAtMs = environment.nowMs;
-  state.deadlineAtMs -= setbackMs;
-  state.listeningStartedAtMs -= setbackMs;
-}
-
 export function reduceSession(
   state: SessionState,
-  event: SessionEvent,
-  environment: SessionEnvironment
-): SessionTransition {
+  event: SessionEvent & SessionEnvironment
+): Transition<SessionState, SessionEffect> {
   const transition: SessionTransition = {
     state: { ...state },
     effects: [],
-    environment,
+    environment: event,
   };
-  rebaseDeadlines(transition);
+
   const isListening = state.status === 'listening';
   switch (event.type) {
     case 'activated':

@@ -109,7 +109,6 @@ export interface SessionState {
   /** The earliest start of listening, or the timeout of listening or of the menu. */
   deadlineAtMs: number;
   listeningStartedAtMs: number;
-  lastEventAtMs: number;
 }
 
 export type SessionEvent =

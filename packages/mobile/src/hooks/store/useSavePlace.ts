@@ -1,18 +1,18 @@
 import type { Place, SavedPlace } from '@shoreline/shared';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
-import { useAppDispatch, useAppSelector } from '.';
 import {
-  selectSavedPlaces,
   selectSavedPlaceByPlaceId,
-} from '../../store/savedPlaces/slice';
+  selectSavedPlaces,
+} from '../../store/features/savedPlaces/slice';
 import {
   deleteSavedPlace,
   formatSaveFailure,
   savePlace,
-} from '../../store/savedPlaces/thunks';
+} from '../../store/features/savedPlaces/thunks';
 import type { RootState } from '../../store/types';
 import { useOverlays } from '../useOverlays';
+import { useAppDispatch, useAppSelector } from '.';
 
 /** Returns a function that reports, in a snackbar, the result of a save that began after this render. */
 export function useShowSaveOutcome(): (savedPlace: SavedPlace | null) => void {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useIsShown } from './useIsShown';
-import { useAccessibility } from '../useAccessibility';
+import { useAccessibility } from '../../context/AccessibilityContext';
+import { useIsShown } from './useDeviceState';
 
 /**
  * While a screen reader is on the screen, returns every item seen since entry, in the order first

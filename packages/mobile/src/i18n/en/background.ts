@@ -12,3 +12,9 @@ export const background = {
     body: 'Check that it is on and nearby.',
   },
 } as const;
+
+/** The names of the notification categories in Android's settings. */
+export const notificationChannels = {
+  alerts: 'Stop alerts',
+  status: 'Guidance and cane status',
+};

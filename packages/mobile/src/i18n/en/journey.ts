@@ -4,6 +4,11 @@ export const journey = {
   repeat: 'Repeat',
   end: 'End',
   ended: 'Journey ended.',
+  replaceDialog: {
+    title: 'Start a new journey?',
+    message: 'This ends the journey in progress.',
+    confirm: 'Start new journey',
+  },
   resume: 'Resume',
   interrupted: 'Journey to {{name}} was interrupted',
   resumeOffer:

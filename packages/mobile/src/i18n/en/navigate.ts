@@ -117,11 +117,6 @@ export const navigate = {
     searchAgain: 'Find another place',
     exploreNearby: 'Explore nearby',
     showStops: 'Show nearby stops',
-    replaceJourney: {
-      title: 'Start a new journey?',
-      message: 'This ends the journey in progress.',
-      confirm: 'Start new journey',
-    },
   },
   routeErrors: {
     already_at_destination: {

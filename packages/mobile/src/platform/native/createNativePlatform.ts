@@ -1,5 +1,6 @@
-import { RouteSketch } from '../../components/RouteSketch';
 import type { BuildConfig } from '../../config/buildConfig';
+import { createClock } from '../clock';
+import { RouteSketch } from '../map/RouteSketch';
 import type { Platform } from '../types';
 import { createBilling } from './billing';
 import { createBleCaneLink } from './cane/bleCaneLink';
@@ -25,7 +26,7 @@ import { createVibration } from './vibration';
 export function createNativePlatform(config: BuildConfig): Platform {
   // Created first, so that it reports a failure of any other adapter.
   const crashReporter = createCrashReporter(config.sentryDsn);
-  const clock = { getNowMs: () => Date.now() };
+  const clock = createClock(Date.now);
   const deviceInfo = createDeviceInfo();
   const lifecycle = createLifecycle();
 
@@ -41,7 +42,7 @@ export function createNativePlatform(config: BuildConfig): Platform {
     legalUrls: config.legalUrls,
     lifecycle,
     links: createLinks(),
-    location: createLocationProvider(),
+    location: createLocationProvider(clock),
     // Google Maps crashes when it is mounted without a key.
     MapView: config.hasMapsKey[deviceInfo.os] ? GoogleMap : RouteSketch,
     notifications: createNotifications(),

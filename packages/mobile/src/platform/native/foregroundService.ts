@@ -7,7 +7,7 @@ import notifee, {
 import mitt from 'mitt';
 import { Platform } from 'react-native';
 import NativeAccessibilityButton from '../../../specs/NativeAccessibilityButton';
-import { notificationChannels } from '../../i18n/en/notificationChannels';
+import { notificationChannels } from '../../i18n/en/background';
 import type {
   ForegroundService,
   ForegroundServiceType,

@@ -7,6 +7,7 @@ import Geolocation, {
 import mitt from 'mitt';
 import { Platform } from 'react-native';
 import type { LocationFix } from '../../domain/location/types';
+import type { Clock } from '../clock';
 import type { LocationMode, LocationProvider } from '../location';
 import { isAppVisible } from './lifecycle';
 
@@ -30,7 +31,11 @@ const WATCH_OPTIONS: Record<
 };
 
 /** An unknown heading or speed is negative on iOS and 0 on Android. */
-function createFix({ coords, timestamp }: GeolocationResponse): LocationFix {
+function createFix(
+  { coords, timestamp }: GeolocationResponse,
+  clock: Clock
+): LocationFix {
+  const ageMs = Math.max(0, clock.getWallTimeMs() - timestamp);
   const headingDeg = coords.heading ?? -1;
   const speedMps = coords.speed ?? -1;
   const hasHeading =
@@ -41,14 +46,14 @@ function createFix({ coords, timestamp }: GeolocationResponse): LocationFix {
     accuracyM: coords.accuracy,
     courseDeg: hasHeading && speedMps > 0 ? headingDeg : null,
     speedMps: speedMps >= 0 ? speedMps : null,
-    timestampMs: timestamp,
+    timestampMs: clock.getNowMs() - ageMs,
   };
 }
 
 /** The watch continues after an error, and the store detects a lost signal from the age of the last fix. */
 function ignoreWatchError(): void {}
 
-export function createLocationProvider(): LocationProvider {
+export function createLocationProvider(clock: Clock): LocationProvider {
   const events = mitt<{ fix: LocationFix }>();
   let currentMode: LocationMode = 'off';
   let watchId: number | null = null;
@@ -64,7 +69,8 @@ export function createLocationProvider(): LocationProvider {
 
   function emitFix(position: GeolocationResponse): void {
     // accuracy is negative for an invalid position on iOS, and 0 when unknown on Android.
-    if (position.coords.accuracy > 0) events.emit('fix', createFix(position));
+    if (position.coords.accuracy > 0)
+      events.emit('fix', createFix(position, clock));
   }
 
   return {

@@ -5,7 +5,7 @@ import notifee, {
   type NotificationAndroid,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import { notificationChannels } from '../../i18n/en/notificationChannels';
+import { notificationChannels } from '../../i18n/en/background';
 import type { NotificationContent, Notifications } from '../notifications';
 
 export const COMMON_ANDROID_OPTIONS: NotificationAndroid = {

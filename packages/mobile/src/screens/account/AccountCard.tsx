@@ -8,11 +8,13 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import { joinSpokenParts } from '../../components/joinSpokenParts';
-import { SpokenGroup } from '../../components/SpokenGroup';
+import { joinSpokenParts, SpokenGroup } from '../../components/SpokenGroup';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { requestConfirmationCode } from '../../store/session/account';
-import { selectEmail, selectIsEmailConfirmed } from '../../store/session/slice';
+import {
+  selectEmail,
+  selectIsEmailConfirmed,
+} from '../../store/core/session/slice';
+import { requestConfirmationCode } from '../../store/core/session/thunks';
 import { spacing } from '../../theme/metrics';
 import { useRequestAction } from '../auth/form/useRequestAction';
 

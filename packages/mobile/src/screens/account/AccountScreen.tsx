@@ -9,11 +9,11 @@ import { Screen } from '../../components/Screen';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { ScreenProps } from '../../navigation/types';
-import { selectIsJourneyActive } from '../../store/journey/slice';
-import { refreshUser } from '../../store/session/account';
-import { selectHasPassword } from '../../store/session/slice';
-import { signOut } from '../../store/session/thunks';
-import { selectHasUnsyncedChanges } from '../../store/sync/slice';
+import { selectHasPassword } from '../../store/core/session/slice';
+import { refreshUser } from '../../store/core/session/thunks';
+import { selectIsJourneyActive } from '../../store/features/journey/slice';
+import { selectHasUnsyncedChanges } from '../../store/features/sync/slice';
+import { signOut } from '../../store/workflows/account/thunks';
 import { AccountCard } from './AccountCard';
 
 function SignOutRow() {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/store';
 import type { ScreenProps } from '../../navigation/types';
-import { selectHasPassword } from '../../store/session/slice';
+import { selectHasPassword } from '../../store/core/session/slice';
 import { PasswordForm } from '../auth/form/PasswordForm';
 
 export function ChangePasswordScreen({

@@ -11,9 +11,9 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useOverlays } from '../../hooks/useOverlays';
-import { selectIsJourneyActive } from '../../store/journey/slice';
-import { selectEmail } from '../../store/session/slice';
-import { deleteAccount } from '../../store/session/thunks';
+import { selectEmail } from '../../store/core/session/slice';
+import { selectIsJourneyActive } from '../../store/features/journey/slice';
+import { deleteAccount } from '../../store/workflows/account/thunks';
 import { useRequestAction } from '../auth/form/useRequestAction';
 import { useManagement } from './subscription/useManagement';
 

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useAppDispatch } from '../../hooks/store';
-import { pendingStartCleared } from '../../store/subscription/slice';
-import { refreshSubscription } from '../../store/subscription/thunks';
+import { pendingStartCleared } from '../../store/features/subscription/slice';
+import { refreshSubscription } from '../../store/features/subscription/thunks';
 import { SubscriptionPage } from './subscription/SubscriptionPage';
 
 export function SubscriptionScreen() {

@@ -2,7 +2,10 @@ import { codeSignInRequestSchema } from '@shoreline/shared';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/store';
 import type { ScreenProps } from '../../navigation/types';
-import { requestCode, signInWithCode } from '../../store/session/signIn';
+import {
+  requestCode,
+  signInWithCode,
+} from '../../store/workflows/account/signIn';
 import { CodeFormScreen, useCodeFieldError } from './form/CodeFormScreen';
 import { CodeField } from './form/fields';
 import { useRequestForm } from './form/useRequestForm';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/store';
-import { sessionPromptClosed } from '../../store/session/slice';
+import { sessionPromptClosed } from '../../store/core/session/slice';
 import { PasswordForm } from './form/PasswordForm';
 
 /** Follows a code sign-in that removed the password of an unconfirmed account. */

@@ -2,7 +2,7 @@ import { codeRequestSchema } from '@shoreline/shared';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/store';
 import type { ScreenProps } from '../../navigation/types';
-import { requestCode } from '../../store/session/signIn';
+import { requestCode } from '../../store/workflows/account/signIn';
 import { EmailField } from './form/fields';
 import { FormScreen } from './form/FormScreen';
 import { useRequestForm } from './form/useRequestForm';

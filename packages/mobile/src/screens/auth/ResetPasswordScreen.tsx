@@ -2,7 +2,10 @@ import { passwordResetRequestSchema } from '@shoreline/shared';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/store';
 import type { ScreenProps } from '../../navigation/types';
-import { requestCode, resetPassword } from '../../store/session/signIn';
+import {
+  requestCode,
+  resetPassword,
+} from '../../store/workflows/account/signIn';
 import { CodeFormScreen, useCodeFieldError } from './form/CodeFormScreen';
 import { CodeField, NewPasswordField } from './form/fields';
 import { useRequestForm } from './form/useRequestForm';

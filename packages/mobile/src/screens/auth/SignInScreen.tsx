@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useAppDispatch } from '../../hooks/store';
 import type { ScreenProps } from '../../navigation/types';
-import { signInWithPassword } from '../../store/session/signIn';
+import { signInWithPassword } from '../../store/workflows/account/signIn';
 import { FieldLink } from './form/FieldLink';
 import { CurrentPasswordField, EmailField } from './form/fields';
 import { FormScreen } from './form/FormScreen';

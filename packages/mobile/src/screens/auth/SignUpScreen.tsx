@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useAppDispatch } from '../../hooks/store';
 import type { ScreenProps } from '../../navigation/types';
-import { createAccount } from '../../store/session/signIn';
+import { createAccount } from '../../store/workflows/account/signIn';
 import { EmailField, NewPasswordField } from './form/fields';
 import { FormScreen } from './form/FormScreen';
 import { useRequestForm } from './form/useRequestForm';

@@ -51,7 +51,7 @@ export function WelcomeArtwork() {
 }
 
 const styles = StyleSheet.create({
-  // It takes only the height that the text leaves.
+  // It fills the height that remains after the text.
   artwork: {
     flexGrow: 1,
     minHeight: HEIGHT / 2,

@@ -7,17 +7,20 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { NarrationButton } from '../../components/connected/NarrationButton';
 import { Icon } from '../../components/Icon';
 import { CaneIcon } from '../../components/icons/customIcons';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { ScreenHeading } from '../../components/ScreenHeading';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { useAppSelector } from '../../hooks/store';
-import { useAccessibility } from '../../hooks/useAccessibility';
-import { selectEmail, selectSessionEndReason } from '../../store/session/slice';
+import { useNarration } from '../../hooks/store/useNarration';
+import {
+  selectEmail,
+  selectSessionEndReason,
+} from '../../store/core/session/slice';
 import { spacing } from '../../theme/metrics';
-import { NarrationButton } from '../firstUse/NarrationButton';
-import { useNarration } from '../firstUse/useNarration';
 import { WelcomeArtwork } from './WelcomeArtwork';
 
 const BENEFITS = [

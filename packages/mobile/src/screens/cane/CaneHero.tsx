@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { useAccessibility } from '../../hooks/useAccessibility';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { spacing } from '../../theme/metrics';
 import { CaneIllustration } from './CaneIllustration';
 

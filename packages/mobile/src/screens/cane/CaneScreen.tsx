@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { scanCleared, selectCane } from '../../store/cane/slice';
+import { scanCleared, selectCane } from '../../store/features/cane/slice';
 import { PairedCaneView } from './PairedCaneView';
 import { PairingView } from './PairingView';
 import { useBluetoothNotice } from './useBluetoothNotice';

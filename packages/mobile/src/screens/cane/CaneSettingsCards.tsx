@@ -18,12 +18,12 @@ import {
   useAppSelector,
   useFormatContext,
 } from '../../hooks/store';
-import { selectCane } from '../../store/cane/slice';
-import { changeCaneSettings } from '../../store/cane/thunks';
 import {
   deviceSettingsChanged,
   selectDeviceSettings,
-} from '../../store/settings/slice';
+} from '../../store/core/settings/slice';
+import { selectCane } from '../../store/features/cane/slice';
+import { changeCaneSettings } from '../../store/features/cane/thunks';
 
 export function StrengthCard() {
   const { t } = useTranslation();

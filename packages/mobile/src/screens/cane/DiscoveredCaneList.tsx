@@ -6,8 +6,8 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectCane } from '../../store/cane/slice';
-import { pairCane } from '../../store/cane/thunks';
+import { selectCane } from '../../store/features/cane/slice';
+import { pairCane } from '../../store/features/cane/thunks';
 
 export function DiscoveredCaneList() {
   const { t } = useTranslation();

@@ -9,12 +9,12 @@ import { isBatteryLow } from '../../domain/cane/linkMachine';
 import type { PairedCane } from '../../domain/cane/types';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useOverlays } from '../../hooks/useOverlays';
-import { selectCane } from '../../store/cane/slice';
+import { selectCane } from '../../store/features/cane/slice';
 import {
   reconnectCane,
   testCaneVibration,
   unpairCane,
-} from '../../store/cane/thunks';
+} from '../../store/features/cane/thunks';
 import {
   SensitivityCard,
   StandbyCard,

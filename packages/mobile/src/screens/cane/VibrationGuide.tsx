@@ -11,7 +11,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useAppDispatch } from '../../hooks/store';
-import { playVibrationCue } from '../../store/cane/thunks';
+import { playVibrationCue } from '../../store/features/cane/thunks';
 
 const PATTERN_ROWS = [
   { pattern: 'left', icon: CornerUpLeft },

@@ -2,9 +2,9 @@ import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../context/PlatformContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectCane } from '../../store/cane/slice';
-import { selectPermissionStatus } from '../../store/permissions/slice';
-import { requestPermission } from '../../store/permissions/thunks';
+import { selectPermissionStatus } from '../../store/core/permissions/slice';
+import { requestPermission } from '../../store/core/permissions/thunks';
+import { selectCane } from '../../store/features/cane/slice';
 
 /** Returns why Bluetooth is unavailable and how to enable it, or null when it is available. */
 export function useBluetoothNotice() {

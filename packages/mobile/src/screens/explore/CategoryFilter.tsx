@@ -5,10 +5,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { FilterChip } from '../../components/FilterChip';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useAccessibility } from '../../hooks/useAccessibility';
-import { selectExploreCategories } from '../../store/explore/selectors';
-import { setExploreCategory } from '../../store/explore/thunks';
+import { selectExploreCategories } from '../../store/features/explore/selectors';
+import { setExploreCategory } from '../../store/features/explore/thunks';
 import { spacing } from '../../theme/metrics';
 
 function CategoryChips() {

@@ -7,8 +7,8 @@ import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectExploreCategories } from '../../store/explore/selectors';
-import { setExploreCategory } from '../../store/explore/thunks';
+import { selectExploreCategories } from '../../store/features/explore/selectors';
+import { setExploreCategory } from '../../store/features/explore/thunks';
 
 export function ExploreCategoriesScreen() {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { BackgroundLocationBanner } from '../../components/connected/BackgroundL
 import { ListGroup } from '../../components/ListGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectIsExploreEnabled } from '../../store/explore/slice';
-import { setExploreEnabled } from '../../store/explore/thunks';
+import { selectIsExploreEnabled } from '../../store/features/explore/slice';
+import { setExploreEnabled } from '../../store/features/explore/thunks';
 
 /** The card with the Explore switch. `children` appears under the switch. */
 export function ExploreControls({ children }: { children?: ReactNode }) {

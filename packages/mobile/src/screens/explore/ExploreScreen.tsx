@@ -8,12 +8,14 @@ import { LocationNotice } from '../../components/connected/LocationNotice';
 import { RequestNotice } from '../../components/connected/RequestNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useHeadingDeg } from '../../hooks/store/useHeadingDeg';
-import { useThrottledFix } from '../../hooks/store/useThrottledFix';
-import { useAccessibility } from '../../hooks/useAccessibility';
-import { selectUnavailableCause } from '../../store/explore/selectors';
-import { refreshPlaceArea } from '../../store/explore/thunks';
+import {
+  useHeadingDeg,
+  useThrottledFix,
+} from '../../hooks/store/useDeviceState';
+import { selectUnavailableCause } from '../../store/features/explore/selectors';
+import { refreshPlaceArea } from '../../store/features/explore/thunks';
 import { CategoryFilter } from './CategoryFilter';
 import { ClockDial } from './ClockDial';
 import { ExploreControls } from './ExploreControls';

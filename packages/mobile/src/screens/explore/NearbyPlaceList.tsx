@@ -4,14 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { usePlatform } from '../../context/PlatformContext';
 import { NEARBY_RADIUS_M } from '../../domain/explore/nearbyPlaces';
 import { useFormatContext } from '../../hooks/store';
 import { useStableList } from '../../hooks/store/useStableList';
-import { useAccessibility } from '../../hooks/useAccessibility';
 import { NearbyPlaceRow, type Viewpoint } from './NearbyPlaceRow';
 
-/** A downtown block has over 100 places, and every row renders again when the user turns. */
+/** A dense block has over 100 places, and each heading change re-renders every row. */
 const PAGE_SIZE = 20;
 
 interface NearbyPlaceListProps extends Viewpoint {

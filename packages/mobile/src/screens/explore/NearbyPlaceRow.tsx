@@ -10,7 +10,7 @@ import {
 import { locatePlace } from '../../domain/explore/nearbyPlaces';
 import { useAppDispatch, useFormatContext } from '../../hooks/store';
 import { useSavePlace } from '../../hooks/store/useSavePlace';
-import { openRouteOptions } from '../../store/routeOptions/thunks';
+import { openRouteOptions } from '../../store/features/routeOptions/thunks';
 
 export interface Viewpoint {
   origin: Coordinates;

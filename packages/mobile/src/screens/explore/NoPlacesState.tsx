@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { NEARBY_RADIUS_M } from '../../domain/explore/nearbyPlaces';
 import { useAppDispatch, useFormatContext } from '../../hooks/store';
-import { accountSettingsChanged } from '../../store/settings/slice';
+import { accountSettingsChanged } from '../../store/core/settings/slice';
 
 /** `isFiltered` means that the category filter hides every nearby place. */
 export function NoPlacesState({ isFiltered }: { isFiltered: boolean }) {

@@ -6,11 +6,11 @@ import {
   listNearbyPlaces,
 } from '../../domain/explore/nearbyPlaces';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useIsShown } from '../../hooks/store/useIsShown';
-import { selectIsOnline } from '../../store/device/slice';
-import { selectExploreCategories } from '../../store/explore/selectors';
-import { selectPlaceArea } from '../../store/explore/slice';
-import { refreshPlaceArea } from '../../store/explore/thunks';
+import { useIsShown } from '../../hooks/store/useDeviceState';
+import { selectIsOnline } from '../../store/core/device/slice';
+import { selectExploreCategories } from '../../store/features/explore/selectors';
+import { selectPlaceArea } from '../../store/features/explore/slice';
+import { refreshPlaceArea } from '../../store/features/explore/thunks';
 
 /** Returns the places around `origin`, and keeps their area loaded while the screen is shown. */
 export function useNearbyPlaces(origin: Coordinates) {

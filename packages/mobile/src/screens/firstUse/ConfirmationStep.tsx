@@ -2,8 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useOverlays } from '../../hooks/useOverlays';
-import { selectEmail, sessionPromptClosed } from '../../store/session/slice';
-import { deleteAccount } from '../../store/session/thunks';
+import {
+  selectEmail,
+  sessionPromptClosed,
+} from '../../store/core/session/slice';
+import { deleteAccount } from '../../store/workflows/account/thunks';
 import { EmailConfirmationForm } from '../auth/form/EmailConfirmationForm';
 import { FieldLink } from '../auth/form/FieldLink';
 import { useRequestAction } from '../auth/form/useRequestAction';

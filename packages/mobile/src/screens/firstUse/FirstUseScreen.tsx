@@ -1,15 +1,50 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
+import { Button } from '../../components/Button';
+import { CaneIcon } from '../../components/icons/customIcons';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectRemainingSetupSteps } from '../../store/firstUse/selectors';
-import { setupStepDismissed, type SetupStep } from '../../store/firstUse/slice';
-import { selectSessionPrompt } from '../../store/session/slice';
+import { selectSessionPrompt } from '../../store/core/session/slice';
+import { selectRemainingSetupSteps } from '../../store/features/firstUse/selectors';
+import {
+  firstUseCompleted,
+  setupStepDismissed,
+  type SetupStep,
+} from '../../store/features/firstUse/slice';
+import { selectIsEntitled } from '../../store/features/subscription/slice';
+import { SubscriptionPage } from '../account/subscription/SubscriptionPage';
 import { ConfirmationStep } from './ConfirmationStep';
 import { PermissionStep } from './PermissionStep';
-import { SafetyStep } from './SafetyStep';
 import { SpeechChannelStep } from './SpeechChannelStep';
-import type { StepProps } from './StepScreen';
-import { TrialStep } from './TrialStep';
+import { StepScreen, type StepProps } from './StepScreen';
+
+function SafetyStep({ progress, onDismiss }: StepProps) {
+  const { t } = useTranslation();
+  return (
+    <StepScreen
+      progress={progress}
+      icon={CaneIcon}
+      title={t('settings.about.safety.title')}
+      message={t('settings.about.safety.message')}
+      footer={
+        <Button label={t('firstUse.acceptSafetyNotice')} onPress={onDismiss} />
+      }
+    />
+  );
+}
+
+/** The last step. It ends first use as soon as the user is entitled. */
+function TrialStep() {
+  const dispatch = useAppDispatch();
+  const isEntitled = useAppSelector(selectIsEntitled);
+
+  useEffect(() => {
+    if (isEntitled) dispatch(firstUseCompleted());
+  }, [dispatch, isEntitled]);
+
+  if (isEntitled) return null;
+  return <SubscriptionPage onSkip={() => dispatch(firstUseCompleted())} />;
+}
 
 /** Counts only the steps that are shown, so that the numbers have no gaps. */
 function useProgress(remainingSteps: SetupStep[]): StepProps['progress'] {

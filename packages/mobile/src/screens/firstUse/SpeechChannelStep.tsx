@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
   deviceSettingsChanged,
   selectDeviceSettings,
-} from '../../store/settings/slice';
+} from '../../store/core/settings/slice';
 import { StepScreen, type StepProps } from './StepScreen';
 
 const SPEECH_CHANNELS = ['tts', 'screenReader'] as const;

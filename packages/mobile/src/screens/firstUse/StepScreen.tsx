@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { NarrationButton } from '../../components/connected/NarrationButton';
 import { EmptyState } from '../../components/EmptyState';
 import type { IconComponent } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
+import { useNarration } from '../../hooks/store/useNarration';
 import { spacing } from '../../theme/metrics';
 import type { Tone } from '../../theme/tones';
-import { NarrationButton } from './NarrationButton';
-import { useNarration } from './useNarration';
 
 export interface StepProps {
   progress: { stepNumber: number; stepCount: number };

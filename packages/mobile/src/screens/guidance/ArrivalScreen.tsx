@@ -10,6 +10,7 @@ import { HeroScreen } from '../../components/HeroScreen';
 import { Icon } from '../../components/Icon';
 import { FilledBookmarkIcon } from '../../components/icons/customIcons';
 import { ScreenHeading } from '../../components/ScreenHeading';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { useTheme } from '../../context/ThemeContext';
 import {
   formatArrivalHeading,
@@ -22,10 +23,9 @@ import {
   useFormatContext,
 } from '../../hooks/store';
 import { useSavePlace } from '../../hooks/store/useSavePlace';
-import { useAccessibility } from '../../hooks/useAccessibility';
-import { selectFinalWalk } from '../../store/guidance/slice';
-import { selectJourney } from '../../store/journey/slice';
-import { endJourney } from '../../store/journey/thunks';
+import { selectFinalLegGuidance } from '../../store/features/guidance/slice';
+import { selectJourney } from '../../store/features/journey/slice';
+import { endJourney } from '../../store/workflows/journey/thunks';
 import { radii, spacing } from '../../theme/metrics';
 import { EntranceCard } from './EntranceCard';
 import { JourneyTotals } from './JourneyTotals';
@@ -38,7 +38,7 @@ function ArrivalHero({
   destination: Place;
 }) {
   const format = useFormatContext();
-  const walk = useAppSelector(selectFinalWalk);
+  const walk = useAppSelector(selectFinalLegGuidance);
   const { colors } = useTheme();
   return (
     <View style={styles.hero}>
@@ -63,7 +63,7 @@ function ArrivalHero({
 
 function ArrivalWarning() {
   const format = useFormatContext();
-  const walk = useAppSelector(selectFinalWalk);
+  const walk = useAppSelector(selectFinalLegGuidance);
   const warning = walk && formatArrivalWarning(walk, format);
   return warning ? <Banner title={warning} /> : null;
 }

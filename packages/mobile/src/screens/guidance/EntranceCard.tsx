@@ -16,8 +16,8 @@ import {
   type DirectionContext,
 } from '../../domain/guidance/wording/formatOrientation';
 import { useAppSelector } from '../../hooks/store';
-import { selectDirectionContext } from '../../store/guidance/selectors';
-import { selectFinalWalk } from '../../store/guidance/slice';
+import { selectDirectionContext } from '../../store/features/guidance/selectors';
+import { selectFinalLegGuidance } from '../../store/features/guidance/slice';
 
 /** Measured from the end of the route, since a GPS fix is too coarse at this range. */
 function formatEntranceDirection(
@@ -58,7 +58,7 @@ function formatEntrance(walk: GuidanceState, context: DirectionContext) {
 
 export function EntranceCard() {
   const { t } = useTranslation();
-  const walk = useAppSelector(selectFinalWalk);
+  const walk = useAppSelector(selectFinalLegGuidance);
   const context = useAppSelector(state => selectDirectionContext(state, t));
   if (!walk) return null;
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import type { GuidanceState } from '../../domain/guidance/types';
 import { useAppSelector } from '../../hooks/store';
-import { selectIsOnline } from '../../store/device/slice';
+import { selectIsOnline } from '../../store/core/device/slice';
 
 /** The GPS and connection warnings that lie over the map. */
 export function GuidanceBanners({ guidance }: { guidance: GuidanceState }) {

@@ -7,14 +7,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { useAppDispatch } from '../../hooks/store';
-import { useAccessibility } from '../../hooks/useAccessibility';
-import { speakCurrentLocation } from '../../store/address/thunks';
+import { speakCurrentLocation } from '../../store/features/address/thunks';
 import {
   pauseGuidance,
   repeatInstruction,
   resumeGuidance,
-} from '../../store/guidance/thunks';
+} from '../../store/features/guidance/thunks';
 
 export function RepeatButton({ isPaused }: { isPaused: boolean }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { HeroScreen } from '../../components/HeroScreen';
-import { useAppSelector } from '../../hooks/store';
-import { useEndJourneyDialog } from '../../hooks/store/useEndJourneyDialog';
-import { selectGuidance } from '../../store/guidance/slice';
 import type { GuidanceState } from '../../domain/guidance/types';
+import { useAppSelector } from '../../hooks/store';
+import { useEndJourneyDialog } from '../../hooks/store/useJourneyDialogs';
+import { selectGuidance } from '../../store/features/guidance/slice';
 import { GuidanceBanners } from './GuidanceBanners';
 import { GuidanceControls, RepeatButton } from './GuidanceControls';
 import { InstructionHeader } from './InstructionHeader';

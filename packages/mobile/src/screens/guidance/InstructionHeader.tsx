@@ -2,8 +2,8 @@ import { roundDistance } from '@shoreline/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { useFormatContext } from '../../hooks/store';
-import { useAccessibility } from '../../hooks/useAccessibility';
 import { spacing } from '../../theme/metrics';
 import type { Instruction } from './useInstruction';
 

@@ -11,13 +11,13 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FEATURE_ICONS } from '../../components/icons/routeIcons';
 import { ScreenHeading } from '../../components/ScreenHeading';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { isOtherSideOffered } from '../../domain/guidance/streetSide';
 import type { GuidanceState } from '../../domain/guidance/types';
 import { findUpcomingFeature } from '../../domain/guidance/upcoming';
 import { roundPromptDistanceM } from '../../domain/guidance/wording/formatWaypoints';
 import { useAppDispatch, useFormatContext } from '../../hooks/store';
-import { useAccessibility } from '../../hooks/useAccessibility';
-import { reportOtherSide } from '../../store/guidance/thunks';
+import { reportOtherSide } from '../../store/features/guidance/thunks';
 import { spacing } from '../../theme/metrics';
 import type { Instruction } from './useInstruction';
 

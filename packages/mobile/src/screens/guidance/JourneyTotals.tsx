@@ -7,9 +7,9 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { useAppSelector, useFormatContext } from '../../hooks/store';
-import { useAccessibility } from '../../hooks/useAccessibility';
-import { selectJourney } from '../../store/journey/slice';
+import { selectJourney } from '../../store/features/journey/slice';
 
 function Total({ value, label }: { value: string; label: string }) {
   return (
@@ -30,8 +30,7 @@ export function JourneyTotals() {
   const { isLargeText } = useAccessibility();
   const { walkedDistanceM, crossingCount, startedAtMs, arrivedAtMs } =
     useAppSelector(selectJourney);
-  // The difference is negative after the clock is set back.
-  const durationSec = Math.max(0, arrivedAtMs - startedAtMs) / 1000;
+  const durationSec = (arrivedAtMs - startedAtMs) / 1000;
   const spokenLabel = t('guidance.arrival.totalsLabel', {
     distance: formatSpokenDistance(walkedDistanceM, format),
     duration: formatSpokenDuration(durationSec, t),

@@ -7,9 +7,9 @@ import { AppText } from '../../components/AppText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SpokenGroup } from '../../components/SpokenGroup';
 import { getWalkTotals } from '../../domain/guidance/arrival';
+import { formatRemainingWalk } from '../../domain/guidance/prompts/statements';
 import type { GuidanceState } from '../../domain/guidance/types';
 import { getRemainingWalk } from '../../domain/guidance/upcoming';
-import { formatRemainingWalk } from '../../domain/guidance/wording/statements';
 import { useFormatContext } from '../../hooks/store';
 import { spacing } from '../../theme/metrics';
 

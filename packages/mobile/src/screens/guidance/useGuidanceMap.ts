@@ -4,7 +4,7 @@ import type { MapContent } from '../../components/MapBackdrop';
 import type { GuidanceState } from '../../domain/guidance/types';
 import { getUpcomingStep } from '../../domain/guidance/upcoming';
 import { useAppSelector } from '../../hooks/store';
-import { selectHeadingDeg, selectLastFix } from '../../store/device/slice';
+import { selectHeadingDeg, selectLastFix } from '../../store/core/device/slice';
 
 const FOCUSED_STEP_COUNT = 2;
 

@@ -29,7 +29,7 @@ import {
   type NoticeType,
 } from '../../domain/guidance/wording/notice';
 import { useAppSelector } from '../../hooks/store';
-import { selectDirectionContext } from '../../store/guidance/selectors';
+import { selectDirectionContext } from '../../store/features/guidance/selectors';
 
 const NOTICE_APPEARANCES: Record<
   NoticeType,

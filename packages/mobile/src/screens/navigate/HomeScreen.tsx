@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CaneStatusChip } from '../../components/connected/CaneStatusChip';
 import {
-  VoiceButton,
   useIsVoiceAvailable,
+  VoiceButton,
 } from '../../components/connected/VoiceButton';
 import { MapSheetScreen } from '../../components/MapSheetScreen';
 import { SearchButton } from '../../components/SearchButton';
-import { useAccessibility } from '../../hooks/useAccessibility';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { CurrentAddress } from './home/CurrentAddress';
 import { PlaceShortcuts } from './home/PlaceShortcuts';
 import { useUserMarker } from './useUserMarker';

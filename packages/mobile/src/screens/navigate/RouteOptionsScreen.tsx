@@ -1,28 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Place } from '@shoreline/shared';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useEffect, useEffectEvent } from 'react';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { LocationNotice } from '../../components/connected/LocationNotice';
-import { joinSpokenParts } from '../../components/joinSpokenParts';
 import { MapSheetScreen } from '../../components/MapSheetScreen';
 import { ScreenHeading } from '../../components/ScreenHeading';
 import { SkeletonRows } from '../../components/SkeletonRows';
+import { joinSpokenParts } from '../../components/SpokenGroup';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { getDistinctAddress } from '../../domain/places/formatPlaces';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useAccessibility } from '../../hooks/useAccessibility';
-import { selectCurrentFix, selectIsOnline } from '../../store/device/slice';
-import { selectIsPermissionGranted } from '../../store/permissions/slice';
+import {
+  selectCurrentFix,
+  selectIsOnline,
+} from '../../store/core/device/slice';
+import { selectIsPermissionGranted } from '../../store/core/permissions/slice';
 import {
   routeRequestCancelled,
   selectRouteOptions,
   selectRoutes,
-} from '../../store/routeOptions/slice';
-import { loadRoutes } from '../../store/routeOptions/thunks';
+} from '../../store/features/routeOptions/slice';
+import { loadRoutes } from '../../store/features/routeOptions/thunks';
 import { RouteError } from './routes/RouteError';
 import { RouteList } from './routes/RouteList';
 import { StaleRoutesBanner } from './routes/StaleRoutesBanner';

@@ -12,22 +12,22 @@ import { ListGroup } from '../../components/ListGroup';
 import { RowContent } from '../../components/RowContent';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { createRoutePreview } from '../../domain/routes/routePreview';
 import {
   useAppDispatch,
   useAppSelector,
   useFormatContext,
 } from '../../hooks/store';
-import { useAccessibility } from '../../hooks/useAccessibility';
 import {
   readRouteSteps,
   selectIsReadingRouteSteps,
   stopReadingRouteSteps,
-} from '../../store/routeOptions/readAloud';
+} from '../../store/features/routeOptions/readAloud';
 import {
   selectRouteOptions,
   selectSelectedRoute,
-} from '../../store/routeOptions/slice';
+} from '../../store/features/routeOptions/slice';
 import { spacing } from '../../theme/metrics';
 import { RouteChips } from './routes/RouteChips';
 import { StaleRoutesBanner } from './routes/StaleRoutesBanner';

@@ -7,8 +7,8 @@ import {
 } from '../../components/connected/LocationNotice';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { filterPlacesByName } from '../../domain/places/placeLists';
-import { useAccessibility } from '../../hooks/useAccessibility';
 import type { ScreenProps } from '../../navigation/types';
 import { DictateButton } from './search/DictateButton';
 import { PlaceList } from './search/PlaceList';

@@ -1,8 +1,8 @@
 import type { Place } from '@shoreline/shared';
 import { useMemo } from 'react';
-import { toDestination } from '../../domain/savedPlaces/toDestination';
+import { toDestination } from '../../domain/savedPlaces/destinations';
 import { useAppSelector } from '../../hooks/store';
-import { selectSavedPlaces } from '../../store/savedPlaces/slice';
+import { selectSavedPlaces } from '../../store/features/savedPlaces/slice';
 
 /** Returns the saved places, each named by its label. */
 export function useSavedDestinations(): Place[] {

@@ -1,5 +1,7 @@
-import { useHeadingDeg } from '../../hooks/store/useHeadingDeg';
-import { useThrottledFix } from '../../hooks/store/useThrottledFix';
+import {
+  useHeadingDeg,
+  useThrottledFix,
+} from '../../hooks/store/useDeviceState';
 
 /** Returns the user's position and heading, without re-rendering a screen that is not shown. */
 export function useUserMarker() {

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { usePlatform } from '../../context/PlatformContext';
 import { useAppSelector } from '../../hooks/store';
 import { PERMISSION_NAMES } from '../../platform/permissions';
-import { selectPermissionStatus } from '../../store/permissions/slice';
+import { selectPermissionStatus } from '../../store/core/permissions/slice';
 import { PermissionRow } from './PermissionRow';
 
 export function PermissionsScreen() {

@@ -9,9 +9,9 @@ import type { IconComponent } from '../../components/Icon';
 import { usePlatform } from '../../context/PlatformContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import type { PermissionName } from '../../platform/permissions';
-import { selectPermissionRemedy } from '../../store/permissions/selectors';
-import { selectPermissionStatus } from '../../store/permissions/slice';
-import { remedyPermission } from '../../store/permissions/thunks';
+import { selectPermissionRemedy } from '../../store/core/permissions/selectors';
+import { selectPermissionStatus } from '../../store/core/permissions/slice';
+import { resolvePermissionRefusal } from '../../store/core/permissions/thunks';
 
 const PERMISSION_ICONS: Record<PermissionName, IconComponent> = {
   location: MapPin,
@@ -46,6 +46,6 @@ export function usePermission(name: PermissionName) {
     /** Google Play requires agreement to `reason` before the system page opens. */
     isConsentRequired: name === 'accessibilityService',
     applyRemedy: () =>
-      dispatch(remedyPermission(name)).catch(crashReporter.reportError),
+      dispatch(resolvePermissionRefusal(name)).catch(crashReporter.reportError),
   };
 }

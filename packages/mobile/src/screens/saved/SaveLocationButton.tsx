@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useAppDispatch } from '../../hooks/store';
 import { useShowSaveOutcome } from '../../hooks/store/useSavePlace';
-import { saveCurrentLocation } from '../../store/savedPlaces/thunks';
+import { saveCurrentLocation } from '../../store/features/savedPlaces/thunks';
 
 export function SaveLocationButton({
   variant,

@@ -4,14 +4,14 @@ import {
   type SavedPlace,
 } from '@shoreline/shared';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { getSavedPlaceIcon } from '../../components/icons/savedPlaceIcon';
+import { getSavedPlaceIcon } from '../../components/icons/categoryIcons';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { toDestination } from '../../domain/savedPlaces/destinations';
 import { formatSpokenSavedPlace } from '../../domain/savedPlaces/formatSavedPlace';
-import { toDestination } from '../../domain/savedPlaces/toDestination';
 import { useFormatContext } from '../../hooks/store';
+import { useThrottledFix } from '../../hooks/store/useDeviceState';
 import { useOverlays } from '../../hooks/useOverlays';
-import { useThrottledFix } from '../../hooks/store/useThrottledFix';
 import { useSavedPlaceActions } from './useSavedPlaceActions';
 
 function SavedPlaceRow({

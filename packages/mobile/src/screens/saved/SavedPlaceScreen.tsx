@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import {
   MAX_LABEL_LENGTH,
   MAX_NOTE_LENGTH,
@@ -19,9 +19,25 @@ import { getDistinctAddress } from '../../domain/places/formatPlaces';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { ScreenProps } from '../../navigation/types';
-import { selectSavedPlaceById } from '../../store/savedPlaces/slice';
-import { submitSavedPlaceDetails } from '../../store/savedPlaces/thunks';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { selectSavedPlaceById } from '../../store/features/savedPlaces/slice';
+import { submitSavedPlaceDetails } from '../../store/features/savedPlaces/thunks';
+
+/** Asks before any navigation removes the screen while `hasUnsavedText`. */
+function useDiscardConfirmation(hasUnsavedText: boolean): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showConfirmDialog } = useOverlays();
+
+  usePreventRemove(hasUnsavedText, ({ data }) =>
+    showConfirmDialog({
+      title: t('saved.form.discardTitle'),
+      confirmLabel: t('saved.form.discard'),
+      cancelLabel: t('saved.form.keepEditing'),
+      isDestructive: true,
+      onConfirm: () => navigation.dispatch(data.action),
+    })
+  );
+}
 
 function useSavedPlaceForm(savedPlace: SavedPlace) {
   const { t } = useTranslation();

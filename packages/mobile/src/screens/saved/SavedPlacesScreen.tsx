@@ -14,13 +14,13 @@ import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { SpokenGroup } from '../../components/SpokenGroup';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectSavedPlaces } from '../../store/savedPlaces/slice';
+import { selectSavedPlaces } from '../../store/features/savedPlaces/slice';
 import {
   selectHasSnapshot,
   selectHasUnsyncedChanges,
   selectIsSyncUnavailable,
   syncRequested,
-} from '../../store/sync/slice';
+} from '../../store/features/sync/slice';
 import { SavedPlaceList } from './SavedPlaceList';
 import { SaveLocationButton } from './SaveLocationButton';
 

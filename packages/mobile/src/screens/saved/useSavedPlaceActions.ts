@@ -7,15 +7,15 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '../../context/OverlayContext';
-import { toDestination } from '../../domain/savedPlaces/toDestination';
+import { toDestination } from '../../domain/savedPlaces/destinations';
 import { useAppDispatch } from '../../hooks/store';
 import { useOverlays } from '../../hooks/useOverlays';
-import { openRouteOptions } from '../../store/routeOptions/thunks';
+import { openRouteOptions } from '../../store/features/routeOptions/thunks';
 import {
   deleteSavedPlace,
   restoreSavedPlace,
   shareSavedPlace,
-} from '../../store/savedPlaces/thunks';
+} from '../../store/features/savedPlaces/thunks';
 
 /** Returns the actions of a row. The first is Navigate. */
 export function useSavedPlaceActions(savedPlace: SavedPlace): MenuAction[] {

@@ -7,12 +7,12 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
-import { joinSpokenParts } from '../../components/joinSpokenParts';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
+import { joinSpokenParts } from '../../components/SpokenGroup';
 import { usePlatform } from '../../context/PlatformContext';
 import { CreditList } from './CreditList';
 

@@ -11,7 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import type { RowContentProps } from '../../components/RowContent';
 import { usePlatform } from '../../context/PlatformContext';
 import { useAppDispatch } from '../../hooks/store';
-import { findLocalAgencies } from '../../store/about/thunks';
+import { findLocalAgencies } from '../../store/features/transit/thunks';
 
 const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 const FONT_URL = 'https://www.brailleinstitute.org/freefont/';

@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
   deviceSettingsChanged,
   selectDeviceSettings,
-} from '../../store/settings/slice';
+} from '../../store/core/settings/slice';
 import { spacing } from '../../theme/metrics';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;

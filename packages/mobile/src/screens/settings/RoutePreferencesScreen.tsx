@@ -21,7 +21,7 @@ import {
 import {
   accountSettingsChanged,
   selectAccountSettings,
-} from '../../store/settings/slice';
+} from '../../store/core/settings/slice';
 import { spacing } from '../../theme/metrics';
 
 const PACE_EXAMPLE_DURATION_SEC = 600;

@@ -16,10 +16,10 @@ import { formatCaneStatus } from '../../domain/cane/formatCaneStatus';
 import { formatSubscriptionStatus } from '../../domain/subscription/formatSubscriptionStatus';
 import { useAppSelector } from '../../hooks/store';
 import type { settings } from '../../i18n/en/settings';
-import { selectCane } from '../../store/cane/slice';
-import { selectUser } from '../../store/session/slice';
-import { selectAccountSettings } from '../../store/settings/slice';
-import { selectSubscription } from '../../store/subscription/slice';
+import { selectUser } from '../../store/core/session/slice';
+import { selectAccountSettings } from '../../store/core/settings/slice';
+import { selectCane } from '../../store/features/cane/slice';
+import { selectSubscription } from '../../store/features/subscription/slice';
 import { PhoneSettings } from './PhoneSettings';
 import {
   formatExploreCategories,

@@ -14,8 +14,8 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
   accountSettingsChanged,
   selectAccountSettings,
-} from '../../store/settings/slice';
-import { speakText } from '../../store/speech/thunks';
+} from '../../store/core/settings/slice';
+import { speakText } from '../../store/core/speech/thunks';
 import { spacing } from '../../theme/metrics';
 
 const SPEECH_RATE_STEP = 0.1;

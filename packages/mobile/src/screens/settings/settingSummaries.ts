@@ -7,7 +7,7 @@ import {
 } from '@shoreline/shared';
 import type { TFunction } from 'i18next';
 import { PERMISSION_NAMES } from '../../platform/permissions';
-import { selectPermissionStatus } from '../../store/permissions/slice';
+import { selectPermissionStatus } from '../../store/core/permissions/slice';
 import type { RootState } from '../../store/types';
 
 export function formatRoutePreferences(

@@ -10,11 +10,11 @@ import {
   getDepartureKey,
   getDepartureStatus,
 } from '../../domain/transit/departures';
+import { useTime } from '../../hooks/store/useDeviceState';
+import { useStableList } from '../../hooks/store/useStableList';
 import { DepartureRow } from './DepartureRow';
 import { ExpiredTimetableBanner } from './ExpiredTimetableBanner';
 import { ServiceAlerts } from './ServiceAlerts';
-import { useNowMs } from '../../hooks/store/useNowMs';
-import { useStableList } from '../../hooks/store/useStableList';
 
 const COUNTDOWN_INTERVAL_MS = 5000;
 
@@ -26,7 +26,7 @@ export function DepartureList({
 }: DeparturesResponse & { fetchedAtMs: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const nowMs = useNowMs(COUNTDOWN_INTERVAL_MS);
+  const { nowMs, wallTimeMs } = useTime(COUNTDOWN_INTERVAL_MS);
   const stableDepartures = useStableList(departures, getDepartureKey);
 
   return (
@@ -54,10 +54,10 @@ export function DepartureList({
             departure={departure}
             status={
               departures.includes(departure)
-                ? getDepartureStatus(departure, nowMs, fetchedAtMs)
+                ? getDepartureStatus(departure, wallTimeMs, nowMs - fetchedAtMs)
                 : 'expired'
             }
-            nowMs={nowMs}
+            wallTimeMs={wallTimeMs}
           />
         ))}
       </ListGroup>

@@ -10,6 +10,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { TRANSIT_MODE_ICONS } from '../../components/icons/routeIcons';
 import { LineBadge } from '../../components/LineBadge';
 import { ListRow } from '../../components/ListRow';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import {
   getMinutesLeft,
   type DepartureStatus,
@@ -22,7 +23,6 @@ import {
   MAX_COUNTDOWN_MINUTES,
 } from '../../domain/transit/formatDepartures';
 import { useFormatContext } from '../../hooks/store';
-import { useAccessibility } from '../../hooks/useAccessibility';
 import { useOverlays } from '../../hooks/useOverlays';
 import { spacing } from '../../theme/metrics';
 import { StatusLine } from './StatusLine';
@@ -41,18 +41,18 @@ const STATUS_STYLES = {
 interface DepartureRowProps {
   departure: Departure;
   status: DepartureStatus;
-  nowMs: number;
+  wallTimeMs: number;
 }
 
-function DepartureTime({ departure, status, nowMs }: DepartureRowProps) {
+function DepartureTime({ departure, status, wallTimeMs }: DepartureRowProps) {
   const format = useFormatContext();
   const { isLargeText } = useAccessibility();
   const expectedAtMs = Date.parse(departure.expectedAt);
-  const minutesLeft = getMinutesLeft(expectedAtMs, nowMs);
+  const minutesLeft = getMinutesLeft(expectedAtMs, wallTimeMs);
   const isUnavailable = status === 'cancelled' || status === 'expired';
 
   if (isUnavailable || minutesLeft > MAX_COUNTDOWN_MINUTES) {
-    const day = formatDay(expectedAtMs, nowMs, format);
+    const day = formatDay(expectedAtMs, wallTimeMs, format);
     return (
       <View style={!isLargeText && styles.timeOfDay}>
         <AppText
@@ -80,7 +80,11 @@ function DepartureTime({ departure, status, nowMs }: DepartureRowProps) {
   );
 }
 
-export function DepartureRow({ departure, status, nowMs }: DepartureRowProps) {
+export function DepartureRow({
+  departure,
+  status,
+  wallTimeMs,
+}: DepartureRowProps) {
   const navigation = useNavigation();
   const { showSnackbar } = useOverlays();
   const format = useFormatContext();
@@ -105,9 +109,13 @@ export function DepartureRow({ departure, status, nowMs }: DepartureRowProps) {
       title={headsign}
       subtitle={platform ? t('transit.platform', { platform }) : undefined}
       trailing={
-        <DepartureTime departure={departure} status={status} nowMs={nowMs} />
+        <DepartureTime
+          departure={departure}
+          status={status}
+          wallTimeMs={wallTimeMs}
+        />
       }
-      spokenLabel={formatSpokenDeparture(departure, nowMs, format, status)}
+      spokenLabel={formatSpokenDeparture(departure, wallTimeMs, format, status)}
       hint={isCancelled ? undefined : t('transit.departures.hint')}
       onPress={chooseDeparture}
     >

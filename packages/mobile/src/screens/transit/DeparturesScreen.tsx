@@ -10,8 +10,9 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { joinSpokenParts } from '../../components/joinSpokenParts';
+import { RequestNotice } from '../../components/connected/RequestNotice';
 import { Screen } from '../../components/Screen';
+import { joinSpokenParts } from '../../components/SpokenGroup';
 import { MAX_LIVE_AGE_MS } from '../../domain/transit/departures';
 import { toStopDestination } from '../../domain/transit/stops';
 import {
@@ -19,16 +20,20 @@ import {
   useAppSelector,
   useFormatContext,
 } from '../../hooks/store';
-import { useIsShown } from '../../hooks/store/useIsShown';
-import { useThrottledFix } from '../../hooks/store/useThrottledFix';
+import {
+  useIsShown,
+  useThrottledFix,
+  useTime,
+} from '../../hooks/store/useDeviceState';
 import type { ScreenProps } from '../../navigation/types';
-import { selectHeadingDeg, selectIsOnline } from '../../store/device/slice';
-import { openRouteOptions } from '../../store/routeOptions/thunks';
-import { selectDepartures } from '../../store/transit/slice';
-import { loadDepartures } from '../../store/transit/thunks';
+import {
+  selectHeadingDeg,
+  selectIsOnline,
+} from '../../store/core/device/slice';
+import { openRouteOptions } from '../../store/features/routeOptions/thunks';
+import { selectDepartures } from '../../store/features/transit/slice';
+import { loadDepartures } from '../../store/features/transit/thunks';
 import { DepartureList } from './DepartureList';
-import { RequestNotice } from '../../components/connected/RequestNotice';
-import { useNowMs } from '../../hooks/store/useNowMs';
 
 const REFRESH_INTERVAL_MS = 20_000;
 
@@ -60,7 +65,7 @@ function StopDepartures({ gtfsId }: { gtfsId: string }) {
   const dispatch = useAppDispatch();
   const isShown = useIsShown();
   const isOnline = useAppSelector(selectIsOnline);
-  const refreshedAtMs = useNowMs(REFRESH_INTERVAL_MS);
+  const refreshedAtMs = useTime(REFRESH_INTERVAL_MS).nowMs;
   const { result, errorCode } = useAppSelector(selectDepartures);
 
   useEffect(() => {

@@ -4,12 +4,13 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { RequestNotice } from '../../components/connected/RequestNotice';
 import { EmptyState } from '../../components/EmptyState';
-import { joinSpokenParts } from '../../components/joinSpokenParts';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
+import { joinSpokenParts } from '../../components/SpokenGroup';
 import { listRiddenCalls } from '../../domain/routes/rideTiming';
 import {
   formatServiceName,
@@ -20,11 +21,11 @@ import {
   listDestinationCalls,
 } from '../../domain/transit/tripCalls';
 import { useAppDispatch, useFormatContext } from '../../hooks/store';
+import { useJourneyStart } from '../../hooks/store/useJourneyDialogs';
 import type { ScreenProps } from '../../navigation/types';
-import { startRideJourney } from '../../store/journey/thunks';
-import type { RequestOutcome } from '../../store/remoteResult';
-import { loadTrip } from '../../store/transit/thunks';
-import { RequestNotice } from '../../components/connected/RequestNotice';
+import type { RequestOutcome } from '../../store/core/remoteResult';
+import { loadTrip } from '../../store/features/transit/thunks';
+import { startRideJourney } from '../../store/workflows/journey/thunks';
 
 function useTrip({ tripId, stopSequence }: Departure) {
   const dispatch = useAppDispatch();
@@ -43,7 +44,7 @@ function useTrip({ tripId, stopSequence }: Departure) {
 }
 
 function DestinationRow({ leg }: { leg: RideLeg }) {
-  const dispatch = useAppDispatch();
+  const startJourney = useJourneyStart();
   const format = useFormatContext();
   const { t } = format;
   const calls = listRiddenCalls(leg);
@@ -64,7 +65,7 @@ function DestinationRow({ leg }: { leg: RideLeg }) {
         t('transit.destination.arrival', { time }),
       ])}
       hint={t('transit.destination.hint')}
-      onPress={() => dispatch(startRideJourney(leg))}
+      onPress={() => startJourney(startRideJourney(leg))}
     />
   );
 }

@@ -1,13 +1,13 @@
 import { shallowEqual } from 'react-redux';
 import { ButtonRow } from '../../components/ButtonRow';
 import { HeroScreen } from '../../components/HeroScreen';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { getDelayMs } from '../../domain/ride/progress';
 import type { RideState } from '../../domain/ride/types';
 import { useAppSelector } from '../../hooks/store';
-import { useEndJourneyDialog } from '../../hooks/store/useEndJourneyDialog';
-import { useIsShown } from '../../hooks/store/useIsShown';
-import { useAccessibility } from '../../hooks/useAccessibility';
-import { selectRide } from '../../store/ride/slice';
+import { useIsShown } from '../../hooks/store/useDeviceState';
+import { useEndJourneyDialog } from '../../hooks/store/useJourneyDialogs';
+import { selectRide } from '../../store/features/ride/slice';
 import { NextDepartureOffer } from './ride/NextDepartureOffer';
 import { NextLegCard } from './ride/NextLegCard';
 import { RideBanners } from './ride/RideBanners';

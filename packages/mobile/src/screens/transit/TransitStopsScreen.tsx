@@ -13,23 +13,22 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { LocationNotice } from '../../components/connected/LocationNotice';
+import { RequestNotice } from '../../components/connected/RequestNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { NEARBY_STOP_RADIUS_M } from '../../domain/transit/stops';
 import {
   useAppDispatch,
   useAppSelector,
   useFormatContext,
 } from '../../hooks/store';
-import { useIsShown } from '../../hooks/store/useIsShown';
-import { useThrottledFix } from '../../hooks/store/useThrottledFix';
-import { useAccessibility } from '../../hooks/useAccessibility';
-import { selectIsOnline } from '../../store/device/slice';
-import { selectNearbyStops } from '../../store/transit/slice';
-import { loadStops } from '../../store/transit/thunks';
+import { useIsShown, useThrottledFix } from '../../hooks/store/useDeviceState';
+import { selectIsOnline } from '../../store/core/device/slice';
+import { selectNearbyStops } from '../../store/features/transit/slice';
+import { loadStops } from '../../store/features/transit/thunks';
 import { ExpiredTimetableBanner } from './ExpiredTimetableBanner';
-import { RequestNotice } from '../../components/connected/RequestNotice';
 import { StopList } from './StopList';
 
 const REFRESH_DISTANCE_M = 20;

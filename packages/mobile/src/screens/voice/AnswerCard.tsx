@@ -6,8 +6,8 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { LineBadge } from '../../components/LineBadge';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import type { Answer } from '../../domain/voice/types';
-import { useAccessibility } from '../../hooks/useAccessibility';
 import { spacing } from '../../theme/metrics';
 
 const FAILURE_ICONS = {

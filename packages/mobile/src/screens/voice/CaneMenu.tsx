@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { joinSpokenParts } from '../../components/joinSpokenParts';
-import { SpokenGroup } from '../../components/SpokenGroup';
+import { joinSpokenParts, SpokenGroup } from '../../components/SpokenGroup';
 import { useTheme } from '../../context/ThemeContext';
 import type { Answer, Menu } from '../../domain/voice/types';
 import { radii, spacing } from '../../theme/metrics';

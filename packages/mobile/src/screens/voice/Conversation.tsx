@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import type { SessionState } from '../../domain/voice/types';
 import { useAppSelector } from '../../hooks/store';
-import { selectExampleSet } from '../../store/voice/journeySelectors';
+import { selectExampleSet } from '../../store/workflows/voice/selectors';
 import { AnswerCard } from './AnswerCard';
 import { ExampleList } from './ExampleList';
 import { ReplyOptions } from './ReplyOptions';

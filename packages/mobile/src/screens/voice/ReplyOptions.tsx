@@ -11,7 +11,7 @@ import {
 import { listConfirmationChoices } from '../../domain/voice/menuItems';
 import type { Answer, VoiceRequest } from '../../domain/voice/types';
 import { useAppDispatch } from '../../hooks/store';
-import { submitVoiceRequest } from '../../store/voice/thunks';
+import { submitVoiceRequest } from '../../store/workflows/voice/thunks';
 
 /** The replies to `answer` that can also be given by touch. */
 export function ReplyOptions({ answer }: { answer: Answer }) {

@@ -2,7 +2,7 @@ import { capitalizeText } from '@shoreline/shared';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { SpokenGroup } from '../../components/SpokenGroup';
-import { useAccessibility } from '../../hooks/useAccessibility';
+import { useAccessibility } from '../../context/AccessibilityContext';
 
 /** About two lines at the display size. */
 const MAX_DISPLAY_LENGTH = 36;

@@ -5,7 +5,10 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import type { SessionState } from '../../domain/voice/types';
 import { useAppDispatch } from '../../hooks/store';
-import { handleCaneButton, openVoiceAssistant } from '../../store/voice/thunks';
+import {
+  handleCaneButton,
+  openVoiceAssistant,
+} from '../../store/workflows/voice/thunks';
 
 export function VoiceControls({ status }: Pick<SessionState, 'status'>) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useAccessibility } from '../../hooks/useAccessibility';
 import { radii, spacing } from '../../theme/metrics';
 
 const BAR_HEIGHT_FRACTIONS = [

@@ -1,5 +1,9 @@
-import type { PlaceCategory } from '@shoreline/shared';
-import type { Entrance } from '../../services/routing/types';
+import type { Coordinates, DoorType, PlaceCategory } from '@shoreline/shared';
+
+export interface Entrance extends Coordinates {
+  isMain: boolean;
+  doorType: DoorType | null;
+}
 
 export interface PlaceRow {
   id: string;

@@ -12,3 +12,12 @@ export interface RegionTables {
     max_lon: number;
   };
 }
+
+export interface StreetTables {
+  street_graphs: {
+    region_id: number;
+    format_version: number;
+    /** A serialized `StreetData`. */
+    data: Buffer;
+  };
+}

@@ -7,7 +7,7 @@ import type {
   StopRecord,
   TimingRecord,
   TransferRule,
-} from '../../services/transit/feedRecords';
+} from './feedRecords';
 
 export interface TransitTables {
   transit_feeds: {

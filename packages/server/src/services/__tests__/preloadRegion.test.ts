@@ -3,8 +3,7 @@ import { afterEach, beforeEach, expect, it } from 'vitest';
 import { getMapCoordinates, importOsmMap } from '../../../test/osmFixtures';
 import { createStreetMap } from '../../../test/placeFixtures';
 import { createTestApi, type TestApi } from '../../../test/testApi';
-import { createServices } from '../createServices';
-import { preloadRegion } from '../preloadRegion';
+import { createServices, preloadRegion } from '../createServices';
 
 let api: TestApi;
 
@@ -20,7 +19,7 @@ it('loads the street graph before the first request', async () => {
   await importOsmMap(api.database, map);
   const services = createServices(api.dependencies);
 
-  await preloadRegion(db, services);
+  await preloadRegion(services);
   await db.deleteFrom('street_graphs').execute();
 
   const [route] = await services.routing.findWalkingRoutes({
@@ -39,7 +38,5 @@ it('loads the street graph before the first request', async () => {
 it('resolves when no region is imported', async () => {
   const services = createServices(api.dependencies);
 
-  await expect(
-    preloadRegion(api.database.db, services)
-  ).resolves.toBeUndefined();
+  await expect(preloadRegion(services)).resolves.toBeUndefined();
 });

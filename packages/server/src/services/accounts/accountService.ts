@@ -5,7 +5,7 @@ import type { Session } from '../../http/endpoint';
 import { hashLookupKey, hashSecret, verifySecret } from '../auth/hashing';
 import { createUnauthorizedError } from '../auth/sessionService';
 import type { CredentialServices } from '../auth/types';
-import { serializeUser, type UserRow } from './users';
+import { serializeUser, type UserRow } from '../auth/users';
 
 export function createAccountService(
   { db }: AppDependencies,

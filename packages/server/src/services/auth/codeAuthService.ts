@@ -7,15 +7,15 @@ import type {
 } from '@shoreline/shared';
 import type { Database } from '../../db/database';
 import type { AppDependencies } from '../../dependencies';
+import { createInvalidCodeError } from './codeService';
+import { hashSecret } from './hashing';
+import type { CredentialServices } from './types';
 import {
   createUserRow,
   selectUserByEmail,
   serializeUser,
   type UserRow,
-} from '../accounts/users';
-import { createInvalidCodeError } from './codeService';
-import { hashSecret } from './hashing';
-import type { CredentialServices } from './types';
+} from './users';
 
 /** Confirms `email`, replaces its account's password and revokes all of its sessions. */
 async function replaceCredentials(

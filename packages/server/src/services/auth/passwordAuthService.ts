@@ -5,13 +5,9 @@ import type {
 } from '@shoreline/shared';
 import { ApiError } from '../../ApiError';
 import type { AppDependencies } from '../../dependencies';
-import {
-  createUserRow,
-  selectUserByEmail,
-  serializeUser,
-} from '../accounts/users';
 import { hashSecret, verifySecret } from './hashing';
 import type { CredentialServices } from './types';
+import { createUserRow, selectUserByEmail, serializeUser } from './users';
 
 function createInvalidCredentialsError(): ApiError {
   return new ApiError('invalid_credentials', 'email or password is incorrect');

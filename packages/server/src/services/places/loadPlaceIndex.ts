@@ -16,7 +16,7 @@ import type { PlaceEntry, PlaceIndex, StreetName } from './types';
 
 const BATCH_SIZE = 500;
 
-/** Lets other requests run between batches. */
+/** Yields to the event loop between batches. */
 async function visitInBatches<Item>(
   items: Iterable<Item>,
   visitItem: (item: Item) => void

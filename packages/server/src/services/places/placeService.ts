@@ -124,5 +124,11 @@ export function createPlaceService({
     };
   }
 
-  return { searchPlaces, listNearbyPlaces, describeLocation, findDestination };
+  return {
+    loadRegion: getRegionIndex,
+    searchPlaces,
+    listNearbyPlaces,
+    describeLocation,
+    findDestination,
+  };
 }

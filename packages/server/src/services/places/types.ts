@@ -1,7 +1,7 @@
 import type { Coordinates, Place } from '@shoreline/shared';
-import type { Entrance } from '../routing/types';
-import type { SearchTerms, TextIndex } from './search/TextIndex';
+import type { Entrance } from '../../db/tables/places';
 import type { RadiusSearch } from '../regions/spatialIndex';
+import type { SearchTerms, TextIndex } from './search/TextIndex';
 
 export interface PlaceEntry extends Place, SearchTerms {
   /** Normalized. Empty when unknown. */

@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database';
+import type { RealtimeConfig } from '../../db/tables/feedRecords';
 
 export interface BoundingBox {
   minLat: number;
@@ -18,14 +19,9 @@ export interface Region {
   bounds: BoundingBox;
 }
 
-export interface FeedSource {
+export interface FeedSource extends RealtimeConfig {
   /** A path or an HTTP(S) URL. */
   gtfsSource: string;
-  tripUpdatesUrl?: string;
-  vehiclePositionsUrl?: string;
-  alertsUrl?: string;
-  /** `Name: value`, sent with each realtime request. */
-  authHeader?: string;
 }
 
 /** `fraction` is from 0 to 1. */

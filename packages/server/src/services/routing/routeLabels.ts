@@ -50,7 +50,7 @@ function findLowest(
     : [];
 }
 
-/** Returns `routes` with the labels that set each apart from the others. Walking labels compare the walking routes. */
+/** Returns `routes` with their distinguishing labels. Walking labels compare the walking routes. */
 export function assignLabels<LabeledRoute extends WalkingRoute>(
   routes: LabeledRoute[]
 ): LabeledRoute[] {

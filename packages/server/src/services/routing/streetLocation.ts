@@ -1,6 +1,6 @@
-// Answers "where am I" with the nearest street or park and its cross streets.
+// Reverse geocodes a position to the nearest street or park and its cross streets.
 
-import type { Coordinates } from '@shoreline/shared';
+import { projectCoordinates, type Coordinates } from '@shoreline/shared';
 import {
   getArmEdge,
   getArmWay,
@@ -8,7 +8,6 @@ import {
   getSegmentAreaName,
   getStartArm,
 } from './graph/edges';
-import { projectCoordinates } from './graph/planarGeometry';
 import {
   findNearbyPositions,
   getEdgeOffsetM,

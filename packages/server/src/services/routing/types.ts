@@ -1,17 +1,13 @@
 import type {
   Coordinates,
-  DoorType,
   LocationDescription,
   RoutePreferences,
   RouteProfile,
   StreetSide,
   WalkingRoute,
 } from '@shoreline/shared';
-
-export interface Entrance extends Coordinates {
-  isMain: boolean;
-  doorType: DoorType | null;
-}
+import type { Entrance } from '../../db/tables/places';
+import type { Region } from '../regions/types';
 
 export interface RouteDestination extends Coordinates {
   placeId: string | null;
@@ -35,6 +31,7 @@ export type StreetLocation = Pick<
 >;
 
 export interface RoutingService {
+  loadRegion(region: Region): Promise<unknown>;
   /** Returns 1 to 3 routes, recommended first. Throws an ApiError with status 422 when there is none. */
   findWalkingRoutes(query: WalkingRouteQuery): Promise<WalkingRoute[]>;
   /** Returns the named street or park at `coordinates` and its cross streets. */

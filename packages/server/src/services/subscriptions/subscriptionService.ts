@@ -13,7 +13,7 @@ import type { AppDependencies } from '../../dependencies';
 import type { ReceiptVerifier, StorePurchase } from './receiptVerifier';
 import { RECHECK_INTERVAL_MS, savePurchase } from './savePurchase';
 
-// These bound the wait for a response. A later answer from the store is still saved.
+// Request timeouts. A store response that arrives later is still saved.
 const RECEIPT_TIMEOUT_MS = 6000;
 const REFRESH_TIMEOUT_MS = 2000;
 
@@ -80,7 +80,7 @@ export function createSubscriptionService(dependencies: AppDependencies) {
       .execute();
   }
 
-  /** Refreshes purchases that are due. A slow or refusing store leaves their last known status. */
+  /** Refreshes purchases that are due. After a timeout or an error, the last known status is retained. */
   async function getSubscription(userId: string): Promise<Subscription> {
     const duePurchases = await claimDuePurchases(userId);
     const refreshes = duePurchases.map(({ platform, purchaseId }) =>

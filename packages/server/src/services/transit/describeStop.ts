@@ -91,7 +91,7 @@ function formatService(calls: Call[]): string {
   return `${formatLines(mainCalls)} toward ${headsigns.join(' or ')}`;
 }
 
-/** The `address` gives lines and directions, which tell two stops of one name apart. */
+/** The `address` gives lines and directions, which distinguish two stops of one name. */
 export function toStopPlace(station: Stop): Place {
   const calls = listDescribedCalls(station);
   return {

@@ -2,7 +2,7 @@
 
 import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
-import type { CalendarRecord } from './feedRecords';
+import type { CalendarRecord } from '../../db/tables/feedRecords';
 
 export const HOUR_SEC = 3600;
 export const DAY_SEC = 24 * HOUR_SEC;

@@ -1,4 +1,4 @@
-// Where a walk to or from a stop meets the street.
+// The street-level endpoints of a walk to or from a stop.
 
 import { toCoordinates } from '@shoreline/shared';
 import type { RouteDestination } from '../routing/types';

@@ -42,7 +42,7 @@ describe('feature text', () => {
     }
   );
 
-  it('says only "Crossing" of an untagged crossing', () => {
+  it('formats an untagged crossing as "Crossing"', () => {
     const crossing: CrossingFeature = {
       ...CROSSING,
       streetNames: [],

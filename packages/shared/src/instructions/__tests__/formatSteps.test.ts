@@ -78,7 +78,7 @@ describe('prompts before a step', () => {
     );
   });
 
-  it('says nothing of a road side that is not known', () => {
+  it('omits an unknown road side', () => {
     expect(formatRoadSide({ roadSide: null }, context)).toBeNull();
   });
 });

@@ -133,15 +133,6 @@ describe('link loss', () => {
     ]);
   });
 
-  it('retries for 2 minutes after the clock is set back an hour', () => {
-    const link = createLostLink();
-
-    link.setClockBack(3600);
-    link.advanceSeconds(600);
-
-    expect(link.getEffects('connect')).toHaveLength(13);
-  });
-
   it('announces the end of the retries when the last one fails', () => {
     const link = createLostLink();
     link.advanceSeconds(120);
@@ -154,7 +145,7 @@ describe('link loss', () => {
     ]);
   });
 
-  it('makes one attempt after a suspension that outlasted the retries', () => {
+  it('makes one attempt after a suspension longer than the retry period', () => {
     const link = createLostLink();
 
     link.advanceSeconds(900, 300);

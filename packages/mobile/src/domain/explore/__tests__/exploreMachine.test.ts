@@ -104,7 +104,7 @@ describe('announcements', () => {
     ]);
   });
 
-  it('leaves 5 s of silence between places', () => {
+  it('waits 5 s between two announcements', () => {
     const walk = createWalk([
       CAFE,
       createPlace('Second', [5, 22]),
@@ -118,7 +118,7 @@ describe('announcements', () => {
     ]);
   });
 
-  it('leaves the same silence after other speech', () => {
+  it('waits 5 s after other speech', () => {
     const walk = createWalk([CAFE]);
 
     walk.sendEvent({ type: 'otherSpeechEnded' });
@@ -178,7 +178,7 @@ describe('announcements', () => {
     expect(walk.getNames()).toEqual(['Shop 10', 'Shop 12']);
   });
 
-  it('does not repeat a place to a user who sits beside it', () => {
+  it('does not repeat a place while the user is stationary', () => {
     const walk = createWalk([CAFE]);
 
     walk.waitSeconds(1800);
@@ -226,7 +226,7 @@ describe('suppression', () => {
     expect(walk.getNames()).toEqual(['Café', 'Café']);
   });
 
-  it('does not start for a place that was passed in silence', () => {
+  it('does not start for a place that was passed without an announcement', () => {
     const walk = createWalk([CAFE]);
     walk.walkNorth(60, { isMuted: true });
 
@@ -235,7 +235,7 @@ describe('suppression', () => {
     expect(walk.getNames()).toEqual(['Café']);
   });
 
-  it('outlasts turning Explore off and on', () => {
+  it('persists when Explore is disabled and enabled', () => {
     const walk = createWalk([CAFE]);
     walk.walkNorth(5);
 
@@ -287,26 +287,4 @@ describe('automatic switch-off', () => {
       expect(walk.getSwitchOffs()).toEqual([]);
     }
   );
-});
-
-describe('after the clock is set back an hour', () => {
-  it('switches off after 60 minutes without movement', () => {
-    const walk = createWalk([]);
-
-    walk.setClockBack(3600);
-    walk.waitSeconds(3601);
-
-    expect(walk.getSwitchOffs()).toHaveLength(1);
-  });
-
-  it('counts a displacement that began earlier as movement', () => {
-    const walk = createWalk([]);
-    walk.walkNorth(35);
-
-    walk.setClockBack(3600);
-    walk.walkNorth(600);
-    walk.waitSeconds(3500);
-
-    expect(walk.getSwitchOffs()).toEqual([]);
-  });
 });

@@ -33,7 +33,7 @@ it('filters places by category group', () => {
 describe('prefetched area', () => {
   const area = { query: ORIGIN, data: [], fetchedAtMs: 0 };
 
-  it('serves the first 200 m of a walk', () => {
+  it('covers the first 200 m of a walk', () => {
     expect(needsNewArea(area, getCoordinates([0, 200]), 0)).toBe(false);
   });
 

@@ -3,11 +3,8 @@
 // (fix minus route point) near its previous value. Unlike a nearest-point
 // projection, the estimate neither cuts corners nor jumps to a parallel segment.
 
-import {
-  getPointAtOffset,
-  type PlanePoint,
-  type RouteGeometry,
-} from '../routeGeometry';
+import { getPointAtOffset, type PlanePoint } from '@shoreline/shared';
+import type { RouteGeometry } from '../routeGeometry';
 import { createModeTransition, SPEED_MODES } from './speedModes';
 
 const MOTION_DIFFUSION_M2_PER_SEC = 0.5;

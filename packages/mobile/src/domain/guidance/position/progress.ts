@@ -1,17 +1,16 @@
 // Matches fixes to the route within a bounded window, rejects jumps, and extrapolates over lag and gaps.
 
-import type { WalkingRoute } from '@shoreline/shared';
-import type { LocationFix } from '../../location/types';
 import {
   clampValue,
   getPlaneDistanceM,
   getPointAtOffset,
-  getRouteGeometry,
-  projectOntoRoute,
+  projectOntoPath,
+  type PathProjection,
   type PlanePoint,
-  type Projection,
-  type RouteGeometry,
-} from '../routeGeometry';
+  type WalkingRoute,
+} from '@shoreline/shared';
+import type { LocationFix } from '../../location/types';
+import { getRouteGeometry, type RouteGeometry } from '../routeGeometry';
 import { getRouteCrossings } from '../waypoints';
 import { updateErrorEstimate, type ErrorEstimate } from './errorEstimate';
 import {
@@ -59,7 +58,7 @@ export interface MatchResult {
   outcome: 'matched' | 'relocated' | 'jump' | 'distant';
   track: Track;
   /** The nearest route point within the window. */
-  projection: Projection;
+  projection: PathProjection;
 }
 
 export function createTrack(nowMs: number, error: ErrorEstimate): Track {
@@ -80,15 +79,15 @@ function findRestartOffsetM(
   track: Track,
   geometry: RouteGeometry,
   point: PlanePoint,
-  nearest: Projection
+  nearest: PathProjection
 ): number {
-  const getCostM = ({ offsetM, distanceM }: Projection) =>
+  const getCostM = ({ offsetM, distanceM }: PathProjection) =>
     distanceM + SKIP_COST_FACTOR * Math.abs(offsetM - track.offsetM);
   const straightLineM = getPlaneDistanceM(
     getPointAtOffset(geometry, track.offsetM),
     point
   );
-  const onSameLeg = projectOntoRoute(
+  const onSameLeg = projectOntoPath(
     geometry,
     point,
     track.offsetM - straightLineM,
@@ -130,7 +129,7 @@ export function matchFix(
     track.offsetM + reachM,
     geometry.lengthM + WINDOW_MARGIN_M
   );
-  const projection = projectOntoRoute(geometry, point, minOffsetM, maxOffsetM);
+  const projection = projectOntoPath(geometry, point, minOffsetM, maxOffsetM);
   const isDisplaced =
     track.point !== null && displacementM > MIN_JUMP_DISTANCE_M;
   // A jump does not become a walk by lasting as long as that walk would take.

@@ -1,6 +1,6 @@
 // The motion model of the offset filter: a Markov chain over discrete walking speeds.
 
-import { clampValue } from '../routeGeometry';
+import { clampValue } from '@shoreline/shared';
 
 /**
  * Walking back, standing, and each walking pace. A speed far from every mode biases the offset, so they are closely spaced.

@@ -1,6 +1,6 @@
 // Appends the waypoints that follow closely to a prompt, each with "then".
 
-import { joinSentences } from '../../speech/joinSentences';
+import { joinSentences } from '../../speech/speechText';
 import type { Prompt, PromptStage } from '../types';
 import { getGapM, isDestination, type Waypoint } from '../waypoints';
 import type { WalkFormat } from '../wording/formatStep';

@@ -1,13 +1,8 @@
-import { joinSentences } from '../../speech/joinSentences';
+import { joinSentences } from '../../speech/speechText';
 import { DIRECTION_INTERVAL_MS, isAwayFromRoute } from '../offRoute';
 import type { Update } from '../types';
 import { getWaypoints } from '../waypoints';
 import { getNoticeType } from '../wording/notice';
-import {
-  createStatement,
-  describeWaypoint,
-  formatDeparture,
-} from '../wording/statements';
 import { getDueStage } from './promptTiming';
 import {
   emitPrompt,
@@ -15,6 +10,11 @@ import {
   GPS_NOTICE_OPTIONS,
   STATEMENT_OPTIONS,
 } from './speechEffects';
+import {
+  createStatement,
+  describeWaypoint,
+  formatDeparture,
+} from './statements';
 import {
   advanceWaypoint,
   createPromptState,

@@ -6,7 +6,7 @@ import {
   type CrossingFeature,
   type FormatContext,
 } from '@shoreline/shared';
-import { joinSentences } from '../../speech/joinSentences';
+import { joinSentences } from '../../speech/speechText';
 import {
   isArrivalCertain,
   isAtRouteEnd,

@@ -3,15 +3,15 @@
 import {
   formatDirection,
   formatStepInstruction,
+  getPlaneBearingDeg,
+  getPlaneDistanceM,
+  getPointAtOffset,
   type Step,
 } from '@shoreline/shared';
 import { getWalkedStep } from '../position/stepAdvance';
 import {
   BEARING_SPAN_M,
   getBearingAtOffsetDeg,
-  getPlaneBearingDeg,
-  getPlaneDistanceM,
-  getPointAtOffset,
   getRouteGeometry,
 } from '../routeGeometry';
 import type { EventContext, GuidanceState } from '../types';

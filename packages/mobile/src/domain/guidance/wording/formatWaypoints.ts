@@ -13,7 +13,7 @@ import {
   type Feature,
   type FormatContext,
 } from '@shoreline/shared';
-import { joinSentences } from '../../speech/joinSentences';
+import { joinSentences } from '../../speech/speechText';
 import {
   getCrossedStreetName,
   getGapM,

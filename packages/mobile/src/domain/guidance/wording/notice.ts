@@ -1,6 +1,6 @@
 // What the screen and the notification show when the route's next instruction does not apply.
 
-import { joinSentences } from '../../speech/joinSentences';
+import { joinSentences } from '../../speech/speechText';
 import type { GuidanceState, RerouteFailure } from '../types';
 import {
   formatRouteDirection,

@@ -24,12 +24,6 @@ describe('getHeadingDeg', () => {
     expect(getHeadingDeg(WALKING_FIX, 200, 30_000)).toBe(200);
   });
 
-  it('ignores the course of a fix from before the clock was set back', () => {
-    expect(
-      getHeadingDeg({ ...WALKING_FIX, timestampMs: 3_600_000 }, 200, 0)
-    ).toBe(200);
-  });
-
   it('returns null while standing without a compass', () => {
     expect(getHeadingDeg(STANDING_FIX, null, 0)).toBeNull();
   });

@@ -33,8 +33,7 @@ const DEFAULT_SCENARIO = {
   /** Returns when the vehicle position that the API has at `timeSec` was measured, or null for none. */
   getVehicleTimeSec: (_timeSec: number): number | null => null,
   getGpsErrorM: (): Point => [0, 0],
-  /** Returns how far the phone's clock is ahead at `timeSec`. */
-  getClockErrorSec: (_timeSec: number): number => 0,
+
   editTrip: (trip: Trip, _timeSec: number): Trip | null => trip,
 };
 
@@ -123,8 +122,7 @@ export class RideReplay {
   }
 
   private getNowMs(): number {
-    const { timeSec, scenario } = this;
-    return START_MS + (timeSec + scenario.getClockErrorSec(timeSec)) * 1000;
+    return START_MS + this.timeSec * 1000;
   }
 
   private getUserPoint(timeSec: number): Point {

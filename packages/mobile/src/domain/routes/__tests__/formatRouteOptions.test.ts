@@ -30,7 +30,7 @@ describe('formatSpokenRoute', () => {
     );
   });
 
-  it('does not claim that a subway route has no stairs', () => {
+  it('omits "no stairs" for a subway route', () => {
     const ride = createRideLeg();
     const route = createTransitRoute([
       { ...ride, trip: { ...ride.trip, mode: 'subway' } },

@@ -68,7 +68,7 @@ describe('createRoutePreview', () => {
     );
   });
 
-  it('words a departure with no realtime data as scheduled', () => {
+  it('formats a departure with no realtime data as scheduled', () => {
     const ride = createRideLeg('14', { 'Mill Lane': { realtime: false } });
 
     expect(listSpokenRows(createTransitRoute([ride]))[2]).toContain(

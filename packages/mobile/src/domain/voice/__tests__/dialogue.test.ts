@@ -11,15 +11,13 @@ const CONTEXT: DialogueContext = {
       confirmation: { intent: 'stop', slots: {} },
     },
   },
-  updatedAtMs: 3_600_000,
+  updatedAtMs: 0,
 };
 
-it('discards the context after the clock is set back an hour', () => {
-  expect(getCurrentContext(CONTEXT, 0)).toBe(EMPTY_CONTEXT);
+it('discards the context after an hour', () => {
+  expect(getCurrentContext(CONTEXT, 3_600_000)).toBe(EMPTY_CONTEXT);
 });
 
-it('discards a destructive question after the clock is set back a minute', () => {
-  expect(
-    getCurrentContext(CONTEXT, CONTEXT.updatedAtMs - 60_000).answer
-  ).toBeNull();
+it('discards a destructive question after a minute', () => {
+  expect(getCurrentContext(CONTEXT, 60_000).answer).toBeNull();
 });

@@ -33,7 +33,7 @@ const OFFER: Offer = {
   offerToken: 'base',
 };
 
-it('promises no trial to an ineligible store account', async () => {
+it('returns no trial for an ineligible store account', async () => {
   nativeBilling.getOffers.mockResolvedValue([BASE_PLAN]);
 
   expect(await billing.getOffers()).toEqual([OFFER]);

@@ -3,6 +3,7 @@ import Geolocation, {
 } from '@react-native-community/geolocation';
 import { AppState } from 'react-native';
 import type { LocationFix } from '../../../domain/location/types';
+import { createClock } from '../../clock';
 import type { LocationMode } from '../../location';
 import { createLocationProvider } from '../location';
 import { describeOnPlatform, getLastArguments } from './mockHelpers';
@@ -24,8 +25,8 @@ const WALKING_COORDINATES = {
   altitudeAccuracy: 0,
 };
 
-function applyModes(modes: LocationMode[]) {
-  const location = createLocationProvider();
+function applyModes(modes: LocationMode[], clock = createClock(() => 6000)) {
+  const location = createLocationProvider(clock);
   modes.forEach(mode => location.setMode(mode));
   return location;
 }
@@ -130,3 +131,20 @@ describeOnPlatform('android', () => {
     expect(convertPosition({ heading: 0 })).toMatchObject({ courseDeg: null });
   });
 });
+
+it.each([
+  { timestamp: 4000, expectedTimestampMs: 98_000 },
+  { timestamp: 9000, expectedTimestampMs: 100_000 },
+])(
+  'converts the wall timestamp $timestamp to the monotonic timestamp $expectedTimestampMs',
+  ({ timestamp, expectedTimestampMs }) => {
+    const clock = { getNowMs: () => 100_000, getWallTimeMs: () => 6000 };
+    const fixes: LocationFix[] = [];
+    applyModes(['navigation'], clock).onFix(fix => fixes.push(fix));
+    const [emitPosition] = getLastArguments(Geolocation.watchPosition);
+
+    emitPosition({ coords: WALKING_COORDINATES, timestamp });
+
+    expect(fixes[0].timestampMs).toBe(expectedTimestampMs);
+  }
+);

@@ -1,7 +1,8 @@
 import mitt from 'mitt';
 import { BleManager, State } from 'react-native-ble-plx';
 import type { CaneLink } from '../../caneLink';
-import type { Clock, Unsubscribe } from '../../system';
+import type { Clock } from '../../clock';
+import type { Unsubscribe } from '../../system';
 import {
   createCaneSession,
   type CaneEvents,

@@ -7,7 +7,7 @@ import type {
   VibrationLevel,
   VibrationPattern,
 } from '../../../domain/cane/types';
-import type { Clock } from '../../system';
+import type { Clock } from '../../clock';
 import { createCoalescingWriter } from './coalescingWriter';
 import { createGattConnection } from './gattConnection';
 import { CHARACTERISTICS } from './gattProfile';
@@ -47,7 +47,7 @@ export function createCaneSession({
     if (hasStarted) events.emit('linkLoss');
   });
 
-  // Each kind of write has its own queue, so an obstacle never waits behind a cue or settings.
+  // Each kind of write has its own queue, so a cue or settings write never delays an obstacle write.
   const writeObstacleLevel = createCoalescingWriter<VibrationLevel>(
     level =>
       connection.writePacket(

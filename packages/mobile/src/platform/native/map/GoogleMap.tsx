@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import Svg from 'react-native-svg';
-import { DestinationMarker, UserMarker } from '../../../components/RouteSketch';
 import { useTheme } from '../../../context/ThemeContext';
-import type { MapRouteLine, MapViewProps } from '../../map';
+import { DestinationMarker, UserMarker } from '../../map/RouteSketch';
+import type { MapRouteLine, MapViewProps } from '../../map/types';
 import { getMapCamera, toLatLng } from './mapCamera';
 import { createMapStyle } from './mapStyle';
 

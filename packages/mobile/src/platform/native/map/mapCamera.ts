@@ -1,7 +1,7 @@
 import type { Coordinates } from '@shoreline/shared';
 import type { Camera, LatLng } from 'react-native-maps';
-import { createMapProjection } from '../../../components/mapProjection';
-import type { MapViewProps } from '../../map';
+import { createMapProjection } from '../../map/mapProjection';
+import type { MapViewProps } from '../../map/types';
 
 /** The Web Mercator scale at the equator, where the world is 256 points wide. */
 const METERS_PER_POINT_AT_ZOOM_0 = 156_543.03;

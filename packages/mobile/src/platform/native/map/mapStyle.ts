@@ -1,7 +1,7 @@
 import type { MapStyleElement } from 'react-native-maps';
 import type { Theme } from '../../../theme/themes';
 
-/** Returns a Google Maps style with only streets, parks and water, so that the route stands out. */
+/** Returns a Google Maps style with only streets, parks and water, which maximizes the route's contrast. */
 export function createMapStyle({
   colors,
   mapColors,

@@ -10,7 +10,7 @@ import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { ListGroup } from '../../../components/ListGroup';
 import { SpokenGroup } from '../../../components/SpokenGroup';
-import { useAccessibility } from '../../../hooks/useAccessibility';
+import { useAccessibility } from '../../../context/AccessibilityContext';
 import { spacing } from '../../../theme/metrics';
 
 const FEATURES = [

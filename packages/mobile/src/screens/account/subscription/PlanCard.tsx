@@ -3,7 +3,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Logo } from '../../../components/Logo';
 import { ScreenHeading } from '../../../components/ScreenHeading';
-import { useAccessibility } from '../../../hooks/useAccessibility';
+import { useAccessibility } from '../../../context/AccessibilityContext';
 import { spacing } from '../../../theme/metrics';
 
 interface PlanCardProps {

@@ -8,8 +8,8 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import {
   selectIsRefreshing,
   selectSubscription,
-} from '../../../store/subscription/slice';
-import { refreshSubscription } from '../../../store/subscription/thunks';
+} from '../../../store/features/subscription/slice';
+import { refreshSubscription } from '../../../store/features/subscription/thunks';
 import { OfferView } from './OfferView';
 import { SubscriberView } from './SubscriberView';
 

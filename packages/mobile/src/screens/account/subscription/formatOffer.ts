@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { joinSentences } from '../../../domain/speech/joinSentences';
+import { joinSentences } from '../../../domain/speech/speechText';
 import type { Offer } from '../../../platform/billing';
 
 export function formatPrice(
@@ -9,7 +9,7 @@ export function formatPrice(
   return t(`subscription.offer.price.${period}`, { amount: displayPrice });
 }
 
-/** Promises a trial only when `offer` has one. */
+/** Mentions a trial only when `offer` has one. */
 export function formatOffer(
   offer: Offer | undefined,
   isExpired: boolean,

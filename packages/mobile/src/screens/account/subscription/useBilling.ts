@@ -4,12 +4,12 @@ import { usePlatform } from '../../../context/PlatformContext';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { useOverlays } from '../../../hooks/useOverlays';
 import type { Offer } from '../../../platform/billing';
-import { selectPendingPurchaseStatus } from '../../../store/subscription/slice';
+import { selectPendingPurchaseStatus } from '../../../store/features/subscription/slice';
 import {
   purchaseOffer,
   restorePurchases,
   type BillingOutcome,
-} from '../../../store/subscription/thunks';
+} from '../../../store/features/subscription/thunks';
 import type { AppThunk } from '../../../store/types';
 
 type Operation = 'purchase' | 'restore';

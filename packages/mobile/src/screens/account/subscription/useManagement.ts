@@ -2,7 +2,7 @@ import { SUBSCRIPTION_PRODUCT_ID, type StorePlatform } from '@shoreline/shared';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../../context/PlatformContext';
 import { useAppSelector } from '../../../hooks/store';
-import { selectSubscription } from '../../../store/subscription/slice';
+import { selectSubscription } from '../../../store/features/subscription/slice';
 
 const MANAGEMENT_URLS: Record<StorePlatform, string> = {
   ios: 'https://apps.apple.com/account/subscriptions',

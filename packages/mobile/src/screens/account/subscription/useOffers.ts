@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { usePlatform } from '../../../context/PlatformContext';
 import { useAppSelector } from '../../../hooks/store';
 import type { Offer } from '../../../platform/billing';
-import { selectIsOnline } from '../../../store/device/slice';
+import { selectIsOnline } from '../../../store/core/device/slice';
 
 /** `offers` is null while loading, and empty when the store is unreachable or has none. */
 export function useOffers() {

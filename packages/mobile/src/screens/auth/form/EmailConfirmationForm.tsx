@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { useOverlays } from '../../../hooks/useOverlays';
+import { selectEmail } from '../../../store/core/session/slice';
 import {
   confirmEmail,
   requestConfirmationCode,
-} from '../../../store/session/account';
-import { selectEmail } from '../../../store/session/slice';
+} from '../../../store/core/session/thunks';
 import { CodeFormScreen, useCodeFieldError } from './CodeFormScreen';
 import { CodeField } from './fields';
 import type { FormScreenProps } from './FormScreen';

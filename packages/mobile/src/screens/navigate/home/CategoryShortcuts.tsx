@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { CATEGORY_ICONS } from '../../../components/icons/categoryIcons';
 import { IconTile } from '../../../components/IconTile';
 import { Touchable } from '../../../components/Touchable';
-import { useAccessibility } from '../../../hooks/useAccessibility';
+import { useAccessibility } from '../../../context/AccessibilityContext';
 import { radii, spacing } from '../../../theme/metrics';
 
 const CATEGORIES = ['cafe', 'supermarket', 'pharmacy', 'bus_stop'] as const;

@@ -11,15 +11,14 @@ import {
   useHasLocation,
 } from '../../../components/connected/LocationNotice';
 import { IconButton } from '../../../components/IconButton';
-import { joinSpokenParts } from '../../../components/joinSpokenParts';
 import { ScreenHeading } from '../../../components/ScreenHeading';
-import { SpokenGroup } from '../../../components/SpokenGroup';
+import { joinSpokenParts, SpokenGroup } from '../../../components/SpokenGroup';
+import { useAccessibility } from '../../../context/AccessibilityContext';
 import { formatSurroundings } from '../../../domain/location/formatSurroundings';
 import { useAppDispatch, useFormatContext } from '../../../hooks/store';
-import { useAccessibility } from '../../../hooks/useAccessibility';
-import { speakCurrentLocation } from '../../../store/address/thunks';
+import { useDeferredAnnouncement } from '../../../hooks/useAnnouncement';
+import { speakCurrentLocation } from '../../../store/features/address/thunks';
 import { spacing, targets } from '../../../theme/metrics';
-import { useDeferredAnnouncement } from '../useDeferredAnnouncement';
 import { useUserMarker } from '../useUserMarker';
 import { useCurrentAddress, type AddressStatus } from './useCurrentAddress';
 

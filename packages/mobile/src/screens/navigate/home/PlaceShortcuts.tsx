@@ -5,20 +5,20 @@ import {
   type Place,
 } from '@shoreline/shared';
 import History from 'lucide-react-native/icons/history';
-import { getSavedPlaceIcon } from '../../../components/icons/savedPlaceIcon';
-import { joinSpokenParts } from '../../../components/joinSpokenParts';
+import { getSavedPlaceIcon } from '../../../components/icons/categoryIcons';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { joinSpokenParts } from '../../../components/SpokenGroup';
 import { excludePlaces } from '../../../domain/places/placeLists';
 import {
   useAppDispatch,
   useAppSelector,
   useFormatContext,
 } from '../../../hooks/store';
-import { selectRecentDestinations } from '../../../store/recents/slice';
-import { openRouteOptions } from '../../../store/routeOptions/thunks';
+import { useThrottledFix } from '../../../hooks/store/useDeviceState';
+import { selectRecentDestinations } from '../../../store/features/recents/slice';
+import { openRouteOptions } from '../../../store/features/routeOptions/thunks';
 import { useSavedDestinations } from '../useSavedDestinations';
-import { useThrottledFix } from '../../../hooks/store/useThrottledFix';
 import { CategoryShortcuts } from './CategoryShortcuts';
 
 const MAX_SAVED_COUNT = 2;

@@ -1,15 +1,20 @@
 import { getDistanceM, type LocationDescription } from '@shoreline/shared';
 import { useCallback, useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
-import { selectAddress } from '../../../store/address/slice';
-import { loadAddress } from '../../../store/address/thunks';
-import { selectCurrentFix, selectIsOnline } from '../../../store/device/slice';
+import {
+  useIsShown,
+  useThrottledFix,
+} from '../../../hooks/store/useDeviceState';
+import {
+  selectCurrentFix,
+  selectIsOnline,
+} from '../../../store/core/device/slice';
+import { selectAddress } from '../../../store/features/address/slice';
+import { loadAddress } from '../../../store/features/address/thunks';
 import type { RootState } from '../../../store/types';
-import { useIsShown } from '../../../hooks/store/useIsShown';
-import { useThrottledFix } from '../../../hooks/store/useThrottledFix';
 
 const REFRESH_DISTANCE_M = 20;
-/** An address that was looked up farther away than this is no longer where the user is. */
+/** The maximum distance between the current fix and the position of a valid address lookup. */
 const MAX_ADDRESS_DISTANCE_M = 2 * REFRESH_DISTANCE_M;
 
 export type AddressStatus =

@@ -10,17 +10,17 @@ import { LineBadge } from '../../../components/LineBadge';
 import { formatLeaveTime } from '../../../domain/routes/formatRouteOptions';
 import { isRideMissed, listRideLegs } from '../../../domain/routes/rideTiming';
 import { useAppSelector, useFormatContext } from '../../../hooks/store';
-import { selectNowMs } from '../../../store/device/slice';
+import { selectWallTimeMs } from '../../../store/core/device/slice';
 import { spacing } from '../../../theme/metrics';
 
 /** The lines of a transit route, and when to leave for the first. */
 export function RideSummary({ route }: { route: Route }) {
   const context = useFormatContext();
   const leaveTime = useAppSelector(state =>
-    formatLeaveTime(route, selectNowMs(state), context)
+    formatLeaveTime(route, selectWallTimeMs(state), context)
   );
   const isMissed = useAppSelector(state =>
-    isRideMissed(route, selectNowMs(state))
+    isRideMissed(route, selectWallTimeMs(state))
   );
 
   return (

@@ -2,7 +2,7 @@ import { formatCrossingBreakdown, type Route } from '@shoreline/shared';
 import { AppText } from '../../../components/AppText';
 import { SelectableCard } from '../../../components/SelectableCard';
 import { useAppDispatch, useFormatContext } from '../../../hooks/store';
-import { routeSelected } from '../../../store/routeOptions/slice';
+import { routeSelected } from '../../../store/features/routeOptions/slice';
 import { RouteChips } from './RouteChips';
 import { useRouteText } from './useRouteText';
 

@@ -14,7 +14,7 @@ import {
 } from '../../../components/icons/customIcons';
 import { formatRouteStairs } from '../../../domain/routes/formatRouteOptions';
 import { useAppSelector, useFormatContext } from '../../../hooks/store';
-import { selectAccountSettings } from '../../../store/settings/slice';
+import { selectAccountSettings } from '../../../store/core/settings/slice';
 import { RideSummary } from './RideSummary';
 
 /** The loudspeaker is shown only when every signal is audible. */

@@ -20,7 +20,7 @@ import type { RouteErrorCode } from '../../../domain/routes/types';
 import { useAppDispatch, useFormatContext } from '../../../hooks/store';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../../navigation/types';
-import { loadRoutes } from '../../../store/routeOptions/thunks';
+import { loadRoutes } from '../../../store/features/routeOptions/thunks';
 import type { Tone } from '../../../theme/tones';
 
 interface RouteErrorProps {

@@ -8,12 +8,15 @@ import {
   useAppSelector,
   useFormatContext,
 } from '../../../hooks/store';
-import { selectCurrentFix, selectNowMs } from '../../../store/device/slice';
+import {
+  selectCurrentFix,
+  selectWallTimeMs,
+} from '../../../store/core/device/slice';
 import {
   selectRouteOptions,
   selectSelectedRoute,
-} from '../../../store/routeOptions/slice';
-import { updateRoutes } from '../../../store/routeOptions/thunks';
+} from '../../../store/features/routeOptions/slice';
+import { updateRoutes } from '../../../store/features/routeOptions/thunks';
 import type { RootState } from '../../../store/types';
 
 function selectStaleCause(state: RootState) {
@@ -21,7 +24,7 @@ function selectStaleCause(state: RootState) {
   const route = selectSelectedRoute(state);
   if (!routeSet || !route) return null;
   if (hasLeftOrigin(routeSet, selectCurrentFix(state))) return 'moved';
-  return isRideMissed(route, selectNowMs(state)) ? 'departed' : null;
+  return isRideMissed(route, selectWallTimeMs(state)) ? 'departed' : null;
 }
 
 /** Offers a reload, since routes never change under the user's focus. The thunks speak its outcome. */

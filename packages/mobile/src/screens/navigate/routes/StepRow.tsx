@@ -16,6 +16,7 @@ import {
 import { IconTile } from '../../../components/IconTile';
 import { LineBadge } from '../../../components/LineBadge';
 import { SpokenGroup } from '../../../components/SpokenGroup';
+import { useAccessibility } from '../../../context/AccessibilityContext';
 import { useTheme } from '../../../context/ThemeContext';
 import {
   formatSpokenPreviewRow,
@@ -23,11 +24,10 @@ import {
   type PreviewRow,
 } from '../../../domain/routes/routePreview';
 import { useAppSelector, useFormatContext } from '../../../hooks/store';
-import { useAccessibility } from '../../../hooks/useAccessibility';
 import {
   selectIsReadingRow,
   type RowPosition,
-} from '../../../store/routeOptions/readAloud';
+} from '../../../store/features/routeOptions/readAloud';
 import { radii, spacing } from '../../../theme/metrics';
 
 function getActionIcon({ action }: PreviewRow): IconComponent {

@@ -5,7 +5,7 @@ import { useAppSelector } from '../../../hooks/store';
 import {
   selectRouteOptions,
   selectRoutes,
-} from '../../../store/routeOptions/slice';
+} from '../../../store/features/routeOptions/slice';
 import { useUserMarker } from '../useUserMarker';
 
 /** Returns a map that fits every route, or the destination while there is none. */

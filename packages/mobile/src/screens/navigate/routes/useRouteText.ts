@@ -9,7 +9,7 @@ import {
   formatSpokenRoute,
 } from '../../../domain/routes/formatRouteOptions';
 import { useAppSelector, useFormatContext } from '../../../hooks/store';
-import { selectNowMs } from '../../../store/device/slice';
+import { selectWallTimeMs } from '../../../store/core/device/slice';
 
 /** Returns the text of a route's card. */
 export function useRouteText(route: Route) {
@@ -20,7 +20,7 @@ export function useRouteText(route: Route) {
     subtitle: formatRouteDistance(route, distance, context),
     value: formatWrittenDuration(route.durationSec, context.t),
     summary: useAppSelector(state =>
-      formatSpokenRoute(route, selectNowMs(state), context)
+      formatSpokenRoute(route, selectWallTimeMs(state), context)
     ),
   };
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
-import { selectIsPermissionGranted } from '../../../store/permissions/slice';
-import { dictateText } from '../../../store/voice/thunks';
+import { selectIsPermissionGranted } from '../../../store/core/permissions/slice';
+import { dictateText } from '../../../store/workflows/voice/thunks';
 
 export function DictateButton({
   onDictate,

@@ -1,10 +1,10 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+import { RetryButton } from '../../../components/ErrorState';
 import { OfflineBanner } from '../../../components/OfflineBanner';
-import { RetryButton } from '../../../components/RetryButton';
 import { useAppSelector } from '../../../hooks/store';
-import { selectIsOnline, selectNowMs } from '../../../store/device/slice';
-import { selectSearch } from '../../../store/search/slice';
+import { selectIsOnline, selectNowMs } from '../../../store/core/device/slice';
+import { selectSearch } from '../../../store/features/search/slice';
 import { PlaceList } from './PlaceList';
 import { SearchNotice } from './SearchNotice';
 
@@ -16,7 +16,7 @@ function ResultAge({ fetchedAtMs }: { fetchedAtMs: number }) {
 export function OfflineResults({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   const { result } = useAppSelector(selectSearch);
-  // A phone with no network searches again by itself. An unreachable server needs a retry.
+  // Reconnection repeats the search automatically. An unreachable server requires a manual retry.
   const retryButton = useAppSelector(selectIsOnline) && (
     <RetryButton onPress={onRetry} />
   );

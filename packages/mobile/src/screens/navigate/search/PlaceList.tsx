@@ -16,9 +16,9 @@ import {
   getDistinctAddress,
 } from '../../../domain/places/formatPlaces';
 import { useAppDispatch, useFormatContext } from '../../../hooks/store';
+import { useThrottledFix } from '../../../hooks/store/useDeviceState';
 import { useSavePlace } from '../../../hooks/store/useSavePlace';
-import { openRouteOptions } from '../../../store/routeOptions/thunks';
-import { useThrottledFix } from '../../../hooks/store/useThrottledFix';
+import { openRouteOptions } from '../../../store/features/routeOptions/thunks';
 
 function PlaceRow({
   place,

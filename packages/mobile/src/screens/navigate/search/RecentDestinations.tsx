@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { useAppSelector } from '../../../hooks/store';
-import { selectRecentDestinations } from '../../../store/recents/slice';
+import { selectRecentDestinations } from '../../../store/features/recents/slice';
 import { PlaceList } from './PlaceList';
 
 export function RecentDestinations() {

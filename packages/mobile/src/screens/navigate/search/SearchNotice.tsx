@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
-import { joinSpokenParts } from '../../../components/joinSpokenParts';
-import { useDeferredAnnouncement } from '../useDeferredAnnouncement';
+import { joinSpokenParts } from '../../../components/SpokenGroup';
+import { useDeferredAnnouncement } from '../../../hooks/useAnnouncement';
 
 interface SearchNoticeProps extends Pick<
   ComponentProps<typeof EmptyState>,

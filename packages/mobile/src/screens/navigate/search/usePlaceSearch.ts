@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
-import { selectIsOnline } from '../../../store/device/slice';
-import { selectSearch } from '../../../store/search/slice';
-import { loadSearchResults } from '../../../store/search/thunks';
-import { useThrottledFix } from '../../../hooks/store/useThrottledFix';
+import { useThrottledFix } from '../../../hooks/store/useDeviceState';
+import { selectIsOnline } from '../../../store/core/device/slice';
+import { selectSearch } from '../../../store/features/search/slice';
+import { loadSearchResults } from '../../../store/features/search/thunks';
 
 const DEBOUNCE_DELAY_MS = 250;
 

@@ -18,8 +18,8 @@ import {
   useAppSelector,
   useFormatContext,
 } from '../../../hooks/store';
-import { selectNowMs } from '../../../store/device/slice';
-import { followNextDeparture } from '../../../store/ride/thunks';
+import { selectNowMs } from '../../../store/core/device/slice';
+import { followNextDeparture } from '../../../store/features/ride/thunks';
 
 export function NextDepartureOffer({
   ride: { nextLeg, lookupFailure },

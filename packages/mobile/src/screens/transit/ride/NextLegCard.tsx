@@ -1,13 +1,16 @@
 import { formatSpokenDistance, formatWrittenDistance } from '@shoreline/shared';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { TRANSIT_MODE_ICONS } from '../../../components/icons/routeIcons';
-import { joinSpokenParts } from '../../../components/joinSpokenParts';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
+import { joinSpokenParts } from '../../../components/SpokenGroup';
 import { formatLineName } from '../../../domain/transit/formatDepartures';
 import { useAppSelector, useFormatContext } from '../../../hooks/store';
-import { getWalkDestination } from '../../../store/journey/legs';
-import { selectJourney, selectNextLeg } from '../../../store/journey/slice';
+import {
+  selectJourney,
+  selectNextLeg,
+} from '../../../store/features/journey/slice';
+import { getWalkDestination } from '../../../store/workflows/journey/legs';
 
 export function NextLegCard() {
   const format = useFormatContext();

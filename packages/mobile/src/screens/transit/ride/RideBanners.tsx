@@ -5,7 +5,7 @@ import { isOnBoard } from '../../../domain/ride/calls';
 import { formatWarning } from '../../../domain/ride/statements';
 import type { RideState } from '../../../domain/ride/types';
 import { useAppSelector, useFormatContext } from '../../../hooks/store';
-import { selectIsOnline } from '../../../store/device/slice';
+import { selectIsOnline } from '../../../store/core/device/slice';
 
 export function RideBanners({ ride }: { ride: RideState }) {
   const format = useFormatContext();

@@ -3,8 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { useAppDispatch } from '../../../hooks/store';
-import { endJourney } from '../../../store/journey/thunks';
-import { repeatRideStatus } from '../../../store/ride/thunks';
+import { repeatRideStatus } from '../../../store/features/ride/thunks';
+import { endJourney } from '../../../store/workflows/journey/thunks';
 
 /** Repeat during the ride, and Done after it. */
 export function MainRideButton({ hasArrived }: { hasArrived: boolean }) {

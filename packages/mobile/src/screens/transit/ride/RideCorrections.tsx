@@ -9,7 +9,7 @@ import {
   reportGotOff,
   reportLaterVehicle,
   reportOnBoard,
-} from '../../../store/ride/thunks';
+} from '../../../store/features/ride/thunks';
 
 export function RideCorrections({ ride }: { ride: RideState }) {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { shallowEqual } from 'react-redux';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { ScreenHeading } from '../../../components/ScreenHeading';
+import { useAccessibility } from '../../../context/AccessibilityContext';
 import {
   getDestinationCall,
   isDestinationBehind,
@@ -18,8 +19,7 @@ import {
 import type { RideState } from '../../../domain/ride/types';
 import { formatLineName } from '../../../domain/transit/formatDepartures';
 import { useAppSelector, useFormatContext } from '../../../hooks/store';
-import { useAccessibility } from '../../../hooks/useAccessibility';
-import { selectNowMs } from '../../../store/device/slice';
+import { selectNowMs } from '../../../store/core/device/slice';
 import { spacing } from '../../../theme/metrics';
 
 function formatPrompt(ride: RideState, format: FormatContext): string | null {

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { joinSpokenParts } from '../../../components/joinSpokenParts';
-import { SpokenGroup } from '../../../components/SpokenGroup';
+import { joinSpokenParts, SpokenGroup } from '../../../components/SpokenGroup';
+import { useAccessibility } from '../../../context/AccessibilityContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { listCallRows, type CallRow } from '../../../domain/ride/callRows';
 import type { RideState } from '../../../domain/ride/types';
 import { formatTimeOfDay } from '../../../domain/transit/formatDepartures';
 import { useFormatContext } from '../../../hooks/store';
-import { useAccessibility } from '../../../hooks/useAccessibility';
 import { spacing } from '../../../theme/metrics';
 import { CallMarker, MARKER_SIZE } from './CallMarker';
 

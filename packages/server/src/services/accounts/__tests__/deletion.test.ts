@@ -91,7 +91,7 @@ describe('DELETE /account', () => {
     ]);
   });
 
-  it('frees the address for a new account', async () => {
+  it('allows a new account with the same address', async () => {
     const { client, user } = await api.signUp();
     await client.delete('/account');
 

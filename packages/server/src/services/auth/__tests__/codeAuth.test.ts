@@ -178,7 +178,7 @@ describe('a password reset', () => {
     expectApiError(await client.get('/account'), 'unauthorized');
   });
 
-  it('lifts the limit on wrong passwords', async () => {
+  it('resets the failed password counter', async () => {
     const { user } = await api.signUp();
     await Promise.all(
       Array.from({ length: 10 }, () => signIn(api, user.email, 'wrong'))

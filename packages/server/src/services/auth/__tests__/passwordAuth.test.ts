@@ -1,12 +1,12 @@
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { hash, verify } from '@node-rs/argon2';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { expectApiError, signIn } from '../../../../test/authFlows';
 import {
   createTestApi,
   createUniqueEmail,
   type TestApi,
 } from '../../../../test/testApi';
-import { selectUserByEmail } from '../../accounts/users';
+import { selectUserByEmail } from '../users';
 
 // Test files share a module cache, and the mock applies only to modules that load after it.
 vi.hoisted(() => vi.resetModules());

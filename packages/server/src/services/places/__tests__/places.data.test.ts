@@ -12,7 +12,7 @@ import {
   type TestClient,
 } from '../../../../test/testApi';
 import { getTestDataPath } from '../../../../test/testData';
-import { importRegion } from '../../regions/importRegion';
+import { importRegion } from '../../regionImport/importRegion';
 
 const CENTER_BY_REGION = {
   boston: { lat: 42.3555, lon: -71.0605 },

@@ -122,7 +122,7 @@ describe('search by name', () => {
     ]);
   });
 
-  it('does not let a stop hide the place that it is named after', async () => {
+  it('ranks a place with the stop of the same name', async () => {
     expect(await searchNames('maritime museum')).toContain(
       'Maritime Museum of Art'
     );

@@ -1,14 +1,13 @@
-// Decides which mapped doors belong to a destination. A wrong door misleads a
-// blind user more than "the door is not mapped", so a doubtful one is omitted.
+// Selects the mapped entrances of a destination. An entrance whose ownership is
+// ambiguous is omitted, because the user cannot verify an incorrect one.
 
 import { getDistanceM } from '@shoreline/shared';
-import { parseDoorType } from '../../osm/parseDoorType';
-import { listTagValues } from '../../osm/tagValues';
-import type { OsmNode, OsmRelation, OsmTags } from '../../osm/types';
-import { isOneOf, parseFootAccess } from '../../routing/import/commonTags';
-import type { Entrance } from '../../routing/types';
+import type { Entrance } from '../../../db/tables/places';
 import { appendValue } from '../../../multimap';
+import { listTagValues, parseDoorType } from '../../osm/tagValues';
+import type { OsmNode, OsmRelation, OsmTags } from '../../osm/types';
 import { findNearestPoint } from '../../regions/spatialIndex';
+import { isOneOf, parseFootAccess } from '../../routing/import/commonTags';
 import type { Building, FindBuilding } from './buildingLookup';
 import { getObjectId, type MappedObject } from './mappedObject';
 

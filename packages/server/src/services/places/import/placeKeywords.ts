@@ -16,7 +16,7 @@ const KIND_KEYS = [
   'landuse',
   'natural',
 ];
-/** As keywords, these would hide the places that have the word in their name. */
+/** As keywords, these would outrank the places whose name contains the word. */
 const VAGUE_VALUES = [
   'yes',
   'no',
@@ -32,7 +32,7 @@ const VAGUE_VALUES = [
 ];
 const DIETS = ['vegan', 'vegetarian', 'halal', 'kosher', 'gluten_free'];
 
-/** What people call the things that OSM tag values denote. */
+/** Search synonyms of OSM tag values. */
 const SYNONYMS_BY_TAG_VALUE = new Map(
   Object.entries({
     aerodrome: ['airport'],

@@ -14,7 +14,7 @@ import {
   createWord,
   createWordMatcher,
   getCharacterMask,
-  lacksTwoCharacters,
+  hasTwoMissingCharacters,
   WordMatch,
   type Word,
 } from './matchWord';
@@ -24,7 +24,7 @@ const MAX_QUERY_WORD_COUNT = 16;
 
 export interface SearchTerms {
   names: string[];
-  /** Phrases that say what the item is, such as "drugstore" or "sushi". */
+  /** Category phrases, such as "drugstore" or "sushi". */
   kinds: string[];
 }
 
@@ -104,7 +104,7 @@ export class TextIndex<Item> {
     const queryMask = getCharacterMask(text);
     const similarWords = this.words.filter(
       (_word, index) =>
-        !lacksTwoCharacters(this.characterMasks[index], queryMask)
+        !hasTwoMissingCharacters(this.characterMasks[index], queryMask)
     );
     return [...similarWords, ...(this.wordsByStem.get(stem) ?? [])];
   }

@@ -37,8 +37,8 @@ export function getCharacterMask(text: string): number {
   return mask;
 }
 
-/** A fast test that rejects most of the vocabulary: a typo explains only one missing character. */
-export function lacksTwoCharacters(
+/** A prefilter that rejects most of the vocabulary: one edit removes at most one character. */
+export function hasTwoMissingCharacters(
   wordMask: number,
   queryMask: number
 ): boolean {

@@ -25,7 +25,7 @@ const ADDRESS_SUFFIX_PATTERN = new RegExp(
   ` (?:${[...POSTCODE_PATTERNS, UNIT_PATTERN, COUNTRY_PATTERN].map(({ source }) => source).join('|')})$`
 );
 
-/** A noun that adds nothing to the word before it, as in "pizza place". */
+/** A generic noun that is redundant after a category, as in "pizza place". */
 const GENERIC_NOUN_PATTERN =
   / (?:place|shop|store|restaurant|bar|joint|food)s?$/;
 

@@ -3,7 +3,6 @@ import type { AddressRow } from '../../../db/tables/places';
 import { listCoveredNumbers, normalizeAddressText } from '../houseNumbers';
 import { createAddressEntry } from '../placeEntries';
 import { listAddressesByNumber } from '../placeQueries';
-import { findStreets } from './findStreets';
 import { MatchTier } from './matchDocument';
 import { parseAddress, type ParsedAddress } from './parseAddress';
 import type { QueryVariant } from './queryVariants';
@@ -14,6 +13,7 @@ import {
   type SearchContext,
   type SearchOutcome,
 } from './searchResults';
+import { findStreets } from './searchStreets';
 
 /** Prefers the exact house number. Without it, "12" finds "12A" and "10-14", and "12A" finds "12". */
 function selectHouses(

@@ -9,7 +9,6 @@ import {
 } from '@shoreline/shared';
 import { isRoadsideStop } from '../placeEntries';
 import type { PlaceEntry, PlaceIndex } from '../types';
-import { findIntersectionMatches } from './findIntersectionMatches';
 import { MatchTier } from './matchDocument';
 import type { QueryVariant } from './queryVariants';
 import {
@@ -19,6 +18,7 @@ import {
   type SearchContext,
   type SearchOutcome,
 } from './searchResults';
+import { findIntersectionMatches } from './searchStreets';
 
 /** A last word up to this length may be unfinished: "star" also finds "Starbucks". */
 const MAX_UNFINISHED_WORD_LENGTH = 4;
@@ -40,8 +40,8 @@ function getChainSector({ category }: PlaceEntry): string | null {
   return ['hotel', 'gym'].includes(category) ? category : null;
 }
 
-/** Such an entry often shares its name with a place near it, which it must not hide. */
-function isNamedAfterSurroundings(entry: PlaceEntry): boolean {
+/** Such an entry often shares its name with a nearby place, which must remain in the results. */
+function hasLocationDerivedName(entry: PlaceEntry): boolean {
   return isRoadsideStop(entry) || entry.category === 'neighborhood';
 }
 
@@ -102,7 +102,7 @@ export function findNameMatches(index: PlaceIndex, text: string): NameMatches {
       tier,
       isKindMatch,
       entries: [...entries, ...selectPeers(words, entries, nextTierEntries)],
-      fallbackEntries: entries.every(isNamedAfterSurroundings)
+      fallbackEntries: entries.every(hasLocationDerivedName)
         ? nextTierEntries
         : [],
     };

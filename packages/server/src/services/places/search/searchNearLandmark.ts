@@ -1,10 +1,9 @@
-// Queries that say where to look: "pharmacy on Main Street", "coffee near the station".
+// Queries with a location qualifier: "pharmacy on Main Street", "coffee near the station".
 
 import type { Coordinates } from '@shoreline/shared';
 import { createRadiusSearch } from '../../regions/spatialIndex';
 import type { PlaceEntry } from '../types';
 import { MatchTier } from './matchDocument';
-import { findStreets } from './findStreets';
 import { findNameMatches } from './searchNames';
 import {
   createOutcome,
@@ -13,6 +12,7 @@ import {
   type SearchContext,
   type SearchOutcome,
 } from './searchResults';
+import { findStreets } from './searchStreets';
 
 const STREET_RADIUS_M = 60;
 const LANDMARK_RADIUS_M = 400;

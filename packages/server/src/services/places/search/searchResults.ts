@@ -57,7 +57,7 @@ function compareByDistance(first: PlaceResult, second: PlaceResult): number {
   return first.distanceM - second.distanceM;
 }
 
-/** A user could not tell such results apart. */
+/** Such results are indistinguishable in the list. */
 function isDuplicate(first: PlaceResult, second: PlaceResult): boolean {
   return (
     first.name === second.name &&

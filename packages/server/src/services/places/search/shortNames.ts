@@ -5,7 +5,7 @@ const ACRONYM_CATEGORIES = ['hospital', 'library', 'museum', 'school'];
 const MIN_ACRONYM_LENGTH = 3;
 
 /**
- * Returns the unmapped names that locals use for a well-known place: "MFA" for
+ * Returns the derived short names of a notable place: "MFA" for
  * the Museum of Fine Arts, and "the Common" for Boston Common.
  */
 export function listShortNames(row: PlaceRow): string[] {

@@ -44,7 +44,7 @@ describe('createRegionCache', () => {
     expect(value.importVersion).toBe('second');
   });
 
-  it('completes a load that a new import version overtakes', async () => {
+  it('completes a load that a new import version supersedes', async () => {
     const getValue = createRegionCache(
       database.db,
       async (_snapshot, region) => region

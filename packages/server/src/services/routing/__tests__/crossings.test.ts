@@ -35,7 +35,7 @@ describe('mapped crossings', () => {
     expect(listCrossings(route)).toMatchObject([{ control: expectedControl }]);
   });
 
-  it('does not claim the signal of a neighboring crossing', async () => {
+  it('does not report the signal of a neighboring crossing', async () => {
     const map = createMap({ ...SIDEWALK_CROSSROADS, '0,8': SIGNAL });
 
     const [route] = await findMapRoutes(map, '8,-80 8,80');
@@ -60,7 +60,7 @@ describe('mapped crossings', () => {
     ]);
   });
 
-  it('claims no signal when the node contradicts the way', async () => {
+  it('reports no signal when the node contradicts the way', async () => {
     const map = createMap({
       ...SIDEWALK_CROSSROADS,
       '8,-8 8,0 8,8': { ...CROSSING, crossing: 'traffic_signals' },
@@ -72,7 +72,7 @@ describe('mapped crossings', () => {
     expect(listCrossings(route)).toMatchObject([{ control: 'marked' }]);
   });
 
-  it('claims no sound when the node contradicts the way', async () => {
+  it('reports no sound when the node contradicts the way', async () => {
     const map = createMap({
       ...SIDEWALK_CROSSROADS,
       '8,0': { ...SIGNAL, 'traffic_signals:sound': 'no' },
@@ -199,7 +199,7 @@ describe('crossings inferred from centerlines', () => {
     ]);
   });
 
-  it('crosses nothing when it turns around its own corner', async () => {
+  it('reports no crossing for a turn within one sector', async () => {
     const [route] = await findMapRoutes(
       createMap(CENTERLINE_CROSSROADS),
       '5,-80 80,-5'
@@ -220,7 +220,7 @@ describe('crossings inferred from centerlines', () => {
     ]);
   });
 
-  it('turns to cross its own street', async () => {
+  it('reports a turn before crossing the followed street', async () => {
     const [route] = await findMapRoutes(
       createMap(CENTERLINE_CROSSROADS),
       '-5,-80 80,-5'
@@ -267,7 +267,7 @@ describe('crossings inferred from centerlines', () => {
     ]);
   });
 
-  it('keeps the road on the same hand when it crosses and walks back', async () => {
+  it('keeps roadSide when it crosses and reverses direction', async () => {
     const map = createMap({ '0,-900 0,0 0,300': ALDER_STREET, '0,0': SIGNAL });
 
     const [route] = await findMapRoutes(map, '-5,-50 5,-50');

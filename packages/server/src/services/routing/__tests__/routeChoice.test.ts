@@ -94,7 +94,7 @@ describe('choice of ways', () => {
 });
 
 describe('preferences', () => {
-  /** The direct path crosses a primary road unaided. A path 150 m to the east has a signal. */
+  /** The direct path has an uncontrolled crossing of a primary road. A path 150 m to the east has a signal. */
   const SIGNAL_DETOUR = {
     '-300,100 0,100 150,100 300,100': { highway: 'primary', foot: 'no' },
     '0,-40 0,0 0,100 0,200 0,240': FOOTWAY,
@@ -189,7 +189,7 @@ describe('preferences', () => {
     expect(routes).toMatchObject([{ stairsCount: 0 }]);
   });
 
-  it('times a route at the walking pace', async () => {
+  it('computes the duration from the walking pace', async () => {
     const preferences = routePreferencesSchema.parse({ walkingPace: 'slow' });
 
     const [route] = await findMapRoutes(createDetourMap(FOOTWAY), ENDPOINTS, {

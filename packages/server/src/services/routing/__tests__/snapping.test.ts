@@ -37,7 +37,7 @@ describe('the start of a route', () => {
     expect(route.distanceM).toBe(300);
   });
 
-  it('is not on a bridge that is too far away to stand on', async () => {
+  it('is not on a bridge whose deck excludes the origin', async () => {
     const map = createMap({
       '40,0 40,300': { ...FOOTWAY, bridge: 'yes' },
       '40,300 -100,300 -100,0': FOOTWAY,
@@ -156,7 +156,7 @@ describe('the end of a route', () => {
     );
   });
 
-  it('follows a short path all the way to the door', async () => {
+  it('includes a short path that ends at the entrance', async () => {
     const entrances = [
       { ...getMapCoordinates([6, 100]), isMain: true, doorType: null },
     ];

@@ -1,7 +1,6 @@
-import { getWayAtOffset } from '@shoreline/shared';
+import { getWayAtOffset, offsetPoint } from '@shoreline/shared';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { offsetPoint } from '../graph/planarGeometry';
 import { findContradictedTurns } from './routeChecks';
 import {
   ALDER_STREET,
@@ -30,7 +29,7 @@ describe('step names', () => {
     ]);
   });
 
-  it('ties a turn to the corner of the cross street', async () => {
+  it('uses the corner of the cross street as the landmark of a turn', async () => {
     const [route] = await findMapRoutes(
       createMap(SIDEWALK_CROSSROADS),
       '8,-80 80,-8'
@@ -39,7 +38,7 @@ describe('step names', () => {
     expect(route.steps[1].cornerStreetName).toBe('Mill Lane');
   });
 
-  it('ties a turn to a corner that is far from the junction of its streets', async () => {
+  it('uses a corner that is far from the junction of its streets as the landmark', async () => {
     const map = createMap({
       ...CENTERLINE_CROSSROADS,
       '24,-100 24,-24 100,-24': SIDEWALK,
@@ -178,7 +177,7 @@ describe('turns on random paths', () => {
     lengthM: number;
   }
 
-  /** Every leg gains ground eastward, so the path cannot cross itself. */
+  /** Every leg increases eastM, so the path cannot intersect itself. */
   function createLegsArbitrary(minLengthM: number): fc.Arbitrary<Leg[]> {
     const leg = fc.record({
       bearingDeg: fc.integer({ min: 30, max: 150 }),
@@ -191,11 +190,11 @@ describe('turns on random paths', () => {
   }
 
   async function findLegsRoute(legs: Leg[]) {
-    const points = [{ x: 0, y: 0 }];
+    const points = [{ eastM: 0, northM: 0 }];
     legs.forEach(({ lengthM, bearingDeg }, index) =>
       points.push(offsetPoint(points[index], lengthM, bearingDeg))
     );
-    const offsets = points.map(({ x, y }) => `${x},${y}`);
+    const offsets = points.map(({ eastM, northM }) => `${eastM},${northM}`);
     const [route] = await findMapRoutes(
       createMap({ [offsets.join(' ')]: FOOTWAY }),
       `0,0 ${offsets.at(-1)}`

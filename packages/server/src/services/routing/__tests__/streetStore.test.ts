@@ -67,7 +67,7 @@ describe('the stored street graph', () => {
     expect(await listStoredRouteNotes()).toEqual(['Stairs.']);
   });
 
-  it('is not built from a map with nothing walkable', async () => {
+  it('is not built from a map with no walkable way', async () => {
     const map = createMap({ '0,0 0,100': { highway: 'motorway' } });
 
     await expect(importOsmMap(database, map)).rejects.toThrow(

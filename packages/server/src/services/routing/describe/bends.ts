@@ -1,17 +1,16 @@
-// Reduces a path's vertices to the bends that a walker notices.
+// Simplifies a path to its significant bends.
 
-import { getTurnAngleDeg } from '@shoreline/shared';
-import simplify from 'simplify-js';
 import {
   getAxisAngleDeg,
-  getPlanarBearingDeg,
+  getPlaneBearingDeg,
+  getTurnAngleDeg,
   offsetPoint,
-} from '../graph/planarGeometry';
+} from '@shoreline/shared';
+import { simplifyPoints } from '../graph/simplifyPoints';
 import type { Crossing } from './findCrossings';
 import {
   getEdgeAtOffset,
   getPathBearingDeg,
-  type PathPoint,
   type Span,
   type WalkedPath,
 } from './walkedPath';
@@ -24,11 +23,11 @@ const MAX_JOG_OFFSET_M = 5;
 const MAX_CENTERLINE_JOG_OFFSET_M = 8;
 /** Two bends in one direction within this distance are one rounded corner. */
 const MAX_CORNER_LENGTH_M = 12;
-/** Gentle bends within this distance add up to one turn. */
+/** Small bends within this distance are summed as one turn. */
 const MAX_CURVE_LENGTH_M = 25;
 const MAX_CORNER_ANGLE_DEG = 135;
 export const MIN_TURN_DEG = 45;
-/** Where nothing branches off, the curb or the path's edge leads the walker around a smaller bend. */
+/** Without a branch, a smaller bend needs no instruction, because the path edge is continuous. */
 export const MIN_UNBRANCHED_TURN_DEG = 60;
 
 /** One or more vertices. `offsetM` is at a vertex that turns in the direction of the whole. */
@@ -40,16 +39,12 @@ interface Bend extends Span {
 }
 
 function findVertices(path: WalkedPath): Bend[] {
-  const vertices = simplify(
-    path.points,
-    SIMPLIFY_TOLERANCE_M,
-    true
-  ) as PathPoint[];
+  const vertices = simplifyPoints(path.points, SIMPLIFY_TOLERANCE_M);
   return vertices.slice(1, -1).map((vertex, index) => {
     const { offsetM } = vertex;
     const angleDeg = getTurnAngleDeg(
-      getPlanarBearingDeg(vertices[index], vertex),
-      getPlanarBearingDeg(vertex, vertices[index + 2])
+      getPlaneBearingDeg(vertices[index], vertex),
+      getPlaneBearingDeg(vertex, vertices[index + 2])
     );
     return {
       offsetM,
@@ -74,16 +69,17 @@ function isRoundedCorner(first: Bend, second: Bend): boolean {
 }
 
 function getSidewaysDistanceM(lengthM: number, angleDeg: number): number {
-  return offsetPoint({ x: 0, y: 0 }, lengthM, Math.min(angleDeg, 90)).x;
+  return offsetPoint({ eastM: 0, northM: 0 }, lengthM, Math.min(angleDeg, 90))
+    .eastM;
 }
 
-function isJog(path: WalkedPath, first: Bend, second: Bend): boolean {
+function isLateralOffset(path: WalkedPath, first: Bend, second: Bend): boolean {
   const lengthM = second.offsetM - first.offsetM;
   if (first.angleDeg * second.angleDeg > 0 || lengthM > MAX_CORNER_LENGTH_M) {
     return false;
   }
   const anglesDeg = [Math.abs(first.angleDeg), Math.abs(second.angleDeg)];
-  // When a turn remains, the merge hides only the smaller bend.
+  // When the net angle is a turn, the merge removes only the smaller bend.
   const isStillTurn =
     Math.abs(first.angleDeg + second.angleDeg) >= MIN_UNBRANCHED_TURN_DEG;
   const hiddenAngleDeg = isStillTurn
@@ -96,7 +92,7 @@ function isJog(path: WalkedPath, first: Bend, second: Bend): boolean {
   return getSidewaysDistanceM(lengthM, hiddenAngleDeg) < maxOffsetM;
 }
 
-/** Both turns of a short leg matter when the walker turns to cross a road and turns again on its far side. */
+/** Both turns of a short leg are kept when the leg crosses a road. */
 function crossesRoadBetween(
   path: WalkedPath,
   crossings: Crossing[],
@@ -142,7 +138,8 @@ export function findBends(path: WalkedPath, crossings: Crossing[]): Bend[] {
     const previous = mergedBends.at(-1);
     if (
       previous &&
-      (isRoundedCorner(previous, bend) || isJog(path, previous, bend)) &&
+      (isRoundedCorner(previous, bend) ||
+        isLateralOffset(path, previous, bend)) &&
       !crossesRoadBetween(path, crossings, previous, bend)
     ) {
       mergedBends[mergedBends.length - 1] = mergeBends(previous, bend);

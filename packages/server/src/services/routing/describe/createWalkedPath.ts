@@ -1,6 +1,10 @@
 // Expands a path of arcs into the geometry that is walked, in the direction of travel.
 
-import { getDistanceM } from '@shoreline/shared';
+import {
+  getDistanceM,
+  unprojectPoint,
+  type PlanePoint,
+} from '@shoreline/shared';
 import {
   getArmSegment,
   getArmWay,
@@ -8,7 +12,6 @@ import {
   getPoint,
   isForwardArm,
 } from '../graph/edges';
-import { unprojectPoint, type Point } from '../graph/planarGeometry';
 import { NO_INDEX } from '../graph/streetData';
 import type { StreetGraph } from '../graph/streetGraph';
 import { getArcRoadSide } from '../search/arcs';
@@ -16,16 +19,16 @@ import type { Path, Terminal } from '../search/PathFinder';
 import type { WalkingNetwork } from '../walkingNetwork';
 import type { PathPoint, WalkedEdge, WalkedPath } from './walkedPath';
 
-function createPathPoint(graph: StreetGraph, point: Point): PathPoint {
+function createPathPoint(graph: StreetGraph, point: PlanePoint): PathPoint {
   const { lat, lon } = unprojectPoint(graph.projection, point);
-  return { x: point.x, y: point.y, lat, lon, offsetM: 0 };
+  return { eastM: point.eastM, northM: point.northM, lat, lon, offsetM: 0 };
 }
 
 function appendSegment(
   walkedPath: WalkedPath,
   edge: WalkedEdge,
   segment: number,
-  end: Point
+  end: PlanePoint
 ): void {
   const { graph, points, segments, lengthM: startOffsetM } = walkedPath;
   const point = createPathPoint(graph, end);

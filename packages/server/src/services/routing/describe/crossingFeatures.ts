@@ -2,7 +2,6 @@ import type { CrossingFeature } from '@shoreline/shared';
 import type { WayAttributes } from '../graph/streetData';
 import { isMajorRoad, isRailway } from '../graph/wayKinds';
 import { copyCrossing, type Crossing } from './findCrossings';
-import { groupConsecutive } from './groupConsecutive';
 import {
   findVisitsBetween,
   getOverlapM,
@@ -142,4 +141,20 @@ export function createCrossingFeatures(
     });
   }
   return features;
+}
+
+/** Splits `items` into runs in which each item belongs with the one before it. */
+export function groupConsecutive<Item>(
+  items: Item[],
+  belongsWithPrevious: (previous: Item, item: Item) => boolean
+): Item[][] {
+  const groups: Item[][] = [];
+  items.forEach((item, index) => {
+    if (index > 0 && belongsWithPrevious(items[index - 1], item)) {
+      groups[groups.length - 1].push(item);
+    } else {
+      groups.push([item]);
+    }
+  });
+  return groups;
 }

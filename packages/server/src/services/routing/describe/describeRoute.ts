@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import {
   encodePolyline,
   getBearingDeg,
   getDistanceM,
   getTurnAngleDeg,
+  getTurnSide,
   SIGNAL_CONTROLS,
   toCoordinates,
   WALKING_SPEED_MPS,
@@ -13,7 +13,7 @@ import {
   type WalkingRoute,
 } from '@shoreline/shared';
 import { greatest, sum } from 'd3-array';
-import { getTurnSide } from '../graph/planarGeometry';
+import { randomUUID } from 'node:crypto';
 import type { ProfiledPath } from '../search/alternatives';
 import type { RouteTarget } from '../search/routeTerminals';
 import type { WalkingRouteQuery } from '../types';

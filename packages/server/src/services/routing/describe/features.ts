@@ -1,11 +1,10 @@
 import type { Feature, StairsFeature } from '@shoreline/shared';
 import { sum } from 'd3-array';
 import { isForwardArm } from '../graph/edges';
-import { createCrossingFeatures } from './crossingFeatures';
+import { createCrossingFeatures, groupConsecutive } from './crossingFeatures';
 import { copyCrossing, type Crossing } from './findCrossings';
-import { groupConsecutive } from './groupConsecutive';
 import type { Intersection } from './intersections';
-import type { Surroundings } from './landmarks';
+import type { LandmarkContext } from './landmarks';
 import type { StepPoint } from './stepPoints';
 import {
   getPathPosition,
@@ -110,7 +109,7 @@ function listIntersectionNames(group: Intersection[]): string[] {
 }
 
 function createIntersectionFeatures(
-  { path, intersections, crossings }: Surroundings,
+  { path, intersections, crossings }: LandmarkContext,
   stepPoints: StepPoint[]
 ): Feature[] {
   const passedIntersections = intersections.filter(
@@ -130,7 +129,7 @@ function createIntersectionFeatures(
   });
 }
 
-/** The near curb is an estimate. It cannot come before the turn that faces the walker toward the road. */
+/** The near curb offset is an estimate, so it is clamped to the offset of the preceding turn. */
 function startAfterTurn(crossing: Crossing, stepPoints: StepPoint[]): Crossing {
   const turn = stepPoints.findLast(
     ({ offsetM }) =>
@@ -143,7 +142,7 @@ function startAfterTurn(crossing: Crossing, stepPoints: StepPoint[]): Crossing {
 
 /** Returns the features in walking order, with empty notes. */
 export function createFeatures(
-  surroundings: Surroundings,
+  surroundings: LandmarkContext,
   stepPoints: StepPoint[]
 ): Feature[] {
   const { path, crossings } = surroundings;

@@ -1,8 +1,12 @@
 // Finds the roads and tracks that a path crosses at each of its nodes.
 
-import { getTurnAngleDeg, type Side } from '@shoreline/shared';
+import {
+  getAxisAngleDeg,
+  getTurnAngleDeg,
+  getTurnSide,
+  type Side,
+} from '@shoreline/shared';
 import { getArmEdge, getArmWay, getOppositeArm } from '../graph/edges';
-import { getAxisAngleDeg, getTurnSide } from '../graph/planarGeometry';
 import type { CrossingAttributes, WayAttributes } from '../graph/streetData';
 import {
   countNodeArms,
@@ -94,7 +98,7 @@ export function copyCrossing(
   };
 }
 
-/** Returns the cheaper way around the node, as the search costed it. */
+/** Returns the lower-cost direction around the node, with the costs of the search. */
 function findCrossedArms(
   graph: StreetGraph,
   { node, incoming, outgoing }: NodeVisit

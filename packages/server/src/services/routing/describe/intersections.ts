@@ -1,9 +1,9 @@
 // An intersection is a junction of a road that the path follows, on its centerline
 // or on its sidewalk. A junction that is merely nearby, as under a bridge, is not one.
 
+import { getNearestPoint, getPlaneDistanceM } from '@shoreline/shared';
 import type { RoadJunction } from '../graph/edgeGroups';
 import { getArmEdge, getEdgeWay } from '../graph/edges';
-import { getNearestPoint, getPlanarDistanceM } from '../graph/planarGeometry';
 import { NO_INDEX } from '../graph/streetData';
 import type { StreetGraph } from '../graph/streetGraph';
 import type { WalkingNetwork } from '../walkingNetwork';
@@ -56,15 +56,15 @@ function findNearestApproaches(
     const start = points[index];
     const reachM = getSpanLengthM(segments[index]) + MAX_JUNCTION_DISTANCE_M;
     for (const junction of junctionsByBlock.get(blockByEdge[roadEdge]) ?? []) {
-      if (getPlanarDistanceM(start, junction) > reachM) continue;
+      if (getPlaneDistanceM(start, junction) > reachM) continue;
       const nearest = getNearestPoint(start, points[index + 1], junction);
-      const distanceM = getPlanarDistanceM(nearest, junction);
+      const distanceM = getPlaneDistanceM(nearest, junction);
       const maxDistanceM =
         approachByJunction.get(junction)?.distanceM ?? MAX_JUNCTION_DISTANCE_M;
       if (distanceM >= maxDistanceM) continue;
       approachByJunction.set(junction, {
         distanceM,
-        offsetM: start.offsetM + getPlanarDistanceM(start, nearest),
+        offsetM: start.offsetM + getPlaneDistanceM(start, nearest),
         walkedStreetName: getEdgeWay(graph, roadEdge).name,
       });
     }

@@ -21,7 +21,7 @@ const CORNER_RADIUS_M = 12;
 const APPROACH_LENGTH_M = 10;
 const MAX_STRAIGHT_AHEAD_DEG = 50;
 
-export interface Surroundings {
+export interface LandmarkContext {
   path: WalkedPath;
   crossings: Crossing[];
   intersections: Intersection[];
@@ -38,8 +38,8 @@ function isAtFarCurb(crossing: Crossing, offsetM: number): boolean {
   );
 }
 
-function findUnderfootLandmark(
-  { path, crossings }: Surroundings,
+function findSurfaceLandmark(
+  { path, crossings }: LandmarkContext,
   { offsetM, way, crossedStreetName, crossingSide }: StepPoint
 ): Landmark | undefined {
   const visits = findVisitsNear(path, offsetM, LANDMARK_RADIUS_M);
@@ -113,13 +113,13 @@ function isStreetCorner(
 }
 
 export function findLandmark(
-  surroundings: Surroundings,
+  surroundings: LandmarkContext,
   stepPoint: StepPoint,
   previousStepPoint: StepPoint
 ): Pick<Step, 'landmark' | 'cornerStreetName'> {
   const { offsetM, way } = stepPoint;
   // A street has two corners, so a curb or a crossing is the more exact landmark.
-  const landmark = findUnderfootLandmark(surroundings, stepPoint);
+  const landmark = findSurfaceLandmark(surroundings, stepPoint);
   if (landmark) return { landmark, cornerStreetName: null };
 
   const cornerNames = surroundings.intersections

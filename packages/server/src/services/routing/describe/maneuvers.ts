@@ -1,6 +1,6 @@
 // Combines the turns of a path with its changes to the other side of a street.
 
-import { getTurnSide } from '../graph/planarGeometry';
+import { getTurnSide } from '@shoreline/shared';
 import { MIN_UNBRANCHED_TURN_DEG } from './bends';
 import type { Crossing } from './findCrossings';
 import { findTurns, type Turn } from './turns';
@@ -13,7 +13,7 @@ export interface PathManeuver extends Turn {
   sideChange?: Crossing;
 }
 
-/** After a change of side, the far curb leads the walker around a slight bend of the crossed road. */
+/** After a change of side, a slight bend of the crossed road needs no instruction, because the curb is continuous. */
 function isBendOfCrossedRoad(
   path: WalkedPath,
   { offsetM, angleDeg }: Turn,

@@ -10,10 +10,9 @@ import {
   type FormatContext,
   type Step,
 } from '@shoreline/shared';
-import { cacheTemplates } from './cacheTemplates';
 
 const context: FormatContext = {
-  t: cacheTemplates(createTranslator().t),
+  t: createTranslator().t,
   units: 'metric',
   verbosity: 'detailed',
 };

@@ -1,9 +1,12 @@
 // Chooses the points of a path that need an instruction, and names the way after each.
 
-import type { Side, WayDescription } from '@shoreline/shared';
-import { getOppositeSide } from '../graph/planarGeometry';
+import {
+  getOppositeSide,
+  type Side,
+  type WayDescription,
+} from '@shoreline/shared';
 import { CENTER_TOLERANCE_M, type Crossing } from './findCrossings';
-import type { Surroundings } from './landmarks';
+import type { LandmarkContext } from './landmarks';
 import { listManeuvers, type PathManeuver } from './maneuvers';
 import { findDominantStretch, isSameWay, type Stretch } from './stretches';
 import type { Turn } from './turns';
@@ -18,9 +21,9 @@ import {
 const NAMING_WINDOW_M = 50;
 /** A shorter stretch is treated as part of the way around it. */
 const MIN_STRETCH_LENGTH_M = 50;
-/** A crossing is the purpose of a turn when its near curb is within this distance of the turn. */
+/** A crossing is attached to a turn when its near curb is within this distance of the turn. */
 const MAX_CROSSING_LEAD_M = 8;
-/** In a shorter step, a crossing is its purpose wherever the curb is. */
+/** In a shorter step, a crossing at any offset is attached to the turn. */
 const MAX_CROSSING_STEP_LENGTH_M = 30;
 /** A step that ends within this distance of the far curb is only a crossing. */
 const MAX_CROSSING_TAIL_M = 15;
@@ -71,7 +74,7 @@ function findLastStage(
   return lastStage ?? first;
 }
 
-/** Returns the dominant way of `span`, but not one on the far side of its own street, whose `roadSide` is not yet true. */
+/** Returns the dominant way of `span`, excluding one after a change of side, whose `roadSide` does not yet apply. */
 function findWayAhead(
   stretches: Stretch[],
   crossings: Crossing[],
@@ -99,7 +102,7 @@ function describeManeuver(
 ): StepPoint {
   if (sideChange?.crossingSide) {
     const { crossingSide, way } = sideChange;
-    // Crossing and walking back leaves the road on the same hand.
+    // A change of side with a reversal of direction leaves `roadSide` unchanged.
     const roadSide =
       angleDeg === 0 ? getOppositeSide(crossingSide) : crossingSide;
     return {
@@ -135,7 +138,7 @@ function describeManeuver(
   };
 }
 
-/** Entering a park, or having the road move to the other hand, is a step. A new street name is not. */
+/** Entering a park or a change of `roadSide` starts a step. A change of street name does not. */
 function addWayChanges(
   firstStepPoint: StepPoint,
   span: Span,
@@ -192,7 +195,7 @@ function describeUnnamedWay(
 }
 
 export function findStepPoints(
-  { path, crossings, stretches }: Surroundings,
+  { path, crossings, stretches }: LandmarkContext,
   destinationName: string | null
 ): StepPoint[] {
   const maneuvers = listManeuvers(path, crossings);

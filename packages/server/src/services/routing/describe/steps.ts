@@ -1,12 +1,12 @@
 import {
+  getTurnSide,
   getWayAtOffset,
   type Feature,
   type Maneuver,
   type Step,
 } from '@shoreline/shared';
-import { getTurnSide } from '../graph/planarGeometry';
 import { MIN_U_TURN_DEG } from './findCrossings';
-import { findLandmark, type Surroundings } from './landmarks';
+import { findLandmark, type LandmarkContext } from './landmarks';
 import type { StepPoint } from './stepPoints';
 import { getPathBearingDeg, getPathPosition } from './walkedPath';
 
@@ -23,7 +23,7 @@ function classifyTurn({ angleDeg, crossingSide }: StepPoint): Maneuver {
 }
 
 function createStep(
-  surroundings: Surroundings,
+  surroundings: LandmarkContext,
   stepPoints: StepPoint[],
   index: number
 ): Step {
@@ -75,7 +75,7 @@ function createStep(
   };
 }
 
-function createArrivalStep({ path }: Surroundings, lastStep: Step): Step {
+function createArrivalStep({ path }: LandmarkContext, lastStep: Step): Step {
   const approachOffsetM = Math.min(
     path.lengthM - MIN_BEARING_LENGTH_M,
     Math.max(lastStep.offsetM, path.lengthM - MAX_BEARING_LENGTH_M)
@@ -106,7 +106,7 @@ function createArrivalStep({ path }: Surroundings, lastStep: Step): Step {
 
 /** Returns the steps with their features and with empty instructions. */
 export function createSteps(
-  surroundings: Surroundings,
+  surroundings: LandmarkContext,
   stepPoints: StepPoint[],
   features: Feature[]
 ): Step[] {

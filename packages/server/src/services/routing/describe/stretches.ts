@@ -63,7 +63,7 @@ export function isSameWay(
   return first.name === second.name && first.roadSide === second.roadSide;
 }
 
-/** Crossings are left out, so a stretch continues across a side street. */
+/** Crossings are excluded, so a stretch continues across a side street. */
 export function findStretches({ graph, segments }: WalkedPath): Stretch[] {
   const stretches: Stretch[] = [];
   let current: Stretch | undefined;

@@ -27,7 +27,7 @@ export interface Turn {
   angleDeg: number;
 }
 
-/** Returns the bearings of the ways near `offsetM` that a walker could take by mistake. */
+/** Returns the bearings of the alternative branches near `offsetM`. */
 export function listBranchBearings(
   path: WalkedPath,
   offsetM: number
@@ -39,7 +39,7 @@ export function listBranchBearings(
     offsetM,
     FORK_RADIUS_M
   )) {
-    // A curb leads past driveways and paths, and past streets on the other side.
+    // Driveways, paths and streets on the opposite side do not interrupt the followed curb.
     const followsCurb = incoming.way.road && outgoing.way.road;
     const staysOnStreet =
       !crossesRoad && incoming.way.name === outgoing.way.name;
@@ -110,7 +110,7 @@ function findLocalTurns(path: WalkedPath, crossings: Crossing[]): Turn[] {
   return turns;
 }
 
-/** Half of a wiggle, spoken without the other half, would send the walker off the path. */
+/** One bend of an S-curve, announced without the opposite bend, would give an incorrect heading. */
 function changesCourse(
   path: WalkedPath,
   turns: Turn[],

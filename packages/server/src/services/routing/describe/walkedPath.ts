@@ -1,13 +1,17 @@
 // The geometry of a route, addressed by the offset from its start.
 
-import type { Coordinates, Side } from '@shoreline/shared';
-import { bisector } from 'd3-array';
 import {
-  getPlanarBearingDeg,
-  interpolatePoint,
+  clampValue,
+  findSegmentIndex,
+  getPlaneBearingDeg,
+  getPointAtOffset,
   unprojectPoint,
-  type Point,
-} from '../graph/planarGeometry';
+  type Coordinates,
+  type MeasuredPath,
+  type PlanePoint,
+  type Side,
+} from '@shoreline/shared';
+import { bisector } from 'd3-array';
 import type { NodeAttributes, WayAttributes } from '../graph/streetData';
 import type { StreetGraph } from '../graph/streetGraph';
 
@@ -15,7 +19,7 @@ interface PathPosition extends Coordinates {
   offsetM: number;
 }
 
-export interface PathPoint extends Point, PathPosition {}
+export interface PathPoint extends PlanePoint, PathPosition {}
 
 export interface Span {
   startOffsetM: number;
@@ -45,14 +49,13 @@ export interface NodeVisit {
   attributes: NodeAttributes | undefined;
 }
 
-export interface WalkedPath {
+export interface WalkedPath extends MeasuredPath {
   graph: StreetGraph;
   points: PathPoint[];
   /** Segment `i` runs from point `i` to point `i + 1`. */
   segments: WalkedSegment[];
   edges: WalkedEdge[];
   visits: NodeVisit[];
-  lengthM: number;
 }
 
 export function getSpanLengthM({ startOffsetM, endOffsetM }: Span): number {
@@ -71,7 +74,7 @@ export function getOverlapM(first: Span, second: Span): number {
 }
 
 function clampOffsetM(path: WalkedPath, offsetM: number): number {
-  return Math.min(path.lengthM, Math.max(0, offsetM));
+  return clampValue(offsetM, 0, path.lengthM);
 }
 
 /** Binary search for the first item at or after an offset. */
@@ -79,20 +82,8 @@ const findOffsetIndex = bisector(
   (item: { offsetM: number }) => item.offsetM
 ).left;
 
-function findSegmentIndex(path: WalkedPath, offsetM: number): number {
-  return findOffsetIndex(path.points, offsetM, 1, path.segments.length) - 1;
-}
-
-function getPointAtOffset(path: WalkedPath, unclampedOffsetM: number): Point {
-  const offsetM = clampOffsetM(path, unclampedOffsetM);
-  const index = findSegmentIndex(path, offsetM);
-  const start = path.points[index];
-  const end = path.points[index + 1];
-  return interpolatePoint(
-    start,
-    end,
-    (offsetM - start.offsetM) / (end.offsetM - start.offsetM)
-  );
+function getClampedPoint(path: WalkedPath, offsetM: number): PlanePoint {
+  return getPointAtOffset(path, clampOffsetM(path, offsetM));
 }
 
 export function roundToDecimeter(distanceM: number): number {
@@ -103,7 +94,7 @@ export function getPathPosition(
   path: WalkedPath,
   offsetM: number
 ): PathPosition {
-  const point = getPointAtOffset(path, offsetM);
+  const point = getClampedPoint(path, offsetM);
   const { lat, lon } = unprojectPoint(path.graph.projection, point);
   return { lat, lon, offsetM: roundToDecimeter(clampOffsetM(path, offsetM)) };
 }
@@ -114,9 +105,9 @@ export function getPathBearingDeg(
   startOffsetM: number,
   endOffsetM: number
 ): number {
-  return getPlanarBearingDeg(
-    getPointAtOffset(path, startOffsetM),
-    getPointAtOffset(path, endOffsetM)
+  return getPlaneBearingDeg(
+    getClampedPoint(path, startOffsetM),
+    getClampedPoint(path, endOffsetM)
   );
 }
 

@@ -1,5 +1,6 @@
 // Groups of connected edges: the components of the walking network, and street blocks.
 
+import type { PlanePoint } from '@shoreline/shared';
 import {
   getArmEdge,
   getEdgeWay,
@@ -7,7 +8,6 @@ import {
   getOppositeArm,
   getStartArm,
 } from './edges';
-import type { Point } from './planarGeometry';
 import { NO_INDEX } from './streetData';
 import {
   getEdgeLengthM,
@@ -22,7 +22,7 @@ import {
 const MIN_COMPONENT_LENGTH_M = 10_000;
 const MIN_SHARE_OF_LARGEST_COMPONENT = 0.25;
 
-export interface RoadJunction extends Point {
+export interface RoadJunction extends PlanePoint {
   streetNames: string[];
 }
 
@@ -98,9 +98,13 @@ export function findBlocks(graph: StreetGraph): Blocks {
   for (let node = 0; node < graph.nodeCount; node += 1) {
     const roadArms = listRoadArms(graph, node);
     if (roadArms.length < 3) continue;
-    // Retaining the Point itself would make V8 pretenure the points of every later request.
-    const { x, y } = getNodePoint(graph, node);
-    const junction = { x, y, streetNames: listStreetNames(graph, node) };
+    // Retaining the PlanePoint itself would make V8 pretenure the points of every later request.
+    const { eastM, northM } = getNodePoint(graph, node);
+    const junction = {
+      eastM,
+      northM,
+      streetNames: listStreetNames(graph, node),
+    };
     for (const arm of roadArms) {
       const block = blockByEdge[getArmEdge(arm)];
       junctionsByBlock.set(block, [

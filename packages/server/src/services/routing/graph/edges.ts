@@ -1,13 +1,13 @@
 // Accessors for the typed arrays of StreetData.
 
-import type { Side } from '@shoreline/shared';
-import { range } from 'd3-array';
 import {
-  getPlanarBearingDeg,
-  getPlanarDistanceM,
+  getPlaneBearingDeg,
+  getPlaneDistanceM,
   interpolatePoint,
-  type Point,
-} from './planarGeometry';
+  type PlanePoint,
+  type Side,
+} from '@shoreline/shared';
+import { range } from 'd3-array';
 import {
   NO_INDEX,
   SIDEWALK_STATES,
@@ -49,12 +49,15 @@ export function getSidewalkState(
   return SIDEWALK_STATES[data.sidewalkByEdge[side][edge]];
 }
 
-export function getPoint(data: StreetData, pointIndex: number): Point {
-  return { x: data.xByPoint[pointIndex], y: data.yByPoint[pointIndex] };
+export function getPoint(data: StreetData, pointIndex: number): PlanePoint {
+  return {
+    eastM: data.xByPoint[pointIndex],
+    northM: data.yByPoint[pointIndex],
+  };
 }
 
 /** Returns the points of an arm's edge, starting at the arm's node. */
-export function listArmPoints(data: StreetData, arm: number): Point[] {
+export function listArmPoints(data: StreetData, arm: number): PlanePoint[] {
   const edge = getArmEdge(arm);
   const points = range(
     data.firstPointByEdge[edge],
@@ -79,7 +82,7 @@ export function getArmSegment(data: StreetData, arm: number): number {
 }
 
 export function getSegmentLengthM(data: StreetData, segment: number): number {
-  return getPlanarDistanceM(
+  return getPlaneDistanceM(
     getPoint(data, segment),
     getPoint(data, segment + 1)
   );
@@ -89,13 +92,16 @@ export function getSegmentBearingDeg(
   data: StreetData,
   segment: number
 ): number {
-  return getPlanarBearingDeg(
+  return getPlaneBearingDeg(
     getPoint(data, segment),
     getPoint(data, segment + 1)
   );
 }
 
-export function getSegmentMidpoint(data: StreetData, segment: number): Point {
+export function getSegmentMidpoint(
+  data: StreetData,
+  segment: number
+): PlanePoint {
   return interpolatePoint(
     getPoint(data, segment),
     getPoint(data, segment + 1),

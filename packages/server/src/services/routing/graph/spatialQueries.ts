@@ -1,10 +1,10 @@
-import { getPoint } from './edges';
 import {
   findIntersectionFraction,
   getNearestPoint,
-  getPlanarDistanceM,
-  type Point,
-} from './planarGeometry';
+  getPlaneDistanceM,
+  type PlanePoint,
+} from '@shoreline/shared';
+import { getPoint } from './edges';
 import type { StreetGraph } from './streetGraph';
 
 export interface SegmentMatch {
@@ -14,21 +14,21 @@ export interface SegmentMatch {
 
 /** A point on a segment, `distanceM` from the queried point. */
 export interface SegmentPosition extends SegmentMatch {
-  point: Point;
+  point: PlanePoint;
 }
 
 /** Returns the segments whose bounding boxes overlap the box with the given opposite corners. */
 export function findSegmentsInBox(
   graph: StreetGraph,
-  corner: Point,
-  oppositeCorner: Point
+  corner: PlanePoint,
+  oppositeCorner: PlanePoint
 ): number[] {
   return graph.spatialIndex
     .search(
-      Math.min(corner.x, oppositeCorner.x),
-      Math.min(corner.y, oppositeCorner.y),
-      Math.max(corner.x, oppositeCorner.x),
-      Math.max(corner.y, oppositeCorner.y)
+      Math.min(corner.eastM, oppositeCorner.eastM),
+      Math.min(corner.northM, oppositeCorner.northM),
+      Math.max(corner.eastM, oppositeCorner.eastM),
+      Math.max(corner.northM, oppositeCorner.northM)
     )
     .map(item => graph.segmentBySpatialItem[item]);
 }
@@ -36,13 +36,13 @@ export function findSegmentsInBox(
 /** Returns the nearest position on each segment within `radiusM` of `center`, unsorted. */
 export function findNearbyPositions(
   graph: StreetGraph,
-  center: Point,
+  center: PlanePoint,
   radiusM: number
 ): SegmentPosition[] {
   return findSegmentsInBox(
     graph,
-    { x: center.x - radiusM, y: center.y - radiusM },
-    { x: center.x + radiusM, y: center.y + radiusM }
+    { eastM: center.eastM - radiusM, northM: center.northM - radiusM },
+    { eastM: center.eastM + radiusM, northM: center.northM + radiusM }
   )
     .map(segment => {
       const point = getNearestPoint(
@@ -50,7 +50,7 @@ export function findNearbyPositions(
         getPoint(graph, segment + 1),
         center
       );
-      return { segment, point, distanceM: getPlanarDistanceM(center, point) };
+      return { segment, point, distanceM: getPlaneDistanceM(center, point) };
     })
     .filter(({ distanceM }) => distanceM <= radiusM);
 }
@@ -58,10 +58,10 @@ export function findNearbyPositions(
 /** Returns the segments that intersect the line from `start` to `end`, nearest first. */
 export function castRay(
   graph: StreetGraph,
-  start: Point,
-  end: Point
+  start: PlanePoint,
+  end: PlanePoint
 ): SegmentMatch[] {
-  const lengthM = getPlanarDistanceM(start, end);
+  const lengthM = getPlaneDistanceM(start, end);
   const hits: SegmentMatch[] = [];
   for (const segment of findSegmentsInBox(graph, start, end)) {
     const fraction = findIntersectionFraction(
@@ -82,6 +82,6 @@ export function getEdgeOffsetM(
 ): number {
   return (
     graph.edgeOffsetMByPoint[segment] +
-    getPlanarDistanceM(getPoint(graph, segment), point)
+    getPlaneDistanceM(getPoint(graph, segment), point)
   );
 }

@@ -11,10 +11,10 @@ import type {
   Coordinates,
   CrossingControl,
   DoorType,
+  PlaneProjection,
   Side,
   StairsFeature,
 } from '@shoreline/shared';
-import type { Projection } from './planarGeometry';
 
 export type RoadClass = 'arterial' | 'collector' | 'local' | 'shared';
 
@@ -100,7 +100,7 @@ export interface Area {
 export const NO_INDEX = -1;
 
 export interface StreetData {
-  projection: Projection;
+  projection: PlaneProjection;
   ways: WayAttributes[];
   areas: Area[];
   nodeCount: number;

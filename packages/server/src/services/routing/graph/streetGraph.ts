@@ -1,5 +1,6 @@
 // Adds adjacency, lengths and a spatial index to the stored StreetData.
 
+import { getPlaneBearingDeg, type PlanePoint } from '@shoreline/shared';
 import Flatbush from 'flatbush';
 import {
   getArmEdge,
@@ -10,7 +11,6 @@ import {
   isForwardArm,
   listEdgeSegments,
 } from './edges';
-import { getPlanarBearingDeg, type Point } from './planarGeometry';
 import { NO_INDEX, type StreetData, type WayAttributes } from './streetData';
 import { isStreet } from './wayKinds';
 
@@ -39,7 +39,7 @@ function buildAdjacency(data: StreetData) {
   const { nodeByArm } = data;
   const bearingDegByArm = Float32Array.from(nodeByArm, (_node, arm) => {
     const pointIndex = getArmPointIndex(data, arm);
-    return getPlanarBearingDeg(
+    return getPlaneBearingDeg(
       getPoint(data, pointIndex),
       getPoint(data, pointIndex + (isForwardArm(arm) ? 1 : -1))
     );
@@ -115,7 +115,7 @@ export function listRoadArms(graph: StreetGraph, node: number): number[] {
   return listNodeArms(graph, node).filter(arm => getArmWay(graph, arm).road);
 }
 
-export function getNodePoint(graph: StreetGraph, node: number): Point {
+export function getNodePoint(graph: StreetGraph, node: number): PlanePoint {
   const arm = graph.sortedArms[graph.firstArmIndexByNode[node]];
   return getPoint(graph, getArmPointIndex(graph, arm));
 }

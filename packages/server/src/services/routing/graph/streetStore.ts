@@ -1,10 +1,10 @@
 // Node documents the v8 serialization format as backward-compatible and safe to store.
 
 import { deserialize, serialize } from 'node:v8';
-import type { Database } from '../../../db/database';
 import { ApiError } from '../../../ApiError';
+import type { Database } from '../../../db/database';
 import { RegionImportError, type Region } from '../../regions/types';
-import type { StreetData, WayAttributes } from './streetData';
+import type { StreetData } from './streetData';
 import { createStreetGraph, type StreetGraph } from './streetGraph';
 
 /** Increment it when StreetData changes, and convert the older versions in `loadStreetGraph`. */
@@ -33,19 +33,6 @@ export async function saveStreetData(
     .execute();
 }
 
-/** V8 interns property names. */
-function internString<Text extends string>(text: Text): Text {
-  return Object.keys({ [text]: null })[0] as Text;
-}
-
-/** Deserialized strings are separate copies, which `===` compares by character. Interned strings compare by address. */
-function internWayStrings(way: WayAttributes): void {
-  way.kind = internString(way.kind);
-  way.level = internString(way.level);
-  way.name &&= internString(way.name);
-  if (way.road) way.road.roadClass = internString(way.road.roadClass);
-}
-
 export async function loadStreetGraph(
   db: Database,
   region: Region
@@ -66,7 +53,5 @@ export async function loadStreetGraph(
       `Region "${region.name}" has street format_version ${row.format_version}; this release reads up to ${FORMAT_VERSION}`
     );
   }
-  const data = deserialize(row.data) as StreetData;
-  data.ways.forEach(internWayStrings);
-  return createStreetGraph(data);
+  return createStreetGraph(deserialize(row.data) as StreetData);
 }

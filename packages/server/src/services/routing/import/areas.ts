@@ -1,10 +1,10 @@
 // Parks, squares and campuses, which name the paths inside them.
 
+import { projectCoordinates, unprojectPoint } from '@shoreline/shared';
 import pointInPolygon from 'point-in-polygon-hao';
 import type { OsmGeometry, OsmTags } from '../../osm/types';
 import { getAreaDeg2, getBoundsAround } from '../../regions/boundingBox';
 import { getSegmentMidpoint } from '../graph/edges';
-import { projectCoordinates, unprojectPoint } from '../graph/planarGeometry';
 import { findSegmentsInBox } from '../graph/spatialQueries';
 import type { Area } from '../graph/streetData';
 import type { StreetGraph } from '../graph/streetGraph';

@@ -1,8 +1,12 @@
-// Cuts OSM ways into edges at junctions and at nodes with attributes.
+// Splits OSM ways into edges at junctions and at nodes with attributes.
 
-import type { Coordinates, Side } from '@shoreline/shared';
+import {
+  projectCoordinates,
+  type Coordinates,
+  type PlaneProjection,
+  type Side,
+} from '@shoreline/shared';
 import type { OsmGeometry } from '../../osm/types';
-import { projectCoordinates, type Projection } from '../graph/planarGeometry';
 import {
   NO_INDEX,
   SIDEWALK_STATES,
@@ -105,7 +109,7 @@ function encodeSidewalks(edges: LocatedWay[], side: Side): Uint8Array {
 export function buildEdges(
   locatedWays: LocatedWay[],
   attributesByNodeId: Map<number, NodeAttributes>,
-  projection: Projection
+  projection: PlaneProjection
 ): Omit<StreetData, 'areas'> {
   const edges = splitWays(locatedWays, attributesByNodeId).sort(
     compareByLocation
@@ -138,8 +142,8 @@ export function buildEdges(
       left: encodeSidewalks(edges, 'left'),
       right: encodeSidewalks(edges, 'right'),
     },
-    xByPoint: Float64Array.from(points, point => point.x),
-    yByPoint: Float64Array.from(points, point => point.y),
+    xByPoint: Float64Array.from(points, point => point.eastM),
+    yByPoint: Float64Array.from(points, point => point.northM),
     roadEdgeBySegment: new Int32Array(points.length).fill(NO_INDEX),
     isRoadOnRightBySegment: new Uint8Array(points.length),
     areaBySegment: new Int32Array(points.length).fill(NO_INDEX),

@@ -1,6 +1,12 @@
 // OSM rarely links a sidewalk to its street, so the link is inferred from geometry.
 
-import { getTurnAngleDeg, sideSchema, type Side } from '@shoreline/shared';
+import {
+  getAxisAngleDeg,
+  getTurnAngleDeg,
+  offsetPoint,
+  sideSchema,
+  type Side,
+} from '@shoreline/shared';
 import { range } from 'd3-array';
 import {
   getEdgeWay,
@@ -10,7 +16,6 @@ import {
   getSidewalkState,
   listEdgeSegments,
 } from '../graph/edges';
-import { getAxisAngleDeg, offsetPoint } from '../graph/planarGeometry';
 import { castRay, type SegmentMatch } from '../graph/spatialQueries';
 import {
   NO_INDEX,

@@ -1,4 +1,4 @@
-import { parseDoorType } from '../../osm/parseDoorType';
+import { parseDoorType } from '../../osm/tagValues';
 import type { OsmTags } from '../../osm/types';
 import type { NodeAttributes } from '../graph/streetData';
 import {

@@ -1,6 +1,10 @@
-import { SIGNAL_CONTROLS, type CrossingControl } from '@shoreline/shared';
+import {
+  getPlaneDistanceM,
+  SIGNAL_CONTROLS,
+  type CrossingControl,
+  type PlanePoint,
+} from '@shoreline/shared';
 import { getArmWay, getOppositeArm, getStartArm } from '../graph/edges';
-import { getPlanarDistanceM, type Point } from '../graph/planarGeometry';
 import { findNearbyPositions } from '../graph/spatialQueries';
 import type { CrossingAttributes, NodeAttributes } from '../graph/streetData';
 import {
@@ -66,7 +70,10 @@ export function resolveCrossings(graph: StreetGraph): void {
   }
 }
 
-export function markNodesNearSignal(graph: StreetGraph, signal: Point): void {
+export function markNodesNearSignal(
+  graph: StreetGraph,
+  signal: PlanePoint
+): void {
   for (const { segment } of findNearbyPositions(
     graph,
     signal,
@@ -76,7 +83,7 @@ export function markNodesNearSignal(graph: StreetGraph, signal: Point): void {
     if (!getArmWay(graph, startArm).road) continue;
     for (const arm of [startArm, getOppositeArm(startArm)]) {
       const node = graph.nodeByArm[arm];
-      const distanceM = getPlanarDistanceM(getNodePoint(graph, node), signal);
+      const distanceM = getPlaneDistanceM(getNodePoint(graph, node), signal);
       const crossing = graph.attributesByNode.get(node)?.crossing;
       if (distanceM <= SIGNAL_RADIUS_M && !crossing?.isUnsignalized) {
         updateNode(graph, node, { isNearSignal: true });

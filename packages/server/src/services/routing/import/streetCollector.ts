@@ -1,6 +1,11 @@
 // Retains the OSM elements that routing needs and assembles them into StreetData.
 
-import { toCoordinates, type Coordinates } from '@shoreline/shared';
+import {
+  createPlaneProjection,
+  projectCoordinates,
+  toCoordinates,
+  type Coordinates,
+} from '@shoreline/shared';
 import type {
   OsmCollector,
   OsmGeometry,
@@ -9,7 +14,6 @@ import type {
 } from '../../osm/types';
 import { getBoundsAround } from '../../regions/boundingBox';
 import { RegionImportError, type BoundingBox } from '../../regions/types';
-import { createProjection, projectCoordinates } from '../graph/planarGeometry';
 import type {
   NodeAttributes,
   StreetData,
@@ -64,7 +68,7 @@ function assembleStreets(
     walkableWays.flatMap(way => way.nodes),
     COVERAGE_MARGIN_M
   );
-  const projection = createProjection({
+  const projection = createPlaneProjection({
     lat: (bounds.minLat + bounds.maxLat) / 2,
     lon: (bounds.minLon + bounds.maxLon) / 2,
   });

@@ -168,7 +168,7 @@ function isWalkable(tags: OsmTags, kind: WayKind): boolean {
 
 /**
  * Returns null for a way that does not affect routing. Roads, railways and rivers
- * that cannot be walked are kept, because a route has to know when it crosses one.
+ * that cannot be walked are retained for crossing detection.
  */
 export function parseWayTags(tags: OsmTags): WayAttributes | null {
   const kind = parseKind(tags);

@@ -1,8 +1,8 @@
 // A* whose states are arcs, because the cost of a turn or a crossing depends on the arc before it.
 
+import type { PlanePoint } from '@shoreline/shared';
 import FlatQueue from 'flatqueue';
 import { getArmEdge } from '../graph/edges';
-import type { Point } from '../graph/planarGeometry';
 import { NO_INDEX } from '../graph/streetData';
 import { getArcCostM, listNodeArcs, type Arcs } from './arcs';
 import { BASE_WEIGHTS, type CostWeights } from './costModel';
@@ -17,7 +17,7 @@ export interface Terminal {
   segment: number;
   /** Position along the arc, from 0 to 1. */
   fraction: number;
-  point: Point;
+  point: PlanePoint;
   /** Cost of the connector between `point` and the origin or destination. */
   costM: number;
 }

@@ -112,7 +112,7 @@ export function findDistinctPaths<Target extends Terminal>(
 
   const maxLengthM =
     recommended.lengthM * MAX_LENGTH_RATIO + LENGTH_ALLOWANCE_M;
-  // A way around the stairs is worth offering even when the rest of it is the same.
+  // A stair-free detour is exempt from the overlap limit.
   if (hasStairs(network, recommended) && !request.preferences.avoidStairs) {
     const detour = runAttempt(network, request, goal, STAIR_FREE_ATTEMPT, []);
     if (detour && detour.lengthM <= maxLengthM && !hasStairs(network, detour)) {

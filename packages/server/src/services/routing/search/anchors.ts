@@ -1,15 +1,15 @@
 // Precomputed costs to and from a few nodes, for the ALT lower bound (Goldberg and
 // Harrelson, 2005). ALT calls these nodes landmarks; here a landmark is what a cane finds.
 
+import { getPlaneDistanceM, type PlanePoint } from '@shoreline/shared';
 import { getArmEdge } from '../graph/edges';
-import { getPlanarDistanceM, type Point } from '../graph/planarGeometry';
 import { NO_INDEX } from '../graph/streetData';
 import { getArcCostM, type Arcs } from './arcs';
 import { BASE_WEIGHTS } from './costModel';
 import type { PathFinder } from './PathFinder';
 
 const ANCHOR_COUNT = 16;
-/** Choosing from a sample keeps anchors off the few ways that trail out of an extract. */
+/** Sampling makes an anchor on an outlying way of the extract unlikely. */
 const SAMPLE_SIZE = 150;
 const MAX_STORED_COST_M = 0xffff;
 
@@ -28,16 +28,16 @@ export function selectAnchors(
   const sample = [
     ...new Set(connectedNodes.filter((_node, index) => index % stride === 0)),
   ];
-  const getPoint = (node: number): Point => ({
-    x: arcs.xByNode[node],
-    y: arcs.yByNode[node],
+  const getPoint = (node: number): PlanePoint => ({
+    eastM: arcs.xByNode[node],
+    northM: arcs.yByNode[node],
   });
   const anchors = sample.slice(0, 1);
   while (anchors.length < Math.min(ANCHOR_COUNT, sample.length)) {
     const distancesM = sample.map(node =>
       Math.min(
         ...anchors.map(anchor =>
-          getPlanarDistanceM(getPoint(node), getPoint(anchor))
+          getPlaneDistanceM(getPoint(node), getPoint(anchor))
         )
       )
     );

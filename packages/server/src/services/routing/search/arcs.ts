@@ -1,9 +1,12 @@
 // An arc is one direction of travel along an edge. A road has an arc for each
-// side in each direction, so a route always knows which side of the street it is on.
+// side in each direction, so every route has a defined side of the street.
 
-import type { Side } from '@shoreline/shared';
+import {
+  getOppositeSide,
+  getPlaneBearingDeg,
+  type Side,
+} from '@shoreline/shared';
 import { range } from 'd3-array';
-import simplify from 'simplify-js';
 import {
   getArmEdge,
   getArmWay,
@@ -12,7 +15,7 @@ import {
   isForwardArm,
   listArmPoints,
 } from '../graph/edges';
-import { getOppositeSide, getPlanarBearingDeg } from '../graph/planarGeometry';
+import { simplifyPoints } from '../graph/simplifyPoints';
 import { NO_INDEX, type WayAttributes } from '../graph/streetData';
 import {
   getEdgeLengthM,
@@ -61,7 +64,7 @@ function allocateArcs(graph: StreetGraph) {
     armByArc: new Uint32Array(arcCount),
     /** Index into ROAD_SIDES. */
     roadSideByArc: new Uint8Array(arcCount),
-    /** The arc on the same ground in the opposite direction. */
+    /** The arc on the same edge and side in the opposite direction. */
     reverseArcByArc: new Uint32Array(arcCount),
     endNodeByArc: new Uint32Array(arcCount),
     startBearingDegByArc: new Uint16Array(arcCount),
@@ -120,10 +123,10 @@ export function findArc(
 
 function writeArcShape(graph: StreetGraph, arcs: Arcs, arc: number): void {
   const arm = arcs.armByArc[arc];
-  const points = simplify(listArmPoints(graph, arm), BEND_TOLERANCE_M, true);
+  const points = simplifyPoints(listArmPoints(graph, arm), BEND_TOLERANCE_M);
   const bearingsDeg = points
     .slice(1)
-    .map((point, index) => getPlanarBearingDeg(points[index], point));
+    .map((point, index) => getPlaneBearingDeg(points[index], point));
   arcs.endNodeByArc[arc] = graph.nodeByArm[getOppositeArm(arm)];
   arcs.lengthMByArc[arc] = getEdgeLengthM(graph, getArmEdge(arm));
   arcs.turnCostMByArc[arc] = getTurnCostM(
@@ -158,9 +161,9 @@ function writeArcCosts(graph: StreetGraph, arcs: Arcs, arc: number): void {
 
 function writeNode(graph: StreetGraph, arcs: Arcs, node: number): void {
   const junction = createJunction(graph, node);
-  const { x, y } = getNodePoint(graph, node);
-  arcs.xByNode[node] = x;
-  arcs.yByNode[node] = y;
+  const { eastM, northM } = getNodePoint(graph, node);
+  arcs.xByNode[node] = eastM;
+  arcs.yByNode[node] = northM;
   arcs.circuitCostMByNode[node] = sumCrossingCostM(junction.roadArms);
   const ways = junction.arms.map(arm => getArmWay(graph, arm));
 

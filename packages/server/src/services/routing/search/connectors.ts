@@ -1,15 +1,15 @@
 // A connector is the straight line between an end of a route and the walking network.
 // It has no instructions, so it must cross no traffic.
 
-import type { Side } from '@shoreline/shared';
-import { getOppositeArm, getPoint, getStartArm } from '../graph/edges';
 import {
   getOppositeSide,
-  getPlanarBearingDeg,
-  getPlanarDistanceM,
+  getPlaneBearingDeg,
+  getPlaneDistanceM,
   getSideOfLine,
-  type Point,
-} from '../graph/planarGeometry';
+  type PlanePoint,
+  type Side,
+} from '@shoreline/shared';
+import { getOppositeArm, getPoint, getStartArm } from '../graph/edges';
 import { castRay, type SegmentPosition } from '../graph/spatialQueries';
 import type { WayAttributes } from '../graph/streetData';
 import {
@@ -30,7 +30,7 @@ export const MAX_DECK_DISTANCE_M = 15;
 export function getSideOfSegment(
   graph: StreetGraph,
   segment: number,
-  point: Point
+  point: PlanePoint
 ) {
   const start = getPoint(graph, segment);
   return getSideOfLine(start, getPoint(graph, segment + 1), point);
@@ -48,7 +48,7 @@ function isObstacle({ kind, name }: WayAttributes): boolean {
 
 function crossesObstacle(
   graph: StreetGraph,
-  point: Point,
+  point: PlanePoint,
   position: SegmentPosition
 ): boolean {
   const targetWay = getSegmentWay(graph, position.segment);
@@ -76,7 +76,7 @@ function crossesObstacle(
 export function getRoadSide(
   graph: StreetGraph,
   segment: number,
-  point: Point
+  point: PlanePoint
 ): Side | null {
   return getSegmentWay(graph, segment).road
     ? getOppositeSide(getSideOfSegment(graph, segment, point))
@@ -86,7 +86,7 @@ export function getRoadSide(
 /** A connector that ends at a node crosses a road when its edge leaves from another corner of that node. */
 function isOnOtherCorner(
   graph: StreetGraph,
-  point: Point,
+  point: PlanePoint,
   position: SegmentPosition
 ): boolean {
   if (position.distanceM <= CONNECTOR_END_TOLERANCE_M) return false;
@@ -94,12 +94,12 @@ function isOnOtherCorner(
   const roadSide = getRoadSide(graph, position.segment, point);
   return [startArm, getOppositeArm(startArm)].some(arm => {
     const node = graph.nodeByArm[arm];
-    const gapM = getPlanarDistanceM(getNodePoint(graph, node), position.point);
+    const gapM = getPlaneDistanceM(getNodePoint(graph, node), position.point);
     if (gapM > CONNECTOR_END_TOLERANCE_M) return false;
     const junction = createJunction(graph, node);
     const armRoadSide =
       arm === startArm ? roadSide : roadSide && getOppositeSide(roadSide);
-    const bearingDeg = getPlanarBearingDeg(position.point, point);
+    const bearingDeg = getPlaneBearingDeg(position.point, point);
     return (
       getSector(junction, arm, armRoadSide) !==
       getSectorAtBearing(graph, junction, bearingDeg)
@@ -109,7 +109,7 @@ function isOnOtherCorner(
 
 export function isConnectorBlocked(
   graph: StreetGraph,
-  point: Point,
+  point: PlanePoint,
   position: SegmentPosition
 ): boolean {
   return (

@@ -1,4 +1,4 @@
-// Every cost is in meters: the extra distance that is worth walking to avoid something.
+// Every cost is in meters: the length of the longest detour that is preferred to the penalized element.
 
 import {
   SIGNAL_CONTROLS,
@@ -85,12 +85,12 @@ const UNDIRECTED_ESCALATOR_COST_M = 400;
 
 const TURN_COST_M = 155;
 const SIDEWALK_TURN_COST_M = 125;
-/** A long sidewalk turns at the corner of a block, where the curb leads the walker. */
+/** A long sidewalk turns at the corner of a block, along a continuous curb. */
 const BLOCK_CORNER_TURN_COST_M = 80;
 const MIN_BLOCK_LENGTH_M = 50;
-/** A mapped crossing is easy to find, and its own cost already counts. */
+/** A mapped crossing has its own cost, which includes the turn onto it. */
 const CROSSING_TURN_COST_M = 25;
-/** The direction of a short edge, such as a curb ramp, is seldom a turn that a walker makes. */
+/** The bearing of a short edge, such as a curb ramp, rarely corresponds to a maneuver. */
 const CURB_RAMP_TURN_COST_M = 45;
 const MAX_CURB_RAMP_LENGTH_M = 3.5;
 const MAX_FREE_TURN_DEG = 30;

@@ -1,7 +1,7 @@
 // Lower bounds on the cost that remains to a target. Straight-line distance ignores
 // crossings and turns, so it is combined with the anchors' potentials, which include them.
 
-import { getPlanarDistanceM, type Point } from '../graph/planarGeometry';
+import { getPlaneDistanceM, type PlanePoint } from '@shoreline/shared';
 import type { WalkingNetwork } from '../walkingNetwork';
 import type { Potential } from './anchors';
 import { getArcCostM, listNodeArcs, type Arcs } from './arcs';
@@ -15,7 +15,7 @@ const ACTIVE_POTENTIAL_COUNT = 6;
 /** The part of the heuristic that all searches of one request share. */
 export interface Goal {
   /** A circle that contains every target. */
-  center: Point;
+  center: PlanePoint;
   radiusM: number;
   connectorCostM: number;
   /** `potential[arc] - offsetM` bounds the cost from `arc` to every target. */
@@ -74,7 +74,7 @@ export function createGoal(
     .slice(0, ACTIVE_POTENTIAL_COUNT);
   const center = targets[0].point;
   const radiusM = Math.max(
-    ...targets.map(({ point }) => getPlanarDistanceM(center, point))
+    ...targets.map(({ point }) => getPlaneDistanceM(center, point))
   );
   return { center, radiusM, connectorCostM, bounds };
 }
@@ -97,11 +97,11 @@ export function estimateCostM(
   arc: number
 ): number {
   const node = arcs.endNodeByArc[arc];
-  const deltaX = arcs.xByNode[node] - center.x;
-  const deltaY = arcs.yByNode[node] - center.y;
+  const deltaEastM = arcs.xByNode[node] - center.eastM;
+  const deltaNorthM = arcs.yByNode[node] - center.northM;
   const distanceM = Math.max(
     0,
-    Math.sqrt(deltaX * deltaX + deltaY * deltaY) - radiusM
+    Math.sqrt(deltaEastM * deltaEastM + deltaNorthM * deltaNorthM) - radiusM
   );
   let baseCostM = distanceM;
   for (let index = 0; index < bounds.length; index += 1) {

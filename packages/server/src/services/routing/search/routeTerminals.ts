@@ -1,12 +1,13 @@
 // Chooses where on the network a route can start and end.
 
-import type { Coordinates } from '@shoreline/shared';
-import { ApiError } from '../../../ApiError';
 import {
-  getPlanarDistanceM,
+  getPlaneDistanceM,
   projectCoordinates,
-} from '../graph/planarGeometry';
-import type { Entrance, RouteDestination, WalkingRouteQuery } from '../types';
+  type Coordinates,
+} from '@shoreline/shared';
+import { ApiError } from '../../../ApiError';
+import type { Entrance } from '../../../db/tables/places';
+import type { RouteDestination, WalkingRouteQuery } from '../types';
 import type { WalkingNetwork } from '../walkingNetwork';
 import type { Terminal } from './PathFinder';
 import { MAX_SNAP_DISTANCE_M, snapPoint } from './snapping';
@@ -39,10 +40,10 @@ function snapGoal(
 ): RouteTarget[] {
   const goalPoint = projectCoordinates(network.graph.projection, goal);
   const terminals = snapPoint(network, goalPoint);
-  // When a path leads to the door, the route follows it all the way.
+  // When a path ends at the entrance, the route includes the whole path.
   const doorTerminals = terminals.filter(
     ({ point }) =>
-      entrance && getPlanarDistanceM(point, goalPoint) <= MAX_DOOR_DISTANCE_M
+      entrance && getPlaneDistanceM(point, goalPoint) <= MAX_DOOR_DISTANCE_M
   );
   return (doorTerminals.length > 0 ? doorTerminals : terminals).map(
     ({ arc, segment, fraction, point, costM }) => ({

@@ -1,4 +1,4 @@
-// The roads that meet at a node divide the ground around it into sectors: its
+// The roads that meet at a node partition the plane around it into sectors: its
 // street corners. Each path and each side of each road lies in one sector.
 // Moving to another sector crosses the roads between the two. The same rule
 // covers a mapped crossing and a junction of bare centerlines.

@@ -1,8 +1,8 @@
 // Connects a point to the walking network.
 
+import type { PlanePoint } from '@shoreline/shared';
 import { min } from 'd3-array';
 import { getSidewalkState, getStartArm } from '../graph/edges';
-import type { Point } from '../graph/planarGeometry';
 import {
   findNearbyPositions,
   getEdgeOffsetM,
@@ -31,7 +31,7 @@ import type { Terminal } from './PathFinder';
 
 export const MAX_SNAP_DISTANCE_M = 300;
 const SEARCH_RADII_M = [30, 90, MAX_SNAP_DISTANCE_M];
-/** Candidates within this of the best score are left for the search to choose between. */
+/** Candidates within this margin of the best score become terminals of the search. */
 const SCORE_TOLERANCE_M = 10;
 const MAX_CANDIDATE_COUNT = 4;
 /** A connector has no instructions, so it costs more per meter than any ordinary path. */
@@ -62,7 +62,7 @@ interface Candidate extends SegmentPosition {
 function getPenaltyM(
   graph: StreetGraph,
   { segment, distanceM }: SegmentPosition,
-  point: Point,
+  point: PlanePoint,
   knownStreetName: string | undefined
 ): number {
   const { kind, level } = getSegmentWay(graph, segment);
@@ -95,7 +95,7 @@ function isSnappable(
 /** Returns the best unblocked candidates, at most one on each edge. */
 function selectCandidates(
   graph: StreetGraph,
-  point: Point,
+  point: PlanePoint,
   candidates: Candidate[]
 ): Candidate[] {
   const candidateByEdge = new Map<number, Candidate>();
@@ -124,7 +124,7 @@ function selectCandidates(
 /** Returns a terminal for each direction of travel, on the side of the road where `point` is. */
 function createTerminals(
   { graph, arcs }: WalkingNetwork,
-  point: Point,
+  point: PlanePoint,
   candidate: Candidate
 ): Terminal[] {
   const edge = graph.edgeByPoint[candidate.segment];
@@ -147,7 +147,7 @@ function createTerminals(
 /** Returns an empty list when the network is more than MAX_SNAP_DISTANCE_M away or behind an obstacle. */
 export function snapPoint(
   network: WalkingNetwork,
-  point: Point,
+  point: PlanePoint,
   knownStreetName?: string
 ): Terminal[] {
   const { graph } = network;

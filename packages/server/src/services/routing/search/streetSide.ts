@@ -1,7 +1,10 @@
-import type { StreetSide } from '@shoreline/shared';
+import {
+  offsetPoint,
+  type PlanePoint,
+  type StreetSide,
+} from '@shoreline/shared';
 import { least } from 'd3-array';
 import { getEdgeWay } from '../graph/edges';
-import { offsetPoint, type Point } from '../graph/planarGeometry';
 import { castRay, findNearbyPositions } from '../graph/spatialQueries';
 import { NO_INDEX } from '../graph/streetData';
 import {
@@ -16,7 +19,7 @@ const ROADSIDE_OFFSET_M = 4;
 /** A roadside path can have a name of its own, and the walker's side is then relative to the road beside it. */
 function findRoadName(
   graph: StreetGraph,
-  point: Point,
+  point: PlanePoint,
   streetName: string
 ): string | null {
   const nearest = least(
@@ -34,9 +37,9 @@ function findRoadName(
 /** Moves a location fix across the named street when it is not on the side that the walker is known to be on. */
 export function moveToStreetSide(
   graph: StreetGraph,
-  point: Point,
+  point: PlanePoint,
   { streetName, bearingToRoadDeg }: StreetSide
-): Point {
+): PlanePoint {
   const roadName = findRoadName(graph, point, streetName);
   const awayBearingDeg = bearingToRoadDeg + 180;
   // The ray starts toward the road so that it also finds a centerline under the fix.

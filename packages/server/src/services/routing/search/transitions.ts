@@ -4,7 +4,7 @@ import { getOppositeArm } from '../graph/edges';
 import type { Arcs } from './arcs';
 import { getTurnFraction, type CostWeights } from './costModel';
 
-/** Crossing a road to walk back along it is harder to follow than its two turns. */
+/** A change of side with a reversal of direction costs more than its two turns. */
 const REVERSAL_TURN_COUNT = 3;
 
 /** The costs from `arc` to `nextArc` are at index `baseIndexByArc[arc] + nextArc`. */
@@ -36,7 +36,7 @@ function computeTurnCostM(arcs: Arcs, arc: number, nextArc: number): number {
   );
 }
 
-/** Returns the cost of the cheaper way around the node. */
+/** Returns the cost of the lower-cost direction around the node. */
 function computeCrossingCostM(
   arcs: Arcs,
   arc: number,

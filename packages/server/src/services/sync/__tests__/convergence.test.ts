@@ -148,7 +148,7 @@ async function runSteps(steps: Step[]) {
 }
 
 /** Returns the last of the steps with one of `actions`, unless both phones performed such steps. */
-function findUncontestedStep(
+function findLastUnconflictedStep(
   steps: Step[],
   actions: Step['action'][]
 ): Step | undefined {
@@ -162,15 +162,19 @@ function findUncontestedStep(
 /** Asserts what the `steps` on one place imply for its final `record` in any order of delivery. */
 function expectNoLostEdit(steps: Step[], record: SavedPlace | undefined): void {
   if (steps.some(({ action }) => action === 'delete')) {
-    const lastStep = findUncontestedStep(steps, ['save', 'delete', 'undo']);
+    const lastStep = findLastUnconflictedStep(steps, [
+      'save',
+      'delete',
+      'undo',
+    ]);
     if (lastStep)
       expect(record === undefined).toBe(lastStep.action === 'delete');
     return;
   }
   expect(record !== undefined).toBe(steps.length > 0);
-  const renameStep = findUncontestedStep(steps, ['rename']);
+  const renameStep = findLastUnconflictedStep(steps, ['rename']);
   if (renameStep) expect(record?.label).toContain(renameStep.text);
-  const noteStep = findUncontestedStep(steps, ['note']);
+  const noteStep = findLastUnconflictedStep(steps, ['note']);
   if (noteStep) expect(record?.note).toBe(noteStep.text);
 }
 

@@ -6,7 +6,7 @@ import {
   createTransitFixture,
   registerTransitDatabase,
 } from '../../../../test/transitFixtures';
-import { importRegion } from '../../regions/importRegion';
+import { importRegion } from '../../regionImport/importRegion';
 import {
   readReferenceTimetable,
   type ReferenceDeparture,

@@ -12,7 +12,7 @@ import {
   type TestClient,
 } from '../../../../test/testApi';
 import { getTestDataPath } from '../../../../test/testData';
-import { importRegion } from '../../regions/importRegion';
+import { importRegion } from '../../regionImport/importRegion';
 
 const NOW_MS = Date.parse('2025-08-15T09:00:00-04:00');
 const DOWNTOWN = { lat: 42.3555, lon: -71.0605 };
@@ -84,7 +84,7 @@ it('enters Copley, whose platforms are not connected, by a door of the westbound
   });
 });
 
-it('leaves 2 minutes for boarding and 5 for a transfer on journeys across the city', async () => {
+it('includes a 2 minute boarding buffer and a 5 minute transfer buffer', async () => {
   const points = [0, 135, 190, 225, 260, 295].map(bearingDeg =>
     offsetCoordinates(DOWNTOWN, 1100, bearingDeg)
   );

@@ -1,4 +1,4 @@
-// Works out departures from a feed's raw files by brute force. It shares no code with the importer.
+// Computes departures from a feed's raw files by exhaustive search. It shares no code with the importer.
 
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';

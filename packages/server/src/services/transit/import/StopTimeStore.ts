@@ -1,4 +1,4 @@
-import type { CallRecord } from '../feedRecords';
+import type { CallRecord } from '../../../db/tables/feedRecords';
 
 export interface StopTime extends CallRecord {
   lineNumber: number;

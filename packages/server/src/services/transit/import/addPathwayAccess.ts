@@ -1,7 +1,7 @@
 // Some doors are exit-only, and some lead to the platform of one direction only.
-// pathways.txt is the directed graph that tells them apart.
+// pathways.txt is the directed graph that distinguishes them.
 
-import type { StopRecord } from '../feedRecords';
+import type { StopRecord } from '../../../db/tables/feedRecords';
 import { appendValue } from '../../../multimap';
 import type { GtfsArchive } from './GtfsArchive';
 import type { GtfsFile } from './parseRows';

@@ -9,7 +9,7 @@ function toSlug(agencyName: string): string {
 
 /**
  * Returns one name for each feed. Stop ids contain the name, so it derives from
- * the agency, which outlasts a feed's URL and its position on the command line.
+ * the agency, which is independent of a feed's URL and its position on the command line.
  * Feeds of the same agency are numbered in the order given.
  */
 export function getFeedNames(

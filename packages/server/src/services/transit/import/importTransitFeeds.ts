@@ -1,3 +1,4 @@
+import type { FeedRecords, StopRecord } from '../../../db/tables/feedRecords';
 import {
   containsCoordinates,
   getBoundsAround,
@@ -10,7 +11,6 @@ import {
   type ImportContext,
   type ImportSummary,
 } from '../../regions/types';
-import type { FeedRecords, StopRecord } from '../feedRecords';
 import { formatIsoDate, getServiceDay, isFeedExpired } from '../serviceDays';
 import { getFeedNames } from './getFeedNames';
 import { GtfsArchive } from './GtfsArchive';

@@ -1,6 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
 import { getDistanceM } from '@shoreline/shared';
-import type { StopRecord } from '../feedRecords';
+import { isDeepStrictEqual } from 'node:util';
+import type { StopRecord } from '../../../db/tables/feedRecords';
 import { DAY_SEC } from '../serviceDays';
 import type { GtfsArchive } from './GtfsArchive';
 import { createLineError } from './GtfsRow';

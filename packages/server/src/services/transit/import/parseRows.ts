@@ -50,7 +50,7 @@ export async function parseRows(
 ): Promise<void> {
   let indexByColumn: Map<string, number> | undefined;
   let columnCount = 0;
-  // The line on which the current record starts. The parser knows only where it ends.
+  // The line on which the current record starts. The parser reports only the line on which it ends.
   let lineNumber = 1;
 
   function handleRecord(fields: string[]): void {

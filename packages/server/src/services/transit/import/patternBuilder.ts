@@ -1,4 +1,8 @@
-import type { CallRecord, PatternRecord, TimingRecord } from '../feedRecords';
+import type {
+  CallRecord,
+  PatternRecord,
+  TimingRecord,
+} from '../../../db/tables/feedRecords';
 import { normalizeName } from './GtfsRow';
 import type { TripRecord } from './readTrips';
 import type { StopTime } from './StopTimeStore';

@@ -1,6 +1,6 @@
 import { IANAZone } from 'luxon';
+import type { AgencyRecord } from '../../../db/tables/feedRecords';
 import { RegionImportError } from '../../regions/types';
-import type { AgencyRecord } from '../feedRecords';
 import type { GtfsArchive } from './GtfsArchive';
 import type { GtfsFile } from './parseRows';
 

@@ -1,9 +1,9 @@
+import type { CalendarRecord } from '../../../db/tables/feedRecords';
 import { RegionImportError } from '../../regions/types';
-import type { CalendarRecord } from '../feedRecords';
 import { createCalendar } from '../serviceDays';
 import type { GtfsArchive } from './GtfsArchive';
-import type { GtfsFile } from './parseRows';
 import type { GtfsRow } from './GtfsRow';
+import type { GtfsFile } from './parseRows';
 
 const WEEKDAY_COLUMNS = [
   'monday',

@@ -1,6 +1,6 @@
+import type { FeedRecords, StopRecord } from '../../../db/tables/feedRecords';
 import { containsCoordinates } from '../../regions/boundingBox';
 import { RegionImportError, type BoundingBox } from '../../regions/types';
-import type { FeedRecords, StopRecord } from '../feedRecords';
 import type { GtfsArchive } from './GtfsArchive';
 import { normalizeStopTimes } from './normalizeStopTimes';
 import { createPatternBuilder } from './patternBuilder';
@@ -46,7 +46,7 @@ async function readPatterns(
   );
 }
 
-/** Reads and validates a feed. With `clipBounds`, it keeps whole the trips that call inside them. */
+/** Reads and validates a feed. With `clipBounds`, it keeps the trips that call inside them, with all their calls. */
 export async function readFeed(
   archive: GtfsArchive,
   clipBounds: BoundingBox | null

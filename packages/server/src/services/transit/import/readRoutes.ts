@@ -1,4 +1,4 @@
-import type { RouteRecord } from '../feedRecords';
+import type { RouteRecord } from '../../../db/tables/feedRecords';
 import type { GtfsArchive } from './GtfsArchive';
 import type { GtfsFile } from './parseRows';
 

@@ -1,7 +1,7 @@
-import type { StopRecord } from '../feedRecords';
+import type { StopRecord } from '../../../db/tables/feedRecords';
 import type { GtfsArchive } from './GtfsArchive';
-import type { GtfsFile } from './parseRows';
 import type { GtfsRow } from './GtfsRow';
+import type { GtfsFile } from './parseRows';
 import type { TripRecord } from './readTrips';
 import { BLANK_TIME, StopTimeStore } from './StopTimeStore';
 

@@ -1,8 +1,8 @@
-import type { StopRecord } from '../feedRecords';
-import type { GtfsArchive } from './GtfsArchive';
-import type { GtfsFile } from './parseRows';
-import type { GtfsRow } from './GtfsRow';
+import type { StopRecord } from '../../../db/tables/feedRecords';
 import { addPathwayAccess } from './addPathwayAccess';
+import type { GtfsArchive } from './GtfsArchive';
+import type { GtfsRow } from './GtfsRow';
+import type { GtfsFile } from './parseRows';
 
 const STOPS_FILE: GtfsFile = {
   name: 'stops.txt',

@@ -1,8 +1,11 @@
-import type { CalendarRecord, RouteRecord } from '../feedRecords';
+import type {
+  CalendarRecord,
+  RouteRecord,
+} from '../../../db/tables/feedRecords';
 import { DAY_SEC } from '../serviceDays';
 import type { GtfsArchive } from './GtfsArchive';
-import type { GtfsFile } from './parseRows';
 import type { GtfsRow } from './GtfsRow';
+import type { GtfsFile } from './parseRows';
 
 const TRIPS_FILE: GtfsFile = {
   name: 'trips.txt',

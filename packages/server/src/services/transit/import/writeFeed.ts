@@ -1,9 +1,12 @@
+import type {
+  FeedRecords,
+  RealtimeConfig,
+} from '../../../db/tables/feedRecords';
 import {
   RegionImportError,
   type CopyRow,
   type ImportContext,
 } from '../../regions/types';
-import type { FeedRecords, RealtimeConfig } from '../feedRecords';
 
 type ColumnGetters<Value> = Record<
   string,

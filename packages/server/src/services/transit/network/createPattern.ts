@@ -1,5 +1,8 @@
 import assert from 'node:assert';
-import type { CalendarRecord, PatternRecord } from '../feedRecords';
+import type {
+  CalendarRecord,
+  PatternRecord,
+} from '../../../db/tables/feedRecords';
 import { getStation } from './stops';
 import type { Feed, Pattern, Stop, TransitRoute } from './types';
 
@@ -9,7 +12,7 @@ function getRequired<Value>(valueById: Map<string, Value>, id: string): Value {
   return value;
 }
 
-/** The last stop says nothing about where a loop goes, so a loop takes its route's name. */
+/** The last stop does not identify the direction of a loop, so its headsign is the route's name. */
 function getDefaultHeadsign(route: TransitRoute, stops: Stop[]): string {
   const lastStation = getStation(stops[stops.length - 1]);
   const isLoop = stops.length > 1 && lastStation === getStation(stops[0]);

@@ -3,7 +3,7 @@ import {
   type TransitLine,
   type TransitMode,
 } from '@shoreline/shared';
-import type { RouteRecord } from '../feedRecords';
+import type { RouteRecord } from '../../../db/tables/feedRecords';
 import type { TransitRoute } from './types';
 
 /** Basic route types, and the first type of each group of 100 extended types. */

@@ -1,8 +1,6 @@
 // A region's timetables as an in-memory object graph.
 
 import type { TransitLine } from '@shoreline/shared';
-import type { RadiusSearch } from '../../regions/spatialIndex';
-import type { BoundingBox } from '../../regions/types';
 import type {
   AgencyRecord,
   CalendarRecord,
@@ -11,7 +9,9 @@ import type {
   RouteRecord,
   StopRecord,
   Timing,
-} from '../feedRecords';
+} from '../../../db/tables/feedRecords';
+import type { RadiusSearch } from '../../regions/spatialIndex';
+import type { BoundingBox } from '../../regions/types';
 
 export interface Feed {
   name: string;

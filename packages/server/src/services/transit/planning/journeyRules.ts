@@ -1,4 +1,4 @@
-// The time that a blind traveler needs around a ride, and when a ride is worth offering.
+// Boarding and transfer buffers, and the criteria for offering a journey.
 
 import type { WalkingRoute } from '@shoreline/shared';
 import { getStation } from '../network/stops';
@@ -76,7 +76,7 @@ export function getMaxDurationSec(walkingRoute: WalkingRoute | null): number {
 }
 
 /** Returns true when a journey saves time or much walking over `walkingRoute`. */
-export function isWorthOffering(
+export function meetsOfferCriteria(
   { durationSec, walkedM, rideCount }: JourneyTotals,
   walkingRoute: WalkingRoute | null
 ): boolean {

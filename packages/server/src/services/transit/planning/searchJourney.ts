@@ -10,7 +10,7 @@ import {
 import {
   getMaxDurationSec,
   getRequiredSec,
-  isWorthOffering,
+  meetsOfferCriteria,
 } from './journeyRules';
 import type { SearchSpace } from './searchSpace';
 import type { GetWalk, Journey, JourneyQuery, Ride, Walk } from './types';
@@ -150,7 +150,7 @@ function updateBestJourney(search: Search, arrivals: Map<Stop, Label>): void {
     };
     if (
       getCostSec(end) < search.bestCostSec &&
-      isWorthOffering(totals, walkingRoute)
+      meetsOfferCriteria(totals, walkingRoute)
     ) {
       search.bestCostSec = getCostSec(end);
       search.bestJourney = {
@@ -162,7 +162,7 @@ function updateBestJourney(search: Search, arrivals: Map<Stop, Label>): void {
   }
 }
 
-/** Returns the lowest-cost journey that is worth offering, with the walks that `getWalk` gives. */
+/** Returns the lowest-cost journey that meets the offer criteria, with the walks from `getWalk`. */
 export function searchJourney(
   query: JourneyQuery,
   space: SearchSpace,

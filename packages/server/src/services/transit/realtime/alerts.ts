@@ -26,7 +26,7 @@ export interface FeedAlert {
   selectors: AlertSelector[];
 }
 
-/** What a passenger is looking at: some calls, the runs shown for them, and a period. */
+/** The scope of an alert query: calls, their runs, and a period. */
 interface AlertScope {
   calls: Call[];
   runs: Run[];

@@ -1,6 +1,10 @@
 // Runs that the realtime feed adds to the timetable.
 
-import type { CallRecord, PatternRecord, Timing } from '../feedRecords';
+import type {
+  CallRecord,
+  PatternRecord,
+  Timing,
+} from '../../../db/tables/feedRecords';
 import { createPattern } from '../network/createPattern';
 import { getStation } from '../network/stops';
 import type { Feed, Stop, TransitRoute } from '../network/types';

@@ -7,7 +7,7 @@ import type {
   ObstacleEvent,
 } from '../../../../domain/cane/types';
 import type { CaneLink } from '../../../caneLink';
-import type { Clock } from '../../../system';
+import type { Clock } from '../../../clock';
 import { createBleCaneLink } from '../bleCaneLink';
 import { CHARACTERISTICS } from '../gattProfile';
 import {

@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import { ThemeProvider } from '../../../../context/ThemeContext';
 import { DARK_THEME, LIGHT_THEME } from '../../../../theme/themes';
-import type { MapViewProps } from '../../../map';
+import type { MapViewProps } from '../../../map/types';
 import { GoogleMap } from '../GoogleMap';
 
 jest.mock('react-native-maps', () => ({

@@ -19,8 +19,8 @@ import {
   createTransitFixture,
   registerTransitDatabase,
 } from '../../../../../test/transitFixtures';
+import { importRegion } from '../../../regionImport/importRegion';
 import { getBoundsAround } from '../../../regions/boundingBox';
-import { importRegion } from '../../../regions/importRegion';
 import { RegionImportError } from '../../../regions/types';
 
 const { getDatabase, loadFeed } = registerTransitDatabase();
@@ -140,7 +140,7 @@ describe('a broken feed', () => {
     await expect(importArchive(archive)).rejects.toThrow('stops.txt: ');
   });
 
-  it('leaves the previous feed serving', async () => {
+  it('keeps the previous feed active', async () => {
     await loadFeed();
 
     await expect(
@@ -211,7 +211,7 @@ it('reports progress through stop_times.txt', async () => {
   expect(reports).toContainEqual(['Reading stop_times.txt', 1]);
 });
 
-it('keeps whole only the trips that call inside clipBounds', async () => {
+it('keeps only the trips that call inside clipBounds, with all their calls', async () => {
   const files = createTripFiles({
     inside: 'A 08:00, B 08:05, C 08:10',
     outside: 'C 09:00, D 09:05',

@@ -122,7 +122,7 @@ describe('delays', () => {
     ]);
   });
 
-  it('survive another entity with an out-of-range time', async () => {
+  it('apply despite another entity with an out-of-range time', async () => {
     const { listDepartures } = await loadRealtimeFeed([
       createUpdate([{ stopSequence: 1, arrival: { time: 2 ** 62 } }], {
         tripId: 'second',

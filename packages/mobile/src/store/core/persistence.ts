@@ -1,0 +1,57 @@
+import { createAction, type Reducer } from '@reduxjs/toolkit';
+import {
+  createMigrate,
+  persistReducer,
+  type MigrationManifest,
+} from 'redux-persist';
+import type { KeyValueStorage } from '../../platform/system';
+
+/** Resets every slice that holds user data: on account deletion, and when another user signs in. */
+export const userDataCleared = createAction('userDataCleared');
+
+/** How a slice is stored on the phone. */
+export interface Persistence<State> {
+  /** Increment it, and add a migration, whenever the shape of `fields` changes. */
+  version: number;
+  fields: (keyof State & string)[];
+  migrations?: MigrationManifest;
+  /** Batches the writes of a slice that changes with every location fix. */
+  isThrottled?: boolean;
+}
+
+export const STORAGE_FLUSH_INTERVAL_MS = 5000;
+
+interface NamedSlice<State> {
+  name: string;
+  reducer: Reducer<State>;
+}
+
+/** Returns the reducer of `slice`, extended to reset on `userDataCleared`. */
+export function createClearableReducer<State>({
+  reducer,
+}: NamedSlice<State>): Reducer<State> {
+  return (state, action) =>
+    reducer(userDataCleared.match(action) ? undefined : state, action);
+}
+
+export function createPersistedReducer<State>(
+  storage: KeyValueStorage,
+  slice: NamedSlice<State>,
+  { version, fields, migrations = {}, isThrottled }: Persistence<State>
+): Reducer<State> {
+  const config = {
+    key: slice.name,
+    storage,
+    version,
+    whitelist: fields,
+    migrate: createMigrate(migrations),
+    throttle: isThrottled ? STORAGE_FLUSH_INTERVAL_MS : 0,
+    // With the default timeout, slow storage loads as empty and is then overwritten.
+    timeout: 0,
+  };
+  // The cast hides the library's `_persist` field from the state type.
+  return persistReducer(
+    config,
+    createClearableReducer(slice)
+  ) as unknown as Reducer<State>;
+}

@@ -1,0 +1,79 @@
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import {
+  getDefaultAccountSettings,
+  type AccountSettings,
+  type FormatContext,
+} from '@shoreline/shared';
+import type { TFunction } from 'i18next';
+import type { RootState } from '../../types';
+import type { Persistence } from '../persistence';
+
+/** The settings that stay on this phone. */
+export interface DeviceSettings {
+  appearance: 'system' | 'light' | 'dark';
+  speechChannel: 'tts' | 'screenReader';
+  isCaneStandbyEnabled: boolean;
+}
+
+interface SettingsState {
+  account: AccountSettings;
+  device: DeviceSettings;
+}
+
+const initialState: SettingsState = {
+  // Sign-in replaces these with the account's values, whose units follow its locale.
+  account: getDefaultAccountSettings('en'),
+  device: {
+    appearance: 'system',
+    speechChannel: 'tts',
+    isCaneStandbyEnabled: true,
+  },
+};
+
+export const settingsPersistence: Persistence<SettingsState> = {
+  version: 1,
+  fields: ['account', 'device'],
+};
+
+function mergeAccountSettings(
+  state: SettingsState,
+  { payload }: PayloadAction<Partial<AccountSettings>>
+): void {
+  Object.assign(state.account, payload);
+}
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    /** A change by the user, which is then sent to the server. */
+    accountSettingsChanged: mergeAccountSettings,
+    /** Values from the server. */
+    accountSettingsReceived: mergeAccountSettings,
+    deviceSettingsChanged(
+      state,
+      { payload }: PayloadAction<Partial<DeviceSettings>>
+    ) {
+      Object.assign(state.device, payload);
+    },
+  },
+});
+
+export const {
+  accountSettingsChanged,
+  accountSettingsReceived,
+  deviceSettingsChanged,
+} = settingsSlice.actions;
+
+export const selectAccountSettings = (state: RootState) =>
+  state.settings.account;
+export const selectDeviceSettings = (state: RootState) => state.settings.device;
+
+export const selectFormatContext = createSelector(
+  [selectAccountSettings, (_state: RootState, t: TFunction) => t],
+  ({ units, verbosity }, t): FormatContext => ({ t, units, verbosity })
+);

@@ -1,0 +1,77 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import {
+  GUIDANCE_KEY_PREFIX,
+  INSTRUCTION_KEY_PREFIX,
+} from '../../../domain/guidance/prompts/speechEffects';
+import {
+  activityVisibilityChanged,
+  fixReceived,
+  tickReceived,
+  visibilityChanged,
+} from '../../core/device/slice';
+import { selectIsScreenReaderAvailable } from '../../core/speech/channels';
+import { utteranceEnded } from '../../core/speech/slice';
+import { cancelSpeech } from '../../core/speech/thunks';
+import type { AppThunk, ListenerContext } from '../../types';
+import { selectIsJourneyActive } from '../journey/slice';
+import { selectIsStoppedByLock } from './selectors';
+import { sendEventUnlessLocked } from './sendGuidanceEvent';
+import { selectGuidance } from './slice';
+import { announceStopByLock, resumeGuidance } from './thunks';
+
+function handleLockChange(isStoppedByLock: boolean): AppThunk {
+  return (dispatch, getState) => {
+    const status = selectGuidance(getState())?.status;
+    if (
+      !selectIsJourneyActive(getState()) ||
+      !status ||
+      status === 'paused' ||
+      status === 'arrived'
+    ) {
+      return;
+    }
+    dispatch(cancelSpeech(GUIDANCE_KEY_PREFIX));
+    dispatch(isStoppedByLock ? announceStopByLock() : resumeGuidance());
+  };
+}
+
+export function startGuidanceListeners(context: ListenerContext): void {
+  const { dispatch, getState, startListening } = context;
+
+  startListening({
+    actionCreator: fixReceived,
+    effect: ({ payload: fix }) =>
+      dispatch(sendEventUnlessLocked({ type: 'fixReceived', fix })),
+  });
+
+  startListening({
+    actionCreator: tickReceived,
+    effect: () => dispatch(sendEventUnlessLocked({ type: 'tick' })),
+  });
+
+  startListening({
+    actionCreator: utteranceEnded,
+    effect: ({ payload: { utterance, outcome } }) => {
+      if (!utterance.key?.startsWith(INSTRUCTION_KEY_PREFIX)) return;
+      if (outcome === 'interrupted' || outcome === 'timedOut') {
+        dispatch(
+          sendEventUnlessLocked({ type: 'speechLost', outcome: 'interrupted' })
+        );
+      }
+      // An available screen reader has already spoken a failed utterance.
+      if (outcome === 'failed' && !selectIsScreenReaderAvailable(getState())) {
+        dispatch(sendEventUnlessLocked({ type: 'speechLost', outcome }));
+      }
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(visibilityChanged, activityVisibilityChanged),
+    effect: (_action, { getOriginalState }) => {
+      const isStoppedByLock = selectIsStoppedByLock(getState());
+      if (isStoppedByLock !== selectIsStoppedByLock(getOriginalState())) {
+        dispatch(handleLockChange(isStoppedByLock));
+      }
+    },
+  });
+}

@@ -1,0 +1,105 @@
+// Runs the guidance state machine and executes its effects.
+
+import type { RouteRequest, WalkingRoute } from '@shoreline/shared';
+import { reduceGuidance } from '../../../domain/guidance/guidanceMachine';
+import {
+  GUIDANCE_KEY_PREFIX,
+  isAlertInProgress,
+} from '../../../domain/guidance/prompts/speechEffects';
+import type {
+  GuidanceEffect,
+  GuidanceInput,
+  GuidanceState,
+  RerouteRequest,
+} from '../../../domain/guidance/types';
+import type { HttpClient } from '../../../services/httpClient';
+import { getErrorCode } from '../../../services/RequestError';
+import { fetchRoutes } from '../../../services/routes';
+import { createEventSender } from '../../core/machineRunner';
+import { selectAccountSettings } from '../../core/settings/slice';
+import { selectSpeechQueue } from '../../core/speech/slice';
+import { cancelSpeech, speakText } from '../../core/speech/thunks';
+import type { AppThunk } from '../../types';
+import { playVibrationCue } from '../cane/thunks';
+import { selectIsJourneyActive } from '../journey/slice';
+import { selectDirectionContext, selectIsStoppedByLock } from './selectors';
+import { guidanceArrived, guidanceChanged, selectGuidance } from './slice';
+
+async function fetchRerouteResult(
+  http: HttpClient,
+  request: RouteRequest,
+  requestedAtMs: number
+): Promise<GuidanceInput> {
+  try {
+    const [route] = await fetchRoutes(http, request);
+    return { type: 'rerouteSucceeded', requestedAtMs, route };
+  } catch (error) {
+    const failure =
+      getErrorCode(error) === 'offline' ? 'offline' : 'unavailable';
+    return { type: 'rerouteFailed', requestedAtMs, failure };
+  }
+}
+
+function loadReroute(
+  { requestedAtMs, origin, originSide }: RerouteRequest,
+  { destination, destPlaceId, profile }: WalkingRoute
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { flushStorage, http }) => {
+    const request: RouteRequest = {
+      origin,
+      originSide: originSide ?? undefined,
+      destination,
+      destPlaceId: destPlaceId ?? undefined,
+      profile,
+      preferences: selectAccountSettings(getState()).routePreferences,
+    };
+    const result = await fetchRerouteResult(http, request, requestedAtMs);
+    dispatch(sendEventUnlessLocked(result));
+    await flushStorage();
+  };
+}
+
+function executeEffect(
+  effect: GuidanceEffect,
+  { route }: GuidanceState
+): AppThunk {
+  return dispatch => {
+    switch (effect.type) {
+      case 'speak':
+        dispatch(speakText(effect.request));
+        break;
+      case 'cancelSpeech':
+        dispatch(cancelSpeech(GUIDANCE_KEY_PREFIX));
+        break;
+      case 'vibrate':
+        dispatch(playVibrationCue(effect.pattern));
+        break;
+      case 'requestReroute':
+        void dispatch(loadReroute(effect, route));
+        break;
+      case 'reportArrival':
+        dispatch(guidanceArrived(effect.totals));
+        break;
+    }
+  };
+}
+
+/** Does nothing unless a walk is in progress. */
+export const sendGuidanceEvent = createEventSender({
+  reduce: reduceGuidance,
+  selectState: state =>
+    selectIsJourneyActive(state) ? selectGuidance(state) : null,
+  selectContext: (state, t) => ({
+    ...selectDirectionContext(state, t),
+    isSpeechBusy: isAlertInProgress(selectSpeechQueue(state)),
+  }),
+  stateChanged: guidanceChanged,
+  executeEffect,
+});
+
+/** Once the user has heard that guidance stopped, no instruction may follow from a position that is out of date. */
+export function sendEventUnlessLocked(input: GuidanceInput): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectIsStoppedByLock(getState())) dispatch(sendGuidanceEvent(input));
+  };
+}

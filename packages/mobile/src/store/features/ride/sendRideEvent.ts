@@ -1,0 +1,47 @@
+// Runs the ride state machine and executes its effects.
+
+import { reduceRide } from '../../../domain/ride/rideMachine';
+import type { RideEffect } from '../../../domain/ride/types';
+import { createEventSender } from '../../core/machineRunner';
+import { selectFormatContext } from '../../core/settings/slice';
+import { speakText } from '../../core/speech/thunks';
+import type { AppThunk } from '../../types';
+import { playVibrationCue } from '../cane/thunks';
+import { selectIsJourneyActive } from '../journey/slice';
+import { rideChanged, rideCompleted, rideResumed, selectRide } from './slice';
+
+function executeEffect(effect: RideEffect): AppThunk {
+  return (dispatch, _getState, { flushStorage, platform }) => {
+    // An alert that is not stored would be repeated after a restart.
+    void flushStorage();
+    switch (effect.type) {
+      case 'speak':
+        dispatch(speakText(effect.request));
+        break;
+      case 'vibrate':
+        dispatch(playVibrationCue(effect.pattern));
+        break;
+      case 'notify':
+        platform.notifications
+          .showAlert({ title: effect.title, body: effect.body })
+          .catch(platform.crashReporter.reportError);
+        break;
+      case 'reportCompletion':
+        dispatch(rideCompleted());
+        break;
+      case 'reportResumption':
+        dispatch(rideResumed());
+        break;
+    }
+  };
+}
+
+/** Does nothing unless the journey is active and has a ride. */
+export const sendRideEvent = createEventSender({
+  reduce: reduceRide,
+  selectState: state =>
+    selectIsJourneyActive(state) ? selectRide(state) : null,
+  selectContext: (state, t) => ({ format: selectFormatContext(state, t) }),
+  stateChanged: rideChanged,
+  executeEffect,
+});

@@ -1,0 +1,98 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { isEntitled, type Subscription } from '@shoreline/shared';
+import type { Persistence } from '../../core/persistence';
+import type { RootState } from '../../types';
+
+interface SubscriptionState {
+  /** The last known record. It stays when the server or the store does not answer. */
+  record: Subscription | null;
+  /** Identifies the refresh in progress. */
+  refreshId: string | null;
+  /** True when a refresh or a receipt has had a temporary failure since the last refresh began. */
+  isRetryNeeded: boolean;
+  /** Identifies the gated start that waits for an entitlement. */
+  pendingStartId: string | null;
+  /** A purchase that awaits approval in the store, or confirmation by the server. */
+  pendingPurchaseStatus: 'pending' | 'unconfirmed' | null;
+}
+
+const initialState: SubscriptionState = {
+  record: null,
+  refreshId: null,
+  isRetryNeeded: false,
+  pendingStartId: null,
+  pendingPurchaseStatus: null,
+};
+
+export const subscriptionPersistence: Persistence<SubscriptionState> = {
+  version: 1,
+  fields: ['record'],
+};
+
+export const subscriptionSlice = createSlice({
+  name: 'subscription',
+  initialState,
+  reducers: {
+    refreshStarted(state, { payload: refreshId }: PayloadAction<string>) {
+      state.refreshId = refreshId;
+      state.isRetryNeeded = false;
+    },
+    /** `record` is null after a failure. */
+    refreshEnded(
+      state,
+      {
+        payload,
+      }: PayloadAction<Pick<SubscriptionState, 'record' | 'refreshId'>>
+    ) {
+      if (payload.refreshId !== state.refreshId) return;
+      state.refreshId = null;
+      if (payload.record) state.record = payload.record;
+      else state.isRetryNeeded = true;
+    },
+    /** Supersedes a refresh in progress, whose response can predate a purchase. */
+    subscriptionReceived(state, { payload }: PayloadAction<Subscription>) {
+      state.record = payload;
+      state.refreshId = null;
+      state.pendingPurchaseStatus = null;
+    },
+    purchaseDeferred(
+      state,
+      { payload }: PayloadAction<'pending' | 'unconfirmed'>
+    ) {
+      state.pendingPurchaseStatus = payload;
+    },
+    receiptSubmissionFailed(state) {
+      state.isRetryNeeded = true;
+    },
+    startDeferred(state, { payload }: PayloadAction<string>) {
+      state.pendingStartId = payload;
+    },
+    /** The Subscription page dispatches this when it closes. */
+    pendingStartCleared(state) {
+      state.pendingStartId = null;
+    },
+  },
+});
+
+export const {
+  pendingStartCleared,
+  purchaseDeferred,
+  receiptSubmissionFailed,
+  refreshEnded,
+  refreshStarted,
+  startDeferred,
+  subscriptionReceived,
+} = subscriptionSlice.actions;
+
+export const selectSubscription = (state: RootState) =>
+  state.subscription.record;
+export const selectIsRefreshing = (state: RootState) =>
+  state.subscription.refreshId !== null;
+export const selectIsRetryNeeded = (state: RootState) =>
+  state.subscription.isRetryNeeded;
+export const selectPendingStartId = (state: RootState) =>
+  state.subscription.pendingStartId;
+export const selectIsEntitled = (state: RootState) =>
+  isEntitled(state.subscription.record?.status ?? 'none');
+export const selectPendingPurchaseStatus = (state: RootState) =>
+  selectIsEntitled(state) ? null : state.subscription.pendingPurchaseStatus;

@@ -1,0 +1,70 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  removeAcknowledgedChanges,
+  type AccountSnapshot,
+  type AttributedChange,
+  type SyncRequest,
+} from '@shoreline/shared';
+import { selectIsOnline } from '../../core/device/slice';
+import type { Persistence } from '../../core/persistence';
+import type { RootState } from '../../types';
+
+interface SyncState {
+  outbox: AttributedChange[];
+  /** False until this phone has received the account's records. */
+  hasSnapshot: boolean;
+  /** Consecutive failed requests. */
+  failureCount: number;
+}
+
+const initialState: SyncState = {
+  outbox: [],
+  hasSnapshot: false,
+  failureCount: 0,
+};
+
+export const syncPersistence: Persistence<SyncState> = {
+  version: 1,
+  fields: ['outbox', 'hasSnapshot'],
+};
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    changeQueued(state, { payload }: PayloadAction<AttributedChange>) {
+      state.outbox.push(payload);
+    },
+    /** Requests an immediate sync, which resets the backoff. */
+    syncRequested(state) {
+      state.failureCount = 0;
+    },
+    syncSucceeded(
+      state,
+      {
+        payload,
+      }: PayloadAction<{ request: SyncRequest; snapshot: AccountSnapshot }>
+    ) {
+      state.outbox = removeAcknowledgedChanges(state.outbox, payload.request);
+      state.hasSnapshot = true;
+      state.failureCount = 0;
+    },
+    syncFailed(state) {
+      state.failureCount += 1;
+    },
+  },
+});
+
+export const { changeQueued, syncFailed, syncRequested, syncSucceeded } =
+  syncSlice.actions;
+
+export const selectOutbox = (state: RootState) => state.sync.outbox;
+export const selectHasUnsyncedChanges = (state: RootState) =>
+  state.sync.outbox.length > 0;
+export const selectHasSnapshot = (state: RootState) => state.sync.hasSnapshot;
+export const selectSyncFailureCount = (state: RootState) =>
+  state.sync.failureCount;
+
+export function selectIsSyncUnavailable(state: RootState): boolean {
+  return !selectIsOnline(state) || selectSyncFailureCount(state) > 0;
+}

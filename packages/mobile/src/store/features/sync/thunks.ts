@@ -1,0 +1,65 @@
+import {
+  applyChanges,
+  applySettingsPatch,
+  createSettingsPatch,
+  createSyncRequest,
+  operationSchema,
+  type AccountSnapshot,
+  type Operation,
+} from '@shoreline/shared';
+import { v4 as createUuid } from 'uuid';
+import { sendSyncRequest } from '../../../services/sync';
+import { selectUser } from '../../core/session/slice';
+import {
+  accountSettingsReceived,
+  selectAccountSettings,
+} from '../../core/settings/slice';
+import type { AppThunk } from '../../types';
+import { changeQueued, selectOutbox, syncFailed, syncSucceeded } from './slice';
+
+/** Throws a ZodError for an `operation` that the server would reject, since it would block the outbox. */
+export function queueChange(operation: Operation): AppThunk {
+  return (dispatch, getState, { flushStorage, platform }) => {
+    const user = selectUser(getState());
+    if (!user) return;
+    dispatch(
+      changeQueued({
+        id: createUuid(),
+        operation: operationSchema.parse(operation),
+        userId: user.id,
+        changedAt: new Date(platform.clock.getWallTimeMs()).toISOString(),
+      })
+    );
+    void flushStorage();
+  };
+}
+
+function receiveSettings(snapshot: AccountSnapshot): AppThunk {
+  return (dispatch, getState) => {
+    const currentSettings = selectAccountSettings(getState());
+    const { settings } = applyChanges(snapshot, selectOutbox(getState()));
+    // Through a patch, unchanged values keep their identity and trigger no listener.
+    const patch = createSettingsPatch(currentSettings, settings);
+    if (patch)
+      dispatch(
+        accountSettingsReceived(applySettingsPatch(currentSettings, patch))
+      );
+  };
+}
+
+/** Sends the oldest batch of the outbox and stores the snapshot that the server returns. */
+export function syncNextBatch(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { http }) => {
+    const userId = selectUser(getState())?.id;
+    const request = createSyncRequest(selectOutbox(getState()));
+    const snapshot = await sendSyncRequest(http, request).catch(() => null);
+    if (selectUser(getState())?.id !== userId) return;
+
+    if (snapshot) {
+      dispatch(syncSucceeded({ request, snapshot }));
+      dispatch(receiveSettings(snapshot));
+    } else {
+      dispatch(syncFailed());
+    }
+  };
+}

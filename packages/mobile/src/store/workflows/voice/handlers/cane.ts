@@ -1,0 +1,151 @@
+import { formatCaneStatus } from '../../../../domain/cane/formatCaneStatus';
+import {
+  MAX_VIBRATION_LEVEL,
+  OBSTACLE_SENSITIVITIES,
+  type DiscoveredCane,
+  type VibrationLevel,
+} from '../../../../domain/cane/types';
+import { joinSentences } from '../../../../domain/speech/speechText';
+import { createChoice } from '../../../../domain/voice/menuItems';
+import { resolveSettingValue } from '../../../../domain/voice/resolveSettingValue';
+import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
+import { selectCane } from '../../../features/cane/slice';
+import {
+  changeCaneSettings,
+  pairCane,
+  reconnectCane,
+  scanForCanes,
+  testCaneVibration,
+  unpairCane,
+} from '../../../features/cane/thunks';
+import {
+  waitForResult,
+  type IntentHandler,
+  type IntentHandlers,
+  type Turn,
+} from '../turn';
+
+const VIBRATION_LEVELS: VibrationLevel[] = [1, 2, 3, 4, 5];
+
+function describeCane({ getState, t }: Turn): Answer {
+  const cane = selectCane(getState());
+  return {
+    text: joinSentences([
+      formatCaneStatus(cane, t),
+      !cane.device && t('voice.cane.pairHint'),
+    ]),
+  };
+}
+
+function describePairingFailure(
+  cause: 'noneFound' | 'pairingFailed',
+  { t }: Turn
+): Answer {
+  return {
+    failure: 'unavailable',
+    text: joinSentences([t(`cane.${cause}.title`), t(`cane.${cause}.message`)]),
+  };
+}
+
+async function pairDiscoveredCane(
+  cane: DiscoveredCane,
+  turn: Turn
+): Promise<Answer> {
+  return (await turn.dispatch(pairCane(cane)))
+    ? describeCane(turn)
+    : describePairingFailure('pairingFailed', turn);
+}
+
+async function connectCane(request: VoiceRequest, turn: Turn): Promise<Answer> {
+  const { dispatch, getState, t } = turn;
+  if (request.cane) return pairDiscoveredCane(request.cane, turn);
+  if (selectCane(getState()).device) {
+    dispatch(reconnectCane());
+    return describeCane(turn);
+  }
+
+  const canes = await waitForResult(turn, dispatch(scanForCanes()));
+  if (!canes)
+    return { failure: 'unavailable', text: t('cane.bluetoothNeeded') };
+  if (canes.length === 0) return describePairingFailure('noneFound', turn);
+  const choices = canes.map(cane =>
+    createChoice(cane.name, { ...request, cane })
+  );
+  // The only cane in range can be someone else's.
+  return choices.length === 1
+    ? {
+        text: '',
+        question: {
+          text: t('voice.cane.confirmPair', { name: canes[0].name }),
+          confirmation: choices[0].request,
+        },
+      }
+    : { text: '', choices, question: { text: t('voice.cane.whichOne') } };
+}
+
+function requirePairedCane(handleIntent: IntentHandler): IntentHandler {
+  return (request, turn) =>
+    selectCane(turn.getState()).device
+      ? handleIntent(request, turn)
+      : describeCane(turn);
+}
+
+function forgetCane(request: VoiceRequest, { dispatch, t }: Turn): Answer {
+  if (!request.isConfirmed)
+    return {
+      text: '',
+      question: {
+        text: t('voice.cane.confirmUnpair'),
+        confirmation: { ...request, isConfirmed: true },
+      },
+    };
+  dispatch(unpairCane());
+  return { text: t('voice.cane.unpaired') };
+}
+
+function setStrength(
+  { slots }: VoiceRequest,
+  { dispatch, getState, t }: Turn
+): Answer {
+  const vibrationLevel = resolveSettingValue(
+    VIBRATION_LEVELS,
+    selectCane(getState()).settings.vibrationLevel,
+    slots.value
+  );
+  dispatch(changeCaneSettings({ vibrationLevel }));
+  return {
+    text: t('voice.cane.strength', {
+      level: vibrationLevel,
+      maxLevel: MAX_VIBRATION_LEVEL,
+    }),
+  };
+}
+
+function setSensitivity(
+  { slots }: VoiceRequest,
+  { dispatch, getState, t }: Turn
+): Answer {
+  const sensitivity = resolveSettingValue(
+    OBSTACLE_SENSITIVITIES,
+    selectCane(getState()).settings.sensitivity,
+    slots.value
+  );
+  dispatch(changeCaneSettings({ sensitivity }));
+  return {
+    text: t('voice.cane.sensitivity', {
+      name: t(`cane.sensitivity.names.${sensitivity}`),
+    }),
+  };
+}
+
+export const caneHandlers = {
+  cane_status: (_request, turn) => describeCane(turn),
+  pair_cane: connectCane,
+  unpair_cane: requirePairedCane(forgetCane),
+  test_vibration: (_request, turn) =>
+    turn.dispatch(testCaneVibration())
+      ? { text: turn.t('voice.cane.tested') }
+      : describeCane(turn),
+  set_cane_strength: requirePairedCane(setStrength),
+  set_cane_sensitivity: requirePairedCane(setSensitivity),
+} satisfies IntentHandlers;

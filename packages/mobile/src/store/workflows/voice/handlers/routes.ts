@@ -1,0 +1,152 @@
+import {
+  formatCrossingSummary,
+  formatRouteTitle,
+  formatWrittenDuration,
+  type Route,
+} from '@shoreline/shared';
+import { formatSpokenRoute } from '../../../../domain/routes/formatRouteOptions';
+import type {
+  Answer,
+  Choice,
+  VoiceRequest,
+} from '../../../../domain/voice/types';
+import { selectGuidance } from '../../../features/guidance/slice';
+import {
+  selectIsJourneyInProgress,
+  selectJourney,
+} from '../../../features/journey/slice';
+import { readRouteSteps } from '../../../features/routeOptions/readAloud';
+import {
+  selectRouteOptions,
+  selectRoutes,
+  selectSelectedRoute,
+} from '../../../features/routeOptions/slice';
+import { startSelectedRoute } from '../../journey/startSelectedRoute';
+import type { IntentHandlers, Turn } from '../turn';
+import { describeNextStep, resumeActivity } from './journey';
+import {
+  applyRouteSelection,
+  describeMissingRoutes,
+  isChoosingRoute,
+  loadRoutesTo,
+  offerRoutes,
+  offerSelectedRoute,
+} from './routeOffers';
+
+/** True when "the route" means the journey in progress, not one that was just offered. */
+function isAboutJourney(turn: Turn): boolean {
+  return selectIsJourneyInProgress(turn.getState()) && !isChoosingRoute(turn);
+}
+
+function createRouteChoice(
+  route: Route,
+  request: VoiceRequest,
+  { format, getWallTimeMs, t }: Turn
+): Choice {
+  return {
+    title: formatRouteTitle(route, format),
+    subtitle: `${formatWrittenDuration(route.durationSec, t)} · ${formatCrossingSummary(route, format)}`,
+    spokenText: formatSpokenRoute(route, getWallTimeMs(), format),
+    request,
+  };
+}
+
+async function compareRoutes(
+  _request: VoiceRequest,
+  turn: Turn
+): Promise<Answer> {
+  const { getState, t } = turn;
+  const { destination } = selectJourney(getState());
+  // The stored routes start where the journey did.
+  if (destination && isAboutJourney(turn)) {
+    const failure = await loadRoutesTo(destination, turn);
+    if (failure) return failure;
+  }
+  const routes = selectRoutes(getState());
+  if (routes.length < 2)
+    return offerSelectedRoute(turn, t('voice.routes.onlyOne'));
+  return {
+    text: t('voice.routes.count', { count: routes.length }),
+    choices: routes.map((route, index) =>
+      createRouteChoice(
+        route,
+        { intent: 'choose', slots: { ordinal: index + 1 } },
+        turn
+      )
+    ),
+    question: { text: t('voice.choices.whichOne') },
+    closesOverlay: true,
+  };
+}
+
+function describeMissingChoice({ dialogue, t }: Turn): Answer {
+  return {
+    failure: 'unavailable',
+    text: t('voice.choices.noMatch'),
+    question: dialogue.answer?.question,
+  };
+}
+
+function chooseRoute({ slots }: VoiceRequest, turn: Turn): Answer {
+  if (turn.dialogue.answer?.choices && !isChoosingRoute(turn))
+    return describeMissingChoice(turn);
+  if (!selectSelectedRoute(turn.getState())) return describeMissingRoutes(turn);
+  return applyRouteSelection(slots, turn)
+    ? offerSelectedRoute(turn)
+    : describeMissingChoice(turn);
+}
+
+async function startRoute(
+  { isConfirmed, slots }: VoiceRequest,
+  turn: Turn
+): Promise<Answer | null> {
+  const { dialogue, dispatch, getState } = turn;
+  if (!isConfirmed && !isChoosingRoute(turn)) {
+    if (selectIsJourneyInProgress(getState())) return resumeActivity(turn);
+    const { destination } = selectRouteOptions(getState());
+    const place = dialogue.place ?? destination;
+    if (!place) return describeMissingRoutes(turn);
+    // A route that has not just been shown or spoken is offered first.
+    if (
+      dialogue.place?.id !== destination?.id ||
+      !selectSelectedRoute(getState())
+    )
+      return offerRoutes(place, slots, turn);
+  }
+  if (!applyRouteSelection(slots, turn)) return describeMissingChoice(turn);
+  // Only the offer of a single route says that it replaces the journey.
+  const hasOffer =
+    isConfirmed ||
+    dialogue.answer?.question?.confirmation?.intent === 'start_route';
+  if (selectIsJourneyInProgress(getState()) && !hasOffer)
+    return offerSelectedRoute(turn);
+  void dispatch(startSelectedRoute());
+  return null;
+}
+
+function describeRoute(_request: VoiceRequest, turn: Turn): Answer {
+  const route = selectGuidance(turn.getState())?.route;
+  if (!isAboutJourney(turn)) return offerSelectedRoute(turn);
+  if (!route) return describeNextStep(turn);
+  return {
+    text: turn.t('voice.routes.wholeWalk', {
+      summary: formatSpokenRoute(route, turn.getWallTimeMs(), turn.format),
+    }),
+  };
+}
+
+function readSteps(_request: VoiceRequest, turn: Turn): Answer | null {
+  // The stored steps begin behind the user, and predate any reroute.
+  if (isAboutJourney(turn)) return describeNextStep(turn);
+  if (!selectSelectedRoute(turn.getState())) return describeMissingRoutes(turn);
+  turn.dispatch(readRouteSteps());
+  return null;
+}
+
+export const routeHandlers = {
+  compare_routes: compareRoutes,
+  choose: chooseRoute,
+  start_route: startRoute,
+  describe_route: describeRoute,
+  read_steps: readSteps,
+} satisfies IntentHandlers;

@@ -1,0 +1,110 @@
+import { tickReceived } from '../../core/device/slice';
+import { watchState } from '../../core/observeState';
+import { userDataCleared } from '../../core/persistence';
+import { utteranceStarted } from '../../core/speech/slice';
+import { caneButtonPressed } from '../../features/cane/slice';
+import { placeAnnounced } from '../../features/explore/slice';
+import {
+  journeyArrived,
+  journeyStarted,
+  selectJourney,
+} from '../../features/journey/slice';
+import { destinationChosen } from '../../features/routeOptions/slice';
+import type { ListenerContext } from '../../types';
+import { selectRootFlow } from '../account/selectRootFlow';
+import { sendVoiceEvent } from './sendVoiceEvent';
+import {
+  announcementStarted,
+  selectIsVoiceOpen,
+  selectVoiceSession,
+} from './slice';
+import {
+  isAssistantUtterance,
+  releaseSpeech,
+  selectIsSpeechInProgress,
+} from './speech';
+import {
+  closeVoiceAssistant,
+  handleCaneButton,
+  sendOpeningEvent,
+} from './thunks';
+import { updateDialogue } from './turn';
+
+/** "Repeat", "save it" and "take me there" also refer to what other features have said or shown. */
+function trackReferences({
+  dispatch,
+  getState,
+  startListening,
+}: ListenerContext): void {
+  startListening({
+    actionCreator: utteranceStarted,
+    effect: ({ payload: utterance }) => {
+      if (!isAssistantUtterance(utterance) && utterance.priority !== 'obstacle')
+        dispatch(announcementStarted(utterance.text));
+    },
+  });
+  startListening({
+    actionCreator: placeAnnounced,
+    effect: ({ payload: place }) =>
+      dispatch(updateDialogue({ place, answer: null })),
+  });
+  startListening({
+    actionCreator: destinationChosen,
+    effect: ({ payload: place }) =>
+      dispatch(updateDialogue({ place, answer: null })),
+  });
+  startListening({
+    actionCreator: journeyStarted,
+    effect: () => dispatch(updateDialogue({ departures: null, answer: null })),
+  });
+  startListening({
+    actionCreator: journeyArrived,
+    effect: () =>
+      dispatch(
+        updateDialogue({
+          place: selectJourney(getState()).destination,
+          answer: null,
+        })
+      ),
+  });
+}
+
+export function startVoiceListeners(context: ListenerContext): void {
+  const { dispatch, getState, platform, startListening } = context;
+
+  function sendTick(): void {
+    if (selectIsVoiceOpen(getState()))
+      dispatch(sendVoiceEvent({ type: 'tick' }));
+  }
+
+  startListening({ actionCreator: tickReceived, effect: sendTick });
+  watchState(context, selectIsSpeechInProgress, sendTick);
+  watchState(context, selectRootFlow, rootFlow => {
+    if (rootFlow !== 'main' && selectIsVoiceOpen(getState()))
+      dispatch(closeVoiceAssistant());
+  });
+  startListening({
+    actionCreator: caneButtonPressed,
+    effect: ({ payload: gesture }) => dispatch(handleCaneButton(gesture)),
+  });
+  // An old answer must not cover the journey's screen once the journey has moved on.
+  startListening({
+    actionCreator: utteranceStarted,
+    effect: ({ payload: { priority } }) => {
+      if (
+        priority === 'alert' &&
+        selectVoiceSession(getState()).status === 'idle'
+      )
+        dispatch(closeVoiceAssistant());
+    },
+  });
+  // Clearing the slice bypasses the session machine.
+  startListening({
+    actionCreator: userDataCleared,
+    effect: () => dispatch(releaseSpeech()),
+  });
+  platform.links.onVoiceShortcut(() =>
+    dispatch(sendOpeningEvent({ type: 'activated', trigger: 'shortcut' }))
+  );
+  trackReferences(context);
+}

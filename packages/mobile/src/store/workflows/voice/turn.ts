@@ -1,0 +1,104 @@
+// What a handler can use while it answers one request.
+
+import type { FormatContext, VoiceIntent } from '@shoreline/shared';
+import type { LocationFix } from '../../../domain/location/types';
+import type {
+  Answer,
+  DialogueContext,
+  VoiceRequest,
+} from '../../../domain/voice/types';
+import type { Clock } from '../../../platform/clock';
+import type { RequestErrorCode } from '../../../services/RequestError';
+import { waitForCurrentFix } from '../../core/device/thunks';
+import { selectFormatContext } from '../../core/settings/slice';
+import type {
+  AppDispatch,
+  AppThunk,
+  RootState,
+  StoreDependencies,
+} from '../../types';
+import { dialogueUpdated, selectDialogue, selectVoiceSession } from './slice';
+
+export interface Turn
+  extends Clock, Pick<StoreDependencies, 'http' | 'navigator' | 't'> {
+  dispatch: AppDispatch;
+  getState(): RootState;
+  dialogue: DialogueContext;
+  format: FormatContext;
+
+  /** True once the user has closed the assistant or started another request. */
+  isCancelled(): boolean;
+}
+
+/** It returns null when there is nothing to add to what its action says. */
+export type IntentHandler = (
+  request: VoiceRequest,
+  turn: Turn
+) => Answer | null | Promise<Answer | null>;
+export type IntentHandlers = Partial<Record<VoiceIntent, IntentHandler>>;
+
+export type TurnErrorCode = RequestErrorCode | 'no_location' | 'cancelled';
+
+export class TurnError extends Error {
+  override readonly name = 'TurnError';
+
+  constructor(readonly code: TurnErrorCode) {
+    super(`Voice request failed with code "${code}"`);
+  }
+}
+
+export function createTurn(): AppThunk<Turn> {
+  return (dispatch, getState, { http, navigator, platform, t }) => {
+    const { turnId } = selectVoiceSession(getState());
+    const { getNowMs, getWallTimeMs } = platform.clock;
+    return {
+      dispatch,
+      getState,
+      http,
+      navigator,
+      t,
+      getNowMs,
+      getWallTimeMs,
+      dialogue: selectDialogue(getState(), getNowMs()),
+      format: selectFormatContext(getState(), t),
+      isCancelled: () => selectVoiceSession(getState()).turnId !== turnId,
+    };
+  };
+}
+
+/** Rejects with a TurnError when `turn` was cancelled in the meantime. */
+export async function waitForResult<Result>(
+  turn: Turn,
+  promise: Promise<Result>
+): Promise<Result> {
+  const result = await promise;
+  if (turn.isCancelled()) throw new TurnError('cancelled');
+  return result;
+}
+
+/** Rejects with a TurnError when `loadData` reports an error code. */
+export async function requireData<Data>(
+  turn: Turn,
+  loadData: AppThunk<
+    Promise<{ data: Data | null; errorCode: TurnErrorCode | null }>
+  >
+): Promise<Data> {
+  const outcome = await waitForResult(turn, turn.dispatch(loadData));
+  if (outcome.data === null)
+    throw new TurnError(outcome.errorCode ?? 'internal_error');
+  return outcome.data;
+}
+
+export async function requireFix(turn: Turn): Promise<LocationFix> {
+  const fix = await waitForResult(turn, turn.dispatch(waitForCurrentFix()));
+  if (!fix) throw new TurnError('no_location');
+  return fix;
+}
+
+export function updateDialogue(changes: Partial<DialogueContext>): AppThunk {
+  return (dispatch, _getState, { platform }) => {
+    dispatch(
+      dialogueUpdated({ ...changes, updatedAtMs: platform.clock.getNowMs() })
+    );
+  };
+}
