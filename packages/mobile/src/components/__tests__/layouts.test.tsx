@@ -65,10 +65,10 @@ describe('MapSheetScreen', () => {
     <MapSheetScreen
       map={{
         focusPoints: [],
-        routeLines: [],
+        lines: [],
         userLocation: null,
         headingDeg: null,
-        destination: null,
+        markers: [],
       }}
     >
       <AppText>412 Alder Street</AppText>

@@ -1,6 +1,6 @@
 import { useId, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, G, Path, Pattern, Rect } from 'react-native-svg';
+import Svg, { Circle, Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import {
   createMapProjection,
@@ -8,10 +8,14 @@ import {
   type MapProjection,
   type Point,
 } from './mapProjection';
-import type { MapViewProps } from './types';
-
-/** A 50° sector of radius 54 that points north from the origin. */
-const HEADING_CONE_PATH = 'M0 0L-22.8 -48.9A54 54 0 0 1 22.8 -48.9Z';
+import {
+  DOT_SPACING,
+  getLineStroke,
+  MarkerSymbol,
+  MAX_SYMBOL_SIZE,
+  UserSymbol,
+} from './mapSymbols';
+import type { MapLine, MapViewProps } from './types';
 
 interface RouteSketchProps extends MapViewProps {
   /** Returns SVG elements to draw under the routes. */
@@ -39,68 +43,37 @@ function DotGrid() {
   );
 }
 
-function RouteLine({
-  pathData,
-  isSelected,
+function LinePath({
+  line,
+  projection,
 }: {
-  pathData: string;
-  isSelected: boolean;
+  line: MapLine;
+  projection: MapProjection;
 }) {
-  const { colors } = useTheme();
+  const { color, width } = getLineStroke(line, useTheme());
   return (
     <Path
-      d={pathData}
+      d={getPathData(line.points, projection)}
       fill="none"
-      stroke={isSelected ? colors.primary : colors.outline}
-      strokeWidth={isSelected ? 7 : 4.5}
-      strokeDasharray={isSelected ? undefined : [1, 9]}
+      stroke={color}
+      strokeWidth={width}
+      strokeDasharray={line.isDotted ? [1, DOT_SPACING - 1] : undefined}
       strokeLinecap="round"
       strokeLinejoin="round"
     />
   );
 }
 
-export function UserMarker({
-  x,
-  y,
-  headingDeg,
-}: Point & { headingDeg: number | null }) {
-  const { colors, mapColors } = useTheme();
-  return (
-    <G transform={`translate(${x} ${y}) rotate(${headingDeg ?? 0})`}>
-      {headingDeg !== null && (
-        <Path d={HEADING_CONE_PATH} fill={colors.primary} opacity={0.22} />
-      )}
-      <Circle
-        r={11}
-        fill={colors.primary}
-        stroke={mapColors.markerOutline}
-        strokeWidth={4}
-      />
-    </G>
-  );
+function SymbolAnchor({ x, y, children }: Point & { children: ReactNode }) {
+  return <View style={[styles.anchor, { left: x, top: y }]}>{children}</View>;
 }
 
-export function DestinationMarker({ x, y }: Point) {
-  const { colors } = useTheme();
-  return (
-    <Circle
-      cx={x}
-      cy={y}
-      r={12}
-      fill={colors.accent}
-      stroke={colors.onAccent}
-      strokeWidth={3.5}
-    />
-  );
-}
-
-/** Draws routes, the user and the destination without a map service. */
+/** Draws lines, markers and the user without a map service. */
 export function RouteSketch({
-  routeLines,
+  lines,
+  markers,
   userLocation,
   headingDeg,
-  destination,
   renderBackdrop,
   ...camera
 }: RouteSketchProps) {
@@ -110,9 +83,10 @@ export function RouteSketch({
     size.width > 0 && camera.focusPoints.length > 0
       ? createMapProjection(camera, size)
       : null;
-  const linesInPaintOrder = [...routeLines].sort(
-    (first, second) => Number(first.isSelected) - Number(second.isSelected)
-  );
+  const linesInPaintOrder = [
+    ...lines.filter(line => line.isMuted),
+    ...lines.filter(line => !line.isMuted),
+  ];
 
   return (
     <View
@@ -122,29 +96,28 @@ export function RouteSketch({
     >
       {!(projection && renderBackdrop) && <DotGrid />}
       {projection && (
-        <Svg
-          width={size.width}
-          height={size.height}
-          style={StyleSheet.absoluteFill}
-        >
-          {renderBackdrop?.(projection)}
-          {linesInPaintOrder.map(line => (
-            <RouteLine
-              key={line.id}
-              pathData={getPathData(line.points, projection)}
-              isSelected={line.isSelected}
-            />
+        <>
+          <Svg
+            width={size.width}
+            height={size.height}
+            style={StyleSheet.absoluteFill}
+          >
+            {renderBackdrop?.(projection)}
+            {linesInPaintOrder.map((line, index) => (
+              <LinePath key={index} line={line} projection={projection} />
+            ))}
+          </Svg>
+          {markers.map((marker, index) => (
+            <SymbolAnchor key={index} {...projection.project(marker.point)}>
+              <MarkerSymbol marker={marker} />
+            </SymbolAnchor>
           ))}
-          {destination && (
-            <DestinationMarker {...projection.project(destination)} />
-          )}
           {userLocation && (
-            <UserMarker
-              {...projection.project(userLocation)}
-              headingDeg={headingDeg}
-            />
+            <SymbolAnchor {...projection.project(userLocation)}>
+              <UserSymbol headingDeg={headingDeg} />
+            </SymbolAnchor>
           )}
-        </Svg>
+        </>
       )}
     </View>
   );
@@ -152,4 +125,12 @@ export function RouteSketch({
 
 const styles = StyleSheet.create({
   sketch: { flex: 1, overflow: 'hidden' },
+  anchor: {
+    position: 'absolute',
+    width: MAX_SYMBOL_SIZE,
+    height: MAX_SYMBOL_SIZE,
+    margin: -MAX_SYMBOL_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -1,11 +1,27 @@
 import type { Coordinates } from '@shoreline/shared';
 import type { ComponentType } from 'react';
+import type { Tone } from '../../theme/tones';
 
-export interface MapRouteLine {
-  id: string;
+export interface MapLine {
   points: Coordinates[];
-  isSelected: boolean;
+  /** For an alternative route, or the walk leg of a transit route. */
+  isDotted?: boolean;
+  /** Gray and under the other lines, for an alternative route or a passed part. */
+  isMuted?: boolean;
 }
+
+export type MapMarker = { point: Coordinates } & (
+  | {
+      type: 'icon';
+      icon: ComponentType<{ size?: number; color?: string }>;
+      tone: Tone;
+      size: 'small' | 'medium' | 'large';
+    }
+  /** An intermediate stop. */
+  | { type: 'dot' }
+  /** An origin other than the user's position. */
+  | { type: 'ring' }
+);
 
 /** The map fills its parent. It is decorative, and receives no touch events or accessibility focus. */
 export interface MapViewProps {
@@ -15,8 +31,9 @@ export interface MapViewProps {
   insets: { top: number; bottom: number };
   userLocation: Coordinates | null;
   headingDeg: number | null;
-  routeLines: MapRouteLine[];
-  destination: Coordinates | null;
+  lines: MapLine[];
+  /** In paint order. */
+  markers: MapMarker[];
 }
 
 export type MapComponent = ComponentType<MapViewProps>;

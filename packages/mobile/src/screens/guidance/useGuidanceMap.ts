@@ -1,6 +1,7 @@
 import { decodePolyline } from '@shoreline/shared';
 import { useMemo } from 'react';
 import type { MapContent } from '../../components/MapBackdrop';
+import { createDestinationMarker } from '../../components/mapMarkers';
 import type { GuidanceState } from '../../domain/guidance/types';
 import { getUpcomingStep } from '../../domain/guidance/upcoming';
 import { useAppSelector } from '../../hooks/store';
@@ -13,14 +14,8 @@ export function useGuidanceMap(guidance: GuidanceState): MapContent {
   const { route } = guidance;
   const userLocation = useAppSelector(selectLastFix);
   const headingDeg = useAppSelector(selectHeadingDeg);
-  const routeLines = useMemo(
-    () => [
-      {
-        id: route.id,
-        points: decodePolyline(route.polyline),
-        isSelected: true,
-      },
-    ],
+  const lines = useMemo(
+    () => [{ points: decodePolyline(route.polyline) }],
     [route]
   );
   const { index } = getUpcomingStep(guidance);
@@ -32,7 +27,7 @@ export function useGuidanceMap(guidance: GuidanceState): MapContent {
     ],
     userLocation,
     headingDeg,
-    routeLines,
-    destination: route.arrival,
+    lines,
+    markers: [createDestinationMarker(route.arrival)],
   };
 }

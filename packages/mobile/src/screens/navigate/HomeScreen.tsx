@@ -20,7 +20,7 @@ function HomeLayout({ children }: { children: ReactNode }) {
   const focusPoints = marker.userLocation ? [marker.userLocation] : [];
   return (
     <MapSheetScreen
-      map={{ ...marker, focusPoints, routeLines: [], destination: null }}
+      map={{ ...marker, focusPoints, lines: [], markers: [] }}
       footer={isVoiceAvailable && <VoiceButton isLarge />}
     >
       {children}

@@ -1,42 +1,58 @@
 import type { Coordinates } from '@shoreline/shared';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
-import Svg from 'react-native-svg';
 import { useTheme } from '../../../context/ThemeContext';
-import { DestinationMarker, UserMarker } from '../../map/RouteSketch';
-import type { MapRouteLine, MapViewProps } from '../../map/types';
+import { createMapProjection } from '../../map/mapProjection';
+import {
+  DOT_SPACING,
+  getLineStroke,
+  MarkerSymbol,
+  UserSymbol,
+} from '../../map/mapSymbols';
+import type { MapLine, MapViewProps } from '../../map/types';
 import { getMapCamera, toLatLng } from './mapCamera';
 import { createMapStyle } from './mapStyle';
 
-/** Fits the heading cone of UserMarker at any rotation. */
-const MARKER_SIZE = 112;
-const MARKER_CENTER = { x: MARKER_SIZE / 2, y: MARKER_SIZE / 2 };
-
-function SvgMarker({
-  coordinates,
-  children,
+function SymbolMarker({
+  point,
+  ...props
 }: {
-  coordinates: Coordinates;
+  point: Coordinates;
+  zIndex: number;
   children: ReactNode;
 }) {
   return (
-    <Marker coordinate={toLatLng(coordinates)} anchor={{ x: 0.5, y: 0.5 }}>
-      <Svg width={MARKER_SIZE} height={MARKER_SIZE}>
-        {children}
-      </Svg>
-    </Marker>
+    <Marker
+      {...props}
+      coordinate={toLatLng(point)}
+      anchor={{ x: 0.5, y: 0.5 }}
+    />
   );
 }
 
-function RoutePolyline({ line }: { line: MapRouteLine }) {
-  const { colors } = useTheme();
+function LinePolyline({
+  line,
+  pointsPerMeter,
+}: {
+  line: MapLine;
+  pointsPerMeter: number;
+}) {
+  const { color, width } = getLineStroke(line, useTheme());
+  // Google Maps measures lineDashPattern in meters on iOS and in pixels on Android.
+  const unitsPerPoint =
+    Platform.OS === 'ios' ? 1 / pointsPerMeter : PixelRatio.get();
+  const dotPattern = [width, DOT_SPACING - width].map(
+    length => length * unitsPerPoint
+  );
   return (
     <Polyline
       coordinates={line.points.map(toLatLng)}
-      strokeColor={line.isSelected ? colors.primary : colors.outline}
-      strokeWidth={line.isSelected ? 7 : 3}
-      zIndex={line.isSelected ? 1 : 0}
+      strokeColor={color}
+      strokeWidth={width}
+      lineCap="round"
+      lineDashPattern={line.isDotted ? dotPattern : undefined}
+      zIndex={line.isMuted ? 0 : 1}
     />
   );
 }
@@ -44,18 +60,19 @@ function RoutePolyline({ line }: { line: MapRouteLine }) {
 export function GoogleMap({
   focusPoints,
   insets,
-  routeLines,
-  destination,
+  lines,
+  markers,
   userLocation,
   headingDeg,
 }: MapViewProps) {
   const theme = useTheme();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [isReady, setIsReady] = useState(false);
-  const camera =
+  const projection =
     size.width > 0 && focusPoints.length > 0
-      ? getMapCamera({ focusPoints, insets }, size)
+      ? createMapProjection({ focusPoints, insets }, size)
       : null;
+  const camera = projection && getMapCamera(projection, insets);
 
   return (
     <View
@@ -78,18 +95,23 @@ export function GoogleMap({
           showsIndoors={false}
           toolbarEnabled={false}
         >
-          {routeLines.map(line => (
-            <RoutePolyline key={line.id} line={line} />
+          {lines.map((line, index) => (
+            // A native polyline keeps its pattern when lineDashPattern is removed.
+            <LinePolyline
+              key={`${index}-${line.isDotted}`}
+              line={line}
+              pointsPerMeter={projection.pointsPerMeter}
+            />
           ))}
-          {destination && (
-            <SvgMarker coordinates={destination}>
-              <DestinationMarker {...MARKER_CENTER} />
-            </SvgMarker>
-          )}
+          {markers.map((marker, index) => (
+            <SymbolMarker key={index} point={marker.point} zIndex={index}>
+              <MarkerSymbol marker={marker} />
+            </SymbolMarker>
+          ))}
           {userLocation && (
-            <SvgMarker coordinates={userLocation}>
-              <UserMarker {...MARKER_CENTER} headingDeg={headingDeg} />
-            </SvgMarker>
+            <SymbolMarker point={userLocation} zIndex={markers.length}>
+              <UserSymbol headingDeg={headingDeg} />
+            </SymbolMarker>
           )}
         </MapView>
       )}

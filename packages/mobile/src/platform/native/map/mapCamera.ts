@@ -1,6 +1,6 @@
 import type { Coordinates } from '@shoreline/shared';
 import type { Camera, LatLng } from 'react-native-maps';
-import { createMapProjection } from '../../map/mapProjection';
+import type { MapProjection } from '../../map/mapProjection';
 import type { MapViewProps } from '../../map/types';
 
 /** The Web Mercator scale at the equator, where the world is 256 points wide. */
@@ -10,18 +10,14 @@ export function toLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: lon };
 }
 
-/** Returns the camera with the framing of RouteSketch, for a map whose padding is `insets`. */
+/** Returns the camera with the framing of a projection, for a map whose padding is `insets`. */
 export function getMapCamera(
-  { focusPoints, insets }: Pick<MapViewProps, 'focusPoints' | 'insets'>,
-  size: { width: number; height: number }
+  { pointsPerMeter, unproject, width, height }: MapProjection,
+  insets: MapViewProps['insets']
 ): Camera {
-  const { pointsPerMeter, unproject } = createMapProjection(
-    { focusPoints, insets },
-    size
-  );
   const center = unproject({
-    x: size.width / 2,
-    y: (size.height + insets.top - insets.bottom) / 2,
+    x: width / 2,
+    y: (height + insets.top - insets.bottom) / 2,
   });
   const latitudeScale = Math.cos((center.lat * Math.PI) / 180);
   return {

@@ -1,6 +1,7 @@
 import { decodePolyline, type Place } from '@shoreline/shared';
 import { useMemo } from 'react';
 import type { MapContent } from '../../../components/MapBackdrop';
+import { createDestinationMarker } from '../../../components/mapMarkers';
 import { useAppSelector } from '../../../hooks/store';
 import {
   selectRouteOptions,
@@ -15,17 +16,17 @@ export function useRouteMap(destination: Place): MapContent {
   const userMarker = useUserMarker();
 
   const geometry = useMemo(() => {
-    const routeLines = routes.map(({ id, polyline }, index) => ({
-      id,
+    const lines = routes.map(({ polyline }, index) => ({
       points: decodePolyline(polyline),
-      isSelected: index === selectedIndex,
+      isDotted: index !== selectedIndex,
+      isMuted: index !== selectedIndex,
     }));
-    const focusPoints = [
-      destination,
-      ...routeLines.flatMap(line => line.points),
-    ];
-    return { routeLines, focusPoints };
+    return {
+      lines,
+      markers: [createDestinationMarker(destination)],
+      focusPoints: [destination, ...lines.flatMap(line => line.points)],
+    };
   }, [destination, routes, selectedIndex]);
 
-  return { ...geometry, ...userMarker, destination };
+  return { ...geometry, ...userMarker };
 }

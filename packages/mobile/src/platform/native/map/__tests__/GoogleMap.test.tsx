@@ -28,8 +28,8 @@ function renderMap(
         insets={{ top: 50, bottom: 400 }}
         userLocation={ORIGIN}
         headingDeg={null}
-        routeLines={[]}
-        destination={null}
+        lines={[]}
+        markers={[]}
         {...overrides}
       />
     </ThemeProvider>
@@ -80,13 +80,10 @@ it.each([
   ]);
 });
 
-it('draws the selected route above the others', () => {
+it('draws a muted line under the others', () => {
   const points = [ORIGIN, DESTINATION];
   renderMap({
-    routeLines: [
-      { id: 'first', points, isSelected: true },
-      { id: 'second', points, isSelected: false },
-    ],
+    lines: [{ points }, { points, isMuted: true }],
   });
 
   expect(
@@ -94,8 +91,8 @@ it('draws the selected route above the others', () => {
   ).toEqual([1, 0]);
 });
 
-it('marks the destination and the user', () => {
-  renderMap({ destination: DESTINATION });
+it('draws the markers and the user', () => {
+  renderMap({ markers: [{ type: 'dot', point: DESTINATION }] });
 
   expect(
     screen
