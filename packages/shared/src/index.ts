@@ -18,4 +18,6 @@ export * from './schemas/settings';
 export * from './schemas/subscription';
 export * from './schemas/transit';
 export * from './sync';
+export * from './transit/spokenNames';
+export * from './transit/tripShape';
 export * from './voice';

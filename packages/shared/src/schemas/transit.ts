@@ -1,3 +1,5 @@
+// Phones cache these responses, so a field that an earlier release did not send is optional.
+
 import { z } from 'zod';
 import type { PlaceCategory } from './placeCategories';
 import {
@@ -34,6 +36,8 @@ export const STOP_CATEGORY_BY_MODE: Record<TransitMode, PlaceCategory> = {
 
 export const transitLineSchema = z.object({
   line: z.string(),
+  /** The name that riders use, when `line` is only a part of it: "Green Line E" for "E". */
+  fullLineName: z.string().optional(),
   mode: transitModeSchema,
   /** `#RRGGBB` from the feed. */
   color: z.string().nullable(),
@@ -44,11 +48,15 @@ export const transitStopSchema = coordinatesSchema.extend({
   /** `FEED:STOP_ID`. The stop's place id is `stop:FEED:STOP_ID`. */
   gtfsId: z.string(),
   name: z.string(),
+  /** The feed's `tts_stop_name`. */
+  spokenName: z.string().optional(),
   distanceM: z.int(),
   mode: transitModeSchema,
   lines: z.array(transitLineSchema),
   /** The most frequent headsigns, which distinguish two stops of one name. Empty when the stop is drop-off only. */
   headsigns: z.array(z.string()),
+  /** True when no vehicle calls in the next 7 days. */
+  isOutOfService: z.boolean().optional(),
 });
 export type TransitStop = z.infer<typeof transitStopSchema>;
 
@@ -64,12 +72,41 @@ export const transitStopsResponseSchema = z.object({
 });
 export type TransitStopsResponse = z.infer<typeof transitStopsResponseSchema>;
 
+const alertEffectSchema = z.enum([
+  'no_service',
+  'reduced_service',
+  'significant_delays',
+  'detour',
+  'stop_moved',
+  'accessibility_issue',
+  'other',
+]);
+export type AlertEffect = z.infer<typeof alertEffectSchema>;
+
 export const serviceAlertSchema = z.object({
   id: z.string(),
   header: z.string(),
   description: z.string(),
+  effect: alertEffectSchema.optional(),
+  /** The `stopId` of each call of the response that the alert names. Empty when it names no stop. */
+  stopIds: z.array(z.string()).optional(),
+  /** The `tripId` of each trip of the response that the alert names. Empty when it names no trip. */
+  tripIds: z.array(z.string()).optional(),
 });
 export type ServiceAlert = z.infer<typeof serviceAlertSchema>;
+
+/** How a passenger makes the vehicle stop: `phone` is a booking with the agency, and `request` a signal to the driver. */
+const stopServiceTypeSchema = z.enum(['regular', 'phone', 'request']);
+export type StopServiceType = z.infer<typeof stopServiceTypeSchema>;
+
+/** How to book a call of type `phone`. A field is null when the feed omits it. */
+const bookingSchema = z.object({
+  phone: z.string().nullable(),
+  /** The minimum time from the booking to the departure. */
+  noticeMinutes: z.int().nullable(),
+  message: z.string().nullable(),
+});
+export type Booking = z.infer<typeof bookingSchema>;
 
 export const departureSchema = transitLineSchema.extend({
   /** The `gtfsId` of the stop or platform. */
@@ -78,12 +115,20 @@ export const departureSchema = transitLineSchema.extend({
   tripId: z.string(),
   stopSequence: z.int(),
   headsign: z.string(),
+  /** The `tts_stop_name` of the stop that `headsign` names. */
+  spokenHeadsign: z.string().optional(),
   platform: z.string().nullable(),
   scheduledAt: timestampSchema,
   expectedAt: timestampSchema,
   realtime: z.boolean(),
+  /** The last prediction of a feed that has since failed. `expectedAt` is then the scheduled time. */
+  lastKnownAt: timestampSchema.optional(),
   /** True when the trip is cancelled or skips this stop. */
   isCancelled: z.boolean(),
+  /** True when the trip runs and skips this stop. */
+  isSkipped: z.boolean().optional(),
+  pickupType: stopServiceTypeSchema.optional(),
+  booking: bookingSchema.optional(),
 });
 export type Departure = z.infer<typeof departureSchema>;
 
@@ -117,6 +162,10 @@ export const departuresQuerySchema = z.object({
   from: departureTimeSchema.optional(),
   /** A line name as typed or spoken, for example "14", "bus 14" or "red". */
   line: createTextSchema(MAX_LINE_QUERY_LENGTH).optional(),
+  /** Repeatable. The departures of these trips are also returned when they are beyond `limit`. */
+  includeTripId: z
+    .union([transitIdSchema, z.array(transitIdSchema).max(MAX_DEPARTURE_COUNT)])
+    .optional(),
 });
 export type DeparturesQuery = z.infer<typeof departuresQuerySchema>;
 
@@ -129,16 +178,26 @@ export type DeparturesResponse = z.infer<typeof departuresResponseSchema>;
 
 /** One call of a trip at a stop. `stopSequence` is its key, since a loop calls at a stop twice. */
 export const stopCallSchema = coordinatesSchema.extend({
+  /** Changes when the feed moves the call to another platform. */
   stopId: z.string(),
+  /** The `gtfsId` of the parent station, or else of the stop. A platform change keeps it. */
+  stationId: z.string().optional(),
   stopSequence: z.int(),
   name: z.string(),
+  /** The feed's `tts_stop_name`. */
+  spokenName: z.string().optional(),
   platform: z.string().nullable(),
   scheduledArrivalAt: timestampSchema,
   expectedArrivalAt: timestampSchema,
   expectedDepartureAt: timestampSchema,
   realtime: z.boolean(),
+  /** True when the expected times are a prediction that the feed no longer confirms. */
+  isLastKnown: z.boolean().optional(),
   isSkipped: z.boolean(),
   allowsDropOff: z.boolean(),
+  pickupType: stopServiceTypeSchema.optional(),
+  dropOffType: stopServiceTypeSchema.optional(),
+  booking: bookingSchema.optional(),
 });
 export type StopCall = z.infer<typeof stopCallSchema>;
 
@@ -159,14 +218,32 @@ export const tripSegmentSchema = z.object({
 });
 export type TripSegment = z.infer<typeof tripSegmentSchema>;
 
+/** The line of a trip from its first call to its last. */
+const tripShapeSchema = z.object({
+  /** Precision 6. */
+  polyline: z.string(),
+  /** True when the line is straight between stops, because the feed has no usable shape. */
+  isApproximate: z.boolean(),
+  /** The vertex of `polyline` at each of the trip's calls, and its distance along the line. Neither decreases. */
+  calls: z.array(
+    z.object({ stopSequence: z.int(), pointIndex: z.int(), offsetM: z.int() })
+  ),
+});
+export type TripShape = z.infer<typeof tripShapeSchema>;
+
 /** The response of `GET /transit/trips/{tripId}`. */
 export const tripSchema = transitLineSchema.extend({
   tripId: z.string(),
   headsign: z.string(),
+  /** The `tts_stop_name` of the stop that `headsign` names. */
+  spokenHeadsign: z.string().optional(),
+  /** Stays true while the feed fails, so a change to false means that the trip is reinstated. */
   isCancelled: z.boolean(),
   /** A trip that exists only in the realtime feed omits the calls that it has passed. */
   calls: z.array(stopCallSchema),
+  shape: tripShapeSchema.optional(),
   vehicle: vehiclePositionSchema.nullable(),
+  /** Those that name the trip or an end of the segment come first. */
   alerts: z.array(serviceAlertSchema),
 });
 export type Trip = z.infer<typeof tripSchema>;
