@@ -1,45 +1,10 @@
 import type { TFunction } from 'i18next';
 import { formatList, formatSpokenDistance } from '../i18n/formatQuantities';
 import type { FormatContext } from '../i18n/translator';
-import type {
-  CrossingFeature,
-  Feature,
-  StairsFeature,
-} from '../schemas/features';
+import type { Feature, StairsFeature } from '../schemas/features';
 import type { Verbosity } from '../schemas/settings';
+import { listCrossingDetails } from './crossingDetails';
 import { capitalizeText, DETAIL_SEPARATOR, formatSentence } from './sentences';
-
-function listCrossingDetails(
-  crossing: CrossingFeature,
-  isDetailed: boolean,
-  t: TFunction
-): string[] {
-  const { streetNames, control, stageNumber, stageCount } = crossing;
-  const details: string[] = [];
-  if (streetNames.length > 0) {
-    details.push(formatList(streetNames, t));
-  } else if (crossing.crossedWayType === 'service_road') {
-    details.push(t('instructions.feature.serviceRoad'));
-  }
-  if (control !== 'unknown') {
-    details.push(t(`instructions.feature.control.${control}`));
-  }
-  // Spoken at every verbosity: an island must not be mistaken for the far curb.
-  if (stageCount > 1) {
-    details.push(t('instructions.feature.stage', { stageNumber, stageCount }));
-  }
-  if (crossing.hasTramTracks) {
-    details.push(t('instructions.feature.tramTracks'));
-  }
-  if (isDetailed && crossing.hasTactilePaving !== null) {
-    const key = crossing.hasTactilePaving ? 'tactilePaving' : 'noTactilePaving';
-    details.push(t(`instructions.feature.${key}`));
-  }
-  if (isDetailed && crossing.hasIsland) {
-    details.push(t('instructions.feature.island'));
-  }
-  return details;
-}
 
 function listStairsDetails(
   { incline, stepCount, hasHandrail }: StairsFeature,
@@ -58,14 +23,46 @@ function listStairsDetails(
   return details;
 }
 
+function listSectionDetails(
+  feature: Extract<Feature, { type: 'shared_path' | 'underpass' | 'bridge' }>,
+  context: FormatContext
+): string[] {
+  const { t } = context;
+  const details: string[] = [];
+  if (feature.type === 'underpass') {
+    details.push(t('instructions.feature.gpsLoss'));
+  }
+  if (context.verbosity !== 'detailed') return details;
+  if (feature.type === 'shared_path' && feature.isSegregated) {
+    details.push(t('instructions.feature.segregated'));
+  }
+  const distance = formatSpokenDistance(feature.lengthM, context);
+  return [...details, t('instructions.feature.length', { distance })];
+}
+
+/** The distance is spoken at every verbosity, because the edge can continue where the route leaves it. */
+function listSquareDetails(
+  { guideEdge, lengthM }: Extract<Feature, { type: 'open_square' }>,
+  context: FormatContext
+): string[] {
+  if (!guideEdge) return [];
+  const { t } = context;
+  const clause = t(`instructions.feature.followEdge.${guideEdge.side}`, {
+    edge: t(`instructions.feature.guideEdge.${guideEdge.type}`),
+  });
+  const distance = formatSpokenDistance(lengthM, context);
+  return [t('instructions.feature.followLength', { clause, distance })];
+}
+
 function listFeatureDetails(
   feature: Feature,
-  { t, verbosity }: FormatContext
+  context: FormatContext
 ): string[] {
+  const { t, verbosity } = context;
   const isDetailed = verbosity === 'detailed';
   switch (feature.type) {
     case 'crossing':
-      return listCrossingDetails(feature, isDetailed, t);
+      return listCrossingDetails(feature, context);
     case 'stairs':
       return listStairsDetails(feature, isDetailed, t);
     case 'intersection':
@@ -76,23 +73,50 @@ function listFeatureDetails(
       return feature.doorType
         ? [t(`instructions.door.${feature.doorType}`)]
         : [];
+    case 'shared_path':
+    case 'underpass':
+    case 'bridge':
+      return listSectionDetails(feature, context);
+    case 'open_square':
+      return listSquareDetails(feature, context);
     case 'elevator':
+    case 'cycleway_crossing':
+    case 'flush_curb':
+    case 'barrier':
       return [];
   }
 }
 
 function getTitleKey(feature: Feature) {
-  if (feature.type === 'crossing') return feature.crossedWayType;
-  return feature.type === 'stairs' && feature.isEscalator
-    ? 'escalator'
-    : feature.type;
+  switch (feature.type) {
+    case 'crossing':
+      if (feature.isBusway) return 'busway';
+      return feature.isSlipLane ? 'slip_lane' : feature.crossedWayType;
+    case 'stairs':
+      return feature.isEscalator ? 'escalator' : 'stairs';
+    case 'barrier':
+      return `barrier.${feature.barrierType}` as const;
+    default:
+      return feature.type;
+  }
 }
 
+/** Brief omits what only orients the walker. A bollard leaves the way open, so only Detailed has it. */
 export function isFeatureSpoken(
   feature: Feature,
   verbosity: Verbosity
 ): boolean {
-  return verbosity !== 'brief' || feature.type !== 'intersection';
+  switch (feature.type) {
+    case 'intersection':
+    case 'bridge':
+    case 'shared_path':
+    case 'open_square':
+      return verbosity !== 'brief';
+    case 'barrier':
+      return feature.barrierType !== 'bollard' || verbosity === 'detailed';
+    default:
+      return true;
+  }
 }
 
 /** Example: "Crossing". */

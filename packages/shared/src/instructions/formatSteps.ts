@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { getTurnSide } from '../geo/planeGeometry';
 import {
   formatCompassDirection,
   formatSpokenDistance,
@@ -8,6 +9,16 @@ import type { Landmark, Step } from '../schemas/routes';
 import { capitalizeText, formatSentence } from './sentences';
 
 const MIN_SHARP_TURN_DEG = 130;
+/** A higher count is not spoken, because one unmapped path would falsify it. */
+const BRANCH_ORDINALS = [
+  'first',
+  'second',
+  'third',
+  'fourth',
+  'fifth',
+] as const;
+/** A branch within this distance of a location fix can be ahead of the walker or behind. */
+const BRANCH_UNCERTAINTY_M = 10;
 
 const DEFAULT_LANDMARK_BY_WAY_TYPE: Record<Step['wayType'], Landmark> = {
   sidewalk: 'corner',
@@ -72,6 +83,44 @@ function formatStepClause(step: Step, t: TFunction): string {
     : t(`instructions.step.${getStepTemplateName(step)}`, { action, name });
 }
 
+/** Example: "the second path on your left". */
+function formatBranch(
+  { turnAngleDeg = 0 }: Step,
+  passedBranchCount: number,
+  t: TFunction
+): string | null {
+  const ordinal = BRANCH_ORDINALS.at(passedBranchCount);
+  if (!ordinal) return null;
+  return t(`instructions.branch.${getTurnSide(turnAngleDeg)}`, {
+    position: t(`instructions.branch.ordinal.${ordinal}`),
+  });
+}
+
+/** Counts from `distanceM` before the step. Returns null when no branch precedes the turn or the count is uncertain. */
+function formatBranchClause(
+  step: Step,
+  distanceM: number,
+  t: TFunction
+): string | null {
+  const distancesAheadM = (step.passedBranchOffsetsM ?? [])
+    .map(offsetM => offsetM - (step.offsetM - distanceM))
+    .filter(aheadM => aheadM > -BRANCH_UNCERTAINTY_M);
+  const isCertain =
+    distancesAheadM.length > 0 && distancesAheadM[0] >= BRANCH_UNCERTAINTY_M;
+  const branch = isCertain && formatBranch(step, distancesAheadM.length, t);
+  return branch ? t('instructions.branch.action', { branch }) : null;
+}
+
+/** Example: "It is the second path on your left." It counts from the previous step, so it is false further on. */
+export function formatBranchSentence(
+  step: Step,
+  { t }: FormatContext
+): string | null {
+  const offsetsM = step.passedBranchOffsetsM;
+  const branch = offsetsM && formatBranch(step, offsetsM.length, t);
+  return branch ? t('instructions.branch.sentence', { branch }) : null;
+}
+
 /** Example: "Turn left onto 5th Avenue". */
 export function formatStepInstruction(
   step: Step,
@@ -85,7 +134,7 @@ export function formatManeuver(step: Step, { t }: FormatContext): string {
   return capitalizeText(formatActionClause(step, t));
 }
 
-/** Example: "In 30 meters, turn left onto 5th Avenue." */
+/** Examples: "In 30 meters, turn left onto 5th Avenue.", "In 80 meters, take the second path on your left." */
 export function formatStepPreview(
   step: Step,
   distanceM: number,
@@ -93,7 +142,9 @@ export function formatStepPreview(
 ): string {
   return context.t('instructions.preview', {
     distance: formatSpokenDistance(distanceM, context),
-    clause: formatStepClause(step, context.t),
+    clause:
+      formatBranchClause(step, distanceM, context.t) ??
+      formatStepClause(step, context.t),
   });
 }
 

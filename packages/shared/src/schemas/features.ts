@@ -1,7 +1,7 @@
-// Features along a route. Null means that the value is not mapped.
+// Features along a route. A null or absent value is not mapped.
 
 import { z } from 'zod';
-import { coordinatesSchema } from './primitives';
+import { coordinatesSchema, sideSchema } from './primitives';
 
 export const crossingControlSchema = z.enum([
   'audible_signal',
@@ -27,12 +27,48 @@ export const doorTypeSchema = z.enum([
 ]);
 export type DoorType = z.infer<typeof doorTypeSchema>;
 
+const curbSchema = z.object({
+  /** A cane cannot detect a flush curb. */
+  height: z.enum(['flush', 'lowered', 'raised']).optional(),
+  hasTactilePaving: z.boolean().optional(),
+});
+export type Curb = z.infer<typeof curbSchema>;
+
+const barrierTypeSchema = z.enum([
+  'gate',
+  'kissing_gate',
+  'lift_gate',
+  'cycle_barrier',
+  'chain',
+  'stile',
+  'turnstile',
+  'cattle_grid',
+  'bollard',
+  'block',
+  'other',
+]);
+export type BarrierType = z.infer<typeof barrierTypeSchema>;
+
+/** A continuous edge that a cane can follow. */
+const guideEdgeTypeSchema = z.enum([
+  'building',
+  'wall',
+  'fence',
+  'hedge',
+  'curb',
+  'grass',
+]);
+export type GuideEdgeType = z.infer<typeof guideEdgeTypeSchema>;
+
 const baseFeatureSchema = coordinatesSchema.extend({
   /** Distance along the route polyline to where the feature begins. For a crossing, that is the near curb. */
   offsetM: z.number(),
   /** English text derived from the structured fields. */
   note: z.string(),
 });
+
+/** A feature that continues for `lengthM` along the route. */
+const sectionFeatureSchema = baseFeatureSchema.extend({ lengthM: z.number() });
 
 export const featureSchema = z.discriminatedUnion('type', [
   baseFeatureSchema.extend({
@@ -42,9 +78,26 @@ export const featureSchema = z.discriminatedUnion('type', [
     control: crossingControlSchema,
     /** True for a tertiary or larger road. */
     isMajorRoad: z.boolean().optional(),
-    /** True when a signal is mapped at the junction, whatever the crossing's own tags say. It ranks routes and is never spoken. */
+    /** True when any signal is mapped nearby and no tag of the crossing denies a signal. It ranks routes and is never spoken. */
     isNearSignal: z.boolean().optional(),
-    /** Distance from the near curb to the far curb. */
+    /** True when the junction has traffic lights and the crossing's own tags neither state nor deny a signal. */
+    isAtSignalJunction: z.boolean().optional(),
+    hasPushButton: z.boolean().optional(),
+    isBusway: z.boolean().optional(),
+    isSlipLane: z.boolean().optional(),
+    /** The curbs of this stage. Between stages they are the edges of the island. */
+    nearCurb: curbSchema.optional(),
+    farCurb: curbSchema.optional(),
+    /** The ends of this stage at which a cycleway is also crossed. */
+    cyclewayPosition: z.enum(['near', 'far', 'both']).optional(),
+    laneCount: z.int().optional(),
+    /** The distance between two mapped curbs, or else the road's mapped width. */
+    widthM: z.number().optional(),
+    /** The walker's side that one-way traffic comes from. */
+    trafficSide: sideSchema.optional(),
+    /** True when bicycles may also ride against one-way traffic. */
+    hasContraflowBicycles: z.boolean().optional(),
+    /** Distance from the near curb to the far curb, estimated where they are not mapped. */
     lengthM: z.number(),
     hasTactilePaving: z.boolean().nullable(),
     hasIsland: z.boolean().nullable(),
@@ -70,6 +123,26 @@ export const featureSchema = z.discriminatedUnion('type', [
   baseFeatureSchema.extend({
     type: z.literal('entrance'),
     doorType: doorTypeSchema.nullable(),
+  }),
+  // A cycleway or a flush curb at a road crossing is a field of that crossing instead.
+  baseFeatureSchema.extend({ type: z.literal('cycleway_crossing') }),
+  baseFeatureSchema.extend({ type: z.literal('flush_curb') }),
+  baseFeatureSchema.extend({
+    type: z.literal('barrier'),
+    barrierType: barrierTypeSchema,
+  }),
+  sectionFeatureSchema.extend({
+    type: z.literal('shared_path'),
+    /** True when walkers and cyclists have separate lanes throughout. */
+    isSegregated: z.boolean(),
+  }),
+  sectionFeatureSchema.extend({ type: z.literal('underpass') }),
+  sectionFeatureSchema.extend({ type: z.literal('bridge') }),
+  sectionFeatureSchema.extend({
+    type: z.literal('open_square'),
+    guideEdge: z
+      .object({ type: guideEdgeTypeSchema, side: sideSchema })
+      .nullable(),
   }),
 ]);
 export type Feature = z.infer<typeof featureSchema>;

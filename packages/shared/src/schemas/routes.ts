@@ -75,6 +75,8 @@ export const stepSchema = coordinatesSchema.extend({
   crossedStreetName: z.string().optional(),
   /** Present when the maneuver is a change to the other side of the street, which lies on this side before it. */
   crossingSide: sideSchema.optional(),
+  /** Present on a turn in a park: the offsets of the paths that branch off on the same side since the previous step. */
+  passedBranchOffsetsM: z.array(z.number()).optional(),
   /** Features from this step point to the next, in order. */
   features: z.array(featureSchema),
 });

@@ -35,6 +35,12 @@ export const CrossingIcon = createIcon(
   'M6 5 3 19M10 5 9 19M14 5l1 14M18 5l3 14'
 );
 
+export const FlushCurbIcon = createIcon('M2 18h20M12 18v3M12 4v9M8 9l4 4 4-4');
+
+export const UnderpassIcon = createIcon(
+  'M2 5h20M3 5v15h4v-6a5 5 0 0 1 10 0v6h4V5'
+);
+
 export function FilledBookmarkIcon(props: GlyphProps) {
   return <Bookmark {...props} fill={props.color} />;
 }

@@ -3,20 +3,29 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Bike from 'lucide-react-native/icons/bike';
+import Bridge from 'lucide-react-native/icons/bridge';
 import Bus from 'lucide-react-native/icons/bus';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import Fence from 'lucide-react-native/icons/fence';
 import Flag from 'lucide-react-native/icons/flag';
 import Route from 'lucide-react-native/icons/route';
 import Ship from 'lucide-react-native/icons/ship';
 import Split from 'lucide-react-native/icons/split';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import TrainFrontTunnel from 'lucide-react-native/icons/train-front-tunnel';
 import TramFront from 'lucide-react-native/icons/tram-front';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { IconComponent } from '../Icon';
-import { CrossingIcon, StairsIcon } from './customIcons';
+import {
+  CrossingIcon,
+  FlushCurbIcon,
+  StairsIcon,
+  UnderpassIcon,
+} from './customIcons';
 
 export const MANEUVER_ICONS: Record<Maneuver, IconComponent> = {
   straight: ArrowUp,
@@ -34,6 +43,13 @@ export const FEATURE_ICONS: Record<Feature['type'], IconComponent> = {
   stairs: StairsIcon,
   elevator: ArrowUpDown,
   entrance: DoorOpen,
+  cycleway_crossing: Bike,
+  flush_curb: FlushCurbIcon,
+  barrier: Fence,
+  shared_path: Bike,
+  underpass: UnderpassIcon,
+  bridge: Bridge,
+  open_square: SquareDashed,
 };
 
 export const TRANSIT_MODE_ICONS: Record<TransitMode, IconComponent> = {

@@ -2,12 +2,12 @@
 
 import {
   formatArrivalSentence,
+  formatBranchSentence,
   formatFeatureSentence,
   formatRoadSide,
   formatSpokenDistance,
   formatSpokenDuration,
   formatStepInstruction,
-  isFeatureSpoken,
   type Feature,
   type FormatContext,
   type Leg,
@@ -51,13 +51,15 @@ function createStepRow(step: Step, context: FormatContext): PreviewRow {
     action: { type: 'walk', maneuver: step.maneuver },
     title: formatStepInstruction(step, context),
     details: omitMissing([
+      formatBranchSentence(step, context),
       step.distanceM > 0
         ? context.t('navigate.steps.walk', { distance })
         : null,
       formatRoadSide(step, context),
     ]),
-    features: step.features.filter(feature =>
-      isFeatureSpoken(feature, context.verbosity)
+    // A preview lists every hazard, including those that guidance omits at this verbosity.
+    features: step.features.filter(
+      ({ type }) => type !== 'intersection' || context.verbosity !== 'brief'
     ),
   };
 }

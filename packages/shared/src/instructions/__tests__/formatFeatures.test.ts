@@ -42,6 +42,53 @@ describe('feature text', () => {
     }
   );
 
+  it.each([
+    ['brief', 'Slip lane crossing: marked, bike lane first.'],
+    [
+      'normal',
+      'Slip lane crossing: marked, bike lane first, at a junction with traffic lights, push button, flush near curb.',
+    ],
+    [
+      'detailed',
+      'Slip lane crossing: marked, bike lane first, at a junction with traffic lights, push button, flush near curb, lowered far curb, tactile paving at the near curb, 1 lane, about 4 meters wide, one-way traffic from your left, bikes both ways.',
+    ],
+  ] as const)(
+    'selects the details for %s verbosity',
+    (verbosity, expectedText) => {
+      const crossing: CrossingFeature = {
+        ...CROSSING,
+        streetNames: [],
+        control: 'marked',
+        stageCount: 1,
+        hasIsland: null,
+        hasTactilePaving: null,
+        isSlipLane: true,
+        isAtSignalJunction: true,
+        hasPushButton: true,
+        cyclewayPosition: 'near',
+        nearCurb: { height: 'flush', hasTactilePaving: true },
+        farCurb: { height: 'lowered' },
+        laneCount: 1,
+        widthM: 4.2,
+        trafficSide: 'left',
+        hasContraflowBicycles: true,
+      };
+
+      expect(
+        formatFeatureSentence(crossing, null, { ...context, verbosity })
+      ).toBe(expectedText);
+    }
+  );
+
+  it('names the curb between two stages as the island', () => {
+    expect(
+      formatFeatureDetail(
+        { ...CROSSING, farCurb: { height: 'flush' } },
+        context
+      )
+    ).toContain('flush island curb');
+  });
+
   it('formats an untagged crossing as "Crossing"', () => {
     const crossing: CrossingFeature = {
       ...CROSSING,

@@ -82,3 +82,15 @@ describe('prompts before a step', () => {
     expect(formatRoadSide({ roadSide: null }, context)).toBeNull();
   });
 });
+
+describe('a turn with a branch 30 m before it', () => {
+  const step: Step = { ...STEP, turnAngleDeg: -90, passedBranchOffsetsM: [20] };
+
+  it.each([
+    [45, 'In 45 meters, take the second path on your left.'],
+    [35, 'In 35 meters, turn left onto Mill Lane.'],
+    [15, 'In 15 meters, turn left onto Mill Lane.'],
+  ])('is previewed from %d m as "%s"', (distanceM, expectedText) => {
+    expect(formatStepPreview(step, distanceM, context)).toBe(expectedText);
+  });
+});

@@ -15,7 +15,7 @@ import {
 const ORIGIN: Coordinates = { lat: 10, lon: 20 };
 const VERTEX_SPACING_M = 5;
 
-const FEATURE_DEFAULTS = {
+const FEATURE_DEFAULTS: Partial<Record<Feature['type'], object>> = {
   crossing: {
     crossedWayType: 'road',
     streetNames: ['Mill Lane'],

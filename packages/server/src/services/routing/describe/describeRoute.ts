@@ -29,12 +29,12 @@ import { findStretches } from './stretches';
 
 const SIGNAL_DELAY_SEC = 25;
 
-const DELAY_SEC_BY_FEATURE_TYPE = {
+const DELAY_SEC_BY_FEATURE_TYPE: Partial<Record<Feature['type'], number>> = {
   crossing: 8,
   stairs: 15,
   elevator: 45,
   entrance: 5,
-  intersection: 0,
+  cycleway_crossing: 3,
 };
 const MAX_AHEAD_ANGLE_DEG = 30;
 
@@ -42,7 +42,7 @@ function getDelaySec(feature: Feature): number {
   return feature.type === 'crossing' &&
     SIGNAL_CONTROLS.includes(feature.control)
     ? SIGNAL_DELAY_SEC
-    : DELAY_SEC_BY_FEATURE_TYPE[feature.type];
+    : (DELAY_SEC_BY_FEATURE_TYPE[feature.type] ?? 0);
 }
 
 function createArrival(
