@@ -70,8 +70,11 @@ export class AppDriver {
     return result;
   }
 
+  /** Checks that a tap can reach the control, then activates it as a screen reader does, so that two steps never form a double tap. */
   async pressControl(role: Role, name: Name): Promise<void> {
-    await this.page.getByRole(role, { name, exact: true }).first().click();
+    const control = this.page.getByRole(role, { name, exact: true }).first();
+    await control.click({ trial: true });
+    await control.dispatchEvent('click');
     await this.waitUntilIdle();
   }
 

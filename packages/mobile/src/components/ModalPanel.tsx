@@ -1,11 +1,13 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccessibility } from '../context/AccessibilityContext';
 import { useTheme } from '../context/ThemeContext';
 import { useFocusScheduler } from '../hooks/useFocusScheduler';
 import { useBottomInset, useSheetStyle } from '../hooks/useScreenLayout';
 import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
+import { isDoubleTap } from './doubleTap';
 
 interface ModalPanelProps {
   title: string;
@@ -16,6 +18,7 @@ interface ModalPanelProps {
 /** A panel over a scrim. Its title takes screen reader focus. */
 export function ModalPanel({ title, onClose, children }: ModalPanelProps) {
   const { colors } = useTheme();
+  const { lastPressedControlRef } = useAccessibility();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
   const sheetStyle = useSheetStyle();
@@ -33,7 +36,10 @@ export function ModalPanel({ title, onClose, children }: ModalPanelProps) {
       <View
         aria-hidden
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={({ nativeEvent }) => {
+          if (!isDoubleTap(lastPressedControlRef.current?.tap, nativeEvent))
+            onClose();
+        }}
         style={[styles.dismissArea, { minHeight: insets.top + spacing.sm }]}
       />
       <View style={[styles.panel, sheetStyle]}>

@@ -15,6 +15,7 @@ import {
   type HostInstance,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import type { Tap } from '../components/doubleTap';
 import type { Platform } from '../platform/types';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -26,6 +27,9 @@ export type ElementRef = RefObject<HostInstance | null>;
 
 export interface PressedControl {
   elementRef: ElementRef;
+  label: string;
+  /** Undefined for a press by keyboard or accessibility action. */
+  tap?: Tap;
   /** The key of the navigation route that contains the control. */
   routeKey: string | undefined;
   isScreenFocused(): boolean;
