@@ -1,9 +1,7 @@
 // Serves the imported streets to the browser preview, which has no map tiles.
 
-import type { Database } from '@shoreline/server/src/db/database';
+import type { Services } from '@shoreline/server/src/services/createServices';
 import { getBoundsAround } from '@shoreline/server/src/services/regions/boundingBox';
-import { createRegionCache } from '@shoreline/server/src/services/regions/regionCache';
-import { createRegionService } from '@shoreline/server/src/services/regions/regionService';
 import type { BoundingBox } from '@shoreline/server/src/services/regions/types';
 import {
   getEdgeWay,
@@ -13,7 +11,6 @@ import {
 import { findSegmentsInBox } from '@shoreline/server/src/services/routing/graph/spatialQueries';
 import type { WayAttributes } from '@shoreline/server/src/services/routing/graph/streetData';
 import type { StreetGraph } from '@shoreline/server/src/services/routing/graph/streetGraph';
-import { loadStreetGraph } from '@shoreline/server/src/services/routing/graph/streetStore';
 import { isMajorRoad } from '@shoreline/server/src/services/routing/graph/wayKinds';
 import {
   createQueryNumberSchema,
@@ -86,10 +83,10 @@ function listParks(graph: StreetGraph, bounds: BoundingBox): Coordinates[][] {
     .map(({ ring }) => ring);
 }
 
-export function createMapRouter({ db }: { db: Database }): express.Router {
-  const regions = createRegionService({ db });
-  const getGraph = createRegionCache(db, loadStreetGraph);
-
+export function createMapRouter({
+  regions,
+  routing,
+}: Pick<Services, 'regions' | 'routing'>): express.Router {
   return express.Router().get('/dev/map', async (request, response) => {
     const { data: bounds, error } = boundsSchema.safeParse(request.query);
     if (error) {
@@ -98,19 +95,13 @@ export function createMapRouter({ db }: { db: Database }): express.Router {
       });
       return;
     }
-    const storedGraphs = await db
-      .selectFrom('street_graphs')
-      .select('region_id')
-      .execute();
     const visibleRegions = (await regions.listRegions()).filter(
-      region =>
-        storedGraphs.some(row => row.region_id === region.id) &&
-        areOverlapping(region.bounds, bounds)
+      region => region.hasStreets && areOverlapping(region.bounds, bounds)
     );
-    const graphs = await Promise.all(visibleRegions.map(getGraph));
+    const networks = await Promise.all(visibleRegions.map(routing.loadRegion));
     response.json({
-      lines: graphs.flatMap(graph => listLines(graph, bounds)),
-      parks: graphs.flatMap(graph => listParks(graph, bounds)),
+      lines: networks.flatMap(({ graph }) => listLines(graph, bounds)),
+      parks: networks.flatMap(({ graph }) => listParks(graph, bounds)),
     } satisfies MapResponse);
   });
 }

@@ -1,8 +1,13 @@
 import { createApp } from '@shoreline/server/src/app';
+import { operationSchema } from '@shoreline/server/src/config/environment';
 import { createLogger } from '@shoreline/server/src/config/logger';
-import { connectDatabase } from '@shoreline/server/src/db/database';
-import { migrateDatabase } from '@shoreline/server/src/db/migrate';
+import {
+  connectDatabase,
+  DATABASE_TIMEOUT_MS,
+} from '@shoreline/server/src/db/database';
+import { migrateDatabaseAt } from '@shoreline/server/src/db/migrate';
 import { installMessageClasses } from '@shoreline/server/src/http/createHttpServer';
+import { createMetricsApp } from '@shoreline/server/src/metricsApp';
 import { handleErrors } from '@shoreline/server/src/middleware/handleErrors';
 import {
   createServices,
@@ -53,12 +58,15 @@ export async function startDevApi({
   port,
   databaseUrl,
 }: DevApiOptions): Promise<LoopbackServer> {
+  const { REGION_MEMORY_MB, METRICS_PORT } = operationSchema.parse(process.env);
   const clock = createDevClock();
   const logger = createLogger(process.env.LOG_LEVEL ?? 'warn');
   await prepareDatabase(databaseUrl);
-  const connection = connectDatabase(databaseUrl);
+  await migrateDatabaseAt(databaseUrl);
+  const connection = connectDatabase(databaseUrl, {
+    queryTimeoutMs: DATABASE_TIMEOUT_MS,
+  });
   const { db } = connection;
-  await migrateDatabase(db);
   await seedTestLogins(db, clock.getNowMs());
   const inbox = await startMailInbox();
 
@@ -69,6 +77,7 @@ export async function startDevApi({
     mailer: inbox.mailer,
     receiptVerifiers: createFakeReceiptVerifiers(clock),
     rateLimits: DEV_RATE_LIMITS,
+    regionMemoryMb: REGION_MEMORY_MB,
     trustedProxyCount: 0,
   };
   const services = createServices(dependencies);
@@ -76,7 +85,7 @@ export async function startDevApi({
   const devApp = express().use(
     createSimulatorRouter({ db, clock, messages: inbox.messages }),
     createStartLocationRouter({ db }),
-    createMapRouter({ db }),
+    createMapRouter(services),
     createSampleFeedRouter(clock),
     handleErrors(logger)
   );
@@ -85,15 +94,24 @@ export async function startDevApi({
     port,
     installMessageClasses(app)
   );
-  await prepareSampleRegion(connection, {
+  await prepareSampleRegion(databaseUrl, {
     apiUrl: server.url,
     nowMs: clock.getNowMs(),
   });
   await preloadRegion(services);
+  const importTimer = services.regions.watchImports();
+  const metricsServer = METRICS_PORT
+    ? await startLoopbackServer(
+        createMetricsApp(dependencies, services),
+        METRICS_PORT
+      )
+    : undefined;
 
   return {
     url: server.url,
     async close() {
+      clearInterval(importTimer);
+      await metricsServer?.close();
       await server.close();
       await inbox.close();
       await db.destroy();

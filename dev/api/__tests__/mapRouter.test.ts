@@ -11,6 +11,7 @@ import {
   createTestDatabase,
   type TestDatabase,
 } from '@shoreline/server/test/testDatabase';
+import { createTransitFixture } from '@shoreline/server/test/transitFixtures';
 import express from 'express';
 import supertest from 'supertest';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -33,7 +34,9 @@ beforeAll(async () => {
 afterAll(() => database.close());
 
 function requestMap(query: object) {
-  return supertest(express().use(createMapRouter(database)))
+  return supertest(
+    express().use(createMapRouter(createTransitFixture(database.db)))
+  )
     .get('/dev/map')
     .query(query);
 }

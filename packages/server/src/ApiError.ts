@@ -15,3 +15,7 @@ export class ApiError extends Error {
     this.status = HTTP_STATUS_BY_ERROR_CODE[code];
   }
 }
+
+export function createDatabaseUnavailableError(): ApiError {
+  return new ApiError('service_unavailable', 'The database does not answer');
+}

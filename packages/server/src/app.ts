@@ -7,8 +7,8 @@ import { generateOpenApiDocument } from './http/openApi';
 import { limitRequestsByIp } from './http/rateLimit';
 import { createAuthenticator } from './middleware/authenticate';
 import { handleErrors } from './middleware/handleErrors';
-import { logRequests } from './middleware/logRequests';
 import { parseJsonBody } from './middleware/parseJsonBody';
+import { recordRequests } from './middleware/recordRequests';
 import { createEndpoints } from './routes';
 import { createServices } from './services/createServices';
 
@@ -49,7 +49,7 @@ export function createApp(
   app.disable('etag');
   app.disable('x-powered-by');
   app.set('trust proxy', trustedProxyCount);
-  app.use(logRequests(logger));
+  app.use(recordRequests(logger, services.metrics));
   app.use(helmet());
   app.use(limitRequestsByIp(rateLimits.requestsPerIp));
   for (const endpoint of endpoints) {

@@ -11,6 +11,8 @@ export interface AppDependencies extends DatabaseConnection {
   mailer: Mailer;
   receiptVerifiers: ReceiptVerifiers;
   rateLimits: RateLimits;
+  /** The memory budget of the loaded regions. */
+  regionMemoryMb?: number;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustedProxyCount: number;
 }

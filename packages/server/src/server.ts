@@ -2,17 +2,18 @@
 
 import dotenv from 'dotenv';
 import { once } from 'node:events';
-import type { Server } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import { createApp } from './app';
 import { ConfigError, parseConfig } from './config/environment';
 import { limitHeapGrowth } from './config/limitHeapGrowth';
 import { createProductionDependencies } from './config/productionDependencies';
-import { migrateDatabase } from './db/migrate';
+import { migrateDatabaseAt } from './db/migrate';
 import type { AppDependencies } from './dependencies';
 import {
   createHttpServer,
   installMessageClasses,
 } from './http/createHttpServer';
+import { createMetricsApp } from './metricsApp';
 import { deleteExpiredRows } from './services/accounts/deleteExpiredRows';
 import { createServices, preloadRegion } from './services/createServices';
 
@@ -37,14 +38,20 @@ function waitForStopSignal(): Promise<unknown> {
 }
 
 /** Lets requests and mail in progress finish, for at most SHUTDOWN_TIMEOUT_MS. */
-async function stopServer(server: Server, { db, logger }: AppDependencies) {
+async function stopServers(servers: Server[], { db, logger }: AppDependencies) {
   logger.info('Shutting down');
   setTimeout(() => process.exit(), SHUTDOWN_TIMEOUT_MS).unref();
   // `close` ends only idle connections. This ends the others after their response.
-  server.keepAliveTimeout = 1;
-  await once(server.close(), 'close');
+  for (const server of servers) server.keepAliveTimeout = 1;
+  await Promise.all(servers.map(server => once(server.close(), 'close')));
   await db.destroy();
   logger.info('Stopped');
+}
+
+async function waitUntilListening(server: Server, settingNames: string) {
+  await once(server, 'listening').catch(error => {
+    throw new ConfigError(`Cannot listen on ${settingNames}: ${error.message}`);
+  });
 }
 
 async function runServer(): Promise<void> {
@@ -53,7 +60,7 @@ async function runServer(): Promise<void> {
   dotenv.config({ quiet: true });
   const config = parseConfig(process.env);
   const dependencies = createProductionDependencies(config);
-  await migrateDatabase(dependencies.db).catch(error => {
+  await migrateDatabaseAt(config.server.DATABASE_URL).catch(error => {
     throw new ConfigError(
       `Cannot migrate the database at DATABASE_URL: ${error.message || error.code}`
     );
@@ -64,18 +71,29 @@ async function runServer(): Promise<void> {
   await preloadRegion(services).catch(error =>
     dependencies.logger.warn({ err: error }, 'Region preload failed')
   );
+  const importTimer = services.regions.watchImports();
+
+  const { HOST, PORT, METRICS_HOST, METRICS_PORT } = config.server;
   const app = createApp(dependencies, services);
-  const server = createHttpServer(app, installMessageClasses(app)).listen(
-    config.server.PORT,
-    config.server.HOST
-  );
-  await once(server, 'listening').catch(error => {
-    throw new ConfigError(`Cannot listen on HOST and PORT: ${error.message}`);
-  });
+  const server = createHttpServer(app, installMessageClasses(app));
+  const servers = [server.listen(PORT, HOST)];
+  await waitUntilListening(server, 'HOST and PORT');
   dependencies.logger.info({ address: server.address() }, 'Listening');
+  if (METRICS_PORT !== undefined) {
+    const metricsServer = createServer(
+      createMetricsApp(dependencies, services)
+    );
+    servers.push(metricsServer.listen(METRICS_PORT, METRICS_HOST));
+    await waitUntilListening(metricsServer, 'METRICS_HOST and METRICS_PORT');
+    dependencies.logger.info(
+      { address: metricsServer.address() },
+      'Serving metrics'
+    );
+  }
 
   await waitForStopSignal();
-  await stopServer(server, dependencies);
+  clearInterval(importTimer);
+  await stopServers(servers, dependencies);
 }
 
 try {

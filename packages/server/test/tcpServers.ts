@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { LOOPBACK_HOST } from '@shoreline/dev/api/loopbackServer';
 import { onTestFinished } from 'vitest';
 
@@ -23,4 +23,20 @@ export async function startSilentServer(
 export async function createFailingDatabaseUrl(): Promise<string> {
   const { host, port } = await startSilentServer(socket => socket.destroy());
   return `postgres://postgres@${host}:${port}/shoreline`;
+}
+
+/** Forwards to `databaseUrl`. After `freezeConnections`, the open connections get no more responses, as in a failover. */
+export async function startDatabaseProxy(databaseUrl: string) {
+  const url = new URL(databaseUrl);
+  const target = { host: url.hostname, port: Number(url.port || 5432) };
+  const { host, port, sockets } = await startSilentServer(socket => {
+    const upstream = connect(target).on('error', () => socket.destroy());
+    socket.on('error', () => {}).on('close', () => upstream.destroy());
+    socket.pipe(upstream).pipe(socket);
+  });
+  url.host = `${host}:${port}`;
+  return {
+    databaseUrl: url.href,
+    freezeConnections: () => sockets.forEach(socket => socket.unpipe()),
+  };
 }

@@ -21,6 +21,7 @@ interface TestApiOptions extends Partial<
   nowMs?: number;
   /** An existing database, which `close` leaves in place. */
   database?: TestDatabase;
+  queryTimeoutMs?: number;
 }
 
 /** Returns a clock that changes only when it is set. */
@@ -45,6 +46,7 @@ export async function createTestApi(options: TestApiOptions = {}) {
   const {
     nowMs = Date.now(),
     database: sharedDatabase,
+    queryTimeoutMs,
     ...overrides
   } = options;
   const database = sharedDatabase ?? (await createTestDatabase());
@@ -52,7 +54,7 @@ export async function createTestApi(options: TestApiOptions = {}) {
   const inbox = await startMailInbox();
   const logLines: string[] = [];
   const dependencies: AppDependencies = {
-    ...connectDatabase(database.databaseUrl),
+    ...connectDatabase(database.databaseUrl, { queryTimeoutMs }),
     clock,
     logger: createLogger('info', { write: line => logLines.push(line) }),
     mailer: inbox.mailer,

@@ -6,6 +6,7 @@ import { TEST_MAP_ORIGIN } from '../../test/osmFixtures';
 import { startSiblingApi } from '../../test/siblingApi';
 import {
   createFailingDatabaseUrl,
+  startDatabaseProxy,
   startSilentServer,
 } from '../../test/tcpServers';
 import { createTestApi, type TestApi } from '../../test/testApi';
@@ -70,6 +71,55 @@ describe('a lost database connection', () => {
     const response = await failingApi.createClient(token).get('/account');
 
     expectApiError(response, 'service_unavailable');
+  });
+});
+
+describe('a database connection that stops answering', () => {
+  it.each(['/account', '/health'])(
+    'gives %s a 503 and is then replaced',
+    async path => {
+      await importFeeds(api.database, [{}]);
+      const { token } = await api.signUp();
+      const { databaseUrl, freezeConnections } = await startDatabaseProxy(
+        api.database.databaseUrl
+      );
+      const proxiedApi = await startSiblingApi(api, {
+        database: { ...api.database, databaseUrl },
+        queryTimeoutMs: 1000,
+      });
+      const client = proxiedApi.createClient(token);
+      await proxiedApi.dependencies.pool.query('SELECT');
+
+      freezeConnections();
+
+      expectApiError(await client.get(path), 'service_unavailable');
+      await client.get(path).expect(200);
+    }
+  );
+});
+
+describe('a read-only database', () => {
+  async function createReadOnlyClient() {
+    const { token } = await api.signUp();
+    const url = new URL(api.database.databaseUrl);
+    url.searchParams.set('options', '-c default_transaction_read_only=on');
+    const readOnlyApi = await startSiblingApi(api, {
+      database: { ...api.database, databaseUrl: url.href },
+    });
+    readOnlyApi.clock.advanceMs(2 * 24 * 60 * 60_000);
+    return readOnlyApi.createClient(token);
+  }
+
+  it('serves a session that is due for renewal', async () => {
+    const client = await createReadOnlyClient();
+
+    await client.get('/saved-places').expect(200);
+  });
+
+  it('answers a write with 503', async () => {
+    const client = await createReadOnlyClient();
+
+    expectApiError(await client.delete('/account'), 'service_unavailable');
   });
 });
 

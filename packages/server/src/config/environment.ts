@@ -24,12 +24,23 @@ function createFileSchema<Value>(
   });
 }
 
-const serverSchema = z.object({
+/** The settings that the dev API reads too. */
+export const operationSchema = z.object({
+  REGION_MEMORY_MB: z
+    .string()
+    .regex(/^[1-9]\d*$/, 'must be a positive number of megabytes')
+    .transform(Number)
+    .optional(),
+  METRICS_PORT: portSchema.optional(),
+});
+
+const serverSchema = operationSchema.extend({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   TRUSTED_PROXY_COUNT: z
     .string()
     .regex(/^[0-5]$/, 'must be the number of reverse proxies, from 0 to 5')

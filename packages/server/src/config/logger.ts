@@ -1,4 +1,8 @@
 import pino, { type DestinationStream, type Logger } from 'pino';
+import SonicBoom from 'sonic-boom';
+
+/** While the reader of stdout is stalled, lines beyond this are dropped. */
+const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 
 /**
  * Omits `message` and all other properties of an error, because the database,
@@ -14,10 +18,25 @@ function serializeError(error: unknown): object {
   };
 }
 
-/** Returns a JSON logger. The default `destination` writes to stdout asynchronously. */
+/**
+ * Writes asynchronously, and drops the lines that stdout refuses. `pino.destination`
+ * instead throws on a full disk, and then retries forever in its exit handler.
+ */
+function createStdoutDestination(): DestinationStream {
+  let stream = openStream();
+  function openStream(): SonicBoom {
+    return new SonicBoom({
+      fd: process.stdout.fd,
+      maxLength: MAX_BUFFERED_BYTES,
+    }).on('error', () => (stream = openStream()));
+  }
+  return { write: line => stream.write(line) };
+}
+
+/** Returns a JSON logger. */
 export function createLogger(
   level: string,
-  destination: DestinationStream = pino.destination({ sync: false })
+  destination = createStdoutDestination()
 ): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }

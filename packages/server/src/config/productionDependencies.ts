@@ -1,5 +1,5 @@
 import { systemClock } from '../clock';
-import { connectDatabase } from '../db/database';
+import { connectDatabase, DATABASE_TIMEOUT_MS } from '../db/database';
 import type { AppDependencies } from '../dependencies';
 import { createSmtpMailer } from '../services/mail/mailer';
 import {
@@ -17,7 +17,9 @@ import { DEFAULT_RATE_LIMITS } from './rateLimits';
 export function createProductionDependencies(config: Config): AppDependencies {
   const { server, smtpAuth, apple, google } = config;
   return {
-    ...connectDatabase(server.DATABASE_URL),
+    ...connectDatabase(server.DATABASE_URL, {
+      queryTimeoutMs: DATABASE_TIMEOUT_MS,
+    }),
     clock: systemClock,
     logger: createLogger(server.LOG_LEVEL),
     mailer: createSmtpMailer({
@@ -34,6 +36,7 @@ export function createProductionDependencies(config: Config): AppDependencies {
         google && createGoogleVerifier(connectGooglePlay(google), systemClock),
     },
     rateLimits: DEFAULT_RATE_LIMITS,
+    regionMemoryMb: server.REGION_MEMORY_MB,
     trustedProxyCount: server.TRUSTED_PROXY_COUNT,
   };
 }

@@ -1,13 +1,10 @@
 import pg from 'pg';
+import { hasErrorCode } from './databaseErrors';
 
 // https://www.postgresql.org/docs/15/errcodes-appendix.html
 const INVALID_CATALOG_NAME = '3D000';
 const DUPLICATE_DATABASE = '42P04';
 const UNIQUE_VIOLATION = '23505';
-
-function hasErrorCode(error: unknown, ...codes: string[]): boolean {
-  return error instanceof pg.DatabaseError && codes.includes(error.code ?? '');
-}
 
 async function runStatement(
   databaseUrl: string,

@@ -1,11 +1,12 @@
 import { Migrator } from 'kysely';
-import type { Database } from './database';
+import { connectDatabase, type Database } from './database';
 import * as regions from './migrations/001_regions';
 import * as streets from './migrations/002_streets';
 import * as places from './migrations/003_places';
 import * as transit from './migrations/004_transit';
 import * as accounts from './migrations/005_accounts';
 import * as sync from './migrations/006_sync';
+import * as regionOperation from './migrations/007_region_operation';
 
 const MIGRATIONS = {
   '001_regions': regions,
@@ -14,6 +15,7 @@ const MIGRATIONS = {
   '004_transit': transit,
   '005_accounts': accounts,
   '006_sync': sync,
+  '007_region_operation': regionOperation,
 };
 
 export async function migrateDatabase(db: Database): Promise<void> {
@@ -23,4 +25,10 @@ export async function migrateDatabase(db: Database): Promise<void> {
   });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
+}
+
+/** Migrates on connections of its own, because those of the API have a query timeout. */
+export async function migrateDatabaseAt(databaseUrl: string): Promise<void> {
+  const { db } = connectDatabase(databaseUrl);
+  await migrateDatabase(db).finally(() => db.destroy());
 }

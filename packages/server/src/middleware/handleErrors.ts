@@ -1,11 +1,8 @@
 import type { ErrorResponse } from '@shoreline/shared';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { ApiError } from '../ApiError';
-import {
-  createDatabaseUnavailableError,
-  isConnectionError,
-} from '../http/databaseErrors';
+import { ApiError, createDatabaseUnavailableError } from '../ApiError';
+import { isConnectionError, isWriteRefusal } from '../db/databaseErrors';
 import { RateLimitError } from '../http/rateLimit';
 import { MAX_BODY_BYTES } from './parseJsonBody';
 
@@ -19,6 +16,12 @@ function isRequestError(error: unknown): error is Error & { status: number } {
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (isConnectionError(error)) return createDatabaseUnavailableError();
+  if (isWriteRefusal(error)) {
+    return new ApiError(
+      'service_unavailable',
+      'The database is read-only or full'
+    );
+  }
   if (!isRequestError(error)) {
     return new ApiError('internal_error', 'Internal server error');
   }

@@ -1,7 +1,6 @@
 import pTimeout from 'p-timeout';
 import { z } from 'zod';
-import { ApiError } from '../ApiError';
-import { createDatabaseUnavailableError } from '../http/databaseErrors';
+import { ApiError, createDatabaseUnavailableError } from '../ApiError';
 import { definePublicEndpoint, type Endpoint } from '../http/endpoint';
 import type { Services } from '../services/createServices';
 

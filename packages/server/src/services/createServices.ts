@@ -1,4 +1,5 @@
 import type { AppDependencies } from '../dependencies';
+import { createMetrics } from '../metrics';
 import { createAccountServices } from './accounts/createAccountServices';
 import { createPlaceService } from './places/placeService';
 import { createRegionService } from './regions/regionService';
@@ -7,12 +8,14 @@ import { createSyncService } from './sync/syncService';
 import { createTransitService } from './transit/transitService';
 
 export function createServices(dependencies: AppDependencies) {
-  const { db, clock, logger } = dependencies;
-  const regions = createRegionService({ db });
+  const { db, clock, logger, regionMemoryMb } = dependencies;
+  const metrics = createMetrics();
+  const regions = createRegionService({ db, logger, metrics, regionMemoryMb });
   const routing = createRoutingService({ db, regions });
   const transit = createTransitService({ db, clock, logger, regions, routing });
   return {
     ...createAccountServices(dependencies),
+    metrics,
     places: createPlaceService({ db, regions, routing, transit }),
     regions,
     routing,

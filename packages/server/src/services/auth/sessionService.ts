@@ -18,7 +18,12 @@ export function createUnauthorizedError(): ApiError {
   );
 }
 
-export function createSessionService({ db, pool, clock }: AppDependencies) {
+export function createSessionService({
+  db,
+  pool,
+  clock,
+  logger,
+}: AppDependencies) {
   function getNewExpiry(): Date {
     return new Date(clock.getNowMs() + SESSION_LIFETIME_MS);
   }
@@ -37,6 +42,16 @@ export function createSessionService({ db, pool, clock }: AppDependencies) {
     return token;
   }
 
+  /** The session is valid without the renewal, so a read-only or full database does not fail the request. */
+  async function renewSession(sessionId: string, expiresAt: Date) {
+    await db
+      .updateTable('sessions')
+      .set({ expires_at: expiresAt })
+      .where('id', '=', sessionId)
+      .execute()
+      .catch(error => logger.warn({ err: error }, 'Session renewal failed'));
+  }
+
   /**
    * Runs on every request, uncached, so that a revocation applies to all
    * processes at once. It uses the pool because Kysely cannot prepare statements.
@@ -53,11 +68,7 @@ export function createSessionService({ db, pool, clock }: AppDependencies) {
     }
     const newExpiry = getNewExpiry();
     if (newExpiry.getTime() - row.expiresAt.getTime() >= RENEWAL_INTERVAL_MS) {
-      await db
-        .updateTable('sessions')
-        .set({ expires_at: newExpiry })
-        .where('id', '=', row.id)
-        .execute();
+      await renewSession(row.id, newExpiry);
     }
     return { id: row.id, userId: row.userId };
   }

@@ -89,6 +89,7 @@ export async function loadPlaceIndex(
   await visitInBatches(entries, entry => places.addItem(entry, entry));
   return {
     regionId: region.id,
+    entryCount: entries.length,
     places,
     streetNames: await indexStreetNames(
       entries,

@@ -8,7 +8,7 @@ import {
 } from '@shoreline/shared';
 import { ApiError } from '../../ApiError';
 import type { Database } from '../../db/database';
-import { createRegionCache } from '../regions/regionCache';
+import { readSnapshot } from '../../db/readSnapshot';
 import type { RegionService } from '../regions/regionService';
 import type { RouteDestination, RoutingService } from '../routing/types';
 import type { TransitService } from '../transit/transitService';
@@ -21,6 +21,8 @@ import { searchIndex } from './search/searchIndex';
 const STOP_ID_PREFIX = 'stop:';
 /** Away from every street and address, a location is described by a place within this distance. */
 const MAX_LANDMARK_DISTANCE_M = 150;
+/** The average heap use on real cities. */
+const BYTES_PER_INDEX_ENTRY = 3000;
 
 interface PlaceServiceDependencies {
   db: Database;
@@ -35,9 +37,17 @@ export function createPlaceService({
   routing,
   transit,
 }: PlaceServiceDependencies) {
-  const getRegionIndex = createRegionCache(db, async (snapshot, region) =>
-    loadPlaceIndex(snapshot, region, await transit.listStopPlaces(region))
-  );
+  const { getValue: getRegionIndex } = regions.cachePart({
+    name: 'places',
+    getVersion: region => region.importVersion,
+    async loadValue(region) {
+      const stopPlaces = await transit.listStopPlaces(region);
+      const value = await readSnapshot(db, snapshot =>
+        loadPlaceIndex(snapshot, region, stopPlaces)
+      );
+      return { value, sizeBytes: value.entryCount * BYTES_PER_INDEX_ENTRY };
+    },
+  });
   const getIndexAt = async (position: Coordinates) =>
     getRegionIndex(await regions.requireRegion(position));
 

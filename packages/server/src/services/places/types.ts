@@ -23,6 +23,7 @@ export interface StreetName {
 /** A region's places, streets and stops. Its addresses stay in PostgreSQL. */
 export interface PlaceIndex {
   regionId: number;
+  entryCount: number;
   places: TextIndex<PlaceEntry>;
   streetNames: TextIndex<StreetName>;
   localities: ReadonlySet<string>;

@@ -112,7 +112,7 @@ async function importOsmFile(
   });
   const streetSummary = await streetImporter.importStreets(context, geometry);
   await buildBoundsUpdate(context, streetSummary.bounds)
-    .set({ has_streets: true })
+    .set({ has_streets: true, streets_version: randomUUID() })
     .execute();
   return [streetSummary, await placeImporter.importPlaces(context, geometry)];
 }

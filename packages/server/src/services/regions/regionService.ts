@@ -4,9 +4,11 @@ import { LRUCache } from 'lru-cache';
 import { ApiError } from '../../ApiError';
 import type { Database } from '../../db/database';
 import { containsCoordinates, getAreaDeg2 } from './boundingBox';
+import { createRegionCache, type RegionCacheOptions } from './regionCache';
+import { selectByStreets } from './selectByStreets';
 import type { Region } from './types';
 
-/** A process serves a new import at most this long after its commit. */
+/** A process starts to load a new import at most this long after its commit. */
 const REGION_LIST_TTL_MS = 1000;
 
 async function loadRegions(db: Database): Promise<Region[]> {
@@ -23,6 +25,7 @@ async function loadRegions(db: Database): Promise<Region[]> {
       id: row.id,
       name: row.name,
       importVersion: row.import_version,
+      streetsVersion: row.streets_version,
       hasStreets: row.has_streets,
       hasFeeds: row.has_feeds,
       bounds: {
@@ -39,24 +42,55 @@ async function loadRegions(db: Database): Promise<Region[]> {
     );
 }
 
-export function createRegionService({ db }: { db: Database }) {
-  const cache = new LRUCache<'regions', Region[]>({
+interface RegionServiceDependencies extends RegionCacheOptions {
+  db: Database;
+}
+
+export function createRegionService({
+  db,
+  ...cacheOptions
+}: RegionServiceDependencies) {
+  const { cachePart, reconcileRegions } = createRegionCache(cacheOptions);
+  const listCache = new LRUCache<'regions', Region[]>({
     max: 1,
     ttl: REGION_LIST_TTL_MS,
-    fetchMethod: () => loadRegions(db),
+    async fetchMethod() {
+      const regions = await loadRegions(db);
+      reconcileRegions(regions);
+      return regions;
+    },
   });
 
   /** Returns every region in order of preference: those with streets first, then the smallest, then the newest. */
   function listRegions(): Promise<Region[]> {
-    return cache.forceFetch('regions');
+    return listCache.forceFetch('regions');
   }
 
-  /** Returns the preferred region that contains all `points`, or throws `outside_coverage`. */
-  async function requireRegion(...points: Coordinates[]): Promise<Region> {
-    const regions = await listRegions();
-    const region = regions.find(({ bounds }) =>
+  /** Reads the list on a timer, so that an idle process also loads each new import. */
+  function watchImports() {
+    return setInterval(() => {
+      // Requests and the health check report a failing database.
+      listCache.fetch('regions', { forceRefresh: true }).catch(() => {});
+    }, REGION_LIST_TTL_MS);
+  }
+
+  /** Returns the one of `regions` that serves all `points`. Where bounds overlap, the streets decide. */
+  async function selectRegion(
+    regions: Region[],
+    points: Coordinates[]
+  ): Promise<Region | undefined> {
+    const candidates = regions.filter(({ bounds }) =>
       points.every(point => containsCoordinates(bounds, point))
     );
+    const streetRegions = candidates.filter(({ hasStreets }) => hasStreets);
+    return streetRegions.length > 1
+      ? selectByStreets(db, streetRegions, points)
+      : candidates.at(0);
+  }
+
+  /** Returns the region that serves all `points`, or throws `outside_coverage`. */
+  async function requireRegion(...points: Coordinates[]): Promise<Region> {
+    const region = await selectRegion(await listRegions(), points);
     if (!region) {
       throw new ApiError(
         'outside_coverage',
@@ -66,7 +100,7 @@ export function createRegionService({ db }: { db: Database }) {
     return region;
   }
 
-  return { listRegions, requireRegion };
+  return { cachePart, listRegions, watchImports, selectRegion, requireRegion };
 }
 
 export type RegionService = ReturnType<typeof createRegionService>;

@@ -1,18 +1,16 @@
 import type { Database } from '../../db/database';
 import type { RealtimeConfig } from '../../db/tables/feedRecords';
+import type { BoundingBox } from '../../db/tables/regions';
 
-export interface BoundingBox {
-  minLat: number;
-  minLon: number;
-  maxLat: number;
-  maxLon: number;
-}
+export type { BoundingBox };
 
 export interface Region {
   id: number;
   name: string;
-  /** Changes with every import. In-process caches use it as their key. */
+  /** Changes with every import. */
   importVersion: string;
+  /** Changes with every import of an OSM file. */
+  streetsVersion: string;
   /** False for a region that has only transit feeds. */
   hasStreets: boolean;
   hasFeeds: boolean;

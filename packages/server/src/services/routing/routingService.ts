@@ -1,13 +1,11 @@
 import type { Database } from '../../db/database';
-import { createRegionCache } from '../regions/regionCache';
+import { readSnapshot } from '../../db/readSnapshot';
 import type { RegionService } from '../regions/regionService';
-import type { Region } from '../regions/types';
 import { findRoutes } from './findRoutes';
-import type { StreetGraph } from './graph/streetGraph';
-import { loadStreetGraph } from './graph/streetStore';
+import { readStoredStreets } from './graph/streetStore';
+import { buildNetworkInWorker } from './networkWorker';
 import { describeStreetLocation } from './streetLocation';
 import type { RoutingService } from './types';
-import { createWalkingNetwork, type WalkingNetwork } from './walkingNetwork';
 
 export function createRoutingService({
   db,
@@ -16,16 +14,14 @@ export function createRoutingService({
   db: Database;
   regions: RegionService;
 }): RoutingService {
-  const getGraph = createRegionCache(db, loadStreetGraph);
-  // A street lookup needs only the graph, so the network is built for the first route and evicted with its graph.
-  const networkByGraph = new WeakMap<StreetGraph, Promise<WalkingNetwork>>();
-
-  async function getNetwork(region: Region): Promise<WalkingNetwork> {
-    const graph = await getGraph(region);
-    const network = networkByGraph.get(graph) ?? createWalkingNetwork(graph);
-    networkByGraph.set(graph, network);
-    return network;
-  }
+  const { getValue: getNetwork } = regions.cachePart({
+    name: 'streets',
+    getVersion: region => region.streetsVersion,
+    loadValue: async region =>
+      buildNetworkInWorker(
+        await readSnapshot(db, snapshot => readStoredStreets(snapshot, region))
+      ),
+  });
 
   return {
     loadRegion: getNetwork,
@@ -38,7 +34,8 @@ export function createRoutingService({
     },
     async findStreetLocation(coordinates) {
       const region = await regions.requireRegion(coordinates);
-      return describeStreetLocation(await getGraph(region), coordinates);
+      const { graph } = await getNetwork(region);
+      return describeStreetLocation(graph, coordinates);
     },
   };
 }

@@ -8,6 +8,7 @@ import type {
 } from '@shoreline/shared';
 import type { Entrance } from '../../db/tables/places';
 import type { Region } from '../regions/types';
+import type { WalkingNetwork } from './walkingNetwork';
 
 export interface RouteDestination extends Coordinates {
   placeId: string | null;
@@ -31,7 +32,7 @@ export type StreetLocation = Pick<
 >;
 
 export interface RoutingService {
-  loadRegion(region: Region): Promise<unknown>;
+  loadRegion(region: Region): Promise<WalkingNetwork>;
   /** Returns 1 to 3 routes, recommended first. Throws an ApiError with status 422 when there is none. */
   findWalkingRoutes(query: WalkingRouteQuery): Promise<WalkingRoute[]>;
   /** Returns the named street or park at `coordinates` and its cross streets. */

@@ -24,7 +24,7 @@ export interface WalkingNetwork extends Blocks {
 export async function createWalkingNetwork(
   graph: StreetGraph
 ): Promise<WalkingNetwork> {
-  const { blockByEdge, junctionsByBlock } = findBlocks(graph);
+  const { blockByEdge, junctions, junctionsByBlock } = findBlocks(graph);
   await setImmediate();
   const componentByEdge = findComponents(graph);
   await setImmediate();
@@ -38,6 +38,7 @@ export async function createWalkingNetwork(
   }
   return {
     blockByEdge,
+    junctions,
     junctionsByBlock,
     graph,
     arcs,

@@ -102,7 +102,7 @@ export function createTransitService(dependencies: TransitDependencies) {
 
   /** Returns a place for each station or stop inside the bounds of `region`. */
   async function listStopPlaces(region: Region): Promise<Place[]> {
-    const { stations } = await networks.getNetwork(region);
+    const { stations } = await networks.getCurrentNetwork(region);
     return stations
       .filter(station => containsCoordinates(region.bounds, station))
       .map(toStopPlace);

@@ -1,73 +1,114 @@
-import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
-import {
-  createTestDatabase,
-  type TestDatabase,
-} from '../../../../test/testDatabase';
+import { describe, expect, it, vi } from 'vitest';
+import { createLogger } from '../../../config/logger';
 import { createRegionCache } from '../regionCache';
 import type { Region } from '../types';
 
-const REGION: Region = {
-  id: 1,
-  name: 'test',
-  importVersion: 'first',
-  hasStreets: true,
-  hasFeeds: false,
-  bounds: { minLat: 0, minLon: 0, maxLat: 1, maxLon: 1 },
-};
+function createRegion(id: number, importVersion = 'first'): Region {
+  return {
+    id,
+    name: `region${id}`,
+    importVersion,
+    streetsVersion: '',
+    hasStreets: true,
+    hasFeeds: false,
+    bounds: { minLat: 0, minLon: 0, maxLat: 1, maxLon: 1 },
+  };
+}
 
-let database: TestDatabase;
+/** The cached value is the import version, with a size of 10 MB. */
+function createFixture(regionMemoryMb = 100) {
+  const logLines: string[] = [];
+  const logger = createLogger('warn', { write: line => logLines.push(line) });
+  const cache = createRegionCache({ logger, regionMemoryMb });
+  const loadValue = vi.fn(async (region: Region) => ({
+    value: region.importVersion,
+    sizeBytes: 10_000_000,
+  }));
+  const part = cache.cachePart({
+    name: 'test',
+    getVersion: region => region.importVersion,
+    loadValue,
+  });
 
-beforeAll(async () => {
-  database = await createTestDatabase();
-});
-afterAll(() => database.close());
+  /** Requests the regions in sequence, and returns the ids of all loads so far. */
+  async function requestRegions(...ids: number[]): Promise<number[]> {
+    for (const id of ids) await part.getValue(createRegion(id));
+    return loadValue.mock.calls.map(([region]) => region.id);
+  }
 
-describe('createRegionCache', () => {
-  it('loads once for concurrent callers', async () => {
-    const loadValue = vi.fn(async () => ({}));
-    const getValue = createRegionCache(database.db, loadValue);
+  return { ...cache, ...part, loadValue, logLines, requestRegions };
+}
 
-    await Promise.all([getValue(REGION), getValue(REGION), getValue(REGION)]);
+describe('a load', () => {
+  it('is shared by concurrent callers', async () => {
+    const { getValue, loadValue } = createFixture();
+
+    await Promise.all([1, 1, 1].map(id => getValue(createRegion(id))));
 
     expect(loadValue).toHaveBeenCalledOnce();
   });
 
-  it('loads again for a new import version', async () => {
-    const getValue = createRegionCache(
-      database.db,
-      async (_snapshot, region) => region
-    );
-    await getValue(REGION);
+  it('is not cached when it fails', async () => {
+    const { getValue, loadValue } = createFixture();
+    loadValue.mockRejectedValueOnce(new Error('connection lost'));
 
-    const value = await getValue({ ...REGION, importVersion: 'second' });
+    await expect(getValue(createRegion(1))).rejects.toThrow('connection lost');
+    await expect(getValue(createRegion(1))).resolves.toBe('first');
+  });
+});
 
-    expect(value.importVersion).toBe('second');
+describe('a new import', () => {
+  const newRegion = createRegion(1, 'second');
+
+  it('replaces the previous version once it is loaded', async () => {
+    const { getValue, reconcileRegions, requestRegions } = createFixture();
+    await requestRegions(1);
+
+    reconcileRegions([newRegion]);
+
+    expect(await getValue(newRegion)).toBe('first');
+    await expect.poll(() => getValue(newRegion)).toBe('second');
   });
 
-  it('completes a load that a new import version supersedes', async () => {
-    const getValue = createRegionCache(
-      database.db,
-      async (_snapshot, region) => region
-    );
+  it('is awaited by getCurrentValue', async () => {
+    const { getCurrentValue, requestRegions } = createFixture();
+    await requestRegions(1);
 
-    const values = await Promise.all([
-      getValue(REGION),
-      getValue({ ...REGION, importVersion: 'second' }),
-    ]);
-
-    expect(values).toMatchObject([
-      { importVersion: 'first' },
-      { importVersion: 'second' },
-    ]);
+    expect(await getCurrentValue(newRegion)).toBe('second');
   });
 
-  it('does not cache a failed load', async () => {
-    const loadValue = vi
-      .fn(async () => REGION)
-      .mockRejectedValueOnce(new Error('connection lost'));
-    const getValue = createRegionCache(database.db, loadValue);
+  it('leaves the previous version in service when it fails to load', async () => {
+    const cache = createFixture();
+    await cache.requestRegions(1);
+    cache.loadValue.mockRejectedValue(new Error('unknown format'));
 
-    await expect(getValue(REGION)).rejects.toThrow('connection lost');
-    await expect(getValue(REGION)).resolves.toBe(REGION);
+    cache.reconcileRegions([newRegion]);
+
+    await expect.poll(() => cache.logLines.join()).toContain('load failed');
+    expect(await cache.getValue(newRegion)).toBe('first');
+  });
+});
+
+describe('the memory budget', () => {
+  it('evicts and logs the least recently used region', async () => {
+    const { requestRegions, logLines } = createFixture(20);
+
+    expect(await requestRegions(1, 2, 1, 3, 1, 2)).toEqual([1, 2, 3, 2]);
+    expect(logLines[0]).toMatch(/region2.*Region evicted/);
+  });
+
+  it('keeps a region that exceeds it alone', async () => {
+    const { requestRegions } = createFixture(5);
+
+    expect(await requestRegions(1, 1)).toEqual([1]);
+  });
+
+  it('does not count a removed region', async () => {
+    const { reconcileRegions, requestRegions } = createFixture(20);
+    await requestRegions(1, 2);
+
+    reconcileRegions([createRegion(1)]);
+
+    expect(await requestRegions(3, 1)).toEqual([1, 2, 3]);
   });
 });

@@ -46,7 +46,7 @@ function getFollowedRoadEdge(
 }
 
 function findNearestApproaches(
-  { graph, blockByEdge, junctionsByBlock }: WalkingNetwork,
+  { graph, blockByEdge, junctions, junctionsByBlock }: WalkingNetwork,
   { segments, points }: WalkedPath
 ): Map<RoadJunction, Approach> {
   const approachByJunction = new Map<RoadJunction, Approach>();
@@ -55,7 +55,9 @@ function findNearestApproaches(
     if (roadEdge === NO_INDEX) continue;
     const start = points[index];
     const reachM = getSpanLengthM(segments[index]) + MAX_JUNCTION_DISTANCE_M;
-    for (const junction of junctionsByBlock.get(blockByEdge[roadEdge]) ?? []) {
+    for (const junctionIndex of junctionsByBlock.get(blockByEdge[roadEdge]) ??
+      []) {
+      const junction = junctions[junctionIndex];
       if (getPlaneDistanceM(start, junction) > reachM) continue;
       const nearest = getNearestPoint(start, points[index + 1], junction);
       const distanceM = getPlaneDistanceM(nearest, junction);

@@ -30,7 +30,9 @@ export interface RoadJunction extends PlanePoint {
 export interface Blocks {
   /** An edge that is beside no road is a block of its own. */
   blockByEdge: Int32Array;
-  junctionsByBlock: Map<number, RoadJunction[]>;
+  junctions: RoadJunction[];
+  /** Indexes into `junctions`. */
+  junctionsByBlock: Map<number, number[]>;
 }
 
 /** Flood-fills the member edges. A group's id is the index of its first edge; other edges get NO_INDEX. */
@@ -94,24 +96,24 @@ export function findBlocks(graph: StreetGraph): Blocks {
     const roadEdge = graph.roadEdgeBySegment[getLongestSegment(graph, edge)];
     return roadEdge === NO_INDEX ? edge : blockByRoadEdge[roadEdge];
   });
-  const junctionsByBlock = new Map<number, RoadJunction[]>();
+  const junctions: RoadJunction[] = [];
+  const junctionsByBlock = new Map<number, number[]>();
   for (let node = 0; node < graph.nodeCount; node += 1) {
     const roadArms = listRoadArms(graph, node);
     if (roadArms.length < 3) continue;
-    // Retaining the PlanePoint itself would make V8 pretenure the points of every later request.
     const { eastM, northM } = getNodePoint(graph, node);
-    const junction = {
+    junctions.push({
       eastM,
       northM,
       streetNames: listStreetNames(graph, node),
-    };
+    });
     for (const arm of roadArms) {
       const block = blockByEdge[getArmEdge(arm)];
       junctionsByBlock.set(block, [
         ...(junctionsByBlock.get(block) ?? []),
-        junction,
+        junctions.length - 1,
       ]);
     }
   }
-  return { blockByEdge, junctionsByBlock };
+  return { blockByEdge, junctions, junctionsByBlock };
 }

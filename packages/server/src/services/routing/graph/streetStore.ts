@@ -1,16 +1,20 @@
 // Node documents the v8 serialization format as backward-compatible and safe to store.
 
 import { deserialize, serialize } from 'node:v8';
+import { sql } from 'kysely';
 import { ApiError } from '../../../ApiError';
 import type { Database } from '../../../db/database';
+import { replaceStreetTiles } from '../../../db/tables/streetTiles';
 import { RegionImportError, type Region } from '../../regions/types';
 import type { StreetData } from './streetData';
 import { createStreetGraph, type StreetGraph } from './streetGraph';
 
-/** Increment it when StreetData changes, and convert the older versions in `loadStreetGraph`. */
+/** Increment it when StreetData changes, and convert the older versions in `parseStreetGraph`. */
 const FORMAT_VERSION = 1;
-/** The driver reads a bytea as one hex string, and V8 limits a string to 512 MB. */
-const MAX_DATA_BYTES = 250_000_000;
+/** PostgreSQL limits a value to 1 GB. */
+const MAX_DATA_BYTES = 1_000_000_000;
+/** The driver decodes a value synchronously. */
+const READ_CHUNK_BYTES = 1024 * 1024;
 
 export async function saveStreetData(
   db: Database,
@@ -31,16 +35,24 @@ export async function saveStreetData(
     .insertInto('street_graphs')
     .values({ region_id: regionId, format_version: FORMAT_VERSION, data })
     .execute();
+  await replaceStreetTiles(db, regionId, streetData);
 }
 
-export async function loadStreetGraph(
-  db: Database,
+export interface StoredStreets {
+  formatVersion: number;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+/** `snapshot` must be a repeatable-read transaction, because the bytes take several queries. */
+export async function readStoredStreets(
+  snapshot: Database,
   region: Region
-): Promise<StreetGraph> {
-  const row = await db
+): Promise<StoredStreets> {
+  const query = snapshot
     .selectFrom('street_graphs')
-    .select(['format_version', 'data'])
-    .where('region_id', '=', region.id)
+    .where('region_id', '=', region.id);
+  const row = await query
+    .select(['format_version', sql<number>`length(data)`.as('byte_count')])
     .executeTakeFirst();
   if (!row) {
     throw new ApiError(
@@ -53,5 +65,20 @@ export async function loadStreetGraph(
       `Region "${region.name}" has street format_version ${row.format_version}; this release reads up to ${FORMAT_VERSION}`
     );
   }
-  return createStreetGraph(deserialize(row.data) as StreetData);
+  const bytes = new Uint8Array(row.byte_count);
+  for (let offset = 0; offset < bytes.length; offset += READ_CHUNK_BYTES) {
+    const { chunk } = await query
+      .select(
+        sql<Buffer>`substr(data, ${offset + 1}, ${READ_CHUNK_BYTES})`.as(
+          'chunk'
+        )
+      )
+      .executeTakeFirstOrThrow();
+    bytes.set(chunk, offset);
+  }
+  return { formatVersion: row.format_version, bytes };
+}
+
+export function parseStreetGraph({ bytes }: StoredStreets): StreetGraph {
+  return createStreetGraph(deserialize(bytes) as StreetData);
 }

@@ -1,10 +1,8 @@
 import type { Coordinates } from '@shoreline/shared';
+import { sum } from 'd3-array';
 import type { Database } from '../../../db/database';
-import {
-  containsCoordinates,
-  getBoundsAround,
-} from '../../regions/boundingBox';
-import { createRegionCache } from '../../regions/regionCache';
+import { readSnapshot } from '../../../db/readSnapshot';
+import { getBoundsAround } from '../../regions/boundingBox';
 import type { RegionService } from '../../regions/regionService';
 import type { Region } from '../../regions/types';
 import { loadNetwork } from './loadNetwork';
@@ -13,9 +11,28 @@ import type { Feed, Stop, TransitNetwork } from './types';
 /** A point outside every region is still covered this close to a stop. */
 const STOP_COVERAGE_RADIUS_M = 2000;
 
+/** The average heap use on real feeds. */
+const BYTES_PER_TRIP = 450;
+const BYTES_PER_STOP = 2500;
+
+function estimateFeedBytes({ tripsById, stopById }: Feed): number {
+  const tripCount = sum(tripsById.values(), trips => trips.length);
+  return tripCount * BYTES_PER_TRIP + stopById.size * BYTES_PER_STOP;
+}
+
 /** Loads each region's network on first use, and finds networks, feeds and stops. */
 export function createNetworkStore(db: Database, regions: RegionService) {
-  const getNetwork = createRegionCache(db, loadNetwork);
+  const { getValue: getNetwork, getCurrentValue: getCurrentNetwork } =
+    regions.cachePart({
+      name: 'timetables',
+      getVersion: region => region.importVersion,
+      async loadValue(region) {
+        const value = await readSnapshot(db, snapshot =>
+          loadNetwork(snapshot, region)
+        );
+        return { value, sizeBytes: sum(value.feeds, estimateFeedBytes) };
+      },
+    });
 
   async function findRegionByStops(point: Coordinates, candidates: Region[]) {
     const bounds = getBoundsAround([point], STOP_COVERAGE_RADIUS_M);
@@ -37,7 +54,7 @@ export function createNetworkStore(db: Database, regions: RegionService) {
     const allRegions = await regions.listRegions();
     const feedRegions = allRegions.filter(({ hasFeeds }) => hasFeeds);
     const region =
-      feedRegions.find(({ bounds }) => containsCoordinates(bounds, point)) ??
+      (await regions.selectRegion(feedRegions, [point])) ??
       (await findRegionByStops(point, feedRegions));
     return region && getNetwork(region);
   }
@@ -68,5 +85,5 @@ export function createNetworkStore(db: Database, regions: RegionService) {
     return stop?.kind === 'entrance' ? undefined : stop;
   }
 
-  return { getNetwork, findNetwork, requireNetwork, findFeed, findStop };
+  return { getCurrentNetwork, findNetwork, requireNetwork, findFeed, findStop };
 }
