@@ -3,11 +3,11 @@
 import { strToU8, zipSync } from 'fflate';
 import path from 'node:path';
 import type { DatabaseConnection } from '../src/db/database';
-import type { RealtimeConfig } from '../src/db/tables/feedRecords';
 import {
   importRegion,
   type ImportRegionOptions,
 } from '../src/services/regionImport/importRegion';
+import type { FeedSource } from '../src/services/regions/types';
 import { getMapCoordinates, type Offset } from './osmFixtures';
 import { withTemporaryDirectory } from './temporaryDirectory';
 
@@ -118,7 +118,7 @@ export function zipFeed(overrides: FeedFiles): Uint8Array {
 }
 
 type FeedImportOptions = Partial<ImportRegionOptions> & {
-  realtimeConfig?: RealtimeConfig;
+  realtimeConfig?: Omit<FeedSource, 'gtfsSource'>;
 };
 
 /** Imports feeds, each given as overrides of DEFAULT_FEED_FILES, by default as the region "test". */

@@ -7,6 +7,7 @@ import * as transit from './migrations/004_transit';
 import * as accounts from './migrations/005_accounts';
 import * as sync from './migrations/006_sync';
 import * as regionOperation from './migrations/007_region_operation';
+import * as feedVersions from './migrations/008_feed_versions';
 
 const MIGRATIONS = {
   '001_regions': regions,
@@ -16,6 +17,7 @@ const MIGRATIONS = {
   '005_accounts': accounts,
   '006_sync': sync,
   '007_region_operation': regionOperation,
+  '008_feed_versions': feedVersions,
 };
 
 export async function migrateDatabase(db: Database): Promise<void> {

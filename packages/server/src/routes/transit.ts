@@ -19,7 +19,8 @@ export function createTransitEndpoints({ transit }: Services): Endpoint[] {
       {
         method: 'get',
         path: '/transit/stops',
-        summary: 'List the stops and stations within a radius, nearest first',
+        summary:
+          'List the stops and stations within a radius, nearest first and those out of service last',
         query: transitStopsQuerySchema,
         response: transitStopsResponseSchema,
       },

@@ -48,6 +48,12 @@ function parseHeader(value: string): string {
   throw new InvalidArgumentError('Expected "Name: value".');
 }
 
+function parseRefreshInterval(value: string): number {
+  const intervalSec = Number(value);
+  if (intervalSec >= 1 && intervalSec <= 600) return intervalSec;
+  throw new InvalidArgumentError('Expected a number of seconds from 1 to 600.');
+}
+
 /** Assigns each realtime option to the preceding --gtfs. With a single feed, the order does not matter. */
 function createFeedCollector() {
   const feeds: FeedSource[] = [];
@@ -58,8 +64,11 @@ function createFeedCollector() {
     addFeed(gtfsSource: string): void {
       feeds.push({ ...leadingOptions, gtfsSource });
     },
-    setOption(name: keyof RealtimeOptions, value: string): void {
-      const options = feeds.at(-1) ?? leadingOptions;
+    setOption<Name extends keyof RealtimeOptions>(
+      name: Name,
+      value: RealtimeOptions[Name]
+    ): void {
+      const options: RealtimeOptions = feeds.at(-1) ?? leadingOptions;
       hasRepeatedOption ||= name in options;
       options[name] = value;
     },
@@ -124,6 +133,14 @@ export function parseImportArguments(
       '--realtime-auth-header <header>',
       '"Name: value" to send with realtime requests',
       value => setOption('authHeader', parseHeader(value))
+    )
+    .option(
+      '--realtime-interval <seconds>',
+      'minimum time between requests to a realtime URL (default: 10)',
+      value => setOption('refreshIntervalSec', parseRefreshInterval(value))
+    )
+    .option('--no-realtime', "discard the feed's stored realtime options", () =>
+      setOption('resetsRealtime', true)
     )
     .showHelpAfterError('Run with --help to list the options.')
     .exitOverride()

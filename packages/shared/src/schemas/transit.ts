@@ -104,6 +104,8 @@ const bookingSchema = z.object({
   phone: z.string().nullable(),
   /** The minimum time from the booking to the departure. */
   noticeMinutes: z.int().nullable(),
+  /** The minimum number of days from the booking to the day of travel. */
+  noticeDays: z.int().nullish(),
   message: z.string().nullable(),
 });
 export type Booking = z.infer<typeof bookingSchema>;

@@ -1,7 +1,13 @@
 // A GTFS feed in the form that the importer writes and the API loads.
 // A "day" is a service date, counted in days since 1970-01-01.
 
-import type { Coordinates, TransitAgency } from '@shoreline/shared';
+import type {
+  Booking,
+  Coordinates,
+  StopServiceType,
+  TransitAgency,
+  TripShape,
+} from '@shoreline/shared';
 
 export interface RealtimeConfig {
   tripUpdatesUrl?: string;
@@ -9,10 +15,13 @@ export interface RealtimeConfig {
   alertsUrl?: string;
   /** `Name: value`, sent with each realtime request. */
   authHeader?: string;
+  /** The minimum time between two requests to one URL. */
+  refreshIntervalSec?: number;
 }
 
 export interface AgencyRecord extends TransitAgency {
   id: string;
+  phone?: string;
 }
 
 /** The entrances that pathways.txt connects to a platform. */
@@ -33,6 +42,7 @@ export interface StopRecord extends Coordinates {
   id: string;
   kind: 'stop' | 'station' | 'entrance';
   name: string;
+  spokenName: string | null;
   parentId: string | null;
   platformCode: string | null;
   isStepFree: boolean;
@@ -67,6 +77,11 @@ export interface CallRecord {
   headsign: string;
   allowsPickup: boolean;
   allowsDropOff: boolean;
+  /** An absent type is `regular`. */
+  pickupType?: StopServiceType;
+  dropOffType?: StopServiceType;
+  /** The call's rule in booking_rules.txt. */
+  booking?: Booking;
 }
 
 /** The time of each call, relative to the trip's first departure. */
@@ -91,6 +106,7 @@ export interface PatternRecord {
   directionId: number | null;
   headsign: string;
   calls: CallRecord[];
+  shape: TripShape | null;
   timings: TimingRecord[];
 }
 

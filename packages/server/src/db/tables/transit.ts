@@ -1,3 +1,4 @@
+import type { TripShape } from '@shoreline/shared';
 import type { Generated, JSONColumnType } from 'kysely';
 import type {
   AgencyRecord,
@@ -10,11 +11,13 @@ import type {
 } from './feedRecords';
 
 export interface TransitTables {
+  /** A row is one version of the feed `name`, which the next version replaces on its `first_service_day`. */
   transit_feeds: {
     id: Generated<number>;
     region_id: number;
     name: string;
     time_zone: string;
+    first_service_day: number;
     last_service_day: number;
     agencies: JSONColumnType<AgencyRecord[]>;
     realtime_config: JSONColumnType<RealtimeConfig>;
@@ -24,6 +27,7 @@ export interface TransitTables {
     id: string;
     kind: StopRecord['kind'];
     name: string;
+    spoken_name: string | null;
     lat: number;
     lon: number;
     parent_id: string | null;
@@ -57,6 +61,7 @@ export interface TransitTables {
     direction_id: number | null;
     headsign: string;
     calls: JSONColumnType<CallRecord[]>;
+    shape: JSONColumnType<TripShape | null>;
     timings: JSONColumnType<TimingRecord[]>;
   };
 }

@@ -46,6 +46,7 @@ it('lists the stops within 500 m by default', async () => {
         mode: 'bus',
         lines: [{ line: '14', mode: 'bus', color: '#00AA55' }],
         headsigns: ['Stop B'],
+        isOutOfService: false,
       },
     ],
     isTimetableExpired: false,
@@ -71,6 +72,8 @@ it('lists the next 10 departures from the current time by default', async () => 
     expectedAt: toTimestamp('08:00'),
     realtime: false,
     isCancelled: false,
+    isSkipped: false,
+    pickupType: 'regular',
   });
 });
 

@@ -20,6 +20,8 @@ export interface Region {
 export interface FeedSource extends RealtimeConfig {
   /** A path or an HTTP(S) URL. */
   gtfsSource: string;
+  /** Discards the feed's stored realtime options, which otherwise stay. */
+  resetsRealtime?: boolean;
 }
 
 /** `fraction` is from 0 to 1. */

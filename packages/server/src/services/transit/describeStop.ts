@@ -7,8 +7,21 @@ import {
   type TransitMode,
   type TransitStop,
 } from '@shoreline/shared';
-import { getGtfsId, getStopPlaceId, listServedCalls } from './network/stops';
+import { range } from 'd3-array';
+import { listStopVersions } from './network/feedVersions';
+import {
+  getGtfsId,
+  getStationNames,
+  getStopPlaceId,
+  listServedCalls,
+} from './network/stops';
 import type { Call, Stop } from './network/types';
+import {
+  getServiceDay,
+  isCalendarActive,
+  isFeedExpired,
+  LOOKAHEAD_DAY_COUNT,
+} from './serviceDays';
 
 const MAX_HEADSIGN_COUNT = 3;
 const MAX_ADDRESS_LINE_COUNT = 4;
@@ -61,18 +74,37 @@ function listDescribedCalls(station: Stop): Call[] {
   return boardingCalls.length > 0 ? boardingCalls : calls;
 }
 
-export function toTransitStop(station: Stop, origin: Coordinates): TransitStop {
+function hasUpcomingService(station: Stop, nowSec: number): boolean {
+  const today = getServiceDay(nowSec, station.feed.timeZone);
+  const days = range(today, today + LOOKAHEAD_DAY_COUNT);
+  return listStopVersions(station.feed, getGtfsId(station), nowSec)
+    .flatMap(listServedCalls)
+    .some(({ pattern }) =>
+      pattern.calendars.some(calendar =>
+        days.some(day => isCalendarActive(calendar, day))
+      )
+    );
+}
+
+export function toTransitStop(
+  station: Stop,
+  origin: Coordinates,
+  nowSec: number
+): TransitStop {
   const calls = listDescribedCalls(station);
   const lines = listLines(calls);
   return {
     gtfsId: getGtfsId(station),
-    name: station.name,
+    ...getStationNames(station),
     lat: station.lat,
     lon: station.lon,
     distanceM: Math.round(getDistanceM(origin, station)),
     mode: lines[0].mode,
     lines,
     headsigns: listHeadsigns(calls, MAX_HEADSIGN_COUNT),
+    isOutOfService:
+      !isFeedExpired(station.feed, nowSec) &&
+      !hasUpcomingService(station, nowSec),
   };
 }
 

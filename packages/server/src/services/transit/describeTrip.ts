@@ -1,5 +1,12 @@
-import type { StopCall, Trip, TripSegment } from '@shoreline/shared';
-import { getGtfsId, getStation } from './network/stops';
+import {
+  getTripShape,
+  type StopCall,
+  type Trip,
+  type TripSegment,
+} from '@shoreline/shared';
+import { describeBooking, describeHeadsign } from './describeCall';
+import { getVersionOnDay } from './network/feedVersions';
+import { getGtfsId, getStation, getStationNames } from './network/stops';
 import type { Call, Feed } from './network/types';
 import { findAlerts } from './realtime/alerts';
 import type { RealtimeState } from './realtime/realtimeCache';
@@ -8,10 +15,12 @@ import {
   createRun,
   getCallStop,
   getExpectedArrivalSec,
+  getExpectedEndSec,
   getRunId,
   getScheduledArrivalSec,
   getScheduledDepartureSec,
   parseRunId,
+  type CallPrediction,
   type Run,
 } from './runs';
 import { formatTimestamp, isCalendarActive } from './serviceDays';
@@ -24,11 +33,16 @@ export function findRun(
   const updatedRun = realtime.tripUpdates?.runById.get(runId);
   const parts = parseRunId(runId);
   if (updatedRun || !parts) return updatedRun;
-  return feed.tripsById
-    .get(parts.gtfsTripId)
+  return getVersionOnDay(feed, parts.serviceDay)
+    .tripsById.get(parts.gtfsTripId)
     ?.filter(trip => isCalendarActive(trip.calendar, parts.serviceDay))
     .map(trip => createRun(trip, parts.serviceDay))
     .find(run => getRunId(run) === runId);
+}
+
+/** A delay is also unconfirmed where it propagates past NO_DATA. */
+function isLastKnown({ isLive, isStale, arrivalDelaySec }: CallPrediction) {
+  return isStale || (!isLive && arrivalDelaySec !== 0);
 }
 
 function toStopCall(run: Run, call: Call): StopCall {
@@ -38,8 +52,9 @@ function toStopCall(run: Run, call: Call): StopCall {
     getScheduledDepartureSec(run, call) + (prediction?.departureDelaySec ?? 0);
   return {
     stopId: getGtfsId(stop),
+    stationId: getGtfsId(getStation(call.stop)),
     stopSequence: call.stopSequence,
-    name: getStation(stop).name,
+    ...getStationNames(stop),
     lat: stop.lat,
     lon: stop.lon,
     platform: stop.platformCode,
@@ -47,15 +62,19 @@ function toStopCall(run: Run, call: Call): StopCall {
     expectedArrivalAt: formatTimestamp(getExpectedArrivalSec(run, call)),
     expectedDepartureAt: formatTimestamp(departureSec),
     realtime: prediction?.isLive ?? false,
+    isLastKnown: prediction ? isLastKnown(prediction) : false,
     isSkipped: prediction?.isSkipped ?? false,
     allowsDropOff: call.allowsDropOff,
+    pickupType: call.pickupType ?? 'regular',
+    dropOffType: call.dropOffType ?? 'regular',
+    booking: describeBooking(call),
   };
 }
 
-export function filterSegmentCalls<Item extends { stopSequence: number }>(
-  calls: Item[],
+function filterSegmentCalls(
+  calls: Call[],
   { fromStopSequence = 0, toStopSequence = Infinity }: TripSegment
-): Item[] {
+): Call[] {
   return calls.filter(
     ({ stopSequence }) =>
       stopSequence >= fromStopSequence && stopSequence <= toStopSequence
@@ -67,23 +86,29 @@ export function describeTrip(
   realtime: RealtimeState,
   segment: TripSegment
 ): Trip {
-  const { route, headsign, calls } = run.trip.pattern;
+  const { feed, route, headsign, calls, shape } = run.trip.pattern;
   const boardingCall = calls.find(
     call => call.stopSequence === segment.fromStopSequence
   );
-  const endSec = getExpectedArrivalSec(run, calls[calls.length - 1]);
+  const stopCalls = calls.map(call => toStopCall(run, call));
+  const segmentCalls = filterSegmentCalls(calls, segment).map(call => ({
+    ...call,
+    stop: getCallStop(run, call),
+  }));
   return {
     tripId: getRunId(run),
     ...route.line,
-    headsign: boardingCall?.headsign ?? headsign,
+    ...describeHeadsign(feed, boardingCall?.headsign ?? headsign),
     isCancelled: run.status !== 'running',
-    calls: calls.map(call => toStopCall(run, call)),
+    calls: stopCalls,
+    shape: shape ?? getTripShape({ calls: stopCalls }),
     vehicle: findVehiclePosition(realtime.vehicles, run, realtime.nowSec),
     alerts: findAlerts(realtime.alerts, {
-      calls: filterSegmentCalls(calls, segment),
+      calls: segmentCalls,
+      priorityCalls: [...segmentCalls.slice(0, 1), ...segmentCalls.slice(-1)],
       runs: [run],
       fromSec: Math.max(run.startSec, realtime.nowSec),
-      untilSec: Math.max(endSec, realtime.nowSec),
+      untilSec: Math.max(getExpectedEndSec(run), realtime.nowSec),
     }),
   };
 }

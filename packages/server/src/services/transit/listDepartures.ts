@@ -1,5 +1,7 @@
 import type { Departure, DeparturesResponse } from '@shoreline/shared';
+import { describeBooking, describeHeadsign } from './describeCall';
 import { listBoardingCalls, listRuns } from './liveTimetable';
+import { getVersionAt } from './network/feedVersions';
 import { filterRoutesByLine } from './network/lines';
 import { getGtfsId, listServedCalls } from './network/stops';
 import type { Call, Stop } from './network/types';
@@ -8,6 +10,7 @@ import type { RealtimeState } from './realtime/realtimeCache';
 import {
   getBoardingSec,
   getCallStop,
+  getLastKnownDepartureSec,
   getRunId,
   getScheduledDepartureSec,
   isCallCancelled,
@@ -18,16 +21,24 @@ import {
   formatTimestamp,
   HOUR_SEC,
   isFeedExpired,
+  LOOKAHEAD_DAY_COUNT,
 } from './serviceDays';
 
-/** The search widens until it has enough departures. The last window covers a weekly service. */
-const LOOKAHEAD_WINDOWS_SEC = [HOUR_SEC, 6 * HOUR_SEC, DAY_SEC, 7 * DAY_SEC];
+/** The search widens until it has enough departures. */
+const LOOKAHEAD_WINDOWS_SEC = [
+  HOUR_SEC,
+  6 * HOUR_SEC,
+  DAY_SEC,
+  LOOKAHEAD_DAY_COUNT * DAY_SEC,
+];
 const ALERT_LOOKAHEAD_SEC = HOUR_SEC / 2;
 
 interface DepartureFilter {
   fromSec: number;
   limit: number;
   line?: string;
+  /** The runs that are also listed beyond `limit`. */
+  includedRunIds: string[];
 }
 
 interface RunCall {
@@ -42,18 +53,30 @@ function filterCallsByLine(calls: Call[], line: string | undefined): Call[] {
   return calls.filter(call => matchingRoutes.includes(call.pattern.route));
 }
 
+/** A departure with a stale prediction is listed until its scheduled and last known times have both passed. */
+function getListedUntilSec(run: Run, call: Call): number {
+  return Math.max(
+    getBoardingSec(run, call),
+    getLastKnownDepartureSec(run, call) ?? -Infinity
+  );
+}
+
 function findNextRunCalls(
   calls: Call[],
   realtime: RealtimeState,
-  { fromSec, limit }: DepartureFilter
+  { fromSec, limit, includedRunIds }: DepartureFilter
 ): RunCall[] {
+  // A delay can move an included run out of the first window.
+  const windowsSec = LOOKAHEAD_WINDOWS_SEC.slice(
+    includedRunIds.length > 0 ? 1 : 0
+  );
   let runCalls: RunCall[] = [];
-  for (const windowSec of LOOKAHEAD_WINDOWS_SEC) {
+  for (const windowSec of windowsSec) {
+    const untilSec = fromSec + windowSec;
     runCalls = calls.flatMap(call =>
-      listRuns(call, realtime, fromSec, fromSec + windowSec).map(run => ({
-        run,
-        call,
-      }))
+      listRuns(call, realtime, fromSec, untilSec, getListedUntilSec).map(
+        run => ({ run, call })
+      )
     );
     if (runCalls.length >= limit) break;
   }
@@ -63,48 +86,65 @@ function findNextRunCalls(
         getBoardingSec(first.run, first.call) -
         getBoardingSec(second.run, second.call)
     )
-    .slice(0, limit);
+    .filter(
+      ({ run }, index) =>
+        index < limit ||
+        includedRunIds.some(
+          runId => runId.endsWith(run.trip.id) && runId === getRunId(run)
+        )
+    );
 }
 
 function toDeparture({ run, call }: RunCall): Departure {
   const stop = getCallStop(run, call);
   const isCancelled = isCallCancelled(run, call);
+  const lastKnownSec = getLastKnownDepartureSec(run, call);
   return {
     stopId: getGtfsId(stop),
     tripId: getRunId(run),
     stopSequence: call.stopSequence,
-    headsign: call.headsign,
+    ...describeHeadsign(stop.feed, call.headsign),
     platform: stop.platformCode,
     scheduledAt: formatTimestamp(getScheduledDepartureSec(run, call)),
     expectedAt: formatTimestamp(getBoardingSec(run, call)),
     realtime: isCancelled || (run.predictions?.[call.index].isLive ?? false),
+    lastKnownAt:
+      lastKnownSec === null ? undefined : formatTimestamp(lastKnownSec),
     isCancelled,
+    isSkipped: isCancelled && run.status === 'running',
+    pickupType: call.pickupType ?? 'regular',
+    booking: describeBooking(call),
     // Last, because Node 20 creates a hidden class for each object that adds keys after a leading spread.
     ...call.pattern.route.line,
   };
 }
 
-/** Returns the next departures from `stop` and its platforms, in order of expected time. */
+/** Returns the next departures from a stop and its platforms, in order of expected time. */
 export function listDepartures(
-  stop: Stop,
+  stopVersions: Stop[],
   realtime: RealtimeState,
   filter: DepartureFilter
 ): DeparturesResponse {
   const { fromSec, line } = filter;
-  const boardingCalls = [stop, ...stop.platforms].flatMap(platform =>
-    listBoardingCalls(platform, realtime)
-  );
+  const boardingCalls = stopVersions
+    .flatMap(stop => [stop, ...stop.platforms])
+    .flatMap(platform => listBoardingCalls(platform, realtime));
   const calls = filterCallsByLine(boardingCalls, line);
   const runCalls = findNextRunCalls(calls, realtime, filter);
   return {
     departures: runCalls.map(toDeparture),
     alerts: findAlerts(realtime.alerts, {
-      calls: boardingCalls.length > 0 ? calls : listServedCalls(stop),
+      calls:
+        boardingCalls.length > 0
+          ? calls
+          : stopVersions.flatMap(listServedCalls),
+      priorityCalls: calls,
       runs: runCalls.map(({ run }) => run),
       fromSec,
       untilSec: fromSec + ALERT_LOOKAHEAD_SEC,
     }),
     isTimetableExpired:
-      runCalls.length === 0 && isFeedExpired(stop.feed, fromSec),
+      runCalls.length === 0 &&
+      isFeedExpired(getVersionAt(stopVersions[0].feed, fromSec), fromSec),
   };
 }

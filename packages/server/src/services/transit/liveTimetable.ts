@@ -36,7 +36,8 @@ export function listRuns(
   call: Call,
   realtime: RealtimeState,
   fromSec: number,
-  untilSec: number
+  untilSec: number,
+  getDepartureSec = getBoardingSec
 ): Run[] {
   const updatedRuns =
     realtime.tripUpdates?.runsByPattern.get(call.pattern) ?? [];
@@ -44,8 +45,8 @@ export function listRuns(
     run => !includesRun(updatedRuns, run)
   );
   for (const run of updatedRuns) {
-    const boardingSec = getBoardingSec(run, call);
-    if (boardingSec >= fromSec && boardingSec < untilSec) runs.push(run);
+    const departureSec = getDepartureSec(run, call);
+    if (departureSec >= fromSec && departureSec < untilSec) runs.push(run);
   }
   return runs.filter(
     run => run.status !== 'deleted' && !hasVehiclePassed(run, call, realtime)

@@ -15,6 +15,8 @@ export interface CallPrediction {
   departureDelaySec: number;
   /** When false, the delays are only the last ones known. */
   isLive: boolean;
+  /** True when the prediction was live until the feed stopped confirming it. */
+  isStale: boolean;
   isSkipped: boolean;
   /** The scheduled stop, or the platform that replaces it. */
   stop: Stop;
@@ -85,6 +87,19 @@ export function getBoardingSec(run: Run, call: Call): number {
   const prediction = run.predictions?.[call.index];
   const delaySec = prediction?.isLive ? prediction.departureDelaySec : 0;
   return getScheduledDepartureSec(run, call) + delaySec;
+}
+
+/** Returns the departure time of a stale prediction, or null when `call` has none. */
+export function getLastKnownDepartureSec(run: Run, call: Call): number | null {
+  const prediction = run.predictions?.[call.index];
+  return prediction?.isStale
+    ? getScheduledDepartureSec(run, call) + prediction.departureDelaySec
+    : null;
+}
+
+export function getExpectedEndSec(run: Run): number {
+  const { calls } = run.trip.pattern;
+  return getExpectedArrivalSec(run, calls[calls.length - 1]);
 }
 
 export function getCallStop(run: Run, call: Call): Stop {

@@ -6,6 +6,8 @@ import type { CalendarRecord } from '../../db/tables/feedRecords';
 
 export const HOUR_SEC = 3600;
 export const DAY_SEC = 24 * HOUR_SEC;
+/** Departures are listed this far ahead, which covers a weekly service. */
+export const LOOKAHEAD_DAY_COUNT = 7;
 
 /** 1970-01-01 was a Thursday, and Monday has index 0. */
 const EPOCH_WEEKDAY_INDEX = 3;
@@ -84,6 +86,26 @@ export function createCalendar(
     endDay: 0,
     addedDays,
     removedDays: [],
+  };
+}
+
+/** Both ends are inclusive. */
+export interface DayRange {
+  firstDay: number;
+  lastDay: number;
+}
+
+export function clipCalendar(
+  calendar: CalendarRecord,
+  { firstDay, lastDay }: DayRange
+): CalendarRecord {
+  return {
+    ...calendar,
+    startDay: Math.max(calendar.startDay, firstDay),
+    endDay: Math.min(calendar.endDay, lastDay),
+    addedDays: calendar.addedDays.filter(
+      day => day >= firstDay && day <= lastDay
+    ),
   };
 }
 

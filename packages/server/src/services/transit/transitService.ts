@@ -20,7 +20,13 @@ import type { RouteDestination } from '../routing/types';
 import { toStopPlace, toTransitStop } from './describeStop';
 import { describeTrip, findRun } from './describeTrip';
 import { listDepartures } from './listDepartures';
+import {
+  getVersionAt,
+  isCurrentVersion,
+  listStopVersions,
+} from './network/feedVersions';
 import { createNetworkStore } from './network/networkStore';
+import { getGtfsId } from './network/stops';
 import { planRoute } from './planning/planRoute';
 import type { TransitRouteQuery, WalkingRouter } from './planning/types';
 import { createRealtimeCache } from './realtime/realtimeCache';
@@ -38,7 +44,10 @@ interface TransitDependencies {
 export function createTransitService(dependencies: TransitDependencies) {
   const { db, clock, logger, regions, routing } = dependencies;
   const networks = createNetworkStore(db, regions);
-  const getRealtimeState = createRealtimeCache(clock, logger);
+  const { getRealtimeState, listRealtimeStatuses } = createRealtimeCache(
+    clock,
+    logger
+  );
 
   /** Returns `timestamp`, or else the current time, in epoch seconds. */
   function getTimeSec(timestamp?: string): number {
@@ -46,35 +55,55 @@ export function createTransitService(dependencies: TransitDependencies) {
     return Math.floor(timeMs / 1000);
   }
 
+  async function findStopVersions(gtfsId: string) {
+    const feed = await networks.findFeed(gtfsId);
+    return feed ? listStopVersions(feed, gtfsId, getTimeSec()) : [];
+  }
+
+  /** Returns the stops nearest first, with those that are out of service last. */
   async function findStops(
     center: Coordinates,
     radiusM: number
   ): Promise<TransitStopsResponse> {
     const network = await networks.requireNetwork(center);
-    const nearbyStops = network.findNearbyStations(center, radiusM);
+    const nowSec = getTimeSec();
+    const nearbyStops = network
+      .findNearbyStations(center, radiusM)
+      .filter(stop => isCurrentVersion(stop.feed, nowSec));
     const feeds =
       nearbyStops.length > 0
         ? nearbyStops.map(stop => stop.feed)
         : network.feeds;
     return {
-      stops: nearbyStops.map(stop => toTransitStop(stop, center)),
-      isTimetableExpired: feeds.some(feed => isFeedExpired(feed, getTimeSec())),
+      stops: nearbyStops
+        .map(stop => toTransitStop(stop, center, nowSec))
+        .sort(
+          (first, second) =>
+            Number(first.isOutOfService) - Number(second.isOutOfService)
+        ),
+      isTimetableExpired: feeds.some(feed =>
+        isFeedExpired(getVersionAt(feed, nowSec), nowSec)
+      ),
     };
   }
 
   async function findDepartures(
     gtfsId: string,
-    { from, limit, line }: DeparturesQuery
+    { from, limit, line, includeTripId = [] }: DeparturesQuery
   ): Promise<DeparturesResponse> {
-    const stop = await networks.findStop(gtfsId);
-    if (!stop)
+    const stopVersions = await findStopVersions(gtfsId);
+    if (stopVersions.length === 0)
       throw new ApiError(
         'not_found',
         `Unknown gtfsId "${gtfsId}". Its form is FEED:STOP_ID`
       );
-    const realtime = await getRealtimeState(stop.feed);
-    const fromSec = getTimeSec(from);
-    return listDepartures(stop, realtime, { fromSec, limit, line });
+    const realtime = await getRealtimeState(stopVersions[0].feed);
+    return listDepartures(stopVersions, realtime, {
+      fromSec: getTimeSec(from),
+      limit,
+      line,
+      includedRunIds: [includeTripId].flat(),
+    });
   }
 
   async function getTrip(
@@ -105,13 +134,21 @@ export function createTransitService(dependencies: TransitDependencies) {
     const { stations } = await networks.getCurrentNetwork(region);
     return stations
       .filter(station => containsCoordinates(region.bounds, station))
+      .filter(
+        station =>
+          listStopVersions(
+            station.feed,
+            getGtfsId(station),
+            getTimeSec()
+          )[0] === station
+      )
       .map(toStopPlace);
   }
 
   async function findStopDestination(
     gtfsId: string
   ): Promise<RouteDestination | null> {
-    const stop = await networks.findStop(gtfsId);
+    const stop = (await findStopVersions(gtfsId)).at(0);
     return stop ? toStopDestination(stop) : null;
   }
 
@@ -137,6 +174,7 @@ export function createTransitService(dependencies: TransitDependencies) {
     listStopPlaces,
     findStopDestination,
     findTransitRoute,
+    listRealtimeStatuses,
   };
 }
 

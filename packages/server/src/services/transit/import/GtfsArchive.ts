@@ -1,9 +1,17 @@
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { RegionImportError, type ReportProgress } from '../../regions/types';
-import type { GtfsRow } from './GtfsRow';
+import { GtfsRowError, type GtfsRow } from './GtfsRow';
 import { listFeedEntries, type FeedEntry } from './listFeedEntries';
 import { parseRows, type GtfsFile } from './parseRows';
+
+const MAX_EXAMPLE_COUNT = 3;
+
+export interface GtfsTable<Value> {
+  recordById: Map<string, Value>;
+  /** The keys that have no record because their rows are invalid. */
+  invalidIds: Set<string>;
+}
 
 /** Returns the entries of the shallowest directory that contains stop_times.txt, by file name. */
 async function findFeedEntries(
@@ -37,9 +45,15 @@ function toImportError(error: unknown, prefix: string): RegionImportError {
 
 /** Streams the files of a GTFS feed and collects warnings about them. */
 export class GtfsArchive {
+  private readonly fileWarnings: string[] = [];
   private readonly warnings = new Map<
     string,
     { location: string; count: number }
+  >();
+
+  private readonly invalidRowsByFileName = new Map<
+    string,
+    { examples: string[]; count: number }
   >();
 
   private constructor(
@@ -55,10 +69,14 @@ export class GtfsArchive {
     }
   }
 
-  async readRows(file: GtfsFile, handleRow: (row: GtfsRow) => void) {
+  async readRows(
+    file: GtfsFile,
+    handleRow: (row: GtfsRow) => void,
+    handleInvalidRow?: (row: GtfsRow) => void
+  ) {
     const entry = this.entryByFileName.get(file.name);
     if (!entry) {
-      if (file.isOptional) return;
+      if (file.presence) return;
       throw new RegionImportError(`${file.name} is missing`);
     }
     try {
@@ -68,9 +86,16 @@ export class GtfsArchive {
         byteCount += chunk.length;
         this.reportProgress(file.name, byteCount / entry.sizeBytes);
       });
-      await parseRows(input, file, handleRow);
+      await parseRows(input, file, handleRow, (row, message) => {
+        this.addInvalidRow(file.name, row.lineNumber, message);
+        handleInvalidRow?.(row);
+      });
     } catch (error) {
-      throw toImportError(error, file.name);
+      const importError = toImportError(error, file.name);
+      if (file.presence !== 'supplementary') throw importError;
+      this.fileWarnings.push(
+        `${importError.message}; the rest of the file is ignored`
+      );
     }
   }
 
@@ -81,19 +106,44 @@ export class GtfsArchive {
   async readRecords<Value extends { id: string }>(
     file: GtfsFile,
     parseRow: (row: GtfsRow) => Value | null
-  ): Promise<Map<string, Value>> {
+  ): Promise<GtfsTable<Value>> {
+    const [keyColumn] = file.requiredColumns;
     const recordById = new Map<string, Value>();
-    await this.readRows(file, row => {
-      const record = parseRow(row);
-      if (!record) return;
-      const previousRecord = recordById.get(record.id);
-      if (previousRecord && !isDeepStrictEqual(previousRecord, record)) {
-        const [keyColumn] = file.requiredColumns;
-        throw row.createError(`duplicate ${keyColumn} "${record.id}"`);
-      }
-      recordById.set(record.id, record);
-    });
-    return recordById;
+    const invalidIds = new Set<string>();
+    await this.readRows(
+      file,
+      row => {
+        const record = parseRow(row);
+        if (!record) return;
+        const previousRecord = recordById.get(record.id);
+        if (previousRecord && !isDeepStrictEqual(previousRecord, record)) {
+          throw new GtfsRowError(`duplicate ${keyColumn} "${record.id}"`);
+        }
+        recordById.set(record.id, record);
+      },
+      row => invalidIds.add(row.getText(keyColumn))
+    );
+    for (const id of invalidIds) recordById.delete(id);
+    return { recordById, invalidIds };
+  }
+
+  addInvalidRow(fileName: string, lineNumber: number, message: string): void {
+    const rows = this.invalidRowsByFileName.get(fileName) ?? {
+      examples: [],
+      count: 0,
+    };
+    if (rows.count++ < MAX_EXAMPLE_COUNT) {
+      rows.examples.push(`${fileName} line ${lineNumber}: ${message}`);
+    }
+    this.invalidRowsByFileName.set(fileName, rows);
+  }
+
+  /** Returns, for each file with invalid rows, their count and the first examples. */
+  describeInvalidRows(): string[] {
+    return [...this.invalidRowsByFileName.values()].map(
+      ({ examples, count }) =>
+        `${count} invalid ${count === 1 ? 'row' : 'rows'}: ${examples.join('; ')}`
+    );
   }
 
   /** Warnings with the same `message` are reported once, at their first location. */
@@ -107,10 +157,16 @@ export class GtfsArchive {
   }
 
   listWarnings(): string[] {
-    return [...this.warnings].map(([message, { location, count }]) =>
-      count > 1
-        ? `${location} and ${count - 1} more: ${message}`
-        : `${location}: ${message}`
+    const rowWarnings = [...this.warnings].map(
+      ([message, { location, count }]) =>
+        count > 1
+          ? `${location} and ${count - 1} more: ${message}`
+          : `${location}: ${message}`
     );
+    return [
+      ...this.describeInvalidRows(),
+      ...this.fileWarnings,
+      ...rowWarnings,
+    ];
   }
 }

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@shoreline/shared';
 import { RegionImportError } from '../../regions/types';
 import { parseServiceDay, parseTimeSec } from '../serviceDays';
 
@@ -11,6 +12,9 @@ export function normalizeName(text: string): string {
     .normalize();
 }
 
+/** A fault that affects one row. The importer skips the row and continues. */
+export class GtfsRowError extends Error {}
+
 export function createLineError(
   fileName: string,
   lineNumber: number,
@@ -19,7 +23,7 @@ export function createLineError(
   return new RegionImportError(`${fileName} line ${lineNumber}: ${message}`);
 }
 
-/** One record of a GTFS file. A getter throws an error that names the file, line, column and value. */
+/** One record of a GTFS file. A getter throws a GtfsRowError that names the column and value. */
 export class GtfsRow {
   constructor(
     readonly fileName: string,
@@ -27,10 +31,6 @@ export class GtfsRow {
     private readonly indexByColumn: Map<string, number>,
     private readonly fields: string[]
   ) {}
-
-  createError(message: string): RegionImportError {
-    return createLineError(this.fileName, this.lineNumber, message);
-  }
 
   /** Returns an empty string for an absent column. */
   getText(column: string): string {
@@ -44,7 +44,7 @@ export class GtfsRow {
 
   getRequiredText(column: string): string {
     const text = this.getText(column);
-    if (!text) throw this.createError(`${column} is empty`);
+    if (!text) throw new GtfsRowError(`${column} is empty`);
     return text;
   }
 
@@ -62,6 +62,14 @@ export class GtfsRow {
 
   getOptionalInteger(column: string): number | null {
     return this.getText(column) ? this.getInteger(column) : null;
+  }
+
+  getCoordinates(latColumn: string, lonColumn: string): Coordinates {
+    const lat = this.getNumber(latColumn, -90, 90);
+    const lon = this.getNumber(lonColumn, -180, 180);
+    // Some feeds write 0,0 for an unknown position.
+    if (lat !== 0 || lon !== 0) return { lat, lon };
+    throw new GtfsRowError(`${latColumn} and ${lonColumn} are both 0`);
   }
 
   getDay(column: string): number {
@@ -85,11 +93,11 @@ export class GtfsRow {
     const id = this.getRequiredText(column);
     const value = valueById.get(id);
     if (value !== undefined) return value;
-    throw this.createError(`unknown ${column} "${id}"`);
+    throw new GtfsRowError(`unknown ${column} "${id}"`);
   }
 
   private createValueError(column: string, expected: string) {
-    return this.createError(
+    return new GtfsRowError(
       `${column} "${this.getText(column)}" is not ${expected}`
     );
   }

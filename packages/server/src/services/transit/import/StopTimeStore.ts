@@ -1,6 +1,11 @@
-import type { CallRecord } from '../../../db/tables/feedRecords';
-
-export interface StopTime extends CallRecord {
+export interface StopTime {
+  stopId: string;
+  stopSequence: number;
+  headsign: string;
+  /** `pickup_type` and `drop_off_type`, from 0 to 3. */
+  pickupCode: number;
+  dropOffCode: number;
+  bookingRuleId: string;
   lineNumber: number;
   /** Both times are BLANK_TIME or neither is. */
   arrivalSec: number;
@@ -12,8 +17,8 @@ export const BLANK_TIME = -1;
 const NO_ROW_INDEX = -1;
 const ROWS_PER_BLOCK = 16_384;
 const FIELDS_PER_ROW = 8;
-const PICKUP_FLAG = 1;
-const DROP_OFF_FLAG = 2;
+const CODE_BIT_COUNT = 2;
+const CODE_MASK = 0b11;
 
 /**
  * Holds the rows of stop_times.txt, which can be in any order, in 32 bytes each.
@@ -42,8 +47,9 @@ export class StopTimeStore {
     block[offset + 3] = stopTime.stopSequence;
     block[offset + 4] = this.internString(stopTime.headsign);
     block[offset + 5] =
-      (stopTime.allowsPickup ? PICKUP_FLAG : 0) |
-      (stopTime.allowsDropOff ? DROP_OFF_FLAG : 0);
+      stopTime.pickupCode |
+      (stopTime.dropOffCode << CODE_BIT_COUNT) |
+      (this.internString(stopTime.bookingRuleId) << (2 * CODE_BIT_COUNT));
     block[offset + 6] = stopTime.arrivalSec;
     block[offset + 7] = stopTime.departureSec;
     this.lastRowIndexByTripIndex[tripIndex] = rowIndex;
@@ -61,8 +67,9 @@ export class StopTimeStore {
         stopId: this.strings[block[offset + 2]],
         stopSequence: block[offset + 3],
         headsign: this.strings[block[offset + 4]],
-        allowsPickup: (block[offset + 5] & PICKUP_FLAG) !== 0,
-        allowsDropOff: (block[offset + 5] & DROP_OFF_FLAG) !== 0,
+        pickupCode: block[offset + 5] & CODE_MASK,
+        dropOffCode: (block[offset + 5] >> CODE_BIT_COUNT) & CODE_MASK,
+        bookingRuleId: this.strings[block[offset + 5] >> (2 * CODE_BIT_COUNT)],
         arrivalSec: block[offset + 6],
         departureSec: block[offset + 7],
       });

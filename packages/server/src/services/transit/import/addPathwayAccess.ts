@@ -9,7 +9,7 @@ import type { GtfsFile } from './parseRows';
 const PATHWAYS_FILE: GtfsFile = {
   name: 'pathways.txt',
   requiredColumns: [],
-  isOptional: true,
+  presence: 'supplementary',
 };
 const WALKWAY_PATHWAY_MODE = 1;
 

@@ -1,4 +1,11 @@
-import type { FeedRecords, StopRecord } from '../../../db/tables/feedRecords';
+import type { Coordinates } from '@shoreline/shared';
+import { difference, sum } from 'd3-array';
+import { sql } from 'kysely';
+import type {
+  FeedRecords,
+  RealtimeConfig,
+  StopRecord,
+} from '../../../db/tables/feedRecords';
 import {
   containsCoordinates,
   getBoundsAround,
@@ -11,51 +18,70 @@ import {
   type ImportContext,
   type ImportSummary,
 } from '../../regions/types';
-import { formatIsoDate, getServiceDay, isFeedExpired } from '../serviceDays';
-import { getFeedNames } from './getFeedNames';
+import {
+  createFeedName,
+  loadStoredFeeds,
+  matchStoredFeeds,
+  type StoredFeed,
+} from './feedIdentity';
 import { GtfsArchive } from './GtfsArchive';
 import { readFeed } from './readFeed';
-import { writeFeed } from './writeFeed';
+import { replaceFeedVersions } from './replaceFeedVersions';
 
 const BOUNDS_MARGIN_M = 1000;
+const REALTIME_OPTION_NAMES: (keyof RealtimeConfig)[] = [
+  'tripUpdatesUrl',
+  'vehiclePositionsUrl',
+  'alertsUrl',
+  'authHeader',
+  'refreshIntervalSec',
+];
 
 type FeedFile = FeedSource & { filePath: string };
 
-function listPeriodWarnings(feed: FeedRecords, nowSec: number): string[] {
-  if (isFeedExpired(feed, nowSec)) {
-    return [
-      `the feed expired on ${formatIsoDate(feed.lastServiceDay)}; the app will say that the timetable is out of date`,
-    ];
-  }
-  if (getServiceDay(nowSec, feed.timeZone) < feed.firstServiceDay) {
-    return [
-      `the feed has no service before ${formatIsoDate(feed.firstServiceDay)}`,
-    ];
-  }
-  return [];
+/** A stored feed that the import leaves unchanged. */
+interface KeptFeed {
+  keepFeedName: string;
+}
+
+type ParsedFeed = Awaited<ReturnType<typeof readFeedFile>>;
+
+interface FeedImportSummary extends ImportSummary {
+  bounds: BoundingBox;
+  /** In the order of the inputs. */
+  feedNames: string[];
 }
 
 async function readFeedFile(
   { clipBounds, reportProgress }: ImportContext,
-  { filePath, gtfsSource, ...realtimeConfig }: FeedFile,
-  nowMs: number
+  source: FeedFile
 ) {
-  const addSource = (message: string) =>
-    `${describeSource(gtfsSource)}: ${message}`;
+  let archive: GtfsArchive | undefined;
   try {
-    const archive = await GtfsArchive.open(filePath, (fileName, fraction) =>
+    archive = await GtfsArchive.open(source.filePath, (fileName, fraction) =>
       reportProgress(`Reading ${fileName}`, fraction)
     );
-    const records = await readFeed(archive, clipBounds);
-    const warnings = [
-      ...listPeriodWarnings(records, nowMs / 1000),
-      ...archive.listWarnings(),
-    ];
-    return { records, realtimeConfig, warnings: warnings.map(addSource) };
+    const result = await readFeed(archive, clipBounds);
+    return { ...result, source, warnings: archive.listWarnings() };
   } catch (error) {
     if (!(error instanceof RegionImportError)) throw error;
-    throw new RegionImportError(addSource(error.message), { cause: error });
+    const lines = [
+      `${describeSource(source.gtfsSource)}: ${error.message}`,
+      ...(archive?.describeInvalidRows() ?? []),
+    ];
+    throw new RegionImportError(lines.join('\n  '), { cause: error });
   }
+}
+
+/** Each option of `source` replaces the stored one, and the others stay. */
+function mergeRealtimeConfig(
+  source: FeedSource,
+  storedFeed: StoredFeed | undefined
+): RealtimeConfig {
+  const stored = source.resetsRealtime ? {} : storedFeed?.realtimeConfig;
+  return Object.fromEntries(
+    REALTIME_OPTION_NAMES.map(name => [name, source[name] ?? stored?.[name]])
+  );
 }
 
 function listServedStops({ stops, patterns }: FeedRecords): StopRecord[] {
@@ -71,52 +97,99 @@ function countTrips({ patterns }: FeedRecords): number {
     .size;
 }
 
-function getCoverageBounds(
-  stops: StopRecord[],
-  clipBounds: BoundingBox | null
-): BoundingBox {
-  // Some feeds write 0,0 for a stop whose position is unknown.
-  const coveredStops = stops.filter(stop =>
-    clipBounds
-      ? containsCoordinates(clipBounds, stop)
-      : stop.lat !== 0 || stop.lon !== 0
+async function loadCoverageBounds(
+  { db, clipBounds }: ImportContext,
+  importedStops: Coordinates[],
+  keptNames: string[]
+): Promise<BoundingBox> {
+  const keptStops = await db
+    .selectFrom('transit_stops')
+    .innerJoin('transit_feeds', 'transit_feeds.id', 'feed_id')
+    .select(['lat', 'lon'])
+    .where('transit_feeds.name', '=', sql<string>`ANY(${keptNames})`)
+    .where(sql<boolean>`(lat, lon) <> (0, 0)`)
+    .execute();
+  const coveredStops = [...importedStops, ...keptStops].filter(
+    stop => !clipBounds || containsCoordinates(clipBounds, stop)
   );
-  if (coveredStops.length === 0) {
-    throw new RegionImportError('stops.txt gives every stop the position 0,0');
-  }
   return getBoundsAround(coveredStops, BOUNDS_MARGIN_M);
 }
 
-/** Replaces the feeds of the context's region with `feedFiles`, which must not be empty. */
+function countRecords(feeds: ParsedFeed[]): ImportSummary['countByLabel'] {
+  const skippedStopCount = sum(feeds, feed => feed.skippedStopCount);
+  const skippedTripCount = sum(feeds, feed => feed.skippedTripCount);
+  return {
+    'transit stops': sum(feeds, feed => listServedStops(feed.records).length),
+    trips: sum(feeds, feed => countTrips(feed.records)),
+    ...(skippedStopCount > 0 && { 'skipped stops': skippedStopCount }),
+    ...(skippedTripCount > 0 && { 'skipped trips': skippedTripCount }),
+  };
+}
+
+/** Makes `inputs`, which must not be empty, the feeds of the context's region. */
 export async function importTransitFeeds(
   context: ImportContext,
-  feedFiles: FeedFile[],
+  inputs: (FeedFile | KeptFeed)[],
   nowMs: number
-): Promise<ImportSummary & { bounds: BoundingBox }> {
-  const feeds = [];
-  for (const feedFile of feedFiles) {
-    feeds.push(await readFeedFile(context, feedFile, nowMs));
+): Promise<FeedImportSummary> {
+  const { db, regionName } = context;
+  const entries: (ParsedFeed | KeptFeed)[] = [];
+  for (const input of inputs) {
+    entries.push(
+      'keepFeedName' in input ? input : await readFeedFile(context, input)
+    );
   }
-  const feedNames = getFeedNames(
-    context.regionName,
-    feeds.map(({ records }) => records.agencies[0].name)
+  const feeds = entries.filter(entry => 'records' in entry);
+  const keptNames = entries.flatMap(entry =>
+    'keepFeedName' in entry ? entry.keepFeedName : []
+  );
+  const storedFeeds = await loadStoredFeeds(context);
+  const storedNames = storedFeeds.map(feed => feed.name);
+  const matches = matchStoredFeeds(
+    feeds.map(feed => feed.records),
+    storedFeeds.filter(feed => !keptNames.includes(feed.name))
   );
 
-  await context.db
-    .deleteFrom('transit_feeds')
-    .where('region_id', '=', context.regionId)
-    .execute();
-  let tripCount = 0;
-  for (const [index, { records, realtimeConfig }] of feeds.entries()) {
-    await writeFeed(context, feedNames[index], records, realtimeConfig);
-    context.reportProgress('Writing timetables', (index + 1) / feeds.length);
-    tripCount += countTrips(records);
+  const feedNames: string[] = [];
+  const warnings: string[] = [];
+
+  async function saveFeed(feed: ParsedFeed): Promise<string> {
+    const { records, source } = feed;
+    const storedFeed = matches.get(records);
+    const newName =
+      inputs.length === 1
+        ? regionName
+        : createFeedName(regionName, records, [...storedNames, ...feedNames]);
+    const name = storedFeed?.name ?? newName;
+    const realtimeConfig = mergeRealtimeConfig(source, storedFeed);
+    const periodWarnings = await replaceFeedVersions(
+      context,
+      { name, records, realtimeConfig },
+      nowMs / 1000
+    );
+    for (const warning of [...periodWarnings, ...feed.warnings]) {
+      warnings.push(`${describeSource(source.gtfsSource)}: ${warning}`);
+    }
+    return name;
   }
 
-  const stops = feeds.flatMap(({ records }) => listServedStops(records));
+  for (const entry of entries) {
+    feedNames.push(
+      'keepFeedName' in entry ? entry.keepFeedName : await saveFeed(entry)
+    );
+  }
+  for (const name of difference(storedNames, feedNames)) {
+    await db.deleteFrom('transit_feeds').where('name', '=', name).execute();
+    warnings.push(
+      `the feed "${name}" is removed, because no --gtfs matches it`
+    );
+  }
+
+  const stops = feeds.flatMap(feed => listServedStops(feed.records));
   return {
-    countByLabel: { 'transit stops': stops.length, trips: tripCount },
-    warnings: feeds.flatMap(feed => feed.warnings),
-    bounds: getCoverageBounds(stops, context.clipBounds),
+    countByLabel: countRecords(feeds),
+    warnings,
+    bounds: await loadCoverageBounds(context, stops, keptNames),
+    feedNames,
   };
 }

@@ -3,7 +3,6 @@ import { isDeepStrictEqual } from 'node:util';
 import type { StopRecord } from '../../../db/tables/feedRecords';
 import { DAY_SEC } from '../serviceDays';
 import type { GtfsArchive } from './GtfsArchive';
-import { createLineError } from './GtfsRow';
 import { STOP_TIMES_FILE } from './readStopTimes';
 import { BLANK_TIME, type StopTime } from './StopTimeStore';
 
@@ -11,19 +10,24 @@ function hasTime(stopTime: StopTime): boolean {
   return stopTime.arrivalSec !== BLANK_TIME;
 }
 
-function removeRepeatedRows(stopTimes: StopTime[]): StopTime[] {
-  return stopTimes.filter((stopTime, index) => {
+/** Returns null when two different rows have one `stop_sequence`. */
+function removeRepeatedRows(stopTimes: StopTime[], archive: GtfsArchive) {
+  const uniqueRows: StopTime[] = [];
+  for (const stopTime of stopTimes) {
     const { lineNumber, stopSequence } = stopTime;
-    if (index === 0) return true;
-    const previous = stopTimes[index - 1];
-    if (previous.stopSequence !== stopSequence) return true;
-    if (isDeepStrictEqual({ ...previous, lineNumber }, stopTime)) return false;
-    throw createLineError(
-      STOP_TIMES_FILE.name,
-      lineNumber,
-      `duplicate stop_sequence ${stopSequence}, first used on line ${previous.lineNumber}`
-    );
-  });
+    const previous = uniqueRows.at(-1);
+    if (previous?.stopSequence !== stopSequence) {
+      uniqueRows.push(stopTime);
+    } else if (!isDeepStrictEqual({ ...previous, lineNumber }, stopTime)) {
+      archive.addInvalidRow(
+        STOP_TIMES_FILE.name,
+        lineNumber,
+        `duplicate stop_sequence ${stopSequence}, first used on line ${previous.lineNumber}`
+      );
+      return null;
+    }
+  }
+  return uniqueRows;
 }
 
 /** A blank time can be interpolated only between two timed calls. */
@@ -89,13 +93,15 @@ function interpolateSpan(
   }
 }
 
-/** Returns the calls of one trip with unique sequences and complete, non-decreasing times. */
+/** Returns the calls of one trip with unique sequences and complete, non-decreasing times, or null when its rows conflict. */
 export function normalizeStopTimes(
   sortedRows: StopTime[],
   stopById: Map<string, StopRecord>,
   archive: GtfsArchive
-): StopTime[] {
-  const stopTimes = removeUntimedEnds(removeRepeatedRows(sortedRows), archive);
+): StopTime[] | null {
+  const uniqueRows = removeRepeatedRows(sortedRows, archive);
+  if (!uniqueRows) return null;
+  const stopTimes = removeUntimedEnds(uniqueRows, archive);
   makeTimesMonotonic(stopTimes, archive);
   let spanStartIndex = 0;
   stopTimes.forEach((stopTime, index) => {

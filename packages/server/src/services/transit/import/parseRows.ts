@@ -1,7 +1,7 @@
 import { Writable, type Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { CsvError, parse, type Options } from 'csv-parse';
-import { createLineError, GtfsRow } from './GtfsRow';
+import { createLineError, GtfsRow, GtfsRowError } from './GtfsRow';
 
 const CSV_OPTIONS: Options = {
   bom: true,
@@ -15,7 +15,8 @@ const CSV_OPTIONS: Options = {
 export interface GtfsFile {
   name: string;
   requiredColumns: string[];
-  isOptional?: boolean;
+  /** An `optional` file can be absent. A `supplementary` file can also be unreadable, since no departure depends on it. */
+  presence?: 'optional' | 'supplementary';
 }
 
 function parseHeader(file: GtfsFile, fields: string[], lineNumber: number) {
@@ -42,11 +43,15 @@ function countLines(fields: string[]): number {
   return lineCount;
 }
 
-/** Calls `handleRow` for each non-empty record after the header of the CSV text in `input`. */
+/**
+ * Calls `handleRow` for each non-empty record after the header of the CSV text in
+ * `input`, and `handleInvalidRow` for each that causes a GtfsRowError.
+ */
 export async function parseRows(
   input: Readable,
   file: GtfsFile,
-  handleRow: (row: GtfsRow) => void
+  handleRow: (row: GtfsRow) => void,
+  handleInvalidRow: (row: GtfsRow, message: string) => void
 ): Promise<void> {
   let indexByColumn: Map<string, number> | undefined;
   let columnCount = 0;
@@ -62,12 +67,17 @@ export async function parseRows(
       return;
     }
     const row = new GtfsRow(file.name, lineNumber, indexByColumn, fields);
-    if (fieldCount > columnCount) {
-      throw row.createError(
-        `the row has ${fieldCount} fields and the header has ${columnCount}`
-      );
+    try {
+      if (fieldCount > columnCount) {
+        throw new GtfsRowError(
+          `the row has ${fieldCount} fields and the header has ${columnCount}`
+        );
+      }
+      handleRow(row);
+    } catch (error) {
+      if (!(error instanceof GtfsRowError)) throw error;
+      handleInvalidRow(row, error.message);
     }
-    handleRow(row);
   }
 
   const output = new Writable({

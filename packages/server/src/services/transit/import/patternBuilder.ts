@@ -1,3 +1,4 @@
+import type { Booking, StopServiceType } from '@shoreline/shared';
 import type {
   CallRecord,
   PatternRecord,
@@ -7,36 +8,56 @@ import { normalizeName } from './GtfsRow';
 import type { TripRecord } from './readTrips';
 import type { StopTime } from './StopTimeStore';
 
-interface PatternGroup extends Omit<PatternRecord, 'timings'> {
+/** The `pickup_type` and `drop_off_type` that forbids it. */
+const NOT_AVAILABLE_CODE = 1;
+const SERVICE_TYPE_BY_CODE: Partial<Record<number, StopServiceType>> = {
+  2: 'phone',
+  3: 'request',
+};
+
+export interface UnshapedPattern extends Omit<PatternRecord, 'shape'> {
+  shapeId: string;
+}
+
+interface PatternGroup extends Omit<UnshapedPattern, 'timings'> {
   timingByKey: Map<string, TimingRecord>;
 }
 
-function toCall({
-  lineNumber,
-  arrivalSec,
-  departureSec,
-  ...call
-}: StopTime): CallRecord {
-  return { ...call, headsign: normalizeName(call.headsign) };
+function toCall(
+  stopTime: StopTime,
+  bookingByRuleId: Map<string, Booking>
+): CallRecord {
+  return {
+    stopId: stopTime.stopId,
+    stopSequence: stopTime.stopSequence,
+    headsign: normalizeName(stopTime.headsign),
+    allowsPickup: stopTime.pickupCode !== NOT_AVAILABLE_CODE,
+    allowsDropOff: stopTime.dropOffCode !== NOT_AVAILABLE_CODE,
+    pickupType: SERVICE_TYPE_BY_CODE[stopTime.pickupCode],
+    dropOffType: SERVICE_TYPE_BY_CODE[stopTime.dropOffCode],
+    booking: bookingByRuleId.get(stopTime.bookingRuleId),
+  };
 }
 
-function getPatternKey(trip: TripRecord, calls: CallRecord[]): string {
+function getPatternKey(trip: TripRecord, calls: StopTime[]): string {
   return JSON.stringify([
     trip.routeId,
     trip.directionId,
     trip.headsign,
+    trip.shapeId,
     calls.map(call => [
       call.stopId,
       call.stopSequence,
       call.headsign,
-      call.allowsPickup,
-      call.allowsDropOff,
+      call.pickupCode,
+      call.dropOffCode,
+      call.bookingRuleId,
     ]),
   ]);
 }
 
 /** Groups trips by their calls and then by their timing, so that each is stored once. */
-export function createPatternBuilder() {
+export function createPatternBuilder(bookingByRuleId: Map<string, Booking>) {
   const groupByKey = new Map<string, PatternGroup>();
 
   function findOrAddGroup(trip: TripRecord, stopTimes: StopTime[]) {
@@ -45,7 +66,8 @@ export function createPatternBuilder() {
       routeId: trip.routeId,
       directionId: trip.directionId,
       headsign: trip.headsign,
-      calls: stopTimes.map(toCall),
+      shapeId: trip.shapeId,
+      calls: stopTimes.map(stopTime => toCall(stopTime, bookingByRuleId)),
       timingByKey: new Map(),
     };
     groupByKey.set(key, group);
@@ -68,7 +90,7 @@ export function createPatternBuilder() {
     }
   }
 
-  function listPatterns(): PatternRecord[] {
+  function listPatterns(): UnshapedPattern[] {
     return [...groupByKey.values()].map(({ timingByKey, ...pattern }) => ({
       ...pattern,
       timings: [...timingByKey.values()],

@@ -2,6 +2,7 @@ import { IANAZone } from 'luxon';
 import type { AgencyRecord } from '../../../db/tables/feedRecords';
 import { RegionImportError } from '../../regions/types';
 import type { GtfsArchive } from './GtfsArchive';
+import { GtfsRowError } from './GtfsRow';
 import type { GtfsFile } from './parseRows';
 
 const AGENCY_FILE: GtfsFile = {
@@ -16,7 +17,7 @@ export async function readAgencies(archive: GtfsArchive) {
   await archive.readRows(AGENCY_FILE, row => {
     const agencyTimeZone = row.getRequiredText('agency_timezone');
     if (!IANAZone.isValidZone(agencyTimeZone)) {
-      throw row.createError(`unknown agency_timezone "${agencyTimeZone}"`);
+      throw new GtfsRowError(`unknown agency_timezone "${agencyTimeZone}"`);
     }
     timeZone ||= agencyTimeZone;
     if (agencyTimeZone !== timeZone) {
@@ -30,10 +31,11 @@ export async function readAgencies(archive: GtfsArchive) {
       id: row.getText('agency_id'),
       name: row.getName('agency_name'),
       url: row.getText('agency_url'),
+      phone: row.getName('agency_phone') || undefined,
     });
   });
   if (agencies.length === 0) {
-    throw new RegionImportError('agency.txt has no rows');
+    throw new RegionImportError('agency.txt has no valid row');
   }
   return { agencies, timeZone };
 }

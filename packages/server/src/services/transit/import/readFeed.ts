@@ -1,44 +1,73 @@
-import type { FeedRecords, StopRecord } from '../../../db/tables/feedRecords';
+import type {
+  CalendarRecord,
+  FeedRecords,
+  StopRecord,
+} from '../../../db/tables/feedRecords';
 import { containsCoordinates } from '../../regions/boundingBox';
 import { RegionImportError, type BoundingBox } from '../../regions/types';
-import type { GtfsArchive } from './GtfsArchive';
+import { addShapes } from './addShapes';
+import type { GtfsArchive, GtfsTable } from './GtfsArchive';
+import { enforceLossLimit } from './lossLimit';
 import { normalizeStopTimes } from './normalizeStopTimes';
 import { createPatternBuilder } from './patternBuilder';
 import { readAgencies } from './readAgencies';
-import { getServicePeriod, readCalendars } from './readCalendars';
+import { readBookingRules } from './readBookingRules';
+import {
+  getServicePeriod,
+  readCalendars,
+  readFeedStartDay,
+} from './readCalendars';
 import { readRoutes } from './readRoutes';
 import { readStops } from './readStops';
 import { readStopTimes } from './readStopTimes';
 import { readTrips, type TripRecord } from './readTrips';
 
 interface PatternSources {
-  trips: TripRecord[];
-  stopById: Map<string, StopRecord>;
-  serviceIds: Set<string>;
+  trips: GtfsTable<TripRecord>;
+  stops: GtfsTable<StopRecord>;
+  calendars: GtfsTable<CalendarRecord>;
   clipBounds: BoundingBox | null;
 }
 
 async function readPatterns(
   archive: GtfsArchive,
-  { trips, stopById, serviceIds, clipBounds }: PatternSources
+  { trips, stops, calendars, clipBounds }: PatternSources
 ) {
-  const store = await readStopTimes(archive, trips, stopById);
+  const { store, invalidTripIds, shortenedTripIds, skippedStopIds } =
+    await readStopTimes(archive, trips, stops);
   const includedStopIds = new Set(
-    [...stopById.values()]
+    [...stops.recordById.values()]
       .filter(stop => !clipBounds || containsCoordinates(clipBounds, stop))
       .map(stop => stop.id)
   );
-  const builder = createPatternBuilder();
-  trips.forEach((trip, tripIndex) => {
-    if (!serviceIds.has(trip.serviceId)) return;
+  const builder = createPatternBuilder(await readBookingRules(archive));
+  [...trips.recordById.values()].forEach((trip, tripIndex) => {
+    if (invalidTripIds.has(trip.id)) return;
+    if (!calendars.recordById.has(trip.serviceId)) return;
     const rows = store.listStopTimes(tripIndex);
+    if (rows.length < 2 && shortenedTripIds.has(trip.id)) {
+      invalidTripIds.add(trip.id);
+    }
     if (!rows.some(row => includedStopIds.has(row.stopId))) return;
-    const stopTimes = normalizeStopTimes(rows, stopById, archive);
-    if (stopTimes.length >= 2) builder.addTrip(trip, stopTimes);
+    const stopTimes = normalizeStopTimes(rows, stops.recordById, archive);
+    if (!stopTimes) invalidTripIds.add(trip.id);
+    else if (stopTimes.length >= 2) builder.addTrip(trip, stopTimes);
   });
 
+  enforceLossLimit(
+    'stops',
+    skippedStopIds.size,
+    skippedStopIds.size + stops.recordById.size
+  );
+  enforceLossLimit(
+    'trips',
+    invalidTripIds.size,
+    new Set([...trips.recordById.keys(), ...invalidTripIds]).size
+  );
   const patterns = builder.listPatterns();
-  if (patterns.length > 0) return patterns;
+  if (patterns.length > 0) {
+    return { patterns, skippedTripCount: invalidTripIds.size };
+  }
   throw new RegionImportError(
     clipBounds
       ? 'stop_times.txt has no trip that calls inside --bbox'
@@ -50,29 +79,35 @@ async function readPatterns(
 export async function readFeed(
   archive: GtfsArchive,
   clipBounds: BoundingBox | null
-): Promise<FeedRecords> {
+) {
   const { agencies, timeZone } = await readAgencies(archive);
-  const stopById = await readStops(archive);
+  const stops = await readStops(archive);
   const routeById = await readRoutes(archive, agencies[0].id);
-  const calendarById = await readCalendars(archive);
-  const trips = await readTrips(archive, routeById, calendarById);
-  const patterns = await readPatterns(archive, {
+  const calendars = await readCalendars(archive);
+  const trips = await readTrips(archive, routeById, calendars);
+  const { patterns, skippedTripCount } = await readPatterns(archive, {
     trips,
-    stopById,
-    serviceIds: new Set(calendarById.keys()),
+    stops,
+    calendars,
     clipBounds,
   });
-  const usedServiceIds = new Set(trips.map(trip => trip.serviceId));
-  const calendars = [...calendarById.values()].filter(({ id }) =>
+  const usedServiceIds = new Set(
+    [...trips.recordById.values()].map(trip => trip.serviceId)
+  );
+  const usedCalendars = [...calendars.recordById.values()].filter(({ id }) =>
     usedServiceIds.has(id)
   );
-  return {
-    ...getServicePeriod(calendars),
+  const { firstServiceDay, lastServiceDay } = getServicePeriod(usedCalendars);
+  const declaredStartDay = await readFeedStartDay(archive);
+  const records: FeedRecords = {
+    firstServiceDay: Math.max(firstServiceDay, declaredStartDay ?? -Infinity),
+    lastServiceDay,
     timeZone,
     agencies,
-    stops: [...stopById.values()],
+    stops: [...stops.recordById.values()],
     routes: [...routeById.values()],
-    calendars,
-    patterns,
+    calendars: usedCalendars,
+    patterns: await addShapes(archive, patterns, stops.recordById),
   };
+  return { records, skippedTripCount, skippedStopCount: stops.invalidIds.size };
 }

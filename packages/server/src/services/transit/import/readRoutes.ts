@@ -12,11 +12,11 @@ function parseColor(text: string): string | null {
   return match && `#${match[1].toUpperCase()}`;
 }
 
-export function readRoutes(
+export async function readRoutes(
   archive: GtfsArchive,
   defaultAgencyId: string
 ): Promise<Map<string, RouteRecord>> {
-  return archive.readRecords(ROUTES_FILE, row => ({
+  const { recordById } = await archive.readRecords(ROUTES_FILE, row => ({
     id: row.getRequiredText('route_id'),
     agencyId: row.getText('agency_id') || defaultAgencyId,
     shortName: row.getName('route_short_name'),
@@ -24,4 +24,5 @@ export function readRoutes(
     routeType: row.getInteger('route_type'),
     color: parseColor(row.getText('route_color')),
   }));
+  return recordById;
 }

@@ -1,9 +1,9 @@
 import type { StopRecord } from '../../../db/tables/feedRecords';
-import type { GtfsArchive } from './GtfsArchive';
+import type { GtfsArchive, GtfsTable } from './GtfsArchive';
 import type { GtfsRow } from './GtfsRow';
 import type { GtfsFile } from './parseRows';
 import type { TripRecord } from './readTrips';
-import { BLANK_TIME, StopTimeStore } from './StopTimeStore';
+import { BLANK_TIME, StopTimeStore, type StopTime } from './StopTimeStore';
 
 export const STOP_TIMES_FILE: GtfsFile = {
   name: 'stop_times.txt',
@@ -16,39 +16,76 @@ export const STOP_TIMES_FILE: GtfsFile = {
   ],
 };
 
-/** The `pickup_type` and `drop_off_type` that forbids it. Types 2 and 3 allow it on request. */
-const NOT_AVAILABLE_TYPE = 1;
+const MAX_SERVICE_CODE = 3;
+/** GTFS-Flex rows describe on-demand service, which has no fixed calls. */
+const ON_DEMAND_COLUMNS = [
+  'location_id',
+  'location_group_id',
+  'start_pickup_drop_off_window',
+];
 
-/** GTFS-Flex rows describe service by reservation, which has no fixed calls. */
-function isOnDemandRow(row: GtfsRow): boolean {
-  return row.getText('start_pickup_drop_off_window') !== '';
+/** An undefined code means regular service. */
+function getServiceCode(row: GtfsRow, column: string): number {
+  const code = row.getOptionalInteger(column) ?? 0;
+  return code <= MAX_SERVICE_CODE ? code : 0;
 }
 
-/** Returns a store whose trip indexes are those of `trips`. */
+function parseStopTime(
+  row: GtfsRow,
+  stopById: Map<string, StopRecord>
+): StopTime {
+  const arrivalSec = row.getOptionalTimeSec('arrival_time');
+  const departureSec = row.getOptionalTimeSec('departure_time');
+  return {
+    lineNumber: row.lineNumber,
+    stopId: row.getReference('stop_id', stopById).id,
+    stopSequence: row.getInteger('stop_sequence'),
+    headsign: row.getText('stop_headsign'),
+    pickupCode: getServiceCode(row, 'pickup_type'),
+    dropOffCode: getServiceCode(row, 'drop_off_type'),
+    bookingRuleId:
+      row.getText('pickup_booking_rule_id') ||
+      row.getText('drop_off_booking_rule_id'),
+    arrivalSec: arrivalSec ?? departureSec ?? BLANK_TIME,
+    departureSec: departureSec ?? arrivalSec ?? BLANK_TIME,
+  };
+}
+
+/**
+ * The trip indexes of the returned store follow the order of `trips.recordById`.
+ * An invalid row invalidates its trip. A call at an invalid stop is omitted.
+ */
 export async function readStopTimes(
   archive: GtfsArchive,
-  trips: TripRecord[],
-  stopById: Map<string, StopRecord>
-): Promise<StopTimeStore> {
-  const store = new StopTimeStore(trips.length);
-  const tripIndexById = new Map(trips.map((trip, index) => [trip.id, index]));
-  await archive.readRows(STOP_TIMES_FILE, row => {
+  trips: GtfsTable<TripRecord>,
+  stops: GtfsTable<StopRecord>
+) {
+  const tripIds = [...trips.recordById.keys()];
+  const tripIndexById = new Map(tripIds.map((id, index) => [id, index]));
+  const store = new StopTimeStore(tripIds.length);
+  const invalidTripIds = new Set(trips.invalidIds);
+  const shortenedTripIds = new Set<string>();
+  const skippedStopIds = new Set<string>();
+
+  function addRow(row: GtfsRow): void {
+    if (trips.invalidIds.has(row.getText('trip_id'))) return;
     const tripIndex = row.getReference('trip_id', tripIndexById);
-    if (isOnDemandRow(row)) return;
-    const arrivalSec = row.getOptionalTimeSec('arrival_time');
-    const departureSec = row.getOptionalTimeSec('departure_time');
-    store.addStopTime(tripIndex, {
-      lineNumber: row.lineNumber,
-      stopId: row.getReference('stop_id', stopById).id,
-      stopSequence: row.getInteger('stop_sequence'),
-      headsign: row.getText('stop_headsign'),
-      allowsPickup:
-        row.getOptionalInteger('pickup_type') !== NOT_AVAILABLE_TYPE,
-      allowsDropOff:
-        row.getOptionalInteger('drop_off_type') !== NOT_AVAILABLE_TYPE,
-      arrivalSec: arrivalSec ?? departureSec ?? BLANK_TIME,
-      departureSec: departureSec ?? arrivalSec ?? BLANK_TIME,
-    });
-  });
-  return store;
+    if (ON_DEMAND_COLUMNS.some(column => row.getText(column))) {
+      archive.addWarning(
+        row.fileName,
+        row.lineNumber,
+        'on-demand service (GTFS-Flex) is not supported; the row is skipped'
+      );
+    } else if (stops.invalidIds.has(row.getRequiredText('stop_id'))) {
+      skippedStopIds.add(row.getText('stop_id'));
+      shortenedTripIds.add(tripIds[tripIndex]);
+    } else {
+      store.addStopTime(tripIndex, parseStopTime(row, stops.recordById));
+    }
+  }
+
+  await archive.readRows(STOP_TIMES_FILE, addRow, row =>
+    invalidTripIds.add(row.getText('trip_id'))
+  );
+  return { store, invalidTripIds, shortenedTripIds, skippedStopIds };
 }

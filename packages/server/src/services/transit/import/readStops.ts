@@ -1,6 +1,6 @@
 import type { StopRecord } from '../../../db/tables/feedRecords';
 import { addPathwayAccess } from './addPathwayAccess';
-import type { GtfsArchive } from './GtfsArchive';
+import type { GtfsArchive, GtfsTable } from './GtfsArchive';
 import type { GtfsRow } from './GtfsRow';
 import type { GtfsFile } from './parseRows';
 
@@ -11,7 +11,7 @@ const STOPS_FILE: GtfsFile = {
 const TRANSFERS_FILE: GtfsFile = {
   name: 'transfers.txt',
   requiredColumns: [],
-  isOptional: true,
+  presence: 'supplementary',
 };
 
 /** Types 3 (generic node) and 4 (boarding area) occur only in pathways. */
@@ -33,8 +33,8 @@ function parseStop(row: GtfsRow, kind: StopRecord['kind']): StopRecord {
     id,
     kind,
     name: row.getName('stop_name') || row.getName('stop_code') || id,
-    lat: row.getNumber('stop_lat', -90, 90),
-    lon: row.getNumber('stop_lon', -180, 180),
+    spokenName: row.getName('tts_stop_name') || null,
+    ...row.getCoordinates('stop_lat', 'stop_lon'),
     parentId: (kind !== 'station' && row.getText('parent_station')) || null,
     platformCode: row.getName('platform_code') || null,
     isStepFree: Number(row.getText('wheelchair_boarding')) === 1,
@@ -64,10 +64,10 @@ function addTransferRules(
 
 export async function readStops(
   archive: GtfsArchive
-): Promise<Map<string, StopRecord>> {
+): Promise<GtfsTable<StopRecord>> {
   const platformIdByBoardingAreaId = new Map<string, string>();
   const lineNumberByStop = new Map<StopRecord, number>();
-  const stopById = await archive.readRecords(STOPS_FILE, row => {
+  const stops = await archive.readRecords(STOPS_FILE, row => {
     const locationType = row.getOptionalInteger('location_type') ?? 0;
     if (locationType === BOARDING_AREA_LOCATION_TYPE) {
       platformIdByBoardingAreaId.set(
@@ -82,6 +82,7 @@ export async function readStops(
     return stop;
   });
 
+  const stopById = stops.recordById;
   for (const [stop, lineNumber] of lineNumberByStop) {
     const addWarning = (message: string) =>
       archive.addWarning(STOPS_FILE.name, lineNumber, message);
@@ -95,5 +96,5 @@ export async function readStops(
   }
   await addTransferRules(archive, stopById);
   await addPathwayAccess(archive, stopById, platformIdByBoardingAreaId);
-  return stopById;
+  return stops;
 }

@@ -3,8 +3,8 @@ import type {
   RouteRecord,
 } from '../../../db/tables/feedRecords';
 import { DAY_SEC } from '../serviceDays';
-import type { GtfsArchive } from './GtfsArchive';
-import type { GtfsRow } from './GtfsRow';
+import type { GtfsArchive, GtfsTable } from './GtfsArchive';
+import { createLineError, GtfsRowError, type GtfsRow } from './GtfsRow';
 import type { GtfsFile } from './parseRows';
 
 const TRIPS_FILE: GtfsFile = {
@@ -14,7 +14,7 @@ const TRIPS_FILE: GtfsFile = {
 const FREQUENCIES_FILE: GtfsFile = {
   name: 'frequencies.txt',
   requiredColumns: ['trip_id', 'start_time', 'end_time', 'headway_secs'],
-  isOptional: true,
+  presence: 'optional',
 };
 const MAX_FREQUENCY_START_COUNT = 2_000_000;
 
@@ -24,6 +24,8 @@ export interface TripRecord {
   serviceId: string;
   directionId: number | null;
   headsign: string;
+  /** Empty when the trip has no shape. */
+  shapeId: string;
   /** The start times that frequencies.txt generates, which replace the trip's own. */
   frequencyStartOffsetsSec: Set<number> | null;
 }
@@ -42,32 +44,46 @@ function listStartOffsetsSec(row: GtfsRow): number[] {
 
 function addFrequencies(
   archive: GtfsArchive,
-  tripById: Map<string, TripRecord>
+  { recordById, invalidIds }: GtfsTable<TripRecord>
 ): Promise<void> {
   let startCount = 0;
-  return archive.readRows(FREQUENCIES_FILE, row => {
-    const trip = row.getReference('trip_id', tripById);
-    trip.frequencyStartOffsetsSec ??= new Set();
-    for (const startOffsetSec of listStartOffsetsSec(row)) {
-      trip.frequencyStartOffsetsSec.add(startOffsetSec);
-      startCount++;
+  return archive.readRows(
+    FREQUENCIES_FILE,
+    row => {
+      const trip = row.getReference('trip_id', recordById);
+      trip.frequencyStartOffsetsSec ??= new Set();
+      for (const startOffsetSec of listStartOffsetsSec(row)) {
+        trip.frequencyStartOffsetsSec.add(startOffsetSec);
+        startCount++;
+      }
+      if (startCount > MAX_FREQUENCY_START_COUNT) {
+        throw createLineError(
+          row.fileName,
+          row.lineNumber,
+          `the file generates more than ${MAX_FREQUENCY_START_COUNT} trips`
+        );
+      }
+    },
+    row => {
+      const tripId = row.getText('trip_id');
+      if (recordById.delete(tripId)) invalidIds.add(tripId);
     }
-    if (startCount > MAX_FREQUENCY_START_COUNT) {
-      throw row.createError(
-        `the file generates more than ${MAX_FREQUENCY_START_COUNT} trips`
-      );
-    }
-  });
+  );
 }
 
 export async function readTrips(
   archive: GtfsArchive,
   routeById: Map<string, RouteRecord>,
-  calendarById: Map<string, CalendarRecord>
-): Promise<TripRecord[]> {
-  const tripById = await archive.readRecords<TripRecord>(TRIPS_FILE, row => {
+  calendars: GtfsTable<CalendarRecord>
+): Promise<GtfsTable<TripRecord>> {
+  const trips = await archive.readRecords<TripRecord>(TRIPS_FILE, row => {
     const serviceId = row.getRequiredText('service_id');
-    if (!calendarById.has(serviceId)) {
+    if (calendars.invalidIds.has(serviceId)) {
+      throw new GtfsRowError(
+        `service_id "${serviceId}" has an invalid calendar`
+      );
+    }
+    if (!calendars.recordById.has(serviceId)) {
       archive.addWarning(
         row.fileName,
         row.lineNumber,
@@ -80,9 +96,10 @@ export async function readTrips(
       serviceId,
       directionId: row.getOptionalInteger('direction_id'),
       headsign: row.getName('trip_headsign'),
+      shapeId: row.getText('shape_id'),
       frequencyStartOffsetsSec: null,
     };
   });
-  await addFrequencies(archive, tripById);
-  return [...tripById.values()];
+  await addFrequencies(archive, trips);
+  return trips;
 }

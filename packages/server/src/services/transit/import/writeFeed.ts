@@ -19,21 +19,29 @@ async function insertFeedRow(
   feed: FeedRecords,
   realtimeConfig: RealtimeConfig
 ): Promise<number> {
+  const conflictingRow = await context.db
+    .selectFrom('transit_feeds')
+    .select('id')
+    .where('name', '=', name)
+    .where('region_id', '!=', context.regionId)
+    .executeTakeFirst();
+  if (conflictingRow) {
+    throw new RegionImportError(`another region has a feed named "${name}"`);
+  }
   const row = await context.db
     .insertInto('transit_feeds')
     .values({
       region_id: context.regionId,
       name,
       time_zone: feed.timeZone,
+      first_service_day: feed.firstServiceDay,
       last_service_day: feed.lastServiceDay,
       agencies: JSON.stringify(feed.agencies),
       realtime_config: JSON.stringify(realtimeConfig),
     })
-    .onConflict(conflict => conflict.column('name').doNothing())
     .returning('id')
-    .executeTakeFirst();
-  if (row) return row.id;
-  throw new RegionImportError(`another region has a feed named "${name}"`);
+    .executeTakeFirstOrThrow();
+  return row.id;
 }
 
 export async function writeFeed(
@@ -63,6 +71,7 @@ export async function writeFeed(
     id: stop => stop.id,
     kind: stop => stop.kind,
     name: stop => stop.name,
+    spoken_name: stop => stop.spokenName,
     lat: stop => stop.lat,
     lon: stop => stop.lon,
     parent_id: stop => stop.parentId,
@@ -94,6 +103,7 @@ export async function writeFeed(
     direction_id: pattern => pattern.directionId,
     headsign: pattern => pattern.headsign,
     calls: pattern => JSON.stringify(pattern.calls),
+    shape: pattern => pattern.shape && JSON.stringify(pattern.shape),
     timings: pattern => JSON.stringify(pattern.timings),
   });
 }

@@ -24,13 +24,17 @@ export async function addMappedEntrances(
     const station = findNearbyStations(place, MAX_STATION_OFFSET_M).find(stop =>
       listServedCalls(stop).some(call => call.pattern.route.line.mode === mode)
     );
-    if (!station || station.entrances.length > 0) continue;
-    station.entrances = place.entrances.map(({ lat, lon }) => ({
+    if (!station) continue;
+    const entrances = place.entrances.map(({ lat, lon }) => ({
       id: '',
       name: '',
       lat,
       lon,
       isStepFree: false,
     }));
+    for (const feed of station.feed.versions) {
+      const version = feed.stopById.get(station.id);
+      if (version?.entrances.length === 0) version.entrances = entrances;
+    }
   }
 }

@@ -38,6 +38,8 @@ export function createPattern(
       record.calls[0].headsign ||
       getDefaultHeadsign(route, stops),
     calls: [],
+    shape: record.shape,
+    calendars: [],
     trips: [],
   };
   pattern.calls = record.calls.map((call, index) => ({
@@ -48,6 +50,9 @@ export function createPattern(
     headsign: call.headsign || pattern.headsign,
     allowsPickup: call.allowsPickup && index < stops.length - 1,
     allowsDropOff: call.allowsDropOff,
+    pickupType: call.pickupType,
+    dropOffType: call.dropOffType,
+    booking: call.booking,
     maxOffsetSec: record.timings.reduce(
       (maxSec, timing) => Math.max(maxSec, timing.departureOffsetsSec[index]),
       0
@@ -64,5 +69,6 @@ export function createPattern(
       }))
     )
     .sort((first, second) => first.startOffsetSec - second.startOffsetSec);
+  pattern.calendars = [...new Set(pattern.trips.map(trip => trip.calendar))];
   return pattern;
 }

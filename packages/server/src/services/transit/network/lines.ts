@@ -29,6 +29,7 @@ const MODE_BY_ROUTE_TYPE: Partial<Record<number, TransitMode>> = {
   1200: 'ferry',
 };
 const EXTENDED_GROUP_SIZE = 100;
+const MAX_LINE_NAME_WORD_COUNT = 4;
 
 const GENERIC_LINE_WORDS = new Set(
   'the line route number bus tram train subway ferry'.split(' ')
@@ -45,9 +46,20 @@ function getMode(routeType: number): TransitMode {
   return MODE_BY_ROUTE_TYPE[groupType] ?? 'other';
 }
 
+/** A long name usually lists places. It names the line when it has the word "line" and the short name. */
+function findFullLineName({ shortName, longName }: RouteRecord) {
+  const words = listWords(longName);
+  const isLineName =
+    words.length <= MAX_LINE_NAME_WORD_COUNT &&
+    words.includes('line') &&
+    words.includes(normalizeSearchText(shortName));
+  return isLineName ? longName : undefined;
+}
+
 export function toTransitLine(route: RouteRecord): TransitLine {
   return {
     line: route.shortName || route.longName || route.id,
+    fullLineName: findFullLineName(route),
     mode: getMode(route.routeType),
     color: route.color,
   };

@@ -3,6 +3,7 @@ import type { Database, Tables } from '../../../db/database';
 import { createRadiusSearch } from '../../regions/spatialIndex';
 import type { Region } from '../../regions/types';
 import { appendValue } from '../../../multimap';
+import { clipCalendar, type DayRange } from '../serviceDays';
 import { addMappedEntrances } from './addMappedEntrances';
 import { createPattern } from './createPattern';
 import { toTransitLine } from './lines';
@@ -12,6 +13,8 @@ import type { Feed, Pattern, TransitNetwork } from './types';
 /** Other requests run between pages, so a large feed does not block the event loop. */
 const PATTERN_PAGE_SIZE = 50;
 
+type FeedRow = Selectable<Tables['transit_feeds']>;
+
 async function loadStops(db: Database, feedId: number, feed: Feed) {
   const rows = await db
     .selectFrom('transit_stops')
@@ -20,10 +23,12 @@ async function loadStops(db: Database, feedId: number, feed: Feed) {
     .orderBy('id')
     .execute();
   for (const row of rows) {
+    if (row.spoken_name) feed.spokenNameByName.set(row.name, row.spoken_name);
     feed.stopById.set(row.id, {
       id: row.id,
       kind: row.kind,
       name: row.name,
+      spokenName: row.spoken_name,
       lat: row.lat,
       lon: row.lon,
       parentId: row.parent_id,
@@ -66,7 +71,7 @@ async function loadRoutes(db: Database, feedId: number) {
   );
 }
 
-async function loadCalendars(db: Database, feedId: number) {
+async function loadCalendars(db: Database, feedId: number, period: DayRange) {
   const calendars = await db
     .selectFrom('transit_calendars')
     .select([
@@ -79,7 +84,9 @@ async function loadCalendars(db: Database, feedId: number) {
     ])
     .where('feed_id', '=', feedId)
     .execute();
-  return new Map(calendars.map(calendar => [calendar.id, calendar]));
+  return new Map(
+    calendars.map(calendar => [calendar.id, clipCalendar(calendar, period)])
+  );
 }
 
 function registerPattern(pattern: Pattern): void {
@@ -90,8 +97,13 @@ function registerPattern(pattern: Pattern): void {
   }
 }
 
-async function loadPatterns(db: Database, feedId: number, feed: Feed) {
-  const calendarById = await loadCalendars(db, feedId);
+async function loadPatterns(
+  db: Database,
+  feedId: number,
+  feed: Feed,
+  period: DayRange
+) {
+  const calendarById = await loadCalendars(db, feedId, period);
   for (let firstIndex = 0; ; firstIndex += PATTERN_PAGE_SIZE) {
     const records = await db
       .selectFrom('transit_patterns')
@@ -100,6 +112,7 @@ async function loadPatterns(db: Database, feedId: number, feed: Feed) {
         'direction_id as directionId',
         'headsign',
         'calls',
+        'shape',
         'timings',
       ])
       .where('feed_id', '=', feedId)
@@ -114,22 +127,36 @@ async function loadPatterns(db: Database, feedId: number, feed: Feed) {
   }
 }
 
+/** Returns the days on which `row` applies. `rows` is in order of `first_service_day`. */
+function getVersionPeriod(row: FeedRow, rows: FeedRow[]): DayRange {
+  const versions = rows.filter(({ name }) => name === row.name);
+  const index = versions.indexOf(row);
+  return {
+    firstDay: index > 0 ? row.first_service_day : -Infinity,
+    lastDay: (versions.at(index + 1)?.first_service_day ?? Infinity) - 1,
+  };
+}
+
 async function loadFeed(
   db: Database,
-  row: Selectable<Tables['transit_feeds']>
+  row: FeedRow,
+  period: DayRange
 ): Promise<Feed> {
   const feed: Feed = {
     name: row.name,
     timeZone: row.time_zone,
+    firstServiceDay: row.first_service_day,
     lastServiceDay: row.last_service_day,
+    versions: [],
     agencies: row.agencies,
     realtimeConfig: row.realtime_config,
     stopById: new Map(),
+    spokenNameByName: new Map(),
     routeById: await loadRoutes(db, row.id),
     tripsById: new Map(),
   };
   await loadStops(db, row.id, feed);
-  await loadPatterns(db, row.id, feed);
+  await loadPatterns(db, row.id, feed, period);
   return feed;
 }
 
@@ -141,10 +168,16 @@ export async function loadNetwork(
     .selectFrom('transit_feeds')
     .selectAll()
     .where('region_id', '=', region.id)
-    .orderBy('id')
+    .orderBy('name')
+    .orderBy('first_service_day')
     .execute();
   const feeds: Feed[] = [];
-  for (const row of rows) feeds.push(await loadFeed(db, row));
+  for (const row of rows) {
+    feeds.push(await loadFeed(db, row, getVersionPeriod(row, rows)));
+  }
+  for (const feed of feeds) {
+    feed.versions = feeds.filter(({ name }) => name === feed.name);
+  }
 
   const servedStops = feeds
     .flatMap(feed => [...feed.stopById.values()])

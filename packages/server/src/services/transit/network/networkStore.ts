@@ -6,7 +6,7 @@ import { getBoundsAround } from '../../regions/boundingBox';
 import type { RegionService } from '../../regions/regionService';
 import type { Region } from '../../regions/types';
 import { loadNetwork } from './loadNetwork';
-import type { Feed, Stop, TransitNetwork } from './types';
+import type { Feed, TransitNetwork } from './types';
 
 /** A point outside every region is still covered this close to a stop. */
 const STOP_COVERAGE_RADIUS_M = 2000;
@@ -79,11 +79,5 @@ export function createNetworkStore(db: Database, regions: RegionService) {
     return undefined;
   }
 
-  async function findStop(gtfsId: string): Promise<Stop | undefined> {
-    const feed = await findFeed(gtfsId);
-    const stop = feed?.stopById.get(gtfsId.slice(`${feed.name}:`.length));
-    return stop?.kind === 'entrance' ? undefined : stop;
-  }
-
-  return { getCurrentNetwork, findNetwork, requireNetwork, findFeed, findStop };
+  return { getCurrentNetwork, findNetwork, requireNetwork, findFeed };
 }

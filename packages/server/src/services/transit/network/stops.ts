@@ -9,6 +9,16 @@ export function getStation(stop: Stop): Stop {
   return stop.parent ?? stop;
 }
 
+/** Returns the written and spoken names of the station of `stop`. */
+export function getStationNames(stop: Stop) {
+  const { name, spokenName, platforms } = getStation(stop);
+  // Some feeds give `tts_stop_name` only to the platforms.
+  const platform = platforms.find(
+    candidate => candidate.spokenName && candidate.name === name
+  );
+  return { name, spokenName: spokenName ?? platform?.spokenName ?? undefined };
+}
+
 export function getStopPlaceId(stop: Stop): string {
   return `stop:${getGtfsId(stop)}`;
 }

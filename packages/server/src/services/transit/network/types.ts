@@ -1,6 +1,6 @@
 // A region's timetables as an in-memory object graph.
 
-import type { TransitLine } from '@shoreline/shared';
+import type { TransitLine, TripShape } from '@shoreline/shared';
 import type {
   AgencyRecord,
   CalendarRecord,
@@ -13,13 +13,19 @@ import type {
 import type { RadiusSearch } from '../../regions/spatialIndex';
 import type { BoundingBox } from '../../regions/types';
 
+/** One version of an agency's timetable. */
 export interface Feed {
   name: string;
   timeZone: string;
+  firstServiceDay: number;
   lastServiceDay: number;
+  /** All versions with this `name`, oldest first. No two have trips on the same day. */
+  versions: Feed[];
   agencies: AgencyRecord[];
   realtimeConfig: RealtimeConfig;
   stopById: Map<string, Stop>;
+  /** `tts_stop_name` by `stop_name`, for headsigns that name a stop. */
+  spokenNameByName: Map<string, string>;
   routeById: Map<string, TransitRoute>;
   /** A frequency-based `trip_id` has one trip for each start time. */
   tripsById: Map<string, ScheduledTrip[]>;
@@ -52,6 +58,9 @@ export interface Pattern {
   directionId: number | null;
   headsign: string;
   calls: Call[];
+  shape: TripShape | null;
+  /** The distinct calendars of `trips`. */
+  calendars: CalendarRecord[];
   /** In ascending order of `startOffsetSec`. */
   trips: ScheduledTrip[];
 }

@@ -4,6 +4,7 @@ import {
   decodePolyline,
   encodePolyline,
   getDistanceM,
+  listRidePoints,
   toCoordinates,
   type Coordinates,
   type Leg,
@@ -12,7 +13,7 @@ import {
   type Step,
   type WalkingRoute,
 } from '@shoreline/shared';
-import { describeTrip, filterSegmentCalls } from '../describeTrip';
+import { describeTrip } from '../describeTrip';
 import { getRequiredSec } from './journeyRules';
 import type { Journey, JourneyQuery, Ride, Walk } from './types';
 
@@ -43,10 +44,9 @@ function listLegs({ rides, finalWalk }: Journey): Leg[] {
   return [...legs, ...toWalkLegs(finalWalk)];
 }
 
-/** A ride is drawn as straight lines between its stops. */
 function listLegPoints(leg: Leg): Coordinates[] {
   if (leg.type === 'walk') return decodePolyline(leg.route.polyline);
-  return filterSegmentCalls(leg.trip.calls, leg);
+  return listRidePoints(leg);
 }
 
 function shiftStep(step: Step, index: number, startOffsetM: number): Step {

@@ -1,12 +1,22 @@
-import type { ServiceAlert } from '@shoreline/shared';
+import type { AlertEffect, ServiceAlert } from '@shoreline/shared';
+import { getGtfsId } from '../network/stops';
 import type { Call, Feed } from '../network/types';
-import type { Run } from '../runs';
+import { getRunId, type Run } from '../runs';
 import { parseServiceDay } from '../serviceDays';
 import { matchRun } from './matchRun';
-import { getNumberField, type GtfsRealtime } from './messages';
+import { Alert, getNumberField, type GtfsRealtime } from './messages';
 
 const MAX_ALERT_COUNT = 20;
 const ENGLISH_LANGUAGE_PATTERN = /^en(-|$)/i;
+
+const EFFECT_BY_CODE: Partial<Record<number, AlertEffect>> = {
+  [Alert.Effect.NO_SERVICE]: 'no_service',
+  [Alert.Effect.REDUCED_SERVICE]: 'reduced_service',
+  [Alert.Effect.SIGNIFICANT_DELAYS]: 'significant_delays',
+  [Alert.Effect.DETOUR]: 'detour',
+  [Alert.Effect.STOP_MOVED]: 'stop_moved',
+  [Alert.Effect.ACCESSIBILITY_ISSUE]: 'accessibility_issue',
+};
 
 /** An informed entity. All of its fields must match, and a null or empty one matches anything. */
 interface AlertSelector {
@@ -29,6 +39,8 @@ export interface FeedAlert {
 /** The scope of an alert query: calls, their runs, and a period. */
 interface AlertScope {
   calls: Call[];
+  /** Those of `calls` at which the passenger boards or alights. */
+  priorityCalls: Call[];
   runs: Run[];
   fromSec: number;
   untilSec: number;
@@ -91,7 +103,13 @@ export function createAlertSnapshot(
       ].filter(Boolean);
       if (!alert || !header) return [];
       return {
-        content: { id: `${feed.name}:${id}`, header, description },
+        content: {
+          id: `${feed.name}:${id}`,
+          header,
+          description,
+          effect:
+            EFFECT_BY_CODE[getNumberField(alert, 'effect') ?? 0] ?? 'other',
+        },
         severityLevel: alert.severityLevel ?? 0,
         periods: (alert.activePeriod ?? []).map(period => ({
           startSec: getNumberField(period, 'start') ?? -Infinity,
@@ -105,11 +123,15 @@ export function createAlertSnapshot(
     .sort((first, second) => second.severityLevel - first.severityLevel);
 }
 
-function matchesStop(stopId: string, { stop }: Call): boolean {
+function namesStop(stopId: string, { stop }: Call): boolean {
+  return stopId === stop.id || stopId === stop.parentId;
+}
+
+/** An alert for an entrance is shown for its station's calls, but does not name them. */
+function matchesStop(stopId: string, call: Call): boolean {
   return (
-    stopId === stop.id ||
-    stopId === stop.parentId ||
-    (stop.parent?.entrances.some(({ id }) => id === stopId) ?? false)
+    namesStop(stopId, call) ||
+    (call.stop.parent?.entrances.some(({ id }) => id === stopId) ?? false)
   );
 }
 
@@ -141,15 +163,53 @@ function isActive({ periods }: FeedAlert, scope: AlertScope): boolean {
   );
 }
 
+/** Returns `alert` with the stops and runs of `scope` that it names, or null when it does not apply. */
+function scopeAlert(alert: FeedAlert, scope: AlertScope) {
+  if (!isActive(alert, scope)) return null;
+  const selectors = alert.selectors.filter(selector =>
+    matchesScope(selector, scope)
+  );
+  if (selectors.length === 0) return null;
+  const calls = scope.calls.filter(call =>
+    selectors.some(
+      selector =>
+        namesStop(selector.stopId, call) && matchesCall(selector, call)
+    )
+  );
+  const runs = scope.runs.filter(run =>
+    selectors.some(selector => selector.matchesRun?.(run))
+  );
+  const isSpecific =
+    calls.length > 0
+      ? calls.some(call => scope.priorityCalls.includes(call))
+      : runs.length > 0;
+  const affectsPassenger =
+    isSpecific || selectors.some(selector => !selector.stopId);
+  return {
+    content: {
+      ...alert.content,
+      stopIds: [...new Set(calls.map(call => getGtfsId(call.stop)))],
+      tripIds: [...new Set(runs.map(getRunId))],
+    },
+    isSpecific,
+    preventsTravel: affectsPassenger && alert.content.effect === 'no_service',
+  };
+}
+
+/**
+ * Returns the alerts for `scope`: first those that prevent the travel, then those
+ * that name its run or a priority call, then the others, each by severity.
+ */
 export function findAlerts(
   alerts: FeedAlert[],
   scope: AlertScope
 ): ServiceAlert[] {
   return alerts
-    .filter(
-      alert =>
-        isActive(alert, scope) &&
-        alert.selectors.some(selector => matchesScope(selector, scope))
+    .flatMap(alert => scopeAlert(alert, scope) ?? [])
+    .sort(
+      (first, second) =>
+        Number(second.preventsTravel) - Number(first.preventsTravel) ||
+        Number(second.isSpecific) - Number(first.isSpecific)
     )
     .slice(0, MAX_ALERT_COUNT)
     .map(alert => alert.content);

@@ -56,7 +56,7 @@ export function createDuplicatedRun(
   if (!original || !id || serviceDay === null || startOffsetSec === null) {
     return null;
   }
-  const { route, directionId, headsign, calls } = original.pattern;
+  const { route, directionId, headsign, calls, shape } = original.pattern;
   return createExtraRun(feed, {
     id,
     serviceDay,
@@ -65,6 +65,7 @@ export function createDuplicatedRun(
     routeId: route.id,
     directionId,
     headsign,
+    shape,
     calls: calls.map(call => ({ ...call, stopId: call.stop.id })),
   });
 }
@@ -134,6 +135,7 @@ export function createAddedRun(
     routeId: route.id,
     directionId: getNumberField(trip, 'directionId'),
     headsign: findHeadsign(route, calls[calls.length - 1].stop),
+    shape: null,
     calls: calls.map(call => call.record),
   });
 }

@@ -12,6 +12,7 @@ import {
   parseTimeSec,
 } from '../serviceDays';
 import { getNumberField, type GtfsRealtime } from './messages';
+import { findTripIdsBySuffix } from './tripIdSuffixes';
 
 /** A larger difference from the timetable belongs to another day's run. */
 export const MAX_DELAY_SEC = DAY_SEC / 2;
@@ -51,20 +52,20 @@ function getStartDifferenceSec(trip: ScheduledTrip, startOffsetSec: number) {
   return Math.abs(trip.startOffsetSec - startOffsetSec) % DAY_SEC;
 }
 
-function listCandidateTrips(
-  feed: Feed,
-  descriptor: GtfsRealtime.ITripDescriptor
-): ScheduledTrip[] {
-  const startOffsetSec = parseTimeSec(descriptor.startTime ?? '');
-  const trips = feed.tripsById.get(descriptor.tripId ?? '');
-  if (startOffsetSec === null) return trips ?? [];
-
-  // A frequency-based trip without exact times can start at any time.
-  const nearestTrip = least(trips ?? [], trip =>
+/** A frequency-based trip without exact times can start at any time, so the nearest start applies. */
+function filterByStart(trips: ScheduledTrip[], startOffsetSec: number | null) {
+  if (startOffsetSec === null) return trips;
+  const nearestTrip = least(trips, trip =>
     getStartDifferenceSec(trip, startOffsetSec)
   );
-  if (nearestTrip) return [nearestTrip];
+  return nearestTrip ? [nearestTrip] : [];
+}
 
+function listTripsByStart(
+  feed: Feed,
+  descriptor: GtfsRealtime.ITripDescriptor,
+  startOffsetSec: number
+): ScheduledTrip[] {
   const directionId = getNumberField(descriptor, 'directionId');
   const patterns = feed.routeById.get(descriptor.routeId ?? '')?.patterns ?? [];
   return patterns
@@ -76,6 +77,39 @@ function listCandidateTrips(
         trip => getStartDifferenceSec(trip, startOffsetSec) === 0
       )
     );
+}
+
+/**
+ * Returns a function that lists the trips of a day that `descriptor` can refer to:
+ * by `trip_id`, else by a unique suffix of it, else by route, direction and start time.
+ */
+function createTripSelector(
+  feed: Feed,
+  descriptor: GtfsRealtime.ITripDescriptor
+): (day: number) => ScheduledTrip[] {
+  const { tripId, routeId } = descriptor;
+  const startOffsetSec = parseTimeSec(descriptor.startTime ?? '');
+  const filterByDay = (trips: ScheduledTrip[], day: number) =>
+    trips.filter(trip => isCalendarActive(trip.calendar, day));
+
+  const idMatches = feed.tripsById.get(tripId ?? '');
+  if (idMatches) {
+    return day => filterByDay(filterByStart(idMatches, startOffsetSec), day);
+  }
+  const route = feed.routeById.get(routeId ?? '');
+  const suffixMatches = findTripIdsBySuffix(feed, tripId ?? '')
+    .flatMap(id => feed.tripsById.get(id) ?? [])
+    .filter(trip => !route || trip.pattern.route === route);
+  const startMatches =
+    startOffsetSec === null
+      ? []
+      : listTripsByStart(feed, descriptor, startOffsetSec);
+  return day => {
+    const trips = filterByDay(suffixMatches, day);
+    return new Set(trips.map(trip => trip.id)).size === 1
+      ? filterByStart(trips, startOffsetSec)
+      : filterByDay(startMatches, day);
+  };
 }
 
 /** Returns how far `observation` is from the timetable of `run`. */
@@ -95,11 +129,9 @@ export function matchRun(
   descriptor: GtfsRealtime.ITripDescriptor,
   observation: Observation
 ): Run | null {
-  const trips = listCandidateTrips(feed, descriptor);
+  const listTrips = createTripSelector(feed, descriptor);
   const listRuns = (day: number) =>
-    trips
-      .filter(trip => isCalendarActive(trip.calendar, day))
-      .map(trip => createRun(trip, day));
+    listTrips(day).map(trip => createRun(trip, day));
   const isPlausible = (run: Run) =>
     getDeviationSec(run, observation) < MAX_DELAY_SEC;
 

@@ -6,7 +6,7 @@ import bindings, {
 
 export type { GtfsRealtime };
 
-export const { FeedHeader, FeedMessage, TripUpdate, VehiclePosition } =
+export const { Alert, FeedHeader, FeedMessage, TripUpdate, VehiclePosition } =
   bindings.transit_realtime;
 
 /** DELETED and NEW are in the reference, but newer than the bindings. */

@@ -68,12 +68,15 @@ function getEventDelaySec(
   );
 }
 
+/** `assigned_stop_id` also applies in a feed whose platforms have no parent station. */
 function getAssignedStop({ stop }: Call, update: StopTimeUpdate) {
-  const stopId = update.stopTimeProperties?.assignedStopId || update.stopId;
-  const assignedStop = stop.feed.stopById.get(stopId ?? '');
-  return assignedStop && getStation(assignedStop) === getStation(stop)
-    ? assignedStop
-    : stop;
+  const { stopById } = stop.feed;
+  const assignedStop = stopById.get(
+    update.stopTimeProperties?.assignedStopId ?? ''
+  );
+  if (assignedStop) return assignedStop;
+  const updatedStop = stopById.get(update.stopId ?? '');
+  return updatedStop?.parent === getStation(stop) ? updatedStop : stop;
 }
 
 /** Applies `update` to `propagated`, the prediction that follows from the previous call. */
@@ -150,6 +153,7 @@ export function predictCalls(
       arrivalDelaySec: delaySec,
       departureDelaySec: delaySec,
       isLive: previous?.isLive ?? tripDelaySec !== null,
+      isStale: false,
       isSkipped: false,
       stop: call.stop,
     };

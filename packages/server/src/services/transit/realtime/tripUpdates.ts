@@ -1,7 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import { appendValue } from '../../../multimap';
 import type { Call, Feed, Pattern, Stop } from '../network/types';
-import { getRunId, isExtraRun, type Run } from '../runs';
+import { getExpectedEndSec, getRunId, isExtraRun, type Run } from '../runs';
+import { HOUR_SEC } from '../serviceDays';
 import { createAddedRun, createDuplicatedRun } from './createExtraRun';
 import { matchRun, type Observation } from './matchRun';
 import {
@@ -10,12 +11,18 @@ import {
   type GtfsRealtime,
 } from './messages';
 import { getUpdateTimeSec, predictCalls, toCallSelector } from './predictCalls';
+import type { MatchCounts } from './snapshotCache';
 
 /** Other requests run between batches, so a large feed does not block the event loop. */
 const ENTITY_BATCH_SIZE = 100;
+/** A cancellation or skip is retained this long after the end of its run. */
+const RETENTION_SEC = HOUR_SEC;
 
 /** The runs that differ from the timetable or add to it. */
 export interface TripUpdateSnapshot {
+  matchCounts: MatchCounts;
+  /** A replacement follows the deleted run whose id it takes. */
+  runs: Run[];
   runById: Map<string, Run>;
   runsByPattern: Map<Pattern, Run[]>;
   /** The calls of runs that are not in the timetable. */
@@ -68,35 +75,92 @@ function resolveRuns(
   }
 }
 
-export async function createTripUpdateSnapshot(
-  feed: Feed,
-  entities: GtfsRealtime.IFeedEntity[],
-  timestampSec: number
-): Promise<TripUpdateSnapshot> {
+function indexRuns(runs: Run[], matchCounts: MatchCounts): TripUpdateSnapshot {
   const snapshot: TripUpdateSnapshot = {
-    runById: new Map(),
+    matchCounts,
+    runs,
+    runById: new Map(runs.map(run => [getRunId(run), run])),
     runsByPattern: new Map(),
     extraCallsByStop: new Map(),
   };
-
-  function addRun(run: Run): void {
+  for (const run of runs) {
     const { pattern } = run.trip;
-    snapshot.runById.set(getRunId(run), run);
     appendValue(snapshot.runsByPattern, pattern, run);
-    if (!isExtraRun(run)) return;
-    for (const call of pattern.calls) {
+    for (const call of isExtraRun(run) ? pattern.calls : []) {
       appendValue(snapshot.extraCallsByStop, call.stop, call);
     }
   }
+  return snapshot;
+}
+
+function toStaleRun(run: Run): Run {
+  const predictions = run.predictions?.map(prediction => ({
+    ...prediction,
+    isLive: false,
+    isStale: prediction.isLive || prediction.isStale,
+  }));
+  return { ...run, predictions: predictions ?? null };
+}
+
+/** Returns `snapshot` with no live prediction. Cancellations, skips and platforms stay. */
+export function toStaleSnapshot(
+  snapshot: TripUpdateSnapshot
+): TripUpdateSnapshot {
+  return indexRuns(snapshot.runs.map(toStaleRun), snapshot.matchCounts);
+}
+
+/** Only a live time revokes a skip, since producers omit the calls that a vehicle has passed. */
+function retainSkips(run: Run, previousRun: Run | undefined): void {
+  if (previousRun?.trip !== run.trip) return;
+  run.predictions?.forEach((prediction, index) => {
+    const wasSkipped = previousRun.predictions?.[index].isSkipped ?? false;
+    prediction.isSkipped ||= wasSkipped && !prediction.isLive;
+  });
+}
+
+/** A message that omits a run does not reinstate it. */
+function shouldRetainRun(run: Run, timestampSec: number): boolean {
+  const isDisrupted =
+    run.status !== 'running' ||
+    (run.predictions?.some(prediction => prediction.isSkipped) ?? false);
+  return (
+    isDisrupted &&
+    !isExtraRun(run) &&
+    timestampSec < getExpectedEndSec(run) + RETENTION_SEC
+  );
+}
+
+export async function createTripUpdateSnapshot(
+  feed: Feed,
+  entities: GtfsRealtime.IFeedEntity[],
+  timestampSec: number,
+  previous: TripUpdateSnapshot | null
+): Promise<TripUpdateSnapshot> {
+  const runs: Run[] = [];
+  const runIds = new Set<string>();
+  const matchCounts = { matchedCount: 0, totalCount: 0 };
 
   for (const [index, { tripUpdate }] of entities.entries()) {
     if (index % ENTITY_BATCH_SIZE === 0) await setImmediate();
     if (!tripUpdate) continue;
+    const resolvedRuns = resolveRuns(feed, tripUpdate, timestampSec).filter(
+      run => run !== null
+    );
+    matchCounts.totalCount++;
+    if (resolvedRuns.length > 0) matchCounts.matchedCount++;
     // The reference allows one update for each run, so a repeated one is ignored.
-    resolveRuns(feed, tripUpdate, timestampSec)
-      .filter(run => run !== null)
-      .filter(run => !snapshot.runById.has(getRunId(run)))
-      .forEach(addRun);
+    const newRuns = resolvedRuns.filter(run => !runIds.has(getRunId(run)));
+    for (const run of newRuns) {
+      const runId = getRunId(run);
+      retainSkips(run, previous?.runById.get(runId));
+      runIds.add(runId);
+      runs.push(run);
+    }
   }
-  return snapshot;
+  for (const [runId, run] of previous?.runById ?? []) {
+    if (!runIds.has(runId) && shouldRetainRun(run, timestampSec)) {
+      runs.push(toStaleRun(run));
+    }
+  }
+  return indexRuns(runs, matchCounts);
 }

@@ -13,7 +13,7 @@ import {
   VehiclePosition,
   type GtfsRealtime,
 } from './messages';
-import { MAX_REALTIME_AGE_SEC } from './snapshotCache';
+import { MAX_REALTIME_AGE_SEC, type MatchCounts } from './snapshotCache';
 
 const EXTRA_TRIP_RELATIONSHIPS: number[] = [
   TRIP_RELATIONSHIP.ADDED,
@@ -29,6 +29,7 @@ interface Vehicle {
 }
 
 export interface VehicleSnapshot {
+  matchCounts: MatchCounts;
   vehicleByRunId: Map<string, Vehicle>;
   /** The vehicles whose `trip_id` matches no scheduled run. */
   vehicleByExtraTripId: Map<string, Vehicle>;
@@ -64,9 +65,6 @@ function matchVehicleRun(
   descriptor: GtfsRealtime.ITripDescriptor,
   { measuredAtSec, call }: Vehicle
 ): Run | null {
-  if (EXTRA_TRIP_RELATIONSHIPS.includes(descriptor.scheduleRelationship ?? 0)) {
-    return null;
-  }
   const hasCall = call.stopSequence !== null || Boolean(call.stopId);
   return matchRun(feed, descriptor, {
     timeSec: measuredAtSec,
@@ -81,14 +79,22 @@ export function createVehicleSnapshot(
 ): VehicleSnapshot {
   const vehicleByRunId = new Map<string, Vehicle>();
   const vehicleByExtraTripId = new Map<string, Vehicle>();
+  const matchCounts = { matchedCount: 0, totalCount: 0 };
   for (const { vehicle: message } of entities) {
     const vehicle = message?.trip && parseVehicle(message, timestampSec);
     if (!message?.trip || !vehicle) continue;
-    const run = matchVehicleRun(feed, message.trip, vehicle);
+    const isExtraTrip = EXTRA_TRIP_RELATIONSHIPS.includes(
+      message.trip.scheduleRelationship ?? 0
+    );
+    const run = isExtraTrip
+      ? null
+      : matchVehicleRun(feed, message.trip, vehicle);
+    matchCounts.totalCount++;
+    if (run || isExtraTrip) matchCounts.matchedCount++;
     if (run) vehicleByRunId.set(getRunId(run), vehicle);
     else vehicleByExtraTripId.set(message.trip.tripId ?? '', vehicle);
   }
-  return { vehicleByRunId, vehicleByExtraTripId };
+  return { matchCounts, vehicleByRunId, vehicleByExtraTripId };
 }
 
 /** Returns the position of the vehicle that serves `run`, unless it is stale. */

@@ -142,11 +142,11 @@ describe('stop times', () => {
     ]);
   });
 
-  it('omits a GTFS-Flex trip', async () => {
-    const flexFields = {
-      stop_id: '',
-      start_pickup_drop_off_window: '08:00:00',
-    };
+  it.each([
+    ['start_pickup_drop_off_window', '08:00:00'],
+    ['location_id', 'zone'],
+  ])('omits a GTFS-Flex trip with %s', async (column, value) => {
+    const flexFields = { stop_id: '', [column]: value };
     const { summary } = await loadFeed(
       createTripFiles({
         first: 'A 08:00, B 08:05',
@@ -158,6 +158,9 @@ describe('stop times', () => {
     );
 
     expect(summary.countByLabel.trips).toBe(1);
+    expect(summary.warnings).toEqual([
+      expect.stringContaining('line 4 and 1 more: on-demand service'),
+    ]);
   });
 });
 

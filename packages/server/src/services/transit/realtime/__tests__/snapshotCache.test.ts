@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { pino } from 'pino';
 import { expect, it, vi } from 'vitest';
 import { encodeFeedMessage } from '../../../../../test/feedServer';
+import { FeedHttpError } from '../feedFetcher';
 import { FeedMessage } from '../messages';
 import { createSnapshotCache } from '../snapshotCache';
 
@@ -12,12 +13,14 @@ function createMessage(id: string, timestamp?: number) {
 }
 
 /** The snapshot is the id of the message's only entity. */
-function createCache() {
+function createCache(refreshIntervalSec?: number) {
   let nowSec = START_SEC;
   const fetchMessage = vi.fn(async () => createMessage('first'));
   const getSnapshot = createSnapshotCache({
     clock: { getNowMs: () => nowSec * 1000 },
     logger: pino({ enabled: false }),
+    maxAgeSec: 90,
+    refreshIntervalSec,
     fetchMessage,
     createSnapshot: ([entity]) => entity.id,
   });
@@ -66,6 +69,34 @@ it('expires a cached snapshot 90 s after its header timestamp', async () => {
 
   expect(await getSnapshotAt(0)).toBe('first');
   expect(await getSnapshotAt(6)).toBeNull();
+});
+
+it('keeps the last snapshot after a failed fetch, to its age limit', async () => {
+  const { fetchMessage, getSnapshotAt } = createCache();
+  await getSnapshotAt(0);
+  fetchMessage.mockRejectedValue(new Error('ECONNRESET'));
+
+  expect(await getSnapshotAt(90)).toBe('first');
+  expect(await getSnapshotAt(91)).toBeNull();
+});
+
+it.each([
+  ['at refreshIntervalSec', 45, null, [0, 45, 90, 135]],
+  ['with backoff after failures', 10, new Error(), [0, 10, 30, 70, 130]],
+  ['after Retry-After', 10, new FeedHttpError(429, 120_000), [0, 120]],
+])('fetches %s', async (_title, intervalSec, error, expectedTimesSec) => {
+  const { fetchMessage, getSnapshotAt } = createCache(intervalSec);
+  if (error) fetchMessage.mockRejectedValue(error);
+  const fetchTimesSec: number[] = [];
+
+  for (let elapsedSec = 0; elapsedSec <= 150; elapsedSec += 5) {
+    fetchMessage.mockClear();
+    await getSnapshotAt(elapsedSec);
+    await setImmediate();
+    if (fetchMessage.mock.calls.length > 0) fetchTimesSec.push(elapsedSec);
+  }
+
+  expect(fetchTimesSec).toEqual(expectedTimesSec);
 });
 
 it('recovers after a failed fetch', async () => {
