@@ -8,6 +8,7 @@ import * as accounts from './migrations/005_accounts';
 import * as sync from './migrations/006_sync';
 import * as regionOperation from './migrations/007_region_operation';
 import * as feedVersions from './migrations/008_feed_versions';
+import * as placeSites from './migrations/009_place_sites';
 
 const MIGRATIONS = {
   '001_regions': regions,
@@ -18,6 +19,7 @@ const MIGRATIONS = {
   '006_sync': sync,
   '007_region_operation': regionOperation,
   '008_feed_versions': feedVersions,
+  '009_place_sites': placeSites,
 };
 
 export async function migrateDatabase(db: Database): Promise<void> {

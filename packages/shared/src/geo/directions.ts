@@ -1,6 +1,6 @@
 import { normalizeBearingDeg } from './geodesy';
 
-const COMPASS_DIRECTIONS = [
+export const COMPASS_DIRECTIONS = [
   'north',
   'northeast',
   'east',

@@ -1,4 +1,5 @@
 import {
+  formatList,
   formatSpokenDistance,
   formatWrittenDistance,
 } from '../i18n/formatQuantities';
@@ -16,19 +17,44 @@ function formatArrivalPosition(
   });
 }
 
+function hasUnmappedDoor({ isEntranceMapped, site }: Arrival): boolean {
+  return !isEntranceMapped && !site;
+}
+
+/** Returns null for an arrival that is described by its direction and distance. */
+function formatSite(
+  { site }: Arrival,
+  form: 'site' | 'shortSite',
+  { t }: FormatContext
+): string | null {
+  if (!site || site.type === 'outdoor') return null;
+  if (site.type !== 'corner')
+    return t(`instructions.arrival.${form}.${site.type}`);
+  return t(`instructions.arrival.${form}.corner`, {
+    direction: t(`quantities.compass.${site.direction}`),
+    names: formatList(site.streetNames, t),
+  });
+}
+
 /** Example: "The entrance is on your right, about 6 meters away. Automatic door." */
 export function formatArrivalSentence(
   arrival: Arrival,
   context: FormatContext
 ): string {
   const { t } = context;
+  const siteSentence = formatSite(arrival, 'site', context);
+  if (siteSentence) {
+    return arrival.side
+      ? `${siteSentence} ${t(`instructions.arrival.expectedSide.${arrival.side}`)}`
+      : siteSentence;
+  }
+  const subject = arrival.isEntranceMapped ? 'entrance' : 'destination';
   const position = formatArrivalPosition(arrival, context);
-  const sentences: string[] = arrival.isEntranceMapped
-    ? [t('instructions.arrival.entrance', { position })]
-    : [
-        t('instructions.arrival.destination', { position }),
-        t('instructions.arrival.doorNotMapped'),
-      ];
+  const sentences: string[] = [
+    t(`instructions.arrival.${subject}`, { position }),
+  ];
+  if (hasUnmappedDoor(arrival))
+    sentences.push(t('instructions.arrival.doorNotMapped'));
   if (arrival.doorType) {
     sentences.push(
       formatSentence(t(`instructions.door.${arrival.doorType}`), t)
@@ -43,6 +69,8 @@ export function formatArrivalDetail(
   context: FormatContext
 ): string {
   const { t } = context;
+  const siteDetail = formatSite(arrival, 'shortSite', context);
+  if (siteDetail) return siteDetail;
   const details: string[] = [];
   if (arrival.distanceM > 0) {
     const distance = formatWrittenDistance(arrival.distanceM, context);
@@ -51,7 +79,7 @@ export function formatArrivalDetail(
   if (arrival.doorType) {
     details.push(t(`instructions.door.${arrival.doorType}`));
   }
-  if (!arrival.isEntranceMapped) {
+  if (hasUnmappedDoor(arrival)) {
     details.push(t('instructions.arrival.shortDoorNotMapped'));
   }
   return capitalizeText(details.join(DETAIL_SEPARATOR));

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { COMPASS_DIRECTIONS } from '../geo/directions';
 import {
   crossingControlSchema,
   doorTypeSchema,
@@ -90,13 +91,40 @@ export function getWayAtOffset(step: Step, offsetM: number): WayDescription {
   return passedChanges?.pop() ?? step;
 }
 
-/** The entrance, or else the destination point, relative to the end of the polyline. */
+/** Where a route ends when it does not end at a mapped building. */
+const arrivalSiteSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.enum([
+      'outdoor',
+      'approximate_address',
+      'park_entrance',
+      'park',
+      'water',
+      'street',
+      'roadside',
+      'intersection',
+      'neighborhood',
+    ]),
+  }),
+  z.object({
+    type: z.literal('corner'),
+    direction: z.enum(COMPASS_DIRECTIONS),
+    streetNames: z.array(z.string()),
+  }),
+]);
+export type ArrivalSite = z.infer<typeof arrivalSiteSchema>;
+
+/**
+ * The entrance, or else the destination point, relative to the end of the polyline.
+ * With a `site` other than `outdoor`, it is the end of the polyline itself.
+ */
 export const arrivalSchema = coordinatesSchema.extend({
   /** Null when it is straight ahead or at the end point. */
   side: sideSchema.nullable(),
   distanceM: z.int(),
   isEntranceMapped: z.boolean(),
   doorType: doorTypeSchema.nullable(),
+  site: arrivalSiteSchema.optional(),
 });
 export type Arrival = z.infer<typeof arrivalSchema>;
 

@@ -5,6 +5,10 @@ export interface Entrance extends Coordinates {
   doorType: DoorType | null;
 }
 
+/** Determines where a route to a place ends. An `outdoor` place, such as a statue or a bus stop, has no door. */
+export type SiteType =
+  'building' | 'outdoor' | 'park' | 'water' | 'street' | 'neighborhood';
+
 export interface PlaceRow {
   id: string;
   name: string;
@@ -12,6 +16,8 @@ export interface PlaceRow {
   lat: number;
   lon: number;
   address: string;
+  /** The street of `address`. Empty when unknown. */
+  street: string;
   /** The city or town. Empty when unknown. */
   locality: string;
   alternative_names: string[];
@@ -24,6 +30,9 @@ export interface PlaceRow {
   entrances: Entrance[];
   /** Encoded points along a street, in no particular order. Empty for other categories. */
   street_polyline: string;
+  site_type: SiteType;
+  /** The encoded outer rings. Empty for a node. */
+  outline_polylines: string[];
 }
 
 export interface AddressRow {
@@ -41,9 +50,22 @@ export interface AddressRow {
   entrances: Entrance[];
 }
 
+/** A part of an `addr:interpolation` way. */
+export interface AddressRangeRow {
+  street: string;
+  is_number_first: boolean;
+  min_number: number;
+  max_number: number;
+  number_step: number;
+  locality: string;
+  /** Encoded points from `min_number` to `max_number`. */
+  polyline: string;
+}
+
 export interface PlaceTables {
   places: PlaceRow & { region_id: number };
   addresses: AddressRow & { region_id: number };
+  address_ranges: AddressRangeRow & { region_id: number };
   /** Normalized names of the cities, districts and states that can end a query. */
   localities: { region_id: number; name: string };
 }

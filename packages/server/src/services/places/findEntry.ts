@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database';
+import { parseApproximateId } from './approximateAddress';
 import { listIntersections, INTERSECTION_ID_SEPARATOR } from './intersections';
 import { createAddressEntry, createPlaceEntry } from './placeEntries';
 import { findAddressRow, findPlaceRow } from './placeQueries';
@@ -10,6 +11,8 @@ export async function findEntry(
   placeId: string,
   preferredRegionId: number
 ): Promise<PlaceEntry | null> {
+  const approximateEntry = parseApproximateId(placeId);
+  if (approximateEntry) return approximateEntry;
   const streetIds = placeId.split(INTERSECTION_ID_SEPARATOR);
   if (streetIds.length === 2) {
     const [first, second] = await Promise.all(

@@ -15,12 +15,17 @@ export function listIntersections(
   const pointsByLat = group(street.streetPoints, ({ lat }) => lat);
   return crossStreets
     .filter(({ id }) => id !== street.id)
-    .map(crossStreet => ({
+    .map((crossStreet): PlaceEntry => ({
       ...street,
       id: street.id + INTERSECTION_ID_SEPARATOR + crossStreet.id,
       name: [street, crossStreet]
         .map(({ name }) => name.slice(0, MAX_STREET_NAME_LENGTH))
         .join(' & '),
+      site: {
+        type: 'intersection',
+        streetNames: [street.name, crossStreet.name],
+        outlinePolylines: [],
+      },
       streetPoints: crossStreet.streetPoints.filter(({ lat, lon }) =>
         pointsByLat.get(lat)?.some(point => point.lon === lon)
       ),

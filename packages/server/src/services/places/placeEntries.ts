@@ -26,6 +26,9 @@ export function createEntry(place: Place): PlaceEntry {
     isNamed: true,
     isNotable: false,
     entrances: [],
+    site: isRoadsideStop(place)
+      ? { type: 'outdoor', streetNames: [], outlinePolylines: [] }
+      : undefined,
     streetPoints: [],
     ...place,
   };
@@ -47,6 +50,13 @@ export function createPlaceEntry(row: PlaceRow): PlaceEntry {
     isNamed: row.is_named,
     isNotable: row.is_notable,
     entrances: row.entrances,
+    site: {
+      type: row.site_type,
+      // An outdoor place can have the address of the building beside it.
+      streetNames:
+        row.street && row.site_type === 'building' ? [row.street] : [],
+      outlinePolylines: row.outline_polylines,
+    },
     streetPoints: decodePolyline(row.street_polyline),
   };
 }
@@ -66,6 +76,7 @@ export function createAddressEntry(row: AddressRow): PlaceEntry {
     }),
     locality: normalizeSearchText(locality),
     entrances,
+    site: { type: 'building', streetNames: [row.street], outlinePolylines: [] },
   };
 }
 
@@ -87,6 +98,6 @@ export function toPlaceResult(
   return { id, providerPlaceId, name, category, address, lat, lon, distanceM };
 }
 
-export function isRoadsideStop({ category }: PlaceEntry): boolean {
+export function isRoadsideStop({ category }: Place): boolean {
   return category === 'bus_stop' || category === 'tram_stop';
 }

@@ -1,11 +1,17 @@
 import type { Coordinates } from '@shoreline/shared';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
-import type { AddressRow, PlaceRow } from '../../db/tables/places';
+import type {
+  AddressRangeRow,
+  AddressRow,
+  PlaceRow,
+} from '../../db/tables/places';
 import { getBoundsAround } from '../regions/boundingBox';
 import { selectWithinRadius } from '../regions/spatialIndex';
 
 const PAGE_SIZE = 1000;
+/** Enough for several streets of one name, and for houses with several letters. */
+const NEIGHBOR_COUNT = 12;
 
 export async function* streamPlaceRows(
   db: Database,
@@ -45,8 +51,13 @@ export async function listAddressStreets(
   const rows = await db
     .selectFrom('addresses')
     .select('street')
-    .distinct()
     .where('region_id', '=', regionId)
+    .union(
+      db
+        .selectFrom('address_ranges')
+        .select('street')
+        .where('region_id', '=', regionId)
+    )
     .execute();
   return rows.map(({ street }) => street);
 }
@@ -65,6 +76,51 @@ export function listAddressesByNumber(
     .where('street', '=', sql<string>`ANY(${streets})`)
     .where('min_number', '<=', number)
     .where('max_number', '>=', number)
+    .execute();
+}
+
+/** Returns the addresses on `streets` with the parity of `number` that are nearest below and above it. */
+export function listNeighborAddresses(
+  db: Database,
+  regionId: number,
+  streets: string[],
+  number: number
+): Promise<AddressRow[]> {
+  const addresses = db
+    .selectFrom('addresses')
+    .selectAll()
+    .where('region_id', '=', regionId)
+    .where('street', '=', sql<string>`ANY(${streets})`)
+    .where(sql`min_number % 2`, '=', number % 2)
+    .limit(NEIGHBOR_COUNT);
+  const lower = addresses
+    .where('max_number', '<', number)
+    .orderBy('max_number', 'desc');
+  const upper = addresses
+    .where('min_number', '>', number)
+    .orderBy('min_number');
+  return db
+    .selectFrom(lower.as('lower'))
+    .selectAll()
+    .unionAll(db.selectFrom(upper.as('upper')).selectAll())
+    .execute();
+}
+
+/** Returns the mapped ranges on `streets` that include `number`. */
+export function listAddressRanges(
+  db: Database,
+  regionId: number,
+  streets: string[],
+  number: number
+): Promise<AddressRangeRow[]> {
+  return db
+    .selectFrom('address_ranges')
+    .selectAll()
+    .where('region_id', '=', regionId)
+    .where('street', '=', sql<string>`ANY(${streets})`)
+    .where('min_number', '<=', number)
+    .where('max_number', '>=', number)
+    .where(sql`(${number} - min_number) % number_step`, '=', 0)
     .execute();
 }
 

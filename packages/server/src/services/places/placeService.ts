@@ -113,7 +113,11 @@ export function createPlaceService({
     const entry = index
       .findWithinRadius(destination, 1)
       .find(({ id }) => id === placeId);
-    return { ...destination, entrances: entry?.entrances ?? [] };
+    return {
+      ...destination,
+      entrances: entry?.entrances ?? [],
+      site: entry?.site,
+    };
   }
 
   /** For a street, the destination is its point nearest to `origin`. */
@@ -130,6 +134,7 @@ export function createPlaceService({
       placeId,
       name: entry.name,
       entrances: entry.entrances,
+      site: entry.site,
       ...getPosition(entry, origin),
     };
   }

@@ -1,6 +1,7 @@
 import type { Coordinates, Place } from '@shoreline/shared';
 import type { Entrance } from '../../db/tables/places';
 import type { RadiusSearch } from '../regions/spatialIndex';
+import type { DestinationSite } from '../routing/types';
 import type { SearchTerms, TextIndex } from './search/TextIndex';
 
 export interface PlaceEntry extends Place, SearchTerms {
@@ -9,6 +10,7 @@ export interface PlaceEntry extends Place, SearchTerms {
   isNamed: boolean;
   isNotable: boolean;
   entrances: Entrance[];
+  site?: DestinationSite;
   /** Points along a street. Empty for other categories. */
   streetPoints: Coordinates[];
 }

@@ -1,11 +1,17 @@
 // Combines walking and transit routes into the set that a user compares.
 
-import type { Route, routeRequestSchema } from '@shoreline/shared';
+import {
+  createPlaneProjection,
+  type Coordinates,
+  type Route,
+  type routeRequestSchema,
+} from '@shoreline/shared';
 import type { z } from 'zod';
 import { ApiError } from '../../ApiError';
 import type { Services } from '../createServices';
 import { assignLabels } from './routeLabels';
 import { MAX_ROUTE_COUNT } from './search/alternatives';
+import { decodeOutline, isInsideOutline } from './search/outlines';
 import type { RouteDestination } from './types';
 
 /** Transit is recommended over a walk that takes longer than this, when it is faster. */
@@ -37,6 +43,24 @@ async function resolveDestination(
   };
 }
 
+/** A route to an entrance would lead a walker who is in the park out of it. */
+function assertOutsidePark(
+  origin: Coordinates,
+  { site }: RouteDestination
+): void {
+  if (site?.type !== 'park') return;
+  const outline = decodeOutline(
+    createPlaneProjection(origin),
+    site.outlinePolylines
+  );
+  if (isInsideOutline(outline, { eastM: 0, northM: 0 })) {
+    throw new ApiError(
+      'already_at_destination',
+      'origin is inside the park of destPlaceId'
+    );
+  }
+}
+
 function isTooFarOrUnreachable(error: unknown): boolean {
   return (
     error instanceof ApiError &&
@@ -61,6 +85,7 @@ export async function planRoutes(
 ): Promise<Route[]> {
   const { origin, preferences, profile, originSide, departAt } = request;
   const destination = await resolveDestination(places, request);
+  assertOutsidePark(origin, destination);
   const walkingQuery = {
     origin,
     destination,

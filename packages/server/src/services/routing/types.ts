@@ -6,15 +6,24 @@ import type {
   StreetSide,
   WalkingRoute,
 } from '@shoreline/shared';
-import type { Entrance } from '../../db/tables/places';
+import type { Entrance, SiteType } from '../../db/tables/places';
 import type { Region } from '../regions/types';
 import type { WalkingNetwork } from './walkingNetwork';
+
+export interface DestinationSite {
+  type: SiteType | 'intersection' | 'approximate_address';
+  /** The street of an address, or the two streets of an intersection. */
+  streetNames: string[];
+  outlinePolylines: string[];
+}
 
 export interface RouteDestination extends Coordinates {
   placeId: string | null;
   name: string | null;
   /** Mapped public entrances. The route ends at a main one when there is one. */
   entrances: Entrance[];
+  /** Absent for bare coordinates. */
+  site?: DestinationSite;
 }
 
 export interface WalkingRouteQuery {

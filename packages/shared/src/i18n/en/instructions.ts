@@ -189,6 +189,33 @@ export const instructions = {
     doorNotMapped: 'The door is not mapped.',
     distance: 'About {{distance}} away',
     shortDoorNotMapped: 'door not mapped',
+    expectedSide: {
+      left: 'It should be on your left.',
+      right: 'It should be on your right.',
+    },
+    site: {
+      approximate_address:
+        'This address is approximate: it is estimated from nearby house numbers.',
+      park_entrance: 'The route ends at an entrance, where a path leads in.',
+      park: 'The route ends on a path close to it. No entrance is mapped.',
+      water: 'The route ends beside the water, on the nearest path.',
+      street: 'The route ends where it reaches this street, not at an address.',
+      roadside: 'The route ends at the side of the road.',
+      intersection: 'The route ends near the point where the streets meet.',
+      neighborhood: 'The route ends near the middle of the neighborhood.',
+      corner: 'The route ends at the {{direction}} corner of {{names}}.',
+    },
+    shortSite: {
+      approximate_address: 'Approximate address',
+      park_entrance: 'A path leads in',
+      park: 'No entrance mapped',
+      water: 'Beside the water',
+      street: 'On the street, not at an address',
+      roadside: 'At the side of the road',
+      intersection: 'Near the point where the streets meet',
+      neighborhood: 'Near the middle of the neighborhood',
+      corner: 'At the {{direction}} corner',
+    },
   },
   routeLabel: {
     easiest_crossings: 'Easiest crossings',

@@ -131,6 +131,7 @@ describe('findDestination', () => {
     'address:node:999',
     'stop:test:Z',
     'node:1+node:2',
+    'approximate:91,0:first:1:Main Street',
     'text',
   ])('returns null for %j', async placeId => {
     expect(

@@ -43,6 +43,14 @@ describe('search', () => {
   it.each<[RegionName, string, string, PlaceCategory]>([
     ['boston', 'the nearest drugstore', 'CVS Pharmacy', 'pharmacy'],
     ['boston', 'dunkin donuts', "Dunkin'", 'fast_food'],
+    ['boston', 'duncan donuts', "Dunkin'", 'fast_food'],
+    ['boston', 'fanuel hall', 'Faneuil Hall', 'building'],
+    [
+      'boston',
+      '200 Commonwealth Avenue',
+      '200 Commonwealth Avenue (approximate)',
+      'address',
+    ],
     ['boston', 'seven eleven', '7-Eleven', 'convenience_store'],
     ['boston', 'boston comon', 'Boston Common', 'park'],
     ['boston', 'MGH', 'Massachusetts General Hospital', 'hospital'],

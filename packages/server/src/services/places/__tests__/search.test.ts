@@ -1,3 +1,4 @@
+import { getDistanceM } from '@shoreline/shared';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
   getMapCoordinates,
@@ -40,6 +41,7 @@ describe('search by category', () => {
     'a pharmacy near me',
     'pharm',
     'pharmcy',
+    'farmacy',
     'pharmacy in Seaton',
   ])('finds the pharmacies for %j', async queryText => {
     expect(await searchNames(queryText)).toEqual(PHARMACY_NAMES);
@@ -89,6 +91,8 @@ describe('search by name', () => {
     ['АПТЕКА', 'Аптека'],
     ['النور', 'مسجد النور'],
     ['the old pier', 'Seaton Old Pier'],
+    ['layton hall', 'Leighton Hall'],
+    ['mill pond', 'Mill Pond'],
     ['MMA', 'Maritime Museum of Art'],
     ['Luigi, 5 Unknown Lane', 'Luigi'],
   ])('finds for %j only %j', async (queryText, expectedName) => {
@@ -142,12 +146,16 @@ describe('search by name', () => {
     ]);
   });
 
-  it.each(['zzzz', '%', "'; DROP TABLE places; --", '__proto__', '😀'])(
-    'finds nothing for %j',
-    async queryText => {
-      expect(await searchNames(queryText)).toEqual([]);
-    }
-  );
+  it.each([
+    'zzzz',
+    'Closed Pharmacy',
+    '%',
+    "'; DROP TABLE places; --",
+    '__proto__',
+    '😀',
+  ])('finds nothing for %j', async queryText => {
+    expect(await searchNames(queryText)).toEqual([]);
+  });
 });
 
 describe('search by address', () => {
@@ -202,6 +210,53 @@ describe('search by address', () => {
     );
 
     expect(places).toMatchObject([{ distanceM: 100 }]);
+  });
+});
+
+describe('search by a pasted or spoken address', () => {
+  it.each([
+    '221 Park Rd, Riverton, MA 02116',
+    '221 Park Road Riverton MA 02116',
+    '221 Park Rd Apt 4B',
+    '221 Park Road #201',
+    'Flat 201, 221 Park Road',
+    '2nd floor, 221 Park Road, Seaton AB1 2CD, Scotland',
+    'Riverton Eye Clinic, 221 Park Road',
+    'Riverton Eye Clinic\r\n221 Park Road\r\nSuite 100\r\nRiverton',
+    'Studio 201, Park Road 221, 00100 Seaton, Finland',
+    'two twenty one park road',
+  ])('finds the house in %j', async queryText => {
+    expect(await searchNames(queryText)).toEqual(['221 Park Road']);
+  });
+
+  it('finds only the branch of a business that is at the address', async () => {
+    const { places } = await requestSearch(client, 'Crumbs, 221 Park Road');
+
+    expect(places).toMatchObject([
+      { name: 'Crumbs', ...getMapCoordinates([380, 200]) },
+    ]);
+  });
+});
+
+describe('search by a house number that is not mapped', () => {
+  it.each([
+    ['along an interpolation way', 110, [445, -200]],
+    ['between its neighbors', 205, [385, 120]],
+    ['at the last house before it', 303, [385, 510]],
+  ] as const)('estimates a position %s', async (_source, number, offset) => {
+    const { places } = await requestSearch(client, `${number} Park Road`);
+
+    expect(places).toMatchObject([
+      { name: `${number} Park Road (approximate)` },
+    ]);
+    expect(getDistanceM(places[0], getMapCoordinates(offset))).toBeLessThan(1);
+  });
+
+  it.each([
+    ['whose neighbors are over 300 m apart', 251],
+    ['with neighbors only on the other side', 210],
+  ])('offers the street for a number %s', async (_condition, number) => {
+    expect(await searchNames(`${number} Park Road`)).toEqual(['Park Road']);
   });
 });
 

@@ -1,4 +1,4 @@
-import type { OsmMap } from '../../../../test/osmFixtures';
+import type { Offset, OsmMap } from '../../../../test/osmFixtures';
 import {
   createAddressTags,
   createStreetMap,
@@ -41,7 +41,23 @@ const PLACE_TAGS: OsmTags[] = [
   { amenity: 'car_wash', name: 'Kwiksave' },
   { shop: 'supermarket', name: 'Kwiksave Extra' },
   { place: 'neighbourhood', name: 'Park Road' },
+  { building: 'yes', name: 'Leighton Hall' },
+  { natural: 'water', water: 'pond', name: 'Mill Pond' },
 ];
+
+function addParkRoadAddresses(map: OsmMap): void {
+  const addHouse = (houseNumber: string, offset: Offset) =>
+    map.addNode(offset, createAddressTags(houseNumber, 'Park Road'));
+  map.addWay(
+    [addHouse('120', [415, -300]), [445, -200], addHouse('100', [415, -100])],
+    { 'addr:interpolation': 'even' }
+  );
+  addHouse('201', [385, 100]);
+  addHouse('221', [385, 200]);
+  addHouse('301', [385, 510]);
+  map.addNode([380, 200], { shop: 'bakery', name: 'Crumbs' });
+  map.addNode([20, 100], { shop: 'bakery', name: 'Crumbs' });
+}
 
 export function createSearchMap(): OsmMap {
   const map = createStreetMap();
@@ -60,5 +76,6 @@ export function createSearchMap(): OsmMap {
   );
   map.addNode([2900, -15], createAddressTags('12', 'Main St', 'Eastwick'));
   map.addNode([215, 100], createAddressTags('1', 'Fifth Avenue'));
+  addParkRoadAddresses(map);
   return map;
 }

@@ -1,7 +1,7 @@
-import { toCoordinates } from '@shoreline/shared';
+import { encodePolyline, toCoordinates } from '@shoreline/shared';
 import type { PlaceRow } from '../../../db/tables/places';
 import { normalizeAddressText } from '../houseNumbers';
-import { classifyPlace } from './classifyPlace';
+import { classifyPlace, classifySite } from './classifyPlace';
 import type { MappedObject } from './mappedObject';
 import { mergeDuplicatePlaces } from './mergeDuplicatePlaces';
 import { listKeywords } from './placeKeywords';
@@ -13,12 +13,13 @@ import {
   listAlternativeNames,
   listNames,
 } from './placeNames';
+import type { StreetAddress } from './streetAddress';
 
 /** Returns the address of the building around `place`, unless it has several or one on another street. */
 function findBuildingAddress(
   place: MappedObject,
   { findBuilding, readAddress }: PlaceLookups
-): string | null {
+): StreetAddress | null {
   const objects = findBuilding(place)?.addresses ?? [];
   const outline = objects.find(({ tags }) => tags.building);
   const addresses = (outline ? [outline] : objects).flatMap(
@@ -28,15 +29,19 @@ function findBuildingAddress(
     addresses.map(({ text }) => normalizeAddressText(text))
   );
   if (distinctTexts.size !== 1) return null;
-  const [{ street, text }] = addresses;
-  return street === (place.tags['addr:street'] ?? street) ? text : null;
+  const [address] = addresses;
+  const street = place.tags['addr:street'] ?? address.street;
+  return address.street === street ? address : null;
 }
 
-function getAddress(object: MappedObject, lookups: PlaceLookups): string {
+function getAddress(
+  object: MappedObject,
+  lookups: PlaceLookups
+): Pick<StreetAddress, 'street' | 'text'> {
+  const street = cleanName(object.tags['addr:street'] ?? '');
   return (
-    lookups.readAddress(object)?.text ??
-    findBuildingAddress(object, lookups) ??
-    cleanName(object.tags['addr:street'] ?? '')
+    lookups.readAddress(object) ??
+    findBuildingAddress(object, lookups) ?? { street, text: street }
   );
 }
 
@@ -49,12 +54,15 @@ function toPlaceRow(
   const name = mappedName ?? getGenericName(tags);
   const category = classifyPlace(tags);
   if (!name || !category) return null;
+  const { street, text } = getAddress(object, lookups);
+  const isIndoor = lookups.findBuilding(object) !== undefined;
   return {
     id: object.id,
     name,
     category,
     ...toCoordinates(object),
-    address: category === 'neighborhood' ? '' : getAddress(object, lookups),
+    address: category === 'neighborhood' ? '' : text,
+    street,
     locality: lookups.findLocality(object),
     alternative_names: listAlternativeNames(name, listNames(tags)),
     keywords: listKeywords(tags),
@@ -62,6 +70,10 @@ function toPlaceRow(
     is_notable: Boolean(tags.wikidata ?? tags.wikipedia),
     entrances: lookups.listPlaceEntrances(object),
     street_polyline: '',
+    site_type: classifySite(tags, category, isIndoor),
+    outline_polylines: object.rings.map(ring =>
+      encodePolyline(ring.map(([lon, lat]) => ({ lat, lon })))
+    ),
   };
 }
 

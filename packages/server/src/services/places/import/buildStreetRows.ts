@@ -90,6 +90,7 @@ function toStreetRow(segments: Segment[], lookups: PlaceLookups): PlaceRow {
     lat: object.lat,
     lon: object.lon,
     address: locality,
+    street: '',
     locality,
     alternative_names: listAlternativeNames(
       name,
@@ -100,6 +101,8 @@ function toStreetRow(segments: Segment[], lookups: PlaceLookups): PlaceRow {
     is_notable: false,
     entrances: [],
     street_polyline: encodePolyline(segments.flatMap(({ points }) => points)),
+    site_type: 'street',
+    outline_polylines: [],
   };
 }
 

@@ -1,12 +1,14 @@
 // Maps OSM tags to a place category. https://wiki.openstreetmap.org/wiki/Map_features
 
 import type { PlaceCategory } from '@shoreline/shared';
+import type { SiteType } from '../../../db/tables/places';
 import type { OsmTags } from '../../osm/types';
 
-/** A rule without `values` matches every value of `key`. */
-type CategoryRule = [category: PlaceCategory, key: string, values?: string];
+/** `values` is separated by spaces. A filter without it matches every value of `key`. */
+type TagFilter = [key: string, values?: string];
+type CategoryRule = [category: PlaceCategory, ...filter: TagFilter];
 
-/** The first matching rule applies. `values` is separated by spaces. */
+/** The first matching rule applies. */
 const CATEGORY_RULES: CategoryRule[] = [
   ['pharmacy', 'amenity', 'pharmacy'],
   ['cafe', 'amenity', 'cafe'],
@@ -78,6 +80,29 @@ const CATEGORY_RULES: CategoryRule[] = [
   ],
 ];
 
+const WATER_FILTERS: TagFilter[] = [
+  ['natural', 'water bay spring wetland'],
+  ['landuse', 'reservoir basin'],
+  ['leisure', 'swimming_pool swimming_area paddling_pool marina slipway'],
+  ['amenity', 'fountain'],
+];
+
+const OUTDOOR_FILTERS: TagFilter[] = [
+  ['highway', 'bus_stop'],
+  ['railway', 'tram_stop'],
+  ['amenity', 'atm drinking_water marketplace post_box taxi'],
+  ['historic', 'memorial monument ruins'],
+  ['leisure', 'bandstand fitness_station pitch track'],
+  ['tourism', 'artwork viewpoint'],
+];
+
+/** Grounds that are entered like a park. */
+const GROUNDS_FILTERS: TagFilter[] = [
+  ['landuse', 'cemetery'],
+  ['amenity', 'grave_yard'],
+  ['natural', 'beach'],
+];
+
 /** Street furniture, vehicle facilities and closed businesses, which are not destinations. */
 const EXCLUDED_VALUES = new Set(
   `no vacant disused closed bench clock shelter telephone waste_basket waste_disposal
@@ -93,7 +118,20 @@ function classifyStation(tags: OsmTags): PlaceCategory | null {
   return tags.station === 'light_rail' ? 'tram_stop' : 'train_station';
 }
 
-function matchesRule(tags: OsmTags, [, key, values]: CategoryRule): boolean {
+/** A river or canal is mapped in many parts, and has no one position. */
+function classifyWater(tags: OsmTags): PlaceCategory | null {
+  const isStandingWater =
+    tags.natural === 'water' &&
+    (!tags.water ||
+      matchesFilter(
+        tags,
+        'water',
+        'pond lake reservoir lagoon oxbow reflecting_pool'
+      ));
+  return isStandingWater ? 'attraction' : null;
+}
+
+function matchesFilter(tags: OsmTags, key: string, values?: string): boolean {
   const value = tags[key]?.split(';')[0];
   if (!value || EXCLUDED_VALUES.has(value)) return false;
   return values?.split(' ').includes(value) ?? true;
@@ -103,7 +141,23 @@ export function classifyPlace(tags: OsmTags): PlaceCategory | null {
   if (tags.disused === 'yes' || tags.abandoned === 'yes') return null;
   return (
     classifyStation(tags) ??
-    CATEGORY_RULES.find(rule => matchesRule(tags, rule))?.[0] ??
-    null
+    CATEGORY_RULES.find(([, key, values]) =>
+      matchesFilter(tags, key, values)
+    )?.[0] ??
+    classifyWater(tags)
   );
+}
+
+export function classifySite(
+  tags: OsmTags,
+  category: PlaceCategory,
+  isIndoor: boolean
+): SiteType {
+  const matchesAny = (filters: TagFilter[]) =>
+    filters.some(filter => matchesFilter(tags, ...filter));
+  if (category === 'neighborhood') return 'neighborhood';
+  if (isIndoor) return 'building';
+  if (matchesAny(WATER_FILTERS)) return 'water';
+  if (category === 'park' || matchesAny(GROUNDS_FILTERS)) return 'park';
+  return matchesAny(OUTDOOR_FILTERS) ? 'outdoor' : 'building';
 }

@@ -71,6 +71,7 @@ function mergeRows(row: PlaceRow, duplicate: PlaceRow): PlaceRow {
   return {
     ...row,
     address: row.address || duplicate.address,
+    street: row.street || duplicate.street,
     alternative_names: listAlternativeNames(row.name, [
       ...row.alternative_names,
       ...duplicate.alternative_names,

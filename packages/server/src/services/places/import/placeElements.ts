@@ -7,6 +7,7 @@ import type {
   OsmNode,
   OsmRelation,
   OsmTags,
+  OsmWay,
 } from '../../osm/types';
 import { isOneOf, isTagSet } from '../../routing/import/commonTags';
 import { classifyPlace } from './classifyPlace';
@@ -17,6 +18,7 @@ export interface PlaceElements {
   places: OsmElement[];
   streets: OsmElement[];
   addresses: OsmElement[];
+  interpolationWays: OsmWay[];
   buildings: OsmElement[];
   doors: OsmNode[];
   stopAreas: OsmRelation[];
@@ -95,6 +97,7 @@ export function createPlaceCollector(): OsmCollector & {
     places: [],
     streets: [],
     addresses: [],
+    interpolationWays: [],
     buildings: [],
     doors: [],
     stopAreas: [],
@@ -130,7 +133,10 @@ export function createPlaceCollector(): OsmCollector & {
       if (isPublicEntrance(node.tags)) elements.doors.push(node);
       addElement({ ...node, type: 'node' });
     },
-    addWay: way => addElement({ ...way, type: 'way' }),
+    addWay(way) {
+      if (way.tags['addr:interpolation']) elements.interpolationWays.push(way);
+      addElement({ ...way, type: 'way' });
+    },
     addRelation(relation) {
       const { tags } = relation;
       if (tags.public_transport === 'stop_area')

@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '@shoreline/shared';
 import type { OsmElement, OsmGeometry } from '../../osm/types';
 import type { ImportContext, ImportSummary } from '../../regions/types';
+import { buildAddressRangeRows } from './buildAddressRangeRows';
 import { buildAddressRows } from './buildAddressRows';
 import { buildPlaceRows } from './buildPlaceRows';
 import { buildStreetRows } from './buildStreetRows';
@@ -37,6 +38,16 @@ async function importPlaces(
     context,
     'addresses',
     buildAddressRows(addresses, lookups)
+  );
+  await replaceRows(
+    context,
+    'address_ranges',
+    buildAddressRangeRows(
+      elements.interpolationWays,
+      addresses,
+      lookups,
+      geometry
+    )
   );
   const localityNames = new Set(
     [...elements.localityNames].map(name =>

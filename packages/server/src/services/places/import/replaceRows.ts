@@ -14,6 +14,7 @@ const COLUMN_NAMES_BY_TABLE: {
     'lat',
     'lon',
     'address',
+    'street',
     'locality',
     'alternative_names',
     'keywords',
@@ -21,6 +22,8 @@ const COLUMN_NAMES_BY_TABLE: {
     'is_notable',
     'entrances',
     'street_polyline',
+    'site_type',
+    'outline_polylines',
   ],
   addresses: [
     'id',
@@ -33,6 +36,15 @@ const COLUMN_NAMES_BY_TABLE: {
     'lat',
     'lon',
     'entrances',
+  ],
+  address_ranges: [
+    'street',
+    'is_number_first',
+    'min_number',
+    'max_number',
+    'number_step',
+    'locality',
+    'polyline',
   ],
   localities: ['name'],
 };

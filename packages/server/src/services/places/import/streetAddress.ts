@@ -2,7 +2,7 @@ import type { OsmRelation } from '../../osm/types';
 import { getObjectId, type MappedObject } from './mappedObject';
 import { cleanName } from './placeNames';
 
-interface StreetAddress {
+export interface StreetAddress {
   street: string;
   houseNumber: string;
   text: string;

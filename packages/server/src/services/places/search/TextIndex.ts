@@ -43,6 +43,7 @@ interface IndexedWord<Item> extends Word {
 export class TextIndex<Item> {
   private readonly wordByText = new Map<string, IndexedWord<Item>>();
   private readonly wordsByStem = new Map<string, IndexedWord<Item>[]>();
+  private readonly wordsByPhoneticCode = new Map<string, IndexedWord<Item>[]>();
   private readonly words: IndexedWord<Item>[] = [];
   /** Parallel to `words`, so that a scan of the vocabulary reads contiguous memory. */
   private readonly characterMasks: number[] = [];
@@ -100,13 +101,23 @@ export class TextIndex<Item> {
   }
 
   /** Returns the words that can match `queryWord`. */
-  private listCandidateWords({ text, stem }: Word): IndexedWord<Item>[] {
+  private listCandidateWords({
+    text,
+    stem,
+    phoneticCodes,
+  }: Word): IndexedWord<Item>[] {
     const queryMask = getCharacterMask(text);
     const similarWords = this.words.filter(
       (_word, index) =>
         !hasTwoMissingCharacters(this.characterMasks[index], queryMask)
     );
-    return [...similarWords, ...(this.wordsByStem.get(stem) ?? [])];
+    return [
+      ...similarWords,
+      ...(this.wordsByStem.get(stem) ?? []),
+      ...phoneticCodes.flatMap(
+        code => this.wordsByPhoneticCode.get(code) ?? []
+      ),
+    ];
   }
 
   private matchVocabulary(queryWord: Word): Map<IndexedWord<Item>, number> {
@@ -125,6 +136,8 @@ export class TextIndex<Item> {
     const word = { documents: [], ...createWord(text) };
     this.wordByText.set(text, word);
     appendValue(this.wordsByStem, word.stem, word);
+    for (const code of word.phoneticCodes)
+      appendValue(this.wordsByPhoneticCode, code, word);
     this.words.push(word);
     this.characterMasks.push(getCharacterMask(text));
     return word;

@@ -9,8 +9,18 @@ export const MatchTier = {
   wholeWithTypo: 3,
   wordsWithTypo: 4,
   fragments: 5,
-  none: 6,
+  wholeBySound: 6,
+  wordsBySound: 7,
+  none: 8,
 } as const;
+
+export function isWholeNameTier(tier: number): boolean {
+  return (
+    tier === MatchTier.whole ||
+    tier === MatchTier.wholeWithTypo ||
+    tier === MatchTier.wholeBySound
+  );
+}
 
 export type Phrase = Word[];
 
@@ -67,6 +77,8 @@ function getTier(worstMatch: number, isWhole: boolean): number {
       return isWhole ? MatchTier.wholeWithTypo : MatchTier.wordsWithTypo;
     case WordMatch.fragment:
       return MatchTier.fragments;
+    case WordMatch.sound:
+      return isWhole ? MatchTier.wholeBySound : MatchTier.wordsBySound;
     default:
       return MatchTier.none;
   }

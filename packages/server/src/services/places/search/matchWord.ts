@@ -1,5 +1,6 @@
 import { getStem } from '@shoreline/shared';
 import getEditDistance from 'damerau-levenshtein';
+import { doubleMetaphone } from 'double-metaphone';
 
 /** Lower is better. */
 export const WordMatch = {
@@ -8,25 +9,35 @@ export const WordMatch = {
   typo: 2,
   /** A part of a compound word, or a prefix with a typo. */
   fragment: 3,
-  none: 4,
+  sound: 4,
+  none: 5,
 } as const;
 
 export interface Word {
   text: string;
   stem: string;
+  /** The Double Metaphone codes. Empty for a word that is short or not in Latin letters. */
+  phoneticCodes: string[];
 }
 
 /** A mask of this size is a small integer in V8. */
 const MASK_BIT_COUNT = 30;
 const MIN_TYPO_LENGTH = 4;
 const MIN_FRAGMENT_LENGTH = 5;
+/** A phonetic code omits vowels, so it also equates words as different as "bakery" and "poker". */
+const MIN_HOMOPHONE_SIMILARITY = 0.5;
 
 /** Scripts that are written without spaces between words. */
 const UNSPACED_SCRIPT_PATTERN =
   /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}]/u;
 
 export function createWord(text: string): Word {
-  return { text, stem: getStem(text) };
+  const hasCodes = text.length >= MIN_TYPO_LENGTH && /^[a-z]+$/.test(text);
+  return {
+    text,
+    stem: getStem(text),
+    phoneticCodes: hasCodes ? [...new Set(doubleMetaphone(text))] : [],
+  };
 }
 
 /** Sets one bit for each character code in `text`. */
@@ -60,6 +71,14 @@ function createTypoTest(queryText: string): (text: string) => boolean {
     getEditDistance(queryText, text).steps <= 1;
 }
 
+function areHomophones(first: Word, second: Word): boolean {
+  return (
+    first.phoneticCodes.some(code => second.phoneticCodes.includes(code)) &&
+    getEditDistance(first.text, second.text).similarity >=
+      MIN_HOMOPHONE_SIMILARITY
+  );
+}
+
 /** Returns a function that gives the WordMatch of an indexed word. */
 export function createWordMatcher(queryWord: Word): (word: Word) => number {
   const queryText = queryWord.text;
@@ -77,11 +96,13 @@ export function createWordMatcher(queryWord: Word): (word: Word) => number {
     );
   }
 
-  return ({ text, stem }) => {
+  return word => {
+    const { text, stem } = word;
     if (stem === queryWord.stem) return WordMatch.exact;
     if (isNumber) return WordMatch.none;
     if (text.startsWith(queryText)) return WordMatch.prefix;
     if (isTypoOf(text)) return WordMatch.typo;
-    return isFragmentOf(text) ? WordMatch.fragment : WordMatch.none;
+    if (isFragmentOf(text)) return WordMatch.fragment;
+    return areHomophones(queryWord, word) ? WordMatch.sound : WordMatch.none;
   };
 }

@@ -9,8 +9,8 @@ export interface QueryVariant {
   isTruncated: boolean;
 }
 
-/** A unit, district, city, state, postcode and country. */
-const MAX_SUFFIX_COUNT = 6;
+/** A district, city, state, postcode and country. */
+const MAX_SUFFIX_COUNT = 5;
 
 const POSTCODE_PATTERNS = [
   /\d{5,6}(?: \d{4})?/,
@@ -19,10 +19,9 @@ const POSTCODE_PATTERNS = [
   // The United Kingdom and Canada.
   /[a-z]{1,2}\d[a-z\d]? ?\d[a-z][a-z\d]/,
 ];
-const UNIT_PATTERN = /(?:apt|apartment|suite|unit|flat|floor) \w{1,5}/;
 const COUNTRY_PATTERN = /usa|uk|united states|united kingdom/;
 const ADDRESS_SUFFIX_PATTERN = new RegExp(
-  ` (?:${[...POSTCODE_PATTERNS, UNIT_PATTERN, COUNTRY_PATTERN].map(({ source }) => source).join('|')})$`
+  ` (?:${[...POSTCODE_PATTERNS, COUNTRY_PATTERN].map(({ source }) => source).join('|')})$`
 );
 
 /** A generic noun that is redundant after a category, as in "pizza place". */
@@ -40,7 +39,7 @@ function findTrailingLocality(
     .find(phrase => localities.has(phrase));
 }
 
-/** Removes one trailing postcode, unit or locality. Returns null when there is none, or when only a number would remain. */
+/** Removes one trailing postcode, country or locality. Returns null when there is none, or when only a number would remain. */
 function removeSuffix(
   { text, localities }: QueryVariant,
   knownLocalities: ReadonlySet<string>
@@ -73,15 +72,13 @@ function* generateVariants(
     variant = removeSuffix(variant, knownLocalities) ?? variant;
     yield variant;
   }
-  const textBeforeComma = removeFillerWords(
-    normalizeSearchText(queryText.split(',')[0])
-  );
-  for (const text of [
-    variant.text.replace(GENERIC_NOUN_PATTERN, ''),
-    textBeforeComma,
-  ]) {
-    yield { ...variant, text, isTruncated: true };
-  }
+  const text = variant.text.replace(GENERIC_NOUN_PATTERN, '');
+  yield { ...variant, text, isTruncated: true };
+}
+
+/** Splits pasted text at line breaks and at the punctuation that replaces them. */
+export function splitLines(queryText: string): string[] {
+  return queryText.split(/[,;|·•\r\n]/);
 }
 
 /** Returns the distinct normalized forms of a query, the most literal first. */

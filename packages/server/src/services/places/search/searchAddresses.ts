@@ -1,8 +1,11 @@
+import { getNameKey } from '@shoreline/shared';
 import { group } from 'd3-array';
 import type { AddressRow } from '../../../db/tables/places';
 import { listCoveredNumbers, normalizeAddressText } from '../houseNumbers';
 import { createAddressEntry } from '../placeEntries';
 import { listAddressesByNumber } from '../placeQueries';
+import type { PlaceEntry } from '../types';
+import { interpolateAddress } from './interpolateAddress';
 import { MatchTier } from './matchDocument';
 import { parseAddress, type ParsedAddress } from './parseAddress';
 import type { QueryVariant } from './queryVariants';
@@ -14,6 +17,9 @@ import {
   type SearchOutcome,
 } from './searchResults';
 import { findStreets } from './searchStreets';
+
+/** Text that matches more street names than this is unfinished. */
+const MAX_ESTIMATED_STREET_COUNT = 4;
 
 /** Prefers the exact house number. Without it, "12" finds "12A" and "10-14", and "12A" finds "12". */
 function selectHouses(
@@ -53,9 +59,24 @@ async function findHouses(
   );
 }
 
+async function estimateHouses(
+  { db, index }: SearchContext,
+  spellings: string[],
+  { number }: ParsedAddress
+): Promise<PlaceEntry[]> {
+  const spellingsByStreet = group(spellings, getNameKey);
+  if (spellingsByStreet.size > MAX_ESTIMATED_STREET_COUNT) return [];
+  const estimates = await Promise.all(
+    [...spellingsByStreet.values()].map(streetSpellings =>
+      interpolateAddress(db, index.regionId, streetSpellings, number)
+    )
+  );
+  return estimates.flat();
+}
+
 export async function searchAddresses(
   context: SearchContext,
-  { text, localities }: QueryVariant
+  { text, localities }: Pick<QueryVariant, 'text' | 'localities'>
 ): Promise<SearchOutcome> {
   const [bestParse] = parseAddress(text)
     .map(address => ({
@@ -76,12 +97,20 @@ export async function searchAddresses(
       context.origin
     );
   }
+  // A name that contains every word, such as "Pier 4 Cafe", ranks above a number that is not mapped.
+  const unmappedTier = Math.max(tier, MatchTier.prefixes);
+  const estimates = await estimateHouses(context, addressSpellings, address);
+  if (estimates.length > 0) {
+    return createOutcome(
+      unmappedTier,
+      [preferLocalities(estimates, localities)],
+      context.origin
+    );
+  }
   if (streets.length === 0) return NO_RESULTS;
-  // A name that contains every word, such as "Pier 4 Cafe", ranks above a street without the number.
-  const streetTier = Math.max(tier, MatchTier.prefixes);
   return {
     ...createOutcome(
-      streetTier,
+      unmappedTier,
       [preferLocalities(streets, localities)],
       context.origin
     ),

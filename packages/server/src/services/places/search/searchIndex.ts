@@ -1,7 +1,16 @@
-import type { PlaceSearchResponse } from '@shoreline/shared';
+import {
+  normalizeSearchText,
+  removeFillerWords,
+  type PlaceSearchResponse,
+} from '@shoreline/shared';
 import { MatchTier } from './matchDocument';
-import { listQueryVariants, type QueryVariant } from './queryVariants';
+import {
+  listQueryVariants,
+  splitLines,
+  type QueryVariant,
+} from './queryVariants';
 import { searchAddresses } from './searchAddresses';
+import { searchEmbeddedAddress } from './searchEmbeddedAddress';
 import { searchNames } from './searchNames';
 import { searchNearLandmark } from './searchNearLandmark';
 import {
@@ -21,12 +30,11 @@ async function searchVariant(
   ]);
 }
 
-/** Tries each interpretation of `queryText`, and returns the results of the one with the best match tier. */
-export async function searchIndex(
+/** Returns the outcome of the interpretation with the best match tier. */
+async function searchVariants(
   context: SearchContext,
-  queryText: string
-): Promise<PlaceSearchResponse> {
-  const variants = listQueryVariants(queryText, context.index.localities);
+  variants: QueryVariant[]
+): Promise<SearchOutcome> {
   let outcome = NO_RESULTS;
   for (const variant of variants) {
     if (outcome.tier === MatchTier.whole) break;
@@ -39,8 +47,39 @@ export async function searchIndex(
     if (outcome.tier <= MatchTier.words || outcome.unmatchedHouseNumber) break;
     outcome = selectBestOutcome([outcome, searchNearLandmark(context, text)]);
   }
-  return {
-    places: outcome.places,
-    unmatchedHouseNumber: outcome.unmatchedHouseNumber,
+  return outcome;
+}
+
+/** Tries the whole text, then an address inside it, then its first line. */
+async function searchText(
+  context: SearchContext,
+  queryText: string
+): Promise<SearchOutcome> {
+  const variants = listQueryVariants(queryText, context.index.localities);
+  const wholeText = await searchVariants(context, variants);
+  if (wholeText.tier <= MatchTier.words) return wholeText;
+
+  const embedded = await searchEmbeddedAddress(context, queryText);
+  const outcome = selectBestOutcome([wholeText, embedded]);
+  const [firstLine, ...otherLines] = splitLines(queryText);
+  const hasHouse = embedded.places.length > 0 && !embedded.unmatchedHouseNumber;
+  if (hasHouse || otherLines.length === 0) return outcome;
+
+  const firstLineVariant = {
+    text: removeFillerWords(normalizeSearchText(firstLine)),
+    localities: variants[variants.length - 1].localities,
+    isTruncated: true,
   };
+  return selectBestOutcome([
+    outcome,
+    await searchVariants(context, [firstLineVariant]),
+  ]);
+}
+
+export async function searchIndex(
+  context: SearchContext,
+  queryText: string
+): Promise<PlaceSearchResponse> {
+  const { places, unmatchedHouseNumber } = await searchText(context, queryText);
+  return { places, unmatchedHouseNumber };
 }

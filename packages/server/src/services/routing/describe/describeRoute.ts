@@ -1,13 +1,8 @@
 import {
   encodePolyline,
-  getBearingDeg,
-  getDistanceM,
-  getTurnAngleDeg,
-  getTurnSide,
   SIGNAL_CONTROLS,
   toCoordinates,
   WALKING_SPEED_MPS,
-  type Arrival,
   type Feature,
   type Step,
   type WalkingRoute,
@@ -15,9 +10,10 @@ import {
 import { greatest, sum } from 'd3-array';
 import { randomUUID } from 'node:crypto';
 import type { ProfiledPath } from '../search/alternatives';
-import type { RouteTarget } from '../search/routeTerminals';
+import type { RouteTarget } from '../search/routeTargets';
 import type { WalkingRouteQuery } from '../types';
 import type { WalkingNetwork } from '../walkingNetwork';
+import { createArrival } from './arrival';
 import { createWalkedPath } from './createWalkedPath';
 import { createFeatures } from './features';
 import { findCrossings } from './findCrossings';
@@ -36,33 +32,12 @@ const DELAY_SEC_BY_FEATURE_TYPE: Partial<Record<Feature['type'], number>> = {
   entrance: 5,
   cycleway_crossing: 3,
 };
-const MAX_AHEAD_ANGLE_DEG = 30;
 
 function getDelaySec(feature: Feature): number {
   return feature.type === 'crossing' &&
     SIGNAL_CONTROLS.includes(feature.control)
     ? SIGNAL_DELAY_SEC
     : (DELAY_SEC_BY_FEATURE_TYPE[feature.type] ?? 0);
-}
-
-function createArrival(
-  arrivalStep: Step,
-  { goal, entrance }: RouteTarget
-): Arrival {
-  const distanceM = Math.round(getDistanceM(arrivalStep, goal));
-  const angleDeg = getTurnAngleDeg(
-    arrivalStep.bearingDeg,
-    getBearingDeg(arrivalStep, goal)
-  );
-  const isAhead = distanceM === 0 || Math.abs(angleDeg) <= MAX_AHEAD_ANGLE_DEG;
-  return {
-    lat: goal.lat,
-    lon: goal.lon,
-    side: isAhead ? null : getTurnSide(angleDeg),
-    distanceM,
-    isEntranceMapped: entrance !== null,
-    doorType: entrance?.doorType ?? null,
-  };
 }
 
 function countCrossingsByControl(features: Feature[]) {

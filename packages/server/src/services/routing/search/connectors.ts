@@ -10,7 +10,11 @@ import {
   type Side,
 } from '@shoreline/shared';
 import { getOppositeArm, getPoint, getStartArm } from '../graph/edges';
-import { castRay, type SegmentPosition } from '../graph/spatialQueries';
+import {
+  castRay,
+  findNearbyPositions,
+  type SegmentPosition,
+} from '../graph/spatialQueries';
 import type { WayAttributes } from '../graph/streetData';
 import {
   getNodePoint,
@@ -26,6 +30,7 @@ const CONNECTOR_END_TOLERANCE_M = 0.3;
 const MAX_STREET_TRACK_DISTANCE_M = 5;
 /** A point farther from a bridge than its half-width plus a location error is not on its deck. */
 export const MAX_DECK_DISTANCE_M = 15;
+const MAX_ROAD_HALF_WIDTH_M = 15;
 
 export function getSideOfSegment(
   graph: StreetGraph,
@@ -115,5 +120,24 @@ export function isConnectorBlocked(
   return (
     crossesObstacle(graph, point, position) ||
     isOnOtherCorner(graph, point, position)
+  );
+}
+
+/** Returns true when `goal` is in a roadway, and a walk to it from `start` leads toward the centerline. */
+export function entersRoadway(
+  graph: StreetGraph,
+  start: Pick<SegmentPosition, 'segment' | 'point'>,
+  goal: PlanePoint
+): boolean {
+  // A route along a centerline stands for a walk beside that road.
+  const isOnCenterline = getSegmentWay(graph, start.segment).road !== undefined;
+  return findNearbyPositions(graph, goal, MAX_ROAD_HALF_WIDTH_M).some(
+    ({ segment, point, distanceM }) => {
+      const { road, level } = getSegmentWay(graph, segment);
+      if (!road || level === 'tunnel' || distanceM >= road.widthM / 2)
+        return false;
+      const approachM = getPlaneDistanceM(start.point, point) - distanceM;
+      return isOnCenterline || approachM > CONNECTOR_END_TOLERANCE_M;
+    }
   );
 }

@@ -11,6 +11,7 @@ import {
 import {
   NO_INDEX,
   type SidewalkState,
+  type WayAttributes,
   type WayKind,
 } from '../graph/streetData';
 import {
@@ -19,6 +20,7 @@ import {
   getSegmentWay,
   type StreetGraph,
 } from '../graph/streetGraph';
+import { isPartOfCrossing } from '../graph/wayKinds';
 import type { WalkingNetwork } from '../walkingNetwork';
 import { findArc } from './arcs';
 import {
@@ -55,6 +57,11 @@ const PENALTY_M_BY_SIDEWALK: Partial<Record<SidewalkState, number>> = {
   median: 20,
 };
 
+interface SnapOptions {
+  knownStreetName?: string;
+  isAllowed?: (way: WayAttributes) => boolean;
+}
+
 interface Candidate extends SegmentPosition {
   scoreM: number;
 }
@@ -81,7 +88,7 @@ function getPenaltyM(
   );
 }
 
-function isSnappable(
+export function isSnappable(
   { graph, componentByEdge }: WalkingNetwork,
   segment: number
 ): boolean {
@@ -122,7 +129,7 @@ function selectCandidates(
 }
 
 /** Returns a terminal for each direction of travel, on the side of the road where `point` is. */
-function createTerminals(
+export function createTerminals(
   { graph, arcs }: WalkingNetwork,
   point: PlanePoint,
   candidate: Candidate
@@ -148,13 +155,17 @@ function createTerminals(
 export function snapPoint(
   network: WalkingNetwork,
   point: PlanePoint,
-  knownStreetName?: string
+  { knownStreetName, isAllowed = () => true }: SnapOptions
 ): Terminal[] {
   const { graph } = network;
   let selected: Candidate[] = [];
   for (const radiusM of SEARCH_RADII_M) {
     const candidates = findNearbyPositions(graph, point, radiusM)
-      .filter(({ segment }) => isSnappable(network, segment))
+      .filter(
+        ({ segment }) =>
+          isSnappable(network, segment) &&
+          isAllowed(getSegmentWay(graph, segment))
+      )
       .map(position => ({
         segment: position.segment,
         distanceM: position.distanceM,
@@ -169,4 +180,14 @@ export function snapPoint(
   return selected.flatMap(candidate =>
     createTerminals(network, point, candidate)
   );
+}
+
+/** A walker stops at the end of a route, so it is never on a crossing. */
+export function snapGoal(
+  network: WalkingNetwork,
+  point: PlanePoint
+): Terminal[] {
+  return snapPoint(network, point, {
+    isAllowed: way => !isPartOfCrossing(way),
+  });
 }

@@ -16,6 +16,8 @@ describe('createWordMatcher', () => {
     ['libary', 'library', 'typo'],
     ['museum', 'spoorwegmuseum', 'fragment'],
     ['aquer', 'aquarium', 'fragment'],
+    ['fanuel', 'faneuil', 'sound'],
+    ['duncan', 'dunkin', 'sound'],
     ['bar', 'car', 'none'],
     ['12', '120', 'none'],
     ['42nd', '52nd', 'none'],

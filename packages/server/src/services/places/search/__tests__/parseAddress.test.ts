@@ -9,6 +9,8 @@ describe('parseAddress', () => {
     ['twenty one main street', '21', 'main street'],
     ['one hundred and five main street', '105', 'main street'],
     ['one hundred fifth avenue', '100', '5th avenue'],
+    ['one oh five main street', '105', 'main street'],
+    ['two thousand and ten main street', '2010', 'main street'],
     ['number 10 main street', '10', 'main street'],
     ['kerkstraat 12 bis', '12BIS', 'kerkstraat'],
     ['kerkstraat 7 bs', '7BS', 'kerkstraat'],

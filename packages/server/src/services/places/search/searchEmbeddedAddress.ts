@@ -1,0 +1,110 @@
+// Finds an address inside pasted text, whatever unit, business name, postcode or country surrounds it.
+
+import {
+  getDistanceM,
+  normalizeSearchText,
+  removeFillerWords,
+} from '@shoreline/shared';
+import { range } from 'd3-array';
+import { isWholeNameTier, MatchTier } from './matchDocument';
+import {
+  convertSpokenNumbers,
+  parseAddress,
+  removeUnits,
+} from './parseAddress';
+import { splitLines } from './queryVariants';
+import { searchAddresses } from './searchAddresses';
+import { findNameMatches } from './searchNames';
+import {
+  createOutcome,
+  NO_RESULTS,
+  type SearchContext,
+  type SearchOutcome,
+} from './searchResults';
+import { findStreets } from './searchStreets';
+
+const MAX_ADDRESS_WORD_COUNT = 7;
+/** Bounds the work of one query. */
+const MAX_NUMBER_COUNT = 4;
+const MAX_BUSINESS_DISTANCE_M = 100;
+
+interface TextSplit {
+  prefix: string;
+  addressText: string;
+  suffix: string;
+}
+
+/** Lists each run of words that starts with a number, then each that ends with one. Longer runs are first. */
+function listSplits(text: string): TextSplit[] {
+  const words = text.split(' ');
+  const numberIndexes = range(words.length)
+    .filter(index => /^\d/.test(words[index]))
+    .slice(0, MAX_NUMBER_COUNT);
+  const wordCounts = range(MAX_ADDRESS_WORD_COUNT, 1, -1);
+  const numberFirstBounds = numberIndexes.flatMap(index =>
+    wordCounts.map(count => [index, index + count])
+  );
+  const numberLastBounds = numberIndexes.flatMap(index => {
+    const hasLetterSuffix = /^\p{L}$/u.test(words[index + 1] ?? '');
+    const end = index + (hasLetterSuffix ? 2 : 1);
+    return wordCounts.map(count => [index + 1 - count, end]);
+  });
+  return [...numberFirstBounds, ...numberLastBounds]
+    .filter(([start, end]) => start >= 0 && end <= words.length)
+    .map(([start, end]) => ({
+      prefix: words.slice(0, start).join(' '),
+      addressText: words.slice(start, end).join(' '),
+      suffix: words.slice(end).join(' '),
+    }));
+}
+
+function findAddressSplit(
+  { index }: SearchContext,
+  queryText: string
+): TextSplit | undefined {
+  const lines = splitLines(queryText)
+    .map(line => removeUnits(convertSpokenNumbers(normalizeSearchText(line))))
+    .filter(Boolean);
+  const splits = listSplits(lines.join(' ')).filter(({ addressText }) =>
+    parseAddress(addressText).some(({ streetText }) =>
+      isWholeNameTier(findStreets(index, streetText).tier)
+    )
+  );
+  // In "Cafe 7, Kerkstraat 12", the number on the street's line is the house number.
+  const isOnOneLine = ({ addressText }: TextSplit) =>
+    lines.some(line => line.includes(addressText));
+  return splits.find(isOnOneLine) ?? splits.at(0);
+}
+
+/** Returns the business that is named before the address when it is mapped there, and otherwise the address. */
+export async function searchEmbeddedAddress(
+  context: SearchContext,
+  queryText: string
+): Promise<SearchOutcome> {
+  const { index, origin } = context;
+  const split = findAddressSplit(context, queryText);
+  if (!split) return NO_RESULTS;
+  const addresses = await searchAddresses(context, {
+    text: split.addressText,
+    localities: [...index.localities].filter(locality =>
+      ` ${split.suffix} `.includes(` ${locality} `)
+    ),
+  });
+  const { tier, entries } = findNameMatches(
+    index,
+    removeFillerWords(split.prefix)
+  );
+  if (tier > MatchTier.wordsWithTypo || addresses.unmatchedHouseNumber) {
+    return addresses;
+  }
+  const businesses = entries.filter(entry =>
+    addresses.places.some(
+      house =>
+        house.name === entry.address ||
+        getDistanceM(house, entry) <= MAX_BUSINESS_DISTANCE_M
+    )
+  );
+  return businesses.length > 0
+    ? createOutcome(addresses.tier, [businesses], origin)
+    : addresses;
+}

@@ -1,0 +1,174 @@
+// Chooses where a route ends, by the type of its destination's site.
+
+import {
+  getPlaneDistanceM,
+  projectCoordinates,
+  unprojectPoint,
+  type ArrivalSite,
+  type Coordinates,
+  type PlanePoint,
+} from '@shoreline/shared';
+import type { Entrance } from '../../../db/tables/places';
+import type { RouteDestination, WalkingRouteQuery } from '../types';
+import type { WalkingNetwork } from '../walkingNetwork';
+import { snapBoundary, snapParkEntrances } from './areaTargets';
+import { entersRoadway } from './connectors';
+import {
+  decodeOutline,
+  findBoundaryPoint,
+  isInsideOutline,
+  type Outline,
+} from './outlines';
+import type { Terminal } from './PathFinder';
+import { snapGoal } from './snapping';
+import { snapCorners, snapFrontage } from './streetTargets';
+
+const MAX_ENTRANCE_COUNT = 12;
+const MAX_DOOR_DISTANCE_M = 1;
+
+export interface RouteTarget extends Terminal {
+  /** The entrance, the facade or the destination point. Null when no direction is given from the route's end. */
+  goal: Coordinates | null;
+  entrance: Entrance | null;
+  site?: ArrivalSite;
+}
+
+interface TargetQuery {
+  network: WalkingNetwork;
+  destination: RouteDestination;
+  origin: PlanePoint;
+  center: PlanePoint;
+  outline: Outline;
+}
+
+function createSiteTargets(
+  terminals: Terminal[],
+  site: ArrivalSite
+): RouteTarget[] {
+  return terminals.map(terminal => ({
+    ...terminal,
+    goal: null,
+    entrance: null,
+    site,
+  }));
+}
+
+function snapEntrance(
+  network: WalkingNetwork,
+  entrance: Entrance
+): RouteTarget[] {
+  const door = projectCoordinates(network.graph.projection, entrance);
+  const terminals = snapGoal(network, door);
+  // When a path ends at the entrance, the route includes the whole path.
+  const doorTerminals = terminals.filter(
+    ({ point }) => getPlaneDistanceM(point, door) <= MAX_DOOR_DISTANCE_M
+  );
+  return (doorTerminals.length > 0 ? doorTerminals : terminals).map(
+    terminal => ({ ...terminal, goal: entrance, entrance })
+  );
+}
+
+function findDoorTargets({ network, destination }: TargetQuery): RouteTarget[] {
+  const mainEntrances = destination.entrances.filter(({ isMain }) => isMain);
+  return (mainEntrances.length > 0 ? mainEntrances : destination.entrances)
+    .slice(0, MAX_ENTRANCE_COUNT)
+    .flatMap(entrance => snapEntrance(network, entrance));
+}
+
+function createPointTarget(
+  { network: { graph }, destination, center, outline }: TargetQuery,
+  terminal: Terminal
+): RouteTarget {
+  const target = { ...terminal, goal: destination, entrance: null };
+  const type = destination.site?.type;
+  if (type === 'approximate_address') return { ...target, site: { type } };
+  if (type !== 'building' && entersRoadway(graph, terminal, center)) {
+    return { ...target, goal: null, site: { type: 'roadside' } };
+  }
+  if (type === 'outdoor') return { ...target, site: { type } };
+  const facade = isInsideOutline(outline, terminal.point)
+    ? null
+    : findBoundaryPoint(outline, terminal.point, center);
+  return facade
+    ? { ...target, goal: unprojectPoint(graph.projection, facade) }
+    : target;
+}
+
+function findFrontageTargets(query: TargetQuery): RouteTarget[] {
+  return (query.destination.site?.streetNames ?? [])
+    .flatMap(streetName => snapFrontage(query.network, query, streetName))
+    .map(terminal => createPointTarget(query, terminal));
+}
+
+function findNearestTargets(query: TargetQuery): RouteTarget[] {
+  return snapGoal(query.network, query.center).map(terminal =>
+    createPointTarget(query, terminal)
+  );
+}
+
+/** Yields the sets of targets for a destination, in order of preference. */
+function* generateTargetSets(query: TargetQuery): Iterable<RouteTarget[]> {
+  const { network, destination, origin, center, outline } = query;
+  const { site } = destination;
+  switch (site?.type) {
+    case 'park':
+      yield createSiteTargets(snapParkEntrances(network, outline, origin), {
+        type: 'park_entrance',
+      });
+      yield findDoorTargets(query);
+      yield createSiteTargets(snapBoundary(network, outline, origin), {
+        type: 'park',
+      });
+      break;
+    case 'water':
+      yield createSiteTargets(
+        snapBoundary(network, outline, origin).filter(
+          ({ point }) => !isInsideOutline(outline, point)
+        ),
+        { type: 'water' }
+      );
+      break;
+    case 'intersection':
+      yield snapCorners(network, center).flatMap(({ direction, ...terminal }) =>
+        createSiteTargets([terminal], {
+          type: 'corner',
+          direction,
+          streetNames: site.streetNames,
+        })
+      );
+      break;
+    case 'street':
+    case 'neighborhood':
+      break;
+    default:
+      yield findDoorTargets(query);
+      yield findFrontageTargets(query);
+      yield findNearestTargets(query);
+      return;
+  }
+  yield createSiteTargets(snapGoal(network, center), { type: site.type });
+}
+
+/** Returns the most preferred targets for which `isReachable` is true. */
+export function findTargets(
+  network: WalkingNetwork,
+  { origin, destination }: WalkingRouteQuery,
+  isReachable: (target: Terminal) => boolean
+): RouteTarget[] {
+  const { projection } = network.graph;
+  const targetSets = generateTargetSets({
+    network,
+    destination,
+    origin: projectCoordinates(projection, origin),
+    center: projectCoordinates(projection, destination),
+    outline: decodeOutline(
+      projection,
+      destination.site?.outlinePolylines ?? []
+    ),
+  });
+  for (const targets of targetSets) {
+    const reachableTargets = targets.filter(isReachable);
+    if (reachableTargets.length > 0) return reachableTargets;
+  }
+  return [];
+}

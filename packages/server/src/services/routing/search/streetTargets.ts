@@ -1,0 +1,140 @@
+// Where a route to an address or to an intersection can end.
+
+import {
+  getCompassDirection,
+  getNameKey,
+  getPlaneBearingDeg,
+  getPlaneDistanceM,
+  normalizeBearingDeg,
+  offsetPoint,
+  type CompassDirection,
+  type PlanePoint,
+} from '@shoreline/shared';
+import { group, least } from 'd3-array';
+import { getArmWay, getOppositeArm, getStartArm } from '../graph/edges';
+import { findNearbyPositions } from '../graph/spatialQueries';
+import type { WayAttributes } from '../graph/streetData';
+import {
+  getNodePoint,
+  getSegmentStreetName,
+  getSegmentWay,
+  listNodeArms,
+  type StreetGraph,
+} from '../graph/streetGraph';
+import { isStreet } from '../graph/wayKinds';
+import type { WalkingNetwork } from '../walkingNetwork';
+import { isConnectorBlocked } from './connectors';
+import { findBoundaryPoint, type Outline } from './outlines';
+import type { Terminal } from './PathFinder';
+import { snapGoal } from './snapping';
+
+const STREET_SEARCH_RADIUS_M = 150;
+/** A building that is farther than this from the street of its address does not face it. */
+const MAX_SETBACK_M = 60;
+/** From the curb to the middle of a typical sidewalk. */
+const SIDEWALK_OFFSET_M = 3;
+/** Arms at a wider angle are one street that passes the junction, and form no corner. */
+const MAX_CORNER_ANGLE_DEG = 160;
+const MAX_JUNCTION_DISTANCE_M = 1;
+
+function getSidewalkOffsetM({ road }: WayAttributes): number {
+  return road ? road.widthM / 2 + SIDEWALK_OFFSET_M : 0;
+}
+
+function findStreetPosition(
+  graph: StreetGraph,
+  point: PlanePoint,
+  streetName: string
+) {
+  const streetKey = getNameKey(streetName);
+  const positionsByName = group(
+    findNearbyPositions(graph, point, STREET_SEARCH_RADIUS_M).filter(
+      ({ segment }) => getSegmentWay(graph, segment).level !== 'tunnel'
+    ),
+    ({ segment }) => getSegmentWay(graph, segment).name
+  );
+  return least(
+    [...positionsByName].flatMap(([name, positions]) =>
+      name !== null && getNameKey(name) === streetKey ? positions : []
+    ),
+    ({ distanceM }) => distanceM
+  );
+}
+
+/** Returns terminals in front of a building on `streetName`, or none when the building does not face that street. */
+export function snapFrontage(
+  network: WalkingNetwork,
+  { center, outline }: { center: PlanePoint; outline: Outline },
+  streetName: string
+): Terminal[] {
+  const { graph } = network;
+  const street = findStreetPosition(graph, center, streetName);
+  if (!street) return [];
+  const facade = findBoundaryPoint(outline, street.point, center) ?? center;
+  if (getPlaneDistanceM(street.point, facade) > MAX_SETBACK_M) return [];
+
+  const way = getSegmentWay(graph, street.segment);
+  const sidewalkPoint = offsetPoint(
+    street.point,
+    Math.min(street.distanceM, getSidewalkOffsetM(way)),
+    getPlaneBearingDeg(street.point, center)
+  );
+  const terminals = snapGoal(network, sidewalkPoint).filter(
+    ({ segment, point }) =>
+      !isConnectorBlocked(graph, center, {
+        segment,
+        point,
+        distanceM: getPlaneDistanceM(center, point),
+      })
+  );
+  const streetTerminals = terminals.filter(
+    ({ segment }) => getSegmentStreetName(graph, segment) === way.name
+  );
+  return streetTerminals.length > 0 ? streetTerminals : terminals;
+}
+
+function findJunction(
+  graph: StreetGraph,
+  point: PlanePoint
+): number | undefined {
+  return findNearbyPositions(graph, point, MAX_JUNCTION_DISTANCE_M)
+    .map(({ segment }) => getStartArm(graph.edgeByPoint[segment]))
+    .flatMap(arm => [
+      graph.nodeByArm[arm],
+      graph.nodeByArm[getOppositeArm(arm)],
+    ])
+    .find(
+      node =>
+        getPlaneDistanceM(getNodePoint(graph, node), point) <=
+        MAX_JUNCTION_DISTANCE_M
+    );
+}
+
+/** Returns terminals at each corner of the junction at `center`. */
+export function snapCorners(
+  network: WalkingNetwork,
+  center: PlanePoint
+): (Terminal & { direction: CompassDirection })[] {
+  const { graph } = network;
+  const node = findJunction(graph, center);
+  if (node === undefined) return [];
+  const arms = listNodeArms(graph, node).filter(arm => {
+    const way = getArmWay(graph, arm);
+    return isStreet(way) || (way.isWalkable && way.name !== null);
+  });
+  return arms.flatMap((arm, index) => {
+    const nextArm = arms[(index + 1) % arms.length];
+    const angleDeg = normalizeBearingDeg(
+      graph.bearingDegByArm[nextArm] - graph.bearingDegByArm[arm]
+    );
+    if (angleDeg === 0 || angleDeg > MAX_CORNER_ANGLE_DEG) return [];
+    const bearingDeg = graph.bearingDegByArm[arm] + angleDeg / 2;
+    const distanceM = Math.hypot(
+      getSidewalkOffsetM(getArmWay(graph, arm)),
+      getSidewalkOffsetM(getArmWay(graph, nextArm))
+    );
+    return snapGoal(network, offsetPoint(center, distanceM, bearingDeg)).map(
+      terminal => ({ ...terminal, direction: getCompassDirection(bearingDeg) })
+    );
+  });
+}
