@@ -35,12 +35,19 @@ export async function importSampleRegion(
   try {
     await writeFile(osmSource, formatOsmXml(createTownMap()));
     await writeFile(feed.gtfsSource, createGtfsZip());
-    return await importRegion(connection, {
+    const summary = await importRegion(connection, {
       name: 'sample',
       osmSource,
       feeds: [feed],
       nowMs,
     });
+    // The files are temporary, so `region:refresh` must not look for them.
+    await connection.db
+      .updateTable('regions')
+      .set({ sources: '{}' })
+      .where('name', '=', 'sample')
+      .execute();
+    return summary;
   } finally {
     await rm(outputDirectory, { recursive: true });
   }

@@ -1,18 +1,68 @@
 import express, { type Express } from 'express';
-import { collectDefaultMetrics } from 'prom-client';
+import { collectDefaultMetrics, Gauge, Registry } from 'prom-client';
 import type { AppDependencies } from './dependencies';
 import { handleErrors } from './middleware/handleErrors';
 import type { Services } from './services/createServices';
+import { listFeedSummaries } from './services/transit/feedSummaries';
+
+/** Returns a new registry for each scrape, so that a removed feed leaves no series. */
+async function collectFeedMetrics(
+  { db, clock, logger }: AppDependencies,
+  { transit }: Services
+): Promise<Registry> {
+  const registry = new Registry();
+  const createGauge = (name: string, help: string, labelNames: string[]) =>
+    new Gauge({ name, help, labelNames, registers: [registry] });
+  const remainingDays = createGauge(
+    'shoreline_feed_days_until_expiry',
+    'Days until the last service date of a feed, negative after it',
+    ['feed']
+  );
+  const realtimeAge = createGauge(
+    'shoreline_realtime_age_seconds',
+    'Age of the latest GTFS-realtime message',
+    ['feed', 'kind']
+  );
+  const realtimeMatchRatio = createGauge(
+    'shoreline_realtime_match_ratio',
+    'Fraction of the entities of that message that match the timetable',
+    ['feed', 'kind']
+  );
+
+  // The other metrics matter most while the database fails.
+  const feeds = await listFeedSummaries(db, clock.getNowMs()).catch(error => {
+    logger.warn({ err: error }, 'Feed metrics are unavailable');
+    return [];
+  });
+  for (const { feedName, remainingDayCount } of feeds) {
+    remainingDays.set({ feed: feedName }, remainingDayCount);
+  }
+  for (const {
+    feedName,
+    kind,
+    ageSec,
+    matchRate,
+  } of transit.listRealtimeStatuses()) {
+    const labels = { feed: feedName, kind };
+    if (ageSec !== null) realtimeAge.set(labels, ageSec);
+    if (matchRate !== null) realtimeMatchRatio.set(labels, matchRate);
+  }
+  return registry;
+}
 
 /** Serves `GET /metrics` for Prometheus. It has no authentication, so it needs a port of its own. */
 export function createMetricsApp(
-  { logger }: AppDependencies,
-  { metrics: { registry } }: Services
+  dependencies: AppDependencies,
+  services: Services
 ): Express {
-  collectDefaultMetrics({ register: registry });
+  collectDefaultMetrics({ register: services.metrics.registry });
   return express()
     .get('/metrics', async (_request, response) => {
+      const registry = Registry.merge([
+        services.metrics.registry,
+        await collectFeedMetrics(dependencies, services),
+      ]);
       response.type(registry.contentType).send(await registry.metrics());
     })
-    .use(handleErrors(logger));
+    .use(handleErrors(dependencies.logger));
 }

@@ -12,7 +12,7 @@ export type ImportArguments = Pick<
 type RealtimeOptions = Omit<FeedSource, 'gtfsSource'>;
 
 /** The name is a part of stop ids (`FEED:STOP_ID`), so it cannot contain a colon. */
-function parseRegionName(value: string): string {
+export function parseRegionName(value: string): string {
   const name = value.trim().normalize();
   if (/^[\p{L}\p{N}][\p{L}\p{M}\p{N} ._-]{0,49}$/u.test(name)) return name;
   throw new InvalidArgumentError(
@@ -39,7 +39,9 @@ function parseBoundingBox(value: string): BoundingBox {
 
 function parseHttpUrl(value: string): string {
   if (isHttpUrl(value.trim())) return value.trim();
-  throw new InvalidArgumentError('Expected an http:// or https:// URL.');
+  throw new InvalidArgumentError(
+    'Expected an http:// or https:// URL. In a password, percent-encode "#", "/" and "?".'
+  );
 }
 
 function parseHeader(value: string): string {
@@ -52,6 +54,13 @@ function parseRefreshInterval(value: string): number {
   const intervalSec = Number(value);
   if (intervalSec >= 1 && intervalSec <= 600) return intervalSec;
   throw new InvalidArgumentError('Expected a number of seconds from 1 to 600.');
+}
+
+/** Commander quotes the argument that it rejects, which can contain a password or an API key. */
+function redactValues(errorText: string): string {
+  return errorText
+    .replace(/argument '.*' is invalid/s, 'argument is invalid')
+    .replace(/(unknown option '[^=']*)=.*'/s, "$1'");
 }
 
 /** Assigns each realtime option to the preceding --gtfs. With a single feed, the order does not matter. */
@@ -89,7 +98,9 @@ export function parseImportArguments(
 ): ImportArguments {
   const { feeds, addFeed, setOption, isAmbiguous } = createFeedCollector();
   const parseSource = (source: string) =>
-    isHttpUrl(source) ? source : path.resolve(baseDirectory, source);
+    source.includes('://')
+      ? parseHttpUrl(source)
+      : path.resolve(baseDirectory, source);
 
   function parseOsmSource(source: string, previousSource?: string): string {
     if (previousSource === undefined) return parseSource(source);
@@ -142,6 +153,9 @@ export function parseImportArguments(
     .option('--no-realtime', "discard the feed's stored realtime options", () =>
       setOption('resetsRealtime', true)
     )
+    .configureOutput({
+      outputError: (text, write) => write(redactValues(text)),
+    })
     .showHelpAfterError('Run with --help to list the options.')
     .exitOverride()
     .parse(argumentList, { from: 'user' });

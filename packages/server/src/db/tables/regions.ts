@@ -25,9 +25,13 @@ export interface StoredSource {
   fingerprint: SourceFingerprint;
 }
 
+export interface StoredFeedSource extends StoredSource {
+  feedName: string;
+}
+
 export interface RegionSources {
   osm?: StoredSource;
-  feeds?: (StoredSource & { feedName: string })[];
+  feeds?: StoredFeedSource[];
 }
 
 export interface RegionTables {

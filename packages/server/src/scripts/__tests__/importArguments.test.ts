@@ -45,6 +45,20 @@ describe('parseImportArguments', () => {
     ]);
   });
 
+  it.each([
+    '--gtfs https://user:secret#1@a.test/gtfs.zip',
+    '--gtfs ftp://user:secret@a.test/gtfs.zip',
+    '--gtsf=https://a.test/?key=secret',
+    '--gtfs a.zip --realtime-auth-header secret',
+    '--gtfs a.zip https://a.test/?key=secret',
+  ])('rejects %s without printing the value', options => {
+    expect(() => parseCommandLine(`--name city ${options}`)).toThrow();
+
+    expect(vi.mocked(process.stderr.write).mock.calls.join()).not.toContain(
+      'secret'
+    );
+  });
+
   it('reads --bbox as west, south, east, north', () => {
     const { clipBounds } = parseCommandLine(
       '--name city --osm a.osm --bbox -71.1,42.3,-71,42.4'

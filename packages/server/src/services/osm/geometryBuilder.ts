@@ -1,87 +1,71 @@
 // Stores every node's coordinates and every way's node ids in typed arrays.
 
-import { containsCoordinates } from '../regions/boundingBox';
-import type { BoundingBox } from '../regions/types';
+import { RegionImportError } from '../regions/types';
 import { assembleRings } from './assembleRings';
+import { IdList, NOT_FOUND } from './IdList';
 import { NumberList } from './NumberList';
 import type { OsmGeometry, OsmNode, OsmWay } from './types';
 
-/** Returns a binary search for the index of an id in `ids`, which can be in any order. */
-function createIdLookup(ids: Float64Array): (id: number) => number | undefined {
-  const sortedIndexes = new Uint32Array(ids.length).map((_, index) => index);
-  const isSorted = ids.every(
-    (id, index) => index === 0 || ids[index - 1] <= id
-  );
-  if (!isSorted)
-    sortedIndexes.sort((first, second) => ids[first] - ids[second]);
+/** OSM stores 7 decimal places. */
+const UNITS_PER_DEGREE = 1e7;
+const MAX_NODE_COUNT = 40_000_000;
 
-  return id => {
-    let low = 0;
-    let high = ids.length - 1;
-    while (low <= high) {
-      const middle = (low + high) >>> 1;
-      const index = sortedIndexes[middle];
-      if (ids[index] === id) return index;
-      if (ids[index] < id) low = middle + 1;
-      else high = middle - 1;
+/** `geometry` answers for the nodes and ways that have been added so far. */
+export function createGeometryBuilder() {
+  const nodeIds = new IdList();
+  const nodeLats = new NumberList(Int32Array);
+  const nodeLons = new NumberList(Int32Array);
+  const wayIds = new IdList();
+  const wayNodeIds = new NumberList(Float64Array);
+  /** For each way, the index after its last entry in `wayNodeIds`. */
+  const wayEndOffsets = new NumberList(Int32Array);
+
+  function addNode({ id, lat, lon }: OsmNode): void {
+    if (nodeIds.length === MAX_NODE_COUNT) {
+      throw new RegionImportError(
+        `the area has more than ${MAX_NODE_COUNT.toLocaleString('en-US')} nodes. Import a smaller one with --bbox.`
+      );
     }
-    return undefined;
-  };
-}
-
-export function createGeometryBuilder(clipBounds: BoundingBox | null) {
-  const nodeIds = new NumberList();
-  const nodeLats = new NumberList();
-  const nodeLons = new NumberList();
-  const wayIds = new NumberList();
-  const wayNodeIds = new NumberList();
-  /** For each way, the index of its first entry in `wayNodeIds`. */
-  const wayOffsets = new NumberList();
-
-  function addNode(node: OsmNode): void {
-    if (clipBounds && !containsCoordinates(clipBounds, node)) return;
-    nodeIds.push(node.id);
-    nodeLats.push(node.lat);
-    nodeLons.push(node.lon);
+    nodeIds.push(id);
+    nodeLats.push(Math.round(lat * UNITS_PER_DEGREE));
+    nodeLons.push(Math.round(lon * UNITS_PER_DEGREE));
   }
 
   function addWay(way: OsmWay): void {
     wayIds.push(way.id);
-    wayOffsets.push(wayNodeIds.length);
     for (const nodeId of way.nodeIds) wayNodeIds.push(nodeId);
+    wayEndOffsets.push(wayNodeIds.length);
   }
 
-  function buildGeometry(): OsmGeometry {
-    const findNodeIndex = createIdLookup(nodeIds.getValues());
-    const findWayIndex = createIdLookup(wayIds.getValues());
-    const lats = nodeLats.getValues();
-    const lons = nodeLons.getValues();
-    const offsets = wayOffsets.getValues();
-
-    function getWayNodeIds(wayId: number): number[] {
-      const index = findWayIndex(wayId);
-      if (index === undefined) return [];
-      return Array.from(
-        wayNodeIds.getValues().subarray(offsets[index], offsets.at(index + 1))
-      );
-    }
-
-    return {
-      getNodeCoordinates(nodeId) {
-        const index = findNodeIndex(nodeId);
-        if (index === undefined) return undefined;
-        return { lat: lats[index], lon: lons[index] };
-      },
-      getOuterRings: ({ members }) =>
-        assembleRings(
-          members
-            .filter(
-              ({ type, role }) => type === 'way' && ['outer', ''].includes(role)
-            )
-            .map(({ id }) => getWayNodeIds(id))
-        ),
-    };
+  function getWayNodeIds(wayId: number): number[] {
+    const index = wayIds.findIndex(wayId);
+    if (index === NOT_FOUND) return [];
+    const ids = [];
+    const endOffset = wayEndOffsets.get(index);
+    let offset = index === 0 ? 0 : wayEndOffsets.get(index - 1);
+    while (offset < endOffset) ids.push(wayNodeIds.get(offset++));
+    return ids;
   }
 
-  return { addNode, addWay, buildGeometry };
+  const geometry: OsmGeometry = {
+    getNodeCoordinates(nodeId) {
+      const index = nodeIds.findIndex(nodeId);
+      if (index === NOT_FOUND) return undefined;
+      return {
+        lat: nodeLats.get(index) / UNITS_PER_DEGREE,
+        lon: nodeLons.get(index) / UNITS_PER_DEGREE,
+      };
+    },
+    getWayNodeIds,
+    getOuterRings: ({ members }) =>
+      assembleRings(
+        members
+          .filter(
+            ({ type, role }) => type === 'way' && ['outer', ''].includes(role)
+          )
+          .map(({ id }) => getWayNodeIds(id))
+      ),
+  };
+
+  return { addNode, addWay, geometry };
 }

@@ -1,6 +1,11 @@
 import { finished } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
-import type { OsmElement, OsmParser, OsmTags } from './types';
+import {
+  NO_TAGS,
+  type OsmElement,
+  type OsmParser,
+  type OsmTags,
+} from './types';
 
 interface PbfMember {
   type: OsmElement['type'];
@@ -15,8 +20,6 @@ type PbfItem = { id: number; tags?: OsmTags } & (
   | { type: 'relation'; members: PbfMember[] }
   | { type: undefined }
 );
-
-const NO_TAGS: OsmTags = {};
 
 function toElement(item: PbfItem): OsmElement | null {
   const { id, tags = NO_TAGS } = item;

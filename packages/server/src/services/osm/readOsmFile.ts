@@ -1,45 +1,56 @@
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
-import type { BoundingBox } from '../regions/types';
+import { containsCoordinates } from '../regions/boundingBox';
+import { RegionImportError, type BoundingBox } from '../regions/types';
 import { createGeometryBuilder } from './geometryBuilder';
-import { createPbfParser } from './pbfParser';
-import type { OsmCollector, OsmElement, OsmGeometry, OsmParser } from './types';
-import { createXmlParser } from './xmlParser';
+import { IdList, NOT_FOUND } from './IdList';
+import {
+  inspectOsmFile,
+  parseOsmFile,
+  type ParseOptions,
+} from './parseOsmFile';
+import {
+  NO_TAGS,
+  type OsmCollector,
+  type OsmElement,
+  type OsmGeometry,
+} from './types';
 
-/** A PBF file names the type of its first block within this many bytes. */
-const PBF_SIGNATURE_LENGTH = 32;
+/** A PBF file of this size has more nodes than an import accepts, so it is refused unread. */
+const MAX_UNCLIPPED_PBF_BYTES = 500_000_000;
 
-interface ReadOsmOptions {
+interface ReadOsmOptions extends ParseOptions {
   collectors: OsmCollector[];
   clipBounds?: BoundingBox;
-  signal?: AbortSignal;
-  /** `fraction` is from 0 to 1. */
-  onProgress?(fraction: number): void;
 }
 
-/** The format is read from the content, because an Overpass URL has no file extension. */
-function createParser(
-  firstChunk: Buffer,
-  onElement: (element: OsmElement) => void
-): OsmParser {
-  return firstChunk.subarray(0, PBF_SIGNATURE_LENGTH).includes('OSMHeader')
-    ? createPbfParser(onElement)
-    : createXmlParser(onElement);
+/** Returns a function that is true for the first occurrence of an id. Only ids out of ascending order take heap memory. */
+function createFirstOccurrenceTest(): (id: number) => boolean {
+  const ascendingIds = new IdList();
+  const otherIds = new Set<number>();
+  let maxId = -Infinity;
+  return id => {
+    if (id > maxId) {
+      maxId = id;
+      ascendingIds.push(id);
+      return true;
+    }
+    if (otherIds.has(id) || ascendingIds.findIndex(id) !== NOT_FOUND)
+      return false;
+    otherIds.add(id);
+    return true;
+  };
 }
 
 /** Returns a function that passes a tagged element to `collectors` once. Overpass can repeat an element. */
 function createDispatcher(collectors: OsmCollector[]) {
-  const dispatchedIdsByType = {
-    node: new Set<number>(),
-    way: new Set<number>(),
-    relation: new Set<number>(),
+  const isFirstOccurrenceByType = {
+    node: createFirstOccurrenceTest(),
+    way: createFirstOccurrenceTest(),
+    relation: createFirstOccurrenceTest(),
   };
 
   return (element: OsmElement): void => {
-    if (Object.keys(element.tags).length === 0) return;
-    const dispatchedIds = dispatchedIdsByType[element.type];
-    if (dispatchedIds.has(element.id)) return;
-    dispatchedIds.add(element.id);
+    if (element.tags === NO_TAGS) return;
+    if (!isFirstOccurrenceByType[element.type](element.id)) return;
     for (const collector of collectors) {
       if (element.type === 'node') collector.addNode(element);
       else if (element.type === 'way') collector.addWay(element);
@@ -48,29 +59,56 @@ function createDispatcher(collectors: OsmCollector[]) {
   };
 }
 
-/** Streams an .osm.pbf or .osm XML file through `collectors` in one pass. */
+async function assertImportableSize(filePath: string): Promise<void> {
+  const { isPbf, sizeBytes } = await inspectOsmFile(filePath);
+  if (isPbf && sizeBytes > MAX_UNCLIPPED_PBF_BYTES) {
+    throw new RegionImportError(
+      `the file is larger than ${MAX_UNCLIPPED_PBF_BYTES / 1e6} MB. Import a part of it with --bbox.`
+    );
+  }
+}
+
+/** Streams an OSM file through `collectors`. Nodes and ways outside `clipBounds` take no memory. */
 export async function readOsmFile(
   filePath: string,
   { collectors, clipBounds, signal, onProgress }: ReadOsmOptions
 ): Promise<OsmGeometry> {
-  const geometryBuilder = createGeometryBuilder(clipBounds ?? null);
+  const { addNode, addWay, geometry } = createGeometryBuilder();
   const dispatchElement = createDispatcher(collectors);
 
-  function handleElement(element: OsmElement): void {
-    if (element.type === 'node') geometryBuilder.addNode(element);
-    if (element.type === 'way') geometryBuilder.addWay(element);
-    dispatchElement(element);
+  /** One pass over the file for each of `filters`, which selects the elements of that pass. */
+  async function readPasses(...filters: ((element: OsmElement) => boolean)[]) {
+    for (const [index, isSelected] of filters.entries()) {
+      await parseOsmFile(
+        filePath,
+        element => {
+          if (!isSelected(element)) return;
+          if (element.type === 'node') addNode(element);
+          if (element.type === 'way') addWay(element);
+          dispatchElement(element);
+        },
+        {
+          signal,
+          onProgress: fraction =>
+            onProgress?.((index + fraction) / filters.length),
+        }
+      );
+    }
   }
 
-  const { size: fileSizeBytes } = await stat(filePath);
-  const stream = createReadStream(filePath, { signal });
-  let parser: OsmParser | undefined;
-  for await (const chunk of stream) {
-    parser ??= createParser(chunk, handleElement);
-    parser.writeChunk(chunk);
-    onProgress?.(stream.bytesRead / fileSizeBytes);
+  if (clipBounds) {
+    // Nodes take a pass of their own, because a file can list a way before its nodes.
+    await readPasses(
+      element =>
+        element.type === 'node' && containsCoordinates(clipBounds, element),
+      element =>
+        element.type === 'way'
+          ? element.nodeIds.some(geometry.getNodeCoordinates)
+          : element.type === 'relation'
+    );
+  } else {
+    await assertImportableSize(filePath);
+    await readPasses(() => true);
   }
-  if (!parser) throw new Error('the file is empty');
-  await parser.endInput();
-  return geometryBuilder.buildGeometry();
+  return geometry;
 }

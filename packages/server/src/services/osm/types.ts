@@ -4,6 +4,9 @@ import type { Coordinates } from '@shoreline/shared';
 
 export type OsmTags = Readonly<Record<string, string | undefined>>;
 
+/** The `tags` of every element that has none. */
+export const NO_TAGS: OsmTags = {};
+
 export interface OsmNode extends Coordinates {
   id: number;
   tags: OsmTags;
@@ -32,6 +35,8 @@ export interface OsmCollector {
 export interface OsmGeometry {
   /** Returns undefined for a node that is missing from the extract or outside `--bbox`. */
   getNodeCoordinates(nodeId: number): Coordinates | undefined;
+  /** Returns an empty list for a way that is missing from the extract. */
+  getWayNodeIds(wayId: number): number[];
   /** Returns the node ids of each outer ring of a multipolygon. */
   getOuterRings(relation: OsmRelation): number[][];
 }

@@ -1,7 +1,7 @@
 // OSM XML as written by openstreetmap.org, osmium, JOSM and Overpass.
 
 import { SaxesParser } from 'saxes';
-import type { OsmElement, OsmParser } from './types';
+import { NO_TAGS, type OsmElement, type OsmParser } from './types';
 
 type Attributes = Record<string, string | undefined>;
 
@@ -43,9 +43,9 @@ function createElement(
   attributes: Attributes
 ): OsmElement {
   const id = readNumber(attributes, 'id');
-  if (type === 'way') return { type, id, tags: {}, nodeIds: [] };
-  if (type === 'relation') return { type, id, tags: {}, members: [] };
-  return { type, id, tags: {}, ...readCoordinates(attributes) };
+  if (type === 'way') return { type, id, tags: NO_TAGS, nodeIds: [] };
+  if (type === 'relation') return { type, id, tags: NO_TAGS, members: [] };
+  return { type, id, tags: NO_TAGS, ...readCoordinates(attributes) };
 }
 
 export function createXmlParser(
@@ -68,7 +68,7 @@ export function createXmlParser(
         onElement({
           type: 'node',
           id,
-          tags: {},
+          tags: NO_TAGS,
           ...readCoordinates(attributes),
         });
       }

@@ -58,8 +58,9 @@ export async function runImportTransaction<Result>(
   signal?.addEventListener('abort', closeConnection);
   try {
     await client.query('BEGIN');
-    const result = await writeData(createTransaction(client));
-    signal?.throwIfAborted();
+    const result = await writeData(createTransaction(client)).finally(() =>
+      signal?.throwIfAborted()
+    );
     signal?.removeEventListener('abort', closeConnection);
     await client.query('COMMIT');
     return result;

@@ -1,3 +1,5 @@
+import { truncate } from 'node:fs/promises';
+import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { withTemporaryFile } from '../../../../test/osmFixtures';
 import type { BoundingBox } from '../../regions/types';
@@ -42,6 +44,7 @@ async function readContent(content: string | Buffer, clipBounds?: BoundingBox) {
 describe.each([
   ['XML', MAP_XML],
   ['PBF', MAP_PBF],
+  ['gzipped XML', gzipSync(MAP_XML)],
   ['XML with a BOM and CRLF', `\ufeff${MAP_XML.replaceAll('\n', '\r\n')}`],
   [
     'XML with ways before nodes',
@@ -118,6 +121,24 @@ describe('readOsmFile', () => {
     ]);
   });
 
+  it('collects only the ways that have a node inside clipBounds, in any element order', async () => {
+    const { ways } = await readContent(
+      `<osm>${WAYS_XML}<way id="3"><nd ref="2"/><tag k="a" v="b"/></way>${NODES_XML}</osm>`,
+      { minLat: 45, minLon: 10, maxLat: 45.0015, maxLon: 11 }
+    );
+
+    expect(ways).toMatchObject([{ id: 1 }]);
+  });
+
+  it('refuses an oversized PBF file before reading it', async () => {
+    const result = withTemporaryFile(MAP_PBF, async filePath => {
+      await truncate(filePath, 501e6);
+      return readOsmFile(filePath, { collectors: [] });
+    });
+
+    await expect(result).rejects.toThrow('--bbox');
+  });
+
   it.each([
     ['an empty file', '', 'the file is empty'],
     ['truncated XML', MAP_XML.slice(0, -6), 'unclosed tag: osm'],
@@ -127,6 +148,12 @@ describe('readOsmFile', () => {
       Buffer.from(MAP_PBF).fill(0, MAP_PBF.length - 4),
       'incorrect data check',
     ],
+    [
+      'truncated gzip',
+      gzipSync(MAP_XML).subarray(0, -30),
+      'unexpected end of file',
+    ],
+    ['bzip2', 'BZh91AY&SY', 'compressed with bzip2'],
     ['an HTML page', '<html><body/></html>', 'the root element is <html>'],
     [
       'an out-of-range latitude',

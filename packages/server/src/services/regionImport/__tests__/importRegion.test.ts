@@ -135,6 +135,21 @@ describe('importRegion', () => {
     expect(await listPlaceNames()).toEqual(['New Cafe']);
   });
 
+  it("sends a URL's user and password as basic authentication", async () => {
+    const server = await startLoopbackServer(({ headers }, response) =>
+      response.end(
+        createCafeMap(
+          atob(headers.authorization?.slice('Basic '.length) ?? '')
+        ).toXml()
+      )
+    );
+    onTestFinished(server.close);
+
+    await importSource(server.url.replace('//', '//User:p%40ss@'));
+
+    expect(await listPlaceNames()).toEqual(['User:p@ss']);
+  });
+
   it('serializes concurrent imports of one region', async () => {
     await Promise.all(
       ['First', 'Second', 'Third'].map(name =>
@@ -238,11 +253,22 @@ describe('a failed import', () => {
     );
   });
 
-  it('gives the HTTP status of a download, without its query string', async () => {
-    const url = await serveResponse(404, 'Not found');
+  it.each([
+    ['/city.pbf?key=secret', '/city.pbf'],
+    ['/secret/city.osm.pbf', '/.../city.osm.pbf'],
+    ['/download/secret', '/...'],
+  ])(
+    'gives the HTTP status of %s, without credentials',
+    async (path, expectedPath) => {
+      const url = await serveResponse(404, 'Not found');
 
-    await expect(importSource(`${url}/city.pbf?key=secret`)).rejects.toThrow(
-      `Cannot download ${url}/city.pbf: HTTP status 404`
-    );
-  });
+      await expect(
+        importSource(url.replace('//', '//user:secret@') + path)
+      ).rejects.toThrow(
+        new RegionImportError(
+          `Cannot download ${url}${expectedPath}: HTTP status 404`
+        )
+      );
+    }
+  );
 });

@@ -1,0 +1,53 @@
+import { NumberList } from './NumberList';
+
+export const NOT_FOUND = -1;
+
+/** An append-only list of OSM ids with a binary search. It takes a tenth of the memory of a Map. */
+export class IdList {
+  private readonly ids = new NumberList(Float64Array);
+  private isAscending = true;
+  /** The indexes in ascending order of id. Only a list that is not ascending needs them. */
+  private sortedIndexes: Uint32Array | null = null;
+  private lastFoundIndex = 0;
+
+  get length(): number {
+    return this.ids.length;
+  }
+
+  push(id: number): void {
+    const { ids } = this;
+    if (ids.length > 0 && id < ids.get(ids.length - 1))
+      this.isAscending = false;
+    this.sortedIndexes = null;
+    ids.push(id);
+  }
+
+  /** Returns the index of `id`, or NOT_FOUND. The first call after a push sorts a list that is not ascending. */
+  findIndex(id: number): number {
+    const { ids } = this;
+    // The nodes of a way often have consecutive ids.
+    const nextIndex = this.lastFoundIndex + 1;
+    if (nextIndex < ids.length && ids.get(nextIndex) === id) {
+      return (this.lastFoundIndex = nextIndex);
+    }
+    const sortedIndexes = this.isAscending ? null : this.getSortedIndexes();
+    let low = 0;
+    let high = ids.length - 1;
+    while (low <= high) {
+      const middle = (low + high) >>> 1;
+      const index = sortedIndexes ? sortedIndexes[middle] : middle;
+      const middleId = ids.get(index);
+      if (middleId === id) return (this.lastFoundIndex = index);
+      if (middleId < id) low = middle + 1;
+      else high = middle - 1;
+    }
+    return NOT_FOUND;
+  }
+
+  private getSortedIndexes(): Uint32Array {
+    const { ids } = this;
+    return (this.sortedIndexes ??= new Uint32Array(ids.length)
+      .map((_value, index) => index)
+      .sort((first, second) => ids.get(first) - ids.get(second)));
+  }
+}

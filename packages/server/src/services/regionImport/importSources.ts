@@ -1,0 +1,113 @@
+// The steps of an import's transaction. Each one records the source that it read.
+
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import type { RegionSources, StoredFeedSource } from '../../db/tables/regions';
+import { readOsmFile } from '../osm/readOsmFile';
+import { createPlaceImporter } from '../places/import/placeImporter';
+import { describeSource, type ResolvedSource } from '../regions/resolveSource';
+import {
+  RegionImportError,
+  type BoundingBox,
+  type FeedSource,
+  type ImportContext,
+  type ImportSummary,
+} from '../regions/types';
+import { createStreetImporter } from '../routing/import/streetImporter';
+import { importTransitFeeds } from '../transit/import/importTransitFeeds';
+
+export function mergeSummaries(summaries: ImportSummary[]): ImportSummary {
+  return {
+    countByLabel: Object.fromEntries(
+      summaries.flatMap(summary => Object.entries(summary.countByLabel))
+    ),
+    warnings: summaries.flatMap(summary => summary.warnings),
+  };
+}
+
+function buildBoundsUpdate(
+  { db, regionId }: ImportContext,
+  bounds: BoundingBox
+) {
+  return db.updateTable('regions').where('id', '=', regionId).set({
+    min_lat: bounds.minLat,
+    min_lon: bounds.minLon,
+    max_lat: bounds.maxLat,
+    max_lon: bounds.maxLon,
+  });
+}
+
+async function storeSources(
+  { db, regionId }: ImportContext,
+  sources: RegionSources
+) {
+  await db
+    .updateTable('regions')
+    .where('id', '=', regionId)
+    .set({
+      sources: sql`coalesce(sources, '{}') || ${JSON.stringify(sources)}`,
+    })
+    .execute();
+}
+
+/** Replaces the region's streets and places. */
+export async function importOsmSource(
+  context: ImportContext,
+  { source, filePath, fingerprint }: ResolvedSource,
+  signal?: AbortSignal
+): Promise<ImportSummary> {
+  const clipBounds = context.clipBounds ?? undefined;
+  const streetImporter = createStreetImporter();
+  const placeImporter = createPlaceImporter();
+  const geometry = await readOsmFile(filePath, {
+    collectors: [streetImporter, placeImporter],
+    clipBounds,
+    signal,
+    onProgress: fraction =>
+      context.reportProgress('Reading OSM data', fraction),
+  }).catch((cause: Error) => {
+    const formats =
+      cause instanceof RegionImportError
+        ? ''
+        : ' as .osm.pbf or UTF-8 .osm XML';
+    throw new RegionImportError(
+      `Cannot read ${describeSource(source)}${formats}: ${cause.message}`,
+      { cause }
+    );
+  });
+  const streetSummary = await streetImporter.importStreets(context, geometry);
+  await buildBoundsUpdate(context, streetSummary.bounds)
+    .set({ has_streets: true, streets_version: randomUUID() })
+    .execute();
+  const placeSummary = await placeImporter.importPlaces(context, geometry);
+  await storeSources(context, { osm: { source, clipBounds, fingerprint } });
+  return mergeSummaries([streetSummary, placeSummary]);
+}
+
+/** Replaces the region's feeds with `feeds`. A StoredFeedSource among them stays as it is. */
+export async function importFeedSources(
+  context: ImportContext,
+  feeds: ((ResolvedSource & FeedSource) | StoredFeedSource)[],
+  nowMs: number
+): Promise<ImportSummary> {
+  const feedFiles = feeds.map(({ source, fingerprint, ...feed }) =>
+    'feedName' in feed ? { keepFeedName: feed.feedName } : feed
+  );
+  const summary = await importTransitFeeds(context, feedFiles, nowMs);
+  await buildBoundsUpdate(context, summary.bounds)
+    .where('has_streets', '=', false)
+    .execute();
+  await storeSources(context, {
+    feeds: feeds.map((feed, index) =>
+      'feedName' in feed
+        ? feed
+        : {
+            feedName: summary.feedNames[index],
+            source: feed.source,
+            clipBounds: context.clipBounds ?? undefined,
+            fingerprint: feed.fingerprint,
+          }
+    ),
+  });
+  return summary;
+}
