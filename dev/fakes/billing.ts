@@ -12,14 +12,31 @@ import { createEmitter } from './emitter';
 
 const TRIAL_DAY_COUNT = 14;
 
-export function createFakeBilling({ os }: { os: StorePlatform }) {
+/** The store's records, which outlive an installation of the app. */
+export interface StoreAccount {
+  isTrialEligible: boolean;
+  pendingUserId: string | null;
+  ownedReceipts: Receipt[];
+  unfinishedReceipts: Receipt[];
+}
+
+export function createFakeBilling({
+  os,
+  storeAccount,
+}: {
+  os: StorePlatform;
+  storeAccount?: StoreAccount;
+}) {
+  const account: StoreAccount = {
+    isTrialEligible: true,
+    pendingUserId: null,
+    ownedReceipts: [],
+    unfinishedReceipts: [],
+    ...storeAccount,
+  };
   const receipts = createEmitter<Receipt>();
   let purchaseStatus: PurchaseResult['status'] = 'purchased';
-  let isTrialEligible = true;
   let isStoreAvailable = true;
-  let pendingUserId: string | null = null;
-  let ownedReceipts: Receipt[] = [];
-  let unfinishedReceipts: Receipt[] = [];
 
   function assertStoreAvailable(): void {
     if (!isStoreAvailable) throw new Error('The store is unavailable');
@@ -29,11 +46,11 @@ export function createFakeBilling({ os }: { os: StorePlatform }) {
     const receipt = createFakeReceipt({
       platform: os,
       userId,
-      status: isTrialEligible ? 'trial' : 'active',
+      status: account.isTrialEligible ? 'trial' : 'active',
     });
-    isTrialEligible = false;
-    ownedReceipts = [receipt];
-    unfinishedReceipts = [receipt];
+    account.isTrialEligible = false;
+    account.ownedReceipts = [receipt];
+    account.unfinishedReceipts = [receipt];
     return receipt;
   }
 
@@ -45,7 +62,7 @@ export function createFakeBilling({ os }: { os: StorePlatform }) {
           productId: SUBSCRIPTION_PRODUCT_ID,
           displayPrice: '$4.99',
           period: 'month',
-          trialDayCount: isTrialEligible ? TRIAL_DAY_COUNT : null,
+          trialDayCount: account.isTrialEligible ? TRIAL_DAY_COUNT : null,
           offerToken: os === 'android' ? 'fake-offer' : null,
         },
       ];
@@ -53,32 +70,34 @@ export function createFakeBilling({ os }: { os: StorePlatform }) {
     async purchase(_offer: Offer, userId: string): Promise<PurchaseResult> {
       if (purchaseStatus === 'purchased')
         return { status: 'purchased', receipt: recordPurchase(userId) };
-      if (purchaseStatus === 'pending') pendingUserId = userId;
+      if (purchaseStatus === 'pending') account.pendingUserId = userId;
       return { status: purchaseStatus };
     },
     async restore(): Promise<Receipt[]> {
       assertStoreAvailable();
-      return ownedReceipts;
+      return account.ownedReceipts;
     },
-    getUnfinishedReceipts: async () => unfinishedReceipts,
+    getUnfinishedReceipts: async () => account.unfinishedReceipts,
     async finishPurchase({ token }: Receipt): Promise<void> {
-      unfinishedReceipts = unfinishedReceipts.filter(
+      account.unfinishedReceipts = account.unfinishedReceipts.filter(
         receipt => receipt.token !== token
       );
     },
     onReceipt: receipts.subscribe,
 
+    getStoreAccount: () => account,
     /** Records a purchase without notifying the app, as for a purchase on another device. */
     recordPurchase,
     completePendingPurchase(): void {
-      if (pendingUserId) receipts.emit(recordPurchase(pendingUserId));
-      pendingUserId = null;
+      if (account.pendingUserId)
+        receipts.emit(recordPurchase(account.pendingUserId));
+      account.pendingUserId = null;
     },
     setPurchaseStatus(status: PurchaseResult['status']): void {
       purchaseStatus = status;
     },
     setTrialEligible(isEligible: boolean): void {
-      isTrialEligible = isEligible;
+      account.isTrialEligible = isEligible;
     },
     setStoreAvailable(isAvailable: boolean): void {
       isStoreAvailable = isAvailable;

@@ -10,7 +10,7 @@ import {
   SAMPLE_START,
   SAMPLE_START_HEADING_DEG,
 } from '../sample-region/landmarks';
-import { createFakeBilling } from './billing';
+import { createFakeBilling, type StoreAccount } from './billing';
 import { createFakeCaneLink } from './caneLink';
 import { createFakeClock } from './clock';
 import { createFakeDeviceInfo } from './deviceInfo';
@@ -36,11 +36,13 @@ export interface FakePlatformOptions {
   permissionStatus?: PermissionStatus;
   position?: Coordinates;
   storage?: KeyValueStorage;
+  storeAccount?: StoreAccount;
 }
 
 /** Returns the fakes whose calls only reach `log`. */
 function createLoggingFakes(log: OutputLog) {
   const screenReaderState = createObservableValue(false);
+  const alert = createObservableValue<NotificationContent | null>(null);
   const voiceShortcuts = createEmitter();
   return {
     crashReporter: {
@@ -54,8 +56,12 @@ function createLoggingFakes(log: OutputLog) {
       emitVoiceShortcut: voiceShortcuts.emit,
     },
     notifications: {
-      showAlert: async ({ title, body }: NotificationContent) =>
-        log.addEntry('notification', `${title}: ${body}`),
+      async showAlert(content: NotificationContent) {
+        alert.setValue(content);
+        log.addEntry('notification', `${content.title}: ${content.body}`);
+      },
+      clearAlert: async () => alert.setValue(null),
+      getAlert: alert.getValue,
     },
     screenReader: {
       onEnabledChange: screenReaderState.subscribe,
@@ -81,6 +87,7 @@ export function createFakePlatform({
   permissionStatus = 'granted',
   position = SAMPLE_START,
   storage = createMemoryStorage(),
+  storeAccount,
 }: FakePlatformOptions) {
   const clock = createFakeClock(nowMs);
   // Subscribed first, so that the app's tick precedes the fix and speech events of the same second.
@@ -112,7 +119,7 @@ export function createFakePlatform({
       position,
       headingDeg: SAMPLE_START_HEADING_DEG,
     }),
-    billing: createFakeBilling({ os }),
+    billing: createFakeBilling({ os, storeAccount }),
     caneLink,
     clock,
     connectivity: {

@@ -3,7 +3,10 @@ import type {
   SecureStorage,
 } from '@shoreline/mobile/src/platform/system';
 
-const TOKEN_KEY = 'keychain:token';
+const KEYCHAIN_KEYS = {
+  session: 'keychain:token',
+  unrevoked: 'keychain:unrevoked',
+};
 
 export function createMemoryStorage(initialItems: Record<string, string> = {}) {
   const valueByKey = new Map(Object.entries(initialItems));
@@ -20,8 +23,9 @@ export function createFakeSecureStorage(
   storage: KeyValueStorage
 ): SecureStorage {
   return {
-    getToken: () => storage.getItem(TOKEN_KEY),
-    setToken: token => storage.setItem(TOKEN_KEY, token),
-    clearToken: () => storage.removeItem(TOKEN_KEY),
+    getToken: (entry = 'session') => storage.getItem(KEYCHAIN_KEYS[entry]),
+    setToken: (token, entry = 'session') =>
+      storage.setItem(KEYCHAIN_KEYS[entry], token),
+    clearToken: (entry = 'session') => storage.removeItem(KEYCHAIN_KEYS[entry]),
   };
 }

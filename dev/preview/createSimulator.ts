@@ -42,6 +42,7 @@ async function createPhone(
     position:
       lat !== undefined && lon !== undefined ? { lat, lon } : lastPosition,
     storage: browserStorage,
+    storeAccount: savedState.storeAccount,
     MapView: StreetMap,
   });
   for (const [name, status] of savedState.permissions ?? []) {

@@ -1,4 +1,4 @@
-// Persists the simulated phone's storage, position and permissions across reloads.
+// Persists the simulated phone's storage, position, permissions and purchases across reloads.
 
 import {
   PERMISSION_NAMES,
@@ -7,6 +7,7 @@ import {
 } from '@shoreline/mobile/src/platform/permissions';
 import type { KeyValueStorage } from '@shoreline/mobile/src/platform/system';
 import type { Coordinates } from '@shoreline/shared';
+import type { StoreAccount } from '../fakes/billing';
 import type { FakePlatform } from '../fakes/createFakePlatform';
 
 const PHONE_STATE_KEY = 'simulator:phone';
@@ -16,6 +17,7 @@ interface PhoneState {
   newestRegionName?: string;
   position?: Coordinates;
   permissions?: [PermissionName, PermissionStatus][];
+  storeAccount?: StoreAccount;
 }
 
 export const browserStorage: KeyValueStorage = {
@@ -29,11 +31,12 @@ export function loadPhoneState(): PhoneState {
 }
 
 export function savePhoneState(
-  { location, permissions }: FakePlatform,
+  { billing, location, permissions }: FakePlatform,
   newestRegionName?: string
 ): void {
   const state: PhoneState = {
     newestRegionName,
+    storeAccount: billing.getStoreAccount(),
     position: location.getPosition(),
     permissions: PERMISSION_NAMES.filter(
       name => permissions.getStatus(name) !== 'unsupported'
@@ -44,6 +47,10 @@ export function savePhoneState(
 
 export function reinstallApp(): void {
   // Added last, so that it runs after the listener that saves the phone's state.
-  window.addEventListener('pagehide', () => localStorage.clear());
+  window.addEventListener('pagehide', () => {
+    const { storeAccount } = loadPhoneState();
+    localStorage.clear();
+    localStorage.setItem(PHONE_STATE_KEY, JSON.stringify({ storeAccount }));
+  });
   window.location.reload();
 }

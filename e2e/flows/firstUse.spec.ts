@@ -20,7 +20,7 @@ test('goes from a fresh install to Home, on a trial that survives a restart', as
   await app.advanceSeconds(5);
 
   await expect
-    .poll(async () => (await app.getOutput('screenReader')).join('\n'))
+    .poll(async () => (await app.getOutput('speech')).join('\n'))
     .toMatch(/You are near .*Alder Street/);
   await app.restartApp();
   await app.openTab('Settings');

@@ -18,8 +18,13 @@ test('the session and the position survive a reload', async ({
   ).toEqual({ lat: 41.001, lon: -45.002 });
 });
 
-test('Reinstall signs the user out', async ({ launchApp, page }) => {
-  await launchApp();
+test('Reinstall signs the user out and keeps the purchase in the store', async ({
+  launchApp,
+  page,
+}) => {
+  const app = await launchApp({ subscriptionStatus: 'none' });
+  await app.openScreen('Subscription');
+  await app.pressButton('Start free trial');
 
   await page.getByRole('button', { name: 'Reinstall' }).click();
 
@@ -27,6 +32,9 @@ test('Reinstall signs the user out', async ({ launchApp, page }) => {
     () => window.simulator?.runtime.store.getState().session.user === null
   );
   await expect(page.getByRole('tablist')).toHaveCount(0);
+  expect(
+    await app.runInPage(({ platform }) => platform.billing.restore())
+  ).toHaveLength(1);
 });
 
 test('the text size control enlarges the text of the app', async ({

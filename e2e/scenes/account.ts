@@ -67,6 +67,26 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'deletion-unconfirmed',
+    expectedText: 'Your account may not be deleted',
+    async reachState(app) {
+      await app.failRequests('/account');
+      await app.failRequests('/auth/account-status');
+      await openAccount(app, ...DELETION_BUTTON_NAMES, 'Delete');
+    },
+  },
+  {
+    name: 'deletion-signed-out',
+    expectedText: 'Sign in again, then delete it.',
+    async reachState(app) {
+      await openAccount(app, ...DELETION_BUTTON_NAMES);
+      await app.runInPage(async ({ runtime }) => {
+        await runtime.http.post('/auth/sign-out');
+      });
+      await app.pressButton('Delete');
+    },
+  },
+  {
     name: 'deleted',
     expectedText: 'Your account is deleted',
     reachState: app => openAccount(app, ...DELETION_BUTTON_NAMES, 'Delete'),

@@ -88,6 +88,15 @@ const signedOutScenes: Scene[] = [
     },
   },
   {
+    name: 'account-created',
+    expectedText: 'This is a new account',
+    async reachState(app) {
+      await requestCode(app);
+      await app.fillField('Sign-in code', await app.getMailedCode());
+      await app.pressButton('Sign in');
+    },
+  },
+  {
     name: 'password-reset',
     expectedText: 'Save password',
     reachState: app => requestCode(app, 'Forgot password?'),

@@ -31,7 +31,7 @@ export const scenes: Scene[] = [
   {
     name: 'no-permission',
     launchOptions: { permissionStatus: 'denied' },
-    expectedText: 'Allow location',
+    expectedText: 'Continue',
   },
   {
     name: 'approximate',

@@ -27,4 +27,22 @@ export const scenes: Scene[] = [
       await app.pressButton(/^Voice shortcut/);
     },
   },
+  {
+    name: 'location-disclosure',
+    launchOptions: { os: 'android', permissionStatus: 'denied' },
+    expectedText: 'even when the app is closed or not in use',
+    async reachState(app) {
+      await app.openScreen('Permissions');
+      await app.pressButton(/^Location all the time/);
+    },
+  },
+  {
+    name: 'blocked',
+    launchOptions: { os: 'android', permissionStatus: 'blocked' },
+    expectedText: 'Voice is off',
+    async reachState(app) {
+      await app.openScreen('Permissions');
+      await app.pressButton(/^Microphone/);
+    },
+  },
 ];

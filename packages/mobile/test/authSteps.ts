@@ -12,7 +12,7 @@ import type { TestApp } from './testApp';
 const SPEECH_SETTLING_MS = 800;
 
 export function getScreenName(app: TestApp): string | undefined {
-  return app.runtime.navigator.containerRef.getCurrentRoute()?.name;
+  return app.runtime.navigator.getScreenName();
 }
 
 export function openScreen(

@@ -4,12 +4,16 @@ import {
   type Place,
   type SavedPlace,
 } from '@shoreline/shared';
+import { randomUUID } from 'node:crypto';
 import { fetchPlaceMatches } from '../src/services/places';
 import {
   selectSavedPlaceByPlaceId,
   selectSavedPlaces,
 } from '../src/store/features/savedPlaces/slice';
-import { savePlace } from '../src/store/features/savedPlaces/thunks';
+import {
+  savePlace,
+  setSavedPlaceNote,
+} from '../src/store/features/savedPlaces/thunks';
 import type { TestApp } from './testApp';
 
 export async function fetchSamplePlace(
@@ -42,4 +46,21 @@ export function getSavedLabels(app: TestApp): string[] {
 export async function fetchServerRecords(app: TestApp): Promise<SavedPlace[]> {
   const { data } = await app.runtime.http.get('/saved-places');
   return savedPlacesResponseSchema.parse(data).savedPlaces;
+}
+
+/** Saves Juniper Café, then writes a note after one that the phone has not received. */
+export async function createNoteConflict(app: TestApp): Promise<void> {
+  const base = await addSavedPlace(app, await fetchSamplePlace(app));
+  const operation = {
+    type: 'editPlace',
+    placeId: base.placeId,
+    details: { note: 'Ramp closed' },
+    base,
+  };
+  await app.runtime.http.post('/sync', {
+    changes: [{ id: randomUUID(), operation }],
+  });
+  await app.runAction(() =>
+    app.dispatch(setSavedPlaceNote(base.id, 'Ring twice'))
+  );
 }

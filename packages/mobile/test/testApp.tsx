@@ -45,6 +45,7 @@ export interface LaunchOptions extends Partial<
     | 'nowMs'
     | 'permissionStatus'
     | 'position'
+    | 'storeAccount'
   >
 > {
   /** Signs in to this existing account instead of creating one. */
@@ -174,6 +175,7 @@ export function setUpTestApi() {
           isSignedIn: false,
           nowMs: platform.clock.getWallTimeMs(),
           position: platform.location.getPosition(),
+          storeAccount: platform.billing.getStoreAccount(),
           storedItems: storage.getAllItems(),
           ...restartOptions,
         });

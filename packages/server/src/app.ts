@@ -10,6 +10,7 @@ import { handleErrors } from './middleware/handleErrors';
 import { parseJsonBody } from './middleware/parseJsonBody';
 import { recordRequests } from './middleware/recordRequests';
 import { createEndpoints } from './routes';
+import { createDeletionPageRouter } from './routes/deletionPage';
 import { createServices } from './services/createServices';
 
 function createEndpointHandlers(
@@ -58,6 +59,7 @@ export function createApp(
       createEndpointHandlers(endpoint, authenticate)
     );
   }
+  app.use(createDeletionPageRouter(services, logger));
   app.get('/openapi.json', createOpenApiHandler(endpoints));
   app.use(() => {
     throw new ApiError('not_found', 'No endpoint has this method and path');

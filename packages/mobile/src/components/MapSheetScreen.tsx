@@ -100,6 +100,8 @@ export function MapSheetScreen({
             </View>
           </MapSheet>
         )}
+      </View>
+      <View style={{ backgroundColor: sheetStyle.backgroundColor }}>
         <Snackbar bottomOffset={paddingBottom} />
       </View>
       <ScreenFooter

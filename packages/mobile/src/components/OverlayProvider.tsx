@@ -8,10 +8,12 @@ import {
   SnackbarContext,
   type ModalRequest,
   type OverlayController,
-  type SnackbarOptions,
+  type SnackbarRequest,
 } from '../context/OverlayContext';
+import { useAppSelector } from '../hooks/store';
 import { useGlobalAnnouncement } from '../hooks/useAnnouncement';
 import { useFocusReturn } from '../hooks/useFocusReturn';
+import { selectUserId } from '../store/core/session/slice';
 import { ActionMenu } from './ActionMenu';
 import { ConfirmDialog } from './ConfirmDialog';
 import { ModalWindow } from './ModalWindow';
@@ -20,20 +22,32 @@ const SNACKBAR_TIMEOUT_MS = 10_000;
 /** A screen reader user may have to traverse every row before Undo receives focus. */
 const SCREEN_READER_UNDO_TIMEOUT_MS = 120_000;
 
+/** Like `useState`, but the value returns to null whenever the signed-in user changes. */
+function useSessionState<Value>() {
+  const userId = useAppSelector(selectUserId);
+  const [ownerId, setOwnerId] = useState(userId);
+  const [value, setValue] = useState<Value | null>(null);
+  if (ownerId !== userId) {
+    setOwnerId(userId);
+    setValue(null);
+  }
+  return [value, setValue] as const;
+}
+
 function useSnackbarState() {
   const { isScreenReaderEnabled } = useAccessibility();
-  const [snackbar, setSnackbar] = useState<SnackbarOptions | null>(null);
+  const [snackbar, setSnackbar] = useSessionState<SnackbarRequest>();
   useGlobalAnnouncement(snackbar?.message ?? null, snackbar);
 
   useEffect(() => {
     if (!snackbar) return undefined;
     const timeoutMs =
-      snackbar.onUndo && isScreenReaderEnabled
+      snackbar.undo && isScreenReaderEnabled
         ? SCREEN_READER_UNDO_TIMEOUT_MS
         : SNACKBAR_TIMEOUT_MS;
     const timer = setTimeout(() => setSnackbar(null), timeoutMs);
     return () => clearTimeout(timer);
-  }, [snackbar, isScreenReaderEnabled]);
+  }, [snackbar, isScreenReaderEnabled, setSnackbar]);
 
   return { snackbar, setSnackbar };
 }
@@ -57,7 +71,7 @@ function RequestedModal({
 }
 
 export function OverlayProvider({ children }: { children: ReactNode }) {
-  const [modal, setModal] = useState<ModalRequest | null>(null);
+  const [modal, setModal] = useSessionState<ModalRequest>();
   const { snackbar, setSnackbar } = useSnackbarState();
   useFocusReturn(modal !== null);
 
@@ -68,7 +82,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
         setModal(openRequest => (openRequest === request ? null : openRequest)),
       setSnackbar,
     }),
-    [setSnackbar]
+    [setModal, setSnackbar]
   );
 
   return (

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useContext } from 'react';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccessibility } from '../context/AccessibilityContext';
@@ -12,7 +12,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
-/** Shows the message of `showSnackbar` on the focused screen. Each layout places one above its footer. */
+/** Shows the message of `showSnackbar` on the focused screen. It takes its own space in the layout, so it covers nothing. */
 export function Snackbar({ bottomOffset }: { bottomOffset: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -20,20 +20,28 @@ export function Snackbar({ bottomOffset }: { bottomOffset: number }) {
   const { setSnackbar } = useRequiredContext(OverlayContext, 'OverlayProvider');
   const snackbar = useContext(SnackbarContext);
   const isFocused = useIsFocused();
-  if (!snackbar || !isFocused) return null;
+  const { key: routeKey } = useRoute();
+  const undo = snackbar?.undo;
+  const isFromOtherScreen = isFocused && undo && snackbar.routeKey !== routeKey;
+
+  useEffect(() => {
+    if (isFromOtherScreen) setSnackbar(null);
+  }, [isFromOtherScreen, setSnackbar]);
+
+  if (!snackbar || !isFocused || isFromOtherScreen) return null;
 
   function undoChange() {
     setSnackbar(null);
-    snackbar?.onUndo?.();
+    undo?.onPress();
   }
 
   return (
     <View
       style={[
         styles.snackbar,
-        !(isLargeText && snackbar.onUndo) && styles.row,
+        !(isLargeText && undo) && styles.row,
         {
-          bottom: bottomOffset,
+          marginBottom: bottomOffset,
           backgroundColor: colors.hero,
           boxShadow: `0 4px 16px ${colors.shadow}`,
         },
@@ -43,15 +51,15 @@ export function Snackbar({ bottomOffset }: { bottomOffset: number }) {
         {snackbar.message}
       </AppText>
       <View style={styles.row}>
-        {snackbar.onUndo && (
+        {undo && (
           <Touchable
             role="button"
-            aria-label={t('common.undo')}
+            aria-label={undo.spokenLabel}
             onPress={undoChange}
             style={[styles.undo, { backgroundColor: colors.heroFill }]}
           >
             <AppText variant="headline" color="onHero">
-              {t('common.undo')}
+              {undo.label}
             </AppText>
           </Touchable>
         )}
@@ -68,9 +76,8 @@ export function Snackbar({ bottomOffset }: { bottomOffset: number }) {
 
 const styles = StyleSheet.create({
   snackbar: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    marginTop: spacing.sm,
+    marginHorizontal: spacing.lg,
     padding: spacing.sm,
     paddingLeft: spacing.lg,
     borderRadius: radii.card,
@@ -82,6 +89,7 @@ const styles = StyleSheet.create({
   },
   message: { flexGrow: 1 },
   undo: {
+    flexShrink: 1,
     minHeight: targets.minimum,
     justifyContent: 'center',
     marginHorizontal: spacing.sm,

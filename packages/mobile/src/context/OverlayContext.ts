@@ -24,7 +24,13 @@ export interface ActionMenuOptions {
 
 export interface SnackbarOptions {
   message: string;
-  onUndo?: () => void;
+  /** Offered only on the screen that shows it. `onPress` reports its result in a snackbar of its own. */
+  undo?: { label: string; spokenLabel: string; onPress: () => void };
+}
+
+export interface SnackbarRequest extends SnackbarOptions {
+  /** The key of the navigation route that made the request. */
+  routeKey: string | undefined;
 }
 
 export type ModalRequest =
@@ -35,9 +41,9 @@ export interface OverlayController {
   openModal(request: ModalRequest): void;
   /** Does nothing when `request` is no longer the open modal. */
   closeModal(request: ModalRequest): void;
-  setSnackbar(options: SnackbarOptions | null): void;
+  setSnackbar(request: SnackbarRequest | null): void;
 }
 
 export const OverlayContext = createContext<OverlayController | null>(null);
 
-export const SnackbarContext = createContext<SnackbarOptions | null>(null);
+export const SnackbarContext = createContext<SnackbarRequest | null>(null);

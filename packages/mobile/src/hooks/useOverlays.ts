@@ -1,4 +1,9 @@
-import { useEffect, useMemo, useRef } from 'react';
+import {
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
+import { useContext, useEffect, useMemo, useRef } from 'react';
+import { useStore } from 'react-redux';
 import {
   OverlayContext,
   type ActionMenuOptions,
@@ -7,6 +12,9 @@ import {
   type SnackbarOptions,
 } from '../context/OverlayContext';
 import { useRequiredContext } from '../context/useRequiredContext';
+import { selectUserId } from '../store/core/session/slice';
+import type { RootState } from '../store/types';
+import { useAppSelector } from './store';
 
 interface Overlays {
   showConfirmDialog: (options: ConfirmDialogOptions) => void;
@@ -14,9 +22,13 @@ interface Overlays {
   showSnackbar: (options: SnackbarOptions) => void;
 }
 
-/** A dialog or menu closes when the calling component unmounts. A snackbar outlives it. */
+/** A dialog or menu closes when the calling component unmounts. A snackbar outlives it, but not its session. */
 export function useOverlays(): Overlays {
   const controller = useRequiredContext(OverlayContext, 'OverlayProvider');
+  const navigation = useContext(NavigationContext);
+  const routeKey = useContext(NavigationRouteContext)?.key;
+  const store = useStore<RootState>();
+  const userId = useAppSelector(selectUserId);
   const requestRef = useRef<ModalRequest>(null);
 
   useEffect(
@@ -35,7 +47,15 @@ export function useOverlays(): Overlays {
       showConfirmDialog: options =>
         openModal({ type: 'confirmDialog', options }),
       showActionMenu: options => openModal({ type: 'actionMenu', options }),
-      showSnackbar: controller.setSnackbar,
+      // The caller can finish a request after its screen has lost focus or its session has ended.
+      showSnackbar({ message, undo }) {
+        if (selectUserId(store.getState()) !== userId) return;
+        controller.setSnackbar({
+          message,
+          routeKey,
+          undo: navigation?.isFocused() ? undo : undefined,
+        });
+      },
     };
-  }, [controller]);
+  }, [controller, navigation, routeKey, store, userId]);
 }

@@ -28,6 +28,8 @@ export function createNavigator() {
       pendingRequest = null;
       request?.();
     },
+    getScreenName: () =>
+      containerRef.isReady() ? containerRef.getCurrentRoute()?.name : undefined,
     /** Pushes the screen, or returns to it when it is already in the stack. */
     openScreen<Name extends ScreenName>(
       name: Name,

@@ -32,4 +32,5 @@ export interface ForegroundService {
 export interface Notifications {
   /** Posts a high-priority notification that replaces the previous alert. */
   showAlert(content: NotificationContent): Promise<void>;
+  clearAlert(): Promise<void>;
 }

@@ -1,3 +1,5 @@
+import type { StorePlatform } from '@shoreline/shared';
+
 export const PERMISSION_NAMES = [
   'location',
   'backgroundLocation',
@@ -16,6 +18,20 @@ export type PermissionName = (typeof PERMISSION_NAMES)[number];
  */
 export type PermissionStatus =
   'granted' | 'approximate' | 'denied' | 'blocked' | 'unsupported';
+
+/**
+ * Google Play requires a disclosure that the user can decline before these requests.
+ * App Review guideline 5.1.1 forbids such a choice before a system prompt.
+ */
+export function isConsentRequired(
+  name: PermissionName,
+  os: StorePlatform
+): boolean {
+  return (
+    os === 'android' &&
+    (name === 'backgroundLocation' || name === 'accessibilityService')
+  );
+}
 
 export interface Permissions {
   /** On Android, a blocked permission is reported as `denied`; only `request` returns `blocked`. */

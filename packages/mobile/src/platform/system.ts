@@ -53,11 +53,13 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-/** The keychain. It is readable while the phone is locked. */
+type KeychainEntry = 'session' | 'unrevoked';
+
+/** The keychain. It is readable while the phone is locked. The default `entry` is `session`. */
 export interface SecureStorage {
-  getToken(): Promise<string | null>;
-  setToken(token: string): Promise<void>;
-  clearToken(): Promise<void>;
+  getToken(entry?: KeychainEntry): Promise<string | null>;
+  setToken(token: string, entry?: KeychainEntry): Promise<void>;
+  clearToken(entry?: KeychainEntry): Promise<void>;
 }
 
 export interface Links {

@@ -6,7 +6,10 @@ export type RequestErrorCode = ApiErrorCode | 'offline';
 export class RequestError extends Error {
   override readonly name = 'RequestError';
 
-  constructor(readonly code: RequestErrorCode) {
+  constructor(
+    readonly code: RequestErrorCode,
+    readonly retryAfterSec?: number
+  ) {
     super(`API request failed with code "${code}"`);
   }
 }

@@ -1,7 +1,8 @@
-import type {
-  AccountResponse,
-  PasswordChangeRequest,
-  User,
+import {
+  accountStatusResponseSchema,
+  type AccountResponse,
+  type PasswordChangeRequest,
+  type User,
 } from '@shoreline/shared';
 import { postWithoutRetry } from './auth';
 import type { HttpClient } from './httpClient';
@@ -40,6 +41,23 @@ export async function sendEmailConfirmation(
   return user;
 }
 
-export async function sendAccountDeletion(http: HttpClient): Promise<void> {
-  await http.delete('/account', { retryDelaysMs: [] });
+export async function sendAccountDeletion(
+  http: HttpClient,
+  onlyIfUnused: boolean
+): Promise<void> {
+  await http.delete(onlyIfUnused ? '/account/unused' : '/account', {
+    retryDelaysMs: [],
+  });
+}
+
+export async function fetchIsAccountDeleted(
+  http: HttpClient,
+  userId: string
+): Promise<boolean> {
+  const response = await postWithoutRetry<unknown>(
+    http,
+    '/auth/account-status',
+    { userId }
+  );
+  return accountStatusResponseSchema.parse(response).isDeleted;
 }

@@ -54,6 +54,12 @@ export function sendPasswordReset(
   return postWithoutRetry(http, '/auth/password-reset', request);
 }
 
-export function sendSignOut(http: HttpClient): Promise<void> {
-  return postWithoutRetry(http, '/auth/sign-out');
+export async function sendSignOut(
+  http: HttpClient,
+  token: string
+): Promise<void> {
+  await http.post('/auth/sign-out', undefined, {
+    headers: { Authorization: `Bearer ${token}` },
+    retryDelaysMs: [],
+  });
 }

@@ -66,7 +66,8 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
 
   http.interceptors.request.use(config => {
     if (!options.isOnline()) throw new RequestError('offline');
-    config.headers.Authorization = getAuthorizationHeader();
+    // A retry keeps its token, so that it never acts for the next user.
+    config.headers.Authorization ??= getAuthorizationHeader();
     return config;
   });
 
@@ -79,7 +80,8 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     const usedCurrentToken =
       error.config?.headers.Authorization === getAuthorizationHeader();
     if (code === 'unauthorized' && usedCurrentToken) options.onUnauthorized();
-    throw new RequestError(code);
+    const retryAfterSec = Number(error.response?.headers['retry-after']);
+    throw new RequestError(code, retryAfterSec || undefined);
   });
 
   return http;

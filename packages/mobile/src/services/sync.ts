@@ -1,18 +1,18 @@
 import {
-  accountSnapshotSchema,
-  type AccountSnapshot,
+  syncResponseSchema,
   type SyncRequest,
+  type SyncResponse,
 } from '@shoreline/shared';
 import type { HttpClient } from './httpClient';
 
 export async function sendSyncRequest(
   http: HttpClient,
   request: SyncRequest
-): Promise<AccountSnapshot> {
-  // A retry by the HTTP client could carry the token of the next user.
+): Promise<SyncResponse> {
+  // The sync listener has its own backoff.
   const { data } = await http.post<unknown>('/sync', request, {
     retryDelaysMs: [],
   });
   // A 200 response from a proxy must not acknowledge changes or replace stored records.
-  return accountSnapshotSchema.parse(data);
+  return syncResponseSchema.parse(data);
 }

@@ -3,9 +3,11 @@ import { startSpeechListeners } from './core/speech/listeners';
 import { startCaneListeners } from './features/cane/listeners';
 import { startGuidanceListeners } from './features/guidance/listeners';
 import { startRideListeners } from './features/ride/listeners';
+import { startSavedPlaceListeners } from './features/savedPlaces/listeners';
 import { startSubscriptionListeners } from './features/subscription/listeners';
 import { startSyncListeners } from './features/sync/listeners';
 import type { ListenerContext } from './types';
+import { startAccountListeners } from './workflows/account/listeners';
 import { startBackgroundListeners } from './workflows/background/listeners';
 import { startExploreListeners } from './workflows/explore/listeners';
 import { startDestinationListeners } from './workflows/journey/destinationListeners';
@@ -25,6 +27,10 @@ export function startListeners(context: ListenerContext): void {
   startExploreListeners(context);
   startDestinationListeners(context);
   startSubscriptionListeners(context);
+  startSavedPlaceListeners(context);
   startSyncListeners(context);
   startVoiceListeners(context);
+
+  // Last, so that features stop at the end of a session before their state is reset.
+  startAccountListeners(context);
 }

@@ -259,7 +259,7 @@ describe('Cane screen', () => {
     const app = await launchOnCaneScreen({ permissionStatus: 'denied' });
     app.platform.permissions.setAnswer('bluetooth', 'blocked');
 
-    await app.pressButton('Allow Bluetooth');
+    await app.pressButton('Continue');
     await app.pressButton('Open Settings');
 
     expect(

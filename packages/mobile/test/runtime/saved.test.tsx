@@ -9,6 +9,7 @@ import {
 import { fillField, setOnline } from '../navigateSteps';
 import {
   addSavedPlace,
+  createNoteConflict,
   fetchSamplePlace,
   fetchServerRecords,
   getSavedLabels,
@@ -65,7 +66,7 @@ describe('list', () => {
     const { app, id } = await launchWithCafe();
     await chooseCafeAction(app, 'Delete');
 
-    await app.pressButton('Undo');
+    await app.pressButton('Undo delete, Juniper Café');
 
     expect(await fetchServerRecords(app)).toMatchObject([{ id }]);
   });
@@ -88,7 +89,9 @@ describe('list', () => {
     await app.runAction(() =>
       app.dispatch(setSavedPlaceNote(id, 'Push & turn left'))
     );
-    await app.pressButton(/^Juniper Café, \d+ meters, Push & turn left$/);
+    await app.pressButton(
+      /^Juniper Café, \d+ meters, \d+ o'clock, Push & turn left$/
+    );
     await app.pressButton(/^Start/);
 
     await app.walkPath(
@@ -114,6 +117,36 @@ describe('list', () => {
     await setOnline(app, true);
 
     expect(screen.queryByText('Saved on this phone')).toBeNull();
+  });
+});
+
+describe('sync problems', () => {
+  it('joins two notes after Keep both', async () => {
+    const app = await launchOnSavedTab();
+    await createNoteConflict(app);
+
+    await app.pressButton('Choose');
+    await app.pressButton('Keep both');
+
+    const [{ note, conflicts }] = await fetchServerRecords(app);
+    expect({ note, conflicts }).toEqual({ note: 'Ramp closed. Ring twice.' });
+  });
+
+  it('names a rejected save, also after a restart', async () => {
+    const app = await launchApp({ isRendered: false });
+    app.runtime.http.interceptors.response.use(response => {
+      if (response.config.url === '/sync')
+        response.data.rejectedChangeIds = app
+          .getState()
+          .sync.outbox.map(({ id }) => id);
+      return response;
+    });
+    await addSavedPlace(app, await fetchSamplePlace(app));
+    await app.runtime.flushStorage();
+
+    await (await app.restartApp({ isRendered: true })).openTab('Saved');
+
+    expect(screen.getByText(/no room for: Juniper Café/)).toBeOnTheScreen();
   });
 });
 
@@ -145,7 +178,7 @@ describe('current location', () => {
     ).toBeOnTheScreen();
   });
 
-  it('is saved offline and can be routed to later', async () => {
+  it('is saved offline, and gets its address and routes later', async () => {
     const app = await launchOnSavedTab();
     await setOnline(app, false);
     await app.pressButton('Save current location');
@@ -153,10 +186,28 @@ describe('current location', () => {
     app.platform.location.moveTo(await fetchSamplePlace(app, 'Market Drugs'));
     await app.advanceSeconds(2);
 
-    await app.pressButton(/^Saved location/);
+    await app.pressButton(/^412 Alder Street/);
 
     expect(screen.getByRole('button', { name: /^Start/ })).toBeEnabled();
   });
+
+  it.each([
+    [8, 'Saved 412 Alder Street'],
+    [500, /^Not saved\. Your location could be off by 500 meters/],
+  ])(
+    'waits at an accuracy of 500 m, and at %i m shows %s',
+    async (laterAccuracyM, expectedText) => {
+      const app = await launchOnSavedTab();
+      app.platform.location.setAccuracyM(500);
+      await app.advanceSeconds(2);
+      await app.pressButton('Save current location');
+
+      app.platform.location.setAccuracyM(laterAccuracyM);
+      await app.advanceSeconds(10);
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    }
+  );
 
   it('is not saved without the location permission', async () => {
     const app = await launchOnSavedTab({ permissionStatus: 'blocked' });

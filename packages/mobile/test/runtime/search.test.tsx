@@ -71,7 +71,7 @@ describe('Home', () => {
   it('shows the address once the location permission is allowed', async () => {
     const app = await launchApp({ permissionStatus: 'denied' });
 
-    await app.pressButton('Allow location');
+    await app.pressButton('Continue');
     await moveAhead(app, 0);
 
     expect(screen.getByText('412 Alder Street')).toBeOnTheScreen();

@@ -62,8 +62,17 @@ async function startFeatureDuringFirstFetch() {
 }
 
 describe('gate', () => {
-  it('starts the route after a purchase', async () => {
+  it('explains a press of Voice on the page', async () => {
+    const app = await launchPage();
+
+    await app.pressButton('Voice');
+
+    expect(app.getSpeech()).toEqual(['That needs a subscription.']);
+  });
+
+  it('starts the route after a purchase, also after a press of Voice', async () => {
     const app = await startRouteWhileExpired();
+    await app.pressButton('Voice');
 
     await app.pressButton('Subscribe');
 
@@ -187,7 +196,7 @@ describe('refresh', () => {
 
 describe('page', () => {
   it.each<[SubscriptionStatus, RegExp]>([
-    ['none', /^Then \$4\.99 a month/],
+    ['none', /^The first 14 days are free/],
     ['trial', /^Trial ends March 1\d$/],
     ['active', /^Paid until April \d, 2027$/],
     ['grace', /^Your last payment failed$/],
@@ -204,8 +213,8 @@ describe('page', () => {
 
     await openScreen(app, 'Subscription');
 
-    expectText('$4.99 a month. Cancel any time.');
-    expect(screen.queryByText(/trial|free for/i)).toBeNull();
+    expectText('$4.99 a month');
+    expect(screen.queryByText(/trial|are free/i)).toBeNull();
   });
 
   it('purchases the selected one of two offers', async () => {
@@ -323,13 +332,29 @@ describe('restore', () => {
     expectText('Your free trial is on');
   });
 
-  it('reports that there is no purchase to restore', async () => {
+  it('asks for a new attempt after a 503, and leaves Subscribe enabled', async () => {
     const app = await launchPage();
+    recordStorePurchase(app);
+    failNextRequest(app, '/subscription/receipts', 'store_unavailable');
 
     await app.pressButton('Restore purchases');
 
-    expectText('Nothing to restore');
+    expectText(/Choose Restore purchases again/);
+    expect(
+      screen.getByRole('button', { name: 'Start free trial' })
+    ).toBeEnabled();
   });
+
+  it.each(['none', 'grace'] as const)(
+    'with status %s reports that there is no purchase to restore',
+    async status => {
+      const app = await launchPage(status);
+
+      await app.pressButton('Restore purchases');
+
+      expectText('Nothing to restore');
+    }
+  );
 
   it('reports a purchase that belongs to another account', async () => {
     const purchaserApp = await launchApp({ isRendered: false });

@@ -24,6 +24,7 @@ import { startJourney } from '../../src/store/workflows/journey/thunks';
 import { setOnline } from '../navigateSteps';
 import {
   addSavedPlace,
+  createNoteConflict,
   fetchSamplePlace,
   fetchServerRecords,
   getSavedLabels,
@@ -170,6 +171,17 @@ describe('two phones', () => {
     const savedPlaces = selectSavedPlaces(firstApp.getState());
     expect(savedPlaces).toMatchObject([{ label: 'Lunch', note: 'Side door' }]);
     expect(selectSavedPlaces(secondApp.getState())).toEqual(savedPlaces);
+  });
+
+  it('announces a conflict once, without the notes', async () => {
+    const app = await launchPhone();
+    await createNoteConflict(app);
+
+    await app.advanceSeconds(300);
+
+    expect(app.getSpeech()).toEqual([
+      'The note for Juniper Café was changed on two phones. Both notes are kept. You can review this in Saved.',
+    ]);
   });
 
   it('gives a new phone the recent destinations, named by their labels', async () => {

@@ -38,6 +38,7 @@ describe('authentication', () => {
         '/auth/codes',
         '/auth/code-sign-in',
         '/auth/password-reset',
+        '/auth/account-status',
       ]);
     }
   );

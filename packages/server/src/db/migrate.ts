@@ -9,6 +9,7 @@ import * as sync from './migrations/006_sync';
 import * as regionOperation from './migrations/007_region_operation';
 import * as feedVersions from './migrations/008_feed_versions';
 import * as placeSites from './migrations/009_place_sites';
+import * as syncConflicts from './migrations/010_sync_conflicts';
 
 const MIGRATIONS = {
   '001_regions': regions,
@@ -20,6 +21,7 @@ const MIGRATIONS = {
   '007_region_operation': regionOperation,
   '008_feed_versions': feedVersions,
   '009_place_sites': placeSites,
+  '010_sync_conflicts': syncConflicts,
 };
 
 export async function migrateDatabase(db: Database): Promise<void> {

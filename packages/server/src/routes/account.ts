@@ -64,5 +64,14 @@ export function createAccountEndpoints({
       },
       ({ session }) => accounts.deleteAccount(session.userId)
     ),
+    defineEndpoint(
+      {
+        method: 'delete',
+        path: '/account/unused',
+        summary:
+          'Delete the account unless it has a confirmed address, places or a subscription',
+      },
+      ({ session }) => accounts.deleteUnusedAccount(session.userId)
+    ),
   ];
 }

@@ -1,4 +1,6 @@
 import {
+  accountStatusRequestSchema,
+  accountStatusResponseSchema,
   codeRequestSchema,
   codeSignInRequestSchema,
   codeSignInResponseSchema,
@@ -15,7 +17,7 @@ import {
 import type { Services } from '../services/createServices';
 
 export function createAuthEndpoints(services: Services): Endpoint[] {
-  const { authLimiter, codeAuth, passwordAuth, sessions } = services;
+  const { accounts, authLimiter, codeAuth, passwordAuth, sessions } = services;
 
   function limitByIp<Body, Result>(
     handleBody: (body: Body) => Promise<Result>
@@ -84,6 +86,19 @@ export function createAuthEndpoints(services: Services): Endpoint[] {
         summary: 'Revoke this session',
       },
       ({ session }) => sessions.revokeSession(session.id)
+    ),
+    // Public, because the caller's token is no longer valid. A user id cannot be guessed.
+    definePublicEndpoint(
+      {
+        method: 'post',
+        path: '/auth/account-status',
+        summary: 'Report whether the account of an ended session is deleted',
+        body: accountStatusRequestSchema,
+        response: accountStatusResponseSchema,
+      },
+      async ({ body }) => ({
+        isDeleted: await accounts.isAccountDeleted(body.userId),
+      })
     ),
   ];
 }

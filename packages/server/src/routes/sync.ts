@@ -1,7 +1,7 @@
 import {
-  accountSnapshotSchema,
   savedPlacesResponseSchema,
   syncRequestSchema,
+  syncResponseSchema,
 } from '@shoreline/shared';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
 import type { Services } from '../services/createServices';
@@ -26,7 +26,7 @@ export function createSyncEndpoints({ sync }: Services): Endpoint[] {
         summary:
           'Apply each change once and return the saved places, recent destinations and settings',
         body: syncRequestSchema,
-        response: accountSnapshotSchema,
+        response: syncResponseSchema,
       },
       ({ session, body }) => sync.syncChanges(session.userId, body.changes)
     ),

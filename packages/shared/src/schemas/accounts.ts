@@ -107,5 +107,13 @@ export type SessionResponse = z.infer<typeof sessionResponseSchema>;
 export const codeSignInResponseSchema = sessionResponseSchema.extend({
   /** True when this sign-in removed the password of an unconfirmed account. */
   needsNewPassword: z.boolean(),
+  /** True when this sign-in created the account. */
+  isNewAccount: z.boolean(),
 });
 export type CodeSignInResponse = z.infer<typeof codeSignInResponseSchema>;
+
+export const accountStatusRequestSchema = z.object({
+  userId: userSchema.shape.id,
+});
+
+export const accountStatusResponseSchema = z.object({ isDeleted: z.boolean() });

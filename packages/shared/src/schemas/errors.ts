@@ -7,6 +7,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_credentials: 401,
   unauthorized: 401,
   not_found: 404,
+  account_in_use: 409,
   email_taken: 409,
   receipt_in_use: 409,
   payload_too_large: 413,

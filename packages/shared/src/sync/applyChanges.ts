@@ -6,8 +6,9 @@ import {
   MAX_RECENT_DESTINATION_COUNT,
   type AccountSnapshot,
   type RecentDestination,
+  type SyncResponse,
 } from './recordSchemas';
-import { applyChangeToSavedPlaces } from './savedPlaceChanges';
+import { applyChangeWithinLimits } from './savedPlaceChanges';
 import { applySettingsPatch } from './settingsPatch';
 
 export function applyChangeToRecents(
@@ -23,12 +24,21 @@ export function applyChangeToRecents(
 }
 
 function applyChange(
-  { savedPlaces, recentDestinations, settings }: AccountSnapshot,
+  {
+    savedPlaces,
+    recentDestinations,
+    settings,
+    rejectedChangeIds,
+  }: SyncResponse,
   change: AttributedChange
-): AccountSnapshot {
+): SyncResponse {
   const { operation } = change;
+  const changedPlaces = applyChangeWithinLimits(savedPlaces, change);
   return {
-    savedPlaces: applyChangeToSavedPlaces(savedPlaces, change),
+    savedPlaces: changedPlaces ?? savedPlaces,
+    rejectedChangeIds: changedPlaces
+      ? rejectedChangeIds
+      : [...rejectedChangeIds, change.id],
     recentDestinations: applyChangeToRecents(recentDestinations, change),
     settings:
       operation.type === 'changeSettings'
@@ -41,6 +51,6 @@ function applyChange(
 export function applyChanges(
   snapshot: AccountSnapshot,
   changes: AttributedChange[]
-): AccountSnapshot {
-  return changes.reduce(applyChange, snapshot);
+): SyncResponse {
+  return changes.reduce(applyChange, { ...snapshot, rejectedChangeIds: [] });
 }

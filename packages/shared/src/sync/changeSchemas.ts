@@ -1,33 +1,51 @@
 import { z } from 'zod';
 import { placeIdSchema, placeSchema } from '../schemas/places';
-import { savedPlaceDetailsSchema, savedPlaceSchema } from './recordSchemas';
+import {
+  conflictSchema,
+  savedPlaceDetailsSchema,
+  savedPlaceSchema,
+} from './recordSchemas';
 import { settingsPatchSchema } from './settingsPatch';
 
-/** This many changes of the largest size fit in the API's 256 KiB body limit. */
 export const MAX_SYNC_BATCH_SIZE = 25;
 
+const recordVersionSchema = savedPlaceSchema.pick({
+  id: true,
+  place: true,
+  label: true,
+  note: true,
+});
+export type RecordVersion = z.infer<typeof recordVersionSchema>;
+
+/** `base` is the version of the record that the user saw. A change without it applies unconditionally. */
 export const operationSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('savePlace'),
     /** The id of a deleted record restores that record. */
-    savedPlace: savedPlaceSchema.pick({
-      id: true,
-      place: true,
-      label: true,
-      note: true,
-    }),
+    savedPlace: recordVersionSchema,
   }),
   z.object({
     type: z.literal('editPlace'),
     /** Unlike the record id, it is the same on two phones that each saved the place. */
     placeId: placeIdSchema,
     details: savedPlaceDetailsSchema.partial(),
+    base: recordVersionSchema.optional(),
   }),
   z.object({
     type: z.literal('deletePlace'),
     /** Unlike `placeId`, it cannot match a record that the phone has never seen. */
     savedPlaceId: savedPlaceSchema.shape.id,
+    base: savedPlaceSchema
+      .pick({ label: true, note: true, conflicts: true })
+      .optional(),
   }),
+  z.object({
+    type: z.literal('dismissConflict'),
+    placeId: placeIdSchema,
+    conflict: conflictSchema,
+  }),
+  /** Replaces the record's copy of `place`, as when its address becomes known. */
+  z.object({ type: z.literal('updatePlace'), place: placeSchema }),
   z.object({ type: z.literal('addRecent'), place: placeSchema }),
   z.object({ type: z.literal('changeSettings'), patch: settingsPatchSchema }),
 ]);

@@ -1,5 +1,6 @@
 export * from './applyChanges';
 export * from './changeSchemas';
+export * from './conflicts';
 export * from './labels';
 export * from './outbox';
 export * from './recordSchemas';

@@ -1,6 +1,8 @@
+import type { Place } from '../schemas/places';
 import { MAX_LABEL_LENGTH } from './recordSchemas';
 
 const TRAILING_HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
+const ORDINAL_SUFFIX_PATTERN = / \(\d+\)$/;
 
 /** Returns the form in which two labels are compared. */
 export function normalizeLabel(label: string): string {
@@ -35,4 +37,17 @@ export function createUniqueLabel(
     candidate = truncateLabel(label, MAX_LABEL_LENGTH - suffix.length) + suffix;
   }
   return candidate;
+}
+
+/** Ignores the suffix of `createUniqueLabel`, which can differ between a phone and the server. */
+export function isSameLabel(first: string, second: string): boolean {
+  return (
+    first.replace(ORDINAL_SUFFIX_PATTERN, '') ===
+    second.replace(ORDINAL_SUFFIX_PATTERN, '')
+  );
+}
+
+/** Returns true when `label` is the name of `place`, which no user wrote. */
+export function isDefaultLabel(label: string, place: Place): boolean {
+  return isSameLabel(label, truncateLabel(place.name));
 }

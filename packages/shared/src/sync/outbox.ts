@@ -1,15 +1,14 @@
 // The outbox holds the changes that the server has not acknowledged, oldest first.
 
-import {
-  MAX_SYNC_BATCH_SIZE,
-  type AttributedChange,
-  type SyncRequest,
-} from './changeSchemas';
+import type { AttributedChange, SyncRequest } from './changeSchemas';
+
+/** This many changes of the largest size fit in the API's 256 KiB body limit. */
+export const SYNC_BATCH_SIZE = 20;
 
 export function createSyncRequest(outbox: AttributedChange[]): SyncRequest {
   return {
     changes: outbox
-      .slice(0, MAX_SYNC_BATCH_SIZE)
+      .slice(0, SYNC_BATCH_SIZE)
       .map(({ id, operation }) => ({ id, operation })),
   };
 }

@@ -1,10 +1,24 @@
-import type { AttributedChange } from './changeSchemas';
-import { createUniqueLabel } from './labels';
+import type { Place } from '../schemas/places';
+import type {
+  AttributedChange,
+  Operation,
+  RecordVersion,
+} from './changeSchemas';
 import {
+  addDeletionConflict,
+  hasUnseenText,
+  mergeDetails,
+  removeConflict,
+} from './conflicts';
+import { createUniqueLabel, isDefaultLabel, truncateLabel } from './labels';
+import {
+  MAX_CONFLICT_COUNT,
   MAX_MERGED_PLACE_COUNT,
   MAX_TOMBSTONE_COUNT,
   type SavedPlace,
 } from './recordSchemas';
+
+type OperationOfType<Type> = Extract<Operation, { type: Type }>;
 
 export function excludeTombstones(records: SavedPlace[]): SavedPlace[] {
   return records.filter(record => !record.deleted);
@@ -22,78 +36,141 @@ function upsertRecord(records: SavedPlace[], record: SavedPlace): SavedPlace[] {
   ];
 }
 
-function addRecord(records: SavedPlace[], record: SavedPlace): SavedPlace[] {
-  const savedPlaces = excludeTombstones(records);
-  const isAlreadySaved = savedPlaces.some(
-    ({ id, placeId }) => id === record.id || placeId === record.placeId
-  );
-  if (isAlreadySaved || savedPlaces.length >= MAX_MERGED_PLACE_COUNT)
-    return records;
+function findRecord(
+  records: SavedPlace[],
+  placeId: string
+): SavedPlace | undefined {
+  return records.find(record => record.placeId === placeId);
+}
 
-  // The tombstone can hold edits that the restoring phone has not received.
-  const tombstone = records.find(({ id }) => id === record.id);
-  return upsertRecord(
-    records,
-    tombstone
-      ? { ...tombstone, deleted: false, updatedAt: record.updatedAt }
-      : record
+function createRecord(
+  version: RecordVersion,
+  { userId, changedAt }: AttributedChange
+): SavedPlace {
+  return {
+    ...version,
+    userId,
+    placeId: version.place.id,
+    createdAt: changedAt,
+    updatedAt: changedAt,
+    deleted: false,
+  };
+}
+
+function applySave(
+  records: SavedPlace[],
+  version: RecordVersion,
+  change: AttributedChange
+): SavedPlace {
+  // A record with this id can hold edits that the restoring phone has not received.
+  const restoredRecord = records.find(({ id }) => id === version.id);
+  if (restoredRecord) return { ...restoredRecord, deleted: false };
+
+  const { place, label, note } = version;
+  const record = findRecord(records, place.id);
+  if (!record || record.deleted) return createRecord(version, change);
+  return mergeDetails(
+    record,
+    isDefaultLabel(label, place) ? { note } : { label, note },
+    { label: '', note: '' }
   );
 }
 
-function deleteRecord(
+function applyEdit(
   records: SavedPlace[],
-  savedPlaceId: string,
-  updatedAt: string
-): SavedPlace[] {
-  const savedPlaces = excludeTombstones(records);
-  const record = savedPlaces.find(({ id }) => id === savedPlaceId);
-  if (!record) return records;
+  { placeId, details, base }: OperationOfType<'editPlace'>,
+  change: AttributedChange
+): SavedPlace | undefined {
+  const record = findRecord(records, placeId);
+  if (!base)
+    return (
+      record &&
+      mergeDetails(record, details, { label: record.label, note: record.note })
+    );
+  const savedRecord =
+    record && !record.deleted
+      ? record
+      : addDeletionConflict(applySave(records, base, change));
+  return mergeDetails(savedRecord, details, base);
+}
 
-  const retainedTombstones = records
+function applyDeletion(
+  records: SavedPlace[],
+  { savedPlaceId, base }: OperationOfType<'deletePlace'>
+): SavedPlace | undefined {
+  const record = excludeTombstones(records).find(
+    ({ id }) => id === savedPlaceId
+  );
+  if (!record) return undefined;
+  return base && hasUnseenText(record, base)
+    ? addDeletionConflict(record)
+    : { ...record, deleted: true };
+}
+
+function replacePlace(record: SavedPlace, place: Place): SavedPlace {
+  const label = isDefaultLabel(record.label, record.place)
+    ? truncateLabel(place.name)
+    : record.label;
+  return { ...record, place, label };
+}
+
+/** Returns the one record that `change` writes, or undefined when it writes none. */
+function getChangedRecord(
+  records: SavedPlace[],
+  change: AttributedChange
+): SavedPlace | undefined {
+  const { operation } = change;
+  switch (operation.type) {
+    case 'savePlace':
+      return applySave(records, operation.savedPlace, change);
+    case 'editPlace':
+      return applyEdit(records, operation, change);
+    case 'deletePlace':
+      return applyDeletion(records, operation);
+    case 'dismissConflict': {
+      const record = findRecord(records, operation.placeId);
+      return record && removeConflict(record, operation.conflict);
+    }
+    case 'updatePlace': {
+      const record = findRecord(records, operation.place.id);
+      return record && replacePlace(record, operation.place);
+    }
+    default:
+      return undefined;
+  }
+}
+
+function pruneTombstones(records: SavedPlace[]): SavedPlace[] {
+  const expiredTombstones = records
     .filter(({ deleted }) => deleted)
     .sort(
       (first, second) =>
         Date.parse(first.updatedAt) - Date.parse(second.updatedAt)
     )
-    .concat({ ...record, deleted: true, updatedAt })
-    .slice(-MAX_TOMBSTONE_COUNT);
-  return [
-    ...savedPlaces.filter(other => other !== record),
-    ...retainedTombstones,
-  ];
+    .slice(0, -MAX_TOMBSTONE_COUNT);
+  return records.filter(record => !expiredTombstones.includes(record));
 }
 
-/** A record that the change does not affect keeps its identity. */
+/** Returns null when the result would exceed a limit. A record that the change does not affect keeps its identity. */
+export function applyChangeWithinLimits(
+  records: SavedPlace[],
+  change: AttributedChange
+): SavedPlace[] | null {
+  const record = getChangedRecord(records, change);
+  if (!record) return records;
+  const changedRecords = upsertRecord(records, {
+    ...record,
+    updatedAt: change.changedAt,
+  });
+  const exceedsLimit =
+    excludeTombstones(changedRecords).length > MAX_MERGED_PLACE_COUNT ||
+    (record.conflicts ?? []).length > MAX_CONFLICT_COUNT;
+  return exceedsLimit ? null : pruneTombstones(changedRecords);
+}
+
 export function applyChangeToSavedPlaces(
   records: SavedPlace[],
-  { operation, userId, changedAt }: AttributedChange
+  change: AttributedChange
 ): SavedPlace[] {
-  switch (operation.type) {
-    case 'savePlace':
-      return addRecord(records, {
-        ...operation.savedPlace,
-        userId,
-        placeId: operation.savedPlace.place.id,
-        createdAt: changedAt,
-        updatedAt: changedAt,
-        deleted: false,
-      });
-    case 'editPlace': {
-      const record = records.find(
-        ({ placeId }) => placeId === operation.placeId
-      );
-      if (!record) return records;
-      const { label = record.label, note = record.note } = operation.details;
-      return upsertRecord(records, {
-        ...record,
-        label,
-        note,
-        updatedAt: changedAt,
-      });
-    }
-    case 'deletePlace':
-      return deleteRecord(records, operation.savedPlaceId, changedAt);
-    default:
-      return records;
-  }
+  return applyChangeWithinLimits(records, change) ?? records;
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Platform } from 'react-native';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -39,7 +39,10 @@ function OverlayButtons({ onAction }: { onAction: () => void }) {
       <Button
         label="Snackbar"
         onPress={() =>
-          showSnackbar({ message: 'Home deleted', onUndo: onAction })
+          showSnackbar({
+            message: 'Home deleted',
+            undo: { label: 'Undo', spokenLabel: 'Undo', onPress: onAction },
+          })
         }
       />
     </Screen>
@@ -125,6 +128,16 @@ describe('showSnackbar', () => {
     pressButton('Undo');
 
     expect(onAction).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
+  it('does not offer Undo on another screen or after the return from it', () => {
+    openOverlay('Snackbar', true);
+
+    act(openSecondScreen);
+    expect(screen.queryByText('Undo')).toBeNull();
+    pressButton('Back');
+
     expect(screen.queryByText('Undo')).toBeNull();
   });
 

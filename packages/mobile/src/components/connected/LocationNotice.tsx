@@ -1,15 +1,14 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useTranslation } from 'react-i18next';
-import { usePlatform } from '../../context/PlatformContext';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useAppSelector } from '../../hooks/store';
+import { usePermissionRequest } from '../../hooks/store/usePermissionRequest';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectLastFix } from '../../store/core/device/slice';
 import {
   selectIsPermissionGranted,
   selectPermissionStatus,
 } from '../../store/core/permissions/slice';
-import { requestPermission } from '../../store/core/permissions/thunks';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -26,8 +25,7 @@ export function useHasLocation(): boolean {
 
 function useNoticeContent() {
   const { t } = useTranslation();
-  const { permissions } = usePlatform();
-  const dispatch = useAppDispatch();
+  const requestLocation = usePermissionRequest('location');
   const status = useAppSelector(state =>
     selectPermissionStatus(state, 'location')
   );
@@ -47,16 +45,10 @@ function useNoticeContent() {
     tone: 'warning',
     title: t(`navigate.location.${cause}.title`),
     message: t(`navigate.location.${cause}.message`),
-    action:
-      status === 'denied'
-        ? {
-            label: t('navigate.location.allow'),
-            onPress: () => void dispatch(requestPermission('location')),
-          }
-        : {
-            label: t('common.openSettings'),
-            onPress: () => void permissions.openSettings(),
-          },
+    action: {
+      label: t(status === 'denied' ? 'common.continue' : 'common.openSettings'),
+      onPress: requestLocation,
+    },
   } as const;
 }
 

@@ -1,25 +1,87 @@
 import {
+  formatDirection,
   formatSpokenDistance,
+  formatWrittenDistance,
+  getBearingDeg,
+  getDistanceM,
+  listTextVersions,
   type FormatContext,
+  type Place,
   type SavedPlace,
 } from '@shoreline/shared';
+import type { TFunction } from 'i18next';
+import type { LocationFix } from '../location/types';
+import { joinSentences } from '../speech/speechText';
 import { COORDINATE_DECIMAL_COUNT } from './destinations';
 
 const MAP_LINK_ZOOM_LEVEL = 19;
 
-/** Example: "Home, 1.2 kilometers, Gate on the left". A null `distanceM` is omitted. */
-export function formatSpokenSavedPlace(
-  { label, note }: SavedPlace,
-  distanceM: number | null,
-  context: FormatContext
-): string {
+type Position = Pick<LocationFix, 'lat' | 'lon' | 'accuracyM'>;
+
+/** A place within the accuracy of `fix` has no known direction, and only a maximum distance. */
+function formatPositionParts(
+  place: Place,
+  fix: Position | null,
+  headingDeg: number | null,
+  context: FormatContext,
+  formatDistance: typeof formatSpokenDistance
+): string[] {
+  if (!fix) return [];
+  const distanceM = getDistanceM(fix, place);
+  if (distanceM <= fix.accuracyM) {
+    const distance = formatDistance(distanceM + fix.accuracyM, context);
+    return [context.t('saved.within', { distance })];
+  }
   return [
-    label,
-    distanceM !== null && formatSpokenDistance(distanceM, context),
-    note,
-  ]
-    .filter(Boolean)
-    .join(', ');
+    formatDistance(distanceM, context),
+    formatDirection(getBearingDeg(fix, place), headingDeg, context.t),
+  ];
+}
+
+/** Example: "Home, 1.2 kilometers, 2 o'clock, Gate on the left". A null `headingDeg` gives a compass direction. */
+export function formatSavedPlaceRow(
+  { label, note, place }: Pick<SavedPlace, 'label' | 'note' | 'place'>,
+  fix: Position | null,
+  headingDeg: number | null,
+  context: FormatContext
+): { subtitle: string; spokenLabel: string } {
+  const [writtenParts, spokenParts] = [
+    formatWrittenDistance,
+    formatSpokenDistance,
+  ].map(formatDistance =>
+    formatPositionParts(place, fix, headingDeg, context, formatDistance)
+  );
+  return {
+    subtitle: [writtenParts.join(' · '), note].filter(Boolean).join('\n'),
+    spokenLabel: [label, ...spokenParts, note].filter(Boolean).join(', '),
+  };
+}
+
+export function isAwaitingAddress(place: Place, t: TFunction): boolean {
+  return !place.address && place.name === t('saved.unnamedLocation');
+}
+
+export function formatSaveConfirmation(
+  { label, place }: SavedPlace,
+  t: TFunction
+): string {
+  return t(
+    isAwaitingAddress(place, t)
+      ? 'saved.savedWithoutAddress'
+      : 'saved.placeSaved',
+    { label }
+  );
+}
+
+/** Includes each conflicting note, since either can be the current one. Returns '' without a note. */
+export function formatArrivalNotes(
+  savedPlace: Pick<SavedPlace, 'label' | 'note' | 'conflicts'>,
+  t: TFunction
+): string {
+  const sentences = listTextVersions(savedPlace, 'note').map((note, index) =>
+    t(index === 0 ? 'saved.arrivalNote' : 'saved.otherArrivalNote', { note })
+  );
+  return sentences.length === 1 ? sentences[0] : joinSentences(sentences);
 }
 
 /** Returns the label, name, address and a map link. It omits the note, which can hold a door code. */

@@ -1,6 +1,7 @@
 import type { Place, SavedPlace } from '@shoreline/shared';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
+import { formatSaveConfirmation } from '../../domain/savedPlaces/formatSavedPlace';
 import {
   selectSavedPlaceByPlaceId,
   selectSavedPlaces,
@@ -8,16 +9,44 @@ import {
 import {
   deleteSavedPlace,
   formatSaveFailure,
+  restoreSavedPlace,
   savePlace,
 } from '../../store/features/savedPlaces/thunks';
 import type { RootState } from '../../store/types';
 import { useOverlays } from '../useOverlays';
 import { useAppDispatch, useAppSelector } from '.';
 
+function createUndo(
+  label: string,
+  savedPlace: SavedPlace,
+  onPress: () => void
+) {
+  return { label, spokenLabel: `${label}, ${savedPlace.label}`, onPress };
+}
+
+/** Returns a function that deletes a saved place and offers Undo. */
+export function useDeleteSavedPlace(): (savedPlace: SavedPlace) => void {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showSnackbar } = useOverlays();
+
+  return savedPlace => {
+    const { id, label } = savedPlace;
+    dispatch(deleteSavedPlace(id));
+    showSnackbar({
+      message: t('saved.placeDeleted', { label }),
+      undo: createUndo(t('saved.undoDelete'), savedPlace, () => {
+        dispatch(restoreSavedPlace(savedPlace));
+        showSnackbar({ message: t('saved.placeRestored', { label }) });
+      }),
+    });
+  };
+}
+
 /** Returns a function that reports, in a snackbar, the result of a save that began after this render. */
 export function useShowSaveOutcome(): (savedPlace: SavedPlace | null) => void {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const deletePlace = useDeleteSavedPlace();
   const store = useStore<RootState>();
   const { showSnackbar } = useOverlays();
   const recordsBeforeSave = useAppSelector(selectSavedPlaces);
@@ -32,8 +61,10 @@ export function useShowSaveOutcome(): (savedPlace: SavedPlace | null) => void {
       recordsBeforeSave.some(record => record.id === id)
         ? { message: t('saved.alreadySaved', { label }) }
         : {
-            message: t('saved.placeSaved', { label }),
-            onUndo: () => dispatch(deleteSavedPlace(id)),
+            message: formatSaveConfirmation(savedPlace, t),
+            undo: createUndo(t('saved.undoSave'), savedPlace, () =>
+              deletePlace(savedPlace)
+            ),
           }
     );
   };

@@ -26,7 +26,17 @@ export const auth = {
       title: 'Your account is deleted',
       message: 'Your data is gone from Shoreline and from this phone.',
     },
+    deletionFailed: {
+      title: 'Your account was not deleted',
+      message: 'You were signed out first. Sign in again, then delete it.',
+    },
+    deletionUnconfirmed: {
+      title: 'Your account may not be deleted',
+      message:
+        'No answer came back. Shoreline will check as soon as it can, and tell you.',
+    },
   },
+  signInAfterJourney: 'You can sign in again when this journey has ended.',
   createAccount: 'Create account',
   signIn: 'Sign in',
   useCode: 'E-mail me a code instead',
@@ -37,11 +47,13 @@ export const auth = {
   requestCode: {
     sign_in: {
       title: 'Sign in with a code',
-      summary: 'We’ll e-mail you a code. You don’t need a password.',
+      summary:
+        'We’ll e-mail you a code. You don’t need a password. A new address gets a new account.',
     },
     password_reset: {
       title: 'Reset password',
-      summary: 'We’ll e-mail you a code, and you choose a new password.',
+      summary:
+        'If the address has an account, we’ll e-mail you a code, and you choose a new password.',
     },
     submit: 'Send code',
   },
@@ -49,6 +61,8 @@ export const auth = {
     title: 'Check your e-mail',
     summary:
       'We sent a {{length}}-digit code to <address/>. It works for {{minutes}} minutes.',
+    conditionalSummary:
+      'If <address/> has an account, we sent it a {{length}}-digit code. It works for {{minutes}} minutes.',
     labels: {
       signIn: 'Sign-in code',
       reset: 'Reset code',
@@ -57,6 +71,8 @@ export const auth = {
     invalid: 'Enter the {{length}} digits from the e-mail.',
     resend: 'Send a new code',
     resent: 'We sent a new code. Use the newest one.',
+    conditionalResent:
+      'If this address has an account, we sent a new code. Use the newest one.',
   },
   email: {
     label: 'E-mail',
@@ -85,6 +101,9 @@ export const auth = {
       'That code is not right or has expired. Check it, or send a new one.',
     offline: 'Can’t reach Shoreline. Check your connection and try again.',
     rateLimited: 'Too many tries for now. Wait a while, then try again.',
+    rateLimitedFor: 'Too many tries. Try again in {{duration}}.',
+    accountInUse:
+      'It has been confirmed or used on another phone. You can still delete it in Settings.',
     other: 'Something went wrong on our side. Try again in a moment.',
   },
 } as const;

@@ -97,7 +97,6 @@ export const cane = {
         'Your cane needs it. Open Settings, choose Permissions and allow Nearby devices.',
       request: 'Shoreline needs Bluetooth to connect to your cane.',
     },
-    allow: 'Allow Bluetooth',
   },
   linkDown: {
     title: 'The phone cannot detect obstacles',

@@ -7,7 +7,6 @@ export const common = {
   save: 'Save',
   delete: 'Delete',
   retry: 'Retry',
-  undo: 'Undo',
   dismiss: 'Dismiss',
   loading: 'Loading',
   openSettings: 'Open Settings',

@@ -7,6 +7,12 @@ export const firstUse = {
     message: 'This deletes the account you just created for {{email}}.',
     confirm: 'Start again',
   },
+  accountCreated: {
+    title: 'This is a new account',
+    message:
+      '{{email}} had no account, so we created one. If you expected your saved places, sign in with the address you used before.',
+    useOtherAddress: 'Use another address',
+  },
   acceptSafetyNotice: 'I understand',
   speechChannel: {
     title: 'Who should speak your directions?',

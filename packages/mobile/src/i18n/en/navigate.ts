@@ -1,6 +1,5 @@
 export const navigate = {
   location: {
-    allow: 'Allow location',
     refused: {
       title: 'Location is off',
       message: 'Shoreline can’t navigate or find what is nearby without it.',

@@ -9,7 +9,7 @@ export const permissions = {
     approximate: 'Approximate only',
     refused: 'Not allowed',
   },
-  remedies: { prompt: 'Allow', settings: 'Open Settings' },
+  remedies: { prompt: 'Ask me again', settings: 'Open Settings' },
   continueWithout: 'Continue without it',
   agree: 'Agree and open Settings',
   location: {
@@ -17,7 +17,7 @@ export const permissions = {
     use: 'Guidance, Explore and nearby stops',
     title: 'Find where you are',
     reason:
-      'Allow precise location, and Shoreline can guide you and name what is around you. Without it, navigation is off.',
+      'Shoreline uses your precise location to guide you and name what is around you. Without it, navigation is off.',
     limitTitle: 'Navigation is off',
     limit: 'Shoreline can’t guide you or find places and stops near you.',
     settingsStep: {
@@ -40,7 +40,7 @@ export const permissions = {
     use: 'Guidance with your phone locked',
     title: 'Keep guiding with your phone locked',
     reason:
-      'Allow location all the time, and Shoreline keeps speaking from your pocket. Without it, guidance stops when the screen locks.',
+      'Shoreline collects location data for walking guidance, ride alerts, Explore, and voice commands from your cane, even when the app is closed or not in use. It is sent to Shoreline to find routes and places. Without it, guidance stops when the screen locks.',
     limitTitle: 'Keep your screen on',
     limit: 'Guidance and alerts stop when the screen locks.',
     settingsStep: {
@@ -54,7 +54,7 @@ export const permissions = {
     use: 'The voice assistant and dictation',
     title: 'Ask instead of typing',
     reason:
-      'Allow the microphone, and you can say where to go. Shoreline listens only when you ask. Without it, the Voice button is hidden.',
+      'With the microphone, you can say where to go. Shoreline listens only when you ask. Without it, the Voice button is hidden.',
     limitTitle: 'Voice is off',
     limit: 'The Voice button is hidden, and you can’t speak commands.',
     settingsStep: {
@@ -67,7 +67,7 @@ export const permissions = {
     use: 'Your smart cane',
     title: 'Connect a smart cane',
     reason:
-      'Allow Bluetooth, and your cane can mark turns and open the voice assistant. Without it, you can’t pair a cane.',
+      'Over Bluetooth, your cane can mark turns and open the voice assistant. Without it, you can’t pair a cane.',
     limitTitle: 'A cane can’t connect',
     limit: 'You can’t pair a cane. Your phone vibrates for turns instead.',
     settingsStep: {
@@ -80,7 +80,7 @@ export const permissions = {
     use: 'Ride alerts on the lock screen',
     title: 'Know when your stop is near',
     reason:
-      'Allow notifications, and ride alerts also reach your lock screen. Without them, alerts only speak and vibrate.',
+      'With notifications, ride alerts also reach your lock screen. Without them, alerts only speak and vibrate.',
     limitTitle: 'Notifications are off',
     limit:
       'Directions and ride alerts speak and vibrate, but don’t reach the lock screen.',

@@ -9,6 +9,7 @@ export const saved = {
   loadFailed: 'Your places didn’t load',
   unsyncedTitle: 'Saved on this phone',
   unsyncedMessage: 'Changes will sync once connected.',
+  within: 'within {{distance}}',
   rowHint: 'Shows routes to this place',
   actions: {
     more: 'More actions',
@@ -19,6 +20,12 @@ export const saved = {
     share: 'Share',
   },
   placeSaved: 'Saved {{label}}',
+  savedWithoutAddress:
+    'This spot is saved as “{{label}}”. Its address will be added when it can be looked up.',
+  inaccurateFix:
+    'Not saved. Your location could be off by {{distance}}. Try again in the open.',
+  undoSave: 'Undo save',
+  undoDelete: 'Undo delete',
   alreadySaved: 'Already saved as {{label}}',
   placeDeleted: 'Deleted {{label}}',
   placeRestored: 'Restored {{label}}',
@@ -26,6 +33,38 @@ export const saved = {
   limitReached:
     'You can save up to {{maxCount}} places. Delete one to save another.',
   arrivalNote: 'Your note: {{note}}',
+  otherArrivalNote: 'Your other note: {{note}}',
+  reviewHint: 'You can review this in Saved.',
+  choose: 'Choose',
+  conflicts: {
+    label: {
+      title: 'Two names for {{label}}',
+      message: 'It was renamed on two phones: “{{label}}” and “{{text}}”.',
+      announcement: '{{label}} was renamed on two phones. Both names are kept.',
+    },
+    note: {
+      title: 'Two notes for {{label}}',
+      message: 'They were written on two phones: “{{note}}” and “{{text}}”.',
+      announcement:
+        'The note for {{label}} was changed on two phones. Both notes are kept.',
+    },
+    deletion: {
+      title: '{{label}} was kept',
+      message: 'It was deleted on one phone and changed on another.',
+      announcement:
+        '{{label}} was deleted on one phone and changed on another, so it is kept.',
+    },
+    kept: 'Kept “{{text}}”',
+    keepBoth: 'Keep both',
+    keepText: 'Keep “{{text}}”',
+  },
+  rejected: {
+    title: 'Some changes to your places were not saved',
+    message:
+      'Your account has no room for: {{places}}. Delete some places or settle any double notes, then try again.',
+    retry: 'Try again',
+    discard: 'Discard these changes',
+  },
   form: {
     title: 'Edit place',
     label: 'Name',

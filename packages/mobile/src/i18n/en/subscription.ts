@@ -26,6 +26,8 @@ export const subscription = {
     spoken:
       'Can’t check your subscription. Check your connection and try again.',
   },
+  needed: 'That needs a subscription.',
+  startStillPending: 'What you chose before is still waiting.',
   features: {
     guidance: 'Spoken guidance',
     rides: 'Ride alerts',
@@ -35,11 +37,10 @@ export const subscription = {
     free: 'Search, saved places and transit stops are always free.',
   },
   offer: {
-    trialHeadline_one: 'Try everything free for {{count}} day',
-    trialHeadline_other: 'Try everything free for {{count}} days',
-    paidHeadline: 'Get all of Shoreline',
-    trialSummary: 'Then {{price}}. Cancel any time.',
-    paidSummary: '{{price}}. Cancel any time.',
+    trialSummary_one: 'The first day is free. Cancel any time.',
+    trialSummary_other: 'The first {{count}} days are free. Cancel any time.',
+    paidSummary: 'Cancel any time.',
+    unpricedHeadline: 'Get all of Shoreline',
     unpricedSummary: 'One plan includes everything.',
     price: { month: '{{amount}} a month', year: '{{amount}} a year' },
     plans: { month: 'Monthly', year: 'Yearly' },
@@ -89,11 +90,20 @@ export const subscription = {
     },
     nothingToRestore: {
       title: 'Nothing to restore',
-      message: 'There is no current subscription for you in {{store}}.',
+      message: 'This phone’s account in {{store}} has no current subscription.',
     },
     restoreFailed: {
       title: 'Purchases weren’t restored',
       message: 'Check that you are signed in to {{store}} and try again.',
+    },
+    restoreUnconfirmed: {
+      title: 'Purchases weren’t restored',
+      message:
+        'Your purchase can’t be checked right now. Choose Restore purchases again in a few minutes.',
+    },
+    paymentNeeded: {
+      title: 'Your payment is still due',
+      message: 'Choose Manage subscription to update how you pay.',
     },
     storeUnreachable: {
       title: 'Can’t reach {{store}}',

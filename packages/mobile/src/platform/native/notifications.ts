@@ -8,6 +8,8 @@ import { Platform } from 'react-native';
 import { notificationChannels } from '../../i18n/en/background';
 import type { NotificationContent, Notifications } from '../notifications';
 
+const ALERT_ID = 'alert';
+
 export const COMMON_ANDROID_OPTIONS: NotificationAndroid = {
   category: AndroidCategory.NAVIGATION,
   // The id `default` opens the app.
@@ -41,11 +43,12 @@ export function createNotifications(): Notifications {
         vibration: false,
       });
       await notifee.displayNotification({
-        id: 'alert',
+        id: ALERT_ID,
         ...escapeContent(content),
         android: { ...COMMON_ANDROID_OPTIONS, channelId },
         ios: { interruptionLevel: 'timeSensitive' },
       });
     },
+    clearAlert: () => notifee.cancelNotification(ALERT_ID),
   };
 }

@@ -6,10 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { SignedOutState } from '../../components/SignedOutState';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { ScreenProps } from '../../navigation/types';
-import { selectHasPassword } from '../../store/core/session/slice';
+import {
+  selectHasPassword,
+  selectIsSignedIn,
+} from '../../store/core/session/slice';
 import { refreshUser } from '../../store/core/session/thunks';
 import { selectIsJourneyActive } from '../../store/features/journey/slice';
 import { selectHasUnsyncedChanges } from '../../store/features/sync/slice';
@@ -50,9 +54,17 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hasPassword = useAppSelector(selectHasPassword);
+  const isSignedIn = useAppSelector(selectIsSignedIn);
 
   useEffect(() => void dispatch(refreshUser()), [dispatch]);
 
+  if (!isSignedIn) {
+    return (
+      <Screen title={t('account.title')}>
+        <SignedOutState />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('account.title')}>
       <AccountCard />

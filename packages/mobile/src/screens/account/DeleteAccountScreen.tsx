@@ -13,8 +13,9 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useOverlays } from '../../hooks/useOverlays';
 import { selectEmail } from '../../store/core/session/slice';
 import { selectIsJourneyActive } from '../../store/features/journey/slice';
-import { deleteAccount } from '../../store/workflows/account/thunks';
+import { deleteAccount } from '../../store/workflows/account/deletion';
 import { useRequestAction } from '../auth/form/useRequestAction';
+import { DeletionNotice } from './DeletionNotice';
 import { useManagement } from './subscription/useManagement';
 
 function useAccountDeletion() {
@@ -50,9 +51,7 @@ export function DeleteAccountScreen() {
   const { request, confirmDeletion } = useAccountDeletion();
   const footer = (
     <>
-      {request.status === 'failed' && (
-        <Banner tone="danger" title={request.message} isAnnounced />
-      )}
+      <DeletionNotice request={request} />
       <Button
         variant="danger"
         label={t('account.deletion.submit')}

@@ -25,6 +25,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
     <CodeFormScreen
       form={form}
       email={email}
+      isConditional
       title={t('auth.code.title')}
       submitLabel={t('auth.password.save')}
       resendCode={() =>

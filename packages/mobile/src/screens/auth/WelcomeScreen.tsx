@@ -18,6 +18,7 @@ import { useAppSelector } from '../../hooks/store';
 import { useNarration } from '../../hooks/store/useNarration';
 import {
   selectEmail,
+  selectIsDeletionUnconfirmed,
   selectSessionEndReason,
 } from '../../store/core/session/slice';
 import { spacing } from '../../theme/metrics';
@@ -76,7 +77,11 @@ export function WelcomeScreen() {
   const { isLargeText } = useAccessibility();
   const [mainAction, secondaryAction] = useWelcomeActions();
   const mainButton = <Button variant="accent" {...mainAction} />;
-  const endReason = useAppSelector(selectSessionEndReason);
+  const endReason = useAppSelector(state =>
+    selectIsDeletionUnconfirmed(state)
+      ? 'deletionUnconfirmed'
+      : selectSessionEndReason(state)
+  );
   const notice = endReason && {
     title: t(`auth.sessionEnd.${endReason}.title`),
     message: t(`auth.sessionEnd.${endReason}.message`),

@@ -1,9 +1,12 @@
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Unlink from 'lucide-react-native/icons/unlink';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { isBatteryLow } from '../../domain/cane/linkMachine';
 import type { PairedCane } from '../../domain/cane/types';
@@ -52,7 +55,6 @@ function LinkButton() {
   const dispatch = useAppDispatch();
   const status = useAppSelector(state => selectCane(state).status);
 
-  if (useBluetoothNotice()) return null;
   return status === 'connected' ? (
     <Button
       icon={Vibrate}
@@ -73,7 +75,7 @@ function LinkButton() {
   );
 }
 
-function UnpairButton({ name }: { name: string }) {
+function UnpairRow({ name }: { name: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showConfirmDialog } = useOverlays();
@@ -89,25 +91,24 @@ function UnpairButton({ name }: { name: string }) {
   }
 
   return (
-    <Button
-      variant="danger"
-      label={t('cane.unpair')}
-      onPress={confirmUnpairing}
-    />
+    <ListGroup>
+      <ListRow
+        icon={Unlink}
+        title={t('cane.unpair')}
+        isDestructive
+        onPress={confirmUnpairing}
+      />
+    </ListGroup>
   );
 }
 
 export function PairedCaneView({ device }: { device: PairedCane }) {
   const { t } = useTranslation();
+  const isBluetoothAvailable = !useBluetoothNotice();
   return (
     <Screen
       title={t('cane.title')}
-      footer={
-        <>
-          <LinkButton />
-          <UnpairButton name={device.name} />
-        </>
-      }
+      footer={isBluetoothAvailable && <LinkButton />}
     >
       <CaneStatusCard device={device} />
       <LinkBanner />
@@ -115,6 +116,7 @@ export function PairedCaneView({ device }: { device: PairedCane }) {
       <SensitivityCard />
       <StandbyCard />
       <VibrationGuide />
+      <UnpairRow name={device.name} />
     </Screen>
   );
 }

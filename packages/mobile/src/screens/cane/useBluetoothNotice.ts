@@ -1,16 +1,16 @@
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../context/PlatformContext';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useAppSelector } from '../../hooks/store';
+import { usePermissionRequest } from '../../hooks/store/usePermissionRequest';
 import { selectPermissionStatus } from '../../store/core/permissions/slice';
-import { requestPermission } from '../../store/core/permissions/thunks';
 import { selectCane } from '../../store/features/cane/slice';
 
 /** Returns why Bluetooth is unavailable and how to enable it, or null when it is available. */
 export function useBluetoothNotice() {
   const { t } = useTranslation();
-  const { deviceInfo, permissions } = usePlatform();
-  const dispatch = useAppDispatch();
+  const { deviceInfo } = usePlatform();
+  const requestBluetooth = usePermissionRequest('bluetooth');
   const status = useAppSelector(state =>
     selectPermissionStatus(state, 'bluetooth')
   );
@@ -35,14 +35,9 @@ export function useBluetoothNotice() {
     message: t(
       `cane.bluetooth.refused.${canRequest ? 'request' : deviceInfo.os}`
     ),
-    action: canRequest
-      ? {
-          label: t('cane.bluetooth.allow'),
-          onPress: () => void dispatch(requestPermission('bluetooth')),
-        }
-      : {
-          label: t('common.openSettings'),
-          onPress: () => void permissions.openSettings(),
-        },
+    action: {
+      label: t(canRequest ? 'common.continue' : 'common.openSettings'),
+      onPress: requestBluetooth,
+    },
   };
 }

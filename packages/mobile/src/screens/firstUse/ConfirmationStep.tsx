@@ -1,24 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useOverlays } from '../../hooks/useOverlays';
 import {
   selectEmail,
   sessionPromptClosed,
 } from '../../store/core/session/slice';
-import { deleteAccount } from '../../store/workflows/account/thunks';
+import { deleteAccount } from '../../store/workflows/account/deletion';
+import { DeletionNotice } from '../account/DeletionNotice';
 import { EmailConfirmationForm } from '../auth/form/EmailConfirmationForm';
 import { FieldLink } from '../auth/form/FieldLink';
 import { useRequestAction } from '../auth/form/useRequestAction';
 
-/** An account's address cannot change, so the new, empty account is deleted instead. */
+/** An account's address cannot change, so the account is deleted instead, unless another phone has used it. */
 function WrongAddressLink() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showConfirmDialog } = useOverlays();
   const email = useAppSelector(selectEmail);
   const { request, startRequest } = useRequestAction(() =>
-    dispatch(deleteAccount())
+    dispatch(deleteAccount({ onlyIfUnused: true }))
   );
   const label = t('firstUse.wrongAddress.label');
 
@@ -39,9 +39,7 @@ function WrongAddressLink() {
         isLoading={request.status === 'pending'}
         onPress={confirmRestart}
       />
-      {request.status === 'failed' && (
-        <Banner tone="danger" title={request.message} isAnnounced />
-      )}
+      <DeletionNotice request={request} />
     </>
   );
 }

@@ -1,17 +1,23 @@
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { Button } from '../../components/Button';
 import { CaneIcon } from '../../components/icons/customIcons';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { selectSessionPrompt } from '../../store/core/session/slice';
+import {
+  selectEmail,
+  selectSessionPrompt,
+  sessionPromptClosed,
+} from '../../store/core/session/slice';
 import { selectRemainingSetupSteps } from '../../store/features/firstUse/selectors';
 import {
-  firstUseCompleted,
   setupStepDismissed,
   type SetupStep,
 } from '../../store/features/firstUse/slice';
+import { finishFirstUse } from '../../store/features/firstUse/thunks';
 import { selectIsEntitled } from '../../store/features/subscription/slice';
+import { signOut } from '../../store/workflows/account/thunks';
 import { SubscriptionPage } from '../account/subscription/SubscriptionPage';
 import { ConfirmationStep } from './ConfirmationStep';
 import { PermissionStep } from './PermissionStep';
@@ -39,11 +45,11 @@ function TrialStep() {
   const isEntitled = useAppSelector(selectIsEntitled);
 
   useEffect(() => {
-    if (isEntitled) dispatch(firstUseCompleted());
+    if (isEntitled) dispatch(finishFirstUse());
   }, [dispatch, isEntitled]);
 
   if (isEntitled) return null;
-  return <SubscriptionPage onSkip={() => dispatch(firstUseCompleted())} />;
+  return <SubscriptionPage onSkip={() => dispatch(finishFirstUse())} />;
 }
 
 /** Counts only the steps that are shown, so that the numbers have no gaps. */
@@ -80,11 +86,37 @@ function SetupStepper() {
   return <PermissionStep key={step} name={step} {...stepProps} />;
 }
 
+/** Follows a code sign-in that created an account, which a user who mistook the address does not expect. */
+function AccountCreatedStep() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const email = useAppSelector(selectEmail);
+  return (
+    <StepScreen
+      progress={{ stepNumber: 1, stepCount: 1 }}
+      icon={UserRoundPlus}
+      title={t('firstUse.accountCreated.title')}
+      message={t('firstUse.accountCreated.message', { email })}
+      footer={
+        <>
+          <Button
+            label={t('common.continue')}
+            onPress={() => dispatch(sessionPromptClosed())}
+          />
+          <Button
+            variant="plain"
+            label={t('firstUse.accountCreated.useOtherAddress')}
+            onPress={() => void dispatch(signOut())}
+          />
+        </>
+      }
+    />
+  );
+}
+
 export function FirstUseScreen() {
   const prompt = useAppSelector(selectSessionPrompt);
-  return prompt === 'emailConfirmation' ? (
-    <ConfirmationStep />
-  ) : (
-    <SetupStepper />
-  );
+  if (prompt === 'accountCreated') return <AccountCreatedStep />;
+  if (prompt === 'emailConfirmation') return <ConfirmationStep />;
+  return <SetupStepper />;
 }

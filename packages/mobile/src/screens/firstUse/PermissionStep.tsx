@@ -24,15 +24,19 @@ function PermissionRequest({ name, progress, onDismiss }: PermissionStepProps) {
         <>
           <Button
             label={t(
-              isConsentRequired ? 'permissions.agree' : 'common.continue'
+              name === 'accessibilityService'
+                ? 'permissions.agree'
+                : 'common.continue'
             )}
             onPress={() => void applyRemedy().then(onDismiss)}
           />
-          <Button
-            variant="plain"
-            label={t('firstUse.notNow')}
-            onPress={onDismiss}
-          />
+          {isConsentRequired && (
+            <Button
+              variant="plain"
+              label={t('firstUse.notNow')}
+              onPress={onDismiss}
+            />
+          )}
         </>
       }
     />

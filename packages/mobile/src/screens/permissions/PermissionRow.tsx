@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
 import { joinSpokenParts } from '../../components/SpokenGroup';
+import { usePermissionRequest } from '../../hooks/store/usePermissionRequest';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useOverlays } from '../../hooks/useOverlays';
 import type { PermissionName } from '../../platform/permissions';
 import { usePermission } from './usePermission';
 
 export function PermissionRow({ name }: { name: PermissionName }) {
   const { t } = useTranslation();
-  const { showConfirmDialog } = useOverlays();
-  const { status, remedy, applyRemedy, ...permission } = usePermission(name);
+  const requestPermission = usePermissionRequest(name);
+  const { status, remedy, ...permission } = usePermission(name);
   const [wasPressed, setWasPressed] = useState(false);
 
   const title = t(`permissions.${name}.name`);
@@ -27,16 +27,7 @@ export function PermissionRow({ name }: { name: PermissionName }) {
 
   function handlePress(): void {
     setWasPressed(true);
-    if (!permission.isConsentRequired) {
-      void applyRemedy();
-      return;
-    }
-    showConfirmDialog({
-      title: permission.title,
-      message: `${permission.reason}\n\n${permission.settingsStep}`,
-      confirmLabel: t('permissions.agree'),
-      onConfirm: () => void applyRemedy(),
-    });
+    requestPermission();
   }
 
   return (

@@ -8,7 +8,10 @@ import { useTranslation } from 'react-i18next';
 import type { IconComponent } from '../../components/Icon';
 import { usePlatform } from '../../context/PlatformContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import type { PermissionName } from '../../platform/permissions';
+import {
+  isConsentRequired,
+  type PermissionName,
+} from '../../platform/permissions';
 import { selectPermissionRemedy } from '../../store/core/permissions/selectors';
 import { selectPermissionStatus } from '../../store/core/permissions/slice';
 import { resolvePermissionRefusal } from '../../store/core/permissions/thunks';
@@ -43,8 +46,7 @@ export function usePermission(name: PermissionName) {
     limitTitle: t(`permissions.${textKey}.limitTitle`),
     limit: t(`permissions.${textKey}.limit`),
     settingsStep: t(`permissions.${textKey}.settingsStep.${deviceInfo.os}`),
-    /** Google Play requires agreement to `reason` before the system page opens. */
-    isConsentRequired: name === 'accessibilityService',
+    isConsentRequired: isConsentRequired(name, deviceInfo.os),
     applyRemedy: () =>
       dispatch(resolvePermissionRefusal(name)).catch(crashReporter.reportError),
   };

@@ -1,46 +1,46 @@
-import {
-  formatWrittenDistance,
-  getDistanceM,
-  type SavedPlace,
-} from '@shoreline/shared';
+import type { SavedPlace } from '@shoreline/shared';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { getSavedPlaceIcon } from '../../components/icons/categoryIcons';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { toDestination } from '../../domain/savedPlaces/destinations';
-import { formatSpokenSavedPlace } from '../../domain/savedPlaces/formatSavedPlace';
-import { useFormatContext } from '../../hooks/store';
-import { useThrottledFix } from '../../hooks/store/useDeviceState';
+import { formatSavedPlaceRow } from '../../domain/savedPlaces/formatSavedPlace';
+import { useAppSelector, useFormatContext } from '../../hooks/store';
+import { useHeadingDeg, useIsShown } from '../../hooks/store/useDeviceState';
 import { useOverlays } from '../../hooks/useOverlays';
+import { selectCurrentFix } from '../../store/core/device/slice';
 import { useSavedPlaceActions } from './useSavedPlaceActions';
 
-function SavedPlaceRow({
-  savedPlace,
-  distanceM,
-}: {
+interface SavedPlaceRowProps {
   savedPlace: SavedPlace;
-  distanceM: number | null;
-}) {
-  const context = useFormatContext();
+  subtitle: string;
+  spokenLabel: string;
+}
+
+/** Memoized, because the list renders on each fix and each change of heading. */
+const SavedPlaceRow = memo(function SavedPlaceRow({
+  savedPlace,
+  ...textProps
+}: SavedPlaceRowProps) {
+  const { t } = useTranslation();
   const { showActionMenu } = useOverlays();
   const actions = useSavedPlaceActions(savedPlace);
   const [navigateAction] = actions;
-  const { label, note } = savedPlace;
-  const distanceText =
-    distanceM === null ? '' : formatWrittenDistance(distanceM, context);
+  const { label } = savedPlace;
 
   return (
     <ListRow
       icon={getSavedPlaceIcon(toDestination(savedPlace))}
       title={label}
-      subtitle={[distanceText, note].filter(Boolean).join(' · ')}
-      spokenLabel={formatSpokenSavedPlace(savedPlace, distanceM, context)}
-      hint={context.t('saved.rowHint')}
+      {...textProps}
+      hint={t('saved.rowHint')}
       onPress={navigateAction.onPress}
       accessibilityOnlyActions={actions}
       actions={[
         {
-          label: context.t('saved.actions.more'),
+          label: t('saved.actions.more'),
           icon: Ellipsis,
           variant: 'fill',
           onPress: () => showActionMenu({ title: label, actions }),
@@ -48,17 +48,23 @@ function SavedPlaceRow({
       ]}
     />
   );
-}
+});
 
 export function SavedPlaceList({ savedPlaces }: { savedPlaces: SavedPlace[] }) {
-  const fix = useThrottledFix();
+  const context = useFormatContext();
+  const isShown = useIsShown();
+  const fix = useAppSelector(
+    selectCurrentFix,
+    (previous, next) => !isShown || previous === next
+  );
+  const headingDeg = useHeadingDeg();
   return (
     <ListGroup>
       {savedPlaces.map(savedPlace => (
         <SavedPlaceRow
           key={savedPlace.id}
           savedPlace={savedPlace}
-          distanceM={fix && getDistanceM(fix, savedPlace.place)}
+          {...formatSavedPlaceRow(savedPlace, fix, headingDeg, context)}
         />
       ))}
     </ListGroup>

@@ -16,6 +16,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import { getDistinctAddress } from '../../domain/places/formatPlaces';
+import {
+  findNewConflicts,
+  formatConflict,
+} from '../../domain/savedPlaces/conflicts';
+import { formatSaveConfirmation } from '../../domain/savedPlaces/formatSavedPlace';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useOverlays } from '../../hooks/useOverlays';
 import type { ScreenProps } from '../../navigation/types';
@@ -65,8 +70,13 @@ function useSavedPlaceForm(savedPlace: SavedPlace) {
         ...(note !== savedPlace.note && { note }),
       })
     );
-    if (record)
-      showSnackbar({ message: t('saved.placeSaved', { label: record.label }) });
+    if (!record) return;
+    const newConflict = findNewConflicts([savedPlace], [record]).at(0);
+    showSnackbar({
+      message: newConflict
+        ? formatConflict(newConflict, t).announcement
+        : formatSaveConfirmation(record, t),
+    });
   }
 
   return { control, submitForm: () => void handleSubmit(saveDetails)() };

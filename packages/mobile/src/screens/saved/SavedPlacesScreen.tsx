@@ -11,9 +11,11 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
+import { SignedOutState } from '../../components/SignedOutState';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { SpokenGroup } from '../../components/SpokenGroup';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { selectIsSignedIn } from '../../store/core/session/slice';
 import { selectSavedPlaces } from '../../store/features/savedPlaces/slice';
 import {
   selectHasSnapshot,
@@ -23,12 +25,15 @@ import {
 } from '../../store/features/sync/slice';
 import { SavedPlaceList } from './SavedPlaceList';
 import { SaveLocationButton } from './SaveLocationButton';
+import { SyncBanners } from './SyncBanners';
 
 /** Before the first snapshot, an empty list does not mean that the account has no places. */
 function EmptyListContent({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   const hasSnapshot = useAppSelector(selectHasSnapshot);
   const isSyncUnavailable = useAppSelector(selectIsSyncUnavailable);
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  if (!isSignedIn) return <SignedOutState />;
   if (!hasSnapshot) {
     return isSyncUnavailable ? (
       <ErrorState title={t('saved.loadFailed')} onRetry={onRetry} />
@@ -94,6 +99,7 @@ export function SavedPlacesScreen() {
         </>
       }
     >
+      <SyncBanners />
       {hasDelayedChanges && (
         <Banner
           tone="neutral"

@@ -9,13 +9,10 @@ import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '../../context/OverlayContext';
 import { toDestination } from '../../domain/savedPlaces/destinations';
 import { useAppDispatch } from '../../hooks/store';
+import { useDeleteSavedPlace } from '../../hooks/store/useSavePlace';
 import { useOverlays } from '../../hooks/useOverlays';
 import { openRouteOptions } from '../../store/features/routeOptions/thunks';
-import {
-  deleteSavedPlace,
-  restoreSavedPlace,
-  shareSavedPlace,
-} from '../../store/features/savedPlaces/thunks';
+import { shareSavedPlace } from '../../store/features/savedPlaces/thunks';
 
 /** Returns the actions of a row. The first is Navigate. */
 export function useSavedPlaceActions(savedPlace: SavedPlace): MenuAction[] {
@@ -23,7 +20,8 @@ export function useSavedPlaceActions(savedPlace: SavedPlace): MenuAction[] {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { showSnackbar } = useOverlays();
-  const { id, label, note } = savedPlace;
+  const deletePlace = useDeleteSavedPlace();
+  const { id, note } = savedPlace;
 
   function openRoutes(): void {
     void dispatch(openRouteOptions(toDestination(savedPlace)));
@@ -37,19 +35,6 @@ export function useSavedPlaceActions(savedPlace: SavedPlace): MenuAction[] {
     dispatch(shareSavedPlace(savedPlace)).catch(() =>
       showSnackbar({ message: t('saved.shareFailed') })
     );
-  }
-
-  function restorePlace(): void {
-    dispatch(restoreSavedPlace(savedPlace));
-    showSnackbar({ message: t('saved.placeRestored', { label }) });
-  }
-
-  function deletePlace(): void {
-    dispatch(deleteSavedPlace(id));
-    showSnackbar({
-      message: t('saved.placeDeleted', { label }),
-      onUndo: restorePlace,
-    });
   }
 
   return [
@@ -73,7 +58,7 @@ export function useSavedPlaceActions(savedPlace: SavedPlace): MenuAction[] {
       label: t('common.delete'),
       icon: Trash,
       isDestructive: true,
-      onPress: deletePlace,
+      onPress: () => deletePlace(savedPlace),
     },
   ];
 }

@@ -94,13 +94,26 @@ describe('createHttpClient', () => {
     expect(waitForDelay.mock.calls).toEqual([[1000], [2000]]);
   });
 
-  it('resolves when a retry succeeds after a gateway error', async () => {
-    const statuses = [502, 200];
+  it('reports the delay of a rate limit', async () => {
     const { http } = await createClient((_request, response) =>
-      sendJson(response, statuses.shift() ?? 500, {})
+      sendJson(response.setHeader('Retry-After', 90), 429, {
+        error: { code: 'rate_limited' },
+      })
     );
 
-    await expect(http.get('/')).resolves.toMatchObject({ status: 200 });
+    await expect(http.get('/')).rejects.toMatchObject({ retryAfterSec: 90 });
+  });
+
+  it('retries after a gateway error with the token of the first attempt', async () => {
+    const statuses = [502, 200];
+    const client = await createClient((request, response) => {
+      client.getToken.mockReturnValue('token-2');
+      sendJson(response, statuses.shift() ?? 500, request.headers);
+    });
+
+    const { data } = await client.http.get('/');
+
+    expect(data.authorization).toBe('Bearer token-1');
   });
 
   it.each([

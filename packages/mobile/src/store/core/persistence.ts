@@ -9,14 +9,19 @@ import type { KeyValueStorage } from '../../platform/system';
 /** Resets every slice that holds user data: on account deletion, and when another user signs in. */
 export const userDataCleared = createAction('userDataCleared');
 
+/** Resets every such slice that lacks `outlivesSession`, once neither a session nor a journey remains. */
+export const sessionDataCleared = createAction('sessionDataCleared');
+
 /** How a slice is stored on the phone. */
 export interface Persistence<State> {
-  /** Increment it, and add a migration, whenever the shape of `fields` changes. */
+  /** Increment it, and add a migration, whenever the shape of a stored field changes. */
   version: number;
   fields: (keyof State & string)[];
   migrations?: MigrationManifest;
   /** Batches the writes of a slice that changes with every location fix. */
   isThrottled?: boolean;
+  /** Keeps the slice for the same user's next sign-in. */
+  outlivesSession?: boolean;
 }
 
 export const STORAGE_FLUSH_INTERVAL_MS = 5000;
@@ -26,18 +31,29 @@ interface NamedSlice<State> {
   reducer: Reducer<State>;
 }
 
-/** Returns the reducer of `slice`, extended to reset on `userDataCleared`. */
-export function createClearableReducer<State>({
-  reducer,
-}: NamedSlice<State>): Reducer<State> {
-  return (state, action) =>
-    reducer(userDataCleared.match(action) ? undefined : state, action);
+/** Returns the reducer of `slice`, extended to reset on `userDataCleared` and `sessionDataCleared`. */
+export function createClearableReducer<State>(
+  { reducer }: NamedSlice<State>,
+  outlivesSession = false
+): Reducer<State> {
+  return (state, action) => {
+    const isReset =
+      userDataCleared.match(action) ||
+      (sessionDataCleared.match(action) && !outlivesSession);
+    return reducer(isReset ? undefined : state, action);
+  };
 }
 
 export function createPersistedReducer<State>(
   storage: KeyValueStorage,
   slice: NamedSlice<State>,
-  { version, fields, migrations = {}, isThrottled }: Persistence<State>
+  {
+    version,
+    fields,
+    migrations = {},
+    isThrottled,
+    outlivesSession,
+  }: Persistence<State>
 ): Reducer<State> {
   const config = {
     key: slice.name,
@@ -52,6 +68,6 @@ export function createPersistedReducer<State>(
   // The cast hides the library's `_persist` field from the state type.
   return persistReducer(
     config,
-    createClearableReducer(slice)
+    createClearableReducer(slice, outlivesSession)
   ) as unknown as Reducer<State>;
 }

@@ -9,7 +9,8 @@ import type {
 } from '@shoreline/shared';
 import type { Generated } from 'kysely';
 
-export type CodePurpose = CodeRequest['purpose'] | 'email_confirmation';
+export type CodePurpose =
+  CodeRequest['purpose'] | 'email_confirmation' | 'account_deletion';
 
 export interface AccountTables {
   users: {

@@ -1,5 +1,5 @@
-import type { Place } from '@shoreline/shared';
-import type { GeneratedAlways } from 'kysely';
+import type { Place, SyncConflict } from '@shoreline/shared';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 export interface SyncTables {
   saved_places: {
@@ -11,6 +11,7 @@ export interface SyncTables {
     created_at: Date;
     updated_at: Date;
     is_deleted: boolean;
+    conflicts: SyncConflict[] | null;
   };
   recent_destinations: {
     user_id: string;
@@ -24,5 +25,6 @@ export interface SyncTables {
     user_id: string;
     change_id: string;
     sequence_number: GeneratedAlways<string>;
+    is_rejected: Generated<boolean>;
   };
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type {
   CodeRequest,
   CodeSignInRequest,
@@ -10,12 +11,7 @@ import type { AppDependencies } from '../../dependencies';
 import { createInvalidCodeError } from './codeService';
 import { hashSecret } from './hashing';
 import type { CredentialServices } from './types';
-import {
-  createUserRow,
-  selectUserByEmail,
-  serializeUser,
-  type UserRow,
-} from './users';
+import { createUserRow, serializeUser, type UserRow } from './users';
 
 /** Confirms `email`, replaces its account's password and revokes all of its sessions. */
 async function replaceCredentials(
@@ -40,10 +36,10 @@ export function createCodeAuthService(
   { db, clock }: AppDependencies,
   { authLimiter, codes, sessions }: CredentialServices
 ) {
-  async function requestCode({ email, purpose }: CodeRequest): Promise<void> {
-    const code = await codes.issueCode(email, purpose);
-    const user = await selectUserByEmail(db, email).executeTakeFirst();
-    if (user || purpose === 'sign_in') codes.mailCode(email, purpose, code);
+  function requestCode({ email, purpose }: CodeRequest): Promise<void> {
+    return purpose === 'sign_in'
+      ? codes.sendCode(email, purpose)
+      : codes.sendCodeToAccount(email, purpose);
   }
 
   /**
@@ -55,11 +51,15 @@ export function createCodeAuthService(
   ): Promise<CodeSignInResponse> {
     const { email, code, locale } = request;
     await codes.redeemCode(email, 'sign_in', code);
+    const newUser = {
+      ...createUserRow(email, locale, clock.getNowMs()),
+      id: randomUUID(),
+    };
     return db.transaction().execute(async transaction => {
       // The no-op update locks and returns an existing row.
       const storedUser = await transaction
         .insertInto('users')
-        .values(createUserRow(email, locale, clock.getNowMs()))
+        .values(newUser)
         .onConflict(conflict => conflict.column('email').doUpdateSet({ email }))
         .returningAll()
         .executeTakeFirstOrThrow();
@@ -70,6 +70,7 @@ export function createCodeAuthService(
         token: await sessions.issueToken(transaction, user.id),
         user: serializeUser(user),
         needsNewPassword: user.password_hash !== storedUser.password_hash,
+        isNewAccount: user.id === newUser.id,
       };
     });
   }

@@ -12,6 +12,7 @@ import type { AppDependencies } from '../../dependencies';
 import { createCodeMessage } from '../mail/codeMessage';
 import type { AuthLimiter } from './authLimiter';
 import { hashLookupKey, hashSecret, verifySecret } from './hashing';
+import { selectUserByEmail } from './users';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
 const CODE_LIFETIME_MS = ONE_TIME_CODE_LIFETIME_MIN * 60_000;
@@ -62,6 +63,16 @@ export function createCodeService(
     mailCode(email, purpose, await issueCode(email, purpose));
   }
 
+  /** Mails nothing when `email` has no account. The response does not reveal which is the case. */
+  async function sendCodeToAccount(
+    email: string,
+    purpose: CodePurpose
+  ): Promise<void> {
+    const code = await issueCode(email, purpose);
+    const user = await selectUserByEmail(db, email).executeTakeFirst();
+    if (user) mailCode(email, purpose, code);
+  }
+
   /** Deletes the stored code when `code` matches it, and throws `invalid_code` otherwise. */
   async function redeemCode(email: string, purpose: CodePurpose, code: string) {
     const emailHash = hashLookupKey(email);
@@ -86,7 +97,7 @@ export function createCodeService(
     await authLimiter.resetLimit('codeAttemptsPerEmail', email);
   }
 
-  return { issueCode, mailCode, sendCode, redeemCode };
+  return { sendCode, sendCodeToAccount, redeemCode };
 }
 
 export type CodeService = ReturnType<typeof createCodeService>;

@@ -3,14 +3,18 @@ import type { CodePurpose } from '../../db/tables/accounts';
 import type { MailMessage } from './mailer';
 
 const WORDING_BY_PURPOSE = {
-  sign_in: { codeName: 'sign-in code', action: 'sign in' },
+  sign_in: { codeName: 'sign-in code', usage: 'in the app to sign in' },
   password_reset: {
     codeName: 'password reset code',
-    action: 'choose a new password',
+    usage: 'in the app to choose a new password',
   },
   email_confirmation: {
     codeName: 'confirmation code',
-    action: 'confirm your email address',
+    usage: 'in the app to confirm your email address',
+  },
+  account_deletion: {
+    codeName: 'account deletion code',
+    usage: 'on the web page to delete your account for good',
   },
 } satisfies Record<CodePurpose, object>;
 
@@ -20,13 +24,13 @@ export function createCodeMessage(
   purpose: CodePurpose,
   code: string
 ): MailMessage {
-  const { codeName, action } = WORDING_BY_PURPOSE[purpose];
+  const { codeName, usage } = WORDING_BY_PURPOSE[purpose];
   return {
     to,
     subject: `${code} is your Shoreline ${codeName}`,
     text: [
       `Your Shoreline ${codeName} is ${code}`,
-      `Enter it in the app to ${action}. It works once, for ${ONE_TIME_CODE_LIFETIME_MIN} minutes.`,
+      `Enter it ${usage}. It works once, for ${ONE_TIME_CODE_LIFETIME_MIN} minutes.`,
       "Don't share it with anyone. If you didn't ask for it, you can ignore this email.",
     ].join('\n\n'),
   };

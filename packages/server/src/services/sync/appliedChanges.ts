@@ -39,3 +39,35 @@ export async function registerChanges(
   // `delete` is true only for the first occurrence of an id.
   return changes.filter(({ id }) => newIds.delete(id));
 }
+
+export async function markChangesRejected(
+  db: Database,
+  userId: string,
+  changeIds: string[]
+): Promise<void> {
+  if (changeIds.length === 0) return;
+  await db
+    .updateTable('applied_changes')
+    .set({ is_rejected: true })
+    .where('user_id', '=', userId)
+    .where('change_id', 'in', changeIds)
+    .execute();
+}
+
+/** Includes rejections by an earlier request, whose response can have been lost. */
+export async function findRejectedChangeIds(
+  db: Database,
+  userId: string,
+  changes: Change[]
+): Promise<string[]> {
+  if (changes.length === 0) return [];
+  const changeIds = changes.map(({ id }) => id);
+  const rows = await db
+    .selectFrom('applied_changes')
+    .select('change_id')
+    .where('user_id', '=', userId)
+    .where('change_id', 'in', changeIds)
+    .where('is_rejected', '=', true)
+    .execute();
+  return rows.map(row => row.change_id);
+}

@@ -22,6 +22,7 @@ export async function readSavedPlaces(
     createdAt: row.created_at.toISOString(),
     updatedAt: row.updated_at.toISOString(),
     deleted: row.is_deleted,
+    conflicts: row.conflicts ?? undefined,
   }));
 }
 
@@ -46,6 +47,7 @@ export async function writeSavedPlaces(
       created_at: new Date(record.createdAt),
       updated_at: new Date(record.updatedAt),
       is_deleted: record.deleted,
+      conflicts: record.conflicts ?? null,
     }));
   if (staleIds.length > 0) {
     await db

@@ -4,10 +4,15 @@ import {
   type AccountSnapshot,
   type Change,
   type SavedPlace,
+  type SyncResponse,
 } from '@shoreline/shared';
 import type { Database } from '../../db/database';
 import type { AppDependencies } from '../../dependencies';
-import { registerChanges } from './appliedChanges';
+import {
+  findRejectedChangeIds,
+  markChangesRejected,
+  registerChanges,
+} from './appliedChanges';
 import {
   readRecentDestinations,
   writeRecentDestinations,
@@ -51,17 +56,25 @@ export function createSyncService({
       return excludeTombstones(await readSavedPlaces(db, userId));
     },
 
-    syncChanges(userId: string, changes: Change[]): Promise<AccountSnapshot> {
+    syncChanges(userId: string, changes: Change[]): Promise<SyncResponse> {
       return db.transaction().execute(async transaction => {
         const storedSnapshot = await readSnapshotForUpdate(transaction, userId);
         const newChanges = await registerChanges(transaction, userId, changes);
         const changedAt = new Date(clock.getNowMs()).toISOString();
-        const snapshot = applyChanges(
+        const { rejectedChangeIds, ...snapshot } = applyChanges(
           storedSnapshot,
           newChanges.map(change => ({ ...change, userId, changedAt }))
         );
         await writeSnapshot(transaction, userId, storedSnapshot, snapshot);
-        return snapshot;
+        await markChangesRejected(transaction, userId, rejectedChangeIds);
+        return {
+          ...snapshot,
+          rejectedChangeIds: await findRejectedChangeIds(
+            transaction,
+            userId,
+            changes
+          ),
+        };
       });
     },
   };

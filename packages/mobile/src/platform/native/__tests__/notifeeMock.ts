@@ -7,6 +7,7 @@ export * from '@notifee/react-native/dist/types/Notification';
 export * from '@notifee/react-native/dist/types/NotificationAndroid';
 
 export default {
+  cancelNotification: jest.fn(async () => {}),
   createChannel: jest.fn(async channel => validateAndroidChannel(channel).id),
   displayNotification: jest.fn(
     async notification => validateNotification(notification).id

@@ -15,6 +15,14 @@ it('replaces the previous alert by reusing its id', async () => {
   expect(alerts.map(alert => alert.id)).toEqual(['alert', 'alert']);
 });
 
+it('clears the alert by its id', async () => {
+  const { id } = await showAlert('Mill Lane');
+
+  await createNotifications().clearAlert();
+
+  expect(notifee.cancelNotification).toHaveBeenCalledWith(id);
+});
+
 describeOnPlatform('android', () => {
   it('escapes HTML in a stop name', async () => {
     expect(await showAlert('A & B <East>')).toMatchObject({

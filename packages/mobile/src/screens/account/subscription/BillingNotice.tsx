@@ -18,6 +18,8 @@ const NOTICE_STYLES: Record<
   offline: { tone: 'warning', icon: WifiOff },
   storeUnreachable: { tone: 'warning' },
   restoreFailed: { tone: 'warning' },
+  restoreUnconfirmed: { tone: 'warning' },
+  paymentNeeded: { tone: 'warning' },
   receiptInUse: { tone: 'warning' },
   failed: { tone: 'danger' },
   invalidReceipt: { tone: 'danger' },

@@ -6,6 +6,7 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { RetryButton } from '../../../components/ErrorState';
 import { Screen } from '../../../components/Screen';
 import { SelectableCard } from '../../../components/SelectableCard';
+import { joinSentences } from '../../../domain/speech/speechText';
 import { useNarration } from '../../../hooks/store/useNarration';
 import type { Offer } from '../../../platform/billing';
 import { BillingNotice } from './BillingNotice';
@@ -54,7 +55,7 @@ export function OfferView({ isExpired, onSkip }: OfferViewProps) {
   const noticeName =
     billing.noticeName ?? (isStoreUnreachable ? 'storeUnreachable' : null);
   const offer = offers?.at(selectedIndex);
-  const { headline, summary, purchaseLabel } = formatOffer(offer, isExpired, t);
+  const { headline, summary, purchaseLabel } = formatOffer(offer, t);
   useNarration(isFirstUse && offer ? summary : null, headline);
 
   const footer = (
@@ -65,7 +66,7 @@ export function OfferView({ isExpired, onSkip }: OfferViewProps) {
       ) : (
         <Button
           label={purchaseLabel}
-          hint={summary}
+          hint={joinSentences([headline, summary])}
           isLoading={billing.isPurchasing || !offer}
           isDisabled={noticeName === 'unconfirmed'}
           onPress={() => offer && billing.startPurchase(offer)}
@@ -91,6 +92,7 @@ export function OfferView({ isExpired, onSkip }: OfferViewProps) {
       footer={footer}
     >
       <PlanCard
+        caption={isExpired ? t('subscription.headlines.expired') : undefined}
         headline={headline}
         summary={summary}
         isScreenHeading={isFirstUse}
@@ -100,8 +102,7 @@ export function OfferView({ isExpired, onSkip }: OfferViewProps) {
         selectedIndex={selectedIndex}
         onSelect={setSelectedIndex}
       />
-      {/* A notice takes the list's height, so that the terms stay visible. */}
-      {!noticeName && <FeatureList />}
+      <FeatureList />
       <AppText variant="secondary">
         {t('subscription.terms', { store })} {t('subscription.features.free')}
       </AppText>

@@ -7,6 +7,7 @@ import { useAccessibility } from '../../../context/AccessibilityContext';
 import { spacing } from '../../../theme/metrics';
 
 interface PlanCardProps {
+  caption?: string;
   headline: string;
   summary: string;
   /** Makes `headline` the heading that takes focus, on a screen with no header. */
@@ -14,6 +15,7 @@ interface PlanCardProps {
 }
 
 export function PlanCard({
+  caption,
   headline,
   summary,
   isScreenHeading = false,
@@ -25,6 +27,11 @@ export function PlanCard({
     <Card surface="hero" style={!isLargeText && styles.card}>
       <Logo size={52} />
       <View style={styles.text}>
+        {caption ? (
+          <AppText variant="bodyStrong" color="onHeroSecondary">
+            {caption}
+          </AppText>
+        ) : null}
         <Headline
           key={headline}
           variant={isLargeText ? 'title' : 'display'}

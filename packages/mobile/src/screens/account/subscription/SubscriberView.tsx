@@ -50,7 +50,7 @@ export function SubscriberView({
       }
     >
       <PlanCard {...formatPlan(subscription, store, t)} />
-      {!noticeName && <FeatureList />}
+      <FeatureList />
       <AppText variant="secondary">
         {t('subscription.terms', { store })}
       </AppText>

@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import { joinSentences } from '../../../domain/speech/speechText';
 import type { Offer } from '../../../platform/billing';
 
 export function formatPrice(
@@ -9,36 +8,25 @@ export function formatPrice(
   return t(`subscription.offer.price.${period}`, { amount: displayPrice });
 }
 
-/** Mentions a trial only when `offer` has one. */
-export function formatOffer(
-  offer: Offer | undefined,
-  isExpired: boolean,
-  t: TFunction
-) {
-  if (offer?.trialDayCount) {
-    const trialText = t('subscription.offer.trialHeadline', {
-      count: offer.trialDayCount,
-    });
-    const priceText = t('subscription.offer.trialSummary', {
-      price: formatPrice(offer, t),
-    });
+/** The headline is the price, as App Review guideline 3.1.2 requires. A trial is mentioned only when `offer` has one. */
+export function formatOffer(offer: Offer | undefined, t: TFunction) {
+  if (!offer) {
     return {
-      headline: isExpired ? t('subscription.headlines.expired') : trialText,
-      summary: isExpired ? joinSentences([trialText, priceText]) : priceText,
-      purchaseLabel: t('subscription.offer.startTrial'),
+      headline: t('subscription.offer.unpricedHeadline'),
+      summary: t('subscription.offer.unpricedSummary'),
+      purchaseLabel: t('subscription.offer.loading'),
     };
   }
+  const { trialDayCount } = offer;
   return {
-    headline: t(
-      isExpired
-        ? 'subscription.headlines.expired'
-        : 'subscription.offer.paidHeadline'
-    ),
-    summary: offer
-      ? t('subscription.offer.paidSummary', { price: formatPrice(offer, t) })
-      : t('subscription.offer.unpricedSummary'),
+    headline: formatPrice(offer, t),
+    summary: trialDayCount
+      ? t('subscription.offer.trialSummary', { count: trialDayCount })
+      : t('subscription.offer.paidSummary'),
     purchaseLabel: t(
-      offer ? 'subscription.offer.subscribe' : 'subscription.offer.loading'
+      trialDayCount
+        ? 'subscription.offer.startTrial'
+        : 'subscription.offer.subscribe'
     ),
   };
 }

@@ -45,7 +45,9 @@ export function useBilling() {
     setRunningOperation(null);
     if (outcome === 'purchased' || outcome === 'restored')
       showSnackbar({ message: t(`subscription.successes.${successName}`) });
-    else setNoticeName(outcome);
+    // The store holds these two, because a later receipt changes them.
+    else if (outcome !== 'pending' && outcome !== 'unconfirmed')
+      setNoticeName(outcome);
   }
 
   return {

@@ -15,6 +15,8 @@ interface CodeFormScreenProps extends Omit<
   'subtitle' | 'secondaryAction'
 > {
   email: string;
+  /** True when a code is mailed only if `email` has an account, which the API does not reveal. */
+  isConditional?: boolean;
   resendCode: () => Promise<void>;
 }
 
@@ -35,6 +37,7 @@ export function useCodeFieldError() {
 /** A form for a code that was mailed to `email`. */
 export function CodeFormScreen({
   email,
+  isConditional = false,
   resendCode,
   children,
   ...screenProps
@@ -47,7 +50,9 @@ export function CodeFormScreen({
       {...screenProps}
       subtitle={
         <Trans
-          i18nKey="auth.code.summary"
+          i18nKey={
+            isConditional ? 'auth.code.conditionalSummary' : 'auth.code.summary'
+          }
           values={{
             length: ONE_TIME_CODE_LENGTH,
             minutes: ONE_TIME_CODE_LIFETIME_MIN,
@@ -69,7 +74,9 @@ export function CodeFormScreen({
         <Banner
           tone="success"
           icon={MailCheck}
-          title={t('auth.code.resent')}
+          title={t(
+            isConditional ? 'auth.code.conditionalResent' : 'auth.code.resent'
+          )}
           isAnnounced
         />
       )}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatRequestError } from './useRequestForm';
 
-type RequestState =
+export type RequestState =
   | { status: 'idle' | 'pending' | 'succeeded' }
   | { status: 'failed'; message: string };
 

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { formatSpokenDuration } from '@shoreline/shared';
 import type { TFunction } from 'i18next';
 import {
   useForm,
@@ -10,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import {
   getErrorCode,
+  type RequestError,
   type RequestErrorCode,
 } from '../../../services/RequestError';
 
@@ -34,8 +36,16 @@ export interface FormSubmission {
 export function formatRequestError(error: unknown, t: TFunction): string {
   const errorCode = getErrorCode(error);
   if (errorCode === 'offline') return t('auth.errors.offline');
-  if (errorCode === 'rate_limited') return t('auth.errors.rateLimited');
-  return t('auth.errors.other');
+  if (errorCode === 'unauthorized') return t('auth.sessionEnd.expired.title');
+  if (errorCode === 'account_in_use') return t('auth.errors.accountInUse');
+  if (errorCode !== 'rate_limited') return t('auth.errors.other');
+
+  const { retryAfterSec } = error as RequestError;
+  if (!retryAfterSec) return t('auth.errors.rateLimited');
+  const roundedUpSec = Math.ceil(retryAfterSec / 60) * 60;
+  return t('auth.errors.rateLimitedFor', {
+    duration: formatSpokenDuration(roundedUpSec, t),
+  });
 }
 
 /** A form that validates with `schema` and submits through one API request. */

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { FormatContext, LocationDescription } from '@shoreline/shared';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -18,6 +18,7 @@ import { formatSurroundings } from '../../../domain/location/formatSurroundings'
 import { useAppDispatch, useFormatContext } from '../../../hooks/store';
 import { useDeferredAnnouncement } from '../../../hooks/useAnnouncement';
 import { speakCurrentLocation } from '../../../store/features/address/thunks';
+import { narrateHome } from '../../../store/features/firstUse/thunks';
 import { spacing, targets } from '../../../theme/metrics';
 import { useUserMarker } from '../useUserMarker';
 import { useCurrentAddress, type AddressStatus } from './useCurrentAddress';
@@ -57,11 +58,15 @@ function formatAddressText(
 
 /** Announces the first non-null `text` of each visit to the screen, and none of its later changes. */
 function useEntryAnnouncement(text: string | null): void {
+  const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const [entryText, setEntryText] = useState<string | null>(null);
   const nextEntryText = isFocused ? (entryText ?? text) : null;
   if (nextEntryText !== entryText) setEntryText(nextEntryText);
   useDeferredAnnouncement(entryText);
+  useEffect(() => {
+    if (entryText) dispatch(narrateHome(entryText));
+  }, [dispatch, entryText]);
 }
 
 function AddressButton({

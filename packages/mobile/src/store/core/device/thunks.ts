@@ -1,6 +1,6 @@
 import type { LocationFix } from '../../../domain/location/types';
 import type { RequestErrorCode } from '../../../services/RequestError';
-import type { AppThunk } from '../../types';
+import type { AppThunk, RootState } from '../../types';
 import { waitForState } from '../observeState';
 import { selectIsPermissionGranted } from '../permissions/slice';
 import type { RequestOutcome } from '../remoteResult';
@@ -9,19 +9,26 @@ import { fixRequestEnded, fixRequestStarted, selectCurrentFix } from './slice';
 const FIX_TIMEOUT_MS = 10_000;
 
 /**
- * Resolves to a current fix, raising a standby watch to full accuracy if needed.
+ * Resolves to a current fix within `maxAccuracyM`, raising a standby watch to full accuracy if needed.
  * Resolves to null without the location permission or after FIX_TIMEOUT_MS.
  */
-export function waitForCurrentFix(): AppThunk<Promise<LocationFix | null>> {
+export function waitForCurrentFix(
+  maxAccuracyM = Infinity
+): AppThunk<Promise<LocationFix | null>> {
+  function selectAccurateFix(state: RootState): LocationFix | null {
+    const fix = selectCurrentFix(state);
+    return fix && fix.accuracyM <= maxAccuracyM ? fix : null;
+  }
+
   return async (dispatch, getState) => {
     if (!selectIsPermissionGranted(getState(), 'location')) return null;
 
     dispatch(fixRequestStarted());
     await dispatch(
-      waitForState(state => selectCurrentFix(state) !== null, FIX_TIMEOUT_MS)
+      waitForState(state => selectAccurateFix(state) !== null, FIX_TIMEOUT_MS)
     );
     dispatch(fixRequestEnded());
-    return selectCurrentFix(getState());
+    return selectAccurateFix(getState());
   };
 }
 

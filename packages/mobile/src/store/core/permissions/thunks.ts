@@ -37,17 +37,23 @@ export function requestPermission(
   };
 }
 
-/** Shows the system prompt for `name`, or the system settings where no prompt can grant it. */
+/**
+ * Shows the system prompt for `name`, or the system settings where no prompt can grant it.
+ * Resolves to the permission that a request found blocked, or to null.
+ */
 export function resolvePermissionRefusal(
   name: PermissionName
-): AppThunk<Promise<void>> {
+): AppThunk<Promise<PermissionName | null>> {
   return async (dispatch, getState, { platform }) => {
     if (name === 'backgroundLocation' && selectIsLocationRefused(getState())) {
-      await dispatch(resolvePermissionRefusal('location'));
-      if (selectIsLocationRefused(getState())) return;
+      const blockedName = await dispatch(resolvePermissionRefusal('location'));
+      if (selectIsLocationRefused(getState())) return blockedName;
     }
-    if (selectPermissionStatus(getState(), name) === 'denied')
-      await dispatch(requestPermission(name));
-    else await platform.permissions.openSettings();
+    if (selectPermissionStatus(getState(), name) !== 'denied') {
+      await platform.permissions.openSettings();
+      return null;
+    }
+    const status = await dispatch(requestPermission(name));
+    return status === 'blocked' ? name : null;
   };
 }

@@ -3,17 +3,22 @@ import type { User } from '@shoreline/shared';
 import type { RootState } from '../../types';
 import type { Persistence } from '../persistence';
 
-/** A form that follows sign-in until the user submits or skips it. */
-export type SessionPrompt = 'emailConfirmation' | 'newPassword';
+/** A step that follows sign-in until the user submits or skips it. */
+export type SessionPrompt =
+  'accountCreated' | 'emailConfirmation' | 'newPassword';
 
-export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
+export type SessionEndReason =
+  'signedOut' | 'expired' | 'accountDeleted' | 'deletionFailed';
 
 interface SessionState {
-  /** The owner of the data on this phone. It outlives the session, so that unsynced edits do too. */
   user: User | null;
   isSignedIn: boolean;
   prompt: SessionPrompt | null;
   endReason: SessionEndReason | null;
+  /** Identifies the owner of the data that outlives a session. `endedAtMs` is a wall time. */
+  lastSession: { userId: string; endedAtMs: number } | null;
+  /** True after a deletion request whose outcome is unknown. */
+  isDeletionUnconfirmed: boolean;
 }
 
 const initialState: SessionState = {
@@ -21,11 +26,20 @@ const initialState: SessionState = {
   isSignedIn: false,
   prompt: null,
   endReason: null,
+  lastSession: null,
+  isDeletionUnconfirmed: false,
 };
 
 export const sessionPersistence: Persistence<SessionState> = {
   version: 1,
-  fields: ['user', 'prompt', 'endReason'],
+  fields: [
+    'user',
+    'prompt',
+    'endReason',
+    'lastSession',
+    'isDeletionUnconfirmed',
+  ],
+  outlivesSession: true,
 };
 
 export const sessionSlice = createSlice({
@@ -36,14 +50,33 @@ export const sessionSlice = createSlice({
       _state,
       { payload }: PayloadAction<{ user: User; prompt: SessionPrompt | null }>
     ) {
-      return { ...payload, isSignedIn: true, endReason: null };
+      return { ...initialState, ...payload, isSignedIn: true };
     },
     sessionRestored(state) {
       state.isSignedIn = true;
     },
-    sessionEnded(state, { payload }: PayloadAction<SessionEndReason | null>) {
-      state.isSignedIn = false;
-      state.endReason = payload;
+    sessionEnded(
+      { isDeletionUnconfirmed },
+      {
+        payload,
+      }: PayloadAction<Pick<SessionState, 'endReason' | 'lastSession'>>
+    ) {
+      return { ...initialState, ...payload, isDeletionUnconfirmed };
+    },
+    /** Also discards that session's unsent edits. */
+    lastSessionDiscarded(state) {
+      state.lastSession = null;
+      state.isDeletionUnconfirmed = false;
+    },
+    deletionOutcomeLost(state) {
+      state.isDeletionUnconfirmed = true;
+    },
+    deletionConfirmed(state) {
+      state.endReason = 'accountDeleted';
+    },
+    deletionFailed(state) {
+      state.isDeletionUnconfirmed = false;
+      if (!state.user) state.endReason = 'deletionFailed';
     },
     /** Ignores a late response for a previous user. */
     userReceived(state, { payload }: PayloadAction<User>) {
@@ -56,6 +89,10 @@ export const sessionSlice = createSlice({
 });
 
 export const {
+  deletionConfirmed,
+  deletionFailed,
+  deletionOutcomeLost,
+  lastSessionDiscarded,
   sessionEnded,
   sessionPromptClosed,
   sessionRestored,
@@ -64,6 +101,14 @@ export const {
 } = sessionSlice.actions;
 
 export const selectUser = (state: RootState) => state.session.user;
+export const selectUserId = (state: RootState) => state.session.user?.id;
+export const selectLastSession = (state: RootState) =>
+  state.session.lastSession;
+/** The id of the user whose data is on this phone, also after the session has ended. */
+export const selectOwnerId = ({ session }: RootState) =>
+  session.user?.id ?? session.lastSession?.userId;
+export const selectIsDeletionUnconfirmed = (state: RootState) =>
+  state.session.isDeletionUnconfirmed;
 export const selectEmail = (state: RootState) =>
   state.session.user?.email ?? '';
 export const selectHasPassword = (state: RootState) =>

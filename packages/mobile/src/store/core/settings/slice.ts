@@ -10,7 +10,7 @@ import {
 } from '@shoreline/shared';
 import type { TFunction } from 'i18next';
 import type { RootState } from '../../types';
-import type { Persistence } from '../persistence';
+import { sessionDataCleared, type Persistence } from '../persistence';
 
 /** The settings that stay on this phone. */
 export interface DeviceSettings {
@@ -37,6 +37,7 @@ const initialState: SettingsState = {
 export const settingsPersistence: Persistence<SettingsState> = {
   version: 1,
   fields: ['account', 'device'],
+  outlivesSession: true,
 };
 
 function mergeAccountSettings(
@@ -61,6 +62,10 @@ export const settingsSlice = createSlice({
       Object.assign(state.device, payload);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(sessionDataCleared, state => {
+      state.account = initialState.account;
+    }),
 });
 
 export const {

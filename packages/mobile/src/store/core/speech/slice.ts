@@ -10,7 +10,7 @@ import type {
   Utterance,
 } from '../../../domain/speech/types';
 import type { RootState } from '../../types';
-import { userDataCleared } from '../persistence';
+import { sessionDataCleared } from '../persistence';
 
 interface SpeechState {
   queue: SpeechQueueState;
@@ -35,7 +35,7 @@ export const speechSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(userDataCleared, state => {
+    builder.addCase(sessionDataCleared, state => {
       state.liveRegionUtterance = null;
     }),
 });

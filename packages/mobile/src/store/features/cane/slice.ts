@@ -31,6 +31,7 @@ const initialState: CaneState = {
 export const canePersistence: Persistence<CaneState> = {
   version: 1,
   fields: ['device', 'settings'],
+  outlivesSession: true,
 };
 
 function replaceScan(state: CaneState, scan: CaneState['scan']): void {

@@ -10,17 +10,21 @@ interface FirstUseState {
   /** Stored, because changing a permission in the system settings can terminate the app. */
   dismissedSteps: SetupStep[];
   isNarrationMuted: boolean;
+  /** True from the last step until Home has an address to narrate. */
+  isHomeNarrationDue: boolean;
 }
 
 const initialState: FirstUseState = {
   isComplete: false,
   dismissedSteps: [],
   isNarrationMuted: false,
+  isHomeNarrationDue: false,
 };
 
 export const firstUsePersistence: Persistence<FirstUseState> = {
   version: 1,
   fields: ['isComplete', 'dismissedSteps', 'isNarrationMuted'],
+  outlivesSession: true,
 };
 
 export const firstUseSlice = createSlice({
@@ -33,14 +37,21 @@ export const firstUseSlice = createSlice({
     narrationToggled(state) {
       state.isNarrationMuted = !state.isNarrationMuted;
     },
+    homeNarrationDueChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isHomeNarrationDue = payload;
+    },
     firstUseCompleted(state) {
       state.isComplete = true;
     },
   },
 });
 
-export const { firstUseCompleted, narrationToggled, setupStepDismissed } =
-  firstUseSlice.actions;
+export const {
+  firstUseCompleted,
+  homeNarrationDueChanged,
+  narrationToggled,
+  setupStepDismissed,
+} = firstUseSlice.actions;
 
 export const selectIsFirstUseComplete = (state: RootState) =>
   state.firstUse.isComplete;

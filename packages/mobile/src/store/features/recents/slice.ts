@@ -6,6 +6,7 @@ import {
 } from '@shoreline/shared';
 import { toDestination } from '../../../domain/savedPlaces/destinations';
 import type { Persistence } from '../../core/persistence';
+import { sessionEnded } from '../../core/session/slice';
 import type { RootState } from '../../types';
 import { selectSavedPlaces } from '../savedPlaces/slice';
 import { selectOutbox, syncSucceeded } from '../sync/slice';
@@ -27,9 +28,11 @@ export const recentsSlice = createSlice({
   initialState,
   reducers: {},
   extraReducers: builder =>
-    builder.addCase(syncSucceeded, (state, { payload }) => {
-      state.syncedRecords = payload.snapshot.recentDestinations;
-    }),
+    builder
+      .addCase(sessionEnded, () => initialState)
+      .addCase(syncSucceeded, (state, { payload }) => {
+        state.syncedRecords = payload.snapshot.recentDestinations;
+      }),
 });
 
 /** Newest first. A saved place is named by its current label. */

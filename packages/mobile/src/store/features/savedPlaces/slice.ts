@@ -6,8 +6,13 @@ import {
 } from '@shoreline/shared';
 import { sortSavedPlaces } from '../../../domain/savedPlaces/sortSavedPlaces';
 import type { Persistence } from '../../core/persistence';
+import { sessionEnded } from '../../core/session/slice';
 import type { RootState } from '../../types';
-import { selectOutbox, syncSucceeded } from '../sync/slice';
+import {
+  selectOutbox,
+  selectRejectedChanges,
+  syncSucceeded,
+} from '../sync/slice';
 
 interface SavedPlacesState {
   /** As of the last snapshot. The selectors apply the outbox. */
@@ -26,9 +31,11 @@ export const savedPlacesSlice = createSlice({
   initialState,
   reducers: {},
   extraReducers: builder =>
-    builder.addCase(syncSucceeded, (state, { payload }) => {
-      state.syncedRecords = payload.snapshot.savedPlaces;
-    }),
+    builder
+      .addCase(sessionEnded, () => initialState)
+      .addCase(syncSucceeded, (state, { payload }) => {
+        state.syncedRecords = payload.snapshot.savedPlaces;
+      }),
 });
 
 export const selectSavedPlaces = createSelector(
@@ -37,6 +44,12 @@ export const selectSavedPlaces = createSelector(
     sortSavedPlaces(
       excludeTombstones(outbox.reduce(applyChangeToSavedPlaces, syncedRecords))
     )
+);
+
+/** The records that the rejected changes would have written. */
+export const selectRejectedPlaces = createSelector(
+  [selectRejectedChanges],
+  changes => changes.reduce(applyChangeToSavedPlaces, [])
 );
 
 export function selectSavedPlaceById(

@@ -1,18 +1,22 @@
 // A label or note must satisfy `savedPlaceDetailsSchema`. Otherwise these thunks throw a ZodError.
 
 import {
+  formatSpokenDistance,
   MAX_SAVED_PLACE_COUNT,
   truncateLabel,
   type Place,
   type SavedPlace,
   type SavedPlaceDetails,
+  type SyncConflict,
 } from '@shoreline/shared';
 import type { TFunction } from 'i18next';
 import { v4 as createUuid } from 'uuid';
 import { createLocationPlace } from '../../../domain/savedPlaces/destinations';
 import { formatShareText } from '../../../domain/savedPlaces/formatSavedPlace';
+import { selectCurrentFix } from '../../core/device/slice';
 import { waitForCurrentFix } from '../../core/device/thunks';
-import { selectUser } from '../../core/session/slice';
+import { selectOwnerId } from '../../core/session/slice';
+import { selectFormatContext } from '../../core/settings/slice';
 import type { AppThunk, RootState } from '../../types';
 import { formatMissingFix, loadAddress } from '../address/thunks';
 import { queueChange } from '../sync/thunks';
@@ -22,29 +26,54 @@ import {
   selectSavedPlaces,
 } from './slice';
 
+/** A less accurate fix can lie at another address or across the street. */
+const MAX_SAVED_FIX_ACCURACY_M = 25;
+
 function selectIsLimitReached(state: RootState): boolean {
   return selectSavedPlaces(state).length >= MAX_SAVED_PLACE_COUNT;
 }
 
 /** Returns the sentence that explains why `savePlace` or `saveCurrentLocation` gave null. */
 export function formatSaveFailure(state: RootState, t: TFunction): string {
-  return selectIsLimitReached(state)
-    ? t('saved.limitReached', { maxCount: MAX_SAVED_PLACE_COUNT })
-    : formatMissingFix(state, t);
+  if (!selectOwnerId(state)) return t('auth.sessionEnd.accountDeleted.title');
+  if (selectIsLimitReached(state))
+    return t('saved.limitReached', { maxCount: MAX_SAVED_PLACE_COUNT });
+  const fix = selectCurrentFix(state);
+  if (!fix || fix.accuracyM <= MAX_SAVED_FIX_ACCURACY_M)
+    return formatMissingFix(state, t);
+  return t('saved.inaccurateFix', {
+    distance: formatSpokenDistance(
+      fix.accuracyM,
+      selectFormatContext(state, t)
+    ),
+  });
 }
 
-/** Returns the record, whose label can have gained a suffix, or null for an unknown `savedPlaceId`. */
+/**
+ * Edits the version `savedPlace` that the user saw, even if another phone has changed or deleted it since.
+ * Returns the record, whose label can have gained a suffix.
+ */
+export function submitSavedPlaceDetails(
+  savedPlace: SavedPlace,
+  details: Partial<SavedPlaceDetails>
+): AppThunk<SavedPlace | null> {
+  return (dispatch, getState) => {
+    const { placeId } = savedPlace;
+    dispatch(
+      queueChange({ type: 'editPlace', placeId, details, base: savedPlace })
+    );
+    return selectSavedPlaceByPlaceId(getState(), placeId);
+  };
+}
+
+/** Returns null for an unknown `savedPlaceId`. */
 function editSavedPlace(
   savedPlaceId: string,
   details: Partial<SavedPlaceDetails>
 ): AppThunk<SavedPlace | null> {
   return (dispatch, getState) => {
     const savedPlace = selectSavedPlaceById(getState(), savedPlaceId);
-    if (!savedPlace) return null;
-    dispatch(
-      queueChange({ type: 'editPlace', placeId: savedPlace.placeId, details })
-    );
-    return selectSavedPlaceById(getState(), savedPlaceId);
+    return savedPlace && dispatch(submitSavedPlaceDetails(savedPlace, details));
   };
 }
 
@@ -86,16 +115,16 @@ export function savePlace(
   };
 }
 
-/** Resolves to null without a fix or at MAX_SAVED_PLACE_COUNT. Offline, the place has no address. */
+/** Resolves to null without an accurate fix or at MAX_SAVED_PLACE_COUNT. Offline, the place gets its address later. */
 export function saveCurrentLocation(
   label?: string
 ): AppThunk<Promise<SavedPlace | null>> {
   return async (dispatch, getState, { t }) => {
-    const userId = selectUser(getState())?.id;
-    const fix = await dispatch(waitForCurrentFix());
+    const userId = selectOwnerId(getState());
+    const fix = await dispatch(waitForCurrentFix(MAX_SAVED_FIX_ACCURACY_M));
     if (!fix) return null;
     const { data } = await dispatch(loadAddress(fix));
-    if (selectUser(getState())?.id !== userId) return null;
+    if (selectOwnerId(getState()) !== userId) return null;
 
     const address = data?.address ?? '';
     const name = address || t('saved.unnamedLocation');
@@ -106,7 +135,11 @@ export function saveCurrentLocation(
 }
 
 export function deleteSavedPlace(savedPlaceId: string): AppThunk {
-  return queueChange({ type: 'deletePlace', savedPlaceId });
+  return (dispatch, getState) => {
+    const base = selectSavedPlaceById(getState(), savedPlaceId);
+    if (base)
+      dispatch(queueChange({ type: 'deletePlace', savedPlaceId, base }));
+  };
 }
 
 /** Undoes the deletion of `savedPlace`. It has no effect while the place is saved. */
@@ -117,18 +150,25 @@ export function restoreSavedPlace(savedPlace: SavedPlace): AppThunk {
   };
 }
 
-/** Applies a form's `details`, also when another phone has deleted or replaced `savedPlace` since the form opened. */
-export function submitSavedPlaceDetails(
+/** Removes `conflict`. A label or note conflict leaves `keptText` in its field. */
+export function resolveConflict(
   savedPlace: SavedPlace,
-  details: Partial<SavedPlaceDetails>
-): AppThunk<SavedPlace | null> {
-  return (dispatch, getState) => {
-    dispatch(restoreSavedPlace(savedPlace));
-    const currentRecord = selectSavedPlaceByPlaceId(
-      getState(),
-      savedPlace.placeId
+  conflict: SyncConflict,
+  keptText: string
+): AppThunk {
+  return dispatch => {
+    dispatch(
+      queueChange({
+        type: 'dismissConflict',
+        placeId: savedPlace.placeId,
+        conflict,
+      })
     );
-    return currentRecord && dispatch(editSavedPlace(currentRecord.id, details));
+    // Also when unchanged, so that two phones that choose differently keep both texts.
+    if (conflict.type !== 'deletion')
+      dispatch(
+        submitSavedPlaceDetails(savedPlace, { [conflict.type]: keptText })
+      );
   };
 }
 

@@ -1,4 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { joinSentences } from '../../../domain/speech/speechText';
 import { selectIsVisible } from '../../core/device/slice';
 import { waitForState } from '../../core/observeState';
 import { speakText } from '../../core/speech/thunks';
@@ -28,9 +29,28 @@ function openSubscriptionPage(): AppThunk {
   };
 }
 
+/** Answers a request on the Subscription page itself, which must not replace the start that opened it. */
+function explainSubscriptionPage(): AppThunk {
+  return (dispatch, getState, { t }) => {
+    const text = joinSentences([
+      t(
+        selectSubscription(getState())
+          ? 'subscription.needed'
+          : 'subscription.unknown.spoken'
+      ),
+      selectPendingStartId(getState()) && t('subscription.startStillPending'),
+    ]);
+    dispatch(speakText({ text, priority: 'answer', key: 'subscription' }));
+  };
+}
+
 /** Resolves to false when the page closes, another start replaces this one, or the wait times out. */
 function waitForEntitlement(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { navigator }) => {
+    if (navigator.getScreenName() === 'Subscription') {
+      dispatch(explainSubscriptionPage());
+      return false;
+    }
     const startId = nanoid();
     const isCancelled = (state: RootState) =>
       selectPendingStartId(state) !== startId;

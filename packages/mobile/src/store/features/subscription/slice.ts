@@ -3,6 +3,9 @@ import { isEntitled, type Subscription } from '@shoreline/shared';
 import type { Persistence } from '../../core/persistence';
 import type { RootState } from '../../types';
 
+/** `unconfirmed` is temporary: the receipt stays unfinished and is submitted again. */
+export type ReceiptFailure = 'receiptInUse' | 'invalidReceipt' | 'unconfirmed';
+
 interface SubscriptionState {
   /** The last known record. It stays when the server or the store does not answer. */
   record: Subscription | null;
@@ -12,8 +15,8 @@ interface SubscriptionState {
   isRetryNeeded: boolean;
   /** Identifies the gated start that waits for an entitlement. */
   pendingStartId: string | null;
-  /** A purchase that awaits approval in the store, or confirmation by the server. */
-  pendingPurchaseStatus: 'pending' | 'unconfirmed' | null;
+  /** A purchase that awaits approval in the store, or that the server has not accepted. */
+  pendingPurchaseStatus: 'pending' | ReceiptFailure | null;
 }
 
 const initialState: SubscriptionState = {
@@ -61,8 +64,9 @@ export const subscriptionSlice = createSlice({
     ) {
       state.pendingPurchaseStatus = payload;
     },
-    receiptSubmissionFailed(state) {
-      state.isRetryNeeded = true;
+    receiptSubmissionFailed(state, { payload }: PayloadAction<ReceiptFailure>) {
+      state.isRetryNeeded ||= payload === 'unconfirmed';
+      if (state.pendingPurchaseStatus) state.pendingPurchaseStatus = payload;
     },
     startDeferred(state, { payload }: PayloadAction<string>) {
       state.pendingStartId = payload;

@@ -12,11 +12,10 @@ import {
   refreshEnded,
   refreshStarted,
   selectIsEntitled,
+  selectSubscription,
   subscriptionReceived,
+  type ReceiptFailure,
 } from './slice';
-
-/** `unconfirmed` is temporary: the receipt stays unfinished and is submitted again. */
-type ReceiptFailure = 'receiptInUse' | 'invalidReceipt' | 'unconfirmed';
 
 export type BillingOutcome =
   | ReceiptFailure
@@ -27,7 +26,15 @@ export type BillingOutcome =
   | 'restored'
   | 'nothingToRestore'
   | 'restoreFailed'
+  | 'restoreUnconfirmed'
+  | 'paymentNeeded'
   | 'offline';
+
+function getReceiptFailure(error: unknown): ReceiptFailure {
+  const errorCode = getErrorCode(error);
+  if (errorCode === 'receipt_in_use') return 'receiptInUse';
+  return errorCode === 'invalid_receipt' ? 'invalidReceipt' : 'unconfirmed';
+}
 
 /** Finishes the purchase only after the server has stored `receipt`. Resolves to null on success. */
 export function submitReceipt(
@@ -41,11 +48,9 @@ export function submitReceipt(
       await platform.billing.finishPurchase(receipt);
       return null;
     } catch (error) {
-      const errorCode = getErrorCode(error);
-      if (errorCode === 'receipt_in_use') return 'receiptInUse';
-      if (errorCode === 'invalid_receipt') return 'invalidReceipt';
-      dispatch(receiptSubmissionFailed());
-      return 'unconfirmed';
+      const failure = getReceiptFailure(error);
+      dispatch(receiptSubmissionFailed(failure));
+      return failure;
     }
   };
 }
@@ -107,8 +112,13 @@ export function restorePurchases(): AppThunk<Promise<BillingOutcome>> {
 
     const receipts = await platform.billing.restore().catch(() => null);
     if (!receipts) return 'restoreFailed';
+    if (receipts.length === 0) return 'nothingToRestore';
     const failure = await dispatch(submitReceipts(receipts));
-    if (failure) return failure;
+    // A restored receipt is already finished, so no refresh submits it again.
+    if (failure)
+      return failure === 'unconfirmed' ? 'restoreUnconfirmed' : failure;
+    if (selectSubscription(getState())?.status === 'grace')
+      return 'paymentNeeded';
     return selectIsEntitled(getState()) ? 'restored' : 'nothingToRestore';
   };
 }

@@ -1,16 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   removeAcknowledgedChanges,
-  type AccountSnapshot,
   type AttributedChange,
   type SyncRequest,
+  type SyncResponse,
 } from '@shoreline/shared';
 import { selectIsOnline } from '../../core/device/slice';
 import type { Persistence } from '../../core/persistence';
+import { lastSessionDiscarded, sessionEnded } from '../../core/session/slice';
 import type { RootState } from '../../types';
 
 interface SyncState {
   outbox: AttributedChange[];
+  /** Changes beyond a limit of the server. They stay until the user retries or discards them. */
+  rejectedChanges: AttributedChange[];
   /** False until this phone has received the account's records. */
   hasSnapshot: boolean;
   /** Consecutive failed requests. */
@@ -19,13 +22,15 @@ interface SyncState {
 
 const initialState: SyncState = {
   outbox: [],
+  rejectedChanges: [],
   hasSnapshot: false,
   failureCount: 0,
 };
 
 export const syncPersistence: Persistence<SyncState> = {
   version: 1,
-  fields: ['outbox', 'hasSnapshot'],
+  fields: ['outbox', 'rejectedChanges', 'hasSnapshot'],
+  outlivesSession: true,
 };
 
 export const syncSlice = createSlice({
@@ -43,8 +48,12 @@ export const syncSlice = createSlice({
       state,
       {
         payload,
-      }: PayloadAction<{ request: SyncRequest; snapshot: AccountSnapshot }>
+      }: PayloadAction<{ request: SyncRequest; snapshot: SyncResponse }>
     ) {
+      const { rejectedChangeIds } = payload.snapshot;
+      state.rejectedChanges.push(
+        ...state.outbox.filter(({ id }) => rejectedChangeIds.includes(id))
+      );
       state.outbox = removeAcknowledgedChanges(state.outbox, payload.request);
       state.hasSnapshot = true;
       state.failureCount = 0;
@@ -52,13 +61,29 @@ export const syncSlice = createSlice({
     syncFailed(state) {
       state.failureCount += 1;
     },
+    rejectedChangesCleared(state) {
+      state.rejectedChanges = [];
+    },
   },
+  extraReducers: builder =>
+    builder
+      .addCase(sessionEnded, state => {
+        state.hasSnapshot = false;
+      })
+      .addCase(lastSessionDiscarded, () => initialState),
 });
 
-export const { changeQueued, syncFailed, syncRequested, syncSucceeded } =
-  syncSlice.actions;
+export const {
+  changeQueued,
+  rejectedChangesCleared,
+  syncFailed,
+  syncRequested,
+  syncSucceeded,
+} = syncSlice.actions;
 
 export const selectOutbox = (state: RootState) => state.sync.outbox;
+export const selectRejectedChanges = (state: RootState) =>
+  state.sync.rejectedChanges;
 export const selectHasUnsyncedChanges = (state: RootState) =>
   state.sync.outbox.length > 0;
 export const selectHasSnapshot = (state: RootState) => state.sync.hasSnapshot;

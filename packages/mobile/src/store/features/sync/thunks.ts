@@ -9,28 +9,43 @@ import {
 } from '@shoreline/shared';
 import { v4 as createUuid } from 'uuid';
 import { sendSyncRequest } from '../../../services/sync';
-import { selectUser } from '../../core/session/slice';
+import { selectOwnerId, selectUser } from '../../core/session/slice';
 import {
   accountSettingsReceived,
   selectAccountSettings,
 } from '../../core/settings/slice';
 import type { AppThunk } from '../../types';
-import { changeQueued, selectOutbox, syncFailed, syncSucceeded } from './slice';
+import {
+  changeQueued,
+  rejectedChangesCleared,
+  selectOutbox,
+  selectRejectedChanges,
+  syncFailed,
+  syncSucceeded,
+} from './slice';
 
 /** Throws a ZodError for an `operation` that the server would reject, since it would block the outbox. */
 export function queueChange(operation: Operation): AppThunk {
   return (dispatch, getState, { flushStorage, platform }) => {
-    const user = selectUser(getState());
-    if (!user) return;
+    const userId = selectOwnerId(getState());
+    if (!userId) return;
     dispatch(
       changeQueued({
         id: createUuid(),
         operation: operationSchema.parse(operation),
-        userId: user.id,
+        userId,
         changedAt: new Date(platform.clock.getWallTimeMs()).toISOString(),
       })
     );
     void flushStorage();
+  };
+}
+
+export function retryRejectedChanges(): AppThunk {
+  return (dispatch, getState) => {
+    for (const { operation } of selectRejectedChanges(getState()))
+      dispatch(queueChange(operation));
+    dispatch(rejectedChangesCleared());
   };
 }
 

@@ -3,6 +3,7 @@
 import type {
   CodeRequest,
   CodeSignInRequest,
+  CodeSignInResponse,
   PasswordResetRequest,
   SignInRequest,
   SignUpRequest,
@@ -14,6 +15,7 @@ import {
   sendSignIn,
   sendSignUp,
 } from '../../../services/auth';
+import type { SessionPrompt } from '../../core/session/slice';
 import type { AppThunk } from '../../types';
 import { startSession } from './thunks';
 
@@ -39,15 +41,20 @@ export function requestCode(request: CodeRequest): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { http }) => sendCodeRequest(http, request);
 }
 
+function getCodeSignInPrompt(
+  response: CodeSignInResponse
+): SessionPrompt | null {
+  if (response.isNewAccount) return 'accountCreated';
+  return response.needsNewPassword ? 'newPassword' : null;
+}
+
 export function signInWithCode(
   request: Omit<CodeSignInRequest, 'locale'>
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { http, platform }) => {
     const { locale } = platform.deviceInfo;
     const session = await sendCodeSignIn(http, { ...request, locale });
-    await dispatch(
-      startSession(session, session.needsNewPassword ? 'newPassword' : null)
-    );
+    await dispatch(startSession(session, getCodeSignInPrompt(session)));
   };
 }
 

@@ -1,3 +1,4 @@
+import { formatArrivalNotes } from '../../../domain/savedPlaces/formatSavedPlace';
 import { speakText } from '../../core/speech/thunks';
 import {
   journeyArrived,
@@ -35,13 +36,12 @@ export function startDestinationListeners({
     actionCreator: journeyArrived,
     effect: () => {
       const { destination } = selectJourney(getState());
-      const note =
-        destination &&
-        selectSavedPlaceByPlaceId(getState(), destination.id)?.note;
-      if (!note) return;
+      const savedPlace =
+        destination && selectSavedPlaceByPlaceId(getState(), destination.id);
+      if (!savedPlace?.note) return;
       dispatch(
         speakText({
-          text: t('saved.arrivalNote', { note }),
+          text: formatArrivalNotes(savedPlace, t),
           priority: 'answer',
           ttlMs: NOTE_TTL_MS,
         })

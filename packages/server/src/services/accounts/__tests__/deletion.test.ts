@@ -5,12 +5,14 @@ import {
   DAY_MS,
   expectApiError,
   getWrongCode,
+  receiveCode,
   requestCode,
   signIn,
   signInWithCode,
 } from '../../../../test/authFlows';
 import { createTestApi, type TestApi } from '../../../../test/testApi';
 import { hashLookupKey } from '../../auth/hashing';
+import { createSave, sendOperations } from '../../sync/__tests__/syncFixtures';
 import { deleteExpiredRows } from '../deleteExpiredRows';
 
 let api: TestApi;
@@ -99,6 +101,116 @@ describe('DELETE /account', () => {
 
     expect(newAccount.user.id).not.toBe(user.id);
     expectApiError(await client.get('/account'), 'unauthorized');
+  });
+});
+
+describe('DELETE /account/unused', () => {
+  type Account = Awaited<ReturnType<TestApi['signUp']>>;
+
+  it('deletes a new account', async () => {
+    const { client, user } = await api.signUp();
+
+    await client.delete('/account/unused').expect(204);
+
+    expect(await findTablesWithUser(user)).toEqual([]);
+  });
+
+  it.each<[string, (account: Account) => Promise<unknown>]>([
+    [
+      'a confirmed address',
+      async ({ client, user }) =>
+        client
+          .post('/account/email-confirmation')
+          .send({ code: await receiveCode(api, user.email, 'confirmation') }),
+    ],
+    [
+      'a saved place',
+      ({ client }) => sendOperations(client, createSave('Cafe')),
+    ],
+    [
+      'a trial',
+      ({ client, user }) =>
+        client
+          .post('/subscription/receipts')
+          .send(createFakeReceipt({ platform: 'ios', userId: user.id })),
+    ],
+  ])('refuses an account with %s', async (_name, prepareAccount) => {
+    const account = await api.signUp();
+    await prepareAccount(account);
+
+    expectApiError(
+      await account.client.delete('/account/unused'),
+      'account_in_use'
+    );
+  });
+});
+
+describe('POST /auth/account-status', () => {
+  it.each([
+    ['post', '/auth/sign-out', false],
+    ['delete', '/account', true],
+  ] as const)(
+    'after %s %s has isDeleted %s',
+    async (method, path, isDeleted) => {
+      const { client, user } = await api.signUp();
+      await client[method](path);
+
+      const { body } = await api.anonymousClient
+        .post('/auth/account-status')
+        .send({ userId: user.id });
+
+      expect(body).toEqual({ isDeleted });
+    }
+  );
+});
+
+describe('the page /delete-account', () => {
+  function submitForm(fields: { email: string; code?: string }) {
+    return api.anonymousClient
+      .post('/delete-account')
+      .type('form')
+      .send(fields);
+  }
+
+  it('deletes every record with a mailed code', async () => {
+    const { user } = await createUserWithRecords();
+    const email = ` ${user.email.toUpperCase()} `;
+    await submitForm({ email });
+
+    const { text } = await submitForm({
+      email,
+      code: await receiveCode(api, user.email, 'deletion'),
+    });
+
+    expect(text).toContain('Your account is deleted');
+    expect(await findTablesWithUser(user)).toEqual([]);
+  });
+
+  it('keeps the account for a code with another purpose', async () => {
+    const { client, user } = await api.signUp();
+
+    const { text } = await submitForm({
+      email: user.email,
+      code: await requestCode(api, user.email),
+    });
+
+    expect(text).toContain('That code is not right');
+    await client.get('/account').expect(200);
+  });
+
+  it('does not reveal whether an address has an account', async () => {
+    const { client, user } = await api.signUp();
+    const { text: expectedText } = await submitForm({ email: user.email });
+    await client.delete('/account');
+
+    expect((await submitForm({ email: user.email })).text).toBe(expectedText);
+  });
+
+  it('returns an invalid address as text, with the error', async () => {
+    const { text } = await submitForm({ email: '"><b>' }).expect(400);
+
+    expect(text).toContain('Enter an e-mail address');
+    expect(text).toContain('value="&#34;&#62;&#60;b&#62;"');
   });
 });
 

@@ -42,7 +42,20 @@ describe('a sign-in code', () => {
     expect(body).toMatchObject({
       user: { email, isEmailConfirmed: true, hasPassword: false },
       needsNewPassword: false,
+      isNewAccount: true,
     });
+  });
+
+  it('does not report an existing account as new', async () => {
+    const { email } = (await api.signUp()).user;
+
+    const { body } = await signInWithCode(
+      api,
+      email,
+      await requestCode(api, email)
+    );
+
+    expect(body.isNewAccount).toBe(false);
   });
 
   it('is accepted with spaces, as pasted', async () => {

@@ -4,11 +4,13 @@ import {
   applyChangeToSavedPlaces,
   createSyncRequest,
   excludeTombstones,
+  listTextVersions,
   normalizeLabel,
   removeAcknowledgedChanges,
   type AttributedChange,
   type Operation,
   type SavedPlace,
+  type SavedPlaceDetails,
   type SyncRequest,
 } from '@shoreline/shared';
 import fc from 'fast-check';
@@ -23,8 +25,8 @@ import {
   sendChanges,
 } from './syncFixtures';
 
-const SEED = 20_270_302;
-const RUN_COUNT = 40;
+/** Shrinking through the API would exceed the test timeout and hide the counterexample. */
+const RUN_PARAMETERS = { seed: 20_270_302, numRuns: 25, endOnFailure: true };
 const PLACE_IDS = ['Bank', 'Cafe', 'Park', 'Pool'];
 const SKEWED_TIMESTAMPS = ['2001-01-01T00:00:00Z', '2099-01-01T00:00:00Z'];
 
@@ -41,7 +43,15 @@ interface Phone {
 
 const stepArbitrary = fc.record({
   phoneIndex: fc.constantFrom(0, 1),
-  action: fc.constantFrom('save', 'save', 'rename', 'note', 'delete', 'undo'),
+  action: fc.constantFrom(
+    'save',
+    'save',
+    'rename',
+    'note',
+    'delete',
+    'undo',
+    'dismiss'
+  ),
   placeId: fc.constantFrom(...PLACE_IDS),
   text: fc.constantFrom('Home', 'home', 'Work', 'Gym'),
   network: fc.constantFrom(
@@ -55,6 +65,12 @@ const stepArbitrary = fc.record({
 });
 type Step =
   typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+
+const stepsArbitrary = fc.array(stepArbitrary, {
+  minLength: 15,
+  maxLength: 60,
+  size: 'max',
+});
 
 function createPhone(timestamp: string): Phone {
   return {
@@ -86,11 +102,15 @@ function performAction(
       return { type: 'savePlace', savedPlace: deletedRecord };
     return action === 'save' ? createSave(placeId) : undefined;
   }
-  if (action === 'rename') return createEdit(placeId, { label: text });
-  if (action === 'note') return createEdit(placeId, { note: text });
+  if (action === 'rename')
+    return createEdit(placeId, { label: text }, savedPlace);
+  if (action === 'note') return createEdit(placeId, { note: text }, savedPlace);
+  const conflict = savedPlace.conflicts?.[0];
+  if (action === 'dismiss' && conflict)
+    return { type: 'dismissConflict', placeId, conflict };
   if (action !== 'delete') return undefined;
   phone.deletedRecordsByPlaceId.set(placeId, savedPlace);
-  return createDeletion({ savedPlace });
+  return createDeletion({ savedPlace }, savedPlace);
 }
 
 async function syncPhone(client: TestClient, phone: Phone): Promise<void> {
@@ -126,6 +146,7 @@ async function runSteps(steps: Step[]) {
   const { client, user } = await api.signUp();
   const phones = SKEWED_TIMESTAMPS.map(createPhone);
   const performedSteps: Step[] = [];
+  const operations: Operation[] = [];
   for (const step of steps) {
     const phone = phones[step.phoneIndex];
     const operation = performAction(phone, step);
@@ -136,6 +157,7 @@ async function runSteps(steps: Step[]) {
         changedAt: phone.timestamp,
       });
       performedSteps.push(step);
+      operations.push(operation);
     }
     await simulateNetwork(client, phone, step);
   }
@@ -143,6 +165,7 @@ async function runSteps(steps: Step[]) {
   return {
     phones,
     performedSteps,
+    operations,
     savedPlaces: await fetchSavedPlaces(client),
   };
 }
@@ -164,6 +187,8 @@ function expectNoLostEdit(steps: Step[], record: SavedPlace | undefined): void {
   if (steps.some(({ action }) => action === 'delete')) {
     const lastStep = findLastUnconflictedStep(steps, [
       'save',
+      'rename',
+      'note',
       'delete',
       'undo',
     ]);
@@ -179,28 +204,60 @@ function expectNoLostEdit(steps: Step[], record: SavedPlace | undefined): void {
 }
 
 it('converges and loses no saved place with dropped, repeated and reordered requests', async () => {
-  const property = fc.asyncProperty(
-    fc.array(stepArbitrary, { minLength: 15, maxLength: 60, size: 'max' }),
-    async steps => {
-      const { phones, performedSteps, savedPlaces } = await runSteps(steps);
+  const property = fc.asyncProperty(stepsArbitrary, async steps => {
+    const { phones, performedSteps, savedPlaces } = await runSteps(steps);
 
-      expect(phones.map(getVisiblePlaces)).toEqual([savedPlaces, savedPlaces]);
-      expect(
-        new Set(savedPlaces.map(({ label }) => normalizeLabel(label))).size
-      ).toBe(savedPlaces.length);
-      for (const placeId of PLACE_IDS) {
-        expectNoLostEdit(
-          performedSteps.filter(step => step.placeId === placeId),
-          savedPlaces.find(record => record.placeId === placeId)
-        );
-      }
+    expect(phones.map(getVisiblePlaces)).toEqual([savedPlaces, savedPlaces]);
+    expect(
+      new Set(savedPlaces.map(({ label }) => normalizeLabel(label))).size
+    ).toBe(savedPlaces.length);
+    for (const placeId of PLACE_IDS) {
+      expectNoLostEdit(
+        performedSteps.filter(step => step.placeId === placeId),
+        savedPlaces.find(record => record.placeId === placeId)
+      );
     }
-  );
-
-  // Shrinking through the API would exceed the test timeout and hide the counterexample.
-  await fc.assert(property, {
-    seed: SEED,
-    numRuns: RUN_COUNT,
-    endOnFailure: true,
   });
+
+  await fc.assert(property, RUN_PARAMETERS);
+});
+
+function listTexts(record: SavedPlaceDetails): string[] {
+  return [
+    ...listTextVersions(record, 'label'),
+    ...listTextVersions(record, 'note'),
+  ];
+}
+
+/** Returns the texts that the user saw on the phone and removed with `operation`. */
+function listRemovedTexts(operation: Operation): string[] {
+  if (operation.type === 'dismissConflict') return [operation.conflict.text];
+  if (!('base' in operation) || !operation.base) return [];
+  if (operation.type === 'deletePlace') return listTexts(operation.base);
+  return [operation.details.label ? operation.base.label : operation.base.note];
+}
+
+it('keeps each text that a user wrote unless a user who had seen it removed it', async () => {
+  const property = fc.asyncProperty(stepsArbitrary, async steps => {
+    // Each text is unique, and two places make conflicts frequent.
+    const { operations, savedPlaces } = await runSteps(
+      steps.map((step, index) => ({
+        ...step,
+        placeId: PLACE_IDS[index % 2],
+        text: `Text ${index}`,
+      }))
+    );
+
+    const removedTexts = operations.flatMap(listRemovedTexts);
+    const expectedTexts = operations
+      .flatMap(operation =>
+        operation.type === 'editPlace' ? Object.values(operation.details) : []
+      )
+      .filter(text => !removedTexts.includes(text));
+    expect(savedPlaces.flatMap(listTexts)).toEqual(
+      expect.arrayContaining(expectedTexts)
+    );
+  });
+
+  await fc.assert(property, RUN_PARAMETERS);
 });

@@ -3,6 +3,7 @@ import {
   MAX_MERGED_PLACE_COUNT,
   MAX_SYNC_BATCH_SIZE,
   MAX_TOMBSTONE_COUNT,
+  SYNC_BATCH_SIZE,
   type Operation,
 } from '@shoreline/shared';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
@@ -126,7 +127,7 @@ describe('saved places', () => {
   });
 });
 
-describe('deletion', () => {
+describe('a deletion among changes without a base', () => {
   it('survives a repeated save and a later edit', async () => {
     const saveChange = createChange(cafeSave);
     await sendChanges(client, [saveChange]);
@@ -219,8 +220,9 @@ describe('limits', () => {
       label: createText(60),
       note: createText(200),
     };
-    const changes = Array.from({ length: MAX_SYNC_BATCH_SIZE }, () =>
-      createChange({ type: 'savePlace', savedPlace })
+    const { label, note } = savedPlace;
+    const changes = Array.from({ length: SYNC_BATCH_SIZE }, () =>
+      createChange(createEdit(place.id, { label, note }, savedPlace))
     );
 
     const { savedPlaces } = await sendChanges(client, changes);
@@ -237,7 +239,7 @@ describe('limits', () => {
     );
   });
 
-  it('skips a save at MAX_MERGED_PLACE_COUNT and applies the changes after it', async () => {
+  it('reports only the save beyond MAX_MERGED_PLACE_COUNT as rejected, also when the request repeats', async () => {
     const saves = createSaves(MAX_MERGED_PLACE_COUNT);
     for (let index = 0; index < saves.length; index += MAX_SYNC_BATCH_SIZE) {
       await sendOperations(
@@ -245,24 +247,27 @@ describe('limits', () => {
         ...saves.slice(index, index + MAX_SYNC_BATCH_SIZE)
       );
     }
-
-    await sendOperations(
-      client,
+    const changes = [
       cafeSave,
       createDeletion(saves[0]),
-      createSave('Bank')
+      createSave('Bank'),
+    ].map(createChange);
+    await sendChanges(client, changes);
+
+    const { rejectedChangeIds, savedPlaces } = await sendChanges(
+      client,
+      changes
     );
 
-    const labels = (await fetchSavedPlaces(client)).map(({ label }) => label);
-    expect(labels).not.toContain('Cafe');
-    expect(labels).toContain('Bank');
+    expect(rejectedChangeIds).toEqual([changes[0].id]);
+    expect(savedPlaces.map(({ label }) => label)).toContain('Bank');
   });
 
   it('retains MAX_TOMBSTONE_COUNT deleted records', async () => {
     const saves = createSaves(MAX_TOMBSTONE_COUNT + 1);
     await sendOperations(client, ...saves);
 
-    await sendOperations(client, ...saves.map(createDeletion));
+    await sendOperations(client, ...saves.map(save => createDeletion(save)));
 
     expect(await countRows('saved_places')).toBe(MAX_TOMBSTONE_COUNT);
   });

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import {
-  accountSnapshotSchema,
   savedPlacesResponseSchema,
+  syncResponseSchema,
   type Change,
   type Operation,
   type Place,
+  type RecordVersion,
   type SavedPlaceDetails,
 } from '@shoreline/shared';
 import type { TestClient } from '../../../../test/testApi';
@@ -31,17 +32,21 @@ export function createSave(name: string, label = name) {
 
 export function createEdit(
   placeId: string,
-  details: Partial<SavedPlaceDetails>
+  details: Partial<SavedPlaceDetails>,
+  base?: RecordVersion
 ): Operation {
-  return { type: 'editPlace', placeId, details };
+  return { type: 'editPlace', placeId, details, base };
 }
 
-export function createDeletion({
-  savedPlace,
-}: {
-  savedPlace: { id: string };
-}): Operation {
-  return { type: 'deletePlace', savedPlaceId: savedPlace.id };
+export function createDeletion(
+  {
+    savedPlace,
+  }: {
+    savedPlace: { id: string };
+  },
+  base?: SavedPlaceDetails
+): Operation {
+  return { type: 'deletePlace', savedPlaceId: savedPlace.id, base };
 }
 
 export function createChange(operation: Operation): Change {
@@ -50,7 +55,7 @@ export function createChange(operation: Operation): Change {
 
 export async function sendChanges(client: TestClient, changes: Change[]) {
   const { body } = await client.post('/sync').send({ changes }).expect(200);
-  return accountSnapshotSchema.parse(body);
+  return syncResponseSchema.parse(body);
 }
 
 export function sendOperations(client: TestClient, ...operations: Operation[]) {
