@@ -11,7 +11,7 @@ export function createServices(dependencies: AppDependencies) {
   const { db, clock, logger, regionMemoryMb } = dependencies;
   const metrics = createMetrics();
   const regions = createRegionService({ db, logger, metrics, regionMemoryMb });
-  const routing = createRoutingService({ db, regions });
+  const routing = createRoutingService({ db, regions, clock });
   const transit = createTransitService({ db, clock, logger, regions, routing });
   return {
     ...createAccountServices(dependencies),

@@ -14,6 +14,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   outside_coverage: 422,
   already_at_destination: 422,
   unreachable: 422,
+  route_closed: 422,
   walking_limit_exceeded: 422,
   limit_exceeded: 422,
   rate_limited: 429,

@@ -50,15 +50,11 @@ const barrierTypeSchema = z.enum([
 export type BarrierType = z.infer<typeof barrierTypeSchema>;
 
 /** A continuous edge that a cane can follow. */
-const guideEdgeTypeSchema = z.enum([
-  'building',
-  'wall',
-  'fence',
-  'hedge',
-  'curb',
-  'grass',
-]);
-export type GuideEdgeType = z.infer<typeof guideEdgeTypeSchema>;
+const guideEdgeSchema = z.object({
+  type: z.enum(['building', 'wall', 'fence', 'hedge', 'curb', 'grass']),
+  side: sideSchema,
+});
+export type GuideEdge = z.infer<typeof guideEdgeSchema>;
 
 const baseFeatureSchema = coordinatesSchema.extend({
   /** Distance along the route polyline to where the feature begins. For a crossing, that is the near curb. */
@@ -140,9 +136,7 @@ export const featureSchema = z.discriminatedUnion('type', [
   sectionFeatureSchema.extend({ type: z.literal('bridge') }),
   sectionFeatureSchema.extend({
     type: z.literal('open_square'),
-    guideEdge: z
-      .object({ type: guideEdgeTypeSchema, side: sideSchema })
-      .nullable(),
+    guideEdge: guideEdgeSchema.nullable(),
   }),
 ]);
 export type Feature = z.infer<typeof featureSchema>;

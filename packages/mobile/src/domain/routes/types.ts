@@ -12,6 +12,7 @@ export const ROUTE_ERROR_CODES = [
   'already_at_destination',
   'outside_coverage',
   'unreachable',
+  'route_closed',
   'walking_limit_exceeded',
   'offline',
   'no_permission',

@@ -131,6 +131,11 @@ export const navigate = {
       message:
         'The map shows no way to walk from here to {{name}}. Try a place next to it.',
     },
+    route_closed: {
+      title: 'The way is closed at this time',
+      message:
+        'The map shows a gate or path on every way to {{name}} that will be closed when you reach it. Try another time or another place.',
+    },
     walking_limit_exceeded: {
       title: 'Too far to walk',
       message:

@@ -64,7 +64,7 @@ function assertOutsidePark(
 function isTooFarOrUnreachable(error: unknown): boolean {
   return (
     error instanceof ApiError &&
-    (error.code === 'walking_limit_exceeded' || error.code === 'unreachable')
+    ['walking_limit_exceeded', 'unreachable', 'route_closed'].includes(error.code)
   );
 }
 
@@ -92,6 +92,7 @@ export async function planRoutes(
     preferences,
     profile,
     originSide,
+    departAtMs: departAt ? Date.parse(departAt) : undefined,
   };
   if (!request.includeTransit) return routing.findWalkingRoutes(walkingQuery);
 

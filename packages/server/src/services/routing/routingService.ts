@@ -1,3 +1,4 @@
+import { systemClock, type Clock } from '../../clock';
 import type { Database } from '../../db/database';
 import { readSnapshot } from '../../db/readSnapshot';
 import type { RegionService } from '../regions/regionService';
@@ -10,9 +11,11 @@ import type { RoutingService } from './types';
 export function createRoutingService({
   db,
   regions,
+  clock = systemClock,
 }: {
   db: Database;
   regions: RegionService;
+  clock?: Clock;
 }): RoutingService {
   const { getValue: getNetwork } = regions.cachePart({
     name: 'streets',
@@ -30,7 +33,7 @@ export function createRoutingService({
         query.origin,
         query.destination
       );
-      return findRoutes(await getNetwork(region), query);
+      return findRoutes(await getNetwork(region), { ...query, departAtMs: query.departAtMs ?? clock.getNowMs() });
     },
     async findStreetLocation(coordinates) {
       const region = await regions.requireRegion(coordinates);

@@ -33,6 +33,8 @@ export interface WalkingRouteQuery {
   /** Requests a single route of this kind instead of alternatives. */
   profile?: RouteProfile;
   originSide?: StreetSide;
+  /** Decides which ways and gates are closed. The default is now. */
+  departAtMs?: number;
 }
 
 export type StreetLocation = Pick<

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { findBlocks, findComponents, type Blocks } from './graph/edgeGroups';
+import { getArmWay } from './graph/edges';
 import type { StreetGraph } from './graph/streetGraph';
 import {
   computePotentials,
@@ -18,6 +19,8 @@ export interface WalkingNetwork extends Blocks {
   componentByEdge: Int32Array;
   pathFinder: PathFinder;
   potentials: Potential[];
+  /** The arcs whose access depends on time. */
+  scheduledArcs: Uint32Array;
 }
 
 /** Yields to the event loop between stages, because a large region takes seconds. */
@@ -29,7 +32,7 @@ export async function createWalkingNetwork(
   const componentByEdge = findComponents(graph);
   await setImmediate();
   const arcs = createArcs(graph);
-  const transitions = createTransitions(arcs);
+  const transitions = createTransitions(graph, arcs);
   const pathFinder = new PathFinder(arcs, transitions, blockByEdge);
   const potentials: Potential[] = [];
   for (const anchor of selectAnchors(arcs, componentByEdge)) {
@@ -46,5 +49,6 @@ export async function createWalkingNetwork(
     componentByEdge,
     pathFinder,
     potentials,
+    scheduledArcs: Uint32Array.from(arcs.armByArc.keys()).filter(arc => getArmWay(graph, arcs.armByArc[arc]).schedule),
   };
 }

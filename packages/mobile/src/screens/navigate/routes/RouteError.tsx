@@ -42,6 +42,7 @@ const PRESENTATIONS: Record<RouteErrorProps['errorCode'], Presentation> = {
     actionName: 'explore',
   },
   outside_coverage: { icon: MapPinOff, tone: 'warning', actionName: 'search' },
+  route_closed: { icon: RouteOff, tone: 'warning', actionName: 'search' },
   unreachable: { icon: RouteOff, tone: 'warning', actionName: 'search' },
   walking_limit_exceeded: {
     icon: Footprints,

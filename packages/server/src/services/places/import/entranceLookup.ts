@@ -7,7 +7,8 @@ import { appendValue } from '../../../multimap';
 import { listTagValues, parseDoorType } from '../../osm/tagValues';
 import type { OsmNode, OsmRelation, OsmTags } from '../../osm/types';
 import { findNearestPoint } from '../../regions/spatialIndex';
-import { isOneOf, parseFootAccess } from '../../routing/import/commonTags';
+import { parseFootAccess } from '../../routing/import/accessTags';
+import { isOneOf } from '../../routing/import/commonTags';
 import type { Building, FindBuilding } from './buildingLookup';
 import { getObjectId, type MappedObject } from './mappedObject';
 

@@ -1,6 +1,6 @@
 import { listTagValues } from '../../osm/tagValues';
 import type { OsmTags } from '../../osm/types';
-import { parseFootAccess } from '../../routing/import/commonTags';
+import { parseFootAccess } from '../../routing/import/accessTags';
 
 /** OSM's own limit on a tag value, which a hand-edited file can exceed. */
 const MAX_NAME_LENGTH = 255;

@@ -110,8 +110,8 @@ describe('mapped crossings', () => {
     const [route] = await findMapRoutes(map, '0,-60 0,60');
 
     expect(listNotes(route)).toEqual([
-      'Crossing: Mill Lane, stage 1 of 2.',
-      'Crossing: Mill Lane, stage 2 of 2.',
+      'Crossing: Mill Lane, stage 1 of 2, one-way traffic from your left.',
+      'Crossing: Mill Lane, stage 2 of 2, one-way traffic from your right.',
     ]);
   });
 
@@ -305,6 +305,6 @@ describe('crossings inferred from centerlines', () => {
 
     const [route] = await findMapRoutes(map, '-70,-71 90,89');
 
-    expect(listNotes(route)).toEqual([]);
+    expect(listNotes(route)).toEqual(['Bridge: about 200 meters long.']);
   });
 });

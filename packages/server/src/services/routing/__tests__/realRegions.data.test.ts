@@ -10,12 +10,10 @@ import { sum } from 'd3-array';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { getTestDataPath } from '../../../../test/testData';
-import { ApiError } from '../../../ApiError';
 import { readOsmFile } from '../../osm/readOsmFile';
-import { findRoutes } from '../findRoutes';
-import { createWalkingNetwork, type WalkingNetwork } from '../walkingNetwork';
+import { createWalkingNetwork } from '../walkingNetwork';
 import { findContradictedTurns } from './routeChecks';
-import { createQuery, listCrossings, readStreetGraph } from './routeFixtures';
+import { findRoutesOrNone, listCrossings, readStreetGraph } from './routeFixtures';
 
 const PAIR_COUNT = 200;
 
@@ -41,18 +39,6 @@ async function samplePlacePairs(osmPath: string): Promise<Coordinates[][]> {
     return distanceM >= 300 && distanceM <= 2000;
   });
   return fc.sample(pair, { seed: 1, numRuns: PAIR_COUNT });
-}
-
-function findRoutesOrNone(
-  network: WalkingNetwork,
-  [origin, destination]: Coordinates[]
-): WalkingRoute[] {
-  try {
-    return findRoutes(network, createQuery(origin, destination));
-  } catch (error) {
-    if (error instanceof ApiError) return [];
-    throw error;
-  }
 }
 
 describe.each(['boston', 'helsinki', 'newport'])('routes in %s', regionName => {

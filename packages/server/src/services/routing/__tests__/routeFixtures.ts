@@ -2,6 +2,7 @@
 
 import {
   routePreferencesSchema,
+  type Coordinates,
   type CrossingFeature,
   type Feature,
   type WalkingRoute,
@@ -13,13 +14,14 @@ import {
   type Offset,
   type OsmMap,
 } from '../../../../test/osmFixtures';
+import { ApiError } from '../../../ApiError';
 import { readOsmFile } from '../../osm/readOsmFile';
 import type { OsmTags } from '../../osm/types';
 import { findRoutes } from '../findRoutes';
 import { createStreetGraph, type StreetGraph } from '../graph/streetGraph';
 import { createStreetCollector } from '../import/streetCollector';
 import type { RouteDestination, WalkingRouteQuery } from '../types';
-import { createWalkingNetwork } from '../walkingNetwork';
+import { createWalkingNetwork, type WalkingNetwork } from '../walkingNetwork';
 
 export const FOOTWAY = { highway: 'footway' };
 export const SIDEWALK = { highway: 'footway', footway: 'sidewalk' };
@@ -84,8 +86,9 @@ export function createQuery(
   origin: WalkingRouteQuery['origin'],
   destination: WalkingRouteQuery['origin'],
   overrides: QueryOverrides = {}
-): WalkingRouteQuery {
+) {
   return {
+    departAtMs: Date.parse('2030-05-01T12:00:00Z'),
     origin,
     preferences: routePreferencesSchema.parse({}),
     ...overrides,
@@ -97,6 +100,18 @@ export function createQuery(
       ...overrides.destination,
     },
   };
+}
+
+export function findRoutesOrNone(
+  network: WalkingNetwork,
+  [origin, destination]: Coordinates[]
+): WalkingRoute[] {
+  try {
+    return findRoutes(network, createQuery(origin, destination));
+  } catch (error) {
+    if (error instanceof ApiError) return [];
+    throw error;
+  }
 }
 
 /** `endpoints` is the origin and the destination, in the syntax of `parseOffsets`. */

@@ -1,4 +1,4 @@
-import type { CrossingFeature } from '@shoreline/shared';
+import { getOppositeSide, SIGNAL_CONTROLS, type CrossingFeature, type Curb } from '@shoreline/shared';
 import type { WayAttributes } from '../graph/streetData';
 import { isMajorRoad, isRailway } from '../graph/wayKinds';
 import { copyCrossing, type Crossing } from './findCrossings';
@@ -6,13 +6,17 @@ import {
   findVisitsBetween,
   getOverlapM,
   getPathPosition,
+  getSpanLengthM,
   roundToDecimeter,
+  type NodeVisit,
   type WalkedPath,
 } from './walkedPath';
 
 const MAX_ISLAND_LENGTH_M = 20;
 const MAX_MERGED_GAP_M = 6;
 const MIN_TRACK_OVERLAP_M = 2;
+/** Imported `width` tags often measure the whole right of way. One above this multiple of the crossing's length is ignored. */
+const MAX_WIDTH_RATIO = 1.5;
 
 function getCrossedWayType({
   kind,
@@ -22,11 +26,58 @@ function getCrossedWayType({
     : 'service_road';
 }
 
+/** A curb's own node overrides the tags of the crossing, which describe both curbs. */
+function describeCurb(
+  { nodeAttributes: { crossing } }: Crossing,
+  curbVisit: NodeVisit | undefined
+): Curb | undefined {
+  const curb = curbVisit?.attributes?.curb;
+  const height = curb?.height ?? crossing?.curbHeight;
+  const hasTactilePaving = curb?.hasTactilePaving ?? crossing?.hasTactilePaving ?? undefined;
+  return height || hasTactilePaving !== undefined ? { height, hasTactilePaving } : undefined;
+}
+
+function getMappedWidthM(crossing: Crossing): number | undefined {
+  const { way, nearCurbVisit, farCurbVisit } = crossing;
+  if (nearCurbVisit && farCurbVisit) {
+    return roundToDecimeter(farCurbVisit.offsetM - nearCurbVisit.offsetM);
+  }
+  const widthM = way.road?.mappedWidthM;
+  return widthM && widthM <= getSpanLengthM(crossing) * MAX_WIDTH_RATIO
+    ? roundToDecimeter(widthM)
+    : undefined;
+}
+
+function getTrafficSide({ way, wayStartSide }: Crossing) {
+  const direction = way.road?.trafficDirection;
+  if (!direction || !wayStartSide) return undefined;
+  return direction === 'forward' ? wayStartSide : getOppositeSide(wayStartSide);
+}
+
+/** A walker who has the start of the way on the right crosses toward the way's right side. */
+function getCycleTrackPosition({ way, wayStartSide }: Crossing): CrossingFeature['cyclewayPosition'] {
+  const sides = way.road?.cycleTrackSides;
+  if (!sides?.length) return undefined;
+  if (sides.length > 1) return 'both';
+  return sides[0] === wayStartSide ? 'far' : 'near';
+}
+
 function createCrossingFeature(
   path: WalkedPath,
-  { way, attributes, isNearSignal, startOffsetM, endOffsetM }: Crossing
+  crossing: Crossing,
+  hasTramTracks: boolean
 ): CrossingFeature {
-  const { lat, lon, offsetM } = getPathPosition(path, startOffsetM);
+  const { way, nodeAttributes } = crossing;
+  const { crossing: tags, isNearSignal = false } = nodeAttributes;
+  const { lat, lon, offsetM } = getPathPosition(path, crossing.startOffsetM);
+  const control = tags?.control ?? 'unknown';
+  const hasSignal = SIGNAL_CONTROLS.includes(control);
+  const isSignalStated = hasSignal || tags?.isUnsignalized;
+  const nearCurb = describeCurb(crossing, crossing.nearCurbVisit);
+  const farCurb = describeCurb(crossing, crossing.farCurbVisit);
+  const hasTactilePaving = nearCurb?.hasTactilePaving ?? null;
+  // A tram can run against the other traffic.
+  const trafficSide = hasTramTracks ? undefined : getTrafficSide(crossing);
   return {
     type: 'crossing',
     lat,
@@ -35,13 +86,25 @@ function createCrossingFeature(
     note: '',
     crossedWayType: getCrossedWayType(way),
     streetNames: way.name === null || isRailway(way) ? [] : [way.name],
-    control: attributes?.control ?? 'unknown',
+    control,
     isMajorRoad: isMajorRoad(way),
     isNearSignal,
-    lengthM: roundToDecimeter(endOffsetM - startOffsetM),
-    hasTactilePaving: attributes?.hasTactilePaving ?? null,
-    hasIsland: attributes?.hasIsland ?? null,
-    hasTramTracks: false,
+    isAtSignalJunction: isSignalStated ? undefined : nodeAttributes.isAtSignalJunction,
+    // The absence of a button matters only at a signal.
+    hasPushButton: hasSignal ? tags?.hasPushButton : tags?.hasPushButton || undefined,
+    isBusway: way.isBusway || undefined,
+    isSlipLane: way.road?.isSlipLane || undefined,
+    nearCurb,
+    farCurb,
+    cyclewayPosition: getCycleTrackPosition(crossing),
+    laneCount: way.road?.laneCount,
+    widthM: getMappedWidthM(crossing),
+    trafficSide,
+    hasContraflowBicycles: (trafficSide && way.road?.hasContraflowBicycles) || undefined,
+    lengthM: roundToDecimeter(getSpanLengthM(crossing)),
+    hasTactilePaving: hasTactilePaving === farCurb?.hasTactilePaving ? hasTactilePaving : null,
+    hasIsland: tags?.hasIsland ?? null,
+    hasTramTracks,
     stageNumber: 1,
     stageCount: 1,
   };
@@ -59,7 +122,7 @@ export function isNextStage(
   const isDividedRoad =
     previous.way.name === crossing.way.name &&
     [previous, crossing].every(
-      ({ way, attributes }) => way.road?.isOneWay || attributes?.hasIsland
+      ({ way, nodeAttributes }) => way.road?.isOneWay || nodeAttributes.crossing?.hasIsland
     );
   return (
     isDividedRoad ||
@@ -83,13 +146,12 @@ function mergeAdjacentCrossings(crossings: Crossing[]): Crossing[] {
       !previous.way.road &&
       !crossing.way.road &&
       crossing.startOffsetM - previous.endOffsetM <= MAX_MERGED_GAP_M
-  ).map(group =>
-    copyCrossing(
-      group[0],
-      group[0].startOffsetM,
-      group[group.length - 1].endOffsetM
-    )
-  );
+  ).map(([first, ...others]) => {
+    const last = others.at(-1);
+    return last
+      ? { ...first, endOffsetM: last.endOffsetM, farCurbVisit: last.farCurbVisit }
+      : first;
+  });
 }
 
 /** One edge can join the centerlines of two roads. Each crossing then spans all of it, so they are cut at its middle. */
@@ -127,16 +189,16 @@ export function createCrossingFeatures(
   );
   const features = tracks
     .filter(track => !roads.some(road => isTramInRoad(track, road)))
-    .map(track => createCrossingFeature(path, track));
+    .map(track => createCrossingFeature(path, track, false));
   const stageGroups = groupConsecutive(roads, (previous, road) =>
     isNextStage(path, previous, road)
   );
   for (const stages of stageGroups) {
     stages.forEach((road, index) => {
-      const feature = createCrossingFeature(path, road);
+      const hasTramTracks = tracks.some(track => isTramInRoad(track, road));
+      const feature = createCrossingFeature(path, road, hasTramTracks);
       feature.stageNumber = index + 1;
       feature.stageCount = stages.length;
-      feature.hasTramTracks = tracks.some(track => isTramInRoad(track, road));
       features.push(feature);
     });
   }

@@ -3,6 +3,7 @@ import { sum } from 'd3-array';
 import { isForwardArm } from '../graph/edges';
 import { createCrossingFeatures, groupConsecutive } from './crossingFeatures';
 import { copyCrossing, type Crossing } from './findCrossings';
+import { createHazardFeatures } from './hazards';
 import type { Intersection } from './intersections';
 import type { LandmarkContext } from './landmarks';
 import type { StepPoint } from './stepPoints';
@@ -70,7 +71,7 @@ function createEntranceFeatures(path: WalkedPath): Feature[] {
   const features: Feature[] = [];
   for (const { attributes, offsetM } of path.visits) {
     const entrance = attributes?.entrance;
-    if (!entrance) continue;
+    if (!entrance || attributes.barrierType) continue;
     const position = getPathPosition(path, offsetM);
     features.push({ type: 'entrance', ...position, note: '', ...entrance });
   }
@@ -146,14 +147,16 @@ export function createFeatures(
   stepPoints: StepPoint[]
 ): Feature[] {
   const { path, crossings } = surroundings;
+  const crossingFeatures = createCrossingFeatures(
+    path,
+    crossings.map(crossing => startAfterTurn(crossing, stepPoints))
+  );
   return [
-    ...createCrossingFeatures(
-      path,
-      crossings.map(crossing => startAfterTurn(crossing, stepPoints))
-    ),
+    ...crossingFeatures,
     ...createIntersectionFeatures(surroundings, stepPoints),
     ...createEntranceFeatures(path),
     ...createStairsFeatures(path),
     ...createElevatorFeatures(path),
+    ...createHazardFeatures(path, crossings, crossingFeatures),
   ].sort((first, second) => first.offsetM - second.offsetM);
 }

@@ -1,6 +1,8 @@
 // Finds what a cane can detect at a step point.
 
-import { getTurnAngleDeg, type Landmark, type Step } from '@shoreline/shared';
+import { getTurnAngleDeg, getTurnSide, type Landmark, type Step } from '@shoreline/shared';
+import { getOppositeArm } from '../graph/edges';
+import { listArmsBySide } from '../graph/streetGraph';
 import { isStreet } from '../graph/wayKinds';
 import { isNextStage } from './crossingFeatures';
 import { CENTER_TOLERANCE_M, type Crossing } from './findCrossings';
@@ -9,9 +11,12 @@ import type { StepPoint } from './stepPoints';
 import { findDominantStretch, type Stretch } from './stretches';
 import { listBranchBearings } from './turns';
 import {
+  findVisitsBetween,
   findVisitsNear,
+  getOverlapM,
   getPathBearingDeg,
   getSpanCenterM,
+  type Span,
   type WalkedPath,
 } from './walkedPath';
 
@@ -61,7 +66,7 @@ function findSurfaceLandmark(
   const nextCrossing = crossings.find(
     crossing => crossing.endOffsetM > offsetM
   );
-  if (startsCrossing && nextCrossing?.attributes) return 'crossing';
+  if (startsCrossing && nextCrossing?.nodeAttributes.crossing) return 'crossing';
   const entersRoundabout = visits.some(
     ({ incoming, outgoing }) =>
       outgoing.way.road?.isRoundabout && !incoming.way.road?.isRoundabout
@@ -136,4 +141,43 @@ export function findLandmark(
         landmark: classifyPathJunction(surroundings.path, offsetM),
         cornerStreetName: null,
       };
+}
+
+/** Branches can be counted on a path that has edges and meets no road. */
+function isParkPath(
+  { path, crossings, stretches }: LandmarkContext,
+  span: Span
+): boolean {
+  const isInSpan = (other: Span) => getOverlapM(other, span) > 0;
+  return (
+    stretches.every(stretch => stretch.wayType === 'path' || !isInSpan(stretch)) &&
+    !crossings.some(isInSpan) &&
+    !path.segments.some(
+      part =>
+        isInSpan(part) &&
+        (isStreet(part.edge.way) ||
+          part.edge.way.kind === 'square' ||
+          path.graph.guideEdgeBySquareSegment.has(part.segment))
+    )
+  );
+}
+
+/** Returns the offsets of the branches on the side of a turn in a park, from the previous step up to the turn's own junction. */
+export function findPassedBranches(
+  surroundings: LandmarkContext,
+  { offsetM, angleDeg, way }: StepPoint,
+  previousStepPoint: StepPoint
+): number[] | undefined {
+  const { path } = surroundings;
+  const startOffsetM = previousStepPoint.offsetM + LANDMARK_RADIUS_M;
+  const isCountable =
+    way.wayType === 'path' &&
+    startOffsetM < offsetM &&
+    isParkPath(surroundings, { startOffsetM, endOffsetM: offsetM });
+  if (!isCountable) return undefined;
+  return findVisitsBetween(path, startOffsetM, offsetM + CENTER_TOLERANCE_M).flatMap(visit => {
+    const backArm = getOppositeArm(visit.incoming.arm);
+    const armsBySide = listArmsBySide(path.graph, backArm, visit.outgoing.arm);
+    return armsBySide[getTurnSide(angleDeg)].map(() => Math.round(visit.offsetM));
+  });
 }

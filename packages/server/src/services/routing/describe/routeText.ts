@@ -3,6 +3,7 @@
 import {
   createTranslator,
   formatArrivalSentence,
+  formatBranchSentence,
   formatFeatureSentence,
   formatRoadSide,
   formatStepInstruction,
@@ -22,8 +23,8 @@ function formatInstruction(step: Step, arrival: Arrival): string {
     return formatArrivalSentence(arrival, context);
   }
   const instruction = `${formatStepInstruction(step, context)}.`;
-  const roadSide = formatRoadSide(step, context);
-  return roadSide ? `${instruction} ${roadSide}` : instruction;
+  const detail = formatBranchSentence(step, context) ?? formatRoadSide(step, context);
+  return detail ? `${instruction} ${detail}` : instruction;
 }
 
 export function writeRouteText(steps: Step[], arrival: Arrival): void {

@@ -8,9 +8,12 @@
 // segment: the line from a point to the next point of the same edge, indexed by its first point
 
 import type {
+  BarrierType,
   Coordinates,
   CrossingControl,
+  Curb,
   DoorType,
+  GuideEdge,
   PlaneProjection,
   Side,
   StairsFeature,
@@ -54,6 +57,36 @@ export interface CrossingAttributes {
   isSilent?: boolean;
   hasTactilePaving: boolean | null;
   hasIsland: boolean | null;
+  hasPushButton?: boolean;
+  /** Applies to both curbs. */
+  curbHeight?: Curb['height'];
+}
+
+/** Access that depends on time. Conditions are in the opening_hours syntax. */
+export interface AccessSchedule {
+  /** Equal for equal schedules. */
+  key: string;
+  isOpenByDefault: boolean;
+  /** The last rule whose condition holds overrides the default. */
+  rules: { isOpen: boolean; condition: string }[];
+  openingHours?: string;
+}
+
+export interface RoadAttributes {
+  roadClass: RoadClass;
+  /** An estimate from the number of lanes. */
+  widthM: number;
+  isOneWay: boolean;
+  isRoundabout: boolean;
+  sidewalks: Record<Side, SidewalkState>;
+  laneCount?: number;
+  mappedWidthM?: number;
+  /** The direction of all motor traffic. */
+  trafficDirection?: 'forward' | 'backward';
+  hasContraflowBicycles?: boolean;
+  isSlipLane?: boolean;
+  /** The sides with a cycle track that has no way of its own. */
+  cycleTrackSides?: Side[];
 }
 
 /** Sides, inclines and directions are relative to the order of the way's nodes. */
@@ -66,28 +99,36 @@ export interface WayAttributes {
   isRestricted: boolean;
   /** The only direction in which a pedestrian can travel. */
   footDirection: 'forward' | 'backward' | null;
-  road?: {
-    roadClass: RoadClass;
-    widthM: number;
-    isOneWay: boolean;
-    isRoundabout: boolean;
-    sidewalks: Record<Side, SidewalkState>;
-  };
+  road?: RoadAttributes;
   stairs?: Pick<
     StairsFeature,
     'incline' | 'stepCount' | 'hasHandrail' | 'isEscalator'
   >;
   crossing?: CrossingAttributes;
+  schedule?: AccessSchedule;
+  /** On a `segregated` path, cyclists are designated and have their own lane. */
+  cycling?: 'permitted' | 'designated' | 'segregated';
+  /** Unlike `level`, it is set only from explicit tags, because it is announced. */
+  structure?: 'bridge' | 'underpass';
+  isBusway?: boolean;
+  isRailPlatform?: boolean;
 }
 
 export interface NodeAttributes {
   barrier?: 'impassable' | 'difficult';
+  barrierType?: BarrierType;
+  schedule?: AccessSchedule;
+  curb?: Curb;
+  /** A tag confirms that the road ends here. */
+  isDeadEnd?: boolean;
   crossing?: CrossingAttributes;
   isCrossingProhibited?: boolean;
   entrance?: { doorType: DoorType | null };
   isElevator?: boolean;
-  /** A signal is mapped at this junction. It lowers costs and is never reported. */
+  /** A signal of any kind is mapped nearby. It lowers costs and is never reported. */
   isNearSignal?: boolean;
+  /** The node is at a road junction that has traffic lights. */
+  isAtSignalJunction?: boolean;
 }
 
 /** A park, square or campus. */
@@ -119,4 +160,6 @@ export interface StreetData {
   isRoadOnRightBySegment: Uint8Array;
   /** The named area that contains a segment, or NO_INDEX. */
   areaBySegment: Int32Array;
+  /** Has an entry for each path segment in an open square. */
+  guideEdgeBySquareSegment: Map<number, GuideEdge | null>;
 }

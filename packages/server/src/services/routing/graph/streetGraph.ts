@@ -1,6 +1,6 @@
 // Adds adjacency, lengths and a spatial index to the stored StreetData.
 
-import { getPlaneBearingDeg, type PlanePoint } from '@shoreline/shared';
+import { getPlaneBearingDeg, type PlanePoint, type Side } from '@shoreline/shared';
 import Flatbush from 'flatbush';
 import {
   getArmEdge,
@@ -13,6 +13,8 @@ import {
 } from './edges';
 import { NO_INDEX, type StreetData, type WayAttributes } from './streetData';
 import { isStreet } from './wayKinds';
+
+const CROSSROADS_ARM_COUNT = 4;
 
 export interface StreetGraph extends StreetData {
   edgeCount: number;
@@ -109,6 +111,38 @@ export function listNodeArms(graph: StreetGraph, node: number): number[] {
     arms.push(graph.sortedArms[index]);
   }
   return arms;
+}
+
+/** Returns the other arms of a node on each side of a walker who arrives along `backArm` and leaves by `forwardArm`. */
+export function listArmsBySide(
+  graph: StreetGraph,
+  backArm: number,
+  forwardArm: number
+): Record<Side, number[]> {
+  const arms = listNodeArms(graph, graph.nodeByArm[forwardArm]);
+  const forwardIndex = arms.indexOf(forwardArm);
+  const armsBySide: Record<Side, number[]> = { left: [], right: [] };
+  let sideArms = armsBySide.right;
+  for (let offset = 1; offset < arms.length; offset += 1) {
+    const arm = arms[(forwardIndex + offset) % arms.length];
+    if (arm === backArm) sideArms = armsBySide.left;
+    else sideArms.push(arm);
+  }
+  return armsBySide;
+}
+
+/** Returns an arm of a matching way that leaves the node on both sides of the walker, who therefore crosses it. */
+export function findThroughArm(
+  graph: StreetGraph,
+  backArm: number,
+  forwardArm: number,
+  isMatchingWay: (way: WayAttributes) => boolean
+): number | undefined {
+  const node = graph.nodeByArm[forwardArm];
+  if (countNodeArms(graph, node) < CROSSROADS_ARM_COUNT) return undefined;
+  const { left, right } = listArmsBySide(graph, backArm, forwardArm);
+  const isMatchingArm = (arm: number) => isMatchingWay(getArmWay(graph, arm));
+  return left.some(isMatchingArm) ? right.find(isMatchingArm) : undefined;
 }
 
 export function listRoadArms(graph: StreetGraph, node: number): number[] {

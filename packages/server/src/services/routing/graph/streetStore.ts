@@ -10,7 +10,7 @@ import type { StreetData } from './streetData';
 import { createStreetGraph, type StreetGraph } from './streetGraph';
 
 /** Increment it when StreetData changes, and convert the older versions in `parseStreetGraph`. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 /** PostgreSQL limits a value to 1 GB. */
 const MAX_DATA_BYTES = 1_000_000_000;
 /** The driver decodes a value synchronously. */
@@ -79,6 +79,9 @@ export async function readStoredStreets(
   return { formatVersion: row.format_version, bytes };
 }
 
-export function parseStreetGraph({ bytes }: StoredStreets): StreetGraph {
-  return createStreetGraph(deserialize(bytes) as StreetData);
+/** Version 1 has no squares. The other facts that version 2 added are optional attributes. */
+export function parseStreetGraph({ bytes, formatVersion }: StoredStreets): StreetGraph {
+  const data = deserialize(bytes) as StreetData;
+  if (formatVersion === 1) data.guideEdgeBySquareSegment = new Map();
+  return createStreetGraph(data);
 }

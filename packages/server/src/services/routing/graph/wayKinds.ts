@@ -27,3 +27,7 @@ export function isPartOfCrossing({ kind }: WayAttributes): boolean {
 export function isStreet({ kind }: WayAttributes): boolean {
   return kind === 'road' || kind === 'pedestrian_street';
 }
+
+export function isCycleway({ cycling }: WayAttributes): boolean {
+  return cycling === 'designated' || cycling === 'segregated';
+}

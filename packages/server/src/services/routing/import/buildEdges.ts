@@ -147,5 +147,6 @@ export function buildEdges(
     roadEdgeBySegment: new Int32Array(points.length).fill(NO_INDEX),
     isRoadOnRightBySegment: new Uint8Array(points.length),
     areaBySegment: new Int32Array(points.length).fill(NO_INDEX),
+    guideEdgeBySquareSegment: new Map(),
   };
 }

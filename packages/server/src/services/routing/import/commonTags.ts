@@ -1,20 +1,9 @@
 // Tags that have the same meaning on nodes and ways.
 
-import type { CrossingControl } from '@shoreline/shared';
+import type { CrossingControl, Curb } from '@shoreline/shared';
 import type { OsmTags } from '../../osm/types';
 import type { CrossingAttributes } from '../graph/streetData';
 
-const DENIED_ACCESS_VALUES = [
-  'no',
-  'private',
-  'permit',
-  'military',
-  'emergency',
-  'agricultural',
-  'forestry',
-  'use_sidepath',
-];
-const RESTRICTED_ACCESS_VALUES = ['customers', 'destination', 'delivery'];
 const SIGNAL_CROSSING_TYPES = [
   'traffic_signals',
   'pedestrian_signals',
@@ -30,6 +19,34 @@ const CROSSING_SIGNALS_VALUES = [
   'dedicated',
   'shared',
 ];
+
+/** Values of `traffic_signals` for lights that do not control a junction in a regular cycle. */
+const SPECIAL_SIGNAL_TYPES = [
+  'pedestrian_crossing',
+  'cyclist_crossing',
+  'crossing',
+  'crossing_only',
+  'crossing_on_demand',
+  'hawk',
+  'blinker',
+  'blink_mode',
+  'emergency',
+  'ramp_meter',
+  'bridge',
+  'level_crossing',
+  'tram_priority',
+  'bus_priority',
+];
+const CURB_HEIGHT_BY_KERB = new Map<string | undefined, Curb['height']>([
+  ['flush', 'flush'],
+  ['no', 'flush'],
+  ['none', 'flush'],
+  ['lowered', 'lowered'],
+  ['sloped', 'lowered'],
+  ['raised', 'raised'],
+  ['regular', 'raised'],
+  ['rolled', 'raised'],
+]);
 
 export function isOneOf(
   value: string | undefined,
@@ -47,20 +64,26 @@ function parseBooleanTag(value: string | undefined): boolean | null {
   return isOneOf(value, ['yes', 'no']) ? value === 'yes' : null;
 }
 
+export function parsePositiveInteger(value: string | undefined): number | null {
+  const count = Number(value);
+  return Number.isSafeInteger(count) && count > 0 ? count : null;
+}
+
 export function parseName(tags: OsmTags): string | null {
   return tags.name?.trim() || null;
 }
 
-export function parseFootAccess(
-  tags: OsmTags
-): 'allowed' | 'restricted' | 'denied' {
-  const access = tags.foot ?? tags.access;
-  if (isOneOf(access, DENIED_ACCESS_VALUES)) return 'denied';
-  return isOneOf(access, RESTRICTED_ACCESS_VALUES) ? 'restricted' : 'allowed';
+export function parseCurbHeight(tags: OsmTags): Curb['height'] {
+  return Number.parseFloat(tags['kerb:height'] ?? '') === 0
+    ? 'flush'
+    : CURB_HEIGHT_BY_KERB.get(tags.kerb);
 }
 
-export function hasFootPermission(tags: OsmTags): boolean {
-  return isOneOf(tags.foot, ['yes', 'designated', 'permissive']);
+/** Returns null for "partial" and "incorrect", on which a walker cannot rely. */
+export function parseTactilePaving(tags: OsmTags): boolean | null {
+  return (
+    tags.tactile_paving === 'contrasted' || parseBooleanTag(tags.tactile_paving)
+  );
 }
 
 function parseHasSignal(tags: OsmTags): boolean | null {
@@ -99,7 +122,9 @@ export function parseCrossingTags(tags: OsmTags): CrossingAttributes {
     control: parseControl(tags),
     isUnsignalized: parseHasSignal(tags) === false,
     isSilent: isOneOf(tags['traffic_signals:sound'], ['no', 'locate']),
-    hasTactilePaving: parseBooleanTag(tags.tactile_paving),
+    hasTactilePaving: parseTactilePaving(tags),
+    hasPushButton: parseBooleanTag(tags.button_operated) ?? undefined,
+    curbHeight: parseCurbHeight(tags),
     hasIsland:
       tags.crossing === 'island' || parseBooleanTag(tags['crossing:island']),
   };
@@ -107,4 +132,13 @@ export function parseCrossingTags(tags: OsmTags): CrossingAttributes {
 
 export function hasSignalTags(tags: OsmTags): boolean {
   return tags.highway === 'traffic_signals' || parseHasSignal(tags) === true;
+}
+
+/** A signal that is also a crossing can stand near a junction without controlling it. */
+export function isJunctionSignal(tags: OsmTags): boolean {
+  return (
+    tags.highway === 'traffic_signals' &&
+    !isTagSet(tags.crossing) &&
+    !isOneOf(tags.traffic_signals, SPECIAL_SIGNAL_TYPES)
+  );
 }

@@ -27,10 +27,11 @@ import {
   type SourceArea,
 } from './areas';
 import { buildEdges, locateWay, type SourceWay } from './buildEdges';
-import { hasSignalTags } from './commonTags';
+import { hasSignalTags, isJunctionSignal } from './commonTags';
 import { matchSidewalks } from './matchSidewalks';
 import { parseNodeTags } from './nodeTags';
-import { markNodesNearSignal, resolveCrossings } from './resolveCrossings';
+import { markNodesNearSignal, markSignalJunctions, resolveCrossings } from './resolveCrossings';
+import { assignSquares, isOpenSquare, parseGuideEdgeType, type SquareSource } from './squares';
 import { parseWayTags } from './wayTags';
 
 /** Buildings beside the outermost street are inside the region. */
@@ -39,7 +40,9 @@ const COVERAGE_MARGIN_M = 100;
 interface StreetSource {
   ways: SourceWay[];
   areas: SourceArea[];
+  squares: SquareSource;
   signals: Coordinates[];
+  junctionSignals: Coordinates[];
   attributesByNodeId: Map<number, NodeAttributes>;
 }
 
@@ -80,7 +83,9 @@ function assembleStreets(
   const graph = createStreetGraph(data);
   matchSidewalks(graph);
   assignAreas(graph);
+  assignSquares(graph, source.squares, geometry);
   resolveCrossings(graph);
+  markSignalJunctions(graph, source.junctionSignals.map(signal => projectCoordinates(projection, signal)));
   for (const signal of source.signals) {
     markNodesNearSignal(graph, projectCoordinates(projection, signal));
   }
@@ -91,7 +96,9 @@ export function createStreetCollector(): StreetCollector {
   const source: StreetSource = {
     ways: [],
     areas: [],
+    squares: { rings: [], edgeTypeByWayId: new Map() },
     signals: [],
+    junctionSignals: [],
     attributesByNodeId: new Map(),
   };
   const multipolygons: OsmRelation[] = [];
@@ -102,6 +109,7 @@ export function createStreetCollector(): StreetCollector {
     const isClosed = nodeIds[0] === nodeIds[nodeIds.length - 1];
     const area = isClosed && parseAreaTags(tags);
     if (area) source.areas.push({ ...area, nodeIds });
+    if (isClosed && isOpenSquare(tags)) source.squares.rings.push(nodeIds);
 
     const parsedAttributes = parseWayTags(tags);
     if (!parsedAttributes) return;
@@ -113,11 +121,18 @@ export function createStreetCollector(): StreetCollector {
   }
 
   return {
-    addWay,
+    addWay(way) {
+      const edgeType = parseGuideEdgeType(way.tags);
+      if (edgeType) source.squares.edgeTypeByWayId.set(way.id, edgeType);
+      addWay(way);
+    },
     addNode(node) {
       const attributes = parseNodeTags(node.tags);
       if (attributes) source.attributesByNodeId.set(node.id, attributes);
       if (hasSignalTags(node.tags)) source.signals.push(toCoordinates(node));
+      if (isJunctionSignal(node.tags)) {
+ source.junctionSignals.push(toCoordinates(node));
+}
     },
     addRelation(relation) {
       const { tags } = relation;

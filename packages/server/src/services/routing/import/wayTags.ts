@@ -1,35 +1,16 @@
-import type { Side } from '@shoreline/shared';
 import type { OsmTags } from '../../osm/types';
 import type {
-  RoadClass,
-  SidewalkState,
   WayAttributes,
   WayKind,
 } from '../graph/streetData';
-import {
-  hasFootPermission,
-  isOneOf,
-  isTagSet,
-  parseCrossingTags,
-  parseFootAccess,
-  parseName,
-} from './commonTags';
+import { hasFootPermission, isDangerousTerrain, parseFootAccess, parseSchedule } from './accessTags';
+import { isOneOf, isTagSet, parseCrossingTags, parseName, parsePositiveInteger } from './commonTags';
+import { isBusway, parseRoad, parseRoadClass, parseRoadNumber, parseSidewalk } from './roadTags';
 
-const LANE_WIDTH_M = 3.5;
-const MAX_LANE_COUNT = 8;
-
-const ROAD_CLASS_BY_HIGHWAY = new Map<string | undefined, RoadClass>([
-  ['motorway', 'arterial'],
-  ['trunk', 'arterial'],
-  ['primary', 'arterial'],
-  ['secondary', 'arterial'],
-  ['tertiary', 'collector'],
-  ['busway', 'local'],
-  ['residential', 'local'],
-  ['unclassified', 'local'],
-  ['road', 'local'],
-  ['living_street', 'shared'],
-]);
+/** From this grade, a trail has loose ground, boulders and steps. */
+const MIN_ROUGH_MTB_SCALE = 2;
+const RAIL_MODES = ['train', 'subway', 'light_rail', 'tram', 'monorail'];
+const STREET_PATH_KINDS: WayKind[] = ['sidewalk', 'crossing', 'island'];
 
 const PATH_KIND_BY_HIGHWAY = new Map<string | undefined, WayKind>([
   ['footway', 'footway'],
@@ -41,16 +22,6 @@ const PATH_KIND_BY_HIGHWAY = new Map<string | undefined, WayKind>([
   ['bridleway', 'trail'],
   ['cycleway', 'cycleway'],
 ]);
-
-function parseRoadClass(tags: OsmTags): RoadClass | undefined {
-  return ROAD_CLASS_BY_HIGHWAY.get(tags.highway?.replace(/_link$/, ''));
-}
-
-/** A slip lane carries the number of the road that it joins, which would misname it. */
-function parseRoadNumber(tags: OsmTags): string | null {
-  const isMainCarriageway = ROAD_CLASS_BY_HIGHWAY.has(tags.highway);
-  return (isMainCarriageway && tags.ref?.split(';')[0]) || null;
-}
 
 function parsePathKind(tags: OsmTags): WayKind | undefined {
   const kind = PATH_KIND_BY_HIGHWAY.get(tags.highway);
@@ -80,42 +51,16 @@ function parseKind(tags: OsmTags): WayKind | undefined {
   return isOneOf(tags.waterway, ['river', 'canal']) ? 'river' : undefined;
 }
 
-function parseLevel(tags: OsmTags): WayAttributes['level'] {
+function isUnderground(tags: OsmTags): boolean {
   const isTunnel = isTagSet(tags.tunnel) && tags.tunnel !== 'building_passage';
-  if (isTunnel || tags.location === 'underground') return 'tunnel';
+  return isTunnel || tags.location === 'underground';
+}
+
+function parseLevel(tags: OsmTags): WayAttributes['level'] {
+  if (isUnderground(tags)) return 'tunnel';
   if (isTagSet(tags.indoor) || tags.highway === 'corridor') return 'indoor';
   if (isTagSet(tags.bridge)) return 'bridge';
   return Number(tags.level) < 0 ? 'tunnel' : 'ground';
-}
-
-function parseSidewalk(tags: OsmTags, side: Side): SidewalkState {
-  const value =
-    tags[`sidewalk:${side}`] ?? tags['sidewalk:both'] ?? tags.sidewalk;
-  if (value === 'separate') return 'separate';
-  if (isOneOf(value, ['yes', 'both', side])) return 'present';
-  return isOneOf(value, ['no', 'none', 'left', 'right']) ? 'absent' : 'unknown';
-}
-
-function parsePositiveInteger(value: string | undefined): number | null {
-  const count = Number(value);
-  return Number.isSafeInteger(count) && count > 0 ? count : null;
-}
-
-function parseRoad(tags: OsmTags): WayAttributes['road'] {
-  const roadClass = parseRoadClass(tags);
-  if (!roadClass) return undefined;
-  const isRoundabout = isOneOf(tags.junction, ['roundabout', 'circular']);
-  const laneCount = parsePositiveInteger(tags.lanes) ?? 2;
-  return {
-    roadClass,
-    widthM: Math.min(laneCount, MAX_LANE_COUNT) * LANE_WIDTH_M,
-    isOneWay: isRoundabout || isTagSet(tags.oneway),
-    isRoundabout,
-    sidewalks: {
-      left: parseSidewalk(tags, 'left'),
-      right: parseSidewalk(tags, 'right'),
-    },
-  };
 }
 
 function parseIncline(value = ''): 'up' | 'down' | null {
@@ -146,15 +91,49 @@ function parseFootDirection(tags: OsmTags): WayAttributes['footDirection'] {
     : null;
 }
 
-function isWalkable(tags: OsmTags, kind: WayKind): boolean {
-  if (!tags.highway || tags.highway.startsWith('motorway')) return false;
-  if (parseFootAccess(tags) === 'denied') return false;
-  if (tags.sac_scale && !isOneOf(tags.sac_scale, ['strolling', 'hiking'])) {
-    return false;
+function parseCycling(tags: OsmTags): WayAttributes['cycling'] {
+  const isPath = isOneOf(tags.highway, ['cycleway', 'path', 'footway', 'bridleway']);
+  if (!isPath) return undefined;
+  if (tags.highway === 'cycleway' || isOneOf(tags.bicycle, ['designated', 'official'])) {
+    return tags.segregated === 'yes' ? 'segregated' : 'designated';
   }
+  return isOneOf(tags.bicycle, ['yes', 'permissive']) ? 'permitted' : undefined;
+}
+
+function parseStructure(tags: OsmTags): WayAttributes['structure'] {
+  const isCoveredBelowGround = tags.covered === 'yes' && Number(tags.layer) < 0;
+  if (isUnderground(tags) || isCoveredBelowGround) return 'underpass';
+  return isTagSet(tags.bridge) ? 'bridge' : undefined;
+}
+
+/** A tram stop's platform that is also the sidewalk or part of a crossing remains a through route. */
+function isRailPlatform(tags: OsmTags, kind: WayKind): boolean {
+  if (STREET_PATH_KINDS.includes(kind)) return false;
+  const isPlatform =
+    tags.public_transport === 'platform' || tags.highway === 'platform';
+  return (
+    isOneOf(tags.railway, ['platform', 'platform_edge']) ||
+    (isPlatform && RAIL_MODES.some(mode => tags[mode] === 'yes'))
+  );
+}
+
+/** A rough sidewalk is still safer than the road beside it. */
+function isRoughPath(tags: OsmTags, kind: WayKind): boolean {
+  if (kind === 'road' || STREET_PATH_KINDS.includes(kind)) return false;
+  return (
+    isOneOf(tags.smoothness, ['horrible', 'very_horrible', 'impassable']) ||
+    (kind === 'trail' && tags.smoothness === 'very_bad') ||
+    Number.parseInt(tags['mtb:scale'] ?? '', 10) >= MIN_ROUGH_MTB_SCALE
+  );
+}
+
+/** Access tags are not considered. */
+function isSuitableForWalking(tags: OsmTags, kind: WayKind): boolean {
+  if (!tags.highway || tags.highway.startsWith('motorway')) return false;
+  if (isDangerousTerrain(tags) || isRoughPath(tags, kind)) return false;
   const isForVehiclesOnly =
     tags.motorroad === 'yes' ||
-    tags.highway === 'busway' ||
+    isOneOf(tags.highway, ['busway', 'bus_guideway']) ||
     (kind === 'road' &&
       parseLevel(tags) === 'tunnel' &&
       parseRoadClass(tags) === 'arterial');
@@ -173,15 +152,23 @@ function isWalkable(tags: OsmTags, kind: WayKind): boolean {
 export function parseWayTags(tags: OsmTags): WayAttributes | null {
   const kind = parseKind(tags);
   if (!kind) return null;
+  const access = parseFootAccess(tags);
+  const schedule = parseSchedule(tags, access !== 'denied');
+  const isEverOpen = access !== 'denied' || schedule !== undefined;
   return {
     kind,
     name: parseName(tags) ?? parseRoadNumber(tags),
     level: parseLevel(tags),
-    isWalkable: isWalkable(tags, kind),
-    isRestricted: parseFootAccess(tags) === 'restricted',
+    isWalkable: isEverOpen && isSuitableForWalking(tags, kind),
+    isRestricted: access === 'restricted',
     footDirection: parseFootDirection(tags),
     road: kind === 'road' ? parseRoad(tags) : undefined,
     stairs: kind === 'stairs' ? parseStairs(tags) : undefined,
     crossing: kind === 'crossing' ? parseCrossingTags(tags) : undefined,
+    schedule,
+    cycling: parseCycling(tags),
+    structure: parseStructure(tags),
+    isBusway: (kind === 'road' || kind === 'service_road') && isBusway(tags),
+    isRailPlatform: isRailPlatform(tags, kind),
   };
 }

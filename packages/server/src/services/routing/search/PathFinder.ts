@@ -10,6 +10,7 @@ import { estimateCostM, getPotentialScale, type Goal } from './heuristic';
 import { getTransitionCostM, type Transitions } from './transitions';
 
 const MAX_EXPANDED_ARC_COUNT = 500_000;
+const EXCLUDED_ARC_COST_PER_M = 10;
 
 /** A point on an arc at which a path can start or end. */
 export interface Terminal {
@@ -22,7 +23,7 @@ export interface Terminal {
   costM: number;
 }
 
-interface PathQuery<Target extends Terminal> {
+export interface PathQuery<Target extends Terminal> {
   sources: Terminal[];
   targets: Target[];
   weights: CostWeights;
@@ -39,6 +40,19 @@ export interface Path<Target extends Terminal = Terminal> {
   arcs: number[];
   source: Terminal;
   target: Target;
+}
+
+/** A path never enters these, and leaves the excluded arcs that it starts on as soon as it can. */
+interface Exclusions {
+  arcs: Iterable<number>;
+  nodes: Iterable<number>;
+}
+
+/** Returns the length of the walked part of the arc at `index` of the path. */
+export function getWalkedLengthM(arcs: Arcs, path: Path, index: number): number {
+  const startFraction = index === 0 ? path.source.fraction : 0;
+  const endFraction = index === path.arcs.length - 1 ? path.target.fraction : 1;
+  return arcs.lengthMByArc[path.arcs[index]] * (endFraction - startFraction);
 }
 
 interface Search<Target extends Terminal = Terminal> {
@@ -70,6 +84,8 @@ export class PathFinder {
   private readonly previousArcByArc: Int32Array;
   private readonly isExpandedByArc: Uint8Array;
   private readonly isTargetByArc: Uint8Array;
+  private readonly isExcludedByArc: Uint8Array;
+  private readonly isExcludedByNode: Uint8Array;
   private readonly blockByArc: Uint32Array;
   private readonly isPenalizedByBlock: Uint8Array;
   private readonly reachedArcs: Uint32Array;
@@ -87,6 +103,8 @@ export class PathFinder {
     this.previousArcByArc = new Int32Array(arcs.arcCount);
     this.isExpandedByArc = new Uint8Array(arcs.arcCount);
     this.isTargetByArc = new Uint8Array(arcs.arcCount);
+    this.isExcludedByArc = new Uint8Array(arcs.arcCount);
+    this.isExcludedByNode = new Uint8Array(arcs.costMByNode.length);
     this.reachedArcs = new Uint32Array(arcs.arcCount);
     this.blockByArc = arcs.armByArc.map(arm => blockByEdge[getArmEdge(arm)]);
     this.isPenalizedByBlock = new Uint8Array(blockByEdge.length);
@@ -94,13 +112,14 @@ export class PathFinder {
 
   /** Returns null when no target is reached within MAX_EXPANDED_ARC_COUNT expansions. */
   findPath<Target extends Terminal>(
-    query: PathQuery<Target>
+    query: PathQuery<Target>,
+    exclusions: Exclusions = { arcs: [], nodes: [] }
   ): Path<Target> | null {
     const search = createSearch(query, false);
-    this.setQueryFlags(query, 1);
+    this.setQueryFlags(query, exclusions, 1);
     for (const source of query.sources) this.addSource(search, source);
     this.runSearch(search, MAX_EXPANDED_ARC_COUNT);
-    this.setQueryFlags(query, 0);
+    this.setQueryFlags(query, exclusions, 0);
     this.resetBuffers();
     return search.bestPath;
   }
@@ -126,7 +145,9 @@ export class PathFinder {
     return costMByArc;
   }
 
-  private setQueryFlags(query: PathQuery<Terminal>, value: 0 | 1): void {
+  private setQueryFlags(query: PathQuery<Terminal>, exclusions: Exclusions, value: 0 | 1): void {
+    for (const arc of exclusions.arcs) this.isExcludedByArc[arc] = value;
+    for (const node of exclusions.nodes) this.isExcludedByNode[node] = value;
     for (const { arc } of query.targets) this.isTargetByArc[arc] = value;
     for (const path of query.earlierPaths) {
       for (const arc of path.arcs) {
@@ -177,7 +198,8 @@ export class PathFinder {
     const { arcs, transitions } = this;
     const { query, allowsReversal } = search;
     const node = arcs.endNodeByArc[arc];
-    const excludedArc = allowsReversal ? NO_INDEX : arcs.reverseArcByArc[arc];
+    if (this.isExcludedByNode[node]) return;
+    const reverseArc = allowsReversal ? NO_INDEX : arcs.reverseArcByArc[arc];
     const nodeCostM = this.costMByArc[arc] + arcs.costMByNode[node];
     const endArc = arcs.firstArcByNode[node + 1];
     for (
@@ -186,7 +208,8 @@ export class PathFinder {
       nextArc += 1
     ) {
       const isTarget = this.isTargetByArc[nextArc];
-      if (nextArc === excludedArc) continue;
+      if (nextArc === reverseArc) continue;
+      if (this.isExcludedByArc[nextArc] && !this.isExcludedByArc[arc]) continue;
       if (this.isExpandedByArc[nextArc] && !isTarget) continue;
       const entryCostM =
         nodeCostM +
@@ -202,6 +225,9 @@ export class PathFinder {
     arc: number
   ): number {
     const costM = getArcCostM(this.arcs, weights, arc);
+    if (this.isExcludedByArc[arc]) {
+      return costM + this.arcs.lengthMByArc[arc] * EXCLUDED_ARC_COST_PER_M;
+    }
     return this.isPenalizedByBlock[this.blockByArc[arc]]
       ? costM + this.arcs.lengthMByArc[arc] * penaltyPerM
       : costM;

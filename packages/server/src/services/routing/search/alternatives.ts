@@ -4,9 +4,10 @@
 import type { RoutePreferences, RouteProfile } from '@shoreline/shared';
 import { getArmEdge } from '../graph/edges';
 import type { WalkingNetwork } from '../walkingNetwork';
+import { findOpenPath, isFailure, type SearchFailure, type WalkTiming } from './closures';
 import { getCostWeights } from './costModel';
 import { createGoal, type Goal } from './heuristic';
-import type { Path, Terminal } from './PathFinder';
+import { getWalkedLengthM, type Path, type Terminal } from './PathFinder';
 
 export const MAX_ROUTE_COUNT = 3;
 const MAX_SHARED_LENGTH_RATIO = 0.75;
@@ -35,6 +36,7 @@ interface PathRequest<Target extends Terminal> {
   sources: Terminal[];
   targets: Target[];
   preferences: RoutePreferences;
+  timing: WalkTiming;
   /** Requests a single path. */
   profile?: RouteProfile;
 }
@@ -50,10 +52,7 @@ function measurePath({ arcs, blockByEdge }: WalkingNetwork, path: Path) {
   const lengthMByBlock = new Map<number, number>();
   let lengthM = 0;
   path.arcs.forEach((arc, index) => {
-    const startFraction = index === 0 ? path.source.fraction : 0;
-    const endFraction =
-      index === path.arcs.length - 1 ? path.target.fraction : 1;
-    const walkedM = arcs.lengthMByArc[arc] * (endFraction - startFraction);
+    const walkedM = getWalkedLengthM(arcs, path, index);
     const block = blockByEdge[getArmEdge(arcs.armByArc[arc])];
     lengthMByBlock.set(block, (lengthMByBlock.get(block) ?? 0) + walkedM);
     lengthM += walkedM;
@@ -63,13 +62,13 @@ function measurePath({ arcs, blockByEdge }: WalkingNetwork, path: Path) {
 
 function runAttempt<Target extends Terminal>(
   network: WalkingNetwork,
-  { sources, targets, preferences }: PathRequest<Target>,
+  { sources, targets, preferences, timing }: PathRequest<Target>,
   goal: Goal,
   { profile, penaltyPerM, inflationFactor }: Attempt,
   earlierPaths: ProfiledPath[]
-): ProfiledPath<Target> | null {
+): ProfiledPath<Target> | SearchFailure {
   const weights = getCostWeights(profile, preferences);
-  const path = network.pathFinder.findPath({
+  const path = findOpenPath(network, {
     sources,
     targets,
     weights,
@@ -77,8 +76,8 @@ function runAttempt<Target extends Terminal>(
     inflationFactor,
     earlierPaths: earlierPaths.map(({ path }) => path),
     penaltyPerM,
-  });
-  return path && { path, profile, ...measurePath(network, path) };
+  }, timing);
+  return isFailure(path) ? path : { path, profile, ...measurePath(network, path) };
 }
 
 function hasStairs({ arcs }: WalkingNetwork, { path }: ProfiledPath): boolean {
@@ -98,7 +97,7 @@ function areDistinct(first: ProfiledPath, second: ProfiledPath): boolean {
 export function findDistinctPaths<Target extends Terminal>(
   network: WalkingNetwork,
   request: PathRequest<Target>
-): ProfiledPath<Target>[] {
+): ProfiledPath<Target>[] | SearchFailure {
   const firstAttempt = {
     profile: request.profile ?? 'easiest_crossings',
     penaltyPerM: 0,
@@ -106,7 +105,7 @@ export function findDistinctPaths<Target extends Terminal>(
   };
   const goal = createGoal(network, request.sources[0], request.targets);
   const recommended = runAttempt(network, request, goal, firstAttempt, []);
-  if (!recommended) return [];
+  if (isFailure(recommended)) return recommended;
   const paths = [recommended];
   if (request.profile) return paths;
 
@@ -115,13 +114,13 @@ export function findDistinctPaths<Target extends Terminal>(
   // A stair-free detour is exempt from the overlap limit.
   if (hasStairs(network, recommended) && !request.preferences.avoidStairs) {
     const detour = runAttempt(network, request, goal, STAIR_FREE_ATTEMPT, []);
-    if (detour && detour.lengthM <= maxLengthM && !hasStairs(network, detour)) {
+    if (!isFailure(detour) && detour.lengthM <= maxLengthM && !hasStairs(network, detour)) {
       paths.push(detour);
     }
   }
   for (const attempt of ATTEMPTS) {
     const candidate = runAttempt(network, request, goal, attempt, paths);
-    if (!candidate || candidate.lengthM > maxLengthM) continue;
+    if (isFailure(candidate) || candidate.lengthM > maxLengthM) continue;
     if (paths.every(path => areDistinct(path, candidate))) {
       paths.push(candidate);
     }

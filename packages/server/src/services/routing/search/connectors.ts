@@ -107,7 +107,7 @@ function isOnOtherCorner(
     const bearingDeg = getPlaneBearingDeg(position.point, point);
     return (
       getSector(junction, arm, armRoadSide) !==
-      getSectorAtBearing(graph, junction, bearingDeg)
+      getSectorAtBearing(junction, bearingDeg)
     );
   });
 }

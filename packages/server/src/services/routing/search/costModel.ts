@@ -67,15 +67,21 @@ const PATH_COST_PER_M: Partial<Record<WayKind, number>> = {
 };
 
 /** With no location fix underground or indoors, no turn can be cued there. */
-const LEVEL_COST_PER_M = { ground: 0, bridge: 0, tunnel: 12, indoor: 12 };
+const LEVEL_COST_PER_M = { ground: 0, bridge: 0.05, tunnel: 12, indoor: 12 };
 const RESTRICTED_COST_PER_M = 0.5;
 const ROUNDABOUT_COST_PER_M = 1;
+/** The minimum for any kind of path that cyclists use. */
+const CYCLING_COST_PER_M = { permitted: 0.1, segregated: 0.1, designated: 0.3 };
 
 const MID_BLOCK_CROSSING_COST_M = 150;
 const PROHIBITED_CROSSING_COST_M = 6000;
 const RAIL_CROSSING_COST_M = 60;
 const TRAM_CROSSING_COST_M = 10;
 const SERVICE_ROAD_CROSSING_COST_M = 3;
+export const CYCLEWAY_CROSSING_COST_M = 10;
+const IRREGULAR_TRAFFIC_COST_M = 20;
+const UNDETECTABLE_CURB_COST_M = 5;
+const BARRIER_COST_M = 15;
 const ELEVATOR_COST_M = 120;
 const ENTRANCE_COST_M = 40;
 const DIFFICULT_BARRIER_COST_M = 1000;
@@ -112,12 +118,12 @@ export function getCostWeights(
 }
 
 export function getWayCostPerM(
-  { kind, road, level, isRestricted }: WayAttributes,
+  { kind, road, level, isRestricted, cycling }: WayAttributes,
   sidewalkState: SidewalkState
 ): number {
   const kindCost = road
     ? ROADSIDE_COST_PER_M[road.roadClass][sidewalkState]
-    : (PATH_COST_PER_M[kind] ?? 0);
+    : Math.max(PATH_COST_PER_M[kind] ?? 0, cycling ? CYCLING_COST_PER_M[cycling] : 0);
   return (
     kindCost +
     LEVEL_COST_PER_M[level] +
@@ -177,17 +183,42 @@ export function getCrossingCostM(
     : costMByControl[control];
 }
 
-/** Returns the cost of passing a node at which `ways` meet, apart from turns and road crossings. */
-export function getNodeCostM(
-  { barrier, isElevator, entrance }: NodeAttributes,
-  ways: WayAttributes[]
+/** Traffic in a slip lane or a busway does not follow the audible cycle of the junction beside it. */
+export function getIrregularTrafficCostM(
+  { road, isBusway }: WayAttributes,
+  { crossing }: NodeAttributes
 ): number {
+  const hasSignal = crossing && SIGNAL_CONTROLS.includes(crossing.control);
+  return (road?.isSlipLane || isBusway) && !hasSignal
+    ? IRREGULAR_TRAFFIC_COST_M
+    : 0;
+}
+
+function getObstacleCostM(attributes: NodeAttributes): number {
+  const { barrier, barrierType, curb } = attributes;
   if (barrier) {
     return barrier === 'impassable' ? Infinity : DIFFICULT_BARRIER_COST_M;
   }
-  if (isElevator) return ELEVATOR_COST_M;
-  if (entrance) return ENTRANCE_COST_M;
+  if (attributes.isElevator) return ELEVATOR_COST_M;
+  if (attributes.entrance) return ENTRANCE_COST_M;
+  if (barrierType && barrierType !== 'bollard') return BARRIER_COST_M;
+  return curb?.height === 'flush' && !curb.hasTactilePaving
+    ? UNDETECTABLE_CURB_COST_M
+    : 0;
+}
+
+function getMinorCrossingCostM(ways: WayAttributes[]): number {
   if (ways.some(way => way.kind === 'rail')) return RAIL_CROSSING_COST_M;
   if (ways.some(isRailway)) return TRAM_CROSSING_COST_M;
-  return ways.some(isServiceRoad) ? SERVICE_ROAD_CROSSING_COST_M : 0;
+  const serviceRoads = ways.filter(isServiceRoad);
+  if (serviceRoads.some(way => way.isBusway)) return IRREGULAR_TRAFFIC_COST_M;
+  return serviceRoads.length > 0 ? SERVICE_ROAD_CROSSING_COST_M : 0;
+}
+
+/** Returns the cost of passing a node at which `ways` meet, apart from turns and crossings of roads and cycleways. */
+export function getNodeCostM(
+  attributes: NodeAttributes,
+  ways: WayAttributes[]
+): number {
+  return getObstacleCostM(attributes) + getMinorCrossingCostM(ways);
 }

@@ -5,12 +5,14 @@
 
 import type { Side } from '@shoreline/shared';
 import { getArmWay } from '../graph/edges';
+import type { NodeAttributes } from '../graph/streetData';
 import { listNodeArms, type StreetGraph } from '../graph/streetGraph';
-import { isTrafficWay } from '../graph/wayKinds';
-import { getCrossingCostM } from './costModel';
+import { isServiceRoad, isTrafficWay } from '../graph/wayKinds';
+import { getCrossingCostM, getIrregularTrafficCostM } from './costModel';
 
 interface RoadArm {
   arm: number;
+  bearingDeg: number;
   crossingCostM: number;
 }
 
@@ -18,6 +20,7 @@ interface RoadArm {
 interface Junction {
   /** Clockwise. */
   arms: number[];
+  bearingDegByArm: Float32Array;
   /** Clockwise. */
   roadArms: RoadArm[];
 }
@@ -33,45 +36,77 @@ function isCorner(graph: StreetGraph, arms: number[]): boolean {
   return roadCount > 2;
 }
 
+/**
+ * An extract cuts roads off, and nothing marks the cut. The only road at a node is therefore taken to
+ * continue, unless a tag confirms the dead end or the road leads on to another kind of way.
+ */
+function isCutOff(
+  graph: StreetGraph,
+  arms: number[],
+  { isDeadEnd, crossing }: NodeAttributes
+): boolean {
+  const ways = arms.map(arm => getArmWay(graph, arm));
+  const leadsOn = ways.some(
+    way => isServiceRoad(way) || way.kind === 'pedestrian_street' || way.kind === 'square'
+  );
+  if (isDeadEnd || leadsOn) return false;
+  // A path can continue a two-way road, but one-way traffic must go somewhere.
+  return (
+    ways.length === 1 ||
+    crossing !== undefined ||
+    ways.some(way => way.road?.isOneWay)
+  );
+}
+
 export function createJunction(graph: StreetGraph, node: number): Junction {
+  const { bearingDegByArm } = graph;
   const arms = listNodeArms(graph, node);
   const isAtCorner = isCorner(graph, arms);
   const attributes = graph.attributesByNode.get(node) ?? {};
   const roadArms: RoadArm[] = [];
   for (const arm of arms) {
-    const { road } = getArmWay(graph, arm);
-    if (!road) continue;
+    const way = getArmWay(graph, arm);
+    if (!way.road) continue;
     roadArms.push({
       arm,
-      crossingCostM: getCrossingCostM(road.roadClass, attributes, isAtCorner),
+      bearingDeg: bearingDegByArm[arm],
+      crossingCostM:
+        getCrossingCostM(way.road.roadClass, attributes, isAtCorner) +
+        getIrregularTrafficCostM(way, attributes),
     });
   }
-  return { arms, roadArms };
+  if (roadArms.length === 1 && isCutOff(graph, arms, attributes)) {
+    const [{ arm, bearingDeg, crossingCostM }] = roadArms;
+    roadArms.push({ arm, bearingDeg: bearingDeg + 180, crossingCostM });
+  }
+  return { arms, bearingDegByArm, roadArms };
+}
+
+export function getSectorAtBearing(
+  { roadArms }: Junction,
+  bearingDeg: number
+): number {
+  if (roadArms.length === 0) return 0;
+  // The continuation of a road that is cut off can have a bearing above 360.
+  const unwrappedDeg =
+    bearingDeg < roadArms[0].bearingDeg ? bearingDeg + 360 : bearingDeg;
+  return Math.max(
+    0,
+    roadArms.findIndex(roadArm => roadArm.bearingDeg > unwrappedDeg)
+  );
 }
 
 /** Returns the sector of a walker who leaves by `arm` with its centerline on `roadSide`. */
 export function getSector(
-  { arms, roadArms }: Junction,
+  junction: Junction,
   arm: number,
   roadSide: Side | null
 ): number {
-  if (roadArms.length === 0) return 0;
-  const armIndex = arms.indexOf(arm);
-  const precedingRoadCount = roadArms.filter(
-    roadArm => arms.indexOf(roadArm.arm) < armIndex
-  ).length;
-  return (precedingRoadCount + Number(roadSide === 'left')) % roadArms.length;
-}
-
-export function getSectorAtBearing(
-  graph: StreetGraph,
-  { roadArms }: Junction,
-  bearingDeg: number
-): number {
-  const nextRoadIndex = roadArms.findIndex(
-    ({ arm }) => graph.bearingDegByArm[arm] > bearingDeg
-  );
-  return Math.max(0, nextRoadIndex);
+  const { roadArms, bearingDegByArm } = junction;
+  const roadIndex = roadArms.findIndex(roadArm => roadArm.arm === arm);
+  return roadIndex < 0
+    ? getSectorAtBearing(junction, bearingDegByArm[arm])
+    : (roadIndex + Number(roadSide === 'left')) % roadArms.length;
 }
 
 /** Returns the road arms crossed in moving clockwise between two sectors. */

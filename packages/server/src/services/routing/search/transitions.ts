@@ -1,8 +1,10 @@
 // A transition passes through a node, from an arc that ends there to an arc that leaves it.
 
-import { getOppositeArm } from '../graph/edges';
+import { getArmWay, getOppositeArm } from '../graph/edges';
+import { findThroughArm, type StreetGraph } from '../graph/streetGraph';
+import { isCycleway } from '../graph/wayKinds';
 import type { Arcs } from './arcs';
-import { getTurnFraction, type CostWeights } from './costModel';
+import { CYCLEWAY_CROSSING_COST_M, getTurnFraction, type CostWeights } from './costModel';
 
 /** A change of side with a reversal of direction costs more than its two turns. */
 const REVERSAL_TURN_COUNT = 3;
@@ -49,7 +51,21 @@ function computeCrossingCostM(
   return Math.min(sectorDifferenceM, circuitCostM - sectorDifferenceM);
 }
 
-export function createTransitions(arcs: Arcs): Transitions {
+function computeCyclewayCostM(
+  graph: StreetGraph,
+  { armByArc }: Arcs,
+  arc: number,
+  nextArc: number
+): number {
+  const backArm = getOppositeArm(armByArc[arc]);
+  const crossedArm = findThroughArm(graph, backArm, armByArc[nextArc], isCycleway);
+  return crossedArm === undefined ? 0 : CYCLEWAY_CROSSING_COST_M;
+}
+
+export function createTransitions(graph: StreetGraph, arcs: Arcs): Transitions {
+  const cyclewayNodes = new Set(
+    graph.nodeByArm.filter((_node, arm) => isCycleway(getArmWay(graph, arm)))
+  );
   const { endNodeByArc, firstArcByNode } = arcs;
   const transitionCount = endNodeByArc.reduce(
     (count, node) => count + firstArcByNode[node + 1] - firstArcByNode[node],
@@ -62,8 +78,9 @@ export function createTransitions(arcs: Arcs): Transitions {
   endNodeByArc.forEach((node, arc) => {
     baseIndexByArc[arc] = index - firstArcByNode[node];
     const endArc = firstArcByNode[node + 1];
+    const hasCycleway = cyclewayNodes.has(node);
     for (let nextArc = firstArcByNode[node]; nextArc < endArc; nextArc += 1) {
-      crossingCostsM[index] = computeCrossingCostM(arcs, arc, nextArc);
+      crossingCostsM[index] = computeCrossingCostM(arcs, arc, nextArc) + (hasCycleway ? computeCyclewayCostM(graph, arcs, arc, nextArc) : 0);
       turnCostsM[index] = computeTurnCostM(arcs, arc, nextArc);
       index += 1;
     }

@@ -71,7 +71,8 @@ function isNegligible(
 export async function routeWalk(
   { fromStop, toStop }: Walk,
   query: JourneyQuery,
-  routing: WalkingRouter
+  routing: WalkingRouter,
+  startSec: number
 ): Promise<Walk | null> {
   const { preferences, profile } = query;
   const exits = listUsableDoors(fromStop, 'exitIds', preferences.avoidStairs);
@@ -90,6 +91,7 @@ export async function routeWalk(
     destination,
     preferences,
     profile,
+    departAtMs: startSec * 1000,
   });
   const entrance = findNearestPoint(entrances, route?.arrival ?? origin);
 

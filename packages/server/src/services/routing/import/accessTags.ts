@@ -1,0 +1,124 @@
+// Whether, and when, a pedestrian can use a node or a way.
+
+import type { OsmTags } from '../../osm/types';
+import type { AccessSchedule } from '../graph/streetData';
+import { isOneOf, isTagSet } from './commonTags';
+
+const ALLOWED_ACCESS_VALUES = ['yes', 'designated', 'permissive'];
+const RESTRICTED_ACCESS_VALUES = ['customers', 'destination', 'delivery'];
+const DENIED_ACCESS_VALUES = [
+  'no',
+  'private',
+  'permit',
+  'military',
+  'emergency',
+  'agricultural',
+  'forestry',
+  'use_sidepath',
+];
+
+/** Any value but "no" means water, a ladder or a climb. */
+const DANGER_KEYS = [
+  'ford',
+  'tidal',
+  'via_ferrata_scale',
+  'ladder',
+  'rungs',
+  'safety_rope',
+  'assisted_trail',
+  'scramble',
+  'climbing',
+  'climbing:grade:uiaa',
+];
+const DANGER_VALUES_BY_KEY = Object.entries({
+  highway: ['ford', 'ladder'],
+  stile: ['ladder'],
+  sport: ['climbing', 'via_ferrata'],
+  surface: ['stepping_stones', 'mud', 'rock', 'bare_rock', 'scree'],
+  trail_visibility: ['bad', 'horrible', 'no'],
+  hazard: [
+    'cliff',
+    'falling_rocks',
+    'landslide',
+    'minefield',
+    'quicksand',
+    'shooting_range',
+    'tide',
+    'unexploded_ordnance',
+  ],
+});
+
+export function parseFootAccess(
+  tags: OsmTags
+): 'allowed' | 'restricted' | 'denied' {
+  const access = tags.foot ?? tags.access;
+  if (isOneOf(access, DENIED_ACCESS_VALUES)) return 'denied';
+  return isOneOf(access, RESTRICTED_ACCESS_VALUES) ? 'restricted' : 'allowed';
+}
+
+export function hasFootPermission(tags: OsmTags): boolean {
+  return isOneOf(tags.foot, ALLOWED_ACCESS_VALUES);
+}
+
+/** Returns true for terrain that no route uses, whatever its access tags allow. */
+export function isDangerousTerrain(tags: OsmTags): boolean {
+  return (
+    DANGER_KEYS.some(key => isTagSet(tags[key])) ||
+    DANGER_VALUES_BY_KEY.some(([key, values]) => isOneOf(tags[key], values)) ||
+    (isTagSet(tags.sac_scale) &&
+      !isOneOf(tags.sac_scale, ['strolling', 'hiking']))
+  );
+}
+
+/** Parses "no @ (Mo-Fr 20:00-06:00; Su); yes @ Dec 24". A semicolon in parentheses belongs to the condition. */
+function parseConditionalTag(text = '') {
+  return [...text.matchAll(/(\w+)\s*@\s*(\([^@]*\)[^;@]*|[^;]+)/g)]
+    .map(([, value, condition]) => ({
+      value,
+      condition: condition.trim().replace(/^\((.*)\)$/, '$1'),
+    }))
+    .filter(({ condition }) => !isVehicleCondition(condition));
+}
+
+/** Example: "weight>7.5". */
+function isVehicleCondition(condition: string): boolean {
+  return /[<>=]/.test(condition);
+}
+
+/** Returns undefined when access does not depend on time. `isOpenByDefault` is the access from the unconditional tags. */
+export function parseSchedule(
+  tags: OsmTags,
+  isOpenByDefault: boolean
+): AccessSchedule | undefined {
+  // A tag for pedestrians overrides a general one, conditional or not.
+  const generalText = tags.foot ? undefined : tags['access:conditional'];
+  const footText = tags['foot:conditional'];
+  const lockText = tags['locked:conditional'];
+  const openingHours =
+    tags.opening_hours === '24/7' ? undefined : tags.opening_hours;
+  if (!generalText && !footText && !lockText && !openingHours) return undefined;
+
+  const accessRules = [generalText, footText].flatMap(parseConditionalTag);
+  const rules = [
+    ...accessRules.map(({ value, condition }) => ({
+      isOpen: !isOneOf(value, DENIED_ACCESS_VALUES),
+      condition,
+    })),
+    ...parseConditionalTag(lockText).map(({ value, condition }) => ({
+      isOpen: value === 'no' && parseFootAccess(tags) !== 'denied',
+      condition,
+    })),
+  ];
+  if (!isOpenByDefault && !rules.some(({ isOpen }) => isOpen)) return undefined;
+  // "yes @ 08:00-18:00" with no other access tag implies "no" at other times.
+  const hasOnlyPermissions =
+    !(tags.foot ?? tags.access) &&
+    accessRules.length > 0 &&
+    accessRules.every(({ value }) => isOneOf(value, ALLOWED_ACCESS_VALUES));
+  const schedule = {
+    isOpenByDefault: isOpenByDefault && !hasOnlyPermissions,
+    rules,
+    openingHours,
+  };
+  return { ...schedule, key: JSON.stringify(schedule) };
+}

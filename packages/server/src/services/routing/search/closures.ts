@@ -1,0 +1,159 @@
+// Keeps paths off whatever is closed when the walker reaches it, and off railway platforms.
+// Few paths meet either, so each path is checked after its search, which is then repeated.
+
+import { min } from 'd3-array';
+import { getOpeningState, type OpeningState } from '../../osm/openingHours';
+import { getArmWay } from '../graph/edges';
+import type { AccessSchedule } from '../graph/streetData';
+import type { StreetGraph } from '../graph/streetGraph';
+import type { WalkingNetwork } from '../walkingNetwork';
+import { getWalkedLengthM, type Path, type PathQuery, type Terminal } from './PathFinder';
+
+const MAX_SEARCH_COUNT = 20;
+/** Waits and wrong turns can make a walk take this multiple of its walking time. */
+const MAX_DELAY_FACTOR = 1.5;
+
+export interface WalkTiming {
+  departAtMs: number;
+  speedMps: number;
+}
+
+export type SearchFailure = 'route_closed' | 'unreachable';
+
+export function isFailure(result: object | SearchFailure): result is SearchFailure {
+  return typeof result === 'string';
+}
+
+/** Arcs and nodes to exclude from a search. Only a `closed` one rules a path out when there is no other. */
+interface Restriction {
+  reason: 'closed' | 'unknown' | 'platform';
+  arcs: number[];
+  nodes: number[];
+}
+
+function getWorstState(states: OpeningState[]): OpeningState {
+  if (states.includes('closed')) return 'closed';
+  return states.includes('unknown') ? 'unknown' : 'open';
+}
+
+function getScheduleState(
+  { projection: { center } }: StreetGraph,
+  { isOpenByDefault, rules, openingHours }: AccessSchedule,
+  timeMs: number
+): OpeningState {
+  let state: OpeningState = isOpenByDefault ? 'open' : 'closed';
+  for (const { isOpen, condition } of rules) {
+    const ruleState = isOpen ? 'open' : 'closed';
+    if (ruleState === state) continue;
+    // A condition holds during the hours that it names as open.
+    const conditionState = getOpeningState(condition, center, timeMs);
+    if (conditionState === 'open') state = ruleState;
+    if (conditionState === 'unknown') state = 'unknown';
+  }
+  return openingHours
+    ? getWorstState([state, getOpeningState(openingHours, center, timeMs)])
+    : state;
+}
+
+/** Returns the worse of the states at the earliest and the latest time of passing the span. */
+function getStateOnArrival(
+  graph: StreetGraph,
+  schedule: AccessSchedule,
+  [startOffsetM, endOffsetM]: number[],
+  { departAtMs, speedMps }: WalkTiming
+): OpeningState {
+  return getWorstState(
+    [startOffsetM, endOffsetM * MAX_DELAY_FACTOR].map(offsetM =>
+      getScheduleState(graph, schedule, departAtMs + (offsetM / speedMps) * 1000)
+    )
+  );
+}
+
+/** A closed way excludes every way with the same schedule, such as all paths of its park. */
+function findClosures(
+  { graph, arcs, scheduledArcs }: WalkingNetwork,
+  path: Path,
+  timing: WalkTiming
+): Restriction[] {
+  const getSchedule = (arc: number) =>
+    getArmWay(graph, arcs.armByArc[arc]).schedule;
+  const restrictions: Restriction[] = [];
+  let offsetM = 0;
+  path.arcs.forEach((arc, index) => {
+    const node = graph.nodeByArm[arcs.armByArc[arc]];
+    const gateSchedule = index > 0 && graph.attributesByNode.get(node)?.schedule;
+    if (gateSchedule) {
+      const reason = getStateOnArrival(graph, gateSchedule, [offsetM, offsetM], timing);
+      if (reason !== 'open') restrictions.push({ reason, arcs: [], nodes: [node] });
+    }
+    const startOffsetM = offsetM;
+    offsetM += getWalkedLengthM(arcs, path, index);
+    const schedule = getSchedule(arc);
+    if (!schedule || restrictions.some(known => known.arcs.includes(arc))) return;
+    const reason = getStateOnArrival(graph, schedule, [startOffsetM, offsetM], timing);
+    if (reason === 'open') return;
+    const closedArcs = [...scheduledArcs].filter(
+      other => getSchedule(other)?.key === schedule.key
+    );
+    restrictions.push({ reason, arcs: closedArcs, nodes: [] });
+  });
+  return restrictions;
+}
+
+function isPlatformArc({ graph, arcs }: WalkingNetwork, arc: number): boolean {
+  return getArmWay(graph, arcs.armByArc[arc]).isRailPlatform === true;
+}
+
+/** A path may start or end on a platform. */
+function findPlatformShortcuts(network: WalkingNetwork, path: Path): Restriction[] {
+  const isOffPlatform = (arc: number) => !isPlatformArc(network, arc);
+  const arcs = path.arcs
+    .slice(path.arcs.findIndex(isOffPlatform), path.arcs.findLastIndex(isOffPlatform))
+    .filter(arc => isPlatformArc(network, arc));
+  return arcs.length > 0 ? [{ reason: 'platform', arcs, nodes: [] }] : [];
+}
+
+/** Omits the terminals on excluded arcs, and those on a platform that is not the nearest way. */
+function selectTerminals<End extends Terminal>(
+  network: WalkingNetwork,
+  terminals: End[],
+  excludedArcs: Set<number>
+): End[] {
+  const minOffPlatformCostM =
+    min(terminals, ({ arc, costM }) => (isPlatformArc(network, arc) ? undefined : costM)) ?? Infinity;
+  return terminals.filter(({ arc, costM }) =>
+    isPlatformArc(network, arc) ? costM < minOffPlatformCostM : !excludedArcs.has(arc)
+  );
+}
+
+/** A walker who is already on a closed way is led off it. */
+export function findOpenPath<Target extends Terminal>(
+  network: WalkingNetwork,
+  query: PathQuery<Target>,
+  timing: WalkTiming
+): Path<Target> | SearchFailure {
+  const excluded = { arcs: new Set<number>(), nodes: new Set<number>() };
+  let fallback: Path<Target> | SearchFailure = 'unreachable';
+  for (let searchCount = 0; searchCount < MAX_SEARCH_COUNT; searchCount += 1) {
+    const openSources = selectTerminals(network, query.sources, excluded.arcs);
+    const sources = openSources.length > 0 ? openSources : query.sources;
+    const targets = selectTerminals(network, query.targets, excluded.arcs);
+    const path =
+      targets.length > 0 &&
+      network.pathFinder.findPath({ ...query, sources, targets }, excluded);
+    if (!path) break;
+    const restrictions = [
+      ...findClosures(network, path, timing),
+      ...findPlatformShortcuts(network, path),
+    ].filter(({ arcs, nodes }) => nodes.length > 0 || !excluded.arcs.has(arcs[0]));
+    if (restrictions.length === 0) return path;
+    const closures = restrictions.filter(({ reason }) => reason === 'closed');
+    const isClosed = closures.length > 0;
+    if (isFailure(fallback)) fallback = isClosed ? 'route_closed' : path;
+    for (const { arcs, nodes } of isClosed ? closures : restrictions) {
+      for (const arc of arcs) excluded.arcs.add(arc);
+      for (const node of nodes) excluded.nodes.add(node);
+    }
+  }
+  return fallback;
+}
