@@ -15,6 +15,8 @@ import {
   startLoopbackServer,
   type LoopbackServer,
 } from '../../api/loopbackServer';
+import type { Point } from '../geometry/points';
+import { convertToCoordinates } from '../geometry/projection';
 import { createSampleFeedRouter, importSampleRegion } from '../index';
 import { SAMPLE_START } from '../landmarks';
 
@@ -93,6 +95,33 @@ it('has walking routes with and without stairs to Market Drugs', async () => {
     routes.filter(route => !route.hasTransit).map(route => route.stairsCount)
   ).toEqual(expect.arrayContaining([0, 1]));
 });
+
+it.each<[Point, Point, string]>([
+  [[-505, -200], [-440, -200], 'Gate. Bike path crossing.'],
+  [
+    [-460, -300],
+    [-460, -400],
+    'Path shared with bikes: about 100 meters long. Busway crossing: Depot Way, flush curbs',
+  ],
+  [[-425, -210], [-425, -315], 'follow the building on your right'],
+  [[-378, -400], [-378, -468], 'Slip lane crossing'],
+  [[-150, 720], [-150, 790], 'Underpass'],
+  [[-52, -460], [-52, -490], 'at a junction with traffic lights'],
+])(
+  'notes on the walk from %j to %j "%s"',
+  async (origin, destination, expectedText) => {
+    const { body } = await client.post('/routes').send({
+      origin: convertToCoordinates(origin),
+      destination: convertToCoordinates(destination),
+      // The gate is closed at NOW_MS.
+      departAt: '2030-06-03T15:00:00Z',
+    });
+
+    const [{ steps }]: Route[] = body.routes;
+    const notes = steps.flatMap(step => step.features).map(({ note }) => note);
+    expect(notes.join(' ')).toContain(expectedText);
+  }
+);
 
 it('offers bus 14 to Riverside Chemist', async () => {
   expect(listRiddenLines(await findRoutes('Riverside Chemist'))).toEqual([

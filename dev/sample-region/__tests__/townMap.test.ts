@@ -2,12 +2,12 @@ import { describe, expect, it } from 'vitest';
 import { formatOsmXml } from '../osm/osmXml';
 import { createTownMap } from '../osm/townMap';
 
-const PEDESTRIAN_HIGHWAYS = ['footway', 'path', 'steps'];
+const STREET_HIGHWAYS = ['primary', 'secondary', 'tertiary', 'residential'];
 
 const { nodes, ways } = createTownMap();
 const highways = ways.filter(({ tags }) => tags.highway);
-const roads = highways.filter(
-  ({ tags }) => !PEDESTRIAN_HIGHWAYS.includes(tags.highway ?? '')
+const roads = highways.filter(({ tags }) =>
+  STREET_HIGHWAYS.includes(tags.highway ?? '')
 );
 
 function collectNodeIds(selectedWays: typeof ways): Set<number> {

@@ -91,11 +91,11 @@ export function createNetwork(paths: PlanWay[]): PlanElement[] {
     ...RAILWAYS,
   ].flatMap(way => splitAtBridge(way, river));
   const groundWays = insertSharedVertices(
-    ways.filter(({ tags }) => !tags.bridge)
+    ways.filter(({ tags }) => !tags.layer)
   );
   return [
     ...groundWays,
-    ...ways.filter(({ tags }) => tags.bridge),
+    ...ways.filter(({ tags }) => tags.layer),
     ...streetElements.filter(element => 'point' in element),
     ...createLevelCrossings(groundWays),
   ];

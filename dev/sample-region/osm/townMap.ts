@@ -3,6 +3,8 @@
 import type { OsmNode, OsmWay } from '@shoreline/server/src/services/osm/types';
 import { getPointKey, type Point } from '../geometry/points';
 import { convertToCoordinates } from '../geometry/projection';
+import { JUNCTION_SIGNAL } from '../town/crossings';
+import { HAZARD_DETAILS, HAZARD_WAYS } from '../town/hazards';
 import {
   NEIGHBORHOODS,
   OPEN_SPACES,
@@ -30,13 +32,19 @@ function listElements(): PlanElement[] {
   const siteElements = [...createPlaceElements(), ...createStopElements()];
   return [
     ...siteElements.filter(element => !isPath(element)),
-    ...createNetwork([...PATHS, ...siteElements.filter(isPath)]),
-    ...createAddressNodes([...RAILWAYS, ...PATHS], areas),
+    ...createNetwork([
+      ...PATHS,
+      ...HAZARD_WAYS,
+      ...siteElements.filter(isPath),
+    ]),
+    ...createAddressNodes([...RAILWAYS, ...PATHS, ...HAZARD_WAYS], areas),
     ...ELEVATORS,
     ...TRAM_STOPS,
     ...NEIGHBORHOODS,
     ...areas,
     RIVER,
+    JUNCTION_SIGNAL,
+    ...HAZARD_DETAILS,
   ];
 }
 

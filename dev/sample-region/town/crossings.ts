@@ -1,4 +1,4 @@
-import type { Street, Tags } from './types';
+import type { PlanNode, Street, Tags } from './types';
 
 const SIGNAL: Tags = { crossing: 'traffic_signals' };
 const AUDIBLE: Tags = {
@@ -18,6 +18,12 @@ const UNMARKED: Tags = { crossing: 'unmarked' };
 const UNTAGGED: Tags = {};
 
 const STREET_WITH_ISLANDS = 'Harbor Boulevard';
+
+/** The lights at Harbor Boulevard and 4th Avenue, whose crossings have no signal tags. */
+export const JUNCTION_SIGNAL: PlanNode = {
+  point: [-60, -480],
+  tags: { highway: 'traffic_signals' },
+};
 
 /** Each row applies to every crossing at the junction of its two streets. */
 const JUNCTION_CONTROLS: [string, string, Tags][] = [
@@ -39,6 +45,7 @@ const JUNCTION_CONTROLS: [string, string, Tags][] = [
   ['Station Road', 'Union Way', AUDIBLE],
   ['Union Way', 'Quay Road', SIGNAL],
   ['Harbor Boulevard', '2nd Avenue', SIGNAL],
+  ['Harbor Boulevard', '4th Avenue', { crossing: 'marked' }],
   ['Harbor Boulevard', '5th Avenue', AUDIBLE],
   ['Harbor Boulevard', 'Quay Road', VIBRATING],
   ['Eastbank Road', 'Willow Drive', AUDIBLE],

@@ -16,7 +16,8 @@ import type { WalkingNetwork } from './walkingNetwork';
 const MIN_ROUTE_LENGTH_M = 3;
 const FAILURE_MESSAGES: Record<SearchFailure, string> = {
   unreachable: 'No walkable path connects origin and destination',
-  route_closed: 'Every path from origin to destination is closed at the time of the walk',
+  route_closed:
+    'Every path from origin to destination is closed at the time of the walk',
 };
 
 function assertMinimumLength(lengthM: number): void {
@@ -43,9 +44,13 @@ export function findRoutes(
   }
   const { sources, targets } = findTerminals(network, query);
   const { preferences, profile, departAtMs } = query;
-  const timing = { departAtMs, speedMps: WALKING_SPEED_MPS[preferences.walkingPace] };
+  const timing = {
+    departAtMs,
+    speedMps: WALKING_SPEED_MPS[preferences.walkingPace],
+  };
   const request = { sources, targets, preferences, profile, timing };
-  const paths = targets.length > 0 ? findDistinctPaths(network, request) : 'unreachable';
+  const paths =
+    targets.length > 0 ? findDistinctPaths(network, request) : 'unreachable';
   if (isFailure(paths)) throw new ApiError(paths, FAILURE_MESSAGES[paths]);
   assertMinimumLength(paths[0].lengthM);
   return assignLabels(

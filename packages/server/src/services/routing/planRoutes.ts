@@ -64,7 +64,9 @@ function assertOutsidePark(
 function isTooFarOrUnreachable(error: unknown): boolean {
   return (
     error instanceof ApiError &&
-    ['walking_limit_exceeded', 'unreachable', 'route_closed'].includes(error.code)
+    ['walking_limit_exceeded', 'unreachable', 'route_closed'].includes(
+      error.code
+    )
   );
 }
 

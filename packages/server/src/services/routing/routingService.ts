@@ -33,7 +33,10 @@ export function createRoutingService({
         query.origin,
         query.destination
       );
-      return findRoutes(await getNetwork(region), { ...query, departAtMs: query.departAtMs ?? clock.getNowMs() });
+      return findRoutes(await getNetwork(region), {
+        ...query,
+        departAtMs: query.departAtMs ?? clock.getNowMs(),
+      });
     },
     async findStreetLocation(coordinates) {
       const region = await regions.requireRegion(coordinates);

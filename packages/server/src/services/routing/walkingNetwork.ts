@@ -49,6 +49,8 @@ export async function createWalkingNetwork(
     componentByEdge,
     pathFinder,
     potentials,
-    scheduledArcs: Uint32Array.from(arcs.armByArc.keys()).filter(arc => getArmWay(graph, arcs.armByArc[arc]).schedule),
+    scheduledArcs: Uint32Array.from(arcs.armByArc.keys()).filter(
+      arc => getArmWay(graph, arcs.armByArc[arc]).schedule
+    ),
   };
 }

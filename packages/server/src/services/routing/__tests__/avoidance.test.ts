@@ -5,7 +5,10 @@ import { createMap, findMapRoutes, FOOTWAY, listNotes } from './routeFixtures';
 /** The test map is in Europe/Rome, which is UTC+1 in January. The sun sets there at about 17:00. */
 const NOON = '2027-01-12T12:00+01:00';
 const NIGHT = '2027-01-12T23:30+01:00';
-const NIGHT_GATE = { barrier: 'gate', 'access:conditional': 'no @ (20:00-06:00)' };
+const NIGHT_GATE = {
+  barrier: 'gate',
+  'access:conditional': 'no @ (20:00-06:00)',
+};
 const PLATFORM = { ...FOOTWAY, railway: 'platform' };
 
 /** A 300 m way whose middle has the given tags, and a 380 m detour. */
@@ -19,10 +22,18 @@ function createShortcutMap(wayTags: OsmTags, nodeTags: OsmTags = {}) {
   });
 }
 
-async function isShortcutOffered(wayTags: OsmTags, nodeTags: OsmTags = {}, time = NOON) {
-  const routes = await findMapRoutes(createShortcutMap(wayTags, nodeTags), '0,0 300,0', {
-    departAtMs: Date.parse(time),
-  });
+async function isShortcutOffered(
+  wayTags: OsmTags,
+  nodeTags: OsmTags = {},
+  time = NOON
+) {
+  const routes = await findMapRoutes(
+    createShortcutMap(wayTags, nodeTags),
+    '0,0 300,0',
+    {
+      departAtMs: Date.parse(time),
+    }
+  );
   return routes.some(({ distanceM }) => distanceM < 310);
 }
 
@@ -56,11 +67,16 @@ describe('dangerous ways', () => {
   });
 
   it('passes beside a private lift gate', async () => {
-    expect(await isShortcutOffered({}, { barrier: 'lift_gate', access: 'private' })).toBe(true);
+    expect(
+      await isShortcutOffered({}, { barrier: 'lift_gate', access: 'private' })
+    ).toBe(true);
   });
 
   it('ends on a platform that is the destination', async () => {
-    const [route] = await findMapRoutes(createShortcutMap(PLATFORM), '0,0 155,0');
+    const [route] = await findMapRoutes(
+      createShortcutMap(PLATFORM),
+      '0,0 155,0'
+    );
 
     expect(route.arrival.distanceM).toBe(0);
   });
@@ -75,21 +91,34 @@ describe('closures', () => {
     [{ ...NIGHT_GATE, foot: 'yes' }, NIGHT, true],
     [{ barrier: 'gate', opening_hours: 'sunrise-sunset' }, NIGHT, false],
     [{ barrier: 'gate', 'locked:conditional': 'yes @ Tu' }, NOON, false],
-  ])('passes the gate %o on a departure at %s: %s', async (nodeTags, time, isExpected) => {
-    expect(await isShortcutOffered({}, nodeTags, time)).toBe(isExpected);
-  });
+  ])(
+    'passes the gate %o on a departure at %s: %s',
+    async (nodeTags, time, isExpected) => {
+      expect(await isShortcutOffered({}, nodeTags, time)).toBe(isExpected);
+    }
+  );
 
   it.each<[OsmTags, string, boolean]>([
     [{ 'foot:conditional': 'no @ (2026 Dec 01-2027 Mar 31)' }, NOON, false],
     [{ 'foot:conditional': 'no @ (2025 Dec 01-2026 Mar 31)' }, NOON, true],
-    [{ access: 'no', 'access:conditional': 'yes @ (Su 11:00-19:00; Mo-Sa 10:00-21:00)' }, NOON, true],
+    [
+      {
+        access: 'no',
+        'access:conditional': 'yes @ (Su 11:00-19:00; Mo-Sa 10:00-21:00)',
+      },
+      NOON,
+      true,
+    ],
     [{ 'access:conditional': 'yes @ (10:00-21:00)' }, NIGHT, false],
     [{ 'access:conditional': 'no @ Jan; yes @ (11:00-13:00)' }, NOON, true],
     [{ 'access:conditional': 'no @ (weight>7.5)' }, NOON, true],
     [{ 'access:conditional': 'no @ flood' }, NOON, false],
-  ])('follows the way %o on a departure at %s: %s', async (wayTags, time, isExpected) => {
-    expect(await isShortcutOffered(wayTags, {}, time)).toBe(isExpected);
-  });
+  ])(
+    'follows the way %o on a departure at %s: %s',
+    async (wayTags, time, isExpected) => {
+      expect(await isShortcutOffered(wayTags, {}, time)).toBe(isExpected);
+    }
+  );
 
   it('throws route_closed when the only gate is closed', async () => {
     const map = createMap({ '0,0 150,0 300,0': FOOTWAY, '150,0': NIGHT_GATE });
@@ -116,17 +145,25 @@ describe('closures', () => {
       '0,0 0,40 300,40 300,0 280,0': FOOTWAY,
     });
 
-    const [route] = await findMapRoutes(map, '30,0 300,0', { departAtMs: Date.parse(NIGHT) });
+    const [route] = await findMapRoutes(map, '30,0 300,0', {
+      departAtMs: Date.parse(NIGHT),
+    });
 
     expect(route.distanceM).toBe(410);
   });
 });
 
 describe('the end of a road', () => {
-  it.each<OsmTags>([{ highway: 'primary', oneway: 'yes' }, { highway: 'residential' }])(
+  it.each<OsmTags>([
+    { highway: 'primary', oneway: 'yes' },
+    { highway: 'residential' },
+  ])(
     'reports a crossing on every route across %o that the extract cuts off',
     async roadTags => {
-      const map = createMap({ '0,0 150,0 300,0': FOOTWAY, '150,-20 150,0 150,20': roadTags });
+      const map = createMap({
+        '0,0 150,0 300,0': FOOTWAY,
+        '150,-20 150,0 150,20': roadTags,
+      });
 
       const routes = await findMapRoutes(map, '0,0 300,0');
 

@@ -34,12 +34,24 @@ describe('hazards along the way', () => {
     [{ [EASTWARD]: CYCLEWAY }, ['Bike path crossing.']],
     [{ '0,0 50,0': CYCLEWAY }, []],
     [{ [EASTWARD]: { highway: 'busway' } }, ['Busway crossing.']],
-    [{ [EASTWARD]: { highway: 'service', access: 'no', psv: 'yes' } }, ['Busway crossing.']],
+    [
+      { [EASTWARD]: { highway: 'service', access: 'no', psv: 'yes' } },
+      ['Busway crossing.'],
+    ],
     [{ [EASTWARD]: { highway: 'primary_link' } }, ['Slip lane crossing.']],
-    [{ [MIDDLE]: { highway: 'path', bicycle: 'designated' } }, ['Path shared with bikes: about 20 meters long.']],
-    [{ [MIDDLE]: { ...FOOTWAY, tunnel: 'yes' } }, ['Underpass: GPS will drop, about 20 meters long.']],
+    [
+      { [MIDDLE]: { highway: 'path', bicycle: 'designated' } },
+      ['Path shared with bikes: about 20 meters long.'],
+    ],
+    [
+      { [MIDDLE]: { ...FOOTWAY, tunnel: 'yes' } },
+      ['Underpass: GPS will drop, about 20 meters long.'],
+    ],
     [{ [MIDDLE]: { ...FOOTWAY, tunnel: 'building_passage' } }, []],
-    [{ [MIDDLE]: { ...FOOTWAY, bridge: 'viaduct' } }, ['Bridge: about 20 meters long.']],
+    [
+      { [MIDDLE]: { ...FOOTWAY, bridge: 'viaduct' } },
+      ['Bridge: about 20 meters long.'],
+    ],
     [{ '0,0': { barrier: 'swing_gate' } }, ['Gate.']],
     [{ '0,0': { barrier: 'yes' } }, ['Barrier.']],
     [{ '0,0': { barrier: 'height_restrictor' } }, []],
@@ -50,34 +62,71 @@ describe('hazards along the way', () => {
   it('reports a flush curb where the path joins a road', async () => {
     const elements = { [EASTWARD]: MILL_LANE, '0,-10': { kerb: 'flush' } };
 
-    expect(await listWalkNotes(elements, '0,-90 40,-2')).toEqual(['Flush curb.']);
+    expect(await listWalkNotes(elements, '0,-90 40,-2')).toEqual([
+      'Flush curb.',
+    ]);
   });
 });
 
 describe('the details of a crossing', () => {
   it.each<[Elements, string]>([
-    [{ '0,0': { crossing: 'traffic_signals', button_operated: 'yes' } }, 'traffic signal, push button'],
-    [{ '0,0': { highway: 'crossing', kerb: 'flush' } }, 'flush curbs'],
-    [{ '0,-10': { kerb: 'flush' }, '0,10': { kerb: 'raised' } }, 'flush near curb, raised far curb, about 20 meters wide'],
     [
-      { '0,-10': { barrier: 'kerb', tactile_paving: 'yes' }, '0,10': { barrier: 'kerb', tactile_paving: 'yes' } },
+      { '0,0': { crossing: 'traffic_signals', button_operated: 'yes' } },
+      'traffic signal, push button',
+    ],
+    [{ '0,0': { highway: 'crossing', kerb: 'flush' } }, 'flush curbs'],
+    [
+      { '0,-10': { kerb: 'flush' }, '0,10': { kerb: 'raised' } },
+      'flush near curb, raised far curb, about 20 meters wide',
+    ],
+    [
+      {
+        '0,-10': { barrier: 'kerb', tactile_paving: 'yes' },
+        '0,10': { barrier: 'kerb', tactile_paving: 'yes' },
+      },
       'tactile paving, about 20 meters wide',
     ],
     [
-      { '0,0': { highway: 'crossing', tactile_paving: 'yes' }, '0,10': { tactile_paving: 'no' } },
+      {
+        '0,0': { highway: 'crossing', tactile_paving: 'yes' },
+        '0,10': { tactile_paving: 'no' },
+      },
       'tactile paving at the near curb, no tactile paving at the far curb',
     ],
-    [{ [EASTWARD]: { ...MILL_LANE, lanes: '2', width: '26 ft' } }, '2 lanes, about 8 meters wide'],
-    [{ [EASTWARD]: { ...MILL_LANE, oneway: '-1' } }, 'one-way traffic from your right'],
+    [
+      { [EASTWARD]: { ...MILL_LANE, lanes: '2', width: '26 ft' } },
+      '2 lanes, about 8 meters wide',
+    ],
+    [
+      { [EASTWARD]: { ...MILL_LANE, oneway: '-1' } },
+      'one-way traffic from your right',
+    ],
     [
       { [EASTWARD]: { ...MILL_LANE, oneway: 'yes', 'oneway:bicycle': 'no' } },
       'one-way traffic from your left, bikes both ways',
     ],
-    [{ [EASTWARD]: { ...MILL_LANE, lanes: '2', oneway: 'yes', 'oneway:bus': 'no' } }, '2 lanes'],
-    [{ [EASTWARD]: { ...MILL_LANE, 'cycleway:right': 'track' } }, 'bike lane first'],
+    [
+      {
+        [EASTWARD]: {
+          ...MILL_LANE,
+          lanes: '2',
+          oneway: 'yes',
+          'oneway:bus': 'no',
+        },
+      },
+      '2 lanes',
+    ],
+    [
+      { [EASTWARD]: { ...MILL_LANE, 'cycleway:right': 'track' } },
+      'bike lane first',
+    ],
     [{ '-50,10 0,10 50,10': CYCLEWAY }, 'bike lane last'],
   ])('reads %j as "%s"', async (elements, expectedDetails) => {
-    const notes = await listWalkNotes({ [MIDDLE]: CROSSING, [EASTWARD]: MILL_LANE, ...elements });
+    const notes = await listWalkNotes({
+      [MIDDLE]: CROSSING,
+      [EASTWARD]: MILL_LANE,
+      ...elements,
+    });
 
     expect(notes).toEqual([`Crossing: Mill Lane, ${expectedDetails}.`]);
   });
@@ -86,17 +135,22 @@ describe('the details of a crossing', () => {
     [{}, { crossing: 'marked' }, 'marked, at a junction with traffic lights'],
     [{}, { crossing: 'uncontrolled' }, 'marked'],
     [{ traffic_signals: 'blinker' }, { crossing: 'marked' }, 'marked'],
-  ])('reads junction lights %o and the crossing %o as "%s"', async (signalTags, crossingTags, expectedDetails) => {
-    const map = createMap({
-      ...SIDEWALK_CROSSROADS,
-      '0,0': { highway: 'traffic_signals', ...signalTags },
-      '8,0': crossingTags,
-    });
+  ])(
+    'reads junction lights %o and the crossing %o as "%s"',
+    async (signalTags, crossingTags, expectedDetails) => {
+      const map = createMap({
+        ...SIDEWALK_CROSSROADS,
+        '0,0': { highway: 'traffic_signals', ...signalTags },
+        '8,0': crossingTags,
+      });
 
-    const [route] = await findMapRoutes(map, '8,-80 8,80');
+      const [route] = await findMapRoutes(map, '8,-80 8,80');
 
-    expect(listNotes(route)).toEqual([`Crossing: Mill Lane, ${expectedDetails}.`]);
-  });
+      expect(listNotes(route)).toEqual([
+        `Crossing: Mill Lane, ${expectedDetails}.`,
+      ]);
+    }
+  );
 });
 
 describe('parks and squares', () => {
@@ -110,7 +164,9 @@ describe('parks and squares', () => {
 
     const [route] = await findMapRoutes(map, '0,0 -60,80');
 
-    expect(listInstructions(route)[1]).toBe('Turn left along the path. It is the second path on your left.');
+    expect(listInstructions(route)[1]).toBe(
+      'Turn left along the path. It is the second path on your left.'
+    );
   });
 
   const SQUARE = {
@@ -121,12 +177,26 @@ describe('parks and squares', () => {
   const BUILDING = { '0,0 0,60 -20,60 -20,0 0,0': { building: 'yes' } };
 
   it.each([
-    [BUILDING, '0,-50 0,110', 'Open square: follow the building on your left for 60 meters.'],
-    [BUILDING, '0,110 0,-50', 'Open square: follow the building on your right for 60 meters.'],
+    [
+      BUILDING,
+      '0,-50 0,110',
+      'Open square: follow the building on your left for 60 meters.',
+    ],
+    [
+      BUILDING,
+      '0,110 0,-50',
+      'Open square: follow the building on your right for 60 meters.',
+    ],
     [{}, '0,-50 0,110', 'Open square.'],
-  ])('describes a square with %j on the walk %s as "%s"', async (elements, endpoints, expectedNote) => {
-    const [route] = await findMapRoutes(createMap({ ...SQUARE, ...elements }), endpoints);
+  ])(
+    'describes a square with %j on the walk %s as "%s"',
+    async (elements, endpoints, expectedNote) => {
+      const [route] = await findMapRoutes(
+        createMap({ ...SQUARE, ...elements }),
+        endpoints
+      );
 
-    expect(listNotes(route)).toEqual([expectedNote]);
-  });
+      expect(listNotes(route)).toEqual([expectedNote]);
+    }
+  );
 });

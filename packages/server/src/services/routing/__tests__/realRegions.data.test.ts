@@ -13,7 +13,11 @@ import { getTestDataPath } from '../../../../test/testData';
 import { readOsmFile } from '../../osm/readOsmFile';
 import { createWalkingNetwork } from '../walkingNetwork';
 import { findContradictedTurns } from './routeChecks';
-import { findRoutesOrNone, listCrossings, readStreetGraph } from './routeFixtures';
+import {
+  findRoutesOrNone,
+  listCrossings,
+  readStreetGraph,
+} from './routeFixtures';
 
 const PAIR_COUNT = 200;
 

@@ -1,4 +1,9 @@
-import { getOppositeSide, SIGNAL_CONTROLS, type CrossingFeature, type Curb } from '@shoreline/shared';
+import {
+  getOppositeSide,
+  SIGNAL_CONTROLS,
+  type CrossingFeature,
+  type Curb,
+} from '@shoreline/shared';
 import type { WayAttributes } from '../graph/streetData';
 import { isMajorRoad, isRailway } from '../graph/wayKinds';
 import { copyCrossing, type Crossing } from './findCrossings';
@@ -33,8 +38,11 @@ function describeCurb(
 ): Curb | undefined {
   const curb = curbVisit?.attributes?.curb;
   const height = curb?.height ?? crossing?.curbHeight;
-  const hasTactilePaving = curb?.hasTactilePaving ?? crossing?.hasTactilePaving ?? undefined;
-  return height || hasTactilePaving !== undefined ? { height, hasTactilePaving } : undefined;
+  const hasTactilePaving =
+    curb?.hasTactilePaving ?? crossing?.hasTactilePaving ?? undefined;
+  return height || hasTactilePaving !== undefined
+    ? { height, hasTactilePaving }
+    : undefined;
 }
 
 function getMappedWidthM(crossing: Crossing): number | undefined {
@@ -55,7 +63,10 @@ function getTrafficSide({ way, wayStartSide }: Crossing) {
 }
 
 /** A walker who has the start of the way on the right crosses toward the way's right side. */
-function getCycleTrackPosition({ way, wayStartSide }: Crossing): CrossingFeature['cyclewayPosition'] {
+function getCycleTrackPosition({
+  way,
+  wayStartSide,
+}: Crossing): CrossingFeature['cyclewayPosition'] {
   const sides = way.road?.cycleTrackSides;
   if (!sides?.length) return undefined;
   if (sides.length > 1) return 'both';
@@ -89,9 +100,13 @@ function createCrossingFeature(
     control,
     isMajorRoad: isMajorRoad(way),
     isNearSignal,
-    isAtSignalJunction: isSignalStated ? undefined : nodeAttributes.isAtSignalJunction,
+    isAtSignalJunction: isSignalStated
+      ? undefined
+      : nodeAttributes.isAtSignalJunction,
     // The absence of a button matters only at a signal.
-    hasPushButton: hasSignal ? tags?.hasPushButton : tags?.hasPushButton || undefined,
+    hasPushButton: hasSignal
+      ? tags?.hasPushButton
+      : tags?.hasPushButton || undefined,
     isBusway: way.isBusway || undefined,
     isSlipLane: way.road?.isSlipLane || undefined,
     nearCurb,
@@ -100,9 +115,11 @@ function createCrossingFeature(
     laneCount: way.road?.laneCount,
     widthM: getMappedWidthM(crossing),
     trafficSide,
-    hasContraflowBicycles: (trafficSide && way.road?.hasContraflowBicycles) || undefined,
+    hasContraflowBicycles:
+      (trafficSide && way.road?.hasContraflowBicycles) || undefined,
     lengthM: roundToDecimeter(getSpanLengthM(crossing)),
-    hasTactilePaving: hasTactilePaving === farCurb?.hasTactilePaving ? hasTactilePaving : null,
+    hasTactilePaving:
+      hasTactilePaving === farCurb?.hasTactilePaving ? hasTactilePaving : null,
     hasIsland: tags?.hasIsland ?? null,
     hasTramTracks,
     stageNumber: 1,
@@ -122,7 +139,8 @@ export function isNextStage(
   const isDividedRoad =
     previous.way.name === crossing.way.name &&
     [previous, crossing].every(
-      ({ way, nodeAttributes }) => way.road?.isOneWay || nodeAttributes.crossing?.hasIsland
+      ({ way, nodeAttributes }) =>
+        way.road?.isOneWay || nodeAttributes.crossing?.hasIsland
     );
   return (
     isDividedRoad ||
@@ -149,7 +167,11 @@ function mergeAdjacentCrossings(crossings: Crossing[]): Crossing[] {
   ).map(([first, ...others]) => {
     const last = others.at(-1);
     return last
-      ? { ...first, endOffsetM: last.endOffsetM, farCurbVisit: last.farCurbVisit }
+      ? {
+          ...first,
+          endOffsetM: last.endOffsetM,
+          farCurbVisit: last.farCurbVisit,
+        }
       : first;
   });
 }

@@ -6,9 +6,18 @@ import {
   getTurnSide,
   type Side,
 } from '@shoreline/shared';
-import { getArmEdge, getArmWay, getOppositeArm, isForwardArm } from '../graph/edges';
+import {
+  getArmEdge,
+  getArmWay,
+  getOppositeArm,
+  isForwardArm,
+} from '../graph/edges';
 import type { NodeAttributes, WayAttributes } from '../graph/streetData';
-import { findThroughArm, getEdgeLengthM, type StreetGraph } from '../graph/streetGraph';
+import {
+  findThroughArm,
+  getEdgeLengthM,
+  type StreetGraph,
+} from '../graph/streetGraph';
 import { isDrivable, isRailway } from '../graph/wayKinds';
 import {
   createJunction,
@@ -79,8 +88,12 @@ function createCrossing(
     nodeAttributes: attributes,
     nearCurbVisit,
     farCurbVisit,
-    startOffsetM: nearCurbVisit?.offsetM ?? offsetM - estimateCurbDistanceM(graph, incoming, widthM),
-    endOffsetM: farCurbVisit?.offsetM ?? offsetM + estimateCurbDistanceM(graph, outgoing, widthM),
+    startOffsetM:
+      nearCurbVisit?.offsetM ??
+      offsetM - estimateCurbDistanceM(graph, incoming, widthM),
+    endOffsetM:
+      farCurbVisit?.offsetM ??
+      offsetM + estimateCurbDistanceM(graph, outgoing, widthM),
     wayStartSide: undefined,
     crossingSide: undefined,
   };
@@ -191,7 +204,12 @@ function findThroughCrossing(
   isMatchingWay: (way: WayAttributes) => boolean
 ): Crossing | null {
   const backArm = getOppositeArm(visit.incoming.arm);
-  const arm = findThroughArm(path.graph, backArm, visit.outgoing.arm, isMatchingWay);
+  const arm = findThroughArm(
+    path.graph,
+    backArm,
+    visit.outgoing.arm,
+    isMatchingWay
+  );
   return arm === undefined ? null : createCrossing(path, visit, arm);
 }
 

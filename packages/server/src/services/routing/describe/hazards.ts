@@ -1,8 +1,18 @@
 // Features of the walked way itself, and of its nodes between road crossings.
 
-import { getOppositeSide, type CrossingFeature, type Feature } from '@shoreline/shared';
+import {
+  getOppositeSide,
+  type CrossingFeature,
+  type Feature,
+} from '@shoreline/shared';
 import { getArmWay, getOppositeArm, isForwardArm } from '../graph/edges';
-import { countNodeArms, findThroughArm, listArmsBySide, listRoadArms, type StreetGraph } from '../graph/streetGraph';
+import {
+  countNodeArms,
+  findThroughArm,
+  listArmsBySide,
+  listRoadArms,
+  type StreetGraph,
+} from '../graph/streetGraph';
 import { isCycleway } from '../graph/wayKinds';
 import { groupConsecutive } from './crossingFeatures';
 import type { Crossing } from './findCrossings';
@@ -40,7 +50,8 @@ function findSections<Part extends Span>(
   return groupConsecutive(
     parts,
     (previous, part) =>
-      part.startOffsetM - previous.endOffsetM <= maxGapM && isSameKind(previous, part)
+      part.startOffsetM - previous.endOffsetM <= maxGapM &&
+      isSameKind(previous, part)
   )
     .map(group => ({
       parts: group,
@@ -56,16 +67,36 @@ function locateSection(path: WalkedPath, section: Span) {
   return { lat, lon, offsetM, note: '', lengthM };
 }
 
+/** A footway that merely permits cycling is not announced next to a cycleway, which has the warning. */
 function createSharedPathFeatures(path: WalkedPath): Feature[] {
-  const edges = path.edges.filter(({ way }) => way.cycling);
-  return findSections(edges, SHARED_PATH_LIMITS).map(section => ({
+  const cycleways = findSections(
+    path.edges.filter(({ way }) => isCycleway(way)),
+    SHARED_PATH_LIMITS
+  );
+  const footways = findSections(
+    path.edges.filter(({ way }) => way.cycling === 'permitted'),
+    SHARED_PATH_LIMITS
+  ).filter(
+    ({ startOffsetM }) =>
+      !cycleways.some(
+        cycleway =>
+          startOffsetM >= cycleway.startOffsetM - SHARED_PATH_LIMITS.maxGapM &&
+          startOffsetM <= cycleway.endOffsetM + SHARED_PATH_LIMITS.maxGapM
+      )
+  );
+  return [...cycleways, ...footways].map(section => ({
     type: 'shared_path',
     ...locateSection(path, section),
-    isSegregated: section.parts.every(({ way }) => way.cycling === 'segregated'),
+    isSegregated: section.parts.every(
+      ({ way }) => way.cycling === 'segregated'
+    ),
   }));
 }
 
-function createStructureFeatures(path: WalkedPath, type: 'bridge' | 'underpass'): Feature[] {
+function createStructureFeatures(
+  path: WalkedPath,
+  type: 'bridge' | 'underpass'
+): Feature[] {
   const edges = path.edges.filter(({ way }) => way.structure === type);
   return findSections(edges, STRUCTURE_LIMITS).map(section => ({
     type,
@@ -100,10 +131,18 @@ function createSquareFeatures(path: WalkedPath): Feature[] {
       ...locateSection(path, section),
       guideEdge: section.parts[0].guideEdge,
     }));
-    const unguidedM = (edgeFeatures[0]?.offsetM ?? square.endOffsetM) - square.startOffsetM;
+    const unguidedM =
+      (edgeFeatures[0]?.offsetM ?? square.endOffsetM) - square.startOffsetM;
     return unguidedM < SQUARE_LIMITS.minLengthM
       ? edgeFeatures
-      : [{ type: 'open_square', ...locateSection(path, square), guideEdge: null }, ...edgeFeatures];
+      : [
+          {
+            type: 'open_square',
+            ...locateSection(path, square),
+            guideEdge: null,
+          },
+          ...edgeFeatures,
+        ];
   });
 }
 
@@ -112,7 +151,9 @@ function crossesCycleway(graph: StreetGraph, visit: NodeVisit): boolean {
   if (countNodeArms(graph, node) <= 2) return false;
   const backArm = getOppositeArm(incoming.arm);
   if (!incoming.roadSide || incoming.roadSide !== outgoing.roadSide) {
-    return findThroughArm(graph, backArm, outgoing.arm, isCycleway) !== undefined;
+    return (
+      findThroughArm(graph, backArm, outgoing.arm, isCycleway) !== undefined
+    );
   }
   // A cycleway that joins a centerline crosses the sidewalk on its own side.
   const sidewalkSide = getOppositeSide(incoming.roadSide);
@@ -122,7 +163,10 @@ function crossesCycleway(graph: StreetGraph, visit: NodeVisit): boolean {
 }
 
 /** Records a cycleway at a curb in its road crossing. Returns the other cycleway crossings. */
-function addCyclewayCrossings(path: WalkedPath, roadCrossings: CrossingFeature[]): Feature[] {
+function addCyclewayCrossings(
+  path: WalkedPath,
+  roadCrossings: CrossingFeature[]
+): Feature[] {
   const separateOffsetsM: number[] = [];
   for (const visit of path.visits) {
     if (!crossesCycleway(path.graph, visit)) continue;
@@ -133,9 +177,11 @@ function addCyclewayCrossings(path: WalkedPath, roadCrossings: CrossingFeature[]
         offsetM <= startOffsetM + lengthM + MAX_CYCLEWAY_GAP_M
     );
     if (crossing) {
-      const position = offsetM < crossing.offsetM + crossing.lengthM / 2 ? 'near' : 'far';
+      const position =
+        offsetM < crossing.offsetM + crossing.lengthM / 2 ? 'near' : 'far';
       const { cyclewayPosition = position } = crossing;
-      crossing.cyclewayPosition = cyclewayPosition === position ? position : 'both';
+      crossing.cyclewayPosition =
+        cyclewayPosition === position ? position : 'both';
     } else {
       separateOffsetsM.push(offsetM);
     }
@@ -143,11 +189,19 @@ function addCyclewayCrossings(path: WalkedPath, roadCrossings: CrossingFeature[]
   return groupConsecutive(
     separateOffsetsM,
     (previousM, offsetM) => offsetM - previousM <= MAX_CYCLEWAY_GAP_M
-  ).map(([offsetM]) => ({ type: 'cycleway_crossing', ...getPathPosition(path, offsetM), note: '' }));
+  ).map(([offsetM]) => ({
+    type: 'cycleway_crossing',
+    ...getPathPosition(path, offsetM),
+    note: '',
+  }));
 }
 
 /** A flush curb that leads onto a road which the route joins instead of crossing. */
-function isSeparateFlushCurb(graph: StreetGraph, visit: NodeVisit, crossings: Crossing[]): boolean {
+function isSeparateFlushCurb(
+  graph: StreetGraph,
+  visit: NodeVisit,
+  crossings: Crossing[]
+): boolean {
   const { attributes, node, outgoing } = visit;
   if (attributes?.curb?.height !== 'flush') return false;
   const nextNode = graph.nodeByArm[getOppositeArm(outgoing.arm)];
@@ -158,7 +212,10 @@ function isSeparateFlushCurb(graph: StreetGraph, visit: NodeVisit, crossings: Cr
   );
 }
 
-function createNodeFeatures(path: WalkedPath, crossings: Crossing[]): Feature[] {
+function createNodeFeatures(
+  path: WalkedPath,
+  crossings: Crossing[]
+): Feature[] {
   const features: Feature[] = [];
   for (const visit of path.visits) {
     const barrierType = visit.attributes?.barrierType;

@@ -1,6 +1,11 @@
 // Finds what a cane can detect at a step point.
 
-import { getTurnAngleDeg, getTurnSide, type Landmark, type Step } from '@shoreline/shared';
+import {
+  getTurnAngleDeg,
+  getTurnSide,
+  type Landmark,
+  type Step,
+} from '@shoreline/shared';
 import { getOppositeArm } from '../graph/edges';
 import { listArmsBySide } from '../graph/streetGraph';
 import { isStreet } from '../graph/wayKinds';
@@ -66,7 +71,8 @@ function findSurfaceLandmark(
   const nextCrossing = crossings.find(
     crossing => crossing.endOffsetM > offsetM
   );
-  if (startsCrossing && nextCrossing?.nodeAttributes.crossing) return 'crossing';
+  if (startsCrossing && nextCrossing?.nodeAttributes.crossing)
+    return 'crossing';
   const entersRoundabout = visits.some(
     ({ incoming, outgoing }) =>
       outgoing.way.road?.isRoundabout && !incoming.way.road?.isRoundabout
@@ -150,7 +156,9 @@ function isParkPath(
 ): boolean {
   const isInSpan = (other: Span) => getOverlapM(other, span) > 0;
   return (
-    stretches.every(stretch => stretch.wayType === 'path' || !isInSpan(stretch)) &&
+    stretches.every(
+      stretch => stretch.wayType === 'path' || !isInSpan(stretch)
+    ) &&
     !crossings.some(isInSpan) &&
     !path.segments.some(
       part =>
@@ -175,9 +183,15 @@ export function findPassedBranches(
     startOffsetM < offsetM &&
     isParkPath(surroundings, { startOffsetM, endOffsetM: offsetM });
   if (!isCountable) return undefined;
-  return findVisitsBetween(path, startOffsetM, offsetM + CENTER_TOLERANCE_M).flatMap(visit => {
+  return findVisitsBetween(
+    path,
+    startOffsetM,
+    offsetM + CENTER_TOLERANCE_M
+  ).flatMap(visit => {
     const backArm = getOppositeArm(visit.incoming.arm);
     const armsBySide = listArmsBySide(path.graph, backArm, visit.outgoing.arm);
-    return armsBySide[getTurnSide(angleDeg)].map(() => Math.round(visit.offsetM));
+    return armsBySide[getTurnSide(angleDeg)].map(() =>
+      Math.round(visit.offsetM)
+    );
   });
 }

@@ -23,7 +23,8 @@ function formatInstruction(step: Step, arrival: Arrival): string {
     return formatArrivalSentence(arrival, context);
   }
   const instruction = `${formatStepInstruction(step, context)}.`;
-  const detail = formatBranchSentence(step, context) ?? formatRoadSide(step, context);
+  const detail =
+    formatBranchSentence(step, context) ?? formatRoadSide(step, context);
   return detail ? `${instruction} ${detail}` : instruction;
 }
 

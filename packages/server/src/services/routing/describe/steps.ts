@@ -6,7 +6,11 @@ import {
   type Step,
 } from '@shoreline/shared';
 import { MIN_U_TURN_DEG } from './findCrossings';
-import { findLandmark, findPassedBranches, type LandmarkContext } from './landmarks';
+import {
+  findLandmark,
+  findPassedBranches,
+  type LandmarkContext,
+} from './landmarks';
 import type { StepPoint } from './stepPoints';
 import { getPathBearingDeg, getPathPosition } from './walkedPath';
 
@@ -71,7 +75,10 @@ function createStep(
     turnAngleDeg: index > 0 ? Math.round(angleDeg) : undefined,
     crossedStreetName: stepPoint.crossedStreetName,
     crossingSide: stepPoint.crossingSide,
-    passedBranchOffsetsM: location?.landmark === 'junction' ? findPassedBranches(surroundings, stepPoint, stepPoints[index - 1]) : undefined,
+    passedBranchOffsetsM:
+      location?.landmark === 'junction'
+        ? findPassedBranches(surroundings, stepPoint, stepPoints[index - 1])
+        : undefined,
     features: [],
   };
 }

@@ -1,6 +1,10 @@
 // Adds adjacency, lengths and a spatial index to the stored StreetData.
 
-import { getPlaneBearingDeg, type PlanePoint, type Side } from '@shoreline/shared';
+import {
+  getPlaneBearingDeg,
+  type PlanePoint,
+  type Side,
+} from '@shoreline/shared';
 import Flatbush from 'flatbush';
 import {
   getArmEdge,

@@ -80,7 +80,10 @@ export async function readStoredStreets(
 }
 
 /** Version 1 has no squares. The other facts that version 2 added are optional attributes. */
-export function parseStreetGraph({ bytes, formatVersion }: StoredStreets): StreetGraph {
+export function parseStreetGraph({
+  bytes,
+  formatVersion,
+}: StoredStreets): StreetGraph {
   const data = deserialize(bytes) as StreetData;
   if (formatVersion === 1) data.guideEdgeBySquareSegment = new Map();
   return createStreetGraph(data);

@@ -77,7 +77,10 @@ function parseNodeAccess(
     ? tags.foot || tags['foot:conditional']
     : tags.barrier || tags.entrance || tags.highway === 'elevator';
   if (!controlsAccess) return {};
-  const isShut = isOneOf(tags.barrier, SOLID_BARRIERS) || tags.locked === 'yes' || tags.entrance === 'emergency';
+  const isShut =
+    isOneOf(tags.barrier, SOLID_BARRIERS) ||
+    tags.locked === 'yes' ||
+    tags.entrance === 'emergency';
   const isOpen =
     parseFootAccess(tags) !== 'denied' && (!isShut || hasFootPermission(tags));
   const schedule = parseSchedule(tags, isOpen);
@@ -90,6 +93,7 @@ function isCrossingNode(tags: OsmTags): boolean {
   if (tags.crossing) return tags.crossing !== 'no';
   return (
     tags.highway === 'crossing' ||
+    tags.button_operated === 'yes' ||
     tags.traffic_signals === 'pedestrian_crossing'
   );
 }

@@ -6,7 +6,12 @@ import {
 } from '@shoreline/shared';
 import { least } from 'd3-array';
 import { findBlocks, type RoadJunction } from '../graph/edgeGroups';
-import { getArmEdge, getArmWay, getOppositeArm, getStartArm } from '../graph/edges';
+import {
+  getArmEdge,
+  getArmWay,
+  getOppositeArm,
+  getStartArm,
+} from '../graph/edges';
 import { findNearbyPositions } from '../graph/spatialQueries';
 import type { CrossingAttributes, NodeAttributes } from '../graph/streetData';
 import {
@@ -132,7 +137,10 @@ export function markSignalJunctions(
     signals.flatMap(signal =>
       findNearbyPositions(graph, signal, ON_WAY_TOLERANCE_M)
         .filter(({ segment }) => getSegmentWay(graph, segment).road)
-        .flatMap(({ segment }) => findJunction(signal, graph.edgeByPoint[segment]) ?? [])
+        .flatMap(
+          ({ segment }) =>
+            findJunction(signal, graph.edgeByPoint[segment]) ?? []
+        )
     )
   );
   for (const [first, second = first] of junctionsByBlock.values()) {
@@ -144,7 +152,10 @@ export function markSignalJunctions(
   for (let node = 0; node < graph.nodeCount; node += 1) {
     const roadArm = listRoadArms(graph, node).at(0);
     if (roadArm === undefined) continue;
-    const junction = findJunction(getNodePoint(graph, node), getArmEdge(roadArm));
+    const junction = findJunction(
+      getNodePoint(graph, node),
+      getArmEdge(roadArm)
+    );
     if (junction !== undefined && signalJunctions.has(junction)) {
       updateNode(graph, node, { isAtSignalJunction: true });
     }

@@ -1,6 +1,10 @@
 import { sideSchema, type Side } from '@shoreline/shared';
 import type { OsmTags } from '../../osm/types';
-import type { RoadAttributes, RoadClass, SidewalkState } from '../graph/streetData';
+import type {
+  RoadAttributes,
+  RoadClass,
+  SidewalkState,
+} from '../graph/streetData';
 import { isOneOf, isTagSet, parsePositiveInteger } from './commonTags';
 
 const METERS_PER_FOOT = 0.3048;
@@ -93,7 +97,10 @@ function parseCycleTrackSides(tags: OsmTags, isOneWay: boolean): Side[] {
   const sharedValue =
     tags['cycleway:both'] ?? (isOneWay ? undefined : tags.cycleway);
   return sideSchema.options.filter(side =>
-    isOneOf(tags[`cycleway:${side}`] ?? sharedValue, ['track', 'opposite_track'])
+    isOneOf(tags[`cycleway:${side}`] ?? sharedValue, [
+      'track',
+      'opposite_track',
+    ])
   );
 }
 

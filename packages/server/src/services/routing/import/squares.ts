@@ -26,7 +26,12 @@ const MAX_PARALLEL_ANGLE_DEG = 20;
 const PROBE_OFFSET_M = 0.5;
 /** A way whose first node is farther from every square is not examined. */
 const MAX_FIRST_NODE_DISTANCE_M = 200;
-const SQUARE_PATH_KINDS: WayKind[] = ['square', 'pedestrian_street', 'footway', 'trail'];
+const SQUARE_PATH_KINDS: WayKind[] = [
+  'square',
+  'pedestrian_street',
+  'footway',
+  'trail',
+];
 
 const EDGE_TYPE_BY_BARRIER = new Map<string | undefined, GuideEdge['type']>([
   ['wall', 'wall'],

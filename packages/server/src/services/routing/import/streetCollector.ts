@@ -30,8 +30,17 @@ import { buildEdges, locateWay, type SourceWay } from './buildEdges';
 import { hasSignalTags, isJunctionSignal } from './commonTags';
 import { matchSidewalks } from './matchSidewalks';
 import { parseNodeTags } from './nodeTags';
-import { markNodesNearSignal, markSignalJunctions, resolveCrossings } from './resolveCrossings';
-import { assignSquares, isOpenSquare, parseGuideEdgeType, type SquareSource } from './squares';
+import {
+  markNodesNearSignal,
+  markSignalJunctions,
+  resolveCrossings,
+} from './resolveCrossings';
+import {
+  assignSquares,
+  isOpenSquare,
+  parseGuideEdgeType,
+  type SquareSource,
+} from './squares';
 import { parseWayTags } from './wayTags';
 
 /** Buildings beside the outermost street are inside the region. */
@@ -85,7 +94,10 @@ function assembleStreets(
   assignAreas(graph);
   assignSquares(graph, source.squares, geometry);
   resolveCrossings(graph);
-  markSignalJunctions(graph, source.junctionSignals.map(signal => projectCoordinates(projection, signal)));
+  markSignalJunctions(
+    graph,
+    source.junctionSignals.map(signal => projectCoordinates(projection, signal))
+  );
   for (const signal of source.signals) {
     markNodesNearSignal(graph, projectCoordinates(projection, signal));
   }
@@ -131,8 +143,8 @@ export function createStreetCollector(): StreetCollector {
       if (attributes) source.attributesByNodeId.set(node.id, attributes);
       if (hasSignalTags(node.tags)) source.signals.push(toCoordinates(node));
       if (isJunctionSignal(node.tags)) {
- source.junctionSignals.push(toCoordinates(node));
-}
+        source.junctionSignals.push(toCoordinates(node));
+      }
     },
     addRelation(relation) {
       const { tags } = relation;

@@ -1,11 +1,25 @@
 import type { OsmTags } from '../../osm/types';
-import type {
-  WayAttributes,
-  WayKind,
-} from '../graph/streetData';
-import { hasFootPermission, isDangerousTerrain, parseFootAccess, parseSchedule } from './accessTags';
-import { isOneOf, isTagSet, parseCrossingTags, parseName, parsePositiveInteger } from './commonTags';
-import { isBusway, parseRoad, parseRoadClass, parseRoadNumber, parseSidewalk } from './roadTags';
+import type { WayAttributes, WayKind } from '../graph/streetData';
+import {
+  hasFootPermission,
+  isDangerousTerrain,
+  parseFootAccess,
+  parseSchedule,
+} from './accessTags';
+import {
+  isOneOf,
+  isTagSet,
+  parseCrossingTags,
+  parseName,
+  parsePositiveInteger,
+} from './commonTags';
+import {
+  isBusway,
+  parseRoad,
+  parseRoadClass,
+  parseRoadNumber,
+  parseSidewalk,
+} from './roadTags';
 
 /** From this grade, a trail has loose ground, boulders and steps. */
 const MIN_ROUGH_MTB_SCALE = 2;
@@ -92,9 +106,17 @@ function parseFootDirection(tags: OsmTags): WayAttributes['footDirection'] {
 }
 
 function parseCycling(tags: OsmTags): WayAttributes['cycling'] {
-  const isPath = isOneOf(tags.highway, ['cycleway', 'path', 'footway', 'bridleway']);
+  const isPath = isOneOf(tags.highway, [
+    'cycleway',
+    'path',
+    'footway',
+    'bridleway',
+  ]);
   if (!isPath) return undefined;
-  if (tags.highway === 'cycleway' || isOneOf(tags.bicycle, ['designated', 'official'])) {
+  if (
+    tags.highway === 'cycleway' ||
+    isOneOf(tags.bicycle, ['designated', 'official'])
+  ) {
     return tags.segregated === 'yes' ? 'segregated' : 'designated';
   }
   return isOneOf(tags.bicycle, ['yes', 'permissive']) ? 'permitted' : undefined;

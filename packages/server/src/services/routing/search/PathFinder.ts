@@ -49,7 +49,11 @@ interface Exclusions {
 }
 
 /** Returns the length of the walked part of the arc at `index` of the path. */
-export function getWalkedLengthM(arcs: Arcs, path: Path, index: number): number {
+export function getWalkedLengthM(
+  arcs: Arcs,
+  path: Path,
+  index: number
+): number {
   const startFraction = index === 0 ? path.source.fraction : 0;
   const endFraction = index === path.arcs.length - 1 ? path.target.fraction : 1;
   return arcs.lengthMByArc[path.arcs[index]] * (endFraction - startFraction);
@@ -145,7 +149,11 @@ export class PathFinder {
     return costMByArc;
   }
 
-  private setQueryFlags(query: PathQuery<Terminal>, exclusions: Exclusions, value: 0 | 1): void {
+  private setQueryFlags(
+    query: PathQuery<Terminal>,
+    exclusions: Exclusions,
+    value: 0 | 1
+  ): void {
     for (const arc of exclusions.arcs) this.isExcludedByArc[arc] = value;
     for (const node of exclusions.nodes) this.isExcludedByNode[node] = value;
     for (const { arc } of query.targets) this.isTargetByArc[arc] = value;

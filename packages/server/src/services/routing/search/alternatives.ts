@@ -4,7 +4,12 @@
 import type { RoutePreferences, RouteProfile } from '@shoreline/shared';
 import { getArmEdge } from '../graph/edges';
 import type { WalkingNetwork } from '../walkingNetwork';
-import { findOpenPath, isFailure, type SearchFailure, type WalkTiming } from './closures';
+import {
+  findOpenPath,
+  isFailure,
+  type SearchFailure,
+  type WalkTiming,
+} from './closures';
 import { getCostWeights } from './costModel';
 import { createGoal, type Goal } from './heuristic';
 import { getWalkedLengthM, type Path, type Terminal } from './PathFinder';
@@ -68,16 +73,22 @@ function runAttempt<Target extends Terminal>(
   earlierPaths: ProfiledPath[]
 ): ProfiledPath<Target> | SearchFailure {
   const weights = getCostWeights(profile, preferences);
-  const path = findOpenPath(network, {
-    sources,
-    targets,
-    weights,
-    goal,
-    inflationFactor,
-    earlierPaths: earlierPaths.map(({ path }) => path),
-    penaltyPerM,
-  }, timing);
-  return isFailure(path) ? path : { path, profile, ...measurePath(network, path) };
+  const path = findOpenPath(
+    network,
+    {
+      sources,
+      targets,
+      weights,
+      goal,
+      inflationFactor,
+      earlierPaths: earlierPaths.map(({ path }) => path),
+      penaltyPerM,
+    },
+    timing
+  );
+  return isFailure(path)
+    ? path
+    : { path, profile, ...measurePath(network, path) };
 }
 
 function hasStairs({ arcs }: WalkingNetwork, { path }: ProfiledPath): boolean {
@@ -114,7 +125,11 @@ export function findDistinctPaths<Target extends Terminal>(
   // A stair-free detour is exempt from the overlap limit.
   if (hasStairs(network, recommended) && !request.preferences.avoidStairs) {
     const detour = runAttempt(network, request, goal, STAIR_FREE_ATTEMPT, []);
-    if (!isFailure(detour) && detour.lengthM <= maxLengthM && !hasStairs(network, detour)) {
+    if (
+      !isFailure(detour) &&
+      detour.lengthM <= maxLengthM &&
+      !hasStairs(network, detour)
+    ) {
       paths.push(detour);
     }
   }

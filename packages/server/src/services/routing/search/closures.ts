@@ -7,7 +7,12 @@ import { getArmWay } from '../graph/edges';
 import type { AccessSchedule } from '../graph/streetData';
 import type { StreetGraph } from '../graph/streetGraph';
 import type { WalkingNetwork } from '../walkingNetwork';
-import { getWalkedLengthM, type Path, type PathQuery, type Terminal } from './PathFinder';
+import {
+  getWalkedLengthM,
+  type Path,
+  type PathQuery,
+  type Terminal,
+} from './PathFinder';
 
 const MAX_SEARCH_COUNT = 20;
 /** Waits and wrong turns can make a walk take this multiple of its walking time. */
@@ -20,7 +25,9 @@ export interface WalkTiming {
 
 export type SearchFailure = 'route_closed' | 'unreachable';
 
-export function isFailure(result: object | SearchFailure): result is SearchFailure {
+export function isFailure(
+  result: object | SearchFailure
+): result is SearchFailure {
   return typeof result === 'string';
 }
 
@@ -64,7 +71,11 @@ function getStateOnArrival(
 ): OpeningState {
   return getWorstState(
     [startOffsetM, endOffsetM * MAX_DELAY_FACTOR].map(offsetM =>
-      getScheduleState(graph, schedule, departAtMs + (offsetM / speedMps) * 1000)
+      getScheduleState(
+        graph,
+        schedule,
+        departAtMs + (offsetM / speedMps) * 1000
+      )
     )
   );
 }
@@ -81,16 +92,29 @@ function findClosures(
   let offsetM = 0;
   path.arcs.forEach((arc, index) => {
     const node = graph.nodeByArm[arcs.armByArc[arc]];
-    const gateSchedule = index > 0 && graph.attributesByNode.get(node)?.schedule;
+    const gateSchedule =
+      index > 0 && graph.attributesByNode.get(node)?.schedule;
     if (gateSchedule) {
-      const reason = getStateOnArrival(graph, gateSchedule, [offsetM, offsetM], timing);
-      if (reason !== 'open') restrictions.push({ reason, arcs: [], nodes: [node] });
+      const reason = getStateOnArrival(
+        graph,
+        gateSchedule,
+        [offsetM, offsetM],
+        timing
+      );
+      if (reason !== 'open')
+        restrictions.push({ reason, arcs: [], nodes: [node] });
     }
     const startOffsetM = offsetM;
     offsetM += getWalkedLengthM(arcs, path, index);
     const schedule = getSchedule(arc);
-    if (!schedule || restrictions.some(known => known.arcs.includes(arc))) return;
-    const reason = getStateOnArrival(graph, schedule, [startOffsetM, offsetM], timing);
+    if (!schedule || restrictions.some(known => known.arcs.includes(arc)))
+      return;
+    const reason = getStateOnArrival(
+      graph,
+      schedule,
+      [startOffsetM, offsetM],
+      timing
+    );
     if (reason === 'open') return;
     const closedArcs = [...scheduledArcs].filter(
       other => getSchedule(other)?.key === schedule.key
@@ -105,10 +129,16 @@ function isPlatformArc({ graph, arcs }: WalkingNetwork, arc: number): boolean {
 }
 
 /** A path may start or end on a platform. */
-function findPlatformShortcuts(network: WalkingNetwork, path: Path): Restriction[] {
+function findPlatformShortcuts(
+  network: WalkingNetwork,
+  path: Path
+): Restriction[] {
   const isOffPlatform = (arc: number) => !isPlatformArc(network, arc);
   const arcs = path.arcs
-    .slice(path.arcs.findIndex(isOffPlatform), path.arcs.findLastIndex(isOffPlatform))
+    .slice(
+      path.arcs.findIndex(isOffPlatform),
+      path.arcs.findLastIndex(isOffPlatform)
+    )
     .filter(arc => isPlatformArc(network, arc));
   return arcs.length > 0 ? [{ reason: 'platform', arcs, nodes: [] }] : [];
 }
@@ -120,9 +150,13 @@ function selectTerminals<End extends Terminal>(
   excludedArcs: Set<number>
 ): End[] {
   const minOffPlatformCostM =
-    min(terminals, ({ arc, costM }) => (isPlatformArc(network, arc) ? undefined : costM)) ?? Infinity;
+    min(terminals, ({ arc, costM }) =>
+      isPlatformArc(network, arc) ? undefined : costM
+    ) ?? Infinity;
   return terminals.filter(({ arc, costM }) =>
-    isPlatformArc(network, arc) ? costM < minOffPlatformCostM : !excludedArcs.has(arc)
+    isPlatformArc(network, arc)
+      ? costM < minOffPlatformCostM
+      : !excludedArcs.has(arc)
   );
 }
 
@@ -145,7 +179,9 @@ export function findOpenPath<Target extends Terminal>(
     const restrictions = [
       ...findClosures(network, path, timing),
       ...findPlatformShortcuts(network, path),
-    ].filter(({ arcs, nodes }) => nodes.length > 0 || !excluded.arcs.has(arcs[0]));
+    ].filter(
+      ({ arcs, nodes }) => nodes.length > 0 || !excluded.arcs.has(arcs[0])
+    );
     if (restrictions.length === 0) return path;
     const closures = restrictions.filter(({ reason }) => reason === 'closed');
     const isClosed = closures.length > 0;

@@ -123,7 +123,10 @@ export function getWayCostPerM(
 ): number {
   const kindCost = road
     ? ROADSIDE_COST_PER_M[road.roadClass][sidewalkState]
-    : Math.max(PATH_COST_PER_M[kind] ?? 0, cycling ? CYCLING_COST_PER_M[cycling] : 0);
+    : Math.max(
+        PATH_COST_PER_M[kind] ?? 0,
+        cycling ? CYCLING_COST_PER_M[cycling] : 0
+      );
   return (
     kindCost +
     LEVEL_COST_PER_M[level] +

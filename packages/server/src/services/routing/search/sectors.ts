@@ -47,7 +47,10 @@ function isCutOff(
 ): boolean {
   const ways = arms.map(arm => getArmWay(graph, arm));
   const leadsOn = ways.some(
-    way => isServiceRoad(way) || way.kind === 'pedestrian_street' || way.kind === 'square'
+    way =>
+      isServiceRoad(way) ||
+      way.kind === 'pedestrian_street' ||
+      way.kind === 'square'
   );
   if (isDeadEnd || leadsOn) return false;
   // A path can continue a two-way road, but one-way traffic must go somewhere.

@@ -4,7 +4,11 @@ import { getArmWay, getOppositeArm } from '../graph/edges';
 import { findThroughArm, type StreetGraph } from '../graph/streetGraph';
 import { isCycleway } from '../graph/wayKinds';
 import type { Arcs } from './arcs';
-import { CYCLEWAY_CROSSING_COST_M, getTurnFraction, type CostWeights } from './costModel';
+import {
+  CYCLEWAY_CROSSING_COST_M,
+  getTurnFraction,
+  type CostWeights,
+} from './costModel';
 
 /** A change of side with a reversal of direction costs more than its two turns. */
 const REVERSAL_TURN_COUNT = 3;
@@ -58,7 +62,12 @@ function computeCyclewayCostM(
   nextArc: number
 ): number {
   const backArm = getOppositeArm(armByArc[arc]);
-  const crossedArm = findThroughArm(graph, backArm, armByArc[nextArc], isCycleway);
+  const crossedArm = findThroughArm(
+    graph,
+    backArm,
+    armByArc[nextArc],
+    isCycleway
+  );
   return crossedArm === undefined ? 0 : CYCLEWAY_CROSSING_COST_M;
 }
 
@@ -80,7 +89,9 @@ export function createTransitions(graph: StreetGraph, arcs: Arcs): Transitions {
     const endArc = firstArcByNode[node + 1];
     const hasCycleway = cyclewayNodes.has(node);
     for (let nextArc = firstArcByNode[node]; nextArc < endArc; nextArc += 1) {
-      crossingCostsM[index] = computeCrossingCostM(arcs, arc, nextArc) + (hasCycleway ? computeCyclewayCostM(graph, arcs, arc, nextArc) : 0);
+      crossingCostsM[index] =
+        computeCrossingCostM(arcs, arc, nextArc) +
+        (hasCycleway ? computeCyclewayCostM(graph, arcs, arc, nextArc) : 0);
       turnCostsM[index] = computeTurnCostM(arcs, arc, nextArc);
       index += 1;
     }

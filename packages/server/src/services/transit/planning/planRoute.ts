@@ -39,7 +39,10 @@ export async function planRoute(
     const estimates = listEstimatedWalks(journey);
     if (estimates.length === 0) return describeJourney(journey, query);
     for (const estimate of estimates) {
-      const startSec = estimate === journey.finalWalk ? journey.arrivalSec - estimate.durationSec : query.departSec;
+      const startSec =
+        estimate === journey.finalWalk
+          ? journey.arrivalSec - estimate.durationSec
+          : query.departSec;
       walkTable.setRoutedWalk(
         estimate,
         await routeWalk(estimate, query, routing, startSec)
