@@ -15,19 +15,20 @@ import {
 } from './http/createHttpServer';
 import { createMetricsApp } from './metricsApp';
 import { deleteExpiredRows } from './services/accounts/deleteExpiredRows';
-import { createServices, preloadRegion } from './services/createServices';
+import { createServices, preloadRegion, type Services } from './services/createServices';
 
-const CLEANUP_INTERVAL_MS = 10 * 60_000;
+const MAINTENANCE_INTERVAL_MS = 10 * 60_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 /** With the default of 10, the stack of a query error contains only library frames. */
 const STACK_FRAME_LIMIT = 25;
 
-function scheduleCleanup({ db, clock, logger }: AppDependencies): void {
+function scheduleMaintenance({ db, clock, logger }: AppDependencies, { subscriptions }: Services): void {
   setInterval(() => {
     deleteExpiredRows(db, clock.getNowMs()).catch(error =>
       logger.warn({ err: error }, 'Cleanup of expired rows failed')
     );
-  }, CLEANUP_INTERVAL_MS).unref();
+    subscriptions.refreshUnsettledPurchases().catch(error => logger.warn({ err: error }, 'Refresh of unsettled purchases failed'));
+  }, MAINTENANCE_INTERVAL_MS).unref();
 }
 
 /** The listeners stay registered, so a repeated signal does not interrupt the shutdown. */
@@ -65,9 +66,9 @@ async function runServer(): Promise<void> {
       `Cannot migrate the database at DATABASE_URL: ${error.message || error.code}`
     );
   });
-  scheduleCleanup(dependencies);
 
   const services = createServices(dependencies);
+  scheduleMaintenance(dependencies, services);
   await preloadRegion(services).catch(error =>
     dependencies.logger.warn({ err: error }, 'Region preload failed')
   );

@@ -4,6 +4,13 @@ import SonicBoom from 'sonic-boom';
 /** While the reader of stdout is stalled, lines beyond this are dropped. */
 const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 
+/** Returns the HTTP or SMTP status, as the Google, Apple and SMTP clients name it. */
+function getResponseStatus(error: Error): number | undefined {
+  return ['status', 'httpStatusCode', 'responseCode']
+    .map((name): unknown => Reflect.get(error, name))
+    .find(value => typeof value === 'number');
+}
+
 /**
  * Omits `message` and all other properties of an error, because the database,
  * SMTP and store clients copy queries, recipients and tokens into them.
@@ -13,6 +20,7 @@ function serializeError(error: unknown): object {
   return {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
+    status: getResponseStatus(error),
     stack: error.stack?.replace(error.message, '').match(/(?<=^ +)at .+/gm),
     cause: error.cause ? serializeError(error.cause) : undefined,
   };

@@ -10,6 +10,7 @@ import { ApiError } from '../../ApiError';
 import type { CodePurpose } from '../../db/tables/accounts';
 import type { AppDependencies } from '../../dependencies';
 import { createCodeMessage } from '../mail/codeMessage';
+import { createMailDelivery } from '../mail/mailDelivery';
 import type { AuthLimiter } from './authLimiter';
 import { hashLookupKey, hashSecret, verifySecret } from './hashing';
 import { selectUserByEmail } from './users';
@@ -31,6 +32,8 @@ export function createCodeService(
   { db, clock, mailer, logger }: AppDependencies,
   authLimiter: AuthLimiter
 ) {
+  const deliverMail = createMailDelivery(mailer, logger);
+
   /** Stores and returns a code, which replaces any earlier one for `email` and `purpose`. */
   async function issueCode(email: string, purpose: CodePurpose) {
     await authLimiter.enforceLimit('codeRequestsPerEmail', email);
@@ -52,11 +55,7 @@ export function createCodeService(
 
   /** Sends after the response, so that SMTP affects neither its content nor its timing. */
   function mailCode(email: string, purpose: CodePurpose, code: string): void {
-    setImmediate(() => {
-      mailer
-        .sendMail(createCodeMessage(email, purpose, code))
-        .catch(error => logger.error({ err: error }, 'Mail delivery failed'));
-    });
+    void deliverMail(`${purpose}:${email}`, createCodeMessage(email, purpose, code));
   }
 
   async function sendCode(email: string, purpose: CodePurpose): Promise<void> {

@@ -1,5 +1,6 @@
 import {
-  AppStoreServerAPIClient,
+  APIError,
+  APIException,
   Environment,
   OfferDiscountType,
   SignedDataVerifier,
@@ -10,12 +11,29 @@ import {
 } from '@apple/app-store-server-library';
 import { SUBSCRIPTION_PRODUCT_ID } from '@shoreline/shared';
 import { ApiError } from '../../ApiError';
+import { AppStoreClient } from './AppStoreClient';
 import {
   createWrongProductError,
   parseStoreTime,
+  REFUSAL_HTTP_STATUSES,
+  STORE_TIMEOUT_MS,
   type ReceiptVerifier,
   type StorePurchase,
 } from './receiptVerifier';
+
+const API_URL_BY_ENVIRONMENT = {
+  [Environment.PRODUCTION]: 'https://api.storekit.apple.com',
+  [Environment.SANDBOX]: 'https://api.storekit-sandbox.apple.com',
+};
+
+/** These have the status of a refusal, but are temporary or concern the server's settings. */
+const INCONCLUSIVE_API_ERRORS: (APIError | null)[] = [
+  APIError.ACCOUNT_NOT_FOUND_RETRYABLE,
+  APIError.APP_NOT_FOUND,
+  APIError.APP_NOT_FOUND_RETRYABLE,
+  APIError.INVALID_APP_IDENTIFIER,
+  APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND_RETRYABLE,
+];
 
 interface AppleSettings {
   bundleId: string;
@@ -33,7 +51,7 @@ interface AppleSettings {
 export type SignedEnvironment = Environment.PRODUCTION | Environment.SANDBOX;
 
 interface AppStoreConnection {
-  client: AppStoreServerAPIClient;
+  client: AppStoreClient;
   verifier: SignedDataVerifier;
 }
 
@@ -44,7 +62,8 @@ export function connectAppStore(
   const { bundleId, appAppleId, issuerId, keyId, privateKey } = settings;
   const shouldCheckRevocation = true;
   return {
-    client: new AppStoreServerAPIClient(
+    client: new AppStoreClient(
+{ baseUrl: API_URL_BY_ENVIRONMENT[environment], timeoutMs: STORE_TIMEOUT_MS },
       privateKey,
       keyId,
       issuerId,
@@ -94,6 +113,21 @@ function isPermanentVerificationFailure(error: unknown): boolean {
   );
 }
 
+/** Returns no transactions when the App Store refuses `transactionId`. */
+async function fetchLastTransactions(client: AppStoreClient, transactionId: string) {
+  try {
+    const { data: groups = [] } = await client.getAllSubscriptionStatuses(transactionId);
+    return groups.flatMap(group => group.lastTransactions ?? []);
+  } catch (error) {
+    const isRefusal =
+      error instanceof APIException &&
+      REFUSAL_HTTP_STATUSES.includes(error.httpStatusCode) &&
+      !INCONCLUSIVE_API_ERRORS.includes(error.apiError);
+    if (isRefusal) return [];
+    throw error;
+  }
+}
+
 export function createAppleVerifier(
   connectEnvironment: (environment: SignedEnvironment) => AppStoreConnection
 ): ReceiptVerifier {
@@ -124,11 +158,7 @@ export function createAppleVerifier(
   async function fetchPurchase(purchaseId: string): Promise<StorePurchase> {
     const [environment, transactionId] = purchaseId.split(':');
     const { client, verifier } = connections[environment as SignedEnvironment];
-    const { data: groups = [] } =
-      await client.getAllSubscriptionStatuses(transactionId);
-    const item = groups
-      .flatMap(group => group.lastTransactions ?? [])
-      .find(
+    const item = (await fetchLastTransactions(client, transactionId)).find(
         ({ originalTransactionId }) => originalTransactionId === transactionId
       );
     if (!item) {

@@ -8,17 +8,18 @@ import {
   SUBSCRIPTION_PRODUCT_ID,
   type SubscriptionStatus,
 } from '@shoreline/shared';
+import { z } from 'zod';
 import { ApiError } from '../../ApiError';
 import type { Clock } from '../../clock';
 import {
   createWrongProductError,
   parseStoreTime,
+  REFUSAL_HTTP_STATUSES,
+  STORE_TIMEOUT_MS,
   type ReceiptVerifier,
   type StorePurchase,
 } from './receiptVerifier';
 
-const REQUEST_TIMEOUT_MS = 30_000;
-const UNKNOWN_TOKEN_HTTP_STATUSES = [400, 404];
 /** Google Play discards a token 60 days after its subscription expires. */
 const DISCARDED_TOKEN_HTTP_STATUS = 410;
 
@@ -41,7 +42,7 @@ export function connectGooglePlay(
 ): GooglePlayConnection {
   const client = androidpublisher({
     version: 'v3',
-    timeout: REQUEST_TIMEOUT_MS,
+    timeout: STORE_TIMEOUT_MS,
     auth: new auth.JWT({
       email: settings.clientEmail,
       key: settings.privateKey,
@@ -74,8 +75,25 @@ function getStatus(
   }
 }
 
-function getHttpStatus(error: unknown): number {
-  return error instanceof Error && 'status' in error ? Number(error.status) : 0;
+/** A response with status 200 whose body is not a subscription, such as a proxy's HTML page. */
+class UnexpectedStoreResponseError extends Error {}
+
+/** The response of a failed request, as the client attaches it to its error. */
+const failureSchema = z.object({
+  status: z.number(),
+  response: z.object({
+    data: z.unknown(),
+    config: z.object({ url: z.coerce.string() }),
+  }),
+});
+
+/** Returns 0 unless the purchases API sent the response. The sign-in service also uses 400, and a proxy sends HTML. */
+function getApiStatus(error: unknown): number {
+  const { data: failure } = failureSchema.safeParse(error);
+  if (!failure) return 0;
+  const { data: body, config } = failure.response;
+  const isHtml = typeof body === 'string' && body.trimStart().startsWith('<');
+  return !isHtml && config.url.includes('/purchases/') ? failure.status : 0;
 }
 
 export function createGoogleVerifier(
@@ -87,11 +105,13 @@ export function createGoogleVerifier(
   /** Returns null when Google Play has discarded `token`. */
   async function fetchSubscription(token: string) {
     try {
-      return (await subscriptionsv2.get({ packageName, token })).data;
+      const { data } = await subscriptionsv2.get({ packageName, token });
+      if (data.subscriptionState) return data;
+      throw new UnexpectedStoreResponseError('subscriptionState is missing');
     } catch (error) {
-      const httpStatus = getHttpStatus(error);
+      const httpStatus = getApiStatus(error);
       if (httpStatus === DISCARDED_TOKEN_HTTP_STATUS) return null;
-      if (!UNKNOWN_TOKEN_HTTP_STATUSES.includes(httpStatus)) throw error;
+      if (!REFUSAL_HTTP_STATUSES.includes(httpStatus)) throw error;
       throw new ApiError(
         'invalid_receipt',
         'Google Play has no subscription for token'

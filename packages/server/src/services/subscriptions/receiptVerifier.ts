@@ -5,6 +5,10 @@ import {
 } from '@shoreline/shared';
 import { ApiError } from '../../ApiError';
 
+export const STORE_TIMEOUT_MS = 30_000;
+/** With these, a store states that it has no such purchase. */
+export const REFUSAL_HTTP_STATUSES = [400, 404];
+
 /** A store's current record of one subscription. */
 export interface StorePurchase {
   /** Identifies the subscription across its renewals. */

@@ -93,3 +93,24 @@ export async function savePurchase(
     await retirePurchase(db, claim, purchase.replacedPurchaseId);
   }
 }
+
+/** Applies a store's refusal: an unpaid purchase is deleted, and a paid one ends at its stored expiry. */
+export async function saveRefusal(
+  db: Database,
+  { platform, purchaseId }: { platform: StorePlatform; purchaseId: string },
+  nowMs: number
+): Promise<void> {
+  const key = { platform, purchase_id: purchaseId };
+  await db
+    .deleteFrom('subscriptions')
+    .where(builder => builder.and({ ...key, status: 'none' }))
+    .execute();
+  await db
+    .updateTable('subscriptions')
+    .set({ status: 'expired' })
+    .where(builder => builder.and(key))
+    .where(builder =>
+      builder('expires_at', '<=', new Date(nowMs)).or('expires_at', 'is', null)
+    )
+    .execute();
+}

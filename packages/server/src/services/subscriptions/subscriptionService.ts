@@ -11,7 +11,7 @@ import { ApiError } from '../../ApiError';
 import type { Database } from '../../db/database';
 import type { AppDependencies } from '../../dependencies';
 import type { ReceiptVerifier, StorePurchase } from './receiptVerifier';
-import { RECHECK_INTERVAL_MS, savePurchase } from './savePurchase';
+import { RECHECK_INTERVAL_MS, savePurchase, saveRefusal } from './savePurchase';
 
 // Request timeouts. A store response that arrives later is still saved.
 const RECEIPT_TIMEOUT_MS = 6000;
@@ -24,6 +24,12 @@ const STATUS_PRECEDENCE: SubscriptionStatus[] = [
   'grace',
   'expired',
 ];
+
+interface PurchaseKey {
+  userId: string;
+  platform: StorePlatform;
+  purchaseId: string;
+}
 
 async function readSubscription(
   db: Database,
@@ -65,36 +71,61 @@ export function createSubscriptionService(dependencies: AppDependencies) {
     }
     const purchase = await queryStore(verifier);
     await savePurchase(db, { userId, platform, purchase }, clock.getNowMs());
-    await purchase.acknowledgePurchase?.();
+    // The purchase is valid without this. refreshUnsettledPurchases repeats it after a failure.
+    await purchase.acknowledgePurchase?.().catch(error => {
+      logger.error({ err: error, platform }, 'Purchase acknowledgement failed');
+    });
   }
 
   /** Postpones each due check as it selects it, so only one process queries the store. */
-  function claimDuePurchases(userId: string) {
+  function buildDuePurchaseClaim() {
     const nowMs = clock.getNowMs();
     return db
       .updateTable('subscriptions')
       .set({ next_check_at: new Date(nowMs + RECHECK_INTERVAL_MS) })
-      .where('user_id', '=', userId)
       .where('next_check_at', '<=', new Date(nowMs))
-      .returning(['platform', 'purchase_id as purchaseId'])
-      .execute();
+      .returning(['user_id as userId', 'platform', 'purchase_id as purchaseId']);
   }
 
-  /** Refreshes purchases that are due. After a timeout or an error, the last known status is retained. */
+  /** After an outage, the last known status is retained. */
+  async function refreshPurchase(key: PurchaseKey): Promise<void> {
+    const { userId, platform, purchaseId } = key;
+    try {
+      await syncPurchase(userId, platform, store => store.fetchPurchase(purchaseId));
+    } catch (error) {
+      logger.warn({ err: error, platform }, 'Subscription refresh failed');
+      if (error instanceof ApiError && error.code === 'invalid_receipt') {
+        await saveRefusal(db, key, clock.getNowMs());
+      }
+    }
+  }
+
+  /** Refreshes the user's purchases that are due, for at most REFRESH_TIMEOUT_MS. */
   async function getSubscription(userId: string): Promise<Subscription> {
-    const duePurchases = await claimDuePurchases(userId);
-    const refreshes = duePurchases.map(({ platform, purchaseId }) =>
-      pTimeout(
-        syncPurchase(userId, platform, store =>
-          store.fetchPurchase(purchaseId)
-        ),
-        { milliseconds: REFRESH_TIMEOUT_MS }
-      ).catch(error => {
-        logger.warn({ err: error, platform }, 'Subscription refresh failed');
-      })
+    const refresh = buildDuePurchaseClaim()
+      .where('user_id', '=', userId)
+      .execute()
+      .then(keys => Promise.all(keys.map(refreshPurchase)));
+    await pTimeout(refresh, { milliseconds: REFRESH_TIMEOUT_MS }).catch(error =>
+      logger.warn({ err: error }, 'Subscription refresh failed')
     );
-    await Promise.all(refreshes);
     return readSubscription(db, userId);
+  }
+
+  /**
+   * Google Play refunds a purchase that is not acknowledged within 3 days of its payment.
+   * This refreshes those that await either step, without a request from their user.
+   */
+  async function refreshUnsettledPurchases(): Promise<void> {
+    const keys = await buildDuePurchaseClaim()
+      .where('platform', '=', 'android')
+      .where('status', '!=', 'expired')
+      // A settled purchase is not due before its expiry.
+      .where(builder =>
+        builder('status', '=', 'none').or('expires_at', '>', new Date(clock.getNowMs()))
+      )
+      .execute();
+    for (const key of keys) await refreshPurchase(key);
   }
 
   async function submitReceipt(
@@ -117,5 +148,5 @@ export function createSubscriptionService(dependencies: AppDependencies) {
     return readSubscription(db, userId);
   }
 
-  return { getSubscription, submitReceipt };
+  return { getSubscription, submitReceipt, refreshUnsettledPurchases };
 }

@@ -1,5 +1,5 @@
 import {
-  AppStoreServerAPIClient,
+  APIError,
   SignedDataVerifier,
   Status,
 } from '@apple/app-store-server-library';
@@ -8,7 +8,9 @@ import { SUBSCRIPTION_PRODUCT_ID } from '@shoreline/shared';
 import express from 'express';
 import { expect, it, onTestFinished } from 'vitest';
 import { ApiError } from '../../../ApiError';
+import { createLogger } from '../../../config/logger';
 import { createAppleVerifier, type SignedEnvironment } from '../appleVerifier';
+import { AppStoreClient } from '../AppStoreClient';
 import { createCertificateChain, signPayload } from './appleCertificates';
 
 const CHAIN = createCertificateChain();
@@ -22,16 +24,11 @@ const TRANSACTION = {
   expiresDate: Date.UTC(2030, 0, 1),
 };
 
-function connectMock(mockUrl: string, environment: SignedEnvironment) {
-  class LoopbackClient extends AppStoreServerAPIClient {
-    // The client reads only `ok`, `status` and `json()`, which a standard Response also has.
-    protected override makeFetchRequest(path: string) {
-      return fetch(`${mockUrl}/${environment}${path}`) as never;
-    }
-  }
+function connectMock(mockUrl: string, environment: SignedEnvironment, timeoutMs: number) {
   const { bundleId } = TRANSACTION;
   return {
-    client: new LoopbackClient(
+    client: new AppStoreClient(
+{ baseUrl: `${mockUrl}/${environment}`, timeoutMs },
       CHAIN.leaf.privateKey,
       'key',
       'issuer',
@@ -53,6 +50,8 @@ async function startAppStoreMock({
   status = Status.ACTIVE,
   overrides = {},
   httpStatus = 200,
+  errorCode = 0,
+  isHung = false,
 } = {}) {
   const transaction = { ...TRANSACTION, ...overrides };
   const { environment, originalTransactionId } = transaction;
@@ -69,15 +68,16 @@ async function startAppStoreMock({
     express().get(
       `/${environment}/inApps/v1/subscriptions/${originalTransactionId}`,
       (_request, response) => {
+        if (isHung) return;
         response
           .status(httpStatus)
-          .json({ data: [{ lastTransactions: [item] }] });
+          .json({ errorCode, data: [{ lastTransactions: [item] }] });
       }
     )
   );
   onTestFinished(() => server.close());
   return createAppleVerifier(environment =>
-    connectMock(server.url, environment)
+    connectMock(server.url, environment, isHung ? 20 : 30_000)
   );
 }
 
@@ -156,13 +156,30 @@ it.each([
   });
 });
 
-it.each([401, 429, 500])(
-  'does not treat HTTP %i as an invalid receipt',
-  async httpStatus => {
-    const verifier = await startAppStoreMock({ httpStatus });
+it('rejects a transaction that the App Store does not have', async () => {
+  const verifier = await startAppStoreMock({ httpStatus: 404, errorCode: APIError.TRANSACTION_ID_NOT_FOUND });
 
-    await expect(
-      verifier.verifyReceipt(createToken())
-    ).rejects.not.toBeInstanceOf(ApiError);
-  }
-);
+  await expect(verifier.verifyReceipt(createToken())).rejects.toMatchObject({ code: 'invalid_receipt' });
+});
+
+it.each([
+  { httpStatus: 401 },
+  { httpStatus: 429 },
+  { httpStatus: 500 },
+  { httpStatus: 404, errorCode: APIError.APP_NOT_FOUND_RETRYABLE },
+  { isHung: true },
+])('does not treat %j as an invalid receipt', async options => {
+  const verifier = await startAppStoreMock(options);
+
+  await expect(verifier.verifyReceipt(createToken())).rejects.not.toBeInstanceOf(ApiError);
+});
+
+it('throws an error whose log entry has the HTTP status', async () => {
+  const verifier = await startAppStoreMock({ httpStatus: 401 });
+  const logLines: string[] = [];
+  const logger = createLogger('error', { write: line => logLines.push(line) });
+
+  await verifier.verifyReceipt(createToken()).catch(error => logger.error({ err: error }, 'Failed'));
+
+  expect(JSON.parse(logLines[0]).err.status).toBe(401);
+});

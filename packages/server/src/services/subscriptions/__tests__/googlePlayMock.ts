@@ -28,6 +28,8 @@ export interface MockPurchase {
   httpStatus: number;
   acknowledgementHttpStatus: number;
   isHung?: boolean;
+  /** Replaces the JSON response. */
+  body?: string;
   queryCount: number;
 }
 
@@ -59,7 +61,7 @@ function createMockApp(purchaseByToken: Record<string, MockPurchase>) {
         const purchase = purchaseByToken[params.token];
         purchase.queryCount += 1;
         if (purchase.isHung) return;
-        response.status(purchase.httpStatus).json(serializePurchase(purchase));
+        response.status(purchase.httpStatus).send(purchase.body ?? serializePurchase(purchase));
       }
     )
     .post<{ token: string }>(

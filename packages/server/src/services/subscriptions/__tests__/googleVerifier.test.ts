@@ -46,11 +46,12 @@ it.each([{ httpStatus: 400 }, { httpStatus: 404 }, { productId: 'other' }])(
   }
 );
 
-it.each([401, 429, 500])(
-  'does not treat HTTP %i as an invalid receipt',
-  async httpStatus => {
-    await expect(verifyPurchase({ httpStatus })).rejects.not.toBeInstanceOf(
-      ApiError
-    );
-  }
-);
+it.each([
+  { httpStatus: 401 },
+  { httpStatus: 429 },
+  { httpStatus: 500 },
+  { httpStatus: 200, body: '<html>Maintenance</html>' },
+  { httpStatus: 404, body: '<html>Not found</html>' },
+])('does not treat %j as an invalid receipt', async overrides => {
+  await expect(verifyPurchase(overrides)).rejects.not.toBeInstanceOf(ApiError);
+});

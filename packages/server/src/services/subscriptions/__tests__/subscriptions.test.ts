@@ -6,6 +6,7 @@ import {
   type TestClient,
 } from '../../../../test/testApi';
 import { RECHECK_INTERVAL_MS } from '../savePurchase';
+import { createSubscriptionService } from '../subscriptionService';
 import {
   startGooglePlayMock,
   type GooglePlayMock,
@@ -203,6 +204,8 @@ describe('GET /subscription', () => {
     [{ isTrial: false }, 'active'],
     [{ state: 'IN_GRACE_PERIOD' }, 'grace'],
     [{ state: 'EXPIRED' }, 'expired'],
+    [{ httpStatus: 400 }, 'expired'],
+    [{ httpStatus: 404 }, 'expired'],
     [{ httpStatus: 403 }, 'trial'],
     [{ isHung: true }, 'trial'],
   ])(
@@ -241,15 +244,25 @@ describe('GET /subscription', () => {
     expect(await getStatus(client)).toBe('active');
   });
 
-  it('repeats a failed acknowledgement', async () => {
-    const { client, purchase } = await createSubscriber({
-      acknowledgementHttpStatus: 500,
-    });
-    purchase.acknowledgementHttpStatus = 204;
+  it('keeps a paid period when the store refuses the purchase before its expiry', async () => {
+    const { client, purchase } = await createSubscriber();
+    purchase.httpStatus = 404;
+
     api.clock.advanceMs(RECHECK_INTERVAL_MS);
 
-    await getStatus(client);
-
-    expect(purchase.isAcknowledged).toBe(true);
+    expect(await getStatus(client)).toBe('active');
   });
+});
+
+it.each([
+  ['a failed acknowledgement', { acknowledgementHttpStatus: 500 }],
+  ['a late payment', { state: 'PENDING' }],
+])('acknowledges a purchase after %s without a request from its user', async (_title, overrides) => {
+  const { purchase } = await createSubscriber(overrides);
+  Object.assign(purchase, { acknowledgementHttpStatus: 204, state: 'ACTIVE' });
+  api.clock.advanceMs(RECHECK_INTERVAL_MS);
+
+  await createSubscriptionService(api.dependencies).refreshUnsettledPurchases();
+
+  expect(purchase.isAcknowledged).toBe(true);
 });
