@@ -50,6 +50,20 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'stops-out-of-service',
+    expectedText: 'No service in the next 7 days',
+    async reachState(app) {
+      await app.editResponses<TransitStopsResponse>(
+        /stops$/,
+        ({ stops: [first, second], ...body }) => ({
+          ...body,
+          stops: [second, { ...first, isOutOfService: true }],
+        })
+      );
+      await app.openTab('Transit');
+    },
+  },
+  {
     name: 'stops-outside-coverage',
     launchOptions: { position: UNMAPPED_POSITION },
     expectedText: 'No transit here yet',
@@ -82,6 +96,26 @@ export const scenes: Scene[] = [
         })
       );
       await openDepartures(app, /^Market Square, .*subway station/);
+    },
+  },
+  {
+    name: 'departures-notices',
+    expectedText: 'Not stopping here',
+    async reachState(app) {
+      const booking = { phone: '555-0100', noticeMinutes: 60, message: null };
+      await app.editResponses<DeparturesResponse>(
+        /departures$/,
+        ({ departures: [first, second, third, fourth], ...body }) => ({
+          ...body,
+          departures: [
+            { ...first, pickupType: 'request' },
+            { ...second, realtime: false, lastKnownAt: second.expectedAt },
+            { ...third, isCancelled: true, isSkipped: true },
+            { ...fourth, pickupType: 'phone', booking },
+          ],
+        })
+      );
+      await openDepartures(app);
     },
   },
   {

@@ -4,7 +4,7 @@ import { selectTransitRoute } from './navigate';
 
 export async function openDepartures(
   app: AppDriver,
-  stopLabel = /^Alder & 5th, 60 meters/
+  stopLabel = /^Alder and 5th, 60 meters/
 ): Promise<void> {
   await app.openTab('Transit');
   await app.pressButton(stopLabel);

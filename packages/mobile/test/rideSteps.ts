@@ -5,7 +5,7 @@ import type { TestApp } from './testApp';
 /** Bus 14 leaves Alder & 5th at 08:05:30. */
 export const RIDE_START_MS = Date.parse('2027-03-02T08:02:00Z');
 
-export const STOP_LABEL = /^Alder & 5th, 60 meters, Toward Central/;
+export const STOP_LABEL = /^Alder and 5th, 60 meters, Toward Central/;
 /** From the Transit tab, these buttons start a ride of 3 stops. */
 export const RIDE_BUTTON_NAMES = [
   STOP_LABEL,

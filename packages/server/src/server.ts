@@ -15,19 +15,30 @@ import {
 } from './http/createHttpServer';
 import { createMetricsApp } from './metricsApp';
 import { deleteExpiredRows } from './services/accounts/deleteExpiredRows';
-import { createServices, preloadRegion, type Services } from './services/createServices';
+import {
+  createServices,
+  preloadRegion,
+  type Services,
+} from './services/createServices';
 
 const MAINTENANCE_INTERVAL_MS = 10 * 60_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 /** With the default of 10, the stack of a query error contains only library frames. */
 const STACK_FRAME_LIMIT = 25;
 
-function scheduleMaintenance({ db, clock, logger }: AppDependencies, { subscriptions }: Services): void {
+function scheduleMaintenance(
+  { db, clock, logger }: AppDependencies,
+  { subscriptions }: Services
+): void {
   setInterval(() => {
     deleteExpiredRows(db, clock.getNowMs()).catch(error =>
       logger.warn({ err: error }, 'Cleanup of expired rows failed')
     );
-    subscriptions.refreshUnsettledPurchases().catch(error => logger.warn({ err: error }, 'Refresh of unsettled purchases failed'));
+    subscriptions
+      .refreshUnsettledPurchases()
+      .catch(error =>
+        logger.warn({ err: error }, 'Refresh of unsettled purchases failed')
+      );
   }, MAINTENANCE_INTERVAL_MS).unref();
 }
 

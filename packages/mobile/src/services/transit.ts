@@ -28,7 +28,8 @@ export async function fetchDepartures(
 ): Promise<DeparturesResponse> {
   const { data } = await http.get<DeparturesResponse>(
     `/transit/stops/${encodeURIComponent(gtfsId)}/departures`,
-    { params: query }
+    // Repeats the name of an array parameter, without brackets.
+    { params: query, paramsSerializer: { indexes: null } }
   );
   return data;
 }

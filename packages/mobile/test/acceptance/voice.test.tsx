@@ -196,7 +196,7 @@ describe('with the cane button and voice, and no component mounted', () => {
     const app = await launchWithCane();
 
     expect(await speakCommand(app, 'when is the next fourteen')).toMatch(
-      /Bus 14 to Central, in \d minutes, live\. It leaves from Alder & 5th/
+      /Bus 14 to Central, in \d minutes, live\. It leaves from Alder and 5th/
     );
     expect(await speakCommand(app, 'follow it')).toContain(
       'Where do you get off?'

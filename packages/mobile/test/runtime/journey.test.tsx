@@ -120,9 +120,9 @@ describe('leg transitions', () => {
       filterSpeech(app, /Bus 14|Ride |stop|Approaching|Now walk|arrived/)
     ).toEqual([
       expect.stringMatching(
-        /^Walk \d+ meters to Alder & 5th for Bus 14 to Central\.$/
+        /^Walk \d+ meters to Alder and 5th for Bus 14 to Central\.$/
       ),
-      'You have arrived at Alder & 5th.',
+      'You have arrived at Alder and 5th.',
       'Bus 14 to Central is expected in 3 minutes. Board at Alder & 5th. Ride 2 stops to Quay Road.',
       'Bus 14 to Central is arriving.',
       'Ride started.',

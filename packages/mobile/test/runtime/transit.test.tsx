@@ -99,6 +99,19 @@ describe('Departures', () => {
     ]);
   });
 
+  it('requests its listed trips by id under a screen reader, so that a delay cannot drop one', async () => {
+    const app = await openDepartures();
+    app.runtime.http.interceptors.request.use(request => ({
+      ...request,
+      params: { ...request.params, limit: 1 },
+    }));
+
+    await app.runAction(() => app.platform.screenReader.setEnabled(true));
+    await app.waitForRequests();
+
+    expect(listDepartureLabels()[1]).toMatch(/^Bus 6 to Quay Road, .*live/);
+  });
+
   it('says neither "now" nor "live" for old results offline', async () => {
     const app = await openDepartures();
 
@@ -107,7 +120,7 @@ describe('Departures', () => {
 
     expect(listDepartureLabels().slice(0, 2)).toEqual([
       expect.stringMatching(/^No longer due, Bus 14/),
-      'Bus 6 to Quay Road, in 1 minute, estimated',
+      'Bus 6 to Quay Road, in 1 minute, last known time, 2 minutes late',
     ]);
     expect(
       screen.getByText('Showing departures from 5 minutes ago')

@@ -10,7 +10,16 @@ import {
   type Route,
 } from '@shoreline/shared';
 import { formatLineName } from '../transit/formatDepartures';
-import { getLeaveAtMs, isRideMissed, listRideLegs } from './rideTiming';
+import {
+  formatDropOffNotice,
+  formatPickupNotice,
+} from '../transit/formatStopService';
+import {
+  getLeaveAtMs,
+  isRideMissed,
+  listRiddenCalls,
+  listRideLegs,
+} from './rideTiming';
 import type { RouteErrorCode } from './types';
 
 const MINUTE_MS = 60_000;
@@ -69,6 +78,20 @@ function formatRides(route: Route, context: FormatContext): string {
   return t('navigate.routes.take', { lines });
 }
 
+/** Returns a notice for each request stop and booking of `route`. */
+export function listStopNotices(
+  route: Route,
+  context: FormatContext
+): string[] {
+  return listRideLegs(route)
+    .map(listRiddenCalls)
+    .flatMap(calls => [
+      formatPickupNotice(calls[0], context),
+      formatDropOffNotice(calls[calls.length - 1], context),
+    ])
+    .filter(notice => notice !== null);
+}
+
 /** Returns everything on a route's card as sentences. */
 export function formatSpokenRoute(
   route: Route,
@@ -92,7 +115,8 @@ export function formatSpokenRoute(
     formatLeaveTime(route, wallTimeMs, context),
   ]
     .filter(clause => clause !== null)
-    .map(clause => t('instructions.sentence', { clause }))
+    .map((clause): string => t('instructions.sentence', { clause }))
+    .concat(listStopNotices(route, context))
     .join(' ');
 }
 

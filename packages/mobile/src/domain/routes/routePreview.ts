@@ -1,6 +1,7 @@
 // Converts a route to the rows of the Steps screen.
 
 import {
+  expandAbbreviations,
   formatArrivalSentence,
   formatBranchSentence,
   formatFeatureSentence,
@@ -8,6 +9,8 @@ import {
   formatSpokenDistance,
   formatSpokenDuration,
   formatStepInstruction,
+  getSpokenHeadsign,
+  getSpokenStopName,
   type Feature,
   type FormatContext,
   type Leg,
@@ -19,6 +22,10 @@ import {
   type WalkingRoute,
 } from '@shoreline/shared';
 import { formatLineName, formatTimeOfDay } from '../transit/formatDepartures';
+import {
+  formatDropOffNotice,
+  formatPickupNotice,
+} from '../transit/formatStopService';
 import { listRiddenCalls } from './rideTiming';
 
 type PreviewAction =
@@ -89,7 +96,7 @@ function createAccessSection(
   ride: RideLeg,
   context: FormatContext
 ): PreviewSection {
-  const [{ name }] = listRiddenCalls(ride);
+  const name = getSpokenStopName(listRiddenCalls(ride)[0]);
   const { heading, rows } = createWalkSection(route, name, context);
   return { heading, rows: rows.slice(0, -1) };
 }
@@ -97,23 +104,31 @@ function createAccessSection(
 function createBoardingRow(leg: RideLeg, context: FormatContext): PreviewRow {
   const { t } = context;
   const { trip, entranceName } = leg;
-  const [{ name, platform, realtime, expectedDepartureAt }] =
-    listRiddenCalls(leg);
-  const departureKey = realtime ? 'expectedDeparture' : 'scheduledDeparture';
+  const [call] = listRiddenCalls(leg);
+  const { platform, realtime, isLastKnown, expectedDepartureAt } = call;
+  const name = getSpokenStopName(call);
+  const unconfirmedKey = isLastKnown
+    ? 'lastKnownDeparture'
+    : 'scheduledDeparture';
+  const departureKey = realtime ? 'expectedDeparture' : unconfirmedKey;
   return {
     action: { type: 'board', line: trip },
     title: t('navigate.steps.board', {
       line: formatLineName(trip, context),
-      headsign: trip.headsign,
+      headsign: getSpokenHeadsign(trip),
     }),
     details: omitMissing([
       platform
         ? t('navigate.steps.fromPlatform', { name, platform })
         : t('navigate.steps.from', { name }),
-      entranceName && t('navigate.steps.entrance', { name: entranceName }),
+      entranceName &&
+        t('navigate.steps.entrance', {
+          name: expandAbbreviations(entranceName),
+        }),
       t(`navigate.steps.${departureKey}`, {
         time: formatTimeOfDay(Date.parse(expectedDepartureAt), context),
       }),
+      formatPickupNotice(call, context),
     ]),
     features: [],
   };
@@ -125,9 +140,11 @@ function createRideSection(
 ): PreviewSection {
   const { t } = context;
   const calls = listRiddenCalls(leg);
-  const { name, expectedArrivalAt } = calls[calls.length - 1];
+  const lastCall = calls[calls.length - 1];
+  const name = getSpokenStopName(lastCall);
   const durationMs =
-    Date.parse(expectedArrivalAt) - Date.parse(calls[0].expectedDepartureAt);
+    Date.parse(lastCall.expectedArrivalAt) -
+    Date.parse(calls[0].expectedDepartureAt);
   const alightingRow: PreviewRow = {
     action: { type: 'alight' },
     title: t('navigate.steps.alight', { name }),
@@ -136,7 +153,9 @@ function createRideSection(
         count: calls.length - 1,
         duration: formatSpokenDuration(durationMs / 1000, t),
       }),
-      leg.exitName && t('navigate.steps.exit', { name: leg.exitName }),
+      formatDropOffNotice(lastCall, context),
+      leg.exitName &&
+        t('navigate.steps.exit', { name: expandAbbreviations(leg.exitName) }),
     ]),
     features: [],
   };

@@ -6,9 +6,17 @@ export const MAX_LIVE_AGE_MS = 90_000;
 /** A departure reads "now" for this long after its expected time. */
 const DEPARTURE_GRACE_MS = MINUTE_MS;
 
-/** `estimated` is a realtime prediction older than MAX_LIVE_AGE_MS. */
+/** `lastKnown` is a prediction older than MAX_LIVE_AGE_MS, on the server or on the phone. */
 export type DepartureStatus =
-  'live' | 'estimated' | 'scheduled' | 'cancelled' | 'expired';
+  'live' | 'lastKnown' | 'scheduled' | 'cancelled' | 'skipped' | 'expired';
+
+export function isUnavailableStatus(status: DepartureStatus) {
+  return status === 'cancelled' || status === 'skipped' || status === 'expired';
+}
+
+export function getDepartureTimeMs(departure: Departure): number {
+  return Date.parse(departure.lastKnownAt ?? departure.expectedAt);
+}
 
 export function getMinutesLeft(
   expectedAtMs: number,
@@ -18,25 +26,24 @@ export function getMinutesLeft(
 }
 
 export function getDepartureStatus(
-  { expectedAt, isCancelled, realtime }: Departure,
+  departure: Departure,
   wallTimeMs: number,
   ageMs = 0
 ): DepartureStatus {
-  if (wallTimeMs > Date.parse(expectedAt) + DEPARTURE_GRACE_MS)
+  if (wallTimeMs > getDepartureTimeMs(departure) + DEPARTURE_GRACE_MS)
     return 'expired';
-  if (isCancelled) return 'cancelled';
-  if (!realtime) return 'scheduled';
-  return ageMs > MAX_LIVE_AGE_MS ? 'estimated' : 'live';
+  if (departure.isSkipped) return 'skipped';
+  if (departure.isCancelled) return 'cancelled';
+  if (departure.lastKnownAt) return 'lastKnown';
+  if (!departure.realtime) return 'scheduled';
+  return ageMs > MAX_LIVE_AGE_MS ? 'lastKnown' : 'live';
 }
 
 /** Returns the delay in whole minutes. It is negative for an early departure. */
-export function getDelayMinutes({
-  expectedAt,
-  scheduledAt,
-}: Departure): number {
-  return Math.trunc(
-    (Date.parse(expectedAt) - Date.parse(scheduledAt)) / MINUTE_MS
-  );
+export function getDelayMinutes(departure: Departure): number {
+  const delayMs =
+    getDepartureTimeMs(departure) - Date.parse(departure.scheduledAt);
+  return Math.trunc(delayMs / MINUTE_MS);
 }
 
 /** Includes `stopSequence`, because a loop departs from one stop twice. */

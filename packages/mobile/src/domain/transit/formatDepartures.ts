@@ -1,5 +1,6 @@
 import {
   formatSpokenDuration,
+  getSpokenHeadsign,
   type Departure,
   type FormatContext,
   type TransitLine,
@@ -7,21 +8,26 @@ import {
 import {
   getDelayMinutes,
   getDepartureStatus,
+  getDepartureTimeMs,
   getMinutesLeft,
+  isUnavailableStatus,
   type DepartureStatus,
 } from './departures';
+import { formatPickupNotice } from './formatStopService';
 
 /** A later departure is given as a time of day. */
 export const MAX_COUNTDOWN_MINUTES = 60;
 
-/** Examples: "Bus 14", "Line E tram", "Red Line train", "Hingham Ferry". */
+/** Examples: "Bus 14", "Green Line E", "Line A train", "Red Line train", "Hingham Ferry". */
 export function formatLineName(
-  { line, mode }: TransitLine,
+  { line, fullLineName, mode }: TransitLine,
   { t }: FormatContext
 ): string {
+  if (fullLineName) return fullLineName;
   const vehicle = t(`transit.vehicle.${mode}`);
   const words = line.toLowerCase().split(' ');
-  if (words.includes(vehicle)) return line;
+  const vehicleNouns = [vehicle, ...t('transit.otherVehicleNouns').split(' ')];
+  if (words.some(word => vehicleNouns.includes(word))) return line;
   if (words.includes(t('transit.lineNoun')))
     return t('transit.namedLine', { line, vehicle });
   // TTS engines join a single letter to the preceding word, or pronounce "A" as an article.
@@ -30,14 +36,14 @@ export function formatLineName(
     : t(`transit.lineName.${mode}`, { line });
 }
 
-/** Example: "Bus 14 to Central". */
+/** Uses the spoken headsign. Example: "Bus 14 to Central". */
 export function formatServiceName(
-  service: TransitLine & { headsign: string },
+  service: TransitLine & Pick<Departure, 'headsign' | 'spokenHeadsign'>,
   context: FormatContext
 ): string {
   return context.t('transit.serviceName', {
     lineName: formatLineName(service, context),
-    headsign: service.headsign,
+    headsign: getSpokenHeadsign(service),
   });
 }
 
@@ -108,20 +114,22 @@ export function formatSpokenDeparture(
   const { t } = context;
   const { platform } = departure;
   const service = formatServiceName(departure, context);
-  const expectedAtMs = Date.parse(departure.expectedAt);
-  if (status === 'cancelled' || status === 'expired') {
+  const expectedAtMs = getDepartureTimeMs(departure);
+  if (isUnavailableStatus(status)) {
     return t(`transit.spokenStatus.${status}`, {
       service,
       time: formatTimeOfDay(expectedAtMs, context),
     });
   }
-  return [
+  const summary = [
     service,
     formatSpokenWait(expectedAtMs, wallTimeMs, context),
     t(`transit.spokenStatus.${status}`),
-    status === 'live' && formatDelay(departure, context),
+    status !== 'scheduled' && formatDelay(departure, context),
     platform && t('transit.spokenPlatform', { platform }),
   ]
     .filter(Boolean)
     .join(', ');
+  const notice = formatPickupNotice(departure, context);
+  return notice ? `${summary}. ${notice}` : summary;
 }

@@ -1,6 +1,8 @@
 import {
+  expandAbbreviations,
   formatList,
   formatSpokenDistance,
+  getSpokenStopName,
   type FormatContext,
   type TransitStop,
 } from '@shoreline/shared';
@@ -10,9 +12,10 @@ const MAX_LISTED_HEADSIGN_COUNT = 2;
 
 /** Returns "Toward Central", which distinguishes two stops of one name. */
 export function formatStopDirection(
-  { headsigns }: TransitStop,
+  { headsigns, isOutOfService }: TransitStop,
   { t }: FormatContext
 ): string {
+  if (isOutOfService) return t('transit.stops.outOfService');
   return headsigns.length > 0
     ? t('transit.stops.toward', {
         headsigns: formatList(headsigns.slice(0, MAX_LISTED_HEADSIGN_COUNT), t),
@@ -22,7 +25,9 @@ export function formatStopDirection(
 
 function formatSpokenLines(stop: TransitStop, { t }: FormatContext): string {
   const { lines, mode } = stop;
-  const names = listMainLines(stop).map(({ line }) => line);
+  const names = listMainLines(stop).map(
+    ({ line, fullLineName }) => fullLineName ?? line
+  );
   const unlistedCount = lines.length - names.length;
   if (unlistedCount > 0)
     names.push(t('transit.stops.moreLines', { count: unlistedCount }));
@@ -32,15 +37,16 @@ function formatSpokenLines(stop: TransitStop, { t }: FormatContext): string {
   });
 }
 
-/** Example: "Alder & 5th, 60 meters, Toward Central, bus stop for 6 and 14". */
+/** Example: "Alder and 5th, 60 meters, Toward Central, bus stop for 6 and 14". */
 export function formatSpokenStop(
   stop: TransitStop,
   context: FormatContext
 ): string {
+  const headsigns = stop.headsigns.map(expandAbbreviations);
   return [
-    stop.name,
+    getSpokenStopName(stop),
     formatSpokenDistance(stop.distanceM, context),
-    formatStopDirection(stop, context),
+    formatStopDirection({ ...stop, headsigns }, context),
     formatSpokenLines(stop, context),
   ].join(', ');
 }

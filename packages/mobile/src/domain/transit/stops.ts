@@ -1,4 +1,6 @@
 import {
+  expandAbbreviations,
+  getSpokenStopName,
   STOP_CATEGORY_BY_MODE,
   toCoordinates,
   type Place,
@@ -9,6 +11,7 @@ import {
 export const NEARBY_STOP_RADIUS_M = 500;
 /** A hub can have dozens of lines. */
 const MAX_LISTED_LINE_COUNT = 4;
+const STOP_PLACE_ID_PREFIX = 'stop:';
 
 /** Returns the lines that a stop's row names. They are taken from each mode in turn, so that no mode is hidden. */
 export function listMainLines({ lines }: TransitStop): TransitLine[] {
@@ -20,16 +23,27 @@ export function listMainLines({ lines }: TransitStop): TransitLine[] {
   return lines.filter(line => mainLines.includes(line));
 }
 
-/** Returns `stop` as the destination of a walk. */
+/** Returns `stop` as the destination of a walk, under its spoken name. */
 export function toStopDestination(
-  stop: Pick<TransitStop, 'gtfsId' | 'name' | 'mode' | 'lat' | 'lon'>
+  stop: Pick<
+    TransitStop,
+    'gtfsId' | 'name' | 'spokenName' | 'mode' | 'lat' | 'lon'
+  >
 ): Place {
   return {
     ...toCoordinates(stop),
-    id: `stop:${stop.gtfsId}`,
+    id: STOP_PLACE_ID_PREFIX + stop.gtfsId,
     providerPlaceId: stop.gtfsId,
-    name: stop.name,
+    name: getSpokenStopName(stop),
     category: STOP_CATEGORY_BY_MODE[stop.mode],
     address: '',
   };
+}
+
+/** A stop that comes from search or a saved place has its written name. */
+export function getSpokenPlaceName({
+  id,
+  name,
+}: Pick<Place, 'id' | 'name'>): string {
+  return id.startsWith(STOP_PLACE_ID_PREFIX) ? expandAbbreviations(name) : name;
 }

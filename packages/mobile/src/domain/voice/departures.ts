@@ -6,7 +6,7 @@ import {
   type TransitStop,
   type VoiceSlots,
 } from '@shoreline/shared';
-import { getMinutesLeft } from '../transit/departures';
+import { getDepartureTimeMs, getMinutesLeft } from '../transit/departures';
 import { MAX_COUNTDOWN_MINUTES } from '../transit/formatDepartures';
 import { filterByStopName, isSameName } from './names';
 import type { StopDeparture } from './types';
@@ -81,7 +81,7 @@ export function rankDepartures(
   nowMs: number
 ): StopDeparture[] {
   const isSoon = ({ departure }: StopDeparture) =>
-    getMinutesLeft(Date.parse(departure.expectedAt), nowMs) <=
+    getMinutesLeft(getDepartureTimeMs(departure), nowMs) <=
     MAX_COUNTDOWN_MINUTES;
   return [
     ...candidates.filter(isSoon),

@@ -171,6 +171,7 @@ export const navigate = {
     from: 'From {{name}}.',
     fromPlatform: 'From {{name}}, platform {{platform}}.',
     entrance: 'Entrance: {{name}}.',
+    lastKnownDeparture: 'Last known time: {{time}}.',
     expectedDeparture: 'Expected at {{time}}.',
     scheduledDeparture: 'Scheduled for {{time}}.',
     alight: 'Get off at {{name}}',

@@ -7,6 +7,8 @@ export const transit = {
     ferry: 'ferry',
     other: 'vehicle',
   },
+  /** A line name that contains one of these words needs no other noun. */
+  otherVehicleNouns: 'trolley streetcar shuttle coach boat',
   lineNoun: 'line',
   namedLine: '{{line}} {{vehicle}}',
   letteredLine: 'Line {{line}} {{vehicle}}',
@@ -42,17 +44,35 @@ export const transit = {
   spokenPlatform: 'platform {{platform}}',
   status: {
     live: 'Live',
-    estimated: 'Estimated',
+    lastKnown: 'Last known',
     scheduled: 'Scheduled',
     cancelled: 'Cancelled',
+    skipped: 'Not stopping here',
     expired: 'No longer due',
   },
   spokenStatus: {
     live: 'live',
-    estimated: 'estimated',
+    lastKnown: 'last known time',
     scheduled: 'scheduled',
     cancelled: 'Cancelled, {{service}}, {{time}}',
+    skipped: 'Not stopping here, {{service}}, {{time}}',
     expired: 'No longer due, {{service}}, {{time}}',
+  },
+  pickup: {
+    request: 'Request stop. Signal the driver to board.',
+    phone: 'Booking needed',
+  },
+  dropOff: {
+    request:
+      'You get off at a request stop. Tell the driver or crew when you board.',
+    phone: 'Booking needed to get off',
+  },
+  booking: {
+    call: 'Call {{contact}}',
+    callAhead: 'Call {{contact}} at least {{period}} ahead',
+    operator: 'the operator',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
   },
   refreshFailed: 'Couldn’t refresh',
   showDetails: 'Show details',
@@ -67,6 +87,7 @@ export const transit = {
     heading: 'Stops within {{distance}}',
     toward: 'Toward {{headsigns}}',
     dropOffOnly: 'Drop-off only',
+    outOfService: 'No service in the next 7 days',
     spokenLines: '{{stopType}} for {{lines}}',
     moreLines: '{{count}} more',
     hint: 'Shows departures',
@@ -85,6 +106,7 @@ export const transit = {
     walk: 'Walk to this stop',
     hint: 'Asks where you get off',
     cancelledMessage: 'That one is cancelled. Choose another.',
+    skippedMessage: 'That one won’t stop here. Choose another.',
     empty: {
       title: 'No departures',
       message: 'None is listed here for the next 7 days. Try another stop.',

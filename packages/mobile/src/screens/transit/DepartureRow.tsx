@@ -3,6 +3,8 @@ import { formatWrittenDuration, type Departure } from '@shoreline/shared';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
+import Hand from 'lucide-react-native/icons/hand';
+import Phone from 'lucide-react-native/icons/phone';
 import Radio from 'lucide-react-native/icons/radio';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -12,7 +14,9 @@ import { LineBadge } from '../../components/LineBadge';
 import { ListRow } from '../../components/ListRow';
 import { useAccessibility } from '../../context/AccessibilityContext';
 import {
+  getDepartureTimeMs,
   getMinutesLeft,
+  isUnavailableStatus,
   type DepartureStatus,
 } from '../../domain/transit/departures';
 import {
@@ -22,6 +26,7 @@ import {
   formatTimeOfDay,
   MAX_COUNTDOWN_MINUTES,
 } from '../../domain/transit/formatDepartures';
+import { formatPickupNotice } from '../../domain/transit/formatStopService';
 import { useFormatContext } from '../../hooks/store';
 import { useOverlays } from '../../hooks/useOverlays';
 import { spacing } from '../../theme/metrics';
@@ -32,9 +37,10 @@ const MAX_LEADING_LINE_LENGTH = 11;
 
 const STATUS_STYLES = {
   live: { icon: Radio, color: 'success', variant: 'label' },
-  estimated: { icon: Clock },
+  lastKnown: { icon: Clock },
   scheduled: { icon: CalendarClock },
   cancelled: { icon: CircleX, color: 'danger', variant: 'label' },
+  skipped: { icon: CircleX, color: 'danger', variant: 'label' },
   expired: { icon: Clock },
 } as const;
 
@@ -47,9 +53,9 @@ interface DepartureRowProps {
 function DepartureTime({ departure, status, wallTimeMs }: DepartureRowProps) {
   const format = useFormatContext();
   const { isLargeText } = useAccessibility();
-  const expectedAtMs = Date.parse(departure.expectedAt);
+  const expectedAtMs = getDepartureTimeMs(departure);
   const minutesLeft = getMinutesLeft(expectedAtMs, wallTimeMs);
-  const isUnavailable = status === 'cancelled' || status === 'expired';
+  const isUnavailable = isUnavailableStatus(status);
 
   if (isUnavailable || minutesLeft > MAX_COUNTDOWN_MINUTES) {
     const day = formatDay(expectedAtMs, wallTimeMs, format);
@@ -91,13 +97,18 @@ export function DepartureRow({
   const { t } = format;
   const { line, mode, color, headsign, platform, isCancelled } = departure;
   const isLongLine = line.length > MAX_LEADING_LINE_LENGTH;
+  const isPredicted = status === 'live' || status === 'lastKnown';
+  const pickupNotice =
+    !isUnavailableStatus(status) && formatPickupNotice(departure, format);
   const statusParts = [
     t(`transit.status.${status}`),
-    status === 'live' && formatDelay(departure, format, formatWrittenDuration),
+    isPredicted && formatDelay(departure, format, formatWrittenDuration),
   ];
 
   function chooseDeparture(): void {
-    if (isCancelled)
+    if (departure.isSkipped)
+      showSnackbar({ message: t('transit.departures.skippedMessage') });
+    else if (isCancelled)
       showSnackbar({ message: t('transit.departures.cancelledMessage') });
     else navigation.navigate('RideDestination', { departure });
   }
@@ -127,6 +138,14 @@ export function DepartureRow({
       <StatusLine {...STATUS_STYLES[status]}>
         {statusParts.filter(Boolean).join(' · ')}
       </StatusLine>
+      {pickupNotice && (
+        <StatusLine
+          icon={departure.pickupType === 'phone' ? Phone : Hand}
+          color="text"
+        >
+          {pickupNotice}
+        </StatusLine>
+      )}
     </ListRow>
   );
 }

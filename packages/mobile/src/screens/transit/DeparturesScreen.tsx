@@ -13,6 +13,7 @@ import { Button } from '../../components/Button';
 import { RequestNotice } from '../../components/connected/RequestNotice';
 import { Screen } from '../../components/Screen';
 import { joinSpokenParts } from '../../components/SpokenGroup';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { MAX_LIVE_AGE_MS } from '../../domain/transit/departures';
 import { toStopDestination } from '../../domain/transit/stops';
 import {
@@ -63,14 +64,22 @@ function useStopSubtitle(stop: TransitStop) {
 
 function StopDepartures({ gtfsId }: { gtfsId: string }) {
   const dispatch = useAppDispatch();
+  const { isScreenReaderEnabled } = useAccessibility();
   const isShown = useIsShown();
   const isOnline = useAppSelector(selectIsOnline);
   const refreshedAtMs = useTime(REFRESH_INTERVAL_MS).nowMs;
   const { result, errorCode } = useAppSelector(selectDepartures);
 
   useEffect(() => {
-    if (isShown) void dispatch(loadDepartures(gtfsId));
-  }, [dispatch, gtfsId, isOnline, isShown, refreshedAtMs]);
+    if (isShown) void dispatch(loadDepartures(gtfsId, isScreenReaderEnabled));
+  }, [
+    dispatch,
+    gtfsId,
+    isOnline,
+    isScreenReaderEnabled,
+    isShown,
+    refreshedAtMs,
+  ]);
 
   // An outdated result is shown only when a reload fails.
   const shownResult =
@@ -84,7 +93,7 @@ function StopDepartures({ gtfsId }: { gtfsId: string }) {
         resultKind="departures"
         errorCode={errorCode}
         fetchedAtMs={shownResult?.fetchedAtMs}
-        onRetry={() => dispatch(loadDepartures(gtfsId))}
+        onRetry={() => dispatch(loadDepartures(gtfsId, isScreenReaderEnabled))}
       />
       {shownResult && (
         <DepartureList

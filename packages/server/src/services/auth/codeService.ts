@@ -55,7 +55,10 @@ export function createCodeService(
 
   /** Sends after the response, so that SMTP affects neither its content nor its timing. */
   function mailCode(email: string, purpose: CodePurpose, code: string): void {
-    void deliverMail(`${purpose}:${email}`, createCodeMessage(email, purpose, code));
+    void deliverMail(
+      `${purpose}:${email}`,
+      createCodeMessage(email, purpose, code)
+    );
   }
 
   async function sendCode(email: string, purpose: CodePurpose): Promise<void> {

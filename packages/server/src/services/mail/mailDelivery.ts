@@ -17,7 +17,11 @@ function isTemporaryFailure(error: { code?: string; responseCode?: number }) {
  * Returns a function that sends a message after the current event and retries temporary
  * failures. It never rejects. A message cancels the retries of an earlier one with the same `key`.
  */
-export function createMailDelivery(mailer: Mailer, logger: Logger, retryDelaysMs = RETRY_DELAYS_MS) {
+export function createMailDelivery(
+  mailer: Mailer,
+  logger: Logger,
+  retryDelaysMs = RETRY_DELAYS_MS
+) {
   const latestMessageByKey = new Map<string, MailMessage>();
 
   /** Returns true when another attempt can succeed. */

@@ -63,7 +63,10 @@ export function connectAppStore(
   const shouldCheckRevocation = true;
   return {
     client: new AppStoreClient(
-{ baseUrl: API_URL_BY_ENVIRONMENT[environment], timeoutMs: STORE_TIMEOUT_MS },
+      {
+        baseUrl: API_URL_BY_ENVIRONMENT[environment],
+        timeoutMs: STORE_TIMEOUT_MS,
+      },
       privateKey,
       keyId,
       issuerId,
@@ -114,9 +117,13 @@ function isPermanentVerificationFailure(error: unknown): boolean {
 }
 
 /** Returns no transactions when the App Store refuses `transactionId`. */
-async function fetchLastTransactions(client: AppStoreClient, transactionId: string) {
+async function fetchLastTransactions(
+  client: AppStoreClient,
+  transactionId: string
+) {
   try {
-    const { data: groups = [] } = await client.getAllSubscriptionStatuses(transactionId);
+    const { data: groups = [] } =
+      await client.getAllSubscriptionStatuses(transactionId);
     return groups.flatMap(group => group.lastTransactions ?? []);
   } catch (error) {
     const isRefusal =
@@ -159,8 +166,8 @@ export function createAppleVerifier(
     const [environment, transactionId] = purchaseId.split(':');
     const { client, verifier } = connections[environment as SignedEnvironment];
     const item = (await fetchLastTransactions(client, transactionId)).find(
-        ({ originalTransactionId }) => originalTransactionId === transactionId
-      );
+      ({ originalTransactionId }) => originalTransactionId === transactionId
+    );
     if (!item) {
       throw new ApiError(
         'invalid_receipt',

@@ -84,14 +84,20 @@ export function createSubscriptionService(dependencies: AppDependencies) {
       .updateTable('subscriptions')
       .set({ next_check_at: new Date(nowMs + RECHECK_INTERVAL_MS) })
       .where('next_check_at', '<=', new Date(nowMs))
-      .returning(['user_id as userId', 'platform', 'purchase_id as purchaseId']);
+      .returning([
+        'user_id as userId',
+        'platform',
+        'purchase_id as purchaseId',
+      ]);
   }
 
   /** After an outage, the last known status is retained. */
   async function refreshPurchase(key: PurchaseKey): Promise<void> {
     const { userId, platform, purchaseId } = key;
     try {
-      await syncPurchase(userId, platform, store => store.fetchPurchase(purchaseId));
+      await syncPurchase(userId, platform, store =>
+        store.fetchPurchase(purchaseId)
+      );
     } catch (error) {
       logger.warn({ err: error, platform }, 'Subscription refresh failed');
       if (error instanceof ApiError && error.code === 'invalid_receipt') {
@@ -122,7 +128,11 @@ export function createSubscriptionService(dependencies: AppDependencies) {
       .where('status', '!=', 'expired')
       // A settled purchase is not due before its expiry.
       .where(builder =>
-        builder('status', '=', 'none').or('expires_at', '>', new Date(clock.getNowMs()))
+        builder('status', '=', 'none').or(
+          'expires_at',
+          '>',
+          new Date(clock.getNowMs())
+        )
       )
       .execute();
     for (const key of keys) await refreshPurchase(key);

@@ -73,6 +73,37 @@ describe('departures', () => {
       'Cancelled, Bus 14 to Central, 8:05 AM',
       createDeparture(300, { isCancelled: true }),
     ],
+    [
+      'Not stopping here, Bus 14 to Central, 8:05 AM',
+      createDeparture(300, { isCancelled: true, isSkipped: true }),
+    ],
+    [
+      'Bus 14 to Central, in 4 minutes, last known time, 6 minutes late',
+      createDeparture(-120, { realtime: false, lastKnownAt: toTimestamp(240) }),
+    ],
+    [
+      'Green Line E to Heath Street, now, live',
+      createDeparture(0, {
+        line: 'E',
+        fullLineName: 'Green Line E',
+        headsign: 'Heath St',
+      }),
+    ],
+    [
+      'Bus 14 to Central, now, live. Request stop. Signal the driver to board.',
+      createDeparture(0, { pickupType: 'request' }),
+    ],
+    [
+      'Bus 14 to Central, now, live. Booking needed. Call the operator.',
+      createDeparture(0, { pickupType: 'phone' }),
+    ],
+    [
+      'Bus 14 to Central, now, live. Booking needed. Call 555-0100 at least 30 minutes ahead.',
+      createDeparture(0, {
+        pickupType: 'phone',
+        booking: { phone: '555-0100', noticeMinutes: 30, message: null },
+      }),
+    ],
     ['No longer due, Bus 14 to Central, 7:58 AM', createDeparture(-120)],
     ['Bus 14 to Central, at 10:00 AM, live', createDeparture(2 * 3600)],
     [
@@ -86,9 +117,9 @@ describe('departures', () => {
     ).toBe(expectedText);
   });
 
-  it('returns status estimated for a prediction older than MAX_LIVE_AGE_MS', () => {
+  it('returns status lastKnown for a prediction older than MAX_LIVE_AGE_MS', () => {
     expect(getDepartureStatus(createDeparture(200), START_MS, 91_000)).toBe(
-      'estimated'
+      'lastKnown'
     );
   });
 
@@ -97,6 +128,7 @@ describe('departures', () => {
     ['E', 'tram', 'Line E tram'],
     ['7', 'tram', 'Tram 7'],
     ['Mattapan Line', 'tram', 'Mattapan Line tram'],
+    ['Mattapan Trolley', 'tram', 'Mattapan Trolley'],
     ['Hingham Ferry', 'ferry', 'Hingham Ferry'],
     ['Busway', 'bus', 'Bus Busway'],
   ] as const)(
@@ -112,7 +144,7 @@ describe('departures', () => {
 describe('stops', () => {
   const stop: TransitStop = {
     gtfsId: 'stop',
-    name: 'Alder',
+    name: 'Alder St @ 5th Av',
     lat: 0,
     lon: 0,
     distanceM: 62,
@@ -123,7 +155,7 @@ describe('stops', () => {
 
   it('speaks the distance, the direction and the lines', () => {
     expect(formatSpokenStop(stop, format)).toBe(
-      'Alder, 60 meters, Toward Central, bus stop for 14'
+      'Alder Street at 5th Avenue, 60 meters, Toward Central, bus stop for 14'
     );
   });
 

@@ -1,6 +1,7 @@
 import { formatCrossingBreakdown, type Route } from '@shoreline/shared';
 import { AppText } from '../../../components/AppText';
 import { SelectableCard } from '../../../components/SelectableCard';
+import { listStopNotices } from '../../../domain/routes/formatRouteOptions';
 import { useAppDispatch, useFormatContext } from '../../../hooks/store';
 import { routeSelected } from '../../../store/features/routeOptions/slice';
 import { RouteChips } from './RouteChips';
@@ -16,6 +17,7 @@ export function RouteCard({ route, index, isSelected }: RouteCardProps) {
   const dispatch = useAppDispatch();
   const context = useFormatContext();
   const { summary, ...text } = useRouteText(route);
+  const stopNotices = listStopNotices(route, context);
   // The chip alone describes crossings that are all audible.
   const hasBreakdown =
     route.crossingCountByControl.audible_signal < route.crossingCount;
@@ -30,6 +32,9 @@ export function RouteCard({ route, index, isSelected }: RouteCardProps) {
       onSelect={() => dispatch(routeSelected(index))}
     >
       <RouteChips route={route} />
+      {stopNotices.length > 0 && (
+        <AppText variant="label">{stopNotices.join(' ')}</AppText>
+      )}
       {isSelected && hasBreakdown && (
         <AppText variant="secondary">
           {formatCrossingBreakdown(route, context)}

@@ -9,6 +9,7 @@ import {
   formatRemainingWalk,
 } from '../../../domain/guidance/prompts/statements';
 import type { GuidanceInput } from '../../../domain/guidance/types';
+import { getSpokenPlaceName } from '../../../domain/transit/stops';
 import { selectCurrentFix } from '../../core/device/slice';
 import { selectIsPermissionGranted } from '../../core/permissions/slice';
 import { selectFormatContext } from '../../core/settings/slice';
@@ -71,7 +72,11 @@ export function startGuidance({
   isFinalLeg,
 }: WalkLeg): AppThunk {
   return (dispatch, getState, { platform }) => {
-    const plan = { route, destinationName: destination.name, isFinalLeg };
+    const plan = {
+      route,
+      destinationName: getSpokenPlaceName(destination),
+      isFinalLeg,
+    };
     dispatch(
       guidanceChanged(createGuidanceState(plan, platform.clock.getNowMs()))
     );

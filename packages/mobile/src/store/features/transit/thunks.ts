@@ -17,7 +17,7 @@ import { selectLastFix } from '../../core/device/slice';
 import { loadAtCurrentFix } from '../../core/device/thunks';
 import { loadRemoteResult, type RequestOutcome } from '../../core/remoteResult';
 import type { AppThunk } from '../../types';
-import { departuresSlice, nearbyStopsSlice } from './slice';
+import { departuresSlice, nearbyStopsSlice, selectDepartures } from './slice';
 
 export function loadStops(origin: Coordinates) {
   return loadRemoteResult(nearbyStopsSlice, toCoordinates(origin), http =>
@@ -30,10 +30,23 @@ export function loadNearbyStops() {
   return loadAtCurrentFix(loadStops);
 }
 
-export function loadDepartures(gtfsId: string) {
-  return loadRemoteResult(departuresSlice, gtfsId, http =>
-    fetchDepartures(http, gtfsId)
-  );
+/** With `keepsListedTrips`, a departure of the previous result stays when a delay moves it beyond the limit. */
+export function loadDepartures(
+  gtfsId: string,
+  keepsListedTrips: boolean
+): AppThunk<Promise<unknown>> {
+  return (dispatch, getState) => {
+    const { result } = selectDepartures(getState());
+    const includeTripId =
+      keepsListedTrips && result?.query === gtfsId
+        ? result.data.departures.map(departure => departure.tripId)
+        : undefined;
+    return dispatch(
+      loadRemoteResult(departuresSlice, gtfsId, http =>
+        fetchDepartures(http, gtfsId, { includeTripId })
+      )
+    );
+  };
 }
 
 /** The promise never rejects. */

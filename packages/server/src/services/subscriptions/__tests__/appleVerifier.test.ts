@@ -24,11 +24,15 @@ const TRANSACTION = {
   expiresDate: Date.UTC(2030, 0, 1),
 };
 
-function connectMock(mockUrl: string, environment: SignedEnvironment, timeoutMs: number) {
+function connectMock(
+  mockUrl: string,
+  environment: SignedEnvironment,
+  timeoutMs: number
+) {
   const { bundleId } = TRANSACTION;
   return {
     client: new AppStoreClient(
-{ baseUrl: `${mockUrl}/${environment}`, timeoutMs },
+      { baseUrl: `${mockUrl}/${environment}`, timeoutMs },
       CHAIN.leaf.privateKey,
       'key',
       'issuer',
@@ -157,9 +161,14 @@ it.each([
 });
 
 it('rejects a transaction that the App Store does not have', async () => {
-  const verifier = await startAppStoreMock({ httpStatus: 404, errorCode: APIError.TRANSACTION_ID_NOT_FOUND });
+  const verifier = await startAppStoreMock({
+    httpStatus: 404,
+    errorCode: APIError.TRANSACTION_ID_NOT_FOUND,
+  });
 
-  await expect(verifier.verifyReceipt(createToken())).rejects.toMatchObject({ code: 'invalid_receipt' });
+  await expect(verifier.verifyReceipt(createToken())).rejects.toMatchObject({
+    code: 'invalid_receipt',
+  });
 });
 
 it.each([
@@ -171,7 +180,9 @@ it.each([
 ])('does not treat %j as an invalid receipt', async options => {
   const verifier = await startAppStoreMock(options);
 
-  await expect(verifier.verifyReceipt(createToken())).rejects.not.toBeInstanceOf(ApiError);
+  await expect(
+    verifier.verifyReceipt(createToken())
+  ).rejects.not.toBeInstanceOf(ApiError);
 });
 
 it('throws an error whose log entry has the HTTP status', async () => {
@@ -179,7 +190,9 @@ it('throws an error whose log entry has the HTTP status', async () => {
   const logLines: string[] = [];
   const logger = createLogger('error', { write: line => logLines.push(line) });
 
-  await verifier.verifyReceipt(createToken()).catch(error => logger.error({ err: error }, 'Failed'));
+  await verifier
+    .verifyReceipt(createToken())
+    .catch(error => logger.error({ err: error }, 'Failed'));
 
   expect(JSON.parse(logLines[0]).err.status).toBe(401);
 });

@@ -61,7 +61,9 @@ function createMockApp(purchaseByToken: Record<string, MockPurchase>) {
         const purchase = purchaseByToken[params.token];
         purchase.queryCount += 1;
         if (purchase.isHung) return;
-        response.status(purchase.httpStatus).send(purchase.body ?? serializePurchase(purchase));
+        response
+          .status(purchase.httpStatus)
+          .send(purchase.body ?? serializePurchase(purchase));
       }
     )
     .post<{ token: string }>(

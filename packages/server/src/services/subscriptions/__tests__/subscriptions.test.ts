@@ -257,12 +257,20 @@ describe('GET /subscription', () => {
 it.each([
   ['a failed acknowledgement', { acknowledgementHttpStatus: 500 }],
   ['a late payment', { state: 'PENDING' }],
-])('acknowledges a purchase after %s without a request from its user', async (_title, overrides) => {
-  const { purchase } = await createSubscriber(overrides);
-  Object.assign(purchase, { acknowledgementHttpStatus: 204, state: 'ACTIVE' });
-  api.clock.advanceMs(RECHECK_INTERVAL_MS);
+])(
+  'acknowledges a purchase after %s without a request from its user',
+  async (_title, overrides) => {
+    const { purchase } = await createSubscriber(overrides);
+    Object.assign(purchase, {
+      acknowledgementHttpStatus: 204,
+      state: 'ACTIVE',
+    });
+    api.clock.advanceMs(RECHECK_INTERVAL_MS);
 
-  await createSubscriptionService(api.dependencies).refreshUnsettledPurchases();
+    await createSubscriptionService(
+      api.dependencies
+    ).refreshUnsettledPurchases();
 
-  expect(purchase.isAcknowledged).toBe(true);
-});
+    expect(purchase.isAcknowledged).toBe(true);
+  }
+);

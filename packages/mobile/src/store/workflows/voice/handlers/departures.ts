@@ -3,10 +3,12 @@ import {
   formatDirection,
   formatSpokenDistance,
   getBearingDeg,
+  getSpokenStopName,
   type VoiceSlots,
 } from '@shoreline/shared';
 import { listRiddenCalls } from '../../../../domain/routes/rideTiming';
 import { joinSentences } from '../../../../domain/speech/speechText';
+import { getDepartureTimeMs } from '../../../../domain/transit/departures';
 import {
   formatSpokenDeparture,
   formatSpokenWait,
@@ -46,17 +48,13 @@ function describeDeparture(
   dispatch(updateDialogue({ departures, place: toStopDestination(stop) }));
   return {
     title: capitalizeText(
-      formatSpokenWait(
-        Date.parse(departure.expectedAt),
-        getWallTimeMs(),
-        format
-      )
+      formatSpokenWait(getDepartureTimeMs(departure), getWallTimeMs(), format)
     ),
     line: departure,
     text: joinSentences([
       formatSpokenDeparture(departure, getWallTimeMs(), format),
       t('voice.transit.leavesFrom', {
-        name: stop.name,
+        name: getSpokenStopName(stop),
         distance: formatSpokenDistance(stop.distanceM, format),
         direction: formatDirection(bearingDeg, selectHeadingDeg(getState()), t),
       }),
