@@ -156,6 +156,13 @@ export class GtfsArchive {
     this.warnings.set(message, warning);
   }
 
+  /** Adds one warning for `ids`, for a fault that has no line because rows are missing. */
+  addIdWarning(idColumn: string, ids: string[], message: string): void {
+    if (ids.length === 0) return;
+    const others = ids.length > 1 ? ` and ${ids.length - 1} more` : '';
+    this.fileWarnings.push(`${idColumn} "${ids[0]}"${others}: ${message}`);
+  }
+
   listWarnings(): string[] {
     const rowWarnings = [...this.warnings].map(
       ([message, { location, count }]) =>
@@ -165,8 +172,8 @@ export class GtfsArchive {
     );
     return [
       ...this.describeInvalidRows(),
-      ...this.fileWarnings,
       ...rowWarnings,
+      ...this.fileWarnings,
     ];
   }
 }

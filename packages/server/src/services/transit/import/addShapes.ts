@@ -35,6 +35,11 @@ async function readShapePoints(archive: GtfsArchive, shapeIds: string[]) {
   for (const points of pointsByShapeId.values()) {
     points.sort((first, second) => first.sequence - second.sequence);
   }
+  archive.addIdWarning(
+    'shape_id',
+    [...pointsByShapeId].flatMap(([id, points]) => (id && points.length < 2 ? id : [])),
+    'shapes.txt has fewer than two points; straight lines replace the shape'
+  );
   return pointsByShapeId;
 }
 

@@ -1,6 +1,7 @@
 import { Writable, type Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { CsvError, parse, type Options } from 'csv-parse';
+import { RegionImportError } from '../../regions/types';
 import { createLineError, GtfsRow, GtfsRowError } from './GtfsRow';
 
 const CSV_OPTIONS: Options = {
@@ -11,6 +12,8 @@ const CSV_OPTIONS: Options = {
   relax_column_count: true,
   max_record_size: 100_000,
 };
+
+const MAX_QUOTED_LENGTH = 60;
 
 export interface GtfsFile {
   name: string;
@@ -25,10 +28,11 @@ function parseHeader(file: GtfsFile, fields: string[], lineNumber: number) {
     column => !columns.includes(column)
   );
   if (missingColumn) {
+    const headerText = JSON.stringify(fields.join().slice(0, MAX_QUOTED_LENGTH));
     throw createLineError(
       file.name,
       lineNumber,
-      `the comma-separated header has no ${missingColumn} column`
+      `the comma-separated header has no ${missingColumn} column; it starts with ${headerText}`
     );
   }
   return new Map(columns.map((column, index) => [column, index]));
@@ -98,4 +102,7 @@ export async function parseRows(
       ? createLineError(file.name, lineNumber, error.message)
       : error;
   });
+  if (columnCount === 0 && !file.presence) {
+    throw new RegionImportError(`${file.name} is empty`);
+  }
 }

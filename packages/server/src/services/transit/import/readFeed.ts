@@ -41,18 +41,21 @@ async function readPatterns(
       .map(stop => stop.id)
   );
   const builder = createPatternBuilder(await readBookingRules(archive));
+  const incompleteTripIds: string[] = [];
   [...trips.recordById.values()].forEach((trip, tripIndex) => {
     if (invalidTripIds.has(trip.id)) return;
     if (!calendars.recordById.has(trip.serviceId)) return;
     const rows = store.listStopTimes(tripIndex);
-    if (rows.length < 2 && shortenedTripIds.has(trip.id)) {
-      invalidTripIds.add(trip.id);
+    if (rows.length < 2) {
+      incompleteTripIds.push(trip.id);
+      if (shortenedTripIds.has(trip.id)) invalidTripIds.add(trip.id);
     }
     if (!rows.some(row => includedStopIds.has(row.stopId))) return;
     const stopTimes = normalizeStopTimes(rows, stops.recordById, archive);
     if (!stopTimes) invalidTripIds.add(trip.id);
     else if (stopTimes.length >= 2) builder.addTrip(trip, stopTimes);
   });
+  archive.addIdWarning('trip_id', incompleteTripIds, 'stop_times.txt has fewer than two usable calls; the trip is omitted');
 
   enforceLossLimit(
     'stops',

@@ -83,11 +83,12 @@ export async function readTrips(
         `service_id "${serviceId}" has an invalid calendar`
       );
     }
-    if (!calendars.recordById.has(serviceId)) {
+    const calendar = calendars.recordById.get(serviceId);
+    if (!calendar?.weekdayMask && !calendar?.addedDays.length) {
       archive.addWarning(
         row.fileName,
         row.lineNumber,
-        'service_id is in neither calendar file; the trip is omitted'
+        'service_id has no date in either calendar file, so the trip never runs'
       );
     }
     return {
