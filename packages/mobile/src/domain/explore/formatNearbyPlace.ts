@@ -5,6 +5,7 @@ import {
   normalizeSearchText,
   type FormatContext,
 } from '@shoreline/shared';
+import { getSpokenPlaceName } from '../transit/stops';
 import type { NearbyPlace } from './nearbyPlaces';
 
 /** GPS error makes the direction of a nearer place arbitrary. */
@@ -53,7 +54,7 @@ export function formatSpokenNearbyPlace(
     place.distanceM < MIN_DIRECTION_DISTANCE_M
       ? [context.t('explore.rightHere')]
       : [formatSpokenDistance(place.distanceM, context), direction];
-  return [place.name, category, ...position].join(', ');
+  return [getSpokenPlaceName(place), category, ...position].join(', ');
 }
 
 /** Omits a category that is generic or that the name states, and the distance at brief verbosity. */
@@ -64,7 +65,7 @@ export function formatPlaceAnnouncement(
 ): string {
   const { category, direction } = formatParts(place, headingDeg, context);
   const parts = [
-    place.name,
+    getSpokenPlaceName(place),
     place.category !== 'service' &&
       !containsWords(place.name, category) &&
       category,

@@ -4,6 +4,7 @@ import {
   type Place,
   type PlaceSearchResponse,
 } from '@shoreline/shared';
+import { getSpokenPlaceName } from '../transit/stops';
 
 /** Returns the address of `place`, or an empty string when it only repeats the name. */
 export function getDistinctAddress({ name, address }: Place): string {
@@ -17,7 +18,7 @@ export function formatSpokenPlace(
   context: FormatContext
 ): string {
   return [
-    place.name,
+    getSpokenPlaceName(place),
     context.t(`categories.names.${place.category}`),
     distanceM !== null && formatSpokenDistance(distanceM, context),
     getDistinctAddress(place),

@@ -6,6 +6,7 @@ import {
 import type { TFunction } from 'i18next';
 import { getDistinctAddress } from '../places/formatPlaces';
 import { joinSentences } from '../speech/speechText';
+import { getSpokenPlaceName } from '../transit/stops';
 import { CHOICE_PAGE_SIZE, listOfferedChoices } from './dialogue';
 import type { Answer, Choice } from './types';
 
@@ -52,5 +53,5 @@ export function formatDestination(place: Place, t: TFunction): string {
     GROUP_BY_CATEGORY[place.category] === 'transit'
       ? t(`categories.names.${place.category}`)
       : getDistinctAddress(place);
-  return [place.name, detail].filter(Boolean).join(', ');
+  return [getSpokenPlaceName(place), detail].filter(Boolean).join(', ');
 }

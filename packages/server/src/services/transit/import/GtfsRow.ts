@@ -74,7 +74,9 @@ export class GtfsRow {
 
   getDay(column: string): number {
     // A data frame library writes a numeric column with blanks as 20300107.0.
-    const day = parseServiceDay(this.getRequiredText(column).replace(/\.0+$/, ''));
+    const day = parseServiceDay(
+      this.getRequiredText(column).replace(/\.0+$/, '')
+    );
     if (day === null) throw this.createValueError(column, 'a date (YYYYMMDD)');
     return day;
   }

@@ -37,7 +37,9 @@ async function readShapePoints(archive: GtfsArchive, shapeIds: string[]) {
   }
   archive.addIdWarning(
     'shape_id',
-    [...pointsByShapeId].flatMap(([id, points]) => (id && points.length < 2 ? id : [])),
+    [...pointsByShapeId].flatMap(([id, points]) =>
+      id && points.length < 2 ? id : []
+    ),
     'shapes.txt has fewer than two points; straight lines replace the shape'
   );
   return pointsByShapeId;

@@ -28,7 +28,9 @@ function parseHeader(file: GtfsFile, fields: string[], lineNumber: number) {
     column => !columns.includes(column)
   );
   if (missingColumn) {
-    const headerText = JSON.stringify(fields.join().slice(0, MAX_QUOTED_LENGTH));
+    const headerText = JSON.stringify(
+      fields.join().slice(0, MAX_QUOTED_LENGTH)
+    );
     throw createLineError(
       file.name,
       lineNumber,

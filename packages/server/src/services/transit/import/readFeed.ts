@@ -55,7 +55,11 @@ async function readPatterns(
     if (!stopTimes) invalidTripIds.add(trip.id);
     else if (stopTimes.length >= 2) builder.addTrip(trip, stopTimes);
   });
-  archive.addIdWarning('trip_id', incompleteTripIds, 'stop_times.txt has fewer than two usable calls; the trip is omitted');
+  archive.addIdWarning(
+    'trip_id',
+    incompleteTripIds,
+    'stop_times.txt has fewer than two usable calls; the trip is omitted'
+  );
 
   enforceLossLimit(
     'stops',

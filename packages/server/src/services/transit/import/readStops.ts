@@ -79,7 +79,11 @@ export async function readStops(
     if (!kind || (kind === 'entrance' && !row.getText('stop_lat'))) return null;
     const stop = parseStop(row, kind);
     if (kind !== 'entrance' && !row.getText('stop_name')) {
-      archive.addWarning(row.fileName, row.lineNumber, 'stop_name is empty; stop_code or stop_id replaces it');
+      archive.addWarning(
+        row.fileName,
+        row.lineNumber,
+        'stop_name is empty; stop_code or stop_id replaces it'
+      );
     }
     lineNumberByStop.set(stop, row.lineNumber);
     return stop;

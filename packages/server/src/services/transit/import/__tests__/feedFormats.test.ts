@@ -67,7 +67,10 @@ describe('text formats', () => {
       'a NUL after a name',
       mapFiles(text => text.replace('Stop A', 'Stop A\0')),
     ],
-    ['dates with a decimal point', mapFields(field => field.replace(/^\d{8}$/, '$&.0'))],
+    [
+      'dates with a decimal point',
+      mapFields(field => field.replace(/^\d{8}$/, '$&.0')),
+    ],
     ['a nested directory', NESTED_FILES],
     [
       'empty optional files',
@@ -161,7 +164,7 @@ describe('stop times', () => {
     expect(summary.countByLabel.trips).toBe(1);
     expect(summary.warnings).toEqual([
       expect.stringContaining('line 4 and 1 more: on-demand service'),
- expect.stringContaining('trip_id "flex"'),
+      expect.stringContaining('trip_id "flex"'),
     ]);
   });
 });
@@ -185,9 +188,23 @@ describe('dangling references', () => {
   });
 
   it.each<[string, FeedFiles]>([
-    ['stops.txt line 2: stop_name is empty', { 'stops.txt': DEFAULT_FEED_FILES['stops.txt'].replace('Stop A', '') }],
-    ['trip_id "second": stop_times.txt has fewer than two', { 'stop_times.txt': DEFAULT_FEED_FILES['stop_times.txt'].split('\nsecond')[0] }],
-    ['shape_id "lost": shapes.txt has fewer than two', createTripFiles({ first: { calls: 'A 08:00, B 08:05', fields: { shape_id: 'lost' } } })],
+    [
+      'stops.txt line 2: stop_name is empty',
+      { 'stops.txt': DEFAULT_FEED_FILES['stops.txt'].replace('Stop A', '') },
+    ],
+    [
+      'trip_id "second": stop_times.txt has fewer than two',
+      {
+        'stop_times.txt':
+          DEFAULT_FEED_FILES['stop_times.txt'].split('\nsecond')[0],
+      },
+    ],
+    [
+      'shape_id "lost": shapes.txt has fewer than two',
+      createTripFiles({
+        first: { calls: 'A 08:00, B 08:05', fields: { shape_id: 'lost' } },
+      }),
+    ],
   ])('warns of incomplete data with: %s', async (message, files) => {
     const { warnings } = await loadFirstTrip(files);
 

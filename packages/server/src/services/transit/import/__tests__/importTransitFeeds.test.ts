@@ -64,7 +64,10 @@ describe('a broken feed', () => {
   it.each<[string, FeedFiles]>([
     ['stops.txt is missing', { 'stops.txt': null }],
     ['stops.txt is empty', { 'stops.txt': '' }],
-    ['it starts with "stop_id;stop_name"', { 'stops.txt': 'stop_id;stop_name' }],
+    [
+      'it starts with "stop_id;stop_name"',
+      { 'stops.txt': 'stop_id;stop_name' },
+    ],
     ['stop_times.txt is missing', { 'stop_times.txt': null }],
     [
       'calendar.txt and calendar_dates.txt are both missing',
