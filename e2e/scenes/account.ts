@@ -68,7 +68,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'deletion-unconfirmed',
-    expectedText: 'Your account may not be deleted',
+    expectedText: 'Deletion is not confirmed yet',
     async reachState(app) {
       await app.failRequests('/account');
       await app.failRequests('/auth/account-status');

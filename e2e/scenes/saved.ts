@@ -117,7 +117,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'location-offline',
-    expectedText: 'Its address will be added',
+    expectedText: 'no address yet',
     async reachState(app) {
       await openSavedPlaces(app);
       await app.setOnline(false);

@@ -2,7 +2,12 @@ import { useIsFocused, useRoute } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useAccessibility } from '../context/AccessibilityContext';
 import { OverlayContext, SnackbarContext } from '../context/OverlayContext';
 import { useTheme } from '../context/ThemeContext';
@@ -12,11 +17,15 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
+/** Of the window. A longer message scrolls. */
+const MAX_HEIGHT_FRACTION = 0.3;
+
 /** Shows the message of `showSnackbar` on the focused screen. It takes its own space in the layout, so it covers nothing. */
 export function Snackbar({ bottomOffset }: { bottomOffset: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isLargeText } = useAccessibility();
+  const { height } = useWindowDimensions();
   const { setSnackbar } = useRequiredContext(OverlayContext, 'OverlayProvider');
   const snackbar = useContext(SnackbarContext);
   const isFocused = useIsFocused();
@@ -41,15 +50,21 @@ export function Snackbar({ bottomOffset }: { bottomOffset: number }) {
         styles.snackbar,
         !(isLargeText && undo) && styles.row,
         {
+          maxHeight: MAX_HEIGHT_FRACTION * height,
           marginBottom: bottomOffset,
           backgroundColor: colors.hero,
           boxShadow: `0 4px 16px ${colors.shadow}`,
         },
       ]}
     >
-      <AppText color="onHero" style={styles.message}>
-        {snackbar.message}
-      </AppText>
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        style={styles.messageViewport}
+        contentContainerStyle={styles.message}
+      >
+        <AppText color="onHero">{snackbar.message}</AppText>
+      </ScrollView>
       <View style={styles.row}>
         {undo && (
           <Touchable
@@ -58,7 +73,7 @@ export function Snackbar({ bottomOffset }: { bottomOffset: number }) {
             onPress={undoChange}
             style={[styles.undo, { backgroundColor: colors.heroFill }]}
           >
-            <AppText variant="headline" color="onHero">
+            <AppText variant="label" color="onHero">
               {undo.label}
             </AppText>
           </Touchable>
@@ -76,6 +91,7 @@ export function Snackbar({ bottomOffset }: { bottomOffset: number }) {
 
 const styles = StyleSheet.create({
   snackbar: {
+    gap: spacing.sm,
     marginTop: spacing.sm,
     marginHorizontal: spacing.lg,
     padding: spacing.sm,
@@ -87,13 +103,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  message: { flexGrow: 1 },
+  messageViewport: { alignSelf: 'stretch' },
+  message: { flexGrow: 1, justifyContent: 'center' },
   undo: {
     flexShrink: 1,
     minHeight: targets.minimum,
     justifyContent: 'center',
-    marginHorizontal: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.pill,
+    marginRight: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
   },
 });

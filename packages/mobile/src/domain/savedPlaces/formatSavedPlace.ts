@@ -18,7 +18,7 @@ const MAP_LINK_ZOOM_LEVEL = 19;
 
 type Position = Pick<LocationFix, 'lat' | 'lon' | 'accuracyM'>;
 
-/** A place within the accuracy of `fix` has no known direction, and only a maximum distance. */
+/** Within twice the accuracy of `fix`, the bearing can be off by more than a clock hour, so only a maximum distance is given. */
 function formatPositionParts(
   place: Place,
   fix: Position | null,
@@ -28,7 +28,7 @@ function formatPositionParts(
 ): string[] {
   if (!fix) return [];
   const distanceM = getDistanceM(fix, place);
-  if (distanceM <= fix.accuracyM) {
+  if (distanceM <= 2 * fix.accuracyM) {
     const distance = formatDistance(distanceM + fix.accuracyM, context);
     return [context.t('saved.within', { distance })];
   }

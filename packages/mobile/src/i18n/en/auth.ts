@@ -28,10 +28,10 @@ export const auth = {
     },
     deletionFailed: {
       title: 'Your account was not deleted',
-      message: 'You were signed out first. Sign in again, then delete it.',
+      message: 'You are signed out. Sign in again, then delete it.',
     },
     deletionUnconfirmed: {
-      title: 'Your account may not be deleted',
+      title: 'Deletion is not confirmed yet',
       message:
         'No answer came back. Shoreline will check as soon as it can, and tell you.',
     },

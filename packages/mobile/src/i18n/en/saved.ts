@@ -9,7 +9,7 @@ export const saved = {
   loadFailed: 'Your places didn’t load',
   unsyncedTitle: 'Saved on this phone',
   unsyncedMessage: 'Changes will sync once connected.',
-  within: 'within {{distance}}',
+  within: 'Within {{distance}}',
   rowHint: 'Shows routes to this place',
   actions: {
     more: 'More actions',
@@ -20,8 +20,7 @@ export const saved = {
     share: 'Share',
   },
   placeSaved: 'Saved {{label}}',
-  savedWithoutAddress:
-    'This spot is saved as “{{label}}”. Its address will be added when it can be looked up.',
+  savedWithoutAddress: 'Added “{{label}}”, with no address yet',
   inaccurateFix:
     'Not saved. Your location could be off by {{distance}}. Try again in the open.',
   undoSave: 'Undo save',
@@ -61,7 +60,7 @@ export const saved = {
   rejected: {
     title: 'Some changes to your places were not saved',
     message:
-      'Your account has no room for: {{places}}. Delete some places or settle any double notes, then try again.',
+      'Your account has no room for: {{places}}. Delete some places or choose between any two notes, then try again.',
     retry: 'Try again',
     discard: 'Discard these changes',
   },

@@ -17,8 +17,8 @@ import { useAccessibility } from '../../context/AccessibilityContext';
 import { useAppSelector } from '../../hooks/store';
 import { useNarration } from '../../hooks/store/useNarration';
 import {
-  selectEmail,
   selectIsDeletionUnconfirmed,
+  selectOwnerId,
   selectSessionEndReason,
 } from '../../store/core/session/slice';
 import { spacing } from '../../theme/metrics';
@@ -59,17 +59,17 @@ function BrandRow() {
 function useWelcomeActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const email = useAppSelector(selectEmail);
+  const ownerId = useAppSelector(selectOwnerId);
   const signUpAction = {
     label: t('auth.createAccount'),
     onPress: () => navigation.navigate('SignUp'),
   };
   const signInAction = {
     label: t('auth.signIn'),
-    onPress: () => navigation.navigate('SignIn', { email }),
+    onPress: () => navigation.navigate('SignIn', { email: '' }),
   };
 
-  return email ? [signInAction, signUpAction] : [signUpAction, signInAction];
+  return ownerId ? [signInAction, signUpAction] : [signUpAction, signInAction];
 }
 
 export function WelcomeScreen() {

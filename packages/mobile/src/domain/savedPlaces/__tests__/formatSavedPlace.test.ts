@@ -18,7 +18,7 @@ const home = {
 it.each([
   [5, 30, "Home, 200 meters, 2 o'clock, Side door"],
   [5, null, 'Home, 200 meters, east, Side door'],
-  [500, 30, 'Home, within 700 meters, Side door'],
+  [500, 30, 'Home, Within 700 meters, Side door'],
 ])(
   'at accuracyM %i and headingDeg %s formats a row as "%s"',
   (accuracyM, headingDeg, expectedLabel) => {

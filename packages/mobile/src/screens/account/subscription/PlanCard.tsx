@@ -24,8 +24,8 @@ export function PlanCard({
   const Headline = isScreenHeading ? ScreenHeading : AppText;
 
   return (
-    <Card surface="hero" style={!isLargeText && styles.card}>
-      <Logo size={52} />
+    <Card surface="hero">
+      <Logo size={44} />
       <View style={styles.text}>
         {caption ? (
           <AppText variant="bodyStrong" color="onHeroSecondary">
@@ -46,6 +46,5 @@ export function PlanCard({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.lg + spacing.xs },
   text: { gap: spacing.xs },
 });

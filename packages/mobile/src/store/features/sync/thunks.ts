@@ -9,7 +9,7 @@ import {
 } from '@shoreline/shared';
 import { v4 as createUuid } from 'uuid';
 import { sendSyncRequest } from '../../../services/sync';
-import { selectOwnerId, selectUser } from '../../core/session/slice';
+import { selectOwnerId, selectUserId } from '../../core/session/slice';
 import {
   accountSettingsReceived,
   selectAccountSettings,
@@ -65,10 +65,10 @@ function receiveSettings(snapshot: AccountSnapshot): AppThunk {
 /** Sends the oldest batch of the outbox and stores the snapshot that the server returns. */
 export function syncNextBatch(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { http }) => {
-    const userId = selectUser(getState())?.id;
+    const userId = selectUserId(getState());
     const request = createSyncRequest(selectOutbox(getState()));
     const snapshot = await sendSyncRequest(http, request).catch(() => null);
-    if (selectUser(getState())?.id !== userId) return;
+    if (selectUserId(getState()) !== userId) return;
 
     if (snapshot) {
       dispatch(syncSucceeded({ request, snapshot }));
