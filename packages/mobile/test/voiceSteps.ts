@@ -59,3 +59,14 @@ export async function chooseMenuItem(
     await emitCaneGesture(app, 'press');
   return emitCaneGesture(app, 'hold');
 }
+
+/** Returns the reply to the last of `transcripts`. */
+export async function speakCommands(
+  app: TestApp,
+  ...transcripts: string[]
+): Promise<string> {
+  let reply = '';
+  for (const transcript of transcripts)
+    reply = await speakCommand(app, transcript);
+  return reply;
+}

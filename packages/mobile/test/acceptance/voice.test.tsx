@@ -151,7 +151,7 @@ describe('with the cane button and voice, and no component mounted', () => {
     ]);
     expect(await speakCommand(app, 'where am I')).toContain('Alder Street');
     await followRoute(app);
-    await speakCommand(app, 'save this place');
+    await speakCommand(app, 'save it');
 
     expect(getSavedLabels(app)).toEqual(['Market Drugs']);
   });
@@ -180,6 +180,7 @@ describe('with the cane button and voice, and no component mounted', () => {
       () => selectActiveRide(app.getState())?.status === 'onboard'
     );
 
+    await speakCommand(app, 'when is the next train');
     await speakCommand(app, 'get off at Union Bridge');
     await speakCommand(app, 'yes');
     await app.advanceUntil(
@@ -262,16 +263,32 @@ describe('the cane menu on a locked phone that cannot listen', () => {
     });
   });
 
-  it('follows a departure', async () => {
+  it('names Ready while locked as the cause of a missing location', async () => {
+    const app = await launchWithCane();
+    await speakCommand(app, 'turn off standby');
+    await lockWithoutRecognition(app);
+
+    expect(await chooseMenuItem(app, 'Nearby')).toContain(
+      'Ready while locked is off'
+    );
+  });
+
+  it('follows a departure of a chosen line', async () => {
     const app = await launchWithCane();
     await lockWithoutRecognition(app);
 
-    for (const title of ['Next departure', 'Follow it', 'Quay Road'])
+    for (const title of [
+      'Next departure',
+      'Another line',
+      'Bus 6 to Quay Road',
+      'Follow it',
+      'Quay Road',
+    ])
       await chooseMenuItem(app, title);
 
     expect(selectActiveRide(app.getState())).toMatchObject({
       status: 'waiting',
-      trip: { line: '14' },
+      trip: { line: '6' },
     });
   });
 });

@@ -20,6 +20,6 @@ export function createEndpoints(services: Services): Endpoint[] {
     ...createRouteEndpoints(services),
     ...createTransitEndpoints(services),
     ...createSyncEndpoints(services),
-    ...createVoiceEndpoints(),
+    ...createVoiceEndpoints(services),
   ];
 }

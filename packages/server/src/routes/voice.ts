@@ -1,11 +1,11 @@
 import {
-  parseVoiceCommand,
   resolveVoiceRequestSchema,
   voiceCommandSchema,
 } from '@shoreline/shared';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
+import type { Services } from '../services/createServices';
 
-export function createVoiceEndpoints(): Endpoint[] {
+export function createVoiceEndpoints({ voice }: Services): Endpoint[] {
   return [
     defineEndpoint(
       {
@@ -15,7 +15,7 @@ export function createVoiceEndpoints(): Endpoint[] {
         body: resolveVoiceRequestSchema,
         response: voiceCommandSchema,
       },
-      async ({ body }) => parseVoiceCommand(body.transcript)
+      async ({ body }) => voice.resolveTranscript(body.transcript)
     ),
   ];
 }

@@ -6,6 +6,7 @@ import { createRegionService } from './regions/regionService';
 import { createRoutingService } from './routing/routingService';
 import { createSyncService } from './sync/syncService';
 import { createTransitService } from './transit/transitService';
+import { createVoiceService } from './voice/voiceService';
 
 export function createServices(dependencies: AppDependencies) {
   const { db, clock, logger, regionMemoryMb } = dependencies;
@@ -21,6 +22,7 @@ export function createServices(dependencies: AppDependencies) {
     routing,
     sync: createSyncService({ db, clock }),
     transit,
+    voice: createVoiceService({ db, regions }),
   };
 }
 

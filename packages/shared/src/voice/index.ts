@@ -1,2 +1,3 @@
+export * from './en/text/placeNames';
 export * from './parseVoiceCommand';
 export * from './schemas';

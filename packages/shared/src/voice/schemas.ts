@@ -23,9 +23,12 @@ export const voiceIntentSchema = z.enum([
   'no',
   'choose',
   'next_result',
+  'refine',
+  'spell',
   'dismiss',
   'help',
   'open_screen',
+  'subscription_status',
 
   'compare_routes',
   'start_route',
@@ -37,11 +40,19 @@ export const voiceIntentSchema = z.enum([
   'whats_next',
   'other_side',
   'describe_entrance',
+  'describe_crossing',
+  'describe_intersection',
+  'arrived',
+  'not_arrived',
 
   'other_direction',
+  'list_lines',
   'follow_departure',
   'stops_left',
+  'describe_ride',
   'on_board',
+  'not_on_board',
+  'at_stop',
   'later_vehicle',
   'got_off',
   'missed_ride',
@@ -99,7 +110,7 @@ export const voiceScreenSchema = z.enum([
 ]);
 export type VoiceScreen = z.infer<typeof voiceScreenSchema>;
 
-/** Text slots are normalized, except `label` and `note`, which keep the transcript's spelling. */
+/** Text slots are normalized, except `label`, `note` and `remark`. */
 export const voiceSlotsSchema = z
   .object({
     /** The place that the command is about. It is absent for "it" and "there", and is "here" for the user's location. */
@@ -112,24 +123,56 @@ export const voiceSlotsSchema = z
     line: z.string(),
     /** `train` is any rail vehicle, and `rail` excludes subways and trams. */
     mode: z.enum([...transitModeSchema.options, 'rail', 'transit', 'walk']),
-    /** Where to board for `next_departure`, and where to alight for `follow_departure`. */
+    /** The boarding stop for `next_departure`. For a ride, the stop that the command is about. */
     stop: z.string(),
+    isLastStop: z.boolean(),
     /** A 1-based position in the last list. -1 is its last item. */
     ordinal: z.int(),
     routeLabel: routeLabelSchema,
     label: z.string(),
     note: z.string(),
-    /**
-     * For a setting: its new value, or `increase`, `decrease`, `minimum` or `maximum`.
-     * For `stop`: `journey` when the journey is named. For `navigate_to`: `new` when the destination
-     * is left open. For `whats_next`: `crossing` when the user asks whether to cross.
-     */
+    /** The new value of a setting, or the variant of the intent that its templates name. */
     value: z.string(),
     groups: z.array(categoryGroupSchema),
     screen: voiceScreenSchema,
+
+    origin: z.string(),
+    /** The place at the center of a search. */
+    near: z.string(),
+    /** `HH:MM`. With `isTimeAmbiguous`, it can also mean 12 hours later. */
+    time: z.string(),
+    isTimeAmbiguous: z.boolean(),
+    isArrivalTime: z.boolean(),
+    delayMinutes: z.int(),
+    /** 0 is today. */
+    dayOffset: z.int(),
+    /** 0 is Sunday. */
+    weekday: z.int(),
+    dayPeriod: z.enum(['morning', 'afternoon', 'evening']),
+    departureOrder: z.enum(['first', 'last']),
+    direction: z.enum([
+      'north',
+      'east',
+      'south',
+      'west',
+      'inbound',
+      'outbound',
+    ]),
+    isOpenNow: z.boolean(),
+    detail: z.enum(['hours', 'phone', 'website']),
+    /** Examples: "best", "cheapest". */
+    ranking: z.string(),
+    /** Example: "2 miles". */
+    radius: z.string(),
+    /** A condition on a place, such as "outdoor seating". */
+    requirement: z.string(),
+    privateVehicle: z.string(),
+    /** Words that were not understood, in a request that otherwise was. */
+    remark: z.string(),
   })
   .partial();
 export type VoiceSlots = z.infer<typeof voiceSlotsSchema>;
+export type VoiceSlotName = keyof VoiceSlots;
 
 export const voiceCommandSchema = z.object({
   intent: voiceIntentSchema,

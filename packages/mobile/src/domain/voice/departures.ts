@@ -1,6 +1,7 @@
 // Decides which departure a spoken request means.
 
 import {
+  isLineName,
   type TransitLine,
   type TransitMode,
   type TransitStop,
@@ -8,7 +9,7 @@ import {
 } from '@shoreline/shared';
 import { getDepartureTimeMs, getMinutesLeft } from '../transit/departures';
 import { MAX_COUNTDOWN_MINUTES } from '../transit/formatDepartures';
-import { filterByStopName, isSameName } from './names';
+import { filterByStopName } from './names';
 import type { StopDeparture } from './types';
 
 /** Passengers use the words for rail vehicles loosely. */
@@ -23,25 +24,14 @@ const MODES_BY_SPOKEN_MODE: Partial<
   train: ['train', 'subway', 'tram'],
 };
 
-/** "Silver" names "Silver", "Silver Line" and its numbered branches, such as "SL1". */
-function isLineName(spokenName: string, lineName: string): boolean {
-  const branchPrefix = /^([a-z]l)\d+$/.exec(lineName.toLowerCase())?.[1];
-  const isBranch =
-    /^[a-z]{3,}$/.test(spokenName) && branchPrefix === `${spokenName[0]}l`;
-  return (
-    isBranch ||
-    isSameName(spokenName, lineName) ||
-    isSameName(`${spokenName} line`, lineName)
-  );
-}
-
 export function isRequestedLine(
   transitLine: TransitLine,
   { line, mode }: VoiceSlots
 ): boolean {
   const modes = mode && MODES_BY_SPOKEN_MODE[mode];
   if (modes && !modes.includes(transitLine.mode)) return false;
-  return !line || isLineName(line, transitLine.line);
+  const names = [transitLine.line, transitLine.fullLineName ?? ''];
+  return !line || names.some(name => isLineName(line, name));
 }
 
 function listServiceKeys({ headsigns, lines }: TransitStop): string[] {
@@ -87,6 +77,18 @@ export function rankDepartures(
     ...candidates.filter(isSoon),
     ...candidates.filter(candidate => !isSoon(candidate)),
   ];
+}
+
+export function getServiceKey({ departure }: StopDeparture): string {
+  return `${departure.line}|${departure.headsign}`;
+}
+
+/** Returns the first of `candidates` for each line and headsign. */
+export function listServices(candidates: StopDeparture[]): StopDeparture[] {
+  const serviceKeys = candidates.map(getServiceKey);
+  return candidates.filter(
+    (_candidate, index) => serviceKeys.indexOf(serviceKeys[index]) === index
+  );
 }
 
 /** The same platform keeps the direction of travel. */

@@ -2,38 +2,25 @@
 
 import {
   findCategories,
+  findPersonalLabel,
   GROUP_BY_CATEGORY,
+  removePossessive,
+  removeStopSuffix,
   type Place,
   type SavedPlace,
 } from '@shoreline/shared';
 import { filterByName, filterByStopName, isSameName } from './names';
-
-const STOP_REQUEST_PATTERN =
-  /(?<!\b(gas|petrol|fire|police)) (stop|station|terminal)$/;
-const PERSONAL_LABEL_PATTERNS = {
-  home: /^(my (home|house|place|apartment|flat)|home)$/,
-  work: /^(my (work|office|job|workplace)|work)$/,
-};
-
-/** Returns the label for a name that only a saved place can answer, such as "my house". */
-export function findPersonalLabel(
-  spokenName: string
-): 'home' | 'work' | undefined {
-  return (['home', 'work'] as const).find(label =>
-    PERSONAL_LABEL_PATTERNS[label].test(spokenName)
-  );
-}
 
 /** By default only "my ..." matches part of a label or a category, so that "the park" is not "Park Dental". */
 export function findSavedPlaces(
   savedPlaces: SavedPlace[],
   spokenName: string,
   {
-    allowsPartialMatch = spokenName.startsWith('my ') &&
+    allowsPartialMatch = removePossessive(spokenName) !== spokenName &&
       !findPersonalLabel(spokenName),
   } = {}
 ): SavedPlace[] {
-  const bareName = spokenName.replace(/^my /, '');
+  const bareName = removePossessive(spokenName);
   const labels = [
     spokenName,
     bareName,
@@ -71,7 +58,7 @@ export function filterSearchResults<Result extends Place>(
 
   const isStop = ({ category }: Place) =>
     GROUP_BY_CATEGORY[category] === 'transit';
-  if (STOP_REQUEST_PATTERN.test(spokenName)) {
+  if (removeStopSuffix(spokenName) !== spokenName) {
     const namedResults = filterByStopName(
       results,
       spokenName,

@@ -1,24 +1,12 @@
-// Interprets an utterance in the light of the previous answer.
+// What the user last heard, which gives "it", "there" and "the second one" their meaning.
 
-import {
-  normalizeSearchText,
-  parseVoiceCommand,
-  type VoiceCommand,
-  type VoiceIntent,
-} from '@shoreline/shared';
-import { filterByStopName } from './names';
-import type {
-  Answer,
-  Choice,
-  DialogueContext,
-  Question,
-  VoiceRequest,
-} from './types';
+import type { Place, VoiceIntent } from '@shoreline/shared';
+import type { Answer, Choice, DialogueContext } from './types';
 
 /** More spoken options than this are hard to remember. */
 export const CHOICE_PAGE_SIZE = 3;
 const CONTEXT_TTL_MS = 3 * 60_000;
-/** A later "OK" is unlikely to be meant for the question. */
+/** A later "OK" is unlikely to be a reply to the question. */
 const DESTRUCTIVE_QUESTION_TTL_MS = 30_000;
 const DESTRUCTIVE_INTENTS: VoiceIntent[] = [
   'stop',
@@ -29,44 +17,61 @@ const DESTRUCTIVE_INTENTS: VoiceIntent[] = [
 
 export const EMPTY_CONTEXT: DialogueContext = {
   answer: null,
+  request: null,
   place: null,
+  placeList: null,
   departures: null,
-  deletedPlace: null,
+  edits: [],
   updatedAtMs: 0,
 };
 
-/** These keep their meaning when the question asked for free text. */
-const ESCAPE_INTENTS: VoiceIntent[] = [
-  'stop',
-  'dismiss',
-  'no',
-  'repeat',
-  'help',
-];
-/** A bare name can resolve to any of these: "Hospital", "to Central", "Red Line". */
-const NAME_INTENTS: VoiceIntent[] = [
-  'unknown',
-  'nearby',
-  'navigate_to',
-  'next_departure',
-];
-
+/** `departures` does not expire, because the walk to the stop and the wait can take any time. */
 export function getCurrentContext(
   context: DialogueContext,
   nowMs: number
 ): DialogueContext {
-  const { updatedAtMs } = context;
-  if (nowMs - updatedAtMs >= CONTEXT_TTL_MS) return EMPTY_CONTEXT;
+  const ageMs = nowMs - context.updatedAtMs;
+  if (ageMs >= CONTEXT_TTL_MS)
+    return { ...EMPTY_CONTEXT, departures: context.departures };
   const pendingIntent = context.answer?.question?.confirmation?.intent;
   const isExpired =
     pendingIntent &&
     DESTRUCTIVE_INTENTS.includes(pendingIntent) &&
-    nowMs - updatedAtMs >= DESTRUCTIVE_QUESTION_TTL_MS;
+    ageMs >= DESTRUCTIVE_QUESTION_TTL_MS;
   return isExpired ? { ...context, answer: null } : context;
 }
 
 export function listOfferedChoices(answer: Answer | null): Choice[] {
   return answer?.choices?.slice(0, CHOICE_PAGE_SIZE) ?? [];
+}
+
+export function listOfferedPlaces(answer: Answer | null): Place[] {
+  return listOfferedChoices(answer).flatMap(
+    ({ request }) => request.place ?? []
+  );
+}
+
+/** A list of places remains available until a place outside it becomes the subject. */
+export function updateContext(
+  context: DialogueContext,
+  changes: Partial<DialogueContext>
+): DialogueContext {
+  const { answer } = changes;
+  const nextContext = { ...context, ...changes };
+  if (answer?.departures) nextContext.departures = answer.departures;
+  if (answer?.isPlaceList)
+    return { ...nextContext, placeList: answer, place: answer.place ?? null };
+
+  const place = answer?.place ?? changes.place;
+  if (place === undefined) return nextContext;
+  const isListed = listOfferedPlaces(context.placeList).some(
+    ({ id }) => id === place?.id
+  );
+  return {
+    ...nextContext,
+    place,
+    placeList: isListed ? context.placeList : null,
+  };
 }
 
 /** `ordinal` is 1-based, and -1 is the last item. */
@@ -75,79 +80,4 @@ export function getItemAtOrdinal<Item>(
   ordinal: number
 ): Item | undefined {
   return items[ordinal === -1 ? items.length - 1 : ordinal - 1];
-}
-
-/** Reads a reply such as "to the library, please" as the end of a request. */
-export function parseDestinationReply(transcript: string): VoiceCommand {
-  return parseVoiceCommand(
-    `take me to ${normalizeSearchText(transcript).replace(/^(to|at) /, '')}`
-  );
-}
-
-function completeDictation(
-  { request, slotName }: NonNullable<Question['dictation']>,
-  { intent, slots }: VoiceCommand,
-  transcript: string
-): VoiceRequest | null {
-  if (ESCAPE_INTENTS.includes(intent)) return null;
-  if (slotName !== 'destination')
-    return { ...request, slots: { ...request.slots, [slotName]: transcript } };
-
-  const replySlots = parseDestinationReply(transcript).slots;
-  const isBareName =
-    intent === 'unknown' ||
-    (intent === 'nearby' && slots.query === replySlots.destination);
-  return isBareName ? { ...request, slots: replySlots } : null;
-}
-
-function findNamedChoice(
-  choices: Choice[],
-  { intent, slots }: VoiceCommand,
-  transcript: string
-): Choice | undefined {
-  if (!NAME_INTENTS.includes(intent)) return undefined;
-  // "Take me to a pharmacy" is a new request, also when a listed name contains "Pharmacy".
-  if (intent === 'navigate_to' && slots.category) return undefined;
-  const { destination = '' } =
-    intent === 'navigate_to' ? slots : parseDestinationReply(transcript).slots;
-  return filterByStopName(choices, destination, choice => choice.title)[0];
-}
-
-/** "Start" confirms "Start this route?", but "cancel" must not confirm "End the journey?". */
-function isConfirmation(
-  { intent, slots }: VoiceCommand,
-  transcript: string,
-  confirmation: VoiceRequest
-): boolean {
-  if (intent !== confirmation.intent) return intent === 'yes';
-  return intent === 'stop'
-    ? slots.value === 'journey' || /^(yes|yeah|end)\b/i.test(transcript)
-    : Object.keys(slots).length === 0;
-}
-
-/** Returns the request that `command` makes as a reply to `answer`, or null when it stands by itself. */
-export function interpretReply(
-  command: VoiceCommand,
-  transcript: string,
-  answer: Answer | null
-): VoiceRequest | null {
-  const { question, choices = [] } = answer ?? {};
-  const { intent, slots } = command;
-  if (question?.dictation)
-    return completeDictation(question.dictation, command, transcript);
-
-  if (
-    question?.confirmation &&
-    isConfirmation(command, transcript, question.confirmation)
-  )
-    return question.confirmation;
-
-  const choice =
-    slots.ordinal === undefined
-      ? findNamedChoice(choices, command, transcript)
-      : getItemAtOrdinal(listOfferedChoices(answer), slots.ordinal);
-  if (!choice) return null;
-  return intent === 'choose' || slots.ordinal === undefined
-    ? choice.request
-    : { ...command, place: choice.request.place };
 }

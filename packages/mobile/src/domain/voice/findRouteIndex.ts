@@ -1,4 +1,6 @@
 import type { Route, RouteLabel, VoiceSlots } from '@shoreline/shared';
+import { listRideLegs } from '../routes/rideTiming';
+import { isRequestedLine } from './departures';
 import { getItemAtOrdinal } from './dialogue';
 
 /** A route can be the best by one of these measures without having its label. */
@@ -28,16 +30,23 @@ function findRouteByLabel(
   );
 }
 
+function usesMode(route: Route, mode: VoiceSlots['mode']): boolean {
+  if (mode === 'walk') return !route.hasTransit;
+  return (
+    !mode ||
+    listRideLegs(route).some(({ trip }) => isRequestedLine(trip, { mode }))
+  );
+}
+
 /** Returns -1 when no route fits `slots`, and null when they describe none. */
 export function findRouteIndex(
   routes: Route[],
   { mode, ordinal, routeLabel }: VoiceSlots
 ): number | null {
-  const getIndex = (route: Route | undefined) =>
-    route ? routes.indexOf(route) : -1;
-  if (ordinal !== undefined) return getIndex(getItemAtOrdinal(routes, ordinal));
-  if (routeLabel) return getIndex(findRouteByLabel(routes, routeLabel));
-  return mode
-    ? routes.findIndex(({ hasTransit }) => hasTransit === (mode !== 'walk'))
-    : null;
+  if (ordinal === undefined && !mode && !routeLabel) return null;
+  const candidates = routes.filter(route => usesMode(route, mode));
+  const route = routeLabel
+    ? findRouteByLabel(candidates, routeLabel)
+    : getItemAtOrdinal(candidates, ordinal ?? 1);
+  return route ? routes.indexOf(route) : -1;
 }

@@ -12,9 +12,13 @@ const MAIN_MENU_INTENTS = [
 export type JourneyControl = Extract<
   VoiceIntent,
   | 'how_far'
+  | 'other_side'
   | 'pause'
   | 'resume'
+  | 'stops_left'
   | 'on_board'
+  | 'not_on_board'
+  | 'later_vehicle'
   | 'missed_ride'
   | 'got_off'
   | 'stop'

@@ -1,4 +1,9 @@
-import { getNameKey, listStems } from '@shoreline/shared';
+import {
+  getNameKey,
+  listStems,
+  removeStopSuffix,
+  STREET_TYPE_STEMS,
+} from '@shoreline/shared';
 
 export function isSameName(firstName: string, secondName: string): boolean {
   return getNameKey(firstName) === getNameKey(secondName);
@@ -22,18 +27,41 @@ export function filterByName<Item>(
   });
 }
 
-/** Feeds omit "station" and "stop" from most names, and passengers add them. */
+/** Returns the names among `names` that occur in `text`, except those that are part of a longer one. */
+export function filterMentionedNames(names: string[], text: string): string[] {
+  const includesName = (source: string, name: string) =>
+    ` ${listStems(source).join(' ')} `.includes(
+      ` ${listStems(name).join(' ')} `
+    );
+  const mentionedNames = names
+    .filter(name => includesName(text, name))
+    .sort((first, second) => second.length - first.length);
+  return mentionedNames.filter(
+    (name, index) =>
+      !mentionedNames.slice(0, index).some(other => includesName(other, name))
+  );
+}
+
+/**
+ * Passengers add "station" or "Square" to a name that the feed gives without it. A stop with
+ * another street type is a different one: "Harvard Square" is "Harvard", never "Harvard Avenue".
+ */
 export function filterByStopName<Item>(
   items: Item[],
   spokenName: string,
   getName: (item: Item) => string
 ): Item[] {
-  const matches = filterByName(items, spokenName, getName);
-  return matches.length > 0
-    ? matches
-    : filterByName(
-        items,
-        spokenName.replace(/( (bus|train|subway|t))? (station|stop)$/, ''),
-        getName
-      );
+  const bareName = removeStopSuffix(spokenName);
+  for (const name of [spokenName, bareName]) {
+    const matches = filterByName(items, name, getName);
+    if (matches.length > 0) return matches;
+  }
+  const isStreetType = (stem: string) => STREET_TYPE_STEMS.includes(stem);
+  return filterByName(
+    items.filter(item => !listStems(getName(item)).some(isStreetType)),
+    listStems(bareName)
+      .filter(stem => !isStreetType(stem))
+      .join(' '),
+    getName
+  );
 }

@@ -7,16 +7,25 @@ import type {
   TransitLine,
   TransitStop,
   VoiceCommand,
+  VoiceSlots,
 } from '@shoreline/shared';
 import type { CaneButtonGesture, DiscoveredCane } from '../cane/types';
 
-/** A command, with whatever an earlier turn has already resolved. */
+/** A command, with the references that an earlier turn has resolved. */
 export interface VoiceRequest extends VoiceCommand {
   place?: Place;
+  /** The places that these slots name. */
+  anchors?: Partial<Record<'origin' | 'near' | 'stop', Place>>;
+  departures?: DepartureContext;
+  boarding?: Boarding;
+  /** The choices that fit an ambiguous reply. */
+  choices?: Choice[];
   leg?: RideLeg;
   cane?: DiscoveredCane;
   isConfirmed?: boolean;
 }
+
+export type Boarding = Pick<Departure, 'tripId' | 'stopSequence'>;
 
 export interface Choice {
   title: string;
@@ -32,7 +41,7 @@ export interface Question {
   /** The reply is free text, which becomes `slotName` of `request`. */
   dictation?: {
     request: VoiceRequest;
-    slotName: 'destination' | 'label' | 'note';
+    slotName: 'destination' | 'stop' | 'label' | 'note';
   };
 }
 
@@ -49,6 +58,13 @@ export interface Answer {
   /** What the cane menu offers in place of `choices` and `question`. */
   menuItems?: Choice[];
   question?: Question;
+  /** Leaves the previous question open. */
+  keepsQuestion?: boolean;
+  /** What "it" and "there" mean after this answer. */
+  place?: Place;
+  /** True when `choices` are places, which later commands can refer to by ordinal. */
+  isPlaceList?: boolean;
+  departures?: DepartureContext;
   /** A phrase to suggest while listening for a follow-up. */
   followUpPhrase?: string;
   /** Closes the overlay after the answer and any follow-up, for example to uncover a screen that it opened. */
@@ -58,24 +74,35 @@ export interface Answer {
 export interface StopDeparture extends Omit<DeparturesResponse, 'departures'> {
   stop: TransitStop;
   departure: Departure;
+  /** The stop that matched the `destination` slot. */
+  alightingName?: string;
 }
 
 export interface DepartureContext {
   /** The departure that was last spoken. */
   current: StopDeparture;
-  /** All that matched the request. */
-  candidates: StopDeparture[];
-  /** The stop that the request asked to ride to. */
-  destination?: string;
+  /** The request that it answers. */
+  slots: VoiceSlots;
+}
+
+/** A null record is a place that is not saved. */
+export interface SavedPlaceChange {
+  placeId: string;
+  before: SavedPlace | null;
+  after: SavedPlace | null;
 }
 
 export interface DialogueContext {
   /** The last answer that was not a failure. */
   answer: Answer | null;
+  /** The last search, which "what about tomorrow" changes. */
+  request: VoiceRequest | null;
   /** What "it" and "there" refer to. */
   place: Place | null;
+  placeList: Answer | null;
   departures: DepartureContext | null;
-  deletedPlace: SavedPlace | null;
+  /** The undo stack, newest last. */
+  edits: SavedPlaceChange[][];
   updatedAtMs: number;
 }
 

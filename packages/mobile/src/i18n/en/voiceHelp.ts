@@ -2,296 +2,199 @@ import type { VoiceIntent } from '@shoreline/shared';
 
 interface CommandSection {
   title: string;
-  commands: { intent: VoiceIntent; phrase: string; action: string }[];
+  commands: [intent: VoiceIntent, phrase: string, action: string][];
 }
 
 const sections: CommandSection[] = [
   {
     title: 'Going somewhere',
     commands: [
-      {
-        intent: 'navigate_to',
-        phrase: 'Take me to the train station',
-        action: 'Get a route',
-      },
-      {
-        intent: 'compare_routes',
-        phrase: 'Compare routes',
-        action: 'Hear every route',
-      },
-      {
-        intent: 'choose',
-        phrase: 'The second one',
-        action: 'Pick a route, place or stop',
-      },
-      {
-        intent: 'describe_route',
-        phrase: 'How many crossings?',
-        action: 'Hear its crossings and stairs',
-      },
-      {
-        intent: 'read_steps',
-        phrase: 'Read the steps',
-        action: 'Hear the whole route first',
-      },
-      { intent: 'start_route', phrase: 'Start', action: 'Start guidance' },
+      ['navigate_to', 'Take me to the train station', 'Get a route'],
+      ['compare_routes', 'Compare routes', 'Hear every route'],
+      ['choose', 'The second one', 'Pick a route, place or stop'],
+      [
+        'describe_route',
+        'How many crossings?',
+        'Hear its crossings and stairs',
+      ],
+      ['read_steps', 'Read the steps', 'Hear the whole route first'],
+      ['start_route', 'Start', 'Start guidance'],
     ],
   },
   {
     title: 'On the way',
     commands: [
-      {
-        intent: 'repeat',
-        phrase: 'Repeat',
-        action: 'Hear the last instruction or answer',
-      },
-      {
-        intent: 'where_am_i',
-        phrase: 'Where am I?',
-        action: 'Hear your address and direction',
-      },
-      {
-        intent: 'whats_next',
-        phrase: 'What’s next?',
-        action: 'Hear the next turn',
-      },
-      {
-        intent: 'how_far',
-        phrase: 'How far is it?',
-        action: 'Hear the distance and time left',
-      },
-      {
-        intent: 'describe_entrance',
-        phrase: 'Where is the entrance?',
-        action: 'Hear where the door is',
-      },
-      {
-        intent: 'other_side',
-        phrase: 'I’m on the other side',
-        action: 'Correct your side of the street',
-      },
-      { intent: 'pause', phrase: 'Pause', action: 'Pause guidance' },
-      { intent: 'resume', phrase: 'Resume', action: 'Continue guidance' },
-      {
-        intent: 'stop',
-        phrase: 'End the journey',
-        action: 'End the journey, after a question',
-      },
+      ['repeat', 'Repeat', 'Hear the last instruction or answer'],
+      ['where_am_i', 'Where am I?', 'Hear your address and direction'],
+      ['whats_next', 'What’s next?', 'Hear the next turn'],
+      ['how_far', 'How far is it?', 'Hear the distance and time left'],
+      ['describe_entrance', 'Where is the entrance?', 'Hear where the door is'],
+      [
+        'describe_crossing',
+        'Describe this crossing',
+        'Hear about the next crossing',
+      ],
+      [
+        'describe_intersection',
+        'Describe this intersection',
+        'Ask about an intersection',
+      ],
+      [
+        'other_side',
+        'I’m on the other side',
+        'Correct your side of the street',
+      ],
+      ['arrived', 'I’m here', 'Say that you have arrived'],
+      ['not_arrived', 'Not there yet', 'Say that you have not arrived'],
+      ['pause', 'Pause', 'Pause guidance'],
+      ['resume', 'Resume', 'Continue guidance'],
+      ['stop', 'End the journey', 'End the journey, after a question'],
     ],
   },
   {
     title: 'Around you',
     commands: [
-      {
-        intent: 'nearby',
-        phrase: 'What’s nearby?',
-        action: 'Hear places near you',
-      },
-      {
-        intent: 'next_result',
-        phrase: 'And the one after?',
-        action: 'Hear more places, or a later departure',
-      },
-      {
-        intent: 'describe_place',
-        phrase: 'Tell me more about it',
-        action: 'Hear a place’s address and your note',
-      },
-      {
-        intent: 'set_explore',
-        phrase: 'Turn on Explore',
-        action: 'Hear places as you pass them',
-      },
-      {
-        intent: 'set_explore_categories',
-        phrase: 'Only announce food and shops',
-        action: 'Choose what Explore announces',
-      },
+      ['nearby', 'What’s nearby?', 'Hear places near you'],
+      [
+        'next_result',
+        'And the one after?',
+        'Hear more places, or a later departure',
+      ],
+      ['refine', 'What about tomorrow?', 'Change what you just asked'],
+      [
+        'describe_place',
+        'Tell me more about it',
+        'Hear a place’s address and your note',
+      ],
+      ['set_explore', 'Turn on Explore', 'Hear places as you pass them'],
+      [
+        'set_explore_categories',
+        'Only announce food and shops',
+        'Choose what Explore announces',
+      ],
     ],
   },
   {
     title: 'Buses and trains',
     commands: [
-      {
-        intent: 'next_departure',
-        phrase: 'When is the next bus?',
-        action: 'Hear the next departure',
-      },
-      {
-        intent: 'other_direction',
-        phrase: 'The other direction',
-        action: 'Hear the same line going the other way',
-      },
-      {
-        intent: 'follow_departure',
-        phrase: 'Follow the 14 to Union Bridge',
-        action: 'Be alerted before your stop',
-      },
-      {
-        intent: 'stops_left',
-        phrase: 'How many stops are left?',
-        action: 'Hear the stops that are left',
-      },
-      {
-        intent: 'on_board',
-        phrase: 'I’m on board',
-        action: 'Say that you have boarded',
-      },
-      {
-        intent: 'missed_ride',
-        phrase: 'I missed it',
-        action: 'Wait for the next one',
-      },
-      {
-        intent: 'later_vehicle',
-        phrase: 'I’m on a later bus',
-        action: 'Say that you took another one',
-      },
-      {
-        intent: 'got_off',
-        phrase: 'I got off',
-        action: 'Say that you have left the vehicle',
-      },
+      ['next_departure', 'When is the next bus?', 'Hear the next departure'],
+      [
+        'other_direction',
+        'The other direction',
+        'Hear the same line going the other way',
+      ],
+      [
+        'list_lines',
+        'Which lines stop here?',
+        'Choose among the lines near you',
+      ],
+      [
+        'follow_departure',
+        'Follow the 14 to Union Bridge',
+        'Be alerted before your stop',
+      ],
+      [
+        'stops_left',
+        'How many stops are left?',
+        'Hear the stops that are left',
+      ],
+      [
+        'describe_ride',
+        'What train am I on?',
+        'Hear which ride is being followed',
+      ],
+      ['on_board', 'I’m on board', 'Say that you have boarded'],
+      ['not_on_board', 'I’m not on board', 'Say that you have not boarded'],
+      ['at_stop', 'We’re at Quay Road', 'Say which stop you have reached'],
+      ['missed_ride', 'I missed it', 'Wait for the next one'],
+      ['later_vehicle', 'I’m on a later bus', 'Say that you took another one'],
+      ['got_off', 'I got off', 'Say that you have left the vehicle'],
     ],
   },
   {
     title: 'Saved places',
     commands: [
-      {
-        intent: 'save_place',
-        phrase: 'Save this place as home',
-        action: 'Save where you are, or a place you heard',
-      },
-      {
-        intent: 'list_saved_places',
-        phrase: 'List my saved places',
-        action: 'Hear your saved places',
-      },
-      {
-        intent: 'list_recent_places',
-        phrase: 'Recent destinations',
-        action: 'Hear where you went lately',
-      },
-      {
-        intent: 'rename_place',
-        phrase: 'Rename gym to pool',
-        action: 'Rename a place',
-      },
-      {
-        intent: 'annotate_place',
-        phrase: 'Add a note to work',
-        action: 'Leave a note to hear on arrival',
-      },
-      {
-        intent: 'share_place',
-        phrase: 'Share home',
-        action: 'Send a place to someone',
-      },
-      {
-        intent: 'delete_place',
-        phrase: 'Delete gym from my saved places',
-        action: 'Delete a place, after a question',
-      },
-      { intent: 'undo', phrase: 'Undo', action: 'Bring back a deleted place' },
+      [
+        'save_place',
+        'Save this place as home',
+        'Save where you are, or a place you heard',
+      ],
+      ['list_saved_places', 'List my saved places', 'Hear your saved places'],
+      [
+        'list_recent_places',
+        'Recent destinations',
+        'Hear where you went lately',
+      ],
+      ['rename_place', 'Rename gym to pool', 'Rename a place'],
+      [
+        'annotate_place',
+        'Add a note to work',
+        'Leave a note to hear on arrival',
+      ],
+      ['share_place', 'Share home', 'Send a place to someone'],
+      [
+        'delete_place',
+        'Delete gym from my saved places',
+        'Delete a place, after a question',
+      ],
+      ['undo', 'Undo', 'Reverse the last change'],
     ],
   },
   {
     title: 'Your cane',
     commands: [
-      {
-        intent: 'cane_status',
-        phrase: 'Cane battery',
-        action: 'Hear its connection and battery',
-      },
-      {
-        intent: 'pair_cane',
-        phrase: 'Pair my cane',
-        action: 'Pair or reconnect it',
-      },
-      {
-        intent: 'set_cane_strength',
-        phrase: 'Set vibration to four',
-        action: 'Set the vibration strength',
-      },
-      {
-        intent: 'set_cane_sensitivity',
-        phrase: 'Set sensitivity to far',
-        action: 'Set how far it looks for obstacles',
-      },
-      {
-        intent: 'test_vibration',
-        phrase: 'Test vibration',
-        action: 'Feel a test vibration',
-      },
-      {
-        intent: 'set_cane_standby',
-        phrase: 'Turn on standby',
-        action: 'Keep it ready while the phone is locked',
-      },
-      {
-        intent: 'unpair_cane',
-        phrase: 'Unpair my cane',
-        action: 'Unpair it, after a question',
-      },
+      ['cane_status', 'Cane battery', 'Hear its connection and battery'],
+      ['pair_cane', 'Pair my cane', 'Pair or reconnect it'],
+      [
+        'set_cane_strength',
+        'Set vibration to four',
+        'Set the vibration strength',
+      ],
+      [
+        'set_cane_sensitivity',
+        'Set sensitivity to far',
+        'Set how far it looks for obstacles',
+      ],
+      ['test_vibration', 'Test vibration', 'Feel a test vibration'],
+      [
+        'set_cane_standby',
+        'Turn on standby',
+        'Keep it ready while the phone is locked',
+      ],
+      ['unpair_cane', 'Unpair my cane', 'Unpair it, after a question'],
     ],
   },
   {
     title: 'Settings',
     commands: [
-      {
-        intent: 'set_speech_rate',
-        phrase: 'Speak faster',
-        action: 'Change the speech rate',
-      },
-      {
-        intent: 'set_verbosity',
-        phrase: 'Brief announcements',
-        action: 'Hear more or less on the way',
-      },
-      { intent: 'set_units', phrase: 'Use feet', action: 'Change units' },
-      {
-        intent: 'set_avoid_stairs',
-        phrase: 'Avoid stairs',
-        action: 'Avoid or allow stairs',
-      },
-      {
-        intent: 'set_prefer_signals',
-        phrase: 'Prefer signals',
-        action: 'Prefer crossings with signals',
-      },
-      {
-        intent: 'set_walking_pace',
-        phrase: 'Set my pace to slow',
-        action: 'Set your walking pace',
-      },
-      {
-        intent: 'set_speech_channel',
-        phrase: 'Speak through my screen reader',
-        action: 'Choose which voice speaks',
-      },
-      {
-        intent: 'set_appearance',
-        phrase: 'Dark mode',
-        action: 'Change the colors',
-      },
-      {
-        intent: 'open_screen',
-        phrase: 'Open settings',
-        action: 'Open any screen',
-      },
+      ['set_speech_rate', 'Speak faster', 'Change the speech rate'],
+      ['set_verbosity', 'Brief announcements', 'Hear more or less on the way'],
+      ['set_units', 'Use feet', 'Change units'],
+      ['set_avoid_stairs', 'Avoid stairs', 'Avoid or allow stairs'],
+      ['set_prefer_signals', 'Prefer signals', 'Prefer crossings with signals'],
+      ['set_walking_pace', 'Set my pace to slow', 'Set your walking pace'],
+      [
+        'set_speech_channel',
+        'Speak through my screen reader',
+        'Choose which voice speaks',
+      ],
+      ['set_appearance', 'Dark mode', 'Change the colors'],
+      [
+        'subscription_status',
+        'When does my trial end?',
+        'Hear your subscription’s status',
+      ],
+      ['open_screen', 'Open settings', 'Open any screen'],
     ],
   },
   {
     title: 'Any time',
     commands: [
-      { intent: 'yes', phrase: 'Yes', action: 'Agree' },
-      { intent: 'no', phrase: 'No', action: 'Decline' },
-      {
-        intent: 'dismiss',
-        phrase: 'Stop talking',
-        action: 'Silence the assistant',
-      },
-      { intent: 'help', phrase: 'Help', action: 'Hear examples' },
+      ['yes', 'Yes', 'Agree'],
+      ['no', 'No', 'Decline'],
+      ['spell', 'Spell that', 'Hear a name letter by letter'],
+      ['dismiss', 'Stop talking', 'Silence the assistant'],
+      ['help', 'Help', 'Hear examples'],
     ],
   },
 ];

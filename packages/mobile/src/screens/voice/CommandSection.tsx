@@ -11,13 +11,14 @@ import { Touchable } from '../../components/Touchable';
 
 interface CommandSectionProps {
   title: string;
-  commands: { phrase: string; action: string }[];
+  commands: [intent: string, phrase: string, action: string][];
 }
 
 /** It starts collapsed, so that a screen reader user can pass it in one swipe. */
 export function CommandSection({ title, commands }: CommandSectionProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const [[, firstPhrase]] = commands;
   const quotePhrase = (text: string) => t('voice.quotation', { text });
 
   return (
@@ -30,14 +31,14 @@ export function CommandSection({ title, commands }: CommandSectionProps) {
       >
         <RowContent
           title={title}
-          subtitle={isExpanded ? undefined : quotePhrase(commands[0].phrase)}
+          subtitle={isExpanded ? undefined : quotePhrase(firstPhrase)}
           trailing={
             <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="primary" />
           }
         />
       </Touchable>
       {isExpanded &&
-        commands.map(({ phrase, action }) => (
+        commands.map(([, phrase, action]) => (
           <ListRow
             key={phrase}
             icon={MessageCircle}

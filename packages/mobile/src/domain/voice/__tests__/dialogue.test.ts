@@ -1,23 +1,141 @@
-import { expect, it } from 'vitest';
-import { EMPTY_CONTEXT, getCurrentContext } from '../dialogue';
-import type { DialogueContext } from '../types';
+import { parseVoiceCommand, type Place } from '@shoreline/shared';
+import { describe, expect, it } from 'vitest';
+import { EMPTY_CONTEXT, getCurrentContext, updateContext } from '../dialogue';
+import { interpretReply } from '../interpretReply';
+import { createChoice } from '../menuItems';
+import type { Answer, DialogueContext, VoiceRequest } from '../types';
 
-const CONTEXT: DialogueContext = {
-  ...EMPTY_CONTEXT,
-  answer: {
-    text: '',
-    question: {
-      text: 'End the journey?',
-      confirmation: { intent: 'stop', slots: {} },
-    },
-  },
-  updatedAtMs: 0,
+const PLACES = ['Hill Apothecary', 'Quay Drugs', 'Market Drugs'].map(
+  name => ({ id: name, name }) as Place
+);
+const PLACE_LIST: Answer = {
+  text: '',
+  isPlaceList: true,
+  choices: PLACES.map(place =>
+    createChoice(place.name, { intent: 'navigate_to', slots: {}, place })
+  ),
+};
+const END_REQUEST: VoiceRequest = {
+  intent: 'stop',
+  slots: {},
+  isConfirmed: true,
+};
+const END_QUESTION: Answer = {
+  text: '',
+  question: { text: 'End the journey?', confirmation: END_REQUEST },
 };
 
-it('discards the context after an hour', () => {
-  expect(getCurrentContext(CONTEXT, 3_600_000)).toBe(EMPTY_CONTEXT);
+function createContext(...answers: Answer[]): DialogueContext {
+  return answers.reduce(
+    (context, answer) => updateContext(context, { answer }),
+    EMPTY_CONTEXT
+  );
+}
+
+function interpretAfter(answers: Answer[], transcript: string) {
+  return interpretReply(
+    parseVoiceCommand(transcript),
+    transcript,
+    createContext(...answers)
+  );
+}
+
+describe('getCurrentContext', () => {
+  it('discards a place list after an hour', () => {
+    expect(getCurrentContext(createContext(PLACE_LIST), 3_600_000)).toEqual(
+      EMPTY_CONTEXT
+    );
+  });
+
+  it('discards a destructive question after a minute', () => {
+    expect(
+      getCurrentContext(createContext(END_QUESTION), 60_000).answer
+    ).toBeNull();
+  });
 });
 
-it('discards a destructive question after a minute', () => {
-  expect(getCurrentContext(CONTEXT, 60_000).answer).toBeNull();
+describe('after a list of places', () => {
+  it('has no place for "there"', () => {
+    expect(
+      createContext({ text: '', place: PLACES[0] }, PLACE_LIST).place
+    ).toBeNull();
+  });
+
+  it('resolves an ordinal after an answer about a listed place', () => {
+    expect(
+      interpretAfter(
+        [PLACE_LIST, { text: 'Saved.', place: PLACES[2] }],
+        'save the first one'
+      )
+    ).toEqual({
+      intent: 'save_place',
+      slots: {},
+      place: PLACES[0],
+    });
+  });
+
+  it('resolves no ordinal after an answer about another place', () => {
+    const place = { id: 'library' } as Place;
+
+    expect(
+      interpretAfter([PLACE_LIST, { text: '', place }], 'the second one')
+    ).toBeUndefined();
+  });
+
+  it('does not resolve "route two" to a place', () => {
+    expect(interpretAfter([PLACE_LIST], 'route two')).toBeUndefined();
+  });
+
+  it('keeps the qualifiers of a reply that names a place', () => {
+    expect(
+      interpretAfter([PLACE_LIST], 'Hill Apothecary by bus')
+    ).toMatchObject({ slots: { mode: 'bus' }, place: PLACES[0] });
+  });
+
+  it('returns every choice that a name fits', () => {
+    expect(interpretAfter([PLACE_LIST], 'drugs')?.choices).toHaveLength(2);
+  });
+});
+
+describe('at "End the journey?"', () => {
+  it.each(['yes', 'stop it', 'end the journey', 'yes cancel it'])(
+    'confirms on "%s"',
+    transcript => {
+      expect(interpretAfter([END_QUESTION], transcript)).toBe(END_REQUEST);
+    }
+  );
+
+  it.each(['cancel', 'stop talking', 'nearest bus stop'])(
+    'does not confirm on "%s"',
+    transcript => {
+      expect(interpretAfter([END_QUESTION], transcript)).toBeUndefined();
+    }
+  );
+});
+
+describe('at "Where do you get off?"', () => {
+  const request: VoiceRequest = {
+    intent: 'follow_departure',
+    slots: {},
+    boarding: { tripId: 'red', stopSequence: 1 },
+  };
+  const question: Answer = {
+    text: '',
+    choices: ['Central', 'Harvard', 'Alewife'].map(stop =>
+      createChoice(stop, { ...request, slots: { stop } })
+    ),
+    question: { text: '', dictation: { request, slotName: 'stop' } },
+  };
+
+  it.each([
+    ['Harvard Square', { stop: 'Harvard' }],
+    ['I’m going to Harvard', { stop: 'Harvard' }],
+    ['the last stop', { isLastStop: true }],
+    ['Wonderland', { stop: 'wonderland' }],
+  ])('accepts "%s"', (transcript, slots) => {
+    expect(interpretAfter([question], transcript)).toMatchObject({
+      ...request,
+      slots,
+    });
+  });
 });

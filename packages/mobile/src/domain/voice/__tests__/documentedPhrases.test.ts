@@ -3,7 +3,9 @@ import { parseVoiceCommand, voiceIntentSchema } from '@shoreline/shared';
 import { describe, expect, it } from 'vitest';
 import { voice } from '../../../i18n/en/voice';
 
-const helpCommands = voice.help.sections.flatMap(({ commands }) => commands);
+const helpCommands = voice.help.sections.flatMap(({ commands }) =>
+  commands.map(([intent, phrase, action]) => ({ intent, phrase, action }))
+);
 
 function listQuotedPhrases(text: string): string[] {
   return [...text.matchAll(/“([^”{]+)”/g)].map(([, phrase]) => phrase);

@@ -1,11 +1,14 @@
 // From a transcript to its answer: resolve, read back, run the handler.
 
-import { parseVoiceCommand, type VoiceIntent } from '@shoreline/shared';
+import { parseNameReply, parseVoiceCommand } from '@shoreline/shared';
 import { findSavedPlaces } from '../../../domain/voice/destinations';
+import { interpretReply } from '../../../domain/voice/interpretReply';
 import {
-  interpretReply,
-  parseDestinationReply,
-} from '../../../domain/voice/dialogue';
+  hasAnySlot,
+  listSlotNames,
+  mergeSlots,
+  ORIGIN_SLOTS,
+} from '../../../domain/voice/slots';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import { getErrorCode, RequestError } from '../../../services/RequestError';
 import { fetchVoiceCommand } from '../../../services/voice';
@@ -17,6 +20,7 @@ import {
   createErrorAnswer,
   createNotUnderstoodAnswer,
   createUnresolvedAnswer,
+  declineSlots,
 } from './failures';
 import { HANDLER_BY_INTENT } from './handlers';
 import { announcementStarted, selectVoiceSession } from './slice';
@@ -29,46 +33,68 @@ import {
   type Turn,
 } from './turn';
 
-/** These need the API's data, so the API resolves them too. Every other intent resolves on the phone. */
-const ONLINE_INTENTS: VoiceIntent[] = [
-  'navigate_to',
-  'nearby',
-  'next_departure',
-  'follow_departure',
-];
-
-/** Returns null when the API has to resolve `transcript`. */
+/** Returns null when the API has to resolve `transcript`, because only it knows the names of places. */
 function resolveOnPhone(
   transcript: string,
   { dialogue, getState }: Turn
 ): VoiceRequest | null {
-  const command = parseVoiceCommand(transcript);
+  const savedPlaces = selectSavedPlaces(getState());
+  const labels = savedPlaces.map(({ label }) => label);
+  const isSavedName = (name?: string) =>
+    name !== undefined && findSavedPlaces(savedPlaces, name).length > 0;
+
+  const command = parseVoiceCommand(transcript, labels);
   // After the overlay has closed, a new command must not become a label or a note.
+  const slotName = dialogue.answer?.question?.dictation?.slotName;
   const isStaleDictation =
-    dialogue.answer?.question?.dictation &&
+    (slotName === 'label' || slotName === 'note') &&
     !selectVoiceSession(getState()).answer;
   const reply =
-    !isStaleDictation && interpretReply(command, transcript, dialogue.answer);
+    !isStaleDictation && interpretReply(command, transcript, dialogue);
   if (reply) return reply;
-  if (command.intent !== 'unknown')
-    return ONLINE_INTENTS.includes(command.intent) ? null : command;
 
-  // A saved label by itself, such as "Home", asks for a route.
-  const navigation = parseDestinationReply(transcript);
-  return findSavedPlaces(
-    selectSavedPlaces(getState()),
-    navigation.slots.destination ?? ''
-  ).length > 0
-    ? navigation
-    : null;
+  if (command.intent === 'unknown') {
+    // A saved label by itself, such as "Home", asks for a route.
+    const slots = parseNameReply(transcript, labels);
+    return isSavedName(slots.destination)
+      ? { intent: 'navigate_to', slots }
+      : null;
+  }
+  const { destination, query } = command.slots;
+  return HANDLER_BY_INTENT[command.intent].isSearch &&
+    !isSavedName(destination ?? query)
+    ? null
+    : command;
+}
+
+/** Applies the qualifiers of "what about tomorrow" to the previous search. */
+function applyRefinement(
+  request: VoiceRequest,
+  { dialogue }: Turn
+): VoiceRequest {
+  const { intent, slots } = request;
+  if (intent !== 'refine' || !dialogue.request) return request;
+  return {
+    ...dialogue.request,
+    anchors: hasAnySlot(slots, ORIGIN_SLOTS)
+      ? undefined
+      : dialogue.request.anchors,
+    slots: mergeSlots(dialogue.request.slots, slots),
+  };
 }
 
 async function runHandler(
-  request: VoiceRequest,
+  spokenRequest: VoiceRequest,
   turn: Turn
 ): Promise<Answer | null> {
+  const request = applyRefinement(spokenRequest, turn);
+  // A newer API can return an intent that this build does not have.
+  if (!(request.intent in HANDLER_BY_INTENT))
+    return createNotUnderstoodAnswer(turn);
+
+  const { handle, isSearch, slots = [] } = HANDLER_BY_INTENT[request.intent];
   // Without a session or a subscription, the assistant is open only to finish a journey.
-  if (ONLINE_INTENTS.includes(request.intent)) {
+  if (isSearch) {
     if (!selectIsSignedIn(turn.getState()))
       return createErrorAnswer('unauthorized', turn);
     if (!selectIsEntitled(turn.getState()))
@@ -76,11 +102,15 @@ async function runHandler(
         failure: 'unavailable',
         text: turn.t('voice.failures.subscriptionNeeded'),
       };
+    // A new search withdraws the previous question, also when it fails.
+    turn.dispatch(updateDialogue({ request, answer: null }));
   }
-  // A newer API can return an intent that this build does not have.
-  return request.intent in HANDLER_BY_INTENT
-    ? HANDLER_BY_INTENT[request.intent](request, turn)
-    : createNotUnderstoodAnswer(turn);
+  const unsupportedSlots = listSlotNames(request.slots).filter(
+    name => !slots.includes(name)
+  );
+  return unsupportedSlots.length > 0
+    ? declineSlots(request, unsupportedSlots, turn)
+    : handle(request, turn);
 }
 
 /** The action waits for the read-back, so that a misheard command can still be cancelled. */
@@ -111,7 +141,8 @@ function runTurn(
     const turn = dispatch(createTurn());
     try {
       const answer = await waitForResult(turn, findAnswer(turn));
-      if (!answer?.failure) dispatch(updateDialogue({ answer }));
+      if (!answer?.failure && !answer?.keepsQuestion)
+        dispatch(updateDialogue({ answer }));
       // "Repeat" also covers an explanation, such as why there is no route.
       if (answer?.failure === 'unavailable' && !answer.question)
         dispatch(announcementStarted(answer.text));

@@ -1,6 +1,9 @@
-import type { Answer } from '../../../domain/voice/types';
+import type { VoiceSlotName } from '@shoreline/shared';
+import { joinSentences } from '../../../domain/speech/speechText';
+import { omitSlots } from '../../../domain/voice/slots';
+import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import { formatMissingFix } from '../../features/address/thunks';
-import { selectExampleSet } from './selectors';
+import { selectExampleSet, selectLockRestriction } from './selectors';
 import { selectVoiceSession } from './slice';
 import type { Turn, TurnErrorCode } from './turn';
 
@@ -24,6 +27,29 @@ export function createNotUnderstoodAnswer(turn: Turn): Answer {
   };
 }
 
+/** Names the slots that the handler of `request` cannot use, and offers the request without them. */
+export function declineSlots(
+  request: VoiceRequest,
+  slotNames: VoiceSlotName[],
+  { t }: Turn
+): Answer {
+  const reasons: Partial<Record<VoiceSlotName, string>> = t(
+    'voice.unsupported.slots',
+    { remark: request.slots.remark ?? '', returnObjects: true }
+  );
+  return {
+    text: joinSentences([
+      ...new Set(
+        slotNames.map(name => reasons[name] ?? t('voice.unsupported.other'))
+      ),
+    ]),
+    question: {
+      text: t('voice.unsupported.question'),
+      confirmation: { ...request, slots: omitSlots(request.slots, slotNames) },
+    },
+  };
+}
+
 export function createErrorAnswer(
   errorCode: TurnErrorCode,
   turn: Turn
@@ -36,8 +62,15 @@ export function createErrorAnswer(
         title: t('common.offline'),
         text: t('voice.failures.offline'),
       };
-    case 'no_location':
-      return { failure: 'unavailable', text: formatMissingFix(getState(), t) };
+    case 'no_location': {
+      const restriction = selectLockRestriction(getState());
+      return {
+        failure: 'unavailable',
+        text: restriction
+          ? t(`voice.failures.locked.${restriction}`)
+          : formatMissingFix(getState(), t),
+      };
+    }
     case 'outside_coverage':
       return { failure: 'unavailable', text: t('address.outsideCoverage') };
     case 'unauthorized':

@@ -9,6 +9,7 @@ import {
   journeyStarted,
   selectJourney,
 } from '../../features/journey/slice';
+import { selectActiveRide } from '../../features/ride/slice';
 import { destinationChosen } from '../../features/routeOptions/slice';
 import type { ListenerContext } from '../../types';
 import { selectRootFlow } from '../account/selectRootFlow';
@@ -31,11 +32,8 @@ import {
 import { updateDialogue } from './turn';
 
 /** "Repeat", "save it" and "take me there" also refer to what other features have said or shown. */
-function trackReferences({
-  dispatch,
-  getState,
-  startListening,
-}: ListenerContext): void {
+function trackReferences(context: ListenerContext): void {
+  const { dispatch, getState, startListening } = context;
   startListening({
     actionCreator: utteranceStarted,
     effect: ({ payload: utterance }) => {
@@ -55,8 +53,16 @@ function trackReferences({
   });
   startListening({
     actionCreator: journeyStarted,
-    effect: () => dispatch(updateDialogue({ departures: null, answer: null })),
+    effect: () => dispatch(updateDialogue({ request: null, answer: null })),
   });
+  // Once a ride is followed, "it" is that ride.
+  watchState(
+    context,
+    state => selectActiveRide(state)?.trip.tripId,
+    tripId => {
+      if (tripId) dispatch(updateDialogue({ departures: null }));
+    }
+  );
   startListening({
     actionCreator: journeyArrived,
     effect: () =>

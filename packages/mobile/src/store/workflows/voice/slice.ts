@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   EMPTY_CONTEXT,
   getCurrentContext,
+  updateContext,
 } from '../../../domain/voice/dialogue';
 import { INITIAL_SESSION } from '../../../domain/voice/sessionMachine';
 import type {
@@ -36,10 +37,10 @@ export const voiceSlice = createSlice({
         payload,
       }: PayloadAction<Partial<DialogueContext> & { updatedAtMs: number }>
     ) {
-      state.dialogue = {
-        ...getCurrentContext(state.dialogue, payload.updatedAtMs),
-        ...payload,
-      };
+      state.dialogue = updateContext(
+        getCurrentContext(state.dialogue, payload.updatedAtMs),
+        payload
+      );
       if (payload.answer) state.lastAnnouncement = null;
     },
     announcementStarted(state, { payload: text }: PayloadAction<string>) {

@@ -1,6 +1,10 @@
 // What a handler can use while it answers one request.
 
-import type { FormatContext, VoiceIntent } from '@shoreline/shared';
+import type {
+  FormatContext,
+  VoiceIntent,
+  VoiceSlotName,
+} from '@shoreline/shared';
 import type { LocationFix } from '../../../domain/location/types';
 import type {
   Answer,
@@ -17,6 +21,7 @@ import type {
   RootState,
   StoreDependencies,
 } from '../../types';
+import { selectLockRestriction } from './selectors';
 import { dialogueUpdated, selectDialogue, selectVoiceSession } from './slice';
 
 export interface Turn
@@ -31,10 +36,18 @@ export interface Turn
 }
 
 /** It returns null when there is nothing to add to what its action says. */
-export type IntentHandler = (
+export type HandleRequest = (
   request: VoiceRequest,
   turn: Turn
 ) => Answer | null | Promise<Answer | null>;
+
+export interface IntentHandler {
+  /** The slots that `handle` uses. A request with any other is declined before it runs. */
+  slots?: VoiceSlotName[];
+  /** The intent searches the API's data, so it needs a session and a subscription. */
+  isSearch?: boolean;
+  handle: HandleRequest;
+}
 export type IntentHandlers = Partial<Record<VoiceIntent, IntentHandler>>;
 
 export type TurnErrorCode = RequestErrorCode | 'no_location' | 'cancelled';
@@ -89,7 +102,13 @@ export async function requireData<Data>(
   return outcome.data;
 }
 
+/** Throws a TurnError when no fix can arrive, so that the user does not wait for the timeout. */
+export function assertLocationAvailable({ getState }: Turn): void {
+  if (selectLockRestriction(getState())) throw new TurnError('no_location');
+}
+
 export async function requireFix(turn: Turn): Promise<LocationFix> {
+  assertLocationAvailable(turn);
   const fix = await waitForResult(turn, turn.dispatch(waitForCurrentFix()));
   if (!fix) throw new TurnError('no_location');
   return fix;

@@ -20,7 +20,7 @@ import {
 } from '../../../features/cane/thunks';
 import {
   waitForResult,
-  type IntentHandler,
+  type HandleRequest,
   type IntentHandlers,
   type Turn,
 } from '../turn';
@@ -83,14 +83,14 @@ async function connectCane(request: VoiceRequest, turn: Turn): Promise<Answer> {
     : { text: '', choices, question: { text: t('voice.cane.whichOne') } };
 }
 
-function requirePairedCane(handleIntent: IntentHandler): IntentHandler {
+function requirePairedCane(handleRequest: HandleRequest): HandleRequest {
   return (request, turn) =>
     selectCane(turn.getState()).device
-      ? handleIntent(request, turn)
+      ? handleRequest(request, turn)
       : describeCane(turn);
 }
 
-function forgetCane(request: VoiceRequest, { dispatch, t }: Turn): Answer {
+function removeCane(request: VoiceRequest, { dispatch, t }: Turn): Answer {
   if (!request.isConfirmed)
     return {
       text: '',
@@ -139,13 +139,21 @@ function setSensitivity(
 }
 
 export const caneHandlers = {
-  cane_status: (_request, turn) => describeCane(turn),
-  pair_cane: connectCane,
-  unpair_cane: requirePairedCane(forgetCane),
-  test_vibration: (_request, turn) =>
-    turn.dispatch(testCaneVibration())
-      ? { text: turn.t('voice.cane.tested') }
-      : describeCane(turn),
-  set_cane_strength: requirePairedCane(setStrength),
-  set_cane_sensitivity: requirePairedCane(setSensitivity),
+  cane_status: { handle: (_request, turn) => describeCane(turn) },
+  pair_cane: { handle: connectCane },
+  unpair_cane: { handle: requirePairedCane(removeCane) },
+  test_vibration: {
+    handle: (_request, turn) =>
+      turn.dispatch(testCaneVibration())
+        ? { text: turn.t('voice.cane.tested') }
+        : describeCane(turn),
+  },
+  set_cane_strength: {
+    slots: ['value'],
+    handle: requirePairedCane(setStrength),
+  },
+  set_cane_sensitivity: {
+    slots: ['value'],
+    handle: requirePairedCane(setSensitivity),
+  },
 } satisfies IntentHandlers;

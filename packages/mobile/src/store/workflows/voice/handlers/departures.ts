@@ -1,104 +1,40 @@
-import {
-  capitalizeText,
-  formatDirection,
-  formatSpokenDistance,
-  getBearingDeg,
-  getSpokenStopName,
-  type VoiceSlots,
-} from '@shoreline/shared';
+import type { VoiceSlots } from '@shoreline/shared';
 import { listRiddenCalls } from '../../../../domain/routes/rideTiming';
-import { joinSentences } from '../../../../domain/speech/speechText';
-import { getDepartureTimeMs } from '../../../../domain/transit/departures';
-import {
-  formatSpokenDeparture,
-  formatSpokenWait,
-} from '../../../../domain/transit/formatDepartures';
+import { formatTimeOfDay } from '../../../../domain/transit/formatDepartures';
 import { toStopDestination } from '../../../../domain/transit/stops';
 import {
   findLaterDeparture,
   findOppositeDeparture,
   isRequestedLine,
 } from '../../../../domain/voice/departures';
+import { listSpokenTimes } from '../../../../domain/voice/listSpokenTimes';
 import { createChoice } from '../../../../domain/voice/menuItems';
-import type {
-  Answer,
-  DepartureContext,
-  VoiceRequest,
-} from '../../../../domain/voice/types';
-import { selectHeadingDeg, selectLastFix } from '../../../core/device/slice';
+import {
+  hasAnySlot,
+  listSlotNames,
+  omitSlots,
+  ORIGIN_SLOTS,
+  TIME_SLOTS,
+} from '../../../../domain/voice/slots';
+import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { selectNextLeg } from '../../../features/journey/slice';
 import { selectActiveRide } from '../../../features/ride/slice';
 import { describeRide } from '../../../features/ride/thunks';
-import { updateDialogue, type IntentHandlers, type Turn } from '../turn';
-import { findDepartures } from './findDepartures';
+import type { HandleRequest, IntentHandlers, Turn } from '../turn';
+import {
+  askWhichService,
+  describeDeparture,
+  reportMissingDeparture,
+} from './departureAnswers';
+import { findDepartures, reloadDepartures } from './findDepartures';
+import { prependText } from './placeAnswers';
+import { withAnchor } from './resolvePlace';
 
-const MENU_INTENTS = [
-  'follow_departure',
-  'next_result',
-  'other_direction',
-  'navigate_to',
-] as const;
+const DEPARTURE_REQUEST: VoiceRequest = { intent: 'next_departure', slots: {} };
 
-function describeDeparture(
-  departures: DepartureContext,
-  { dispatch, format, getWallTimeMs, getState, t }: Turn
-): Answer {
-  const { alerts, departure, isTimetableExpired, stop } = departures.current;
-  const bearingDeg = getBearingDeg(selectLastFix(getState()) ?? stop, stop);
-  dispatch(updateDialogue({ departures, place: toStopDestination(stop) }));
-  return {
-    title: capitalizeText(
-      formatSpokenWait(getDepartureTimeMs(departure), getWallTimeMs(), format)
-    ),
-    line: departure,
-    text: joinSentences([
-      formatSpokenDeparture(departure, getWallTimeMs(), format),
-      t('voice.transit.leavesFrom', {
-        name: getSpokenStopName(stop),
-        distance: formatSpokenDistance(stop.distanceM, format),
-        direction: formatDirection(bearingDeg, selectHeadingDeg(getState()), t),
-      }),
-      alerts.length > 0 &&
-        `${t('transit.serviceAlerts', { count: alerts.length })}: ${alerts[0].header}`,
-      isTimetableExpired && t('transit.expiredTimetable.title'),
-    ]),
-    menuItems: MENU_INTENTS.map(intent =>
-      createChoice(t(`voice.transit.menuItems.${intent}`), {
-        intent,
-        slots: {},
-      })
-    ),
-    followUpPhrase: t('voice.followUps.goThere'),
-  };
-}
-
-export function describeMissingDeparture(
-  { destination, line, mode, stop }: VoiceSlots,
-  { t }: Turn
-): Answer {
-  const description = [
-    t(
-      `voice.transit.departures.${mode === undefined || mode === 'walk' || mode === 'transit' ? 'other' : mode}`
-    ),
-    line && t('voice.transit.onLine', { line }),
-    stop && t('voice.transit.from', { name: stop }),
-    destination && t('voice.transit.to', { name: destination }),
-  ];
-  const text = t('voice.transit.notFound', {
-    description: description.filter(Boolean).join(' '),
-  });
-  if (!destination) return { failure: 'unavailable', text };
-  // The destination can be a place rather than a stop, or can need a transfer.
-  return {
-    text,
-    question: {
-      text: t('voice.transit.planInstead'),
-      confirmation: {
-        intent: 'navigate_to',
-        slots: { destination, mode: 'transit' },
-      },
-    },
-  };
+/** GTFS does not define which direction of a line is inbound. */
+function hasUndefinedDirection({ direction }: VoiceSlots): boolean {
+  return direction === 'inbound' || direction === 'outbound';
 }
 
 /** Returns null unless the user is waiting for, or walking to, a ride that `slots` can mean. */
@@ -107,7 +43,7 @@ async function describePlannedRide(
   turn: Turn
 ): Promise<Answer | null> {
   const { dispatch, getState } = turn;
-  if (slots.stop ?? slots.destination) return null;
+  if (listSlotNames(omitSlots(slots, ['line', 'mode'])).length > 0) return null;
   const ride = selectActiveRide(getState());
   const text =
     ride?.status === 'waiting' &&
@@ -117,58 +53,164 @@ async function describePlannedRide(
 
   const leg = selectNextLeg(getState());
   if (leg?.type !== 'ride' || !isRequestedLine(leg.trip, slots)) return null;
-  const [{ name, stopId }] = listRiddenCalls(leg);
+  const [boardingCall] = listRiddenCalls(leg);
+  const legSlots = { line: leg.trip.line, stop: boardingCall.name };
   const candidates = (
-    await findDepartures({ line: leg.trip.line, stop: name }, turn)
-  ).filter(({ departure }) => departure.stopId === stopId);
+    await findDepartures({ slots: legSlots, center: boardingCall }, turn)
+  ).filter(({ departure }) => departure.stopId === boardingCall.stopId);
   const current =
     candidates.find(({ departure }) => departure.tripId === leg.trip.tripId) ??
-    candidates[0];
-  return current ? describeDeparture({ current, candidates }, turn) : null;
+    candidates.at(0);
+  return current ? describeDeparture({ current, slots: legSlots }, turn) : null;
 }
 
-async function describeNextDeparture(
-  { slots }: VoiceRequest,
+/** `timesMs` holds the morning and the afternoon reading of one clock time. */
+function askWhichTime(
+  timesMs: number[],
+  request: VoiceRequest,
+  { format, t }: Turn
+): Answer {
+  return {
+    text: '',
+    choices: (['morning', 'afternoon'] as const).map((dayPeriod, index) =>
+      createChoice(formatTimeOfDay(timesMs[index], format), {
+        ...request,
+        slots: { ...request.slots, dayPeriod },
+      })
+    ),
+    question: { text: t('voice.choices.whichOne') },
+  };
+}
+
+async function searchDepartures(
+  request: VoiceRequest,
   turn: Turn
-): Promise<Answer> {
-  const plannedRide = await describePlannedRide(slots, turn);
-  if (plannedRide) return plannedRide;
+): Promise<Answer | null> {
+  const { t } = turn;
+  const { anchors, slots } = request;
+  const timesMs = hasAnySlot(slots, TIME_SLOTS)
+    ? listSpokenTimes(slots, turn.getWallTimeMs())
+    : null;
+  if (timesMs?.length === 0)
+    return { failure: 'unavailable', text: t('voice.transit.timePassed') };
+  if (timesMs?.length === 2) return askWhichTime(timesMs, request, turn);
 
-  const candidates = await findDepartures(slots, turn);
-  return candidates.length > 0
-    ? describeDeparture(
-        { current: candidates[0], candidates, destination: slots.destination },
-        turn
+  const center = anchors?.stop;
+  const filter = {
+    ...slots,
+    stop: center ? undefined : slots.stop,
+    direction: hasUndefinedDirection(slots) ? undefined : slots.direction,
+  };
+  const candidates = await findDepartures(
+    { slots: filter, center, fromMs: timesMs?.[0] },
+    turn
+  );
+  // A name that no stop near the user has can be a place, or a distant stop.
+  if (candidates.length === 0)
+    return filter.stop
+      ? withAnchor('stop', searchDepartures)(request, turn)
+      : reportMissingDeparture(slots, turn);
+  return hasUndefinedDirection(slots)
+    ? prependText(
+        t('voice.transit.undefinedDirection'),
+        askWhichService(candidates, DEPARTURE_REQUEST, turn)
       )
-    : describeMissingDeparture(slots, turn);
+    : describeDeparture({ current: candidates[0], slots }, turn);
 }
 
-export function describeLaterDeparture(turn: Turn): Answer {
+const describeNextDeparture: HandleRequest = async (request, turn) => {
+  const { origin, near, stop = origin ?? near, ...otherSlots } = request.slots;
+  const chosenService = request.departures;
+  if (chosenService && listSlotNames(request.slots).length === 0)
+    return describeDeparture(chosenService, turn);
+  const slots = { ...chosenService?.slots, ...otherSlots, stop };
+  return (
+    (await describePlannedRide(slots, turn)) ??
+    searchDepartures({ ...request, slots }, turn)
+  );
+};
+
+export async function describeLaterDeparture(turn: Turn): Promise<Answer> {
   const { departures } = turn.dialogue;
   if (!departures)
     return { failure: 'unavailable', text: turn.t('voice.transit.askFirst') };
-  const current = findLaterDeparture(departures.current, departures.candidates);
+  const current = findLaterDeparture(
+    departures.current,
+    await reloadDepartures(departures, turn)
+  );
   return current
     ? describeDeparture({ ...departures, current }, turn)
     : { failure: 'unavailable', text: turn.t('voice.transit.noLater') };
 }
 
-async function describeOppositeDeparture(
+async function describeOtherDirection(
+  { slots: { direction } }: VoiceRequest,
+  turn: Turn
+): Promise<Answer | null> {
+  const {
+    dialogue: { departures },
+    getWallTimeMs,
+    t,
+  } = turn;
+  if (!departures)
+    return { failure: 'unavailable', text: t('voice.transit.askFirst') };
+  const {
+    departure: { line, mode },
+    stop,
+  } = departures.current;
+  const slots = {
+    ...omitSlots(departures.slots, ['destination', 'direction', 'stop']),
+    line,
+    mode,
+  };
+  if (direction && !hasUndefinedDirection({ direction }))
+    return searchDepartures(
+      {
+        ...DEPARTURE_REQUEST,
+        slots: { ...slots, direction },
+        anchors: { stop: toStopDestination(stop) },
+      },
+      turn
+    );
+
+  const fromMs = hasAnySlot(slots, TIME_SLOTS)
+    ? listSpokenTimes(slots, getWallTimeMs())[0]
+    : undefined;
+  const current = findOppositeDeparture(
+    departures.current,
+    await findDepartures({ slots, center: stop, fromMs }, turn)
+  );
+  if (!current)
+    return { failure: 'unavailable', text: t('voice.transit.noOpposite') };
+  return prependText(
+    direction ? t('voice.transit.oppositeInstead') : null,
+    describeDeparture({ current, slots }, turn)
+  );
+}
+
+async function listNearbyLines(
   _request: VoiceRequest,
   turn: Turn
 ): Promise<Answer> {
-  const { departures } = turn.dialogue;
-  if (!departures)
-    return { failure: 'unavailable', text: turn.t('voice.transit.askFirst') };
-  const { line, mode } = departures.current.departure;
-  const candidates = await findDepartures({ line, mode }, turn);
-  const current = findOppositeDeparture(departures.current, candidates);
-  return current
-    ? describeDeparture({ current, candidates }, turn)
-    : { failure: 'unavailable', text: turn.t('voice.transit.noOpposite') };
+  const candidates = await findDepartures({ slots: {} }, turn);
+  return candidates.length > 0
+    ? askWhichService(candidates, DEPARTURE_REQUEST, turn)
+    : reportMissingDeparture({}, turn);
 }
 
 export const departureHandlers = {
-  next_departure: describeNextDeparture,
-  other_direction: describeOppositeDeparture,
+  next_departure: {
+    slots: [
+      'line',
+      'mode',
+      'destination',
+      'direction',
+      ...ORIGIN_SLOTS,
+      ...TIME_SLOTS,
+    ],
+    isSearch: true,
+    handle: describeNextDeparture,
+  },
+  other_direction: { slots: ['direction'], handle: describeOtherDirection },
+  list_lines: { isSearch: true, handle: listNearbyLines },
 } satisfies IntentHandlers;

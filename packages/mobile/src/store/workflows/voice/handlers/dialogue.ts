@@ -1,22 +1,29 @@
+import { voiceSlotsSchema } from '@shoreline/shared';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { selectIsJourneyActive } from '../../../features/journey/slice';
 import { repeatJourneyStatus } from '../../journey/thunks';
 import { createNotUnderstoodAnswer, listExamples } from '../failures';
 import { selectLastAnnouncement } from '../slice';
 import type { IntentHandlers, Turn } from '../turn';
+import { declineQuestion, describeNextStep } from './journey';
 import { describeNextResult } from './nextResult';
+import { isAboutOfferedRoute, offerSelectedRoute } from './routeOffers';
+import { spellName } from './spellName';
 
+const ALL_SLOTS = voiceSlotsSchema.keyof().options;
 /** During a journey, "repeat" means the current instruction once an answer is this old. */
 const ANSWER_REPEAT_WINDOW_MS = 30_000;
 
-function repeatLastSpeech(
-  _request: VoiceRequest,
-  { dialogue, dispatch, getNowMs, getState, t }: Turn
-): Answer | null {
+function repeatLastSpeech({ slots }: VoiceRequest, turn: Turn): Answer | null {
+  const { dialogue, dispatch, getNowMs, getState, t } = turn;
+  const isInstructionRequested = slots.value === 'instruction';
   const announcement = selectLastAnnouncement(getState());
-  const answer = announcement === null ? dialogue.answer : null;
+  const answer =
+    announcement === null && !isInstructionRequested ? dialogue.answer : null;
   if (!selectIsJourneyActive(getState()))
-    return answer ?? { text: announcement ?? t('voice.nothingToRepeat') };
+    return isInstructionRequested
+      ? describeNextStep(turn)
+      : (answer ?? { text: announcement ?? t('voice.nothingToRepeat') });
   if (answer && getNowMs() - dialogue.updatedAtMs < ANSWER_REPEAT_WINDOW_MS)
     return answer;
   dispatch(repeatJourneyStatus());
@@ -25,47 +32,38 @@ function repeatLastSpeech(
 
 /** A "yes" to a question that can be confirmed never arrives here. */
 function acknowledgeAgreement(
-  _request: VoiceRequest,
-  { dialogue: { answer }, t }: Turn
+  { slots }: VoiceRequest,
+  turn: Turn
 ): Answer | null {
-  if (!answer) return { text: t('voice.nothingToConfirm') };
-  return answer.question ? { ...answer, text: '' } : null;
-}
-
-export function declineQuestion({
-  dialogue,
-  getState,
-  t,
-}: Turn): Answer | null {
-  const { answer } = dialogue;
-  switch (answer?.question?.confirmation?.intent) {
-    case 'stop':
-      return { text: t('voice.journey.continues') };
-    case 'start_route':
-      return {
-        text: t(
-          selectIsJourneyActive(getState())
-            ? 'voice.journey.continues'
-            : 'voice.routes.notStarted'
-        ),
-        closesOverlay: true,
-      };
-    default:
-      return answer?.question ? { text: t('voice.cancelled') } : null;
-  }
+  const { answer } = turn.dialogue;
+  if (answer?.question) return { ...answer, text: '' };
+  if (answer && slots.value === 'acknowledgement') return null;
+  return isAboutOfferedRoute(turn)
+    ? offerSelectedRoute(turn)
+    : { text: turn.t('voice.nothingToConfirm') };
 }
 
 export const dialogueHandlers = {
-  unknown: (_request, turn) => createNotUnderstoodAnswer(turn),
-  repeat: repeatLastSpeech,
-  next_result: describeNextResult,
-  yes: acknowledgeAgreement,
-  no: (_request, turn) => declineQuestion(turn),
+  unknown: { handle: (_request, turn) => createNotUnderstoodAnswer(turn) },
+  // This runs only when there is no search to refine.
+  refine: {
+    slots: ALL_SLOTS,
+    handle: (_request, turn) => createNotUnderstoodAnswer(turn),
+  },
+  // A remark can only be the reason, and a question about it would replace the speech to repeat.
+  repeat: { slots: ['value', 'remark'], handle: repeatLastSpeech },
+  spell: { slots: ['label'], handle: spellName },
+  next_result: { handle: describeNextResult },
+  yes: { slots: ['value'], handle: acknowledgeAgreement },
+  // The slots are those of the refused request: "I don't want to go to the pier".
+  no: { slots: ALL_SLOTS, handle: (_request, turn) => declineQuestion(turn) },
   // Opening the assistant has already stopped the speech.
-  dismiss: () => null,
-  help: (_request, turn) => ({
-    text: turn.t('voice.helpAnswer'),
-    examples: listExamples(turn),
-    question: { text: turn.t('voice.helpQuestion') },
-  }),
+  dismiss: { slots: ['value'], handle: () => null },
+  help: {
+    handle: (_request, turn) => ({
+      text: turn.t('voice.helpAnswer'),
+      examples: listExamples(turn),
+      question: { text: turn.t('voice.helpQuestion') },
+    }),
+  },
 } satisfies IntentHandlers;

@@ -48,6 +48,6 @@ function setCategories(
 }
 
 export const exploreHandlers = {
-  set_explore: switchExplore,
-  set_explore_categories: setCategories,
+  set_explore: { slots: ['value'], handle: switchExplore },
+  set_explore_categories: { slots: ['groups', 'value'], handle: setCategories },
 } satisfies IntentHandlers;

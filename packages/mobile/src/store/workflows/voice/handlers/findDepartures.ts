@@ -1,13 +1,25 @@
-import type { TransitStop, VoiceSlots } from '@shoreline/shared';
+import {
+  getBearingDeg,
+  getCompassDirection,
+  getSpokenStopName,
+  type Coordinates,
+  type StopCall,
+  type TransitStop,
+  type VoiceSlots,
+} from '@shoreline/shared';
 import { NEARBY_STOP_RADIUS_M } from '../../../../domain/transit/stops';
 import { listDestinationCalls } from '../../../../domain/transit/tripCalls';
 import {
   filterBoardingStops,
+  getServiceKey,
   isRequestedLine,
   rankDepartures,
 } from '../../../../domain/voice/departures';
 import { filterByStopName } from '../../../../domain/voice/names';
-import type { StopDeparture } from '../../../../domain/voice/types';
+import type {
+  DepartureContext,
+  StopDeparture,
+} from '../../../../domain/voice/types';
 import {
   fetchDepartures,
   fetchStops,
@@ -15,18 +27,24 @@ import {
 } from '../../../../services/transit';
 import { requireFix, waitForResult, type Turn } from '../turn';
 
-/** Used when no nearby stop has the requested name, line or mode. */
+/** Used when no nearby stop has the requested service. */
 const EXTENDED_STOP_RADIUS_M = 2000;
 /** These bound the number of requests for one question. */
 const MAX_STOP_COUNT = 12;
-const MAX_SERVICE_COUNT = 20;
-/** Enough when any line will do. */
-const NEAREST_STOP_COUNT = 3;
+const MAX_PATTERN_COUNT = 20;
 const DEPARTURES_PER_STOP = 30;
+
+interface DepartureSearch {
+  slots: VoiceSlots;
+  /** Defaults to the user's position. */
+  center?: Coordinates;
+  /** Defaults to the API's current time. */
+  fromMs?: number;
+}
 
 async function listStopDepartures(
   stop: TransitStop,
-  { line, mode }: VoiceSlots,
+  { fromMs, slots: { line, mode } }: DepartureSearch,
   { http }: Turn
 ): Promise<StopDeparture[]> {
   const matchingLines = stop.lines.filter(transitLine =>
@@ -34,6 +52,7 @@ async function listStopDepartures(
   );
   const { departures, ...notices } = await fetchDepartures(http, stop.gtfsId, {
     limit: DEPARTURES_PER_STOP,
+    from: fromMs === undefined ? undefined : new Date(fromMs).toISOString(),
     // The API filters by one name, and also knows long names.
     line:
       matchingLines.length > 1 ? undefined : (matchingLines[0]?.line ?? line),
@@ -50,88 +69,117 @@ async function listStopDepartures(
     .map(departure => ({ ...notices, stop, departure }));
 }
 
-async function listNearestDepartures(
-  slots: VoiceSlots,
+function getPatternKey(candidate: StopDeparture): string {
+  return `${candidate.departure.stopId}|${getServiceKey(candidate)}`;
+}
+
+/** Loads one trip for each platform, line and headsign, since such trips make the same calls. */
+async function loadOnwardCalls(
+  candidates: StopDeparture[],
+  { http }: Turn
+): Promise<Map<string, StopCall[]>> {
+  const departureByPatternKey = new Map(
+    candidates.map(candidate => [getPatternKey(candidate), candidate.departure])
+  );
+  const entries = [...departureByPatternKey]
+    .slice(0, MAX_PATTERN_COUNT)
+    .map(
+      async ([key, { stopSequence, tripId }]) =>
+        [
+          key,
+          listDestinationCalls(await fetchTrip(http, tripId), stopSequence),
+        ] as const
+    );
+  return new Map(await Promise.all(entries));
+}
+
+/** A trip's direction is the compass direction of its last stop, so "northwest" is both north and west. */
+async function filterByOnwardCalls(
+  candidates: StopDeparture[],
+  { destination, direction }: VoiceSlots,
   turn: Turn
 ): Promise<StopDeparture[]> {
-  const fix = await requireFix(turn);
-  const stopCount =
-    (slots.line ?? slots.destination) ? MAX_STOP_COUNT : NEAREST_STOP_COUNT;
+  if (!destination && !direction) return candidates;
+  const callsByPatternKey = await loadOnwardCalls(candidates, turn);
+  const listCalls = (candidate: StopDeparture) =>
+    callsByPatternKey.get(getPatternKey(candidate)) ?? [];
+  const directedCandidates = candidates.filter(candidate => {
+    const lastCall = listCalls(candidate).at(-1);
+    return (
+      !direction ||
+      (lastCall &&
+        getCompassDirection(getBearingDeg(candidate.stop, lastCall)).includes(
+          direction
+        ))
+    );
+  });
+  if (!destination) return directedCandidates;
+
+  const namedCalls = filterByStopName(
+    [...callsByPatternKey.values()].flat(),
+    destination,
+    ({ name }) => name
+  );
+  if (namedCalls.length === 0)
+    return filterByStopName(
+      directedCandidates,
+      destination,
+      ({ departure }) => departure.headsign
+    );
+  return directedCandidates.flatMap(candidate => {
+    const call = listCalls(candidate).find(item => namedCalls.includes(item));
+    return call ? { ...candidate, alightingName: getSpokenStopName(call) } : [];
+  });
+}
+
+async function listDepartures(
+  stops: TransitStop[],
+  search: DepartureSearch,
+  turn: Turn
+): Promise<StopDeparture[]> {
+  const departures = await Promise.all(
+    stops.map(stop => listStopDepartures(stop, search, turn))
+  );
+  const candidates = rankDepartures(
+    departures.flat(),
+    search.fromMs ?? turn.getWallTimeMs()
+  );
+  return waitForResult(
+    turn,
+    filterByOnwardCalls(candidates, search.slots, turn)
+  );
+}
+
+/** Returns the departures that `search` asks for. The first is the next one from the nearest stop. */
+export async function findDepartures(
+  search: DepartureSearch,
+  turn: Turn
+): Promise<StopDeparture[]> {
+  const center = search.center ?? (await requireFix(turn));
   for (const [minDistanceM, radiusM] of [
     [0, NEARBY_STOP_RADIUS_M],
     [NEARBY_STOP_RADIUS_M, EXTENDED_STOP_RADIUS_M],
   ]) {
-    const { stops } = await fetchStops(turn.http, fix, radiusM);
-    const boardingStops = filterBoardingStops(stops, slots)
+    const { stops } = await fetchStops(turn.http, center, radiusM);
+    const boardingStops = filterBoardingStops(stops, search.slots)
       .filter(({ distanceM }) => distanceM >= minDistanceM)
-      .slice(0, stopCount);
-    const departures = (
-      await Promise.all(
-        boardingStops.map(stop => listStopDepartures(stop, slots, turn))
-      )
-    ).flat();
+      .slice(0, MAX_STOP_COUNT);
+    const departures = await listDepartures(boardingStops, search, turn);
     if (departures.length > 0) return departures;
   }
   return [];
 }
 
-function getServiceKey({
-  departure: { stopId, line, headsign },
-}: StopDeparture): string {
-  return [stopId, line, headsign].join('|');
-}
-
-/** Checks one trip of each service, since trips with one line and headsign make the same calls. */
-async function filterByDestination(
-  candidates: StopDeparture[],
-  destination: string,
-  { http }: Turn
-): Promise<StopDeparture[]> {
-  const services = [
-    ...new Map(
-      candidates.map(candidate => [
-        getServiceKey(candidate),
-        candidate.departure,
-      ])
-    ),
-  ];
-  const servedNames = await Promise.all(
-    services
-      .slice(0, MAX_SERVICE_COUNT)
-      .map(async ([serviceKey, { headsign, stopSequence, tripId }]) => {
-        const calls = listDestinationCalls(
-          await fetchTrip(http, tripId),
-          stopSequence
-        );
-        return [headsign, ...calls.map(call => call.name)].map(name => ({
-          serviceKey,
-          name,
-        }));
-      })
-  );
-  const matches = filterByStopName(
-    servedNames.flat(),
-    destination,
-    ({ name }) => name
-  );
-  return candidates.filter(candidate =>
-    matches.some(({ serviceKey }) => serviceKey === getServiceKey(candidate))
-  );
-}
-
-/** Returns the departures that `slots` ask for. The first is the best answer to "next". */
-export async function findDepartures(
-  slots: VoiceSlots,
+/** Repeats the search of a spoken departure at its stop, from its time or from now, whichever is later. */
+export function reloadDepartures(
+  { current, slots }: DepartureContext,
   turn: Turn
 ): Promise<StopDeparture[]> {
-  const candidates = rankDepartures(
-    await waitForResult(turn, listNearestDepartures(slots, turn)),
-    turn.getWallTimeMs()
+  const { expectedAt, scheduledAt } = current.departure;
+  const departureMs = Math.min(Date.parse(expectedAt), Date.parse(scheduledAt));
+  return listDepartures(
+    [current.stop],
+    { slots, fromMs: Math.max(departureMs, turn.getWallTimeMs()) },
+    turn
   );
-  return slots.destination
-    ? waitForResult(
-        turn,
-        filterByDestination(candidates, slots.destination, turn)
-      )
-    : candidates;
 }

@@ -34,13 +34,15 @@ import {
 import { selectIsJourneyResumable } from '../selectors';
 import { selectVoiceSession } from '../slice';
 import {
+  assertLocationAvailable,
   updateDialogue,
   waitForResult,
   type IntentHandlers,
   type Turn,
 } from '../turn';
-import { declineQuestion } from './dialogue';
 import { describePlaces } from './placeAnswers';
+import { hasPlaceReference, withPlace } from './resolvePlace';
+import { describeOfferedLength, isAboutOfferedRoute } from './routeOffers';
 
 function describeMissingJourney({ format, getState, t }: Turn): Answer {
   const walk = selectFinalLegGuidance(getState());
@@ -52,6 +54,29 @@ function describeMissingJourney({ format, getState, t }: Turn): Answer {
         : 'voice.journey.none'
     ),
   };
+}
+
+export function declineQuestion({
+  dialogue,
+  getState,
+  t,
+}: Turn): Answer | null {
+  const { answer } = dialogue;
+  switch (answer?.question?.confirmation?.intent) {
+    case 'stop':
+      return { text: t('voice.journey.continues') };
+    case 'start_route':
+      return {
+        text: t(
+          selectIsJourneyActive(getState())
+            ? 'voice.journey.continues'
+            : 'voice.routes.notStarted'
+        ),
+        closesOverlay: true,
+      };
+    default:
+      return answer?.question ? { text: t('voice.cancelled') } : null;
+  }
 }
 
 function stopActivity(
@@ -123,6 +148,17 @@ function runWalkControl(control: AppThunk, turn: Turn): Answer | null {
   return null;
 }
 
+/** "Hold on" at a question asks for time to reply, so it leaves guidance running. */
+function pauseActivity({ slots }: VoiceRequest, turn: Turn): Answer | null {
+  const isWalking =
+    selectIsJourneyActive(turn.getState()) &&
+    selectCurrentLeg(turn.getState())?.type === 'walk';
+  return slots.value === 'wait' &&
+    (turn.dialogue.answer?.question || !isWalking)
+    ? { text: turn.t('voice.waiting'), keepsQuestion: true }
+    : runWalkControl(pauseGuidance(), turn);
+}
+
 function describeCurrentLeg(
   describeWalk: AppThunk<string | null>,
   { dispatch }: Turn
@@ -159,14 +195,16 @@ function formatNextLeg({ format, getState, t }: Turn): string | null {
 }
 
 async function describeRemainingDistance(
-  _request: VoiceRequest,
+  request: VoiceRequest,
   turn: Turn
-): Promise<Answer> {
+): Promise<Answer | null> {
+  if (isAboutOfferedRoute(turn)) return describeOfferedLength(turn);
   const answer = describeCurrentLeg(describeRemainingWalk(), turn);
   if (answer)
     return { text: joinSentences([answer.text, formatNextLeg(turn)]) };
-  const { place } = turn.dialogue;
-  return place ? describePlaces([place], turn) : describeMissingJourney(turn);
+  return hasPlaceReference(turn)
+    ? withPlace(place => describePlaces([place], turn))(request, turn)
+    : describeMissingJourney(turn);
 }
 
 async function describeLocation(
@@ -174,6 +212,7 @@ async function describeLocation(
   turn: Turn
 ): Promise<Answer> {
   const { dispatch, getState, t } = turn;
+  assertLocationAvailable(turn);
   const locationText = await waitForResult(
     turn,
     dispatch(describeCurrentLocation())
@@ -191,15 +230,35 @@ async function describeLocation(
 }
 
 export const journeyHandlers = {
-  stop: stopActivity,
-  pause: (_request, turn) => runWalkControl(pauseGuidance(), turn),
-  resume: (_request, turn) => resumeActivity(turn),
-  other_side: (_request, turn) => runWalkControl(reportOtherSide(), turn),
-  how_far: describeRemainingDistance,
-  whats_next: ({ slots }, turn) =>
-    slots.value === 'crossing'
-      ? { text: turn.t('voice.journey.cannotJudgeCrossing') }
-      : describeNextStep(turn),
-  describe_entrance: describeEntrance,
-  where_am_i: describeLocation,
+  stop: { slots: ['value'], handle: stopActivity },
+  pause: { slots: ['value'], handle: pauseActivity },
+  resume: { handle: (_request, turn) => resumeActivity(turn) },
+  other_side: {
+    handle: (_request, turn) => runWalkControl(reportOtherSide(), turn),
+  },
+  arrived: {
+    handle: (_request, turn) =>
+      stopActivity({ intent: 'stop', slots: { value: 'journey' } }, turn),
+  },
+  not_arrived: { handle: (_request, turn) => describeNextStep(turn) },
+  how_far: { handle: describeRemainingDistance },
+  whats_next: {
+    slots: ['value'],
+    handle: ({ slots }, turn) =>
+      slots.value === 'crossing'
+        ? { text: turn.t('voice.journey.cannotJudgeCrossing') }
+        : describeNextStep(turn),
+  },
+  describe_crossing: { handle: (_request, turn) => describeNextStep(turn) },
+  describe_entrance: { handle: describeEntrance },
+  describe_intersection: {
+    handle: (_request, { t }) => ({
+      text: t('voice.unsupported.intersection'),
+      question: {
+        text: t('voice.unsupported.locationInstead'),
+        confirmation: { intent: 'where_am_i', slots: {} },
+      },
+    }),
+  },
+  where_am_i: { handle: describeLocation },
 } satisfies IntentHandlers;

@@ -1,77 +1,32 @@
-// Finding and listing places, for the handlers that take a place by name.
+// Answers that say where places are.
 
-import type { Place, VoiceSlots } from '@shoreline/shared';
+import type { Place } from '@shoreline/shared';
 import {
   formatNearbyPlaceDetails,
   formatPlaceAnnouncement,
 } from '../../../../domain/explore/formatNearbyPlace';
 import { locatePlace } from '../../../../domain/explore/nearbyPlaces';
-import {
-  formatHouseNumberNotice,
-  getDistinctAddress,
-} from '../../../../domain/places/formatPlaces';
-import { toDestination } from '../../../../domain/savedPlaces/destinations';
+import { getDistinctAddress } from '../../../../domain/places/formatPlaces';
 import { joinSentences } from '../../../../domain/speech/speechText';
-import {
-  filterSearchResults,
-  findPersonalLabel,
-  findSavedPlaces,
-} from '../../../../domain/voice/destinations';
 import type {
   Answer,
   Choice,
   VoiceRequest,
 } from '../../../../domain/voice/types';
-import { selectHeadingDeg } from '../../../core/device/slice';
-import { selectSavedPlaces } from '../../../features/savedPlaces/slice';
-import { searchPlaces } from '../../../features/search/thunks';
-import { requireData, requireFix, updateDialogue, type Turn } from '../turn';
+import { selectHeadingDeg, selectIsOnline } from '../../../core/device/slice';
+import { requireFix, type Turn } from '../turn';
 
-interface PlaceMatches {
-  places: Place[];
-  /** Reports a house number that is not mapped. */
-  notice: string | null;
-}
-
-/** Saved labels win over search, unless the nearest was asked for. */
-export async function findPlaces(
-  name: string,
-  { isNearest }: VoiceSlots,
-  turn: Turn
-): Promise<PlaceMatches> {
-  const savedPlaces = isNearest
-    ? []
-    : findSavedPlaces(selectSavedPlaces(turn.getState()), name);
-  if (savedPlaces.length > 0 || findPersonalLabel(name))
-    return { places: savedPlaces.map(toDestination), notice: null };
-
-  const response = await requireData(turn, searchPlaces(name));
-  return {
-    places: filterSearchResults(response.places, name),
-    notice: formatHouseNumberNotice(response, turn.format),
-  };
-}
-
-export function describeMissingPlace(name: string, { t }: Turn): Answer {
-  const label = findPersonalLabel(name);
-  return {
-    failure: 'unavailable',
-    text: label
-      ? t(`voice.places.unsaved.${label}`)
-      : t('voice.places.notFound', { name }),
-  };
-}
-
-/** Each choice runs `request` on its place. */
-async function listPlaceChoices(
+/** Distances and directions are from `center`, or from the user when there is none. */
+export async function listPlaceChoices(
   places: Place[],
-  request: VoiceRequest,
-  turn: Turn
+  createRequest: (place: Place) => VoiceRequest,
+  turn: Turn,
+  center?: Place
 ): Promise<Choice[]> {
-  const fix = await requireFix(turn);
-  const headingDeg = selectHeadingDeg(turn.getState());
+  const origin = center ?? (await requireFix(turn));
+  const headingDeg = center ? null : selectHeadingDeg(turn.getState());
   return places.map(place => {
-    const nearbyPlace = locatePlace(place, fix);
+    const nearbyPlace = locatePlace(place, origin);
     const hasDuplicateName = places.some(
       other => other !== place && other.name === place.name
     );
@@ -86,47 +41,52 @@ async function listPlaceChoices(
         }),
         hasDuplicateName && getDistinctAddress(place),
       ]),
-      request: { ...request, place },
+      request: createRequest(place),
     };
   });
 }
 
-/** Says where each of the non-empty `places` is. "There" then means the first. */
+export function createRouteRequest(place: Place): VoiceRequest {
+  return { intent: 'navigate_to', slots: {}, place };
+}
+
+/** Says where each of the non-empty `places` is. */
 export async function describePlaces(
   places: Place[],
   turn: Turn,
-  introduction: string | null = null
+  center?: Place
 ): Promise<Answer> {
+  const { getState, t } = turn;
   const choices = await listPlaceChoices(
     places,
-    { intent: 'navigate_to', slots: {} },
-    turn
+    createRouteRequest,
+    turn,
+    center
   );
-  turn.dispatch(updateDialogue({ place: places[0] }));
-  return choices.length === 1
-    ? {
-        title: places[0].name,
-        text: joinSentences([introduction, choices[0].spokenText]),
-        followUpPhrase: turn.t('voice.followUps.goThere'),
-      }
-    : {
-        text: joinSentences([introduction]),
-        choices,
-        followUpPhrase: turn.t('voice.followUps.choose'),
-      };
+  const introduction = center
+    ? t('voice.places.measuredFrom', { name: center.name })
+    : '';
+  if (choices.length > 1)
+    return {
+      text: introduction,
+      choices,
+      isPlaceList: true,
+      followUpPhrase: t('voice.followUps.choose'),
+    };
+  return {
+    title: places[0].name,
+    place: places[0],
+    text: joinSentences([
+      introduction,
+      choices[0].spokenText,
+      t('voice.places.straightLine'),
+    ]),
+    followUpPhrase: selectIsOnline(getState())
+      ? t('voice.followUps.goThere')
+      : undefined,
+  };
 }
 
-export async function askWhichPlace(
-  { places, notice }: PlaceMatches,
-  request: VoiceRequest,
-  turn: Turn
-): Promise<Answer> {
-  return {
-    text: joinSentences([
-      notice,
-      turn.t('voice.places.matchCount', { count: places.length }),
-    ]),
-    choices: await listPlaceChoices(places, request, turn),
-    question: { text: turn.t('voice.choices.whichOne') },
-  };
+export function prependText(text: string | null, answer: Answer): Answer {
+  return { ...answer, text: joinSentences([text, answer.text]) };
 }

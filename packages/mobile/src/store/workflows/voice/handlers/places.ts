@@ -1,7 +1,7 @@
-import { MAX_NEARBY_RADIUS_M } from '@shoreline/shared';
+import { MAX_NEARBY_RADIUS_M, type Place } from '@shoreline/shared';
 import { getDistinctAddress } from '../../../../domain/places/formatPlaces';
 import { joinSentences } from '../../../../domain/speech/speechText';
-import { isAmbiguousDestination } from '../../../../domain/voice/destinations';
+import { PLACE_SLOTS } from '../../../../domain/voice/slots';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { fetchNearbyPlaces } from '../../../../services/places';
 import { loadNearbyPlaces } from '../../../features/explore/thunks';
@@ -10,108 +10,83 @@ import {
   requireData,
   requireFix,
   waitForResult,
+  type HandleRequest,
   type IntentHandlers,
   type Turn,
 } from '../turn';
+import { describePlaces, prependText } from './placeAnswers';
 import {
-  askWhichPlace,
-  describeMissingPlace,
-  describePlaces,
+  askForPlaceName,
   findPlaces,
-} from './placeAnswers';
-import { offerRoutes } from './routeOffers';
+  reportMissingPlace,
+  withAnchor,
+  withPlace,
+} from './resolvePlace';
+import { offerRoutes, previewRoute } from './routeOffers';
 
-function askForDestination({ t }: Turn): Answer {
-  return {
-    text: '',
-    question: {
-      text: t('voice.places.whereTo'),
-      dictation: {
-        request: { intent: 'navigate_to', slots: {} },
-        slotName: 'destination',
-      },
-    },
-  };
-}
+const planRoute = withPlace((place, { anchors, slots }, turn) =>
+  anchors?.origin
+    ? previewRoute(anchors.origin, place, slots, turn)
+    : offerRoutes(place, slots, turn)
+);
 
-async function navigateToPlace(
-  { place, slots }: VoiceRequest,
+const navigateToPlace: HandleRequest = (request, turn) =>
+  request.slots.value === 'new'
+    ? askForPlaceName(request, turn)
+    : planRoute(request, turn);
+
+async function describeSurroundings(
+  center: Place | undefined,
   turn: Turn
 ): Promise<Answer> {
-  const { destination, mode } = slots;
-  if (place) return offerRoutes(place, slots, turn);
-  if (!destination) {
-    const isReference = slots.value !== 'new' && slots.ordinal === undefined;
-    return turn.dialogue.place && isReference
-      ? offerRoutes(turn.dialogue.place, slots, turn)
-      : askForDestination(turn);
-  }
-
-  const { places, notice } = await findPlaces(destination, slots, turn);
-  if (places.length === 0)
-    return {
-      ...askForDestination(turn),
-      text: describeMissingPlace(destination, turn).text,
-    };
-  if (isAmbiguousDestination(places, destination))
-    return askWhichPlace(
-      { places, notice },
-      { intent: 'navigate_to', slots: { mode } },
-      turn
+  const origin = center ?? (await requireFix(turn));
+  const adjacentPlaces = center
+    ? []
+    : await requireData(turn, loadNearbyPlaces());
+  if (adjacentPlaces.length > 0)
+    return prependText(
+      turn.t('voice.places.nearbyCount', { count: adjacentPlaces.length }),
+      await describePlaces(adjacentPlaces, turn)
     );
-  const answer = await offerRoutes(places[0], slots, turn);
-  return { ...answer, text: joinSentences([notice, answer.text]) };
-}
 
-async function describeSurroundings(turn: Turn): Promise<Answer> {
-  const nearbyPlaces = await requireData(turn, loadNearbyPlaces());
-  if (nearbyPlaces.length > 0)
-    return describePlaces(
-      nearbyPlaces,
+  const places = (
+    await waitForResult(
       turn,
-      turn.t('voice.places.nearbyCount', { count: nearbyPlaces.length })
-    );
-
-  const distantPlaces = await waitForResult(
-    turn,
-    fetchNearbyPlaces(turn.http, await requireFix(turn), MAX_NEARBY_RADIUS_M)
-  );
-  return distantPlaces.length > 0
-    ? describePlaces(distantPlaces, turn)
+      fetchNearbyPlaces(turn.http, origin, MAX_NEARBY_RADIUS_M)
+    )
+  ).filter(({ name }) => name !== center?.name);
+  return places.length > 0
+    ? describePlaces(places, turn, center)
     : { text: turn.t('voice.places.noneNearby') };
 }
 
 async function describeNearbyPlaces(
-  { slots }: VoiceRequest,
+  { anchors, slots }: VoiceRequest,
   turn: Turn
 ): Promise<Answer> {
-  if (!slots.query) return describeSurroundings(turn);
-  const { places, notice } = await findPlaces(
-    slots.query,
-    { isNearest: slots.isNearest ?? slots.category !== undefined },
-    turn
+  const { category, isNearest, query } = slots;
+  const center = anchors?.near;
+  if (!query) return describeSurroundings(center, turn);
+  const { places, notice } = await findPlaces(query, turn, {
+    center,
+    isNearest: isNearest ?? category !== undefined,
+  });
+  if (places.length === 0) return reportMissingPlace(query, turn);
+  const answer = prependText(
+    notice,
+    await describePlaces(places, turn, center)
   );
-  return places.length > 0
-    ? describePlaces(places, turn, notice)
-    : describeMissingPlace(slots.query, turn);
+  // After "the nearest pharmacy", "there" is the first of the list.
+  return isNearest ? { ...answer, place: places[0] } : answer;
 }
 
 /** Adds the address and the user's note to the place's position. */
 async function describePlaceDetails(
-  request: VoiceRequest,
+  place: Place,
+  _request: VoiceRequest,
   turn: Turn
 ): Promise<Answer> {
-  const { dialogue, getState, t } = turn;
-  const { destination } = request.slots;
-  const isNamed = destination !== undefined && destination !== 'here';
-  const place = isNamed
-    ? (await findPlaces(destination, request.slots, turn)).places[0]
-    : (request.place ?? dialogue.place);
-  if (!place)
-    return isNamed
-      ? describeMissingPlace(destination, turn)
-      : { failure: 'unavailable', text: t('voice.places.noReference') };
-
+  const { getState, t } = turn;
   const answer = await describePlaces([place], turn);
   const note = selectSavedPlaceByPlaceId(getState(), place.id)?.note;
   return {
@@ -125,7 +100,18 @@ async function describePlaceDetails(
 }
 
 export const placeHandlers = {
-  describe_place: describePlaceDetails,
-  navigate_to: navigateToPlace,
-  nearby: describeNearbyPlaces,
+  describe_place: {
+    slots: PLACE_SLOTS,
+    handle: withPlace(describePlaceDetails),
+  },
+  navigate_to: {
+    slots: [...PLACE_SLOTS, 'mode', 'routeLabel', 'origin', 'near', 'value'],
+    isSearch: true,
+    handle: withAnchor('origin', withAnchor('near', navigateToPlace)),
+  },
+  nearby: {
+    slots: ['query', 'category', 'isNearest', 'near'],
+    isSearch: true,
+    handle: withAnchor('near', describeNearbyPlaces),
+  },
 } satisfies IntentHandlers;

@@ -1,24 +1,9 @@
-import type { Departure, RideLeg } from '@shoreline/shared';
-import { isOnBoard } from '../../../../domain/ride/calls';
-import { listRiddenCalls } from '../../../../domain/routes/rideTiming';
+import { getSpokenStopName } from '@shoreline/shared';
 import { joinSentences } from '../../../../domain/speech/speechText';
 import { formatServiceName } from '../../../../domain/transit/formatDepartures';
-import {
-  createRideLeg,
-  listDestinationCalls,
-} from '../../../../domain/transit/tripCalls';
-import { isRequestedLine } from '../../../../domain/voice/departures';
 import { filterByStopName } from '../../../../domain/voice/names';
-import type {
-  Answer,
-  Choice,
-  VoiceRequest,
-} from '../../../../domain/voice/types';
-import {
-  selectIsJourneyInProgress,
-  selectUpcomingFinalWalkLeg,
-} from '../../../features/journey/slice';
-import { selectActiveRide } from '../../../features/ride/slice';
+import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
+import { selectNextLeg } from '../../../features/journey/slice';
 import {
   describeRide,
   followNextDeparture,
@@ -26,161 +11,141 @@ import {
   reportLaterVehicle,
   reportOnBoard,
 } from '../../../features/ride/thunks';
-import { loadTrip } from '../../../features/transit/thunks';
 import type { AppThunk } from '../../../types';
-import { replaceCurrentRide, startRideJourney } from '../../journey/thunks';
-import {
-  requireData,
-  updateDialogue,
-  type IntentHandlers,
-  type Turn,
-} from '../turn';
-import { describeLaterDeparture, describeMissingDeparture } from './departures';
-import { findDepartures } from './findDepartures';
+import { selectRidePosition, type RidePosition } from '../selectors';
+import type { HandleRequest, IntentHandlers, Turn } from '../turn';
+import { describeLaterDeparture } from './departures';
+import { followDeparture } from './followDeparture';
 
-type Boarding = Pick<Departure, 'tripId' | 'stopSequence'>;
+/** A stop name can fit many calls of a bus route, such as every stop on one street. */
+const MAX_COUNTED_CALL_COUNT = 3;
 
-function startRide(
-  leg: RideLeg,
-  isConfirmed: boolean,
-  { dispatch, getState, t }: Turn
-): Answer | null {
-  const ride = selectActiveRide(getState());
-  const isSameTrip = ride?.trip.tripId === leg.trip.tripId;
-  if (selectIsJourneyInProgress(getState()) && !isConfirmed) {
-    const [{ name }] = listRiddenCalls(leg).slice(-1);
-    return {
-      text: '',
-      question: {
-        text: t(
-          isSameTrip && selectUpcomingFinalWalkLeg(getState())
-            ? 'voice.transit.confirmNewStop'
-            : 'voice.transit.confirmReplace',
-          { name }
-        ),
-        confirmation: {
-          intent: 'follow_departure',
-          slots: {},
-          leg,
-          isConfirmed: true,
-        },
-      },
-    };
-  }
-  dispatch(isSameTrip ? replaceCurrentRide(leg) : startRideJourney(leg));
-  if (isSameTrip && isOnBoard(ride)) dispatch(reportOnBoard());
-  return null;
-}
-
-function createStopChoice(leg: RideLeg, { t }: Turn): Choice {
-  const calls = listRiddenCalls(leg);
-  const count = calls.length - 1;
-  const { name } = calls[count];
-  return {
-    title: name,
-    subtitle: t('transit.destination.stopCount', { count }),
-    spokenText: name,
-    request: { intent: 'follow_departure', slots: {}, leg },
-  };
-}
-
-/** Starts the ride to `stopName`, or asks where to get off. */
-async function followTrip(
-  { tripId, stopSequence }: Boarding,
-  stopName: string | undefined,
-  turn: Turn
-): Promise<Answer | null> {
-  const { format, t } = turn;
-  const trip = await requireData(
-    turn,
-    loadTrip(tripId, { fromStopSequence: stopSequence })
-  );
-  const choices = listDestinationCalls(trip, stopSequence).map(call =>
-    createStopChoice(createRideLeg(trip, stopSequence, call), turn)
-  );
-  if (choices.length === 0)
+function withRide(
+  handleRide: (
+    ride: RidePosition,
+    request: VoiceRequest,
+    turn: Turn
+  ) => Answer | null
+): HandleRequest {
+  return (request, turn) => {
+    const { format, getState, t } = turn;
+    const ride = selectRidePosition(getState());
+    if (ride) return handleRide(ride, request, turn);
+    const leg = selectNextLeg(getState());
     return {
       failure: 'unavailable',
-      text: t('transit.destination.unavailable.message'),
+      text:
+        leg?.type === 'ride'
+          ? t('voice.transit.rideNotStarted', {
+              service: formatServiceName(leg.trip, format),
+            })
+          : t('voice.transit.noRide'),
     };
-
-  const matches = filterByStopName(
-    choices,
-    stopName ?? '',
-    ({ title }) => title
-  );
-  const leg = matches.length === 1 && matches[0].request.leg;
-  if (leg) return startRide(leg, false, turn);
-
-  const service = formatServiceName(trip, format);
-  return {
-    text: joinSentences([
-      stopName && matches.length === 0
-        ? t('voice.transit.notServed', { service, name: stopName })
-        : service,
-    ]),
-    choices: matches.length > 0 ? matches : choices,
-    question: { text: t('voice.transit.whereOff') },
   };
 }
 
-async function followDeparture(
-  { isConfirmed = false, leg, slots }: VoiceRequest,
-  turn: Turn
-): Promise<Answer | null> {
-  if (leg) return startRide(leg, isConfirmed, turn);
-
-  const { line, mode, stop } = slots;
-  const { departures } = turn.dialogue;
-  // A request that names both a line and a stop can mean the other direction.
-  const isComplete = Boolean(line && stop);
-  if (
-    departures &&
-    !isComplete &&
-    isRequestedLine(departures.current.departure, slots)
-  ) {
-    return followTrip(
-      departures.current.departure,
-      stop ?? departures.destination,
-      turn
-    );
-  }
-  const ride = selectActiveRide(turn.getState());
-  if (ride && !isComplete && isRequestedLine(ride.trip, slots)) {
-    const { stopSequence } = ride.trip.calls[Math.floor(ride.progress)];
-    return followTrip({ tripId: ride.trip.tripId, stopSequence }, stop, turn);
-  }
-
-  const search = { line, mode, destination: stop };
-  const candidates = await findDepartures(search, turn);
-  if (candidates.length === 0) return describeMissingDeparture(search, turn);
-  turn.dispatch(
-    updateDialogue({ departures: { current: candidates[0], candidates } })
-  );
-  return followTrip(candidates[0].departure, stop, turn);
+/** The thunk that `createControl` returns speaks its own outcome. */
+function createRideControl(
+  createControl: () => AppThunk<unknown>
+): HandleRequest {
+  return withRide((_ride, _request, { dispatch }) => {
+    dispatch(createControl());
+    return null;
+  });
 }
 
-/** `control` speaks its own outcome. */
-function runRideControl(
-  control: AppThunk<unknown>,
-  { dispatch, getState, t }: Turn
-): Answer | null {
-  if (!selectActiveRide(getState()))
-    return { failure: 'unavailable', text: t('voice.transit.noRide') };
-  dispatch(control);
-  return null;
+function markEstimate(
+  text: string,
+  { isEstimate }: RidePosition,
+  { t }: Turn
+): string {
+  return isEstimate ? t('voice.transit.estimate', { text }) : text;
+}
+
+function countStopsTo(
+  ride: RidePosition,
+  { slots: { isLastStop, stop = '' } }: VoiceRequest,
+  turn: Turn
+): Answer {
+  const { format, t } = turn;
+  const { trip, upcomingCalls } = ride;
+  const calls = isLastStop
+    ? upcomingCalls.slice(-1)
+    : filterByStopName(upcomingCalls, stop, ({ name }) => name);
+  if (calls.length === 0)
+    return {
+      text: t('voice.transit.notAhead', {
+        name: stop,
+        service: formatServiceName(trip, format),
+      }),
+    };
+  const counts = calls.slice(0, MAX_COUNTED_CALL_COUNT).map(call =>
+    t('voice.transit.stopsTo', {
+      count: upcomingCalls.indexOf(call) + 1,
+      name: getSpokenStopName(call),
+    })
+  );
+  return { text: markEstimate(joinSentences(counts), ride, turn) };
+}
+
+function describeStops(
+  ride: RidePosition,
+  request: VoiceRequest,
+  turn: Turn
+): Answer {
+  const { dispatch, t } = turn;
+  const { isLastStop, stop, value } = request.slots;
+  if (stop || (isLastStop && ride.upcomingCalls.length > 0))
+    return countStopsTo(ride, request, turn);
+  const position = t(
+    ride.isAtStop ? 'voice.transit.atStop' : 'voice.transit.afterStop',
+    { name: getSpokenStopName(ride.lastCall) }
+  );
+  return {
+    text: joinSentences([
+      value === 'current' &&
+        ride.isOnBoard &&
+        markEstimate(position, ride, turn),
+      dispatch(describeRide()),
+    ]),
+  };
+}
+
+function describeFollowedService(
+  ride: RidePosition,
+  _request: VoiceRequest,
+  { format, t }: Turn
+): Answer {
+  const service = formatServiceName(ride.trip, format);
+  return {
+    line: ride.trip,
+    text: t(
+      ride.isOnBoard ? 'voice.transit.following' : 'voice.transit.waitingFor',
+      { service }
+    ),
+  };
 }
 
 export const rideHandlers = {
-  follow_departure: followDeparture,
-  stops_left: (_request, { dispatch, t }) => ({
-    text: dispatch(describeRide()) ?? t('voice.transit.noRide'),
-  }),
-  on_board: (_request, turn) => runRideControl(reportOnBoard(), turn),
-  later_vehicle: (_request, turn) => runRideControl(reportLaterVehicle(), turn),
-  got_off: (_request, turn) => runRideControl(reportGotOff(), turn),
-  missed_ride: (_request, turn) =>
-    selectActiveRide(turn.getState())
-      ? runRideControl(followNextDeparture(), turn)
-      : describeLaterDeparture(turn),
+  follow_departure: {
+    slots: ['line', 'mode', 'direction', 'stop', 'isLastStop', 'value'],
+    isSearch: true,
+    handle: followDeparture,
+  },
+  stops_left: {
+    slots: ['stop', 'isLastStop', 'value'],
+    handle: withRide(describeStops),
+  },
+  describe_ride: { handle: withRide(describeFollowedService) },
+  on_board: { handle: createRideControl(reportOnBoard) },
+  not_on_board: { handle: createRideControl(followNextDeparture) },
+  at_stop: { handle: withRide(describeStops) },
+  later_vehicle: { handle: createRideControl(reportLaterVehicle) },
+  got_off: { handle: createRideControl(reportGotOff) },
+  missed_ride: {
+    handle: (request, turn) =>
+      selectRidePosition(turn.getState())
+        ? createRideControl(followNextDeparture)(request, turn)
+        : describeLaterDeparture(turn),
+  },
 } satisfies IntentHandlers;

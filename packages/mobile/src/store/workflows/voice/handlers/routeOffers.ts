@@ -1,14 +1,35 @@
-import type { Place, VoiceSlots } from '@shoreline/shared';
+import {
+  formatSpokenDistance,
+  formatSpokenDuration,
+  toCoordinates,
+  type Place,
+  type Route,
+  type VoiceSlots,
+} from '@shoreline/shared';
 import {
   formatRouteError,
   formatSpokenRoute,
 } from '../../../../domain/routes/formatRouteOptions';
+import {
+  ROUTE_ERROR_CODES,
+  type RouteErrorCode,
+} from '../../../../domain/routes/types';
 import { joinSentences } from '../../../../domain/speech/speechText';
 import { findRouteIndex } from '../../../../domain/voice/findRouteIndex';
 import { formatDestination } from '../../../../domain/voice/formatAnswer';
 import { createChoice } from '../../../../domain/voice/menuItems';
-import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
-import { selectIsJourneyInProgress } from '../../../features/journey/slice';
+import type {
+  Answer,
+  Question,
+  VoiceRequest,
+} from '../../../../domain/voice/types';
+import { getErrorCode } from '../../../../services/RequestError';
+import { fetchRoutes } from '../../../../services/routes';
+import { selectAccountSettings } from '../../../core/settings/slice';
+import {
+  selectIsJourneyInProgress,
+  selectJourneyStatus,
+} from '../../../features/journey/slice';
 import {
   routeSelected,
   selectRouteOptions,
@@ -16,7 +37,7 @@ import {
   selectSelectedRoute,
 } from '../../../features/routeOptions/slice';
 import { openRouteOptions } from '../../../features/routeOptions/thunks';
-import { waitForResult, type Turn } from '../turn';
+import { assertLocationAvailable, waitForResult, type Turn } from '../turn';
 
 export function describeMissingRoutes({ t }: Turn): Answer {
   return { failure: 'unavailable', text: t('voice.routes.none') };
@@ -76,45 +97,143 @@ export function applyRouteSelection(
   return index !== -1;
 }
 
+function describeRouteError(
+  errorCode: RouteErrorCode,
+  place: Place,
+  { format, t }: Turn
+): Answer {
+  return {
+    failure: 'unavailable',
+    text: t(
+      'navigate.routes.spokenError',
+      formatRouteError(errorCode, place, format)
+    ),
+    closesOverlay: true,
+  };
+}
+
 /** Opens Route Options. Resolves to the reason when there is no route. */
 export async function loadRoutesTo(
   place: Place,
   turn: Turn
 ): Promise<Answer | null> {
+  assertLocationAvailable(turn);
   const { errorCode } = await waitForResult(
     turn,
     turn.dispatch(openRouteOptions(place))
   );
-  return (
-    errorCode && {
-      failure: 'unavailable',
-      text: turn.t(
-        'navigate.routes.spokenError',
-        formatRouteError(errorCode, place, turn.format)
-      ),
-      closesOverlay: true,
-    }
+  return errorCode && describeRouteError(errorCode, place, turn);
+}
+
+/** Returns null when one of `routes` fits `slots`. */
+function formatRouteMismatch(
+  routes: Route[],
+  { mode, routeLabel }: VoiceSlots,
+  { t }: Turn
+): string | null {
+  if (findRouteIndex(routes, { mode, routeLabel }) !== -1) return null;
+  if (mode && findRouteIndex(routes, { mode }) === -1)
+    return mode === 'walk'
+      ? t('voice.routes.noWalk')
+      : t('voice.routes.noTransit', {
+          vehicles: t(`voice.transit.departures.${mode}`),
+        });
+  return t(
+    routeLabel === 'no_stairs'
+      ? 'voice.routes.noStepFree'
+      : 'voice.routes.noSuchRoute'
   );
 }
 
 export async function offerRoutes(
   place: Place,
-  { mode }: VoiceSlots,
+  slots: VoiceSlots,
   turn: Turn
 ): Promise<Answer> {
   const failure = await loadRoutesTo(place, turn);
   if (failure) return failure;
-  const hasRequestedRoute = applyRouteSelection({ mode }, turn);
-  const name = formatDestination(place, turn.t);
+  applyRouteSelection({ mode: slots.mode, routeLabel: slots.routeLabel }, turn);
   return offerSelectedRoute(
     turn,
     joinSentences([
-      turn.t('voice.routes.destination', { name }),
-      !hasRequestedRoute &&
-        turn.t(
-          mode === 'walk' ? 'voice.routes.noWalk' : 'voice.routes.noTransit'
-        ),
+      turn.t('voice.routes.destination', {
+        name: formatDestination(place, turn.t),
+      }),
+      formatRouteMismatch(selectRoutes(turn.getState()), slots, turn),
     ])
+  );
+}
+
+export function askForRouteFromHere(place: Place, { t }: Turn): Question {
+  return {
+    text: t('voice.routes.fromHere', { name: place.name }),
+    confirmation: { intent: 'navigate_to', slots: {}, place },
+  };
+}
+
+/** Summarizes a route that starts at `origin`, where guidance cannot start. */
+export async function previewRoute(
+  origin: Place,
+  place: Place,
+  slots: VoiceSlots,
+  turn: Turn
+): Promise<Answer> {
+  const { format, getState, getWallTimeMs, http, t } = turn;
+  let routes: Route[];
+  try {
+    routes = await fetchRoutes(http, {
+      origin: toCoordinates(origin),
+      destPlaceId: place.id,
+      destination: toCoordinates(place),
+      includeTransit: true,
+      preferences: selectAccountSettings(getState()).routePreferences,
+    });
+  } catch (error) {
+    const errorCode = ROUTE_ERROR_CODES.find(
+      code => code === getErrorCode(error)
+    );
+    return describeRouteError(errorCode ?? 'internal_error', place, turn);
+  }
+  const route = routes[findRouteIndex(routes, slots) ?? 0] ?? routes[0];
+  return {
+    title: place.name,
+    place,
+    text: joinSentences([
+      t('voice.routes.between', {
+        origin: formatDestination(origin, t),
+        destination: formatDestination(place, t),
+      }),
+      formatRouteMismatch(routes, slots, turn),
+      formatSpokenRoute(route, getWallTimeMs(), format),
+    ]),
+    question: askForRouteFromHere(place, turn),
+  };
+}
+
+/** Answers "how long will it take" at an offer, and repeats its question. */
+export function describeOfferedLength(turn: Turn): Answer {
+  const { format, getState, t } = turn;
+  const route = selectSelectedRoute(getState());
+  if (!route) return describeMissingRoutes(turn);
+  return {
+    ...offerSelectedRoute(turn),
+    text: t('voice.routes.length', {
+      duration: formatSpokenDuration(route.durationSec, t),
+      distance: formatSpokenDistance(route.distanceM, format),
+    }),
+  };
+}
+
+/** True when "it" means a route that has been offered and not started. */
+export function isAboutOfferedRoute(turn: Turn): boolean {
+  const { dialogue, getState } = turn;
+  const { destination } = selectRouteOptions(getState());
+  return (
+    isChoosingRoute(turn) ||
+    (selectJourneyStatus(getState()) === 'idle' &&
+      selectSelectedRoute(getState()) !== null &&
+      dialogue.place?.id === destination?.id &&
+      !dialogue.request?.slots.origin)
   );
 }
 

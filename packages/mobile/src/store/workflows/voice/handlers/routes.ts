@@ -3,6 +3,7 @@ import {
   formatRouteTitle,
   formatWrittenDuration,
   type Route,
+  type VoiceSlotName,
 } from '@shoreline/shared';
 import { formatSpokenRoute } from '../../../../domain/routes/formatRouteOptions';
 import type {
@@ -22,11 +23,14 @@ import {
   selectSelectedRoute,
 } from '../../../features/routeOptions/slice';
 import { startSelectedRoute } from '../../journey/startSelectedRoute';
-import type { IntentHandlers, Turn } from '../turn';
+import type { HandleRequest, IntentHandlers, Turn } from '../turn';
 import { describeNextStep, resumeActivity } from './journey';
+import { askWhichListedPlace } from './resolvePlace';
 import {
   applyRouteSelection,
+  askForRouteFromHere,
   describeMissingRoutes,
+  isAboutOfferedRoute,
   isChoosingRoute,
   loadRoutesTo,
   offerRoutes,
@@ -87,9 +91,32 @@ function describeMissingChoice({ dialogue, t }: Turn): Answer {
   };
 }
 
-function chooseRoute({ slots }: VoiceRequest, turn: Turn): Answer {
-  if (turn.dialogue.answer?.choices && !isChoosingRoute(turn))
+/** The stored routes can lead to another place than the one that the user last heard of. */
+function requireCurrentRoutes(handleRequest: HandleRequest): HandleRequest {
+  return (request, turn) => {
+    const { place } = turn.dialogue;
+    return place && !isAboutJourney(turn) && !isAboutOfferedRoute(turn)
+      ? { text: '', question: askForRouteFromHere(place, turn) }
+      : handleRequest(request, turn);
+  };
+}
+
+/** A reply that selects exactly one of the offered choices never arrives here. */
+const chooseOption: HandleRequest = (request, turn) => {
+  const { answer } = turn.dialogue;
+  if (request.choices)
+    return {
+      text: '',
+      choices: request.choices,
+      isPlaceList: answer?.isPlaceList,
+      question: { text: turn.t('voice.choices.whichOne') },
+    };
+  if (answer?.choices && !isChoosingRoute(turn))
     return describeMissingChoice(turn);
+  return requireCurrentRoutes(chooseRoute)(request, turn);
+};
+
+function chooseRoute({ slots }: VoiceRequest, turn: Turn): Answer {
   if (!selectSelectedRoute(turn.getState())) return describeMissingRoutes(turn);
   return applyRouteSelection(slots, turn)
     ? offerSelectedRoute(turn)
@@ -97,21 +124,21 @@ function chooseRoute({ slots }: VoiceRequest, turn: Turn): Answer {
 }
 
 async function startRoute(
-  { isConfirmed, slots }: VoiceRequest,
+  request: VoiceRequest,
   turn: Turn
 ): Promise<Answer | null> {
+  const { isConfirmed, slots } = request;
   const { dialogue, dispatch, getState } = turn;
+  if (request.place) return offerRoutes(request.place, slots, turn);
   if (!isConfirmed && !isChoosingRoute(turn)) {
     if (selectIsJourneyInProgress(getState())) return resumeActivity(turn);
+    if (!dialogue.place && dialogue.placeList)
+      return askWhichListedPlace(request, turn);
     const { destination } = selectRouteOptions(getState());
     const place = dialogue.place ?? destination;
     if (!place) return describeMissingRoutes(turn);
     // A route that has not just been shown or spoken is offered first.
-    if (
-      dialogue.place?.id !== destination?.id ||
-      !selectSelectedRoute(getState())
-    )
-      return offerRoutes(place, slots, turn);
+    if (!isAboutOfferedRoute(turn)) return offerRoutes(place, slots, turn);
   }
   if (!applyRouteSelection(slots, turn)) return describeMissingChoice(turn);
   // Only the offer of a single route says that it replaces the journey.
@@ -143,10 +170,12 @@ function readSteps(_request: VoiceRequest, turn: Turn): Answer | null {
   return null;
 }
 
+const ROUTE_SLOTS: VoiceSlotName[] = ['ordinal', 'mode', 'routeLabel', 'value'];
+
 export const routeHandlers = {
-  compare_routes: compareRoutes,
-  choose: chooseRoute,
-  start_route: startRoute,
-  describe_route: describeRoute,
-  read_steps: readSteps,
+  compare_routes: { handle: requireCurrentRoutes(compareRoutes) },
+  choose: { slots: ROUTE_SLOTS, handle: chooseOption },
+  start_route: { slots: ROUTE_SLOTS, handle: startRoute },
+  describe_route: { handle: requireCurrentRoutes(describeRoute) },
+  read_steps: { handle: requireCurrentRoutes(readSteps) },
 } satisfies IntentHandlers;

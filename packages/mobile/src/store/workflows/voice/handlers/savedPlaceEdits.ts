@@ -1,7 +1,5 @@
 import {
-  MAX_LABEL_LENGTH,
   MAX_NOTE_LENGTH,
-  normalizeSearchText,
   savedPlaceDetailsSchema,
   type SavedPlace,
 } from '@shoreline/shared';
@@ -10,72 +8,82 @@ import { joinSentences } from '../../../../domain/speech/speechText';
 import { findSavedPlaces } from '../../../../domain/voice/destinations';
 import { formatLabel } from '../../../../domain/voice/formatAnswer';
 import { createChoice } from '../../../../domain/voice/menuItems';
+import { PLACE_SLOTS } from '../../../../domain/voice/slots';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { selectIsVisible } from '../../../core/device/slice';
 import { selectSavedPlaces } from '../../../features/savedPlaces/slice';
 import {
   deleteSavedPlace,
-  renameSavedPlace,
-  restoreSavedPlace,
   setSavedPlaceNote,
   shareSavedPlace,
 } from '../../../features/savedPlaces/thunks';
 import {
   updateDialogue,
-  type IntentHandler,
+  type HandleRequest,
   type IntentHandlers,
   type Turn,
 } from '../turn';
+import { askForConfirmation, assignLabel, checkLabel } from './labels';
+import { recordEdit, undoLastEdit } from './undo';
+
+interface EditTarget {
+  record: SavedPlace;
+  /** True when the user chose the record, or said its whole label. */
+  isExplicit: boolean;
+}
 
 type EditHandler = (
-  savedPlace: SavedPlace,
+  target: EditTarget,
   request: VoiceRequest,
   turn: Turn
-) => ReturnType<IntentHandler>;
+) => ReturnType<HandleRequest>;
 
-/** Returns the answer to an invalid `label`, or null. */
-export function validateLabel(label: string, { t }: Turn): Answer | null {
-  return savedPlaceDetailsSchema.shape.label.safeParse(label).success
-    ? null
-    : {
-        failure: 'unavailable',
-        text: t('voice.saved.invalidLabel', { maxLength: MAX_LABEL_LENGTH }),
-      };
-}
-
-function findRequestedRecords(
-  { place, slots: { destination } }: VoiceRequest,
+function findEditTargets(
+  { place, slots }: VoiceRequest,
   { dialogue, getState }: Turn
-): SavedPlace[] {
+): EditTarget[] {
   const savedPlaces = selectSavedPlaces(getState());
-  if (!place && destination && destination !== 'here')
+  const { destination, ordinal } = slots;
+  if (!place && destination && destination !== 'here') {
+    const exactMatches = findSavedPlaces(savedPlaces, destination, {
+      allowsPartialMatch: false,
+    });
     return findSavedPlaces(savedPlaces, destination, {
       allowsPartialMatch: true,
-    });
-  return savedPlaces.filter(
-    ({ placeId }) => placeId === (place ?? dialogue.place)?.id
-  );
+    }).map(record => ({
+      record,
+      isExplicit: exactMatches.includes(record),
+    }));
+  }
+  // "This place" is the user's position, which does not identify a record.
+  const isReference = !destination && ordinal === undefined;
+  const subject = place ?? (isReference ? dialogue.place : null);
+  return savedPlaces
+    .filter(({ placeId }) => placeId === subject?.id)
+    .map(record => ({ record, isExplicit: place !== undefined }));
 }
 
-/** Returns a handler that finds the saved place that the request means, and asks when it cannot tell. */
-function createEditHandler(editPlace: EditHandler): IntentHandler {
+/** Returns a handler that finds the saved place that the request means, and asks when it is ambiguous. */
+function withSavedPlace(editPlace: EditHandler): HandleRequest {
   return (request, turn) => {
     const { dispatch, getState, t } = turn;
-    const matches = findRequestedRecords(request, turn);
-    if (matches.length === 1) {
-      const place = toDestination(matches[0]);
+    const targets = findEditTargets(request, turn);
+    if (targets.length === 1) {
+      const place = toDestination(targets[0].record);
       dispatch(updateDialogue({ place }));
-      return editPlace(matches[0], { ...request, place }, turn);
+      return editPlace(targets[0], { ...request, place }, turn);
     }
 
     const candidates =
-      matches.length > 0 ? matches : selectSavedPlaces(getState());
+      targets.length > 0
+        ? targets.map(({ record }) => record)
+        : selectSavedPlaces(getState());
     if (candidates.length === 0)
       return { text: t('voice.saved.savedCount', { count: 0 }) };
     const { destination: name = 'here' } = request.slots;
     return {
       text:
-        matches.length === 0 && name !== 'here'
+        targets.length === 0 && name !== 'here'
           ? t('voice.saved.notFound', { name })
           : '',
       choices: candidates.map(record =>
@@ -86,9 +94,10 @@ function createEditHandler(editPlace: EditHandler): IntentHandler {
   };
 }
 
-const renamePlace: EditHandler = ({ id, label: oldLabel }, request, turn) => {
-  const { dispatch, t } = turn;
-  if (request.slots.label === undefined) {
+const renamePlace: EditHandler = ({ record, isExplicit }, request, turn) => {
+  const { t } = turn;
+  const oldLabel = record.label;
+  if (request.slots.label === undefined)
     return {
       text: '',
       question: {
@@ -96,22 +105,45 @@ const renamePlace: EditHandler = ({ id, label: oldLabel }, request, turn) => {
         dictation: { request, slotName: 'label' },
       },
     };
-  }
+
   const label = formatLabel(request.slots.label);
-  const failure = validateLabel(label, turn);
-  const record = failure ? null : dispatch(renameSavedPlace(id, label));
-  if (!record) return failure;
-  dispatch(updateDialogue({ place: toDestination(record) }));
-  return { text: t('voice.saved.renamed', { oldLabel, label: record.label }) };
+  const objection = checkLabel(label, request, turn);
+  if (objection) return objection;
+  if (!isExplicit)
+    return askForConfirmation(
+      t('voice.saved.confirmRename', { oldLabel, label }),
+      request
+    );
+  const renamedRecord = assignLabel(record, label, turn);
+  return {
+    text: t('voice.saved.renamed', { oldLabel, label: renamedRecord.label }),
+    place: toDestination(renamedRecord),
+  };
 };
 
-const annotatePlace: EditHandler = (
-  { id, label },
-  request,
-  { dispatch, t }
-) => {
-  const { note } = request.slots;
-  if (note === undefined) {
+function askHowToAddNote(
+  { label, note }: SavedPlace,
+  request: VoiceRequest,
+  { t }: Turn
+): Answer {
+  return {
+    text: joinSentences([t('voice.saved.hasNote', { label, note })]),
+    choices: (['append', 'replace'] as const).map(value =>
+      createChoice(t(`voice.saved.noteActions.${value}`), {
+        ...request,
+        slots: { ...request.slots, value },
+        isConfirmed: true,
+      })
+    ),
+    question: { text: t('voice.choices.whichOne') },
+  };
+}
+
+const annotatePlace: EditHandler = ({ record, isExplicit }, request, turn) => {
+  const { dispatch, t } = turn;
+  const { id, label, placeId } = record;
+  const { note: spokenNote, value } = request.slots;
+  if (spokenNote === undefined)
     return {
       text: '',
       question: {
@@ -119,14 +151,25 @@ const annotatePlace: EditHandler = (
         dictation: { request, slotName: 'note' },
       },
     };
-  }
-  if (!savedPlaceDetailsSchema.shape.note.safeParse(note).success) {
+  if (!spokenNote && !record.note)
+    return { text: t('voice.saved.noNote', { label }) };
+  if (!spokenNote && !isExplicit)
+    return askForConfirmation(
+      t('voice.saved.confirmNoteRemoval', { label }),
+      request
+    );
+  if (spokenNote && record.note && !request.isConfirmed)
+    return askHowToAddNote(record, request, turn);
+
+  const note =
+    value === 'append' ? joinSentences([record.note, spokenNote]) : spokenNote;
+  if (!savedPlaceDetailsSchema.shape.note.safeParse(note).success)
     return {
       failure: 'unavailable',
       text: t('saved.form.invalidNote', { maxLength: MAX_NOTE_LENGTH }),
     };
-  }
   dispatch(setSavedPlaceNote(id, note));
+  recordEdit([{ placeId, before: record }], turn);
   return {
     text: t(note ? 'voice.saved.noteSaved' : 'voice.saved.noteRemoved', {
       label,
@@ -134,68 +177,39 @@ const annotatePlace: EditHandler = (
   };
 };
 
-const deletePlace: EditHandler = (savedPlace, request, { dispatch, t }) => {
-  const { id, label } = savedPlace;
-  if (!request.isConfirmed) {
-    return {
-      text: '',
-      question: {
-        text: t('voice.saved.confirmDelete', { label }),
-        confirmation: { ...request, isConfirmed: true },
-      },
-    };
-  }
-  dispatch(deleteSavedPlace(id));
-  dispatch(updateDialogue({ deletedPlace: savedPlace }));
-  return { text: t('voice.saved.deleted', { label }) };
+const deletePlace: EditHandler = ({ record }, request, turn) => {
+  const { id, label, placeId } = record;
+  if (!request.isConfirmed)
+    return askForConfirmation(
+      turn.t('voice.saved.confirmDelete', { label }),
+      request
+    );
+  turn.dispatch(deleteSavedPlace(id));
+  recordEdit([{ placeId, before: record }], turn);
+  return { text: turn.t('voice.saved.deleted', { label }) };
 };
 
 const sharePlace: EditHandler = async (
-  savedPlace,
+  { record },
   _request,
   { dispatch, getState, t }
 ) => {
   if (!selectIsVisible(getState()))
     return { failure: 'unavailable', text: t('voice.saved.unlockToShare') };
-  await dispatch(shareSavedPlace(savedPlace));
+  await dispatch(shareSavedPlace(record));
   return null;
 };
 
-/** In "add a note to work use the side door", only the saved labels show where the note begins. */
-function splitLabelFromNote(
-  request: VoiceRequest,
-  { getState }: Turn
-): VoiceRequest {
-  const { destination = '', note } = request.slots;
-  const [label] = selectSavedPlaces(getState())
-    .map(record => normalizeSearchText(record.label))
-    .filter(candidate => `${destination} `.startsWith(`${candidate} `))
-    .sort((first, second) => second.length - first.length);
-  const remainder = label && destination.slice(label.length).trim();
-  return remainder && note === undefined
-    ? { ...request, slots: { destination: label, note: remainder } }
-    : request;
-}
-
-function undoDeletion(
-  _request: VoiceRequest,
-  { dialogue: { deletedPlace }, dispatch, t }: Turn
-): Answer {
-  if (!deletedPlace) return { text: t('voice.saved.nothingToUndo') };
-  dispatch(restoreSavedPlace(deletedPlace));
-  dispatch(updateDialogue({ deletedPlace: null }));
-  return {
-    text: joinSentences([
-      t('saved.placeRestored', { label: deletedPlace.label }),
-    ]),
-  };
-}
-
 export const savedPlaceEditHandlers = {
-  rename_place: createEditHandler(renamePlace),
-  annotate_place: (request, turn) =>
-    createEditHandler(annotatePlace)(splitLabelFromNote(request, turn), turn),
-  delete_place: createEditHandler(deletePlace),
-  share_place: createEditHandler(sharePlace),
-  undo: undoDeletion,
+  rename_place: {
+    slots: [...PLACE_SLOTS, 'label'],
+    handle: withSavedPlace(renamePlace),
+  },
+  annotate_place: {
+    slots: [...PLACE_SLOTS, 'note', 'value'],
+    handle: withSavedPlace(annotatePlace),
+  },
+  delete_place: { slots: PLACE_SLOTS, handle: withSavedPlace(deletePlace) },
+  share_place: { slots: PLACE_SLOTS, handle: withSavedPlace(sharePlace) },
+  undo: { handle: undoLastEdit },
 } satisfies IntentHandlers;

@@ -1,106 +1,121 @@
-import { getDistanceM, type Place, type SavedPlace } from '@shoreline/shared';
+import type { Place, SavedPlace } from '@shoreline/shared';
 import { toDestination } from '../../../../domain/savedPlaces/destinations';
 import { joinSentences } from '../../../../domain/speech/speechText';
-import { isAmbiguousDestination } from '../../../../domain/voice/destinations';
-import { formatLabel } from '../../../../domain/voice/formatAnswer';
-import { createChoice } from '../../../../domain/voice/menuItems';
-import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
-import { selectJourney } from '../../../features/journey/slice';
-import { selectRecentDestinations } from '../../../features/recents/slice';
 import {
-  selectSavedPlaceByPlaceId,
-  selectSavedPlaces,
-} from '../../../features/savedPlaces/slice';
+  formatDestination,
+  formatLabel,
+} from '../../../../domain/voice/formatAnswer';
+import { createChoice } from '../../../../domain/voice/menuItems';
+import { isSameName } from '../../../../domain/voice/names';
+import { PLACE_SLOTS } from '../../../../domain/voice/slots';
+import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
+import { selectRecentDestinations } from '../../../features/recents/slice';
+import { selectSavedPlaces } from '../../../features/savedPlaces/slice';
 import {
   formatSaveFailure,
   saveCurrentLocation,
   savePlace,
 } from '../../../features/savedPlaces/thunks';
+import type { AppThunk } from '../../../types';
 import {
-  requireFix,
-  updateDialogue,
+  assertLocationAvailable,
+  type HandleRequest,
   type IntentHandlers,
   type Turn,
 } from '../turn';
-import {
-  askWhichPlace,
-  describeMissingPlace,
-  findPlaces,
-} from './placeAnswers';
-import { validateLabel } from './savedPlaceEdits';
+import { askForConfirmation, assignLabel, checkLabel } from './labels';
+import { createRouteRequest } from './placeAnswers';
+import { hasPlaceReference, withPlace } from './resolvePlace';
+import { recordEdit } from './undo';
 
-/** Within this distance of a destination that the user has reached, "this place" means it. */
-const DESTINATION_RADIUS_M = 75;
-
-async function findReachedDestination(turn: Turn): Promise<Place | null> {
-  const { status, destination } = selectJourney(turn.getState());
-  if (status !== 'arrived' || !destination) return null;
-  const isJustReached = turn.dialogue.place?.id === destination.id;
-  return isJustReached ||
-    getDistanceM(await requireFix(turn), destination) <= DESTINATION_RADIUS_M
-    ? destination
-    : null;
+function describeExistingRecord(
+  record: SavedPlace,
+  label: string | undefined,
+  { t }: Turn
+): Answer {
+  const place = toDestination(record);
+  const text = joinSentences([
+    t('saved.alreadySaved', { label: record.label }),
+  ]);
+  if (!label || label === record.label) return { text, place };
+  const question = t('voice.saved.confirmRename', {
+    oldLabel: record.label,
+    label,
+  });
+  return {
+    ...askForConfirmation(question, {
+      intent: 'rename_place',
+      slots: { label },
+      place,
+    }),
+    text,
+    place,
+  };
 }
 
-function describeSave(
-  savedPlace: SavedPlace | null,
-  { dispatch, getState, t }: Turn
-): Answer {
-  if (!savedPlace)
+/** `saveRecord` returns the new record, or the existing one unchanged. */
+async function saveWithLabel(
+  saveRecord: AppThunk<SavedPlace | null | Promise<SavedPlace | null>>,
+  request: VoiceRequest,
+  turn: Turn
+): Promise<Answer> {
+  const { dispatch, getState, t } = turn;
+  const label = request.slots.label && formatLabel(request.slots.label);
+  const objection = label && checkLabel(label, request, turn);
+  if (objection) return objection;
+
+  const previousRecords = selectSavedPlaces(getState());
+  let record = await dispatch(saveRecord);
+  if (!record)
     return { failure: 'unavailable', text: formatSaveFailure(getState(), t) };
-  const { label, place } = savedPlace;
-  dispatch(updateDialogue({ place: toDestination(savedPlace) }));
+  const { place, placeId } = record;
+  if (previousRecords.some(previous => previous.placeId === placeId))
+    return describeExistingRecord(record, label, turn);
+
+  if (label) record = assignLabel(record, label, turn, { isNew: true });
+  else recordEdit([{ placeId, before: null }], turn);
   return {
+    place: toDestination(record),
     text: joinSentences([
-      label === place.name
-        ? t('saved.placeSaved', { label })
-        : t('voice.saved.savedAs', { name: place.name, label }),
+      t(
+        record.label === place.name
+          ? 'saved.placeSaved'
+          : 'voice.saved.savedAs',
+        { name: place.name, label: record.label }
+      ),
     ]),
   };
 }
 
-/** A null `place` is the current location. */
-async function saveAndDescribe(
-  place: Place | null,
-  label: string | undefined,
-  turn: Turn
-): Promise<Answer> {
-  const { dispatch, getState, t } = turn;
-  if (!place)
-    return describeSave(await dispatch(saveCurrentLocation(label)), turn);
-  const existingRecord = selectSavedPlaceByPlaceId(getState(), place.id);
-  if (existingRecord && !label)
-    return {
-      text: joinSentences([
-        t('saved.alreadySaved', { label: existingRecord.label }),
-      ]),
-    };
-  return describeSave(dispatch(savePlace(place, label)), turn);
-}
+/** A search result that the user has not heard, and has not named exactly, needs a confirmation. */
+const saveNamedPlace = withPlace((place, request, turn) => {
+  const { destination } = request.slots;
+  const resolvedRequest = { ...request, place };
+  if (request.place || !destination || isSameName(destination, place.name))
+    return saveWithLabel(savePlace(place), resolvedRequest, turn);
+  return {
+    text: '',
+    question: {
+      text: turn.t('voice.saved.confirmSave', {
+        name: formatDestination(place, turn.t),
+      }),
+      confirmation: resolvedRequest,
+    },
+  };
+});
 
-async function saveRequestedPlace(
-  request: VoiceRequest,
-  turn: Turn
-): Promise<Answer> {
+const saveRequestedPlace: HandleRequest = (request, turn) => {
   const { destination, ordinal } = request.slots;
-  const label = request.slots.label && formatLabel(request.slots.label);
-  const failure = label && validateLabel(label, turn);
-  if (failure) return failure;
-
-  if (request.place) return saveAndDescribe(request.place, label, turn);
-  if (ordinal !== undefined)
-    return { failure: 'unavailable', text: turn.t('voice.choices.noMatch') };
-  if (!destination && turn.dialogue.place)
-    return saveAndDescribe(turn.dialogue.place, label, turn);
-  if (!destination || destination === 'here')
-    return saveAndDescribe(await findReachedDestination(turn), label, turn);
-
-  const { places, notice } = await findPlaces(destination, request.slots, turn);
-  if (places.length === 0) return describeMissingPlace(destination, turn);
-  if (notice || isAmbiguousDestination(places, destination))
-    return askWhichPlace({ places, notice }, request, turn);
-  return saveAndDescribe(places[0], label, turn);
-}
+  const hasSubject =
+    request.place ||
+    destination ||
+    ordinal !== undefined ||
+    hasPlaceReference(turn);
+  if (hasSubject && destination !== 'here')
+    return saveNamedPlace(request, turn);
+  assertLocationAvailable(turn);
+  return saveWithLabel(saveCurrentLocation(), request, turn);
+};
 
 function listDestinations(
   places: Place[],
@@ -112,24 +127,29 @@ function listDestinations(
   return {
     text,
     choices: places.map(place =>
-      createChoice(place.name, { intent: 'navigate_to', slots: {}, place })
+      createChoice(place.name, createRouteRequest(place))
     ),
+    isPlaceList: true,
     followUpPhrase: t('voice.followUps.choose'),
   };
 }
 
 export const savedPlaceHandlers = {
-  save_place: saveRequestedPlace,
-  list_saved_places: (_request, turn) =>
-    listDestinations(
-      selectSavedPlaces(turn.getState()).map(toDestination),
-      'savedCount',
-      turn
-    ),
-  list_recent_places: (_request, turn) =>
-    listDestinations(
-      selectRecentDestinations(turn.getState()),
-      'recentCount',
-      turn
-    ),
+  save_place: { slots: [...PLACE_SLOTS, 'label'], handle: saveRequestedPlace },
+  list_saved_places: {
+    handle: (_request, turn) =>
+      listDestinations(
+        selectSavedPlaces(turn.getState()).map(toDestination),
+        'savedCount',
+        turn
+      ),
+  },
+  list_recent_places: {
+    handle: (_request, turn) =>
+      listDestinations(
+        selectRecentDestinations(turn.getState()),
+        'recentCount',
+        turn
+      ),
+  },
 } satisfies IntentHandlers;

@@ -1,9 +1,11 @@
 import type { VoiceScreen } from '@shoreline/shared';
 import { joinSentences } from '../../../../domain/speech/speechText';
+import { formatSubscriptionStatus } from '../../../../domain/subscription/formatSubscriptionStatus';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import type { Navigator } from '../../../../navigation/navigator';
 import { selectIsVisible } from '../../../core/device/slice';
 import { selectJourneyStatus } from '../../../features/journey/slice';
+import { selectSubscription } from '../../../features/subscription/slice';
 import { showJourney } from '../../journey/legs';
 import type { IntentHandlers, Turn } from '../turn';
 
@@ -48,5 +50,12 @@ function openScreen(
 }
 
 export const screenHandlers = {
-  open_screen: openScreen,
+  open_screen: { slots: ['screen'], handle: openScreen },
+  subscription_status: {
+    handle: (_request, { getState, t }) => ({
+      text: joinSentences([
+        formatSubscriptionStatus(selectSubscription(getState()), t),
+      ]),
+    }),
+  },
 } satisfies IntentHandlers;

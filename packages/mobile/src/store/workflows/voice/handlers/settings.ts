@@ -174,15 +174,19 @@ function setWalkingPace({ slots }: VoiceRequest, turn: Turn): Promise<Answer> {
 }
 
 export const settingHandlers = {
-  set_speech_rate: setSpeechRate,
-  set_verbosity: setVerbosity,
-  set_units: setUnits,
-  set_appearance: setAppearance,
-  set_speech_channel: setSpeechChannel,
-  set_cane_standby: setCaneStandby,
-  set_avoid_stairs: (request, turn) =>
-    setRouteSwitch('avoidStairs', request, turn),
-  set_prefer_signals: (request, turn) =>
-    setRouteSwitch('preferSignals', request, turn),
-  set_walking_pace: setWalkingPace,
+  set_speech_rate: { slots: ['value'], handle: setSpeechRate },
+  set_verbosity: { slots: ['value'], handle: setVerbosity },
+  set_units: { slots: ['value'], handle: setUnits },
+  set_appearance: { slots: ['value'], handle: setAppearance },
+  set_speech_channel: { slots: ['value'], handle: setSpeechChannel },
+  set_cane_standby: { slots: ['value'], handle: setCaneStandby },
+  set_avoid_stairs: {
+    slots: ['value'],
+    handle: (request, turn) => setRouteSwitch('avoidStairs', request, turn),
+  },
+  set_prefer_signals: {
+    slots: ['value'],
+    handle: (request, turn) => setRouteSwitch('preferSignals', request, turn),
+  },
+  set_walking_pace: { slots: ['value'], handle: setWalkingPace },
 } satisfies IntentHandlers;

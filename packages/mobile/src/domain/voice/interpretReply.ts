@@ -1,0 +1,139 @@
+// Interprets a command as a reply to the previous answer.
+
+import {
+  parseNameReply,
+  type VoiceCommand,
+  type VoiceIntent,
+} from '@shoreline/shared';
+import {
+  getItemAtOrdinal,
+  listOfferedChoices,
+  listOfferedPlaces,
+} from './dialogue';
+import { filterByStopName } from './names';
+import { omitSlots } from './slots';
+import type { Answer, DialogueContext, VoiceRequest } from './types';
+
+/** These keep their meaning when the question asked for free text. */
+const ESCAPE_INTENTS: VoiceIntent[] = [
+  'stop',
+  'dismiss',
+  'no',
+  'pause',
+  'repeat',
+  'help',
+];
+/** A bare name can resolve to any of these: "Hospital", "going to Central", "Red Line". */
+const NAME_INTENTS: VoiceIntent[] = [
+  'unknown',
+  'nearby',
+  'navigate_to',
+  'next_departure',
+];
+
+/** Repeating a command confirms it, but "cancel" withdraws the question "End the journey?". */
+function findConfirmedRequest(
+  { intent, slots }: VoiceCommand,
+  { choices, question }: Answer
+): VoiceRequest | undefined {
+  const confirmation = question?.confirmation;
+  if (intent === 'yes')
+    return (
+      confirmation ??
+      (question && choices?.length === 1 ? choices[0].request : undefined)
+    );
+  if (intent !== confirmation?.intent || !confirmation.isConfirmed)
+    return undefined;
+  const isRepetition =
+    intent === 'stop'
+      ? slots.value !== 'request'
+      : Object.keys(slots).length === 0;
+  return isRepetition ? confirmation : undefined;
+}
+
+function resolveOrdinal(
+  { intent, slots }: VoiceCommand,
+  ordinal: number,
+  { answer, placeList }: DialogueContext
+): VoiceRequest | undefined {
+  if (slots.value === 'route') return undefined;
+  if (intent === 'choose' && answer?.choices)
+    return getItemAtOrdinal(listOfferedChoices(answer), ordinal)?.request;
+  const place = getItemAtOrdinal(
+    listOfferedPlaces(answer?.choices ? answer : placeList),
+    ordinal
+  );
+  return (
+    place && {
+      intent: intent === 'choose' ? 'navigate_to' : intent,
+      slots: omitSlots(slots, ['ordinal']),
+      place,
+    }
+  );
+}
+
+function resolveName(
+  { intent, slots }: VoiceCommand,
+  transcript: string,
+  { choices = [], question }: Answer
+): VoiceRequest | undefined {
+  const dictation = question?.dictation;
+  const replySlots = parseNameReply(
+    transcript,
+    choices.map(({ title }) => title)
+  );
+  const isRouteRequest =
+    intent === 'navigate_to' && dictation?.slotName !== 'stop';
+  const {
+    destination: name = '',
+    category,
+    ...qualifiers
+  } = isRouteRequest ? slots : replySlots;
+  // "Take me to a pharmacy" is a new request, also when a listed name contains "Pharmacy".
+  if (isRouteRequest && (category || !choices[0]?.request.place))
+    return undefined;
+
+  const matches = filterByStopName(choices, name, ({ title }) => title).map(
+    ({ request, ...choice }) => ({
+      ...choice,
+      request: isRouteRequest
+        ? { intent, slots, place: request.place }
+        : { ...request, slots: { ...request.slots, ...qualifiers } },
+    })
+  );
+  if (matches.length > 1)
+    return { intent: 'choose', slots: {}, choices: matches };
+  if (matches.length === 1) return matches[0].request;
+
+  const isBareName = intent === 'unknown' || slots.query === name;
+  if (!dictation || !isBareName) return undefined;
+  const { request, slotName } = dictation;
+  const nameSlots =
+    slotName === 'destination' ? replySlots : { ...qualifiers, stop: name };
+  return { ...request, slots: { ...request.slots, ...nameSlots } };
+}
+
+/** Returns the request that `command` makes in `context`, or undefined when it is independent of it. */
+export function interpretReply(
+  command: VoiceCommand,
+  transcript: string,
+  context: DialogueContext
+): VoiceRequest | undefined {
+  const { intent, slots } = command;
+  const { answer } = context;
+  const { request, slotName } = answer?.question?.dictation ?? {};
+  if (request && (slotName === 'label' || slotName === 'note'))
+    return ESCAPE_INTENTS.includes(intent)
+      ? undefined
+      : { ...request, slots: { ...request.slots, [slotName]: transcript } };
+  // "Get off at the last stop" completes the ride that the question is about.
+  if (slotName === 'stop' && intent === request?.intent && !slots.line)
+    return { ...request, slots };
+
+  if (slots.ordinal !== undefined)
+    return resolveOrdinal(command, slots.ordinal, context);
+  if (!answer) return undefined;
+  return NAME_INTENTS.includes(intent)
+    ? resolveName(command, transcript, answer)
+    : findConfirmedRequest(command, answer);
+}

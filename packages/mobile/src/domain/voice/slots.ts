@@ -1,0 +1,49 @@
+import type { VoiceSlotName, VoiceSlots } from '@shoreline/shared';
+
+export const PLACE_SLOTS: VoiceSlotName[] = [
+  'destination',
+  'category',
+  'isNearest',
+  'ordinal',
+];
+const CLOCK_SLOTS: VoiceSlotName[] = [
+  'time',
+  'isTimeAmbiguous',
+  'dayPeriod',
+  'delayMinutes',
+];
+const DAY_SLOTS: VoiceSlotName[] = ['dayOffset', 'weekday', 'delayMinutes'];
+export const ORIGIN_SLOTS: VoiceSlotName[] = ['origin', 'near', 'stop'];
+export const TIME_SLOTS = [...CLOCK_SLOTS, ...DAY_SLOTS];
+
+export function listSlotNames(slots: VoiceSlots): VoiceSlotName[] {
+  return (Object.keys(slots) as VoiceSlotName[]).filter(
+    name => slots[name] !== undefined
+  );
+}
+
+export function hasAnySlot(slots: VoiceSlots, names: VoiceSlotName[]): boolean {
+  return names.some(name => slots[name] !== undefined);
+}
+
+export function omitSlots(
+  slots: VoiceSlots,
+  names: VoiceSlotName[]
+): VoiceSlots {
+  return Object.fromEntries(
+    listSlotNames(slots)
+      .filter(name => !names.includes(name))
+      .map(name => [name, slots[name]])
+  );
+}
+
+/** A new time of day, day or origin replaces the previous one, and keeps the other two. */
+export function mergeSlots(slots: VoiceSlots, changes: VoiceSlots): VoiceSlots {
+  // "In the morning" completes "at 9".
+  if (slots.isTimeAmbiguous && changes.dayPeriod && !changes.time)
+    return { ...slots, ...changes };
+  const replacedNames = [CLOCK_SLOTS, DAY_SLOTS, ORIGIN_SLOTS].filter(names =>
+    hasAnySlot(changes, names)
+  );
+  return { ...omitSlots(slots, replacedNames.flat()), ...changes };
+}

@@ -1,0 +1,187 @@
+// Resolves the place that a request names or refers to, and asks when several fit.
+
+import { findPersonalLabel, type Place } from '@shoreline/shared';
+import { formatHouseNumberNotice } from '../../../../domain/places/formatPlaces';
+import { toDestination } from '../../../../domain/savedPlaces/destinations';
+import { joinSentences } from '../../../../domain/speech/speechText';
+import {
+  filterSearchResults,
+  findSavedPlaces,
+  isAmbiguousDestination,
+} from '../../../../domain/voice/destinations';
+import { listOfferedChoices } from '../../../../domain/voice/dialogue';
+import { omitSlots, PLACE_SLOTS } from '../../../../domain/voice/slots';
+import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
+import { selectSavedPlaces } from '../../../features/savedPlaces/slice';
+import { loadSearchResults } from '../../../features/search/thunks';
+import {
+  requireData,
+  requireFix,
+  updateDialogue,
+  type HandleRequest,
+  type Turn,
+} from '../turn';
+import { listPlaceChoices, prependText } from './placeAnswers';
+
+interface PlaceMatches {
+  places: Place[];
+  /** Reports a house number that is not mapped. */
+  notice: string | null;
+}
+
+/** Saved labels take precedence over search, unless the request is for the nearest or has a `center`. */
+export async function findPlaces(
+  name: string,
+  turn: Turn,
+  { center, isNearest }: { center?: Place; isNearest?: boolean } = {}
+): Promise<PlaceMatches> {
+  const savedPlaces =
+    isNearest || center
+      ? []
+      : findSavedPlaces(selectSavedPlaces(turn.getState()), name);
+  if (savedPlaces.length > 0 || findPersonalLabel(name))
+    return { places: savedPlaces.map(toDestination), notice: null };
+
+  const response = await requireData(
+    turn,
+    loadSearchResults(name, center ?? (await requireFix(turn)))
+  );
+  return {
+    places: filterSearchResults(response.places, name),
+    notice: formatHouseNumberNotice(response, turn.format),
+  };
+}
+
+/** "There" then has no meaning, instead of that of an earlier place. */
+export function reportMissingPlace(
+  name: string,
+  { dispatch, t }: Turn
+): Answer {
+  const label = findPersonalLabel(name);
+  dispatch(updateDialogue({ place: null }));
+  return {
+    failure: 'unavailable',
+    text: label
+      ? t(`voice.places.unsaved.${label}`)
+      : t('voice.places.notFound', { name }),
+  };
+}
+
+async function askWhichPlace(
+  name: string,
+  { places, notice }: PlaceMatches,
+  createRequest: (place: Place) => VoiceRequest,
+  turn: Turn
+): Promise<Answer> {
+  return {
+    text: joinSentences([
+      notice,
+      turn.t('voice.places.matchCount', { count: places.length, name }),
+    ]),
+    choices: await listPlaceChoices(places, createRequest, turn),
+    question: { text: turn.t('voice.choices.whichOne') },
+  };
+}
+
+export function hasPlaceReference({ dialogue }: Turn): boolean {
+  return Boolean(dialogue.place ?? dialogue.placeList);
+}
+
+/** Asks which place of the last list `request` refers to. */
+export function askWhichListedPlace(
+  request: VoiceRequest,
+  { dialogue, t }: Turn
+): Answer {
+  const slots = omitSlots(request.slots, ['ordinal']);
+  return {
+    text: request.slots.ordinal === undefined ? '' : t('voice.choices.noMatch'),
+    choices: listOfferedChoices(dialogue.placeList).map(choice => ({
+      ...choice,
+      request: { ...request, slots, place: choice.request.place },
+    })),
+    question: { text: t('voice.choices.whichOne') },
+  };
+}
+
+export function askForPlaceName(
+  { intent, slots }: VoiceRequest,
+  { t }: Turn
+): Answer {
+  return {
+    text: '',
+    question: {
+      text: t(
+        intent === 'navigate_to'
+          ? 'voice.places.whereTo'
+          : 'voice.places.whichPlace'
+      ),
+      dictation: {
+        request: { intent, slots: omitSlots(slots, [...PLACE_SLOTS, 'value']) },
+        slotName: 'destination',
+      },
+    },
+  };
+}
+
+/** Returns a handler that adds to `request.anchors` the place that the slot `slotName` names. */
+export function withAnchor(
+  slotName: 'origin' | 'near' | 'stop',
+  handleRequest: HandleRequest
+): HandleRequest {
+  return async (request, turn) => {
+    const name = request.slots[slotName];
+    if (!name || request.anchors?.[slotName])
+      return handleRequest(request, turn);
+    const addAnchor = (place: Place) => ({
+      ...request,
+      anchors: { ...request.anchors, [slotName]: place },
+    });
+    const matches = await findPlaces(name, turn);
+    if (matches.places.length === 0) return reportMissingPlace(name, turn);
+    return matches.notice || isAmbiguousDestination(matches.places, name)
+      ? askWhichPlace(name, matches, addAnchor, turn)
+      : handleRequest(addAnchor(matches.places[0]), turn);
+  };
+}
+
+/** Returns a handler that runs `handlePlace` on the place that PLACE_SLOTS or a reference identify. */
+export function withPlace(
+  handlePlace: (
+    place: Place,
+    request: VoiceRequest,
+    turn: Turn
+  ) => Answer | Promise<Answer>
+): HandleRequest {
+  return async (request, turn) => {
+    const { destination: name, isNearest, ordinal } = request.slots;
+    const { place, placeList } = turn.dialogue;
+    if (request.place) return handlePlace(request.place, request, turn);
+    if (!name) {
+      if (place && ordinal === undefined)
+        return handlePlace(place, request, turn);
+      return placeList
+        ? askWhichListedPlace(request, turn)
+        : askForPlaceName(request, turn);
+    }
+
+    const matches = await findPlaces(name, turn, {
+      isNearest,
+      center: request.anchors?.near,
+    });
+    const { places, notice } = matches;
+    if (places.length === 0)
+      return prependText(
+        reportMissingPlace(name, turn).text,
+        askForPlaceName(request, turn)
+      );
+    if (!isAmbiguousDestination(places, name))
+      return prependText(notice, await handlePlace(places[0], request, turn));
+    const question = await askWhichPlace(
+      name,
+      matches,
+      match => ({ ...request, place: match }),
+      turn
+    );
+    return { ...question, isPlaceList: true };
+  };
+}

@@ -1,0 +1,82 @@
+import {
+  getNameKey,
+  MAX_WORD_COUNT,
+  parseVoiceCommand,
+  type VoiceCommand,
+} from '@shoreline/shared';
+import { LRUCache } from 'lru-cache';
+import type { Database } from '../../db/database';
+import { streamPlaceRows } from '../places/placeQueries';
+import type { RegionService } from '../regions/regionService';
+
+const MAX_CACHED_REGION_COUNT = 100;
+const MAX_NAME_WORD_COUNT = 16;
+
+async function loadNameKeys(
+  db: Database,
+  regionId: number
+): Promise<Set<string>> {
+  const stops = await db
+    .selectFrom('transit_stops')
+    .innerJoin('transit_feeds', 'transit_feeds.id', 'feed_id')
+    .select('transit_stops.name')
+    .distinct()
+    .where('region_id', '=', regionId)
+    .execute();
+  const nameKeys = new Set(stops.map(({ name }) => getNameKey(name)));
+  for await (const { name } of streamPlaceRows(db, regionId))
+    nameKeys.add(getNameKey(name));
+  return nameKeys;
+}
+
+/** Returns each run of consecutive words in `transcript` whose name key is in one of `nameKeySets`. */
+function findKnownNames(
+  transcript: string,
+  nameKeySets: Set<string>[]
+): string[] {
+  const words = transcript.trim().split(/\s+/, MAX_WORD_COUNT);
+  return words.flatMap((_word, start) => {
+    const spans = words
+      .slice(start, start + MAX_NAME_WORD_COUNT)
+      .map((_lastWord, offset) =>
+        words.slice(start, start + offset + 1).join(' ')
+      );
+    const keys = spans.map(getNameKey);
+    // A key omits words such as "and", which must not extend the name before them.
+    return spans.filter(
+      (_span, index) =>
+        keys[index] !== keys[index - 1] &&
+        nameKeySets.some(nameKeys => nameKeys.has(keys[index]))
+    );
+  });
+}
+
+export function createVoiceService({
+  db,
+  regions,
+}: {
+  db: Database;
+  regions: RegionService;
+}) {
+  // A request has no position, so it uses every region. The region cache would count that as use.
+  const nameKeysByImportVersion = new LRUCache<string, Set<string>, number>({
+    max: MAX_CACHED_REGION_COUNT,
+    fetchMethod: (_version, _staleKeys, { context: regionId }) =>
+      loadNameKeys(db, regionId),
+  });
+
+  /** The names of the imported places and stops are not split into qualifiers. */
+  async function resolveTranscript(transcript: string): Promise<VoiceCommand> {
+    const nameKeySets = await Promise.all(
+      (await regions.listRegions()).map(({ id, importVersion }) =>
+        nameKeysByImportVersion.forceFetch(importVersion, { context: id })
+      )
+    );
+    return parseVoiceCommand(
+      transcript,
+      findKnownNames(transcript, nameKeySets)
+    );
+  }
+
+  return { resolveTranscript };
+}

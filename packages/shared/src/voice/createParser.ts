@@ -1,0 +1,87 @@
+import { compileTemplate } from './compileTemplate';
+import { matchWords, type Rule } from './matchWords';
+import type { VoiceCommand, VoiceIntent } from './schemas';
+import type { Language, Template } from './types';
+
+/** Exceeds what can be said in the 15 s of an utterance. It bounds the matcher's work. */
+export const MAX_WORD_COUNT = 60;
+
+function compileRules(language: Language): Map<string, Rule[]> {
+  const rulesByName = new Map<string, Rule[]>();
+  function addRules(
+    name: string,
+    sources: (Template | RegExp)[],
+    intent?: VoiceIntent
+  ): void {
+    const rules = sources.map((source): Rule => {
+      if (source instanceof RegExp)
+        return { pattern: { type: 'wordClass', expression: source } };
+      const [template, slots] = typeof source === 'string' ? [source] : source;
+      return { pattern: compileTemplate(template, language), intent, slots };
+    });
+    rulesByName.set(name, [...(rulesByName.get(name) ?? []), ...rules]);
+  }
+
+  for (const grammar of language.grammars) {
+    const {
+      intents = {},
+      partialIntents = {},
+      phrases = {},
+      slots = {},
+    } = grammar;
+    for (const [intent, templates] of Object.entries(intents))
+      addRules('{command}', templates, intent as VoiceIntent);
+    for (const [intent, templates] of Object.entries(partialIntents))
+      addRules('{partialCommand}', templates, intent as VoiceIntent);
+    for (const name in phrases) addRules(`<${name}>`, [phrases[name]]);
+    for (const name in slots) addRules(`{${name}}`, slots[name]);
+  }
+  return rulesByName;
+}
+
+/** Returns a function that matches a whole transcript against the rule `rootName`. */
+export function createParser(language: Language) {
+  let rulesByName: Map<string, Rule[]> | undefined;
+
+  function getRules(name: string): Rule[] {
+    // Compiled on first use, so that the app's launch does not wait for it.
+    const rules = (rulesByName ??= compileRules(language)).get(name);
+    if (!rules) throw new Error(`No grammar defines the reference "${name}"`);
+    return rules;
+  }
+
+  function splitText(text: string) {
+    const tokens = text.split(/\s+/);
+    const groups = tokens.map(language.splitToken);
+    const tokenIndices = groups.flatMap((group, index) =>
+      group.map(() => index)
+    );
+    return { tokens, tokenIndices, words: groups.flat() };
+  }
+
+  return (rootName: string, transcript: string, knownNames: string[] = []) => {
+    const command: VoiceCommand = { intent: 'unknown', slots: {} };
+    const { tokens, tokenIndices, words } = splitText(transcript);
+    if (words.length > MAX_WORD_COUNT) return command;
+
+    const names = new Set(knownNames.map(name => splitText(name).words.join()));
+    const match = matchWords(rootName, {
+      words,
+      skipWords: language.skipWords,
+      getRules,
+      isKnownName: (start, end) => names.has(words.slice(start, end).join()),
+    });
+    for (const { rule, start, end } of match?.captures ?? []) {
+      const { intent = command.intent, slots = {} } = rule;
+      const text = tokens
+        .slice(tokenIndices[start], tokenIndices[end - 1] + 1)
+        .join(' ');
+      const { groups, ...values } =
+        typeof slots === 'function' ? slots(text) : slots;
+      command.intent = intent;
+      Object.assign(command.slots, values);
+      if (groups) (command.slots.groups ??= []).push(...groups);
+    }
+    return command;
+  };
+}

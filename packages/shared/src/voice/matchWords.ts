@@ -1,0 +1,147 @@
+// Finds the lowest-cost match of a rule. Each rule is evaluated once per start index, and keeps
+// one match per end index, so the work is polynomial in the word count.
+
+import type { Pattern } from './compileTemplate';
+import type { VoiceIntent } from './schemas';
+import type { SlotSource } from './types';
+
+export interface Rule {
+  pattern: Pattern;
+  intent?: VoiceIntent;
+  slots?: SlotSource;
+}
+
+interface Match {
+  end: number;
+  cost: number;
+  /** The `{name}` references that matched, outermost first. */
+  captures: { name: string; rule: Rule; start: number; end: number }[];
+}
+
+interface MatchInput {
+  words: string[];
+  skipWords: string[];
+  getRules(name: string): Rule[];
+  isKnownName(start: number, end: number): boolean;
+}
+
+/** A lexicographic order: each cost exceeds any total of the following ones. */
+const COST = { freeWord: 1e6, knownName: 1e5, fillerWord: 1e2, placeholder: 1 };
+
+function createMatch(end: number, cost = 0): Match {
+  return { end, cost, captures: [] };
+}
+
+/** Adds `match` to `matches`, unless one with the same end costs no more. */
+function addMatch(matches: Match[], match: Match): void {
+  const index = matches.findIndex(({ end }) => end === match.end);
+  if (index < 0) matches.push(match);
+  else if (match.cost < matches[index].cost) matches[index] = match;
+}
+
+function hasSharedCapture(head: Match, tail: Match): boolean {
+  return tail.captures.some(({ name }) =>
+    head.captures.some(capture => capture.name === name)
+  );
+}
+
+/** Returns the best match of `rootName` that consumes every word. */
+export function matchWords(
+  rootName: string,
+  input: MatchInput
+): Match | undefined {
+  const { words, skipWords, getRules, isKnownName } = input;
+  const matchesByKey = new Map<string, Match[]>();
+
+  function matchWord(word: string, start: number): Match[] {
+    let index = start;
+    while (words[index] !== word && skipWords.includes(words[index]))
+      index += 1;
+    return words[index] === word
+      ? [createMatch(index + 1, (index - start) * COST.fillerWord)]
+      : [];
+  }
+
+  function matchFreeText(start: number): Match[] {
+    return words.slice(start).map((_word, offset) => {
+      const end = start + offset + 1;
+      const wordCount = end - start;
+      // A longer known name is more specific than one that it contains.
+      const cost = isKnownName(start, end)
+        ? COST.knownName / wordCount
+        : COST.freeWord * wordCount;
+      return createMatch(end, cost + COST.placeholder);
+    });
+  }
+
+  function matchReference(name: string, start: number): Match[] {
+    const cachedMatches = matchesByKey.get(name + start);
+    if (cachedMatches) return cachedMatches;
+    const matches: Match[] = [];
+    for (const rule of getRules(name)) {
+      for (const { end, cost, captures } of matchPattern(rule.pattern, start)) {
+        const capture = name[0] === '{' ? [{ name, rule, start, end }] : [];
+        addMatch(matches, { end, cost, captures: [...capture, ...captures] });
+      }
+    }
+    matchesByKey.set(name + start, matches);
+    return matches;
+  }
+
+  /** Adds to `matches` each continuation of `head` by `item` that repeats no capture. */
+  function extendMatch(
+    matches: Match[],
+    head: Match,
+    item: Pattern,
+    wordCost = 0
+  ): void {
+    for (const tail of matchPattern(item, head.end)) {
+      if (hasSharedCapture(head, tail)) continue;
+      addMatch(matches, {
+        end: tail.end,
+        cost: head.cost + tail.cost + (tail.end - head.end) * wordCost,
+        captures: [...head.captures, ...tail.captures],
+      });
+    }
+  }
+
+  function matchPattern(pattern: Pattern, start: number): Match[] {
+    let matches: Match[] = [];
+    switch (pattern.type) {
+      case 'word':
+        return matchWord(pattern.word, start);
+      case 'wordClass':
+        return pattern.expression.test(words[start] ?? '')
+          ? [createMatch(start + 1, COST.placeholder)]
+          : [];
+      case 'freeText':
+        return matchFreeText(start).slice(pattern.isRemainder ? -1 : 0);
+      case 'reference':
+        return matchReference(pattern.name, start);
+      case 'choice':
+        for (const item of pattern.items)
+          for (const match of matchPattern(item, start))
+            addMatch(matches, match);
+        return matches;
+      case 'sequence':
+        matches = [createMatch(start)];
+        for (const item of pattern.items) {
+          const heads = matches;
+          matches = [];
+          for (const head of heads) extendMatch(matches, head, item);
+          if (matches.length === 0) break;
+        }
+        return matches;
+      case 'repetition':
+        matches = [createMatch(start)];
+        for (let index = start; index < words.length; index += 1) {
+          const head = matches.find(({ end }) => end === index);
+          const wordCost = pattern.isFiller ? COST.fillerWord : 0;
+          if (head) extendMatch(matches, head, pattern.item, wordCost);
+        }
+        return matches;
+    }
+  }
+
+  return matchReference(rootName, 0).find(({ end }) => end === words.length);
+}

@@ -1,0 +1,26 @@
+// The data that defines a language. docs/voice-commands.md describes the template notation.
+
+import type { VoiceIntent, VoiceSlots } from './schemas';
+
+/** Fixed slots, or a function of the matched text in the transcript's spelling. */
+export type SlotSource = VoiceSlots | ((text: string) => VoiceSlots);
+
+export type Template = string | [template: string, slots: SlotSource];
+
+export interface Grammar {
+  /** Referenced as `{command}` and `{partialCommand}`. */
+  intents?: Partial<Record<VoiceIntent, Template[]>>;
+  partialIntents?: Grammar['intents'];
+  /** Referenced as `<name>`. A regular expression matches one word. */
+  phrases?: Record<string, string | RegExp>;
+  /** Referenced as `{name}`, at most once in a sentence. */
+  slots?: Record<string, Template[]>;
+}
+
+export interface Language {
+  grammars: Grammar[];
+  /** Words that may precede any word of a template. */
+  skipWords: string[];
+  /** Normalizes a run of non-space characters, in transcripts and in templates. */
+  splitToken(token: string): string[];
+}
