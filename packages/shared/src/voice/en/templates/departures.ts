@@ -54,7 +54,8 @@ export const departures: Grammar = {
     lineColor:
       'red | orange | yellow | green | blue | purple | pink | brown | silver | gold',
     lineCode: /^[a-z]{0,2}\d{1,4}[a-z]?$/,
-    letter: /^[a-z]$/,
+    /** "I" is a pronoun. */
+    letter: /^[a-hj-z]$/,
     consonants: /^[b-df-hj-np-tv-xz]{1,2}$/,
   },
   slots: {

@@ -27,12 +27,12 @@ export const navigation: Grammar = {
       | (how long [is it|until (I|we) get]|<ask> the [estimated] (travel|journey) time|how (long|far) is the ({walk}|trip|journey)) <toDestination>
       | (<ask>|start|begin|plan [me]|plot|set [up]|make|create|calculate|search [for]|map [out]) <path> ([to <travel>] <toPlace> | (for|of|to reach) <place>)
       | [<tell>] (which|what) (way|direction) (is [it to] <place> | [(do|should) I <travel>] ([to <travel>] <toPlace>|for <place>))
-      | [<tell>] (where|(which|what) (road|roads|street|streets|route|path|line|{vehicle})) (do|should|can) I [need to] (take|follow|go|turn|use|catch) [to <travel>] <toPlace>
+      | [<tell>] (where|(which|what) (road|roads|street|streets|route|path|line|{vehicle})) (do|should|can) I [need to] (take|follow|go|turn|use|catch) ([to <travel>] <toPlace>|for <place>)
       | [<howTo>] (take|catch|get|ride) [the|a] {vehicle} <toPlace> | (can|will|what|which) [a|the] {vehicle} [will] (get|gets|take|takes) me <toPlace>
       | (set|change) [the|my] destination (to|as) <place> | [my] destination [is] <namedPlace> | (visit|reach) <place>
       | (help me|talk me through getting) <toDestination> | ({beAt}|<whenToLeave> for) <place> | [<howTo>] (go|<lead> me|directions) {categoryDestination}`,
     lead: 'take | taking | get | bring | guide | guiding | lead | direct | directing | navigate | route | point | steer | escort | send | walk with',
-    travel: `get | getting | go | going | {walk} | travel | head | navigate | return | make it | (find|make) (my|our|the) way`,
+    travel: `get | getting | go | going | {walk} | travel | head | navigate | return | be (taken|guided|directed) | make it | (find|make) (my|our|the) way`,
     howTo: `how [(do|can|would|should|could|might|will|shall|to) (I|we|you)|does one|(I|we) [can|would|should]|to|best to] [go about]
       | <whenToLeave> to`,
     whenToLeave:

@@ -41,7 +41,7 @@ export const partialSentences: Grammar = {
       '[<tell>] (when|what (time|times)|how (long|soon)|what is the (next|time|schedule)) <beforeService>~',
     explicitLocationRequest: `where (am I|are we) | (tell me|show me|[I] (don't know|have no idea)) where <iAm>
       | (what|which) <area> (am I|are we|is this) | (what's|what are|tell me|give me|show me|find) my <precision>~ <position>`,
-    explicitRepeatRequest: `repeat (that|it|yourself|what you) | <say> [me] (that|it) (again|once more|one more time) | come again
+    explicitRepeatRequest: `repeat (that|it|yourself|what you) | <say> [me] (that|it) ([once] again|once more|one more time) | come again
       | what did you say | what you said | (didn't|couldn't|can't) (hear|catch) (you|that|it|what)`,
   },
   slots: {

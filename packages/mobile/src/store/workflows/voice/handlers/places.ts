@@ -1,5 +1,6 @@
 import { MAX_NEARBY_RADIUS_M, type Place } from '@shoreline/shared';
 import { getDistinctAddress } from '../../../../domain/places/formatPlaces';
+import { formatArrivalNotes } from '../../../../domain/savedPlaces/formatSavedPlace';
 import { joinSentences } from '../../../../domain/speech/speechText';
 import { PLACE_SLOTS } from '../../../../domain/voice/slots';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
@@ -88,13 +89,13 @@ async function describePlaceDetails(
 ): Promise<Answer> {
   const { getState, t } = turn;
   const answer = await describePlaces([place], turn);
-  const note = selectSavedPlaceByPlaceId(getState(), place.id)?.note;
+  const record = selectSavedPlaceByPlaceId(getState(), place.id);
   return {
     ...answer,
     text: joinSentences([
       answer.text,
       place.address ? getDistinctAddress(place) : t('voice.places.noAddress'),
-      note && t('saved.arrivalNote', { note }),
+      record && formatArrivalNotes(record, t),
     ]),
   };
 }

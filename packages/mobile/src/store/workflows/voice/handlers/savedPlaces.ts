@@ -1,5 +1,9 @@
 import type { Place, SavedPlace } from '@shoreline/shared';
 import { toDestination } from '../../../../domain/savedPlaces/destinations';
+import {
+  formatSaveConfirmation,
+  isAwaitingAddress,
+} from '../../../../domain/savedPlaces/formatSavedPlace';
 import { joinSentences } from '../../../../domain/speech/speechText';
 import {
   formatDestination,
@@ -77,12 +81,9 @@ async function saveWithLabel(
   return {
     place: toDestination(record),
     text: joinSentences([
-      t(
-        record.label === place.name
-          ? 'saved.placeSaved'
-          : 'voice.saved.savedAs',
-        { name: place.name, label: record.label }
-      ),
+      record.label === place.name || isAwaitingAddress(place, t)
+        ? formatSaveConfirmation(record, t)
+        : t('voice.saved.savedAs', { name: place.name, label: record.label }),
     ]),
   };
 }

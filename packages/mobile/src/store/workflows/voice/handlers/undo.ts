@@ -10,6 +10,7 @@ import type {
 import { selectSavedPlaceByPlaceId } from '../../../features/savedPlaces/slice';
 import {
   deleteSavedPlace,
+  restoreSavedPlace,
   submitSavedPlaceDetails,
 } from '../../../features/savedPlaces/thunks';
 import { updateDialogue, type Turn } from '../turn';
@@ -44,8 +45,11 @@ function revertChange(
     return current && t('voice.saved.saveUndone', { label: current.label });
   }
   const { label, note } = before;
-  dispatch(submitSavedPlaceDetails(current ?? before, { label, note }));
-  if (!current) return t('saved.placeRestored', { label });
+  if (!current) {
+    dispatch(restoreSavedPlace(before));
+    return t('saved.placeRestored', { label });
+  }
+  dispatch(submitSavedPlaceDetails(current, { label, note }));
   if (current.label !== label)
     return t('voice.saved.renamed', { oldLabel: current.label, label });
   return t(note ? 'voice.saved.noteRestored' : 'voice.saved.noNote', {
