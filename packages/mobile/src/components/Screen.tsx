@@ -16,6 +16,8 @@ interface TitleProps {
    */
   header?: 'large' | 'back' | 'form' | 'none';
   title?: string;
+  /** Replaces `title` for screen readers. */
+  spokenTitle?: string;
   subtitle?: ReactNode;
   /** Replaces `subtitle` for screen readers. */
   spokenSubtitle?: string;
@@ -33,6 +35,7 @@ interface ScreenProps extends TitleProps, FooterProps {
 function Title({
   header,
   title,
+  spokenTitle,
   subtitle,
   spokenSubtitle,
   headerContent,
@@ -40,6 +43,7 @@ function Title({
   return (
     <View style={header === 'form' && styles.formTitle}>
       <ScreenHeading
+        aria-label={spokenTitle}
         variant={header === 'back' ? 'title' : 'display'}
         style={Boolean(headerContent) && styles.visuallyHidden}
       >

@@ -4,6 +4,7 @@ import {
   formatWrittenDistance,
   getBearingDeg,
   getDistanceM,
+  getSpokenStopName,
   type TransitStop,
 } from '@shoreline/shared';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -112,7 +113,11 @@ export function DeparturesScreen({ route }: ScreenProps<'Departures'>) {
   const subtitleProps = useStopSubtitle(stop);
 
   return (
-    <Screen title={stop.name} {...subtitleProps}>
+    <Screen
+      title={stop.name}
+      spokenTitle={getSpokenStopName(stop)}
+      {...subtitleProps}
+    >
       <Button
         variant="secondary"
         icon={Footprints}

@@ -180,8 +180,11 @@ export async function importTransitFeeds(
   }
   for (const name of difference(storedNames, feedNames)) {
     await db.deleteFrom('transit_feeds').where('name', '=', name).execute();
+  }
+  const matchedNames = [...matches.values()].map(feed => feed.name);
+  for (const name of difference(storedNames, keptNames, matchedNames)) {
     warnings.push(
-      `the feed "${name}" is removed, because no --gtfs matches it`
+      `the previous feed "${name}" is removed with its realtime options, because no --gtfs has its agency or stops`
     );
   }
 
