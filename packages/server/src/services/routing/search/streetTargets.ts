@@ -2,9 +2,9 @@
 
 import {
   getCompassDirection,
-  getNameKey,
   getPlaneBearingDeg,
   getPlaneDistanceM,
+  listStems,
   normalizeBearingDeg,
   offsetPoint,
   type CompassDirection,
@@ -46,7 +46,12 @@ function findStreetPosition(
   point: PlanePoint,
   streetName: string
 ) {
-  const streetKey = getNameKey(streetName);
+  const addressStems = listStems(streetName);
+  // An address can shorten the name, as in "Land Boulevard" for "Edwin Land Boulevard".
+  function isSameStreet(name: string): boolean {
+    const stems = listStems(name);
+    return addressStems.every(stem => stems.includes(stem));
+  }
   const positionsByName = group(
     findNearbyPositions(graph, point, STREET_SEARCH_RADIUS_M).filter(
       ({ segment }) => getSegmentWay(graph, segment).level !== 'tunnel'
@@ -55,7 +60,7 @@ function findStreetPosition(
   );
   return least(
     [...positionsByName].flatMap(([name, positions]) =>
-      name !== null && getNameKey(name) === streetKey ? positions : []
+      name !== null && isSameStreet(name) ? positions : []
     ),
     ({ distanceM }) => distanceM
   );
@@ -90,7 +95,12 @@ export function snapFrontage(
   const streetTerminals = terminals.filter(
     ({ segment }) => getSegmentStreetName(graph, segment) === way.name
   );
-  return streetTerminals.length > 0 ? streetTerminals : terminals;
+  // With more candidates, the search would end at a corner to save the turn.
+  const nearest = least(
+    streetTerminals.length > 0 ? streetTerminals : terminals,
+    ({ costM }) => costM
+  );
+  return terminals.filter(({ segment }) => segment === nearest?.segment);
 }
 
 function findJunction(
