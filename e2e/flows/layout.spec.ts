@@ -36,3 +36,32 @@ test('Route Options shows three routes without scrolling', async ({
 
   await expect(page.getByRole('radio').nth(2)).toBeInViewport({ ratio: 1 });
 });
+
+test('Route Options keeps its heading in view when the cards scroll', async ({
+  launchApp,
+  page,
+}) => {
+  const app = await launchApp();
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openRoutesTo(app, 'Market Drugs');
+
+  await app.pressControl('radio', /^Route 3/);
+
+  await expect(
+    page.getByRole('heading', { name: 'Market Drugs' })
+  ).toBeInViewport({ ratio: 1 });
+});
+
+test('Route Options has Start after the heading and address for a screen reader', async ({
+  launchApp,
+  page,
+}) => {
+  const app = await launchApp();
+  await app.enableScreenReader();
+
+  await openRoutesTo(app, 'Market Drugs');
+
+  expect(await page.locator('body').ariaSnapshot()).toMatch(
+    /heading "Market Drugs".*\n.*\n.*button "Start"/
+  );
+});

@@ -32,6 +32,30 @@ export const scenes: Scene[] = [
     reachState: app => openRoutesTo(app, 'Market Drugs'),
   },
   {
+    name: 'third-selected',
+    expectedText: '3 routes',
+    async reachState(app) {
+      await openRoutesTo(app, 'Market Drugs');
+      await app.pressControl('radio', /^Route 3/);
+    },
+  },
+  {
+    name: 'screen-reader',
+    expectedText: '3 routes',
+    async reachState(app) {
+      await app.enableScreenReader();
+      await openRoutesTo(app, 'Market Drugs');
+    },
+  },
+  {
+    name: 'approximate-address',
+    expectedText: 'Approximate address',
+    async reachState(app) {
+      await searchFor(app, '610 Alder Street');
+      await app.pressButton(/^610 Alder Street \(approximate\)/);
+    },
+  },
+  {
     name: 'transit',
     expectedText: 'Leave',
     reachState: selectTransitRoute,

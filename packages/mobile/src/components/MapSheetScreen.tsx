@@ -28,6 +28,8 @@ interface MapSheetScreenProps {
   map: MapContent;
   /** Shows the Back and Voice buttons over the map. */
   hasHeader?: boolean;
+  /** Stays above the scrolling content, except at large text. */
+  heading?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -36,6 +38,7 @@ interface MapSheetScreenProps {
 export function MapSheetScreen({
   map,
   hasHeader = false,
+  heading,
   footer,
   children,
 }: MapSheetScreenProps) {
@@ -55,14 +58,20 @@ export function MapSheetScreen({
   const collapsedOffset = expandedHeight * (1 - collapsedFraction);
   const paddingBottom = footer ? spacing.sm : bottomInset;
   const content = (
-    <ScrollView
-      {...scrollProps}
-      tabIndex={0}
-      alwaysBounceVertical={false}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-    >
-      {children}
-    </ScrollView>
+    <>
+      {heading && !isLargeText ? (
+        <View style={styles.heading}>{heading}</View>
+      ) : null}
+      <ScrollView
+        {...scrollProps}
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {isLargeText && heading}
+        {children}
+      </ScrollView>
+    </>
   );
 
   return (
@@ -117,5 +126,10 @@ export function MapSheetScreen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   fixedSheet: { flex: 1, paddingTop: spacing.lg },
+  heading: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -14,6 +14,11 @@ export const LIGHT_THEME = {
     street: '#FFFFFF',
     park: '#CBE8CF',
     water: '#BCD9F7',
+    building: '#DBE0EA',
+    asphalt: '#2A3550',
+    roadMarking: '#FFFFFF',
+    cycleway: '#2F8559',
+    rail: '#9AA6BF',
     markerOutline: '#FFFFFF',
   },
 };
@@ -35,6 +40,11 @@ export const DARK_THEME: Theme = {
     street: '#2A3550',
     park: '#14332A',
     water: '#102A4D',
+    building: '#1A2338',
+    asphalt: '#070B15',
+    roadMarking: '#F5F7FC',
+    cycleway: '#1F6B45',
+    rail: '#7986A3',
     markerOutline: '#FFFFFF',
   },
 };

@@ -5,8 +5,22 @@ import { formatList, formatSpokenDistance } from '../i18n/formatQuantities';
 import type { FormatContext } from '../i18n/translator';
 import type { CrossingFeature, Curb } from '../schemas/features';
 
+export type CrossingTopic =
+  | 'name'
+  | 'control'
+  | 'island'
+  | 'tramTracks'
+  | 'bicycles'
+  | 'signalJunction'
+  | 'pushButton'
+  | 'curb'
+  | 'tactilePaving'
+  | 'lanes'
+  | 'width'
+  | 'traffic';
+
 /** False and undefined stand for a detail that does not apply. */
-type Detail = string | false | undefined;
+type Detail = [CrossingTopic, string | string[] | false | undefined];
 
 /** Returns each mapped value of a curb field, with the key of the curb or curbs that have it. */
 function listCurbValues<Field extends keyof Curb>(
@@ -58,19 +72,33 @@ function listTactilePaving(crossing: CrossingFeature, t: TFunction): string[] {
 /** What is crossed, and its control. */
 function listBriefDetails(crossing: CrossingFeature, t: TFunction): Detail[] {
   const { streetNames, control, stageNumber, stageCount } = crossing;
-  return [
+  const name =
     streetNames.length > 0
       ? formatList(streetNames, t)
       : crossing.crossedWayType === 'service_road' &&
         !crossing.isBusway &&
-        t('instructions.feature.serviceRoad'),
-    control !== 'unknown' && t(`instructions.feature.control.${control}`),
+        t('instructions.feature.serviceRoad');
+  return [
+    ['name', name],
+    [
+      'control',
+      control !== 'unknown' && t(`instructions.feature.control.${control}`),
+    ],
     // An island must not be mistaken for the far curb.
-    stageCount > 1 &&
-      t('instructions.feature.stage', { stageNumber, stageCount }),
-    crossing.hasTramTracks && t('instructions.feature.tramTracks'),
-    crossing.cyclewayPosition &&
-      t(`instructions.feature.cycleway.${crossing.cyclewayPosition}`),
+    [
+      'island',
+      stageCount > 1 &&
+        t('instructions.feature.stage', { stageNumber, stageCount }),
+    ],
+    [
+      'tramTracks',
+      crossing.hasTramTracks && t('instructions.feature.tramTracks'),
+    ],
+    [
+      'bicycles',
+      crossing.cyclewayPosition &&
+        t(`instructions.feature.cycleway.${crossing.cyclewayPosition}`),
+    ],
   ];
 }
 
@@ -81,9 +109,15 @@ function listNormalDetails(
 ): Detail[] {
   const { t } = context;
   return [
-    crossing.isAtSignalJunction && t('instructions.feature.signalJunction'),
-    crossing.hasPushButton && t('instructions.feature.pushButton'),
-    ...listCurbHeights(crossing, context),
+    [
+      'signalJunction',
+      crossing.isAtSignalJunction && t('instructions.feature.signalJunction'),
+    ],
+    [
+      'pushButton',
+      crossing.hasPushButton && t('instructions.feature.pushButton'),
+    ],
+    ['curb', listCurbHeights(crossing, context)],
   ];
 }
 
@@ -94,29 +128,47 @@ function listLayoutDetails(
   const { t } = context;
   const { laneCount, widthM, trafficSide } = crossing;
   return [
-    ...listTactilePaving(crossing, t),
-    crossing.hasPushButton === false && t('instructions.feature.noPushButton'),
-    crossing.hasIsland === true && t('instructions.feature.island'),
-    laneCount !== undefined &&
-      t('instructions.feature.laneCount', { count: laneCount }),
-    widthM !== undefined &&
-      t('instructions.feature.width', {
-        distance: formatSpokenDistance(widthM, context),
-      }),
-    trafficSide && t(`instructions.feature.trafficSide.${trafficSide}`),
-    crossing.hasContraflowBicycles &&
-      t('instructions.feature.contraflowBicycles'),
+    ['tactilePaving', listTactilePaving(crossing, t)],
+    [
+      'pushButton',
+      crossing.hasPushButton === false &&
+        t('instructions.feature.noPushButton'),
+    ],
+    ['island', crossing.hasIsland === true && t('instructions.feature.island')],
+    [
+      'lanes',
+      laneCount !== undefined &&
+        t('instructions.feature.laneCount', { count: laneCount }),
+    ],
+    [
+      'width',
+      widthM !== undefined &&
+        t('instructions.feature.width', {
+          distance: formatSpokenDistance(widthM, context),
+        }),
+    ],
+    [
+      'traffic',
+      trafficSide && t(`instructions.feature.trafficSide.${trafficSide}`),
+    ],
+    [
+      'bicycles',
+      crossing.hasContraflowBicycles &&
+        t('instructions.feature.contraflowBicycles'),
+    ],
   ];
 }
 
 export function listCrossingDetails(
   crossing: CrossingFeature,
   context: FormatContext
-): string[] {
+): { topic: CrossingTopic; text: string }[] {
   const { t, verbosity } = context;
   return [
     ...listBriefDetails(crossing, t),
     ...(verbosity === 'brief' ? [] : listNormalDetails(crossing, context)),
     ...(verbosity === 'detailed' ? listLayoutDetails(crossing, context) : []),
-  ].filter(detail => typeof detail === 'string');
+  ].flatMap(([topic, texts]) =>
+    [texts || []].flat().map(text => ({ topic, text }))
+  );
 }

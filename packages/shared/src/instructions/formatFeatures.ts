@@ -62,7 +62,7 @@ function listFeatureDetails(
   const isDetailed = verbosity === 'detailed';
   switch (feature.type) {
     case 'crossing':
-      return listCrossingDetails(feature, context);
+      return listCrossingDetails(feature, context).map(({ text }) => text);
     case 'stairs':
       return listStairsDetails(feature, isDetailed, t);
     case 'intersection':

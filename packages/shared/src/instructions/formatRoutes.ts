@@ -2,19 +2,70 @@
 
 import { formatList } from '../i18n/formatQuantities';
 import type { FormatContext } from '../i18n/translator';
-import { crossingControlSchema, SIGNAL_CONTROLS } from '../schemas/features';
+import {
+  crossingControlSchema,
+  hasSignal,
+  SIGNAL_CONTROLS,
+  type CrossingFeature,
+} from '../schemas/features';
 import type { Route } from '../schemas/routes';
 
 type CrossingCounts = Pick<Route, 'crossingCount' | 'crossingCountByControl'>;
 
-/** Returns the name of the route's first label, or a neutral title when it has none. */
+/** Names what distinguishes the route from those returned with it. */
 export function formatRouteTitle(
-  { labels }: Pick<Route, 'labels'>,
-  context: FormatContext
+  route: Pick<Route, 'labels' | 'hasTransit' | 'viaName' | 'turnCount'>,
+  { t }: FormatContext
 ): string {
-  return labels.length > 0
-    ? context.t(`instructions.routeLabel.${labels[0]}`)
-    : context.t('instructions.unlabeledRoute');
+  const { labels, viaName, turnCount } = route;
+  if (labels.length > 0) return t(`instructions.routeLabel.${labels[0]}`);
+  if (route.hasTransit) return t('instructions.routeTitle.transit');
+  return viaName
+    ? t('instructions.routeTitle.via', { name: viaName })
+    : t('instructions.routeTitle.turns', { count: turnCount });
+}
+
+function createMainRoadWarning(
+  crossings: CrossingFeature[],
+  isAtSignalJunction: boolean,
+  { t }: FormatContext
+) {
+  const key = isAtSignalJunction ? 'atJunction' : 'noSignal';
+  const count = crossings.length;
+  const names = [
+    ...new Set(crossings.flatMap(({ streetNames }) => streetNames)),
+  ];
+  const clause = t(`instructions.spokenMainRoads.${key}`, { count });
+  return {
+    isAtSignalJunction,
+    text: t(`instructions.mainRoads.${key}`, { count }),
+    spokenText:
+      names.length > 0
+        ? t('instructions.spokenMainRoads.named', {
+            clause,
+            names: formatList(names, t),
+          })
+        : clause,
+  };
+}
+
+/** Describes the crossings of major roads that have no mapped signal: first those away from traffic lights, then the rest. */
+export function listMainRoadWarnings(
+  { steps }: Pick<Route, 'steps'>,
+  context: FormatContext
+) {
+  const crossings = steps
+    .flatMap(step => step.features)
+    .filter(feature => feature.type === 'crossing')
+    .filter(crossing => crossing.isMajorRoad && !hasSignal(crossing));
+  return [false, true].flatMap(isAtSignalJunction => {
+    const group = crossings.filter(
+      crossing => Boolean(crossing.isAtSignalJunction) === isAtSignalJunction
+    );
+    return group.length > 0
+      ? [createMainRoadWarning(group, isAtSignalJunction, context)]
+      : [];
+  });
 }
 
 export function countSignalCrossings(route: CrossingCounts): number {

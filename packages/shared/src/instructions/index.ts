@@ -1,3 +1,4 @@
+export * from './crossingDetails';
 export * from './formatArrival';
 export * from './formatFeatures';
 export * from './formatRoutes';

@@ -142,3 +142,16 @@ export const featureSchema = z.discriminatedUnion('type', [
 export type Feature = z.infer<typeof featureSchema>;
 export type CrossingFeature = Extract<Feature, { type: 'crossing' }>;
 export type StairsFeature = Extract<Feature, { type: 'stairs' }>;
+
+export function hasSignal({ control }: CrossingFeature): boolean {
+  return SIGNAL_CONTROLS.includes(control);
+}
+
+/** True for a major road with no signal mapped on the crossing or at its junction. */
+export function isUnsignalizedMainRoad(crossing: CrossingFeature): boolean {
+  return (
+    crossing.isMajorRoad === true &&
+    !hasSignal(crossing) &&
+    !crossing.isAtSignalJunction
+  );
+}

@@ -162,7 +162,7 @@ export const walkingRouteSchema = z.object({
   crossingCountByControl: z.record(crossingControlSchema, z.int()),
   stairsCount: z.int(),
   turnCount: z.int(),
-  /** The name that the route follows for the longest distance. */
+  /** The name that the route follows farthest beyond the routes returned with it. */
   viaName: z.string().nullable(),
   profile: routeProfileSchema,
   /** What is true of this route among those returned with it, most important first. May be empty. */

@@ -41,6 +41,10 @@ export const UnderpassIcon = createIcon(
   'M2 5h20M3 5v15h4v-6a5 5 0 0 1 10 0v6h4V5'
 );
 
+export const TrafficLightIcon = createIcon(
+  'M10 2h4a3 3 0 0 1 3 3v14a3 3 0 0 1-3 3h-4a3 3 0 0 1-3-3V5a3 3 0 0 1 3-3M12 6.5v1M12 11.5v1M12 16.5v1M4 7h3M17 7h3M4 13h3M17 13h3'
+);
+
 export function FilledBookmarkIcon(props: GlyphProps) {
   return <Bookmark {...props} fill={props.color} />;
 }

@@ -1,4 +1,9 @@
-import type { Feature, Maneuver, TransitMode } from '@shoreline/shared';
+import type {
+  CrossingControl,
+  Feature,
+  Maneuver,
+  TransitMode,
+} from '@shoreline/shared';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
@@ -19,11 +24,14 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import TrainFrontTunnel from 'lucide-react-native/icons/train-front-tunnel';
 import TramFront from 'lucide-react-native/icons/tram-front';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { IconComponent } from '../Icon';
 import {
   CrossingIcon,
   FlushCurbIcon,
   StairsIcon,
+  TrafficLightIcon,
   UnderpassIcon,
 } from './customIcons';
 
@@ -50,6 +58,15 @@ export const FEATURE_ICONS: Record<Feature['type'], IconComponent> = {
   underpass: UnderpassIcon,
   bridge: Bridge,
   open_square: SquareDashed,
+};
+
+export const CONTROL_ICONS: Record<CrossingControl, IconComponent> = {
+  audible_signal: Volume2,
+  vibrating_signal: Vibrate,
+  signal: TrafficLightIcon,
+  marked: CrossingIcon,
+  unmarked: CrossingIcon,
+  unknown: CrossingIcon,
 };
 
 export const TRANSIT_MODE_ICONS: Record<TransitMode, IconComponent> = {

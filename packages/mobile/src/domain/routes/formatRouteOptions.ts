@@ -4,6 +4,8 @@ import {
   formatSpokenDistance,
   formatSpokenDuration,
   formatStairsSummary,
+  formatWrittenDistance,
+  listMainRoadWarnings,
   MAX_WALKING_DISTANCE_M,
   type FormatContext,
   type Place,
@@ -24,15 +26,27 @@ import type { RouteErrorCode } from './types';
 
 const MINUTE_MS = 60_000;
 
-/** Examples: "920 m via Alder Street", "240 m on foot". `distance` is the written or the spoken form. */
-export function formatRouteDistance(
-  { hasTransit, viaName }: Route,
-  distance: string,
-  { t }: FormatContext
+/** Examples: "570 m walk · no stairs", "240 m on foot". */
+export function formatRouteSubtitle(
+  route: Route,
+  context: FormatContext
 ): string {
-  if (hasTransit) return t('navigate.routes.onFoot', { distance });
-  return viaName
-    ? t('navigate.routes.via', { distance, name: viaName })
+  const distance = formatWrittenDistance(route.distanceM, context);
+  return route.hasTransit
+    ? context.t('navigate.routes.onFoot', { distance })
+    : context.t('navigate.routes.walk', { distance, count: route.stairsCount });
+}
+
+/** Examples: "920 meters via Alder Street", "240 meters on foot". */
+function formatRouteDistance(
+  { distanceM, hasTransit, labels, viaName }: Route,
+  context: FormatContext
+): string {
+  const distance = formatSpokenDistance(distanceM, context);
+  if (hasTransit) return context.t('navigate.routes.onFoot', { distance });
+  // A route without a label has viaName in its title.
+  return viaName && labels.length > 0
+    ? context.t('navigate.routes.via', { distance, name: viaName })
     : distance;
 }
 
@@ -103,12 +117,9 @@ export function formatSpokenRoute(
     t('navigate.routes.overview', {
       title: formatRouteTitle(route, context),
       duration: formatSpokenDuration(route.durationSec, t),
-      distance: formatRouteDistance(
-        route,
-        formatSpokenDistance(route.distanceM, context),
-        context
-      ),
+      distance: formatRouteDistance(route, context),
     }),
+    ...listMainRoadWarnings(route, context).map(({ spokenText }) => spokenText),
     formatCrossingBreakdown(route, context),
     formatRouteStairs(route, context),
     formatRides(route, context),

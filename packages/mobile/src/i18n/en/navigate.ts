@@ -91,6 +91,9 @@ export const navigate = {
     overview: '{{title}}, {{duration}}, {{distance}}',
     via: '{{distance}} via {{name}}',
     onFoot: '{{distance}} on foot',
+    walk_zero: '{{distance}} walk · no stairs',
+    walk_one: '{{distance}} walk · {{count}} staircase',
+    walk_other: '{{distance}} walk · {{count}} staircases',
     stairsOutsideStations: '{{stairs}} outside stations',
     walkOnly: 'Walk only',
     take: 'Take {{lines}}',
@@ -98,6 +101,10 @@ export const navigate = {
     leaveNow: 'Leave now',
     leaveIn: 'Leave in {{duration}}',
     rideMissed: 'Too late for this departure',
+    approximate: {
+      title: 'Approximate address',
+      message: 'Its position is estimated from nearby house numbers.',
+    },
     mappedRemark:
       'Counts are of what is mapped. There may be other crossings and stairs.',
     steps: 'Steps',
@@ -117,6 +124,7 @@ export const navigate = {
     exploreNearby: 'Explore nearby',
     showStops: 'Show nearby stops',
   },
+  noCrossingDetails: 'No details are mapped',
   routeErrors: {
     already_at_destination: {
       title: 'You are already there',

@@ -13,6 +13,7 @@ import {
   getLineStroke,
   MarkerSymbol,
   MAX_SYMBOL_SIZE,
+  selectVisibleMarkers,
   UserSymbol,
 } from './mapSymbols';
 import type { MapLine, MapViewProps } from './types';
@@ -107,7 +108,7 @@ export function RouteSketch({
               <LinePath key={index} line={line} projection={projection} />
             ))}
           </Svg>
-          {markers.map((marker, index) => (
+          {selectVisibleMarkers(markers, projection).map((marker, index) => (
             <SymbolAnchor key={index} {...projection.project(marker.point)}>
               <MarkerSymbol marker={marker} />
             </SymbolAnchor>

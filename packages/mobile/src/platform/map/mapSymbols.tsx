@@ -5,6 +5,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import type { Theme } from '../../theme/themes';
 import { TONES } from '../../theme/tones';
+import type { MapProjection } from './mapProjection';
 import type { MapLine, MapMarker } from './types';
 
 /** Fits the heading cone at any rotation. */
@@ -14,13 +15,34 @@ export const DOT_SPACING = 10;
 
 /** A 50° sector of radius 54 that points north from the origin. */
 const HEADING_CONE_PATH = 'M0 0L-22.8 -48.9A54 54 0 0 1 22.8 -48.9Z';
-export const ICON_MARKER_SIZES = { small: 26, medium: 32, large: 42 };
+const ICON_MARKER_SIZES = { small: 26, medium: 32, large: 42 };
 
 export function getLineStroke(line: MapLine, { colors }: Theme) {
   return {
     color: line.isMuted ? colors.outline : colors.primary,
     width: line.isDotted ? 5 : 7,
   };
+}
+
+export function selectVisibleMarkers(
+  markers: MapMarker[],
+  { project }: MapProjection
+): MapMarker[] {
+  const visibleMarkers: MapMarker[] = [];
+  for (const marker of [...markers].reverse()) {
+    const { x, y } = project(marker.point);
+    const isCovered =
+      marker.type === 'icon' &&
+      marker.size === 'small' &&
+      visibleMarkers
+        .map(other => project(other.point))
+        .some(
+          other =>
+            Math.hypot(other.x - x, other.y - y) < ICON_MARKER_SIZES.small
+        );
+    if (!isCovered) visibleMarkers.unshift(marker);
+  }
+  return visibleMarkers;
 }
 
 export function UserSymbol({ headingDeg }: { headingDeg: number | null }) {

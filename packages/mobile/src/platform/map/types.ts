@@ -10,18 +10,18 @@ export interface MapLine {
   isMuted?: boolean;
 }
 
-export type MapMarker = { point: Coordinates } & (
-  | {
-      type: 'icon';
-      icon: ComponentType<{ size?: number; color?: string }>;
-      tone: Tone;
-      size: 'small' | 'medium' | 'large';
-    }
-  /** An intermediate stop. */
-  | { type: 'dot' }
-  /** An origin other than the user's position. */
-  | { type: 'ring' }
-);
+export interface IconMarker {
+  type: 'icon';
+  point: Coordinates;
+  icon: ComponentType<{ size?: number; color?: string }>;
+  tone: Tone;
+  /** A small marker is omitted where a later marker would cover it. */
+  size: 'small' | 'medium' | 'large';
+}
+
+/** A dot marks an intermediate stop, and a ring an origin other than the user's position. */
+export type MapMarker =
+  IconMarker | { type: 'dot' | 'ring'; point: Coordinates };
 
 /** The map fills its parent. It is decorative, and receives no touch events or accessibility focus. */
 export interface MapViewProps {

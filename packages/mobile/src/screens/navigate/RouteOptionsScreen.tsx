@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Place } from '@shoreline/shared';
+import Info from 'lucide-react-native/icons/info';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { LocationNotice } from '../../components/connected/LocationNotice';
@@ -24,6 +26,7 @@ import {
   routeRequestCancelled,
   selectRouteOptions,
   selectRoutes,
+  selectSelectedRoute,
 } from '../../store/features/routeOptions/slice';
 import { loadRoutes } from '../../store/features/routeOptions/thunks';
 import { RouteError } from './routes/RouteError';
@@ -78,42 +81,70 @@ function StepsButton() {
   );
 }
 
-function RouteOptions({ destination }: { destination: Place }) {
+function DestinationHeading({ destination }: { destination: Place }) {
   const { t } = useTranslation();
-  const { isLargeText } = useAccessibility();
-  const map = useRouteMap(destination);
   const count = useAppSelector(selectRoutes).length;
   const details = [
     getDistinctAddress(destination) ||
       t(`categories.names.${destination.category}`),
     ...(count > 0 ? [t('navigate.routes.count', { count })] : []),
   ];
-  // At large text only Start is fixed, since more would fill the screen.
-  const footer = isLargeText ? (
-    <StartButton />
-  ) : (
+  return (
+    <View>
+      <ScreenHeading key={destination.id} variant="title">
+        {destination.name}
+      </ScreenHeading>
+      <AppText variant="secondary" aria-label={joinSpokenParts(details)}>
+        {details.join(' · ')}
+      </AppText>
+    </View>
+  );
+}
+
+function RouteOptions({ destination }: { destination: Place }) {
+  const { t } = useTranslation();
+  const { isLargeText, isScreenReaderEnabled } = useAccessibility();
+  const map = useRouteMap(destination);
+  const route = useAppSelector(selectSelectedRoute);
+  const startButton = route && <StartButton route={route} />;
+  // At large text only Start is fixed, since more would fill the screen. A screen reader reaches it before the cards.
+  const hasFullFooter = !isLargeText && !isScreenReaderEnabled;
+  const footer = hasFullFooter ? (
     <>
       <StaleRoutesBanner />
       <ButtonRow weights={[2, 3]}>
         <StepsButton />
-        <StartButton />
+        {startButton}
       </ButtonRow>
+    </>
+  ) : (
+    !isScreenReaderEnabled && startButton
+  );
+  const heading = (
+    <>
+      <DestinationHeading destination={destination} />
+      {isScreenReaderEnabled && startButton}
     </>
   );
 
   return (
-    <MapSheetScreen hasHeader map={map} footer={count > 0 && footer}>
-      <View>
-        <ScreenHeading key={destination.id} variant="title">
-          {destination.name}
-        </ScreenHeading>
-        <AppText variant="secondary" aria-label={joinSpokenParts(details)}>
-          {details.join(' · ')}
-        </AppText>
-      </View>
-      {isLargeText && <StaleRoutesBanner />}
+    <MapSheetScreen
+      hasHeader
+      map={map}
+      heading={heading}
+      footer={route && footer}
+    >
+      {!hasFullFooter && <StaleRoutesBanner />}
+      {route?.arrival.site?.type === 'approximate_address' && (
+        <Banner
+          tone="primary"
+          icon={Info}
+          title={t('navigate.routes.approximate.title')}
+          message={t('navigate.routes.approximate.message')}
+        />
+      )}
       <RouteResults destination={destination} />
-      {isLargeText && count > 0 && <StepsButton />}
+      {!hasFullFooter && route && <StepsButton />}
     </MapSheetScreen>
   );
 }

@@ -41,7 +41,7 @@ function RouteOverview({ route }: { route: Route }) {
     <Card spokenLabel={summary} style={styles.overview}>
       <RowContent {...text} />
       <View style={styles.chips}>
-        <RouteChips route={route} />
+        <RouteChips route={route} hasBreakdown />
       </View>
     </Card>
   );
@@ -81,7 +81,7 @@ export function RouteStepsScreen() {
       <StaleRoutesBanner />
       <ButtonRow>
         <ReadAloudButton />
-        <StartButton />
+        <StartButton route={route} />
       </ButtonRow>
     </>
   );
@@ -91,7 +91,7 @@ export function RouteStepsScreen() {
     <Screen
       title={t('navigate.steps.title')}
       footer={!isLargeText && footer}
-      pinnedAction={<StartButton />}
+      pinnedAction={<StartButton route={route} />}
     >
       {isLargeText && <StaleRoutesBanner />}
       {isLargeText && <ReadAloudButton />}

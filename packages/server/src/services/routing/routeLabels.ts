@@ -1,11 +1,13 @@
 // Labels are computed from the finished routes, never from the profile that produced them.
 
 import {
-  SIGNAL_CONTROLS,
+  hasSignal,
+  isUnsignalizedMainRoad,
   type Feature,
   type RouteLabel,
   type WalkingRoute,
 } from '@shoreline/shared';
+import { greatest, pairs, rollup, sum } from 'd3-array';
 
 /** One major road with no signal outweighs any realistic number of other crossings. */
 const DIFFICULTY = {
@@ -21,12 +23,11 @@ function getFeatureDifficulty(feature: Feature): number {
   if (feature.type !== 'crossing') return 0;
   if (feature.crossedWayType === 'service_road') return DIFFICULTY.serviceRoad;
   if (feature.control === 'signal') return DIFFICULTY.silentSignal;
-  if (SIGNAL_CONTROLS.includes(feature.control)) {
-    return DIFFICULTY.accessibleSignal;
-  }
-  if (feature.isNearSignal) return DIFFICULTY.nearSignal;
-  return feature.isMajorRoad
-    ? DIFFICULTY.unsignalizedMajor
+  if (hasSignal(feature)) return DIFFICULTY.accessibleSignal;
+  // The label must agree with the warning on the route's card.
+  if (isUnsignalizedMainRoad(feature)) return DIFFICULTY.unsignalizedMajor;
+  return feature.isNearSignal
+    ? DIFFICULTY.nearSignal
     : DIFFICULTY.unsignalizedMinor;
 }
 
@@ -50,7 +51,39 @@ function findLowest(
     : [];
 }
 
-/** Returns `routes` with their distinguishing labels. Walking labels compare the walking routes. */
+function sumDistancesByName({ steps }: WalkingRoute) {
+  const ways = steps.flatMap(step => [step, ...(step.wayChanges ?? [])]);
+  return rollup(
+    pairs(ways).filter(
+      ([{ name, nameRelation }]) =>
+        name !== null &&
+        (nameRelation === 'along' || nameRelation === 'through')
+    ),
+    spans => sum(spans, ([way, nextWay]) => nextWay.offsetM - way.offsetM),
+    ([way]) => way.name
+  );
+}
+
+/** Returns the name that `route` follows farthest beyond every other of `walks`, so no two routes have the same. */
+function findViaName(
+  route: WalkingRoute,
+  walks: WalkingRoute[]
+): string | null {
+  const otherDistances = walks
+    .filter(walk => walk !== route)
+    .map(sumDistancesByName);
+  const candidates = [...sumDistancesByName(route)]
+    .map(([name, distanceM]) => ({
+      name,
+      excessM:
+        distanceM -
+        Math.max(0, ...otherDistances.map(other => other.get(name) ?? 0)),
+    }))
+    .filter(({ excessM }) => excessM > 0);
+  return greatest(candidates, ({ excessM }) => excessM)?.name ?? null;
+}
+
+/** Returns `routes` with their distinguishing `labels` and `viaName`. Walking labels compare the walking routes. */
 export function assignLabels<LabeledRoute extends WalkingRoute>(
   routes: LabeledRoute[]
 ): LabeledRoute[] {
@@ -70,6 +103,7 @@ export function assignLabels<LabeledRoute extends WalkingRoute>(
       .filter(([, labeledRoutes]) => labeledRoutes.includes(route))
       .map(([label]) => label);
     if (index === 0 && labels.length === 0) labels.push('recommended');
-    return { ...route, labels };
+    const viaName = route.hasTransit ? null : findViaName(route, walks);
+    return { ...route, labels, viaName };
   });
 }

@@ -226,7 +226,29 @@ export const instructions = {
     fastest: 'Fastest',
     recommended: 'Recommended',
   },
-  unlabeledRoute: 'Another way',
+  routeTitle: {
+    transit: 'By transit',
+    via: 'Via {{name}}',
+    turns_zero: 'With no turns',
+    turns_one: 'With {{count}} turn',
+    turns_other: 'With {{count}} turns',
+  },
+  mainRoads: {
+    noSignal_one: 'Main road with no signal mapped',
+    noSignal_other: '{{count}} main roads with no signal mapped',
+    atJunction_one: 'Main road by junction lights',
+    atJunction_other: '{{count}} main roads by junction lights',
+  },
+  spokenMainRoads: {
+    noSignal_one: 'Crosses a main road with no signal mapped',
+    noSignal_other:
+      'Has {{count}} crossings of main roads with no signal mapped',
+    atJunction_one:
+      'Crosses a main road at a junction with traffic lights, with no walk signal mapped',
+    atJunction_other:
+      'Has {{count}} crossings of main roads at junctions with traffic lights, with no walk signal mapped',
+    named: '{{clause}}: {{names}}',
+  },
   crossingSummary: {
     none: 'No crossings mapped',
     count_one: '{{count}} crossing',

@@ -8,6 +8,7 @@ import {
   DOT_SPACING,
   getLineStroke,
   MarkerSymbol,
+  selectVisibleMarkers,
   UserSymbol,
 } from '../../map/mapSymbols';
 import type { MapLine, MapViewProps } from '../../map/types';
@@ -103,7 +104,7 @@ export function GoogleMap({
               pointsPerMeter={projection.pointsPerMeter}
             />
           ))}
-          {markers.map((marker, index) => (
+          {selectVisibleMarkers(markers, projection).map((marker, index) => (
             <SymbolMarker key={index} point={marker.point} zIndex={index}>
               <MarkerSymbol marker={marker} />
             </SymbolMarker>

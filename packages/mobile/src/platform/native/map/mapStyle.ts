@@ -1,7 +1,7 @@
 import type { MapStyleElement } from 'react-native-maps';
 import type { Theme } from '../../../theme/themes';
 
-/** Returns a Google Maps style with only streets, parks and water, which maximizes the route's contrast. */
+/** Returns a Google Maps style with only streets, buildings, parks and water, which maximizes the route's contrast. */
 export function createMapStyle({
   colors,
   mapColors,
@@ -18,6 +18,11 @@ export function createMapStyle({
       featureType: 'poi',
       elementType: 'labels',
       stylers: [{ visibility: 'off' }],
+    },
+    {
+      featureType: 'landscape.man_made',
+      elementType: 'geometry.stroke',
+      stylers: [{ color: mapColors.building }],
     },
     {
       featureType: 'poi.park',

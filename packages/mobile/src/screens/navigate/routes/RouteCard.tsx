@@ -1,4 +1,4 @@
-import { formatCrossingBreakdown, type Route } from '@shoreline/shared';
+import type { Route } from '@shoreline/shared';
 import { AppText } from '../../../components/AppText';
 import { SelectableCard } from '../../../components/SelectableCard';
 import { listStopNotices } from '../../../domain/routes/formatRouteOptions';
@@ -18,9 +18,6 @@ export function RouteCard({ route, index, isSelected }: RouteCardProps) {
   const context = useFormatContext();
   const { summary, ...text } = useRouteText(route);
   const stopNotices = listStopNotices(route, context);
-  // The chip alone describes crossings that are all audible.
-  const hasBreakdown =
-    route.crossingCountByControl.audible_signal < route.crossingCount;
   return (
     <SelectableCard
       {...text}
@@ -34,11 +31,6 @@ export function RouteCard({ route, index, isSelected }: RouteCardProps) {
       <RouteChips route={route} />
       {stopNotices.length > 0 && (
         <AppText variant="label">{stopNotices.join(' ')}</AppText>
-      )}
-      {isSelected && hasBreakdown && (
-        <AppText variant="secondary">
-          {formatCrossingBreakdown(route, context)}
-        </AppText>
       )}
     </SelectableCard>
   );

@@ -1,16 +1,19 @@
 import {
   countSignalCrossings,
+  formatCrossingBreakdown,
   formatCrossingSummary,
+  listMainRoadWarnings,
   type Route,
 } from '@shoreline/shared';
-import Footprints from 'lucide-react-native/icons/footprints';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import {
   CrossingIcon,
   StairsIcon,
+  TrafficLightIcon,
 } from '../../../components/icons/customIcons';
 import { formatRouteStairs } from '../../../domain/routes/formatRouteOptions';
 import { useAppSelector, useFormatContext } from '../../../hooks/store';
@@ -20,9 +23,8 @@ import { RideSummary } from './RideSummary';
 /** The loudspeaker is shown only when every signal is audible. */
 function getCrossingStyle(route: Route) {
   const { crossingCount, crossingCountByControl } = route;
-  if (crossingCount === 0) return { icon: CrossingIcon } as const;
-  if (countSignalCrossings(route) < crossingCount)
-    return { icon: TriangleAlert, tone: 'warning' } as const;
+  if (crossingCount === 0 || countSignalCrossings(route) < crossingCount)
+    return { icon: CrossingIcon } as const;
   const isEveryCrossingAudible =
     crossingCountByControl.audible_signal === crossingCount;
   return {
@@ -31,11 +33,18 @@ function getCrossingStyle(route: Route) {
   } as const;
 }
 
-export function RouteChips({ route }: { route: Route }) {
+interface RouteChipsProps {
+  route: Route;
+  /** Adds the count of each kind of crossing. */
+  hasBreakdown?: boolean;
+}
+
+export function RouteChips({ route, hasBreakdown = false }: RouteChipsProps) {
   const context = useFormatContext();
   const { avoidStairs } = useAppSelector(
     selectAccountSettings
   ).routePreferences;
+  const hasAvoidedStairs = avoidStairs && route.stairsCount > 0;
   return (
     <>
       {route.hasTransit && <RideSummary route={route} />}
@@ -44,18 +53,29 @@ export function RouteChips({ route }: { route: Route }) {
           {...getCrossingStyle(route)}
           label={formatCrossingSummary(route, context)}
         />
-        <Chip
-          icon={StairsIcon}
-          tone={avoidStairs && route.stairsCount > 0 ? 'warning' : 'neutral'}
-          label={formatRouteStairs(route, context)}
-        />
-        {!route.hasTransit && (
+        {listMainRoadWarnings(route, context).map(
+          ({ isAtSignalJunction, text }) => (
+            <Chip
+              key={text}
+              icon={isAtSignalJunction ? TrafficLightIcon : TriangleAlert}
+              tone={isAtSignalJunction ? 'neutral' : 'warning'}
+              label={text}
+            />
+          )
+        )}
+        {(route.hasTransit || hasAvoidedStairs) && (
           <Chip
-            icon={Footprints}
-            label={context.t('navigate.routes.walkOnly')}
+            icon={StairsIcon}
+            tone={hasAvoidedStairs ? 'warning' : 'neutral'}
+            label={formatRouteStairs(route, context)}
           />
         )}
       </ChipRow>
+      {hasBreakdown && route.crossingCount > 0 && (
+        <AppText variant="secondary">
+          {formatCrossingBreakdown(route, context)}
+        </AppText>
+      )}
     </>
   );
 }

@@ -4,10 +4,9 @@ import {
   toCoordinates,
   WALKING_SPEED_MPS,
   type Feature,
-  type Step,
   type WalkingRoute,
 } from '@shoreline/shared';
-import { greatest, sum } from 'd3-array';
+import { sum } from 'd3-array';
 import { randomUUID } from 'node:crypto';
 import type { ProfiledPath } from '../search/alternatives';
 import type { RouteTarget } from '../search/routeTargets';
@@ -55,22 +54,7 @@ function countCrossingsByControl(features: Feature[]) {
   return countByControl;
 }
 
-function findViaName(steps: Step[]): string | null {
-  const distanceMByName = new Map<string, number>();
-  for (const { name, nameRelation, distanceM } of steps) {
-    if (
-      name !== null &&
-      (nameRelation === 'along' || nameRelation === 'through')
-    ) {
-      distanceMByName.set(name, (distanceMByName.get(name) ?? 0) + distanceM);
-    }
-  }
-  return (
-    greatest(distanceMByName.keys(), name => distanceMByName.get(name)) ?? null
-  );
-}
-
-/** Returns the route without labels, which depend on the routes returned with it. */
+/** Returns the route without `labels` and `viaName`, which depend on the routes returned with it. */
 export function describeRoute(
   network: WalkingNetwork,
   { path: arcPath, profile }: ProfiledPath<RouteTarget>,
@@ -106,7 +90,7 @@ export function describeRoute(
     crossingCountByControl: countCrossingsByControl(features),
     stairsCount: features.filter(({ type }) => type === 'stairs').length,
     turnCount: stepPoints.filter(({ angleDeg }) => angleDeg !== 0).length,
-    viaName: findViaName(steps),
+    viaName: null,
     profile,
     labels: [],
   };

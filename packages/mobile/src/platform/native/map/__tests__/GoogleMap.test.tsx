@@ -100,3 +100,16 @@ it('draws the markers and the user', () => {
       .map(marker => marker.props.coordinate.latitude)
   ).toEqual([60.01, 60]);
 });
+
+it('omits a small marker under a later one', () => {
+  const marker = {
+    type: 'icon',
+    point: DESTINATION,
+    icon: () => null,
+    tone: 'neutral',
+    size: 'small',
+  } as const;
+  renderMap({ markers: [marker, marker], userLocation: null });
+
+  expect(screen.UNSAFE_getAllByType(Marker)).toHaveLength(1);
+});
