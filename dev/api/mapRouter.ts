@@ -1,8 +1,13 @@
 // Serves the imported streets to the browser preview, which has no map tiles.
 
+import type { Database } from '@shoreline/server/src/db/database';
 import type { Services } from '@shoreline/server/src/services/createServices';
 import { getBoundsAround } from '@shoreline/server/src/services/regions/boundingBox';
-import type { BoundingBox } from '@shoreline/server/src/services/regions/types';
+import { createBoundsSearch } from '@shoreline/server/src/services/regions/spatialIndex';
+import type {
+  BoundingBox,
+  Region,
+} from '@shoreline/server/src/services/regions/types';
 import {
   getEdgeWay,
   getStartArm,
@@ -20,6 +25,7 @@ import {
 } from '@shoreline/shared';
 import express from 'express';
 import { z } from 'zod';
+import { loadMapAreas, type MapAreas } from './mapAreas';
 
 const degreesSchema = createQueryNumberSchema(z.number());
 const boundsSchema = z.object({
@@ -31,10 +37,11 @@ const boundsSchema = z.object({
 
 interface MapLine {
   type: 'major' | 'minor' | 'path';
+  name: string | null;
   points: Coordinates[];
 }
 
-export interface MapResponse {
+export interface MapResponse extends MapAreas {
   lines: MapLine[];
   parks: Coordinates[][];
 }
@@ -64,11 +71,13 @@ function listLines(graph: StreetGraph, bounds: BoundingBox): MapLine[] {
   );
   const edges = new Set(segments.map(segment => graph.edgeByPoint[segment]));
   return [...edges].flatMap(edge => {
-    const type = getLineType(getEdgeWay(graph, edge));
+    const way = getEdgeWay(graph, edge);
+    const type = getLineType(way);
     if (!type) return [];
     const points = listArmPoints(graph, getStartArm(edge));
     return {
       type,
+      name: way.name,
       points: points.map(point => unprojectPoint(projection, point)),
     };
   });
@@ -83,10 +92,31 @@ function listParks(graph: StreetGraph, bounds: BoundingBox): Coordinates[][] {
     .map(({ ring }) => ring);
 }
 
-export function createMapRouter({
-  regions,
-  routing,
-}: Pick<Services, 'regions' | 'routing'>): express.Router {
+async function loadAreaSearches(db: Database, region: Region) {
+  const { buildings, water } = await loadMapAreas(db, region);
+  const getRingBounds = (ring: Coordinates[]) => getBoundsAround(ring, 0);
+  return {
+    findBuildings: createBoundsSearch(buildings, getRingBounds),
+    findWater: createBoundsSearch(water, getRingBounds),
+  };
+}
+
+export function createMapRouter(
+  db: Database,
+  { regions, routing }: Pick<Services, 'regions' | 'routing'>
+): express.Router {
+  const searchesByVersion = new Map<
+    string,
+    ReturnType<typeof loadAreaSearches>
+  >();
+  function getAreaSearches(region: Region) {
+    const searches =
+      searchesByVersion.get(region.streetsVersion) ??
+      loadAreaSearches(db, region);
+    searchesByVersion.set(region.streetsVersion, searches);
+    return searches;
+  }
+
   return express.Router().get('/dev/map', async (request, response) => {
     const { data: bounds, error } = boundsSchema.safeParse(request.query);
     if (error) {
@@ -99,7 +129,10 @@ export function createMapRouter({
       region => region.hasStreets && areOverlapping(region.bounds, bounds)
     );
     const networks = await Promise.all(visibleRegions.map(routing.loadRegion));
+    const searches = await Promise.all(visibleRegions.map(getAreaSearches));
     response.json({
+      buildings: searches.flatMap(({ findBuildings }) => findBuildings(bounds)),
+      water: searches.flatMap(({ findWater }) => findWater(bounds)),
       lines: networks.flatMap(({ graph }) => listLines(graph, bounds)),
       parks: networks.flatMap(({ graph }) => listParks(graph, bounds)),
     } satisfies MapResponse);

@@ -85,7 +85,7 @@ export async function startDevApi({
   const devApp = express().use(
     createSimulatorRouter({ db, clock, messages: inbox.messages }),
     createStartLocationRouter({ db }),
-    createMapRouter(services),
+    createMapRouter(db, services),
     createSampleFeedRouter(clock),
     handleErrors(logger)
   );

@@ -1,5 +1,6 @@
 import { estimateSpeechDurationMs } from '@shoreline/mobile/src/domain/speech/speechText';
 import type { UtteranceOutcome } from '@shoreline/mobile/src/platform/speech';
+import { createEmitter } from './emitter';
 import type { FakePhone } from './phone';
 
 type EngineState = 'working' | 'failing' | 'stalled';
@@ -12,8 +13,11 @@ export function createFakeSpeechOutput({ clock, log }: FakePhone) {
     resolve(outcome: UtteranceOutcome): void;
   } | null = null;
   let lastRate: number | null = null;
+  const starts = createEmitter<{ text: string; rate: number }>();
+  const cancellations = createEmitter();
 
   function endUtterance(outcome: UtteranceOutcome): void {
+    if (utterance && outcome === 'cancelled') cancellations.emit();
     utterance?.resolve(outcome);
     utterance = null;
   }
@@ -34,6 +38,7 @@ export function createFakeSpeechOutput({ clock, log }: FakePhone) {
         );
       log.addEntry('speech', text);
       lastRate = rate;
+      starts.emit({ text, rate });
       return new Promise(resolve => {
         utterance = {
           endsAtMs: clock.getNowMs() + estimateSpeechDurationMs(text, rate),
@@ -44,6 +49,8 @@ export function createFakeSpeechOutput({ clock, log }: FakePhone) {
     /** Called from a test, it simulates a system interruption such as a phone call. */
     stop: () => endUtterance('cancelled'),
 
+    onUtteranceStart: starts.subscribe,
+    onUtteranceCancel: cancellations.subscribe,
     isSpeaking: () => utterance !== null,
     getLastRate: () => lastRate,
     setEngineState(state: EngineState): void {

@@ -1,4 +1,4 @@
-// The stand-in for Google Maps: the imported region's streets under the app's route sketch.
+// The stand-in for Google Maps: the imported region under the app's route sketch.
 
 import { useTheme } from '@shoreline/mobile/src/context/ThemeContext';
 import {
@@ -8,12 +8,13 @@ import {
 } from '@shoreline/mobile/src/platform/map/mapProjection';
 import { RouteSketch } from '@shoreline/mobile/src/platform/map/RouteSketch';
 import type { MapViewProps } from '@shoreline/mobile/src/platform/map/types';
+import { FONT_FAMILIES } from '@shoreline/mobile/src/theme/typography';
 import type { BoundingBox } from '@shoreline/server/src/services/regions/types';
 import type { Coordinates } from '@shoreline/shared';
 import { useEffect, useId, useState } from 'react';
 import type { MapResponse } from '../api/mapRouter';
-import { SAMPLE_WATER_AREAS } from '../sample-region/landmarks';
 import { devApi } from './devApi';
+import { LABEL_FONT_SIZE, listStreetLabels } from './streetLabels';
 
 /** Requests are aligned to this grid, so that a moving camera rarely needs a new one. */
 const GRID_SIZE_DEG = 0.004;
@@ -56,7 +57,9 @@ async function loadLayers(bounds: BoundingBox) {
   return {
     boundsKey: JSON.stringify(bounds),
     projection,
-    water: joinShapes(SAMPLE_WATER_AREAS),
+    water: joinShapes(data.water),
+    buildings: joinShapes(data.buildings),
+    streets: data.lines,
     parks: joinShapes(data.parks),
     lines: Object.entries(LINE_WIDTHS_M).map(([type, widthM]) => ({
       type,
@@ -105,11 +108,53 @@ function LayerGroup({
           strokeWidth={strokeWidth}
         />
       ))}
+      <path
+        d={layers.buildings}
+        fill={mapColors.building}
+        stroke={mapColors.land}
+        strokeWidth={0.6}
+      />
     </g>
   );
 }
 
-function Streets({ projection }: { projection: MapProjection }) {
+interface StreetsProps extends Pick<MapViewProps, 'insets' | 'lines'> {
+  projection: MapProjection;
+}
+
+function StreetNames({
+  layers,
+  projection,
+  ...view
+}: StreetsProps & { layers: Layers }) {
+  const { colors, mapColors } = useTheme();
+  return (
+    <g
+      fill={colors.textSecondary}
+      stroke={mapColors.street}
+      strokeWidth={2.5}
+      strokeLinejoin="round"
+      paintOrder="stroke"
+      fontFamily={FONT_FAMILIES.bold}
+      fontSize={LABEL_FONT_SIZE}
+      textAnchor="middle"
+    >
+      {listStreetLabels(layers.streets, projection, view).map(
+        ({ name, x, y, angleDeg }) => (
+          <text
+            key={name}
+            dy="0.35em"
+            transform={`translate(${x} ${y}) rotate(${angleDeg})`}
+          >
+            {name}
+          </text>
+        )
+      )}
+    </g>
+  );
+}
+
+function Streets({ projection, ...view }: StreetsProps) {
   const [layers, setLayers] = useState<Layers | null>(null);
   const boundsKey = JSON.stringify(getGridBounds(projection));
 
@@ -126,6 +171,9 @@ function Streets({ projection }: { projection: MapProjection }) {
   return (
     <g data-map-loading={layers?.boundsKey !== boundsKey}>
       {layers && <LayerGroup layers={layers} projection={projection} />}
+      {layers && (
+        <StreetNames layers={layers} projection={projection} {...view} />
+      )}
     </g>
   );
 }
@@ -134,7 +182,13 @@ export function StreetMap(props: MapViewProps) {
   return (
     <RouteSketch
       {...props}
-      renderBackdrop={projection => <Streets projection={projection} />}
+      renderBackdrop={projection => (
+        <Streets
+          projection={projection}
+          insets={props.insets}
+          lines={props.lines}
+        />
+      )}
     />
   );
 }

@@ -13,6 +13,8 @@ import { createTownMap } from './osm/townMap';
 import { createGtfsZip } from './transit/gtfsZip';
 import { encodeFeed, FEED_NAMES, type FeedName } from './transit/realtimeFeeds';
 
+export const SAMPLE_REGION_NAME = 'sample';
+
 function getFeedPath(feedName: FeedName): string {
   return `/dev/sample-feed/${feedName}`;
 }
@@ -36,7 +38,7 @@ export async function importSampleRegion(
     await writeFile(osmSource, formatOsmXml(createTownMap()));
     await writeFile(feed.gtfsSource, createGtfsZip());
     const summary = await importRegion(connection, {
-      name: 'sample',
+      name: SAMPLE_REGION_NAME,
       osmSource,
       feeds: [feed],
       nowMs,

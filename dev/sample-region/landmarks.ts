@@ -5,7 +5,6 @@ import {
   convertToCoordinates,
   X_AXIS_BEARING_DEG,
 } from './geometry/projection';
-import { WATER_AREAS } from './town/landscape';
 import { SIDEWALK_OFFSET_M } from './town/streets';
 
 /** The south sidewalk by 412 Alder Street, between 4th and 5th Avenue. */
@@ -16,7 +15,3 @@ export const SAMPLE_START: Coordinates = convertToCoordinates([
 
 /** East along Alder Street, toward Juniper Café and 5th Avenue. */
 export const SAMPLE_START_HEADING_DEG = X_AXIS_BEARING_DEG;
-
-export const SAMPLE_WATER_AREAS: Coordinates[][] = WATER_AREAS.map(
-  ({ points }) => points.map(convertToCoordinates)
-);

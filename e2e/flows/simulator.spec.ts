@@ -50,3 +50,21 @@ test('the text size control enlarges the text of the app', async ({
     '23px'
   );
 });
+
+test('"Play speech aloud" passes an utterance to the browser', async ({
+  launchApp,
+  page,
+}) => {
+  const app = await launchApp();
+  await page.getByLabel('Play speech aloud').check();
+
+  const playedText = await app.runInPage(
+    ({ platform }) =>
+      new Promise<string>(resolve => {
+        speechSynthesis.speak = ({ text }) => resolve(text);
+        void platform.speechOutput.speak('Turn left.', 1);
+      })
+  );
+
+  expect(playedText).toBe('Turn left.');
+});

@@ -1,3 +1,4 @@
+import { importRegion } from '@shoreline/server/src/services/regionImport/importRegion';
 import { getBoundsAround } from '@shoreline/server/src/services/regions/boundingBox';
 import {
   createMap,
@@ -6,6 +7,7 @@ import {
 import {
   importOsmMap,
   TEST_MAP_ORIGIN,
+  withTemporaryFile,
 } from '@shoreline/server/test/osmFixtures';
 import {
   createTestDatabase,
@@ -24,7 +26,7 @@ beforeAll(async () => {
   await importOsmMap(
     database,
     createMap({
-      '0,0 0,80': { highway: 'primary' },
+      '0,0 0,80': { highway: 'primary', name: 'Quay Road' },
       '900,0 900,80': FOOTWAY,
       '9,9 40,9 40,40 9,9': { leisure: 'park' },
     })
@@ -35,7 +37,9 @@ afterAll(() => database.close());
 
 function requestMap(query: object) {
   return supertest(
-    express().use(createMapRouter(createTransitFixture(database.db)))
+    express().use(
+      createMapRouter(database.db, createTransitFixture(database.db))
+    )
   )
     .get('/dev/map')
     .query(query);
@@ -46,9 +50,28 @@ describe('GET /dev/map', () => {
     const { body } = await requestMap(getBoundsAround([TEST_MAP_ORIGIN], 100));
 
     expect(body).toMatchObject({
-      lines: [{ type: 'major' }],
+      lines: [{ type: 'major', name: 'Quay Road' }],
       parks: [expect.any(Array)],
     });
+  });
+
+  it('returns the buildings of a source file that still exists', async () => {
+    const map = createMap({
+      '0,0 0,80': FOOTWAY,
+      '9,9 40,9 40,40 9,9': { building: 'yes' },
+    });
+
+    const { body } = await withTemporaryFile(map.toXml(), async osmSource => {
+      await importRegion(database, {
+        name: 'other',
+        osmSource,
+        feeds: [],
+        nowMs: 0,
+      });
+      return requestMap(getBoundsAround([TEST_MAP_ORIGIN], 100));
+    });
+
+    expect(body.buildings).toHaveLength(1);
   });
 
   it('rejects incomplete bounds', async () => {

@@ -1,7 +1,7 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import type { OutputChannel } from '../../fakes/outputLog';
 import type { Simulator } from '../createSimulator';
-import { Section, TextForm } from './fields';
+import { Checkbox, Section, TextForm } from './fields';
 
 const MAX_ENTRY_COUNT = 200;
 const CHANNEL_LABELS: Record<OutputChannel, string> = {
@@ -16,14 +16,45 @@ const CHANNEL_LABELS: Record<OutputChannel, string> = {
 };
 const timeFormat = new Intl.DateTimeFormat('en', { timeStyle: 'medium' });
 
+/** Plays the app's utterances through the browser's speech synthesis. */
+function PlaybackCheckbox({
+  output,
+}: {
+  output: Simulator['platform']['speechOutput'];
+}) {
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const cancelPlayback = () => speechSynthesis.cancel();
+    const unsubscribeCancel = output.onUtteranceCancel(cancelPlayback);
+    const unsubscribeStart = output.onUtteranceStart(({ text, rate }) => {
+      // A fast simulation would otherwise queue utterances without limit.
+      if (speechSynthesis.pending) cancelPlayback();
+      const utterance = new SpeechSynthesisUtterance(text);
+      utterance.lang = 'en';
+      utterance.rate = rate;
+      speechSynthesis.speak(utterance);
+    });
+    return () => {
+      unsubscribeStart();
+      unsubscribeCancel();
+      cancelPlayback();
+    };
+  }, [isEnabled, output]);
+
+  return <Checkbox label="Play speech aloud" onChange={setIsEnabled} />;
+}
+
 export function SpeechSection({
-  platform: { log, speechRecognition },
+  platform: { log, speechOutput, speechRecognition },
 }: Simulator) {
   const entries = useSyncExternalStore(log.onChange, log.getEntries);
   const newestEntries = entries.slice(-MAX_ENTRY_COUNT).reverse();
 
   return (
     <Section title="Speech, vibration and notifications">
+      <PlaybackCheckbox output={speechOutput} />
       <TextForm
         label="Utterance"
         placeholder={

@@ -99,27 +99,32 @@ function listVacantHouseNumbers({
     );
 }
 
+/** Returns a test for a point that is outside `areas`, and over `clearanceM` from them and from `lines`. */
+export function createClearanceTest(
+  lines: Pick<PlanWay, 'points'>[],
+  areas: PlanWay[],
+  clearanceM: number
+): (point: Point) => boolean {
+  const obstacles = createSegmentIndex([...lines, ...areas]);
+  const outlines = createSegmentIndex(areas);
+  return point =>
+    !obstacles.findNearestPoint(point, clearanceM) &&
+    outlines.findIntersections([point, POINT_OUTSIDE_TOWN]).length % 2 === 0;
+}
+
 /** No address is near one of `lines` or inside one of `areas`. */
 export function createAddressNodes(
   lines: PlanWay[],
   areas: PlanWay[]
 ): PlanNode[] {
-  const obstacles = createSegmentIndex([...STREETS, ...lines, ...areas]);
-  const outlines = createSegmentIndex(areas);
-
-  function isInsideArea(point: Point): boolean {
-    return (
-      outlines.findIntersections([point, POINT_OUTSIDE_TOWN]).length % 2 === 1
-    );
-  }
-
+  const isClear = createClearanceTest(
+    [...STREETS, ...lines],
+    areas,
+    OBSTACLE_CLEARANCE_M
+  );
   return STREETS.flatMap(street =>
     listVacantHouseNumbers(street).map(houseNumber =>
       createAddressNode(street, houseNumber)
     )
-  ).filter(
-    ({ point }) =>
-      !obstacles.findNearestPoint(point, OBSTACLE_CLEARANCE_M) &&
-      !isInsideArea(point)
-  );
+  ).filter(({ point }) => isClear(point));
 }

@@ -28,7 +28,7 @@ export const WATER_AREAS: PlanWay[] = [
     ),
   },
   {
-    tags: { natural: 'water', water: 'pond' },
+    tags: { natural: 'water', water: 'pond', name: 'Willow Pond' },
     points: createCurve(
       ...createRing(
         [-265, -320],

@@ -91,7 +91,7 @@ export const navigate = {
     overview: '{{title}}, {{duration}}, {{distance}}',
     via: '{{distance}} via {{name}}',
     onFoot: '{{distance}} on foot',
-    walk_zero: '{{distance}} walk · no stairs',
+    walk_zero: '{{distance}} walk · no\u00a0stairs',
     walk_one: '{{distance}} walk · {{count}} staircase',
     walk_other: '{{distance}} walk · {{count}} staircases',
     stairsOutsideStations: '{{stairs}} outside stations',
