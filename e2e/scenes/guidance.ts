@@ -3,7 +3,13 @@ import {
   SAMPLE_START,
   SAMPLE_START_HEADING_DEG,
 } from '../../dev/sample-region/landmarks';
-import { leaveRoute, startWalk, stopBeforeEnd } from '../steps/guidance';
+import {
+  leaveRoute,
+  missNextTurn,
+  startWalk,
+  stopAtLastFeature,
+  stopBeforeEnd,
+} from '../steps/guidance';
 import { openRoutesTo } from '../steps/navigate';
 import type { AppDriver } from '../support/appDriver';
 import type { Scene } from '../support/scenes';
@@ -54,6 +60,15 @@ export const scenes: Scene[] = [
     reachState: startWalk,
   },
   createWalkScene('guiding', /^Crossing in/),
+  createWalkScene('crossing', /^Crossing$/, app =>
+    stopAtLastFeature(app, 'crossing')
+  ),
+  createWalkScene('missed-turn', 'You may have missed the turn', missNextTurn),
+  createWalkScene('quiet', 'Quiet for a minute', app =>
+    app.pressButton('Quiet')
+  ),
+  createWalkScene('screen-reader', 'Repeat', app => app.enableScreenReader()),
+  createWalkScene('last-meters', 'Almost there', app => stopBeforeEnd(app, 14)),
   createWalkScene('at-turn', 'Near here', app =>
     app.runInPage(({ advanceUntil, runtime }) =>
       advanceUntil(
@@ -100,7 +115,7 @@ export const scenes: Scene[] = [
     async reachState(app) {
       await openRoutesTo(app, 'Little Saigon');
       await app.pressButton(/^Start/);
-      await stopBeforeEnd(app, 18);
+      await stopBeforeEnd(app, 5);
       await app.advanceSeconds(30);
     },
   },

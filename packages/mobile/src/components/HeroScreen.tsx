@@ -18,6 +18,8 @@ interface HeroScreenProps extends FooterProps {
   hero: ReactNode;
   /** Fills the space between the panel and the footer, except at large text. */
   map?: MapContent;
+  /** Shows `children` on the plain background. The map stays mounted, because a native map is slow to create. */
+  isMapHidden?: boolean;
   onBack?: () => void;
   children?: ReactNode;
 }
@@ -25,11 +27,12 @@ interface HeroScreenProps extends FooterProps {
 interface MapBodyProps {
   panel: ReactNode;
   map: MapContent;
+  isMapHidden: boolean;
   footer: ReactNode;
   children: ReactNode;
 }
 
-function MapBody({ panel, map, footer, children }: MapBodyProps) {
+function MapBody({ panel, map, isMapHidden, footer, children }: MapBodyProps) {
   const sheetStyle = useSheetStyle();
   const [coveredHeight, setCoveredHeight] = useState(0);
 
@@ -39,7 +42,7 @@ function MapBody({ panel, map, footer, children }: MapBodyProps) {
         <MapBackdrop
           {...map}
           insets={{ top: coveredHeight, bottom: radii.sheet }}
-          style={styles.map}
+          style={[styles.map, isMapHidden && styles.hidden]}
         />
         <ScrollView
           bounces={false}
@@ -62,6 +65,7 @@ export function HeroScreen({
   heroHeader,
   hero,
   map,
+  isMapHidden = false,
   footer,
   pinnedAction,
   onBack,
@@ -82,7 +86,12 @@ export function HeroScreen({
     <ScreenFrame hasDarkTop onBack={onBack}>
       <View style={{ height: insets.top, backgroundColor: colors.hero }} />
       {map && !isLargeText ? (
-        <MapBody panel={panel} map={map} footer={footer}>
+        <MapBody
+          panel={panel}
+          map={map}
+          isMapHidden={isMapHidden}
+          footer={footer}
+        >
           {children}
         </MapBody>
       ) : (
@@ -108,6 +117,7 @@ const styles = StyleSheet.create({
   viewport: { flex: 1 },
   // The map continues under the footer's rounded corners.
   map: { top: 0, bottom: -radii.sheet },
+  hidden: { opacity: 0 },
   mapOverlay: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   footerPanel: { paddingTop: spacing.lg },
 });

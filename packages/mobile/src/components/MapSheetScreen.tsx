@@ -24,12 +24,20 @@ const LAYOUT_WITHOUT_HEADER = {
   collapsedFraction: 0.72,
 };
 
+function getLayout(hasHeader: boolean) {
+  return hasHeader ? LAYOUT_WITH_HEADER : LAYOUT_WITHOUT_HEADER;
+}
+
 interface MapSheetScreenProps {
   map: MapContent;
   /** Shows the Back and Voice buttons over the map. */
   hasHeader?: boolean;
   /** Stays above the scrolling content, except at large text. */
   heading?: ReactNode;
+  /** The height of the collapsed sheet, as a fraction of its full height. */
+  collapsedFraction?: number;
+  /** Replaces the back action, for a screen with its own button in place of Back. */
+  onBack?: () => void;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -38,6 +46,8 @@ interface MapSheetScreenProps {
 export function MapSheetScreen({
   map,
   hasHeader = false,
+  collapsedFraction = getLayout(hasHeader).collapsedFraction,
+  onBack,
   heading,
   footer,
   children,
@@ -50,9 +60,7 @@ export function MapSheetScreen({
   const [isExpanded, setIsExpanded] = useState(false);
   const [expandedHeight, setExpandedHeight] = useState(0);
 
-  const { topMargin, collapsedFraction } = hasHeader
-    ? LAYOUT_WITH_HEADER
-    : LAYOUT_WITHOUT_HEADER;
+  const { topMargin } = getLayout(hasHeader);
   const isFullHeight = isScreenReaderEnabled || isLargeText;
   const expandedTop = insets.top + topMargin;
   const collapsedOffset = expandedHeight * (1 - collapsedFraction);
@@ -75,7 +83,7 @@ export function MapSheetScreen({
   );
 
   return (
-    <ScreenFrame>
+    <ScreenFrame onBack={onBack}>
       {!isFullHeight && (
         <MapBackdrop
           {...map}
@@ -84,7 +92,7 @@ export function MapSheetScreen({
         />
       )}
       <View style={{ height: expandedTop, paddingTop: insets.top }}>
-        {hasHeader && <HeaderBar hasBackButton />}
+        {hasHeader && <HeaderBar hasBackButton={!onBack} />}
       </View>
       <View
         style={styles.fill}

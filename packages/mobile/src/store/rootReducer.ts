@@ -18,7 +18,12 @@ import {
   placeAreaSlice,
 } from './features/explore/slice';
 import { firstUsePersistence, firstUseSlice } from './features/firstUse/slice';
-import { guidancePersistence, guidanceSlice } from './features/guidance/slice';
+import {
+  guidancePersistence,
+  guidanceProgressPersistence,
+  guidanceProgressSlice,
+  guidanceSlice,
+} from './features/guidance/slice';
 import { journeyPersistence, journeySlice } from './features/journey/slice';
 import { recentsPersistence, recentsSlice } from './features/recents/slice';
 import { ridePersistence, rideSlice } from './features/ride/slice';
@@ -62,6 +67,11 @@ export function createRootReducer(storage: KeyValueStorage) {
       storage,
       guidanceSlice,
       guidancePersistence
+    ),
+    guidanceProgress: createPersistedReducer(
+      storage,
+      guidanceProgressSlice,
+      guidanceProgressPersistence
     ),
     journey: createPersistedReducer(storage, journeySlice, journeyPersistence),
     nearbyStops: createPersistedReducer(

@@ -1,192 +1,95 @@
+// Decides the final approach and the arrival from the position estimate.
+
 import {
-  clampValue,
-  SIGNAL_CONTROLS,
-  type CrossingFeature,
-  type WalkingRoute,
+  getPlaneBearingDeg,
+  getPlaneDistanceM,
+  getPointAtOffset,
+  type Feature,
 } from '@shoreline/shared';
-import { getMeasuredDistanceToEndM, isAtRouteEnd } from './arrivalCertainty';
+import { hasGpsSignal } from './position/gpsHealth';
 import { STEP_ADVANCE_DISTANCE_M } from './position/stepAdvance';
-import { emitText } from './prompts/speechEffects';
-import type { GuidanceState, Update, WalkTotals } from './types';
-import { getRemainingWalk } from './upcoming';
+import { getRouteGeometry } from './routeGeometry';
+import type { GuidanceState, RoutePosition, RouteState } from './types';
+import { getRemainingWalk, isPastMiddle } from './upcoming';
 import {
   getFeatureEndOffsetM,
-  getRouteCrossings,
+  getRouteFeatures,
   getWaypoints,
   isDestination,
+  isHazard,
 } from './waypoints';
-import { formatArrival } from './wording/formatArrival';
 
-/** The entrance is described from the end of the route, so a moving walker is guided this near to it. */
-const ARRIVAL_DISTANCE_M = 3;
-/** A walker who stops within this many standard deviations of GPS error from the end may be there. */
-const STOP_RANGE_SIGMA_COUNT = 3.5;
-/** The error is measured across the route only, so this much is allowed along it once nothing is left to announce. */
-const MIN_FINAL_STOP_RANGE_M = 25;
-/** A stop nearer than this to the start or the last waypoint may be a wait there. */
-const WAYPOINT_CLEARANCE_M = 10;
-const MAX_STOP_RANGE_M = 35;
-const STOP_DURATION_MS = {
-  /** The fix also reports a standing speed. */
-  reported: 5000,
-  /** Longer than a slow walker needs to register an advance. */
-  inferred: 12_000,
-  /** Longer than a usual wait for a gap in traffic. */
-  atCurb: 25_000,
-  /** Longer than a signal cycle. */
-  atSignal: 150_000,
-};
-/** Elsewhere, a stop must last longer the farther it is from the end. */
-const STOP_DURATION_MS_PER_M = 1000;
-const MAX_STOP_SPEED_MPS = 0.6;
-/** An accepted displacement can still be a GPS jump, so it must last this long before it ends the walk. */
-const DISPLACEMENT_CONFIRMATION_MS = 5000;
-const MAX_DEAD_RECKONING_DISTANCE_M = 25;
+const FINAL_APPROACH_DISTANCE_M = 30;
 
-export function getWalkTotals({
-  route,
-  progressM,
-  previousTotals,
-}: GuidanceState): WalkTotals {
-  const crossings = getRouteCrossings(route).filter(
-    ({ offsetM }) => offsetM < progressM
+/** Returns the hazards that may be ahead. Nobody stops in a road, so a stop past its middle is a stop at the far curb. */
+export function listUnconfirmedHazards(position: RoutePosition): Feature[] {
+  return getRouteFeatures(position.route)
+    .filter(isHazard)
+    .filter(hazard =>
+      position.speedMps === 0
+        ? !isPastMiddle(position, hazard)
+        : position.confirmedProgressM < getFeatureEndOffsetM(hazard)
+    );
+}
+
+function getArrivalOffsetM({ route }: RoutePosition): number {
+  return getRouteGeometry(route).lengthM - STEP_ADVANCE_DISTANCE_M;
+}
+
+export function isAtRouteEnd(position: RoutePosition): boolean {
+  return position.minProgressM >= getArrivalOffsetM(position);
+}
+
+/** A walker who has stopped provides no more evidence, so the median then suffices. */
+export function hasArrived(position: RoutePosition): boolean {
+  const hasStoppedAtEnd =
+    position.speedMps === 0 &&
+    position.progressM >= getArrivalOffsetM(position);
+  return (
+    (isAtRouteEnd(position) || hasStoppedAtEnd) &&
+    listUnconfirmedHazards(position).length === 0
   );
+}
+
+export function isNearRouteEnd(position: RoutePosition): boolean {
+  return getRemainingWalk(position).distanceM <= FINAL_APPROACH_DISTANCE_M;
+}
+
+/** True once no turn or hazard remains, so that the straight line to the entrance can be walked. */
+export function isOnFinalApproach(state: RouteState): boolean {
+  return (
+    isNearRouteEnd(state) &&
+    isDestination(getWaypoints(state.route)[state.prompts.waypointIndex]) &&
+    listUnconfirmedHazards(state).length === 0
+  );
+}
+
+/** "I'm here" is accepted unless the fixes contradict it. */
+export function canReportArrival(state: GuidanceState): boolean {
+  return (
+    isNearRouteEnd(state) ||
+    state.arrivalSource !== null ||
+    !hasGpsSignal(state.gps)
+  );
+}
+
+/** `state` is null for a journey that ends with a ride. */
+export function isArrivalCertain(state: GuidanceState | null): boolean {
+  if (!state) return true;
+  return state.arrivalSource === 'user'
+    ? listUnconfirmedHazards(state).length === 0
+    : state.arrivalSource === 'estimate' &&
+        isAtRouteEnd(state) &&
+        state.route.arrival.site?.type !== 'approximate_address';
+}
+
+/** Measured from the estimated route point, because a single fix is too coarse at this range. */
+export function getVectorToEntrance({ route, progressM }: RoutePosition) {
+  const geometry = getRouteGeometry(route);
+  const point = getPointAtOffset(geometry, progressM);
+  const entrance = geometry.toPlanePoint(route.arrival);
   return {
-    walkedDistanceM: previousTotals.walkedDistanceM + Math.round(progressM),
-    crossingCount: previousTotals.crossingCount + crossings.length,
+    distanceM: getPlaneDistanceM(point, entrance),
+    bearingDeg: getPlaneBearingDeg(point, entrance),
   };
-}
-
-function isWithinStepRadius(state: GuidanceState): boolean {
-  return (
-    state.stepIndex === state.route.steps.length - 1 ||
-    getRemainingWalk(state).distanceM <= STEP_ADVANCE_DISTANCE_M
-  );
-}
-
-function isPastCrossing(
-  { track }: GuidanceState,
-  crossing: CrossingFeature
-): boolean {
-  return track.offsetM >= getFeatureEndOffsetM(crossing) + track.error.sigmaM;
-}
-
-/** Returns true when the near curb of `crossing` is ahead of the estimate, or nearer to it than the end of the route. */
-function mayBeAtNearCurb(
-  state: GuidanceState,
-  crossing: CrossingFeature
-): boolean {
-  const pastNearCurbM = state.track.offsetM - crossing.offsetM;
-  return pastNearCurbM < getMeasuredDistanceToEndM(state);
-}
-
-/** Returns how long `crossing` can account for a stop at the estimated position. */
-function getCrossingDelayMs(
-  state: GuidanceState,
-  crossing: CrossingFeature
-): number {
-  if (mayBeAtNearCurb(state, crossing)) {
-    return SIGNAL_CONTROLS.includes(crossing.control)
-      ? STOP_DURATION_MS.atSignal
-      : STOP_DURATION_MS.atCurb;
-  }
-  return isPastCrossing(state, crossing) ? 0 : STOP_DURATION_MS.inferred;
-}
-
-function isPastWaypoints(route: WalkingRoute, offsetM: number): boolean {
-  const lastWaypoint = getWaypoints(route)
-    .filter(waypoint => !isDestination(waypoint))
-    .pop();
-  return offsetM - (lastWaypoint?.endOffsetM ?? 0) >= WAYPOINT_CLEARANCE_M;
-}
-
-/** Returns the distance from the end within which a stop can be an arrival. */
-function getStopRangeM({ route, progressM, track }: GuidanceState): number {
-  return clampValue(
-    STOP_RANGE_SIGMA_COUNT * track.error.sigmaM,
-    isPastWaypoints(route, progressM) ? MIN_FINAL_STOP_RANGE_M : 0,
-    MAX_STOP_RANGE_M
-  );
-}
-
-function hasStoppedAtEnd(state: GuidanceState): boolean {
-  const { route, track, direction } = state;
-  const stopDurationMs = track.timestampMs - direction.advancedAtMs;
-  const mayBeAtCrossing = getRouteCrossings(route).some(
-    crossing => stopDurationMs < getCrossingDelayMs(state, crossing)
-  );
-  if (mayBeAtCrossing) return false;
-  if (isWithinStepRadius(state)) {
-    const kind = track.isStanding ? 'reported' : 'inferred';
-    return stopDurationMs >= STOP_DURATION_MS[kind];
-  }
-
-  const { distanceM } = getRemainingWalk(state);
-  return (
-    distanceM <= getStopRangeM(state) &&
-    stopDurationMs >= STOP_DURATION_MS_PER_M * distanceM &&
-    track.speedMps <= MAX_STOP_SPEED_MPS
-  );
-}
-
-function hasWalkedToEnd(state: GuidanceState): boolean {
-  // Arrival cannot be undone, so only its last meters may come from dead reckoning.
-  const isMeasured = isAtRouteEnd(state);
-  // A walker stops on hearing of the arrival, so it waits for the far curb.
-  const isPastCrossings = getRouteCrossings(state.route).every(crossing =>
-    isPastCrossing(state, crossing)
-  );
-  return (
-    getRemainingWalk(state).distanceM <= ARRIVAL_DISTANCE_M &&
-    isMeasured &&
-    isPastCrossings
-  );
-}
-
-function hasRecentDisplacement({ track }: GuidanceState): boolean {
-  const { timestampMs, displacedAtMs = -Infinity } = track;
-  return Math.abs(timestampMs - displacedAtMs) < DISPLACEMENT_CONFIRMATION_MS;
-}
-
-export function hasArrived(state: GuidanceState): boolean {
-  if (hasRecentDisplacement(state)) return false;
-  return hasWalkedToEnd(state) || hasStoppedAtEnd(state);
-}
-
-/** Returns true when dead reckoning has reached the last 8 m from a fix in the last 25 m that is past every waypoint. */
-function hasReachedEndByDeadReckoning(state: GuidanceState): boolean {
-  return (
-    isPastWaypoints(state.route, state.track.offsetM) &&
-    getMeasuredDistanceToEndM(state) <= MAX_DEAD_RECKONING_DISTANCE_M &&
-    getRemainingWalk(state).distanceM <= STEP_ADVANCE_DISTANCE_M
-  );
-}
-
-/** Fixes stop when the walker goes indoors, so a loss of GPS at the end of the route is an arrival. */
-export function hasArrivedBeforeGpsLoss(state: GuidanceState): boolean {
-  const mayBeWaitingToCross = getRouteCrossings(state.route).some(crossing =>
-    mayBeAtNearCurb(state, crossing)
-  );
-  return (
-    (isAtRouteEnd(state) || hasReachedEndByDeadReckoning(state)) &&
-    state.deviation === null &&
-    !hasRecentDisplacement(state) &&
-    !mayBeWaitingToCross
-  );
-}
-
-export function completeWalk(update: Update): void {
-  const { state, effects, format } = update;
-  const { distanceM } = getRemainingWalk(state);
-  const text = formatArrival(state, format);
-  state.status = 'arrived';
-  state.progressM += distanceM;
-  state.stepIndex = state.route.steps.length - 1;
-
-  // Without a guidance key, the announcement is not cancelled by the start of the next leg.
-  emitText(update, text, { priority: 'alert' });
-  effects.push(
-    { type: 'vibrate', pattern: 'arrival' },
-    { type: 'reportArrival', totals: getWalkTotals(state) }
-  );
 }

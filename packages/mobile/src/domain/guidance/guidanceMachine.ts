@@ -1,9 +1,11 @@
 // The walking guidance state machine. docs/guidance.md lists its rules.
 
 import type { Transition } from '../transition';
-import { createGpsHealth } from './position/gpsHealth';
+import { createGpsHealth, isUsableFix } from './position/gpsHealth';
+import { handleArrivalReport } from './prompts/arrivalPrompts';
 import { speakStatement } from './prompts/speakStatements';
-import { emitText, STATEMENT_OPTIONS } from './prompts/speechEffects';
+import { emitText } from './prompts/speechEffects';
+import { resetInterruptedDescription } from './prompts/waypointPrompts';
 import {
   applyNewRoute,
   handleOtherSideReport,
@@ -24,17 +26,25 @@ import { getWalkFormat } from './wording/formatStep';
 /** An engine that failed, as during a phone call, is retried less often. */
 const RESTATE_DELAY_MS = { interrupted: 3000, failed: 15_000 };
 
+const EVENTS_WHILE_PAUSED: GuidanceEvent['type'][] = [
+  'resumed',
+  'repeatRequested',
+  'otherSideReported',
+  'arrivalReported',
+];
+
 export function createGuidanceState(
   plan: GuidancePlan,
   nowMs: number
 ): GuidanceState {
   return {
+    previousTotals: { walkedDistanceM: 0, crossingCount: 0 },
     ...plan,
-    ...createRouteState(plan.route, nowMs),
+    ...createRouteState(plan.route, plan.progressM),
     lastFix: null,
     gps: createGpsHealth(nowMs),
     lastReroute: null,
-    previousTotals: { walkedDistanceM: 0, crossingCount: 0 },
+    arrivalSource: null,
   };
 }
 
@@ -48,12 +58,13 @@ function handlePause(update: Update): void {
 /** The walker may have moved, so the next instruction waits for a new fix. */
 function handleResume(update: Update): void {
   const { state, nowMs, format } = update;
-  const hasJoinedRoute = state.track.point !== null;
-  state.status = hasJoinedRoute ? 'guiding' : 'joining';
+  state.status = 'guiding';
   state.needsOrientation = true;
   state.lastFix = null;
+  state.track = null;
   state.gps = createGpsHealth(nowMs);
-  state.deviation = null;
+  state.warning = null;
+  state.deviationStartedAtMs = null;
   state.rerouteFailure = null;
   state.restateAtMs = nowMs + RESTATE_DELAY_MS.interrupted;
   emitText(update, format.t('guidance.speech.resumed'));
@@ -63,21 +74,16 @@ function acceptsEvent(
   { status }: GuidanceState,
   { type }: GuidanceEvent
 ): boolean {
-  if (status === 'paused') {
-    return (
-      type === 'resumed' ||
-      type === 'repeatRequested' ||
-      type === 'otherSideReported'
-    );
-  }
-  return status !== 'arrived';
+  if (status === 'paused') return EVENTS_WHILE_PAUSED.includes(type);
+  return (status === 'arrived') === (type === 'arrivalRejected');
 }
 
 function applyEvent(update: Update, event: GuidanceEvent): void {
-  const { state, nowMs } = update;
+  const { state, effects, nowMs } = update;
   switch (event.type) {
     case 'started':
-      return beginRoute(update, event.fix, null);
+      if (event.fix && isUsableFix(event.fix, nowMs)) state.lastFix = event.fix;
+      return beginRoute(update, null);
     case 'fixReceived':
       return handleFix(update, event.fix);
     case 'tick':
@@ -85,14 +91,17 @@ function applyEvent(update: Update, event: GuidanceEvent): void {
     case 'paused':
       return handlePause(update);
     case 'resumed':
+    case 'arrivalRejected':
       return handleResume(update);
     case 'repeatRequested':
-      return speakStatement(update, null, {
-        ...STATEMENT_OPTIONS,
-        interruptsSameKey: true,
-      });
+      effects.push({ type: 'cancelSpeech' });
+      return speakStatement(update);
+    case 'quietStarted':
+      return resetInterruptedDescription(update);
     case 'otherSideReported':
       return handleOtherSideReport(update);
+    case 'arrivalReported':
+      return handleArrivalReport(update);
     case 'rerouteSucceeded':
       if (isAwaitingReroute(state, event.requestedAtMs)) {
         applyNewRoute(update, event.route);
@@ -100,7 +109,7 @@ function applyEvent(update: Update, event: GuidanceEvent): void {
       return;
     case 'rerouteFailed':
       if (isAwaitingReroute(state, event.requestedAtMs)) {
-        handleRerouteFailure(update, event.failure);
+        handleRerouteFailure(update, event.errorCode);
       }
       return;
     case 'speechLost':
@@ -113,15 +122,15 @@ export function reduceGuidance(
   event: GuidanceEvent
 ): Transition<GuidanceState, GuidanceEffect> {
   if (!acceptsEvent(state, event)) return { state, effects: [] };
-  const { nowMs, headingDeg, isSpeechBusy } = event;
-  const format = getWalkFormat(state, event.format);
+  const { nowMs, headingDeg, hasLocationPermission, speech } = event;
   const update: Update = {
     state: { ...state },
     effects: [],
     nowMs,
     headingDeg,
-    isSpeechBusy,
-    format,
+    hasLocationPermission,
+    speech,
+    format: getWalkFormat(state, event.format),
   };
 
   applyEvent(update, event);

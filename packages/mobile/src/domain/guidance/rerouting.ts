@@ -1,14 +1,69 @@
-// Handles re-route responses and the user's correction of the side of the street.
+// Requests re-routes, and handles their responses.
 
-import type { WalkingRoute } from '@shoreline/shared';
+import {
+  toCoordinates,
+  type StreetSide,
+  type WalkingRoute,
+} from '@shoreline/shared';
+import type { LocationFix } from '../location/types';
 import { joinSentences } from '../speech/speechText';
-import { getWalkTotals } from './arrival';
-import { requestReroute } from './offRoute';
-import { speakStatement, speakWayToRoute } from './prompts/speakStatements';
+import { startTrack } from './position/estimate';
+import { completeWalk } from './prompts/arrivalPrompts';
+import {
+  DIRECTION_INTERVAL_MS,
+  speakOrientation,
+  speakStatement,
+} from './prompts/speakStatements';
 import { emitText } from './prompts/speechEffects';
-import { beginRoute, createRouteState } from './routeEntry';
-import { getAssumedSide, getOppositeSide } from './streetSide';
-import type { GuidanceState, RerouteFailure, Update } from './types';
+import { beginRoute, createRouteState, enterRoute } from './routeEntry';
+import { getRouteGeometry } from './routeGeometry';
+import {
+  createReportedSide,
+  getAssumedSide,
+  getOppositeSide,
+  getShiftTowardRoadM,
+} from './streetSide';
+import { getUnchangedSide } from './trail';
+import type { GuidanceState, RerouteReason, Update } from './types';
+import { getWalkTotals } from './upcoming';
+
+const MIN_REROUTE_INTERVAL_MS = 15_000;
+
+function requestReroute(
+  { state, effects, nowMs }: Update,
+  reason: RerouteReason,
+  fix: LocationFix,
+  originSide: StreetSide | null
+): void {
+  const origin = toCoordinates(fix);
+  const request = { requestedAtMs: nowMs, origin, originSide };
+  state.status = 'rerouting';
+  state.lastReroute = { ...request, reason };
+  effects.push({ type: 'requestReroute', ...request });
+}
+
+export function handleOffRoute(update: Update): void {
+  const { state, effects, nowMs, format } = update;
+  const { route, trail, lastFix, lastReroute } = state;
+  if (state.status === 'guiding' || state.status === 'joining') {
+    state.status = 'offRoute';
+    state.warning = null;
+    state.restateAtMs = nowMs + DIRECTION_INTERVAL_MS;
+    effects.push(
+      { type: 'cancelSpeech' },
+      { type: 'vibrate', pattern: 'warning' }
+    );
+    emitText(update, format.t('guidance.speech.offRoute'));
+  }
+  state.referenceProgressM = state.progressM;
+  const isThrottled =
+    lastReroute !== null &&
+    nowMs - lastReroute.requestedAtMs < MIN_REROUTE_INTERVAL_MS;
+  if (state.status !== 'offRoute' || isThrottled || !lastFix) return;
+  const point = getRouteGeometry(route).toPlanePoint(lastFix);
+  const side = trail && getUnchangedSide(trail, point);
+  requestReroute(update, 'offRoute', lastFix, side);
+}
 
 /** Returns false for a request that was superseded, or abandoned by a pause or a return to the route. */
 export function isAwaitingReroute(
@@ -19,17 +74,37 @@ export function isAwaitingReroute(
 }
 
 export function applyNewRoute(update: Update, route: WalkingRoute): void {
-  const { state, nowMs, format } = update;
+  const { state, format } = update;
+  const { lastFix, lastReroute } = state;
+  const side = lastReroute?.originSide;
+  const isSideReported = lastReroute?.reason === 'otherSide';
+  const introduction = format.t('guidance.speech.newRoute');
   state.previousTotals = getWalkTotals(state);
-  Object.assign(state, createRouteState(route, nowMs, state.track.error));
-  beginRoute(update, state.lastFix, format.t('guidance.speech.newRoute'));
+  Object.assign(state, createRouteState(route));
+  if (side && isSideReported) {
+    state.reportedSide = createReportedSide(state, side);
+  }
+
+  // A fix across the road from the known side is GPS error, and the walker is already at the start.
+  const { points, toPlanePoint } = getRouteGeometry(route);
+  const isFixAcrossRoad =
+    side &&
+    getShiftTowardRoadM(side, points[0], toPlanePoint(route.origin)) > 0;
+  if (lastFix && (isSideReported || isFixAcrossRoad)) {
+    enterRoute(update, startTrack(state, lastFix, points[0]));
+    speakOrientation(update, introduction);
+  } else {
+    beginRoute(update, introduction);
+  }
 }
 
-export function handleRerouteFailure(
-  update: Update,
-  failure: RerouteFailure
-): void {
+export function handleRerouteFailure(update: Update, errorCode: string): void {
   const { state, format } = update;
+  if (errorCode === 'already_at_destination' && state.arrivalSource === null) {
+    completeWalk(update, 'router');
+    return;
+  }
+  const failure = errorCode === 'offline' ? errorCode : 'unavailable';
   const notice = format.t(`guidance.speech.rerouteFailure.${failure}`);
   if (state.lastReroute?.reason === 'otherSide') {
     state.status = 'guiding';
@@ -42,7 +117,7 @@ export function handleRerouteFailure(
   const isFirstFailure = state.rerouteFailure === null;
   state.status = 'offRoute';
   state.rerouteFailure = failure;
-  if (isFirstFailure) speakWayToRoute(update, notice);
+  if (isFirstFailure) speakStatement(update, notice);
 }
 
 export function handleOtherSideReport(update: Update): void {
@@ -55,12 +130,14 @@ export function handleOtherSideReport(update: Update): void {
   } else if (!state.lastFix) {
     emitText(update, format.t('guidance.speech.waitingForLocation'));
   } else {
-    state.reportedSide = getOppositeSide(assumedSide);
+    const side = getOppositeSide(assumedSide);
+    state.reportedSide = createReportedSide(state, side);
+    state.trail &&= { ...state.trail, side };
     effects.push({ type: 'cancelSpeech' });
     emitText(
       update,
-      format.t('guidance.speech.otherSide', { name: assumedSide.streetName })
+      format.t('guidance.speech.otherSide', { name: side.streetName })
     );
-    requestReroute(update, 'otherSide', state.lastFix);
+    requestReroute(update, 'otherSide', state.lastFix, side);
   }
 }

@@ -1,115 +1,63 @@
 // Applies fixes and ticks to the state.
 
-import { getTurnAngleDeg } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
-import { completeWalk, hasArrived, hasArrivedBeforeGpsLoss } from './arrival';
-import { checkOffRoute, isAwayFromRoute } from './offRoute';
-import {
-  isBeyondLimit,
-  isLeavingRoute,
-  updateDeviation,
-} from './position/deviation';
+import { hasArrived } from './arrival';
+import { checkDeviation } from './deviation';
+import { estimatePosition, updateTrack } from './position/estimate';
 import {
   checkFixTimeout,
+  createGpsHealth,
+  hasGpsSignal,
   isUsableFix,
   recordFixAccuracy,
 } from './position/gpsHealth';
-import { estimateProgressM } from './position/progress';
-import {
-  createTravelDirection,
-  updateTravelDirection,
-} from './position/travelDirection';
+import { advanceStepIndex } from './position/stepAdvance';
+import { completeWalk, speakFinalApproach } from './prompts/arrivalPrompts';
 import { speakContextPrompts } from './prompts/contextPrompts';
-import { getDueStage } from './prompts/promptTiming';
 import { announceGpsLoss, speakStatement } from './prompts/speakStatements';
 import { emitText, GPS_NOTICE_OPTIONS } from './prompts/speechEffects';
-import { speakDuePrompt } from './prompts/waypointPrompts';
-import {
-  hasReachedRoute,
-  joinRoute,
-  updateDeviationLimitM,
-} from './routeEntry';
-import { getBearingAtOffsetDeg, getRouteGeometry } from './routeGeometry';
-import type { GuidanceState, Update } from './types';
-import { isOnRoute, updatePosition } from './updatePosition';
+import { speakWaypointPrompts } from './prompts/waypointPrompts';
+import { beginRoute, joinRoute } from './routeEntry';
+import type { Update } from './types';
 
-/** Some phones deliver several fixes a second. The filter's 1 m bins cannot resolve the movement between those. */
+/** Some phones deliver several fixes a second. The filter's bins cannot resolve the movement between those. */
 const MIN_FIX_INTERVAL_MS = 800;
 
-function checkTravelDirection(
-  update: Update,
-  { courseDeg }: LocationFix
-): void {
-  const { state, effects } = update;
-  const wasWrongWay = state.direction.isWrongWay;
-  const bearingDeg = getBearingAtOffsetDeg(
-    getRouteGeometry(state.route),
-    state.track.offsetM
-  );
-  const courseAngleDeg =
-    courseDeg === null ? null : getTurnAngleDeg(bearingDeg, courseDeg);
-  state.direction = updateTravelDirection(
-    state.direction,
-    state.track,
-    courseAngleDeg
-  );
-  if (state.direction.isWrongWay === wasWrongWay) return;
-  if (wasWrongWay) {
-    joinRoute(update);
-    return;
-  }
-  effects.push({ type: 'vibrate', pattern: 'warning' });
-  speakStatement(update);
-}
-
-function isFollowingRoute(state: GuidanceState): boolean {
-  return (
-    state.status === 'guiding' &&
-    !isLeavingRoute(state.deviation) &&
-    !state.direction.isWrongWay &&
-    !state.needsOrientation
-  );
-}
-
 function announceProgress(update: Update): void {
-  if (!isFollowingRoute(update.state)) return;
-  // A jump away from the route may be a real departure, so it permits warnings, but no cue and no arrival.
-  if (isBeyondLimit(update.state.deviation)) {
-    if (getDueStage(update.state) !== 'cue') speakDuePrompt(update);
+  const { state } = update;
+  const { status, needsOrientation, warning } = state;
+  if (status !== 'guiding' || needsOrientation) return;
+  if (warning?.type === 'wrongWay') return;
+
+  const isNearRoute = state.deviationStartedAtMs === null;
+  const isOnRoute = isNearRoute && warning === null;
+  if (isOnRoute && state.track && !state.arrivalSource && hasArrived(state)) {
+    completeWalk(update, 'estimate');
     return;
   }
-  if (hasArrived(update.state)) {
-    completeWalk(update);
-    return;
-  }
-  speakDuePrompt(update);
+  // A suspected departure may be GPS error, so the waypoints are still announced.
+  speakWaypointPrompts(update, isNearRoute);
+  if (!isOnRoute) return;
+  speakFinalApproach(update);
   speakContextPrompts(update);
 }
 
 function applyFix(update: Update, fix: LocationFix): void {
-  const { state } = update;
-  const wasDeviating = isBeyondLimit(state.deviation);
-  const match = updatePosition(update, fix);
-  const { distanceM } = match.projection;
-  state.deviationLimitM = updateDeviationLimitM(
-    state.deviationLimitM,
-    distanceM
-  );
-  state.deviation = updateDeviation(
-    state.deviation,
-    match,
-    state.deviationLimitM,
-    update.nowMs
-  );
-  checkOffRoute(update);
-  if (!isOnRoute(match) || isBeyondLimit(state.deviation)) return;
-  if (isAwayFromRoute(state)) {
-    if (wasDeviating) state.direction = createTravelDirection(state.track);
-    if (hasReachedRoute(state, distanceM)) joinRoute(update);
-  } else if (state.needsOrientation) {
-    joinRoute(update);
-  } else if (state.status === 'guiding') {
-    checkTravelDirection(update, fix);
+  const { state, nowMs } = update;
+  const track = updateTrack(state, fix);
+  Object.assign(state, estimatePosition(state, track, nowMs));
+  state.lastFix = fix;
+  state.track = track;
+  if (!track.outlierPoint) state.stepIndex = advanceStepIndex(state, fix);
+
+  if (state.needsOrientation && !state.hasReachedRoute && !state.trail) {
+    state.needsOrientation = false;
+    beginRoute(update, null);
+    return;
+  }
+  checkDeviation(update, fix, track);
+  if (state.needsOrientation && state.deviationStartedAtMs === null) {
+    joinRoute(update, fix, null);
   }
 }
 
@@ -123,7 +71,7 @@ export function handleFix(update: Update, fix: LocationFix): void {
   const previousQuality = state.gps.quality;
   state.gps = recordFixAccuracy(state.gps, fix.accuracyM, nowMs);
   applyFix(update, fix);
-  // A prompt that fell due during a gap is more urgent than the notice.
+  // A prompt that became due during a gap is more urgent than the notice.
   announceProgress(update);
 
   const { quality } = state.gps;
@@ -133,34 +81,22 @@ export function handleFix(update: Update, fix: LocationFix): void {
   }
 }
 
-function handleGpsLoss(update: Update): void {
-  const { state } = update;
-  if (isFollowingRoute(state) && hasArrivedBeforeGpsLoss(state)) {
-    completeWalk(update);
-  } else {
-    announceGpsLoss(update);
-  }
-}
-
 export function handleTick(update: Update): void {
   const { state, nowMs } = update;
-  const wasLost = state.gps.quality === 'lost';
-  state.gps = checkFixTimeout(state.gps, nowMs);
-  if (!wasLost && isFollowingRoute(state)) {
-    state.progressM = estimateProgressM(state.track, state.route, nowMs);
-  }
+  const previousQuality = state.gps.quality;
+  state.gps = update.hasLocationPermission
+    ? checkFixTimeout(state.gps, nowMs)
+    : createGpsHealth(nowMs, 'denied');
 
-  if (state.gps.quality !== 'lost') {
-    checkOffRoute(update);
+  if (hasGpsSignal(state.gps)) {
+    if (state.track) {
+      Object.assign(state, estimatePosition(state, state.track, nowMs));
+    }
     announceProgress(update);
-  } else if (!wasLost) {
-    handleGpsLoss(update);
+  } else if (state.gps.quality !== previousQuality) {
+    announceGpsLoss(update);
   }
-  if (
-    state.status !== 'arrived' &&
-    state.restateAtMs !== null &&
-    nowMs >= state.restateAtMs
-  ) {
+  if (state.restateAtMs !== null && nowMs >= state.restateAtMs) {
     speakStatement(update);
   }
 }

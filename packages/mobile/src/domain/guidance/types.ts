@@ -8,79 +8,79 @@ import type { VibrationPattern } from '../cane/types';
 import type { LocationFix } from '../location/types';
 import type { SpeechRequest } from '../speech/types';
 import type { Transition } from '../transition';
-import type { Deviation } from './position/deviation';
+import type { PositionEstimate, Track } from './position/estimate';
 import type { GpsHealth } from './position/gpsHealth';
-import type { Track } from './position/progress';
-import type { TravelDirection } from './position/travelDirection';
+import type { Trail } from './trail';
 import type { WalkFormat } from './wording/formatStep';
 
 /** `joining` leads from a position off the mapped paths to the start of the route. */
 type GuidanceStatus =
   'joining' | 'guiding' | 'offRoute' | 'rerouting' | 'paused' | 'arrived';
 
-export type PromptStage = 'preview' | 'approach' | 'cue';
-
 export interface Prompt {
   text: string;
   /** The waypoints that `text` mentions. */
   waypointIndexes: number[];
-  /** The stage of the first waypoint, when one was due. */
-  stage?: PromptStage;
 }
 
 export interface PromptState {
   /** The first waypoint that has not been reached. */
   waypointIndex: number;
-  hasSpokenApproach: boolean;
-  /** The number of waypoints, from the start of the route, that need no preview any more. */
+  /** The number of waypoints, from the start of the route, that need no description any more. */
   describedCount: number;
-  /** The waypoints that the estimate passed with no cue. */
-  skippedIndexes: number[];
-  /** Intersections up to this offset are announced or skipped. */
-  lastIntersectionOffsetM: number;
+  /** The same count for reminders. */
+  remindedCount: number;
+  /** The cached duration of the next description. */
+  descriptionSec: number | null;
+  /** Context features up to this offset are announced or skipped. */
+  lastContextOffsetM: number;
   lastPromptOffsetM: number;
+  /** What the last prompt of the final approach stated. */
+  lastApproach: { distanceM: number; bearingDeg: number } | null;
+  hasOfferedArrival: boolean;
 }
 
 export type RerouteReason = 'offRoute' | 'otherSide';
 export type RerouteFailure = 'offline' | 'unavailable';
-
-interface RerouteState {
-  /** Also identifies the request. */
-  requestedAtMs: number;
-  reason: RerouteReason;
-}
 
 export interface WalkTotals {
   walkedDistanceM: number;
   crossingCount: number;
 }
 
-/** The part of the state that a new route replaces. */
-export interface RouteState {
+export interface RoutePosition extends PositionEstimate {
   route: WalkingRoute;
+  /** The offset whose direction was last spoken. That direction replaces the turns up to it. */
+  orientedAtOffsetM: number;
+}
+
+/** The part of the state that a new route replaces. */
+export interface RouteState extends RoutePosition {
   status: GuidanceStatus;
   /** The last step whose point has been reached. */
   stepIndex: number;
-  track: Track;
-  /** Estimated distance along the route at the time of the last event. */
-  progressM: number;
-  /** The route point nearest to the last fix. */
-  nearestOffsetM: number;
-  direction: TravelDirection;
+  /** Null until the first fix after a start or a resume. */
+  track: Track | null;
+  trail: Trail | null;
   prompts: PromptState;
-  deviation: Deviation | null;
-  /** The distance from the route beyond which a deviation starts. */
-  deviationLimitM: number;
+  /** The highest progress while the walker follows the route, and the lowest while not. A reversal is measured from it. */
+  referenceProgressM: number;
+  /** A suspected error that does not yet meet the off-route rule, and the progress at which it applies. */
+  warning: { type: 'wrongWay' | 'departure'; offsetM: number } | null;
+  deviationStartedAtMs: number | null;
+  /** True once a fix has been on the route. */
+  hasReachedRoute: boolean;
   rerouteFailure: RerouteFailure | null;
-  /** A side of the street that the user reported and that `route` does not reflect. */
-  reportedSide: StreetSide | null;
-  /** True from a resume until the next fix on the route. */
+  /** The side of the street that the user reported. It applies up to `endOffsetM`. */
+  reportedSide: { side: StreetSide; endOffsetM: number } | null;
+  /** True from a resume until the next fix. */
   needsOrientation: boolean;
-  /** Where the direction to walk was last spoken. */
-  orientedAtOffsetM: number;
+
   /** When to state the current instruction again. */
   restateAtMs: number | null;
 }
+
+export type ArrivalSource = 'estimate' | 'user' | 'router';
 
 export interface GuidanceState extends RouteState {
   destinationName: string;
@@ -88,21 +88,32 @@ export interface GuidanceState extends RouteState {
   isFinalLeg: boolean;
   lastFix: LocationFix | null;
   gps: GpsHealth;
-  lastReroute: RerouteState | null;
+  /** `requestedAtMs` also identifies the request. */
+  lastReroute: (RerouteRequest & { reason: RerouteReason }) | null;
   /** What was walked on the routes that re-routes replaced. */
   previousTotals: WalkTotals;
+  /** What last ended the walk. After "Not there yet" it stays set, and only the user ends the walk. */
+  arrivalSource: ArrivalSource | null;
 }
 
 export type GuidancePlan = Pick<
   GuidanceState,
   'route' | 'destinationName' | 'isFinalLeg'
->;
+> &
+  Partial<Pick<GuidanceState, 'previousTotals' | 'progressM'>>;
+
+export interface SpeechContext {
+  /** True when a new prompt would have to wait for the utterance in progress. */
+  isBusy: boolean;
+  isQuiet: boolean;
+  rate: number;
+}
 
 export interface EventContext {
   nowMs: number;
   headingDeg: number | null;
-  /** True when a new prompt would have to wait for the utterance in progress. */
-  isSpeechBusy: boolean;
+  hasLocationPermission: boolean;
+  speech: SpeechContext;
   format: FormatContext;
 }
 
@@ -113,9 +124,16 @@ export type GuidanceInput =
   | { type: 'paused' }
   | { type: 'resumed' }
   | { type: 'repeatRequested' }
+  | { type: 'quietStarted' }
   | { type: 'otherSideReported' }
+  | { type: 'arrivalReported' }
+  | { type: 'arrivalRejected' }
   | { type: 'rerouteSucceeded'; requestedAtMs: number; route: WalkingRoute }
-  | { type: 'rerouteFailed'; requestedAtMs: number; failure: RerouteFailure }
+  | {
+      type: 'rerouteFailed';
+      requestedAtMs: number;
+      errorCode: string;
+    }
   | { type: 'speechLost'; outcome: 'interrupted' | 'failed' };
 
 export type GuidanceEvent = GuidanceInput & EventContext;
@@ -127,12 +145,12 @@ export interface RerouteRequest {
 }
 
 export type GuidanceEffect =
-  | ({ type: 'speak'; request: SpeechRequest } & Omit<Prompt, 'text'>)
+  | { type: 'speak'; request: SpeechRequest; waypointIndexes: number[] }
   /** Withdraws all queued and current guidance speech. */
   | { type: 'cancelSpeech' }
   | { type: 'vibrate'; pattern: VibrationPattern }
   | ({ type: 'requestReroute' } & RerouteRequest)
-  | { type: 'reportArrival'; totals: WalkTotals };
+  | { type: 'reportArrival' };
 
 /** The transition under construction. `state` is a shallow copy: assign its fields, never their contents. */
 export interface Update

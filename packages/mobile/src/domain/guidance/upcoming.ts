@@ -1,18 +1,31 @@
-// What lies ahead of the walker, for Repeat and for the screen.
+// Queries about the walker's position relative to the turns and features of the route.
 
 import {
   clampValue,
   isFeatureSpoken,
+  type CrossingFeature,
   type Feature,
   type Step,
   type Verbosity,
 } from '@shoreline/shared';
-import { getRouteGeometry } from './routeGeometry';
-import type { RouteState } from './types';
+import { getWalkedStep, type StepPosition } from './position/stepAdvance';
 import {
-  findWaypointIndex,
+  BEARING_SPAN_M,
+  getBearingAtOffsetDeg,
+  getRouteGeometry,
+} from './routeGeometry';
+import type {
+  GuidanceState,
+  RoutePosition,
+  RouteState,
+  WalkTotals,
+} from './types';
+import {
   getFeatureEndOffsetM,
+  getRouteCrossings,
   getRouteFeatures,
+  getWaypoints,
+  isDestination,
   isStraightOn,
 } from './waypoints';
 
@@ -20,58 +33,129 @@ import {
 export const TURN_HOLD_DISTANCE_M = 5;
 const ORIENTATION_HOLD_DISTANCE_M = 10;
 
-/** Returns false while the walker still needs the direction that was last given. */
-export function hasSetOff({
+/** Returns true while the walker still needs the direction that was last given. */
+export function isOrientationCurrent({
   progressM,
   orientedAtOffsetM,
 }: RouteState): boolean {
-  return progressM - orientedAtOffsetM > ORIENTATION_HOLD_DISTANCE_M;
+  return progressM - orientedAtOffsetM <= ORIENTATION_HOLD_DISTANCE_M;
 }
 
-/** An orientation gives the direction onward, so it supersedes a turn that is just behind. */
-function getPassedOffsetM({
+/** Returns the offset up to which the turns are made, or replaced by an orientation. */
+export function getPassedOffsetM({
   progressM,
   orientedAtOffsetM,
-}: RouteState): number {
+}: RoutePosition): number {
   return clampValue(
     orientedAtOffsetM,
     progressM - TURN_HOLD_DISTANCE_M,
-    progressM
+    progressM + TURN_HOLD_DISTANCE_M
   );
 }
 
-export function findCurrentWaypointIndex(state: RouteState): number {
-  return findWaypointIndex(state.route, getPassedOffsetM(state));
+export function isTurnPassed(step: Step, position: RoutePosition): boolean {
+  return (
+    step.maneuver !== 'arrive' && step.offsetM <= getPassedOffsetM(position)
+  );
 }
 
-/** Returns the step whose maneuver is to be carried out next. */
-export function getUpcomingStep(state: RouteState): Step {
-  const { steps } = state.route;
-  const passedOffsetM = getPassedOffsetM(state);
+/** Returns the index of the first waypoint whose turn or feature may still be ahead. */
+export function findCurrentWaypointIndex(position: RoutePosition): number {
+  return getWaypoints(position.route).findIndex(
+    waypoint =>
+      isDestination(waypoint) ||
+      (waypoint.step && !isTurnPassed(waypoint.step, position)) ||
+      (waypoint.feature && waypoint.endOffsetM >= position.minProgressM)
+  );
+}
+
+/** Returns the step whose maneuver is next. */
+export function getUpcomingStep(position: RoutePosition): Step {
+  const { steps } = position.route;
   return (
-    steps.find(step => !isStraightOn(step) && step.offsetM >= passedOffsetM) ??
+    steps.find(step => !isStraightOn(step) && !isTurnPassed(step, position)) ??
     steps[steps.length - 1]
   );
 }
 
 export function findUpcomingFeature(
-  { route, progressM }: RouteState,
+  { route, progressM }: RoutePosition,
   verbosity: Verbosity
-): Feature | null {
-  return (
-    getRouteFeatures(route).find(
-      feature =>
-        getFeatureEndOffsetM(feature) >= progressM &&
-        isFeatureSpoken(feature, verbosity)
-    ) ?? null
+): Feature | undefined {
+  return getRouteFeatures(route).find(
+    feature =>
+      getFeatureEndOffsetM(feature) >= progressM &&
+      isFeatureSpoken(feature, verbosity)
   );
 }
 
-export function getRemainingWalk({ route, progressM }: RouteState) {
+/** Returns the crossing that the walker is on, or else the next one. */
+export function findUpcomingCrossing({
+  route,
+  progressM,
+}: RoutePosition): CrossingFeature | undefined {
+  return getRouteCrossings(route).find(
+    crossing => getFeatureEndOffsetM(crossing) >= progressM
+  );
+}
+
+/** False while the walker may be waiting at the start of `feature`. */
+export function isPastMiddle(
+  { confirmedProgressM }: RoutePosition,
+  feature: Feature
+): boolean {
+  return (
+    confirmedProgressM >= (feature.offsetM + getFeatureEndOffsetM(feature)) / 2
+  );
+}
+
+/** Returns the distance that is likely to remain before a curb. It is not positive at a curb or in the road. */
+export function getCurbClearanceM({
+  route,
+  minProgressM,
+  maxProgressM,
+}: RoutePosition): number {
+  const crossing = getRouteCrossings(route).find(
+    candidate => getFeatureEndOffsetM(candidate) > minProgressM
+  );
+  return (crossing?.offsetM ?? Infinity) - maxProgressM;
+}
+
+/** Returns the route's direction at `progressM`, measured before the next turn. */
+export function getRouteBearingDeg(position: StepPosition): number {
+  const step = getWalkedStep(position);
+  if (step.index === 0 && position.progressM < BEARING_SPAN_M) {
+    return step.bearingDeg;
+  }
+  const lastOffsetM =
+    step.offsetM + Math.max(0, step.distanceM - BEARING_SPAN_M);
+  return getBearingAtOffsetDeg(
+    getRouteGeometry(position.route),
+    Math.min(position.progressM, lastOffsetM)
+  );
+}
+
+export function getRemainingWalk({ route, progressM }: StepPosition) {
   const { lengthM } = getRouteGeometry(route);
-  const distanceM = lengthM - progressM;
+  const distanceM = clampValue(lengthM - progressM, 0, lengthM);
   return {
     distanceM,
     durationSec: lengthM > 0 ? (route.durationSec * distanceM) / lengthM : 0,
+  };
+}
+
+export function getWalkTotals(state: GuidanceState): WalkTotals {
+  const { route, status, arrivalSource, previousTotals } = state;
+  const { lengthM } = getRouteGeometry(route);
+  const walkedM =
+    status === 'arrived' && arrivalSource !== 'router'
+      ? lengthM
+      : clampValue(state.progressM, 0, lengthM);
+  const crossings = getRouteCrossings(route).filter(
+    ({ offsetM }) => offsetM < walkedM
+  );
+  return {
+    walkedDistanceM: previousTotals.walkedDistanceM + Math.round(walkedM),
+    crossingCount: previousTotals.crossingCount + crossings.length,
   };
 }

@@ -1,89 +1,101 @@
-// A waypoint is a place that needs the walker's attention: a turn, a crossing, stairs or the destination.
+// A waypoint is a point of the route that needs a prompt: a turn, a feature or the destination.
 
-import type {
-  CrossingFeature,
-  Feature,
-  Step,
-  WalkingRoute,
+import {
+  isFeatureSpoken,
+  type CrossingFeature,
+  type Feature,
+  type StairsFeature,
+  type Step,
+  type WalkingRoute,
 } from '@shoreline/shared';
 import { memoizeByRoute } from './routeGeometry';
 
-/** A feature that begins this soon after a turn is announced as part of that turn. */
-const MAX_TURN_FEATURE_GAP_M = 6;
+/** A hazard that begins this soon after a turn is announced as part of that turn. */
+const MAX_TURN_HAZARD_GAP_M = 6;
 /** The same for a crossing that the turn names. Announced separately, it would sound like a second crossing. */
 const MAX_NAMED_CROSSING_GAP_M = 12;
-const MAX_FAR_CURB_GAP_M = 6;
+/** A shorter gap leaves no time for a description, so the waypoints on both sides of it form a group. */
+const MIN_GROUP_GAP_M = { atHazard: 20, elsewhere: 12 };
 
-export type Waypoint = {
+type Subject =
+  { step: Step; feature: Feature | null } | { step: null; feature: Feature };
+
+export type Waypoint = Subject & {
+  index: number;
   offsetM: number;
   /** The far curb of a crossing. Otherwise the offset of the feature or step. */
   endOffsetM: number;
-} & (
-  { step: Step; feature: Feature | null } | { step: null; feature: Feature }
-);
+  /** The last crossing of the waypoints before this one. */
+  previousCrossing: CrossingFeature | null;
+};
+
+/** A hazard is never omitted from speech, and must be behind the walker before a walk ends. */
+export function isHazard(
+  feature: Feature | null
+): feature is CrossingFeature | StairsFeature {
+  return feature?.type === 'crossing' || feature?.type === 'stairs';
+}
+
+/** A context feature is not a waypoint. It is announced only when nothing else is due. */
+export function isContextFeature(feature: Feature): boolean {
+  return feature.type === 'intersection' || !isFeatureSpoken(feature, 'normal');
+}
 
 export function getFeatureEndOffsetM(feature: Feature): number {
   return feature.offsetM + (feature.type === 'crossing' ? feature.lengthM : 0);
 }
 
-/** Returns true for a step that asks for no turn, such as the departure. */
+/** Returns true for a step without a turn, such as the departure. */
 export function isStraightOn(step: Step): boolean {
   return step.maneuver === 'straight' && !step.crossingSide;
 }
 
 /** Returns the street that is crossed after the maneuver of `step`. */
 export function getCrossedStreetName(step: Step): string | null {
-  // The arrival step describes the way that leads to it.
-  if (step.maneuver === 'arrive') return null;
   const crossesOwnStreet = step.nameRelation === 'across' || step.crossingSide;
   return step.crossedStreetName ?? (crossesOwnStreet ? step.name : null);
 }
 
-export function isCrossingNamedByStep(
-  feature: Feature,
-  step: Step
-): feature is CrossingFeature {
-  const crossedName = getCrossedStreetName(step);
-  return (
-    feature.type === 'crossing' &&
-    feature.crossedWayType === 'road' &&
-    crossedName !== null &&
-    feature.streetNames.every(name => name === crossedName)
-  );
-}
-
 function isPartOfTurn(feature: Feature, step: Step): boolean {
-  const maxGapM = isCrossingNamedByStep(feature, step)
+  const isNamedByStep =
+    feature.type === 'crossing' &&
+    feature.streetNames.some(name => name === getCrossedStreetName(step));
+  const maxGapM = isNamedByStep
     ? MAX_NAMED_CROSSING_GAP_M
-    : MAX_TURN_FEATURE_GAP_M;
-  return feature.offsetM - step.offsetM <= maxGapM;
+    : MAX_TURN_HAZARD_GAP_M;
+  return isHazard(feature) && feature.offsetM - step.offsetM <= maxGapM;
 }
 
-function createStepWaypoints(step: Step): Waypoint[] {
-  const featureWaypoints = step.features
-    .filter(feature => feature.type !== 'intersection')
-    .map(feature => ({
-      offsetM: feature.offsetM,
-      endOffsetM: getFeatureEndOffsetM(feature),
-      step: null,
-      feature,
-    }));
-  if (isStraightOn(step)) return featureWaypoints;
-
-  const { offsetM } = step;
-  const [first, ...remaining] = featureWaypoints;
+function listStepSubjects(step: Step): Subject[] {
+  const subjects = step.features
+    .filter(feature => !isContextFeature(feature))
+    .map(feature => ({ step: null, feature }));
+  if (isStraightOn(step)) return subjects;
+  if (step.maneuver === 'arrive') return [...subjects, { step, feature: null }];
+  const [first, ...remaining] = subjects;
   return first && isPartOfTurn(first.feature, step)
-    ? [{ ...first, offsetM, step }, ...remaining]
-    : [
-        { offsetM, endOffsetM: offsetM, step, feature: null },
-        ...featureWaypoints,
-      ];
+    ? [{ step, feature: first.feature }, ...remaining]
+    : [{ step, feature: null }, ...subjects];
 }
 
 /** Returns the waypoints in route order. The last one is the destination. */
-export const getWaypoints = memoizeByRoute((route: WalkingRoute) =>
-  route.steps.flatMap(createStepWaypoints)
-);
+export const getWaypoints = memoizeByRoute((route: WalkingRoute) => {
+  const waypoints: Waypoint[] = [];
+  let previousCrossing: CrossingFeature | null = null;
+  for (const subject of route.steps.flatMap(listStepSubjects)) {
+    const { feature } = subject;
+    const { offsetM } = subject.step ? subject.step : subject.feature;
+    waypoints.push({
+      ...subject,
+      index: waypoints.length,
+      offsetM,
+      endOffsetM: feature ? getFeatureEndOffsetM(feature) : offsetM,
+      previousCrossing,
+    });
+    if (feature?.type === 'crossing') previousCrossing = feature;
+  }
+  return waypoints;
+});
 
 export const getRouteFeatures = memoizeByRoute((route: WalkingRoute) =>
   route.steps.flatMap(step => step.features)
@@ -97,31 +109,30 @@ export function isDestination({ step }: Waypoint): boolean {
   return step?.maneuver === 'arrive';
 }
 
-export function hasCrossing(waypoint: Waypoint | undefined): boolean {
-  return waypoint?.feature?.type === 'crossing';
+export function isTurn(
+  waypoint: Waypoint
+): waypoint is Waypoint & { step: Step } {
+  return waypoint.step !== null && !isDestination(waypoint);
 }
 
-export function getGapM(previous: Waypoint, waypoint: Waypoint): number {
-  return waypoint.offsetM - previous.endOffsetM;
-}
-
-/** Returns true when `previous` is a crossing, and `waypoint` is a turn or the destination at its end. */
-export function isAtFarCurb(previous: Waypoint, waypoint: Waypoint): boolean {
-  if (!hasCrossing(previous) || !waypoint.step) return false;
-  return (
-    waypoint.step.landmark === 'far_curb' ||
-    getGapM(previous, waypoint) <= MAX_FAR_CURB_GAP_M
-  );
-}
-
-/** Returns the index of the first waypoint that is not behind `offsetM`. A crossing extends to its far curb. */
-export function findWaypointIndex(
+/** Returns the waypoint at `startIndex` and the rest of its group. */
+export function listGroupWaypoints(
   route: WalkingRoute,
-  offsetM: number
-): number {
-  return getWaypoints(route).findIndex(
-    waypoint =>
-      isDestination(waypoint) ||
-      (waypoint.step ? waypoint.offsetM : waypoint.endOffsetM) >= offsetM
-  );
+  startIndex: number
+): Waypoint[] {
+  const waypoints = getWaypoints(route);
+  const group = [waypoints[startIndex]];
+  for (const waypoint of waypoints.slice(startIndex + 1)) {
+    const { index, offsetM, previousCrossing } = waypoint;
+    const isNearCrossing =
+      previousCrossing !== null &&
+      offsetM - getFeatureEndOffsetM(previousCrossing) <
+        MIN_GROUP_GAP_M.atHazard;
+    const gapM = offsetM - waypoints[index - 1].endOffsetM;
+    const minGapM =
+      MIN_GROUP_GAP_M[isHazard(waypoint.feature) ? 'atHazard' : 'elsewhere'];
+    if (!isNearCrossing && gapM >= minGapM) break;
+    group.push(waypoint);
+  }
+  return group;
 }

@@ -23,12 +23,14 @@ const DEFAULT_TTL_MS: Record<SpeechPriority, number> = {
 /** An engine has stalled after this multiple of the estimated duration, plus the margin. */
 const STALL_DURATION_FACTOR = 1.5;
 const STALL_MARGIN_MS = 4000;
+const QUIET_DURATION_MS = 60_000;
 
 export const INITIAL_SPEECH_QUEUE: SpeechQueueState = {
   current: null,
   pending: [],
   nextId: 1,
   isListening: false,
+  quietUntilMs: null,
 };
 
 /** The helpers below update the transition that `reduceSpeechQueue` creates. */
@@ -74,13 +76,13 @@ function removePending(
   state.pending = state.pending.filter(utterance => !shouldRemove(utterance));
 }
 
-/** Stops `utterance`, and queues it again unless it has expired. */
+/** Stops `utterance`, and queues it again unless it has expired or is not replayable. */
 function preemptCurrent(
   transition: QueueTransition,
   utterance: Utterance,
   nowMs: number
 ): void {
-  if (nowMs > utterance.expiresAtMs) {
+  if (nowMs > utterance.expiresAtMs || utterance.isReplayable === false) {
     stopCurrent(transition, 'interrupted');
     return;
   }
@@ -150,13 +152,22 @@ function removeExpiredUtterances(
   removePending(transition, isExpired, 'expired');
 }
 
+/** Returns the lowest priority that may start. */
+function getLowestPriority({
+  isListening,
+  quietUntilMs,
+}: SpeechQueueState): SpeechPriority {
+  if (isListening) return 'alert';
+  return quietUntilMs === null ? 'explore' : 'answer';
+}
+
 function startNextUtterance(
   { state, effects }: QueueTransition,
   nowMs: number
 ): void {
   const [utterance, ...pending] = state.pending;
   if (state.current || !utterance) return;
-  if (state.isListening && comparePriorities(utterance.priority, 'alert') > 0)
+  if (comparePriorities(utterance.priority, getLowestPriority(state)) > 0)
     return;
 
   const durationMs = estimateSpeechDurationMs(utterance.text, utterance.rate);
@@ -188,7 +199,15 @@ export function reduceSpeechQueue(
     case 'listeningChanged':
       transition.state.isListening = event.isListening;
       break;
+    case 'quietChanged':
+      transition.state.quietUntilMs = event.isQuiet
+        ? event.nowMs + QUIET_DURATION_MS
+        : null;
+      if (event.isQuiet) cancelUtterances(transition);
+      break;
     case 'tick':
+      if (event.nowMs >= (state.quietUntilMs ?? Infinity))
+        transition.state.quietUntilMs = null;
       stopStalledUtterance(transition, event.nowMs);
       break;
   }

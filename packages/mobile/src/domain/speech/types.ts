@@ -18,6 +18,8 @@ export interface SpeechRequest {
   interruptsSameKey?: boolean;
   /** The request is dropped when it has not started within this time. Each priority has a default. */
   ttlMs?: number;
+  /** False for text that would be out of date after a more urgent request has interrupted it. */
+  isReplayable?: boolean;
 }
 
 export interface Utterance extends SpeechRequest {
@@ -43,6 +45,8 @@ export interface SpeechQueueState {
   nextId: number;
   /** While the microphone is open, only obstacles and alerts are spoken. */
   isListening: boolean;
+  /** Until then, only obstacles, alerts and answers are spoken. */
+  quietUntilMs: number | null;
 }
 
 export type SpeechEvent = { nowMs: number } & (
@@ -51,6 +55,7 @@ export type SpeechEvent = { nowMs: number } & (
   /** Without `keyPrefix`, it cancels everything. */
   | { type: 'cancelled'; keyPrefix?: string }
   | { type: 'listeningChanged'; isListening: boolean }
+  | { type: 'quietChanged'; isQuiet: boolean }
   | { type: 'tick' }
 );
 

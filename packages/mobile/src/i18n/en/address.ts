@@ -1,5 +1,6 @@
 export const address = {
   near: 'You are near {{address}}.',
+  onRoute: 'Going by the route, you are on {{name}}.',
   corner: 'At the corner of {{name}}',
   between: 'Between {{firstName}} and {{secondName}}',
   nearCrossStreet: '{{distance}} from {{name}}',

@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { HeroScreen } from '../../components/HeroScreen';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Icon } from '../../components/Icon';
 import { FilledBookmarkIcon } from '../../components/icons/customIcons';
+import { MapSheetScreen } from '../../components/MapSheetScreen';
 import { ScreenHeading } from '../../components/ScreenHeading';
 import { useAccessibility } from '../../context/AccessibilityContext';
 import { useTheme } from '../../context/ThemeContext';
@@ -24,39 +25,40 @@ import {
 } from '../../hooks/store';
 import { useSavePlace } from '../../hooks/store/useSavePlace';
 import { selectFinalLegGuidance } from '../../store/features/guidance/slice';
+import { reportNotArrived } from '../../store/features/guidance/thunks';
 import { selectJourney } from '../../store/features/journey/slice';
 import { endJourney } from '../../store/workflows/journey/thunks';
 import { radii, spacing } from '../../theme/metrics';
-import { EntranceCard } from './EntranceCard';
+import { ArrivalDetails } from './ArrivalDetails';
 import { JourneyTotals } from './JourneyTotals';
+import { useArrivalMap } from './useGuidanceMap';
 
-const BADGE_SIZE = 88;
+const BADGE_SIZE = 64;
+const SHEET_FRACTION = 0.64;
 
-function ArrivalHero({
-  destination: { name, address },
-}: {
-  destination: Place;
-}) {
+function ArrivalHeading({ name }: { name: string }) {
   const format = useFormatContext();
   const walk = useAppSelector(selectFinalLegGuidance);
   const { colors } = useTheme();
+  const { isLargeText } = useAccessibility();
   return (
-    <View style={styles.hero}>
-      <View style={[styles.badge, { backgroundColor: colors.accent }]}>
-        <Icon icon={Flag} size={BADGE_SIZE / 2} color="onAccent" />
-      </View>
-      <AppText aria-hidden color="onHeroSecondary">
-        {formatArrivalHeading(walk, format)}
-      </AppText>
-      <ScreenHeading
-        color="onHero"
-        aria-label={formatArrivalStatus(walk, name, format)}
-      >
-        {name}
-      </ScreenHeading>
-      {address !== '' && address !== name && (
-        <AppText color="onHeroSecondary">{address}</AppText>
+    <View style={styles.heading}>
+      {!isLargeText && (
+        <View style={[styles.badge, { backgroundColor: colors.accent }]}>
+          <Icon icon={Flag} size={BADGE_SIZE / 2} color="onAccent" />
+        </View>
       )}
+      <View style={styles.headingText}>
+        <AppText aria-hidden variant="secondary">
+          {formatArrivalHeading(walk, format)}
+        </AppText>
+        <ScreenHeading
+          variant="title"
+          aria-label={formatArrivalStatus(walk, name, format)}
+        >
+          {name}
+        </ScreenHeading>
+      </View>
     </View>
   );
 }
@@ -81,13 +83,13 @@ function SavePlaceButton({ place }: { place: Place }) {
   );
 }
 
-export function ArrivalScreen() {
+function ArrivalContent({ destination }: { destination: Place }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { destination } = useAppSelector(selectJourney);
+  const map = useArrivalMap(destination);
+  const walk = useAppSelector(selectFinalLegGuidance);
   const { isLargeText } = useAccessibility();
   const closeSummary = () => dispatch(endJourney());
-  if (!destination) return null;
   const doneButton = (
     <Button
       variant="secondary"
@@ -95,36 +97,52 @@ export function ArrivalScreen() {
       onPress={closeSummary}
     />
   );
+  const actions = (
+    <>
+      <SavePlaceButton place={destination} />
+      <ButtonRow>
+        {walk && (
+          <Button
+            variant="secondary"
+            label={t('guidance.arrival.notThere')}
+            hint={t('guidance.arrival.notThereHint')}
+            onPress={() => dispatch(reportNotArrived())}
+          />
+        )}
+        {!isLargeText && doneButton}
+      </ButtonRow>
+    </>
+  );
 
+  // At large text, only Done stays fixed.
   return (
-    <HeroScreen
-      hero={<ArrivalHero destination={destination} />}
+    <MapSheetScreen
+      hasHeader
+      map={map}
+      collapsedFraction={SHEET_FRACTION}
       onBack={closeSummary}
-      pinnedAction={doneButton}
-      footer={
-        <>
-          <SavePlaceButton place={destination} />
-          {!isLargeText && doneButton}
-        </>
-      }
+      footer={isLargeText ? doneButton : actions}
     >
+      <ArrivalHeading name={destination.name} />
       <ArrivalWarning />
-      <EntranceCard />
+      <ArrivalDetails destination={destination} />
       <JourneyTotals />
-    </HeroScreen>
+      {isLargeText && actions}
+    </MapSheetScreen>
   );
 }
 
+export function ArrivalScreen() {
+  const { destination } = useAppSelector(selectJourney);
+  return destination && <ArrivalContent destination={destination} />;
+}
+
 const styles = StyleSheet.create({
-  hero: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  headingText: { flex: 1 },
   badge: {
     width: BADGE_SIZE,
     height: BADGE_SIZE,
-    marginBottom: spacing.lg,
     borderRadius: radii.pill,
     alignItems: 'center',
     justifyContent: 'center',

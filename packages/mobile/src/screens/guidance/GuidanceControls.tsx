@@ -1,3 +1,5 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Check from 'lucide-react-native/icons/check';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -13,16 +15,24 @@ import { speakCurrentLocation } from '../../store/features/address/thunks';
 import {
   pauseGuidance,
   repeatInstruction,
+  reportArrival,
+  reportOtherSide,
   resumeGuidance,
 } from '../../store/features/guidance/thunks';
 
-export function RepeatButton({ isPaused }: { isPaused: boolean }) {
+interface RepeatButtonProps {
+  isPaused: boolean;
+  isOnHero?: boolean;
+}
+
+export function RepeatButton({ isPaused, isOnHero }: RepeatButtonProps) {
   const { t } = useTranslation();
+  const footerVariant = isPaused ? 'secondary' : 'primary';
   const dispatch = useAppDispatch();
   return (
     <Button
       size="large"
-      variant={isPaused ? 'secondary' : 'primary'}
+      variant={isOnHero ? 'heroOutline' : footerVariant}
       icon={RotateCcw}
       label={t('journey.repeat')}
       onPress={() => dispatch(repeatInstruction())}
@@ -30,24 +40,70 @@ export function RepeatButton({ isPaused }: { isPaused: boolean }) {
   );
 }
 
+export function OtherSideButton() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <Button
+      variant="secondary"
+      icon={ArrowLeftRight}
+      label={t('guidance.screen.otherSide')}
+      hint={t('guidance.screen.otherSideHint')}
+      onPress={() => dispatch(reportOtherSide())}
+    />
+  );
+}
+
+function PauseButton({ isPaused }: { isPaused: boolean }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <Button
+      variant={isPaused ? 'primary' : 'secondary'}
+      icon={isPaused ? Play : Pause}
+      label={t(isPaused ? 'journey.resume' : 'guidance.screen.pause')}
+      onPress={() => dispatch(isPaused ? resumeGuidance() : pauseGuidance())}
+    />
+  );
+}
+
+function ArrivalButton() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <Button
+      variant="secondary"
+      icon={Check}
+      label={t('guidance.screen.here')}
+      hint={t('guidance.screen.hereHint')}
+      onPress={() => dispatch(reportArrival())}
+    />
+  );
+}
+
 interface GuidanceControlsProps {
   isPaused: boolean;
+  /** Shows "I'm here" in place of Pause. */
+  offersArrival: boolean;
   onEnd: () => void;
 }
 
 /** Memoized, because its parent renders on every location fix. */
 export const GuidanceControls = memo(function GuidanceControls({
   isPaused,
+  offersArrival,
   onEnd,
 }: GuidanceControlsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { isLargeText } = useAccessibility();
+  const { isLargeText, isScreenReaderEnabled } = useAccessibility();
 
   return (
     <>
       <ButtonRow>
-        {!isLargeText && <RepeatButton isPaused={isPaused} />}
+        {!isLargeText && !isScreenReaderEnabled && (
+          <RepeatButton isPaused={isPaused} />
+        )}
         <Button
           size="large"
           variant="secondary"
@@ -57,14 +113,11 @@ export const GuidanceControls = memo(function GuidanceControls({
         />
       </ButtonRow>
       <ButtonRow>
-        <Button
-          variant={isPaused ? 'primary' : 'secondary'}
-          icon={isPaused ? Play : Pause}
-          label={t(isPaused ? 'journey.resume' : 'guidance.screen.pause')}
-          onPress={() =>
-            dispatch(isPaused ? resumeGuidance() : pauseGuidance())
-          }
-        />
+        {offersArrival && !isPaused ? (
+          <ArrivalButton />
+        ) : (
+          <PauseButton isPaused={isPaused} />
+        )}
         <Button
           variant="danger"
           icon={X}

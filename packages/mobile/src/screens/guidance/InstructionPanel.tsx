@@ -4,21 +4,18 @@ import {
   formatFeatureTitle,
   formatWrittenDistance,
 } from '@shoreline/shared';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { FEATURE_ICONS } from '../../components/icons/routeIcons';
 import { ScreenHeading } from '../../components/ScreenHeading';
 import { useAccessibility } from '../../context/AccessibilityContext';
-import { isOtherSideOffered } from '../../domain/guidance/streetSide';
 import type { GuidanceState } from '../../domain/guidance/types';
 import { findUpcomingFeature } from '../../domain/guidance/upcoming';
-import { roundPromptDistanceM } from '../../domain/guidance/wording/formatWaypoints';
-import { useAppDispatch, useFormatContext } from '../../hooks/store';
-import { reportOtherSide } from '../../store/features/guidance/thunks';
+import { roundPromptDistanceM } from '../../domain/guidance/wording/formatStep';
+import { useFormatContext } from '../../hooks/store';
 import { spacing } from '../../theme/metrics';
+import { RepeatButton } from './GuidanceControls';
 import type { Instruction } from './useInstruction';
 
 /** A longer instruction takes more than two lines at display size. */
@@ -52,18 +49,16 @@ function FeatureBanner({ guidance }: { guidance: GuidanceState }) {
   );
 }
 
-function OtherSideButton() {
-  const { t } = useFormatContext();
-  const dispatch = useAppDispatch();
-  return (
-    <Button
-      variant="heroOutline"
-      icon={ArrowLeftRight}
-      label={t('guidance.screen.otherSide')}
-      hint={t('guidance.screen.otherSideHint')}
-      onPress={() => dispatch(reportOtherSide())}
-    />
-  );
+function getHeadingStyle(instruction: Instruction, isLargeText: boolean) {
+  if ('caption' in instruction) {
+    return { variant: 'body', color: 'onHeroSecondary' } as const;
+  }
+  const longTitleVariant = isLargeText ? 'headline' : 'title';
+  const isLong = instruction.title.length > MAX_DISPLAY_TITLE_LENGTH;
+  return {
+    variant: isLong ? longTitleVariant : 'display',
+    color: 'onHero',
+  } as const;
 }
 
 interface InstructionPanelProps {
@@ -71,38 +66,41 @@ interface InstructionPanelProps {
   instruction: Instruction;
 }
 
-/** Nothing here is a live region, because the speech queue announces each change. */
+/**
+ * Nothing here is a live region, because the speech queue announces each change.
+ * The heading stays mounted in every phase: a new one would take focus, and be read out at a curb.
+ */
 export function InstructionPanel({
   guidance,
   instruction,
 }: InstructionPanelProps) {
   const { title, spokenTitle, detail, phase } = instruction;
-  const { isLargeText } = useAccessibility();
-  const longTitleVariant = isLargeText ? 'headline' : 'title';
-  const detailText = detail ? (
-    <AppText color="onHeroSecondary">{detail}</AppText>
-  ) : null;
+  const { isLargeText, isScreenReaderEnabled } = useAccessibility();
+  const isTitleInHeader = 'caption' in instruction;
+  const detailText =
+    detail && !isTitleInHeader ? (
+      <AppText color="onHeroSecondary">{detail}</AppText>
+    ) : null;
 
   // At large text the crossing or stairs precede the detail, so that they show without scrolling.
   return (
     <>
       <View style={styles.text}>
         <ScreenHeading
-          color="onHero"
-          variant={
-            title.length > MAX_DISPLAY_TITLE_LENGTH
-              ? longTitleVariant
-              : 'display'
-          }
+          {...getHeadingStyle(instruction, isLargeText)}
           aria-label={spokenTitle}
         >
-          {title}
+          {isTitleInHeader ? detail : title}
         </ScreenHeading>
         {!isLargeText && detailText}
       </View>
-      {phase !== 'notice' && <FeatureBanner guidance={guidance} />}
+      {isScreenReaderEnabled && (
+        <RepeatButton isPaused={guidance.status === 'paused'} isOnHero />
+      )}
+      {(phase === 'beforeTurn' || phase === 'atTurn') && (
+        <FeatureBanner guidance={guidance} />
+      )}
       {isLargeText && detailText}
-      {isOtherSideOffered(guidance) && <OtherSideButton />}
     </>
   );
 }

@@ -1,35 +1,56 @@
-import { formatRoadSide, formatTurnCue } from '@shoreline/shared';
+import {
+  formatArrivalDetail,
+  formatFeatureSentence,
+  formatFeatureTitle,
+  formatList,
+  formatRoadSide,
+  formatTurnCue,
+  type CrossingFeature,
+} from '@shoreline/shared';
 import Compass from 'lucide-react-native/icons/compass';
 import Footprints from 'lucide-react-native/icons/footprints';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Pause from 'lucide-react-native/icons/pause';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RouteOff from 'lucide-react-native/icons/route-off';
+import Signpost from 'lucide-react-native/icons/signpost';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import type { IconComponent } from '../../components/Icon';
 import { MANEUVER_ICONS } from '../../components/icons/routeIcons';
-import { formatAssumedSide } from '../../domain/guidance/streetSide';
+import { isOnFinalApproach } from '../../domain/guidance/arrival';
 import type { GuidanceState } from '../../domain/guidance/types';
-import { getUpcomingStep, hasSetOff } from '../../domain/guidance/upcoming';
 import {
+  findUpcomingCrossing,
+  getUpcomingStep,
+  isOrientationCurrent,
+} from '../../domain/guidance/upcoming';
+import { getWaypoints } from '../../domain/guidance/waypoints';
+import { findWayToRoute } from '../../domain/guidance/wayToRoute';
+import { formatEntrancePosition } from '../../domain/guidance/wording/formatArrival';
+import {
+  formatAssumedSide,
   formatOrientation,
-  getVectorToRoute,
+  type DirectionContext,
 } from '../../domain/guidance/wording/formatOrientation';
 import {
   formatStepAhead,
   formatStepTitle,
   getWalkFormat,
+  roundPromptDistanceM,
   type WalkFormat,
 } from '../../domain/guidance/wording/formatStep';
-import { roundPromptDistanceM } from '../../domain/guidance/wording/formatWaypoints';
+import { formatFollowingDescription } from '../../domain/guidance/wording/formatWaypoints';
 import {
   formatNotice,
   type Notice,
   type NoticeType,
 } from '../../domain/guidance/wording/notice';
+import { joinSentences } from '../../domain/speech/speechText';
 import { useAppSelector } from '../../hooks/store';
 import { selectDirectionContext } from '../../store/features/guidance/selectors';
+
+const CROSSING_VIEW_DISTANCE_M = 15;
 
 const NOTICE_APPEARANCES: Record<
   NoticeType,
@@ -38,6 +59,7 @@ const NOTICE_APPEARANCES: Record<
   joining: { icon: Footprints, showsDistanceToRoute: true },
   locating: { icon: LocateFixed, showsDistanceToRoute: false },
   paused: { icon: Pause, showsDistanceToRoute: false },
+  departure: { icon: Signpost, showsDistanceToRoute: false },
   offRoute: { icon: RouteOff, showsDistanceToRoute: true },
   rerouting: { icon: RefreshCw, showsDistanceToRoute: false },
   offline: { icon: WifiOff, showsDistanceToRoute: true },
@@ -45,42 +67,134 @@ const NOTICE_APPEARANCES: Record<
   wrongWay: { icon: MANEUVER_ICONS.u_turn, showsDistanceToRoute: false },
 };
 
-/** The content of the screen's top panel. */
-export interface Instruction {
-  icon: IconComponent;
-  distanceM: number | null;
+interface InstructionText {
   title: string;
   spokenTitle: string;
   detail: string | null;
-  /** `atTurn` is within 8 m of the step point, where a distance would be false precision. */
-  phase: 'approach' | 'atTurn' | 'notice';
 }
+
+export interface ManeuverInstruction extends InstructionText {
+  /** `atTurn` is within 8 m of the step point, where a distance would be false precision. */
+  phase: 'beforeTurn' | 'atTurn' | 'notice';
+  icon: IconComponent;
+  distanceM: number | null;
+}
+
+/** Names a crossing or the destination, under a small `caption`. */
+export type SubjectInstruction = InstructionText & { caption: string } & (
+    | { phase: 'crossing'; crossing: CrossingFeature }
+    | { phase: 'finalApproach' }
+  );
+
+/** The content of the screen's top panel. */
+export type Instruction = ManeuverInstruction | SubjectInstruction;
 
 function describeNotice(
   guidance: GuidanceState,
   { type, title, detail }: Notice
 ): Instruction {
   const { icon, showsDistanceToRoute } = NOTICE_APPEARANCES[type];
-  const vector = showsDistanceToRoute ? getVectorToRoute(guidance) : null;
-  const distanceM = vector && roundPromptDistanceM(vector.distanceM);
+  const way = showsDistanceToRoute ? findWayToRoute(guidance) : null;
+  const distanceM = way && roundPromptDistanceM(way.distanceM);
   return {
+    phase: 'notice',
     icon,
     distanceM,
     title,
     spokenTitle: title,
     detail,
-    phase: 'notice',
+  };
+}
+
+/** Returns null unless a crossing is near, with no turn still to be reached before it. */
+function describeCrossing(
+  guidance: GuidanceState,
+  format: WalkFormat
+): Instruction | null {
+  const crossing = findUpcomingCrossing(guidance);
+  if (
+    !crossing ||
+    crossing.offsetM - guidance.progressM > CROSSING_VIEW_DISTANCE_M
+  ) {
+    return null;
+  }
+  const step = getUpcomingStep(guidance);
+  const hasTurnFirst = step.offsetM <= crossing.offsetM;
+  if (hasTurnFirst && step.index > guidance.stepIndex) return null;
+
+  const waypoints = getWaypoints(guidance.route);
+  const index = waypoints.findIndex(({ feature }) => feature === crossing);
+  const featureTitle = formatFeatureTitle(crossing, format);
+  const name = formatList(crossing.streetNames, format.t);
+  const cue = hasTurnFirst && formatTurnCue(step, format);
+  const next = formatFollowingDescription(
+    waypoints[index + 1],
+    waypoints[index],
+    {
+      ...format,
+      omitsDetails: true,
+    }
+  );
+  return {
+    phase: 'crossing',
+    crossing,
+    caption: name ? featureTitle : format.t('guidance.screen.nearby'),
+    title: name || featureTitle,
+    spokenTitle: joinSentences([
+      cue,
+      formatFeatureSentence(crossing, null, format),
+      next,
+    ]),
+    detail: joinSentences([cue, next]),
+  };
+}
+
+function describeFinalApproach(
+  guidance: GuidanceState,
+  context: DirectionContext
+): Instruction {
+  const { t } = context.format;
+  const { arrival } = guidance.route;
+  const caption = t('guidance.screen.almostThere');
+  return {
+    phase: 'finalApproach',
+    caption,
+    title: guidance.destinationName,
+    spokenTitle: joinSentences([
+      caption,
+      formatEntrancePosition(guidance, context),
+    ]),
+    detail:
+      joinSentences([
+        arrival.side && t(`instructions.arrival.expectedSide.${arrival.side}`),
+        guidance.isFinalLeg &&
+          formatArrivalDetail({ ...arrival, distanceM: 0 }, context.format),
+      ]) || t('guidance.arrival.atRouteEnd'),
   };
 }
 
 function describeUpcomingStep(
   guidance: GuidanceState,
-  format: WalkFormat
+  context: DirectionContext
 ): Instruction {
+  const format = getWalkFormat(guidance, context.format);
   const step = getUpcomingStep(guidance);
   const isAtTurn = step.index <= guidance.stepIndex;
   const distanceM = roundPromptDistanceM(step.offsetM - guidance.progressM);
+  if (!isAtTurn && isOrientationCurrent(guidance)) {
+    const title = formatOrientation(guidance, context);
+    const detail = formatAssumedSide(guidance, format);
+    return {
+      phase: 'beforeTurn',
+      icon: Compass,
+      distanceM,
+      title,
+      spokenTitle: title,
+      detail,
+    };
+  }
   return {
+    phase: isAtTurn ? 'atTurn' : 'beforeTurn',
     icon: MANEUVER_ICONS[step.crossingSide ?? step.maneuver],
     distanceM: isAtTurn ? null : distanceM,
     title: formatStepTitle(step, format),
@@ -88,8 +202,9 @@ function describeUpcomingStep(
       isAtTurn && step.maneuver !== 'arrive'
         ? formatTurnCue(step, format)
         : formatStepAhead(step, distanceM, format),
-    detail: formatAssumedSide(guidance, format) ?? formatRoadSide(step, format),
-    phase: isAtTurn ? 'atTurn' : 'approach',
+    detail: isAtTurn
+      ? formatRoadSide(step, format)
+      : formatAssumedSide(guidance, format),
   };
 }
 
@@ -98,13 +213,12 @@ export function useInstruction(guidance: GuidanceState): Instruction {
   const context = useAppSelector(state => selectDirectionContext(state, t));
   const notice = formatNotice(guidance, context);
   if (notice) return describeNotice(guidance, notice);
-
-  const instruction = describeUpcomingStep(
-    guidance,
-    getWalkFormat(guidance, context.format)
+  if (isOnFinalApproach(guidance)) {
+    return describeFinalApproach(guidance, context);
+  }
+  const format = getWalkFormat(guidance, context.format);
+  return (
+    (!isOrientationCurrent(guidance) && describeCrossing(guidance, format)) ||
+    describeUpcomingStep(guidance, context)
   );
-  if (hasSetOff(guidance) || instruction.phase === 'atTurn') return instruction;
-  const title = formatOrientation(guidance, context);
-  const detail = formatAssumedSide(guidance, context.format);
-  return { ...instruction, icon: Compass, title, spokenTitle: title, detail };
 }

@@ -36,6 +36,9 @@ export function findRoutes(
 ): WalkingRoute[] {
   const directDistanceM = getDistanceM(query.origin, query.destination);
   assertMinimumLength(directDistanceM);
+  for (const entrance of query.destination.entrances) {
+    assertMinimumLength(getDistanceM(query.origin, entrance));
+  }
   if (directDistanceM > MAX_WALKING_DISTANCE_M) {
     throw new ApiError(
       'walking_limit_exceeded',

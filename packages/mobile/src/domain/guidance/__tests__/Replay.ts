@@ -1,10 +1,6 @@
 // Feeds a walk to the state machine, one fix and one tick a second, and records its effects.
 
-import {
-  getBearingDeg,
-  type FormatContext,
-  type WalkingRoute,
-} from '@shoreline/shared';
+import { type FormatContext, type WalkingRoute } from '@shoreline/shared';
 import { createAppTranslator } from '../../../i18n';
 import type { LocationFix } from '../../location/types';
 import { createGuidanceState, reduceGuidance } from '../guidanceMachine';
@@ -17,6 +13,7 @@ interface ReplayOptions extends Partial<Omit<FormatContext, 't'>> {
   position?: Position;
   headingDeg?: number;
   isFinalLeg?: boolean;
+  speechRate?: number;
 }
 
 export class Replay {
@@ -26,9 +23,10 @@ export class Replay {
   /** Null stops the fixes. */
   accuracyM: number | null = 5;
   isSpeechBusy = false;
+  isQuiet = false;
+  hasLocationPermission = true;
   private effects: GuidanceEffect[] = [];
-  private walkedM = 0;
-  private courseDeg: number | null = null;
+
   private timeline: string[] = [];
 
   constructor(
@@ -48,8 +46,8 @@ export class Replay {
     return {
       ...getCoordinates(this.position),
       accuracyM: 5,
-      courseDeg: this.courseDeg,
-      speedMps: this.courseDeg === null ? 0 : 1,
+      courseDeg: null,
+      speedMps: null,
       timestampMs: this.nowMs,
       ...fields,
     };
@@ -60,19 +58,21 @@ export class Replay {
       units = 'metric',
       verbosity = 'normal',
       headingDeg = null,
+      speechRate: rate = 1,
     } = this.options;
     const { state, effects } = reduceGuidance(this.state, {
       ...input,
       nowMs: this.nowMs,
       headingDeg,
-      isSpeechBusy: this.isSpeechBusy,
+      hasLocationPermission: this.hasLocationPermission,
+      speech: { isBusy: this.isSpeechBusy, isQuiet: this.isQuiet, rate },
       format: { t, units, verbosity },
     });
     this.state = state;
     this.effects.push(...effects);
     for (const effect of effects) {
       if (effect.type === 'speak') {
-        this.timeline.push(`${this.walkedM} m: ${effect.request.text}`);
+        this.timeline.push(`${this.nowMs / 1000} s: ${effect.request.text}`);
       }
     }
     return this;
@@ -101,28 +101,43 @@ export class Replay {
 
   /** Walks through `targets` at 1 m/s. */
   walkTo(...targets: Position[]): this {
-    for (const [toEastM, toNorthM] of targets) {
-      const [eastM, northM] = this.position;
-      const durationSec = Math.round(
-        Math.hypot(toEastM - eastM, toNorthM - northM)
+    for (const target of targets) {
+      const distanceM = Math.hypot(
+        target[0] - this.position[0],
+        target[1] - this.position[1]
       );
-      this.courseDeg = getBearingDeg(
-        getCoordinates(this.position),
-        getCoordinates([toEastM, toNorthM])
-      );
-      for (let elapsedSec = 1; elapsedSec <= durationSec; elapsedSec++) {
-        const fraction = elapsedSec / durationSec;
-        this.walkedM += 1;
-        this.standAt(
-          [
-            eastM + fraction * (toEastM - eastM),
-            northM + fraction * (toNorthM - northM),
-          ],
-          1
-        );
-      }
+      this.moveTo(target, Math.round(distanceM));
     }
-    this.courseDeg = null;
+    return this;
+  }
+
+  /** Answers the pending re-route request with a route or an error code. */
+  answerReroute(result: WalkingRoute | string): this {
+    const requestedAtMs = this.state.lastReroute?.requestedAtMs ?? NaN;
+    return this.sendInput(
+      typeof result === 'string'
+        ? { type: 'rerouteFailed', requestedAtMs, errorCode: result }
+        : {
+            type: 'rerouteSucceeded',
+            requestedAtMs,
+            route: { ...result, origin: getCoordinates(this.position) },
+          }
+    );
+  }
+
+  /** Moves the fixes to `target` at a constant speed, over `durationSec`. */
+  moveTo([toEastM, toNorthM]: Position, durationSec: number): this {
+    const [eastM, northM] = this.position;
+    for (let elapsedSec = 1; elapsedSec <= durationSec; elapsedSec++) {
+      const fraction = elapsedSec / durationSec;
+      this.standAt(
+        [
+          eastM + fraction * (toEastM - eastM),
+          northM + fraction * (toNorthM - northM),
+        ],
+        1
+      );
+    }
     return this;
   }
 
@@ -143,7 +158,7 @@ export class Replay {
     return this.getEffects('speak').map(({ request }) => request.text);
   }
 
-  /** Returns the transcript with the distance walked at each line. */
+  /** Returns the transcript with the time of each line. */
   getTimeline(): string[] {
     return this.timeline;
   }

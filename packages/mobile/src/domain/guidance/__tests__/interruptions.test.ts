@@ -17,7 +17,7 @@ function walkWithAccuracy(
 
 describe('GPS health', () => {
   it('keeps prompting through a short gap without announcing it', () => {
-    const replay = walkNorth(86);
+    const replay = walkNorth(85);
 
     walkWithAccuracy(replay, null, 14);
 
@@ -49,6 +49,17 @@ describe('GPS health', () => {
     expect(replay.getTranscript()).toEqual([
       'GPS signal is weak. Distances may be off.',
       'GPS signal is back.',
+    ]);
+  });
+
+  it('announces a revoked permission once, and not as a lost signal', () => {
+    const replay = walkNorth(10);
+    replay.hasLocationPermission = false;
+
+    walkWithAccuracy(replay, null, 30);
+
+    expect(replay.getTranscript()).toEqual([
+      expect.stringMatching(/^Location permission is off/),
     ]);
   });
 
@@ -84,15 +95,15 @@ describe('Repeat', () => {
     const replay = walkNorth(95).sendInput({ type: 'repeatRequested' });
 
     expect(replay.getTranscript()).toEqual([
-      'At the corner of 5th Avenue, turn left.',
+      'At the corner, turn left onto 5th Avenue.',
     ]);
   });
 
-  it('gives the direction to walk until the walker has set off', () => {
+  it('gives the direction to walk during the first 10 m', () => {
     const replay = walkNorth(0).sendInput({ type: 'repeatRequested' });
 
     expect(replay.getTranscript()).toEqual([
-      'Head north along Alder Street. The road should be on your right. If not, choose “I’m on the other side”. In 100 meters, turn left onto 5th Avenue.',
+      'Head north along Alder Street. In 100 meters, turn left onto 5th Avenue. The road should be on your right.',
     ]);
   });
 
@@ -109,7 +120,7 @@ describe('Repeat', () => {
     const replay = walkNorth(20, route).sendInput({ type: 'repeatRequested' });
 
     expect(replay.getTranscript()).toEqual([
-      'Crossing in 20 meters: Mill Lane, audible signal. In 80 meters, turn right onto Quay Road.',
+      'In 20 meters, cross Mill Lane: audible signal. In 80 meters, turn right onto Quay Road.',
     ]);
   });
 });
@@ -134,6 +145,7 @@ describe('Pause', () => {
     expect(replay.getTranscript()).toEqual([
       'Guidance resumed.',
       'Head north along Alder Street. In 100 meters, arrive at Riverside Chemist.',
+      'The road should be on your right.',
     ]);
   });
 
@@ -156,7 +168,7 @@ describe('Pause', () => {
     replay.clearEffects().waitSeconds(1);
 
     expect(replay.getTranscript()).toEqual([
-      'Head east along Quay Road. Crossing: Mill Lane, audible signal. In 80 meters, arrive at Riverside Chemist.',
+      'Head east along Quay Road. Near here, cross Mill Lane: audible signal.',
     ]);
   });
 
@@ -210,7 +222,7 @@ describe('interrupted speech', () => {
   });
 
   it('is not restated after a newer prompt', () => {
-    const replay = walkNorth(87).sendInput({
+    const replay = walkNorth(85).sendInput({
       type: 'speechLost',
       outcome: 'interrupted',
     });

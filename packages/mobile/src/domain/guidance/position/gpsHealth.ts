@@ -8,7 +8,8 @@ const WEAK_ACCURACY_M = 30;
 const RECOVERED_ACCURACY_M = 20;
 const QUALITY_DEBOUNCE_MS = 5000;
 
-type GpsQuality = 'good' | 'weak' | 'lost';
+/** `denied` means that the location permission was revoked. */
+type GpsQuality = 'good' | 'weak' | 'lost' | 'denied';
 
 export interface GpsHealth {
   quality: GpsQuality;
@@ -33,6 +34,10 @@ export function createGpsHealth(
   return { quality, lastFixAtMs: nowMs, confirmedAtMs: nowMs };
 }
 
+export function hasGpsSignal({ quality }: GpsHealth): boolean {
+  return quality === 'good' || quality === 'weak';
+}
+
 export function recordFixAccuracy(
   health: GpsHealth,
   accuracyM: number,
@@ -42,7 +47,7 @@ export function recordFixAccuracy(
     health.quality === 'weak' ? RECOVERED_ACCURACY_M : WEAK_ACCURACY_M;
   const quality = accuracyM > thresholdM ? 'weak' : 'good';
   const isDebouncing =
-    health.quality !== 'lost' &&
+    hasGpsSignal(health) &&
     quality !== health.quality &&
     nowMs - health.confirmedAtMs < QUALITY_DEBOUNCE_MS;
   return isDebouncing

@@ -1,26 +1,40 @@
-// A histogram filter over the distance and speed along the route. GPS error
+// A histogram filter over the offset and speed along the route. GPS error
 // changes slowly, so the likely offsets are those that keep the error vector
 // (fix minus route point) near its previous value. Unlike a nearest-point
 // projection, the estimate neither cuts corners nor jumps to a parallel segment.
 
-import { getPointAtOffset, type PlanePoint } from '@shoreline/shared';
-import type { RouteGeometry } from '../routeGeometry';
-import { createModeTransition, SPEED_MODES } from './speedModes';
+import {
+  getPointAtOffset,
+  type PlanePoint,
+  type WalkingRoute,
+} from '@shoreline/shared';
+import { getRouteGeometry } from '../routeGeometry';
+import {
+  createModeTransition,
+  createStopDensity,
+  SPEED_MODES,
+  updatePaceShares,
+} from './speedModes';
 
-const MOTION_DIFFUSION_M2_PER_SEC = 0.5;
-/** Uncertainty of the mean speed over a gap in the fixes. */
-const GAP_SPEED_SIGMA_MPS = 0.45;
-const MOTION_SIGMA_COUNT = 2;
-/** Lower bound of the variance that the GPS error gains per axis. It also covers cutting a corner. */
-const MIN_ERROR_DIFFUSION_M2_PER_SEC = 0.8;
-const MAX_ERROR_TIME_CONSTANT_SEC = 60;
-const MIN_BIN_PROBABILITY = 1e-6;
+const BIN_WIDTH_M = 0.5;
+const MODE_COUNT = SPEED_MODES.length;
+const MIN_BIN_PROBABILITY = 1e-5;
+/** The standard deviation of an advance, as a fraction of its mean. */
+const ADVANCE_VARIATION = 0.3;
 
-/** A bin is 1 m wide. */
-export interface OffsetBin {
-  offsetM: number;
-  /** The joint probability of this offset and each of SPEED_MODES. */
-  probabilities: number[];
+/** The error's increments have a Student's t distribution, so that a step of a few meters is not taken for walking. */
+const ERROR_DEGREES_OF_FREEDOM = 6;
+
+export interface OffsetDistribution {
+  startOffsetM: number;
+  /** The joint probability of each bin and speed mode, at `bin * MODE_COUNT + mode`. */
+  probabilities: Float64Array;
+  /** The marginal probability of each bin. */
+  binProbabilities: number[];
+  meanSpeedMps: number;
+  standingProbability: number;
+  /** The probability of each speed mode when this walker starts or changes pace. */
+  paceShares: number[];
 }
 
 interface Observation {
@@ -29,63 +43,109 @@ interface Observation {
   elapsedSec: number;
   /** Standard deviation of the GPS error per axis. */
   errorSigmaM: number;
-  minOffsetM: number;
-  maxOffsetM: number;
-  /** The offsets at which a walker is likely to stop. */
-  stopOffsetsM: number[];
-}
-
-export function createOffsetBins(offsetM: number): OffsetBin[] {
-  return [
-    {
-      offsetM: Math.round(offsetM),
-      probabilities: SPEED_MODES.map(mode => mode.prior),
-    },
-  ];
+  /** The variance that the error gains per axis. */
+  errorDiffusionM2PerSec: number;
 }
 
 function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-/** Lists each possible advance in whole meters, with its likelihood under each speed mode. */
-function listAdvances({ elapsedSec, minOffsetM, maxOffsetM }: Observation) {
-  const sigmaM = Math.max(
-    Math.sqrt(MOTION_DIFFUSION_M2_PER_SEC * elapsedSec),
-    GAP_SPEED_SIGMA_MPS * elapsedSec
+/** Drops the negligible bins at both ends, and scales the others to a total of 1. */
+function normalizeWeights(
+  startOffsetM: number,
+  weights: Float64Array,
+  paceShares = SPEED_MODES.map(mode => mode.share),
+  elapsedSec = 0
+): OffsetDistribution {
+  const binWeights = new Array<number>(weights.length / MODE_COUNT).fill(0);
+  const modeWeights = SPEED_MODES.map(() => 0);
+  for (let index = 0; index < weights.length; index++) {
+    binWeights[Math.floor(index / MODE_COUNT)] += weights[index];
+    modeWeights[index % MODE_COUNT] += weights[index];
+  }
+  const total = sumValues(binWeights);
+  const isKept = binWeights.map(weight => weight > MIN_BIN_PROBABILITY * total);
+  const startBin = isKept.indexOf(true);
+  const endBin = isKept.lastIndexOf(true) + 1;
+  const probabilities = weights.subarray(
+    startBin * MODE_COUNT,
+    endBin * MODE_COUNT
   );
-  const meansM = SPEED_MODES.map(mode => mode.speedMps * elapsedSec);
-  const windowM = maxOffsetM - minOffsetM;
-  const minAdvanceM = Math.floor(
-    Math.max(-windowM, Math.min(...meansM) - MOTION_SIGMA_COUNT * sigmaM)
-  );
-  const maxAdvanceM = Math.ceil(
-    Math.min(windowM, Math.max(...meansM) + MOTION_SIGMA_COUNT * sigmaM)
-  );
-  return Array.from({ length: maxAdvanceM - minAdvanceM + 1 }, (_, index) => {
-    const advanceM = minAdvanceM + index;
-    return {
-      advanceM,
-      likelihoods: meansM.map(meanM =>
-        Math.exp(-(((advanceM - meanM) / sigmaM) ** 2) / 2)
-      ),
-    };
-  });
+  for (let index = 0; index < probabilities.length; index++) {
+    probabilities[index] /= total;
+  }
+  return {
+    startOffsetM: startOffsetM + startBin * BIN_WIDTH_M,
+    probabilities,
+    meanSpeedMps:
+      sumValues(
+        SPEED_MODES.map(({ speedMps }, mode) => speedMps * modeWeights[mode])
+      ) / total,
+    standingProbability: modeWeights[0] / total,
+    paceShares: updatePaceShares(
+      paceShares,
+      modeWeights.map(weight => weight / total),
+      elapsedSec
+    ),
+    binProbabilities: binWeights
+      .slice(startBin, endBin)
+      .map(weight => weight / total),
+  };
 }
 
-/** Returns the likelihood of a move between two route points when the GPS error is a first-order Gauss-Markov process. */
+/** Returns a distribution in which standing and walking are equally likely. */
+export function createDistribution(
+  minOffsetM: number,
+  maxOffsetM: number,
+  getLogWeight: (offsetM: number) => number
+): OffsetDistribution {
+  const logWeights = Array.from(
+    { length: Math.floor((maxOffsetM - minOffsetM) / BIN_WIDTH_M) + 1 },
+    (_, bin) => getLogWeight(minOffsetM + bin * BIN_WIDTH_M)
+  );
+  const maxLogWeight = logWeights.reduce((max, value) => Math.max(max, value));
+  const weights = logWeights.flatMap(logWeight =>
+    SPEED_MODES.map(
+      ({ speedMps, share }) =>
+        Math.exp(logWeight - maxLogWeight) * (speedMps === 0 ? 1 : share)
+    )
+  );
+  return normalizeWeights(minOffsetM, Float64Array.from(weights));
+}
+
+/** Returns the probabilities of consecutive advances, in bins, from `minAdvance`. */
+function createAdvanceKernel(meanM: number) {
+  if (meanM === 0) return { minAdvance: 0, maxAdvance: 0, weights: [1] };
+  const mean = meanM / BIN_WIDTH_M;
+  const sigma = Math.max(0.5, ADVANCE_VARIATION * Math.abs(mean));
+  const minAdvance = Math.ceil(mean - 2.5 * sigma);
+  const maxAdvance = Math.floor(mean + 2.5 * sigma);
+  const weights = Array.from(
+    { length: maxAdvance - minAdvance + 1 },
+    (_, index) => Math.exp(-(((minAdvance + index - mean) / sigma) ** 2) / 2)
+  );
+  const total = sumValues(weights);
+  return {
+    minAdvance,
+    maxAdvance,
+    weights: weights.map(weight => weight / total),
+  };
+}
+
+/** Returns the likelihood of a move between two route points when the GPS error is a first-order autoregressive process. */
 function createErrorModel({
   previousPoint,
   point,
   elapsedSec,
   errorSigmaM,
+  errorDiffusionM2PerSec,
 }: Observation) {
-  const timeConstantSec = Math.min(
-    MAX_ERROR_TIME_CONSTANT_SEC,
-    (2 * errorSigmaM ** 2) / MIN_ERROR_DIFFUSION_M2_PER_SEC
-  );
+  const timeConstantSec = (2 * errorSigmaM ** 2) / errorDiffusionM2PerSec;
   const correlation = Math.exp(-elapsedSec / timeConstantSec);
-  const varianceM2 = errorSigmaM ** 2 * (1 - correlation ** 2);
+  const scaleM2 =
+    ERROR_DEGREES_OF_FREEDOM * errorSigmaM ** 2 * (1 - correlation ** 2);
+
   return (from: PlanePoint, to: PlanePoint): number => {
     const eastM =
       point.eastM - to.eastM - correlation * (previousPoint.eastM - from.eastM);
@@ -93,78 +153,74 @@ function createErrorModel({
       point.northM -
       to.northM -
       correlation * (previousPoint.northM - from.northM);
-    return Math.exp(-(eastM * eastM + northM * northM) / (2 * varianceM2));
+    const base = 1 + (eastM * eastM + northM * northM) / scaleM2;
+    // The exponent is (ERROR_DEGREES_OF_FREEDOM + 2) / 2. Math.pow would dominate the filter's run time.
+    return 1 / (base * base * base * base);
   };
 }
 
-/** Drops negligible bins and scales the others to a total of 1. */
-function normalizeBins(bins: OffsetBin[]): OffsetBin[] {
-  const weights = bins.map(bin => sumValues(bin.probabilities));
-  const minWeight = MIN_BIN_PROBABILITY * sumValues(weights);
-  const total = sumValues(weights.filter(weight => weight > minWeight));
-  return bins
-    .filter((_bin, index) => weights[index] > minWeight)
-    .map(({ offsetM, probabilities }) => ({
-      offsetM,
-      probabilities: probabilities.map(probability => probability / total),
-    }));
-}
-
-/** Returns the posterior distribution. It is empty when no offset explains `observation`. */
-export function updateOffsetBins(
-  bins: OffsetBin[],
-  geometry: RouteGeometry,
+/** Returns the posterior distribution. */
+export function updateDistribution(
+  prior: OffsetDistribution,
+  route: WalkingRoute,
   observation: Observation
-): OffsetBin[] {
-  const firstOffsetM = Math.ceil(observation.minOffsetM);
-  const posterior: OffsetBin[] = [];
-  for (
-    let offsetM = firstOffsetM;
-    offsetM <= observation.maxOffsetM;
-    offsetM++
-  ) {
-    posterior.push({ offsetM, probabilities: SPEED_MODES.map(() => 0) });
-  }
-  const routePoints = posterior.map(bin =>
-    getPointAtOffset(geometry, bin.offsetM)
+): OffsetDistribution {
+  const kernels = SPEED_MODES.map(({ speedMps }) =>
+    createAdvanceKernel(speedMps * observation.elapsedSec)
   );
-  const advances = listAdvances(observation);
-  const getErrorLikelihood = createErrorModel(observation);
+  const minAdvance = Math.min(...kernels.map(kernel => kernel.minAdvance));
+  const advanceCount =
+    Math.max(...kernels.map(kernel => kernel.maxAdvance)) - minAdvance + 1;
+  const priorBinCount = prior.binProbabilities.length;
+  const startOffsetM = prior.startOffsetM + minAdvance * BIN_WIDTH_M;
+  const geometry = getRouteGeometry(route);
+  const points = Array.from(
+    { length: priorBinCount + advanceCount },
+    (_, bin) => getPointAtOffset(geometry, startOffsetM + bin * BIN_WIDTH_M)
+  );
+  const endOffsetM = startOffsetM + points.length * BIN_WIDTH_M;
+  const getStopsPerM = createStopDensity(route, startOffsetM, endOffsetM);
   const predictModes = createModeTransition(
     observation.elapsedSec,
-    observation.stopOffsetsM
+    prior.paceShares
   );
+  const getLikelihood = createErrorModel(observation);
+  const weights = new Float64Array(points.length * MODE_COUNT);
 
-  for (const bin of bins) {
-    const fromPoint = getPointAtOffset(geometry, bin.offsetM);
-    const priors = predictModes(bin.offsetM, bin.probabilities);
-    for (const { advanceM, likelihoods } of advances) {
-      const binIndex = bin.offsetM + advanceM - firstOffsetM;
-      if (binIndex < 0 || binIndex >= posterior.length) continue;
-      const errorLikelihood = getErrorLikelihood(
-        fromPoint,
-        routePoints[binIndex]
-      );
-      const { probabilities } = posterior[binIndex];
-      for (let modeIndex = 0; modeIndex < priors.length; modeIndex++) {
-        probabilities[modeIndex] +=
-          priors[modeIndex] * likelihoods[modeIndex] * errorLikelihood;
+  // Prior bin `bin` is posterior bin `bin - minAdvance`.
+  for (let bin = 0; bin < priorBinCount; bin++) {
+    const modeProbabilities = predictModes(
+      prior.probabilities,
+      bin * MODE_COUNT,
+      getStopsPerM(prior.startOffsetM + bin * BIN_WIDTH_M)
+    );
+    const likelihoods = points
+      .slice(bin, bin + advanceCount)
+      .map(point => getLikelihood(points[bin - minAdvance], point));
+    for (let mode = 0; mode < MODE_COUNT; mode++) {
+      const kernel = kernels[mode];
+      for (let index = 0; index < kernel.weights.length; index++) {
+        const shift = kernel.minAdvance + index - minAdvance;
+        weights[(bin + shift) * MODE_COUNT + mode] +=
+          modeProbabilities[mode] * kernel.weights[index] * likelihoods[shift];
       }
     }
   }
-  return normalizeBins(posterior);
+  return normalizeWeights(
+    startOffsetM,
+    weights,
+    prior.paceShares,
+    observation.elapsedSec
+  );
 }
 
-export function getMeanMotion(bins: OffsetBin[]): {
-  offsetM: number;
-  speedMps: number;
-} {
-  const mean = { offsetM: 0, speedMps: 0 };
-  for (const { offsetM, probabilities } of bins) {
-    probabilities.forEach((probability, modeIndex) => {
-      mean.offsetM += probability * offsetM;
-      mean.speedMps += probability * SPEED_MODES[modeIndex].speedMps;
-    });
-  }
-  return mean;
+export function getOffsetQuantileM(
+  { startOffsetM, binProbabilities }: OffsetDistribution,
+  probability: number
+): number {
+  let cumulative = 0;
+  const bin = binProbabilities.findIndex(
+    binProbability => (cumulative += binProbability) >= probability
+  );
+  return startOffsetM + bin * BIN_WIDTH_M;
 }

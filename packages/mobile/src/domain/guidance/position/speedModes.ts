@@ -1,89 +1,100 @@
 // The motion model of the offset filter: a Markov chain over discrete walking speeds.
 
-import { clampValue } from '@shoreline/shared';
+import type { WalkingRoute } from '@shoreline/shared';
+import {
+  getFeatureEndOffsetM,
+  getRouteCrossings,
+  getWaypoints,
+} from '../waypoints';
 
-/**
- * Walking back, standing, and each walking pace. A speed far from every mode biases the offset, so they are closely spaced.
- * Stored bins have one probability per mode, so a change of the speeds needs a migration.
- */
+/** Standing comes first. `share` is the prior probability of a mode when a walker starts or changes pace. */
 export const SPEED_MODES = [
-  { speedMps: -1, prior: 0.02 },
-  { speedMps: 0, prior: 0.17 },
-  { speedMps: 0.35, prior: 0.01 },
-  { speedMps: 0.6, prior: 0.06 },
-  { speedMps: 0.85, prior: 0.21 },
-  { speedMps: 1.1, prior: 0.24 },
-  { speedMps: 1.35, prior: 0.19 },
-  { speedMps: 1.6, prior: 0.07 },
-  { speedMps: 1.85, prior: 0.02 },
-  { speedMps: 2.15, prior: 0.01 },
+  { speedMps: 0, share: 0 },
+  { speedMps: -1, share: 0.02 },
+  { speedMps: 0.35, share: 0.01 },
+  { speedMps: 0.55, share: 0.03 },
+  { speedMps: 0.8, share: 0.2 },
+  { speedMps: 1.05, share: 0.3 },
+  { speedMps: 1.3, share: 0.3 },
+  { speedMps: 1.6, share: 0.11 },
+  { speedMps: 2, share: 0.03 },
 ];
-const PRIOR_DISTRIBUTION = SPEED_MODES.map(mode => mode.prior);
-const STANDING_DISTRIBUTION = SPEED_MODES.map(mode =>
-  mode.speedMps === 0 ? 1 : 0
-);
-/** The mean time until the mode is drawn again from the priors. */
-const MEAN_MODE_DURATION_SEC = { standing: 17, moving: 50 };
-/**
- * A walker stops within `radiusM` of a stop offset with `stopProbability`.
- * A lower value takes GPS drift at a curb for a walk across the road. A higher one delays the cue at the far curb.
- */
-const STOP_ZONE = { radiusM: 3, stopProbability: 0.5 };
 
-function getRedrawProbability(speedMps: number, elapsedSec: number): number {
-  const kind = speedMps === 0 ? 'standing' : 'moving';
-  return 1 - Math.exp(-elapsedSec / MEAN_MODE_DURATION_SEC[kind]);
-}
+const MEAN_STOP_DURATION_SEC = 25;
+const MEAN_PACE_DURATION_SEC = 12;
+const PACE_MEMORY_SEC = 60;
+const PACE_PRIOR_WEIGHT = 0.15;
+const STOP_ZONE_RADIUS_M = 2;
+/** A stop zone surrounds each waypoint and near curb. */
+const STOPS_PER_M = { stopZone: 0.25, road: 0.001, elsewhere: 0.01 };
 
-/** Returns the probability of a stop during an advance of `advanceM` within a stop zone. */
-function getStopProbability(advanceM: number): number {
-  const zoneFraction = clampValue(advanceM / (2 * STOP_ZONE.radiusM), 0, 1);
-  return 1 - (1 - STOP_ZONE.stopProbability) ** zoneFraction;
-}
-
-/** Takes the share `fractions[index]` from each mode, and divides the total among the modes by `distribution`. */
-function transferProbability(
-  probabilities: number[],
-  fractions: number[],
-  distribution: number[]
-): number[] {
-  const transferredProbability = probabilities.reduce(
-    (sum, probability, index) => sum + probability * fractions[index],
-    0
+/** Returns the expected number of stops per meter, for offsets from `minOffsetM` to `maxOffsetM`. */
+export function createStopDensity(
+  route: WalkingRoute,
+  minOffsetM: number,
+  maxOffsetM: number
+): (offsetM: number) => number {
+  const crossings = getRouteCrossings(route).filter(
+    crossing =>
+      crossing.offsetM <= maxOffsetM &&
+      getFeatureEndOffsetM(crossing) >= minOffsetM
   );
-  return probabilities.map(
-    (probability, index) =>
-      probability * (1 - fractions[index]) +
-      transferredProbability * distribution[index]
-  );
-}
-
-/** Returns a function from the mode probabilities at an offset to those `elapsedSec` later. */
-export function createModeTransition(
-  elapsedSec: number,
-  stopOffsetsM: number[]
-) {
-  const redrawProbabilities = SPEED_MODES.map(({ speedMps }) =>
-    getRedrawProbability(speedMps, elapsedSec)
-  );
-  const stopProbabilities = SPEED_MODES.map(({ speedMps }) =>
-    getStopProbability(speedMps * elapsedSec)
-  );
-  return (offsetM: number, probabilities: number[]): number[] => {
-    const mixedProbabilities = transferProbability(
-      probabilities,
-      redrawProbabilities,
-      PRIOR_DISTRIBUTION
-    );
+  const stopOffsetsM = [
+    ...crossings.map(crossing => crossing.offsetM),
+    ...getWaypoints(route).map(waypoint => waypoint.offsetM),
+  ].filter(offsetM => offsetM >= minOffsetM && offsetM <= maxOffsetM);
+  return offsetM => {
     const isInStopZone = stopOffsetsM.some(
-      stopOffsetM => Math.abs(stopOffsetM - offsetM) <= STOP_ZONE.radiusM
+      stopOffsetM => Math.abs(stopOffsetM - offsetM) <= STOP_ZONE_RADIUS_M
     );
-    return isInStopZone
-      ? transferProbability(
-          mixedProbabilities,
-          stopProbabilities,
-          STANDING_DISTRIBUTION
-        )
-      : mixedProbabilities;
+    if (isInStopZone) return STOPS_PER_M.stopZone;
+    const isInRoad = crossings.some(
+      crossing =>
+        offsetM > crossing.offsetM && offsetM < getFeatureEndOffsetM(crossing)
+    );
+    return isInRoad ? STOPS_PER_M.road : STOPS_PER_M.elsewhere;
+  };
+}
+
+/** Learns the walker's usual pace, so that a slower drift at a curb is not taken for a crossing of the road. */
+export function updatePaceShares(
+  paceShares: number[],
+  modeProbabilities: number[],
+  elapsedSec: number
+): number[] {
+  const weight = 1 - Math.exp(-elapsedSec / PACE_MEMORY_SEC);
+  const movingProbability = 1 - modeProbabilities[0];
+  return paceShares.map((share, mode) => {
+    if (mode === 0) return 0;
+    const observed =
+      (1 - PACE_PRIOR_WEIGHT) * modeProbabilities[mode] +
+      PACE_PRIOR_WEIGHT * movingProbability * SPEED_MODES[mode].share;
+    return share + weight * (observed - movingProbability * share);
+  });
+}
+
+/** Returns a function from the mode probabilities of the bin at `startIndex` to those `elapsedSec` later. */
+export function createModeTransition(elapsedSec: number, paceShares: number[]) {
+  const startProbability = 1 - Math.exp(-elapsedSec / MEAN_STOP_DURATION_SEC);
+  const changeProbability = 1 - Math.exp(-elapsedSec / MEAN_PACE_DURATION_SEC);
+  return (
+    probabilities: Float64Array,
+    startIndex: number,
+    stopsPerM: number
+  ): number[] => {
+    let redrawn = probabilities[startIndex] * startProbability;
+    const predicted = [probabilities[startIndex] - redrawn];
+    for (let mode = 1; mode < SPEED_MODES.length; mode++) {
+      const distanceM = Math.abs(SPEED_MODES[mode].speedMps) * elapsedSec;
+      const probability = probabilities[startIndex + mode];
+      const moving = probability / (1 + stopsPerM * distanceM);
+      predicted[0] += probability - moving;
+      predicted[mode] = moving * (1 - changeProbability);
+      redrawn += moving * changeProbability;
+    }
+    for (let mode = 1; mode < SPEED_MODES.length; mode++) {
+      predicted[mode] += redrawn * paceShares[mode];
+    }
+    return predicted;
   };
 }

@@ -11,7 +11,7 @@ export const STEP_ADVANCE_DISTANCE_M = 8;
 /** A step point farther ahead along the route is near only because the route doubles back. */
 const MAX_STEP_LOOKAHEAD_M = 16;
 
-type StepPosition = Pick<RouteState, 'route' | 'progressM'>;
+export type StepPosition = Pick<RouteState, 'route' | 'progressM'>;
 
 /** Returns the last step whose point is at or before `progressM`, with the name and side that apply there. */
 export function getWalkedStep({ route, progressM }: StepPosition): Step {
@@ -22,18 +22,18 @@ export function getWalkedStep({ route, progressM }: StepPosition): Step {
   return { ...step, ...getWayAtOffset(step, progressM), offsetM: step.offsetM };
 }
 
-/** Advances `stepIndex` over each step point that is within 8 m of `position` or behind `progressM`. */
+/** Returns the last step whose point is behind `progressM` or has been within 8 m of a fix. */
 export function advanceStepIndex(
-  { route, progressM }: StepPosition,
-  stepIndex: number,
-  position: Coordinates
+  state: StepPosition & Pick<RouteState, 'stepIndex'>,
+  fix: Coordinates
 ): number {
+  const { route, progressM, stepIndex } = state;
   const isReached = (step: Step) =>
-    step.offsetM <= progressM ||
-    (step.offsetM - progressM <= MAX_STEP_LOOKAHEAD_M &&
-      getDistanceM(position, step) <= STEP_ADVANCE_DISTANCE_M);
+    step.offsetM - progressM <= MAX_STEP_LOOKAHEAD_M &&
+    (step.index <= stepIndex ||
+      getDistanceM(fix, step) <= STEP_ADVANCE_DISTANCE_M);
 
-  let index = stepIndex;
+  let { index } = getWalkedStep(state);
   while (index + 1 < route.steps.length && isReached(route.steps[index + 1])) {
     index += 1;
   }

@@ -1,70 +1,61 @@
-// Low-priority prompts between waypoints: intersections and reassurance. Brief verbosity omits them.
+// Low-priority prompts between waypoints: context features and reassurance. Brief verbosity omits them.
 
-import { formatFeatureSentence } from '@shoreline/shared';
+import {
+  formatFeatureSentence,
+  isFeatureSpoken,
+  type Feature,
+} from '@shoreline/shared';
 import { getWalkedStep } from '../position/stepAdvance';
-import type { Update } from '../types';
-import { getRouteFeatures, getWaypoints } from '../waypoints';
+import type { GuidanceState, Update } from '../types';
+import { getCurbClearanceM } from '../upcoming';
+import { getRouteFeatures, getWaypoints, isContextFeature } from '../waypoints';
 import {
   formatPromptDistance,
   roundPromptDistanceM,
-} from '../wording/formatWaypoints';
-import { getErrorMarginM, isOnCrossing } from './promptTiming';
-import {
-  emitText,
-  GUIDANCE_KEY_PREFIX,
-  type SpeechOptions,
-} from './speechEffects';
+} from '../wording/formatStep';
+import { CONTEXT_OPTIONS, emitText, wouldWaitInQueue } from './speechEffects';
 
-const INTERSECTION_DISTANCE_M = 21;
-/** An intersection this near a waypoint is not announced. */
-const INTERSECTION_RADIUS_M = 20;
-const REASSURANCE_INTERVAL_M = 100;
+/** A context feature is announced this far ahead, and an intersection only when it is this far from every waypoint. */
+const CONTEXT_DISTANCE_M = 21;
+const REASSURANCE_INTERVAL_M = 150;
 const MIN_REASSURANCE_CLEARANCE_M = 50;
+const CONTEXT_TTL_MS = 5000;
 
-const CONTEXT_OPTIONS: SpeechOptions = {
-  priority: 'status',
-  key: `${GUIDANCE_KEY_PREFIX}context`,
-  ttlMs: 5000,
-};
-
-function announceIntersection(update: Update): void {
-  const { state, format } = update;
-  const { route, progressM, prompts } = state;
-  const minOffsetM = Math.max(progressM, prompts.lastIntersectionOffsetM);
-  const intersection = getRouteFeatures(route)
-    .filter(feature => feature.type === 'intersection')
-    .find(({ offsetM }) => offsetM > minOffsetM);
-  if (
-    !intersection ||
-    intersection.offsetM - progressM > INTERSECTION_DISTANCE_M
-  ) {
-    return;
-  }
-
-  state.prompts = {
-    ...prompts,
-    lastIntersectionOffsetM: intersection.offsetM + INTERSECTION_RADIUS_M,
-    lastPromptOffsetM: progressM,
-  };
-  const isAtWaypoint = getWaypoints(route).some(
-    waypoint =>
-      Math.abs(waypoint.offsetM - intersection.offsetM) <= INTERSECTION_RADIUS_M
+/** Returns null for an intersection that the prompts of a waypoint cover. */
+function getSpokenFeature(
+  feature: Feature,
+  state: GuidanceState
+): Feature | null {
+  if (feature.type !== 'intersection') return feature;
+  const isAtWaypoint = getWaypoints(state.route).some(
+    ({ offsetM }) => Math.abs(offsetM - feature.offsetM) <= CONTEXT_DISTANCE_M
   );
-  if (isAtWaypoint) return;
-  const distanceM = roundPromptDistanceM(intersection.offsetM - progressM);
   const walkedName = getWalkedStep(state).name;
-  const streetNames = intersection.streetNames.filter(
-    name => name !== walkedName
+  const streetNames = feature.streetNames.filter(name => name !== walkedName);
+  return isAtWaypoint ? null : { ...feature, streetNames };
+}
+
+function takeFeatureText({ state, format }: Update): string | null {
+  const { route, progressM, prompts } = state;
+  const minOffsetM = Math.max(progressM, prompts.lastContextOffsetM);
+  const feature = getRouteFeatures(route).find(
+    candidate =>
+      candidate.offsetM > minOffsetM &&
+      isContextFeature(candidate) &&
+      isFeatureSpoken(candidate, format.verbosity)
   );
-  emitText(
-    update,
-    formatFeatureSentence({ ...intersection, streetNames }, distanceM, format),
-    CONTEXT_OPTIONS
+  if (!feature || feature.offsetM - progressM > CONTEXT_DISTANCE_M) return null;
+
+  const lastContextOffsetM = feature.offsetM + CONTEXT_DISTANCE_M;
+  state.prompts = { ...prompts, lastContextOffsetM };
+  const spokenFeature = getSpokenFeature(feature, state);
+  const distanceM = roundPromptDistanceM(feature.offsetM - progressM);
+  return (
+    spokenFeature && formatFeatureSentence(spokenFeature, distanceM, format)
   );
 }
 
-function announceReassurance(update: Update): void {
-  const { state, format } = update;
+function formatReassurance({ state, format }: Update): string | null {
   const { route, progressM, prompts } = state;
   const distanceM =
     getWaypoints(route)[prompts.waypointIndex].offsetM - progressM;
@@ -72,23 +63,21 @@ function announceReassurance(update: Update): void {
     progressM - prompts.lastPromptOffsetM < REASSURANCE_INTERVAL_M ||
     distanceM < MIN_REASSURANCE_CLEARANCE_M
   ) {
-    return;
+    return null;
   }
-
-  state.prompts = { ...prompts, lastPromptOffsetM: progressM };
   const { name, nameRelation } = getWalkedStep(state);
   const distance = formatPromptDistance(distanceM, format);
-  const text =
-    name !== null && nameRelation === 'along'
-      ? format.t('guidance.speech.continueAlong', { name, distance })
-      : format.t('guidance.speech.continue', { distance });
-  emitText(update, text, CONTEXT_OPTIONS);
+  return name !== null && nameRelation === 'along'
+    ? format.t('guidance.speech.continueAlong', { name, distance })
+    : format.t('guidance.speech.continue', { distance });
 }
 
 export function speakContextPrompts(update: Update): void {
-  const { state, format, isSpeechBusy } = update;
-  if (format.verbosity === 'brief' || isSpeechBusy) return;
-  if (isOnCrossing(state, getErrorMarginM(state))) return;
-  announceIntersection(update);
-  announceReassurance(update);
+  const { state, format, speech } = update;
+  if (format.verbosity === 'brief' || speech.isQuiet) return;
+  if (wouldWaitInQueue(update) || getCurbClearanceM(state) <= 0) return;
+  const text = takeFeatureText(update) ?? formatReassurance(update);
+  if (!text) return;
+  state.prompts = { ...state.prompts, lastPromptOffsetM: state.progressM };
+  emitText(update, text, { ...CONTEXT_OPTIONS, ttlMs: CONTEXT_TTL_MS });
 }

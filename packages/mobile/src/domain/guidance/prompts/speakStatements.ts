@@ -1,74 +1,122 @@
 import { joinSentences } from '../../speech/speechText';
-import { DIRECTION_INTERVAL_MS, isAwayFromRoute } from '../offRoute';
-import type { Update } from '../types';
-import { getWaypoints } from '../waypoints';
-import { getNoticeType } from '../wording/notice';
-import { getDueStage } from './promptTiming';
+import { isNearRouteEnd, isOnFinalApproach } from '../arrival';
+import type { Prompt, RoutePosition, Update } from '../types';
+import { findCurrentWaypointIndex, TURN_HOLD_DISTANCE_M } from '../upcoming';
+import { getWaypoints, isTurn, type Waypoint } from '../waypoints';
+import { findWayToRoute, isAwayFromRoute } from '../wayToRoute';
+import { formatArrivalOffer } from '../wording/formatArrival';
 import {
-  emitPrompt,
+  formatAssumedSide,
+  formatOrientation,
+} from '../wording/formatOrientation';
+import { getNoticeType } from '../wording/notice';
+import {
+  describeWaypoints,
+  fitDescription,
+  listSpokenWaypoints,
+} from './descriptions';
+import {
+  CONTEXT_OPTIONS,
+  emitInstructions,
   emitText,
   GPS_NOTICE_OPTIONS,
-  STATEMENT_OPTIONS,
+  toPrompts,
 } from './speechEffects';
 import {
   createStatement,
-  describeWaypoint,
-  formatDeparture,
+  describeWayAhead,
+  MAX_GROUP_DISTANCE_M,
 } from './statements';
 import {
-  advanceWaypoint,
   createPromptState,
-  emitTurnVibration,
-  recordPrompt,
+  getPreviewDistanceM,
+  recordDescription,
 } from './waypointPrompts';
 
-const GPS_LOSS_PREVIEW_DISTANCE_M = 80;
+/** While the walker is away from the route, the way to it is restated at this interval. */
+export const DIRECTION_INTERVAL_MS = 20_000;
+/** A description that would be due within this distance is spoken with the orientation instead. */
+const ORIENTATION_LOOKAHEAD_M = 15;
 
 export function speakStatement(
   update: Update,
-  introduction: string | null = null,
-  options = STATEMENT_OPTIONS
+  introduction: string | null = null
 ): void {
   const { state, nowMs } = update;
-  const statement = createStatement(state, update);
-  emitPrompt(
-    update,
-    { ...statement, text: joinSentences([introduction, statement.text]) },
-    options
-  );
-  state.restateAtMs = isAwayFromRoute(state)
-    ? nowMs + DIRECTION_INTERVAL_MS
-    : null;
-}
-
-/** The direction to the route is a straight line that may cross a road, so its first statement has a warning. */
-export function speakWayToRoute(
-  update: Update,
-  introduction: string | null
-): void {
-  speakStatement(update, introduction);
-  emitText(update, update.format.t('guidance.speech.straightLineWarning'));
+  emitInstructions(update, [
+    ...toPrompts([introduction]),
+    ...createStatement(state, update),
+  ]);
+  state.restateAtMs =
+    isAwayFromRoute(state) && findWayToRoute(state)
+      ? nowMs + DIRECTION_INTERVAL_MS
+      : null;
 }
 
 /** No prompt follows until GPS returns, so a nearby waypoint that is not yet described is described here. */
 export function announceGpsLoss(update: Update): void {
   const { state, effects, format } = update;
   const { waypointIndex, describedCount } = state.prompts;
+  const notice = format.t(`guidance.speech.gps.${state.gps.quality}`);
+  effects.push({ type: 'vibrate', pattern: 'warning' });
+  emitText(update, notice, GPS_NOTICE_OPTIONS);
+  if (getNoticeType(state)) return;
+
   const distanceM =
     getWaypoints(state.route)[waypointIndex].offsetM - state.progressM;
-  const needsPreview =
-    getNoticeType(state) === null &&
+  if (isNearRouteEnd(state)) {
+    emitInstructions(update, toPrompts(formatArrivalOffer(state, format)));
+  } else if (
     waypointIndex >= describedCount &&
-    distanceM <= GPS_LOSS_PREVIEW_DISTANCE_M;
-  effects.push({ type: 'vibrate', pattern: 'warning' });
-  emitText(update, format.t('guidance.speech.gps.lost'), GPS_NOTICE_OPTIONS);
-  if (needsPreview) {
-    emitPrompt(
-      update,
-      describeWaypoint(state, waypointIndex, format),
-      STATEMENT_OPTIONS
-    );
+    distanceM <= MAX_GROUP_DISTANCE_M
+  ) {
+    emitInstructions(update, describeWayAhead(state, update));
   }
+}
+
+function takeFirstDescription(update: Update, waypoint: Waypoint): Prompt[] {
+  const { state, format } = update;
+  const { progressM } = state;
+  const waypoints = listSpokenWaypoints(state, waypoint.index, format);
+  const dueOffsetM = waypoint.offsetM - getPreviewDistanceM(update, waypoint);
+  if (dueOffsetM - progressM > ORIENTATION_LOOKAHEAD_M) {
+    return describeWaypoints(waypoints.slice(0, 1), progressM, {
+      ...format,
+      omitsDetails: true,
+    });
+  }
+  // A walker stands while starting a journey, but keeps moving after leaving the route.
+  const prompts =
+    state.lastReroute?.reason === 'offRoute'
+      ? fitDescription(update, waypoints, format)
+      : describeWaypoints(waypoints, progressM, format);
+  recordDescription(update, waypoint, prompts);
+  return prompts;
+}
+
+function speakAssumedSide(update: Update): void {
+  const { state, format } = update;
+  const assumedSide = formatAssumedSide(state, format);
+  if (!assumedSide) return;
+  const offersCorrection =
+    !state.hasReachedRoute &&
+    !state.reportedSide &&
+    format.verbosity !== 'brief';
+  const offer = offersCorrection && format.t('guidance.speech.otherSideOffer');
+  emitText(update, joinSentences([assumedSide, offer]), CONTEXT_OPTIONS);
+}
+
+/** The walker can face any way, so a turn within TURN_HOLD_DISTANCE_M is replaced by the direction after it. */
+function getOrientationOffsetM(position: RoutePosition): number {
+  const { route, progressM } = position;
+  const index = findCurrentWaypointIndex({
+    ...position,
+    orientedAtOffsetM: -Infinity,
+  });
+  const waypoint = getWaypoints(route)[index];
+  const isAtTurn =
+    isTurn(waypoint) && waypoint.offsetM - progressM <= TURN_HOLD_DISTANCE_M;
+  return isAtTurn ? waypoint.offsetM : Math.min(progressM, waypoint.offsetM);
 }
 
 /** Speaks the direction to walk and the next waypoint, and restarts the prompts from the current progress. */
@@ -76,28 +124,21 @@ export function speakOrientation(
   update: Update,
   introduction: string | null
 ): void {
-  const { state, format } = update;
-  state.needsOrientation = false;
-  state.orientedAtOffsetM = state.progressM;
+  const { state } = update;
+  state.orientedAtOffsetM = getOrientationOffsetM(state);
   state.prompts = createPromptState(state);
-  const includesCue = getDueStage(state) === 'cue';
-  const { text, waypointIndexes } = describeWaypoint(
-    state,
-    state.prompts.waypointIndex,
-    format
-  );
-  emitPrompt(
-    update,
-    {
-      text: joinSentences([introduction, formatDeparture(state, update), text]),
-      waypointIndexes,
-      stage: includesCue ? 'cue' : undefined,
-    },
-    STATEMENT_OPTIONS
-  );
-  recordPrompt(state, waypointIndexes);
-  if (includesCue) {
-    emitTurnVibration(update);
-    advanceWaypoint(state);
+  state.needsOrientation = false;
+  state.restateAtMs = null;
+  if (isOnFinalApproach(state)) {
+    emitInstructions(update, toPrompts([introduction]));
+    return;
   }
+
+  const waypoint = getWaypoints(state.route)[state.prompts.waypointIndex];
+  const orientation = joinSentences([formatOrientation(state, update)]);
+  emitInstructions(update, [
+    ...toPrompts([introduction, orientation]),
+    ...takeFirstDescription(update, waypoint),
+  ]);
+  speakAssumedSide(update);
 }

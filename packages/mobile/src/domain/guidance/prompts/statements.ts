@@ -7,151 +7,91 @@ import {
   type FormatContext,
 } from '@shoreline/shared';
 import { joinSentences } from '../../speech/speechText';
-import { STEP_ADVANCE_DISTANCE_M } from '../position/stepAdvance';
-import { formatAssumedSide } from '../streetSide';
+import { isNearRouteEnd, isOnFinalApproach } from '../arrival';
+import { hasGpsSignal } from '../position/gpsHealth';
+import { getWalkedStep } from '../position/stepAdvance';
 import type { GuidanceState, Prompt } from '../types';
 import {
   findCurrentWaypointIndex,
+  findUpcomingCrossing,
   getRemainingWalk,
-  hasSetOff,
+  getUpcomingStep,
+  isOrientationCurrent,
 } from '../upcoming';
-import { getWaypoints, isDestination, type Waypoint } from '../waypoints';
+import { formatEntrancePosition } from '../wording/formatArrival';
 import {
+  formatAssumedSide,
   formatOrientation,
-  formatRouteDirection,
-  formatVectorToRoute,
   type DirectionContext,
 } from '../wording/formatOrientation';
 import {
   formatStepAhead,
   getWalkFormat,
-  type WalkFormat,
-} from '../wording/formatStep';
-import {
-  formatCue,
-  formatPreview,
   roundPromptDistanceM,
-} from '../wording/formatWaypoints';
-import { getNoticeType } from '../wording/notice';
-import { createChainedPrompt } from './promptChain';
-import { MIN_PREVIEW_DISTANCE_M } from './promptTiming';
+} from '../wording/formatStep';
+import { getNoticeType, listNoticeSentences } from '../wording/notice';
+import { describeWaypoints, listSpokenWaypoints } from './descriptions';
+import { toPrompts } from './speechEffects';
 
-/** What follows a more distant waypoint is left to that waypoint's preview. */
-const MAX_CHAIN_DISTANCE_M = 80;
+/** The rest of a more distant group is left to its own description. */
+export const MAX_GROUP_DISTANCE_M = 80;
 
-/** Describes a crossing or stairs that is still ahead although the turn onto it is behind. */
-function formatPendingFeature(
-  passedWaypoint: Waypoint | undefined,
-  progressM: number,
-  format: FormatContext
-): string | null {
-  return passedWaypoint?.feature && progressM < passedWaypoint.endOffsetM
-    ? formatFeatureSentence(passedWaypoint.feature, null, format)
-    : null;
-}
-
-export function describeWaypoint(
-  { route, progressM }: GuidanceState,
-  waypointIndex: number,
-  format: WalkFormat
-): Prompt {
-  const waypoints = getWaypoints(route);
-  const waypoint = waypoints[waypointIndex];
-  const distanceM = waypoint.offsetM - progressM;
-  const cueRangeM = waypoint.step ? STEP_ADVANCE_DISTANCE_M : 0;
-  const instruction =
-    distanceM <= cueRangeM && !isDestination(waypoint)
-      ? formatCue(waypoint, false, format)
-      : formatPreview(waypoint, distanceM, format);
-  const stage = distanceM < MIN_PREVIEW_DISTANCE_M ? 'approach' : 'preview';
-  const pendingFeature = formatPendingFeature(
-    waypoints[waypointIndex - 1],
-    progressM,
-    format
-  );
-  const text = joinSentences([pendingFeature, instruction]);
-  if (distanceM > MAX_CHAIN_DISTANCE_M) {
-    return { text, waypointIndexes: [waypointIndex] };
-  }
-  return createChainedPrompt(
-    text,
-    { waypoints, waypointIndex, stage, describedCount: 0 },
-    format
-  );
-}
-
-/** Describes the current waypoint and, when that is only a feature, also the next turn. */
-function describeWayAhead(state: GuidanceState, format: WalkFormat): Prompt {
-  const waypoints = getWaypoints(state.route);
-  const currentIndex = findCurrentWaypointIndex(state);
-  const prompt = describeWaypoint(state, currentIndex, format);
-  const turnIndex = waypoints.findIndex(
-    ({ step }, index) => index >= currentIndex && step
-  );
-  const { step } = waypoints[turnIndex];
-  if (!step || prompt.waypointIndexes.includes(turnIndex)) return prompt;
-  const distanceM = roundPromptDistanceM(step.offsetM - state.progressM);
-  return {
-    text: joinSentences([
-      prompt.text,
-      formatStepAhead(step, distanceM, format),
-    ]),
-    waypointIndexes: [...prompt.waypointIndexes, turnIndex],
-  };
-}
-
-/** Returns the statement for a state in which the route's next instruction does not apply, else null. */
-function formatException(
+/** Describes the current group of waypoints or, on the final approach, the position of the entrance. */
+export function describeWayAhead(
   state: GuidanceState,
   context: DirectionContext
-): string | null {
-  const { t } = context.format;
-  const type = getNoticeType(state);
-  if (type === 'paused' || type === 'rerouting') {
-    return t(`guidance.speech.${type}`);
+): Prompt[] {
+  if (isOnFinalApproach(state)) {
+    return toPrompts([formatEntrancePosition(state, context)]);
   }
-  if (type === 'wrongWay') {
-    return joinSentences([
-      t('guidance.speech.wrongWay'),
-      formatRouteDirection(state, context),
-    ]);
-  }
-  return type && formatVectorToRoute(state, context);
-}
-
-export function formatDeparture(
-  state: GuidanceState,
-  context: DirectionContext
-): string {
-  const { t, verbosity } = context.format;
-  const assumedSide = formatAssumedSide(state, context.format);
-  const offersCorrection =
-    assumedSide !== null && state.lastReroute === null && verbosity !== 'brief';
-  return joinSentences([
-    t('instructions.sentence', { clause: formatOrientation(state, context) }),
-    assumedSide,
-    offersCorrection ? t('guidance.speech.otherSideOffer') : null,
-  ]);
+  const { progressM } = state;
+  const format = getWalkFormat(state, context.format);
+  const waypoints = listSpokenWaypoints(
+    state,
+    findCurrentWaypointIndex(state),
+    format
+  ).filter(
+    (_, index, [first]) =>
+      index === 0 || first.offsetM - progressM <= MAX_GROUP_DISTANCE_M
+  );
+  const prompts = describeWaypoints(waypoints, progressM, format);
+  if (waypoints.some(({ step }) => step)) return prompts;
+  const step = getUpcomingStep(state);
+  const distanceM = roundPromptDistanceM(step.offsetM - progressM);
+  return [...prompts, ...toPrompts([formatStepAhead(step, distanceM, format)])];
 }
 
 export function createStatement(
   state: GuidanceState,
   context: DirectionContext
-): Prompt {
-  const format = getWalkFormat(state, context.format);
-  const isGpsLost = state.gps.quality === 'lost' && state.status !== 'paused';
-  const gpsNotice = isGpsLost ? format.t('guidance.speech.gps.lost') : null;
-  const exception = formatException(state, context);
-  if (exception) {
-    return { text: joinSentences([gpsNotice, exception]), waypointIndexes: [] };
+): Prompt[] {
+  const { gps, status } = state;
+  const gpsNotice =
+    hasGpsSignal(gps) || status === 'paused'
+      ? null
+      : context.format.t(`guidance.speech.gps.${gps.quality}`);
+  const noticeType = getNoticeType(state);
+  if (noticeType) {
+    return toPrompts([
+      gpsNotice,
+      ...listNoticeSentences(noticeType, state, context),
+    ]);
   }
-
-  const orientation = hasSetOff(state) ? null : formatDeparture(state, context);
-  const { text, waypointIndexes } = describeWayAhead(state, format);
-  return {
-    text: joinSentences([gpsNotice, orientation, text]),
-    waypointIndexes,
-  };
+  const offer = isNearRouteEnd(state)
+    ? context.format.t('guidance.speech.arrivalOffer', {
+        name: state.destinationName,
+      })
+    : null;
+  const wayAhead = [...describeWayAhead(state, context), ...toPrompts([offer])];
+  if (!isOrientationCurrent(state) || isOnFinalApproach(state)) {
+    return [...toPrompts([gpsNotice]), ...wayAhead];
+  }
+  const orientation = joinSentences([formatOrientation(state, context)]);
+  return [
+    ...toPrompts([gpsNotice, orientation]),
+    ...wayAhead,
+    ...toPrompts([formatAssumedSide(state, context.format)]),
+  ];
 }
 
 /** Example: "610 meters to Riverside Chemist, about 9 minutes." */
@@ -164,5 +104,39 @@ export function formatRemainingWalk(
     distance: formatSpokenDistance(distanceM, format),
     duration: formatSpokenDuration(durationSec, format.t),
     name: state.destinationName,
+  });
+}
+
+function isLocatedOnRoute(state: GuidanceState): boolean {
+  return (
+    state.status === 'guiding' &&
+    !getNoticeType(state) &&
+    hasGpsSignal(state.gps)
+  );
+}
+
+/** Returns the street that the walker is following, as far as the route and the fixes show it. */
+export function findWalkedStreetName(state: GuidanceState): string | null {
+  const { name, nameRelation } = getWalkedStep(state);
+  return isLocatedOnRoute(state) && nameRelation === 'along' ? name : null;
+}
+
+/** Returns everything that is mapped about the current or next crossing of the route. */
+export function formatNextCrossing(
+  state: GuidanceState,
+  format: FormatContext
+): string {
+  if (!isLocatedOnRoute(state)) {
+    return format.t('guidance.speech.crossingUnknown');
+  }
+  const crossing = findUpcomingCrossing(state);
+  if (!crossing) return format.t('guidance.speech.noMoreCrossings');
+  const distanceM =
+    crossing.offsetM > state.maxProgressM
+      ? roundPromptDistanceM(crossing.offsetM - state.progressM)
+      : null;
+  return formatFeatureSentence(crossing, distanceM, {
+    ...format,
+    verbosity: 'detailed',
   });
 }

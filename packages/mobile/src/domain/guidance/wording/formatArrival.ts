@@ -1,23 +1,60 @@
-// Words the arrival with no more certainty than the last measured position gives.
+// Words the final approach and the arrival with no more certainty than the estimate has.
 
 import {
   formatArrivalSentence,
   formatList,
-  type CrossingFeature,
   type FormatContext,
 } from '@shoreline/shared';
 import { joinSentences } from '../../speech/speechText';
 import {
+  getVectorToEntrance,
   isArrivalCertain,
   isAtRouteEnd,
   listUnconfirmedHazards,
-} from '../arrivalCertainty';
-import type { GuidanceState, RouteState } from '../types';
-import { lowercaseFirstLetter } from './formatWaypoints';
+} from '../arrival';
+import type { GuidanceState } from '../types';
+import {
+  formatRelativeDirection,
+  type DirectionContext,
+} from './formatOrientation';
+import { formatPromptDistance } from './formatStep';
+import { formatCrossedWay } from './formatWaypoints';
+
+function getEntranceValues(state: GuidanceState, context: DirectionContext) {
+  const { distanceM, bearingDeg } = getVectorToEntrance(state);
+  return {
+    name: state.destinationName,
+    distance: formatPromptDistance(distanceM, context.format),
+    direction: formatRelativeDirection(bearingDeg, context),
+  };
+}
+
+/** Example: "Entrance: about 30 meters, at 1 o'clock." */
+export function formatEntrancePosition(
+  state: GuidanceState,
+  context: DirectionContext
+): string {
+  const key = state.route.arrival.isEntranceMapped ? 'entrance' : 'destination';
+  return context.format.t(
+    `guidance.speech.approach.${key}`,
+    getEntranceValues(state, context)
+  );
+}
+
+/** Example: "20 meters, at 1 o'clock." */
+export function formatEntranceUpdate(
+  state: GuidanceState,
+  context: DirectionContext
+): string {
+  return context.format.t(
+    'guidance.speech.approach.update',
+    getEntranceValues(state, context)
+  );
+}
 
 /** Examples: "You have arrived", "You are near". */
 export function formatArrivalHeading(
-  state: RouteState | null,
+  state: GuidanceState | null,
   { t }: FormatContext
 ): string {
   return t(
@@ -27,7 +64,7 @@ export function formatArrivalHeading(
 
 /** Examples: "You have arrived at Riverside Chemist.", "You are near Riverside Chemist." */
 export function formatArrivalStatus(
-  state: RouteState | null,
+  state: GuidanceState | null,
   name: string,
   { t }: FormatContext
 ): string {
@@ -37,19 +74,35 @@ export function formatArrivalStatus(
   );
 }
 
-function formatCrossingWarning(
-  crossings: CrossingFeature[],
-  { t }: FormatContext
-): string | null {
-  if (crossings.length === 0) return null;
-  const names = crossings.flatMap(({ streetNames, crossedWayType }) =>
-    streetNames.length > 0
-      ? streetNames
-      : t(`guidance.arrival.crossedWay.${crossedWayType}`)
-  );
-  return t('guidance.arrival.crossingAhead', {
-    names: formatList([...new Set(names)], t),
-  });
+/** Returns an empty string when every hazard is behind the walker. */
+function formatHazardWarning(
+  state: GuidanceState,
+  format: FormatContext
+): string {
+  const { t } = format;
+  const hazards = listUnconfirmedHazards(state);
+  const names = hazards
+    .filter(hazard => hazard.type === 'crossing')
+    .map(crossing => formatCrossedWay(crossing, format));
+  return joinSentences([
+    names.length > 0 &&
+      t('guidance.arrival.crossingAhead', {
+        names: formatList([...new Set(names)], t),
+      }),
+    hazards.some(({ type }) => type === 'stairs') &&
+      t('guidance.arrival.stairsAhead'),
+  ]);
+}
+
+/** Returns the sentences that offer "I'm here". */
+export function formatArrivalOffer(
+  state: GuidanceState,
+  format: FormatContext
+): string[] {
+  return [
+    formatHazardWarning(state, format),
+    format.t('guidance.speech.arrivalOffer', { name: state.destinationName }),
+  ];
 }
 
 /** Returns what may remain of the route, or null when the arrival is certain. */
@@ -58,46 +111,43 @@ export function formatArrivalWarning(
   format: FormatContext
 ): string | null {
   if (isArrivalCertain(state)) return null;
-  const hazards = listUnconfirmedHazards(state);
-  if (hazards.length === 0) {
-    return format.t(
-      `guidance.arrival.${state.gps.quality === 'lost' ? 'gpsLost' : 'fartherOn'}`
-    );
+  if (state.arrivalSource === 'user') return formatHazardWarning(state, format);
+  if (state.arrivalSource === 'router') {
+    return format.t('guidance.arrival.otherWay');
   }
-  const crossings = hazards.filter(hazard => hazard.type === 'crossing');
-  const hasStairs = hazards.some(({ type }) => type === 'stairs');
-  return joinSentences([
-    formatCrossingWarning(crossings, format),
-    hasStairs ? format.t('guidance.arrival.stairsAhead') : null,
-  ]);
+  return isAtRouteEnd(state) ? null : format.t('guidance.arrival.fartherOn');
 }
 
-/** The distance to the entrance is given only from the end of the route. */
+/** The side of the entrance applies only on the route, and its distance only at the end of the route. */
 function formatDestinationPosition(
   state: GuidanceState,
   format: FormatContext
 ): string | null {
   const { arrival } = state.route;
+  if (state.arrivalSource !== 'estimate') return null;
   if (!isAtRouteEnd(state)) {
     return (
-      arrival.side && format.t(`guidance.speech.expectedSide.${arrival.side}`)
+      arrival.side &&
+      format.t(`instructions.arrival.expectedSide.${arrival.side}`)
     );
   }
   return state.isFinalLeg ? formatArrivalSentence(arrival, format) : null;
+}
+
+export function listArrivalSentences(
+  state: GuidanceState,
+  format: FormatContext
+): (string | null)[] {
+  return [
+    formatArrivalStatus(state, state.destinationName, format),
+    formatArrivalWarning(state, format),
+    formatDestinationPosition(state, format),
+  ];
 }
 
 export function formatArrival(
   state: GuidanceState,
   format: FormatContext
 ): string {
-  const position = formatDestinationPosition(state, format);
-  return joinSentences([
-    formatArrivalStatus(state, state.destinationName, format),
-    formatArrivalWarning(state, format),
-    position && listUnconfirmedHazards(state).length > 0
-      ? format.t('guidance.speech.otherwise', {
-          sentence: lowercaseFirstLetter(position),
-        })
-      : position,
-  ]);
+  return joinSentences(listArrivalSentences(state, format));
 }

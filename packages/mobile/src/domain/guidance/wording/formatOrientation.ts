@@ -2,39 +2,26 @@
 
 import {
   formatDirection,
+  formatList,
   formatStepInstruction,
-  getPlaneBearingDeg,
-  getPlaneDistanceM,
-  getPointAtOffset,
+  type FormatContext,
   type Step,
 } from '@shoreline/shared';
-import { getWalkedStep } from '../position/stepAdvance';
+import { getDistanceToRouteM } from '../position/estimate';
+import { getWalkedStep, type StepPosition } from '../position/stepAdvance';
+import { getRouteSide } from '../streetSide';
+import type { EventContext, GuidanceState, RoutePosition } from '../types';
 import {
-  BEARING_SPAN_M,
-  getBearingAtOffsetDeg,
-  getRouteGeometry,
-} from '../routeGeometry';
-import type { EventContext, GuidanceState } from '../types';
-import { formatPromptDistance } from './formatWaypoints';
-
-/** Within this distance of the start, the bearing of the first step applies. */
-const DEPARTURE_RANGE_M = 5;
+  getPassedOffsetM,
+  getRouteBearingDeg,
+  getUpcomingStep,
+  TURN_HOLD_DISTANCE_M,
+} from '../upcoming';
+import { findWayToRoute } from '../wayToRoute';
+import { formatPromptDistance } from './formatStep';
+import { formatAtLandmark, lowercaseFirstLetter } from './formatWaypoints';
 
 export type DirectionContext = Pick<EventContext, 'headingDeg' | 'format'>;
-
-/** Returns the route's direction at `progressM`, without looking past the next turn. */
-export function getRouteBearingDeg(state: GuidanceState): number {
-  const step = getWalkedStep(state);
-  if (step.index === 0 && state.progressM < DEPARTURE_RANGE_M) {
-    return step.bearingDeg;
-  }
-  const lastOffsetM =
-    step.offsetM + Math.max(0, step.distanceM - BEARING_SPAN_M);
-  return getBearingAtOffsetDeg(
-    getRouteGeometry(state.route),
-    Math.min(state.progressM, lastOffsetM)
-  );
-}
 
 /** Examples: "at 2 o'clock", or "to the northeast" when `headingDeg` is null. */
 export function formatRelativeDirection(
@@ -47,28 +34,56 @@ export function formatRelativeDirection(
   });
 }
 
-/** Example: "Head north along Alder Street, at 2 o'clock". */
+/** Returns a position after the turns that are passed, and before the turn that is spoken next. */
+function getOrientationPosition(position: RoutePosition): StepPosition {
+  const turnOffsetM = getUpcomingStep(position).offsetM;
+  const progressM = Math.max(
+    getPassedOffsetM(position),
+    Math.min(position.progressM, turnOffsetM - 1)
+  );
+  return { route: position.route, progressM };
+}
+
+/** Examples: "Head north along Alder Street, at 2 o'clock", "At the corner, head west along 5th Avenue". */
 export function formatOrientation(
-  state: GuidanceState,
+  state: RoutePosition,
   context: DirectionContext
 ): string {
   const { headingDeg, format } = context;
-  const bearingDeg = getRouteBearingDeg(state);
+  const position = getOrientationPosition(state);
+  const bearingDeg = getRouteBearingDeg(position);
   // A crossing at the start of the step is announced separately while it is still ahead.
-  const { crossedStreetName, crossingSide, ...step } = getWalkedStep(state);
+  const { crossedStreetName, crossingSide, ...step } = getWalkedStep(position);
   const departureStep: Step = {
     ...step,
     index: 0,
     maneuver: 'straight',
     bearingDeg,
   };
-  const instruction = formatStepInstruction(departureStep, format);
+  const clause = formatStepInstruction(departureStep, format);
+  const isAtTurn =
+    step.index > 0 && state.progressM - step.offsetM <= TURN_HOLD_DISTANCE_M;
+  const instruction = isAtTurn
+    ? formatAtLandmark(step, lowercaseFirstLetter(clause), format)
+    : clause;
   return headingDeg === null
     ? instruction
     : format.t('guidance.speech.orientation', {
         instruction,
         direction: formatRelativeDirection(bearingDeg, context),
       });
+}
+
+/** Example: "The road should be on your right." */
+export function formatAssumedSide(
+  state: RoutePosition,
+  { t }: FormatContext
+): string | null {
+  const position = getOrientationPosition(state);
+  const { roadSide } = getWalkedStep(position);
+  return roadSide && getRouteSide(position)
+    ? t(`guidance.speech.assumedSide.${roadSide}`)
+    : null;
 }
 
 /** Example: "The route continues at 6 o'clock." */
@@ -80,35 +95,40 @@ export function formatRouteDirection(
   return context.format.t('guidance.speech.routeContinues', { direction });
 }
 
-/** Returns the straight line from the last fix to the route, or null without a fix. */
-export function getVectorToRoute({
-  route,
-  lastFix,
-  nearestOffsetM,
-}: GuidanceState) {
-  if (!lastFix) return null;
-  const geometry = getRouteGeometry(route);
-  const point = geometry.toPlanePoint(lastFix);
-  const routePoint = getPointAtOffset(geometry, nearestOffsetM);
-  return {
-    distanceM: getPlaneDistanceM(point, routePoint),
-    bearingDeg: getPlaneBearingDeg(point, routePoint),
-  };
-}
-
-/** Example: "The route is about 40 meters away, at 8 o'clock." */
-export function formatVectorToRoute(
+/** Example: "Go back the way you came: about 40 meters, at 6 o'clock." and "You may have to cross Mill Lane again." */
+export function listWayToRouteSentences(
   state: GuidanceState,
   context: DirectionContext
-): string {
+): string[] {
   const { format } = context;
-  const vector = getVectorToRoute(state);
-  if (!vector) return format.t('guidance.speech.waitingForLocation');
-  return format.t(
-    `guidance.speech.${state.status === 'joining' ? 'routeStart' : 'routePosition'}`,
-    {
-      distance: formatPromptDistance(vector.distanceM, format),
-      direction: formatRelativeDirection(vector.bearingDeg, context),
-    }
-  );
+  const { t } = format;
+  if (!state.lastFix) return [t('guidance.speech.waitingForLocation')];
+  const way = findWayToRoute(state);
+  const distanceM =
+    way && !state.warning
+      ? way.distanceM
+      : getDistanceToRouteM(state, state.lastFix);
+  const distance = formatPromptDistance(distanceM, format);
+  if (!way) {
+    const { name } = getWalkedStep(state);
+    return [
+      name === null
+        ? t('guidance.speech.routeDistance', { distance })
+        : t('guidance.speech.routeDistanceNear', { distance, name }),
+      t('guidance.speech.noKnownWay'),
+    ];
+  }
+
+  const direction = formatRelativeDirection(way.bearingDeg, context);
+  if (!state.trail) {
+    return [t('guidance.speech.routeStart', { distance, direction })];
+  }
+  // A warning may be GPS drift, whose direction can point into the road.
+  const instruction = state.warning
+    ? t('guidance.speech.goBackIfSo', { distance })
+    : t('guidance.speech.goBack', { distance, direction });
+  const names = formatList(way.roadNames, t);
+  return names
+    ? [instruction, t('guidance.speech.crossAgain', { names })]
+    : [instruction];
 }

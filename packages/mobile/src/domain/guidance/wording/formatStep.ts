@@ -9,6 +9,9 @@ import {
 } from '@shoreline/shared';
 import type { GuidanceState } from '../types';
 
+/** A finer spoken distance would claim more precision than GPS has. */
+export const DISTANCE_INCREMENT_M = 5;
+
 export type WalkFormat = FormatContext & Pick<GuidanceState, 'destinationName'>;
 
 export function getWalkFormat(
@@ -16,6 +19,20 @@ export function getWalkFormat(
   format: FormatContext
 ): WalkFormat {
   return { ...format, destinationName };
+}
+
+export function roundPromptDistanceM(distanceM: number): number {
+  return (
+    Math.max(1, Math.round(distanceM / DISTANCE_INCREMENT_M)) *
+    DISTANCE_INCREMENT_M
+  );
+}
+
+export function formatPromptDistance(
+  distanceM: number,
+  format: FormatContext
+): string {
+  return formatSpokenDistance(roundPromptDistanceM(distanceM), format);
 }
 
 export function formatStepTitle(step: Step, format: WalkFormat): string {

@@ -176,3 +176,53 @@ describe('reduceSpeechQueue', () => {
     expect(effects).toEqual(['start turn']);
   });
 });
+
+it('does not replay an interrupted utterance with isReplayable false', () => {
+  const effects = replayEvents([
+    createRequestEvent('address', { priority: 'answer', isReplayable: false }),
+    createRequestEvent('turn', { priority: 'alert' }),
+    createFinishEvent(2),
+  ]);
+
+  expect(effects.slice(2)).toEqual([
+    'interrupted address',
+    'start turn',
+    'finished turn',
+  ]);
+});
+
+describe('a quiet period', () => {
+  const quietEvent: SpeechEvent = {
+    type: 'quietChanged',
+    isQuiet: true,
+    nowMs: 0,
+  };
+
+  it('stops the current utterance, and still speaks an alert', () => {
+    const effects = replayEvents([
+      createRequestEvent('status'),
+      quietEvent,
+      createRequestEvent('stairs', { priority: 'alert' }),
+    ]);
+
+    expect(effects).toEqual([
+      'start status',
+      'stop',
+      'cancelled status',
+      'start stairs',
+    ]);
+  });
+
+  it.each([
+    { nowMs: 59_000, expected: [] },
+    { nowMs: 60_000, expected: ['start battery'] },
+  ])('holds a status for 60 s (tick at $nowMs ms)', ({ nowMs, expected }) => {
+    const effects = replayEvents([
+      quietEvent,
+      createRequestEvent('battery', {}, 40_000),
+      { type: 'tick', nowMs },
+    ]);
+
+    expect(effects).toEqual(expected);
+  });
+});

@@ -1,6 +1,6 @@
 import type { ListenerContext } from '../../types';
 import { tickReceived } from '../device/slice';
-import { selectIsSpeaking } from './slice';
+import { selectIsQuiet, selectIsSpeaking } from './slice';
 import { sendSpeechEvent } from './thunks';
 
 export function startSpeechListeners({
@@ -11,7 +11,7 @@ export function startSpeechListeners({
   startListening({
     actionCreator: tickReceived,
     effect: () => {
-      if (selectIsSpeaking(getState()))
+      if (selectIsSpeaking(getState()) || selectIsQuiet(getState()))
         dispatch(sendSpeechEvent({ type: 'tick' }));
     },
   });

@@ -55,5 +55,7 @@ export const utteranceEnded = createAction<{
 export const selectSpeechQueue = (state: RootState) => state.speech.queue;
 export const selectIsSpeaking = (state: RootState) =>
   state.speech.queue.current !== null;
+export const selectIsQuiet = (state: RootState) =>
+  state.speech.queue.quietUntilMs !== null;
 export const selectLiveRegionUtterance = (state: RootState) =>
   state.speech.liveRegionUtterance;

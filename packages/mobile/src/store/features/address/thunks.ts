@@ -1,15 +1,24 @@
 import { toCoordinates, type Coordinates } from '@shoreline/shared';
 import type { TFunction } from 'i18next';
+import {
+  GUIDANCE_KEY_PREFIX,
+  isAlertInProgress,
+} from '../../../domain/guidance/prompts/speechEffects';
+import { findWalkedStreetName } from '../../../domain/guidance/prompts/statements';
 import { formatSurroundings } from '../../../domain/location/formatSurroundings';
+import { joinSentences } from '../../../domain/speech/speechText';
 import { fetchLocationDescription } from '../../../services/places';
 import type { RequestErrorCode } from '../../../services/RequestError';
 import { selectHeadingDeg } from '../../core/device/slice';
 import { waitForCurrentFix } from '../../core/device/thunks';
+import { waitForState } from '../../core/observeState';
 import { selectIsPermissionGranted } from '../../core/permissions/slice';
 import { loadRemoteResult } from '../../core/remoteResult';
 import { selectFormatContext } from '../../core/settings/slice';
+import { selectSpeechQueue } from '../../core/speech/slice';
 import { speakText } from '../../core/speech/thunks';
 import type { AppThunk, RootState } from '../../types';
+import { selectGuidance } from '../guidance/slice';
 import { addressSlice } from './slice';
 
 export function loadAddress(coordinates: Coordinates) {
@@ -36,6 +45,12 @@ function formatAddressError(errorCode: RequestErrorCode, t: TFunction): string {
   );
 }
 
+function formatRouteStreet(state: RootState, t: TFunction): string | null {
+  const session = selectGuidance(state);
+  const name = session && findWalkedStreetName(session);
+  return name && t('address.onRoute', { name });
+}
+
 /** Resolves to the answer to "Where am I": the address, the cross streets and the heading. */
 export function describeCurrentLocation(): AppThunk<Promise<string>> {
   return async (dispatch, getState, { t }) => {
@@ -43,9 +58,16 @@ export function describeCurrentLocation(): AppThunk<Promise<string>> {
     if (!fix) return formatMissingFix(getState(), t);
 
     const { data, errorCode } = await dispatch(loadAddress(fix));
+    // The heading is read after any prompt in progress, during which the user may turn.
+    await dispatch(
+      waitForState(state => !isAlertInProgress(selectSpeechQueue(state)))
+    );
     const addressText = data
       ? t('address.near', { address: data.address })
-      : formatAddressError(errorCode, t);
+      : joinSentences([
+          formatAddressError(errorCode, t),
+          formatRouteStreet(getState(), t),
+        ]);
     const surroundings = formatSurroundings(
       data?.crossStreets ?? [],
       selectHeadingDeg(getState()),
@@ -62,7 +84,9 @@ export function speakCurrentLocation(): AppThunk<Promise<void>> {
       speakText({
         text,
         priority: 'answer',
-        key: 'address',
+        // With this prefix, Pause and End cancel it.
+        key: `${GUIDANCE_KEY_PREFIX}address`,
+        isReplayable: false,
         interruptsSameKey: true,
       })
     );

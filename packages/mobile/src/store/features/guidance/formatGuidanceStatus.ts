@@ -11,8 +11,8 @@ import { formatArrivalHeading } from '../../../domain/guidance/wording/formatArr
 import {
   formatStepTitle,
   getWalkFormat,
+  roundPromptDistanceM,
 } from '../../../domain/guidance/wording/formatStep';
-import { roundPromptDistanceM } from '../../../domain/guidance/wording/formatWaypoints';
 import { formatNotice } from '../../../domain/guidance/wording/notice';
 import type { NotificationContent } from '../../../platform/notifications';
 import { selectHeadingDeg } from '../../core/device/slice';

@@ -17,7 +17,7 @@ import { selectIsJourneyActive } from '../journey/slice';
 import { selectIsStoppedByLock } from './selectors';
 import { sendEventUnlessLocked } from './sendGuidanceEvent';
 import { selectGuidance } from './slice';
-import { announceStopByLock, resumeGuidance } from './thunks';
+import { announceStopByLock, loadStoredWalk, resumeGuidance } from './thunks';
 
 function handleLockChange(isStoppedByLock: boolean): AppThunk {
   return (dispatch, getState) => {
@@ -37,6 +37,7 @@ function handleLockChange(isStoppedByLock: boolean): AppThunk {
 
 export function startGuidanceListeners(context: ListenerContext): void {
   const { dispatch, getState, startListening } = context;
+  dispatch(loadStoredWalk());
 
   startListening({
     actionCreator: fixReceived,

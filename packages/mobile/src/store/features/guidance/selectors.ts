@@ -1,9 +1,12 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { canReportOtherSide } from '../../../domain/guidance/streetSide';
 import type { DirectionContext } from '../../../domain/guidance/wording/formatOrientation';
 import { selectHeadingDeg, selectIsOnScreen } from '../../core/device/slice';
 import { selectIsPermissionGranted } from '../../core/permissions/slice';
 import { selectFormatContext } from '../../core/settings/slice';
 import type { RootState } from '../../types';
+import { selectIsJourneyActive } from '../journey/slice';
+import { selectGuidance } from './slice';
 
 export const selectDirectionContext = createSelector(
   [selectHeadingDeg, selectFormatContext],
@@ -17,5 +20,14 @@ export function selectIsStoppedByLock(state: RootState): boolean {
   return (
     !selectIsOnScreen(state) &&
     !selectIsPermissionGranted(state, 'backgroundLocation')
+  );
+}
+
+export function selectCanReportOtherSide(state: RootState): boolean {
+  const session = selectGuidance(state);
+  return (
+    selectIsJourneyActive(state) &&
+    session !== null &&
+    canReportOtherSide(session)
   );
 }

@@ -3,8 +3,8 @@
 import type { RouteRequest, WalkingRoute } from '@shoreline/shared';
 import { reduceGuidance } from '../../../domain/guidance/guidanceMachine';
 import {
+  getSpeechContext,
   GUIDANCE_KEY_PREFIX,
-  isAlertInProgress,
 } from '../../../domain/guidance/prompts/speechEffects';
 import type {
   GuidanceEffect,
@@ -12,10 +12,12 @@ import type {
   GuidanceState,
   RerouteRequest,
 } from '../../../domain/guidance/types';
+import { getWalkTotals } from '../../../domain/guidance/upcoming';
 import type { HttpClient } from '../../../services/httpClient';
 import { getErrorCode } from '../../../services/RequestError';
 import { fetchRoutes } from '../../../services/routes';
 import { createEventSender } from '../../core/machineRunner';
+import { selectIsPermissionGranted } from '../../core/permissions/slice';
 import { selectAccountSettings } from '../../core/settings/slice';
 import { selectSpeechQueue } from '../../core/speech/slice';
 import { cancelSpeech, speakText } from '../../core/speech/thunks';
@@ -34,9 +36,11 @@ async function fetchRerouteResult(
     const [route] = await fetchRoutes(http, request);
     return { type: 'rerouteSucceeded', requestedAtMs, route };
   } catch (error) {
-    const failure =
-      getErrorCode(error) === 'offline' ? 'offline' : 'unavailable';
-    return { type: 'rerouteFailed', requestedAtMs, failure };
+    return {
+      type: 'rerouteFailed',
+      requestedAtMs,
+      errorCode: getErrorCode(error),
+    };
   }
 }
 
@@ -61,7 +65,7 @@ function loadReroute(
 
 function executeEffect(
   effect: GuidanceEffect,
-  { route }: GuidanceState
+  session: GuidanceState
 ): AppThunk {
   return dispatch => {
     switch (effect.type) {
@@ -75,10 +79,10 @@ function executeEffect(
         dispatch(playVibrationCue(effect.pattern));
         break;
       case 'requestReroute':
-        void dispatch(loadReroute(effect, route));
+        void dispatch(loadReroute(effect, session.route));
         break;
       case 'reportArrival':
-        dispatch(guidanceArrived(effect.totals));
+        dispatch(guidanceArrived(getWalkTotals(session)));
         break;
     }
   };
@@ -91,7 +95,11 @@ export const sendGuidanceEvent = createEventSender({
     selectIsJourneyActive(state) ? selectGuidance(state) : null,
   selectContext: (state, t) => ({
     ...selectDirectionContext(state, t),
-    isSpeechBusy: isAlertInProgress(selectSpeechQueue(state)),
+    hasLocationPermission: selectIsPermissionGranted(state, 'location'),
+    speech: getSpeechContext(
+      selectSpeechQueue(state),
+      selectAccountSettings(state).speechRate
+    ),
   }),
   stateChanged: guidanceChanged,
   executeEffect,

@@ -1,24 +1,40 @@
 import type { Place, WalkingRoute } from '@shoreline/shared';
 import { createGuidanceState } from '../../../domain/guidance/guidanceMachine';
+import { ARRIVAL_KEY_PREFIX } from '../../../domain/guidance/prompts/arrivalPrompts';
 import {
   GUIDANCE_KEY_PREFIX,
   type SpeechOptions,
 } from '../../../domain/guidance/prompts/speechEffects';
 import {
   createStatement,
+  formatNextCrossing,
   formatRemainingWalk,
 } from '../../../domain/guidance/prompts/statements';
-import type { GuidanceInput } from '../../../domain/guidance/types';
 import { getSpokenPlaceName } from '../../../domain/transit/stops';
+import type {
+  GuidanceInput,
+  GuidanceState,
+} from '../../../domain/guidance/types';
+import { getWalkTotals } from '../../../domain/guidance/upcoming';
+import type { DirectionContext } from '../../../domain/guidance/wording/formatOrientation';
+import { joinSentences } from '../../../domain/speech/speechText';
 import { selectCurrentFix } from '../../core/device/slice';
 import { selectIsPermissionGranted } from '../../core/permissions/slice';
-import { selectFormatContext } from '../../core/settings/slice';
-import { cancelSpeech, speakText } from '../../core/speech/thunks';
+import {
+  cancelSpeech,
+  sendSpeechEvent,
+  speakText,
+} from '../../core/speech/thunks';
 import type { AppThunk } from '../../types';
-import { selectJourney } from '../journey/slice';
+import { selectJourney, walkReopened } from '../journey/slice';
 import { selectDirectionContext, selectIsStoppedByLock } from './selectors';
 import { sendGuidanceEvent } from './sendGuidanceEvent';
-import { guidanceChanged, selectGuidance } from './slice';
+import {
+  guidanceChanged,
+  selectFinalLegGuidance,
+  selectGuidance,
+  selectStoredWalk,
+} from './slice';
 
 const LOCK_NOTICE_OPTIONS: SpeechOptions = {
   priority: 'alert',
@@ -103,6 +119,16 @@ export function resumeGuidance(): AppThunk {
   return sendCommand({ type: 'resumed' });
 }
 
+/** Rebuilds the session of a stored walk. It stays paused until `restoreGuidance`. */
+export function loadStoredWalk(): AppThunk {
+  return (dispatch, getState, { platform }) => {
+    const walk = selectStoredWalk(getState());
+    if (!walk) return;
+    const session = createGuidanceState(walk, platform.clock.getNowMs());
+    dispatch(guidanceChanged({ ...session, status: 'paused' }));
+  };
+}
+
 /** Continues stored guidance after an app restart. */
 export function restoreGuidance(): AppThunk {
   return dispatch => {
@@ -119,6 +145,37 @@ export function reportOtherSide(): AppThunk {
   return sendCommand({ type: 'otherSideReported' });
 }
 
+/** "I'm here". It is declined when the fixes are far from the end of the route. */
+export function reportArrival(): AppThunk {
+  return sendCommand({ type: 'arrivalReported' });
+}
+
+/** "Not there yet". Returns false unless the journey has just ended with a walk. */
+export function reportNotArrived(): AppThunk<boolean> {
+  return (dispatch, getState, { flushStorage, navigator }) => {
+    const session = selectFinalLegGuidance(getState());
+    if (session?.status !== 'arrived') return false;
+    dispatch(cancelSpeech(ARRIVAL_KEY_PREFIX));
+    dispatch(walkReopened(getWalkTotals(session)));
+    dispatch(sendGuidanceEvent({ type: 'arrivalRejected' }));
+    navigator.replaceStack('Guidance');
+    void flushStorage();
+    return true;
+  };
+}
+
+/** Stops speech, and holds all but safety prompts and answers for a minute. */
+export function startQuietPeriod(): AppThunk {
+  return dispatch => {
+    dispatch(sendGuidanceEvent({ type: 'quietStarted' }));
+    dispatch(sendSpeechEvent({ type: 'quietChanged', isQuiet: true }));
+  };
+}
+
+export function endQuietPeriod(): AppThunk {
+  return sendSpeechEvent({ type: 'quietChanged', isQuiet: false });
+}
+
 /** Returns why the position on the route is out of date after a restart or a lock, else null. */
 function describeSuspension(): AppThunk<string | null> {
   return (_dispatch, getState, { t }) => {
@@ -131,26 +188,37 @@ function describeSuspension(): AppThunk<string | null> {
   };
 }
 
-/** Returns the answer to "what is next", or null when there is no walk in progress. */
-export function describeNextInstruction(): AppThunk<string | null> {
+/** The thunk returns null when there is no walk in progress. */
+function describeWalk(
+  formatAnswer: (session: GuidanceState, context: DirectionContext) => string
+): AppThunk<string | null> {
   return (dispatch, getState, { t }) => {
     const session = selectGuidance(getState());
     if (!session || session.status === 'arrived') return null;
     return (
       dispatch(describeSuspension()) ??
-      createStatement(session, selectDirectionContext(getState(), t)).text
+      formatAnswer(session, selectDirectionContext(getState(), t))
     );
   };
 }
 
-/** Returns the answer to "how far", or null when there is no walk in progress. */
+/** Answers "what is next". */
+export function describeNextInstruction(): AppThunk<string | null> {
+  return describeWalk((session, context) =>
+    joinSentences(createStatement(session, context).map(({ text }) => text))
+  );
+}
+
+/** Answers "how far". */
 export function describeRemainingWalk(): AppThunk<string | null> {
-  return (dispatch, getState, { t }) => {
-    const session = selectGuidance(getState());
-    if (!session || session.status === 'arrived') return null;
-    return (
-      dispatch(describeSuspension()) ??
-      formatRemainingWalk(session, selectFormatContext(getState(), t))
-    );
-  };
+  return describeWalk((session, { format }) =>
+    formatRemainingWalk(session, format)
+  );
+}
+
+/** Answers "describe this crossing". */
+export function describeNextCrossing(): AppThunk<string | null> {
+  return describeWalk((session, { format }) =>
+    formatNextCrossing(session, format)
+  );
 }

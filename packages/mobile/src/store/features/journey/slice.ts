@@ -58,6 +58,12 @@ export const journeySlice = createSlice({
       state.walkedDistanceM += payload.walkedDistanceM;
       state.crossingCount += payload.crossingCount;
     },
+    /** Reverts `walkCompleted` and `journeyArrived`. */
+    walkReopened(state, { payload }: PayloadAction<WalkTotals>) {
+      state.status = 'active';
+      state.walkedDistanceM -= payload.walkedDistanceM;
+      state.crossingCount -= payload.crossingCount;
+    },
     legAdvanced(state) {
       state.legIndex += 1;
     },
@@ -87,6 +93,7 @@ export const {
   legAdvanced,
   legReverted,
   walkCompleted,
+  walkReopened,
 } = journeySlice.actions;
 
 export const selectJourney = (state: RootState) => state.journey;

@@ -1,7 +1,11 @@
 // When other features take precedence over Explore.
 
 import { hasGuidancePrecedence } from '../../../domain/explore/guidancePrecedence';
-import { selectIsSpeaking, selectSpeechQueue } from '../../core/speech/slice';
+import {
+  selectIsQuiet,
+  selectIsSpeaking,
+  selectSpeechQueue,
+} from '../../core/speech/slice';
 import { selectGuidance } from '../../features/guidance/slice';
 import {
   selectCurrentLeg,
@@ -20,6 +24,7 @@ export function selectIsExploreMuted(state: RootState): boolean {
   const guidance = selectIsJourneyActive(state) ? selectGuidance(state) : null;
   return (
     selectIsSpeaking(state) ||
+    selectIsQuiet(state) ||
     selectSpeechQueue(state).isListening ||
     !['closed', 'idle'].includes(selectVoiceSession(state).status) ||
     selectIsOnRideLeg(state) ||

@@ -1,4 +1,5 @@
 import { formatArrivalNotes } from '../../../domain/savedPlaces/formatSavedPlace';
+import { ARRIVAL_KEY_PREFIX } from '../../../domain/guidance/prompts/arrivalPrompts';
 import { speakText } from '../../core/speech/thunks';
 import {
   journeyArrived,
@@ -43,6 +44,7 @@ export function startDestinationListeners({
         speakText({
           text: formatArrivalNotes(savedPlace, t),
           priority: 'answer',
+          key: `${ARRIVAL_KEY_PREFIX}note`,
           ttlMs: NOTE_TTL_MS,
         })
       );

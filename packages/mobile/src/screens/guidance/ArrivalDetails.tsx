@@ -2,14 +2,16 @@ import {
   formatArrivalDetail,
   formatArrivalSentence,
   getBearingDeg,
+  type Place,
   type WalkingRoute,
 } from '@shoreline/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useTranslation } from 'react-i18next';
 import { FEATURE_ICONS } from '../../components/icons/routeIcons';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { isArrivalCertain } from '../../domain/guidance/arrivalCertainty';
+import { hasArrived, isAtRouteEnd } from '../../domain/guidance/arrival';
 import type { GuidanceState } from '../../domain/guidance/types';
 import {
   formatRelativeDirection,
@@ -18,6 +20,7 @@ import {
 import { useAppSelector } from '../../hooks/store';
 import { selectDirectionContext } from '../../store/features/guidance/selectors';
 import { selectFinalLegGuidance } from '../../store/features/guidance/slice';
+import { selectSavedPlaceByPlaceId } from '../../store/features/savedPlaces/slice';
 
 /** Measured from the end of the route, since a GPS fix is too coarse at this range. */
 function formatEntranceDirection(
@@ -25,7 +28,9 @@ function formatEntranceDirection(
   context: DirectionContext
 ): string {
   const { t } = context.format;
-  if (arrival.distanceM === 0) return t('guidance.arrival.side.here');
+  if (arrival.distanceM === 0) {
+    return t(`guidance.arrival.side.${arrival.side ?? 'here'}`);
+  }
   if (context.headingDeg === null) {
     return t(`guidance.arrival.side.${arrival.side ?? 'ahead'}`);
   }
@@ -40,8 +45,14 @@ function formatEntrance(walk: GuidanceState, context: DirectionContext) {
   const { format } = context;
   const { t } = format;
   const { arrival } = walk.route;
+  if (arrival.site && arrival.site.type !== 'outdoor') {
+    return {
+      title: formatArrivalDetail(arrival, format),
+      subtitle: t('guidance.arrival.atRouteEnd'),
+    };
+  }
   const subject = arrival.isEntranceMapped ? 'entrance' : 'destination';
-  if (!isArrivalCertain(walk)) {
+  if (!hasArrived(walk) || !isAtRouteEnd(walk)) {
     const direction = t(`guidance.arrival.side.${arrival.side ?? 'ahead'}`);
     return {
       title: t(`guidance.arrival.${subject}`, { direction }),
@@ -56,19 +67,36 @@ function formatEntrance(walk: GuidanceState, context: DirectionContext) {
   };
 }
 
-export function EntranceCard() {
+/** The position of the entrance, and the user's note. */
+export function ArrivalDetails({ destination }: { destination: Place }) {
   const { t } = useTranslation();
   const walk = useAppSelector(selectFinalLegGuidance);
   const context = useAppSelector(state => selectDirectionContext(state, t));
-  if (!walk) return null;
+  const note = useAppSelector(
+    state => selectSavedPlaceByPlaceId(state, destination.id)?.note
+  );
+  const hasEntrance = walk !== null && walk.arrivalSource !== 'router';
+  if (!hasEntrance && !note) return null;
 
-  const { isEntranceMapped } = walk.route.arrival;
   return (
     <ListGroup>
-      <ListRow
-        icon={isEntranceMapped ? FEATURE_ICONS.entrance : MapPin}
-        {...formatEntrance(walk, context)}
-      />
+      {hasEntrance && (
+        <ListRow
+          icon={
+            walk.route.arrival.isEntranceMapped
+              ? FEATURE_ICONS.entrance
+              : MapPin
+          }
+          {...formatEntrance(walk, context)}
+        />
+      )}
+      {note ? (
+        <ListRow
+          icon={StickyNote}
+          title={t('guidance.arrival.note')}
+          subtitle={note}
+        />
+      ) : null}
     </ListGroup>
   );
 }

@@ -1,0 +1,226 @@
+// The one position estimate: fixes pass the outlier stage and the offset filter, whose distribution is summarized here.
+
+import {
+  clampValue,
+  getPlaneDistanceM,
+  getPointAtOffset,
+  interpolatePoint,
+  projectOntoPath,
+  type PlanePoint,
+  type WalkingRoute,
+} from '@shoreline/shared';
+import type { LocationFix } from '../../location/types';
+import { getRouteGeometry } from '../routeGeometry';
+import { getRouteCrossings } from '../waypoints';
+import {
+  createDistribution,
+  getOffsetQuantileM,
+  updateDistribution,
+  type OffsetDistribution,
+} from './offsetFilter';
+import { classifyFix, type FixHistory } from './outliers';
+
+// Both are fitted to the error per axis of recorded walks.
+const MIN_ERROR_SIGMA_M = 5;
+const ERROR_TIME_CONSTANT_SEC = 100;
+const BIAS_TIME_CONSTANT_SEC = 30;
+/** The search window on each side of the estimate, and beyond the ends of the route. */
+const WINDOW_MARGIN_M = 36;
+/** The window also covers a route that is this many times longer than the straight line to a fix. */
+const WINDOW_DETOUR_FACTOR = 3;
+/** On a restart, the prior falls by a factor of e over this distance from the previous estimate. */
+const RESTART_PRIOR_SCALE_M = 15;
+/** Phones smooth their positions, so a fix is about this much older than its timestamp. */
+const POSITION_LAG_SEC = 1.5;
+const MAX_GAP_SEC = 20;
+const MIN_STANDING_PROBABILITY = 0.8;
+const QUANTILES = { confirmed: 0.01, min: 0.1, median: 0.5, max: 0.9 };
+const ZERO_VECTOR: PlanePoint = { eastM: 0, northM: 0 };
+
+/** Offsets along the route. They are negative before its start, and exceed its length after its end. */
+export interface PositionEstimate {
+  progressM: number;
+  /** The bounds of the likely interval around `progressM`. */
+  minProgressM: number;
+  maxProgressM: number;
+  /** The walker has almost certainly come this far. It never grows while the walker stands. */
+  confirmedProgressM: number;
+  /** 0 while standing, and negative toward the start. */
+  speedMps: number;
+}
+
+export interface Track extends FixHistory {
+  distribution: OffsetDistribution;
+  /** The moving average of the error vector, which is the fix minus the estimated route point. */
+  bias: PlanePoint;
+  /** The distance of the error vector from `bias`. GPS error changes slowly, so a large value indicates a departure. */
+  driftM: number;
+  /** The part of `bias` that a known side of the street proves to be GPS error. */
+  knownErrorM: number;
+}
+
+interface TrackedPosition extends PositionEstimate {
+  route: WalkingRoute;
+  track: Track | null;
+}
+
+export function createExactEstimate(progressM: number): PositionEstimate {
+  return {
+    progressM,
+    minProgressM: progressM,
+    maxProgressM: progressM,
+    confirmedProgressM: progressM,
+    speedMps: 0,
+  };
+}
+
+/** Returns the estimate at `nowMs`, by dead reckoning from the last accepted fix. */
+export function estimatePosition(
+  { route, confirmedProgressM }: Omit<TrackedPosition, 'track'>,
+  { distribution, timestampMs }: Track,
+  nowMs: number
+): PositionEstimate {
+  const { meanSpeedMps, standingProbability } = distribution;
+  const isStanding = standingProbability >= MIN_STANDING_PROBABILITY;
+  const speedMps = isStanding ? 0 : meanSpeedMps;
+  const medianM = getOffsetQuantileM(distribution, QUANTILES.median);
+  const confirmedM = getOffsetQuantileM(distribution, QUANTILES.confirmed);
+  const ageSec = (nowMs - timestampMs) / 1000 + POSITION_LAG_SEC;
+  // The walker may wait at the next curb, so dead reckoning stops there.
+  const curbOffsetM =
+    getRouteCrossings(route).find(({ offsetM }) => offsetM >= medianM)
+      ?.offsetM ?? Infinity;
+  const advanceM = clampValue(
+    speedMps * Math.min(ageSec, MAX_GAP_SEC),
+    0,
+    curbOffsetM - medianM
+  );
+  return {
+    progressM: medianM + advanceM,
+    minProgressM: getOffsetQuantileM(distribution, QUANTILES.min),
+    maxProgressM: getOffsetQuantileM(distribution, QUANTILES.max) + advanceM,
+    confirmedProgressM: isStanding
+      ? Math.min(confirmedProgressM, confirmedM)
+      : confirmedM,
+    speedMps,
+  };
+}
+
+/** Phones overstate their accuracy downtown, so `accuracyM` can only widen the estimate. */
+function getErrorSigmaM({ accuracyM }: LocationFix): number {
+  return Math.max(MIN_ERROR_SIGMA_M, accuracyM / 2);
+}
+
+function getErrorVector(
+  route: WalkingRoute,
+  point: PlanePoint,
+  distribution: OffsetDistribution
+): PlanePoint {
+  const routePoint = getPointAtOffset(
+    getRouteGeometry(route),
+    getOffsetQuantileM(distribution, QUANTILES.median)
+  );
+  return {
+    eastM: point.eastM - routePoint.eastM,
+    northM: point.northM - routePoint.northM,
+  };
+}
+
+function getSearchWindow(
+  { route, progressM }: TrackedPosition,
+  point: PlanePoint
+): [minOffsetM: number, maxOffsetM: number] {
+  const geometry = getRouteGeometry(route);
+  const centerM = clampValue(progressM, 0, geometry.lengthM);
+  const reachM =
+    WINDOW_DETOUR_FACTOR *
+    getPlaneDistanceM(getPointAtOffset(geometry, centerM), point);
+  return [
+    Math.max(centerM - reachM, 0) - WINDOW_MARGIN_M,
+    Math.min(centerM + reachM, geometry.lengthM) + WINDOW_MARGIN_M,
+  ];
+}
+
+export function getDistanceToRouteM(
+  position: TrackedPosition,
+  fix: LocationFix
+): number {
+  const geometry = getRouteGeometry(position.route);
+  const point = geometry.toPlanePoint(fix);
+  return projectOntoPath(geometry, point, ...getSearchWindow(position, point))
+    .distanceM;
+}
+
+/** Starts the filter from `fix` alone. `knownPoint` replaces the fix when the walker is known to be elsewhere. */
+export function startTrack(
+  position: TrackedPosition,
+  fix: LocationFix,
+  knownPoint?: PlanePoint
+): Track {
+  const geometry = getRouteGeometry(position.route);
+  const point = geometry.toPlanePoint(fix);
+  const distribution = createDistribution(
+    ...getSearchWindow(position, point),
+    offsetM => {
+      const distanceM = getPlaneDistanceM(
+        getPointAtOffset(geometry, offsetM),
+        knownPoint ?? point
+      );
+      return (
+        -((distanceM / getErrorSigmaM(fix)) ** 2) / 2 -
+        Math.abs(offsetM - position.progressM) / RESTART_PRIOR_SCALE_M
+      );
+    }
+  );
+  return {
+    point,
+    timestampMs: fix.timestampMs,
+    outlierPoint: null,
+    distribution,
+    bias: getErrorVector(position.route, point, distribution),
+    driftM: 0,
+    knownErrorM: getPlaneDistanceM(point, knownPoint ?? point),
+  };
+}
+
+export function updateTrack(
+  position: TrackedPosition,
+  fix: LocationFix
+): Track {
+  const { route, track } = position;
+  if (!track) return startTrack(position, fix);
+  const { timestampMs } = fix;
+  const point = getRouteGeometry(route).toPlanePoint(fix);
+  const elapsedSec = (timestampMs - track.timestampMs) / 1000;
+  const fixClass = classifyFix(track, point, timestampMs);
+  if (fixClass === 'outlier') return { ...track, outlierPoint: point };
+  if (fixClass === 'relocation' || elapsedSec > MAX_GAP_SEC) {
+    return startTrack(position, fix);
+  }
+
+  const knownErrorM = Math.min(
+    track.knownErrorM,
+    getPlaneDistanceM(track.bias, ZERO_VECTOR)
+  );
+  const distribution = updateDistribution(track.distribution, route, {
+    previousPoint: track.point,
+    point,
+    elapsedSec,
+    errorSigmaM: Math.max(getErrorSigmaM(fix), knownErrorM),
+    errorDiffusionM2PerSec:
+      (2 * getErrorSigmaM(fix) ** 2) / ERROR_TIME_CONSTANT_SEC,
+  });
+  const error = getErrorVector(route, point, distribution);
+  const biasWeight = 1 - Math.exp(-elapsedSec / BIAS_TIME_CONSTANT_SEC);
+  const bias = interpolatePoint(track.bias, error, biasWeight);
+  const driftM = getPlaneDistanceM(error, bias);
+  return {
+    point,
+    timestampMs,
+    outlierPoint: null,
+    distribution,
+    bias,
+    driftM,
+    knownErrorM,
+  };
+}

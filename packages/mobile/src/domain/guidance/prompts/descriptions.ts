@@ -1,0 +1,86 @@
+// Describes a group of waypoints in as much detail as the time before it allows.
+
+import { isFeatureSpoken } from '@shoreline/shared';
+import { estimateSpeechDurationMs } from '../../speech/speechText';
+import type { Prompt, RoutePosition, Update } from '../types';
+import { isTurnPassed } from '../upcoming';
+import { listGroupWaypoints, type Waypoint } from '../waypoints';
+import type { WalkFormat } from '../wording/formatStep';
+import {
+  formatDescription,
+  formatFollowingDescription,
+  type DescriptionFormat,
+} from '../wording/formatWaypoints';
+
+/** A walker who stands or walks slowly can reach this speed during a prompt. */
+const MIN_PLANNING_SPEED_MPS = 1;
+
+export function getSpeechDurationSec(prompts: Prompt[], rate: number): number {
+  const text = prompts.map(prompt => prompt.text).join(' ');
+  return estimateSpeechDurationMs(text, rate) / 1000;
+}
+
+export function getPlanningSpeedMps({ speedMps }: RoutePosition): number {
+  return Math.max(MIN_PLANNING_SPEED_MPS, speedMps);
+}
+
+/** Returns the distance that is walked while `prompts` are spoken. */
+export function getSpeechDistanceM(
+  { state, speech }: Update,
+  prompts: Prompt[]
+): number {
+  return (
+    getPlanningSpeedMps(state) * getSpeechDurationSec(prompts, speech.rate)
+  );
+}
+
+/** Omits a turn that is already made, because a second one could lead into the road. Its hazard stays. */
+export function listSpokenWaypoints(
+  position: RoutePosition,
+  startIndex: number,
+  { verbosity }: WalkFormat
+): Waypoint[] {
+  return listGroupWaypoints(position.route, startIndex).flatMap(waypoint => {
+    const { step, feature } = waypoint;
+    if (step && !isTurnPassed(step, position)) return waypoint;
+    return feature && isFeatureSpoken(feature, verbosity)
+      ? { ...waypoint, step: null, feature, offsetM: feature.offsetM }
+      : [];
+  });
+}
+
+export function describeWaypoints(
+  waypoints: Waypoint[],
+  progressM: number,
+  format: DescriptionFormat
+): Prompt[] {
+  return waypoints.map((waypoint, index) => ({
+    text:
+      index === 0
+        ? formatDescription(waypoint, waypoint.offsetM - progressM, format)
+        : formatFollowingDescription(waypoint, waypoints[index - 1], format),
+    waypointIndexes: [waypoint.index],
+  }));
+}
+
+/** Returns the fullest description that ends before the first waypoint. Details are dropped, never waypoints. */
+export function fitDescription(
+  update: Update,
+  waypoints: Waypoint[],
+  format: WalkFormat
+): Prompt[] {
+  if (waypoints.length === 0) return [];
+  const { progressM, maxProgressM } = update.state;
+  const briefFormat = { ...format, verbosity: 'brief' } as const;
+  const deadline = waypoints.find(({ feature }) => feature) ?? waypoints[0];
+  for (const candidateFormat of [format, briefFormat]) {
+    const prompts = describeWaypoints(waypoints, progressM, candidateFormat);
+    if (maxProgressM + getSpeechDistanceM(update, prompts) < deadline.offsetM) {
+      return prompts;
+    }
+  }
+  return describeWaypoints(waypoints, progressM, {
+    ...briefFormat,
+    omitsDetails: true,
+  });
+}
