@@ -4,9 +4,11 @@ import { startApp } from '@shoreline/mobile/startApp';
 import { createFakeBilling } from '../fakes/billing';
 import { createFakeCaneLink } from '../fakes/caneLink';
 import { addCaneMenuItems } from './caneMenu';
+import { addRecorderMenuItem } from './recorderMenu';
 
-startApp(({ clock, deviceInfo }) => {
+const runtime = startApp(({ clock, deviceInfo }) => {
   const caneLink = createFakeCaneLink({ clock });
   addCaneMenuItems(caneLink);
   return { caneLink, billing: createFakeBilling({ os: deviceInfo.os }) };
 });
+addRecorderMenuItem(runtime);

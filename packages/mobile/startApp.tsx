@@ -7,7 +7,10 @@ import appManifest from './app.json';
 import { parseBuildConfig } from './src/config/buildConfig';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
 import type { Platform } from './src/platform/types';
-import { createAppRuntime } from './src/runtime/createAppRuntime';
+import {
+  createAppRuntime,
+  type AppRuntime,
+} from './src/runtime/createAppRuntime';
 
 /**
  * Starts the runtime and registers the root component. An entry file calls this
@@ -15,7 +18,7 @@ import { createAppRuntime } from './src/runtime/createAppRuntime';
  */
 export function startApp(
   createOverrides?: (platform: Platform) => Partial<Platform>
-): void {
+): AppRuntime {
   const config = parseBuildConfig(Config, { isRelease: !__DEV__ });
   const nativePlatform = createNativePlatform(config);
   const platform = { ...nativePlatform, ...createOverrides?.(nativePlatform) };
@@ -25,4 +28,5 @@ export function startApp(
     return <App runtime={runtime} />;
   }
   AppRegistry.registerComponent(appManifest.name, () => Root);
+  return runtime;
 }

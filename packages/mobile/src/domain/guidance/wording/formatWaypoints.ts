@@ -71,7 +71,9 @@ function formatCrossingClause(
   const details = listCrossingDetails(
     { ...crossing, streetNames: [], crossedWayType: 'road' },
     format
-  ).map(detail => detail.text).filter(detail => !format.omitsDetails || detail === stage);
+  )
+    .map(detail => detail.text)
+    .filter(detail => !format.omitsDetails || detail === stage);
   return details.length > 0
     ? t('guidance.speech.crossWithDetails', {
         name,
