@@ -10,6 +10,7 @@ import * as regionOperation from './migrations/007_region_operation';
 import * as feedVersions from './migrations/008_feed_versions';
 import * as placeSites from './migrations/009_place_sites';
 import * as syncConflicts from './migrations/010_sync_conflicts';
+import * as addressCascade from './migrations/011_address_cascade';
 
 const MIGRATIONS = {
   '001_regions': regions,
@@ -22,6 +23,7 @@ const MIGRATIONS = {
   '008_feed_versions': feedVersions,
   '009_place_sites': placeSites,
   '010_sync_conflicts': syncConflicts,
+  '011_address_cascade': addressCascade,
 };
 
 export async function migrateDatabase(db: Database): Promise<void> {

@@ -1,31 +1,22 @@
-const INITIAL_CAPACITY = 1024;
+const PAGE_BITS = 14;
+const PAGE_LENGTH = 1 << PAGE_BITS;
 
-type NumberArray = Float64Array | Int32Array;
+type NumberArray = Float64Array | Int32Array | Uint8Array;
 
-/** An append-only list of numbers, stored outside the JavaScript heap. */
-export class NumberList<Values extends NumberArray> {
-  private values: Values;
+/** An append-only list of numbers, stored outside the JavaScript heap. It grows by pages, with no copy. */
+export class NumberList {
+  private readonly pages: NumberArray[] = [];
   length = 0;
 
-  constructor(private readonly ArrayType: new (length: number) => Values) {
-    this.values = new ArrayType(INITIAL_CAPACITY);
-  }
+  constructor(private readonly PageType: new (length: number) => NumberArray) {}
 
   push(value: number): void {
-    if (this.length === this.values.length) {
-      const grownValues = new this.ArrayType(this.length * 2);
-      grownValues.set(this.values);
-      this.values = grownValues;
-    }
-    this.values[this.length++] = value;
+    const offset = this.length & (PAGE_LENGTH - 1);
+    if (offset === 0) this.pages.push(new this.PageType(PAGE_LENGTH));
+    this.pages[this.length++ >> PAGE_BITS][offset] = value;
   }
 
   get(index: number): number {
-    return this.values[index];
-  }
-
-  /** Returns a view, not a copy. */
-  getValues(): Values {
-    return this.values.subarray(0, this.length) as Values;
+    return this.pages[index >> PAGE_BITS][index & (PAGE_LENGTH - 1)];
   }
 }

@@ -66,7 +66,7 @@ export async function parseOsmFile(
       onProgress?.(fileStream.bytesRead / sizeBytes);
     }
     if (!parser) throw new Error('the file is empty');
-    await parser.endInput();
+    parser.endInput();
   }
 
   if (!compression) return parseChunks(fileStream);

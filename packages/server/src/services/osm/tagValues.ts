@@ -3,10 +3,13 @@ import type { OsmTags } from './types';
 
 /** Returns the values of all `keys`. OSM separates the values of one key with semicolons. */
 export function listTagValues(tags: OsmTags, keys: string[]): string[] {
-  return keys
-    .flatMap(key => tags[key]?.split(';') ?? [])
-    .map(value => value.trim())
-    .filter(Boolean);
+  const values: string[] = [];
+  for (const key of keys) {
+    for (const value of tags[key]?.split(';') ?? []) {
+      if (value.trim()) values.push(value.trim());
+    }
+  }
+  return values;
 }
 
 export function parseDoorType(tags: OsmTags): DoorType | null {

@@ -2,6 +2,9 @@
 
 import type { Coordinates } from '@shoreline/shared';
 
+/** In the order of the PBF format's MemberType. */
+export const ELEMENT_TYPES = ['node', 'way', 'relation'] as const;
+
 export type OsmTags = Readonly<Record<string, string | undefined>>;
 
 /** The `tags` of every element that has none. */
@@ -26,9 +29,9 @@ export interface OsmRelation {
 
 /** Receives each tagged element once, in file order, and retains only what it needs. */
 export interface OsmCollector {
-  addNode(node: OsmNode): void;
-  addWay(way: OsmWay): void;
-  addRelation(relation: OsmRelation): void;
+  addNode(node: OsmNode & { type: 'node' }): void;
+  addWay(way: OsmWay & { type: 'way' }): void;
+  addRelation(relation: OsmRelation & { type: 'relation' }): void;
 }
 
 /** Geometry lookups, available after the whole file is read. */
@@ -49,5 +52,5 @@ export type OsmElement =
 /** An incremental parser of one file format. Both methods throw on malformed input. */
 export interface OsmParser {
   writeChunk(chunk: Buffer): void;
-  endInput(): Promise<void>;
+  endInput(): void;
 }

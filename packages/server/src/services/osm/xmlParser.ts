@@ -116,6 +116,6 @@ export function createXmlParser(
 
   return {
     writeChunk: chunk => parseText(decoder.decode(chunk, { stream: true })),
-    endInput: async () => parseText(null),
+    endInput: () => parseText(null),
   };
 }

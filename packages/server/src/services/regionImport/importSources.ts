@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { RegionSources, StoredFeedSource } from '../../db/tables/regions';
 import { readOsmFile } from '../osm/readOsmFile';
+import type { OsmCollector } from '../osm/types';
 import { createPlaceImporter } from '../places/import/placeImporter';
 import { describeSource, type ResolvedSource } from '../regions/resolveSource';
 import {
@@ -50,18 +51,17 @@ async function storeSources(
     .execute();
 }
 
-/** Replaces the region's streets and places. */
-export async function importOsmSource(
+/** A function of its own, so that the street elements are freed before the places are built. */
+async function readFileAndImportStreets(
   context: ImportContext,
-  { source, filePath, fingerprint }: ResolvedSource,
+  { source, filePath }: ResolvedSource,
+  placeImporter: OsmCollector,
   signal?: AbortSignal
-): Promise<ImportSummary> {
-  const clipBounds = context.clipBounds ?? undefined;
+) {
   const streetImporter = createStreetImporter();
-  const placeImporter = createPlaceImporter();
   const geometry = await readOsmFile(filePath, {
     collectors: [streetImporter, placeImporter],
-    clipBounds,
+    clipBounds: context.clipBounds ?? undefined,
     signal,
     onProgress: fraction =>
       context.reportProgress('Reading OSM data', fraction),
@@ -76,6 +76,24 @@ export async function importOsmSource(
     );
   });
   const streetSummary = await streetImporter.importStreets(context, geometry);
+  return { geometry, streetSummary };
+}
+
+/** Replaces the region's streets and places. */
+export async function importOsmSource(
+  context: ImportContext,
+  file: ResolvedSource,
+  signal?: AbortSignal
+): Promise<ImportSummary> {
+  const { source, fingerprint } = file;
+  const clipBounds = context.clipBounds ?? undefined;
+  const placeImporter = createPlaceImporter();
+  const { geometry, streetSummary } = await readFileAndImportStreets(
+    context,
+    file,
+    placeImporter,
+    signal
+  );
   await buildBoundsUpdate(context, streetSummary.bounds)
     .set({ has_streets: true, streets_version: randomUUID() })
     .execute();

@@ -15,12 +15,13 @@ const COPY_CHUNK_LENGTH = 64 * 1024;
 /** In COPY's CSV format, an unquoted empty field is NULL. PostgreSQL text cannot contain U+0000. */
 function formatField(value: CopyRow[number]): string {
   if (typeof value !== 'string') return String(value ?? '');
+  if (!/["\0]/.test(value)) return `"${value}"`;
   return `"${value.replaceAll('"', '""').replaceAll('\0', '')}"`;
 }
 
-async function* formatRows(rows: Iterable<CopyRow> | AsyncIterable<CopyRow>) {
+function* formatRows(rows: Iterable<CopyRow>) {
   let chunk = '';
-  for await (const row of rows) {
+  for (const row of rows) {
     chunk += `${row.map(formatField).join(',')}\n`;
     if (chunk.length >= COPY_CHUNK_LENGTH) {
       yield chunk;

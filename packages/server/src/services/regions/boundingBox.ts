@@ -20,7 +20,7 @@ export function getAreaDeg2(bounds: BoundingBox): number {
 
 /** Returns the smallest box that contains `points`, widened by `marginM` on every side. */
 export function getBoundsAround(
-  points: Coordinates[],
+  points: Iterable<Coordinates>,
   marginM: number
 ): BoundingBox {
   let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
@@ -30,6 +30,8 @@ export function getBoundsAround(
     east = Math.max(east, lon);
     north = Math.max(north, lat);
   }
+  if (marginM === 0)
+    return { minLat: south, minLon: west, maxLat: north, maxLon: east };
   const [minLon, minLat, maxLon, maxLat] = new CheapRuler(
     south,
     'meters'

@@ -54,12 +54,9 @@ export type RadiusSearch<Item> = (
 export function createRadiusSearch<Item extends Coordinates>(
   items: Item[]
 ): RadiusSearch<Item> {
-  const searchBounds = createBoundsSearch(items, ({ lat, lon }) => ({
-    minLat: lat,
-    minLon: lon,
-    maxLat: lat,
-    maxLon: lon,
-  }));
+  const searchBounds = createBoundsSearch(items, item =>
+    getBoundsAround([item], 0)
+  );
   return (center, radiusM) =>
     selectWithinRadius(
       searchBounds(getBoundsAround([center], radiusM)),

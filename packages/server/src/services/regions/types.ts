@@ -40,7 +40,7 @@ export interface ImportContext {
   copyRows(
     tableName: string,
     columnNames: string[],
-    rows: Iterable<CopyRow> | AsyncIterable<CopyRow>
+    rows: Iterable<CopyRow>
   ): Promise<void>;
   reportProgress: ReportProgress;
 }

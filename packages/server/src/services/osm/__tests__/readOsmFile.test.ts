@@ -26,6 +26,12 @@ const MAP_PBF = Buffer.from(
   'base64'
 );
 
+/** The same, with `pbf_dense_nodes=false,pbf_compression=none`. */
+const PLAIN_MAP_PBF = Buffer.from(
+  'AAAADQoJT1NNSGVhZGVyGCIKICIOT3NtU2NoZW1hLVYwLjaCAQ1vc21pdW0vMS4xNS4wAAAACwoHT1NNRGF0YRhMCkoKDwoACgRuYW1lCgVDYWbDqRI3ChMIAhIBARoBAkCg7pStA0igoLBfCg0IBEDAipatA0jAvLFfChEIgOiIh0NA4KaXrQNI39iyXwAAAAsKB09TTURhdGEYOQo3ChQKAAoHaGlnaHdheQoHZm9vdHdheRIfGgwIARIBARoBAkICAgIaDwgCQgsC/ueIh0P754iHQwAAAAsKB09TTURhdGEYOQo3Ch0KAAoEdHlwZQoMbXVsdGlwb2x5Z29uCgVvdXRlchIWIhQIARIBARoBAkICAwNKAgICUgIBAQ==',
+  'base64'
+);
+
 async function readContent(content: string | Buffer, clipBounds?: BoundingBox) {
   const nodes: OsmNode[] = [];
   const ways: OsmWay[] = [];
@@ -44,6 +50,7 @@ async function readContent(content: string | Buffer, clipBounds?: BoundingBox) {
 describe.each([
   ['XML', MAP_XML],
   ['PBF', MAP_PBF],
+  ['uncompressed PBF without dense nodes', PLAIN_MAP_PBF],
   ['gzipped XML', gzipSync(MAP_XML)],
   ['XML with a BOM and CRLF', `\ufeff${MAP_XML.replaceAll('\n', '\r\n')}`],
   [

@@ -18,18 +18,18 @@ function parseNumberStep(interpolation = ''): number | null {
 /** Returns a row for each part of `ways` between two nodes that have a house number. */
 export function buildAddressRangeRows(
   ways: OsmWay[],
-  addresses: MappedObject[],
+  addresses: Iterable<MappedObject>,
   lookups: PlaceLookups,
   geometry: OsmGeometry
 ): AddressRangeRow[] {
   const wayNodeIds = new Set(ways.flatMap(way => way.nodeIds));
-  const addressByNodeId = new Map(
-    addresses
-      .filter(
-        ({ nodeIds }) => nodeIds.length === 1 && wayNodeIds.has(nodeIds[0])
-      )
-      .map(node => [node.nodeIds[0], node])
-  );
+  const addressByNodeId = new Map<number, MappedObject>();
+  for (const address of addresses) {
+    const { nodeIds } = address;
+    if (nodeIds.length === 1 && wayNodeIds.has(nodeIds[0])) {
+      addressByNodeId.set(nodeIds[0], address);
+    }
+  }
 
   function listNumberedNodes(way: OsmWay) {
     return way.nodeIds.flatMap((nodeId, index) => {

@@ -1,12 +1,26 @@
 import { getDistanceM } from '@shoreline/shared';
-import { group } from 'd3-array';
+import { group, groups, range } from 'd3-array';
+import { LRUCache } from 'lru-cache';
 import type { AddressRow } from '../../../db/tables/places';
 import { listCoveredNumbers, normalizeAddressText } from '../houseNumbers';
-import type { MappedObject } from './mappedObject';
+import {
+  getObjectId,
+  type MappedObject,
+  type ObjectList,
+} from './mappedObject';
 import type { PlaceLookups } from './placeLookups';
 
 /** Farther apart than this, equal addresses belong to different streets of one name. */
 const DUPLICATE_RADIUS_M = 250;
+
+/** Most streets have the same house numbers. */
+const parsedHouseNumbers = new LRUCache({
+  max: 20_000,
+  memoMethod(houseNumber: string) {
+    const numbers = listCoveredNumbers(houseNumber);
+    return { key: normalizeAddressText(houseNumber), numbers };
+  },
+});
 
 /** A building or an address point locates an address better than a business that repeats it. */
 function getPriority({ tags }: MappedObject): number {
@@ -15,6 +29,7 @@ function getPriority({ tags }: MappedObject): number {
 }
 
 function removeDuplicates(sameAddressObjects: MappedObject[]): MappedObject[] {
+  if (sameAddressObjects.length === 1) return sameAddressObjects;
   const distinctObjects: MappedObject[] = [];
   const sortedObjects = sameAddressObjects.toSorted(
     (first, second) => getPriority(first) - getPriority(second)
@@ -33,10 +48,10 @@ function toAddressRow(
   lookups: PlaceLookups
 ): AddressRow | null {
   const address = lookups.readAddress(object);
-  const numbers = listCoveredNumbers(address?.houseNumber ?? '');
+  const { numbers } = parsedHouseNumbers.memo(address?.houseNumber ?? '');
   if (!address || numbers.length === 0) return null;
   return {
-    id: `address:${object.id}`,
+    id: `address:${getObjectId(object)}`,
     name: address.text,
     street: address.street,
     house_number: address.houseNumber,
@@ -49,19 +64,37 @@ function toAddressRow(
   };
 }
 
-/** Yields the rows one at a time, since a city can have a million. */
+/** Yields the objects of one street name at a time, since a city can have a million. */
+function* groupByStreet(objects: ObjectList, { readAddress }: PlaceLookups) {
+  const spellings = groups(
+    range(objects.length),
+    index => readAddress(objects.get(index))?.street ?? ''
+  ).filter(([street]) => street);
+  const spellingsByName = group(spellings, ([street]) =>
+    normalizeAddressText(street)
+  );
+  for (const sameNameSpellings of spellingsByName.values()) {
+    yield sameNameSpellings
+      .flatMap(([, indexes]) => indexes)
+      .sort((first, second) => first - second)
+      .map(objects.get);
+  }
+}
+
 export function* buildAddressRows(
-  objects: MappedObject[],
+  objects: ObjectList,
   lookups: PlaceLookups
 ): Iterable<AddressRow> {
-  const objectsByAddress = group(objects, object =>
-    normalizeAddressText(lookups.readAddress(object)?.text ?? '')
-  );
-  objectsByAddress.delete('');
-  for (const sameAddressObjects of objectsByAddress.values()) {
-    for (const object of removeDuplicates(sameAddressObjects)) {
-      const row = toAddressRow(object, lookups);
-      if (row) yield row;
+  for (const streetObjects of groupByStreet(objects, lookups)) {
+    const objectsByNumber = group(
+      streetObjects,
+      ({ tags }) => parsedHouseNumbers.memo(tags['addr:housenumber'] ?? '').key
+    );
+    for (const sameAddressObjects of objectsByNumber.values()) {
+      for (const object of removeDuplicates(sameAddressObjects)) {
+        const row = toAddressRow(object, lookups);
+        if (row) yield row;
+      }
     }
   }
 }

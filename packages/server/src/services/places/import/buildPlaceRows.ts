@@ -2,7 +2,7 @@ import { encodePolyline, toCoordinates } from '@shoreline/shared';
 import type { PlaceRow } from '../../../db/tables/places';
 import { normalizeAddressText } from '../houseNumbers';
 import { classifyPlace, classifySite } from './classifyPlace';
-import type { MappedObject } from './mappedObject';
+import { getObjectId, type MappedObject } from './mappedObject';
 import { mergeDuplicatePlaces } from './mergeDuplicatePlaces';
 import { listKeywords } from './placeKeywords';
 import type { PlaceLookups } from './placeLookups';
@@ -57,7 +57,7 @@ function toPlaceRow(
   const { street, text } = getAddress(object, lookups);
   const isIndoor = lookups.findBuilding(object) !== undefined;
   return {
-    id: object.id,
+    id: getObjectId(object),
     name,
     category,
     ...toCoordinates(object),

@@ -14,7 +14,7 @@ import type { OsmGeometry } from '../../osm/types';
 import { getBoundsAround } from '../../regions/boundingBox';
 import type { BoundingBox } from '../../regions/types';
 import { createBoundsSearch } from '../../regions/spatialIndex';
-import type { MappedObject } from './mappedObject';
+import { getObjectId, type MappedObject } from './mappedObject';
 import type { PlaceLookups } from './placeLookups';
 import { getMappedName, listAlternativeNames, listNames } from './placeNames';
 
@@ -84,7 +84,7 @@ function toStreetRow(segments: Segment[], lookups: PlaceLookups): PlaceRow {
     segments.map(segment => lookups.findLocality(segment.object))
   );
   return {
-    id: `street:${object.id}`,
+    id: `street:${getObjectId(object)}`,
     name,
     category: 'street',
     lat: object.lat,
@@ -111,11 +111,12 @@ export function buildStreetRows(
   lookups: PlaceLookups,
   geometry: OsmGeometry
 ): PlaceRow[] {
-  const segments = objects.map(object => toSegment(object, geometry));
-  const segmentsByName = group(segments, ({ name }) =>
-    normalizeSearchText(name)
+  const objectsByName = group(objects, ({ tags }) =>
+    normalizeSearchText(getMappedName(tags) ?? '')
   );
-  return [...segmentsByName.values()]
-    .flatMap(clusterSegments)
-    .map(cluster => toStreetRow(cluster, lookups));
+  return [...objectsByName.values()].flatMap(sameNameObjects =>
+    clusterSegments(
+      sameNameObjects.map(object => toSegment(object, geometry))
+    ).map(cluster => toStreetRow(cluster, lookups))
+  );
 }

@@ -1,18 +1,22 @@
-import type { OsmElement, OsmGeometry, OsmTags } from '../../osm/types';
+import { least, range } from 'd3-array';
+import type { ElementList } from '../../osm/ElementList';
+import type { OsmGeometry, OsmTags } from '../../osm/types';
 import { getBoundsAround } from '../../regions/boundingBox';
 import { createBoundsSearch } from '../../regions/spatialIndex';
 import {
   containsPoint,
   getAreaM2,
-  listNodeIdSequences,
+  listNodeIds,
   listPoints,
   resolveOutline,
   type MappedObject,
+  type Outline,
 } from './mappedObject';
 
-export interface Building {
+export interface Building extends Outline {
+  /** In the list of building elements. */
+  index: number;
   tags: OsmTags;
-  nodeIds: number[];
   areaM2: number;
   /** The places inside the outline, and the building itself when it is a place. */
   places: MappedObject[];
@@ -22,52 +26,81 @@ export interface Building {
 
 export type FindBuilding = (object: MappedObject) => Building | undefined;
 
-/** Assigns each of `occupants` to the smallest building that contains it. */
+/**
+ * Assigns each of `occupants` to the smallest building that contains it. Only
+ * a building with a place or a door adds facts to an address, so the others are omitted.
+ */
 export function createBuildingLookup(
-  buildingElements: OsmElement[],
-  occupants: Pick<Building, 'places' | 'addresses'>,
+  elements: ElementList,
+  occupants: { places: MappedObject[]; addresses: Iterable<MappedObject> },
+  isDoor: (nodeId: number) => boolean,
   geometry: OsmGeometry
 ): FindBuilding {
-  const listOutlinePoints = (element: OsmElement) =>
-    listPoints(listNodeIdSequences(element, geometry).flat(), geometry);
-  const searchElements = createBoundsSearch(
-    buildingElements.filter(element => listOutlinePoints(element).length > 0),
-    element => getBoundsAround(listOutlinePoints(element), 0)
-  );
-  const buildingByElement = new Map<OsmElement, Building>();
-  const buildingByObject = new Map<MappedObject, Building>();
+  const listOutlineNodeIds = (index: number) =>
+    listNodeIds(elements.get(index, geometry), geometry);
+  const createIndexSearch = (indexes: number[]) =>
+    createBoundsSearch(indexes, index =>
+      getBoundsAround(listPoints(listOutlineNodeIds(index), geometry), 0)
+    );
 
-  function assignBuilding(object: MappedObject): Building | undefined {
-    const objectAreaM2 = getAreaM2(object.rings);
-    const [container] = searchElements(getBoundsAround([object], 0))
-      .map(element => {
-        const outline = resolveOutline(element, geometry);
-        return { element, outline, areaM2: getAreaM2(outline.rings) };
-      })
-      .filter(
-        ({ outline, areaM2 }) =>
-          areaM2 >= objectAreaM2 && containsPoint(outline, object)
-      )
-      .sort((first, second) => first.areaM2 - second.areaM2);
-    if (!container) return undefined;
+  const retainedBuildingByIndex = new Map<number, Building>();
 
-    const { element, outline, areaM2 } = container;
-    const building = buildingByElement.get(element) ?? {
+  function resolveBuilding(index: number): Building {
+    const retainedBuilding = retainedBuildingByIndex.get(index);
+    if (retainedBuilding) return retainedBuilding;
+    const element = elements.get(index, geometry);
+    const { nodeIds, rings } = resolveOutline(element, geometry);
+    const areaM2 = getAreaM2(rings);
+    return {
+      index,
       tags: element.tags,
-      nodeIds: outline.nodeIds,
+      nodeIds,
+      rings,
       areaM2,
       places: [],
       addresses: [],
     };
-    buildingByElement.set(element, building);
-    buildingByObject.set(object, building);
-    return building;
   }
 
-  for (const place of occupants.places)
-    assignBuilding(place)?.places.push(place);
-  for (const address of occupants.addresses) {
-    assignBuilding(address)?.addresses.push(address);
+  const locatedIndexes: number[] = [];
+  for (const index of range(elements.length)) {
+    const nodeIds = listOutlineNodeIds(index);
+    if (nodeIds.some(geometry.getNodeCoordinates)) locatedIndexes.push(index);
+    if (nodeIds.some(isDoor))
+      retainedBuildingByIndex.set(index, resolveBuilding(index));
   }
-  return object => buildingByObject.get(object);
+  const searchAllBuildings = createIndexSearch(locatedIndexes);
+
+  function findContainer(object: MappedObject) {
+    const objectAreaM2 = getAreaM2(object.rings);
+    const containers = searchAllBuildings(getBoundsAround([object], 0))
+      .map(resolveBuilding)
+      .filter(
+        building =>
+          building.areaM2 >= objectAreaM2 && containsPoint(building, object)
+      );
+    return least(containers, ({ areaM2 }) => areaM2);
+  }
+
+  for (const place of occupants.places) {
+    const container = findContainer(place);
+    if (!container) continue;
+    container.places.push(place);
+    retainedBuildingByIndex.set(container.index, container);
+  }
+  const searchRetainedBuildings = createIndexSearch([
+    ...retainedBuildingByIndex.keys(),
+  ]);
+
+  function findBuilding(object: MappedObject): Building | undefined {
+    const bounds = getBoundsAround([object], 0);
+    if (searchRetainedBuildings(bounds).length === 0) return undefined;
+    const container = findContainer(object);
+    return container && retainedBuildingByIndex.get(container.index);
+  }
+
+  for (const address of occupants.addresses) {
+    findBuilding(address)?.addresses.push(address);
+  }
+  return findBuilding;
 }

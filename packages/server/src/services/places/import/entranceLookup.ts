@@ -114,12 +114,15 @@ export function createEntranceLookup(
   }
 
   function listDoors(nodeIds: number[]): OsmNode[] {
-    return [...new Set(nodeIds)].flatMap(id => doorByNodeId.get(id) ?? []);
+    return nodeIds
+      .map(id => doorByNodeId.get(id))
+      .filter(door => door !== undefined)
+      .filter((door, index, doors) => doors.indexOf(door) === index);
   }
 
-  function listStationDoors({ id, tags }: MappedObject): OsmNode[] {
-    if (tags.railway !== 'station') return [];
-    const members = (stopAreasByMemberId.get(id) ?? []).flatMap(
+  function listStationDoors(place: MappedObject): OsmNode[] {
+    if (place.tags.railway !== 'station') return [];
+    const members = (stopAreasByMemberId.get(getObjectId(place)) ?? []).flatMap(
       stopArea => stopArea.members
     );
     return listDoors(

@@ -4,7 +4,9 @@ import type { Coordinates } from '@shoreline/shared';
 import CheapRuler from 'cheap-ruler';
 import isPointInPolygon from 'point-in-polygon-hao';
 import polylabel from 'polylabel';
-import type { OsmElement, OsmGeometry, OsmTags } from '../../osm/types';
+import type { ElementList, ListedElement } from '../../osm/ElementList';
+import { NumberList } from '../../osm/NumberList';
+import type { OsmGeometry, OsmTags } from '../../osm/types';
 
 /** About 2 m. */
 const INTERIOR_POINT_PRECISION_DEG = 0.00002;
@@ -12,7 +14,7 @@ const INTERIOR_POINT_PRECISION_DEG = 0.00002;
 /** A closed ring of `[lon, lat]` points. */
 type Ring = [number, number][];
 
-interface Outline {
+export interface Outline {
   /** The node itself, or the nodes of the way or the outer rings. */
   nodeIds: number[];
   /** Empty for a node or an unclosed way. */
@@ -20,26 +22,28 @@ interface Outline {
 }
 
 export interface MappedObject extends Outline, Coordinates {
-  /** For example `way:123`. */
-  id: string;
+  type: ListedElement['type'];
+  id: number;
   tags: OsmTags;
 }
 
+/** Returns for example `way:123`. */
 export function getObjectId({
   type,
   id,
-}: Pick<OsmElement, 'type' | 'id'>): string {
+}: Pick<ListedElement, 'type' | 'id'>): string {
   return `${type}:${id}`;
 }
 
-export function listNodeIdSequences(
-  element: OsmElement,
+/** Returns the node itself, or the nodes of the way or the outer rings. */
+export function listNodeIds(
+  element: ListedElement,
   geometry: OsmGeometry
-): number[][] {
-  if (element.type === 'node') return [[element.id]];
+): number[] {
+  if (element.type === 'node') return [element.id];
   return element.type === 'way'
-    ? [element.nodeIds]
-    : geometry.getOuterRings(element);
+    ? element.nodeIds
+    : geometry.getOuterRings(element).flat();
 }
 
 export function listPoints(
@@ -53,11 +57,14 @@ export function listPoints(
 
 /** An area that the edge of the extract cuts is closed over its remaining nodes. */
 export function resolveOutline(
-  element: OsmElement,
+  element: ListedElement,
   geometry: OsmGeometry
 ): Outline {
   if (element.type === 'node') return { nodeIds: [element.id], rings: [] };
-  const sequences = listNodeIdSequences(element, geometry);
+  const sequences =
+    element.type === 'way'
+      ? [element.nodeIds]
+      : geometry.getOuterRings(element);
   const rings = sequences
     .filter(
       nodeIds => element.type === 'relation' || nodeIds[0] === nodeIds.at(-1)
@@ -67,7 +74,7 @@ export function resolveOutline(
     .map((points): Ring =>
       [...points, points[0]].map(({ lat, lon }) => [lon, lat])
     );
-  return { nodeIds: sequences.flat(), rings };
+  return { nodeIds: listNodeIds(element, geometry), rings };
 }
 
 export function getAreaM2(rings: Ring[]): number {
@@ -104,20 +111,58 @@ function findPosition(
   return points[Math.floor(points.length / 2)];
 }
 
+function createObject(
+  { type, id, tags }: ListedElement,
+  { nodeIds, rings }: Outline,
+  { lat, lon }: Coordinates
+): MappedObject {
+  return { type, id, tags, nodeIds, rings, lat, lon };
+}
+
 /** Returns null when none of the element's nodes is in the extract. */
 export function resolveObject(
-  element: OsmElement,
+  element: ListedElement,
   geometry: OsmGeometry
 ): MappedObject | null {
   const outline = resolveOutline(element, geometry);
   const position = findPosition(outline, geometry);
-  if (!position) return null;
+  return position ? createObject(element, outline, position) : null;
+}
+
+/** Creates an object each time that it is read, so that a list of millions takes little memory. */
+export interface ObjectList extends Iterable<MappedObject> {
+  length: number;
+  get(index: number): MappedObject;
+}
+
+/** Omits the elements that have no node in the extract. */
+export function resolveObjectList(
+  elements: ElementList,
+  geometry: OsmGeometry
+): ObjectList {
+  const elementIndexes = new NumberList(Int32Array);
+  const lats = new NumberList(Float64Array);
+  const lons = new NumberList(Float64Array);
+  for (let index = 0; index < elements.length; index++) {
+    const outline = resolveOutline(elements.get(index, geometry), geometry);
+    const position = findPosition(outline, geometry);
+    if (!position) continue;
+    elementIndexes.push(index);
+    lats.push(position.lat);
+    lons.push(position.lon);
+  }
+
   return {
-    id: getObjectId(element),
-    tags: element.tags,
-    nodeIds: outline.nodeIds,
-    rings: outline.rings,
-    lat: position.lat,
-    lon: position.lon,
+    length: elementIndexes.length,
+    get(index) {
+      const element = elements.get(elementIndexes.get(index), geometry);
+      return createObject(element, resolveOutline(element, geometry), {
+        lat: lats.get(index),
+        lon: lons.get(index),
+      });
+    },
+    *[Symbol.iterator]() {
+      for (let index = 0; index < this.length; index++) yield this.get(index);
+    },
   };
 }

@@ -1,5 +1,6 @@
 // Retains the OSM elements that places, streets and addresses are built from.
 
+import { ElementList } from '../../osm/ElementList';
 import { listTagValues } from '../../osm/tagValues';
 import type {
   OsmCollector,
@@ -17,9 +18,9 @@ import { getGenericName, getMappedName } from './placeNames';
 export interface PlaceElements {
   places: OsmElement[];
   streets: OsmElement[];
-  addresses: OsmElement[];
+  addresses: ElementList;
   interpolationWays: OsmWay[];
-  buildings: OsmElement[];
+  buildings: ElementList;
   doors: OsmNode[];
   stopAreas: OsmRelation[];
   streetRelations: OsmRelation[];
@@ -57,15 +58,6 @@ const ADDRESS_KEYS = [
   'addr:city',
 ];
 
-/** Most elements of a city are buildings and addresses, so their unused tags would dominate memory. */
-function retainTags(element: OsmElement, keys: string[]): OsmElement {
-  const retainedKeys = keys.filter(key => key in element.tags);
-  const tags = Object.fromEntries(
-    retainedKeys.map(key => [key, element.tags[key]])
-  );
-  return { ...element, tags };
-}
-
 function isNamedStreet({ type, tags }: OsmElement): boolean {
   if (!tags.name?.trim()) return false;
   if (tags.place === 'square') return true;
@@ -96,9 +88,9 @@ export function createPlaceCollector(): OsmCollector & {
   const elements: PlaceElements = {
     places: [],
     streets: [],
-    addresses: [],
+    addresses: new ElementList(ADDRESS_KEYS),
     interpolationWays: [],
-    buildings: [],
+    buildings: new ElementList(BUILDING_KEYS),
     doors: [],
     stopAreas: [],
     streetRelations: [],
@@ -120,10 +112,10 @@ export function createPlaceCollector(): OsmCollector & {
     }
     if (isNamedStreet(element)) elements.streets.push(element);
     if (tags['addr:housenumber']) {
-      elements.addresses.push(retainTags(element, ADDRESS_KEYS));
+      elements.addresses.push(element);
     }
     if (type !== 'node' && isTagSet(tags.building)) {
-      elements.buildings.push(retainTags(element, BUILDING_KEYS));
+      elements.buildings.push(element);
     }
   }
 
@@ -131,11 +123,11 @@ export function createPlaceCollector(): OsmCollector & {
     elements,
     addNode(node) {
       if (isPublicEntrance(node.tags)) elements.doors.push(node);
-      addElement({ ...node, type: 'node' });
+      addElement(node);
     },
     addWay(way) {
       if (way.tags['addr:interpolation']) elements.interpolationWays.push(way);
-      addElement({ ...way, type: 'way' });
+      addElement(way);
     },
     addRelation(relation) {
       const { tags } = relation;
@@ -143,7 +135,7 @@ export function createPlaceCollector(): OsmCollector & {
         elements.stopAreas.push(relation);
       if (tags.type === 'associatedStreet')
         elements.streetRelations.push(relation);
-      addElement({ ...relation, type: 'relation' });
+      addElement(relation);
     },
   };
 }

@@ -5,7 +5,7 @@ import { buildAddressRangeRows } from './buildAddressRangeRows';
 import { buildAddressRows } from './buildAddressRows';
 import { buildPlaceRows } from './buildPlaceRows';
 import { buildStreetRows } from './buildStreetRows';
-import { resolveObject } from './mappedObject';
+import { resolveObject, resolveObjectList } from './mappedObject';
 import { createPlaceCollector, type PlaceElements } from './placeElements';
 import { createPlaceLookups } from './placeLookups';
 import { cleanName } from './placeNames';
@@ -23,7 +23,7 @@ async function importPlaces(
 
   context.reportProgress(STAGE_NAME, 0);
   const places = resolveObjects(elements.places);
-  const addresses = resolveObjects(elements.addresses);
+  const addresses = resolveObjectList(elements.addresses, geometry);
   const lookups = createPlaceLookups(elements, { places, addresses }, geometry);
   const placeRows = buildPlaceRows(places, lookups);
   const streetRows = buildStreetRows(

@@ -1,9 +1,9 @@
 import type { Coordinates } from '@shoreline/shared';
 import type { OsmGeometry } from '../../osm/types';
 import { createRadiusSearch } from '../../regions/spatialIndex';
-import { createBuildingLookup, type Building } from './buildingLookup';
+import { createBuildingLookup } from './buildingLookup';
 import { createEntranceLookup } from './entranceLookup';
-import type { MappedObject } from './mappedObject';
+import type { MappedObject, ObjectList } from './mappedObject';
 import type { PlaceElements } from './placeElements';
 import { cleanName } from './placeNames';
 import { createAddressReader } from './streetAddress';
@@ -13,7 +13,7 @@ const LOCALITY_RADIUS_M = 400;
 const LOCALITY_CELLS_PER_DEGREE = 500;
 
 /** Returns a lookup of the `addr:city` of nearby addresses, of which it keeps one for each grid cell. */
-function createLocalityLookup(addresses: MappedObject[]) {
+function createLocalityLookup(addresses: ObjectList) {
   const toCellIndex = (degrees: number) =>
     Math.round(degrees * LOCALITY_CELLS_PER_DEGREE);
   const addressByCell = new Map<string, MappedObject>();
@@ -34,18 +34,15 @@ function createLocalityLookup(addresses: MappedObject[]) {
 /** Returns lookups of the facts about an object that come from the objects around it. */
 export function createPlaceLookups(
   elements: PlaceElements,
-  objects: Pick<Building, 'places' | 'addresses'>,
+  objects: { places: MappedObject[]; addresses: ObjectList },
   geometry: OsmGeometry
 ) {
+  const doorByNodeId = new Map(elements.doors.map(door => [door.id, door]));
   const findBuilding = createBuildingLookup(
     elements.buildings,
     objects,
+    nodeId => doorByNodeId.has(nodeId),
     geometry
-  );
-  const doorByNodeId = new Map(
-    elements.doors
-      .filter(({ id }) => geometry.getNodeCoordinates(id))
-      .map(door => [door.id, door])
   );
   return {
     findBuilding,

@@ -5,6 +5,9 @@ import { parseFootAccess } from '../../routing/import/accessTags';
 /** OSM's own limit on a tag value, which a hand-edited file can exceed. */
 const MAX_NAME_LENGTH = 255;
 
+/** Any run of whitespace or NUL other than a single space. */
+const IRREGULAR_SPACE_PATTERN = /[\s\0]{2,}|[^\S ]|\0/g;
+
 /** `name`, `alt_name` and the like, each with an optional language suffix such as `:en` or `:zh-Hans`. */
 const NAME_KEY_PATTERN =
   /^(?:(?:alt|short|official|loc|int|old|nat|reg)_)?name(?::[a-z]{2,3}(?:[-_]\w+)?)?$/;
@@ -24,7 +27,7 @@ const GENERIC_NAME_BY_KIND = new Map([
 
 export function cleanName(name: string): string {
   return name
-    .replace(/[\s\0]+/g, ' ')
+    .replace(IRREGULAR_SPACE_PATTERN, ' ')
     .slice(0, MAX_NAME_LENGTH)
     .trim();
 }

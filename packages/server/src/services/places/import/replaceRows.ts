@@ -50,8 +50,10 @@ const COLUMN_NAMES_BY_TABLE: {
 };
 
 /** An array is the value of a jsonb column. */
-function toCopyValue(value: unknown): string {
-  return Array.isArray(value) ? JSON.stringify(value) : String(value);
+function toCopyValue(value: unknown): CopyRow[number] {
+  return Array.isArray(value)
+    ? JSON.stringify(value)
+    : (value as CopyRow[number]);
 }
 
 /** Replaces the region's rows in `tableName`, and returns the new row count. */

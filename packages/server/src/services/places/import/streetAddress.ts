@@ -17,7 +17,7 @@ const MIN_NUMBER_FIRST_FRACTION = 0.15;
 
 /** `streetRelations` are associatedStreet relations, which name the street of members without `addr:street`. */
 export function createAddressReader(
-  addressObjects: MappedObject[],
+  addressObjects: Iterable<MappedObject>,
   streetRelations: OsmRelation[]
 ): ReadAddress {
   const streetByMemberId = new Map(
@@ -25,15 +25,21 @@ export function createAddressReader(
       members.map(member => [getObjectId(member), tags.name] as const)
     )
   );
-  const getStreet = ({ id, tags }: MappedObject) =>
-    tags['addr:street'] ?? tags['addr:place'] ?? streetByMemberId.get(id) ?? '';
+  const getStreet = (object: MappedObject) =>
+    object.tags['addr:street'] ??
+    object.tags['addr:place'] ??
+    streetByMemberId.get(getObjectId(object)) ??
+    '';
 
-  const streets = addressObjects.map(getStreet).filter(Boolean);
-  const numberFirstCount = streets.filter(street =>
-    NUMBER_FIRST_STREET_PATTERN.test(street)
-  ).length;
+  let streetCount = 0;
+  let numberFirstCount = 0;
+  for (const object of addressObjects) {
+    const street = getStreet(object);
+    if (street) streetCount++;
+    if (NUMBER_FIRST_STREET_PATTERN.test(street)) numberFirstCount++;
+  }
   const isNumberFirst =
-    numberFirstCount >= MIN_NUMBER_FIRST_FRACTION * streets.length;
+    numberFirstCount >= MIN_NUMBER_FIRST_FRACTION * streetCount;
 
   return object => {
     const street = cleanName(getStreet(object));

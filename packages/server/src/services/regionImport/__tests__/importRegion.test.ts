@@ -16,6 +16,7 @@ import {
   TEST_MAP_ORIGIN,
   withTemporaryFile,
 } from '../../../../test/osmFixtures';
+import { createAddressTags } from '../../../../test/placeFixtures';
 import {
   createTestDatabase,
   type TestDatabase,
@@ -25,6 +26,7 @@ import { getBoundsAround } from '../../regions/boundingBox';
 import { createRegionService } from '../../regions/regionService';
 import { RegionImportError } from '../../regions/types';
 import { importRegion } from '../importRegion';
+import { removeRegion } from '../storedRegions';
 
 let database: TestDatabase;
 
@@ -177,6 +179,17 @@ describe('importRegion', () => {
     );
     expect(region.name).toBe('transit');
   });
+});
+
+it('deletes the addresses of a removed region', async () => {
+  const map = createCafeMap('New Cafe');
+  map.addNode([50, 10], createAddressTags('1', 'Main Street'));
+  const { countByLabel } = await importOsmMap(database, map);
+
+  await removeRegion(database.db, 'test');
+
+  const { rowCount } = await database.pool.query('SELECT FROM addresses');
+  expect([countByLabel.addresses, rowCount]).toEqual([1, 0]);
 });
 
 describe('overlapping regions', () => {

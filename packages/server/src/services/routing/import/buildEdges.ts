@@ -1,11 +1,13 @@
 // Splits OSM ways into edges at junctions and at nodes with attributes.
 
+import assert from 'node:assert';
 import {
   projectCoordinates,
   type Coordinates,
   type PlaneProjection,
   type Side,
 } from '@shoreline/shared';
+import { sum } from 'd3-array';
 import type { OsmGeometry } from '../../osm/types';
 import {
   NO_INDEX,
@@ -22,65 +24,81 @@ export interface SourceWay {
   nodeIds: number[];
 }
 
-interface LocatedNode extends Coordinates {
-  id: number;
+interface Edge extends SourceWay {
+  start: Coordinates;
 }
 
-interface LocatedWay {
-  attributes: WayAttributes;
-  nodes: LocatedNode[];
-}
-
-/** Splits a way wherever a node is missing, so that no edge spans a gap. */
-export function locateWay(
+/** Returns the parts of a way whose nodes are all in the extract, so that no edge spans a gap. */
+export function splitAtMissingNodes(
   { attributes, nodeIds }: SourceWay,
   geometry: OsmGeometry
-): LocatedWay[] {
-  const parts: LocatedNode[][] = [[]];
+): SourceWay[] {
+  const parts: number[][] = [[]];
   nodeIds.forEach((id, index) => {
     if (id === nodeIds[index - 1]) return;
-    const coordinates = geometry.getNodeCoordinates(id);
-    if (coordinates) {
-      const { lat, lon } = coordinates;
-      parts[parts.length - 1].push({ id, lat, lon });
-    } else {
-      parts.push([]);
-    }
+    if (geometry.getNodeCoordinates(id)) parts[parts.length - 1].push(id);
+    else parts.push([]);
   });
+  // A whole way shares its array, to save memory.
+  if (parts[0].length === nodeIds.length) parts[0] = nodeIds;
   return parts
-    .filter(nodes => nodes.length > 1)
-    .map(nodes => ({ attributes, nodes }));
+    .filter(part => part.length > 1)
+    .map(part => ({ attributes, nodeIds: part }));
+}
+
+function requireCoordinates(geometry: OsmGeometry, nodeId: number) {
+  const coordinates = geometry.getNodeCoordinates(nodeId);
+  assert(coordinates, 'A way was not split at a missing node');
+  return coordinates;
+}
+
+/** Yields the nodes of `ways` one at a time, since a city has millions. */
+export function* generateCoordinates(ways: SourceWay[], geometry: OsmGeometry) {
+  for (const { nodeIds } of ways) {
+    for (const id of nodeIds) yield requireCoordinates(geometry, id);
+  }
+}
+
+function findSharedNodeIds(ways: SourceWay[]): Set<number> {
+  const sortedIds = new Float64Array(sum(ways, way => way.nodeIds.length));
+  let offset = 0;
+  for (const { nodeIds } of ways) {
+    sortedIds.set(nodeIds, offset);
+    offset += nodeIds.length;
+  }
+  sortedIds.sort();
+  return new Set(sortedIds.filter((id, index) => id === sortedIds[index + 1]));
 }
 
 function splitWays(
-  ways: LocatedWay[],
-  attributesByNodeId: Map<number, NodeAttributes>
-): LocatedWay[] {
-  const isSharedByNodeId = new Map<number, boolean>();
-  for (const { nodes } of ways) {
-    for (const { id } of nodes) {
-      isSharedByNodeId.set(id, isSharedByNodeId.has(id));
-    }
-  }
-  return ways.flatMap(({ attributes, nodes }) => {
-    const edges: LocatedWay[] = [];
+  ways: SourceWay[],
+  attributesByNodeId: Map<number, NodeAttributes>,
+  geometry: OsmGeometry
+): Edge[] {
+  const sharedNodeIds = findSharedNodeIds(ways);
+  const edges: Edge[] = [];
+  for (const { attributes, nodeIds } of ways) {
     let startIndex = 0;
-    for (let index = 1; index < nodes.length; index += 1) {
-      const { id } = nodes[index];
-      const isLast = index === nodes.length - 1;
-      if (isLast || isSharedByNodeId.get(id) || attributesByNodeId.has(id)) {
-        edges.push({ attributes, nodes: nodes.slice(startIndex, index + 1) });
+    for (let index = 1; index < nodeIds.length; index += 1) {
+      const id = nodeIds[index];
+      const isLast = index === nodeIds.length - 1;
+      if (isLast || sharedNodeIds.has(id) || attributesByNodeId.has(id)) {
+        edges.push({
+          attributes,
+          nodeIds: nodeIds.slice(startIndex, index + 1),
+          start: requireCoordinates(geometry, nodeIds[startIndex]),
+        });
         startIndex = index;
       }
     }
-    return edges;
-  });
+  }
+  return edges;
 }
 
 /** Orders edges in west-to-east rows, so that a search reads neighboring array elements. */
 function compareByLocation(
-  { nodes: [first] }: LocatedWay,
-  { nodes: [second] }: LocatedWay
+  { start: first }: Edge,
+  { start: second }: Edge
 ): number {
   const rowDifference =
     Math.floor(first.lat / ROW_HEIGHT_DEG) -
@@ -99,7 +117,7 @@ function enumerateValues<Value>(values: Value[]) {
   return { indexes, distinctValues: [...indexByValue.keys()] };
 }
 
-function encodeSidewalks(edges: LocatedWay[], side: Side): Uint8Array {
+function encodeSidewalks(edges: Edge[], side: Side): Uint8Array {
   return Uint8Array.from(edges, ({ attributes }) =>
     SIDEWALK_STATES.indexOf(attributes.road?.sidewalks[side] ?? 'unknown')
   );
@@ -107,29 +125,36 @@ function encodeSidewalks(edges: LocatedWay[], side: Side): Uint8Array {
 
 /** Returns street data in which no segment has a road or an area yet. */
 export function buildEdges(
-  locatedWays: LocatedWay[],
+  sourceWays: SourceWay[],
   attributesByNodeId: Map<number, NodeAttributes>,
+  geometry: OsmGeometry,
   projection: PlaneProjection
 ): Omit<StreetData, 'areas'> {
-  const edges = splitWays(locatedWays, attributesByNodeId).sort(
+  const edges = splitWays(sourceWays, attributesByNodeId, geometry).sort(
     compareByLocation
   );
   const ways = enumerateValues(edges.map(edge => edge.attributes));
   const nodeIds = enumerateValues(
-    edges.flatMap(({ nodes }) => [nodes[0].id, nodes[nodes.length - 1].id])
+    edges.flatMap(({ nodeIds: ids }) => [ids[0], ids[ids.length - 1]])
   );
   const attributesByNode = new Map<number, NodeAttributes>();
   nodeIds.distinctValues.forEach((nodeId, node) => {
     const attributes = attributesByNodeId.get(nodeId);
     if (attributes) attributesByNode.set(node, attributes);
   });
-  const points = edges.flatMap(({ nodes }) =>
-    nodes.map(node => projectCoordinates(projection, node))
-  );
   const firstPointByEdge = new Uint32Array(edges.length + 1);
-  edges.forEach(({ nodes }, edge) => {
-    firstPointByEdge[edge + 1] = firstPointByEdge[edge] + nodes.length;
+  edges.forEach((edge, index) => {
+    firstPointByEdge[index + 1] = firstPointByEdge[index] + edge.nodeIds.length;
   });
+  const pointCount = firstPointByEdge[edges.length];
+  const xByPoint = new Float64Array(pointCount);
+  const yByPoint = new Float64Array(pointCount);
+  let point = 0;
+  for (const coordinates of generateCoordinates(edges, geometry)) {
+    const { eastM, northM } = projectCoordinates(projection, coordinates);
+    xByPoint[point] = eastM;
+    yByPoint[point++] = northM;
+  }
   return {
     projection,
     ways: ways.distinctValues,
@@ -142,11 +167,11 @@ export function buildEdges(
       left: encodeSidewalks(edges, 'left'),
       right: encodeSidewalks(edges, 'right'),
     },
-    xByPoint: Float64Array.from(points, point => point.eastM),
-    yByPoint: Float64Array.from(points, point => point.northM),
-    roadEdgeBySegment: new Int32Array(points.length).fill(NO_INDEX),
-    isRoadOnRightBySegment: new Uint8Array(points.length),
-    areaBySegment: new Int32Array(points.length).fill(NO_INDEX),
+    xByPoint,
+    yByPoint,
+    roadEdgeBySegment: new Int32Array(pointCount).fill(NO_INDEX),
+    isRoadOnRightBySegment: new Uint8Array(pointCount),
+    areaBySegment: new Int32Array(pointCount).fill(NO_INDEX),
     guideEdgeBySquareSegment: new Map(),
   };
 }

@@ -45,7 +45,9 @@ const EDGE_TYPE_BY_BARRIER = new Map<string | undefined, GuideEdge['type']>([
 export interface SquareSource {
   /** The node ids of each square's outline. */
   rings: number[][];
-  edgeTypeByWayId: Map<number, GuideEdge['type']>;
+  /** Parallel arrays, which take a third of the memory of a Map of every building. */
+  edgeWayIds: number[];
+  edgeTypes: GuideEdge['type'][];
 }
 
 /** A line across a path segment, from inside a square toward `side`. */
@@ -132,12 +134,14 @@ function addHit(probe: Probe, edge: Probe['line'], type: GuideEdge['type']) {
 /** Fills `graph.guideEdgeBySquareSegment`. */
 export function assignSquares(
   graph: StreetGraph,
-  { rings, edgeTypeByWayId }: SquareSource,
+  { rings, edgeWayIds, edgeTypes }: SquareSource,
   geometry: OsmGeometry
 ): void {
   /** Returns no points for a way that the extract cuts. */
   function locateNodes(nodeIds: number[]): PlanePoint[] {
-    const nodes = nodeIds.flatMap(id => geometry.getNodeCoordinates(id) ?? []);
+    const nodes = nodeIds
+      .map(geometry.getNodeCoordinates)
+      .filter(node => node !== undefined);
     return nodes.length === nodeIds.length
       ? nodes.map(node => projectCoordinates(graph.projection, node))
       : [];
@@ -149,7 +153,7 @@ export function assignSquares(
     .flatMap(ring => createProbes(graph, ring));
   if (probes.length === 0) return;
   const index = indexProbes(probes);
-  edgeTypeByWayId.forEach((type, wayId) => {
+  edgeWayIds.forEach((wayId, wayIndex) => {
     const nodeIds = geometry.getWayNodeIds(wayId);
     const isNearSquare = locateNodes(nodeIds.slice(0, 1)).some(
       ({ eastM, northM }) =>
@@ -158,7 +162,7 @@ export function assignSquares(
     if (!isNearSquare) return;
     for (const edge of pairs(locateNodes(nodeIds))) {
       for (const item of index.search(...getLineBox(edge))) {
-        addHit(probes[item], edge, type);
+        addHit(probes[item], edge, edgeTypes[wayIndex]);
       }
     }
   });

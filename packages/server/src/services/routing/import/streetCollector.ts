@@ -26,7 +26,12 @@ import {
   parseAreaTags,
   type SourceArea,
 } from './areas';
-import { buildEdges, locateWay, type SourceWay } from './buildEdges';
+import {
+  buildEdges,
+  generateCoordinates,
+  splitAtMissingNodes,
+  type SourceWay,
+} from './buildEdges';
 import { hasSignalTags, isJunctionSignal } from './commonTags';
 import { matchSidewalks } from './matchSidewalks';
 import { parseNodeTags } from './nodeTags';
@@ -69,7 +74,7 @@ function assembleStreets(
   source: StreetSource,
   geometry: OsmGeometry
 ): AssembledStreets {
-  const ways = source.ways.flatMap(way => locateWay(way, geometry));
+  const ways = source.ways.flatMap(way => splitAtMissingNodes(way, geometry));
   const walkableWays = ways.filter(way => way.attributes.isWalkable);
   if (walkableWays.length === 0) {
     throw new RegionImportError(
@@ -77,7 +82,7 @@ function assembleStreets(
     );
   }
   const bounds = getBoundsAround(
-    walkableWays.flatMap(way => way.nodes),
+    generateCoordinates(walkableWays, geometry),
     COVERAGE_MARGIN_M
   );
   const projection = createPlaneProjection({
@@ -85,7 +90,7 @@ function assembleStreets(
     lon: (bounds.minLon + bounds.maxLon) / 2,
   });
   const data = {
-    ...buildEdges(ways, source.attributesByNodeId, projection),
+    ...buildEdges(ways, source.attributesByNodeId, geometry, projection),
     areas: locateAreas(source.areas, geometry),
   };
   // These passes write through the graph into the arrays of `data`.
@@ -108,7 +113,7 @@ export function createStreetCollector(): StreetCollector {
   const source: StreetSource = {
     ways: [],
     areas: [],
-    squares: { rings: [], edgeTypeByWayId: new Map() },
+    squares: { rings: [], edgeWayIds: [], edgeTypes: [] },
     signals: [],
     junctionSignals: [],
     attributesByNodeId: new Map(),
@@ -135,7 +140,10 @@ export function createStreetCollector(): StreetCollector {
   return {
     addWay(way) {
       const edgeType = parseGuideEdgeType(way.tags);
-      if (edgeType) source.squares.edgeTypeByWayId.set(way.id, edgeType);
+      if (edgeType) {
+        source.squares.edgeWayIds.push(way.id);
+        source.squares.edgeTypes.push(edgeType);
+      }
       addWay(way);
     },
     addNode(node) {
