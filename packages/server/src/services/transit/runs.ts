@@ -3,6 +3,7 @@
 import { bisector } from 'd3-array';
 import type { Call, ScheduledTrip, Stop } from './network/types';
 import {
+  DAY_SEC,
   formatIsoDate,
   getDayStartSec,
   getServiceDay,
@@ -104,6 +105,14 @@ export function getExpectedEndSec(run: Run): number {
 
 export function getCallStop(run: Run, call: Call): Stop {
   return run.predictions?.[call.index].stop ?? call.stop;
+}
+
+/** Returns true when `call` needs a booking with more notice than remains at `nowSec`. */
+export function isBookingClosed(run: Run, call: Call, nowSec: number): boolean {
+  if (call.pickupType !== 'phone' || !call.booking) return false;
+  const { noticeMinutes, noticeDays } = call.booking;
+  const noticeSec = (noticeMinutes ?? 0) * 60 + (noticeDays ?? 0) * DAY_SEC;
+  return getBoardingSec(run, call) - nowSec < noticeSec;
 }
 
 export function isCallCancelled(run: Run, call: Call): boolean {

@@ -6,7 +6,12 @@ import type {
   GetRealtimeState,
   RealtimeState,
 } from '../realtime/realtimeCache';
-import { getBoardingSec, isCallCancelled, type Run } from '../runs';
+import {
+  getBoardingSec,
+  isBookingClosed,
+  isCallCancelled,
+  type Run,
+} from '../runs';
 import { HOUR_SEC } from '../serviceDays';
 import type { JourneyQuery } from './types';
 
@@ -34,6 +39,7 @@ function listNextRuns(
 ): Run[] {
   const runs = listRuns(call, realtime, readySec, readySec + MAX_WAIT_SEC)
     .filter(run => !isCallCancelled(run, call))
+    .filter(run => !isBookingClosed(run, call, realtime.nowSec))
     .sort(
       (first, second) =>
         getBoardingSec(first, call) - getBoardingSec(second, call)

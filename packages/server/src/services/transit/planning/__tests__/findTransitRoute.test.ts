@@ -70,6 +70,29 @@ describe('a direct journey', () => {
     );
   });
 
+  it.each([
+    [10, 'first A-D'],
+    [11, 'second A-D'],
+  ])(
+    'with %i minutes of booking notice for the first trip takes %s',
+    async (noticeMinutes, ride) => {
+      const files = {
+        'booking_rules.txt': `booking_rule_id,prior_notice_duration_min\nrule,${noticeMinutes}`,
+        ...createTripFiles({
+          first: {
+            calls: 'A 08:00, D 08:05',
+            fieldsBySequence: {
+              1: { pickup_type: 2, pickup_booking_rule_id: 'rule' },
+            },
+          },
+          second: 'A 08:10, D 08:15',
+        }),
+      };
+
+      expect(await planLegs({ files })).toContain(ride);
+    }
+  );
+
   it('does not alight where drop_off_type forbids it', async () => {
     const files = createTripFiles({
       first: {
