@@ -67,6 +67,7 @@ export function createTraveler({ store }: AppRuntime, platform: FakePlatform) {
 
   return {
     stopAt,
+    setRideIncident: passenger.setIncident,
     /** Follows each leg and each re-route as the clock advances. */
     followJourney(): void {
       if (isFollowing) return;

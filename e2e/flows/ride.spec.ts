@@ -31,9 +31,9 @@ test('shows each leg of a door-to-door journey with no taps', async ({
   const app = await launchApp();
   await startTransitJourney(app);
 
-  await rideUntil(app, { status: 'onboard', remainingStops: 2 });
+  await rideUntil(app, 2);
   await app.expectText('Get ready for Quay Road');
-  await rideUntil(app, { status: 'arrived', remainingStops: 0 });
+  await rideUntil(app, 'arrived');
   await app.expectText('Where am I');
   await app.followJourney();
 

@@ -1,6 +1,33 @@
-import type { Trip } from '@shoreline/shared';
+import type { StopCall, Trip } from '@shoreline/shared';
+import type { RideIncident } from '../../dev/preview/passenger';
 import { rideUntil, startRide, startTransitJourney } from '../steps/transit';
+import type { AppDriver } from '../support/appDriver';
 import type { Scene } from '../support/scenes';
+
+function setIncident(app: AppDriver, incident: RideIncident): Promise<void> {
+  return app.runInPage(
+    ({ traveler }, value) => traveler.setRideIncident(value),
+    incident
+  );
+}
+
+/** Overrides the call `stopName` in each later response. */
+function editCall(app: AppDriver, stopName: string, values: Partial<StopCall>) {
+  return app.editResponses<Trip>(/trips/, trip => ({
+    ...trip,
+    calls: trip.calls.map(call =>
+      call.name === stopName ? { ...call, ...values } : call
+    ),
+  }));
+}
+
+async function getOffWithoutSignal(app: AppDriver): Promise<void> {
+  await startRide(app);
+  await app.setGpsAccuracy(null);
+  await app.setOnline(false);
+  await rideUntil(app, 2);
+  await app.pressButton('I got off');
+}
 
 export const scenes: Scene[] = [
   {
@@ -21,7 +48,7 @@ export const scenes: Scene[] = [
     expectedText: 'Get ready for Quay Road',
     async reachState(app) {
       await startTransitJourney(app);
-      await rideUntil(app, { status: 'onboard', remainingStops: 2 });
+      await rideUntil(app, 2);
     },
   },
   {
@@ -29,17 +56,17 @@ export const scenes: Scene[] = [
     expectedText: 'Get ready to get off',
     async reachState(app) {
       await startRide(app);
-      await rideUntil(app, { status: 'approaching', remainingStops: 0 });
+      await rideUntil(app, 0);
     },
   },
   {
     name: 'estimate',
-    expectedText: 'This is an estimate',
+    expectedText: 'Estimate: check the stop name',
     async reachState(app) {
       await startRide(app);
       await app.setGpsAccuracy(null);
       await app.setOnline(false);
-      await rideUntil(app, { status: 'onboard', remainingStops: 1 });
+      await rideUntil(app, 1);
     },
   },
   {
@@ -47,14 +74,8 @@ export const scenes: Scene[] = [
     expectedText: 'Bus 14 will not stop at Union Bridge',
     async reachState(app) {
       await startRide(app);
-      await rideUntil(app, { status: 'onboard', remainingStops: 1 });
-      await app.editResponses<Trip>(/trips/, trip => ({
-        ...trip,
-        calls: trip.calls.map(call => ({
-          ...call,
-          isSkipped: call.name === 'Union Bridge',
-        })),
-      }));
+      await rideUntil(app, 1);
+      await editCall(app, 'Union Bridge', { isSkipped: true });
       await app.advanceSeconds(10);
     },
   },
@@ -84,6 +105,76 @@ export const scenes: Scene[] = [
     async reachState(app) {
       await startRide(app);
       await app.followJourney();
+    },
+  },
+  {
+    name: 'request-stop',
+    expectedText: 'Ask to stop at Quay Road',
+    async reachState(app) {
+      await editCall(app, 'Quay Road', { dropOffType: 'request' });
+      await startTransitJourney(app);
+      await rideUntil(app, 2);
+    },
+  },
+  {
+    name: 'booking',
+    expectedText: 'Call 555 0100',
+    async reachState(app) {
+      const booking = { phone: '555 0100', noticeMinutes: null, message: null };
+      await editCall(app, 'Alder & 5th', { pickupType: 'phone', booking });
+      await startRide(app);
+    },
+  },
+  {
+    name: 'corrections',
+    expectedText: 'I’m on another one',
+    async reachState(app) {
+      await startRide(app);
+      await app.pressButton('I’m on board');
+      await app.pressButton('That’s not right');
+    },
+  },
+  {
+    name: 'vehicle-question',
+    expectedText: 'Which one are you on?',
+    async reachState(app) {
+      await startRide(app);
+      await app.pressButton('That’s not right');
+      await app.pressButton('I’m on another one');
+    },
+  },
+  {
+    name: 'passed',
+    expectedText: 'You have passed Union Bridge',
+    async reachState(app) {
+      await setIncident(app, 'missedStop');
+      await startRide(app);
+      await rideUntil(app, 0);
+      await rideUntil(app, -1);
+      await app.advanceSeconds(45);
+    },
+  },
+  {
+    name: 'alighting-question',
+    expectedText: 'Have you got off?',
+    async reachState(app) {
+      await setIncident(app, 'earlyExit');
+      await startRide(app);
+      await rideUntil(app, 1);
+      await app.advanceSeconds(120);
+    },
+  },
+  {
+    name: 'exit-stop-question',
+    expectedText: 'Which stop are you at?',
+    reachState: getOffWithoutSignal,
+  },
+  {
+    name: 'replan-failed',
+    expectedText: 'No way on was found yet',
+    async reachState(app) {
+      await getOffWithoutSignal(app);
+      await app.pressButton('Market Square');
     },
   },
   {

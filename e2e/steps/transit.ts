@@ -1,4 +1,3 @@
-import type { RideState } from '@shoreline/mobile/src/domain/ride/types';
 import type { AppDriver } from '../support/appDriver';
 import { selectTransitRoute } from './navigate';
 
@@ -23,23 +22,20 @@ export async function startRide(
   await app.pressButton(new RegExp(`^${stopName}, `));
 }
 
-/** Follows the journey until the ride has every value of `expectedValues`. */
+/** Follows the journey until the ride is at `stage`, or has arrived. */
 export function rideUntil(
   app: AppDriver,
-  expectedValues: Pick<RideState, 'status' | 'remainingStops'>
+  stage: number | 'arrived'
 ): Promise<void> {
-  return app.runInPage(
-    ({ advanceUntil, runtime, traveler }, { status, remainingStops }) => {
-      traveler.followJourney();
-      return advanceUntil(() => {
-        const ride = runtime.store.getState().ride.session;
-        return (
-          ride?.status === status && ride?.remainingStops === remainingStops
-        );
-      });
-    },
-    expectedValues
-  );
+  return app.runInPage(({ advanceUntil, runtime, traveler }, expectedStage) => {
+    traveler.followJourney();
+    return advanceUntil(() => {
+      const ride = runtime.store.getState().ride.session;
+      return (
+        (ride && 'stage' in ride ? ride.stage : ride?.status) === expectedStage
+      );
+    });
+  }, stage);
 }
 
 export async function startTransitJourney(app: AppDriver): Promise<void> {

@@ -1,5 +1,6 @@
 import { selectCurrentLeg } from '@shoreline/mobile/src/store/features/journey/slice';
 import type { Simulator } from '../createSimulator';
+import { RIDE_INCIDENTS, type RideIncident } from '../passenger';
 import { Section, Select, TextForm } from './fields';
 
 const SPEEDS = [0, 1, 2, 5, 10, 30];
@@ -37,6 +38,13 @@ export function MovementSection({
           Stand still
         </button>
       </div>
+      <Select<RideIncident>
+        label="Ride incident"
+        options={Object.keys(RIDE_INCIDENTS) as RideIncident[]}
+        value="none"
+        formatOption={incident => RIDE_INCIDENTS[incident]}
+        onChange={traveler.setRideIncident}
+      />
       <Select
         label="Simulation speed"
         options={SPEEDS}

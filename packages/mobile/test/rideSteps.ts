@@ -1,5 +1,7 @@
 import { createTraveler } from '@shoreline/dev/preview/traveler';
 import { screen } from '@testing-library/react-native';
+import { isOnBoard } from '../src/domain/ride/selectors';
+import { selectRide } from '../src/store/features/ride/slice';
 import type { TestApp } from './testApp';
 
 /** Bus 14 leaves Alder & 5th at 08:05:30. */
@@ -24,4 +26,10 @@ export function followJourney({ runtime, platform }: TestApp) {
   const traveler = createTraveler(runtime, platform);
   traveler.followJourney();
   return traveler;
+}
+
+/** Returns null unless the user is on board. */
+export function getRideStage(app: TestApp): number | null {
+  const ride = selectRide(app.getState());
+  return ride && isOnBoard(ride) ? ride.stage : null;
 }

@@ -189,7 +189,7 @@ describe('with the cane button and voice, and no component mounted', () => {
     await app.finishSpeech();
 
     expect(app.getSpeech().join(' ')).toMatch(
-      /Ride finished at Union Bridge.*arrived at Riverside Chemist/
+      /(finished|off) at Union Bridge.*arrived at Riverside Chemist/
     );
   });
 

@@ -1,5 +1,4 @@
 import type { RideLeg } from '@shoreline/shared';
-import { getDestinationCall } from '../../src/domain/ride/calls';
 import type { RideState } from '../../src/domain/ride/types';
 import {
   createRideLeg,
@@ -14,6 +13,7 @@ import {
 } from '../../src/store/features/journey/slice';
 import { selectRide } from '../../src/store/features/ride/slice';
 import {
+  reportCurrentStop,
   reportGotOff,
   reportLaterVehicle,
 } from '../../src/store/features/ride/thunks';
@@ -23,7 +23,7 @@ import {
 } from '../../src/store/features/routeOptions/slice';
 import { startJourney } from '../../src/store/workflows/journey/thunks';
 import { openRoutesTo, setOnline } from '../navigateSteps';
-import { followJourney, RIDE_START_MS } from '../rideSteps';
+import { followJourney, getRideStage, RIDE_START_MS } from '../rideSteps';
 import { setUpTestApi, type TestApp } from '../testApp';
 
 const { launchApp } = setUpTestApi();
@@ -98,10 +98,7 @@ async function travelToEnd(app: TestApp): Promise<void> {
 
 async function rideToPreviousStop(): Promise<TestApp> {
   const app = await startTransitJourney();
-  await travelUntil(
-    app,
-    () => selectRide(app.getState())?.remainingStops === 1
-  );
+  await travelUntil(app, () => getRideStage(app) === 1);
   return app;
 }
 
@@ -123,8 +120,8 @@ describe('leg transitions', () => {
         /^Walk \d+ meters to Alder and 5th for Bus 14 to Central\.$/
       ),
       'You have arrived at Alder and 5th.',
-      'Bus 14 to Central is expected in 3 minutes. Board at Alder & 5th. Ride 2 stops to Quay Road.',
-      'Bus 14 to Central is arriving.',
+      'Bus 14 to Central is expected in 3 minutes. Board at Alder and 5th. Ride 2 stops to Quay Road.',
+      expect.stringContaining('Bus 14 to Central is arriving'),
       'Ride started.',
       '2 stops to go. First Market Square, then your stop, Quay Road.',
       'Stay on at Market Square. Your stop is next: Quay Road.',
@@ -136,7 +133,7 @@ describe('leg transitions', () => {
     ]);
   });
 
-  it('runs a transfer whose connection has left, with no taps', async () => {
+  it('plans the rest again when the connection of a transfer has left', async () => {
     const { app, route, destination } = await planTransitJourney();
     const legs = [
       await fetchRideLeg(app, 'sample:alder-5th-east', 'Market Square'),
@@ -148,12 +145,12 @@ describe('leg transitions', () => {
 
     await travelToEnd(app);
 
-    expect(filterSpeech(app, /^Ride (started|finished)|is next, /)).toEqual([
+    expect(filterSpeech(app, /^Ride (started|finished)|^New route/)).toEqual([
       'Ride started.',
       'Ride finished at Market Square.',
-      expect.stringMatching(/^Red train to Airport is next, /),
+      'New route to Riverside Chemist.',
       'Ride started.',
-      'Ride finished at Northfield.',
+      'Ride finished at Quay Road.',
     ]);
   });
 
@@ -164,9 +161,9 @@ describe('leg transitions', () => {
     await travelToEnd(app);
 
     expect(
-      filterSpeech(app, /without you|is next, |^Ride (started|finished)/)
+      filterSpeech(app, /has left|is next, |^Ride (started|finished)/)
     ).toEqual([
-      'Bus 14 has left without you.',
+      'Bus 14 has left Alder and 5th. If you are on it, choose “I’m on board”.',
       expect.stringMatching(
         /^Bus 14 to Central is next, expected in \d minutes/
       ),
@@ -175,20 +172,40 @@ describe('leg transitions', () => {
     ]);
   });
 
-  it('starts the walk only on "I got off" when there is no GPS or network', async () => {
+  it('starts the planned walk only after the user names the stop when there is no GPS or network', async () => {
     const app = await startTransitJourney();
     await travelToLeg(app, 1);
     app.platform.location.setAccuracyM(null);
     await setOnline(app, false);
 
     await app.advanceSeconds(900);
-    expect(selectCurrentLeg(app.getState())?.type).toBe('ride');
     await app.runAction(() => app.dispatch(reportGotOff()));
+    expect(selectCurrentLeg(app.getState())?.type).toBe('ride');
+    const { stopSequence } = getRide(app).plan.stop;
+    await app.runAction(() => app.dispatch(reportCurrentStop(stopSequence)));
 
     expect(selectCurrentLeg(app.getState())?.type).toBe('walk');
   });
 
-  it('returns to the ride when the walk started on the vehicle, and re-routes from the next stop', async () => {
+  it('plans the rest again after an early exit, once the network returns', async () => {
+    const app = await rideToPreviousStop();
+    await setOnline(app, false);
+    await app.advanceSeconds(10);
+    await app.runAction(() => app.dispatch(reportGotOff()));
+    await app.advanceSeconds(10);
+
+    await setOnline(app, true);
+    await app.advanceUntil(() => selectJourney(app.getState()).legIndex === 2);
+    await app.finishSpeech();
+
+    expect(filterSpeech(app, /^(Ride finished|No way|New route)/)).toEqual([
+      'Ride finished at Market Square.',
+      expect.stringMatching(/^No way on was found yet/),
+      'New route to Riverside Chemist.',
+    ]);
+  });
+
+  it('returns to the ride when the walk started on the vehicle, and plans again from the next stop', async () => {
     const app = await startTransitJourney();
     await travelToLeg(app, 2);
     const { trip, destinationIndex } = getRide(app);
@@ -196,13 +213,13 @@ describe('leg transitions', () => {
     await app.walkPath([trip.calls[destinationIndex + 1]], 7);
     expect(selectGuidance(app.getState())).toBeNull();
     expect(app.getSpeech()).toContain(
-      'You have passed Quay Road. Get off at the next stop, Union Bridge.'
+      'You have passed Quay Road. Get off at Union Bridge, and I’ll find a way on.'
     );
-    await app.advanceUntil(() =>
-      Boolean(selectGuidance(app.getState())?.lastReroute)
-    );
+    await app.advanceUntil(() => selectGuidance(app.getState()) !== null);
 
-    expect(getDestinationCall(getRide(app)).name).toBe('Union Bridge');
+    expect(selectGuidance(app.getState())?.route.origin).toEqual(
+      app.platform.location.getPosition()
+    );
   });
 
   it('finds the trip that just left after "I took a later one"', async () => {
@@ -216,8 +233,8 @@ describe('leg transitions', () => {
     await app.runAction(() => app.dispatch(reportLaterVehicle()));
 
     expect(getRide(app)).toMatchObject({
-      remainingStops: 2,
-      source: 'vehicle',
+      stage: 2,
+      tripMatch: 'confirmed',
     });
   });
 });

@@ -164,6 +164,19 @@ describe('Departures', () => {
   });
 });
 
+it('loads Choose your stop when the network returns', async () => {
+  const app = await openDepartures();
+  await setOnline(app, false);
+  await app.pressButton(RIDE_BUTTON_NAMES[1]);
+
+  await setOnline(app, true);
+  await app.waitForRequests();
+
+  expect(
+    screen.getByRole('button', { name: RIDE_BUTTON_NAMES[2] })
+  ).toBeVisible();
+});
+
 describe('Ride Tracking', () => {
   it('needs a subscription', async () => {
     const app = await startRide({ subscriptionStatus: 'expired' });
@@ -195,7 +208,7 @@ describe('Ride Tracking', () => {
     await app.finishSpeech();
 
     expect(app.getSpeech().at(-1)).toBe(
-      'Bus 14 to Central is expected in 7 minutes. Board at Alder & 5th. Ride 3 stops to Union Bridge.'
+      'Bus 14 to Central is expected in 7 minutes. Board at Alder and 5th. Ride 3 stops to Union Bridge.'
     );
   });
 
@@ -204,9 +217,11 @@ describe('Ride Tracking', () => {
     await app.pressButton('I’m on board');
 
     await app.pressButton('I got off');
-    expect(selectJourneyStatus(app.getState())).toBe('active');
+    expect(selectRide(app.getState())?.status).toBe('onboard');
     await app.pressButton('Yes, I’m off');
 
-    expect(selectJourneyStatus(app.getState())).toBe('arrived');
+    expect(
+      screen.getByRole('heading', { name: 'Which stop are you at?' })
+    ).toBeVisible();
   });
 });

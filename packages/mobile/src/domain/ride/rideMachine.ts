@@ -1,122 +1,134 @@
-// The ride state machine. docs/rides.md lists its rules.
+// The ride state machine. An event is applied, the rules of the status advance the ride, and the
+// announcements are derived from the result. docs/rides.md lists the rules.
 
-import type { Transition } from '../transition';
-import { checkResumption, completeRide } from './alighting';
-import { confirmBoarding } from './boarding';
-import { isOnBoard } from './calls';
-import { emitSpeech } from './effects';
-import { getCurrentMotion, isUsableFix, updateMotion } from './motion';
-import {
-  acceptDueOffer,
-  boardLaterVehicle,
-  followDeparture,
-  offerDeparture,
-} from './nextDeparture';
-import { updateOnboard } from './onboard';
-import { expireVehicleMeasurement } from './progress';
-import { applyTrip, INTRODUCTION_TIMEOUT_MS } from './rideState';
+import type { RideLeg, Trip } from '@shoreline/shared';
+import type { EventTime, Transition } from '../transition';
+import { advanceAlighted, advanceArrived } from './alighting';
+import { announceChanges, createRideSpeech } from './announcements';
+import { advanceOnboard } from './onboard';
+import { getCurrentMotion, updateMotion } from './position/motion';
+import { applyReport } from './reports';
+import { mergeTrip } from './rideTrip';
+import { isOnBoard, isWaiting } from './selectors';
 import { formatRideStatement } from './statements';
-import type { RideEffect, RideEvent, RideState, Update } from './types';
-import { updateWaiting } from './waiting';
+import { enterWaiting, followLeg, RESPONSE_TIMEOUT_MS } from './transitions';
+import type { LookupFailure, RideEffect, RideEvent, RideState } from './types';
+import { identifyVehicle } from './vehicleIdentity';
+import { advanceWaiting, isAwayFromStop } from './waiting';
 
-/** The screen lists the others. */
-const MAX_SPOKEN_SERVICE_ALERT_COUNT = 2;
-
-function acceptsEvent(state: RideState, { type, nowMs }: RideEvent): boolean {
-  if (state.status !== 'arrived' || type === 'repeatRequested') return true;
-  return type === 'fixReceived' && nowMs <= state.resumableUntilMs;
+function applyPoll(ride: RideState, trip: Trip, time: EventTime): RideState {
+  if (trip.tripId !== ride.trip.tripId) return ride;
+  if (isOnBoard(ride) && ride.tripMatch === 'none')
+    return { ...ride, trip: { ...ride.trip, alerts: trip.alerts } };
+  // Without a fix, the introduction also waits for GPS.
+  const hasCurrentData =
+    isWaiting(ride) && getCurrentMotion(ride.motion, time.nowMs);
+  return {
+    ...ride,
+    trip: mergeTrip(ride.trip, trip, time),
+    log: hasCurrentData ? { ...ride.log, silentUntilMs: 0 } : ride.log,
+  };
 }
 
-function applyEvent(update: Update, event: RideEvent): void {
-  const { state, nowMs } = update;
+function chooseNextDeparture(
+  ride: RideState,
+  result: RideLeg | LookupFailure,
+  time: EventTime
+): RideState {
+  if (typeof result !== 'string') return followLeg(ride, result, time);
+  const waitingRide = isWaiting(ride)
+    ? { ...ride, log: { ...ride.log, offerKey: null } }
+    : enterWaiting(ride, 'notOnBoard', time.wallTimeMs);
+  return { ...waitingRide, offer: result };
+}
+
+function applyEvent(ride: RideState, event: RideEvent): RideState {
   switch (event.type) {
-    case 'restored':
-      state.introductionDueAtMs = nowMs + INTRODUCTION_TIMEOUT_MS;
-      return;
-    case 'fixReceived':
-      if (isUsableFix(event.fix, nowMs))
-        state.motion = updateMotion(state.motion, event.fix);
-      return;
-    case 'tripPolled':
-      if (event.trip) applyTrip(update, event.trip);
-      else expireVehicleMeasurement(update);
-      if (state.introductionDueAtMs !== null && getCurrentMotion(state, nowMs))
-        state.introductionDueAtMs = nowMs;
-      return;
+    case 'tick':
     case 'repeatRequested':
-      return emitSpeech(
-        update,
-        'position',
-        formatRideStatement(state, update),
-        { interruptsSameKey: true }
-      );
-    case 'boardingReported':
-      return confirmBoarding(update);
-    case 'laterVehicleReported':
-      return boardLaterVehicle(update, event.result);
-    case 'alightingReported':
-      state.warning = null;
-      return completeRide(update);
-    case 'nextDepartureFound':
-      return offerDeparture(update, event.result);
+      return ride;
+    case 'restored':
+      return {
+        ...ride,
+        log: {
+          ...ride.log,
+          pendingIntroduction: 'summary',
+          silentUntilMs: event.nowMs + RESPONSE_TIMEOUT_MS,
+        },
+      };
+    case 'fixReceived':
+      return { ...ride, motion: updateMotion(ride.motion, event.fix) };
+    case 'tripPolled':
+      return applyPoll(ride, event.trip, event);
+    case 'vehiclesFound':
+      return isOnBoard(ride) && ride.lookupReason
+        ? identifyVehicle(ride, event.candidates, event)
+        : ride;
+    case 'nextDepartureFound': {
+      if (!isWaiting(ride) || !ride.disruption) return ride;
+      const keepsOffer = event.result === 'unavailable' && ride.offer;
+      return keepsOffer ? ride : { ...ride, offer: event.result };
+    }
     case 'nextDepartureChosen':
-      return followDeparture(update, event.result);
+      return chooseNextDeparture(ride, event.result, event);
+    default:
+      return applyReport(ride, event, event);
   }
 }
 
-function announceServiceAlerts(update: Update): void {
-  const { state, format } = update;
-  const newAlerts = state.trip.alerts.filter(
-    ({ id }) => !state.spokenServiceAlertIds.includes(id)
+function advanceRide(ride: RideState, time: EventTime): RideState {
+  if (isOnBoard(ride)) return advanceOnboard(ride, time);
+  if (ride.status === 'alighted') return advanceAlighted(ride, time);
+  const nextRide = isWaiting(ride)
+    ? advanceWaiting(ride, time)
+    : advanceArrived(ride, time);
+  return isOnBoard(nextRide) ? advanceOnboard(nextRide, time) : nextRide;
+}
+
+/** Returns true when waiting for another departure at the stop does not continue the journey. */
+function needsReplan(ride: RideState, nowMs: number): boolean {
+  return (
+    isWaiting(ride) &&
+    ride.disruption !== null &&
+    ((ride.offer === 'none' && ride.disruption !== 'overdue') ||
+      (isAwayFromStop(ride, nowMs) && ride.motion?.mode === 'slow'))
   );
-  if (newAlerts.length === 0) return;
-  state.spokenServiceAlertIds = [
-    ...state.spokenServiceAlertIds,
-    ...newAlerts.map(({ id }) => id),
-  ];
-  const text = newAlerts
-    .slice(0, MAX_SPOKEN_SERVICE_ALERT_COUNT)
-    .map(({ header }) =>
-      format.t('ride.speech.serviceAlert', {
-        header: header.replace(/\.$/, ''),
-      })
-    )
-    .join(' ');
-  emitSpeech(update, 'serviceAlert', text, { priority: 'status' });
 }
 
-/** Runs the rules of each status in turn, so that one event can pass through several. */
-function applyRules(update: Update): void {
-  const { state, nowMs } = update;
-  acceptDueOffer(update);
-  if (nowMs < (state.introductionDueAtMs ?? 0)) return;
-  const needsIntroduction = state.introductionDueAtMs !== null;
-  state.introductionDueAtMs = null;
-
-  if (state.status === 'arrived') {
-    const motion = getCurrentMotion(state, nowMs);
-    if (motion && nowMs <= state.resumableUntilMs)
-      checkResumption(update, motion);
-  } else if (!isOnBoard(state)) {
-    updateWaiting(update, needsIntroduction);
-  }
-  if (isOnBoard(state)) updateOnboard(update, needsIntroduction);
-  if (state.status !== 'arrived') announceServiceAlerts(update);
+function listJourneyEffects(
+  previous: RideState,
+  next: RideState,
+  nowMs: number
+): RideEffect[] {
+  const previousExit = previous.status === 'arrived' ? previous.exit : null;
+  if (next.status === 'arrived')
+    return next.exit === previousExit ? [] : [{ type: 'reportCompletion' }];
+  if (previousExit) return [{ type: 'reportResumption' }];
+  return needsReplan(next, nowMs) && !needsReplan(previous, nowMs)
+    ? [{ type: 'requestReplan' }]
+    : [];
 }
 
 export function reduceRide(
-  state: RideState,
+  ride: RideState,
   event: RideEvent
 ): Transition<RideState, RideEffect> {
-  if (!acceptsEvent(state, event)) return { state, effects: [] };
-  const update: Update = {
-    state: { ...state },
-    effects: [],
-    nowMs: event.nowMs,
-    format: event.format,
-  };
-  applyEvent(update, event);
+  if (event.type === 'repeatRequested') {
+    const request = {
+      ...createRideSpeech('position', formatRideStatement(ride, event)),
+      interruptsSameKey: true,
+    };
+    return { state: ride, effects: [{ type: 'speak', request }] };
+  }
+  const isFinal = ride.status === 'arrived' && ride.revisableUntilMs === null;
+  if (isFinal) return { state: ride, effects: [] };
 
-  applyRules(update);
-  return { state: update.state, effects: update.effects };
+  const { state, effects } = announceChanges(
+    advanceRide(applyEvent(ride, event), event),
+    event
+  );
+  return {
+    state,
+    effects: [...effects, ...listJourneyEffects(ride, state, event.nowMs)],
+  };
 }

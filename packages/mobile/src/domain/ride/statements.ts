@@ -1,224 +1,232 @@
-// The spoken descriptions of a ride.
+// The spoken descriptions of a ride from boarding on. Each is worded by its certainty.
 
-import type { FormatContext, RideLeg } from '@shoreline/shared';
-import { listRiddenCalls } from '../routes/rideTiming';
+import {
+  expandAbbreviations,
+  getSpokenStopName,
+  type FormatContext,
+  type StopCall,
+} from '@shoreline/shared';
 import { joinSentences } from '../speech/speechText';
+import { formatLineName, formatServiceName } from '../transit/formatDepartures';
+import { isCounting } from './destination';
+import { findNearestCallIndex, getStopZone } from './position/stopZones';
+import { formatSpokenQuestion } from './questions';
 import {
-  formatLineName,
-  formatServiceName,
-  formatSpokenWait,
-  formatTimeOfDay,
-} from '../transit/formatDepartures';
-import {
-  getBoardingCall,
   getDestinationCall,
-  getLegDepartureMs,
-  hasEndedAtDestination,
-  isDestinationBehind,
+  getExitCall,
+  getRideOffsetM,
   isOnBoard,
-  listRemainingCalls,
-} from './calls';
+  isSameStop,
+  isWaiting,
+} from './selectors';
 import {
-  getExpectedDepartureMs,
-  hasLiveData,
-  isAtServedStop,
-  isProgressEstimated,
-} from './progress';
-import type { Disruption, RideContext, RideState, RideWarning } from './types';
-
-export function formatDepartureTime(
-  state: RideState,
-  { nowMs, format }: RideContext
-): string {
-  return format.t(
-    hasLiveData(state, nowMs)
-      ? 'ride.speech.expected'
-      : 'ride.speech.scheduled',
-    {
-      service: formatServiceName(state.trip, format),
-      wait: formatSpokenWait(getExpectedDepartureMs(state), nowMs, format),
-    }
-  );
-}
-
-function formatWaitingStatement(
-  state: RideState,
-  context: RideContext
-): string {
-  const { t } = context.format;
-  const { name, platform } = getBoardingCall(state);
-  return joinSentences([
-    state.entranceName
-      ? t('ride.speech.entrance', { name: state.entranceName })
-      : null,
-    formatDepartureTime(state, context),
-    platform
-      ? t('ride.speech.boardAtPlatform', { name, platform })
-      : t('ride.speech.boardAt', { name }),
-    t('ride.speech.rideLength', {
-      count: state.remainingStops,
-      name: getDestinationCall(state).name,
-    }),
-    // Inside a station, GPS cannot detect an earlier boarding.
-    state.entranceName || state.trip.mode === 'subway'
-      ? t('ride.speech.earlierBoarding')
-      : null,
-  ]);
-}
-
-/** The result has no final period. */
-export function formatDisruption(
-  state: RideState,
-  disruption: Disruption,
-  format: FormatContext
-): string {
-  return format.t(`ride.disruption.${disruption}`, {
-    lineName: formatLineName(state.trip, format),
-    time: formatTimeOfDay(getExpectedDepartureMs(state), format),
-    boardingName: getBoardingCall(state).name,
-    destinationName: getDestinationCall(state).name,
-  });
-}
-
-export function formatOffer(
-  leg: RideLeg,
-  { nowMs, format }: RideContext
-): string {
-  return format.t(
-    listRiddenCalls(leg)[0].realtime
-      ? 'ride.speech.expectedOffer'
-      : 'ride.speech.scheduledOffer',
-    {
-      service: formatServiceName(leg.trip, format),
-      wait: formatSpokenWait(getLegDepartureMs(leg), nowMs, format),
-    }
-  );
-}
+  APPROACH_STAGE,
+  ARRIVAL_STAGE,
+  getPreviousCallIndex,
+  isStageCertain,
+  listRemainingCalls,
+} from './stages';
+import type {
+  ArrivedRide,
+  Introduction,
+  OnboardRide,
+  RideContext,
+  RideState,
+  RideWarning,
+} from './types';
+import { hasVehicleDeparted } from './waiting';
+import { formatOffer, formatWaitingStatement } from './waitingStatements';
 
 export function formatWarning(
   { trip }: RideState,
-  { type, stopName, alternativeName }: RideWarning,
-  format: FormatContext
+  { type, stop, alternative }: RideWarning,
+  format: FormatContext,
+  getName: (call: StopCall) => string
 ) {
   const { t } = format;
   const needsAlternative =
-    type === 'skipped' || type === 'passed' || type === 'vehicleLeft';
+    type !== 'cancelled' && type !== 'offLine' && type !== 'vehicleLeft';
   const values = {
     lineName: formatLineName(trip, format),
-    stopName,
-    alternativeName: alternativeName ?? '',
+    stopName: getName(stop),
+    alternativeName: alternative ? getName(alternative) : '',
   };
   return {
     title: t(`ride.warning.${type}.title`, values),
     message:
-      needsAlternative && !alternativeName
+      needsAlternative && !alternative
         ? t('ride.warning.noAlternative')
         : t(`ride.warning.${type}.message`, values),
   };
 }
 
-/** Names the previous stop while there, because "Your stop is next" as its doors open would be misunderstood. */
-function formatNextStopAlert(
-  state: RideState,
-  isEstimate: boolean,
+export function formatSpokenWarning(
+  ride: RideState,
+  warning: RideWarning,
+  format: FormatContext
+): string {
+  const text = formatWarning(ride, warning, format, getSpokenStopName);
+  return joinSentences([text.title, text.message]);
+}
+
+/** Names the previous stop while the user can be there, because "Your stop is next" as its doors open would be misunderstood. */
+function formatLastStop(
+  ride: OnboardRide,
+  isCertain: boolean,
   { t }: FormatContext
 ): string {
-  const { name } = getDestinationCall(state);
-  if (!isAtServedStop(state) || state.progress === state.boardingIndex)
+  const { trip, position } = ride;
+  const name = getSpokenStopName(getDestinationCall(ride));
+  const previousIndex = getPreviousCallIndex(ride, 1);
+  if (
+    previousIndex === ride.boardingIndex ||
+    position.minOffsetM > getStopZone(trip, previousIndex).endM
+  )
     return t('ride.speech.next', { name });
-  return t(isEstimate ? 'ride.speech.nextAfter' : 'ride.speech.stayOn', {
+  return t(isCertain ? 'ride.speech.stayOn' : 'ride.speech.nextAfter', {
     name,
-    previousName: state.trip.calls[state.progress].name,
+    previousName: getSpokenStopName(trip.calls[previousIndex]),
   });
 }
 
-function formatStopCount(
-  state: RideState,
-  isEstimate: boolean,
+function formatStage(
+  ride: OnboardRide,
+  isCertain: boolean,
   format: FormatContext
 ): string {
   const { t } = format;
-  const { remainingStops, progress, trip } = state;
-  const { name } = getDestinationCall(state);
-  if (progress === state.destinationIndex)
+  const { stage, trip } = ride;
+  const name = getSpokenStopName(getDestinationCall(ride));
+  if (stage === ARRIVAL_STAGE)
+    return t(`ride.speech.${isCertain ? 'arrival' : 'estimatedArrival'}`, {
+      name,
+    });
+  if (stage === APPROACH_STAGE)
     return t(
-      isEstimate ? 'ride.speech.estimatedArrival' : 'ride.speech.arrival',
-      { name }
+      `ride.speech.${trip.mode === 'bus' ? 'busApproach' : 'approach'}`,
+      {
+        name,
+      }
     );
-  if (remainingStops === 0)
-    return t(
-      trip.mode === 'bus'
-        ? 'ride.speech.approachByBus'
-        : 'ride.speech.approach',
-      { name }
-    );
-  if (remainingStops === 1)
-    return formatNextStopAlert(state, isEstimate, format);
-  const nextName = listRemainingCalls(state)[0].name;
-  return joinSentences([
-    t('ride.speech.stopCount', { count: remainingStops }),
-    remainingStops === 2
-      ? t('ride.speech.lastTwoStops', { nextName, name })
-      : t('ride.speech.nextStop', { nextName }),
-  ]);
+  if (stage === 1) return formatLastStop(ride, isCertain, format);
+  const nextName = getSpokenStopName(listRemainingCalls(ride)[0]);
+  return stage === 2
+    ? t('ride.speech.lastTwoStops', { nextName, name })
+    : t('ride.speech.stopCount', { stopCount: stage, nextName });
 }
 
-/** `preface` is spoken before the count, and is marked as an estimate with it. */
-export function formatProgressStatement(
-  state: RideState,
-  { nowMs, format }: RideContext,
-  preface: string | null = null
+export function getExitName(ride: OnboardRide): string | undefined {
+  const { stop, exitName } = ride.plan;
+  return isSameStop(getDestinationCall(ride), stop) ? exitName : undefined;
+}
+
+export function formatProgress(
+  ride: OnboardRide,
+  format: FormatContext
 ): string {
   const { t } = format;
-  const isEstimate = isProgressEstimated(state, nowMs);
-  const isAtDestination = state.progress === state.destinationIndex;
-  const statement = joinSentences([
-    preface,
-    formatStopCount(state, isEstimate, format),
-  ]);
+  const isCertain = isStageCertain(ride);
+  const isArrival = ride.stage === ARRIVAL_STAGE;
+  const statement = formatStage(ride, isCertain, format);
+  const estimate =
+    ride.question?.type === 'vehicle'
+      ? t('ride.speech.conditional', {
+          lineName: formatLineName(ride.trip, format),
+          statement,
+        })
+      : t('ride.speech.estimate', { statement });
+  const exitName = isArrival && getExitName(ride);
   return joinSentences([
-    isEstimate ? t('ride.speech.estimate', { statement }) : statement,
-    isEstimate && state.remainingStops <= 1
-      ? t('ride.speech.checkStopName')
-      : null,
-    isAtDestination && state.exitName
-      ? t('ride.speech.exit', { name: state.exitName })
-      : null,
-    isAtDestination && isEstimate ? t('ride.speech.confirmAlighting') : null,
+    isCertain ? statement : estimate,
+    !isCertain && ride.stage <= 1 && t('ride.speech.checkStopName'),
+    exitName && t('ride.exit', { name: expandAbbreviations(exitName) }),
+    isArrival &&
+      ride.position.source !== 'gps' &&
+      t('ride.speech.reportAlighting'),
   ]);
 }
 
-export function formatCompletion(
-  state: RideState,
+export function formatDropOffRequest(ride: OnboardRide, { t }: FormatContext) {
+  const call = getDestinationCall(ride);
+  return (
+    (call.dropOffType ?? 'regular') !== 'regular' &&
+    t('ride.speech.dropOffRequest', { name: getSpokenStopName(call) })
+  );
+}
+
+export function formatNearEstimate(
+  ride: OnboardRide,
   { t }: FormatContext
 ): string {
-  return hasEndedAtDestination(state)
-    ? t('ride.speech.finishedAt', { name: getDestinationCall(state).name })
-    : t('ride.speech.finished');
+  return t('ride.speech.nearEstimate', {
+    name: getSpokenStopName(getDestinationCall(ride)),
+  });
 }
 
-/** Returns the whole current state of the ride, for its start and for Repeat. */
+function formatCompletion(ride: ArrivedRide, { t }: FormatContext): string {
+  const call = getExitCall(ride);
+  if (!call) return t('ride.speech.finished');
+  const { exit, plan, trip, boardingIndex } = ride;
+  const hasPassedStop = trip.calls
+    .slice(boardingIndex + 1, trip.calls.indexOf(call))
+    .some(passedCall => isSameStop(passedCall, plan.stop));
+  const name = getSpokenStopName(call);
+  return t(`ride.speech.${exit.isCertain ? 'finishedAt' : 'seemsFinished'}`, {
+    name: hasPassedStop
+      ? t('ride.speech.pastStop', {
+          name,
+          stopName: getSpokenStopName(plan.stop),
+        })
+      : name,
+  });
+}
+
+/** Returns the whole current state of the ride, for Repeat. */
 export function formatRideStatement(
-  state: RideState,
+  ride: RideState,
   context: RideContext
 ): string {
   const { format } = context;
-  const { disruption, nextLeg, warning } = state;
-  if (state.status === 'arrived') return formatCompletion(state, format);
-  if (isOnBoard(state)) {
+  if (ride.status === 'arrived') return formatCompletion(ride, format);
+  if (isWaiting(ride)) {
+    const { offer } = ride;
     return joinSentences([
-      warning &&
-        format.t('ride.speech.warning', formatWarning(state, warning, format)),
-      warning && isDestinationBehind(state)
-        ? null
-        : formatProgressStatement(state, context),
+      formatWaitingStatement(ride, context),
+      offer && typeof offer !== 'string' && formatOffer(offer, context),
     ]);
   }
-  if (!disruption) return formatWaitingStatement(state, context);
+  if (!isOnBoard(ride)) return formatSpokenQuestion(ride, format);
+  const { diversion, warning } = ride;
   return joinSentences([
-    format.t('instructions.sentence', {
-      clause: formatDisruption(state, disruption, format),
+    diversion && formatSpokenWarning(ride, diversion, format),
+    warning && formatSpokenWarning(ride, warning, format),
+    formatSpokenQuestion(ride, format),
+    isCounting(ride) && formatProgress(ride, format),
+  ]);
+}
+
+export function formatIntroduction(
+  ride: RideState,
+  introduction: Introduction,
+  context: RideContext
+): string {
+  const { format } = context;
+  const waitingStatement =
+    isWaiting(ride) && formatWaitingStatement(ride, context);
+  if (introduction === 'summary')
+    return waitingStatement || formatRideStatement(ride, context);
+  const { trip } = ride;
+  const key =
+    introduction === 'boardingAssumed' && hasVehicleDeparted(ride)
+      ? 'vehicleDeparted'
+      : introduction;
+  const call = trip.calls[findNearestCallIndex(trip, getRideOffsetM(ride))];
+  return joinSentences([
+    format.t(`ride.introduction.${key}`, {
+      name: getSpokenStopName(call),
+      lineName: formatLineName(trip, format),
+      service: formatServiceName(trip, format),
     }),
-    nextLeg && formatOffer(nextLeg, context),
+    waitingStatement,
   ]);
 }

@@ -8,148 +8,175 @@ import type {
 import type { VibrationPattern } from '../cane/types';
 import type { LocationFix } from '../location/types';
 import type { SpeechRequest } from '../speech/types';
-import type { Transition } from '../transition';
+import type { EventTime } from '../transition';
+import type {
+  Motion,
+  Observation,
+  PositionEstimate,
+  RideTrip,
+  TripMatch,
+} from './position/types';
 
-export type RideStatus =
-  'waiting' | 'onboard' | 'approaching' | 'arrived' | 'cancelled';
-
-export type PositionSource = 'vehicle' | 'gps' | 'schedule';
-
-/** A call with its expected times, which never decrease along the trip. */
-export interface RideCall extends StopCall {
-  arrivalMs: number;
-  departureMs: number;
+export interface RidePlan extends Pick<RideLeg, 'entranceName' | 'exitName'> {
+  /** The ride's index among the journey's legs. A migrated ride has none. */
+  legIndex?: number;
+  /** The destination that the user chose. A diversion changes only `destinationIndex`. */
+  stop: StopCall;
+  /** The start of the walk that follows the ride, or null when none does. */
+  walkOrigin: Coordinates | null;
+  /** True when the journey's later legs no longer start at `stop`. */
+  isObsolete: boolean;
 }
 
-export interface RideTrip extends Omit<Trip, 'calls' | 'vehicle'> {
-  calls: RideCall[];
-}
-
-export interface TimedProgress {
-  /** A fractional index into the trip's calls: 2 is at call 2, and 2.5 is halfway to call 3. */
-  progress: number;
-  atMs: number;
-}
-
-/** The source is `schedule` for a point that only sets the delay: an expired position, or a reported or assumed boarding. */
-export interface Measurement extends TimedProgress, Coordinates {
-  source: PositionSource;
-}
-
-export interface Motion {
-  fix: LocationFix;
-  /** The earlier fix from which speed is derived when the phone reports none. */
-  referenceFix: LocationFix;
-  isAtVehicleSpeed: boolean;
-  /** When `isAtVehicleSpeed` last changed, or the fixes resumed. */
-  sinceMs: number;
-  /** True when `sinceMs` is the end of a GPS outage. */
-  followsOutage: boolean;
-}
-
-/** Why the chosen departure can no longer be taken. */
+/** Why the chosen departure cannot be taken. */
 export type Disruption =
   'missed' | 'overdue' | 'cancelled' | 'boardingSkipped' | 'destinationSkipped';
+
+export type LookupFailure = 'none' | 'unavailable';
 
 export interface RideWarning {
   type:
     | 'skipped'
+    | 'reinstated'
     | 'passed'
+    | 'passedUnobserved'
+    | 'mayHavePassed'
+    | 'vehicleLeft'
     | 'cancelled'
-    | 'offLine'
-    | 'separated'
-    | 'vehicleLeft';
+    | 'offLine';
   /** The destination at the time of the warning. */
-  stopName: string;
+  stop: StopCall;
   /** The stop at which to alight instead, if there is one. */
-  alternativeName: string | null;
+  alternative: StopCall | null;
 }
 
-export type LookupFailure = 'none' | 'unavailable';
-
-/** Announcements that are made once. */
-export type NoticeName =
-  | 'vehicleSoon'
-  | 'vehicleDue'
-  | 'vehicleArriving'
-  | 'oneStopRide'
-  | 'oneStopEstimate'
-  | 'nearEstimate'
-  | 'estimatedArrival'
-  | 'arrival'
-  | RideWarning['type'];
-
-export interface RidePlan {
-  leg: RideLeg;
-  /** The start of the walk that follows the ride, or null when none does. */
-  walkOrigin: Coordinates | null;
+/** A trip that left the boarding stop at about the boarding time. */
+export interface VehicleCandidate {
+  trip: Trip;
+  fromStopSequence: number;
 }
 
-export interface RideState
-  extends
-    Pick<RideLeg, 'entranceName' | 'exitName'>,
-    Pick<RidePlan, 'walkOrigin'> {
-  status: RideStatus;
+/** What is known when the vehicle is looked up: only motion, the line, a later trip of the line, or another line. */
+export type LookupReason = 'detected' | 'reported' | 'later' | 'other';
+
+export type OnboardQuestion =
+  { type: 'vehicle'; candidates: VehicleCandidate[] } | { type: 'alighting' };
+
+/** The cause of a transition, which selects the sentence that announces it. */
+export type Introduction =
+  | 'summary'
+  | 'stillAtStop'
+  | 'notOnBoard'
+  | 'boardingDetected'
+  | 'boardingAssumed'
+  | 'boardingReported'
+  | 'countRestarted'
+  | 'vehicleChosen'
+  | 'vehicleInferred'
+  | 'stopReported'
+  | 'resumed';
+
+/** What the user has been told. Only announcements.ts reads it. */
+export interface SpeechLog {
+  pendingIntroduction: Introduction | null;
+  /** Until this time, speech waits for a poll or a lookup. */
+  silentUntilMs: number;
+  alertIds: string[];
+  departure?: { timeMs: number; platform: string | null };
+  disruption?: Disruption | null;
+  offerKey?: string | null;
+  reminderLevel?: number;
+  diversionKey?: string | null;
+  warningKey?: string | null;
+  questionType?: string | null;
+  progress?: { stage: number; isCertain: boolean };
+  hasNearEstimate?: boolean;
+}
+
+export interface RideBase {
+  plan: RidePlan;
   trip: RideTrip;
   boardingIndex: number;
   destinationIndex: number;
-  /** False when the user is on another vehicle than that of `trip`, whose realtime data then does not apply. */
-  isTripIdentified: boolean;
-  /** When `trip` last received realtime predictions. */
-  predictedAtMs: number | null;
-
-  hasReachedStop: boolean;
-  /** The earliest time at which the user can board. */
-  readyAtMs: number;
-  /** False while boarding is only inferred from the departure of the vehicle. */
-  isBoardingConfirmed: boolean;
-  disruption: Disruption | null;
-  /** The departure that is offered after a disruption. */
-  nextLeg: RideLeg | null;
-  /** Why there is no `nextLeg`. */
-  lookupFailure: LookupFailure | null;
-
   motion: Motion | null;
-  vehicleMeasurement: Measurement | null;
-  userMeasurement: Measurement | null;
-  /** Between `boardingIndex` and `destinationIndex`. */
-  progress: number;
-  source: PositionSource;
-  /** Counts the destination. It is 0 on the approach. */
-  remainingStops: number;
-
-  /** The first announcement waits until this time for current data. Null once it is made. */
-  introductionDueAtMs: number | null;
-  announcedDepartureMs: number;
-  announcedStopCount: number | null;
-  lastAlertAtMs: number;
-  notices: NoticeName[];
-  spokenServiceAlertIds: string[];
-  warning: RideWarning | null;
-  /** Until this time, travel at vehicle speed undoes an inferred arrival. */
-  resumableUntilMs: number;
+  /** The user's own last position on the trip. */
+  observation: Observation | null;
+  log: SpeechLog;
 }
 
-export type RideInput =
+export interface WaitingRide extends RideBase {
+  status: 'waiting' | 'cancelled';
+  /** The wall time from which the user can board. */
+  readyAtMs: number;
+  disruption: Disruption | null;
+  /** The next departure after a disruption. Null until it has been looked up. */
+  offer: RideLeg | LookupFailure | null;
+}
+
+export interface OnboardRide extends RideBase {
+  status: 'onboard' | 'approaching';
+  tripMatch: TripMatch;
+  /** Set while the vehicle is being looked up. */
+  lookupReason: LookupReason | null;
+  position: PositionEstimate;
+  /** The number of remaining stops, APPROACH_STAGE or ARRIVAL_STAGE. */
+  stage: number;
+  stageSinceMs: number;
+  /** Why `destinationIndex` last changed. */
+  diversion: RideWarning | null;
+  warning: RideWarning | null;
+  question: OnboardQuestion | null;
+}
+
+/** The user has alighted at an unknown stop. */
+export interface AlightedRide extends RideBase {
+  status: 'alighted';
+  estimatedOffsetM: number;
+}
+
+export interface RideExit {
+  /** The call at which the user alighted, or null when none is near. */
+  callIndex: number | null;
+  /** The position from GPS, or null without it. */
+  fixPoint: Coordinates | null;
+  offsetM: number;
+  isCertain: boolean;
+}
+
+export interface ArrivedRide extends RideBase {
+  status: 'arrived';
+  exit: RideExit;
+  /** Until this time, travel along the line resumes the ride. Null once it has passed. */
+  revisableUntilMs: number | null;
+}
+
+export type RideState = WaitingRide | OnboardRide | AlightedRide | ArrivedRide;
+
+/** A correction, or the answer to a question. */
+export type RideReport =
   | {
       type:
-        | 'tick'
-        | 'restored'
-        | 'repeatRequested'
         | 'boardingReported'
+        | 'notOnBoardReported'
+        | 'laterVehicleReported'
+        | 'otherVehicleReported'
         | 'alightingReported';
     }
+  | { type: 'stopReported' | 'destinationChosen'; stopSequence: number }
+  | { type: 'vehicleChosen'; tripId: string };
+
+export type RideInput =
+  | RideReport
+  | { type: 'tick' | 'restored' | 'repeatRequested' }
   | { type: 'fixReceived'; fix: LocationFix }
-  /** `trip` is null when the request failed. */
-  | { type: 'tripPolled'; trip: Trip | null }
+  | { type: 'tripPolled'; trip: Trip }
+  | { type: 'vehiclesFound'; candidates: VehicleCandidate[] }
   | {
-      type:
-        'nextDepartureFound' | 'nextDepartureChosen' | 'laterVehicleReported';
+      type: 'nextDepartureFound' | 'nextDepartureChosen';
       result: RideLeg | LookupFailure;
     };
 
-export interface RideContext {
-  nowMs: number;
+export interface RideContext extends EventTime {
   format: FormatContext;
 }
 
@@ -159,7 +186,4 @@ export type RideEffect =
   | { type: 'speak'; request: SpeechRequest }
   | { type: 'vibrate'; pattern: VibrationPattern }
   | { type: 'notify'; title: string; body: string }
-  | { type: 'reportCompletion' | 'reportResumption' };
-
-/** One step of the machine. Handlers assign to the fields of `state`, which is a shallow copy, and append to `effects`. */
-export type Update = Transition<RideState, RideEffect> & RideContext;
+  | { type: 'reportCompletion' | 'reportResumption' | 'requestReplan' };

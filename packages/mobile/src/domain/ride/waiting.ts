@@ -1,100 +1,183 @@
-// Before boarding: detects the departure of the vehicle, and disruptions.
+// The rules before boarding: the departure of the vehicle, disruptions and the next departure.
 
 import { getDistanceM } from '@shoreline/shared';
-import { assumeBoarding, detectBoarding } from './boarding';
+import type { EventTime } from '../transition';
+import {
+  getCurrentMotion,
+  isRiding,
+  MAX_WALKING_SPEED_MPS,
+} from './position/motion';
+import {
+  hasVehicleLeftCall,
+  isAheadOf,
+  isObservationCurrent,
+  observeCall,
+  observeFix,
+  STATION_EXIT_RADIUS_M,
+} from './position/observations';
+import { getStopRadiusM, getStopZone } from './position/stopZones';
+import type { Motion } from './position/types';
 import {
   getBoardingCall,
+  getDepartureTime,
   getDestinationCall,
-  listRemainingCalls,
-} from './calls';
-import { emitAlert } from './effects';
-import { hasVehicleLeftUser } from './measurements';
-import { getCurrentMotion, isGpsLost } from './motion';
-import { getExpectedDepartureMs, isMeasurementCurrent } from './progress';
-import { formatRideStatement } from './statements';
-import { getStopRadii } from './tripMatching';
-import type { Disruption, Motion, RideState, Update } from './types';
-import { announceWait, introduceRide } from './waitingAnnouncements';
+  getLegDepartureMs,
+} from './selectors';
+import { enterOnboard, followLeg } from './transitions';
+import type { Disruption, OnboardRide, RideBase, WaitingRide } from './types';
 
+/** A departure is due from this long before its time until this long after it. */
+export const DEPARTURE_WINDOW_MS = 120_000;
 const ASSUMED_DEPARTURE_DELAY_MS = 10_000;
-const OVERDUE_DELAY_MS = 120_000;
-const READY_TOLERANCE_MS = 30_000;
-const MAX_WALKING_SPEED_MPS = 2;
 
-function updateReadiness({ state }: Update, { fix }: Motion): void {
-  if (state.hasReachedStop) return;
-  const remainingM =
-    getDistanceM(fix, getBoardingCall(state)) -
-    getStopRadii(state.trip).departureM;
-  if (remainingM <= 0) state.hasReachedStop = true;
-  else
-    state.readyAtMs =
-      fix.timestampMs + (remainingM / MAX_WALKING_SPEED_MPS) * 1000;
+export function hasVehicleDeparted({ trip, boardingIndex }: RideBase): boolean {
+  return hasVehicleLeftCall(trip, boardingIndex);
 }
 
-function findServiceDisruption(state: RideState): Disruption | null {
-  if (state.trip.isCancelled) return 'cancelled';
-  if (getBoardingCall(state).isSkipped) return 'boardingSkipped';
-  return getDestinationCall(state).isSkipped ? 'destinationSkipped' : null;
-}
-
-function reportDisruption(update: Update, disruption: Disruption): void {
-  const { state } = update;
-  state.disruption = disruption;
-  state.status =
-    disruption === 'missed' || disruption === 'overdue'
-      ? 'waiting'
-      : 'cancelled';
-  emitAlert(update, 'warning', formatRideStatement(state, update));
-}
-
-/** Returns true when the departure time has passed, and no vehicle position contradicts it. */
-function isPastDepartureTime(state: RideState, nowMs: number): boolean {
+export function isAwayFromStop(ride: WaitingRide, nowMs: number): boolean {
+  const motion = getCurrentMotion(ride.motion, nowMs);
   return (
-    !isMeasurementCurrent(state.vehicleMeasurement, nowMs) &&
-    nowMs >= getExpectedDepartureMs(state) + ASSUMED_DEPARTURE_DELAY_MS
+    motion !== null &&
+    getDistanceM(motion.fix, getBoardingCall(ride)) > STATION_EXIT_RADIUS_M
   );
 }
 
-function checkDeparture(update: Update, motion: Motion | null): void {
-  const { state, nowMs } = update;
-  const hasVehicleDeparted =
-    (state.vehicleMeasurement?.progress ?? 0) > state.boardingIndex;
-  if (!hasVehicleDeparted && !isPastDepartureTime(state, nowMs)) return;
-  const departureMs = getExpectedDepartureMs(state);
-  const wasReady = state.readyAtMs <= departureMs + READY_TOLERANCE_MS;
-  const isLeftBehind =
-    motion !== null &&
-    (hasVehicleDeparted
-      ? hasVehicleLeftUser(state, motion.fix, state.boardingIndex)
-      : nowMs >= departureMs + OVERDUE_DELAY_MS);
-
-  if (wasReady && isGpsLost(state.motion, nowMs))
-    assumeBoarding(update, hasVehicleDeparted);
-  else if (isLeftBehind || (!wasReady && !motion?.isAtVehicleSpeed))
-    reportDisruption(update, hasVehicleDeparted ? 'missed' : 'overdue');
+/** Records that the user is at the stop, or else the earliest time at which they can be. */
+function updateReadiness(
+  ride: WaitingRide,
+  { fix }: Motion,
+  { wallTimeMs }: EventTime
+): WaitingRide {
+  const call = getBoardingCall(ride);
+  const remainingM = getDistanceM(fix, call) - getStopRadiusM(ride.trip);
+  if (remainingM <= 0) {
+    const observation = observeCall(call, 'gps', fix.timestampMs);
+    return { ...ride, observation: { ...observation, speedMps: null } };
+  }
+  const readyAtMs = wallTimeMs + (1000 * remainingM) / MAX_WALKING_SPEED_MPS;
+  return ride.observation ? ride : { ...ride, readyAtMs };
 }
 
-export function updateWaiting(
-  update: Update,
-  needsIntroduction: boolean
-): void {
-  const { state, nowMs } = update;
-  const motion = getCurrentMotion(state, nowMs);
-  if (motion) {
-    updateReadiness(update, motion);
-    if (detectBoarding(update, motion)) return;
-  }
-  if (state.disruption) {
-    if (needsIntroduction) introduceRide(update);
-    return;
-  }
-  state.remainingStops = listRemainingCalls(state).length;
-  const disruption = findServiceDisruption(state);
-  if (disruption) reportDisruption(update, disruption);
-  else checkDeparture(update, motion);
+/** Boards when the user travels along the line past the stop, or far from the stop in any direction. */
+function detectBoarding(
+  ride: WaitingRide,
+  motion: Motion,
+  time: EventTime
+): OnboardRide | null {
+  if (!isRiding(motion)) return null;
+  const { trip, boardingIndex, observation: stopObservation } = ride;
+  const observation = observeFix(
+    trip,
+    motion,
+    stopObservation ?? observeCall(getBoardingCall(ride), 'schedule', 0)
+  );
+  const hasLeftStop = observation
+    ? observation.offsetM > getStopZone(trip, boardingIndex).endM
+    : stopObservation && isAwayFromStop(ride, time.nowMs);
+  if (!hasLeftStop) return null;
+  return enterOnboard(
+    ride,
+    {
+      introduction: 'boardingDetected',
+      observation: observation ?? stopObservation,
+      tripMatch: 'none',
+      lookupReason: 'detected',
+    },
+    time
+  );
+}
 
-  if (state.status !== 'waiting' || state.disruption) return;
-  if (needsIntroduction) introduceRide(update);
-  announceWait(update);
+/** A fix after the departure time shows that the vehicle left no earlier than that. */
+function assumeBoarding(ride: WaitingRide, time: EventTime): OnboardRide {
+  const lastSeenAtMs = ride.observation?.atMs ?? 0;
+  const isLate =
+    time.nowMs - lastSeenAtMs <
+    time.wallTimeMs - getDepartureTime(ride, time).timeMs;
+  return enterOnboard(
+    ride,
+    {
+      introduction: 'boardingAssumed',
+      observation: isLate
+        ? observeCall(getBoardingCall(ride), 'schedule', lastSeenAtMs)
+        : null,
+      tripMatch: 'likely',
+      lookupReason: null,
+    },
+    time
+  );
+}
+
+function isDepartureOver(ride: WaitingRide, time: EventTime): boolean {
+  return (
+    hasVehicleDeparted(ride) ||
+    (!isObservationCurrent(ride.trip.vehicle, time.nowMs) &&
+      time.wallTimeMs >=
+        getDepartureTime(ride, time).timeMs + ASSUMED_DEPARTURE_DELAY_MS)
+  );
+}
+
+function isLeftBehind(ride: WaitingRide, time: EventTime): boolean {
+  const { trip, observation, disruption, readyAtMs } = ride;
+  const departureMs = getDepartureTime(ride, time).timeMs;
+  if (disruption === 'missed' || disruption === 'overdue') return true;
+  const motion = getCurrentMotion(ride.motion, time.nowMs);
+  if (motion && motion.mode !== 'slow') return false;
+  if (readyAtMs > departureMs) return true;
+  if (!motion) return false;
+  return trip.vehicle && hasVehicleDeparted(ride)
+    ? observation?.atMs !== motion.fix.timestampMs ||
+        isAheadOf(trip.vehicle, observation, trip.mode)
+    : time.wallTimeMs >= departureMs + DEPARTURE_WINDOW_MS;
+}
+
+/** It is derived again at every event, so that a disruption ends with its cause. */
+function findDisruption(ride: WaitingRide, time: EventTime): Disruption | null {
+  if (ride.trip.isCancelled) return 'cancelled';
+  if (getBoardingCall(ride).isSkipped) return 'boardingSkipped';
+  if (getDestinationCall(ride).isSkipped) return 'destinationSkipped';
+  if (!isDepartureOver(ride, time) || !isLeftBehind(ride, time)) return null;
+  return hasVehicleDeparted(ride) ? 'missed' : 'overdue';
+}
+
+/**
+ * Staying at the stop accepts the offer, so that a journey needs no taps. An overdue vehicle can
+ * still come, so it is not replaced by another line.
+ */
+function acceptDueOffer(ride: WaitingRide, time: EventTime): WaitingRide {
+  const { offer, disruption, trip } = ride;
+  if (!offer || typeof offer === 'string') return ride;
+  const isAccepted =
+    getLegDepartureMs(offer) - time.wallTimeMs <= DEPARTURE_WINDOW_MS &&
+    (disruption !== 'overdue' || offer.trip.line === trip.line) &&
+    !isAwayFromStop(ride, time.nowMs);
+  return isAccepted ? followLeg(ride, offer, time) : ride;
+}
+
+export function advanceWaiting(
+  previousRide: WaitingRide,
+  time: EventTime
+): WaitingRide | OnboardRide {
+  const motion = getCurrentMotion(previousRide.motion, time.nowMs);
+  const ride = motion
+    ? updateReadiness(previousRide, motion, time)
+    : previousRide;
+  const boardedRide = motion && detectBoarding(ride, motion, time);
+  if (boardedRide) return boardedRide;
+  // The cached trip can be outdated until the first poll.
+  if (time.nowMs < ride.log.silentUntilMs) return ride;
+
+  const disruption = findDisruption(ride, time);
+  if (!disruption && !motion && isDepartureOver(ride, time))
+    return assumeBoarding(ride, time);
+  const isRunning =
+    !disruption || disruption === 'missed' || disruption === 'overdue';
+  return acceptDueOffer(
+    {
+      ...ride,
+      status: isRunning ? 'waiting' : 'cancelled',
+      disruption,
+      offer: ride.disruption && !disruption ? null : ride.offer,
+    },
+    time
+  );
 }

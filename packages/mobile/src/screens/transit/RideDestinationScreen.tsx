@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Departure, RideLeg, Trip } from '@shoreline/shared';
+import {
+  getSpokenStopName,
+  type Departure,
+  type RideLeg,
+  type Trip,
+} from '@shoreline/shared';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,13 +25,22 @@ import {
   createRideLeg,
   listDestinationCalls,
 } from '../../domain/transit/tripCalls';
-import { useAppDispatch, useFormatContext } from '../../hooks/store';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormatContext,
+} from '../../hooks/store';
+import { useTime } from '../../hooks/store/useDeviceState';
 import { useJourneyStart } from '../../hooks/store/useJourneyDialogs';
 import type { ScreenProps } from '../../navigation/types';
+import { selectIsOnline } from '../../store/core/device/slice';
 import type { RequestOutcome } from '../../store/core/remoteResult';
 import { loadTrip } from '../../store/features/transit/thunks';
 import { startRideJourney } from '../../store/workflows/journey/thunks';
 
+const RETRY_INTERVAL_MS = 10_000;
+
+/** Repeats a failed request when the network returns, and every RETRY_INTERVAL_MS. */
 function useTrip({ tripId, stopSequence }: Departure) {
   const dispatch = useAppDispatch();
   const [outcome, setOutcome] = useState<RequestOutcome<Trip> | null>(null);
@@ -35,7 +49,12 @@ function useTrip({ tripId, stopSequence }: Departure) {
       setOutcome
     );
   }, [dispatch, stopSequence, tripId]);
-  useEffect(reloadTrip, [reloadTrip]);
+  const isOnline = useAppSelector(selectIsOnline);
+  const retriedAtMs = useTime(RETRY_INTERVAL_MS).nowMs;
+  const isLoaded = Boolean(outcome?.data);
+  useEffect(() => {
+    if (!isLoaded) reloadTrip();
+  }, [isLoaded, isOnline, reloadTrip, retriedAtMs]);
   return {
     trip: outcome?.data,
     errorCode: outcome?.errorCode ?? null,
@@ -49,19 +68,22 @@ function DestinationRow({ leg }: { leg: RideLeg }) {
   const { t } = format;
   const calls = listRiddenCalls(leg);
   const count = calls.length - 1;
-  const { name, expectedArrivalAt } = calls[count];
+  const { name, expectedArrivalAt, dropOffType = 'regular' } = calls[count];
+  const dropOffText =
+    dropOffType === 'regular' ? null : t(`ride.screen.dropOff.${dropOffType}`);
   const stopCount = t('transit.destination.stopCount', { count });
   const time = formatTimeOfDay(Date.parse(expectedArrivalAt), format);
 
   return (
     <ListRow
       title={name}
-      subtitle={stopCount}
+      subtitle={dropOffText ? `${stopCount} · ${dropOffText}` : stopCount}
       value={time}
       hasChevron
       spokenLabel={joinSpokenParts([
-        name,
+        getSpokenStopName(calls[count]),
         stopCount,
+        dropOffText,
         t('transit.destination.arrival', { time }),
       ])}
       hint={t('transit.destination.hint')}

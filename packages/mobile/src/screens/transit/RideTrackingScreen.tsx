@@ -1,85 +1,66 @@
-import { shallowEqual } from 'react-redux';
-import { ButtonRow } from '../../components/ButtonRow';
 import { HeroScreen } from '../../components/HeroScreen';
 import { useAccessibility } from '../../context/AccessibilityContext';
-import { getDelayMs } from '../../domain/ride/progress';
+import { getRideQuestion } from '../../domain/ride/questions';
+import { isWaiting } from '../../domain/ride/selectors';
+import { sortServiceAlerts } from '../../domain/ride/serviceAlerts';
 import type { RideState } from '../../domain/ride/types';
-import { useAppSelector } from '../../hooks/store';
-import { useIsShown } from '../../hooks/store/useDeviceState';
-import { useEndJourneyDialog } from '../../hooks/store/useJourneyDialogs';
+import { useAppSelector, useFormatContext } from '../../hooks/store';
+import { useIsShown, useTime } from '../../hooks/store/useDeviceState';
 import { selectRide } from '../../store/features/ride/slice';
 import { NextDepartureOffer } from './ride/NextDepartureOffer';
-import { NextLegCard } from './ride/NextLegCard';
-import { RideBanners } from './ride/RideBanners';
-import { EndRideButton, MainRideButton } from './ride/RideControls';
-import { RideCorrections } from './ride/RideCorrections';
+import { RideBanner } from './ride/RideBanner';
+import { MainRideButton, RideControls } from './ride/RideControls';
 import { RideHeader } from './ride/RideHeader';
 import { RidePanel } from './ride/RidePanel';
+import { RideQuestionChoices } from './ride/RideQuestionChoices';
 import { RideTimeline } from './ride/RideTimeline';
+import { useRideMap } from './ride/useRideMap';
 import { ServiceAlerts } from './ServiceAlerts';
 
-const DELAY_STEP_MS = 30_000;
+const COUNTDOWN_INTERVAL_MS = 1000;
 
-/** Omits or rounds the fields that change with every fix. */
-function getDisplayedValues(ride: RideState | null) {
-  if (!ride) return null;
-  const { motion, userMeasurement, progress, ...values } = ride;
-  return {
-    ...values,
-    reachedIndex: Math.floor(progress),
-    isAtCall: Number.isInteger(progress),
-    delayStep: Math.round(getDelayMs(ride) / DELAY_STEP_MS),
-  };
-}
+function RideContent({ ride }: { ride: RideState }) {
+  const { isLargeText } = useAccessibility();
+  const format = useFormatContext();
+  const context = { ...useTime(COUNTDOWN_INTERVAL_MS), format };
+  const map = useRideMap(ride);
+  const question = getRideQuestion(ride, format);
+  const isDisrupted = isWaiting(ride) && ride.disruption !== null;
+  // A list of choices takes the space of the map and the timeline.
+  const hasChoices = question !== null || isDisrupted;
+  const timeline = !hasChoices && (
+    <RideTimeline ride={ride} context={context} />
+  );
 
-function useDisplayedRide(): RideState | null {
-  const isShown = useIsShown();
-  return useAppSelector(
-    selectRide,
-    (previous, next) =>
-      (!isShown && previous !== null) ||
-      shallowEqual(getDisplayedValues(previous), getDisplayedValues(next))
+  return (
+    <HeroScreen
+      heroHeader={<RideHeader ride={ride} context={context} />}
+      hero={<RidePanel ride={ride} context={context} />}
+      map={hasChoices ? undefined : map}
+      pinnedAction={<MainRideButton />}
+      footer={
+        <>
+          {!isLargeText && timeline}
+          <RideControls ride={ride} />
+        </>
+      }
+    >
+      {question && <RideQuestionChoices question={question} />}
+      {isDisrupted && <NextDepartureOffer ride={ride} context={context} />}
+      <RideBanner ride={ride} />
+      {isLargeText && timeline}
+      {ride.status !== 'arrived' && (
+        <ServiceAlerts alerts={sortServiceAlerts(ride, ride.trip.alerts)} />
+      )}
+    </HeroScreen>
   );
 }
 
 export function RideTrackingScreen() {
-  const ride = useDisplayedRide();
-  const { isLargeText } = useAccessibility();
-  const confirmEnd = useEndJourneyDialog('ride');
-  if (!ride) return null;
-  const hasArrived = ride.status === 'arrived';
-  const mainButton = <MainRideButton hasArrived={hasArrived} />;
-  const endButton = !hasArrived && <EndRideButton onPress={confirmEnd} />;
-
-  return (
-    <HeroScreen
-      heroHeader={<RideHeader ride={ride} />}
-      hero={<RidePanel ride={ride} />}
-      pinnedAction={mainButton}
-      footer={
-        isLargeText ? (
-          endButton
-        ) : (
-          <ButtonRow>
-            {mainButton}
-            {endButton}
-          </ButtonRow>
-        )
-      }
-    >
-      <RideBanners ride={ride} />
-      {ride.disruption ? (
-        <NextDepartureOffer ride={ride} />
-      ) : (
-        <RideTimeline ride={ride} />
-      )}
-      {!hasArrived && (
-        <>
-          <NextLegCard />
-          <RideCorrections ride={ride} />
-          <ServiceAlerts alerts={ride.trip.alerts} />
-        </>
-      )}
-    </HeroScreen>
+  const isShown = useIsShown();
+  const ride = useAppSelector(
+    selectRide,
+    (previous, next) => previous === next || (!isShown && previous !== null)
   );
+  return ride && <RideContent ride={ride} />;
 }

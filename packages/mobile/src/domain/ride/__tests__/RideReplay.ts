@@ -1,200 +1,182 @@
-// Feeds a ride to the state machine, with a fix and a tick each second and a poll every 10 s.
+// Feeds a ride to the state machine, with a fix or a tick each second and a poll every 10 s.
 
 import type { TransitMode, Trip, Verbosity } from '@shoreline/shared';
 import { createAppTranslator } from '../../../i18n';
+import { getRideQuestion } from '../questions';
 import { reduceRide } from '../rideMachine';
-import { createRideState } from '../rideState';
+import { isOnBoard } from '../selectors';
+import { createRideState } from '../transitions';
 import type { RideEffect, RideInput, RideState } from '../types';
 import {
   createStraightRun,
   createTrip,
-  getLengthM,
   getVehicleState,
   START_MS,
   toCoordinates,
   toStopSequence,
   toTimestamp,
   type Point,
+  type RunCall,
 } from './tripFixtures';
 
 const POLL_INTERVAL_SEC = 10;
+const BOARDING_INDEX = 1;
 const { t } = createAppTranslator();
 
 const DEFAULT_SCENARIO = {
+  /** The true run of the tracked trip. */
   run: createStraightRun(),
   mode: 'bus' as TransitMode,
   verbosity: 'normal' as Verbosity,
-  boardingIndex: 1,
   destinationIndex: 4,
-  hasWalkAfter: false,
-  hasPredictions: false,
-  hasReportedSpeed: true,
+  hasWalkAfter: true,
   hasGps: (_timeSec: number): boolean => true,
-  /** Returns when the vehicle position that the API has at `timeSec` was measured, or null for none. */
-  getVehicleTimeSec: (_timeSec: number): number | null => null,
-  getGpsErrorM: (): Point => [0, 0],
-
+  hasVehiclePosition: (_timeSec: number): boolean => false,
+  /** Returns null for a failed request. */
   editTrip: (trip: Trip, _timeSec: number): Trip | null => trip,
+  otherTrips: [] as Trip[],
 };
 
 export type RideScenario = Partial<typeof DEFAULT_SCENARIO> & {
-  /** By default the user rides from the boarding call to the destination. */
-  getUserPoint?: (timeSec: number) => Point;
-  exitName?: string;
+  /** The run that the user takes. It defaults to `run`. */
+  userRun?: RunCall[];
+  /** It defaults to `destinationIndex`. */
+  exitIndex?: number;
+  /** The user's velocity after alighting, in meters per second. */
+  walkVelocity?: Point;
 };
 
 export class RideReplay {
-  readonly scenario;
-  readonly effects: (RideEffect & { timeSec: number })[] = [];
   state: RideState;
   timeSec = 0;
-  private readonly scheduledTrip: Trip;
+  readonly effects: (RideEffect & { timeSec: number })[] = [];
+  private readonly scenario;
+  private readonly format;
 
-  constructor(scenario: RideScenario = {}) {
-    this.scenario = { ...DEFAULT_SCENARIO, ...scenario };
-    const {
-      run,
-      mode,
-      boardingIndex,
-      destinationIndex,
-      hasWalkAfter,
-      exitName,
-    } = this.scenario;
-    this.scheduledTrip = createTrip(run, { mode });
-    const leg = {
-      type: 'ride' as const,
-      trip: this.scheduledTrip,
-      fromStopSequence: toStopSequence(boardingIndex),
-      toStopSequence: toStopSequence(destinationIndex),
-      exitName,
-    };
-    const walkOrigin = hasWalkAfter
-      ? toCoordinates(run[destinationIndex].point)
-      : null;
-    this.state = createRideState({ leg, walkOrigin }, this.getNowMs());
-    this.sendInputs();
+  constructor(overrides: RideScenario = {}) {
+    this.scenario = { ...DEFAULT_SCENARIO, ...overrides };
+    const { run, mode, destinationIndex, hasWalkAfter, verbosity } =
+      this.scenario;
+    this.format = { t, units: 'metric', verbosity } as const;
+    this.state = createRideState(
+      {
+        leg: {
+          type: 'ride',
+          trip: createTrip(run, { mode }),
+          fromStopSequence: toStopSequence(BOARDING_INDEX),
+          toStopSequence: toStopSequence(destinationIndex),
+        },
+        walkOrigin: hasWalkAfter
+          ? toCoordinates(run[destinationIndex].point)
+          : null,
+      },
+      this.getTime()
+    );
   }
 
   sendEvent(input: RideInput): this {
-    const { timeSec } = this;
-    const format = {
-      t,
-      units: 'metric',
-      verbosity: this.scenario.verbosity,
-    } as const;
-    const { state, effects } = reduceRide(this.state, {
-      ...input,
-      nowMs: this.getNowMs(),
-      format,
-    });
+    const event = { ...input, ...this.getTime(), format: this.format };
+    const { state, effects } = reduceRide(this.state, event);
     this.state = state;
-    this.effects.push(...effects.map(effect => ({ ...effect, timeSec })));
-    return this;
+    this.effects.push(
+      ...effects.map(effect => ({ ...effect, timeSec: this.timeSec }))
+    );
+    if (!isOnBoard(state) || !state.lookupReason) return this;
+
+    const trip = this.fetchTrip();
+    const fromStopSequence = toStopSequence(BOARDING_INDEX);
+    return this.sendEvent({
+      type: 'vehiclesFound',
+      candidates: (trip ? [trip, ...this.scenario.otherTrips] : []).map(
+        candidateTrip => ({ trip: candidateTrip, fromStopSequence })
+      ),
+    });
   }
 
   advanceTo(endSec: number): this {
     while (this.timeSec < endSec) {
       this.timeSec += 1;
-      this.sendInputs();
+      const fix = {
+        ...toCoordinates(this.getUserPoint()),
+        accuracyM: 5,
+        courseDeg: null,
+        speedMps: 0,
+        timestampMs: this.getTime().nowMs,
+      };
+      this.sendEvent(
+        this.scenario.hasGps(this.timeSec)
+          ? { type: 'fixReceived', fix }
+          : { type: 'tick' }
+      );
+      const trip = this.timeSec % POLL_INTERVAL_SEC === 1 && this.fetchTrip();
+      if (trip) this.sendEvent({ type: 'tripPolled', trip });
     }
     return this;
   }
 
-  listSpeech(fromSec = 0): string[] {
-    // Intl puts a narrow space before AM.
-    return this.effects.flatMap(effect =>
-      effect.type === 'speak' && effect.timeSec >= fromSec
-        ? effect.request.text.replace(/\s/g, ' ')
-        : []
+  answerQuestion(spokenLabel: string): this {
+    const choice = getRideQuestion(this.state, this.format)?.choices.find(
+      candidate => candidate.spokenLabel === spokenLabel
     );
+    if (!choice) throw new Error(`No choice has spokenLabel "${spokenLabel}"`);
+    return this.sendEvent(choice.answer);
   }
 
-  listAlerts(): { text: string; timeSec: number }[] {
-    return this.effects.flatMap(effect =>
-      effect.type === 'notify'
-        ? { text: effect.body, timeSec: effect.timeSec }
-        : []
-    );
+  listSpeech(pattern = /./, fromSec = 0): string[] {
+    return this.listUtterances(pattern)
+      .filter(({ timeSec }) => timeSec >= fromSec)
+      .map(({ request }) => request.text);
+  }
+
+  getSpeechTimeSec(pattern: RegExp): number {
+    return this.listUtterances(pattern)[0].timeSec;
   }
 
   countEffects(type: RideEffect['type']): number {
     return this.effects.filter(effect => effect.type === type).length;
   }
 
-  private getNowMs(): number {
-    return START_MS + this.timeSec * 1000;
+  private listUtterances(pattern: RegExp) {
+    return this.effects
+      .filter(effect => effect.type === 'speak')
+      .filter(({ request }) => pattern.test(request.text));
   }
 
-  private getUserPoint(timeSec: number): Point {
-    const { run, boardingIndex, destinationIndex, getUserPoint } =
-      this.scenario;
-    const ridingSec = Math.min(
-      Math.max(timeSec, run[boardingIndex].departureSec),
-      run[destinationIndex].arrivalSec
-    );
-    return getUserPoint?.(timeSec) ?? getVehicleState(run, ridingSec).point;
+  /** The two clocks differ, so that a rule that reads the wrong one fails. */
+  private getTime() {
+    const wallTimeMs = START_MS + this.timeSec * 1000;
+    return { wallTimeMs, nowMs: wallTimeMs - 3_600_000 };
   }
 
-  private sendFix(): void {
-    const { getGpsErrorM, hasReportedSpeed } = this.scenario;
-    const point = this.getUserPoint(this.timeSec);
-    const [eastErrorM, northErrorM] = getGpsErrorM();
-    const fix = {
-      ...toCoordinates([point[0] + eastErrorM, point[1] + northErrorM]),
-      accuracyM: 15,
-      courseDeg: null,
-      speedMps: hasReportedSpeed
-        ? getLengthM(this.getUserPoint(this.timeSec - 1), point)
-        : null,
-      timestampMs: this.getNowMs(),
-    };
-    this.sendEvent({ type: 'fixReceived', fix });
+  private getUserPoint(): Point {
+    const {
+      run,
+      userRun = run,
+      destinationIndex,
+      exitIndex = destinationIndex,
+      walkVelocity: [eastMps, northMps] = [0, 0],
+    } = this.scenario;
+    const exitSec = userRun[exitIndex].arrivalSec;
+    const rideSec = Math.max(userRun[BOARDING_INDEX].arrivalSec, this.timeSec);
+    const [eastM, northM] = getVehicleState(
+      userRun,
+      Math.min(exitSec, rideSec)
+    ).point;
+    const walkSec = Math.max(0, this.timeSec - exitSec - 10);
+    return [eastM + eastMps * walkSec, northM + northMps * walkSec];
   }
 
-  private getPolledTrip(): Trip {
-    const { run, mode, hasPredictions, getVehicleTimeSec } = this.scenario;
-    const measuredSec = getVehicleTimeSec(this.timeSec);
-    if (measuredSec === null) return this.scheduledTrip;
-    const { index, point, isAtStop } = getVehicleState(run, measuredSec);
-    // A feed knows only the delay at the last call that the vehicle left.
-    const { departureSec, scheduledDepartureSec } = run[Math.max(0, index - 1)];
-    return {
-      ...(hasPredictions
-        ? createTrip(run, {
-            mode,
-            delaySec: departureSec - scheduledDepartureSec,
-          })
-        : this.scheduledTrip),
-      vehicle: {
-        ...toCoordinates(point),
-        measuredAt: toTimestamp(measuredSec),
-        stopSequence: toStopSequence(index),
-        isAtStop,
-      },
-    };
+  private fetchTrip(): Trip | null {
+    const { run, mode, hasVehiclePosition, editTrip } = this.scenario;
+    const { index, point, isAtStop } = getVehicleState(run, this.timeSec);
+    const vehicle = hasVehiclePosition(this.timeSec)
+      ? {
+          ...toCoordinates(point),
+          measuredAt: toTimestamp(this.timeSec),
+          stopSequence: toStopSequence(index),
+          isAtStop,
+        }
+      : null;
+    return editTrip({ ...createTrip(run, { mode }), vehicle }, this.timeSec);
   }
-
-  private sendInputs(): void {
-    const { timeSec, scenario } = this;
-    if (scenario.hasGps(timeSec)) this.sendFix();
-    if (timeSec % POLL_INTERVAL_SEC === 0)
-      this.sendEvent({
-        type: 'tripPolled',
-        trip: scenario.editTrip(this.getPolledTrip(), timeSec),
-      });
-    this.sendEvent({ type: 'tick' });
-  }
-}
-
-export const LIVE_VEHICLE: RideScenario = {
-  hasPredictions: true,
-  getVehicleTimeSec: timeSec => timeSec,
-};
-export const NO_GPS: RideScenario = { hasGps: () => false };
-
-export function skipStop(trip: Trip, name: string): Trip {
-  return {
-    ...trip,
-    calls: trip.calls.map(call => ({ ...call, isSkipped: call.name === name })),
-  };
 }

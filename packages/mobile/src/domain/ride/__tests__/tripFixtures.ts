@@ -3,6 +3,7 @@
 import {
   offsetCoordinates,
   type Coordinates,
+  type StopCall,
   type TransitMode,
   type Trip,
 } from '@shoreline/shared';
@@ -106,7 +107,7 @@ export function createTrip(
   };
 }
 
-export function getLengthM(from: Point, to: Point): number {
+function getLengthM(from: Point, to: Point): number {
   return Math.hypot(to[0] - from[0], to[1] - from[1]);
 }
 
@@ -144,4 +145,30 @@ export function getVehicleState(run: RunCall[], timeSec: number) {
         : interpolatePoint(cornerPoint, point, traveledM - cornerM),
     isAtStop: false,
   };
+}
+
+export function editCall(
+  trip: Trip,
+  name: string,
+  values: Partial<StopCall>
+): Trip {
+  return {
+    ...trip,
+    calls: trip.calls.map(call =>
+      call.name === name ? { ...call, ...values } : call
+    ),
+  };
+}
+
+/** Returns `run` with a dwell at `callIndex` that is `extraSec` longer. */
+export function extendDwell(
+  run: RunCall[],
+  callIndex: number,
+  extraSec: number
+): RunCall[] {
+  return run.map((call, index) => ({
+    ...call,
+    arrivalSec: call.arrivalSec + (index > callIndex ? extraSec : 0),
+    departureSec: call.departureSec + (index >= callIndex ? extraSec : 0),
+  }));
 }

@@ -5,41 +5,32 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { SkeletonRows } from '../../../components/SkeletonRows';
-import { getLegDepartureMs } from '../../../domain/ride/calls';
-import { formatOffer } from '../../../domain/ride/statements';
-import type { RideState } from '../../../domain/ride/types';
+import { getLegDepartureMs } from '../../../domain/ride/selectors';
+import type { WaitingRide } from '../../../domain/ride/types';
+import { formatOffer } from '../../../domain/ride/waitingStatements';
 import { listRiddenCalls } from '../../../domain/routes/rideTiming';
 import {
   formatSpokenWait,
   formatTimeOfDay,
 } from '../../../domain/transit/formatDepartures';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useFormatContext,
-} from '../../../hooks/store';
-import { selectNowMs } from '../../../store/core/device/slice';
+import { useAppDispatch } from '../../../hooks/store';
 import { followNextDeparture } from '../../../store/features/ride/thunks';
+import type { RideProps } from './types';
 
 export function NextDepartureOffer({
-  ride: { nextLeg, lookupFailure },
-}: {
-  ride: RideState;
-}) {
+  ride: { offer },
+  context,
+}: RideProps<WaitingRide>) {
   const dispatch = useAppDispatch();
-  const format = useFormatContext();
+  const { format, wallTimeMs } = context;
   const { t } = format;
-  const nowMs = useAppSelector(selectNowMs);
-  if (!nextLeg)
-    return lookupFailure ? (
-      <Banner title={t(`ride.lookupFailure.${lookupFailure}`)} />
-    ) : (
-      <SkeletonRows rowCount={1} />
-    );
+  if (!offer) return <SkeletonRows rowCount={1} />;
+  if (typeof offer === 'string')
+    return <Banner title={t(`ride.lookupFailure.${offer}`)} />;
 
-  const { line, color, headsign } = nextLeg.trip;
-  const departureMs = getLegDepartureMs(nextLeg);
-  const timeKind = listRiddenCalls(nextLeg)[0].realtime
+  const { line, color, headsign } = offer.trip;
+  const departureMs = getLegDepartureMs(offer);
+  const timeKind = listRiddenCalls(offer)[0].realtime
     ? 'expected'
     : 'scheduled';
   return (
@@ -50,10 +41,10 @@ export function NextDepartureOffer({
           leading={<LineBadge line={line} color={color} />}
           title={headsign}
           subtitle={t(`ride.screen.${timeKind}`, {
-            wait: formatSpokenWait(departureMs, nowMs, format),
+            wait: formatSpokenWait(departureMs, wallTimeMs, format),
           })}
           value={formatTimeOfDay(departureMs, format)}
-          spokenLabel={formatOffer(nextLeg, { nowMs, format })}
+          spokenLabel={formatOffer(offer, context)}
         />
       </ListGroup>
       <Button

@@ -2,35 +2,86 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { useAppDispatch } from '../../../hooks/store';
-import { repeatRideStatus } from '../../../store/features/ride/thunks';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { useAccessibility } from '../../../context/AccessibilityContext';
+import {
+  isBoardingAssumed,
+  isOnBoard,
+  isWaiting,
+} from '../../../domain/ride/selectors';
+import type { RideState } from '../../../domain/ride/types';
+import { useAppDispatch, useAppSelector } from '../../../hooks/store';
+import { useEndJourneyDialog } from '../../../hooks/store/useJourneyDialogs';
+import { selectIsJourneyActive } from '../../../store/features/journey/slice';
+import {
+  repeatRideStatus,
+  reportOnBoard,
+} from '../../../store/features/ride/thunks';
 import { endJourney } from '../../../store/workflows/journey/thunks';
+import { useRideDialogs } from './useRideDialogs';
 
-/** Repeat during the ride, and Done after it. */
-export function MainRideButton({ hasArrived }: { hasArrived: boolean }) {
+/** Repeat during the journey, and Done after it. */
+export function MainRideButton() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  return hasArrived ? (
-    <Button label={t('common.done')} onPress={() => dispatch(endJourney())} />
-  ) : (
+  return useAppSelector(selectIsJourneyActive) ? (
     <Button
       size="large"
       icon={RotateCcw}
       label={t('journey.repeat')}
       onPress={() => dispatch(repeatRideStatus())}
     />
+  ) : (
+    <Button label={t('common.done')} onPress={() => dispatch(endJourney())} />
   );
 }
 
-export function EndRideButton({ onPress }: { onPress: () => void }) {
+/** At large text, the screen pins MainRideButton. */
+export function RideControls({ ride }: { ride: RideState }) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { isLargeText } = useAccessibility();
+  const isJourneyActive = useAppSelector(selectIsJourneyActive);
+  const { showCorrections, confirmGotOff } = useRideDialogs(ride);
+  const confirmEnd = useEndJourneyDialog('ride');
+  const onBoardProps = {
+    variant: 'secondary',
+    label: t('ride.screen.onBoard'),
+    onPress: () => dispatch(reportOnBoard()),
+  } as const;
+
   return (
-    <Button
-      size="large"
-      variant="danger"
-      icon={X}
-      label={t('ride.screen.end')}
-      onPress={onPress}
-    />
+    <>
+      <ButtonRow>
+        {!isLargeText && <MainRideButton />}
+        {isWaiting(ride) && <Button size="large" {...onBoardProps} />}
+        {isOnBoard(ride) && (
+          <Button
+            size="large"
+            variant="secondary"
+            label={t('ride.screen.gotOff')}
+            onPress={confirmGotOff}
+          />
+        )}
+      </ButtonRow>
+      {isOnBoard(ride) && isBoardingAssumed(ride) && (
+        <Button {...onBoardProps} />
+      )}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('ride.screen.corrections.open')}
+          onPress={showCorrections}
+        />
+        {isJourneyActive && (
+          <Button
+            variant="danger"
+            icon={X}
+            label={t('ride.screen.end')}
+            onPress={confirmEnd}
+          />
+        )}
+      </ButtonRow>
+    </>
   );
 }

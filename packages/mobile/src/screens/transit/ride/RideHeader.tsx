@@ -1,19 +1,23 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Clock from 'lucide-react-native/icons/clock';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Radio from 'lucide-react-native/icons/radio';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { LineBadge } from '../../../components/LineBadge';
 import { joinSpokenParts, SpokenGroup } from '../../../components/SpokenGroup';
 import { useAccessibility } from '../../../context/AccessibilityContext';
-import { isOnBoard } from '../../../domain/ride/calls';
-import { hasLiveData } from '../../../domain/ride/progress';
-import type { RideState } from '../../../domain/ride/types';
+import { isPositionEstimated } from '../../../domain/ride/display';
+import {
+  getDepartureTime,
+  isOnBoard,
+  isWaiting,
+} from '../../../domain/ride/selectors';
 import { formatServiceName } from '../../../domain/transit/formatDepartures';
-import { useAppSelector, useFormatContext } from '../../../hooks/store';
-import { selectNowMs } from '../../../store/core/device/slice';
 import { spacing } from '../../../theme/metrics';
 import { StatusLine } from '../StatusLine';
+import type { RideProps } from './types';
 
 /** A longer line name goes above the headsign. */
 const MAX_INLINE_LINE_LENGTH = 6;
@@ -22,26 +26,31 @@ const SOURCE_ICONS = {
   vehicle: Radio,
   gps: LocateFixed,
   schedule: CalendarClock,
-  liveDeparture: Radio,
-  scheduledDeparture: CalendarClock,
+  user: MapPin,
+  likelyVehicle: Radio,
+  live: Radio,
+  lastKnown: Clock,
+  scheduled: CalendarClock,
 };
 
-function getSourceName(
-  ride: RideState,
-  nowMs: number
-): keyof typeof SOURCE_ICONS | null {
-  if (isOnBoard(ride)) return ride.source;
-  if (ride.status === 'arrived' || ride.disruption) return null;
-  return hasLiveData(ride, nowMs) ? 'liveDeparture' : 'scheduledDeparture';
+function getSourceName({
+  ride,
+  context,
+}: RideProps): keyof typeof SOURCE_ICONS | null {
+  if (isWaiting(ride))
+    return ride.disruption ? null : getDepartureTime(ride, context).kind;
+  if (!isOnBoard(ride) || ride.question) return null;
+  const { source } = ride.position;
+  return source === 'vehicle' && isPositionEstimated(ride)
+    ? 'likelyVehicle'
+    : source;
 }
 
 /** The line, its headsign, and the source of the ride's data. */
-export function RideHeader({ ride }: { ride: RideState }) {
-  const format = useFormatContext();
+export function RideHeader({ ride, context }: RideProps) {
+  const { format } = context;
   const { isLargeText } = useAccessibility();
-  const sourceName = useAppSelector(state =>
-    getSourceName(ride, selectNowMs(state))
-  );
+  const sourceName = getSourceName({ ride, context });
   const sourceText = sourceName && format.t(`ride.screen.source.${sourceName}`);
   const { line, color, headsign } = ride.trip;
   const isStacked = isLargeText || line.length > MAX_INLINE_LINE_LENGTH;

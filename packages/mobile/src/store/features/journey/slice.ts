@@ -67,8 +67,16 @@ export const journeySlice = createSlice({
     legAdvanced(state) {
       state.legIndex += 1;
     },
-    legReverted(state) {
-      state.legIndex -= 1;
+    /** Returns to the last ride that has started. */
+    rideReopened(state) {
+      state.status = 'active';
+      state.legIndex = state.legs
+        .map(leg => leg.type)
+        .lastIndexOf('ride', state.legIndex);
+    },
+    laterLegsReplaced(state, { payload }: PayloadAction<JourneyPlan>) {
+      state.destination = payload.destination;
+      state.legs.splice(state.legIndex + 1, Infinity, ...payload.legs);
     },
     journeyArrived(state, { payload: arrivedAtMs }: PayloadAction<number>) {
       state.status = 'arrived';
@@ -90,8 +98,9 @@ export const {
   journeyInterrupted,
   journeyResumed,
   journeyStarted,
+  laterLegsReplaced,
   legAdvanced,
-  legReverted,
+  rideReopened,
   walkCompleted,
   walkReopened,
 } = journeySlice.actions;

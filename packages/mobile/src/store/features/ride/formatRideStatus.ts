@@ -1,11 +1,11 @@
 import type { FormatContext } from '@shoreline/shared';
-import { isOnBoard } from '../../../domain/ride/calls';
 import {
   formatHeadlineTitle,
   formatRideHeadline,
-} from '../../../domain/ride/formatHeadline';
+  isPositionEstimated,
+} from '../../../domain/ride/display';
+import { isOnBoard } from '../../../domain/ride/selectors';
 import type { NotificationContent } from '../../../platform/notifications';
-import { selectNowMs } from '../../core/device/slice';
 import type { RootState } from '../../types';
 import { selectRide } from './slice';
 
@@ -15,12 +15,10 @@ export function formatRideStatus(
 ): NotificationContent | null {
   const ride = selectRide(state);
   if (!ride) return null;
-  const headline = formatRideHeadline(ride, {
-    nowMs: selectNowMs(state),
-    format,
-  });
+  const headline = formatRideHeadline(ride, { ...state.device, format });
   const title = formatHeadlineTitle(headline);
-  const isEstimate = isOnBoard(ride) && ride.source === 'schedule';
+  const isEstimate =
+    isOnBoard(ride) && !ride.question && isPositionEstimated(ride);
   return {
     title: isEstimate ? format.t('ride.headline.estimate', { title }) : title,
     body: headline.detail,

@@ -7,8 +7,14 @@ import { selectFormatContext } from '../../core/settings/slice';
 import { speakText } from '../../core/speech/thunks';
 import type { AppThunk } from '../../types';
 import { playVibrationCue } from '../cane/thunks';
-import { selectIsJourneyActive } from '../journey/slice';
-import { rideChanged, rideCompleted, rideResumed, selectRide } from './slice';
+import { selectJourneyStatus } from '../journey/slice';
+import {
+  rideChanged,
+  rideCompleted,
+  rideResumed,
+  rideUnavailable,
+  selectRide,
+} from './slice';
 
 function executeEffect(effect: RideEffect): AppThunk {
   return (dispatch, _getState, { flushStorage, platform }) => {
@@ -32,15 +38,18 @@ function executeEffect(effect: RideEffect): AppThunk {
       case 'reportResumption':
         dispatch(rideResumed());
         break;
+      case 'requestReplan':
+        dispatch(rideUnavailable());
+        break;
     }
   };
 }
 
-/** Does nothing unless the journey is active and has a ride. */
+/** Does nothing without a ride, or before a stored journey has resumed. */
 export const sendRideEvent = createEventSender({
   reduce: reduceRide,
   selectState: state =>
-    selectIsJourneyActive(state) ? selectRide(state) : null,
+    selectJourneyStatus(state) === 'interrupted' ? null : selectRide(state),
   selectContext: (state, t) => ({ format: selectFormatContext(state, t) }),
   stateChanged: rideChanged,
   executeEffect,

@@ -3,19 +3,31 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import type { TFunction } from 'i18next';
+import {
+  getRideQuestion,
+  type RideQuestion,
+} from '../../../domain/ride/questions';
 import type { RideState } from '../../../domain/ride/types';
 import type { Persistence } from '../../core/persistence';
+import { selectFormatContext } from '../../core/settings/slice';
 import type { RootState } from '../../types';
+import { rideMigrations } from './migrations';
+
+type ReplanStatus = 'idle' | 'loading' | 'failed';
 
 interface RideSliceState {
   session: RideState | null;
+  /** Of the request that plans the rest of the journey after a finished ride. */
+  replanStatus: ReplanStatus;
 }
 
-const initialState: RideSliceState = { session: null };
+const initialState: RideSliceState = { session: null, replanStatus: 'idle' };
 
 export const ridePersistence: Persistence<RideSliceState> = {
-  version: 1,
+  version: 2,
   fields: ['session'],
+  migrations: rideMigrations,
   isThrottled: true,
 };
 
@@ -25,20 +37,43 @@ export const rideSlice = createSlice({
   reducers: {
     rideChanged(state, { payload }: PayloadAction<RideState | null>) {
       state.session = payload;
+      if (payload?.status !== 'arrived') state.replanStatus = 'idle';
+    },
+    replanStatusChanged(state, { payload }: PayloadAction<ReplanStatus>) {
+      state.replanStatus = payload;
     },
   },
 });
 
-export const { rideChanged } = rideSlice.actions;
+export const { replanStatusChanged, rideChanged } = rideSlice.actions;
 
+/** Also dispatched when the user corrects the stop of a finished ride. */
 export const rideCompleted = createAction('ride/completed');
-/** The user was still on the vehicle after `rideCompleted`. */
+/** The ride turned out to be unfinished after `rideCompleted`. */
 export const rideResumed = createAction('ride/resumed');
+/** No other departure from the boarding stop continues the journey. */
+export const rideUnavailable = createAction('ride/unavailable');
 
 /** The current or last completed ride of the journey. */
 export const selectRide = (state: RootState) => state.ride.session;
+export const selectReplanStatus = (state: RootState) => state.ride.replanStatus;
 
 export function selectActiveRide(state: RootState): RideState | null {
   const ride = selectRide(state);
   return ride?.status === 'arrived' ? null : ride;
+}
+
+/** True while a finished ride still accepts fixes and corrections. */
+export function selectIsRideRevisable(state: RootState): boolean {
+  const ride = selectRide(state);
+  return ride?.status === 'arrived' && ride.revisableUntilMs !== null;
+}
+
+/** The result is a new object on each call. `answerRideQuestion` takes the `answer` of a choice. */
+export function selectRideQuestion(
+  state: RootState,
+  t: TFunction
+): RideQuestion | null {
+  const ride = selectRide(state);
+  return ride && getRideQuestion(ride, selectFormatContext(state, t));
 }

@@ -14,12 +14,17 @@ import {
 } from '../../features/cane/slice';
 import { selectIsExploreEnabled } from '../../features/explore/slice';
 import { selectIsJourneyActive } from '../../features/journey/slice';
+import { selectIsRideRevisable } from '../../features/ride/slice';
 import type { RootState } from '../../types';
 import { selectIsVoiceOpen } from '../voice/slice';
 
 /** True while a journey or Explore follows the user's position. */
 function selectIsTracking(state: RootState): boolean {
-  return selectIsJourneyActive(state) || selectIsExploreEnabled(state);
+  return (
+    selectIsJourneyActive(state) ||
+    selectIsRideRevisable(state) ||
+    selectIsExploreEnabled(state)
+  );
 }
 
 function selectIsCaneStandbyActive(state: RootState): boolean {

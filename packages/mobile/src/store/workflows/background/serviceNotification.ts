@@ -3,6 +3,7 @@ import type { ServiceNotification } from '../../../platform/notifications';
 import { selectCane } from '../../features/cane/slice';
 import { selectIsExploreEnabled } from '../../features/explore/slice';
 import { selectIsJourneyActive } from '../../features/journey/slice';
+import { selectIsRideRevisable } from '../../features/ride/slice';
 import type { RootState } from '../../types';
 import { formatJourneyStatus } from '../journey/formatJourneyStatus';
 
@@ -16,7 +17,7 @@ export function formatServiceNotification(
   state: RootState,
   t: TFunction
 ): ServiceNotification {
-  if (selectIsJourneyActive(state)) {
+  if (selectIsJourneyActive(state) || selectIsRideRevisable(state)) {
     return {
       ...formatJourneyStatus(state, t),
       actions: [

@@ -12,21 +12,16 @@ import { toStopDestination } from '../../../domain/transit/stops';
 import { selectFormatContext } from '../../core/settings/slice';
 import { speakText } from '../../core/speech/thunks';
 import { selectGuidance } from '../../features/guidance/slice';
-import {
-  restoreGuidance,
-  startGuidance,
-  stopGuidance,
-} from '../../features/guidance/thunks';
+import { restoreGuidance, startGuidance } from '../../features/guidance/thunks';
 import {
   journeyArrived,
   legAdvanced,
-  legReverted,
   selectCurrentLeg,
   selectJourney,
   selectNextLeg,
   type JourneyPlan,
 } from '../../features/journey/slice';
-import { selectRide } from '../../features/ride/slice';
+import { rideCompleted, selectRide } from '../../features/ride/slice';
 import { restoreRide, startRide } from '../../features/ride/thunks';
 import type { AppThunk } from '../../types';
 
@@ -97,9 +92,11 @@ export function startCurrentLeg(): AppThunk {
   return (dispatch, getState, { flushStorage }) => {
     const leg = selectCurrentLeg(getState());
     const nextLeg = selectNextLeg(getState());
+    const { legIndex } = selectJourney(getState());
     const walkOrigin = nextLeg?.type === 'walk' ? nextLeg.route.origin : null;
     dispatch(showJourney());
-    if (leg?.type === 'ride') dispatch(startRide({ leg, walkOrigin }));
+    if (leg?.type === 'ride')
+      dispatch(startRide({ leg, legIndex, walkOrigin }));
     if (leg?.type === 'walk') dispatch(startWalkLeg(leg.route));
     void flushStorage();
   };
@@ -112,12 +109,17 @@ export function restoreCurrentLeg(): AppThunk {
     const session = isRide
       ? selectRide(getState())
       : selectGuidance(getState());
-    if (!session || session.status === 'arrived') {
+    const hasArrived = session?.status === 'arrived';
+    const isRideOfLeg =
+      selectRide(getState())?.plan.legIndex ===
+      selectJourney(getState()).legIndex;
+    if (!session || (hasArrived && !isRideOfLeg)) {
       dispatch(startCurrentLeg());
       return;
     }
     dispatch(showJourney());
-    dispatch(isRide ? restoreRide() : restoreGuidance());
+    if (hasArrived) dispatch(rideCompleted());
+    else dispatch(isRide ? restoreRide() : restoreGuidance());
   };
 }
 
@@ -131,14 +133,5 @@ export function completeCurrentLeg(): AppThunk {
     dispatch(journeyArrived(platform.clock.getNowMs()));
     if (selectJourney(getState()).destination) dispatch(showJourney());
     void flushStorage();
-  };
-}
-
-/** Reverts the transition to a walk that started while the user was still on the vehicle. */
-export function returnToRide(): AppThunk {
-  return dispatch => {
-    dispatch(legReverted());
-    dispatch(showJourney());
-    dispatch(stopGuidance());
   };
 }

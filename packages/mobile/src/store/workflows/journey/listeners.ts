@@ -1,25 +1,31 @@
-import { getExpectedArrivalMs } from '../../../domain/ride/progress';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { createRideSpeech } from '../../../domain/ride/announcements';
+import { getExpectedArrivalMs } from '../../../domain/ride/selectors';
+import { formatBookingNotice } from '../../../domain/ride/waitingStatements';
+import { listRiddenCalls } from '../../../domain/routes/rideTiming';
+import { joinSentences } from '../../../domain/speech/speechText';
+import { formatServiceName } from '../../../domain/transit/formatDepartures';
+import { selectFormatContext } from '../../core/settings/slice';
 import { speakText } from '../../core/speech/thunks';
 import { guidanceArrived } from '../../features/guidance/slice';
 import {
   journeyInterrupted,
+  journeyStarted,
+  laterLegsReplaced,
   selectCurrentLeg,
   selectJourney,
   walkCompleted,
 } from '../../features/journey/slice';
-import {
-  rideCompleted,
-  rideResumed,
-  selectActiveRide,
-} from '../../features/ride/slice';
+import { selectActiveRide } from '../../features/ride/slice';
 import type { AppThunk, ListenerContext, RootState } from '../../types';
-import { completeCurrentLeg, returnToRide } from './legs';
+import { completeCurrentLeg } from './legs';
 import {
   warnOfBackgroundLaunch,
   warnOfLowBattery,
   warnOfSessionExpiry,
   warnOfSpeechFailure,
 } from './phoneWarnings';
+import { startReplanningListeners } from './replanning';
 import { endJourney, repeatJourneyStatus, resumeJourney } from './thunks';
 
 const MAX_RESUMABLE_AGE_MS = 12 * 60 * 60_000;
@@ -60,6 +66,28 @@ function recoverStoredJourney(): AppThunk {
   };
 }
 
+/** A booking needs advance notice, so the later rides announce it as soon as they are planned. */
+function announceBookings(): AppThunk {
+  return (dispatch, getState, { t }) => {
+    const { legs, legIndex } = selectJourney(getState());
+    const format = selectFormatContext(getState(), t);
+    for (const leg of legs.slice(legIndex + 1)) {
+      if (leg.type !== 'ride') continue;
+      const calls = listRiddenCalls(leg);
+      const notice = formatBookingNotice(
+        calls[0],
+        calls[calls.length - 1],
+        format
+      );
+      const text = joinSentences([formatServiceName(leg.trip, format), notice]);
+      if (notice)
+        dispatch(
+          speakText(createRideSpeech(`booking.${leg.trip.tripId}`, text))
+        );
+    }
+  };
+}
+
 export function startJourneyListeners(context: ListenerContext): void {
   const { dispatch, platform, startListening } = context;
   startListening({
@@ -70,13 +98,10 @@ export function startJourneyListeners(context: ListenerContext): void {
     },
   });
   startListening({
-    actionCreator: rideCompleted,
-    effect: () => dispatch(completeCurrentLeg()),
+    matcher: isAnyOf(journeyStarted, laterLegsReplaced),
+    effect: () => dispatch(announceBookings()),
   });
-  startListening({
-    actionCreator: rideResumed,
-    effect: () => dispatch(returnToRide()),
-  });
+  startReplanningListeners(context);
   platform.foregroundService.onAction(actionId =>
     dispatch(actionId === 'repeat' ? repeatJourneyStatus() : endJourney())
   );

@@ -10,14 +10,18 @@ import {
   journeyClosed,
   journeyResumed,
   journeyStarted,
+  laterLegsReplaced,
   selectCurrentLeg,
   selectIsJourneyActive,
-  selectJourney,
   selectJourneyStatus,
   selectUpcomingFinalWalkLeg,
   type JourneyPlan,
 } from '../../features/journey/slice';
-import { repeatRideStatus, stopRide } from '../../features/ride/thunks';
+import {
+  changeRideDestination,
+  repeatRideStatus,
+  stopRide,
+} from '../../features/ride/thunks';
 import { runWhenEntitled } from '../../features/subscription/runWhenEntitled';
 import type { AppThunk } from '../../types';
 import { restoreCurrentLeg, startCurrentLeg } from './legs';
@@ -68,14 +72,12 @@ export function startRideJourney(leg: RideLeg): AppThunk {
     void dispatch(startPlan({ destination: null, legs: [leg] }));
 }
 
-/** Replaces the ride in progress with `leg`. A final walk stays, and re-routes from the new stop. */
+/** Ends the ride in progress at the last stop of `leg`. Only a journey whose next leg is its final walk keeps its destination. */
 export function replaceCurrentRide(leg: RideLeg): AppThunk {
   return (dispatch, getState) => {
-    const finalWalk = selectUpcomingFinalWalkLeg(getState());
-    const { destination } = selectJourney(getState());
-    if (finalWalk)
-      void dispatch(startPlan({ destination, legs: [leg, finalWalk] }));
-    else dispatch(startRideJourney(leg));
+    if (!selectUpcomingFinalWalkLeg(getState()))
+      dispatch(laterLegsReplaced({ destination: null, legs: [] }));
+    dispatch(changeRideDestination(leg.toStopSequence));
   };
 }
 

@@ -1,21 +1,19 @@
 import type { StopCall, TransitLine, Trip } from '@shoreline/shared';
 import type { TFunction } from 'i18next';
-import { isOnBoard } from '../../../domain/ride/calls';
+import { findCurrentCallIndex } from '../../../domain/ride/position/stopZones';
 import {
-  isAtServedStop,
-  isProgressEstimated,
-} from '../../../domain/ride/progress';
+  getRideOffsetM,
+  isOnBoard,
+  isWaiting,
+} from '../../../domain/ride/selectors';
+import { getReachedCall, isStageCertain } from '../../../domain/ride/stages';
 import { toDestination } from '../../../domain/savedPlaces/destinations';
 import {
   listMainMenuItems,
   type JourneyControl,
 } from '../../../domain/voice/menuItems';
 import type { Choice } from '../../../domain/voice/types';
-import {
-  selectCurrentFix,
-  selectIsOnScreen,
-  selectNowMs,
-} from '../../core/device/slice';
+import { selectCurrentFix, selectIsOnScreen } from '../../core/device/slice';
 import { selectIsPermissionGranted } from '../../core/permissions/slice';
 import { selectDeviceSettings } from '../../core/settings/slice';
 import { selectIsExploreEnabled } from '../../features/explore/slice';
@@ -74,17 +72,16 @@ export function selectRidePosition(state: RootState): RidePosition | null {
   const ride = selectActiveRide(state);
   if (!ride) return null;
   const { trip } = ride;
-  const lastIndex = Math.floor(ride.progress);
+  const lastIndex = trip.calls.indexOf(getReachedCall(ride));
   return {
     trip,
     isOnBoard: isOnBoard(ride),
     lastCall: trip.calls[lastIndex],
-    isAtStop: isAtServedStop(ride),
+    isAtStop: findCurrentCallIndex(trip, getRideOffsetM(ride)) !== null,
     upcomingCalls: trip.calls
       .slice(lastIndex + 1)
       .filter(call => !call.isSkipped),
-    isEstimate:
-      isOnBoard(ride) && isProgressEstimated(ride, selectNowMs(state)),
+    isEstimate: isOnBoard(ride) ? !isStageCertain(ride) : !isWaiting(ride),
   };
 }
 

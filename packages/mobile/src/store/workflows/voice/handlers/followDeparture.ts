@@ -3,7 +3,6 @@ import {
   type RideLeg,
   type VoiceSlots,
 } from '@shoreline/shared';
-import { isOnBoard } from '../../../../domain/ride/calls';
 import { listRiddenCalls } from '../../../../domain/routes/rideTiming';
 import { joinSentences } from '../../../../domain/speech/speechText';
 import {
@@ -36,7 +35,6 @@ import {
   selectUpcomingFinalWalkLeg,
 } from '../../../features/journey/slice';
 import { selectActiveRide } from '../../../features/ride/slice';
-import { reportOnBoard } from '../../../features/ride/thunks';
 import { loadTrip } from '../../../features/transit/thunks';
 import { replaceCurrentRide, startRideJourney } from '../../journey/thunks';
 import { selectRidePosition } from '../selectors';
@@ -77,7 +75,6 @@ function startRide(
     };
   }
   dispatch(isSameTrip ? replaceCurrentRide(leg) : startRideJourney(leg));
-  if (isSameTrip && isOnBoard(ride)) dispatch(reportOnBoard());
   return null;
 }
 

@@ -9,6 +9,7 @@ import {
   followNextDeparture,
   reportGotOff,
   reportLaterVehicle,
+  reportNotOnBoard,
   reportOnBoard,
 } from '../../../features/ride/thunks';
 import type { AppThunk } from '../../../types';
@@ -138,7 +139,7 @@ export const rideHandlers = {
   },
   describe_ride: { handle: withRide(describeFollowedService) },
   on_board: { handle: createRideControl(reportOnBoard) },
-  not_on_board: { handle: createRideControl(followNextDeparture) },
+  not_on_board: { handle: createRideControl(reportNotOnBoard) },
   at_stop: { handle: withRide(describeStops) },
   later_vehicle: { handle: createRideControl(reportLaterVehicle) },
   got_off: { handle: createRideControl(reportGotOff) },

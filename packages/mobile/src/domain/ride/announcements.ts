@@ -1,0 +1,315 @@
+// Compares a ride with its speech log, and announces each difference once.
+
+import { joinSentences } from '../speech/speechText';
+import type { SpeechRequest } from '../speech/types';
+import type { Transition } from '../transition';
+import { isCounting } from './destination';
+import { formatSpokenQuestion } from './questions';
+import {
+  getBoardingCall,
+  getDepartureTime,
+  getDestinationCall,
+  getExpectedArrivalMs,
+  isOnBoard,
+  isWaiting,
+} from './selectors';
+import { formatServiceAlerts } from './serviceAlerts';
+import { APPROACH_STAGE, FIRST_ALERT_STAGE, isStageCertain } from './stages';
+import {
+  formatDropOffRequest,
+  formatIntroduction,
+  formatNearEstimate,
+  formatProgress,
+  formatSpokenWarning,
+} from './statements';
+import type {
+  OnboardRide,
+  RideContext,
+  RideEffect,
+  RideState,
+  SpeechLog,
+  WaitingRide,
+} from './types';
+import { DEPARTURE_WINDOW_MS } from './waiting';
+import {
+  formatDepartureChange,
+  formatOfferAnnouncement,
+  formatReminder,
+  formatWaitingStatement,
+  getIntroducedLevel,
+  getReminderLevel,
+  REMINDER_LEVELS,
+} from './waitingStatements';
+
+export const RIDE_KEY_PREFIX = 'ride.';
+const SPEECH_TTL_MS = 60_000;
+const NEAR_ESTIMATE_LEAD_MS = 60_000;
+
+interface Announcement {
+  /** An utterance replaces a queued one of the same topic. */
+  topic: string;
+  /** An `alert` also vibrates and notifies. */
+  urgency: 'status' | 'speech' | 'alert' | 'warning';
+  /** Empty when only the log changes. */
+  text: string;
+  log: Partial<SpeechLog>;
+}
+
+type Announcer<Ride> = (
+  ride: Ride,
+  context: RideContext
+) => Announcement | null;
+
+function getDepartureEntry(ride: WaitingRide, context: RideContext) {
+  const { timeMs } = getDepartureTime(ride, context);
+  return { timeMs, platform: getBoardingCall(ride).platform };
+}
+
+const announceIntroduction: Announcer<RideState> = (ride, context) => {
+  const { pendingIntroduction } = ride.log;
+  if (!pendingIntroduction) return null;
+  const waitingLog = isWaiting(ride) && {
+    departure: getDepartureEntry(ride, context),
+    disruption: ride.disruption,
+    reminderLevel: Math.max(
+      ride.log.reminderLevel ?? 0,
+      getIntroducedLevel(ride, context)
+    ),
+  };
+  return {
+    topic: ride.status === 'arrived' ? 'completion' : 'transition',
+    urgency:
+      isWaiting(ride) && ride.disruption !== (ride.log.disruption ?? null)
+        ? 'warning'
+        : 'speech',
+    text: formatIntroduction(ride, pendingIntroduction, context),
+    log: { pendingIntroduction: null, ...waitingLog },
+  };
+};
+
+const announceDisruption: Announcer<WaitingRide> = (ride, context) => {
+  const { disruption, log } = ride;
+  if (disruption === (log.disruption ?? null)) return null;
+  const isReinstated =
+    !disruption && log.disruption !== 'overdue' && log.disruption !== 'missed';
+  return {
+    topic: 'warning',
+    urgency: disruption ? 'warning' : 'alert',
+    text: joinSentences([
+      isReinstated && context.format.t('ride.speech.reinstated'),
+      formatWaitingStatement(ride, context),
+    ]),
+    log: {
+      disruption,
+      departure: getDepartureEntry(ride, context),
+      reminderLevel: 0,
+    },
+  };
+};
+
+const announceOffer: Announcer<WaitingRide> = ({ offer, log }, context) => {
+  const offerKey = typeof offer === 'string' ? offer : offer?.trip.tripId;
+  if (!offer || offerKey === log.offerKey) return null;
+  const text = formatOfferAnnouncement(offer, context);
+  return { topic: 'offer', urgency: 'speech', text, log: { offerKey } };
+};
+
+const announceDepartureChange: Announcer<WaitingRide> = (ride, context) => {
+  const previous = ride.log.departure;
+  if (!previous || ride.disruption) return null;
+  const departure = getDepartureEntry(ride, context);
+  const hasNewPlatform =
+    departure.platform !== null && departure.platform !== previous.platform;
+  const hasNewTime =
+    Math.abs(departure.timeMs - previous.timeMs) >= DEPARTURE_WINDOW_MS;
+  if (!hasNewPlatform && !hasNewTime) return null;
+  return {
+    topic: 'departure',
+    urgency: hasNewPlatform ? 'warning' : 'speech',
+    text: formatDepartureChange(ride, { hasNewPlatform, hasNewTime }, context),
+    log: {
+      departure,
+      reminderLevel: Math.min(
+        ride.log.reminderLevel ?? 0,
+        getReminderLevel(ride, context)
+      ),
+    },
+  };
+};
+
+const announceReminder: Announcer<WaitingRide> = (ride, context) => {
+  const reminderLevel = getReminderLevel(ride, context);
+  if (ride.disruption || reminderLevel <= (ride.log.reminderLevel ?? 0))
+    return null;
+  return {
+    topic: 'position',
+    urgency: reminderLevel === REMINDER_LEVELS.soon ? 'speech' : 'alert',
+    text: formatReminder(ride, reminderLevel, context),
+    log: { reminderLevel },
+  };
+};
+
+function createWarningAnnouncer(
+  field: 'diversion' | 'warning'
+): Announcer<OnboardRide> {
+  return (ride, { format }) => {
+    const warning = ride[field];
+    const key = warning && `${warning.type} ${warning.stop.stopSequence}`;
+    if (key === (ride.log[`${field}Key`] ?? null)) return null;
+    return {
+      topic: field,
+      urgency: 'warning',
+      text: warning ? formatSpokenWarning(ride, warning, format) : '',
+      log: { [`${field}Key`]: key },
+    };
+  };
+}
+
+const announceQuestion: Announcer<OnboardRide> = (ride, { format }) => {
+  const questionType = ride.question?.type ?? null;
+  if (questionType === (ride.log.questionType ?? null)) return null;
+  const text = formatSpokenQuestion(ride, format);
+  return { topic: 'question', urgency: 'warning', text, log: { questionType } };
+};
+
+/** An estimated approach or arrival is announced again once it is certain. */
+const announceProgress: Announcer<OnboardRide> = (ride, { format }) => {
+  const { stage, log } = ride;
+  const previousStage = log.progress?.stage ?? Infinity;
+  const awaitsCertainty = stage <= APPROACH_STAGE && !log.progress?.isCertain;
+  if (!isCounting(ride) || (stage === previousStage && !awaitsCertainty))
+    return null;
+  const isCertain = isStageCertain(ride);
+  if (stage === previousStage && !isCertain) return null;
+
+  const isCorrection = stage > previousStage;
+  const isAlert = Math.min(stage, previousStage) <= FIRST_ALERT_STAGE;
+  const isLastStop = stage <= 1 && previousStage > 1;
+  const text = joinSentences([
+    isCorrection &&
+      format.t(`ride.speech.${isCertain ? 'notThereYet' : 'correction'}`),
+    formatProgress(ride, format),
+    (!log.progress || isLastStop) && formatDropOffRequest(ride, format),
+  ]);
+  const isSpoken = isAlert || !log.progress || format.verbosity !== 'brief';
+  return {
+    topic: 'position',
+    urgency: isAlert ? 'alert' : 'status',
+    text: isSpoken ? text : '',
+    log: {
+      progress: { stage, isCertain },
+      hasNearEstimate: log.hasNearEstimate && !isCorrection,
+    },
+  };
+};
+
+/** Alerts by time when the position is too old to trigger the approach alert before the stop. */
+const announceNearEstimate: Announcer<OnboardRide> = (ride, context) => {
+  const isDue =
+    !ride.log.hasNearEstimate &&
+    ride.stage > APPROACH_STAGE &&
+    ride.position.source !== 'gps' &&
+    ride.question?.type !== 'alighting' &&
+    isCounting(ride) &&
+    ride.position.maxOffsetM >= getDestinationCall(ride).offsetM &&
+    getExpectedArrivalMs(ride) - context.wallTimeMs <= NEAR_ESTIMATE_LEAD_MS;
+  if (!isDue) return null;
+  return {
+    topic: 'nearEstimate',
+    urgency: 'alert',
+    text: formatNearEstimate(ride, context.format),
+    log: { hasNearEstimate: true },
+  };
+};
+
+const announceServiceAlerts: Announcer<RideState> = (ride, { format }) => {
+  const { alertIds } = ride.log;
+  const alerts = ride.trip.alerts.filter(({ id }) => !alertIds.includes(id));
+  if (alerts.length === 0) return null;
+  const { text, isUrgent } = formatServiceAlerts(ride, alerts, format);
+  return {
+    topic: `serviceAlert.${alerts[0].id}`,
+    urgency: isUrgent ? 'warning' : 'status',
+    text,
+    log: { alertIds: [...alertIds, ...alerts.map(({ id }) => id)] },
+  };
+};
+
+const WAITING_ANNOUNCERS = [
+  announceIntroduction,
+  announceDisruption,
+  announceOffer,
+  announceDepartureChange,
+  announceReminder,
+  announceServiceAlerts,
+];
+
+const ONBOARD_ANNOUNCERS = [
+  announceIntroduction,
+  createWarningAnnouncer('diversion'),
+  createWarningAnnouncer('warning'),
+  announceQuestion,
+  announceProgress,
+  announceNearEstimate,
+  announceServiceAlerts,
+];
+
+export function createRideSpeech(topic: string, text: string): SpeechRequest {
+  const key = `${RIDE_KEY_PREFIX}${topic}`;
+  return { text, key, priority: 'alert', ttlMs: SPEECH_TTL_MS };
+}
+
+function createEffects(
+  ride: RideState,
+  { topic, urgency, text }: Announcement,
+  { format }: RideContext
+): RideEffect[] {
+  if (text === '') return [];
+  const speech: RideEffect = {
+    type: 'speak',
+    request: {
+      ...createRideSpeech(topic, text),
+      priority: urgency === 'status' ? 'status' : 'alert',
+    },
+  };
+  if (ride.status === 'arrived')
+    return [speech, { type: 'vibrate', pattern: 'arrival' }];
+  if (urgency === 'status' || urgency === 'speech') return [speech];
+  const { name } = getDestinationCall(ride);
+  return [
+    speech,
+    { type: 'vibrate', pattern: urgency === 'alert' ? 'rideAlert' : 'warning' },
+    {
+      type: 'notify',
+      title: format.t('ride.notificationTitle', { name }),
+      body: text,
+    },
+  ];
+}
+
+function runAnnouncers<Ride extends RideState>(
+  ride: Ride,
+  announcers: Announcer<Ride>[],
+  context: RideContext
+): Transition<RideState, RideEffect> {
+  let state = ride;
+  const effects: RideEffect[] = [];
+  for (const announcer of announcers) {
+    const announcement = announcer(state, context);
+    if (!announcement) continue;
+    state = { ...state, log: { ...state.log, ...announcement.log } };
+    effects.push(...createEffects(state, announcement, context));
+  }
+  return { state, effects };
+}
+
+export function announceChanges(
+  ride: RideState,
+  context: RideContext
+): Transition<RideState, RideEffect> {
+  if (context.nowMs < ride.log.silentUntilMs)
+    return { state: ride, effects: [] };
+  if (isWaiting(ride)) return runAnnouncers(ride, WAITING_ANNOUNCERS, context);
+  if (isOnBoard(ride)) return runAnnouncers(ride, ONBOARD_ANNOUNCERS, context);
+  return runAnnouncers(ride, [announceIntroduction], context);
+}

@@ -1,0 +1,63 @@
+// An offset is a distance in meters along the trip's shape.
+
+import type { Coordinates, StopCall, Trip, TripShape } from '@shoreline/shared';
+import type { LocationFix } from '../../location/types';
+
+/** `arrivalMs` and `departureMs` are the wall times of the model in timeline.ts. */
+export interface RideCall extends StopCall {
+  offsetM: number;
+  arrivalMs: number;
+  departureMs: number;
+}
+
+/** `user` is the user's own report, and `schedule` is the timetable with the last known delay. */
+export type PositionSource = 'gps' | 'vehicle' | 'user' | 'schedule';
+
+export interface Observation {
+  source: PositionSource;
+  offsetM: number;
+  errorM: number;
+  /** Null when unknown. */
+  speedMps: number | null;
+  /** On the monotonic clock. */
+  atMs: number;
+}
+
+export interface RideTrip extends Omit<Trip, 'calls' | 'shape' | 'vehicle'> {
+  calls: RideCall[];
+  shape: TripShape;
+  vehicle: Observation | null;
+  /** When a poll last had live predictions, on the monotonic clock. */
+  predictedAtMs: number | null;
+}
+
+/** Whether the user is on the vehicle of the tracked trip, and so whether its realtime data applies. */
+export type TripMatch = 'confirmed' | 'likely' | 'none';
+
+export interface PositionEstimate {
+  /** The most likely offset. */
+  offsetM: number;
+  /** The measurement error, without the distance traveled since. */
+  errorM: number;
+  /** The user is between these two offsets. */
+  minOffsetM: number;
+  maxOffsetM: number;
+  source: PositionSource;
+  /** Relative to the trip's expected times. */
+  delayMs: number;
+}
+
+export interface Motion {
+  /** The recent fixes, oldest first. The last is `fix`. */
+  fixes: LocationFix[];
+  fix: LocationFix;
+  errorM: number;
+  speedMps: number;
+  bearingDeg: number;
+  /** `unknown` until there are enough fixes. `slow` is stationary or at walking speed. */
+  mode: 'unknown' | 'slow' | 'riding';
+  /** The fix at which `mode` began. */
+  modeStart: Coordinates & { timestampMs: number };
+  /** True when `mode` has not been `riding` since GPS was last lost. */
+  followsOutage: boolean;
+}

@@ -1,0 +1,125 @@
+// What a ride asks when two readings fit the evidence.
+
+import {
+  getSpokenStopName,
+  type FormatContext,
+  type TransitLine,
+} from '@shoreline/shared';
+import { joinSentences } from '../speech/speechText';
+import { formatServiceName } from '../transit/formatDepartures';
+import type { RideCall } from './position/types';
+import { getRideOffsetM, isOnBoard } from './selectors';
+import type { RideReport, RideState } from './types';
+
+const MAX_SPOKEN_CHOICE_COUNT = 3;
+
+export interface RideChoice {
+  label: string;
+  spokenLabel: string;
+  line?: TransitLine;
+  answer: RideReport;
+}
+
+export interface RideQuestion {
+  type: 'vehicle' | 'alighting' | 'exitStop';
+  title: string;
+  /** It names the first choices. */
+  spokenText: string;
+  /** The most likely is first. */
+  choices: RideChoice[];
+}
+
+/** Returns the stops at which the user can be, nearest to the estimated position first. A stop that a loop repeats is listed once. */
+export function listPossibleStops(ride: RideState): RideCall[] {
+  const offsetM = getRideOffsetM(ride);
+  const calls = ride.trip.calls
+    .slice(ride.boardingIndex)
+    .sort(
+      (first, second) =>
+        Math.abs(first.offsetM - offsetM) - Math.abs(second.offsetM - offsetM)
+    );
+  return calls.filter(
+    call => call === calls.find(({ name }) => name === call.name)
+  );
+}
+
+function formatAlternatives(
+  choices: RideChoice[],
+  { t }: FormatContext
+): string {
+  return choices
+    .slice(0, MAX_SPOKEN_CHOICE_COUNT)
+    .map(choice => choice.spokenLabel)
+    .join(t('ride.question.separator'));
+}
+
+export function getRideQuestion(
+  ride: RideState,
+  format: FormatContext
+): RideQuestion | null {
+  const { t } = format;
+  if (ride.status === 'alighted') {
+    const choices = listPossibleStops(ride).map((call): RideChoice => ({
+      label: call.name,
+      spokenLabel: getSpokenStopName(call),
+      answer: { type: 'stopReported', stopSequence: call.stopSequence },
+    }));
+    return {
+      type: 'exitStop',
+      title: t('ride.question.exitStop.title'),
+      spokenText: t('ride.question.exitStop.spoken', {
+        alternatives: formatAlternatives(choices, format),
+      }),
+      choices,
+    };
+  }
+  if (!isOnBoard(ride) || !ride.question) return null;
+  if (ride.question.type === 'alighting') {
+    const createChoice = (label: string, answer: RideReport) => ({
+      label,
+      spokenLabel: label,
+      answer,
+    });
+    return {
+      type: 'alighting',
+      title: t('ride.question.alighting.title'),
+      spokenText: t('ride.question.alighting.spoken'),
+      choices: [
+        createChoice(t('ride.screen.gotOffDialog.confirm'), {
+          type: 'alightingReported',
+        }),
+        createChoice(t('ride.screen.gotOffDialog.cancel'), {
+          type: 'boardingReported',
+        }),
+      ],
+    };
+  }
+  const choices = ride.question.candidates.map(({ trip }): RideChoice => ({
+    label: t('ride.screen.to', { name: trip.headsign }),
+    spokenLabel: formatServiceName(trip, format),
+    line: trip,
+    answer: { type: 'vehicleChosen', tripId: trip.tripId },
+  }));
+  return {
+    type: 'vehicle',
+    title: t('ride.question.vehicle.title'),
+    spokenText: t('ride.question.vehicle.spoken', {
+      alternatives: formatAlternatives(choices, format),
+    }),
+    choices,
+  };
+}
+
+/** Returns an empty string when the ride has no question. */
+export function formatSpokenQuestion(
+  ride: RideState,
+  format: FormatContext
+): string {
+  const question = getRideQuestion(ride, format);
+  return question
+    ? joinSentences([
+        question.spokenText,
+        format.t(`ride.question.${question.type}.instruction`),
+      ])
+    : '';
+}

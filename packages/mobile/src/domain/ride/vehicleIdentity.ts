@@ -1,0 +1,257 @@
+// Decides which of the trips that left the boarding stop the user is on, or asks.
+
+import { getTripShape } from '@shoreline/shared';
+import type { EventTime } from '../transition';
+import { getObservedDelayMs, LINE_TOLERANCE_M } from './position/observations';
+import { getShapePoint, matchToShape } from './position/shapeMatching';
+import type { Motion, Observation, RideTrip } from './position/types';
+import { detachTrip, toLiveTrip } from './rideTrip';
+import {
+  findCallIndex,
+  findNearestCall,
+  getBoardingCall,
+  isSameStop,
+  listAlightingCalls,
+} from './selectors';
+import { listCountedCalls } from './stages';
+import type { OnboardRide, VehicleCandidate } from './types';
+
+/** A trip that passes the user's position within this time of the user is a close fit. */
+export const MAX_CLOSE_LAG_MS = 90_000;
+/** A trip without realtime data can be this late. */
+export const MAX_UNREPORTED_DELAY_MS = 10 * 60_000;
+
+interface Fit {
+  candidate: VehicleCandidate;
+  trip: RideTrip;
+  /** How long after the trip's vehicle the user passed the same point. */
+  lagMs: number;
+  isLive: boolean;
+  isClose: boolean;
+  /** True when the trip has the ride's stops up to its destination. */
+  hasSameStops: boolean;
+}
+
+function getLagMs(
+  trip: RideTrip,
+  observation: Observation,
+  time: EventTime
+): number {
+  const vehicleDelayMs = trip.vehicle
+    ? getObservedDelayMs(trip, trip.vehicle, time)
+    : 0;
+  return getObservedDelayMs(trip, observation, time) - vehicleDelayMs;
+}
+
+/** Returns the ride's observation as an offset along `trip`, or null when it is off that line. */
+function transferObservation(
+  ride: OnboardRide,
+  trip: RideTrip,
+  boardingIndex: number
+): Observation | null {
+  const { observation } = ride;
+  if (!observation) return null;
+  const traveledM = observation.offsetM - getBoardingCall(ride).offsetM;
+  const match = matchToShape(
+    trip.shape,
+    getShapePoint(ride.trip.shape, observation.offsetM),
+    {
+      toleranceM: LINE_TOLERANCE_M,
+      expectedOffsetM: trip.calls[boardingIndex].offsetM + traveledM,
+    }
+  );
+  return match && { ...observation, offsetM: match.offsetM };
+}
+
+function fitCandidate(
+  ride: OnboardRide,
+  candidate: VehicleCandidate,
+  time: EventTime
+): Fit {
+  const trip = toLiveTrip(candidate.trip, time);
+  const boardingIndex = findCallIndex(trip, candidate.fromStopSequence);
+  const observation = transferObservation(ride, trip, boardingIndex);
+  const lagMs = observation ? getLagMs(trip, observation, time) : Infinity;
+  const calls = trip.calls.slice(boardingIndex);
+  return {
+    candidate,
+    trip,
+    lagMs,
+    isLive: trip.vehicle !== null || trip.predictedAtMs !== null,
+    isClose: Math.abs(lagMs) <= MAX_CLOSE_LAG_MS,
+    hasSameStops: ride.trip.calls
+      .slice(ride.boardingIndex, ride.destinationIndex + 1)
+      .every((call, index) => calls[index] && isSameStop(call, calls[index])),
+  };
+}
+
+/** A trip without realtime data can be late, unless a live trip already explains the boarding. */
+function listPlausibleFits(fits: Fit[]): Fit[] {
+  const hasLiveFit = fits.some(fit => fit.isLive && fit.isClose);
+  return fits.filter(
+    ({ isLive, isClose, lagMs }) =>
+      isClose ||
+      (!hasLiveFit && !isLive && lagMs > 0 && lagMs <= MAX_UNREPORTED_DELAY_MS)
+  );
+}
+
+/** Keeps the first fit of each line and headsign. */
+function listServices(fits: Fit[]): Fit[] {
+  return fits.filter(
+    fit =>
+      fit ===
+      fits.find(
+        ({ trip }) =>
+          trip.line === fit.trip.line && trip.headsign === fit.trip.headsign
+      )
+  );
+}
+
+/** Continues the ride on the trip of `fit`, to its call nearest to the planned stop. */
+function adoptTrip(
+  ride: OnboardRide,
+  fit: Fit,
+  tripMatch: OnboardRide['tripMatch']
+): OnboardRide {
+  const { stop } = ride.plan;
+  const trip = tripMatch === 'none' ? detachTrip(fit.trip) : fit.trip;
+  const boardingIndex = findCallIndex(trip, fit.candidate.fromStopSequence);
+  const observation = transferObservation(ride, trip, boardingIndex);
+  const calls = listAlightingCalls(trip, trip.calls[boardingIndex].offsetM);
+  const destination = fit.hasSameStops
+    ? trip.calls[boardingIndex + ride.destinationIndex - ride.boardingIndex]
+    : (findNearestCall(calls, stop) ?? trip.calls[trip.calls.length - 1]);
+  const adoptedRide: OnboardRide = {
+    ...ride,
+    trip,
+    tripMatch,
+    boardingIndex,
+    destinationIndex: trip.calls.indexOf(destination),
+    observation,
+    question: null,
+  };
+  if (fit.hasSameStops) return adoptedRide;
+  return {
+    ...adoptedRide,
+    stage: listCountedCalls(adoptedRide).length,
+    diversion: isSameStop(destination, stop)
+      ? null
+      : { type: 'skipped', stop, alternative: destination },
+  };
+}
+
+/** The tracked trip as a candidate without realtime data, for when the lookup did not return it. */
+function toOwnCandidate(ride: OnboardRide): VehicleCandidate {
+  const calls = ride.trip.calls.map(call => ({ ...call, realtime: false }));
+  return {
+    trip: { ...ride.trip, calls, vehicle: null },
+    fromStopSequence: getBoardingCall(ride).stopSequence,
+  };
+}
+
+/** Returns the trips with other stops that the user can be on. */
+function listCompetingFits(
+  { lookupReason }: OnboardRide,
+  fits: Fit[],
+  bestFit: Fit
+): Fit[] {
+  if (lookupReason === 'other') return fits;
+  // The user has named the line, and a trip of it fits.
+  if (
+    lookupReason === 'later' ||
+    (lookupReason === 'reported' && bestFit.isClose)
+  )
+    return [];
+  return listPlausibleFits(fits).filter(fit => !fit.hasSameStops);
+}
+
+/** Applies the result of the lookup. `candidates` is empty when the lookup failed. */
+export function identifyVehicle(
+  pendingRide: OnboardRide,
+  candidates: VehicleCandidate[],
+  time: EventTime
+): OnboardRide {
+  const ride: OnboardRide = {
+    ...pendingRide,
+    lookupReason: null,
+    log: { ...pendingRide.log, silentUntilMs: 0 },
+  };
+  const fits = candidates
+    .map(candidate => fitCandidate(ride, candidate, time))
+    .sort((first, second) => Math.abs(first.lagMs) - Math.abs(second.lagMs));
+  const sameFits = listPlausibleFits(fits).filter(fit => fit.hasSameStops);
+  const bestFit =
+    sameFits.find(fit => fit.isClose && fit.trip.line === ride.trip.line) ??
+    fitCandidate(ride, toOwnCandidate(ride), time);
+
+  const competingFits = listCompetingFits(pendingRide, fits, bestFit);
+  const isUnexplained =
+    pendingRide.lookupReason === 'detected' &&
+    candidates.length === 0 &&
+    !bestFit.isClose;
+  const needsQuestion =
+    listServices([bestFit, ...competingFits]).length > 1 || isUnexplained;
+  const choices = listServices([
+    bestFit,
+    ...fits.filter(
+      fit => competingFits.includes(fit) || sameFits.includes(fit)
+    ),
+  ]);
+  const isUnique =
+    sameFits.length === 1 && competingFits.length === 0 && bestFit.trip.vehicle;
+  const closeMatch = isUnique ? 'confirmed' : 'likely';
+  return {
+    ...adoptTrip(ride, bestFit, bestFit.isClose ? closeMatch : 'none'),
+    question: needsQuestion
+      ? { type: 'vehicle', candidates: choices.map(fit => fit.candidate) }
+      : null,
+  };
+}
+
+/** Answers the question about the vehicle. */
+export function chooseVehicle(
+  ride: OnboardRide,
+  tripId: string,
+  pendingIntroduction: 'vehicleChosen' | 'vehicleInferred',
+  time: EventTime
+): OnboardRide {
+  const candidate =
+    ride.question?.type === 'vehicle' &&
+    ride.question.candidates.find(({ trip }) => trip.tripId === tripId);
+  if (!candidate) return ride;
+  const fit = fitCandidate(ride, candidate, time);
+  return {
+    ...(tripId === ride.trip.tripId
+      ? { ...ride, question: null }
+      : adoptTrip(ride, fit, fit.isClose ? 'likely' : 'none')),
+    log: {
+      ...ride.log,
+      pendingIntroduction,
+      progress: undefined,
+    },
+  };
+}
+
+/** Answers the question about the vehicle when the user rides along the line of exactly one choice. */
+export function eliminateCandidates(
+  ride: OnboardRide,
+  { fix, errorM }: Motion,
+  time: EventTime
+): OnboardRide {
+  if (ride.question?.type !== 'vehicle') return ride;
+  const { candidates } = ride.question;
+  const remainingCandidates = candidates.filter(({ trip }) =>
+    matchToShape(getTripShape(trip), fix, {
+      toleranceM: 2 * LINE_TOLERANCE_M + errorM,
+      expectedOffsetM: 0,
+    })
+  );
+  return candidates.length > 1 && remainingCandidates.length === 1
+    ? chooseVehicle(
+        ride,
+        remainingCandidates[0].trip.tripId,
+        'vehicleInferred',
+        time
+      )
+    : ride;
+}

@@ -1,0 +1,6 @@
+import type { RideContext, RideState } from '../../../domain/ride/types';
+
+export interface RideProps<Ride = RideState> {
+  ride: Ride;
+  context: RideContext;
+}

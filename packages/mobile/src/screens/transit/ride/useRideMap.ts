@@ -1,0 +1,68 @@
+import { useMemo } from 'react';
+import { TRANSIT_MODE_ICONS } from '../../../components/icons/routeIcons';
+import type { MapContent } from '../../../components/MapBackdrop';
+import { createDestinationMarker } from '../../../components/mapMarkers';
+import {
+  getShapePoint,
+  listShapePoints,
+} from '../../../domain/ride/position/shapeMatching';
+import {
+  getDestinationCall,
+  getRideOffsetM,
+  isOnBoard,
+  isWaiting,
+} from '../../../domain/ride/selectors';
+import type { RideState } from '../../../domain/ride/types';
+import { useThrottledFix } from '../../../hooks/store/useDeviceState';
+import type { MapMarker } from '../../../platform/map/types';
+
+/** The lines are redrawn after the vehicle has moved this far. */
+const OFFSET_STEP_M = 10;
+const FOCUS_BEHIND_M = 100;
+const FOCUS_AHEAD_M = 2500;
+
+/** Frames the line from the vehicle toward the destination. The part behind the vehicle is gray. */
+export function useRideMap(ride: RideState): MapContent {
+  const fix = useThrottledFix();
+  const { shape, calls, mode, vehicle } = ride.trip;
+  const destination = getDestinationCall(ride);
+  const awaitedVehicle = isWaiting(ride) ? vehicle : null;
+  const hasVehicle = isOnBoard(ride) || awaitedVehicle !== null;
+  const [userM, vehicleM] = [
+    getRideOffsetM(ride),
+    awaitedVehicle?.offsetM ?? getRideOffsetM(ride),
+  ].map(offsetM => OFFSET_STEP_M * Math.round(offsetM / OFFSET_STEP_M));
+
+  const geometry = useMemo(() => {
+    const endM = Math.max(userM, destination.offsetM);
+    const markers: MapMarker[] = [
+      ...calls
+        .filter(call => call.offsetM < destination.offsetM && !call.isSkipped)
+        .map(point => ({ type: 'dot' as const, point })),
+      createDestinationMarker(destination),
+    ];
+    if (hasVehicle)
+      markers.push({
+        type: 'icon',
+        point: getShapePoint(shape, vehicleM),
+        icon: TRANSIT_MODE_ICONS[mode],
+        tone: 'solid',
+        size: 'medium',
+      });
+    return {
+      lines: [
+        { points: listShapePoints(shape, 0, userM), isMuted: true },
+        { points: listShapePoints(shape, userM, endM) },
+      ],
+      markers,
+      focusPoints: listShapePoints(
+        shape,
+        userM - FOCUS_BEHIND_M,
+        Math.min(endM, userM + FOCUS_AHEAD_M)
+      ),
+    };
+  }, [calls, destination, hasVehicle, mode, shape, userM, vehicleM]);
+
+  const isOnLine = isOnBoard(ride) && ride.warning?.type !== 'offLine';
+  return { ...geometry, userLocation: isOnLine ? null : fix, headingDeg: null };
+}
