@@ -11,8 +11,8 @@ async function speakTranscript(app: AppDriver, transcript: string) {
 }
 
 async function runDialogue(app: AppDriver, ...transcripts: string[]) {
-  await app.pressButton('Voice');
-  for (const transcript of transcripts) {
+  for (const [index, transcript] of transcripts.entries()) {
+    await app.pressButton(index === 0 ? 'Voice' : 'Speak');
     await speakTranscript(app, transcript);
     // The read-back, and then the answer.
     await app.finishSpeech();
@@ -48,6 +48,21 @@ export const scenes: Scene[] = [
     name: 'choice',
     reachState: app => runDialogue(app, 'Find a pharmacy'),
     expectedText: 'Alder Pharmacy',
+  },
+  {
+    name: 'declined',
+    reachState: app => runDialogue(app, 'Find the cheapest restaurant'),
+    expectedText: 'Go on without that?',
+  },
+  {
+    name: 'lines',
+    reachState: app => runDialogue(app, 'Which lines stop here?'),
+    expectedText: 'Bus 6 to Quay Road',
+  },
+  {
+    name: 'existing-note',
+    reachState: app => runDialogue(app, 'Save this place as home', 'Add a note to home saying Gate on the left', 'Add a note to home saying Ring twice'),
+    expectedText: 'Replace it',
   },
   {
     name: 'not-understood',

@@ -4,6 +4,7 @@ import type {
   Place,
   RideLeg,
   SavedPlace,
+  StopCall,
   TransitLine,
   TransitStop,
   VoiceCommand,
@@ -74,8 +75,8 @@ export interface Answer {
 export interface StopDeparture extends Omit<DeparturesResponse, 'departures'> {
   stop: TransitStop;
   departure: Departure;
-  /** The stop that matched the `destination` slot. */
-  alightingName?: string;
+  /** The call that matched the `destination` slot. */
+  alightingCall?: StopCall;
 }
 
 export interface DepartureContext {

@@ -216,7 +216,7 @@ export const voice = {
     estimate: 'Estimate: {{text}} Listen for the stop names.',
     onLine: 'on line {{line}}',
     from: 'from {{name}}',
-    to: 'to {{name}}',
+    to: 'with a stop named “{{name}}”',
     planInstead: 'Find another way there?',
     askFirst: 'Ask for the next bus or train first.',
     noLater: 'I found no later departure.',

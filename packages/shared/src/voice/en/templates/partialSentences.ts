@@ -22,6 +22,7 @@ export const partialSentences: Grammar = {
     next_departure: [
       '{remark} <opening>~ <departureQuestion> <service> <departureDetails>',
       '<departureQuestion> (<service> <afterService>~ {remark} | {remark} {vehicle}) <departureDetails>',
+      '[the] next {remark} {vehicle} <departureDetails>',
       '{remark} (next <service>|{vehicle} (time|times|timings|schedule|schedules|<timetable>)) <departureDetails>',
     ],
     where_am_i: [

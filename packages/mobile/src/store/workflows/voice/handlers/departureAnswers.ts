@@ -49,8 +49,9 @@ export function describeDeparture(
   turn: Turn
 ): Answer {
   const { format, getWallTimeMs, getState, t } = turn;
-  const { alerts, alightingName, departure, isTimetableExpired, stop } =
+  const { alerts, alightingCall, departure, isTimetableExpired, stop } =
     departures.current;
+  const alightingName = alightingCall && getSpokenStopName(alightingCall);
   const position = selectLastFix(getState()) ?? stop;
   return {
     title: formatWaitTitle(departures.current, turn),
@@ -121,10 +122,10 @@ export function reportMissingDeparture(
     t(`voice.transit.departures.${mode && mode !== 'walk' ? mode : 'other'}`),
     line && t('voice.transit.onLine', { line }),
     direction && t(`voice.transit.directions.${direction}`),
-    destination && t('voice.transit.to', { name: destination }),
     stop
       ? t('voice.transit.from', { name: stop })
       : t('voice.transit.nearUser'),
+ destination && t('voice.transit.to', { name: destination }),
   ];
   const text = t('voice.transit.notFound', {
     description: description.filter(Boolean).join(' '),

@@ -105,10 +105,9 @@ async function searchDepartures(
     { slots: filter, center, fromMs: timesMs?.[0] },
     turn
   );
-  // A name that no stop near the user has can be a place, or a distant stop.
   if (candidates.length === 0)
     return filter.stop
-      ? withAnchor('stop', searchDepartures)(request, turn)
+      ? searchFromDistantStop(request, turn)
       : reportMissingDeparture(slots, turn);
   return hasUndefinedDirection(slots)
     ? prependText(
@@ -116,6 +115,16 @@ async function searchDepartures(
         askWhichService(candidates, DEPARTURE_REQUEST, turn)
       )
     : describeDeparture({ current: candidates[0], slots }, turn);
+}
+
+/** A name that no stop near the user has is a stop farther along their lines, or else a place. */
+async function searchFromDistantStop(request: VoiceRequest, turn: Turn): Promise<Answer | null> {
+  const { line, mode, stop } = request.slots;
+  const [candidate] = await findDepartures({ slots: { line, mode, destination: stop } }, turn);
+  const call = candidate?.alightingCall;
+  if (!call) return withAnchor('stop', searchDepartures)(request, turn);
+  const place = toStopDestination({ ...call, gtfsId: call.stopId, mode: candidate.departure.mode });
+  return searchDepartures({ ...request, anchors: { stop: place } }, turn);
 }
 
 const describeNextDeparture: HandleRequest = async (request, turn) => {

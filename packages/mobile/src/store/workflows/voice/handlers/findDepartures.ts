@@ -1,7 +1,6 @@
 import {
   getBearingDeg,
   getCompassDirection,
-  getSpokenStopName,
   type Coordinates,
   type StopCall,
   type TransitStop,
@@ -128,7 +127,7 @@ async function filterByOnwardCalls(
     );
   return directedCandidates.flatMap(candidate => {
     const call = listCalls(candidate).find(item => namedCalls.includes(item));
-    return call ? { ...candidate, alightingName: getSpokenStopName(call) } : [];
+    return call ? { ...candidate, alightingCall: call } : [];
   });
 }
 

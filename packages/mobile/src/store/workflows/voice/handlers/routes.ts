@@ -94,8 +94,10 @@ function describeMissingChoice({ dialogue, t }: Turn): Answer {
 /** The stored routes can lead to another place than the one that the user last heard of. */
 function requireCurrentRoutes(handleRequest: HandleRequest): HandleRequest {
   return (request, turn) => {
-    const { place } = turn.dialogue;
-    return place && !isAboutJourney(turn) && !isAboutOfferedRoute(turn)
+    const { answer, place } = turn.dialogue;
+    const isPreview = answer?.question?.confirmation?.intent === 'navigate_to';
+    const hasRoutes = !isPreview && (isAboutJourney(turn) || isAboutOfferedRoute(turn));
+    return place && !hasRoutes
       ? { text: '', question: askForRouteFromHere(place, turn) }
       : handleRequest(request, turn);
   };
@@ -116,7 +118,11 @@ const chooseOption: HandleRequest = (request, turn) => {
   return requireCurrentRoutes(chooseRoute)(request, turn);
 };
 
-function chooseRoute({ slots }: VoiceRequest, turn: Turn): Answer {
+async function chooseRoute(request: VoiceRequest, turn: Turn): Promise<Answer> {
+  const { slots } = request;
+  const { destination } = selectJourney(turn.getState());
+  if (destination && isAboutJourney(turn))
+    return slots.ordinal === undefined ? offerRoutes(destination, slots, turn) : compareRoutes(request, turn);
   if (!selectSelectedRoute(turn.getState())) return describeMissingRoutes(turn);
   return applyRouteSelection(slots, turn)
     ? offerSelectedRoute(turn)
