@@ -61,7 +61,13 @@ export const scenes: Scene[] = [
   },
   {
     name: 'existing-note',
-    reachState: app => runDialogue(app, 'Save this place as home', 'Add a note to home saying Gate on the left', 'Add a note to home saying Ring twice'),
+    reachState: app =>
+      runDialogue(
+        app,
+        'Save this place as home',
+        'Add a note to home saying Gate on the left',
+        'Add a note to home saying Ring twice'
+      ),
     expectedText: 'Replace it',
   },
   {

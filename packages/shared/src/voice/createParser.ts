@@ -3,7 +3,7 @@ import { matchWords, type Rule } from './matchWords';
 import type { VoiceCommand, VoiceIntent } from './schemas';
 import type { Language, Template } from './types';
 
-/** Exceeds what can be said in the 15 s of an utterance. It bounds the matcher's work. */
+/** Exceeds what can be said in the 15 s of an utterance. */
 export const MAX_WORD_COUNT = 60;
 
 function compileRules(language: Language): Map<string, Rule[]> {
@@ -22,16 +22,10 @@ function compileRules(language: Language): Map<string, Rule[]> {
     rulesByName.set(name, [...(rulesByName.get(name) ?? []), ...rules]);
   }
 
-  for (const grammar of language.grammars) {
-    const {
-      intents = {},
-      partialIntents = {},
-      phrases = {},
-      slots = {},
-    } = grammar;
-    for (const [intent, templates] of Object.entries(intents))
+  for (const { intents, partialIntents, phrases, slots } of language.grammars) {
+    for (const [intent, templates] of Object.entries(intents ?? {}))
       addRules('{command}', templates, intent as VoiceIntent);
-    for (const [intent, templates] of Object.entries(partialIntents))
+    for (const [intent, templates] of Object.entries(partialIntents ?? {}))
       addRules('{partialCommand}', templates, intent as VoiceIntent);
     for (const name in phrases) addRules(`<${name}>`, [phrases[name]]);
     for (const name in slots) addRules(`{${name}}`, slots[name]);
@@ -73,11 +67,9 @@ export function createParser(language: Language) {
     });
     for (const { rule, start, end } of match?.captures ?? []) {
       const { intent = command.intent, slots = {} } = rule;
-      const text = tokens
-        .slice(tokenIndices[start], tokenIndices[end - 1] + 1)
-        .join(' ');
+      const span = tokens.slice(tokenIndices[start], tokenIndices[end - 1] + 1);
       const { groups, ...values } =
-        typeof slots === 'function' ? slots(text) : slots;
+        typeof slots === 'function' ? slots(span.join(' ')) : slots;
       command.intent = intent;
       Object.assign(command.slots, values);
       if (groups) (command.slots.groups ??= []).push(...groups);

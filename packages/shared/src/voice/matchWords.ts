@@ -28,6 +28,9 @@ interface MatchInput {
 /** A lexicographic order: each cost exceeds any total of the following ones. */
 const COST = { freeWord: 1e6, knownName: 1e5, fillerWord: 1e2, placeholder: 1 };
 
+/** Bounds the time that a transcript of repeated words can take. */
+const MAX_STEP_COUNT = 50_000;
+
 function createMatch(end: number, cost = 0): Match {
   return { end, cost, captures: [] };
 }
@@ -48,18 +51,16 @@ function hasSharedCapture(head: Match, tail: Match): boolean {
 /** Returns the best match of `rootName` that consumes every word. */
 export function matchWords(
   rootName: string,
-  input: MatchInput
+  { words, skipWords, getRules, isKnownName }: MatchInput
 ): Match | undefined {
-  const { words, skipWords, getRules, isKnownName } = input;
   const matchesByKey = new Map<string, Match[]>();
+  let stepCount = 0;
 
   function matchWord(word: string, start: number): Match[] {
-    let index = start;
-    while (words[index] !== word && skipWords.includes(words[index]))
-      index += 1;
-    return words[index] === word
-      ? [createMatch(index + 1, (index - start) * COST.fillerWord)]
-      : [];
+    if (words[start] === word) return [createMatch(start + 1)];
+    const canSkip =
+      words[start + 1] === word && skipWords.includes(words[start]);
+    return canSkip ? [createMatch(start + 2, COST.fillerWord)] : [];
   }
 
   function matchFreeText(start: number): Match[] {
@@ -96,12 +97,11 @@ export function matchWords(
     wordCost = 0
   ): void {
     for (const tail of matchPattern(item, head.end)) {
+      if (++stepCount > MAX_STEP_COUNT) return;
       if (hasSharedCapture(head, tail)) continue;
-      addMatch(matches, {
-        end: tail.end,
-        cost: head.cost + tail.cost + (tail.end - head.end) * wordCost,
-        captures: [...head.captures, ...tail.captures],
-      });
+      const cost = head.cost + tail.cost + (tail.end - head.end) * wordCost;
+      const captures = head.captures.concat(tail.captures);
+      addMatch(matches, { end: tail.end, cost, captures });
     }
   }
 
@@ -143,5 +143,7 @@ export function matchWords(
     }
   }
 
-  return matchReference(rootName, 0).find(({ end }) => end === words.length);
+  const matches = matchReference(rootName, 0);
+  if (stepCount > MAX_STEP_COUNT) return undefined;
+  return matches.find(({ end }) => end === words.length);
 }

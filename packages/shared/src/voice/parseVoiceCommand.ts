@@ -2,8 +2,6 @@ import { createParser } from './createParser';
 import { english } from './en/language';
 import type { VoiceCommand, VoiceSlots } from './schemas';
 
-export { MAX_WORD_COUNT } from './createParser';
-
 const parseText = createParser(english);
 
 /** One of `knownNames` stays whole even when it contains template words, as in "Tea by the Sea". */

@@ -110,6 +110,8 @@ export const voiceScreenSchema = z.enum([
 ]);
 export type VoiceScreen = z.infer<typeof voiceScreenSchema>;
 
+export const CARDINAL_DIRECTIONS = ['north', 'east', 'south', 'west'] as const;
+
 /** Text slots are normalized, except `label`, `note` and `remark`. */
 export const voiceSlotsSchema = z
   .object({
@@ -150,14 +152,7 @@ export const voiceSlotsSchema = z
     weekday: z.int(),
     dayPeriod: z.enum(['morning', 'afternoon', 'evening']),
     departureOrder: z.enum(['first', 'last']),
-    direction: z.enum([
-      'north',
-      'east',
-      'south',
-      'west',
-      'inbound',
-      'outbound',
-    ]),
+    direction: z.enum([...CARDINAL_DIRECTIONS, 'inbound', 'outbound']),
     isOpenNow: z.boolean(),
     detail: z.enum(['hours', 'phone', 'website']),
     /** Examples: "best", "cheapest". */

@@ -4,7 +4,6 @@ import type { VoiceIntent, VoiceSlots } from './schemas';
 
 /** Fixed slots, or a function of the matched text in the transcript's spelling. */
 export type SlotSource = VoiceSlots | ((text: string) => VoiceSlots);
-
 export type Template = string | [template: string, slots: SlotSource];
 
 export interface Grammar {
@@ -19,7 +18,7 @@ export interface Grammar {
 
 export interface Language {
   grammars: Grammar[];
-  /** Words that may precede any word of a template. */
+  /** One of these may precede any word of a template. */
   skipWords: string[];
   /** Normalizes a run of non-space characters, in transcripts and in templates. */
   splitToken(token: string): string[];

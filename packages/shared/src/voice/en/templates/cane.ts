@@ -4,41 +4,52 @@ import { readName } from '../text/slotReaders';
 export const cane: Grammar = {
   intents: {
     cane_status: [
-      "(<ask>|how's) [<cane>|<the>] (battery|charge) [level|status|life] [(of|on|in) <cane>]",
+      `(<ask>|how's) [<cane>|<the>] (battery|charge) [level|status|life]
+          [(of|on|in) <cane>]`,
       "<ask> (<cane> status|the status of <cane>) | (how's|check) <cane> [doing]",
-      'how much (battery|charge|power) [is [there]|do I have|(does|has) <cane> (have|got)] [left] [(in|on) <cane>]',
+      `how much (battery|charge|power)
+          [is [there]|do I have|(does|has) <cane> (have|got)] [left]
+          [(in|on) <cane>]`,
       'is <cane> [still] (connected|paired|charged|on|working|battery (low|ok))',
     ],
     pair_cane: [
-      '(pair|pear|connect|reconnect|link|set up|find|(scan|search|look) for) [to|with] <cane>',
+      `(pair|pear|connect|reconnect|link|set up|find|(scan|search|look) for)
+          [to|with] <cane>`,
     ],
     unpair_cane: [
       '(unpair|un-pair|disconnect|forget|remove) [from] <cane> | unpair',
     ],
     test_vibration: [
-      '(test|try) <strength> | (vibrate|buzz) <cane> | make <cane> (vibrate|buzz) | vibration test',
+      `(test|try) <strength> | (vibrate|buzz) <cane> | make <cane> (vibrate|buzz)
+        | vibration test`,
     ],
     set_cane_strength: [
       '[<set>] <strength> <toValue> ([level|strength] {level} | {extreme})',
       [
-        `(<increase>|stronger|harder) <strength> | [<set>] <strength> [<degree>] (up|higher|stronger|harder)
-        | [make <cane>] vibrate (more|harder|stronger)`,
+        `(<increase>|stronger|harder) <strength>
+          | [<set>] <strength> [<degree>] (up|higher|stronger|harder)
+          | [make <cane>] vibrate (more|harder|stronger)`,
         { value: 'increase' },
       ],
       [
-        `(<decrease>|weaker|softer|gentler) <strength> | [<set>] <strength> [<degree>] (down|lower|weaker|softer|gentler)
-        | [make <cane>] vibrate (less|softer)`,
+        `(<decrease>|weaker|softer|gentler) <strength>
+          | [<set>] <strength> [<degree>] (down|lower|weaker|softer|gentler)
+          | [make <cane>] vibrate (less|softer)`,
         { value: 'decrease' },
       ],
     ],
     set_cane_sensitivity: [
       '[<set>] <sensitivity> <toValue> {range}',
       [
-        '(<increase>|longer) <sensitivity> | [<set>] <sensitivity> [<degree>] (up|higher|longer) | [<set> <cane>] more sensitive',
+        `(<increase>|longer) <sensitivity>
+          | [<set>] <sensitivity> [<degree>] (up|higher|longer)
+          | [<set> <cane>] more sensitive`,
         { value: 'increase' },
       ],
       [
-        '(<decrease>|shorter) <sensitivity> | [<set>] <sensitivity> [<degree>] (down|lower|shorter) | [<set> <cane>] less sensitive',
+        `(<decrease>|shorter) <sensitivity>
+          | [<set>] <sensitivity> [<degree>] (down|lower|shorter)
+          | [<set> <cane>] less sensitive`,
         { value: 'decrease' },
       ],
     ],
@@ -46,10 +57,10 @@ export const cane: Grammar = {
   },
   phrases: {
     cane: '[<the>] [new|smart] cane',
-    strength:
-      '[<the>] ([cane] (vibration|vibrations) [strength|level|intensity] | [cane] strength | cane)',
-    sensitivity:
-      '[<the>] [cane] ([obstacle] sensitivity | (obstacle|detection) (range|distance|detection) | range)',
+    strength: `[<the>] ([cane] (vibration|vibrations) [strength|level|intensity]
+        |[cane] strength|cane)`,
+    sensitivity: `[<the>] [cane] ([obstacle] sensitivity
+        |(obstacle|detection) (range|distance|detection)|range)`,
     standby: '[<the>] [cane] standby [mode] | ready while locked',
   },
   slots: {

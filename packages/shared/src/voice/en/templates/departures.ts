@@ -1,58 +1,83 @@
+import { CARDINAL_DIRECTIONS } from '../../schemas';
 import type { Grammar, Template } from '../../types';
 import { readLine, readName } from '../text/slotReaders';
-
-const COMPASS_DIRECTIONS = ['north', 'east', 'south', 'west'] as const;
 
 export const departures: Grammar = {
   intents: {
     next_departure: [
-      '[<atStop>|<when>] [the] <departureCue> <beforeService>~ (<service>|<timetable>) <departureDetails>',
-      '[<atStop>] <service> (<afterService>|<departureQualifier>) <departureDetails>',
-      '[<the>] (<timetable> | {departureOrder} {vehicle} | {direction} {vehicle} | <namedService>) <departureDetails> | the {line}',
-      "[<tell>] (what|what's|[is] anything) (coming|leaving|leaves|departing|departs|arriving|due) <departureDetails>",
+      `[<atStop>|<when>] [the] <departureCue> <beforeService>~
+          (<service>|<timetable>) <departureDetails>`,
+      `[<atStop>] <service> (<afterService>|<departureQualifier>)
+          <departureDetails>`,
+      `[<the>] (<timetable>|{departureOrder} {vehicle}|{direction} {vehicle}
+          |<namedService>) <departureDetails>
+        | the {line}`,
+      `[<tell>] (what|what's|[is] anything)
+          (coming|leaving|leaves|departing|departs|arriving|due)
+          <departureDetails>`,
       '(does|do|will) <service> (stop at|call at|go to) [the] {alightingStop}',
-      "where's (my|the) [<line>] {vehicle} | (what|how) about <service> <departureDetails>",
+      `where's (my|the) [<line>] {vehicle}
+        | (what|how) about <service> <departureDetails>`,
     ],
     other_direction: [
-      '[(what|how) about|<iWant>|I meant] [the one] [going|in] [the] (other|opposite|wrong) (direction|way)',
+      `[(what|how) about|<iWant>|I meant] [the one] [going|in] [the]
+          (other|opposite|wrong) (direction|way)`,
       '[(what|how) about|<iWant>|I (mean|meant)] [going|the] {direction} [one]',
     ],
     list_lines: [
-      '[<tell>] (what|which) [other] (lines|services) [are there|are|stop|run|go|leave|can I take] [<aroundUser>|[from] here]',
-      '[<choose>|<tell>] (another|[a] different|[the] other) (line|lines) | choose a line',
+      `[<tell>] (what|which) [other] (lines|services)
+          [are there|are|stop|run|go|leave|can I take] [<aroundUser>|[from] here]`,
+      `[<choose>|<tell>] (another|[a] different|[the] other) (line|lines)
+        | choose a line`,
     ],
   },
   phrases: {
-    service: `[<the>|any] [next] [{departureOrder}|{dayPeriod}] [{direction}] ({vehicle} | <namedService>)
+    service: `[<the>|any] [next] [{departureOrder}|{dayPeriod}] [{direction}]
+        ({vehicle}|<namedService>)
       | (the|my|[the] (next|{departureOrder})) [{direction}] {line}`,
-    namedService: `[{direction}] ({vehicle} [number|line|route] {line} | <line> {vehicle} | {namedLine} | line {line})
+    namedService: `[{direction}] ({vehicle} [number|line|route] {line}
+        |<line> {vehicle}|{namedLine}|line {line})
       | (the|next) (number|route) {line}`,
     line: '[number|line|route] {line} | {namedLine}',
-    timetable:
-      '[{departureOrder}] (departure|departures|arrivals|timetable|timetables|connection|connections|service)',
+    timetable: `[{departureOrder}] (departure|departures|arrivals|timetable
+        |timetables|connection|connections|service)`,
     atStop: '(<iAm> at|from|at) [the] {stop}',
 
-    departureCue: `<tell> | <search> | when | what | which | time | times | is | are | does | do | did | will | has | have I missed | <iAm> waiting for | any | next [few]
-      | how (long|much longer|soon|often|many minutes|much time|far [away] is) | upcoming | schedule | schedules | status | eta
-      | <timetable>`,
+    departureCue: `<tell> | <search> | when | what | which | time | times | is
+      | are | does | do | did | will | has | have I missed | <iAm> waiting for
+      | any | next [few]
+      | how (long|much longer|soon|often|many minutes|much time|far [away] is)
+      | upcoming | schedule | schedules | status | eta | <timetable>`,
     /** Any other word asks for something else: "buy a train ticket". */
-    beforeService: `<departureCue> | should | must | can | there | if | until | before | it | be | I | we | (have|need) to | [to] wait
-      | [to] catch | expect | the | a | all | of | for | on | about | out | another | more | available | scheduled | arrival | delays | exact | estimated | expected`,
-    afterService: `is | are | will | be | it | that | there | here | next | soon | yet | still | already | due | expected | scheduled | supposed to
-      | going to | to (come|arrive|leave) | come | comes | coming | arrive | arrives | arriving | arrival | leave | leaves | leaving
-      | left | depart | departs | departing | go | goes | going | gone | run | runs | running | (pass|passing) [by] | (get|gets) here | (pull|pulls) in | how long | when
-      | (show|turn) up | (stop|stops) here | late | delayed | canceled | on time | on (its|the) way | (nearly|almost) here
-      | available | time | times | timing | timings | schedule | schedules | status | <timetable> | and`,
+    beforeService: `<departureCue> | should | must | can | there | if | until
+      | before | it | be | I | we | (have|need) to | [to] wait | [to] catch
+      | expect | the | a | all | of | for | on | about | out | another | more
+      | available | scheduled | arrival | delays | exact | estimated | expected`,
+    afterService: `is | are | will | be | it | that | there | here | next | soon
+      | yet | still | already | due | expected | scheduled | supposed to
+      | going to | to (come|arrive|leave) | come | comes | coming | arrive
+      | arrives | arriving | arrival | leave | leaves | leaving | left | depart
+      | departs | departing | go | goes | going | gone | run | runs | running
+      | (pass|passing) [by] | (get|gets) here | (pull|pulls) in | how long | when
+      | (show|turn) up | (stop|stops) here | late | delayed | canceled | on time
+      | on (its|the) way | (nearly|almost) here | available | time | times
+      | timing | timings | schedule | schedules | status | <timetable> | and`,
     departureDetails: '<afterService>~ (<departureQualifier> <afterService>~)*',
-    departureQualifier: `<when> | [heading|headed] {direction} | <aroundUser>
-      | (from|at|out of|leave|leaves|leaving|depart|departs|departing) (<currentStop> | [the] {stop})
-      | (to|into|towards|for|(heading|headed) (to|for|towards)|bound for) [the] {alightingStop} | {adverbDestination}
-      | between (<currentStop>|[the] {stop}) and [the] {alightingStop} | {arrivesIn} [the] {alightingStop}`,
-    currentStop:
-      '<userLocation> | (this|my|the [nearest|closest]) [bus|train|tram|subway] (stop|station)',
+    departureQualifier: `<when>
+      | [heading|headed] {direction}
+      | <aroundUser>
+      | (from|at|out of|leave|leaves|leaving|depart|departs|departing)
+        (<currentStop>|[the] {stop})
+      | (to|into|towards|for|(heading|headed) (to|for|towards)|bound for) [the]
+        {alightingStop}
+      | {adverbDestination}
+      | between (<currentStop>|[the] {stop}) and [the] {alightingStop}
+      | {arrivesIn} [the] {alightingStop}`,
+    currentStop: `<userLocation>
+      | (this|my|the [nearest|closest]) [bus|train|tram|subway] (stop|station)`,
 
-    lineColor:
-      'red | orange | yellow | green | blue | purple | pink | brown | silver | gold',
+    lineColor: `red | orange | yellow | green | blue | purple | pink | brown
+      | silver | gold`,
     lineCode: /^[a-z]{0,2}\d{1,4}[a-z]?$/,
     /** "I" is a pronoun. */
     letter: /^[a-hj-z]$/,
@@ -73,7 +98,9 @@ export const departures: Grammar = {
     ],
     line: [
       [
-        '[<consonants> [<consonants>]] <lineCode> [hundred [and]|oh] [<smallNumber> [<digit>]] | <lineColor> [<letter>] | <letter>',
+        `[<consonants> [<consonants>]] <lineCode> [hundred [and]|oh]
+            [<smallNumber> [<digit>]]
+          | <lineColor> [<letter>] | <letter>`,
         readLine,
       ],
     ],
@@ -96,7 +123,7 @@ export const departures: Grammar = {
       ['last | latest | final', { departureOrder: 'last' }],
     ],
     direction: [
-      ...COMPASS_DIRECTIONS.map((direction): Template => [
+      ...CARDINAL_DIRECTIONS.map((direction): Template => [
         `${direction} [bound]`,
         { direction },
       ]),

@@ -3,19 +3,28 @@ import type { Grammar } from '../../types';
 export const dialogue: Grammar = {
   intents: {
     dismiss: [
-      '(stop|quit|cease|no more|refrain from) (talking|speaking|reading|listening) [to me|for <shortTime>]',
+      `(stop|quit|cease|no more|refrain from) (talking|speaking|reading|listening)
+          [to me|for <shortTime>]`,
       "don't (talk|speak|say) [anymore|any further|anything [else]]",
-      `(never mind|nevermind) [<it>] | (forget [about]|disregard|ignore|drop|leave) (<it>|everything|what I (said|asked|told you [to do])) <stopReason>~
-        | nothing | (that's|that'll be|that would be) all | [that's] enough | bye | goodbye | go away | [I'm] done | thanks | thank you [very much]`,
+      `(never mind|nevermind) [<it>]
+        | (forget [about]|disregard|ignore|drop|leave)
+          (<it>|everything|what I (said|asked|told you [to do])) <stopReason>~
+        | nothing
+        | (that's|that'll be|that would be) all
+        | [that's] enough | bye | goodbye | go away | [I'm] done | thanks
+        | thank you [very much]`,
       '(close|dismiss) [[the] [voice] assistant|voice|<it>]',
       [
-        '([be|keep|stay|go] (quiet|silent)|silence|hush|shush|shh|shut up|mute) [for <shortTime>]',
+        `([be|keep|stay|go] (quiet|silent)|silence|hush|shush|shh|shut up|mute)
+            [for <shortTime>]`,
         { value: 'quiet' },
       ],
     ],
     help: [
-      'help [me] | I need [some] help | how does (this|it) work | how do I use (this|you) [app]',
-      '[<tell>] what [else] ((can|do|should) (I|you)|(I|you) can) (say|ask [you]) | [<tell>] what [else] (can (I|you)|(I|you) can) do',
+      `help [me] | I need [some] help | how does (this|it) work
+        | how do I use (this|you) [app]`,
+      `[<tell>] what [else] ((can|do|should) (I|you)|(I|you) can) (say|ask [you])
+        | [<tell>] what [else] (can (I|you)|(I|you) can) do`,
       '<ask> [<the>] [voice] commands',
     ],
     choose: [
@@ -25,13 +34,20 @@ export const dialogue: Grammar = {
       ['[number|option] (to|too)', { ordinal: 2 }],
     ],
     next_result: [
-      "[(what|how) about|when's|what's] [the] (one|bus|train|tram|ferry|departure) after [<it>]",
-      "[(what|how) about|when's|is there|<tell>] [the|a|an] (next|following|later|another|other|different) one",
-      'after that | next | later | (what|anything|where) else [is there] | any others | [<tell>|any] more [results|options|places|stops]',
+      `[(what|how) about|when's|what's] [the] (one|bus|train|tram|ferry|departure)
+          after [<it>]`,
+      `[(what|how) about|when's|is there|<tell>] [the|a|an]
+          (next|following|later|another|other|different) one`,
+      `after that | next | later
+        | (what|anything|where) else [is there]
+        | any others
+        | [<tell>|any] more [results|options|places|stops]`,
     ],
     /** Qualifiers alone change the previous request: "what about tomorrow". */
     refine: [
-      `[(what|how) about|make it|I (mean|meant|said)] (<when> <when>* | from [the] {origin} | near <center> | [one that's] {isOpenNow})`,
+      `[(what|how) about|make it|I (mean|meant|said)]
+          (<when> <when>*|from [the] {origin}|near <center>
+          |[one that's] {isOpenNow})`,
     ],
   },
 };

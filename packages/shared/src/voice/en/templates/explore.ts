@@ -33,27 +33,30 @@ export const explore: Grammar = {
     ],
     set_explore_categories: [
       [
-        `(only [<announce>|tell me about]|(<announce>|explore) only) <groups> [<inExplore>]
-        | [<announce>|explore] <groups> only`,
+        `(only [<announce>|tell me about]|(<announce>|explore) only) <groups>
+            [<inExplore>]
+          | [<announce>|explore] <groups> only`,
         { value: 'only' },
       ],
       [
-        '(<announce>|enable) <groups> [too|as well] [<inExplore>] | (add|turn on|show) <groups> <inExplore>',
+        `(<announce>|enable) <groups> [too|as well] [<inExplore>]
+          | (add|turn on|show) <groups> <inExplore>`,
         { value: 'on' },
       ],
       [
-        `((don't|stop) (<announce>|(tell|telling) me about)|exclude|ignore|skip|hide) <groups> [<inExplore>]
-        | (remove|turn off|disable|mute) <groups> <inExplore>`,
+        `((don't|stop) (<announce>|(tell|telling) me about)|exclude|ignore|skip
+            |hide) <groups> [<inExplore>]
+          | (remove|turn off|disable|mute) <groups> <inExplore>`,
         { value: 'off' },
       ],
     ],
   },
   phrases: {
-    explore:
-      '[the] ((explore|explorer) [mode] | exploring | place announcements | (announcing|telling me about) [nearby] places)',
+    explore: `[the] ((explore|explorer) [mode]|exploring|place announcements
+        |(announcing|telling me about) [nearby] places)`,
     inExplore: '(in|to|from|on) <explore>',
-    announce:
-      'announce | announcing | mention | mentioning | (call|calling) out | include',
+    announce: `announce | announcing | mention | mentioning | (call|calling) out
+      | include`,
     group: GROUPS.map(group => `{${group}Group}`).join('|'),
     groups:
       '{allGroups} | <group> ((and|or) <group>|<group>~)* [places|category]',

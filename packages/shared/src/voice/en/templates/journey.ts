@@ -5,82 +5,139 @@ export const journey: Grammar = {
     // No template has free text, so "cancel my dinner" never offers to end a journey.
     stop: [
       [
-        `<stopReason>~ (<stop>|<cancel>|<finish>) [<the>] [current|whole] <journey> [here] <stopReason>~
-        | (turn|switch) [<the>] <journey> off | finish
-        | I (don't|no longer) (want|need) (to (go|continue) [there]|[<the>] (directions|guidance|navigation)) [anymore]
-        | (<stop>|<cancel>) (following|tracking) [<ride>]`,
+        `<stopReason>~ (<stop>|<cancel>|<finish>) [<the>] [current|whole]
+            <journey> [here] <stopReason>~
+          | (turn|switch) [<the>] <journey> off
+          | finish
+          | I (don't|no longer) (want|need)
+            (to (go|continue) [there]|[<the>] (directions|guidance|navigation))
+            [anymore]
+          | (<stop>|<cancel>) (following|tracking) [<ride>]`,
         { value: 'journey' },
       ],
-      '<stopReason>~ <stop>~ <stop> [<activity>|here] <stopReason>~ | (yes|yeah) <cancel> [<activity>] | call (it|that) off | (turn|switch|shut) off <the> <task> | <the> <task> (needs to|must) stop | shut <it> down',
+      `<stopReason>~ <stop>~ <stop> [<activity>|here] <stopReason>~
+        | (yes|yeah) <cancel> [<activity>]
+        | call (it|that) off
+        | (turn|switch|shut) off <the> <task>
+        | <the> <task> (needs to|must) stop
+        | shut <it> down`,
       [
-        `<stopReason>~ [I (repeat|said)|<stop>|<cancel>] <cancel> [<activity>] <stopReason>~
-        | (don't (continue|proceed|go on|finish|complete)|refrain from) <activity> | (forget|disregard|ignore) <the> (last|previous) <task>`,
+        `<stopReason>~ [I (repeat|said)|<stop>|<cancel>] <cancel> [<activity>]
+            <stopReason>~
+          | (don't (continue|proceed|go on|finish|complete)|refrain from)
+            <activity>
+          | (forget|disregard|ignore) <the> (last|previous) <task>`,
         { value: 'request' },
       ],
     ],
     pause: [
-      '(pause|suspend|hold) [<it>|[<the>] <journey>] [[for] <shortTime>] | (take|I need) a (break|rest) | stop for <shortTime>',
+      `(pause|suspend|hold) [<it>|[<the>] <journey>] [[for] <shortTime>]
+        | (take|I need) a (break|rest)
+        | stop for <shortTime>`,
       [
-        '(wait|(hold|hang) on) [[for] <shortTime>] | [give me|I need] <shortTime> | let me think',
+        `(wait|(hold|hang) on) [[for] <shortTime>]
+          | [give me|I need] <shortTime>
+          | let me think`,
         { value: 'wait' },
       ],
     ],
     resume: [
-      '(resume|continue|unpause|restart|carry on|keep going|go on) [with] [it|[<the>] <journey>] | keep [on] <journey>',
+      `(resume|continue|unpause|restart|carry on|keep going|go on) [with]
+          [it|[<the>] <journey>]
+        | keep [on] <journey>`,
     ],
     how_far: [
-      `[<tell>] how (far|long|close|much (further|farther|longer|more|time)|many [more] (minutes|meters|feet|blocks)) [away]
-        [is [it|that|there|the (walk|trip|route|journey)]|it is|am I|are we|(do|have) (I|we) [still] [have|got]|(will|does|would) (it|that|this) (take|be) [me|us]]
-        [left|remaining] [to (go|walk)] [[to get|from|to|(until|before) (I|we) (get|arrive|reach|am|are)] [<goal>]]`,
-      "where (am I|are we) (going|heading|headed) [to] | where are you taking me | what's my destination",
-      '(are we|am I) [nearly|almost|getting] (there|close) [yet] | is it (far|much (further|farther))',
+      `[<tell>] how (far|long|close|much (further|farther|longer|more|time)
+          |many [more] (minutes|meters|feet|blocks)) [away] [is
+          [it|that|there|the (walk|trip|route|journey)]|it is|am I|are we
+          |(do|have) (I|we) [still] [have|got]|(will|does|would) (it|that|this)
+          (take|be) [me|us]] [left|remaining] [to
+          (go|walk)] [[to get|from|to
+          |(until|before) (I|we) (get|arrive|reach|am|are)] [<goal>]]`,
+      `where (am I|are we) (going|heading|headed) [to]
+        | where are you taking me | what's my destination`,
+      `(are we|am I) [nearly|almost|getting] (there|close) [yet]
+        | is it (far|much (further|farther))`,
       '(when|what time) (will|do|would) (I|we) (arrive|(get|be) <goal>)',
-      '<ask> [<the>] (eta|arrival time|remaining (distance|time)|(distance|time) (left|remaining|to go)|distance)',
+      `<ask> [<the>] (eta|arrival time|remaining (distance|time)
+          |(distance|time) (left|remaining|to go)|distance)`,
     ],
     whats_next: [
-      '[<tell>] what [is|comes|(do|should) I do] (next|coming up|ahead) | what (do|should) I do | what now | now what',
-      '(<ask>|(where|when) is|how far [is it] (is|to|until)) [<the>] next (<instruction>|crossing|intersection)',
-      '(where|when|(which|what) (way|direction)) (do|should) I (go|turn|walk|head) [next|from here] | (do|should) I turn [left|right|left or right] [here]',
-      'which way | where [to] next | am I [still] ((going|heading|walking) [in] the right (way|direction)|on [the] [right] (route|track|path))',
+      `[<tell>] what [is|comes|(do|should) I do] (next|coming up|ahead)
+        | what (do|should) I do | what now | now what`,
+      `(<ask>|(where|when) is|how far [is it] (is|to|until)) [<the>] next
+          (<instruction>|crossing|intersection)`,
+      `(where|when|(which|what) (way|direction)) (do|should) I (go|turn|walk|head)
+          [next|from here]
+        | (do|should) I turn [left|right|left or right] [here]`,
+      `which way | where [to] next
+        | am I [still] ((going|heading|walking) [in] the right (way|direction)
+          |on [the] [right] (route|track|path))`,
       [
-        '[is it (safe|ok|clear) to|(should|do|can|when can) I] cross [here|the (street|road)] | is the (light|signal) (green|red)',
+        `[is it (safe|ok|clear) to|(should|do|can|when can) I] cross
+            [here|the (street|road)]
+          | is the (light|signal) (green|red)`,
         { value: 'crossing' },
       ],
     ],
     describe_crossing: [
-      "(describe|tell me about) (the|this) [next] (crossing|crosswalk) | what's (the|this) [next] (crossing|crosswalk) like",
-      'what (kind|type|sort) of (crossing|crosswalk) is (this|it|next) | what am I crossing',
-      'does (the|this) [next] (crossing|crosswalk) have [a|an] (signal|signals|lights|button|island)',
+      `(describe|tell me about) (the|this) [next] (crossing|crosswalk)
+        | what's (the|this) [next] (crossing|crosswalk) like`,
+      `what (kind|type|sort) of (crossing|crosswalk) is (this|it|next)
+        | what am I crossing`,
+      `does (the|this) [next] (crossing|crosswalk) have [a|an]
+          (signal|signals|lights|button|island)`,
     ],
     describe_entrance: [
-      "(where's|find|(which|what) side is) the [front|main] (door|entrance|way in) [on] | how do I get (in|inside)",
+      `(where's|find|(which|what) side is) the [front|main] (door|entrance|way in)
+          [on]
+        | how do I get (in|inside)`,
     ],
     other_side: [
-      "[I'm] [on] [the] (other|opposite|wrong) side [of the (street|road)] | I'm across the (street|road)",
+      `[I'm] [on] [the] (other|opposite|wrong) side [of the (street|road)]
+        | I'm across the (street|road)`,
     ],
     arrived: [
-      '<iAm> (here|there|at the (door|entrance)) | (I|we) [have] (arrived|made it|found (it|the (door|entrance)))',
+      `<iAm> (here|there|at the (door|entrance))
+        | (I|we) [have] (arrived|made it|found (it|the (door|entrance)))`,
     ],
     not_arrived: [
-      "[<iAm>] not (there|here) [yet] | (I|we) haven't arrived [yet] | this isn't (it|the [right] place) | I can't find (it|the (door|entrance))",
+      `[<iAm>] not (there|here) [yet]
+        | (I|we) haven't arrived [yet]
+        | this isn't (it|the [right] place)
+        | I can't find (it|the (door|entrance))`,
     ],
   },
   phrases: {
-    journey: `navigation | navigating | guidance | (guiding|directing|routing) [me] | taking me there | [giving [me]] directions
-      | journey | route | trip | walk | walking | ride | tracking`,
+    journey: `navigation | navigating | guidance
+      | (guiding|directing|routing) [me]
+      | taking me there | [giving [me]] directions | journey | route | trip
+      | walk | walking | ride | tracking`,
     goal: 'there | [to] (my|the|our) destination',
-    stop: 'stop | stopping | end | quit | halt | terminate | exit | cease | discontinue | put (a stop|an end) to',
-    cancel:
-      'cancel | abort | abandon | scrap | scratch | kill | rescind | revoke | call off',
+    stop: `stop | stopping | end | quit | halt | terminate | exit | cease
+      | discontinue | put (a stop|an end) to`,
+    cancel: `cancel | abort | abandon | scrap | scratch | kill | rescind | revoke
+      | call off`,
     /** These mean `stop` only when the journey is their object. */
-    finish: `finish | close | leave | clear | delete | drop | forget [about] | (turn|switch|shut) off | give up [on] | no more
-      | enough [of|with] | [<iAm>] (done|finished) [with]`,
-    activity: `[doing|with|working on] (<it> | everything | it all | what (you're|you were) doing | what I (asked|said) [for]
-      | [<the>] [whole|current|present|last|previous|ongoing|running|active] <task> [[that] (you're (doing|running|working on)|I gave you)|in progress|at hand]
-      | (the|this|that) [current] job) [altogether|completely]`,
-    stopReason: `forget [about] (it|that) | that's (all|enough|wrong|not (right|what I (want|wanted|meant))) | I made a mistake | I know (the|my) way [from here] | (you|we) can | and | so
-      | I (don't|no longer) (need|want) (it|that|this) [anymore] | I (need|want) something else | never mind | nevermind`,
-    task: `action | activity | task | command | request | process | program | operation | procedure | function | mission
-      | processing | query | search | input | thing`,
+    finish: `finish | close | leave | clear | delete | drop | forget [about]
+      | (turn|switch|shut) off | give up [on] | no more | enough [of|with]
+      | [<iAm>] (done|finished) [with]`,
+    activity: `[doing|with|working on]
+        (<it>|everything|it all|what (you're|you were) doing
+        |what I (asked|said) [for]|[<the>]
+        [whole|current|present|last|previous|ongoing|running|active] <task>
+        [[that] (you're (doing|running|working on)|I gave you)|in progress
+        |at hand]|(the|this|that) [current] job) [altogether|completely]`,
+    stopReason: `forget [about] (it|that)
+      | that's (all|enough|wrong|not (right|what I (want|wanted|meant)))
+      | I made a mistake
+      | I know (the|my) way [from here]
+      | (you|we) can | and | so
+      | I (don't|no longer) (need|want) (it|that|this) [anymore]
+      | I (need|want) something else
+      | never mind | nevermind`,
+    task: `action | activity | task | command | request | process | program
+      | operation | procedure | function | mission | processing | query | search
+      | input | thing`,
   },
 };

@@ -4,36 +4,55 @@ export const location: Grammar = {
   intents: {
     where_am_i: [
       '<locationWord>~ <locationCue> <locationWord>~',
-      "[<tell>] (which|what) (way|direction) (am I|I'm|are we) (facing|heading|headed|going|walking|pointing) [in]",
-      '<ask> [the] (<position> [and <position>] | my heading | (street|road) name)',
-      '((am I|are we) [still] (on|in|at)|is this) ... (street|road|avenue|lane|boulevard|square)',
+      `[<tell>] (which|what) (way|direction) (am I|I'm|are we)
+          (facing|heading|headed|going|walking|pointing) [in]`,
+      `<ask> [the] (<position> [and <position>]|my heading|(street|road) name)`,
+      `((am I|are we) [still] (on|in|at)|is this) ...
+          (street|road|avenue|lane|boulevard|square)`,
     ],
     describe_intersection: [
-      "(describe|tell me about|what's the (layout|shape) of) (the|this) [next] (intersection|junction)",
-      "what's (the|this) (intersection|junction) like | what (kind|type|sort) of (intersection|junction) is this",
+      `(describe|tell me about|what's the (layout|shape) of) (the|this) [next]
+          (intersection|junction)`,
+      `what's (the|this) (intersection|junction) like
+        | what (kind|type|sort) of (intersection|junction) is this`,
     ],
   },
   phrases: {
-    locationCue: `(where|whereabouts) [on earth|in the world|the (heck|hell)|precisely|is it that|do you think] (am I|are we|<iAm>)
-      | where (is this|this is|is here) | where [have|did] (I|we) [have] (ended up|end up|got to) | where (might|could) I be
-      | (<iAm>|(I|we) [have] (got|gotten|seem to be|might be)) [a (bit|little)|totally|completely|so] (lost|disoriented|turned around)
+    locationCue: `(where|whereabouts)
+        [on earth|in the world|the (heck|hell)|precisely|is it that
+        |do you think] (am I|are we|<iAm>)
+      | where (is this|this is|is here)
+      | where [have|did] (I|we) [have] (ended up|end up|got to)
+      | where (might|could) I be
+      | (<iAm>|(I|we) [have] (got|gotten|seem to be|might be))
+        [a (bit|little)|totally|completely|so] (lost|disoriented|turned around)
       | lost (my|our) (way|bearings)
-      | (my|our|this|current|present|gps|exact) <precision>~ <position> | (what|which) <position>
-      | (locate|find|pinpoint|orient) (me|myself) | my bearings | my address [right] now | me [up|out] on (the|a) map
-      | (current|nearest|closest) (address|street|intersection|corner|cross (street|streets))
-      | <area> [that] (am I|are we|is this|<iAm>|this is|here) | (is|of|know|recognize) this <area> | <iAm> [located|standing] (in|on|at) (what|which) <area>`,
-    area: `street | road | avenue | intersection | junction | corner | block | neighborhood | area | district | town | city
-      | county | state | country | place | spot | cross streets | building | address | location`,
-    position:
-      'location | position | whereabouts | coordinates | latitude | longitude | cross (street|streets)',
-    precision:
-      'current | present | exact | precise | specific | approximate | physical | geographic | geographical | gps | map',
+      | (my|our|this|current|present|gps|exact) <precision>~ <position>
+      | (what|which) <position>
+      | (locate|find|pinpoint|orient) (me|myself)
+      | my bearings | my address [right] now | me [up|out] on (the|a) map
+      | (current|nearest|closest)
+        (address|street|intersection|corner|cross (street|streets))
+      | <area> [that] (am I|are we|is this|<iAm>|this is|here)
+      | (is|of|know|recognize) this <area>
+      | <iAm> [located|standing] (in|on|at) (what|which) <area>`,
+    area: `street | road | avenue | intersection | junction | corner | block
+      | neighborhood | area | district | town | city | county | state | country
+      | place | spot | cross streets | building | address | location`,
+    position: `location | position | whereabouts | coordinates | latitude
+      | longitude | cross (street|streets)`,
+    precision: `current | present | exact | precise | specific | approximate
+      | physical | geographic | geographical | gps | map`,
     /** Any other word asks for something else: "send Ann my location". */
-    locationWord: `<tell> | <area> | <position> | <precision> | <howTo> | <the> | what | which | where | is | are | am | do | I | we | it
-      | not | no (idea|clue) | sure | lost | finding | determine | identify | pinpoint | locate | describe | reveal | look | pass | state | say | explain | share | inform
-      | talk to me about | help | can you | name | called | located | situated | standing | walking | map | maps | using | use
-      | according to | based on | part | details | information | info | to | of | on | in | at | for | about | and | up | out
-      | here | right | now | again | that | you | me | if | can | think | way | points | have | got | one | front
-      | could | would | open | search | assistance | pin point | please | with`,
+    locationWord: `<tell> | <area> | <position> | <precision> | <howTo> | <the>
+      | what | which | where | is | are | am | do | I | we | it | not
+      | no (idea|clue) | sure | lost | finding | determine | identify | pinpoint
+      | locate | describe | reveal | look | pass | state | say | explain | share
+      | inform | talk to me about | help | can you | name | called | located
+      | situated | standing | walking | map | maps | using | use | according to
+      | based on | part | details | information | info | to | of | on | in | at
+      | for | about | and | up | out | here | right | now | again | that | you
+      | me | if | can | think | way | points | have | got | one | front | could
+      | would | open | search | assistance | pin point | please | with`,
   },
 };

@@ -30,30 +30,43 @@ const readQuery = (text: string) => ({
 export const placePhrases: Grammar = {
   phrases: {
     place: '<namedPlace> | <placeReference>',
-    namedPlace: `[[like] the] {destination} | [the|my] {nearest} {destination} [<toUser>|to <center>]
-      | {indefinite} [good|nice] {destination} | [the] {ranking} {categoryDestination}`,
-    placeReference:
-      'it | there | that [one|place|stop] | this one | the (place|stop) | <listItem> | {nearestItem}',
+    namedPlace: `[[like] the] {destination}
+      | [the|my] {nearest} {destination} [<toUser>|to <center>]
+      | {indefinite} [good|nice] {destination}
+      | [the] {ranking} {categoryDestination}`,
+    placeReference: `it | there | that [one|place|stop] | this one
+      | the (place|stop) | <listItem> | {nearestItem}`,
     center: '[the] {near}',
 
     anyWord: /./,
     category: createCategoryTemplate(
       Object.keys(SYNONYMS_BY_CATEGORY) as PlaceCategory[]
     ),
-    venue:
-      '<singularVenue> | shop | shops | store | stores | place | places | restaurant | restaurants | spot | spots | joint | markets',
-    singularVenue: `market | mall | center | station | church | mosque | synagogue | temple | salon | club | gallery | pool | playground | diner
-      | hall | airport | square`,
+    venue: `<singularVenue> | shop | shops | store | stores | place | places
+      | restaurant | restaurants | spot | spots | joint | markets`,
+    singularVenue: `market | mall | center | station | church | mosque | synagogue
+      | temple | salon | club | gallery | pool | playground | diner | hall
+      | airport | square`,
 
-    userLocation: `me | us | here | where (I am|we are) [at|standing] | (my|our|this) [current|present] (location|position|spot)
+    userLocation: `me | us | here
+      | where (I am|we are) [at|standing]
+      | (my|our|this) [current|present] (location|position|spot)
       | this place`,
     toUser: '(to|from) <userLocation>',
-    aroundUser: `(near|around|round|about|by|next to|(near|close) to) <userLocation> | nearby | close [by] | near | around
-      | hereabouts | locally | (in|around) [the|this|my] [local|immediate] (area|neighborhood|vicinity|[part of] (town|city))
-      | (in|around) town | (on|along|down) this (street|road|block) | (in|within) walking distance | not [too] far [away|from here]
+    aroundUser: `(near|around|round|about|by|next to|(near|close) to)
+        <userLocation>
+      | nearby | close [by] | near | around | hereabouts | locally
+      | (in|around) [the|this|my] [local|immediate]
+        (area|neighborhood|vicinity|[part of] (town|city))
+      | (in|around) town
+      | (on|along|down) this (street|road|block)
+      | (in|within) walking distance
+      | not [too] far [away|from here]
       | [that] I can walk to`,
-    placeQualifier: `[that's|that are|which is] (<aroundUser> | {isOpenNow}) | (near|around|next to|(near|close) to) <center>
-      | (within [a] {radius} [radius]|in a {radius} radius) [(of|from) <userLocation>]`,
+    placeQualifier: `[that's|that are|which is] (<aroundUser>|{isOpenNow})
+      | (near|around|next to|(near|close) to) <center>
+      | (within [a] {radius} [radius]|in a {radius} radius)
+        [(of|from) <userLocation>]`,
   },
   slots: {
     destination: [['<category> | home | work | ...', readDestination]],
@@ -62,7 +75,8 @@ export const placePhrases: Grammar = {
     adverbDestination: [['home | downtown | uptown', readDestination]],
     here: [
       [
-        'here | this [place|spot|stop] | where I am [standing] | [this|my|the] [current] (location|position|address)',
+        `here | this [place|spot|stop] | where I am [standing]
+          | [this|my|the] [current] (location|position|address)`,
         { destination: 'here' },
       ],
     ],
@@ -92,13 +106,16 @@ export const placePhrases: Grammar = {
     isOpenNow: [['[still] open [now|right now]', { isOpenNow: true }]],
     ranking: [
       [
-        'best | (top|best|highly|highest) rated | [most] popular | cheap | cheapest | [most] affordable',
+        `best
+          | (top|best|highly|highest) rated
+          | [most] popular | cheap | cheapest | [most] affordable`,
         text => ({ ranking: readName(text) }),
       ],
     ],
     radius: [
       [
-        '... (mile|miles|block|blocks|meters|feet|yards|kilometer|kilometers|km|minutes)',
+        `... (mile|miles|block|blocks|meters|feet|yards|kilometer|kilometers|km
+            |minutes)`,
         text => ({ radius: readName(text) }),
       ],
     ],

@@ -6,20 +6,23 @@ import type { Grammar, Template } from '../../types';
 const NEEDS: [PlaceCategory, string][] = [
   [
     'supermarket',
-    'milk | eggs | butter | cheese | fruit | vegetables | toilet (paper|roll) | (food|grocery) shopping',
+    `milk | eggs | butter | cheese | fruit | vegetables | toilet (paper|roll)
+      | (food|grocery) shopping`,
   ],
   [
     'convenience_store',
-    'snack | snacks | water | soda | newspaper | cigarettes | batteries | thirsty',
+    `snack | snacks | water | soda | newspaper | cigarettes | batteries | thirsty`,
   ],
   [
     'pharmacy',
-    `[fill (a|my)] prescription [filled] | medicine | medication | aspirin | ibuprofen | paracetamol | painkillers
-    | bandages | plasters | toothpaste | shampoo`,
+    `[fill (a|my)] prescription [filled]
+      | medicine | medication | aspirin | ibuprofen | paracetamol | painkillers
+      | bandages | plasters | toothpaste | shampoo`,
   ],
   [
     'atm',
-    '(withdraw|take out|get out) [some] (cash|money) | [take] [some] (cash|money) out',
+    `(withdraw|take out|get out) [some] (cash|money)
+      | [take] [some] (cash|money) out`,
   ],
   [
     'post_office',
@@ -31,7 +34,8 @@ const NEEDS: [PlaceCategory, string][] = [
   ['bar', 'beer | pint | cocktail | glass of wine'],
   [
     'restaurant',
-    'hungry | starving | peckish | eat [out] | dine | meal | (bite|anything) to eat | bite',
+    `hungry | starving | peckish | eat [out] | dine | meal
+      | (bite|anything) to eat | bite`,
   ],
   ['cinema', '(see|watch|catch) a (film|movie)'],
   ['gym', 'work out | exercise'],
@@ -40,77 +44,105 @@ const NEEDS: [PlaceCategory, string][] = [
 export const places: Grammar = {
   intents: {
     nearby: [
-      `[<tell>] (what [else] (is|is there|have (we|I) got|do (we|I) have|can I find) | [what|which|<exists>] [any|some] <anything> [<be>])
-        <placeQualifier> <placeQualifier>*`,
-      `[<tell>] [the] (nearby|local) [<anything>] | look around | (describe|what are|tell me about) (my|the) (surroundings|area)
-        | what am I (near|passing|next to|close to) | what's (here|in front of me|closest|nearest)`,
+      '[<tell>] <whatIsThere> <placeQualifier> <placeQualifier>*',
+      `[<tell>] [the] (nearby|local) [<anything>]
+        | look around
+        | (describe|what are|tell me about) (my|the) (surroundings|area)
+        | what am I (near|passing|next to|close to)
+        | what's (here|in front of me|closest|nearest)`,
       // A name needs a search verb or a word of proximity. A category is evidence by itself.
-      '[<iAm> (at|in|on|near) <center> <opening>~] (<search>|[<tell>] <whereIs>) <subject> <searchQualifier>*',
+      `[<iAm> (at|in|on|near) <center> <opening>~] (<search>|[<tell>] <whereIs>)
+          <subject> <searchQualifier>*`,
       '<tell> where <subject> <searchQualifier>* (is|are) <searchQualifier>*',
-      '[<ask>|<exists>|<recommend>|what|which|how many] <subject> [<be>] <placeQualifier> <searchQualifier>*',
-      '[<ask>|<exists>|<recommend>] [<locationOf>] <nearSubject> <searchQualifier>*',
+      `[<ask>|<exists>|<recommend>|what|which|how many] <subject> [<be>]
+          <placeQualifier> <searchQualifier>*`,
+      `[<ask>|<exists>|<recommend>] [<locationOf>] <nearSubject> <searchQualifier>*`,
       '(what|which) <subject> (is|are) [the] {nearest} <searchQualifier>*',
-      '(<tell> [about]|<exists>|<recommend>|<desire>|any|what|which|where) <kindOfPlace> [[that] <be>|[that] (I can|can I) find] <searchQualifier>* [<inArea>]',
+      `(<tell> [about]|<exists>|<recommend>|<desire>|any|what|which|where)
+          <kindOfPlace> [[that] <be>|[that] (I can|can I) find]
+          <searchQualifier>* [<inArea>]`,
       '(<search>|[<tell>] <whereIs>) <kindOfPlace> <searchQualifier>* <inArea>',
-      '(what|which) (is|are) (a|some|the {ranking}) <modifier>* {venueQuery} <searchQualifier>* [<inArea>]',
+      `(what|which) (is|are) (a|some|the {ranking}) <modifier>* {venueQuery}
+          <searchQualifier>* [<inArea>]`,
       '[<article>] <modifier>* ({categoryQuery}|{shopQuery}) [<inArea>]',
-      "<desire> <subject> (what's|where's|<exists> anything) ([the] {nearest}|<aroundUser>)",
+      `<desire> <subject> (what's|where's|<exists> anything)
+          ([the] {nearest}|<aroundUser>)`,
       'is <subject> (far|close|near) [away|<toUser>]',
       '[<tell>] (<whereCan>|<placeFor>) <acquire> <subject> <searchQualifier>*',
-      `[[<tell>] (<whereCan>|<placeFor>)|<desire>|<iAm>] [go (for|and)] [[go] <acquire>] <quantity>~ ([go] {need}|{categoryQuery})
-        <searchQualifier>*`,
-      '[<tell>] (<whereCan>|<placeFor>) [go] [<acquire>] <quantity>~ ({need}|{categoryQuery}) <inArea>',
+      `[[<tell>] (<whereCan>|<placeFor>)|<desire>|<iAm>] [go (for|and)]
+          [[go] <acquire>] <quantity>~ ([go] {need}|{categoryQuery})
+          <searchQualifier>*`,
+      `[<tell>] (<whereCan>|<placeFor>) [go] [<acquire>] <quantity>~
+          ({need}|{categoryQuery}) <inArea>`,
     ],
     describe_place: [
-      "(where's|how far [away] is) (that (place|one)|<listItem>) | where's (it|that)",
-      '(tell me more about|[<tell>] [more] (details|information|info) (on|about|for)) <place>',
+      `(where's|how far [away] is) (that (place|one)|<listItem>)
+        | where's (it|that)`,
+      'tell me more about <place>',
+      '[<tell>] [more] (details|information|info) (on|about|for) <place>',
       '(tell me about|describe) <placeReference>',
-      '<ask> (the|its|their) address [(of|for) (<placeReference>|[the] {destination})]',
+      `<ask> (the|its|their) address
+          [(of|for) (<placeReference>|[the] {destination})]`,
       '<ask> (the|my) (note|notes) [(for|on|about) <place>]',
       '<ask> [the|its|their] {detail} [(of|for) <place>]',
       [
-        '(when|what time|how late) (does|do|is|are|will) (<place>|they) (open|close|shut) [until] [<when>] | (is|are) (<placeReference>|they|[the] {destination}) [still] (open|closed) [now|<when>]',
+        `(when|what time|how late) (does|do|is|are|will) (<place>|they)
+            (open|close|shut) [until] [<when>]
+          | (is|are) (<placeReference>|they|[the] {destination}) [still]
+            (open|closed) [now|<when>]`,
         { detail: 'hours' },
       ],
       ['(call|phone|ring) (it|them|that place)', { detail: 'phone' }],
     ],
   },
   phrases: {
-    search:
-      'search [for] | look (for|up) | [<iAm>] (looking|searching) for | find [me|us] | finding | locate',
-    whereIs: `(where|whereabouts) (is|are) [there] | how (far|close) [away] (is|are|is it to|to|am I from)
-      | <whereCan> find | [what's] the (distance to|location of)`,
-    whereCan:
-      'where ((can|could|do|should|might|would) (I|we|you) | (I|we) (can|could) | to) [go (to|and|for)]',
-    placeFor: `[<exists>|<search>|<whereIs>|<recommend>|what's] [<article>] <modifier>*
-      <placeNoun> [good|nice] [<aroundUser>] (to|for|[where] (I|we) can|that)
- | (what's <aroundUser>|what are my (options|choices)) for | (what|which) <placeNoun>`,
+    search: `search [for] | look (for|up)
+      | [<iAm>] (looking|searching) for
+      | find [me|us] | finding | locate`,
+    whatIsThere: `what [else] (is [there]|have (we|I) got|do (we|I) have|can I find)
+      | [what|which|<exists>] [any|some] <anything> [<be>]`,
+    whereIs: `(where|whereabouts) (is|are) [there]
+      | how (far|close) [away] (is|are|is it to|to|am I from)
+      | <whereCan> find
+      | [what's] the (distance to|location of)`,
+    whereCan: `where (can|could|do|should|might|would) (I|we|you) [go (to|and|for)]
+      | where ((I|we) (can|could)|to) [go (to|and|for)]`,
+    placeFor: `[<exists>|<search>|<whereIs>|<recommend>|what's] [<article>]
+        <modifier>* <placeNoun> [good|nice] [<aroundUser>]
+        (to|for|[where] (I|we) can|that)
+      | (what's <aroundUser>|what are my (options|choices)) for
+      | (what|which) <placeNoun>`,
     placeNoun: /^((place|spot|shop|store)s?|(some|any)(where|thing))$/,
-    exists:
-      '(is|are) there | [<tell>] (if|whether) there (is|are) | do you know [of] | (have you|you) got',
-    recommend:
-      '(recommend|suggest) [me] | name | [have] any (suggestions|recommendations) for',
-    desire:
-      "<iWant> | I (fancy|feel like|could (use|do with|go for)) | I'm (after|craving|dying for|in the mood for)",
-    acquire:
-      'buy | get | grab | find | have | eat | drink | pick up | sells | sell | serves | serve | has',
+    exists: `(is|are) there
+      | [<tell>] (if|whether) there (is|are)
+      | do you know [of] | (have you|you) got`,
+    recommend: `(recommend|suggest) [me] | name
+      | [have] any (suggestions|recommendations) for`,
+    desire: `<iWant>
+      | I (fancy|feel like|could (use|do with|go for))
+      | I'm (after|craving|dying for|in the mood for)`,
+    acquire: `buy | get | grab | find | have | eat | drink | pick up | sells
+      | sell | serves | serve | has`,
     locationOf: '(the|an|a) (location|address|name|names|list) (of|for)',
     be: '(is|are) [there|located|available]',
-    anything:
-      '[interesting] (anything|something|places|things|stuff|businesses|points of interest) [interesting|good|to (do|see|visit)]',
+    anything: `[interesting] (anything|something|places|things|stuff|businesses
+        |points of interest) [interesting|good|to (do|see|visit)]`,
 
-    article:
-      '[[a|the] (list|names|name) of] (the|a|an|any|some|all [[of] the]) | [a|the] list of | (kind|kinds|sort) of',
-    modifier:
-      'good | great | nice | decent | local | nearby | other | {nearest} | {ranking} | {isOpenNow}',
-    quantity:
-      'a | an | some | (cup|bottle|pint|carton|pack) of | quick | good | cold | very | so | getting | feeling',
+    article: `[[a|the] (list|names|name) of] (the|a|an|any|some|all [[of] the])
+      | [a|the] list of | (kind|kinds|sort) of`,
+    modifier: `good | great | nice | decent | local | nearby | other | {nearest}
+      | {ranking} | {isOpenNow}`,
+    quantity: `a | an | some
+      | (cup|bottle|pint|carton|pack) of
+      | quick | good | cold | very | so | getting | feeling`,
     subject: '[<article>] <modifier>* {query} | <nearSubject>',
-    nearSubject:
-      '[<article>|my] ({nearest}|nearby|local) <modifier>* {query} [(to|in) <center>]',
-    kindOfPlace:
-      '[<article>] <modifier>* {categoryQuery} | (a|an|some|any|[the] <modifier>) <modifier>* {venueQuery}',
-    searchQualifier: `[anywhere|somewhere] <placeQualifier> | [{nearest}] <toUser> | {nearest} to <center> | <when> | located | available | at | here | somewhere | anywhere
+    nearSubject: `[<article>|my] ({nearest}|nearby|local) <modifier>* {query}
+        [(to|in) <center>]`,
+    kindOfPlace: `[<article>] <modifier>* {categoryQuery}
+      | (a|an|some|any|[the] <modifier>) <modifier>* {venueQuery}`,
+    searchQualifier: `[anywhere|somewhere] <placeQualifier>
+      | [{nearest}] <toUser> | {nearest} to <center> | <when> | located
+      | available | at | here | somewhere | anywhere
       | (with|that (has|have|sells|serves)) {requirement}`,
     inArea: '(in|on|at|by) <center>',
   },

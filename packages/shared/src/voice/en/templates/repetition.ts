@@ -4,32 +4,53 @@ export const repetition: Grammar = {
   intents: {
     repeat: [
       '<repeatWord>~ <repeatCue> <repeatWord>~',
-      "what | huh | eh | say what | what's that | [I] beg [your] pardon | pardon [me] | [I'm] sorry | excuse me",
+      `what | huh | eh | say what | what's that | [I] beg [your] pardon
+        | pardon [me] | [I'm] sorry | excuse me`,
       [
-        '[repeat|what was|<say> [me]] [<the>] (last|previous|current) <instruction> [again] | (repeat|what was) [<the>] <instruction> [again] | <say> [me] <the> <instruction> again',
+        `[repeat|what was|<say> [me]] [<the>] (last|previous|current)
+            <instruction> [again]
+          | (repeat|what was) [<the>] <instruction> [again]
+          | <say> [me] <the> <instruction> again`,
         { value: 'instruction' },
       ],
     ],
     spell: [
-      '[how do (you|I)] spell [out] [<it>|the (name|street|stop|place) [name]|<listItem>] [out]',
-      "how's (that|it) (spelled|spelt|written) | what's the spelling [of (that|it)]",
+      `[how do (you|I)] spell [out]
+          [<it>|the (name|street|stop|place) [name]|<listItem>] [out]`,
+      `how's (that|it) (spelled|spelt|written)
+        | what's the spelling [of (that|it)]`,
     ],
   },
   phrases: {
-    say: 'say | saying | said | tell | telling | told | read | state | go (over|through) | give | run | explain | mention | mentioned | ask | speak',
+    say: `say | saying | said | tell | telling | told | read | state
+      | go (over|through) | give | run | explain | mention | mentioned | ask
+      | speak`,
     instruction:
       'instruction | instructions | direction | directions | turn | step',
-    repeatCue: `repeat | repeated | repeating | replay | restate | reiterate | rephrase | rewind | louder | speak up
-      | [once] again | once more | (one more|another|a second) time | <say> [me] (that|it) (over|back) | <say> [me] <the> (last|previous)
-      | you [last] (say|said|mention|ask|asked|told me) | did you tell me | (you were|were you) (saying|talking about)
-      | not [able to] (hear|catch|understand|make [that|it] out|(get|follow) (you|that|it|what)|listening|paying attention)
-      | missed (that|what|the last) | lost you [there] | play (that|it) (again|back) | what was (that|said|the (last|question)|your (last|answer|response|reply))`,
+    repeatCue: `repeat | repeated | repeating | replay | restate | reiterate
+      | rephrase | rewind | louder | speak up | [once] again | once more
+      | (one more|another|a second) time
+      | <say> [me] (that|it) (over|back)
+      | <say> [me] <the> (last|previous)
+      | you [last] (say|said|mention|ask|asked|told me)
+      | did you tell me
+      | (you were|were you) (saying|talking about)
+      | not [able to] (hear|catch|understand|make [that|it] out
+        |(get|follow) (you|that|it|what)|listening|paying attention)
+      | missed (that|what|the last)
+      | lost you [there]
+      | play (that|it) (again|back)
+      | what was (that|said|the (last|question)|your (last|answer|response|reply))`,
     /** Any other word names something else: "repeat this song". */
-    repeatWord: `<repeatCue> | <say> | <opening> | <the> | <instruction> | I | me | you | yourself | it | what | one | all
-      | is | was | am | be | do | did | can | could | have | need | want | would like | to | of | for | by | with | over | back
-      | last | previous | latest | first | whole | thing | part | bit | word | words | sentence | statement | phrase | message
-      | answer | response | reply | comment | question | announcement | information | name | street | address | number
-      | distance | list | options | time | before | earlier | <shortTime> ago | little | know | hear | heard | forgot
-      | remind | come | clearly | properly | spoken | get | more | now | loud | go | too (fast|quiet)`,
+    repeatWord: `<repeatCue> | <say> | <opening> | <the> | <instruction> | I | me
+      | you | yourself | it | what | one | all | is | was | am | be | do | did
+      | can | could | have | need | want | would like | to | of | for | by | with
+      | over | back | last | previous | latest | first | whole | thing | part
+      | bit | word | words | sentence | statement | phrase | message | answer
+      | response | reply | comment | question | announcement | information | name
+      | street | address | number | distance | list | options | time | before
+      | earlier | <shortTime> ago | little | know | hear | heard | forgot
+      | remind | come | clearly | properly | spoken | get | more | now | loud
+      | go | too (fast|quiet)`,
   },
 };

@@ -6,64 +6,87 @@ export const rides: Grammar = {
       '(<follow>|<board>) (<it>|<the> (ride|departure)) [<untilStop>] | follow',
       '(<follow>|<board>) <service> [{direction}] [<when>]',
       // "Take the bus to the museum" names no line, so it asks for a route.
-      '<follow> <service> <untilStop> | <board> ((this|that) {vehicle}|[the] [next] <namedService>|the [next] {line}) <untilStop>',
+      `<follow> <service> <untilStop>
+        | <board> ((this|that) {vehicle}|[the] [next] <namedService>
+          |the [next] {line}) <untilStop>`,
       [
-        `([<iAm>|I'll [be]] (get|getting|let me|drop me|hop) (off|out) at | my stop is | change my stop to) <rideStop>
-        | <alert> when (I|we) (get to|reach|arrive at|(am|are) (at|near)) <rideStop> | (alert|warn|notify) me (at|before) <rideStop>
-        | [[<iAm> going] [all the way] to|at] {isLastStop}`,
+        `([<iAm>|I'll [be]] (get|getting|let me|drop me|hop) (off|out) at
+            |my stop is|change my stop to) <rideStop>
+          | <alert> when (I|we) (get to|reach|arrive at|(am|are) (at|near))
+            <rideStop>
+          | (alert|warn|notify) me (at|before) <rideStop>
+          | [[<iAm> going] [all the way] to|at] {isLastStop}`,
         { value: 'alight' },
       ],
     ],
     stops_left: [
-      '[<tell>] how many [more] (stops|stations) <stopsWord>~ [(to|until|before) [(I|we) (get to|reach)] (<ownStop>|<rideStop>)]',
-      '[<tell>] how many (stops|stations) [away] is <rideStop> | (does|will) this [bus|train|tram] (stop at|go to) <rideStop>',
-      '<ask> [<the>] (next (stop|station)|stops (left|remaining|to go)) | (what|which) (stop|station) (is|comes) (next|mine)',
-      "(is (this|it|that|the next (one|stop))|when's|what's|how (far|long) [is it] (is|to|until)|are we (at|near)) my stop [yet]",
-      'is my stop (next|soon|close|coming [up]) | [<tell>] (when|where) (do I|should I|to) get off',
+      `[<tell>] how many [more] (stops|stations) <stopsWord>~
+          [(to|until|before) [(I|we) (get to|reach)] (<ownStop>|<rideStop>)]`,
+      `[<tell>] how many (stops|stations) [away] is <rideStop>
+        | (does|will) this [bus|train|tram] (stop at|go to) <rideStop>`,
+      `<ask> [<the>] (next (stop|station)|stops (left|remaining|to go))
+        | (what|which) (stop|station) (is|comes) (next|mine)`,
+      `(is (this|it|that|the next (one|stop))|when's|what's
+          |how (far|long) [is it] (is|to|until)|are we (at|near)) my stop [yet]`,
+      `is my stop (next|soon|close|coming [up])
+        | [<tell>] (when|where) (do I|should I|to) get off`,
       [
-        "(what|which) (stop|station) (is (this|it)|was that|(are we|am I) (at|in)) | what's (this|the current) (stop|station)",
+        `(what|which) (stop|station) (is (this|it)|was that|(are we|am I) (at|in))
+          | what's (this|the current) (stop|station)`,
         { value: 'current' },
       ],
     ],
     describe_ride: [
-      '[<tell>] (what|which) <anyVehicle> (is this|(am I|are we|<iAm>) (on|taking|riding|following|waiting for))',
-      '(am I on|is this) the right <anyVehicle> | where (is|does) this <anyVehicle> (go|going|headed|heading) [to]',
+      `[<tell>] (what|which) <anyVehicle>
+          (is this|(am I|are we|<iAm>) (on|taking|riding|following|waiting for))`,
+      `(am I on|is this) the right <anyVehicle>
+        | where (is|does) this <anyVehicle> (go|going|headed|heading) [to]`,
     ],
     on_board: [
-      '[(I|we) [am|are|have] [now|already]] (on board|aboard|boarded|got on) [<ride>]',
+      `[(I|we) [am|are|have] [now|already]] (on board|aboard|boarded|got on)
+          [<ride>]`,
       '<iAm> [now|already] on [<ride>]',
     ],
     not_on_board: [
-      '<iAm> not on (board|<ride>) [yet] | <iAm> still (waiting|at the (stop|station)|on the platform) | not on board',
+      `<iAm> not on (board|<ride>) [yet]
+        | <iAm> still (waiting|at the (stop|station)|on the platform)
+        | not on board`,
     ],
     later_vehicle: [
-      '(<iAm> on|(I|we) (got on|took|caught|boarded)) (another|(a|an|the) (later|earlier|different|next|wrong)) (one|<anyVehicle>)',
+      `(<iAm> on|(I|we) (got on|took|caught|boarded))
+          (another|(a|an|the) (later|earlier|different|next|wrong))
+          (one|<anyVehicle>)`,
     ],
     at_stop: [
-      "(we're [now] at|this (stop|station) is|they [just] (announced|said|called)) [the] {stop}",
+      `(we're [now] at|this (stop|station) is|they [just] (announced|said|called))
+          [the] {stop}`,
     ],
     got_off: [
-      '(I|we) [am|are|have] [already] ([got|gotten|stepped] off [<ride>]|left <the> <anyVehicle>)',
+      `(I|we) [am|are|have] [already]
+          ([got|gotten|stepped] off [<ride>]|left <the> <anyVehicle>)`,
     ],
     missed_ride: [
-      "[I|we] [have] missed (it|<the> (<anyVehicle>|<lineCode>)) | I didn't (get on [<ride>]|(catch|make) <the> <anyVehicle>) | <ride> (left|went) without (me|us)",
+      `[I|we] [have] missed (it|<the> (<anyVehicle>|<lineCode>))
+        | I didn't (get on [<ride>]|(catch|make) <the> <anyVehicle>)
+        | <ride> (left|went) without (me|us)`,
       "(<follow>|<board>|[I'll] wait for) the next (one|departure)",
     ],
   },
   phrases: {
     follow: 'follow | track',
-    board:
-      "[I'll] (take|catch|ride|board|get on|hop on) | I'll get | <iAm> (taking|catching|getting on)",
+    board: `[I'll] (take|catch|ride|board|get on|hop on)
+      | I'll get
+      | <iAm> (taking|catching|getting on)`,
     alert: '(tell|alert|warn|notify) me | wake me [up] | let me know',
-    anyVehicle:
-      'bus | train | tram | subway | trolley | ferry | boat | line | vehicle | ride',
+    anyVehicle: `bus | train | tram | subway | trolley | ferry | boat | line
+      | vehicle | ride`,
     ride: '<it> | [<the>] <anyVehicle>',
     rideStop: '[the] {stop} | {isLastStop}',
     untilStop: '(to|until|as far as|and get off at) <rideStop>',
     ownStop:
       '(my|our) (stop|destination) | mine | (I|we) (get off|arrive|get there)',
-    stopsWord:
-      'are | is | there | it | do | I | we | have | got | left | more | remain | remaining | to go | still',
+    stopsWord: `are | is | there | it | do | I | we | have | got | left | more
+      | remain | remaining | to go | still`,
   },
   slots: {
     isLastStop: [

@@ -7,21 +7,24 @@ export const savedPlaces: Grammar = {
       'save [<asLabel>] | (save|bookmark) <namedPlace> [<asLabel>]',
       '<save> (<placeReference>|{here}) [for later] [<asLabel>]',
       '(<save>|add|put) <editedPlace> (to|in) <savedList> [<asLabel>]',
-      '(set|make) (<placeReference>|{here}) [as] [my] {personalLabel} | set <namedPlace> as [my] {personalLabel}',
+      `(set|make) (<placeReference>|{here}) [as] [my] {personalLabel}
+        | set <namedPlace> as [my] {personalLabel}`,
     ],
     list_saved_places: [
       "(list|read|tell|what are|what's in) [me|out] [all] <savedList>",
       '(what|which) [places] (have I|did I|do I have) (save|saved)',
     ],
     list_recent_places: [
-      '<ask> [<the>] (recents|recent (places|destinations)) | where have I been (recently|lately)',
+      `<ask> [<the>] (recents|recent (places|destinations))
+        | where have I been (recently|lately)`,
     ],
     rename_place: [
       '(call|name|label) (it|that place|{here}) {label}',
       '(rename|change the name of) [<editedPlace>] [(to|as) {label}]',
     ],
     annotate_place: [
-      '(add|leave|put|write|attach) [<the>|another] note <noteDetails> | annotate <editedPlace>',
+      `(add|leave|put|write|attach) [<the>|another] note <noteDetails>
+        | annotate <editedPlace>`,
       [
         '(set|change|edit|update|replace) [<the>] note <noteDetails>',
         { value: 'replace' },
@@ -32,11 +35,13 @@ export const savedPlaces: Grammar = {
       ],
     ],
     delete_place: [
-      '<delete> <editedPlace> [from <savedList>] | forget (<namedPlace>|{here}|<editedPlace> from <savedList>)',
+      `<delete> <editedPlace> [from <savedList>]
+        | forget (<namedPlace>|{here}|<editedPlace> from <savedList>)`,
     ],
     share_place: ['share (<placeReference>|[the] {destination})'],
     undo: [
-      'undo [<it>|[the|my] last (change|edit)] | (bring|put|change) it back | restore (it|that)',
+      `undo [<it>|[the|my] last (change|edit)]
+        | (bring|put|change) it back | restore (it|that)`,
     ],
   },
   phrases: {
@@ -44,11 +49,12 @@ export const savedPlaces: Grammar = {
     delete: 'delete | remove | erase | unsave | get rid of',
     savedList:
       '[<the>] (saved [places|locations|list]|places|favorites|bookmarks)',
-    editedPlace:
-      '<place> | {here} | [<the>] (saved place|place|favorite|bookmark) [[called|named] {destination}]',
+    editedPlace: `<place> | {here}
+      | [<the>] (saved place|place|favorite|bookmark)
+        [[called|named] {destination}]`,
     asLabel: '(as|under|and (call|name) it) (my {personalLabel}|{label})',
-    noteDetails:
-      '[(to|for|on) <editedPlace>] [<saying> {note}] | (to|for|on) [the|my] {destination} {note}',
+    noteDetails: `[(to|for|on) <editedPlace>] [<saying> {note}]
+      | (to|for|on) [the|my] {destination} {note}`,
     saying: 'saying | (that|which) (says|reads) | to say',
   },
   slots: {

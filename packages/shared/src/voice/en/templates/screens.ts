@@ -3,10 +3,13 @@ import type { Grammar } from '../../types';
 export const screens: Grammar = {
   intents: {
     open_screen: [
-      '<open> [<the>] {screen} [<screenNoun>] | [<the>] {screen} <screenNoun> | [<the>] {unambiguousScreen}',
+      `<open> [<the>] {screen} [<screenNoun>]
+        | [<the>] {screen} <screenNoun>
+        | [<the>] {unambiguousScreen}`,
       // "Go to home" is a destination.
       [
-        '[<open>] [the] (home|main|start|navigate) (screen|page|tab|menu) | open (home|navigate)',
+        `[<open>] [the] (home|main|start|navigate) (screen|page|tab|menu)
+          | open (home|navigate)`,
         { screen: 'home' },
       ],
       [
@@ -15,7 +18,9 @@ export const screens: Grammar = {
       ],
       // These actions are completed only on their screens.
       [
-        '(buy|purchase|start|get|renew|cancel|end|stop|restore) [<the>] (<subscription>|purchases) | subscribe | unsubscribe',
+        `(buy|purchase|start|get|renew|cancel|end|stop|restore) [<the>]
+            (<subscription>|purchases)
+          | subscribe | unsubscribe`,
         { screen: 'subscription' },
       ],
       [
@@ -23,18 +28,26 @@ export const screens: Grammar = {
         { screen: 'delete_account' },
       ],
       [
-        '(sign|log) [me] (out|off) | logout | change my password | confirm my (email|e-mail) [address]',
+        `(sign|log) [me] (out|off) | logout | change my password
+          | confirm my (email|e-mail) [address]`,
         { screen: 'account' },
       ],
     ],
     subscription_status: [
-      '[<tell>] when (does|will|is) <the> <subscription> (end|expire|renew|run out|over|up|due)',
-      '[<tell>] how (long|many days|much time) [is|are|do I have] [left] (on|in|of|until) <the> <subscription> [ends]',
-      "<ask> [<the>] <subscription> status | (what's|check) <the> <subscription> | am I subscribed | is <the> <subscription> [still] (active|over)",
+      `[<tell>] when (does|will|is) <the> <subscription>
+          (end|expire|renew|run out|over|up|due)`,
+      `[<tell>] how (long|many days|much time) [is|are|do I have] [left]
+          (on|in|of|until) <the> <subscription> [ends]`,
+      `<ask> [<the>] <subscription> status
+        | (what's|check) <the> <subscription>
+        | am I subscribed
+        | is <the> <subscription> [still] (active|over)`,
     ],
   },
   phrases: {
-    open: 'open [up] | show [me] | view | display | (go|switch|return|take me) [back] to | back to | bring up | manage',
+    open: `open [up] | show [me] | view | display
+      | (go|switch|return|take me) [back] to
+      | back to | bring up | manage`,
     screenNoun: 'screen | page | tab | menu | settings',
     subscription: '[free] (subscription|trial)',
   },

@@ -6,55 +6,85 @@ import { readNumber } from '../text/slotReaders';
 export const sentence: Grammar = {
   phrases: {
     sentence: '<opening>~ {command} <closing>~',
-    nameReply:
-      '<opening>~ [<nameIntroduction>] [to|at] <place> <routeQualifier>* <closing>~',
-    nameIntroduction: `[<iAm>|I'll [be]] (go|going|get|head|heading|headed|traveling|riding|get off|getting off)
-      | it's | that's | my stop is | I (said|mean|meant|want) | make it | (what|how) about | try`,
+    nameReply: `<opening>~ [<nameIntroduction>] [to|at] <place> <routeQualifier>*
+        <closing>~`,
+    nameIntroduction: `[<iAm>|I'll [be]] (go|going|get|head|heading|headed
+        |traveling|riding|get off|getting off)
+      | it's | that's | my stop is | I (said|mean|meant|want) | make it
+      | (what|how) about | try`,
 
     opening: '<interjection> | <politeRequest> | <intention> | <circumstance>',
-    interjection: `hey | hi | hello | good (morning|afternoon|evening) | ok | all right | right | um | uh | er | oh | ah | hmm
-      | oops | well | so | and | but | then | now | actually | just | quick [question] | quickly | kindly | please | maybe
-      | also | [I'm] sorry | excuse me | pardon [me] | yes | yeah | sure | no | nope | great | wait | (hold|hang) on
-      | never mind | nevermind | on second thought | I [have] changed my mind | thanks | thank you
-      | that was a mistake | <assistantName>`,
+    interjection: `hey | hi | hello
+      | good (morning|afternoon|evening)
+      | ok | all right | right | um | uh | er | oh | ah | hmm | oops | well | so
+      | and | but | then | now | actually | just | quick [question] | quickly
+      | kindly | please | maybe | also | [I'm] sorry | excuse me | pardon [me]
+      | yes | yeah | sure | no | nope | great | wait | (hold|hang) on
+      | never mind | nevermind | on second thought | I [have] changed my mind
+      | thanks | thank you | that was a mistake | <assistantName>`,
     assistantName:
       'shoreline | [voice] assistant | ai | computer | siri | alexa | google',
-    politeRequest: `(can|could|would|will|may) you [mind|be able to|be so kind as to] | do you (mind|think you (can|could))
-      | are you able to | (is it|would it be) possible [for you] to | is there (a|any) way (to|I can|you can|you could)
-      | (<iWant>|I'm going to need|(can|could) I (get|ask)) [for] you to | I'd (like|love|appreciate) it if you [would|could]
-      | I (was|am) wondering [if you (can|could)] | I wonder [if you (can|could)] | (can|could|may|shall) (I|we)
-      | [<iWant> [some]] (help|assist) [me] [to|with|in] | go ahead and | try (to|and) | let's
+    politeRequest: `(can|could|would|will|may) you
+        [mind|be able to|be so kind as to]
+      | do you (mind|think you (can|could))
+      | are you able to
+      | (is it|would it be) possible [for you] to
+      | is there (a|any) way (to|I can|you can|you could)
+      | (<iWant>|I'm going to need|(can|could) I (get|ask)) [for] you to
+      | I'd (like|love|appreciate) it if you [would|could]
+      | I (was|am) wondering [if you (can|could)]
+      | I wonder [if you (can|could)]
+      | (can|could|may|shall) (I|we)
+      | [<iWant> [some]] (help|assist) [me] [to|with|in]
+      | go ahead and | try (to|and) | let's
       | you (can|should|need to|have to)`,
-    intention: `(<iWant>|<iHave>|I wish|<iAm> (trying|hoping|looking|ready)|want) to | (I|we) (must|should)
-      | I'd (rather|prefer to) | I (think|guess) | [it's] time to`,
-    circumstance: `<iAm> [a (bit|little)|so|very|totally|completely] (lost|tired|blind|confused|[running] late|in a (hurry|rush)
-        |new (here|in town|to (the|this) area)|hungry|starving|thirsty|done here) | I was distracted
-      | (it's|it was) [too|very|so|getting] (late|loud|noisy|dark|cold|raining) [[in|out] here]`,
-    closing: `please | thanks [a lot] | thank you [very much] | cheers | for (me|us) | [right|for] now | (right|straight) away
-      | immediately | at once | asap | as (soon|fast|quickly) as (possible|you can) | quickly | urgently | exactly | currently
-      | (at|right) (the|this) (moment|time|minute) | instead | then | ok | <assistantName> | actually | anyway | though | sorry
-      | if (you (can|could|would|don't mind)|possible|that's (ok|all right)) | (will|would|can|could) you [help [me]|tell me]
+    intention: `(<iWant>|<iHave>|I wish|<iAm> (trying|hoping|looking|ready)|want)
+        to
+      | (I|we) (must|should) | I'd (rather|prefer to) | I (think|guess)
+      | [it's] time to`,
+    circumstance: `<iAm> [a (bit|little)|so|very|totally|completely]
+        (lost|tired|blind|confused|[running] late|in a (hurry|rush)
+        |new (here|in town|to (the|this) area)|hungry|starving|thirsty
+        |done here)
+      | I was distracted
+      | (it's|it was) [too|very|so|getting] (late|loud|noisy|dark|cold|raining)
+        [[in|out] here]`,
+    closing: `please | thanks [a lot] | thank you [very much] | cheers
+      | for (me|us) | [right|for] now | (right|straight) away | immediately
+      | at once | asap
+      | as (soon|fast|quickly) as (possible|you can)
+      | quickly | urgently | exactly | currently
+      | (at|right) (the|this) (moment|time|minute)
+      | instead | then | ok | <assistantName> | actually | anyway | though
+      | sorry
+      | if (you (can|could|would|don't mind)|possible|that's (ok|all right))
+      | (will|would|can|could) you [help [me]|tell me]
       | do you know | I [have] changed my mind | <circumstance> | because ...`,
 
     iAm: "I'm | we're",
     iHave: '(I|we) (have|have got|got)',
-    iWant:
-      "(I|we) (want|wanted|need|would like|would love|require) | I'm (needing|wanting|in need of)",
-    tell: `(tell|show|give|read|get|find|telling|showing|giving|finding|remind) [me|us] | (find|figure|work) out
-      | let me (know|see|hear|have) | know | see | hear | have | list | display | check | provide [me] [with]
-      | (bring|pull|look) up | <iWant> | do you (know|have) | do you happen to know | any idea`,
+    iWant: `(I|we) (want|wanted|need|would like|would love|require)
+      | I'm (needing|wanting|in need of)`,
+    tell: `(tell|show|give|read|get|find|telling|showing|giving|finding|remind)
+        [me|us]
+      | (find|figure|work) out
+      | let me (know|see|hear|have)
+      | know | see | hear | have | list | display | check | provide [me] [with]
+      | (bring|pull|look) up | <iWant> | do you (know|have)
+      | do you happen to know | any idea`,
     ask: "[<tell>] [what's|what are|which is]",
     the: 'the | my | this | that | a | an | our | your',
     it: 'it | (this|that) [one]',
-    shortTime:
-      '(a|one) (moment|minute|second|sec|bit|while) | a (few|couple of) (minutes|seconds)',
-    choose:
-      "[I'll] (choose|pick|select|take|use|try|have|do|go (with|for)) | <iWant> | I (prefer|said|mean|meant) | (give|show) me | switch to | (what|how) about",
+    shortTime: `(a|one) (moment|minute|second|sec|bit|while)
+      | a (few|couple of) (minutes|seconds)`,
+    choose: `[I'll] (choose|pick|select|take|use|try|have|do|go (with|for))
+      | <iWant> | I (prefer|said|mean|meant) | (give|show) me | switch to
+      | (what|how) about`,
 
     smallNumber: /^\d{1,2}$/,
     ordinalNumber: /^\d{1,2}(st|nd|rd|th)$/,
-    listItem:
-      '[the] {ordinal} [one|option|result|place|choice] | (number|option|choice) {position}',
+    listItem: `[the] {ordinal} [one|option|result|place|choice]
+      | (number|option|choice) {position}`,
   },
   slots: {
     ordinal: [

@@ -4,34 +4,47 @@ export const settings: Grammar = {
   intents: {
     set_speech_rate: [
       [
-        `[<speak>] [<degree>] (faster|quicker|more quickly) | speed [it] up [<degree>] | [you're|you] [<speak>] [<degree>] too (slow|slowly)
-        | (<increase>|faster|speed up) <rate> | [<set>] <rate> [<degree>] (up|higher|faster)`,
+        `[<speak>] [<degree>] (faster|quicker|more quickly)
+          | speed [it] up [<degree>]
+          | [you're|you] [<speak>] [<degree>] too (slow|slowly)
+          | (<increase>|faster|speed up) <rate>
+          | [<set>] <rate> [<degree>] (up|higher|faster)`,
         { value: 'increase' },
       ],
       [
-        `[<speak>] [<degree>] (slower|[more] slowly) | [<tooFast>] slow [it] down [<degree>] | <tooFast>
-        | (<decrease>|slower|slow [down]) <rate> | [<set>|slow] <rate> [<degree>] (down|lower|slower)`,
+        `[<speak>] [<degree>] (slower|[more] slowly)
+          | [<tooFast>] slow [it] down [<degree>]
+          | <tooFast>
+          | (<decrease>|slower|slow [down]) <rate>
+          | [<set>|slow] <rate> [<degree>] (down|lower|slower)`,
         { value: 'decrease' },
       ],
       '[<set>] <rate> <toValue> {extreme}',
       [
-        '[<set>] <rate> <toValue> (normal|default|one) | [<speak> at] (normal|default|reset) <rate> | <speak> normally',
+        `[<set>] <rate> <toValue> (normal|default|one)
+          | [<speak> at] (normal|default|reset) <rate>
+          | <speak> normally`,
         { value: '1' },
       ],
     ],
     set_verbosity: [
-      '[<set>] <verbosity> <toValue> {verbosity} | [<set>|give me] [to] {verbosity} (<verbosity>|mode) | (be|keep it) {verbosity}',
+      `[<set>] <verbosity> <toValue> {verbosity}
+        | [<set>|give me] [to] {verbosity} (<verbosity>|mode)
+        | (be|keep it) {verbosity}`,
       [
-        '(<increase>|longer|give me more) <verbosity> | (say|talk) more | be more detailed',
+        `(<increase>|longer|give me more) <verbosity>
+          | (say|talk) more | be more detailed`,
         { value: 'increase' },
       ],
       [
-        '(<decrease>|shorter|give me (less|fewer)) <verbosity> | (say|talk|speak) less | you talk too much',
+        `(<decrease>|shorter|give me (less|fewer)) <verbosity>
+          | (say|talk|speak) less | you talk too much`,
         { value: 'decrease' },
       ],
     ],
     set_units: [
-      '[<set>|I prefer] [<distances>] [to|in] {units} [units|system] [(instead of|not) (meters|feet|miles|kilometers)]',
+      `[<set>|I prefer] [<distances>] [to|in] {units} [units|system]
+          [(instead of|not) (meters|feet|miles|kilometers)]`,
       '(give|tell|say|show|measure) [me] [<distances>] in {units}',
     ],
     set_speech_channel: [
@@ -40,12 +53,14 @@ export const settings: Grammar = {
         { value: 'screenReader' },
       ],
       [
-        "(use|<speak> (with|in)) (your|Shoreline's) own voice | (stop using|don't use) <screenReader>",
+        `(use|<speak> (with|in)) (your|Shoreline's) own voice
+          | (stop using|don't use) <screenReader>`,
         { value: 'tts' },
       ],
     ],
     set_appearance: [
-      '[<enable>|<set>] [to] [the] {appearance} (mode|theme|appearance) [on] | [<set>] [<the>] (theme|appearance) <toValue> {appearance}',
+      `[<enable>|<set>] [to] [the] {appearance} (mode|theme|appearance) [on]
+        | [<set>] [<the>] (theme|appearance) <toValue> {appearance}`,
       ['<disable> dark mode | [turn] dark mode off', { value: 'light' }],
     ],
     set_avoid_stairs: [
@@ -54,7 +69,8 @@ export const settings: Grammar = {
         { value: 'on' },
       ],
       [
-        "(allow|don't avoid|stop avoiding|I can (use|take)) <stairs> | <stairs> are (fine|ok)",
+        `(allow|don't avoid|stop avoiding|I can (use|take)) <stairs>
+          | <stairs> are (fine|ok)`,
         { value: 'off' },
       ],
     ],
@@ -63,7 +79,8 @@ export const settings: Grammar = {
       ["(don't prefer|stop preferring) <signals>", { value: 'off' }],
     ],
     set_walking_pace: [
-      '[<set>] [<the>] (walking (pace|speed)|pace) <toValue> {pace} | I walk {pace}',
+      `[<set>] [<the>] (walking (pace|speed)|pace) <toValue> {pace}
+        | I walk {pace}`,
     ],
   },
   phrases: {
@@ -71,17 +88,18 @@ export const settings: Grammar = {
     toValue: '[back] [to|at|on] [the]',
     enable:
       '(turn|switch|put) on | enable | activate | start | begin | resume | use',
-    disable:
-      '(turn|switch|shut) off | disable | deactivate | stop | end | quit | exit | cancel | pause',
+    disable: `(turn|switch|shut) off | disable | deactivate | stop | end | quit
+      | exit | cancel | pause`,
     increase: 'increase | raise | boost | turn up | more | higher',
     decrease: 'decrease | reduce | lower | turn down | less | fewer',
     degree: 'a [little] (bit|little|lot) | much | even | way | far',
 
     speak: '(speak|speaking|talk|talking|read) [to me]',
     tooFast: "[you're|you] [<speak>] [<degree>] too (fast|quickly) [for me]",
-    rate: '[the (speed|rate) of] [<the>] (speech|speaking|talking|voice) [rate|speed] | [<the>] speed',
-    verbosity:
-      '[<the>] (verbosity | announcements | instructions | (detail|details) [level])',
+    rate: `[the (speed|rate) of] [<the>] (speech|speaking|talking|voice)
+        [rate|speed]
+      | [<the>] speed`,
+    verbosity: `[<the>] (verbosity|announcements|instructions|(detail|details) [level])`,
     distances: '[<the>] (units|distance|distances)',
     screenReader:
       '[<the>] (screen reader|voiceover|voice over|talkback|talk back)',

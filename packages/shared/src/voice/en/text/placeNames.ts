@@ -2,10 +2,6 @@
 
 import { getNameKey, normalizeSearchText } from '../../../places';
 
-const PATTERN_BY_PERSONAL_LABEL = {
-  home: /^(my (home|house|place|apartment|flat)|home)$/,
-  work: /^(my (work|office|job|workplace)|work)$/,
-};
 const STOP_SUFFIX_PATTERN = /( (bus|train|subway|t))? (station|stop|terminal)$/;
 const NON_TRANSIT_STATION_PATTERN = /\b(gas|petrol|fire|police) station$/;
 
@@ -14,9 +10,9 @@ export const STREET_TYPE_STEMS = ['sq', 'st', 'ave', 'rd', 'ctr', 'cir'];
 
 /** Returns the label for a name that only a saved place can resolve, such as "my house". */
 export function findPersonalLabel(name: string): 'home' | 'work' | undefined {
-  return (['home', 'work'] as const).find(label =>
-    PATTERN_BY_PERSONAL_LABEL[label].test(name)
-  );
+  if (/^(my (home|house|place|apartment|flat)|home)$/.test(name)) return 'home';
+  if (/^(my (work|office|job|workplace)|work)$/.test(name)) return 'work';
+  return undefined;
 }
 
 export function removePossessive(name: string): string {

@@ -125,7 +125,7 @@ export function reportMissingDeparture(
     stop
       ? t('voice.transit.from', { name: stop })
       : t('voice.transit.nearUser'),
- destination && t('voice.transit.to', { name: destination }),
+    destination && t('voice.transit.to', { name: destination }),
   ];
   const text = t('voice.transit.notFound', {
     description: description.filter(Boolean).join(' '),

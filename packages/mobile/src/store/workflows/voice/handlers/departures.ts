@@ -118,12 +118,22 @@ async function searchDepartures(
 }
 
 /** A name that no stop near the user has is a stop farther along their lines, or else a place. */
-async function searchFromDistantStop(request: VoiceRequest, turn: Turn): Promise<Answer | null> {
+async function searchFromDistantStop(
+  request: VoiceRequest,
+  turn: Turn
+): Promise<Answer | null> {
   const { line, mode, stop } = request.slots;
-  const [candidate] = await findDepartures({ slots: { line, mode, destination: stop } }, turn);
+  const [candidate] = await findDepartures(
+    { slots: { line, mode, destination: stop } },
+    turn
+  );
   const call = candidate?.alightingCall;
   if (!call) return withAnchor('stop', searchDepartures)(request, turn);
-  const place = toStopDestination({ ...call, gtfsId: call.stopId, mode: candidate.departure.mode });
+  const place = toStopDestination({
+    ...call,
+    gtfsId: call.stopId,
+    mode: candidate.departure.mode,
+  });
   return searchDepartures({ ...request, anchors: { stop: place } }, turn);
 }
 

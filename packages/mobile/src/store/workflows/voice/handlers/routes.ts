@@ -96,7 +96,8 @@ function requireCurrentRoutes(handleRequest: HandleRequest): HandleRequest {
   return (request, turn) => {
     const { answer, place } = turn.dialogue;
     const isPreview = answer?.question?.confirmation?.intent === 'navigate_to';
-    const hasRoutes = !isPreview && (isAboutJourney(turn) || isAboutOfferedRoute(turn));
+    const hasRoutes =
+      !isPreview && (isAboutJourney(turn) || isAboutOfferedRoute(turn));
     return place && !hasRoutes
       ? { text: '', question: askForRouteFromHere(place, turn) }
       : handleRequest(request, turn);
@@ -122,7 +123,9 @@ async function chooseRoute(request: VoiceRequest, turn: Turn): Promise<Answer> {
   const { slots } = request;
   const { destination } = selectJourney(turn.getState());
   if (destination && isAboutJourney(turn))
-    return slots.ordinal === undefined ? offerRoutes(destination, slots, turn) : compareRoutes(request, turn);
+    return slots.ordinal === undefined
+      ? offerRoutes(destination, slots, turn)
+      : compareRoutes(request, turn);
   if (!selectSelectedRoute(turn.getState())) return describeMissingRoutes(turn);
   return applyRouteSelection(slots, turn)
     ? offerSelectedRoute(turn)
