@@ -54,8 +54,8 @@ describe('session', () => {
     await startSampleJourney(app);
     await app.runtime.http.post('/auth/sign-out');
 
-    await app.dispatch(speakCurrentLocation());
-    await app.dispatch(speakCurrentLocation());
+    await app.runAction(() => app.dispatch(speakCurrentLocation()));
+    await app.runAction(() => app.dispatch(speakCurrentLocation()));
     await app.finishSpeech();
 
     expect(
