@@ -97,6 +97,7 @@ const arrivalSiteSchema = z.discriminatedUnion('type', [
     type: z.enum([
       'outdoor',
       'approximate_address',
+      'grounds',
       'park_entrance',
       'park',
       'water',

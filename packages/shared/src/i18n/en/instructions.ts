@@ -196,8 +196,10 @@ export const instructions = {
     site: {
       approximate_address:
         'This address is approximate: it is estimated from nearby house numbers.',
+      grounds:
+        'The route ends where the street passes through its grounds. The door is not mapped.',
       park_entrance: 'The route ends at an entrance, where a path leads in.',
-      park: 'The route ends on a path close to it. No entrance is mapped.',
+      park: 'The route ends on the nearest path. No entrance is mapped.',
       water: 'The route ends beside the water, on the nearest path.',
       street: 'The route ends where it reaches this street, not at an address.',
       roadside: 'The route ends at the side of the road.',
@@ -207,6 +209,7 @@ export const instructions = {
     },
     shortSite: {
       approximate_address: 'Approximate address',
+      grounds: 'In its grounds · door not mapped',
       park_entrance: 'A path leads in',
       park: 'No entrance mapped',
       water: 'Beside the water',

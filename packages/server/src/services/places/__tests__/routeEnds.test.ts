@@ -32,10 +32,22 @@ function createTownMap() {
     ...createAddressTags('18', 'Main Street'),
   });
   map.addArea(listSquareCorners([210, 20], 80), {
-    building: 'yes',
     amenity: 'hospital',
     name: 'Infirmary',
     ...createAddressTags('30', 'Main Street'),
+  });
+  map.addWay(
+    [
+      [200, 500],
+      [220, 50],
+      [280, 50],
+    ],
+    { highway: 'residential', name: 'Ward Lane' }
+  );
+  map.addArea(listSquareCorners([1000, -20], 200), {
+    amenity: 'college',
+    name: 'Polytechnic',
+    ...createAddressTags('90', 'Main Street'),
   });
   map.addNode([110, 30], createAddressTags('10', 'Main Street'));
   map.addNode([60, 10], { tourism: 'artwork', name: 'Anchor' });
@@ -94,6 +106,11 @@ describe('the end of a route to a search result', () => {
       'Your destination is on your left, about 20 meters away. The door is not mapped.',
     ],
     [
+      'Polytechnic',
+      [1100, 0],
+      'The route ends where the street passes through its grounds. The door is not mapped.',
+    ],
+    [
       'Anchor',
       [60, 0],
       'Your destination is on your left, about 10 meters away.',
@@ -111,7 +128,7 @@ describe('the end of a route to a search result', () => {
     [
       'Rose Lawn',
       [900, 0],
-      'The route ends on a path close to it. No entrance is mapped.',
+      'The route ends on the nearest path. No entrance is mapped.',
     ],
     [
       'Mill Pond',

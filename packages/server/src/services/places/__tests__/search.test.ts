@@ -218,7 +218,9 @@ describe('search by a pasted or spoken address', () => {
     '221 Park Rd, Riverton, MA 02116',
     '221 Park Road Riverton MA 02116',
     '221 Park Rd Apt 4B',
+    '221 park apt 4',
     '221 Park Road #201',
+    '#201-221 Park Road',
     'Flat 201, 221 Park Road',
     '2nd floor, 221 Park Road, Seaton AB1 2CD, Scotland',
     'Riverton Eye Clinic, 221 Park Road',
@@ -227,6 +229,17 @@ describe('search by a pasted or spoken address', () => {
     'two twenty one park road',
   ])('finds the house in %j', async queryText => {
     expect(await searchNames(queryText)).toEqual(['221 Park Road']);
+  });
+
+  it('offers both houses when either number can be the unit', async () => {
+    expect(await searchNames('201/221 Park Road')).toEqual([
+      '201 Park Road',
+      '221 Park Road',
+    ]);
+  });
+
+  it('finds places near an address', async () => {
+    expect(await searchNames('bakery near 301 Park Road')).toEqual(['Crumbs']);
   });
 
   it('finds only the branch of a business that is at the address', async () => {

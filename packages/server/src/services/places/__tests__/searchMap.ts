@@ -41,6 +41,7 @@ const PLACE_TAGS: OsmTags[] = [
   { amenity: 'car_wash', name: 'Kwiksave' },
   { shop: 'supermarket', name: 'Kwiksave Extra' },
   { place: 'neighbourhood', name: 'Park Road' },
+  { amenity: 'bar', name: 'Farmacia' },
   { building: 'yes', name: 'Leighton Hall' },
   { natural: 'water', water: 'pond', name: 'Mill Pond' },
 ];

@@ -8,8 +8,8 @@ export const MatchTier = {
   prefixes: 2,
   wholeWithTypo: 3,
   wordsWithTypo: 4,
-  fragments: 5,
-  wholeBySound: 6,
+  wholeBySound: 5,
+  fragments: 6,
   wordsBySound: 7,
   none: 8,
 } as const;

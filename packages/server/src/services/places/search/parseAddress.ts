@@ -5,6 +5,8 @@ export interface ParsedAddress {
   number: number;
   /** `number` and what follows it, as in "12A" or "12-14". */
   houseNumber: string;
+  /** The 12 of "4/12 Main Street", where either number can be the unit. */
+  lastNumber?: number;
 }
 
 const STREET = '(?<street>.*\\p{L}.*)';
@@ -15,7 +17,7 @@ const ADDRESS_PATTERNS = [
   // "12 A Main Street"
   `(?<house>\\d{1,6} (?:\\p{L}|bis)) ${STREET}`,
   // "12-14 Main Street", "12, 12A Main Street"
-  `(?<house>\\d{1,6}\\p{L}?(?: \\d+\\p{L}?)+) ${STREET}`,
+  `(?<house>\\d{1,6}\\p{L}?(?: (?<last>\\d{1,6})\\p{L}?)+) ${STREET}`,
   // "Kerkstraat 12", "Kerkstraat 12 a", "Kirkkokatu 12 B 7"
   '(?<street>.*?\\p{L}\\p{M}*) (?<house>\\d{1,6}(?: ?(?:\\p{L}{1,2}|bis))?(?: \\d+)?)',
 ].map(source => new RegExp(`^(?:number |no )?${source}$`, 'u'));
@@ -61,6 +63,7 @@ export function parseAddress(normalizedText: string): ParsedAddress[] {
     return {
       streetText: groups.street,
       number: parseInt(groups.house, 10),
+      lastNumber: groups.last ? Number(groups.last) : undefined,
       houseNumber: groups.house
         .replace(/ (?=\d)/g, '-')
         .replaceAll(' ', '')

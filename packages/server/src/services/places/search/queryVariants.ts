@@ -1,5 +1,6 @@
 import { normalizeSearchText, removeFillerWords } from '@shoreline/shared';
 import { group } from 'd3-array';
+import { removeUnits } from './parseAddress';
 
 export interface QueryVariant {
   text: string;
@@ -67,6 +68,8 @@ function* generateVariants(
   };
   yield variant;
   variant = { ...variant, text: removeFillerWords(variant.text) };
+  yield variant;
+  variant = { ...variant, text: removeUnits(variant.text), isTruncated: true };
   yield variant;
   for (let suffixCount = 0; suffixCount < MAX_SUFFIX_COUNT; suffixCount++) {
     variant = removeSuffix(variant, knownLocalities) ?? variant;

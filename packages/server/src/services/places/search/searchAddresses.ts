@@ -59,6 +59,28 @@ async function findHouses(
   );
 }
 
+/** Without a house numbered "4/12", returns both 4 and 12. */
+async function findHousesOfEitherNumber(
+  context: SearchContext,
+  spellings: string[],
+  address: ParsedAddress
+): Promise<AddressRow[]> {
+  const { lastNumber, houseNumber } = address;
+  const rows = await findHouses(context, spellings, address);
+  const isExact = rows.some(
+    row =>
+      normalizeAddressText(row.house_number) ===
+      normalizeAddressText(houseNumber)
+  );
+  if (isExact || lastNumber === undefined) return rows;
+  const lastAddress = {
+    ...address,
+    number: lastNumber,
+    houseNumber: String(lastNumber),
+  };
+  return [...rows, ...(await findHouses(context, spellings, lastAddress))];
+}
+
 async function estimateHouses(
   { db, index }: SearchContext,
   spellings: string[],
@@ -87,9 +109,9 @@ export async function searchAddresses(
   if (!bestParse || bestParse.tier === MatchTier.none) return NO_RESULTS;
   const { address, tier, streets, addressSpellings } = bestParse;
 
-  const houses = (await findHouses(context, addressSpellings, address)).map(
-    createAddressEntry
-  );
+  const houses = (
+    await findHousesOfEitherNumber(context, addressSpellings, address)
+  ).map(createAddressEntry);
   if (houses.length > 0) {
     return createOutcome(
       tier,

@@ -15,6 +15,7 @@ import {
 import { splitLines } from './queryVariants';
 import { searchAddresses } from './searchAddresses';
 import { findNameMatches } from './searchNames';
+import { searchAround } from './searchNearLandmark';
 import {
   createOutcome,
   NO_RESULTS,
@@ -27,6 +28,7 @@ const MAX_ADDRESS_WORD_COUNT = 7;
 /** Bounds the work of one query. */
 const MAX_NUMBER_COUNT = 4;
 const MAX_BUSINESS_DISTANCE_M = 100;
+const PROXIMITY_PATTERN = / (?:near|by|opposite|next to|close to)$/;
 
 interface TextSplit {
   prefix: string;
@@ -90,13 +92,16 @@ export async function searchEmbeddedAddress(
       ` ${split.suffix} `.includes(` ${locality} `)
     ),
   });
-  const { tier, entries } = findNameMatches(
-    index,
-    removeFillerWords(split.prefix)
-  );
-  if (tier > MatchTier.wordsWithTypo || addresses.unmatchedHouseNumber) {
-    return addresses;
+  if (addresses.unmatchedHouseNumber) return addresses;
+  const placeText = removeFillerWords(split.prefix);
+  if (PROXIMITY_PATTERN.test(placeText)) {
+    return searchAround(context, placeText.replace(PROXIMITY_PATTERN, ''), {
+      tier: addresses.tier,
+      entries: addresses.places,
+    });
   }
+  const { tier, entries } = findNameMatches(index, placeText);
+  if (tier > MatchTier.wordsWithTypo) return addresses;
   const businesses = entries.filter(entry =>
     addresses.places.some(
       house =>

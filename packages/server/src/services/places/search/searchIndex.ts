@@ -20,6 +20,9 @@ import {
   type SearchOutcome,
 } from './searchResults';
 
+/** As in "#4-12 Main Street". Normalization would remove the sign. */
+const LEADING_UNIT_PATTERN = /^# ?\w+\W+(?=\d)/;
+
 async function searchVariant(
   context: SearchContext,
   variant: QueryVariant
@@ -80,6 +83,9 @@ export async function searchIndex(
   context: SearchContext,
   queryText: string
 ): Promise<PlaceSearchResponse> {
-  const { places, unmatchedHouseNumber } = await searchText(context, queryText);
+  const { places, unmatchedHouseNumber } = await searchText(
+    context,
+    queryText.replace(LEADING_UNIT_PATTERN, '')
+  );
   return { places, unmatchedHouseNumber };
 }

@@ -9,7 +9,7 @@ import {
 } from '@shoreline/shared';
 import { isRoadsideStop } from '../placeEntries';
 import type { PlaceEntry, PlaceIndex } from '../types';
-import { isWholeNameTier, MatchTier } from './matchDocument';
+import { MatchTier } from './matchDocument';
 import type { QueryVariant } from './queryVariants';
 import {
   createOutcome,
@@ -97,7 +97,7 @@ export function findNameMatches(index: PlaceIndex, text: string): NameMatches {
   const nextTierEntries = matches
     .filter(match => match.tier === tier + 1)
     .map(({ item }) => item);
-  if (isWholeNameTier(tier)) {
+  if (tier === MatchTier.whole || tier === MatchTier.wholeWithTypo) {
     return {
       tier,
       isKindMatch,

@@ -23,6 +23,8 @@ const MAX_STREET_WORD_COUNT = 3;
 const PREPOSITION_PATTERN =
   /^(.+?) (?:near|on|at|in|by|opposite|next to|close to) (.+)$/;
 
+type Landmark = Coordinates & Partial<Pick<PlaceEntry, 'streetPoints'>>;
+
 function selectNear(
   entries: PlaceEntry[],
   points: Coordinates[],
@@ -32,10 +34,10 @@ function selectNear(
   return entries.filter(entry => findPoints(entry, radiusM).length > 0);
 }
 
-function searchAround(
+export function searchAround(
   { index, origin }: SearchContext,
   placeText: string,
-  landmarks: { tier: number; entries: PlaceEntry[] }
+  landmarks: { tier: number; entries: Landmark[] }
 ): SearchOutcome {
   if (
     landmarks.tier > MatchTier.wholeWithTypo ||
@@ -44,7 +46,7 @@ function searchAround(
     return NO_RESULTS;
   const { tier, entries } = findNameMatches(index, placeText);
   const streetPoints = landmarks.entries.flatMap(
-    landmark => landmark.streetPoints
+    landmark => landmark.streetPoints ?? []
   );
   const places = entries.filter(({ category }) => category !== 'street');
   const nearEntries =

@@ -53,6 +53,16 @@ export function findBoundaryPoint(
   return fraction === undefined ? null : interpolatePoint(start, end, fraction);
 }
 
+/** Returns the point at which a walk from `start` toward `center` reaches the place. */
+export function findFacadePoint(
+  outline: Outline,
+  start: PlanePoint,
+  center: PlanePoint
+): PlanePoint {
+  if (isInsideOutline(outline, start)) return center;
+  return findBoundaryPoint(outline, start, center) ?? center;
+}
+
 /** Returns the points of the boundary at intervals of `spacingM`. */
 export function sampleBoundary(
   { edges }: Outline,

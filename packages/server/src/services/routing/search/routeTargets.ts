@@ -15,7 +15,7 @@ import { snapBoundary, snapParkEntrances } from './areaTargets';
 import { entersRoadway } from './connectors';
 import {
   decodeOutline,
-  findBoundaryPoint,
+  findFacadePoint,
   isInsideOutline,
   type Outline,
 } from './outlines';
@@ -86,18 +86,18 @@ function createPointTarget(
     return { ...target, goal: null, site: { type: 'roadside' } };
   }
   if (type === 'outdoor') return { ...target, site: { type } };
-  const facade = isInsideOutline(outline, terminal.point)
-    ? null
-    : findBoundaryPoint(outline, terminal.point, center);
-  return facade
-    ? { ...target, goal: unprojectPoint(graph.projection, facade) }
-    : target;
+  const facade = findFacadePoint(outline, terminal.point, center);
+  return { ...target, goal: unprojectPoint(graph.projection, facade) };
 }
 
 function findFrontageTargets(query: TargetQuery): RouteTarget[] {
   return (query.destination.site?.streetNames ?? [])
     .flatMap(streetName => snapFrontage(query.network, query, streetName))
-    .map(terminal => createPointTarget(query, terminal));
+    .flatMap(terminal =>
+      isInsideOutline(query.outline, terminal.point)
+        ? createSiteTargets([terminal], { type: 'grounds' })
+        : createPointTarget(query, terminal)
+    );
 }
 
 function findNearestTargets(query: TargetQuery): RouteTarget[] {

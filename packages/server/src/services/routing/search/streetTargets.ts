@@ -24,7 +24,7 @@ import {
 import { isStreet } from '../graph/wayKinds';
 import type { WalkingNetwork } from '../walkingNetwork';
 import { isConnectorBlocked } from './connectors';
-import { findBoundaryPoint, type Outline } from './outlines';
+import { findFacadePoint, isInsideOutline, type Outline } from './outlines';
 import type { Terminal } from './PathFinder';
 import { snapGoal } from './snapping';
 
@@ -75,8 +75,11 @@ export function snapFrontage(
   const { graph } = network;
   const street = findStreetPosition(graph, center, streetName);
   if (!street) return [];
-  const facade = findBoundaryPoint(outline, street.point, center) ?? center;
-  if (getPlaneDistanceM(street.point, facade) > MAX_SETBACK_M) return [];
+  const facade = findFacadePoint(outline, street.point, center);
+  const facesStreet =
+    isInsideOutline(outline, street.point) ||
+    getPlaneDistanceM(street.point, facade) <= MAX_SETBACK_M;
+  if (!facesStreet) return [];
 
   const way = getSegmentWay(graph, street.segment);
   const sidewalkPoint = offsetPoint(
@@ -85,12 +88,12 @@ export function snapFrontage(
     getPlaneBearingDeg(street.point, center)
   );
   const terminals = snapGoal(network, sidewalkPoint).filter(
-    ({ segment, point }) =>
-      !isConnectorBlocked(graph, center, {
-        segment,
-        point,
-        distanceM: getPlaneDistanceM(center, point),
-      })
+    ({ segment, point }) => {
+      if (isInsideOutline(outline, point)) return true;
+      const goal = findFacadePoint(outline, point, center);
+      const distanceM = getPlaneDistanceM(goal, point);
+      return !isConnectorBlocked(graph, goal, { segment, point, distanceM });
+    }
   );
   const streetTerminals = terminals.filter(
     ({ segment }) => getSegmentStreetName(graph, segment) === way.name
