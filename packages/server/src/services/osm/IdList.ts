@@ -1,6 +1,8 @@
 import { NumberList } from './NumberList';
 
 export const NOT_FOUND = -1;
+/** The nodes of a way often have similar ids, so a search first tries this range around the last result. */
+const NEARBY_INDEX_COUNT = 255;
 
 /** An append-only list of OSM ids with a binary search. It takes a tenth of the memory of a Map. */
 export class IdList {
@@ -25,14 +27,13 @@ export class IdList {
   /** Returns the index of `id`, or NOT_FOUND. The first call after a push sorts a list that is not ascending. */
   findIndex(id: number): number {
     const { ids } = this;
-    // The nodes of a way often have consecutive ids.
-    const nextIndex = this.lastFoundIndex + 1;
-    if (nextIndex < ids.length && ids.get(nextIndex) === id) {
-      return (this.lastFoundIndex = nextIndex);
-    }
     const sortedIndexes = this.isAscending ? null : this.getSortedIndexes();
-    let low = 0;
-    let high = ids.length - 1;
+    let low = Math.max(0, this.lastFoundIndex - NEARBY_INDEX_COUNT);
+    let high = Math.min(ids.length - 1, this.lastFoundIndex + NEARBY_INDEX_COUNT);
+    if (sortedIndexes || high < 0 || id < ids.get(low) || id > ids.get(high)) {
+      low = 0;
+      high = ids.length - 1;
+    }
     while (low <= high) {
       const middle = (low + high) >>> 1;
       const index = sortedIndexes ? sortedIndexes[middle] : middle;

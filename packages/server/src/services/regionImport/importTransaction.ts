@@ -15,7 +15,7 @@ const COPY_CHUNK_LENGTH = 64 * 1024;
 /** In COPY's CSV format, an unquoted empty field is NULL. PostgreSQL text cannot contain U+0000. */
 function formatField(value: CopyRow[number]): string {
   if (typeof value !== 'string') return String(value ?? '');
-  if (!/["\0]/.test(value)) return `"${value}"`;
+  if (value && !/[",\r\n\\\0]/.test(value)) return value;
   return `"${value.replaceAll('"', '""').replaceAll('\0', '')}"`;
 }
 

@@ -47,7 +47,7 @@ export function createPlaceLookups(
   return {
     findBuilding,
     findLocality: createLocalityLookup(objects.addresses),
-    readAddress: createAddressReader(
+    ...createAddressReader(
       objects.addresses,
       elements.streetRelations
     ),

@@ -8,8 +8,6 @@ export interface StreetAddress {
   text: string;
 }
 
-type ReadAddress = (object: MappedObject) => StreetAddress | null;
-
 /** English- and French-speaking countries write the house number first. Most others write it last. */
 const NUMBER_FIRST_STREET_PATTERN =
   /\b(?:street|road|avenue|lane|drive|rue|chemin)\b/i;
@@ -19,7 +17,7 @@ const MIN_NUMBER_FIRST_FRACTION = 0.15;
 export function createAddressReader(
   addressObjects: Iterable<MappedObject>,
   streetRelations: OsmRelation[]
-): ReadAddress {
+) {
   const streetByMemberId = new Map(
     streetRelations.flatMap(({ members, tags }) =>
       members.map(member => [getObjectId(member), tags.name] as const)
@@ -41,7 +39,7 @@ export function createAddressReader(
   const isNumberFirst =
     numberFirstCount >= MIN_NUMBER_FIRST_FRACTION * streetCount;
 
-  return object => {
+  function readAddress(object: MappedObject): StreetAddress | null {
     const street = cleanName(getStreet(object));
     const houseNumber = cleanName(
       object.tags['addr:housenumber']?.replace(/\s*[,;]\s*/g, ', ') ?? ''
@@ -51,5 +49,7 @@ export function createAddressReader(
       ? `${houseNumber} ${street}`
       : `${street} ${houseNumber}`;
     return { street, houseNumber, text: cleanName(text) };
-  };
+  }
+
+  return { getStreet, readAddress };
 }
