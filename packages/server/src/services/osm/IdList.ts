@@ -29,7 +29,10 @@ export class IdList {
     const { ids } = this;
     const sortedIndexes = this.isAscending ? null : this.getSortedIndexes();
     let low = Math.max(0, this.lastFoundIndex - NEARBY_INDEX_COUNT);
-    let high = Math.min(ids.length - 1, this.lastFoundIndex + NEARBY_INDEX_COUNT);
+    let high = Math.min(
+      ids.length - 1,
+      this.lastFoundIndex + NEARBY_INDEX_COUNT
+    );
     if (sortedIndexes || high < 0 || id < ids.get(low) || id > ids.get(high)) {
       low = 0;
       high = ids.length - 1;

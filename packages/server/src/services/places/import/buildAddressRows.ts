@@ -66,9 +66,8 @@ function toAddressRow(
 
 /** Yields the objects of one street name at a time, since a city can have a million. */
 function* groupByStreet(objects: ObjectList, { getStreet }: PlaceLookups) {
-  const spellings = groups(
-    range(objects.length),
-    index => getStreet(objects.get(index))
+  const spellings = groups(range(objects.length), index =>
+    getStreet(objects.get(index))
   ).filter(([street]) => street);
   const spellingsByName = group(spellings, ([street]) =>
     normalizeAddressText(street)

@@ -47,10 +47,7 @@ export function createPlaceLookups(
   return {
     findBuilding,
     findLocality: createLocalityLookup(objects.addresses),
-    ...createAddressReader(
-      objects.addresses,
-      elements.streetRelations
-    ),
+    ...createAddressReader(objects.addresses, elements.streetRelations),
     ...createEntranceLookup(doorByNodeId, elements.stopAreas, findBuilding),
   };
 }
