@@ -29,6 +29,11 @@ export function createTranslator(additionalSections: object = {}): i18n {
   void translator.init({
     lng: 'en',
     initAsync: false,
+    // Without these, every lookup infers the separators from its key and lists fallback languages.
+    keySeparator: '.',
+    nsSeparator: false,
+    fallbackLng: false,
+    load: 'currentOnly',
     // The output is native text and speech, never HTML.
     interpolation: { escapeValue: false },
     resources: {

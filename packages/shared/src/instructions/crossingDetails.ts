@@ -1,9 +1,9 @@
 // The details of a crossing. Each verbosity adds to the one below it.
 
-import type { TFunction } from 'i18next';
-import { formatList, formatSpokenDistance } from '../i18n/formatQuantities';
+import { formatList, roundDistance } from '../i18n/formatQuantities';
 import type { FormatContext } from '../i18n/translator';
 import type { CrossingFeature, Curb } from '../schemas/features';
+import { getPhrases } from './sentences';
 
 export type CrossingTopic =
   | 'name'
@@ -19,156 +19,103 @@ export type CrossingTopic =
   | 'width'
   | 'traffic';
 
+interface CrossingDetail {
+  topic: CrossingTopic;
+  text: string;
+}
+
 /** False and undefined stand for a detail that does not apply. */
-type Detail = [CrossingTopic, string | string[] | false | undefined];
+type Candidate = [topic: CrossingTopic, text: string | false | undefined];
+type CurbKey = Curb['height'] | 'tactilePaving' | 'noTactilePaving';
 
-/** Returns each mapped value of a curb field, with the key of the curb or curbs that have it. */
-function listCurbValues<Field extends keyof Curb>(
+/** Describes both curbs in one detail when their keys are equal. */
+function listCurbDetails(
+  topic: CrossingTopic,
   { nearCurb, farCurb, stageNumber, stageCount }: CrossingFeature,
-  field: Field
-) {
-  const near = {
-    value: nearCurb?.[field],
-    curbKey: stageNumber > 1 ? 'island' : 'near',
-  } as const;
-  const far = {
-    value: farCurb?.[field],
-    curbKey: stageNumber < stageCount ? 'island' : 'far',
-  } as const;
-  const both = { value: near.value, curbKey: 'both' } as const;
-  return (near.value === far.value ? [both] : [near, far]).flatMap(
-    ({ value, curbKey }) => (value === undefined ? [] : { value, curbKey })
-  );
-}
-
-function listCurbHeights(
-  crossing: CrossingFeature,
-  { t, verbosity }: FormatContext
-): string[] {
-  return listCurbValues(crossing, 'height')
-    .filter(({ value }) => value === 'flush' || verbosity === 'detailed')
-    .map(({ value, curbKey }) =>
-      t(`instructions.feature.curbHeight.${value}`, {
-        curb: t(`instructions.feature.curb.${curbKey}`),
-      })
-    );
-}
-
-function listTactilePaving(crossing: CrossingFeature, t: TFunction): string[] {
-  if (crossing.hasTactilePaving !== null) {
-    const key = crossing.hasTactilePaving ? 'tactilePaving' : 'noTactilePaving';
-    return [t(`instructions.feature.${key}`)];
-  }
-  return listCurbValues(crossing, 'hasTactilePaving').map(
-    ({ value, curbKey }) => {
-      const key = value ? 'curbTactilePaving' : 'noCurbTactilePaving';
-      return t(`instructions.feature.${key}`, {
-        curb: t(`instructions.feature.curb.${curbKey}`),
-      });
-    }
-  );
+  { t }: FormatContext,
+  getKey: (curb: Curb) => CurbKey
+): Candidate[] {
+  const { near, far, island, both } = getPhrases(t).feature.curb;
+  const nearKey = getKey(nearCurb ?? {});
+  const farKey = getKey(farCurb ?? {});
+  if (nearKey === farKey) return [[topic, nearKey && both[nearKey]]];
+  return [
+    [topic, nearKey && (stageNumber > 1 ? island : near)[nearKey]],
+    [topic, farKey && (stageNumber < stageCount ? island : far)[farKey]],
+  ];
 }
 
 /** What is crossed, and its control. */
-function listBriefDetails(crossing: CrossingFeature, t: TFunction): Detail[] {
-  const { streetNames, control, stageNumber, stageCount } = crossing;
-  const name =
-    streetNames.length > 0
-      ? formatList(streetNames, t)
-      : crossing.crossedWayType === 'service_road' &&
-        !crossing.isBusway &&
-        t('instructions.feature.serviceRoad');
+function listBriefDetails(crossing: CrossingFeature, { t }: FormatContext): Candidate[] {
+  const phrases = getPhrases(t).feature;
+  const { control, stageNumber, stageCount, cyclewayPosition } = crossing;
+  const isDriveway = crossing.crossedWayType === 'service_road' && !crossing.isBusway;
+  const names = formatList(crossing.streetNames, t);
+  // Spoken at every verbosity, because an island must not be mistaken for the far curb.
+  const stage = stageCount > 1 && t('instructions.feature.stage', { stageNumber, stageCount });
   return [
-    ['name', name],
-    [
-      'control',
-      control !== 'unknown' && t(`instructions.feature.control.${control}`),
-    ],
-    // An island must not be mistaken for the far curb.
-    [
-      'island',
-      stageCount > 1 &&
-        t('instructions.feature.stage', { stageNumber, stageCount }),
-    ],
-    [
-      'tramTracks',
-      crossing.hasTramTracks && t('instructions.feature.tramTracks'),
-    ],
-    [
-      'bicycles',
-      crossing.cyclewayPosition &&
-        t(`instructions.feature.cycleway.${crossing.cyclewayPosition}`),
-    ],
+    ['name', names || (isDriveway && phrases.serviceRoad)],
+    ['control', control !== 'unknown' && phrases.control[control]],
+    ['island', stage],
+    ['tramTracks', crossing.hasTramTracks && phrases.tramTracks],
+    ['bicycles', cyclewayPosition && phrases.cycleway[cyclewayPosition]],
   ];
 }
 
 /** What changes how one crosses. */
-function listNormalDetails(
-  crossing: CrossingFeature,
-  context: FormatContext
-): Detail[] {
-  const { t } = context;
+function listNormalDetails(crossing: CrossingFeature, context: FormatContext): Candidate[] {
+  const phrases = getPhrases(context.t).feature;
   return [
-    [
-      'signalJunction',
-      crossing.isAtSignalJunction && t('instructions.feature.signalJunction'),
-    ],
-    [
-      'pushButton',
-      crossing.hasPushButton && t('instructions.feature.pushButton'),
-    ],
-    ['curb', listCurbHeights(crossing, context)],
+    ['signalJunction', crossing.isAtSignalJunction && phrases.signalJunction],
+    ['pushButton', crossing.hasPushButton && phrases.pushButton],
+    ...listCurbDetails('curb', crossing, context, ({ height }) =>
+      height === 'flush' || context.verbosity === 'detailed' ? height : undefined
+    ),
   ];
 }
 
-function listLayoutDetails(
-  crossing: CrossingFeature,
-  context: FormatContext
-): Detail[] {
+function listPavingDetails(crossing: CrossingFeature, context: FormatContext): Candidate[] {
+  return listCurbDetails('tactilePaving', crossing, context, curb => {
+    const hasPaving = crossing.hasTactilePaving ?? curb.hasTactilePaving;
+    if (hasPaving === undefined) return undefined;
+    return hasPaving ? 'tactilePaving' : 'noTactilePaving';
+  });
+}
+
+/** Meters are not rounded to fives, which is more than a lane. */
+function formatWidth(widthM: number, { t, units }: FormatContext): string {
+  const size = units === 'metric' ? Math.round(widthM) : roundDistance(widthM, units).count;
+  return t(`instructions.feature.width.${units}`, { size });
+}
+
+function listLayoutDetails(crossing: CrossingFeature, context: FormatContext): Candidate[] {
   const { t } = context;
-  const { laneCount, widthM, trafficSide } = crossing;
+  const phrases = getPhrases(t).feature;
+  const { laneCount: count, widthM, trafficSide } = crossing;
+  const lanes = count !== undefined && t('instructions.feature.laneCount', { count });
   return [
-    ['tactilePaving', listTactilePaving(crossing, t)],
-    [
-      'pushButton',
-      crossing.hasPushButton === false &&
-        t('instructions.feature.noPushButton'),
-    ],
-    ['island', crossing.hasIsland === true && t('instructions.feature.island')],
-    [
-      'lanes',
-      laneCount !== undefined &&
-        t('instructions.feature.laneCount', { count: laneCount }),
-    ],
-    [
-      'width',
-      widthM !== undefined &&
-        t('instructions.feature.width', {
-          distance: formatSpokenDistance(widthM, context),
-        }),
-    ],
-    [
-      'traffic',
-      trafficSide && t(`instructions.feature.trafficSide.${trafficSide}`),
-    ],
-    [
-      'bicycles',
-      crossing.hasContraflowBicycles &&
-        t('instructions.feature.contraflowBicycles'),
-    ],
+    ...listPavingDetails(crossing, context),
+    ['pushButton', crossing.hasPushButton === false && phrases.noPushButton],
+    ['island', crossing.hasIsland === true && phrases.island],
+    ['lanes', lanes],
+    ['width', widthM !== undefined && formatWidth(widthM, context)],
+    ['traffic', trafficSide && phrases.trafficSide[trafficSide]],
+    ['bicycles', crossing.hasContraflowBicycles && phrases.contraflowBicycles],
   ];
 }
 
-export function listCrossingDetails(
-  crossing: CrossingFeature,
-  context: FormatContext
-): { topic: CrossingTopic; text: string }[] {
-  const { t, verbosity } = context;
-  return [
-    ...listBriefDetails(crossing, t),
-    ...(verbosity === 'brief' ? [] : listNormalDetails(crossing, context)),
-    ...(verbosity === 'detailed' ? listLayoutDetails(crossing, context) : []),
-  ].flatMap(([topic, texts]) =>
-    [texts || []].flat().map(text => ({ topic, text }))
-  );
+const DETAIL_GROUPS_BY_VERBOSITY = {
+  brief: [listBriefDetails],
+  normal: [listBriefDetails, listNormalDetails],
+  detailed: [listBriefDetails, listNormalDetails, listLayoutDetails],
+};
+
+export function listCrossingDetails(crossing: CrossingFeature, context: FormatContext): CrossingDetail[] {
+  const details: CrossingDetail[] = [];
+  for (const listCandidates of DETAIL_GROUPS_BY_VERBOSITY[context.verbosity]) {
+    for (const [topic, text] of listCandidates(crossing, context)) {
+      if (text) details.push({ topic, text });
+    }
+  }
+  return details;
 }

@@ -4,7 +4,7 @@ import type { FormatContext } from '../i18n/translator';
 import type { Feature, StairsFeature } from '../schemas/features';
 import type { Verbosity } from '../schemas/settings';
 import { listCrossingDetails } from './crossingDetails';
-import { capitalizeText, DETAIL_SEPARATOR, formatSentence } from './sentences';
+import { capitalizeText, DETAIL_SEPARATOR, getPhrases } from './sentences';
 
 function listStairsDetails(
   { incline, stepCount, hasHandrail }: StairsFeature,
@@ -87,20 +87,6 @@ function listFeatureDetails(
   }
 }
 
-function getTitleKey(feature: Feature) {
-  switch (feature.type) {
-    case 'crossing':
-      if (feature.isBusway) return 'busway';
-      return feature.isSlipLane ? 'slip_lane' : feature.crossedWayType;
-    case 'stairs':
-      return feature.isEscalator ? 'escalator' : 'stairs';
-    case 'barrier':
-      return `barrier.${feature.barrierType}` as const;
-    default:
-      return feature.type;
-  }
-}
-
 /** Brief omits what only orients the walker. A bollard leaves the way open, so only Detailed has it. */
 export function isFeatureSpoken(
   feature: Feature,
@@ -124,7 +110,18 @@ export function formatFeatureTitle(
   feature: Feature,
   { t }: FormatContext
 ): string {
-  return t(`instructions.feature.title.${getTitleKey(feature)}`);
+  const titles = getPhrases(t).feature.title;
+  switch (feature.type) {
+    case 'crossing':
+      if (feature.isBusway) return titles.busway;
+      return titles[feature.isSlipLane ? 'slip_lane' : feature.crossedWayType];
+    case 'stairs':
+      return feature.isEscalator ? titles.escalator : titles.stairs;
+    case 'barrier':
+      return titles.barrier[feature.barrierType];
+    default:
+      return titles[feature.type];
+  }
 }
 
 /** Example: "Mill Lane · audible signal". Returns an empty string when no detail is mapped. */
@@ -153,7 +150,5 @@ export function formatFeatureSentence(
           distance: formatSpokenDistance(distanceM, context),
         });
   const details = listFeatureDetails(feature, context).join(', ');
-  return details
-    ? t('instructions.feature.withDetails', { subject, details })
-    : formatSentence(subject, t);
+  return details ? `${subject}: ${details}.` : `${subject}.`;
 }

@@ -6,7 +6,7 @@ import {
 } from '../i18n/formatQuantities';
 import type { FormatContext } from '../i18n/translator';
 import type { Landmark, Step } from '../schemas/routes';
-import { capitalizeText, formatSentence } from './sentences';
+import { capitalizeText, formatSentence, getPhrases } from './sentences';
 
 const MIN_SHARP_TURN_DEG = 130;
 /** A higher count is not spoken, because one unmapped path would falsify it. */
@@ -44,8 +44,8 @@ function formatActionClause(step: Step, t: TFunction): string {
   }
   const isSharp = Math.abs(turnAngleDeg) >= MIN_SHARP_TURN_DEG;
   return isSharp && (maneuver === 'left' || maneuver === 'right')
-    ? t(`instructions.sharpManeuver.${maneuver}`)
-    : t(`instructions.maneuver.${maneuver}`);
+    ? getPhrases(t).sharpManeuver[maneuver]
+    : getPhrases(t).maneuver[maneuver];
 }
 
 function getStepTemplateName(step: Step) {
@@ -92,7 +92,7 @@ function formatBranch(
   const ordinal = BRANCH_ORDINALS.at(passedBranchCount);
   if (!ordinal) return null;
   return t(`instructions.branch.${getTurnSide(turnAngleDeg)}`, {
-    position: t(`instructions.branch.ordinal.${ordinal}`),
+    position: getPhrases(t).branch.ordinal[ordinal],
   });
 }
 
@@ -176,7 +176,7 @@ export function formatTurnCue(step: Step, { t }: FormatContext): string {
     step.landmark ?? DEFAULT_LANDMARK_BY_WAY_TYPE[step.wayType];
   const landmark =
     name === null
-      ? t(`instructions.landmark.${landmarkType}`)
+      ? getPhrases(t).landmark[landmarkType]
       : t('instructions.namedCorner', { name });
   const isNameRepeated =
     name !== null && name === step.name && getStepTemplateName(step) === 'onto';
@@ -191,5 +191,5 @@ export function formatRoadSide(
   { roadSide }: Pick<Step, 'roadSide'>,
   { t }: FormatContext
 ): string | null {
-  return roadSide && t(`instructions.roadSide.${roadSide}`);
+  return roadSide && getPhrases(t).roadSide[roadSide];
 }

@@ -1,7 +1,22 @@
 import type { TFunction } from 'i18next';
+import type { TranslationResources } from '../i18n/translator';
+
+type Phrases = TranslationResources['instructions'];
 
 /** Separates the parts of a short written detail line. */
 export const DETAIL_SEPARATOR = ' · ';
+
+const phrasesByTranslator = new WeakMap<TFunction, Phrases>();
+
+/** Returns the `instructions` section, for the phrases that have no placeholder. A route has hundreds, so the section is read once. */
+export function getPhrases(t: TFunction): Phrases {
+  let phrases = phrasesByTranslator.get(t);
+  if (!phrases) {
+    phrases = t('instructions', { returnObjects: true, skipInterpolation: true });
+    phrasesByTranslator.set(t, phrases);
+  }
+  return phrases;
+}
 
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);

@@ -1,6 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { findBlocks, findComponents, type Blocks } from './graph/edgeGroups';
-import { getArmWay } from './graph/edges';
+import { findBlocks, findComponents, findStairFreeComponents, isAlwaysOpen, type Blocks } from './graph/edgeGroups';
 import type { StreetGraph } from './graph/streetGraph';
 import {
   computePotentials,
@@ -17,10 +16,10 @@ export interface WalkingNetwork extends Blocks {
   arcs: Arcs;
   transitions: Transitions;
   componentByEdge: Int32Array;
+  alwaysOpenComponentByEdge: Int32Array;
+  stairFreeComponentByEdge: Int32Array;
   pathFinder: PathFinder;
   potentials: Potential[];
-  /** The arcs whose access depends on time. */
-  scheduledArcs: Uint32Array;
 }
 
 /** Yields to the event loop between stages, because a large region takes seconds. */
@@ -47,10 +46,9 @@ export async function createWalkingNetwork(
     arcs,
     transitions,
     componentByEdge,
+    alwaysOpenComponentByEdge: findComponents(graph, edge => isAlwaysOpen(graph, edge)),
+    stairFreeComponentByEdge: findStairFreeComponents(graph),
     pathFinder,
     potentials,
-    scheduledArcs: Uint32Array.from(arcs.armByArc.keys()).filter(
-      arc => getArmWay(graph, arcs.armByArc[arc]).schedule
-    ),
   };
 }

@@ -128,6 +128,18 @@ describe('closures', () => {
     ).rejects.toMatchObject({ code: 'route_closed' });
   });
 
+  it('starts on the street when the nearest path is in a closed park', async () => {
+    const map = createMap({
+      '0,0 300,0': { highway: 'residential' },
+      '300,0 300,20 300,28 0,28': FOOTWAY,
+      '300,20': NIGHT_GATE,
+    });
+
+    const [route] = await findMapRoutes(map, '50,24 250,5', { departAtMs: Date.parse(NIGHT) });
+
+    expect(route.distanceM).toBe(200);
+  });
+
   it('uses the only gate when its hours cannot be evaluated', async () => {
     const map = createMap({
       '0,0 150,0 300,0': FOOTWAY,

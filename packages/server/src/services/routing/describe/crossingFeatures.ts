@@ -9,6 +9,7 @@ import { isMajorRoad, isRailway } from '../graph/wayKinds';
 import { copyCrossing, type Crossing } from './findCrossings';
 import {
   findVisitsBetween,
+  getEdgeAtOffset,
   getOverlapM,
   getPathPosition,
   getSpanLengthM,
@@ -20,8 +21,6 @@ import {
 const MAX_ISLAND_LENGTH_M = 20;
 const MAX_MERGED_GAP_M = 6;
 const MIN_TRACK_OVERLAP_M = 2;
-/** Imported `width` tags often measure the whole right of way. One above this multiple of the crossing's length is ignored. */
-const MAX_WIDTH_RATIO = 1.5;
 
 function getCrossedWayType({
   kind,
@@ -45,15 +44,18 @@ function describeCurb(
     : undefined;
 }
 
-function getMappedWidthM(crossing: Crossing): number | undefined {
+function getMappedWidthM(path: WalkedPath, crossing: Crossing): number | undefined {
   const { way, nearCurbVisit, farCurbVisit } = crossing;
   if (nearCurbVisit && farCurbVisit) {
     return roundToDecimeter(farCurbVisit.offsetM - nearCurbVisit.offsetM);
   }
   const widthM = way.road?.mappedWidthM;
-  return widthM && widthM <= getSpanLengthM(crossing) * MAX_WIDTH_RATIO
-    ? roundToDecimeter(widthM)
-    : undefined;
+  if (!widthM) return undefined;
+  // Imported `width` tags often measure the whole right of way, which is longer than the mapped crossing.
+  const isContradicted =
+    getEdgeAtOffset(path, crossing.nodeOffsetM).way.kind === 'crossing' &&
+    widthM > getSpanLengthM(crossing);
+  return isContradicted ? undefined : roundToDecimeter(widthM);
 }
 
 function getTrafficSide({ way, wayStartSide }: Crossing) {
@@ -113,7 +115,7 @@ function createCrossingFeature(
     farCurb,
     cyclewayPosition: getCycleTrackPosition(crossing),
     laneCount: way.road?.laneCount,
-    widthM: getMappedWidthM(crossing),
+    widthM: getMappedWidthM(path, crossing),
     trafficSide,
     hasContraflowBicycles:
       (trafficSide && way.road?.hasContraflowBicycles) || undefined,

@@ -120,9 +120,12 @@ function findCrossedArms(
   const clockwiseArms = listArmsBetween(junction, fromSector, toSector);
   const otherArms = listArmsBetween(junction, toSector, fromSector).reverse();
   const savingM = sumCrossingCostM(otherArms) - sumCrossingCostM(clockwiseArms);
-  // On a tie, crossing the road ahead first takes fewer turns.
-  const isClockwise =
-    savingM === 0 ? clockwiseArms[0]?.arm !== backArm : savingM > 0;
+  // On a tie, crossing the road ahead first takes fewer turns. A path that crosses where a road changes its name takes the named arm.
+  const isClockwiseOnTie =
+    incoming.roadSide || outgoing.roadSide
+      ? clockwiseArms[0]?.arm !== backArm
+      : clockwiseArms.some(({ arm }) => getArmWay(graph, arm).name !== null);
+  const isClockwise = savingM === 0 ? isClockwiseOnTie : savingM > 0;
   return { isClockwise, roadArms: isClockwise ? clockwiseArms : otherArms };
 }
 

@@ -59,12 +59,27 @@ function groupEdges(
   return groupByEdge;
 }
 
+/** Returns true when neither the way of `edge` nor its nodes have a schedule. */
+export function isAlwaysOpen(graph: StreetGraph, edge: number): boolean {
+  const startArm = getStartArm(edge);
+  return (
+    !getEdgeWay(graph, edge).schedule &&
+    [startArm, getOppositeArm(startArm)].every(
+      arm => !graph.attributesByNode.get(graph.nodeByArm[arm])?.schedule
+    )
+  );
+}
+
+function isPassableNode(graph: StreetGraph, node: number): boolean {
+  return graph.attributesByNode.get(node)?.barrier !== 'impassable';
+}
+
 /** Returns each edge's component, or NO_INDEX for an edge that is isolated or not walkable. */
-export function findComponents(graph: StreetGraph): Int32Array {
+export function findComponents(graph: StreetGraph, isIncludedEdge: (edge: number) => boolean = () => true): Int32Array {
   const componentByEdge = groupEdges(
     graph,
-    edge => getEdgeWay(graph, edge).isWalkable,
-    node => graph.attributesByNode.get(node)?.barrier !== 'impassable'
+    edge => getEdgeWay(graph, edge).isWalkable && isIncludedEdge(edge),
+    node => isPassableNode(graph, node)
   );
   const lengthMByComponent = new Float64Array(graph.edgeCount);
   componentByEdge.forEach((component, edge) => {
@@ -82,6 +97,15 @@ export function findComponents(graph: StreetGraph): Int32Array {
     component !== NO_INDEX && lengthMByComponent[component] >= minLengthM
       ? component
       : NO_INDEX
+  );
+}
+
+/** Returns each edge's component in the network without stairs. */
+export function findStairFreeComponents(graph: StreetGraph): Int32Array {
+  return groupEdges(
+    graph,
+    edge => getEdgeWay(graph, edge).isWalkable && !getEdgeWay(graph, edge).stairs,
+    node => isPassableNode(graph, node)
   );
 }
 

@@ -145,8 +145,7 @@ export function findThroughArm(
   const node = graph.nodeByArm[forwardArm];
   if (countNodeArms(graph, node) < CROSSROADS_ARM_COUNT) return undefined;
   const { left, right } = listArmsBySide(graph, backArm, forwardArm);
-  const isMatchingArm = (arm: number) => isMatchingWay(getArmWay(graph, arm));
-  return left.some(isMatchingArm) ? right.find(isMatchingArm) : undefined;
+  return left.some(arm => isMatchingWay(getArmWay(graph, arm))) ? right.find(arm => isMatchingWay(getArmWay(graph, arm))) : undefined;
 }
 
 export function listRoadArms(graph: StreetGraph, node: number): number[] {

@@ -106,13 +106,11 @@ export function markNodesNearSignal(
   }
 }
 
-/** A divided road meets a cross street at one node for each carriageway. */
+/** An intersection has a node for each carriageway and slip lane, and the names at one include those at the other. */
 function isSameIntersection(first: RoadJunction, second: RoadJunction) {
-  const sharedNames = first.streetNames.filter(name =>
-    second.streetNames.includes(name)
-  );
+  const nameCount = new Set([...first.streetNames, ...second.streetNames]).size;
   return (
-    sharedNames.length > 1 &&
+    nameCount === Math.max(first.streetNames.length, second.streetNames.length) &&
     getPlaneDistanceM(first, second) <= JUNCTION_RADIUS_M
   );
 }

@@ -3,6 +3,7 @@
 
 import type { RoutePreferences, RouteProfile } from '@shoreline/shared';
 import { getArmEdge } from '../graph/edges';
+import { NO_INDEX } from '../graph/streetData';
 import type { WalkingNetwork } from '../walkingNetwork';
 import {
   findOpenPath,
@@ -95,6 +96,19 @@ function hasStairs({ arcs }: WalkingNetwork, { path }: ProfiledPath): boolean {
   return path.arcs.some(arc => arcs.stairsCostMByArc[arc] > 0);
 }
 
+/** A search for a way around unavoidable stairs would visit most of the region. */
+function canAvoidStairs(
+  { arcs, stairFreeComponentByEdge }: WalkingNetwork,
+  { sources, targets }: PathRequest<Terminal>
+): boolean {
+  const [sourceComponents, targetComponents] = [sources, targets].map(terminals =>
+    terminals.map(({ arc }) => stairFreeComponentByEdge[getArmEdge(arcs.armByArc[arc])])
+  );
+  return sourceComponents.some(
+    component => component !== NO_INDEX && targetComponents.includes(component)
+  );
+}
+
 function areDistinct(first: ProfiledPath, second: ProfiledPath): boolean {
   let sharedLengthM = 0;
   for (const [block, lengthM] of first.lengthMByBlock) {
@@ -123,7 +137,7 @@ export function findDistinctPaths<Target extends Terminal>(
   const maxLengthM =
     recommended.lengthM * MAX_LENGTH_RATIO + LENGTH_ALLOWANCE_M;
   // A stair-free detour is exempt from the overlap limit.
-  if (hasStairs(network, recommended) && !request.preferences.avoidStairs) {
+  if (hasStairs(network, recommended) && !request.preferences.avoidStairs && canAvoidStairs(network, request)) {
     const detour = runAttempt(network, request, goal, STAIR_FREE_ATTEMPT, []);
     if (
       !isFailure(detour) &&

@@ -78,6 +78,8 @@ function allocateArcs(graph: StreetGraph) {
     turnCostMByArc: new Uint8Array(arcCount),
     bendCostMByArc: new Float32Array(arcCount),
     stairsCostMByArc: new Uint16Array(arcCount),
+    /** 1 for a railway platform, and where access to the way or to the start node depends on time. */
+    isConditionalByArc: new Uint8Array(arcCount),
   };
 }
 
@@ -157,6 +159,8 @@ function writeArcCosts(graph: StreetGraph, arcs: Arcs, arc: number): void {
     ? Infinity
     : arcs.lengthMByArc[arc] * getWayCostPerM(way, sidewalkState);
   arcs.stairsCostMByArc[arc] = getStairsCostM(way);
+  const isConditional = way.isRailPlatform || way.schedule || graph.attributesByNode.get(graph.nodeByArm[arm])?.schedule;
+  arcs.isConditionalByArc[arc] = isConditional ? 1 : 0;
 }
 
 function writeNode(graph: StreetGraph, arcs: Arcs, node: number): void {

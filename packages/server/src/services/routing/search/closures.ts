@@ -81,46 +81,46 @@ function getStateOnArrival(
 }
 
 /** A closed way excludes every way with the same schedule, such as all paths of its park. */
-function findClosures(
-  { graph, arcs, scheduledArcs }: WalkingNetwork,
-  path: Path,
-  timing: WalkTiming
-): Restriction[] {
-  const getSchedule = (arc: number) =>
-    getArmWay(graph, arcs.armByArc[arc]).schedule;
-  const restrictions: Restriction[] = [];
-  let offsetM = 0;
-  path.arcs.forEach((arc, index) => {
+function listScheduleArcs({ graph, arcs }: WalkingNetwork, { key }: AccessSchedule): number[] {
+  const scheduleArcs: number[] = [];
+  for (let arc = 0; arc < arcs.arcCount; arc += 1) {
+    if (!arcs.isConditionalByArc[arc]) continue;
+    const { schedule } = getArmWay(graph, arcs.armByArc[arc]);
+    if (schedule?.key === key) scheduleArcs.push(arc);
+  }
+  return scheduleArcs;
+}
+
+/** Returns the gates and ways of `path` that have a schedule. `nodes` is empty for a way. */
+function listScheduledParts({ graph, arcs }: WalkingNetwork, path: Path) {
+  let endOffsetM = 0;
+  return path.arcs.flatMap((arc, index) => {
+    const startOffsetM = endOffsetM;
+    endOffsetM += getWalkedLengthM(arcs, path, index);
     const node = graph.nodeByArm[arcs.armByArc[arc]];
-    const gateSchedule =
-      index > 0 && graph.attributesByNode.get(node)?.schedule;
+    const gateSchedule = index > 0 && graph.attributesByNode.get(node)?.schedule;
+    const { schedule } = getArmWay(graph, arcs.armByArc[arc]);
+    const parts = [];
     if (gateSchedule) {
-      const reason = getStateOnArrival(
-        graph,
-        gateSchedule,
-        [offsetM, offsetM],
-        timing
-      );
-      if (reason !== 'open')
-        restrictions.push({ reason, arcs: [], nodes: [node] });
+      parts.push({ arc, nodes: [node], schedule: gateSchedule, spanM: [startOffsetM, startOffsetM] });
     }
-    const startOffsetM = offsetM;
-    offsetM += getWalkedLengthM(arcs, path, index);
-    const schedule = getSchedule(arc);
-    if (!schedule || restrictions.some(known => known.arcs.includes(arc)))
-      return;
-    const reason = getStateOnArrival(
-      graph,
-      schedule,
-      [startOffsetM, offsetM],
-      timing
-    );
-    if (reason === 'open') return;
-    const closedArcs = [...scheduledArcs].filter(
-      other => getSchedule(other)?.key === schedule.key
-    );
-    restrictions.push({ reason, arcs: closedArcs, nodes: [] });
+    if (schedule) {
+      parts.push({ arc, nodes: [], schedule, spanM: [startOffsetM, endOffsetM] });
+    }
+    return parts;
   });
+}
+
+function findClosures(network: WalkingNetwork, path: Path, timing: WalkTiming): Restriction[] {
+  const restrictions: Restriction[] = [];
+  for (const { arc, nodes, schedule, spanM } of listScheduledParts(network, path)) {
+    const isWay = nodes.length === 0;
+    if (isWay && restrictions.some(({ arcs }) => arcs.includes(arc))) continue;
+    const reason = getStateOnArrival(network.graph, schedule, spanM, timing);
+    if (reason === 'open') continue;
+    const arcs = isWay ? listScheduleArcs(network, schedule) : [];
+    restrictions.push({ reason, arcs, nodes });
+  }
   return restrictions;
 }
 
@@ -176,6 +176,7 @@ export function findOpenPath<Target extends Terminal>(
       targets.length > 0 &&
       network.pathFinder.findPath({ ...query, sources, targets }, excluded);
     if (!path) break;
+    if (!path.arcs.some(arc => network.arcs.isConditionalByArc[arc])) return path;
     const restrictions = [
       ...findClosures(network, path, timing),
       ...findPlatformShortcuts(network, path),
