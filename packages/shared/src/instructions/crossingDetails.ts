@@ -46,13 +46,19 @@ function listCurbDetails(
 }
 
 /** What is crossed, and its control. */
-function listBriefDetails(crossing: CrossingFeature, { t }: FormatContext): Candidate[] {
+function listBriefDetails(
+  crossing: CrossingFeature,
+  { t }: FormatContext
+): Candidate[] {
   const phrases = getPhrases(t).feature;
   const { control, stageNumber, stageCount, cyclewayPosition } = crossing;
-  const isDriveway = crossing.crossedWayType === 'service_road' && !crossing.isBusway;
+  const isDriveway =
+    crossing.crossedWayType === 'service_road' && !crossing.isBusway;
   const names = formatList(crossing.streetNames, t);
   // Spoken at every verbosity, because an island must not be mistaken for the far curb.
-  const stage = stageCount > 1 && t('instructions.feature.stage', { stageNumber, stageCount });
+  const stage =
+    stageCount > 1 &&
+    t('instructions.feature.stage', { stageNumber, stageCount });
   return [
     ['name', names || (isDriveway && phrases.serviceRoad)],
     ['control', control !== 'unknown' && phrases.control[control]],
@@ -63,18 +69,26 @@ function listBriefDetails(crossing: CrossingFeature, { t }: FormatContext): Cand
 }
 
 /** What changes how one crosses. */
-function listNormalDetails(crossing: CrossingFeature, context: FormatContext): Candidate[] {
+function listNormalDetails(
+  crossing: CrossingFeature,
+  context: FormatContext
+): Candidate[] {
   const phrases = getPhrases(context.t).feature;
   return [
     ['signalJunction', crossing.isAtSignalJunction && phrases.signalJunction],
     ['pushButton', crossing.hasPushButton && phrases.pushButton],
     ...listCurbDetails('curb', crossing, context, ({ height }) =>
-      height === 'flush' || context.verbosity === 'detailed' ? height : undefined
+      height === 'flush' || context.verbosity === 'detailed'
+        ? height
+        : undefined
     ),
   ];
 }
 
-function listPavingDetails(crossing: CrossingFeature, context: FormatContext): Candidate[] {
+function listPavingDetails(
+  crossing: CrossingFeature,
+  context: FormatContext
+): Candidate[] {
   return listCurbDetails('tactilePaving', crossing, context, curb => {
     const hasPaving = crossing.hasTactilePaving ?? curb.hasTactilePaving;
     if (hasPaving === undefined) return undefined;
@@ -84,15 +98,22 @@ function listPavingDetails(crossing: CrossingFeature, context: FormatContext): C
 
 /** Meters are not rounded to fives, which is more than a lane. */
 function formatWidth(widthM: number, { t, units }: FormatContext): string {
-  const size = units === 'metric' ? Math.round(widthM) : roundDistance(widthM, units).count;
+  const size =
+    units === 'metric'
+      ? Math.round(widthM)
+      : roundDistance(widthM, units).count;
   return t(`instructions.feature.width.${units}`, { size });
 }
 
-function listLayoutDetails(crossing: CrossingFeature, context: FormatContext): Candidate[] {
+function listLayoutDetails(
+  crossing: CrossingFeature,
+  context: FormatContext
+): Candidate[] {
   const { t } = context;
   const phrases = getPhrases(t).feature;
   const { laneCount: count, widthM, trafficSide } = crossing;
-  const lanes = count !== undefined && t('instructions.feature.laneCount', { count });
+  const lanes =
+    count !== undefined && t('instructions.feature.laneCount', { count });
   return [
     ...listPavingDetails(crossing, context),
     ['pushButton', crossing.hasPushButton === false && phrases.noPushButton],
@@ -110,7 +131,10 @@ const DETAIL_GROUPS_BY_VERBOSITY = {
   detailed: [listBriefDetails, listNormalDetails, listLayoutDetails],
 };
 
-export function listCrossingDetails(crossing: CrossingFeature, context: FormatContext): CrossingDetail[] {
+export function listCrossingDetails(
+  crossing: CrossingFeature,
+  context: FormatContext
+): CrossingDetail[] {
   const details: CrossingDetail[] = [];
   for (const listCandidates of DETAIL_GROUPS_BY_VERBOSITY[context.verbosity]) {
     for (const [topic, text] of listCandidates(crossing, context)) {

@@ -12,7 +12,8 @@ const phrasesByTranslator = new WeakMap<TFunction, Phrases>();
 export function getPhrases(t: TFunction): Phrases {
   let phrases = phrasesByTranslator.get(t);
   if (!phrases) {
-    phrases = t('instructions', { returnObjects: true, skipInterpolation: true });
+    // With a key separator, i18next would translate each entry into a copy, and every component has its own `t`.
+    phrases = t('instructions', { returnObjects: true, keySeparator: false });
     phrasesByTranslator.set(t, phrases);
   }
   return phrases;

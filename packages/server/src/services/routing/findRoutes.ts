@@ -47,7 +47,13 @@ function searchBetween(
   if (targets.length === 0) return 'unreachable';
   const speedMps = WALKING_SPEED_MPS[preferences.walkingPace];
   const timing = { departAtMs, speedMps };
-  return findDistinctPaths(network, { sources, targets, preferences, profile, timing });
+  return findDistinctPaths(network, {
+    sources,
+    targets,
+    preferences,
+    profile,
+    timing,
+  });
 }
 
 /** Returns true when one of `terminals` is on a way that never closes, or such a way is within `radiusM` of `end`. */
@@ -59,7 +65,8 @@ function isByPublicWay(
 ): boolean {
   const point = projectCoordinates(graph.projection, end);
   return [...terminals, ...findNearbyPositions(graph, point, radiusM)].some(
-    ({ segment }) => alwaysOpenComponentByEdge[graph.edgeByPoint[segment]] !== NO_INDEX
+    ({ segment }) =>
+      alwaysOpenComponentByEdge[graph.edgeByPoint[segment]] !== NO_INDEX
   );
 }
 
@@ -70,13 +77,22 @@ function findPaths(network: WalkingNetwork, query: TimedQuery) {
   if (paths !== 'route_closed') return paths;
   const { sources, targets } = terminals;
   // A mapped entrance leaves no doubt about the way that leads to it.
-  const targetRadiusM = targets.some(({ entrance }) => entrance) ? 0 : undefined;
+  const targetRadiusM = targets.some(({ entrance }) => entrance)
+    ? 0
+    : undefined;
   const canSnapAgain =
     isByPublicWay(network, query.origin, sources) &&
     isByPublicWay(network, query.destination, targets, targetRadiusM);
   if (!canSnapAgain) return paths;
-  const publicNetwork = { ...network, componentByEdge: network.alwaysOpenComponentByEdge };
-  const publicPaths = searchBetween(network, findTerminals(publicNetwork, query), query);
+  const publicNetwork = {
+    ...network,
+    componentByEdge: network.alwaysOpenComponentByEdge,
+  };
+  const publicPaths = searchBetween(
+    network,
+    findTerminals(publicNetwork, query),
+    query
+  );
   return isFailure(publicPaths) ? paths : publicPaths;
 }
 

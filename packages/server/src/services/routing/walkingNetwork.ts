@@ -1,5 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
-import { findBlocks, findComponents, findStairFreeComponents, isAlwaysOpen, type Blocks } from './graph/edgeGroups';
+import {
+  findBlocks,
+  findComponents,
+  findStairFreeComponents,
+  isAlwaysOpen,
+  type Blocks,
+} from './graph/edgeGroups';
 import type { StreetGraph } from './graph/streetGraph';
 import {
   computePotentials,
@@ -46,7 +52,9 @@ export async function createWalkingNetwork(
     arcs,
     transitions,
     componentByEdge,
-    alwaysOpenComponentByEdge: findComponents(graph, edge => isAlwaysOpen(graph, edge)),
+    alwaysOpenComponentByEdge: findComponents(graph, edge =>
+      isAlwaysOpen(graph, edge)
+    ),
     stairFreeComponentByEdge: findStairFreeComponents(graph),
     pathFinder,
     potentials,

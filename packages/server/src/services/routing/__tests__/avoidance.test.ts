@@ -135,7 +135,9 @@ describe('closures', () => {
       '300,20': NIGHT_GATE,
     });
 
-    const [route] = await findMapRoutes(map, '50,24 250,5', { departAtMs: Date.parse(NIGHT) });
+    const [route] = await findMapRoutes(map, '50,24 250,5', {
+      departAtMs: Date.parse(NIGHT),
+    });
 
     expect(route.distanceM).toBe(200);
   });

@@ -59,11 +59,19 @@ describe('hazards along the way', () => {
     expect(await listWalkNotes(elements)).toEqual(expectedNotes);
   });
 
-  it.each(['0,-90 0,90', '0,90 0,-90'])('names a road whose name ends at the crossing, on the walk %s', async endpoints => {
-    const elements = { '-50,0 0,0': MILL_LANE, '0,0 50,0': { highway: 'residential' } };
+  it.each(['0,-90 0,90', '0,90 0,-90'])(
+    'names a road whose name ends at the crossing, on the walk %s',
+    async endpoints => {
+      const elements = {
+        '-50,0 0,0': MILL_LANE,
+        '0,0 50,0': { highway: 'residential' },
+      };
 
-    expect(await listWalkNotes(elements, endpoints)).toEqual(['Crossing: Mill Lane.']);
-  });
+      expect(await listWalkNotes(elements, endpoints)).toEqual([
+        'Crossing: Mill Lane.',
+      ]);
+    }
+  );
 
   it('reports a flush curb where the path joins a road', async () => {
     const elements = { [EASTWARD]: MILL_LANE, '0,-10': { kerb: 'flush' } };

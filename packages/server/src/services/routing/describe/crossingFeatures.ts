@@ -44,7 +44,10 @@ function describeCurb(
     : undefined;
 }
 
-function getMappedWidthM(path: WalkedPath, crossing: Crossing): number | undefined {
+function getMappedWidthM(
+  path: WalkedPath,
+  crossing: Crossing
+): number | undefined {
   const { way, nearCurbVisit, farCurbVisit } = crossing;
   if (nearCurbVisit && farCurbVisit) {
     return roundToDecimeter(farCurbVisit.offsetM - nearCurbVisit.offsetM);

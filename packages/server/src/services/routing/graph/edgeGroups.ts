@@ -75,7 +75,10 @@ function isPassableNode(graph: StreetGraph, node: number): boolean {
 }
 
 /** Returns each edge's component, or NO_INDEX for an edge that is isolated or not walkable. */
-export function findComponents(graph: StreetGraph, isIncludedEdge: (edge: number) => boolean = () => true): Int32Array {
+export function findComponents(
+  graph: StreetGraph,
+  isIncludedEdge: (edge: number) => boolean = () => true
+): Int32Array {
   const componentByEdge = groupEdges(
     graph,
     edge => getEdgeWay(graph, edge).isWalkable && isIncludedEdge(edge),
@@ -104,7 +107,8 @@ export function findComponents(graph: StreetGraph, isIncludedEdge: (edge: number
 export function findStairFreeComponents(graph: StreetGraph): Int32Array {
   return groupEdges(
     graph,
-    edge => getEdgeWay(graph, edge).isWalkable && !getEdgeWay(graph, edge).stairs,
+    edge =>
+      getEdgeWay(graph, edge).isWalkable && !getEdgeWay(graph, edge).stairs,
     node => isPassableNode(graph, node)
   );
 }

@@ -145,7 +145,9 @@ export function findThroughArm(
   const node = graph.nodeByArm[forwardArm];
   if (countNodeArms(graph, node) < CROSSROADS_ARM_COUNT) return undefined;
   const { left, right } = listArmsBySide(graph, backArm, forwardArm);
-  return left.some(arm => isMatchingWay(getArmWay(graph, arm))) ? right.find(arm => isMatchingWay(getArmWay(graph, arm))) : undefined;
+  return left.some(arm => isMatchingWay(getArmWay(graph, arm)))
+    ? right.find(arm => isMatchingWay(getArmWay(graph, arm)))
+    : undefined;
 }
 
 export function listRoadArms(graph: StreetGraph, node: number): number[] {

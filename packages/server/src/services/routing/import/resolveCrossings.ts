@@ -110,7 +110,8 @@ export function markNodesNearSignal(
 function isSameIntersection(first: RoadJunction, second: RoadJunction) {
   const nameCount = new Set([...first.streetNames, ...second.streetNames]).size;
   return (
-    nameCount === Math.max(first.streetNames.length, second.streetNames.length) &&
+    nameCount ===
+      Math.max(first.streetNames.length, second.streetNames.length) &&
     getPlaneDistanceM(first, second) <= JUNCTION_RADIUS_M
   );
 }

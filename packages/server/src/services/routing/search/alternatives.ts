@@ -101,8 +101,11 @@ function canAvoidStairs(
   { arcs, stairFreeComponentByEdge }: WalkingNetwork,
   { sources, targets }: PathRequest<Terminal>
 ): boolean {
-  const [sourceComponents, targetComponents] = [sources, targets].map(terminals =>
-    terminals.map(({ arc }) => stairFreeComponentByEdge[getArmEdge(arcs.armByArc[arc])])
+  const [sourceComponents, targetComponents] = [sources, targets].map(
+    terminals =>
+      terminals.map(
+        ({ arc }) => stairFreeComponentByEdge[getArmEdge(arcs.armByArc[arc])]
+      )
   );
   return sourceComponents.some(
     component => component !== NO_INDEX && targetComponents.includes(component)
@@ -137,7 +140,11 @@ export function findDistinctPaths<Target extends Terminal>(
   const maxLengthM =
     recommended.lengthM * MAX_LENGTH_RATIO + LENGTH_ALLOWANCE_M;
   // A stair-free detour is exempt from the overlap limit.
-  if (hasStairs(network, recommended) && !request.preferences.avoidStairs && canAvoidStairs(network, request)) {
+  if (
+    hasStairs(network, recommended) &&
+    !request.preferences.avoidStairs &&
+    canAvoidStairs(network, request)
+  ) {
     const detour = runAttempt(network, request, goal, STAIR_FREE_ATTEMPT, []);
     if (
       !isFailure(detour) &&

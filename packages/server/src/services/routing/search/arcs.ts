@@ -159,7 +159,10 @@ function writeArcCosts(graph: StreetGraph, arcs: Arcs, arc: number): void {
     ? Infinity
     : arcs.lengthMByArc[arc] * getWayCostPerM(way, sidewalkState);
   arcs.stairsCostMByArc[arc] = getStairsCostM(way);
-  const isConditional = way.isRailPlatform || way.schedule || graph.attributesByNode.get(graph.nodeByArm[arm])?.schedule;
+  const isConditional =
+    way.isRailPlatform ||
+    way.schedule ||
+    graph.attributesByNode.get(graph.nodeByArm[arm])?.schedule;
   arcs.isConditionalByArc[arc] = isConditional ? 1 : 0;
 }
 

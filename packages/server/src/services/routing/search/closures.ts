@@ -81,7 +81,10 @@ function getStateOnArrival(
 }
 
 /** A closed way excludes every way with the same schedule, such as all paths of its park. */
-function listScheduleArcs({ graph, arcs }: WalkingNetwork, { key }: AccessSchedule): number[] {
+function listScheduleArcs(
+  { graph, arcs }: WalkingNetwork,
+  { key }: AccessSchedule
+): number[] {
   const scheduleArcs: number[] = [];
   for (let arc = 0; arc < arcs.arcCount; arc += 1) {
     if (!arcs.isConditionalByArc[arc]) continue;
@@ -98,22 +101,40 @@ function listScheduledParts({ graph, arcs }: WalkingNetwork, path: Path) {
     const startOffsetM = endOffsetM;
     endOffsetM += getWalkedLengthM(arcs, path, index);
     const node = graph.nodeByArm[arcs.armByArc[arc]];
-    const gateSchedule = index > 0 && graph.attributesByNode.get(node)?.schedule;
+    const gateSchedule =
+      index > 0 && graph.attributesByNode.get(node)?.schedule;
     const { schedule } = getArmWay(graph, arcs.armByArc[arc]);
     const parts = [];
     if (gateSchedule) {
-      parts.push({ arc, nodes: [node], schedule: gateSchedule, spanM: [startOffsetM, startOffsetM] });
+      parts.push({
+        arc,
+        nodes: [node],
+        schedule: gateSchedule,
+        spanM: [startOffsetM, startOffsetM],
+      });
     }
     if (schedule) {
-      parts.push({ arc, nodes: [], schedule, spanM: [startOffsetM, endOffsetM] });
+      parts.push({
+        arc,
+        nodes: [],
+        schedule,
+        spanM: [startOffsetM, endOffsetM],
+      });
     }
     return parts;
   });
 }
 
-function findClosures(network: WalkingNetwork, path: Path, timing: WalkTiming): Restriction[] {
+function findClosures(
+  network: WalkingNetwork,
+  path: Path,
+  timing: WalkTiming
+): Restriction[] {
   const restrictions: Restriction[] = [];
-  for (const { arc, nodes, schedule, spanM } of listScheduledParts(network, path)) {
+  for (const { arc, nodes, schedule, spanM } of listScheduledParts(
+    network,
+    path
+  )) {
     const isWay = nodes.length === 0;
     if (isWay && restrictions.some(({ arcs }) => arcs.includes(arc))) continue;
     const reason = getStateOnArrival(network.graph, schedule, spanM, timing);
@@ -176,7 +197,8 @@ export function findOpenPath<Target extends Terminal>(
       targets.length > 0 &&
       network.pathFinder.findPath({ ...query, sources, targets }, excluded);
     if (!path) break;
-    if (!path.arcs.some(arc => network.arcs.isConditionalByArc[arc])) return path;
+    if (!path.arcs.some(arc => network.arcs.isConditionalByArc[arc]))
+      return path;
     const restrictions = [
       ...findClosures(network, path, timing),
       ...findPlatformShortcuts(network, path),
