@@ -13,12 +13,16 @@ import {
   decodePolyline,
   getBearingDeg,
   offsetCoordinates,
+  projectOntoPath,
   type Coordinates,
 } from '@shoreline/shared';
 import type { FakePlatform } from '../fakes/createFakePlatform';
 import { createPassenger } from './passenger';
 
 const DEVIATION_DISTANCE_M = 50;
+const MIN_CLEARANCE_M = 35;
+/** Relative to the direction of the route, in order of preference. */
+const DEVIATION_ANGLES_DEG = [-90, -120, 90, 120, 180];
 
 function getRemainingPoints({
   route,
@@ -36,6 +40,24 @@ function getRemainingPoints({
     getBearingDeg(nextPoint, points[nextIndex - 1])
   );
   return [progressPoint, ...points.slice(nextIndex)];
+}
+
+function findOffRoutePoint(
+  { route, progressM }: GuidanceState,
+  position: Coordinates
+): Coordinates {
+  const geometry = getRouteGeometry(route);
+  const bearingDeg = getBearingAtOffsetDeg(geometry, progressM);
+  const candidates = DEVIATION_ANGLES_DEG.map(angleDeg =>
+    offsetCoordinates(position, DEVIATION_DISTANCE_M, bearingDeg + angleDeg)
+  );
+  return (
+    candidates.find(
+      candidate =>
+        projectOntoPath(geometry, geometry.toPlanePoint(candidate)).distanceM >=
+        MIN_CLEARANCE_M
+    ) ?? candidates[0]
+  );
 }
 
 export function createTraveler({ store }: AppRuntime, platform: FakePlatform) {
@@ -76,22 +98,13 @@ export function createTraveler({ store }: AppRuntime, platform: FakePlatform) {
       passenger.resetTrip();
       followCurrentLeg();
     },
-    /** Walks DEVIATION_DISTANCE_M to the left of the route. */
+    /** Walks DEVIATION_DISTANCE_M away from the route. */
     leaveRoute(): void {
       const guidance = selectGuidance(store.getState());
       if (!guidance) return;
       isFollowing = false;
-      const bearingDeg =
-        getBearingAtOffsetDeg(
-          getRouteGeometry(guidance.route),
-          guidance.progressM
-        ) - 90;
       location.followPath([
-        offsetCoordinates(
-          location.getPosition(),
-          DEVIATION_DISTANCE_M,
-          bearingDeg
-        ),
+        findOffRoutePoint(guidance, location.getPosition()),
       ]);
     },
   };

@@ -1,4 +1,5 @@
 import { offsetCoordinates } from '@shoreline/shared';
+import { convertToCoordinates } from '../../dev/sample-region/geometry/projection';
 import {
   SAMPLE_START,
   SAMPLE_START_HEADING_DEG,
@@ -10,11 +11,13 @@ import {
   stopAtLastFeature,
   stopBeforeEnd,
 } from '../steps/guidance';
-import { openRoutesTo } from '../steps/navigate';
+import { openSavedPlaces } from '../steps/saved';
 import type { AppDriver } from '../support/appDriver';
 import type { Scene } from '../support/scenes';
 
 const WALK_DURATION_SEC = 60;
+/** In Linden Green. */
+const TOP_OF_STAIRS = convertToCoordinates([181, 78]);
 
 /** Returns a scene that runs `continueWalk` one minute into the walk. */
 function createWalkScene(
@@ -69,13 +72,19 @@ export const scenes: Scene[] = [
   ),
   createWalkScene('screen-reader', 'Repeat', app => app.enableScreenReader()),
   createWalkScene('last-meters', 'Almost there', app => stopBeforeEnd(app, 14)),
-  createWalkScene('at-turn', 'Near here', app =>
-    app.runInPage(({ advanceUntil, runtime }) =>
-      advanceUntil(
-        () => runtime.store.getState().guidance.session?.stepIndex === 1
-      )
-    )
-  ),
+  {
+    name: 'at-turn',
+    expectedText: 'Near here',
+    async reachState(app) {
+      await startWalk(app, 'Little Saigon');
+      await app.runInPage(({ advanceUntil, runtime, traveler }) => {
+        traveler.followJourney();
+        return advanceUntil(
+          () => runtime.store.getState().guidance.session?.stepIndex === 1
+        );
+      });
+    },
+  },
   createWalkScene('paused', 'Resume', app => app.pressButton('Pause')),
   createWalkScene('rerouting', 'Re-routing', async app => {
     await app.stallRequests('/routes');
@@ -98,6 +107,18 @@ export const scenes: Scene[] = [
   ),
   createWalkScene('weak-gps', 'Weak GPS signal', app => degradeGps(app, 40)),
   createWalkScene('gps-lost', 'GPS signal lost', app => degradeGps(app, null)),
+  createWalkScene(
+    'permission-revoked',
+    'Location permission is off',
+    async app => {
+      await app.runInPage(({ platform }) => {
+        platform.lifecycle.setVisible(false);
+        platform.permissions.setStatus('location', 'blocked');
+        platform.lifecycle.setVisible(true);
+      });
+      await app.advanceSeconds(2);
+    }
+  ),
   createWalkScene('wrong-way', 'Wrong way', async app => {
     await app.runInPage(
       ({ platform }, start) => platform.location.followPath([start]),
@@ -113,10 +134,64 @@ export const scenes: Scene[] = [
     name: 'arrival-estimate',
     expectedText: 'GPS is not exact here',
     async reachState(app) {
-      await openRoutesTo(app, 'Little Saigon');
-      await app.pressButton(/^Start/);
-      await stopBeforeEnd(app, 5);
+      await startWalk(app, 'Little Saigon');
+      await stopBeforeEnd(app, 7);
       await app.advanceSeconds(30);
+    },
+  },
+  {
+    name: 'arrival-note',
+    expectedText: 'Use the side door',
+    async reachState(app) {
+      await openSavedPlaces(app);
+      await app.openTab('Navigate');
+      await startWalk(app, 'Northfield Software');
+      await app.followJourney();
+    },
+  },
+  {
+    name: 'arrival-before-crossing',
+    expectedText: 'a crossing is still ahead',
+    async reachState(app) {
+      await startWalk(app, 'Linden Green');
+      await stopAtLastFeature(app, 'crossing');
+      await app.pressButton('I’m here');
+    },
+  },
+  {
+    name: 'arrival-before-stairs',
+    expectedText: 'If you have not taken the stairs',
+    async reachState(app) {
+      // No place of the sample town is this near to stairs.
+      await app.runInPage(({ runtime }, destination) => {
+        runtime.http.interceptors.request.use(config =>
+          config.url === '/routes'
+            ? {
+                ...config,
+                data: {
+                  origin: config.data.origin,
+                  destination,
+                  profile: 'shortest',
+                },
+              }
+            : config
+        );
+      }, TOP_OF_STAIRS);
+      await startWalk(app, 'Linden Green');
+      await stopAtLastFeature(app, 'stairs');
+      await app.pressButton('I’m here');
+    },
+  },
+  {
+    name: 'arrival-other-way',
+    expectedText: 'by another way',
+    async reachState(app) {
+      await startWalk(app, 'Linden Green');
+      await app.runInPage(
+        ({ platform }, position) => platform.location.moveTo(position),
+        TOP_OF_STAIRS
+      );
+      await app.advanceSeconds(13);
     },
   },
 ];

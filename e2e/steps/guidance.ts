@@ -2,9 +2,12 @@ import { offsetCoordinates, type Feature } from '@shoreline/shared';
 import type { AppDriver } from '../support/appDriver';
 import { openRoutesTo } from './navigate';
 
-/** Starts the recommended walking route to the sample town's nearest pharmacy. */
-export async function startWalk(app: AppDriver): Promise<void> {
-  await openRoutesTo(app, 'Market Drugs');
+/** Starts the recommended walking route, by default to the sample town's nearest pharmacy. */
+export async function startWalk(
+  app: AppDriver,
+  placeName = 'Market Drugs'
+): Promise<void> {
+  await openRoutesTo(app, placeName);
   await app.pressButton(/^Start/);
 }
 

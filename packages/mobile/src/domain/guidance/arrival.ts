@@ -15,11 +15,11 @@ import {
   getFeatureEndOffsetM,
   getRouteFeatures,
   getWaypoints,
-  isDestination,
   isHazard,
 } from './waypoints';
 
 const FINAL_APPROACH_DISTANCE_M = 30;
+const MAX_DOOR_PATH_LENGTH_M = 12;
 
 /** Returns the hazards that may be ahead. Nobody stops in a road, so a stop past its middle is a stop at the far curb. */
 export function listUnconfirmedHazards(position: RoutePosition): Feature[] {
@@ -55,11 +55,15 @@ export function isNearRouteEnd(position: RoutePosition): boolean {
   return getRemainingWalk(position).distanceM <= FINAL_APPROACH_DISTANCE_M;
 }
 
-/** True once no turn or hazard remains, so that the straight line to the entrance can be walked. */
+/** True once no hazard remains, and no turn but that to the door, so that the straight line to the entrance is near the route. */
 export function isOnFinalApproach(state: RouteState): boolean {
+  const { route, prompts } = state;
+  const lastLegM =
+    getRouteGeometry(route).lengthM -
+    getWaypoints(route)[prompts.waypointIndex].offsetM;
   return (
     isNearRouteEnd(state) &&
-    isDestination(getWaypoints(state.route)[state.prompts.waypointIndex]) &&
+    lastLegM <= MAX_DOOR_PATH_LENGTH_M &&
     listUnconfirmedHazards(state).length === 0
   );
 }

@@ -15,7 +15,7 @@ const MAX_TURN_HAZARD_GAP_M = 6;
 /** The same for a crossing that the turn names. Announced separately, it would sound like a second crossing. */
 const MAX_NAMED_CROSSING_GAP_M = 12;
 /** A shorter gap leaves no time for a description, so the waypoints on both sides of it form a group. */
-const MIN_GROUP_GAP_M = { atHazard: 20, elsewhere: 12 };
+const MIN_GROUP_GAP_M = { atHazard: 25, elsewhere: 12 };
 
 type Subject =
   { step: Step; feature: Feature | null } | { step: null; feature: Feature };

@@ -38,6 +38,7 @@ export const guidance = {
     nearRoute: 'The route starts near here.',
     besideRoute: 'You seem to be on the route, or beside it.',
     inDistance: 'In {{distance}}, {{clause}}',
+    unlessAcross: 'Unless you already have, {{clause}}',
     nearHere: 'Near here, {{clause}}',
     atLandmark: '{{landmark}}, {{clause}}',
     shortLandmark: {
@@ -127,7 +128,6 @@ export const guidance = {
     here: 'I’m here',
     hereHint: 'Ends this walk as arrived',
     almostThere: 'Almost there',
-    remainingToEntrance: '{{distance}} to the entrance',
     otherSide: 'I’m on the other side',
     otherSideHint: 'Re-routes from the opposite side of the street',
     remaining: '{{distance}} to {{name}}',

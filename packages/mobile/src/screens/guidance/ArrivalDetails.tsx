@@ -2,7 +2,6 @@ import {
   formatArrivalDetail,
   formatArrivalSentence,
   getBearingDeg,
-  type Place,
   type WalkingRoute,
 } from '@shoreline/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -20,7 +19,6 @@ import {
 import { useAppSelector } from '../../hooks/store';
 import { selectDirectionContext } from '../../store/features/guidance/selectors';
 import { selectFinalLegGuidance } from '../../store/features/guidance/slice';
-import { selectSavedPlaceByPlaceId } from '../../store/features/savedPlaces/slice';
 
 /** Measured from the end of the route, since a GPS fix is too coarse at this range. */
 function formatEntranceDirection(
@@ -68,13 +66,11 @@ function formatEntrance(walk: GuidanceState, context: DirectionContext) {
 }
 
 /** The position of the entrance, and the user's note. */
-export function ArrivalDetails({ destination }: { destination: Place }) {
+export function ArrivalDetails({ note }: { note: string }) {
   const { t } = useTranslation();
   const walk = useAppSelector(selectFinalLegGuidance);
   const context = useAppSelector(state => selectDirectionContext(state, t));
-  const note = useAppSelector(
-    state => selectSavedPlaceByPlaceId(state, destination.id)?.note
-  );
+
   const hasEntrance = walk !== null && walk.arrivalSource !== 'router';
   if (!hasEntrance && !note) return null;
 

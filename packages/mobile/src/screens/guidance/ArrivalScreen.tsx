@@ -27,6 +27,7 @@ import { useSavePlace } from '../../hooks/store/useSavePlace';
 import { selectFinalLegGuidance } from '../../store/features/guidance/slice';
 import { reportNotArrived } from '../../store/features/guidance/thunks';
 import { selectJourney } from '../../store/features/journey/slice';
+import { selectSavedPlaceByPlaceId } from '../../store/features/savedPlaces/slice';
 import { endJourney } from '../../store/workflows/journey/thunks';
 import { radii, spacing } from '../../theme/metrics';
 import { ArrivalDetails } from './ArrivalDetails';
@@ -34,7 +35,8 @@ import { JourneyTotals } from './JourneyTotals';
 import { useArrivalMap } from './useGuidanceMap';
 
 const BADGE_SIZE = 64;
-const SHEET_FRACTION = 0.64;
+/** The sheet has room for the heading, the entrance and the totals, and grows for a warning and for a note. */
+const SHEET_FRACTIONS = { base: 0.52, perRow: 0.15 };
 
 function ArrivalHeading({ name }: { name: string }) {
   const format = useFormatContext();
@@ -63,13 +65,6 @@ function ArrivalHeading({ name }: { name: string }) {
   );
 }
 
-function ArrivalWarning() {
-  const format = useFormatContext();
-  const walk = useAppSelector(selectFinalLegGuidance);
-  const warning = walk && formatArrivalWarning(walk, format);
-  return warning ? <Banner title={warning} /> : null;
-}
-
 function SavePlaceButton({ place }: { place: Place }) {
   const { t } = useTranslation();
   const { isSaved, onSave } = useSavePlace(place);
@@ -86,8 +81,14 @@ function SavePlaceButton({ place }: { place: Place }) {
 function ArrivalContent({ destination }: { destination: Place }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const format = useFormatContext();
   const map = useArrivalMap(destination);
   const walk = useAppSelector(selectFinalLegGuidance);
+  const note = useAppSelector(
+    state => selectSavedPlaceByPlaceId(state, destination.id)?.note ?? ''
+  );
+  const warning = walk && formatArrivalWarning(walk, format);
+  const extraRowCount = [warning, note].filter(Boolean).length;
   const { isLargeText } = useAccessibility();
   const closeSummary = () => dispatch(endJourney());
   const doneButton = (
@@ -119,13 +120,15 @@ function ArrivalContent({ destination }: { destination: Place }) {
     <MapSheetScreen
       hasHeader
       map={map}
-      collapsedFraction={SHEET_FRACTION}
+      collapsedFraction={
+        SHEET_FRACTIONS.base + extraRowCount * SHEET_FRACTIONS.perRow
+      }
       onBack={closeSummary}
       footer={isLargeText ? doneButton : actions}
     >
       <ArrivalHeading name={destination.name} />
-      <ArrivalWarning />
-      <ArrivalDetails destination={destination} />
+      {warning ? <Banner title={warning} /> : null}
+      <ArrivalDetails note={note} />
       <JourneyTotals />
       {isLargeText && actions}
     </MapSheetScreen>

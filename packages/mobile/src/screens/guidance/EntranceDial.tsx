@@ -15,8 +15,8 @@ import { useAppSelector } from '../../hooks/store';
 import { selectDirectionContext } from '../../store/features/guidance/selectors';
 import { radii, spacing } from '../../theme/metrics';
 
-const DIAL_RADIUS = 108;
-const HOUR_MARK_RADIUS = 92;
+const DIAL_RADIUS = 102;
+const HOUR_MARK_RADIUS = 87;
 const BADGE_SIZE = 42;
 const CENTER = DIAL_RADIUS + BADGE_SIZE / 2;
 const HOUR_ANGLES_DEG = Array.from({ length: 12 }, (_, hour) => 30 * hour);
@@ -98,7 +98,7 @@ export function EntranceDial({ guidance }: { guidance: GuidanceState }) {
 }
 
 const styles = StyleSheet.create({
-  dial: { alignItems: 'center', paddingTop: spacing.md },
+  dial: { alignItems: 'center' },
   badge: {
     position: 'absolute',
     width: BADGE_SIZE,

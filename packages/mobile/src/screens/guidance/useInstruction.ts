@@ -6,6 +6,7 @@ import {
   formatRoadSide,
   formatTurnCue,
   type CrossingFeature,
+  type FormatContext,
 } from '@shoreline/shared';
 import Compass from 'lucide-react-native/icons/compass';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -25,7 +26,7 @@ import {
   getUpcomingStep,
   isOrientationCurrent,
 } from '../../domain/guidance/upcoming';
-import { getWaypoints } from '../../domain/guidance/waypoints';
+import { getWaypoints, isTurn } from '../../domain/guidance/waypoints';
 import { findWayToRoute } from '../../domain/guidance/wayToRoute';
 import { formatEntrancePosition } from '../../domain/guidance/wording/formatArrival';
 import {
@@ -40,7 +41,10 @@ import {
   roundPromptDistanceM,
   type WalkFormat,
 } from '../../domain/guidance/wording/formatStep';
-import { formatFollowingDescription } from '../../domain/guidance/wording/formatWaypoints';
+import {
+  formatFollowingDescription,
+  formatShortCue,
+} from '../../domain/guidance/wording/formatWaypoints';
 import {
   formatNotice,
   type Notice,
@@ -106,6 +110,17 @@ function describeNotice(
   };
 }
 
+function formatUpcomingCue(
+  guidance: GuidanceState,
+  format: FormatContext
+): string | null {
+  const step = getUpcomingStep(guidance);
+  const turn = getWaypoints(guidance.route)
+    .filter(isTurn)
+    .find(waypoint => waypoint.step === step);
+  return turn ? formatShortCue(turn, format) : null;
+}
+
 /** Returns null unless a crossing is near, with no turn still to be reached before it. */
 function describeCrossing(
   guidance: GuidanceState,
@@ -126,7 +141,7 @@ function describeCrossing(
   const index = waypoints.findIndex(({ feature }) => feature === crossing);
   const featureTitle = formatFeatureTitle(crossing, format);
   const name = formatList(crossing.streetNames, format.t);
-  const cue = hasTurnFirst && formatTurnCue(step, format);
+  const cue = hasTurnFirst && formatUpcomingCue(guidance, format);
   const next = formatFollowingDescription(
     waypoints[index + 1],
     waypoints[index],
@@ -145,7 +160,7 @@ function describeCrossing(
       formatFeatureSentence(crossing, null, format),
       next,
     ]),
-    detail: joinSentences([cue, next]),
+    detail: cue || next,
   };
 }
 
@@ -166,6 +181,7 @@ function describeFinalApproach(
     ]),
     detail:
       joinSentences([
+        formatUpcomingCue(guidance, context.format),
         arrival.side && t(`instructions.arrival.expectedSide.${arrival.side}`),
         guidance.isFinalLeg &&
           formatArrivalDetail({ ...arrival, distanceM: 0 }, context.format),

@@ -51,9 +51,9 @@ describe('a corner with two crossings', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "68 s: In 30 meters, cross Mill Lane: audible signal. Once across, turn right to cross Alder Street: marked.",
-        "68 s: Once across, turn left onto Alder Street.",
-        "88 s: Mill Lane crossing ahead.",
+        "62 s: In 35 meters, cross Mill Lane: audible signal. Once across, turn right to cross Alder Street: marked.",
+        "62 s: Once across, turn left onto Alder Street.",
+        "87 s: Mill Lane crossing ahead.",
         "118 s: At the far curb, cross right.",
         "132 s: At the far curb, turn left.",
       ]
@@ -81,7 +81,7 @@ describe('a corner with two crossings', () => {
     const [normal, slow] = [1, 0.5].map(speechRate =>
       new Replay(CORNER_ROUTE, { speechRate })
         .clearEffects()
-        .walkTo([0, 64])
+        .walkTo([0, 58])
         .getTranscript()
     );
 
@@ -140,7 +140,7 @@ it('says "island", not "far curb", between the stages of a crossing', () => {
 
   expect(replay.getTranscript()).toMatchInlineSnapshot(`
     [
-      "In 30 meters, cross Mill Lane: audible signal, stage 1 of 2.",
+      "In 35 meters, cross Mill Lane: audible signal, stage 1 of 2.",
       "From the island, turn right to cross Mill Lane: audible signal, stage 2 of 2.",
       "Mill Lane crossing ahead.",
       "On the island, cross right.",
@@ -166,7 +166,7 @@ it('cues a change to the other side of the street like a turn', () => {
 
   expect(replay.getTranscript()).toMatchInlineSnapshot(`
     [
-      "In 30 meters, turn left to cross Mill Lane: audible signal. On the other side, resume your direction.",
+      "In 35 meters, turn left to cross Mill Lane: audible signal. On the other side, resume your direction.",
       "Turn left in 10 meters to cross Mill Lane.",
       "At the crossing, turn left.",
     ]

@@ -145,7 +145,7 @@ describe('Pause', () => {
     expect(replay.getTranscript()).toEqual([
       'Guidance resumed.',
       'Head north along Alder Street. In 100 meters, arrive at Riverside Chemist.',
-      'The road should be on your right.',
+      'The road should be on your right. If not, choose “I’m on the other side”.',
     ]);
   });
 

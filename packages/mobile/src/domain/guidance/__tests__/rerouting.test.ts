@@ -84,8 +84,8 @@ describe('a wrong turn', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "119 s: You may have missed the turn onto 5th Avenue. If so, go back about 20 meters.",
-        "119 s: You may have to cross 5th Avenue again.",
+        "118 s: You may have missed the turn onto 5th Avenue. If so, go back about 20 meters.",
+        "118 s: You may have to cross 5th Avenue again.",
         "135 s: Off route. Re-routing.",
       ]
     `);
@@ -99,7 +99,7 @@ describe('a wrong turn', () => {
     expect(replay.getTranscript()).toMatchInlineSnapshot(`
       [
         "Back on route. At the corner, head west along 5th Avenue. In 60 meters, arrive at Riverside Chemist.",
-        "The road should be on your right.",
+        "The road should be on your right. If not, choose “I’m on the other side”.",
       ]
     `);
   });
@@ -169,7 +169,7 @@ describe('without a connection', () => {
         "Go back the way you came: about 35 meters, to the west. You may have to cross Alder Street again.",
         "Go back the way you came: about 15 meters, to the west. You may have to cross Alder Street again.",
         "Back on route. Head north along Alder Street. In 250 meters, arrive at Riverside Chemist.",
-        "The road should be on your right.",
+        "The road should be on your right. If not, choose “I’m on the other side”.",
       ]
     `);
   });

@@ -36,12 +36,12 @@ describe('speech transcript', () => {
       [
         "0 s: Head north along Alder Street, at 3 o'clock. In 100 meters, turn left onto 5th Avenue.",
         "0 s: The road should be on your right. If not, choose “I’m on the other side”.",
-        "68 s: In 30 meters, turn left onto 5th Avenue.",
-        "88 s: Turn left in 10 meters.",
-        "99 s: At the corner of 5th Avenue, turn left.",
-        "129 s: Entrance: about 30 meters, at 12 o'clock.",
-        "139 s: 20 meters, at 12 o'clock.",
-        "149 s: 10 meters, at 12 o'clock.",
+        "67 s: In 30 meters, turn left onto 5th Avenue.",
+        "87 s: Turn left in 10 meters.",
+        "98 s: At the corner of 5th Avenue, turn left.",
+        "128 s: Entrance: about 30 meters, at 12 o'clock.",
+        "138 s: 20 meters, at 12 o'clock.",
+        "148 s: 10 meters, at 12 o'clock.",
         "157 s: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
       ]
     `);
@@ -61,17 +61,17 @@ describe('speech transcript', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "0 s: Head north along Alder Street. In 300 meters, cross Mill Lane.",
-        "39 s: Intersection in 20 meters: Union Way.",
-        "190 s: Continue along Alder Street for 110 meters.",
-        "268 s: In 30 meters, cross Mill Lane: audible signal.",
-        "288 s: Mill Lane crossing ahead.",
-        "348 s: In 30 meters, stairs: going down, 12 steps.",
-        "368 s: Stairs ahead.",
+        "38 s: Intersection in 20 meters: Union Way.",
+        "189 s: Continue along Alder Street for 110 meters.",
+        "262 s: In 35 meters, cross Mill Lane: audible signal.",
+        "287 s: Mill Lane crossing ahead.",
+        "342 s: In 35 meters, stairs: going down, 12 steps.",
+        "367 s: Stairs ahead.",
         "417 s: In 30 meters, turn right onto Quay Road.",
         "437 s: Turn right in 10 meters.",
-        "448 s: At the corner, turn right.",
-        "467 s: In 30 meters, bike path crossing.",
-        "507 s: In 30 meters, bridge.",
+        "447 s: At the corner, turn right.",
+        "464 s: In 35 meters, bike path crossing.",
+        "504 s: In 35 meters, bridge.",
       ]
     `);
   });
@@ -85,11 +85,11 @@ describe('speech transcript', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "0 s: Head north along Alder Street. In 300 meters, cross Mill Lane.",
-        "282 s: Ahead, cross Mill Lane: audible signal.",
-        "362 s: Ahead, stairs: going down, 12 steps.",
+        "276 s: Ahead, cross Mill Lane: audible signal.",
+        "356 s: Ahead, stairs: going down, 12 steps.",
         "437 s: Turn right in 10 meters.",
-        "448 s: At the corner, turn right.",
-        "482 s: Ahead, bike path crossing.",
+        "447 s: At the corner, turn right.",
+        "479 s: Ahead, bike path crossing.",
       ]
     `);
   });
@@ -103,13 +103,13 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "268 s: In 30 meters, cross Mill Lane: audible signal, tactile paving.",
-        "288 s: Mill Lane crossing ahead.",
-        "348 s: In 30 meters, stairs: going down, 12 steps, handrail.",
-        "368 s: Stairs ahead.",
+        "262 s: In 35 meters, cross Mill Lane: audible signal, tactile paving.",
+        "287 s: Mill Lane crossing ahead.",
+        "342 s: In 35 meters, stairs: going down, 12 steps, handrail.",
+        "367 s: Stairs ahead.",
         "417 s: In 30 meters, turn right onto Quay Road.",
         "437 s: Turn right in 10 meters.",
-        "448 s: At the corner, turn right onto Quay Road. The road will be on your left.",
+        "447 s: At the corner, turn right onto Quay Road. The road will be on your left.",
       ]
     `);
   });
@@ -122,10 +122,10 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "282 s: Ahead, cross Mill Lane: audible signal.",
-        "362 s: Ahead, stairs: going down, 12 steps.",
-        "448 s: At the corner, turn right.",
-        "482 s: Ahead, bike path crossing.",
+        "276 s: Ahead, cross Mill Lane: audible signal.",
+        "356 s: Ahead, stairs: going down, 12 steps.",
+        "447 s: At the corner, turn right.",
+        "479 s: Ahead, bike path crossing.",
       ]
     `);
   });
@@ -143,11 +143,11 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "27 s: In 30 meters, turn left onto Quay Road. Then turn right.",
-        "48 s: Turn left in 10 meters.",
-        "59 s: At the corner, turn left.",
+        "26 s: In 30 meters, turn left onto Quay Road. Then turn right.",
+        "47 s: Turn left in 10 meters.",
+        "58 s: At the corner, turn left.",
         "61 s: Turn right in 5 meters.",
-        "65 s: At the corner, turn right.",
+        "64 s: At the corner, turn right.",
       ]
     `);
   });
@@ -185,7 +185,7 @@ describe('speech transcript', () => {
         "20 s: The route starts about 40 meters away, to the east.",
         "40 s: The route starts about 20 meters away, to the east.",
         "52 s: The route starts near here. Head north along Alder Street. In 100 meters, turn left onto 5th Avenue.",
-        "52 s: The road should be on your right.",
+        "52 s: The road should be on your right. If not, choose “I’m on the other side”.",
       ]
     `);
   });
@@ -198,8 +198,8 @@ describe('speech transcript', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "64 s: You seem to be walking the wrong way. The route continues to the north.",
-        "81 s: Back on route. Head north along Alder Street. In 70 meters, turn left onto 5th Avenue.",
-        "81 s: The road should be on your right.",
+        "81 s: Back on route. Head north along Alder Street. In 65 meters, turn left onto 5th Avenue.",
+        "81 s: The road should be on your right. If not, choose “I’m on the other side”.",
       ]
     `);
   });

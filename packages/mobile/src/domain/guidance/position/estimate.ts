@@ -31,7 +31,7 @@ const WINDOW_DETOUR_FACTOR = 3;
 /** On a restart, the prior falls by a factor of e over this distance from the previous estimate. */
 const RESTART_PRIOR_SCALE_M = 15;
 /** Phones smooth their positions, so a fix is about this much older than its timestamp. */
-const POSITION_LAG_SEC = 1.5;
+const POSITION_LAG_SEC = 2;
 const MAX_GAP_SEC = 20;
 const MIN_STANDING_PROBABILITY = 0.8;
 const QUANTILES = { confirmed: 0.01, min: 0.1, median: 0.5, max: 0.9 };

@@ -9,6 +9,7 @@ import {
 } from '../arrival';
 import type { ArrivalSource, Update } from '../types';
 import { findUpcomingCrossing, getRemainingWalk } from '../upcoming';
+import { getWaypoints, isDestination } from '../waypoints';
 import {
   formatArrivalOffer,
   formatEntrancePosition,
@@ -95,7 +96,11 @@ function offerArrivalReport(update: Update): void {
 export function speakFinalApproach(update: Update): void {
   const { state, speech } = update;
   if (!isNearRouteEnd(state) || speech.isQuiet) return;
-  if (!wouldWaitInQueue(update) && isOnFinalApproach(state)) {
+  // Until a last turn is cued, its own prompts give the distance and the direction.
+  const isLastLeg = isDestination(
+    getWaypoints(state.route)[state.prompts.waypointIndex]
+  );
+  if (!wouldWaitInQueue(update) && isLastLeg && isOnFinalApproach(state)) {
     speakEntrancePosition(update);
   }
   if (!wouldWaitInQueue(update)) offerArrivalReport(update);

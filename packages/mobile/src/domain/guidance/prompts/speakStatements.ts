@@ -2,7 +2,12 @@ import { joinSentences } from '../../speech/speechText';
 import { isNearRouteEnd, isOnFinalApproach } from '../arrival';
 import type { Prompt, RoutePosition, Update } from '../types';
 import { findCurrentWaypointIndex, TURN_HOLD_DISTANCE_M } from '../upcoming';
-import { getWaypoints, isTurn, type Waypoint } from '../waypoints';
+import {
+  getWaypoints,
+  isDestination,
+  isTurn,
+  type Waypoint,
+} from '../waypoints';
 import { findWayToRoute, isAwayFromRoute } from '../wayToRoute';
 import { formatArrivalOffer } from '../wording/formatArrival';
 import {
@@ -98,10 +103,7 @@ function speakAssumedSide(update: Update): void {
   const { state, format } = update;
   const assumedSide = formatAssumedSide(state, format);
   if (!assumedSide) return;
-  const offersCorrection =
-    !state.hasReachedRoute &&
-    !state.reportedSide &&
-    format.verbosity !== 'brief';
+  const offersCorrection = !state.reportedSide && format.verbosity !== 'brief';
   const offer = offersCorrection && format.t('guidance.speech.otherSideOffer');
   emitText(update, joinSentences([assumedSide, offer]), CONTEXT_OPTIONS);
 }
@@ -129,12 +131,12 @@ export function speakOrientation(
   state.prompts = createPromptState(state);
   state.needsOrientation = false;
   state.restateAtMs = null;
-  if (isOnFinalApproach(state)) {
+  const waypoint = getWaypoints(state.route)[state.prompts.waypointIndex];
+  if (isDestination(waypoint) && isOnFinalApproach(state)) {
     emitInstructions(update, toPrompts([introduction]));
     return;
   }
 
-  const waypoint = getWaypoints(state.route)[state.prompts.waypointIndex];
   const orientation = joinSentences([formatOrientation(state, update)]);
   emitInstructions(update, [
     ...toPrompts([introduction, orientation]),

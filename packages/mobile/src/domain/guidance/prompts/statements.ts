@@ -18,6 +18,7 @@ import {
   getUpcomingStep,
   isOrientationCurrent,
 } from '../upcoming';
+import { isDestination } from '../waypoints';
 import { formatEntrancePosition } from '../wording/formatArrival';
 import {
   formatAssumedSide,
@@ -36,14 +37,11 @@ import { toPrompts } from './speechEffects';
 /** The rest of a more distant group is left to its own description. */
 export const MAX_GROUP_DISTANCE_M = 80;
 
-/** Describes the current group of waypoints or, on the final approach, the position of the entrance. */
+/** Describes the current group of waypoints and, on the final approach, the position of the entrance. */
 export function describeWayAhead(
   state: GuidanceState,
   context: DirectionContext
 ): Prompt[] {
-  if (isOnFinalApproach(state)) {
-    return toPrompts([formatEntrancePosition(state, context)]);
-  }
   const { progressM } = state;
   const format = getWalkFormat(state, context.format);
   const waypoints = listSpokenWaypoints(
@@ -54,6 +52,13 @@ export function describeWayAhead(
     (_, index, [first]) =>
       index === 0 || first.offsetM - progressM <= MAX_GROUP_DISTANCE_M
   );
+  if (isOnFinalApproach(state)) {
+    const turns = waypoints.filter(waypoint => !isDestination(waypoint));
+    return [
+      ...describeWaypoints(turns, progressM, format),
+      ...toPrompts([formatEntrancePosition(state, context)]),
+    ];
+  }
   const prompts = describeWaypoints(waypoints, progressM, format);
   if (waypoints.some(({ step }) => step)) return prompts;
   const step = getUpcomingStep(state);

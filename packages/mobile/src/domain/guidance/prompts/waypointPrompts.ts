@@ -131,7 +131,7 @@ export function getPreviewDistanceM(
   );
 }
 
-/** Records that `prompts` describe the group of `waypoint`. When they end near it, they also replace its reminder. */
+/** Records that `prompts` describe the group of `waypoint`. At brief verbosity, or when they end near it, they also replace its reminder. */
 export function recordDescription(
   update: Update,
   waypoint: Waypoint,
@@ -141,13 +141,11 @@ export function recordDescription(
   const { index, offsetM } = waypoint;
   const endOffsetM = state.progressM + getSpeechDistanceM(update, prompts);
   const describedCount = index + listGroupWaypoints(state.route, index).length;
-  let { remindedCount } = state.prompts;
-  if (prompts.length > 0 && getPromptFormat(update).verbosity === 'brief') {
-    remindedCount =
-      Math.max(...prompts.flatMap(prompt => prompt.waypointIndexes)) + 1;
-  } else if (prompts.length > 0 && offsetM - endOffsetM < REMINDER_DISTANCE_M) {
-    remindedCount = index + 1;
-  }
+  const replacesReminder =
+    prompts.length > 0 &&
+    (getPromptFormat(update).verbosity === 'brief' ||
+      offsetM - endOffsetM < REMINDER_DISTANCE_M);
+  const remindedCount = replacesReminder ? index + 1 : index;
   state.restateAtMs = null;
   state.prompts = {
     ...state.prompts,
@@ -177,11 +175,10 @@ function speakDueDescription(
   isNearRoute: boolean
 ): void {
   const { state } = update;
-  const distanceM = waypoint.offsetM - state.progressM;
-  const isUrgent =
+  const distanceM =
     waypoint.offsetM -
-      (waypoint.feature ? state.maxProgressM : state.progressM) <=
-    REMINDER_DISTANCE_M;
+    (waypoint.feature ? state.maxProgressM : state.progressM);
+  const isUrgent = distanceM <= REMINDER_DISTANCE_M;
   const isDue = isUrgent
     ? hasLeftCurb(state, waypoint)
     : isAcross(state, waypoint) &&

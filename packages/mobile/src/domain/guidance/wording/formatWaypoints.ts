@@ -30,7 +30,7 @@ import {
 const MAX_FAR_CURB_GAP_M = 7;
 
 /** Within this distance, brief verbosity says "ahead" in place of a number. */
-const MAX_AHEAD_DISTANCE_M = 25;
+const MAX_AHEAD_DISTANCE_M = 30;
 
 type Turn = Waypoint & { step: Step };
 
@@ -175,6 +175,10 @@ export function formatDescription(
 ): string {
   const { t } = format;
   const clause = formatClause(waypoint, format);
+  const lengthM = waypoint.endOffsetM - waypoint.offsetM;
+  if (!waypoint.step && lengthM > 0 && distanceM < -lengthM / 2) {
+    return joinSentences([t('guidance.speech.unlessAcross', { clause })]);
+  }
   if (distanceM < DISTANCE_INCREMENT_M && !isDestination(waypoint)) {
     return joinSentences([
       isTurn(waypoint)

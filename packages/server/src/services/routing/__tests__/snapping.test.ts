@@ -211,6 +211,19 @@ describe('requests with no route', () => {
     ).rejects.toMatchObject({ code, status: 422 });
   });
 
+  it('rejects an origin at a side entrance as already_at_destination', async () => {
+    const entrances = [
+      { ...getMapCoordinates([2, 0]), isMain: false, doorType: null },
+      { ...getMapCoordinates([2, 100]), isMain: true, doorType: null },
+    ];
+
+    await expect(
+      findMapRoutes(createMap(TWO_NETWORKS), '0,0 20,50', {
+        destination: { entrances },
+      })
+    ).rejects.toMatchObject({ code: 'already_at_destination' });
+  });
+
   it('does not join a way across a missing node', async () => {
     const map = createMap({});
     const missingNodeId = 999;
