@@ -20,7 +20,8 @@ import { createSampleAreas } from '../sample-region/mapAreas';
 export type MapAreas = Record<'buildings' | 'water', Coordinates[][]>;
 
 function getAreaType(tags: OsmTags): keyof MapAreas | null {
-  if (tags.natural === 'water') return 'water';
+  if (tags.natural === 'water' || tags.leisure === 'swimming_pool')
+    return 'water';
   return tags.building && tags.location !== 'underground' ? 'buildings' : null;
 }
 

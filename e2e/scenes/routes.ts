@@ -25,6 +25,23 @@ function createRouteErrorScene(
   };
 }
 
+function createRouteEndScene(
+  name: string,
+  query: string,
+  expectedText: string
+): Scene {
+  return {
+    name,
+    expectedText,
+    async reachState(app) {
+      await searchFor(app, query);
+      await app.pressButton(new RegExp(`^${query}`));
+      await app.pressButton('Start');
+      await app.followJourney();
+    },
+  };
+}
+
 export const scenes: Scene[] = [
   {
     name: 'walking',
@@ -55,6 +72,13 @@ export const scenes: Scene[] = [
       await app.pressButton(/^610 Alder Street \(approximate\)/);
     },
   },
+  createRouteEndScene(
+    'end-approximate',
+    '610 Alder Street',
+    'Approximate address'
+  ),
+  createRouteEndScene('end-park', 'Linden Green', 'At an entrance'),
+  createRouteEndScene('end-pond', 'Willow Pond', 'Beside the water'),
   {
     name: 'transit',
     expectedText: 'Leave',

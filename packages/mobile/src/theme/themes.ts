@@ -41,10 +41,10 @@ export const DARK_THEME: Theme = {
     park: '#14332A',
     water: '#102A4D',
     building: '#1A2338',
-    asphalt: '#070B15',
+    asphalt: '#3A4666',
     roadMarking: '#F5F7FC',
     cycleway: '#1F6B45',
-    rail: '#7986A3',
+    rail: '#B4BED3',
     markerOutline: '#FFFFFF',
   },
 };

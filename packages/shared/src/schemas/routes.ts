@@ -129,6 +129,11 @@ export const arrivalSchema = coordinatesSchema.extend({
 });
 export type Arrival = z.infer<typeof arrivalSchema>;
 
+/** True when nothing is to be walked beyond the polyline, where a road or water can lie. */
+export function endsAtSite({ site }: Arrival): boolean {
+  return site !== undefined && site.type !== 'outdoor';
+}
+
 /** The cost model that produced a route. A re-route sends it back to get the same kind. */
 export const routeProfileSchema = z.enum([
   'easiest_crossings',

@@ -16,6 +16,7 @@ import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Fence from 'lucide-react-native/icons/fence';
 import Flag from 'lucide-react-native/icons/flag';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Route from 'lucide-react-native/icons/route';
 import Ship from 'lucide-react-native/icons/ship';
 import Split from 'lucide-react-native/icons/split';
@@ -65,8 +66,8 @@ export const CONTROL_ICONS: Record<CrossingControl, IconComponent> = {
   vibrating_signal: Vibrate,
   signal: TrafficLightIcon,
   marked: CrossingIcon,
-  unmarked: CrossingIcon,
-  unknown: CrossingIcon,
+  unmarked: Footprints,
+  unknown: Footprints,
 };
 
 export const TRANSIT_MODE_ICONS: Record<TransitMode, IconComponent> = {

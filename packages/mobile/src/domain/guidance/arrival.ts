@@ -80,11 +80,10 @@ export function canReportArrival(state: GuidanceState): boolean {
 /** `state` is null for a journey that ends with a ride. */
 export function isArrivalCertain(state: GuidanceState | null): boolean {
   if (!state) return true;
+  if (state.route.arrival.site?.type === 'approximate_address') return false;
   return state.arrivalSource === 'user'
     ? listUnconfirmedHazards(state).length === 0
-    : state.arrivalSource === 'estimate' &&
-        isAtRouteEnd(state) &&
-        state.route.arrival.site?.type !== 'approximate_address';
+    : state.arrivalSource === 'estimate' && isAtRouteEnd(state);
 }
 
 /** Measured from the estimated route point, because a single fix is too coarse at this range. */

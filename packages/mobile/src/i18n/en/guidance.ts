@@ -173,6 +173,7 @@ export const guidance = {
   arrival: {
     heading: 'You have arrived',
     nearHeading: 'You are near',
+    notExact: 'GPS is not exact here.',
     fartherOn: 'GPS is not exact here, so it may be a little farther on.',
     otherWay:
       'You seem to have reached it by another way, so the route’s entrance may be elsewhere.',

@@ -1,4 +1,5 @@
 import {
+  endsAtSite,
   formatArrivalDetail,
   formatArrivalSentence,
   getBearingDeg,
@@ -43,7 +44,7 @@ function formatEntrance(walk: GuidanceState, context: DirectionContext) {
   const { format } = context;
   const { t } = format;
   const { arrival } = walk.route;
-  if (arrival.site && arrival.site.type !== 'outdoor') {
+  if (endsAtSite(arrival)) {
     return {
       title: formatArrivalDetail(arrival, format),
       subtitle: t('guidance.arrival.atRouteEnd'),

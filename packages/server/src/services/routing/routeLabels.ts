@@ -12,6 +12,7 @@ import { greatest, pairs, rollup, sum } from 'd3-array';
 /** One major road with no signal outweighs any realistic number of other crossings. */
 const DIFFICULTY = {
   unsignalizedMajor: 1000,
+  majorAtSignalJunction: 10,
   unsignalizedMinor: 5,
   nearSignal: 4,
   silentSignal: 2,
@@ -26,6 +27,7 @@ function getFeatureDifficulty(feature: Feature): number {
   if (hasSignal(feature)) return DIFFICULTY.accessibleSignal;
   // The label must agree with the warning on the route's card.
   if (isUnsignalizedMainRoad(feature)) return DIFFICULTY.unsignalizedMajor;
+  if (feature.isMajorRoad) return DIFFICULTY.majorAtSignalJunction;
   return feature.isNearSignal
     ? DIFFICULTY.nearSignal
     : DIFFICULTY.unsignalizedMinor;

@@ -229,7 +229,7 @@ export const instructions = {
     shortSite: {
       approximate_address: 'Approximate address',
       grounds: 'In its grounds · door not mapped',
-      park_entrance: 'A path leads in',
+      park_entrance: 'At an entrance',
       park: 'No entrance mapped',
       water: 'Beside the water',
       street: 'On the street, not at an address',

@@ -70,6 +70,34 @@ describe('arrival', () => {
   });
 });
 
+describe('arrival at a site', () => {
+  const createReplay = (type: 'water' | 'approximate_address') =>
+    new Replay({
+      ...PLAIN_ROUTE,
+      arrival: { ...PLAIN_ROUTE.arrival, side: null, site: { type } },
+    });
+
+  it('does not suggest walking on toward water', () => {
+    const replay = createReplay('water').walkTo([0, 93]).waitSeconds(10);
+
+    expect(replay.getTranscript().join(' ')).toContain(
+      'GPS is not exact here. The route ends beside the water'
+    );
+  });
+
+  it('calls an estimated address approximate after "I’m here"', () => {
+    const replay = createReplay('approximate_address')
+      .walkTo([0, 85])
+      .clearEffects();
+
+    replay.sendInput({ type: 'arrivalReported' });
+
+    expect(replay.getTranscript().join(' ')).toMatch(
+      /^You are near Riverside Chemist\. This address is approximate/
+    );
+  });
+});
+
 describe('a route that ends at a far curb', () => {
   it('ends after a wait, the crossing and a stop', () => {
     const replay = new Replay(FAR_CURB_ROUTE).walkTo([0, 88]).waitSeconds(30);

@@ -1,6 +1,7 @@
 // Words the final approach and the arrival with no more certainty than the estimate has.
 
 import {
+  endsAtSite,
   formatArrivalSentence,
   formatList,
   type FormatContext,
@@ -111,11 +112,14 @@ export function formatArrivalWarning(
   format: FormatContext
 ): string | null {
   if (isArrivalCertain(state)) return null;
-  if (state.arrivalSource === 'user') return formatHazardWarning(state, format);
+  if (state.arrivalSource === 'user')
+    return formatHazardWarning(state, format) || null;
   if (state.arrivalSource === 'router') {
     return format.t('guidance.arrival.otherWay');
   }
-  return isAtRouteEnd(state) ? null : format.t('guidance.arrival.fartherOn');
+  if (isAtRouteEnd(state)) return null;
+  const key = endsAtSite(state.route.arrival) ? 'notExact' : 'fartherOn';
+  return format.t(`guidance.arrival.${key}`);
 }
 
 /** The side of the entrance applies only on the route, and its distance only at the end of the route. */
@@ -124,7 +128,12 @@ function formatDestinationPosition(
   format: FormatContext
 ): string | null {
   const { arrival } = state.route;
-  if (state.arrivalSource !== 'estimate') return null;
+  const isOnRoute = state.arrivalSource === 'estimate';
+  if (endsAtSite(arrival) && state.isFinalLeg) {
+    const side = isOnRoute ? arrival.side : null;
+    return formatArrivalSentence({ ...arrival, side }, format);
+  }
+  if (!isOnRoute) return null;
   if (!isAtRouteEnd(state)) {
     return (
       arrival.side &&
