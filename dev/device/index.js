@@ -7,7 +7,7 @@ import { addCaneMenuItems } from './caneMenu';
 import { addRecorderMenuItem } from './recorderMenu';
 
 const runtime = startApp(({ clock, deviceInfo }) => {
-  const caneLink = createFakeCaneLink({ clock });
+  const caneLink = createFakeCaneLink({ os: deviceInfo.os, clock });
   addCaneMenuItems(caneLink);
   return { caneLink, billing: createFakeBilling({ os: deviceInfo.os }) };
 });

@@ -7,13 +7,20 @@ import type {
   VibrationPattern,
 } from '@shoreline/mobile/src/domain/cane/types';
 import type { Clock } from '@shoreline/mobile/src/platform/clock';
+import type { StorePlatform } from '@shoreline/shared';
 import { createEmitter, createObservableValue } from './emitter';
 
 export const FAKE_CANE = { deviceId: 'fake-cane', name: 'Smart Cane' };
 const FIRMWARE = '2.4.1';
 const INITIAL_BATTERY_PCT = 72;
 
-export function createFakeCaneLink({ clock }: { clock: Clock }) {
+export function createFakeCaneLink({
+  os,
+  clock,
+}: {
+  os: StorePlatform;
+  clock: Clock;
+}) {
   const bluetooth = createObservableValue(true);
   const range = createObservableValue(true);
   const battery = createObservableValue(INITIAL_BATTERY_PCT);
@@ -27,6 +34,7 @@ export function createFakeCaneLink({ clock }: { clock: Clock }) {
   let isConnected = false;
   let settings: CaneSettings | null = null;
   let pairAttemptCount = 0;
+  let resumePendingConnection: (() => void) | null = null;
 
   const isReachable = () => bluetooth.getValue() && range.getValue();
 
@@ -40,21 +48,41 @@ export function createFakeCaneLink({ clock }: { clock: Clock }) {
     settings = null;
     linkLosses.emit();
   }
-  bluetooth.onChange(dropUnreachableLink);
-  range.onChange(dropUnreachableLink);
+
+  function handleReachabilityChange(): void {
+    resumePendingConnection?.();
+    dropUnreachableLink();
+  }
+  bluetooth.onChange(handleReachabilityChange);
+  range.onChange(handleReachabilityChange);
+
+  async function connectCane(deviceId: string): Promise<{ firmware: string }> {
+    resumePendingConnection = null;
+    if (deviceId !== FAKE_CANE.deviceId || !isReachable())
+      throw new Error(`Cane "${deviceId}" did not respond`);
+    isConnected = true;
+    return { firmware: FIRMWARE };
+  }
 
   return {
     onBluetoothChange: bluetooth.subscribe,
     scan: (onDiscover: (cane: DiscoveredCane) => void) =>
       range.subscribe(() => isReachable() && onDiscover(FAKE_CANE)),
-    async pair(deviceId: string): Promise<{ firmware: string }> {
+    pair(deviceId: string): Promise<{ firmware: string }> {
       pairAttemptCount += 1;
-      if (deviceId !== FAKE_CANE.deviceId || !isReachable())
-        throw new Error(`Cane "${deviceId}" did not respond`);
-      isConnected = true;
-      return { firmware: FIRMWARE };
+      return connectCane(deviceId);
+    },
+    reconnect(deviceId: string): Promise<{ firmware: string }> {
+      pairAttemptCount += 1;
+      const isPending =
+        os === 'ios' && bluetooth.getValue() && !range.getValue();
+      if (!isPending) return connectCane(deviceId);
+      return new Promise(resolve => {
+        resumePendingConnection = () => resolve(connectCane(deviceId));
+      });
     },
     async disconnect(): Promise<void> {
+      resumePendingConnection = null;
       isConnected = false;
     },
     async battery(): Promise<number> {

@@ -16,6 +16,7 @@ import { createFakeClock } from './clock';
 import { createFakeDeviceInfo } from './deviceInfo';
 import { createEmitter, createObservableValue } from './emitter';
 import { createFakeForegroundService } from './foregroundService';
+import { createFakeHeadset } from './headset';
 import { createFakeLifecycle } from './lifecycle';
 import { createFakeLocation } from './location';
 import { createOutputLog, type OutputLog } from './outputLog';
@@ -92,10 +93,12 @@ export function createFakePlatform({
   const clock = createFakeClock(nowMs);
   // Subscribed first, so that the app's tick precedes the fix and speech events of the same second.
   const ticks = createEmitter();
-  clock.onTick(ticks.emit);
+  clock.onTick(() => {
+    if (!isSuspended()) ticks.emit();
+  });
 
   const log = createOutputLog(clock);
-  const lifecycle = createFakeLifecycle(os, isVisible);
+  const lifecycle = createFakeLifecycle(os, clock, isVisible);
   const network = createObservableValue(isOnline);
   const wakeLock = createObservableValue(false);
   const permissions = createFakePermissions(os, permissionStatus, log);
@@ -108,20 +111,28 @@ export function createFakePlatform({
     isOnScreen: lifecycle.isOnScreen,
   };
   const foregroundService = createFakeForegroundService(phone);
-  const caneLink = createFakeCaneLink({ clock });
+  const caneLink = createFakeCaneLink({ os, clock });
   caneLink.onVibration(({ level, pattern }) =>
     log.addEntry('caneVibration', `${pattern}, level ${level}`)
   );
+  const { location, compass } = createFakeLocation(phone, foregroundService, {
+    position,
+    headingDeg: SAMPLE_START_HEADING_DEG,
+  });
+
+  /** A locked iPhone runs the app only for a watch that began in the foreground. The fake starts no other watch. */
+  function isSuspended(): boolean {
+    return (
+      os === 'ios' && !lifecycle.isVisible() && location.getMode() === 'off'
+    );
+  }
 
   return {
     ...createLoggingFakes(log),
-    ...createFakeLocation(phone, foregroundService, {
-      position,
-      headingDeg: SAMPLE_START_HEADING_DEG,
-    }),
     billing: createFakeBilling({ os, storeAccount }),
     caneLink,
     clock,
+    compass,
     connectivity: {
       onChange: network.subscribe,
       isOnline: network.getValue,
@@ -129,11 +140,13 @@ export function createFakePlatform({
     },
     deviceInfo: createFakeDeviceInfo(os, locale),
     foregroundService,
+    headset: createFakeHeadset(),
     legalUrls: {
       termsOfUse: 'https://example.com/terms',
       privacyPolicy: 'https://example.com/privacy',
     },
     lifecycle,
+    location,
     log,
     MapView,
     permissions,
@@ -144,6 +157,7 @@ export function createFakePlatform({
     ticker: {
       start: ticks.subscribe,
       setWakeLockHeld: wakeLock.setValue,
+      setScreenKeptOn: lifecycle.setScreenKeptOn,
       isWakeLockHeld: wakeLock.getValue,
     },
   };

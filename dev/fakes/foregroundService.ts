@@ -21,6 +21,7 @@ export function createFakeForegroundService({
   let service: {
     types: ForegroundServiceType[];
     notification: ServiceNotification;
+    actionsRequireUnlock: boolean;
   } | null = null;
 
   return {
@@ -40,10 +41,13 @@ export function createFakeForegroundService({
         throw new Error(
           `Foreground service type "${refusedType}" lacks its permission`
         );
-      service = { types, notification };
+      service = { types, notification, actionsRequireUnlock: true };
     },
-    async updateNotification(notification: ServiceNotification): Promise<void> {
-      if (service) service.notification = notification;
+    async updateNotification(
+      notification: ServiceNotification
+    ): Promise<boolean> {
+      service &&= { ...service, notification, actionsRequireUnlock: false };
+      return service !== null;
     },
     async stop(): Promise<void> {
       service = null;
@@ -52,7 +56,9 @@ export function createFakeForegroundService({
 
     getTypes: () => service?.types ?? [],
     getNotification: () => service?.notification ?? null,
-    pressAction: actions.emit,
+    pressAction(actionId: NotificationActionId): void {
+      if (isVisible() || !service?.actionsRequireUnlock) actions.emit(actionId);
+    },
   };
 }
 

@@ -1,8 +1,10 @@
 import type { StorePlatform } from '@shoreline/shared';
+import type { FakeClock } from './clock';
 import { createObservableValue } from './emitter';
 
 export function createFakeLifecycle(
   os: StorePlatform,
+  clock: FakeClock,
   isInitiallyVisible: boolean
 ) {
   const hasActivity = os === 'android';
@@ -10,6 +12,21 @@ export function createFakeLifecycle(
   const activityVisibility = createObservableValue(
     hasActivity && isInitiallyVisible
   );
+  const screenKeptOn = createObservableValue(false);
+  let autoLockAtMs = Infinity;
+
+  /** An Android activity starts before it resumes, and pauses before it stops. */
+  function setVisible(isVisible: boolean): void {
+    autoLockAtMs = Infinity;
+    if (isVisible) activityVisibility.setValue(hasActivity);
+    visibility.setValue(isVisible);
+    if (!isVisible) activityVisibility.setValue(false);
+  }
+
+  clock.onTick(() => {
+    if (clock.getNowMs() >= autoLockAtMs && !screenKeptOn.getValue())
+      setVisible(false);
+  });
 
   return {
     isVisible: visibility.getValue,
@@ -17,11 +34,11 @@ export function createFakeLifecycle(
     onActivityVisibilityChange: activityVisibility.subscribe,
 
     isOnScreen: () => visibility.getValue() || activityVisibility.getValue(),
-    /** An Android activity starts before it resumes, and pauses before it stops. */
-    setVisible(isVisible: boolean): void {
-      if (isVisible) activityVisibility.setValue(hasActivity);
-      visibility.setValue(isVisible);
-      if (!isVisible) activityVisibility.setValue(false);
+    setVisible,
+    setScreenKeptOn: screenKeptOn.setValue,
+    /** Locks the phone after `timeoutMs`, or later while the app keeps the screen on. */
+    scheduleAutoLock(timeoutMs: number): void {
+      autoLockAtMs = clock.getNowMs() + timeoutMs;
     },
     /** A system dialog pauses an Android activity without stopping it. */
     setSystemDialogOpen(isOpen: boolean): void {

@@ -27,6 +27,7 @@ export function createFakeLocation(
   let position = toCoordinates(start.position);
   let path = { waypoints: [] as Coordinates[], speedMps: 0 };
   let accuracyM: number | null = DEFAULT_ACCURACY_M;
+  let hasVelocity = true;
 
   const isMoving = () => path.waypoints.length > 0;
 
@@ -41,11 +42,12 @@ export function createFakeLocation(
 
   function emitFix(): void {
     if (accuracyM === null || !canDeliverFix()) return;
+    const speedMps = isMoving() ? path.speedMps : 0;
     fixes.emit({
       ...position,
       accuracyM,
-      courseDeg: isMoving() ? heading.getValue() : null,
-      speedMps: isMoving() ? path.speedMps : 0,
+      courseDeg: hasVelocity && isMoving() ? heading.getValue() : null,
+      speedMps: hasVelocity ? speedMps : null,
       timestampMs: clock.getNowMs(),
     });
   }
@@ -89,6 +91,10 @@ export function createFakeLocation(
     /** Moves through `waypoints` as the clock advances. */
     followPath(waypoints: Coordinates[], speedMps = DEFAULT_SPEED_MPS): void {
       path = { waypoints: [...waypoints], speedMps };
+    },
+    /** False simulates a receiver that reports neither speed nor course. */
+    setHasVelocity(value: boolean): void {
+      hasVelocity = value;
     },
     /** Null means no signal. */
     setAccuracyM(value: number | null): void {

@@ -32,6 +32,6 @@ export function createFakeSpeechRecognition(
     },
     emitPartialTranscript: (transcript: string) =>
       activeHandlers?.onPartialTranscript(transcript),
-    emitError: () => activeHandlers?.onError(),
+    emitError: (cause?: 'dictationDisabled') => activeHandlers?.onError(cause),
   };
 }

@@ -22,6 +22,46 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'speaking-voice',
+    expectedText: 'Choose a voice to hear it.',
+    reachState: app => app.openScreen('SpeakingVoice'),
+  },
+  {
+    name: 'speaking-voice-loading',
+    expectedText: 'Speaking voice',
+    async reachState(app) {
+      await app.runInPage(({ platform }) =>
+        platform.speechOutput.setEngineState('stalled')
+      );
+      await app.openScreen('SpeakingVoice');
+    },
+  },
+  {
+    name: 'speaking-voice-empty',
+    expectedText: 'no other English voice',
+    async reachState(app) {
+      await app.runInPage(({ platform }) =>
+        platform.speechOutput.setVoices([])
+      );
+      await app.openScreen('SpeakingVoice');
+    },
+  },
+  {
+    name: 'speaking-voice-error',
+    expectedText: 'Could not load the voices',
+    async reachState(app) {
+      await app.runInPage(({ platform }) =>
+        platform.speechOutput.setEngineState('failing')
+      );
+      await app.openScreen('SpeakingVoice');
+    },
+  },
+  {
+    name: 'headset',
+    expectedText: 'What the buttons do',
+    reachState: app => app.openScreen('Headset'),
+  },
+  {
     name: 'route-preferences',
     expectedText: 'Walking pace',
     reachState: app => app.openScreen('RoutePreferences'),

@@ -98,6 +98,16 @@ export const scenes: Scene[] = [
     expectedText: 'Cane menu',
   },
   {
+    name: 'dictation-off',
+    async reachState(app) {
+      await app.pressButton('Voice');
+      await app.runInPage(({ platform }) =>
+        platform.speechRecognition.emitError('dictationDisabled')
+      );
+    },
+    expectedText: 'turn on Enable Dictation',
+  },
+  {
     name: 'help',
     async reachState(app) {
       await app.openScreen('Help');

@@ -3,7 +3,12 @@ import { useSyncExternalStore } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import type { Simulator } from '../createSimulator';
 import { AccountSection } from './AccountSection';
-import { CaneSection, PermissionSection, PhoneSection } from './deviceSections';
+import {
+  CaneSection,
+  HeadsetSection,
+  PermissionSection,
+  PhoneSection,
+} from './deviceSections';
 import { MovementSection } from './MovementSection';
 import { SpeechSection } from './SpeechSection';
 
@@ -26,6 +31,7 @@ function Panel({ simulator }: { simulator: Simulator }) {
         <MovementSection {...simulator} />
         <PhoneSection {...simulator} />
         <CaneSection {...simulator} />
+        <HeadsetSection {...simulator} />
       </div>
       <div className="column">
         <SpeechSection {...simulator} />

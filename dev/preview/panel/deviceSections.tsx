@@ -10,6 +10,7 @@ import { Checkbox, Section, Select } from './fields';
 const FONT_SCALES = [1, 1.15, 1.3, 1.5, 2];
 const CANE_BATTERY_LEVELS_PCT = [72, 30, 14, 5];
 const OBSTACLE_DISTANCE_CM = 80;
+const HEADSET_PRESS_LABELS = ['One press', 'Two presses', 'Three presses'];
 const PERMISSION_STATUSES: PermissionStatus[] = [
   'granted',
   'denied',
@@ -93,6 +94,23 @@ export function CaneSection({ platform: { caneLink } }: Simulator) {
         formatOption={levelPct => `${levelPct}%`}
         onChange={caneLink.setBatteryPct}
       />
+    </Section>
+  );
+}
+
+export function HeadsetSection({ platform: { headset } }: Simulator) {
+  return (
+    <Section title="Headset">
+      {!headset.isActive() && (
+        <p>Turn it on in the app, then start a journey.</p>
+      )}
+      <fieldset className="buttons" disabled={!headset.isActive()}>
+        {HEADSET_PRESS_LABELS.map((label, index) => (
+          <button key={label} onClick={() => headset.emitPress(index + 1)}>
+            {label}
+          </button>
+        ))}
+      </fieldset>
     </Section>
   );
 }

@@ -6,6 +6,8 @@ export interface Spec extends TurboModule {
   stop(): void;
   /** Has no effect on iOS, where background location keeps the process running. */
   setWakeLockHeld(isHeld: boolean): void;
+  /** Disables auto-lock while the app is on screen. */
+  setScreenKeptOn(isKeptOn: boolean): void;
   readonly onTick: CodegenTypes.EventEmitter<void>;
 }
 

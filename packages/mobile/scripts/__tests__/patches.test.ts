@@ -14,12 +14,15 @@ const VOICE_GRADLE = '@react-native-voice/voice/android/build.gradle';
 const VOICE_ANDROID =
   '@react-native-voice/voice/android/src/main/java/com/wenkesj/voice/VoiceModule.java';
 const VOICE_IOS = '@react-native-voice/voice/ios/Voice/Voice.m';
+const VOICE_JS = '@react-native-voice/voice/dist/index.js';
 const GEOLOCATION_ANDROID =
   '@react-native-community/geolocation/android/src/main/java/com/reactnativecommunity/geolocation/PlayServicesLocationManager.java';
 const GEOLOCATION_ANDROID_BASE =
   '@react-native-community/geolocation/android/src/main/java/com/reactnativecommunity/geolocation/BaseLocationManager.java';
 const GEOLOCATION_IOS =
   '@react-native-community/geolocation/ios/RNCGeolocation.mm';
+const GEOLOCATION_JS =
+  '@react-native-community/geolocation/js/implementation.native.ts';
 
 function readInstalledFile(relativePath: string): string {
   return readText(path.join(WORKSPACE_DIRECTORY, 'node_modules', relativePath));
@@ -54,6 +57,14 @@ it.each([
   ['location.getElapsedRealtimeNanos()', GEOLOCATION_ANDROID_BASE],
   ['options[@"enableBackgroundLocationUpdates"]', GEOLOCATION_IOS],
   ['pausesLocationUpdatesAutomatically = NO', GEOLOCATION_IOS],
+  ['location.hasSpeed()', GEOLOCATION_ANDROID_BASE],
+  ['location.hasBearing()', GEOLOCATION_ANDROID_BASE],
+  ['desiredAccuracy = options.accuracy', GEOLOCATION_IOS],
+  ['nextWatchID++', GEOLOCATION_JS],
+  ['startSpeech(locale, options, callback)', VOICE_JS],
+  ['self.prefersOffline &&', VOICE_IOS],
+  ['AVSpeechSynthesisVoiceTraitIsNoveltyVoice', TTS_IOS],
+  ['toLanguageTag()', TTS_ANDROID],
 ])('adds %p to %s', (text, relativePath) => {
   expect(readInstalledFile(relativePath)).toContain(text);
 });

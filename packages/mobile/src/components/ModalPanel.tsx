@@ -47,7 +47,7 @@ export function ModalPanel({ title, onClose, children }: ModalPanelProps) {
           alwaysBounceVertical={false}
           contentContainerStyle={[styles.content, { paddingBottom }]}
         >
-          <AppText ref={titleRef} role="heading" variant="title">
+          <AppText ref={titleRef} accessible role="heading" variant="title">
             {title}
           </AppText>
           {children}

@@ -42,7 +42,14 @@ export function ScreenHeading({
     }, [isCovered, lastPressedControlRef, routeKey, scheduleFocus])
   );
 
+  // On Android, a Text is not focusable without `accessible`.
   return (
-    <AppText {...textProps} ref={headingRef} role="heading" variant={variant} />
+    <AppText
+      {...textProps}
+      ref={headingRef}
+      accessible
+      role="heading"
+      variant={variant}
+    />
   );
 }

@@ -25,7 +25,9 @@ import { SearchScreen } from '../screens/navigate/SearchScreen';
 import { PermissionsScreen } from '../screens/permissions/PermissionsScreen';
 import { SavedPlaceScreen } from '../screens/saved/SavedPlaceScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
+import { HeadsetScreen } from '../screens/settings/HeadsetScreen';
 import { RoutePreferencesScreen } from '../screens/settings/RoutePreferencesScreen';
+import { SpeakingVoiceScreen } from '../screens/settings/SpeakingVoiceScreen';
 import { DeparturesScreen } from '../screens/transit/DeparturesScreen';
 import { RideDestinationScreen } from '../screens/transit/RideDestinationScreen';
 import { RideTrackingScreen } from '../screens/transit/RideTrackingScreen';
@@ -67,6 +69,8 @@ const SCREENS_BY_FLOW: Record<RootFlow, ReactNode> = {
       <Stack.Screen name="RideTracking" component={RideTrackingScreen} />
       <Stack.Screen name="SavedPlace" component={SavedPlaceScreen} />
       <Stack.Screen name="Cane" component={CaneScreen} />
+      <Stack.Screen name="Headset" component={HeadsetScreen} />
+      <Stack.Screen name="SpeakingVoice" component={SpeakingVoiceScreen} />
       <Stack.Screen
         name="RoutePreferences"
         component={RoutePreferencesScreen}

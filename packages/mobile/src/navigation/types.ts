@@ -32,6 +32,8 @@ export type RootStackParamList = {
   SavedPlace: { savedPlaceId: string; focusedField: 'label' | 'note' };
 
   Cane: undefined;
+  Headset: undefined;
+  SpeakingVoice: undefined;
   RoutePreferences: undefined;
   ExploreCategories: undefined;
   Permissions: undefined;

@@ -14,6 +14,9 @@ export interface CaneLink {
   scan(onDiscover: (cane: DiscoveredCane) => void): Unsubscribe;
   /** Connects and subscribes. Rejects in under 10 s when the cane does not respond. */
   pair(deviceId: string): Promise<{ firmware: string }>;
+  /** Like `pair`, but on iOS it stays pending until the cane is in range, which wakes a suspended app. */
+  reconnect(deviceId: string): Promise<{ firmware: string }>;
+  /** Also cancels a pending connection. */
   disconnect(): Promise<void>;
   /** Resolves to the charge in percent. */
   battery(): Promise<number>;

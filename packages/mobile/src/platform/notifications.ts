@@ -24,7 +24,11 @@ export interface ForegroundService {
     types: ForegroundServiceType[],
     notification: ServiceNotification
   ): Promise<void>;
-  updateNotification(notification: ServiceNotification): Promise<void>;
+  /**
+   * The actions work on the lock screen only after an update.
+   * Resolves to false, with no effect, while Android is not showing the notification.
+   */
+  updateNotification(notification: ServiceNotification): Promise<boolean>;
   stop(): Promise<void>;
   onAction(listener: (actionId: NotificationActionId) => void): Unsubscribe;
 }

@@ -9,6 +9,13 @@ export interface Ticker {
   start(onTick: () => void): Unsubscribe;
   /** On Android, a partial wake lock keeps the tick regular while the screen is off. */
   setWakeLockHeld(isHeld: boolean): void;
+  /** Disables auto-lock while the app is on screen. */
+  setScreenKeptOn(isKeptOn: boolean): void;
+}
+
+export interface Headset {
+  /** Takes the headset buttons from music apps until it is unsubscribed. */
+  start(onPress: (pressCount: number) => void): Unsubscribe;
 }
 
 export interface AppLifecycle {
@@ -42,7 +49,7 @@ export interface DeviceInfo {
 }
 
 export interface Vibration {
-  /** Also works while the phone is locked. */
+  /** Also works while the phone is locked or in battery saver mode. */
   vibrate(pattern: VibrationPattern): void;
   playSelectionHaptic(): void;
 }

@@ -13,6 +13,7 @@ import type {
   Connectivity,
   CrashReporter,
   DeviceInfo,
+  Headset,
   KeyValueStorage,
   LegalUrls,
   Links,
@@ -30,6 +31,7 @@ export interface Platform {
   crashReporter: CrashReporter;
   deviceInfo: DeviceInfo;
   foregroundService: ForegroundService;
+  headset: Headset;
   legalUrls: LegalUrls;
   lifecycle: AppLifecycle;
   links: Links;

@@ -136,14 +136,14 @@ describe('link', () => {
     expect(app.platform.caneLink.getSettings()?.sensitivity).toBe('far');
   });
 
-  it('announces the end of its 12 retries on a locked phone', async () => {
+  it('announces the end of its 13 retries on a locked phone', async () => {
     const app = await launchWithCane();
     await setLocked(app, true);
 
     await setCaneInRange(app, false);
     await app.advanceSeconds(200);
 
-    expect(app.platform.caneLink.getPairAttemptCount()).toBe(1 + 12);
+    expect(app.platform.caneLink.getPairAttemptCount()).toBe(1 + 13);
     expect(app.getSpeech()).toEqual([
       DISCONNECTED_TEXT,
       expect.stringMatching(/^Could not reconnect/),

@@ -17,6 +17,7 @@ import {
   startSampleJourney,
 } from '../caneSteps';
 import { setUpTestApi, type TestApp } from '../testApp';
+import { getVoiceStatus } from '../voiceSteps';
 
 const { launchApp } = setUpTestApi();
 let app: TestApp;
@@ -185,6 +186,85 @@ describe('wake lock', () => {
   });
 });
 
+describe('auto-lock', () => {
+  async function waitForAutoLock(): Promise<void> {
+    app.platform.lifecycle.scheduleAutoLock(30_000);
+    await app.advanceSeconds(31);
+  }
+
+  beforeEach(() => app.runAction(() => app.dispatch(setExploreEnabled(true))));
+
+  it('is prevented during Explore without background location', async () => {
+    await revokePermission(app, 'backgroundLocation');
+
+    await waitForAutoLock();
+
+    expect(app.platform.lifecycle.isVisible()).toBe(true);
+  });
+
+  it('is allowed with background location', async () => {
+    await waitForAutoLock();
+
+    expect(app.platform.lifecycle.isVisible()).toBe(false);
+  });
+});
+
+describe('headset buttons', () => {
+  const enableHeadset = () =>
+    app.dispatch(deviceSettingsChanged({ isHeadsetEnabled: true }));
+
+  it('are not taken by default', () => {
+    app.dispatch(setExploreEnabled(true));
+
+    expect(app.platform.headset.isActive()).toBe(false);
+  });
+
+  it('are released when Explore ends', () => {
+    enableHeadset();
+    app.dispatch(setExploreEnabled(true));
+
+    app.dispatch(setExploreEnabled(false));
+
+    expect(app.platform.headset.isActive()).toBe(false);
+  });
+
+  it('open the microphone on a locked Android phone, and the menu on a locked iPhone', async () => {
+    enableHeadset();
+    app.dispatch(setExploreEnabled(true));
+    await setLocked(app, true);
+
+    await app.runAction(() => app.platform.headset.emitPress(3));
+    await app.advanceSeconds(1);
+
+    expect(getVoiceStatus(app)).toBe(
+      Platform.OS === 'ios' ? 'menu' : 'listening'
+    );
+  });
+});
+
+it('speaks only alerts while audio focus is refused', async () => {
+  app.platform.speechOutput.setEngineState('focusRefused');
+
+  app.dispatch(speakText({ text: 'Stairs ahead.', priority: 'alert' }));
+  app.dispatch(speakText({ text: 'Juniper Café.', priority: 'explore' }));
+  await app.finishSpeech();
+
+  expect(app.getSpeech()).toEqual(['Stairs ahead.']);
+});
+
+if (Platform.OS === 'ios') {
+  it('reconnects a lost cane while the app is suspended', async () => {
+    app.dispatch(deviceSettingsChanged({ isCaneStandbyEnabled: false }));
+    await enterStandby();
+    await setCaneInRange(app, false);
+    await app.advanceSeconds(600);
+
+    await setCaneInRange(app, true);
+
+    expect(app.platform.caneLink.isConnected()).toBe(true);
+  });
+}
+
 // iOS has no foreground service.
 if (Platform.OS === 'android') {
   describe('foreground service', () => {
@@ -263,6 +343,16 @@ if (Platform.OS === 'android') {
       await app.advanceSeconds(5);
 
       expect(getTypes()).toEqual([]);
+    });
+
+    it('ends a journey from the lock screen', async () => {
+      await startSampleJourney(app);
+      await setLocked(app, true);
+      await app.advanceSeconds(1);
+
+      app.platform.foregroundService.pressAction('end');
+
+      expect(app.getState().journey.status).toBe('idle');
     });
 
     it('stops after unpairing', async () => {

@@ -38,6 +38,18 @@ describe('Settings', () => {
     expect(app.platform.speechOutput.getLastRate()).toBe(1.1);
   });
 
+  it('speaks a sample in the chosen voice, also on the screen reader channel', async () => {
+    const app = await launchApp();
+    await app.openTab('Settings');
+    await pressControl(app, 'switch', /^Speak through my screen reader/);
+    await app.runAction(() => app.platform.screenReader.setEnabled(true));
+    await app.pressButton('Speaking voice, Phone’s default');
+
+    await pressControl(app, 'radio', 'Daniel, British');
+
+    expect(app.platform.speechOutput.getLastVoiceId()).toBe('en-gb-1');
+  });
+
   it('applies the units to search results', async () => {
     const app = await launchApp();
     await app.openTab('Settings');

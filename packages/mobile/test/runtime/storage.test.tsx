@@ -72,6 +72,14 @@ describe('version 1 of the stored state', () => {
       },
       journey: { ...slices.journey, status: 'interrupted' },
       ride: { session: { status: 'arrived', trip: slices.ride.session.trip } },
+      settings: {
+        ...slices.settings,
+        device: {
+          ...slices.settings.device,
+          isHeadsetEnabled: false,
+          voiceId: null,
+        },
+      },
     });
   });
 

@@ -82,6 +82,8 @@ export const voiceIntentSchema = z.enum([
   'set_verbosity',
   'set_units',
   'set_speech_channel',
+  'set_voice',
+  'set_headset',
   'set_appearance',
   'set_avoid_stairs',
   'set_prefer_signals',

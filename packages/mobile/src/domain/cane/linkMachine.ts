@@ -117,13 +117,13 @@ function handleLinkLoss(update: Update): void {
   if (state.status !== 'connected' || !state.device) return;
   state.device = { ...state.device, lastSeenAtMs: nowMs };
   state.batteryPct = null;
-  // The first retry follows after RETRY_INTERVAL_MS.
-  state.attempt = { ...state.attempt, startedAtMs: nowMs };
   startRetries(update, 'linkLoss');
   effects.push(
     { type: 'announceLink', announcement: 'disconnected' },
     { type: 'vibratePhone', pattern: 'warning' }
   );
+  // iOS can suspend the app before the next tick.
+  startAttempt(update, state.device);
 }
 
 function recordBattery(
@@ -142,6 +142,13 @@ function unpairDevice(update: Update): void {
   const { attempt, isBluetoothOn, settings } = update.state;
   update.state = { ...INITIAL_LINK_STATE, attempt, isBluetoothOn, settings };
   update.effects.push({ type: 'disconnect' });
+}
+
+/** Switching the radio off cancels a pending connection, so the retries need a new one. */
+function handleBluetoothOn(update: Update): void {
+  const { device, isBluetoothOn: wasBluetoothOn, retries } = update.state;
+  if (retries && device && !wasBluetoothOn) startAttempt(update, device);
+  else reconnectDevice(update, 'automatic');
 }
 
 function handleTick(update: Update): void {
@@ -187,8 +194,8 @@ export function reduceLink(
       handleLinkLoss(update);
       break;
     case 'bluetoothChanged':
+      if (event.isBluetoothOn) handleBluetoothOn(update);
       update.state.isBluetoothOn = event.isBluetoothOn;
-      if (event.isBluetoothOn) reconnectDevice(update, 'automatic');
       break;
     case 'batteryReported':
       recordBattery(update, event.batteryPct);

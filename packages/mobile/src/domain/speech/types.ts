@@ -20,6 +20,8 @@ export interface SpeechRequest {
   ttlMs?: number;
   /** False for text that would be out of date after a more urgent request has interrupted it. */
   isReplayable?: boolean;
+  /** Uses TTS even when the user has chosen the screen reader's channel. */
+  requiresTts?: boolean;
 }
 
 export interface Utterance extends SpeechRequest {

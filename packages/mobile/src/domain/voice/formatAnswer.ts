@@ -8,7 +8,7 @@ import { getDistinctAddress } from '../places/formatPlaces';
 import { joinSentences } from '../speech/speechText';
 import { getSpokenPlaceName } from '../transit/stops';
 import { CHOICE_PAGE_SIZE, listOfferedChoices } from './dialogue';
-import type { Answer, Choice } from './types';
+import type { Answer, Choice, VoiceTrigger } from './types';
 
 export function formatSpokenAnswer(answer: Answer, t: TFunction): string {
   const { text, examples, choices = [], question } = answer;
@@ -29,16 +29,28 @@ export function formatSpokenAnswer(answer: Answer, t: TFunction): string {
 }
 
 /** Returns the introduction of a menu and its first `item`. `answer` is null for the main menu. */
+export function formatMenuInstructions(
+  trigger: VoiceTrigger,
+  t: TFunction
+): string {
+  return t(
+    trigger === 'headset'
+      ? 'voice.menu.headsetInstructions'
+      : 'voice.menu.instructions'
+  );
+}
+
 export function formatSpokenMenu(
   item: Choice,
   answer: Answer | null,
+  trigger: VoiceTrigger,
   t: TFunction
 ): string {
   return joinSentences([
     answer ? answer.text : t('voice.menu.opened'),
     !answer?.menuItems && answer?.question?.text,
     item.spokenText,
-    t('voice.menu.instructions'),
+    formatMenuInstructions(trigger, t),
   ]);
 }
 

@@ -19,7 +19,6 @@ export function openMenu(
   const items = environment.listMenuItems(answer);
   releaseMicrophone(transition);
   state.status = 'menu';
-  state.trigger = 'cane';
   state.turnId += 1;
   state.transcript = '';
   state.answer = answer;

@@ -15,6 +15,7 @@ import {
 import { advanceMenu, openMenu, updateMenuTimeout } from './menuTransitions';
 import type {
   Answer,
+  RecognitionFailure,
   SessionEffect,
   SessionEnvironment,
   SessionEvent,
@@ -69,20 +70,46 @@ function handleCaneButton(
   } else if (gesture === 'press') {
     toggleListening(transition, 'cane');
   } else {
+    transition.state.trigger = 'cane';
     openMenu(transition, null);
   }
 }
 
-function handleRecognitionFailure(transition: SessionTransition): void {
+/** A headset reports no hold, because the system uses that for its own assistant. */
+function handleHeadsetButton(
+  transition: SessionTransition,
+  pressCount: number
+): void {
+  const { state } = transition;
+  state.trigger = 'headset';
+  if (state.status === 'menu') {
+    if (pressCount === 3)
+      submitRequest(transition, { intent: 'dismiss', slots: {} });
+    else handleCaneButton(transition, pressCount === 1 ? 'press' : 'hold');
+  } else if (pressCount === 3) {
+    toggleListening(transition, 'headset');
+  } else {
+    state.answer = null;
+    submitRequest(transition, {
+      intent: pressCount === 1 ? 'repeat' : 'where_am_i',
+      slots: {},
+    });
+  }
+}
+
+function handleRecognitionFailure(
+  transition: SessionTransition,
+  cause: RecognitionFailure = 'microphone'
+): void {
   const { state, effects } = transition;
   if (state.status !== 'listening') return;
-  if (state.trigger === 'cane') {
+  if (state.trigger === 'cane' || state.trigger === 'headset') {
     openMenu(transition, null);
     return;
   }
   releaseMicrophone(transition);
   state.status = 'working';
-  effects.push({ type: 'reportFailure', cause: 'microphone' });
+  effects.push({ type: 'reportFailure', cause });
 }
 
 function presentAnswer(transition: SessionTransition, answer: Answer): void {
@@ -142,6 +169,9 @@ export function reduceSession(
     case 'caneButtonPressed':
       handleCaneButton(transition, event.gesture);
       break;
+    case 'headsetButtonPressed':
+      handleHeadsetButton(transition, event.pressCount);
+      break;
     case 'requestSubmitted':
       submitRequest(transition, event.request);
       break;
@@ -150,7 +180,7 @@ export function reduceSession(
         transition.effects.push({ type: 'vibrate', pattern: 'listeningStart' });
       break;
     case 'recognitionFailed':
-      handleRecognitionFailure(transition);
+      handleRecognitionFailure(transition, event.cause);
       break;
     case 'transcriptReceived':
       if (isListening) receiveTranscript(transition, event);

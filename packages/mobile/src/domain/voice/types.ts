@@ -112,7 +112,10 @@ export interface Menu {
   index: number;
 }
 
-export type VoiceTrigger = 'screen' | 'cane' | 'shortcut' | 'dictation';
+/** The triggers that can operate the spoken menu. */
+export type ButtonTrigger = 'cane' | 'headset';
+
+export type VoiceTrigger = ButtonTrigger | 'screen' | 'shortcut' | 'dictation';
 
 export interface SessionState {
   /** `waiting` precedes `listening`, until the app is silent. `idle` keeps the last answer on screen. */
@@ -131,7 +134,7 @@ export interface SessionState {
   transcript: string;
   partialTranscript: string;
   answer: Answer | null;
-  /** Set while the dialogue is conducted with the cane button. */
+  /** Set while the dialogue is conducted with the cane or headset button. */
   menu: Menu | null;
   shouldListenAgain: boolean;
   /** The earliest start of listening, or the timeout of listening or of the menu. */
@@ -139,12 +142,15 @@ export interface SessionState {
   listeningStartedAtMs: number;
 }
 
+export type RecognitionFailure = 'microphone' | 'dictationDisabled';
+
 export type SessionEvent =
-  | { type: 'activated'; trigger: Exclude<VoiceTrigger, 'cane'> }
+  | { type: 'activated'; trigger: Exclude<VoiceTrigger, ButtonTrigger> }
   | { type: 'caneButtonPressed'; gesture: CaneButtonGesture }
+  | { type: 'headsetButtonPressed'; pressCount: number }
   | { type: 'requestSubmitted'; request: VoiceRequest }
   | { type: 'recognitionStarted' }
-  | { type: 'recognitionFailed' }
+  | { type: 'recognitionFailed'; cause?: RecognitionFailure }
   | { type: 'transcriptReceived'; transcript: string; isFinal: boolean }
   | { type: 'answerReceived'; turnId: number; answer: Answer | null }
   /** A second has passed, or the app has started or stopped speaking. */
@@ -171,7 +177,7 @@ export type SessionEffect =
   | { type: 'vibrate'; pattern: 'listeningStart' | 'listeningEnd' }
   | { type: 'processTranscript'; transcript: string }
   | { type: 'processRequest'; request: VoiceRequest }
-  | { type: 'reportFailure'; cause: 'silence' | 'microphone' }
+  | { type: 'reportFailure'; cause: 'silence' | RecognitionFailure }
   | { type: 'speakAnswer'; answer: Answer }
   /** `answer` introduces a new menu, and is null for the main menu. */
   | { type: 'speakMenu'; item: Choice; answer: Answer | null }

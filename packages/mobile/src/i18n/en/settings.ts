@@ -22,6 +22,50 @@ export const settings = {
     subtitle:
       'Also reaches a braille display. Shoreline’s own voice takes over while the phone is locked.',
   },
+  voice: {
+    default: 'Phone’s default',
+    numbered: '{{accent}} {{number}}',
+    accents: {
+      AU: 'Australian',
+      CA: 'Canadian',
+      GB: 'British',
+      IE: 'Irish',
+      IN: 'Indian',
+      NG: 'Nigerian',
+      NZ: 'New Zealand',
+      US: 'American',
+      ZA: 'South African',
+    },
+    otherAccent: 'Other accent',
+    instructions: 'Choose a voice to hear it.',
+    noOthers: 'This phone has no other English voice that works offline.',
+    sample: 'This is how Shoreline sounds when it guides you.',
+    error: 'Could not load the voices',
+    installation: {
+      ios: 'You can download more voices in the iPhone’s Settings, under Accessibility.',
+      android:
+        'You can download more voices in the phone’s Settings, under Text-to-speech.',
+    },
+  },
+  headset: {
+    title: 'Use headset buttons',
+    subtitle: 'During a journey or Explore.',
+    on: 'On',
+    off: 'Off',
+    music: {
+      ios: 'Music pauses when Shoreline takes the buttons. If you start music again, it has the buttons while it plays.',
+      android:
+        'Shoreline takes the buttons from music apps each time it speaks.',
+    },
+    heading: 'What the buttons do',
+    single: { title: 'Repeat', subtitle: 'Press once, or Play' },
+    double: { title: 'Where am I', subtitle: 'Press twice, or Next' },
+    triple: {
+      title: 'Voice assistant',
+      subtitle: 'Press three times, or Previous',
+    },
+    menu: 'When Shoreline cannot listen, as on a locked iPhone, three presses open a spoken menu. Press once for the next item, twice to choose it, and three times to close.',
+  },
   appearance: {
     label: 'Appearance',
     system: 'System',
@@ -29,7 +73,9 @@ export const settings = {
     dark: 'Dark',
   },
   links: {
+    SpeakingVoice: 'Speaking voice',
     Cane: 'Cane',
+    Headset: 'Headset buttons',
     RoutePreferences: 'Route preferences',
     ExploreCategories: 'Explore categories',
     Subscription: 'Subscription',

@@ -49,6 +49,10 @@ export const voice = {
       title: 'Nothing heard',
       text: "I didn't hear anything. Speak after the short vibration.",
     },
+    dictationDisabled: {
+      title: 'Dictation is off',
+      text: 'I cannot listen while Dictation is off. In the iPhone’s Settings, choose General, then Keyboard, and turn on Enable Dictation.',
+    },
     microphone: {
       title: 'Microphone unavailable',
       text: 'I cannot use the microphone right now. Unlock your phone, or check Permissions in Settings.',
@@ -101,6 +105,8 @@ export const voice = {
     title: 'Cane menu',
     opened: 'Menu',
     instructions: 'Hold to choose, or press for the next.',
+    headsetTitle: 'Headset menu',
+    headsetInstructions: 'Press twice to choose, or once for the next.',
     position: '{{position}} of {{count}}',
     next: 'Next',
     choose: 'Choose',

@@ -178,6 +178,8 @@ const sections: CommandSection[] = [
         'Speak through my screen reader',
         'Choose which voice speaks',
       ],
+      ['set_voice', 'Change your voice', 'Try the next speaking voice'],
+      ['set_headset', 'Turn on headset buttons', 'Use a headset’s buttons'],
       ['set_appearance', 'Dark mode', 'Change the colors'],
       [
         'subscription_status',

@@ -9,6 +9,7 @@ import { createConnectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
 import { createDeviceInfo } from './deviceInfo';
 import { createForegroundService } from './foregroundService';
+import { createHeadset } from './headset';
 import { createLifecycle } from './lifecycle';
 import { createLinks } from './links';
 import { createLocationProvider } from './location';
@@ -39,6 +40,7 @@ export function createNativePlatform(config: BuildConfig): Platform {
     crashReporter,
     deviceInfo,
     foregroundService: createForegroundService(),
+    headset: createHeadset(),
     legalUrls: config.legalUrls,
     lifecycle,
     links: createLinks(),

@@ -7,6 +7,7 @@ import notifee, {
 import mitt from 'mitt';
 import { Platform } from 'react-native';
 import NativeAccessibilityButton from '../../../specs/NativeAccessibilityButton';
+import NativeServiceNotification from '../../../specs/NativeServiceNotification';
 import { notificationChannels } from '../../i18n/en/background';
 import type {
   ForegroundService,
@@ -62,7 +63,7 @@ async function displayServiceNotification(
 /** Registers Notifee's headless handlers, so it must be called while the entry file is evaluated. */
 export function createForegroundService(): ForegroundService {
   const events = mitt<{ action: NotificationActionId }>();
-  // An update that overlapped a stop would start the service again.
+  // An update that overlapped a stop would post a notification that outlives the service.
   const enqueue = createSerialQueue();
   let activeTypes: ForegroundServiceType[] = [];
   let finishHeadlessTask: (() => void) | undefined;
@@ -82,14 +83,13 @@ export function createForegroundService(): ForegroundService {
     });
   }
 
-  async function handleEvent({ type, detail }: Event): Promise<void> {
-    const actionId = detail.pressAction?.id;
-    if (
-      type === EventType.ACTION_PRESS &&
-      (actionId === 'repeat' || actionId === 'end')
-    ) {
+  function emitAction(actionId: string | undefined): void {
+    if (actionId === 'repeat' || actionId === 'end')
       events.emit('action', actionId);
-    }
+  }
+
+  async function handleEvent({ type, detail }: Event): Promise<void> {
+    if (type === EventType.ACTION_PRESS) emitAction(detail.pressAction?.id);
   }
 
   async function startService(
@@ -113,11 +113,13 @@ export function createForegroundService(): ForegroundService {
     }
   }
 
-  async function updateNotification(
-    notification: ServiceNotification
-  ): Promise<void> {
-    if (activeTypes.length === 0) return;
-    await displayServiceNotification(activeTypes, notification);
+  async function updateNotification({
+    title,
+    body,
+    actions,
+  }: ServiceNotification): Promise<boolean> {
+    if (activeTypes.length === 0) return false;
+    return NativeServiceNotification?.update(title, body, actions) ?? false;
   }
 
   async function stopService(): Promise<void> {
@@ -130,6 +132,7 @@ export function createForegroundService(): ForegroundService {
   notifee.registerForegroundService(runHeadlessTask);
   notifee.onBackgroundEvent(handleEvent);
   notifee.onForegroundEvent(handleEvent);
+  NativeServiceNotification?.onAction(emitAction);
 
   return {
     start: (types, notification) =>

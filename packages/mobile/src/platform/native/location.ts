@@ -30,7 +30,7 @@ const WATCH_OPTIONS: Record<
   },
 };
 
-/** An unknown heading or speed is negative on iOS and 0 on Android. */
+/** An unknown heading or speed is negative. On Android, the patch makes it so. */
 function createFix(
   { coords, timestamp }: GeolocationResponse,
   clock: Clock
@@ -38,13 +38,11 @@ function createFix(
   const ageMs = Math.max(0, clock.getWallTimeMs() - timestamp);
   const headingDeg = coords.heading ?? -1;
   const speedMps = coords.speed ?? -1;
-  const hasHeading =
-    Platform.OS === 'android' ? headingDeg > 0 : headingDeg >= 0;
   return {
     lat: coords.latitude,
     lon: coords.longitude,
     accuracyM: coords.accuracy,
-    courseDeg: hasHeading && speedMps > 0 ? headingDeg : null,
+    courseDeg: headingDeg >= 0 && speedMps > 0 ? headingDeg : null,
     speedMps: speedMps >= 0 ? speedMps : null,
     timestampMs: clock.getNowMs() - ageMs,
   };
@@ -73,6 +71,21 @@ export function createLocationProvider(clock: Clock): LocationProvider {
       events.emit('fix', createFix(position, clock));
   }
 
+  function startWatch(mode: LocationMode): number | null {
+    return mode === 'off'
+      ? null
+      : Geolocation.watchPosition(
+          emitFix,
+          ignoreWatchError,
+          WATCH_OPTIONS[mode]
+        );
+  }
+
+  function clearWatch(): void {
+    if (watchId !== null) Geolocation.clearWatch(watchId);
+    watchId = null;
+  }
+
   return {
     setMode(mode) {
       const needsRestart = wasStartedInBackground && isAppVisible();
@@ -80,16 +93,11 @@ export function createLocationProvider(clock: Clock): LocationProvider {
       if (currentMode === 'off' || needsRestart)
         wasStartedInBackground = !isAppVisible();
       currentMode = mode;
-      // The library applies only the options of the first active watch.
-      if (watchId !== null) Geolocation.clearWatch(watchId);
-      watchId =
-        mode === 'off'
-          ? null
-          : Geolocation.watchPosition(
-              emitFix,
-              ignoreWatchError,
-              WATCH_OPTIONS[mode]
-            );
+      // On iOS the two watches overlap, which changes the accuracy without stopping the updates.
+      if (Platform.OS === 'android' || needsRestart) clearWatch();
+      const newWatchId = startWatch(mode);
+      clearWatch();
+      watchId = newWatchId;
     },
     onFix(listener) {
       events.on('fix', listener);

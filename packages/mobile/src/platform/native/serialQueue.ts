@@ -1,11 +1,12 @@
 /** Returns a function that runs each operation after the previous one has settled. */
 export function createSerialQueue() {
-  let lastResult: Promise<void> = Promise.resolve();
+  let lastResult: Promise<unknown> = Promise.resolve();
 
-  return function enqueueOperation(
-    operation: () => Promise<void>
-  ): Promise<void> {
-    lastResult = lastResult.then(operation, operation);
-    return lastResult;
+  return function enqueueOperation<Result>(
+    operation: () => Promise<Result>
+  ): Promise<Result> {
+    const result = lastResult.then(operation, operation);
+    lastResult = result;
+    return result;
   };
 }

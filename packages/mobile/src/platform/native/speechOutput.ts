@@ -1,6 +1,12 @@
 import { Platform } from 'react-native';
 import Tts from 'react-native-tts';
-import type { SpeechOutput, UtteranceOutcome } from '../speech';
+import NativeHeadset from '../../../specs/NativeHeadset';
+import type {
+  SpeechOutput,
+  UtteranceOptions,
+  UtteranceOutcome,
+} from '../speech';
+import { createVoiceSelector, listVoices } from './speechVoices';
 
 type UtteranceId = string | number;
 
@@ -10,8 +16,8 @@ interface Utterance {
   reportOutcome(outcome: UtteranceOutcome): void;
 }
 
-/** The app's text is English, which the voice of another language would mispronounce. */
-const FALLBACK_VOICE_LOCALE = 'en-US';
+/** The library rejects with this text, and no code, when Android refuses audio focus. */
+const AUDIO_FOCUS_ERROR_TEXT = 'failed to request audio focus';
 
 /** The library's Android codes for an engine that has lost its binding or failed to initialize. */
 const UNBOUND_ENGINE_ERROR_CODES = ['error', 'no_engine'];
@@ -21,22 +27,11 @@ function convertRate(multiplier: number): number {
   return multiplier < 1 ? multiplier / 2 : (multiplier + 1) / 4;
 }
 
-async function selectEnglishVoice(deviceLocale: string): Promise<void> {
-  const isEnglish = deviceLocale.startsWith('en');
-  // On iOS, deviceLocale has the app's language, while the default voice has the phone's.
-  if (isEnglish && Platform.OS === 'android') return;
-  await Tts.setDefaultLanguage(isEnglish ? deviceLocale : FALLBACK_VOICE_LOCALE)
-    .catch(() => Tts.setDefaultLanguage(FALLBACK_VOICE_LOCALE))
-    // Without an English voice, the default voice remains in use.
-    .catch(() => {});
-}
-
-async function configureEngine(deviceLocale: string): Promise<void> {
-  await Tts.getInitStatus();
-  // Selects the playback audio session, which speech on a locked iPhone requires.
-  await Tts.setIgnoreSilentSwitch('ignore');
-  await Tts.setDucking(true);
-  await selectEnglishVoice(deviceLocale);
+/** Selects a playback session that ducks other audio, unless the headset module has its own session. */
+async function configureAudioSession(): Promise<void> {
+  const hasHeadsetSession = await NativeHeadset.claimButtons();
+  await Tts.setIgnoreSilentSwitch(hasHeadsetSession ? 'inherit' : 'ignore');
+  await Tts.setDucking(!hasHeadsetSession);
 }
 
 /** Android does not bind the engine again after its process has been killed or updated. */
@@ -46,12 +41,13 @@ async function restartEngine(): Promise<void> {
 }
 
 export function createSpeechOutput(deviceLocale: string): SpeechOutput {
-  let isEngineConfigured = false;
+  let selectVoice = createVoiceSelector(deviceLocale);
   let currentUtterance: Utterance | undefined;
 
   function startUtterance(
     text: string,
     rate: number,
+    { voiceId = null, isUrgent = false }: UtteranceOptions,
     onOutcome: (outcome: UtteranceOutcome) => void
   ): Utterance {
     let isSettled = false;
@@ -62,25 +58,39 @@ export function createSpeechOutput(deviceLocale: string): SpeechOutput {
     }
 
     async function submitText(): Promise<UtteranceId | null> {
-      if (!isEngineConfigured) await configureEngine(deviceLocale);
-      isEngineConfigured = true;
-      await Tts.setDefaultRate(convertRate(rate));
       return isSettled ? null : Tts.speak(text);
     }
 
-    async function retrySubmission(error: {
-      code: string;
-    }): Promise<UtteranceId | null> {
-      if (!UNBOUND_ENGINE_ERROR_CODES.includes(error.code)) throw error;
-      isEngineConfigured = false;
-      await restartEngine();
+    async function retryWithoutAudioFocus(
+      error: Error
+    ): Promise<UtteranceId | null> {
+      if (!isUrgent || !error.message.includes(AUDIO_FOCUS_ERROR_TEXT))
+        throw error;
+      // The library requests audio focus only for ducking.
+      await Tts.setDucking(false);
       return submitText();
     }
 
-    const id = submitText()
-      .catch(retrySubmission)
+    async function configureAndSubmit(): Promise<UtteranceId | null> {
+      await Tts.getInitStatus();
+      await selectVoice(voiceId);
+      await configureAudioSession();
+      await Tts.setDefaultRate(convertRate(rate));
+      return submitText().catch(retryWithoutAudioFocus);
+    }
+
+    async function retryOnNewEngine(error: {
+      code: string;
+    }): Promise<UtteranceId | null> {
+      if (!UNBOUND_ENGINE_ERROR_CODES.includes(error.code)) throw error;
+      selectVoice = createVoiceSelector(deviceLocale);
+      await restartEngine();
+      return configureAndSubmit();
+    }
+
+    const id = configureAndSubmit()
+      .catch(retryOnNewEngine)
       .catch(() => {
-        // Android rejects when it has no engine or refuses audio focus, as during a call.
         reportOutcome('failed');
         return null;
       });
@@ -112,10 +122,11 @@ export function createSpeechOutput(deviceLocale: string): SpeechOutput {
   }
 
   return {
-    speak: (text, rate) =>
+    speak: (text, rate, options = {}) =>
       new Promise(resolve => {
-        currentUtterance = startUtterance(text, rate, resolve);
+        currentUtterance = startUtterance(text, rate, options, resolve);
       }),
     stop: stopSpeech,
+    listVoices,
   };
 }

@@ -28,8 +28,16 @@ const REGIONAL_LOCALES = [
 
 /** Android's ERROR_SPEECH_TIMEOUT and ERROR_NO_MATCH, and "No speech detected" on iOS. */
 const NO_SPEECH_ERROR_CODES = [6, 7, 1110];
-/** Android's ERROR_SERVER (before API 31), ERROR_LANGUAGE_NOT_SUPPORTED and ERROR_LANGUAGE_UNAVAILABLE. */
-const MISSING_LANGUAGE_PACK_ERROR_CODES = [4, 12, 13];
+const OFFLINE_RECOGNIZER_ERROR_CODES = [
+  // Android's ERROR_SERVER (before API 31), ERROR_LANGUAGE_NOT_SUPPORTED and ERROR_LANGUAGE_UNAVAILABLE.
+  4,
+  12, 13,
+  // iOS: assets not installed, initialization failed, and speech process invalidated or interrupted.
+  102,
+  300, 1101, 1107,
+];
+/** "Siri and Dictation are disabled" on iOS. */
+const DICTATION_DISABLED_ERROR_CODE = 201;
 
 export function createSpeechRecognition(
   deviceLocale: string
@@ -76,12 +84,14 @@ export function createSpeechRecognition(
       session.handlers.onFinalTranscript(session.partialTranscript);
     } else if (
       session.prefersOffline &&
-      MISSING_LANGUAGE_PACK_ERROR_CODES.includes(code)
+      OFFLINE_RECOGNIZER_ERROR_CODES.includes(code)
     ) {
       session.prefersOffline = false;
       enqueue(() => startRecognizer(session)).catch(() =>
         handleError(session, {})
       );
+    } else if (code === DICTATION_DISABLED_ERROR_CODE) {
+      session.handlers.onError('dictationDisabled');
     } else {
       session.handlers.onError();
     }

@@ -14,5 +14,6 @@ export function createTicker(): Ticker {
       };
     },
     setWakeLockHeld: isHeld => NativeTicker.setWakeLockHeld(isHeld),
+    setScreenKeptOn: isKeptOn => NativeTicker.setScreenKeptOn(isKeptOn),
   };
 }

@@ -1,7 +1,9 @@
-// Alerts use Vibration because Core Haptics, which the haptics library uses, stops in the background.
+// The haptics library cannot play alerts, because Core Haptics stops in the background.
+// React Native's Vibration serves only iOS, because Android's battery saver discards it.
 
-import { Platform, Vibration as NativeVibration } from 'react-native';
+import { Vibration as NativeVibration } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
+import NativeAlarmVibration from '../../../specs/NativeAlarmVibration';
 import type { VibrationPattern } from '../../domain/cane/types';
 import type { Vibration } from '../system';
 
@@ -68,8 +70,8 @@ export function createVibration(): Vibration {
 
   return {
     vibrate(pattern) {
-      if (Platform.OS === 'android') {
-        NativeVibration.vibrate(getAndroidTimingsMs(pattern));
+      if (NativeAlarmVibration) {
+        NativeAlarmVibration.vibrate(getAndroidTimingsMs(pattern));
         return;
       }
       // React Native's iOS scheduler ignores a new pattern while one plays, and its cancel() leaves a timer running.

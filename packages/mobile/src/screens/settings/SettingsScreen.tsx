@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Compass from 'lucide-react-native/icons/compass';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Headphones from 'lucide-react-native/icons/headphones';
 import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -17,7 +19,10 @@ import { formatSubscriptionStatus } from '../../domain/subscription/formatSubscr
 import { useAppSelector } from '../../hooks/store';
 import type { settings } from '../../i18n/en/settings';
 import { selectUser } from '../../store/core/session/slice';
-import { selectAccountSettings } from '../../store/core/settings/slice';
+import {
+  selectAccountSettings,
+  selectDeviceSettings,
+} from '../../store/core/settings/slice';
 import { selectCane } from '../../store/features/cane/slice';
 import { selectSubscription } from '../../store/features/subscription/slice';
 import { PhoneSettings } from './PhoneSettings';
@@ -27,6 +32,7 @@ import {
   formatRoutePreferences,
 } from './settingSummaries';
 import { SpeechSettingsCard } from './SpeechSettingsCard';
+import { useVoiceOptions } from './useVoiceOptions';
 
 interface LinkRowProps {
   screen: keyof typeof settings.links;
@@ -54,6 +60,8 @@ export function SettingsScreen() {
   const { routePreferences, exploreCategories } = useAppSelector(
     selectAccountSettings
   );
+  const { isHeadsetEnabled } = useAppSelector(selectDeviceSettings);
+  const voice = useVoiceOptions().selectedOption;
   const caneStatus = useAppSelector(state =>
     formatCaneStatus(selectCane(state), t)
   );
@@ -67,7 +75,19 @@ export function SettingsScreen() {
     <Screen header="large" title={t('settings.title')}>
       <SpeechSettingsCard />
       <ListGroup>
+        <LinkRow
+          screen="SpeakingVoice"
+          icon={AudioLines}
+          value={voice?.title}
+        />
         <LinkRow screen="Cane" icon={CaneIcon} value={caneStatus} />
+        <LinkRow
+          screen="Headset"
+          icon={Headphones}
+          value={t(
+            isHeadsetEnabled ? 'settings.headset.on' : 'settings.headset.off'
+          )}
+        />
         <LinkRow
           screen="RoutePreferences"
           icon={CrossingIcon}

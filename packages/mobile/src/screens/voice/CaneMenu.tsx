@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { joinSpokenParts, SpokenGroup } from '../../components/SpokenGroup';
 import { useTheme } from '../../context/ThemeContext';
-import type { Answer, Menu } from '../../domain/voice/types';
+import { formatMenuInstructions } from '../../domain/voice/formatAnswer';
+import type { Answer, Menu, VoiceTrigger } from '../../domain/voice/types';
 import { radii, spacing } from '../../theme/metrics';
 import { AnswerCard } from './AnswerCard';
 
@@ -12,9 +13,14 @@ const UPCOMING_ITEM_COUNT = 3;
 interface CaneMenuProps {
   menu: Menu;
   answer: Answer | null;
+  trigger: VoiceTrigger;
 }
 
-export function CaneMenu({ menu: { items, index }, answer }: CaneMenuProps) {
+export function CaneMenu({
+  menu: { items, index },
+  answer,
+  trigger,
+}: CaneMenuProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { title, subtitle } = items[index];
@@ -65,7 +71,7 @@ export function CaneMenu({ menu: { items, index }, answer }: CaneMenuProps) {
           ))}
       </View>
       <AppText color="onHeroSecondary" isCentered>
-        {t('voice.menu.instructions')}
+        {formatMenuInstructions(trigger, t)}
       </AppText>
     </>
   );

@@ -26,7 +26,10 @@ import { Conversation } from './Conversation';
 import { VoiceControls } from './VoiceControls';
 
 function getTitleKey({ menu, trigger }: SessionState) {
-  if (menu) return 'voice.menu.title';
+  if (menu)
+    return trigger === 'headset'
+      ? 'voice.menu.headsetTitle'
+      : 'voice.menu.title';
   return trigger === 'dictation' ? 'voice.dictationTitle' : 'voice.title';
 }
 
@@ -94,7 +97,11 @@ export function VoiceOverlay() {
             contentContainerStyle={styles.content}
           >
             {session.status === 'menu' && session.menu ? (
-              <CaneMenu menu={session.menu} answer={session.answer} />
+              <CaneMenu
+                menu={session.menu}
+                answer={session.answer}
+                trigger={session.trigger}
+              />
             ) : (
               <Conversation session={session} />
             )}

@@ -112,6 +112,10 @@
                 android:resource="@xml/voice_shortcut_service" />
         </service>
 
+        <receiver
+            android:name=".notification.NotificationActionReceiver"
+            android:exported="false" />
+
         <meta-data
             android:name="com.google.android.geo.API_KEY"
             android:value="${googleMapsKey}" />

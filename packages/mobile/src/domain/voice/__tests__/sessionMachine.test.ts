@@ -225,3 +225,47 @@ describe('the cane menu', () => {
     expect(session.state.status).toBe('closed');
   });
 });
+
+describe('the headset button', () => {
+  const createPress = (pressCount: number): SessionEvent => ({
+    type: 'headsetButtonPressed',
+    pressCount,
+  });
+
+  it.each([
+    [1, 'repeat'],
+    [2, 'where_am_i'],
+  ])('maps pressCount %i to %s', (pressCount, intent) => {
+    expect(startSession(createPress(pressCount)).effects).toContainEqual({
+      type: 'processRequest',
+      request: { intent, slots: {} },
+    });
+  });
+
+  it('starts listening on pressCount 3', () => {
+    expect(startSession(createPress(3)).state.status).toBe('listening');
+  });
+
+  it.each([
+    [[1, 2], 'nearby'],
+    [[3], 'dismiss'],
+  ])('maps press counts %j in the menu to %s', (pressCounts, intent) => {
+    const session = startSession(createPress(3));
+    session.sendEvent({ type: 'recognitionFailed' });
+
+    pressCounts.map(createPress).forEach(session.sendEvent);
+
+    expect(session.effects.at(-1)).toMatchObject({ request: { intent } });
+  });
+});
+
+it('reports disabled dictation as the cause of a recognition failure', () => {
+  const session = startSession(TOUCH);
+
+  session.sendEvent({ type: 'recognitionFailed', cause: 'dictationDisabled' });
+
+  expect(session.effects).toContainEqual({
+    type: 'reportFailure',
+    cause: 'dictationDisabled',
+  });
+});

@@ -44,8 +44,10 @@ jest.mock('../../../../specs/NativeCompass', () => ({
   onReading: jest.fn(),
   start: jest.fn(),
 }));
+jest.mock('../../../../specs/NativeHeadset', () => ({}));
 jest.mock('../../../../specs/NativeTicker', () => ({
   onTick: jest.fn(),
+  setScreenKeptOn: jest.fn(),
   setWakeLockHeld: jest.fn(),
   start: jest.fn(),
 }));

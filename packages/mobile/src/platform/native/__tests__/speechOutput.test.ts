@@ -1,9 +1,13 @@
 import { DeviceEventEmitter } from 'react-native';
 import Tts from 'react-native-tts';
-import type { SpeechOutput } from '../../speech';
+import NativeHeadset from '../../../../specs/NativeHeadset';
+import type { SpeechOutput, UtteranceOptions } from '../../speech';
 import { createSpeechOutput } from '../speechOutput';
 import { describeOnPlatform, flushPromises } from './mockHelpers';
 
+jest.mock('../../../../specs/NativeHeadset', () => ({
+  claimButtons: jest.fn(async () => false),
+}));
 jest.mock('react-native-tts', () => {
   const emitter = jest.requireActual('react-native').DeviceEventEmitter;
   const methodNames = [
@@ -11,6 +15,7 @@ jest.mock('react-native-tts', () => {
     'setDefaultEngine',
     'setDefaultLanguage',
     'setDefaultRate',
+    'setDefaultVoice',
     'setDucking',
     'setIgnoreSilentSwitch',
     'speak',
@@ -24,6 +29,12 @@ jest.mock('react-native-tts', () => {
       { name: 'other.engine', default: false },
       { name: 'default.engine', default: true },
     ],
+    voices: async () => [
+      { id: 'local', language: 'en-IE' },
+      { id: 'network', language: 'en-IE', networkConnectionRequired: true },
+      { id: 'removed', language: 'en-AU', notInstalled: true },
+      { id: 'finnish', language: 'fi-FI' },
+    ],
     addListener: emitter.addListener.bind(emitter),
   };
 });
@@ -34,11 +45,12 @@ let speechOutput: SpeechOutput;
 /** Returns a mock that is called with the outcome. */
 async function startUtterance(
   utteranceId: number | Promise<number>,
-  rate = 1
+  rate = 1,
+  options?: UtteranceOptions
 ): Promise<jest.Mock> {
   const onOutcome = jest.fn();
   tts.speak.mockImplementation(async () => utteranceId);
-  void speechOutput.speak('Turn left', rate).then(onOutcome);
+  void speechOutput.speak('Turn left', rate, options).then(onOutcome);
   await flushPromises();
   return onOutcome;
 }
@@ -146,7 +158,51 @@ it('selects an English voice for another locale', async () => {
   expect(tts.setDefaultLanguage).toHaveBeenCalledWith('en-US');
 });
 
+it('lists only the English voices that work offline', async () => {
+  expect(await speechOutput.listVoices()).toMatchObject([
+    { id: 'local', regionCode: 'IE' },
+  ]);
+});
+
+it('speaks with the voice of voiceId', async () => {
+  await startUtterance(1, 1, { voiceId: 'local' });
+
+  expect(tts.setDefaultVoice).toHaveBeenCalledWith('local');
+});
+
+it.each([null, 'removed'])(
+  'returns to the default voice for voiceId %p',
+  async voiceId => {
+    await startUtterance(1, 1, { voiceId: 'local' });
+
+    await startUtterance(2, 1, { voiceId });
+
+    expect(tts.setDefaultLanguage.mock.calls).toEqual([['en-GB']]);
+  }
+);
+
 describeOnPlatform('android', () => {
+  it.each([
+    { isUrgent: true, expectedOutcome: 'finished' },
+    { isUrgent: false, expectedOutcome: 'failed' },
+  ])(
+    'resolves to $expectedOutcome without audio focus when isUrgent is $isUrgent',
+    async ({ isUrgent, expectedOutcome }) => {
+      tts.speak.mockImplementation(async () => {
+        if (!tts.setDucking.mock.lastCall?.[0]) return 1;
+        throw new Error(
+          'Android AudioManager error, failed to request audio focus'
+        );
+      });
+      const outcome = speechOutput.speak('Turn left', 1, { isUrgent });
+      await flushPromises();
+
+      await emitEvent('tts-finish', 1);
+
+      expect(await outcome).toBe(expectedOutcome);
+    }
+  );
+
   it('retains the default voice of an English locale', async () => {
     await startUtterance(1);
 
@@ -179,6 +235,15 @@ describeOnPlatform('android', () => {
 });
 
 describeOnPlatform('ios', () => {
+  it('does not reconfigure the audio session of the headset module', async () => {
+    jest.mocked(NativeHeadset.claimButtons).mockResolvedValueOnce(true);
+
+    await startUtterance(1);
+
+    expect(tts.setIgnoreSilentSwitch).toHaveBeenCalledWith('inherit');
+    expect(tts.setDucking).toHaveBeenCalledWith(false);
+  });
+
   it('selects the English voice of the region', async () => {
     await startUtterance(1);
 

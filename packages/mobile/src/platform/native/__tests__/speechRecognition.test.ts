@@ -90,6 +90,24 @@ it.each(['3/Audio recording error', 'Session activation failed'])(
   }
 );
 
+it.each(['13/Language unavailable', '102/Assets are not installed'])(
+  'retries once without the offline preference after error %p',
+  async message => {
+    await emitError(message);
+    await emitError(message);
+
+    expect(
+      startSpeech.mock.calls.map(([, options]) => options.EXTRA_PREFER_OFFLINE)
+    ).toEqual([true, false]);
+  }
+);
+
+it('reports error 201 as disabled dictation', async () => {
+  await emitError('201/Siri and Dictation are disabled');
+
+  expect(handlers.onError).toHaveBeenCalledWith('dictationDisabled');
+});
+
 it.each([
   ['en-GB', 'en-GB'],
   ['en-US', 'en-FI'],
@@ -132,14 +150,5 @@ describeOnPlatform('android', () => {
     DeviceEventEmitter.emit('onSpeechResults', { value: [] });
 
     expect(handlers.onFinalTranscript).toHaveBeenCalledWith('repeat');
-  });
-
-  it('retries once without the offline preference when the language pack is missing', async () => {
-    await emitError('13/Language unavailable');
-    await emitError('13/Language unavailable');
-
-    expect(
-      startSpeech.mock.calls.map(([, options]) => options.EXTRA_PREFER_OFFLINE)
-    ).toEqual([true, false]);
   });
 });

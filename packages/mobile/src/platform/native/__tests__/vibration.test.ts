@@ -1,21 +1,30 @@
 import { Vibration } from 'react-native';
+import NativeAlarmVibration from '../../../../specs/NativeAlarmVibration';
 import type { VibrationPattern } from '../../../domain/cane/types';
 import { createVibration } from '../vibration';
 import { VIBRATION_PATTERNS } from '../cane/__tests__/protocolCodes';
 import { describeOnPlatform } from './mockHelpers';
 
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('../../../../specs/NativeAlarmVibration', () =>
+  jest.requireActual('react-native').Platform.OS === 'android'
+    ? { vibrate: jest.fn() }
+    : null
+);
 jest.useFakeTimers();
 
-/** Returns the off and on durations on Android, and the start time of each vibration on iOS. */
+/** Returns the off and on durations of the alarm vibration on Android, and the start time of each vibration on iOS. */
 function recordTimingsMs(...patterns: VibrationPattern[]): number[] {
   const timingsMs: number[] = [];
   const startedAtMs = Date.now();
-  jest.mocked(Vibration.vibrate).mockImplementation(durationsMs => {
-    timingsMs.push(
-      ...(Array.isArray(durationsMs) ? durationsMs : [Date.now() - startedAtMs])
-    );
-  });
+  if (NativeAlarmVibration)
+    jest
+      .mocked(NativeAlarmVibration.vibrate)
+      .mockImplementation(durationsMs => timingsMs.push(...durationsMs));
+  else
+    jest
+      .mocked(Vibration.vibrate)
+      .mockImplementation(() => timingsMs.push(Date.now() - startedAtMs));
   const vibration = createVibration();
   patterns.forEach(pattern => vibration.vibrate(pattern));
   jest.runAllTimers();

@@ -1,4 +1,5 @@
 import mitt from 'mitt';
+import { Platform } from 'react-native';
 import { BleManager, State } from 'react-native-ble-plx';
 import type { CaneLink } from '../../caneLink';
 import type { Clock } from '../../clock';
@@ -10,10 +11,11 @@ import {
 } from './caneSession';
 import { scanForCanes } from './scanForCanes';
 
+const CONNECT_TIMEOUT_MS = 6000;
 /** Covers connection, service discovery and the first read. It is shorter than the 10 s retry interval. */
 const PAIR_TIMEOUT_MS = 9000;
 
-function startWithTimeout(session: CaneSession): Promise<{ firmware: string }> {
+function applyPairTimeout<Result>(result: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
       () =>
@@ -22,11 +24,17 @@ function startWithTimeout(session: CaneSession): Promise<{ firmware: string }> {
         ),
       PAIR_TIMEOUT_MS
     );
-    void session
-      .start()
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
+    void result.then(resolve, reject).finally(() => clearTimeout(timer));
   });
+}
+
+function connectWithTimeout(session: CaneSession) {
+  return applyPairTimeout(session.open(CONNECT_TIMEOUT_MS).then(session.start));
+}
+
+async function connectWhenInRange(session: CaneSession) {
+  await session.open();
+  return applyPairTimeout(session.start());
 }
 
 export function createBleCaneLink(clock: Clock): CaneLink {
@@ -49,6 +57,27 @@ export function createBleCaneLink(clock: Clock): CaneLink {
     return currentSession;
   }
 
+  async function replaceSession(
+    deviceId: string,
+    connectSession: (session: CaneSession) => Promise<{ firmware: string }>
+  ): Promise<{ firmware: string }> {
+    const previousSession = currentSession;
+    const session = createCaneSession({
+      manager: getManager(),
+      deviceId,
+      events,
+      clock,
+    });
+    currentSession = session;
+    await previousSession?.close();
+    try {
+      return await connectSession(session);
+    } catch (error) {
+      void session.close();
+      throw error;
+    }
+  }
+
   function subscribeToEvent<Name extends keyof CaneEvents>(
     name: Name,
     listener: (value: CaneEvents[Name]) => void
@@ -65,23 +94,12 @@ export function createBleCaneLink(clock: Clock): CaneLink {
       return () => subscription.remove();
     },
     scan: onDiscover => scanForCanes(getManager(), onDiscover),
-    async pair(deviceId) {
-      const previousSession = currentSession;
-      const session = createCaneSession({
-        manager: getManager(),
+    pair: deviceId => replaceSession(deviceId, connectWithTimeout),
+    reconnect: deviceId =>
+      replaceSession(
         deviceId,
-        events,
-        clock,
-      });
-      currentSession = session;
-      await previousSession?.close();
-      try {
-        return await startWithTimeout(session);
-      } catch (error) {
-        void session.close();
-        throw error;
-      }
-    },
+        Platform.OS === 'ios' ? connectWhenInRange : connectWithTimeout
+      ),
     disconnect: async () => currentSession?.close(),
     battery: async () => getSession().readBatteryPct(),
     vibrate: async (level, pattern) =>

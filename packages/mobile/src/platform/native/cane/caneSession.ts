@@ -81,8 +81,9 @@ export function createCaneSession({
   }
 
   return {
+    open: connection.open,
     async start(): Promise<{ firmware: string }> {
-      await connection.open();
+      await connection.discoverServices();
       subscribeToNotifications();
       const packet = await connection.readPacket(
         CHARACTERISTICS.firmwareRevision

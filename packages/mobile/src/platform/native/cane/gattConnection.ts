@@ -5,8 +5,6 @@ import {
 } from 'react-native-ble-plx';
 import type { GattCharacteristic } from './gattProfile';
 
-const CONNECT_TIMEOUT_MS = 6000;
-
 /** One connection to one peripheral. It cannot be opened again after `close` or a link loss. */
 export function createGattConnection(
   manager: BleManager,
@@ -53,20 +51,22 @@ export function createGattConnection(
 
   return {
     close: closeConnection,
-    async open(): Promise<void> {
+    /** Without `timeoutMs`, an iOS connection request stays pending until the peripheral is in range. */
+    async open(timeoutMs?: number): Promise<void> {
       assertNotClosed();
       await waitForPoweredOn();
       // iOS state restoration can relaunch the app with the peripheral still connected.
       const isConnected = await manager.isDeviceConnected(deviceId);
       assertNotClosed();
       if (!isConnected)
-        await manager.connectToDevice(deviceId, {
-          timeout: CONNECT_TIMEOUT_MS,
-        });
+        await manager.connectToDevice(deviceId, { timeout: timeoutMs });
       assertNotClosed();
       subscriptions.push(
         manager.onDeviceDisconnected(deviceId, handleLinkLoss)
       );
+    },
+    async discoverServices(): Promise<void> {
+      assertNotClosed();
       await manager.discoverAllServicesAndCharacteristicsForDevice(deviceId);
     },
     /** A failed subscription is a link loss, because the cane would appear connected but report nothing. */

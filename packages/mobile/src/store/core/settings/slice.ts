@@ -9,6 +9,7 @@ import {
   type FormatContext,
 } from '@shoreline/shared';
 import type { TFunction } from 'i18next';
+import type { PersistedState } from 'redux-persist';
 import type { RootState } from '../../types';
 import { sessionDataCleared, type Persistence } from '../persistence';
 
@@ -17,6 +18,9 @@ export interface DeviceSettings {
   appearance: 'system' | 'light' | 'dark';
   speechChannel: 'tts' | 'screenReader';
   isCaneStandbyEnabled: boolean;
+  isHeadsetEnabled: boolean;
+  /** Null selects the phone's default voice. */
+  voiceId: string | null;
 }
 
 interface SettingsState {
@@ -31,11 +35,25 @@ const initialState: SettingsState = {
     appearance: 'system',
     speechChannel: 'tts',
     isCaneStandbyEnabled: true,
+    isHeadsetEnabled: false,
+    voiceId: null,
   },
 };
 
+function addMissingDeviceSettings(
+  stored?: PersistedState & { device?: Partial<DeviceSettings> }
+) {
+  return (
+    stored && {
+      ...stored,
+      device: { ...initialState.device, ...stored.device },
+    }
+  );
+}
+
 export const settingsPersistence: Persistence<SettingsState> = {
-  version: 1,
+  version: 2,
+  migrations: { 2: addMissingDeviceSettings },
   fields: ['account', 'device'],
   outlivesSession: true,
 };

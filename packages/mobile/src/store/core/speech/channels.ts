@@ -24,10 +24,11 @@ export function sendToSelectedChannel(
   utterance: Utterance
 ): AppThunk<Promise<SpeechOutcome>> {
   return async (dispatch, getState, { platform, scheduler }) => {
-    const { text, rate } = utterance;
-    const { speechChannel } = selectDeviceSettings(getState());
+    const { text, rate, priority, requiresTts } = utterance;
+    const { speechChannel, voiceId } = selectDeviceSettings(getState());
     if (
       speechChannel === 'screenReader' &&
+      !requiresTts &&
       selectIsScreenReaderAvailable(getState())
     ) {
       dispatch(sendToScreenReader(utterance));
@@ -35,7 +36,10 @@ export function sendToSelectedChannel(
       await scheduler.waitForDelay(estimateSpeechDurationMs(text, rate));
       return 'finished';
     }
-    const outcome = await platform.speechOutput.speak(text, rate);
+    const outcome = await platform.speechOutput.speak(text, rate, {
+      voiceId,
+      isUrgent: priority === 'obstacle' || priority === 'alert',
+    });
     return outcome === 'cancelled' ? 'interrupted' : outcome;
   };
 }

@@ -1,7 +1,11 @@
 // Runs the link machine and executes its effects.
 
 import { reduceLink } from '../../../domain/cane/linkMachine';
-import type { LinkAnnouncement, LinkEffect } from '../../../domain/cane/types';
+import type {
+  LinkAnnouncement,
+  LinkEffect,
+  LinkState,
+} from '../../../domain/cane/types';
 import { createEventSender } from '../../core/machineRunner';
 import { speakText } from '../../core/speech/thunks';
 import type { AppThunk } from '../../types';
@@ -22,14 +26,21 @@ function announceLink(announcement: LinkAnnouncement): AppThunk {
     );
 }
 
-function executeLinkEffect(effect: LinkEffect): AppThunk<Promise<void>> {
+function executeLinkEffect(
+  effect: LinkEffect,
+  { status }: LinkState
+): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { platform, t }) => {
     const { caneLink, vibration } = platform;
 
     switch (effect.type) {
       case 'connect': {
         const { attemptId, cane } = effect;
-        return caneLink.pair(cane.deviceId).then(
+        const connection =
+          status === 'pairing'
+            ? caneLink.pair(cane.deviceId)
+            : caneLink.reconnect(cane.deviceId);
+        return connection.then(
           ({ firmware }) =>
             dispatch(
               sendLinkEvent({

@@ -1,4 +1,4 @@
-// Synchronizes the location watch, compass, wake lock and foreground service with the state.
+// Synchronizes the location watch, compass, wake locks, headset buttons and foreground service with the state.
 
 import { getTurnAngleDeg } from '@shoreline/shared';
 import type { LocationMode } from '../../../platform/location';
@@ -13,10 +13,13 @@ import {
 import { watchState } from '../../core/observeState';
 import { selectIsPermissionGranted } from '../../core/permissions/slice';
 import type { ListenerContext, RootState } from '../../types';
+import { sendOpeningEvent } from '../voice/thunks';
 import {
   selectForegroundServiceTypes,
   selectIsAudioInUse,
+  selectIsHeadsetActive,
   selectLocationMode,
+  selectNeedsScreenOn,
   selectNeedsWakeLock,
 } from './selectors';
 import { formatServiceNotification } from './serviceNotification';
@@ -88,7 +91,8 @@ function controlForegroundService(context: ListenerContext): void {
       if (typesKey === '' || typesKey === service?.typesKey) return;
       const notification = formatServiceNotification(getState(), t);
       const previousService = service;
-      service = { typesKey, notificationJson: JSON.stringify(notification) };
+      // The next tick updates the notification, which enables its actions on the lock screen.
+      service = { typesKey, notificationJson: '' };
       foregroundService
         .start(selectForegroundServiceTypes(getState()), notification)
         .catch(error => {
@@ -113,9 +117,24 @@ function controlForegroundService(context: ListenerContext): void {
       const notification = formatServiceNotification(state, t);
       const notificationJson = JSON.stringify(notification);
       if (notificationJson === service.notificationJson) return;
-      service.notificationJson = notificationJson;
-      await foregroundService.updateNotification(notification);
+      const updatedService = service;
+      if (await foregroundService.updateNotification(notification))
+        updatedService.notificationJson = notificationJson;
     },
+  });
+}
+
+function controlHeadset(context: ListenerContext): void {
+  const { dispatch, platform } = context;
+  let stopHeadset: Unsubscribe | null = null;
+
+  function handlePress(pressCount: number): void {
+    dispatch(sendOpeningEvent({ type: 'headsetButtonPressed', pressCount }));
+  }
+
+  watchState(context, selectIsHeadsetActive, isActive => {
+    stopHeadset?.();
+    stopHeadset = isActive ? platform.headset.start(handlePress) : null;
   });
 }
 
@@ -123,6 +142,10 @@ export function startBackgroundListeners(context: ListenerContext): void {
   watchState(context, selectNeedsWakeLock, isHeld =>
     context.platform.ticker.setWakeLockHeld(isHeld)
   );
+  watchState(context, selectNeedsScreenOn, isKeptOn =>
+    context.platform.ticker.setScreenKeptOn(isKeptOn)
+  );
+  controlHeadset(context);
   controlLocation(context);
   controlCompass(context);
   controlForegroundService(context);

@@ -49,6 +49,21 @@ export function selectNeedsWakeLock(state: RootState): boolean {
   );
 }
 
+/** True while auto-lock would stop the location updates of a journey or Explore. */
+export function selectNeedsScreenOn(state: RootState): boolean {
+  return (
+    selectIsOnScreen(state) &&
+    selectIsTracking(state) &&
+    !selectIsPermissionGranted(state, 'backgroundLocation')
+  );
+}
+
+export function selectIsHeadsetActive(state: RootState): boolean {
+  return (
+    selectDeviceSettings(state).isHeadsetEnabled && selectIsTracking(state)
+  );
+}
+
 export function selectLocationMode(state: RootState): LocationMode {
   if (!selectIsPermissionGranted(state, 'location')) return 'off';
   if (selectIsOnScreen(state)) return 'navigation';
@@ -66,7 +81,9 @@ export function selectForegroundServiceTypes(
   // A paired cane can reconnect while the phone is locked, when no type can be added.
   const hasCane = selectCane(state).device !== null;
   const hasVoiceShortcut =
-    hasCane || selectIsPermissionGranted(state, 'accessibilityService');
+    hasCane ||
+    selectIsHeadsetActive(state) ||
+    selectIsPermissionGranted(state, 'accessibilityService');
 
   const types: ForegroundServiceType[] = [];
   if (selectIsPermissionGranted(state, 'location')) types.push('location');

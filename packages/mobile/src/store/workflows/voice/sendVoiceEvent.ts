@@ -7,7 +7,11 @@ import {
 } from '../../../domain/voice/formatAnswer';
 import { listReplyMenuItems } from '../../../domain/voice/menuItems';
 import { reduceSession } from '../../../domain/voice/sessionMachine';
-import type { Answer, SessionEffect } from '../../../domain/voice/types';
+import type {
+  Answer,
+  SessionEffect,
+  SessionState,
+} from '../../../domain/voice/types';
 import { selectIsVisible } from '../../core/device/slice';
 import { createEventSender } from '../../core/machineRunner';
 import { selectIsPermissionGranted } from '../../core/permissions/slice';
@@ -43,7 +47,8 @@ function startRecognition(): AppThunk {
       .start({
         onPartialTranscript: transcript => reportTranscript(transcript, false),
         onFinalTranscript: transcript => reportTranscript(transcript, true),
-        onError: reportFailure,
+        onError: cause =>
+          dispatch(sendVoiceEvent({ type: 'recognitionFailed', cause })),
       })
       .then(
         () => dispatch(sendVoiceEvent({ type: 'recognitionStarted' })),
@@ -62,7 +67,10 @@ function deliverAnswer(
   };
 }
 
-function executeEffect(effect: SessionEffect): AppThunk<unknown> {
+function executeEffect(
+  effect: SessionEffect,
+  { trigger }: SessionState
+): AppThunk<unknown> {
   return (dispatch, _getState, { platform, t }) => {
     switch (effect.type) {
       case 'holdSpeech':
@@ -99,7 +107,9 @@ function executeEffect(effect: SessionEffect): AppThunk<unknown> {
         );
       case 'speakMenu':
         return dispatch(
-          speakAssistantText(formatSpokenMenu(effect.item, effect.answer, t))
+          speakAssistantText(
+            formatSpokenMenu(effect.item, effect.answer, trigger, t)
+          )
         );
       case 'speakMenuItem':
         return dispatch(

@@ -58,6 +58,17 @@ export const settings: Grammar = {
         { value: 'tts' },
       ],
     ],
+    set_voice: [
+      [
+        '(change|switch) [<the>] [speaking] (voice|voices) | [<set> [to]|try|<speak> (with|in)] [<the>] (next|another|different) voice',
+        { value: 'next' },
+      ],
+      [
+        "(<set>|go) [back] [to] [<the>] [phone's] (default|original) voice",
+        { value: 'default' },
+      ],
+    ],
+    set_headset: ['{switch} <headset> | [<set>] <headset> {switchState}'],
     set_appearance: [
       `[<enable>|<set>] [to] [the] {appearance} (mode|theme|appearance) [on]
         | [<set>] [<the>] (theme|appearance) <toValue> {appearance}`,
@@ -103,6 +114,8 @@ export const settings: Grammar = {
     distances: '[<the>] (units|distance|distances)',
     screenReader:
       '[<the>] (screen reader|voiceover|voice over|talkback|talk back)',
+    headset:
+      '[<the>] (headset|headphone|headphones|earbud|media) (button|buttons|control|controls)',
     stairs: '[the] (stairs|steps|staircases)',
     signals: '[crossings with] [audible|traffic] (signals|lights)',
   },

@@ -1,6 +1,8 @@
 // Gives the contract tests the same controls over each CaneLink implementation.
 
 import { createFakeCaneLink, FAKE_CANE } from '@shoreline/dev/fakes/caneLink';
+import type { StorePlatform } from '@shoreline/shared';
+import { Platform } from 'react-native';
 import type {
   CaneButtonGesture,
   DiscoveredCane,
@@ -35,7 +37,7 @@ export interface CaneHarness {
 }
 
 export function createFakeHarness(clock: Clock): CaneHarness {
-  const link = createFakeCaneLink({ clock });
+  const link = createFakeCaneLink({ os: Platform.OS as StorePlatform, clock });
   return { link, cane: FAKE_CANE, controls: link };
 }
 

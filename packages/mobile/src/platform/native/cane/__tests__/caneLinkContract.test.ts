@@ -1,4 +1,4 @@
-import { flushPromises } from '../../__tests__/mockHelpers';
+import { describeOnPlatform, flushPromises } from '../../__tests__/mockHelpers';
 import {
   createBleHarness,
   createFakeHarness,
@@ -58,6 +58,26 @@ describe.each([
 
     it('rejects a vibration', async () => {
       await expect(link.vibrate(3, 'left')).rejects.toThrow();
+    });
+  });
+
+  describeOnPlatform('ios', () => {
+    it('completes reconnect when the cane returns to range', async () => {
+      controls.setInRange(false);
+      const result = link.reconnect(cane.deviceId);
+      await flushPromises();
+
+      controls.setInRange(true);
+
+      expect(await result).toHaveProperty('firmware');
+    });
+  });
+
+  describeOnPlatform('android', () => {
+    it('rejects reconnect for a cane out of range', async () => {
+      controls.setInRange(false);
+
+      await expect(link.reconnect(cane.deviceId)).rejects.toThrow();
     });
   });
 

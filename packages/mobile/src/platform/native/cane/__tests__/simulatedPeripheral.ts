@@ -1,6 +1,6 @@
 // A cane that implements docs/cane-protocol.md behind the BleManager interface of react-native-ble-plx.
 
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { BleManager } from 'react-native-ble-plx';
 import {
   CANE_SERVICE_UUID,
@@ -70,9 +70,10 @@ export function installSimulatedPeripheral() {
     },
     stopDeviceScan: jest.fn(async () => {}),
     isDeviceConnected: async () => isConnected,
-    async connectToDevice(deviceId: string) {
+    async connectToDevice(deviceId: string, options?: { timeout?: number }) {
       if (state !== 'PoweredOn') throw new Error('BluetoothPoweredOff');
       if (isConnected) throw new Error('DeviceAlreadyConnected');
+      if (!isInRange && !options?.timeout) await once(events, 'inRange');
       if (!isInRange || deviceId !== PERIPHERAL.deviceId)
         throw new Error('OperationTimedOut');
       isConnected = true;
@@ -135,7 +136,8 @@ export function installSimulatedPeripheral() {
     },
     setInRange(newIsInRange: boolean): void {
       isInRange = newIsInRange;
-      if (!isInRange && isConnected) dropConnection();
+      if (isInRange) events.emit('inRange');
+      else if (isConnected) dropConnection();
     },
     notifyBytes({ uuid }: GattCharacteristic, bytes: number[]): void {
       valuesByUuid.set(uuid, Buffer.from(bytes));

@@ -6,6 +6,10 @@ import {
   type RoutePreferences,
 } from '@shoreline/shared';
 import { joinSentences } from '../../../../domain/speech/speechText';
+import {
+  findVoiceOption,
+  listVoiceOptions,
+} from '../../../../domain/speech/voiceOptions';
 import { resolveSettingValue } from '../../../../domain/voice/resolveSettingValue';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import {
@@ -125,6 +129,35 @@ function setCaneStandby({ slots }: VoiceRequest, turn: Turn): Answer {
   );
 }
 
+function setHeadset({ slots }: VoiceRequest, turn: Turn): Answer {
+  const isHeadsetEnabled = slots.value === 'on';
+  turn.dispatch(deviceSettingsChanged({ isHeadsetEnabled }));
+  return describeSetting(
+    turn.t('settings.links.Headset'),
+    isHeadsetEnabled,
+    turn
+  );
+}
+
+/** The answer is spoken in the new voice, so it is also the sample. */
+async function setVoice({ slots }: VoiceRequest, turn: Turn): Promise<Answer> {
+  const { dispatch, getState, t } = turn;
+  const voices = await dispatch((_dispatch, _getState, { platform }) =>
+    platform.speechOutput.listVoices()
+  );
+  const options = listVoiceOptions(voices, t);
+  if (options.length === 1) return { text: t('settings.voice.noOthers') };
+
+  const currentOption = findVoiceOption(
+    options,
+    selectDeviceSettings(getState()).voiceId
+  );
+  const nextIndex = (options.indexOf(currentOption) + 1) % options.length;
+  const { id, title } = options[slots.value === 'default' ? 0 : nextIndex];
+  dispatch(deviceSettingsChanged({ voiceId: id }));
+  return describeSetting(t('settings.links.SpeakingVoice'), title, turn);
+}
+
 /** Routes that are being offered are loaded again with the new preferences. */
 async function changeRoutePreferences(
   changes: Partial<RoutePreferences>,
@@ -179,6 +212,8 @@ export const settingHandlers = {
   set_units: { slots: ['value'], handle: setUnits },
   set_appearance: { slots: ['value'], handle: setAppearance },
   set_speech_channel: { slots: ['value'], handle: setSpeechChannel },
+  set_voice: { slots: ['value'], handle: setVoice },
+  set_headset: { slots: ['value'], handle: setHeadset },
   set_cane_standby: { slots: ['value'], handle: setCaneStandby },
   set_avoid_stairs: {
     slots: ['value'],
