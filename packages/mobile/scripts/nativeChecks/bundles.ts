@@ -1,6 +1,9 @@
-// Builds both release bundles, checks that they contain no dev or test module, and compiles one to Hermes bytecode.
+// Builds and starts both release bundles, checks that they contain no dev or test module, and compiles one to Hermes bytecode.
 
 import path from 'node:path';
+import type { StorePlatform } from '@shoreline/shared';
+import { auth } from '../../src/i18n/en/auth';
+import { loadBundle } from './loadBundle';
 import {
   MOBILE_DIRECTORY,
   readText,
@@ -26,23 +29,32 @@ export function findExcludedModules(modulePaths: string[]): string[] {
     .filter(relativePath => EXCLUDED_MODULE_PATTERN.test(relativePath));
 }
 
-async function checkBundle(
-  platform: 'android' | 'ios',
+/** Also writes the source map, to `${bundlePath}.map`. */
+export async function buildReleaseBundle(
+  platform: StorePlatform,
+  entryPath: string,
   bundlePath: string
-): Promise<string[]> {
-  const sourceMapPath = `${bundlePath}.map`;
+): Promise<void> {
   await runReactNativeCli([
     'bundle',
     '--dev=false',
     `--platform=${platform}`,
-    `--entry-file=${ENTRY_PATH}`,
+    `--entry-file=${entryPath}`,
     `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`,
+    `--sourcemap-output=${bundlePath}.map`,
     // The native builds also leave minification to Hermes.
     '--minify=false',
   ]);
+}
+
+async function checkBundle(
+  platform: StorePlatform,
+  bundlePath: string
+): Promise<string[]> {
+  await buildReleaseBundle(platform, ENTRY_PATH, bundlePath);
+  await loadBundle(bundlePath, platform).renderApp(auth.welcome.headline);
   const { sources }: { sources: string[] } = JSON.parse(
-    readText(sourceMapPath)
+    readText(`${bundlePath}.map`)
   );
   if (!sources.includes(ENTRY_PATH))
     return [`The ${platform} source map does not list ${ENTRY_PATH}`];
