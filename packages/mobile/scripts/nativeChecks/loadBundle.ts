@@ -1,6 +1,5 @@
 // Evaluates a release bundle in a context that has only the ECMAScript globals and mocks of the native bindings.
 
-import { setInterval, setTimeout } from 'node:timers';
 import { setTimeout as delay } from 'node:timers/promises';
 import { createContext, runInContext } from 'node:vm';
 import type { StorePlatform } from '@shoreline/shared';
@@ -76,14 +75,18 @@ function createUiManager(onCommit: (nodes: ShadowNode[]) => void): object {
   });
 }
 
-/** The app's timers do not keep the Node process running. */
+/** Lets the Node process exit while `timer` is pending, and returns its id. */
+function unrefTimer(timer: unknown): number {
+  return Number((timer as NodeJS.Timeout).unref());
+}
+
 const TIMER_BINDINGS = {
   setTimeout: (callback: () => void, delayMs?: number) =>
-    Number(setTimeout(callback, delayMs).unref()),
+    unrefTimer(setTimeout(callback, delayMs)),
   setInterval: (callback: () => void, delayMs?: number) =>
-    Number(setInterval(callback, delayMs).unref()),
+    unrefTimer(setInterval(callback, delayMs)),
   requestAnimationFrame: (callback: () => void) =>
-    Number(setTimeout(callback).unref()),
+    unrefTimer(setTimeout(callback)),
   clearTimeout,
   clearInterval,
   cancelAnimationFrame: clearTimeout,
@@ -105,6 +108,7 @@ export function loadBundle(
     HermesInternal: { hasPromise: () => true },
     RN$Bridgeless: true,
     RN$LegacyInterop_UIManager_getConstants: () => ({}),
+    RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
     RN$handleException: (error: Error) =>
       errors.push(error.stack ?? String(error)),
     RN$registerCallableModule() {},

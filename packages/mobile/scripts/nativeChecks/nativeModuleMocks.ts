@@ -57,6 +57,8 @@ function listModuleMembers(os: StorePlatform): Record<string, object | null> {
     },
     RNPermissions: {
       check: async () => 'denied',
+      checkMultiple: async (names: string[]) =>
+        Object.fromEntries(names.map(name => [name, 'denied'])),
       checkNotifications: async () => ({ status: 'denied' }),
     },
     SourceCode: defineConstants({ scriptURL: 'file:///main.jsbundle' }),

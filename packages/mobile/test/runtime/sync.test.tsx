@@ -21,6 +21,7 @@ import {
 } from '../../src/store/features/savedPlaces/thunks';
 import { queueChange } from '../../src/store/features/sync/thunks';
 import { startJourney } from '../../src/store/workflows/journey/thunks';
+import { pairFakeCane } from '../caneSteps';
 import { setOnline } from '../navigateSteps';
 import {
   addSavedPlace,
@@ -87,10 +88,11 @@ describe('one phone', () => {
     ]);
   });
 
-  it('retries with exponential backoff while locked', async () => {
+  it('retries with exponential backoff in standby', async () => {
     const app = await launchPhone();
     const { attemptTimesMs } = startSyncOutage(app);
     await addSavedPlace(app, await fetchSamplePlace(app));
+    await pairFakeCane(app);
     app.platform.lifecycle.setVisible(false);
 
     await app.advanceSeconds(30);

@@ -25,7 +25,10 @@ jest.mock('react-native-config', () => ({
 }));
 jest.mock('react-native-device-info', () => ({ getVersion: () => '1.0.0' }));
 jest.mock('react-native-haptic-feedback', () => ({}));
-jest.mock('react-native-keychain', () => ({ resetGenericPassword: jest.fn() }));
+jest.mock('react-native-keychain', () => ({
+  getGenericPassword: async () => false,
+  resetGenericPassword: jest.fn(),
+}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-permissions', () =>
   jest.requireActual('react-native-permissions/mock')

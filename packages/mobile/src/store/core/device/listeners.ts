@@ -36,6 +36,14 @@ export function startDeviceListeners({
     }
   }
 
+  function handleLateTick(): void {
+    if (
+      platform.clock.getNowMs() - selectNowMs(getState()) >=
+      LATE_TICK_THRESHOLD_MS
+    )
+      handleTick();
+  }
+
   handleTick();
   dispatch(visibilityChanged(platform.lifecycle.isVisible()));
   platform.ticker.start(handleTick);
@@ -49,13 +57,9 @@ export function startDeviceListeners({
   platform.lifecycle.onActivityVisibilityChange(isActivityVisible =>
     dispatch(activityVisibilityChanged(isActivityVisible))
   );
-  platform.location.onFix(() => {
-    if (
-      platform.clock.getNowMs() - selectNowMs(getState()) >=
-      LATE_TICK_THRESHOLD_MS
-    )
-      handleTick();
-  });
+  platform.location.onFix(handleLateTick);
+  // A press wakes a suspended iPhone, whose last fix would otherwise count as current.
+  platform.caneLink.onButton(handleLateTick);
   platform.connectivity.onChange(isOnline =>
     dispatch(connectivityChanged(isOnline))
   );

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { getHeadingDeg } from '../../../domain/location/heading';
 import type { LocationFix } from '../../../domain/location/types';
 import type { EventTime } from '../../../domain/transition';
+import type { LocationMode } from '../../../platform/location';
 import type { RootState } from '../../types';
 
 /** The maximum age of a fix that counts as the current position. */
@@ -13,6 +14,7 @@ interface DeviceState extends EventTime {
   isActivityVisible: boolean;
   isOnline: boolean;
   isScreenReaderEnabled: boolean;
+  isWatchStopped: boolean;
   lastFix: LocationFix | null;
   compassHeadingDeg: number | null;
   /** The number of callers that are waiting for a fix. */
@@ -26,6 +28,7 @@ const initialState: DeviceState = {
   isActivityVisible: false,
   isOnline: true,
   isScreenReaderEnabled: false,
+  isWatchStopped: false,
   lastFix: null,
   compassHeadingDeg: null,
   fixRequestCount: 0,
@@ -50,6 +53,9 @@ export const deviceSlice = createSlice({
     screenReaderChanged(state, { payload }: PayloadAction<boolean>) {
       state.isScreenReaderEnabled = payload;
     },
+    locationModeChanged(state, { payload }: PayloadAction<LocationMode>) {
+      state.isWatchStopped = payload === 'off';
+    },
     fixReceived(state, { payload }: PayloadAction<LocationFix>) {
       state.lastFix = payload;
     },
@@ -72,6 +78,7 @@ export const {
   fixReceived,
   fixRequestEnded,
   fixRequestStarted,
+  locationModeChanged,
   screenReaderChanged,
   tickReceived,
   visibilityChanged,

@@ -22,6 +22,8 @@ export function waitForCurrentFix(
 
   return async (dispatch, getState) => {
     if (!selectIsPermissionGranted(getState(), 'location')) return null;
+    // Without a watch no fix arrives, and iOS suspends the app before the timeout.
+    if (getState().device.isWatchStopped) return selectAccurateFix(getState());
 
     dispatch(fixRequestStarted());
     await dispatch(

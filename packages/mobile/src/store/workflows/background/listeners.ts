@@ -6,6 +6,7 @@ import type { Unsubscribe } from '../../../platform/system';
 import {
   compassHeadingChanged,
   fixReceived,
+  locationModeChanged,
   selectIsOnScreen,
   selectIsVisible,
   tickReceived,
@@ -72,6 +73,7 @@ function controlLocation(context: ListenerContext): void {
   watchState(context, selectNextMode, mode => {
     currentMode = mode;
     location.setMode(mode);
+    dispatch(locationModeChanged(mode));
   });
   // A watch that was requested while the phone was locked has not started.
   watchState(context, selectIsVisible, () => location.setMode(currentMode));
