@@ -1,5 +1,6 @@
 // Maps the GTFS stops in OSM too, as a real town has them in both sources.
 
+import { PIER_POINTS } from '../town/lines';
 import type { PlanElement } from '../town/types';
 import type { Station } from '../transit/stops';
 import { STATIONS, STOPS } from '../transit/timetable';
@@ -18,11 +19,11 @@ function createStationElements({
 }
 
 export function createStopElements(): PlanElement[] {
-  const busStops = STOPS.filter(({ station }) => !station).map(
-    ({ name, point }) => ({
-      point,
-      tags: { highway: 'bus_stop', public_transport: 'platform', name },
-    })
-  );
+  const busStops = STOPS.filter(
+    ({ name, station }) => !station && !(name in PIER_POINTS)
+  ).map(({ name, point }) => ({
+    point,
+    tags: { highway: 'bus_stop', public_transport: 'platform', name },
+  }));
   return [...busStops, ...STATIONS.flatMap(createStationElements)];
 }

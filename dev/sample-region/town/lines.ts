@@ -28,14 +28,26 @@ export const STOP_SITES = {
 
 export type StopName = keyof typeof STOP_SITES;
 
-export interface Line {
+/** The islands are beyond the town's streets. */
+export const PIER_POINTS = {
+  'Eastbank Pier': [880, -496],
+  'Gull Island': [1700, -2900],
+  'Lighthouse Point': [3900, -3400],
+} satisfies Record<string, Point>;
+
+export type PierName = keyof typeof PIER_POINTS;
+
+export interface Service {
   name: string;
-  mode: 'bus' | 'subway';
+  mode: 'bus' | 'subway' | 'ferry';
   color: string;
   /** Must divide 24 hours, so that the headway is constant across midnight. */
   headwayMin: number;
   /** The delay that the realtime feed reports, or null for a schedule-only line. */
   delaySec: number | null;
+}
+
+export interface Line extends Service {
   /** The streets that a bus follows, in order. */
   streetNames: string[];
   stopNames: StopName[];
@@ -119,6 +131,30 @@ export const LINES: Line[] = [
       'Northfield',
       'Airport',
     ],
+  },
+];
+
+export interface Ferry extends Service {
+  pierNames: PierName[];
+}
+
+/** From most of the town, Lighthouse Point needs two transfers. */
+export const FERRIES: Ferry[] = [
+  {
+    name: 'F1',
+    mode: 'ferry',
+    color: '075A66',
+    headwayMin: 20,
+    delaySec: null,
+    pierNames: ['Eastbank Pier', 'Gull Island'],
+  },
+  {
+    name: 'F2',
+    mode: 'ferry',
+    color: '7A3E00',
+    headwayMin: 20,
+    delaySec: null,
+    pierNames: ['Gull Island', 'Lighthouse Point'],
   },
 ];
 

@@ -5,14 +5,14 @@ import { strToU8, zipSync } from 'fflate';
 import { Duration } from 'luxon';
 import type { Point } from '../geometry/points';
 import { convertToCoordinates } from '../geometry/projection';
-import { LINES } from '../town/lines';
+import { FERRIES, LINES } from '../town/lines';
 import { STATIONS, STOPS, TRIPS, type Trip } from './timetable';
 
 type Row = Record<string, string | number>;
 
 const AGENCY_ID = 'sedgemouth';
 const SERVICE_ID = 'daily';
-const ROUTE_TYPE_BY_MODE = { subway: 1, bus: 3 };
+const ROUTE_TYPE_BY_MODE = { subway: 1, bus: 3, ferry: 4 };
 const LOCATION_TYPE = { stop: 0, station: 1, entrance: 2 };
 
 const AGENCY_ROW: Row = {
@@ -99,7 +99,7 @@ function createRowsByFileName(): Record<string, Row[]> {
     'agency.txt': [AGENCY_ROW],
     'calendar.txt': [CALENDAR_ROW],
     'stops.txt': createStopRows(),
-    'routes.txt': LINES.map(({ name, mode, color }) => ({
+    'routes.txt': [...LINES, ...FERRIES].map(({ name, mode, color }) => ({
       route_id: name,
       agency_id: AGENCY_ID,
       route_short_name: name,

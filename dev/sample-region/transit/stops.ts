@@ -2,7 +2,12 @@
 
 import { getAngleRad, type Point } from '../geometry/points';
 import { getPointAlong, projectOntoPolyline } from '../geometry/polylines';
-import { STOP_SITES, type StopName } from '../town/lines';
+import {
+  PIER_POINTS,
+  STOP_SITES,
+  type PierName,
+  type StopName,
+} from '../town/lines';
 import { getStreet, SIDEWALK_OFFSET_M } from '../town/streets';
 
 const CURB_OFFSET_M = SIDEWALK_OFFSET_M - 1;
@@ -21,16 +26,16 @@ export interface Station {
   sidewalkPoint: Point;
 }
 
-/** A bus stop, or a platform of `station`. */
+/** A bus stop, a pier, or a platform of `station`. */
 export interface Stop {
   id: string;
-  name: StopName;
+  name: StopName | PierName;
   point: Point;
   station?: Station;
   platformCode?: string;
 }
 
-function createSlug(name: StopName): string {
+function createSlug(name: string): string {
   return name.toLowerCase().replace(/\W+/g, '-');
 }
 
@@ -70,6 +75,10 @@ export function createPlatform(
     station,
     platformCode,
   };
+}
+
+export function createPier(name: PierName): Stop {
+  return { id: createSlug(name), name, point: PIER_POINTS[name] };
 }
 
 /** The stop's id ends with the direction of travel, as in "alder-5th-east". */

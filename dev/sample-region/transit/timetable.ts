@@ -2,11 +2,17 @@
 
 import type { Point } from '../geometry/points';
 import { projectOntoPolyline } from '../geometry/polylines';
-import { LINES, type Line } from '../town/lines';
+import {
+  FERRIES,
+  LINES,
+  type Ferry,
+  type Line,
+  type Service,
+} from '../town/lines';
 import { createLineShape } from './lineShapes';
-import { createBusStop, createPlatform, type Stop } from './stops';
+import { createBusStop, createPier, createPlatform, type Stop } from './stops';
 
-const SPEED_MPS_BY_MODE = { bus: 7, subway: 10 };
+const SPEED_MPS_BY_MODE = { bus: 7, subway: 10, ferry: 6 };
 const MIN_TRAVEL_SEC = 60;
 const DWELL_SEC = 20;
 const TIME_STEP_SEC = 10;
@@ -23,14 +29,14 @@ export interface StopTime {
 /** One direction of a line. It departs at midnight UTC and then once per headway. */
 export interface Trip {
   id: string;
-  line: Line;
+  line: Service;
   directionId: number;
   headsign: string;
   shape: Point[];
   stopTimes: StopTime[];
 }
 
-function getTravelSec(line: Line, distanceM: number): number {
+function getTravelSec(line: Service, distanceM: number): number {
   const stepCount = Math.ceil(
     distanceM / SPEED_MPS_BY_MODE[line.mode] / TIME_STEP_SEC
   );
@@ -38,7 +44,7 @@ function getTravelSec(line: Line, distanceM: number): number {
 }
 
 function createStopTimes(
-  line: Line,
+  line: Service,
   stops: Stop[],
   shape: Point[]
 ): StopTime[] {
@@ -56,6 +62,22 @@ function createStopTimes(
   return stopTimes;
 }
 
+function createTrip(
+  line: Service,
+  directionId: number,
+  stops: Stop[],
+  shape: Point[]
+): Trip {
+  return {
+    id: `${line.name}-${directionId}`,
+    line,
+    directionId,
+    headsign: stops[stops.length - 1].name,
+    shape,
+    stopTimes: createStopTimes(line, stops, shape),
+  };
+}
+
 function createTrips(line: Line): Trip[] {
   const lineShape = createLineShape(line);
   const directions = [
@@ -68,22 +90,30 @@ function createTrips(line: Line): Trip[] {
         ? createBusStop(name, shape)
         : createPlatform(name, shape, directionId)
     );
-    return {
-      id: `${line.name}-${directionId}`,
+    return createTrip(line, directionId, stops, shape);
+  });
+}
+
+function createFerryTrips(line: Ferry): Trip[] {
+  const piers = line.pierNames.map(createPier);
+  return [piers, piers.toReversed()].map((stops, directionId) =>
+    createTrip(
       line,
       directionId,
-      headsign: stopNames[stopNames.length - 1],
-      shape,
-      stopTimes: createStopTimes(line, stops, shape),
-    };
-  });
+      stops,
+      stops.map(({ point }) => point)
+    )
+  );
 }
 
 function deduplicateById<Item extends { id: string }>(items: Item[]): Item[] {
   return [...new Map(items.map(item => [item.id, item])).values()];
 }
 
-export const TRIPS = LINES.flatMap(createTrips);
+export const TRIPS = [
+  ...LINES.flatMap(createTrips),
+  ...FERRIES.flatMap(createFerryTrips),
+];
 
 export const STOPS = deduplicateById(
   TRIPS.flatMap(({ stopTimes }) => stopTimes.map(({ stop }) => stop))

@@ -30,7 +30,8 @@ export function createTransitEndpoints({ transit }: Services): Endpoint[] {
       {
         method: 'get',
         path: '/transit/stops/:gtfsId/departures',
-        summary: 'List the next departures from a stop or station',
+        summary:
+          'List the next, first or last departures from a stop or station',
         params: departuresParamsSchema,
         query: departuresQuerySchema,
         response: departuresResponseSchema,
@@ -52,11 +53,15 @@ export function createTransitEndpoints({ transit }: Services): Endpoint[] {
       {
         method: 'get',
         path: '/transit/agencies',
-        summary: 'List the agencies whose data covers a point',
+        summary:
+          'List the agencies whose data covers a point, with their time zone',
         query: coordinatesQuerySchema,
         response: transitAgenciesResponseSchema,
       },
-      async ({ query }) => ({ agencies: await transit.listAgencies(query) })
+      async ({ query }) => ({
+        agencies: await transit.listAgencies(query),
+        timeZone: await transit.findTimeZone(query),
+      })
     ),
   ];
 }

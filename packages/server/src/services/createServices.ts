@@ -16,6 +16,7 @@ export function createServices(dependencies: AppDependencies) {
   const transit = createTransitService({ db, clock, logger, regions, routing });
   return {
     ...createAccountServices(dependencies),
+    clock,
     metrics,
     places: createPlaceService({ db, regions, routing, transit }),
     regions,

@@ -15,6 +15,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   already_at_destination: 422,
   unreachable: 422,
   route_closed: 422,
+  no_journey: 422,
+  arrival_too_soon: 422,
   walking_limit_exceeded: 422,
   limit_exceeded: 422,
   rate_limited: 429,

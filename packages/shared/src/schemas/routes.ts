@@ -6,9 +6,14 @@ import {
   featureSchema,
 } from './features';
 import { placeIdSchema } from './places';
-import { coordinatesSchema, createTextSchema, sideSchema } from './primitives';
+import {
+  coordinatesSchema,
+  createTextSchema,
+  sideSchema,
+  timestampSchema,
+} from './primitives';
 import { routePreferencesSchema } from './settings';
-import { departureTimeSchema, rideLegSchema } from './transit';
+import { departureTimeSchema, rideLegSchema, timeZoneSchema } from './transit';
 
 /** Maximum straight-line distance between the endpoints of a walking route. */
 export const MAX_WALKING_DISTANCE_M = 10_000;
@@ -147,6 +152,10 @@ export const routeLabelSchema = z.enum([
   ...routeProfileSchema.options,
   'least_walking',
   'fastest',
+  'no_changes',
+  'fewest_changes',
+  'earliest_arrival',
+  'latest_departure',
   'recommended',
 ]);
 export type RouteLabel = z.infer<typeof routeLabelSchema>;
@@ -185,6 +194,13 @@ export type Leg = z.infer<typeof legSchema>;
 export const routeSchema = walkingRouteSchema.extend({
   /** Present when `hasTransit` is true. The other fields then cover all legs. */
   legs: z.array(legSchema).optional(),
+  /** When to leave the origin. For a journey, it is the latest time that catches the first ride. */
+  departAt: timestampSchema.optional(),
+  arriveAt: timestampSchema.optional(),
+  /** Present with `includeTransit` where the region has an agency. */
+  timeZone: timeZoneSchema.optional(),
+  /** Present when guidance ends at the last stop because no streets are mapped there: the straight-line distance that remains. */
+  unguidedEndM: z.int().optional(),
 });
 export type Route = z.infer<typeof routeSchema>;
 
@@ -199,11 +215,14 @@ export type StreetSide = z.infer<typeof streetSideSchema>;
 export const routeRequestSchema = z
   .object({
     origin: coordinatesSchema,
+    /** The place at `origin`. The route then starts at its entrance. */
+    originPlaceId: placeIdSchema.nullish(),
     destPlaceId: placeIdSchema.nullish(),
     /** Used when `destPlaceId` is absent or no longer in the region. */
     destination: coordinatesSchema.optional(),
     includeTransit: z.boolean().default(false),
     departAt: departureTimeSchema.optional(),
+    arriveBy: departureTimeSchema.optional(),
     preferences: routePreferencesSchema.prefault({}),
     /** Requests a single route of this kind instead of alternatives. */
     profile: routeProfileSchema.optional(),
@@ -211,6 +230,9 @@ export const routeRequestSchema = z
   })
   .refine(request => request.destPlaceId ?? request.destination, {
     message: 'destPlaceId or destination is required',
+  })
+  .refine(request => !request.departAt || !request.arriveBy, {
+    message: 'departAt and arriveBy are mutually exclusive',
   });
 export type RouteRequest = z.input<typeof routeRequestSchema>;
 

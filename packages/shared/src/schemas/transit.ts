@@ -34,6 +34,18 @@ export const STOP_CATEGORY_BY_MODE: Record<TransitMode, PlaceCategory> = {
   other: 'bus_stop',
 };
 
+/** An agency's time zone with its UTC offsets, so that a phone needs no time zone database. */
+export const timeZoneSchema = z.object({
+  /** The IANA name. */
+  name: z.string(),
+  utcOffsetMinutes: z.int(),
+  /** Present when the clocks change in the weeks that follow. */
+  nextChange: z
+    .object({ at: timestampSchema, utcOffsetMinutes: z.int() })
+    .optional(),
+});
+export type TimeZone = z.infer<typeof timeZoneSchema>;
+
 export const transitLineSchema = z.object({
   line: z.string(),
   /** The name that riders use, when `line` is only a part of it: "Green Line E" for "E". */
@@ -131,6 +143,8 @@ export const departureSchema = transitLineSchema.extend({
   isSkipped: z.boolean().optional(),
   pickupType: stopServiceTypeSchema.optional(),
   booking: bookingSchema.optional(),
+  /** With `edge`: true when the line has no break in that night, so the departure is neither first nor last. */
+  runsAllNight: z.boolean().optional(),
 });
 export type Departure = z.infer<typeof departureSchema>;
 
@@ -162,6 +176,8 @@ export const departuresQuerySchema = z.object({
   ).default(10),
   /** Defaults to the current time. */
   from: departureTimeSchema.optional(),
+  /** Lists only the first or last departure of each line and headsign on the day of `from`. */
+  edge: z.enum(['first', 'last']).optional(),
   /** A line name as typed or spoken, for example "14", "bus 14" or "red". */
   line: createTextSchema(MAX_LINE_QUERY_LENGTH).optional(),
   /** Repeatable. The departures of these trips are also returned when they are beyond `limit`. */
@@ -175,6 +191,7 @@ export const departuresResponseSchema = z.object({
   departures: z.array(departureSchema),
   alerts: z.array(serviceAlertSchema),
   isTimetableExpired: z.boolean(),
+  timeZone: timeZoneSchema.optional(),
 });
 export type DeparturesResponse = z.infer<typeof departuresResponseSchema>;
 
@@ -213,7 +230,10 @@ export type VehiclePosition = z.infer<typeof vehiclePositionSchema>;
 
 export const tripParamsSchema = z.object({ tripId: transitIdSchema });
 
-/** The part of a trip that a passenger rides, which selects the trip's `headsign` and `alerts`. */
+/**
+ * The part of a trip that a passenger rides, which selects the trip's `headsign` and `alerts`.
+ * A `toStopSequence` beyond the last call appends the trips that the vehicle continues as.
+ */
 export const tripSegmentSchema = z.object({
   fromStopSequence: createQueryNumberSchema(z.int()).optional(),
   toStopSequence: createQueryNumberSchema(z.int()).optional(),
@@ -247,6 +267,17 @@ export const tripSchema = transitLineSchema.extend({
   vehicle: vehiclePositionSchema.nullable(),
   /** Those that name the trip or an end of the segment come first. */
   alerts: z.array(serviceAlertSchema),
+  /** The calls at which the vehicle starts another trip while passengers stay on board. */
+  continuations: z
+    .array(
+      transitLineSchema.extend({
+        stopSequence: z.int(),
+        headsign: z.string(),
+        spokenHeadsign: z.string().optional(),
+      })
+    )
+    .optional(),
+  timeZone: timeZoneSchema.optional(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 
@@ -258,6 +289,8 @@ export const rideLegSchema = z.object({
   toStopSequence: z.int(),
   /** The time from the start of the preceding walk until the passenger is ready to board. */
   accessDurationSec: z.int().optional(),
+  /** The straight-line distance to the boarding stop, when no streets are mapped there and so no walk leg leads to it. */
+  unguidedAccessM: z.int().optional(),
   /** The station entrance at which the preceding walk ends, when it has a name. */
   entranceName: z.string().optional(),
   /** The station exit at which the following walk starts, when it has a name. */
@@ -273,6 +306,8 @@ export type TransitAgency = z.infer<typeof transitAgencySchema>;
 
 export const transitAgenciesResponseSchema = z.object({
   agencies: z.array(transitAgencySchema),
+  /** Absent where there is no agency. */
+  timeZone: timeZoneSchema.optional(),
 });
 export type TransitAgenciesResponse = z.infer<
   typeof transitAgenciesResponseSchema

@@ -90,6 +90,12 @@ export interface Timing {
   departureOffsetsSec: number[];
 }
 
+/** The trips before and after a trip, between which passengers can stay on board. */
+export interface InSeatLinks {
+  previous: string[];
+  next: string[];
+}
+
 export interface TimingRecord extends Timing {
   /** A frequency-based trip has one entry for each of its start times. */
   trips: {
@@ -97,6 +103,7 @@ export interface TimingRecord extends Timing {
     serviceId: string;
     /** The first departure, relative to the start of the service day. */
     startOffsetSec: number;
+    linkedTripIds?: InSeatLinks;
   }[];
 }
 

@@ -33,7 +33,6 @@ async function loadEntries(
   region: Region,
   stopPlaces: Place[]
 ): Promise<PlaceEntry[]> {
-  // A feed often extends beyond the streets, where no route can end.
   const stops = stopPlaces
     .filter(stop => containsCoordinates(region.bounds, stop))
     .map(createEntry);
@@ -87,10 +86,18 @@ export async function loadPlaceIndex(
   const entries = await loadEntries(db, region, stopPlaces);
   const places = new TextIndex<PlaceEntry>();
   await visitInBatches(entries, entry => places.addItem(entry, entry));
+  const remoteEntries = stopPlaces
+    .filter(stop => !containsCoordinates(region.bounds, stop))
+    .map(createEntry);
+  const remoteStops = new TextIndex<PlaceEntry>();
+  await visitInBatches(remoteEntries, entry =>
+    remoteStops.addItem(entry, entry)
+  );
   return {
     regionId: region.id,
-    entryCount: entries.length,
+    entryCount: entries.length + remoteEntries.length,
     places,
+    remoteStops,
     streetNames: await indexStreetNames(
       entries,
       await listAddressStreets(db, region.id)

@@ -19,6 +19,7 @@ import { getPosition, toPlaceResult } from './placeEntries';
 import { searchIndex } from './search/searchIndex';
 
 const STOP_ID_PREFIX = 'stop:';
+const NO_REGION_ID = 0;
 /** Away from every street and address, a location is described by a place within this distance. */
 const MAX_LANDMARK_DISTANCE_M = 150;
 /** The average heap use on real cities. */
@@ -50,6 +51,8 @@ export function createPlaceService({
   });
   const getIndexAt = async (position: Coordinates) =>
     getRegionIndex(await regions.requireRegion(position));
+  const findRegion = async (position: Coordinates) =>
+    regions.selectRegion(await regions.listRegions(), [position]);
 
   async function searchPlaces(
     queryText: string,
@@ -102,14 +105,15 @@ export function createPlaceService({
 
   /** Uses the OSM entrances of a station whose feed lists none. */
   async function findStopDestination(
-    placeId: string,
-    origin: Coordinates
+    placeId: string
   ): Promise<RouteDestination | null> {
     const destination = await transit.findStopDestination(
       placeId.slice(STOP_ID_PREFIX.length)
     );
     if (!destination || destination.entrances.length > 0) return destination;
-    const index = await getIndexAt(origin);
+    const region = await findRegion(destination);
+    if (!region) return destination;
+    const index = await getRegionIndex(region);
     const entry = index
       .findWithinRadius(destination, 1)
       .find(({ id }) => id === placeId);
@@ -125,10 +129,10 @@ export function createPlaceService({
     placeId: string,
     origin: Coordinates
   ): Promise<RouteDestination | null> {
-    if (placeId.startsWith(STOP_ID_PREFIX))
-      return findStopDestination(placeId, origin);
-    const region = await regions.requireRegion(origin);
-    const entry = await findEntry(db, placeId, region.id);
+    if (placeId.startsWith(STOP_ID_PREFIX)) return findStopDestination(placeId);
+    // A journey can start at a stop outside every region.
+    const region = await findRegion(origin);
+    const entry = await findEntry(db, placeId, region?.id ?? NO_REGION_ID);
     if (!entry) return null;
     return {
       placeId,

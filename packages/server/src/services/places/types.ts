@@ -27,6 +27,8 @@ export interface PlaceIndex {
   regionId: number;
   entryCount: number;
   places: TextIndex<PlaceEntry>;
+  /** The stops of the region's feeds that are beyond its streets. */
+  remoteStops: TextIndex<PlaceEntry>;
   streetNames: TextIndex<StreetName>;
   localities: ReadonlySet<string>;
   findWithinRadius: RadiusSearch<PlaceEntry>;

@@ -4,10 +4,12 @@ import {
   hasSignal,
   isUnsignalizedMainRoad,
   type Feature,
+  type Route,
   type RouteLabel,
   type WalkingRoute,
 } from '@shoreline/shared';
 import { greatest, pairs, rollup, sum } from 'd3-array';
+import type { TravelTime } from './types';
 
 /** One major road with no signal outweighs any realistic number of other crossings. */
 const DIFFICULTY = {
@@ -43,9 +45,9 @@ function getCrossingDifficulty({ steps }: WalkingRoute): number {
 
 /** Returns the first route with the lowest value, or none when every route has that value. */
 function findLowest(
-  routes: WalkingRoute[],
-  getValue: (route: WalkingRoute) => number
-): WalkingRoute[] {
+  routes: Route[],
+  getValue: (route: Route) => number
+): Route[] {
   const values = routes.map(getValue);
   const lowestValue = Math.min(...values);
   return values.some(value => value > lowestValue)
@@ -85,18 +87,49 @@ function findViaName(
   return greatest(candidates, ({ excessM }) => excessM)?.name ?? null;
 }
 
-/** Returns `routes` with their distinguishing `labels` and `viaName`. Walking labels compare the walking routes. */
-export function assignLabels<LabeledRoute extends WalkingRoute>(
-  routes: LabeledRoute[]
-): LabeledRoute[] {
+function countRides({ legs = [] }: Route): number {
+  return legs.filter(leg => leg.type === 'ride').length;
+}
+
+/** Returns the labels that apply when `routes` includes a journey, most important first. */
+function listJourneyLabels(
+  routes: Route[],
+  timeType: TravelTime['type'] | undefined
+): [RouteLabel, Route[]][] {
+  const journeys = routes.filter(route => route.hasTransit);
+  if (journeys.length === 0) return [];
+  const fewestChanges = findLowest(journeys, countRides);
+  const isDirect = fewestChanges.some(route => countRides(route) === 1);
+  const findEarliest = (candidates: Route[]) =>
+    findLowest(candidates, ({ arriveAt = '' }) => Date.parse(arriveAt));
+  const findLatest = (candidates: Route[]) =>
+    findLowest(candidates, ({ departAt = '' }) => -Date.parse(departAt));
+  return [
+    [isDirect ? 'no_changes' : 'fewest_changes', fewestChanges],
+    ['earliest_arrival', timeType === 'departAt' ? findEarliest(routes) : []],
+    ['latest_departure', timeType === 'arriveBy' ? findLatest(routes) : []],
+    ['least_walking', findLowest(routes, route => route.distanceM)],
+    ['fastest', findLowest(routes, route => route.durationSec)],
+    timeType === 'arriveBy'
+      ? ['earliest_arrival', findEarliest(journeys)]
+      : ['latest_departure', findLatest(journeys)],
+  ];
+}
+
+/**
+ * Returns `routes` with their distinguishing `labels` and `viaName`. Walking labels compare
+ * the walking routes. `timeType` is undefined for routes that start now.
+ */
+export function assignLabels(
+  routes: Route[],
+  timeType?: TravelTime['type']
+): Route[] {
   const walks = routes.filter(route => !route.hasTransit);
-  const mixedRoutes = walks.length < routes.length ? routes : [];
   const stairFreeWalks = walks.filter(route => route.stairsCount === 0);
-  const routesByLabel: [RouteLabel, WalkingRoute[]][] = [
+  const routesByLabel: [RouteLabel, Route[]][] = [
     ['easiest_crossings', findLowest(walks, getCrossingDifficulty)],
     ['shortest', findLowest(walks, route => route.distanceM)],
-    ['least_walking', findLowest(mixedRoutes, route => route.distanceM)],
-    ['fastest', findLowest(mixedRoutes, route => route.durationSec)],
+    ...listJourneyLabels(routes, timeType),
     ['fewest_turns', findLowest(walks, route => route.turnCount)],
     ['no_stairs', stairFreeWalks.length < walks.length ? stairFreeWalks : []],
   ];

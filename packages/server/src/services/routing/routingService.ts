@@ -1,3 +1,4 @@
+import { projectCoordinates } from '@shoreline/shared';
 import { systemClock, type Clock } from '../../clock';
 import type { Database } from '../../db/database';
 import { readSnapshot } from '../../db/readSnapshot';
@@ -5,6 +6,7 @@ import type { RegionService } from '../regions/regionService';
 import { findRoutes } from './findRoutes';
 import { readStoredStreets } from './graph/streetStore';
 import { buildNetworkInWorker } from './networkWorker';
+import { snapPoint } from './search/snapping';
 import { describeStreetLocation } from './streetLocation';
 import type { RoutingService } from './types';
 
@@ -37,6 +39,15 @@ export function createRoutingService({
         ...query,
         departAtMs: query.departAtMs ?? clock.getNowMs(),
       });
+    },
+    async hasStreetsAt(coordinates) {
+      const region = await regions.selectRegion(await regions.listRegions(), [
+        coordinates,
+      ]);
+      if (!region?.hasStreets) return false;
+      const network = await getNetwork(region);
+      const point = projectCoordinates(network.graph.projection, coordinates);
+      return snapPoint(network, point, {}).length > 0;
     },
     async findStreetLocation(coordinates) {
       const region = await regions.requireRegion(coordinates);

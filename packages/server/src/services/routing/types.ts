@@ -26,6 +26,11 @@ export interface RouteDestination extends Coordinates {
   site?: DestinationSite;
 }
 
+export interface TravelTime {
+  type: 'departAt' | 'arriveBy';
+  epochSec: number;
+}
+
 export interface WalkingRouteQuery {
   origin: Coordinates;
   destination: RouteDestination;
@@ -46,6 +51,8 @@ export interface RoutingService {
   loadRegion(region: Region): Promise<WalkingNetwork>;
   /** Returns 1 to 3 routes, recommended first. Throws an ApiError with status 422 when there is none. */
   findWalkingRoutes(query: WalkingRouteQuery): Promise<WalkingRoute[]>;
+  /** Returns false beyond the street extracts, where no route can start or end. */
+  hasStreetsAt(coordinates: Coordinates): Promise<boolean>;
   /** Returns the named street or park at `coordinates` and its cross streets. */
   findStreetLocation(coordinates: Coordinates): Promise<StreetLocation>;
 }

@@ -5,6 +5,7 @@ import {
   type TripSegment,
 } from '@shoreline/shared';
 import { describeBooking, describeHeadsign } from './describeCall';
+import { describeTimeZone } from './describeTimeZone';
 import { getVersionOnDay } from './network/feedVersions';
 import { getGtfsId, getStation, getStationNames } from './network/stops';
 import type { Call, Feed } from './network/types';
@@ -100,6 +101,7 @@ export function describeTrip(
     ...route.line,
     ...describeHeadsign(feed, boardingCall?.headsign ?? headsign),
     isCancelled: run.status !== 'running',
+    timeZone: describeTimeZone(feed.timeZone, run.startSec),
     calls: stopCalls,
     shape: shape ?? getTripShape({ calls: stopCalls }),
     vehicle: findVehiclePosition(realtime.vehicles, run, realtime.nowSec),

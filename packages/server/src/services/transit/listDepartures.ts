@@ -1,5 +1,7 @@
 import type { Departure, DeparturesResponse } from '@shoreline/shared';
+import { flatGroup, sort } from 'd3-array';
 import { describeBooking, describeHeadsign } from './describeCall';
+import { describeTimeZone } from './describeTimeZone';
 import { listBoardingCalls, listRuns } from './liveTimetable';
 import { getVersionAt } from './network/feedVersions';
 import { filterRoutesByLine } from './network/lines';
@@ -23,6 +25,7 @@ import {
   isFeedExpired,
   LOOKAHEAD_DAY_COUNT,
 } from './serviceDays';
+import { findEdgeTime, getEdgeDay, type ServiceEdge } from './serviceEdges';
 
 /** The search widens until it has enough departures. */
 const LOOKAHEAD_WINDOWS_SEC = [
@@ -37,6 +40,7 @@ interface DepartureFilter {
   fromSec: number;
   limit: number;
   line?: string;
+  edge?: ServiceEdge;
   /** The runs that are also listed beyond `limit`. */
   includedRunIds: string[];
 }
@@ -44,6 +48,7 @@ interface DepartureFilter {
 interface RunCall {
   run: Run;
   call: Call;
+  runsAllNight?: boolean;
 }
 
 function filterCallsByLine(calls: Call[], line: string | undefined): Call[] {
@@ -95,7 +100,36 @@ function findNextRunCalls(
     );
 }
 
-function toDeparture({ run, call }: RunCall): Departure {
+/** Returns the earliest first departures or the latest last ones, one for each line and headsign. */
+function findEdgeRunCalls(
+  calls: Call[],
+  realtime: RealtimeState,
+  { fromSec, limit }: DepartureFilter,
+  edge: ServiceEdge
+): RunCall[] {
+  const getTimeSec = ({ run, call }: RunCall) => getBoardingSec(run, call);
+  const edgeRunCalls = flatGroup(
+    calls,
+    call => call.pattern.route.line.line,
+    call => call.headsign
+  ).flatMap(([, , serviceCalls]) => {
+    const day = getEdgeDay(edge, fromSec, serviceCalls[0].stop.feed.timeZone);
+    const runCalls = serviceCalls.flatMap(call =>
+      listRuns(call, realtime, day.startSec - DAY_SEC, day.endSec + DAY_SEC)
+        .filter(run => !isCallCancelled(run, call))
+        .map(run => ({ run, call }))
+    );
+    const time = findEdgeTime(edge, sort(runCalls.map(getTimeSec)), day);
+    const runCall = runCalls.find(item => getTimeSec(item) === time?.timeSec);
+    return runCall ? { ...runCall, runsAllNight: time?.runsAllNight } : [];
+  });
+  const sortedRunCalls = sort(edgeRunCalls, getTimeSec);
+  return edge === 'first'
+    ? sortedRunCalls.slice(0, limit)
+    : sortedRunCalls.slice(-limit);
+}
+
+function toDeparture({ run, call, runsAllNight }: RunCall): Departure {
   const stop = getCallStop(run, call);
   const isCancelled = isCallCancelled(run, call);
   const lastKnownSec = getLastKnownDepartureSec(run, call);
@@ -114,6 +148,7 @@ function toDeparture({ run, call }: RunCall): Departure {
     isSkipped: isCancelled && run.status === 'running',
     pickupType: call.pickupType ?? 'regular',
     booking: describeBooking(call),
+    runsAllNight,
     // Last, because Node 20 creates a hidden class for each object that adds keys after a leading spread.
     ...call.pattern.route.line,
   };
@@ -125,13 +160,16 @@ export function listDepartures(
   realtime: RealtimeState,
   filter: DepartureFilter
 ): DeparturesResponse {
-  const { fromSec, line } = filter;
+  const { fromSec, line, edge } = filter;
   const boardingCalls = stopVersions
     .flatMap(stop => [stop, ...stop.platforms])
     .flatMap(platform => listBoardingCalls(platform, realtime));
   const calls = filterCallsByLine(boardingCalls, line);
-  const runCalls = findNextRunCalls(calls, realtime, filter);
+  const runCalls = edge
+    ? findEdgeRunCalls(calls, realtime, filter, edge)
+    : findNextRunCalls(calls, realtime, filter);
   return {
+    timeZone: describeTimeZone(stopVersions[0].feed.timeZone, fromSec),
     departures: runCalls.map(toDeparture),
     alerts: findAlerts(realtime.alerts, {
       calls:

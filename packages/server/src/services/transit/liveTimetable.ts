@@ -15,12 +15,16 @@ export function listBoardingCalls(stop: Stop, realtime: RealtimeState): Call[] {
   return listCalls(stop, realtime).filter(call => call.allowsPickup);
 }
 
-function includesRun(runs: Run[], { trip, serviceDay }: Run): boolean {
+export function includesRun(runs: Run[], { trip, serviceDay }: Run): boolean {
   return runs.some(run => run.trip === trip && run.serviceDay === serviceDay);
 }
 
 /** Returns true when `call` has no prediction and the vehicle reports a later call. */
-function hasVehiclePassed(run: Run, call: Call, realtime: RealtimeState) {
+export function hasVehiclePassed(
+  run: Run,
+  call: Call,
+  realtime: RealtimeState
+) {
   // Before its start, a run's vehicle can still report a call of its previous trip.
   if (run.startSec > realtime.nowSec) return false;
   if (run.predictions?.[call.index].isLive) return false;

@@ -4,6 +4,7 @@ import type {
   DeparturesResponse,
   Place,
   Route,
+  TimeZone,
   TransitAgency,
   TransitStopsResponse,
   Trip,
@@ -13,12 +14,13 @@ import type { Logger } from 'pino';
 import { ApiError } from '../../ApiError';
 import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
-import { containsCoordinates } from '../regions/boundingBox';
 import type { RegionService } from '../regions/regionService';
 import type { Region } from '../regions/types';
 import type { RouteDestination } from '../routing/types';
 import { toStopPlace, toTransitStop } from './describeStop';
-import { describeTrip, findRun } from './describeTrip';
+import { describeTimeZone } from './describeTimeZone';
+import { findRun } from './describeTrip';
+import { describeJoinedTrip } from './inSeatTransfers';
 import { listDepartures } from './listDepartures';
 import {
   getVersionAt,
@@ -27,8 +29,8 @@ import {
 } from './network/feedVersions';
 import { createNetworkStore } from './network/networkStore';
 import { getGtfsId } from './network/stops';
-import { planRoute } from './planning/planRoute';
-import type { TransitRouteQuery, WalkingRouter } from './planning/types';
+import { planJourneys } from './planning/planJourneys';
+import type { JourneyQuery, WalkingRouter } from './planning/types';
 import { createRealtimeCache } from './realtime/realtimeCache';
 import { isFeedExpired } from './serviceDays';
 import { toStopDestination } from './stationAccess';
@@ -89,7 +91,7 @@ export function createTransitService(dependencies: TransitDependencies) {
 
   async function findDepartures(
     gtfsId: string,
-    { from, limit, line, includeTripId = [] }: DeparturesQuery
+    { from, limit, line, edge, includeTripId = [] }: DeparturesQuery
   ): Promise<DeparturesResponse> {
     const stopVersions = await findStopVersions(gtfsId);
     if (stopVersions.length === 0)
@@ -102,6 +104,7 @@ export function createTransitService(dependencies: TransitDependencies) {
       fromSec: getTimeSec(from),
       limit,
       line,
+      edge,
       includedRunIds: [includeTripId].flat(),
     });
   }
@@ -114,7 +117,7 @@ export function createTransitService(dependencies: TransitDependencies) {
     if (feed) {
       const realtime = await getRealtimeState(feed);
       const run = findRun(feed, tripId, realtime);
-      if (run) return describeTrip(run, realtime, segment);
+      if (run) return describeJoinedTrip(run, realtime, segment);
     }
     throw new ApiError('not_found', `Unknown tripId "${tripId}"`);
   }
@@ -129,11 +132,10 @@ export function createTransitService(dependencies: TransitDependencies) {
     return [...agencyByName.values()];
   }
 
-  /** Returns a place for each station or stop inside the bounds of `region`. */
+  /** Returns a place for each station or stop of the feeds of `region`, also beyond its streets. */
   async function listStopPlaces(region: Region): Promise<Place[]> {
     const { stations } = await networks.getCurrentNetwork(region);
     return stations
-      .filter(station => containsCoordinates(region.bounds, station))
       .filter(
         station =>
           listStopVersions(
@@ -152,18 +154,21 @@ export function createTransitService(dependencies: TransitDependencies) {
     return stop ? toStopDestination(stop) : null;
   }
 
-  /** Returns null unless a journey saves time or much walking over `query.walkingRoute`. */
-  async function findTransitRoute(
-    query: TransitRouteQuery
-  ): Promise<Route | null> {
+  /** Returns the journeys that save time or much walking over `query.walkingRoute`, recommended first. */
+  async function findJourneys(query: JourneyQuery): Promise<Route[]> {
     const network = await networks.findNetwork(query.origin);
-    if (!network) return null;
-    const departSec = getTimeSec(query.departAt);
-    const profile = query.walkingRoute?.profile ?? 'easiest_crossings';
-    return planRoute(
-      { ...query, departSec, profile },
-      { network, routing, getRealtimeState }
-    );
+    return network
+      ? planJourneys(query, { network, routing, getRealtimeState })
+      : [];
+  }
+
+  /** Returns the time zone of the agencies that cover `point`, or undefined when none does. */
+  async function findTimeZone(
+    point: Coordinates,
+    epochSec = getTimeSec()
+  ): Promise<TimeZone | undefined> {
+    const feed = (await networks.findNetwork(point))?.feeds.at(0);
+    return feed && describeTimeZone(feed.timeZone, epochSec);
   }
 
   return {
@@ -173,7 +178,8 @@ export function createTransitService(dependencies: TransitDependencies) {
     listAgencies,
     listStopPlaces,
     findStopDestination,
-    findTransitRoute,
+    findJourneys,
+    findTimeZone,
     listRealtimeStatuses,
   };
 }

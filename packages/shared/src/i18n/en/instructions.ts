@@ -246,6 +246,10 @@ export const instructions = {
     fewest_turns: 'Fewest turns',
     least_walking: 'Least walking',
     fastest: 'Fastest',
+    no_changes: 'No changes',
+    fewest_changes: 'Fewest changes',
+    earliest_arrival: 'Earliest arrival',
+    latest_departure: 'Latest departure',
     recommended: 'Recommended',
   },
   routeTitle: {

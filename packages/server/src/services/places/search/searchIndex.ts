@@ -3,6 +3,7 @@ import {
   removeFillerWords,
   type PlaceSearchResponse,
 } from '@shoreline/shared';
+import { addRemoteStops } from './addRemoteStops';
 import { MatchTier } from './matchDocument';
 import {
   listQueryVariants,
@@ -83,9 +84,11 @@ export async function searchIndex(
   context: SearchContext,
   queryText: string
 ): Promise<PlaceSearchResponse> {
-  const { places, unmatchedHouseNumber } = await searchText(
+  const text = queryText.replace(LEADING_UNIT_PATTERN, '');
+  const { places, unmatchedHouseNumber } = addRemoteStops(
     context,
-    queryText.replace(LEADING_UNIT_PATTERN, '')
+    text,
+    await searchText(context, text)
   );
   return { places, unmatchedHouseNumber };
 }

@@ -9,7 +9,7 @@ import { toPlaceResult } from '../placeEntries';
 import type { PlaceEntry, PlaceIndex } from '../types';
 import { MatchTier } from './matchDocument';
 
-const MAX_RESULT_COUNT = 10;
+export const MAX_RESULT_COUNT = 10;
 const DUPLICATE_RADIUS_M = 100;
 
 export interface SearchContext {

@@ -2,6 +2,7 @@ import { routeRequestSchema, type Route } from '@shoreline/shared';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { TEST_MAP_ORIGIN } from '../../../../test/osmFixtures';
 import { ApiError } from '../../../ApiError';
+import { systemClock } from '../../../clock';
 import { planRoutes } from '../planRoutes';
 import { createMap, findMapRoutes, FOOTWAY } from './routeFixtures';
 
@@ -34,7 +35,12 @@ function planWithTransit(walks: Route[] | ApiError, journey: Route | null) {
         findWalkingRoutes: () =>
           Array.isArray(walks) ? Promise.resolve(walks) : Promise.reject(walks),
       },
-      transit: { findTransitRoute: async () => journey },
+      clock: systemClock,
+      transit: {
+        findJourneys: async ({ maxJourneyCount }) =>
+          journey ? Array(maxJourneyCount).fill(journey) : [],
+        findTimeZone: async () => undefined,
+      },
     },
     routeRequestSchema.parse({
       origin: TEST_MAP_ORIGIN,
@@ -58,11 +64,20 @@ describe('planRoutes with transit', () => {
     ]);
   });
 
-  it('recommends a faster journey over a long walk', async () => {
-    const routes = await planWithTransit([createWalk(50)], createJourney(20));
+  it.each([
+    [50, [true, true, false]],
+    [70, [true, true, true]],
+  ])(
+    'recommends faster journeys over a walk of %i minutes',
+    async (durationMin, expected) => {
+      const routes = await planWithTransit(
+        [createWalk(durationMin)],
+        createJourney(20)
+      );
 
-    expect(routes.map(route => route.hasTransit)).toEqual([true, false]);
-  });
+      expect(routes.map(route => route.hasTransit)).toEqual(expected);
+    }
+  );
 
   it('offers a journey beyond the walking limit', async () => {
     const routes = await planWithTransit(
@@ -70,7 +85,7 @@ describe('planRoutes with transit', () => {
       createJourney(40)
     );
 
-    expect(routes).toMatchObject([{ hasTransit: true }]);
+    expect(routes[0].hasTransit).toBe(true);
   });
 
   it('reports the walking error when there is no journey either', async () => {

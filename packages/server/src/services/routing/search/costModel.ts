@@ -3,9 +3,12 @@
 import {
   SIGNAL_CONTROLS,
   type CrossingControl,
+  type CrossingFeature,
   type RoutePreferences,
   type RouteProfile,
+  type WalkingRoute,
 } from '@shoreline/shared';
+import { sum } from 'd3-array';
 import type {
   NodeAttributes,
   RoadClass,
@@ -169,6 +172,43 @@ export function getTurnFraction(
   );
 }
 
+function getControlCostM(
+  roadClass: RoadClass,
+  control: CrossingControl,
+  isNearSignal = false
+): number {
+  const isNextToSignal = isNearSignal && !SIGNAL_CONTROLS.includes(control);
+  return CROSSING_COST_M[roadClass][isNextToSignal ? 'near_signal' : control];
+}
+
+function getCrossedRoadClass(crossing: CrossingFeature): RoadClass {
+  if (crossing.isMajorRoad) return 'collector';
+  return crossing.crossedWayType === 'service_road' ? 'shared' : 'local';
+}
+
+/** Returns the cost of the crossings and stairs of a finished route. */
+export function getHazardCostM(
+  { steps, stairsCount, profile }: WalkingRoute,
+  preferences: RoutePreferences
+): number {
+  const weights = getCostWeights(profile, preferences);
+  const crossingCostM = sum(
+    steps
+      .flatMap(step => step.features)
+      .filter(feature => feature.type === 'crossing'),
+    crossing =>
+      getControlCostM(
+        getCrossedRoadClass(crossing),
+        crossing.control,
+        crossing.isNearSignal
+      )
+  );
+  return (
+    weights.crossing * crossingCostM +
+    weights.stairs * stairsCount * STAIRS_COST_M
+  );
+}
+
 /** `isAtCorner` is true where a junction or a path marks the point at which to cross. */
 export function getCrossingCostM(
   roadClass: RoadClass,
@@ -176,14 +216,14 @@ export function getCrossingCostM(
   isAtCorner: boolean
 ): number {
   if (isCrossingProhibited) return PROHIBITED_CROSSING_COST_M;
-  const costMByControl = CROSSING_COST_M[roadClass];
   if (!crossing && !isAtCorner) {
-    return costMByControl.unknown + MID_BLOCK_CROSSING_COST_M;
+    return CROSSING_COST_M[roadClass].unknown + MID_BLOCK_CROSSING_COST_M;
   }
-  const control = crossing?.control ?? 'unknown';
-  return isNearSignal && !SIGNAL_CONTROLS.includes(control)
-    ? costMByControl.near_signal
-    : costMByControl[control];
+  return getControlCostM(
+    roadClass,
+    crossing?.control ?? 'unknown',
+    isNearSignal
+  );
 }
 
 /** Traffic in a slip lane or a busway does not follow the audible cycle of the junction beside it. */

@@ -6,7 +6,7 @@ import { parse } from 'csv-parse/sync';
 import { unzipSync } from 'fflate';
 import { DateTime } from 'luxon';
 
-type Row = Record<string, string>;
+export type Row = Record<string, string>;
 
 export interface ReferenceDeparture {
   /** `YYYYMMDD:TRIP_ID#STOP_SEQUENCE`. */
@@ -16,7 +16,7 @@ export interface ReferenceDeparture {
   latestMs: number;
 }
 
-function parseTimeMs(time: string): number {
+export function parseTimeMs(time: string): number {
   const [hours, minutes, seconds] = time.split(':').map(Number);
   return ((hours * 60 + minutes) * 60 + seconds) * 1000;
 }
@@ -51,6 +51,28 @@ function listStartsMs(calls: Row[], frequencies: Row[] | undefined): number[] {
   return startsMs;
 }
 
+export function listServiceIds(
+  calendars: Row[],
+  exceptions: Row[],
+  noon: DateTime
+): Set<string> {
+  const date = noon.toFormat('yyyyMMdd');
+  const weekday = noon.toFormat('cccc', { locale: 'en' }).toLowerCase();
+  const serviceIds = new Set(
+    calendars
+      .filter(
+        row =>
+          row[weekday] === '1' && row.start_date <= date && date <= row.end_date
+      )
+      .map(row => row.service_id)
+  );
+  for (const row of exceptions.filter(exception => exception.date === date)) {
+    if (row.exception_type === '1') serviceIds.add(row.service_id);
+    else serviceIds.delete(row.service_id);
+  }
+  return serviceIds;
+}
+
 export async function readReferenceTimetable(zipPath: string) {
   const zipBytes = await readFile(zipPath);
 
@@ -79,28 +101,8 @@ export async function readReferenceTimetable(zipPath: string) {
   const callsByTripId = groupRows(stopTimes, 'trip_id');
   const callsByStopId = groupRows(stopTimes, 'stop_id');
 
-  function listServiceIds(noon: DateTime): Set<string> {
-    const date = noon.toFormat('yyyyMMdd');
-    const weekday = noon.toFormat('cccc', { locale: 'en' }).toLowerCase();
-    const serviceIds = new Set(
-      calendars
-        .filter(
-          row =>
-            row[weekday] === '1' &&
-            row.start_date <= date &&
-            date <= row.end_date
-        )
-        .map(row => row.service_id)
-    );
-    for (const row of exceptions.filter(exception => exception.date === date)) {
-      if (row.exception_type === '1') serviceIds.add(row.service_id);
-      else serviceIds.delete(row.service_id);
-    }
-    return serviceIds;
-  }
-
   function listDayDepartures(boardingCalls: Row[], noon: DateTime) {
-    const serviceIds = listServiceIds(noon);
+    const serviceIds = listServiceIds(calendars, exceptions, noon);
     const date = noon.toFormat('yyyyMMdd');
     const dayStartMs = noon.toMillis() - parseTimeMs('12:00:00');
     return boardingCalls

@@ -84,9 +84,9 @@ export function createPatternBuilder(bookingByRuleId: Map<string, Booking>) {
     const key = JSON.stringify(offsets);
     const timing = timingByKey.get(key) ?? { ...offsets, trips: [] };
     timingByKey.set(key, timing);
-    const { id, serviceId } = trip;
+    const { id, serviceId, linkedTripIds } = trip;
     for (const startOffsetSec of trip.frequencyStartOffsetsSec ?? [startSec]) {
-      timing.trips.push({ id, serviceId, startOffsetSec });
+      timing.trips.push({ id, serviceId, startOffsetSec, linkedTripIds });
     }
   }
 

@@ -8,7 +8,7 @@ const STOPS_FILE: GtfsFile = {
   name: 'stops.txt',
   requiredColumns: ['stop_id', 'stop_name', 'stop_lat', 'stop_lon'],
 };
-const TRANSFERS_FILE: GtfsFile = {
+export const TRANSFERS_FILE: GtfsFile = {
   name: 'transfers.txt',
   requiredColumns: [],
   presence: 'supplementary',

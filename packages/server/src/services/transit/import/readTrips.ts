@@ -1,11 +1,13 @@
 import type {
   CalendarRecord,
+  InSeatLinks,
   RouteRecord,
 } from '../../../db/tables/feedRecords';
 import { DAY_SEC } from '../serviceDays';
 import type { GtfsArchive, GtfsTable } from './GtfsArchive';
 import { createLineError, GtfsRowError, type GtfsRow } from './GtfsRow';
 import type { GtfsFile } from './parseRows';
+import { TRANSFERS_FILE } from './readStops';
 
 const TRIPS_FILE: GtfsFile = {
   name: 'trips.txt',
@@ -17,6 +19,7 @@ const FREQUENCIES_FILE: GtfsFile = {
   presence: 'optional',
 };
 const MAX_FREQUENCY_START_COUNT = 2_000_000;
+const IN_SEAT_TRANSFER_TYPE = 4;
 
 export interface TripRecord {
   id: string;
@@ -28,6 +31,7 @@ export interface TripRecord {
   shapeId: string;
   /** The start times that frequencies.txt generates, which replace the trip's own. */
   frequencyStartOffsetsSec: Set<number> | null;
+  linkedTripIds?: InSeatLinks;
 }
 
 /** `end_time` is exclusive. */
@@ -71,6 +75,22 @@ function addFrequencies(
   );
 }
 
+function addInSeatTransfers(
+  archive: GtfsArchive,
+  { recordById }: GtfsTable<TripRecord>
+): Promise<void> {
+  const getLinks = (trip: TripRecord) =>
+    (trip.linkedTripIds ??= { previous: [], next: [] });
+  return archive.readRows(TRANSFERS_FILE, row => {
+    if (Number(row.getText('transfer_type')) !== IN_SEAT_TRANSFER_TYPE) return;
+    const fromTrip = recordById.get(row.getText('from_trip_id'));
+    const toTrip = recordById.get(row.getText('to_trip_id'));
+    if (!fromTrip || !toTrip) return;
+    getLinks(fromTrip).next.push(toTrip.id);
+    getLinks(toTrip).previous.push(fromTrip.id);
+  });
+}
+
 export async function readTrips(
   archive: GtfsArchive,
   routeById: Map<string, RouteRecord>,
@@ -102,5 +122,6 @@ export async function readTrips(
     };
   });
   await addFrequencies(archive, trips);
+  await addInSeatTransfers(archive, trips);
   return trips;
 }

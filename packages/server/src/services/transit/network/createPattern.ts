@@ -1,4 +1,5 @@
 import assert from 'node:assert';
+import { cumsum, min } from 'd3-array';
 import type {
   CalendarRecord,
   PatternRecord,
@@ -17,6 +18,14 @@ function getDefaultHeadsign(route: TransitRoute, stops: Stop[]): string {
   const lastStation = getStation(stops[stops.length - 1]);
   const isLoop = stops.length > 1 && lastStation === getStation(stops[0]);
   return (isLoop && route.longName) || lastStation.name;
+}
+
+function listMinOffsetsSec({ calls, timings }: PatternRecord): Float64Array {
+  return cumsum(calls, (_call, index) =>
+    min(timings, ({ arrivalOffsetsSec, departureOffsetsSec }) =>
+      index > 0 ? arrivalOffsetsSec[index] - departureOffsetsSec[index - 1] : 0
+    )
+  );
 }
 
 /** Links `record` to the stops and routes of `feed`, which it leaves unchanged. */
@@ -41,7 +50,9 @@ export function createPattern(
     shape: record.shape,
     calendars: [],
     trips: [],
+    linkedPatterns: { previous: [], next: [] },
   };
+  const minOffsetsSec = listMinOffsetsSec(record);
   pattern.calls = record.calls.map((call, index) => ({
     pattern,
     index,
@@ -53,6 +64,7 @@ export function createPattern(
     pickupType: call.pickupType,
     dropOffType: call.dropOffType,
     booking: call.booking,
+    minOffsetSec: minOffsetsSec[index],
     maxOffsetSec: record.timings.reduce(
       (maxSec, timing) => Math.max(maxSec, timing.departureOffsetsSec[index]),
       0
@@ -60,12 +72,13 @@ export function createPattern(
   }));
   pattern.trips = record.timings
     .flatMap(({ trips, ...timing }) =>
-      trips.map(({ id, serviceId, startOffsetSec }) => ({
+      trips.map(({ id, serviceId, startOffsetSec, linkedTripIds }) => ({
         id,
         pattern,
         calendar: getRequired(calendarById, serviceId),
         startOffsetSec,
         timing,
+        linkedTripIds,
       }))
     )
     .sort((first, second) => first.startOffsetSec - second.startOffsetSec);

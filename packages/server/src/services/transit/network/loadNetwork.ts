@@ -5,6 +5,7 @@ import type { Region } from '../../regions/types';
 import { appendValue } from '../../../multimap';
 import { clipCalendar, type DayRange } from '../serviceDays';
 import { addMappedEntrances } from './addMappedEntrances';
+import { addConnections } from './addConnections';
 import { createPattern } from './createPattern';
 import { toTransitLine } from './lines';
 import { listServedCalls } from './stops';
@@ -36,11 +37,13 @@ async function loadStops(db: Database, feedId: number, feed: Feed) {
       isStepFree: row.is_step_free,
       pathwayAccess: row.pathway_access,
       transferRules: row.transfer_rules,
+      index: 0,
       feed,
       parent: null,
       platforms: [],
       entrances: [],
       calls: [],
+      neighbors: [],
     });
   }
   for (const stop of feed.stopById.values()) {
@@ -179,19 +182,22 @@ export async function loadNetwork(
     feed.versions = feeds.filter(({ name }) => name === feed.name);
   }
 
-  const servedStops = feeds
-    .flatMap(feed => [...feed.stopById.values()])
-    .filter(stop => listServedCalls(stop).length > 0);
+  const stops = feeds.flatMap(feed => [...feed.stopById.values()]);
+  for (const [index, stop] of stops.entries()) stop.index = index;
+  const servedStops = stops.filter(stop => listServedCalls(stop).length > 0);
   const stations = servedStops.filter(stop => !stop.parent);
   const findNearbyStations = createRadiusSearch(stations);
   await addMappedEntrances(db, region, findNearbyStations);
-  return {
+  const network = {
     regionBounds: region.bounds,
     feeds,
+    stopCount: stops.length,
     stations,
     findNearbyStations,
     findNearbyPlatforms: createRadiusSearch(
       servedStops.filter(stop => stop.calls.length > 0)
     ),
   };
+  await addConnections(network);
+  return network;
 }

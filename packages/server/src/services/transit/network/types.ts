@@ -5,6 +5,7 @@ import type {
   AgencyRecord,
   CalendarRecord,
   CallRecord,
+  InSeatLinks,
   RealtimeConfig,
   RouteRecord,
   StopRecord,
@@ -39,11 +40,15 @@ export type Door = Pick<
 
 /** A stop, a station, or a station's platform or entrance. */
 export interface Stop extends StopRecord {
+  /** Unique within the network, and less than its `stopCount`. */
+  index: number;
   feed: Feed;
   parent: Stop | null;
   platforms: Stop[];
   entrances: Door[];
   calls: Call[];
+  /** The stops within the distance of a transfer, including this one. */
+  neighbors: { stop: Stop; distanceM: number }[];
 }
 
 export interface TransitRoute extends RouteRecord {
@@ -63,6 +68,8 @@ export interface Pattern {
   calendars: CalendarRecord[];
   /** In ascending order of `startOffsetSec`. */
   trips: ScheduledTrip[];
+  /** The patterns of the `linkedTripIds` of `trips`. */
+  linkedPatterns: Record<keyof InSeatLinks, Pattern[]>;
 }
 
 export interface Call extends Omit<CallRecord, 'stopId'> {
@@ -72,6 +79,8 @@ export interface Call extends Omit<CallRecord, 'stopId'> {
   stop: Stop;
   /** The longest time that any of the pattern's trips takes to leave this call. */
   maxOffsetSec: number;
+  /** The sum of the shortest travel times between the calls up to this one. */
+  minOffsetSec: number;
 }
 
 export interface ScheduledTrip {
@@ -80,12 +89,14 @@ export interface ScheduledTrip {
   calendar: CalendarRecord;
   startOffsetSec: number;
   timing: Timing;
+  linkedTripIds?: InSeatLinks;
 }
 
 export interface TransitNetwork {
   /** Stops can lie outside these, but streets cannot. */
   regionBounds: BoundingBox;
   feeds: Feed[];
+  stopCount: number;
   /** The served stations, and the served stops that belong to none. */
   stations: Stop[];
   findNearbyStations: RadiusSearch<Stop>;

@@ -13,35 +13,55 @@ import {
   type Step,
   type WalkingRoute,
 } from '@shoreline/shared';
-import { describeTrip } from '../describeTrip';
-import { getRequiredSec } from './journeyRules';
+import { pairs, sum } from 'd3-array';
+import { describeJoinedTrip, getSequenceOffset } from '../inSeatTransfers';
+import { formatTimestamp } from '../serviceDays';
+import { getArrivalSec, getDepartureSec } from './journeyRules';
+import type { SearchSpace } from './searchSpace';
 import type { Journey, JourneyQuery, Ride, Walk } from './types';
+
+interface JourneyContext {
+  query: JourneyQuery;
+  space: SearchSpace;
+  hasStreetsAtEnd: boolean;
+}
 
 function toWalkLegs({ route }: Walk): Leg[] {
   return route ? [{ type: 'walk', route }] : [];
 }
 
-function toRideLeg(ride: Ride, nextWalk: Walk): RideLeg {
+function getUnguidedM({ status, distanceM }: Walk): number | undefined {
+  return status === 'unguided' ? Math.round(distanceM) : undefined;
+}
+
+function toRideLeg(
+  { runs, fromCall, toCall }: Ride,
+  accessWalk: Walk,
+  nextWalk: Walk,
+  { space }: JourneyContext
+): RideLeg {
   const segment = {
-    fromStopSequence: ride.fromCall.stopSequence,
-    toStopSequence: ride.toCall.stopSequence,
+    fromStopSequence: fromCall.stopSequence,
+    toStopSequence: toCall.stopSequence + sum(pairs(runs, getSequenceOffset)),
   };
+  const realtime = space.getRealtime(fromCall.pattern);
   return {
-    ...segment,
     type: 'ride',
-    trip: describeTrip(ride.run, ride.realtime, segment),
-    accessDurationSec: getRequiredSec(ride.accessWalk),
-    entranceName: ride.accessWalk.entrance?.name || undefined,
+    trip: describeJoinedTrip(runs[0], realtime, segment),
+    accessDurationSec: accessWalk.requiredSec,
+    unguidedAccessM: getUnguidedM(accessWalk),
+    entranceName: accessWalk.entrance?.name || undefined,
     exitName: nextWalk.exit?.name || undefined,
+    ...segment,
   };
 }
 
-function listLegs({ rides, finalWalk }: Journey): Leg[] {
+function listLegs({ rides, walks }: Journey, context: JourneyContext): Leg[] {
   const legs = rides.flatMap((ride, index) => [
-    ...toWalkLegs(ride.accessWalk),
-    toRideLeg(ride, rides.at(index + 1)?.accessWalk ?? finalWalk),
+    ...toWalkLegs(walks[index]),
+    toRideLeg(ride, walks[index], walks[index + 1], context),
   ]);
-  return [...legs, ...toWalkLegs(finalWalk)];
+  return [...legs, ...toWalkLegs(walks[rides.length])];
 }
 
 function listLegPoints(leg: Leg): Coordinates[] {
@@ -84,28 +104,35 @@ function joinLegs(legs: Leg[]) {
 }
 
 function sumWalks(walks: WalkingRoute[]) {
-  const sum = (getValue: (walk: WalkingRoute) => number) =>
-    walks.reduce((total, walk) => total + getValue(walk), 0);
   return {
-    distanceM: sum(walk => walk.distanceM),
-    crossingCount: sum(walk => walk.crossingCount),
+    distanceM: sum(walks, walk => walk.distanceM),
+    crossingCount: sum(walks, walk => walk.crossingCount),
     crossingCountByControl: Object.fromEntries(
       crossingControlSchema.options.map(control => [
         control,
-        sum(walk => walk.crossingCountByControl[control]),
+        sum(walks, walk => walk.crossingCountByControl[control]),
       ])
     ) as Route['crossingCountByControl'],
-    stairsCount: sum(walk => walk.stairsCount),
-    turnCount: sum(walk => walk.turnCount),
+    stairsCount: sum(walks, walk => walk.stairsCount),
+    turnCount: sum(walks, walk => walk.turnCount),
   };
 }
 
 /**
- * `durationSec` counts from the query's departure time, so it includes waiting.
+ * With `departAt`, `durationSec` counts from that time, so it includes the wait before leaving.
  * `labels` is empty, since labels compare the routes that are returned together.
  */
-export function describeJourney(journey: Journey, query: JourneyQuery): Route {
-  const legs = listLegs(journey);
+export function describeJourney(
+  journey: Journey,
+  context: JourneyContext
+): Route {
+  const { query, hasStreetsAtEnd } = context;
+  const legs = listLegs(journey, context);
+  const finalWalk = journey.walks[journey.rides.length];
+  const departureSec = getDepartureSec(journey);
+  const arrivalSec = getArrivalSec(journey);
+  const startSec =
+    query.time.type === 'departAt' ? query.time.epochSec : departureSec;
   const walks = legs.flatMap(leg => (leg.type === 'walk' ? leg.route : []));
   const { points, steps } = joinLegs(legs);
   const destination = toCoordinates(query.destination);
@@ -115,10 +142,13 @@ export function describeJourney(journey: Journey, query: JourneyQuery): Route {
     origin: toCoordinates(query.origin),
     destination,
     destPlaceId: query.destination.placeId,
-    durationSec: journey.arrivalSec - query.departSec,
+    durationSec: arrivalSec - startSec,
+    departAt: formatTimestamp(departureSec),
+    arriveAt: formatTimestamp(arrivalSec),
+    unguidedEndM: getUnguidedM(finalWalk) ?? (hasStreetsAtEnd ? undefined : 0),
     polyline: encodePolyline(points),
     steps,
-    arrival: journey.finalWalk.route?.arrival ?? {
+    arrival: finalWalk.route?.arrival ?? {
       ...destination,
       side: null,
       distanceM: Math.round(

@@ -1,41 +1,37 @@
-// Boarding and transfer buffers, and the criteria for offering a journey.
+// Boarding and transfer buffers, the cost that ranks journeys, and the criteria for offering one.
 
-import type { WalkingRoute } from '@shoreline/shared';
+import {
+  WALKING_SPEED_MPS,
+  type RoutePreferences,
+  type WalkingRoute,
+} from '@shoreline/shared';
+import { sum } from 'd3-array';
+import { getHazardCostM } from '../../routing/search/costModel';
 import { getStation } from '../network/stops';
 import type { Stop } from '../network/types';
+import { getBoardingSec, getExpectedArrivalSec } from '../runs';
 import { HOUR_SEC } from '../serviceDays';
-import { isInsideStation } from '../stationAccess';
-import type { Walk } from './types';
+import type { Journey, JourneyQuery, Walk, WalkPath } from './types';
+
+export const MAX_RIDE_COUNT = 4;
 
 /** Time to find the pole or the platform's boarding position. */
 const BOARDING_MARGIN_SEC = 120;
 /** The same after a ride, plus time to orient and to absorb a late arrival. */
 const TRANSFER_MARGIN_SEC = 300;
-/** Time between a station's door and its platform. */
-const STATION_TRAVERSAL_SEC = 120;
+
+const TRANSFER_PENALTY_SEC = 600;
+/** A walk without guidance needs help from a passer-by, and can include any crossing. */
+const UNGUIDED_PENALTY_SEC = 600;
+export const MIN_TRANSFER_COST_SEC = TRANSFER_MARGIN_SEC + TRANSFER_PENALTY_SEC;
+/** An alternative costs at most this much more than the best journey, or than walking. */
+export const MAX_EXTRA_COST_SEC = 20 * 60;
 
 const MIN_SAVED_DURATION_SEC = 120;
 const MIN_SAVED_DISTANCE_PER_RIDE_M = 450;
 const MAX_WALKED_FRACTION = 0.5;
 const MAX_EXTRA_DURATION_SEC = 15 * 60;
 const MAX_JOURNEY_DURATION_SEC = 4 * HOUR_SEC;
-
-interface JourneyTotals {
-  durationSec: number;
-  walkedM: number;
-  rideCount: number;
-}
-
-/** Returns true when a passenger changes between the two stops without going to the street. */
-export function isIndoorTransfer(fromStop: Stop | null, toStop: Stop | null) {
-  return (
-    fromStop !== null &&
-    toStop !== null &&
-    getStation(fromStop) === getStation(toStop) &&
-    isInsideStation(fromStop) &&
-    isInsideStation(toStop)
-  );
-}
 
 /** Returns the minimum from transfers.txt, which is infinite for a forbidden transfer. */
 function getFeedTransferSec(fromStop: Stop, toStop: Stop): number {
@@ -48,46 +44,99 @@ function getFeedTransferSec(fromStop: Stop, toStop: Stop): number {
   return rule ? (rule.minDurationSec ?? Infinity) : 0;
 }
 
-function getTraversalSec(stop: Stop | null): number {
-  return stop && isInsideStation(stop) ? STATION_TRAVERSAL_SEC : 0;
-}
-
-/** Returns the time from the start of `walk` until the passenger is ready to board, or has arrived. */
-export function getRequiredSec({
-  fromStop,
-  toStop,
-  durationSec,
-}: Walk): number {
-  const movingSec = isIndoorTransfer(fromStop, toStop)
-    ? durationSec
-    : getTraversalSec(fromStop) + durationSec + getTraversalSec(toStop);
-  if (!toStop) return movingSec;
-  if (!fromStop) return movingSec + BOARDING_MARGIN_SEC;
+function getRequiredSec({ fromStop, toStop, durationSec }: WalkPath): number {
+  if (!toStop) return durationSec;
+  if (!fromStop) return durationSec + BOARDING_MARGIN_SEC;
   return Math.max(
-    movingSec + TRANSFER_MARGIN_SEC,
+    durationSec + TRANSFER_MARGIN_SEC,
     getFeedTransferSec(fromStop, toStop) + BOARDING_MARGIN_SEC
   );
 }
 
-export function getMaxDurationSec(walkingRoute: WalkingRoute | null): number {
-  return walkingRoute
-    ? walkingRoute.durationSec + MAX_EXTRA_DURATION_SEC
-    : MAX_JOURNEY_DURATION_SEC;
+function getHazardPenaltySec(
+  route: WalkingRoute,
+  preferences: RoutePreferences
+): number {
+  const speedMps = WALKING_SPEED_MPS[preferences.walkingPace];
+  return getHazardCostM(route, preferences) / speedMps;
 }
 
-/** Returns true when a journey saves time or much walking over `walkingRoute`. */
+/** Time on foot counts twice in the cost, and crossings and stairs as much as in a walking route. */
+export function createWalk(
+  path: WalkPath,
+  preferences: RoutePreferences
+): Walk {
+  const { fromStop, toStop, status, durationSec, route } = path;
+  const penaltySec =
+    durationSec +
+    (route ? getHazardPenaltySec(route, preferences) : 0) +
+    (fromStop && toStop ? TRANSFER_PENALTY_SEC : 0) +
+    (status === 'unguided' ? UNGUIDED_PENALTY_SEC : 0);
+  return {
+    requiredSec: Math.round(getRequiredSec(path)),
+    penaltySec: Math.round(penaltySec),
+    ...path,
+  };
+}
+
+/** Returns the least that each meter of a walk's straight line adds to the cost. */
+export function getMinCostSecPerM({ walkingPace }: RoutePreferences): number {
+  return 2 / WALKING_SPEED_MPS[walkingPace];
+}
+
+/** Returns the cost of walking all the way. */
+export function getWalkingCostSec({
+  walkingRoute,
+  preferences,
+}: JourneyQuery): number {
+  return walkingRoute
+    ? 2 * walkingRoute.durationSec +
+        getHazardPenaltySec(walkingRoute, preferences)
+    : Infinity;
+}
+
+export function getMaxElapsedSec({
+  walkingRoute,
+  time,
+  minDepartureSec,
+}: JourneyQuery): number {
+  const maxSec = walkingRoute
+    ? walkingRoute.durationSec + MAX_EXTRA_DURATION_SEC
+    : MAX_JOURNEY_DURATION_SEC;
+  return time.type === 'arriveBy'
+    ? Math.min(maxSec, time.epochSec - minDepartureSec)
+    : maxSec;
+}
+
+/** Returns the latest time at the origin that catches the first ride. */
+export function getDepartureSec({ rides, walks }: Journey): number {
+  const [{ runs, fromCall }] = rides;
+  return getBoardingSec(runs[0], fromCall) - walks[0].requiredSec;
+}
+
+export function getArrivalSec({ rides, walks }: Journey): number {
+  const { runs, toCall } = rides[rides.length - 1];
+  const alightingSec = getExpectedArrivalSec(runs[runs.length - 1], toCall);
+  return alightingSec + walks[rides.length].requiredSec;
+}
+
+export function getWalkedM({ walks }: Journey): number {
+  return sum(walks, walk => walk.distanceM);
+}
+
+/** Returns true when `journey` saves time or much walking over `walkingRoute`. */
 export function meetsOfferCriteria(
-  { durationSec, walkedM, rideCount }: JourneyTotals,
+  journey: Journey,
   walkingRoute: WalkingRoute | null
 ): boolean {
-  if (durationSec > getMaxDurationSec(walkingRoute)) return false;
   if (!walkingRoute) return true;
+  const walkedM = getWalkedM(journey);
   const savedM = walkingRoute.distanceM - walkedM;
   const savesTime =
-    walkingRoute.durationSec - durationSec >= MIN_SAVED_DURATION_SEC &&
+    walkingRoute.durationSec - journey.elapsedSec >= MIN_SAVED_DURATION_SEC &&
     savedM > 0;
   const savesWalking =
-    savedM >= MIN_SAVED_DISTANCE_PER_RIDE_M * rideCount &&
+    savedM >= MIN_SAVED_DISTANCE_PER_RIDE_M * journey.rides.length &&
     walkedM <= walkingRoute.distanceM * MAX_WALKED_FRACTION;
   return savesTime || savesWalking;
 }

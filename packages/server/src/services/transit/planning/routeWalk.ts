@@ -13,12 +13,14 @@ import {
   toStopDestination,
   type DoorDirection,
 } from '../stationAccess';
-import type { JourneyQuery, Walk, WalkingRouter } from './types';
+import {
+  getStationSec,
+  isSamePosition,
+  NEGLIGIBLE_DISTANCE_M,
+  toUnguidedWalk,
+} from './estimateWalk';
+import type { JourneyQuery, WalkingRouter, WalkPath } from './types';
 
-/** A walk up to this long needs no guidance, unless it crosses a street. */
-export const NEGLIGIBLE_DISTANCE_M = 15;
-/** Two stops farther apart than this can be on opposite sides of a street. */
-const SAME_POSITION_DISTANCE_M = 5;
 const UNPROCESSABLE_STATUS = 422;
 
 function listUsableDoors(
@@ -29,10 +31,6 @@ function listUsableDoors(
   const doors = stop ? listDoors(stop, direction) : [];
   const stepFreeDoors = doors.filter(door => door.isStepFree);
   return avoidStairs && stepFreeDoors.length > 0 ? stepFreeDoors : doors;
-}
-
-function getIndoorDistanceM(stop: Stop | null, door: Door | undefined): number {
-  return stop && door ? getDistanceM(stop, door) : 0;
 }
 
 async function findStreetRoute(
@@ -50,30 +48,19 @@ async function findStreetRoute(
   }
 }
 
-function isNegligible(
-  route: WalkingRoute | undefined,
-  straightM: number,
-  isTransfer: boolean
-): boolean {
-  if (!route) {
-    return (
-      straightM <=
-      (isTransfer ? SAME_POSITION_DISTANCE_M : NEGLIGIBLE_DISTANCE_M)
-    );
-  }
-  return (
-    Math.max(straightM, route.distanceM) <= NEGLIGIBLE_DISTANCE_M &&
-    route.crossingCount === 0
-  );
+/** Returns the distance between the ends of a walk and the ways on which `route` starts and ends. */
+function getConnectorDistanceM({ origin, steps, arrival }: WalkingRoute) {
+  return getDistanceM(origin, steps[0]) + arrival.distanceM;
 }
 
 /** Routes `estimate` on streets, between station doors where there are any. Returns null when there is no route. */
 export async function routeWalk(
-  { fromStop, toStop }: Walk,
+  estimate: WalkPath,
   query: JourneyQuery,
   routing: WalkingRouter,
   startSec: number
-): Promise<Walk | null> {
+): Promise<WalkPath | null> {
+  const { fromStop, toStop } = estimate;
   const { preferences, profile } = query;
   const exits = listUsableDoors(fromStop, 'exitIds', preferences.avoidStairs);
   const entrances = listUsableDoors(
@@ -94,22 +81,32 @@ export async function routeWalk(
     departAtMs: startSec * 1000,
   });
   const entrance = findNearestPoint(entrances, route?.arrival ?? origin);
+  const ends = { fromStop, toStop, exit, entrance };
+  const walk: WalkPath = {
+    status: 'routed',
+    distanceM: 0,
+    durationSec: getStationSec(ends, query),
+    ...ends,
+  };
 
-  const indoorM =
-    getIndoorDistanceM(fromStop, exit) + getIndoorDistanceM(toStop, entrance);
-  const indoorSec = Math.round(
-    indoorM / WALKING_SPEED_MPS[preferences.walkingPace]
-  );
-  const walk = { fromStop, toStop, isEstimate: false, exit, entrance };
   const straightM = getDistanceM(origin, entrance ?? destination);
-  if (isNegligible(route, straightM, fromStop !== null && toStop !== null)) {
-    return { ...walk, distanceM: indoorM, durationSec: indoorSec };
+  if (!route) {
+    if (isSamePosition(ends, straightM)) return walk;
+    const hasStreets =
+      (await routing.hasStreetsAt(origin)) &&
+      (await routing.hasStreetsAt(destination));
+    return hasStreets ? null : toUnguidedWalk(estimate);
   }
-  if (!route) return null;
+  const isNegligible =
+    Math.max(straightM, route.distanceM) <= NEGLIGIBLE_DISTANCE_M &&
+    route.crossingCount === 0;
+  if (isNegligible) return walk;
+  const connectorSec =
+    getConnectorDistanceM(route) / WALKING_SPEED_MPS[preferences.walkingPace];
   return {
     ...walk,
     route,
-    distanceM: indoorM + route.distanceM,
-    durationSec: indoorSec + route.durationSec,
+    distanceM: route.distanceM,
+    durationSec: walk.durationSec + route.durationSec + connectorSec,
   };
 }

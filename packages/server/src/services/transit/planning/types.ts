@@ -4,43 +4,57 @@ import type {
   RouteProfile,
   WalkingRoute,
 } from '@shoreline/shared';
-import type { RouteDestination, RoutingService } from '../../routing/types';
+import type {
+  RouteDestination,
+  RoutingService,
+  TravelTime,
+} from '../../routing/types';
 import type { Call, Door, Stop } from '../network/types';
-import type { RealtimeState } from '../realtime/realtimeCache';
 import type { Run } from '../runs';
 
-export type WalkingRouter = Pick<RoutingService, 'findWalkingRoutes'>;
+export type WalkingRouter = Pick<
+  RoutingService,
+  'findWalkingRoutes' | 'hasStreetsAt'
+>;
 
-export interface TransitRouteQuery {
+export interface JourneyQuery {
   origin: Coordinates;
+  originPlaceId?: string | null;
   destination: RouteDestination;
   preferences: RoutePreferences;
-  /** Defaults to the current time. */
-  departAt?: string;
-  /** The route that a journey has to improve on. Null when the destination cannot be reached on foot. */
-  walkingRoute: WalkingRoute | null;
-}
-
-export interface JourneyQuery extends Omit<TransitRouteQuery, 'departAt'> {
-  departSec: number;
   /** The kind of route to use for each walk. */
   profile: RouteProfile;
+  time: TravelTime;
+  /** With `arriveBy`, no journey leaves earlier. */
+  minDepartureSec: number;
+  /** The route that a journey has to improve on. Null when the destination cannot be reached on foot. */
+  walkingRoute: WalkingRoute | null;
+  maxJourneyCount: number;
 }
 
-export interface Walk {
+/** The way to, between or from rides. */
+export interface WalkPath {
   /** Null for the origin. */
   fromStop: Stop | null;
   /** Null for the destination. */
   toStop: Stop | null;
-  /** The distance and duration include the way between a door and its platform. */
+  /** An `estimate` is yet to be routed. An `unguided` walk is where no streets are mapped. */
+  status: 'estimate' | 'routed' | 'unguided';
+  /** Outside stations. For an `unguided` walk, it is the straight line. */
   distanceM: number;
+  /** Includes the time inside stations. */
   durationSec: number;
-  /** True until the walk has been routed on streets. */
-  isEstimate: boolean;
-  /** Absent when the walk is an estimate, is inside a station or has negligible length. */
+  /** Absent unless the walk is `routed` along streets and longer than negligible. */
   route?: WalkingRoute;
   exit?: Door;
   entrance?: Door;
+}
+
+export interface Walk extends WalkPath {
+  /** The time until the passenger is ready to board, or has arrived. */
+  requiredSec: number;
+  /** What the walk adds to a journey's cost besides `requiredSec`. */
+  penaltySec: number;
 }
 
 /** Returns null when there is no usable walk between the two ends. */
@@ -50,16 +64,20 @@ export type GetWalk = (
 ) => Walk | null;
 
 export interface Ride {
-  /** The walk that leads to `fromCall`. */
-  accessWalk: Walk;
-  run: Run;
+  /** More than one when the passenger stays on board from one trip to the next. */
+  runs: Run[];
+  /** A call of the first run. */
   fromCall: Call;
+  /** A call of the last run. */
   toCall: Call;
-  realtime: RealtimeState;
 }
 
 export interface Journey {
   rides: Ride[];
-  finalWalk: Walk;
-  arrivalSec: number;
+  /** The walk before each ride, and the one after the last. */
+  walks: Walk[];
+  /** The time from the query's time to the far end of the journey. */
+  elapsedSec: number;
+  /** `elapsedSec` plus the penalties of `walks`. */
+  costSec: number;
 }

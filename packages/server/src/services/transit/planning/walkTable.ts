@@ -1,61 +1,54 @@
-import { getDistanceM, WALKING_SPEED_MPS } from '@shoreline/shared';
 import { containsCoordinates } from '../../regions/boundingBox';
-import type { BoundingBox } from '../../regions/types';
-import { getStation, getStopPlaceId } from '../network/stops';
-import type { Stop } from '../network/types';
-import { isIndoorTransfer } from './journeyRules';
-import { NEGLIGIBLE_DISTANCE_M } from './routeWalk';
-import type { GetWalk, JourneyQuery, Walk } from './types';
+import type { Stop, TransitNetwork } from '../network/types';
+import { estimateWalk, toUnguidedWalk } from './estimateWalk';
+import { createWalk } from './journeyRules';
+import type { GetWalk, JourneyQuery, Walk, WalkPath } from './types';
 
-/** The typical ratio of a routed walk to the straight line. */
-const DETOUR_FACTOR = 1.3;
-
-/** Holds the walks of one journey search. A walk is a straight-line estimate until `setRoutedWalk` replaces it. */
+/** Holds the walks of one query. A walk on streets is an estimate until `setWalk` replaces it. */
 export function createWalkTable(
-  { origin, destination, preferences }: JourneyQuery,
-  streetBounds: BoundingBox
+  query: JourneyQuery,
+  { regionBounds, stopCount }: TransitNetwork
 ) {
-  const routedWalks = new Map<Stop | null, Map<Stop | null, Walk | null>>();
-  const speedMps = WALKING_SPEED_MPS[preferences.walkingPace];
+  const walkByKey = new Map<number, Walk | null>();
 
-  function isDestination(stop: Stop | null): boolean {
-    return (
-      stop !== null && getStopPlaceId(getStation(stop)) === destination.placeId
-    );
+  function getKey(fromStop: Stop | null, toStop: Stop | null): number {
+    const fromIndex = fromStop?.index ?? stopCount;
+    return fromIndex * (stopCount + 1) + (toStop?.index ?? stopCount);
   }
 
-  const estimateWalk: GetWalk = (fromStop, toStop) => {
-    const start = fromStop ?? origin;
-    const end = toStop ?? destination;
-    const isEmpty = toStop ? fromStop === toStop : isDestination(fromStop);
-    const straightM = isEmpty ? 0 : getDistanceM(start, end);
-    const isEstimate = !isEmpty && !isIndoorTransfer(fromStop, toStop);
-    const hasStreets =
-      containsCoordinates(streetBounds, start) &&
-      containsCoordinates(streetBounds, end);
-    if (isEstimate && !hasStreets && straightM > NEGLIGIBLE_DISTANCE_M)
-      return null;
-    const distanceM = straightM * DETOUR_FACTOR;
-    const durationSec = Math.round(distanceM / speedMps);
-    return { fromStop, toStop, distanceM, durationSec, isEstimate };
-  };
+  function setWalk(
+    fromStop: Stop | null,
+    toStop: Stop | null,
+    path: WalkPath | null
+  ): Walk | null {
+    const walk = path && createWalk(path, query.preferences);
+    walkByKey.set(getKey(fromStop, toStop), walk);
+    return walk;
+  }
 
   const getWalk: GetWalk = (fromStop, toStop) => {
-    const routedWalk = routedWalks.get(fromStop)?.get(toStop);
-    return routedWalk === undefined
-      ? estimateWalk(fromStop, toStop)
-      : routedWalk;
+    const walk = walkByKey.get(getKey(fromStop, toStop));
+    if (walk !== undefined) return walk;
+    const path = estimateWalk(fromStop, toStop, query);
+    const isBeyondStreets =
+      path.status === 'estimate' &&
+      !(
+        containsCoordinates(regionBounds, fromStop ?? query.origin) &&
+        containsCoordinates(regionBounds, toStop ?? query.destination)
+      );
+    return setWalk(
+      fromStop,
+      toStop,
+      isBeyondStreets ? toUnguidedWalk(path) : path
+    );
   };
 
-  const getRoutedWalk: GetWalk = (fromStop, toStop) => {
+  const getFinishedWalk: GetWalk = (fromStop, toStop) => {
     const walk = getWalk(fromStop, toStop);
-    return walk?.isEstimate ? null : walk;
+    return walk?.status === 'estimate' ? null : walk;
   };
 
-  function setRoutedWalk(estimate: Walk, walk: Walk | null): void {
-    const walkByToStop = routedWalks.get(estimate.fromStop) ?? new Map();
-    routedWalks.set(estimate.fromStop, walkByToStop.set(estimate.toStop, walk));
-  }
-
-  return { getWalk, getRoutedWalk, setRoutedWalk };
+  return { getWalk, getFinishedWalk, setWalk };
 }
+
+export type WalkTable = ReturnType<typeof createWalkTable>;

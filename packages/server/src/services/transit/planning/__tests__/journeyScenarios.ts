@@ -1,5 +1,5 @@
 import {
-  routePreferencesSchema,
+  routeRequestSchema,
   routeSchema,
   type Route,
   type RoutePreferences,
@@ -14,6 +14,7 @@ import {
   type Offset,
 } from '../../../../../test/osmFixtures';
 import { registerTransitDatabase } from '../../../../../test/transitFixtures';
+import { planRoutes } from '../../../routing/planRoutes';
 
 /** A path along the stops, and a branch whose end is 120 m from A but 2 km from it on foot. */
 export function createPathMap() {
@@ -43,11 +44,13 @@ interface Scenario {
   from?: Offset;
   to?: Offset;
   departTime?: string;
+  /** Replaces `departTime`. */
+  arriveTime?: string;
   preferences?: Partial<RoutePreferences>;
 }
 
 /** Returns "walk" or "TRIP_ID FROM_STOP_ID-TO_STOP_ID" for each leg. */
-function summarizeLegs(route: Route | null): string[] | undefined {
+export function summarizeLegs(route: Route | null): string[] | undefined {
   return route?.legs?.map(leg => {
     if (leg.type === 'walk') return 'walk';
     const stopIds = leg.trip.calls
@@ -67,37 +70,46 @@ export function registerJourneyScenarios() {
     await importOsmMap(getDatabase(), createPathMap());
   });
 
-  async function planScenario({
+  async function requestRoutes({
     files,
     entities = [],
     from = [-100, 0],
     to = [3100, 0],
     departTime = '07:50',
+    arriveTime,
     preferences = {},
   }: Scenario) {
-    const { transit, routing } = await loadRealtimeFeed(entities, files);
-    const query = {
-      origin: getMapCoordinates(from),
-      destination: {
-        ...getMapCoordinates(to),
-        placeId: null,
-        name: null,
-        entrances: [],
-      },
-      preferences: routePreferencesSchema.parse(preferences),
-    };
-    const [walkingRoute] = await routing.findWalkingRoutes(query);
-    const route = await transit.findTransitRoute({
-      ...query,
-      walkingRoute,
-      departAt: toTimestamp(departTime),
-    });
-    return routeSchema.nullable().parse(route);
+    const services = await loadRealtimeFeed(entities, files);
+    const routes = await planRoutes(
+      { ...services, places: { findDestination: async () => null } },
+      routeRequestSchema.parse({
+        origin: getMapCoordinates(from),
+        destination: getMapCoordinates(to),
+        includeTransit: true,
+        preferences,
+        [arriveTime ? 'arriveBy' : 'departAt']: toTimestamp(
+          arriveTime ?? departTime
+        ),
+      })
+    );
+    return routeSchema.array().parse(routes);
+  }
+
+  /** Returns the recommended journey. */
+  async function planScenario(scenario: Scenario) {
+    const routes = await requestRoutes(scenario);
+    return routes.find(route => route.hasTransit) ?? null;
   }
 
   async function planLegs(scenario: Scenario) {
     return summarizeLegs(await planScenario(scenario));
   }
 
-  return { getDatabase, planScenario, planLegs };
+  return {
+    getDatabase,
+    loadRealtimeFeed,
+    requestRoutes,
+    planScenario,
+    planLegs,
+  };
 }

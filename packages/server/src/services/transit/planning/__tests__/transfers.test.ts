@@ -4,11 +4,13 @@ import {
   createTripFiles,
   DEFAULT_STOP_ROWS,
   formatCsv,
+  toTimestamp,
   type FeedFiles,
 } from '../../../../../test/gtfsFixtures';
-import { registerJourneyScenarios } from './journeyScenarios';
+import { registerJourneyScenarios, summarizeLegs } from './journeyScenarios';
 
-const { planScenario, planLegs } = registerJourneyScenarios();
+const { loadRealtimeFeed, requestRoutes, planScenario, planLegs } =
+  registerJourneyScenarios();
 
 describe('transfers', () => {
   const connectionFiles = createTripFiles({
@@ -82,23 +84,93 @@ describe('transfers', () => {
     expect(await planScenario({ files })).toBeNull();
   });
 
-  it('are avoided when a direct ride is only slightly slower', async () => {
+  it('are the second option when a direct ride is only slightly slower', async () => {
     const files = createTripFiles({
       feeder: 'A 08:00, B 08:05',
       connection: 'B 08:10, D 08:15',
       direct: 'A 08:01, D 08:20',
     });
 
-    expect(await planLegs({ files })).toEqual(['walk', 'direct A-D', 'walk']);
+    const routes = await requestRoutes({ files });
+
+    expect(
+      routes
+        .slice(0, 2)
+        .map(route => [route.labels[0], summarizeLegs(route)?.[1]])
+    ).toEqual([
+      ['no_changes', 'direct A-D'],
+      ['earliest_arrival', 'feeder A-B'],
+    ]);
   });
 
-  it('are limited to one', async () => {
-    const files = createTripFiles({
-      first: 'A 08:00, B 08:01',
-      second: 'B 08:07, C 08:08',
-      third: 'C 08:14, D 08:15',
+  it('take the first connection with arriveBy, not the last that is in time', async () => {
+    expect(
+      await planLegs({ files: connectionFiles, arriveTime: '08:30' })
+    ).toContain('after5Min B-D');
+  });
+
+  it('are limited to three', async () => {
+    const files = {
+      'stops.txt': formatCsv(
+        [...'ABCDEF'].map((id, index) => createStopRow(id, [index * 3000, 0]))
+      ),
+      ...createTripFiles({
+        first: 'A 08:00, B 08:05',
+        second: 'B 08:10, C 08:15',
+        third: 'C 08:20, D 08:25',
+        fourth: 'D 08:30, E 08:35',
+        fifth: 'E 08:40, F 08:45',
+      }),
+    };
+
+    expect(await planLegs({ files, to: [12_000, 0] })).toContain('fourth D-E');
+    await expect(
+      requestRoutes({ files, to: [15_000, 0] })
+    ).rejects.toMatchObject({ code: 'no_journey' });
+  });
+});
+
+describe('an in-seat transfer', () => {
+  const files = {
+    ...createTripFiles({
+      first: 'A 08:00, B 08:05',
+      onward: {
+        calls: 'B 08:06, C 08:10, D 08:15',
+        fields: { trip_headsign: 'East' },
+      },
+    }),
+    'transfers.txt': 'from_trip_id,to_trip_id,transfer_type\nfirst,onward,4',
+  };
+
+  it.each([{ departTime: '07:50' }, { arriveTime: '08:30' }])(
+    'is one ride for %o',
+    async time => {
+      expect(await planLegs({ files, ...time })).toEqual([
+        'walk',
+        'first A-D',
+        'walk',
+      ]);
+    }
+  );
+
+  it('extends the trip to toStopSequence, with the delay that carries over', async () => {
+    const { transit } = await loadRealtimeFeed(
+      [{ tripUpdate: { trip: { tripId: 'first' }, delay: 300 } }],
+      files
+    );
+
+    const trip = await transit.getTrip('test:20300107:first', {
+      toStopSequence: 4,
     });
 
-    expect(await planScenario({ files })).toBeNull();
+    expect(trip.continuations).toMatchObject([
+      { stopSequence: 2, headsign: 'East' },
+    ]);
+    expect(trip.calls.map(call => call.expectedArrivalAt)).toEqual(
+      ['08:05', '08:10', '08:14', '08:19'].map(time => toTimestamp(time))
+    );
+    expect(trip.shape?.calls.map(call => call.offsetM)).toEqual([
+      0, 1000, 2000, 3000,
+    ]);
   });
 });

@@ -1,12 +1,24 @@
 import { decodePolyline, getDistanceM } from '@shoreline/shared';
 import { assert, describe, expect, it } from 'vitest';
-import { createTripFiles, toEpochSec } from '../../../../../test/gtfsFixtures';
+import {
+  createStopRow,
+  createTripFiles,
+  DEFAULT_STOP_ROWS,
+  formatCsv,
+  toEpochSec,
+  toTimestamp,
+} from '../../../../../test/gtfsFixtures';
 import { importOsmMap } from '../../../../../test/osmFixtures';
 import { STATION_FEED_FILES } from '../../__tests__/stationFeed';
 import { TRIP_RELATIONSHIP, TripUpdate } from '../../realtime/messages';
-import { createPathMap, registerJourneyScenarios } from './journeyScenarios';
+import {
+  createPathMap,
+  registerJourneyScenarios,
+  summarizeLegs,
+} from './journeyScenarios';
 
-const { getDatabase, planScenario, planLegs } = registerJourneyScenarios();
+const { getDatabase, requestRoutes, planScenario, planLegs } =
+  registerJourneyScenarios();
 
 describe('a direct journey', () => {
   it('is a walk, a ride and a walk', async () => {
@@ -121,6 +133,103 @@ describe('the comparison with walking', () => {
       'walk',
       'first A-B',
     ]);
+  });
+});
+
+describe('the ranking', () => {
+  it('rides one more stop to avoid crossing a main road with no signal', async () => {
+    const map = createPathMap();
+    map.addWay(
+      [-500, 0, 500].map(northM => [2300, northM]),
+      { highway: 'primary' }
+    );
+    const files = {
+      'stops.txt': formatCsv([
+        ...DEFAULT_STOP_ROWS,
+        createStopRow('east', [2700, 0]),
+      ]),
+      ...createTripFiles({ first: 'A 08:00, C 08:05, east 08:10' }),
+    };
+    expect(await planLegs({ files, to: [2400, 0] })).toContain('first A-C');
+
+    await importOsmMap(getDatabase(), map);
+
+    expect(await planLegs({ files, to: [2400, 0] })).toContain('first A-east');
+  });
+
+  it('offers the next departure when no other journey has an advantage', async () => {
+    const files = createTripFiles({
+      first: 'A 08:00, D 08:15',
+      second: 'A 08:10, D 08:25',
+    });
+
+    const routes = await requestRoutes({ files });
+
+    expect(routes.map(route => summarizeLegs(route)?.[1])).toEqual([
+      'first A-D',
+      'second A-D',
+      undefined,
+    ]);
+  });
+});
+
+describe('arriveBy', () => {
+  it.each([
+    ['08:46:27', 'second A-D', '08:26:33'],
+    ['08:46:26', 'first A-D', '07:56:33'],
+  ])('%s takes %s, leaving at %s', async (arriveTime, ride, departTime) => {
+    const route = await planScenario({ arriveTime });
+
+    expect(summarizeLegs(route)).toContain(ride);
+    expect(route?.departAt).toBe(toTimestamp(departTime));
+  });
+
+  it('excludes a trip whose delay makes it late', async () => {
+    const entities = [
+      { tripUpdate: { trip: { tripId: 'second' }, delay: 600 } },
+    ];
+
+    expect(await planLegs({ entities, arriveTime: '08:50' })).toContain(
+      'first A-D'
+    );
+  });
+
+  it('fails when every route would have to start in the past', async () => {
+    await expect(requestRoutes({ arriveTime: '08:10' })).rejects.toMatchObject({
+      code: 'arrival_too_soon',
+    });
+  });
+});
+
+describe('beyond the streets', () => {
+  const files = {
+    'stops.txt': formatCsv([
+      ...DEFAULT_STOP_ROWS,
+      createStopRow('far', [9000, 0]),
+    ]),
+    ...createTripFiles({
+      out: 'A 08:00, far 08:20',
+      back: 'far 08:30, A 08:50',
+    }),
+  };
+
+  it('states the distance that remains after the last stop', async () => {
+    expect(await planScenario({ files, to: [9100, 0] })).toMatchObject({
+      legs: [{ type: 'walk' }, { type: 'ride' }],
+      unguidedEndM: 100,
+    });
+  });
+
+  it('states the distance to the first stop', async () => {
+    const route = await planScenario({ files, from: [9100, 0], to: [0, 0] });
+
+    expect(route?.legs).toMatchObject([{ unguidedAccessM: 100 }]);
+  });
+
+  it('fails with no_journey after the last trip', async () => {
+    await expect(
+      requestRoutes({ files, to: [9000, 0], departTime: '09:00' })
+    ).rejects.toMatchObject({ code: 'no_journey' });
   });
 });
 

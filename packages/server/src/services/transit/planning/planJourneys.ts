@@ -1,0 +1,135 @@
+import type { Route } from '@shoreline/shared';
+import type { TransitNetwork } from '../network/types';
+import type { GetRealtimeState } from '../realtime/realtimeCache';
+import { getExpectedArrivalSec } from '../runs';
+import { describeJourney } from './describeJourney';
+import { getArrivalSec, getDepartureSec } from './journeyRules';
+import { computeLowerBounds, createLowerBounds } from './lowerBounds';
+import { routeWalk } from './routeWalk';
+import { searchJourneys, type SearchInput } from './searchJourneys';
+import { createSearchSpace } from './searchSpace';
+import { MIN_TIME_ADVANTAGE_SEC, selectJourneys } from './selectJourneys';
+import type { Journey, JourneyQuery, WalkingRouter } from './types';
+import { createWalkTable, type WalkTable } from './walkTable';
+
+const MAX_REFINEMENT_COUNT = 4;
+
+interface PlanningDependencies {
+  network: TransitNetwork;
+  routing: WalkingRouter;
+  getRealtimeState: GetRealtimeState;
+}
+
+interface Planner extends Omit<SearchInput, 'getWalk'> {
+  routing: WalkingRouter;
+  walkTable: WalkTable;
+}
+
+function getWalkStartSec(journey: Journey, walkIndex: number): number {
+  if (walkIndex === 0) return getDepartureSec(journey);
+  const { runs, toCall } = journey.rides[walkIndex - 1];
+  return getExpectedArrivalSec(runs[runs.length - 1], toCall);
+}
+
+async function routeEstimatedWalks(
+  { query, routing, walkTable }: Planner,
+  journey: Journey
+): Promise<void> {
+  for (const [index, walk] of journey.walks.entries()) {
+    const { fromStop, toStop } = walk;
+    if (walkTable.getWalk(fromStop, toStop)?.status !== 'estimate') continue;
+    const startSec = getWalkStartSec(journey, index);
+    const path = await routeWalk(walk, query, routing, startSec);
+    walkTable.setWalk(fromStop, toStop, path);
+  }
+}
+
+function hasEstimate({ walks }: Journey): boolean {
+  return walks.some(walk => walk.status === 'estimate');
+}
+
+/**
+ * Routing every possible walk would be too slow. So each pass searches with
+ * estimates and routes only the walks of its results, until they contain no
+ * estimate. The last pass uses finished walks alone.
+ */
+async function findRoutedJourneys(
+  planner: Planner,
+  maxCount: number
+): Promise<Journey[]> {
+  const { getWalk, getFinishedWalk } = planner.walkTable;
+  for (let passCount = 0; ; passCount++) {
+    const journeys = selectJourneys(
+      searchJourneys({
+        getWalk: passCount < MAX_REFINEMENT_COUNT ? getWalk : getFinishedWalk,
+        ...planner,
+      }),
+      maxCount
+    );
+    if (!journeys.some(hasEstimate)) return journeys;
+    for (const journey of journeys) await routeEstimatedWalks(planner, journey);
+  }
+}
+
+/** Returns the best journey that leaves after `journey`, or with `arriveBy` that arrives before it. */
+function findFallbackJourneys(planner: Planner, journey: Journey) {
+  const { type, epochSec } = planner.query.time;
+  const slackSec =
+    type === 'departAt'
+      ? getDepartureSec(journey) - epochSec
+      : epochSec - getArrivalSec(journey);
+  const startDelaySec = slackSec + MIN_TIME_ADVANTAGE_SEC;
+  return findRoutedJourneys({ ...planner, startDelaySec }, 1);
+}
+
+/** A backward search takes the last vehicle at each transfer. This takes the first, which leaves later ones in reserve. */
+function advanceConnections(
+  { query, space }: Planner,
+  journey: Journey
+): Journey {
+  if (query.time.type === 'departAt') return journey;
+  const [advancedJourney = journey] = searchJourneys({
+    query: {
+      ...query,
+      time: { type: 'departAt', epochSec: getDepartureSec(journey) },
+      walkingRoute: null,
+    },
+    space,
+    bounds: createLowerBounds(space, 0),
+    getWalk: (fromStop, toStop) =>
+      journey.walks.find(
+        walk => walk.fromStop === fromStop && walk.toStop === toStop
+      ) ?? null,
+    startDelaySec: 0,
+  }).filter(candidate => getArrivalSec(candidate) <= getArrivalSec(journey));
+  return advancedJourney;
+}
+
+/** Returns up to `query.maxJourneyCount` journeys, recommended first. */
+export async function planJourneys(
+  query: JourneyQuery,
+  { network, routing, getRealtimeState }: PlanningDependencies
+): Promise<Route[]> {
+  const space = await createSearchSpace(query, network, getRealtimeState);
+  const walkTable = createWalkTable(query, network);
+  const bounds = computeLowerBounds(query, space, walkTable.getWalk);
+  const planner = {
+    query,
+    space,
+    bounds,
+    routing,
+    walkTable,
+    startDelaySec: 0,
+  };
+  const journeys = await findRoutedJourneys(planner, query.maxJourneyCount);
+  const results = journeys.map(journey => advanceConnections(planner, journey));
+  if (results.length === 1 && query.maxJourneyCount > 1) {
+    for (const journey of await findFallbackJourneys(planner, results[0])) {
+      results.push(advanceConnections(planner, journey));
+    }
+  }
+  const hasStreetsAtEnd = await routing.hasStreetsAt(query.destination);
+  return results.map(journey =>
+    describeJourney(journey, { query, space, hasStreetsAtEnd })
+  );
+}
