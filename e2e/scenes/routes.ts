@@ -1,3 +1,4 @@
+import { convertToCoordinates } from '../../dev/sample-region/geometry/projection';
 import { loseGpsSignal, moveNearby } from '../steps/location';
 import {
   choosePlace,
@@ -146,11 +147,29 @@ export const scenes: Scene[] = [
     'Outside the map'
   ),
   createRouteErrorScene('unreachable', 'unreachable', 'No route found'),
+  createRouteErrorScene('closed', 'route_closed', 'The way is closed'),
   createRouteErrorScene('too-far', 'walking_limit_exceeded', 'Too far to walk'),
   {
     name: 'steps',
     expectedText: 'Walk to Market Drugs',
     async reachState(app) {
+      await openRoutesTo(app, 'Market Drugs');
+      await app.pressButton('Steps');
+    },
+  },
+  {
+    name: 'steps-hazards',
+    expectedText: 'Busway crossing',
+    async reachState(app) {
+      // No place lies among the sample town's hazards.
+      const postData = {
+        origin: convertToCoordinates([-505, -200]),
+        destination: convertToCoordinates([-460, -400]),
+        departAt: '2030-06-03T15:00:00Z',
+      };
+      await app.page.route('**/api/routes', route =>
+        route.continue({ postData })
+      );
       await openRoutesTo(app, 'Market Drugs');
       await app.pressButton('Steps');
     },

@@ -140,9 +140,9 @@ export const navigate = {
         'The map shows no way to walk from here to {{name}}. Try a place next to it.',
     },
     route_closed: {
-      title: 'The way is closed at this time',
+      title: 'The way is closed',
       message:
-        'The map shows a gate or path on every way to {{name}} that will be closed when you reach it. Try another time or another place.',
+        'According to the map, every way to {{name}} has a gate or path that is closed at this time.',
     },
     walking_limit_exceeded: {
       title: 'Too far to walk',

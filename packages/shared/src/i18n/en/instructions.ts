@@ -295,7 +295,7 @@ export const instructions = {
     signal_other: '{{subject}} with traffic signals',
     marked: '{{subject}} with markings',
     unmarked: '{{subject}} with no markings',
-    unknown: '{{subject}} with no details mapped',
+    unknown: '{{subject}} with no signal or markings mapped',
   },
   stairsSummary_zero: 'No stairs',
   stairsSummary_one: '{{count}} staircase',

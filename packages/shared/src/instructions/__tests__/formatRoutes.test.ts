@@ -39,7 +39,7 @@ describe('route summaries', () => {
     [{ audible_signal: 4 }, '4 crossings with audible signals'],
     [
       { signal: 1, unknown: 2 },
-      '3 crossings: 1 with a traffic signal and 2 with no details mapped',
+      '3 crossings: 1 with a traffic signal and 2 with no signal or markings mapped',
     ],
   ])('breaks %o down as "%s"', (counts, expectedText) => {
     expect(formatCrossingBreakdown(createCounts(counts), context)).toBe(
