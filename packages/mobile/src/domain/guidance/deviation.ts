@@ -4,6 +4,7 @@ import { getDistanceM } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
 import { isAtRouteEnd } from './arrival';
 import { getDistanceToRouteM, type Track } from './position/estimate';
+import { getWalkedStep } from './position/stepAdvance';
 import { speakStatement } from './prompts/speakStatements';
 import { handleOffRoute } from './rerouting';
 import { joinRoute, MAX_START_DISTANCE_M, restartTrail } from './routeEntry';
@@ -88,6 +89,23 @@ function checkForWarning(
   speakStatement(update);
 }
 
+/** The walker may be on the opposite sidewalk, so the trail is kept for the side and the way back. */
+function joinParallelPath(update: Update, fix: LocationFix): void {
+  const { state, format } = update;
+  const { trail } = state;
+  const name = findWayToRoute(state)?.roadNames.find(
+    roadName => roadName === getWalkedStep(state).name
+  );
+  joinRoute(
+    update,
+    fix,
+    name
+      ? format.t('guidance.speech.acrossFromRoute', { name })
+      : format.t('guidance.speech.besideRoute')
+  );
+  state.trail = trail ?? state.trail;
+}
+
 function checkForReturn(
   update: Update,
   fix: LocationFix,
@@ -108,13 +126,12 @@ function checkForReturn(
   // GPS bias can exceed ON_ROUTE_DISTANCE_M, so a walk beside the route also counts.
   const isBesideRoute =
     hasAdvanced && (state.track?.driftM ?? 0) < ON_ROUTE_DISTANCE_M;
-  if (!isOnRoute && !isBesideRoute) return;
-  const key = state.status === 'joining' ? 'nearRoute' : 'backOnRoute';
-  joinRoute(
-    update,
-    fix,
-    format.t(`guidance.speech.${isOnRoute ? key : 'besideRoute'}`)
-  );
+  if (isOnRoute) {
+    const key = state.status === 'joining' ? 'nearRoute' : 'backOnRoute';
+    joinRoute(update, fix, format.t(`guidance.speech.${key}`));
+  } else if (isBesideRoute) {
+    joinParallelPath(update, fix);
+  }
 }
 
 export function checkDeviation(

@@ -37,6 +37,7 @@ export const guidance = {
     routeContinues: 'The route continues {{direction}}.',
     nearRoute: 'The route starts near here.',
     besideRoute: 'You seem to be on the route, or beside it.',
+    acrossFromRoute: 'You may be on the wrong side of {{name}}.',
     inDistance: 'In {{distance}}, {{clause}}',
     unlessAcross: 'Unless you already have, {{clause}}',
     nearHere: 'Near here, {{clause}}',

@@ -219,6 +219,15 @@ describe('the side of the street', () => {
     expect(listRequestedSides(leaveRoute([40, 50]))).toEqual([null]);
   });
 
+  it('is questioned, and then not sent, when the walker continues on the opposite sidewalk', () => {
+    const replay = leaveRoute([20, 50], [20, 100], [22, 120], [27, 170]);
+
+    expect(replay.getTranscript().join(' ')).toContain(
+      'You may be on the wrong side of Alder Street.'
+    );
+    expect(listRequestedSides(replay)).toEqual([null]);
+  });
+
   it('can be corrected far from the start', () => {
     expect(canReportOtherSide(leaveRoute([0, 200]).state)).toBe(true);
   });

@@ -141,11 +141,12 @@ export function recordDescription(
   const { index, offsetM } = waypoint;
   const endOffsetM = state.progressM + getSpeechDistanceM(update, prompts);
   const describedCount = index + listGroupWaypoints(state.route, index).length;
-  const replacesReminder =
-    prompts.length > 0 &&
-    (getPromptFormat(update).verbosity === 'brief' ||
-      offsetM - endOffsetM < REMINDER_DISTANCE_M);
-  const remindedCount = replacesReminder ? index + 1 : index;
+  const isBrief = getPromptFormat(update).verbosity === 'brief';
+  const isNear = offsetM - endOffsetM < REMINDER_DISTANCE_M;
+  const remindedIndexes = prompts
+    .flatMap(prompt => prompt.waypointIndexes)
+    .filter(spokenIndex => isBrief || (isNear && spokenIndex === index));
+  const remindedCount = Math.max(index - 1, ...remindedIndexes) + 1;
   state.restateAtMs = null;
   state.prompts = {
     ...state.prompts,
