@@ -193,6 +193,18 @@ describe('with the cane button and voice, and no component mounted', () => {
     );
   });
 
+  it('corrects the current stop from the menu', async () => {
+    const app = await launchWithCane();
+    await speakCommand(app, 'follow the 14 to Union Bridge');
+    await speakCommand(app, 'I’m on the 14');
+
+    await chooseMenuItem(app, 'I’m at another stop');
+
+    expect(await chooseMenuItem(app, 'Quay Road')).toContain(
+      'Counting stops from Quay Road'
+    );
+  });
+
   it('completes a ride', async () => {
     const app = await launchWithCane();
 

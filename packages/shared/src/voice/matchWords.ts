@@ -29,7 +29,7 @@ interface MatchInput {
 const COST = { freeWord: 1e6, knownName: 1e5, fillerWord: 1e2, placeholder: 1 };
 
 /** Bounds the time that a transcript of repeated words can take. */
-const MAX_STEP_COUNT = 50_000;
+const MAX_STEP_COUNT = 20_000;
 
 function createMatch(end: number, cost = 0): Match {
   return { end, cost, captures: [] };

@@ -37,6 +37,7 @@ function findConfirmedRequest(
   { choices, question }: Answer
 ): VoiceRequest | undefined {
   const confirmation = question?.confirmation;
+  if (intent === 'no') return question?.refusal;
   if (intent === 'yes')
     return (
       confirmation ??

@@ -12,13 +12,17 @@ const MAIN_MENU_INTENTS = [
 export type JourneyControl = Extract<
   VoiceIntent,
   | 'how_far'
+  | 'describe_crossing'
   | 'other_side'
+  | 'arrived'
+  | 'not_arrived'
   | 'pause'
   | 'resume'
   | 'stops_left'
   | 'on_board'
   | 'not_on_board'
   | 'later_vehicle'
+  | 'at_stop'
   | 'missed_ride'
   | 'got_off'
   | 'stop'
@@ -32,15 +36,22 @@ function createCloseItem(t: TFunction): Choice {
   return createChoice(t('voice.menu.close'), { intent: 'dismiss', slots: {} });
 }
 
+export function listControlChoices(
+  intents: (JourneyControl | (typeof MAIN_MENU_INTENTS)[number])[],
+  t: TFunction
+): Choice[] {
+  return intents.map(intent =>
+    createChoice(t(`voice.menu.items.${intent}`), { intent, slots: {} })
+  );
+}
+
 export function listMainMenuItems(
   journeyControls: JourneyControl[],
   savedDestinations: Place[],
   t: TFunction
 ): Choice[] {
   return [
-    ...[...MAIN_MENU_INTENTS, ...journeyControls].map(intent =>
-      createChoice(t(`voice.menu.items.${intent}`), { intent, slots: {} })
-    ),
+    ...listControlChoices([...MAIN_MENU_INTENTS, ...journeyControls], t),
     ...savedDestinations.map(place =>
       createChoice(place.name, { intent: 'navigate_to', slots: {}, place })
     ),

@@ -11,6 +11,7 @@ import type {
   VoiceSlots,
 } from '@shoreline/shared';
 import type { CaneButtonGesture, DiscoveredCane } from '../cane/types';
+import type { RideReport } from '../ride/types';
 
 /** A command, with the references that an earlier turn has resolved. */
 export interface VoiceRequest extends VoiceCommand {
@@ -22,6 +23,7 @@ export interface VoiceRequest extends VoiceCommand {
   /** The choices that fit an ambiguous reply. */
   choices?: Choice[];
   leg?: RideLeg;
+  rideReport?: RideReport;
   cane?: DiscoveredCane;
   isConfirmed?: boolean;
 }
@@ -39,6 +41,8 @@ export interface Question {
   text: string;
   /** What "yes" runs. */
   confirmation?: VoiceRequest;
+  /** What "no" runs, when it does more than withdraw the question. */
+  refusal?: VoiceRequest;
   /** The reply is free text, which becomes `slotName` of `request`. */
   dictation?: {
     request: VoiceRequest;
@@ -59,6 +63,8 @@ export interface Answer {
   /** What the cane menu offers in place of `choices` and `question`. */
   menuItems?: Choice[];
   question?: Question;
+  /** False when the text would be outdated after an interruption. */
+  isReplayable?: boolean;
   /** Leaves the previous question open. */
   keepsQuestion?: boolean;
   /** What "it" and "there" mean after this answer. */

@@ -21,7 +21,7 @@ export function ReplyOptions({ answer }: { answer: Answer }) {
   const submitRequest = (request: VoiceRequest) =>
     dispatch(submitVoiceRequest(request));
 
-  if (question?.confirmation) {
+  if (question?.confirmation && !choices) {
     return (
       <ButtonRow>
         {(menuItems ?? listConfirmationChoices(question.confirmation, t)).map(

@@ -113,6 +113,17 @@ describe('at "End the journey?"', () => {
   );
 });
 
+it('runs the refusal of a question on "no"', () => {
+  const refusal: VoiceRequest = { intent: 'on_board', slots: {} };
+
+  expect(
+    interpretAfter(
+      [{ text: '', question: { text: 'Have you got off?', refusal } }],
+      'no'
+    )
+  ).toBe(refusal);
+});
+
 describe('at "Where do you get off?"', () => {
   const request: VoiceRequest = {
     intent: 'follow_departure',

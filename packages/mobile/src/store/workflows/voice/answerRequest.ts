@@ -23,7 +23,12 @@ import {
   declineSlots,
 } from './failures';
 import { HANDLER_BY_INTENT } from './handlers';
-import { announcementStarted, selectVoiceSession } from './slice';
+import { selectRideQuestionAnswer } from './selectors';
+import {
+  announcementStarted,
+  selectLastAnnouncement,
+  selectVoiceSession,
+} from './slice';
 import { speakTranscript } from './speech';
 import {
   createTurn,
@@ -36,7 +41,7 @@ import {
 /** Returns null when the API has to resolve `transcript`, because only it knows the names of places. */
 function resolveOnPhone(
   transcript: string,
-  { dialogue, getState }: Turn
+  { dialogue, getState, t }: Turn
 ): VoiceRequest | null {
   const savedPlaces = selectSavedPlaces(getState());
   const labels = savedPlaces.map(({ label }) => label);
@@ -49,8 +54,16 @@ function resolveOnPhone(
   const isStaleDictation =
     (slotName === 'label' || slotName === 'note') &&
     !selectVoiceSession(getState()).answer;
+  // A ride's question takes the reply, unless the assistant has offered its own since.
+  const hasOwnPrompt =
+    selectLastAnnouncement(getState()) === null &&
+    (dialogue.answer?.question ?? dialogue.answer?.choices);
+  const answer =
+    (!hasOwnPrompt && selectRideQuestionAnswer(getState(), t)) ||
+    dialogue.answer;
   const reply =
-    !isStaleDictation && interpretReply(command, transcript, dialogue);
+    !isStaleDictation &&
+    interpretReply(command, transcript, { ...dialogue, answer });
   if (reply) return reply;
 
   if (command.intent === 'unknown') {

@@ -7,23 +7,36 @@ import {
   isWaiting,
 } from '../../../domain/ride/selectors';
 import { getReachedCall, isStageCertain } from '../../../domain/ride/stages';
+import type { RideState } from '../../../domain/ride/types';
 import { toDestination } from '../../../domain/savedPlaces/destinations';
+import { listOfferedChoices } from '../../../domain/voice/dialogue';
 import {
+  createChoice,
   listMainMenuItems,
   type JourneyControl,
 } from '../../../domain/voice/menuItems';
-import type { Choice } from '../../../domain/voice/types';
+import type { Answer, Choice } from '../../../domain/voice/types';
 import { selectCurrentFix, selectIsOnScreen } from '../../core/device/slice';
 import { selectIsPermissionGranted } from '../../core/permissions/slice';
 import { selectDeviceSettings } from '../../core/settings/slice';
 import { selectIsExploreEnabled } from '../../features/explore/slice';
-import { selectGuidance } from '../../features/guidance/slice';
+import { selectCanReportOtherSide } from '../../features/guidance/selectors';
 import {
+  selectFinalLegGuidance,
+  selectGuidance,
+} from '../../features/guidance/slice';
+import {
+  selectCurrentLeg,
   selectIsJourneyActive,
   selectIsJourneyInProgress,
   selectJourneyStatus,
 } from '../../features/journey/slice';
-import { selectActiveRide } from '../../features/ride/slice';
+import {
+  selectActiveRide,
+  selectIsRideRevisable,
+  selectRide,
+  selectRideQuestion,
+} from '../../features/ride/slice';
 import { selectSavedPlaces } from '../../features/savedPlaces/slice';
 import type { RootState } from '../../types';
 
@@ -31,6 +44,12 @@ export function selectIsJourneyResumable(state: RootState): boolean {
   return (
     selectJourneyStatus(state) === 'interrupted' ||
     selectGuidance(state)?.status === 'paused'
+  );
+}
+
+export function selectIsWalking(state: RootState): boolean {
+  return (
+    selectIsJourneyActive(state) && selectCurrentLeg(state)?.type === 'walk'
   );
 }
 
@@ -85,21 +104,73 @@ export function selectRidePosition(state: RootState): RidePosition | null {
   };
 }
 
-function selectJourneyControls(state: RootState): JourneyControl[] {
-  if (!selectIsJourneyInProgress(state)) return [];
-  if (selectIsJourneyResumable(state)) return ['resume', 'stop'];
-
-  const ride = selectActiveRide(state);
-  if (!ride) return ['how_far', 'other_side', 'pause', 'stop'];
-  return isOnBoard(ride)
-    ? ['stops_left', 'got_off', 'not_on_board', 'later_vehicle', 'stop']
-    : ['on_board', 'missed_ride', 'later_vehicle', 'stop'];
+/** A finished ride accepts corrections for some minutes. */
+export function selectCorrectableRide(state: RootState): RideState | null {
+  return selectIsRideRevisable(state)
+    ? selectRide(state)
+    : selectActiveRide(state);
 }
 
-export function selectMenuItems(state: RootState, t: TFunction): Choice[] {
-  return listMainMenuItems(
-    selectJourneyControls(state),
-    selectSavedPlaces(state).map(toDestination),
-    t
+export function selectRideCorrections(state: RootState): JourneyControl[] {
+  const ride = selectCorrectableRide(state);
+  if (!ride) return [];
+  if (isWaiting(ride)) return ['on_board', 'missed_ride', 'later_vehicle'];
+  return isOnBoard(ride)
+    ? ['got_off', 'not_on_board', 'later_vehicle', 'at_stop']
+    : ['on_board', 'at_stop'];
+}
+
+/** Returns the question that the ride has asked, in the form that replies are matched against. */
+export function selectRideQuestionAnswer(
+  state: RootState,
+  t: TFunction
+): Answer | null {
+  const question = selectRideQuestion(state, t);
+  if (!question) return null;
+  const choices = question.choices.map(({ spokenLabel, answer }) =>
+    createChoice(spokenLabel, {
+      intent: 'choose',
+      slots: {},
+      rideReport: answer,
+    })
   );
+  const yesNoReplies = question.type === 'alighting' && {
+    confirmation: choices[0].request,
+    refusal: choices[1].request,
+  };
+  return {
+    text: '',
+    choices,
+    question: { text: question.title, ...yesNoReplies },
+  };
+}
+
+function selectJourneyControls(state: RootState): JourneyControl[] {
+  const corrections = selectRideCorrections(state);
+  if (selectFinalLegGuidance(state)?.status === 'arrived')
+    return ['not_arrived'];
+  if (!selectIsJourneyInProgress(state)) return corrections;
+  if (selectIsJourneyResumable(state)) return ['resume', 'stop'];
+  if (selectActiveRide(state)) return ['stops_left', ...corrections, 'stop'];
+  if (selectCanReportOtherSide(state)) corrections.unshift('other_side');
+  return [
+    'how_far',
+    'describe_crossing',
+    ...corrections,
+    'arrived',
+    'pause',
+    'stop',
+  ];
+}
+
+/** The replies to a ride's question come first. */
+export function selectMenuItems(state: RootState, t: TFunction): Choice[] {
+  return [
+    ...listOfferedChoices(selectRideQuestionAnswer(state, t)),
+    ...listMainMenuItems(
+      selectJourneyControls(state),
+      selectSavedPlaces(state).map(toDestination),
+      t
+    ),
+  ];
 }

@@ -103,7 +103,10 @@ function executeEffect(
         );
       case 'speakAnswer':
         return dispatch(
-          speakAssistantText(formatSpokenAnswer(effect.answer, t))
+          speakAssistantText(
+            formatSpokenAnswer(effect.answer, t),
+            effect.answer.isReplayable
+          )
         );
       case 'speakMenu':
         return dispatch(

@@ -37,9 +37,13 @@ export function selectIsSpeechInProgress(state: RootState): boolean {
   );
 }
 
-export function speakAssistantText(text: string): AppThunk {
+export function speakAssistantText(
+  text: string,
+  isReplayable?: boolean
+): AppThunk {
   return speakText({
     text,
+    isReplayable,
     priority: 'answer',
     key: SPEECH_KEY,
     interruptsSameKey: true,

@@ -43,9 +43,10 @@ export const rides: Grammar = {
         | where (is|does) this <anyVehicle> (go|going|headed|heading) [to]`,
     ],
     on_board: [
-      `[(I|we) [am|are|have] [now|already]] (on board|aboard|boarded|got on)
+      `[(I|we) [am|are|have] [now|already]] [still] (on board|aboard|boarded|got on)
           [<ride>]`,
-      '<iAm> [now|already] on [<ride>]',
+      '<iAm> [now|already|still] on [<ride>]',
+      '(<iAm>|(I|we) got) on ([the] <namedService>|the {line})',
     ],
     not_on_board: [
       `<iAm> not on (board|<ride>) [yet]
@@ -53,13 +54,14 @@ export const rides: Grammar = {
         | not on board`,
     ],
     later_vehicle: [
-      `(<iAm> on|(I|we) (got on|took|caught|boarded))
-          (another|(a|an|the) (later|earlier|different|next|wrong))
+      ['<boarded> (a|the) (later|next) (one|<anyVehicle>)', { value: 'later' }],
+      `<boarded> (another|(a|an|the) (earlier|different|wrong))
           (one|<anyVehicle>)`,
     ],
     at_stop: [
-      `(we're [now] at|this (stop|station) is|they [just] (announced|said|called))
+      `(<iAm> [now] at|this (stop|station) is|they [just] (announced|said|called))
           [the] {stop}`,
+      '<iAm> at (this|another) stop',
     ],
     got_off: [
       `(I|we) [am|are|have] [already]
@@ -73,6 +75,7 @@ export const rides: Grammar = {
     ],
   },
   phrases: {
+    boarded: '<iAm> on | (I|we) (got on|took|caught|boarded)',
     follow: 'follow | track',
     board: `[I'll] (take|catch|ride|board|get on|hop on)
       | I'll get

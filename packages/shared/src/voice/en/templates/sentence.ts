@@ -55,7 +55,7 @@ export const sentence: Grammar = {
       | as (soon|fast|quickly) as (possible|you can)
       | quickly | urgently | exactly | currently
       | (at|right) (the|this) (moment|time|minute)
-      | instead | then | ok | <assistantName> | actually | anyway | though
+      | instead | then | ok | shoreline | ai | actually | anyway | though
       | sorry
       | if (you (can|could|would|don't mind)|possible|that's (ok|all right))
       | (will|would|can|could) you [help [me]|tell me]

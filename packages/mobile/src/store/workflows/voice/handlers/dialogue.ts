@@ -1,8 +1,11 @@
 import { voiceSlotsSchema } from '@shoreline/shared';
+import { listControlChoices } from '../../../../domain/voice/menuItems';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
+import { startQuietPeriod } from '../../../features/guidance/thunks';
 import { selectIsJourneyActive } from '../../../features/journey/slice';
 import { repeatJourneyStatus } from '../../journey/thunks';
 import { createNotUnderstoodAnswer, listExamples } from '../failures';
+import { selectIsWalking, selectRideCorrections } from '../selectors';
 import { selectLastAnnouncement } from '../slice';
 import type { IntentHandlers, Turn } from '../turn';
 import { declineQuestion, describeNextStep } from './journey';
@@ -43,6 +46,23 @@ function acknowledgeAgreement(
     : { text: turn.t('voice.nothingToConfirm') };
 }
 
+/** "That's not right" after a ride's announcement offers its corrections. */
+function acknowledgeRefusal(_request: VoiceRequest, turn: Turn): Answer | null {
+  const { dialogue, getState, t } = turn;
+  const corrections = selectRideCorrections(getState());
+  if (
+    dialogue.answer?.question ||
+    corrections.length === 0 ||
+    selectLastAnnouncement(getState()) === null
+  )
+    return declineQuestion(turn);
+  return {
+    text: '',
+    choices: listControlChoices(corrections, t),
+    question: { text: t('ride.screen.corrections.title') },
+  };
+}
+
 export const dialogueHandlers = {
   unknown: { handle: (_request, turn) => createNotUnderstoodAnswer(turn) },
   // This runs only when there is no search to refine.
@@ -56,9 +76,16 @@ export const dialogueHandlers = {
   next_result: { handle: describeNextResult },
   yes: { slots: ['value'], handle: acknowledgeAgreement },
   // The slots are those of the refused request: "I don't want to go to the pier".
-  no: { slots: ALL_SLOTS, handle: (_request, turn) => declineQuestion(turn) },
+  no: { slots: ALL_SLOTS, handle: acknowledgeRefusal },
   // Opening the assistant has already stopped the speech.
-  dismiss: { slots: ['value'], handle: () => null },
+  dismiss: {
+    slots: ['value'],
+    handle: ({ slots }, { dispatch, getState }) => {
+      if (slots.value === 'quiet' && selectIsWalking(getState()))
+        dispatch(startQuietPeriod());
+      return null;
+    },
+  },
   help: {
     handle: (_request, turn) => ({
       text: turn.t('voice.helpAnswer'),

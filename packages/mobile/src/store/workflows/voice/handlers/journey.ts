@@ -11,9 +11,13 @@ import {
   selectGuidance,
 } from '../../../features/guidance/slice';
 import {
+  describeNextCrossing,
   describeNextInstruction,
   describeRemainingWalk,
+  endQuietPeriod,
   pauseGuidance,
+  reportArrival,
+  reportNotArrived,
   reportOtherSide,
   resumeGuidance,
 } from '../../../features/guidance/thunks';
@@ -31,7 +35,7 @@ import {
   repeatJourneyStatus,
   resumeJourney,
 } from '../../journey/thunks';
-import { selectIsJourneyResumable } from '../selectors';
+import { selectIsJourneyResumable, selectIsWalking } from '../selectors';
 import { selectVoiceSession } from '../slice';
 import {
   assertLocationAvailable,
@@ -125,6 +129,7 @@ export function resumeActivity(turn: Turn): Answer | null {
   const { dispatch, getState } = turn;
   if (!selectIsJourneyInProgress(getState()))
     return describeMissingJourney(turn);
+  dispatch(endQuietPeriod());
   if (!selectIsJourneyActive(getState())) dispatch(resumeJourney());
   else
     dispatch(
@@ -150,9 +155,7 @@ function runWalkControl(control: AppThunk, turn: Turn): Answer | null {
 
 /** "Hold on" at a question asks for time to reply, so it leaves guidance running. */
 function pauseActivity({ slots }: VoiceRequest, turn: Turn): Answer | null {
-  const isWalking =
-    selectIsJourneyActive(turn.getState()) &&
-    selectCurrentLeg(turn.getState())?.type === 'walk';
+  const isWalking = selectIsWalking(turn.getState());
   return slots.value === 'wait' &&
     (turn.dialogue.answer?.question || !isWalking)
     ? { text: turn.t('voice.waiting'), keepsQuestion: true }
@@ -225,6 +228,7 @@ async function describeLocation(
     (!selectIsOnline(getState()) && dispatch(describeNextInstruction()));
   return {
     title: t('voice.places.locationTitle'),
+    isReplayable: false,
     text: joinSentences([locationText, journeyText]),
   };
 }
@@ -237,10 +241,12 @@ export const journeyHandlers = {
     handle: (_request, turn) => runWalkControl(reportOtherSide(), turn),
   },
   arrived: {
-    handle: (_request, turn) =>
-      stopActivity({ intent: 'stop', slots: { value: 'journey' } }, turn),
+    handle: (_request, turn) => runWalkControl(reportArrival(), turn),
   },
-  not_arrived: { handle: (_request, turn) => describeNextStep(turn) },
+  not_arrived: {
+    handle: (_request, turn) =>
+      turn.dispatch(reportNotArrived()) ? null : describeNextStep(turn),
+  },
   how_far: { handle: describeRemainingDistance },
   whats_next: {
     slots: ['value'],
@@ -249,7 +255,13 @@ export const journeyHandlers = {
         ? { text: turn.t('voice.journey.cannotJudgeCrossing') }
         : describeNextStep(turn),
   },
-  describe_crossing: { handle: (_request, turn) => describeNextStep(turn) },
+  describe_crossing: {
+    handle: (_request, { dispatch, t }) => ({
+      text:
+        dispatch(describeNextCrossing()) ??
+        t('voice.journey.crossingNeedsWalk'),
+    }),
+  },
   describe_entrance: { handle: describeEntrance },
   describe_intersection: {
     handle: (_request, { t }) => ({

@@ -1,19 +1,31 @@
 import { getSpokenStopName } from '@shoreline/shared';
+import { listPossibleStops } from '../../../../domain/ride/questions';
 import { joinSentences } from '../../../../domain/speech/speechText';
 import { formatServiceName } from '../../../../domain/transit/formatDepartures';
+import { isRequestedLine } from '../../../../domain/voice/departures';
+import { createChoice } from '../../../../domain/voice/menuItems';
 import { filterByStopName } from '../../../../domain/voice/names';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { selectNextLeg } from '../../../features/journey/slice';
+import { selectRideQuestion } from '../../../features/ride/slice';
 import {
+  answerRideQuestion,
   describeRide,
   followNextDeparture,
+  reportCurrentStop,
   reportGotOff,
   reportLaterVehicle,
   reportNotOnBoard,
   reportOnBoard,
+  reportOtherVehicle,
 } from '../../../features/ride/thunks';
 import type { AppThunk } from '../../../types';
-import { selectRidePosition, type RidePosition } from '../selectors';
+import {
+  selectCorrectableRide,
+  selectRidePosition,
+  selectRideQuestionAnswer,
+  type RidePosition,
+} from '../selectors';
 import type { HandleRequest, IntentHandlers, Turn } from '../turn';
 import { describeLaterDeparture } from './departures';
 import { followDeparture } from './followDeparture';
@@ -21,38 +33,98 @@ import { followDeparture } from './followDeparture';
 /** A stop name can fit many calls of a bus route, such as every stop on one street. */
 const MAX_COUNTED_CALL_COUNT = 3;
 
-function withRide(
-  handleRide: (
-    ride: RidePosition,
-    request: VoiceRequest,
-    turn: Turn
-  ) => Answer | null
-): HandleRequest {
-  return (request, turn) => {
-    const { format, getState, t } = turn;
-    const ride = selectRidePosition(getState());
-    if (ride) return handleRide(ride, request, turn);
-    const leg = selectNextLeg(getState());
-    return {
-      failure: 'unavailable',
-      text:
-        leg?.type === 'ride'
-          ? t('voice.transit.rideNotStarted', {
-              service: formatServiceName(leg.trip, format),
-            })
-          : t('voice.transit.noRide'),
-    };
+function describeMissingRide({ format, getState, t }: Turn): Answer {
+  const leg = selectNextLeg(getState());
+  return {
+    failure: 'unavailable',
+    text:
+      leg?.type === 'ride'
+        ? t('voice.transit.rideNotStarted', {
+            service: formatServiceName(leg.trip, format),
+          })
+        : t('voice.transit.noRide'),
   };
 }
 
-/** The thunk that `createControl` returns speaks its own outcome. */
-function createRideControl(
-  createControl: () => AppThunk<unknown>
+function withRide(
+  describePosition: (
+    ride: RidePosition,
+    request: VoiceRequest,
+    turn: Turn
+  ) => Answer
 ): HandleRequest {
-  return withRide((_ride, _request, { dispatch }) => {
-    dispatch(createControl());
-    return null;
-  });
+  return (request, turn) => {
+    const ride = selectRidePosition(turn.getState());
+    if (!ride) return describeMissingRide(turn);
+    // The position is unknown until the ride's question is answered.
+    return (
+      selectRideQuestionAnswer(turn.getState(), turn.t) ??
+      describePosition(ride, request, turn)
+    );
+  };
+}
+
+/** `report` speaks its own outcome. */
+function sendReport(report: AppThunk<unknown>, turn: Turn): Answer | null {
+  if (!selectCorrectableRide(turn.getState())) return describeMissingRide(turn);
+  turn.dispatch(report);
+  return null;
+}
+
+/** "I'm on the 6" can confirm the followed line, answer the ride's question, or name another line. */
+function reportBoarding({ slots }: VoiceRequest, turn: Turn): Answer | null {
+  const { format, getState, t } = turn;
+  const ride = selectCorrectableRide(getState());
+  if (!slots.line || !ride) return sendReport(reportOnBoard(), turn);
+
+  const matches = (selectRideQuestion(getState(), t)?.choices ?? []).filter(
+    ({ line }) => line && isRequestedLine(line, slots)
+  );
+  if (matches.length > 1) return selectRideQuestionAnswer(getState(), t);
+  if (matches.length === 1)
+    return sendReport(answerRideQuestion(matches[0].answer), turn);
+  if (isRequestedLine(ride.trip, slots))
+    return sendReport(reportOnBoard(), turn);
+  return {
+    text: t('voice.transit.otherLine', {
+      line: slots.line,
+      service: formatServiceName(ride.trip, format),
+    }),
+    question: {
+      text: t('voice.transit.confirmLookup'),
+      confirmation: { intent: 'later_vehicle', slots: {} },
+    },
+  };
+}
+
+function reportStop(
+  { slots: { stop } }: VoiceRequest,
+  turn: Turn
+): Answer | null {
+  const { format, getState, t } = turn;
+  const ride = selectCorrectableRide(getState());
+  if (!ride) return describeMissingRide(turn);
+  const calls = listPossibleStops(ride);
+  const matches = filterByStopName(calls, stop ?? '', ({ name }) => name);
+  if (matches.length === 1)
+    return sendReport(reportCurrentStop(matches[0].stopSequence), turn);
+  return {
+    text:
+      stop && matches.length === 0
+        ? t('voice.transit.notServed', {
+            name: stop,
+            service: formatServiceName(ride.trip, format),
+          })
+        : '',
+    choices: (matches.length > 0 ? matches : calls).map(call =>
+      createChoice(getSpokenStopName(call), {
+        intent: 'choose',
+        slots: {},
+        rideReport: { type: 'stopReported', stopSequence: call.stopSequence },
+      })
+    ),
+    question: { text: t('ride.question.exitStop.title') },
+  };
 }
 
 function markEstimate(
@@ -138,15 +210,24 @@ export const rideHandlers = {
     handle: withRide(describeStops),
   },
   describe_ride: { handle: withRide(describeFollowedService) },
-  on_board: { handle: createRideControl(reportOnBoard) },
-  not_on_board: { handle: createRideControl(reportNotOnBoard) },
-  at_stop: { handle: withRide(describeStops) },
-  later_vehicle: { handle: createRideControl(reportLaterVehicle) },
-  got_off: { handle: createRideControl(reportGotOff) },
+  on_board: { slots: ['line', 'mode'], handle: reportBoarding },
+  not_on_board: {
+    handle: (_request, turn) => sendReport(reportNotOnBoard(), turn),
+  },
+  at_stop: { slots: ['stop'], handle: reportStop },
+  later_vehicle: {
+    slots: ['value'],
+    handle: ({ slots }, turn) =>
+      sendReport(
+        slots.value === 'later' ? reportLaterVehicle() : reportOtherVehicle(),
+        turn
+      ),
+  },
+  got_off: { handle: (_request, turn) => sendReport(reportGotOff(), turn) },
   missed_ride: {
-    handle: (request, turn) =>
+    handle: (_request, turn) =>
       selectRidePosition(turn.getState())
-        ? createRideControl(followNextDeparture)(request, turn)
+        ? sendReport(followNextDeparture(), turn)
         : describeLaterDeparture(turn),
   },
 } satisfies IntentHandlers;

@@ -16,6 +16,7 @@ import {
   selectIsJourneyInProgress,
   selectJourney,
 } from '../../../features/journey/slice';
+import { answerRideQuestion } from '../../../features/ride/thunks';
 import { readRouteSteps } from '../../../features/routeOptions/readAloud';
 import {
   selectRouteOptions,
@@ -104,9 +105,12 @@ function requireCurrentRoutes(handleRequest: HandleRequest): HandleRequest {
   };
 }
 
-/** A reply that selects exactly one of the offered choices never arrives here. */
 const chooseOption: HandleRequest = (request, turn) => {
   const { answer } = turn.dialogue;
+  if (request.rideReport) {
+    turn.dispatch(answerRideQuestion(request.rideReport));
+    return null;
+  }
   if (request.choices)
     return {
       text: '',
