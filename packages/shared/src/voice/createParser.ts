@@ -46,11 +46,9 @@ export function createParser(language: Language) {
 
   function splitText(text: string) {
     const tokens = text.split(/\s+/);
-    const groups = tokens.map(language.splitToken);
-    const tokenIndices = groups.flatMap((group, index) =>
-      group.map(() => index)
-    );
-    return { tokens, tokenIndices, words: groups.flat() };
+    const runs = tokens.map(language.splitToken);
+    const tokenIndices = runs.flatMap((run, index) => run.map(() => index));
+    return { tokens, tokenIndices, words: runs.flat() };
   }
 
   return (rootName: string, transcript: string, knownNames: string[] = []) => {
