@@ -68,6 +68,8 @@ function getDepartureEntry(ride: WaitingRide, context: RideContext) {
 const announceIntroduction: Announcer<RideState> = (ride, context) => {
   const { pendingIntroduction } = ride.log;
   if (!pendingIntroduction) return null;
+  const isRedundant =
+    pendingIntroduction === 'summary' && isOnBoard(ride) && isCounting(ride) && ride.stage !== ride.log.progress?.stage;
   const waitingLog = isWaiting(ride) && {
     departure: getDepartureEntry(ride, context),
     disruption: ride.disruption,
@@ -82,7 +84,7 @@ const announceIntroduction: Announcer<RideState> = (ride, context) => {
       isWaiting(ride) && ride.disruption !== (ride.log.disruption ?? null)
         ? 'warning'
         : 'speech',
-    text: formatIntroduction(ride, pendingIntroduction, context),
+    text: isRedundant ? '' : formatIntroduction(ride, pendingIntroduction, context),
     log: { pendingIntroduction: null, ...waitingLog },
   };
 };

@@ -16,7 +16,7 @@ import {
   isSameStop,
   listAlightingCalls,
 } from './selectors';
-import { listCountedCalls } from './stages';
+import { isLineKnown, listCountedCalls } from './stages';
 import type { OnboardRide, RideBase, RideWarning } from './types';
 
 /** A station's exit can be nearer to another station than to its own platform. */
@@ -104,7 +104,7 @@ function applyPassedStop(
   const mayHaveAlighted =
     motion?.mode === 'slow' &&
     isNearDestination(ride, motion, motion.modeStart);
-  if (!isPast || mayHaveAlighted) return ride;
+  if (!isPast || mayHaveAlighted || ride.diversion?.alternative === null) return ride;
   const isMoving = isRiding(motion);
   const [alternative] = listAlightingCalls(
     trip,
@@ -112,6 +112,8 @@ function applyPassedStop(
       ? position.maxOffsetM
       : Math.max(endM, position.minOffsetM - getStopRadiusM(trip))
   );
+  if (ride.diversion?.alternative && !isLineKnown(ride))
+    return divertRide(ride, 'mayHavePassed', alternative);
   if (isMoving || position.source === 'user')
     return divertRide(ride, 'passed', alternative);
   const isWithinWalk = position.minOffsetM - endM <= STATION_EXIT_RADIUS_M;

@@ -62,7 +62,8 @@ function recordFix(
     motion,
     ride.observation?.source === 'gps'
       ? ride.observation
-      : observeCall(getBoardingCall(ride), 'schedule', 0)
+      : observeCall(getBoardingCall(ride), 'schedule', 0),
+    ride.position.offsetM
   );
   if (!observation) return ride;
   if (!isBoardingAssumed(ride)) return { ...ride, observation };

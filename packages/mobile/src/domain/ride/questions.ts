@@ -85,7 +85,7 @@ export function getRideQuestion(
       title: t('ride.question.alighting.title'),
       spokenText: t('ride.question.alighting.spoken'),
       choices: [
-        createChoice(t('ride.screen.gotOffDialog.confirm'), {
+        createChoice(t('ride.screen.gotOff'), {
           type: 'alightingReported',
         }),
         createChoice(t('ride.screen.gotOffDialog.cancel'), {

@@ -53,8 +53,11 @@ function reportBoarding(ride: RideState, time: EventTime): RideState {
   if (isWaiting(ride))
     return boardAt(ride, atStop, 'boardingReported', 'reported', time);
   if (!isOnBoard(ride)) {
-    const offsetM = getRideOffsetM(ride);
-    const atExit = observeCall({ offsetM }, 'schedule', time.nowMs);
+    // The report says nothing about where the vehicle is.
+    const atExit = {
+      ...observeCall({ offsetM: getRideOffsetM(ride) }, 'user', time.nowMs),
+      errorM: ride.trip.calls[ride.trip.calls.length - 1].offsetM,
+    };
     return boardAt(ride, atExit, 'boardingReported', null, time);
   }
   if (isBoardingAssumed(ride))

@@ -81,13 +81,19 @@ export function getNextStage(ride: OnboardRide): number {
   const isContradicted =
     position.source !== 'schedule' &&
     getStageAtOffset(ride, position.offsetM + 2 * position.errorM) > stage;
-  const mayHaveAlighted = mayBeOnFoot(ride) && likelyStage <= APPROACH_STAGE;
+  const mayHaveAlighted = position.source === 'gps' && !isRiding(ride.motion) && likelyStage <= APPROACH_STAGE;
   return isContradicted && !mayHaveAlighted ? likelyStage : stage;
+}
+
+/** The lookup compares the stops up to the destination. After it, a line can branch. */
+export function isLineKnown(ride: OnboardRide): boolean {
+  const { question, lookupReason, diversion, tripMatch } = ride;
+  return !question && !lookupReason && (!diversion || tripMatch === 'confirmed');
 }
 
 /** Returns true when the statement of the stage holds at every offset within the position's bounds. */
 export function isStageCertain(ride: OnboardRide): boolean {
-  if (ride.question || ride.lookupReason || mayBeOnFoot(ride)) return false;
+  if (!isLineKnown(ride) || mayBeOnFoot(ride)) return false;
   const { trip, stage, position } = ride;
   const { minOffsetM, maxOffsetM } = position;
   const previous = getStopZone(trip, getPreviousCallIndex(ride, stage));

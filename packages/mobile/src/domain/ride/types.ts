@@ -76,7 +76,7 @@ export type Introduction =
   | 'stopReported'
   | 'resumed';
 
-/** What the user has been told. Only announcements.ts reads it. */
+/** What the user has been told. */
 export interface SpeechLog {
   pendingIntroduction: Introduction | null;
   /** Until this time, speech waits for a poll or a lookup. */

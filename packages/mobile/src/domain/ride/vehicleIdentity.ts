@@ -85,9 +85,9 @@ function fitCandidate(
   };
 }
 
-/** A trip without realtime data can be late, unless a live trip already explains the boarding. */
-function listPlausibleFits(fits: Fit[]): Fit[] {
-  const hasLiveFit = fits.some(fit => fit.isLive && fit.isClose);
+/** A trip without realtime data can be late. It is ruled out only when GPS places the user at a live trip. */
+function listPlausibleFits({ observation }: OnboardRide, fits: Fit[]): Fit[] {
+  const hasLiveFit = observation?.source === 'gps' && fits.some(fit => fit.isLive && fit.isClose);
   return fits.filter(
     ({ isLive, isClose, lagMs }) =>
       isClose ||
@@ -151,18 +151,16 @@ function toOwnCandidate(ride: OnboardRide): VehicleCandidate {
 
 /** Returns the trips with other stops that the user can be on. */
 function listCompetingFits(
-  { lookupReason }: OnboardRide,
+  ride: OnboardRide,
   fits: Fit[],
   bestFit: Fit
 ): Fit[] {
+  const { lookupReason } = ride;
   if (lookupReason === 'other') return fits;
-  // The user has named the line, and a trip of it fits.
-  if (
-    lookupReason === 'later' ||
-    (lookupReason === 'reported' && bestFit.isClose)
-  )
-    return [];
-  return listPlausibleFits(fits).filter(fit => !fit.hasSameStops);
+  if (lookupReason === 'later') return [];
+  // When the user has named the line and a trip of it fits, only an equally close trip competes.
+  const needsCloseFit = lookupReason === 'reported' && bestFit.isClose;
+  return listPlausibleFits(ride, fits).filter(fit => !fit.hasSameStops && (fit.isClose || !needsCloseFit));
 }
 
 /** Applies the result of the lookup. `candidates` is empty when the lookup failed. */
@@ -179,7 +177,7 @@ export function identifyVehicle(
   const fits = candidates
     .map(candidate => fitCandidate(ride, candidate, time))
     .sort((first, second) => Math.abs(first.lagMs) - Math.abs(second.lagMs));
-  const sameFits = listPlausibleFits(fits).filter(fit => fit.hasSameStops);
+  const sameFits = listPlausibleFits(ride, fits).filter(fit => fit.hasSameStops);
   const bestFit =
     sameFits.find(fit => fit.isClose && fit.trip.line === ride.trip.line) ??
     fitCandidate(ride, toOwnCandidate(ride), time);

@@ -127,7 +127,7 @@ export const ride = {
     },
     vehicleLeft: {
       title: '{{lineName}} has left {{stopName}}',
-      message: 'If you are still on board, get off at the next stop.',
+      message: 'If you are still on board, ask which stop is next.',
     },
     cancelled: {
       title: 'This trip is now listed as cancelled',

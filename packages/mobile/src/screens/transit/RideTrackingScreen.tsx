@@ -26,29 +26,28 @@ function RideContent({ ride }: { ride: RideState }) {
   const map = useRideMap(ride);
   const question = getRideQuestion(ride, format);
   const isDisrupted = isWaiting(ride) && ride.disruption !== null;
-  // A list of choices takes the space of the map and the timeline.
-  const hasChoices = question !== null || isDisrupted;
-  const timeline = !hasChoices && (
-    <RideTimeline ride={ride} context={context} />
+  const details = isDisrupted ? (
+    <NextDepartureOffer ride={ride} context={context} />
+  ) : (
+    !question && <RideTimeline ride={ride} context={context} />
   );
 
   return (
     <HeroScreen
       heroHeader={<RideHeader ride={ride} context={context} />}
       hero={<RidePanel ride={ride} context={context} />}
-      map={hasChoices ? undefined : map}
+      map={question?.type === 'exitStop' ? undefined : map}
       pinnedAction={<MainRideButton />}
       footer={
         <>
-          {!isLargeText && timeline}
+          {!isLargeText && details}
           <RideControls ride={ride} />
         </>
       }
     >
       {question && <RideQuestionChoices question={question} />}
-      {isDisrupted && <NextDepartureOffer ride={ride} context={context} />}
       <RideBanner ride={ride} />
-      {isLargeText && timeline}
+      {isLargeText && details}
       {ride.status !== 'arrived' && (
         <ServiceAlerts alerts={sortServiceAlerts(ride, ride.trip.alerts)} />
       )}

@@ -167,7 +167,7 @@ describe('boarding', () => {
     expect(replay.listSpeech(/./, 460)).toEqual([
       'Following Bus 6 to Central.',
       'Bus 6 will not stop at Dock. Your stop is now Pier, the nearest one.',
-      '3 stops to go. Next is Birch.',
+      'Estimate: 3 stops to go. Next is Birch.',
     ]);
   });
 

@@ -28,7 +28,10 @@ function getMedian(values: number[]): number {
   ];
 }
 
-/** The median velocity ignores a position jump. `residualM` is the largest step that it does not explain. */
+/**
+ * The median velocity ignores a position jump. The mean replaces it when the phone has been carried
+ * during a gap in the fixes. `residualM` is the largest step that the velocity does not explain.
+ */
 function fitVelocity(fixes: LocationFix[]) {
   const projection = createPlaneProjection(fixes[0]);
   const points = fixes.map(fix => projectCoordinates(projection, fix));
@@ -38,8 +41,18 @@ function fitVelocity(fixes: LocationFix[]) {
     durationSec:
       (fixes[index + 1].timestampMs - fixes[index].timestampMs) / 1000,
   }));
-  const eastMps = getMedian(steps.map(step => step.eastM / step.durationSec));
-  const northMps = getMedian(steps.map(step => step.northM / step.durationSec));
+  const windowSec = steps.reduce((sum, step) => sum + step.durationSec, 0);
+  const end = points[points.length - 1];
+  const median = {
+    eastMps: getMedian(steps.map(step => step.eastM / step.durationSec)),
+    northMps: getMedian(steps.map(step => step.northM / step.durationSec)),
+  };
+  const wasCarried =
+    Math.hypot(median.eastMps, median.northMps) < MIN_RIDING_SPEED_MPS &&
+    Math.hypot(end.eastM, end.northM) > MIN_RIDING_SPEED_MPS * windowSec + MAX_FIX_ACCURACY_M;
+  const { eastMps, northMps } = wasCarried
+    ? { eastMps: end.eastM / windowSec, northMps: end.northM / windowSec }
+    : median;
   const residualsM = steps.map(({ eastM, northM, durationSec }) =>
     Math.hypot(eastM - eastMps * durationSec, northM - northMps * durationSec)
   );

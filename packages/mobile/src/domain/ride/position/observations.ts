@@ -150,13 +150,14 @@ export function hasSurfaced(motion: Motion): boolean {
 export function observeFix(
   trip: RideTrip,
   motion: Motion,
-  previous: Observation
+  previous: Observation,
+  expectedOffsetM = previous.offsetM
 ): Observation | null {
   const { fix, mode, speedMps, bearingDeg } = motion;
   const bounds = getOffsetBounds(previous, trip.mode, fix.timestampMs);
   const match = matchToShape(trip.shape, fix, {
     toleranceM: hasSurfaced(motion) ? STATION_EXIT_RADIUS_M : LINE_TOLERANCE_M,
-    expectedOffsetM: previous.offsetM,
+    expectedOffsetM,
     minOffsetM: bounds.minOffsetM - LINE_TOLERANCE_M,
     maxOffsetM:
       previous.source === 'gps'

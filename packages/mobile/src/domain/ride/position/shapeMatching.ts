@@ -101,12 +101,14 @@ export function matchToShape(
       (isOpposite ? OPPOSITE_DIRECTION_COST_M : 0) +
       COST_PER_METER_FROM_EXPECTED *
         Math.abs(offsetM - options.expectedOffsetM);
-    matches.push({ offsetM, distanceM, costM });
+    matches.push({ offsetM, distanceM, costM, isOpposite });
   }
   if (matches.length === 0) return null;
   const best = matches.reduce((first, second) =>
     second.costM < first.costM ? second : first
   );
+  // Travel against the line means that another pass of it can be the true one.
+  if (best.isOpposite) return { offsetM: best.offsetM, errorM: path.lengthM };
   const differencesM = matches
     .filter(({ costM }) => costM <= best.costM + AMBIGUOUS_COST_M)
     .map(({ offsetM }) => Math.abs(offsetM - best.offsetM));

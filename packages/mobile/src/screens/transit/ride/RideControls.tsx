@@ -55,7 +55,7 @@ export function RideControls({ ride }: { ride: RideState }) {
       <ButtonRow>
         {!isLargeText && <MainRideButton />}
         {isWaiting(ride) && <Button size="large" {...onBoardProps} />}
-        {isOnBoard(ride) && (
+        {isOnBoard(ride) && ride.question?.type !== 'alighting' && (
           <Button
             size="large"
             variant="secondary"

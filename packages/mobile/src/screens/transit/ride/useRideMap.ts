@@ -7,6 +7,7 @@ import {
   listShapePoints,
 } from '../../../domain/ride/position/shapeMatching';
 import {
+  getBoardingCall,
   getDestinationCall,
   getRideOffsetM,
   isOnBoard,
@@ -33,6 +34,8 @@ export function useRideMap(ride: RideState): MapContent {
     awaitedVehicle?.offsetM ?? getRideOffsetM(ride),
   ].map(offsetM => OFFSET_STEP_M * Math.round(offsetM / OFFSET_STEP_M));
 
+  const focusStartM = ride.status === 'arrived' ? getBoardingCall(ride).offsetM : userM - FOCUS_BEHIND_M;
+
   const geometry = useMemo(() => {
     const endM = Math.max(userM, destination.offsetM);
     const markers: MapMarker[] = [
@@ -57,11 +60,11 @@ export function useRideMap(ride: RideState): MapContent {
       markers,
       focusPoints: listShapePoints(
         shape,
-        userM - FOCUS_BEHIND_M,
+        focusStartM,
         Math.min(endM, userM + FOCUS_AHEAD_M)
       ),
     };
-  }, [calls, destination, hasVehicle, mode, shape, userM, vehicleM]);
+  }, [calls, destination, focusStartM, hasVehicle, mode, shape, userM, vehicleM]);
 
   const isOnLine = isOnBoard(ride) && ride.warning?.type !== 'offLine';
   return { ...geometry, userLocation: isOnLine ? null : fix, headingDeg: null };

@@ -107,7 +107,8 @@ export async function findVehicleCandidates(
     const departures = await fetchRunningDepartures(
       api,
       stopId,
-      boardedAtMs - MAX_UNREPORTED_DELAY_MS - MAX_CLOSE_LAG_MS
+      // A feed drops the delay of a call that its vehicle has left.
+      boardedAtMs - 2 * MAX_UNREPORTED_DELAY_MS
     );
     const candidates = limitCandidates(
       departures
