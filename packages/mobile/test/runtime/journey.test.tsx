@@ -1,5 +1,6 @@
 import type { RideLeg } from '@shoreline/shared';
-import type { RideState } from '../../src/domain/ride/types';
+import { listShapePoints } from '../../src/domain/ride/position/shapeMatching';
+import type { ArrivedRide, RideState } from '../../src/domain/ride/types';
 import {
   createRideLeg,
   listDestinationCalls,
@@ -21,7 +22,10 @@ import {
   selectRouteOptions,
   selectRoutes,
 } from '../../src/store/features/routeOptions/slice';
-import { startJourney } from '../../src/store/workflows/journey/thunks';
+import {
+  startJourney,
+  startRideJourney,
+} from '../../src/store/workflows/journey/thunks';
 import { openRoutesTo, setOnline } from '../navigateSteps';
 import { followJourney, getRideStage, RIDE_START_MS } from '../rideSteps';
 import { setUpTestApi, type TestApp } from '../testApp';
@@ -220,6 +224,27 @@ describe('leg transitions', () => {
     expect(selectGuidance(app.getState())?.route.origin).toEqual(
       app.platform.location.getPosition()
     );
+  });
+
+  it('resumes a finished ride-only journey on a locked phone, and keeps its location watch', async () => {
+    const app = await launchApp({ isRendered: false, nowMs: RIDE_START_MS });
+    const leg = await fetchRideLeg(
+      app,
+      'sample:alder-5th-east',
+      'Market Square'
+    );
+    await app.runAction(() => app.dispatch(startRideJourney(leg)));
+    app.platform.lifecycle.setVisible(false);
+    await travelToEnd(app);
+    const { trip, exit } = getRide(app) as ArrivedRide;
+
+    await app.walkPath(
+      listShapePoints(trip.shape, exit.offsetM, exit.offsetM + 200),
+      7
+    );
+
+    expect(selectJourneyStatus(app.getState())).toBe('active');
+    expect(app.platform.location.getMode()).toBe('navigation');
   });
 
   it('finds the trip that just left after "I took a later one"', async () => {

@@ -10,6 +10,7 @@ import {
   getSlowDurationMs,
   isRiding,
   isWalking,
+  MAX_WALKING_SPEED_MPS,
 } from './position/motion';
 import {
   hasSurfaced,
@@ -19,6 +20,7 @@ import {
   observeFix,
   STATION_EXIT_RADIUS_M,
 } from './position/observations';
+import { getShapePoint } from './position/shapeMatching';
 import { getStopRadiusM, getStopZone } from './position/stopZones';
 import type { Motion } from './position/types';
 import {
@@ -29,7 +31,12 @@ import {
   isOnBoard,
 } from './selectors';
 import { ARRIVAL_STAGE, getPreviousCallIndex } from './stages';
-import { enterAlighted, enterArrived, enterOnboard } from './transitions';
+import {
+  enterAlighted,
+  enterArrived,
+  enterOnboard,
+  REVISABLE_DURATION_MS,
+} from './transitions';
 import type {
   AlightedRide,
   ArrivedRide,
@@ -197,6 +204,22 @@ export function advanceAlighted(
   return motion ? finishAtFix(ride, motion, true, nowMs) : ride;
 }
 
+/** Returns true when GPS has returned further from the exit than the user can walk in `elapsedMs`. */
+function wasCarried(
+  { trip, exit }: ArrivedRide,
+  motion: Motion,
+  elapsedMs: number
+): boolean {
+  return (
+    hasSurfaced(motion) &&
+    getDistanceM(
+      motion.fix,
+      exit.fixPoint ?? getShapePoint(trip.shape, exit.offsetM)
+    ) >
+      STATION_EXIT_RADIUS_M + (MAX_WALKING_SPEED_MPS * elapsedMs) / 1000
+  );
+}
+
 /** Resumes the ride when the user travels on along its line. */
 export function advanceArrived(ride: ArrivedRide, time: EventTime): RideState {
   const { trip, exit, revisableUntilMs } = ride;
@@ -205,7 +228,12 @@ export function advanceArrived(ride: ArrivedRide, time: EventTime): RideState {
   const motion = getCurrentMotion(ride.motion, time.nowMs);
   const observation =
     motion &&
-    isRiding(motion) &&
+    (isRiding(motion) ||
+      wasCarried(
+        ride,
+        motion,
+        REVISABLE_DURATION_MS - (revisableUntilMs - time.nowMs)
+      )) &&
     observeFix(trip, motion, observeCall(exit, 'schedule', 0));
   if (
     !observation ||

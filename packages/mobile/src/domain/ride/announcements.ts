@@ -69,7 +69,10 @@ const announceIntroduction: Announcer<RideState> = (ride, context) => {
   const { pendingIntroduction } = ride.log;
   if (!pendingIntroduction) return null;
   const isRedundant =
-    pendingIntroduction === 'summary' && isOnBoard(ride) && isCounting(ride) && ride.stage !== ride.log.progress?.stage;
+    pendingIntroduction === 'summary' &&
+    isOnBoard(ride) &&
+    isCounting(ride) &&
+    ride.stage !== ride.log.progress?.stage;
   const waitingLog = isWaiting(ride) && {
     departure: getDepartureEntry(ride, context),
     disruption: ride.disruption,
@@ -84,7 +87,9 @@ const announceIntroduction: Announcer<RideState> = (ride, context) => {
       isWaiting(ride) && ride.disruption !== (ride.log.disruption ?? null)
         ? 'warning'
         : 'speech',
-    text: isRedundant ? '' : formatIntroduction(ride, pendingIntroduction, context),
+    text: isRedundant
+      ? ''
+      : formatIntroduction(ride, pendingIntroduction, context),
     log: { pendingIntroduction: null, ...waitingLog },
   };
 };

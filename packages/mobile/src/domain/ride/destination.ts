@@ -104,7 +104,8 @@ function applyPassedStop(
   const mayHaveAlighted =
     motion?.mode === 'slow' &&
     isNearDestination(ride, motion, motion.modeStart);
-  if (!isPast || mayHaveAlighted || ride.diversion?.alternative === null) return ride;
+  if (!isPast || mayHaveAlighted || ride.diversion?.alternative === null)
+    return ride;
   const isMoving = isRiding(motion);
   const [alternative] = listAlightingCalls(
     trip,
@@ -116,7 +117,10 @@ function applyPassedStop(
     return divertRide(ride, 'mayHavePassed', alternative);
   if (isMoving || position.source === 'user')
     return divertRide(ride, 'passed', alternative);
-  const isWithinWalk = position.minOffsetM - endM <= STATION_EXIT_RADIUS_M;
+  const isWithinWalk =
+    !motion ||
+    getDistanceM(motion.fix, getDestinationCall(ride)) <=
+      STATION_EXIT_RADIUS_M + motion.errorM;
   return divertRide(
     ride,
     isWithinWalk ? 'mayHavePassed' : 'passedUnobserved',

@@ -81,14 +81,19 @@ export function getNextStage(ride: OnboardRide): number {
   const isContradicted =
     position.source !== 'schedule' &&
     getStageAtOffset(ride, position.offsetM + 2 * position.errorM) > stage;
-  const mayHaveAlighted = position.source === 'gps' && !isRiding(ride.motion) && likelyStage <= APPROACH_STAGE;
+  const mayHaveAlighted =
+    position.source === 'gps' &&
+    !isRiding(ride.motion) &&
+    likelyStage <= APPROACH_STAGE;
   return isContradicted && !mayHaveAlighted ? likelyStage : stage;
 }
 
 /** The lookup compares the stops up to the destination. After it, a line can branch. */
 export function isLineKnown(ride: OnboardRide): boolean {
   const { question, lookupReason, diversion, tripMatch } = ride;
-  return !question && !lookupReason && (!diversion || tripMatch === 'confirmed');
+  return (
+    !question && !lookupReason && (!diversion || tripMatch === 'confirmed')
+  );
 }
 
 /** Returns true when the statement of the stage holds at every offset within the position's bounds. */

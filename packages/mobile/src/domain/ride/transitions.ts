@@ -26,7 +26,7 @@ export const RESPONSE_TIMEOUT_MS = 4000;
 const MIN_ENTRANCE_TO_PLATFORM_MS = 60_000;
 /** A ride that starts this long after its departure time can still be caught. */
 const READY_TOLERANCE_MS = 30_000;
-const REVISABLE_DURATION_MS = 5 * 60_000;
+export const REVISABLE_DURATION_MS = 5 * 60_000;
 
 /** Returns the fields that all statuses share, with a log that holds only `introduction` and the spoken alerts. */
 function createBase(

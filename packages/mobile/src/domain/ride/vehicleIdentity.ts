@@ -17,7 +17,7 @@ import { listCountedCalls } from './stages';
 import type { OnboardRide, VehicleCandidate } from './types';
 
 /** A trip that passes the user's position within this time of the user is a close fit. */
-export const MAX_CLOSE_LAG_MS = 90_000;
+const MAX_CLOSE_LAG_MS = 90_000;
 /** A trip without realtime data can be this late. */
 export const MAX_UNREPORTED_DELAY_MS = 10 * 60_000;
 
@@ -87,7 +87,9 @@ function fitCandidate(
 
 /** A trip without realtime data can be late. It is ruled out only when GPS places the user at a live trip. */
 function listPlausibleFits({ observation }: OnboardRide, fits: Fit[]): Fit[] {
-  const hasLiveFit = observation?.source === 'gps' && fits.some(fit => fit.isLive && fit.isClose);
+  const hasLiveFit =
+    observation?.source === 'gps' &&
+    fits.some(fit => fit.isLive && fit.isClose);
   return fits.filter(
     ({ isLive, isClose, lagMs }) =>
       isClose ||
@@ -98,9 +100,9 @@ function listPlausibleFits({ observation }: OnboardRide, fits: Fit[]): Fit[] {
 /** Keeps the first fit of each line and headsign. */
 function listServices(fits: Fit[]): Fit[] {
   return fits.filter(
-    fit =>
-      fit ===
-      fits.find(
+    (fit, index) =>
+      index ===
+      fits.findIndex(
         ({ trip }) =>
           trip.line === fit.trip.line && trip.headsign === fit.trip.headsign
       )
@@ -149,7 +151,7 @@ function toOwnCandidate(ride: OnboardRide): VehicleCandidate {
   };
 }
 
-/** Returns the trips with other stops that the user can be on. */
+/** Returns the trips with other stops that are plausible, or that fit better than `bestFit`. */
 function listCompetingFits(
   ride: OnboardRide,
   fits: Fit[],
@@ -160,7 +162,15 @@ function listCompetingFits(
   if (lookupReason === 'later') return [];
   // When the user has named the line and a trip of it fits, only an equally close trip competes.
   const needsCloseFit = lookupReason === 'reported' && bestFit.isClose;
-  return listPlausibleFits(ride, fits).filter(fit => !fit.hasSameStops && (fit.isClose || !needsCloseFit));
+  const plausibleFits = needsCloseFit
+    ? fits.filter(fit => fit.isClose)
+    : listPlausibleFits(ride, fits);
+  return fits.filter(
+    fit =>
+      !fit.hasSameStops &&
+      (plausibleFits.includes(fit) ||
+        Math.abs(fit.lagMs) < Math.abs(bestFit.lagMs))
+  );
 }
 
 /** Applies the result of the lookup. `candidates` is empty when the lookup failed. */
@@ -177,7 +187,9 @@ export function identifyVehicle(
   const fits = candidates
     .map(candidate => fitCandidate(ride, candidate, time))
     .sort((first, second) => Math.abs(first.lagMs) - Math.abs(second.lagMs));
-  const sameFits = listPlausibleFits(ride, fits).filter(fit => fit.hasSameStops);
+  const sameFits = listPlausibleFits(ride, fits).filter(
+    fit => fit.hasSameStops
+  );
   const bestFit =
     sameFits.find(fit => fit.isClose && fit.trip.line === ride.trip.line) ??
     fitCandidate(ride, toOwnCandidate(ride), time);
@@ -185,7 +197,7 @@ export function identifyVehicle(
   const competingFits = listCompetingFits(pendingRide, fits, bestFit);
   const isUnexplained =
     pendingRide.lookupReason === 'detected' &&
-    candidates.length === 0 &&
+    sameFits.length === 0 &&
     !bestFit.isClose;
   const needsQuestion =
     listServices([bestFit, ...competingFits]).length > 1 || isUnexplained;

@@ -168,7 +168,7 @@ export function formatWaitingStatement(
     }),
     formatDropOffNotice(destination, format),
     // Inside a station, GPS cannot detect the boarding.
-    (plan.entranceName || trip.mode === 'subway') &&
+    (plan.entranceName || trip.mode === 'subway' || !ride.motion) &&
       t('ride.speech.reportBoarding'),
   ]);
 }

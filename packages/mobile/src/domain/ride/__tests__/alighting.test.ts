@@ -88,6 +88,16 @@ describe('a missed stop', () => {
     expect(replay.countEffects('reportResumption')).toBe(1);
   });
 
+  it('resumes a finished ride when GPS returns at a later stop', () => {
+    const replay = new RideReplay({
+      run: extendDwell(createStraightRun(), 4, 50),
+      exitIndex: 5,
+      hasGps: timeSec => timeSec < 568 || timeSec > 655,
+    });
+
+    expect(replay.advanceTo(670).countEffects('reportResumption')).toBe(1);
+  });
+
   it('does not resume a ride that finished over 5 minutes ago', () => {
     const replay = new RideReplay({
       run: extendDwell(createStraightRun(), 4, 400),

@@ -133,7 +133,7 @@ describe('a disruption', () => {
 
 describe('boarding', () => {
   const otherTrip = {
-    ...editCall(createTrip(createStraightRun(), { delaySec: 200 }), 'Dock', {
+    ...editCall(createLateTrip(300), 'Dock', {
       stopId: 'Pier',
       name: 'Pier',
     }),
@@ -179,6 +179,16 @@ describe('boarding', () => {
 
     expect(
       replay.advanceTo(460).listSpeech(/^Are you on Bus 14 to Central\?/)
+    ).toHaveLength(1);
+  });
+
+  it('lists each line once after "I’m on another one"', () => {
+    const replay = new RideReplay({ otherTrips: [otherTrip] }).advanceTo(210);
+
+    replay.sendEvent({ type: 'otherVehicleReported' });
+
+    expect(
+      replay.listSpeech(/^Are you on Bus 14 to Central, or Bus 6 to Central\?/)
     ).toHaveLength(1);
   });
 

@@ -49,7 +49,8 @@ function fitVelocity(fixes: LocationFix[]) {
   };
   const wasCarried =
     Math.hypot(median.eastMps, median.northMps) < MIN_RIDING_SPEED_MPS &&
-    Math.hypot(end.eastM, end.northM) > MIN_RIDING_SPEED_MPS * windowSec + MAX_FIX_ACCURACY_M;
+    Math.hypot(end.eastM, end.northM) >
+      MIN_RIDING_SPEED_MPS * windowSec + MAX_FIX_ACCURACY_M;
   const { eastMps, northMps } = wasCarried
     ? { eastMps: end.eastM / windowSec, northMps: end.northM / windowSec }
     : median;

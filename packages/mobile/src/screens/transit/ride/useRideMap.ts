@@ -34,7 +34,10 @@ export function useRideMap(ride: RideState): MapContent {
     awaitedVehicle?.offsetM ?? getRideOffsetM(ride),
   ].map(offsetM => OFFSET_STEP_M * Math.round(offsetM / OFFSET_STEP_M));
 
-  const focusStartM = ride.status === 'arrived' ? getBoardingCall(ride).offsetM : userM - FOCUS_BEHIND_M;
+  const focusStartM =
+    ride.status === 'arrived'
+      ? getBoardingCall(ride).offsetM
+      : userM - FOCUS_BEHIND_M;
 
   const geometry = useMemo(() => {
     const endM = Math.max(userM, destination.offsetM);
@@ -64,7 +67,16 @@ export function useRideMap(ride: RideState): MapContent {
         Math.min(endM, userM + FOCUS_AHEAD_M)
       ),
     };
-  }, [calls, destination, focusStartM, hasVehicle, mode, shape, userM, vehicleM]);
+  }, [
+    calls,
+    destination,
+    focusStartM,
+    hasVehicle,
+    mode,
+    shape,
+    userM,
+    vehicleM,
+  ]);
 
   const isOnLine = isOnBoard(ride) && ride.warning?.type !== 'offLine';
   return { ...geometry, userLocation: isOnLine ? null : fix, headingDeg: null };

@@ -15,10 +15,7 @@ import type {
   RideState,
   VehicleCandidate,
 } from '../../../domain/ride/types';
-import {
-  MAX_CLOSE_LAG_MS,
-  MAX_UNREPORTED_DELAY_MS,
-} from '../../../domain/ride/vehicleIdentity';
+import { MAX_UNREPORTED_DELAY_MS } from '../../../domain/ride/vehicleIdentity';
 import { findRideLeg } from '../../../domain/transit/tripCalls';
 import { RequestError } from '../../../services/RequestError';
 
@@ -99,8 +96,6 @@ export async function findVehicleCandidates(
 ): Promise<VehicleCandidate[]> {
   const { stopId, departureMs } = getBoardingCall(ride);
   const boardedAtMs = departureMs + ride.position.delayMs;
-  const maxEarlinessMs =
-    ride.lookupReason === 'other' ? MAX_UNREPORTED_DELAY_MS : MAX_CLOSE_LAG_MS;
   const getLagMs = ({ expectedAt }: Departure) =>
     boardedAtMs - Date.parse(expectedAt);
   try {
@@ -112,7 +107,7 @@ export async function findVehicleCandidates(
     );
     const candidates = limitCandidates(
       departures
-        .filter(departure => getLagMs(departure) >= -maxEarlinessMs)
+        .filter(departure => getLagMs(departure) >= -MAX_UNREPORTED_DELAY_MS)
         .sort(
           (first, second) =>
             Math.abs(getLagMs(first)) - Math.abs(getLagMs(second))

@@ -14,7 +14,10 @@ import {
 } from '../../features/cane/slice';
 import { selectIsExploreEnabled } from '../../features/explore/slice';
 import { selectIsJourneyActive } from '../../features/journey/slice';
-import { selectIsRideRevisable } from '../../features/ride/slice';
+import {
+  selectActiveRide,
+  selectIsRideRevisable,
+} from '../../features/ride/slice';
 import type { RootState } from '../../types';
 import { selectIsVoiceOpen } from '../voice/slice';
 
@@ -23,6 +26,8 @@ function selectIsTracking(state: RootState): boolean {
   return (
     selectIsJourneyActive(state) ||
     selectIsRideRevisable(state) ||
+    // A ride resumes before its journey does, and a locked phone cannot restart a stopped watch.
+    selectActiveRide(state) !== null ||
     selectIsExploreEnabled(state)
   );
 }
