@@ -130,7 +130,7 @@ export function reduceGuidance(
     headingDeg,
     hasLocationPermission,
     speech,
-    format: getWalkFormat(state, event.format),
+    format: { ...getWalkFormat(state, event.format), speechRate: speech.rate },
   };
 
   applyEvent(update, event);

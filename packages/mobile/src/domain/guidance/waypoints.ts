@@ -15,7 +15,9 @@ const MAX_TURN_HAZARD_GAP_M = 6;
 /** The same for a crossing that the turn names. Announced separately, it would sound like a second crossing. */
 const MAX_NAMED_CROSSING_GAP_M = 12;
 /** A shorter gap leaves no time for a description, so the waypoints on both sides of it form a group. */
-const MIN_GROUP_GAP_M = { atHazard: 25, elsewhere: 12 };
+const MIN_GROUP_GAP_M = 12;
+/** The further gap that is needed beside a hazard, at speech rate 1. */
+const HAZARD_DESCRIPTION_M = 13;
 
 type Subject =
   { step: Step; feature: Feature | null } | { step: null; feature: Feature };
@@ -118,8 +120,10 @@ export function isTurn(
 /** Returns the waypoint at `startIndex` and the rest of its group. */
 export function listGroupWaypoints(
   route: WalkingRoute,
-  startIndex: number
+  startIndex: number,
+ speechRate = 1
 ): Waypoint[] {
+ const hazardGapM = MIN_GROUP_GAP_M + HAZARD_DESCRIPTION_M / Math.min(1, speechRate);
   const waypoints = getWaypoints(route);
   const group = [waypoints[startIndex]];
   for (const waypoint of waypoints.slice(startIndex + 1)) {
@@ -127,10 +131,10 @@ export function listGroupWaypoints(
     const isNearCrossing =
       previousCrossing !== null &&
       offsetM - getFeatureEndOffsetM(previousCrossing) <
-        MIN_GROUP_GAP_M.atHazard;
+        hazardGapM;
     const gapM = offsetM - waypoints[index - 1].endOffsetM;
     const minGapM =
-      MIN_GROUP_GAP_M[isHazard(waypoint.feature) ? 'atHazard' : 'elsewhere'];
+      isHazard(waypoint.feature) ? hazardGapM : MIN_GROUP_GAP_M;
     if (!isNearCrossing && gapM >= minGapM) break;
     group.push(waypoint);
   }

@@ -38,9 +38,9 @@ export function getSpeechDistanceM(
 export function listSpokenWaypoints(
   position: RoutePosition,
   startIndex: number,
-  { verbosity }: WalkFormat
+  { verbosity, speechRate }: WalkFormat
 ): Waypoint[] {
-  return listGroupWaypoints(position.route, startIndex).flatMap(waypoint => {
+  return listGroupWaypoints(position.route, startIndex, speechRate).flatMap(waypoint => {
     const { step, feature } = waypoint;
     if (step && !isTurnPassed(step, position)) return waypoint;
     return feature && isFeatureSpoken(feature, verbosity)
