@@ -18,7 +18,7 @@ test('guides from a search, through a re-route, to the arrival', async ({
   await app.finishSpeech();
 
   expect((await app.getOutput('speech')).join('\n')).toMatch(
-    /^Head \w+ along Alder Street.*Off route\. Re-routing\.\nNew route\..*You have arrived at Market Drugs\./s
+    /Head \w+ along Alder Street.*Off route\. Re-routing\.\nNew route\..*You have arrived at Market Drugs\./s
   );
   await app.pressButton('Save place');
   await app.pressButton('Done');

@@ -121,20 +121,19 @@ export function isTurn(
 export function listGroupWaypoints(
   route: WalkingRoute,
   startIndex: number,
- speechRate = 1
+  speechRate = 1
 ): Waypoint[] {
- const hazardGapM = MIN_GROUP_GAP_M + HAZARD_DESCRIPTION_M / Math.min(1, speechRate);
+  const hazardGapM =
+    MIN_GROUP_GAP_M + HAZARD_DESCRIPTION_M / Math.min(1, speechRate);
   const waypoints = getWaypoints(route);
   const group = [waypoints[startIndex]];
   for (const waypoint of waypoints.slice(startIndex + 1)) {
     const { index, offsetM, previousCrossing } = waypoint;
     const isNearCrossing =
       previousCrossing !== null &&
-      offsetM - getFeatureEndOffsetM(previousCrossing) <
-        hazardGapM;
+      offsetM - getFeatureEndOffsetM(previousCrossing) < hazardGapM;
     const gapM = offsetM - waypoints[index - 1].endOffsetM;
-    const minGapM =
-      isHazard(waypoint.feature) ? hazardGapM : MIN_GROUP_GAP_M;
+    const minGapM = isHazard(waypoint.feature) ? hazardGapM : MIN_GROUP_GAP_M;
     if (!isNearCrossing && gapM >= minGapM) break;
     group.push(waypoint);
   }

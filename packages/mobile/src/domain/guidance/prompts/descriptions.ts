@@ -40,13 +40,15 @@ export function listSpokenWaypoints(
   startIndex: number,
   { verbosity, speechRate }: WalkFormat
 ): Waypoint[] {
-  return listGroupWaypoints(position.route, startIndex, speechRate).flatMap(waypoint => {
-    const { step, feature } = waypoint;
-    if (step && !isTurnPassed(step, position)) return waypoint;
-    return feature && isFeatureSpoken(feature, verbosity)
-      ? { ...waypoint, step: null, feature, offsetM: feature.offsetM }
-      : [];
-  });
+  return listGroupWaypoints(position.route, startIndex, speechRate).flatMap(
+    waypoint => {
+      const { step, feature } = waypoint;
+      if (step && !isTurnPassed(step, position)) return waypoint;
+      return feature && isFeatureSpoken(feature, verbosity)
+        ? { ...waypoint, step: null, feature, offsetM: feature.offsetM }
+        : [];
+    }
+  );
 }
 
 export function describeWaypoints(

@@ -140,7 +140,8 @@ export function recordDescription(
   const { state } = update;
   const { index, offsetM } = waypoint;
   const endOffsetM = state.progressM + getSpeechDistanceM(update, prompts);
-  const describedCount = index + listGroupWaypoints(state.route, index, update.speech.rate).length;
+  const describedCount =
+    index + listGroupWaypoints(state.route, index, update.speech.rate).length;
   const isBrief = getPromptFormat(update).verbosity === 'brief';
   const isNear = offsetM - endOffsetM < REMINDER_DISTANCE_M;
   const remindedIndexes = prompts
