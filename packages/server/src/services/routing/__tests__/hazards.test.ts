@@ -73,6 +73,12 @@ describe('hazards along the way', () => {
     }
   );
 
+  it('reports a gate between the end of the path and the destination', async () => {
+    const elements = { '0,100': { barrier: 'gate' } };
+
+    expect(await listWalkNotes(elements, '0,-90 0,110')).toEqual(['Gate.']);
+  });
+
   it('reports a flush curb where the path joins a road', async () => {
     const elements = { [EASTWARD]: MILL_LANE, '0,-10': { kerb: 'flush' } };
 

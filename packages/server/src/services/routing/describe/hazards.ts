@@ -2,6 +2,7 @@
 
 import {
   getOppositeSide,
+  getPlaneDistanceM,
   type CrossingFeature,
   type Feature,
 } from '@shoreline/shared';
@@ -9,6 +10,7 @@ import { getArmWay, getOppositeArm, isForwardArm } from '../graph/edges';
 import {
   countNodeArms,
   findThroughArm,
+  getNodePoint,
   listArmsBySide,
   listRoadArms,
   type StreetGraph,
@@ -27,6 +29,7 @@ import {
 
 /** Cycleways within this distance of a curb, or of one another, are crossed in one movement. */
 const MAX_CYCLEWAY_GAP_M = 6;
+const MAX_END_NODE_GAP_M = 0.1;
 
 /** A section continues over a gap of up to `maxGapM`, such as a road crossing. */
 interface SectionLimits {
@@ -212,20 +215,47 @@ function isSeparateFlushCurb(
   );
 }
 
-function createNodeFeatures(
+function createFlushCurbFeatures(
   path: WalkedPath,
   crossings: Crossing[]
 ): Feature[] {
+  return path.visits
+    .filter(visit => isSeparateFlushCurb(path.graph, visit, crossings))
+    .map(({ offsetM }) => ({
+      type: 'flush_curb',
+      ...getPathPosition(path, offsetM),
+      note: '',
+    }));
+}
+
+/** Returns the nodes at which the path itself starts or ends. A connector can pass through their barriers. */
+function listEndNodes({ graph, edges, points }: WalkedPath) {
+  return [
+    { edge: edges[0], point: points[0], isStart: true },
+    {
+      edge: edges[edges.length - 1],
+      point: points[points.length - 1],
+      isStart: false,
+    },
+  ].flatMap(({ edge, point, isStart }) => {
+    const node = graph.nodeByArm[isStart ? edge.arm : getOppositeArm(edge.arm)];
+    const gapM = getPlaneDistanceM(point, getNodePoint(graph, node));
+    return gapM <= MAX_END_NODE_GAP_M
+      ? { attributes: graph.attributesByNode.get(node), offsetM: point.offsetM }
+      : [];
+  });
+}
+
+function createBarrierFeatures(path: WalkedPath): Feature[] {
   const features: Feature[] = [];
-  for (const visit of path.visits) {
-    const barrierType = visit.attributes?.barrierType;
-    if (barrierType) {
-      const position = getPathPosition(path, visit.offsetM);
-      features.push({ type: 'barrier', ...position, note: '', barrierType });
-    } else if (isSeparateFlushCurb(path.graph, visit, crossings)) {
-      const position = getPathPosition(path, visit.offsetM);
-      features.push({ type: 'flush_curb', ...position, note: '' });
-    }
+  for (const { attributes, offsetM } of [
+    ...path.visits,
+    ...listEndNodes(path),
+  ]) {
+    const barrierType = attributes?.barrierType;
+    if (!barrierType) continue;
+    const position = getPathPosition(path, offsetM);
+    features.push({ type: 'barrier', ...position, note: '', barrierType });
   }
   return features;
 }
@@ -238,7 +268,8 @@ export function createHazardFeatures(
 ): Feature[] {
   return [
     ...addCyclewayCrossings(path, crossingFeatures),
-    ...createNodeFeatures(path, crossings),
+    ...createBarrierFeatures(path),
+    ...createFlushCurbFeatures(path, crossings),
     ...createStructureFeatures(path, 'underpass'),
     ...createStructureFeatures(path, 'bridge'),
     ...createSharedPathFeatures(path),
