@@ -106,17 +106,17 @@ function toStreetRow(segments: Segment[], lookups: PlaceLookups): PlaceRow {
   };
 }
 
-export function buildStreetRows(
+/** Yields the rows one at a time, because their points take much memory. */
+export function* buildStreetRows(
   objects: MappedObject[],
   lookups: PlaceLookups,
   geometry: OsmGeometry
-): PlaceRow[] {
+): Iterable<PlaceRow> {
   const objectsByName = group(objects, ({ tags }) =>
     normalizeSearchText(getMappedName(tags) ?? '')
   );
-  return [...objectsByName.values()].flatMap(sameNameObjects =>
-    clusterSegments(
-      sameNameObjects.map(object => toSegment(object, geometry))
-    ).map(cluster => toStreetRow(cluster, lookups))
-  );
+  for (const sameNameObjects of objectsByName.values()) {
+    const segments = sameNameObjects.map(object => toSegment(object, geometry));
+    for (const cluster of clusterSegments(segments)) yield toStreetRow(cluster, lookups);
+  }
 }

@@ -26,12 +26,11 @@ async function importPlaces(
   const addresses = resolveObjectList(elements.addresses, geometry);
   const lookups = createPlaceLookups(elements, { places, addresses }, geometry);
   const placeRows = buildPlaceRows(places, lookups);
-  const streetRows = buildStreetRows(
-    resolveObjects(elements.streets),
-    lookups,
-    geometry
-  );
-  await replaceRows(context, 'places', [...placeRows, ...streetRows]);
+  function* generateRows() {
+    yield* placeRows;
+    yield* buildStreetRows(resolveObjects(elements.streets), lookups, geometry);
+  }
+  const rowCount = await replaceRows(context, 'places', generateRows());
 
   context.reportProgress(STAGE_NAME, 0.5);
   const addressCount = await replaceRows(
@@ -64,7 +63,7 @@ async function importPlaces(
   return {
     countByLabel: {
       places: placeRows.length,
-      'named streets': streetRows.length,
+      'named streets': rowCount - placeRows.length,
       addresses: addressCount,
     },
     warnings:
