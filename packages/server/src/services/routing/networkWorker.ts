@@ -27,12 +27,12 @@ const workerPool = new Piscina<StoredStreets, NetworkMessage>({
 });
 
 /** Omits the class instances, which cannot be cloned. */
-async function createNetworkMessage(storedStreets: StoredStreets) {
+function createNetworkMessage(storedStreets: StoredStreets) {
   const {
     graph: { spatialIndex, ...graph },
     pathFinder,
     ...network
-  } = await createWalkingNetwork(parseStreetGraph(storedStreets));
+  } = createWalkingNetwork(parseStreetGraph(storedStreets));
   return {
     graph: createSlicedClone(graph),
     network: createSlicedClone(network),
@@ -40,18 +40,18 @@ async function createNetworkMessage(storedStreets: StoredStreets) {
   };
 }
 
-type NetworkMessage = Awaited<ReturnType<typeof createNetworkMessage>>;
+type NetworkMessage = ReturnType<typeof createNetworkMessage>;
 
 async function restoreNetwork(
   message: NetworkMessage
 ): Promise<WalkingNetwork> {
   const graph = await restoreSlicedClone(message.graph);
   const network = await restoreSlicedClone(message.network);
-  const { arcs, transitions, blockByEdge } = network;
+  const { arcs, transitions, blockByArc } = network;
   return {
     ...network,
     graph: { ...graph, spatialIndex: Flatbush.from(message.spatialIndexData) },
-    pathFinder: new PathFinder(arcs, transitions, blockByEdge),
+    pathFinder: new PathFinder(arcs, transitions, blockByArc, graph.edgeCount),
   };
 }
 

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   findBlocks,
   findComponents,
@@ -6,6 +5,7 @@ import {
   isAlwaysOpen,
   type Blocks,
 } from './graph/edgeGroups';
+import { getArmEdge } from './graph/edges';
 import type { StreetGraph } from './graph/streetGraph';
 import {
   computePotentials,
@@ -24,28 +24,28 @@ export interface WalkingNetwork extends Blocks {
   componentByEdge: Int32Array;
   alwaysOpenComponentByEdge: Int32Array;
   stairFreeComponentByEdge: Int32Array;
+  blockByArc: Uint32Array;
   pathFinder: PathFinder;
   potentials: Potential[];
 }
 
-/** Yields to the event loop between stages, because a large region takes seconds. */
-export async function createWalkingNetwork(
+/** Takes seconds for a large region, so the API calls it through networkWorker.ts. */
+export function createWalkingNetwork(
   graph: StreetGraph
-): Promise<WalkingNetwork> {
+): WalkingNetwork {
   const { blockByEdge, junctions, junctionsByBlock } = findBlocks(graph);
-  await setImmediate();
   const componentByEdge = findComponents(graph);
-  await setImmediate();
   const arcs = createArcs(graph);
   const transitions = createTransitions(graph, arcs);
-  const pathFinder = new PathFinder(arcs, transitions, blockByEdge);
+  const blockByArc = arcs.armByArc.map(arm => blockByEdge[getArmEdge(arm)]);
+  const pathFinder = new PathFinder(arcs, transitions, blockByArc, graph.edgeCount);
   const potentials: Potential[] = [];
   for (const anchor of selectAnchors(arcs, componentByEdge)) {
-    await setImmediate();
     potentials.push(...computePotentials(arcs, pathFinder, anchor));
   }
   return {
     blockByEdge,
+    blockByArc,
     junctions,
     junctionsByBlock,
     graph,

@@ -87,7 +87,7 @@ it.each([
     const getRandomInt = (limit: number) => randomInt.source(source)(limit)();
     const getRandomPosition = () =>
       getMapCoordinates([getRandomInt(720), getRandomInt(720)]);
-    const network = await createWalkingNetwork(
+    const network = createWalkingNetwork(
       await buildStreetGraph(createRandomMap(getRandomInt))
     );
     const weights = getCostWeights(profile, routePreferencesSchema.parse({}));

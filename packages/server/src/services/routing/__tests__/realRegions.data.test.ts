@@ -51,7 +51,7 @@ describe.each(['boston', 'helsinki', 'newport'])('routes in %s', regionName => {
 
   beforeAll(async () => {
     const osmPath = getTestDataPath(`regions/${regionName}/streets.osm.pbf`);
-    const network = await createWalkingNetwork(await readStreetGraph(osmPath));
+    const network = createWalkingNetwork(await readStreetGraph(osmPath));
     const pairs = await samplePlacePairs(osmPath);
     const responses = pairs.map(pair => findRoutesOrNone(network, pair));
     routes = responses.flat();

@@ -120,7 +120,7 @@ export async function findMapRoutes(
   endpoints: string,
   overrides?: QueryOverrides
 ): Promise<WalkingRoute[]> {
-  const network = await createWalkingNetwork(await buildStreetGraph(map));
+  const network = createWalkingNetwork(await buildStreetGraph(map));
   const [origin, destination] = parseOffsets(endpoints).map(getMapCoordinates);
   return findRoutes(network, createQuery(origin, destination, overrides));
 }

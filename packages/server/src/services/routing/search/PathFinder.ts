@@ -2,7 +2,6 @@
 
 import type { PlanePoint } from '@shoreline/shared';
 import FlatQueue from 'flatqueue';
-import { getArmEdge } from '../graph/edges';
 import { NO_INDEX } from '../graph/streetData';
 import { getArcCostM, listNodeArcs, type Arcs } from './arcs';
 import { BASE_WEIGHTS, type CostWeights } from './costModel';
@@ -90,7 +89,6 @@ export class PathFinder {
   private readonly isTargetByArc: Uint8Array;
   private readonly isExcludedByArc: Uint8Array;
   private readonly isExcludedByNode: Uint8Array;
-  private readonly blockByArc: Uint32Array;
   private readonly isPenalizedByBlock: Uint8Array;
   private readonly reachedArcs: Uint32Array;
   private reachedArcCount = 0;
@@ -98,7 +96,8 @@ export class PathFinder {
   constructor(
     private readonly arcs: Arcs,
     private readonly transitions: Transitions,
-    blockByEdge: Int32Array
+    private readonly blockByArc: Uint32Array,
+    edgeCount: number
   ) {
     // A search queues each source and follows each transition at most once.
     const queueCapacity = arcs.arcCount + transitions.turnCostsM.length;
@@ -110,8 +109,7 @@ export class PathFinder {
     this.isExcludedByArc = new Uint8Array(arcs.arcCount);
     this.isExcludedByNode = new Uint8Array(arcs.costMByNode.length);
     this.reachedArcs = new Uint32Array(arcs.arcCount);
-    this.blockByArc = arcs.armByArc.map(arm => blockByEdge[getArmEdge(arm)]);
-    this.isPenalizedByBlock = new Uint8Array(blockByEdge.length);
+    this.isPenalizedByBlock = new Uint8Array(edgeCount);
   }
 
   /** Returns null when no target is reached within MAX_EXPANDED_ARC_COUNT expansions. */

@@ -12,8 +12,8 @@ import type { Feed, TransitNetwork } from './types';
 const STOP_COVERAGE_RADIUS_M = 2000;
 
 /** The average heap use on real feeds. */
-const BYTES_PER_TRIP = 450;
-const BYTES_PER_STOP = 2500;
+const BYTES_PER_TRIP = 260;
+const BYTES_PER_STOP = 1800;
 
 function estimateFeedBytes({ tripsById, stopById }: Feed): number {
   const tripCount = sum(tripsById.values(), trips => trips.length);
