@@ -30,15 +30,18 @@ export interface WalkingNetwork extends Blocks {
 }
 
 /** Takes seconds for a large region, so the API calls it through networkWorker.ts. */
-export function createWalkingNetwork(
-  graph: StreetGraph
-): WalkingNetwork {
+export function createWalkingNetwork(graph: StreetGraph): WalkingNetwork {
   const { blockByEdge, junctions, junctionsByBlock } = findBlocks(graph);
   const componentByEdge = findComponents(graph);
   const arcs = createArcs(graph);
   const transitions = createTransitions(graph, arcs);
   const blockByArc = arcs.armByArc.map(arm => blockByEdge[getArmEdge(arm)]);
-  const pathFinder = new PathFinder(arcs, transitions, blockByArc, graph.edgeCount);
+  const pathFinder = new PathFinder(
+    arcs,
+    transitions,
+    blockByArc,
+    graph.edgeCount
+  );
   const potentials: Potential[] = [];
   for (const anchor of selectAnchors(arcs, componentByEdge)) {
     potentials.push(...computePotentials(arcs, pathFinder, anchor));

@@ -117,6 +117,7 @@ export function* buildStreetRows(
   );
   for (const sameNameObjects of objectsByName.values()) {
     const segments = sameNameObjects.map(object => toSegment(object, geometry));
-    for (const cluster of clusterSegments(segments)) yield toStreetRow(cluster, lookups);
+    for (const cluster of clusterSegments(segments))
+      yield toStreetRow(cluster, lookups);
   }
 }
