@@ -71,17 +71,17 @@ async function findWalks(
   plan: Plan,
   profile: RouteProfile | undefined
 ): Promise<Route[]> {
-  const searchWalks = (durationSec: number, searchProfile = profile) =>
+  const searchWalks = (durationSec: number, options: Partial<Plan>) =>
     routing.findWalkingRoutes({
       departAtMs: getStartSec(plan, durationSec) * 1000,
       ...plan,
-      profile: searchProfile,
+      ...options,
     });
   let durationSec = getStraightWalkSec(plan);
   if (plan.time.type === 'arriveBy') {
-    [{ durationSec }] = await searchWalks(durationSec, RECOMMENDED_PROFILE);
+    [{ durationSec }] = await searchWalks(durationSec, { profile: RECOMMENDED_PROFILE, omitsText: true });
   }
-  const walks = await searchWalks(durationSec);
+  const walks = await searchWalks(durationSec, { profile });
   return walks.map(walk => addTimes(plan, walk));
 }
 

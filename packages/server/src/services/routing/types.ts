@@ -40,6 +40,8 @@ export interface WalkingRouteQuery {
   originSide?: StreetSide;
   /** Decides which ways and gates are closed. The default is now. */
   departAtMs?: number;
+  /** Leaves `instruction` and `note` to `writeRouteText`, for a route that may not be returned. */
+  omitsText?: boolean;
 }
 
 export type StreetLocation = Pick<

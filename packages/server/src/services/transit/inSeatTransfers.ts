@@ -9,7 +9,7 @@ import {
 } from '@shoreline/shared';
 import type { InSeatLinks } from '../../db/tables/feedRecords';
 import { describeTrip } from './describeTrip';
-import { listLinkedTrips } from './network/addConnections';
+import { listLinkedTrips } from './network/connections';
 import type { RealtimeState } from './realtime/realtimeCache';
 import { createRun, getExpectedEndSec, getRunId, type Run } from './runs';
 import { isCalendarActive } from './serviceDays';

@@ -58,7 +58,7 @@ function countCrossingsByControl(features: Feature[]) {
 export function describeRoute(
   network: WalkingNetwork,
   { path: arcPath, profile }: ProfiledPath<RouteTarget>,
-  { origin, destination, preferences }: WalkingRouteQuery
+  { origin, destination, preferences, omitsText }: WalkingRouteQuery
 ): WalkingRoute {
   const path = createWalkedPath(network, arcPath);
   const surroundings = {
@@ -71,7 +71,7 @@ export function describeRoute(
   const features = createFeatures(surroundings, stepPoints);
   const steps = createSteps(surroundings, stepPoints, features);
   const arrival = createArrival(steps[steps.length - 1], arcPath.target);
-  writeRouteText(steps, arrival);
+  if (!omitsText) writeRouteText(steps, arrival);
 
   const walkingSec = path.lengthM / WALKING_SPEED_MPS[preferences.walkingPace];
   const delaySec = sum(features, getDelaySec);

@@ -5,7 +5,7 @@ import type { Region } from '../../regions/types';
 import { appendValue } from '../../../multimap';
 import { clipCalendar, type DayRange } from '../serviceDays';
 import { addMappedEntrances } from './addMappedEntrances';
-import { addConnections } from './addConnections';
+import { addLinkedPatterns, findNeighbors, listPatterns } from './connections';
 import { createPattern } from './createPattern';
 import { toTransitLine } from './lines';
 import { listServedCalls } from './stops';
@@ -43,7 +43,6 @@ async function loadStops(db: Database, feedId: number, feed: Feed) {
       platforms: [],
       entrances: [],
       calls: [],
-      neighbors: [],
     });
   }
   for (const stop of feed.stopById.values()) {
@@ -160,6 +159,7 @@ async function loadFeed(
   };
   await loadStops(db, row.id, feed);
   await loadPatterns(db, row.id, feed, period);
+  listPatterns(feed).forEach(addLinkedPatterns);
   return feed;
 }
 
@@ -188,16 +188,16 @@ export async function loadNetwork(
   const stations = servedStops.filter(stop => !stop.parent);
   const findNearbyStations = createRadiusSearch(stations);
   await addMappedEntrances(db, region, findNearbyStations);
-  const network = {
+  const findNearbyPlatforms = createRadiusSearch(
+    servedStops.filter(stop => stop.calls.length > 0)
+  );
+  return {
     regionBounds: region.bounds,
     feeds,
-    stopCount: stops.length,
+    stops,
+    neighbors: await findNeighbors(stops, findNearbyPlatforms),
     stations,
     findNearbyStations,
-    findNearbyPlatforms: createRadiusSearch(
-      servedStops.filter(stop => stop.calls.length > 0)
-    ),
+    findNearbyPlatforms,
   };
-  await addConnections(network);
-  return network;
 }

@@ -40,15 +40,13 @@ export type Door = Pick<
 
 /** A stop, a station, or a station's platform or entrance. */
 export interface Stop extends StopRecord {
-  /** Unique within the network, and less than its `stopCount`. */
+  /** The index in the network's `stops`. */
   index: number;
   feed: Feed;
   parent: Stop | null;
   platforms: Stop[];
   entrances: Door[];
   calls: Call[];
-  /** The stops within the distance of a transfer, including this one. */
-  neighbors: { stop: Stop; distanceM: number }[];
 }
 
 export interface TransitRoute extends RouteRecord {
@@ -92,11 +90,20 @@ export interface ScheduledTrip {
   linkedTripIds?: InSeatLinks;
 }
 
+/** The stops within the distance of a transfer from each stop, including itself, as an adjacency array. */
+export interface Neighbors {
+  /** The edges of a stop range from its entry to that of the next stop. */
+  firstEdgeByStop: Uint32Array;
+  stopIndexByEdge: Uint32Array;
+  distanceMByEdge: Uint16Array;
+}
+
 export interface TransitNetwork {
   /** Stops can lie outside these, but streets cannot. */
   regionBounds: BoundingBox;
   feeds: Feed[];
-  stopCount: number;
+  stops: Stop[];
+  neighbors: Neighbors;
   /** The served stations, and the served stops that belong to none. */
   stations: Stop[];
   findNearbyStations: RadiusSearch<Stop>;

@@ -14,6 +14,7 @@ import {
   type WalkingRoute,
 } from '@shoreline/shared';
 import { pairs, sum } from 'd3-array';
+import { writeRouteText } from '../../routing/describe/routeText';
 import { describeJoinedTrip, getSequenceOffset } from '../inSeatTransfers';
 import { formatTimestamp } from '../serviceDays';
 import { getArrivalSec, getDepartureSec } from './journeyRules';
@@ -38,18 +39,20 @@ function toRideLeg(
   { runs, fromCall, toCall }: Ride,
   accessWalk: Walk,
   nextWalk: Walk,
-  { space }: JourneyContext
+  { space, hasStreetsAtEnd }: JourneyContext
 ): RideLeg {
   const segment = {
     fromStopSequence: fromCall.stopSequence,
     toStopSequence: toCall.stopSequence + sum(pairs(runs, getSequenceOffset)),
   };
+  const endsBeyondStreets = !nextWalk.toStop && (nextWalk.status === 'unguided' || !hasStreetsAtEnd);
   const realtime = space.getRealtime(fromCall.pattern);
   return {
     type: 'ride',
     trip: describeJoinedTrip(runs[0], realtime, segment),
     accessDurationSec: accessWalk.requiredSec,
     unguidedAccessM: getUnguidedM(accessWalk),
+    unguidedEndM: endsBeyondStreets ? (getUnguidedM(nextWalk) ?? 0) : undefined,
     entranceName: accessWalk.entrance?.name || undefined,
     exitName: nextWalk.exit?.name || undefined,
     ...segment,
@@ -126,7 +129,7 @@ export function describeJourney(
   journey: Journey,
   context: JourneyContext
 ): Route {
-  const { query, hasStreetsAtEnd } = context;
+  const { query } = context;
   const legs = listLegs(journey, context);
   const finalWalk = journey.walks[journey.rides.length];
   const departureSec = getDepartureSec(journey);
@@ -134,6 +137,7 @@ export function describeJourney(
   const startSec =
     query.time.type === 'departAt' ? query.time.epochSec : departureSec;
   const walks = legs.flatMap(leg => (leg.type === 'walk' ? leg.route : []));
+  for (const walk of walks) writeRouteText(walk.steps, walk.arrival);
   const { points, steps } = joinLegs(legs);
   const destination = toCoordinates(query.destination);
   return {
@@ -145,7 +149,6 @@ export function describeJourney(
     durationSec: arrivalSec - startSec,
     departAt: formatTimestamp(departureSec),
     arriveAt: formatTimestamp(arrivalSec),
-    unguidedEndM: getUnguidedM(finalWalk) ?? (hasStreetsAtEnd ? undefined : 0),
     polyline: encodePolyline(points),
     steps,
     arrival: finalWalk.route?.arrival ?? {

@@ -1,5 +1,5 @@
 import { getDistanceM, WALKING_SPEED_MPS } from '@shoreline/shared';
-import { MAX_TRANSFER_DISTANCE_M } from '../network/addConnections';
+import { MAX_TRANSFER_DISTANCE_M } from '../network/connections';
 import { getStation, getStopPlaceId } from '../network/stops';
 import type { Stop } from '../network/types';
 import { getChangingSec, getEnteringSec, getLeavingSec } from '../stationTimes';

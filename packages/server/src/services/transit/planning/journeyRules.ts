@@ -18,9 +18,9 @@ export const MAX_RIDE_COUNT = 4;
 /** Time to find the pole or the platform's boarding position. */
 const BOARDING_MARGIN_SEC = 120;
 /** The same after a ride, plus time to orient and to absorb a late arrival. */
-const TRANSFER_MARGIN_SEC = 300;
+export const TRANSFER_MARGIN_SEC = 300;
 
-const TRANSFER_PENALTY_SEC = 600;
+export const TRANSFER_PENALTY_SEC = 600;
 /** A walk without guidance needs help from a passer-by, and can include any crossing. */
 const UNGUIDED_PENALTY_SEC = 600;
 export const MIN_TRANSFER_COST_SEC = TRANSFER_MARGIN_SEC + TRANSFER_PENALTY_SEC;

@@ -2,7 +2,6 @@
 // It lets the search skip the parts of a network that cannot lead to a good journey.
 
 import { MAX_LINK_COUNT } from '../inSeatTransfers';
-import type { Pattern, Stop } from '../network/types';
 import { DETOUR_FACTOR } from './estimateWalk';
 import {
   getMinCostSecPerM,
@@ -10,7 +9,7 @@ import {
   MIN_TRANSFER_COST_SEC,
 } from './journeyRules';
 import { DIRECTION_BY_TIME_TYPE } from './searchDirection';
-import type { SearchSpace } from './searchSpace';
+import type { PatternRuns, SearchSpace } from './searchSpace';
 import type { GetWalk, JourneyQuery } from './types';
 
 /** Both arrays are by `Stop.index`. */
@@ -22,13 +21,54 @@ export interface LowerBounds {
 }
 
 export function createLowerBounds(
-  { stopCount }: SearchSpace,
+  { stops }: SearchSpace,
   costSec: number
 ): LowerBounds {
   return {
-    entryCostsSec: new Float64Array(stopCount).fill(costSec),
-    exitCostsSec: new Float64Array(stopCount).fill(costSec),
+    entryCostsSec: new Float64Array(stops.length).fill(costSec),
+    exitCostsSec: new Float64Array(stops.length).fill(costSec),
   };
+}
+
+/** Takes the cost for a passenger who stays on board at the pattern's end, and returns that at its start. */
+function relaxPattern(
+  { entryCostsSec, exitCostsSec }: LowerBounds,
+  { stopIndexes, minOffsetsSec }: PatternRuns,
+  sign: number,
+  endCostSec: number
+): number {
+  const endIndex = sign > 0 ? stopIndexes.length - 1 : 0;
+  let costSec = endCostSec;
+  for (let step = 0; step < stopIndexes.length; step++) {
+    const callIndex = endIndex - sign * step;
+    const stopIndex = stopIndexes[callIndex];
+    if (step > 0) {
+      costSec += sign * (minOffsetsSec[callIndex + sign] - minOffsetsSec[callIndex]);
+    }
+    entryCostsSec[stopIndex] = Math.min(entryCostsSec[stopIndex], costSec);
+    costSec = Math.min(costSec, exitCostsSec[stopIndex]);
+  }
+  return costSec;
+}
+
+function relaxTransfers(
+  { entryCostsSec, exitCostsSec }: LowerBounds,
+  { neighbors }: SearchSpace,
+  costSecPerM: number
+): void {
+  const { firstEdgeByStop, stopIndexByEdge, distanceMByEdge } = neighbors;
+  for (let stopIndex = 0; stopIndex < entryCostsSec.length; stopIndex++) {
+    const costSec = entryCostsSec[stopIndex] + MIN_TRANSFER_COST_SEC;
+    if (costSec === Infinity) continue;
+    const endEdge = firstEdgeByStop[stopIndex + 1];
+    for (let edge = firstEdgeByStop[stopIndex]; edge < endEdge; edge++) {
+      const neighborIndex = stopIndexByEdge[edge];
+      exitCostsSec[neighborIndex] = Math.min(
+        exitCostsSec[neighborIndex],
+        costSec + distanceMByEdge[edge] * costSecPerM
+      );
+    }
+  }
 }
 
 /** Works back from the target, one ride in each round. */
@@ -39,48 +79,17 @@ export function computeLowerBounds(
 ): LowerBounds {
   const { sign, sourceLink, targetStops, orientWalks } =
     DIRECTION_BY_TIME_TYPE[query.time.type];
-  const { entryCostsSec, exitCostsSec } = createLowerBounds(space, Infinity);
-  const costSecPerM = getMinCostSecPerM(query.preferences);
-  const entryStops = new Set<Stop>();
-  const exitStops = new Set<Stop>();
+  const bounds = createLowerBounds(space, Infinity);
 
-  function relaxExit(stop: Stop, costSec: number): void {
-    if (costSec >= exitCostsSec[stop.index]) return;
-    exitCostsSec[stop.index] = costSec;
-    exitStops.add(stop);
-  }
-
-  /** `endCostSec` is the cost for a passenger who stays on board beyond the pattern's end. */
-  function relaxPattern(
-    { calls, linkedPatterns }: Pattern,
+  function relaxLinkedPatterns(
+    patternRuns: PatternRuns | undefined,
     endCostSec: number,
     linkCount: number
   ): void {
-    const endIndex = sign > 0 ? calls.length - 1 : 0;
-    let costSec = endCostSec;
-    let previousOffsetSec = calls[endIndex].minOffsetSec;
-    for (let step = 0; step < calls.length; step++) {
-      const { stop, minOffsetSec } = calls[endIndex - sign * step];
-      costSec += Math.abs(minOffsetSec - previousOffsetSec);
-      previousOffsetSec = minOffsetSec;
-      if (costSec < entryCostsSec[stop.index]) {
-        entryCostsSec[stop.index] = costSec;
-        entryStops.add(stop);
-      }
-      costSec = Math.min(costSec, exitCostsSec[stop.index]);
-    }
-    if (linkCount === MAX_LINK_COUNT) return;
-    for (const pattern of linkedPatterns[sourceLink]) {
-      relaxPattern(pattern, costSec, linkCount + 1);
-    }
-  }
-
-  function relaxTransfers(): void {
-    for (const { index, neighbors } of entryStops) {
-      const costSec = entryCostsSec[index] + MIN_TRANSFER_COST_SEC;
-      for (const { stop, distanceM } of neighbors) {
-        relaxExit(stop, costSec + distanceM * costSecPerM);
-      }
+    if (!patternRuns || linkCount > MAX_LINK_COUNT) return;
+    const costSec = relaxPattern(bounds, patternRuns, sign, endCostSec);
+    for (const pattern of patternRuns.pattern.linkedPatterns[sourceLink]) {
+      relaxLinkedPatterns(space.runsByPattern.get(pattern), costSec, linkCount + 1);
     }
   }
 
@@ -89,15 +98,13 @@ export function computeLowerBounds(
     if (!walk) continue;
     // Routing can make an estimate shorter, down to the straight line.
     const divisor = walk.status === 'estimate' ? DETOUR_FACTOR : 1;
-    relaxExit(stop, (walk.requiredSec + walk.penaltySec) / divisor);
+    bounds.exitCostsSec[stop.index] = (walk.requiredSec + walk.penaltySec) / divisor;
   }
   for (let rideCount = 0; rideCount < MAX_RIDE_COUNT; rideCount++) {
-    relaxTransfers();
-    entryStops.clear();
-    for (const pattern of space.listServingPatterns(exitStops)) {
-      relaxPattern(pattern, Infinity, 0);
+    relaxTransfers(bounds, space, getMinCostSecPerM(query.preferences));
+    for (const patternRuns of space.runsByPattern.values()) {
+      relaxLinkedPatterns(patternRuns, Infinity, 0);
     }
-    exitStops.clear();
   }
-  return { entryCostsSec, exitCostsSec };
+  return bounds;
 }

@@ -58,14 +58,14 @@ async function findRoutedJourneys(
   maxCount: number
 ): Promise<Journey[]> {
   const { getWalk, getFinishedWalk } = planner.walkTable;
+  let journeys: Journey[] = [];
   for (let passCount = 0; ; passCount++) {
-    const journeys = selectJourneys(
-      searchJourneys({
-        getWalk: passCount < MAX_REFINEMENT_COUNT ? getWalk : getFinishedWalk,
-        ...planner,
-      }),
-      maxCount
-    );
+    const input = {
+      getWalk: passCount < MAX_REFINEMENT_COUNT ? getWalk : getFinishedWalk,
+      ...planner,
+    };
+    const candidates = searchJourneys(input, journeys.at(0)?.costSec);
+    journeys = selectJourneys(candidates, maxCount);
     if (!journeys.some(hasEstimate)) return journeys;
     for (const journey of journeys) await routeEstimatedWalks(planner, journey);
   }

@@ -79,6 +79,7 @@ export async function routeWalk(
     preferences,
     profile,
     departAtMs: startSec * 1000,
+    omitsText: true,
   });
   const entrance = findNearestPoint(entrances, route?.arrival ?? origin);
   const ends = { fromStop, toStop, exit, entrance };

@@ -1,14 +1,16 @@
 // A label is one way to reach a stop. Each stop keeps the labels that no other beats in both time and penalty.
 
-import type { Call, Stop } from '../network/types';
+import type { Call } from '../network/types';
 import type { Run } from '../runs';
 import type { SearchDirection } from './searchDirection';
 import type { Journey, Ride, Walk } from './types';
 
-export interface Label {
+interface Label {
   /** The time from the start of the search, which is positive in both directions. */
   elapsedSec: number;
   penaltySec: number;
+  /** The round that created the label. */
+  rideCount: number;
 }
 
 export interface WalkLabel extends Label {
@@ -24,38 +26,37 @@ export interface RideLabel extends Label {
   previous: WalkLabel;
 }
 
-export function getCostSec({ elapsedSec, penaltySec }: Label): number {
-  return elapsedSec + penaltySec;
-}
-
-function isDominated(label: Label, other: Label): boolean {
-  return (
-    other.elapsedSec <= label.elapsedSec && other.penaltySec <= label.penaltySec
-  );
-}
-
+/** The labels of each stop, by `Stop.index`. */
 export class LabelSets<StopLabel extends Label> {
-  private readonly labelsByStop = new Map<Stop, StopLabel[]>();
-  private newLabelsByStop = new Map<Stop, StopLabel[]>();
+  private readonly labelsByStop: (StopLabel[] | undefined)[];
 
-  addLabel(stop: Stop, label: StopLabel): void {
-    if (this.labelsByStop.get(stop)?.some(other => isDominated(label, other))) {
-      return;
-    }
-    for (const labelsByStop of [this.labelsByStop, this.newLabelsByStop]) {
-      const labels = (labelsByStop.get(stop) ?? []).filter(
-        other => !isDominated(other, label)
-      );
-      labels.push(label);
-      labelsByStop.set(stop, labels);
-    }
+  constructor(stopCount: number) {
+    this.labelsByStop = new Array(stopCount);
   }
 
-  /** Returns the labels that were added since the previous call. */
-  takeNewLabels(): Map<Stop, StopLabel[]> {
-    const labelsByStop = this.newLabelsByStop;
-    this.newLabelsByStop = new Map();
-    return labelsByStop;
+  /** Includes the labels of earlier rounds. */
+  getLabels(stopIndex: number): StopLabel[] | undefined {
+    return this.labelsByStop[stopIndex];
+  }
+
+  isDominated(stopIndex: number, elapsedSec: number, penaltySec: number) {
+    const labels = this.labelsByStop[stopIndex];
+    if (!labels) return false;
+    for (const label of labels) {
+      if (label.elapsedSec <= elapsedSec && label.penaltySec <= penaltySec) {
+        return true;
+      }
+    }
+    return false;
+  }
+
+  /** Replaces the labels that `label` dominates. */
+  addLabel(stopIndex: number, label: StopLabel): void {
+    const labels = this.labelsByStop[stopIndex]?.filter(
+      ({ elapsedSec, penaltySec }) =>
+        elapsedSec < label.elapsedSec || penaltySec < label.penaltySec
+    );
+    this.labelsByStop[stopIndex] = labels?.concat(label) ?? [label];
   }
 }
 
@@ -79,6 +80,6 @@ export function traceJourney(
     rides: sign > 0 ? rides.reverse() : rides,
     walks: sign > 0 ? walks.reverse() : walks,
     elapsedSec: lastLabel.elapsedSec,
-    costSec: getCostSec(lastLabel),
+    costSec: lastLabel.elapsedSec + lastLabel.penaltySec,
   };
 }

@@ -3,9 +3,9 @@
 import assert from 'node:assert';
 import { bisector } from 'd3-array';
 import { LRUCache } from 'lru-cache';
-import { includesRun, listCalls } from '../liveTimetable';
-import { listPatterns } from '../network/addConnections';
-import type { Feed, Pattern, Stop, TransitNetwork } from '../network/types';
+import { includesRun } from '../liveTimetable';
+import { listPatterns } from '../network/connections';
+import type { Feed, Pattern, TransitNetwork } from '../network/types';
 import type {
   GetRealtimeState,
   RealtimeState,
@@ -19,10 +19,16 @@ import type { JourneyQuery } from './types';
 const MAX_ACCESS_DISTANCE_M = 1000;
 const MAX_CACHED_DAY_COUNT = 4;
 
-/** The runs of one pattern on one service day, in order of `startSec`. */
-interface PatternDay {
+/** A pattern's runs, with compact copies of the call fields that a search reads for every pattern. */
+export interface PatternRuns {
   pattern: Pattern;
+  stopIndexes: number[];
+  minOffsetsSec: number[];
   runs: Run[];
+}
+
+/** `runs` holds one service day, in order of `startSec`. */
+interface PatternDay extends PatternRuns {
   maxDurationSec: number;
   /** No run is under way after this time. */
   endSec: number;
@@ -30,6 +36,15 @@ interface PatternDay {
 
 const dayCacheByFeed = new WeakMap<Feed, LRUCache<number, PatternDay[]>>();
 const runBisector = bisector((run: Run) => run.startSec);
+
+function createPatternRuns(pattern: Pattern, runs: Run[]): PatternRuns {
+  return {
+    pattern,
+    stopIndexes: pattern.calls.map(call => call.stop.index),
+    minOffsetsSec: pattern.calls.map(call => call.minOffsetSec),
+    runs,
+  };
+}
 
 function createPatternDays(feed: Feed, day: number): PatternDay[] {
   return listPatterns(feed).flatMap(pattern => {
@@ -39,7 +54,7 @@ function createPatternDays(feed: Feed, day: number): PatternDay[] {
     if (runs.length === 0) return [];
     const maxDurationSec = pattern.calls[pattern.calls.length - 1].maxOffsetSec;
     const endSec = runs[runs.length - 1].startSec + maxDurationSec;
-    return { pattern, runs, maxDurationSec, endSec };
+    return { maxDurationSec, endSec, ...createPatternRuns(pattern, runs) };
   });
 }
 
@@ -56,7 +71,7 @@ function getPatternDays(feed: Feed, day: number): PatternDay[] {
 
 /** Adds the runs of `feed` that are scheduled to be under way between `fromSec` and `untilSec`. */
 function addScheduledRuns(
-  runsByPattern: Map<Pattern, Run[]>,
+  runsByPattern: Map<Pattern, PatternRuns>,
   feed: Feed,
   fromSec: number,
   untilSec: number
@@ -66,28 +81,29 @@ function addScheduledRuns(
   const lastDay = getServiceDay(untilSec, feed.timeZone);
   for (let day = firstDay; day <= lastDay; day++) {
     for (const patternDay of getPatternDays(feed, day)) {
-      const { pattern, runs, maxDurationSec, endSec } = patternDay;
-      if (endSec < fromSec) continue;
-      const periodRuns = runs.slice(
-        runBisector.left(runs, fromSec - maxDurationSec),
-        runBisector.right(runs, untilSec)
+      if (patternDay.endSec < fromSec) continue;
+      const { pattern, stopIndexes, minOffsetsSec, maxDurationSec } = patternDay;
+      const runs = patternDay.runs.slice(
+        runBisector.left(patternDay.runs, fromSec - maxDurationSec),
+        runBisector.right(patternDay.runs, untilSec)
       );
-      if (periodRuns.length === 0) continue;
-      const earlierRuns = runsByPattern.get(pattern);
-      runsByPattern.set(pattern, earlierRuns?.concat(periodRuns) ?? periodRuns);
+      if (runs.length === 0) continue;
+      runs.unshift(...(runsByPattern.get(pattern)?.runs ?? []));
+      runsByPattern.set(pattern, { pattern, stopIndexes, minOffsetsSec, runs });
     }
   }
 }
 
 function applyTripUpdates(
-  runsByPattern: Map<Pattern, Run[]>,
+  runsByPattern: Map<Pattern, PatternRuns>,
   { tripUpdates }: RealtimeState
 ): void {
   for (const [pattern, updatedRuns] of tripUpdates?.runsByPattern ?? []) {
-    const unchangedRuns = (runsByPattern.get(pattern) ?? []).filter(
-      run => !includesRun(updatedRuns, run)
+    const entry = runsByPattern.get(pattern) ?? createPatternRuns(pattern, []);
+    entry.runs = updatedRuns.concat(
+      entry.runs.filter(run => !includesRun(updatedRuns, run))
     );
-    runsByPattern.set(pattern, [...updatedRuns, ...unchangedRuns]);
+    runsByPattern.set(pattern, entry);
   }
 }
 
@@ -106,7 +122,7 @@ export async function createSearchSpace(
   const { type, epochSec } = query.time;
   const periodSec = getMaxElapsedSec(query);
   const fromSec = type === 'departAt' ? epochSec : epochSec - periodSec;
-  const runsByPattern = new Map<Pattern, Run[]>();
+  const runsByPattern = new Map<Pattern, PatternRuns>();
   for (const feed of network.feeds) {
     addScheduledRuns(runsByPattern, feed, fromSec, fromSec + periodSec);
   }
@@ -114,34 +130,22 @@ export async function createSearchSpace(
     applyTripUpdates(runsByPattern, realtime);
   }
 
-  function getRealtime({ feed }: Stop | Pattern): RealtimeState {
+  function getRealtime({ feed }: Pattern): RealtimeState {
     const realtime = realtimeByFeed.get(feed);
     assert(realtime, 'feed is not one of network.feeds');
     return realtime;
   }
 
-  /** Returns the patterns that have runs in the query's period and call at any of `stops`. */
-  function listServingPatterns(stops: Iterable<Stop>): Pattern[] {
-    const patterns = new Set<Pattern>();
-    for (const stop of stops) {
-      for (const { pattern } of listCalls(stop, getRealtime(stop))) {
-        patterns.add(pattern);
-      }
-    }
-    return [...patterns].filter(pattern => runsByPattern.has(pattern));
-  }
-
   const [originStops, destinationStops] = [query.origin, query.destination].map(
     point => network.findNearbyPlatforms(point, MAX_ACCESS_DISTANCE_M)
   );
-  const { stopCount } = network;
   return {
-    stopCount,
+    stops: network.stops,
+    neighbors: network.neighbors,
     originStops,
     destinationStops,
     runsByPattern,
     getRealtime,
-    listServingPatterns,
   };
 }
 

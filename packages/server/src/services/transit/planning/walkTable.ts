@@ -7,8 +7,9 @@ import type { GetWalk, JourneyQuery, Walk, WalkPath } from './types';
 /** Holds the walks of one query. A walk on streets is an estimate until `setWalk` replaces it. */
 export function createWalkTable(
   query: JourneyQuery,
-  { regionBounds, stopCount }: TransitNetwork
+  { regionBounds, stops }: TransitNetwork
 ) {
+  const stopCount = stops.length;
   const walkByKey = new Map<number, Walk | null>();
 
   function getKey(fromStop: Stop | null, toStop: Stop | null): number {

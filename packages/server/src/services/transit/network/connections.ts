@@ -3,7 +3,8 @@
 import { setImmediate } from 'node:timers/promises';
 import { getDistanceM } from '@shoreline/shared';
 import type { InSeatLinks } from '../../../db/tables/feedRecords';
-import type { Feed, Pattern, ScheduledTrip, TransitNetwork } from './types';
+import type { RadiusSearch } from '../../regions/spatialIndex';
+import type { Feed, Neighbors, Pattern, ScheduledTrip, Stop } from './types';
 
 /** In a straight line. */
 export const MAX_TRANSFER_DISTANCE_M = 300;
@@ -23,7 +24,7 @@ export function listLinkedTrips(
   );
 }
 
-function addLinkedPatterns(pattern: Pattern): void {
+export function addLinkedPatterns(pattern: Pattern): void {
   const trips = pattern.trips.filter(trip => trip.linkedTripIds);
   for (const link of ['previous', 'next'] as const) {
     const linkedTrips = trips.flatMap(trip => listLinkedTrips(trip, link));
@@ -33,19 +34,24 @@ function addLinkedPatterns(pattern: Pattern): void {
   }
 }
 
-/** Sets the `neighbors` of each stop and the `linkedPatterns` of each pattern. */
-export async function addConnections(network: TransitNetwork): Promise<void> {
-  for (const feed of network.feeds) {
-    listPatterns(feed).forEach(addLinkedPatterns);
-    for (const center of feed.stopById.values()) {
-      if (center.index % STOP_BATCH_SIZE === 0) await setImmediate();
-      if (center.kind !== 'stop') continue;
-      center.neighbors = network
-        .findNearbyPlatforms(center, MAX_TRANSFER_DISTANCE_M)
-        .map(stop => ({
-          stop,
-          distanceM: Math.floor(getDistanceM(center, stop)),
-        }));
+export async function findNeighbors(
+  stops: Stop[],
+  findNearbyPlatforms: RadiusSearch<Stop>
+): Promise<Neighbors> {
+  const firstEdges = [0];
+  const stopIndexes: number[] = [];
+  const distancesM: number[] = [];
+  for (const center of stops) {
+    if (center.index % STOP_BATCH_SIZE === 0) await setImmediate();
+    for (const stop of findNearbyPlatforms(center, MAX_TRANSFER_DISTANCE_M)) {
+      stopIndexes.push(stop.index);
+      distancesM.push(getDistanceM(center, stop));
     }
+    firstEdges.push(stopIndexes.length);
   }
+  return {
+    firstEdgeByStop: Uint32Array.from(firstEdges),
+    stopIndexByEdge: Uint32Array.from(stopIndexes),
+    distanceMByEdge: Uint16Array.from(distancesM),
+  };
 }
