@@ -2,6 +2,7 @@ import { convertToCoordinates } from '../../dev/sample-region/geometry/projectio
 import { loseGpsSignal, moveNearby } from '../steps/location';
 import {
   choosePlace,
+  chooseTimeTomorrow,
   openRoutesTo,
   searchFor,
   selectTransitRoute,
@@ -86,6 +87,40 @@ export const scenes: Scene[] = [
     reachState: selectTransitRoute,
   },
   {
+    name: 'two-transfers',
+    expectedText: 'beyond the street map',
+    reachState: app => openRoutesTo(app, 'Lighthouse Point'),
+  },
+  {
+    name: 'origin',
+    expectedText: 'Where I am',
+    async reachState(app) {
+      await openRoutesTo(app, 'Market Drugs');
+      await app.pressButton('From here');
+    },
+  },
+  {
+    name: 'time',
+    expectedText: 'Minutes',
+    async reachState(app) {
+      await openRoutesTo(app, 'Market Drugs');
+      await chooseTimeTomorrow(app, 'Arrive by');
+    },
+  },
+  {
+    name: 'arrive-by',
+    expectedText: 'Preview the steps',
+    async reachState(app) {
+      await openRoutesTo(app, 'Sedgemouth General Hospital');
+      await app.pressButton('From here');
+      await app.fillField('Search for a starting point', 'Airport');
+      await app.page.keyboard.press('Enter');
+      await choosePlace(app, 'Airport');
+      await chooseTimeTomorrow(app, 'Arrive by');
+      await app.pressButton('Done');
+    },
+  },
+  {
     name: 'moved',
     expectedText: 'Update routes',
     async reachState(app) {
@@ -148,6 +183,8 @@ export const scenes: Scene[] = [
   ),
   createRouteErrorScene('unreachable', 'unreachable', 'No route found'),
   createRouteErrorScene('closed', 'route_closed', 'The way is closed'),
+  createRouteErrorScene('no-journey', 'no_journey', 'No transit found'),
+  createRouteErrorScene('too-soon', 'arrival_too_soon', 'Not enough time'),
   createRouteErrorScene('too-far', 'walking_limit_exceeded', 'Too far to walk'),
   {
     name: 'steps',

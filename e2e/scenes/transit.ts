@@ -4,6 +4,7 @@ import type {
   Trip,
 } from '@shoreline/shared';
 import { UNMAPPED_POSITION } from '../steps/location';
+import { chooseTimeTomorrow } from '../steps/navigate';
 import { chooseDeparture, openDepartures } from '../steps/transit';
 import type { Scene } from '../support/scenes';
 
@@ -98,6 +99,17 @@ export const scenes: Scene[] = [
       await openDepartures(app, /^Market Square, .*subway station/);
     },
   },
+  ...Object.entries({ 'Leave at': 'Tomorrow', Last: 'Runs all night' }).map(
+    ([typeLabel, expectedText]): Scene => ({
+      name: `departures-${typeLabel.toLowerCase().replace(' ', '-')}`,
+      expectedText,
+      async reachState(app) {
+        await openDepartures(app);
+        await chooseTimeTomorrow(app, typeLabel);
+        await app.pressButton('Done');
+      },
+    })
+  ),
   {
     name: 'departures-notices',
     expectedText: 'Not stopping here',

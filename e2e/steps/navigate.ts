@@ -25,3 +25,13 @@ export async function selectTransitRoute(app: AppDriver): Promise<void> {
   await openRoutesTo(app, 'Riverside Chemist');
   await app.pressControl('radio', /on foot/);
 }
+
+/** Leaves the time picker open. */
+export async function chooseTimeTomorrow(
+  app: AppDriver,
+  typeLabel: string
+): Promise<void> {
+  await app.pressButton('Leave now');
+  await app.pressControl('radio', typeLabel);
+  await app.pressButton('Increase Day');
+}

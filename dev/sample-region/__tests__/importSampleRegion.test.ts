@@ -139,5 +139,5 @@ it('reaches Lighthouse Point, beyond the streets, with two transfers', async () 
   const [route] = await findRoutes('Lighthouse Point');
 
   expect(listRiddenLines([route])).toEqual([expect.any(String), 'F1', 'F2']);
-  expect(route.unguidedEndM).toBe(0);
+  expect(route.legs?.at(-1)).toMatchObject({ unguidedEndM: 0 });
 });

@@ -20,7 +20,9 @@ import { FirstUseScreen } from '../screens/firstUse/FirstUseScreen';
 import { ArrivalScreen } from '../screens/guidance/ArrivalScreen';
 import { GuidanceScreen } from '../screens/guidance/GuidanceScreen';
 import { RouteOptionsScreen } from '../screens/navigate/RouteOptionsScreen';
+import { RouteOriginScreen } from '../screens/navigate/RouteOriginScreen';
 import { RouteStepsScreen } from '../screens/navigate/RouteStepsScreen';
+import { RouteTimeScreen } from '../screens/navigate/RouteTimeScreen';
 import { SearchScreen } from '../screens/navigate/SearchScreen';
 import { PermissionsScreen } from '../screens/permissions/PermissionsScreen';
 import { SavedPlaceScreen } from '../screens/saved/SavedPlaceScreen';
@@ -29,6 +31,7 @@ import { HeadsetScreen } from '../screens/settings/HeadsetScreen';
 import { RoutePreferencesScreen } from '../screens/settings/RoutePreferencesScreen';
 import { SpeakingVoiceScreen } from '../screens/settings/SpeakingVoiceScreen';
 import { DeparturesScreen } from '../screens/transit/DeparturesScreen';
+import { DepartureTimeScreen } from '../screens/transit/DepartureTimeScreen';
 import { RideDestinationScreen } from '../screens/transit/RideDestinationScreen';
 import { RideTrackingScreen } from '../screens/transit/RideTrackingScreen';
 import { HelpScreen } from '../screens/voice/HelpScreen';
@@ -61,10 +64,13 @@ const SCREENS_BY_FLOW: Record<RootFlow, ReactNode> = {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="RouteOptions" component={RouteOptionsScreen} />
+      <Stack.Screen name="RouteOrigin" component={RouteOriginScreen} />
+      <Stack.Screen name="RouteTime" component={RouteTimeScreen} />
       <Stack.Screen name="RouteSteps" component={RouteStepsScreen} />
       <Stack.Screen name="Guidance" component={GuidanceScreen} />
       <Stack.Screen name="Arrival" component={ArrivalScreen} />
       <Stack.Screen name="Departures" component={DeparturesScreen} />
+      <Stack.Screen name="DepartureTime" component={DepartureTimeScreen} />
       <Stack.Screen name="RideDestination" component={RideDestinationScreen} />
       <Stack.Screen name="RideTracking" component={RideTrackingScreen} />
       <Stack.Screen name="SavedPlace" component={SavedPlaceScreen} />

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CodeRequest, Departure, TransitStop } from '@shoreline/shared';
+import type { DepartureTime } from '../domain/transit/departures';
 
 export type TabParamList = {
   Navigate: undefined;
@@ -23,10 +24,13 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Search: { query: string } | undefined;
   RouteOptions: undefined;
+  RouteOrigin: undefined;
+  RouteTime: undefined;
   RouteSteps: undefined;
   Guidance: undefined;
   Arrival: undefined;
-  Departures: { stop: TransitStop };
+  Departures: { stop: TransitStop; time?: DepartureTime | null };
+  DepartureTime: { stop: TransitStop; time: DepartureTime | null };
   RideDestination: { departure: Departure };
   RideTracking: undefined;
   SavedPlace: { savedPlaceId: string; focusedField: 'label' | 'note' };

@@ -3,7 +3,6 @@ import type {
   DeparturesQuery,
   DeparturesResponse,
   TransitAgenciesResponse,
-  TransitAgency,
   TransitStopsResponse,
   Trip,
   TripSegment,
@@ -49,10 +48,10 @@ export async function fetchTrip(
 export async function fetchAgencies(
   http: HttpClient,
   { lat, lon }: Coordinates
-): Promise<TransitAgency[]> {
+): Promise<TransitAgenciesResponse> {
   const { data } = await http.get<TransitAgenciesResponse>(
     '/transit/agencies',
     { params: { lat, lon } }
   );
-  return data.agencies;
+  return data;
 }

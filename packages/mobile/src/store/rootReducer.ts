@@ -9,6 +9,10 @@ import {
 import { remoteResultPersistence } from './core/remoteResult';
 import { sessionPersistence, sessionSlice } from './core/session/slice';
 import { settingsPersistence, settingsSlice } from './core/settings/slice';
+import {
+  timeZonePersistence,
+  timeZoneSlice,
+} from './core/settings/timeZoneSlice';
 import { speechSlice } from './core/speech/slice';
 import { addressSlice } from './features/address/slice';
 import { canePersistence, caneSlice } from './features/cane/slice';
@@ -108,5 +112,10 @@ export function createRootReducer(storage: KeyValueStorage) {
       subscriptionPersistence
     ),
     sync: createPersistedReducer(storage, syncSlice, syncPersistence),
+    timeZone: createPersistedReducer(
+      storage,
+      timeZoneSlice,
+      timeZonePersistence
+    ),
   });
 }

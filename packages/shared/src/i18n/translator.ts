@@ -2,6 +2,7 @@
 
 import { createInstance, type i18n, type TFunction } from 'i18next';
 import type { Units, Verbosity } from '../schemas/settings';
+import type { TimeZone } from '../schemas/transit';
 import { instructions } from './en/instructions';
 import { quantities } from './en/quantities';
 
@@ -21,6 +22,8 @@ export interface FormatContext {
   t: TFunction;
   units: Units;
   verbosity: Verbosity;
+  /** The zone of times of day. It defaults to the phone's. */
+  timeZone?: TimeZone;
 }
 
 /** Returns an initialized i18next instance with the shared sections and `additionalSections`. */

@@ -199,8 +199,6 @@ export const routeSchema = walkingRouteSchema.extend({
   arriveAt: timestampSchema.optional(),
   /** Present with `includeTransit` where the region has an agency. */
   timeZone: timeZoneSchema.optional(),
-  /** Present when guidance ends at the last stop because no streets are mapped there: the straight-line distance that remains. */
-  unguidedEndM: z.int().optional(),
 });
 export type Route = z.infer<typeof routeSchema>;
 

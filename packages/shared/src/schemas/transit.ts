@@ -291,6 +291,8 @@ export const rideLegSchema = z.object({
   accessDurationSec: z.int().optional(),
   /** The straight-line distance to the boarding stop, when no streets are mapped there and so no walk leg leads to it. */
   unguidedAccessM: z.int().optional(),
+  /** Present on a last ride that ends where no streets are mapped: the straight-line distance that remains. */
+  unguidedEndM: z.int().optional(),
   /** The station entrance at which the preceding walk ends, when it has a name. */
   entranceName: z.string().optional(),
   /** The station exit at which the following walk starts, when it has a name. */

@@ -53,7 +53,7 @@ export function listOnwardLegs(routes: Route[], { call }: ReplanOrigin): Leg[] {
   const firstRide = legs.find(leg => leg.type === 'ride');
   return call && firstRide && isSameStop(listRiddenCalls(firstRide)[0], call)
     ? [
-        { ...firstRide, entranceName: undefined },
+        { ...firstRide, entranceName: undefined, unguidedAccessM: undefined },
         ...legs.slice(legs.indexOf(firstRide) + 1),
       ]
     : legs;

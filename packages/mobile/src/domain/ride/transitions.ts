@@ -80,14 +80,21 @@ export function createRideState(
   { leg, ...start }: RideStart,
   { nowMs, wallTimeMs }: EventTime
 ): WaitingRide {
-  const { entranceName, exitName } = leg;
+  const { entranceName, exitName, unguidedAccessM } = leg;
   const segment = createSegment(toRideTrip(leg.trip), leg);
   const stop = leg.trip.calls[segment.destinationIndex];
   const accessMs = entranceName ? MIN_ENTRANCE_TO_PLATFORM_MS : 0;
   return {
     ...segment,
     status: 'waiting',
-    plan: { ...start, stop, entranceName, exitName, isObsolete: false },
+    plan: {
+      ...start,
+      stop,
+      entranceName,
+      exitName,
+      unguidedAccessM,
+      isObsolete: false,
+    },
     motion: null,
     observation: null,
     log: {

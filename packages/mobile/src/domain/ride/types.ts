@@ -17,7 +17,10 @@ import type {
   TripMatch,
 } from './position/types';
 
-export interface RidePlan extends Pick<RideLeg, 'entranceName' | 'exitName'> {
+export interface RidePlan extends Pick<
+  RideLeg,
+  'entranceName' | 'exitName' | 'unguidedAccessM'
+> {
   /** The ride's index among the journey's legs. A migrated ride has none. */
   legIndex?: number;
   /** The destination that the user chose. A diversion changes only `destinationIndex`. */

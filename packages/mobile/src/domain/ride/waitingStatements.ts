@@ -9,12 +9,16 @@ import {
 } from '@shoreline/shared';
 import { listRiddenCalls } from '../routes/rideTiming';
 import { joinSentences } from '../speech/speechText';
+import { formatTimeOfDay } from '../time/formatTime';
 import {
   formatLineName,
   formatServiceName,
   formatSpokenWait,
-  formatTimeOfDay,
 } from '../transit/formatDepartures';
+import {
+  formatUnguidedAccess,
+  listContinuationNotices,
+} from '../transit/formatRideNotices';
 import {
   formatDropOffNotice,
   formatPickupNotice,
@@ -155,6 +159,7 @@ export function formatWaitingStatement(
     ]);
   const destination = getDestinationCall(ride);
   return joinSentences([
+    formatUnguidedAccess(plan, getBoardingCall(ride), format),
     plan.entranceName &&
       t('ride.speech.entrance', {
         name: expandAbbreviations(plan.entranceName),
@@ -166,6 +171,7 @@ export function formatWaitingStatement(
       count: listCountedCalls(ride).length,
       name: getSpokenStopName(destination),
     }),
+    ...listContinuationNotices(trip, listCountedCalls(ride), format),
     formatDropOffNotice(destination, format),
     // Inside a station, GPS cannot detect the boarding.
     (plan.entranceName || trip.mode === 'subway' || !ride.motion) &&

@@ -11,7 +11,17 @@ import {
   type Place,
   type Route,
 } from '@shoreline/shared';
+import {
+  formatSpokenTime,
+  formatTimeOfDay,
+  formatTimeRange,
+  formatZoneName,
+} from '../time/formatTime';
 import { formatLineName } from '../transit/formatDepartures';
+import {
+  formatUnguidedAccess,
+  formatUnguidedEnd,
+} from '../transit/formatRideNotices';
 import {
   formatDropOffNotice,
   formatPickupNotice,
@@ -22,19 +32,32 @@ import {
   listRiddenCalls,
   listRideLegs,
 } from './rideTiming';
-import type { RouteErrorCode } from './types';
+import { getRouteTimes } from './tripPlan';
+import type { RouteErrorCode, RouteOption } from './types';
 
 const MINUTE_MS = 60_000;
 
-/** Examples: "570 m walk · no stairs", "240 m on foot". */
+/** Examples: "570 m walk · no stairs", "Arrive 8:52 AM", "8:21 to 8:52 AM". */
 export function formatRouteSubtitle(
-  route: Route,
+  route: RouteOption,
   context: FormatContext
 ): string {
-  const distance = formatWrittenDistance(route.distanceM, context);
-  return route.hasTransit
-    ? context.t('navigate.routes.onFoot', { distance })
-    : context.t('navigate.routes.walk', { distance, count: route.stairsCount });
+  const { t } = context;
+  const times = getRouteTimes(route);
+  const lines: string[] = [];
+  if (times && route.isScheduled) {
+    lines.push(formatTimeRange(times.departAtMs, times.arriveAtMs, context));
+  } else if (times && route.hasTransit) {
+    const time = formatTimeOfDay(times.arriveAtMs, context);
+    lines.push(t('navigate.routes.arrival', { time }));
+  }
+  if (!route.hasTransit) {
+    const distance = formatWrittenDistance(route.distanceM, context);
+    lines.push(
+      t('navigate.routes.walk', { distance, count: route.stairsCount })
+    );
+  }
+  return lines.join('\n');
 }
 
 /** Examples: "920 meters via Alder Street", "240 meters on foot". */
@@ -50,21 +73,48 @@ function formatRouteDistance(
     : distance;
 }
 
-/** Example: "Leave in 3 minutes", rounded down. Returns null for a walking route. */
+/** Example: "Leave in 3 minutes", rounded down. Returns null for a walk, and for a scheduled route that is not missed. */
 export function formatLeaveTime(
-  route: Route,
+  route: RouteOption,
   wallTimeMs: number,
   { t }: FormatContext
 ): string | null {
   const leaveAtMs = getLeaveAtMs(route);
   if (leaveAtMs === null) return null;
   if (isRideMissed(route, wallTimeMs)) return t('navigate.routes.rideMissed');
+  if (route.isScheduled) return null;
   const minuteCount = Math.floor((leaveAtMs - wallTimeMs) / MINUTE_MS);
   return minuteCount < 1
     ? t('navigate.routes.leaveNow')
     : t('navigate.routes.leaveIn', {
         duration: formatSpokenDuration(minuteCount * 60, t),
       });
+}
+
+/** Returns when to leave, and the estimated arrival of a journey or a scheduled walk. */
+function listTimeClauses(
+  route: RouteOption,
+  wallTimeMs: number,
+  context: FormatContext
+): (string | null)[] {
+  const { t } = context;
+  const times = getRouteTimes(route);
+  const leaveTime = formatLeaveTime(route, wallTimeMs, context);
+  const isTimed = route.hasTransit || route.isScheduled;
+  if (!times || !isTimed || isRideMissed(route, wallTimeMs)) return [leaveTime];
+  const { departAtMs, arriveAtMs } = times;
+  const zoneName = leaveTime && formatZoneName(arriveAtMs, context);
+  return [
+    leaveTime ??
+      t('navigate.routes.leaveAt', {
+        time: formatSpokenTime(departAtMs, wallTimeMs, context),
+      }),
+    t('navigate.routes.spokenArrival', {
+      time: [formatTimeOfDay(arriveAtMs, context), zoneName]
+        .filter(Boolean)
+        .join(' '),
+    }),
+  ];
 }
 
 /** `stairsCount` covers only the walking legs, so a route through a station qualifies it. */
@@ -92,23 +142,27 @@ function formatRides(route: Route, context: FormatContext): string {
   return t('navigate.routes.take', { lines });
 }
 
-/** Returns a notice for each request stop and booking of `route`. */
+/** Returns a notice for each request stop, booking and unguided walk of `route`. */
 export function listStopNotices(
   route: Route,
   context: FormatContext
 ): string[] {
   return listRideLegs(route)
-    .map(listRiddenCalls)
-    .flatMap(calls => [
-      formatPickupNotice(calls[0], context),
-      formatDropOffNotice(calls[calls.length - 1], context),
-    ])
+    .flatMap(leg => {
+      const calls = listRiddenCalls(leg);
+      return [
+        formatUnguidedAccess(leg, calls[0], context),
+        formatPickupNotice(calls[0], context),
+        formatDropOffNotice(calls[calls.length - 1], context),
+        formatUnguidedEnd(leg, context),
+      ];
+    })
     .filter(notice => notice !== null);
 }
 
 /** Returns everything on a route's card as sentences. */
 export function formatSpokenRoute(
-  route: Route,
+  route: RouteOption,
   wallTimeMs: number,
   context: FormatContext
 ): string {
@@ -123,7 +177,7 @@ export function formatSpokenRoute(
     formatCrossingBreakdown(route, context),
     formatRouteStairs(route, context),
     formatRides(route, context),
-    formatLeaveTime(route, wallTimeMs, context),
+    ...listTimeClauses(route, wallTimeMs, context),
   ]
     .filter(clause => clause !== null)
     .map((clause): string => t('instructions.sentence', { clause }))
@@ -131,14 +185,33 @@ export function formatSpokenRoute(
     .join(' ');
 }
 
+/** The usual message of these errors refers to the user's position. */
+function hasOriginWording(errorCode: RouteErrorCode) {
+  return (
+    errorCode === 'already_at_destination' ||
+    errorCode === 'outside_coverage' ||
+    errorCode === 'unreachable'
+  );
+}
+
 /** `title` has no final period. `message` ends with what to do next. */
 export function formatRouteError(
   errorCode: RouteErrorCode,
   { name }: Pick<Place, 'name'>,
-  context: FormatContext
+  context: FormatContext,
+  origin: Place | null = null
 ): { title: string; message: string } {
   const { t } = context;
   const distance = formatSpokenDistance(MAX_WALKING_DISTANCE_M, context);
+  if (origin && hasOriginWording(errorCode)) {
+    return {
+      title: t(`navigate.originErrors.${errorCode}.title`),
+      message: t(`navigate.originErrors.${errorCode}.message`, {
+        name,
+        origin: origin.name,
+      }),
+    };
+  }
   return {
     title: t(`navigate.routeErrors.${errorCode}.title`),
     message: t(`navigate.routeErrors.${errorCode}.message`, { name, distance }),

@@ -21,7 +21,13 @@ import {
   type TransitLine,
   type WalkingRoute,
 } from '@shoreline/shared';
-import { formatLineName, formatTimeOfDay } from '../transit/formatDepartures';
+import { formatTimeOfDay } from '../time/formatTime';
+import { formatLineName } from '../transit/formatDepartures';
+import {
+  formatUnguidedAccess,
+  formatUnguidedEnd,
+  listContinuationNotices,
+} from '../transit/formatRideNotices';
 import {
   formatDropOffNotice,
   formatPickupNotice,
@@ -118,6 +124,7 @@ function createBoardingRow(leg: RideLeg, context: FormatContext): PreviewRow {
       headsign: getSpokenHeadsign(trip),
     }),
     details: omitMissing([
+      formatUnguidedAccess(leg, call, context),
       platform
         ? t('navigate.steps.fromPlatform', { name, platform })
         : t('navigate.steps.from', { name }),
@@ -129,6 +136,7 @@ function createBoardingRow(leg: RideLeg, context: FormatContext): PreviewRow {
         time: formatTimeOfDay(Date.parse(expectedDepartureAt), context),
       }),
       formatPickupNotice(call, context),
+      ...listContinuationNotices(trip, listRiddenCalls(leg), context),
     ]),
     features: [],
   };
@@ -156,6 +164,7 @@ function createRideSection(
       formatDropOffNotice(lastCall, context),
       leg.exitName &&
         t('navigate.steps.exit', { name: expandAbbreviations(leg.exitName) }),
+      formatUnguidedEnd(leg, context),
     ]),
     features: [],
   };

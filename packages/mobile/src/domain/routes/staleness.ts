@@ -44,6 +44,12 @@ function countCrossingsWithoutSignal(route: Route): number {
   return route.crossingCount - countSignalCrossings(route);
 }
 
+function getLineKey(route: Route): string {
+  return listRideLegs(route)
+    .map(leg => leg.trip.line)
+    .join();
+}
+
 function getTripKey(route: Route): string {
   return listRideLegs(route)
     .map(leg => leg.trip.tripId)
@@ -72,7 +78,13 @@ export function findSimilarRouteIndex(
   const sameProfileRoutes = candidates.filter(
     route => route.profile === chosenRoute.profile
   );
+  const findSameJourney = (getKey: (route: Route) => string) =>
+    candidates.find(
+      route => route.hasTransit && getKey(route) === getKey(chosenRoute)
+    );
   const similarRoute =
+    findSameJourney(getTripKey) ??
+    findSameJourney(getLineKey) ??
     sameProfileRoutes.find(route => route.viaName === chosenRoute.viaName) ??
     sameProfileRoutes[0] ??
     candidates[0];

@@ -1,8 +1,22 @@
-import type { Coordinates, Route } from '@shoreline/shared';
+import type { Coordinates, Place, Route } from '@shoreline/shared';
+import type { TimeChoice } from '../time/localTime';
+
+/** A null origin is the user's position, and a null time is now. */
+export interface TripPlan {
+  origin: Place | null;
+  time: TimeChoice<'departAt' | 'arriveBy'> | null;
+}
+
+export const HERE_AND_NOW: TripPlan = { origin: null, time: null };
+
+export interface RouteOption extends Route {
+  /** True when the user chose a time. `durationSec` then excludes the wait before leaving. */
+  isScheduled?: boolean;
+}
 
 /** The routes of one response, with the position and time of its request. */
 export interface RouteSet {
-  routes: Route[];
+  routes: RouteOption[];
   origin: Coordinates;
   fetchedAtMs: number;
 }
@@ -13,6 +27,8 @@ export const ROUTE_ERROR_CODES = [
   'outside_coverage',
   'unreachable',
   'route_closed',
+  'no_journey',
+  'arrival_too_soon',
   'walking_limit_exceeded',
   'offline',
   'no_permission',

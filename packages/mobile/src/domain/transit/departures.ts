@@ -1,10 +1,16 @@
-import type { Departure } from '@shoreline/shared';
+import type { Departure, DeparturesQuery } from '@shoreline/shared';
+import type { TimeChoice } from '../time/localTime';
 
 const MINUTE_MS = 60_000;
 /** The maximum age of a prediction with status `live`. The API applies the same limit to its feeds. */
 export const MAX_LIVE_AGE_MS = 90_000;
 /** A departure reads "now" for this long after its expected time. */
 const DEPARTURE_GRACE_MS = MINUTE_MS;
+
+/** Enough for every line and headsign of a large station. */
+const MAX_EDGE_DEPARTURE_COUNT = 100;
+
+export type DepartureTime = TimeChoice<'departAt' | 'first' | 'last'>;
 
 /** `lastKnown` is a prediction older than MAX_LIVE_AGE_MS, on the server or on the phone. */
 export type DepartureStatus =
@@ -49,4 +55,22 @@ export function getDelayMinutes(departure: Departure): number {
 /** Includes `stopSequence`, because a loop departs from one stop twice. */
 export function getDepartureKey({ tripId, stopSequence }: Departure): string {
   return `${tripId}#${stopSequence}`;
+}
+
+/** Identifies a list of departures. A null `time` is now. */
+export function getDeparturesKey(
+  gtfsId: string,
+  time: DepartureTime | null
+): string {
+  return time ? `${gtfsId} ${time.type} ${time.timeMs}` : gtfsId;
+}
+
+export function toDeparturesQuery(
+  time: DepartureTime | null,
+  wallTimeMs: number
+): Partial<DeparturesQuery> {
+  if (!time) return {};
+  const from = new Date(time.timeMs).toISOString();
+  if (time.type === 'departAt') return time.timeMs > wallTimeMs ? { from } : {};
+  return { from, edge: time.type, limit: MAX_EDGE_DEPARTURE_COUNT };
 }

@@ -5,6 +5,7 @@ import {
   type FormatContext,
   type TransitLine,
 } from '@shoreline/shared';
+import { formatSpokenTime, formatTimeOfDay } from '../time/formatTime';
 import {
   getDelayMinutes,
   getDepartureStatus,
@@ -47,31 +48,7 @@ export function formatServiceName(
   });
 }
 
-/** Uses the phone's time zone. */
-export function formatTimeOfDay(timeMs: number, { t }: FormatContext): string {
-  return t('transit.time.timeOfDay', { time: new Date(timeMs) });
-}
-
-/** Returns "Tomorrow" or a weekday, or null for the day of `wallTimeMs`. */
-export function formatDay(
-  timeMs: number,
-  wallTimeMs: number,
-  { t }: FormatContext
-): string | null {
-  const time = new Date(timeMs);
-  const today = new Date(wallTimeMs);
-  const tomorrow = new Date(
-    today.getFullYear(),
-    today.getMonth(),
-    today.getDate() + 1
-  );
-  if (time.toDateString() === today.toDateString()) return null;
-  return time.toDateString() === tomorrow.toDateString()
-    ? t('transit.time.tomorrow')
-    : t('transit.time.weekday', { time });
-}
-
-/** Examples: "now", "in 4 minutes", "at 9:15 PM", "Tomorrow at 5:40 AM". */
+/** Examples: "now", "in 4 minutes", "at 9:15 PM", "tomorrow at 5:40 AM". */
 export function formatSpokenWait(
   expectedAtMs: number,
   wallTimeMs: number,
@@ -84,11 +61,7 @@ export function formatSpokenWait(
     return t('transit.time.in', {
       duration: formatSpokenDuration(minutesLeft * 60, t),
     });
-  const time = formatTimeOfDay(expectedAtMs, context);
-  const day = formatDay(expectedAtMs, wallTimeMs, context);
-  return day
-    ? t('transit.time.dayAt', { day, time })
-    : t('transit.time.at', { time });
+  return formatSpokenTime(expectedAtMs, wallTimeMs, context);
 }
 
 /** Example: "2 minutes late". Returns null for a departure that is on time. */
@@ -115,6 +88,8 @@ export function formatSpokenDeparture(
   const { platform } = departure;
   const service = formatServiceName(departure, context);
   const expectedAtMs = getDepartureTimeMs(departure);
+  if (departure.runsAllNight)
+    return t('transit.departures.spokenAllNight', { service });
   if (isUnavailableStatus(status)) {
     return t(`transit.spokenStatus.${status}`, {
       service,

@@ -10,6 +10,9 @@ const MEASURE_BY_LABEL: Partial<Record<RouteLabel, (route: Route) => number>> =
     shortest: route => route.distanceM,
     least_walking: route => route.distanceM,
     fewest_turns: route => route.steps.length,
+    fewest_changes: route => listRideLegs(route).length || Infinity,
+    earliest_arrival: ({ arriveAt = '' }) => Date.parse(arriveAt),
+    latest_departure: ({ departAt = '' }) => -Date.parse(departAt),
   };
 
 function findRouteByLabel(
@@ -21,6 +24,8 @@ function findRouteByLabel(
   if (label === 'recommended') return routes[0];
   if (label === 'no_stairs')
     return routes.find(({ stairsCount }) => stairsCount === 0);
+  if (label === 'no_changes')
+    return routes.find(route => listRideLegs(route).length === 1);
   const getMeasure = MEASURE_BY_LABEL[label];
   return (
     getMeasure &&

@@ -1,4 +1,5 @@
-import type { VoiceSlots } from '@shoreline/shared';
+import type { TimeZone, VoiceSlots } from '@shoreline/shared';
+import { getWeekday, toEpochMs, toLocalTime } from '../time/localTime';
 
 const MINUTE_MS = 60_000;
 const HOURS_BY_DAY_PERIOD = {
@@ -29,37 +30,39 @@ function listIntervals({
   return hours.map(value => [value * 60 + minute, value * 60 + minute + 1]);
 }
 
+/** Returns the day that `slots` name, or null when they name none. */
+export function getSpokenDay(
+  { dayOffset, weekday }: VoiceSlots,
+  today: number
+): number | null {
+  if (weekday !== undefined)
+    return today + ((weekday - getWeekday(today) + 7) % 7);
+  return dayOffset === undefined ? null : today + dayOffset;
+}
+
 /**
- * Returns the start of each time that `slots` can mean in the phone's time zone: none when it has
+ * Returns the start of each time that `slots` can mean in `timeZone`: none when it has
  * passed, and two for "tomorrow at 9". Without a day, it returns the next occurrence.
  */
 export function listSpokenTimes(
   slots: VoiceSlots,
-  wallTimeMs: number
+  wallTimeMs: number,
+  timeZone?: TimeZone
 ): number[] {
-  const { delayMinutes, weekday } = slots;
-  if (delayMinutes !== undefined)
-    return [wallTimeMs + delayMinutes * MINUTE_MS];
+  if (slots.delayMinutes !== undefined)
+    return [wallTimeMs + slots.delayMinutes * MINUTE_MS];
 
-  const today = new Date(wallTimeMs);
-  const dayOffset =
-    weekday === undefined
-      ? slots.dayOffset
-      : (weekday - today.getDay() + 7) % 7;
-  const timesMs = (dayOffset === undefined ? [0, 1] : [dayOffset]).flatMap(
-    offset =>
-      listIntervals(slots).flatMap(interval => {
-        const [startMs, endMs] = interval.map(minutes =>
-          new Date(
-            today.getFullYear(),
-            today.getMonth(),
-            today.getDate() + offset,
-            0,
-            minutes
-          ).getTime()
-        );
-        return endMs > wallTimeMs ? Math.max(startMs, wallTimeMs) : [];
-      })
+  const today = toLocalTime(wallTimeMs, timeZone).day;
+  const spokenDay = getSpokenDay(slots, today);
+  const timesMs = (
+    spokenDay === null ? [today, today + 1] : [spokenDay]
+  ).flatMap(day =>
+    listIntervals(slots).flatMap(interval => {
+      const [startMs, endMs] = interval.map(minuteOfDay =>
+        toEpochMs({ day, minuteOfDay }, timeZone)
+      );
+      return endMs > wallTimeMs ? Math.max(startMs, wallTimeMs) : [];
+    })
   );
-  return dayOffset === undefined ? timesMs.slice(0, 1) : timesMs;
+  return spokenDay === null ? timesMs.slice(0, 1) : timesMs;
 }

@@ -45,5 +45,10 @@ export function mergeSlots(slots: VoiceSlots, changes: VoiceSlots): VoiceSlots {
   const replacedNames = [CLOCK_SLOTS, DAY_SLOTS, ORIGIN_SLOTS].filter(names =>
     hasAnySlot(changes, names)
   );
-  return { ...omitSlots(slots, replacedNames.flat()), ...changes };
+  const mergedSlots = { ...omitSlots(slots, replacedNames.flat()), ...changes };
+  // "Leaving at 8" replaces "by 9".
+  return omitSlots(
+    mergedSlots,
+    mergedSlots.isArrivalTime ? [] : ['isArrivalTime']
+  );
 }

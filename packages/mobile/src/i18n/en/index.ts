@@ -16,5 +16,6 @@ export { saved } from './saved';
 export { settings } from './settings';
 export { subscription } from './subscription';
 export { tabs } from './tabs';
+export { time } from './time';
 export { transit } from './transit';
 export { voice } from './voice';

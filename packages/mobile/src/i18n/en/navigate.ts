@@ -83,6 +83,15 @@ export const navigate = {
     },
     newSearch: 'New search',
   },
+  origin: {
+    title: 'Starting point',
+    field: 'Search for a starting point',
+    placeholder: 'Start from',
+    here: 'From here',
+    place: 'From {{name}}',
+    hint: 'Changes the starting point',
+    currentLocation: 'Where I am',
+  },
   routes: {
     loading: 'Finding routes',
     count_one: '{{count}} route',
@@ -100,6 +109,9 @@ export const navigate = {
     transfer: '{{first}}, then {{second}}',
     leaveNow: 'Leave now',
     leaveIn: 'Leave in {{duration}}',
+    leaveAt: 'Leave {{time}}',
+    arrival: 'Arrive {{time}}',
+    spokenArrival: 'Arriving at about {{time}}',
     rideMissed: 'Too late for this departure',
     approximate: {
       title: 'Approximate address',
@@ -109,6 +121,9 @@ export const navigate = {
       'Counts are of what is mapped. There may be other crossings and stairs.',
     steps: 'Steps',
     start: 'Start',
+    preview: 'Preview the steps',
+    fromHereNow: 'Routes from here, now',
+    changeTime: 'Change the time',
     update: 'Update routes',
     moved: 'You have moved since these routes were found.',
     departed: 'The transit times are out of date.',
@@ -137,17 +152,27 @@ export const navigate = {
     unreachable: {
       title: 'No route found',
       message:
-        'The map shows no way to walk from here to {{name}}. Try a place next to it.',
+        'The map shows no way to walk from here to {{name}}, and no transit at this time. Try a place next to it.',
     },
     route_closed: {
       title: 'The way is closed',
       message:
         'According to the map, every way to {{name}} has a gate or path that is closed at this time.',
     },
+    no_journey: {
+      title: 'No transit found',
+      message:
+        'This trip goes beyond the street map, and Shoreline found no transit to {{name}} around this time. Try another time.',
+    },
+    arrival_too_soon: {
+      title: 'Not enough time',
+      message:
+        'No route reaches {{name}} by then. Choose a later time, or leave now.',
+    },
     walking_limit_exceeded: {
       title: 'Too far to walk',
       message:
-        'Shoreline plans walks of up to {{distance}}, and found no transit to {{name}} right now.',
+        'Shoreline plans walks of up to {{distance}}, and found no transit to {{name}} at this time.',
     },
     offline: {
       title: 'Offline',
@@ -165,6 +190,21 @@ export const navigate = {
     internal_error: {
       title: 'The routes didn’t load',
       message: 'Something went wrong on our side. Try again in a moment.',
+    },
+  },
+  originErrors: {
+    already_at_destination: {
+      title: 'That is the same place',
+      message: '{{name}} is within a few steps of {{origin}}.',
+    },
+    outside_coverage: {
+      title: 'Outside the map',
+      message: 'Shoreline has no map that covers both {{origin}} and {{name}}.',
+    },
+    unreachable: {
+      title: 'No route found',
+      message:
+        'The map shows no way to walk from {{origin}} to {{name}}, and no transit at this time. Try a place next to it.',
     },
   },
   steps: {

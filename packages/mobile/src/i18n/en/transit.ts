@@ -32,11 +32,6 @@ export const transit = {
   time: {
     now: 'now',
     in: 'in {{duration}}',
-    at: 'at {{time}}',
-    dayAt: '{{day}} at {{time}}',
-    tomorrow: 'Tomorrow',
-    timeOfDay: '{{time, datetime(timeStyle: short)}}',
-    weekday: '{{time, datetime(weekday: long)}}',
   },
   late: '{{duration}} late',
   early: '{{duration}} early',
@@ -73,6 +68,14 @@ export const transit = {
     operator: 'the operator',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
+  },
+  stayOnBoard: 'Stay on board at {{name}}, where it becomes {{service}}.',
+  unguided: {
+    access:
+      'There is no guidance for the walk to {{name}}, which is beyond the street map. It is about {{distance}} in a straight line, and may cross streets.',
+    end: 'Guidance ends at {{name}}, which is beyond the street map.',
+    endNearby:
+      'Guidance ends at {{name}}, which is beyond the street map. Your destination is about {{distance}} from there in a straight line.',
   },
   refreshFailed: 'Couldn’t refresh',
   showDetails: 'Show details',
@@ -111,6 +114,9 @@ export const transit = {
       title: 'No departures',
       message: 'None is listed here for the next 7 days. Try another stop.',
     },
+    emptyDay: 'None is listed here on that day. Try another day or stop.',
+    allNight: 'Runs all night',
+    spokenAllNight: '{{service}} runs all night',
     otherStops: 'Other stops',
   },
   destination: {

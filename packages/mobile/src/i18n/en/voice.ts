@@ -66,8 +66,8 @@ export const voice = {
       dayOffset: UNSUPPORTED_TIME,
       weekday: UNSUPPORTED_TIME,
       dayPeriod: UNSUPPORTED_TIME,
-      isArrivalTime: 'I cannot go by arrival times.',
-      departureOrder: 'I cannot look up the first or last departure of a day.',
+      isArrivalTime:
+        'For an arrival time, ask for a route, as in “take me to Central by 9”.',
       isOpenNow: 'I do not have opening hours, so I cannot tell what is open.',
       detail: 'I do not have opening hours, phone numbers or websites.',
       ranking: 'I do not have ratings or prices.',
@@ -154,12 +154,22 @@ export const voice = {
   routes: {
     destination: 'To {{name}}.',
     between: 'From {{origin}}, to {{destination}}.',
-    fromHere: 'Get a route to {{name}} from where you are?',
+    fromHere: 'Get a route to {{name}} from where you are now?',
     length: 'About {{duration}}, with {{distance}} on foot.',
-    startOrCompare: 'Start, or compare routes?',
-    confirmStart: 'Start this route?',
+    startOffer: {
+      question: 'Start this route?',
+      orCompare: 'Start, or compare routes?',
+      action: 'Start',
+    },
+    previewOffer: {
+      question: 'Read the steps?',
+      orCompare: 'Read the steps, or compare routes?',
+      action: 'Read the steps',
+    },
+    previewOnly: 'That route does not start here and now.',
+    whatTime:
+      'What time? Say, for example, “leave at 8 AM” or “arrive by 9 AM”.',
     replacesJourney: 'This replaces your current journey.',
-    start: 'Start',
     compare: 'Compare',
     count: 'There are {{count}} routes.',
     wholeWalk: 'The whole walk: {{summary}}',
@@ -212,6 +222,12 @@ export const voice = {
     undefinedDirection: 'Timetables do not say which way is inbound.',
     oppositeInstead:
       'Timetables do not say which way is inbound. This is the other direction.',
+    edge: {
+      first_one: 'First departure from {{name}}.',
+      first_other: 'First departures from {{name}}.',
+      last_one: 'Last departure from {{name}}.',
+      last_other: 'Last departures from {{name}}.',
+    },
     timePassed: 'That time has passed.',
     wasDue: '{{service}} was due at {{time}}.',
     confirmFollow: 'Follow this one?',

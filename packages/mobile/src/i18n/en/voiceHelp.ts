@@ -60,6 +60,11 @@ const sections: CommandSection[] = [
         'And the one after?',
         'Hear more places, or a later departure',
       ],
+      [
+        'navigate_to',
+        'I need to be at the library by 9 tomorrow',
+        'Plan a trip for later',
+      ],
       ['refine', 'What about tomorrow?', 'Change what you just asked'],
       [
         'describe_place',

@@ -18,6 +18,7 @@ import {
   formatArrivalStatus,
   formatArrivalWarning,
 } from '../../domain/guidance/wording/formatArrival';
+import { formatUnguidedEnd } from '../../domain/transit/formatRideNotices';
 import {
   useAppDispatch,
   useAppSelector,
@@ -26,7 +27,10 @@ import {
 import { useSavePlace } from '../../hooks/store/useSavePlace';
 import { selectFinalLegGuidance } from '../../store/features/guidance/slice';
 import { reportNotArrived } from '../../store/features/guidance/thunks';
-import { selectJourney } from '../../store/features/journey/slice';
+import {
+  selectJourney,
+  selectUnguidedEndLeg,
+} from '../../store/features/journey/slice';
 import { selectSavedPlaceByPlaceId } from '../../store/features/savedPlaces/slice';
 import { endJourney } from '../../store/workflows/journey/thunks';
 import { radii, spacing } from '../../theme/metrics';
@@ -41,6 +45,9 @@ const SHEET_FRACTIONS = { base: 0.52, perRow: 0.15 };
 function ArrivalHeading({ name }: { name: string }) {
   const format = useFormatContext();
   const walk = useAppSelector(selectFinalLegGuidance);
+  const isShortOfDestination = Boolean(
+    useAppSelector(selectUnguidedEndLeg)?.unguidedEndM
+  );
   const { colors } = useTheme();
   const { isLargeText } = useAccessibility();
   return (
@@ -52,11 +59,17 @@ function ArrivalHeading({ name }: { name: string }) {
       )}
       <View style={styles.headingText}>
         <AppText aria-hidden variant="secondary">
-          {formatArrivalHeading(walk, format)}
+          {isShortOfDestination
+            ? format.t('guidance.arrival.nearHeading')
+            : formatArrivalHeading(walk, format)}
         </AppText>
         <ScreenHeading
           variant="title"
-          aria-label={formatArrivalStatus(walk, name, format)}
+          aria-label={
+            isShortOfDestination
+              ? format.t('guidance.speech.arrivedNearby', { name })
+              : formatArrivalStatus(walk, name, format)
+          }
         >
           {name}
         </ScreenHeading>
@@ -87,7 +100,10 @@ function ArrivalContent({ destination }: { destination: Place }) {
   const note = useAppSelector(
     state => selectSavedPlaceByPlaceId(state, destination.id)?.note ?? ''
   );
-  const warning = walk && formatArrivalWarning(walk, format);
+  const rideLeg = useAppSelector(selectUnguidedEndLeg);
+  const warning = rideLeg
+    ? formatUnguidedEnd(rideLeg, format)
+    : walk && formatArrivalWarning(walk, format);
   const extraRowCount = [warning, note].filter(Boolean).length;
   const { isLargeText } = useAccessibility();
   const closeSummary = () => dispatch(endJourney());

@@ -10,6 +10,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { LocationNotice } from '../../components/connected/LocationNotice';
+import { TimeZoneNotice } from '../../components/connected/TimeZoneNotice';
 import { MapSheetScreen } from '../../components/MapSheetScreen';
 import { ScreenHeading } from '../../components/ScreenHeading';
 import { SkeletonRows } from '../../components/SkeletonRows';
@@ -24,6 +25,7 @@ import {
 import { selectIsPermissionGranted } from '../../store/core/permissions/slice';
 import {
   routeRequestCancelled,
+  selectIsPreview,
   selectRouteOptions,
   selectRoutes,
   selectSelectedRoute,
@@ -33,6 +35,7 @@ import { RouteError } from './routes/RouteError';
 import { RouteList } from './routes/RouteList';
 import { StaleRoutesBanner } from './routes/StaleRoutesBanner';
 import { StartButton } from './routes/StartButton';
+import { TripPlanControls } from './routes/TripPlanControls';
 import { useRouteMap } from './routes/useRouteMap';
 
 /** Retries a failed first load when the connection, the permission or the fix returns. */
@@ -71,11 +74,12 @@ function RouteResults({ destination }: { destination: Place }) {
 function StepsButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isPreview = useAppSelector(selectIsPreview);
   return (
     <Button
-      variant="secondary"
+      variant={isPreview ? 'primary' : 'secondary'}
       icon={ListOrdered}
-      label={t('navigate.routes.steps')}
+      label={t(isPreview ? 'navigate.routes.preview' : 'navigate.routes.steps')}
       onPress={() => navigation.navigate('RouteSteps')}
     />
   );
@@ -106,24 +110,32 @@ function RouteOptions({ destination }: { destination: Place }) {
   const { isLargeText, isScreenReaderEnabled } = useAccessibility();
   const map = useRouteMap(destination);
   const route = useAppSelector(selectSelectedRoute);
+  const isPreview = useAppSelector(selectIsPreview);
+  const { routeSet, time } = useAppSelector(selectRouteOptions);
+  const hasTimes =
+    time !== null || routeSet?.routes.some(({ hasTransit }) => hasTransit);
   const startButton = route && <StartButton route={route} />;
-  // At large text only Start is fixed, since more would fill the screen. A screen reader reaches it before the cards.
+  const stepsButton = route && <StepsButton />;
+  const [mainButton, otherButton] = isPreview
+    ? [stepsButton, startButton]
+    : [startButton, stepsButton];
+  // At large text only the main button is fixed, since more would fill the screen. A screen reader reaches it before the cards.
   const hasFullFooter = !isLargeText && !isScreenReaderEnabled;
   const footer = hasFullFooter ? (
     <>
       <StaleRoutesBanner />
       <ButtonRow weights={[2, 3]}>
-        <StepsButton />
-        {startButton}
+        {!isPreview && otherButton}
+        {mainButton}
       </ButtonRow>
     </>
   ) : (
-    !isScreenReaderEnabled && startButton
+    !isScreenReaderEnabled && mainButton
   );
   const heading = (
     <>
       <DestinationHeading destination={destination} />
-      {isScreenReaderEnabled && startButton}
+      {isScreenReaderEnabled && mainButton}
     </>
   );
 
@@ -134,6 +146,8 @@ function RouteOptions({ destination }: { destination: Place }) {
       heading={heading}
       footer={route && footer}
     >
+      <TripPlanControls />
+      {hasTimes && <TimeZoneNotice timeMs={time?.timeMs} />}
       {!hasFullFooter && <StaleRoutesBanner />}
       {route?.arrival.site?.type === 'approximate_address' && (
         <Banner
@@ -144,7 +158,7 @@ function RouteOptions({ destination }: { destination: Place }) {
         />
       )}
       <RouteResults destination={destination} />
-      {!hasFullFooter && route && <StepsButton />}
+      {(!hasFullFooter || isPreview) && otherButton}
     </MapSheetScreen>
   );
 }

@@ -3,12 +3,14 @@ import type { DeparturesResponse } from '@shoreline/shared';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { TimeZoneNotice } from '../../components/connected/TimeZoneNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeading } from '../../components/SectionHeading';
 import {
   getDepartureKey,
   getDepartureStatus,
+  type DepartureTime,
 } from '../../domain/transit/departures';
 import { useTime } from '../../hooks/store/useDeviceState';
 import { useStableList } from '../../hooks/store/useStableList';
@@ -23,7 +25,8 @@ export function DepartureList({
   alerts,
   isTimetableExpired,
   fetchedAtMs,
-}: DeparturesResponse & { fetchedAtMs: number }) {
+  time,
+}: DeparturesResponse & { fetchedAtMs: number; time: DepartureTime | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { nowMs, wallTimeMs } = useTime(COUNTDOWN_INTERVAL_MS);
@@ -32,6 +35,7 @@ export function DepartureList({
   return (
     <>
       {isTimetableExpired && <ExpiredTimetableBanner />}
+      <TimeZoneNotice timeMs={time?.timeMs} />
       <ServiceAlerts alerts={alerts} isAnnounced />
       {stableDepartures.length > 0 ? (
         <SectionHeading>{t('transit.departures.heading')}</SectionHeading>
@@ -39,7 +43,11 @@ export function DepartureList({
         <EmptyState
           icon={CalendarClock}
           title={t('transit.departures.empty.title')}
-          message={t('transit.departures.empty.message')}
+          message={t(
+            time && time.type !== 'departAt'
+              ? 'transit.departures.emptyDay'
+              : 'transit.departures.empty.message'
+          )}
         >
           <Button
             label={t('transit.departures.otherStops')}

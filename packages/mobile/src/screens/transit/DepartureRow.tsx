@@ -1,5 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatWrittenDuration, type Departure } from '@shoreline/shared';
+import {
+  capitalizeText,
+  formatWrittenDuration,
+  type Departure,
+} from '@shoreline/shared';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
@@ -19,11 +23,10 @@ import {
   isUnavailableStatus,
   type DepartureStatus,
 } from '../../domain/transit/departures';
+import { formatOtherDay, formatTimeOfDay } from '../../domain/time/formatTime';
 import {
-  formatDay,
   formatDelay,
   formatSpokenDeparture,
-  formatTimeOfDay,
   MAX_COUNTDOWN_MINUTES,
 } from '../../domain/transit/formatDepartures';
 import { formatPickupNotice } from '../../domain/transit/formatStopService';
@@ -58,7 +61,7 @@ function DepartureTime({ departure, status, wallTimeMs }: DepartureRowProps) {
   const isUnavailable = isUnavailableStatus(status);
 
   if (isUnavailable || minutesLeft > MAX_COUNTDOWN_MINUTES) {
-    const day = formatDay(expectedAtMs, wallTimeMs, format);
+    const day = formatOtherDay(expectedAtMs, wallTimeMs, format);
     return (
       <View style={!isLargeText && styles.timeOfDay}>
         <AppText
@@ -68,7 +71,7 @@ function DepartureTime({ departure, status, wallTimeMs }: DepartureRowProps) {
         >
           {formatTimeOfDay(expectedAtMs, format)}
         </AppText>
-        {day && <AppText variant="secondary">{day}</AppText>}
+        {day && <AppText variant="secondary">{capitalizeText(day)}</AppText>}
       </View>
     );
   }
@@ -113,11 +116,19 @@ export function DepartureRow({
     else navigation.navigate('RideDestination', { departure });
   }
 
+  const serviceProps = {
+    icon: isLongLine ? TRANSIT_MODE_ICONS[mode] : undefined,
+    leading: !isLongLine && <LineBadge line={line} color={color} />,
+    title: headsign,
+    spokenLabel: formatSpokenDeparture(departure, wallTimeMs, format, status),
+  };
+  if (departure.runsAllNight) {
+    const subtitle = [isLongLine ? line : '', t('transit.departures.allNight')];
+    return <ListRow {...serviceProps} subtitle={subtitle} />;
+  }
   return (
     <ListRow
-      icon={isLongLine ? TRANSIT_MODE_ICONS[mode] : undefined}
-      leading={!isLongLine && <LineBadge line={line} color={color} />}
-      title={headsign}
+      {...serviceProps}
       subtitle={platform ? t('transit.platform', { platform }) : undefined}
       trailing={
         <DepartureTime
@@ -126,7 +137,6 @@ export function DepartureRow({
           wallTimeMs={wallTimeMs}
         />
       }
-      spokenLabel={formatSpokenDeparture(departure, wallTimeMs, format, status)}
       hint={isCancelled ? undefined : t('transit.departures.hint')}
       onPress={chooseDeparture}
     >

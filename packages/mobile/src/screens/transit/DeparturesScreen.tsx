@@ -12,10 +12,15 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { RequestNotice } from '../../components/connected/RequestNotice';
+import { TimeButton } from '../../components/connected/TimeButton';
 import { Screen } from '../../components/Screen';
 import { joinSpokenParts } from '../../components/SpokenGroup';
 import { useAccessibility } from '../../context/AccessibilityContext';
-import { MAX_LIVE_AGE_MS } from '../../domain/transit/departures';
+import {
+  getDeparturesKey,
+  MAX_LIVE_AGE_MS,
+  type DepartureTime,
+} from '../../domain/transit/departures';
 import { toStopDestination } from '../../domain/transit/stops';
 import {
   useAppDispatch,
@@ -63,7 +68,13 @@ function useStopSubtitle(stop: TransitStop) {
   };
 }
 
-function StopDepartures({ gtfsId }: { gtfsId: string }) {
+function StopDepartures({
+  gtfsId,
+  time,
+}: {
+  gtfsId: string;
+  time: DepartureTime | null;
+}) {
   const dispatch = useAppDispatch();
   const { isScreenReaderEnabled } = useAccessibility();
   const isShown = useIsShown();
@@ -72,7 +83,8 @@ function StopDepartures({ gtfsId }: { gtfsId: string }) {
   const { result, errorCode } = useAppSelector(selectDepartures);
 
   useEffect(() => {
-    if (isShown) void dispatch(loadDepartures(gtfsId, isScreenReaderEnabled));
+    if (isShown)
+      void dispatch(loadDepartures(gtfsId, time, isScreenReaderEnabled));
   }, [
     dispatch,
     gtfsId,
@@ -80,11 +92,12 @@ function StopDepartures({ gtfsId }: { gtfsId: string }) {
     isScreenReaderEnabled,
     isShown,
     refreshedAtMs,
+    time,
   ]);
 
   // An outdated result is shown only when a reload fails.
   const shownResult =
-    result?.query === gtfsId &&
+    result?.query === getDeparturesKey(gtfsId, time) &&
     (errorCode || refreshedAtMs - result.fetchedAtMs <= MAX_LIVE_AGE_MS)
       ? result
       : null;
@@ -94,11 +107,14 @@ function StopDepartures({ gtfsId }: { gtfsId: string }) {
         resultKind="departures"
         errorCode={errorCode}
         fetchedAtMs={shownResult?.fetchedAtMs}
-        onRetry={() => dispatch(loadDepartures(gtfsId, isScreenReaderEnabled))}
+        onRetry={() =>
+          dispatch(loadDepartures(gtfsId, time, isScreenReaderEnabled))
+        }
       />
       {shownResult && (
         <DepartureList
           {...shownResult.data}
+          time={time}
           fetchedAtMs={shownResult.fetchedAtMs}
         />
       )}
@@ -106,8 +122,11 @@ function StopDepartures({ gtfsId }: { gtfsId: string }) {
   );
 }
 
-export function DeparturesScreen({ route }: ScreenProps<'Departures'>) {
-  const { stop } = route.params;
+export function DeparturesScreen({
+  navigation,
+  route,
+}: ScreenProps<'Departures'>) {
+  const { stop, time = null } = route.params;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const subtitleProps = useStopSubtitle(stop);
@@ -124,7 +143,15 @@ export function DeparturesScreen({ route }: ScreenProps<'Departures'>) {
         label={t('transit.departures.walk')}
         onPress={() => dispatch(openRouteOptions(toStopDestination(stop)))}
       />
-      <StopDepartures gtfsId={stop.gtfsId} />
+      <TimeButton
+        time={time}
+        onPress={() => navigation.navigate('DepartureTime', { stop, time })}
+      />
+      <StopDepartures
+        key={getDeparturesKey(stop.gtfsId, time)}
+        gtfsId={stop.gtfsId}
+        time={time}
+      />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { RequestNotice } from '../../components/connected/RequestNotice';
+import { TimeZoneNotice } from '../../components/connected/TimeZoneNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -17,10 +18,8 @@ import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { joinSpokenParts } from '../../components/SpokenGroup';
 import { listRiddenCalls } from '../../domain/routes/rideTiming';
-import {
-  formatServiceName,
-  formatTimeOfDay,
-} from '../../domain/transit/formatDepartures';
+import { formatTimeOfDay } from '../../domain/time/formatTime';
+import { formatServiceName } from '../../domain/transit/formatDepartures';
 import {
   createRideLeg,
   listDestinationCalls,
@@ -122,6 +121,7 @@ function DestinationList({
   }
   return (
     <>
+      <TimeZoneNotice />
       <SectionHeading>
         {t('transit.destination.heading', {
           name: listRiddenCalls(legs[0])[0].name,

@@ -79,7 +79,10 @@ async function findWalks(
     });
   let durationSec = getStraightWalkSec(plan);
   if (plan.time.type === 'arriveBy') {
-    [{ durationSec }] = await searchWalks(durationSec, { profile: RECOMMENDED_PROFILE, omitsText: true });
+    [{ durationSec }] = await searchWalks(durationSec, {
+      profile: RECOMMENDED_PROFILE,
+      omitsText: true,
+    });
   }
   const walks = await searchWalks(durationSec, { profile });
   return walks.map(walk => addTimes(plan, walk));

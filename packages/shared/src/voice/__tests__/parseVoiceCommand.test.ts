@@ -38,6 +38,7 @@ const SLOTS_BY_TRANSCRIPT: Partial<
     'I have a meeting at the Guildhall at ten, how do I get there': {
       destination: 'guildhall',
       time: '10:00',
+      isArrivalTime: true,
       isTimeAmbiguous: true,
     },
     'find Harbor Books and take me there': { destination: 'harbor books' },

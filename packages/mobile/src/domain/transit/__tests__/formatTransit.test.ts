@@ -107,7 +107,7 @@ describe('departures', () => {
     ['No longer due, Bus 14 to Central, 7:58 AM', createDeparture(-120)],
     ['Bus 14 to Central, at 10:00 AM, live', createDeparture(2 * 3600)],
     [
-      'Bus 14 to Central, Tomorrow at 5:00 AM, live',
+      'Bus 14 to Central, tomorrow at 5:00 AM, live',
       createDeparture(21 * 3600),
     ],
     ['Bus 14 to Central, Friday at 8:00 AM, live', createDeparture(72 * 3600)],

@@ -30,7 +30,9 @@ export function RouteCard({ route, index, isSelected }: RouteCardProps) {
     >
       <RouteChips route={route} />
       {stopNotices.length > 0 && (
-        <AppText variant="label">{stopNotices.join(' ')}</AppText>
+        <AppText variant="secondary" color="text">
+          {stopNotices.join(' ')}
+        </AppText>
       )}
     </SelectableCard>
   );

@@ -5,6 +5,7 @@ import {
   listMainRoadWarnings,
   type Route,
 } from '@shoreline/shared';
+import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { AppText } from '../../../components/AppText';
@@ -15,10 +16,15 @@ import {
   StairsIcon,
   TrafficLightIcon,
 } from '../../../components/icons/customIcons';
-import { formatRouteStairs } from '../../../domain/routes/formatRouteOptions';
+import {
+  formatLeaveTime,
+  formatRouteStairs,
+} from '../../../domain/routes/formatRouteOptions';
+import { isRideMissed } from '../../../domain/routes/rideTiming';
 import { useAppSelector, useFormatContext } from '../../../hooks/store';
+import { selectWallTimeMs } from '../../../store/core/device/slice';
 import { selectAccountSettings } from '../../../store/core/settings/slice';
-import { RideSummary } from './RideSummary';
+import { LegStrip } from './LegStrip';
 
 /** The loudspeaker is shown only when every signal is audible. */
 function getCrossingStyle(route: Route) {
@@ -31,6 +37,24 @@ function getCrossingStyle(route: Route) {
     icon: isEveryCrossingAudible ? Volume2 : CrossingIcon,
     tone: 'success',
   } as const;
+}
+
+function LeaveTimeChip({ route }: { route: Route }) {
+  const context = useFormatContext();
+  const leaveTime = useAppSelector(state =>
+    formatLeaveTime(route, selectWallTimeMs(state), context)
+  );
+  const isMissed = useAppSelector(state =>
+    isRideMissed(route, selectWallTimeMs(state))
+  );
+  if (!leaveTime) return null;
+  return (
+    <Chip
+      icon={Clock}
+      tone={isMissed ? 'danger' : 'primary'}
+      label={leaveTime}
+    />
+  );
 }
 
 interface RouteChipsProps {
@@ -47,8 +71,9 @@ export function RouteChips({ route, hasBreakdown = false }: RouteChipsProps) {
   const hasAvoidedStairs = avoidStairs && route.stairsCount > 0;
   return (
     <>
-      {route.hasTransit && <RideSummary route={route} />}
+      {route.legs && <LegStrip legs={route.legs} />}
       <ChipRow>
+        <LeaveTimeChip route={route} />
         <Chip
           {...getCrossingStyle(route)}
           label={formatCrossingSummary(route, context)}

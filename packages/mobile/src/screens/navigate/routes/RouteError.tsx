@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Place } from '@shoreline/shared';
 import Bus from 'lucide-react-native/icons/bus';
+import Clock from 'lucide-react-native/icons/clock';
 import Compass from 'lucide-react-native/icons/compass';
 import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -17,9 +18,14 @@ import { EmptyState } from '../../../components/EmptyState';
 import type { IconComponent } from '../../../components/Icon';
 import { formatRouteError } from '../../../domain/routes/formatRouteOptions';
 import type { RouteErrorCode } from '../../../domain/routes/types';
-import { useAppDispatch, useFormatContext } from '../../../hooks/store';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useFormatContext,
+} from '../../../hooks/store';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { ScreenProps } from '../../../navigation/types';
+import { selectRouteOptions } from '../../../store/features/routeOptions/slice';
 import { loadRoutes } from '../../../store/features/routeOptions/thunks';
 import type { Tone } from '../../../theme/tones';
 
@@ -42,7 +48,9 @@ const PRESENTATIONS: Record<RouteErrorProps['errorCode'], Presentation> = {
     actionName: 'explore',
   },
   outside_coverage: { icon: MapPinOff, tone: 'warning', actionName: 'search' },
-  route_closed: { icon: RouteOff, tone: 'warning', actionName: 'search' },
+  route_closed: { icon: RouteOff, tone: 'warning', actionName: 'time' },
+  no_journey: { icon: RouteOff, tone: 'warning', actionName: 'time' },
+  arrival_too_soon: { icon: Clock, tone: 'warning', actionName: 'time' },
   unreachable: { icon: RouteOff, tone: 'warning', actionName: 'search' },
   walking_limit_exceeded: {
     icon: Footprints,
@@ -74,6 +82,11 @@ function useNextActions(destination: Place) {
       label: t('navigate.routes.searchAgain'),
       onPress: () => navigation.popTo('Search'),
     },
+    time: {
+      icon: Clock,
+      label: t('navigate.routes.changeTime'),
+      onPress: () => navigation.navigate('RouteTime'),
+    },
     retry: {
       icon: RotateCw,
       label: t('common.retry'),
@@ -86,7 +99,8 @@ export function RouteError({ errorCode, destination }: RouteErrorProps) {
   const context = useFormatContext();
   const actions = useNextActions(destination);
   const { actionName, ...presentation } = PRESENTATIONS[errorCode];
-  const text = formatRouteError(errorCode, destination, context);
+  const { origin } = useAppSelector(selectRouteOptions);
+  const text = formatRouteError(errorCode, destination, context, origin);
   useAnnouncement(context.t('navigate.routes.spokenError', text));
 
   return (

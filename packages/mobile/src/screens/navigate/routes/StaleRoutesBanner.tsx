@@ -20,10 +20,11 @@ import { updateRoutes } from '../../../store/features/routeOptions/thunks';
 import type { RootState } from '../../../store/types';
 
 function selectStaleCause(state: RootState) {
-  const { routeSet } = selectRouteOptions(state);
+  const { origin, routeSet } = selectRouteOptions(state);
   const route = selectSelectedRoute(state);
   if (!routeSet || !route) return null;
-  if (hasLeftOrigin(routeSet, selectCurrentFix(state))) return 'moved';
+  if (!origin && hasLeftOrigin(routeSet, selectCurrentFix(state)))
+    return 'moved';
   return isRideMissed(route, selectWallTimeMs(state)) ? 'departed' : null;
 }
 
@@ -32,7 +33,7 @@ export function StaleRoutesBanner() {
   const dispatch = useAppDispatch();
   const context = useFormatContext();
   const { t } = context;
-  const { destination, routeSet, errorCode, hasChangedRoutes } =
+  const { destination, origin, routeSet, errorCode, hasChangedRoutes } =
     useAppSelector(selectRouteOptions);
   const staleCause = useAppSelector(selectStaleCause);
   if (!destination || !routeSet) return null;
@@ -44,7 +45,7 @@ export function StaleRoutesBanner() {
   if (errorCode)
     return (
       <Banner
-        {...formatRouteError(errorCode, destination, context)}
+        {...formatRouteError(errorCode, destination, context, origin)}
         action={action}
       />
     );

@@ -15,6 +15,7 @@ import { listRideLegs } from '../../../domain/routes/rideTiming';
 import { useAppSelector } from '../../../hooks/store';
 import type { MapLine, MapMarker } from '../../../platform/map/types';
 import {
+  selectRouteOptions,
   selectRoutes,
   selectSelectedRoute,
 } from '../../../store/features/routeOptions/slice';
@@ -44,6 +45,7 @@ function listRouteMarkers(route: Route): MapMarker[] {
 export function useRouteMap(destination: Place): MapContent {
   const routes = useAppSelector(selectRoutes);
   const selectedRoute = useAppSelector(selectSelectedRoute);
+  const { origin } = useAppSelector(selectRouteOptions);
   const userMarker = useUserMarker();
 
   const geometry = useMemo(() => {
@@ -60,11 +62,14 @@ export function useRouteMap(destination: Place): MapContent {
       lines,
       markers: [
         ...(selectedRoute ? listRouteMarkers(selectedRoute) : []),
+        ...(origin
+          ? [{ type: 'ring', point: selectedRoute?.origin ?? origin } as const]
+          : []),
         createDestinationMarker(selectedRoute?.arrival ?? destination),
       ],
       focusPoints: [destination, ...lines.flatMap(line => line.points)],
     };
-  }, [destination, routes, selectedRoute]);
+  }, [destination, origin, routes, selectedRoute]);
 
   return { ...geometry, ...userMarker };
 }

@@ -5,6 +5,7 @@ import {
   type PlaceResult,
 } from '@shoreline/shared';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import { createContext, useContext } from 'react';
 import { Keyboard } from 'react-native';
 import { CATEGORY_ICONS } from '../../../components/icons/categoryIcons';
 import { FilledBookmarkIcon } from '../../../components/icons/customIcons';
@@ -15,10 +16,14 @@ import {
   formatSpokenPlace,
   getDistinctAddress,
 } from '../../../domain/places/formatPlaces';
-import { useAppDispatch, useFormatContext } from '../../../hooks/store';
+import { useFormatContext } from '../../../hooks/store';
 import { useThrottledFix } from '../../../hooks/store/useDeviceState';
 import { useSavePlace } from '../../../hooks/store/useSavePlace';
-import { openRouteOptions } from '../../../store/features/routeOptions/thunks';
+
+/** What pressing a row does. PlaceSearch provides it. */
+export const ChoosePlaceContext = createContext<(place: Place) => void>(
+  () => {}
+);
 
 function PlaceRow({
   place,
@@ -27,14 +32,14 @@ function PlaceRow({
   place: Place;
   distanceM: number | null;
 }) {
-  const dispatch = useAppDispatch();
+  const onChoose = useContext(ChoosePlaceContext);
   const context = useFormatContext();
   const { t } = context;
   const { isSaved, onSave } = useSavePlace(place);
 
   function choosePlace() {
     Keyboard.dismiss();
-    void dispatch(openRouteOptions(place));
+    onChoose(place);
   }
 
   return (

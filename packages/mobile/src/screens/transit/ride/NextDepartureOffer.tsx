@@ -9,10 +9,8 @@ import { getLegDepartureMs } from '../../../domain/ride/selectors';
 import type { WaitingRide } from '../../../domain/ride/types';
 import { formatOffer } from '../../../domain/ride/waitingStatements';
 import { listRiddenCalls } from '../../../domain/routes/rideTiming';
-import {
-  formatSpokenWait,
-  formatTimeOfDay,
-} from '../../../domain/transit/formatDepartures';
+import { formatTimeOfDay } from '../../../domain/time/formatTime';
+import { formatSpokenWait } from '../../../domain/transit/formatDepartures';
 import { useAppDispatch } from '../../../hooks/store';
 import { followNextDeparture } from '../../../store/features/ride/thunks';
 import type { RideProps } from './types';

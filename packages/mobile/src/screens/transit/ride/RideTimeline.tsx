@@ -15,10 +15,8 @@ import { useAccessibility } from '../../../context/AccessibilityContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { listCallRows, type CallRow } from '../../../domain/ride/display';
 import { getDestinationCall, isSameStop } from '../../../domain/ride/selectors';
-import {
-  formatLineName,
-  formatTimeOfDay,
-} from '../../../domain/transit/formatDepartures';
+import { formatTimeOfDay } from '../../../domain/time/formatTime';
+import { formatLineName } from '../../../domain/transit/formatDepartures';
 import { useAppSelector, useFormatContext } from '../../../hooks/store';
 import { selectNextLeg } from '../../../store/features/journey/slice';
 import { radii, spacing } from '../../../theme/metrics';

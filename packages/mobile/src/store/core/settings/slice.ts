@@ -12,6 +12,7 @@ import type { TFunction } from 'i18next';
 import type { PersistedState } from 'redux-persist';
 import type { RootState } from '../../types';
 import { sessionDataCleared, type Persistence } from '../persistence';
+import { selectTimeZone } from './timeZoneSlice';
 
 /** The settings that stay on this phone. */
 export interface DeviceSettings {
@@ -97,6 +98,15 @@ export const selectAccountSettings = (state: RootState) =>
 export const selectDeviceSettings = (state: RootState) => state.settings.device;
 
 export const selectFormatContext = createSelector(
-  [selectAccountSettings, (_state: RootState, t: TFunction) => t],
-  ({ units, verbosity }, t): FormatContext => ({ t, units, verbosity })
+  [
+    selectAccountSettings,
+    (_state: RootState, t: TFunction) => t,
+    selectTimeZone,
+  ],
+  ({ units, verbosity }, t, timeZone): FormatContext => ({
+    t,
+    units,
+    verbosity,
+    timeZone,
+  })
 );

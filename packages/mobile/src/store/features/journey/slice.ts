@@ -1,7 +1,7 @@
 // A journey is a sequence of walk and ride legs. Guidance and ride tracking each run one leg.
 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Leg, Place } from '@shoreline/shared';
+import type { Leg, Place, RideLeg } from '@shoreline/shared';
 import type { WalkTotals } from '../../../domain/guidance/types';
 import type { Persistence } from '../../core/persistence';
 import type { RootState } from '../../types';
@@ -122,6 +122,12 @@ export function selectNextLeg({ journey }: RootState): Leg | null {
 export function selectUpcomingFinalWalkLeg(state: RootState): Leg | null {
   const leg = selectNextLeg(state);
   return leg?.type === 'walk' && leg === state.journey.legs.at(-1) ? leg : null;
+}
+
+/** The current leg when it is a ride that ends the journey beyond the street map, else null. */
+export function selectUnguidedEndLeg(state: RootState): RideLeg | null {
+  const leg = selectCurrentLeg(state);
+  return leg?.type === 'ride' && leg.unguidedEndM !== undefined ? leg : null;
 }
 
 /** While this is true, starting another journey requires a confirmation. */

@@ -1,10 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Place, Route } from '@shoreline/shared';
+import type { Place } from '@shoreline/shared';
 import { findSimilarRouteIndex } from '../../../domain/routes/staleness';
-import type { RouteErrorCode, RouteSet } from '../../../domain/routes/types';
+import { startsHereAndNow } from '../../../domain/routes/tripPlan';
+import {
+  HERE_AND_NOW,
+  type RouteErrorCode,
+  type RouteOption,
+  type RouteSet,
+  type TripPlan,
+} from '../../../domain/routes/types';
+import { selectWallTimeMs } from '../../core/device/slice';
 import type { RootState } from '../../types';
 
-interface RouteOptionsState {
+interface RouteOptionsState extends TripPlan {
   destination: Place | null;
   /** It outlives a failed reload. */
   routeSet: RouteSet | null;
@@ -17,6 +25,7 @@ interface RouteOptionsState {
 }
 
 const initialState: RouteOptionsState = {
+  ...HERE_AND_NOW,
   destination: null,
   routeSet: null,
   selectedIndex: 0,
@@ -25,7 +34,7 @@ const initialState: RouteOptionsState = {
   hasChangedRoutes: false,
 };
 
-const NO_ROUTES: Route[] = [];
+const NO_ROUTES: RouteOption[] = [];
 
 export const routeOptionsSlice = createSlice({
   name: 'routeOptions',
@@ -33,6 +42,12 @@ export const routeOptionsSlice = createSlice({
   reducers: {
     destinationChosen(_state, { payload: destination }: PayloadAction<Place>) {
       return { ...initialState, destination };
+    },
+    tripPlanChanged(
+      { destination, origin, time },
+      { payload: changes }: PayloadAction<Partial<TripPlan>>
+    ) {
+      return { ...initialState, destination, origin, time, ...changes };
     },
     routeRequestStarted(state, { payload: requestId }: PayloadAction<string>) {
       state.requestId = requestId;
@@ -79,6 +94,7 @@ export const {
   routeRequestStarted,
   routeRequestSucceeded,
   routeSelected,
+  tripPlanChanged,
 } = routeOptionsSlice.actions;
 
 export const selectRouteOptions = (state: RootState) => state.routeOptions;
@@ -87,6 +103,15 @@ export const selectRoutes = (state: RootState) =>
 export const selectIsLoadingRoutes = (state: RootState) =>
   state.routeOptions.requestId !== null;
 
-export function selectSelectedRoute(state: RootState): Route | null {
+export function selectSelectedRoute(state: RootState): RouteOption | null {
   return selectRoutes(state)[state.routeOptions.selectedIndex] ?? null;
+}
+
+/** True when the selected route starts elsewhere or later, so that it cannot be started. */
+export function selectIsPreview(state: RootState): boolean {
+  const route = selectSelectedRoute(state);
+  return (
+    route !== null &&
+    !startsHereAndNow(route, state.routeOptions, selectWallTimeMs(state))
+  );
 }

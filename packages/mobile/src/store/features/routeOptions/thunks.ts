@@ -5,9 +5,16 @@ import {
   formatSpokenRoute,
 } from '../../../domain/routes/formatRouteOptions';
 import {
+  isDeadlinePassed,
+  toRequestTime,
+  toRouteOption,
+} from '../../../domain/routes/tripPlan';
+import {
+  HERE_AND_NOW,
   ROUTE_ERROR_CODES,
   type RouteErrorCode,
   type RouteSet,
+  type TripPlan,
 } from '../../../domain/routes/types';
 import { getErrorCode } from '../../../services/RequestError';
 import { fetchRoutes } from '../../../services/routes';
@@ -20,6 +27,7 @@ import {
   selectAccountSettings,
   selectFormatContext,
 } from '../../core/settings/slice';
+import { timeZoneReceived } from '../../core/settings/timeZoneSlice';
 import { speakText } from '../../core/speech/thunks';
 import type { AppThunk } from '../../types';
 import { stopReadingRouteSteps } from './readAloud';
@@ -30,6 +38,7 @@ import {
   routeRequestSucceeded,
   selectRouteOptions,
   selectSelectedRoute,
+  tripPlanChanged,
 } from './slice';
 
 export const ROUTE_OPTIONS_SPEECH_KEY = 'routeOptions';
@@ -38,20 +47,28 @@ type RouteSetOutcome = RequestOutcome<RouteSet, RouteErrorCode>;
 
 function fetchRouteSet(destination: Place): AppThunk<Promise<RouteSetOutcome>> {
   return async (dispatch, getState, { http, platform }) => {
-    if (!selectIsPermissionGranted(getState(), 'location'))
+    const plan = selectRouteOptions(getState());
+    const wallTimeMs = platform.clock.getWallTimeMs();
+    if (isDeadlinePassed(plan, wallTimeMs))
+      return { data: null, errorCode: 'arrival_too_soon' };
+    if (!plan.origin && !selectIsPermissionGranted(getState(), 'location'))
       return { data: null, errorCode: 'no_permission' };
-    const fix = await dispatch(waitForCurrentFix());
-    if (!fix) return { data: null, errorCode: 'no_location' };
+    const start = plan.origin ?? (await dispatch(waitForCurrentFix()));
+    if (!start) return { data: null, errorCode: 'no_location' };
 
-    const origin = toCoordinates(fix);
+    const origin = toCoordinates(start);
     try {
-      const routes = await fetchRoutes(http, {
+      const response = await fetchRoutes(http, {
         origin,
+        originPlaceId: plan.origin?.id,
         destPlaceId: destination.id,
         destination: toCoordinates(destination),
         includeTransit: true,
         preferences: selectAccountSettings(getState()).routePreferences,
+        ...toRequestTime(plan, wallTimeMs),
       });
+      dispatch(timeZoneReceived(response[0].timeZone));
+      const routes = response.map(route => toRouteOption(route, plan));
       const fetchedAtMs = platform.clock.getNowMs();
       return { data: { routes, origin, fetchedAtMs }, errorCode: null };
     } catch (error) {
@@ -84,14 +101,27 @@ export function loadRoutes(
 }
 
 export function openRouteOptions(
-  destination: Place
+  destination: Place,
+  plan = HERE_AND_NOW
 ): AppThunk<Promise<RouteSetOutcome>> {
   return (dispatch, _getState, { navigator }) => {
     dispatch(destinationChosen(destination));
+    dispatch(tripPlanChanged(plan));
     // On iOS, a permission can change in a system prompt that the app does not observe.
     void dispatch(checkPermissions());
     navigator.openScreen('RouteOptions');
     return dispatch(loadRoutes(destination));
+  };
+}
+
+/** Returns to Route Options, with the routes of another origin or time. */
+export function changeTripPlan(changes: Partial<TripPlan>): AppThunk {
+  return (dispatch, getState, { navigator }) => {
+    const { destination } = selectRouteOptions(getState());
+    if (!destination) return;
+    navigator.openScreen('RouteOptions');
+    dispatch(tripPlanChanged(changes));
+    void dispatch(loadRoutes(destination));
   };
 }
 
@@ -112,7 +142,8 @@ export function speakRouteError(
     const error = formatRouteError(
       errorCode,
       destination,
-      selectFormatContext(getState(), t)
+      selectFormatContext(getState(), t),
+      selectRouteOptions(getState()).origin
     );
     dispatch(speakOutcome(t('navigate.routes.spokenError', error)));
   };

@@ -11,7 +11,7 @@ export const nearbyStopsSlice = createRemoteResultSlice<
   TransitStopsResponse
 >('nearbyStops');
 
-/** The query is the stop's `gtfsId`. */
+/** The query is from `getDeparturesKey`. */
 export const departuresSlice = createRemoteResultSlice<
   string,
   DeparturesResponse

@@ -5,6 +5,11 @@ import {
   type Trip,
   type TripSegment,
 } from '@shoreline/shared';
+import {
+  getDeparturesKey,
+  toDeparturesQuery,
+  type DepartureTime,
+} from '../../../domain/transit/departures';
 import { NEARBY_STOP_RADIUS_M } from '../../../domain/transit/stops';
 import { getErrorCode } from '../../../services/RequestError';
 import {
@@ -13,9 +18,10 @@ import {
   fetchStops,
   fetchTrip,
 } from '../../../services/transit';
-import { selectLastFix } from '../../core/device/slice';
+import { selectLastFix, selectWallTimeMs } from '../../core/device/slice';
 import { loadAtCurrentFix } from '../../core/device/thunks';
 import { loadRemoteResult, type RequestOutcome } from '../../core/remoteResult';
+import { timeZoneReceived } from '../../core/settings/timeZoneSlice';
 import type { AppThunk } from '../../types';
 import { departuresSlice, nearbyStopsSlice, selectDepartures } from './slice';
 
@@ -33,18 +39,26 @@ export function loadNearbyStops() {
 /** With `keepsListedTrips`, a departure of the previous result stays when a delay moves it beyond the limit. */
 export function loadDepartures(
   gtfsId: string,
+  time: DepartureTime | null,
   keepsListedTrips: boolean
 ): AppThunk<Promise<unknown>> {
   return (dispatch, getState) => {
+    const key = getDeparturesKey(gtfsId, time);
     const { result } = selectDepartures(getState());
     const includeTripId =
-      keepsListedTrips && result?.query === gtfsId
+      keepsListedTrips && result?.query === key
         ? result.data.departures.map(departure => departure.tripId)
         : undefined;
+    const query = toDeparturesQuery(time, selectWallTimeMs(getState()));
     return dispatch(
-      loadRemoteResult(departuresSlice, gtfsId, http =>
-        fetchDepartures(http, gtfsId, { includeTripId })
-      )
+      loadRemoteResult(departuresSlice, key, async http => {
+        const response = await fetchDepartures(http, gtfsId, {
+          ...query,
+          includeTripId,
+        });
+        dispatch(timeZoneReceived(response.timeZone));
+        return response;
+      })
     );
   };
 }
@@ -67,6 +81,14 @@ export function loadTrip(
 export function findLocalAgencies(): AppThunk<Promise<TransitAgency[]>> {
   return async (_dispatch, getState, { http }) => {
     const fix = selectLastFix(getState());
-    return fix ? fetchAgencies(http, fix).catch(() => []) : [];
+    const response = fix && (await fetchAgencies(http, fix).catch(() => null));
+    return response?.agencies ?? [];
+  };
+}
+
+/** Makes the time zone at `point` the one for times of day. The promise rejects with a RequestError. */
+export function loadTimeZone(point: Coordinates): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { http }) => {
+    dispatch(timeZoneReceived((await fetchAgencies(http, point)).timeZone));
   };
 }

@@ -1,10 +1,13 @@
 import { formatArrivalNotes } from '../../../domain/savedPlaces/formatSavedPlace';
 import { ARRIVAL_KEY_PREFIX } from '../../../domain/guidance/prompts/arrivalPrompts';
+import { formatUnguidedEnd } from '../../../domain/transit/formatRideNotices';
+import { selectFormatContext } from '../../core/settings/slice';
 import { speakText } from '../../core/speech/thunks';
 import {
   journeyArrived,
   journeyStarted,
   selectJourney,
+  selectUnguidedEndLeg,
 } from '../../features/journey/slice';
 import { selectSavedPlaceByPlaceId } from '../../features/savedPlaces/slice';
 import { queueChange } from '../../features/sync/thunks';
@@ -29,6 +32,23 @@ export function startDestinationListeners({
         queueChange({
           type: 'addRecent',
           place: savedPlace?.place ?? destination,
+        })
+      );
+    },
+  });
+  startListening({
+    actionCreator: journeyArrived,
+    effect: () => {
+      const leg = selectUnguidedEndLeg(getState());
+      const text =
+        leg && formatUnguidedEnd(leg, selectFormatContext(getState(), t));
+      if (!text) return;
+      dispatch(
+        speakText({
+          text,
+          priority: 'answer',
+          key: `${ARRIVAL_KEY_PREFIX}unguided`,
+          ttlMs: NOTE_TTL_MS,
         })
       );
     },

@@ -14,6 +14,7 @@ import { cancelSpeech } from '../../core/speech/thunks';
 import { stopReadingRouteSteps } from '../../features/routeOptions/readAloud';
 import {
   routeChangeDetected,
+  selectIsPreview,
   selectRouteOptions,
   selectSelectedRoute,
 } from '../../features/routeOptions/slice';
@@ -63,7 +64,7 @@ export function startSelectedRoute(): AppThunk<Promise<void>> {
     const state = getState();
     const { destination, routeSet } = selectRouteOptions(state);
     const route = selectSelectedRoute(state);
-    if (!destination || !routeSet || !route) return;
+    if (!destination || !routeSet || !route || selectIsPreview(state)) return;
     if (isRouteStale(route, routeSet, selectCurrentFix(state), state.device)) {
       await dispatch(startReloadedRoute(route, destination));
     } else {

@@ -73,7 +73,10 @@ export function createTurn(): AppThunk<Turn> {
       getNowMs,
       getWallTimeMs,
       dialogue: selectDialogue(getState(), getNowMs()),
-      format: selectFormatContext(getState(), t),
+      // A response within the turn can change the time zone.
+      get format() {
+        return selectFormatContext(getState(), t);
+      },
       isCancelled: () => selectVoiceSession(getState()).turnId !== turnId,
     };
   };

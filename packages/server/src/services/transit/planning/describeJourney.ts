@@ -45,7 +45,8 @@ function toRideLeg(
     fromStopSequence: fromCall.stopSequence,
     toStopSequence: toCall.stopSequence + sum(pairs(runs, getSequenceOffset)),
   };
-  const endsBeyondStreets = !nextWalk.toStop && (nextWalk.status === 'unguided' || !hasStreetsAtEnd);
+  const endsBeyondStreets =
+    !nextWalk.toStop && (nextWalk.status === 'unguided' || !hasStreetsAtEnd);
   const realtime = space.getRealtime(fromCall.pattern);
   return {
     type: 'ride',

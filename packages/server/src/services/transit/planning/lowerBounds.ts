@@ -43,7 +43,8 @@ function relaxPattern(
     const callIndex = endIndex - sign * step;
     const stopIndex = stopIndexes[callIndex];
     if (step > 0) {
-      costSec += sign * (minOffsetsSec[callIndex + sign] - minOffsetsSec[callIndex]);
+      costSec +=
+        sign * (minOffsetsSec[callIndex + sign] - minOffsetsSec[callIndex]);
     }
     entryCostsSec[stopIndex] = Math.min(entryCostsSec[stopIndex], costSec);
     costSec = Math.min(costSec, exitCostsSec[stopIndex]);
@@ -89,7 +90,11 @@ export function computeLowerBounds(
     if (!patternRuns || linkCount > MAX_LINK_COUNT) return;
     const costSec = relaxPattern(bounds, patternRuns, sign, endCostSec);
     for (const pattern of patternRuns.pattern.linkedPatterns[sourceLink]) {
-      relaxLinkedPatterns(space.runsByPattern.get(pattern), costSec, linkCount + 1);
+      relaxLinkedPatterns(
+        space.runsByPattern.get(pattern),
+        costSec,
+        linkCount + 1
+      );
     }
   }
 
@@ -98,7 +103,8 @@ export function computeLowerBounds(
     if (!walk) continue;
     // Routing can make an estimate shorter, down to the straight line.
     const divisor = walk.status === 'estimate' ? DETOUR_FACTOR : 1;
-    bounds.exitCostsSec[stop.index] = (walk.requiredSec + walk.penaltySec) / divisor;
+    bounds.exitCostsSec[stop.index] =
+      (walk.requiredSec + walk.penaltySec) / divisor;
   }
   for (let rideCount = 0; rideCount < MAX_RIDE_COUNT; rideCount++) {
     relaxTransfers(bounds, space, getMinCostSecPerM(query.preferences));

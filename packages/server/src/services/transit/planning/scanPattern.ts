@@ -89,7 +89,8 @@ function enterRuns(
       entryCall,
       previous,
       realtime,
-      baseCostSec: elapsedSec + previous.penaltySec - sign * entryCall.minOffsetSec,
+      baseCostSec:
+        elapsedSec + previous.penaltySec - sign * entryCall.minOffsetSec,
     };
   }
 }
@@ -103,8 +104,12 @@ function addExit(
   const { direction, exitLabels, rideCount } = round;
   const run = runs[runs.length - 1];
   const { penaltySec } = previous;
-  const elapsedSec = getElapsedSec(round, direction.exit.getTimeSec(run, exitCall));
-  const minCostSec = elapsedSec + penaltySec + round.bounds.exitCostsSec[stopIndex];
+  const elapsedSec = getElapsedSec(
+    round,
+    direction.exit.getTimeSec(run, exitCall)
+  );
+  const minCostSec =
+    elapsedSec + penaltySec + round.bounds.exitCostsSec[stopIndex];
   const isImprovement =
     elapsedSec >= previous.elapsedSec &&
     elapsedSec <= round.maxElapsedSec &&

@@ -75,7 +75,9 @@ function addEntry(search: Search, previous: RideLabel | null, stop: Stop) {
   const { entryLabels } = search;
   const label = addWalk(search, previous, stop);
   if (!label) return;
-  if (!entryLabels.isDominated(stop.index, label.elapsedSec, label.penaltySec)) {
+  if (
+    !entryLabels.isDominated(stop.index, label.elapsedSec, label.penaltySec)
+  ) {
     entryLabels.addLabel(stop.index, label);
   }
 }
@@ -86,12 +88,17 @@ function addTransfers(search: Search, label: RideLabel): void {
   const { firstEdgeByStop, stopIndexByEdge, distanceMByEdge } = space.neighbors;
   const speedMps = WALKING_SPEED_MPS[query.preferences.walkingPace];
   const { index } = label.exitCall.stop;
-  for (let edge = firstEdgeByStop[index]; edge < firstEdgeByStop[index + 1]; edge++) {
+  for (
+    let edge = firstEdgeByStop[index];
+    edge < firstEdgeByStop[index + 1];
+    edge++
+  ) {
     const stopIndex = stopIndexByEdge[edge];
     const walkSec = distanceMByEdge[edge] / speedMps;
     const elapsedSec = label.elapsedSec + walkSec + TRANSFER_MARGIN_SEC;
     const penaltySec = label.penaltySec + walkSec + TRANSFER_PENALTY_SEC;
-    const minCostSec = elapsedSec + penaltySec + bounds.entryCostsSec[stopIndex];
+    const minCostSec =
+      elapsedSec + penaltySec + bounds.entryCostsSec[stopIndex];
     if (
       minCostSec < search.maxCostSec &&
       !entryLabels.isDominated(stopIndex, elapsedSec, penaltySec)
@@ -144,7 +151,10 @@ function runRounds(
         addJourney(search, label);
       }
     }
-  } while (search.exitStopIndexes.size > 0 && search.rideCount < MAX_RIDE_COUNT);
+  } while (
+    search.exitStopIndexes.size > 0 &&
+    search.rideCount < MAX_RIDE_COUNT
+  );
   return search.journeys;
 }
 

@@ -82,7 +82,8 @@ function addScheduledRuns(
   for (let day = firstDay; day <= lastDay; day++) {
     for (const patternDay of getPatternDays(feed, day)) {
       if (patternDay.endSec < fromSec) continue;
-      const { pattern, stopIndexes, minOffsetsSec, maxDurationSec } = patternDay;
+      const { pattern, stopIndexes, minOffsetsSec, maxDurationSec } =
+        patternDay;
       const runs = patternDay.runs.slice(
         runBisector.left(patternDay.runs, fromSec - maxDurationSec),
         runBisector.right(patternDay.runs, untilSec)

@@ -46,7 +46,8 @@ export const dialogue: Grammar = {
     /** Qualifiers alone change the previous request: "what about tomorrow". */
     refine: [
       `[(what|how) about|make it|I (mean|meant|said)]
-          (<when> <when>*|from [the] {origin}|near <center>
+          ({departure} {time} <when>*|{fullTime} <when>*|<when> <when>*
+          |from [the] {origin}|near <center>
           |[one that's] {isOpenNow})`,
     ],
   },

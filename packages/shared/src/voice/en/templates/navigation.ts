@@ -49,7 +49,7 @@ export const navigation: Grammar = {
       | [my] destination [is] <namedPlace>
       | (visit|reach) <place>
       | (help me|talk me through getting) <toDestination>
-      | ({beAt}|<whenToLeave> for) <place>
+      | ({beAt}|{whenToLeave} for) <place>
       | [<howTo>] (go|<lead> me|directions) {categoryDestination}`,
     lead: `take | taking | get | bring | guide | guiding | lead | direct
       | directing | navigate | route | point | steer | escort | send | walk with`,
@@ -58,9 +58,7 @@ export const navigation: Grammar = {
       | (find|make) (my|our|the) way`,
     howTo: `how [(do|can|would|should|could|might|will|shall|to) (I|we|you)
         |does one|(I|we) [can|would|should]|to|best to] [go about]
-      | <whenToLeave> to`,
-    whenToLeave:
-      '(when|what time) (should I|I should|do I (need|have) to) leave',
+      | {whenToLeave} to`,
     howLong: `how (long|much time|many minutes|far)
         [(will|would|does) it take [me|us]|it (takes|will take)|is it] to`,
     path: `[the|a|an|some|my|is there a]
@@ -90,13 +88,25 @@ export const navigation: Grammar = {
       | directions | what do I [need to] do`,
     routeAfterthought: '<closing>~ <opening>~ <routeThere>',
     placeMention: `(find [me]|locate|where's|<iAm> (late|looking) for
-        |<iHave> (a|an) (meeting|appointment|reservation) at|<iAm>
-        meeting (someone|a friend|friends) at) <namedPlace>`,
+        |{appointmentAt}) <namedPlace>`,
   },
   slots: {
     walk: [['walk | walking', { mode: 'walk' }]],
     walking: [['walking', { mode: 'walk' }]],
     beAt: [['(be|arrive) (at|in)', { isArrivalTime: true }]],
+    whenToLeave: [
+      [
+        '(when|what time) (should I|I should|do I (need|have) to) leave',
+        { isArrivalTime: true },
+      ],
+    ],
+    appointmentAt: [
+      [
+        `<iHave> (a|an) (meeting|appointment|reservation) at
+          | <iAm> meeting (someone|a friend|friends) at`,
+        { isArrivalTime: true },
+      ],
+    ],
     privateVehicle: [
       [
         'car | driving | cycling | bike | bicycle | taxi | cab',

@@ -43,6 +43,7 @@ export const routes: Grammar = {
       | [<the>] {travelMode} (route|option|way)
       | the {travelMode} one
       | [go|[<the>] <route>] (by|on|with the) {travelMode}`,
+    changes: 'changes | changing | transfers',
     withoutStairs: `(no|without [any|the|using]|avoiding [the]) (stairs|steps)
       | (step|stair) free`,
   },
@@ -58,6 +59,9 @@ export const routes: Grammar = {
       ['<withoutStairs>', { routeLabel: 'no_stairs' }],
       ['(fewest|fewer|least) turns | simplest', { routeLabel: 'fewest_turns' }],
       ['(least|less) walking', { routeLabel: 'least_walking' }],
+      ['(no|without [any]) <changes> | direct', { routeLabel: 'no_changes' }],
+      ['(fewest|fewer|least) <changes>', { routeLabel: 'fewest_changes' }],
+      ['earliest arrival', { routeLabel: 'earliest_arrival' }],
       ['recommended | best', { routeLabel: 'recommended' }],
     ],
     routeItem: [

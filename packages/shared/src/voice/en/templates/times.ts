@@ -29,9 +29,19 @@ export const times: Grammar = {
       ['noon | midday', { time: '12:00' }],
       ['midnight', { time: '00:00' }],
     ],
+    departure: [
+      [
+        '(leave|leaving|depart|departing) (at|after|around)',
+        { isArrivalTime: false },
+      ],
+    ],
+    /** Unlike a bare number, it cannot be a position in a list. */
+    fullTime: [
+      ["<clockTime> (am|pm|a.m.|p.m.) | <hour> (<minute>|o'clock)", readTime],
+    ],
     arrival: [
       [
-        'by | before | (arriving|to arrive|to (be|get) there) (at|by|before)',
+        'by | before | (arriving|[to] arrive|[to] (be|get) there) (at|by|before)',
         { isArrivalTime: true },
       ],
     ],

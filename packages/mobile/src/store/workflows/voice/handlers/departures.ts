@@ -1,6 +1,5 @@
 import type { VoiceSlots } from '@shoreline/shared';
 import { listRiddenCalls } from '../../../../domain/routes/rideTiming';
-import { formatTimeOfDay } from '../../../../domain/transit/formatDepartures';
 import { toStopDestination } from '../../../../domain/transit/stops';
 import {
   findLaterDeparture,
@@ -8,7 +7,6 @@ import {
   isRequestedLine,
 } from '../../../../domain/voice/departures';
 import { listSpokenTimes } from '../../../../domain/voice/listSpokenTimes';
-import { createChoice } from '../../../../domain/voice/menuItems';
 import {
   hasAnySlot,
   listSlotNames,
@@ -20,15 +18,23 @@ import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { selectNextLeg } from '../../../features/journey/slice';
 import { selectActiveRide } from '../../../features/ride/slice';
 import { describeRide } from '../../../features/ride/thunks';
-import type { HandleRequest, IntentHandlers, Turn } from '../turn';
+import { declineSlots } from '../failures';
+import {
+  requireFix,
+  type HandleRequest,
+  type IntentHandlers,
+  type Turn,
+} from '../turn';
 import {
   askWhichService,
   describeDeparture,
   reportMissingDeparture,
 } from './departureAnswers';
+import { describeEdgeDepartures, findEdgeDepartures } from './edgeDepartures';
 import { findDepartures, reloadDepartures } from './findDepartures';
 import { prependText } from './placeAnswers';
 import { withAnchor } from './resolvePlace';
+import { resolveTime } from './resolveTime';
 
 const DEPARTURE_REQUEST: VoiceRequest = { intent: 'next_departure', slots: {} };
 
@@ -64,22 +70,9 @@ async function describePlannedRide(
   return current ? describeDeparture({ current, slots: legSlots }, turn) : null;
 }
 
-/** `timesMs` holds the morning and the afternoon reading of one clock time. */
-function askWhichTime(
-  timesMs: number[],
-  request: VoiceRequest,
-  { format, t }: Turn
-): Answer {
-  return {
-    text: '',
-    choices: (['morning', 'afternoon'] as const).map((dayPeriod, index) =>
-      createChoice(formatTimeOfDay(timesMs[index], format), {
-        ...request,
-        slots: { ...request.slots, dayPeriod },
-      })
-    ),
-    question: { text: t('voice.choices.whichOne') },
-  };
+/** "The first bus after 5" is the next one from that time. */
+function getEdge({ departureOrder, time, delayMinutes }: VoiceSlots) {
+  return time || delayMinutes !== undefined ? undefined : departureOrder;
 }
 
 async function searchDepartures(
@@ -88,32 +81,44 @@ async function searchDepartures(
 ): Promise<Answer | null> {
   const { t } = turn;
   const { anchors, slots } = request;
-  const timesMs = hasAnySlot(slots, TIME_SLOTS)
-    ? listSpokenTimes(slots, turn.getWallTimeMs())
-    : null;
-  if (timesMs?.length === 0)
-    return { failure: 'unavailable', text: t('voice.transit.timePassed') };
-  if (timesMs?.length === 2) return askWhichTime(timesMs, request, turn);
+  const edge = getEdge(slots);
+  if (slots.departureOrder === 'last' && !edge)
+    return declineSlots(
+      request,
+      ['time', 'isTimeAmbiguous', 'delayMinutes'],
+      turn
+    );
 
   const center = anchors?.stop;
+  const fromMs =
+    hasAnySlot(slots, TIME_SLOTS) && !edge
+      ? await resolveTime(request, center ?? (await requireFix(turn)), turn)
+      : undefined;
+  if (typeof fromMs === 'object') return fromMs;
+
   const filter = {
     ...slots,
     stop: center ? undefined : slots.stop,
     direction: hasUndefinedDirection(slots) ? undefined : slots.direction,
   };
-  const candidates = await findDepartures(
-    { slots: filter, center, fromMs: timesMs?.[0] },
-    turn
-  );
+  const search = { slots: filter, center, fromMs };
+  const candidates = await (edge
+    ? findEdgeDepartures({ ...search, edge }, turn)
+    : findDepartures(search, turn));
   if (candidates.length === 0)
     return filter.stop
       ? searchFromDistantStop(request, turn)
       : reportMissingDeparture(slots, turn);
-  return hasUndefinedDirection(slots)
-    ? prependText(
-        t('voice.transit.undefinedDirection'),
-        askWhichService(candidates, DEPARTURE_REQUEST, turn)
-      )
+  const notice = hasUndefinedDirection(slots)
+    ? t('voice.transit.undefinedDirection')
+    : null;
+  if (edge)
+    return prependText(
+      notice,
+      describeEdgeDepartures(candidates, edge, slots, turn)
+    );
+  return notice
+    ? prependText(notice, askWhichService(candidates, DEPARTURE_REQUEST, turn))
     : describeDeparture({ current: candidates[0], slots }, turn);
 }
 
@@ -193,17 +198,23 @@ async function describeOtherDirection(
     );
 
   const fromMs = hasAnySlot(slots, TIME_SLOTS)
-    ? listSpokenTimes(slots, getWallTimeMs())[0]
+    ? listSpokenTimes(slots, getWallTimeMs(), turn.format.timeZone)[0]
     : undefined;
+  const edge = getEdge(slots);
+  const search = { slots, center: stop, fromMs };
   const current = findOppositeDeparture(
     departures.current,
-    await findDepartures({ slots, center: stop, fromMs }, turn)
+    await (edge
+      ? findEdgeDepartures({ ...search, edge }, turn)
+      : findDepartures(search, turn))
   );
   if (!current)
     return { failure: 'unavailable', text: t('voice.transit.noOpposite') };
   return prependText(
     direction ? t('voice.transit.oppositeInstead') : null,
-    describeDeparture({ current, slots }, turn)
+    edge
+      ? describeEdgeDepartures([current], edge, slots, turn)
+      : describeDeparture({ current, slots }, turn)
   );
 }
 
@@ -224,6 +235,7 @@ export const departureHandlers = {
       'mode',
       'destination',
       'direction',
+      'departureOrder',
       ...ORIGIN_SLOTS,
       ...TIME_SLOTS,
     ],

@@ -9,10 +9,8 @@ import {
   getDepartureStatus,
   getDepartureTimeMs,
 } from '../../../../domain/transit/departures';
-import {
-  formatServiceName,
-  formatTimeOfDay,
-} from '../../../../domain/transit/formatDepartures';
+import { formatTimeOfDay } from '../../../../domain/time/formatTime';
+import { formatServiceName } from '../../../../domain/transit/formatDepartures';
 import {
   createRideLeg,
   listDestinationCalls,

@@ -2,7 +2,7 @@ import { MAX_NEARBY_RADIUS_M, type Place } from '@shoreline/shared';
 import { getDistinctAddress } from '../../../../domain/places/formatPlaces';
 import { formatArrivalNotes } from '../../../../domain/savedPlaces/formatSavedPlace';
 import { joinSentences } from '../../../../domain/speech/speechText';
-import { PLACE_SLOTS } from '../../../../domain/voice/slots';
+import { PLACE_SLOTS, TIME_SLOTS } from '../../../../domain/voice/slots';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { fetchNearbyPlaces } from '../../../../services/places';
 import { loadNearbyPlaces } from '../../../features/explore/thunks';
@@ -23,13 +23,9 @@ import {
   withAnchor,
   withPlace,
 } from './resolvePlace';
-import { offerRoutes, previewRoute } from './routeOffers';
+import { planTrip } from './routeOffers';
 
-const planRoute = withPlace((place, { anchors, slots }, turn) =>
-  anchors?.origin
-    ? previewRoute(anchors.origin, place, slots, turn)
-    : offerRoutes(place, slots, turn)
-);
+const planRoute = withPlace(planTrip);
 
 const navigateToPlace: HandleRequest = (request, turn) =>
   request.slots.value === 'new'
@@ -106,7 +102,16 @@ export const placeHandlers = {
     handle: withPlace(describePlaceDetails),
   },
   navigate_to: {
-    slots: [...PLACE_SLOTS, 'mode', 'routeLabel', 'origin', 'near', 'value'],
+    slots: [
+      ...PLACE_SLOTS,
+      'mode',
+      'routeLabel',
+      'origin',
+      'near',
+      'value',
+      'isArrivalTime',
+      ...TIME_SLOTS,
+    ],
     isSearch: true,
     handle: withAnchor('origin', withAnchor('near', navigateToPlace)),
   },

@@ -1,7 +1,6 @@
 import {
   formatSpokenDistance,
   formatSpokenDuration,
-  toCoordinates,
   type Place,
   type Route,
   type VoiceSlots,
@@ -11,10 +10,11 @@ import {
   formatSpokenRoute,
 } from '../../../../domain/routes/formatRouteOptions';
 import {
-  ROUTE_ERROR_CODES,
   type RouteErrorCode,
+  type TripPlan,
 } from '../../../../domain/routes/types';
 import { joinSentences } from '../../../../domain/speech/speechText';
+import { formatTimeChoice } from '../../../../domain/time/formatTime';
 import { findRouteIndex } from '../../../../domain/voice/findRouteIndex';
 import { formatDestination } from '../../../../domain/voice/formatAnswer';
 import { createChoice } from '../../../../domain/voice/menuItems';
@@ -23,66 +23,74 @@ import type {
   Question,
   VoiceRequest,
 } from '../../../../domain/voice/types';
-import { getErrorCode } from '../../../../services/RequestError';
-import { fetchRoutes } from '../../../../services/routes';
-import { selectAccountSettings } from '../../../core/settings/slice';
 import {
   selectIsJourneyInProgress,
   selectJourneyStatus,
 } from '../../../features/journey/slice';
 import {
   routeSelected,
+  selectIsPreview,
   selectRouteOptions,
   selectRoutes,
   selectSelectedRoute,
 } from '../../../features/routeOptions/slice';
 import { openRouteOptions } from '../../../features/routeOptions/thunks';
 import { assertLocationAvailable, waitForResult, type Turn } from '../turn';
+import { resolveTime } from './resolveTime';
 
 export function describeMissingRoutes({ t }: Turn): Answer {
   return { failure: 'unavailable', text: t('voice.routes.none') };
 }
 
-/** Describes the selected route and asks whether to start it. */
+const START_REQUEST: VoiceRequest = {
+  intent: 'start_route',
+  slots: {},
+  isConfirmed: true,
+};
+const STEPS_REQUEST: VoiceRequest = { intent: 'read_steps', slots: {} };
+
+/** Describes the selected route, and asks whether to start it or, for a preview, to read its steps. */
 export function offerSelectedRoute(turn: Turn, introduction = ''): Answer {
   const { format, getWallTimeMs, getState, t } = turn;
   const route = selectSelectedRoute(getState());
   const { destination } = selectRouteOptions(getState());
   if (!route || !destination) return describeMissingRoutes(turn);
 
-  const confirmation: VoiceRequest = {
-    intent: 'start_route',
-    slots: {},
-    isConfirmed: true,
-  };
+  const isPreview = selectIsPreview(getState());
+  const confirmation = isPreview ? STEPS_REQUEST : START_REQUEST;
+  const offerKey =
+    `voice.routes.${isPreview ? 'previewOffer' : 'startOffer'}` as const;
   const hasAlternatives = selectRoutes(getState()).length > 1;
+  const menuItems = [
+    createChoice(t(`${offerKey}.action`), confirmation),
+    hasAlternatives &&
+      createChoice(t('voice.routes.compare'), {
+        intent: 'compare_routes',
+        slots: {},
+      }),
+    isPreview &&
+      createChoice(t('navigate.routes.fromHereNow'), {
+        intent: 'navigate_to',
+        slots: {},
+        place: destination,
+      }),
+  ];
   return {
     title: destination.name,
     text: joinSentences([
       introduction,
       formatSpokenRoute(route, getWallTimeMs(), format),
-      selectIsJourneyInProgress(getState()) &&
+      !isPreview &&
+        selectIsJourneyInProgress(getState()) &&
         t('voice.routes.replacesJourney'),
     ]),
     question: {
       text: t(
-        hasAlternatives && introduction
-          ? 'voice.routes.startOrCompare'
-          : 'voice.routes.confirmStart'
+        `${offerKey}.${hasAlternatives && introduction ? 'orCompare' : 'question'}`
       ),
       confirmation,
     },
-    menuItems: [
-      createChoice(t('voice.routes.start'), confirmation),
-      ...(hasAlternatives
-        ? [
-            createChoice(t('voice.routes.compare'), {
-              intent: 'compare_routes',
-              slots: {},
-            }),
-          ]
-        : []),
-    ],
+    menuItems: menuItems.filter(item => item !== false),
     closesOverlay: true,
   };
 }
@@ -100,13 +108,14 @@ export function applyRouteSelection(
 function describeRouteError(
   errorCode: RouteErrorCode,
   place: Place,
-  { format, t }: Turn
+  { format, getState, t }: Turn
 ): Answer {
+  const { origin } = selectRouteOptions(getState());
   return {
     failure: 'unavailable',
     text: t(
       'navigate.routes.spokenError',
-      formatRouteError(errorCode, place, format)
+      formatRouteError(errorCode, place, format, origin)
     ),
     closesOverlay: true,
   };
@@ -115,12 +124,13 @@ function describeRouteError(
 /** Opens Route Options. Resolves to the reason when there is no route. */
 export async function loadRoutesTo(
   place: Place,
-  turn: Turn
+  turn: Turn,
+  plan?: TripPlan
 ): Promise<Answer | null> {
-  assertLocationAvailable(turn);
+  if (!plan?.origin) assertLocationAvailable(turn);
   const { errorCode } = await waitForResult(
     turn,
-    turn.dispatch(openRouteOptions(place))
+    turn.dispatch(openRouteOptions(place, plan))
   );
   return errorCode && describeRouteError(errorCode, place, turn);
 }
@@ -145,20 +155,36 @@ function formatRouteMismatch(
   );
 }
 
+function formatTripPlan(
+  place: Place,
+  { format, getState, getWallTimeMs, t }: Turn
+): string {
+  const { origin, time } = selectRouteOptions(getState());
+  const destination = formatDestination(place, t);
+  return joinSentences([
+    origin
+      ? t('voice.routes.between', {
+          origin: formatDestination(origin, t),
+          destination,
+        })
+      : t('voice.routes.destination', { name: destination }),
+    time && formatTimeChoice(time, getWallTimeMs(), format),
+  ]);
+}
+
 export async function offerRoutes(
   place: Place,
   slots: VoiceSlots,
-  turn: Turn
+  turn: Turn,
+  plan?: TripPlan
 ): Promise<Answer> {
-  const failure = await loadRoutesTo(place, turn);
+  const failure = await loadRoutesTo(place, turn, plan);
   if (failure) return failure;
   applyRouteSelection({ mode: slots.mode, routeLabel: slots.routeLabel }, turn);
   return offerSelectedRoute(
     turn,
     joinSentences([
-      turn.t('voice.routes.destination', {
-        name: formatDestination(place, turn.t),
-      }),
+      formatTripPlan(place, turn),
       formatRouteMismatch(selectRoutes(turn.getState()), slots, turn),
     ])
   );
@@ -171,43 +197,25 @@ export function askForRouteFromHere(place: Place, { t }: Turn): Question {
   };
 }
 
-/** Summarizes a route that starts at `origin`, where guidance cannot start. */
-export async function previewRoute(
-  origin: Place,
+/** Offers routes from the origin and at the time that `request` names. */
+export async function planTrip(
   place: Place,
-  slots: VoiceSlots,
+  request: VoiceRequest,
   turn: Turn
 ): Promise<Answer> {
-  const { format, getState, getWallTimeMs, http, t } = turn;
-  let routes: Route[];
-  try {
-    routes = await fetchRoutes(http, {
-      origin: toCoordinates(origin),
-      destPlaceId: place.id,
-      destination: toCoordinates(place),
-      includeTransit: true,
-      preferences: selectAccountSettings(getState()).routePreferences,
-    });
-  } catch (error) {
-    const errorCode = ROUTE_ERROR_CODES.find(
-      code => code === getErrorCode(error)
-    );
-    return describeRouteError(errorCode ?? 'internal_error', place, turn);
+  const { anchors, slots } = request;
+  const origin = anchors?.origin ?? null;
+  const { time, delayMinutes, dayOffset, weekday, dayPeriod } = slots;
+  if (!time && delayMinutes === undefined) {
+    const isLater = dayOffset || weekday !== undefined || dayPeriod;
+    return isLater
+      ? { text: '', question: { text: turn.t('voice.routes.whatTime') } }
+      : offerRoutes(place, slots, turn, { origin, time: null });
   }
-  const route = routes[findRouteIndex(routes, slots) ?? 0] ?? routes[0];
-  return {
-    title: place.name,
-    place,
-    text: joinSentences([
-      t('voice.routes.between', {
-        origin: formatDestination(origin, t),
-        destination: formatDestination(place, t),
-      }),
-      formatRouteMismatch(routes, slots, turn),
-      formatSpokenRoute(route, getWallTimeMs(), format),
-    ]),
-    question: askForRouteFromHere(place, turn),
-  };
+  const timeMs = await resolveTime({ ...request, place }, place, turn);
+  if (typeof timeMs !== 'number') return timeMs;
+  const type = slots.isArrivalTime ? 'arriveBy' : 'departAt';
+  return offerRoutes(place, slots, turn, { origin, time: { type, timeMs } });
 }
 
 /** Answers "how long will it take" at an offer, and repeats its question. */
@@ -232,8 +240,7 @@ export function isAboutOfferedRoute(turn: Turn): boolean {
     isChoosingRoute(turn) ||
     (selectJourneyStatus(getState()) === 'idle' &&
       selectSelectedRoute(getState()) !== null &&
-      dialogue.place?.id === destination?.id &&
-      !dialogue.request?.slots.origin)
+      dialogue.place?.id === destination?.id)
   );
 }
 
@@ -241,6 +248,7 @@ export function isAboutOfferedRoute(turn: Turn): boolean {
 export function isChoosingRoute({ dialogue: { answer } }: Turn): boolean {
   return (
     answer?.question?.confirmation?.intent === 'start_route' ||
+    answer?.question?.confirmation?.intent === 'read_steps' ||
     answer?.choices?.[0].request.intent === 'choose'
   );
 }

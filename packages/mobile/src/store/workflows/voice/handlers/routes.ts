@@ -19,6 +19,7 @@ import {
 import { answerRideQuestion } from '../../../features/ride/thunks';
 import { readRouteSteps } from '../../../features/routeOptions/readAloud';
 import {
+  selectIsPreview,
   selectRouteOptions,
   selectRoutes,
   selectSelectedRoute,
@@ -95,10 +96,8 @@ function describeMissingChoice({ dialogue, t }: Turn): Answer {
 /** The stored routes can lead to another place than the one that the user last heard of. */
 function requireCurrentRoutes(handleRequest: HandleRequest): HandleRequest {
   return (request, turn) => {
-    const { answer, place } = turn.dialogue;
-    const isPreview = answer?.question?.confirmation?.intent === 'navigate_to';
-    const hasRoutes =
-      !isPreview && (isAboutJourney(turn) || isAboutOfferedRoute(turn));
+    const { place } = turn.dialogue;
+    const hasRoutes = isAboutJourney(turn) || isAboutOfferedRoute(turn);
     return place && !hasRoutes
       ? { text: '', question: askForRouteFromHere(place, turn) }
       : handleRequest(request, turn);
@@ -154,6 +153,13 @@ async function startRoute(
     if (!isAboutOfferedRoute(turn)) return offerRoutes(place, slots, turn);
   }
   if (!applyRouteSelection(slots, turn)) return describeMissingChoice(turn);
+  const previewedPlace =
+    selectIsPreview(getState()) && selectRouteOptions(getState()).destination;
+  if (previewedPlace)
+    return {
+      text: turn.t('voice.routes.previewOnly'),
+      question: askForRouteFromHere(previewedPlace, turn),
+    };
   // Only the offer of a single route says that it replaces the journey.
   const hasOffer =
     isConfirmed ||

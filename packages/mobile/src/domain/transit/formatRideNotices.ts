@@ -1,0 +1,58 @@
+// Sentences about a ride's unusual parts, shared by the preview and the ride itself.
+
+import {
+  formatSpokenDistance,
+  getSpokenStopName,
+  type FormatContext,
+  type RideLeg,
+  type StopCall,
+  type Trip,
+} from '@shoreline/shared';
+import { formatServiceName } from './formatDepartures';
+
+export function formatUnguidedAccess(
+  { unguidedAccessM }: Pick<RideLeg, 'unguidedAccessM'>,
+  boardingCall: StopCall,
+  context: FormatContext
+): string | null {
+  if (unguidedAccessM === undefined) return null;
+  return context.t('transit.unguided.access', {
+    name: getSpokenStopName(boardingCall),
+    distance: formatSpokenDistance(unguidedAccessM, context),
+  });
+}
+
+export function formatUnguidedEnd(
+  { trip, toStopSequence, unguidedEndM }: RideLeg,
+  context: FormatContext
+): string | null {
+  const call = trip.calls.find(
+    ({ stopSequence }) => stopSequence === toStopSequence
+  );
+  if (unguidedEndM === undefined || !call) return null;
+  return context.t(
+    `transit.unguided.${unguidedEndM > 0 ? 'endNearby' : 'end'}`,
+    {
+      name: getSpokenStopName(call),
+      distance: formatSpokenDistance(unguidedEndM, context),
+    }
+  );
+}
+
+/** `riddenCalls` are the calls from boarding to alighting. */
+export function listContinuationNotices(
+  { continuations = [] }: Pick<Trip, 'continuations'>,
+  riddenCalls: StopCall[],
+  context: FormatContext
+): string[] {
+  return continuations.flatMap(continuation => {
+    const call = riddenCalls
+      .slice(0, -1)
+      .find(({ stopSequence }) => stopSequence === continuation.stopSequence);
+    if (!call) return [];
+    return context.t('transit.stayOnBoard', {
+      name: getSpokenStopName(call),
+      service: formatServiceName(continuation, context),
+    });
+  });
+}

@@ -1,0 +1,45 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { excludePlaces } from '../../domain/places/placeLists';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { selectRecentDestinations } from '../../store/features/recents/slice';
+import { changeTripPlan } from '../../store/features/routeOptions/thunks';
+import { PlaceList } from './search/PlaceList';
+import { PlaceSearch } from './search/PlaceSearch';
+import { useSavedDestinations } from './useSavedDestinations';
+
+export function RouteOriginScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const savedPlaces = useSavedDestinations();
+  const recentPlaces = useAppSelector(selectRecentDestinations);
+  return (
+    <PlaceSearch
+      title={t('navigate.origin.title')}
+      field={{
+        label: t('navigate.origin.field'),
+        placeholder: t('navigate.origin.placeholder'),
+        autoFocus: false,
+      }}
+      onChoose={origin => dispatch(changeTripPlan({ origin }))}
+    >
+      <ListGroup>
+        <ListRow
+          icon={LocateFixed}
+          title={t('navigate.origin.currentLocation')}
+          onPress={() => dispatch(changeTripPlan({ origin: null }))}
+        />
+      </ListGroup>
+      <PlaceList
+        heading={t('navigate.search.savedHeading')}
+        places={savedPlaces}
+      />
+      <PlaceList
+        heading={t('navigate.search.recentHeading')}
+        places={excludePlaces(recentPlaces, savedPlaces)}
+      />
+    </PlaceSearch>
+  );
+}
