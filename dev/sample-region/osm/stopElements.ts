@@ -5,6 +5,10 @@ import type { PlanElement } from '../town/types';
 import type { Station } from '../transit/stops';
 import { STATIONS, STOPS } from '../transit/timetable';
 
+const SHELTERED_STOP_NAMES = ['Alder & 5th', 'Market Square', 'Central'];
+const SHELTER_TAGS = { shelter: 'yes', bench: 'yes', tactile_paving: 'yes' };
+const POLE_TAGS = { shelter: 'no', pole: 'yes' };
+
 function createStationElements({
   name,
   point,
@@ -23,7 +27,12 @@ export function createStopElements(): PlanElement[] {
     ({ name, station }) => !station && !(name in PIER_POINTS)
   ).map(({ name, point }) => ({
     point,
-    tags: { highway: 'bus_stop', public_transport: 'platform', name },
+    tags: {
+      highway: 'bus_stop',
+      public_transport: 'platform',
+      name,
+      ...(SHELTERED_STOP_NAMES.includes(name) ? SHELTER_TAGS : POLE_TAGS),
+    },
   }));
   return [...busStops, ...STATIONS.flatMap(createStationElements)];
 }

@@ -6,12 +6,17 @@ import { Duration } from 'luxon';
 import type { Point } from '../geometry/points';
 import { convertToCoordinates } from '../geometry/projection';
 import { FERRIES, LINES } from '../town/lines';
+import {
+  LEVEL_ROWS,
+  PATHWAY_NODE_ROWS,
+  PATHWAY_ROWS,
+  type Row,
+} from './pathways';
 import { STATIONS, STOPS, TRIPS, type Trip } from './timetable';
-
-type Row = Record<string, string | number>;
 
 const AGENCY_ID = 'sedgemouth';
 const SERVICE_ID = 'daily';
+const FIRST_STOP_CODE = 1001;
 const ROUTE_TYPE_BY_MODE = { subway: 1, bus: 3, ferry: 4 };
 const LOCATION_TYPE = { stop: 0, station: 1, entrance: 2 };
 
@@ -69,10 +74,16 @@ function createStopRows(): Row[] {
       createStopRow(entrance, LOCATION_TYPE.entrance, station.id),
     ];
   });
-  const stopRows = STOPS.map(stop =>
-    createStopRow(stop, LOCATION_TYPE.stop, stop.station?.id, stop.platformCode)
-  );
-  return [...stationRows, ...stopRows];
+  const stopRows = STOPS.map((stop, index) => ({
+    ...createStopRow(
+      stop,
+      LOCATION_TYPE.stop,
+      stop.station?.id,
+      stop.platformCode
+    ),
+    stop_code: FIRST_STOP_CODE + index,
+  }));
+  return [...stationRows, ...stopRows, ...PATHWAY_NODE_ROWS];
 }
 
 function createStopTimeRows({ id, stopTimes }: Trip): Row[] {
@@ -99,6 +110,8 @@ function createRowsByFileName(): Record<string, Row[]> {
     'agency.txt': [AGENCY_ROW],
     'calendar.txt': [CALENDAR_ROW],
     'stops.txt': createStopRows(),
+    'levels.txt': LEVEL_ROWS,
+    'pathways.txt': PATHWAY_ROWS,
     'routes.txt': [...LINES, ...FERRIES].map(({ name, mode, color }) => ({
       route_id: name,
       agency_id: AGENCY_ID,
@@ -127,9 +140,14 @@ function createRowsByFileName(): Record<string, Row[]> {
   };
 }
 
+function formatCsv(rows: Row[]): string {
+  const columns = [...new Set(rows.flatMap(Object.keys))];
+  return stringify(rows, { header: true, columns });
+}
+
 export function createGtfsZip(): Uint8Array {
   const entries = Object.entries(createRowsByFileName()).map(
-    ([fileName, rows]) => [fileName, strToU8(stringify(rows, { header: true }))]
+    ([fileName, rows]) => [fileName, strToU8(formatCsv(rows))]
   );
   return zipSync(Object.fromEntries(entries));
 }

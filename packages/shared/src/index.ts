@@ -15,6 +15,7 @@ export * from './schemas/places';
 export * from './schemas/primitives';
 export * from './schemas/routes';
 export * from './schemas/settings';
+export * from './schemas/stations';
 export * from './schemas/subscription';
 export * from './schemas/transit';
 export * from './sync';

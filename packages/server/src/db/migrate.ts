@@ -11,6 +11,7 @@ import * as feedVersions from './migrations/008_feed_versions';
 import * as placeSites from './migrations/009_place_sites';
 import * as syncConflicts from './migrations/010_sync_conflicts';
 import * as addressCascade from './migrations/011_address_cascade';
+import * as stations from './migrations/012_stations';
 
 const MIGRATIONS = {
   '001_regions': regions,
@@ -24,6 +25,7 @@ const MIGRATIONS = {
   '009_place_sites': placeSites,
   '010_sync_conflicts': syncConflicts,
   '011_address_cascade': addressCascade,
+  '012_stations': stations,
 };
 
 export async function migrateDatabase(db: Database): Promise<void> {

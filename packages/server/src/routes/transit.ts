@@ -20,7 +20,7 @@ export function createTransitEndpoints({ transit }: Services): Endpoint[] {
         method: 'get',
         path: '/transit/stops',
         summary:
-          'List the stops and stations within a radius, nearest first and those out of service last',
+          'List the stops and stations within a radius with their next departures, nearest first and those out of service last',
         query: transitStopsQuerySchema,
         response: transitStopsResponseSchema,
       },

@@ -9,6 +9,7 @@ import {
   createTextSchema,
   timestampSchema,
 } from './primitives';
+import { stationPathSchema, stopFactsSchema } from './stations';
 
 const MAX_STOP_RADIUS_M = 2000;
 const MAX_DEPARTURE_COUNT = 100;
@@ -69,6 +70,8 @@ export const transitStopSchema = coordinatesSchema.extend({
   headsigns: z.array(z.string()),
   /** True when no vehicle calls in the next 7 days. */
   isOutOfService: z.boolean().optional(),
+  /** Absent for a station. */
+  facts: stopFactsSchema.optional(),
 });
 export type TransitStop = z.infer<typeof transitStopSchema>;
 
@@ -77,12 +80,6 @@ export const transitStopsQuerySchema = coordinatesQuerySchema.extend({
     z.number().positive().max(MAX_STOP_RADIUS_M)
   ).default(500),
 });
-
-export const transitStopsResponseSchema = z.object({
-  stops: z.array(transitStopSchema),
-  isTimetableExpired: z.boolean(),
-});
-export type TransitStopsResponse = z.infer<typeof transitStopsResponseSchema>;
 
 const alertEffectSchema = z.enum([
   'no_service',
@@ -147,6 +144,19 @@ export const departureSchema = transitLineSchema.extend({
   runsAllNight: z.boolean().optional(),
 });
 export type Departure = z.infer<typeof departureSchema>;
+
+const nearbyStopSchema = transitStopSchema.extend({
+  /** The next departure of each of the first few lines and headsigns. Absent for the far stops of a long list. */
+  departures: z.array(departureSchema).optional(),
+});
+export type NearbyStop = z.infer<typeof nearbyStopSchema>;
+
+export const transitStopsResponseSchema = z.object({
+  stops: z.array(nearbyStopSchema),
+  isTimetableExpired: z.boolean(),
+  timeZone: timeZoneSchema.optional(),
+});
+export type TransitStopsResponse = z.infer<typeof transitStopsResponseSchema>;
 
 const transitIdSchema = createTextSchema(MAX_TRANSIT_ID_LENGTH).min(1);
 
@@ -217,6 +227,8 @@ export const stopCallSchema = coordinatesSchema.extend({
   pickupType: stopServiceTypeSchema.optional(),
   dropOffType: stopServiceTypeSchema.optional(),
   booking: bookingSchema.optional(),
+  /** Present on the call `fromStopSequence` when its stop is on the street. */
+  facts: stopFactsSchema.optional(),
 });
 export type StopCall = z.infer<typeof stopCallSchema>;
 
@@ -297,6 +309,10 @@ export const rideLegSchema = z.object({
   entranceName: z.string().optional(),
   /** The station exit at which the following walk starts, when it has a name. */
   exitName: z.string().optional(),
+  /** The way to the boarding platform, from the entrance or the previous ride. Absent on the street. */
+  accessPath: stationPathSchema.optional(),
+  /** The way from the last platform to the exit. Absent on the street and before a change inside the station. */
+  exitPath: stationPathSchema.optional(),
 });
 export type RideLeg = z.infer<typeof rideLegSchema>;
 

@@ -4,6 +4,8 @@
 import type {
   Booking,
   Coordinates,
+  StationStep,
+  StopFacts,
   StopServiceType,
   TransitAgency,
   TripShape,
@@ -32,6 +34,14 @@ export interface PathwayAccess {
   isStreetLevel: boolean;
 }
 
+/** One direction of a row of pathways.txt. */
+export interface PathwayRecord {
+  fromId: string;
+  toId: string;
+  traversalSec: number | null;
+  step: StationStep;
+}
+
 export interface TransferRule {
   toStopId: string;
   /** Null when the transfer is not possible. */
@@ -48,6 +58,7 @@ export interface StopRecord extends Coordinates {
   isStepFree: boolean;
   pathwayAccess: PathwayAccess | null;
   transferRules: TransferRule[];
+  facts: StopFacts;
 }
 
 export interface RouteRecord {
@@ -123,6 +134,7 @@ export interface FeedRecords {
   lastServiceDay: number;
   agencies: AgencyRecord[];
   stops: StopRecord[];
+  pathways: PathwayRecord[];
   routes: RouteRecord[];
   calendars: CalendarRecord[];
   patterns: PatternRecord[];

@@ -1,4 +1,4 @@
-import type { TripShape } from '@shoreline/shared';
+import type { StationStep, StopFacts, TripShape } from '@shoreline/shared';
 import type { Generated, JSONColumnType } from 'kysely';
 import type {
   AgencyRecord,
@@ -35,6 +35,24 @@ export interface TransitTables {
     is_step_free: boolean;
     pathway_access: JSONColumnType<PathwayAccess | null>;
     transfer_rules: JSONColumnType<TransferRule[]>;
+    facts: JSONColumnType<StopFacts>;
+  };
+  transit_pathways: {
+    feed_id: number;
+    index: number;
+    from_id: string;
+    to_id: string;
+    traversal_sec: number | null;
+    step: JSONColumnType<StationStep>;
+  };
+  /** The stops of the OpenStreetMap extract. */
+  mapped_stops: {
+    region_id: number;
+    lat: number;
+    lon: number;
+    /** The codes and ids by which the node refers to a feed's stop. */
+    refs: JSONColumnType<string[]>;
+    facts: JSONColumnType<StopFacts>;
   };
   transit_routes: {
     feed_id: number;

@@ -16,6 +16,7 @@ import {
 } from '../regions/types';
 import { createStreetImporter } from '../routing/import/streetImporter';
 import { importTransitFeeds } from '../transit/import/importTransitFeeds';
+import { createMappedStopImporter } from '../transit/import/mappedStopImporter';
 
 export function mergeSummaries(summaries: ImportSummary[]): ImportSummary {
   return {
@@ -55,12 +56,12 @@ async function storeSources(
 async function readFileAndImportStreets(
   context: ImportContext,
   { source, filePath }: ResolvedSource,
-  placeImporter: OsmCollector,
+  otherCollectors: OsmCollector[],
   signal?: AbortSignal
 ) {
   const streetImporter = createStreetImporter();
   const geometry = await readOsmFile(filePath, {
-    collectors: [streetImporter, placeImporter],
+    collectors: [streetImporter, ...otherCollectors],
     clipBounds: context.clipBounds ?? undefined,
     signal,
     onProgress: fraction =>
@@ -88,16 +89,18 @@ export async function importOsmSource(
   const { source, fingerprint } = file;
   const clipBounds = context.clipBounds ?? undefined;
   const placeImporter = createPlaceImporter();
+  const stopImporter = createMappedStopImporter();
   const { geometry, streetSummary } = await readFileAndImportStreets(
     context,
     file,
-    placeImporter,
+    [placeImporter, stopImporter],
     signal
   );
   await buildBoundsUpdate(context, streetSummary.bounds)
     .set({ has_streets: true, streets_version: randomUUID() })
     .execute();
   const placeSummary = await placeImporter.importPlaces(context, geometry);
+  await stopImporter.importStops(context);
   await storeSources(context, { osm: { source, clipBounds, fingerprint } });
   return mergeSummaries([streetSummary, placeSummary]);
 }

@@ -22,6 +22,7 @@ import {
   isFeedExpired,
   LOOKAHEAD_DAY_COUNT,
 } from './serviceDays';
+import { getStreetStopFacts } from './stationAccess';
 
 const MAX_HEADSIGN_COUNT = 3;
 const MAX_ADDRESS_LINE_COUNT = 4;
@@ -105,6 +106,7 @@ export function toTransitStop(
     isOutOfService:
       !isFeedExpired(station.feed, nowSec) &&
       !hasUpcomingService(station, nowSec),
+    facts: getStreetStopFacts(station),
   };
 }
 

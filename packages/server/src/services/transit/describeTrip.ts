@@ -25,6 +25,7 @@ import {
   type Run,
 } from './runs';
 import { formatTimestamp, isCalendarActive } from './serviceDays';
+import { getStreetStopFacts } from './stationAccess';
 
 export function findRun(
   feed: Feed,
@@ -92,6 +93,11 @@ export function describeTrip(
     call => call.stopSequence === segment.fromStopSequence
   );
   const stopCalls = calls.map(call => toStopCall(run, call));
+  if (boardingCall) {
+    stopCalls[boardingCall.index].facts = getStreetStopFacts(
+      getCallStop(run, boardingCall)
+    );
+  }
   const segmentCalls = filterSegmentCalls(calls, segment).map(call => ({
     ...call,
     stop: getCallStop(run, call),

@@ -35,6 +35,8 @@ const LOOKAHEAD_WINDOWS_SEC = [
   LOOKAHEAD_DAY_COUNT * DAY_SEC,
 ];
 const ALERT_LOOKAHEAD_SEC = HOUR_SEC / 2;
+/** A frequent service departs several times before another departs once. */
+const DEPARTURES_PER_SERVICE = 3;
 
 interface DepartureFilter {
   fromSec: number;
@@ -49,6 +51,12 @@ interface RunCall {
   run: Run;
   call: Call;
   runsAllNight?: boolean;
+}
+
+function listStopCalls(stopVersions: Stop[], realtime: RealtimeState): Call[] {
+  return stopVersions
+    .flatMap(stop => [stop, ...stop.platforms])
+    .flatMap(platform => listBoardingCalls(platform, realtime));
 }
 
 function filterCallsByLine(calls: Call[], line: string | undefined): Call[] {
@@ -154,6 +162,31 @@ function toDeparture({ run, call, runsAllNight }: RunCall): Departure {
   };
 }
 
+/** Returns the next running departure of each of the first `serviceCount` lines and headsigns. */
+export function listServiceDepartures(
+  stopVersions: Stop[],
+  realtime: RealtimeState,
+  fromSec: number,
+  serviceCount: number
+): Departure[] {
+  const runCalls = findNextRunCalls(
+    listStopCalls(stopVersions, realtime),
+    realtime,
+    {
+      fromSec,
+      limit: serviceCount * DEPARTURES_PER_SERVICE,
+      includedRunIds: [],
+    }
+  );
+  return flatGroup(
+    runCalls.filter(({ run, call }) => !isCallCancelled(run, call)),
+    ({ call }) => call.pattern.route.line.line,
+    ({ call }) => call.headsign
+  )
+    .slice(0, serviceCount)
+    .map(([, , [runCall]]) => toDeparture(runCall));
+}
+
 /** Returns the next departures from a stop and its platforms, in order of expected time. */
 export function listDepartures(
   stopVersions: Stop[],
@@ -161,9 +194,7 @@ export function listDepartures(
   filter: DepartureFilter
 ): DeparturesResponse {
   const { fromSec, line, edge } = filter;
-  const boardingCalls = stopVersions
-    .flatMap(stop => [stop, ...stop.platforms])
-    .flatMap(platform => listBoardingCalls(platform, realtime));
+  const boardingCalls = listStopCalls(stopVersions, realtime);
   const calls = filterCallsByLine(boardingCalls, line);
   const runCalls = edge
     ? findEdgeRunCalls(calls, realtime, filter, edge)

@@ -1,6 +1,6 @@
 // The street-level endpoints of a walk to or from a stop.
 
-import { toCoordinates } from '@shoreline/shared';
+import { toCoordinates, type StopFacts } from '@shoreline/shared';
 import type { RouteDestination } from '../routing/types';
 import { getStation, getStopPlaceId } from './network/stops';
 import type { Door, Stop } from './network/types';
@@ -13,6 +13,21 @@ export function isInsideStation(stop: Stop): boolean {
   return stop.calls.some(({ pattern }) =>
     ['subway', 'train'].includes(pattern.route.line.mode)
   );
+}
+
+/** A feed that was imported without its pathways has only `pathwayAccess`. */
+export function hasPathways({ id, feed, pathwayAccess }: Stop): boolean {
+  return pathwayAccess !== null && feed.pathwaysByFromId.has(id);
+}
+
+/** Returns the facts of `stop` when it is one place to wait on the street. */
+export function getStreetStopFacts(stop: Stop): StopFacts | undefined {
+  const servedStops = [stop, ...stop.platforms].filter(
+    ({ calls }) => calls.length > 0
+  );
+  return servedStops.length === 1 && !isInsideStation(servedStops[0])
+    ? servedStops[0].facts
+    : undefined;
 }
 
 /** Returns the doors that lead to or from `stop`: those that pathways connect, or else all of its station's. */

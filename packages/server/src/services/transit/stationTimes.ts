@@ -1,28 +1,100 @@
-// The time that a passenger needs inside a station. An infinite time means that there is no usable way.
+// The way and the time that a passenger needs inside a station: from pathways where the feed has
+// them, and otherwise estimated. An infinite time means that there is no usable way.
 
 import {
   getDistanceM,
   WALKING_SPEED_MPS,
   type RoutePreferences,
+  type StationPath,
 } from '@shoreline/shared';
-import { getStation } from './network/stops';
+import { least } from 'd3-array';
+import { getGtfsId, getStation, getStationNames } from './network/stops';
 import type { Door, Stop } from './network/types';
-import { isInsideStation } from './stationAccess';
+import {
+  listPathwaySteps,
+  searchPathways,
+  type PathwayLabel,
+} from './searchPathways';
+import {
+  hasPathways,
+  isInsideStation,
+  listDoors,
+  type DoorDirection,
+} from './stationAccess';
 
 /** Time for stairs and fare gates between a door and a platform. */
 const STATION_TRAVERSAL_SEC = 120;
 /** The typical ratio of a walk between two platforms to the straight line. */
 const PASSAGE_DETOUR_FACTOR = 1.3;
 
+interface IndoorWay {
+  durationSec: number;
+  /** Absent when `durationSec` is an estimate. */
+  label?: PathwayLabel;
+  door?: Door;
+}
+
+/** Returns the way between `platform` and `door`, or its fastest door when that is undefined. Null for a stop on the street. */
+export function findDoorWay(
+  platform: Stop,
+  direction: DoorDirection,
+  door: Door | undefined,
+  preferences: RoutePreferences
+): IndoorWay | null {
+  if (!isInsideStation(platform)) return null;
+  if (!hasPathways(platform)) {
+    const distanceM = door ? getDistanceM(door, platform) : 0;
+    const walkingSec = distanceM / WALKING_SPEED_MPS[preferences.walkingPace];
+    return { door, durationSec: STATION_TRAVERSAL_SEC + walkingSec };
+  }
+  const { feed, id } = platform;
+  const doors = door ? [door] : listDoors(platform, direction);
+  const ways = doors.map(candidate => {
+    const label =
+      direction === 'entranceIds'
+        ? searchPathways(feed, candidate.id, id, preferences)
+        : searchPathways(feed, id, candidate.id, preferences);
+    const durationSec = label?.durationSec ?? Infinity;
+    return { door: candidate, label, durationSec };
+  });
+  return least(ways, way => way.durationSec) ?? null;
+}
+
+/** Returns the way between two platforms, or null when it leads over the street. */
+export function findChangingWay(
+  fromPlatform: Stop,
+  toPlatform: Stop,
+  preferences: RoutePreferences
+): IndoorWay | null {
+  const platforms = [fromPlatform, toPlatform];
+  const { feed } = fromPlatform;
+  if (feed !== toPlatform.feed || !platforms.some(isInsideStation)) return null;
+  const findLabel = (searchPreferences: RoutePreferences) =>
+    searchPathways(feed, fromPlatform.id, toPlatform.id, searchPreferences);
+  const label = findLabel(preferences);
+  if (label) return { label, durationSec: label.durationSec };
+
+  const isUnmappedPassage =
+    getStation(fromPlatform) === getStation(toPlatform) &&
+    platforms.every(isInsideStation) &&
+    !platforms.every(hasPathways) &&
+    !findLabel({ ...preferences, avoidStairs: false });
+  if (!isUnmappedPassage) return null;
+  const distanceM =
+    getDistanceM(fromPlatform, toPlatform) * PASSAGE_DETOUR_FACTOR;
+  return {
+    durationSec: distanceM / WALKING_SPEED_MPS[preferences.walkingPace],
+  };
+}
+
 /** Returns the time from `entrance` to `platform`, or from the best entrance when it is undefined. */
 export function getEnteringSec(
   platform: Stop,
   entrance: Door | undefined,
-  { walkingPace }: RoutePreferences
+  preferences: RoutePreferences
 ): number {
-  if (!isInsideStation(platform)) return 0;
-  const distanceM = entrance ? getDistanceM(entrance, platform) : 0;
-  return STATION_TRAVERSAL_SEC + distanceM / WALKING_SPEED_MPS[walkingPace];
+  const way = findDoorWay(platform, 'entranceIds', entrance, preferences);
+  return way?.durationSec ?? 0;
 }
 
 /** Returns the time from `platform` to `exit`, or to the best exit when it is undefined. */
@@ -31,21 +103,31 @@ export function getLeavingSec(
   exit: Door | undefined,
   preferences: RoutePreferences
 ): number {
-  return getEnteringSec(platform, exit, preferences);
+  return findDoorWay(platform, 'exitIds', exit, preferences)?.durationSec ?? 0;
 }
 
 /** Returns the time between two platforms, or null when the way between them leads over the street. */
 export function getChangingSec(
   fromPlatform: Stop,
   toPlatform: Stop,
-  { walkingPace }: RoutePreferences
+  preferences: RoutePreferences
 ): number | null {
-  const isIndoor =
-    getStation(fromPlatform) === getStation(toPlatform) &&
-    isInsideStation(fromPlatform) &&
-    isInsideStation(toPlatform);
-  if (!isIndoor) return null;
-  const distanceM =
-    getDistanceM(fromPlatform, toPlatform) * PASSAGE_DETOUR_FACTOR;
-  return distanceM / WALKING_SPEED_MPS[walkingPace];
+  const way = findChangingWay(fromPlatform, toPlatform, preferences);
+  return way?.durationSec ?? null;
+}
+
+/** `platform` is that of the ride. A change starts at `startPlatform`, which can be in another station. */
+export function toStationPath(
+  type: StationPath['type'],
+  platform: Stop,
+  { label, durationSec }: IndoorWay,
+  startPlatform = platform
+): StationPath {
+  return {
+    type,
+    station: getStationNames(startPlatform),
+    platformId: getGtfsId(platform),
+    steps: label ? listPathwaySteps(label) : [],
+    durationSec: Math.round(durationSec),
+  };
 }

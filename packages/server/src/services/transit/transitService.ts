@@ -2,6 +2,7 @@ import type {
   Coordinates,
   DeparturesQuery,
   DeparturesResponse,
+  NearbyStop,
   Place,
   Route,
   TimeZone,
@@ -21,7 +22,7 @@ import { toStopPlace, toTransitStop } from './describeStop';
 import { describeTimeZone } from './describeTimeZone';
 import { findRun } from './describeTrip';
 import { describeJoinedTrip } from './inSeatTransfers';
-import { listDepartures } from './listDepartures';
+import { listDepartures, listServiceDepartures } from './listDepartures';
 import {
   getVersionAt,
   isCurrentVersion,
@@ -29,11 +30,16 @@ import {
 } from './network/feedVersions';
 import { createNetworkStore } from './network/networkStore';
 import { getGtfsId } from './network/stops';
+import type { Stop } from './network/types';
 import { planJourneys } from './planning/planJourneys';
 import type { JourneyQuery, WalkingRouter } from './planning/types';
 import { createRealtimeCache } from './realtime/realtimeCache';
 import { isFeedExpired } from './serviceDays';
 import { toStopDestination } from './stationAccess';
+
+const NEARBY_SERVICE_COUNT = 3;
+/** Limits the work for a large radius. */
+const MAX_STOPS_WITH_DEPARTURES = 80;
 
 interface TransitDependencies {
   db: Database;
@@ -62,6 +68,23 @@ export function createTransitService(dependencies: TransitDependencies) {
     return feed ? listStopVersions(feed, gtfsId, getTimeSec()) : [];
   }
 
+  async function describeNearbyStop(
+    station: Stop,
+    center: Coordinates,
+    includesDepartures: boolean
+  ): Promise<NearbyStop> {
+    const nowSec = getTimeSec();
+    const stop = toTransitStop(station, center, nowSec);
+    if (!includesDepartures) return stop;
+    const departures = listServiceDepartures(
+      listStopVersions(station.feed, stop.gtfsId, nowSec),
+      await getRealtimeState(station.feed),
+      nowSec,
+      NEARBY_SERVICE_COUNT
+    );
+    return { departures, ...stop };
+  }
+
   /** Returns the stops nearest first, with those that are out of service last. */
   async function findStops(
     center: Coordinates,
@@ -76,13 +99,20 @@ export function createTransitService(dependencies: TransitDependencies) {
       nearbyStops.length > 0
         ? nearbyStops.map(stop => stop.feed)
         : network.feeds;
+    const stops = await Promise.all(
+      nearbyStops.map((stop, index) =>
+        describeNearbyStop(stop, center, index < MAX_STOPS_WITH_DEPARTURES)
+      )
+    );
+    const timeZoneName = feeds.at(0)?.timeZone;
     return {
-      stops: nearbyStops
-        .map(stop => toTransitStop(stop, center, nowSec))
-        .sort(
-          (first, second) =>
-            Number(first.isOutOfService) - Number(second.isOutOfService)
-        ),
+      timeZone: timeZoneName
+        ? describeTimeZone(timeZoneName, nowSec)
+        : undefined,
+      stops: stops.sort(
+        (first, second) =>
+          Number(first.isOutOfService) - Number(second.isOutOfService)
+      ),
       isTimetableExpired: feeds.some(feed =>
         isFeedExpired(getVersionAt(feed, nowSec), nowSec)
       ),

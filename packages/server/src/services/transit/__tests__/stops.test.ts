@@ -36,6 +36,23 @@ const OPPOSITE_STOP_FILES = {
 };
 
 describe('findStops', () => {
+  it('gives each stop the next departure of each line and headsign', async () => {
+    const { transit } = await loadFeed(
+      createTripFiles({
+        first: 'A 08:00, D 08:15',
+        second: 'A 08:10, D 08:25',
+        short: 'A 08:20, B 08:25',
+      })
+    );
+
+    const { stops } = await transit.findStops(TEST_MAP_ORIGIN, 100);
+
+    expect(stops[0].departures).toMatchObject([
+      { tripId: 'test:20300107:first', headsign: 'Stop D' },
+      { tripId: 'test:20300107:short', headsign: 'Stop B' },
+    ]);
+  });
+
   it('lists the stops within the radius, nearest first', async () => {
     const { transit } = await loadFeed();
 

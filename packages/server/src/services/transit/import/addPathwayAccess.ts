@@ -1,17 +1,8 @@
 // Some doors are exit-only, and some lead to the platform of one direction only.
 // pathways.txt is the directed graph that distinguishes them.
 
-import type { StopRecord } from '../../../db/tables/feedRecords';
+import type { PathwayRecord, StopRecord } from '../../../db/tables/feedRecords';
 import { appendValue } from '../../../multimap';
-import type { GtfsArchive } from './GtfsArchive';
-import type { GtfsFile } from './parseRows';
-
-const PATHWAYS_FILE: GtfsFile = {
-  name: 'pathways.txt',
-  requiredColumns: [],
-  presence: 'supplementary',
-};
-const WALKWAY_PATHWAY_MODE = 1;
 
 type AdjacencyList = Map<string, string[]>;
 
@@ -35,32 +26,20 @@ function findConnectedEntranceIds(
 }
 
 /** Sets `pathwayAccess` on each platform that pathways connect to an entrance and an exit. */
-export async function addPathwayAccess(
-  archive: GtfsArchive,
-  stopById: Map<string, StopRecord>,
-  platformIdByBoardingAreaId: Map<string, string>
-): Promise<void> {
+export function addPathwayAccess(
+  pathways: PathwayRecord[],
+  stopById: Map<string, StopRecord>
+): void {
   const forwardGraph: AdjacencyList = new Map();
   const reverseGraph: AdjacencyList = new Map();
   const reverseWalkwayGraph: AdjacencyList = new Map();
-
-  function addEdge(fromId: string, toId: string, isWalkway: boolean) {
+  for (const { fromId, toId, step } of pathways) {
     appendValue(forwardGraph, fromId, toId);
     appendValue(reverseGraph, toId, fromId);
-    if (isWalkway) appendValue(reverseWalkwayGraph, toId, fromId);
-  }
-
-  await archive.readRows(PATHWAYS_FILE, row => {
-    const [fromId, toId] = ['from_stop_id', 'to_stop_id']
-      .map(column => row.getText(column))
-      .map(id => platformIdByBoardingAreaId.get(id) ?? id);
-    const isWalkway =
-      row.getOptionalInteger('pathway_mode') === WALKWAY_PATHWAY_MODE;
-    addEdge(fromId, toId, isWalkway);
-    if (row.getOptionalInteger('is_bidirectional') === 1) {
-      addEdge(toId, fromId, isWalkway);
+    if (step.type === 'walkway' || step.type === 'ramp') {
+      appendValue(reverseWalkwayGraph, toId, fromId);
     }
-  });
+  }
 
   for (const stop of stopById.values()) {
     if (stop.kind !== 'stop' || !stop.parentId) continue;

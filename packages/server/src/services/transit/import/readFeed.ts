@@ -5,6 +5,7 @@ import type {
 } from '../../../db/tables/feedRecords';
 import { containsCoordinates } from '../../regions/boundingBox';
 import { RegionImportError, type BoundingBox } from '../../regions/types';
+import { addBusDirections } from './addBusDirections';
 import { addShapes } from './addShapes';
 import type { GtfsArchive, GtfsTable } from './GtfsArchive';
 import { enforceLossLimit } from './lossLimit';
@@ -88,7 +89,7 @@ export async function readFeed(
   clipBounds: BoundingBox | null
 ) {
   const { agencies, timeZone } = await readAgencies(archive);
-  const stops = await readStops(archive);
+  const { stops, pathways } = await readStops(archive);
   const routeById = await readRoutes(archive, agencies[0].id);
   const calendars = await readCalendars(archive);
   const trips = await readTrips(archive, routeById, calendars);
@@ -112,9 +113,11 @@ export async function readFeed(
     timeZone,
     agencies,
     stops: [...stops.recordById.values()],
+    pathways,
     routes: [...routeById.values()],
     calendars: usedCalendars,
     patterns: await addShapes(archive, patterns, stops.recordById),
   };
+  addBusDirections(records);
   return { records, skippedTripCount, skippedStopCount: stops.invalidIds.size };
 }

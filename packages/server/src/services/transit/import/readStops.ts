@@ -1,8 +1,9 @@
 import type { StopRecord } from '../../../db/tables/feedRecords';
 import { addPathwayAccess } from './addPathwayAccess';
-import type { GtfsArchive, GtfsTable } from './GtfsArchive';
+import type { GtfsArchive } from './GtfsArchive';
 import type { GtfsRow } from './GtfsRow';
 import type { GtfsFile } from './parseRows';
+import { readPathways, type PathwayNode } from './readPathways';
 
 const STOPS_FILE: GtfsFile = {
   name: 'stops.txt',
@@ -40,6 +41,17 @@ function parseStop(row: GtfsRow, kind: StopRecord['kind']): StopRecord {
     isStepFree: Number(row.getText('wheelchair_boarding')) === 1,
     pathwayAccess: null,
     transferRules: [],
+    facts: { code: row.getName('stop_code') || undefined },
+  };
+}
+
+function parsePathwayNode(row: GtfsRow, locationType: number): PathwayNode {
+  const isBoardingArea = locationType === BOARDING_AREA_LOCATION_TYPE;
+  return {
+    id: row.getText(isBoardingArea ? 'parent_station' : 'stop_id'),
+    levelId: row.getText('level_id'),
+    isPlatform:
+      isBoardingArea || KIND_BY_LOCATION_TYPE.at(locationType) === 'stop',
   };
 }
 
@@ -62,19 +74,15 @@ function addTransferRules(
   });
 }
 
-export async function readStops(
-  archive: GtfsArchive
-): Promise<GtfsTable<StopRecord>> {
-  const platformIdByBoardingAreaId = new Map<string, string>();
+export async function readStops(archive: GtfsArchive) {
+  const nodeByStopId = new Map<string, PathwayNode>();
   const lineNumberByStop = new Map<StopRecord, number>();
   const stops = await archive.readRecords(STOPS_FILE, row => {
     const locationType = row.getOptionalInteger('location_type') ?? 0;
-    if (locationType === BOARDING_AREA_LOCATION_TYPE) {
-      platformIdByBoardingAreaId.set(
-        row.getText('stop_id'),
-        row.getText('parent_station')
-      );
-    }
+    nodeByStopId.set(
+      row.getText('stop_id'),
+      parsePathwayNode(row, locationType)
+    );
     const kind = KIND_BY_LOCATION_TYPE.at(locationType);
     if (!kind || (kind === 'entrance' && !row.getText('stop_lat'))) return null;
     const stop = parseStop(row, kind);
@@ -102,6 +110,7 @@ export async function readStops(
     }
   }
   await addTransferRules(archive, stopById);
-  await addPathwayAccess(archive, stopById, platformIdByBoardingAreaId);
-  return stops;
+  const pathways = await readPathways(archive, nodeByStopId);
+  addPathwayAccess(pathways, stopById);
+  return { stops, pathways };
 }

@@ -80,6 +80,14 @@ export async function writeFeed(
     pathway_access: stop =>
       stop.pathwayAccess && JSON.stringify(stop.pathwayAccess),
     transfer_rules: stop => JSON.stringify(stop.transferRules),
+    facts: stop => JSON.stringify(stop.facts),
+  });
+  await copyRecords('transit_pathways', feed.pathways, {
+    index: (_pathway, index) => index,
+    from_id: pathway => pathway.fromId,
+    to_id: pathway => pathway.toId,
+    traversal_sec: pathway => pathway.traversalSec,
+    step: pathway => JSON.stringify(pathway.step),
   });
   await copyRecords('transit_routes', feed.routes, {
     id: route => route.id,

@@ -5,6 +5,7 @@ import type { Region } from '../../regions/types';
 import { appendValue } from '../../../multimap';
 import { clipCalendar, type DayRange } from '../serviceDays';
 import { addMappedEntrances } from './addMappedEntrances';
+import { addMappedFacts } from './addMappedFacts';
 import { addLinkedPatterns, findNeighbors, listPatterns } from './connections';
 import { createPattern } from './createPattern';
 import { toTransitLine } from './lines';
@@ -37,6 +38,7 @@ async function loadStops(db: Database, feedId: number, feed: Feed) {
       isStepFree: row.is_step_free,
       pathwayAccess: row.pathway_access,
       transferRules: row.transfer_rules,
+      facts: row.facts,
       index: 0,
       feed,
       parent: null,
@@ -49,6 +51,23 @@ async function loadStops(db: Database, feedId: number, feed: Feed) {
     stop.parent = feed.stopById.get(stop.parentId ?? '') ?? null;
     if (stop.kind === 'entrance') stop.parent?.entrances.push(stop);
     else stop.parent?.platforms.push(stop);
+  }
+}
+
+async function loadPathways(db: Database, feedId: number, feed: Feed) {
+  const pathways = await db
+    .selectFrom('transit_pathways')
+    .select([
+      'from_id as fromId',
+      'to_id as toId',
+      'traversal_sec as traversalSec',
+      'step',
+    ])
+    .where('feed_id', '=', feedId)
+    .orderBy('index')
+    .execute();
+  for (const pathway of pathways) {
+    appendValue(feed.pathwaysByFromId, pathway.fromId, pathway);
   }
 }
 
@@ -153,11 +172,13 @@ async function loadFeed(
     agencies: row.agencies,
     realtimeConfig: row.realtime_config,
     stopById: new Map(),
+    pathwaysByFromId: new Map(),
     spokenNameByName: new Map(),
     routeById: await loadRoutes(db, row.id),
     tripsById: new Map(),
   };
   await loadStops(db, row.id, feed);
+  await loadPathways(db, row.id, feed);
   await loadPatterns(db, row.id, feed, period);
   listPatterns(feed).forEach(addLinkedPatterns);
   return feed;
@@ -191,6 +212,7 @@ export async function loadNetwork(
   const findNearbyPlatforms = createRadiusSearch(
     servedStops.filter(stop => stop.calls.length > 0)
   );
+  await addMappedFacts(db, region, findNearbyPlatforms);
   return {
     regionBounds: region.bounds,
     feeds,

@@ -6,6 +6,7 @@ import type {
   CalendarRecord,
   CallRecord,
   InSeatLinks,
+  PathwayRecord,
   RealtimeConfig,
   RouteRecord,
   StopRecord,
@@ -25,6 +26,7 @@ export interface Feed {
   agencies: AgencyRecord[];
   realtimeConfig: RealtimeConfig;
   stopById: Map<string, Stop>;
+  pathwaysByFromId: Map<string, PathwayRecord[]>;
   /** `tts_stop_name` by `stop_name`, for headsigns that name a stop. */
   spokenNameByName: Map<string, string>;
   routeById: Map<string, TransitRoute>;

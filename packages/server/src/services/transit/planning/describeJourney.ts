@@ -17,6 +17,7 @@ import { pairs, sum } from 'd3-array';
 import { writeRouteText } from '../../routing/describe/routeText';
 import { describeJoinedTrip, getSequenceOffset } from '../inSeatTransfers';
 import { formatTimestamp } from '../serviceDays';
+import { describeAccess, describeExit } from './describeStations';
 import { getArrivalSec, getDepartureSec } from './journeyRules';
 import type { SearchSpace } from './searchSpace';
 import type { Journey, JourneyQuery, Ride, Walk } from './types';
@@ -39,7 +40,7 @@ function toRideLeg(
   { runs, fromCall, toCall }: Ride,
   accessWalk: Walk,
   nextWalk: Walk,
-  { space, hasStreetsAtEnd }: JourneyContext
+  { query, space, hasStreetsAtEnd }: JourneyContext
 ): RideLeg {
   const segment = {
     fromStopSequence: fromCall.stopSequence,
@@ -54,8 +55,8 @@ function toRideLeg(
     accessDurationSec: accessWalk.requiredSec,
     unguidedAccessM: getUnguidedM(accessWalk),
     unguidedEndM: endsBeyondStreets ? (getUnguidedM(nextWalk) ?? 0) : undefined,
-    entranceName: accessWalk.entrance?.name || undefined,
-    exitName: nextWalk.exit?.name || undefined,
+    ...describeAccess(accessWalk, fromCall.stop, query),
+    ...describeExit(nextWalk, toCall.stop, query),
     ...segment,
   };
 }

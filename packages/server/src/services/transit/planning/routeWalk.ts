@@ -2,6 +2,7 @@ import {
   getDistanceM,
   toCoordinates,
   WALKING_SPEED_MPS,
+  type RoutePreferences,
   type WalkingRoute,
 } from '@shoreline/shared';
 import { ApiError } from '../../../ApiError';
@@ -9,10 +10,12 @@ import { findNearestPoint } from '../../regions/spatialIndex';
 import type { WalkingRouteQuery } from '../../routing/types';
 import type { Door, Stop } from '../network/types';
 import {
+  hasPathways,
   listDoors,
   toStopDestination,
   type DoorDirection,
 } from '../stationAccess';
+import { findDoorWay } from '../stationTimes';
 import {
   getStationSec,
   isSamePosition,
@@ -23,14 +26,23 @@ import type { JourneyQuery, WalkingRouter, WalkPath } from './types';
 
 const UNPROCESSABLE_STATUS = 422;
 
+/** Pathways show which doors avoid stairs. Without them, `wheelchair_boarding` does. */
 function listUsableDoors(
   stop: Stop | null,
   direction: DoorDirection,
-  avoidStairs: boolean
+  preferences: RoutePreferences
 ): Door[] {
-  const doors = stop ? listDoors(stop, direction) : [];
+  if (!stop) return [];
+  const doors = listDoors(stop, direction);
+  if (hasPathways(stop)) {
+    return doors.filter(
+      door => findDoorWay(stop, direction, door, preferences)?.label
+    );
+  }
   const stepFreeDoors = doors.filter(door => door.isStepFree);
-  return avoidStairs && stepFreeDoors.length > 0 ? stepFreeDoors : doors;
+  return preferences.avoidStairs && stepFreeDoors.length > 0
+    ? stepFreeDoors
+    : doors;
 }
 
 async function findStreetRoute(
@@ -62,12 +74,8 @@ export async function routeWalk(
 ): Promise<WalkPath | null> {
   const { fromStop, toStop } = estimate;
   const { preferences, profile } = query;
-  const exits = listUsableDoors(fromStop, 'exitIds', preferences.avoidStairs);
-  const entrances = listUsableDoors(
-    toStop,
-    'entranceIds',
-    preferences.avoidStairs
-  );
+  const exits = listUsableDoors(fromStop, 'exitIds', preferences);
+  const entrances = listUsableDoors(toStop, 'entranceIds', preferences);
   const destination = toStop
     ? toStopDestination(toStop, entrances)
     : query.destination;

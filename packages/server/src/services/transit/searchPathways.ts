@@ -1,0 +1,116 @@
+// Finds the fastest way between two doors or platforms along a feed's pathways.
+
+import {
+  isStairway,
+  WALKING_SPEED_MPS,
+  type RoutePreferences,
+  type StationStep,
+} from '@shoreline/shared';
+import FlatQueue from 'flatqueue';
+import type { PathwayRecord } from '../../db/tables/feedRecords';
+import type { Feed } from './network/types';
+
+/** The time to find the start of a pathway. It also favors ways with fewer steps. */
+const ORIENTATION_SEC = 5;
+const SEC_PER_STAIR = 1;
+/** Applies to a pathway without a length, a stair count or a traversal time. */
+const DEFAULT_SEC_BY_TYPE: Record<StationStep['type'], number> = {
+  walkway: 20,
+  ramp: 20,
+  stairs: 25,
+  moving_walkway: 40,
+  escalator: 40,
+  elevator: 75,
+  fare_gate: 15,
+  exit_gate: 5,
+};
+
+/** The last pathway of the fastest way to a node. */
+export interface PathwayLabel {
+  durationSec: number;
+  pathway: PathwayRecord;
+  previous: PathwayLabel | null;
+}
+
+type LabelByNodeId = Map<string, PathwayLabel>;
+
+const searchResultsByFeed = new WeakMap<Feed, Map<string, LabelByNodeId>>();
+
+function getPathwaySec(
+  { step, traversalSec }: PathwayRecord,
+  { walkingPace }: RoutePreferences
+): number {
+  const { type, distanceM = 0, stairCount = 0 } = step;
+  const knownSec = Math.max(
+    traversalSec ?? 0,
+    type === 'elevator' ? 0 : distanceM / WALKING_SPEED_MPS[walkingPace],
+    stairCount * SEC_PER_STAIR
+  );
+  return ORIENTATION_SEC + (knownSec || DEFAULT_SEC_BY_TYPE[type]);
+}
+
+/** Dijkstra's algorithm. It does not continue through a door, since pathways do not describe the crossings outside. */
+function searchFrom(
+  feed: Feed,
+  sourceId: string,
+  preferences: RoutePreferences
+): LabelByNodeId {
+  const labelByNodeId: LabelByNodeId = new Map();
+  const queue = new FlatQueue<PathwayLabel>();
+
+  function expandNode(nodeId: string, previous: PathwayLabel | null): void {
+    for (const pathway of feed.pathwaysByFromId.get(nodeId) ?? []) {
+      if (preferences.avoidStairs && isStairway(pathway.step)) continue;
+      const durationSec =
+        (previous?.durationSec ?? 0) + getPathwaySec(pathway, preferences);
+      queue.push({ durationSec, pathway, previous }, durationSec);
+    }
+  }
+
+  expandNode(sourceId, null);
+  for (let label = queue.pop(); label; label = queue.pop()) {
+    const { toId } = label.pathway;
+    if (toId === sourceId || labelByNodeId.has(toId)) continue;
+    labelByNodeId.set(toId, label);
+    if (feed.stopById.get(toId)?.kind !== 'entrance') expandNode(toId, label);
+  }
+  return labelByNodeId;
+}
+
+/** Returns undefined when no pathways that `preferences` allow connect the two. Searches are memoized. */
+export function searchPathways(
+  feed: Feed,
+  fromId: string,
+  toId: string,
+  preferences: RoutePreferences
+): PathwayLabel | undefined {
+  if (!feed.pathwaysByFromId.has(fromId)) return undefined;
+  const resultByKey =
+    searchResultsByFeed.get(feed) ?? new Map<string, LabelByNodeId>();
+  const key = `${preferences.walkingPace} ${preferences.avoidStairs} ${fromId}`;
+  const result = resultByKey.get(key) ?? searchFrom(feed, fromId, preferences);
+  searchResultsByFeed.set(feed, resultByKey.set(key, result));
+  return result.get(toId);
+}
+
+/** Joins consecutive walkways, because a cane finds nothing where one ends and the next begins. */
+export function listPathwaySteps({
+  pathway: { step },
+  previous,
+}: PathwayLabel): StationStep[] {
+  const steps = previous ? listPathwaySteps(previous) : [];
+  const lastStep = steps.at(-1);
+  const continuesWalkway =
+    step.type === 'walkway' &&
+    lastStep?.type === 'walkway' &&
+    !lastStep.endsOnPlatform;
+  if (!continuesWalkway) return [...steps, step];
+  return steps.with(-1, {
+    ...step,
+    distanceM:
+      step.distanceM &&
+      lastStep.distanceM &&
+      step.distanceM + lastStep.distanceM,
+    sign: step.sign ?? lastStep.sign,
+  });
+}
