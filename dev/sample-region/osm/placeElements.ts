@@ -4,6 +4,7 @@ import type { Point } from '../geometry/points';
 import { getLengthM, getPointAlong } from '../geometry/polylines';
 import { createSegmentIndex } from '../geometry/segmentIndex';
 import { createRing } from '../geometry/shapes';
+import { getDetailTags } from '../town/placeDetails';
 import { PLACES_BY_STREET, type PlaceRow } from '../town/places';
 import { getStreet, SIDEWALK_OFFSET_M, STREETS } from '../town/streets';
 import type {
@@ -48,7 +49,11 @@ function createPlace(
   [houseNumber, name, placeTags, building]: PlaceRow
 ): PlanElement[] {
   const { point, tags: addressTags } = createAddressNode(street, houseNumber);
-  const tags: Tags = { ...(name && { name }), ...placeTags, ...addressTags };
+  const tags: Tags = {
+    ...(name && { name, ...getDetailTags(name) }),
+    ...placeTags,
+    ...addressTags,
+  };
   if (!building) {
     return [{ point, tags }];
   }

@@ -12,6 +12,7 @@ import * as placeSites from './migrations/009_place_sites';
 import * as syncConflicts from './migrations/010_sync_conflicts';
 import * as addressCascade from './migrations/011_address_cascade';
 import * as stations from './migrations/012_stations';
+import * as placeDetails from './migrations/013_place_details';
 
 const MIGRATIONS = {
   '001_regions': regions,
@@ -26,6 +27,7 @@ const MIGRATIONS = {
   '010_sync_conflicts': syncConflicts,
   '011_address_cascade': addressCascade,
   '012_stations': stations,
+  '013_place_details': placeDetails,
 };
 
 export async function migrateDatabase(db: Database): Promise<void> {

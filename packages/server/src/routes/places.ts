@@ -4,6 +4,8 @@ import {
   MAX_NEARBY_PLACE_COUNT,
   nearbyPlacesQuerySchema,
   nearbyPlacesResponseSchema,
+  placeDetailsSchema,
+  placeParamsSchema,
   placeSearchQuerySchema,
   placeSearchResponseSchema,
 } from '@shoreline/shared';
@@ -44,6 +46,18 @@ export function createPlaceEndpoints({ places }: Services): Endpoint[] {
         response: locationDescriptionSchema,
       },
       ({ query }) => places.describeLocation(query)
+    ),
+    // Last, because its path also matches the others.
+    defineEndpoint(
+      {
+        method: 'get',
+        path: '/places/:id',
+        summary:
+          'Get a place with its entrance, opening hours, phone and website',
+        params: placeParamsSchema,
+        response: placeDetailsSchema,
+      },
+      ({ params }) => places.getPlaceDetails(params.id)
     ),
   ];
 }

@@ -18,7 +18,7 @@ export function createServices(dependencies: AppDependencies) {
     ...createAccountServices(dependencies),
     clock,
     metrics,
-    places: createPlaceService({ db, regions, routing, transit }),
+    places: createPlaceService({ db, clock, regions, routing, transit }),
     regions,
     routing,
     sync: createSyncService({ db, clock }),

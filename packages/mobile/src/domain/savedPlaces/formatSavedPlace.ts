@@ -1,5 +1,6 @@
 import {
   formatDirection,
+  formatMapLink,
   formatSpokenDistance,
   formatWrittenDistance,
   getBearingDeg,
@@ -12,9 +13,6 @@ import {
 import type { TFunction } from 'i18next';
 import type { LocationFix } from '../location/types';
 import { joinSentences } from '../speech/speechText';
-import { COORDINATE_DECIMAL_COUNT } from './destinations';
-
-const MAP_LINK_ZOOM_LEVEL = 19;
 
 type Position = Pick<LocationFix, 'lat' | 'lon' | 'accuracyM'>;
 
@@ -85,11 +83,11 @@ export function formatArrivalNotes(
 }
 
 /** Returns the label, name, address and a map link. It omits the note, which can hold a door code. */
-export function formatShareText({ label, place }: SavedPlace): string {
-  const lat = place.lat.toFixed(COORDINATE_DECIMAL_COUNT);
-  const lon = place.lon.toFixed(COORDINATE_DECIMAL_COUNT);
-  const mapUrl = `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lon}#map=${MAP_LINK_ZOOM_LEVEL}/${lat}/${lon}`;
-  return [...new Set([label, place.name, place.address, mapUrl])]
+export function formatShareText({
+  label,
+  place,
+}: Pick<SavedPlace, 'label' | 'place'>): string {
+  return [...new Set([label, place.name, place.address, formatMapLink(place)])]
     .filter(Boolean)
     .join('\n');
 }

@@ -33,6 +33,10 @@ export interface PlaceRow {
   site_type: SiteType;
   /** The encoded outer rings. Empty for a node. */
   outline_polylines: string[];
+  /** This and the next two are empty when not mapped. */
+  opening_hours: string;
+  phone: string;
+  website: string;
 }
 
 export interface AddressRow {

@@ -1,5 +1,7 @@
 import {
+  createLocationPlace,
   decodePolyline,
+  formatDegrees,
   getDistanceM,
   normalizeSearchText,
   SYNONYMS_BY_CATEGORY,
@@ -34,6 +36,15 @@ export function createEntry(place: Place): PlaceEntry {
   };
 }
 
+/** Without a `label`, the entry is named by its coordinates. */
+export function createLocationEntry(
+  point: Coordinates,
+  label = ''
+): PlaceEntry {
+  const name = label || formatDegrees(point).join(', ');
+  return createEntry(createLocationPlace(point, { name, address: '' }));
+}
+
 export function createPlaceEntry(row: PlaceRow): PlaceEntry {
   const { id, name, category, lat, lon, address } = row;
   return {
@@ -50,6 +61,9 @@ export function createPlaceEntry(row: PlaceRow): PlaceEntry {
     isNamed: row.is_named,
     isNotable: row.is_notable,
     entrances: row.entrances,
+    openingHours: row.opening_hours || undefined,
+    phone: row.phone || undefined,
+    website: row.website || undefined,
     site: {
       type: row.site_type,
       // An outdoor place can have the address of the building beside it.

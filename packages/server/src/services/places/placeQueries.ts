@@ -149,12 +149,16 @@ export function findPlaceRow(
   placeId: string,
   preferredRegionId: number
 ): Promise<PlaceRow | undefined> {
-  return db
-    .selectFrom('places')
-    .selectAll()
-    .where('id', '=', placeId)
-    .orderBy(sql`region_id = ${preferredRegionId}`, 'desc')
-    .executeTakeFirst();
+  return (
+    db
+      .selectFrom('places')
+      .selectAll()
+      .where('id', '=', placeId)
+      .orderBy(sql`region_id = ${preferredRegionId}`, 'desc')
+      // A row from an import by release 1.1 has no details.
+      .orderBy(sql`opening_hours || phone || website = ''`)
+      .executeTakeFirst()
+  );
 }
 
 export function findAddressRow(

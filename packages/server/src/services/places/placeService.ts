@@ -1,12 +1,22 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import findTimeZone from '@photostructure/tz-lookup';
 import {
   GROUP_BY_CATEGORY,
+  hasOpenNow,
   MAX_NEARBY_PLACE_COUNT,
+  MAX_SEARCH_QUERY_LENGTH,
+  parseLocationId,
+  parseSearchInput,
+  removeOpenNow,
   type Coordinates,
   type LocationDescription,
+  type PlaceDetails,
   type PlaceResult,
   type PlaceSearchResponse,
 } from '@shoreline/shared';
+import { DateTime } from 'luxon';
 import { ApiError } from '../../ApiError';
+import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
 import { readSnapshot } from '../../db/readSnapshot';
 import type { RegionService } from '../regions/regionService';
@@ -15,7 +25,14 @@ import type { TransitService } from '../transit/transitService';
 import { findEntry } from './findEntry';
 import { findNearestAddress } from './findNearestAddress';
 import { loadPlaceIndex } from './loadPlaceIndex';
-import { getPosition, toPlaceResult } from './placeEntries';
+import { getScheduleSummary } from './openingSchedule';
+import { selectEntrance, toPlaceDetails } from './placeDetails';
+import {
+  createEntry,
+  createLocationEntry,
+  getPosition,
+  toPlaceResult,
+} from './placeEntries';
 import { searchIndex } from './search/searchIndex';
 
 const STOP_ID_PREFIX = 'stop:';
@@ -27,13 +44,18 @@ const BYTES_PER_INDEX_ENTRY = 3000;
 
 interface PlaceServiceDependencies {
   db: Database;
+  clock: Clock;
   regions: RegionService;
   routing: Pick<RoutingService, 'findStreetLocation'>;
-  transit: Pick<TransitService, 'listStopPlaces' | 'findStopDestination'>;
+  transit: Pick<
+    TransitService,
+    'listStopPlaces' | 'findStopPlace' | 'findStopDestination' | 'findTimeZone'
+  >;
 }
 
 export function createPlaceService({
   db,
+  clock,
   regions,
   routing,
   transit,
@@ -54,33 +76,72 @@ export function createPlaceService({
   const findRegion = async (position: Coordinates) =>
     regions.selectRegion(await regions.listRegions(), [position]);
 
+  async function getLocalTime(position: Coordinates): Promise<DateTime> {
+    const zone = findTimeZone(position.lat, position.lon);
+    // The lookup gives a nautical zone wherever its coarse map has no land.
+    const agencyZone = zone.startsWith('Etc/')
+      ? await transit.findTimeZone(position)
+      : undefined;
+    return DateTime.fromMillis(clock.getNowMs(), {
+      zone: agencyZone?.name ?? zone,
+    });
+  }
+
   async function searchPlaces(
     queryText: string,
     origin: Coordinates
   ): Promise<PlaceSearchResponse> {
+    const { location, query } = parseSearchInput(queryText);
+    if (location && !query) {
+      const entry = createLocationEntry(location, location.name);
+      return {
+        places: [toPlaceResult(entry, origin)],
+        unmatchedHouseNumber: null,
+      };
+    }
     return searchIndex(
-      { db, index: await getIndexAt(origin), origin },
-      queryText
+      {
+        db,
+        index: await getIndexAt(origin),
+        origin,
+        now: await getLocalTime(origin),
+        omitsClosed: hasOpenNow(query),
+      },
+      removeOpenNow(query).slice(0, MAX_SEARCH_QUERY_LENGTH)
     );
+  }
+
+  async function listNearbyEntries(origin: Coordinates, radiusM: number) {
+    const index = await getIndexAt(origin);
+    return index
+      .findWithinRadius(origin, radiusM)
+      .filter(({ isNamed, category }) => isNamed && GROUP_BY_CATEGORY[category])
+      .slice(0, MAX_NEARBY_PLACE_COUNT);
   }
 
   async function listNearbyPlaces(
     origin: Coordinates,
     radiusM: number
   ): Promise<PlaceResult[]> {
-    const index = await getIndexAt(origin);
-    return index
-      .findWithinRadius(origin, radiusM)
-      .filter(({ isNamed, category }) => isNamed && GROUP_BY_CATEGORY[category])
-      .slice(0, MAX_NEARBY_PLACE_COUNT)
-      .map(entry => toPlaceResult(entry, origin));
+    const entries = await listNearbyEntries(origin, radiusM);
+    const now = await getLocalTime(origin);
+    const places: PlaceResult[] = [];
+    for (const entry of entries) {
+      // The day's first request for a city center parses hundreds of values.
+      if (entry.openingHours) await yieldToEventLoop();
+      places.push({
+        ...toPlaceResult(entry, origin),
+        schedule: getScheduleSummary(entry, now),
+      });
+    }
+    return places;
   }
 
   async function findLandmarkName(
     position: Coordinates
   ): Promise<string | undefined> {
-    const places = await listNearbyPlaces(position, MAX_LANDMARK_DISTANCE_M);
-    return places.at(0)?.name;
+    const entries = await listNearbyEntries(position, MAX_LANDMARK_DISTANCE_M);
+    return entries.at(0)?.name;
   }
 
   async function describeLocation(
@@ -143,11 +204,45 @@ export function createPlaceService({
     };
   }
 
+  async function findStopEntry(placeId: string) {
+    const place = await transit.findStopPlace(
+      placeId.slice(STOP_ID_PREFIX.length)
+    );
+    const destination = await findStopDestination(placeId);
+    return (
+      place && {
+        ...createEntry(place),
+        entrances: destination?.entrances ?? [],
+      }
+    );
+  }
+
+  async function findEntryOfAnyKind(placeId: string) {
+    if (placeId.startsWith(STOP_ID_PREFIX)) return findStopEntry(placeId);
+    const point = parseLocationId(placeId);
+    return point
+      ? createLocationEntry(point)
+      : findEntry(db, placeId, NO_REGION_ID);
+  }
+
+  async function getPlaceDetails(placeId: string): Promise<PlaceDetails> {
+    const entry = await findEntryOfAnyKind(placeId);
+    if (!entry)
+      throw new ApiError('not_found', `No place has the id "${placeId}"`);
+    const position = selectEntrance(entry) ?? entry;
+    const region = await findRegion(position);
+    const location = region?.hasStreets
+      ? await routing.findStreetLocation(position)
+      : null;
+    return toPlaceDetails(entry, location, await getLocalTime(position));
+  }
+
   return {
     loadRegion: getRegionIndex,
     searchPlaces,
     listNearbyPlaces,
     describeLocation,
     findDestination,
+    getPlaceDetails,
   };
 }

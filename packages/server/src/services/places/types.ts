@@ -11,6 +11,9 @@ export interface PlaceEntry extends Place, SearchTerms {
   isNotable: boolean;
   entrances: Entrance[];
   site?: DestinationSite;
+  openingHours?: string;
+  phone?: string;
+  website?: string;
   /** Points along a street. Empty for other categories. */
   streetPoints: Coordinates[];
 }

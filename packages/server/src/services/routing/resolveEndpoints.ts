@@ -2,6 +2,7 @@
 
 import {
   createPlaneProjection,
+  parseLocationId,
   toCoordinates,
   type Coordinates,
   type RouteRequest,
@@ -25,11 +26,12 @@ async function resolveDestination(
   const place =
     destPlaceId && (await places.findDestination(destPlaceId, origin));
   if (place) return place;
-  if (!destination) {
+  const point = destination ?? parseLocationId(destPlaceId ?? '');
+  if (!point) {
     throw new ApiError('not_found', 'No place has the requested destPlaceId');
   }
   return {
-    ...destination,
+    ...point,
     placeId: destPlaceId ?? null,
     name: null,
     entrances: [],

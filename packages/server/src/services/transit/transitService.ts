@@ -177,6 +177,11 @@ export function createTransitService(dependencies: TransitDependencies) {
       .map(toStopPlace);
   }
 
+  async function findStopPlace(gtfsId: string): Promise<Place | null> {
+    const stop = (await findStopVersions(gtfsId)).at(0);
+    return stop ? toStopPlace(stop) : null;
+  }
+
   async function findStopDestination(
     gtfsId: string
   ): Promise<RouteDestination | null> {
@@ -207,6 +212,7 @@ export function createTransitService(dependencies: TransitDependencies) {
     getTrip,
     listAgencies,
     listStopPlaces,
+    findStopPlace,
     findStopDestination,
     findJourneys,
     findTimeZone,

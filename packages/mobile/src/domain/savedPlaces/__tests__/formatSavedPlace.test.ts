@@ -1,7 +1,6 @@
-import { offsetCoordinates } from '@shoreline/shared';
+import { createLocationPlace, offsetCoordinates } from '@shoreline/shared';
 import { expect, it } from 'vitest';
 import { createAppTranslator } from '../../../i18n';
-import { createLocationPlace } from '../destinations';
 import { formatArrivalNotes, formatSavedPlaceRow } from '../formatSavedPlace';
 
 const { t } = createAppTranslator();

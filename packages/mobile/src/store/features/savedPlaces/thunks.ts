@@ -1,6 +1,7 @@
 // A label or note must satisfy `savedPlaceDetailsSchema`. Otherwise these thunks throw a ZodError.
 
 import {
+  createLocationPlace,
   formatSpokenDistance,
   MAX_SAVED_PLACE_COUNT,
   truncateLabel,
@@ -11,7 +12,6 @@ import {
 } from '@shoreline/shared';
 import type { TFunction } from 'i18next';
 import { v4 as createUuid } from 'uuid';
-import { createLocationPlace } from '../../../domain/savedPlaces/destinations';
 import { formatShareText } from '../../../domain/savedPlaces/formatSavedPlace';
 import { selectCurrentFix } from '../../core/device/slice';
 import { waitForCurrentFix } from '../../core/device/thunks';

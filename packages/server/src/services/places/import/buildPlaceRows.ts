@@ -1,5 +1,12 @@
-import { encodePolyline, toCoordinates } from '@shoreline/shared';
+import {
+  encodePolyline,
+  toCoordinates,
+  toPhoneUrl,
+  toWebsiteUrl,
+} from '@shoreline/shared';
 import type { PlaceRow } from '../../../db/tables/places';
+import { listTagValues } from '../../osm/tagValues';
+import type { OsmTags } from '../../osm/types';
 import { normalizeAddressText } from '../houseNumbers';
 import { classifyPlace, classifySite } from './classifyPlace';
 import { getObjectId, type MappedObject } from './mappedObject';
@@ -45,6 +52,23 @@ function getAddress(
   );
 }
 
+/** Of several phone numbers or websites, takes the first that can be opened. */
+function readDetails(
+  tags: OsmTags
+): Pick<PlaceRow, 'opening_hours' | 'phone' | 'website'> {
+  const phones = listTagValues(tags, [
+    'phone',
+    'contact:phone',
+    'contact:mobile',
+  ]).flatMap(value => value.split(/, */));
+  const websites = listTagValues(tags, ['website', 'contact:website']);
+  return {
+    opening_hours: tags.opening_hours?.replaceAll('\0', '').trim() ?? '',
+    phone: phones.find(toPhoneUrl) ?? '',
+    website: websites.map(toWebsiteUrl).find(Boolean) ?? '',
+  };
+}
+
 function toPlaceRow(
   object: MappedObject,
   lookups: PlaceLookups
@@ -69,6 +93,7 @@ function toPlaceRow(
     is_named: mappedName !== null,
     is_notable: Boolean(tags.wikidata ?? tags.wikipedia),
     entrances: lookups.listPlaceEntrances(object),
+    ...readDetails(tags),
     street_polyline: '',
     site_type: classifySite(tags, category, isIndoor),
     outline_polylines: object.rings.map(ring =>

@@ -103,6 +103,9 @@ function toStreetRow(segments: Segment[], lookups: PlaceLookups): PlaceRow {
     street_polyline: encodePolyline(segments.flatMap(({ points }) => points)),
     site_type: 'street',
     outline_polylines: [],
+    opening_hours: '',
+    phone: '',
+    website: '',
   };
 }
 

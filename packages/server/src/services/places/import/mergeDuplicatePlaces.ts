@@ -72,6 +72,9 @@ function mergeRows(row: PlaceRow, duplicate: PlaceRow): PlaceRow {
     ...row,
     address: row.address || duplicate.address,
     street: row.street || duplicate.street,
+    opening_hours: row.opening_hours || duplicate.opening_hours,
+    phone: row.phone || duplicate.phone,
+    website: row.website || duplicate.website,
     alternative_names: listAlternativeNames(row.name, [
       ...row.alternative_names,
       ...duplicate.alternative_names,

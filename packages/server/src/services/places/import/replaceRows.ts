@@ -24,6 +24,9 @@ const COLUMN_NAMES_BY_TABLE: {
     'street_polyline',
     'site_type',
     'outline_polylines',
+    'opening_hours',
+    'phone',
+    'website',
   ],
   addresses: [
     'id',

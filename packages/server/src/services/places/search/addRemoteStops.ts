@@ -14,10 +14,11 @@ import {
  * A distant stop is often named after a shop or a street, so it replaces only inexact matches.
  */
 export function addRemoteStops(
-  { index, origin }: SearchContext,
+  context: SearchContext,
   queryText: string,
   outcome: SearchOutcome
 ): SearchOutcome {
+  const { index } = context;
   const matches = listQueryVariants(queryText, index.localities)
     .filter(({ isTruncated }) => !isTruncated)
     .flatMap(({ text }) => index.remoteStops.findMatches(text));
@@ -27,7 +28,7 @@ export function addRemoteStops(
     return outcome;
   }
   const entries = bestMatches.map(({ item }) => item);
-  const remoteOutcome = createOutcome(tier, [entries], origin);
+  const remoteOutcome = createOutcome(tier, [entries], context);
   if (outcome.tier > Math.max(tier, MatchTier.prefixes)) return remoteOutcome;
   const places = [...outcome.places, ...remoteOutcome.places];
   return {

@@ -113,11 +113,7 @@ export async function searchAddresses(
     await findHousesOfEitherNumber(context, addressSpellings, address)
   ).map(createAddressEntry);
   if (houses.length > 0) {
-    return createOutcome(
-      tier,
-      [preferLocalities(houses, localities)],
-      context.origin
-    );
+    return createOutcome(tier, [preferLocalities(houses, localities)], context);
   }
   // A name that contains every word, such as "Pier 4 Cafe", ranks above a number that is not mapped.
   const unmappedTier = Math.max(tier, MatchTier.prefixes);
@@ -126,7 +122,7 @@ export async function searchAddresses(
     return createOutcome(
       unmappedTier,
       [preferLocalities(estimates, localities)],
-      context.origin
+      context
     );
   }
   if (streets.length === 0) return NO_RESULTS;
@@ -134,7 +130,7 @@ export async function searchAddresses(
     ...createOutcome(
       unmappedTier,
       [preferLocalities(streets, localities)],
-      context.origin
+      context
     ),
     unmatchedHouseNumber: address.houseNumber,
   };

@@ -83,7 +83,7 @@ export async function searchEmbeddedAddress(
   context: SearchContext,
   queryText: string
 ): Promise<SearchOutcome> {
-  const { index, origin } = context;
+  const { index } = context;
   const split = findAddressSplit(context, queryText);
   if (!split) return NO_RESULTS;
   const addresses = await searchAddresses(context, {
@@ -110,6 +110,6 @@ export async function searchEmbeddedAddress(
     )
   );
   return businesses.length > 0
-    ? createOutcome(addresses.tier, [businesses], origin)
+    ? createOutcome(addresses.tier, [businesses], context)
     : addresses;
 }

@@ -85,10 +85,10 @@ export async function searchIndex(
   queryText: string
 ): Promise<PlaceSearchResponse> {
   const text = queryText.replace(LEADING_UNIT_PATTERN, '');
-  const { places, unmatchedHouseNumber } = addRemoteStops(
+  const { tier, ...response } = addRemoteStops(
     context,
     text,
     await searchText(context, text)
   );
-  return { places, unmatchedHouseNumber };
+  return response;
 }

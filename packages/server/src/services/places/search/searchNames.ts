@@ -119,11 +119,11 @@ export function findNameMatches(index: PlaceIndex, text: string): NameMatches {
 }
 
 export function searchNames(
-  { index, origin }: SearchContext,
+  context: SearchContext,
   { text, localities, isTruncated }: QueryVariant
 ): SearchOutcome {
   const { tier, isKindMatch, entries, fallbackEntries } = findNameMatches(
-    index,
+    context.index,
     text
   );
   // "Royal Gwent" without the county must not prefer a bar named "Royal" to "Royal Gwent Hospital".
@@ -136,6 +136,6 @@ export function searchNames(
     [entries, fallbackEntries].map(group =>
       preferLocalities(group, localities)
     ),
-    origin
+    context
   );
 }

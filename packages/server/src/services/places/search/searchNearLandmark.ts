@@ -35,7 +35,7 @@ function selectNear(
 }
 
 export function searchAround(
-  { index, origin }: SearchContext,
+  context: SearchContext,
   placeText: string,
   landmarks: { tier: number; entries: Landmark[] }
 ): SearchOutcome {
@@ -44,7 +44,7 @@ export function searchAround(
     landmarks.entries.length > MAX_LANDMARK_COUNT
   )
     return NO_RESULTS;
-  const { tier, entries } = findNameMatches(index, placeText);
+  const { tier, entries } = findNameMatches(context.index, placeText);
   const streetPoints = landmarks.entries.flatMap(
     landmark => landmark.streetPoints ?? []
   );
@@ -53,7 +53,7 @@ export function searchAround(
     streetPoints.length > 0
       ? selectNear(places, streetPoints, STREET_RADIUS_M)
       : selectNear(places, landmarks.entries, LANDMARK_RADIUS_M);
-  return createOutcome(Math.max(tier, landmarks.tier), [nearEntries], origin);
+  return createOutcome(Math.max(tier, landmarks.tier), [nearEntries], context);
 }
 
 function searchAlongStreet(

@@ -4,7 +4,9 @@ import {
   type PlaceResult,
   type PlaceSearchResponse,
 } from '@shoreline/shared';
+import type { DateTime } from 'luxon';
 import type { Database } from '../../../db/database';
+import { getScheduleSummary } from '../openingSchedule';
 import { toPlaceResult } from '../placeEntries';
 import type { PlaceEntry, PlaceIndex } from '../types';
 import { MatchTier } from './matchDocument';
@@ -16,6 +18,9 @@ export interface SearchContext {
   db: Database;
   index: PlaceIndex;
   origin: Coordinates;
+  /** In the time zone of `origin`. */
+  now: DateTime;
+  omitsClosed: boolean;
 }
 
 /** The results of one interpretation of a query. */
@@ -71,21 +76,29 @@ function isDuplicate(first: PlaceResult, second: PlaceResult): boolean {
 export function createOutcome(
   tier: number,
   entryGroups: PlaceEntry[][],
-  origin: Coordinates
+  { now, omitsClosed, origin }: SearchContext
 ): SearchOutcome {
   const candidates = entryGroups.flatMap(entries =>
-    entries.map(entry => toPlaceResult(entry, origin)).sort(compareByDistance)
+    entries
+      .map(entry => ({ entry, place: toPlaceResult(entry, origin) }))
+      .sort((first, second) => compareByDistance(first.place, second.place))
   );
   const places: PlaceResult[] = [];
-  for (const candidate of candidates) {
+  let hasClosedMatches = false;
+  for (const { entry, place } of candidates) {
     if (places.length === MAX_RESULT_COUNT) break;
-    if (!places.some(place => isDuplicate(place, candidate)))
-      places.push(candidate);
+    if (places.some(other => isDuplicate(other, place))) continue;
+    const schedule = getScheduleSummary(entry, now);
+    if (omitsClosed && schedule?.periods[0].state === 'closed')
+      hasClosedMatches = true;
+    else places.push({ ...place, schedule });
   }
-  if (places.length === 0) return NO_RESULTS;
+  // Closed matches keep their tier, so that a worse match does not replace them.
+  if (candidates.length === 0) return NO_RESULTS;
   return {
     tier,
     places: places.sort(compareByDistance),
     unmatchedHouseNumber: null,
+    ...(hasClosedMatches && { hasClosedMatches }),
   };
 }

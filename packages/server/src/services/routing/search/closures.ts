@@ -1,8 +1,9 @@
 // Keeps paths off whatever is closed when the walker reaches it, and off railway platforms.
 // Few paths meet either, so each path is checked after its search, which is then repeated.
 
+import type { OpeningState } from '@shoreline/shared';
 import { min } from 'd3-array';
-import { getOpeningState, type OpeningState } from '../../osm/openingHours';
+import { getOpeningState } from '../../osm/openingHours';
 import { getArmWay } from '../graph/edges';
 import type { AccessSchedule } from '../graph/streetData';
 import type { StreetGraph } from '../graph/streetGraph';
