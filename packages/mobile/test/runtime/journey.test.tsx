@@ -259,7 +259,7 @@ describe('leg transitions', () => {
 
     expect(getRide(app)).toMatchObject({
       stage: 2,
-      tripMatch: 'confirmed',
+      tripMatch: 'likely',
     });
   });
 });

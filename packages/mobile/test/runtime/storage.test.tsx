@@ -65,13 +65,16 @@ describe('version 1 of the stored state', () => {
     // The rest of the guidance session is rebuilt on resume.
     const { route, destinationName, previousTotals, progressM } =
       slices.guidance.session;
+    // The migration derives `departureMs` again from the expected times.
+    const { trip } = slices.ride.session;
+    const calls = trip.calls.map(({ departureMs, ...call }) => call);
     expect(app.getState()).toMatchObject({
       ...slices,
       guidance: {
         session: { route, destinationName, previousTotals, progressM },
       },
       journey: { ...slices.journey, status: 'interrupted' },
-      ride: { session: { status: 'arrived', trip: slices.ride.session.trip } },
+      ride: { session: { status: 'arrived', trip: { ...trip, calls } } },
       settings: {
         ...slices.settings,
         device: {

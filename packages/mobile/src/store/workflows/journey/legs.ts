@@ -26,7 +26,7 @@ import { restoreRide, startRide } from '../../features/ride/thunks';
 import type { AppThunk } from '../../types';
 
 /** Returns the end of the walk at `legIndex`: the next boarding stop, or the journey's destination. */
-export function getWalkDestination(
+function getWalkDestination(
   { legs, destination }: JourneyPlan,
   legIndex: number
 ): Place | null {
