@@ -90,6 +90,7 @@ export const navigate = {
     here: 'From here',
     place: 'From {{name}}',
     hint: 'Changes the starting point',
+    intro: 'Start somewhere else',
     currentLocation: 'Where I am',
   },
   routes: {

@@ -1,5 +1,7 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { excludePlaces } from '../../domain/places/placeLists';
@@ -32,6 +34,13 @@ export function RouteOriginScreen() {
           onPress={() => dispatch(changeTripPlan({ origin: null }))}
         />
       </ListGroup>
+      {savedPlaces.length + recentPlaces.length === 0 && (
+        <EmptyState
+          icon={Search}
+          title={t('navigate.origin.intro')}
+          message={t('navigate.search.intro.message')}
+        />
+      )}
       <PlaceList
         heading={t('navigate.search.savedHeading')}
         places={savedPlaces}

@@ -116,6 +116,7 @@ it('lists the agencies', async () => {
 
   expect(body).toEqual({
     agencies: [{ name: 'Test Transit', url: 'https://transit.test' }],
+    timeZone: { name: 'UTC', utcOffsetMinutes: 0 },
   });
 });
 

@@ -30,7 +30,12 @@ export function addRemoteStops(
   const entries = bestMatches.map(({ item }) => item);
   const remoteOutcome = createOutcome(tier, [entries], context);
   if (outcome.tier > Math.max(tier, MatchTier.prefixes)) return remoteOutcome;
-  const places = [...outcome.places, ...remoteOutcome.places];
+  // A better match keeps one row in a full list.
+  const localCount = MAX_RESULT_COUNT - (tier < outcome.tier ? 1 : 0);
+  const places = [
+    ...outcome.places.slice(0, localCount),
+    ...remoteOutcome.places,
+  ];
   return {
     ...outcome,
     places: sort(places.slice(0, MAX_RESULT_COUNT), place => place.distanceM),

@@ -97,7 +97,7 @@ describe('service days', () => {
         limit: 10,
         from: toTimestamp('07:00', '2031-01-01'),
       })
-    ).toEqual({
+    ).toMatchObject({
       departures: [],
       alerts: [],
       isTimetableExpired: true,

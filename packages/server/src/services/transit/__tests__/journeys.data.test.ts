@@ -17,6 +17,7 @@ import { importRegion } from '../../regionImport/importRegion';
 const NOW_MS = Date.parse('2025-08-15T09:00:00-04:00');
 const DOWNTOWN = { lat: 42.3555, lon: -71.0605 };
 const COPLEY_SQUARE = { lat: 42.3499, lon: -71.0765 };
+const MAVERICK_SQUARE = { lat: 42.3694, lon: -71.0392 };
 const KENMORE_SQUARE = { lat: 42.3486, lon: -71.0964 };
 
 let api: TestApi;
@@ -104,4 +105,34 @@ it('includes a 2 minute boarding buffer and a 5 minute transfer buffer', async (
   expect(transferMarginsSec).not.toHaveLength(0);
   expect(Math.min(...margins.flat())).toBeGreaterThanOrEqual(120);
   expect(Math.min(...transferMarginsSec)).toBeGreaterThanOrEqual(300);
+});
+
+async function listRidesTo(origin: Coordinates, queryText: string) {
+  const search = await client
+    .get('/places/search')
+    .query({ ...origin, q: queryText })
+    .expect(200);
+  const { body } = await client
+    .post('/routes')
+    .send({
+      origin,
+      destPlaceId: search.body.places[0].id,
+      includeTransit: true,
+    })
+    .expect(200);
+  const route = routesResponseSchema
+    .parse(body)
+    .routes.find(({ hasTransit }) => hasTransit);
+  return route?.legs?.filter(leg => leg.type === 'ride') ?? [];
+}
+
+it.each([
+  ['Kendall/MIT station', 'Kendall/MIT'],
+  ['Harvard station', 'Harvard'],
+  ['Tufts Medical Center hospital', 'Tufts Medical Center'],
+])('rides from Maverick to "%s" as far as %s', async (queryText, stopName) => {
+  const lastRide = (await listRidesTo(MAVERICK_SQUARE, queryText)).at(-1);
+  assert(lastRide);
+
+  expect(getCall(lastRide, lastRide.toStopSequence).name).toBe(stopName);
 });

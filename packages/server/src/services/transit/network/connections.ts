@@ -3,11 +3,16 @@
 import { setImmediate } from 'node:timers/promises';
 import { getDistanceM } from '@shoreline/shared';
 import type { InSeatLinks } from '../../../db/tables/feedRecords';
+import { containsCoordinates } from '../../regions/boundingBox';
 import type { RadiusSearch } from '../../regions/spatialIndex';
+import type { BoundingBox } from '../../regions/types';
+import { getStation } from './stops';
 import type { Feed, Neighbors, Pattern, ScheduledTrip, Stop } from './types';
 
 /** In a straight line. */
 export const MAX_TRANSFER_DISTANCE_M = 300;
+/** Two stops farther apart than this can be on opposite sides of a street. */
+export const SAME_POSITION_DISTANCE_M = 5;
 /** Other requests run between batches, so a large feed does not block the event loop. */
 const STOP_BATCH_SIZE = 200;
 
@@ -36,16 +41,24 @@ export function addLinkedPatterns(pattern: Pattern): void {
 
 export async function findNeighbors(
   stops: Stop[],
-  findNearbyPlatforms: RadiusSearch<Stop>
+  findNearbyPlatforms: RadiusSearch<Stop>,
+  streetBounds: BoundingBox
 ): Promise<Neighbors> {
   const firstEdges = [0];
   const stopIndexes: number[] = [];
   const distancesM: number[] = [];
+  const unguidedFlags: boolean[] = [];
   for (const center of stops) {
     if (center.index % STOP_BATCH_SIZE === 0) await setImmediate();
     for (const stop of findNearbyPlatforms(center, MAX_TRANSFER_DISTANCE_M)) {
       stopIndexes.push(stop.index);
-      distancesM.push(getDistanceM(center, stop));
+      const distanceM = getDistanceM(center, stop);
+      distancesM.push(distanceM);
+      unguidedFlags.push(
+        distanceM > SAME_POSITION_DISTANCE_M &&
+          getStation(center) !== getStation(stop) &&
+          ![center, stop].every(end => containsCoordinates(streetBounds, end))
+      );
     }
     firstEdges.push(stopIndexes.length);
   }
@@ -53,5 +66,6 @@ export async function findNeighbors(
     firstEdgeByStop: Uint32Array.from(firstEdges),
     stopIndexByEdge: Uint32Array.from(stopIndexes),
     distanceMByEdge: Uint16Array.from(distancesM),
+    isUnguidedByEdge: Uint8Array.from(unguidedFlags, Number),
   };
 }

@@ -217,7 +217,7 @@ export async function loadNetwork(
     regionBounds: region.bounds,
     feeds,
     stops,
-    neighbors: await findNeighbors(stops, findNearbyPlatforms),
+    neighbors: await findNeighbors(stops, findNearbyPlatforms, region.bounds),
     stations,
     findNearbyStations,
     findNearbyPlatforms,

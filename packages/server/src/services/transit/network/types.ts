@@ -98,6 +98,8 @@ export interface Neighbors {
   firstEdgeByStop: Uint32Array;
   stopIndexByEdge: Uint32Array;
   distanceMByEdge: Uint16Array;
+  /** 1 for a walk from one station or stop to another that leaves the region's bounds. */
+  isUnguidedByEdge: Uint8Array;
 }
 
 export interface TransitNetwork {

@@ -1,5 +1,8 @@
 import { getDistanceM, WALKING_SPEED_MPS } from '@shoreline/shared';
-import { MAX_TRANSFER_DISTANCE_M } from '../network/connections';
+import {
+  MAX_TRANSFER_DISTANCE_M,
+  SAME_POSITION_DISTANCE_M,
+} from '../network/connections';
 import { getStation, getStopPlaceId } from '../network/stops';
 import type { Stop } from '../network/types';
 import { getChangingSec, getEnteringSec, getLeavingSec } from '../stationTimes';
@@ -9,8 +12,6 @@ import type { JourneyQuery, WalkPath } from './types';
 export const DETOUR_FACTOR = 1.3;
 /** A walk up to this long needs no guidance, unless it crosses a street. */
 export const NEGLIGIBLE_DISTANCE_M = 15;
-/** Two stops farther apart than this can be on opposite sides of a street. */
-const SAME_POSITION_DISTANCE_M = 5;
 
 type WalkEnds = Pick<WalkPath, 'fromStop' | 'toStop' | 'exit' | 'entrance'>;
 

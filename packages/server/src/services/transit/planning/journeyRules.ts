@@ -22,7 +22,7 @@ export const TRANSFER_MARGIN_SEC = 300;
 
 export const TRANSFER_PENALTY_SEC = 600;
 /** A walk without guidance needs help from a passer-by, and can include any crossing. */
-const UNGUIDED_PENALTY_SEC = 600;
+export const UNGUIDED_PENALTY_SEC = 600;
 export const MIN_TRANSFER_COST_SEC = TRANSFER_MARGIN_SEC + TRANSFER_PENALTY_SEC;
 /** An alternative costs at most this much more than the best journey, or than walking. */
 export const MAX_EXTRA_COST_SEC = 20 * 60;
@@ -118,6 +118,10 @@ export function getArrivalSec({ rides, walks }: Journey): number {
   const { runs, toCall } = rides[rides.length - 1];
   const alightingSec = getExpectedArrivalSec(runs[runs.length - 1], toCall);
   return alightingSec + walks[rides.length].requiredSec;
+}
+
+export function hasEstimate({ walks }: Journey): boolean {
+  return walks.some(walk => walk.status === 'estimate');
 }
 
 export function getWalkedM({ walks }: Journey): number {

@@ -7,33 +7,36 @@ import {
   getMinCostSecPerM,
   MAX_RIDE_COUNT,
   MIN_TRANSFER_COST_SEC,
+  UNGUIDED_PENALTY_SEC,
 } from './journeyRules';
 import { DIRECTION_BY_TIME_TYPE } from './searchDirection';
 import type { PatternRuns, SearchSpace } from './searchSpace';
 import type { GetWalk, JourneyQuery } from './types';
 
-/** Both arrays are by `Stop.index`. */
 export interface LowerBounds {
-  /** For a passenger who is about to enter a run. */
+  /** By `Stop.index`, for a passenger who is about to enter a run. */
   entryCostsSec: Float64Array;
-  /** For a passenger who has exited one. */
+  /** By `Stop.index`, for a passenger who has exited one. */
   exitCostsSec: Float64Array;
+  /** By call of the search space, for a passenger who enters a run there. */
+  rideCostsSec: Float32Array;
 }
 
 export function createLowerBounds(
-  { stops }: SearchSpace,
+  { stops, callCount }: SearchSpace,
   costSec: number
 ): LowerBounds {
   return {
     entryCostsSec: new Float64Array(stops.length).fill(costSec),
     exitCostsSec: new Float64Array(stops.length).fill(costSec),
+    rideCostsSec: new Float32Array(callCount).fill(costSec),
   };
 }
 
 /** Takes the cost for a passenger who stays on board at the pattern's end, and returns that at its start. */
 function relaxPattern(
-  { entryCostsSec, exitCostsSec }: LowerBounds,
-  { stopIndexes, minOffsetsSec }: PatternRuns,
+  { entryCostsSec, exitCostsSec, rideCostsSec }: LowerBounds,
+  { stopIndexes, minOffsetsSec, firstCallIndex }: PatternRuns,
   sign: number,
   endCostSec: number
 ): number {
@@ -46,6 +49,8 @@ function relaxPattern(
       costSec +=
         sign * (minOffsetsSec[callIndex + sign] - minOffsetsSec[callIndex]);
     }
+    const rideIndex = firstCallIndex + callIndex;
+    rideCostsSec[rideIndex] = Math.min(rideCostsSec[rideIndex], costSec);
     entryCostsSec[stopIndex] = Math.min(entryCostsSec[stopIndex], costSec);
     costSec = Math.min(costSec, exitCostsSec[stopIndex]);
   }
@@ -57,7 +62,12 @@ function relaxTransfers(
   { neighbors }: SearchSpace,
   costSecPerM: number
 ): void {
-  const { firstEdgeByStop, stopIndexByEdge, distanceMByEdge } = neighbors;
+  const {
+    firstEdgeByStop,
+    stopIndexByEdge,
+    distanceMByEdge,
+    isUnguidedByEdge,
+  } = neighbors;
   for (let stopIndex = 0; stopIndex < entryCostsSec.length; stopIndex++) {
     const costSec = entryCostsSec[stopIndex] + MIN_TRANSFER_COST_SEC;
     if (costSec === Infinity) continue;
@@ -66,7 +76,9 @@ function relaxTransfers(
       const neighborIndex = stopIndexByEdge[edge];
       exitCostsSec[neighborIndex] = Math.min(
         exitCostsSec[neighborIndex],
-        costSec + distanceMByEdge[edge] * costSecPerM
+        costSec +
+          distanceMByEdge[edge] * costSecPerM +
+          isUnguidedByEdge[edge] * UNGUIDED_PENALTY_SEC
       );
     }
   }

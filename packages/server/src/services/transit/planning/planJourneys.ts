@@ -3,7 +3,7 @@ import type { TransitNetwork } from '../network/types';
 import type { GetRealtimeState } from '../realtime/realtimeCache';
 import { getExpectedArrivalSec } from '../runs';
 import { describeJourney } from './describeJourney';
-import { getArrivalSec, getDepartureSec } from './journeyRules';
+import { getArrivalSec, getDepartureSec, hasEstimate } from './journeyRules';
 import { computeLowerBounds, createLowerBounds } from './lowerBounds';
 import { routeWalk } from './routeWalk';
 import { searchJourneys, type SearchInput } from './searchJourneys';
@@ -42,10 +42,6 @@ async function routeEstimatedWalks(
     const path = await routeWalk(walk, query, routing, startSec);
     walkTable.setWalk(fromStop, toStop, path);
   }
-}
-
-function hasEstimate({ walks }: Journey): boolean {
-  return walks.some(walk => walk.status === 'estimate');
 }
 
 /**
@@ -87,7 +83,8 @@ function advanceConnections(
   { query, space }: Planner,
   journey: Journey
 ): Journey {
-  if (query.time.type === 'departAt') return journey;
+  if (query.time.type === 'departAt' || journey.rides.length === 1)
+    return journey;
   const [advancedJourney = journey] = searchJourneys({
     query: {
       ...query,

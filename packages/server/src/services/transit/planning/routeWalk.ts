@@ -3,6 +3,7 @@ import {
   toCoordinates,
   WALKING_SPEED_MPS,
   type RoutePreferences,
+  type ApiErrorCode,
   type WalkingRoute,
 } from '@shoreline/shared';
 import { ApiError } from '../../../ApiError';
@@ -24,6 +25,8 @@ import {
 } from './estimateWalk';
 import type { JourneyQuery, WalkingRouter, WalkPath } from './types';
 
+/** A door up to this far from the walker's point of a way needs no route. */
+const MAX_SETBACK_M = 50;
 const UNPROCESSABLE_STATUS = 422;
 
 /** Pathways show which doors avoid stairs. Without them, `wheelchair_boarding` does. */
@@ -48,13 +51,13 @@ function listUsableDoors(
 async function findStreetRoute(
   routing: WalkingRouter,
   query: WalkingRouteQuery
-): Promise<WalkingRoute | undefined> {
+): Promise<{ route?: WalkingRoute; errorCode?: ApiErrorCode }> {
   try {
     const [route] = await routing.findWalkingRoutes(query);
-    return route;
+    return { route };
   } catch (error) {
     if (error instanceof ApiError && error.status === UNPROCESSABLE_STATUS) {
-      return undefined;
+      return { errorCode: error.code };
     }
     throw error;
   }
@@ -81,7 +84,7 @@ export async function routeWalk(
     : query.destination;
   const exit = findNearestPoint(exits, destination);
   const origin = toCoordinates(exit ?? fromStop ?? query.origin);
-  const route = await findStreetRoute(routing, {
+  const { route, errorCode } = await findStreetRoute(routing, {
     origin,
     destination,
     preferences,
@@ -98,9 +101,20 @@ export async function routeWalk(
     ...ends,
   };
 
-  const straightM = getDistanceM(origin, entrance ?? destination);
+  const straightM = Math.min(
+    getDistanceM(origin, entrance ?? destination),
+    getDistanceM(origin, destination)
+  );
+  const speedMps = WALKING_SPEED_MPS[preferences.walkingPace];
   if (!route) {
+    // Two stops that share their nearest point of a way can be on opposite sides of it.
+    const isAtEnd =
+      errorCode === 'already_at_destination' &&
+      !(fromStop && toStop) &&
+      straightM <= MAX_SETBACK_M;
     if (isSamePosition(ends, straightM)) return walk;
+    if (isAtEnd)
+      return { ...walk, durationSec: walk.durationSec + straightM / speedMps };
     const hasStreets =
       (await routing.hasStreetsAt(origin)) &&
       (await routing.hasStreetsAt(destination));
@@ -110,8 +124,7 @@ export async function routeWalk(
     Math.max(straightM, route.distanceM) <= NEGLIGIBLE_DISTANCE_M &&
     route.crossingCount === 0;
   if (isNegligible) return walk;
-  const connectorSec =
-    getConnectorDistanceM(route) / WALKING_SPEED_MPS[preferences.walkingPace];
+  const connectorSec = getConnectorDistanceM(route) / speedMps;
   return {
     ...walk,
     route,

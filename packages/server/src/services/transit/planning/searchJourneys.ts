@@ -6,14 +6,16 @@ import type { Stop } from '../network/types';
 import {
   getMaxElapsedSec,
   getWalkingCostSec,
+  hasEstimate,
   MAX_EXTRA_COST_SEC,
   MAX_RIDE_COUNT,
   meetsOfferCriteria,
   TRANSFER_MARGIN_SEC,
   TRANSFER_PENALTY_SEC,
+  UNGUIDED_PENALTY_SEC,
 } from './journeyRules';
 import type { LowerBounds } from './lowerBounds';
-import { scanPattern, type Round } from './scanPattern';
+import { scanPatterns, type Round } from './scanPatterns';
 import { DIRECTION_BY_TIME_TYPE } from './searchDirection';
 import {
   LabelSets,
@@ -25,7 +27,7 @@ import type { SearchSpace } from './searchSpace';
 import type { GetWalk, Journey, JourneyQuery } from './types';
 
 /** Successive guesses of how far the best journey's cost exceeds its estimate. */
-const COST_MARGINS_SEC = [15 * 60, 40 * 60, 80 * 60, Infinity];
+const COST_MARGINS_SEC = [5, 20, 40, 80, Infinity].map(minutes => minutes * 60);
 
 export interface SearchInput {
   query: JourneyQuery;
@@ -72,20 +74,27 @@ function addJourney(search: Search, exitLabel: RideLabel): void {
 }
 
 function addEntry(search: Search, previous: RideLabel | null, stop: Stop) {
-  const { entryLabels } = search;
+  const { entryLabels, entryCostsSec } = search;
   const label = addWalk(search, previous, stop);
   if (!label) return;
   if (
     !entryLabels.isDominated(stop.index, label.elapsedSec, label.penaltySec)
   ) {
     entryLabels.addLabel(stop.index, label);
+    const costSec = label.elapsedSec + label.penaltySec;
+    entryCostsSec[stop.index] = Math.min(entryCostsSec[stop.index], costSec);
   }
 }
 
 /** Tests each transfer with its straight line first, which avoids creating most walks. */
 function addTransfers(search: Search, label: RideLabel): void {
   const { bounds, entryLabels, query, space } = search;
-  const { firstEdgeByStop, stopIndexByEdge, distanceMByEdge } = space.neighbors;
+  const {
+    firstEdgeByStop,
+    stopIndexByEdge,
+    distanceMByEdge,
+    isUnguidedByEdge,
+  } = space.neighbors;
   const speedMps = WALKING_SPEED_MPS[query.preferences.walkingPace];
   const { index } = label.exitCall.stop;
   for (
@@ -96,7 +105,11 @@ function addTransfers(search: Search, label: RideLabel): void {
     const stopIndex = stopIndexByEdge[edge];
     const walkSec = distanceMByEdge[edge] / speedMps;
     const elapsedSec = label.elapsedSec + walkSec + TRANSFER_MARGIN_SEC;
-    const penaltySec = label.penaltySec + walkSec + TRANSFER_PENALTY_SEC;
+    const penaltySec =
+      label.penaltySec +
+      walkSec +
+      TRANSFER_PENALTY_SEC +
+      isUnguidedByEdge[edge] * UNGUIDED_PENALTY_SEC;
     const minCostSec =
       elapsedSec + penaltySec + bounds.entryCostsSec[stopIndex];
     if (
@@ -131,6 +144,7 @@ function runRounds(
     maxCostSec,
     entryLabels: new LabelSets(space.stops.length),
     exitLabels: new LabelSets(space.stops.length),
+    entryCostsSec: new Float32Array(space.stops.length).fill(Infinity),
     exitStopIndexes: new Set(),
     journeys: [],
   };
@@ -143,9 +157,8 @@ function runRounds(
     }
     search.exitStopIndexes.clear();
     search.rideCount++;
-    for (const patternRuns of space.runsByPattern.values()) {
-      scanPattern(search, patternRuns);
-    }
+    scanPatterns(search);
+    search.entryCostsSec.fill(Infinity);
     for (const stop of space[direction.targetStops]) {
       for (const label of listNewExitLabels(search, stop.index)) {
         addJourney(search, label);
@@ -193,6 +206,8 @@ export function searchJourneys(
     );
     bestCostSec = Math.min(bestCostSec, journeys.at(0)?.costSec ?? Infinity);
     if (bestCostSec <= assumedCostSec) break;
+    // Another search follows once the estimates are routed.
+    if (journeys.length > 0 && hasEstimate(journeys[0])) break;
   }
   return journeys.filter(
     ({ costSec }) => costSec < bestCostSec + MAX_EXTRA_COST_SEC

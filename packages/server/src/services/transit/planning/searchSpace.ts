@@ -25,6 +25,8 @@ export interface PatternRuns {
   stopIndexes: number[];
   minOffsetsSec: number[];
   runs: Run[];
+  /** The index of the pattern's first call among all calls of the search space. */
+  firstCallIndex: number;
 }
 
 /** `runs` holds one service day, in order of `startSec`. */
@@ -43,6 +45,7 @@ function createPatternRuns(pattern: Pattern, runs: Run[]): PatternRuns {
     stopIndexes: pattern.calls.map(call => call.stop.index),
     minOffsetsSec: pattern.calls.map(call => call.minOffsetSec),
     runs,
+    firstCallIndex: 0,
   };
 }
 
@@ -90,7 +93,13 @@ function addScheduledRuns(
       );
       if (runs.length === 0) continue;
       runs.unshift(...(runsByPattern.get(pattern)?.runs ?? []));
-      runsByPattern.set(pattern, { pattern, stopIndexes, minOffsetsSec, runs });
+      runsByPattern.set(pattern, {
+        pattern,
+        stopIndexes,
+        minOffsetsSec,
+        runs,
+        firstCallIndex: 0,
+      });
     }
   }
 }
@@ -130,6 +139,11 @@ export async function createSearchSpace(
   for (const realtime of realtimeByFeed.values()) {
     applyTripUpdates(runsByPattern, realtime);
   }
+  let callCount = 0;
+  for (const patternRuns of runsByPattern.values()) {
+    patternRuns.firstCallIndex = callCount;
+    callCount += patternRuns.stopIndexes.length;
+  }
 
   function getRealtime({ feed }: Pattern): RealtimeState {
     const realtime = realtimeByFeed.get(feed);
@@ -146,6 +160,7 @@ export async function createSearchSpace(
     originStops,
     destinationStops,
     runsByPattern,
+    callCount,
     getRealtime,
   };
 }

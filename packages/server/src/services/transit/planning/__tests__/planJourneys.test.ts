@@ -66,6 +66,10 @@ describe('a direct journey', () => {
     ]);
   });
 
+  it('boards at a stop that shares its nearest point of a way with the origin', async () => {
+    expect(await planLegs({ from: [0, -25] })).toEqual(['first A-D', 'walk']);
+  });
+
   it.each([
     ['07:58:00', 'first A-D'],
     ['07:58:01', 'second A-D'],

@@ -1,4 +1,4 @@
-// One round's pass along a pattern: it enters runs at the stops that have labels, and exits them at later stops.
+// One round's pass along the patterns: it enters runs at the stops that have labels, and exits them at later stops.
 
 import { MAX_LINK_COUNT } from '../inSeatTransfers';
 import type { Call } from '../network/types';
@@ -18,6 +18,8 @@ export interface Round {
   maxElapsedSec: number;
   maxCostSec: number;
   entryLabels: LabelSets<WalkLabel>;
+  /** The least cost of each stop's entry labels from the previous round. */
+  entryCostsSec: Float32Array;
   exitLabels: LabelSets<RideLabel>;
   /** The stops that this round has added exit labels to. */
   exitStopIndexes: Set<number>;
@@ -142,7 +144,17 @@ function addLinkedExits(round: Round, ride: OpenRide): void {
   addLinkedExits(round, linkedRide);
 }
 
-export function scanPattern(round: Round, patternRuns: PatternRuns): void {
+/** Returns true when a ride from the call can lead to a journey within the cost limit. */
+function isUsefulEntry(
+  { bounds, entryCostsSec, maxCostSec }: Round,
+  { firstCallIndex, stopIndexes }: PatternRuns,
+  callIndex: number
+): boolean {
+  const remainingSec = bounds.rideCostsSec[firstCallIndex + callIndex];
+  return entryCostsSec[stopIndexes[callIndex]] + remainingSec < maxCostSec;
+}
+
+function scanPattern(round: Round, patternRuns: PatternRuns): void {
   const { pattern, stopIndexes, minOffsetsSec } = patternRuns;
   const { sign } = round.direction;
   const rides: OpenRide[] = [];
@@ -157,12 +169,21 @@ export function scanPattern(round: Round, patternRuns: PatternRuns): void {
       if (minCostSec >= round.maxCostSec) continue;
       addExit(round, rides[rideIndex], pattern.calls[callIndex], stopIndex);
     }
-    const labels = round.entryLabels.getLabels(stopIndex);
-    if (!labels) continue;
-    for (const label of labels) {
+    if (!isUsefulEntry(round, patternRuns, callIndex)) continue;
+    for (const label of round.entryLabels.getLabels(stopIndex) ?? []) {
       if (label.rideCount < round.rideCount - 1) continue;
       enterRuns(round, rides, patternRuns, pattern.calls[callIndex], label);
     }
   }
   for (const ride of rides) addLinkedExits(round, ride);
+}
+
+export function scanPatterns(round: Round): void {
+  for (const patternRuns of round.space.runsByPattern.values()) {
+    for (let index = 0; index < patternRuns.stopIndexes.length; index++) {
+      if (!isUsefulEntry(round, patternRuns, index)) continue;
+      scanPattern(round, patternRuns);
+      break;
+    }
+  }
 }
