@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { ThemeProvider } from './src/context/ThemeContext';
 import { useAppSelector } from './src/hooks/store';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import type { AppRuntime } from './src/runtime/createAppRuntime';
+import { createScreenStore } from './src/runtime/createScreenStore';
 import { selectDeviceSettings } from './src/store/core/settings/slice';
 
 interface AppProps {
@@ -27,6 +28,7 @@ function ThemedApp({ runtime }: AppProps) {
 }
 
 export function App({ runtime }: AppProps) {
+  const store = useMemo(() => createScreenStore(runtime.store), [runtime]);
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
     void runtime.ready.then(() => setIsReady(true));
@@ -36,7 +38,7 @@ export function App({ runtime }: AppProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <StoreProvider store={runtime.store}>
+        <StoreProvider store={store}>
           <I18nextProvider i18n={runtime.translator}>
             <PlatformProvider platform={runtime.platform}>
               <ThemedApp runtime={runtime} />

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { createScreenStore } from '../../src/runtime/createScreenStore';
 import { deviceSettingsChanged } from '../../src/store/core/settings/slice';
 import { speakText } from '../../src/store/core/speech/thunks';
 import { unpairCane } from '../../src/store/features/cane/thunks';
@@ -209,6 +210,28 @@ describe('auto-lock', () => {
   });
 });
 
+describe('the screen store', () => {
+  const listener = jest.fn();
+
+  beforeEach(async () => {
+    createScreenStore(app.runtime.store).subscribe(listener);
+    app.dispatch(setExploreEnabled(true));
+    await setLocked(app, true);
+    listener.mockClear();
+    await app.advanceSeconds(10);
+  });
+
+  it('notifies no subscriber while locked', () => {
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('notifies its subscribers on unlocking', async () => {
+    await setLocked(app, false);
+
+    expect(listener).toHaveBeenCalled();
+  });
+});
+
 describe('headset buttons', () => {
   const enableHeadset = () =>
     app.dispatch(deviceSettingsChanged({ isHeadsetEnabled: true }));
@@ -219,12 +242,15 @@ describe('headset buttons', () => {
     expect(app.platform.headset.isActive()).toBe(false);
   });
 
-  it('are released when Explore ends', () => {
+  it('are released after Explore and the last utterance end', async () => {
     enableHeadset();
     app.dispatch(setExploreEnabled(true));
+    app.dispatch(speakText({ text: 'Near Alder Street.', priority: 'answer' }));
 
     app.dispatch(setExploreEnabled(false));
+    expect(app.platform.headset.isActive()).toBe(true);
 
+    await app.finishSpeech();
     expect(app.platform.headset.isActive()).toBe(false);
   });
 

@@ -79,9 +79,12 @@ export const INITIAL_EXPLORE_STATE: ExploreState = {
 };
 
 function expireSuppressions({ state, nowMs }: Update): void {
-  state.spokenPlaces = state.spokenPlaces.filter(
+  const suppressedPlaces = state.spokenPlaces.filter(
     ({ spokenAtMs }) => nowMs - spokenAtMs < SUPPRESSION_DURATION_MS
   );
+  // A new array is written to storage, even when it has the same items.
+  if (suppressedPlaces.length < state.spokenPlaces.length)
+    state.spokenPlaces = suppressedPlaces;
 }
 
 function enableExplore(update: Update): void {

@@ -28,10 +28,13 @@ function convertRate(multiplier: number): number {
 }
 
 /** Selects a playback session that ducks other audio, unless the headset module has its own session. */
-async function configureAudioSession(): Promise<void> {
-  const hasHeadsetSession = await NativeHeadset.claimButtons();
-  await Tts.setIgnoreSilentSwitch(hasHeadsetSession ? 'inherit' : 'ignore');
-  await Tts.setDucking(!hasHeadsetSession);
+async function configureAudioSession(
+  hasHeadsetSession: boolean
+): Promise<void> {
+  await Promise.all([
+    Tts.setIgnoreSilentSwitch(hasHeadsetSession ? 'inherit' : 'ignore'),
+    Tts.setDucking(!hasHeadsetSession),
+  ]);
 }
 
 /** Android does not bind the engine again after its process has been killed or updated. */
@@ -74,7 +77,11 @@ export function createSpeechOutput(deviceLocale: string): SpeechOutput {
     async function configureAndSubmit(): Promise<UtteranceId | null> {
       await Tts.getInitStatus();
       await selectVoice(voiceId);
-      await configureAudioSession();
+      const hasHeadsetSession =
+        !isSettled && (await NativeHeadset.claimButtons());
+      // After a stop, the audio session can belong to a recording.
+      if (isSettled) return null;
+      await configureAudioSession(hasHeadsetSession);
       await Tts.setDefaultRate(convertRate(rate));
       return submitText().catch(retryWithoutAudioFocus);
     }

@@ -134,7 +134,15 @@ function controlHeadset(context: ListenerContext): void {
     dispatch(sendOpeningEvent({ type: 'headsetButtonPressed', pressCount }));
   }
 
-  watchState(context, selectIsHeadsetActive, isActive => {
+  // On iOS, stopping deactivates the audio session, which would cut off the last utterance.
+  function selectNeedsHeadset(state: RootState): boolean {
+    return (
+      selectIsHeadsetActive(state) ||
+      (stopHeadset !== null && selectIsAudioInUse(state))
+    );
+  }
+
+  watchState(context, selectNeedsHeadset, isActive => {
     stopHeadset?.();
     stopHeadset = isActive ? platform.headset.start(handlePress) : null;
   });
