@@ -14,19 +14,21 @@ export function RetryButton({ onPress }: { onPress: () => void }) {
 
 interface ErrorStateProps {
   title?: string;
+  message?: string;
   isOffline?: boolean;
   onRetry: () => void;
 }
 
 export function ErrorState({
   title,
+  message,
   isOffline = false,
   onRetry,
 }: ErrorStateProps) {
   const { t } = useTranslation();
   const text = {
     title: title ?? t(isOffline ? 'common.offline' : 'common.errorTitle'),
-    message: t('common.errorMessage'),
+    message: message ?? t('common.errorMessage'),
   };
   useAnnouncement(joinSpokenParts([text.title, text.message]));
 

@@ -33,7 +33,11 @@ function VoiceList() {
 
   if (hasFailed)
     return (
-      <ErrorState title={t('settings.voice.error')} onRetry={loadOptions} />
+      <ErrorState
+        title={t('settings.voice.errorTitle')}
+        message={t('settings.voice.errorMessage')}
+        onRetry={loadOptions}
+      />
     );
   if (!options) return <SkeletonRows />;
   return (
