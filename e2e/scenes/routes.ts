@@ -1,4 +1,5 @@
 import { convertToCoordinates } from '../../dev/sample-region/geometry/projection';
+import type { RoutesResponse } from '@shoreline/shared';
 import { loseGpsSignal, moveNearby } from '../steps/location';
 import {
   choosePlace,
@@ -79,6 +80,23 @@ export const scenes: Scene[] = [
     '610 Alder Street',
     'Approximate address'
   ),
+  {
+    name: 'end-beyond-map',
+    expectedText: 'You are near',
+    async reachState(app) {
+      await app.editResponses<RoutesResponse>(/routes$/, ({ routes }) => ({
+        routes: routes.map(route => ({
+          ...route,
+          legs: route.legs
+            ?.slice(0, -1)
+            .map(leg => ({ ...leg, unguidedEndM: 120 })),
+        })),
+      }));
+      await selectTransitRoute(app);
+      await app.pressButton('Start');
+      await app.followJourney();
+    },
+  },
   createRouteEndScene('end-park', 'Linden Green', 'At an entrance'),
   createRouteEndScene('end-pond', 'Willow Pond', 'Beside the water'),
   {

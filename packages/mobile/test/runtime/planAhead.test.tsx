@@ -37,7 +37,7 @@ it('plans for an arrival time by voice, and does not start that route', async ()
     await speakCommand(app, 'I need to be at Market Drugs at 9 tomorrow')
   ).toMatch(/9:00 AM.*9:00 PM/);
   expect(await speakCommand(app, '9 am')).toMatch(
-    /Arrive by 9:00 AM tomorrow.*Leave tomorrow at 8:\d\d AM.*Read the steps/
+    /To arrive by 9:00 AM tomorrow.*Leave tomorrow at 8:\d\d AM.*Read the steps/
   );
   expect(await speakCommand(app, 'start')).toContain(
     'does not start here and now'

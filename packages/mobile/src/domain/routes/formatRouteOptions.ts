@@ -66,6 +66,7 @@ function formatRouteDistance(
   context: FormatContext
 ): string {
   const distance = formatSpokenDistance(distanceM, context);
+  if (hasTransit && distanceM === 0) return context.t('navigate.routes.noWalk');
   if (hasTransit) return context.t('navigate.routes.onFoot', { distance });
   // A route without a label has viaName in its title.
   return viaName && labels.length > 0

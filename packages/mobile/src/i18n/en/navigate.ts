@@ -101,6 +101,7 @@ export const navigate = {
     overview: '{{title}}, {{duration}}, {{distance}}',
     via: '{{distance}} via {{name}}',
     onFoot: '{{distance}} on foot',
+    noWalk: 'no guided walk on streets',
     walk_zero: '{{distance}} walk · no\u00a0stairs',
     walk_one: '{{distance}} walk · {{count}} staircase',
     walk_other: '{{distance}} walk · {{count}} staircases',

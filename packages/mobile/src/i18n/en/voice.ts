@@ -166,6 +166,8 @@ export const voice = {
       orCompare: 'Read the steps, or compare routes?',
       action: 'Read the steps',
     },
+    departAt: 'Leaving after {{time}} {{day}}.',
+    arriveBy: 'To arrive by {{time}} {{day}}.',
     previewOnly: 'That route does not start here and now.',
     whatTime:
       'What time? Say, for example, “leave at 8 AM” or “arrive by 9 AM”.',

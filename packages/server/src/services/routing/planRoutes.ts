@@ -13,6 +13,7 @@ import type { z } from 'zod';
 import { ApiError } from '../../ApiError';
 import type { Clock } from '../../clock';
 import type { Services } from '../createServices';
+import type { JourneyQuery } from '../transit/planning/types';
 import { resolveEndpoints, type PlaceLookup } from './resolveEndpoints';
 import { assignLabels } from './routeLabels';
 import { MAX_ROUTE_COUNT } from './search/alternatives';
@@ -52,8 +53,8 @@ function getStartSec({ time }: Plan, durationSec: number): number {
   return time.epochSec - (time.type === 'arriveBy' ? durationSec : 0);
 }
 
-function isInTime(plan: Plan, { durationSec }: WalkingRoute): boolean {
-  return getStartSec(plan, durationSec) >= plan.minDepartureSec;
+function isInTime({ minDepartureSec }: Plan, { departAt }: Route): boolean {
+  return !departAt || Date.parse(departAt) >= minDepartureSec * 1000;
 }
 
 function addTimes(plan: Plan, walk: WalkingRoute): Route {
@@ -98,12 +99,28 @@ function getMaxJourneyCount(walkSec: number): number {
   return MAX_ROUTE_COUNT - (walkSec <= MAX_REALISTIC_WALK_SEC ? 1 : 0);
 }
 
-/** Replaces `outside_coverage` where agencies cover both ends, since a journey can exist at another time. */
+function createTooSoonError(): ApiError {
+  return new ApiError(
+    'arrival_too_soon',
+    'No route that starts now or later arrives by arriveBy'
+  );
+}
+
+/** Replaces `walkingError` where a journey can exist at another time. */
 async function explainFailure(
   { transit }: PlanningServices,
-  { origin, destination }: Plan,
+  query: JourneyQuery,
   walkingError: ApiError
 ): Promise<ApiError> {
+  const { origin, destination, minDepartureSec } = query;
+  const pastJourneys = Number.isFinite(minDepartureSec)
+    ? await transit.findJourneys({
+        ...query,
+        minDepartureSec: -Infinity,
+        maxJourneyCount: 1,
+      })
+    : [];
+  if (pastJourneys.length > 0) return createTooSoonError();
   const hasAgencies =
     walkingError.code === 'outside_coverage' &&
     (await transit.findTimeZone(origin)) &&
@@ -136,14 +153,15 @@ async function findWalksAndJourneys(
 
   const walkingRoute = walks.find(walk => isInTime(plan, walk)) ?? null;
   const walkSec = walkingRoute?.durationSec ?? Infinity;
-  const journeys = await services.transit.findJourneys({
+  const query = {
     walkingRoute,
     maxJourneyCount: getMaxJourneyCount(walkSec),
     ...plan,
     profile: plan.profile ?? RECOMMENDED_PROFILE,
-  });
+  };
+  const journeys = await services.transit.findJourneys(query);
   if (journeys.length === 0) {
-    if (walkingError) throw await explainFailure(services, plan, walkingError);
+    if (walkingError) throw await explainFailure(services, query, walkingError);
     return defersAlternatives ? findWalks(services, plan, undefined) : walks;
   }
   const offeredWalks = walks
@@ -188,12 +206,7 @@ export async function planRoutes(
     ? await findWalksAndJourneys(services, plan)
     : await findWalks(services, plan, profile);
   const routes = candidates.filter(route => isInTime(plan, route));
-  if (routes.length === 0) {
-    throw new ApiError(
-      'arrival_too_soon',
-      'No route that starts now or later arrives by arriveBy'
-    );
-  }
+  if (routes.length === 0) throw createTooSoonError();
   const timeZone = request.includeTransit
     ? await transit.findTimeZone(plan.origin, plan.time.epochSec)
     : undefined;

@@ -10,7 +10,7 @@ export const departures: Grammar = {
       `[<atStop>] <service> (<afterService>|<departureQualifier>)
           <departureDetails>`,
       `[<the>] (<timetable>|{departureOrder} {vehicle}|{direction} {vehicle}
-          |<namedService>) <departureDetails>
+          |[{departureOrder}] <namedService>) <departureDetails>
         | the {line}`,
       `[<tell>] (what|what's|[is] anything)
           (coming|leaving|leaves|departing|departs|arriving|due)

@@ -90,7 +90,8 @@ export function describeDeparture(
 export function askWhichService(
   candidates: StopDeparture[],
   request: VoiceRequest,
-  turn: Turn
+  turn: Turn,
+  slots: VoiceSlots = {}
 ): Answer {
   const { format, getWallTimeMs, t } = turn;
   return {
@@ -105,7 +106,10 @@ export function askWhichService(
           getWallTimeMs(),
           format
         ),
-        request: { ...request, departures: { current, slots: { line, mode } } },
+        request: {
+          ...request,
+          departures: { current, slots: { ...slots, line, mode } },
+        },
       };
     }),
     question: { text: t('voice.choices.whichOne') },

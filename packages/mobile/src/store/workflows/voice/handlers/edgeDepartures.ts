@@ -9,6 +9,7 @@ import { toStopDestination } from '../../../../domain/transit/stops';
 import { listServices } from '../../../../domain/voice/departures';
 import { CHOICE_PAGE_SIZE } from '../../../../domain/voice/dialogue';
 import { getSpokenDay } from '../../../../domain/voice/listSpokenTimes';
+import { omitSlots } from '../../../../domain/voice/slots';
 import type { Answer, StopDeparture } from '../../../../domain/voice/types';
 import { loadTimeZone } from '../../../features/transit/thunks';
 import { requireFix, updateDialogue, waitForResult, type Turn } from '../turn';
@@ -90,7 +91,8 @@ export function describeEdgeDepartures(
     askWhichService(
       upcomingServices,
       { intent: 'next_departure', slots: {} },
-      turn
+      turn,
+      omitSlots(slots, ['direction'])
     )
   );
 }

@@ -14,7 +14,10 @@ import {
   type TripPlan,
 } from '../../../../domain/routes/types';
 import { joinSentences } from '../../../../domain/speech/speechText';
-import { formatTimeChoice } from '../../../../domain/time/formatTime';
+import {
+  formatDayName,
+  formatTimeOfDay,
+} from '../../../../domain/time/formatTime';
 import { findRouteIndex } from '../../../../domain/voice/findRouteIndex';
 import { formatDestination } from '../../../../domain/voice/formatAnswer';
 import { createChoice } from '../../../../domain/voice/menuItems';
@@ -168,7 +171,11 @@ function formatTripPlan(
           destination,
         })
       : t('voice.routes.destination', { name: destination }),
-    time && formatTimeChoice(time, getWallTimeMs(), format),
+    time &&
+      t(`voice.routes.${time.type}`, {
+        time: formatTimeOfDay(time.timeMs, format),
+        day: formatDayName(time.timeMs, getWallTimeMs(), format),
+      }),
   ]);
 }
 

@@ -229,6 +229,17 @@ describe('beyond the streets', () => {
     expect(route?.legs).toMatchObject([{ unguidedAccessM: 100 }]);
   });
 
+  it('fails with arrival_too_soon when the only journey has to start in the past', async () => {
+    await expect(
+      requestRoutes({
+        files,
+        from: [900, 0],
+        to: [9000, 0],
+        arriveTime: '08:25',
+      })
+    ).rejects.toMatchObject({ code: 'arrival_too_soon' });
+  });
+
   it('fails with no_journey after the last trip', async () => {
     await expect(
       requestRoutes({ files, to: [9000, 0], departTime: '09:00' })
