@@ -1,12 +1,12 @@
-// The entry of the measured release bundle: the whole app, on a platform that the benchmark passes in.
+// The entry of the release bundle that bench/phone measures: the whole app, on a platform that the benchmark passes in.
 
-import { App } from '../../packages/mobile/App';
-import appManifest from '../../packages/mobile/app.json';
-import '../../packages/mobile/src/platform/native/polyfills';
-import type { Platform } from '../../packages/mobile/src/platform/types';
-import { createAppRuntime } from '../../packages/mobile/src/runtime/createAppRuntime';
-import { setExploreEnabled } from '../../packages/mobile/src/store/features/explore/thunks';
-import { startJourney } from '../../packages/mobile/src/store/workflows/journey/thunks';
+import { App } from '@shoreline/mobile/App';
+import appManifest from '@shoreline/mobile/app.json';
+import '@shoreline/mobile/src/platform/native/polyfills';
+import type { Platform } from '@shoreline/mobile/src/platform/types';
+import { createAppRuntime } from '@shoreline/mobile/src/runtime/createAppRuntime';
+import { setExploreEnabled } from '@shoreline/mobile/src/store/features/explore/thunks';
+import { startJourney } from '@shoreline/mobile/src/store/workflows/journey/thunks';
 import type { Place, Route } from '@shoreline/shared';
 import { AppRegistry } from 'react-native';
 
