@@ -15,15 +15,52 @@ function openExplore(app: AppDriver): Promise<void> {
 
 async function turnExploreOn(app: AppDriver): Promise<void> {
   await openExplore(app);
-  await app.pressControl('switch', /^Announce places/);
+  await app.pressControl('switch', /^Announce as I walk/);
 }
 
 export const scenes: Scene[] = [
   {
     name: 'on',
     launchOptions: { position: NEAR_CAFE },
-    expectedText: 'On, as you walk past',
+    expectedText: /^5th Avenue in/,
     reachState: turnExploreOn,
+  },
+  {
+    name: 'intersection',
+    expectedText: 'Streets from its center',
+    async reachState(app) {
+      await openExplore(app);
+      await app.pressButton(/^5th Avenue in/);
+    },
+  },
+  {
+    name: 'weak-signal',
+    expectedText: 'Weak GPS signal',
+    async reachState(app) {
+      await turnExploreOn(app);
+      await app.runInPage(({ platform }) => platform.location.setAccuracyM(50));
+      await app.advanceSeconds(10);
+    },
+  },
+  {
+    name: 'no-signal',
+    expectedText: 'where you were 3 minutes ago',
+    async reachState(app) {
+      await turnExploreOn(app);
+      await app.runInPage(({ platform }) =>
+        platform.location.setAccuracyM(null)
+      );
+      await app.advanceSeconds(180);
+    },
+  },
+  {
+    name: 'switched-off',
+    expectedText: /^Explore is off, because/,
+    async reachState(app) {
+      await turnExploreOn(app);
+      await app.runInPage(({ platform }) => platform.clock.skipTime(3_600_000));
+      await app.advanceSeconds(10);
+    },
   },
   {
     name: 'place-saved',
@@ -74,7 +111,9 @@ export const scenes: Scene[] = [
     expectedText: 'No places within 100 meters',
     async reachState(app) {
       await app.page.route('**/places/nearby*', route =>
-        route.fulfill({ json: { places: [] } })
+        route.fulfill({
+          json: { places: [], streets: { intersections: [], blocks: [] } },
+        })
       );
       await openExplore(app);
     },

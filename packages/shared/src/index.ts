@@ -16,6 +16,7 @@ export * from './schemas/primitives';
 export * from './schemas/routes';
 export * from './schemas/settings';
 export * from './schemas/stations';
+export * from './schemas/streets';
 export * from './schemas/subscription';
 export * from './schemas/transit';
 export * from './sync';

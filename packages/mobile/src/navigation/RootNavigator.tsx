@@ -16,6 +16,7 @@ import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { CaneScreen } from '../screens/cane/CaneScreen';
 import { ExploreCategoriesScreen } from '../screens/explore/ExploreCategoriesScreen';
+import { IntersectionScreen } from '../screens/explore/IntersectionScreen';
 import { FirstUseScreen } from '../screens/firstUse/FirstUseScreen';
 import { ArrivalScreen } from '../screens/guidance/ArrivalScreen';
 import { GuidanceScreen } from '../screens/guidance/GuidanceScreen';
@@ -85,6 +86,7 @@ const SCREENS_BY_FLOW: Record<RootFlow, ReactNode> = {
         name="ExploreCategories"
         component={ExploreCategoriesScreen}
       />
+      <Stack.Screen name="Intersection" component={IntersectionScreen} />
       <Stack.Screen name="Permissions" component={PermissionsScreen} />
       <Stack.Screen name="Subscription" component={SubscriptionScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CodeRequest, Departure, TransitStop } from '@shoreline/shared';
+import type { Approach } from '../domain/explore/intersections';
 import type { DepartureTime } from '../domain/transit/departures';
 
 export type TabParamList = {
@@ -40,6 +41,7 @@ export type RootStackParamList = {
   SpeakingVoice: undefined;
   RoutePreferences: undefined;
   ExploreCategories: undefined;
+  Intersection: { approach: Approach; headingDeg: number | null };
   Permissions: undefined;
   Subscription: undefined;
   Account: undefined;

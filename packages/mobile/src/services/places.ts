@@ -2,7 +2,6 @@ import type {
   Coordinates,
   LocationDescription,
   NearbyPlacesResponse,
-  PlaceResult,
   PlaceSearchResponse,
 } from '@shoreline/shared';
 import type { HttpClient } from './httpClient';
@@ -22,11 +21,11 @@ export async function fetchNearbyPlaces(
   http: HttpClient,
   { lat, lon }: Coordinates,
   radiusM: number
-): Promise<PlaceResult[]> {
+): Promise<NearbyPlacesResponse> {
   const { data } = await http.get<NearbyPlacesResponse>('/places/nearby', {
     params: { lat, lon, radius: radiusM },
   });
-  return data.places;
+  return data;
 }
 
 export async function fetchLocationDescription(

@@ -19,6 +19,7 @@ import { canePersistence, caneSlice } from './features/cane/slice';
 import {
   explorePersistence,
   exploreSlice,
+  placeAreaPersistence,
   placeAreaSlice,
 } from './features/explore/slice';
 import { firstUsePersistence, firstUseSlice } from './features/firstUse/slice';
@@ -86,7 +87,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     placeArea: createPersistedReducer(
       storage,
       placeAreaSlice,
-      remoteResultPersistence
+      placeAreaPersistence
     ),
     recents: createPersistedReducer(storage, recentsSlice, recentsPersistence),
     ride: createPersistedReducer(storage, rideSlice, ridePersistence),

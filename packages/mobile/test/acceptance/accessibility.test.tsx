@@ -118,6 +118,10 @@ const STEP_BY_SCREEN: Record<ScreenName, ReachState> = {
   },
   RoutePreferences: createScreenStep('RoutePreferences'),
   ExploreCategories: createScreenStep('ExploreCategories'),
+  async Intersection(app) {
+    await app.openTab('Explore');
+    await app.pressButton(/^5th Avenue in/);
+  },
   Permissions: createScreenStep('Permissions'),
   Subscription: createScreenStep('Subscription'),
   Account: createScreenStep('Account'),

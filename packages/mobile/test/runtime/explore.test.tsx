@@ -34,6 +34,7 @@ import {
   setOnline,
 } from '../navigateSteps';
 import { setUpTestApi, type LaunchOptions, type TestApp } from '../testApp';
+import { speakCommand } from '../voiceSteps';
 
 const { launchApp } = setUpTestApi();
 
@@ -116,7 +117,7 @@ describe('announcements', () => {
     await followRoute(app, () => {
       const guidance = selectGuidance(app.getState());
       if (!guidance || guidance.status === 'arrived') return true;
-      if (selectExplore(app.getState()).currentPlace)
+      if (selectExplore(app.getState()).announcement)
         distancesM.push(
           ...getWaypoints(guidance.route).map(({ offsetM }) =>
             Math.abs(offsetM - guidance.progressM)
@@ -175,6 +176,20 @@ describe('switch-off', () => {
   });
 });
 
+it('says once after a restart that it is off', async () => {
+  const app = await launchWithExploreOn();
+  await app.runtime.flushStorage();
+
+  const restartedApp = await app.restartApp();
+  await restartedApp.advanceSeconds(5);
+  await restartedApp.runtime.flushStorage();
+
+  expect(restartedApp.getSpeech()).toEqual([
+    'Explore is off, because Shoreline restarted.',
+  ]);
+  expect((await restartedApp.restartApp()).getSpeech()).toEqual([]);
+});
+
 it('warns that announcements stop on a locked phone without background location', async () => {
   const app = await launchWithExploreOn();
 
@@ -200,11 +215,25 @@ it.each([
   }
 );
 
+it.each([
+  ["what's the next intersection", /5th Avenue in \d+ meters\. Four-way/],
+  ['where am I', /Cross street ahead: 5th Avenue in \d+ meters/],
+  ['stop announcing bars', /That turns off all of Food/],
+])('answers "%s" offline', async (command, expectedPattern) => {
+  const app = await launchApp({ isRendered: false });
+  await app.dispatch(loadNearbyPlaces());
+  await setOnline(app, false);
+
+  await speakCommand(app, command);
+
+  expect(app.getSpeech().join(' ')).toMatch(expectedPattern);
+});
+
 describe('Explore screen', () => {
   it('opens the Subscription page instead of turning on with an expired subscription', async () => {
     const app = await launchOnExploreTab({ subscriptionStatus: 'expired' });
 
-    await pressControl(app, 'switch', /^Announce places/);
+    await pressControl(app, 'switch', /^Announce as I walk/);
 
     expect(getScreenName(app)).toBe('Subscription');
     expect(isEnabled(app)).toBe(false);
@@ -226,7 +255,7 @@ describe('Explore screen', () => {
     await app.runAction(() =>
       fireEvent.press(screen.getByRole('checkbox', { name: 'Food' }))
     );
-    await pressControl(app, 'switch', /^Announce places/);
+    await pressControl(app, 'switch', /^Announce as I walk/);
 
     await app.walkPath([PAST_CAFE]);
 
@@ -247,13 +276,22 @@ describe('Explore screen', () => {
     await app.runAction(() => app.platform.screenReader.setEnabled(true));
     const initialNames = getListedNames();
 
-    await moveAhead(app, 80);
+    await moveAhead(app, 29);
     expect(getListedNames().slice(0, initialNames.length)).toEqual(
       initialNames
     );
 
     await app.pressButton('Update list');
     expect(getListedNames()[0]).not.toBe(initialNames[0]);
+  });
+
+  it('removes a row that is far behind, also for a screen reader', async () => {
+    const app = await launchOnExploreTab();
+    await app.runAction(() => app.platform.screenReader.setEnabled(true));
+
+    await moveAhead(app, 200);
+
+    expect(screen.queryByText('Juniper Café')).toBeNull();
   });
 
   it('keeps the places offline, with their age', async () => {

@@ -73,6 +73,12 @@ describe('version 1 of the stored state', () => {
       guidance: {
         session: { route, destinationName, previousTotals, progressM },
       },
+      placeArea: {
+        result: {
+          ...slices.placeArea.result,
+          data: { places: slices.placeArea.result.data },
+        },
+      },
       journey: { ...slices.journey, status: 'interrupted' },
       ride: { session: { status: 'arrived', trip: { ...trip, calls } } },
       settings: {

@@ -12,7 +12,10 @@ import {
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
 import type { Services } from '../services/createServices';
 
-export function createPlaceEndpoints({ places }: Services): Endpoint[] {
+export function createPlaceEndpoints({
+  places,
+  routing,
+}: Services): Endpoint[] {
   return [
     defineEndpoint(
       {
@@ -29,12 +32,13 @@ export function createPlaceEndpoints({ places }: Services): Endpoint[] {
       {
         method: 'get',
         path: '/places/nearby',
-        summary: `List up to ${MAX_NEARBY_PLACE_COUNT} named places within a radius, nearest first`,
+        summary: `List up to ${MAX_NEARBY_PLACE_COUNT} named places within a radius, nearest first, and its streets and intersections`,
         query: nearbyPlacesQuerySchema,
         response: nearbyPlacesResponseSchema,
       },
       async ({ query: { radius, ...origin } }) => ({
         places: await places.listNearbyPlaces(origin, radius),
+        streets: await routing.findStreetMap(origin, radius),
       })
     ),
     defineEndpoint(

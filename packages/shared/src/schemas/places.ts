@@ -8,6 +8,7 @@ import {
   createTextSchema,
   timestampSchema,
 } from './primitives';
+import { streetMapSchema } from './streets';
 import { timeZoneSchema } from './transit';
 
 export const MAX_SEARCH_QUERY_LENGTH = 120;
@@ -106,6 +107,7 @@ export const nearbyPlacesQuerySchema = coordinatesQuerySchema.extend({
 
 export const nearbyPlacesResponseSchema = z.object({
   places: z.array(placeResultSchema),
+  streets: streetMapSchema,
 });
 export type NearbyPlacesResponse = z.infer<typeof nearbyPlacesResponseSchema>;
 

@@ -42,6 +42,7 @@ export const voiceIntentSchema = z.enum([
   'describe_entrance',
   'describe_crossing',
   'describe_intersection',
+  'next_intersection',
   'arrived',
   'not_arrived',
 

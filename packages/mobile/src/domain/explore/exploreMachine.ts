@@ -1,82 +1,51 @@
-// Explore mode: which place to announce and when, and the automatic switch-off.
+// Explore mode: its announcements, the state of the GPS signal, and the automatic switch-off.
 
-import type { Place, Verbosity } from '@shoreline/shared';
-import { getHeadingDeg } from '../location/heading';
+import {
+  checkFixTimeout,
+  createGpsHealth,
+  recordFixAccuracy,
+} from '../guidance/position/gpsHealth';
+import { INITIAL_COURSE_TRACK, updateCourseTrack } from '../location/course';
 import type { LocationFix } from '../location/types';
 import type { Transition } from '../transition';
-import { choosePlace } from './choosePlace';
-import { createMovement, updateMovement, type Movement } from './movement';
-import { listNearbyPlaces, type NearbyPlace } from './nearbyPlaces';
+import { ANNOUNCEMENT_RADIUS_M, chooseAnnouncement } from './announcements';
+import { createMovement, updateMovement } from './movement';
+import type {
+  Announcement,
+  AnnouncementContext,
+  ExploreEffect,
+  ExploreEvent,
+  ExploreState,
+  SwitchOffCause,
+  Update,
+} from './types';
 
-export const ANNOUNCEMENT_RADIUS_M = 30;
 const SUPPRESSION_DURATION_MS = 10 * 60_000;
 const INACTIVITY_TIMEOUT_MS = 60 * 60_000;
-const MAX_FIX_AGE_MS = 5000;
+const MAX_FIX_AGE_MS = 8000;
 /** A faster user is in a vehicle. */
 const MAX_PEDESTRIAN_SPEED_MPS = 5;
-/** A walker who stops may be listening to traffic at a curb. */
-const MAX_STATIONARY_ANNOUNCEMENT_COUNT = 2;
-/** The minimum interval after any utterance, which keeps traffic audible. */
-const SPEECH_GAP_MS: Record<Verbosity, number> = {
-  brief: 8000,
-  normal: 5000,
-  detailed: 3000,
-};
-
-export interface ExploreState {
-  isEnabled: boolean;
-  movement: Movement;
-  /** The last known course. It is retained while stationary, so that a passed place remains excluded. */
-  courseDeg: number | null;
-  stationaryAnnouncementCount: number;
-  /** The place that is being spoken. */
-  currentPlace: NearbyPlace | null;
-  lastSpeechEndedAtMs: number | null;
-  spokenPlaces: { placeId: string; spokenAtMs: number }[];
-}
-
-export interface AnnouncementContext {
-  fix: LocationFix;
-  headingDeg: number | null;
-  /** The prefetched places in the selected categories. */
-  places: Place[];
-  /** True while other speech, guidance or a ride has precedence. */
-  isMuted: boolean;
-  verbosity: Verbosity;
-}
-
-export type SwitchOffCause =
-  'inactivity' | 'signOut' | 'subscription' | 'location';
-
-export type ExploreEvent = { nowMs: number } & (
-  | { type: 'enabled' }
-  /** `cause` is absent when the user turns Explore off. */
-  | { type: 'disabled'; cause?: SwitchOffCause }
-  | ({ type: 'fixReceived' } & AnnouncementContext)
-  | { type: 'announcementEnded'; wasSpoken: boolean }
-  | { type: 'otherSpeechEnded' }
-  | { type: 'tick' }
-);
-
-export type ExploreEffect =
-  | { type: 'announcePlace'; place: NearbyPlace; headingDeg: number | null }
-  | { type: 'cancelAnnouncement' }
-  | { type: 'announceSwitchOff'; cause: SwitchOffCause };
-
-/** The transition under construction. `state` is a shallow copy. */
-interface Update extends Transition<ExploreState, ExploreEffect> {
-  nowMs: number;
-}
 
 export const INITIAL_EXPLORE_STATE: ExploreState = {
   isEnabled: false,
+  wasEnabled: false,
+  switchOffCause: null,
   movement: createMovement(null, 0),
-  courseDeg: null,
-  stationaryAnnouncementCount: 0,
-  currentPlace: null,
+  track: INITIAL_COURSE_TRACK,
+  gps: createGpsHealth(0),
+  hasWarnedOfGps: false,
+  announcement: null,
   lastSpeechEndedAtMs: null,
   spokenPlaces: [],
+  pendingPlaceIds: [],
+  omittedCount: 0,
+  spokenIntersections: [],
 };
+
+/** Returns true when `fix` cannot tell whether a place is within the announcement radius. */
+export function isWeakFix({ accuracyM }: LocationFix): boolean {
+  return accuracyM > ANNOUNCEMENT_RADIUS_M;
+}
 
 function expireSuppressions({ state, nowMs }: Update): void {
   const suppressedPlaces = state.spokenPlaces.filter(
@@ -93,7 +62,9 @@ function enableExplore(update: Update): void {
   update.state = {
     ...INITIAL_EXPLORE_STATE,
     isEnabled: true,
+    wasEnabled: true,
     movement: createMovement(null, update.nowMs),
+    gps: createGpsHealth(update.nowMs),
     spokenPlaces,
   };
   expireSuppressions(update);
@@ -103,77 +74,81 @@ function disableExplore(
   { state, effects }: Update,
   cause?: SwitchOffCause
 ): void {
-  if (!state.isEnabled) return;
+  if (!state.wasEnabled) return;
   state.isEnabled = false;
-  if (state.currentPlace) effects.push({ type: 'cancelAnnouncement' });
+  state.wasEnabled = false;
+  state.switchOffCause = cause ?? null;
+  state.track = INITIAL_COURSE_TRACK;
+  if (state.announcement) effects.push({ type: 'cancelAnnouncement' });
   if (cause) effects.push({ type: 'announceSwitchOff', cause });
 }
 
-function trackMovement(update: Update, fix: LocationFix): void {
-  const { state, nowMs } = update;
-  const courseDeg = getHeadingDeg(fix, null, nowMs);
-  state.movement = updateMovement(state.movement, fix, nowMs);
-  // Displacement covers a receiver that reports no speed or course.
-  if (courseDeg === null && state.movement.lastMovedAtMs !== nowMs) return;
-  state.courseDeg = courseDeg ?? state.courseDeg;
-  state.stationaryAnnouncementCount = 0;
-  // Suppression expires only on movement, so a place is not repeated to a stationary user.
-  expireSuppressions(update);
-}
-
-function isFixUsable(
-  { accuracyM, speedMps, timestampMs }: LocationFix,
-  nowMs: number
-): boolean {
-  return (
-    accuracyM <= ANNOUNCEMENT_RADIUS_M &&
-    (speedMps ?? 0) <= MAX_PEDESTRIAN_SPEED_MPS &&
-    nowMs - timestampMs <= MAX_FIX_AGE_MS
-  );
-}
-
-function canAnnounce(
-  { state, nowMs }: Update,
-  { fix, isMuted, verbosity }: AnnouncementContext
-): boolean {
-  return (
-    !isMuted &&
-    !state.currentPlace &&
-    state.stationaryAnnouncementCount < MAX_STATIONARY_ANNOUNCEMENT_COUNT &&
-    nowMs - (state.lastSpeechEndedAtMs ?? -Infinity) >=
-      SPEECH_GAP_MS[verbosity] &&
-    isFixUsable(fix, nowMs)
-  );
-}
-
-function announceNextPlace(
+function startAnnouncement(
   { state, effects }: Update,
-  { fix, headingDeg, places }: AnnouncementContext
+  announcement: Announcement
 ): void {
-  const suppressedIds = new Set(
-    state.spokenPlaces.map(({ placeId }) => placeId)
-  );
-  const candidates = listNearbyPlaces(
-    places,
-    fix,
-    ANNOUNCEMENT_RADIUS_M
-  ).filter(({ id }) => !suppressedIds.has(id));
-  const place = choosePlace(candidates, state.courseDeg, headingDeg);
-  if (!place) return;
-  state.currentPlace = place;
-  effects.push({ type: 'announcePlace', place, headingDeg });
+  state.announcement = announcement;
+  effects.push({ type: 'announce', announcement });
 }
 
 function endAnnouncement({ state, nowMs }: Update, wasSpoken: boolean): void {
-  if (state.currentPlace && wasSpoken) {
+  const { announcement } = state;
+  state.announcement = null;
+  state.lastSpeechEndedAtMs = nowMs;
+  if (!announcement || !wasSpoken) return;
+  if (announcement.type === 'gps') {
+    state.hasWarnedOfGps = announcement.quality !== 'good';
+  } else if (announcement.type === 'places') {
+    const ids = announcement.places.map(({ id }) => id);
     state.spokenPlaces = [
       ...state.spokenPlaces,
-      { placeId: state.currentPlace.id, spokenAtMs: nowMs },
+      ...ids.map(placeId => ({ placeId, spokenAtMs: nowMs })),
     ];
-    state.stationaryAnnouncementCount += 1;
+    state.pendingPlaceIds = state.pendingPlaceIds.filter(
+      id => !ids.includes(id)
+    );
+    state.omittedCount = 0;
+  } else {
+    state.spokenIntersections = [
+      ...state.spokenIntersections,
+      announcement.intersection,
+    ];
   }
-  state.currentPlace = null;
-  state.lastSpeechEndedAtMs = nowMs;
+}
+
+function handleFix(update: Update, context: AnnouncementContext): void {
+  const { state, nowMs } = update;
+  const { fix } = context;
+  if (nowMs - fix.timestampMs > MAX_FIX_AGE_MS) return;
+  state.gps = recordFixAccuracy(state.gps, fix.accuracyM, nowMs);
+  state.movement = updateMovement(state.movement, fix, nowMs);
+  if (isWeakFix(fix)) return;
+
+  const previousCourse = state.track.course;
+  state.track = updateCourseTrack(state.track, fix);
+  // Suppression expires only on movement, so a place is not repeated to a stationary user.
+  if (state.track.course !== previousCourse) expireSuppressions(update);
+  if ((fix.speedMps ?? 0) > MAX_PEDESTRIAN_SPEED_MPS) {
+    state.pendingPlaceIds = [];
+    state.omittedCount = 0;
+    return;
+  }
+  const announcement = chooseAnnouncement(update, context);
+  if (announcement) startAnnouncement(update, announcement);
+}
+
+function handleTick(update: Update, canReportGps: boolean): void {
+  const { state, nowMs } = update;
+  if (nowMs - state.movement.lastMovedAtMs >= INACTIVITY_TIMEOUT_MS) {
+    const hasSignal = state.gps.quality === 'good';
+    disableExplore(update, hasSignal ? 'inactivity' : 'noSignal');
+    return;
+  }
+  state.gps = checkFixTimeout(state.gps, nowMs);
+  const { quality } = state.gps;
+  const hasChanged = (quality !== 'good') !== state.hasWarnedOfGps;
+  if (hasChanged && canReportGps && !state.announcement)
+    startAnnouncement(update, { type: 'gps', quality });
 }
 
 export function reduceExplore(
@@ -186,6 +161,9 @@ export function reduceExplore(
     nowMs: event.nowMs,
   };
   switch (event.type) {
+    case 'launched':
+      disableExplore(update, 'restart');
+      break;
     case 'enabled':
       enableExplore(update);
       break;
@@ -193,9 +171,7 @@ export function reduceExplore(
       disableExplore(update, event.cause);
       break;
     case 'fixReceived':
-      if (!state.isEnabled) break;
-      trackMovement(update, event.fix);
-      if (canAnnounce(update, event)) announceNextPlace(update, event);
+      if (state.isEnabled) handleFix(update, event);
       break;
     case 'announcementEnded':
       endAnnouncement(update, event.wasSpoken);
@@ -204,8 +180,7 @@ export function reduceExplore(
       update.state.lastSpeechEndedAtMs = event.nowMs;
       break;
     case 'tick':
-      if (event.nowMs - state.movement.lastMovedAtMs >= INACTIVITY_TIMEOUT_MS)
-        disableExplore(update, 'inactivity');
+      if (state.isEnabled) handleTick(update, event.canReportGps);
       break;
   }
   return { state: update.state, effects: update.effects };

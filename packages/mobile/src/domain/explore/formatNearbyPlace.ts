@@ -9,7 +9,7 @@ import { getSpokenPlaceName } from '../transit/stops';
 import type { NearbyPlace } from './nearbyPlaces';
 
 /** GPS error makes the direction of a nearer place arbitrary. */
-const MIN_DIRECTION_DISTANCE_M = 3;
+export const MIN_DIRECTION_DISTANCE_M = 3;
 
 function formatParts(
   place: NearbyPlace,
@@ -20,6 +20,16 @@ function formatParts(
     category: t(`categories.names.${place.category}`),
     direction: formatDirection(place.bearingDeg, headingDeg, t),
   };
+}
+
+function listPositionParts(
+  { distanceM }: NearbyPlace,
+  measuredParts: string[],
+  { t }: FormatContext
+): string[] {
+  return distanceM < MIN_DIRECTION_DISTANCE_M
+    ? [t('explore.rightHere')]
+    : measuredParts;
 }
 
 function containsWords(text: string, words: string): boolean {
@@ -37,8 +47,8 @@ export function formatNearbyPlaceDetails(
   const { category, direction } = formatParts(place, headingDeg, context);
   const distance = formatWrittenDistance(place.distanceM, context);
   // Non-breaking spaces keep each number on the line of its unit.
-  const position = [distance, direction].map(text =>
-    text.replace(' ', '\u00A0')
+  const position = listPositionParts(place, [distance, direction], context).map(
+    text => text.replace(' ', '\u00A0')
   );
   return [category, ...position].join(' · ');
 }
@@ -50,10 +60,8 @@ export function formatSpokenNearbyPlace(
   context: FormatContext
 ): string {
   const { category, direction } = formatParts(place, headingDeg, context);
-  const position =
-    place.distanceM < MIN_DIRECTION_DISTANCE_M
-      ? [context.t('explore.rightHere')]
-      : [formatSpokenDistance(place.distanceM, context), direction];
+  const distance = formatSpokenDistance(place.distanceM, context);
+  const position = listPositionParts(place, [distance, direction], context);
   return [getSpokenPlaceName(place), category, ...position].join(', ');
 }
 
@@ -64,14 +72,16 @@ export function formatPlaceAnnouncement(
   context: FormatContext
 ): string {
   const { category, direction } = formatParts(place, headingDeg, context);
+  const position =
+    context.verbosity === 'brief'
+      ? [direction]
+      : [formatSpokenDistance(place.distanceM, context), direction];
   const parts = [
     getSpokenPlaceName(place),
     place.category !== 'service' &&
       !containsWords(place.name, category) &&
       category,
-    context.verbosity !== 'brief' &&
-      formatSpokenDistance(place.distanceM, context),
-    direction,
+    ...listPositionParts(place, position, context),
   ];
   return `${parts.filter(Boolean).join(', ')}.`;
 }

@@ -43,7 +43,7 @@ function createRouteGeometry({ polyline }: WalkingRoute): RouteGeometry {
 export const getRouteGeometry = memoizeByRoute(createRouteGeometry);
 
 export function getBearingAtOffsetDeg(
-  geometry: RouteGeometry,
+  geometry: MeasuredPath,
   offsetM: number
 ): number {
   return getPlaneBearingDeg(

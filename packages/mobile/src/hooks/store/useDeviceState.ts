@@ -27,10 +27,10 @@ export function useTime(intervalMs: number): EventTime {
 }
 
 /** Returns the compass heading. It changes only while the screen is shown. */
-export function useHeadingDeg(): number | null {
+export function useHeadingDeg(selectHeading = selectHeadingDeg): number | null {
   const isShown = useIsShown();
   return useAppSelector(
-    selectHeadingDeg,
+    selectHeading,
     (previous, next) => !isShown || previous === next
   );
 }

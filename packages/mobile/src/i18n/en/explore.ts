@@ -1,24 +1,103 @@
 import type { CategoryGroup } from '@shoreline/shared';
 
 export const explore = {
-  toggle: { title: 'Announce places', on: 'On, as you walk past', off: 'Off' },
+  toggle: { title: 'Announce as I walk', subtitle: 'Places and intersections' },
   status: {
     on: 'Explore is on.',
     onUntilLocked:
       'Explore is on. Announcements stop while the phone is locked.',
-    onWithoutCategories: 'Explore is on, but no categories are selected.',
+    onWithoutCategories:
+      'Explore is on, for intersections only: no categories are selected.',
     off: 'Explore is off.',
   },
   switchOff: {
     inactivity: 'Explore is off, because you have not moved for an hour.',
+    noSignal:
+      'Explore is off, because GPS has not been able to tell whether you are moving.',
+    restart: 'Explore is off, because Shoreline restarted.',
     signOut: 'Explore is off, because you are signed out.',
     subscription: 'Explore is off. It needs a subscription.',
     location: 'Explore is off. It needs your precise location.',
   },
   warnings: {
-    offline: 'Offline. Explore may miss places until the connection is back.',
+    offline:
+      'Offline. Explore may miss places and intersections until the connection is back.',
     outsideCoverage: 'Explore has no map of this area.',
     failed: 'Explore could not load the places here. It will keep trying.',
+  },
+  gps: {
+    good: 'GPS signal is back. Explore continues.',
+    weak: 'GPS signal is weak. Explore may miss places and intersections.',
+    lost: 'GPS signal lost. Explore cannot announce places or intersections.',
+  },
+  weakSignal: {
+    title: 'Weak GPS signal',
+    message: 'Distances and directions may be off.',
+  },
+  noSignal: {
+    title: 'No GPS signal',
+    message: 'Showing places from where you were {{age}} ago.',
+  },
+  sides: {
+    here: 'right here: {{names}}',
+    ahead: 'ahead: {{names}}',
+    left: 'on your left: {{names}}',
+    right: 'on your right: {{names}}',
+    behind: 'behind you: {{names}}',
+    north: 'to the north: {{names}}',
+    east: 'to the east: {{names}}',
+    south: 'to the south: {{names}}',
+    west: 'to the west: {{names}}',
+  },
+  omitted_one: 'Skipped {{count}} place.',
+  omitted_other: 'Skipped {{count}} places.',
+  streets: {
+    inDistance: '{{names}} in {{distance}}',
+    justAhead: '{{names}} just ahead',
+    current: 'Near the corner of {{names}}',
+    unnamed: 'Unnamed road',
+    lights: 'traffic lights',
+    noLights: 'no lights mapped',
+    shapes: {
+      junction: 'Junction',
+      leftBranch: 'Side street on the left',
+      rightBranch: 'Side street on the right',
+      tJunction: 'T-junction',
+      fork: 'Fork',
+      threeWay: 'Three-way',
+      fourWay: 'Four-way',
+      multiWay: '{{armCount}}-way',
+      roundabout: 'Roundabout',
+    },
+    shapesOnStreet: {
+      junction: 'Junction with {{name}}',
+      leftBranch: 'On the left of {{name}}',
+      rightBranch: 'On the right of {{name}}',
+      tJunction: 'T-junction with {{name}}',
+      fork: 'Fork of {{name}}',
+      threeWay: 'Three-way with {{name}}',
+      fourWay: 'Four-way with {{name}}',
+      multiWay: '{{armCount}}-way with {{name}}',
+      roundabout: 'Roundabout with {{name}}',
+    },
+    crossStreetAhead: 'Cross street ahead: {{approach}}.',
+    crossStreetAfterCorner:
+      'Cross street ahead, after {{names}}: {{approach}}.',
+    beyondCorner: 'After it: {{approach}}',
+    noHeading: 'I cannot tell which way you are facing.',
+    noneAhead: 'I found no intersection in the direction you are facing.',
+    nearest:
+      'The nearest intersection is {{names}}, {{distance}}, {{direction}}.',
+    noneNearby: 'No intersection is mapped near you.',
+    estimate: 'GPS signal is weak, so this is an estimate.',
+    heldCourse: 'That goes by the way you were last walking.',
+    arms: 'From its center: {{arms}}.',
+  },
+  intersection: {
+    title: 'Intersection',
+    hint: 'Lists the direction of each street',
+    armsHeading: 'Streets from its center',
+    note: '12 o’clock is the way you were facing. Traffic lights do not mean that there is a walk signal, and the map can be out of date.',
   },
   lockWarning: 'To hear places while locked, allow location all the time.',
   dial: { north: 'N', east: 'E', south: 'S', west: 'W' },
@@ -57,7 +136,7 @@ export const explore = {
     introduction: 'Choose what Explore lists and announces.',
     noneSelected: {
       title: 'All categories are off',
-      message: 'Explore has nothing to announce.',
+      message: 'Explore announces only intersections and your saved addresses.',
     },
     examples: {
       food: 'Cafés, restaurants, bars',

@@ -78,8 +78,6 @@ export const voice = {
     },
     other: 'I cannot do part of what you asked.',
     question: 'Go on without that?',
-    intersection: 'I cannot describe the layout of an intersection.',
-    locationInstead: 'Hear your address and cross streets instead?',
   },
   examples: {
     heading: 'You can say',
@@ -317,6 +315,7 @@ export const voice = {
     sensitivity: 'Obstacle sensitivity: {{name}}.',
   },
   explore: {
+    groupOff: 'That turns off all of {{name}}: {{examples}} and the like.',
     categories: 'Explore announces {{names}}',
     noCategories:
       'Explore has no categories to announce. Say “announce everything” to turn them all on.',

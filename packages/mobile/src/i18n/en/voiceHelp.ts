@@ -37,7 +37,12 @@ const sections: CommandSection[] = [
       [
         'describe_intersection',
         'Describe this intersection',
-        'Ask about an intersection',
+        'Hear the layout of an intersection',
+      ],
+      [
+        'next_intersection',
+        'What’s the next intersection?',
+        'Hear the next intersection',
       ],
       [
         'other_side',

@@ -7,16 +7,18 @@ import { CATEGORY_ICONS } from '../../components/icons/categoryIcons';
 import { useTheme } from '../../context/ThemeContext';
 import {
   layOutDialMarkers,
-  scaleToDial,
-} from '../../domain/explore/dialMarkers';
-import { ANNOUNCEMENT_RADIUS_M } from '../../domain/explore/exploreMachine';
+  type Dial,
+  type DialOffset,
+} from '../../domain/explore/dialLayout';
 import type { NearbyPlace } from '../../domain/explore/nearbyPlaces';
 import { radii, spacing } from '../../theme/metrics';
 
 const FACE_RADIUS = 78;
 const FACE_SIZE = 2 * FACE_RADIUS;
 const MARKER_SIZE = 28;
-const MARKER_LAYOUT = { radius: 68, markerSize: MARKER_SIZE + 1 };
+const STREET_WIDTH = 14;
+/** More markers would hide the streets. */
+const MAX_MARKER_COUNT = 5;
 
 /** Clockwise from the top. */
 const CLOCK_LABELS = ['12', '3', '6', '9'];
@@ -26,10 +28,20 @@ interface ClockDialProps {
   places: NearbyPlace[];
   /** When null, north is up. */
   headingDeg: number | null;
+  layOutStreets: (dial: Dial) => DialOffset[][];
 }
 
-function DialFace({ places, headingDeg }: ClockDialProps) {
+function formatSubpath(vertices: DialOffset[]): string {
+  return `M${vertices.map(({ right, down }) => `${right.toFixed(1)} ${down.toFixed(1)}`).join('L')}`;
+}
+
+function DialFace({ places, headingDeg, layOutStreets }: ClockDialProps) {
   const { colors } = useTheme();
+  const dial = {
+    upBearingDeg: headingDeg ?? 0,
+    radius: FACE_RADIUS,
+    markerSize: MARKER_SIZE + 1,
+  };
   return (
     <View style={styles.centered}>
       <Svg
@@ -38,12 +50,13 @@ function DialFace({ places, headingDeg }: ClockDialProps) {
         viewBox={`${-FACE_RADIUS} ${-FACE_RADIUS} ${FACE_SIZE} ${FACE_SIZE}`}
       >
         <Circle r={FACE_RADIUS} fill={colors.primaryTint} />
-        <Circle
-          r={scaleToDial(ANNOUNCEMENT_RADIUS_M, MARKER_LAYOUT.radius)}
+        <Path
+          d={layOutStreets(dial).map(formatSubpath).join('')}
           fill="none"
-          stroke={colors.outline}
-          strokeWidth={1.5}
-          strokeDasharray={[4, 4]}
+          stroke={colors.card}
+          strokeWidth={STREET_WIDTH}
+          strokeLinecap="round"
+          strokeLinejoin="round"
         />
         {headingDeg === null ? (
           <Circle r={6} fill={colors.text} />
@@ -51,8 +64,9 @@ function DialFace({ places, headingDeg }: ClockDialProps) {
           <Path d="M0-13 10 10 0 5-10 10Z" fill={colors.text} />
         )}
       </Svg>
-      {layOutDialMarkers(places, headingDeg ?? 0, MARKER_LAYOUT).map(
-        ({ place, right, down }) => (
+      {layOutDialMarkers(places, dial)
+        .slice(0, MAX_MARKER_COUNT)
+        .map(({ place, right, down }) => (
           <View
             key={place.id}
             style={[
@@ -70,13 +84,12 @@ function DialFace({ places, headingDeg }: ClockDialProps) {
               color="onPrimary"
             />
           </View>
-        )
-      )}
+        ))}
     </View>
   );
 }
 
-/** Shows where `places` are around the user. The list has the same information for screen readers. */
+/** Shows the streets and `places` around the user. The rows have the same information for screen readers. */
 export function ClockDial(props: ClockDialProps) {
   const { t } = useTranslation();
   const labels =

@@ -9,36 +9,59 @@ import { RequestNotice } from '../../components/connected/RequestNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useAccessibility } from '../../context/AccessibilityContext';
+import { layOutDialStreets } from '../../domain/explore/dialLayout';
+import { findApproach } from '../../domain/explore/intersections';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
   useHeadingDeg,
   useThrottledFix,
 } from '../../hooks/store/useDeviceState';
-import { selectUnavailableCause } from '../../store/features/explore/selectors';
+import {
+  selectExploreHeadingDeg,
+  selectSignalFault,
+  selectUnavailableCause,
+} from '../../store/features/explore/selectors';
 import { refreshPlaceArea } from '../../store/features/explore/thunks';
 import { CategoryFilter } from './CategoryFilter';
 import { ClockDial } from './ClockDial';
 import { ExploreControls } from './ExploreControls';
 import { NearbyPlaceList } from './NearbyPlaceList';
+import { NextIntersectionRow } from './NextIntersectionRow';
 import { NoPlacesState } from './NoPlacesState';
+import { SignalNotice } from './SignalNotice';
 import { useNearbyPlaces } from './useNearbyPlaces';
 
 function Surroundings({ origin }: { origin: Coordinates }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isLargeText } = useAccessibility();
-  const headingDeg = useHeadingDeg();
-  const { places, groups, hasResults, isFiltered, ...request } =
+  const headingDeg = useHeadingDeg(selectExploreHeadingDeg);
+  const signalFault = useAppSelector(selectSignalFault);
+  const { places, streets, groups, hasResults, isFiltered, ...request } =
     useNearbyPlaces(origin);
-  const hasPlaces = places.length > 0;
+  const hasPlaces = hasResults && places.length > 0;
+  const approach =
+    streets && headingDeg !== null && !signalFault
+      ? findApproach(streets, origin, headingDeg)
+      : null;
 
   return (
     <>
       <ExploreControls>
-        {hasPlaces && !isLargeText && (
-          <ClockDial places={places} headingDeg={headingDeg} />
+        {hasResults && !isLargeText && signalFault !== 'noSignal' && (
+          <ClockDial
+            places={places}
+            headingDeg={headingDeg}
+            layOutStreets={dial =>
+              streets ? layOutDialStreets(streets, origin, dial) : []
+            }
+          />
+        )}
+        {approach && (
+          <NextIntersectionRow approach={approach} headingDeg={headingDeg} />
         )}
       </ExploreControls>
+      {hasResults && signalFault && <SignalNotice fault={signalFault} />}
       {request.errorCode === 'outside_coverage' ? (
         <EmptyState
           icon={MapPinOff}

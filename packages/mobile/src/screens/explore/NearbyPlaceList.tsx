@@ -6,13 +6,18 @@ import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { useAccessibility } from '../../context/AccessibilityContext';
 import { usePlatform } from '../../context/PlatformContext';
-import { NEARBY_RADIUS_M } from '../../domain/explore/nearbyPlaces';
+import {
+  listWithinRadius,
+  NEARBY_RADIUS_M,
+} from '../../domain/explore/nearbyPlaces';
 import { useFormatContext } from '../../hooks/store';
 import { useStableList } from '../../hooks/store/useStableList';
 import { NearbyPlaceRow, type Viewpoint } from './NearbyPlaceRow';
 
 /** A dense block has over 100 places, and each heading change re-renders every row. */
 const PAGE_SIZE = 20;
+/** A removed row loses the screen reader's focus, so GPS jitter at NEARBY_RADIUS_M must not remove one. */
+const MAX_RETAINED_DISTANCE_M = NEARBY_RADIUS_M + 30;
 
 interface NearbyPlaceListProps extends Viewpoint {
   places: Place[];
@@ -20,7 +25,11 @@ interface NearbyPlaceListProps extends Viewpoint {
 
 function PlaceRows({ places, ...viewpoint }: NearbyPlaceListProps) {
   const { t } = useTranslation();
-  const stablePlaces = useStableList(places, place => place.id);
+  const stablePlaces = listWithinRadius(
+    useStableList(places, place => place.id),
+    viewpoint.origin,
+    MAX_RETAINED_DISTANCE_M
+  );
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   return (
     <>

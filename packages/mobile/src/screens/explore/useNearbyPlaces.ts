@@ -8,20 +8,24 @@ import {
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useIsShown } from '../../hooks/store/useDeviceState';
 import { selectIsOnline } from '../../store/core/device/slice';
-import { selectExploreCategories } from '../../store/features/explore/selectors';
+import {
+  selectExploreCategories,
+  selectKnownPlaces,
+} from '../../store/features/explore/selectors';
 import { selectPlaceArea } from '../../store/features/explore/slice';
 import { refreshPlaceArea } from '../../store/features/explore/thunks';
 
-/** Returns the places around `origin`, and keeps their area loaded while the screen is shown. */
+/** Returns the places and streets around `origin`, and keeps their area loaded while the screen is shown. */
 export function useNearbyPlaces(origin: Coordinates) {
   const dispatch = useAppDispatch();
   const isShown = useIsShown();
   const isOnline = useAppSelector(selectIsOnline);
   const groups = useAppSelector(selectExploreCategories);
   const { result: area, errorCode } = useAppSelector(selectPlaceArea);
+  const knownPlaces = useAppSelector(selectKnownPlaces);
   const allPlaces = useMemo(
-    () => listNearbyPlaces(area?.data ?? [], origin),
-    [area, origin]
+    () => listNearbyPlaces(knownPlaces, origin),
+    [knownPlaces, origin]
   );
   const places = useMemo(
     () => filterPlacesByGroups(allPlaces, groups),
@@ -36,6 +40,7 @@ export function useNearbyPlaces(origin: Coordinates) {
     area !== null && (allPlaces.length > 0 || isCoveredByArea(area, origin));
   return {
     places,
+    streets: hasResults ? area.data.streets : undefined,
     groups,
     hasResults,
     isFiltered: places.length < allPlaces.length,

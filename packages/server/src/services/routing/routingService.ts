@@ -8,6 +8,7 @@ import { readStoredStreets } from './graph/streetStore';
 import { buildNetworkInWorker } from './networkWorker';
 import { snapPoint } from './search/snapping';
 import { describeStreetLocation } from './streetLocation';
+import { clipStreetMap } from './streetMap/clipStreetMap';
 import type { RoutingService } from './types';
 
 export function createRoutingService({
@@ -48,6 +49,13 @@ export function createRoutingService({
       const network = await getNetwork(region);
       const point = projectCoordinates(network.graph.projection, coordinates);
       return snapPoint(network, point, {}).length > 0;
+    },
+    async findStreetMap(center, radiusM) {
+      const region = await regions.requireRegion(center);
+      if (!region.hasStreets) return { intersections: [], blocks: [] };
+      const { graph, streetMap } = await getNetwork(region);
+      const point = projectCoordinates(graph.projection, center);
+      return clipStreetMap(streetMap, point, radiusM);
     },
     async findStreetLocation(coordinates) {
       const region = await regions.requireRegion(coordinates);

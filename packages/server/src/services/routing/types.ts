@@ -3,6 +3,7 @@ import type {
   LocationDescription,
   RoutePreferences,
   RouteProfile,
+  StreetMap,
   StreetSide,
   WalkingRoute,
 } from '@shoreline/shared';
@@ -57,4 +58,6 @@ export interface RoutingService {
   hasStreetsAt(coordinates: Coordinates): Promise<boolean>;
   /** Returns the named street or park at `coordinates` and its cross streets. */
   findStreetLocation(coordinates: Coordinates): Promise<StreetLocation>;
+  /** Returns an empty map in a region without streets. */
+  findStreetMap(center: Coordinates, radiusM: number): Promise<StreetMap>;
 }

@@ -15,6 +15,10 @@ import {
 import { createArcs, type Arcs } from './search/arcs';
 import { PathFinder } from './search/PathFinder';
 import { createTransitions, type Transitions } from './search/transitions';
+import {
+  buildStreetMap,
+  type RegionStreetMap,
+} from './streetMap/buildStreetMap';
 
 /** Everything that a process keeps in memory to route within one region. */
 export interface WalkingNetwork extends Blocks {
@@ -27,6 +31,7 @@ export interface WalkingNetwork extends Blocks {
   blockByArc: Uint32Array;
   pathFinder: PathFinder;
   potentials: Potential[];
+  streetMap: RegionStreetMap;
 }
 
 /** Takes seconds for a large region, so the API calls it through networkWorker.ts. */
@@ -61,5 +66,6 @@ export function createWalkingNetwork(graph: StreetGraph): WalkingNetwork {
     stairFreeComponentByEdge: findStairFreeComponents(graph),
     pathFinder,
     potentials,
+    streetMap: buildStreetMap(graph),
   };
 }

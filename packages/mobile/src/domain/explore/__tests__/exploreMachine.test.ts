@@ -1,15 +1,12 @@
-import type { Place } from '@shoreline/shared';
+import type { Place, StreetMap } from '@shoreline/shared';
 import { describe, expect, it } from 'vitest';
 import { getCoordinates } from '../../guidance/__tests__/routeFixtures';
 import type { LocationFix } from '../../location/types';
 import type { WithoutTimestamp } from '../../transition';
-import {
-  INITIAL_EXPLORE_STATE,
-  reduceExplore,
-  type ExploreEffect,
-  type ExploreEvent,
-} from '../exploreMachine';
-import { createPlace } from './fixtures';
+import { INITIAL_EXPLORE_STATE, reduceExplore } from '../exploreMachine';
+import { formatAnnouncement } from '../formatAnnouncement';
+import type { ExploreEffect, ExploreEvent } from '../types';
+import { createPlace, createStreetMap, FORMAT } from './fixtures';
 
 const SPEECH_DURATION_SEC = 3;
 const CAFE = createPlace('Café', [5, 20]);
@@ -17,16 +14,17 @@ const CAFE = createPlace('Café', [5, 20]);
 interface Conditions extends Partial<LocationFix> {
   isMuted?: boolean;
   wasSpoken?: boolean;
+  hasSignal?: boolean;
 }
 
 /** Simulates a user on a north-south street with Explore on. */
-function createWalk(places: Place[]) {
+function createWalk(places: Place[], streets?: StreetMap) {
   let state = INITIAL_EXPLORE_STATE;
   let nowSec = 0;
   let northM = 0;
   const effects: (ExploreEffect & { atSec: number })[] = [];
   const getAnnouncements = () =>
-    effects.filter(effect => effect.type === 'announcePlace');
+    effects.filter(effect => effect.type === 'announce');
 
   function sendEvent(event: WithoutTimestamp<ExploreEvent>): void {
     const transition = reduceExplore(state, { ...event, nowMs: nowSec * 1000 });
@@ -39,7 +37,12 @@ function createWalk(places: Place[]) {
   function advanceSeconds(
     durationSec: number,
     velocityMps: number,
-    { isMuted = false, wasSpoken = true, ...fixFields }: Conditions = {}
+    {
+      isMuted = false,
+      wasSpoken = true,
+      hasSignal = true,
+      ...fixFields
+    }: Conditions = {}
   ): void {
     const directionDeg = velocityMps > 0 ? 0 : 180;
     const courseDeg = velocityMps === 0 ? null : directionDeg;
@@ -60,12 +63,14 @@ function createWalk(places: Place[]) {
         timestampMs: nowSec * 1000,
         ...fixFields,
       };
-      sendEvent({ type: 'tick' });
+      sendEvent({ type: 'tick', canReportGps: true });
+      if (!hasSignal) continue;
       sendEvent({
         type: 'fixReceived',
         fix,
-        headingDeg: courseDeg,
+        headingDeg: fix.courseDeg,
         places,
+        streets,
         isMuted,
         verbosity: 'normal',
       });
@@ -76,12 +81,18 @@ function createWalk(places: Place[]) {
   return {
     sendEvent,
     getAnnouncements,
-    getNames: () => getAnnouncements().map(({ place }) => place.name),
+    getNames: () =>
+      getAnnouncements().flatMap(({ announcement }) =>
+        announcement.type === 'places'
+          ? announcement.places.map(({ name }) => name)
+          : []
+      ),
+    getSpeech: () =>
+      getAnnouncements().map(({ announcement }) =>
+        formatAnnouncement(announcement, FORMAT)
+      ),
     getSwitchOffs: () =>
       effects.filter(({ type }) => type === 'announceSwitchOff'),
-    setClockBack(durationSec: number): void {
-      nowSec -= durationSec;
-    },
     walkNorth: (distanceM: number, conditions?: Conditions) =>
       advanceSeconds(distanceM, 1, conditions),
     walkSouth: (distanceM: number) => advanceSeconds(distanceM, -1),
@@ -100,42 +111,39 @@ describe('announcements', () => {
     walk.walkNorth(100);
 
     expect(walk.getAnnouncements()).toMatchObject([
-      { place: { name: 'Near' }, atSec: 21 },
+      { announcement: { places: [{ name: 'Near' }] }, atSec: 21 },
     ]);
   });
 
-  it('waits 5 s between two announcements', () => {
-    const walk = createWalk([
-      CAFE,
-      createPlace('Second', [5, 22]),
-      createPlace('Third', [5, 24]),
-    ]);
+  it('waits 3 s between two announcements', () => {
+    const walk = createWalk([CAFE, createPlace('Second', [5, 22])]);
 
     walk.walkNorth(30);
 
-    expect(walk.getAnnouncements().map(({ atSec }) => atSec)).toEqual([
-      1, 9, 17,
-    ]);
+    expect(walk.getAnnouncements().map(({ atSec }) => atSec)).toEqual([1, 7]);
   });
 
-  it('waits 5 s after other speech', () => {
+  it('waits 3 s after other speech', () => {
     const walk = createWalk([CAFE]);
 
     walk.sendEvent({ type: 'otherSpeechEnded' });
     walk.walkNorth(10);
 
-    expect(walk.getAnnouncements()).toMatchObject([{ atSec: 5 }]);
+    expect(walk.getAnnouncements()).toMatchObject([{ atSec: 3 }]);
   });
 
-  it('prefers a place ahead to a nearer one at the side, and drops the one that is then passed', () => {
+  it('groups three or more places by side', () => {
     const walk = createWalk([
-      createPlace('Beside', [12, 2]),
-      createPlace('Ahead', [2, 18]),
+      createPlace('Books', [-15, 15]),
+      createPlace('Deli', [6, 10]),
+      CAFE,
     ]);
 
-    walk.walkNorth(40);
+    walk.walkNorth(10);
 
-    expect(walk.getNames()).toEqual(['Ahead']);
+    expect(walk.getSpeech()).toEqual([
+      'On your right: Deli and Café; on your left: Books.',
+    ]);
   });
 
   it('ranks a stop before a nearer café, and an office after it', () => {
@@ -150,32 +158,40 @@ describe('announcements', () => {
     expect(walk.getNames()).toEqual(['Stop', 'Café', 'Office']);
   });
 
-  it('does not announce a passed place when the walker stops', () => {
-    const walk = createWalk([CAFE]);
-    walk.walkNorth(30, { isMuted: true });
+  it('counts the places that went out of range unspoken', () => {
+    const walk = createWalk([CAFE, createPlace('Deli', [6, 10])]);
+    walk.walkNorth(70, { isMuted: true });
 
-    walk.waitSeconds(60);
+    walk.walkNorth(30);
 
-    expect(walk.getNames()).toEqual([]);
+    expect(walk.getSpeech()).toEqual(['Skipped 2 places.']);
   });
 
-  it('does not announce a passed place when a displacement is confirmed after the stop', () => {
-    const walk = createWalk([CAFE]);
-    walk.walkNorth(40, { isMuted: true });
+  it.each([
+    [60, "Café, 10 meters, 5 o'clock."],
+    [360, 'Café, 10 meters, southeast.'],
+  ])(
+    '%i s after a stop with no compass, says "%s" of a passed place',
+    (stopSec, expectedText) => {
+      const walk = createWalk([CAFE]);
+      walk.walkNorth(30, { isMuted: true });
+      walk.waitSeconds(stopSec, { isMuted: true });
 
-    walk.waitSeconds(60);
+      walk.waitSeconds(10);
 
-    expect(walk.getNames()).toEqual([]);
-  });
+      expect(walk.getSpeech()).toEqual([expectedText]);
+    }
+  );
 
-  it('announces at most two places while the user stands still', () => {
-    const walk = createWalk(
-      [10, 12, 14, 16].map(northM => createPlace(`Shop ${northM}`, [5, northM]))
+  it('names every place in range of a stationary user', () => {
+    const places = Array.from({ length: 12 }, (_, index) =>
+      createPlace(`Shop ${index}`, [5, 4 * index - 24])
     );
+    const walk = createWalk(places);
 
-    walk.waitSeconds(120);
+    walk.waitSeconds(60);
 
-    expect(walk.getNames()).toEqual(['Shop 10', 'Shop 12']);
+    expect(walk.getNames()).toHaveLength(places.length);
   });
 
   it('does not repeat a place while the user is stationary', () => {
@@ -197,6 +213,71 @@ describe('announcements', () => {
     walk.walkNorth(40, conditions);
 
     expect(walk.getNames()).toEqual([]);
+  });
+});
+
+describe('intersections', () => {
+  const MILL_LANE_TEXT =
+    'Mill Lane in 25 meters. Four-way with Alder Street, traffic lights.';
+
+  it.each<Conditions>([{}, { speedMps: null, courseDeg: null }])(
+    'announces the one ahead once, with fix fields %j',
+    conditions => {
+      const walk = createWalk([], createStreetMap());
+
+      walk.walkNorth(150, conditions);
+
+      expect(walk.getSpeech()).toEqual([MILL_LANE_TEXT]);
+    }
+  );
+
+  it('announces it again on the way back', () => {
+    const walk = createWalk([], createStreetMap());
+    walk.walkNorth(168);
+
+    walk.walkSouth(60);
+
+    expect(walk.getSpeech()).toEqual([MILL_LANE_TEXT, MILL_LANE_TEXT]);
+  });
+
+  it('keeps a place for the far side, also during a wait at the curb', () => {
+    const walk = createWalk([createPlace('Deli', [5, 120])], createStreetMap());
+
+    walk.walkNorth(95);
+    walk.waitSeconds(120);
+    walk.walkNorth(15);
+    expect(walk.getNames()).toEqual([]);
+
+    walk.walkNorth(10);
+    expect(walk.getNames()).toEqual(['Deli']);
+  });
+});
+
+describe('GPS signal', () => {
+  it.each<[Conditions, string]>([
+    [{ accuracyM: 60 }, 'GPS signal is weak.'],
+    [{ hasSignal: false }, 'GPS signal lost.'],
+  ])(
+    'with %j, says "%s" once and then reports the recovery',
+    (conditions, expectedText) => {
+      const walk = createWalk([]);
+
+      walk.walkNorth(120, conditions);
+      walk.walkNorth(20);
+
+      expect(walk.getSpeech()).toEqual([
+        expect.stringContaining(expectedText),
+        'GPS signal is back. Explore continues.',
+      ]);
+    }
+  );
+
+  it('is the cause of the switch-off after an hour without a fix', () => {
+    const walk = createWalk([]);
+
+    walk.walkNorth(3600, { hasSignal: false });
+
+    expect(walk.getSwitchOffs()).toMatchObject([{ cause: 'noSignal' }]);
   });
 });
 

@@ -1,4 +1,11 @@
-import type { PlaceCategory, PlaceResult } from '@shoreline/shared';
+import {
+  encodePolyline,
+  type FormatContext,
+  type PlaceCategory,
+  type PlaceResult,
+  type StreetMap,
+} from '@shoreline/shared';
+import { createAppTranslator } from '../../../i18n';
 import {
   getCoordinates,
   type Position,
@@ -21,4 +28,32 @@ export function createPlace(
     address: '',
     distanceM: Math.round(Math.hypot(...position)),
   };
+}
+
+export const FORMAT: FormatContext = {
+  t: createAppTranslator().t,
+  units: 'metric',
+  verbosity: 'normal',
+};
+
+/** Alder Street runs north, 6 m west of ORIGIN. Mill Lane crosses it after 100 m, and Quay Road after 200 m. */
+export function createStreetMap(): StreetMap {
+  const intersections = ['Mill Lane', 'Quay Road'].map((name, index) => ({
+    ...getCoordinates([-6, 100 * (index + 1)]),
+    radiusM: 4,
+    arms: [0, 90, 180, 270].map(bearingDeg => ({
+      name: bearingDeg % 180 === 0 ? 'Alder Street' : name,
+      bearingDeg,
+    })),
+    isRoundabout: false,
+    hasTrafficLights: index === 0,
+  }));
+  const blocks = intersections.map((end, index) => ({
+    name: 'Alder Street',
+    polyline: encodePolyline([getCoordinates([-6, 100 * index]), end]),
+    widthM: 8,
+    start: index === 0 ? null : { intersectionIndex: 0, armIndex: 0 },
+    end: { intersectionIndex: index, armIndex: 2 },
+  }));
+  return { intersections, blocks };
 }

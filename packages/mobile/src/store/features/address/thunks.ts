@@ -1,5 +1,6 @@
 import { toCoordinates, type Coordinates } from '@shoreline/shared';
 import type { TFunction } from 'i18next';
+import { formatCrossStreetAhead } from '../../../domain/explore/intersectionAnswers';
 import {
   GUIDANCE_KEY_PREFIX,
   isAlertInProgress,
@@ -9,7 +10,6 @@ import { formatSurroundings } from '../../../domain/location/formatSurroundings'
 import { joinSentences } from '../../../domain/speech/speechText';
 import { fetchLocationDescription } from '../../../services/places';
 import type { RequestErrorCode } from '../../../services/RequestError';
-import { selectHeadingDeg } from '../../core/device/slice';
 import { waitForCurrentFix } from '../../core/device/thunks';
 import { waitForState } from '../../core/observeState';
 import { selectIsPermissionGranted } from '../../core/permissions/slice';
@@ -18,6 +18,11 @@ import { selectFormatContext } from '../../core/settings/slice';
 import { selectSpeechQueue } from '../../core/speech/slice';
 import { speakText } from '../../core/speech/thunks';
 import type { AppThunk, RootState } from '../../types';
+import {
+  formatHeldCourseNotice,
+  selectExploreHeadingDeg,
+} from '../explore/selectors';
+import { loadStreetMap } from '../explore/thunks';
 import { selectGuidance } from '../guidance/slice';
 import { addressSlice } from './slice';
 
@@ -51,13 +56,16 @@ function formatRouteStreet(state: RootState, t: TFunction): string | null {
   return name && t('address.onRoute', { name });
 }
 
-/** Resolves to the answer to "Where am I": the address, the cross streets and the heading. */
+/** Resolves to the answer to "Where am I": the address, the heading, and the cross streets with the one ahead. */
 export function describeCurrentLocation(): AppThunk<Promise<string>> {
   return async (dispatch, getState, { t }) => {
     const fix = await dispatch(waitForCurrentFix());
     if (!fix) return formatMissingFix(getState(), t);
 
-    const { data, errorCode } = await dispatch(loadAddress(fix));
+    const [{ data, errorCode }, { data: streets }] = await Promise.all([
+      dispatch(loadAddress(fix)),
+      dispatch(loadStreetMap(fix)),
+    ]);
     // The heading is read after any prompt in progress, during which the user may turn.
     await dispatch(
       waitForState(state => !isAlertInProgress(selectSpeechQueue(state)))
@@ -68,12 +76,14 @@ export function describeCurrentLocation(): AppThunk<Promise<string>> {
           formatAddressError(errorCode, t),
           formatRouteStreet(getState(), t),
         ]);
-    const surroundings = formatSurroundings(
-      data?.crossStreets ?? [],
-      selectHeadingDeg(getState()),
-      selectFormatContext(getState(), t)
-    );
-    return surroundings ? `${addressText} ${surroundings}.` : addressText;
+    const format = selectFormatContext(getState(), t);
+    const headingDeg = selectExploreHeadingDeg(getState());
+    return joinSentences([
+      addressText,
+      formatSurroundings(data?.crossStreets ?? [], headingDeg, format),
+      streets && formatCrossStreetAhead({ streets, fix, headingDeg }, format),
+      formatHeldCourseNotice(getState(), t),
+    ]);
   };
 }
 

@@ -1,25 +1,71 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
-import type { SwitchOffCause } from '../../../domain/explore/exploreMachine';
-import { filterPlacesByGroups } from '../../../domain/explore/nearbyPlaces';
+import { isWeakFix } from '../../../domain/explore/exploreMachine';
+import {
+  filterPlacesByGroups,
+  mergeSavedPlaces,
+} from '../../../domain/explore/nearbyPlaces';
+import type { SwitchOffCause } from '../../../domain/explore/types';
+import { getCourseDeg } from '../../../domain/location/course';
+import { toDestination } from '../../../domain/savedPlaces/destinations';
+import {
+  selectCurrentFix,
+  selectHeadingDeg,
+  selectNowMs,
+} from '../../core/device/slice';
 import { selectIsPermissionGranted } from '../../core/permissions/slice';
 import { selectIsSignedIn } from '../../core/session/slice';
 import { selectAccountSettings } from '../../core/settings/slice';
 import type { RootState } from '../../types';
+import { selectSavedPlaces } from '../savedPlaces/slice';
 import { selectIsEntitled, selectSubscription } from '../subscription/slice';
-import { selectIsExploreEnabled, selectPlaceArea } from './slice';
+import {
+  selectExplore,
+  selectIsExploreEnabled,
+  selectPlaceArea,
+} from './slice';
 
 export const selectExploreCategories = (state: RootState) =>
   selectAccountSettings(state).exploreCategories;
 
-/** The prefetched places in the selected categories. */
-export const selectFilteredPlaces = createSelector(
-  [
-    (state: RootState) => selectPlaceArea(state).result,
-    selectExploreCategories,
-  ],
-  (area, groups) => filterPlacesByGroups(area?.data ?? [], groups)
+/** The prefetched places and the saved places, which have the user's labels as names. */
+export const selectKnownPlaces = createSelector(
+  [(state: RootState) => selectPlaceArea(state).result, selectSavedPlaces],
+  (area, savedPlaces) =>
+    mergeSavedPlaces(area?.data.places ?? [], savedPlaces.map(toDestination))
 );
+
+export const selectFilteredPlaces = createSelector(
+  [selectKnownPlaces, selectExploreCategories],
+  filterPlacesByGroups
+);
+
+export const selectStreetMap = (state: RootState) =>
+  selectPlaceArea(state).result?.data.streets;
+
+/** The measured heading, or else the course that Explore holds. */
+export function selectExploreHeadingDeg(state: RootState): number | null {
+  return (
+    selectHeadingDeg(state) ??
+    getCourseDeg(selectExplore(state).track, selectNowMs(state))
+  );
+}
+
+/** Marks an answer whose directions would be wrong if the user had turned since the last steps. */
+export function formatHeldCourseNotice(
+  state: RootState,
+  t: TFunction
+): string | null {
+  return selectHeadingDeg(state) === selectExploreHeadingDeg(state)
+    ? null
+    : t('explore.streets.heldCourse');
+}
+
+export function selectSignalFault(state: RootState) {
+  const fix = selectCurrentFix(state);
+  if (!fix) return 'noSignal';
+  return isWeakFix(fix) ? 'weakSignal' : null;
+}
 
 /** The condition that disables Explore. Null when there is none, or while the subscription status is unknown. */
 export function selectUnavailableCause(

@@ -1,39 +1,37 @@
 // Runs the Explore machine and executes its effects.
 
-import {
-  reduceExplore,
-  type ExploreEffect,
-} from '../../../domain/explore/exploreMachine';
-import { formatPlaceAnnouncement } from '../../../domain/explore/formatNearbyPlace';
+import { reduceExplore } from '../../../domain/explore/exploreMachine';
+import { formatAnnouncement } from '../../../domain/explore/formatAnnouncement';
+import type { ExploreEffect } from '../../../domain/explore/types';
 import { createEventSender } from '../../core/machineRunner';
 import { selectFormatContext } from '../../core/settings/slice';
 import { cancelSpeech, speakText } from '../../core/speech/thunks';
 import type { AppThunk } from '../../types';
-import { exploreChanged, placeAnnounced, selectExplore } from './slice';
+import { exploreChanged, placesAnnounced, selectExplore } from './slice';
 
-export const PLACE_SPEECH_KEY = 'explore.place';
+export const EXPLORE_SPEECH_KEY = 'explore.announcement';
 
 function executeExploreEffect(effect: ExploreEffect): AppThunk {
   return (dispatch, getState, { t }) => {
     switch (effect.type) {
-      case 'announcePlace':
+      case 'announce':
         dispatch(
           speakText({
-            text: formatPlaceAnnouncement(
-              effect.place,
-              effect.headingDeg,
+            text: formatAnnouncement(
+              effect.announcement,
               selectFormatContext(getState(), t)
             ),
             priority: 'explore',
-            key: PLACE_SPEECH_KEY,
+            key: EXPLORE_SPEECH_KEY,
             // A direction is valid only now, so an interrupted announcement is never queued again.
             ttlMs: 0,
           })
         );
-        dispatch(placeAnnounced(effect.place));
+        if (effect.announcement.type === 'places')
+          dispatch(placesAnnounced(effect.announcement.places));
         break;
       case 'cancelAnnouncement':
-        dispatch(cancelSpeech(PLACE_SPEECH_KEY));
+        dispatch(cancelSpeech(EXPLORE_SPEECH_KEY));
         break;
       case 'announceSwitchOff':
         dispatch(

@@ -3,6 +3,7 @@ import {
   toCoordinates,
   type CategoryGroup,
   type Coordinates,
+  type StreetMap,
 } from '@shoreline/shared';
 import {
   AREA_RADIUS_M,
@@ -10,15 +11,21 @@ import {
   listNearbyPlaces,
   needsNewArea,
   type NearbyPlace,
+  type PlaceArea,
 } from '../../../domain/explore/nearbyPlaces';
 import { fetchNearbyPlaces } from '../../../services/places';
+import type { RequestErrorCode } from '../../../services/RequestError';
 import { loadAtCurrentFix } from '../../core/device/thunks';
 import { waitForState } from '../../core/observeState';
-import { loadRemoteResult } from '../../core/remoteResult';
+import { loadRemoteResult, type RequestOutcome } from '../../core/remoteResult';
 import { accountSettingsChanged } from '../../core/settings/slice';
 import type { AppThunk } from '../../types';
 import { runWhenEntitled } from '../subscription/runWhenEntitled';
-import { selectExploreCategories, selectUnavailableCause } from './selectors';
+import {
+  selectExploreCategories,
+  selectKnownPlaces,
+  selectUnavailableCause,
+} from './selectors';
 import { sendExploreEvent } from './sendExploreEvent';
 import { placeAreaSlice, selectPlaceArea } from './slice';
 
@@ -65,17 +72,43 @@ export function refreshPlaceArea(origin: Coordinates): AppThunk {
   };
 }
 
-/** Resolves to the places of every category around the user, nearest first. Offline, it uses the stored area. */
-export function loadNearbyPlaces() {
-  return loadAtCurrentFix<NearbyPlace[]>(fix => async dispatch => {
-    dispatch(refreshPlaceArea(fix));
+/** Waits until the stored area covers `origin`. `area` is null when it does not, and cannot be loaded. */
+function loadPlaceArea(
+  origin: Coordinates
+): AppThunk<Promise<{ area: PlaceArea | null; errorCode: RequestErrorCode }>> {
+  return async dispatch => {
+    dispatch(refreshPlaceArea(origin));
     const { result, errorCode } = selectPlaceArea(
       await dispatch(
         waitForState(state => selectPlaceArea(state).requestId === null)
       )
     );
-    const isCovered = result !== null && isCoveredByArea(result, fix);
-    if (errorCode !== null && !isCovered) return { data: null, errorCode };
-    return { data: listNearbyPlaces(result?.data ?? [], fix), errorCode: null };
+    const isUsable =
+      errorCode === null || (result && isCoveredByArea(result, origin));
+    return {
+      area: isUsable ? result : null,
+      errorCode: errorCode ?? 'internal_error',
+    };
+  };
+}
+
+/** Resolves to the places of every category around the user, nearest first. Offline, it uses the stored area. */
+export function loadNearbyPlaces() {
+  return loadAtCurrentFix<NearbyPlace[]>(fix => async (dispatch, getState) => {
+    const { area, errorCode } = await dispatch(loadPlaceArea(fix));
+    if (!area) return { data: null, errorCode };
+    const data = listNearbyPlaces(selectKnownPlaces(getState()), fix);
+    return { data, errorCode: null };
   });
+}
+
+/** Resolves to the streets around `origin`. Offline, it uses the stored area. */
+export function loadStreetMap(
+  origin: Coordinates
+): AppThunk<Promise<RequestOutcome<StreetMap>>> {
+  return async dispatch => {
+    const { area, errorCode } = await dispatch(loadPlaceArea(origin));
+    const data = area?.data.streets;
+    return data ? { data, errorCode: null } : { data: null, errorCode };
+  };
 }

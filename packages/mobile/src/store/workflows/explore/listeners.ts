@@ -10,16 +10,21 @@ import { selectIsScreenReaderAvailable } from '../../core/speech/channels';
 import { utteranceEnded } from '../../core/speech/slice';
 import {
   selectFilteredPlaces,
+  selectStreetMap,
   selectUnavailableCause,
 } from '../../features/explore/selectors';
 import {
-  PLACE_SPEECH_KEY,
+  EXPLORE_SPEECH_KEY,
   sendExploreEvent,
 } from '../../features/explore/sendExploreEvent';
 import { selectIsExploreEnabled } from '../../features/explore/slice';
 import type { ListenerContext, RootState } from '../../types';
 import { prefetchPlaces, warnOfMissingPlaces } from './prefetch';
-import { selectIsExploreMuted } from './selectors';
+import {
+  selectIsExploreMuted,
+  selectIsFollowingJourney,
+  selectIsOnRideLeg,
+} from './selectors';
 
 /** An announcement is cancelled only when the user dismisses it. A failed one goes to the screen reader. */
 function wasSpoken(outcome: SpeechOutcome, state: RootState): boolean {
@@ -40,7 +45,10 @@ export function startExploreListeners(context: ListenerContext): void {
           type: 'fixReceived',
           fix,
           headingDeg: selectHeadingDeg(state),
-          places: selectFilteredPlaces(state),
+          places: selectIsOnRideLeg(state) ? [] : selectFilteredPlaces(state),
+          streets: selectIsFollowingJourney(state)
+            ? undefined
+            : selectStreetMap(state),
           isMuted: selectIsExploreMuted(state),
           verbosity: selectAccountSettings(state).verbosity,
         })
@@ -50,14 +58,17 @@ export function startExploreListeners(context: ListenerContext): void {
   startListening({
     actionCreator: tickReceived,
     effect: () => {
-      if (selectIsExploreEnabled(getState()))
-        dispatch(sendExploreEvent({ type: 'tick' }));
+      const state = getState();
+      if (!selectIsExploreEnabled(state)) return;
+      const canReportGps =
+        !selectIsFollowingJourney(state) && !selectIsExploreMuted(state);
+      dispatch(sendExploreEvent({ type: 'tick', canReportGps }));
     },
   });
   startListening({
     actionCreator: utteranceEnded,
     effect: ({ payload: { utterance, outcome } }) => {
-      if (utterance.key === PLACE_SPEECH_KEY)
+      if (utterance.key === EXPLORE_SPEECH_KEY)
         dispatch(
           sendExploreEvent({
             type: 'announcementEnded',
@@ -71,6 +82,7 @@ export function startExploreListeners(context: ListenerContext): void {
   watchState(context, selectUnavailableCause, cause => {
     if (cause) dispatch(sendExploreEvent({ type: 'disabled', cause }));
   });
+  dispatch(sendExploreEvent({ type: 'launched' }));
   prefetchPlaces(context);
   warnOfMissingPlaces(context);
 }

@@ -61,7 +61,7 @@ export function warnOfMissingPlaces({
       }
       if (hasWarned || requestId !== null || selectIsExploreMuted(state))
         return;
-      if (result && isCoveredByArea(result, fix)) return;
+      if (result?.data.streets && isCoveredByArea(result, fix)) return;
       hasWarned = true;
       dispatch(
         speakText({

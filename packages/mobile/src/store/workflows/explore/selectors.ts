@@ -20,6 +20,13 @@ export function selectIsOnRideLeg(state: RootState): boolean {
   );
 }
 
+/** True while guidance or a ride announces the crossings and the state of the GPS signal. */
+export function selectIsFollowingJourney(state: RootState): boolean {
+  return (
+    selectIsJourneyActive(state) && selectGuidance(state)?.status !== 'paused'
+  );
+}
+
 export function selectIsExploreMuted(state: RootState): boolean {
   const guidance = selectIsJourneyActive(state) ? selectGuidance(state) : null;
   return (

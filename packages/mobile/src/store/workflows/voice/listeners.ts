@@ -1,9 +1,10 @@
+import { createChoice } from '../../../domain/voice/menuItems';
 import { tickReceived } from '../../core/device/slice';
 import { watchState } from '../../core/observeState';
 import { userDataCleared } from '../../core/persistence';
 import { utteranceStarted } from '../../core/speech/slice';
 import { caneButtonPressed } from '../../features/cane/slice';
-import { placeAnnounced } from '../../features/explore/slice';
+import { placesAnnounced } from '../../features/explore/slice';
 import {
   journeyArrived,
   journeyStarted,
@@ -13,6 +14,7 @@ import { selectActiveRide } from '../../features/ride/slice';
 import { destinationChosen } from '../../features/routeOptions/slice';
 import type { ListenerContext } from '../../types';
 import { selectRootFlow } from '../account/selectRootFlow';
+import { createRouteRequest } from './handlers/placeAnswers';
 import { sendVoiceEvent } from './sendVoiceEvent';
 import {
   announcementStarted,
@@ -42,9 +44,20 @@ function trackReferences(context: ListenerContext): void {
     },
   });
   startListening({
-    actionCreator: placeAnnounced,
-    effect: ({ payload: place }) =>
-      dispatch(updateDialogue({ place, answer: null })),
+    actionCreator: placesAnnounced,
+    effect: ({ payload: places }) => {
+      if (places.length === 0) return;
+      const choices = places.map(place =>
+        createChoice(place.name, createRouteRequest(place))
+      );
+      dispatch(
+        updateDialogue(
+          places.length === 1
+            ? { place: places[0], answer: null }
+            : { answer: { text: '', choices, isPlaceList: true } }
+        )
+      );
+    },
   });
   startListening({
     actionCreator: destinationChosen,

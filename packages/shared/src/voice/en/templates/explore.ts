@@ -27,7 +27,9 @@ export const explore: Grammar = {
     set_explore: [
       '{switch} <explore> | [<set>] <explore> {switchState}',
       [
-        'explore [mode] | announce [nearby] places [as I (walk|pass)]',
+        `explore [mode] | announce [nearby] places [as I (walk|pass)]
+          | announce [intersections|places and intersections] as I walk
+          | announce intersections`,
         { value: 'on' },
       ],
     ],

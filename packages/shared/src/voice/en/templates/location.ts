@@ -15,9 +15,23 @@ export const location: Grammar = {
           (intersection|junction)`,
       `what's (the|this) (intersection|junction) like
         | what (kind|type|sort) of (intersection|junction) is this`,
+      `(are there|does (the|this) [next] <intersection> have) [any] [traffic]
+          (lights|signals) [here|ahead|at (the|this) [next] <intersection>]`,
+    ],
+    next_intersection: [
+      `[<ask>|(where|when) is|how far [away] [is it] (is|to|until)] [<the>]
+          ((next|upcoming) (<intersection>|street|road) [ahead]
+            |<intersection> <ahead>)`,
+      `[<tell>] (what|which) (<intersection>|street|road)
+          ([is|comes] (next|<ahead>)
+            |(am I|are we|I'm) (approaching|coming [up] (to|on)
+              |(heading|walking) (to|toward|towards)|about to cross))`,
     ],
   },
   phrases: {
+    intersection:
+      'intersection | junction | cross street | crossroads | corner',
+    ahead: '[up] ahead [of (me|us)] | coming [up] [next] | in front of (me|us)',
     locationCue: `(where|whereabouts)
         [on earth|in the world|the (heck|hell)|precisely|is it that
         |do you think] (am I|are we|<iAm>)

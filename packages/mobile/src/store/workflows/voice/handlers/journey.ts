@@ -263,14 +263,5 @@ export const journeyHandlers = {
     }),
   },
   describe_entrance: { handle: describeEntrance },
-  describe_intersection: {
-    handle: (_request, { t }) => ({
-      text: t('voice.unsupported.intersection'),
-      question: {
-        text: t('voice.unsupported.locationInstead'),
-        confirmation: { intent: 'where_am_i', slots: {} },
-      },
-    }),
-  },
   where_am_i: { handle: describeLocation },
 } satisfies IntentHandlers;

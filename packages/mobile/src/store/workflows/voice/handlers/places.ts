@@ -51,7 +51,7 @@ async function describeSurroundings(
       turn,
       fetchNearbyPlaces(turn.http, origin, MAX_NEARBY_RADIUS_M)
     )
-  ).filter(({ name }) => name !== center?.name);
+  ).places.filter(({ name }) => name !== center?.name);
   return places.length > 0
     ? describePlaces(places, turn, center)
     : { text: turn.t('voice.places.noneNearby') };
