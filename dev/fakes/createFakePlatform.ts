@@ -45,6 +45,7 @@ function createLoggingFakes(log: OutputLog) {
   const screenReaderState = createObservableValue(false);
   const alert = createObservableValue<NotificationContent | null>(null);
   const voiceShortcuts = createEmitter();
+  const geoLinks = createEmitter<string>();
   return {
     crashReporter: {
       reportError: (error: unknown) =>
@@ -52,9 +53,11 @@ function createLoggingFakes(log: OutputLog) {
     },
     links: {
       onVoiceShortcut: voiceShortcuts.subscribe,
+      onGeoLink: geoLinks.subscribe,
       openUrl: async (url: string) => log.addEntry('link', url),
       shareText: async (text: string) => log.addEntry('share', text),
       emitVoiceShortcut: voiceShortcuts.emit,
+      emitGeoLink: geoLinks.emit,
     },
     notifications: {
       async showAlert(content: NotificationContent) {

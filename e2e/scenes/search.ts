@@ -20,8 +20,8 @@ export const scenes: Scene[] = [
     reachState: app => searchFor(app, 'pharmacy'),
   },
   {
-    name: 'intro',
-    expectedText: 'Find a place',
+    name: 'categories',
+    expectedText: 'Find nearby',
     reachState: app => app.pressButton('Where to?'),
   },
   {
@@ -39,6 +39,38 @@ export const scenes: Scene[] = [
       await saveRiversideChemist(app);
       await searchFor(app, 'chemist');
     },
+  },
+  {
+    name: 'open-now',
+    expectedText: 'Closed places are left out',
+    reachState: app => searchFor(app, 'pharmacy open now'),
+  },
+  {
+    name: 'all-closed',
+    expectedText: 'All closed now',
+    reachState: app => searchFor(app, 'Harbor Books open now'),
+  },
+  {
+    name: 'geo-link',
+    expectedText: /Near \d+ Alder Street/,
+    reachState: app =>
+      app.runInPage(({ platform }) => {
+        const { lat, lon } = platform.location.getPosition();
+        platform.links.emitGeoLink(
+          `geo:0,0?q=${lat + 0.0001},${lon}(Meeting point)`
+        );
+      }),
+  },
+  {
+    name: 'map-center',
+    expectedText: 'No map at this location',
+    reachState: app =>
+      searchFor(app, 'https://www.google.com/maps/@10.5,20.5,15z'),
+  },
+  {
+    name: 'short-link',
+    expectedText: 'read a short link',
+    reachState: app => searchFor(app, 'https://maps.app.goo.gl/AbC123'),
   },
   {
     name: 'house-number',

@@ -26,6 +26,7 @@ import { RouteStepsScreen } from '../screens/navigate/RouteStepsScreen';
 import { RouteTimeScreen } from '../screens/navigate/RouteTimeScreen';
 import { SearchScreen } from '../screens/navigate/SearchScreen';
 import { PermissionsScreen } from '../screens/permissions/PermissionsScreen';
+import { PlaceScreen } from '../screens/place/PlaceScreen';
 import { SavedPlaceScreen } from '../screens/saved/SavedPlaceScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { HeadsetScreen } from '../screens/settings/HeadsetScreen';
@@ -64,6 +65,7 @@ const SCREENS_BY_FLOW: Record<RootFlow, ReactNode> = {
     <>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Place" component={PlaceScreen} />
       <Stack.Screen name="RouteOptions" component={RouteOptionsScreen} />
       <Stack.Screen name="RouteOrigin" component={RouteOriginScreen} />
       <Stack.Screen name="RouteTime" component={RouteTimeScreen} />

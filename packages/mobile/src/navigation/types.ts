@@ -1,6 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { CodeRequest, Departure, TransitStop } from '@shoreline/shared';
+import type {
+  CodeRequest,
+  Departure,
+  Place,
+  TransitStop,
+} from '@shoreline/shared';
 import type { Approach } from '../domain/explore/intersections';
 import type { DepartureTime } from '../domain/transit/departures';
 
@@ -24,6 +29,7 @@ export type RootStackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Search: { query: string } | undefined;
+  Place: { place: Place };
   RouteOptions: undefined;
   RouteOrigin: undefined;
   RouteTime: undefined;

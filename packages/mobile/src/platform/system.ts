@@ -72,6 +72,8 @@ export interface SecureStorage {
 export interface Links {
   /** Fires for `shoreline://voice`, including the launch URL, and for the Android accessibility button. */
   onVoiceShortcut(listener: () => void): Unsubscribe;
+  /** Fires for a `geo:` URI. The last one that arrived with no listener, such as the launch URL, goes to the next listener. */
+  onGeoLink(listener: (url: string) => void): Unsubscribe;
   openUrl(url: string): Promise<void>;
   shareText(text: string): Promise<void>;
 }

@@ -2,6 +2,7 @@ import type {
   Coordinates,
   LocationDescription,
   NearbyPlacesResponse,
+  PlaceDetails,
   PlaceSearchResponse,
 } from '@shoreline/shared';
 import type { HttpClient } from './httpClient';
@@ -35,5 +36,15 @@ export async function fetchLocationDescription(
   const { data } = await http.get<LocationDescription>('/places/reverse', {
     params: { lat, lon },
   });
+  return data;
+}
+
+export async function fetchPlaceDetails(
+  http: HttpClient,
+  placeId: string
+): Promise<PlaceDetails> {
+  const { data } = await http.get<PlaceDetails>(
+    `/places/${encodeURIComponent(placeId)}`
+  );
   return data;
 }

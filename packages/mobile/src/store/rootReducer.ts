@@ -30,6 +30,7 @@ import {
   guidanceSlice,
 } from './features/guidance/slice';
 import { journeyPersistence, journeySlice } from './features/journey/slice';
+import { placeDetailsSlice } from './features/placeDetails/slice';
 import { recentsPersistence, recentsSlice } from './features/recents/slice';
 import { ridePersistence, rideSlice } from './features/ride/slice';
 import { routeOptionsSlice } from './features/routeOptions/slice';
@@ -53,6 +54,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     speech: speechSlice.reducer,
 
     address: createClearableReducer(addressSlice),
+    placeDetails: createClearableReducer(placeDetailsSlice),
     routeOptions: createClearableReducer(routeOptionsSlice),
     voice: createClearableReducer(voiceSlice),
 

@@ -1,3 +1,4 @@
+import type { OpeningState } from '@shoreline/shared';
 import type { ColorName } from './themes';
 
 export interface ColorPair {
@@ -17,3 +18,9 @@ export const TONES = {
 } as const satisfies Record<string, ColorPair>;
 
 export type Tone = keyof typeof TONES;
+
+export const TONE_BY_OPENING_STATE: Record<OpeningState, Tone> = {
+  open: 'success',
+  closed: 'danger',
+  unknown: 'neutral',
+};

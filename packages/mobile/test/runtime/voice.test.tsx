@@ -104,8 +104,8 @@ describe('destinations', () => {
   it('declines an unsupported slot, and runs the rest after a confirmation', async () => {
     const app = await launchRuntime();
 
-    expect(await speakCommand(app, 'find a pharmacy that is open now')).toMatch(
-      /not have opening hours[^:]*\?$/
+    expect(await speakCommand(app, 'find the best pharmacy')).toMatch(
+      /not have ratings[^:]*\?$/
     );
     expect(await speakCommand(app, 'yes')).toContain('2: Alder Pharmacy');
   });

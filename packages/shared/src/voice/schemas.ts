@@ -164,6 +164,8 @@ export const voiceSlotsSchema = z
     radius: z.string(),
     /** A condition on a place, such as "outdoor seating". */
     requirement: z.string(),
+    /** The person to share with. */
+    recipient: z.string(),
     privateVehicle: z.string(),
     /** Words that were not understood, in a request that otherwise was. */
     remark: z.string(),

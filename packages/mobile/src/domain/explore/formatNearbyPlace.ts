@@ -38,11 +38,12 @@ function containsWords(text: string, words: string): boolean {
   );
 }
 
-/** Example: "Café · 25 m · 2 o'clock". */
+/** Example: "Café · 25 m · 2 o'clock". A `label` replaces the category. */
 export function formatNearbyPlaceDetails(
   place: NearbyPlace,
   headingDeg: number | null,
-  context: FormatContext
+  context: FormatContext,
+  label?: string
 ): string {
   const { category, direction } = formatParts(place, headingDeg, context);
   const distance = formatWrittenDistance(place.distanceM, context);
@@ -50,7 +51,7 @@ export function formatNearbyPlaceDetails(
   const position = listPositionParts(place, [distance, direction], context).map(
     text => text.replace(' ', '\u00A0')
   );
-  return [category, ...position].join(' · ');
+  return [label ?? category, ...position].join(' · ');
 }
 
 /** Example: "Juniper Café, Café, 25 meters, 2 o'clock". */

@@ -11,6 +11,7 @@ export { guidance } from './guidance';
 export { journey } from './journey';
 export { navigate } from './navigate';
 export { permissions } from './permissions';
+export { place } from './place';
 export { ride } from './ride';
 export { saved } from './saved';
 export { settings } from './settings';

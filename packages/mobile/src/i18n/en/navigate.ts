@@ -29,6 +29,9 @@ export const navigate = {
       supermarket: 'Groceries',
       pharmacy: 'Pharmacy',
       bus_stop: 'Bus stop',
+      restaurant: 'Food',
+      toilets: 'Restroom',
+      atm: 'ATM',
     },
     addressStatus: {
       loading: { title: 'Finding the address', message: 'One moment.' },
@@ -62,10 +65,12 @@ export const navigate = {
     lastResults: 'Last results, for “{{query}}”',
     unknownHouseNumber:
       'Number {{houseNumber}} is not on the map, so this is the street instead.',
-    intro: {
-      title: 'Find a place',
-      message:
-        'Type or say a name, an address or a kind of place, such as “pharmacy”.',
+    instructions:
+      'Type or say a name, an address or a kind of place, such as “pharmacy”.',
+    categoryHeading: 'Find nearby',
+    allClosed: {
+      title: 'All closed now',
+      message: 'The map says every match for “{{query}}” is closed.',
     },
     noResults: {
       title: 'No places found',

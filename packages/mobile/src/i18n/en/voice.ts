@@ -68,8 +68,8 @@ export const voice = {
       dayPeriod: UNSUPPORTED_TIME,
       isArrivalTime:
         'For an arrival time, ask for a route, as in “take me to Central by 9”.',
-      isOpenNow: 'I do not have opening hours, so I cannot tell what is open.',
-      detail: 'I do not have opening hours, phone numbers or websites.',
+      recipient:
+        'I cannot choose who gets it. You choose that on the next screen.',
       ranking: 'I do not have ratings or prices.',
       radius: 'I cannot limit a search by distance. I list the nearest first.',
       requirement: 'I cannot check what a place offers.',
@@ -78,6 +78,8 @@ export const voice = {
     },
     other: 'I cannot do part of what you asked.',
     question: 'Go on without that?',
+    emergencyCall:
+      'I cannot make emergency calls. Ask your phone’s own assistant, or use its emergency call.',
   },
   examples: {
     heading: 'You can say',
@@ -302,7 +304,7 @@ export const voice = {
     confirmDelete: 'Delete {{label}} from your saved places?',
     deleted: 'Deleted {{label}}. To bring it back, say “undo”.',
     nothingToUndo: 'There is no change to a saved place to undo.',
-    unlockToShare: 'Unlock your phone to share a place.',
+    unlockToShare: 'Unlock your phone to share.',
   },
   cane: {
     pairHint: 'Say “pair my cane” to add one.',

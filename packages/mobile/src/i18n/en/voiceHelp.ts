@@ -74,8 +74,12 @@ const sections: CommandSection[] = [
       [
         'describe_place',
         'Tell me more about it',
-        'Hear a place’s address and your note',
+        'Hear a place’s address, entrance and your note',
       ],
+      ['describe_place', 'Is it open?', 'Hear a place’s opening hours'],
+      ['describe_place', 'Call it', 'Phone a place'],
+      ['nearby', 'A pharmacy that is open now', 'Leave out closed places'],
+      ['share_place', 'Share my location', 'Send someone where you are'],
       ['set_explore', 'Turn on Explore', 'Hear places as you pass them'],
       [
         'set_explore_categories',

@@ -3,13 +3,17 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { FilledBookmarkIcon } from '../../components/icons/customIcons';
 import { ListRow } from '../../components/ListRow';
+import { joinSpokenParts } from '../../components/SpokenGroup';
 import {
   formatNearbyPlaceDetails,
   formatSpokenNearbyPlace,
 } from '../../domain/explore/formatNearbyPlace';
 import { locatePlace } from '../../domain/explore/nearbyPlaces';
+import { formatOpeningState } from '../../domain/places/formatHours';
 import { useAppDispatch, useFormatContext } from '../../hooks/store';
+import { useOpeningPeriod } from '../../hooks/store/usePlaceDetails';
 import { useSavePlace } from '../../hooks/store/useSavePlace';
+import { openPlace } from '../../store/features/placeDetails/thunks';
 import { openRouteOptions } from '../../store/features/routeOptions/thunks';
 
 export interface Viewpoint {
@@ -27,12 +31,24 @@ export function NearbyPlaceRow({
   const dispatch = useAppDispatch();
   const { isSaved, onSave } = useSavePlace(place);
   const nearbyPlace = locatePlace(place, origin);
+  const period = useOpeningPeriod(place);
+  const closedLabel =
+    period?.state === 'closed' ? formatOpeningState(period, format) : undefined;
 
   return (
     <ListRow
       title={place.name}
-      subtitle={formatNearbyPlaceDetails(nearbyPlace, headingDeg, format)}
-      spokenLabel={formatSpokenNearbyPlace(nearbyPlace, headingDeg, format)}
+      subtitle={formatNearbyPlaceDetails(
+        nearbyPlace,
+        headingDeg,
+        format,
+        closedLabel
+      )}
+      spokenLabel={joinSpokenParts([
+        formatSpokenNearbyPlace(nearbyPlace, headingDeg, format),
+        closedLabel,
+      ])}
+      onPress={() => dispatch(openPlace(place))}
       actions={[
         {
           label: t('explore.navigate'),

@@ -5,6 +5,7 @@ import {
   getBearingDeg,
   type WalkingRoute,
 } from '@shoreline/shared';
+import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useTranslation } from 'react-i18next';
@@ -17,9 +18,16 @@ import {
   formatRelativeDirection,
   type DirectionContext,
 } from '../../domain/guidance/wording/formatOrientation';
+import { formatOpeningStatus } from '../../domain/places/formatHours';
+import { joinSentences } from '../../domain/speech/speechText';
 import { useAppSelector } from '../../hooks/store';
+import {
+  usePlaceDetails,
+  usePlaceDetailsRequest,
+} from '../../hooks/store/usePlaceDetails';
 import { selectDirectionContext } from '../../store/features/guidance/selectors';
 import { selectFinalLegGuidance } from '../../store/features/guidance/slice';
+import { selectJourney } from '../../store/features/journey/slice';
 
 /** Measured from the end of the route, since a GPS fix is too coarse at this range. */
 function formatEntranceDirection(
@@ -66,27 +74,40 @@ function formatEntrance(walk: GuidanceState, context: DirectionContext) {
   };
 }
 
-/** The position of the entrance, and the user's note. */
+/** The position of the entrance, the opening status and the user's note. */
 export function ArrivalDetails({ note }: { note: string }) {
   const { t } = useTranslation();
   const walk = useAppSelector(selectFinalLegGuidance);
   const context = useAppSelector(state => selectDirectionContext(state, t));
 
-  const hasEntrance = walk !== null && walk.arrivalSource !== 'router';
-  if (!hasEntrance && !note) return null;
+  const destination = useAppSelector(state => selectJourney(state).destination);
+  const hours = usePlaceDetails(destination);
+  // A journey that resumed after a restart has no cached details.
+  usePlaceDetailsRequest(hours.details ? undefined : destination?.id);
+
+  const status =
+    hours.period && formatOpeningStatus(hours.period, hours.context);
+  const entrance =
+    walk && walk.arrivalSource !== 'router' && formatEntrance(walk, context);
 
   return (
     <ListGroup>
-      {hasEntrance && (
+      {entrance && (
         <ListRow
           icon={
             walk.route.arrival.isEntranceMapped
               ? FEATURE_ICONS.entrance
               : MapPin
           }
-          {...formatEntrance(walk, context)}
+          title={entrance.title}
+          subtitle={[entrance.subtitle, status ?? '']}
+          spokenLabel={
+            entrance.spokenLabel &&
+            joinSentences([entrance.spokenLabel, status])
+          }
         />
       )}
+      {!entrance && status ? <ListRow icon={Clock} title={status} /> : null}
       {note ? (
         <ListRow
           icon={StickyNote}

@@ -4,19 +4,14 @@ import Info from 'lucide-react-native/icons/info';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { LocationNotice } from '../../components/connected/LocationNotice';
 import { TimeZoneNotice } from '../../components/connected/TimeZoneNotice';
 import { MapSheetScreen } from '../../components/MapSheetScreen';
-import { ScreenHeading } from '../../components/ScreenHeading';
 import { SkeletonRows } from '../../components/SkeletonRows';
-import { joinSpokenParts } from '../../components/SpokenGroup';
 import { useAccessibility } from '../../context/AccessibilityContext';
-import { getDistinctAddress } from '../../domain/places/formatPlaces';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
   selectCurrentFix,
@@ -27,10 +22,11 @@ import {
   routeRequestCancelled,
   selectIsPreview,
   selectRouteOptions,
-  selectRoutes,
   selectSelectedRoute,
 } from '../../store/features/routeOptions/slice';
 import { loadRoutes } from '../../store/features/routeOptions/thunks';
+import { ClosedWarning } from './routes/ClosedWarning';
+import { DestinationHeading, PlaceButton } from './routes/DestinationHeading';
 import { RouteError } from './routes/RouteError';
 import { RouteList } from './routes/RouteList';
 import { StaleRoutesBanner } from './routes/StaleRoutesBanner';
@@ -85,26 +81,6 @@ function StepsButton() {
   );
 }
 
-function DestinationHeading({ destination }: { destination: Place }) {
-  const { t } = useTranslation();
-  const count = useAppSelector(selectRoutes).length;
-  const details = [
-    getDistinctAddress(destination) ||
-      t(`categories.names.${destination.category}`),
-    ...(count > 0 ? [t('navigate.routes.count', { count })] : []),
-  ];
-  return (
-    <View>
-      <ScreenHeading key={destination.id} variant="title">
-        {destination.name}
-      </ScreenHeading>
-      <AppText variant="secondary" aria-label={joinSpokenParts(details)}>
-        {details.join(' · ')}
-      </AppText>
-    </View>
-  );
-}
-
 function RouteOptions({ destination }: { destination: Place }) {
   const { t } = useTranslation();
   const { isLargeText, isScreenReaderEnabled } = useAccessibility();
@@ -134,7 +110,10 @@ function RouteOptions({ destination }: { destination: Place }) {
   );
   const heading = (
     <>
-      <DestinationHeading destination={destination} />
+      <DestinationHeading
+        destination={destination}
+        hasPlaceButton={hasFullFooter}
+      />
       {isScreenReaderEnabled && mainButton}
     </>
   );
@@ -146,6 +125,8 @@ function RouteOptions({ destination }: { destination: Place }) {
       heading={heading}
       footer={route && footer}
     >
+      <ClosedWarning />
+      {!hasFullFooter && <PlaceButton place={destination} />}
       <TripPlanControls />
       {hasTimes && <TimeZoneNotice timeMs={time?.timeMs} />}
       {!hasFullFooter && <StaleRoutesBanner />}

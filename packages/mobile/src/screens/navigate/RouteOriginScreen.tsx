@@ -1,5 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
@@ -17,6 +18,7 @@ export function RouteOriginScreen() {
   const dispatch = useAppDispatch();
   const savedPlaces = useSavedDestinations();
   const recentPlaces = useAppSelector(selectRecentDestinations);
+  const [text, setText] = useState('');
   return (
     <PlaceSearch
       title={t('navigate.origin.title')}
@@ -24,6 +26,8 @@ export function RouteOriginScreen() {
         label: t('navigate.origin.field'),
         placeholder: t('navigate.origin.placeholder'),
         autoFocus: false,
+        value: text,
+        onChangeText: setText,
       }}
       onChoose={origin => dispatch(changeTripPlan({ origin }))}
     >
@@ -38,7 +42,7 @@ export function RouteOriginScreen() {
         <EmptyState
           icon={Search}
           title={t('navigate.origin.intro')}
-          message={t('navigate.search.intro.message')}
+          message={t('navigate.search.instructions')}
         />
       )}
       <PlaceList

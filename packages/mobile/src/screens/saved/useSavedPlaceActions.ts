@@ -12,7 +12,7 @@ import { useAppDispatch } from '../../hooks/store';
 import { useDeleteSavedPlace } from '../../hooks/store/useSavePlace';
 import { useOverlays } from '../../hooks/useOverlays';
 import { openRouteOptions } from '../../store/features/routeOptions/thunks';
-import { shareSavedPlace } from '../../store/features/savedPlaces/thunks';
+import { sharePlace } from '../../store/features/savedPlaces/thunks';
 
 /** Returns the actions of a row. The first is Navigate. */
 export function useSavedPlaceActions(savedPlace: SavedPlace): MenuAction[] {
@@ -31,8 +31,8 @@ export function useSavedPlaceActions(savedPlace: SavedPlace): MenuAction[] {
     navigation.navigate('SavedPlace', { savedPlaceId: id, focusedField });
   }
 
-  function sharePlace(): void {
-    dispatch(shareSavedPlace(savedPlace)).catch(() =>
+  function openShareSheet(): void {
+    dispatch(sharePlace(savedPlace.place)).catch(() =>
       showSnackbar({ message: t('saved.shareFailed') })
     );
   }
@@ -53,7 +53,7 @@ export function useSavedPlaceActions(savedPlace: SavedPlace): MenuAction[] {
       icon: StickyNote,
       onPress: () => openForm('note'),
     },
-    { label: t('saved.actions.share'), icon: Share, onPress: sharePlace },
+    { label: t('saved.actions.share'), icon: Share, onPress: openShareSheet },
     {
       label: t('common.delete'),
       icon: Trash,

@@ -60,6 +60,16 @@ export function createRemoteResultSlice<Query, Data>(name: string) {
   });
 }
 
+export async function toRequestOutcome<Data>(
+  request: Promise<Data>
+): Promise<RequestOutcome<Data>> {
+  try {
+    return { data: await request, errorCode: null };
+  } catch (error) {
+    return { data: null, errorCode: getErrorCode(error) };
+  }
+}
+
 /** Runs `fetchData` and records it in `slice`. The promise never rejects. */
 export function loadRemoteResult<Query, Data>(
   { actions }: ReturnType<typeof createRemoteResultSlice<Query, Data>>,

@@ -168,6 +168,22 @@ const SLOTS_BY_TRANSCRIPT: Partial<
     'call it off': {},
     'I changed my mind, cancel that': { value: 'request' },
   },
+  describe_place: {
+    'when does it close': { detail: 'hours' },
+    'is Market Drugs open on Sunday': {
+      destination: 'market drugs',
+      detail: 'hours',
+      weekday: 0,
+    },
+    'call 911': { value: 'emergency' },
+    'call the police': { value: 'emergency' },
+    'call it': { detail: 'phone' },
+    'open their website': { detail: 'website' },
+  },
+  share_place: {
+    'share my location': { destination: 'here' },
+    'send Ann my location': { destination: 'here', recipient: 'ann' },
+  },
   save_place: {
     'save it': {},
     'Save this place as Mum’s house, please.': {

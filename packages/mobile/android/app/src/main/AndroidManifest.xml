@@ -90,6 +90,12 @@
                 <data android:scheme="shoreline" />
                 <data android:host="voice" />
             </intent-filter>
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="geo" />
+            </intent-filter>
         </activity>
 
         <!-- Notifee declares the type shortService, which Android stops after about 3 minutes. -->

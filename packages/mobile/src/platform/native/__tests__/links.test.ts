@@ -52,3 +52,18 @@ it('emits a shortcut for the accessibility button', async () => {
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
+
+it('delivers a geo: launch URL to the first listener only', async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue('geo:1.5,2.5');
+  const links = createLinks();
+  const listener = jest.fn();
+  await flushPromises();
+
+  const unsubscribe = links.onGeoLink(listener);
+  await flushPromises();
+  unsubscribe();
+  links.onGeoLink(listener);
+  await flushPromises();
+
+  expect(listener.mock.calls).toEqual([['geo:1.5,2.5']]);
+});

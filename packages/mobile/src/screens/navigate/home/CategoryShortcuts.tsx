@@ -10,47 +10,40 @@ import { radii, spacing } from '../../../theme/metrics';
 
 const CATEGORIES = ['cafe', 'supermarket', 'pharmacy', 'bus_stop'] as const;
 
-/** One-tap searches, shown until the user has a saved or recent place. */
 export function CategoryShortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isNarrow } = useAccessibility();
 
   return (
-    <View style={styles.section}>
-      <View style={!isNarrow && styles.row}>
-        {CATEGORIES.map(category => {
-          const query = t(`navigate.home.categories.${category}`);
-          return (
-            <Touchable
-              key={category}
-              role="button"
-              aria-label={t('navigate.home.findNearby', { query })}
-              onPress={() => navigation.navigate('Search', { query })}
-              style={[styles.shortcut, isNarrow && styles.wideShortcut]}
-            >
-              <IconTile icon={CATEGORY_ICONS[category]} />
-              <AppText variant="label">{query}</AppText>
-            </Touchable>
-          );
-        })}
-      </View>
-      <AppText variant="secondary" isCentered={!isNarrow}>
-        {t('navigate.home.noShortcuts')}
-      </AppText>
+    <View style={!isNarrow && styles.row}>
+      {CATEGORIES.map(category => {
+        const query = t(`navigate.home.categories.${category}`);
+        return (
+          <Touchable
+            key={category}
+            role="button"
+            aria-label={t('navigate.home.findNearby', { query })}
+            onPress={() => navigation.navigate('Search', { query })}
+            style={[styles.shortcut, isNarrow && styles.wideShortcut]}
+          >
+            <IconTile icon={CATEGORY_ICONS[category]} />
+            <AppText variant="label">{query}</AppText>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', marginTop: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   shortcut: {
     flexGrow: 1,
     minWidth: '25%',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
   wideShortcut: { flexDirection: 'row', gap: spacing.md },

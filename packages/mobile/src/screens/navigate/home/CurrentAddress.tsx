@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { FormatContext, LocationDescription } from '@shoreline/shared';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Share from 'lucide-react-native/icons/share-2';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,8 @@ import { useAccessibility } from '../../../context/AccessibilityContext';
 import { formatSurroundings } from '../../../domain/location/formatSurroundings';
 import { useAppDispatch, useFormatContext } from '../../../hooks/store';
 import { useDeferredAnnouncement } from '../../../hooks/useAnnouncement';
+import { useOverlays } from '../../../hooks/useOverlays';
+import { shareCurrentLocation } from '../../../store/features/address/shareCurrentLocation';
 import { speakCurrentLocation } from '../../../store/features/address/thunks';
 import { narrateHome } from '../../../store/features/firstUse/thunks';
 import { spacing, targets } from '../../../theme/metrics';
@@ -89,6 +92,25 @@ function AddressButton({
   );
 }
 
+function ShareLocationButton() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showSnackbar } = useOverlays();
+
+  async function shareLocation(): Promise<void> {
+    const message = await dispatch(shareCurrentLocation());
+    if (message) showSnackbar({ message });
+  }
+
+  return (
+    <IconButton
+      icon={Share}
+      label={t('place.sharing.shareLocation')}
+      onPress={() => void shareLocation()}
+    />
+  );
+}
+
 export function CurrentAddress() {
   const context = useFormatContext();
   const { isLargeText } = useAccessibility();
@@ -136,8 +158,9 @@ export function CurrentAddress() {
             </AppText>
             <AppText variant="secondary">{message}</AppText>
           </SpokenGroup>
-          <View style={styles.cornerButton}>
+          <View style={styles.cornerButtons}>
             <AddressButton status={status} onRetry={reloadAddress} />
+            <ShareLocationButton />
           </View>
         </>
       )}
@@ -147,7 +170,13 @@ export function CurrentAddress() {
 
 const styles = StyleSheet.create({
   spaced: { gap: spacing.md },
-  besideButton: { paddingRight: targets.minimum + spacing.sm },
-  cornerButton: { position: 'absolute', top: 0, right: 0 },
+  besideButton: { paddingRight: 2 * (targets.minimum + spacing.sm) },
+  cornerButtons: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
   largeHeading: { minHeight: targets.minimum },
 });

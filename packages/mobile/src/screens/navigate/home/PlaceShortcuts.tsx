@@ -5,10 +5,14 @@ import {
   type Place,
 } from '@shoreline/shared';
 import History from 'lucide-react-native/icons/history';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
+import { useHasLocation } from '../../../components/connected/LocationNotice';
 import { getSavedPlaceIcon } from '../../../components/icons/categoryIcons';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { joinSpokenParts } from '../../../components/SpokenGroup';
+import { useAccessibility } from '../../../context/AccessibilityContext';
 import { excludePlaces } from '../../../domain/places/placeLists';
 import {
   useAppDispatch,
@@ -19,7 +23,6 @@ import { useThrottledFix } from '../../../hooks/store/useDeviceState';
 import { selectRecentDestinations } from '../../../store/features/recents/slice';
 import { openRouteOptions } from '../../../store/features/routeOptions/thunks';
 import { useSavedDestinations } from '../useSavedDestinations';
-import { CategoryShortcuts } from './CategoryShortcuts';
 
 const MAX_SAVED_COUNT = 2;
 const MAX_SHORTCUT_COUNT = 5;
@@ -56,6 +59,9 @@ function ShortcutRow({ place, source }: ShortcutRowProps) {
 }
 
 export function PlaceShortcuts() {
+  const { t } = useTranslation();
+  const { isNarrow } = useAccessibility();
+  const hasLocation = useHasLocation();
   const recentDestinations = useAppSelector(selectRecentDestinations);
   const savedPlaces = useSavedDestinations().slice(0, MAX_SAVED_COUNT);
   const recentPlaces = excludePlaces(recentDestinations, savedPlaces).slice(
@@ -63,7 +69,13 @@ export function PlaceShortcuts() {
     MAX_SHORTCUT_COUNT - savedPlaces.length
   );
   if (savedPlaces.length + recentPlaces.length === 0)
-    return <CategoryShortcuts />;
+    return (
+      hasLocation && (
+        <AppText variant="secondary" isCentered={!isNarrow}>
+          {t('navigate.home.noShortcuts')}
+        </AppText>
+      )
+    );
 
   return (
     <ListGroup isPlain>

@@ -1,5 +1,9 @@
-import { MAX_SEARCH_QUERY_LENGTH, type Place } from '@shoreline/shared';
-import { useState, type ReactNode } from 'react';
+import {
+  MAX_SEARCH_INPUT_LENGTH,
+  parseSearchInput,
+  type Place,
+} from '@shoreline/shared';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   LocationNotice,
@@ -11,13 +15,16 @@ import { filterPlacesByName } from '../../../domain/places/placeLists';
 import { DictateButton } from './DictateButton';
 import { ChoosePlaceContext, PlaceList } from './PlaceList';
 import { SearchResults } from './SearchResults';
+import {
+  LocationErrorNotice,
+  SharedLocationResult,
+} from './SharedLocationResult';
 import { usePlaceSearch } from './usePlaceSearch';
 import { useSavedDestinations } from '../useSavedDestinations';
 
 interface PlaceSearchProps {
   title: string;
-  field: { label: string; placeholder: string; autoFocus: boolean };
-  initialQuery?: string;
+  field: Omit<ComponentProps<typeof SearchField>, 'maxLength' | 'onSubmit'>;
   onChoose: (place: Place) => void;
   /** Shown while the query is empty. */
   children: ReactNode;
@@ -26,14 +33,13 @@ interface PlaceSearchProps {
 export function PlaceSearch({
   title,
   field,
-  initialQuery = '',
   onChoose,
   children,
 }: PlaceSearchProps) {
   const { t } = useTranslation();
   const hasLocation = useHasLocation();
-  const [text, setText] = useState(initialQuery);
-  const query = text.trim();
+  const { value: text, onChangeText: setText } = field;
+  const { error, location, query } = parseSearchInput(text);
   const { isPending, submitQuery } = usePlaceSearch(query);
   // Read once, so that saving a result does not move its row to the other list.
   const [savedPlaces] = useState(useSavedDestinations());
@@ -47,26 +53,26 @@ export function PlaceSearch({
         headerContent={
           <SearchField
             {...field}
-            maxLength={MAX_SEARCH_QUERY_LENGTH}
-            value={text}
-            onChangeText={setText}
+            maxLength={MAX_SEARCH_INPUT_LENGTH}
             onSubmit={submitQuery}
           />
         }
       >
         <LocationNotice isCompact={query === '' || savedMatches.length > 0} />
+        {error && <LocationErrorNotice error={error} query={query} />}
+        {location && <SharedLocationResult key={text} location={location} />}
         <PlaceList
           heading={t('navigate.search.savedHeading')}
           places={savedMatches}
         />
-        {query === '' && children}
+        {text.trim() === '' && children}
         {query !== '' && hasLocation && (
           <SearchResults
             query={query}
             isPending={isPending}
             savedMatches={savedMatches}
             onRetry={submitQuery}
-            onClear={() => setText('')}
+            onChangeQuery={setText}
           />
         )}
       </Screen>

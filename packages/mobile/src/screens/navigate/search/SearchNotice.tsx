@@ -8,7 +8,7 @@ interface SearchNoticeProps extends Pick<
   ComponentProps<typeof EmptyState>,
   'icon' | 'tone' | 'children'
 > {
-  name: 'noResults' | 'offline' | 'outsideCoverage';
+  name: 'noResults' | 'allClosed' | 'offline' | 'outsideCoverage';
   query?: string;
 }
 

@@ -1,13 +1,26 @@
-import type { Place, PlaceSearchResponse } from '@shoreline/shared';
+import {
+  addOpenNow,
+  hasOpenNow,
+  removeOpenNow,
+  type Place,
+  type PlaceSearchResponse,
+} from '@shoreline/shared';
+import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { ChipRow } from '../../../components/ChipRow';
 import { ErrorState, RetryButton } from '../../../components/ErrorState';
+import { FilterChip } from '../../../components/FilterChip';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { joinSpokenParts } from '../../../components/SpokenGroup';
-import { formatHouseNumberNotice } from '../../../domain/places/formatPlaces';
+import {
+  formatHouseNumberNotice,
+  formatOpenNowNotice,
+} from '../../../domain/places/formatPlaces';
 import { excludePlaces } from '../../../domain/places/placeLists';
 import { useAppSelector, useFormatContext } from '../../../hooks/store';
 import { useDeferredAnnouncement } from '../../../hooks/useAnnouncement';
@@ -23,7 +36,7 @@ interface SearchResultsProps {
   /** The saved places that are listed above the results. */
   savedMatches: Place[];
   onRetry: () => void;
-  onClear: () => void;
+  onChangeQuery: (query: string) => void;
 }
 
 function PlaceMatches({
@@ -31,12 +44,19 @@ function PlaceMatches({
   query,
   isPending,
   savedMatches,
-  onClear,
+  onChangeQuery,
 }: SearchResultsProps & { response: PlaceSearchResponse }) {
   const context = useFormatContext();
   const { t } = context;
   const places = excludePlaces(response.places, savedMatches);
   const notice = formatHouseNumberNotice(response, context);
+  const isOpenNow = hasOpenNow(query);
+  const openNowNotice =
+    isOpenNow && !isPending && places.length > 0
+      ? formatOpenNowNotice(response, context)
+      : null;
+  const toggleOpenNow = () =>
+    onChangeQuery(isOpenNow ? removeOpenNow(query) : addOpenNow(query));
   const heading = t('navigate.search.resultCount', { count: places.length });
   const summary = joinSpokenParts([
     savedMatches.length > 0
@@ -44,6 +64,7 @@ function PlaceMatches({
       : null,
     places.length > 0 ? heading : null,
     notice,
+    openNowNotice,
   ]);
   useDeferredAnnouncement(isPending ? null : summary);
 
@@ -51,14 +72,40 @@ function PlaceMatches({
     return (
       <>
         {notice && <Banner tone="primary" icon={Info} title={notice} />}
-        <PlaceList heading={heading} places={places} />
+        {(isOpenNow || response.places.some(({ schedule }) => schedule)) && (
+          <ChipRow>
+            <FilterChip
+              label={t('place.openNow.filter')}
+              isSelected={isOpenNow}
+              onToggle={toggleOpenNow}
+            />
+          </ChipRow>
+        )}
+        {openNowNotice ? (
+          <AppText variant="secondary">{openNowNotice}</AppText>
+        ) : null}
+        <PlaceList
+          heading={heading}
+          places={places}
+          showsEveryStatus={isOpenNow}
+        />
       </>
     );
   }
   if (isPending) return <SkeletonRows />;
+  if (response.hasClosedMatches) {
+    return (
+      <SearchNotice name="allClosed" icon={Clock} query={removeOpenNow(query)}>
+        <Button label={t('place.openNow.showClosed')} onPress={toggleOpenNow} />
+      </SearchNotice>
+    );
+  }
   return (
     <SearchNotice name="noResults" icon={SearchX} query={query}>
-      <Button label={t('navigate.search.newSearch')} onPress={onClear} />
+      <Button
+        label={t('navigate.search.newSearch')}
+        onPress={() => onChangeQuery('')}
+      />
     </SearchNotice>
   );
 }

@@ -6,7 +6,7 @@ import { selectIsOnline } from '../../../store/core/device/slice';
 import { selectSearch } from '../../../store/features/search/slice';
 import { loadSearchResults } from '../../../store/features/search/thunks';
 
-const DEBOUNCE_DELAY_MS = 250;
+export const DEBOUNCE_DELAY_MS = 250;
 
 /**
  * Searches for `query` when typing pauses, and again when the connection or the

@@ -30,6 +30,7 @@ import {
 import { timeZoneReceived } from '../../core/settings/timeZoneSlice';
 import { speakText } from '../../core/speech/thunks';
 import type { AppThunk } from '../../types';
+import { loadPlaceDetails } from '../placeDetails/thunks';
 import { stopReadingRouteSteps } from './readAloud';
 import {
   destinationChosen,
@@ -87,7 +88,11 @@ export function loadRoutes(
   return async (dispatch, getState) => {
     const requestId = nanoid();
     dispatch(routeRequestStarted(requestId));
-    const outcome = await dispatch(fetchRouteSet(destination));
+    // The hours arrive with the routes, so that no route is offered before its warning.
+    const [outcome] = await Promise.all([
+      dispatch(fetchRouteSet(destination)),
+      dispatch(loadPlaceDetails(destination.id)),
+    ]);
     const isCurrent = selectRouteOptions(getState()).requestId === requestId;
     if (isCurrent) {
       dispatch(

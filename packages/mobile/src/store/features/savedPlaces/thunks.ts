@@ -172,9 +172,15 @@ export function resolveConflict(
   };
 }
 
-export function shareSavedPlace(
-  savedPlace: SavedPlace
-): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { platform }) =>
-    platform.links.shareText(formatShareText(savedPlace));
+/** A saved place is shared under its label and its mapped name. */
+export function sharePlace(place: Place): AppThunk<Promise<void>> {
+  return (_dispatch, getState, { platform }) =>
+    platform.links.shareText(
+      formatShareText(
+        selectSavedPlaceByPlaceId(getState(), place.id) ?? {
+          label: place.name,
+          place,
+        }
+      )
+    );
 }

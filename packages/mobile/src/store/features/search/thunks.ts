@@ -1,7 +1,15 @@
 import { MAX_SEARCH_QUERY_LENGTH, type Coordinates } from '@shoreline/shared';
-import { fetchPlaceMatches } from '../../../services/places';
+import {
+  fetchLocationDescription,
+  fetchPlaceMatches,
+} from '../../../services/places';
 import { loadAtCurrentFix } from '../../core/device/thunks';
-import { loadRemoteResult } from '../../core/remoteResult';
+import {
+  loadRemoteResult,
+  toRequestOutcome,
+  type RequestOutcome,
+} from '../../core/remoteResult';
+import type { AppThunk } from '../../types';
 import { searchSlice } from './slice';
 
 export function loadSearchResults(query: string, origin: Coordinates) {
@@ -12,4 +20,14 @@ export function loadSearchResults(query: string, origin: Coordinates) {
 
 export function searchPlaces(query: string) {
   return loadAtCurrentFix(fix => loadSearchResults(query, fix));
+}
+
+/** Unlike `loadAddress`, it leaves the address of the user's own position unchanged. */
+export function lookUpAddress(
+  point: Coordinates
+): AppThunk<Promise<RequestOutcome<string>>> {
+  return (_dispatch, _getState, { http }) =>
+    toRequestOutcome(
+      fetchLocationDescription(http, point).then(({ address }) => address)
+    );
 }

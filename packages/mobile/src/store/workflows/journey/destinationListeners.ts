@@ -1,3 +1,8 @@
+import {
+  createHoursContext,
+  formatSpokenStatus,
+} from '../../../domain/places/formatHours';
+import { findPeriod } from '../../../domain/places/openingStatus';
 import { formatArrivalNotes } from '../../../domain/savedPlaces/formatSavedPlace';
 import { ARRIVAL_KEY_PREFIX } from '../../../domain/guidance/prompts/arrivalPrompts';
 import { formatUnguidedEnd } from '../../../domain/transit/formatRideNotices';
@@ -9,12 +14,36 @@ import {
   selectJourney,
   selectUnguidedEndLeg,
 } from '../../features/journey/slice';
+import { selectPlaceDetails } from '../../features/placeDetails/slice';
 import { selectSavedPlaceByPlaceId } from '../../features/savedPlaces/slice';
 import { queueChange } from '../../features/sync/thunks';
-import type { ListenerContext } from '../../types';
+import type { AppThunk, ListenerContext } from '../../types';
 
 /** Exceeds the duration of the arrival announcement at the lowest speech rate. */
 const NOTE_TTL_MS = 60_000;
+
+function announceClosedDestination(): AppThunk {
+  return (dispatch, getState, { platform, t }) => {
+    const { destination } = selectJourney(getState());
+    const details = selectPlaceDetails(getState(), destination);
+    const wallTimeMs = platform.clock.getWallTimeMs();
+    const period = findPeriod(details?.schedule, wallTimeMs);
+    if (!destination || period?.state !== 'closed') return;
+    const context = createHoursContext(
+      details,
+      wallTimeMs,
+      selectFormatContext(getState(), t)
+    );
+    dispatch(
+      speakText({
+        text: formatSpokenStatus(destination, period, wallTimeMs, context),
+        priority: 'answer',
+        key: `${ARRIVAL_KEY_PREFIX}closed`,
+        ttlMs: NOTE_TTL_MS,
+      })
+    );
+  };
+}
 
 export function startDestinationListeners({
   dispatch,
@@ -39,6 +68,7 @@ export function startDestinationListeners({
   startListening({
     actionCreator: journeyArrived,
     effect: () => {
+      dispatch(announceClosedDestination());
       const leg = selectUnguidedEndLeg(getState());
       const text =
         leg && formatUnguidedEnd(leg, selectFormatContext(getState(), t));

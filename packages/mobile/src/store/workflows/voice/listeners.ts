@@ -10,6 +10,7 @@ import {
   journeyStarted,
   selectJourney,
 } from '../../features/journey/slice';
+import { placeOpened } from '../../features/placeDetails/slice';
 import { selectActiveRide } from '../../features/ride/slice';
 import { destinationChosen } from '../../features/routeOptions/slice';
 import type { ListenerContext } from '../../types';
@@ -59,11 +60,12 @@ function trackReferences(context: ListenerContext): void {
       );
     },
   });
-  startListening({
-    actionCreator: destinationChosen,
-    effect: ({ payload: place }) =>
-      dispatch(updateDialogue({ place, answer: null })),
-  });
+  for (const actionCreator of [placeOpened, destinationChosen])
+    startListening({
+      actionCreator,
+      effect: ({ payload: place }) =>
+        dispatch(updateDialogue({ place, answer: null })),
+    });
   startListening({
     actionCreator: journeyStarted,
     effect: () => dispatch(updateDialogue({ request: null, answer: null })),

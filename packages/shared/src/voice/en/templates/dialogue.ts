@@ -48,7 +48,7 @@ export const dialogue: Grammar = {
       `[(what|how) about|make it|I (mean|meant|said)]
           ({departure} {time} <when>*|{fullTime} <when>*|<when> <when>*
           |from [the] {origin}|near <center>
-          |[one that's] {isOpenNow})`,
+          |[one that's|which [one|ones|of (them|those)] (is|are)] {isOpenNow})`,
     ],
   },
 };

@@ -61,7 +61,7 @@ export const location: Grammar = {
     locationWord: `<tell> | <area> | <position> | <precision> | <howTo> | <the>
       | what | which | where | is | are | am | do | I | we | it | not
       | no (idea|clue) | sure | lost | finding | determine | identify | pinpoint
-      | locate | describe | reveal | look | pass | state | say | explain | share
+      | locate | describe | reveal | look | pass | state | say | explain
       | inform | talk to me about | help | can you | name | called | located
       | situated | standing | walking | map | maps | using | use | according to
       | based on | part | details | information | info | to | of | on | in | at

@@ -33,6 +33,7 @@ export const placePhrases: Grammar = {
     namedPlace: `[[like] the] {destination}
       | [the|my] {nearest} {destination} [<toUser>|to <center>]
       | {indefinite} [good|nice] {destination}
+      | ([the] {nearest}|{indefinite}) {isOpenNow} {categoryDestination}
       | [the] {ranking} {categoryDestination}`,
     placeReference: `it | there | that [one|place|stop] | this one
       | the (place|stop) | <listItem> | {nearestItem}`,

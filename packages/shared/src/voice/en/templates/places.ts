@@ -1,6 +1,7 @@
 import { SYNONYMS_BY_CATEGORY } from '../../../places';
 import type { PlaceCategory } from '../../../schemas/placeCategories';
 import type { Grammar, Template } from '../../types';
+import { readName } from '../text/slotReaders';
 
 /** Goods, errands and states, by the category of place that serves them. */
 const NEEDS: [PlaceCategory, string][] = [
@@ -67,6 +68,8 @@ export const places: Grammar = {
       '[<article>] <modifier>* ({categoryQuery}|{shopQuery}) [<inArea>]',
       `<desire> <subject> (what's|where's|<exists> anything)
           ([the] {nearest}|<aroundUser>)`,
+      `(is|are) ((anything|anywhere|something)|any <modifier>* {query})
+          [<aroundUser>] {isOpenNow} <searchQualifier>*`,
       'is <subject> (far|close|near) [away|<toUser>]',
       '[<tell>] (<whereCan>|<placeFor>) <acquire> <subject> <searchQualifier>*',
       `[[<tell>] (<whereCan>|<placeFor>)|<desire>|<iAm>] [go (for|and)]
@@ -76,6 +79,8 @@ export const places: Grammar = {
           ({need}|{categoryQuery}) <inArea>`,
     ],
     describe_place: [
+      // First, because "the police" is an equally specific match as a category of place.
+      '<call> [the|an|for] {emergencyService}',
       `(where's|how far [away] is) (that (place|one)|<listItem>)
         | where's (it|that)`,
       'tell me more about <place>',
@@ -84,18 +89,40 @@ export const places: Grammar = {
       `<ask> (the|its|their) address
           [(of|for) (<placeReference>|[the] {destination})]`,
       '<ask> (the|my) (note|notes) [(for|on|about) <place>]',
-      '<ask> [the|its|their] {detail} [(of|for) <place>]',
+      `<ask> [the|its|their] {detail} [(of|for) <place>] [<when>]
+        | [the] {detail} (of|for) <place> [<when>]
+        | (does|do) (<placeReference>|they) have (a|an) {detail}`,
       [
-        `(when|what time|how late) (does|do|is|are|will) (<place>|they)
-            (open|close|shut) [until] [<when>]
-          | (is|are) (<placeReference>|they|[the] {destination}) [still]
-            (open|closed) [now|<when>]`,
+        `[<tell>] (when|[until] what time|how late|how long|until when)
+            [does|do|is|are|will] (<place>|they) [be|stay]
+            (open|opens|close|closes|closing|shut|shuts) [until|till] <when>*
+          | (is|are|will) (<place>|they) [still] [be] (open|closed)
+            [now|yet|already] <when>*
+          | [<tell>] (if|whether) (<place>|they) (is|are) [still] (open|closed) <when>*
+          | (opening|business) hours | [when is] (opening|closing) time`,
         { detail: 'hours' },
       ],
-      ['(call|phone|ring) (it|them|that place)', { detail: 'phone' }],
+      [
+        '(is|will) (<place>|they) [still] [be] (open|closed) (when|by the time) (I|we) (get there|arrive)',
+        { detail: 'hours', isArrivalTime: true },
+      ],
+      [
+        `<call> (<placeReference>|them|the [{nearest}] {destination}) | call <namedPlace>
+          | give (<place>|them) a (call|ring) | <ask> (its|their) number`,
+        { detail: 'phone' },
+      ],
+      [
+        '(open|visit|go to) (the|its|their) (website|web site) [(of|for) <place>]',
+        { detail: 'website' },
+      ],
+    ],
+    share_place: [
+      'share ({here}|<placeReference>|[the] {destination}) [with {recipient}]',
+      '(send|text) ({myLocation} [to {recipient}]|{recipient} {myLocation})',
     ],
   },
   phrases: {
+    call: 'call | phone | ring | dial',
     search: `search [for] | look (for|up)
       | [<iAm>] (looking|searching) for
       | find [me|us] | finding | locate`,
@@ -147,6 +174,20 @@ export const places: Grammar = {
     inArea: '(in|on|at|by) <center>',
   },
   slots: {
+    emergencyService: [
+      [
+        `911 | 999 | 112 | 000 | help | ambulance | police
+          | emergency [services|number] | fire (department|brigade)`,
+        { value: 'emergency' },
+      ],
+    ],
+    myLocation: [
+      [
+        'my [current] (location|position) | where I am',
+        { destination: 'here' },
+      ],
+    ],
+    recipient: [['...', text => ({ recipient: readName(text) })]],
     need: NEEDS.map(([category, template]): Template => [
       template,
       { query: SYNONYMS_BY_CATEGORY[category][0], category },
@@ -156,7 +197,7 @@ export const places: Grammar = {
         '[opening|business] hours | (opening|closing) (time|times)',
         { detail: 'hours' },
       ],
-      ['(phone|telephone) number', { detail: 'phone' }],
+      ['(phone|telephone|contact) number', { detail: 'phone' }],
       ['website', { detail: 'website' }],
     ],
   },

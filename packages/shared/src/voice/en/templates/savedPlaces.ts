@@ -38,7 +38,6 @@ export const savedPlaces: Grammar = {
       `<delete> <editedPlace> [from <savedList>]
         | forget (<namedPlace>|{here}|<editedPlace> from <savedList>)`,
     ],
-    share_place: ['share (<placeReference>|[the] {destination})'],
     undo: [
       `undo [<it>|[the|my] last (change|edit)]
         | (bring|put|change) it back | restore (it|that)`,

@@ -5,6 +5,7 @@ import { departureHandlers } from './departures';
 import { dialogueHandlers } from './dialogue';
 import { exploreHandlers } from './explore';
 import { journeyHandlers } from './journey';
+import { placeDetailHandlers } from './placeDetails';
 import { placeHandlers } from './places';
 import { rideHandlers } from './rides';
 import { routeHandlers } from './routes';
@@ -19,6 +20,7 @@ export const HANDLER_BY_INTENT: Record<VoiceIntent, IntentHandler> = {
   ...dialogueHandlers,
   ...exploreHandlers,
   ...journeyHandlers,
+  ...placeDetailHandlers,
   ...placeHandlers,
   ...rideHandlers,
   ...routeHandlers,

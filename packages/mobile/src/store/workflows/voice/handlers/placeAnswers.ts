@@ -6,7 +6,10 @@ import {
   formatPlaceAnnouncement,
 } from '../../../../domain/explore/formatNearbyPlace';
 import { locatePlace } from '../../../../domain/explore/nearbyPlaces';
+import { formatOpeningState } from '../../../../domain/places/formatHours';
 import { getDistinctAddress } from '../../../../domain/places/formatPlaces';
+import { findPeriod } from '../../../../domain/places/openingStatus';
+import type { ListedPlace } from '../../../../domain/places/types';
 import { joinSentences } from '../../../../domain/speech/speechText';
 import type {
   Answer,
@@ -16,12 +19,18 @@ import type {
 import { selectHeadingDeg, selectIsOnline } from '../../../core/device/slice';
 import { requireFix, type Turn } from '../turn';
 
-/** Distances and directions are from `center`, or from the user when there is none. */
+interface ListOptions {
+  /** The origin of distances and directions. By default, the user's position. */
+  center?: Place;
+  /** Every place states whether it is open. Otherwise only a closed place does. */
+  isOpenNow?: boolean;
+}
+
 export async function listPlaceChoices(
-  places: Place[],
+  places: ListedPlace[],
   createRequest: (place: Place) => VoiceRequest,
   turn: Turn,
-  center?: Place
+  { center, isOpenNow }: ListOptions = {}
 ): Promise<Choice[]> {
   const origin = center ?? (await requireFix(turn));
   const headingDeg = center ? null : selectHeadingDeg(turn.getState());
@@ -30,9 +39,19 @@ export async function listPlaceChoices(
     const hasDuplicateName = places.some(
       other => other !== place && other.name === place.name
     );
+    const period = findPeriod(place.schedule, turn.getWallTimeMs());
+    const status =
+      isOpenNow || period?.state === 'closed'
+        ? formatOpeningState(period, turn.format)
+        : undefined;
     return {
       title: place.name,
-      subtitle: formatNearbyPlaceDetails(nearbyPlace, headingDeg, turn.format),
+      subtitle: formatNearbyPlaceDetails(
+        nearbyPlace,
+        headingDeg,
+        turn.format,
+        status
+      ),
       spokenText: joinSentences([
         // An answer has the distance at every verbosity.
         formatPlaceAnnouncement(nearbyPlace, headingDeg, {
@@ -40,6 +59,7 @@ export async function listPlaceChoices(
           verbosity: 'normal',
         }),
         hasDuplicateName && getDistinctAddress(place),
+        status,
       ]),
       request: createRequest(place),
     };
@@ -52,16 +72,17 @@ export function createRouteRequest(place: Place): VoiceRequest {
 
 /** Says where each of the non-empty `places` is. */
 export async function describePlaces(
-  places: Place[],
+  places: ListedPlace[],
   turn: Turn,
-  center?: Place
+  options: ListOptions = {}
 ): Promise<Answer> {
   const { getState, t } = turn;
+  const { center } = options;
   const choices = await listPlaceChoices(
     places,
     createRouteRequest,
     turn,
-    center
+    options
   );
   const introduction = center
     ? t('voice.places.measuredFrom', { name: center.name })

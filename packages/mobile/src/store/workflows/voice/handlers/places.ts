@@ -1,12 +1,9 @@
 import { MAX_NEARBY_RADIUS_M, type Place } from '@shoreline/shared';
-import { getDistinctAddress } from '../../../../domain/places/formatPlaces';
-import { formatArrivalNotes } from '../../../../domain/savedPlaces/formatSavedPlace';
-import { joinSentences } from '../../../../domain/speech/speechText';
+import { isOpenResult } from '../../../../domain/places/openingStatus';
 import { PLACE_SLOTS, TIME_SLOTS } from '../../../../domain/voice/slots';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { fetchNearbyPlaces } from '../../../../services/places';
 import { loadNearbyPlaces } from '../../../features/explore/thunks';
-import { selectSavedPlaceByPlaceId } from '../../../features/savedPlaces/slice';
 import {
   requireData,
   requireFix,
@@ -19,6 +16,7 @@ import { describePlaces, prependText } from './placeAnswers';
 import {
   askForPlaceName,
   findPlaces,
+  offerClosedPlaces,
   reportMissingPlace,
   withAnchor,
   withPlace,
@@ -53,59 +51,63 @@ async function describeSurroundings(
     )
   ).places.filter(({ name }) => name !== center?.name);
   return places.length > 0
-    ? describePlaces(places, turn, center)
+    ? describePlaces(places, turn, { center })
     : { text: turn.t('voice.places.noneNearby') };
 }
 
-async function describeNearbyPlaces(
-  { anchors, slots }: VoiceRequest,
+/** Most nearby places have no hours, so only those known to be open are listed. */
+async function describeOpenPlaces(
+  center: Place | undefined,
   turn: Turn
 ): Promise<Answer> {
-  const { category, isNearest, query } = slots;
-  const center = anchors?.near;
-  if (!query) return describeSurroundings(center, turn);
-  const { places, notice } = await findPlaces(query, turn, {
+  const origin = center ?? (await requireFix(turn));
+  const { places } = await waitForResult(
+    turn,
+    fetchNearbyPlaces(turn.http, origin, MAX_NEARBY_RADIUS_M)
+  );
+  const openPlaces = places.filter(isOpenResult);
+  if (openPlaces.length === 0)
+    return { text: turn.t('place.openNow.noneKnown') };
+  return prependText(
+    turn.t('place.openNow.knownOnly'),
+    await describePlaces(openPlaces, turn, { center, isOpenNow: true })
+  );
+}
+
+async function describeNearbyPlaces(
+  request: VoiceRequest,
+  turn: Turn
+): Promise<Answer> {
+  const { category, isNearest, isOpenNow, query } = request.slots;
+  const center = request.anchors?.near;
+  if (!query)
+    return isOpenNow
+      ? describeOpenPlaces(center, turn)
+      : describeSurroundings(center, turn);
+  const { places, notice, hasClosedMatches } = await findPlaces(query, turn, {
     center,
+    isOpenNow,
     isNearest: isNearest ?? category !== undefined,
   });
-  if (places.length === 0) return reportMissingPlace(query, turn);
+  if (places.length === 0)
+    return hasClosedMatches
+      ? offerClosedPlaces(query, request, turn)
+      : reportMissingPlace(query, turn);
   const answer = prependText(
     notice,
-    await describePlaces(places, turn, center)
+    await describePlaces(places, turn, { center, isOpenNow })
   );
   // After "the nearest pharmacy", "there" is the first of the list.
   return isNearest ? { ...answer, place: places[0] } : answer;
 }
 
-/** Adds the address and the user's note to the place's position. */
-async function describePlaceDetails(
-  place: Place,
-  _request: VoiceRequest,
-  turn: Turn
-): Promise<Answer> {
-  const { getState, t } = turn;
-  const answer = await describePlaces([place], turn);
-  const record = selectSavedPlaceByPlaceId(getState(), place.id);
-  return {
-    ...answer,
-    text: joinSentences([
-      answer.text,
-      place.address ? getDistinctAddress(place) : t('voice.places.noAddress'),
-      record && formatArrivalNotes(record, t),
-    ]),
-  };
-}
-
 export const placeHandlers = {
-  describe_place: {
-    slots: PLACE_SLOTS,
-    handle: withPlace(describePlaceDetails),
-  },
   navigate_to: {
     slots: [
       ...PLACE_SLOTS,
       'mode',
       'routeLabel',
+      'isOpenNow',
       'origin',
       'near',
       'value',
@@ -116,7 +118,7 @@ export const placeHandlers = {
     handle: withAnchor('origin', withAnchor('near', navigateToPlace)),
   },
   nearby: {
-    slots: ['query', 'category', 'isNearest', 'near'],
+    slots: ['query', 'category', 'isNearest', 'near', 'isOpenNow'],
     isSearch: true,
     handle: withAnchor('near', describeNearbyPlaces),
   },

@@ -1,7 +1,13 @@
 // Resolves the place that a request names or refers to, and asks when several fit.
 
-import { findPersonalLabel, type Place } from '@shoreline/shared';
+import {
+  addOpenNow,
+  findPersonalLabel,
+  type Place,
+  type VoiceSlots,
+} from '@shoreline/shared';
 import { formatHouseNumberNotice } from '../../../../domain/places/formatPlaces';
+import { isOpenResult } from '../../../../domain/places/openingStatus';
 import { toDestination } from '../../../../domain/savedPlaces/destinations';
 import { joinSentences } from '../../../../domain/speech/speechText';
 import {
@@ -27,16 +33,21 @@ interface PlaceMatches {
   places: Place[];
   /** Reports a house number that is not mapped. */
   notice: string | null;
+  hasClosedMatches?: boolean;
 }
 
-/** Saved labels take precedence over search, unless the request is for the nearest or has a `center`. */
+/** Saved labels take precedence over search, unless the request is for the nearest, for what is open, or has a `center`. */
 export async function findPlaces(
   name: string,
   turn: Turn,
-  { center, isNearest }: { center?: Place; isNearest?: boolean } = {}
+  {
+    center,
+    isNearest,
+    isOpenNow,
+  }: Pick<VoiceSlots, 'isNearest' | 'isOpenNow'> & { center?: Place } = {}
 ): Promise<PlaceMatches> {
   const savedPlaces =
-    isNearest || center
+    isNearest || isOpenNow || center
       ? []
       : findSavedPlaces(selectSavedPlaces(turn.getState()), name);
   if (savedPlaces.length > 0 || findPersonalLabel(name))
@@ -44,11 +55,47 @@ export async function findPlaces(
 
   const response = await requireData(
     turn,
-    loadSearchResults(name, center ?? (await requireFix(turn)))
+    loadSearchResults(
+      isOpenNow ? addOpenNow(name) : name,
+      center ?? (await requireFix(turn))
+    )
   );
   return {
     places: filterSearchResults(response.places, name),
     notice: formatHouseNumberNotice(response, turn.format),
+    hasClosedMatches: response.hasClosedMatches,
+  };
+}
+
+export function offerClosedPlaces(
+  name: string,
+  request: VoiceRequest,
+  { dispatch, t }: Turn
+): Answer {
+  dispatch(updateDialogue({ place: null }));
+  return {
+    text: t('place.openNow.allClosed', { name }),
+    question: {
+      text: t('place.openNow.includeClosed'),
+      confirmation: {
+        ...request,
+        slots: omitSlots(request.slots, ['isOpenNow']),
+      },
+    },
+  };
+}
+
+/** Prefers the nearest of `places` that is known to be open to a nearer one without hours. */
+function chooseOpenPlace(places: Place[], { t }: Turn) {
+  const place = places.find(isOpenResult);
+  if (!place)
+    return {
+      place: places[0],
+      notice: t('place.hours.spokenMayBeClosed', { name: places[0].name }),
+    };
+  return {
+    place,
+    notice: place === places[0] ? null : t('place.openNow.nearerUnknown'),
   };
 }
 
@@ -150,10 +197,10 @@ export function withPlace(
     place: Place,
     request: VoiceRequest,
     turn: Turn
-  ) => Answer | Promise<Answer>
+  ) => ReturnType<HandleRequest>
 ): HandleRequest {
   return async (request, turn) => {
-    const { destination: name, isNearest, ordinal } = request.slots;
+    const { destination: name, isNearest, isOpenNow, ordinal } = request.slots;
     const { place, placeList } = turn.dialogue;
     if (request.place) return handlePlace(request.place, request, turn);
     if (!name) {
@@ -166,16 +213,24 @@ export function withPlace(
 
     const matches = await findPlaces(name, turn, {
       isNearest,
+      isOpenNow,
       center: request.anchors?.near,
     });
     const { places, notice } = matches;
+    if (places.length === 0 && matches.hasClosedMatches)
+      return offerClosedPlaces(name, request, turn);
     if (places.length === 0)
       return prependText(
         reportMissingPlace(name, turn).text,
         askForPlaceName(request, turn)
       );
-    if (!isAmbiguousDestination(places, name))
-      return prependText(notice, await handlePlace(places[0], request, turn));
+    if (!isAmbiguousDestination(places, name)) {
+      const choice = isOpenNow
+        ? chooseOpenPlace(places, turn)
+        : { place: places[0], notice };
+      const answer = await handlePlace(choice.place, request, turn);
+      return answer && prependText(choice.notice, answer);
+    }
     const question = await askWhichPlace(
       name,
       matches,

@@ -30,6 +30,7 @@ import {
   selectIsJourneyInProgress,
   selectJourneyStatus,
 } from '../../../features/journey/slice';
+import { selectClosedWarning } from '../../../features/routeOptions/selectClosedWarning';
 import {
   routeSelected,
   selectIsPreview,
@@ -63,6 +64,7 @@ export function offerSelectedRoute(turn: Turn, introduction = ''): Answer {
   const confirmation = isPreview ? STEPS_REQUEST : START_REQUEST;
   const offerKey =
     `voice.routes.${isPreview ? 'previewOffer' : 'startOffer'}` as const;
+  const closedWarning = selectClosedWarning(getState(), t);
   const hasAlternatives = selectRoutes(getState()).length > 1;
   const menuItems = [
     createChoice(t(`${offerKey}.action`), confirmation),
@@ -83,6 +85,8 @@ export function offerSelectedRoute(turn: Turn, introduction = ''): Answer {
     text: joinSentences([
       introduction,
       formatSpokenRoute(route, getWallTimeMs(), format),
+      closedWarning?.title,
+      closedWarning?.message,
       !isPreview &&
         selectIsJourneyInProgress(getState()) &&
         t('voice.routes.replacesJourney'),

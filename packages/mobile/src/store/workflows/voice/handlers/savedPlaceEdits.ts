@@ -10,12 +10,10 @@ import { formatLabel } from '../../../../domain/voice/formatAnswer';
 import { createChoice } from '../../../../domain/voice/menuItems';
 import { PLACE_SLOTS } from '../../../../domain/voice/slots';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
-import { selectIsVisible } from '../../../core/device/slice';
 import { selectSavedPlaces } from '../../../features/savedPlaces/slice';
 import {
   deleteSavedPlace,
   setSavedPlaceNote,
-  shareSavedPlace,
 } from '../../../features/savedPlaces/thunks';
 import {
   updateDialogue,
@@ -189,17 +187,6 @@ const deletePlace: EditHandler = ({ record }, request, turn) => {
   return { text: turn.t('voice.saved.deleted', { label }) };
 };
 
-const sharePlace: EditHandler = async (
-  { record },
-  _request,
-  { dispatch, getState, t }
-) => {
-  if (!selectIsVisible(getState()))
-    return { failure: 'unavailable', text: t('voice.saved.unlockToShare') };
-  await dispatch(shareSavedPlace(record));
-  return null;
-};
-
 export const savedPlaceEditHandlers = {
   rename_place: {
     slots: [...PLACE_SLOTS, 'label'],
@@ -210,6 +197,5 @@ export const savedPlaceEditHandlers = {
     handle: withSavedPlace(annotatePlace),
   },
   delete_place: { slots: PLACE_SLOTS, handle: withSavedPlace(deletePlace) },
-  share_place: { slots: PLACE_SLOTS, handle: withSavedPlace(sharePlace) },
   undo: { handle: undoLastEdit },
 } satisfies IntentHandlers;

@@ -1,0 +1,96 @@
+import { capitalizeText, type PlaceDetails } from '@shoreline/shared';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { RowContent } from '../../components/RowContent';
+import { joinSpokenParts, SpokenGroup } from '../../components/SpokenGroup';
+import { Touchable } from '../../components/Touchable';
+import {
+  formatDayHours,
+  WEEK_DAY_COUNT,
+  type HoursContext,
+} from '../../domain/places/formatHours';
+import { getTimeOnDay, toLocalTime } from '../../domain/time/localTime';
+import { spacing } from '../../theme/metrics';
+
+/** Today's hours. Pressing the row shows those of the week. */
+export function OpeningHoursRow({
+  details,
+  context,
+}: {
+  details: PlaceDetails;
+  context: HoursContext;
+}) {
+  const { t, timeZone, wallTimeMs } = context;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const today = toLocalTime(wallTimeMs, timeZone).day;
+  const week = Array.from({ length: WEEK_DAY_COUNT }, (_, dayOffset) =>
+    formatDayHours(
+      details,
+      getTimeOnDay(today + dayOffset, wallTimeMs, timeZone),
+      context
+    )
+  ).filter(dayHours => dayHours !== null);
+  const title = t('place.hours.title');
+
+  if (week.length === 0)
+    return (
+      <ListRow
+        icon={CalendarClock}
+        title={title}
+        subtitle={t(
+          `place.hours.${details.openingHours ? 'unreadable' : 'notMapped'}`
+        )}
+      />
+    );
+
+  const subtitle = t('place.hours.day', week[0]);
+  return (
+    <>
+      <Touchable
+        role="button"
+        aria-label={joinSpokenParts([title, subtitle])}
+        aria-expanded={isExpanded}
+        accessibilityHint={t('place.hours.showWeek')}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.row}
+      >
+        <RowContent icon={CalendarClock} title={title} subtitle={subtitle} />
+        <Icon
+          icon={isExpanded ? ChevronDown : ChevronRight}
+          color="textSecondary"
+        />
+      </Touchable>
+      {isExpanded && (
+        <View style={styles.week}>
+          {week.map(({ day, hours }) => (
+            <SpokenGroup
+              key={day}
+              label={joinSpokenParts([day, hours])}
+              style={styles.day}
+            >
+              <AppText variant="bodyStrong">{day}</AppText>
+              <AppText>{capitalizeText(hours)}</AppText>
+            </SpokenGroup>
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  week: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  day: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+  },
+});
