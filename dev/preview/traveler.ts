@@ -9,6 +9,7 @@ import type { AppRuntime } from '@shoreline/mobile/src/runtime/createAppRuntime'
 import { selectGuidance } from '@shoreline/mobile/src/store/features/guidance/slice';
 import { selectCurrentLeg } from '@shoreline/mobile/src/store/features/journey/slice';
 import { selectRide } from '@shoreline/mobile/src/store/features/ride/slice';
+import { selectActiveStation, sendStationCommand } from '@shoreline/mobile/src/store/workflows/journey/stationSteps';
 import {
   decodePolyline,
   getBearingDeg,
@@ -20,6 +21,7 @@ import type { FakePlatform } from '../fakes/createFakePlatform';
 import { createPassenger } from './passenger';
 
 const DEVIATION_DISTANCE_M = 50;
+const STATION_STEP_DURATION_MS = 15_000;
 const MIN_CLEARANCE_M = 35;
 /** Relative to the direction of the route, in order of preference. */
 const DEVIATION_ANGLES_DEG = [-90, -120, 90, 120, 180];
@@ -65,6 +67,15 @@ export function createTraveler({ store }: AppRuntime, platform: FakePlatform) {
   const passenger = createPassenger(platform);
   let isFollowing = false;
   let followedPolyline: string | null = null;
+  let stepStartedAtMs = 0;
+
+  function followStationSteps(): void {
+    const nowMs = clock.getNowMs();
+    if (!selectActiveStation(store.getState())) stepStartedAtMs = nowMs;
+    if (nowMs - stepStartedAtMs < STATION_STEP_DURATION_MS) return;
+    stepStartedAtMs = nowMs;
+    store.dispatch(sendStationCommand('nextRequested'));
+  }
 
   function stopAt(position: Coordinates): void {
     isFollowing = false;
@@ -72,6 +83,7 @@ export function createTraveler({ store }: AppRuntime, platform: FakePlatform) {
   }
 
   function followCurrentLeg(): void {
+    followStationSteps();
     const leg = selectCurrentLeg(store.getState());
     const guidance = selectGuidance(store.getState());
     if (!leg) {
@@ -94,6 +106,7 @@ export function createTraveler({ store }: AppRuntime, platform: FakePlatform) {
     followJourney(): void {
       if (isFollowing) return;
       isFollowing = true;
+      stepStartedAtMs = clock.getNowMs();
       followedPolyline = null;
       passenger.resetTrip();
       followCurrentLeg();

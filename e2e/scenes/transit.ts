@@ -11,7 +11,7 @@ import type { Scene } from '../support/scenes';
 export const scenes: Scene[] = [
   {
     name: 'stops',
-    expectedText: 'Stops within 500 m',
+    expectedText: 'Orchard Hill',
     reachState: app => app.openTab('Transit'),
   },
   {

@@ -38,6 +38,7 @@ interface MapSheetScreenProps {
   collapsedFraction?: number;
   /** Replaces the back action, for a screen with its own button in place of Back. */
   onBack?: () => void;
+  hasBackButton?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -48,6 +49,7 @@ export function MapSheetScreen({
   hasHeader = false,
   collapsedFraction = getLayout(hasHeader).collapsedFraction,
   onBack,
+  hasBackButton = !onBack,
   heading,
   footer,
   children,
@@ -92,7 +94,7 @@ export function MapSheetScreen({
         />
       )}
       <View style={{ height: expandedTop, paddingTop: insets.top }}>
-        {hasHeader && <HeaderBar hasBackButton={!onBack} />}
+        {hasHeader && <HeaderBar hasBackButton={hasBackButton} />}
       </View>
       <View
         style={styles.fill}

@@ -39,6 +39,7 @@ import {
   savedPlacesSlice,
 } from './features/savedPlaces/slice';
 import { searchSlice } from './features/search/slice';
+import { stationPersistence, stationSlice } from './features/station/slice';
 import {
   subscriptionPersistence,
   subscriptionSlice,
@@ -109,6 +110,7 @@ export function createRootReducer(storage: KeyValueStorage) {
       settingsSlice,
       settingsPersistence
     ),
+    station: createPersistedReducer(storage, stationSlice, stationPersistence),
     subscription: createPersistedReducer(
       storage,
       subscriptionSlice,

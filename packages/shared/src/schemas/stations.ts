@@ -42,6 +42,10 @@ export const stationPathSchema = z.object({
 });
 export type StationPath = z.infer<typeof stationPathSchema>;
 
+export function isPathMapped(path: StationPath | undefined): boolean {
+  return path !== undefined && path.steps.length > 0;
+}
+
 export const stopFactsSchema = z
   .object({
     /** The `stop_code` that riders see. */

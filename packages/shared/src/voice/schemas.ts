@@ -57,6 +57,11 @@ export const voiceIntentSchema = z.enum([
   'later_vehicle',
   'got_off',
   'missed_ride',
+  'describe_stop',
+
+  'next_step',
+  'previous_step',
+  'end_station_steps',
 
   'describe_place',
   'save_place',

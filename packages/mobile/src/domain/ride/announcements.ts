@@ -2,6 +2,7 @@
 
 import { joinSentences } from '../speech/speechText';
 import type { SpeechRequest } from '../speech/types';
+import { formatSpokenStopFacts } from '../transit/formatStopFacts';
 import type { Transition } from '../transition';
 import { isCounting } from './destination';
 import { formatSpokenQuestion } from './questions';
@@ -94,6 +95,18 @@ const announceIntroduction: Announcer<RideState> = (ride, context) => {
   };
 };
 
+const announceStopFacts: Announcer<WaitingRide> = (ride, { format }) => {
+  const { facts } = getBoardingCall(ride);
+  if (!facts || !ride.log.areStopFactsPending) return null;
+  const text = formatSpokenStopFacts(facts, format);
+  return {
+    topic: 'stopFacts',
+    urgency: 'status',
+    text: text && format.t('transit.facts.introduction', { facts: text }),
+    log: { areStopFactsPending: false },
+  };
+};
+
 const announceDisruption: Announcer<WaitingRide> = (ride, context) => {
   const { disruption, log } = ride;
   if (disruption === (log.disruption ?? null)) return null;
@@ -145,6 +158,8 @@ const announceDepartureChange: Announcer<WaitingRide> = (ride, context) => {
 };
 
 const announceReminder: Announcer<WaitingRide> = (ride, context) => {
+  // A reminder could make the user hurry on stairs, or board at a platform on the way.
+  if (context.isWalkingToPlatform) return null;
   const reminderLevel = getReminderLevel(ride, context);
   if (ride.disruption || reminderLevel <= (ride.log.reminderLevel ?? 0))
     return null;
@@ -248,6 +263,7 @@ const WAITING_ANNOUNCERS = [
   announceOffer,
   announceDepartureChange,
   announceReminder,
+  announceStopFacts,
   announceServiceAlerts,
 ];
 
@@ -260,6 +276,10 @@ const ONBOARD_ANNOUNCERS = [
   announceNearEstimate,
   announceServiceAlerts,
 ];
+
+export function isIntroduced({ log }: RideState): boolean {
+  return log.pendingIntroduction === null;
+}
 
 export function createRideSpeech(topic: string, text: string): SpeechRequest {
   const key = `${RIDE_KEY_PREFIX}${topic}`;

@@ -4,6 +4,7 @@ import {
   toCoordinates,
   type Coordinates,
   type Leg,
+  type RideLeg,
   type Route,
   type StopCall,
 } from '@shoreline/shared';
@@ -37,10 +38,19 @@ export function getReplanOrigin(ride: RideState, nowMs: number): ReplanOrigin {
 export function isConnectionMissed(legs: Leg[], wallTimeMs: number): boolean {
   let readyAtMs = wallTimeMs;
   for (const leg of legs) {
-    if (leg.type === 'ride') return getLegDepartureMs(leg) < readyAtMs;
+    if (leg.type === 'ride') return getLegDepartureMs(leg) < readyAtMs + (leg.accessPath?.durationSec ?? 0) * 1000;
     if (leg.type === 'walk') readyAtMs += leg.route.durationSec * 1000;
   }
   return false;
+}
+
+function omitEntry({ accessPath, ...leg }: RideLeg): RideLeg {
+  return {
+    ...leg,
+    accessPath: accessPath?.type === 'change' ? accessPath : undefined,
+    entranceName: undefined,
+    unguidedAccessM: undefined,
+  };
 }
 
 /**
@@ -53,7 +63,7 @@ export function listOnwardLegs(routes: Route[], { call }: ReplanOrigin): Leg[] {
   const firstRide = legs.find(leg => leg.type === 'ride');
   return call && firstRide && isSameStop(listRiddenCalls(firstRide)[0], call)
     ? [
-        { ...firstRide, entranceName: undefined, unguidedAccessM: undefined },
+        omitEntry(firstRide),
         ...legs.slice(legs.indexOf(firstRide) + 1),
       ]
     : legs;

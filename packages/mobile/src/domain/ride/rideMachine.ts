@@ -12,7 +12,7 @@ import { mergeTrip } from './rideTrip';
 import { isOnBoard, isWaiting } from './selectors';
 import { formatRideStatement } from './statements';
 import { enterWaiting, followLeg, RESPONSE_TIMEOUT_MS } from './transitions';
-import type { LookupFailure, RideEffect, RideEvent, RideState } from './types';
+import type { LookupFailure, RideContext, RideEffect, RideEvent, RideState } from './types';
 import { identifyVehicle } from './vehicleIdentity';
 import { advanceWaiting, isAwayFromStop } from './waiting';
 
@@ -76,13 +76,13 @@ function applyEvent(ride: RideState, event: RideEvent): RideState {
   }
 }
 
-function advanceRide(ride: RideState, time: EventTime): RideState {
-  if (isOnBoard(ride)) return advanceOnboard(ride, time);
-  if (ride.status === 'alighted') return advanceAlighted(ride, time);
+function advanceRide(ride: RideState, context: RideContext): RideState {
+  if (isOnBoard(ride)) return advanceOnboard(ride, context);
+  if (ride.status === 'alighted') return advanceAlighted(ride, context);
   const nextRide = isWaiting(ride)
-    ? advanceWaiting(ride, time)
-    : advanceArrived(ride, time);
-  return isOnBoard(nextRide) ? advanceOnboard(nextRide, time) : nextRide;
+    ? advanceWaiting(context.isWalkingToPlatform ? { ...ride, readyAtMs: context.wallTimeMs } : ride, context)
+    : advanceArrived(ride, context);
+  return isOnBoard(nextRide) ? advanceOnboard(nextRide, context) : nextRide;
 }
 
 /** Returns true when waiting for another departure at the stop does not continue the journey. */

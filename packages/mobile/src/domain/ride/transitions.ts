@@ -1,6 +1,6 @@
 // Constructs each status of a ride.
 
-import { getDistanceM, type RideLeg } from '@shoreline/shared';
+import { getDistanceM, isPathMapped, type RideLeg } from '@shoreline/shared';
 import type { EventTime } from '../transition';
 import { estimatePosition } from './position/estimator';
 import { getStopRadiusM } from './position/stopZones';
@@ -90,7 +90,8 @@ export function createRideState(
     plan: {
       ...start,
       stop,
-      entranceName,
+      // The station steps name their own entrance.
+      entranceName: isPathMapped(leg.accessPath) ? undefined : entranceName,
       exitName,
       unguidedAccessM,
       isObsolete: false,
@@ -101,6 +102,7 @@ export function createRideState(
       pendingIntroduction: 'summary',
       silentUntilMs: nowMs + RESPONSE_TIMEOUT_MS,
       alertIds: [],
+      areStopFactsPending: true,
     },
     readyAtMs: wallTimeMs + accessMs - READY_TOLERANCE_MS,
     disruption: null,

@@ -85,6 +85,8 @@ export interface SpeechLog {
   /** Until this time, speech waits for a poll or a lookup. */
   silentUntilMs: number;
   alertIds: string[];
+  /** True from the start of the ride until the boarding stop has been described. */
+  areStopFactsPending?: boolean;
   departure?: { timeMs: number; platform: string | null };
   disruption?: Disruption | null;
   offerKey?: string | null;
@@ -181,6 +183,8 @@ export type RideInput =
 
 export interface RideContext extends EventTime {
   format: FormatContext;
+  /** True while the user's own reports show that they have not reached the platform. */
+  isWalkingToPlatform?: boolean;
 }
 
 export type RideEvent = RideInput & RideContext;

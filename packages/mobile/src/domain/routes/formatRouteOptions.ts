@@ -5,6 +5,7 @@ import {
   formatSpokenDuration,
   formatStairsSummary,
   formatWrittenDistance,
+  isPathMapped,
   listMainRoadWarnings,
   MAX_WALKING_DISTANCE_M,
   type FormatContext,
@@ -26,12 +27,11 @@ import {
   formatDropOffNotice,
   formatPickupNotice,
 } from '../transit/formatStopService';
-import {
+import { countRouteStairs,
   getLeaveAtMs,
   isRideMissed,
   listRiddenCalls,
-  listRideLegs,
-} from './rideTiming';
+  listRideLegs, listStationPaths } from './rideTiming';
 import { getRouteTimes } from './tripPlan';
 import type { RouteErrorCode, RouteOption } from './types';
 
@@ -118,11 +118,14 @@ function listTimeClauses(
   ];
 }
 
-/** `stairsCount` covers only the walking legs, so a route through a station qualifies it. */
+/** A station that is not mapped can have any stairs, so the count is then of the walks alone and says so. */
 export function formatRouteStairs(
   route: Route,
   context: FormatContext
 ): string {
+  const paths = listStationPaths(route);
+  if (paths.length > 0 && paths.every(isPathMapped))
+    return formatStairsSummary({ ...route, stairsCount: countRouteStairs(route) }, context);
   const stairs = formatStairsSummary(route, context);
   const usesStation = listRideLegs(route).some(
     leg => leg.trip.mode !== 'bus' || leg.entranceName || leg.exitName

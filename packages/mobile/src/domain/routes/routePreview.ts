@@ -17,10 +17,12 @@ import {
   type Maneuver,
   type RideLeg,
   type Route,
+  type StationPath,
   type Step,
   type TransitLine,
   type WalkingRoute,
 } from '@shoreline/shared';
+import { formatOverview, formatSpokenHeading, formatSpokenStep, formatUnmappedNotice } from '../station/formatSteps';
 import { formatTimeOfDay } from '../time/formatTime';
 import { formatLineName } from '../transit/formatDepartures';
 import {
@@ -28,6 +30,7 @@ import {
   formatUnguidedEnd,
   listContinuationNotices,
 } from '../transit/formatRideNotices';
+import { formatSpokenStopFacts } from '../transit/formatStopFacts';
 import {
   formatDropOffNotice,
   formatPickupNotice,
@@ -37,7 +40,7 @@ import { listRiddenCalls } from './rideTiming';
 type PreviewAction =
   | { type: 'walk'; maneuver: Maneuver }
   | { type: 'board'; line: TransitLine }
-  | { type: 'alight' };
+  | { type: 'alight' | 'station' };
 
 export interface PreviewRow {
   action: PreviewAction;
@@ -136,10 +139,22 @@ function createBoardingRow(leg: RideLeg, context: FormatContext): PreviewRow {
         time: formatTimeOfDay(Date.parse(expectedDepartureAt), context),
       }),
       formatPickupNotice(call, context),
+      call.facts && formatSpokenStopFacts(call.facts, context),
       ...listContinuationNotices(trip, listRiddenCalls(leg), context),
     ]),
     features: [],
   };
+}
+
+function createStationRows(path: StationPath | undefined, platformCode: string | null, context: FormatContext): PreviewRow[] {
+  if (!path) return [];
+  const plan = { path, platformCode };
+  const details = [
+    formatUnmappedNotice(path, context) ?? formatOverview(plan, context),
+    ...path.steps.map((_step, index) => formatSpokenStep(plan, index, context)),
+  ];
+  const title = formatSpokenHeading(path, context);
+  return [{ action: { type: 'station' }, title, details, features: [] }];
 }
 
 function createRideSection(
@@ -170,7 +185,7 @@ function createRideSection(
   };
   return {
     heading: t('navigate.steps.rideHeading', { name }),
-    rows: [createBoardingRow(leg, context), alightingRow],
+    rows: [...createStationRows(leg.accessPath, calls[0].platform, context), createBoardingRow(leg, context), alightingRow, ...createStationRows(leg.exitPath, null, context)],
   };
 }
 

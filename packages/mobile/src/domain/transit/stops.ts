@@ -23,6 +23,10 @@ export function listMainLines({ lines }: TransitStop): TransitLine[] {
   return lines.filter(line => mainLines.includes(line));
 }
 
+export function getStopPlaceId(gtfsId: string): string {
+  return STOP_PLACE_ID_PREFIX + gtfsId;
+}
+
 /** Returns `stop` as the destination of a walk, under its spoken name. */
 export function toStopDestination(
   stop: Pick<
@@ -32,7 +36,7 @@ export function toStopDestination(
 ): Place {
   return {
     ...toCoordinates(stop),
-    id: STOP_PLACE_ID_PREFIX + stop.gtfsId,
+    id: getStopPlaceId(stop.gtfsId),
     providerPlaceId: stop.gtfsId,
     name: getSpokenStopName(stop),
     category: STOP_CATEGORY_BY_MODE[stop.mode],

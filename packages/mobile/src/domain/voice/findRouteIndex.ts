@@ -1,5 +1,5 @@
 import type { Route, RouteLabel, VoiceSlots } from '@shoreline/shared';
-import { listRideLegs } from '../routes/rideTiming';
+import { countRouteStairs, listRideLegs } from '../routes/rideTiming';
 import { isRequestedLine } from './departures';
 import { getItemAtOrdinal } from './dialogue';
 
@@ -23,7 +23,7 @@ function findRouteByLabel(
   if (labeledRoute) return labeledRoute;
   if (label === 'recommended') return routes[0];
   if (label === 'no_stairs')
-    return routes.find(({ stairsCount }) => stairsCount === 0);
+    return routes.find(route => countRouteStairs(route) === 0);
   if (label === 'no_changes')
     return routes.find(route => listRideLegs(route).length === 1);
   const getMeasure = MEASURE_BY_LABEL[label];

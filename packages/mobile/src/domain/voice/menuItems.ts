@@ -11,6 +11,9 @@ const MAIN_MENU_INTENTS = [
 
 export type JourneyControl = Extract<
   VoiceIntent,
+  | 'next_step'
+  | 'previous_step'
+  | 'describe_stop'
   | 'how_far'
   | 'describe_crossing'
   | 'other_side'

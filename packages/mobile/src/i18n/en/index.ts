@@ -15,6 +15,7 @@ export { place } from './place';
 export { ride } from './ride';
 export { saved } from './saved';
 export { settings } from './settings';
+export { station } from './station';
 export { subscription } from './subscription';
 export { tabs } from './tabs';
 export { time } from './time';

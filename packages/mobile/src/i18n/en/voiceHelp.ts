@@ -123,6 +123,15 @@ const sections: CommandSection[] = [
       ['missed_ride', 'I missed it', 'Wait for the next one'],
       ['later_vehicle', 'I’m on a later bus', 'Say that you took another one'],
       ['got_off', 'I got off', 'Say that you have left the vehicle'],
+      ['describe_stop', 'Describe this stop', 'Hear how to find a bus stop'],
+    ],
+  },
+  {
+    title: 'Inside a station',
+    commands: [
+      ['next_step', 'Next step', 'Move on to the next step'],
+      ['previous_step', 'Previous step', 'Go back one step'],
+      ['end_station_steps', 'I’m on the platform', 'Skip the remaining steps'],
     ],
   },
   {

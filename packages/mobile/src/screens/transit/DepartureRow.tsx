@@ -38,7 +38,7 @@ import { StatusLine } from './StatusLine';
 /** A longer line name goes under the headsign. */
 const MAX_LEADING_LINE_LENGTH = 11;
 
-const STATUS_STYLES = {
+export const STATUS_STYLES = {
   live: { icon: Radio, color: 'success', variant: 'label' },
   lastKnown: { icon: Clock },
   scheduled: { icon: CalendarClock },
@@ -47,7 +47,7 @@ const STATUS_STYLES = {
   expired: { icon: Clock },
 } as const;
 
-interface DepartureRowProps {
+export interface DepartureRowProps {
   departure: Departure;
   status: DepartureStatus;
   wallTimeMs: number;

@@ -41,6 +41,7 @@ import { openRouteOptions } from '../../store/features/routeOptions/thunks';
 import { selectDepartures } from '../../store/features/transit/slice';
 import { loadDepartures } from '../../store/features/transit/thunks';
 import { DepartureList } from './DepartureList';
+import { StopFactsCard } from './StopFactsCard';
 
 const REFRESH_INTERVAL_MS = 20_000;
 
@@ -130,6 +131,9 @@ export function DeparturesScreen({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const subtitleProps = useStopSubtitle(stop);
+  // At large text the card would fill the screen, so it follows the departures.
+  const { isLargeText } = useAccessibility();
+  const factsCard = <StopFactsCard facts={stop.facts} />;
 
   return (
     <Screen
@@ -137,6 +141,7 @@ export function DeparturesScreen({
       spokenTitle={getSpokenStopName(stop)}
       {...subtitleProps}
     >
+      {!isLargeText && factsCard}
       <Button
         variant="secondary"
         icon={Footprints}
@@ -152,6 +157,7 @@ export function DeparturesScreen({
         gtfsId={stop.gtfsId}
         time={time}
       />
+      {isLargeText && factsCard}
     </Screen>
   );
 }

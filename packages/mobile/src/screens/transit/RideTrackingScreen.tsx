@@ -7,6 +7,8 @@ import type { RideState } from '../../domain/ride/types';
 import { useAppSelector, useFormatContext } from '../../hooks/store';
 import { useIsShown, useTime } from '../../hooks/store/useDeviceState';
 import { selectRide } from '../../store/features/ride/slice';
+import { selectActiveStation } from '../../store/workflows/journey/stationSteps';
+import { BoardingStopNotice } from './ride/BoardingStopNotice';
 import { NextDepartureOffer } from './ride/NextDepartureOffer';
 import { RideBanner } from './ride/RideBanner';
 import { MainRideButton, RideControls } from './ride/RideControls';
@@ -16,6 +18,7 @@ import { RideQuestionChoices } from './ride/RideQuestionChoices';
 import { RideTimeline } from './ride/RideTimeline';
 import { useRideMap } from './ride/useRideMap';
 import { ServiceAlerts } from './ServiceAlerts';
+import { StationSteps } from './station/StationSteps';
 
 const COUNTDOWN_INTERVAL_MS = 1000;
 
@@ -24,6 +27,9 @@ function RideContent({ ride }: { ride: RideState }) {
   const format = useFormatContext();
   const context = { ...useTime(COUNTDOWN_INTERVAL_MS), format };
   const map = useRideMap(ride);
+  const station = useAppSelector(selectActiveStation);
+  if (station) return <StationSteps station={station} ride={ride} context={context} />;
+
   const question = getRideQuestion(ride, format);
   const isDisrupted = isWaiting(ride) && ride.disruption !== null;
   const details = isDisrupted ? (
@@ -47,6 +53,7 @@ function RideContent({ ride }: { ride: RideState }) {
     >
       {question && <RideQuestionChoices question={question} />}
       <RideBanner ride={ride} />
+      <BoardingStopNotice ride={ride} />
       {isLargeText && details}
       {ride.status !== 'arrived' && (
         <ServiceAlerts alerts={sortServiceAlerts(ride, ride.trip.alerts)} />

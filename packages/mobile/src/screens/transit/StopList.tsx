@@ -1,48 +1,75 @@
 import { useNavigation } from '@react-navigation/native';
 import {
+  formatDirection,
   formatWrittenDistance,
+  getBearingDeg,
   getDistanceM,
   type Coordinates,
-  type TransitStop,
+  type NearbyStop,
 } from '@shoreline/shared';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
 import { ChipRow } from '../../components/ChipRow';
+import { Icon } from '../../components/Icon';
 import { TRANSIT_MODE_ICONS } from '../../components/icons/routeIcons';
 import { LineBadge } from '../../components/LineBadge';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { RowContent } from '../../components/RowContent';
+import { joinSpokenParts } from '../../components/SpokenGroup';
+import { Touchable } from '../../components/Touchable';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import {
-  formatSpokenStop,
-  formatStopDirection,
-} from '../../domain/transit/formatStops';
+  getDepartureKey,
+  getDepartureStatus,
+  getDepartureTimeMs,
+} from '../../domain/transit/departures';
+import { formatSpokenDeparture, formatWrittenWait } from '../../domain/transit/formatDepartures';
+import { formatSpokenStop, formatStopDirection } from '../../domain/transit/formatStops';
 import { listMainLines } from '../../domain/transit/stops';
-import { useFormatContext } from '../../hooks/store';
+import { useAppSelector, useFormatContext } from '../../hooks/store';
+import { useIsShown, useTime } from '../../hooks/store/useDeviceState';
 import { useStableList } from '../../hooks/store/useStableList';
+import { selectHeadingDeg } from '../../store/core/device/slice';
+import { spacing } from '../../theme/metrics';
+import { STATUS_STYLES, type DepartureRowProps } from './DepartureRow';
+import { StatusLine } from './StatusLine';
 
-function StopRow({ stop }: { stop: TransitStop }) {
-  const navigation = useNavigation();
+const COUNTDOWN_INTERVAL_MS = 10_000;
+
+function DepartureLine({ departure, status, wallTimeMs }: DepartureRowProps) {
+  const format = useFormatContext();
+  const { isLargeText } = useAccessibility();
+  return (
+    <View style={isLargeText ? styles.stackedDeparture : styles.inlineDeparture}>
+      <View style={!isLargeText && styles.limitedWidth}>
+        <LineBadge line={departure.line} color={departure.color} size="small" />
+      </View>
+      <AppText style={!isLargeText && styles.fill}>{departure.headsign}</AppText>
+      <View style={!isLargeText && styles.limitedWidth}>
+        <StatusLine
+          icon={STATUS_STYLES[status].icon}
+          variant="bodyStrong"
+          color={status === 'live' ? 'success' : 'text'}
+        >
+          {formatWrittenWait(getDepartureTimeMs(departure), wallTimeMs, format)}
+        </StatusLine>
+      </View>
+    </View>
+  );
+}
+
+/** The direction and lines of a stop that has no departure to show. */
+function StopService({ stop }: { stop: NearbyStop }) {
   const format = useFormatContext();
   const mainLines = listMainLines(stop);
   const unlistedLineCount = stop.lines.length - mainLines.length;
-
   return (
-    <ListRow
-      icon={TRANSIT_MODE_ICONS[stop.mode]}
-      title={stop.name}
-      subtitle={formatStopDirection(stop, format)}
-      value={formatWrittenDistance(stop.distanceM, format)}
-      spokenLabel={formatSpokenStop(stop, format)}
-      hint={format.t('transit.stops.hint')}
-      onPress={() => navigation.navigate('Departures', { stop })}
-    >
+    <>
+      <AppText>{formatStopDirection(stop, format)}</AppText>
       <ChipRow>
         {mainLines.map(({ line, mode, color }) => (
-          <LineBadge
-            key={`${mode} ${line}`}
-            line={line}
-            color={color}
-            size="small"
-          />
+          <LineBadge key={`${mode} ${line}`} line={line} color={color} size="small" />
         ))}
         {unlistedLineCount > 0 && (
           <AppText variant="secondary">
@@ -50,26 +77,85 @@ function StopRow({ stop }: { stop: TransitStop }) {
           </AppText>
         )}
       </ChipRow>
-    </ListRow>
+    </>
   );
 }
 
-export function StopList({
-  stops,
-  origin,
-}: {
-  stops: TransitStop[];
-  origin: Coordinates;
-}) {
-  const stableStops = useStableList(stops, stop => stop.gtfsId);
+interface StopCardProps {
+  stop: NearbyStop;
+  bearingDeg: number;
+  wallTimeMs: number;
+  ageMs: number;
+}
+
+function StopCard({ stop, bearingDeg, wallTimeMs, ageMs }: StopCardProps) {
+  const navigation = useNavigation();
+  const format = useFormatContext();
+  const { t } = format;
+  const { isLargeText } = useAccessibility();
+  const isShown = useIsShown();
+  const direction = useAppSelector(
+    state => formatDirection(bearingDeg, selectHeadingDeg(state), t),
+    (previous, next) => !isShown || previous === next
+  );
+  const details = [direction, stop.facts?.hasShelter ? t('transit.stops.shelter') : null];
+  const rows = (stop.departures ?? [])
+    .map(departure => ({ departure, wallTimeMs, status: getDepartureStatus(departure, wallTimeMs, ageMs) }))
+    .filter(({ status }) => status !== 'expired');
+  const spokenLabel = [
+    joinSpokenParts([formatSpokenStop(stop, format), ...details]),
+    ...rows.map(({ departure, status }) => formatSpokenDeparture(departure, wallTimeMs, format, status)),
+  ].join('. ');
+
   return (
-    <ListGroup>
-      {stableStops.map(stop => (
-        <StopRow
-          key={stop.gtfsId}
-          stop={{ ...stop, distanceM: Math.round(getDistanceM(origin, stop)) }}
+    <Card style={styles.card}>
+      <Touchable
+        role="button"
+        aria-label={spokenLabel}
+        accessibilityHint={t('transit.stops.hint')}
+        onPress={() => navigation.navigate('Departures', { stop })}
+      >
+        <RowContent
+          icon={TRANSIT_MODE_ICONS[stop.mode]}
+          title={stop.name}
+          subtitle={[formatWrittenDistance(stop.distanceM, format), ...details].filter(Boolean).join(' · ')}
+          trailing={!isLargeText && <Icon icon={ChevronRight} color="textSecondary" />}
         />
-      ))}
-    </ListGroup>
+        <View style={styles.service}>
+          {rows.map(row => (
+            <DepartureLine key={getDepartureKey(row.departure)} {...row} />
+          ))}
+          {rows.length === 0 && <StopService stop={stop} />}
+        </View>
+      </Touchable>
+    </Card>
   );
 }
+
+interface StopListProps {
+  stops: NearbyStop[];
+  origin: Coordinates;
+  fetchedAtMs: number;
+}
+
+export function StopList({ stops, origin, fetchedAtMs }: StopListProps) {
+  const { nowMs, wallTimeMs } = useTime(COUNTDOWN_INTERVAL_MS);
+  return useStableList(stops, stop => stop.gtfsId).map(stop => (
+    <StopCard
+      key={stop.gtfsId}
+      stop={{ ...stop, distanceM: Math.round(getDistanceM(origin, stop)) }}
+      bearingDeg={getBearingDeg(origin, stop)}
+      wallTimeMs={wallTimeMs}
+      ageMs={nowMs - fetchedAtMs}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  service: { gap: spacing.sm, marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  inlineDeparture: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedDeparture: { alignItems: 'flex-start', marginTop: spacing.xs },
+  limitedWidth: { maxWidth: '38%' },
+  fill: { flex: 1 },
+});

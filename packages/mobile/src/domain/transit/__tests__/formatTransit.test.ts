@@ -1,6 +1,7 @@
 import type {
   Departure,
   FormatContext,
+  StopFacts,
   TransitLine,
   TransitStop,
 } from '@shoreline/shared';
@@ -14,6 +15,7 @@ import {
 } from '../../ride/__tests__/tripFixtures';
 import { getDepartureStatus, getMinutesLeft } from '../departures';
 import { formatLineName, formatSpokenDeparture } from '../formatDepartures';
+import { formatSpokenStopFacts } from '../formatStopFacts';
 import { formatSpokenStop } from '../formatStops';
 import { findRideLeg, listDestinationCalls } from '../tripCalls';
 
@@ -203,5 +205,17 @@ describe('destinations', () => {
 
   it('finds no ride to an earlier call', () => {
     expect(findRideLeg(trip, 20, trip.calls[0])).toBeNull();
+  });
+});
+
+describe('formatSpokenStopFacts', () => {
+  it.each<[StopFacts, string]>([
+    [{}, ''],
+    [{ hasShelter: true, hasBench: false, code: '120' }, 'Shelter. No bench. Stop code 1 2 0.'],
+    [{ travelBearingDeg: 90 }, 'Buses come from the west.'],
+    [{ travelBearingDeg: 90, curbSide: 'right' }, 'On the south side of the street. As you face the road, buses come from your left.'],
+    [{ travelBearingDeg: 90, curbSide: 'left' }, 'On the north side of the street. As you face the road, buses come from your right.'],
+  ])('formats %j as "%s"', (facts, expectedText) => {
+    expect(formatSpokenStopFacts(facts, format)).toBe(expectedText);
   });
 });

@@ -32,6 +32,7 @@ import { radii, spacing } from '../../../theme/metrics';
 
 function getActionIcon({ action }: PreviewRow): IconComponent {
   if (action.type === 'walk') return MANEUVER_ICONS[action.maneuver];
+  if (action.type === 'station') return FEATURE_ICONS.entrance;
   return action.type === 'board'
     ? TRANSIT_MODE_ICONS[action.line.mode]
     : LogOut;

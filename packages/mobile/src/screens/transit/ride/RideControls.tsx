@@ -36,14 +36,36 @@ export function MainRideButton() {
   );
 }
 
+export function SecondaryRideControls({ ride }: { ride: RideState }) {
+  const { t } = useTranslation();
+  const isJourneyActive = useAppSelector(selectIsJourneyActive);
+  const { showCorrections } = useRideDialogs(ride);
+  const confirmEnd = useEndJourneyDialog('ride');
+  return (
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('ride.screen.corrections.open')}
+          onPress={showCorrections}
+        />
+        {isJourneyActive && (
+          <Button
+            variant="danger"
+            icon={X}
+            label={t('ride.screen.end')}
+            onPress={confirmEnd}
+          />
+        )}
+      </ButtonRow>
+  );
+}
+
 /** At large text, the screen pins MainRideButton. */
 export function RideControls({ ride }: { ride: RideState }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isLargeText } = useAccessibility();
-  const isJourneyActive = useAppSelector(selectIsJourneyActive);
-  const { showCorrections, confirmGotOff } = useRideDialogs(ride);
-  const confirmEnd = useEndJourneyDialog('ride');
+  const { confirmGotOff } = useRideDialogs(ride);
   const onBoardProps = {
     variant: 'secondary',
     label: t('ride.screen.onBoard'),
@@ -67,21 +89,7 @@ export function RideControls({ ride }: { ride: RideState }) {
       {isOnBoard(ride) && isBoardingAssumed(ride) && (
         <Button {...onBoardProps} />
       )}
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('ride.screen.corrections.open')}
-          onPress={showCorrections}
-        />
-        {isJourneyActive && (
-          <Button
-            variant="danger"
-            icon={X}
-            label={t('ride.screen.end')}
-            onPress={confirmEnd}
-          />
-        )}
-      </ButtonRow>
+      <SecondaryRideControls ride={ride} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { speakText } from '../../core/speech/thunks';
 import type { AppThunk } from '../../types';
 import { playVibrationCue } from '../cane/thunks';
 import { selectJourneyStatus } from '../journey/slice';
+import { selectIsWalkingToPlatform } from '../station/slice';
 import {
   rideChanged,
   rideCompleted,
@@ -50,7 +51,7 @@ export const sendRideEvent = createEventSender({
   reduce: reduceRide,
   selectState: state =>
     selectJourneyStatus(state) === 'interrupted' ? null : selectRide(state),
-  selectContext: (state, t) => ({ format: selectFormatContext(state, t) }),
+  selectContext: (state, t) => ({ format: selectFormatContext(state, t), isWalkingToPlatform: selectIsWalkingToPlatform(state) }),
   stateChanged: rideChanged,
   executeEffect,
 });

@@ -2,6 +2,7 @@ import {
   toCoordinates,
   type Coordinates,
   type TransitAgency,
+  type TransitStopsResponse,
   type Trip,
   type TripSegment,
 } from '@shoreline/shared';
@@ -25,10 +26,12 @@ import { timeZoneReceived } from '../../core/settings/timeZoneSlice';
 import type { AppThunk } from '../../types';
 import { departuresSlice, nearbyStopsSlice, selectDepartures } from './slice';
 
-export function loadStops(origin: Coordinates) {
-  return loadRemoteResult(nearbyStopsSlice, toCoordinates(origin), http =>
-    fetchStops(http, origin, NEARBY_STOP_RADIUS_M)
-  );
+export function loadStops(origin: Coordinates): AppThunk<Promise<RequestOutcome<TransitStopsResponse>>> {
+  return dispatch => dispatch(loadRemoteResult(nearbyStopsSlice, toCoordinates(origin), async http => {
+    const response = await fetchStops(http, origin, NEARBY_STOP_RADIUS_M);
+    dispatch(timeZoneReceived(response.timeZone));
+    return response;
+  }));
 }
 
 /** Loads the stops around the user, nearest first. */

@@ -24,6 +24,7 @@ import {
 import { rideCompleted, selectRide } from '../../features/ride/slice';
 import { restoreRide, startRide } from '../../features/ride/thunks';
 import type { AppThunk } from '../../types';
+import { startAccessPath } from './stationSteps';
 
 /** Returns the end of the walk at `legIndex`: the next boarding stop, or the journey's destination. */
 function getWalkDestination(
@@ -95,8 +96,10 @@ export function startCurrentLeg(): AppThunk {
     const { legIndex } = selectJourney(getState());
     const walkOrigin = nextLeg?.type === 'walk' ? nextLeg.route.origin : null;
     dispatch(showJourney());
-    if (leg?.type === 'ride')
+    if (leg?.type === 'ride') {
+      dispatch(startAccessPath(leg));
       dispatch(startRide({ leg, legIndex, walkOrigin }));
+    }
     if (leg?.type === 'walk') dispatch(startWalkLeg(leg.route));
     void flushStorage();
   };

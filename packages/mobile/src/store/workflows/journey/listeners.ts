@@ -26,6 +26,7 @@ import {
   warnOfSpeechFailure,
 } from './phoneWarnings';
 import { startReplanningListeners } from './replanning';
+import { startStationListeners } from './stationSteps';
 import { endJourney, repeatJourneyStatus, resumeJourney } from './thunks';
 
 const MAX_RESUMABLE_AGE_MS = 12 * 60 * 60_000;
@@ -102,6 +103,7 @@ export function startJourneyListeners(context: ListenerContext): void {
     effect: () => dispatch(announceBookings()),
   });
   startReplanningListeners(context);
+  startStationListeners(context);
   platform.foregroundService.onAction(actionId =>
     dispatch(actionId === 'repeat' ? repeatJourneyStatus() : endJourney())
   );

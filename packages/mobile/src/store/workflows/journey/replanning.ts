@@ -13,10 +13,10 @@ import {
 } from '../../../domain/ride/selectors';
 import type { RideState } from '../../../domain/ride/types';
 import { joinSentences } from '../../../domain/speech/speechText';
-import { toStopDestination } from '../../../domain/transit/stops';
+import { getStopPlaceId, toStopDestination } from '../../../domain/transit/stops';
 import { getErrorCode } from '../../../services/RequestError';
 import { fetchRoutes } from '../../../services/routes';
-import { tickReceived } from '../../core/device/slice';
+import { selectCurrentFix, tickReceived } from '../../core/device/slice';
 import { selectAccountSettings } from '../../core/settings/slice';
 import { speakText } from '../../core/speech/thunks';
 import { stopGuidance } from '../../features/guidance/thunks';
@@ -36,8 +36,11 @@ import {
   selectReplanStatus,
   selectRide,
 } from '../../features/ride/slice';
-import type { AppThunk, ListenerContext } from '../../types';
+import { repeatRideStatus } from '../../features/ride/thunks';
+import { stationChanged, stationPathCompleted } from '../../features/station/slice';
+import type { AppThunk, RootState, ListenerContext } from '../../types';
 import { completeCurrentLeg, showJourney } from './legs';
+import { selectActiveStation, selectHasLeftStation, startExitPath } from './stationSteps';
 
 const RETRY_INTERVAL_MS = 20_000;
 
@@ -59,16 +62,26 @@ function returnToRide(): AppThunk {
   };
 }
 
+function selectReplanOrigin(state: RootState, ride: RideState, nowMs: number) {
+  const exitPoint = selectCurrentFix(state) ?? ride.plan.walkOrigin;
+  return selectHasLeftStation(state) && exitPoint
+    ? { point: toCoordinates(exitPoint), call: null }
+    : getReplanOrigin(ride, nowMs);
+}
+
 /** Resolves to no legs when the user is at `destination`, and to null when the request fails. */
 function fetchOnwardLegs(
   ride: RideState,
   destination: Place
 ): AppThunk<Promise<Leg[] | null>> {
   return async (_dispatch, getState, { http, platform }) => {
-    const origin = getReplanOrigin(ride, platform.clock.getNowMs());
+    const origin = selectReplanOrigin(getState(), ride, platform.clock.getNowMs());
+    // With the platform as its origin, a journey starts with the steps from there.
+    const exitCall = ride.status === 'arrived' ? origin.call : null;
     try {
       const routes = await fetchRoutes(http, {
         origin: origin.point,
+        originPlaceId: exitCall && getStopPlaceId(exitCall.stopId),
         destPlaceId: destination.id,
         destination: toCoordinates(destination),
         includeTransit: true,
@@ -138,6 +151,8 @@ function continueAfterRide(): AppThunk {
     const ride = selectRide(getState());
     if (ride?.status !== 'arrived') return;
     dispatch(returnToRide());
+    dispatch(startExitPath(ride));
+    if (selectActiveStation(getState())) return;
     const { destination, legs, legIndex } = selectJourney(getState());
     const laterLegs = legs.slice(legIndex + 1);
     const isJourneyOver =
@@ -167,7 +182,15 @@ export function startReplanningListeners({
   });
   startListening({
     actionCreator: rideResumed,
-    effect: () => dispatch(returnToRide()),
+    effect: () => {
+      dispatch(stationChanged(null));
+      dispatch(returnToRide());
+    },
+  });
+  startListening({
+    actionCreator: stationPathCompleted,
+    effect: () =>
+      dispatch(selectHasLeftStation(getState()) ? continueAfterRide() : repeatRideStatus()),
   });
   startListening({
     actionCreator: rideUnavailable,

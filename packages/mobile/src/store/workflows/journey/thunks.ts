@@ -1,6 +1,7 @@
 import type { Place, RideLeg, Route } from '@shoreline/shared';
+import { STATION_KEY_PREFIX } from '../../../domain/station/stationMachine';
 import { selectIsPermissionGranted } from '../../core/permissions/slice';
-import { speakText } from '../../core/speech/thunks';
+import { cancelSpeech, speakText } from '../../core/speech/thunks';
 import { reconnectCane } from '../../features/cane/thunks';
 import {
   repeatInstruction,
@@ -22,14 +23,17 @@ import {
   repeatRideStatus,
   stopRide,
 } from '../../features/ride/thunks';
+import { sendStationEvent } from '../../features/station/sendStationEvent';
 import { runWhenEntitled } from '../../features/subscription/runWhenEntitled';
 import type { AppThunk } from '../../types';
 import { restoreCurrentLeg, startCurrentLeg } from './legs';
+import { selectActiveStation } from './stationSteps';
 
 function stopLegs(): AppThunk {
   return dispatch => {
     dispatch(stopGuidance());
     dispatch(stopRide());
+    dispatch(cancelSpeech(STATION_KEY_PREFIX));
   };
 }
 
@@ -98,11 +102,9 @@ export function resumeJourney(): AppThunk {
 
 export function repeatJourneyStatus(): AppThunk {
   return (dispatch, getState) => {
-    dispatch(
-      selectCurrentLeg(getState())?.type === 'ride'
-        ? repeatRideStatus()
-        : repeatInstruction()
-    );
+    if (selectActiveStation(getState())) dispatch(sendStationEvent({ type: 'repeatRequested' }));
+    else if (selectCurrentLeg(getState())?.type === 'ride') dispatch(repeatRideStatus());
+    else dispatch(repeatInstruction());
   };
 }
 

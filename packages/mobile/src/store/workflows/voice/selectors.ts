@@ -2,6 +2,7 @@ import type { StopCall, TransitLine, Trip } from '@shoreline/shared';
 import type { TFunction } from 'i18next';
 import { findCurrentCallIndex } from '../../../domain/ride/position/stopZones';
 import {
+  getBoardingCall,
   getRideOffsetM,
   isOnBoard,
   isWaiting,
@@ -12,6 +13,7 @@ import { toDestination } from '../../../domain/savedPlaces/destinations';
 import { listOfferedChoices } from '../../../domain/voice/dialogue';
 import {
   createChoice,
+  listControlChoices,
   listMainMenuItems,
   type JourneyControl,
 } from '../../../domain/voice/menuItems';
@@ -39,6 +41,7 @@ import {
 } from '../../features/ride/slice';
 import { selectSavedPlaces } from '../../features/savedPlaces/slice';
 import type { RootState } from '../../types';
+import { selectActiveStation, selectResumableStation } from '../journey/stationSteps';
 
 export function selectIsJourneyResumable(state: RootState): boolean {
   return (
@@ -145,13 +148,20 @@ export function selectRideQuestionAnswer(
   };
 }
 
+function selectBoardingControls(state: RootState, ride: RideState): JourneyControl[] {
+  if (selectResumableStation(state)) return ['previous_step'];
+  return isWaiting(ride) && getBoardingCall(ride).facts ? ['describe_stop'] : [];
+}
+
 function selectJourneyControls(state: RootState): JourneyControl[] {
   const corrections = selectRideCorrections(state);
   if (selectFinalLegGuidance(state)?.status === 'arrived')
     return ['not_arrived'];
   if (!selectIsJourneyInProgress(state)) return corrections;
   if (selectIsJourneyResumable(state)) return ['resume', 'stop'];
-  if (selectActiveRide(state)) return ['stops_left', ...corrections, 'stop'];
+  if (selectActiveStation(state)) return ['how_far', ...corrections, 'stop'];
+  const ride = selectActiveRide(state);
+  if (ride) return ['stops_left', ...corrections, ...selectBoardingControls(state, ride), 'stop'];
   if (selectCanReportOtherSide(state)) corrections.unshift('other_side');
   return [
     'how_far',
@@ -163,10 +173,11 @@ function selectJourneyControls(state: RootState): JourneyControl[] {
   ];
 }
 
-/** The replies to a ride's question come first. */
+/** The replies to a ride's question and the steps of a station come first. */
 export function selectMenuItems(state: RootState, t: TFunction): Choice[] {
   return [
     ...listOfferedChoices(selectRideQuestionAnswer(state, t)),
+    ...listControlChoices(selectActiveStation(state) ? ['next_step', 'previous_step'] : [], t),
     ...listMainMenuItems(
       selectJourneyControls(state),
       selectSavedPlaces(state).map(toDestination),

@@ -38,7 +38,8 @@ export const dialogue: Grammar = {
           after [<it>]`,
       `[(what|how) about|when's|is there|<tell>] [the|a|an]
           (next|following|later|another|other|different) one`,
-      `after that | next | later
+      ['next', { value: 'next' }],
+      `after that | later
         | (what|anything|where) else [is there]
         | any others
         | [<tell>|any] more [results|options|places|stops]`,

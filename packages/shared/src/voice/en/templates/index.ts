@@ -17,6 +17,7 @@ import { savedPlaces } from './savedPlaces';
 import { screens } from './screens';
 import { sentence } from './sentence';
 import { settings } from './settings';
+import { stations } from './stations';
 import { times } from './times';
 
 /** They share one namespace, and their order has no meaning. */
@@ -39,5 +40,6 @@ export const GRAMMARS: Grammar[] = [
   screens,
   sentence,
   settings,
+  stations,
   times,
 ];

@@ -66,7 +66,10 @@ export const journey: Grammar = {
       `[<tell>] what [is|comes|(do|should) I do] (next|coming up|ahead)
         | what (do|should) I do | what now | now what`,
       `(<ask>|(where|when) is|how far [is it] (is|to|until)) [<the>] next
-          (<instruction>|crossing)`,
+          (instruction|instructions|direction|directions|turn|crossing)`,
+      // Without a question word, it is the command `next_step`.
+      `([<tell>] (what|where|when) is|<tell>|how far [is it] (is|to|until))
+          [<the>] next step`,
       `(where|when|(which|what) (way|direction)) (do|should) I (go|turn|walk|head)
           [next|from here]
         | (do|should) I turn [left|right|left or right] [here]`,

@@ -73,7 +73,7 @@ export const dialogueHandlers = {
   // A remark can only be the reason, and a question about it would replace the speech to repeat.
   repeat: { slots: ['value', 'remark'], handle: repeatLastSpeech },
   spell: { slots: ['label'], handle: spellName },
-  next_result: { handle: describeNextResult },
+  next_result: { slots: ['value'], handle: describeNextResult },
   yes: { slots: ['value'], handle: acknowledgeAgreement },
   // The slots are those of the refused request: "I don't want to go to the pier".
   no: { slots: ALL_SLOTS, handle: acknowledgeRefusal },

@@ -13,6 +13,7 @@ import { savedPlaceEditHandlers } from './savedPlaceEdits';
 import { savedPlaceHandlers } from './savedPlaces';
 import { screenHandlers } from './screens';
 import { settingHandlers } from './settings';
+import { stationHandlers } from './stations';
 
 export const HANDLER_BY_INTENT: Record<VoiceIntent, IntentHandler> = {
   ...caneHandlers,
@@ -28,4 +29,5 @@ export const HANDLER_BY_INTENT: Record<VoiceIntent, IntentHandler> = {
   ...savedPlaceHandlers,
   ...screenHandlers,
   ...settingHandlers,
+  ...stationHandlers,
 };

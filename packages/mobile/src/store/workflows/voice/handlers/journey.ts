@@ -1,9 +1,10 @@
 import { formatArrivalSentence, formatSpokenDistance } from '@shoreline/shared';
 import { formatArrival } from '../../../../domain/guidance/wording/formatArrival';
 import { joinSentences } from '../../../../domain/speech/speechText';
+import { formatRemainingSteps } from '../../../../domain/station/formatSteps';
 import { formatServiceName } from '../../../../domain/transit/formatDepartures';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
-import { selectIsOnline } from '../../../core/device/slice';
+import { selectCurrentFix, selectIsOnline } from '../../../core/device/slice';
 import { describeCurrentLocation } from '../../../features/address/thunks';
 import { selectIsExploreEnabled } from '../../../features/explore/slice';
 import {
@@ -30,6 +31,7 @@ import {
 } from '../../../features/journey/slice';
 import { describeRide } from '../../../features/ride/thunks';
 import type { AppThunk } from '../../../types';
+import { selectActiveStation, selectResumableStation } from '../../journey/stationSteps';
 import {
   endJourney,
   repeatJourneyStatus,
@@ -47,6 +49,7 @@ import {
 import { describePlaces } from './placeAnswers';
 import { hasPlaceReference, withPlace } from './resolvePlace';
 import { describeOfferedLength, isAboutOfferedRoute } from './routeOffers';
+import { describeStationLocation, describeStationSteps, runStationCommand } from './stations';
 
 function describeMissingJourney({ format, getState, t }: Turn): Answer {
   const walk = selectFinalLegGuidance(getState());
@@ -171,6 +174,8 @@ function describeCurrentLeg(
 }
 
 export function describeNextStep(turn: Turn): Answer {
+  const station = selectActiveStation(turn.getState());
+  if (station) return describeStationSteps(station, turn);
   return (
     describeCurrentLeg(describeNextInstruction(), turn) ??
     describeMissingJourney(turn)
@@ -202,6 +207,8 @@ async function describeRemainingDistance(
   turn: Turn
 ): Promise<Answer | null> {
   if (isAboutOfferedRoute(turn)) return describeOfferedLength(turn);
+  const station = selectActiveStation(turn.getState());
+  if (station) return { text: formatRemainingSteps(station, turn.format) };
   const answer = describeCurrentLeg(describeRemainingWalk(), turn);
   if (answer)
     return { text: joinSentences([answer.text, formatNextLeg(turn)]) };
@@ -215,6 +222,8 @@ async function describeLocation(
   turn: Turn
 ): Promise<Answer> {
   const { dispatch, getState, t } = turn;
+  const station = selectActiveStation(getState());
+  if (station && !selectCurrentFix(getState())) return describeStationLocation(station, turn);
   assertLocationAvailable(turn);
   const locationText = await waitForResult(
     turn,
@@ -254,6 +263,11 @@ export const journeyHandlers = {
       slots.value === 'crossing'
         ? { text: turn.t('voice.journey.cannotJudgeCrossing') }
         : describeNextStep(turn),
+  },
+  // Outside a station, it is a question.
+  next_step: {
+    handle: (_request, turn) =>
+      selectResumableStation(turn.getState()) ? runStationCommand('nextRequested', turn) : describeNextStep(turn),
   },
   describe_crossing: {
     handle: (_request, { dispatch, t }) => ({

@@ -7,7 +7,9 @@ import { selectIsVisible } from '../../../core/device/slice';
 import { selectJourneyStatus } from '../../../features/journey/slice';
 import { selectSubscription } from '../../../features/subscription/slice';
 import { showJourney } from '../../journey/legs';
+import { selectActiveStation } from '../../journey/stationSteps';
 import type { IntentHandlers, Turn } from '../turn';
+import { runStationCommand } from './stations';
 
 const ROUTE_BY_SCREEN: Record<
   Exclude<VoiceScreen, 'journey' | 'previous'>,
@@ -49,8 +51,18 @@ function openScreen(
   };
 }
 
+/** On the station steps, "go back" refers to the step, not the screen. */
+function isStepBack({ slots }: VoiceRequest, { getState, navigator }: Turn): boolean {
+  const isOnOtherScreen = selectIsVisible(getState()) && navigator.getScreenName() !== 'RideTracking';
+  return slots.screen === 'previous' && selectActiveStation(getState()) !== null && !isOnOtherScreen;
+}
+
 export const screenHandlers = {
-  open_screen: { slots: ['screen'], handle: openScreen },
+  open_screen: {
+    slots: ['screen'],
+    handle: (request, turn) =>
+      isStepBack(request, turn) ? runStationCommand('previousRequested', turn) : openScreen(request, turn),
+  },
   subscription_status: {
     handle: (_request, { getState, t }) => ({
       text: joinSentences([

@@ -1,0 +1,36 @@
+import type { Grammar } from '../../types';
+
+export const stations: Grammar = {
+  intents: {
+    next_step: [
+      `[(go|move) [on] to the] next step
+        | [<iAm>] (done|finished) [with] (this|that|the) step
+        | step done`,
+    ],
+    previous_step: [
+      `[go] back (a|one) step | [one] step back
+        | go [back] to the (previous|last) step
+        | previous [step]`,
+    ],
+    end_station_steps: [
+      ['(<iAm> (on|at)|(I|we) [have] (found|reached)) (the|my|our) platform', { value: 'platform' }],
+      [
+        `<iAm> (outside [the station]|out [of the station]|on the street)
+          | (I|we) [have] left the station`,
+        { value: 'exit' },
+      ],
+    ],
+    describe_stop: [
+      `(describe|tell me about) <thisStop> | what's <thisStop> like`,
+      `is there [a] <stopEquipment> (at|by) <thisStop>
+        | does <thisStop> have [a] <stopEquipment>`,
+      `<ask> [<the>] stop (code|number)`,
+      `(where|(which|what) (way|side|direction)) (does|will) (the|my) bus come from
+        | (which|what) side of the (street|road) is <thisStop> [on]`,
+    ],
+  },
+  phrases: {
+    thisStop: '(this|the|my) [bus|tram] stop',
+    stopEquipment: 'shelter | bench | seat | pole | tactile paving',
+  },
+};
