@@ -9,7 +9,10 @@ import type { AppRuntime } from '@shoreline/mobile/src/runtime/createAppRuntime'
 import { selectGuidance } from '@shoreline/mobile/src/store/features/guidance/slice';
 import { selectCurrentLeg } from '@shoreline/mobile/src/store/features/journey/slice';
 import { selectRide } from '@shoreline/mobile/src/store/features/ride/slice';
-import { selectActiveStation, sendStationCommand } from '@shoreline/mobile/src/store/workflows/journey/stationSteps';
+import {
+  selectActiveStation,
+  sendStationCommand,
+} from '@shoreline/mobile/src/store/workflows/journey/stationSteps';
 import {
   decodePolyline,
   getBearingDeg,

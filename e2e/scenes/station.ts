@@ -11,15 +11,25 @@ function launchAtStation(name: StopName) {
 }
 
 /** Starts the first journey on the Red line, and follows it until a path of `type` begins. */
-async function reachPath(app: AppDriver, placeName: string, type: StationPath['type']): Promise<void> {
+async function reachPath(
+  app: AppDriver,
+  placeName: string,
+  type: StationPath['type']
+): Promise<void> {
   await openRoutesTo(app, placeName);
   await app.pressControl('radio', /Red train/);
   await app.pressButton(/^Start/);
-  await app.runInPage(async ({ advanceUntil, platform, runtime, traveler }, expectedType) => {
-    traveler.followJourney();
-    await advanceUntil(() => runtime.store.getState().station.session?.path.type === expectedType);
-    traveler.stopAt(platform.location.getPosition());
-  }, type);
+  await app.runInPage(
+    async ({ advanceUntil, platform, runtime, traveler }, expectedType) => {
+      traveler.followJourney();
+      await advanceUntil(
+        () =>
+          runtime.store.getState().station.session?.path.type === expectedType
+      );
+      traveler.stopAt(platform.location.getPosition());
+    },
+    type
+  );
   await app.advanceSeconds(5);
 }
 

@@ -4,9 +4,18 @@ import { createStation } from '@shoreline/dev/sample-region/transit/stops';
 import { isWaiting } from '../../src/domain/ride/selectors';
 import { selectCurrentLeg } from '../../src/store/features/journey/slice';
 import { selectRide } from '../../src/store/features/ride/slice';
-import { reportCurrentStop, reportGotOff } from '../../src/store/features/ride/thunks';
-import { selectRouteOptions, selectRoutes } from '../../src/store/features/routeOptions/slice';
-import { selectActiveStation, sendStationCommand } from '../../src/store/workflows/journey/stationSteps';
+import {
+  reportCurrentStop,
+  reportGotOff,
+} from '../../src/store/features/ride/thunks';
+import {
+  selectRouteOptions,
+  selectRoutes,
+} from '../../src/store/features/routeOptions/slice';
+import {
+  selectActiveStation,
+  sendStationCommand,
+} from '../../src/store/workflows/journey/stationSteps';
 import { startJourney } from '../../src/store/workflows/journey/thunks';
 import { openRoutesTo, setOnline } from '../navigateSteps';
 import { setUpTestApi, type TestApp } from '../testApp';
@@ -18,19 +27,29 @@ const { launchApp } = setUpTestApi();
 const START_MS = Date.parse('2027-03-02T08:07:00Z');
 
 /** Starts a journey on the Red line at the entrance of `stationName`, without a GPS signal. */
-async function enterStation(stationName: StopName = 'Market Square', placeName = 'Airport') {
-  const position = convertToCoordinates(createStation(stationName).sidewalkPoint);
+async function enterStation(
+  stationName: StopName = 'Market Square',
+  placeName = 'Airport'
+) {
+  const position = convertToCoordinates(
+    createStation(stationName).sidewalkPoint
+  );
   const app = await launchApp({ isRendered: false, nowMs: START_MS, position });
   await openRoutesTo(app, placeName);
   const route = selectRoutes(app.getState()).find(({ legs }) =>
     legs?.some(leg => leg.type === 'ride' && leg.accessPath)
   );
   const { destination } = selectRouteOptions(app.getState());
-  if (!route?.legs || !destination) throw new Error('No route has an accessPath');
-  const legs = route.legs.slice(route.legs.findIndex(leg => leg.type === 'ride'));
+  if (!route?.legs || !destination)
+    throw new Error('No route has an accessPath');
+  const legs = route.legs.slice(
+    route.legs.findIndex(leg => leg.type === 'ride')
+  );
   app.platform.location.setAccuracyM(null);
   await app.advanceSeconds(30);
-  await app.runAction(() => app.dispatch(startJourney({ ...route, legs }, destination)));
+  await app.runAction(() =>
+    app.dispatch(startJourney({ ...route, legs }, destination))
+  );
   await app.advanceSeconds(30);
   return app;
 }
@@ -83,13 +102,17 @@ it('repeats the current step after a restart', async () => {
   const restartedApp = await app.restartApp({ isRendered: false });
   await restartedApp.advanceSeconds(30);
 
-  expect(restartedApp.getSpeech().join(' ')).toContain('This is where you left off. Step 2 of 6.');
+  expect(restartedApp.getSpeech().join(' ')).toContain(
+    'This is where you left off. Step 2 of 6.'
+  );
 });
 
 it('says that a station without pathways is not mapped', async () => {
   const app = await enterStation('Airport', 'Market Drugs');
 
-  expect(app.getSpeech().join(' ')).toContain('The inside of Airport is not mapped.');
+  expect(app.getSpeech().join(' ')).toContain(
+    'The inside of Airport is not mapped.'
+  );
 });
 
 it('starts the walk only after the steps to the exit', async () => {

@@ -31,7 +31,9 @@ export const CaneIcon = createIcon(
 
 export const StairsIcon = createIcon('M3 20h4.5v-5H12v-5h4.5V5H21');
 
-export const EscalatorIcon = createIcon('M4.5 20H9l9-10h1.5a2.5 2.5 0 0 0 0-5H15L6 15H4.5a2.5 2.5 0 0 0 0 5');
+export const EscalatorIcon = createIcon(
+  'M4.5 20H9l9-10h1.5a2.5 2.5 0 0 0 0-5H15L6 15H4.5a2.5 2.5 0 0 0 0 5'
+);
 
 export const CrossingIcon = createIcon(
   'M6 5 3 19M10 5 9 19M14 5l1 14M18 5l3 14'

@@ -38,7 +38,11 @@ export function getReplanOrigin(ride: RideState, nowMs: number): ReplanOrigin {
 export function isConnectionMissed(legs: Leg[], wallTimeMs: number): boolean {
   let readyAtMs = wallTimeMs;
   for (const leg of legs) {
-    if (leg.type === 'ride') return getLegDepartureMs(leg) < readyAtMs + (leg.accessPath?.durationSec ?? 0) * 1000;
+    if (leg.type === 'ride')
+      return (
+        getLegDepartureMs(leg) <
+        readyAtMs + (leg.accessPath?.durationSec ?? 0) * 1000
+      );
     if (leg.type === 'walk') readyAtMs += leg.route.durationSec * 1000;
   }
   return false;
@@ -62,9 +66,6 @@ export function listOnwardLegs(routes: Route[], { call }: ReplanOrigin): Leg[] {
   const legs = route.legs ?? [{ type: 'walk', route }];
   const firstRide = legs.find(leg => leg.type === 'ride');
   return call && firstRide && isSameStop(listRiddenCalls(firstRide)[0], call)
-    ? [
-        omitEntry(firstRide),
-        ...legs.slice(legs.indexOf(firstRide) + 1),
-      ]
+    ? [omitEntry(firstRide), ...legs.slice(legs.indexOf(firstRide) + 1)]
     : legs;
 }

@@ -12,7 +12,13 @@ import { mergeTrip } from './rideTrip';
 import { isOnBoard, isWaiting } from './selectors';
 import { formatRideStatement } from './statements';
 import { enterWaiting, followLeg, RESPONSE_TIMEOUT_MS } from './transitions';
-import type { LookupFailure, RideContext, RideEffect, RideEvent, RideState } from './types';
+import type {
+  LookupFailure,
+  RideContext,
+  RideEffect,
+  RideEvent,
+  RideState,
+} from './types';
 import { identifyVehicle } from './vehicleIdentity';
 import { advanceWaiting, isAwayFromStop } from './waiting';
 
@@ -80,7 +86,12 @@ function advanceRide(ride: RideState, context: RideContext): RideState {
   if (isOnBoard(ride)) return advanceOnboard(ride, context);
   if (ride.status === 'alighted') return advanceAlighted(ride, context);
   const nextRide = isWaiting(ride)
-    ? advanceWaiting(context.isWalkingToPlatform ? { ...ride, readyAtMs: context.wallTimeMs } : ride, context)
+    ? advanceWaiting(
+        context.isWalkingToPlatform
+          ? { ...ride, readyAtMs: context.wallTimeMs }
+          : ride,
+        context
+      )
     : advanceArrived(ride, context);
   return isOnBoard(nextRide) ? advanceOnboard(nextRide, context) : nextRide;
 }

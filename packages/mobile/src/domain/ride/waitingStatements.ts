@@ -142,7 +142,10 @@ export function formatOfferAnnouncement(
   const { t } = context.format;
   return typeof offer === 'string'
     ? t(`ride.lookupFailure.${offer}`)
-    : t(`ride.speech.${context.isWalkingToPlatform ? 'offerInStation' : 'offer'}`, { departure: formatOffer(offer, context) });
+    : t(
+        `ride.speech.${context.isWalkingToPlatform ? 'offerInStation' : 'offer'}`,
+        { departure: formatOffer(offer, context) }
+      );
 }
 
 export function formatWaitingStatement(
@@ -155,7 +158,9 @@ export function formatWaitingStatement(
   if (disruption)
     return joinSentences([
       formatDisruption(ride, disruption, format, getSpokenStopName),
-      (disruption === 'missed' || (disruption === 'overdue' && context.isWalkingToPlatform)) && t('ride.speech.ifOnBoard'),
+      (disruption === 'missed' ||
+        (disruption === 'overdue' && context.isWalkingToPlatform)) &&
+        t('ride.speech.ifOnBoard'),
     ]);
   const destination = getDestinationCall(ride);
   return joinSentences([

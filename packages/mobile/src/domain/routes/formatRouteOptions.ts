@@ -27,11 +27,14 @@ import {
   formatDropOffNotice,
   formatPickupNotice,
 } from '../transit/formatStopService';
-import { countRouteStairs,
+import {
+  countRouteStairs,
   getLeaveAtMs,
   isRideMissed,
   listRiddenCalls,
-  listRideLegs, listStationPaths } from './rideTiming';
+  listRideLegs,
+  listStationPaths,
+} from './rideTiming';
 import { getRouteTimes } from './tripPlan';
 import type { RouteErrorCode, RouteOption } from './types';
 
@@ -125,7 +128,10 @@ export function formatRouteStairs(
 ): string {
   const paths = listStationPaths(route);
   if (paths.length > 0 && paths.every(isPathMapped))
-    return formatStairsSummary({ ...route, stairsCount: countRouteStairs(route) }, context);
+    return formatStairsSummary(
+      { ...route, stairsCount: countRouteStairs(route) },
+      context
+    );
   const stairs = formatStairsSummary(route, context);
   const usesStation = listRideLegs(route).some(
     leg => leg.trip.mode !== 'bus' || leg.entranceName || leg.exitName

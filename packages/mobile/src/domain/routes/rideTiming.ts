@@ -1,4 +1,10 @@
-import { isStairway, type RideLeg, type Route, type StationPath, type StopCall } from '@shoreline/shared';
+import {
+  isStairway,
+  type RideLeg,
+  type Route,
+  type StationPath,
+  type StopCall,
+} from '@shoreline/shared';
 
 /** The time to leave includes a boarding margin, part of which a late start may use. */
 const LATE_START_TOLERANCE_MS = 60_000;

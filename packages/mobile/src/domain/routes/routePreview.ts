@@ -22,7 +22,12 @@ import {
   type TransitLine,
   type WalkingRoute,
 } from '@shoreline/shared';
-import { formatOverview, formatSpokenHeading, formatSpokenStep, formatUnmappedNotice } from '../station/formatSteps';
+import {
+  formatOverview,
+  formatSpokenHeading,
+  formatSpokenStep,
+  formatUnmappedNotice,
+} from '../station/formatSteps';
 import { formatTimeOfDay } from '../time/formatTime';
 import { formatLineName } from '../transit/formatDepartures';
 import {
@@ -146,7 +151,11 @@ function createBoardingRow(leg: RideLeg, context: FormatContext): PreviewRow {
   };
 }
 
-function createStationRows(path: StationPath | undefined, platformCode: string | null, context: FormatContext): PreviewRow[] {
+function createStationRows(
+  path: StationPath | undefined,
+  platformCode: string | null,
+  context: FormatContext
+): PreviewRow[] {
   if (!path) return [];
   const plan = { path, platformCode };
   const details = [
@@ -185,7 +194,12 @@ function createRideSection(
   };
   return {
     heading: t('navigate.steps.rideHeading', { name }),
-    rows: [...createStationRows(leg.accessPath, calls[0].platform, context), createBoardingRow(leg, context), alightingRow, ...createStationRows(leg.exitPath, null, context)],
+    rows: [
+      ...createStationRows(leg.accessPath, calls[0].platform, context),
+      createBoardingRow(leg, context),
+      alightingRow,
+      ...createStationRows(leg.exitPath, null, context),
+    ],
   };
 }
 

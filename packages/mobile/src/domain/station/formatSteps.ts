@@ -20,18 +20,26 @@ function getPurpose({ type }: StationPath) {
 
 /** Returns null when the length of a walkway is unknown. */
 export function sumDistancesM(steps: StationStep[]): number | null {
-  if (steps.some(step => step.type === 'walkway' && !step.distanceM)) return null;
+  if (steps.some(step => step.type === 'walkway' && !step.distanceM))
+    return null;
   return steps.reduce((sumM, step) => sumM + (step.distanceM ?? 0), 0) || null;
 }
 
-export function formatGoal({ path, platformCode }: DescribedPath, { t }: FormatContext): string {
+export function formatGoal(
+  { path, platformCode }: DescribedPath,
+  { t }: FormatContext
+): string {
   if (path.type === 'leave') return t('station.goal.exit');
   return platformCode
     ? t('station.goal.codedPlatform', { platform: platformCode })
     : t('station.goal.platform');
 }
 
-function appendDirection(name: string, { direction }: StationStep, { t }: FormatContext): string {
+function appendDirection(
+  name: string,
+  { direction }: StationStep,
+  { t }: FormatContext
+): string {
   return direction ? t(`station.direction.${direction}`, { name }) : name;
 }
 
@@ -47,20 +55,29 @@ export function formatStepTitle(
   if (type === 'walkway' && distance) return t('station.walk', { distance });
   const name = appendDirection(t(`station.step.${type}`), step, format);
   if (levelName) return t('station.toLevel', { name, level: levelName });
-  if (stairCount) return `${name}, ${t('station.stairCount', { count: stairCount })}`;
+  if (stairCount)
+    return `${name}, ${t('station.stairCount', { count: stairCount })}`;
   const hasLength = type === 'ramp' || type === 'moving_walkway';
   return hasLength && distance ? `${name}, ${distance}` : name;
 }
 
 /** Names what ends a step, so that the user knows of stairs or a platform edge before reaching it. */
-function formatStepEnd(plan: DescribedPath, stepIndex: number, format: FormatContext): string | null {
+function formatStepEnd(
+  plan: DescribedPath,
+  stepIndex: number,
+  format: FormatContext
+): string | null {
   const { t } = format;
   const [step, nextStep] = plan.path.steps.slice(stepIndex);
-  if (!nextStep) return t('station.leadsTo', { goal: formatGoal(plan, format) });
-  if (step.endsOnPlatform) return t(`station.otherPlatform.${getPurpose(plan.path)}`);
+  if (!nextStep)
+    return t('station.leadsTo', { goal: formatGoal(plan, format) });
+  if (step.endsOnPlatform)
+    return t(`station.otherPlatform.${getPurpose(plan.path)}`);
   if (nextStep.type === 'walkway') return null;
   const landmark = t(`station.landmark.${nextStep.type}`);
-  return t('station.leadsTo', { goal: appendDirection(landmark, nextStep, format) });
+  return t('station.leadsTo', {
+    goal: appendDirection(landmark, nextStep, format),
+  });
 }
 
 export function listStepDetails(
@@ -82,57 +99,91 @@ function formatSpokenSign(sign: string): string {
   return expandAbbreviations(sign.replaceAll('|', ','));
 }
 
-export function formatSpokenStep(plan: DescribedPath, stepIndex: number, format: FormatContext): string {
+export function formatSpokenStep(
+  plan: DescribedPath,
+  stepIndex: number,
+  format: FormatContext
+): string {
   return joinSentences([
     formatStepTitle(plan.path.steps[stepIndex], format),
     ...listStepDetails(plan, stepIndex, format, formatSpokenSign),
   ]);
 }
 
-export function formatNumberedStep(plan: DescribedPath, stepIndex: number, format: FormatContext): string {
+export function formatNumberedStep(
+  plan: DescribedPath,
+  stepIndex: number,
+  format: FormatContext
+): string {
   return joinSentences([
-    format.t('station.speech.position', { position: stepIndex + 1, count: plan.path.steps.length }),
+    format.t('station.speech.position', {
+      position: stepIndex + 1,
+      count: plan.path.steps.length,
+    }),
     formatSpokenStep(plan, stepIndex, format),
   ]);
 }
 
 /** Example: "Change at State". */
-export function formatSpokenHeading({ type, station }: StationPath, { t }: FormatContext): string {
+export function formatSpokenHeading(
+  { type, station }: StationPath,
+  { t }: FormatContext
+): string {
   return t(`station.heading.${type}`, { name: getSpokenStopName(station) });
 }
 
-export function formatOverview(plan: DescribedPath, format: FormatContext): string {
+export function formatOverview(
+  plan: DescribedPath,
+  format: FormatContext
+): string {
   return format.t('station.speech.overview', {
     duration: formatSpokenDuration(plan.path.durationSec, format.t),
     goal: formatGoal(plan, format),
   });
 }
 
-export function formatIntroduction(plan: StationPlan, hasCane: boolean, format: FormatContext): string {
+export function formatIntroduction(
+  plan: StationPlan,
+  hasCane: boolean,
+  format: FormatContext
+): string {
   const { t } = format;
   const { path, doorName } = plan;
   const doorKey = path.type === 'leave' ? 'ride.exit' : 'ride.speech.entrance';
   return joinSentences([
-    doorName ? t(doorKey, { name: expandAbbreviations(doorName) }) : formatSpokenHeading(path, format),
+    doorName
+      ? t(doorKey, { name: expandAbbreviations(doorName) })
+      : formatSpokenHeading(path, format),
     formatOverview(plan, format),
     format.verbosity !== 'brief' && t('station.speech.limits'),
     t(`station.speech.${hasCane ? 'caneControls' : 'controls'}`),
   ]);
 }
 
-export function formatRemainingSteps(state: StationState, format: FormatContext): string {
+export function formatRemainingSteps(
+  state: StationState,
+  format: FormatContext
+): string {
   const { t } = format;
   const steps = state.path.steps.slice(state.stepIndex);
   const distanceM = sumDistancesM(steps);
   return joinSentences([
-    t('station.speech.remaining', { count: steps.length, goal: formatGoal(state, format) }),
+    t('station.speech.remaining', {
+      count: steps.length,
+      goal: formatGoal(state, format),
+    }),
     distanceM !== null &&
-      t('station.speech.remainingDistance', { distance: formatSpokenDistance(distanceM, format) }),
+      t('station.speech.remainingDistance', {
+        distance: formatSpokenDistance(distanceM, format),
+      }),
   ]);
 }
 
 /** Returns null unless `path` is through a station without pathways. */
-export function formatUnmappedNotice(path: StationPath | undefined, { t }: FormatContext): string | null {
+export function formatUnmappedNotice(
+  path: StationPath | undefined,
+  { t }: FormatContext
+): string | null {
   if (path?.steps.length !== 0) return null;
   return t(`station.unmapped.${getPurpose(path)}`, {
     name: getSpokenStopName(path.station),

@@ -6,8 +6,17 @@ import type { LocationFix } from '../location/types';
 import { joinSentences } from '../speech/speechText';
 import type { SpeechRequest } from '../speech/types';
 import type { Transition } from '../transition';
-import { formatGoal, formatIntroduction, formatNumberedStep } from './formatSteps';
-import type { StationEffect, StationEvent, StationPlan, StationState } from './types';
+import {
+  formatGoal,
+  formatIntroduction,
+  formatNumberedStep,
+} from './formatSteps';
+import type {
+  StationEffect,
+  StationEvent,
+  StationPlan,
+  StationState,
+} from './types';
 
 type StationTransition = Transition<StationState, StationEffect>;
 
@@ -32,35 +41,68 @@ export function createStationSpeech(text: string): SpeechRequest {
   return { text, key, priority: 'alert', ttlMs: SPEECH_TTL_MS };
 }
 
-function speakStep(state: StationState, { format }: StationEvent, prefix?: string): StationTransition {
-  const text = joinSentences([prefix, formatNumberedStep(state, state.stepIndex, format)]);
-  const request = { ...createStationSpeech(text), key: STEP_SPEECH_KEY, interruptsSameKey: true };
-  return { state: { ...state, isAnnounced: true }, effects: [{ type: 'speak', request }] };
+function speakStep(
+  state: StationState,
+  { format }: StationEvent,
+  prefix?: string
+): StationTransition {
+  const text = joinSentences([
+    prefix,
+    formatNumberedStep(state, state.stepIndex, format),
+  ]);
+  const request = {
+    ...createStationSpeech(text),
+    key: STEP_SPEECH_KEY,
+    interruptsSameKey: true,
+  };
+  return {
+    state: { ...state, isAnnounced: true },
+    effects: [{ type: 'speak', request }],
+  };
 }
 
-function finishPath(state: StationState, text: string | null): StationTransition {
-  const speech: StationEffect[] = text ? [{ type: 'speak', request: createStationSpeech(text) }] : [];
+function finishPath(
+  state: StationState,
+  text: string | null
+): StationTransition {
+  const speech: StationEffect[] = text
+    ? [{ type: 'speak', request: createStationSpeech(text) }]
+    : [];
   return {
     state: { ...state, stepIndex: state.path.steps.length },
     effects: [...speech, { type: 'reportCompletion' }],
   };
 }
 
-function moveToStep(previous: StationState, stepIndex: number, event: StationEvent): StationTransition {
+function moveToStep(
+  previous: StationState,
+  stepIndex: number,
+  event: StationEvent
+): StationTransition {
   const { format, nowMs } = event;
-  const state = { ...previous, stepIndex: Math.max(0, stepIndex), changedAtMs: nowMs };
-  if (stepIndex < 0) return speakStep(state, event, format.t('station.speech.firstStep'));
+  const state = {
+    ...previous,
+    stepIndex: Math.max(0, stepIndex),
+    changedAtMs: nowMs,
+  };
+  if (stepIndex < 0)
+    return speakStep(state, event, format.t('station.speech.firstStep'));
   if (!isFinished(state)) return speakStep(state, event);
   return finishPath(
     state,
     state.path.type === 'leave'
       ? format.t('station.speech.outside')
-      : format.t('station.speech.onPlatform', { goal: formatGoal(state, format) })
+      : format.t('station.speech.onPlatform', {
+          goal: formatGoal(state, format),
+        })
   );
 }
 
 /** The return of the signal counts only for a user who ignores the steps, since it can precede the last stairs. */
-export function isOutside({ area, changedAtMs }: Pick<StationState, 'area' | 'changedAtMs'>, fix: LocationFix): boolean {
+export function isOutside(
+  { area, changedAtMs }: Pick<StationState, 'area' | 'changedAtMs'>,
+  fix: LocationFix
+): boolean {
   if (!area || fix.accuracyM > MAX_OUTDOOR_ACCURACY_M) return false;
   return (
     (!area.hasSignal && changedAtMs === null) ||
@@ -68,7 +110,10 @@ export function isOutside({ area, changedAtMs }: Pick<StationState, 'area' | 'ch
   );
 }
 
-function announcePath(state: StationState, event: StationEvent): StationTransition {
+function announcePath(
+  state: StationState,
+  event: StationEvent
+): StationTransition {
   const { format, hasCane } = event;
   const name = getSpokenStopName(state.path.station);
   return speakStep(
@@ -80,16 +125,29 @@ function announcePath(state: StationState, event: StationEvent): StationTransiti
   );
 }
 
-function speakNotice(state: StationState, name: 'platformChanged' | 'boardingAssumed', { format }: StationEvent): StationTransition {
+function speakNotice(
+  state: StationState,
+  name: 'platformChanged' | 'boardingAssumed',
+  { format }: StationEvent
+): StationTransition {
   const request = createStationSpeech(format.t(`station.speech.${name}`));
   return { state, effects: [{ type: 'speak', request }] };
 }
 
-export function reduceStation(state: StationState, event: StationEvent): StationTransition {
+export function reduceStation(
+  state: StationState,
+  event: StationEvent
+): StationTransition {
   const { stepIndex, changedAtMs, path } = state;
   const unchanged = { state, effects: [] };
-  if (event.type === 'platformChanged') return speakNotice({ ...state, path: { ...path, steps: [] } }, event.type, event);
-  if (event.type === 'previousRequested') return moveToStep(state, stepIndex - 1, event);
+  if (event.type === 'platformChanged')
+    return speakNotice(
+      { ...state, path: { ...path, steps: [] } },
+      event.type,
+      event
+    );
+  if (event.type === 'previousRequested')
+    return moveToStep(state, stepIndex - 1, event);
   if (event.type === 'reopened')
     return moveToStep(state, Math.min(stepIndex, path.steps.length - 1), event);
   if (isFinished(state)) return unchanged;
@@ -102,13 +160,17 @@ export function reduceStation(state: StationState, event: StationEvent): Station
     case 'repeatRequested':
       return speakStep(state, event);
     case 'nextRequested':
-      return changedAtMs !== null && Math.abs(event.nowMs - changedAtMs) < DEBOUNCE_MS
+      return changedAtMs !== null &&
+        Math.abs(event.nowMs - changedAtMs) < DEBOUNCE_MS
         ? speakStep(state, event)
         : moveToStep(state, stepIndex + 1, event);
     case 'endReported':
       return moveToStep(state, path.steps.length, event);
     case 'fixReceived':
       if (!isOutside(state, event.fix)) return unchanged;
-      return finishPath(state, state.isAnnounced ? event.format.t('station.speech.surfaced') : null);
+      return finishPath(
+        state,
+        state.isAnnounced ? event.format.t('station.speech.surfaced') : null
+      );
   }
 }

@@ -1,4 +1,8 @@
-import type { Coordinates, FormatContext, StationPath } from '@shoreline/shared';
+import type {
+  Coordinates,
+  FormatContext,
+  StationPath,
+} from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
 import type { SpeechRequest } from '../speech/types';
 import type { EventTime } from '../transition';
@@ -30,15 +34,22 @@ export interface StationState extends StationPlan {
   isAnnounced: boolean;
 }
 
-export type StationCommand = 'nextRequested' | 'previousRequested' | 'endReported' | 'reopened';
+export type StationCommand =
+  'nextRequested' | 'previousRequested' | 'endReported' | 'reopened';
 
 type StationInput =
-  | { type: StationCommand | 'announcementDue' | 'repeatRequested' | 'platformChanged' | 'boardingAssumed' }
+  | {
+      type:
+        | StationCommand
+        | 'announcementDue'
+        | 'repeatRequested'
+        | 'platformChanged'
+        | 'boardingAssumed';
+    }
   | { type: 'fixReceived'; fix: LocationFix };
 
 export type StationEvent = StationInput &
   EventTime & { format: FormatContext; hasCane: boolean };
 
 export type StationEffect =
-  | { type: 'speak'; request: SpeechRequest }
-  | { type: 'reportCompletion' };
+  { type: 'speak'; request: SpeechRequest } | { type: 'reportCompletion' };

@@ -6,7 +6,11 @@ import {
   type FormatContext,
   type TransitLine,
 } from '@shoreline/shared';
-import { formatOtherDay, formatSpokenTime, formatTimeOfDay } from '../time/formatTime';
+import {
+  formatOtherDay,
+  formatSpokenTime,
+  formatTimeOfDay,
+} from '../time/formatTime';
 import {
   getDelayMinutes,
   getDepartureStatus,
@@ -66,11 +70,21 @@ export function formatSpokenWait(
 }
 
 /** Examples: "now", "4 min", "9:15 PM", "tomorrow 5:40 AM". */
-export function formatWrittenWait(expectedAtMs: number, wallTimeMs: number, context: FormatContext): string {
+export function formatWrittenWait(
+  expectedAtMs: number,
+  wallTimeMs: number,
+  context: FormatContext
+): string {
   const minutesLeft = getMinutesLeft(expectedAtMs, wallTimeMs);
   if (minutesLeft === 0) return context.t('transit.time.now');
-  if (minutesLeft <= MAX_COUNTDOWN_MINUTES) return formatWrittenDuration(minutesLeft * 60, context.t);
-  return [formatOtherDay(expectedAtMs, wallTimeMs, context), formatTimeOfDay(expectedAtMs, context)].filter(Boolean).join(' ');
+  if (minutesLeft <= MAX_COUNTDOWN_MINUTES)
+    return formatWrittenDuration(minutesLeft * 60, context.t);
+  return [
+    formatOtherDay(expectedAtMs, wallTimeMs, context),
+    formatTimeOfDay(expectedAtMs, context),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Example: "2 minutes late". Returns null for a departure that is on time. */

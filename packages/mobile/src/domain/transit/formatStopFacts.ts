@@ -8,13 +8,22 @@ import {
 } from '@shoreline/shared';
 import { joinSentences } from '../speech/speechText';
 
-const EQUIPMENT_FACT_NAMES = ['hasShelter', 'hasPole', 'hasBench', 'hasTactilePaving'] as const;
+const EQUIPMENT_FACT_NAMES = [
+  'hasShelter',
+  'hasPole',
+  'hasBench',
+  'hasTactilePaving',
+] as const;
 
 export function listStopEquipment(facts: StopFacts, { t }: FormatContext) {
   return EQUIPMENT_FACT_NAMES.flatMap(name => {
     const isPresent = facts[name];
     if (isPresent === undefined) return [];
-    return { name, isPresent, text: t(`transit.facts.${name}.${isPresent ? 'yes' : 'no'}`) };
+    return {
+      name,
+      isPresent,
+      text: t(`transit.facts.${name}.${isPresent ? 'yes' : 'no'}`),
+    };
   });
 }
 
@@ -24,20 +33,30 @@ export function listStopOrientation(
   { t }: FormatContext
 ): string[] {
   if (travelBearingDeg === undefined) return [];
-  const formatRotation = (angleDeg: number) => formatCompassDirection(travelBearingDeg + angleDeg, t);
-  if (!curbSide) return [t('transit.facts.approachDirection', { direction: formatRotation(180) })];
+  const formatRotation = (angleDeg: number) =>
+    formatCompassDirection(travelBearingDeg + angleDeg, t);
+  if (!curbSide)
+    return [
+      t('transit.facts.approachDirection', { direction: formatRotation(180) }),
+    ];
   return [
-    t('transit.facts.streetSide', { direction: formatRotation(curbSide === 'right' ? 90 : -90) }),
+    t('transit.facts.streetSide', {
+      direction: formatRotation(curbSide === 'right' ? 90 : -90),
+    }),
     t(`transit.facts.approachSide.${getOppositeSide(curbSide)}`),
   ];
 }
 
 /** Returns an empty string when nothing is mapped. */
-export function formatSpokenStopFacts(facts: StopFacts, format: FormatContext): string {
+export function formatSpokenStopFacts(
+  facts: StopFacts,
+  format: FormatContext
+): string {
   return joinSentences([
     ...listStopEquipment(facts, format).map(({ text }) => text),
     ...listStopOrientation(facts, format),
     // A code is read character by character, not as a quantity.
-    facts.code && format.t('transit.facts.code', { code: [...facts.code].join(' ') }),
+    facts.code &&
+      format.t('transit.facts.code', { code: [...facts.code].join(' ') }),
   ]);
 }

@@ -69,7 +69,8 @@ export const station = {
     surfaced: 'You seem to be outside the station.',
     platformChanged:
       'The station steps lead to the old platform, so they stop here. Ask for the way to the new one.',
-    boardingAssumed: 'If you are still on your way to the platform, say “Next”, or choose “Back to the station steps”.',
+    boardingAssumed:
+      'If you are still on your way to the platform, say “Next”, or choose “Back to the station steps”.',
     notInStation: 'There are no station steps to follow right now.',
   },
   screen: {

@@ -100,7 +100,8 @@ export const transit = {
     approachDirection: 'Buses come from the {{direction}}.',
     introduction: 'About your stop: {{facts}}',
     nothingElse: 'Nothing else is mapped.',
-    noEquipment: 'The map doesn’t say if it has a shelter, a bench or tactile paving.',
+    noEquipment:
+      'The map doesn’t say if it has a shelter, a bench or tactile paving.',
     noStop: 'I found no bus stop near you.',
   },
   stops: {

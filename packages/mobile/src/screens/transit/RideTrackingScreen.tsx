@@ -28,7 +28,8 @@ function RideContent({ ride }: { ride: RideState }) {
   const context = { ...useTime(COUNTDOWN_INTERVAL_MS), format };
   const map = useRideMap(ride);
   const station = useAppSelector(selectActiveStation);
-  if (station) return <StationSteps station={station} ride={ride} context={context} />;
+  if (station)
+    return <StationSteps station={station} ride={ride} context={context} />;
 
   const question = getRideQuestion(ride, format);
   const isDisrupted = isWaiting(ride) && ride.disruption !== null;

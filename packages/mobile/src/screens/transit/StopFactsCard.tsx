@@ -9,11 +9,20 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
-import { formatSpokenStopFacts, listStopEquipment, listStopOrientation } from '../../domain/transit/formatStopFacts';
+import {
+  formatSpokenStopFacts,
+  listStopEquipment,
+  listStopOrientation,
+} from '../../domain/transit/formatStopFacts';
 import { useFormatContext } from '../../hooks/store';
 import { spacing } from '../../theme/metrics';
 
-const EQUIPMENT_ICONS = { hasShelter: Umbrella, hasPole: Signpost, hasBench: Armchair, hasTactilePaving: Grip };
+const EQUIPMENT_ICONS = {
+  hasShelter: Umbrella,
+  hasPole: Signpost,
+  hasBench: Armchair,
+  hasTactilePaving: Grip,
+};
 
 /** Renders nothing when no fact is mapped. */
 export function StopFactsCard({ facts = {} }: { facts?: StopFacts }) {
@@ -29,14 +38,28 @@ export function StopFactsCard({ facts = {} }: { facts?: StopFacts }) {
       {equipment.length > 0 || code ? (
         <ChipRow>
           {equipment.map(({ name, isPresent, text }) => (
-            <Chip key={name} icon={EQUIPMENT_ICONS[name]} tone={isPresent ? 'primary' : 'neutral'} label={text} />
+            <Chip
+              key={name}
+              icon={EQUIPMENT_ICONS[name]}
+              tone={isPresent ? 'primary' : 'neutral'}
+              label={text}
+            />
           ))}
-          {code ? <Chip icon={Hash} label={format.t('transit.facts.code', { code })} /> : null}
+          {code ? (
+            <Chip
+              icon={Hash}
+              label={format.t('transit.facts.code', { code })}
+            />
+          ) : null}
         </ChipRow>
       ) : null}
-      {orientation ? <AppText variant="secondary">{orientation}</AppText> : null}
+      {orientation ? (
+        <AppText variant="secondary">{orientation}</AppText>
+      ) : null}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.sm, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
+});

@@ -24,8 +24,14 @@ import {
   getDepartureStatus,
   getDepartureTimeMs,
 } from '../../domain/transit/departures';
-import { formatSpokenDeparture, formatWrittenWait } from '../../domain/transit/formatDepartures';
-import { formatSpokenStop, formatStopDirection } from '../../domain/transit/formatStops';
+import {
+  formatSpokenDeparture,
+  formatWrittenWait,
+} from '../../domain/transit/formatDepartures';
+import {
+  formatSpokenStop,
+  formatStopDirection,
+} from '../../domain/transit/formatStops';
 import { listMainLines } from '../../domain/transit/stops';
 import { useAppSelector, useFormatContext } from '../../hooks/store';
 import { useIsShown, useTime } from '../../hooks/store/useDeviceState';
@@ -41,11 +47,15 @@ function DepartureLine({ departure, status, wallTimeMs }: DepartureRowProps) {
   const format = useFormatContext();
   const { isLargeText } = useAccessibility();
   return (
-    <View style={isLargeText ? styles.stackedDeparture : styles.inlineDeparture}>
+    <View
+      style={isLargeText ? styles.stackedDeparture : styles.inlineDeparture}
+    >
       <View style={!isLargeText && styles.limitedWidth}>
         <LineBadge line={departure.line} color={departure.color} size="small" />
       </View>
-      <AppText style={!isLargeText && styles.fill}>{departure.headsign}</AppText>
+      <AppText style={!isLargeText && styles.fill}>
+        {departure.headsign}
+      </AppText>
       <View style={!isLargeText && styles.limitedWidth}>
         <StatusLine
           icon={STATUS_STYLES[status].icon}
@@ -69,7 +79,12 @@ function StopService({ stop }: { stop: NearbyStop }) {
       <AppText>{formatStopDirection(stop, format)}</AppText>
       <ChipRow>
         {mainLines.map(({ line, mode, color }) => (
-          <LineBadge key={`${mode} ${line}`} line={line} color={color} size="small" />
+          <LineBadge
+            key={`${mode} ${line}`}
+            line={line}
+            color={color}
+            size="small"
+          />
         ))}
         {unlistedLineCount > 0 && (
           <AppText variant="secondary">
@@ -98,13 +113,22 @@ function StopCard({ stop, bearingDeg, wallTimeMs, ageMs }: StopCardProps) {
     state => formatDirection(bearingDeg, selectHeadingDeg(state), t),
     (previous, next) => !isShown || previous === next
   );
-  const details = [direction, stop.facts?.hasShelter ? t('transit.stops.shelter') : null];
+  const details = [
+    direction,
+    stop.facts?.hasShelter ? t('transit.stops.shelter') : null,
+  ];
   const rows = (stop.departures ?? [])
-    .map(departure => ({ departure, wallTimeMs, status: getDepartureStatus(departure, wallTimeMs, ageMs) }))
+    .map(departure => ({
+      departure,
+      wallTimeMs,
+      status: getDepartureStatus(departure, wallTimeMs, ageMs),
+    }))
     .filter(({ status }) => status !== 'expired');
   const spokenLabel = [
     joinSpokenParts([formatSpokenStop(stop, format), ...details]),
-    ...rows.map(({ departure, status }) => formatSpokenDeparture(departure, wallTimeMs, format, status)),
+    ...rows.map(({ departure, status }) =>
+      formatSpokenDeparture(departure, wallTimeMs, format, status)
+    ),
   ].join('. ');
 
   return (
@@ -118,8 +142,12 @@ function StopCard({ stop, bearingDeg, wallTimeMs, ageMs }: StopCardProps) {
         <RowContent
           icon={TRANSIT_MODE_ICONS[stop.mode]}
           title={stop.name}
-          subtitle={[formatWrittenDistance(stop.distanceM, format), ...details].filter(Boolean).join(' · ')}
-          trailing={!isLargeText && <Icon icon={ChevronRight} color="textSecondary" />}
+          subtitle={[formatWrittenDistance(stop.distanceM, format), ...details]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={
+            !isLargeText && <Icon icon={ChevronRight} color="textSecondary" />
+          }
         />
         <View style={styles.service}>
           {rows.map(row => (
@@ -153,8 +181,17 @@ export function StopList({ stops, origin, fetchedAtMs }: StopListProps) {
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  service: { gap: spacing.sm, marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  inlineDeparture: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  service: {
+    gap: spacing.sm,
+    marginTop: -spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  inlineDeparture: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   stackedDeparture: { alignItems: 'flex-start', marginTop: spacing.xs },
   limitedWidth: { maxWidth: '38%' },
   fill: { flex: 1 },

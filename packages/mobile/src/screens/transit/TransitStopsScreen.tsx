@@ -26,7 +26,11 @@ import {
   useAppSelector,
   useFormatContext,
 } from '../../hooks/store';
-import { useIsShown, useThrottledFix, useTime } from '../../hooks/store/useDeviceState';
+import {
+  useIsShown,
+  useThrottledFix,
+  useTime,
+} from '../../hooks/store/useDeviceState';
 import type { IconMarker } from '../../platform/map/types';
 import { selectIsOnline } from '../../store/core/device/slice';
 import { selectNearbyStops } from '../../store/features/transit/slice';
@@ -114,7 +118,13 @@ function NearbyStops({ origin }: { origin: Coordinates }) {
         fetchedAtMs={shownResult?.fetchedAtMs}
         onRetry={() => dispatch(loadStops(origin))}
       />
-      {shownResult && <StopResults {...shownResult.data} origin={origin} fetchedAtMs={shownResult.fetchedAtMs} />}
+      {shownResult && (
+        <StopResults
+          {...shownResult.data}
+          origin={origin}
+          fetchedAtMs={shownResult.fetchedAtMs}
+        />
+      )}
     </>
   );
 }
@@ -134,17 +144,24 @@ function StopsLayout({ children }: { children: ReactNode }) {
     stop =>
       userLocation &&
       !stop.isOutOfService &&
-      getDistanceM(userLocation, stop) <= NEARBY_STOP_RADIUS_M + MAX_RESULT_DISTANCE_M
+      getDistanceM(userLocation, stop) <=
+        NEARBY_STOP_RADIUS_M + MAX_RESULT_DISTANCE_M
   );
   return (
     <MapSheetScreen
       hasHeader
       hasBackButton={false}
       collapsedFraction={COLLAPSED_SHEET_FRACTION}
-      heading={<ScreenHeading variant="title">{t('transit.stops.heading')}</ScreenHeading>}
+      heading={
+        <ScreenHeading variant="title">
+          {t('transit.stops.heading')}
+        </ScreenHeading>
+      }
       map={{
         ...userMarker,
-        focusPoints: userLocation ? [userLocation, ...stops.slice(0, FOCUSED_STOP_COUNT)] : [],
+        focusPoints: userLocation
+          ? [userLocation, ...stops.slice(0, FOCUSED_STOP_COUNT)]
+          : [],
         lines: [],
         // Where markers overlap, the last one remains.
         markers: stops.map(toStopMarker).reverse(),

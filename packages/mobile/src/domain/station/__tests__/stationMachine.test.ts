@@ -3,10 +3,18 @@ import { describe, expect, it } from 'vitest';
 import { createAppTranslator } from '../../../i18n';
 import type { LocationFix } from '../../location/types';
 import { formatSpokenStep } from '../formatSteps';
-import { createStationState, isFinished, reduceStation } from '../stationMachine';
+import {
+  createStationState,
+  isFinished,
+  reduceStation,
+} from '../stationMachine';
 import type { StationCommand, StationPlan, StationState } from '../types';
 
-const format: FormatContext = { t: createAppTranslator().t, units: 'metric', verbosity: 'normal' };
+const format: FormatContext = {
+  t: createAppTranslator().t,
+  units: 'metric',
+  verbosity: 'normal',
+};
 const CENTER = { lat: 45, lon: 10 };
 const PLAN: StationPlan = {
   legIndex: 0,
@@ -18,7 +26,12 @@ const PLAN: StationPlan = {
     durationSec: 180,
     steps: [
       { type: 'walkway', distanceM: 24, sign: 'Red Line - Airport | Exit' },
-      { type: 'stairs', direction: 'down', stairCount: 20, endsOnPlatform: true },
+      {
+        type: 'stairs',
+        direction: 'down',
+        stairCount: 20,
+        endsOnPlatform: true,
+      },
       { type: 'stairs' },
       { type: 'elevator', direction: 'up', levelName: 'Lobby' },
     ],
@@ -32,7 +45,9 @@ function createContext(nowMs: number) {
 /** Sends `commands` at intervals of `intervalMs`. */
 function sendCommands(commands: StationCommand[], intervalMs = 5000) {
   return commands.reduce(
-    (state, type, index) => reduceStation(state, { type, ...createContext(index * intervalMs) }).state,
+    (state, type, index) =>
+      reduceStation(state, { type, ...createContext(index * intervalMs) })
+        .state,
     createStationState(PLAN)
   );
 }
@@ -40,7 +55,10 @@ function sendCommands(commands: StationCommand[], intervalMs = 5000) {
 describe('formatSpokenStep', () => {
   it.each([
     [0, 'Walk 25 meters. Sign: Red Line, Airport, Exit. Leads to stairs down.'],
-    [1, 'Stairs down, 20 steps. Leads onto a platform, but not yours yet. Keep clear of the edge.'],
+    [
+      1,
+      'Stairs down, 20 steps. Leads onto a platform, but not yours yet. Keep clear of the edge.',
+    ],
     [2, 'Stairs. Up or down is not mapped. Leads to an elevator up.'],
     [3, 'Elevator up to Lobby. Leads to platform 2.'],
   ])('formats step %i as "%s"', (stepIndex, expectedText) => {
@@ -54,7 +72,9 @@ describe('the step index', () => {
   });
 
   it('increases once for a double press', () => {
-    expect(sendCommands(['nextRequested', 'nextRequested'], 300).stepIndex).toBe(1);
+    expect(
+      sendCommands(['nextRequested', 'nextRequested'], 300).stepIndex
+    ).toBe(1);
   });
 
   it('does not go below 0', () => {
@@ -62,21 +82,32 @@ describe('the step index', () => {
   });
 
   it('returns to the last step after the end', () => {
-    expect(sendCommands(['endReported', 'previousRequested']).stepIndex).toBe(3);
+    expect(sendCommands(['endReported', 'previousRequested']).stepIndex).toBe(
+      3
+    );
   });
 });
 
 it('discards the steps when the platform changes', () => {
-  const { state } = reduceStation(createStationState(PLAN), { type: 'platformChanged', ...createContext(0) });
+  const { state } = reduceStation(createStationState(PLAN), {
+    type: 'platformChanged',
+    ...createContext(0),
+  });
 
   expect(state.path.steps).toEqual([]);
 });
 
 describe('a fix on the way out of a station without a signal', () => {
   function receiveFix(state: StationState, distanceM: number, accuracyM = 10) {
-    const fix = { ...offsetCoordinates(CENTER, distanceM, 0), accuracyM } as LocationFix;
+    const fix = {
+      ...offsetCoordinates(CENTER, distanceM, 0),
+      accuracyM,
+    } as LocationFix;
     const area = { center: CENTER, radiusM: 100, hasSignal: false };
-    return reduceStation({ ...state, area }, { type: 'fixReceived', fix, ...createContext(0) }).state;
+    return reduceStation(
+      { ...state, area },
+      { type: 'fixReceived', fix, ...createContext(0) }
+    ).state;
   }
 
   it('finishes steps that the user has ignored', () => {
@@ -91,6 +122,8 @@ describe('a fix on the way out of a station without a signal', () => {
     [50, false],
     [150, true],
   ])('at %i m after a Next gives isFinished %s', (distanceM, expected) => {
-    expect(isFinished(receiveFix(sendCommands(['nextRequested']), distanceM))).toBe(expected);
+    expect(
+      isFinished(receiveFix(sendCommands(['nextRequested']), distanceM))
+    ).toBe(expected);
   });
 });

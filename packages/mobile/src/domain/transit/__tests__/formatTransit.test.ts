@@ -211,10 +211,19 @@ describe('destinations', () => {
 describe('formatSpokenStopFacts', () => {
   it.each<[StopFacts, string]>([
     [{}, ''],
-    [{ hasShelter: true, hasBench: false, code: '120' }, 'Shelter. No bench. Stop code 1 2 0.'],
+    [
+      { hasShelter: true, hasBench: false, code: '120' },
+      'Shelter. No bench. Stop code 1 2 0.',
+    ],
     [{ travelBearingDeg: 90 }, 'Buses come from the west.'],
-    [{ travelBearingDeg: 90, curbSide: 'right' }, 'On the south side of the street. As you face the road, buses come from your left.'],
-    [{ travelBearingDeg: 90, curbSide: 'left' }, 'On the north side of the street. As you face the road, buses come from your right.'],
+    [
+      { travelBearingDeg: 90, curbSide: 'right' },
+      'On the south side of the street. As you face the road, buses come from your left.',
+    ],
+    [
+      { travelBearingDeg: 90, curbSide: 'left' },
+      'On the north side of the street. As you face the road, buses come from your right.',
+    ],
   ])('formats %j as "%s"', (facts, expectedText) => {
     expect(formatSpokenStopFacts(facts, format)).toBe(expectedText);
   });

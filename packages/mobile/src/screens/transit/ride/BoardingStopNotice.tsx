@@ -7,7 +7,10 @@ import { getBoardingCall, isWaiting } from '../../../domain/ride/selectors';
 import type { RideState } from '../../../domain/ride/types';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { selectStation } from '../../../store/features/station/slice';
-import { selectResumableStation, sendStationCommand } from '../../../store/workflows/journey/stationSteps';
+import {
+  selectResumableStation,
+  sendStationCommand,
+} from '../../../store/workflows/journey/stationSteps';
 import { StopFactsCard } from '../StopFactsCard';
 
 /** What is known of the place to board: the way back to its steps, their absence, or the facts of a stop on the street. */
@@ -28,7 +31,11 @@ export function BoardingStopNotice({ ride }: { ride: RideState }) {
     );
   if (!isWaiting(ride) || ride.disruption) return null;
   return isInStation ? (
-    <Banner icon={MapPinOff} title={t('station.unmapped.title')} message={t('station.unmapped.message')} />
+    <Banner
+      icon={MapPinOff}
+      title={t('station.unmapped.title')}
+      message={t('station.unmapped.message')}
+    />
   ) : (
     <StopFactsCard facts={getBoardingCall(ride).facts} />
   );

@@ -42,21 +42,21 @@ export function SecondaryRideControls({ ride }: { ride: RideState }) {
   const { showCorrections } = useRideDialogs(ride);
   const confirmEnd = useEndJourneyDialog('ride');
   return (
-      <ButtonRow>
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t('ride.screen.corrections.open')}
+        onPress={showCorrections}
+      />
+      {isJourneyActive && (
         <Button
-          variant="secondary"
-          label={t('ride.screen.corrections.open')}
-          onPress={showCorrections}
+          variant="danger"
+          icon={X}
+          label={t('ride.screen.end')}
+          onPress={confirmEnd}
         />
-        {isJourneyActive && (
-          <Button
-            variant="danger"
-            icon={X}
-            label={t('ride.screen.end')}
-            onPress={confirmEnd}
-          />
-        )}
-      </ButtonRow>
+      )}
+    </ButtonRow>
   );
 }
 

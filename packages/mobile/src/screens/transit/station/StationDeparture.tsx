@@ -2,7 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SpokenGroup } from '../../../components/SpokenGroup';
 import { useAccessibility } from '../../../context/AccessibilityContext';
-import { formatHeadlineTitle, formatRideHeadline } from '../../../domain/ride/display';
+import {
+  formatHeadlineTitle,
+  formatRideHeadline,
+} from '../../../domain/ride/display';
 import type { WaitingRide } from '../../../domain/ride/types';
 import { formatOffer } from '../../../domain/ride/waitingStatements';
 import { spacing } from '../../../theme/metrics';
@@ -26,18 +29,26 @@ export function StationDeparture({ ride, context }: RideProps<WaitingRide>) {
           style={[styles.countdown, !isLargeText && styles.limitedWidth]}
         >
           {headline.count === undefined ? (
-            <AppText variant="headline" color="onHero">{headline.title}</AppText>
+            <AppText variant="headline" color="onHero">
+              {headline.title}
+            </AppText>
           ) : (
             <>
-              <AppText variant="display" color="onHero">{headline.count}</AppText>
-              <AppText color="onHeroSecondary">{t('quantities.symbol.minutes')}</AppText>
+              <AppText variant="display" color="onHero">
+                {headline.count}
+              </AppText>
+              <AppText color="onHeroSecondary">
+                {t('quantities.symbol.minutes')}
+              </AppText>
             </>
           )}
         </SpokenGroup>
       </View>
       {offer && (
         <AppText variant="secondary" color="onHeroSecondary">
-          {typeof offer === 'string' ? t(`ride.lookupFailure.${offer}`) : formatOffer(offer, context)}
+          {typeof offer === 'string'
+            ? t(`ride.lookupFailure.${offer}`)
+            : formatOffer(offer, context)}
         </AppText>
       )}
     </>

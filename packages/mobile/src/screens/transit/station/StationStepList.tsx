@@ -17,7 +17,11 @@ import { ListRow } from '../../../components/ListRow';
 import { joinSpokenParts, SpokenGroup } from '../../../components/SpokenGroup';
 import { useAccessibility } from '../../../context/AccessibilityContext';
 import { useTheme } from '../../../context/ThemeContext';
-import { formatNumberedStep, formatStepTitle, listStepDetails } from '../../../domain/station/formatSteps';
+import {
+  formatNumberedStep,
+  formatStepTitle,
+  listStepDetails,
+} from '../../../domain/station/formatSteps';
 import type { StationState } from '../../../domain/station/types';
 import { useAppDispatch, useFormatContext } from '../../../hooks/store';
 import { sendStationCommand } from '../../../store/workflows/journey/stationSteps';
@@ -68,9 +72,13 @@ function CurrentStepRow({ icon, title, subtitle, spokenLabel }: StepContent) {
     >
       {!isLargeText && <IconTile icon={icon} tone="neutral" />}
       <View style={styles.text}>
-        <AppText variant="headline" color="onAccent">{title}</AppText>
+        <AppText variant="headline" color="onAccent">
+          {title}
+        </AppText>
         {subtitle.map(line => (
-          <AppText key={line} variant="secondary" color="onAccent">{line}</AppText>
+          <AppText key={line} variant="secondary" color="onAccent">
+            {line}
+          </AppText>
         ))}
       </View>
     </SpokenGroup>
@@ -88,14 +96,20 @@ export function StationStepList({ station }: { station: StationState }) {
     subtitle: listStepDetails(station, index, format),
     spokenLabel: formatNumberedStep(station, index, format),
   }));
-  const previousRow = stepIndex > 0 && <PreviousStepRow {...rows[stepIndex - 1]} />;
+  const previousRow = stepIndex > 0 && (
+    <PreviousStepRow {...rows[stepIndex - 1]} />
+  );
 
   return (
     <ListGroup>
       {!isLargeText && previousRow}
       <CurrentStepRow {...rows[stepIndex]} />
       {rows.slice(stepIndex + 1).map(row => (
-        <ListRow key={row.spokenLabel} {...row} subtitle={row.subtitle.slice(0, 1)} />
+        <ListRow
+          key={row.spokenLabel}
+          {...row}
+          subtitle={row.subtitle.slice(0, 1)}
+        />
       ))}
       {isLargeText && previousRow}
     </ListGroup>

@@ -34,12 +34,15 @@ import { StationStepList } from './StationStepList';
 function PathSummary({ path }: Pick<StationState, 'path'>) {
   const format = useFormatContext();
   const { t } = format;
-  const [formatDuration, formatDistance] = useAccessibility().isScreenReaderEnabled
+  const [formatDuration, formatDistance] = useAccessibility()
+    .isScreenReaderEnabled
     ? [formatSpokenDuration, formatSpokenDistance]
     : [formatWrittenDuration, formatWrittenDistance];
   const distanceM = sumDistancesM(path.steps);
   const parts = [
-    t('station.screen.summary', { duration: formatDuration(path.durationSec, t) }),
+    t('station.screen.summary', {
+      duration: formatDuration(path.durationSec, t),
+    }),
     distanceM && formatDistance(distanceM, format),
   ];
   return <SectionHeading>{parts.filter(Boolean).join(' · ')}</SectionHeading>;
@@ -88,7 +91,11 @@ function StationControls({ isLeaving }: { isLeaving: boolean }) {
         {isLeaving ? (
           <EndButton goal="outside" />
         ) : (
-          <Button variant="secondary" label={t('ride.screen.onBoard')} onPress={() => dispatch(reportOnBoard())} />
+          <Button
+            variant="secondary"
+            label={t('ride.screen.onBoard')}
+            onPress={() => dispatch(reportOnBoard())}
+          />
         )}
       </ButtonRow>
     </>
@@ -96,7 +103,11 @@ function StationControls({ isLeaving }: { isLeaving: boolean }) {
 }
 
 /** Replaces the content of Ride Tracking while the user walks through a station. */
-export function StationSteps({ station, ride, context }: RideProps & { station: StationState }) {
+export function StationSteps({
+  station,
+  ride,
+  context,
+}: RideProps & { station: StationState }) {
   const { format } = context;
   const { t } = format;
   const { isLargeText } = useAccessibility();
@@ -112,10 +123,16 @@ export function StationSteps({ station, ride, context }: RideProps & { station: 
     <HeroScreen
       heroHeader={
         <>
-          <AppText variant={isLargeText ? 'secondary' : 'body'} color="onHeroSecondary">
+          <AppText
+            variant={isLargeText ? 'secondary' : 'body'}
+            color="onHeroSecondary"
+          >
             {t(`station.heading.${path.type}`, { name: path.station.name })}
           </AppText>
-          <ScreenHeading variant={isLargeText ? 'title' : 'display'} color="onHero">
+          <ScreenHeading
+            variant={isLargeText ? 'title' : 'display'}
+            color="onHero"
+          >
             {t('station.goTo', { goal: formatGoal(station, format) })}
           </ScreenHeading>
         </>
@@ -127,7 +144,9 @@ export function StationSteps({ station, ride, context }: RideProps & { station: 
       <PathSummary path={path} />
       <StationStepList station={station} />
       {isLargeText && goalDetails && <Card surface="hero">{goalDetails}</Card>}
-      <AppText variant="secondary" style={styles.note}>{t('station.screen.note')}</AppText>
+      <AppText variant="secondary" style={styles.note}>
+        {t('station.screen.note')}
+      </AppText>
       <ServiceAlerts alerts={sortServiceAlerts(ride, ride.trip.alerts)} />
       {!isLeaving && <EndButton goal="onPlatform" />}
       <SecondaryRideControls ride={ride} />

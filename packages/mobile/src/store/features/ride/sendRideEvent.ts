@@ -51,7 +51,10 @@ export const sendRideEvent = createEventSender({
   reduce: reduceRide,
   selectState: state =>
     selectJourneyStatus(state) === 'interrupted' ? null : selectRide(state),
-  selectContext: (state, t) => ({ format: selectFormatContext(state, t), isWalkingToPlatform: selectIsWalkingToPlatform(state) }),
+  selectContext: (state, t) => ({
+    format: selectFormatContext(state, t),
+    isWalkingToPlatform: selectIsWalkingToPlatform(state),
+  }),
   stateChanged: rideChanged,
   executeEffect,
 });

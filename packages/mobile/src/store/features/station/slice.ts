@@ -1,9 +1,18 @@
-import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  isAnyOf,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import { isFinished } from '../../../domain/station/stationMachine';
 import type { StationState } from '../../../domain/station/types';
 import type { Persistence } from '../../core/persistence';
 import type { RootState } from '../../types';
-import { journeyClosed, journeyResumed, journeyStarted } from '../journey/slice';
+import {
+  journeyClosed,
+  journeyResumed,
+  journeyStarted,
+} from '../journey/slice';
 
 interface StationSliceState {
   session: StationState | null;
@@ -11,7 +20,10 @@ interface StationSliceState {
 
 const initialState: StationSliceState = { session: null };
 
-export const stationPersistence: Persistence<StationSliceState> = { version: 1, fields: ['session'] };
+export const stationPersistence: Persistence<StationSliceState> = {
+  version: 1,
+  fields: ['session'],
+};
 
 export const stationSlice = createSlice({
   name: 'station',
@@ -34,14 +46,22 @@ export const { stationChanged } = stationSlice.actions;
 export const stationPathCompleted = createAction('station/pathCompleted');
 
 /** The latest path of the current leg, finished or not. */
-export function selectStation({ journey, station }: RootState): StationState | null {
-  return station.session?.legIndex === journey.legIndex ? station.session : null;
+export function selectStation({
+  journey,
+  station,
+}: RootState): StationState | null {
+  return station.session?.legIndex === journey.legIndex
+    ? station.session
+    : null;
 }
 
 /** True when the user has reported a step toward the platform, and has not reported the last. */
 export function selectIsWalkingToPlatform(state: RootState): boolean {
   const station = selectStation(state);
   return (
-    station !== null && station.path.type !== 'leave' && station.changedAtMs !== null && !isFinished(station)
+    station !== null &&
+    station.path.type !== 'leave' &&
+    station.changedAtMs !== null &&
+    !isFinished(station)
   );
 }

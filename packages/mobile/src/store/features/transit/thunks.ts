@@ -26,12 +26,17 @@ import { timeZoneReceived } from '../../core/settings/timeZoneSlice';
 import type { AppThunk } from '../../types';
 import { departuresSlice, nearbyStopsSlice, selectDepartures } from './slice';
 
-export function loadStops(origin: Coordinates): AppThunk<Promise<RequestOutcome<TransitStopsResponse>>> {
-  return dispatch => dispatch(loadRemoteResult(nearbyStopsSlice, toCoordinates(origin), async http => {
-    const response = await fetchStops(http, origin, NEARBY_STOP_RADIUS_M);
-    dispatch(timeZoneReceived(response.timeZone));
-    return response;
-  }));
+export function loadStops(
+  origin: Coordinates
+): AppThunk<Promise<RequestOutcome<TransitStopsResponse>>> {
+  return dispatch =>
+    dispatch(
+      loadRemoteResult(nearbyStopsSlice, toCoordinates(origin), async http => {
+        const response = await fetchStops(http, origin, NEARBY_STOP_RADIUS_M);
+        dispatch(timeZoneReceived(response.timeZone));
+        return response;
+      })
+    );
 }
 
 /** Loads the stops around the user, nearest first. */

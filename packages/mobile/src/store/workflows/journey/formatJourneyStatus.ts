@@ -19,7 +19,11 @@ export function formatJourneyStatus(
   if (station) {
     const { path, stepIndex } = station;
     return {
-      title: formatStepTitle(path.steps[stepIndex], format, formatWrittenDistance),
+      title: formatStepTitle(
+        path.steps[stepIndex],
+        format,
+        formatWrittenDistance
+      ),
       body: t(`station.heading.${path.type}`, { name: path.station.name }),
     };
   }

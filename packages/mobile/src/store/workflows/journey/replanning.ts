@@ -13,7 +13,10 @@ import {
 } from '../../../domain/ride/selectors';
 import type { RideState } from '../../../domain/ride/types';
 import { joinSentences } from '../../../domain/speech/speechText';
-import { getStopPlaceId, toStopDestination } from '../../../domain/transit/stops';
+import {
+  getStopPlaceId,
+  toStopDestination,
+} from '../../../domain/transit/stops';
 import { getErrorCode } from '../../../services/RequestError';
 import { fetchRoutes } from '../../../services/routes';
 import { selectCurrentFix, tickReceived } from '../../core/device/slice';
@@ -37,10 +40,17 @@ import {
   selectRide,
 } from '../../features/ride/slice';
 import { repeatRideStatus } from '../../features/ride/thunks';
-import { stationChanged, stationPathCompleted } from '../../features/station/slice';
+import {
+  stationChanged,
+  stationPathCompleted,
+} from '../../features/station/slice';
 import type { AppThunk, RootState, ListenerContext } from '../../types';
 import { completeCurrentLeg, showJourney } from './legs';
-import { selectActiveStation, selectHasLeftStation, startExitPath } from './stationSteps';
+import {
+  selectActiveStation,
+  selectHasLeftStation,
+  startExitPath,
+} from './stationSteps';
 
 const RETRY_INTERVAL_MS = 20_000;
 
@@ -75,7 +85,11 @@ function fetchOnwardLegs(
   destination: Place
 ): AppThunk<Promise<Leg[] | null>> {
   return async (_dispatch, getState, { http, platform }) => {
-    const origin = selectReplanOrigin(getState(), ride, platform.clock.getNowMs());
+    const origin = selectReplanOrigin(
+      getState(),
+      ride,
+      platform.clock.getNowMs()
+    );
     // With the platform as its origin, a journey starts with the steps from there.
     const exitCall = ride.status === 'arrived' ? origin.call : null;
     try {
@@ -190,7 +204,11 @@ export function startReplanningListeners({
   startListening({
     actionCreator: stationPathCompleted,
     effect: () =>
-      dispatch(selectHasLeftStation(getState()) ? continueAfterRide() : repeatRideStatus()),
+      dispatch(
+        selectHasLeftStation(getState())
+          ? continueAfterRide()
+          : repeatRideStatus()
+      ),
   });
   startListening({
     actionCreator: rideUnavailable,

@@ -1,10 +1,20 @@
 // Runs the station paths of a ride leg. The ride keeps tracking its departure during the steps to the platform.
 
-import { getDistanceM, isPathMapped, toCoordinates, type RideLeg } from '@shoreline/shared';
+import {
+  getDistanceM,
+  isPathMapped,
+  toCoordinates,
+  type RideLeg,
+} from '@shoreline/shared';
 import { isIntroduced } from '../../../domain/ride/announcements';
 import { getCurrentMotion } from '../../../domain/ride/position/motion';
 import { getStopRadiusM } from '../../../domain/ride/position/stopZones';
-import { getBoardingCall, isBoardingAssumed, isOnBoard, isWaiting } from '../../../domain/ride/selectors';
+import {
+  getBoardingCall,
+  isBoardingAssumed,
+  isOnBoard,
+  isWaiting,
+} from '../../../domain/ride/selectors';
 import type { ArrivedRide } from '../../../domain/ride/types';
 import { listRiddenCalls } from '../../../domain/routes/rideTiming';
 import { formatUnmappedNotice } from '../../../domain/station/formatSteps';
@@ -15,12 +25,25 @@ import {
   isOutside,
   STEP_SPEECH_KEY,
 } from '../../../domain/station/stationMachine';
-import type { StationArea, StationCommand, StationPlan, StationState } from '../../../domain/station/types';
-import { fixReceived, selectCurrentFix, tickReceived } from '../../core/device/slice';
+import type {
+  StationArea,
+  StationCommand,
+  StationPlan,
+  StationState,
+} from '../../../domain/station/types';
+import {
+  fixReceived,
+  selectCurrentFix,
+  tickReceived,
+} from '../../core/device/slice';
 import { watchState } from '../../core/observeState';
 import { selectFormatContext } from '../../core/settings/slice';
 import { cancelSpeech, speakText } from '../../core/speech/thunks';
-import { selectCurrentLeg, selectIsJourneyActive, selectJourney } from '../../features/journey/slice';
+import {
+  selectCurrentLeg,
+  selectIsJourneyActive,
+  selectJourney,
+} from '../../features/journey/slice';
 import { selectRide } from '../../features/ride/slice';
 import { reportNotOnBoard } from '../../features/ride/thunks';
 import { sendStationEvent } from '../../features/station/sendStationEvent';
@@ -31,11 +54,20 @@ import type { AppThunk, ListenerContext, RootState } from '../../types';
 export function selectResumableStation(state: RootState): StationState | null {
   const station = selectStation(state);
   const ride = selectRide(state);
-  if (!station || !isPathMapped(station.path) || !ride || !selectIsJourneyActive(state)) return null;
+  if (
+    !station ||
+    !isPathMapped(station.path) ||
+    !ride ||
+    !selectIsJourneyActive(state)
+  )
+    return null;
   const isResumable =
     station.path.type === 'leave'
-      ? ride.status === 'arrived' && !ride.plan.isObsolete && !isFinished(station)
-      : isWaiting(ride) || (isOnBoard(ride) && isBoardingAssumed(ride) && !isFinished(station));
+      ? ride.status === 'arrived' &&
+        !ride.plan.isObsolete &&
+        !isFinished(station)
+      : isWaiting(ride) ||
+        (isOnBoard(ride) && isBoardingAssumed(ride) && !isFinished(station));
   return isResumable ? station : null;
 }
 
@@ -43,19 +75,28 @@ export function selectResumableStation(state: RootState): StationState | null {
 export function selectActiveStation(state: RootState): StationState | null {
   const station = selectResumableStation(state);
   const ride = selectRide(state);
-  return station && !isFinished(station) && ride && !isOnBoard(ride) ? station : null;
+  return station && !isFinished(station) && ride && !isOnBoard(ride)
+    ? station
+    : null;
 }
 
 export function selectHasLeftStation(state: RootState): boolean {
   const station = selectStation(state);
-  return station?.path.type === 'leave' && isPathMapped(station.path) && isFinished(station);
+  return (
+    station?.path.type === 'leave' &&
+    isPathMapped(station.path) &&
+    isFinished(station)
+  );
 }
 
 function startPath(plan: Omit<StationPlan, 'legIndex'>): AppThunk {
   return (dispatch, getState, { t }) => {
     const { legIndex } = selectJourney(getState());
     dispatch(stationChanged(createStationState({ ...plan, legIndex })));
-    const notice = formatUnmappedNotice(plan.path, selectFormatContext(getState(), t));
+    const notice = formatUnmappedNotice(
+      plan.path,
+      selectFormatContext(getState(), t)
+    );
     if (notice) dispatch(speakText(createStationSpeech(notice)));
   };
 }
@@ -68,7 +109,10 @@ export function startAccessPath(leg: RideLeg): AppThunk {
   };
 }
 
-function getStationArea({ plan, trip, motion }: ArrivedRide, nowMs: number): StationArea {
+function getStationArea(
+  { plan, trip, motion }: ArrivedRide,
+  nowMs: number
+): StationArea {
   const exitDistanceM = getDistanceM(plan.stop, plan.walkOrigin ?? plan.stop);
   return {
     center: toCoordinates(plan.stop),
@@ -82,11 +126,24 @@ export function startExitPath(ride: ArrivedRide): AppThunk {
   return (dispatch, getState, { platform }) => {
     const leg = selectCurrentLeg(getState());
     const hasStarted = selectStation(getState())?.path.type === 'leave';
-    if (leg?.type !== 'ride' || !leg.exitPath || ride.plan.isObsolete || hasStarted) return;
+    if (
+      leg?.type !== 'ride' ||
+      !leg.exitPath ||
+      ride.plan.isObsolete ||
+      hasStarted
+    )
+      return;
     const area = getStationArea(ride, platform.clock.getNowMs());
     const fix = selectCurrentFix(getState());
     if (fix && isOutside({ area, changedAtMs: null }, fix)) return;
-    dispatch(startPath({ path: leg.exitPath, platformCode: null, doorName: leg.exitName, area }));
+    dispatch(
+      startPath({
+        path: leg.exitPath,
+        platformCode: null,
+        doorName: leg.exitName,
+        area,
+      })
+    );
   };
 }
 
@@ -106,7 +163,10 @@ function updateStation(): AppThunk {
     const station = selectResumableStation(getState());
     const ride = selectRide(getState());
     if (!station || !ride || !isIntroduced(ride)) return;
-    if (isWaiting(ride) && getBoardingCall(ride).stopId !== station.path.platformId)
+    if (
+      isWaiting(ride) &&
+      getBoardingCall(ride).stopId !== station.path.platformId
+    )
       dispatch(sendStationEvent({ type: 'platformChanged' }));
     else if (station.isAnnounced && isOnBoard(ride))
       dispatch(sendStationEvent({ type: 'boardingAssumed' }));
@@ -117,11 +177,15 @@ function updateStation(): AppThunk {
 
 export function startStationListeners(context: ListenerContext): void {
   const { dispatch, getState, startListening } = context;
-  startListening({ actionCreator: tickReceived, effect: () => dispatch(updateStation()) });
+  startListening({
+    actionCreator: tickReceived,
+    effect: () => dispatch(updateStation()),
+  });
   startListening({
     actionCreator: fixReceived,
     effect: ({ payload: fix }) => {
-      if (selectActiveStation(getState())) dispatch(sendStationEvent({ type: 'fixReceived', fix }));
+      if (selectActiveStation(getState()))
+        dispatch(sendStationEvent({ type: 'fixReceived', fix }));
     },
   });
   watchState(

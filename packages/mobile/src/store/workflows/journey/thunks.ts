@@ -102,8 +102,10 @@ export function resumeJourney(): AppThunk {
 
 export function repeatJourneyStatus(): AppThunk {
   return (dispatch, getState) => {
-    if (selectActiveStation(getState())) dispatch(sendStationEvent({ type: 'repeatRequested' }));
-    else if (selectCurrentLeg(getState())?.type === 'ride') dispatch(repeatRideStatus());
+    if (selectActiveStation(getState()))
+      dispatch(sendStationEvent({ type: 'repeatRequested' }));
+    else if (selectCurrentLeg(getState())?.type === 'ride')
+      dispatch(repeatRideStatus());
     else dispatch(repeatInstruction());
   };
 }

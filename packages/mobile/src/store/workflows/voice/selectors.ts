@@ -41,7 +41,10 @@ import {
 } from '../../features/ride/slice';
 import { selectSavedPlaces } from '../../features/savedPlaces/slice';
 import type { RootState } from '../../types';
-import { selectActiveStation, selectResumableStation } from '../journey/stationSteps';
+import {
+  selectActiveStation,
+  selectResumableStation,
+} from '../journey/stationSteps';
 
 export function selectIsJourneyResumable(state: RootState): boolean {
   return (
@@ -148,9 +151,14 @@ export function selectRideQuestionAnswer(
   };
 }
 
-function selectBoardingControls(state: RootState, ride: RideState): JourneyControl[] {
+function selectBoardingControls(
+  state: RootState,
+  ride: RideState
+): JourneyControl[] {
   if (selectResumableStation(state)) return ['previous_step'];
-  return isWaiting(ride) && getBoardingCall(ride).facts ? ['describe_stop'] : [];
+  return isWaiting(ride) && getBoardingCall(ride).facts
+    ? ['describe_stop']
+    : [];
 }
 
 function selectJourneyControls(state: RootState): JourneyControl[] {
@@ -161,7 +169,13 @@ function selectJourneyControls(state: RootState): JourneyControl[] {
   if (selectIsJourneyResumable(state)) return ['resume', 'stop'];
   if (selectActiveStation(state)) return ['how_far', ...corrections, 'stop'];
   const ride = selectActiveRide(state);
-  if (ride) return ['stops_left', ...corrections, ...selectBoardingControls(state, ride), 'stop'];
+  if (ride)
+    return [
+      'stops_left',
+      ...corrections,
+      ...selectBoardingControls(state, ride),
+      'stop',
+    ];
   if (selectCanReportOtherSide(state)) corrections.unshift('other_side');
   return [
     'how_far',
@@ -177,7 +191,10 @@ function selectJourneyControls(state: RootState): JourneyControl[] {
 export function selectMenuItems(state: RootState, t: TFunction): Choice[] {
   return [
     ...listOfferedChoices(selectRideQuestionAnswer(state, t)),
-    ...listControlChoices(selectActiveStation(state) ? ['next_step', 'previous_step'] : [], t),
+    ...listControlChoices(
+      selectActiveStation(state) ? ['next_step', 'previous_step'] : [],
+      t
+    ),
     ...listMainMenuItems(
       selectJourneyControls(state),
       selectSavedPlaces(state).map(toDestination),

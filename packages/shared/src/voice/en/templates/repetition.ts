@@ -7,8 +7,11 @@ export const repetition: Grammar = {
       `what | huh | eh | say what | what's that | [I] beg [your] pardon
         | pardon [me] | [I'm] sorry | excuse me`,
       [
-        `[repeat|what was|<say> [me]] [<the>] (last|previous|current)
+        `(repeat|what was|<say> [me]) [<the>] (last|previous|current)
             <instruction> [again]
+          | [<the>] ((last|current) <instruction>
+            |previous (instruction|instructions|direction|directions|turn))
+            [again]
           | (repeat|what was) [<the>] <instruction> [again]
           | <say> [me] <the> <instruction> again`,
         { value: 'instruction' },

@@ -13,7 +13,10 @@ export const stations: Grammar = {
         | previous [step]`,
     ],
     end_station_steps: [
-      ['(<iAm> (on|at)|(I|we) [have] (found|reached)) (the|my|our) platform', { value: 'platform' }],
+      [
+        '(<iAm> (on|at)|(I|we) [have] (found|reached)) (the|my|our) platform',
+        { value: 'platform' },
+      ],
       [
         `<iAm> (outside [the station]|out [of the station]|on the street)
           | (I|we) [have] left the station`,

@@ -31,7 +31,10 @@ import {
 } from '../../../features/journey/slice';
 import { describeRide } from '../../../features/ride/thunks';
 import type { AppThunk } from '../../../types';
-import { selectActiveStation, selectResumableStation } from '../../journey/stationSteps';
+import {
+  selectActiveStation,
+  selectResumableStation,
+} from '../../journey/stationSteps';
 import {
   endJourney,
   repeatJourneyStatus,
@@ -49,7 +52,11 @@ import {
 import { describePlaces } from './placeAnswers';
 import { hasPlaceReference, withPlace } from './resolvePlace';
 import { describeOfferedLength, isAboutOfferedRoute } from './routeOffers';
-import { describeStationLocation, describeStationSteps, runStationCommand } from './stations';
+import {
+  describeStationLocation,
+  describeStationSteps,
+  runStationCommand,
+} from './stations';
 
 function describeMissingJourney({ format, getState, t }: Turn): Answer {
   const walk = selectFinalLegGuidance(getState());
@@ -223,7 +230,8 @@ async function describeLocation(
 ): Promise<Answer> {
   const { dispatch, getState, t } = turn;
   const station = selectActiveStation(getState());
-  if (station && !selectCurrentFix(getState())) return describeStationLocation(station, turn);
+  if (station && !selectCurrentFix(getState()))
+    return describeStationLocation(station, turn);
   assertLocationAvailable(turn);
   const locationText = await waitForResult(
     turn,
@@ -267,7 +275,9 @@ export const journeyHandlers = {
   // Outside a station, it is a question.
   next_step: {
     handle: (_request, turn) =>
-      selectResumableStation(turn.getState()) ? runStationCommand('nextRequested', turn) : describeNextStep(turn),
+      selectResumableStation(turn.getState())
+        ? runStationCommand('nextRequested', turn)
+        : describeNextStep(turn),
   },
   describe_crossing: {
     handle: (_request, { dispatch, t }) => ({

@@ -9,8 +9,13 @@ import { runStationCommand } from './stations';
 /** Answers "more" and "the one after" with the next page of a list, route or departure. In a station, "next" is the next step. */
 export const describeNextResult: HandleRequest = ({ slots }, turn) => {
   const { answer, departures, placeList } = turn.dialogue;
-  const isListOffered = answer?.choices && selectLastAnnouncement(turn.getState()) === null;
-  if (slots.value === 'next' && !isListOffered && selectResumableStation(turn.getState()))
+  const isListOffered =
+    answer?.choices && selectLastAnnouncement(turn.getState()) === null;
+  if (
+    slots.value === 'next' &&
+    !isListOffered &&
+    selectResumableStation(turn.getState())
+  )
     return runStationCommand('nextRequested', turn);
   if (!answer?.choices && isChoosingRoute(turn)) return offerNextRoute(turn);
   const list = answer?.choices ? answer : placeList;

@@ -52,16 +52,26 @@ function openScreen(
 }
 
 /** On the station steps, "go back" refers to the step, not the screen. */
-function isStepBack({ slots }: VoiceRequest, { getState, navigator }: Turn): boolean {
-  const isOnOtherScreen = selectIsVisible(getState()) && navigator.getScreenName() !== 'RideTracking';
-  return slots.screen === 'previous' && selectActiveStation(getState()) !== null && !isOnOtherScreen;
+function isStepBack(
+  { slots }: VoiceRequest,
+  { getState, navigator }: Turn
+): boolean {
+  const isOnOtherScreen =
+    selectIsVisible(getState()) && navigator.getScreenName() !== 'RideTracking';
+  return (
+    slots.screen === 'previous' &&
+    selectActiveStation(getState()) !== null &&
+    !isOnOtherScreen
+  );
 }
 
 export const screenHandlers = {
   open_screen: {
     slots: ['screen'],
     handle: (request, turn) =>
-      isStepBack(request, turn) ? runStationCommand('previousRequested', turn) : openScreen(request, turn),
+      isStepBack(request, turn)
+        ? runStationCommand('previousRequested', turn)
+        : openScreen(request, turn),
   },
   subscription_status: {
     handle: (_request, { getState, t }) => ({

@@ -1,21 +1,41 @@
 import { getSpokenStopName } from '@shoreline/shared';
 import { getBoardingCall, isWaiting } from '../../../../domain/ride/selectors';
 import { joinSentences } from '../../../../domain/speech/speechText';
-import { formatNumberedStep, formatSpokenStep } from '../../../../domain/station/formatSteps';
+import {
+  formatNumberedStep,
+  formatSpokenStep,
+} from '../../../../domain/station/formatSteps';
 import { isFinished } from '../../../../domain/station/stationMachine';
-import type { StationCommand, StationState } from '../../../../domain/station/types';
-import { formatSpokenStopFacts, listStopEquipment } from '../../../../domain/transit/formatStopFacts';
+import type {
+  StationCommand,
+  StationState,
+} from '../../../../domain/station/types';
+import {
+  formatSpokenStopFacts,
+  listStopEquipment,
+} from '../../../../domain/transit/formatStopFacts';
 import { formatSpokenStop } from '../../../../domain/transit/formatStops';
 import type { Answer } from '../../../../domain/voice/types';
 import { selectActiveRide } from '../../../features/ride/slice';
 import { loadStops } from '../../../features/transit/thunks';
 import { selectNextLeg } from '../../../features/journey/slice';
 import { listRiddenCalls } from '../../../../domain/routes/rideTiming';
-import { selectResumableStation, sendStationCommand } from '../../journey/stationSteps';
-import { requireData, requireFix, type IntentHandlers, type Turn } from '../turn';
+import {
+  selectResumableStation,
+  sendStationCommand,
+} from '../../journey/stationSteps';
+import {
+  requireData,
+  requireFix,
+  type IntentHandlers,
+  type Turn,
+} from '../turn';
 
 /** `command` speaks its own outcome. */
-export function runStationCommand(command: StationCommand, { dispatch, getState, t }: Turn): Answer | null {
+export function runStationCommand(
+  command: StationCommand,
+  { dispatch, getState, t }: Turn
+): Answer | null {
   const station = selectResumableStation(getState());
   if (!station || (isFinished(station) && command !== 'previousRequested'))
     return { failure: 'unavailable', text: t('station.speech.notInStation') };
@@ -24,21 +44,31 @@ export function runStationCommand(command: StationCommand, { dispatch, getState,
 }
 
 /** Gives the current step and the one after it, without advancing. */
-export function describeStationSteps(station: StationState, { format, t }: Turn): Answer {
+export function describeStationSteps(
+  station: StationState,
+  { format, t }: Turn
+): Answer {
   const { path, stepIndex } = station;
   return {
     text: joinSentences([
       formatNumberedStep(station, stepIndex, format),
       stepIndex + 1 < path.steps.length &&
-        t('station.speech.upcoming', { step: formatSpokenStep(station, stepIndex + 1, format) }),
+        t('station.speech.upcoming', {
+          step: formatSpokenStep(station, stepIndex + 1, format),
+        }),
     ]),
   };
 }
 
-export function describeStationLocation(station: StationState, { format, t }: Turn): Answer {
+export function describeStationLocation(
+  station: StationState,
+  { format, t }: Turn
+): Answer {
   return {
     text: joinSentences([
-      t('station.speech.location', { name: getSpokenStopName(station.path.station) }),
+      t('station.speech.location', {
+        name: getSpokenStopName(station.path.station),
+      }),
       formatNumberedStep(station, station.stepIndex, format),
     ]),
   };
@@ -54,7 +84,9 @@ async function findDescribedStop(turn: Turn) {
   if (call) return { label: getSpokenStopName(call), facts: call.facts };
   const { stops } = await requireData(turn, loadStops(await requireFix(turn)));
   const stop = stops.find(({ facts }) => facts);
-  return stop && { label: formatSpokenStop(stop, turn.format), facts: stop.facts };
+  return (
+    stop && { label: formatSpokenStop(stop, turn.format), facts: stop.facts }
+  );
 }
 
 async function describeStop(turn: Turn): Promise<Answer> {
@@ -73,7 +105,9 @@ async function describeStop(turn: Turn): Promise<Answer> {
 }
 
 export const stationHandlers = {
-  previous_step: { handle: (_request, turn) => runStationCommand('previousRequested', turn) },
+  previous_step: {
+    handle: (_request, turn) => runStationCommand('previousRequested', turn),
+  },
   end_station_steps: {
     slots: ['value'],
     handle: ({ slots }, turn) => {
