@@ -1,3 +1,4 @@
+import { voiceMenu } from './voiceMenu';
 import { voiceHelp } from './voiceHelp';
 
 const UNSUPPORTED_TIME = 'I cannot do that for another time or day.';
@@ -101,41 +102,7 @@ export const voice = {
     noMore: 'There are no more.',
     noMatch: 'There is no such option.',
   },
-  menu: {
-    title: 'Cane menu',
-    opened: 'Menu',
-    instructions: 'Hold to choose, or press for the next.',
-    headsetTitle: 'Headset menu',
-    headsetInstructions: 'Press twice to choose, or once for the next.',
-    position: '{{position}} of {{count}}',
-    next: 'Next',
-    choose: 'Choose',
-    close: 'Close menu',
-    items: {
-      repeat: 'Repeat',
-      where_am_i: 'Where am I',
-      nearby: 'Nearby',
-      next_departure: 'Next departure',
-      next_step: 'Next step',
-      previous_step: 'Previous step',
-      describe_stop: 'Describe this stop',
-      how_far: 'How far',
-      other_side: 'I’m on the other side',
-      describe_crossing: 'Describe this crossing',
-      arrived: 'I’m here',
-      not_arrived: 'Not there yet',
-      pause: 'Pause',
-      resume: 'Resume',
-      on_board: 'I’m on board',
-      stops_left: 'Stops left',
-      not_on_board: 'I’m not on board',
-      later_vehicle: 'I’m on another vehicle',
-      at_stop: 'I’m at another stop',
-      got_off: 'I got off',
-      missed_ride: 'I missed it',
-      stop: 'End journey',
-    },
-  },
+  menu: voiceMenu,
   places: {
     locationTitle: 'Your location',
     whichPlace: 'Which place?',

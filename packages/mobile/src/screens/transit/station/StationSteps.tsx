@@ -115,9 +115,9 @@ export function StationSteps({
   const isLeaving = path.type === 'leave';
   const goalDetails = isWaiting(ride) ? (
     <StationDeparture ride={ride} context={context} />
-  ) : doorName ? (
-    <AppText color="onHero">{doorName}</AppText>
-  ) : null;
+  ) : (
+    doorName !== undefined && <AppText color="onHero">{doorName}</AppText>
+  );
 
   return (
     <HeroScreen
