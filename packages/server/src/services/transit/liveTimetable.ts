@@ -6,7 +6,7 @@ import { findVehiclePosition } from './realtime/vehicles';
 import { getBoardingSec, listScheduledRuns, type Run } from './runs';
 
 /** Returns the scheduled and added calls at `stop`. */
-export function listCalls(stop: Stop, realtime: RealtimeState): Call[] {
+function listCalls(stop: Stop, realtime: RealtimeState): Call[] {
   const extraCalls = realtime.tripUpdates?.extraCallsByStop.get(stop);
   return extraCalls ? [...stop.calls, ...extraCalls] : stop.calls;
 }

@@ -18,6 +18,7 @@ const NOW_MS = Date.parse('2025-08-15T09:00:00-04:00');
 const DOWNTOWN = { lat: 42.3555, lon: -71.0605 };
 const COPLEY_SQUARE = { lat: 42.3499, lon: -71.0765 };
 const MAVERICK_SQUARE = { lat: 42.3694, lon: -71.0392 };
+const COMMUNITY_COLLEGE = { lat: 42.373622, lon: -71.069533 };
 const KENMORE_SQUARE = { lat: 42.3486, lon: -71.0964 };
 
 let api: TestApi;
@@ -127,11 +128,11 @@ async function listRidesTo(origin: Coordinates, queryText: string) {
 }
 
 it.each([
-  ['Kendall/MIT station', 'Kendall/MIT'],
-  ['Harvard station', 'Harvard'],
-  ['Tufts Medical Center hospital', 'Tufts Medical Center'],
-])('rides from Maverick to "%s" as far as %s', async (queryText, stopName) => {
-  const lastRide = (await listRidesTo(MAVERICK_SQUARE, queryText)).at(-1);
+  ['Kendall/MIT station', 'Kendall/MIT', MAVERICK_SQUARE],
+  ['Harvard station', 'Harvard', MAVERICK_SQUARE],
+  ['Tufts Medical Center hospital', 'Tufts Medical Center', COMMUNITY_COLLEGE],
+])('rides to "%s" as far as %s', async (queryText, stopName, origin) => {
+  const lastRide = (await listRidesTo(origin, queryText)).at(-1);
   assert(lastRide);
 
   expect(getCall(lastRide, lastRide.toStopSequence).name).toBe(stopName);

@@ -51,6 +51,10 @@ function listStartsMs(calls: Row[], frequencies: Row[] | undefined): number[] {
   return startsMs;
 }
 
+export function getNoon(date: string, zone: string): DateTime {
+  return DateTime.fromISO(`${date}T12:00`, { zone });
+}
+
 export function listServiceIds(
   calendars: Row[],
   exceptions: Row[],
@@ -130,7 +134,7 @@ export async function readReferenceTimetable(zipPath: string) {
           call.pickup_type !== '1' &&
           call !== callsByTripId[call.trip_id].at(-1)
       );
-    const noon = DateTime.fromISO(`${date}T12:00`, { zone: timeZone });
+    const noon = getNoon(date, timeZone);
     return [-1, 0, 1, 2, 3, 4, 5, 6, 7].flatMap(days =>
       listDayDepartures(boardingCalls, noon.plus({ days }))
     );
