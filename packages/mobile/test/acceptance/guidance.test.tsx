@@ -1,3 +1,4 @@
+import { startWalkRecorder } from '@shoreline/dev/device/walkRecorder';
 import {
   SAMPLE_START,
   SAMPLE_START_HEADING_DEG,
@@ -352,6 +353,20 @@ it('returns to Guidance on "Not there yet", and counts the walk once after "I’
     status: 'arrived',
     walkedDistanceM,
   });
+});
+
+it('records the first route and every fix of a re-routed walk for a replay', async () => {
+  const app = await launchApp({ isRendered: false });
+  const getWalk = startWalkRecorder(app.runtime);
+  const firstRoute = getRoute(await startShortestRoute(app));
+
+  await leaveRoute(app);
+
+  const timestampsMs = getWalk()?.fixes.map(fix => fix.timestampMs) ?? [];
+  expect(getWalk()?.route).toBe(firstRoute);
+  expect(getWalk()?.fixes.at(-1)).toMatchObject(OFF_ROUTE_POSITION);
+  expect(timestampsMs.length).toBeGreaterThanOrEqual(12);
+  expect(timestampsMs).toEqual([...new Set(timestampsMs)]);
 });
 
 describe('without background location', () => {

@@ -1,3 +1,4 @@
+import { SAMPLE_START } from '@shoreline/dev/sample-region/landmarks';
 import { Platform } from 'react-native';
 import { createScreenStore } from '../../src/runtime/createScreenStore';
 import { deviceSettingsChanged } from '../../src/store/core/settings/slice';
@@ -8,6 +9,7 @@ import {
   describeNextInstruction,
   describeRemainingWalk,
 } from '../../src/store/features/guidance/thunks';
+import { selectJourney } from '../../src/store/features/journey/slice';
 import { openVoiceAssistant } from '../../src/store/workflows/voice/thunks';
 import {
   followRoute,
@@ -71,21 +73,25 @@ describe('location', () => {
 
     await startSampleJourney(app);
     await followRoute(app);
-    await app.finishSpeech();
+    await app.advanceSeconds(180);
 
     expect(app.getSpeech().join()).toContain('arrived');
     expect(getLocationMode()).toBe('standby');
   });
 
-  it('stays active until the arrival announcement ends', async () => {
+  it('continues after an arrival, so that contrary fixes reopen the journey', async () => {
     await startSampleJourney(app);
     await setLocked(app, true);
-
     await followRoute(app);
-    expect(getLocationMode()).toBe('standby');
 
-    await app.finishSpeech();
-    expect(getLocationMode()).toBe('off');
+    app.platform.location.moveTo(SAMPLE_START);
+    await app.advanceSeconds(12);
+
+    expect(selectJourney(app.getState())).toMatchObject({
+      status: 'active',
+      walkedDistanceM: 0,
+    });
+    expect(getLocationMode()).toBe('navigation');
   });
 
   it('starts on unlocking when it was requested while locked', async () => {

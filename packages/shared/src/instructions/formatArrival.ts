@@ -7,7 +7,8 @@ import type { FormatContext } from '../i18n/translator';
 import type { Arrival } from '../schemas/routes';
 import { capitalizeText, DETAIL_SEPARATOR, formatSentence } from './sentences';
 
-function formatArrivalPosition(
+/** Example: "on your right, about 6 meters away". */
+export function formatArrivalPosition(
   { side, distanceM }: Arrival,
   context: FormatContext
 ): string {

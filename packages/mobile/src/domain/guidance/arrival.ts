@@ -18,7 +18,7 @@ import {
   isHazard,
 } from './waypoints';
 
-const FINAL_APPROACH_DISTANCE_M = 30;
+export const FINAL_APPROACH_DISTANCE_M = 30;
 const MAX_DOOR_PATH_LENGTH_M = 12;
 
 /** Returns the hazards that may be ahead. Nobody stops in a road, so a stop past its middle is a stop at the far curb. */

@@ -1,8 +1,9 @@
 // The walking guidance state machine. docs/guidance.md lists its rules.
 
 import type { Transition } from '../transition';
+import { reviewArrival, revokeArrival } from './arrivalReview';
 import { createGpsHealth, isUsableFix } from './position/gpsHealth';
-import { handleArrivalReport } from './prompts/arrivalPrompts';
+import { handleArrivalReport, speakArrival } from './prompts/arrivalPrompts';
 import { speakStatement } from './prompts/speakStatements';
 import { emitText } from './prompts/speechEffects';
 import { resetInterruptedDescription } from './prompts/waypointPrompts';
@@ -45,6 +46,7 @@ export function createGuidanceState(
     gps: createGpsHealth(nowMs),
     lastReroute: null,
     arrivalSource: null,
+    arrivalReview: null,
   };
 }
 
@@ -71,11 +73,27 @@ function handleResume(update: Update): void {
 }
 
 function acceptsEvent(
-  { status }: GuidanceState,
+  { status, arrivalReview }: GuidanceState,
   { type }: GuidanceEvent
 ): boolean {
   if (status === 'paused') return EVENTS_WHILE_PAUSED.includes(type);
-  return (status === 'arrived') === (type === 'arrivalRejected');
+  return (
+    status !== 'arrived' || arrivalReview !== null || type === 'arrivalRejected'
+  );
+}
+
+function applyEventAfterArrival(update: Update, event: GuidanceEvent): void {
+  switch (event.type) {
+    case 'fixReceived':
+      return reviewArrival(update, event.fix);
+    case 'tick':
+      return reviewArrival(update, null);
+    case 'repeatRequested':
+      return speakArrival(update);
+    case 'arrivalRejected':
+      revokeArrival(update);
+      return handleResume(update);
+  }
 }
 
 function applyEvent(update: Update, event: GuidanceEvent): void {
@@ -91,7 +109,6 @@ function applyEvent(update: Update, event: GuidanceEvent): void {
     case 'paused':
       return handlePause(update);
     case 'resumed':
-    case 'arrivalRejected':
       return handleResume(update);
     case 'repeatRequested':
       effects.push({ type: 'cancelSpeech' });
@@ -133,6 +150,7 @@ export function reduceGuidance(
     format: { ...getWalkFormat(state, event.format), speechRate: speech.rate },
   };
 
-  applyEvent(update, event);
+  if (state.status === 'arrived') applyEventAfterArrival(update, event);
+  else applyEvent(update, event);
   return { state: update.state, effects: update.effects };
 }

@@ -43,20 +43,24 @@ export function createRouteState(
     rerouteFailure: null,
     reportedSide: null,
     needsOrientation: false,
-
     restateAtMs: null,
   };
+}
+
+export function clearDeviation(state: RouteState): void {
+  state.status = 'guiding';
+  state.referenceProgressM = state.progressM;
+  state.warning = null;
+  state.rerouteFailure = null;
+  state.restateAtMs = null;
 }
 
 /** Replaces the position with that of a new `track`, and sets the status to `guiding`. */
 export function enterRoute({ state, nowMs }: Update, track: Track): void {
   Object.assign(state, estimatePosition(state, track, nowMs));
-  state.status = 'guiding';
   state.track = track;
   state.stepIndex = getWalkedStep(state).index;
-  state.referenceProgressM = state.progressM;
-  state.warning = null;
-  state.rerouteFailure = null;
+  clearDeviation(state);
   restartTrail(state, track);
 }
 

@@ -26,10 +26,13 @@ const MIN_FIX_INTERVAL_MS = 800;
 function announceProgress(update: Update): void {
   const { state } = update;
   const { status, needsOrientation, warning } = state;
-  if (status !== 'guiding' || needsOrientation) return;
-  if (warning?.type === 'wrongWay') return;
+  if (needsOrientation || warning?.type === 'wrongWay') return;
 
   const isNearRoute = state.deviationStartedAtMs === null;
+  // After a failed re-route, the deviation may still have been GPS error.
+  if (isNearRoute && state.rerouteFailure) speakWaypointPrompts(update, false);
+  if (status !== 'guiding') return;
+
   const isOnRoute = isNearRoute && warning === null;
   if (isOnRoute && state.track && !state.arrivalSource && hasArrived(state)) {
     completeWalk(update, 'estimate');

@@ -10,6 +10,7 @@ import type { SpeechRequest } from '../speech/types';
 import type { Transition } from '../transition';
 import type { PositionEstimate, Track } from './position/estimate';
 import type { GpsHealth } from './position/gpsHealth';
+import type { FixHistory } from './position/outliers';
 import type { Trail } from './trail';
 import type { WalkFormat } from './wording/formatStep';
 
@@ -23,6 +24,13 @@ export interface Prompt {
   waypointIndexes: number[];
 }
 
+export interface Approach {
+  distanceM: number;
+  bearingDeg: number;
+  /** `bearingDeg` as it was spoken. */
+  direction: string;
+}
+
 export interface PromptState {
   /** The first waypoint that has not been reached. */
   waypointIndex: number;
@@ -32,11 +40,13 @@ export interface PromptState {
   remindedCount: number;
   /** The cached duration of the next description. */
   descriptionSec: number | null;
-  /** Context features up to this offset are announced or skipped. */
-  lastContextOffsetM: number;
+  /** The context features before this index of the route's features are announced or skipped. */
+  contextIndex: number;
   lastPromptOffsetM: number;
+  /** The offset of the last turn that was cued. */
+  lastCueOffsetM: number | null;
   /** What the last prompt of the final approach stated. */
-  lastApproach: { distanceM: number; bearingDeg: number } | null;
+  lastApproach: Approach | null;
   hasOfferedArrival: boolean;
 }
 
@@ -75,7 +85,6 @@ export interface RouteState extends RoutePosition {
   reportedSide: { side: StreetSide; endOffsetM: number } | null;
   /** True from a resume until the next fix. */
   needsOrientation: boolean;
-
   /** When to state the current instruction again. */
   restateAtMs: number | null;
 }
@@ -94,6 +103,8 @@ export interface GuidanceState extends RouteState {
   previousTotals: WalkTotals;
   /** What last ended the walk. After "Not there yet" it stays set, and only the user ends the walk. */
   arrivalSource: ArrivalSource | null;
+  /** Set while fixes can still revoke the arrival. */
+  arrivalReview: (FixHistory & { endAtMs: number }) | null;
 }
 
 export type GuidancePlan = Pick<
@@ -150,7 +161,8 @@ export type GuidanceEffect =
   | { type: 'cancelSpeech' }
   | { type: 'vibrate'; pattern: VibrationPattern }
   | ({ type: 'requestReroute' } & RerouteRequest)
-  | { type: 'reportArrival' };
+  | { type: 'reportArrival' }
+  | { type: 'revokeArrival'; totals: WalkTotals };
 
 /** The transition under construction. `state` is a shallow copy: assign its fields, never their contents. */
 export interface Update

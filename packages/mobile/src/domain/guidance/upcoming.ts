@@ -27,6 +27,7 @@ import {
   getWaypoints,
   isDestination,
   isStraightOn,
+  type Waypoint,
 } from './waypoints';
 
 /** A turn stays current this far past its point, because the estimate can be ahead of the walker. */
@@ -61,11 +62,19 @@ export function isTurnPassed(step: Step, position: RoutePosition): boolean {
 
 /** Returns the index of the first waypoint whose turn or feature may still be ahead. */
 export function findCurrentWaypointIndex(position: RoutePosition): number {
-  return getWaypoints(position.route).findIndex(
+  const { route, orientedAtOffsetM, minProgressM } = position;
+  // An orientation that still applies implies that the features before it are behind the walker.
+  const minOffsetM =
+    getPassedOffsetM(position) >= orientedAtOffsetM
+      ? orientedAtOffsetM
+      : -Infinity;
+  return getWaypoints(route).findIndex(
     waypoint =>
       isDestination(waypoint) ||
       (waypoint.step && !isTurnPassed(waypoint.step, position)) ||
-      (waypoint.feature && waypoint.endOffsetM >= position.minProgressM)
+      (waypoint.feature &&
+        waypoint.offsetM >= minOffsetM &&
+        waypoint.endOffsetM >= minProgressM)
   );
 }
 
@@ -107,6 +116,27 @@ export function isPastMiddle(
   return (
     confirmedProgressM >= (feature.offsetM + getFeatureEndOffsetM(feature)) / 2
   );
+}
+
+/** False while the walker may be waiting at the near curb of the crossing before `waypoint`. */
+export function hasLeftCurb(
+  position: RoutePosition,
+  { previousCrossing }: Waypoint
+): boolean {
+  return !previousCrossing || isPastMiddle(position, previousCrossing);
+}
+
+export function isAcross(position: RoutePosition, waypoint: Waypoint): boolean {
+  const { previousCrossing } = waypoint;
+  return (
+    !previousCrossing ||
+    (position.minProgressM >= getFeatureEndOffsetM(previousCrossing) &&
+      hasLeftCurb(position, waypoint))
+  );
+}
+
+export function toMinPosition(position: RoutePosition): RoutePosition {
+  return { ...position, progressM: position.minProgressM };
 }
 
 /** Returns the distance that is likely to remain before a curb. It is not positive at a curb or in the road. */

@@ -14,6 +14,7 @@ import { memoizeByRoute } from './routeGeometry';
 const MAX_TURN_HAZARD_GAP_M = 6;
 /** The same for a crossing that the turn names. Announced separately, it would sound like a second crossing. */
 const MAX_NAMED_CROSSING_GAP_M = 12;
+const MAX_FAR_CURB_GAP_M = 7;
 /** A shorter gap leaves no time for a description, so the waypoints on both sides of it form a group. */
 const MIN_GROUP_GAP_M = 12;
 /** The further gap that is needed beside a hazard, at speech rate 1. */
@@ -31,6 +32,8 @@ export type Waypoint = Subject & {
   previousCrossing: CrossingFeature | null;
 };
 
+export type Turn = Waypoint & { step: Step };
+
 /** A hazard is never omitted from speech, and must be behind the walker before a walk ends. */
 export function isHazard(
   feature: Feature | null
@@ -40,7 +43,7 @@ export function isHazard(
 
 /** A context feature is not a waypoint. It is announced only when nothing else is due. */
 export function isContextFeature(feature: Feature): boolean {
-  return feature.type === 'intersection' || !isFeatureSpoken(feature, 'normal');
+  return !isFeatureSpoken(feature, 'brief');
 }
 
 export function getFeatureEndOffsetM(feature: Feature): number {
@@ -50,6 +53,15 @@ export function getFeatureEndOffsetM(feature: Feature): number {
 /** Returns true for a step without a turn, such as the departure. */
 export function isStraightOn(step: Step): boolean {
   return step.maneuver === 'straight' && !step.crossingSide;
+}
+
+export function getTurnDirection({
+  crossingSide,
+  maneuver,
+}: Step): 'left' | 'right' | 'back' {
+  if (crossingSide) return crossingSide;
+  if (maneuver === 'u_turn') return 'back';
+  return maneuver.endsWith('left') ? 'left' : 'right';
 }
 
 /** Returns the street that is crossed after the maneuver of `step`. */
@@ -107,13 +119,31 @@ export const getRouteCrossings = memoizeByRoute((route: WalkingRoute) =>
   getRouteFeatures(route).filter(feature => feature.type === 'crossing')
 );
 
+/** True for a driveway, and for a feature that is not a hazard, unless the route turns there. */
+export function isMinorFeature({ step, feature }: Waypoint): boolean {
+  if (step) return false;
+  return feature.type === 'crossing'
+    ? feature.crossedWayType === 'service_road' && !feature.isBusway
+    : !isHazard(feature);
+}
+
+export function endsOnIsland(crossing: CrossingFeature | null): boolean {
+  return crossing !== null && crossing.stageNumber < crossing.stageCount;
+}
+
+/** True for a waypoint within a few steps of the end of a crossing. */
+export function isAtFarCurb({ offsetM, previousCrossing }: Waypoint): boolean {
+  return (
+    previousCrossing !== null &&
+    offsetM - getFeatureEndOffsetM(previousCrossing) <= MAX_FAR_CURB_GAP_M
+  );
+}
+
 export function isDestination({ step }: Waypoint): boolean {
   return step?.maneuver === 'arrive';
 }
 
-export function isTurn(
-  waypoint: Waypoint
-): waypoint is Waypoint & { step: Step } {
+export function isTurn(waypoint: Waypoint): waypoint is Turn {
   return waypoint.step !== null && !isDestination(waypoint);
 }
 

@@ -29,6 +29,8 @@ export const guidance = {
     noKnownWay: 'I don’t know a way there, and roads may lie between.',
     goBack: 'Go back the way you came: about {{distance}}, {{direction}}.',
     goBackIfSo: 'If so, go back about {{distance}}.',
+    goBackAfterCrossing:
+      'If so, finish any crossing, then go back about {{distance}}.',
     crossAgain: 'You may have to cross {{names}} again.',
     missedTurn: 'You may have missed the turn.',
     missedTurnOnto: 'You may have missed the turn onto {{name}}.',
@@ -37,7 +39,12 @@ export const guidance = {
     routeContinues: 'The route continues {{direction}}.',
     nearRoute: 'The route starts near here.',
     besideRoute: 'You seem to be on the route, or beside it.',
-    acrossFromRoute: 'You may be on the wrong side of {{name}}.',
+    wrongSide: {
+      left: '{{name}} should be on your left. If it is on your right, choose “I’m on the other side”.',
+      right:
+        '{{name}} should be on your right. If it is on your left, choose “I’m on the other side”.',
+    },
+    ifOnRoute: 'If you are on the route: {{sentence}}',
     inDistance: 'In {{distance}}, {{clause}}',
     unlessAcross: 'Unless you already have, {{clause}}',
     nearHere: 'Near here, {{clause}}',
@@ -53,6 +60,24 @@ export const guidance = {
       path_end: 'at the path’s end',
       bend: 'at the bend',
       roundabout: 'at the roundabout',
+    },
+    briefLandmark: {
+      corner: 'at corner',
+      crossing: 'at crossing',
+      far_curb: 'at far curb',
+      island: 'on island',
+      stairs: 'at stairs',
+      stairs_end: 'after stairs',
+      junction: 'at branch',
+      path_end: 'at path’s end',
+      bend: 'at bend',
+      roundabout: 'at roundabout',
+    },
+    briefTurn: { left: 'left', right: 'right' },
+    hasTurned: {
+      left: 'The route turned left.',
+      right: 'The route turned right.',
+      back: 'The route turned back.',
     },
     cross: 'cross {{name}}',
     crossWithDetails: 'cross {{name}}: {{details}}',
@@ -106,6 +131,7 @@ export const guidance = {
       denied:
         'Location permission is off, so Shoreline cannot guide you. You can allow it in Settings.',
     },
+    lastKnown: 'This is from your last known position on the route.',
     waitingForLocation: 'Waiting for your location.',
     paused: 'Guidance paused.',
     resumed: 'Guidance resumed.',
@@ -114,7 +140,7 @@ export const guidance = {
     stoppedByLock: 'Guidance stopped. Open Shoreline to continue.',
     remaining: '{{distance}} to {{name}}, about {{duration}}.',
     arrived: 'You have arrived at {{name}}.',
-
+    arrivalRevoked: 'Correction: you may not be at {{name}} yet.',
     arrivedNearby: 'You are near {{name}}.',
   },
   screen: {

@@ -29,6 +29,7 @@ import {
 import { getWaypoints, isTurn } from '../../domain/guidance/waypoints';
 import { findWayToRoute } from '../../domain/guidance/wayToRoute';
 import { formatEntrancePosition } from '../../domain/guidance/wording/formatArrival';
+import { formatShortCue } from '../../domain/guidance/wording/formatCues';
 import {
   formatAssumedSide,
   formatOrientation,
@@ -41,10 +42,7 @@ import {
   roundPromptDistanceM,
   type WalkFormat,
 } from '../../domain/guidance/wording/formatStep';
-import {
-  formatFollowingDescription,
-  formatShortCue,
-} from '../../domain/guidance/wording/formatWaypoints';
+import { formatFollowingDescription } from '../../domain/guidance/wording/formatWaypoints';
 import {
   formatNotice,
   type Notice,

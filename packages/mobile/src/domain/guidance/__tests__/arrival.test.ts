@@ -128,6 +128,69 @@ describe('a route that ends at a far curb', () => {
   });
 });
 
+describe('after an arrival', () => {
+  const arrive = () => new Replay(PLAIN_ROUTE).walkTo([0, 100]).clearEffects();
+
+  it('resumes guidance with a correction when the fixes jump back onto the route and stay there', () => {
+    const replay = arrive().standAt([0, 50], 10);
+
+    expect(replay.getTranscript().join(' ')).toMatch(
+      /^Correction: you may not be at Riverside Chemist yet\. Head north/
+    );
+  });
+
+  it('arrives again after a correction', () => {
+    const replay = arrive().standAt([0, 50], 10).walkTo([0, 100]);
+
+    expect(replay.getEffects('reportArrival')).toHaveLength(1);
+  });
+
+  it('resumes guidance after a short jump to before the last crossing', () => {
+    const replay = new Replay(FAR_CURB_ROUTE)
+      .walkTo([0, 115])
+      .standAt([0, 86], 10);
+
+    expect(replay.getEffects('revokeArrival')).toHaveLength(1);
+  });
+
+  it.each<[string, (replay: Replay) => Replay]>([
+    ['a walk back along the route', replay => replay.walkTo([0, 20])],
+    [
+      'a jump of 5 s',
+      replay => replay.standAt([0, 50], 5).standAt([0, 100], 10),
+    ],
+    ['a jump to a point off the route', replay => replay.standAt([30, 50], 30)],
+    [
+      'a jump after walking on',
+      replay => replay.walkTo([40, 100]).standAt([0, 50], 30),
+    ],
+    [
+      'a jump after 3 minutes',
+      replay => replay.waitSeconds(180).standAt([0, 50], 30),
+    ],
+    [
+      'a jump after an indoor fix',
+      replay =>
+        replay
+          .sendInput({
+            type: 'fixReceived',
+            fix: replay.createFix({ accuracyM: 45 }),
+          })
+          .standAt([0, 50], 30),
+    ],
+  ])('keeps status arrived after %s', (_name, move) => {
+    expect(move(arrive()).state.status).toBe('arrived');
+  });
+
+  it('does not revoke "I’m here"', () => {
+    const replay = new Replay(PLAIN_ROUTE)
+      .walkTo([0, 85])
+      .sendInput({ type: 'arrivalReported' });
+
+    expect(replay.standAt([0, 40], 30).state.status).toBe('arrived');
+  });
+});
+
 it('declines "I’m here" far from the destination', () => {
   const replay = new Replay(ONE_TURN_ROUTE).clearEffects();
 

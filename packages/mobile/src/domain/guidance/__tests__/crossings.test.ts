@@ -52,7 +52,7 @@ describe('a corner with two crossings', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "62 s: In 35 meters, cross Mill Lane: audible signal. Once across, turn right to cross Alder Street: marked.",
-        "62 s: Once across, turn left onto Alder Street.",
+        "62 s: Once across, turn left.",
         "87 s: Mill Lane crossing ahead.",
         "118 s: At the far curb, cross right.",
         "132 s: At the far curb, turn left.",
@@ -81,7 +81,7 @@ describe('a corner with two crossings', () => {
     const [normal, slow] = [1, 0.5].map(speechRate =>
       new Replay(CORNER_ROUTE, { speechRate })
         .clearEffects()
-        .walkTo([0, 58])
+        .walkTo([0, 61])
         .getTranscript()
     );
 
@@ -175,13 +175,19 @@ it('cues a change to the other side of the street like a turn', () => {
 
 it.each([
   { crossedWayType: 'road', expected: 'Road crossing ahead.' },
-  { crossedWayType: 'service_road', expected: 'Driveway crossing ahead.' },
+  { crossedWayType: 'service_road', expected: 'Ahead, cross a driveway.' },
   { crossedWayType: 'tram', expected: 'Tram crossing ahead.' },
 ] as const)(
   'names an unnamed $crossedWayType in its last warning',
   ({ crossedWayType, expected }) => {
     const route = createStraightRoute([
-      { type: 'crossing', atM: 80, streetNames: [], crossedWayType },
+      {
+        type: 'crossing',
+        atM: 80,
+        streetNames: [],
+        crossedWayType,
+        control: 'unmarked',
+      },
     ]);
 
     const replay = new Replay(route).walkTo([0, 80]);
@@ -189,6 +195,69 @@ it.each([
     expect(replay.getTranscript().at(-1)).toBe(expected);
   }
 );
+
+describe('a turn after a crossing', () => {
+  function createTurnRoute(lengthM: number, landmark: LegSpec['landmark']) {
+    return createRoute([
+      {
+        bearingDeg: 0,
+        lengthM,
+        features: [{ type: 'crossing', atM: 60, lengthM: 7 }],
+      },
+      { bearingDeg: 90, lengthM: 100, landmark },
+    ]);
+  }
+
+  it('has a conditional cue when its landmark also fits the near curb', () => {
+    const replay = new Replay(createTurnRoute(72, 'corner')).walkTo(
+      [0, 72],
+      [10, 72]
+    );
+
+    expect(replay.getTranscript().at(-1)).toBe(
+      'Once across, at the corner, turn right.'
+    );
+  });
+
+  it('is stated, with no vibration, when it is confirmed only after it was made', () => {
+    const replay = new Replay(createTurnRoute(67, 'far_curb'))
+      .walkTo([0, 62])
+      .clearEffects();
+    replay.accuracyM = null;
+    replay.walkTo([0, 67], [8, 67]);
+    replay.accuracyM = 5;
+
+    replay.walkTo([20, 67]);
+
+    expect(replay.getTranscript()).toEqual(['The route turned right.']);
+    expect(replay.getEffects('vibrate')).toEqual([]);
+  });
+});
+
+it('describes a turn and its crossing as one, and a section that starts between them on the far side', () => {
+  const route = createRoute([
+    { bearingDeg: 0, lengthM: 60 },
+    {
+      bearingDeg: 90,
+      lengthM: 100,
+      features: [
+        { type: 'shared_path', atM: 0, lengthM: 80 },
+        { type: 'crossing', atM: 2 },
+      ],
+    },
+  ]);
+
+  const replay = new Replay(route).clearEffects().walkTo([0, 60], [30, 60]);
+
+  expect(replay.getTimeline()).toMatchInlineSnapshot(`
+    [
+      "21 s: In 35 meters, turn right to cross Mill Lane: audible signal.",
+      "47 s: Turn right in 10 meters to cross Mill Lane.",
+      "55 s: At the corner, cross right.",
+      "75 s: Path shared with bikes.",
+    ]
+  `);
+});
 
 describe('a hazard at the start', () => {
   it('precedes the side of the street, although the first fix is past it', () => {

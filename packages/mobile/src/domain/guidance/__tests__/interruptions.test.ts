@@ -35,7 +35,7 @@ describe('GPS health', () => {
 
     expect(replay.getTranscript()).toEqual([
       'GPS signal lost. Turns and crossings may not be announced.',
-      'In 65 meters, turn left onto 5th Avenue.',
+      'This is from your last known position on the route. In 65 meters, turn left onto 5th Avenue.',
       'GPS signal is back.',
     ]);
   });

@@ -84,8 +84,8 @@ describe('a wrong turn', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "118 s: You may have missed the turn onto 5th Avenue. If so, go back about 20 meters.",
-        "118 s: You may have to cross 5th Avenue again.",
+        "114 s: You may have missed the turn onto 5th Avenue. If so, finish any crossing, then go back about 15 meters.",
+        "114 s: You may have to cross 5th Avenue again.",
         "135 s: Off route. Re-routing.",
       ]
     `);
@@ -102,6 +102,48 @@ describe('a wrong turn', () => {
         "The road should be on your right. If not, choose “I’m on the other side”.",
       ]
     `);
+  });
+
+  it('at a far curb does not lead back across the road after a return', () => {
+    const route = createRoute([
+      {
+        bearingDeg: 0,
+        lengthM: 100,
+        features: [{ type: 'crossing', atM: 86, lengthM: 14 }],
+      },
+      {
+        name: 'Quay Road',
+        landmark: 'far_curb',
+        bearingDeg: 270,
+        lengthM: 100,
+      },
+    ]);
+    const replay = new Replay(route).walkTo([0, 122]).clearEffects();
+
+    replay.walkTo([0, 100]);
+
+    expect(replay.getTranscript()).toMatchInlineSnapshot(`
+      [
+        "Back on route. At the corner, head west along Quay Road. In 100 meters, arrive at Riverside Chemist.",
+      ]
+    `);
+  });
+
+  it('is not inferred from fixes whose accuracy covers the route', () => {
+    const replay = leaveRoute();
+    replay.accuracyM = 15;
+
+    expect(replay.walkTo([20, 50]).getEffects('vibrate')).toEqual([]);
+  });
+
+  it('is withdrawn with no new direction when the walker has kept advancing', () => {
+    const replay = leaveRoute().moveTo([-15, 65], 15).clearEffects();
+
+    replay.moveTo([-15, 75], 10).moveTo([0, 85], 10);
+
+    expect(replay.getTranscript()).toEqual([
+      'You seem to be on the route, or beside it.',
+    ]);
   });
 
   it('is not inferred from a drift of 20 m in two minutes', () => {
@@ -187,6 +229,25 @@ describe('without a connection', () => {
     `);
   });
 
+  it('announces a crossing of the route conditionally, once the fixes are within 25 m again', () => {
+    const route = createRoute([
+      {
+        bearingDeg: 0,
+        lengthM: 300,
+        features: [{ type: 'crossing', atM: 95 }],
+      },
+    ]);
+    const replay = new Replay(route)
+      .walkTo([0, 50], [40, 50])
+      .answerReroute('offline');
+
+    replay.walkTo([20, 50], [20, 63]);
+
+    expect(replay.getTranscript()).toContainEqual(
+      expect.stringMatching(/^If you are on the route: .*cross Mill Lane/)
+    );
+  });
+
   it('does not announce a failed retry', () => {
     const replay = leaveRoute([40, 50])
       .answerReroute('offline')
@@ -219,12 +280,20 @@ describe('the side of the street', () => {
     expect(listRequestedSides(leaveRoute([40, 50]))).toEqual([null]);
   });
 
-  it('is questioned, and then not sent, when the walker continues on the opposite sidewalk', () => {
+  it('is questioned, with no direction to walk, when the walker continues on the opposite sidewalk', () => {
+    expect(leaveRoute([20, 50], [20, 120]).getTranscript())
+      .toMatchInlineSnapshot(`
+      [
+        "You may have left the route. If so, finish any crossing, then go back about 15 meters.",
+        "You may have to cross Alder Street again.",
+        "Alder Street should be on your right. If it is on your left, choose “I’m on the other side”.",
+      ]
+    `);
+  });
+
+  it('is not sent after a walk on the opposite sidewalk', () => {
     const replay = leaveRoute([20, 50], [20, 100], [22, 120], [27, 170]);
 
-    expect(replay.getTranscript().join(' ')).toContain(
-      'You may be on the wrong side of Alder Street.'
-    );
     expect(listRequestedSides(replay)).toEqual([null]);
   });
 
@@ -285,8 +354,7 @@ describe('"I’m on the other side", with sidewalks 22 m apart,', () => {
 
     expect(replay.getTranscript()).toMatchInlineSnapshot(`
       [
-        "New route. Head west to cross Alder Street. Near here, cross Alder Street: audible signal.",
-        "Once across, turn right onto Alder Street.",
+        "New route. Head west to cross Alder Street. Near here, cross Alder Street: audible signal. Once across, turn right.",
       ]
     `);
   });

@@ -40,8 +40,8 @@ describe('speech transcript', () => {
         "87 s: Turn left in 10 meters.",
         "98 s: At the corner of 5th Avenue, turn left.",
         "128 s: Entrance: about 30 meters, at 12 o'clock.",
-        "138 s: 20 meters, at 12 o'clock.",
-        "148 s: 10 meters, at 12 o'clock.",
+        "138 s: 20 meters.",
+        "148 s: 10 meters.",
         "157 s: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
       ]
     `);
@@ -70,8 +70,8 @@ describe('speech transcript', () => {
         "417 s: In 30 meters, turn right onto Quay Road.",
         "437 s: Turn right in 10 meters.",
         "447 s: At the corner, turn right.",
-        "464 s: In 35 meters, bike path crossing.",
-        "504 s: In 35 meters, bridge.",
+        "479 s: Ahead, bike path crossing.",
+        "517 s: Bridge in 20 meters.",
       ]
     `);
   });
@@ -88,7 +88,7 @@ describe('speech transcript', () => {
         "276 s: Ahead, cross Mill Lane: audible signal.",
         "356 s: Ahead, stairs: going down, 12 steps.",
         "437 s: Turn right in 10 meters.",
-        "447 s: At the corner, turn right.",
+        "447 s: At corner, right.",
         "479 s: Ahead, bike path crossing.",
       ]
     `);
@@ -124,7 +124,7 @@ describe('speech transcript', () => {
       [
         "276 s: Ahead, cross Mill Lane: audible signal.",
         "356 s: Ahead, stairs: going down, 12 steps.",
-        "447 s: At the corner, turn right.",
+        "447 s: At corner, right.",
         "479 s: Ahead, bike path crossing.",
       ]
     `);

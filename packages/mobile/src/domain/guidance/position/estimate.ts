@@ -23,7 +23,9 @@ import { classifyFix, type FixHistory } from './outliers';
 // Both are fitted to the error per axis of recorded walks.
 const MIN_ERROR_SIGMA_M = 5;
 const ERROR_TIME_CONSTANT_SEC = 100;
-const BIAS_TIME_CONSTANT_SEC = 30;
+const BIAS_TIME_CONSTANT_SEC = 20;
+/** `accuracyM` is the radius that holds 68% of a two-dimensional normal error. */
+const SIGMAS_PER_ACCURACY = 1.5;
 /** The search window on each side of the estimate, and beyond the ends of the route. */
 const WINDOW_MARGIN_M = 36;
 /** The window also covers a route that is this many times longer than the straight line to a fix. */
@@ -107,8 +109,8 @@ export function estimatePosition(
 }
 
 /** Phones overstate their accuracy downtown, so `accuracyM` can only widen the estimate. */
-function getErrorSigmaM({ accuracyM }: LocationFix): number {
-  return Math.max(MIN_ERROR_SIGMA_M, accuracyM / 2);
+export function getErrorSigmaM({ accuracyM }: LocationFix): number {
+  return Math.max(MIN_ERROR_SIGMA_M, accuracyM / SIGMAS_PER_ACCURACY);
 }
 
 function getErrorVector(

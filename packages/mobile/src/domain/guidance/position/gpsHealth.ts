@@ -4,7 +4,7 @@ import type { LocationFix } from '../../location/types';
 const MAX_USABLE_ACCURACY_M = 60;
 const MAX_FIX_AGE_MS = 20_000;
 const LOST_TIMEOUT_MS = 15_000;
-const WEAK_ACCURACY_M = 30;
+export const WEAK_ACCURACY_M = 30;
 const RECOVERED_ACCURACY_M = 20;
 const QUALITY_DEBOUNCE_MS = 5000;
 

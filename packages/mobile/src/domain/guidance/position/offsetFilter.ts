@@ -47,6 +47,14 @@ interface Observation {
   errorDiffusionM2PerSec: number;
 }
 
+interface Move {
+  mode: number;
+  /** In bins. */
+  advance: number;
+  /** Conditional on `mode`. */
+  probability: number;
+}
+
 function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
@@ -58,11 +66,15 @@ function normalizeWeights(
   paceShares = SPEED_MODES.map(mode => mode.share),
   elapsedSec = 0
 ): OffsetDistribution {
-  const binWeights = new Array<number>(weights.length / MODE_COUNT).fill(0);
+  const binWeights: number[] = [];
   const modeWeights = SPEED_MODES.map(() => 0);
-  for (let index = 0; index < weights.length; index++) {
-    binWeights[Math.floor(index / MODE_COUNT)] += weights[index];
-    modeWeights[index % MODE_COUNT] += weights[index];
+  for (let index = 0; index < weights.length; index += MODE_COUNT) {
+    let binWeight = 0;
+    for (let mode = 0; mode < MODE_COUNT; mode++) {
+      binWeight += weights[index + mode];
+      modeWeights[mode] += weights[index + mode];
+    }
+    binWeights.push(binWeight);
   }
   const total = sumValues(binWeights);
   const isKept = binWeights.map(weight => weight > MIN_BIN_PROBABILITY * total);
@@ -114,23 +126,28 @@ export function createDistribution(
   return normalizeWeights(minOffsetM, Float64Array.from(weights));
 }
 
-/** Returns the probabilities of consecutive advances, in bins, from `minAdvance`. */
-function createAdvanceKernel(meanM: number) {
-  if (meanM === 0) return { minAdvance: 0, maxAdvance: 0, weights: [1] };
-  const mean = meanM / BIN_WIDTH_M;
-  const sigma = Math.max(0.5, ADVANCE_VARIATION * Math.abs(mean));
-  const minAdvance = Math.ceil(mean - 2.5 * sigma);
-  const maxAdvance = Math.floor(mean + 2.5 * sigma);
-  const weights = Array.from(
-    { length: maxAdvance - minAdvance + 1 },
-    (_, index) => Math.exp(-(((minAdvance + index - mean) / sigma) ** 2) / 2)
-  );
-  const total = sumValues(weights);
-  return {
-    minAdvance,
-    maxAdvance,
-    weights: weights.map(weight => weight / total),
-  };
+/** Returns the advances that each speed mode can make in `elapsedSec`, from a truncated normal distribution. */
+function listMoves(elapsedSec: number): Move[] {
+  const moves: Move[] = [{ mode: 0, advance: 0, probability: 1 }];
+  for (let mode = 1; mode < MODE_COUNT; mode++) {
+    const mean = (SPEED_MODES[mode].speedMps * elapsedSec) / BIN_WIDTH_M;
+    const sigma = Math.max(0.5, ADVANCE_VARIATION * Math.abs(mean));
+    // Math.ceil can return -0, which would turn every array index below into a floating-point number.
+    const minAdvance = Math.ceil(mean - 2.5 * sigma) | 0;
+    const weights: number[] = [];
+    for (let advance = minAdvance; advance <= mean + 2.5 * sigma; advance++) {
+      weights.push(Math.exp(-(((advance - mean) / sigma) ** 2) / 2));
+    }
+    const total = sumValues(weights);
+    weights.forEach((weight, index) =>
+      moves.push({
+        mode,
+        advance: minAdvance + index,
+        probability: weight / total,
+      })
+    );
+  }
+  return moves;
 }
 
 /** Returns the likelihood of a move between two route points when the GPS error is a first-order autoregressive process. */
@@ -165,19 +182,17 @@ export function updateDistribution(
   route: WalkingRoute,
   observation: Observation
 ): OffsetDistribution {
-  const kernels = SPEED_MODES.map(({ speedMps }) =>
-    createAdvanceKernel(speedMps * observation.elapsedSec)
-  );
-  const minAdvance = Math.min(...kernels.map(kernel => kernel.minAdvance));
-  const advanceCount =
-    Math.max(...kernels.map(kernel => kernel.maxAdvance)) - minAdvance + 1;
+  const moves = listMoves(observation.elapsedSec);
+  const advances = moves.map(move => move.advance);
+  const minAdvance = Math.min(...advances);
+  const advanceCount = Math.max(...advances) - minAdvance + 1;
   const priorBinCount = prior.binProbabilities.length;
   const startOffsetM = prior.startOffsetM + minAdvance * BIN_WIDTH_M;
   const geometry = getRouteGeometry(route);
-  const points = Array.from(
-    { length: priorBinCount + advanceCount },
-    (_, bin) => getPointAtOffset(geometry, startOffsetM + bin * BIN_WIDTH_M)
-  );
+  const points: PlanePoint[] = [];
+  for (let bin = 0; bin < priorBinCount + advanceCount; bin++) {
+    points.push(getPointAtOffset(geometry, startOffsetM + bin * BIN_WIDTH_M));
+  }
   const endOffsetM = startOffsetM + points.length * BIN_WIDTH_M;
   const getStopsPerM = createStopDensity(route, startOffsetM, endOffsetM);
   const predictModes = createModeTransition(
@@ -186,6 +201,7 @@ export function updateDistribution(
   );
   const getLikelihood = createErrorModel(observation);
   const weights = new Float64Array(points.length * MODE_COUNT);
+  const likelihoods = new Float64Array(advanceCount);
 
   // Prior bin `bin` is posterior bin `bin - minAdvance`.
   for (let bin = 0; bin < priorBinCount; bin++) {
@@ -194,16 +210,16 @@ export function updateDistribution(
       bin * MODE_COUNT,
       getStopsPerM(prior.startOffsetM + bin * BIN_WIDTH_M)
     );
-    const likelihoods = points
-      .slice(bin, bin + advanceCount)
-      .map(point => getLikelihood(points[bin - minAdvance], point));
-    for (let mode = 0; mode < MODE_COUNT; mode++) {
-      const kernel = kernels[mode];
-      for (let index = 0; index < kernel.weights.length; index++) {
-        const shift = kernel.minAdvance + index - minAdvance;
-        weights[(bin + shift) * MODE_COUNT + mode] +=
-          modeProbabilities[mode] * kernel.weights[index] * likelihoods[shift];
-      }
+    for (let shift = 0; shift < advanceCount; shift++) {
+      likelihoods[shift] = getLikelihood(
+        points[bin - minAdvance],
+        points[bin + shift]
+      );
+    }
+    for (const { mode, advance, probability } of moves) {
+      const shift = advance - minAdvance;
+      weights[(bin + shift) * MODE_COUNT + mode] +=
+        modeProbabilities[mode] * probability * likelihoods[shift];
     }
   }
   return normalizeWeights(

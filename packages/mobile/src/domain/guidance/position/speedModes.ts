@@ -73,17 +73,18 @@ export function updatePaceShares(
   });
 }
 
-/** Returns a function from the mode probabilities of the bin at `startIndex` to those `elapsedSec` later. */
+/** Returns a function from the mode probabilities of the bin at `startIndex` to those `elapsedSec` later. Each call overwrites the previous result. */
 export function createModeTransition(elapsedSec: number, paceShares: number[]) {
   const startProbability = 1 - Math.exp(-elapsedSec / MEAN_STOP_DURATION_SEC);
   const changeProbability = 1 - Math.exp(-elapsedSec / MEAN_PACE_DURATION_SEC);
+  const predicted = new Float64Array(SPEED_MODES.length);
   return (
     probabilities: Float64Array,
     startIndex: number,
     stopsPerM: number
-  ): number[] => {
+  ): Float64Array => {
     let redrawn = probabilities[startIndex] * startProbability;
-    const predicted = [probabilities[startIndex] - redrawn];
+    predicted[0] = probabilities[startIndex] - redrawn;
     for (let mode = 1; mode < SPEED_MODES.length; mode++) {
       const distanceM = Math.abs(SPEED_MODES[mode].speedMps) * elapsedSec;
       const probability = probabilities[startIndex + mode];

@@ -16,6 +16,7 @@ import {
   formatEntranceUpdate,
   listArrivalSentences,
 } from '../wording/formatArrival';
+import { formatRelativeDirection } from '../wording/formatOrientation';
 import { formatPromptDistance } from '../wording/formatStep';
 import {
   emitInstructions,
@@ -30,17 +31,25 @@ export const ARRIVAL_KEY_PREFIX = 'arrival:';
 /** The position of the entrance is spoken again after either change. */
 const MIN_APPROACH_CHANGE = { distanceM: 10, angleDeg: 60 };
 
+const ARRIVAL_REVIEW_DURATION_MS = 3 * 60_000;
+
+export function speakArrival(update: Update): void {
+  const sentences = listArrivalSentences(update.state, update.format);
+  emitInstructions(update, toPrompts(sentences), ARRIVAL_KEY_PREFIX);
+}
+
 export function completeWalk(update: Update, source: ArrivalSource): void {
-  const { state, effects, format } = update;
+  const { state, effects, nowMs } = update;
   state.status = 'arrived';
   state.arrivalSource = source;
   state.restateAtMs = null;
+  if (state.track && state.isFinalLeg && source !== 'user') {
+    const { point, timestampMs, outlierPoint } = state.track;
+    const endAtMs = nowMs + ARRIVAL_REVIEW_DURATION_MS;
+    state.arrivalReview = { point, timestampMs, outlierPoint, endAtMs };
+  }
   if (source !== 'estimate') effects.push({ type: 'cancelSpeech' });
-  emitInstructions(
-    update,
-    toPrompts(listArrivalSentences(state, format)),
-    ARRIVAL_KEY_PREFIX
-  );
+  speakArrival(update);
   effects.push(
     { type: 'vibrate', pattern: 'arrival' },
     { type: 'reportArrival' }
@@ -61,23 +70,26 @@ export function handleArrivalReport(update: Update): void {
 }
 
 function speakEntrancePosition(update: Update): void {
-  const { state } = update;
+  const { state, format } = update;
   const { lastApproach } = state.prompts;
   const vector = getVectorToEntrance(state);
-  const hasChanged =
-    !lastApproach ||
-    Math.abs(vector.distanceM - lastApproach.distanceM) >=
-      MIN_APPROACH_CHANGE.distanceM ||
-    (state.speedMps !== 0 &&
-      Math.abs(getTurnAngleDeg(lastApproach.bearingDeg, vector.bearingDeg)) >=
-        MIN_APPROACH_CHANGE.angleDeg);
-  if (!hasChanged || (lastApproach && update.format.verbosity === 'brief'))
-    return;
-  state.prompts = { ...state.prompts, lastApproach: vector };
-  const formatText = lastApproach
-    ? formatEntranceUpdate
-    : formatEntrancePosition;
-  emitText(update, formatText(state, update));
+  if (lastApproach) {
+    const hasChanged =
+      Math.abs(vector.distanceM - lastApproach.distanceM) >=
+        MIN_APPROACH_CHANGE.distanceM ||
+      (state.speedMps !== 0 &&
+        Math.abs(getTurnAngleDeg(lastApproach.bearingDeg, vector.bearingDeg)) >=
+          MIN_APPROACH_CHANGE.angleDeg);
+    if (!hasChanged || format.verbosity === 'brief') return;
+  }
+  const direction = formatRelativeDirection(vector.bearingDeg, update);
+  state.prompts = { ...state.prompts, lastApproach: { ...vector, direction } };
+  emitText(
+    update,
+    lastApproach
+      ? formatEntranceUpdate(state, lastApproach, update)
+      : formatEntrancePosition(state, update)
+  );
 }
 
 /** Offers "I'm here" once, to a walker who has stopped near the end and more likely than not is past the last near curb. */

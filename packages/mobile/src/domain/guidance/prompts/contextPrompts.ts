@@ -10,6 +10,7 @@ import type { GuidanceState, Update } from '../types';
 import { getCurbClearanceM } from '../upcoming';
 import { getRouteFeatures, getWaypoints, isContextFeature } from '../waypoints';
 import {
+  DISTANCE_INCREMENT_M,
   formatPromptDistance,
   roundPromptDistanceM,
 } from '../wording/formatStep';
@@ -18,41 +19,59 @@ import { CONTEXT_OPTIONS, emitText, wouldWaitInQueue } from './speechEffects';
 /** A context feature is announced this far ahead, and an intersection only when it is this far from every waypoint. */
 const CONTEXT_DISTANCE_M = 21;
 const REASSURANCE_INTERVAL_M = 150;
-const MIN_REASSURANCE_CLEARANCE_M = 50;
-const CONTEXT_TTL_MS = 5000;
+const CONTEXT_TTL_MS = 8000;
 
-/** Returns null for an intersection that the prompts of a waypoint cover. */
+function getLengthM(feature: Feature): number {
+  return 'lengthM' in feature ? feature.lengthM : 0;
+}
+
+/** Returns the part of `feature` that is news at the current progress, or null. */
 function getSpokenFeature(
   feature: Feature,
   state: GuidanceState
 ): Feature | null {
+  const { route, progressM } = state;
+  if ('lengthM' in feature) {
+    const walkedM = Math.max(0, progressM - feature.offsetM);
+    return { ...feature, lengthM: feature.lengthM - walkedM };
+  }
   if (feature.type !== 'intersection') return feature;
-  const isAtWaypoint = getWaypoints(state.route).some(
+  const earlierIntersections = getRouteFeatures(route).filter(
+    ({ type, offsetM }) => type === feature.type && offsetM < feature.offsetM
+  );
+  const isCovered = [...getWaypoints(route), ...earlierIntersections].some(
     ({ offsetM }) => Math.abs(offsetM - feature.offsetM) <= CONTEXT_DISTANCE_M
   );
   const walkedName = getWalkedStep(state).name;
   const streetNames = feature.streetNames.filter(name => name !== walkedName);
-  return isAtWaypoint ? null : { ...feature, streetNames };
+  return isCovered ? null : { ...feature, streetNames };
 }
 
+/** A feature waits for the turns and crossings before it, so a section such as a square can have begun by then. */
 function takeFeatureText({ state, format }: Update): string | null {
   const { route, progressM, prompts } = state;
-  const minOffsetM = Math.max(progressM, prompts.lastContextOffsetM);
-  const feature = getRouteFeatures(route).find(
-    candidate =>
-      candidate.offsetM > minOffsetM &&
-      isContextFeature(candidate) &&
-      isFeatureSpoken(candidate, format.verbosity)
+  const features = getRouteFeatures(route);
+  const index = features.findIndex(
+    (feature, featureIndex) =>
+      featureIndex >= prompts.contextIndex &&
+      feature.offsetM + getLengthM(feature) >
+        progressM + DISTANCE_INCREMENT_M &&
+      isContextFeature(feature) &&
+      isFeatureSpoken(feature, format.verbosity)
   );
-  if (!feature || feature.offsetM - progressM > CONTEXT_DISTANCE_M) return null;
+  const maxOffsetM = Math.min(
+    progressM + CONTEXT_DISTANCE_M,
+    getWaypoints(route)[prompts.waypointIndex].offsetM
+  );
+  if (index < 0 || features[index].offsetM >= maxOffsetM) return null;
 
-  const lastContextOffsetM = feature.offsetM + CONTEXT_DISTANCE_M;
-  state.prompts = { ...prompts, lastContextOffsetM };
-  const spokenFeature = getSpokenFeature(feature, state);
-  const distanceM = roundPromptDistanceM(feature.offsetM - progressM);
-  return (
-    spokenFeature && formatFeatureSentence(spokenFeature, distanceM, format)
-  );
+  state.prompts = { ...prompts, contextIndex: index + 1 };
+  const feature = getSpokenFeature(features[index], state);
+  if (!feature) return null;
+  const aheadM = feature.offsetM - progressM;
+  const distanceM =
+    aheadM < DISTANCE_INCREMENT_M ? null : roundPromptDistanceM(aheadM);
+  return formatFeatureSentence(feature, distanceM, format);
 }
 
 function formatReassurance({ state, format }: Update): string | null {
@@ -61,7 +80,7 @@ function formatReassurance({ state, format }: Update): string | null {
     getWaypoints(route)[prompts.waypointIndex].offsetM - progressM;
   if (
     progressM - prompts.lastPromptOffsetM < REASSURANCE_INTERVAL_M ||
-    distanceM < MIN_REASSURANCE_CLEARANCE_M
+    distanceM < REASSURANCE_INTERVAL_M / 2
   ) {
     return null;
   }
@@ -76,8 +95,14 @@ export function speakContextPrompts(update: Update): void {
   const { state, format, speech } = update;
   if (format.verbosity === 'brief' || speech.isQuiet) return;
   if (wouldWaitInQueue(update) || getCurbClearanceM(state) <= 0) return;
+  const previous = getWaypoints(state.route)[state.prompts.waypointIndex - 1];
+  if (previous && state.progressM < previous.endOffsetM) return;
   const text = takeFeatureText(update) ?? formatReassurance(update);
   if (!text) return;
   state.prompts = { ...state.prompts, lastPromptOffsetM: state.progressM };
-  emitText(update, text, { ...CONTEXT_OPTIONS, ttlMs: CONTEXT_TTL_MS });
+  emitText(update, text, {
+    ...CONTEXT_OPTIONS,
+    key: `${CONTEXT_OPTIONS.key}:${state.prompts.contextIndex}`,
+    ttlMs: CONTEXT_TTL_MS,
+  });
 }

@@ -1,6 +1,5 @@
 // Describes a group of waypoints in as much detail as the time before it allows.
 
-import { isFeatureSpoken } from '@shoreline/shared';
 import { estimateSpeechDurationMs } from '../../speech/speechText';
 import type { Prompt, RoutePosition, Update } from '../types';
 import { isTurnPassed } from '../upcoming';
@@ -38,13 +37,13 @@ export function getSpeechDistanceM(
 export function listSpokenWaypoints(
   position: RoutePosition,
   startIndex: number,
-  { verbosity, speechRate }: WalkFormat
+  { speechRate }: WalkFormat
 ): Waypoint[] {
   return listGroupWaypoints(position.route, startIndex, speechRate).flatMap(
     waypoint => {
       const { step, feature } = waypoint;
       if (step && !isTurnPassed(step, position)) return waypoint;
-      return feature && isFeatureSpoken(feature, verbosity)
+      return feature
         ? { ...waypoint, step: null, feature, offsetM: feature.offsetM }
         : [];
     }
@@ -69,7 +68,7 @@ export function describeWaypoints(
 export function fitDescription(
   update: Update,
   waypoints: Waypoint[],
-  format: WalkFormat
+  format: DescriptionFormat
 ): Prompt[] {
   if (waypoints.length === 0) return [];
   const { progressM, maxProgressM } = update.state;

@@ -1,6 +1,6 @@
 import { joinSentences } from '../../speech/speechText';
 import { isNearRouteEnd, isOnFinalApproach } from '../arrival';
-import type { Prompt, RoutePosition, Update } from '../types';
+import type { Prompt, RouteState, Update } from '../types';
 import { findCurrentWaypointIndex, TURN_HOLD_DISTANCE_M } from '../upcoming';
 import {
   getWaypoints,
@@ -75,7 +75,10 @@ export function announceGpsLoss(update: Update): void {
     waypointIndex >= describedCount &&
     distanceM <= MAX_GROUP_DISTANCE_M
   ) {
-    emitInstructions(update, describeWayAhead(state, update));
+    emitInstructions(update, [
+      ...toPrompts([format.t('guidance.speech.lastKnown')]),
+      ...describeWayAhead(state, update),
+    ]);
   }
 }
 
@@ -109,13 +112,20 @@ function speakAssumedSide(update: Update): void {
 }
 
 /** The walker can face any way, so a turn within TURN_HOLD_DISTANCE_M is replaced by the direction after it. */
-function getOrientationOffsetM(position: RoutePosition): number {
-  const { route, progressM } = position;
-  const index = findCurrentWaypointIndex({
-    ...position,
-    orientedAtOffsetM: -Infinity,
-  });
-  const waypoint = getWaypoints(route)[index];
+function getOrientationOffsetM(state: RouteState): number {
+  const { route, progressM, prompts } = state;
+  const waypoints = getWaypoints(route);
+  // The cue of a turn has confirmed the crossing before it, which a walker who returns to that turn must not repeat.
+  if (
+    prompts.lastCueOffsetM !== null &&
+    Math.abs(prompts.lastCueOffsetM - progressM) <= TURN_HOLD_DISTANCE_M
+  ) {
+    return prompts.lastCueOffsetM;
+  }
+  const waypoint =
+    waypoints[
+      findCurrentWaypointIndex({ ...state, orientedAtOffsetM: -Infinity })
+    ];
   const isAtTurn =
     isTurn(waypoint) && waypoint.offsetM - progressM <= TURN_HOLD_DISTANCE_M;
   return isAtTurn ? waypoint.offsetM : Math.min(progressM, waypoint.offsetM);

@@ -88,12 +88,16 @@ export function createStatement(
       })
     : null;
   const wayAhead = [...describeWayAhead(state, context), ...toPrompts([offer])];
+  const notices = [
+    gpsNotice,
+    gpsNotice && context.format.t('guidance.speech.lastKnown'),
+  ];
   if (!isOrientationCurrent(state) || isOnFinalApproach(state)) {
-    return [...toPrompts([gpsNotice]), ...wayAhead];
+    return [...toPrompts(notices), ...wayAhead];
   }
   const orientation = joinSentences([formatOrientation(state, context)]);
   return [
-    ...toPrompts([gpsNotice, orientation]),
+    ...toPrompts([...notices, orientation]),
     ...wayAhead,
     ...toPrompts([formatAssumedSide(state, context.format)]),
   ];
@@ -105,11 +109,15 @@ export function formatRemainingWalk(
   format: FormatContext
 ): string {
   const { distanceM, durationSec } = getRemainingWalk(state);
-  return format.t('guidance.speech.remaining', {
+  const text = format.t('guidance.speech.remaining', {
     distance: formatSpokenDistance(distanceM, format),
     duration: formatSpokenDuration(durationSec, format.t),
     name: state.destinationName,
   });
+  return joinSentences([
+    !isLocatedOnRoute(state) && format.t('guidance.speech.lastKnown'),
+    text,
+  ]);
 }
 
 function isLocatedOnRoute(state: GuidanceState): boolean {

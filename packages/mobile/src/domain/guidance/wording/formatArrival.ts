@@ -1,7 +1,9 @@
 // Words the final approach and the arrival with no more certainty than the estimate has.
 
 import {
+  capitalizeText,
   endsAtSite,
+  formatArrivalPosition,
   formatArrivalSentence,
   formatList,
   type FormatContext,
@@ -13,7 +15,7 @@ import {
   isAtRouteEnd,
   listUnconfirmedHazards,
 } from '../arrival';
-import type { GuidanceState } from '../types';
+import type { Approach, GuidanceState } from '../types';
 import {
   formatRelativeDirection,
   type DirectionContext,
@@ -42,15 +44,19 @@ export function formatEntrancePosition(
   );
 }
 
-/** Example: "20 meters, at 1 o'clock." */
+/** Examples: "20 meters, at 1 o'clock.", and "20 meters." while approaching in the direction of `previous`. */
 export function formatEntranceUpdate(
   state: GuidanceState,
+  previous: Approach,
   context: DirectionContext
 ): string {
-  return context.format.t(
-    'guidance.speech.approach.update',
-    getEntranceValues(state, context)
-  );
+  const values = getEntranceValues(state, context);
+  const isOnCourse =
+    values.direction === previous.direction &&
+    getVectorToEntrance(state).distanceM < previous.distanceM;
+  return isOnCourse
+    ? joinSentences([values.distance])
+    : context.format.t('guidance.speech.approach.update', values);
 }
 
 /** Examples: "You have arrived", "You are near". */
@@ -140,7 +146,10 @@ function formatDestinationPosition(
       format.t(`instructions.arrival.expectedSide.${arrival.side}`)
     );
   }
-  return state.isFinalLeg ? formatArrivalSentence(arrival, format) : null;
+  if (!state.isFinalLeg) return null;
+  return format.verbosity === 'brief'
+    ? joinSentences([capitalizeText(formatArrivalPosition(arrival, format))])
+    : formatArrivalSentence(arrival, format);
 }
 
 export function listArrivalSentences(

@@ -19,7 +19,7 @@ import {
 } from '../upcoming';
 import { findWayToRoute } from '../wayToRoute';
 import { formatPromptDistance } from './formatStep';
-import { formatAtLandmark, lowercaseFirstLetter } from './formatWaypoints';
+import { formatAtLandmark, lowercaseFirstLetter } from './formatCues';
 
 export type DirectionContext = Pick<EventContext, 'headingDeg' | 'format'>;
 
@@ -63,8 +63,14 @@ export function formatOrientation(
   const clause = formatStepInstruction(departureStep, format);
   const isAtTurn =
     step.index > 0 && state.progressM - step.offsetM <= TURN_HOLD_DISTANCE_M;
+  // To a walker who comes from the other direction, the far curb would be across the road.
+  const landmark = step.landmark === 'far_curb' ? 'corner' : step.landmark;
   const instruction = isAtTurn
-    ? formatAtLandmark(step, lowercaseFirstLetter(clause), format)
+    ? formatAtLandmark(
+        { ...step, landmark },
+        lowercaseFirstLetter(clause),
+        format
+      )
     : clause;
   return headingDeg === null
     ? instruction
@@ -123,12 +129,24 @@ export function listWayToRouteSentences(
   if (!state.trail) {
     return [t('guidance.speech.routeStart', { distance, direction })];
   }
-  // A warning may be GPS drift, whose direction can point into the road.
-  const instruction = state.warning
-    ? t('guidance.speech.goBackIfSo', { distance })
-    : t('guidance.speech.goBack', { distance, direction });
   const names = formatList(way.roadNames, t);
+  // A warning may be GPS drift, whose direction can point into a road. It can also come in the middle of one.
+  const warningKey = names ? 'goBackAfterCrossing' : 'goBackIfSo';
+  const instruction = state.warning
+    ? t(`guidance.speech.${warningKey}`, { distance })
+    : t('guidance.speech.goBack', { distance, direction });
   return names
     ? [instruction, t('guidance.speech.crossAgain', { names })]
     : [instruction];
+}
+
+/** Asks the walker to check the side when the trail crosses the street that the route follows. */
+export function formatParallelWalk(
+  state: GuidanceState,
+  { t }: FormatContext
+): string {
+  const { name, roadSide } = getWalkedStep(state);
+  return name && roadSide && findWayToRoute(state)?.roadNames.includes(name)
+    ? t(`guidance.speech.wrongSide.${roadSide}`, { name })
+    : t('guidance.speech.besideRoute');
 }

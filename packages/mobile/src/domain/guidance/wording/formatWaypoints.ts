@@ -1,4 +1,4 @@
-// The wording of descriptions, reminders and cues.
+// The wording of descriptions and reminders.
 
 import {
   capitalizeText,
@@ -7,16 +7,26 @@ import {
   formatList,
   formatManeuver,
   formatManeuverInDistance,
-  formatRoadSide,
-  formatTurnCue,
+  hasSignal,
   listCrossingDetails,
   type CrossingFeature,
   type Feature,
   type FormatContext,
-  type Step,
 } from '@shoreline/shared';
 import { joinSentences } from '../../speech/speechText';
-import { isDestination, isTurn, type Waypoint } from '../waypoints';
+import {
+  endsOnIsland,
+  isAtFarCurb,
+  isDestination,
+  isMinorFeature,
+  isTurn,
+  type Waypoint,
+} from '../waypoints';
+import {
+  formatAtLandmark,
+  getCueStep,
+  lowercaseFirstLetter,
+} from './formatCues';
 import {
   DISTANCE_INCREMENT_M,
   formatPromptDistance,
@@ -26,24 +36,15 @@ import {
   type WalkFormat,
 } from './formatStep';
 
-/** A waypoint within this distance of a far curb follows "once across". */
-const MAX_FAR_CURB_GAP_M = 7;
-
-/** Within this distance, brief verbosity says "ahead" in place of a number. */
+/** Within this distance, a description that no reminder follows says "ahead" instead of a number. */
 const MAX_AHEAD_DISTANCE_M = 30;
 
-type Turn = Waypoint & { step: Step };
-
-/** With `omitsDetails`, a feature is only named. */
-export type DescriptionFormat = WalkFormat & { omitsDetails?: boolean };
-
-export function lowercaseFirstLetter(text: string): string {
-  return text.charAt(0).toLowerCase() + text.slice(1);
-}
-
-function endsOnIsland(crossing: CrossingFeature | null): boolean {
-  return crossing !== null && crossing.stageNumber < crossing.stageCount;
-}
+export type DescriptionFormat = WalkFormat & {
+  /** A feature is only named. */
+  omitsDetails?: boolean;
+  /** The walker may have left the route. */
+  isConditional?: boolean;
+};
 
 /** Examples: "Mill Lane", "the tram tracks". */
 export function formatCrossedWay(
@@ -58,28 +59,37 @@ export function formatCrossedWay(
     : t(`guidance.crossedWay.${crossedWayType}`);
 }
 
+function listSpokenDetails(
+  crossing: CrossingFeature,
+  format: DescriptionFormat
+): string[] {
+  const { stageNumber, stageCount, crossedWayType } = crossing;
+  const stage = format.t('instructions.feature.stage', {
+    stageNumber,
+    stageCount,
+  });
+  const omitsMarkings =
+    !hasSignal(crossing) &&
+    (format.verbosity === 'brief' ||
+      (format.verbosity === 'normal' && crossedWayType === 'service_road'));
+  return listCrossingDetails(crossing, format)
+    .filter(
+      ({ topic }) => topic !== 'name' && !(topic === 'control' && omitsMarkings)
+    )
+    .map(({ text }) => text)
+    .filter(text => !format.omitsDetails || text === stage);
+}
+
 /** Example: "cross Mill Lane: audible signal". */
 function formatCrossingClause(
   crossing: CrossingFeature,
   format: DescriptionFormat
 ): string {
-  const { t } = format;
-  const { stageNumber, stageCount } = crossing;
   const name = formatCrossedWay(crossing, format);
-  const stage = t('instructions.feature.stage', { stageNumber, stageCount });
-  // `name` already states what is crossed.
-  const details = listCrossingDetails(
-    { ...crossing, streetNames: [], crossedWayType: 'road' },
-    format
-  )
-    .map(detail => detail.text)
-    .filter(detail => !format.omitsDetails || detail === stage);
-  return details.length > 0
-    ? t('guidance.speech.crossWithDetails', {
-        name,
-        details: details.join(', '),
-      })
-    : t('guidance.speech.cross', { name });
+  const details = listSpokenDetails(crossing, format).join(', ');
+  return details
+    ? format.t('guidance.speech.crossWithDetails', { name, details })
+    : format.t('guidance.speech.cross', { name });
 }
 
 function formatFeatureClause(
@@ -122,51 +132,6 @@ function formatClause(waypoint: Waypoint, format: DescriptionFormat): string {
   ]);
 }
 
-/** Returns the step with a landmark that agrees with the features around it. */
-function getCueStep({ step, feature, previousCrossing }: Turn): Step {
-  if (step.landmark === 'far_curb' && endsOnIsland(previousCrossing)) {
-    return { ...step, landmark: 'island' };
-  }
-  return step.landmark === 'stairs_end' && feature?.type === 'stairs'
-    ? { ...step, landmark: 'stairs' }
-    : step;
-}
-
-/** Example: "At the corner of Mill Lane, turn left." */
-export function formatCue(turn: Turn, format: FormatContext): string {
-  return joinSentences([
-    formatTurnCue(getCueStep(turn), format),
-    format.verbosity === 'detailed' && formatRoadSide(turn.step, format),
-  ]);
-}
-
-export function formatAtLandmark(
-  { landmark = 'corner' }: Step,
-  clause: string,
-  { t }: FormatContext
-): string {
-  return capitalizeText(
-    t('guidance.speech.atLandmark', {
-      landmark: t(`guidance.speech.shortLandmark.${landmark}`),
-      clause,
-    })
-  );
-}
-
-/** A cue of about 2 s. Examples: "At the far curb, turn left.", "On the island, cross right." */
-export function formatShortCue(turn: Turn, format: FormatContext): string {
-  const { t } = format;
-  const { step, feature } = turn;
-  const maneuver = step.crossingSide ?? step.maneuver;
-  const namesCrossing =
-    feature?.type === 'crossing' && step.landmark !== 'crossing';
-  const clause =
-    namesCrossing && (maneuver === 'left' || maneuver === 'right')
-      ? t(`guidance.speech.crossToward.${maneuver}`)
-      : t(`instructions.maneuver.${maneuver}`);
-  return joinSentences([formatAtLandmark(getCueStep(turn), clause, format)]);
-}
-
 /** Describes the first waypoint of a group. Example: "In 30 meters, turn right to cross Mill Lane: audible signal." */
 export function formatDescription(
   waypoint: Waypoint,
@@ -174,6 +139,15 @@ export function formatDescription(
   format: DescriptionFormat
 ): string {
   const { t } = format;
+  if (format.isConditional) {
+    const text = formatDescription(waypoint, distanceM, {
+      ...format,
+      isConditional: false,
+    });
+    return t('guidance.speech.ifOnRoute', {
+      sentence: lowercaseFirstLetter(text),
+    });
+  }
   const clause = formatClause(waypoint, format);
   const lengthM = waypoint.endOffsetM - waypoint.offsetM;
   if (!waypoint.step && lengthM > 0 && distanceM < -lengthM / 2) {
@@ -188,7 +162,7 @@ export function formatDescription(
   }
   if (
     !waypoint.step &&
-    format.verbosity === 'brief' &&
+    (format.verbosity === 'brief' || isMinorFeature(waypoint)) &&
     distanceM < MAX_AHEAD_DISTANCE_M
   ) {
     return joinSentences([t('guidance.speech.ahead', { clause })]);
@@ -224,29 +198,32 @@ export function formatFollowingDescription(
 ): string {
   const { t } = format;
   const { step, feature } = waypoint;
-  const gapM = waypoint.offsetM - previous.endOffsetM;
-  const values = {
-    clause: formatClause(waypoint, format),
-    distance: formatPromptDistance(gapM, format),
-  };
-  if (previous.feature?.type !== 'crossing') {
-    // The cue of such a turn names its street.
-    const clause =
-      isTurn(waypoint) && !feature
-        ? formatClause(waypoint, { ...format, verbosity: 'brief' })
-        : values.clause;
-    return joinSentences([t('guidance.speech.then', { clause })]);
-  }
-  if (endsOnIsland(previous.feature)) {
+  const crossing =
+    previous.feature?.type === 'crossing' ? previous.feature : null;
+  // The street of a turn is named by its cue or, at a far curb, here unless it is the crossed one.
+  const omitsName =
+    isTurn(waypoint) &&
+    !feature &&
+    (!crossing || crossing.streetNames.some(name => name === step?.name));
+  const clause = formatClause(
+    waypoint,
+    omitsName ? { ...format, verbosity: 'brief' } : format
+  );
+  if (!crossing) return joinSentences([t('guidance.speech.then', { clause })]);
+  if (endsOnIsland(crossing)) {
     return !step &&
       feature.type === 'crossing' &&
-      isIdenticalStage(feature, previous.feature, format)
+      isIdenticalStage(feature, crossing, format)
       ? t('guidance.speech.nextStage', { stageNumber: feature.stageNumber })
-      : joinSentences([t('guidance.speech.fromIsland', values)]);
+      : joinSentences([t('guidance.speech.fromIsland', { clause })]);
   }
   // After a crossing, a bare "then turn" could be carried out in the road.
-  const key = gapM <= MAX_FAR_CURB_GAP_M ? 'onceAcross' : 'afterCrossing';
-  return joinSentences([t(`guidance.speech.${key}`, values)]);
+  const key = isAtFarCurb(waypoint) ? 'onceAcross' : 'afterCrossing';
+  const distance = formatPromptDistance(
+    waypoint.offsetM - previous.endOffsetM,
+    format
+  );
+  return joinSentences([t(`guidance.speech.${key}`, { clause, distance })]);
 }
 
 /** Examples: "Mill Lane crossing", "Driveway", "Stairs". */
@@ -269,7 +246,6 @@ function formatHazardName(feature: Feature, format: FormatContext): string {
 export function formatReminder(
   { step, feature }: Waypoint,
   distanceM: number,
-
   format: FormatContext
 ): string {
   const { t } = format;

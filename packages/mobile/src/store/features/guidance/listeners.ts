@@ -14,8 +14,8 @@ import { utteranceEnded } from '../../core/speech/slice';
 import { cancelSpeech } from '../../core/speech/thunks';
 import type { AppThunk, ListenerContext } from '../../types';
 import { selectIsJourneyActive } from '../journey/slice';
-import { selectIsStoppedByLock } from './selectors';
-import { sendEventUnlessLocked } from './sendGuidanceEvent';
+import { selectIsStoppedByLock, selectIsWalkRevisable } from './selectors';
+import { sendEventUnlessLocked, sendGuidanceEvent } from './sendGuidanceEvent';
 import { selectGuidance } from './slice';
 import { announceStopByLock, loadStoredWalk, resumeGuidance } from './thunks';
 
@@ -47,7 +47,13 @@ export function startGuidanceListeners(context: ListenerContext): void {
 
   startListening({
     actionCreator: tickReceived,
-    effect: () => dispatch(sendEventUnlessLocked({ type: 'tick' })),
+    effect: () => {
+      // The review of an arrival holds a wake lock, so it must also expire on a locked phone.
+      const sendEvent = selectIsWalkRevisable(getState())
+        ? sendGuidanceEvent
+        : sendEventUnlessLocked;
+      dispatch(sendEvent({ type: 'tick' }));
+    },
   });
 
   startListening({

@@ -5,8 +5,8 @@ import { selectHeadingDeg, selectIsOnScreen } from '../../core/device/slice';
 import { selectIsPermissionGranted } from '../../core/permissions/slice';
 import { selectFormatContext } from '../../core/settings/slice';
 import type { RootState } from '../../types';
-import { selectIsJourneyActive } from '../journey/slice';
-import { selectGuidance } from './slice';
+import { selectIsJourneyActive, selectJourneyStatus } from '../journey/slice';
+import { selectFinalLegGuidance, selectGuidance } from './slice';
 
 export const selectDirectionContext = createSelector(
   [selectHeadingDeg, selectFormatContext],
@@ -20,6 +20,16 @@ export function selectIsStoppedByLock(state: RootState): boolean {
   return (
     !selectIsOnScreen(state) &&
     !selectIsPermissionGranted(state, 'backgroundLocation')
+  );
+}
+
+/** True while the fixes can still revoke the journey's arrival, and from that moment until the journey reopens. */
+export function selectIsWalkRevisable(state: RootState): boolean {
+  const session = selectFinalLegGuidance(state);
+  return (
+    selectJourneyStatus(state) === 'arrived' &&
+    session !== null &&
+    (session.arrivalReview !== null || session.status !== 'arrived')
   );
 }
 

@@ -2,6 +2,7 @@
 
 import type { RouteRequest, WalkingRoute } from '@shoreline/shared';
 import { reduceGuidance } from '../../../domain/guidance/guidanceMachine';
+import { ARRIVAL_KEY_PREFIX } from '../../../domain/guidance/prompts/arrivalPrompts';
 import {
   getSpeechContext,
   GUIDANCE_KEY_PREFIX,
@@ -11,6 +12,7 @@ import type {
   GuidanceInput,
   GuidanceState,
   RerouteRequest,
+  WalkTotals,
 } from '../../../domain/guidance/types';
 import { getWalkTotals } from '../../../domain/guidance/upcoming';
 import type { HttpClient } from '../../../services/httpClient';
@@ -21,11 +23,20 @@ import { selectIsPermissionGranted } from '../../core/permissions/slice';
 import { selectAccountSettings } from '../../core/settings/slice';
 import { selectSpeechQueue } from '../../core/speech/slice';
 import { cancelSpeech, speakText } from '../../core/speech/thunks';
-import type { AppThunk } from '../../types';
+import type { AppThunk, RootState } from '../../types';
 import { playVibrationCue } from '../cane/thunks';
-import { selectIsJourneyActive } from '../journey/slice';
+import {
+  selectIsJourneyActive,
+  selectJourneyStatus,
+  walkReopened,
+} from '../journey/slice';
 import { selectDirectionContext, selectIsStoppedByLock } from './selectors';
-import { guidanceArrived, guidanceChanged, selectGuidance } from './slice';
+import {
+  guidanceArrived,
+  guidanceChanged,
+  selectFinalLegGuidance,
+  selectGuidance,
+} from './slice';
 
 async function fetchRerouteResult(
   http: HttpClient,
@@ -63,6 +74,15 @@ function loadReroute(
   };
 }
 
+function reopenWalk(totals: WalkTotals): AppThunk {
+  return (dispatch, _getState, { flushStorage, navigator }) => {
+    dispatch(cancelSpeech(ARRIVAL_KEY_PREFIX));
+    dispatch(walkReopened(totals));
+    navigator.replaceStack('Guidance');
+    void flushStorage();
+  };
+}
+
 function executeEffect(
   effect: GuidanceEffect,
   session: GuidanceState
@@ -84,15 +104,24 @@ function executeEffect(
       case 'reportArrival':
         dispatch(guidanceArrived(getWalkTotals(session)));
         break;
+      case 'revokeArrival':
+        dispatch(reopenWalk(effect.totals));
+        break;
     }
   };
 }
 
-/** Does nothing unless a walk is in progress. */
+function selectRunningGuidance(state: RootState): GuidanceState | null {
+  if (selectIsJourneyActive(state)) return selectGuidance(state);
+  return selectJourneyStatus(state) === 'arrived'
+    ? selectFinalLegGuidance(state)
+    : null;
+}
+
+/** Does nothing unless a walk is in progress, or has ended the journey. */
 export const sendGuidanceEvent = createEventSender({
   reduce: reduceGuidance,
-  selectState: state =>
-    selectIsJourneyActive(state) ? selectGuidance(state) : null,
+  selectState: selectRunningGuidance,
   selectContext: (state, t) => ({
     ...selectDirectionContext(state, t),
     hasLocationPermission: selectIsPermissionGranted(state, 'location'),

@@ -1,6 +1,5 @@
 import type { Place, WalkingRoute } from '@shoreline/shared';
 import { createGuidanceState } from '../../../domain/guidance/guidanceMachine';
-import { ARRIVAL_KEY_PREFIX } from '../../../domain/guidance/prompts/arrivalPrompts';
 import {
   GUIDANCE_KEY_PREFIX,
   type SpeechOptions,
@@ -15,7 +14,6 @@ import type {
   GuidanceInput,
   GuidanceState,
 } from '../../../domain/guidance/types';
-import { getWalkTotals } from '../../../domain/guidance/upcoming';
 import type { DirectionContext } from '../../../domain/guidance/wording/formatOrientation';
 import { joinSentences } from '../../../domain/speech/speechText';
 import { selectCurrentFix } from '../../core/device/slice';
@@ -26,7 +24,7 @@ import {
   speakText,
 } from '../../core/speech/thunks';
 import type { AppThunk } from '../../types';
-import { selectJourney, walkReopened } from '../journey/slice';
+import { selectJourney } from '../journey/slice';
 import { selectDirectionContext, selectIsStoppedByLock } from './selectors';
 import { sendGuidanceEvent } from './sendGuidanceEvent';
 import {
@@ -152,14 +150,9 @@ export function reportArrival(): AppThunk {
 
 /** "Not there yet". Returns false unless the journey has just ended with a walk. */
 export function reportNotArrived(): AppThunk<boolean> {
-  return (dispatch, getState, { flushStorage, navigator }) => {
-    const session = selectFinalLegGuidance(getState());
-    if (session?.status !== 'arrived') return false;
-    dispatch(cancelSpeech(ARRIVAL_KEY_PREFIX));
-    dispatch(walkReopened(getWalkTotals(session)));
+  return (dispatch, getState) => {
+    if (selectFinalLegGuidance(getState())?.status !== 'arrived') return false;
     dispatch(sendGuidanceEvent({ type: 'arrivalRejected' }));
-    navigator.replaceStack('Guidance');
-    void flushStorage();
     return true;
   };
 }

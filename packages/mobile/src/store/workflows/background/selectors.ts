@@ -13,6 +13,7 @@ import {
   selectIsScanning,
 } from '../../features/cane/slice';
 import { selectIsExploreEnabled } from '../../features/explore/slice';
+import { selectIsWalkRevisable } from '../../features/guidance/selectors';
 import { selectIsJourneyActive } from '../../features/journey/slice';
 import {
   selectActiveRide,
@@ -25,6 +26,7 @@ import { selectIsVoiceOpen } from '../voice/slice';
 function selectIsTracking(state: RootState): boolean {
   return (
     selectIsJourneyActive(state) ||
+    selectIsWalkRevisable(state) ||
     selectIsRideRevisable(state) ||
     // A ride resumes before its journey does, and a locked phone cannot restart a stopped watch.
     selectActiveRide(state) !== null ||

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ServiceNotification } from '../../../platform/notifications';
 import { selectCane } from '../../features/cane/slice';
 import { selectIsExploreEnabled } from '../../features/explore/slice';
+import { selectIsWalkRevisable } from '../../features/guidance/selectors';
 import { selectIsJourneyActive } from '../../features/journey/slice';
 import { selectIsRideRevisable } from '../../features/ride/slice';
 import type { RootState } from '../../types';
@@ -17,7 +18,11 @@ export function formatServiceNotification(
   state: RootState,
   t: TFunction
 ): ServiceNotification {
-  if (selectIsJourneyActive(state) || selectIsRideRevisable(state)) {
+  if (
+    selectIsJourneyActive(state) ||
+    selectIsWalkRevisable(state) ||
+    selectIsRideRevisable(state)
+  ) {
     return {
       ...formatJourneyStatus(state, t),
       actions: [

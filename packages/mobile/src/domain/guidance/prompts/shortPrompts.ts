@@ -1,0 +1,129 @@
+// The reminder before a waypoint, and the cue at a turn.
+
+import type { Update } from '../types';
+import {
+  getCurbClearanceM,
+  hasLeftCurb,
+  isAcross,
+  isTurnPassed,
+  toMinPosition,
+} from '../upcoming';
+import {
+  getTurnDirection,
+  getWaypoints,
+  type Turn,
+  type Waypoint,
+} from '../waypoints';
+import {
+  formatCue,
+  formatLateCue,
+  formatShortCue,
+} from '../wording/formatCues';
+import type { WalkFormat } from '../wording/formatStep';
+import { formatReminder } from '../wording/formatWaypoints';
+import { getPlanningSpeedMps, getSpeechDistanceM } from './descriptions';
+import {
+  emitPrompt,
+  INSTRUCTION_KEY_PREFIX,
+  toPrompts,
+  wouldWaitInQueue,
+} from './speechEffects';
+
+/** It exceeds the nominal 10 m by about the 1 s between fixes. */
+export const REMINDER_DISTANCE_M = 12;
+/** The duration of a typical reminder or cue at speech rate 1. */
+const SHORT_PROMPT_SEC = 2.5;
+const SHORT_PROMPT_TTL_MS = 8000;
+
+/** A quiet period has the wording of brief verbosity. */
+export function getPromptFormat({ format, speech }: Update): WalkFormat {
+  return speech.isQuiet ? { ...format, verbosity: 'brief' } : format;
+}
+
+export function getShortPromptDistanceM({ state, speech }: Update): number {
+  return (getPlanningSpeedMps(state) * SHORT_PROMPT_SEC) / speech.rate;
+}
+
+function emitShortPrompt(
+  update: Update,
+  type: 'reminder' | 'cue',
+  { index }: Waypoint,
+  text: string
+): void {
+  const { state } = update;
+  if (state.status === 'guiding') state.restateAtMs = null;
+  state.prompts = {
+    ...state.prompts,
+    remindedCount: Math.max(state.prompts.remindedCount, index + 1),
+    lastPromptOffsetM: state.progressM,
+  };
+  emitPrompt(
+    update,
+    { text, waypointIndexes: [index] },
+    {
+      priority: 'alert',
+      key: `${INSTRUCTION_KEY_PREFIX}${type}:${index}`,
+      ttlMs: SHORT_PROMPT_TTL_MS / Math.min(1, update.speech.rate),
+    }
+  );
+}
+
+export function speakDueReminder(update: Update, waypoint: Waypoint): void {
+  const { state, format } = update;
+  const distanceM = waypoint.offsetM - state.progressM;
+  const speechM = getShortPromptDistanceM(update);
+  const isNear =
+    distanceM <= REMINDER_DISTANCE_M ||
+    waypoint.offsetM - state.maxProgressM <= speechM;
+  // Stairs can follow a long wait at a curb, so their reminder is neither postponed to the far curb nor skipped.
+  const hasTime =
+    waypoint.step || waypoint.feature.type !== 'stairs'
+      ? isAcross(state, waypoint) && distanceM >= 2 * speechM
+      : hasLeftCurb(state, waypoint);
+  const previous = getWaypoints(state.route)[waypoint.index - 1];
+  const isNext = !previous || state.progressM >= previous.offsetM;
+  if (!isNear || !isNext || !hasTime || wouldWaitInQueue(update)) return;
+  const text = formatReminder(waypoint, distanceM, format);
+  emitShortPrompt(update, 'reminder', waypoint, text);
+}
+
+export function isCueDue(update: Update, waypoint: Waypoint): boolean {
+  const { state } = update;
+  // On a crossing, an early turn would lead along the road.
+  const leadM = isAcross(state, waypoint) ? getShortPromptDistanceM(update) : 1;
+  // A cue to cross must not come when the walker has already turned into the road.
+  const mayBeAtHazard =
+    waypoint.feature !== null &&
+    isAcross(state, waypoint) &&
+    state.maxProgressM >= waypoint.offsetM;
+  return (
+    (waypoint.offsetM - state.progressM <= leadM || mayBeAtHazard) &&
+    hasLeftCurb(state, waypoint)
+  );
+}
+
+export function speakCue(update: Update, waypoint: Turn): void {
+  const { state } = update;
+  const format = getPromptFormat(update);
+  // An instruction for a turn that is already made could be taken for the next corner or, on a crossing, lead along the road.
+  if (
+    isTurnPassed(waypoint.step, waypoint.feature ? state : toMinPosition(state))
+  ) {
+    if (getCurbClearanceM(state) > 0) {
+      emitShortPrompt(update, 'cue', waypoint, formatLateCue(waypoint, format));
+    }
+    return;
+  }
+  const fullText = formatCue(waypoint, format);
+  const isShort =
+    format.verbosity === 'brief' ||
+    (format.verbosity === 'normal' && !waypoint.step.cornerStreetName) ||
+    getCurbClearanceM(state) <
+      getSpeechDistanceM(update, toPrompts([fullText]));
+  const text = isShort ? formatShortCue(waypoint, format) : fullText;
+  emitShortPrompt(update, 'cue', waypoint, text);
+  state.prompts = { ...state.prompts, lastCueOffsetM: waypoint.offsetM };
+  const direction = getTurnDirection(waypoint.step);
+  const pattern = direction === 'back' ? 'warning' : direction;
+  update.effects.push({ type: 'vibrate', pattern });
+}

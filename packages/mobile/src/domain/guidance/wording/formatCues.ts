@@ -1,0 +1,89 @@
+// The wording at a turn. A fix can be 10 m out, so a cue names a landmark instead of a moment.
+
+import {
+  capitalizeText,
+  formatRoadSide,
+  formatTurnCue,
+  type FormatContext,
+  type Step,
+} from '@shoreline/shared';
+import { joinSentences } from '../../speech/speechText';
+import {
+  endsOnIsland,
+  getTurnDirection,
+  isAtFarCurb,
+  type Turn,
+} from '../waypoints';
+
+export function lowercaseFirstLetter(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+/** Returns the step with a landmark that agrees with the features around it. */
+export function getCueStep({ step, feature, previousCrossing }: Turn): Step {
+  if (step.landmark === 'far_curb' && endsOnIsland(previousCrossing)) {
+    return { ...step, landmark: 'island' };
+  }
+  return step.landmark === 'stairs_end' && feature?.type === 'stairs'
+    ? { ...step, landmark: 'stairs' }
+    : step;
+}
+
+/** GPS drift can trigger a cue during the wait at a near curb, which is also a corner and a crossing. */
+function addCrossingCondition(
+  text: string,
+  turn: Turn,
+  { t }: FormatContext
+): string {
+  const { landmark } = turn.step;
+  return isAtFarCurb(turn) && landmark !== 'far_curb' && landmark !== 'island'
+    ? t('guidance.speech.onceAcross', { clause: lowercaseFirstLetter(text) })
+    : text;
+}
+
+/** Example: "At the corner of Mill Lane, turn left." */
+export function formatCue(turn: Turn, format: FormatContext): string {
+  return joinSentences([
+    addCrossingCondition(formatTurnCue(getCueStep(turn), format), turn, format),
+    format.verbosity === 'detailed' && formatRoadSide(turn.step, format),
+  ]);
+}
+
+export function formatAtLandmark(
+  { landmark = 'corner' }: Step,
+  clause: string,
+  { t, verbosity }: FormatContext
+): string {
+  const form = verbosity === 'brief' ? 'briefLandmark' : 'shortLandmark';
+  return capitalizeText(
+    t('guidance.speech.atLandmark', {
+      landmark: t(`guidance.speech.${form}.${landmark}`),
+      clause,
+    })
+  );
+}
+
+/** A cue of about 2 s. Examples: "At the far curb, turn left.", "On the island, cross right." */
+export function formatShortCue(turn: Turn, format: FormatContext): string {
+  const { t } = format;
+  const { step, feature } = turn;
+  const maneuver = step.crossingSide ?? step.maneuver;
+  const namesCrossing =
+    feature?.type === 'crossing' && step.landmark !== 'crossing';
+  const isSideTurn = maneuver === 'left' || maneuver === 'right';
+  let clause: string = t(`instructions.maneuver.${maneuver}`);
+  if (isSideTurn && namesCrossing) {
+    clause = t(`guidance.speech.crossToward.${maneuver}`);
+  } else if (isSideTurn && format.verbosity === 'brief') {
+    clause = t(`guidance.speech.briefTurn.${maneuver}`);
+  }
+  const text = joinSentences([
+    formatAtLandmark(getCueStep(turn), clause, format),
+  ]);
+  return addCrossingCondition(text, turn, format);
+}
+
+/** States a turn that seems to be made. Example: "The route has turned left." */
+export function formatLateCue({ step }: Turn, { t }: FormatContext): string {
+  return t(`guidance.speech.hasTurned.${getTurnDirection(step)}`);
+}
