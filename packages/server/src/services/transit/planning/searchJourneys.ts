@@ -171,6 +171,11 @@ function runRounds(
   return search.journeys;
 }
 
+function hasFinalWalk({ query, space, getWalk }: SearchInput): boolean {
+  const { targetStops, orientWalks } = DIRECTION_BY_TIME_TYPE[query.time.type];
+  return space[targetStops].some(stop => orientWalks(getWalk)(stop, null));
+}
+
 /** Returns the lower bound of a whole journey's cost, which is infinite when no lines connect the two ends. */
 function getMinCostSec({
   query,
@@ -197,6 +202,8 @@ export function searchJourneys(
   input: SearchInput,
   estimatedCostSec = getMinCostSec(input)
 ): Journey[] {
+  // With no target, the rounds would cover the whole network at every cost limit.
+  if (!hasFinalWalk(input)) return [];
   let bestCostSec = getWalkingCostSec(input.query);
   let journeys: Journey[] = [];
   for (const marginSec of COST_MARGINS_SEC) {
