@@ -35,8 +35,6 @@ const LOOKAHEAD_WINDOWS_SEC = [
   LOOKAHEAD_DAY_COUNT * DAY_SEC,
 ];
 const ALERT_LOOKAHEAD_SEC = HOUR_SEC / 2;
-/** A frequent service departs several times before another departs once. */
-const DEPARTURES_PER_SERVICE = 3;
 
 interface DepartureFilter {
   fromSec: number;
@@ -74,6 +72,21 @@ function getListedUntilSec(run: Run, call: Call): number {
   );
 }
 
+function listRunCalls(
+  calls: Call[],
+  realtime: RealtimeState,
+  fromSec: number,
+  windowSec: number
+): RunCall[] {
+  const untilSec = fromSec + windowSec;
+  return calls.flatMap(call =>
+    listRuns(call, realtime, fromSec, untilSec, getListedUntilSec).map(run => ({
+      run,
+      call,
+    }))
+  );
+}
+
 function findNextRunCalls(
   calls: Call[],
   realtime: RealtimeState,
@@ -85,12 +98,7 @@ function findNextRunCalls(
   );
   let runCalls: RunCall[] = [];
   for (const windowSec of windowsSec) {
-    const untilSec = fromSec + windowSec;
-    runCalls = calls.flatMap(call =>
-      listRuns(call, realtime, fromSec, untilSec, getListedUntilSec).map(
-        run => ({ run, call })
-      )
-    );
+    runCalls = listRunCalls(calls, realtime, fromSec, windowSec);
     if (runCalls.length >= limit) break;
   }
   return runCalls
@@ -169,22 +177,21 @@ export function listServiceDepartures(
   fromSec: number,
   serviceCount: number
 ): Departure[] {
-  const runCalls = findNextRunCalls(
-    listStopCalls(stopVersions, realtime),
-    realtime,
-    {
-      fromSec,
-      limit: serviceCount * DEPARTURES_PER_SERVICE,
-      includedRunIds: [],
-    }
-  );
-  return flatGroup(
-    runCalls.filter(({ run, call }) => !isCallCancelled(run, call)),
-    ({ call }) => call.pattern.route.line.line,
-    ({ call }) => call.headsign
-  )
-    .slice(0, serviceCount)
-    .map(([, , [runCall]]) => toDeparture(runCall));
+  const calls = listStopCalls(stopVersions, realtime);
+  for (const windowSec of LOOKAHEAD_WINDOWS_SEC) {
+    const runCalls = listRunCalls(calls, realtime, fromSec, windowSec).filter(
+      ({ run, call }) => !isCallCancelled(run, call)
+    );
+    if (runCalls.length === 0) continue;
+    return flatGroup(
+      sort(runCalls, ({ run, call }) => getBoardingSec(run, call)),
+      ({ call }) => call.pattern.route.line.line,
+      ({ call }) => call.headsign
+    )
+      .slice(0, serviceCount)
+      .map(([, , [runCall]]) => toDeparture(runCall));
+  }
+  return [];
 }
 
 /** Returns the next departures from a stop and its platforms, in order of expected time. */

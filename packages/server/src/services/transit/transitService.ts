@@ -75,7 +75,7 @@ export function createTransitService(dependencies: TransitDependencies) {
   ): Promise<NearbyStop> {
     const nowSec = getTimeSec();
     const stop = toTransitStop(station, center, nowSec);
-    if (!includesDepartures) return stop;
+    if (!includesDepartures || stop.isOutOfService) return stop;
     const departures = listServiceDepartures(
       listStopVersions(station.feed, stop.gtfsId, nowSec),
       await getRealtimeState(station.feed),
