@@ -42,7 +42,7 @@ const isEnabled = (app: TestApp) => selectIsExploreEnabled(app.getState());
 
 function getListedNames(): string[] {
   return screen
-    .getAllByLabelText(/ meters, \d+ o'clock$/)
+    .getAllByLabelText(/ meters, \d+ o'clock(, Closed)?$/)
     .map(row => String(row.props['aria-label']).split(',')[0]);
 }
 

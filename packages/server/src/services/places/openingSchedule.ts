@@ -40,7 +40,7 @@ interface Interval {
   endMs: number;
 }
 
-/** Parsing takes about a millisecond, and many places share a value. */
+/** Evaluation takes a few milliseconds, and many places share a value. */
 const schedules = new LRUCache<string, { schedule?: OpeningSchedule }>({
   max: 20_000,
 });
