@@ -1,37 +1,10 @@
-import { compileTemplate } from './compileTemplate';
-import { matchWords, type Rule } from './matchWords';
-import type { VoiceCommand, VoiceIntent } from './schemas';
-import type { Language, Template } from './types';
+import { compileRules, type Rule } from './compileRules';
+import { matchWords } from './matchWords';
+import type { VoiceCommand } from './schemas';
+import type { Language } from './types';
 
 /** Exceeds what can be said in the 15 s of an utterance. */
 export const MAX_WORD_COUNT = 60;
-
-function compileRules(language: Language): Map<string, Rule[]> {
-  const rulesByName = new Map<string, Rule[]>();
-  function addRules(
-    name: string,
-    sources: (Template | RegExp)[],
-    intent?: VoiceIntent
-  ): void {
-    const rules = sources.map((source): Rule => {
-      if (source instanceof RegExp)
-        return { pattern: { type: 'wordClass', expression: source } };
-      const [template, slots] = typeof source === 'string' ? [source] : source;
-      return { pattern: compileTemplate(template, language), intent, slots };
-    });
-    rulesByName.set(name, [...(rulesByName.get(name) ?? []), ...rules]);
-  }
-
-  for (const { intents, partialIntents, phrases, slots } of language.grammars) {
-    for (const [intent, templates] of Object.entries(intents ?? {}))
-      addRules('{command}', templates, intent as VoiceIntent);
-    for (const [intent, templates] of Object.entries(partialIntents ?? {}))
-      addRules('{partialCommand}', templates, intent as VoiceIntent);
-    for (const name in phrases) addRules(`<${name}>`, [phrases[name]]);
-    for (const name in slots) addRules(`{${name}}`, slots[name]);
-  }
-  return rulesByName;
-}
 
 /** Returns a function that matches a whole transcript against the rule `rootName`. */
 export function createParser(language: Language) {

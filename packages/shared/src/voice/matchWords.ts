@@ -1,15 +1,7 @@
 // Finds the lowest-cost match of a rule. Each rule is evaluated once per start index, and keeps
 // one match per end index, so the work is polynomial in the word count.
 
-import type { Pattern } from './compileTemplate';
-import type { VoiceIntent } from './schemas';
-import type { SlotSource } from './types';
-
-export interface Rule {
-  pattern: Pattern;
-  intent?: VoiceIntent;
-  slots?: SlotSource;
-}
+import type { Pattern, Rule } from './compileRules';
 
 interface Match {
   end: number;
@@ -42,17 +34,13 @@ function addMatch(matches: Match[], match: Match): void {
   else if (match.cost < matches[index].cost) matches[index] = match;
 }
 
-function hasSharedCapture(head: Match, tail: Match): boolean {
-  return tail.captures.some(({ name }) =>
-    head.captures.some(capture => capture.name === name)
-  );
+function hasCapture({ captures }: Match, name: string): boolean {
+  return captures.some(capture => capture.name === name);
 }
 
 /** Returns the best match of `rootName` that consumes every word. */
-export function matchWords(
-  rootName: string,
-  { words, skipWords, getRules, isKnownName }: MatchInput
-): Match | undefined {
+export function matchWords(rootName: string, input: MatchInput) {
+  const { words, skipWords, getRules, isKnownName } = input;
   const matchesByKey = new Map<string, Match[]>();
   let stepCount = 0;
 
@@ -66,11 +54,10 @@ export function matchWords(
   function matchFreeText(start: number): Match[] {
     return words.slice(start).map((_word, offset) => {
       const end = start + offset + 1;
-      const wordCount = end - start;
       // A longer known name is more specific than one that it contains.
       const cost = isKnownName(start, end)
-        ? COST.knownName / wordCount
-        : COST.freeWord * wordCount;
+        ? COST.knownName / (end - start)
+        : COST.freeWord * (end - start);
       return createMatch(end, cost + COST.placeholder);
     });
   }
@@ -89,19 +76,14 @@ export function matchWords(
     return matches;
   }
 
-  /** Adds to `matches` each continuation of `head` by `item` that repeats no capture. */
-  function extendMatch(
-    matches: Match[],
-    head: Match,
-    item: Pattern,
-    wordCost = 0
-  ): void {
+  /** Adds to `list` each continuation of `head` by `item` that repeats no capture. */
+  function addTails(list: Match[], head: Match, item: Pattern, wordCost = 0) {
     for (const tail of matchPattern(item, head.end)) {
       if (++stepCount > MAX_STEP_COUNT) return;
-      if (hasSharedCapture(head, tail)) continue;
+      if (tail.captures.some(({ name }) => hasCapture(head, name))) continue;
       const cost = head.cost + tail.cost + (tail.end - head.end) * wordCost;
       const captures = head.captures.concat(tail.captures);
-      addMatch(matches, { end: tail.end, cost, captures });
+      addMatch(list, { end: tail.end, cost, captures });
     }
   }
 
@@ -119,16 +101,19 @@ export function matchWords(
       case 'reference':
         return matchReference(pattern.name, start);
       case 'choice':
-        for (const item of pattern.items)
+        for (const item of pattern.items) {
+          const first = item.type === 'sequence' ? item.items[0] : item;
+          if (first?.type === 'word' && !words.includes(first.word)) continue;
           for (const match of matchPattern(item, start))
             addMatch(matches, match);
+        }
         return matches;
       case 'sequence':
         matches = [createMatch(start)];
         for (const item of pattern.items) {
           const heads = matches;
           matches = [];
-          for (const head of heads) extendMatch(matches, head, item);
+          for (const head of heads) addTails(matches, head, item);
           if (matches.length === 0) break;
         }
         return matches;
@@ -137,7 +122,7 @@ export function matchWords(
         for (let index = start; index < words.length; index += 1) {
           const head = matches.find(({ end }) => end === index);
           const wordCost = pattern.isFiller ? COST.fillerWord : 0;
-          if (head) extendMatch(matches, head, pattern.item, wordCost);
+          if (head) addTails(matches, head, pattern.item, wordCost);
         }
         return matches;
     }
