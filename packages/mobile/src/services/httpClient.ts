@@ -1,16 +1,13 @@
 // The one API client: bearer token, sign-out on 401, and retries with backoff.
 
-import {
-  categoryGroupSchema,
-  placeCategorySchema,
-  type ErrorResponse,
-} from '@shoreline/shared';
+import type { ErrorResponse } from '@shoreline/shared';
 import axios, {
   isAxiosError,
   type AxiosError,
   type AxiosInstance,
 } from 'axios';
 import { RequestError } from './RequestError';
+import { reviveUnknownValues } from './reviveUnknownValues';
 
 const REQUEST_TIMEOUT_MS = 8000;
 const RETRY_DELAYS_MS = [1000, 2000];
@@ -49,7 +46,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     baseURL: options.apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
     retryDelaysMs: RETRY_DELAYS_MS,
-    parseReviver: reviveCategories,
+    parseReviver: reviveUnknownValues,
   });
 
   function getAuthorizationHeader(): string | undefined {
@@ -85,14 +82,4 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   });
 
   return http;
-}
-
-const knownCategorySchema = placeCategorySchema.catch('building');
-
-/** A `JSON.parse` reviver for the categories of a newer API, for which this build has no name or icon. */
-function reviveCategories(key: string, value: unknown): unknown {
-  if (key === 'category') return knownCategorySchema.parse(value);
-  if (key === 'exploreCategories' && Array.isArray(value))
-    return value.filter(group => categoryGroupSchema.options.includes(group));
-  return value;
 }

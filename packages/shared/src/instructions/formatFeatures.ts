@@ -83,6 +83,7 @@ function listFeatureDetails(
     case 'cycleway_crossing':
     case 'flush_curb':
     case 'barrier':
+    case 'other':
       return [];
   }
 }
@@ -119,6 +120,8 @@ export function formatFeatureTitle(
       return feature.isEscalator ? titles.escalator : titles.stairs;
     case 'barrier':
       return titles.barrier[feature.barrierType];
+    case 'other':
+      return feature.note.replace(/\.$/, '');
     default:
       return titles[feature.type];
   }

@@ -34,7 +34,7 @@ const curbSchema = z.object({
 });
 export type Curb = z.infer<typeof curbSchema>;
 
-const barrierTypeSchema = z.enum([
+export const barrierTypeSchema = z.enum([
   'gate',
   'kissing_gate',
   'lift_gate',
@@ -138,6 +138,8 @@ export const featureSchema = z.discriminatedUnion('type', [
     type: z.literal('open_square'),
     guideEdge: guideEdgeSchema.nullable(),
   }),
+  // Only `note` describes it. The app reads a type of a newer API as this one.
+  baseFeatureSchema.extend({ type: z.literal('other') }),
 ]);
 export type Feature = z.infer<typeof featureSchema>;
 export type CrossingFeature = Extract<Feature, { type: 'crossing' }>;

@@ -24,6 +24,7 @@ import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import TrainFrontTunnel from 'lucide-react-native/icons/train-front-tunnel';
 import TramFront from 'lucide-react-native/icons/tram-front';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume2 from 'lucide-react-native/icons/volume-2';
@@ -59,6 +60,7 @@ export const FEATURE_ICONS: Record<Feature['type'], IconComponent> = {
   underpass: UnderpassIcon,
   bridge: Bridge,
   open_square: SquareDashed,
+  other: TriangleAlert,
 };
 
 export const CONTROL_ICONS: Record<CrossingControl, IconComponent> = {

@@ -119,6 +119,13 @@ describe('createHttpClient', () => {
   it.each([
     [{ category: 'spaceport' }, { category: 'building' }],
     [{ exploreCategories: ['food', 'space'] }, { exploreCategories: ['food'] }],
+    [{ labels: ['quietest', 'shortest'] }, { labels: ['shortest'] }],
+    [{ barrierType: 'portcullis' }, { barrierType: 'other' }],
+    [{ site: { type: 'pier' } }, {}],
+    [
+      { features: [{ type: 'stairs' }, { type: 'ramp', note: 'Ramp.' }] },
+      { features: [{ type: 'stairs' }, { type: 'other', note: 'Ramp.' }] },
+    ],
   ])('reads %j from a newer API as %j', async (body, expectedData) => {
     const { http } = await createClient((_request, response) =>
       sendJson(response, 200, body)

@@ -24,6 +24,18 @@ const CROSSING: CrossingFeature = {
 };
 
 describe('feature text', () => {
+  it('speaks the note of a feature of type other', () => {
+    const feature = {
+      ...CROSSING,
+      type: 'other',
+      note: 'Steep ramp.',
+    } as const;
+
+    expect(formatFeatureSentence(feature, 21, context)).toBe(
+      'Steep ramp in 20 meters.'
+    );
+  });
+
   it.each([
     [
       'brief',
