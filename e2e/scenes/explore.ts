@@ -7,7 +7,7 @@ import { UNMAPPED_POSITION } from '../steps/location';
 import type { AppDriver } from '../support/appDriver';
 import type { Scene } from '../support/scenes';
 
-const NEAR_CAFE = offsetCoordinates(SAMPLE_START, 20, SAMPLE_START_HEADING_DEG);
+const NEAR_CAFE = offsetCoordinates(SAMPLE_START, 35, SAMPLE_START_HEADING_DEG);
 
 function openExplore(app: AppDriver): Promise<void> {
   return app.openTab('Explore');

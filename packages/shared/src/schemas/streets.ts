@@ -18,10 +18,8 @@ const intersectionSchema = coordinatesSchema.extend({
 });
 export type Intersection = z.infer<typeof intersectionSchema>;
 
-/** Null at a dead end and at the edge of the region. */
-const blockEndSchema = z
-  .object({ intersectionIndex: z.int(), armIndex: z.int() })
-  .nullable();
+/** An index into `intersections` and one into its `arms`, as a pair to keep a stored area small. Null at a dead end. */
+const blockEndSchema = z.tuple([z.int(), z.int()]).nullable();
 export type BlockEnd = z.infer<typeof blockEndSchema>;
 
 /** The centerline of a street from one intersection to the next. */

@@ -70,6 +70,15 @@ function isSpoken({ state }: Update, intersection: Intersection): boolean {
   );
 }
 
+function isBehind(
+  intersection: Intersection,
+  fix: LocationFix,
+  courseDeg: number | null
+): boolean {
+  const bearingDeg = getBearingDeg(fix, intersection);
+  return Math.abs(getTurnAngleDeg(courseDeg ?? bearingDeg, bearingDeg)) > 90;
+}
+
 function chooseIntersection(
   update: Update,
   streets: StreetMap,
@@ -80,10 +89,8 @@ function chooseIntersection(
     courseDeg === null ? null : findApproach(streets, fix, courseDeg);
   const intersection = findCurrentIntersection(streets, fix);
   if (intersection && intersection !== approach?.intersection) {
-    const bearingDeg = getBearingDeg(fix, intersection);
-    const isBehind =
-      Math.abs(getTurnAngleDeg(courseDeg ?? bearingDeg, bearingDeg)) > 90;
-    return isBehind || isSpoken(update, intersection)
+    return isBehind(intersection, fix, courseDeg) ||
+      isSpoken(update, intersection)
       ? null
       : { type: 'corner', intersection };
   }
@@ -94,19 +101,20 @@ function chooseIntersection(
   return isDue ? { type: 'approach', ...approach } : null;
 }
 
-/** Returns true when the walker can be at a curb or in the road, given the error of `fix`. */
+/** Returns true when the walker can be at a curb or in the road. */
 function canBeCrossing(
   { state }: Update,
   streets: StreetMap,
-  fix: LocationFix
+  fix: LocationFix,
+  courseDeg: number
 ): boolean {
-  return [
-    findNearestIntersection(streets, fix),
-    ...state.spokenIntersections,
-  ].some(
-    intersection =>
-      intersection && isAtIntersection(intersection, fix, fix.accuracyM)
-  );
+  const nearest = findNearestIntersection(streets, fix);
+  return state.spokenIntersections.concat(nearest ?? []).some(intersection => {
+    // An error margin on both sides of every minor junction would leave a dense street no time for its places.
+    const hasMargin =
+      intersection.hasTrafficLights || !isBehind(intersection, fix, courseDeg);
+    return isAtIntersection(intersection, fix, hasMargin ? fix.accuracyM : 0);
+  });
 }
 
 export function chooseAnnouncement(
@@ -128,7 +136,8 @@ export function chooseAnnouncement(
     const announcement = chooseIntersection(update, streets, fix, courseDeg);
     if (announcement) return announcement;
     // A user without a course has stood for longer than any wait at a curb.
-    if (courseDeg !== null && canBeCrossing(update, streets, fix)) return null;
+    if (courseDeg !== null && canBeCrossing(update, streets, fix, courseDeg))
+      return null;
   }
 
   const silenceMs = nowMs - (state.lastSpeechEndedAtMs ?? -Infinity);

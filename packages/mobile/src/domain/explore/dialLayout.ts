@@ -8,11 +8,11 @@ import {
   type Intersection,
   type StreetMap,
 } from '@shoreline/shared';
-import type { NearbyPlace } from './nearbyPlaces';
+import { NEARBY_RADIUS_M, type NearbyPlace } from './nearbyPlaces';
 import { findNearbyBlocks } from './streetGeometry';
 
 /** The distance at the rim. The scale is linear, which keeps streets straight. */
-const DIAL_RANGE_M = 70;
+const DIAL_RANGE_M = NEARBY_RADIUS_M;
 
 export interface Dial {
   upBearingDeg: number;

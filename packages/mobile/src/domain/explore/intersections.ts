@@ -163,10 +163,11 @@ export function findApproach(
 ): Approach | null {
   const match = matchBlock(map, position, courseDeg);
   if (match?.end) {
-    const intersection = map.intersections[match.end.intersectionIndex];
+    const [intersectionIndex, armIndex] = match.end;
+    const intersection = map.intersections[intersectionIndex];
     return {
       intersection,
-      entryArm: intersection.arms[match.end.armIndex],
+      entryArm: intersection.arms[armIndex],
       // The distance along the block is the larger one on a curved street.
       distanceM: Math.max(
         getCurbDistanceM(intersection, position),

@@ -15,7 +15,7 @@ import {
 export const NEARBY_RADIUS_M = 100;
 export const AREA_RADIUS_M = 400;
 /** The next area is requested this far before the current one stops covering NEARBY_RADIUS_M. */
-const PREFETCH_MARGIN_M = 75;
+const PREFETCH_MARGIN_M = 40;
 const MAX_AREA_AGE_MS = 60 * 60_000;
 /** A degree of latitude is longer everywhere. */
 const MIN_METERS_PER_LAT_DEG = 110_000;

@@ -97,7 +97,7 @@ export const explore = {
     title: 'Intersection',
     hint: 'Lists the direction of each street',
     armsHeading: 'Streets from its center',
-    note: '12 o’clock is the way you were facing. Traffic lights do not mean that there is a walk signal, and the map can be out of date.',
+    note: 'Directions do not update as you turn. Traffic lights do not mean that there is a walk signal, and the map can be out of date.',
   },
   lockWarning: 'To hear places while locked, allow location all the time.',
   dial: { north: 'N', east: 'E', south: 'S', west: 'W' },

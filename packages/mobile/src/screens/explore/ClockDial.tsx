@@ -16,7 +16,7 @@ import { radii, spacing } from '../../theme/metrics';
 const FACE_RADIUS = 78;
 const FACE_SIZE = 2 * FACE_RADIUS;
 const MARKER_SIZE = 28;
-const STREET_WIDTH = 14;
+const STREET_WIDTH = 11;
 /** More markers would hide the streets. */
 const MAX_MARKER_COUNT = 5;
 

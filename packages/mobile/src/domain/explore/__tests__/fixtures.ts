@@ -48,12 +48,12 @@ export function createStreetMap(): StreetMap {
     isRoundabout: false,
     hasTrafficLights: index === 0,
   }));
-  const blocks = intersections.map((end, index) => ({
+  const blocks: StreetMap['blocks'] = intersections.map((end, index) => ({
     name: 'Alder Street',
     polyline: encodePolyline([getCoordinates([-6, 100 * index]), end]),
     widthM: 8,
-    start: index === 0 ? null : { intersectionIndex: 0, armIndex: 0 },
-    end: { intersectionIndex: index, armIndex: 2 },
+    start: index === 0 ? null : [0, 0],
+    end: [index, 2],
   }));
   return { intersections, blocks };
 }

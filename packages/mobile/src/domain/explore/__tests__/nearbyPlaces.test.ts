@@ -55,7 +55,7 @@ describe('prefetched area', () => {
   });
 
   it('is replaced while it still covers the list', () => {
-    const position = getCoordinates([0, 240]);
+    const position = getCoordinates([0, 280]);
 
     expect(needsNewArea(area, position, 0)).toBe(true);
     expect(isCoveredByArea(area, position)).toBe(true);

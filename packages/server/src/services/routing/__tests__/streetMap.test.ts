@@ -85,9 +85,7 @@ it('includes the intersection at the far end of a block, and none beyond it', as
     '0,600 100,600': MILL_LANE,
   });
 
-  expect(blocks).toMatchObject([
-    { start: { intersectionIndex: 0 }, end: null },
-  ]);
+  expect(blocks).toMatchObject([{ start: [0, expect.any(Number)], end: null }]);
   expect(intersections).toMatchObject([
     {
       arms: expect.arrayContaining([

@@ -154,7 +154,7 @@ export function buildStreetMap(graph: StreetGraph): RegionStreetMap {
     const arms: IntersectionArm[] = [];
     for (const exit of exits) {
       const armIndex = addArm(graph, arms, exit);
-      endByArm.set(exit.arms[0], { intersectionIndex, armIndex });
+      endByArm.set(exit.arms[0], [intersectionIndex, armIndex]);
     }
     return createIntersection(graph, traces, arms);
   });

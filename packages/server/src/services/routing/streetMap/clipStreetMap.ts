@@ -15,10 +15,11 @@ export function clipStreetMap(
   const indexByRegionIndex = new Map<number, number>();
   function reindexEnd(end: BlockEnd): BlockEnd {
     if (!end) return null;
-    const intersectionIndex =
-      indexByRegionIndex.get(end.intersectionIndex) ?? indexByRegionIndex.size;
-    indexByRegionIndex.set(end.intersectionIndex, intersectionIndex);
-    return { ...end, intersectionIndex };
+    const [regionIndex, armIndex] = end;
+    const index =
+      indexByRegionIndex.get(regionIndex) ?? indexByRegionIndex.size;
+    indexByRegionIndex.set(regionIndex, index);
+    return [index, armIndex];
   }
 
   const blocks = region.blocks
