@@ -7,10 +7,8 @@ import {
   selectExplore,
   selectIsExploreEnabled,
 } from '../../src/store/features/explore/slice';
-import {
-  loadNearbyPlaces,
-  setExploreEnabled,
-} from '../../src/store/features/explore/thunks';
+import { setExploreEnabled } from '../../src/store/features/explore/thunks';
+import { loadNearbyPlaces } from '../../src/store/workflows/explore/thunks';
 import { selectGuidance } from '../../src/store/features/guidance/slice';
 import { selectCurrentLeg } from '../../src/store/features/journey/slice';
 import { endSession } from '../../src/store/workflows/account/thunks';

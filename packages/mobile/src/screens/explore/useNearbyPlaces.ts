@@ -8,12 +8,10 @@ import {
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useIsShown } from '../../hooks/store/useDeviceState';
 import { selectIsOnline } from '../../store/core/device/slice';
-import {
-  selectExploreCategories,
-  selectKnownPlaces,
-} from '../../store/features/explore/selectors';
+import { selectExploreCategories } from '../../store/features/explore/selectors';
 import { selectPlaceArea } from '../../store/features/explore/slice';
 import { refreshPlaceArea } from '../../store/features/explore/thunks';
+import { selectKnownPlaces } from '../../store/workflows/explore/selectors';
 
 /** Returns the places and streets around `origin`, and keeps their area loaded while the screen is shown. */
 export function useNearbyPlaces(origin: Coordinates) {

@@ -1,13 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
 import { isWeakFix } from '../../../domain/explore/exploreMachine';
-import {
-  filterPlacesByGroups,
-  mergeSavedPlaces,
-} from '../../../domain/explore/nearbyPlaces';
 import type { SwitchOffCause } from '../../../domain/explore/types';
 import { getCourseDeg } from '../../../domain/location/course';
-import { toDestination } from '../../../domain/savedPlaces/destinations';
 import {
   selectCurrentFix,
   selectHeadingDeg,
@@ -17,7 +11,6 @@ import { selectIsPermissionGranted } from '../../core/permissions/slice';
 import { selectIsSignedIn } from '../../core/session/slice';
 import { selectAccountSettings } from '../../core/settings/slice';
 import type { RootState } from '../../types';
-import { selectSavedPlaces } from '../savedPlaces/slice';
 import { selectIsEntitled, selectSubscription } from '../subscription/slice';
 import {
   selectExplore,
@@ -27,18 +20,6 @@ import {
 
 export const selectExploreCategories = (state: RootState) =>
   selectAccountSettings(state).exploreCategories;
-
-/** The prefetched places and the saved places, which have the user's labels as names. */
-export const selectKnownPlaces = createSelector(
-  [(state: RootState) => selectPlaceArea(state).result, selectSavedPlaces],
-  (area, savedPlaces) =>
-    mergeSavedPlaces(area?.data.places ?? [], savedPlaces.map(toDestination))
-);
-
-export const selectFilteredPlaces = createSelector(
-  [selectKnownPlaces, selectExploreCategories],
-  filterPlacesByGroups
-);
 
 export const selectStreetMap = (state: RootState) =>
   selectPlaceArea(state).result?.data.streets;

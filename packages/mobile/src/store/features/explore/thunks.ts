@@ -8,24 +8,17 @@ import {
 import {
   AREA_RADIUS_M,
   isCoveredByArea,
-  listNearbyPlaces,
   needsNewArea,
-  type NearbyPlace,
   type PlaceArea,
 } from '../../../domain/explore/nearbyPlaces';
 import { fetchNearbyPlaces } from '../../../services/places';
 import type { RequestErrorCode } from '../../../services/RequestError';
-import { loadAtCurrentFix } from '../../core/device/thunks';
 import { waitForState } from '../../core/observeState';
 import { loadRemoteResult, type RequestOutcome } from '../../core/remoteResult';
 import { accountSettingsChanged } from '../../core/settings/slice';
 import type { AppThunk } from '../../types';
 import { runWhenEntitled } from '../subscription/runWhenEntitled';
-import {
-  selectExploreCategories,
-  selectKnownPlaces,
-  selectUnavailableCause,
-} from './selectors';
+import { selectExploreCategories, selectUnavailableCause } from './selectors';
 import { sendExploreEvent } from './sendExploreEvent';
 import { placeAreaSlice, selectPlaceArea } from './slice';
 
@@ -73,7 +66,7 @@ export function refreshPlaceArea(origin: Coordinates): AppThunk {
 }
 
 /** Waits until the stored area covers `origin`. `area` is null when it does not, and cannot be loaded. */
-function loadPlaceArea(
+export function loadPlaceArea(
   origin: Coordinates
 ): AppThunk<Promise<{ area: PlaceArea | null; errorCode: RequestErrorCode }>> {
   return async dispatch => {
@@ -90,16 +83,6 @@ function loadPlaceArea(
       errorCode: errorCode ?? 'internal_error',
     };
   };
-}
-
-/** Resolves to the places of every category around the user, nearest first. Offline, it uses the stored area. */
-export function loadNearbyPlaces() {
-  return loadAtCurrentFix<NearbyPlace[]>(fix => async (dispatch, getState) => {
-    const { area, errorCode } = await dispatch(loadPlaceArea(fix));
-    if (!area) return { data: null, errorCode };
-    const data = listNearbyPlaces(selectKnownPlaces(getState()), fix);
-    return { data, errorCode: null };
-  });
 }
 
 /** Resolves to the streets around `origin`. Offline, it uses the stored area. */

@@ -9,7 +9,6 @@ import { selectAccountSettings } from '../../core/settings/slice';
 import { selectIsScreenReaderAvailable } from '../../core/speech/channels';
 import { utteranceEnded } from '../../core/speech/slice';
 import {
-  selectFilteredPlaces,
   selectStreetMap,
   selectUnavailableCause,
 } from '../../features/explore/selectors';
@@ -21,6 +20,7 @@ import { selectIsExploreEnabled } from '../../features/explore/slice';
 import type { ListenerContext, RootState } from '../../types';
 import { prefetchPlaces, warnOfMissingPlaces } from './prefetch';
 import {
+  selectFilteredPlaces,
   selectIsExploreMuted,
   selectIsFollowingJourney,
   selectIsOnRideLeg,

@@ -3,7 +3,7 @@ import { isOpenResult } from '../../../../domain/places/openingStatus';
 import { PLACE_SLOTS, TIME_SLOTS } from '../../../../domain/voice/slots';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { fetchNearbyPlaces } from '../../../../services/places';
-import { loadNearbyPlaces } from '../../../features/explore/thunks';
+import { loadNearbyPlaces } from '../../explore/thunks';
 import {
   requireData,
   requireFix,
