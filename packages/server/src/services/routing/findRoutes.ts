@@ -10,7 +10,6 @@ import { ApiError } from '../../ApiError';
 import { describeRoute } from './describe/describeRoute';
 import { findNearbyPositions } from './graph/spatialQueries';
 import { NO_INDEX } from './graph/streetData';
-import { assignLabels } from './routeLabels';
 import { findDistinctPaths } from './search/alternatives';
 import { isFailure, type SearchFailure } from './search/closures';
 import type { Terminal } from './search/PathFinder';
@@ -96,7 +95,7 @@ function findPaths(network: WalkingNetwork, query: TimedQuery) {
   return isFailure(publicPaths) ? paths : publicPaths;
 }
 
-/** Returns 1 to 3 routes, recommended first. Throws an ApiError with status 422 when there is none. */
+/** Returns 1 to 3 routes, recommended first and without labels. Throws an ApiError with status 422 when there is none. */
 export function findRoutes(
   network: WalkingNetwork,
   query: TimedQuery
@@ -115,9 +114,7 @@ export function findRoutes(
   const paths = findPaths(network, query);
   if (isFailure(paths)) throw new ApiError(paths, FAILURE_MESSAGES[paths]);
   assertMinimumLength(paths[0].lengthM);
-  return assignLabels(
-    paths
-      .filter(({ lengthM }) => lengthM >= MIN_ROUTE_LENGTH_M)
-      .map(path => describeRoute(network, path, query))
-  );
+  return paths
+    .filter(({ lengthM }) => lengthM >= MIN_ROUTE_LENGTH_M)
+    .map(path => describeRoute(network, path, query));
 }

@@ -7,8 +7,9 @@ import {
   type Route,
   type RouteLabel,
   type WalkingRoute,
+  type WayDescription,
 } from '@shoreline/shared';
-import { greatest, pairs, rollup, sum } from 'd3-array';
+import { max } from 'd3-array';
 import type { TravelTime } from './types';
 
 /** One major road with no signal outweighs any realistic number of other crossings. */
@@ -55,36 +56,35 @@ function findLowest(
     : [];
 }
 
-function sumDistancesByName({ steps }: WalkingRoute) {
-  const ways = steps.flatMap(step => [step, ...(step.wayChanges ?? [])]);
-  return rollup(
-    pairs(ways).filter(
-      ([{ name, nameRelation }]) =>
-        name !== null &&
-        (nameRelation === 'along' || nameRelation === 'through')
-    ),
-    spans => sum(spans, ([way, nextWay]) => nextWay.offsetM - way.offsetM),
-    ([way]) => way.name
-  );
+function sumDistancesByName({ steps }: WalkingRoute): Map<string, number> {
+  const ways: (WayDescription & { offsetM: number })[] = [];
+  for (const step of steps) ways.push(step, ...(step.wayChanges ?? []));
+  const distanceMByName = new Map<string, number>();
+  for (let index = 0; index < ways.length - 1; index += 1) {
+    const { name, nameRelation, offsetM } = ways[index];
+    const isFollowed = nameRelation === 'along' || nameRelation === 'through';
+    if (name === null || !isFollowed) continue;
+    const distanceM = ways[index + 1].offsetM - offsetM;
+    distanceMByName.set(name, (distanceMByName.get(name) ?? 0) + distanceM);
+  }
+  return distanceMByName;
 }
 
-/** Returns the name that `route` follows farthest beyond every other of `walks`, so no two routes have the same. */
-function findViaName(
-  route: WalkingRoute,
-  walks: WalkingRoute[]
-): string | null {
-  const otherDistances = walks
-    .filter(walk => walk !== route)
-    .map(sumDistancesByName);
-  const candidates = [...sumDistancesByName(route)]
-    .map(([name, distanceM]) => ({
-      name,
-      excessM:
-        distanceM -
-        Math.max(0, ...otherDistances.map(other => other.get(name) ?? 0)),
-    }))
-    .filter(({ excessM }) => excessM > 0);
-  return greatest(candidates, ({ excessM }) => excessM)?.name ?? null;
+/** Returns for each of `walks` the name that it follows farthest beyond the others, so no two have the same. */
+function listViaNames(walks: WalkingRoute[]): (string | null)[] {
+  const distancesByWalk = walks.map(sumDistancesByName);
+  return distancesByWalk.map(distanceMByName => {
+    const others = distancesByWalk.filter(other => other !== distanceMByName);
+    let viaName: string | null = null;
+    let maxExcessM = 0;
+    distanceMByName.forEach((distanceM, name) => {
+      const excessM = distanceM - (max(others, other => other.get(name)) ?? 0);
+      if (excessM <= maxExcessM) return;
+      viaName = name;
+      maxExcessM = excessM;
+    });
+    return viaName;
+  });
 }
 
 function countRides({ legs = [] }: Route): number {
@@ -133,12 +133,13 @@ export function assignLabels(
     ['fewest_turns', findLowest(walks, route => route.turnCount)],
     ['no_stairs', stairFreeWalks.length < walks.length ? stairFreeWalks : []],
   ];
+  const viaNames = listViaNames(walks);
   return routes.map((route, index) => {
     const labels = routesByLabel
       .filter(([, labeledRoutes]) => labeledRoutes.includes(route))
       .map(([label]) => label);
     if (index === 0 && labels.length === 0) labels.push('recommended');
-    const viaName = route.hasTransit ? null : findViaName(route, walks);
+    const viaName = route.hasTransit ? null : viaNames[walks.indexOf(route)];
     return { ...route, labels, viaName };
   });
 }

@@ -52,7 +52,7 @@ export type StreetLocation = Pick<
 
 export interface RoutingService {
   loadRegion(region: Region): Promise<WalkingNetwork>;
-  /** Returns 1 to 3 routes, recommended first. Throws an ApiError with status 422 when there is none. */
+  /** Returns 1 to 3 routes, recommended first and without labels. Throws an ApiError with status 422 when there is none. */
   findWalkingRoutes(query: WalkingRouteQuery): Promise<WalkingRoute[]>;
   /** Returns false beyond the street extracts, where no route can start or end. */
   hasStreetsAt(coordinates: Coordinates): Promise<boolean>;

@@ -18,6 +18,7 @@ import { ApiError } from '../../../ApiError';
 import { readOsmFile } from '../../osm/readOsmFile';
 import type { OsmTags } from '../../osm/types';
 import { findRoutes } from '../findRoutes';
+import { assignLabels } from '../routeLabels';
 import { createStreetGraph, type StreetGraph } from '../graph/streetGraph';
 import { createStreetCollector } from '../import/streetCollector';
 import type { RouteDestination, WalkingRouteQuery } from '../types';
@@ -122,7 +123,7 @@ export async function findMapRoutes(
 ): Promise<WalkingRoute[]> {
   const network = createWalkingNetwork(await buildStreetGraph(map));
   const [origin, destination] = parseOffsets(endpoints).map(getMapCoordinates);
-  return findRoutes(network, createQuery(origin, destination, overrides));
+  return assignLabels(findRoutes(network, createQuery(origin, destination, overrides)));
 }
 
 export function listInstructions(route: WalkingRoute): string[] {
