@@ -109,11 +109,11 @@ function listLayoutDetails(
   crossing: CrossingFeature,
   context: FormatContext
 ): Candidate[] {
-  const { t } = context;
-  const phrases = getPhrases(t).feature;
-  const { laneCount: count, widthM, trafficSide } = crossing;
+  const phrases = getPhrases(context.t).feature;
+  const { laneCount, widthM, trafficSide } = crossing;
   const lanes =
-    count !== undefined && t('instructions.feature.laneCount', { count });
+    laneCount !== undefined &&
+    (phrases.laneCounts[laneCount - 1] ?? phrases.manyLanes);
   return [
     ...listPavingDetails(crossing, context),
     ['pushButton', crossing.hasPushButton === false && phrases.noPushButton],

@@ -5,7 +5,12 @@ import {
 } from '../i18n/formatQuantities';
 import type { FormatContext } from '../i18n/translator';
 import type { Arrival } from '../schemas/routes';
-import { capitalizeText, DETAIL_SEPARATOR, formatSentence } from './sentences';
+import {
+  capitalizeText,
+  DETAIL_SEPARATOR,
+  formatSentence,
+  getPhrases,
+} from './sentences';
 
 /** Example: "on your right, about 6 meters away". */
 export function formatArrivalPosition(
@@ -55,7 +60,7 @@ export function formatArrivalSentence(
     t(`instructions.arrival.${subject}`, { position }),
   ];
   if (hasUnmappedDoor(arrival))
-    sentences.push(t('instructions.arrival.doorNotMapped'));
+    sentences.push(getPhrases(t).arrival.doorNotMapped);
   if (arrival.doorType) {
     sentences.push(
       formatSentence(t(`instructions.door.${arrival.doorType}`), t)

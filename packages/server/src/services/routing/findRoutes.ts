@@ -8,6 +8,7 @@ import {
 } from '@shoreline/shared';
 import { ApiError } from '../../ApiError';
 import { describeRoute } from './describe/describeRoute';
+import { writeRouteText } from './describe/routeText';
 import { findNearbyPositions } from './graph/spatialQueries';
 import { NO_INDEX } from './graph/streetData';
 import { findDistinctPaths } from './search/alternatives';
@@ -114,7 +115,11 @@ export function findRoutes(
   const paths = findPaths(network, query);
   if (isFailure(paths)) throw new ApiError(paths, FAILURE_MESSAGES[paths]);
   assertMinimumLength(paths[0].lengthM);
-  return paths
+  const routes = paths
     .filter(({ lengthM }) => lengthM >= MIN_ROUTE_LENGTH_M)
     .map(path => describeRoute(network, path, query));
+  if (!query.omitsText) {
+    for (const { steps, arrival } of routes) writeRouteText(steps, arrival);
+  }
+  return routes;
 }

@@ -18,9 +18,9 @@ import { ApiError } from '../../../ApiError';
 import { readOsmFile } from '../../osm/readOsmFile';
 import type { OsmTags } from '../../osm/types';
 import { findRoutes } from '../findRoutes';
-import { assignLabels } from '../routeLabels';
 import { createStreetGraph, type StreetGraph } from '../graph/streetGraph';
 import { createStreetCollector } from '../import/streetCollector';
+import { assignLabels } from '../routeLabels';
 import type { RouteDestination, WalkingRouteQuery } from '../types';
 import { createWalkingNetwork, type WalkingNetwork } from '../walkingNetwork';
 

@@ -3,7 +3,6 @@ import {
   getDistanceM,
   getTurnAngleDeg,
   getTurnSide,
-  toCoordinates,
   type Arrival,
   type Coordinates,
   type Side,
@@ -32,7 +31,8 @@ export function createArrival(
   const point =
     goal && site?.type !== 'approximate_address' ? goal : arrivalStep;
   return {
-    ...toCoordinates(point),
+    lat: point.lat,
+    lon: point.lon,
     side: goal && getGoalSide(arrivalStep, goal),
     distanceM: Math.round(getDistanceM(arrivalStep, point)),
     isEntranceMapped: entrance !== null || site?.type === 'park_entrance',

@@ -169,9 +169,10 @@ function mergeAdjacentCrossings(crossings: Crossing[]): Crossing[] {
       !previous.way.road &&
       !crossing.way.road &&
       crossing.startOffsetM - previous.endOffsetM <= MAX_MERGED_GAP_M
-  ).map(([first, ...others]) => {
-    const last = others.at(-1);
-    return last
+  ).map(group => {
+    const first = group[0];
+    const last = group[group.length - 1];
+    return group.length > 1
       ? {
           ...first,
           endOffsetM: last.endOffsetM,

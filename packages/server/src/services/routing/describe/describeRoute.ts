@@ -17,7 +17,6 @@ import { createWalkedPath } from './createWalkedPath';
 import { createFeatures } from './features';
 import { findCrossings } from './findCrossings';
 import { findIntersections } from './intersections';
-import { writeRouteText } from './routeText';
 import { findStepPoints } from './stepPoints';
 import { createSteps } from './steps';
 import { findStretches } from './stretches';
@@ -54,11 +53,11 @@ function countCrossingsByControl(features: Feature[]) {
   return countByControl;
 }
 
-/** Returns the route without `labels` and `viaName`, which depend on the routes returned with it. */
+/** Returns the route without its text, and without `labels` and `viaName`, which depend on the routes returned with it. */
 export function describeRoute(
   network: WalkingNetwork,
   { path: arcPath, profile }: ProfiledPath<RouteTarget>,
-  { origin, destination, preferences, omitsText }: WalkingRouteQuery
+  { origin, destination, preferences }: WalkingRouteQuery
 ): WalkingRoute {
   const path = createWalkedPath(network, arcPath);
   const surroundings = {
@@ -71,7 +70,6 @@ export function describeRoute(
   const features = createFeatures(surroundings, stepPoints);
   const steps = createSteps(surroundings, stepPoints, features);
   const arrival = createArrival(steps[steps.length - 1], arcPath.target);
-  if (!omitsText) writeRouteText(steps, arrival);
 
   const walkingSec = path.lengthM / WALKING_SPEED_MPS[preferences.walkingPace];
   const delaySec = sum(features, getDelaySec);

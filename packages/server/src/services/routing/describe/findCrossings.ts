@@ -234,6 +234,7 @@ export function findCrossings(path: WalkedPath): Crossing[] {
   const crossings: Crossing[] = [];
   for (const visit of path.visits) {
     if (visit.crossesRoad) crossings.push(...findRoadCrossings(path, visit));
+    if (!path.graph.hasMinorTrafficByNode[visit.node]) continue;
     const serviceRoadCrossing = findServiceRoadCrossing(path, visit);
     if (serviceRoadCrossing) crossings.push(serviceRoadCrossing);
     const trackCrossing = findThroughCrossing(path, visit, isRailway);

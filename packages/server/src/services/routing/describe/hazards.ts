@@ -48,13 +48,13 @@ interface Section<Part> extends Span {
 function findSections<Part extends Span>(
   parts: Part[],
   { maxGapM, minLengthM }: SectionLimits,
-  isSameKind: (previous: Part, part: Part) => boolean = () => true
+  isSameKind?: (previous: Part, part: Part) => boolean
 ): Section<Part>[] {
   return groupConsecutive(
     parts,
     (previous, part) =>
       part.startOffsetM - previous.endOffsetM <= maxGapM &&
-      isSameKind(previous, part)
+      (!isSameKind || isSameKind(previous, part))
   )
     .map(group => ({
       parts: group,
@@ -110,7 +110,7 @@ function createStructureFeatures(
 /** Returns the segments in open squares, each with its edge as the walker meets it. */
 function listSquareParts({ graph, segments }: WalkedPath) {
   return segments
-    .filter(({ segment }) => graph.guideEdgeBySquareSegment.has(segment))
+    .filter(({ segment }) => graph.isInSquareBySegment[segment])
     .map(({ segment, edge, startOffsetM, endOffsetM }) => {
       const storedEdge = graph.guideEdgeBySquareSegment.get(segment) ?? null;
       const guideEdge =
@@ -151,7 +151,9 @@ function createSquareFeatures(path: WalkedPath): Feature[] {
 
 function crossesCycleway(graph: StreetGraph, visit: NodeVisit): boolean {
   const { node, incoming, outgoing } = visit;
-  if (countNodeArms(graph, node) <= 2) return false;
+  if (!graph.hasMinorTrafficByNode[node] || countNodeArms(graph, node) <= 2) {
+    return false;
+  }
   const backArm = getOppositeArm(incoming.arm);
   if (!incoming.roadSide || incoming.roadSide !== outgoing.roadSide) {
     return (
@@ -230,20 +232,20 @@ function createFlushCurbFeatures(
 
 /** Returns the nodes at which the path itself starts or ends. A connector can pass through their barriers. */
 function listEndNodes({ graph, edges, points }: WalkedPath) {
+  const lastArm = getOppositeArm(edges[edges.length - 1].arm);
   return [
-    { edge: edges[0], point: points[0], isStart: true },
-    {
-      edge: edges[edges.length - 1],
-      point: points[points.length - 1],
-      isStart: false,
-    },
-  ].flatMap(({ edge, point, isStart }) => {
-    const node = graph.nodeByArm[isStart ? edge.arm : getOppositeArm(edge.arm)];
-    const gapM = getPlaneDistanceM(point, getNodePoint(graph, node));
-    return gapM <= MAX_END_NODE_GAP_M
-      ? { attributes: graph.attributesByNode.get(node), offsetM: point.offsetM }
-      : [];
-  });
+    { node: graph.nodeByArm[edges[0].arm], point: points[0] },
+    { node: graph.nodeByArm[lastArm], point: points[points.length - 1] },
+  ]
+    .filter(
+      ({ node, point }) =>
+        getPlaneDistanceM(point, getNodePoint(graph, node)) <=
+        MAX_END_NODE_GAP_M
+    )
+    .map(({ node, point }) => ({
+      attributes: graph.attributesByNode.get(node),
+      offsetM: point.offsetM,
+    }));
 }
 
 function createBarrierFeatures(path: WalkedPath): Feature[] {

@@ -41,10 +41,10 @@ export interface LandmarkContext {
 /** On a centerline, the turn after a crossing is drawn at the middle of the road. */
 function isAtFarCurb(crossing: Crossing, offsetM: number): boolean {
   return (
-    crossing.way.kind === 'road' &&
-    !crossing.crossingSide &&
+    offsetM <= crossing.endOffsetM + FAR_CURB_RADIUS_M &&
     offsetM >= getSpanCenterM(crossing) - CENTER_TOLERANCE_M &&
-    offsetM <= crossing.endOffsetM + FAR_CURB_RADIUS_M
+    crossing.way.kind === 'road' &&
+    !crossing.crossingSide
   );
 }
 
@@ -123,6 +123,19 @@ function isStreetCorner(
   return before.name !== way.name && after?.name === way.name;
 }
 
+function listCornerNames(
+  intersections: Intersection[],
+  offsetM: number
+): string[] {
+  const names: string[] = [];
+  for (const corner of intersections) {
+    if (Math.abs(corner.offsetM - offsetM) > CORNER_RADIUS_M) continue;
+    names.push(...corner.crossStreetNames);
+    if (corner.walkedStreetName !== null) names.push(corner.walkedStreetName);
+  }
+  return names;
+}
+
 export function findLandmark(
   surroundings: LandmarkContext,
   stepPoint: StepPoint,
@@ -133,12 +146,12 @@ export function findLandmark(
   const landmark = findSurfaceLandmark(surroundings, stepPoint);
   if (landmark) return { landmark, cornerStreetName: null };
 
-  const cornerNames = surroundings.intersections
-    .filter(corner => Math.abs(corner.offsetM - offsetM) <= CORNER_RADIUS_M)
-    .flatMap(corner => [...corner.crossStreetNames, corner.walkedStreetName])
-    .filter(name => name !== null && name !== previousStepPoint.way.name);
+  const cornerNames = listCornerNames(
+    surroundings.intersections,
+    offsetM
+  ).filter(name => name !== previousStepPoint.way.name);
   if (cornerNames.length > 0) {
-    const name = cornerNames.includes(way.name) ? way.name : cornerNames[0];
+    const name = cornerNames.find(name => name === way.name) ?? cornerNames[0];
     return { landmark: 'corner', cornerStreetName: name };
   }
   return isStreetCorner(surroundings.stretches, stepPoint)
@@ -165,7 +178,7 @@ function isParkPath(
         isInSpan(part) &&
         (isStreet(part.edge.way) ||
           part.edge.way.kind === 'square' ||
-          path.graph.guideEdgeBySquareSegment.has(part.segment))
+          path.graph.isInSquareBySegment[part.segment])
     )
   );
 }

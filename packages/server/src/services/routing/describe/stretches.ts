@@ -90,7 +90,9 @@ export function findDominantStretch(
   span: Span
 ): Stretch | undefined {
   const overlapping = stretches.filter(
-    stretch => getOverlapM(stretch, span) > 0
+    stretch =>
+      Math.min(stretch.endOffsetM, span.endOffsetM) >
+      Math.max(stretch.startOffsetM, span.startOffsetM)
   );
   if (overlapping.length < 2) return overlapping[0];
   return greatest(overlapping, stretch =>

@@ -39,20 +39,22 @@ export function findNearbyPositions(
   center: PlanePoint,
   radiusM: number
 ): SegmentPosition[] {
-  return findSegmentsInBox(
+  const segments = findSegmentsInBox(
     graph,
     { eastM: center.eastM - radiusM, northM: center.northM - radiusM },
     { eastM: center.eastM + radiusM, northM: center.northM + radiusM }
-  )
-    .map(segment => {
-      const point = getNearestPoint(
-        getPoint(graph, segment),
-        getPoint(graph, segment + 1),
-        center
-      );
-      return { segment, point, distanceM: getPlaneDistanceM(center, point) };
-    })
-    .filter(({ distanceM }) => distanceM <= radiusM);
+  );
+  const positions: SegmentPosition[] = [];
+  for (const segment of segments) {
+    const point = getNearestPoint(
+      getPoint(graph, segment),
+      getPoint(graph, segment + 1),
+      center
+    );
+    const distanceM = getPlaneDistanceM(center, point);
+    if (distanceM <= radiusM) positions.push({ segment, point, distanceM });
+  }
+  return positions;
 }
 
 /** Returns the segments that intersect the line from `start` to `end`, nearest first. */

@@ -41,16 +41,18 @@ interface TargetQuery {
   outline: Outline;
 }
 
+function createTarget(
+  { arc, segment, fraction, point, costM }: Terminal,
+  { goal = null, entrance = null, site }: Partial<RouteTarget>
+): RouteTarget {
+  return { arc, segment, fraction, point, costM, goal, entrance, site };
+}
+
 function createSiteTargets(
   terminals: Terminal[],
   site: ArrivalSite
 ): RouteTarget[] {
-  return terminals.map(terminal => ({
-    ...terminal,
-    goal: null,
-    entrance: null,
-    site,
-  }));
+  return terminals.map(terminal => createTarget(terminal, { site }));
 }
 
 function snapEntrance(
@@ -63,8 +65,8 @@ function snapEntrance(
   const doorTerminals = terminals.filter(
     ({ point }) => getPlaneDistanceM(point, door) <= MAX_DOOR_DISTANCE_M
   );
-  return (doorTerminals.length > 0 ? doorTerminals : terminals).map(
-    terminal => ({ ...terminal, goal: entrance, entrance })
+  return (doorTerminals.length > 0 ? doorTerminals : terminals).map(terminal =>
+    createTarget(terminal, { goal: entrance, entrance })
   );
 }
 
@@ -79,15 +81,20 @@ function createPointTarget(
   { network: { graph }, destination, center, outline }: TargetQuery,
   terminal: Terminal
 ): RouteTarget {
-  const target = { ...terminal, goal: destination, entrance: null };
   const type = destination.site?.type;
-  if (type === 'approximate_address') return { ...target, site: { type } };
-  if (type !== 'building' && entersRoadway(graph, terminal, center)) {
-    return { ...target, goal: null, site: { type: 'roadside' } };
+  if (type === 'approximate_address') {
+    return createTarget(terminal, { goal: destination, site: { type } });
   }
-  if (type === 'outdoor') return { ...target, site: { type } };
+  if (type !== 'building' && entersRoadway(graph, terminal, center)) {
+    return createTarget(terminal, { site: { type: 'roadside' } });
+  }
+  if (type === 'outdoor') {
+    return createTarget(terminal, { goal: destination, site: { type } });
+  }
   const facade = findFacadePoint(outline, terminal.point, center);
-  return { ...target, goal: unprojectPoint(graph.projection, facade) };
+  return createTarget(terminal, {
+    goal: unprojectPoint(graph.projection, facade),
+  });
 }
 
 function findFrontageTargets(query: TargetQuery): RouteTarget[] {
