@@ -80,7 +80,7 @@ export function defineEndpoint<Params, Query, Body, Result = void>(
     isPublic: false,
     async handleRequest(request, authenticate) {
       const session = await authenticate(request);
-      return handleInput({ ...parseInput(schemas, request), session });
+      return handleInput({ session, ...parseInput(schemas, request) });
     },
   };
 }

@@ -28,7 +28,10 @@ async function resolveDestination(
   if (place) return place;
   const point = destination ?? parseLocationId(destPlaceId ?? '');
   if (!point) {
-    throw new ApiError('not_found', 'No place has the requested destPlaceId');
+    throw new ApiError(
+      'not_found',
+      `destPlaceId "${destPlaceId}" is unknown, and destination is absent`
+    );
   }
   return {
     ...point,

@@ -120,6 +120,23 @@ describe('closures', () => {
     }
   );
 
+  it.each<[OsmTags, string]>([
+    [NIGHT_GATE, '145,0 300,0'],
+    [NIGHT_GATE, '300,0 145,0'],
+    [{ barrier: 'gate', locked: 'yes' }, '145,0 300,0'],
+  ])(
+    'detours around the gate %o at 5 m from an end of %s',
+    async (nodeTags, endpoints) => {
+      const routes = await findMapRoutes(
+        createShortcutMap({}, nodeTags),
+        endpoints,
+        { departAtMs: Date.parse(NIGHT) }
+      );
+
+      expect(routes).toMatchObject([{ distanceM: 525 }]);
+    }
+  );
+
   it('throws route_closed when the only gate is closed', async () => {
     const map = createMap({ '0,0 150,0 300,0': FOOTWAY, '150,0': NIGHT_GATE });
 

@@ -123,7 +123,9 @@ export async function findMapRoutes(
 ): Promise<WalkingRoute[]> {
   const network = createWalkingNetwork(await buildStreetGraph(map));
   const [origin, destination] = parseOffsets(endpoints).map(getMapCoordinates);
-  return assignLabels(findRoutes(network, createQuery(origin, destination, overrides)));
+  return assignLabels(
+    findRoutes(network, createQuery(origin, destination, overrides))
+  );
 }
 
 export function listInstructions(route: WalkingRoute): string[] {

@@ -25,7 +25,7 @@ import { isStreet } from '../graph/wayKinds';
 import { createJunction, getSector, getSectorAtBearing } from './sectors';
 
 /** A connector may touch a road within this distance of either end. */
-const CONNECTOR_END_TOLERANCE_M = 0.3;
+export const CONNECTOR_END_TOLERANCE_M = 0.3;
 /** Tram tracks within this distance of a street's centerline run in that street. */
 const MAX_STREET_TRACK_DISTANCE_M = 5;
 /** A point farther from a bridge than its half-width plus a location error is not on its deck. */
@@ -110,6 +110,29 @@ function isOnOtherCorner(
       getSectorAtBearing(junction, bearingDeg)
     );
   });
+}
+
+/**
+ * Returns the distance from `point` to a barrier or a gate with a schedule at an end of the edge of
+ * `position`, or Infinity. A `position` at the barrier is on neither side of it, so it does not count.
+ */
+export function getBarrierDistanceM(
+  graph: StreetGraph,
+  point: PlanePoint,
+  position: SegmentPosition
+): number {
+  const startArm = getStartArm(graph.edgeByPoint[position.segment]);
+  let distanceM = Infinity;
+  for (const arm of [startArm, getOppositeArm(startArm)]) {
+    const node = graph.nodeByArm[arm];
+    const attributes = graph.attributesByNode.get(node);
+    if (!attributes?.barrier && !attributes?.schedule) continue;
+    const nodePoint = getNodePoint(graph, node);
+    const gapM = getPlaneDistanceM(nodePoint, position.point);
+    if (gapM <= CONNECTOR_END_TOLERANCE_M) continue;
+    distanceM = Math.min(distanceM, getPlaneDistanceM(point, nodePoint));
+  }
+  return distanceM;
 }
 
 export function isConnectorBlocked(

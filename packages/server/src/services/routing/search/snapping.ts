@@ -24,6 +24,8 @@ import { isPartOfCrossing } from '../graph/wayKinds';
 import type { WalkingNetwork } from '../walkingNetwork';
 import { findArc } from './arcs';
 import {
+  CONNECTOR_END_TOLERANCE_M,
+  getBarrierDistanceM,
   getRoadSide,
   getSideOfSegment,
   isConnectorBlocked,
@@ -106,7 +108,7 @@ function selectCandidates(
   candidates: Candidate[]
 ): Candidate[] {
   const candidateByEdge = new Map<number, Candidate>();
-  const stairsDistanceM =
+  let obstacleDistanceM =
     min(candidates, ({ segment, distanceM }) =>
       getSegmentWay(graph, segment).stairs ? distanceM : undefined
     ) ?? Infinity;
@@ -116,13 +118,17 @@ function selectCandidates(
     if (candidate.scoreM > maxScoreM) break;
     const edge = graph.edgeByPoint[candidate.segment];
     if (candidateByEdge.has(edge)) continue;
-    // The search would prefer a connector past the stairs, which would leave them unannounced.
-    if (candidateByEdge.size > 0 && candidate.distanceM > stairsDistanceM) {
+    // The search would prefer a connector past stairs or a closed gate, because it has no cost for them.
+    if (candidateByEdge.size > 0 && candidate.distanceM > obstacleDistanceM) {
       continue;
     }
     if (isConnectorBlocked(graph, point, candidate)) continue;
     candidateByEdge.set(edge, candidate);
     if (candidateByEdge.size === MAX_CANDIDATE_COUNT) break;
+    obstacleDistanceM = Math.min(
+      obstacleDistanceM,
+      getBarrierDistanceM(graph, point, candidate) - CONNECTOR_END_TOLERANCE_M
+    );
     maxScoreM = Math.min(maxScoreM, candidate.scoreM + SCORE_TOLERANCE_M);
   }
   return [...candidateByEdge.values()];
