@@ -7,8 +7,10 @@ import {
   selectExplore,
   selectIsExploreEnabled,
 } from '../../src/store/features/explore/slice';
-import { setExploreEnabled } from '../../src/store/features/explore/thunks';
-import { loadNearbyPlaces } from '../../src/store/workflows/explore/thunks';
+import {
+  loadNearbyPlaces,
+  setExploreEnabled,
+} from '../../src/store/features/explore/thunks';
 import { selectGuidance } from '../../src/store/features/guidance/slice';
 import { selectCurrentLeg } from '../../src/store/features/journey/slice';
 import { endSession } from '../../src/store/workflows/account/thunks';

@@ -3,16 +3,21 @@ import {
   toCoordinates,
   type CategoryGroup,
   type Coordinates,
+  type Place,
   type StreetMap,
 } from '@shoreline/shared';
 import {
   AREA_RADIUS_M,
   isCoveredByArea,
+  listNearbyPlaces,
+  mergeSavedPlaces,
   needsNewArea,
+  type NearbyPlace,
   type PlaceArea,
 } from '../../../domain/explore/nearbyPlaces';
 import { fetchNearbyPlaces } from '../../../services/places';
 import type { RequestErrorCode } from '../../../services/RequestError';
+import { loadAtCurrentFix } from '../../core/device/thunks';
 import { waitForState } from '../../core/observeState';
 import { loadRemoteResult, type RequestOutcome } from '../../core/remoteResult';
 import { accountSettingsChanged } from '../../core/settings/slice';
@@ -66,7 +71,7 @@ export function refreshPlaceArea(origin: Coordinates): AppThunk {
 }
 
 /** Waits until the stored area covers `origin`. `area` is null when it does not, and cannot be loaded. */
-export function loadPlaceArea(
+function loadPlaceArea(
   origin: Coordinates
 ): AppThunk<Promise<{ area: PlaceArea | null; errorCode: RequestErrorCode }>> {
   return async dispatch => {
@@ -83,6 +88,16 @@ export function loadPlaceArea(
       errorCode: errorCode ?? 'internal_error',
     };
   };
+}
+
+/** Resolves to the places of every category around the user, `savedPlaces` included, nearest first. Offline, it uses the stored area. */
+export function loadNearbyPlaces(savedPlaces: Place[] = []) {
+  return loadAtCurrentFix<NearbyPlace[]>(fix => async dispatch => {
+    const { area, errorCode } = await dispatch(loadPlaceArea(fix));
+    if (!area) return { data: null, errorCode };
+    const places = mergeSavedPlaces(area.data.places, savedPlaces);
+    return { data: listNearbyPlaces(places, fix), errorCode: null };
+  });
 }
 
 /** Resolves to the streets around `origin`. Offline, it uses the stored area. */

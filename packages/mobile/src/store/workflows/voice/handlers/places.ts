@@ -3,7 +3,9 @@ import { isOpenResult } from '../../../../domain/places/openingStatus';
 import { PLACE_SLOTS, TIME_SLOTS } from '../../../../domain/voice/slots';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { fetchNearbyPlaces } from '../../../../services/places';
-import { loadNearbyPlaces } from '../../explore/thunks';
+import { toDestination } from '../../../../domain/savedPlaces/destinations';
+import { loadNearbyPlaces } from '../../../features/explore/thunks';
+import { selectSavedPlaces } from '../../../features/savedPlaces/slice';
 import {
   requireData,
   requireFix,
@@ -37,7 +39,10 @@ async function describeSurroundings(
   const origin = center ?? (await requireFix(turn));
   const adjacentPlaces = center
     ? []
-    : await requireData(turn, loadNearbyPlaces());
+    : await requireData(
+        turn,
+        loadNearbyPlaces(selectSavedPlaces(turn.getState()).map(toDestination))
+      );
   if (adjacentPlaces.length > 0)
     return prependText(
       turn.t('voice.places.nearbyCount', { count: adjacentPlaces.length }),
