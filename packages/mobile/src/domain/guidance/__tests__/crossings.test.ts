@@ -259,6 +259,19 @@ it('describes a turn and its crossing as one, and a section that starts between 
   `);
 });
 
+it('warns of a crossing although inaccurate fixes have not confirmed the one before it', () => {
+  const route = createStraightRoute([
+    { type: 'crossing', atM: 150, lengthM: 4 },
+    { type: 'crossing', atM: 180, streetNames: ['Quay Road'] },
+  ]);
+  const replay = new Replay(route);
+  replay.accuracyM = 25;
+
+  replay.walkTo([0, 165]);
+
+  expect(replay.getTranscript().join(' ')).toContain('cross Quay Road');
+});
+
 describe('a hazard at the start', () => {
   it('precedes the side of the street, although the first fix is past it', () => {
     const route = createStraightRoute([

@@ -4,11 +4,10 @@ import type { Prompt, PromptState, RoutePosition, Update } from '../types';
 import {
   findCurrentWaypointIndex,
   getCurbClearanceM,
-  hasLeftCurb,
-  isAcross,
   toMinPosition,
 } from '../upcoming';
 import {
+  getFeatureEndOffsetM,
   getWaypoints,
   isDestination,
   isHazard,
@@ -143,10 +142,15 @@ function speakDueDescription(
   const distanceM =
     waypoint.offsetM -
     (waypoint.feature ? state.maxProgressM : state.progressM);
+  const { previousCrossing } = waypoint;
+  const farCurbOffsetM = previousCrossing
+    ? getFeatureEndOffsetM(previousCrossing)
+    : -Infinity;
+  // A late warning is worse than speech at a curb, so a description does not wait until that crossing is confirmed.
   const isUrgent = distanceM <= REMINDER_DISTANCE_M;
   const isDue = isUrgent
-    ? hasLeftCurb(state, waypoint)
-    : isAcross(state, waypoint) &&
+    ? state.progressM >= farCurbOffsetM
+    : state.minProgressM >= farCurbOffsetM &&
       !wouldWaitInQueue(update) &&
       distanceM <= getPreviewDistanceM(update, waypoint);
   if (!isDue) return;
