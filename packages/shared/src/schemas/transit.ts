@@ -227,6 +227,8 @@ export const stopCallSchema = coordinatesSchema.extend({
   pickupType: stopServiceTypeSchema.optional(),
   dropOffType: stopServiceTypeSchema.optional(),
   booking: bookingSchema.optional(),
+  /** True when the vehicle makes a stop before this call that the importer could not read. */
+  followsOmittedCall: z.boolean().optional(),
   /** Present on the call `fromStopSequence` when its stop is on the street. */
   facts: stopFactsSchema.optional(),
 });

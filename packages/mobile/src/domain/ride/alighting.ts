@@ -50,7 +50,7 @@ export const MAX_DWELL_MS = 60_000;
 /** The time at walking speed after which a position counts as that of a pedestrian. */
 export const MIN_ON_FOOT_MS = 10_000;
 /** Traffic rarely stays at walking speed for this distance. */
-const MIN_WALKED_M = 100;
+const MIN_WALKED_M = 80;
 
 export function finishAtCall(
   ride: RideBase,
@@ -156,15 +156,14 @@ function checkSlowMotion(
 ): OnboardRide | ArrivedRide {
   const isLeftBehind = hasVehicleLeftUser(ride);
   const isOffVehicle = isLeftBehind && ride.tripMatch === 'confirmed';
-  const hasWalked = getModeDistanceM(motion) >= MIN_WALKED_M;
   const hasAlighted =
     hasOutlastedDwell(ride, motion, nowMs) ||
     (isNearDestination(ride, motion, motion.modeStart) &&
       (isLeftBehind ||
-        hasWalked ||
         isOffLine(ride, motion) ||
         (hasSurfaced(motion) && ride.trip.mode !== 'bus')));
   if (hasAlighted) return finishAtFix(ride, motion, isOffVehicle, nowMs);
+  const hasWalked = getModeDistanceM(motion) - motion.errorM >= MIN_WALKED_M;
   const hasLeftLine = isOffLine(ride, motion) && !ride.warning;
   return (hasWalked || isOffVehicle || hasLeftLine) && !ride.question
     ? { ...ride, question: { type: 'alighting' } }
@@ -238,7 +237,7 @@ export function advanceArrived(ride: ArrivedRide, time: EventTime): RideState {
   if (
     !observation ||
     observation.offsetM - observation.errorM <=
-      Math.max(exit.offsetM, getExitCall(ride)?.offsetM ?? 0) +
+      (getExitCall(ride) ?? exit).offsetM +
         getStopRadiusM(trip)
   )
     return ride;

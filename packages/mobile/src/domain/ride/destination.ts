@@ -98,9 +98,11 @@ function applyPassedStop(
 ): OnboardRide {
   const { trip, position, destinationIndex } = ride;
   const { endM } = getStopZone(trip, destinationIndex);
+  const isCertain = position.minOffsetM > endM;
+  // Travel soon makes it certain. For a stationary user, the likely offset is all the evidence.
   const isPast =
     (position.source === 'gps' || position.source === 'user') &&
-    position.minOffsetM > endM;
+    (motion && hasSurfaced(motion) ? position.offsetM > endM : isCertain);
   const mayHaveAlighted =
     motion?.mode === 'slow' &&
     isNearDestination(ride, motion, motion.modeStart);
@@ -113,7 +115,7 @@ function applyPassedStop(
       ? position.maxOffsetM
       : Math.max(endM, position.minOffsetM - getStopRadiusM(trip))
   );
-  if (ride.diversion?.alternative && !isLineKnown(ride))
+  if (!isCertain || (ride.diversion?.alternative && !isLineKnown(ride)))
     return divertRide(ride, 'mayHavePassed', alternative);
   if (isMoving || position.source === 'user')
     return divertRide(ride, 'passed', alternative);

@@ -29,7 +29,7 @@ export interface RideQuestion {
   choices: RideChoice[];
 }
 
-/** Returns the stops at which the user can be, nearest to the estimated position first. A stop that a loop repeats is listed once. */
+/** Returns the stops at which the user can be, nearest to the estimated position first. Of stops that sound the same, only the nearest is listed. */
 export function listPossibleStops(ride: RideState): RideCall[] {
   const offsetM = getRideOffsetM(ride);
   const calls = ride.trip.calls
@@ -38,19 +38,19 @@ export function listPossibleStops(ride: RideState): RideCall[] {
       (first, second) =>
         Math.abs(first.offsetM - offsetM) - Math.abs(second.offsetM - offsetM)
     );
-  return calls.filter(
-    call => call === calls.find(({ name }) => name === call.name)
-  );
+  const names = calls.map(call => getSpokenStopName(call).toLowerCase());
+  return calls.filter((_call, index) => names.indexOf(names[index]) === index);
 }
 
 function formatAlternatives(
   choices: RideChoice[],
   { t }: FormatContext
 ): string {
-  return choices
+  const labels = choices
     .slice(0, MAX_SPOKEN_CHOICE_COUNT)
-    .map(choice => choice.spokenLabel)
-    .join(t('ride.question.separator'));
+    .map(choice => choice.spokenLabel);
+  if (choices.length > labels.length) labels.push(t('ride.question.another'));
+  return labels.join(t('ride.question.separator'));
 }
 
 export function getRideQuestion(

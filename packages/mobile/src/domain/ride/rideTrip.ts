@@ -18,6 +18,7 @@ export function toRideTrip(trip: Trip): RideTrip {
     shape,
     calls: createTimeline(calls),
     vehicle: null,
+    hasStopStatus: false,
     predictedAtMs: null,
   };
 }
@@ -48,6 +49,7 @@ export function mergeTrip(
     alerts,
     isCancelled,
     calls: createTimeline(trip.calls.map(call => mergeCall(call, calls))),
+    hasStopStatus: trip.hasStopStatus || vehicle?.isAtStop === true,
     predictedAtMs: calls.some(call => call.realtime)
       ? time.nowMs
       : trip.predictedAtMs,

@@ -39,8 +39,9 @@ export function getReachedCall(ride: RideState): RideCall {
   return ride.trip.calls[findReachedCallIndex(ride.trip, getRideOffsetM(ride))];
 }
 
-function getStageAtOffset(ride: RideBase, offsetM: number): number {
-  const { trip } = ride;
+/** An old position starts the approach as soon as the vehicle can have reached the destination. */
+function getStageAtOffset(ride: OnboardRide, offsetM: number): number {
+  const { trip, position } = ride;
   const reachedCall = trip.calls[findReachedCallIndex(trip, offsetM)];
   const stopCount = listCountedCalls(ride).filter(
     call => call.offsetM > reachedCall.offsetM
@@ -49,7 +50,8 @@ function getStageAtOffset(ride: RideBase, offsetM: number): number {
   const isApproaching =
     stopCount === 1 &&
     offsetM >= getStopZone(trip, getPreviousCallIndex(ride, 1)).endM &&
-    getDestinationCall(ride).offsetM - offsetM <= APPROACH_DISTANCE_M;
+    (ride.stage <= APPROACH_STAGE ||
+    Math.max(offsetM + APPROACH_DISTANCE_M, position.reachableOffsetM) >= getDestinationCall(ride).offsetM);
   return isApproaching ? APPROACH_STAGE : stopCount;
 }
 
@@ -109,6 +111,8 @@ export function isStageCertain(ride: OnboardRide): boolean {
       maxOffsetM <= destination.endM &&
       maxOffsetM - minOffsetM <= MAX_ARRIVAL_BOUNDS_M
     );
+  if (listRemainingCalls(ride).some(call => call.followsOmittedCall))
+    return false;
   if (stage === APPROACH_STAGE)
     return (
       minOffsetM >= previous.innerEndM && maxOffsetM <= destination.innerEndM

@@ -8,6 +8,7 @@ import {
 } from '@shoreline/shared';
 import { joinSentences } from '../speech/speechText';
 import { formatLineName, formatServiceName } from '../transit/formatDepartures';
+import { listOmittedStopNotices } from '../transit/formatRideNotices';
 import { isCounting } from './destination';
 import { findNearestCallIndex, getStopZone } from './position/stopZones';
 import { formatSpokenQuestion } from './questions';
@@ -37,17 +38,27 @@ import type {
 import { hasVehicleDeparted } from './waiting';
 import { formatOffer, formatWaitingStatement } from './waitingStatements';
 
+/** Another line can rejoin the tracked one without having passed the stop. */
+function getWarningType(ride: RideState, { type }: RideWarning) {
+  const isLineInQuestion = isOnBoard(ride) && ride.question?.type === 'vehicle';
+  return isLineInQuestion && (type === 'passed' || type === 'passedUnobserved')
+    ? 'mayHavePassed'
+    : type;
+}
+
 export function formatWarning(
-  { trip }: RideState,
-  { type, stop, alternative }: RideWarning,
+  ride: RideState,
+  warning: RideWarning,
   format: FormatContext,
   getName: (call: StopCall) => string
 ) {
   const { t } = format;
+  const { stop, alternative } = warning;
+  const type = getWarningType(ride, warning);
   const needsAlternative =
     type !== 'cancelled' && type !== 'offLine' && type !== 'vehicleLeft';
   const values = {
-    lineName: formatLineName(trip, format),
+    lineName: formatLineName(ride.trip, format),
     stopName: getName(stop),
     alternativeName: alternative ? getName(alternative) : '',
   };
@@ -139,6 +150,7 @@ export function formatProgress(
   return joinSentences([
     isCertain ? statement : estimate,
     !isCertain && ride.stage <= 1 && t('ride.speech.checkStopName'),
+    ...(ride.stage === 1 ? listOmittedStopNotices(listRemainingCalls(ride), format) : []),
     exitName && t('ride.exit', { name: expandAbbreviations(exitName) }),
     isArrival &&
       ride.position.source !== 'gps' &&

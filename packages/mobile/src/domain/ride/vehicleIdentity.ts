@@ -1,6 +1,6 @@
 // Decides which of the trips that left the boarding stop the user is on, or asks.
 
-import { getTripShape } from '@shoreline/shared';
+import { getSpokenHeadsign, getTripShape } from '@shoreline/shared';
 import type { EventTime } from '../transition';
 import { getObservedDelayMs, LINE_TOLERANCE_M } from './position/observations';
 import { getShapePoint, matchToShape } from './position/shapeMatching';
@@ -26,6 +26,7 @@ interface Fit {
   trip: RideTrip;
   /** How long after the trip's vehicle the user passed the same point. */
   lagMs: number;
+  departureMs: number;
   isLive: boolean;
   isClose: boolean;
   /** True when the trip has the ride's stops up to its destination. */
@@ -37,10 +38,13 @@ function getLagMs(
   observation: Observation,
   time: EventTime
 ): number {
-  const vehicleDelayMs = trip.vehicle
-    ? getObservedDelayMs(trip, trip.vehicle, time)
-    : 0;
-  return getObservedDelayMs(trip, observation, time) - vehicleDelayMs;
+  const { vehicle } = trip;
+  const delayMs = getObservedDelayMs(trip, observation, time);
+  if (!vehicle) return delayMs;
+  // A vehicle waits at its first stop, so the age of its position is no lag.
+  const isWaiting =
+    Math.max(vehicle.offsetM, observation.offsetM) <= trip.calls[0].offsetM + observation.errorM;
+  return isWaiting ? 0 : delayMs - getObservedDelayMs(trip, vehicle, time);
 }
 
 /** Returns the ride's observation as an offset along `trip`, or null when it is off that line. */
@@ -77,6 +81,7 @@ function fitCandidate(
     candidate,
     trip,
     lagMs,
+    departureMs: calls[0].departureMs,
     isLive: trip.vehicle !== null || trip.predictedAtMs !== null,
     isClose: Math.abs(lagMs) <= MAX_CLOSE_LAG_MS,
     hasSameStops: ride.trip.calls
@@ -97,16 +102,20 @@ function listPlausibleFits({ observation }: OnboardRide, fits: Fit[]): Fit[] {
   );
 }
 
-/** Keeps the first fit of each line and headsign. */
-function listServices(fits: Fit[]): Fit[] {
-  return fits.filter(
-    (fit, index) =>
-      index ===
-      fits.findIndex(
-        ({ trip }) =>
-          trip.line === fit.trip.line && trip.headsign === fit.trip.headsign
-      )
+/** At a first stop, every trip that has yet to leave has no lag. */
+function compareFits(first: Fit, second: Fit): number {
+  return (
+    Math.abs(first.lagMs) - Math.abs(second.lagMs) ||
+    first.departureMs - second.departureMs
   );
+}
+
+/** Keeps the first fit of each spoken name, so that no two choices sound the same. */
+function listServices(fits: Fit[]): Fit[] {
+  const names = fits.map(({ trip }) =>
+    `${trip.fullLineName ?? trip.line} ${getSpokenHeadsign(trip)}`.toLowerCase()
+  );
+  return fits.filter((_fit, index) => names.indexOf(names[index]) === index);
 }
 
 /** Continues the ride on the trip of `fit`, to its call nearest to the planned stop. */
@@ -186,19 +195,24 @@ export function identifyVehicle(
   };
   const fits = candidates
     .map(candidate => fitCandidate(ride, candidate, time))
-    .sort((first, second) => Math.abs(first.lagMs) - Math.abs(second.lagMs));
+    .sort(compareFits);
   const sameFits = listPlausibleFits(ride, fits).filter(
     fit => fit.hasSameStops
   );
+  const { lookupReason } = pendingRide;
+  const isMatch = ({ isClose, trip }: Fit) =>
+    isClose &&
+    (lookupReason === 'other'
+      ? trip.tripId !== ride.trip.tripId
+      : trip.line === ride.trip.line);
   const bestFit =
-    sameFits.find(fit => fit.isClose && fit.trip.line === ride.trip.line) ??
-    fitCandidate(ride, toOwnCandidate(ride), time);
+    sameFits.find(isMatch) ?? fitCandidate(ride, toOwnCandidate(ride), time);
 
   const competingFits = listCompetingFits(pendingRide, fits, bestFit);
   const isUnexplained =
-    pendingRide.lookupReason === 'detected' &&
+    (lookupReason === 'detected' || lookupReason === 'other') &&
     sameFits.length === 0 &&
-    !bestFit.isClose;
+    !isMatch(bestFit);
   const needsQuestion =
     listServices([bestFit, ...competingFits]).length > 1 || isUnexplained;
   const choices = listServices([
@@ -211,7 +225,7 @@ export function identifyVehicle(
     sameFits.length === 1 && competingFits.length === 0 && bestFit.trip.vehicle;
   const closeMatch = isUnique ? 'confirmed' : 'likely';
   return {
-    ...adoptTrip(ride, bestFit, bestFit.isClose ? closeMatch : 'none'),
+    ...adoptTrip(ride, bestFit, isMatch(bestFit) ? closeMatch : 'none'),
     question: needsQuestion
       ? { type: 'vehicle', candidates: choices.map(fit => fit.candidate) }
       : null,

@@ -8,6 +8,7 @@ import {
   MAX_WALKING_SPEED_MPS,
 } from './position/motion';
 import {
+  hasSurfaced,
   hasVehicleLeftCall,
   isAheadOf,
   isObservationCurrent,
@@ -58,30 +59,38 @@ function updateReadiness(
   return ride.observation ? ride : { ...ride, readyAtMs };
 }
 
-/** Boards when the user travels along the line past the stop, or far from the stop in any direction. */
+/**
+ * Boards when the user travels along the line past the stop, or far from the stop in any direction.
+ * After a ride without GPS, the evidence is a position at or beyond the destination.
+ */
 function detectBoarding(
   ride: WaitingRide,
   motion: Motion,
   time: EventTime
 ): OnboardRide | null {
-  if (!isRiding(motion)) return null;
   const { trip, boardingIndex, observation: stopObservation } = ride;
+  const isMoving = isRiding(motion);
+  const hasMovedAway = stopObservation && isAwayFromStop(ride, time.nowMs);
+  if (!isMoving && !(hasMovedAway && hasSurfaced(motion))) return null;
   const observation = observeFix(
     trip,
     motion,
     stopObservation ?? observeCall(getBoardingCall(ride), 'schedule', 0)
   );
+  const minOffsetM = isMoving
+    ? getStopZone(trip, boardingIndex).endM
+    : getStopZone(trip, ride.destinationIndex).startM;
   const hasLeftStop = observation
-    ? observation.offsetM > getStopZone(trip, boardingIndex).endM
-    : stopObservation && isAwayFromStop(ride, time.nowMs);
+    ? observation.offsetM > minOffsetM
+    : isMoving && hasMovedAway;
   if (!hasLeftStop) return null;
   return enterOnboard(
     ride,
     {
-      introduction: 'boardingDetected',
+      introduction: isMoving ? 'boardingDetected' : null,
       observation: observation ?? stopObservation,
       tripMatch: 'none',
-      lookupReason: 'detected',
+      lookupReason: isMoving ? 'detected' : null,
     },
     time
   );

@@ -18,6 +18,7 @@ import {
 import {
   formatUnguidedAccess,
   listContinuationNotices,
+  listOmittedStopNotices,
 } from '../transit/formatRideNotices';
 import {
   formatDropOffNotice,
@@ -176,6 +177,7 @@ export function formatWaitingStatement(
       count: listCountedCalls(ride).length,
       name: getSpokenStopName(destination),
     }),
+    ...listOmittedStopNotices(listCountedCalls(ride), format),
     ...listContinuationNotices(trip, listCountedCalls(ride), format),
     formatDropOffNotice(destination, format),
     // Inside a station, GPS cannot detect the boarding.

@@ -34,6 +34,7 @@ import {
   formatUnguidedAccess,
   formatUnguidedEnd,
   listContinuationNotices,
+  listOmittedStopNotices,
 } from '../transit/formatRideNotices';
 import { formatSpokenStopFacts } from '../transit/formatStopFacts';
 import {
@@ -145,6 +146,7 @@ function createBoardingRow(leg: RideLeg, context: FormatContext): PreviewRow {
       }),
       formatPickupNotice(call, context),
       call.facts && formatSpokenStopFacts(call.facts, context),
+      ...listOmittedStopNotices(listRiddenCalls(leg).slice(1), context),
       ...listContinuationNotices(trip, listRiddenCalls(leg), context),
     ]),
     features: [],

@@ -39,6 +39,16 @@ export function formatUnguidedEnd(
   );
 }
 
+/** `countedCalls` are the calls after the boarding call, up to the destination. */
+export function listOmittedStopNotices(
+  countedCalls: StopCall[],
+  { t }: FormatContext
+): string[] {
+  return countedCalls
+    .filter(call => call.followsOmittedCall)
+    .map(call => t('transit.omittedStop', { name: getSpokenStopName(call) }));
+}
+
 /** `riddenCalls` are the calls from boarding to alighting. */
 export function listContinuationNotices(
   { continuations = [] }: Pick<Trip, 'continuations'>,

@@ -74,6 +74,7 @@ export const ride = {
   },
   question: {
     separator: ', or ',
+    another: 'another',
     vehicle: {
       title: 'Which one are you on?',
       spoken: 'Are you on {{alternatives}}?',
@@ -86,7 +87,7 @@ export const ride = {
     },
     exitStop: {
       title: 'Which stop are you at?',
-      spoken: 'Which stop are you at: {{alternatives}}, or another?',
+      spoken: 'Which stop are you at: {{alternatives}}?',
       instruction: 'Choose your stop, or go outside so that GPS can find you.',
     },
   },

@@ -93,6 +93,8 @@ export interface CallRecord {
   dropOffType?: StopServiceType;
   /** The call's rule in booking_rules.txt. */
   booking?: Booking;
+  /** True when a call at an invalid stop precedes this one in the feed. */
+  followsOmittedCall?: boolean;
 }
 
 /** The time of each call, relative to the trip's first departure. */

@@ -90,6 +90,28 @@ describe('the count', () => {
     );
   });
 
+  it('estimates the approach once the feed’s status has left the previous stop', () => {
+    const replay = new RideReplay({
+      ...UNDERGROUND,
+      run: createStraightRun({ spacingM: 400 }),
+      hasVehiclePosition: timeSec => timeSec <= 421,
+    });
+
+    expect(replay.advanceTo(500).getSpeechTimeSec(/^Estimate: Approaching/)).toBe(421);
+  });
+
+  it('is an estimate while a call that the import omitted is ahead', () => {
+    const replay = new RideReplay({
+      editTrip: trip => editCall(trip, 'Dock', { followsOmittedCall: true }),
+    }).advanceTo(520);
+
+    expect(replay.listSpeech()[0]).toContain('missing at least one stop before Dock');
+    expect(replay.listSpeech(/^(?!Estimate)/, 221)).toEqual([
+      'Ride started.',
+      'This is your stop: Dock.',
+    ]);
+  });
+
   it('corrects an estimate that is ahead of the first fix after a tunnel', () => {
     const replay = new RideReplay({
       run: extendDwell(createStraightRun(), 2, 150),

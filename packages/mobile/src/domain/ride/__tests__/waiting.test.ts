@@ -192,6 +192,36 @@ describe('boarding', () => {
     ).toHaveLength(1);
   });
 
+  it('stops using the tracked vehicle after "I’m on another one"', () => {
+    const replay = new RideReplay({ hasVehiclePosition: () => true });
+
+    replay.advanceTo(210).sendEvent({ type: 'otherVehicleReported' });
+
+    expect(replay.state).toMatchObject({ tripMatch: 'none' });
+  });
+
+  it('identifies a late trip whose feed has dropped the boarding call', () => {
+    const [, scheduledCall] = createTrip(createStraightRun()).calls;
+    const lateTrip = editCall(createLateTrip(900), 'Depot', { realtime: false });
+    const replay = new RideReplay({
+      run: createStraightRun({ delaySec: 900 }),
+      editTrip: (_trip, timeSec) =>
+        timeSec > 1120 ? editCall(lateTrip, 'Alder', scheduledCall) : lateTrip,
+    });
+
+    expect(replay.advanceTo(1160).state).toMatchObject({ tripMatch: 'likely', question: null });
+  });
+
+  it('is inferred when GPS returns past the destination after an overdue departure', () => {
+    const replay = new RideReplay({
+      run: createStraightRun({ delaySec: 200 }),
+      exitIndex: 5,
+      hasGps: timeSec => timeSec < 400 || timeSec > 805,
+    });
+
+    expect(replay.advanceTo(820).listSpeech(/^You have passed Dock/)).toHaveLength(1);
+  });
+
   it('is undone by "I’m not on board"', () => {
     const replay = new RideReplay()
       .advanceTo(30)

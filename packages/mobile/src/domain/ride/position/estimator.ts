@@ -85,12 +85,14 @@ export function estimatePosition(
     ? getProjectionLimitM(trip, anchor)
     : calls[destinationIndex].offsetM;
   const bounding = selectBoundingObservation(evidence, anchor);
-  return {
-    offsetM: clampValue(
+  const offsetM = clampValue(
       getExpectedOffsetM(calls, time.wallTimeMs - delayMs),
       fromM,
       Math.max(fromM, limitM)
-    ),
+    );
+  return {
+    offsetM,
+    reachableOffsetM: anchor && findReachedCallIndex(trip, anchor.offsetM) === findReachedCallIndex(trip, offsetM) ? getOffsetBounds(anchor, trip.mode, time.nowMs).maxOffsetM - anchor.errorM : offsetM,
     errorM: anchor?.errorM ?? 0,
     ...(bounding
       ? getOffsetBounds(bounding, trip.mode, time.nowMs)

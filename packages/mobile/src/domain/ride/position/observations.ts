@@ -4,7 +4,7 @@ import type { TransitMode, VehiclePosition } from '@shoreline/shared';
 import type { EventTime } from '../../transition';
 import { MIN_ERROR_M } from './motion';
 import { matchToShape } from './shapeMatching';
-import { findCurrentCallIndex, getStopZone } from './stopZones';
+import { findCurrentCallIndex, findReachedCallIndex, getStopZone } from './stopZones';
 import {
   getDelayAtCallMs,
   getExpectedOffsetM,
@@ -69,10 +69,10 @@ export function isAheadOf(
 }
 
 export function hasVehicleLeftCall(trip: RideTrip, callIndex: number): boolean {
-  const { vehicle } = trip;
+  const { vehicle, hasStopStatus } = trip;
   return (
     vehicle !== null &&
-    vehicle.offsetM - vehicle.errorM > getStopZone(trip, callIndex).endM
+    vehicle.offsetM - (hasStopStatus ? 0 : vehicle.errorM) >= getStopZone(trip, callIndex).endM
   );
 }
 
@@ -128,10 +128,17 @@ export function observeVehicle(
           ...(call && getOffsetLimits(trip, callIndex)),
         });
   if (!match) return null;
+  // The status shows a departure before the position does.
+  const hasLeftCall =
+    trip.hasStopStatus &&
+    findReachedCallIndex(trip, match.offsetM) === callIndex - 1;
+  const offsetM = hasLeftCall
+    ? Math.max(match.offsetM, getStopZone(trip, callIndex - 1).endM)
+    : match.offsetM;
   const observation: Observation = {
     source: 'vehicle',
-    offsetM: match.offsetM,
-    errorM: Math.max(MIN_ERROR_M, match.errorM),
+    offsetM,
+    errorM: Math.max(MIN_ERROR_M, match.errorM) + offsetM - match.offsetM,
     speedMps: vehicle.isAtStop ? 0 : null,
     atMs,
   };

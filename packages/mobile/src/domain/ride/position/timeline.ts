@@ -22,12 +22,31 @@ function spreadEqualTimes(calls: RideCall[]): RideCall[] {
   });
 }
 
+/** A feed drops the predictions of the calls behind its vehicle. They take the delay of the first predicted call, so that running times stay true. */
+function listExpectedTimes(calls: MeasuredCall[]): RideCall[] {
+  const predictedCall =
+    calls.find(call => call.realtime) ??
+    calls.find(call => call.isLastKnown) ??
+    calls[0];
+  const delayMs =
+    Date.parse(predictedCall.expectedArrivalAt) - Date.parse(predictedCall.scheduledArrivalAt);
+  return calls.map(call => {
+    const timeMs = Date.parse(call.scheduledArrivalAt) + delayMs;
+    const isBehind = call.offsetM < predictedCall.offsetM;
+    return {
+      ...call,
+      arrivalMs: isBehind ? timeMs : Date.parse(call.expectedArrivalAt),
+      departureMs: isBehind ? timeMs : Date.parse(call.expectedDepartureAt),
+    };
+  });
+}
+
 /** Returns `calls` with times that never decrease, and with a dwell at each call that the timetable gives none. */
 export function createTimeline(calls: MeasuredCall[]): RideCall[] {
   let departureMs = 0;
-  const orderedCalls = calls.map(call => {
-    const arrivalMs = Math.max(departureMs, Date.parse(call.expectedArrivalAt));
-    departureMs = Math.max(arrivalMs, Date.parse(call.expectedDepartureAt));
+  const orderedCalls = listExpectedTimes(calls).map(call => {
+    const arrivalMs = Math.max(departureMs, call.arrivalMs);
+    departureMs = Math.max(arrivalMs, call.departureMs);
     return { ...call, arrivalMs, departureMs };
   });
   return spreadEqualTimes(orderedCalls).map((call, index, spreadCalls) => {

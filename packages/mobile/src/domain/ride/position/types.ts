@@ -27,6 +27,8 @@ export interface RideTrip extends Omit<Trip, 'calls' | 'shape' | 'vehicle'> {
   calls: RideCall[];
   shape: TripShape;
   vehicle: Observation | null;
+  /** True once the feed has reported the vehicle at a stop. A feed without `current_status` never does. */
+  hasStopStatus: boolean;
   /** When a poll last had live predictions, on the monotonic clock. */
   predictedAtMs: number | null;
 }
@@ -42,6 +44,8 @@ export interface PositionEstimate {
   /** The user is between these two offsets. */
   minOffsetM: number;
   maxOffsetM: number;
+  /** The furthest offset that a measurement since the last stop allows. Without one, it is `offsetM`. */
+  reachableOffsetM: number;
   source: PositionSource;
   /** Relative to the trip's expected times. */
   delayMs: number;

@@ -94,14 +94,15 @@ export async function findVehicleCandidates(
   api: TransitApi,
   ride: OnboardRide
 ): Promise<VehicleCandidate[]> {
-  const { stopId, departureMs } = getBoardingCall(ride);
+  const { stopId, stationId = stopId, departureMs } = getBoardingCall(ride);
   const boardedAtMs = departureMs + ride.position.delayMs;
   const getLagMs = ({ expectedAt }: Departure) =>
     boardedAtMs - Date.parse(expectedAt);
   try {
     const departures = await fetchRunningDepartures(
       api,
-      stopId,
+      // Another vehicle can have left from any platform, in either direction.
+      ride.lookupReason === 'other' ? stationId : stopId,
       // A feed drops the delay of a call that its vehicle has left.
       boardedAtMs - 2 * MAX_UNREPORTED_DELAY_MS
     );

@@ -187,16 +187,22 @@ function selectJourneyControls(state: RootState): JourneyControl[] {
   ];
 }
 
-/** The replies to a ride's question and the steps of a station come first. */
+/** The replies to a ride's question and the steps of a station come first. A reply replaces the control that repeats it. */
 export function selectMenuItems(state: RootState, t: TFunction): Choice[] {
+  const answer = selectRideQuestionAnswer(state, t);
+  // The control at_stop lists the remaining stops. No control lists the remaining vehicles.
+  const replies = selectRideQuestion(state, t)?.type === 'exitStop' ? listOfferedChoices(answer) : (answer?.choices ?? []);
+  const controls = selectJourneyControls(state).filter(control =>
+    replies.every(({ title }) => title !== t(`voice.menu.items.${control}`))
+  );
   return [
-    ...listOfferedChoices(selectRideQuestionAnswer(state, t)),
     ...listControlChoices(
       selectActiveStation(state) ? ['next_step', 'previous_step'] : [],
       t
     ),
+    ...replies,
     ...listMainMenuItems(
-      selectJourneyControls(state),
+      controls,
       selectSavedPlaces(state).map(toDestination),
       t
     ),

@@ -58,6 +58,22 @@ it.each([
   }
 );
 
+it('marks the call after a stop without a position', async () => {
+  const { transit } = await loadFeed({
+    'stops.txt': formatCsv([
+      createStopRow('A', [0, 0]),
+      createStopRow('B', [500, 0], { stop_lat: '' }),
+      createStopRow('C', [1000, 0]),
+    ]),
+    ...createTripFiles({ first: 'A 08:00, B 08:05, C 08:10' }),
+  });
+
+  expect((await transit.getTrip(FIRST_RUN_ID)).calls).toMatchObject([
+    { stopId: 'test:A', followsOmittedCall: undefined },
+    { stopId: 'test:C', followsOmittedCall: true },
+  ]);
+});
+
 it('lists a stop without service in the next 7 days last', async () => {
   const { transit } = await loadFeed({
     'calendar_dates.txt': 'service_id,date,exception_type\nevent,20300120,1',

@@ -10,6 +10,8 @@ export interface StopTime {
   /** Both times are BLANK_TIME or neither is. */
   arrivalSec: number;
   departureSec: number;
+  /** Set by normalizeStopTimes. */
+  followsOmittedCall?: boolean;
 }
 
 export const BLANK_TIME = -1;

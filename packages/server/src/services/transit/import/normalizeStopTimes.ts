@@ -2,7 +2,7 @@ import { getDistanceM } from '@shoreline/shared';
 import { isDeepStrictEqual } from 'node:util';
 import type { StopRecord } from '../../../db/tables/feedRecords';
 import { DAY_SEC } from '../serviceDays';
-import type { GtfsArchive } from './GtfsArchive';
+import type { GtfsArchive, GtfsTable } from './GtfsArchive';
 import { STOP_TIMES_FILE } from './readStopTimes';
 import { BLANK_TIME, type StopTime } from './StopTimeStore';
 
@@ -28,6 +28,16 @@ function removeRepeatedRows(stopTimes: StopTime[], archive: GtfsArchive) {
     }
   }
   return uniqueRows;
+}
+
+/** The vehicle still stops at an invalid stop, so the next call records the omission. */
+function removeInvalidStops(stopTimes: StopTime[], invalidIds: Set<string>) {
+  return stopTimes.flatMap((stopTime, index) => {
+    if (invalidIds.has(stopTime.stopId)) return [];
+    return invalidIds.has(stopTimes[index - 1]?.stopId)
+      ? { ...stopTime, followsOmittedCall: true }
+      : stopTime;
+  });
 }
 
 /** A blank time can be interpolated only between two timed calls. */
@@ -96,18 +106,18 @@ function interpolateSpan(
 /** Returns the calls of one trip with unique sequences and complete, non-decreasing times, or null when its rows conflict. */
 export function normalizeStopTimes(
   sortedRows: StopTime[],
-  stopById: Map<string, StopRecord>,
+  stops: GtfsTable<StopRecord>,
   archive: GtfsArchive
 ): StopTime[] | null {
   const uniqueRows = removeRepeatedRows(sortedRows, archive);
   if (!uniqueRows) return null;
-  const stopTimes = removeUntimedEnds(uniqueRows, archive);
+  const stopTimes = removeUntimedEnds(removeInvalidStops(uniqueRows, stops.invalidIds), archive);
   makeTimesMonotonic(stopTimes, archive);
   let spanStartIndex = 0;
   stopTimes.forEach((stopTime, index) => {
     if (!hasTime(stopTime)) return;
     if (index - spanStartIndex > 1) {
-      interpolateSpan(stopTimes.slice(spanStartIndex, index + 1), stopById);
+      interpolateSpan(stopTimes.slice(spanStartIndex, index + 1), stops.recordById);
     }
     spanStartIndex = index;
   });

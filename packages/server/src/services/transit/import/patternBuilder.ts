@@ -36,6 +36,7 @@ function toCall(
     pickupType: SERVICE_TYPE_BY_CODE[stopTime.pickupCode],
     dropOffType: SERVICE_TYPE_BY_CODE[stopTime.dropOffCode],
     booking: bookingByRuleId.get(stopTime.bookingRuleId),
+    followsOmittedCall: stopTime.followsOmittedCall,
   };
 }
 
@@ -52,6 +53,7 @@ function getPatternKey(trip: TripRecord, calls: StopTime[]): string {
       call.pickupCode,
       call.dropOffCode,
       call.bookingRuleId,
+      call.followsOmittedCall,
     ]),
   ]);
 }

@@ -34,7 +34,7 @@ async function readPatterns(
   archive: GtfsArchive,
   { trips, stops, calendars, clipBounds }: PatternSources
 ) {
-  const { store, invalidTripIds, shortenedTripIds, skippedStopIds } =
+  const { store, invalidTripIds } =
     await readStopTimes(archive, trips, stops);
   const includedStopIds = new Set(
     [...stops.recordById.values()]
@@ -43,16 +43,19 @@ async function readPatterns(
   );
   const builder = createPatternBuilder(await readBookingRules(archive));
   const incompleteTripIds: string[] = [];
+  const skippedStopIds = new Set<string>();
   [...trips.recordById.values()].forEach((trip, tripIndex) => {
     if (invalidTripIds.has(trip.id)) return;
     if (!calendars.recordById.has(trip.serviceId)) return;
     const rows = store.listStopTimes(tripIndex);
-    if (rows.length < 2) {
+    const omittedRows = rows.filter(row => stops.invalidIds.has(row.stopId));
+    for (const { stopId } of omittedRows) skippedStopIds.add(stopId);
+    if (rows.length - omittedRows.length < 2) {
       incompleteTripIds.push(trip.id);
-      if (shortenedTripIds.has(trip.id)) invalidTripIds.add(trip.id);
+      if (omittedRows.length > 0) invalidTripIds.add(trip.id);
     }
     if (!rows.some(row => includedStopIds.has(row.stopId))) return;
-    const stopTimes = normalizeStopTimes(rows, stops.recordById, archive);
+    const stopTimes = normalizeStopTimes(rows, stops, archive);
     if (!stopTimes) invalidTripIds.add(trip.id);
     else if (stopTimes.length >= 2) builder.addTrip(trip, stopTimes);
   });

@@ -32,13 +32,14 @@ function getServiceCode(row: GtfsRow, column: string): number {
 
 function parseStopTime(
   row: GtfsRow,
-  stopById: Map<string, StopRecord>
+  stops: GtfsTable<StopRecord>
 ): StopTime {
+  const stopId = row.getRequiredText('stop_id');
   const arrivalSec = row.getOptionalTimeSec('arrival_time');
   const departureSec = row.getOptionalTimeSec('departure_time');
   return {
     lineNumber: row.lineNumber,
-    stopId: row.getReference('stop_id', stopById).id,
+    stopId: stops.invalidIds.has(stopId) ? stopId : row.getReference('stop_id', stops.recordById).id,
     stopSequence: row.getInteger('stop_sequence'),
     headsign: row.getText('stop_headsign'),
     pickupCode: getServiceCode(row, 'pickup_type'),
@@ -53,7 +54,7 @@ function parseStopTime(
 
 /**
  * The trip indexes of the returned store follow the order of `trips.recordById`.
- * An invalid row invalidates its trip. A call at an invalid stop is omitted.
+ * An invalid row invalidates its trip. A call at an invalid stop is stored like any other.
  */
 export async function readStopTimes(
   archive: GtfsArchive,
@@ -64,8 +65,6 @@ export async function readStopTimes(
   const tripIndexById = new Map(tripIds.map((id, index) => [id, index]));
   const store = new StopTimeStore(tripIds.length);
   const invalidTripIds = new Set(trips.invalidIds);
-  const shortenedTripIds = new Set<string>();
-  const skippedStopIds = new Set<string>();
 
   function addRow(row: GtfsRow): void {
     if (trips.invalidIds.has(row.getText('trip_id'))) return;
@@ -76,16 +75,13 @@ export async function readStopTimes(
         row.lineNumber,
         'on-demand service (GTFS-Flex) is not supported; the row is skipped'
       );
-    } else if (stops.invalidIds.has(row.getRequiredText('stop_id'))) {
-      skippedStopIds.add(row.getText('stop_id'));
-      shortenedTripIds.add(tripIds[tripIndex]);
     } else {
-      store.addStopTime(tripIndex, parseStopTime(row, stops.recordById));
+      store.addStopTime(tripIndex, parseStopTime(row, stops));
     }
   }
 
   await archive.readRows(STOP_TIMES_FILE, addRow, row =>
     invalidTripIds.add(row.getText('trip_id'))
   );
-  return { store, invalidTripIds, shortenedTripIds, skippedStopIds };
+  return { store, invalidTripIds };
 }

@@ -64,6 +64,7 @@ export function createPattern(
     pickupType: call.pickupType,
     dropOffType: call.dropOffType,
     booking: call.booking,
+    followsOmittedCall: call.followsOmittedCall,
     minOffsetSec: minOffsetsSec[index],
     maxOffsetSec: record.timings.reduce(
       (maxSec, timing) => Math.max(maxSec, timing.departureOffsetsSec[index]),

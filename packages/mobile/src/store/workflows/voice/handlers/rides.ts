@@ -2,6 +2,7 @@ import { getSpokenStopName } from '@shoreline/shared';
 import { listPossibleStops } from '../../../../domain/ride/questions';
 import { joinSentences } from '../../../../domain/speech/speechText';
 import { formatServiceName } from '../../../../domain/transit/formatDepartures';
+import { listOmittedStopNotices } from '../../../../domain/transit/formatRideNotices';
 import { isRequestedLine } from '../../../../domain/voice/departures';
 import { createChoice } from '../../../../domain/voice/menuItems';
 import { filterByStopName } from '../../../../domain/voice/names';
@@ -158,7 +159,11 @@ function countStopsTo(
       name: getSpokenStopName(call),
     })
   );
-  return { text: markEstimate(joinSentences(counts), ride, turn) };
+  const notices = listOmittedStopNotices(
+    upcomingCalls.slice(0, upcomingCalls.indexOf(calls[calls.length - 1]) + 1),
+    format
+  );
+  return { text: markEstimate(joinSentences([...counts, ...notices]), ride, turn) };
 }
 
 function describeStops(
