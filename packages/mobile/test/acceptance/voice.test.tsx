@@ -205,6 +205,16 @@ describe('with the cane button and voice, and no component mounted', () => {
     );
   });
 
+  it('lists the remaining stops of a ride’s question on "another"', async () => {
+    const app = await launchWithCane();
+    await speakCommand(app, 'follow the 14 to Union Bridge');
+    app.platform.location.setAccuracyM(null);
+    await app.advanceSeconds(30);
+    await speakCommand(app, 'I got off');
+
+    expect(await speakCommand(app, 'another')).toContain('1: Union Bridge.');
+  });
+
   it('completes a ride', async () => {
     const app = await launchWithCane();
 

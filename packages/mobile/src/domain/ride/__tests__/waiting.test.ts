@@ -171,6 +171,18 @@ describe('boarding', () => {
     ]);
   });
 
+  it('does not state a passed stop while the line is in question', () => {
+    const replay = new RideReplay({
+      run: createStraightRun({ delaySec: 200 }),
+      otherTrips: [otherTrip],
+      exitIndex: 5,
+    });
+
+    expect(replay.advanceTo(770).listSpeech(/passed/)).toEqual([
+      expect.stringMatching(/^You seem to have passed Dock/),
+    ]);
+  });
+
   it('asks for confirmation of the line when a late departure cannot be looked up', () => {
     const replay = new RideReplay({
       run: createStraightRun({ delaySec: 200 }),

@@ -23,10 +23,9 @@ import {
   declineSlots,
 } from './failures';
 import { HANDLER_BY_INTENT } from './handlers';
-import { selectRideQuestionAnswer } from './selectors';
+import { selectReplyTarget } from './selectors';
 import {
   announcementStarted,
-  selectLastAnnouncement,
   selectVoiceSession,
 } from './slice';
 import { speakTranscript } from './speech';
@@ -54,13 +53,7 @@ function resolveOnPhone(
   const isStaleDictation =
     (slotName === 'label' || slotName === 'note') &&
     !selectVoiceSession(getState()).answer;
-  // A ride's question takes the reply, unless the assistant has offered its own since.
-  const hasOwnPrompt =
-    selectLastAnnouncement(getState()) === null &&
-    (dialogue.answer?.question ?? dialogue.answer?.choices);
-  const answer =
-    (!hasOwnPrompt && selectRideQuestionAnswer(getState(), t)) ||
-    dialogue.answer;
+  const answer = selectReplyTarget(getState(), dialogue.answer, t);
   const reply =
     !isStaleDictation &&
     interpretReply(command, transcript, { ...dialogue, answer });

@@ -41,6 +41,7 @@ import {
 } from '../../features/ride/slice';
 import { selectSavedPlaces } from '../../features/savedPlaces/slice';
 import type { RootState } from '../../types';
+import { selectLastAnnouncement } from './slice';
 import {
   selectActiveStation,
   selectResumableStation,
@@ -159,6 +160,18 @@ function selectBoardingControls(
   return isWaiting(ride) && getBoardingCall(ride).facts
     ? ['describe_stop']
     : [];
+}
+
+/** A ride's question takes the reply, unless the assistant has offered its own, `answer`, since. */
+export function selectReplyTarget(
+  state: RootState,
+  answer: Answer | null,
+  t: TFunction
+): Answer | null {
+  const hasOwnPrompt =
+    selectLastAnnouncement(state) === null &&
+    (answer?.question ?? answer?.choices);
+  return (!hasOwnPrompt && selectRideQuestionAnswer(state, t)) || answer;
 }
 
 function selectJourneyControls(state: RootState): JourneyControl[] {

@@ -41,7 +41,7 @@ export const dialogue: Grammar = {
       ['next', { value: 'next' }],
       `after that | later
         | (what|anything|where) else [is there]
-        | any others
+        | any others | another
         | [<tell>|any] more [results|options|places|stops]`,
     ],
     /** Qualifiers alone change the previous request: "what about tomorrow". */

@@ -1,5 +1,6 @@
 import { CHOICE_PAGE_SIZE } from '../../../../domain/voice/dialogue';
 import { selectResumableStation } from '../../journey/stationSteps';
+import { selectReplyTarget } from '../selectors';
 import { selectLastAnnouncement } from '../slice';
 import type { HandleRequest } from '../turn';
 import { describeLaterDeparture } from './departures';
@@ -8,7 +9,8 @@ import { runStationCommand } from './stations';
 
 /** Answers "more" and "the one after" with the next page of a list, route or departure. In a station, "next" is the next step. */
 export const describeNextResult: HandleRequest = ({ slots }, turn) => {
-  const { answer, departures, placeList } = turn.dialogue;
+  const { departures, placeList } = turn.dialogue;
+  const answer = selectReplyTarget(turn.getState(), turn.dialogue.answer, turn.t);
   const isListOffered =
     answer?.choices && selectLastAnnouncement(turn.getState()) === null;
   if (
