@@ -237,8 +237,7 @@ export function advanceArrived(ride: ArrivedRide, time: EventTime): RideState {
   if (
     !observation ||
     observation.offsetM - observation.errorM <=
-      (getExitCall(ride) ?? exit).offsetM +
-        getStopRadiusM(trip)
+      (getExitCall(ride) ?? exit).offsetM + getStopRadiusM(trip)
   )
     return ride;
   return enterOnboard(

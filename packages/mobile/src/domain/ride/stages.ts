@@ -51,7 +51,8 @@ function getStageAtOffset(ride: OnboardRide, offsetM: number): number {
     stopCount === 1 &&
     offsetM >= getStopZone(trip, getPreviousCallIndex(ride, 1)).endM &&
     (ride.stage <= APPROACH_STAGE ||
-    Math.max(offsetM + APPROACH_DISTANCE_M, position.reachableOffsetM) >= getDestinationCall(ride).offsetM);
+      Math.max(offsetM + APPROACH_DISTANCE_M, position.reachableOffsetM) >=
+        getDestinationCall(ride).offsetM);
   return isApproaching ? APPROACH_STAGE : stopCount;
 }
 

@@ -150,7 +150,9 @@ export function formatProgress(
   return joinSentences([
     isCertain ? statement : estimate,
     !isCertain && ride.stage <= 1 && t('ride.speech.checkStopName'),
-    ...(ride.stage === 1 ? listOmittedStopNotices(listRemainingCalls(ride), format) : []),
+    ...(ride.stage === 1
+      ? listOmittedStopNotices(listRemainingCalls(ride), format)
+      : []),
     exitName && t('ride.exit', { name: expandAbbreviations(exitName) }),
     isArrival &&
       ride.position.source !== 'gps' &&
@@ -179,9 +181,11 @@ function formatCompletion(ride: ArrivedRide, { t }: FormatContext): string {
   const call = getExitCall(ride);
   if (!call) return t('ride.speech.finished');
   const { exit, plan, trip, boardingIndex } = ride;
-  const hasPassedStop = trip.calls
-    .slice(boardingIndex + 1, trip.calls.indexOf(call))
-    .some(passedCall => isSameStop(passedCall, plan.stop));
+  const hasPassedStop =
+    !isSameStop(call, plan.stop) &&
+    trip.calls
+      .slice(boardingIndex + 1, trip.calls.indexOf(call))
+      .some(passedCall => isSameStop(passedCall, plan.stop));
   const name = getSpokenStopName(call);
   return t(`ride.speech.${exit.isCertain ? 'finishedAt' : 'seemsFinished'}`, {
     name: hasPassedStop

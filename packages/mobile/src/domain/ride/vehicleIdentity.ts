@@ -43,7 +43,8 @@ function getLagMs(
   if (!vehicle) return delayMs;
   // A vehicle waits at its first stop, so the age of its position is no lag.
   const isWaiting =
-    Math.max(vehicle.offsetM, observation.offsetM) <= trip.calls[0].offsetM + observation.errorM;
+    Math.max(vehicle.offsetM, observation.offsetM) <=
+    trip.calls[0].offsetM + observation.errorM;
   return isWaiting ? 0 : delayMs - getObservedDelayMs(trip, vehicle, time);
 }
 
@@ -221,8 +222,15 @@ export function identifyVehicle(
       fit => competingFits.includes(fit) || sameFits.includes(fit)
     ),
   ]);
+  // Without GPS, an earlier trip that the feed omits can be the user's at any delay.
+  const isFeedComplete =
+    ride.observation?.source === 'gps' ||
+    fits.every(fit => fit.isLive || fit.lagMs < 0);
   const isUnique =
-    sameFits.length === 1 && competingFits.length === 0 && bestFit.trip.vehicle;
+    isFeedComplete &&
+    sameFits.length === 1 &&
+    competingFits.length === 0 &&
+    bestFit.trip.vehicle;
   const closeMatch = isUnique ? 'confirmed' : 'likely';
   return {
     ...adoptTrip(ride, bestFit, isMatch(bestFit) ? closeMatch : 'none'),

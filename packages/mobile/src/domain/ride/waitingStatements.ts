@@ -202,15 +202,18 @@ export function formatDepartureChange(
   ]);
 }
 
-/** It is an estimate when the vehicle can have passed the stop since it was observed. */
+/** It is an estimate when the vehicle can be further away, or can have passed the stop. */
 function formatVehicleArrival(
   { trip, boardingIndex }: WaitingRide,
   { nowMs, format }: RideContext
 ): string {
+  const bounds =
+    trip.vehicle && getOffsetBounds(trip.vehicle, trip.mode, nowMs);
+  const { innerStartM, innerEndM } = getStopZone(trip, boardingIndex);
   const isCertain =
-    trip.vehicle &&
-    getOffsetBounds(trip.vehicle, trip.mode, nowMs).maxOffsetM <=
-      getStopZone(trip, boardingIndex).innerEndM;
+    bounds &&
+    bounds.minOffsetM >= innerStartM - APPROACH_DISTANCE_M &&
+    bounds.maxOffsetM <= innerEndM;
   return format.t(
     `ride.speech.${isCertain ? 'vehicleArriving' : 'estimatedVehicleArrival'}`,
     { service: formatServiceName(trip, format) }

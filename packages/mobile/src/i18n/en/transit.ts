@@ -69,7 +69,8 @@ export const transit = {
     days_one: '{{count}} day',
     days_other: '{{count}} days',
   },
-  omittedStop: 'The timetable is missing at least one stop before {{name}}, so the stop count is too low. Listen for the stop names.',
+  omittedStop:
+    'The timetable is missing at least one stop before {{name}}, so the stop count is too low. Listen for the stop names.',
   stayOnBoard: 'Stay on board at {{name}}, where it becomes {{service}}.',
   unguided: {
     access:

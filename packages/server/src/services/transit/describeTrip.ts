@@ -70,7 +70,7 @@ function toStopCall(run: Run, call: Call): StopCall {
     pickupType: call.pickupType ?? 'regular',
     dropOffType: call.dropOffType ?? 'regular',
     booking: describeBooking(call),
- followsOmittedCall: call.followsOmittedCall,
+    followsOmittedCall: call.followsOmittedCall,
   };
 }
 

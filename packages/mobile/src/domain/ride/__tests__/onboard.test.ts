@@ -97,7 +97,9 @@ describe('the count', () => {
       hasVehiclePosition: timeSec => timeSec <= 421,
     });
 
-    expect(replay.advanceTo(500).getSpeechTimeSec(/^Estimate: Approaching/)).toBe(421);
+    expect(
+      replay.advanceTo(500).getSpeechTimeSec(/^Estimate: Approaching/)
+    ).toBe(421);
   });
 
   it('is an estimate while a call that the import omitted is ahead', () => {
@@ -105,7 +107,9 @@ describe('the count', () => {
       editTrip: trip => editCall(trip, 'Dock', { followsOmittedCall: true }),
     }).advanceTo(520);
 
-    expect(replay.listSpeech()[0]).toContain('missing at least one stop before Dock');
+    expect(replay.listSpeech()[0]).toContain(
+      'missing at least one stop before Dock'
+    );
     expect(replay.listSpeech(/^(?!Estimate)/, 221)).toEqual([
       'Ride started.',
       'This is your stop: Dock.',

@@ -214,14 +214,19 @@ describe('boarding', () => {
 
   it('identifies a late trip whose feed has dropped the boarding call', () => {
     const [, scheduledCall] = createTrip(createStraightRun()).calls;
-    const lateTrip = editCall(createLateTrip(900), 'Depot', { realtime: false });
+    const lateTrip = editCall(createLateTrip(900), 'Depot', {
+      realtime: false,
+    });
     const replay = new RideReplay({
       run: createStraightRun({ delaySec: 900 }),
       editTrip: (_trip, timeSec) =>
         timeSec > 1120 ? editCall(lateTrip, 'Alder', scheduledCall) : lateTrip,
     });
 
-    expect(replay.advanceTo(1160).state).toMatchObject({ tripMatch: 'likely', question: null });
+    expect(replay.advanceTo(1160).state).toMatchObject({
+      tripMatch: 'likely',
+      question: null,
+    });
   });
 
   it('is inferred when GPS returns past the destination after an overdue departure', () => {
@@ -231,7 +236,9 @@ describe('boarding', () => {
       hasGps: timeSec => timeSec < 400 || timeSec > 805,
     });
 
-    expect(replay.advanceTo(820).listSpeech(/^You have passed Dock/)).toHaveLength(1);
+    expect(
+      replay.advanceTo(820).listSpeech(/^You have passed Dock/)
+    ).toHaveLength(1);
   });
 
   it('is undone by "I’m not on board"', () => {

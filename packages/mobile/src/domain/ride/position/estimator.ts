@@ -86,13 +86,19 @@ export function estimatePosition(
     : calls[destinationIndex].offsetM;
   const bounding = selectBoundingObservation(evidence, anchor);
   const offsetM = clampValue(
-      getExpectedOffsetM(calls, time.wallTimeMs - delayMs),
-      fromM,
-      Math.max(fromM, limitM)
-    );
+    getExpectedOffsetM(calls, time.wallTimeMs - delayMs),
+    fromM,
+    Math.max(fromM, limitM)
+  );
   return {
     offsetM,
-    reachableOffsetM: anchor && findReachedCallIndex(trip, anchor.offsetM) === findReachedCallIndex(trip, offsetM) ? getOffsetBounds(anchor, trip.mode, time.nowMs).maxOffsetM - anchor.errorM : offsetM,
+    reachableOffsetM:
+      anchor &&
+      findReachedCallIndex(trip, anchor.offsetM) ===
+        findReachedCallIndex(trip, offsetM)
+        ? getOffsetBounds(anchor, trip.mode, time.nowMs).maxOffsetM -
+          anchor.errorM
+        : offsetM,
     errorM: anchor?.errorM ?? 0,
     ...(bounding
       ? getOffsetBounds(bounding, trip.mode, time.nowMs)

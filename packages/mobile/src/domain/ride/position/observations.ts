@@ -4,7 +4,11 @@ import type { TransitMode, VehiclePosition } from '@shoreline/shared';
 import type { EventTime } from '../../transition';
 import { MIN_ERROR_M } from './motion';
 import { matchToShape } from './shapeMatching';
-import { findCurrentCallIndex, findReachedCallIndex, getStopZone } from './stopZones';
+import {
+  findCurrentCallIndex,
+  findReachedCallIndex,
+  getStopZone,
+} from './stopZones';
 import {
   getDelayAtCallMs,
   getExpectedOffsetM,
@@ -72,7 +76,8 @@ export function hasVehicleLeftCall(trip: RideTrip, callIndex: number): boolean {
   const { vehicle, hasStopStatus } = trip;
   return (
     vehicle !== null &&
-    vehicle.offsetM - (hasStopStatus ? 0 : vehicle.errorM) >= getStopZone(trip, callIndex).endM
+    vehicle.offsetM - (hasStopStatus ? 0 : vehicle.errorM) >=
+      getStopZone(trip, callIndex).endM
   );
 }
 

@@ -29,7 +29,8 @@ function listExpectedTimes(calls: MeasuredCall[]): RideCall[] {
     calls.find(call => call.isLastKnown) ??
     calls[0];
   const delayMs =
-    Date.parse(predictedCall.expectedArrivalAt) - Date.parse(predictedCall.scheduledArrivalAt);
+    Date.parse(predictedCall.expectedArrivalAt) -
+    Date.parse(predictedCall.scheduledArrivalAt);
   return calls.map(call => {
     const timeMs = Date.parse(call.scheduledArrivalAt) + delayMs;
     const isBehind = call.offsetM < predictedCall.offsetM;

@@ -24,10 +24,7 @@ import {
 } from './failures';
 import { HANDLER_BY_INTENT } from './handlers';
 import { selectReplyTarget } from './selectors';
-import {
-  announcementStarted,
-  selectVoiceSession,
-} from './slice';
+import { announcementStarted, selectVoiceSession } from './slice';
 import { speakTranscript } from './speech';
 import {
   createTurn,

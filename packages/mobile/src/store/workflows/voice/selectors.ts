@@ -204,7 +204,10 @@ function selectJourneyControls(state: RootState): JourneyControl[] {
 export function selectMenuItems(state: RootState, t: TFunction): Choice[] {
   const answer = selectRideQuestionAnswer(state, t);
   // The control at_stop lists the remaining stops. No control lists the remaining vehicles.
-  const replies = selectRideQuestion(state, t)?.type === 'exitStop' ? listOfferedChoices(answer) : (answer?.choices ?? []);
+  const replies =
+    selectRideQuestion(state, t)?.type === 'exitStop'
+      ? listOfferedChoices(answer)
+      : (answer?.choices ?? []);
   const controls = selectJourneyControls(state).filter(control =>
     replies.every(({ title }) => title !== t(`voice.menu.items.${control}`))
   );

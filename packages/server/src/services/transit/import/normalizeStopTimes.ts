@@ -111,13 +111,19 @@ export function normalizeStopTimes(
 ): StopTime[] | null {
   const uniqueRows = removeRepeatedRows(sortedRows, archive);
   if (!uniqueRows) return null;
-  const stopTimes = removeUntimedEnds(removeInvalidStops(uniqueRows, stops.invalidIds), archive);
+  const stopTimes = removeUntimedEnds(
+    removeInvalidStops(uniqueRows, stops.invalidIds),
+    archive
+  );
   makeTimesMonotonic(stopTimes, archive);
   let spanStartIndex = 0;
   stopTimes.forEach((stopTime, index) => {
     if (!hasTime(stopTime)) return;
     if (index - spanStartIndex > 1) {
-      interpolateSpan(stopTimes.slice(spanStartIndex, index + 1), stops.recordById);
+      interpolateSpan(
+        stopTimes.slice(spanStartIndex, index + 1),
+        stops.recordById
+      );
     }
     spanStartIndex = index;
   });

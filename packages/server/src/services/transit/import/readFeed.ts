@@ -34,8 +34,7 @@ async function readPatterns(
   archive: GtfsArchive,
   { trips, stops, calendars, clipBounds }: PatternSources
 ) {
-  const { store, invalidTripIds } =
-    await readStopTimes(archive, trips, stops);
+  const { store, invalidTripIds } = await readStopTimes(archive, trips, stops);
   const includedStopIds = new Set(
     [...stops.recordById.values()]
       .filter(stop => !clipBounds || containsCoordinates(clipBounds, stop))

@@ -30,16 +30,15 @@ function getServiceCode(row: GtfsRow, column: string): number {
   return code <= MAX_SERVICE_CODE ? code : 0;
 }
 
-function parseStopTime(
-  row: GtfsRow,
-  stops: GtfsTable<StopRecord>
-): StopTime {
+function parseStopTime(row: GtfsRow, stops: GtfsTable<StopRecord>): StopTime {
   const stopId = row.getRequiredText('stop_id');
   const arrivalSec = row.getOptionalTimeSec('arrival_time');
   const departureSec = row.getOptionalTimeSec('departure_time');
   return {
     lineNumber: row.lineNumber,
-    stopId: stops.invalidIds.has(stopId) ? stopId : row.getReference('stop_id', stops.recordById).id,
+    stopId: stops.invalidIds.has(stopId)
+      ? stopId
+      : row.getReference('stop_id', stops.recordById).id,
     stopSequence: row.getInteger('stop_sequence'),
     headsign: row.getText('stop_headsign'),
     pickupCode: getServiceCode(row, 'pickup_type'),

@@ -10,7 +10,11 @@ import { runStationCommand } from './stations';
 /** Answers "more" and "the one after" with the next page of a list, route or departure. In a station, "next" is the next step. */
 export const describeNextResult: HandleRequest = ({ slots }, turn) => {
   const { departures, placeList } = turn.dialogue;
-  const answer = selectReplyTarget(turn.getState(), turn.dialogue.answer, turn.t);
+  const answer = selectReplyTarget(
+    turn.getState(),
+    turn.dialogue.answer,
+    turn.t
+  );
   const isListOffered =
     answer?.choices && selectLastAnnouncement(turn.getState()) === null;
   if (

@@ -163,7 +163,9 @@ function countStopsTo(
     upcomingCalls.slice(0, upcomingCalls.indexOf(calls[calls.length - 1]) + 1),
     format
   );
-  return { text: markEstimate(joinSentences([...counts, ...notices]), ride, turn) };
+  return {
+    text: markEstimate(joinSentences([...counts, ...notices]), ride, turn),
+  };
 }
 
 function describeStops(
