@@ -216,6 +216,7 @@ function findThroughCrossing(
   return arm === undefined ? null : createCrossing(path, visit, arm);
 }
 
+/** Also finds a road whose sectors are ambiguous, because the path shares a segment with it. */
 function findServiceRoadCrossing(
   path: WalkedPath,
   visit: NodeVisit
@@ -234,9 +235,9 @@ export function findCrossings(path: WalkedPath): Crossing[] {
   const crossings: Crossing[] = [];
   for (const visit of path.visits) {
     if (visit.crossesRoad) crossings.push(...findRoadCrossings(path, visit));
-    if (!path.graph.hasMinorTrafficByNode[visit.node]) continue;
     const serviceRoadCrossing = findServiceRoadCrossing(path, visit);
     if (serviceRoadCrossing) crossings.push(serviceRoadCrossing);
+    if (!path.graph.hasRailOrCyclewayByNode[visit.node]) continue;
     const trackCrossing = findThroughCrossing(path, visit, isRailway);
     if (trackCrossing) crossings.push(trackCrossing);
   }

@@ -151,7 +151,7 @@ function createSquareFeatures(path: WalkedPath): Feature[] {
 
 function crossesCycleway(graph: StreetGraph, visit: NodeVisit): boolean {
   const { node, incoming, outgoing } = visit;
-  if (!graph.hasMinorTrafficByNode[node] || countNodeArms(graph, node) <= 2) {
+  if (!graph.hasRailOrCyclewayByNode[node] || countNodeArms(graph, node) <= 2) {
     return false;
   }
   const backArm = getOppositeArm(incoming.arm);

@@ -16,7 +16,7 @@ import {
   listEdgeSegments,
 } from './edges';
 import { NO_INDEX, type StreetData, type WayAttributes } from './streetData';
-import { isCycleway, isRailway, isServiceRoad, isStreet } from './wayKinds';
+import { isCycleway, isRailway, isStreet } from './wayKinds';
 
 const CROSSROADS_ARM_COUNT = 4;
 
@@ -32,8 +32,8 @@ export interface StreetGraph extends StreetData {
   firstArmIndexByNode: Uint32Array;
   spatialIndex: Flatbush;
   segmentBySpatialItem: Uint32Array;
-  /** 1 where a service road, a railway or a cycleway meets the node. */
-  hasMinorTrafficByNode: Uint8Array;
+  /** 1 where a railway or a cycleway meets the node. */
+  hasRailOrCyclewayByNode: Uint8Array;
   /** 1 for each key of `guideEdgeBySquareSegment`. */
   isInSquareBySegment: Uint8Array;
 }
@@ -100,18 +100,18 @@ function indexSegments(data: StreetData) {
 
 /** Lets the description of a route skip the nodes and segments that cannot have a hazard. */
 function createHazardFlags(data: StreetData) {
-  const hasMinorTrafficByNode = new Uint8Array(data.nodeCount);
+  const hasRailOrCyclewayByNode = new Uint8Array(data.nodeCount);
   data.nodeByArm.forEach((node, arm) => {
     const way = getArmWay(data, arm);
-    if (isServiceRoad(way) || isRailway(way) || isCycleway(way)) {
-      hasMinorTrafficByNode[node] = 1;
+    if (isRailway(way) || isCycleway(way)) {
+      hasRailOrCyclewayByNode[node] = 1;
     }
   });
   const isInSquareBySegment = new Uint8Array(data.xByPoint.length);
   for (const segment of data.guideEdgeBySquareSegment.keys()) {
     isInSquareBySegment[segment] = 1;
   }
-  return { hasMinorTrafficByNode, isInSquareBySegment };
+  return { hasRailOrCyclewayByNode, isInSquareBySegment };
 }
 
 /** The graph shares the arrays and maps of `data`. */
