@@ -58,6 +58,31 @@ describe('by voice', () => {
     );
   });
 
+  it('gives the hours at the arrival time of an offered route', async () => {
+    const app = await launchApp({ isRendered: false });
+
+    expect(
+      await speakCommands(
+        app,
+        'take me to Market Drugs',
+        'will it be open when I get there'
+      )
+    ).toMatch(/At \d+(:\d+)? [AP]M.* open/i);
+  });
+
+  it('searches around the place that "there" refers to', async () => {
+    const app = await launchApp({ isRendered: false });
+
+    expect(
+      await speakCommands(
+        app,
+        'find a pharmacy',
+        'what is near there',
+        'the second one'
+      )
+    ).toContain('Measured from Alder Pharmacy');
+  });
+
   it('gives the hours of an offered destination offline', async () => {
     const app = await launchApp({ isRendered: false });
     await speakCommand(app, 'take me to Market Drugs');

@@ -9,13 +9,21 @@ const MAX_CORNER_DISTANCE_M = 20;
 
 type CrossStreets = LocationDescription['crossStreets'];
 
+/** Returns the cross street at whose corner the user stands. */
+export function findCornerStreet(crossStreets: CrossStreets) {
+  return crossStreets.find(
+    ({ distanceM }) => distanceM <= MAX_CORNER_DISTANCE_M
+  );
+}
+
 function formatCrossStreets(
-  [first, second]: CrossStreets,
+  crossStreets: CrossStreets,
   context: FormatContext
 ): string {
   const { t } = context;
+  const [first, second] = crossStreets;
   if (!first) return '';
-  if (first.distanceM <= MAX_CORNER_DISTANCE_M)
+  if (findCornerStreet(crossStreets))
     return t('address.corner', { name: first.name });
   if (second && second.name !== first.name)
     return t('address.between', {

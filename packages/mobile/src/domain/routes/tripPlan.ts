@@ -25,6 +25,14 @@ export function getRouteTimes({ departAt, arriveAt }: Route) {
     : null;
 }
 
+/** A walk that has not started by its planned time arrives that much later. */
+export function estimateArrivalMs(route: Route, wallTimeMs: number): number {
+  return Math.max(
+    getRouteTimes(route)?.arriveAtMs ?? 0,
+    wallTimeMs + (route.hasTransit ? 0 : route.durationSec * 1000)
+  );
+}
+
 export function toRouteOption(route: Route, { time }: TripPlan): RouteOption {
   const times = time && getRouteTimes(route);
   if (!times) return route;

@@ -117,3 +117,18 @@ export function findOppositeDeparture(
       line === departure.line && !sameDirectionHeadsigns.includes(headsign)
   );
 }
+
+/** Returns the end of the service day that the slots name. "The first bus after 5", or "this evening", is not one. */
+export function getEdge({
+  dayPeriod,
+  delayMinutes,
+  departureOrder,
+  time,
+}: VoiceSlots) {
+  const edgePeriod = departureOrder === 'first' ? 'morning' : 'evening';
+  const hasOtherTime =
+    time ||
+    delayMinutes !== undefined ||
+    (dayPeriod && dayPeriod !== edgePeriod);
+  return hasOtherTime ? undefined : departureOrder;
+}

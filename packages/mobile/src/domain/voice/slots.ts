@@ -6,7 +6,7 @@ export const PLACE_SLOTS: VoiceSlotName[] = [
   'isNearest',
   'ordinal',
 ];
-const CLOCK_SLOTS: VoiceSlotName[] = [
+export const CLOCK_SLOTS: VoiceSlotName[] = [
   'time',
   'isTimeAmbiguous',
   'dayPeriod',
@@ -15,10 +15,28 @@ const CLOCK_SLOTS: VoiceSlotName[] = [
 const DAY_SLOTS: VoiceSlotName[] = ['dayOffset', 'weekday', 'delayMinutes'];
 export const ORIGIN_SLOTS: VoiceSlotName[] = ['origin', 'near', 'stop'];
 export const TIME_SLOTS = [...CLOCK_SLOTS, ...DAY_SLOTS];
+/** "Leaving at 8", "leave now" and "from here" only remove an earlier qualifier. */
+const DEFAULT_SLOTS: VoiceSlots = {
+  isArrivalTime: false,
+  delayMinutes: 0,
+  origin: 'here',
+};
 
 export function listSlotNames(slots: VoiceSlots): VoiceSlotName[] {
   return (Object.keys(slots) as VoiceSlotName[]).filter(
     name => slots[name] !== undefined
+  );
+}
+
+/** A `remark` can contain a qualifier, so only a command that takes no qualifier ignores it. */
+export function listUnsupportedSlots(
+  slots: VoiceSlots,
+  supportedNames: VoiceSlotName[]
+): VoiceSlotName[] {
+  const takesQualifiers = supportedNames.some(name => name !== 'value');
+  return listSlotNames(slots).filter(
+    name =>
+      !supportedNames.includes(name) && (name !== 'remark' || takesQualifiers)
   );
 }
 
@@ -46,9 +64,10 @@ export function mergeSlots(slots: VoiceSlots, changes: VoiceSlots): VoiceSlots {
     hasAnySlot(changes, names)
   );
   const mergedSlots = { ...omitSlots(slots, replacedNames.flat()), ...changes };
-  // "Leaving at 8" replaces "by 9".
   return omitSlots(
     mergedSlots,
-    mergedSlots.isArrivalTime ? [] : ['isArrivalTime']
+    listSlotNames(DEFAULT_SLOTS).filter(
+      name => mergedSlots[name] === DEFAULT_SLOTS[name]
+    )
   );
 }

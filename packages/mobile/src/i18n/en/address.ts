@@ -6,6 +6,18 @@ export const address = {
   nearCrossStreet: '{{distance}} from {{name}}',
   facing: 'Facing {{direction}}',
   withFacing: '{{crossStreets}}, facing {{direction}}',
+  check: {
+    sameStreet: 'Yes, by GPS the nearest street is {{name}}.',
+    otherStreet: 'No, by GPS the nearest street is {{name}}.',
+    corner:
+      'This is where {{name}} meets {{crossName}}. GPS cannot tell which you are on.',
+    weakFix: 'GPS is too weak to tell. The nearest street may be {{name}}.',
+    noStreet: 'I cannot tell which street this is.',
+    sameHeading: 'Yes, {{direction}}.',
+    adjacentHeading: 'Not quite: {{direction}}.',
+    otherHeading: 'No, {{direction}}.',
+    noHeading: 'I cannot tell which way you are facing.',
+  },
   noPermission:
     'Shoreline cannot use your precise location. You can allow it in Settings.',
   noFix: 'Your location is not available yet. Try again in a moment.',

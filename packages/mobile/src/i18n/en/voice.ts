@@ -69,6 +69,8 @@ export const voice = {
       dayPeriod: UNSUPPORTED_TIME,
       isArrivalTime:
         'For an arrival time, ask for a route, as in “take me to Central by 9”.',
+      departureOrder:
+        'I can find the first or last departure only to a stop, with no changes.',
       recipient:
         'I cannot choose who gets it. You choose that on the next screen.',
       ranking: 'I do not have ratings or prices.',
@@ -110,6 +112,7 @@ export const voice = {
     straightLine: 'That is a straight line, not a route.',
     noAddress: 'No address is mapped.',
     whereTo: 'Where to?',
+    noReference: 'I do not know which place you mean. Ask again with its name.',
     notFound: 'I found no place for “{{name}}”.',
     unsaved: {
       home: 'Home is not saved yet. When you are there, say “save this place as home”.',
@@ -163,7 +166,8 @@ export const voice = {
     cannotJudgeCrossing:
       'I cannot detect traffic or signals, so I cannot tell you when to cross.',
     crossingNeedsWalk:
-      'I can describe a crossing only on a walk that I am guiding.',
+      'I have the details of a crossing only on a walk that I am guiding.',
+    offerIntersection: 'Describe the intersection instead?',
     continues: 'The journey continues.',
     paused: 'Guidance is paused. Say “resume” to continue.',
     walkOnly: 'That works only while walking. Ride alerts stay on.',

@@ -1,6 +1,6 @@
 import type { TransitMode, TransitStop, VoiceSlots } from '@shoreline/shared';
 import { describe, expect, it } from 'vitest';
-import { filterBoardingStops, rankDepartures } from '../departures';
+import { filterBoardingStops, getEdge, rankDepartures } from '../departures';
 import type { StopDeparture } from '../types';
 
 function createStop(
@@ -41,6 +41,20 @@ describe('filterBoardingStops', () => {
       expectedNames
     );
   });
+});
+
+describe('getEdge', () => {
+  it.each([
+    ['first', 'morning', 'first'],
+    ['first', 'afternoon', undefined],
+    ['last', 'morning', undefined],
+    ['last', 'evening', 'last'],
+  ] as const)(
+    'maps the %s departure of the %s to %s',
+    (departureOrder, dayPeriod, expectedEdge) => {
+      expect(getEdge({ departureOrder, dayPeriod })).toBe(expectedEdge);
+    }
+  );
 });
 
 describe('rankDepartures', () => {

@@ -1,4 +1,8 @@
-import { toCoordinates, type Coordinates } from '@shoreline/shared';
+import {
+  toCoordinates,
+  type Coordinates,
+  type VoiceSlots,
+} from '@shoreline/shared';
 import type { TFunction } from 'i18next';
 import { formatCrossStreetAhead } from '../../../domain/explore/intersectionAnswers';
 import {
@@ -8,6 +12,10 @@ import {
 import { findWalkedStreetName } from '../../../domain/guidance/prompts/statements';
 import { formatSurroundings } from '../../../domain/location/formatSurroundings';
 import { joinSentences } from '../../../domain/speech/speechText';
+import {
+  formatHeadingCheck,
+  formatStreetCheck,
+} from '../../../domain/voice/formatLocationCheck';
 import { fetchLocationDescription } from '../../../services/places';
 import type { RequestErrorCode } from '../../../services/RequestError';
 import { waitForCurrentFix } from '../../core/device/thunks';
@@ -56,8 +64,16 @@ function formatRouteStreet(state: RootState, t: TFunction): string | null {
   return name && t('address.onRoute', { name });
 }
 
-/** Resolves to the answer to "Where am I": the address, the heading, and the cross streets with the one ahead. */
-export function describeCurrentLocation(): AppThunk<Promise<string>> {
+/**
+ * Resolves to the answer to "Where am I": the address, the heading, and the cross streets with the one ahead.
+ * It first confirms or denies the street name `destination` and the heading `direction`.
+ */
+export function describeCurrentLocation({
+  destination,
+  direction,
+}: Pick<VoiceSlots, 'destination' | 'direction'> = {}): AppThunk<
+  Promise<string>
+> {
   return async (dispatch, getState, { t }) => {
     const fix = await dispatch(waitForCurrentFix());
     if (!fix) return formatMissingFix(getState(), t);
@@ -79,6 +95,8 @@ export function describeCurrentLocation(): AppThunk<Promise<string>> {
     const format = selectFormatContext(getState(), t);
     const headingDeg = selectExploreHeadingDeg(getState());
     return joinSentences([
+      destination && formatStreetCheck(destination, data, fix, t),
+      direction && formatHeadingCheck(direction, headingDeg, t),
       addressText,
       formatSurroundings(data?.crossStreets ?? [], headingDeg, format),
       streets && formatCrossStreetAhead({ streets, fix, headingDeg }, format),

@@ -3,7 +3,7 @@ import {
   createHoursContext,
   formatClosedWarning,
 } from '../../../domain/places/formatHours';
-import { getRouteTimes } from '../../../domain/routes/tripPlan';
+import { estimateArrivalMs } from '../../../domain/routes/tripPlan';
 import { selectWallTimeMs } from '../../core/device/slice';
 import { selectFormatContext } from '../../core/settings/slice';
 import type { RootState } from '../../types';
@@ -19,14 +19,9 @@ export function selectClosedWarning(state: RootState, t: TFunction) {
   const route = selectSelectedRoute(state);
   if (!details || !route) return null;
   const wallTimeMs = selectWallTimeMs(state);
-  // A walk that has not started by its planned time arrives that much later.
-  const arrivalMs = Math.max(
-    getRouteTimes(route)?.arriveAtMs ?? 0,
-    wallTimeMs + (route.hasTransit ? 0 : route.durationSec * 1000)
-  );
   return formatClosedWarning(
     details,
-    arrivalMs,
+    estimateArrivalMs(route, wallTimeMs),
     createHoursContext(details, wallTimeMs, selectFormatContext(state, t))
   );
 }

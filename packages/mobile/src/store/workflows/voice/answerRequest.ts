@@ -5,7 +5,7 @@ import { findSavedPlaces } from '../../../domain/voice/destinations';
 import { interpretReply } from '../../../domain/voice/interpretReply';
 import {
   hasAnySlot,
-  listSlotNames,
+  listUnsupportedSlots,
   mergeSlots,
   ORIGIN_SLOTS,
 } from '../../../domain/voice/slots';
@@ -108,9 +108,7 @@ async function runHandler(
     // A new search withdraws the previous question, also when it fails.
     turn.dispatch(updateDialogue({ request, answer: null }));
   }
-  const unsupportedSlots = listSlotNames(request.slots).filter(
-    name => !slots.includes(name)
-  );
+  const unsupportedSlots = listUnsupportedSlots(request.slots, slots);
   return unsupportedSlots.length > 0
     ? declineSlots(request, unsupportedSlots, turn)
     : handle(request, turn);

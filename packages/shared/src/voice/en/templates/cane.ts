@@ -11,9 +11,11 @@ export const cane: Grammar = {
           [is [there]|do I have|(does|has) <cane> (have|got)] [left]
           [(in|on) <cane>]`,
       'is <cane> [still] (connected|paired|charged|on|working|battery (low|ok))',
+      `does <cane> need (charging|a charge|to be charged)
+        | do I need to charge <cane>`,
     ],
     pair_cane: [
-      `(pair|pear|connect|reconnect|link|set up|find|(scan|search|look) for)
+      `(pair|pear|connect|reconnect|link [up]|(set|hook) up|find|(scan|search|look) for)
           [to|with] <cane>`,
     ],
     unpair_cane: [
@@ -27,13 +29,17 @@ export const cane: Grammar = {
       '[<set>] <strength> <toValue> ([level|strength] {level} | {extreme})',
       [
         `(<increase>|stronger|harder) <strength>
-          | [<set>] <strength> [<degree>] (up|higher|stronger|harder)
+          | [<set>] <strength> [<degree>] (up|higher|stronger|harder) [<degree>]
+          | I (can't|can (barely|hardly)) feel <strength> [vibrate|buzz]
+          | <strength> (is|are) [<degree>] too (weak|faint|soft|gentle)
           | [make <cane>] vibrate (more|harder|stronger)`,
         { value: 'increase' },
       ],
       [
         `(<decrease>|weaker|softer|gentler) <strength>
           | [<set>] <strength> [<degree>] (down|lower|weaker|softer|gentler)
+            [<degree>]
+          | <strength> (is|are) [<degree>] too (strong|hard|intense)
           | [make <cane>] vibrate (less|softer)`,
         { value: 'decrease' },
       ],
@@ -56,8 +62,9 @@ export const cane: Grammar = {
     set_cane_standby: ['{switch} <standby> | [<set>] <standby> {switchState}'],
   },
   phrases: {
-    cane: '[<the>] [new|smart] cane',
-    strength: `[<the>] ([cane] (vibration|vibrations) [strength|level|intensity]
+    cane: '[<the>] [new|smart|white] (cane|stick)',
+    strength: `[<the>] ([cane] (vibration|vibrations|buzz|buzzing|haptics)
+        [strength|level|intensity]
         |[cane] strength|cane)`,
     sensitivity: `[<the>] [cane] ([obstacle] sensitivity
         |(obstacle|detection) (range|distance|detection)|range)`,

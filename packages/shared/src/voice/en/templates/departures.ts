@@ -15,6 +15,8 @@ export const departures: Grammar = {
       `[<tell>] (what|what's|[is] anything)
           (coming|leaving|leaves|departing|departs|arriving|due)
           <departureDetails>`,
+      // Without a time or a verb, a number can be a name: "is there a 7 Eleven".
+      'is there (a|an|another) {line} (<when>|due|coming|soon) <departureDetails>',
       '(does|do|will) <service> (stop at|call at|go to) [the] {alightingStop}',
       `where's (my|the) [<line>] {vehicle}
         | (what|how) about <service> <departureDetails>`,
@@ -27,6 +29,9 @@ export const departures: Grammar = {
     list_lines: [
       `[<tell>] (what|which) [other] (lines|services)
           [are there|are|stop|run|go|leave|can I take] [<aroundUser>|[from] here]`,
+      `[<tell>] (what|which) [other] {vehicle} [lines|routes]
+          (stop|run|go|come|serve|can I (get|catch|take))
+          (<aroundUser>|[from|at|by|past] <currentStop>)`,
       `[<choose>|<tell>] (another|[a] different|[the] other) (line|lines)
         | choose a line`,
     ],
@@ -46,13 +51,15 @@ export const departures: Grammar = {
     departureCue: `<tell> | <search> | when | what | which | time | times | is
       | are | does | do | did | will | has | have I missed | <iAm> waiting for
       | any | next [few]
-      | how (long|much longer|soon|often|many minutes|much time|far [away] is)
+      | how (long|much longer|soon|many minutes|much time|far [away|off] is)
+      | {frequency}
       | upcoming | schedule | schedules | status | eta | <timetable>`,
     /** Any other word asks for something else: "buy a train ticket". */
     beforeService: `<departureCue> | should | must | can | there | if | until
       | before | it | be | I | we | (have|need) to | [to] wait | [to] catch
       | expect | the | a | all | of | for | on | about | out | another | more
-      | available | scheduled | arrival | delays | exact | estimated | expected`,
+      | available | scheduled | arrival | delays | exact | estimated | expected
+      | [service] (alerts|disruptions) | problems`,
     afterService: `is | are | will | be | it | that | there | here | next | soon
       | yet | still | already | due | expected | scheduled | supposed to
       | going to | to (come|arrive|leave) | come | comes | coming | arrive
@@ -122,11 +129,13 @@ export const departures: Grammar = {
       ['first | earliest', { departureOrder: 'first' }],
       ['last | latest | final', { departureOrder: 'last' }],
     ],
+    frequency: [['how (often|frequently)', { remark: 'how often' }]],
+    compassDirection: CARDINAL_DIRECTIONS.map((direction): Template => [
+      direction,
+      { direction },
+    ]),
     direction: [
-      ...CARDINAL_DIRECTIONS.map((direction): Template => [
-        `${direction} [bound]`,
-        { direction },
-      ]),
+      '{compassDirection} [bound]',
       ['inbound', { direction: 'inbound' }],
       ['outbound', { direction: 'outbound' }],
     ],

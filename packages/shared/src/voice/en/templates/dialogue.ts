@@ -13,6 +13,10 @@ export const dialogue: Grammar = {
         | (that's|that'll be|that would be) all
         | [that's] enough | bye | goodbye | go away | [I'm] done | thanks
         | thank you [very much]`,
+      `[I (wasn't|am not)|not] (talking|speaking) to you
+        | I was (talking|speaking) to (someone else|(my|the) dog)
+        | I (pressed|hit) (it|that|the button) by (mistake|accident)
+        | I didn't mean to press (it|that|the button)`,
       '(close|dismiss) [[the] [voice] assistant|voice|<it>]',
       [
         `([be|keep|stay|go] (quiet|silent)|silence|hush|shush|shh|shut up|mute)
@@ -26,18 +30,23 @@ export const dialogue: Grammar = {
       `[<tell>] what [else] ((can|do|should) (I|you)|(I|you) can) (say|ask [you])
         | [<tell>] what [else] (can (I|you)|(I|you) can) do`,
       '<ask> [<the>] [voice] commands',
+      `what [(kind|kinds|sort|sorts) of] (things|questions|commands)
+          (can (I|you) (do|say|use|ask [you])|do you (know|understand))
+        | what can you help [me] with`,
     ],
     choose: [
       '[<choose>] (<listItem> | {routeItem} | {position} | {nearestItem})',
       // A recognizer has no context for a single number word.
       ['won', { ordinal: 1 }],
-      ['[number|option] (to|too)', { ordinal: 2 }],
+      ['[number|option] to', { ordinal: 2 }],
     ],
     next_result: [
       `[(what|how) about|when's|what's] [the] (one|bus|train|tram|ferry|departure)
           after [<it>]`,
       `[(what|how) about|when's|is there|<tell>] [the|a|an]
           (next|following|later|another|other|different) one`,
+      `(keep going|carry on|continue|go on) [with|down] the list | keep reading
+        | <tell> ((some|a few) more|the (rest|others) [of (them|the list)])`,
       ['next', { value: 'next' }],
       `after that | later
         | (what|anything|where) else [is there]
@@ -50,6 +59,14 @@ export const dialogue: Grammar = {
           ({departure} {time} <when>*|{fullTime} <when>*|<when> <when>*
           |from [the] {origin}|near <center>
           |[one that's|which [one|ones|of (them|those)] (is|are)] {isOpenNow})`,
+      [
+        '[(what|how) about|make it|route|routes] from <userLocation>',
+        { origin: 'here' },
+      ],
+      [
+        '[(what|how) about|what if I] (leave|leaving) now | (what|how) about now',
+        { delayMinutes: 0, isArrivalTime: false },
+      ],
     ],
   },
 };

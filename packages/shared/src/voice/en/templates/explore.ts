@@ -29,7 +29,9 @@ export const explore: Grammar = {
       [
         `explore [mode] | announce [nearby] places [as I (walk|pass)]
           | announce [intersections|places and intersections] as I walk
-          | announce intersections`,
+          | announce intersections
+          | (tell me [about]|call out) (what I (am passing|pass)|places|things)
+            as (I|we) (walk|go|pass [them]) [along|by]`,
         { value: 'on' },
       ],
     ],

@@ -32,7 +32,9 @@ export const journey: Grammar = {
     ],
     pause: [
       `(pause|suspend|hold) [<it>|[<the>] <journey>] [[for] <shortTime>]
-        | (take|I need) a (break|rest)
+        | pause [<it>|[<the>] <journey>] [[for] <shortTime>] (while|<iAm>|I) {remark}
+        | put (<it>|[<the>] <journey>) on (hold|pause)
+        | (take|I need|<iAm> taking) a (break|rest|breather)
         | stop for <shortTime>`,
       [
         `(wait|(hold|hang) on) [[for] <shortTime>]
@@ -44,7 +46,9 @@ export const journey: Grammar = {
     resume: [
       `(resume|continue|unpause|restart|carry on|keep going|go on) [with]
           [it|[<the>] <journey>]
-        | keep [on] <journey>`,
+        | keep [on] <journey>
+        | (pick up|carry on|continue) [from] where (I|we|you) left off
+        | start <journey> again`,
     ],
     how_far: [
       `[<tell>] how (far|long|close|much (further|farther|longer|more|time)
@@ -57,14 +61,16 @@ export const journey: Grammar = {
       `where (am I|are we) (going|heading|headed) [to]
         | where are you taking me | what's my destination`,
       `(are we|am I) [nearly|almost|getting] (there|close) [yet]
-        | is it (far|much (further|farther))`,
+        | [is it] much (further|farther|longer) [to go]
+        | (is it|(have I|do I have) [got]) [still] (far|a long way) [to go]`,
       '(when|what time) (will|do|would) (I|we) (arrive|(get|be) <goal>)',
       `<ask> [<the>] (eta|arrival time|remaining (distance|time)
           |(distance|time) (left|remaining|to go)|distance)`,
     ],
     whats_next: [
       `[<tell>] what [is|comes|(do|should) I do] (next|coming up|ahead)
-        | what (do|should) I do | what now | now what`,
+        | what (do|should) I do [after (this|that)] | what now | (now|then) what
+        | what (is|comes|happens) after (this|that) [turn|crossing]`,
       `(<ask>|(where|when) is|how far [is it] (is|to|until)) [<the>] next
           (instruction|instructions|direction|directions|turn|crossing)`,
       // Without a question word, it is the command `next_step`.
@@ -72,10 +78,16 @@ export const journey: Grammar = {
           [<the>] next step`,
       `(where|when|(which|what) (way|direction)) (do|should) I (go|turn|walk|head)
           [next|from here]
-        | (do|should) I turn [left|right|left or right] [here]`,
+        | (do|should) I turn [left|right|left or right] [here|yet]
+        | [is it|(do|should) I go] left or right [here|next]
+        | (do|should) I (go|keep [going|walking]|carry on|continue) straight
+          [on|ahead] [here]
+        | (did I (miss|pass)|have I (missed|passed)) <the> (turn|turning)`,
       `which way | where [to] next
         | am I [still] ((going|heading|walking) [in] the right (way|direction)
-          |on [the] [right] (route|track|path))`,
+          |(on|off) [the] [right] (route|track|path|course)
+          |on the (right|correct|wrong) (street|road))
+        | is this the (right|correct|wrong) (way|street|road)`,
       [
         `[is it (safe|ok|clear) to|(should|do|can|when can) I] cross
             [here|the (street|road)]
@@ -84,20 +96,30 @@ export const journey: Grammar = {
       ],
     ],
     describe_crossing: [
-      `(describe|tell me about) (the|this) [next] (crossing|crosswalk)
-        | what's (the|this) [next] (crossing|crosswalk) like`,
+      `(describe|tell me about) <thisCrossing> | what's <thisCrossing> like`,
       `what (kind|type|sort) of (crossing|crosswalk) is (this|it|next)
         | what am I crossing`,
-      `does (the|this) [next] (crossing|crosswalk) have [a|an]
-          (signal|signals|lights|button|island)`,
+      `(does <thisCrossing> have|has <thisCrossing> got) [a|an|any]
+          (<crossingFeature>|[traffic] (lights|signals))
+        | (is|are) there [a|an|any] <crossingFeature>
+          [here|in the middle|to (press|push)|(at|on) <thisCrossing>]`,
+      `how many lanes [of traffic] [are there|is it|<mustI> cross|to cross]
+        | how (wide|long) is <thisCrossing> | how wide is (the|this) (road|street)`,
+      `is (this|it) a (zebra|pelican|puffin|controlled|marked) (crossing|crosswalk)
+        | is <thisCrossing> (controlled|signalized|marked)
+        | (which|what) (way|side|direction) (does|is) [the] traffic (come|coming)
+          [from]`,
     ],
     describe_entrance: [
       `(where's|find|(which|what) side is) the [front|main] (door|entrance|way in)
           [on]
-        | how do I get (in|inside)`,
+        | how do I get (in|inside|into the building)
+        | (describe|tell me about) the (door|entrance)
+        | is the (door|entrance) on (the|my) (left|right|left or [the] right)`,
     ],
     other_side: [
-      `[I'm] [on] [the] (other|opposite|wrong) side [of the (street|road)]
+      `[I'm [walking]|you have [got] me] [on] [the] (other|opposite|wrong|far)
+          (side [of the (street|road)]|pavement|sidewalk)
         | I'm across the (street|road)`,
     ],
     arrived: [
@@ -107,7 +129,8 @@ export const journey: Grammar = {
     not_arrived: [
       `[<iAm>] not (there|here) [yet]
         | (I|we) haven't arrived [yet]
-        | this isn't (it|the [right] place)
+        | this (isn't (it|the [right] (place|building|door))
+          |is the wrong (building|door))
         | I can't find (it|the (door|entrance))`,
     ],
   },
@@ -116,6 +139,13 @@ export const journey: Grammar = {
       | (guiding|directing|routing) [me]
       | taking me there | [giving [me]] directions | journey | route | trip
       | walk | walking | ride | tracking`,
+    thisCrossing: '(the|this) [next] (crossing|crosswalk)',
+    crossingFeature: `[audible|audio|accessible|pedestrian|walk] signal
+      | (audible|audio|accessible|pedestrian|walk) signals
+      | [traffic|stop] light | beeper | bleeper | chirp | aps | [push] button
+      | (rotating|spinning) cone | [traffic|refuge] island | median
+      | tactile [paving] | truncated domes
+      | dropped (curb|kerb) | curb (cut|ramp) | (bike|cycle) lane`,
     goal: 'there | [to] (my|the|our) destination',
     stop: `stop | stopping | end | quit | halt | terminate | exit | cease
       | discontinue | put (a stop|an end) to`,
@@ -135,6 +165,10 @@ export const journey: Grammar = {
       | that's (all|enough|wrong|not (right|what I (want|wanted|meant)))
       | I made a mistake
       | I know (the|my) way [from here]
+      | I can (manage|take it|find it) from here
+      | (<iAm> (getting|taking)|I'll (get|take)|<iHave>) (a|an)
+        (lift|ride|taxi|cab|uber)
+      | <iAm> going with (someone|a friend)
       | (you|we) can | and | so
       | I (don't|no longer) (need|want) (it|that|this) [anymore]
       | I (need|want) something else

@@ -1,4 +1,5 @@
 import type { Grammar } from '../../types';
+import { readName } from '../text/slotReaders';
 
 export const location: Grammar = {
   intents: {
@@ -7,14 +8,21 @@ export const location: Grammar = {
       `[<tell>] (which|what) (way|direction) (am I|I'm|are we)
           (facing|heading|headed|going|walking|pointing) [in]`,
       `<ask> [the] (<position> [and <position>]|my heading|(street|road) name)`,
-      `((am I|are we) [still] (on|in|at)|is this) ...
-          (street|road|avenue|lane|boulevard|square)`,
+      `((am I|are we) [still] [walking] (on|in|at|along|down)|is this [still])
+          {street} [yet]`,
+      `(am I|are we) [still] (facing|heading|headed|going|walking|pointing)
+          {compassDirection}`,
     ],
     describe_intersection: [
       `(describe|tell me about|what's the (layout|shape) of) (the|this) [next]
           (intersection|junction)`,
       `what's (the|this) (intersection|junction) like
         | what (kind|type|sort) of (intersection|junction) is this`,
+      `(what|which|how many) (streets|roads) (meet|cross|join)
+          [here|at (the|this) <intersection>]
+        | is (this|it) a (crossroads|roundabout|<smallNumber> way [<intersection>]
+          |T <intersection>)
+        | how is (the|this) <intersection> laid out`,
       `(are there|does (the|this) [next] <intersection> have) [any] [traffic]
           (lights|signals) [here|ahead|at (the|this) [next] <intersection>]`,
     ],
@@ -68,5 +76,15 @@ export const location: Grammar = {
       | for | about | and | up | out | here | right | now | again | that | you
       | me | if | can | think | way | points | have | got | one | front | could
       | would | open | search | assistance | pin point | please | with`,
+  },
+  slots: {
+    street: [
+      [
+        `... (street|st|road|rd|avenue|ave|lane|boulevard|square|drive|terrace
+            |parkway|crescent)
+          | broadway`,
+        text => ({ destination: readName(text) }),
+      ],
+    ],
   },
 };

@@ -7,6 +7,7 @@ export const navigation: Grammar = {
       `[<fromOrigin>|<iAm> (at|in|on) [the] {origin} <opening>~] <routeRequest>
           <routeQualifier>* [<routeAfterthought>]`,
       `<placeMention> [<when>] [and|so] <opening>~ <routeThere> <routeQualifier>*`,
+      '{appointmentAt} <namedPlace> <when>*',
       [
         `navigate [to] | [<tell>] directions [to] | <lead> me [to]
           | (take me|go) somewhere [else]
@@ -78,7 +79,7 @@ export const navigation: Grammar = {
       | (by|in a|in my) {privateVehicle}`,
     routeQualifier: `<byMode> | {walking} | fast | <fromOrigin> | <when>
       | <placeQualifier>
-      | [but|and] [with] {stepFree}
+      | [but|and|<because>] ([with] {stepFree}|(<iWant>|<iHave>) {arrival} {time})
       | [by|using|via|on] the {routeLabel} (way|route)
       | with [the] {routeLabel}`,
 
@@ -103,7 +104,7 @@ export const navigation: Grammar = {
     appointmentAt: [
       [
         `<iHave> (a|an) (meeting|appointment|reservation) at
-          | <iAm> meeting (someone|a friend|friends) at`,
+          | <iAm> meeting (someone|(a|my) friend|friends) at`,
         { isArrivalTime: true },
       ],
     ],

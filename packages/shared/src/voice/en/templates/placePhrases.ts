@@ -92,8 +92,14 @@ export const placePhrases: Grammar = {
     shopQuery: [
       ['<anyWord> (shop|shops|store|stores|restaurant|restaurants)', readQuery],
     ],
-    origin: [['...', text => ({ origin: readName(text) })]],
-    near: [['...', text => ({ near: readName(text) })]],
+    origin: [
+      ['...', text => ({ origin: readName(text) })],
+      ['there | that (place|stop)', { origin: 'there' }],
+    ],
+    near: [
+      ['...', text => ({ near: readName(text) })],
+      ['there | it | that [place|stop]', { near: 'there' }],
+    ],
     nearest: [['nearest | closest | closer', { isNearest: true }]],
     indefinite: [
       [

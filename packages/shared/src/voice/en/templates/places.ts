@@ -47,7 +47,7 @@ export const places: Grammar = {
     nearby: [
       '[<tell>] <whatIsThere> <placeQualifier> <placeQualifier>*',
       `[<tell>] [the] (nearby|local) [<anything>]
-        | look around
+        | look around | nearest
         | (describe|what are|tell me about) (my|the) (surroundings|area)
         | what am I (near|passing|next to|close to)
         | what's (here|in front of me|closest|nearest)`,
@@ -103,7 +103,10 @@ export const places: Grammar = {
         { detail: 'hours' },
       ],
       [
-        '(is|will) (<place>|they) [still] [be] (open|closed) (when|by the time) (I|we) (get there|arrive)',
+        `(is|will) (<place>|they) [still] [be] (open|closed) (when|by the time)
+            (I|we) (get there|arrive)
+          | will (I|we) (get there|arrive|make it) before (<place>|they)
+            (close|closes|shut|shuts)`,
         { detail: 'hours', isArrivalTime: true },
       ],
       [
@@ -119,6 +122,7 @@ export const places: Grammar = {
     share_place: [
       'share ({here}|<placeReference>|[the] {destination}) [with {recipient}]',
       '(send|text) ({myLocation} [to {recipient}]|{recipient} {myLocation})',
+      'tell (my {recipient}|someone) {myLocation}',
     ],
   },
   phrases: {
@@ -169,7 +173,7 @@ export const places: Grammar = {
       | (a|an|some|any|[the] <modifier>) <modifier>* {venueQuery}`,
     searchQualifier: `[anywhere|somewhere] <placeQualifier>
       | [{nearest}] <toUser> | {nearest} to <center> | <when> | located
-      | available | at | here | somewhere | anywhere
+      | available | about | at | here | somewhere | anywhere
       | (with|that (has|have|sells|serves)) {requirement}`,
     inArea: '(in|on|at|by) <center>',
   },

@@ -4,7 +4,7 @@ export const repetition: Grammar = {
   intents: {
     repeat: [
       '<repeatWord>~ <repeatCue> <repeatWord>~',
-      `what | huh | eh | say what | what's that | [I] beg [your] pardon
+      `what | huh | eh | (say|you) what | what's that | [I] beg [your] pardon
         | pardon [me] | [I'm] sorry | excuse me`,
       [
         `(repeat|what was|<say> [me]) [<the>] (last|previous|current)

@@ -5,6 +5,8 @@ export const rides: Grammar = {
     follow_departure: [
       '(<follow>|<board>) (<it>|<the> (ride|departure)) [<untilStop>] | follow',
       '(<follow>|<board>) <service> [{direction}] [<when>]',
+      `<alert> when (<it>|<service>)
+          (is (coming|close|near|[nearly|almost] here)|gets (here|close))`,
       // "Take the bus to the museum" names no line, so it asks for a route.
       `<follow> <service> <untilStop>
         | <board> ((this|that) {vehicle}|[the] [next] <namedService>
@@ -29,7 +31,11 @@ export const rides: Grammar = {
       `(is (this|it|that|the next (one|stop))|when's|what's
           |how (far|long) [is it] (is|to|until)|are we (at|near)) my stop [yet]`,
       `is my stop (next|soon|close|coming [up])
-        | [<tell>] (when|where) (do I|should I|to) get off`,
+        | [<tell>] (when|where) (<mustI>|should I|to) get off
+        | (<mustI>|should I) get off [here|yet|next|soon|at the next (one|stop)]
+        | is (mine|my stop) the next (one|stop) | is the next (one|stop) mine
+        | is this where I get off
+        | (did (I|we) (miss|pass)|have (I|we) (missed|passed|gone past)) my stop`,
       [
         `(what|which) (stop|station) (is (this|it)|was that|(are we|am I) (at|in))
           | what's (this|the current) (stop|station)`,
@@ -46,7 +52,8 @@ export const rides: Grammar = {
       `[(I|we) [am|are|have] [now|already]] [still] (on board|aboard|boarded|got on)
           [<ride>]`,
       '<iAm> [now|already|still] on [<ride>]',
-      '(<iAm>|(I|we) got) on ([the] <namedService>|the {line})',
+      '(<iAm> on|(I|we) [have] (got on|boarded)) ([the] <namedService>|the {line})',
+      '(I|we) [have] (caught|made it (on|onto)) the <anyVehicle>',
     ],
     not_on_board: [
       `<iAm> not on (board|<ride>) [yet]
@@ -65,18 +72,24 @@ export const rides: Grammar = {
     ],
     got_off: [
       `(I|we) [am|are|have] [already]
-          ([got|gotten|stepped] off [<ride>]|left <the> <anyVehicle>)`,
+          ([got|gotten|stepped] off [<ride>]|left <the> <anyVehicle>)
+          [[too|a stop] (early|soon|late)|at the wrong (stop|station)]`,
     ],
     missed_ride: [
       `[I|we] [have] missed (it|<the> (<anyVehicle>|<lineCode>))
         | I didn't (get on [<ride>]|(catch|make) <the> <anyVehicle>)
-        | <ride> (left|went) without (me|us)`,
-      "(<follow>|<board>|[I'll] wait for) the next (one|departure)",
+        | I couldn't get on [<ride>]
+        | <ride> [has] ((left|went|gone) without (me|us)|didn't stop for (me|us)
+          |(drove|went|gone) [straight|right] (past|by) (me|us)
+          |drove [straight|right] (past|by))`,
+      `[<ride> (is|was) [too] (full|packed|crowded) [so]]
+          ((<follow>|<board>) the next (one|departure)
+          |[I'll] wait for the next (one|departure|<anyVehicle>))`,
     ],
   },
   phrases: {
     boarded: '<iAm> on | (I|we) (got on|took|caught|boarded)',
-    follow: 'follow | track',
+    follow: 'follow | track | keep (an eye on|track of)',
     board: `[I'll] (take|catch|ride|board|get on|hop on)
       | I'll get
       | <iAm> (taking|catching|getting on)`,

@@ -14,16 +14,23 @@ export const routes: Grammar = {
           (route|routes|way|ways)`,
     ],
     describe_route: [
-      `(how many|(are there|does it have) [any]|any)
-          (crossings|stairs|steps|staircases|signals) [are there|does it have]
-          [on <the> (way|route)]`,
+      `(how many|(are there|will there be|does <thisRoute> (have|involve)) [any]
+          |any) <routeFeatures> [are there|does <thisRoute> have]
+          [(on|along) <the> (way|route|walk|trip|journey)]`,
+      `how many (roads|streets|times) <mustI> (cross|change|transfer)
+        | <mustI> ((change|transfer) [buses|trains|lines|anywhere]
+          |cross any [busy|main|big] (roads|streets))`,
+      'how much walking [is [there|it|that|involved]|<mustI> do]',
+      `what's <the> route like
+        | is <thisRoute> (step|stair) free
+        | (which|what) way does <thisRoute> (go|take me)`,
       "(tell me [more] about|describe|summarize|what's) <the> route",
     ],
     read_steps: [
-      `(read|list|tell|preview|what are) [me] [out|through] [all] <the>
+      `(read|list|tell|preview|what are) [me] [out|through] [all] <the> [whole]
           (steps|directions|route|turns) [aloud]`,
       `(read|list|preview) (steps|directions|route)
-        | (walk|talk|take) me through (it|the (route|steps))`,
+        | (walk|talk|take) me through (it|the [whole] (route|steps|directions|journey|trip))`,
     ],
     start_route: [
       `(start|begin) [<it>|[<the>] <journey>]
@@ -38,6 +45,11 @@ export const routes: Grammar = {
   },
   phrases: {
     route: 'one | route | way | option | path',
+    thisRoute: '<it> | <the> (route|way|walk)',
+    routeFeatures: `[road|street] crossings | crosswalks | stairs | steps
+      | staircases | signals | changes | transfers
+      | [busy|main|big] (roads|streets) to cross | (busy|main) (roads|streets)`,
+    mustI: '(do|will|would) (I|we) [(have|need) to]',
     routeDescription: `[<the>] {routeLabel} [<route>]
       | [<the>] <route> [with|that has] [the] {routeLabel}
       | [<the>] {travelMode} (route|option|way)
@@ -62,15 +74,16 @@ export const routes: Grammar = {
       ['(no|without [any]) <changes> | direct', { routeLabel: 'no_changes' }],
       ['(fewest|fewer|least) <changes>', { routeLabel: 'fewest_changes' }],
       ['earliest arrival', { routeLabel: 'earliest_arrival' }],
+      ['latest departure', { routeLabel: 'latest_departure' }],
       ['recommended | best', { routeLabel: 'recommended' }],
     ],
     routeItem: [
       ['route [number] {position} | [the] {ordinal} route', { value: 'route' }],
-      ['route (to|too)', { value: 'route', ordinal: 2 }],
+      ['route to', { value: 'route', ordinal: 2 }],
     ],
     stepFree: [
       [
-        '<withoutStairs> | (avoid|that avoids) [the] (stairs|steps)',
+        '<withoutStairs> | (avoid|that avoids) <stairs> | <cannotUseStairs>',
         { routeLabel: 'no_stairs' },
       ],
     ],

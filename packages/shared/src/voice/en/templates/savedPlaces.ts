@@ -23,7 +23,7 @@ export const savedPlaces: Grammar = {
       '(rename|change the name of) [<editedPlace>] [(to|as) {label}]',
     ],
     annotate_place: [
-      `(add|leave|put|write|attach) [<the>|another] note <noteDetails>
+      `(add|leave|put|write|attach|make) [<the>|another] note <noteDetails>
         | annotate <editedPlace>`,
       [
         '(set|change|edit|update|replace) [<the>] note <noteDetails>',
@@ -54,7 +54,7 @@ export const savedPlaces: Grammar = {
     asLabel: '(as|under|and (call|name) it) (my {personalLabel}|{label})',
     noteDetails: `[(to|for|on) <editedPlace>] [<saying> {note}]
       | (to|for|on) [the|my] {destination} {note}`,
-    saying: 'saying | (that|which) (says|reads) | to say',
+    saying: 'saying [that] | (that|which) (says|reads) | to say | that',
   },
   slots: {
     label: [['...', text => ({ label: readDictation(text) })]],

@@ -40,7 +40,8 @@ export const screens: Grammar = {
           (on|in|of|until) <the> <subscription> [ends]`,
       `<ask> [<the>] <subscription> status
         | (what's|check) <the> <subscription>
-        | am I subscribed
+        | am I [still] (subscribed|paying [for (this|shoreline|<the> app)]
+          |on <the> <subscription>)
         | is <the> <subscription> [still] (active|over)`,
     ],
   },
@@ -62,7 +63,7 @@ export const screens: Grammar = {
     unambiguousScreen: [
       ['search', { screen: 'search' }],
       ['saved [places] | favorites | bookmarks', { screen: 'saved' }],
-      ['settings | preferences', { screen: 'settings' }],
+      ['[voice|speech|headset] settings | preferences', { screen: 'settings' }],
       ['[current] (journey|guidance|ride) | map', { screen: 'journey' }],
       ['[smart] cane', { screen: 'cane' }],
       ['route (preferences|settings)', { screen: 'route_preferences' }],

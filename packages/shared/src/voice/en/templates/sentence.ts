@@ -21,7 +21,9 @@ export const sentence: Grammar = {
       | kindly | please | maybe | also | [I'm] sorry | excuse me | pardon [me]
       | yes | yeah | sure | no | nope | great | wait | (hold|hang) on
       | never mind | nevermind | on second thought | I [have] changed my mind
-      | thanks | thank you | that was a mistake | <assistantName>`,
+      | thanks | thank you | that was a mistake | <assistantName>
+      | erm | ugh | damn [it] | darn [it] | blast | oh (dear|god) | phew
+      | listen | anyway | yep | nah | lovely | brilliant | you know [what]`,
     assistantName:
       'shoreline | [voice] assistant | ai | computer | siri | alexa | google',
     politeRequest: `(can|could|would|will|may) you
@@ -56,10 +58,13 @@ export const sentence: Grammar = {
       | quickly | urgently | exactly | currently
       | (at|right) (the|this) (moment|time|minute)
       | instead | then | ok | shoreline | ai | actually | anyway | though
-      | sorry
+      | sorry | mate | buddy | ta | roughly | from now on | after all
+      | by any chance
       | if (you (can|could|would|don't mind)|possible|that's (ok|all right))
       | (will|would|can|could) you [help [me]|tell me]
-      | do you know | I [have] changed my mind | <circumstance> | because ...`,
+      | do you know | I [have] changed my mind | [<because>] <circumstance>
+      | <because> {remark}`,
+    because: 'because | cause | cos | cuz',
 
     iAm: "I'm | we're",
     iHave: '(I|we) (have|have got|got)',
@@ -75,7 +80,7 @@ export const sentence: Grammar = {
     ask: "[<tell>] [what's|what are|which is]",
     the: 'the | my | this | that | a | an | our | your',
     it: 'it | (this|that) [one]',
-    shortTime: `(a|one) (moment|minute|second|sec|bit|while)
+    shortTime: `(a|one) (moment|minute|second|sec|mo|tick|bit|while)
       | a (few|couple of) (minutes|seconds)`,
     choose: `[I'll] (choose|pick|select|take|use|try|have|do|go (with|for))
       | <iWant> | I (prefer|said|mean|meant) | (give|show) me | switch to
@@ -84,6 +89,7 @@ export const sentence: Grammar = {
     smallNumber: /^\d{1,2}$/,
     ordinalNumber: /^\d{1,2}(st|nd|rd|th)$/,
     listItem: `[the] {ordinal} [one|option|result|place|choice]
+        [you (said|mentioned|read)|(on|in) the list]
       | (number|option|choice) {position}`,
   },
   slots: {

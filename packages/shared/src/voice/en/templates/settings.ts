@@ -38,12 +38,13 @@ export const settings: Grammar = {
       ],
       [
         `(<decrease>|shorter|give me (less|fewer)) <verbosity>
-          | (say|talk|speak) less | you talk too much`,
+          | (say|talk|speak) less | (you talk|you're talking) too much
+          | you're too (chatty|wordy)`,
         { value: 'decrease' },
       ],
     ],
     set_units: [
-      `[<set>|I prefer] [<distances>] [to|in] {units} [units|system]
+      `[<set>|I prefer|<iWant>] [<distances>] [to|in] {units} [units|system]
           [(instead of|not) (meters|feet|miles|kilometers)]`,
       '(give|tell|say|show|measure) [me] [<distances>] in {units}',
     ],
@@ -76,7 +77,7 @@ export const settings: Grammar = {
     ],
     set_avoid_stairs: [
       [
-        "([always] avoid|I (can't|don't) (use|do|take|want)) <stairs>",
+        '([always] avoid|keep me (off|away from)|never use) <stairs> | <cannotUseStairs>',
         { value: 'on' },
       ],
       [
@@ -91,7 +92,7 @@ export const settings: Grammar = {
     ],
     set_walking_pace: [
       `[<set>] [<the>] (walking (pace|speed)|pace) <toValue> {pace}
-        | I walk {pace}`,
+        | I walk [very|pretty|fairly] {pace} | I'm a {pace} walker`,
     ],
   },
   phrases: {
@@ -117,6 +118,8 @@ export const settings: Grammar = {
     headset:
       '[<the>] (headset|headphone|headphones|earbud|media) (button|buttons|control|controls)',
     stairs: '[the] (stairs|steps|staircases)',
+    cannotUseStairs: `I (can't|don't) (use|do|take|want|manage|climb|handle) <stairs>
+      | I (struggle|have trouble|am (not|no) good) with <stairs>`,
     signals: '[crossings with] [audible|traffic] (signals|lights)',
   },
   slots: {

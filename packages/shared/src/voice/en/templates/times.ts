@@ -14,7 +14,7 @@ const WEEKDAYS = [
 export const times: Grammar = {
   phrases: {
     when: `[leaving|departing] (at|after|around|at about|at around) {time}
-      | {arrival} {time} | in {delay} | {day} | {dayPeriod}`,
+      | {arrival} [about|around] {time} | in {delay} | {day} | {dayPeriod}`,
     clockTime: `<hour> [<minute>|oh <digit>|(20|30|40|50) <digit>|o'clock]
       | <hourAndMinute>
       | (half [past]|[a] quarter (past|after|to)) <hour>`,

@@ -11,6 +11,9 @@ export const SKIP_WORDS = [
   'currently',
   'quite',
   'possibly',
+  'roughly',
+  'definitely',
+  'finally',
 ];
 
 /** Contractions, whose apostrophes have been removed, and a recognizer's variant spellings. */
@@ -46,12 +49,14 @@ export const STANDARD_SPELLINGS = new Map(
     havent: 'have not',
     isnt: 'is not',
     wasnt: 'was not',
+    wont: 'will not',
     wouldnt: 'would not',
     gimme: 'give me',
     gonna: 'going to',
     gotta: 'have to',
     wanna: 'want to',
     u: 'you',
+    too: 'to',
     okay: 'ok',
     alright: 'all right',
     til: 'until',

@@ -48,7 +48,7 @@ export function readTime(text: string): VoiceSlots {
   const isTimeAmbiguous = !meridiem && /^([1-9]|1[0-2])$/.test(hour);
   let minuteOfDay = Number(hour) * 60 + Number(minute);
   if (name.includes('half')) minuteOfDay += 30;
-  if (name.includes('quarter')) minuteOfDay += name.includes(' to ') ? -15 : 15;
+  if (name.includes('quarter')) minuteOfDay += / too? /.test(name) ? -15 : 15;
   if (meridiem || isTimeAmbiguous) minuteOfDay %= 12 * 60;
   if (meridiem === 'p') minuteOfDay += 12 * 60;
   const time = new Date(minuteOfDay * 60_000).toISOString().slice(11, 16);

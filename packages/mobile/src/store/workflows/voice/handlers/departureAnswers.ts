@@ -18,6 +18,7 @@ import {
 import { toStopDestination } from '../../../../domain/transit/stops';
 import { listServices } from '../../../../domain/voice/departures';
 import { createChoice } from '../../../../domain/voice/menuItems';
+import { omitSlots } from '../../../../domain/voice/slots';
 import type {
   Answer,
   DepartureContext,
@@ -118,9 +119,10 @@ export function askWhichService(
 
 /** "Follow it" then has no meaning, instead of that of an earlier departure. */
 export function reportMissingDeparture(
-  { destination, direction, line, mode, stop }: VoiceSlots,
+  slots: VoiceSlots,
   { dispatch, t }: Turn
 ): Answer {
+  const { destination, direction, line, mode, stop } = slots;
   dispatch(updateDialogue({ departures: null }));
   const description = [
     t(`voice.transit.departures.${mode && mode !== 'walk' ? mode : 'other'}`),
@@ -142,7 +144,11 @@ export function reportMissingDeparture(
       text: t('voice.transit.planInstead'),
       confirmation: {
         intent: 'navigate_to',
-        slots: { destination, origin: stop, mode: 'transit' },
+        slots: {
+          ...omitSlots(slots, ['direction', 'line', 'stop']),
+          origin: stop,
+          mode: 'transit',
+        },
       },
     },
   };

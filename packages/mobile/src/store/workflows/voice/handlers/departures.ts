@@ -4,10 +4,12 @@ import { toStopDestination } from '../../../../domain/transit/stops';
 import {
   findLaterDeparture,
   findOppositeDeparture,
+  getEdge,
   isRequestedLine,
 } from '../../../../domain/voice/departures';
 import { listSpokenTimes } from '../../../../domain/voice/listSpokenTimes';
 import {
+  CLOCK_SLOTS,
   hasAnySlot,
   listSlotNames,
   omitSlots,
@@ -70,11 +72,6 @@ async function describePlannedRide(
   return current ? describeDeparture({ current, slots: legSlots }, turn) : null;
 }
 
-/** "The first bus after 5" is the next one from that time. */
-function getEdge({ departureOrder, time, delayMinutes }: VoiceSlots) {
-  return time || delayMinutes !== undefined ? undefined : departureOrder;
-}
-
 async function searchDepartures(
   request: VoiceRequest,
   turn: Turn
@@ -83,11 +80,7 @@ async function searchDepartures(
   const { anchors, slots } = request;
   const edge = getEdge(slots);
   if (slots.departureOrder === 'last' && !edge)
-    return declineSlots(
-      request,
-      ['time', 'isTimeAmbiguous', 'delayMinutes'],
-      turn
-    );
+    return declineSlots(request, CLOCK_SLOTS, turn);
 
   const center = anchors?.stop;
   const fromMs =
@@ -219,13 +212,13 @@ async function describeOtherDirection(
 }
 
 async function listNearbyLines(
-  _request: VoiceRequest,
+  { slots }: VoiceRequest,
   turn: Turn
 ): Promise<Answer> {
-  const candidates = await findDepartures({ slots: {} }, turn);
+  const candidates = await findDepartures({ slots }, turn);
   return candidates.length > 0
     ? askWhichService(candidates, DEPARTURE_REQUEST, turn)
-    : reportMissingDeparture({}, turn);
+    : reportMissingDeparture(slots, turn);
 }
 
 export const departureHandlers = {
@@ -243,5 +236,5 @@ export const departureHandlers = {
     handle: describeNextDeparture,
   },
   other_direction: { slots: ['direction'], handle: describeOtherDirection },
-  list_lines: { isSearch: true, handle: listNearbyLines },
+  list_lines: { slots: ['mode'], isSearch: true, handle: listNearbyLines },
 } satisfies IntentHandlers;

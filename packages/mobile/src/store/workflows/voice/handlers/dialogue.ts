@@ -70,8 +70,7 @@ export const dialogueHandlers = {
     slots: ALL_SLOTS,
     handle: (_request, turn) => createNotUnderstoodAnswer(turn),
   },
-  // A remark can only be the reason, and a question about it would replace the speech to repeat.
-  repeat: { slots: ['value', 'remark'], handle: repeatLastSpeech },
+  repeat: { slots: ['value'], handle: repeatLastSpeech },
   spell: { slots: ['label'], handle: spellName },
   next_result: { slots: ['value'], handle: describeNextResult },
   yes: { slots: ['value'], handle: acknowledgeAgreement },

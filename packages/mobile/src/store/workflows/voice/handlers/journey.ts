@@ -189,6 +189,21 @@ export function describeNextStep(turn: Turn): Answer {
   );
 }
 
+function describeCrossing(
+  _request: VoiceRequest,
+  { dispatch, t }: Turn
+): Answer {
+  const text = dispatch(describeNextCrossing());
+  if (text) return { text };
+  return {
+    text: t('voice.journey.crossingNeedsWalk'),
+    question: {
+      text: t('voice.journey.offerIntersection'),
+      confirmation: { intent: 'describe_intersection', slots: {} },
+    },
+  };
+}
+
 function describeEntrance(_request: VoiceRequest, turn: Turn): Answer {
   const arrival = selectGuidance(turn.getState())?.route.arrival;
   if (!arrival) return describeNextStep(turn);
@@ -225,7 +240,7 @@ async function describeRemainingDistance(
 }
 
 async function describeLocation(
-  _request: VoiceRequest,
+  { slots }: VoiceRequest,
   turn: Turn
 ): Promise<Answer> {
   const { dispatch, getState, t } = turn;
@@ -235,7 +250,7 @@ async function describeLocation(
   assertLocationAvailable(turn);
   const locationText = await waitForResult(
     turn,
-    dispatch(describeCurrentLocation())
+    dispatch(describeCurrentLocation(slots))
   );
   // "Save it" now means this spot.
   dispatch(updateDialogue({ place: null }));
@@ -279,13 +294,7 @@ export const journeyHandlers = {
         ? runStationCommand('nextRequested', turn)
         : describeNextStep(turn),
   },
-  describe_crossing: {
-    handle: (_request, { dispatch, t }) => ({
-      text:
-        dispatch(describeNextCrossing()) ??
-        t('voice.journey.crossingNeedsWalk'),
-    }),
-  },
+  describe_crossing: { handle: describeCrossing },
   describe_entrance: { handle: describeEntrance },
-  where_am_i: { handle: describeLocation },
+  where_am_i: { slots: ['destination', 'direction'], handle: describeLocation },
 } satisfies IntentHandlers;

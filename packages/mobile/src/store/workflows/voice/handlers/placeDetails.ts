@@ -1,6 +1,7 @@
 // A place's hours, phone and website, and sharing.
 
 import type { Place, PlaceDetails } from '@shoreline/shared';
+import { getRemainingWalk } from '../../../../domain/guidance/upcoming';
 import {
   createHoursContext,
   formatSpokenDayHours,
@@ -13,6 +14,7 @@ import {
   getDistinctAddress,
 } from '../../../../domain/places/formatPlaces';
 import { findPeriod } from '../../../../domain/places/openingStatus';
+import { estimateArrivalMs } from '../../../../domain/routes/tripPlan';
 import { formatArrivalNotes } from '../../../../domain/savedPlaces/formatSavedPlace';
 import { joinSentences } from '../../../../domain/speech/speechText';
 import { findSavedPlaces } from '../../../../domain/voice/destinations';
@@ -27,16 +29,23 @@ import {
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { selectIsVisible } from '../../../core/device/slice';
 import { shareCurrentLocation } from '../../../features/address/shareCurrentLocation';
+import { selectFinalLegGuidance } from '../../../features/guidance/slice';
+import { selectJourney } from '../../../features/journey/slice';
 import { selectPlaceDetails } from '../../../features/placeDetails/slice';
 import {
   loadPlaceDetails,
   openContact,
 } from '../../../features/placeDetails/thunks';
 import {
+  selectRouteOptions,
+  selectSelectedRoute,
+} from '../../../features/routeOptions/slice';
+import {
   selectSavedPlaceByPlaceId,
   selectSavedPlaces,
 } from '../../../features/savedPlaces/slice';
 import { sharePlace } from '../../../features/savedPlaces/thunks';
+import { declineSlots } from '../failures';
 import {
   TurnError,
   updateDialogue,
@@ -47,6 +56,7 @@ import {
 } from '../turn';
 import { describePlaces } from './placeAnswers';
 import { withPlace } from './resolvePlace';
+import { isAboutOfferedRoute } from './routeOffers';
 
 /** Returns the cached details when the request fails, so that a journey's destination is known offline. */
 async function findDetails(place: Place, turn: Turn) {
@@ -91,10 +101,27 @@ async function summarizePlace(place: Place, turn: Turn): Promise<Answer> {
   };
 }
 
+/** Returns null unless an offered route, or the final walk of the journey, leads to `place`. */
+function findArrivalMs(place: Place, turn: Turn): number | null {
+  const state = turn.getState();
+  const route = selectSelectedRoute(state);
+  if (
+    route &&
+    isAboutOfferedRoute(turn) &&
+    selectRouteOptions(state).destination?.id === place.id
+  )
+    return estimateArrivalMs(route, turn.getWallTimeMs());
+  const walk = selectFinalLegGuidance(state);
+  return walk && selectJourney(state).destination?.id === place.id
+    ? turn.getWallTimeMs() + getRemainingWalk(walk).durationSec * 1000
+    : null;
+}
+
 /** "Tomorrow at 9" is answered for both of its readings. */
 function formatRequestedHours(
   details: PlaceDetails,
   { slots }: VoiceRequest,
+  arrivalMs: number | null,
   turn: Turn
 ): string {
   const context = createHoursContext(
@@ -104,7 +131,7 @@ function formatRequestedHours(
   );
   const { timeZone, wallTimeMs } = context;
   if (!details.schedule || !hasAnySlot(slots, TIME_SLOTS))
-    return formatSpokenHours(details, wallTimeMs, context);
+    return formatSpokenHours(details, arrivalMs ?? wallTimeMs, context);
   const formatHours = hasAnySlot(slots, ['time', 'delayMinutes'])
     ? formatSpokenHours
     : formatSpokenDayHours;
@@ -173,9 +200,12 @@ function toFailure(text: string | null): Answer | null {
 }
 
 const describePlace = withPlace(async (place, request, turn) => {
-  const { detail } = request.slots;
+  const { detail, isArrivalTime } = request.slots;
   if (!detail) return summarizePlace(place, turn);
   if (detail !== 'hours') return contactPlace(place, request, turn);
+  const arrivalMs = isArrivalTime ? findArrivalMs(place, turn) : null;
+  if (isArrivalTime && arrivalMs === null)
+    return declineSlots({ ...request, place }, ['isArrivalTime'], turn);
   const details = await requireDetails(place, turn);
   // "What about tomorrow" then refers to these hours.
   turn.dispatch(updateDialogue({ request: { ...request, place } }));
@@ -186,7 +216,7 @@ const describePlace = withPlace(async (place, request, turn) => {
   return {
     place,
     title: place.name,
-    text: formatRequestedHours({ ...details, name }, request, turn),
+    text: formatRequestedHours({ ...details, name }, request, arrivalMs, turn),
   };
 });
 
@@ -218,7 +248,7 @@ const shareLocationOrPlace: HandleRequest = async (request, turn) => {
 
 export const placeDetailHandlers = {
   describe_place: {
-    slots: [...PLACE_SLOTS, 'detail', 'value', ...TIME_SLOTS],
+    slots: [...PLACE_SLOTS, 'detail', 'value', 'isArrivalTime', ...TIME_SLOTS],
     handle: (request, turn) =>
       request.slots.value === 'emergency'
         ? toFailure(turn.t('voice.unsupported.emergencyCall'))

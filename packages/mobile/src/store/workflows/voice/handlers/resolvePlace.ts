@@ -15,7 +15,10 @@ import {
   findSavedPlaces,
   isAmbiguousDestination,
 } from '../../../../domain/voice/destinations';
-import { listOfferedChoices } from '../../../../domain/voice/dialogue';
+import {
+  listOfferedChoices,
+  listOfferedPlaces,
+} from '../../../../domain/voice/dialogue';
 import { omitSlots, PLACE_SLOTS } from '../../../../domain/voice/slots';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { selectSavedPlaces } from '../../../features/savedPlaces/slice';
@@ -170,7 +173,7 @@ export function askForPlaceName(
   };
 }
 
-/** Returns a handler that adds to `request.anchors` the place that the slot `slotName` names. */
+/** Returns a handler that adds to `request.anchors` the place that the slot `slotName` names or refers to. */
 export function withAnchor(
   slotName: 'origin' | 'near' | 'stop',
   handleRequest: HandleRequest
@@ -183,6 +186,21 @@ export function withAnchor(
       ...request,
       anchors: { ...request.anchors, [slotName]: place },
     });
+    if (name === 'there') {
+      const { place, placeList } = turn.dialogue;
+      if (place) return handleRequest(addAnchor(place), turn);
+      return placeList
+        ? {
+            text: '',
+            choices: await listPlaceChoices(
+              listOfferedPlaces(placeList),
+              addAnchor,
+              turn
+            ),
+            question: { text: turn.t('voice.choices.whichOne') },
+          }
+        : { failure: 'unavailable', text: turn.t('voice.places.noReference') };
+    }
     const matches = await findPlaces(name, turn);
     if (matches.places.length === 0) return reportMissingPlace(name, turn);
     return matches.notice || isAmbiguousDestination(matches.places, name)
@@ -214,7 +232,10 @@ export function withPlace(
     const matches = await findPlaces(name, turn, {
       isNearest,
       isOpenNow,
-      center: request.anchors?.near,
+      // "From Central to the nearest pharmacy" searches around the origin.
+      center:
+        request.anchors?.near ??
+        (isNearest ? request.anchors?.origin : undefined),
     });
     const { places, notice } = matches;
     if (places.length === 0 && matches.hasClosedMatches)
