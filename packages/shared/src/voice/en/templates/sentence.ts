@@ -25,7 +25,7 @@ export const sentence: Grammar = {
       | erm | ugh | damn [it] | darn [it] | blast | oh (dear|god) | phew
       | listen | anyway | yep | nah | lovely | brilliant | you know [what]`,
     assistantName:
-      'shoreline | [voice] assistant | ai | computer | siri | alexa | google',
+      'shoreline | [voice] assistant | ai | computer | siri | alexa | (hey|ok) google',
     politeRequest: `(can|could|would|will|may) you
         [mind|be able to|be so kind as to]
       | do you (mind|think you (can|could))
