@@ -15,7 +15,8 @@ export function createVoiceEndpoints({ voice }: Services): Endpoint[] {
         body: resolveVoiceRequestSchema,
         response: voiceCommandSchema,
       },
-      async ({ body }) => voice.resolveTranscript(body.transcript)
+      async ({ body }) =>
+        voice.resolveTranscript(body.transcript, body.position)
     ),
   ];
 }

@@ -77,9 +77,8 @@ export function compileRules(language: Language): Map<string, Rule[]> {
     const rules = sources.map((source): Rule => {
       if (source instanceof RegExp)
         return { pattern: { type: 'wordClass', expression: source } };
-      const [template, slots] = typeof source === 'string' ? [source] : source;
-      const pattern = compileTemplate(template, compileToken);
-      return { pattern, intent, slots };
+      const [text, slots] = typeof source === 'string' ? [source] : source;
+      return { pattern: compileTemplate(text, compileToken), intent, slots };
     });
     rulesByName.set(name, [...(rulesByName.get(name) ?? []), ...rules]);
   }

@@ -3,7 +3,7 @@ import {
   categoryGroupSchema,
   placeCategorySchema,
 } from '../schemas/placeCategories';
-import { createTextSchema } from '../schemas/primitives';
+import { coordinatesSchema, createTextSchema } from '../schemas/primitives';
 import { routeLabelSchema } from '../schemas/routes';
 import { transitModeSchema } from '../schemas/transit';
 
@@ -187,4 +187,5 @@ export type VoiceCommand = z.infer<typeof voiceCommandSchema>;
 
 export const resolveVoiceRequestSchema = z.object({
   transcript: createTextSchema(MAX_TRANSCRIPT_LENGTH),
+  position: coordinatesSchema.optional(),
 });

@@ -1,17 +1,25 @@
 import { MAX_TRANSCRIPT_LENGTH } from '@shoreline/shared';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { expectApiError } from '../../../test/authFlows';
+import { getMapCoordinates, importOsmMap } from '../../../test/osmFixtures';
 import {
   createTestApi,
   type TestApi,
   type TestClient,
 } from '../../../test/testApi';
+import {
+  createMap,
+  SIDEWALK_CROSSROADS,
+} from '../../services/routing/__tests__/routeFixtures';
 
 let api: TestApi;
 let client: TestClient;
 
 beforeAll(async () => {
   api = await createTestApi();
+  const map = createMap(SIDEWALK_CROSSROADS);
+  map.addNode([60, -14], { amenity: 'cafe', name: 'Letters from Lisbon' });
+  await importOsmMap(api.database, map);
   ({ client } = await api.signUp());
 });
 afterAll(() => api.close());
@@ -27,6 +35,15 @@ describe('POST /voice/resolve', () => {
       intent: 'next_departure',
       slots: { line: '14', mode: 'bus', stop: 'mill lane' },
     });
+  });
+
+  it('keeps a name of the region at position whole', async () => {
+    const { body } = await client.post('/voice/resolve').send({
+      transcript: 'take me to Letters from Lisbon',
+      position: getMapCoordinates([0, 0]),
+    });
+
+    expect(body.slots).toEqual({ destination: 'letters from lisbon' });
   });
 
   it('resolves a blank transcript to unknown', async () => {

@@ -2,11 +2,13 @@ import {
   getNameKey,
   MAX_WORD_COUNT,
   parseVoiceCommand,
+  type Coordinates,
   type VoiceCommand,
 } from '@shoreline/shared';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../db/database';
 import { streamPlaceRows } from '../places/placeQueries';
+import { containsCoordinates } from '../regions/boundingBox';
 import type { RegionService } from '../regions/regionService';
 
 const MAX_CACHED_REGION_COUNT = 100;
@@ -58,17 +60,29 @@ export function createVoiceService({
   db: Database;
   regions: RegionService;
 }) {
-  // A request has no position, so it uses every region. The region cache would count that as use.
+  // A request can use every region. The region cache would count that as use.
   const nameKeysByImportVersion = new LRUCache<string, Set<string>, number>({
     max: MAX_CACHED_REGION_COUNT,
     fetchMethod: (_version, _staleKeys, { context: regionId }) =>
       loadNameKeys(db, regionId),
   });
 
+  /** Returns the regions that contain `position`, or every region when none does. */
+  async function listNameRegions(position?: Coordinates) {
+    const allRegions = await regions.listRegions();
+    const localRegions = allRegions.filter(
+      ({ bounds }) => position && containsCoordinates(bounds, position)
+    );
+    return localRegions.length > 0 ? localRegions : allRegions;
+  }
+
   /** The names of the imported places and stops are not split into qualifiers. */
-  async function resolveTranscript(transcript: string): Promise<VoiceCommand> {
+  async function resolveTranscript(
+    transcript: string,
+    position?: Coordinates
+  ): Promise<VoiceCommand> {
     const nameKeySets = await Promise.all(
-      (await regions.listRegions()).map(({ id, importVersion }) =>
+      (await listNameRegions(position)).map(({ id, importVersion }) =>
         nameKeysByImportVersion.forceFetch(importVersion, { context: id })
       )
     );

@@ -12,6 +12,7 @@ import {
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import { getErrorCode, RequestError } from '../../../services/RequestError';
 import { fetchVoiceCommand } from '../../../services/voice';
+import { selectLastFix } from '../../core/device/slice';
 import { selectIsSignedIn } from '../../core/session/slice';
 import { selectSavedPlaces } from '../../features/savedPlaces/slice';
 import { selectIsEntitled } from '../../features/subscription/slice';
@@ -125,7 +126,12 @@ async function resolveAndRun(
   const [resolution] = await waitForResult(
     turn,
     Promise.allSettled([
-      localRequest ?? fetchVoiceCommand(turn.http, transcript),
+      localRequest ??
+        fetchVoiceCommand(
+          turn.http,
+          transcript,
+          selectLastFix(turn.getState())
+        ),
       turn.dispatch(speakTranscript(transcript)),
     ])
   );
