@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { findChromium } from './support/findChromium';
 import { PHONE_VIEWPORT } from './support/displayModes';
 
@@ -11,7 +12,8 @@ export default defineConfig({
   outputDir: `../test-results/${process.env.E2E_RUN_ID}`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // Each worker has a browser and an API process, which need CPU time and database connections.
+  workers: Math.min(Math.ceil(availableParallelism() * 0.75), 6),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
