@@ -2,6 +2,8 @@
 
 import { getDatabaseUrl } from '@shoreline/server/src/config/databaseUrl';
 import { createDatabaseIfMissing } from '@shoreline/server/src/db/createDatabaseIfMissing';
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
 import pg from 'pg';
 
 export { getDatabaseUrl };
@@ -26,15 +28,29 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
   }
 }
 
-export async function dropDatabase(databaseUrl: string): Promise<void> {
-  const databaseName = new URL(databaseUrl).pathname.slice(1);
-  const client = new pg.Client(getSiblingDatabaseUrl('postgres'));
+async function executeSql(databaseUrl: string, sqlText: string): Promise<void> {
+  const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
-    await client.query(
-      `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`
-    );
+    await client.query(sqlText);
   } finally {
     await client.end();
   }
+}
+
+/** `dumpPath` is the gzipped output of `pg_dump --inserts`, without psql meta-commands. */
+export async function restoreDatabase(
+  databaseUrl: string,
+  dumpPath: string
+): Promise<void> {
+  await prepareDatabase(databaseUrl);
+  await executeSql(databaseUrl, gunzipSync(readFileSync(dumpPath)).toString());
+}
+
+export function dropDatabase(databaseUrl: string): Promise<void> {
+  const databaseName = new URL(databaseUrl).pathname.slice(1);
+  return executeSql(
+    getSiblingDatabaseUrl('postgres'),
+    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`
+  );
 }

@@ -12,12 +12,14 @@ export interface TestApiProcess {
   close(): Promise<void>;
 }
 
+/** With `dumpPath`, the database is restored from that file. */
 export async function startTestApiProcess(
-  nowMs: number
+  nowMs: number,
+  dumpPath = ''
 ): Promise<TestApiProcess> {
   const child = spawn(
     process.execPath,
-    ['--import', 'tsx', 'dev/startTemporaryApi.ts'],
+    ['--import', 'tsx', 'dev/startTemporaryApi.ts', dumpPath],
     {
       cwd: REPOSITORY_ROOT,
       env: { ...process.env, DEV_NOW: new Date(nowMs).toISOString() },

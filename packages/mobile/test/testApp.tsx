@@ -48,6 +48,7 @@ export interface LaunchOptions extends Partial<
     | 'storeAccount'
   >
 > {
+  apiUrl?: string;
   /** Signs in to this existing account instead of creating one. */
   email?: string;
   isRendered?: boolean;
@@ -108,6 +109,7 @@ export function setUpTestApi() {
 
   async function launchApp(options: LaunchOptions = {}): Promise<TestApp> {
     const {
+      apiUrl = API_URL,
       isRendered = true,
       isSignedIn = true,
       subscriptionStatus = 'trial',
@@ -121,7 +123,7 @@ export function setUpTestApi() {
       storage,
     });
     platforms.push(platform);
-    const runtime = createAppRuntime({ platform, apiUrl: API_URL });
+    const runtime = createAppRuntime({ platform, apiUrl });
     const simulation = createSimulation(runtime, platform);
     await runtime.ready;
 
