@@ -15,6 +15,7 @@ import {
   getStopPlaceId,
   listServedCalls,
 } from './network/stops';
+import type { CalendarRecord } from '../../db/tables/feedRecords';
 import type { Call, Stop } from './network/types';
 import {
   getServiceDay,
@@ -39,6 +40,14 @@ const MODE_ORDER: TransitMode[] = [
   'other',
 ];
 
+/** The part of a stop's description that does not depend on the time. */
+interface StopService {
+  lines: TransitLine[];
+  headsigns: string[];
+  calendars: CalendarRecord[];
+}
+
+const serviceByStation = new WeakMap<Stop, StopService>();
 const lineCollator = new Intl.Collator('en', { numeric: true });
 
 function listLines(calls: Call[]): TransitLine[] {
@@ -75,13 +84,26 @@ function listDescribedCalls(station: Stop): Call[] {
   return boardingCalls.length > 0 ? boardingCalls : calls;
 }
 
+function getStopService(station: Stop): StopService {
+  const cachedService = serviceByStation.get(station);
+  if (cachedService) return cachedService;
+  const calls = listDescribedCalls(station);
+  const calendars = listServedCalls(station).flatMap(call => call.pattern.calendars);
+  const service = {
+    lines: listLines(calls),
+    headsigns: listHeadsigns(calls, MAX_HEADSIGN_COUNT),
+    calendars: [...new Set(calendars)],
+  };
+  serviceByStation.set(station, service);
+  return service;
+}
+
 function hasUpcomingService(station: Stop, nowSec: number): boolean {
   const today = getServiceDay(nowSec, station.feed.timeZone);
   const days = range(today, today + LOOKAHEAD_DAY_COUNT);
   return listStopVersions(station.feed, getGtfsId(station), nowSec)
-    .flatMap(listServedCalls)
-    .some(({ pattern }) =>
-      pattern.calendars.some(calendar =>
+    .some(stop =>
+      getStopService(stop).calendars.some(calendar =>
         days.some(day => isCalendarActive(calendar, day))
       )
     );
@@ -92,8 +114,7 @@ export function toTransitStop(
   origin: Coordinates,
   nowSec: number
 ): TransitStop {
-  const calls = listDescribedCalls(station);
-  const lines = listLines(calls);
+  const { lines, headsigns } = getStopService(station);
   return {
     gtfsId: getGtfsId(station),
     ...getStationNames(station),
@@ -102,7 +123,7 @@ export function toTransitStop(
     distanceM: Math.round(getDistanceM(origin, station)),
     mode: lines[0].mode,
     lines,
-    headsigns: listHeadsigns(calls, MAX_HEADSIGN_COUNT),
+    headsigns,
     isOutOfService:
       !isFeedExpired(station.feed, nowSec) &&
       !hasUpcomingService(station, nowSec),

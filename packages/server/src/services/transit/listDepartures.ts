@@ -72,6 +72,11 @@ function getListedUntilSec(run: Run, call: Call): number {
   );
 }
 
+function getTimeSec({ run, call }: RunCall): number {
+  return getBoardingSec(run, call);
+}
+
+/** Returns the departures within `windowSec`, in order of expected time. */
 function listRunCalls(
   calls: Call[],
   realtime: RealtimeState,
@@ -79,12 +84,12 @@ function listRunCalls(
   windowSec: number
 ): RunCall[] {
   const untilSec = fromSec + windowSec;
-  return calls.flatMap(call =>
-    listRuns(call, realtime, fromSec, untilSec, getListedUntilSec).map(run => ({
-      run,
-      call,
-    }))
-  );
+  const runCalls: RunCall[] = [];
+  for (const call of calls) {
+    const runs = listRuns(call, realtime, fromSec, untilSec, getListedUntilSec);
+    for (const run of runs) runCalls.push({ run, call });
+  }
+  return runCalls.sort((first, second) => getTimeSec(first) - getTimeSec(second));
 }
 
 function findNextRunCalls(
@@ -102,11 +107,6 @@ function findNextRunCalls(
     if (runCalls.length >= limit) break;
   }
   return runCalls
-    .sort(
-      (first, second) =>
-        getBoardingSec(first.run, first.call) -
-        getBoardingSec(second.run, second.call)
-    )
     .filter(
       ({ run }, index) =>
         index < limit ||
@@ -123,7 +123,6 @@ function findEdgeRunCalls(
   { fromSec, limit }: DepartureFilter,
   edge: ServiceEdge
 ): RunCall[] {
-  const getTimeSec = ({ run, call }: RunCall) => getBoardingSec(run, call);
   const edgeRunCalls = flatGroup(
     calls,
     call => call.pattern.route.line.line,
@@ -170,6 +169,10 @@ function toDeparture({ run, call, runsAllNight }: RunCall): Departure {
   };
 }
 
+function isSameService(first: Call, second: Call): boolean {
+  return first.headsign === second.headsign && first.pattern.route.line.line === second.pattern.route.line.line;
+}
+
 /** Returns the next running departure of each of the first `serviceCount` lines and headsigns. */
 export function listServiceDepartures(
   stopVersions: Stop[],
@@ -179,17 +182,14 @@ export function listServiceDepartures(
 ): Departure[] {
   const calls = listStopCalls(stopVersions, realtime);
   for (const windowSec of LOOKAHEAD_WINDOWS_SEC) {
-    const runCalls = listRunCalls(calls, realtime, fromSec, windowSec).filter(
-      ({ run, call }) => !isCallCancelled(run, call)
-    );
-    if (runCalls.length === 0) continue;
-    return flatGroup(
-      sort(runCalls, ({ run, call }) => getBoardingSec(run, call)),
-      ({ call }) => call.pattern.route.line.line,
-      ({ call }) => call.headsign
-    )
-      .slice(0, serviceCount)
-      .map(([, , [runCall]]) => toDeparture(runCall));
+    const runCalls: RunCall[] = [];
+    for (const runCall of listRunCalls(calls, realtime, fromSec, windowSec)) {
+      const { run, call } = runCall;
+      const isListed = runCalls.some(other => isSameService(other.call, call));
+      if (!isListed && !isCallCancelled(run, call)) runCalls.push(runCall);
+      if (runCalls.length === serviceCount) break;
+    }
+    if (runCalls.length > 0) return runCalls.map(toDeparture);
   }
   return [];
 }

@@ -53,6 +53,25 @@ describe('findStops', () => {
     ]);
   });
 
+  it('orders the departures of a stop by time across lines', async () => {
+    const { transit } = await loadFeed(
+      createTripFiles({
+        first: 'A 08:00, D 08:15',
+        second: { calls: 'A 08:05, D 08:20', fields: { route_id: 'subway' } },
+        third: 'A 08:20, B 08:25',
+        fourth: 'A 08:30, C 08:40',
+      })
+    );
+
+    const { stops } = await transit.findStops(TEST_MAP_ORIGIN, 100);
+
+    expect(stops[0].departures?.map(({ tripId }) => tripId)).toEqual([
+      'test:20300107:first',
+      'test:20300107:second',
+      'test:20300107:third',
+    ]);
+  });
+
   it('lists the stops within the radius, nearest first', async () => {
     const { transit } = await loadFeed();
 
