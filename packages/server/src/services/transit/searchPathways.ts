@@ -6,7 +6,7 @@ import {
   type RoutePreferences,
   type StationStep,
 } from '@shoreline/shared';
-import FlatQueue from 'flatqueue';
+import { minIndex } from 'd3-array';
 import type { PathwayRecord } from '../../db/tables/feedRecords';
 import type { Feed } from './network/types';
 
@@ -56,19 +56,22 @@ function searchFrom(
   preferences: RoutePreferences
 ): LabelByNodeId {
   const labelByNodeId: LabelByNodeId = new Map();
-  const queue = new FlatQueue<PathwayLabel>();
+  // A FlatQueue of objects would deoptimize the typed one of the street search, which shares its code.
+  const queue: PathwayLabel[] = [];
 
   function expandNode(nodeId: string, previous: PathwayLabel | null): void {
     for (const pathway of feed.pathwaysByFromId.get(nodeId) ?? []) {
       if (preferences.avoidStairs && isStairway(pathway.step)) continue;
       const durationSec =
         (previous?.durationSec ?? 0) + getPathwaySec(pathway, preferences);
-      queue.push({ durationSec, pathway, previous }, durationSec);
+      queue.push({ durationSec, pathway, previous });
     }
   }
 
   expandNode(sourceId, null);
-  for (let label = queue.pop(); label; label = queue.pop()) {
+  while (queue.length > 0) {
+    const index = minIndex(queue, ({ durationSec }) => durationSec);
+    const [label] = queue.splice(index, 1);
     const { toId } = label.pathway;
     if (toId === sourceId || labelByNodeId.has(toId)) continue;
     labelByNodeId.set(toId, label);
@@ -88,8 +91,11 @@ export function searchPathways(
   const resultByKey =
     searchResultsByFeed.get(feed) ?? new Map<string, LabelByNodeId>();
   const key = `${preferences.walkingPace} ${preferences.avoidStairs} ${fromId}`;
-  const result = resultByKey.get(key) ?? searchFrom(feed, fromId, preferences);
-  searchResultsByFeed.set(feed, resultByKey.set(key, result));
+  let result = resultByKey.get(key);
+  if (!result) {
+    result = searchFrom(feed, fromId, preferences);
+    searchResultsByFeed.set(feed, resultByKey.set(key, result));
+  }
   return result.get(toId);
 }
 

@@ -10,9 +10,7 @@ export type DoorDirection = 'entranceIds' | 'exitIds';
 /** A station's bus and tram stops are on the street, unless the feed's data puts them inside. */
 export function isInsideStation(stop: Stop): boolean {
   if (stop.pathwayAccess && !stop.pathwayAccess.isStreetLevel) return true;
-  return stop.calls.some(({ pattern }) =>
-    ['subway', 'train'].includes(pattern.route.line.mode)
-  );
+  return stop.hasRailService;
 }
 
 /** A feed that was imported without its pathways has only `pathwayAccess`. */

@@ -69,16 +69,14 @@ export function findChangingWay(
   const platforms = [fromPlatform, toPlatform];
   const { feed } = fromPlatform;
   if (feed !== toPlatform.feed || !platforms.some(isInsideStation)) return null;
-  const findLabel = (searchPreferences: RoutePreferences) =>
-    searchPathways(feed, fromPlatform.id, toPlatform.id, searchPreferences);
-  const label = findLabel(preferences);
+  const label = searchPathways(feed, fromPlatform.id, toPlatform.id, preferences);
   if (label) return { label, durationSec: label.durationSec };
 
   const isUnmappedPassage =
     getStation(fromPlatform) === getStation(toPlatform) &&
     platforms.every(isInsideStation) &&
     !platforms.every(hasPathways) &&
-    !findLabel({ ...preferences, avoidStairs: false });
+    !searchPathways(feed, fromPlatform.id, toPlatform.id, { ...preferences, avoidStairs: false });
   if (!isUnmappedPassage) return null;
   const distanceM =
     getDistanceM(fromPlatform, toPlatform) * PASSAGE_DETOUR_FACTOR;

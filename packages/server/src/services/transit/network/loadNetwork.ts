@@ -45,6 +45,7 @@ async function loadStops(db: Database, feedId: number, feed: Feed) {
       platforms: [],
       entrances: [],
       calls: [],
+      hasRailService: false,
     });
   }
   for (const stop of feed.stopById.values()) {
@@ -112,7 +113,11 @@ async function loadCalendars(db: Database, feedId: number, period: DayRange) {
 
 function registerPattern(pattern: Pattern): void {
   pattern.route.patterns.push(pattern);
-  for (const call of pattern.calls) call.stop.calls.push(call);
+  const isRail = ['subway', 'train'].includes(pattern.route.line.mode);
+  for (const call of pattern.calls) {
+    call.stop.calls.push(call);
+    call.stop.hasRailService ||= isRail;
+  }
   for (const trip of pattern.trips) {
     appendValue(pattern.feed.tripsById, trip.id, trip);
   }

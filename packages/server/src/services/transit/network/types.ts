@@ -49,6 +49,8 @@ export interface Stop extends StopRecord {
   platforms: Stop[];
   entrances: Door[];
   calls: Call[];
+  /** True when a subway or a train is among `calls`. */
+  hasRailService: boolean;
 }
 
 export interface TransitRoute extends RouteRecord {

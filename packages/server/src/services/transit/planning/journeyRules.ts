@@ -33,14 +33,16 @@ const MAX_WALKED_FRACTION = 0.5;
 const MAX_EXTRA_DURATION_SEC = 15 * 60;
 const MAX_JOURNEY_DURATION_SEC = 4 * HOUR_SEC;
 
+function findTransferRule({ transferRules }: Stop, toStop: Stop) {
+  return transferRules.find(
+    ({ toStopId }) => toStopId === toStop.id || toStopId === toStop.parentId
+  );
+}
+
 /** Returns the minimum from transfers.txt, which is infinite for a forbidden transfer. */
 function getFeedTransferSec(fromStop: Stop, toStop: Stop): number {
   if (fromStop.feed !== toStop.feed) return 0;
-  const findRule = ({ transferRules }: Stop) =>
-    transferRules.find(
-      ({ toStopId }) => toStopId === toStop.id || toStopId === toStop.parentId
-    );
-  const rule = findRule(fromStop) ?? findRule(getStation(fromStop));
+  const rule = findTransferRule(fromStop, toStop) ?? findTransferRule(getStation(fromStop), toStop);
   return rule ? (rule.minDurationSec ?? Infinity) : 0;
 }
 

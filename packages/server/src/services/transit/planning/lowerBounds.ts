@@ -50,17 +50,19 @@ function relaxPattern(
         sign * (minOffsetsSec[callIndex + sign] - minOffsetsSec[callIndex]);
     }
     const rideIndex = firstCallIndex + callIndex;
-    rideCostsSec[rideIndex] = Math.min(rideCostsSec[rideIndex], costSec);
-    entryCostsSec[stopIndex] = Math.min(entryCostsSec[stopIndex], costSec);
-    costSec = Math.min(costSec, exitCostsSec[stopIndex]);
+    if (costSec < rideCostsSec[rideIndex]) rideCostsSec[rideIndex] = costSec;
+    if (costSec < entryCostsSec[stopIndex]) entryCostsSec[stopIndex] = costSec;
+    if (exitCostsSec[stopIndex] < costSec) costSec = exitCostsSec[stopIndex];
   }
   return costSec;
 }
 
+/** Skips each stop whose entry cost is still that of `relaxedCostsSec`, which it updates. */
 function relaxTransfers(
   { entryCostsSec, exitCostsSec }: LowerBounds,
   { neighbors }: SearchSpace,
-  costSecPerM: number
+  costSecPerM: number,
+  relaxedCostsSec: Float64Array
 ): void {
   const {
     firstEdgeByStop,
@@ -69,8 +71,9 @@ function relaxTransfers(
     isUnguidedByEdge,
   } = neighbors;
   for (let stopIndex = 0; stopIndex < entryCostsSec.length; stopIndex++) {
+    if (entryCostsSec[stopIndex] === relaxedCostsSec[stopIndex]) continue;
+    relaxedCostsSec[stopIndex] = entryCostsSec[stopIndex];
     const costSec = entryCostsSec[stopIndex] + MIN_TRANSFER_COST_SEC;
-    if (costSec === Infinity) continue;
     const endEdge = firstEdgeByStop[stopIndex + 1];
     for (let edge = firstEdgeByStop[stopIndex]; edge < endEdge; edge++) {
       const neighborIndex = stopIndexByEdge[edge];
@@ -118,8 +121,10 @@ export function computeLowerBounds(
     bounds.exitCostsSec[stop.index] =
       (walk.requiredSec + walk.penaltySec) / divisor;
   }
+  const costSecPerM = getMinCostSecPerM(query.preferences);
+  const relaxedCostsSec = bounds.entryCostsSec.slice();
   for (let rideCount = 0; rideCount < MAX_RIDE_COUNT; rideCount++) {
-    relaxTransfers(bounds, space, getMinCostSecPerM(query.preferences));
+    relaxTransfers(bounds, space, costSecPerM, relaxedCostsSec);
     for (const patternRuns of space.runsByPattern.values()) {
       relaxLinkedPatterns(patternRuns, Infinity, 0);
     }

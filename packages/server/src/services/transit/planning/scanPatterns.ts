@@ -144,21 +144,28 @@ function addLinkedExits(round: Round, ride: OpenRide): void {
   addLinkedExits(round, linkedRide);
 }
 
-/** Returns true when a ride from the call can lead to a journey within the cost limit. */
-function isUsefulEntry(
-  { bounds, entryCostsSec, maxCostSec }: Round,
+/** Returns the first step from `startStep` whose call can start a ride within the cost limit, or the call count. */
+function findEntryStep(
+  { bounds: { rideCostsSec }, direction: { sign }, entryCostsSec, maxCostSec }: Round,
   { firstCallIndex, stopIndexes }: PatternRuns,
-  callIndex: number
-): boolean {
-  const remainingSec = bounds.rideCostsSec[firstCallIndex + callIndex];
-  return entryCostsSec[stopIndexes[callIndex]] + remainingSec < maxCostSec;
+  startStep: number
+): number {
+  const callCount = stopIndexes.length;
+  for (let step = startStep; step < callCount; step++) {
+    const callIndex = sign > 0 ? step : callCount - 1 - step;
+    const minCostSec = entryCostsSec[stopIndexes[callIndex]] + rideCostsSec[firstCallIndex + callIndex];
+    if (minCostSec < maxCostSec) return step;
+  }
+  return callCount;
 }
 
 function scanPattern(round: Round, patternRuns: PatternRuns): void {
   const { pattern, stopIndexes, minOffsetsSec } = patternRuns;
   const { sign } = round.direction;
+  let entryStep = findEntryStep(round, patternRuns, 0);
+  if (entryStep === stopIndexes.length) return;
   const rides: OpenRide[] = [];
-  for (let step = 0; step < stopIndexes.length; step++) {
+  for (let step = entryStep; step < stopIndexes.length; step++) {
     const callIndex = sign > 0 ? step : stopIndexes.length - 1 - step;
     const stopIndex = stopIndexes[callIndex];
     for (let rideIndex = 0; rideIndex < rides.length; rideIndex++) {
@@ -169,7 +176,8 @@ function scanPattern(round: Round, patternRuns: PatternRuns): void {
       if (minCostSec >= round.maxCostSec) continue;
       addExit(round, rides[rideIndex], pattern.calls[callIndex], stopIndex);
     }
-    if (!isUsefulEntry(round, patternRuns, callIndex)) continue;
+    if (step < entryStep) continue;
+    entryStep = findEntryStep(round, patternRuns, step + 1);
     for (const label of round.entryLabels.getLabels(stopIndex) ?? []) {
       if (label.rideCount < round.rideCount - 1) continue;
       enterRuns(round, rides, patternRuns, pattern.calls[callIndex], label);
@@ -180,10 +188,6 @@ function scanPattern(round: Round, patternRuns: PatternRuns): void {
 
 export function scanPatterns(round: Round): void {
   for (const patternRuns of round.space.runsByPattern.values()) {
-    for (let index = 0; index < patternRuns.stopIndexes.length; index++) {
-      if (!isUsefulEntry(round, patternRuns, index)) continue;
-      scanPattern(round, patternRuns);
-      break;
-    }
+    scanPattern(round, patternRuns);
   }
 }

@@ -1,4 +1,4 @@
-// A label is one way to reach a stop. Each stop keeps the labels that no other beats in both time and penalty.
+// A label is one path to a stop. Each stop keeps the labels that no other dominates in time and penalty.
 
 import type { Call } from '../network/types';
 import type { Run } from '../runs';
@@ -52,11 +52,12 @@ export class LabelSets<StopLabel extends Label> {
 
   /** Replaces the labels that `label` dominates. */
   addLabel(stopIndex: number, label: StopLabel): void {
-    const labels = this.labelsByStop[stopIndex]?.filter(
+    const labels = (this.labelsByStop[stopIndex] ?? []).filter(
       ({ elapsedSec, penaltySec }) =>
         elapsedSec < label.elapsedSec || penaltySec < label.penaltySec
     );
-    this.labelsByStop[stopIndex] = labels?.concat(label) ?? [label];
+    labels.push(label);
+    this.labelsByStop[stopIndex] = labels;
   }
 }
 

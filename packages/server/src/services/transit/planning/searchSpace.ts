@@ -22,8 +22,8 @@ const MAX_CACHED_DAY_COUNT = 4;
 /** A pattern's runs, with compact copies of the call fields that a search reads for every pattern. */
 export interface PatternRuns {
   pattern: Pattern;
-  stopIndexes: number[];
-  minOffsetsSec: number[];
+  stopIndexes: Int32Array;
+  minOffsetsSec: Float32Array;
   runs: Run[];
   /** The index of the pattern's first call among all calls of the search space. */
   firstCallIndex: number;
@@ -42,8 +42,8 @@ const runBisector = bisector((run: Run) => run.startSec);
 function createPatternRuns(pattern: Pattern, runs: Run[]): PatternRuns {
   return {
     pattern,
-    stopIndexes: pattern.calls.map(call => call.stop.index),
-    minOffsetsSec: pattern.calls.map(call => call.minOffsetSec),
+    stopIndexes: new Int32Array(pattern.calls.map(call => call.stop.index)),
+    minOffsetsSec: new Float32Array(pattern.calls.map(call => call.minOffsetSec)),
     runs,
     firstCallIndex: 0,
   };
