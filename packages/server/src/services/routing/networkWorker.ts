@@ -31,11 +31,13 @@ function createNetworkMessage(storedStreets: StoredStreets) {
   const {
     graph: { spatialIndex, ...graph },
     pathFinder,
+    streetMap,
     ...network
   } = createWalkingNetwork(parseStreetGraph(storedStreets));
   return {
     graph: createSlicedClone(graph),
     network: createSlicedClone(network),
+    streetMap: createSlicedClone(streetMap),
     spatialIndexData: spatialIndex.data,
   };
 }
@@ -51,6 +53,7 @@ async function restoreNetwork(
   return {
     ...network,
     graph: { ...graph, spatialIndex: Flatbush.from(message.spatialIndexData) },
+    streetMap: await restoreSlicedClone(message.streetMap),
     pathFinder: new PathFinder(arcs, transitions, blockByArc, graph.edgeCount),
   };
 }
@@ -76,15 +79,15 @@ export async function buildNetworkInWorker(
     ? createNetworkMessage(storedStreets)
     : workerPool.run(storedStreets, { transferList: [buffer] }));
   const value = await restoreNetwork(message);
-  const { graph, network, spatialIndexData } = message;
+  const { spatialIndexData, ...cloneByName } = message;
+  const clones = Object.values(cloneByName);
   const sizeBytes =
     sumBufferBytes(
-      graph.otherFields,
-      network.otherFields,
+      clones.map(clone => clone.otherFields),
       spatialIndexData,
       value.pathFinder
     ) +
-    sumBufferBytes(graph.collections, network.collections) *
+    sumBufferBytes(clones.map(clone => clone.collections)) *
       HEAP_BYTES_PER_SERIALIZED_BYTE;
   return { value, sizeBytes };
 }

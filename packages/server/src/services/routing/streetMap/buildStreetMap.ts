@@ -31,8 +31,9 @@ const SIMPLIFICATION_TOLERANCE_M = 1.5;
 
 export interface RegionStreetMap {
   intersections: Intersection[];
-  /** Each block lies within `reachM` of its `midpoint`. */
-  blocks: { block: StreetBlock; midpoint: PlanePoint; reachM: number }[];
+  blocks: StreetBlock[];
+  /** The bounding circle of each block, in parallel arrays, so that a scan reads contiguous memory. */
+  circles: Record<'eastM' | 'northM' | 'radiusM', Float64Array>;
 }
 
 const getFirstWay = (graph: StreetGraph, { arms }: StreetTrace) =>
@@ -159,7 +160,9 @@ export function buildStreetMap(graph: StreetGraph): RegionStreetMap {
     return createIntersection(graph, traces, arms);
   });
 
-  const blocks: RegionStreetMap['blocks'] = [];
+  const blocks: StreetBlock[] = [];
+  const midpoints: PlanePoint[] = [];
+  const radiiM: number[] = [];
   // Each block is traced from both ends, and only the first trace is kept.
   const endArms = new Set<number>();
   for (const trace of groups.flatMap(({ exits }) => exits)) {
@@ -168,14 +171,17 @@ export function buildStreetMap(graph: StreetGraph): RegionStreetMap {
     const endArm = getOppositeArm(arms[arms.length - 1]);
     endArms.add(endArm);
     blocks.push({
-      block: {
-        ...describeBlock(graph, trace),
-        start: endByArm.get(arms[0]) ?? null,
-        end: endByArm.get(endArm) ?? null,
-      },
-      midpoint: getPointAtOffset(path, path.lengthM / 2),
-      reachM: path.lengthM / 2,
+      ...describeBlock(graph, trace),
+      start: endByArm.get(arms[0]) ?? null,
+      end: endByArm.get(endArm) ?? null,
     });
+    midpoints.push(getPointAtOffset(path, path.lengthM / 2));
+    radiiM.push(path.lengthM / 2);
   }
-  return { intersections, blocks };
+  const circles = {
+    eastM: Float64Array.from(midpoints, point => point.eastM),
+    northM: Float64Array.from(midpoints, point => point.northM),
+    radiusM: Float64Array.from(radiiM),
+  };
+  return { intersections, blocks, circles };
 }

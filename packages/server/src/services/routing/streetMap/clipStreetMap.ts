@@ -22,12 +22,13 @@ export function clipStreetMap(
     return [index, armIndex];
   }
 
+  const { circles } = region;
   const blocks = region.blocks
     .filter(
-      ({ midpoint, reachM }) =>
-        getPlaneDistanceM(center, midpoint) <= radiusM + reachM
+      (_block, index) =>
+        getPlaneDistanceM(center, { eastM: circles.eastM[index], northM: circles.northM[index] }) <= radiusM + circles.radiusM[index]
     )
-    .map(({ block }) => ({
+    .map(block => ({
       ...block,
       start: reindexEnd(block.start),
       end: reindexEnd(block.end),
