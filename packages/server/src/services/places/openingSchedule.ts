@@ -6,7 +6,7 @@ import type {
   OpeningState,
 } from '@shoreline/shared';
 import { LRUCache } from 'lru-cache';
-import { DateTime } from 'luxon';
+import { DateTime, FixedOffsetZone } from 'luxon';
 import {
   hasHolidayRule,
   parseOpeningHours,
@@ -40,7 +40,14 @@ interface Interval {
   endMs: number;
 }
 
-/** Evaluation takes a few milliseconds, and many places share a value. */
+interface ScheduleRange {
+  start: DateTime;
+  end: DateTime;
+}
+
+/** Luxon calls Intl for each operation in a named zone, which takes longer than an evaluation. */
+const rangeByDayKey = new LRUCache<string, ScheduleRange>({ max: 100 });
+/** Evaluation takes about a millisecond, and many places share a value. */
 const schedules = new LRUCache<string, { schedule?: OpeningSchedule }>({
   max: 20_000,
 });
@@ -131,13 +138,30 @@ function toPeriods(
   return periods;
 }
 
+function getDayKey({ zoneName, year, month, day }: DateTime): string {
+  return `${zoneName} ${year}-${month}-${day}`;
+}
+
+/** The range has a fixed UTC offset, unless it contains a clock change. */
+function getScheduleRange(now: DateTime): ScheduleRange {
+  const cachedRange = rangeByDayKey.get(getDayKey(now));
+  if (cachedRange) return cachedRange;
+  const start = now.startOf('day').minus({ days: 1 });
+  const end = now.startOf('day').plus({ days: DAY_COUNT });
+  const zone =
+    start.offset === end.offset
+      ? FixedOffsetZone.instance(start.offset)
+      : now.zone;
+  const range = { start: start.setZone(zone), end: end.setZone(zone) };
+  rangeByDayKey.set(getDayKey(now), range);
+  return range;
+}
+
 function createSchedule(
   value: string,
   point: Coordinates,
-  today: DateTime
+  { start, end }: ScheduleRange
 ): OpeningSchedule | undefined {
-  const start = today.minus({ days: 1 });
-  const end = today.plus({ days: DAY_COUNT });
   try {
     const intervals = listIntervals(value, point, start, end);
     if (!intervals) return undefined;
@@ -159,18 +183,16 @@ export function getSchedule(
   now: DateTime
 ): OpeningSchedule | undefined {
   if (!openingHours || openingHours.length > MAX_VALUE_LENGTH) return undefined;
-  const key = [
-    now.zoneName,
-    now.toISODate(),
-    lat.toFixed(1),
-    lon.toFixed(1),
+  const key = `${getDayKey(now)} ${lat.toFixed(1)} ${lon.toFixed(1)} ${openingHours}`;
+  const cached = schedules.get(key);
+  if (cached) return cached.schedule;
+  const schedule = createSchedule(
     openingHours,
-  ].join(' ');
-  const cached = schedules.get(key) ?? {
-    schedule: createSchedule(openingHours, { lat, lon }, now.startOf('day')),
-  };
-  schedules.set(key, cached);
-  return cached.schedule;
+    { lat, lon },
+    getScheduleRange(now)
+  );
+  schedules.set(key, { schedule });
+  return schedule;
 }
 
 /** Returns the part of the schedule that a list needs. Its first period includes `now`. */

@@ -39,6 +39,8 @@ const STOP_ID_PREFIX = 'stop:';
 const NO_REGION_ID = 0;
 /** Away from every street and address, a location is described by a place within this distance. */
 const MAX_LANDMARK_DISTANCE_M = 150;
+/** The day's first nearby request in a city center evaluates hundreds of opening_hours values. */
+const YIELD_INTERVAL_MS = 2;
 /** The average heap use on real cities. */
 const BYTES_PER_INDEX_ENTRY = 3000;
 
@@ -126,13 +128,14 @@ export function createPlaceService({
     const entries = await listNearbyEntries(origin, radiusM);
     const now = await getLocalTime(origin);
     const places: PlaceResult[] = [];
+    let yieldAtMs = performance.now() + YIELD_INTERVAL_MS;
     for (const entry of entries) {
-      // The day's first request for a city center parses hundreds of values.
-      if (entry.openingHours) await yieldToEventLoop();
-      places.push({
-        ...toPlaceResult(entry, origin),
-        schedule: getScheduleSummary(entry, now),
-      });
+      const place = toPlaceResult(entry, origin);
+      place.schedule = getScheduleSummary(entry, now);
+      places.push(place);
+      if (!entry.openingHours || performance.now() < yieldAtMs) continue;
+      await yieldToEventLoop();
+      yieldAtMs = performance.now() + YIELD_INTERVAL_MS;
     }
     return places;
   }

@@ -88,7 +88,9 @@ function getStopService(station: Stop): StopService {
   const cachedService = serviceByStation.get(station);
   if (cachedService) return cachedService;
   const calls = listDescribedCalls(station);
-  const calendars = listServedCalls(station).flatMap(call => call.pattern.calendars);
+  const calendars = listServedCalls(station).flatMap(
+    call => call.pattern.calendars
+  );
   const service = {
     lines: listLines(calls),
     headsigns: listHeadsigns(calls, MAX_HEADSIGN_COUNT),
@@ -101,12 +103,11 @@ function getStopService(station: Stop): StopService {
 function hasUpcomingService(station: Stop, nowSec: number): boolean {
   const today = getServiceDay(nowSec, station.feed.timeZone);
   const days = range(today, today + LOOKAHEAD_DAY_COUNT);
-  return listStopVersions(station.feed, getGtfsId(station), nowSec)
-    .some(stop =>
-      getStopService(stop).calendars.some(calendar =>
-        days.some(day => isCalendarActive(calendar, day))
-      )
-    );
+  return listStopVersions(station.feed, getGtfsId(station), nowSec).some(stop =>
+    getStopService(stop).calendars.some(calendar =>
+      days.some(day => isCalendarActive(calendar, day))
+    )
+  );
 }
 
 export function toTransitStop(

@@ -89,7 +89,9 @@ function listRunCalls(
     const runs = listRuns(call, realtime, fromSec, untilSec, getListedUntilSec);
     for (const run of runs) runCalls.push({ run, call });
   }
-  return runCalls.sort((first, second) => getTimeSec(first) - getTimeSec(second));
+  return runCalls.sort(
+    (first, second) => getTimeSec(first) - getTimeSec(second)
+  );
 }
 
 function findNextRunCalls(
@@ -106,14 +108,13 @@ function findNextRunCalls(
     runCalls = listRunCalls(calls, realtime, fromSec, windowSec);
     if (runCalls.length >= limit) break;
   }
-  return runCalls
-    .filter(
-      ({ run }, index) =>
-        index < limit ||
-        includedRunIds.some(
-          runId => runId.endsWith(run.trip.id) && runId === getRunId(run)
-        )
-    );
+  return runCalls.filter(
+    ({ run }, index) =>
+      index < limit ||
+      includedRunIds.some(
+        runId => runId.endsWith(run.trip.id) && runId === getRunId(run)
+      )
+  );
 }
 
 /** Returns the earliest first departures or the latest last ones, one for each line and headsign. */
@@ -170,7 +171,10 @@ function toDeparture({ run, call, runsAllNight }: RunCall): Departure {
 }
 
 function isSameService(first: Call, second: Call): boolean {
-  return first.headsign === second.headsign && first.pattern.route.line.line === second.pattern.route.line.line;
+  return (
+    first.headsign === second.headsign &&
+    first.pattern.route.line.line === second.pattern.route.line.line
+  );
 }
 
 /** Returns the next running departure of each of the first `serviceCount` lines and headsigns. */

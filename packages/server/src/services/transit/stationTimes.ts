@@ -69,14 +69,22 @@ export function findChangingWay(
   const platforms = [fromPlatform, toPlatform];
   const { feed } = fromPlatform;
   if (feed !== toPlatform.feed || !platforms.some(isInsideStation)) return null;
-  const label = searchPathways(feed, fromPlatform.id, toPlatform.id, preferences);
+  const label = searchPathways(
+    feed,
+    fromPlatform.id,
+    toPlatform.id,
+    preferences
+  );
   if (label) return { label, durationSec: label.durationSec };
 
   const isUnmappedPassage =
     getStation(fromPlatform) === getStation(toPlatform) &&
     platforms.every(isInsideStation) &&
     !platforms.every(hasPathways) &&
-    !searchPathways(feed, fromPlatform.id, toPlatform.id, { ...preferences, avoidStairs: false });
+    !searchPathways(feed, fromPlatform.id, toPlatform.id, {
+      ...preferences,
+      avoidStairs: false,
+    });
   if (!isUnmappedPassage) return null;
   const distanceM =
     getDistanceM(fromPlatform, toPlatform) * PASSAGE_DETOUR_FACTOR;

@@ -1,6 +1,7 @@
 // An inverted index that assigns a match tier to each item that a query matches.
 
 import { normalizeSearchText, splitWords } from '@shoreline/shared';
+import { minIndex, sum } from 'd3-array';
 import { appendValue } from '../../../multimap';
 import {
   matchDocument,
@@ -12,6 +13,7 @@ import {
 } from './matchDocument';
 import {
   createWord,
+  createPrefixMatcher,
   createWordMatcher,
   getCharacterMask,
   hasTwoMissingCharacters,
@@ -21,6 +23,7 @@ import {
 
 /** Bounds the work of one query. */
 const MAX_QUERY_WORD_COUNT = 16;
+const MAX_PREFIX_KEY_LENGTH = 2;
 
 export interface SearchTerms {
   names: string[];
@@ -40,9 +43,16 @@ interface IndexedWord<Item> extends Word {
   documents: IndexedDocument<Item>[];
 }
 
+/** Returns the WordMatch of each indexed word that matches `queryWord`. */
+type MatchVocabulary<Item> = (
+  queryWord: Word
+) => Map<IndexedWord<Item>, number>;
+
 export class TextIndex<Item> {
   private readonly wordByText = new Map<string, IndexedWord<Item>>();
   private readonly wordsByStem = new Map<string, IndexedWord<Item>[]>();
+  /** Keyed by each prefix of up to MAX_PREFIX_KEY_LENGTH characters. */
+  private readonly wordsByPrefix = new Map<string, IndexedWord<Item>[]>();
   private readonly wordsByPhoneticCode = new Map<string, IndexedWord<Item>[]>();
   private readonly words: IndexedWord<Item>[] = [];
   /** Parallel to `words`, so that a scan of the vocabulary reads contiguous memory. */
@@ -61,13 +71,34 @@ export class TextIndex<Item> {
       appendValue(this.itemsByJoinedName, joinWords(name), item);
   }
 
+  /** Matches typos, fragments and sounds only when `findPrefixMatches` finds nothing. */
   findMatches(normalizedText: string): TextMatch<Item>[] {
+    const matches = this.findPrefixMatches(normalizedText);
+    return matches.length > 0
+      ? matches
+      : this.matchText(normalizedText, word => this.matchSimilarWords(word));
+  }
+
+  /** Returns the matches up to `MatchTier.prefixes`. */
+  findPrefixMatches(normalizedText: string): TextMatch<Item>[] {
+    return this.matchText(normalizedText, word =>
+      this.matchPrefixedWords(word)
+    );
+  }
+
+  private matchText(
+    normalizedText: string,
+    matchVocabulary: MatchVocabulary<Item>
+  ): TextMatch<Item>[] {
     const queryWords = splitWords(normalizedText).map(createWord);
     if (queryWords.length === 0 || queryWords.length > MAX_QUERY_WORD_COUNT) {
       return [];
     }
     const matchByItem = new Map(
-      this.matchWords(queryWords).map(match => [match.item, match])
+      this.matchWords(queryWords, matchVocabulary).map(match => [
+        match.item,
+        match,
+      ])
     );
     for (const item of this.itemsByJoinedName.get(joinWords(queryWords)) ??
       []) {
@@ -81,18 +112,20 @@ export class TextIndex<Item> {
     return [...matchByItem.values()];
   }
 
-  private matchWords(queryWords: Word[]): TextMatch<Item>[] {
+  private matchWords(
+    queryWords: Word[],
+    matchVocabulary: MatchVocabulary<Item>
+  ): TextMatch<Item>[] {
     const wordMatches: QueryWordMatches<IndexedWord<Item>>[] = [];
     for (const queryWord of queryWords) {
-      const matchByWord = this.matchVocabulary(queryWord);
+      const matchByWord = matchVocabulary(queryWord);
       if (matchByWord.size === 0) return [];
       wordMatches.push({ queryWord, matchByWord });
     }
-    const [candidates] = wordMatches
-      .map(({ matchByWord }) => listDocuments(matchByWord.keys()))
-      .sort((first, second) => first.size - second.size);
-
-    return [...candidates]
+    const rarestIndex = minIndex(wordMatches, ({ matchByWord }) =>
+      sum(matchByWord.keys(), word => word.documents.length)
+    );
+    return [...listDocuments(wordMatches[rarestIndex].matchByWord.keys())]
       .map(document => {
         const { tier, isKindMatch } = matchDocument(wordMatches, document);
         return { item: document.item, tier, isKindMatch };
@@ -100,34 +133,34 @@ export class TextIndex<Item> {
       .filter(({ tier }) => tier !== MatchTier.none);
   }
 
-  /** Returns the words that can match `queryWord`. */
-  private listCandidateWords({
-    text,
-    stem,
-    phoneticCodes,
-  }: Word): IndexedWord<Item>[] {
-    const queryMask = getCharacterMask(text);
-    const similarWords = this.words.filter(
-      (_word, index) =>
-        !hasTwoMissingCharacters(this.characterMasks[index], queryMask)
+  private matchPrefixedWords(queryWord: Word) {
+    const { text, stem } = queryWord;
+    return matchCandidates(
+      [
+        this.wordsByPrefix.get(text.slice(0, MAX_PREFIX_KEY_LENGTH)),
+        this.wordsByStem.get(stem),
+      ],
+      createPrefixMatcher(queryWord)
     );
-    return [
-      ...similarWords,
-      ...(this.wordsByStem.get(stem) ?? []),
-      ...phoneticCodes.flatMap(
-        code => this.wordsByPhoneticCode.get(code) ?? []
-      ),
-    ];
   }
 
-  private matchVocabulary(queryWord: Word): Map<IndexedWord<Item>, number> {
-    const matchWord = createWordMatcher(queryWord);
-    const matchByWord = new Map<IndexedWord<Item>, number>();
-    for (const word of this.listCandidateWords(queryWord)) {
-      const match = matchWord(word);
-      if (match !== WordMatch.none) matchByWord.set(word, match);
+  private matchSimilarWords(queryWord: Word) {
+    const { text, stem, phoneticCodes } = queryWord;
+    const queryMask = getCharacterMask(text);
+    const { words, characterMasks } = this;
+    const similarWords: IndexedWord<Item>[] = [];
+    for (let index = 0; index < characterMasks.length; index++) {
+      if (!hasTwoMissingCharacters(characterMasks[index], queryMask))
+        similarWords.push(words[index]);
     }
-    return matchByWord;
+    return matchCandidates(
+      [
+        similarWords,
+        this.wordsByStem.get(stem),
+        ...phoneticCodes.map(code => this.wordsByPhoneticCode.get(code)),
+      ],
+      createWordMatcher(queryWord)
+    );
   }
 
   private internWord(text: string): IndexedWord<Item> {
@@ -136,6 +169,9 @@ export class TextIndex<Item> {
     const word = { documents: [], ...createWord(text) };
     this.wordByText.set(text, word);
     appendValue(this.wordsByStem, word.stem, word);
+    const maxLength = Math.min(text.length, MAX_PREFIX_KEY_LENGTH);
+    for (let length = 1; length <= maxLength; length++)
+      appendValue(this.wordsByPrefix, text.slice(0, length), word);
     for (const code of word.phoneticCodes)
       appendValue(this.wordsByPhoneticCode, code, word);
     this.words.push(word);
@@ -152,6 +188,20 @@ export class TextIndex<Item> {
     this.phraseByText.set(text, phrase);
     return phrase;
   }
+}
+
+function matchCandidates<Candidate extends Word>(
+  candidateLists: (Candidate[] | undefined)[],
+  matchWord: (word: Word) => number
+): Map<Candidate, number> {
+  const matchByWord = new Map<Candidate, number>();
+  for (const candidates of candidateLists) {
+    for (const word of candidates ?? []) {
+      const match = matchWord(word);
+      if (match !== WordMatch.none) matchByWord.set(word, match);
+    }
+  }
+  return matchByWord;
 }
 
 function joinWords(phrase: Phrase): string {

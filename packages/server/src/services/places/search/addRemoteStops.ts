@@ -1,4 +1,5 @@
-import { sort } from 'd3-array';
+import { findCategories, STOP_CATEGORY_BY_MODE } from '@shoreline/shared';
+import { disjoint, sort } from 'd3-array';
 import { MatchTier } from './matchDocument';
 import { listQueryVariants } from './queryVariants';
 import {
@@ -8,6 +9,10 @@ import {
   type SearchContext,
   type SearchOutcome,
 } from './searchResults';
+
+function isStopCategory(text: string): boolean {
+  return !disjoint(findCategories(text), Object.values(STOP_CATEGORY_BY_MODE));
+}
 
 /**
  * Adds the stops beyond the streets whose names match `queryText` at least as well as `outcome`.
@@ -19,9 +24,16 @@ export function addRemoteStops(
   outcome: SearchOutcome
 ): SearchOutcome {
   const { index } = context;
-  const matches = listQueryVariants(queryText, index.localities)
+  const texts = listQueryVariants(queryText, index.localities)
     .filter(({ isTruncated }) => !isTruncated)
-    .flatMap(({ text }) => index.remoteStops.findMatches(text));
+    .map(({ text }) => text);
+  // "Bus stop" would match thousands of stops by kind, and add none.
+  if (texts.some(isStopCategory)) return outcome;
+  const matches = texts.flatMap(text =>
+    outcome.tier <= MatchTier.prefixes
+      ? index.remoteStops.findPrefixMatches(text)
+      : index.remoteStops.findMatches(text)
+  );
   const tier = getBestTier(matches);
   const bestMatches = matches.filter(match => match.tier === tier);
   if (tier > outcome.tier || bestMatches.some(match => match.isKindMatch)) {

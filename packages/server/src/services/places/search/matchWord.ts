@@ -79,11 +79,27 @@ function areHomophones(first: Word, second: Word): boolean {
   );
 }
 
+function isNumber({ text }: Word): boolean {
+  return /^\d+$/.test(text);
+}
+
+/** Like `createWordMatcher`, with no match worse than `WordMatch.prefix`. */
+export function createPrefixMatcher(queryWord: Word): (word: Word) => number {
+  const canBePrefix = !isNumber(queryWord);
+  return ({ text, stem }) => {
+    if (stem === queryWord.stem) return WordMatch.exact;
+    return canBePrefix && text.startsWith(queryWord.text)
+      ? WordMatch.prefix
+      : WordMatch.none;
+  };
+}
+
 /** Returns a function that gives the WordMatch of an indexed word. */
 export function createWordMatcher(queryWord: Word): (word: Word) => number {
+  const matchPrefix = createPrefixMatcher(queryWord);
+  if (isNumber(queryWord)) return matchPrefix;
   const queryText = queryWord.text;
   const isTypoOf = createTypoTest(queryText);
-  const isNumber = /^\d+$/.test(queryText);
   const canBeFragment =
     queryText.length >= MIN_FRAGMENT_LENGTH ||
     UNSPACED_SCRIPT_PATTERN.test(queryText);
@@ -97,12 +113,10 @@ export function createWordMatcher(queryWord: Word): (word: Word) => number {
   }
 
   return word => {
-    const { text, stem } = word;
-    if (stem === queryWord.stem) return WordMatch.exact;
-    if (isNumber) return WordMatch.none;
-    if (text.startsWith(queryText)) return WordMatch.prefix;
-    if (isTypoOf(text)) return WordMatch.typo;
-    if (isFragmentOf(text)) return WordMatch.fragment;
+    const prefixMatch = matchPrefix(word);
+    if (prefixMatch !== WordMatch.none) return prefixMatch;
+    if (isTypoOf(word.text)) return WordMatch.typo;
+    if (isFragmentOf(word.text)) return WordMatch.fragment;
     return areHomophones(queryWord, word) ? WordMatch.sound : WordMatch.none;
   };
 }

@@ -91,7 +91,7 @@ export function createOutcome(
     const schedule = getScheduleSummary(entry, now);
     if (omitsClosed && schedule?.periods[0].state === 'closed')
       hasClosedMatches = true;
-    else places.push({ ...place, schedule });
+    else places.push({ schedule, ...place });
   }
   // Closed matches keep their tier, so that a worse match does not replace them.
   if (candidates.length === 0) return NO_RESULTS;

@@ -26,7 +26,11 @@ export function clipStreetMap(
   const blocks = region.blocks
     .filter(
       (_block, index) =>
-        getPlaneDistanceM(center, { eastM: circles.eastM[index], northM: circles.northM[index] }) <= radiusM + circles.radiusM[index]
+        getPlaneDistanceM(center, {
+          eastM: circles.eastM[index],
+          northM: circles.northM[index],
+        }) <=
+        radiusM + circles.radiusM[index]
     )
     .map(block => ({
       ...block,

@@ -42,7 +42,9 @@ function findTransferRule({ transferRules }: Stop, toStop: Stop) {
 /** Returns the minimum from transfers.txt, which is infinite for a forbidden transfer. */
 function getFeedTransferSec(fromStop: Stop, toStop: Stop): number {
   if (fromStop.feed !== toStop.feed) return 0;
-  const rule = findTransferRule(fromStop, toStop) ?? findTransferRule(getStation(fromStop), toStop);
+  const rule =
+    findTransferRule(fromStop, toStop) ??
+    findTransferRule(getStation(fromStop), toStop);
   return rule ? (rule.minDurationSec ?? Infinity) : 0;
 }
 

@@ -146,14 +146,21 @@ function addLinkedExits(round: Round, ride: OpenRide): void {
 
 /** Returns the first step from `startStep` whose call can start a ride within the cost limit, or the call count. */
 function findEntryStep(
-  { bounds: { rideCostsSec }, direction: { sign }, entryCostsSec, maxCostSec }: Round,
+  {
+    bounds: { rideCostsSec },
+    direction: { sign },
+    entryCostsSec,
+    maxCostSec,
+  }: Round,
   { firstCallIndex, stopIndexes }: PatternRuns,
   startStep: number
 ): number {
   const callCount = stopIndexes.length;
   for (let step = startStep; step < callCount; step++) {
     const callIndex = sign > 0 ? step : callCount - 1 - step;
-    const minCostSec = entryCostsSec[stopIndexes[callIndex]] + rideCostsSec[firstCallIndex + callIndex];
+    const minCostSec =
+      entryCostsSec[stopIndexes[callIndex]] +
+      rideCostsSec[firstCallIndex + callIndex];
     if (minCostSec < maxCostSec) return step;
   }
   return callCount;

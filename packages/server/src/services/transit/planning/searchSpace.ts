@@ -43,7 +43,9 @@ function createPatternRuns(pattern: Pattern, runs: Run[]): PatternRuns {
   return {
     pattern,
     stopIndexes: new Int32Array(pattern.calls.map(call => call.stop.index)),
-    minOffsetsSec: new Float32Array(pattern.calls.map(call => call.minOffsetSec)),
+    minOffsetsSec: new Float32Array(
+      pattern.calls.map(call => call.minOffsetSec)
+    ),
     runs,
     firstCallIndex: 0,
   };
