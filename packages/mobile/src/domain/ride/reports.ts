@@ -98,7 +98,10 @@ function reportStop(
   if (isWaiting(ride) && callIndex === ride.boardingIndex)
     return enterWaiting(ride, 'summary', time.wallTimeMs);
   const atStop = observeCall(ride.trip.calls[callIndex], 'user', time.nowMs);
-  return boardAt(ride, atStop, 'stopReported', 'reported', time);
+  // A stop that several lines serve does not answer the question about the vehicle.
+  const isLineInQuestion = isOnBoard(ride) && ride.question?.type === 'vehicle';
+  const lookupReason = isLineInQuestion ? 'other' : 'reported';
+  return boardAt(ride, atStop, 'stopReported', lookupReason, time);
 }
 
 function chooseDestination(ride: RideState, callIndex: number): RideState {

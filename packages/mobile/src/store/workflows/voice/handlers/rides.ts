@@ -81,7 +81,14 @@ function reportBoarding({ slots }: VoiceRequest, turn: Turn): Answer | null {
   const matches = (selectRideQuestion(getState(), t)?.choices ?? []).filter(
     ({ line }) => line && isRequestedLine(line, slots)
   );
-  if (matches.length > 1) return selectRideQuestionAnswer(getState(), t);
+  const answer = selectRideQuestionAnswer(getState(), t);
+  if (answer && matches.length > 1)
+    return {
+      ...answer,
+      choices: answer.choices?.filter(({ title }) =>
+        matches.some(({ spokenLabel }) => spokenLabel === title)
+      ),
+    };
   if (matches.length === 1)
     return sendReport(answerRideQuestion(matches[0].answer), turn);
   if (isRequestedLine(ride.trip, slots))
