@@ -213,3 +213,16 @@ describe('the end of a road', () => {
     expect(route.crossingCount).toBe(0);
   });
 });
+
+it('reports the crossing of a road whose centerline is the outline of a square', async () => {
+  const map = createMap({
+    '0,0 100,0 140,0 300,0': { highway: 'primary' },
+    '100,0 140,0 140,40 100,40 100,0': { highway: 'pedestrian', area: 'yes' },
+    '100,-80 100,0': FOOTWAY,
+    '140,40 140,120': FOOTWAY,
+  });
+
+  const [route] = await findMapRoutes(map, '100,-80 140,120');
+
+  expect(route.crossingCount).toBe(1);
+});

@@ -216,7 +216,6 @@ function findThroughCrossing(
   return arm === undefined ? null : createCrossing(path, visit, arm);
 }
 
-/** Also finds a road whose sectors are ambiguous, because the path shares a segment with it. */
 function findServiceRoadCrossing(
   path: WalkedPath,
   visit: NodeVisit

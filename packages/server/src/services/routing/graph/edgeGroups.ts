@@ -12,6 +12,7 @@ import { NO_INDEX } from './streetData';
 import {
   getEdgeLengthM,
   getNodePoint,
+  isOnRoadCenterline,
   listNodeArms,
   listRoadArms,
   listStreetNames,
@@ -81,7 +82,10 @@ export function findComponents(
 ): Int32Array {
   const componentByEdge = groupEdges(
     graph,
-    edge => getEdgeWay(graph, edge).isWalkable && isIncludedEdge(edge),
+    edge =>
+      getEdgeWay(graph, edge).isWalkable &&
+      !isOnRoadCenterline(graph, getStartArm(edge)) &&
+      isIncludedEdge(edge),
     node => isPassableNode(graph, node)
   );
   const lengthMByComponent = new Float64Array(graph.edgeCount);

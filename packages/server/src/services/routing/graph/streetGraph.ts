@@ -10,6 +10,7 @@ import {
   getArmEdge,
   getArmWay,
   getEdgeWay,
+  getOppositeArm,
   getPoint,
   getSegmentLengthM,
   isForwardArm,
@@ -177,6 +178,22 @@ export function findThroughArm(
 
 export function listRoadArms(graph: StreetGraph, node: number): number[] {
   return listNodeArms(graph, node).filter(arm => getArmWay(graph, arm).road);
+}
+
+/**
+ * Returns true for a path that is drawn on a walkable road's centerline, as the outline of a square often is.
+ * It is on neither side of the road, so a route along it could change sides without a crossing.
+ */
+export function isOnRoadCenterline(graph: StreetGraph, arm: number): boolean {
+  if (getArmWay(graph, arm).road) return false;
+  const { bearingDegByArm, nodeByArm } = graph;
+  return listNodeArms(graph, nodeByArm[arm]).some(otherArm => {
+    const isSameLine =
+      bearingDegByArm[otherArm] === bearingDegByArm[arm] &&
+      nodeByArm[getOppositeArm(otherArm)] === nodeByArm[getOppositeArm(arm)];
+    const { road, isWalkable } = getArmWay(graph, otherArm);
+    return isSameLine && road && isWalkable;
+  });
 }
 
 export function getNodePoint(graph: StreetGraph, node: number): PlanePoint {

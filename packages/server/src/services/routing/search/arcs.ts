@@ -20,6 +20,7 @@ import { NO_INDEX, type WayAttributes } from '../graph/streetData';
 import {
   getEdgeLengthM,
   getNodePoint,
+  isOnRoadCenterline,
   type StreetGraph,
 } from '../graph/streetGraph';
 import {
@@ -73,7 +74,7 @@ function allocateArcs(graph: StreetGraph) {
     startSectorCostMByArc: new Float32Array(arcCount),
     endSectorCostMByArc: new Float32Array(arcCount),
     lengthMByArc: new Float32Array(arcCount),
-    /** Infinity against the direction of a one-way path. */
+    /** Infinity against the direction of a one-way path, and for a path on a road's centerline. */
     wayCostMByArc: new Float32Array(arcCount),
     turnCostMByArc: new Uint8Array(arcCount),
     bendCostMByArc: new Float32Array(arcCount),
@@ -155,9 +156,10 @@ function writeArcCosts(graph: StreetGraph, arcs: Arcs, arc: number): void {
     isLeftOfWay ? 'left' : 'right'
   );
   const isWrongWay = way.footDirection === (isForward ? 'backward' : 'forward');
-  arcs.wayCostMByArc[arc] = isWrongWay
-    ? Infinity
-    : arcs.lengthMByArc[arc] * getWayCostPerM(way, sidewalkState);
+  arcs.wayCostMByArc[arc] =
+    isWrongWay || isOnRoadCenterline(graph, arm)
+      ? Infinity
+      : arcs.lengthMByArc[arc] * getWayCostPerM(way, sidewalkState);
   arcs.stairsCostMByArc[arc] = getStairsCostM(way);
   const isConditional =
     way.isRailPlatform ||
