@@ -115,26 +115,6 @@ it.each<[Point, Point, string]>([
   }
 );
 
-it.each([
-  [{ preferences: {} }, false],
-  [{ extensions: ['later_extension'] }, false],
-  [{ preferences: {}, extensions: ['hazard_features'] }, true],
-])(
-  'with %j, returns the underpass feature: %s',
-  async (options, isExpected) => {
-    const { text } = await client
-      .post('/routes')
-      .send({
-        origin: convertToCoordinates([-150, 720]),
-        destination: convertToCoordinates([-150, 790]),
-        ...options,
-      })
-      .expect(200);
-
-    expect(text.includes('"type":"underpass"')).toBe(isExpected);
-  }
-);
-
 it('offers bus 14 to Riverside Chemist', async () => {
   expect(listRiddenLines(await findRoutes('Riverside Chemist'))).toEqual([
     '14',

@@ -2,7 +2,6 @@ import { routeRequestSchema, routesResponseSchema } from '@shoreline/shared';
 import { defineEndpoint, type Endpoint } from '../http/endpoint';
 import type { Services } from '../services/createServices';
 import { planRoutes } from '../services/routing/planRoutes';
-import { restrictRoutes } from '../services/routing/routeExtensions';
 
 export function createRouteEndpoints(services: Services): Endpoint[] {
   return [
@@ -14,12 +13,7 @@ export function createRouteEndpoints(services: Services): Endpoint[] {
         body: routeRequestSchema,
         response: routesResponseSchema,
       },
-      async ({ body }) => ({
-        routes: restrictRoutes(
-          await planRoutes(services, body),
-          body.extensions
-        ),
-      })
+      async ({ body }) => ({ routes: await planRoutes(services, body) })
     ),
   ];
 }

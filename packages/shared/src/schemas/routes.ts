@@ -210,14 +210,6 @@ export const streetSideSchema = z.object({
 });
 export type StreetSide = z.infer<typeof streetSideSchema>;
 
-/** Optional route content. An app that does not support an extension would misstate a route that has it. */
-export const ROUTE_EXTENSIONS = [
-  'hazard_features',
-  'journey_labels',
-  'unguided_walks',
-] as const;
-export type RouteExtension = (typeof ROUTE_EXTENSIONS)[number];
-
 export const routeRequestSchema = z
   .object({
     origin: coordinatesSchema,
@@ -229,9 +221,7 @@ export const routeRequestSchema = z
     includeTransit: z.boolean().default(false),
     departAt: departureTimeSchema.optional(),
     arriveBy: departureTimeSchema.optional(),
-    preferences: routePreferencesSchema.optional(),
-    /** The ROUTE_EXTENSIONS that the client supports. Other names are ignored. */
-    extensions: z.array(createTextSchema(40)).max(40).optional(),
+    preferences: routePreferencesSchema.prefault({}),
     /** Requests a single route of this kind instead of alternatives. */
     profile: routeProfileSchema.optional(),
     originSide: streetSideSchema.optional(),
@@ -241,13 +231,7 @@ export const routeRequestSchema = z
   })
   .refine(request => !request.departAt || !request.arriveBy, {
     message: 'departAt and arriveBy are mutually exclusive',
-  })
-  .transform(({ preferences, extensions, ...request }) => ({
-    ...request,
-    preferences: preferences ?? routePreferencesSchema.parse({}),
-    // Every app sends `preferences`, and words a route from its fields. Other clients read `note`.
-    extensions: extensions ?? (preferences ? [] : [...ROUTE_EXTENSIONS]),
-  }));
+  });
 export type RouteRequest = z.input<typeof routeRequestSchema>;
 
 export const routesResponseSchema = z.object({ routes: z.array(routeSchema) });
