@@ -1,7 +1,7 @@
 export const background = {
   explore: {
     title: 'Explore is on',
-    body: 'Shoreline announces places as you walk past.',
+    body: 'Shoreline announces intersections and places as you walk.',
   },
   standby: {
     title: 'Ready for your cane',
