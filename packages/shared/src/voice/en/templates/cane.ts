@@ -5,7 +5,7 @@ export const cane: Grammar = {
   intents: {
     cane_status: [
       `(<ask>|how's) [<cane>|<the>] (battery|charge) [level|status|life]
-          [(of|on|in) <cane>]`,
+          [(of|on|in) <cane>] [at|like]`,
       "<ask> (<cane> status|the status of <cane>) | (how's|check) <cane> [doing]",
       `how much (battery|charge|power)
           [is [there]|do I have|(does|has) <cane> (have|got)] [left]

@@ -18,7 +18,7 @@ export const departures: Grammar = {
       // Without a time or a verb, a number can be a name: "is there a 7 Eleven".
       'is there (a|an|another) {line} (<when>|due|coming|soon) <departureDetails>',
       '(does|do|will) <service> (stop at|call at|go to) [the] {alightingStop}',
-      `where's (my|the) [<line>] {vehicle}
+      `(where's|any sign of) (my|the) ([<line>] {vehicle}|{shortLine})
         | (what|how) about <service> <departureDetails>`,
     ],
     other_direction: [
@@ -29,7 +29,7 @@ export const departures: Grammar = {
     list_lines: [
       `[<tell>] (what|which) [other] (lines|services)
           [are there|are|stop|run|go|leave|can I take] [<aroundUser>|[from] here]`,
-      `[<tell>] (what|which) [other] {vehicle} [lines|routes]
+      `[<tell>] (what|which) [other] ({vehicle} [lines|routes]|lines|routes)
           (stop|run|go|come|serve|can I (get|catch|take))
           (<aroundUser>|[from|at|by|past] <currentStop>)`,
       `[<choose>|<tell>] (another|[a] different|[the] other) (line|lines)
@@ -37,7 +37,9 @@ export const departures: Grammar = {
     ],
   },
   phrases: {
-    service: `[<the>|any] [next] [{departureOrder}|{dayPeriod}] [{direction}]
+    /** "This" counts as filler, so that a ride's templates win for "this bus". */
+    service: `([the|my|our|your|that|a|an|any]|this~) [next]
+        [{departureOrder}|{dayPeriod}] [{direction}]
         ({vehicle}|<namedService>)
       | (the|my|[the] (next|{departureOrder})) [{direction}] {line}`,
     namedService: `[{direction}] ({vehicle} [number|line|route] {line}
@@ -49,7 +51,8 @@ export const departures: Grammar = {
     atStop: '(<iAm> at|from|at) [the] {stop}',
 
     departureCue: `<tell> | <search> | when | what | which | time | times | is
-      | are | does | do | did | will | has | have I missed | <iAm> waiting for
+      | are | does | do | did | will | has | have I missed | did I miss
+      | <iAm> waiting for
       | any | next [few]
       | how (long|much longer|soon|many minutes|much time|far [away|off] is)
       | {frequency}
@@ -64,13 +67,13 @@ export const departures: Grammar = {
       | yet | still | already | due | expected | scheduled | supposed to
       | going to | to (come|arrive|leave) | come | comes | coming | arrive
       | arrives | arriving | arrival | leave | leaves | leaving | left | depart
-      | departs | departing | go | goes | going | gone | run | runs | running
+      | departs | departing | go | goes | going | gone | been | run | runs | running
       | (pass|passing) [by] | (get|gets) here | (pull|pulls) in | how long | when
       | (show|turn) up | (stop|stops) here | late | delayed | canceled | on time
       | on (its|the) way | (nearly|almost) here | available | time | times
       | timing | timings | schedule | schedules | status | <timetable> | and`,
     departureDetails: '<afterService>~ (<departureQualifier> <afterService>~)*',
-    departureQualifier: `<when>
+    departureQualifier: `<when> | {serviceEnd}
       | [heading|headed] {direction}
       | <aroundUser>
       | (from|at|out of|leave|leaves|leaving|depart|departs|departing)
@@ -110,6 +113,12 @@ export const departures: Grammar = {
           | <lineColor> [<letter>] | <letter>`,
         readLine,
       ],
+    ],
+    /** One word, so that "where's the 7 Eleven" asks for a place. */
+    shortLine: [['<lineCode>', readLine]],
+    serviceEnd: [
+      ['(start|starts) running', { departureOrder: 'first' }],
+      ['(stop|stops|finish) running', { departureOrder: 'last' }],
     ],
     namedLine: [['(<lineColor>|<letter>|...) line [b|c|d|e]', readLine]],
     stop: [['...', text => ({ stop: readName(text) })]],

@@ -11,6 +11,7 @@ export const dialogue: Grammar = {
           (<it>|everything|what I (said|asked|told you [to do])) <stopReason>~
         | nothing
         | (that's|that'll be|that would be) all
+        | that's it [thanks] (bye|goodbye)
         | [that's] enough | bye | goodbye | go away | [I'm] done | thanks
         | thank you [very much]`,
       `[I (wasn't|am not)|not] (talking|speaking) to you
@@ -25,7 +26,8 @@ export const dialogue: Grammar = {
       ],
     ],
     help: [
-      `help [me] | I need [some] help | how does (this|it) work
+      `help [me [out]] [here] | I don't know what to (say|ask)
+        | I need [some] help | how does (this|it) work
         | how do I use (this|you) [app]`,
       `[<tell>] what [else] ((can|do|should) (I|you)|(I|you) can) (say|ask [you])
         | [<tell>] what [else] (can (I|you)|(I|you) can) do`,
@@ -36,6 +38,7 @@ export const dialogue: Grammar = {
     ],
     choose: [
       '[<choose>] (<listItem> | {routeItem} | {position} | {nearestItem})',
+      `(<listItem> is|[the] {ordinal} one's) (fine|good|ok)`,
       // A recognizer has no context for a single number word.
       ['won', { ordinal: 1 }],
       ['[number|option] to', { ordinal: 2 }],
@@ -49,13 +52,13 @@ export const dialogue: Grammar = {
         | <tell> ((some|a few) more|the (rest|others) [of (them|the list)])`,
       ['next', { value: 'next' }],
       `after that | later
-        | (what|anything|where) else [is there]
+        | (what|anything|where) else [is there|have you got|do you have]
         | any others | another
-        | [<tell>|any] more [results|options|places|stops]`,
+        | [<tell>|[[have you] got|are there] any] more [results|options|places|stops]`,
     ],
     /** Qualifiers alone change the previous request: "what about tomorrow". */
     refine: [
-      `[(what|how) about|make it|I (mean|meant|said)]
+      `[(what|how) about|make it|what if I|I (mean|meant|said)]
           ({departure} {time} <when>*|{fullTime} <when>*|<when> <when>*
           |from [the] {origin}|near <center>
           |[one that's|which [one|ones|of (them|those)] (is|are)] {isOpenNow})`,

@@ -48,7 +48,7 @@ export const journey: Grammar = {
           [it|[<the>] <journey>]
         | keep [on] <journey>
         | (pick up|carry on|continue) [from] where (I|we|you) left off
-        | start <journey> again`,
+        | start <journey> again | <iAm> back`,
     ],
     how_far: [
       `[<tell>] how (far|long|close|much (further|farther|longer|more|time)
@@ -62,7 +62,8 @@ export const journey: Grammar = {
         | where are you taking me | what's my destination`,
       `(are we|am I) [nearly|almost|getting] (there|close) [yet]
         | [is it] much (further|farther|longer) [to go]
-        | (is it|(have I|do I have) [got]) [still] (far|a long way) [to go]`,
+        | (is it|(have I|do I have) [got]) [still] (far|a long way) [to go]
+        | is it (near|close)`,
       '(when|what time) (will|do|would) (I|we) (arrive|(get|be) <goal>)',
       `<ask> [<the>] (eta|arrival time|remaining (distance|time)
           |(distance|time) (left|remaining|to go)|distance)`,
@@ -76,13 +77,14 @@ export const journey: Grammar = {
       // Without a question word, it is the command `next_step`.
       `([<tell>] (what|where|when) is|<tell>|how far [is it] (is|to|until))
           [<the>] next step`,
-      `(where|when|(which|what) (way|direction)) (do|should) I (go|turn|walk|head)
-          [next|from here]
+      `(where|when|(which|what) (way|direction)) (do|should) I
+          (go|turn|walk|head|be (going|walking|heading)) [next|from here]
         | (do|should) I turn [left|right|left or right] [here|yet]
         | [is it|(do|should) I go] left or right [here|next]
         | (do|should) I (go|keep [going|walking]|carry on|continue) straight
           [on|ahead] [here]
-        | (did I (miss|pass)|have I (missed|passed)) <the> (turn|turning)`,
+        | (did I (miss|pass)|have I (missed|passed)) <the> (turn|turning)
+        | (have I (gone|walked)|did I (go|walk)) too far`,
       `which way | where [to] next
         | am I [still] ((going|heading|walking) [in] the right (way|direction)
           |(on|off) [the] [right] (route|track|path|course)
@@ -103,6 +105,7 @@ export const journey: Grammar = {
           (<crossingFeature>|[traffic] (lights|signals))
         | (is|are) there [a|an|any] <crossingFeature>
           [here|in the middle|to (press|push)|(at|on) <thisCrossing>]`,
+      'does it have [a|an] <crossingFeature> | is (it|this) a (busy|main|one way) (road|street)',
       `how many lanes [of traffic] [are there|is it|<mustI> cross|to cross]
         | how (wide|long) is <thisCrossing> | how wide is (the|this) (road|street)`,
       `is (this|it) a (zebra|pelican|puffin|controlled|marked) (crossing|crosswalk)
@@ -115,6 +118,7 @@ export const journey: Grammar = {
           [on]
         | how do I get (in|inside|into the building)
         | (describe|tell me about) the (door|entrance)
+        | are there [any] (steps|stairs) (at|[up] to) the (door|entrance)
         | is the (door|entrance) on (the|my) (left|right|left or [the] right)`,
     ],
     other_side: [
@@ -124,7 +128,7 @@ export const journey: Grammar = {
     ],
     arrived: [
       `<iAm> (here|there|at the (door|entrance))
-        | (I|we) [have] (arrived|made it|found (it|the (door|entrance)))`,
+        | [(I|we) [have]] (arrived|made it|found (it|the (door|entrance)))`,
     ],
     not_arrived: [
       `[<iAm>] not (there|here) [yet]
@@ -140,7 +144,7 @@ export const journey: Grammar = {
       | taking me there | [giving [me]] directions | journey | route | trip
       | walk | walking | ride | tracking`,
     thisCrossing: '(the|this) [next] (crossing|crosswalk)',
-    crossingFeature: `[audible|audio|accessible|pedestrian|walk] signal
+    crossingFeature: `[audible|audio|beeping|accessible|pedestrian|walk] signal
       | (audible|audio|accessible|pedestrian|walk) signals
       | [traffic|stop] light | beeper | bleeper | chirp | aps | [push] button
       | (rotating|spinning) cone | [traffic|refuge] island | median
@@ -153,7 +157,8 @@ export const journey: Grammar = {
       | call off`,
     /** These mean `stop` only when the journey is their object. */
     finish: `finish | close | leave | clear | delete | drop | forget [about]
-      | (turn|switch|shut) off | give up [on] | no more | enough [of|with]
+      | (turn|switch|shut) off | give up [on] | no more
+      | [that's] enough [of|with]
       | [<iAm>] (done|finished) [with]`,
     activity: `[doing|with|working on]
         (<it>|everything|it all|what (you're|you were) doing

@@ -1,15 +1,16 @@
 import type { Grammar } from '../../types';
-import { readName } from '../text/slotReaders';
+import { readDictation, readName } from '../text/slotReaders';
 
 export const location: Grammar = {
   intents: {
     where_am_i: [
       '<locationWord>~ <locationCue> <locationWord>~',
-      `[<tell>] (which|what) (way|direction) (am I|I'm|are we)
+      `[<tell>|I (don't know|am not sure)] (which|what) (way|direction)
+          (am I|I'm|are we)
           (facing|heading|headed|going|walking|pointing) [in]`,
       `<ask> [the] (<position> [and <position>]|my heading|(street|road) name)`,
       `((am I|are we) [still] [walking] (on|in|at|along|down)|is this [still])
-          {street} [yet]`,
+          ({street}|{streetDescription}) [yet]`,
       `(am I|are we) [still] (facing|heading|headed|going|walking|pointing)
           {compassDirection}`,
     ],
@@ -28,7 +29,8 @@ export const location: Grammar = {
     ],
     next_intersection: [
       `[<ask>|(where|when) is|how far [away] [is it] (is|to|until)] [<the>]
-          ((next|upcoming) (<intersection>|street|road) [ahead]
+          ((next|upcoming) (<intersection>|street|road)
+            [ahead|(I|we) [will] (come to|cross|reach)]
             |<intersection> <ahead>)`,
       `[<tell>] (what|which) (<intersection>|street|road)
           ([is|comes] (next|<ahead>)
@@ -45,7 +47,9 @@ export const location: Grammar = {
         |do you think] (am I|are we|<iAm>)
       | where (is this|this is|is here)
       | where [have|did] (I|we) [have] (ended up|end up|got to)
-      | where (might|could) I be
+      | where (might|could) I be | where have you (brought|taken) (me|us)
+      | <area> (did|have) (I|we) (turn|turned) (onto|into|on to|down)
+      | (number|address) (am I|are we) [standing] (outside|at)
       | (<iAm>|(I|we) [have] (got|gotten|seem to be|might be))
         [a (bit|little)|totally|completely|so] (lost|disoriented|turned around)
       | lost (my|our) (way|bearings)
@@ -78,11 +82,15 @@ export const location: Grammar = {
       | would | open | search | assistance | pin point | please | with`,
   },
   slots: {
+    /** "Am I in the road" names no street, so it must not be answered with "No". */
+    streetDescription: [
+      ['<the> [...] (street|road|lane)', text => ({ remark: readDictation(text) })],
+    ],
     street: [
       [
         `... (street|st|road|rd|avenue|ave|lane|boulevard|square|drive|terrace
             |parkway|crescent)
-          | broadway`,
+          | broadway | the high street`,
         text => ({ destination: readName(text) }),
       ],
     ],

@@ -4,12 +4,16 @@ import { readName } from '../text/slotReaders';
 export const navigation: Grammar = {
   intents: {
     navigate_to: [
-      `[<fromOrigin>|<iAm> (at|in|on) [the] {origin} <opening>~] <routeRequest>
-          <routeQualifier>* [<routeAfterthought>]`,
+      `<when>* <intention>~ [<fromOrigin>|<iAm> (at|in|on) [the] {origin}
+          <opening>~] <routeRequest> <routeQualifier>* [<routeAfterthought>]`,
       `<placeMention> [<when>] [and|so] <opening>~ <routeThere> <routeQualifier>*`,
       '{appointmentAt} <namedPlace> <when>*',
+      `<namedPlace> [please|and|can you]
+          ((take|get|guide|lead) me there|how (do|can) I get there)
+          <routeQualifier>*`,
+      '[<tell>] <namedPlace> directions',
       [
-        `navigate [to] | [<tell>] directions [to] | <lead> me [to]
+        `navigate [to] | [<tell>] [{travelMode}] directions [to] | <lead> me [to]
           | (take me|go) somewhere [else]
           | (new|change [<the>]|set a) destination
           | plan a (route|journey|trip)`,
@@ -24,10 +28,10 @@ export const navigation: Grammar = {
     ],
   },
   phrases: {
-    routeRequest: `(<lead>|{walk}) (me|us) <toPlace>
+    routeRequest: `(<lead>|{walk}) (me|us|myself) <toPlace>
       | (navigate|navigating|route|guide|lead the way) <toPlace>
       | navigate <place>
-      | [<iWant>] <travel> <toPlace>
+      | [<desire>] <travel> <toPlace>
       | <iAm> (going|heading|headed|walking|traveling|off|on my way) <toPlace>
       | [<tell>] <howTo> (<travel> <toPlace>|reach <place>|find the {destination})
       | [<tell>] <howLong> (<travel> <toDestination>|reach <place>)
@@ -80,8 +84,9 @@ export const navigation: Grammar = {
     routeQualifier: `<byMode> | {walking} | fast | <fromOrigin> | <when>
       | <placeQualifier>
       | [but|and|<because>] ([with] {stepFree}|(<iWant>|<iHave>) {arrival} {time})
+      | {withoutChanges}
       | [by|using|via|on] the {routeLabel} (way|route)
-      | with [the] {routeLabel}`,
+      | (with|(that|which) (has|is)) [the] {routeLabel}`,
 
     routeThere: `<lead> (me|us) [there|to (it|one)]
       | [<tell>] <howTo> (<travel> there|do (that|it))

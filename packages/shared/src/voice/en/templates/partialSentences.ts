@@ -11,12 +11,10 @@ export const partialSentences: Grammar = {
           [<routeAfterthought>]`,
       `[<ask>] (<routeNoun>|<howTo> <travel>) {remark} <toDestination>
           <routeQualifier>*`,
-      `<namedPlace> <opening>~ ((take|get|guide|lead) me there|<howTo> get there)
-          <routeQualifier>*`,
-      '[<tell>] <namedPlace> directions | to the {destination}',
+      'to the {destination}',
     ],
     nearby: [
-      'is there (a|an) {query}',
+      'is there (a|an) {query} [anywhere|here|about]',
       `{remark} <opening>~ (<ask>|<whereIs>|<search>) <nearSubject>
           <searchQualifier>*`,
       `{remark} <opening>~ [<exists>] (<kindOfPlace>|what is|<anything>)

@@ -49,7 +49,8 @@ export const places: Grammar = {
       `[<tell>] [the] (nearby|local) [<anything>]
         | look around | nearest
         | (describe|what are|tell me about) (my|the) (surroundings|area)
-        | what am I (near|passing|next to|close to)
+        | what am I [standing|walking]
+          (near|passing|past|next to|close to|outside [of]|in front of)
         | what's (here|in front of me|closest|nearest)`,
       // A name needs a search verb or a word of proximity. A category is evidence by itself.
       `[<iAm> (at|in|on|near) <center> <opening>~] (<search>|[<tell>] <whereIs>)
@@ -111,7 +112,8 @@ export const places: Grammar = {
       ],
       [
         `<call> (<placeReference>|them|the [{nearest}] {destination}) | call <namedPlace>
-          | give (<place>|them) a (call|ring) | <ask> (its|their) number`,
+          | give (<place>|them) a (call|ring) | <ask> (its|their) number
+          | <ask> the number for <place>`,
         { detail: 'phone' },
       ],
       [
@@ -150,7 +152,7 @@ export const places: Grammar = {
     recommend: `(recommend|suggest) [me] | name
       | [have] any (suggestions|recommendations) for`,
     desire: `<iWant>
-      | I (fancy|feel like|could (use|do with|go for))
+      | I (fancy|feel like|could (use|do with|go for|murder))
       | I'm (after|craving|dying for|in the mood for)`,
     acquire: `buy | get | grab | find | have | eat | drink | pick up | sells
       | sell | serves | serve | has`,

@@ -54,6 +54,6 @@ export const repetition: Grammar = {
       | street | address | number | distance | list | options | time | before
       | earlier | <shortTime> ago | little | know | hear | heard | forgot
       | remind | come | clearly | properly | spoken | get | more | now | loud
-      | go | too (fast|quiet)`,
+      | huh | eh | go | too (fast|quiet)`,
   },
 };

@@ -12,7 +12,7 @@ export const replies: Grammar = {
     acknowledgement: `ok | all right | fine | good | great | cool | got it
       | lovely | brilliant | awesome | understood`,
     agreement: `yes [sir|please|I (am|do|would)|it is]
-      | yeah | yep | yup | yea | aye | uh huh | mm hmm | sure [thing] | for sure
+      | yeah | yep | yup | yea | aye | uh huh | mm hmm | mhm | righto | okey dokey | sure [thing] | for sure
       | indeed | absolutely | definitely | certainly | of course | by all means
       | exactly | perfect | agreed | I agree | confirm | confirmed | why not
       | [please] do [it|that|so] | let's do (it|that|this)

@@ -16,7 +16,8 @@ export const rides: Grammar = {
             |my stop is|change my stop to) <rideStop>
           | <alert> when (I|we) (get to|reach|arrive at|(am|are) (at|near))
             <rideStop>
-          | (alert|warn|notify) me (at|before) <rideStop>
+          | ((alert|warn|notify) me|wake me [up]|I want off) (at|before) <rideStop>
+          | <alert> when to get off (at|for) <rideStop>
           | [[<iAm> going] [all the way] to|at] {isLastStop}`,
         { value: 'alight' },
       ],
@@ -25,9 +26,11 @@ export const rides: Grammar = {
       `[<tell>] how many [more] (stops|stations) <stopsWord>~
           [(to|until|before) [(I|we) (get to|reach)] (<ownStop>|<rideStop>)]`,
       `[<tell>] how many (stops|stations) [away] is <rideStop>
-        | (does|will) this [bus|train|tram] (stop at|go to) <rideStop>`,
+        | (does|will) this [<anyVehicle>] ((stop|call) at|go to) <rideStop>
+        | is this <anyVehicle> (stopping at|going to) <rideStop>`,
       `<ask> [<the>] (next (stop|station)|stops (left|remaining|to go))
-        | (what|which) (stop|station) (is|comes) (next|mine)`,
+        | (what|which) (stop|station) (is|comes) (next|mine)
+        | (what|which) (stop's|station's) (next|mine)`,
       `(is (this|it|that|the next (one|stop))|when's|what's
           |how (far|long) [is it] (is|to|until)|are we (at|near)) my stop [yet]`,
       `is my stop (next|soon|close|coming [up])
@@ -58,7 +61,7 @@ export const rides: Grammar = {
     not_on_board: [
       `<iAm> not on (board|<ride>) [yet]
         | <iAm> still (waiting|at the (stop|station)|on the platform)
-        | not on board`,
+        | not on board | (I|we) haven't (got on|gotten on|boarded) [<ride>] [yet]`,
     ],
     later_vehicle: [
       ['<boarded> (a|the) (later|next) (one|<anyVehicle>)', { value: 'later' }],
@@ -71,6 +74,7 @@ export const rides: Grammar = {
       '<iAm> at (this|another) stop',
     ],
     got_off: [
+      '[got] off the <anyVehicle> | got off',
       `(I|we) [am|are|have] [already]
           ([got|gotten|stepped] off [<ride>]|left <the> <anyVehicle>)
           [[too|a stop] (early|soon|late)|at the wrong (stop|station)]`,
@@ -79,7 +83,7 @@ export const rides: Grammar = {
       `[I|we] [have] missed (it|<the> (<anyVehicle>|<lineCode>))
         | I didn't (get on [<ride>]|(catch|make) <the> <anyVehicle>)
         | I couldn't get on [<ride>]
-        | <ride> [has] ((left|went|gone) without (me|us)|didn't stop for (me|us)
+        | (<ride>|the driver) [has] ((left|went|gone) without (me|us)|didn't stop for (me|us)
           |(drove|went|gone) [straight|right] (past|by) (me|us)
           |drove [straight|right] (past|by))`,
       `[<ride> (is|was) [too] (full|packed|crowded) [so]]
@@ -92,7 +96,7 @@ export const rides: Grammar = {
     follow: 'follow | track | keep (an eye on|track of)',
     board: `[I'll] (take|catch|ride|board|get on|hop on)
       | I'll get
-      | <iAm> (taking|catching|getting on)`,
+      | <iAm> (taking|catching|getting [on])`,
     alert: '(tell|alert|warn|notify) me | wake me [up] | let me know',
     anyVehicle: `bus | train | tram | subway | trolley | ferry | boat | line
       | vehicle | ride`,

@@ -6,6 +6,7 @@ export const savedPlaces: Grammar = {
     save_place: [
       'save [<asLabel>] | (save|bookmark) <namedPlace> [<asLabel>]',
       '<save> (<placeReference>|{here}) [for later] [<asLabel>]',
+      'drop a (pin|marker) {here} [<asLabel>]',
       '(<save>|add|put) <editedPlace> (to|in) <savedList> [<asLabel>]',
       `(set|make) (<placeReference>|{here}) [as] [my] {personalLabel}
         | set <namedPlace> as [my] {personalLabel}`,
@@ -36,6 +37,7 @@ export const savedPlaces: Grammar = {
     ],
     delete_place: [
       `<delete> <editedPlace> [from <savedList>]
+        | take <editedPlace> (off|out of) <savedList>
         | forget (<namedPlace>|{here}|<editedPlace> from <savedList>)`,
     ],
     undo: [

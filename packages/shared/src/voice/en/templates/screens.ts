@@ -36,7 +36,8 @@ export const screens: Grammar = {
     subscription_status: [
       `[<tell>] when (does|will|is) <the> <subscription>
           (end|expire|renew|run out|over|up|due)`,
-      `[<tell>] how (long|many days|much time) [is|are|do I have] [left]
+      `[<tell>] how (long|many days|much time) [is|are|do I have|have I got]
+          [left]
           (on|in|of|until) <the> <subscription> [ends]`,
       `<ask> [<the>] <subscription> status
         | (what's|check) <the> <subscription>
@@ -48,7 +49,7 @@ export const screens: Grammar = {
   phrases: {
     open: `open [up] | show [me] | view | display
       | (go|switch|return|take me) [back] to
-      | back to | bring up | manage`,
+      | go into | back to | bring up | manage`,
     screenNoun: 'screen | page | tab | menu | settings',
     subscription: '[free] (subscription|trial)',
   },

@@ -48,7 +48,7 @@ export const sentence: Grammar = {
         (lost|tired|blind|confused|[running] late|in a (hurry|rush)
         |new (here|in town|to (the|this) area)|hungry|starving|thirsty
         |done here)
-      | I was distracted
+      | I was distracted | (I|we) have been waiting [for] (ages|a while|forever)
       | (it's|it was) [too|very|so|getting] (late|loud|noisy|dark|cold|raining)
         [[in|out] here]`,
     closing: `please | thanks [a lot] | thank you [very much] | cheers
@@ -59,7 +59,7 @@ export const sentence: Grammar = {
       | (at|right) (the|this) (moment|time|minute)
       | instead | then | ok | shoreline | ai | actually | anyway | though
       | sorry | mate | buddy | ta | roughly | from now on | after all
-      | by any chance
+      | by any chance | I (think|guess) | <iAm> (fine|ok|all right) now
       | if (you (can|could|would|don't mind)|possible|that's (ok|all right))
       | (will|would|can|could) you [help [me]|tell me]
       | do you know | I [have] changed my mind | [<because>] <circumstance>

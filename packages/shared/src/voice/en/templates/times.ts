@@ -14,10 +14,12 @@ const WEEKDAYS = [
 export const times: Grammar = {
   phrases: {
     when: `[leaving|departing] (at|after|around|at about|at around) {time}
+      | {forTime} {fullTime}
       | {arrival} [about|around] {time} | in {delay} | {day} | {dayPeriod}`,
     clockTime: `<hour> [<minute>|oh <digit>|(20|30|40|50) <digit>|o'clock]
       | <hourAndMinute>
-      | (half [past]|[a] quarter (past|after|to)) <hour>`,
+      | <fractionalTime>`,
+    fractionalTime: '(half [past]|[a] quarter (past|after|to)) <hour>',
     hour: /^([01]?\d|2[0-3])$/,
     minute: /^[0-5]\d$/,
     hourAndMinute: /^([01]?\d|2[0-3])[0-5]\d$/,
@@ -37,8 +39,9 @@ export const times: Grammar = {
     ],
     /** Unlike a bare number, it cannot be a position in a list. */
     fullTime: [
-      ["<clockTime> (am|pm|a.m.|p.m.) | <hour> (<minute>|o'clock)", readTime],
+      ["<clockTime> (am|pm|a.m.|p.m.) | <hour> (<minute>|o'clock) | <fractionalTime>", readTime],
     ],
+    forTime: [['for', { isArrivalTime: true }]],
     arrival: [
       [
         'by | before | (arriving|[to] arrive|[to] (be|get) there) (at|by|before)',

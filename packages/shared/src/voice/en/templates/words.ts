@@ -24,6 +24,7 @@ export const STANDARD_SPELLINGS = new Map(
     wheres: 'where is',
     whens: 'when is',
     hows: 'how is',
+    longs: 'long is',
     howd: 'how did',
     thats: 'that is',
     thatd: 'that would',
