@@ -115,13 +115,18 @@ const SENTENCES_BY_SLOT = {
 const SENTENCE_CASES = Object.entries(SENTENCES_BY_SLOT).flatMap(
   ([expectedIntent, sentencesBySlot]) =>
     Object.entries(sentencesBySlot).flatMap(([slotName, sentences]) =>
-      sentences.map(sentence => ({ expectedIntent, sentence, slotName: slotName as 'destination' | 'origin' | 'near' | 'stop' }))
+      sentences.map(sentence => ({
+        expectedIntent,
+        sentence,
+        slotName: slotName as 'destination' | 'origin' | 'near' | 'stop',
+      }))
     )
 );
 
 /** In these sentences, the name is also a time, a list position, a search or another command, and that reading wins. */
 const AMBIGUOUS_NAME_PATTERN_BY_SENTENCE: Partial<Record<string, RegExp>> = {
-  'help me to NAME': /^(\d+|7-Eleven|Twenty\|20|The Q|Cross Street|Tomorrow Now|.+ (Shop|Stores?|Restaurant))$/,
+  'help me to NAME':
+    /^(\d+|7-Eleven|Twenty\|20|The Q|Cross Street|Tomorrow Now|.+ (Shop|Stores?|Restaurant))$/,
   'take me to a pharmacy near NAME': /^Tomorrow Now$/,
   'what’s leaving for NAME': /^Tomorrow Now$/,
   'departures at NAME': /^(\d+|7-Eleven|Twenty\|20)$/,

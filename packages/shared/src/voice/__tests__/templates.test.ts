@@ -160,7 +160,10 @@ const SLOTS_BY_TRANSCRIPT: Partial<
     'I’ll get on that one': {},
   },
   other_direction: { 'no, inbound': { direction: 'inbound' } },
-  stops_left: { 'how many stops until Harvard': { stop: 'harvard' }, 'does this train stop at Davis': { stop: 'davis' } },
+  stops_left: {
+    'how many stops until Harvard': { stop: 'harvard' },
+    'does this train stop at Davis': { stop: 'davis' },
+  },
   yes: { 'yeah let’s do it': {}, 'that works': {} },
   no: { 'I don’t want to go to the pier': { destination: 'pier' } },
   pause: { 'hold on a second': { value: 'wait' } },

@@ -63,13 +63,11 @@ export const dialogue: Grammar = {
           |from [the] {origin}|near <center>
           |[one that's|which [one|ones|of (them|those)] (is|are)] {isOpenNow})`,
       [
-        '[(what|how) about|make it|route|routes] from <userLocation>',
+        '[(what|how) about|make it|route|routes] from <userLocation> [{now}]',
         { origin: 'here' },
       ],
-      [
-        '[(what|how) about|what if I] (leave|leaving) now | (what|how) about now',
-        { delayMinutes: 0, isArrivalTime: false },
-      ],
+      '([(what|how) about|what if I] (leave|leaving)|(what|how) about) {now}',
     ],
   },
+  slots: { now: [['[right] now', { delayMinutes: 0, isArrivalTime: false }]] },
 };

@@ -84,7 +84,10 @@ export const location: Grammar = {
   slots: {
     /** "Am I in the road" names no street, so it must not be answered with "No". */
     streetDescription: [
-      ['<the> [...] (street|road|lane)', text => ({ remark: readDictation(text) })],
+      [
+        '<the> [...] (street|road|lane)',
+        text => ({ remark: readDictation(text) }),
+      ],
     ],
     street: [
       [

@@ -84,7 +84,7 @@ export const navigation: Grammar = {
     routeQualifier: `<byMode> | {walking} | fast | <fromOrigin> | <when>
       | <placeQualifier>
       | [but|and|<because>] ([with] {stepFree}|(<iWant>|<iHave>) {arrival} {time})
-      | {withoutChanges}
+      | {withoutChanges} | {forTime} {fullTime}
       | [by|using|via|on] the {routeLabel} (way|route)
       | (with|(that|which) (has|is)) [the] {routeLabel}`,
 

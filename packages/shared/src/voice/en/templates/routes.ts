@@ -77,7 +77,10 @@ export const routes: Grammar = {
       ['(faster|quicker) <route>', { routeLabel: 'fastest' }],
       ['<withoutStairs>', { routeLabel: 'no_stairs' }],
       ['(fewest|fewer|least) turns | simplest', { routeLabel: 'fewest_turns' }],
-      ['(least|less|minimal) [amount of] walking | as little walking as possible', { routeLabel: 'least_walking' }],
+      [
+        '(least|less|minimal) [amount of] walking | as little walking as possible',
+        { routeLabel: 'least_walking' },
+      ],
       ['{withoutChanges} | direct', { routeLabel: 'no_changes' }],
       ['(fewest|fewer|least) <changes>', { routeLabel: 'fewest_changes' }],
       ['earliest arrival', { routeLabel: 'earliest_arrival' }],
@@ -88,7 +91,9 @@ export const routes: Grammar = {
       ['route [number] {position} | [the] {ordinal} route', { value: 'route' }],
       ['route to', { value: 'route', ordinal: 2 }],
     ],
-    withoutChanges: [['(no|without [any]) <changes>', { routeLabel: 'no_changes' }]],
+    withoutChanges: [
+      ['(no|without [any]) <changes>', { routeLabel: 'no_changes' }],
+    ],
     stepFree: [
       [
         '<withoutStairs> | (avoid|that avoids) <stairs> | <cannotUseStairs>',

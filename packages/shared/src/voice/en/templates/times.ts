@@ -14,7 +14,6 @@ const WEEKDAYS = [
 export const times: Grammar = {
   phrases: {
     when: `[leaving|departing] (at|after|around|at about|at around) {time}
-      | {forTime} {fullTime}
       | {arrival} [about|around] {time} | in {delay} | {day} | {dayPeriod}`,
     clockTime: `<hour> [<minute>|oh <digit>|(20|30|40|50) <digit>|o'clock]
       | <hourAndMinute>
@@ -39,7 +38,10 @@ export const times: Grammar = {
     ],
     /** Unlike a bare number, it cannot be a position in a list. */
     fullTime: [
-      ["<clockTime> (am|pm|a.m.|p.m.) | <hour> (<minute>|o'clock) | <fractionalTime>", readTime],
+      [
+        "<clockTime> (am|pm|a.m.|p.m.) | <hour> (<minute>|o'clock) | <fractionalTime>",
+        readTime,
+      ],
     ],
     forTime: [['for', { isArrivalTime: true }]],
     arrival: [
