@@ -10,8 +10,8 @@ export const settings = {
     label: 'Announcements',
     names: { brief: 'Brief', normal: 'Normal', detailed: 'Detailed' },
     descriptions: {
-      brief: 'Only turns, crossings, stairs and hazards.',
-      normal: 'Turns, crossings, stairs, hazards and intersections.',
+      brief: 'Only turns, crossings, stairs and the main hazards.',
+      normal: 'Turns, crossings, stairs, most hazards and intersections.',
       detailed:
         'Everything, including tactile paving, islands, handrails and the side the road is on.',
     },
