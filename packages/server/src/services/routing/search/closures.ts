@@ -4,10 +4,11 @@
 import type { OpeningState } from '@shoreline/shared';
 import { min } from 'd3-array';
 import { getOpeningState } from '../../osm/openingHours';
-import { getArmWay } from '../graph/edges';
-import type { AccessSchedule } from '../graph/streetData';
+import { getArmEdge, getArmWay } from '../graph/edges';
+import { NO_INDEX, type AccessSchedule } from '../graph/streetData';
 import type { StreetGraph } from '../graph/streetGraph';
 import type { WalkingNetwork } from '../walkingNetwork';
+import { listNodeArcs } from './arcs';
 import {
   getWalkedLengthM,
   type Path,
@@ -182,6 +183,34 @@ function selectTerminals<End extends Terminal>(
   );
 }
 
+/**
+ * Returns true when `excluded` disconnects `targets` from `sources` and from the ways that never close.
+ * The path search would visit the whole region before it failed.
+ */
+function areTargetsIsolated(
+  { graph, arcs, alwaysOpenComponentByEdge }: WalkingNetwork,
+  sources: Terminal[],
+  targets: Terminal[],
+  excluded: { arcs: Set<number>; nodes: Set<number> }
+): boolean {
+  const sourceArcs = sources.map(({ arc }) => arc);
+  // A path that starts on an excluded arc can follow others.
+  if (sourceArcs.some(arc => excluded.arcs.has(arc))) return false;
+  const connectedArcs = new Set(targets.map(({ arc }) => arc));
+  for (const arc of connectedArcs) {
+    const arm = arcs.armByArc[arc];
+    const isPublic = alwaysOpenComponentByEdge[getArmEdge(arm)] !== NO_INDEX;
+    if (isPublic || sourceArcs.includes(arc)) return false;
+    const node = graph.nodeByArm[arm];
+    if (excluded.nodes.has(node)) continue;
+    for (const outgoingArc of listNodeArcs(arcs, node)) {
+      const incomingArc = arcs.reverseArcByArc[outgoingArc];
+      if (!excluded.arcs.has(incomingArc)) connectedArcs.add(incomingArc);
+    }
+  }
+  return true;
+}
+
 /** A walker who is already on a closed way is led off it. */
 export function findOpenPath<Target extends Terminal>(
   network: WalkingNetwork,
@@ -194,9 +223,8 @@ export function findOpenPath<Target extends Terminal>(
     const openSources = selectTerminals(network, query.sources, excluded.arcs);
     const sources = openSources.length > 0 ? openSources : query.sources;
     const targets = selectTerminals(network, query.targets, excluded.arcs);
-    const path =
-      targets.length > 0 &&
-      network.pathFinder.findPath({ ...query, sources, targets }, excluded);
+    if (areTargetsIsolated(network, sources, targets, excluded)) break;
+    const path = network.pathFinder.findPath({ ...query, sources, targets }, excluded);
     if (!path) break;
     if (!path.arcs.some(arc => network.arcs.isConditionalByArc[arc]))
       return path;
