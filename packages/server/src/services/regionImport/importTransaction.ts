@@ -59,10 +59,10 @@ export async function runImportTransaction<Result>(
   signal?.addEventListener('abort', closeConnection);
   try {
     await client.query('BEGIN');
-    const result = await writeData(createTransaction(client)).finally(() =>
-      signal?.throwIfAborted()
-    );
-    signal?.removeEventListener('abort', closeConnection);
+    const result = await writeData(createTransaction(client)).finally(() => {
+      signal?.removeEventListener('abort', closeConnection);
+      signal?.throwIfAborted();
+    });
     await client.query('COMMIT');
     return result;
   } finally {

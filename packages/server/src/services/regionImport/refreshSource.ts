@@ -48,7 +48,7 @@ async function lockRegion(
 
 /**
  * Imports one stored source again, in a transaction of its own, so that a failing
- * source does not hold back the others. Returns null when it is unchanged.
+ * source does not block the others. Returns null when it is unchanged.
  */
 export function refreshSource(
   { pool }: DatabaseConnection,
