@@ -1,4 +1,4 @@
-// Finds the fastest way between two doors or platforms along a feed's pathways.
+// Finds the fastest path between two doors or platforms along a feed's pathways.
 
 import {
   isStairway,
@@ -10,7 +10,7 @@ import { minIndex } from 'd3-array';
 import type { PathwayRecord } from '../../db/tables/feedRecords';
 import type { Feed } from './network/types';
 
-/** The time to find the start of a pathway. It also favors ways with fewer steps. */
+/** The time to find the start of a pathway. It also favors paths with fewer steps. */
 const ORIENTATION_SEC = 5;
 const SEC_PER_STAIR = 1;
 /** Applies to a pathway without a length, a stair count or a traversal time. */
@@ -25,7 +25,7 @@ const DEFAULT_SEC_BY_TYPE: Record<StationStep['type'], number> = {
   exit_gate: 5,
 };
 
-/** The last pathway of the fastest way to a node. */
+/** The last pathway of the fastest path to a node. */
 export interface PathwayLabel {
   durationSec: number;
   pathway: PathwayRecord;

@@ -1,5 +1,5 @@
-// The way and the time that a passenger needs inside a station: from pathways where the feed has
-// them, and otherwise estimated. An infinite time means that there is no usable way.
+// The path and its duration inside a station: from pathways where the feed has
+// them, and otherwise estimated. An infinite time means that there is no usable path.
 
 import {
   getDistanceM,
@@ -27,20 +27,20 @@ const STATION_TRAVERSAL_SEC = 120;
 /** The typical ratio of a walk between two platforms to the straight line. */
 const PASSAGE_DETOUR_FACTOR = 1.3;
 
-interface IndoorWay {
+interface IndoorPath {
   durationSec: number;
   /** Absent when `durationSec` is an estimate. */
   label?: PathwayLabel;
   door?: Door;
 }
 
-/** Returns the way between `platform` and `door`, or its fastest door when that is undefined. Null for a stop on the street. */
-export function findDoorWay(
+/** Returns the path between `platform` and `door`, or its fastest door when that is undefined. Null for a stop on the street. */
+export function findDoorPath(
   platform: Stop,
   direction: DoorDirection,
   door: Door | undefined,
   preferences: RoutePreferences
-): IndoorWay | null {
+): IndoorPath | null {
   if (!isInsideStation(platform)) return null;
   if (!hasPathways(platform)) {
     const distanceM = door ? getDistanceM(door, platform) : 0;
@@ -49,7 +49,7 @@ export function findDoorWay(
   }
   const { feed, id } = platform;
   const doors = door ? [door] : listDoors(platform, direction);
-  const ways = doors.map(candidate => {
+  const paths = doors.map(candidate => {
     const label =
       direction === 'entranceIds'
         ? searchPathways(feed, candidate.id, id, preferences)
@@ -57,15 +57,15 @@ export function findDoorWay(
     const durationSec = label?.durationSec ?? Infinity;
     return { door: candidate, label, durationSec };
   });
-  return least(ways, way => way.durationSec) ?? null;
+  return least(paths, path => path.durationSec) ?? null;
 }
 
-/** Returns the way between two platforms, or null when it leads over the street. */
-export function findChangingWay(
+/** Returns the path between two platforms, or null when it leads over the street. */
+export function findTransferPath(
   fromPlatform: Stop,
   toPlatform: Stop,
   preferences: RoutePreferences
-): IndoorWay | null {
+): IndoorPath | null {
   const platforms = [fromPlatform, toPlatform];
   const { feed } = fromPlatform;
   if (feed !== toPlatform.feed || !platforms.some(isInsideStation)) return null;
@@ -99,8 +99,8 @@ export function getEnteringSec(
   entrance: Door | undefined,
   preferences: RoutePreferences
 ): number {
-  const way = findDoorWay(platform, 'entranceIds', entrance, preferences);
-  return way?.durationSec ?? 0;
+  const path = findDoorPath(platform, 'entranceIds', entrance, preferences);
+  return path?.durationSec ?? 0;
 }
 
 /** Returns the time from `platform` to `exit`, or to the best exit when it is undefined. */
@@ -109,24 +109,24 @@ export function getLeavingSec(
   exit: Door | undefined,
   preferences: RoutePreferences
 ): number {
-  return findDoorWay(platform, 'exitIds', exit, preferences)?.durationSec ?? 0;
+  return findDoorPath(platform, 'exitIds', exit, preferences)?.durationSec ?? 0;
 }
 
-/** Returns the time between two platforms, or null when the way between them leads over the street. */
-export function getChangingSec(
+/** Returns the time between two platforms, or null when the path between them leads over the street. */
+export function getTransferSec(
   fromPlatform: Stop,
   toPlatform: Stop,
   preferences: RoutePreferences
 ): number | null {
-  const way = findChangingWay(fromPlatform, toPlatform, preferences);
-  return way?.durationSec ?? null;
+  const path = findTransferPath(fromPlatform, toPlatform, preferences);
+  return path?.durationSec ?? null;
 }
 
 /** `platform` is that of the ride. A change starts at `startPlatform`, which can be in another station. */
 export function toStationPath(
   type: StationPath['type'],
   platform: Stop,
-  { label, durationSec }: IndoorWay,
+  { label, durationSec }: IndoorPath,
   startPlatform = platform
 ): StationPath {
   return {

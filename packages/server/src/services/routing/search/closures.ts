@@ -224,7 +224,10 @@ export function findOpenPath<Target extends Terminal>(
     const sources = openSources.length > 0 ? openSources : query.sources;
     const targets = selectTerminals(network, query.targets, excluded.arcs);
     if (areTargetsIsolated(network, sources, targets, excluded)) break;
-    const path = network.pathFinder.findPath({ ...query, sources, targets }, excluded);
+    const path = network.pathFinder.findPath(
+      { ...query, sources, targets },
+      excluded
+    );
     if (!path) break;
     if (!path.arcs.some(arc => network.arcs.isConditionalByArc[arc]))
       return path;

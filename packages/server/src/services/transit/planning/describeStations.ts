@@ -3,7 +3,7 @@
 import type { RideLeg } from '@shoreline/shared';
 import { getStation, getStopPlaceId } from '../network/stops';
 import type { Stop } from '../network/types';
-import { findChangingWay, findDoorWay, toStationPath } from '../stationTimes';
+import { findTransferPath, findDoorPath, toStationPath } from '../stationTimes';
 import type { JourneyQuery, WalkPath } from './types';
 
 /** `originPlaceId` names a platform when a journey is planned again inside a station. */
@@ -21,18 +21,18 @@ export function describeAccess(
   const { preferences } = query;
   const fromPlatform = fromStop ?? findOriginPlatform(platform, query);
   if (fromPlatform === platform) return {};
-  const changingWay =
-    fromPlatform && findChangingWay(fromPlatform, platform, preferences);
-  if (changingWay) {
+  const transferPath =
+    fromPlatform && findTransferPath(fromPlatform, platform, preferences);
+  if (transferPath) {
     return {
-      accessPath: toStationPath('change', platform, changingWay, fromPlatform),
+      accessPath: toStationPath('change', platform, transferPath, fromPlatform),
     };
   }
-  const way = findDoorWay(platform, 'entranceIds', entrance, preferences);
-  if (!way) return {};
+  const path = findDoorPath(platform, 'entranceIds', entrance, preferences);
+  if (!path) return {};
   return {
-    accessPath: toStationPath('enter', platform, way),
-    entranceName: way.door?.name || undefined,
+    accessPath: toStationPath('enter', platform, path),
+    entranceName: path.door?.name || undefined,
   };
 }
 
@@ -43,12 +43,12 @@ export function describeExit(
 ): Pick<RideLeg, 'exitPath' | 'exitName'> {
   const staysInside =
     toStop === platform ||
-    (toStop && findChangingWay(platform, toStop, preferences));
-  const way =
-    !staysInside && findDoorWay(platform, 'exitIds', exit, preferences);
-  if (!way) return {};
+    (toStop && findTransferPath(platform, toStop, preferences));
+  const path =
+    !staysInside && findDoorPath(platform, 'exitIds', exit, preferences);
+  if (!path) return {};
   return {
-    exitPath: toStationPath('leave', platform, way),
-    exitName: way.door?.name || undefined,
+    exitPath: toStationPath('leave', platform, path),
+    exitName: path.door?.name || undefined,
   };
 }

@@ -5,7 +5,7 @@ import {
 } from '../network/connections';
 import { getStation, getStopPlaceId } from '../network/stops';
 import type { Stop } from '../network/types';
-import { getChangingSec, getEnteringSec, getLeavingSec } from '../stationTimes';
+import { getTransferSec, getEnteringSec, getLeavingSec } from '../stationTimes';
 import type { JourneyQuery, WalkPath } from './types';
 
 /** The typical ratio of a routed walk to the straight line. */
@@ -58,12 +58,12 @@ export function estimateWalk(
   query: JourneyQuery
 ): WalkPath {
   const { origin, destination, preferences } = query;
-  const changingSec =
+  const transferSec =
     fromStop === toStop
       ? 0
-      : fromStop && toStop && getChangingSec(fromStop, toStop, preferences);
+      : fromStop && toStop && getTransferSec(fromStop, toStop, preferences);
   const ends = { fromStop, toStop };
-  const usesStreets = changingSec === null && !hasSameEnds(ends, query);
+  const usesStreets = transferSec === null && !hasSameEnds(ends, query);
   const distanceM = usesStreets
     ? getDistanceM(fromStop ?? origin, toStop ?? destination) * DETOUR_FACTOR
     : 0;
@@ -73,7 +73,7 @@ export function estimateWalk(
     toStop,
     status: usesStreets ? 'estimate' : 'routed',
     distanceM,
-    durationSec: changingSec ?? streetSec + getStationSec(ends, query),
+    durationSec: transferSec ?? streetSec + getStationSec(ends, query),
   };
 }
 

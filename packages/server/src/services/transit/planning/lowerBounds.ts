@@ -5,6 +5,8 @@ import { MAX_LINK_COUNT } from '../inSeatTransfers';
 import { DETOUR_FACTOR } from './estimateWalk';
 import {
   getMinCostSecPerM,
+  getWalkingCostSec,
+  MAX_EXTRA_COST_SEC,
   MAX_RIDE_COUNT,
   MIN_TRANSFER_COST_SEC,
   UNGUIDED_PENALTY_SEC,
@@ -57,7 +59,7 @@ function relaxPattern(
   return costSec;
 }
 
-/** Skips each stop whose entry cost is still that of `relaxedCostsSec`, which it updates. */
+/** Skips each stop whose entry cost is not below that of `relaxedCostsSec`, which it updates. */
 function relaxTransfers(
   { entryCostsSec, exitCostsSec }: LowerBounds,
   { neighbors }: SearchSpace,
@@ -71,7 +73,7 @@ function relaxTransfers(
     isUnguidedByEdge,
   } = neighbors;
   for (let stopIndex = 0; stopIndex < entryCostsSec.length; stopIndex++) {
-    if (entryCostsSec[stopIndex] === relaxedCostsSec[stopIndex]) continue;
+    if (entryCostsSec[stopIndex] >= relaxedCostsSec[stopIndex]) continue;
     relaxedCostsSec[stopIndex] = entryCostsSec[stopIndex];
     const costSec = entryCostsSec[stopIndex] + MIN_TRANSFER_COST_SEC;
     const endEdge = firstEdgeByStop[stopIndex + 1];
@@ -122,7 +124,12 @@ export function computeLowerBounds(
       (walk.requiredSec + walk.penaltySec) / divisor;
   }
   const costSecPerM = getMinCostSecPerM(query.preferences);
-  const relaxedCostsSec = bounds.entryCostsSec.slice();
+  // No journey within the search's cost limit transfers to a stop with a higher cost.
+  const maxEntryCostSec =
+    getWalkingCostSec(query) + MAX_EXTRA_COST_SEC - MIN_TRANSFER_COST_SEC;
+  const relaxedCostsSec = new Float64Array(space.stops.length).fill(
+    maxEntryCostSec
+  );
   for (let rideCount = 0; rideCount < MAX_RIDE_COUNT; rideCount++) {
     relaxTransfers(bounds, space, costSecPerM, relaxedCostsSec);
     for (const patternRuns of space.runsByPattern.values()) {

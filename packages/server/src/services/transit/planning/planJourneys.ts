@@ -78,14 +78,14 @@ function findFallbackJourneys(planner: Planner, journey: Journey) {
   return findRoutedJourneys({ ...planner, startDelaySec }, 1);
 }
 
-/** A backward search takes the last vehicle at each transfer. This takes the first, which leaves later ones in reserve. */
+/** A backward search takes the last vehicle at each transfer. This takes the first, so that a later one remains after a missed transfer. */
 function advanceConnections(
   { query, space }: Planner,
   journey: Journey
 ): Journey {
   if (query.time.type === 'departAt' || journey.rides.length === 1)
     return journey;
-  const [advancedJourney = journey] = searchJourneys({
+  const input: SearchInput = {
     query: {
       ...query,
       time: { type: 'departAt', epochSec: getDepartureSec(journey) },
@@ -98,7 +98,11 @@ function advanceConnections(
         walk => walk.fromStop === fromStop && walk.toStop === toStop
       ) ?? null,
     startDelaySec: 0,
-  }).filter(candidate => getArrivalSec(candidate) <= getArrivalSec(journey));
+  };
+  const [advancedJourney = journey] = searchJourneys(
+    input,
+    journey.costSec
+  ).filter(candidate => getArrivalSec(candidate) <= getArrivalSec(journey));
   return advancedJourney;
 }
 

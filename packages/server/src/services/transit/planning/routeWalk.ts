@@ -16,7 +16,7 @@ import {
   toStopDestination,
   type DoorDirection,
 } from '../stationAccess';
-import { findDoorWay } from '../stationTimes';
+import { findDoorPath } from '../stationTimes';
 import {
   getStationSec,
   isSamePosition,
@@ -39,7 +39,7 @@ function listUsableDoors(
   const doors = listDoors(stop, direction);
   if (hasPathways(stop)) {
     return doors.filter(
-      door => findDoorWay(stop, direction, door, preferences)?.label
+      door => findDoorPath(stop, direction, door, preferences)?.label
     );
   }
   const stepFreeDoors = doors.filter(door => door.isStepFree);

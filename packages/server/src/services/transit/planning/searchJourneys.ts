@@ -26,7 +26,7 @@ import {
 import type { SearchSpace } from './searchSpace';
 import type { GetWalk, Journey, JourneyQuery } from './types';
 
-/** Successive guesses of how far the best journey's cost exceeds its estimate. */
+/** The margins above `estimatedCostSec` of successive cost limits. */
 const COST_MARGINS_SEC = [5, 20, 40, 80, Infinity].map(minutes => minutes * 60);
 
 export interface SearchInput {

@@ -32,7 +32,7 @@ export interface JourneyQuery {
   maxJourneyCount: number;
 }
 
-/** The way to, between or from rides. */
+/** A walk before, between or after rides. */
 export interface WalkPath {
   /** Null for the origin. */
   fromStop: Stop | null;

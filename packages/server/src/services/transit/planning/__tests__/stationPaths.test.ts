@@ -120,7 +120,7 @@ describe('a change inside a station', () => {
     ]);
   });
 
-  it('is not planned with avoidStairs when every way has stairs', async () => {
+  it('is not planned with avoidStairs when every path has stairs', async () => {
     const route = await planScenario({
       files: createFiles(['door,P1,5,1', 'P1,P2,2,1']),
       preferences: { avoidStairs: true },
