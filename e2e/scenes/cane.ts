@@ -1,4 +1,5 @@
 import { pairCane, startScan } from '../steps/cane';
+import { scrollToText } from '../steps/navigate';
 import type { AppDriver } from '../support/appDriver';
 import type { Scene } from '../support/scenes';
 
@@ -77,7 +78,27 @@ export const scenes: Scene[] = [
     expectedText: 'Not connected',
     async reachState(app) {
       await loseLink(app);
-      await app.advanceSeconds(121);
+      await app.runInPage(({ advanceUntil, runtime }) =>
+        advanceUntil(
+          () => runtime.store.getState().cane.status === 'disconnected'
+        )
+      );
+    },
+  },
+  {
+    name: 'vibrations',
+    expectedText: 'Learn the vibrations',
+    async reachState(app) {
+      await pairCane(app);
+      await scrollToText(app, 'Unpair cane');
+    },
+  },
+  {
+    name: 'unpair-confirmation',
+    expectedText: 'Unpair Smart Cane?',
+    async reachState(app) {
+      await pairCane(app);
+      await app.pressButton('Unpair cane');
     },
   },
   {

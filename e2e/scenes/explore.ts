@@ -163,7 +163,7 @@ export const scenes: Scene[] = [
     name: 'outside-coverage',
     launchOptions: { position: UNMAPPED_POSITION },
     reachState: openExplore,
-    expectedText: 'No map of this area',
+    expectedText: 'No map here yet',
   },
   {
     name: 'waiting-for-location',

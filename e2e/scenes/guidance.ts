@@ -140,6 +140,14 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'arrival-closed',
+    expectedText: 'Closed until 10 AM',
+    async reachState(app) {
+      await startWalk(app, 'Alder Pharmacy');
+      await app.followJourney();
+    },
+  },
+  {
     name: 'arrival-note',
     expectedText: 'Use the side door',
     async reachState(app) {

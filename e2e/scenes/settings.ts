@@ -1,11 +1,5 @@
-import type { AppDriver } from '../support/appDriver';
+import { scrollToText } from '../steps/navigate';
 import type { Scene } from '../support/scenes';
-
-function scrollToText(app: AppDriver, text: string): Promise<void> {
-  return app.page
-    .getByText(text)
-    .evaluate(element => element.scrollIntoView({ block: 'center' }));
-}
 
 export const scenes: Scene[] = [
   {
@@ -48,7 +42,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'speaking-voice-error',
-    expectedText: 'Could not load the voices',
+    expectedText: 'The voices didn’t load',
     async reachState(app) {
       await app.runInPage(({ platform }) =>
         platform.speechOutput.setEngineState('failing')

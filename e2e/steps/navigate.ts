@@ -35,3 +35,9 @@ export async function chooseTimeTomorrow(
   await app.pressControl('radio', typeLabel);
   await app.pressButton('Increase Day');
 }
+
+export function scrollToText(app: AppDriver, text: string): Promise<void> {
+  return app.page
+    .getByText(text)
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+}

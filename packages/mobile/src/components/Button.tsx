@@ -16,6 +16,13 @@ const VARIANTS = {
   heroOutline: { foreground: 'onHero' },
 } satisfies Record<string, ColorPair>;
 
+const SIZES = {
+  compact: { iconSize: 20, textVariant: 'label' },
+  regular: { iconSize: 24, textVariant: 'headline' },
+  large: { iconSize: 24, textVariant: 'headline' },
+  voice: { iconSize: 34, textVariant: 'title' },
+} as const;
+
 const DISABLED_COLORS: ColorPair = {
   foreground: 'outline',
   background: 'fill',
@@ -28,7 +35,7 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
-  size?: 'regular' | 'large' | 'voice';
+  size?: keyof typeof SIZES;
   icon?: IconComponent;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
@@ -54,7 +61,7 @@ export function Button({
   const { foreground, background }: ColorPair = isDisabled
     ? DISABLED_COLORS
     : VARIANTS[variant];
-  const isVoiceSize = size === 'voice';
+  const { iconSize, textVariant } = SIZES[size];
   const isIconShown =
     !isLoading && !(isNarrow && label.length > MAX_LABEL_LENGTH_WITH_ICON);
 
@@ -80,18 +87,9 @@ export function Button({
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       )}
       {icon && isIconShown && (
-        <Icon
-          icon={icon}
-          color={foreground}
-          size={isVoiceSize ? 34 : 24}
-          isScaled
-        />
+        <Icon icon={icon} color={foreground} size={iconSize} isScaled />
       )}
-      <AppText
-        variant={isVoiceSize ? 'title' : 'headline'}
-        color={foreground}
-        isCentered
-      >
+      <AppText variant={textVariant} color={foreground} isCentered>
         {label}
       </AppText>
     </Touchable>
@@ -106,6 +104,11 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
+  },
+  compact: {
+    minHeight: targets.minimum,
+    paddingVertical: 2,
+    borderRadius: radii.control,
   },
   regular: { minHeight: targets.button, borderRadius: radii.control },
   large: { minHeight: targets.large, borderRadius: radii.card },

@@ -6,19 +6,26 @@ import { spacing } from '../theme/metrics';
 interface ButtonRowProps {
   /** The relative width of each button. They are equal by default. */
   weights?: number[];
+  /** Also stacks the buttons on a narrow screen, for long labels. */
+  stacksWhenNarrow?: boolean;
   children: ReactNode;
 }
 
 /** Places buttons side by side, and stacks them at large text. */
-export function ButtonRow({ weights = [], children }: ButtonRowProps) {
-  const { isLargeText } = useAccessibility();
+export function ButtonRow({
+  weights = [],
+  stacksWhenNarrow = false,
+  children,
+}: ButtonRowProps) {
+  const { isLargeText, isNarrow } = useAccessibility();
+  const isStacked = stacksWhenNarrow ? isNarrow : isLargeText;
   return (
-    <View style={[styles.buttons, !isLargeText && styles.row]}>
+    <View style={[styles.buttons, !isStacked && styles.row]}>
       {Children.map(
         children,
         (button, index) =>
           button && (
-            <View style={!isLargeText && { flex: weights[index] ?? 1 }}>
+            <View style={!isStacked && { flex: weights[index] ?? 1 }}>
               {button}
             </View>
           )

@@ -12,6 +12,9 @@ import { ScreenFooter } from './ScreenFooter';
 import { ScreenFrame } from './ScreenFrame';
 import { Snackbar } from './Snackbar';
 
+/** In less height, the markers of a route overlap, so the map is hidden. */
+const MIN_MAP_HEIGHT = 120;
+
 interface HeroScreenProps extends FooterProps {
   /** The top row of the panel, beside the Voice button. */
   heroHeader?: ReactNode;
@@ -35,14 +38,20 @@ interface MapBodyProps {
 function MapBody({ panel, map, isMapHidden, footer, children }: MapBodyProps) {
   const sheetStyle = useSheetStyle();
   const [coveredHeight, setCoveredHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const isMapVisible =
+    !isMapHidden && viewportHeight - coveredHeight >= MIN_MAP_HEIGHT;
 
   return (
     <>
-      <View style={styles.viewport}>
+      <View
+        style={styles.viewport}
+        onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+      >
         <MapBackdrop
           {...map}
           insets={{ top: coveredHeight, bottom: radii.sheet }}
-          style={[styles.map, isMapHidden && styles.hidden]}
+          style={[styles.map, !isMapVisible && styles.hidden]}
         />
         <ScrollView
           bounces={false}

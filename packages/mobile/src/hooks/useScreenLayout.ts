@@ -37,6 +37,7 @@ export function useSheetStyle(): ViewStyle {
     backgroundColor: colors.card,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    boxShadow: `0 -8px 20px -4px ${colors.shadow}`,
+    // The first shadow is a top border, since the second is invisible on the dark map.
+    boxShadow: `0 -1px 0 ${colors.border}, 0 -8px 20px -4px ${colors.shadow}`,
   };
 }

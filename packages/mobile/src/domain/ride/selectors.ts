@@ -24,6 +24,12 @@ export function isWaiting(ride: RideState): ride is WaitingRide {
   return ride.status === 'waiting' || ride.status === 'cancelled';
 }
 
+export function isDisrupted(ride: RideState): ride is WaitingRide & {
+  disruption: NonNullable<WaitingRide['disruption']>;
+} {
+  return isWaiting(ride) && ride.disruption !== null;
+}
+
 export function isOnBoard(ride: RideState): ride is OnboardRide {
   return ride.status === 'onboard' || ride.status === 'approaching';
 }

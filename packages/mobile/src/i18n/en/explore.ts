@@ -123,8 +123,8 @@ export const explore = {
     action: 'Show all categories',
   },
   outsideCoverage: {
-    title: 'No map of this area',
-    message: 'Shoreline does not cover where you are yet.',
+    title: 'No map here yet',
+    message: 'Shoreline does not cover this area.',
   },
   subscriptionNeeded: {
     title: 'Explore needs a subscription',

@@ -40,7 +40,7 @@ export const settings = {
     instructions: 'Choose a voice to hear it.',
     noOthers: 'This phone has no other English voice that works offline.',
     sample: 'This is how Shoreline sounds when it guides you.',
-    errorTitle: 'Could not load the voices',
+    errorTitle: 'The voices didn’t load',
     errorMessage: 'Check the speech settings of your phone and try again.',
     installation: {
       ios: 'You can download more voices in the iPhone’s Settings, under Accessibility.',

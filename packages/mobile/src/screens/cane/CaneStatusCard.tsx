@@ -31,7 +31,9 @@ const BADGES = {
 function selectBadgeName(state: RootState): keyof typeof BADGES {
   const cane = selectCane(state);
   if (cane.status === 'connected') return 'connected';
-  return isConnecting(cane) ? 'reconnecting' : 'disconnected';
+  return isConnecting(cane) && cane.isBluetoothOn
+    ? 'reconnecting'
+    : 'disconnected';
 }
 
 function formatLastSeen(ageMs: number, t: TFunction): string {

@@ -48,7 +48,7 @@ function Surroundings({ origin }: { origin: Coordinates }) {
   return (
     <>
       <ExploreControls>
-        {hasResults && !isLargeText && signalFault !== 'noSignal' && (
+        {hasPlaces && !isLargeText && signalFault !== 'noSignal' && (
           <ClockDial
             places={places}
             headingDeg={headingDeg}

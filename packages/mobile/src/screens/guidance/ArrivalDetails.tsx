@@ -100,7 +100,7 @@ export function ArrivalDetails({ note }: { note: string }) {
               : MapPin
           }
           title={entrance.title}
-          subtitle={[entrance.subtitle, status ?? '']}
+          subtitle={[entrance.subtitle, status].filter(Boolean).join(' · ')}
           spokenLabel={
             entrance.spokenLabel &&
             joinSentences([entrance.spokenLabel, status])

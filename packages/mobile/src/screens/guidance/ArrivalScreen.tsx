@@ -40,7 +40,7 @@ import { useArrivalMap } from './useGuidanceMap';
 
 const BADGE_SIZE = 64;
 /** The sheet has room for the heading, the entrance and the totals, and grows for a warning and for a note. */
-const SHEET_FRACTIONS = { base: 0.52, perRow: 0.15 };
+const SHEET_FRACTIONS = { base: 0.53, perRow: 0.15 };
 
 function ArrivalHeading({ name }: { name: string }) {
   const format = useFormatContext();
@@ -97,19 +97,21 @@ function ArrivalContent({ destination }: { destination: Place }) {
   const format = useFormatContext();
   const map = useArrivalMap(destination);
   const walk = useAppSelector(selectFinalLegGuidance);
-  const note = useAppSelector(
-    state => selectSavedPlaceByPlaceId(state, destination.id)?.note ?? ''
+  const savedPlace = useAppSelector(state =>
+    selectSavedPlaceByPlaceId(state, destination.id)
   );
+  const note = savedPlace?.note ?? '';
   const rideLeg = useAppSelector(selectUnguidedEndLeg);
   const warning = rideLeg
     ? formatUnguidedEnd(rideLeg, format)
     : walk && formatArrivalWarning(walk, format);
-  const extraRowCount = [warning, note].filter(Boolean).length;
+  // The warning about `rideLeg` has the height of two rows.
+  const extraRowCount = [warning, rideLeg, note].filter(Boolean).length;
   const { isLargeText } = useAccessibility();
   const closeSummary = () => dispatch(endJourney());
   const doneButton = (
     <Button
-      variant="secondary"
+      variant={savedPlace ? 'primary' : 'secondary'}
       label={t('common.done')}
       onPress={closeSummary}
     />

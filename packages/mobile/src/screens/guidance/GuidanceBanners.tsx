@@ -9,30 +9,36 @@ import { useAppSelector } from '../../hooks/store';
 import { selectIsOnline } from '../../store/core/device/slice';
 import { selectIsQuiet } from '../../store/core/speech/slice';
 
-/** The GPS, connection and Quiet notices that overlay the map. */
-export function GuidanceBanners({ guidance }: { guidance: GuidanceState }) {
+export function GpsBanner({ guidance }: { guidance: GuidanceState }) {
   const { t } = useTranslation();
-  const isOnline = useAppSelector(selectIsOnline);
-  const isQuiet = useAppSelector(selectIsQuiet);
   const { permissions } = usePlatform();
   const settingsAction = {
     label: t('common.openSettings'),
     onPress: () => void permissions.openSettings(),
   };
   const { quality } = guidance.gps;
+  if (guidance.status === 'paused' || quality === 'good') return null;
+
+  return (
+    <Banner
+      tone={quality === 'weak' ? 'warning' : 'danger'}
+      icon={LocateOff}
+      title={t(`guidance.screen.gps.${quality}.title`)}
+      message={t(`guidance.screen.gps.${quality}.message`)}
+      action={quality === 'denied' ? settingsAction : undefined}
+    />
+  );
+}
+
+/** The connection and Quiet notices that overlay the map. */
+export function GuidanceBanners({ guidance }: { guidance: GuidanceState }) {
+  const { t } = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  const isQuiet = useAppSelector(selectIsQuiet);
   if (guidance.status === 'paused') return null;
 
   return (
     <>
-      {quality !== 'good' && (
-        <Banner
-          tone={quality === 'weak' ? 'warning' : 'danger'}
-          icon={LocateOff}
-          title={t(`guidance.screen.gps.${quality}.title`)}
-          message={t(`guidance.screen.gps.${quality}.message`)}
-          action={quality === 'denied' ? settingsAction : undefined}
-        />
-      )}
       {!isOnline && guidance.rerouteFailure !== 'offline' && (
         <Banner
           icon={WifiOff}

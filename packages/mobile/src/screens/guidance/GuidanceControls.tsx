@@ -40,12 +40,13 @@ export function RepeatButton({ isPaused, isOnHero }: RepeatButtonProps) {
   );
 }
 
-export function OtherSideButton() {
+export function OtherSideButton({ isOnHero = false }: { isOnHero?: boolean }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
     <Button
-      variant="secondary"
+      size={isOnHero ? 'compact' : 'regular'}
+      variant={isOnHero ? 'heroOutline' : 'secondary'}
       icon={ArrowLeftRight}
       label={t('guidance.screen.otherSide')}
       hint={t('guidance.screen.otherSideHint')}

@@ -8,7 +8,7 @@ import { useAppSelector, useFormatContext } from '../../hooks/store';
 import { useEndJourneyDialog } from '../../hooks/store/useJourneyDialogs';
 import { selectGuidance } from '../../store/features/guidance/slice';
 import { EntranceDial } from './EntranceDial';
-import { GuidanceBanners } from './GuidanceBanners';
+import { GpsBanner, GuidanceBanners } from './GuidanceBanners';
 import {
   GuidanceControls,
   OtherSideButton,
@@ -17,21 +17,48 @@ import {
 import { InstructionHeader } from './InstructionHeader';
 import { InstructionPanel } from './InstructionPanel';
 import { useGuidanceMap } from './useGuidanceMap';
-import { useInstruction } from './useInstruction';
+import { useInstruction, type Instruction } from './useInstruction';
 import { WalkProgress } from './WalkProgress';
+
+/** The button is in the panel when the panel names the road's side and has the width. With a screen reader, Repeat follows the heading instead. */
+function useOtherSidePosition(
+  guidance: GuidanceState,
+  { phase, detail }: Instruction
+): 'panel' | 'body' | null {
+  const { isNarrow, isScreenReaderEnabled } = useAccessibility();
+  if (!canReportOtherSide(guidance)) return null;
+  const isSideShown =
+    (phase === 'beforeTurn' || phase === 'atTurn') && Boolean(detail);
+  return isSideShown && !isNarrow && !isScreenReaderEnabled ? 'panel' : 'body';
+}
 
 function GuidanceContent({ guidance }: { guidance: GuidanceState }) {
   const instruction = useInstruction(guidance);
   const format = useFormatContext();
   const map = useGuidanceMap(guidance);
   const confirmEnd = useEndJourneyDialog('guidance');
-  const { isScreenReaderEnabled } = useAccessibility();
+  const { isLargeText, isScreenReaderEnabled } = useAccessibility();
   const isPaused = guidance.status === 'paused';
+  // At large text the instruction fills the screen, and without a fix it can be wrong.
+  const isGpsBannerFirst = isLargeText && guidance.gps.quality !== 'weak';
+  const gpsBanner = <GpsBanner guidance={guidance} />;
+  const otherSidePosition = useOtherSidePosition(guidance, instruction);
 
   return (
     <HeroScreen
       heroHeader={<InstructionHeader instruction={instruction} />}
-      hero={<InstructionPanel guidance={guidance} instruction={instruction} />}
+      hero={
+        <>
+          {isGpsBannerFirst && gpsBanner}
+          <InstructionPanel
+            guidance={guidance}
+            instruction={instruction}
+            detailAction={
+              otherSidePosition === 'panel' && <OtherSideButton isOnHero />
+            }
+          />
+        </>
+      }
       map={map}
       isMapHidden={'caption' in instruction}
       pinnedAction={
@@ -50,6 +77,7 @@ function GuidanceContent({ guidance }: { guidance: GuidanceState }) {
         </>
       }
     >
+      {!isGpsBannerFirst && gpsBanner}
       <GuidanceBanners guidance={guidance} />
       {instruction.phase === 'crossing' && (
         <CrossingCard crossing={instruction.crossing} format={format} />
@@ -57,7 +85,7 @@ function GuidanceContent({ guidance }: { guidance: GuidanceState }) {
       {instruction.phase === 'finalApproach' && (
         <EntranceDial guidance={guidance} />
       )}
-      {canReportOtherSide(guidance) && <OtherSideButton />}
+      {otherSidePosition === 'body' && <OtherSideButton />}
     </HeroScreen>
   );
 }

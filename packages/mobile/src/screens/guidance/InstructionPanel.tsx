@@ -4,9 +4,11 @@ import {
   formatFeatureTitle,
   formatWrittenDistance,
 } from '@shoreline/shared';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { ButtonRow } from '../../components/ButtonRow';
 import { FEATURE_ICONS } from '../../components/icons/routeIcons';
 import { ScreenHeading } from '../../components/ScreenHeading';
 import { useAccessibility } from '../../context/AccessibilityContext';
@@ -64,6 +66,8 @@ function getHeadingStyle(instruction: Instruction, isLargeText: boolean) {
 interface InstructionPanelProps {
   guidance: GuidanceState;
   instruction: Instruction;
+  /** A button beside `instruction.detail`. */
+  detailAction: ReactNode;
 }
 
 /**
@@ -73,6 +77,7 @@ interface InstructionPanelProps {
 export function InstructionPanel({
   guidance,
   instruction,
+  detailAction,
 }: InstructionPanelProps) {
   const { title, spokenTitle, detail, phase } = instruction;
   const { isLargeText, isScreenReaderEnabled } = useAccessibility();
@@ -92,7 +97,12 @@ export function InstructionPanel({
         >
           {isTitleInHeader ? detail : title}
         </ScreenHeading>
-        {!isLargeText && detailText}
+        {!isLargeText && detailText && (
+          <ButtonRow weights={[4, 3]}>
+            {detailText}
+            {detailAction}
+          </ButtonRow>
+        )}
       </View>
       {isScreenReaderEnabled && (
         <RepeatButton isPaused={guidance.status === 'paused'} isOnHero />

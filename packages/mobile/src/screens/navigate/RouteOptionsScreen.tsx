@@ -126,10 +126,9 @@ function RouteOptions({ destination }: { destination: Place }) {
       footer={route && footer}
     >
       <ClosedWarning />
-      {!hasFullFooter && <PlaceButton place={destination} />}
+      {!hasFullFooter && <StaleRoutesBanner />}
       <TripPlanControls />
       {hasTimes && <TimeZoneNotice timeMs={time?.timeMs} />}
-      {!hasFullFooter && <StaleRoutesBanner />}
       {route?.arrival.site?.type === 'approximate_address' && (
         <Banner
           tone="primary"
@@ -140,6 +139,7 @@ function RouteOptions({ destination }: { destination: Place }) {
       )}
       <RouteResults destination={destination} />
       {(!hasFullFooter || isPreview) && otherButton}
+      {!hasFullFooter && <PlaceButton place={destination} />}
     </MapSheetScreen>
   );
 }

@@ -10,6 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowContent } from '../../components/RowContent';
 import { joinSpokenParts, SpokenGroup } from '../../components/SpokenGroup';
 import { Touchable } from '../../components/Touchable';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import {
   formatDayHours,
   WEEK_DAY_COUNT,
@@ -27,6 +28,7 @@ export function OpeningHoursRow({
   context: HoursContext;
 }) {
   const { t, timeZone, wallTimeMs } = context;
+  const { isLargeText } = useAccessibility();
   const [isExpanded, setIsExpanded] = useState(false);
   const today = toLocalTime(wallTimeMs, timeZone).day;
   const week = Array.from({ length: WEEK_DAY_COUNT }, (_, dayOffset) =>
@@ -72,10 +74,17 @@ export function OpeningHoursRow({
             <SpokenGroup
               key={day}
               label={joinSpokenParts([day, hours])}
-              style={styles.day}
+              style={!isLargeText && styles.day}
             >
-              <AppText variant="bodyStrong">{day}</AppText>
-              <AppText>{capitalizeText(hours)}</AppText>
+              <AppText
+                variant="bodyStrong"
+                style={!isLargeText && styles.dayName}
+              >
+                {day}
+              </AppText>
+              <AppText style={!isLargeText && styles.hours}>
+                {capitalizeText(hours)}
+              </AppText>
             </SpokenGroup>
           ))}
         </View>
@@ -87,10 +96,7 @@ export function OpeningHoursRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
   week: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  day: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.lg,
-  },
+  day: { flexDirection: 'row', gap: spacing.lg },
+  dayName: { flex: 2 },
+  hours: { flex: 3, textAlign: 'right' },
 });

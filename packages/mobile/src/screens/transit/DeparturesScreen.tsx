@@ -11,6 +11,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { RequestNotice } from '../../components/connected/RequestNotice';
 import { TimeButton } from '../../components/connected/TimeButton';
 import { Screen } from '../../components/Screen';
@@ -142,16 +143,19 @@ export function DeparturesScreen({
       {...subtitleProps}
     >
       {!isLargeText && factsCard}
-      <Button
-        variant="secondary"
-        icon={Footprints}
-        label={t('transit.departures.walk')}
-        onPress={() => dispatch(openRouteOptions(toStopDestination(stop)))}
-      />
-      <TimeButton
-        time={time}
-        onPress={() => navigation.navigate('DepartureTime', { stop, time })}
-      />
+      <ButtonRow weights={time ? [2, 3] : [8, 7]} stacksWhenNarrow>
+        <Button
+          size="compact"
+          variant="secondary"
+          icon={Footprints}
+          label={t('transit.departures.walk')}
+          onPress={() => dispatch(openRouteOptions(toStopDestination(stop)))}
+        />
+        <TimeButton
+          time={time}
+          onPress={() => navigation.navigate('DepartureTime', { stop, time })}
+        />
+      </ButtonRow>
       <StopDepartures
         key={getDeparturesKey(stop.gtfsId, time)}
         gtfsId={stop.gtfsId}

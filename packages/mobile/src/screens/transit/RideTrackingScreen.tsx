@@ -1,7 +1,7 @@
 import { HeroScreen } from '../../components/HeroScreen';
 import { useAccessibility } from '../../context/AccessibilityContext';
 import { getRideQuestion } from '../../domain/ride/questions';
-import { isWaiting } from '../../domain/ride/selectors';
+import { isDisrupted } from '../../domain/ride/selectors';
 import { sortServiceAlerts } from '../../domain/ride/serviceAlerts';
 import type { RideState } from '../../domain/ride/types';
 import { useAppSelector, useFormatContext } from '../../hooks/store';
@@ -32,8 +32,7 @@ function RideContent({ ride }: { ride: RideState }) {
     return <StationSteps station={station} ride={ride} context={context} />;
 
   const question = getRideQuestion(ride, format);
-  const isDisrupted = isWaiting(ride) && ride.disruption !== null;
-  const details = isDisrupted ? (
+  const details = isDisrupted(ride) ? (
     <NextDepartureOffer ride={ride} context={context} />
   ) : (
     !question && <RideTimeline ride={ride} context={context} />
@@ -44,7 +43,7 @@ function RideContent({ ride }: { ride: RideState }) {
       heroHeader={<RideHeader ride={ride} context={context} />}
       hero={<RidePanel ride={ride} context={context} />}
       map={question?.type === 'exitStop' ? undefined : map}
-      pinnedAction={<MainRideButton />}
+      pinnedAction={<MainRideButton ride={ride} />}
       footer={
         <>
           {!isLargeText && details}

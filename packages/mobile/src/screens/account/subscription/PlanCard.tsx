@@ -6,6 +6,9 @@ import { ScreenHeading } from '../../../components/ScreenHeading';
 import { useAccessibility } from '../../../context/AccessibilityContext';
 import { spacing } from '../../../theme/metrics';
 
+/** A longer headline wraps beside the logo at display size. */
+const MAX_DISPLAY_HEADLINE_LENGTH = 15;
+
 interface PlanCardProps {
   caption?: string;
   headline: string;
@@ -20,12 +23,12 @@ export function PlanCard({
   summary,
   isScreenHeading = false,
 }: PlanCardProps) {
-  const { isLargeText } = useAccessibility();
+  const { isLargeText, isNarrow } = useAccessibility();
+  const isLong = headline.length > MAX_DISPLAY_HEADLINE_LENGTH;
   const Headline = isScreenHeading ? ScreenHeading : AppText;
 
   return (
-    <Card surface="hero">
-      <Logo size={44} />
+    <Card surface="hero" style={styles.card}>
       <View style={styles.text}>
         {caption ? (
           <AppText variant="bodyStrong" color="onHeroSecondary">
@@ -34,17 +37,19 @@ export function PlanCard({
         ) : null}
         <Headline
           key={headline}
-          variant={isLargeText ? 'title' : 'display'}
+          variant={isLargeText || isLong ? 'title' : 'display'}
           color="onHero"
         >
           {headline}
         </Headline>
         <AppText color="onHeroSecondary">{summary}</AppText>
       </View>
+      {!isNarrow && <Logo size={44} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { gap: spacing.xs },
+  card: { flexDirection: 'row' },
+  text: { flex: 1, gap: spacing.xs },
 });

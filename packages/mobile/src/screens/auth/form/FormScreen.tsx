@@ -62,5 +62,5 @@ export function FormScreen({
 const styles = StyleSheet.create({
   title: { gap: spacing.sm, marginTop: spacing.xs, marginBottom: spacing.sm },
   heading: { marginTop: spacing.xs },
-  actions: { gap: spacing.sm, marginTop: 'auto', paddingTop: spacing.sm },
+  actions: { gap: spacing.md, marginTop: 'auto', paddingTop: spacing.sm },
 });

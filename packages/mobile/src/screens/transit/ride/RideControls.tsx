@@ -6,6 +6,7 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { useAccessibility } from '../../../context/AccessibilityContext';
 import {
   isBoardingAssumed,
+  isDisrupted,
   isOnBoard,
   isWaiting,
 } from '../../../domain/ride/selectors';
@@ -20,12 +21,13 @@ import {
 import { endJourney } from '../../../store/workflows/journey/thunks';
 import { useRideDialogs } from './useRideDialogs';
 
-/** Repeat during the journey, and Done after it. */
-export function MainRideButton() {
+/** Repeat during the journey, and Done after it. After a disruption, the next departure is the primary action. */
+export function MainRideButton({ ride }: { ride: RideState }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return useAppSelector(selectIsJourneyActive) ? (
     <Button
+      variant={isDisrupted(ride) ? 'secondary' : 'primary'}
       size="large"
       icon={RotateCcw}
       label={t('journey.repeat')}
@@ -75,7 +77,7 @@ export function RideControls({ ride }: { ride: RideState }) {
   return (
     <>
       <ButtonRow>
-        {!isLargeText && <MainRideButton />}
+        {!isLargeText && <MainRideButton ride={ride} />}
         {isWaiting(ride) && <Button size="large" {...onBoardProps} />}
         {isOnBoard(ride) && ride.question?.type !== 'alighting' && (
           <Button

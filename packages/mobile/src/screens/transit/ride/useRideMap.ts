@@ -19,10 +19,10 @@ import type { MapMarker } from '../../../platform/map/types';
 
 /** The lines are redrawn after the vehicle has moved this far. */
 const OFFSET_STEP_M = 10;
-const FOCUS_BEHIND_M = 100;
-const FOCUS_AHEAD_M = 2500;
+const FOCUS_MARGIN_M = 100;
+const MAX_FOCUS_LENGTH_M = 2500;
 
-/** Frames the line from the vehicle toward the destination. The part behind the vehicle is gray. */
+/** Frames the line from the vehicle to the boarding stop, and after boarding toward the destination. The part behind the vehicle is gray. */
 export function useRideMap(ride: RideState): MapContent {
   const fix = useThrottledFix();
   const { shape, calls, mode, vehicle } = ride.trip;
@@ -37,7 +37,10 @@ export function useRideMap(ride: RideState): MapContent {
   const focusStartM =
     ride.status === 'arrived'
       ? getBoardingCall(ride).offsetM
-      : userM - FOCUS_BEHIND_M;
+      : Math.max(Math.min(userM, vehicleM), userM - MAX_FOCUS_LENGTH_M) -
+        FOCUS_MARGIN_M;
+  const focusEndM =
+    userM + (isWaiting(ride) ? FOCUS_MARGIN_M : MAX_FOCUS_LENGTH_M);
 
   const geometry = useMemo(() => {
     const endM = Math.max(userM, destination.offsetM);
@@ -64,12 +67,13 @@ export function useRideMap(ride: RideState): MapContent {
       focusPoints: listShapePoints(
         shape,
         focusStartM,
-        Math.min(endM, userM + FOCUS_AHEAD_M)
+        Math.min(endM, focusEndM)
       ),
     };
   }, [
     calls,
     destination,
+    focusEndM,
     focusStartM,
     hasVehicle,
     mode,

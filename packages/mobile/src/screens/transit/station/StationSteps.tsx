@@ -16,7 +16,7 @@ import { HeroScreen } from '../../../components/HeroScreen';
 import { ScreenHeading } from '../../../components/ScreenHeading';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useAccessibility } from '../../../context/AccessibilityContext';
-import { isWaiting } from '../../../domain/ride/selectors';
+import { isDisrupted, isWaiting } from '../../../domain/ride/selectors';
 import { sortServiceAlerts } from '../../../domain/ride/serviceAlerts';
 import { formatGoal, sumDistancesM } from '../../../domain/station/formatSteps';
 import type { StationState } from '../../../domain/station/types';
@@ -113,6 +113,8 @@ export function StationSteps({
   const { isLargeText } = useAccessibility();
   const { path, doorName } = station;
   const isLeaving = path.type === 'leave';
+  // At large text the current step comes first, unless the departure is disrupted.
+  const isGoalInPanel = !isLargeText || isDisrupted(ride);
   const goalDetails = isWaiting(ride) ? (
     <StationDeparture ride={ride} context={context} />
   ) : (
@@ -137,13 +139,15 @@ export function StationSteps({
           </ScreenHeading>
         </>
       }
-      hero={!isLargeText && goalDetails}
+      hero={isGoalInPanel && goalDetails}
       pinnedAction={<NextButton />}
       footer={<StationControls isLeaving={isLeaving} />}
     >
       <PathSummary path={path} />
       <StationStepList station={station} />
-      {isLargeText && goalDetails && <Card surface="hero">{goalDetails}</Card>}
+      {!isGoalInPanel && goalDetails && (
+        <Card surface="hero">{goalDetails}</Card>
+      )}
       <AppText variant="secondary" style={styles.note}>
         {t('station.screen.note')}
       </AppText>
