@@ -72,7 +72,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'unknown-heading',
-    expectedText: / · east$/,
+    expectedText: /· east$/,
     async reachState(app) {
       await app.runInPage(({ platform }) =>
         platform.compass.setHeadingDeg(null)

@@ -53,7 +53,7 @@ function DialFace({ places, headingDeg, layOutStreets }: ClockDialProps) {
         <Path
           d={layOutStreets(dial).map(formatSubpath).join('')}
           fill="none"
-          stroke={colors.card}
+          stroke={colors.dialStreet}
           strokeWidth={STREET_WIDTH}
           strokeLinecap="round"
           strokeLinejoin="round"

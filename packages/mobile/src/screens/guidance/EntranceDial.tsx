@@ -87,9 +87,13 @@ export function EntranceDial({ guidance }: { guidance: GuidanceState }) {
         </View>
       </View>
       <View style={styles.reading}>
-        <AppText variant="distance">{distance.count}</AppText>
+        <View style={styles.distance}>
+          <AppText variant="distance">{distance.count}</AppText>
+          <AppText variant="title">
+            {t(`quantities.symbol.${distance.unit}`)}
+          </AppText>
+        </View>
         <AppText variant="title" isCentered>
-          {t(`quantities.symbol.${distance.unit}`)}{' '}
           {formatRelativeDirection(bearingDeg, context)}
         </AppText>
       </View>
@@ -108,6 +112,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  distance: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   reading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
