@@ -53,7 +53,7 @@ function DialFace({ places, headingDeg, layOutStreets }: ClockDialProps) {
         <Path
           d={layOutStreets(dial).map(formatSubpath).join('')}
           fill="none"
-          stroke={colors.dialStreet}
+          stroke={colors.card}
           strokeWidth={STREET_WIDTH}
           strokeLinecap="round"
           strokeLinejoin="round"
