@@ -349,7 +349,7 @@ if (Platform.OS === 'android') {
       expect(getTitle()).toBe('Looking for your cane');
     });
 
-    it('stays active until the arrival announcement ends', async () => {
+    it('stays active for the 3 minutes in which an arrival can be revised', async () => {
       await startSampleJourney(app);
       await setLocked(app, true);
 
@@ -357,8 +357,7 @@ if (Platform.OS === 'android') {
       await app.advanceSeconds(2);
       expect(getTypes()).toContain('location');
 
-      await app.finishSpeech();
-      await app.advanceSeconds(1);
+      await app.advanceSeconds(180);
       expect(getTypes()).toEqual([]);
     });
 

@@ -43,7 +43,7 @@ const isEnabled = (app: TestApp) => selectIsExploreEnabled(app.getState());
 function getListedNames(): string[] {
   return screen
     .getAllByLabelText(/ meters, \d+ o'clock(, Closed)?$/)
-    .map(row => String(row.props['aria-label']).split(',')[0]);
+    .map(({ props }) => props.accessibilityLabel.split(',')[0]);
 }
 
 async function launchOnExploreTab(options?: LaunchOptions): Promise<TestApp> {
