@@ -274,6 +274,15 @@ describe('other features', () => {
     );
   });
 
+  it('does not confirm boarding for a vehicle of another mode', async () => {
+    const app = await launchRuntime();
+    await speakCommand(app, 'follow the 14 to Union Bridge');
+
+    expect(await speakCommand(app, "I'm on the train")).toContain(
+      'This ride is for Bus 14 to Central'
+    );
+  });
+
   it('answers "when is my bus" with the planned ride', async () => {
     const app = await launchRuntime();
     await startSampleJourney(app, true);

@@ -216,7 +216,7 @@ export const voice = {
     stopsTo_other: '{{count}} stops to {{name}}.',
     notAhead: 'I found no stop named {{name}} ahead on {{service}}.',
     otherLine:
-      'This ride is for {{service}}, not line {{line}}. Ask on board whether it goes to your stop.',
+      'This ride is for {{service}}, which is another vehicle. Ask on board whether yours goes to your stop.',
     confirmLookup: 'Look for other vehicles that do?',
     atStop: 'You are at {{name}}.',
     afterStop: 'The previous stop was {{name}}.',

@@ -76,7 +76,7 @@ function sendReport(report: AppThunk<unknown>, turn: Turn): Answer | null {
 function reportBoarding({ slots }: VoiceRequest, turn: Turn): Answer | null {
   const { format, getState, t } = turn;
   const ride = selectCorrectableRide(getState());
-  if (!slots.line || !ride) return sendReport(reportOnBoard(), turn);
+  if (!ride || (!slots.line && isRequestedLine(ride.trip, slots))) return sendReport(reportOnBoard(), turn);
 
   const matches = (selectRideQuestion(getState(), t)?.choices ?? []).filter(
     ({ line }) => line && isRequestedLine(line, slots)
@@ -95,7 +95,6 @@ function reportBoarding({ slots }: VoiceRequest, turn: Turn): Answer | null {
     return sendReport(reportOnBoard(), turn);
   return {
     text: t('voice.transit.otherLine', {
-      line: slots.line,
       service: formatServiceName(ride.trip, format),
     }),
     question: {
