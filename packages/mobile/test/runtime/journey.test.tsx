@@ -126,7 +126,7 @@ describe('leg transitions', () => {
       'You have arrived at Alder and 5th.',
       'Bus 14 to Central is expected in 3 minutes. Board at Alder and 5th. Ride 2 stops to Quay Road.',
       expect.stringMatching(/^About your stop: Shelter\./),
-expect.stringContaining('Bus 14 to Central is arriving'),
+      expect.stringContaining('Bus 14 to Central is arriving'),
       'Ride started.',
       '2 stops to go. First Market Square, then your stop, Quay Road.',
       'Stay on at Market Square. Your stop is next: Quay Road.',

@@ -2,7 +2,6 @@ import { capitalizeText, type PlaceDetails } from '@shoreline/shared';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -19,17 +18,23 @@ import {
 import { getTimeOnDay, toLocalTime } from '../../domain/time/localTime';
 import { spacing } from '../../theme/metrics';
 
+export interface WeekExpansion {
+  isWeekExpanded: boolean;
+  onToggleWeek: () => void;
+}
+
 /** Today's hours. Pressing the row shows those of the week. */
 export function OpeningHoursRow({
   details,
   context,
-}: {
+  isWeekExpanded,
+  onToggleWeek,
+}: WeekExpansion & {
   details: PlaceDetails;
   context: HoursContext;
 }) {
   const { t, timeZone, wallTimeMs } = context;
   const { isLargeText } = useAccessibility();
-  const [isExpanded, setIsExpanded] = useState(false);
   const today = toLocalTime(wallTimeMs, timeZone).day;
   const week = Array.from({ length: WEEK_DAY_COUNT }, (_, dayOffset) =>
     formatDayHours(
@@ -57,18 +62,18 @@ export function OpeningHoursRow({
       <Touchable
         role="button"
         aria-label={joinSpokenParts([title, subtitle])}
-        aria-expanded={isExpanded}
+        aria-expanded={isWeekExpanded}
         accessibilityHint={t('place.hours.showWeek')}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={onToggleWeek}
         style={styles.row}
       >
         <RowContent icon={CalendarClock} title={title} subtitle={subtitle} />
         <Icon
-          icon={isExpanded ? ChevronDown : ChevronRight}
+          icon={isWeekExpanded ? ChevronDown : ChevronRight}
           color="textSecondary"
         />
       </Touchable>
-      {isExpanded && (
+      {isWeekExpanded && (
         <View style={styles.week}>
           {week.map(({ day, hours }) => (
             <SpokenGroup

@@ -18,7 +18,7 @@ import {
   usePlaceDetailsRequest,
 } from '../../hooks/store/usePlaceDetails';
 import type { RequestErrorCode } from '../../services/RequestError';
-import { OpeningHoursRow } from './OpeningHoursRow';
+import { OpeningHoursRow, type WeekExpansion } from './OpeningHoursRow';
 import { CONTACTS } from './PlaceActions';
 
 function DetailsError({
@@ -51,7 +51,10 @@ function DetailsError({
   );
 }
 
-export function PlaceFacts({ place }: { place: Place }) {
+export function PlaceFacts({
+  place,
+  ...weekExpansion
+}: WeekExpansion & { place: Place }) {
   const { t } = useTranslation();
   const { details, context } = usePlaceDetails(place);
   const { errorCode, reloadDetails } = usePlaceDetailsRequest(place.id);
@@ -82,7 +85,11 @@ export function PlaceFacts({ place }: { place: Place }) {
           />
         )}
         {details && canHaveHours && (
-          <OpeningHoursRow details={details} context={context} />
+          <OpeningHoursRow
+            details={details}
+            context={context}
+            {...weekExpansion}
+          />
         )}
       </ListGroup>
       {!details && !errorCode && <SkeletonRows rowCount={2} />}

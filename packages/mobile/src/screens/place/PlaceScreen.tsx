@@ -1,6 +1,7 @@
 import type { Place } from '@shoreline/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import Navigation from 'lucide-react-native/icons/navigation';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -60,6 +61,8 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { place } = route.params;
+  // A change of text size remounts the sheet's content.
+  const [isWeekExpanded, setIsWeekExpanded] = useState(false);
   const isDestination = useAppSelector(
     state => selectRouteOptions(state).destination?.id === place.id
   );
@@ -102,7 +105,11 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>) {
       }
     >
       <PlaceActions place={place} />
-      <PlaceFacts place={place} />
+      <PlaceFacts
+        place={place}
+        isWeekExpanded={isWeekExpanded}
+        onToggleWeek={() => setIsWeekExpanded(!isWeekExpanded)}
+      />
     </MapSheetScreen>
   );
 }

@@ -16,6 +16,7 @@ import { RideHeader } from './ride/RideHeader';
 import { RidePanel } from './ride/RidePanel';
 import { RideQuestionChoices } from './ride/RideQuestionChoices';
 import { RideTimeline } from './ride/RideTimeline';
+import { useRideDialogs } from './ride/useRideDialogs';
 import { useRideMap } from './ride/useRideMap';
 import { ServiceAlerts } from './ServiceAlerts';
 import { StationSteps } from './station/StationSteps';
@@ -27,6 +28,7 @@ function RideContent({ ride }: { ride: RideState }) {
   const format = useFormatContext();
   const context = { ...useTime(COUNTDOWN_INTERVAL_MS), format };
   const map = useRideMap(ride);
+  const dialogs = useRideDialogs(ride);
   const station = useAppSelector(selectActiveStation);
   if (station)
     return <StationSteps station={station} ride={ride} context={context} />;
@@ -47,7 +49,7 @@ function RideContent({ ride }: { ride: RideState }) {
       footer={
         <>
           {!isLargeText && details}
-          <RideControls ride={ride} />
+          <RideControls ride={ride} dialogs={dialogs} />
         </>
       }
     >

@@ -12,14 +12,18 @@ import {
 } from '../../../domain/ride/selectors';
 import type { RideState } from '../../../domain/ride/types';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
-import { useEndJourneyDialog } from '../../../hooks/store/useJourneyDialogs';
 import { selectIsJourneyActive } from '../../../store/features/journey/slice';
 import {
   repeatRideStatus,
   reportOnBoard,
 } from '../../../store/features/ride/thunks';
 import { endJourney } from '../../../store/workflows/journey/thunks';
-import { useRideDialogs } from './useRideDialogs';
+import type { RideDialogs } from './useRideDialogs';
+
+interface RideControlsProps {
+  ride: RideState;
+  dialogs: RideDialogs;
+}
 
 /** Repeat during the journey, and Done after it. After a disruption, the next departure is the primary action. */
 export function MainRideButton({ ride }: { ride: RideState }) {
@@ -38,24 +42,22 @@ export function MainRideButton({ ride }: { ride: RideState }) {
   );
 }
 
-export function SecondaryRideControls({ ride }: { ride: RideState }) {
+export function SecondaryRideControls({ dialogs }: { dialogs: RideDialogs }) {
   const { t } = useTranslation();
   const isJourneyActive = useAppSelector(selectIsJourneyActive);
-  const { showCorrections } = useRideDialogs(ride);
-  const confirmEnd = useEndJourneyDialog('ride');
   return (
     <ButtonRow>
       <Button
         variant="secondary"
         label={t('ride.screen.corrections.open')}
-        onPress={showCorrections}
+        onPress={dialogs.showCorrections}
       />
       {isJourneyActive && (
         <Button
           variant="danger"
           icon={X}
           label={t('ride.screen.end')}
-          onPress={confirmEnd}
+          onPress={dialogs.confirmEnd}
         />
       )}
     </ButtonRow>
@@ -63,11 +65,10 @@ export function SecondaryRideControls({ ride }: { ride: RideState }) {
 }
 
 /** At large text, the screen pins MainRideButton. */
-export function RideControls({ ride }: { ride: RideState }) {
+export function RideControls({ ride, dialogs }: RideControlsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isLargeText } = useAccessibility();
-  const { confirmGotOff } = useRideDialogs(ride);
   const onBoardProps = {
     variant: 'secondary',
     label: t('ride.screen.onBoard'),
@@ -84,14 +85,14 @@ export function RideControls({ ride }: { ride: RideState }) {
             size="large"
             variant="secondary"
             label={t('ride.screen.gotOff')}
-            onPress={confirmGotOff}
+            onPress={dialogs.confirmGotOff}
           />
         )}
       </ButtonRow>
       {isOnBoard(ride) && isBoardingAssumed(ride) && (
         <Button {...onBoardProps} />
       )}
-      <SecondaryRideControls ride={ride} />
+      <SecondaryRideControls dialogs={dialogs} />
     </>
   );
 }

@@ -13,6 +13,7 @@ import {
 import { APPROACH_STAGE } from '../../../domain/ride/stages';
 import type { RideState } from '../../../domain/ride/types';
 import { useAppDispatch } from '../../../hooks/store';
+import { useEndJourneyDialog } from '../../../hooks/store/useJourneyDialogs';
 import { useOverlays } from '../../../hooks/useOverlays';
 import {
   reportCurrentStop,
@@ -22,10 +23,12 @@ import {
   reportOtherVehicle,
 } from '../../../store/features/ride/thunks';
 
+/** The screen calls this, because a dialog closes with its caller and a change of layout remounts the controls. */
 export function useRideDialogs(ride: RideState) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showActionMenu, showConfirmDialog } = useOverlays();
+  const confirmEnd = useEndJourneyDialog('ride');
   const isFinished = !isWaiting(ride) && !isOnBoard(ride);
 
   function showStops(): void {
@@ -88,5 +91,7 @@ export function useRideDialogs(ride: RideState) {
     });
   }
 
-  return { showCorrections, confirmGotOff };
+  return { showCorrections, confirmGotOff, confirmEnd };
 }
+
+export type RideDialogs = ReturnType<typeof useRideDialogs>;

@@ -26,6 +26,7 @@ import { sendStationCommand } from '../../../store/workflows/journey/stationStep
 import { repeatJourneyStatus } from '../../../store/workflows/journey/thunks';
 import { spacing } from '../../../theme/metrics';
 import { SecondaryRideControls } from '../ride/RideControls';
+import { useRideDialogs } from '../ride/useRideDialogs';
 import type { RideProps } from '../ride/types';
 import { ServiceAlerts } from '../ServiceAlerts';
 import { StationDeparture } from './StationDeparture';
@@ -108,6 +109,7 @@ export function StationSteps({
   ride,
   context,
 }: RideProps & { station: StationState }) {
+  const dialogs = useRideDialogs(ride);
   const { format } = context;
   const { t } = format;
   const { isLargeText } = useAccessibility();
@@ -153,7 +155,7 @@ export function StationSteps({
       </AppText>
       <ServiceAlerts alerts={sortServiceAlerts(ride, ride.trip.alerts)} />
       {!isLeaving && <EndButton goal="onPlatform" />}
-      <SecondaryRideControls ride={ride} />
+      <SecondaryRideControls dialogs={dialogs} />
     </HeroScreen>
   );
 }

@@ -76,7 +76,8 @@ function sendReport(report: AppThunk<unknown>, turn: Turn): Answer | null {
 function reportBoarding({ slots }: VoiceRequest, turn: Turn): Answer | null {
   const { format, getState, t } = turn;
   const ride = selectCorrectableRide(getState());
-  if (!ride || (!slots.line && isRequestedLine(ride.trip, slots))) return sendReport(reportOnBoard(), turn);
+  if (!ride || (!slots.line && isRequestedLine(ride.trip, slots)))
+    return sendReport(reportOnBoard(), turn);
 
   const matches = (selectRideQuestion(getState(), t)?.choices ?? []).filter(
     ({ line }) => line && isRequestedLine(line, slots)
