@@ -32,6 +32,14 @@ function isDeparture(step: Step): boolean {
   return step.index === 0 && step.maneuver === 'straight';
 }
 
+/** Example: "turn left". A U-turn names its side, or it would mean going back along the same path. */
+export function formatTurnClause(step: Step, t: TFunction): string {
+  const maneuver = step.crossingSide ?? step.maneuver;
+  return maneuver === 'u_turn' && step.turnAngleDeg
+    ? getPhrases(t).uTurn[getTurnSide(step.turnAngleDeg)]
+    : getPhrases(t).maneuver[maneuver];
+}
+
 function formatActionClause(step: Step, t: TFunction): string {
   const { maneuver, turnAngleDeg = 0 } = step;
   if (isDeparture(step)) {
@@ -45,7 +53,7 @@ function formatActionClause(step: Step, t: TFunction): string {
   const isSharp = Math.abs(turnAngleDeg) >= MIN_SHARP_TURN_DEG;
   return isSharp && (maneuver === 'left' || maneuver === 'right')
     ? getPhrases(t).sharpManeuver[maneuver]
-    : getPhrases(t).maneuver[maneuver];
+    : formatTurnClause(step, t);
 }
 
 function getStepTemplateName(step: Step) {

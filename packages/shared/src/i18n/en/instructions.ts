@@ -14,6 +14,10 @@ export const instructions = {
     left: 'turn left sharply',
     right: 'turn right sharply',
   },
+  uTurn: {
+    left: 'turn around to the left',
+    right: 'turn around to the right',
+  },
   departure: 'head {{direction}}',
   crossAndContinue: '{{action}} to cross {{name}}, and continue',
   sideChange: {

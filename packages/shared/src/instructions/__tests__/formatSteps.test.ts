@@ -34,6 +34,10 @@ describe('formatStepInstruction', () => {
     [{ landmark: 'bend' }, 'Turn left along Mill Lane'],
     [{ turnAngleDeg: -140 }, 'Turn left sharply onto Mill Lane'],
     [
+      { maneuver: 'u_turn', turnAngleDeg: 170 },
+      'Turn around to the right onto Mill Lane',
+    ],
+    [
       { crossedStreetName: 'Quay Road' },
       'Turn left to cross Quay Road, and continue along Mill Lane',
     ],

@@ -3,6 +3,7 @@
 import {
   capitalizeText,
   formatRoadSide,
+  formatTurnClause,
   formatTurnCue,
   type FormatContext,
   type Step,
@@ -71,7 +72,7 @@ export function formatShortCue(turn: Turn, format: FormatContext): string {
   const namesCrossing =
     feature?.type === 'crossing' && step.landmark !== 'crossing';
   const isSideTurn = maneuver === 'left' || maneuver === 'right';
-  let clause: string = t(`instructions.maneuver.${maneuver}`);
+  let clause = formatTurnClause(step, t);
   if (isSideTurn && namesCrossing) {
     clause = t(`guidance.speech.crossToward.${maneuver}`);
   } else if (isSideTurn && format.verbosity === 'brief') {

@@ -7,6 +7,7 @@ import {
   formatList,
   formatManeuver,
   formatManeuverInDistance,
+  formatTurnClause,
   hasSignal,
   listCrossingDetails,
   type CrossingFeature,
@@ -112,7 +113,7 @@ function formatClause(waypoint: Waypoint, format: DescriptionFormat): string {
   const { step, feature } = waypoint;
   if (!step) return formatFeatureClause(feature, format);
   const action = step.crossingSide
-    ? t(`instructions.maneuver.${step.crossingSide}`)
+    ? formatTurnClause(step, t)
     : lowercaseFirstLetter(formatManeuver(step, format));
   if (!feature) {
     const isShort =
@@ -259,9 +260,7 @@ export function formatReminder(
     const roundedM = roundPromptDistanceM(distanceM);
     return formatManeuverInDistance(step, roundedM, format);
   }
-  const action = capitalizeText(
-    t(`instructions.maneuver.${step.crossingSide ?? step.maneuver}`)
-  );
+  const action = capitalizeText(formatTurnClause(step, t));
   return feature.type === 'crossing'
     ? t('guidance.speech.turnToCrossIn', {
         action,

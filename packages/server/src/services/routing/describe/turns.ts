@@ -5,7 +5,7 @@ import { getArmWay, getOppositeArm } from '../graph/edges';
 import { listNodeArms } from '../graph/streetGraph';
 import { isStreet } from '../graph/wayKinds';
 import { findBends, MIN_TURN_DEG, MIN_UNBRANCHED_TURN_DEG } from './bends';
-import type { Crossing } from './findCrossings';
+import { MIN_U_TURN_DEG, type Crossing } from './findCrossings';
 import {
   findVisitsNear,
   getPathBearingDeg,
@@ -99,10 +99,12 @@ function findLocalTurns(path: WalkedPath, crossings: Crossing[]): Turn[] {
       endOffsetM,
       Math.min(nextOffsetM, endOffsetM + BEARING_WINDOW_M)
     );
-    const turn = {
-      offsetM,
-      angleDeg: getTurnAngleDeg(approachBearingDeg, exitBearingDeg),
-    };
+    const angleDeg = getTurnAngleDeg(approachBearingDeg, exitBearingDeg);
+    // At a hairpin of more than 180 degrees, `angleDeg` wraps to the opposite sign.
+    const hasWrapped =
+      Math.abs(angleDeg) >= MIN_U_TURN_DEG &&
+      angleDeg * bends[index].angleDeg < 0;
+    const turn = { offsetM, angleDeg: hasWrapped ? -angleDeg : angleDeg };
     if (needsInstruction(path, crossings, turn, approachBearingDeg)) {
       turns.push(turn);
     }
