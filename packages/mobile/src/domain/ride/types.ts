@@ -185,6 +185,8 @@ export interface RideContext extends EventTime {
   format: FormatContext;
   /** True while the user's own reports show that they have not reached the platform. */
   isWalkingToPlatform?: boolean;
+  /** True when a station path leads to the platform, so the user can still be at its start. */
+  hasAccessPath?: boolean;
 }
 
 export type RideEvent = RideInput & RideContext;

@@ -141,12 +141,10 @@ export function formatOfferAnnouncement(
   context: RideContext
 ): string {
   const { t } = context.format;
-  return typeof offer === 'string'
-    ? t(`ride.lookupFailure.${offer}`)
-    : t(
-        `ride.speech.${context.isWalkingToPlatform ? 'offerInStation' : 'offer'}`,
-        { departure: formatOffer(offer, context) }
-      );
+  if (typeof offer === 'string') return t(`ride.lookupFailure.${offer}`);
+  const waitingKey = context.hasAccessPath ? 'offerAtStation' : 'offer';
+  const key = context.isWalkingToPlatform ? 'offerInStation' : waitingKey;
+  return t(`ride.speech.${key}`, { departure: formatOffer(offer, context) });
 }
 
 export function formatWaitingStatement(

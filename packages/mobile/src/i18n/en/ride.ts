@@ -26,6 +26,7 @@ export const ride = {
     expectedOffer: '{{service}} is next, expected {{wait}}.',
     scheduledOffer: '{{service}} is next, scheduled {{wait}}.',
     offer: '{{departure}} To take it, just wait at the stop.',
+    offerAtStation: '{{departure}} To take it, wait on its platform.',
     offerInStation: '{{departure}} To take it, keep following the steps.',
     stopCount: '{{stopCount}} stops to go. Next is {{nextName}}.',
     lastTwoStops:

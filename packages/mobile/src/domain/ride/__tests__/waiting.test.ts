@@ -1,7 +1,14 @@
 import type { RideLeg, Trip } from '@shoreline/shared';
 import { describe, expect, it } from 'vitest';
+import { createAppTranslator } from '../../../i18n';
+import { formatOfferAnnouncement } from '../waitingStatements';
 import { RideReplay } from './RideReplay';
-import { createStraightRun, createTrip, editCall } from './tripFixtures';
+import {
+  createStraightRun,
+  createTrip,
+  editCall,
+  START_MS,
+} from './tripFixtures';
 
 /** The user stays at the boarding stop. */
 const STATIONARY_USER = { exitIndex: 1 };
@@ -103,6 +110,19 @@ describe('a disruption', () => {
 
     expect(replay.state).toMatchObject({ disruption: 'missed' });
     expect(replay.advanceTo(500).state.trip.tripId).toBe('second');
+  });
+
+  it('directs a user at a station entrance to the platform of the offer', () => {
+    const { t } = createAppTranslator();
+
+    const text = formatOfferAnnouncement(createNextLeg(), {
+      format: { t, units: 'metric', verbosity: 'normal' },
+      nowMs: START_MS,
+      wallTimeMs: START_MS,
+      hasAccessPath: true,
+    });
+
+    expect(text).toContain('To take it, wait on its platform.');
   });
 
   it('does not replace an overdue trip with another line', () => {

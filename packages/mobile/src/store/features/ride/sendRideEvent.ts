@@ -8,7 +8,10 @@ import { speakText } from '../../core/speech/thunks';
 import type { AppThunk } from '../../types';
 import { playVibrationCue } from '../cane/thunks';
 import { selectJourneyStatus } from '../journey/slice';
-import { selectIsWalkingToPlatform } from '../station/slice';
+import {
+  selectHasAccessPath,
+  selectIsWalkingToPlatform,
+} from '../station/slice';
 import {
   rideChanged,
   rideCompleted,
@@ -54,6 +57,7 @@ export const sendRideEvent = createEventSender({
   selectContext: (state, t) => ({
     format: selectFormatContext(state, t),
     isWalkingToPlatform: selectIsWalkingToPlatform(state),
+    hasAccessPath: selectHasAccessPath(state),
   }),
   stateChanged: rideChanged,
   executeEffect,

@@ -55,6 +55,11 @@ export function selectStation({
     : null;
 }
 
+export function selectHasAccessPath(state: RootState): boolean {
+  const station = selectStation(state);
+  return station !== null && station.path.type !== 'leave';
+}
+
 /** True when the user has reported a step toward the platform, and has not reported the last. */
 export function selectIsWalkingToPlatform(state: RootState): boolean {
   const station = selectStation(state);
