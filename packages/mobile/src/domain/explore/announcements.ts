@@ -8,16 +8,21 @@ import {
   type StreetMap,
   type Verbosity,
 } from '@shoreline/shared';
-import { getCourseDeg } from '../location/course';
+import {
+  getCourseDeg,
+  getWalkingCourseDeg,
+  isMovingToward,
+} from '../location/course';
 import type { LocationFix } from '../location/types';
 import { choosePlaces } from './choosePlaces';
 import {
   findApproach,
-  findCurrentIntersection,
   findNearestIntersection,
   getCurbDistanceM,
   isAtIntersection,
   isMidBlock,
+  isOnCourse,
+  type Approach,
 } from './intersections';
 import { listNearbyPlaces, type NearbyPlace } from './nearbyPlaces';
 import type { Announcement, AnnouncementContext, Update } from './types';
@@ -79,36 +84,60 @@ function isBehind(
   return Math.abs(getTurnAngleDeg(courseDeg ?? bearingDeg, bearingDeg)) > 90;
 }
 
+function isApproachDue(
+  update: Update,
+  { intersection, distanceM }: Approach,
+  fix: LocationFix
+): boolean {
+  // A fix within its error of a street can belong to a walker on either sidewalk.
+  const minDistanceM = isMidBlock(intersection) ? fix.accuracyM : 0;
+  return (
+    distanceM >= minDistanceM &&
+    distanceM <= APPROACH_DISTANCE_M &&
+    !isSpoken(update, intersection) &&
+    isMovingToward(update.state.track, fix, intersection)
+  );
+}
+
+/** In order of precedence: the corner that the user is at, the end of the block, and another intersection on the course. */
 function chooseIntersection(
   update: Update,
   streets: StreetMap,
   fix: LocationFix,
-  courseDeg: number | null
+  nearest: Intersection | null
 ): Announcement | null {
+  const { state, nowMs } = update;
+  const courseDeg = getWalkingCourseDeg(state.track, fix);
   const approach =
     courseDeg === null ? null : findApproach(streets, fix, courseDeg);
-  const intersection = findCurrentIntersection(streets, fix);
-  if (intersection && intersection !== approach?.intersection) {
-    return isBehind(intersection, fix, courseDeg) ||
-      isSpoken(update, intersection)
-      ? null
-      : { type: 'corner', intersection };
-  }
-  const isDue =
-    approach &&
-    approach.distanceM <= APPROACH_DISTANCE_M &&
-    !isSpoken(update, approach.intersection);
-  return isDue ? { type: 'approach', ...approach } : null;
+  const corner: Announcement | null =
+    nearest && !isSpoken(update, nearest)
+      ? { type: 'corner', intersection: nearest }
+      : null;
+  const unmatched = nearest === approach?.intersection ? null : nearest;
+  if (
+    unmatched &&
+    isAtIntersection(unmatched, fix) &&
+    !isBehind(unmatched, fix, getCourseDeg(state.track, nowMs))
+  )
+    return corner;
+  if (approach && isApproachDue(update, approach, fix))
+    return { type: 'approach', ...approach };
+  const isCornerDue =
+    unmatched &&
+    courseDeg !== null &&
+    getCurbDistanceM(unmatched, fix) <= APPROACH_DISTANCE_M &&
+    isOnCourse(unmatched, fix, courseDeg);
+  return isCornerDue ? corner : null;
 }
 
 /** Returns true when the walker can be at a curb or in the road. */
 function canBeCrossing(
   { state }: Update,
-  streets: StreetMap,
+  nearest: Intersection | null,
   fix: LocationFix,
   courseDeg: number
 ): boolean {
-  const nearest = findNearestIntersection(streets, fix);
   return state.spokenIntersections.concat(nearest ?? []).some(intersection => {
     // An error margin on both sides of every minor junction would leave a dense street no time for its places.
     const hasMargin =
@@ -133,10 +162,11 @@ export function chooseAnnouncement(
 
   const courseDeg = getCourseDeg(state.track, nowMs);
   if (streets) {
-    const announcement = chooseIntersection(update, streets, fix, courseDeg);
+    const nearest = findNearestIntersection(streets, fix);
+    const announcement = chooseIntersection(update, streets, fix, nearest);
     if (announcement) return announcement;
     // A user without a course has stood for longer than any wait at a curb.
-    if (courseDeg !== null && canBeCrossing(update, streets, fix, courseDeg))
+    if (courseDeg !== null && canBeCrossing(update, nearest, fix, courseDeg))
       return null;
   }
 

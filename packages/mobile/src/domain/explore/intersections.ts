@@ -3,6 +3,7 @@
 import {
   findIntersectionFraction,
   getAxisAngleDeg,
+  getBearingDeg,
   getDistanceM,
   getPlaneBearingDeg,
   getTurnAngleDeg,
@@ -59,6 +60,20 @@ export function isAtIntersection(
   errorM = 0
 ): boolean {
   return getCurbDistanceM(intersection, position) <= CORNER_MARGIN_M + errorM;
+}
+
+/** Returns true when a straight line from `position` along `courseDeg` reaches the corners of `intersection`. */
+export function isOnCourse(
+  intersection: Intersection,
+  position: Coordinates,
+  courseDeg: number
+): boolean {
+  const angleDeg = Math.abs(
+    getTurnAngleDeg(courseDeg, getBearingDeg(position, intersection))
+  );
+  const crossTrackM =
+    getDistanceM(position, intersection) * Math.sin((angleDeg * Math.PI) / 180);
+  return angleDeg < 90 && crossTrackM <= intersection.radiusM + CORNER_MARGIN_M;
 }
 
 /** Considers the intersections whose center is within `radiusM`. */

@@ -1,6 +1,10 @@
 // The direction of travel. It outlasts a stop, and does not need a receiver that reports a velocity.
 
-import { getBearingDeg, getDistanceM } from '@shoreline/shared';
+import {
+  getBearingDeg,
+  getDistanceM,
+  type Coordinates,
+} from '@shoreline/shared';
 import { getHeadingDeg } from './heading';
 import type { LocationFix } from './types';
 
@@ -10,16 +14,28 @@ const MIN_BASELINE_M = 10;
 const MAX_BASELINE_DURATION_MS = 20_000;
 /** Exceeds two cycles of a traffic light. After a longer stop, the user can face any way. */
 const COURSE_HOLD_MS = 5 * 60_000;
+/** A slow walker covers the error radii of two urban fixes within this time. */
+const MAX_DISPLACEMENT_AGE_MS = 60_000;
+/** Shorter than the baseline of the course, so that it shows a turn first. */
+const CLOSING_INTERVAL_MS = 3000;
+/** The decrease in distance per meter of displacement, at 50 degrees from the bearing of a target. */
+const MIN_CLOSING_RATIO = 0.64;
 
 export interface CourseTrack {
   /** The fixes of the last MAX_BASELINE_DURATION_MS, newest first. */
   recentFixes: LocationFix[];
   course: { bearingDeg: number; measuredAtMs: number } | null;
+  /** Replaced by the first fix whose error circle does not overlap its own. */
+  referenceFix: LocationFix | null;
+  /** The time of the last such replacement. */
+  displacedAtMs: number | null;
 }
 
 export const INITIAL_COURSE_TRACK: CourseTrack = {
   recentFixes: [],
   course: null,
+  referenceFix: null,
+  displacedAtMs: null,
 };
 
 function measureCourseDeg(
@@ -44,9 +60,14 @@ export function updateCourseTrack(
     ({ timestampMs }) => measuredAtMs - timestampMs <= MAX_BASELINE_DURATION_MS
   );
   const bearingDeg = measureCourseDeg(earlierFixes, fix);
+  const referenceFix = track.referenceFix ?? fix;
+  const isDisplaced =
+    getDistanceM(referenceFix, fix) > referenceFix.accuracyM + fix.accuracyM;
   return {
     recentFixes: [fix, ...earlierFixes],
     course: bearingDeg === null ? track.course : { bearingDeg, measuredAtMs },
+    referenceFix: isDisplaced ? fix : referenceFix,
+    displacedAtMs: isDisplaced ? measuredAtMs : track.displacedAtMs,
   };
 }
 
@@ -58,4 +79,31 @@ export function getCourseDeg(
   return course && nowMs - course.measuredAtMs <= COURSE_HOLD_MS
     ? course.bearingDeg
     : null;
+}
+
+/** Returns the course that `fix` measured. Null for a held course, and without a recent displacement beyond the GPS error. */
+export function getWalkingCourseDeg(
+  { course, displacedAtMs }: CourseTrack,
+  { timestampMs }: LocationFix
+): number | null {
+  return course?.measuredAtMs === timestampMs &&
+    timestampMs - (displacedAtMs ?? -Infinity) <= MAX_DISPLACEMENT_AGE_MS
+    ? course.bearingDeg
+    : null;
+}
+
+/** Returns true when the displacement in the CLOSING_INTERVAL_MS before `fix` leads toward `target`. */
+export function isMovingToward(
+  { recentFixes }: CourseTrack,
+  fix: LocationFix,
+  target: Coordinates
+): boolean {
+  const start = recentFixes.find(
+    ({ timestampMs }) => fix.timestampMs - timestampMs >= CLOSING_INTERVAL_MS
+  );
+  return (
+    start !== undefined &&
+    getDistanceM(start, target) - getDistanceM(fix, target) >
+      MIN_CLOSING_RATIO * getDistanceM(start, fix)
+  );
 }

@@ -240,6 +240,29 @@ describe('intersections', () => {
     expect(walk.getSpeech()).toEqual([MILL_LANE_TEXT, MILL_LANE_TEXT]);
   });
 
+  it('announces none for drift within the accuracy of the fixes', () => {
+    const walk = createWalk([], createStreetMap());
+
+    for (let northM = 60; northM <= 80; northM += 1)
+      walk.waitSeconds(1, {
+        ...getCoordinates([0, northM]),
+        accuracyM: 15,
+        speedMps: null,
+      });
+
+    expect(walk.getSpeech()).toEqual([]);
+  });
+
+  it('names one 20 m before its curb to a walker who follows no block', () => {
+    const walk = createWalk([], { ...createStreetMap(), blocks: [] });
+
+    walk.walkNorth(76);
+
+    expect(walk.getSpeech()).toEqual([
+      'Near the corner of Alder Street and Mill Lane. Four-way, traffic lights.',
+    ]);
+  });
+
   it('keeps a place for the far side, also during a wait at the curb', () => {
     const walk = createWalk([createPlace('Deli', [5, 120])], createStreetMap());
 
