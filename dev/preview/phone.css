@@ -64,3 +64,8 @@ body {
       0 0 0 10px #737f96;
   }
 }
+
+/* A phone detaches an inactive tab. The web navigator only moves it behind the active one. */
+[style*='z-index: -1'] * {
+  pointer-events: none !important;
+}

@@ -17,7 +17,7 @@ import { Snackbar } from './Snackbar';
 
 const LAYOUT_WITH_HEADER = {
   topMargin: targets.minimum + 2 * spacing.sm,
-  collapsedFraction: 0.86,
+  collapsedFraction: 0.88,
 };
 const LAYOUT_WITHOUT_HEADER = {
   topMargin: spacing.sm,
