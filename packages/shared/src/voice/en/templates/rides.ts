@@ -53,8 +53,8 @@ export const rides: Grammar = {
     ],
     on_board: [
       `[(I|we) [am|are|have] [now|already]] [still] (on board|aboard|boarded|got on)
-          [<ride>]`,
-      '<iAm> [now|already|still] on [<ride>]',
+          [<boardedRide>]`,
+      '<iAm> [now|already|still] on [<boardedRide>]',
       '(<iAm> on|(I|we) [have] (got on|boarded)) ([the] <namedService>|the {line})',
       '(I|we) [have] (caught|made it (on|onto)) the <anyVehicle>',
     ],
@@ -101,6 +101,7 @@ export const rides: Grammar = {
     anyVehicle: `bus | train | tram | subway | trolley | ferry | boat | line
       | vehicle | ride`,
     ride: '<it> | [<the>] <anyVehicle>',
+    boardedRide: '<it> | [<the>] ({vehicle}|line|vehicle|ride)',
     rideStop: '[the] {stop} | {isLastStop}',
     untilStop: '(to|until|as far as|and get off at) <rideStop>',
     ownStop:
