@@ -172,6 +172,15 @@ describe('with the cane button and voice, and no component mounted', () => {
     );
   });
 
+  it('adds the planned times to "when will I arrive"', async () => {
+    const app = await launchWithCane();
+    await startSampleJourney(app, true);
+
+    expect(await speakCommand(app, 'when will I arrive')).toMatch(
+      /As planned, it leaves at .+, and the route ends at about .+\.$/
+    );
+  });
+
   it('keeps the final walk when the stop changes during a ride', async () => {
     const app = await launchWithCane();
     await startSampleJourney(app, true);

@@ -1,5 +1,7 @@
 import { formatArrivalSentence, formatSpokenDistance } from '@shoreline/shared';
+import { getRemainingWalk } from '../../../../domain/guidance/upcoming';
 import { formatArrival } from '../../../../domain/guidance/wording/formatArrival';
+import { formatConnection } from '../../../../domain/routes/formatConnection';
 import { joinSentences } from '../../../../domain/speech/speechText';
 import { formatRemainingSteps } from '../../../../domain/station/formatSteps';
 import { formatServiceName } from '../../../../domain/transit/formatDepartures';
@@ -224,6 +226,22 @@ function formatNextLeg({ format, getState, t }: Turn): string | null {
       });
 }
 
+/** Returns null unless the current leg is a walk to a ride. */
+function formatNextConnection({
+  format,
+  getState,
+  getWallTimeMs,
+}: Turn): string | null {
+  const { legs, legIndex } = selectJourney(getState());
+  const nextLeg = selectNextLeg(getState());
+  const guidance = selectGuidance(getState());
+  if (nextLeg?.type !== 'ride' || legs[legIndex].type !== 'walk' || !guidance)
+    return null;
+  const walkEndMs =
+    getWallTimeMs() + getRemainingWalk(guidance).durationSec * 1000;
+  return formatConnection(walkEndMs, nextLeg, legs.slice(legIndex + 2), format);
+}
+
 async function describeRemainingDistance(
   request: VoiceRequest,
   turn: Turn
@@ -233,7 +251,13 @@ async function describeRemainingDistance(
   if (station) return { text: formatRemainingSteps(station, turn.format) };
   const answer = describeCurrentLeg(describeRemainingWalk(), turn);
   if (answer)
-    return { text: joinSentences([answer.text, formatNextLeg(turn)]) };
+    return {
+      text: joinSentences([
+        answer.text,
+        formatNextLeg(turn),
+        formatNextConnection(turn),
+      ]),
+    };
   return hasPlaceReference(turn)
     ? withPlace(place => describePlaces([place], turn))(request, turn)
     : describeMissingJourney(turn);
