@@ -1,5 +1,6 @@
 import { getDistanceM, getNameKey, type Coordinates } from '@shoreline/shared';
 import type { Database } from '../../db/database';
+import type { StreetLocation } from '../routing/types';
 import { listAddressesNear } from './placeQueries';
 
 const MAX_ADDRESS_DISTANCE_M = 80;
@@ -10,7 +11,8 @@ export async function findNearestAddress(
   db: Database,
   regionId: number,
   position: Coordinates,
-  streetName: string | null
+    { streetName, crossStreets }: StreetLocation
+
 ): Promise<string | undefined> {
   const rows = await listAddressesNear(
     db,
@@ -20,10 +22,10 @@ export async function findNearestAddress(
   );
   if (streetName === null) return rows.at(0)?.name;
   const streetKey = getNameKey(streetName);
-  const row =
-    rows.find(({ street }) => getNameKey(street) === streetKey) ??
-    rows.find(
-      address => getDistanceM(position, address) <= MAX_OTHER_STREET_DISTANCE_M
-    );
-  return row?.name;
+  const sameStreetRow = rows.find(({ street }) => getNameKey(street) === streetKey);
+  // crossStreets are spoken after the address, and apply only to streetName.
+  if (sameStreetRow || crossStreets.length > 0) return sameStreetRow?.name;
+  return rows.find(
+    address => getDistanceM(position, address) <= MAX_OTHER_STREET_DISTANCE_M
+  )?.name;
 }
