@@ -83,13 +83,15 @@ export function offerSelectedRoute(turn: Turn, introduction = ''): Answer {
   return {
     title: destination.name,
     text: joinSentences([
-      introduction,
-      formatSpokenRoute(route, getWallTimeMs(), format),
-      closedWarning?.title,
-      closedWarning?.message,
+            introduction,
+      // It precedes the summary, because a guidance prompt can interrupt a long answer.
       !isPreview &&
         selectIsJourneyInProgress(getState()) &&
         t('voice.routes.replacesJourney'),
+      formatSpokenRoute(route, getWallTimeMs(), format),
+      closedWarning?.title,
+      closedWarning?.message,
+      
     ]),
     question: {
       text: t(
