@@ -181,6 +181,18 @@ describe('with the cane button and voice, and no component mounted', () => {
     );
   });
 
+  it('warns once when a pause makes the walk too late for the ride', async () => {
+    const app = await launchWithCane();
+    await startSampleJourney(app, true);
+
+    await speakCommand(app, 'pause');
+    await app.advanceSeconds(20 * 60);
+
+    expect(
+      app.getSpeech().filter(text => text.startsWith('You may miss Bus 14'))
+    ).toHaveLength(1);
+  });
+
   it('keeps the final walk when the stop changes during a ride', async () => {
     const app = await launchWithCane();
     await startSampleJourney(app, true);

@@ -1,6 +1,15 @@
 import type { FormatContext, Leg, RideLeg } from '@shoreline/shared';
 import { formatTimeOfDay } from '../time/formatTime';
+import { formatServiceName } from '../transit/formatDepartures';
 import { listRiddenCalls } from './rideTiming';
+
+/** A walk in progress and the ride that follows it. */
+export interface Connection {
+  /** The estimated wall time at which the walk ends. */
+  walkEndMs: number;
+  ride: RideLeg;
+  legsAfterRide: Leg[];
+}
 
 /** Returns the planned end of `legs`, which must include a ride. */
 function getPlannedEndMs(legs: Leg[]): number {
@@ -18,26 +27,28 @@ function getPlannedEndMs(legs: Leg[]): number {
   return endMs;
 }
 
-/**
- * States the planned times for a walk to `ride` that ends at `walkEndMs`. When the walk
- * ends too late for the departure, a warning replaces the arrival time.
- */
+function getPlannedDepartureMs(ride: RideLeg): number {
+  return Date.parse(listRiddenCalls(ride)[0].expectedDepartureAt);
+}
+
+export function isConnectionAtRisk({ walkEndMs, ride }: Connection): boolean {
+  const accessPathMs = (ride.accessPath?.durationSec ?? 0) * 1000;
+  return walkEndMs + accessPathMs > getPlannedDepartureMs(ride);
+}
+
+/** States the planned times. For a connection at risk, a warning replaces the end time. */
 export function formatConnection(
-  walkEndMs: number,
-  ride: RideLeg,
-  legsAfterRide: Leg[],
+  connection: Connection,
   context: FormatContext
 ): string {
-  const departureMs = Date.parse(listRiddenCalls(ride)[0].expectedDepartureAt);
-  const platformArrivalMs =
-    walkEndMs + (ride.accessPath?.durationSec ?? 0) * 1000;
-  const departureTime = formatTimeOfDay(departureMs, context);
-  if (platformArrivalMs > departureMs) {
-    return context.t('journey.connectionAtRisk', { departureTime });
-  }
-  const endMs = getPlannedEndMs([ride, ...legsAfterRide]);
-  return context.t('journey.connection', {
-    departureTime,
-    endTime: formatTimeOfDay(endMs, context),
+  const { ride, legsAfterRide } = connection;
+  const key = isConnectionAtRisk(connection) ? 'atRisk' : 'planned';
+  return context.t(`journey.connection.${key}`, {
+    service: formatServiceName(ride.trip, context),
+    departureTime: formatTimeOfDay(getPlannedDepartureMs(ride), context),
+    endTime: formatTimeOfDay(
+      getPlannedEndMs([ride, ...legsAfterRide]),
+      context
+    ),
   });
 }

@@ -17,10 +17,11 @@ export const journey = {
   walkAfterRide: 'Now walk {{distance}} to {{name}}.',
   thenRide: 'Then take {{service}}.',
   thenWalk: 'Then walk {{distance}}.',
-  connection:
-    'As planned, it leaves at {{departureTime}}, and the route ends at about {{endTime}}.',
-  connectionAtRisk: 'It was planned for {{departureTime}}, so you may miss it.',
-
+  connection: {
+    planned:
+      'Then take {{service}}. As planned, it leaves at {{departureTime}}, and the route ends at about {{endTime}}.',
+    atRisk: 'You may miss {{service}}, planned for {{departureTime}}.',
+  },
   sessionExpired:
     'You have been signed out. This journey continues, without re-routing or live times.',
   restarted: {

@@ -11,8 +11,7 @@ export async function findNearestAddress(
   db: Database,
   regionId: number,
   position: Coordinates,
-    { streetName, crossStreets }: StreetLocation
-
+  { streetName, crossStreets }: StreetLocation
 ): Promise<string | undefined> {
   const rows = await listAddressesNear(
     db,
@@ -22,7 +21,9 @@ export async function findNearestAddress(
   );
   if (streetName === null) return rows.at(0)?.name;
   const streetKey = getNameKey(streetName);
-  const sameStreetRow = rows.find(({ street }) => getNameKey(street) === streetKey);
+  const sameStreetRow = rows.find(
+    ({ street }) => getNameKey(street) === streetKey
+  );
   // crossStreets are spoken after the address, and apply only to streetName.
   if (sameStreetRow || crossStreets.length > 0) return sameStreetRow?.name;
   return rows.find(

@@ -155,7 +155,10 @@ export function createPlaceService({
       ? await routing.findStreetLocation(position)
       : { streetName: null, crossStreets: [] };
     const address =
-      (await findNearestAddress(db, region.id, position, { streetName, crossStreets })) ??
+      (await findNearestAddress(db, region.id, position, {
+        streetName,
+        crossStreets,
+      })) ??
       streetName ??
       (await findLandmarkName(position));
     if (!address) {

@@ -30,7 +30,7 @@ beforeAll(async () => {
   map.addNode([20, 10], { amenity: 'bench', name: 'Memorial Bench' });
   map.addNode([215, 10], createAddressTags('2', 'Fifth Avenue'));
   map.addNode([260, 15], createAddressTags('30', 'Main St'));
-    map.addNode([1000, 20], createAddressTags('9', 'Park Road'));
+  map.addNode([1000, 20], createAddressTags('9', 'Park Road'));
   api = await createTestApi();
   await importOsmMap(api.database, map);
   ({ client } = await api.signUp());
@@ -96,7 +96,7 @@ describe('GET /places/reverse', () => {
     });
   });
 
-    it('gives the street when the only address near is on another street', async () => {
+  it('gives the street when the only address near is on another street', async () => {
     expect(await requestLocation([1000, 2])).toMatchObject({
       address: 'Main Street',
     });

@@ -1,5 +1,4 @@
 import { formatArrivalSentence, formatSpokenDistance } from '@shoreline/shared';
-import { getRemainingWalk } from '../../../../domain/guidance/upcoming';
 import { formatArrival } from '../../../../domain/guidance/wording/formatArrival';
 import { formatConnection } from '../../../../domain/routes/formatConnection';
 import { joinSentences } from '../../../../domain/speech/speechText';
@@ -33,6 +32,7 @@ import {
 } from '../../../features/journey/slice';
 import { describeRide } from '../../../features/ride/thunks';
 import type { AppThunk } from '../../../types';
+import { selectConnection } from '../../journey/connection';
 import {
   selectActiveStation,
   selectResumableStation,
@@ -216,7 +216,15 @@ function describeEntrance(_request: VoiceRequest, turn: Turn): Answer {
   };
 }
 
-function formatNextLeg({ format, getState, t }: Turn): string | null {
+function formatNextLeg({
+  format,
+  getState,
+  getWallTimeMs,
+  t,
+}: Turn): string | null {
+  const connection = selectConnection(getState(), getWallTimeMs());
+  if (connection) return formatConnection(connection, format);
+
   const leg = selectNextLeg(getState());
   if (!leg) return null;
   return leg.type === 'ride'
@@ -224,22 +232,6 @@ function formatNextLeg({ format, getState, t }: Turn): string | null {
     : t('journey.thenWalk', {
         distance: formatSpokenDistance(leg.route.distanceM, format),
       });
-}
-
-/** Returns null unless the current leg is a walk to a ride. */
-function formatNextConnection({
-  format,
-  getState,
-  getWallTimeMs,
-}: Turn): string | null {
-  const { legs, legIndex } = selectJourney(getState());
-  const nextLeg = selectNextLeg(getState());
-  const guidance = selectGuidance(getState());
-  if (nextLeg?.type !== 'ride' || legs[legIndex].type !== 'walk' || !guidance)
-    return null;
-  const walkEndMs =
-    getWallTimeMs() + getRemainingWalk(guidance).durationSec * 1000;
-  return formatConnection(walkEndMs, nextLeg, legs.slice(legIndex + 2), format);
 }
 
 async function describeRemainingDistance(
@@ -251,13 +243,7 @@ async function describeRemainingDistance(
   if (station) return { text: formatRemainingSteps(station, turn.format) };
   const answer = describeCurrentLeg(describeRemainingWalk(), turn);
   if (answer)
-    return {
-      text: joinSentences([
-        answer.text,
-        formatNextLeg(turn),
-        formatNextConnection(turn),
-      ]),
-    };
+    return { text: joinSentences([answer.text, formatNextLeg(turn)]) };
   return hasPlaceReference(turn)
     ? withPlace(place => describePlaces([place], turn))(request, turn)
     : describeMissingJourney(turn);

@@ -83,7 +83,7 @@ export function offerSelectedRoute(turn: Turn, introduction = ''): Answer {
   return {
     title: destination.name,
     text: joinSentences([
-            introduction,
+      introduction,
       // It precedes the summary, because a guidance prompt can interrupt a long answer.
       !isPreview &&
         selectIsJourneyInProgress(getState()) &&
@@ -91,7 +91,6 @@ export function offerSelectedRoute(turn: Turn, introduction = ''): Answer {
       formatSpokenRoute(route, getWallTimeMs(), format),
       closedWarning?.title,
       closedWarning?.message,
-      
     ]),
     question: {
       text: t(
