@@ -97,8 +97,15 @@ describe('GET /places/reverse', () => {
   });
 
   it('gives the street when the only address near is on another street', async () => {
-    expect(await requestLocation([1000, 2])).toMatchObject({
+    expect(await requestLocation([170, 2])).toMatchObject({
       address: 'Main Street',
+    });
+  });
+
+  it('gives an address on another street when there are no cross streets', async () => {
+    expect(await requestLocation([1000, 2])).toMatchObject({
+      address: '9 Park Road',
+      crossStreets: [],
     });
   });
 
