@@ -1,14 +1,12 @@
 import { getNameKey, type PlaceDetails } from '@shoreline/shared';
 import type { DateTime } from 'luxon';
-import type { RoutingService } from '../routing/types';
+import type { StreetLocation } from '../routing/types';
 import { describeTimeZone } from '../transit/describeTimeZone';
 import { getSchedule } from './openingSchedule';
 import { toPlaceResult } from './placeEntries';
 import type { PlaceEntry } from './types';
 
 const MAX_CORNER_DISTANCE_M = 80;
-
-type StreetLocation = Awaited<ReturnType<RoutingService['findStreetLocation']>>;
 
 export function selectEntrance({ entrances }: PlaceEntry) {
   return entrances.find(({ isMain }) => isMain) ?? entrances.at(0);
