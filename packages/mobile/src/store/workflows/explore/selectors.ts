@@ -1,7 +1,7 @@
 // What Explore takes from other features: saved places, and their precedence.
 
 import { createSelector } from '@reduxjs/toolkit';
-import { hasGuidancePrecedence } from '../../../domain/explore/guidancePrecedence';
+import { hasGuidancePrecedence } from '../../../domain/guidance/guidancePrecedence';
 import {
   filterPlacesByGroups,
   mergeSavedPlaces,

@@ -1,6 +1,6 @@
 // Compares the walk to a stop with the planned departure from it.
 
-import { hasGuidancePrecedence } from '../../../domain/explore/guidancePrecedence';
+import { hasGuidancePrecedence } from '../../../domain/guidance/guidancePrecedence';
 import { getRemainingWalk } from '../../../domain/guidance/upcoming';
 import {
   formatConnection,

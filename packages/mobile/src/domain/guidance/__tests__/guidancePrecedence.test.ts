@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { createRoute } from '../../guidance/__tests__/routeFixtures';
 import { hasGuidancePrecedence } from '../guidancePrecedence';
+import { createRoute } from './routeFixtures';
 
 /** A crossing from 100 m to 110 m, a turn at 200 m and the destination at 300 m. */
 const route = createRoute([

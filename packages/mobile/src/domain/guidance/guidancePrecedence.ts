@@ -1,5 +1,5 @@
-import type { GuidanceState } from '../guidance/types';
-import { getWaypoints } from '../guidance/waypoints';
+import type { GuidanceState } from './types';
+import { getWaypoints } from './waypoints';
 
 /** An announcement that starts farther away ends before the prompt at 30 m. */
 const MUTED_BEFORE_WAYPOINT_M = 40;
