@@ -7,11 +7,21 @@ import { DateTime } from 'luxon';
 import OpeningHours, { type nominatim_object } from 'opening_hours';
 
 const MINUTES_PER_LONGITUDE_DEG = 4;
+/** Any word that is longer than a month's abbreviation, since the library also reads translations of "sunset". */
+const SUN_EVENT_PATTERN = /\p{L}{4}/u;
 
+/** A parsed value retains about 20 kB. */
 const parsedValues = new LRUCache<string, OpeningHours>({ max: 1000 });
 
 export function hasHolidayRule(value: string): boolean {
   return /\b[PS]H\b/.test(value);
+}
+
+/** Returns a cache key for `value`, which includes the position only when sun times make the result depend on it. */
+export function getValueKey(value: string, { lat, lon }: Coordinates): string {
+  return SUN_EVENT_PATTERN.test(value)
+    ? `${lat.toFixed(1)} ${lon.toFixed(1)} ${value}`
+    : value;
 }
 
 /** A region has no country, so its holidays are unknown and count as ordinary days. */
@@ -40,15 +50,10 @@ export function parseOpeningHours(
     MINUTES_PER_LONGITUDE_DEG;
   // The library reads the coordinates only as strings, although it declares numbers.
   const location = { lat: lat.toFixed(1), lon: (lon + lonShiftDeg).toFixed(1) };
-  const key = `${location.lat},${location.lon} ${value}`;
-  const parsedValue =
-    parsedValues.get(key) ??
-    new OpeningHours(
-      removeHolidayRules(value),
-      location as unknown as nominatim_object
-    );
-  parsedValues.set(key, parsedValue);
-  return parsedValue;
+  return new OpeningHours(
+    removeHolidayRules(value),
+    location as unknown as nominatim_object
+  );
 }
 
 /** Returns `unknown` for a `value` that is malformed, is only a comment, or names a sun event that does not occur that day. */
@@ -60,9 +65,14 @@ export function getOpeningState(
   const localTime = DateTime.fromMillis(timeMs, {
     zone: findTimeZone(lat, lon),
   });
-  const date = toSystemTime(localTime).toJSDate();
+  const systemTime = toSystemTime(localTime);
+  const date = systemTime.toJSDate();
+  const key = `${systemTime.offset - localTime.offset} ${getValueKey(value, { lat, lon })}`;
   try {
-    const hours = parseOpeningHours(value, { lat, lon }, localTime);
+    const hours =
+      parsedValues.get(key) ??
+      parseOpeningHours(value, { lat, lon }, localTime);
+    parsedValues.set(key, hours);
     if (hours.getUnknown(date)) return 'unknown';
     return hours.getState(date) ? 'open' : 'closed';
   } catch {

@@ -1,6 +1,7 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { getNameKey, type Place } from '@shoreline/shared';
 import type { Database } from '../../db/database';
+import { visitPagedRows } from '../../db/visitPagedRows';
+import { mapInSlices, visitInSlices } from '../../timeSlices';
 import { containsCoordinates } from '../regions/boundingBox';
 import type { Region } from '../regions/types';
 import { createStopMerger } from './mergeStops';
@@ -8,25 +9,11 @@ import { createEntry, createPlaceEntry } from './placeEntries';
 import {
   listAddressStreets,
   listLocalities,
-  streamPlaceRows,
+  selectPlaceRows,
 } from './placeQueries';
 import { TextIndex } from './search/TextIndex';
 import { createRadiusSearch } from '../regions/spatialIndex';
 import type { PlaceEntry, PlaceIndex, StreetName } from './types';
-
-const BATCH_SIZE = 500;
-
-/** Yields to the event loop between batches. */
-async function visitInBatches<Item>(
-  items: Iterable<Item>,
-  visitItem: (item: Item) => void
-): Promise<void> {
-  let itemCount = 0;
-  for (const item of items) {
-    visitItem(item);
-    if (++itemCount % BATCH_SIZE === 0) await yieldToEventLoop();
-  }
-}
 
 async function loadEntries(
   db: Database,
@@ -38,10 +25,14 @@ async function loadEntries(
     .map(createEntry);
   const mergeIntoStop = createStopMerger(stops);
   const entries = [...stops];
-  for await (const row of streamPlaceRows(db, region.id)) {
-    const entry = createPlaceEntry(row);
-    if (!mergeIntoStop(entry)) entries.push(entry);
-  }
+  await visitPagedRows(
+    selectPlaceRows(db, region.id).selectAll(),
+    'id',
+    row => {
+      const entry = createPlaceEntry(row);
+      if (!mergeIntoStop(entry)) entries.push(entry);
+    }
+  );
   return entries;
 }
 
@@ -59,16 +50,16 @@ async function indexStreetNames(
     streetNameByKey.set(key, streetName);
     return streetName;
   }
-  await visitInBatches(
+  await visitInSlices(
     entries.filter(({ category }) => category === 'street'),
     street => getStreetName(street.name).streets.push(street)
   );
-  await visitInBatches(addressSpellings, spelling =>
+  await visitInSlices(addressSpellings, spelling =>
     getStreetName(spelling).addressSpellings.push(spelling)
   );
 
   const textIndex = new TextIndex<StreetName>();
-  await visitInBatches(streetNameByKey.values(), streetName => {
+  await visitInSlices(streetNameByKey.values(), streetName => {
     const names = [
       ...streetName.addressSpellings,
       ...streetName.streets.flatMap(street => street.names),
@@ -85,12 +76,13 @@ export async function loadPlaceIndex(
 ): Promise<PlaceIndex> {
   const entries = await loadEntries(db, region, stopPlaces);
   const places = new TextIndex<PlaceEntry>();
-  await visitInBatches(entries, entry => places.addItem(entry, entry));
-  const remoteEntries = stopPlaces
-    .filter(stop => !containsCoordinates(region.bounds, stop))
-    .map(createEntry);
+  await visitInSlices(entries, entry => places.addItem(entry, entry));
+  const remoteEntries = await mapInSlices(
+    stopPlaces.filter(stop => !containsCoordinates(region.bounds, stop)),
+    createEntry
+  );
   const remoteStops = new TextIndex<PlaceEntry>();
-  await visitInBatches(remoteEntries, entry =>
+  await visitInSlices(remoteEntries, entry =>
     remoteStops.addItem(entry, entry)
   );
   return {

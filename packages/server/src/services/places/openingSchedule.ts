@@ -8,6 +8,7 @@ import type {
 import { LRUCache } from 'lru-cache';
 import { DateTime, FixedOffsetZone } from 'luxon';
 import {
+  getValueKey,
   hasHolidayRule,
   parseOpeningHours,
   toSystemTime,
@@ -183,7 +184,7 @@ export function getSchedule(
   now: DateTime
 ): OpeningSchedule | undefined {
   if (!openingHours || openingHours.length > MAX_VALUE_LENGTH) return undefined;
-  const key = `${getDayKey(now)} ${lat.toFixed(1)} ${lon.toFixed(1)} ${openingHours}`;
+  const key = `${getDayKey(now)} ${getValueKey(openingHours, { lat, lon })}`;
   const cached = schedules.get(key);
   if (cached) return cached.schedule;
   const schedule = createSchedule(

@@ -9,27 +9,11 @@ import type {
 import { getBoundsAround } from '../regions/boundingBox';
 import { selectWithinRadius } from '../regions/spatialIndex';
 
-const PAGE_SIZE = 1000;
 /** Enough for several streets of one name, and for houses with several letters. */
 const NEIGHBOR_COUNT = 12;
 
-export async function* streamPlaceRows(
-  db: Database,
-  regionId: number
-): AsyncIterable<PlaceRow> {
-  let lastId: string | undefined = '';
-  while (lastId !== undefined) {
-    const rows: PlaceRow[] = await db
-      .selectFrom('places')
-      .selectAll()
-      .where('region_id', '=', regionId)
-      .where('id', '>', lastId)
-      .orderBy('id')
-      .limit(PAGE_SIZE)
-      .execute();
-    yield* rows;
-    lastId = rows.at(-1)?.id;
-  }
+export function selectPlaceRows(db: Database, regionId: number) {
+  return db.selectFrom('places').where('region_id', '=', regionId);
 }
 
 export async function listLocalities(

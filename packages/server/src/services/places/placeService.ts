@@ -1,4 +1,3 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import findTimeZone from '@photostructure/tz-lookup';
 import {
   GROUP_BY_CATEGORY,
@@ -19,6 +18,7 @@ import { ApiError } from '../../ApiError';
 import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
 import { readSnapshot } from '../../db/readSnapshot';
+import { mapInSlices } from '../../timeSlices';
 import type { RegionService } from '../regions/regionService';
 import type { RouteDestination, RoutingService } from '../routing/types';
 import type { TransitService } from '../transit/transitService';
@@ -39,8 +39,6 @@ const STOP_ID_PREFIX = 'stop:';
 const NO_REGION_ID = 0;
 /** Away from every street and address, a location is described by a place within this distance. */
 const MAX_LANDMARK_DISTANCE_M = 150;
-/** The day's first nearby request in a city center evaluates hundreds of opening_hours values. */
-const YIELD_INTERVAL_MS = 2;
 /** The average heap use on real cities. */
 const BYTES_PER_INDEX_ENTRY = 3000;
 
@@ -127,17 +125,12 @@ export function createPlaceService({
   ): Promise<PlaceResult[]> {
     const entries = await listNearbyEntries(origin, radiusM);
     const now = await getLocalTime(origin);
-    const places: PlaceResult[] = [];
-    let yieldAtMs = performance.now() + YIELD_INTERVAL_MS;
-    for (const entry of entries) {
+    // The day's first request in a city center evaluates hundreds of opening_hours values.
+    return mapInSlices(entries, entry => {
       const place = toPlaceResult(entry, origin);
       place.schedule = getScheduleSummary(entry, now);
-      places.push(place);
-      if (!entry.openingHours || performance.now() < yieldAtMs) continue;
-      await yieldToEventLoop();
-      yieldAtMs = performance.now() + YIELD_INTERVAL_MS;
-    }
-    return places;
+      return place;
+    });
   }
 
   async function findLandmarkName(

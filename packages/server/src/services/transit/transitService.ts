@@ -15,6 +15,7 @@ import type { Logger } from 'pino';
 import { ApiError } from '../../ApiError';
 import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
+import { visitInSlices } from '../../timeSlices';
 import type { RegionService } from '../regions/regionService';
 import type { Region } from '../regions/types';
 import type { RouteDestination } from '../routing/types';
@@ -165,16 +166,17 @@ export function createTransitService(dependencies: TransitDependencies) {
   /** Returns a place for each station or stop of the feeds of `region`, also beyond its streets. */
   async function listStopPlaces(region: Region): Promise<Place[]> {
     const { stations } = await networks.getCurrentNetwork(region);
-    return stations
-      .filter(
-        station =>
-          listStopVersions(
-            station.feed,
-            getGtfsId(station),
-            getTimeSec()
-          )[0] === station
-      )
-      .map(toStopPlace);
+    const nowSec = getTimeSec();
+    const places: Place[] = [];
+    await visitInSlices(stations, station => {
+      const [version] = listStopVersions(
+        station.feed,
+        getGtfsId(station),
+        nowSec
+      );
+      if (version === station) places.push(toStopPlace(station));
+    });
+    return places;
   }
 
   async function findStopPlace(gtfsId: string): Promise<Place | null> {

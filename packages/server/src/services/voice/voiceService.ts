@@ -7,7 +7,9 @@ import {
 } from '@shoreline/shared';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../db/database';
-import { streamPlaceRows } from '../places/placeQueries';
+import { visitPagedRows } from '../../db/visitPagedRows';
+import { mapInSlices } from '../../timeSlices';
+import { selectPlaceRows } from '../places/placeQueries';
 import { containsCoordinates } from '../regions/boundingBox';
 import type { RegionService } from '../regions/regionService';
 
@@ -25,9 +27,14 @@ async function loadNameKeys(
     .distinct()
     .where('region_id', '=', regionId)
     .execute();
-  const nameKeys = new Set(stops.map(({ name }) => getNameKey(name)));
-  for await (const { name } of streamPlaceRows(db, regionId))
-    nameKeys.add(getNameKey(name));
+  const nameKeys = new Set(
+    await mapInSlices(stops, ({ name }) => getNameKey(name))
+  );
+  await visitPagedRows(
+    selectPlaceRows(db, regionId).select(['id', 'name']),
+    'id',
+    ({ name }) => nameKeys.add(getNameKey(name))
+  );
   return nameKeys;
 }
 

@@ -2,6 +2,7 @@ import { getDistanceM, type Coordinates } from '@shoreline/shared';
 import { group, least } from 'd3-array';
 import type { Database } from '../../../db/database';
 import { appendValue } from '../../../multimap';
+import { visitInSlices } from '../../../timeSlices';
 import type { RadiusSearch } from '../../regions/spatialIndex';
 import type { Region } from '../../regions/types';
 import type { Stop } from './types';
@@ -40,13 +41,13 @@ export async function addMappedFacts(
     .where('region_id', '=', region.id)
     .execute();
   const nodesByStop = new Map<Stop, typeof nodes>();
-  for (const node of nodes) {
+  await visitInSlices(nodes, node => {
     const nearbyStops = findNearbyPlatforms(node, MAX_REF_MATCH_DISTANCE_M);
     for (const stops of group(nearbyStops, stop => stop.feed).values()) {
       const stop = findMatchingStop(node, stops);
       if (stop) appendValue(nodesByStop, stop, node);
     }
-  }
+  });
   for (const [stop, matchedNodes] of nodesByStop) {
     const nearestNode = least(matchedNodes, node => getDistanceM(node, stop));
     Object.assign(stop.facts, nearestNode?.facts);

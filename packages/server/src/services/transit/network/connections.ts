@@ -1,8 +1,8 @@
 // Precomputes where a passenger can change from one trip to another.
 
-import { setImmediate } from 'node:timers/promises';
 import { getDistanceM } from '@shoreline/shared';
 import type { InSeatLinks } from '../../../db/tables/feedRecords';
+import { visitInSlices } from '../../../timeSlices';
 import { containsCoordinates } from '../../regions/boundingBox';
 import type { RadiusSearch } from '../../regions/spatialIndex';
 import type { BoundingBox } from '../../regions/types';
@@ -13,8 +13,6 @@ import type { Feed, Neighbors, Pattern, ScheduledTrip, Stop } from './types';
 export const MAX_TRANSFER_DISTANCE_M = 300;
 /** Two stops farther apart than this can be on opposite sides of a street. */
 export const SAME_POSITION_DISTANCE_M = 5;
-/** Other requests run between batches, so a large feed does not block the event loop. */
-const STOP_BATCH_SIZE = 200;
 
 export function listPatterns({ routeById }: Feed): Pattern[] {
   return [...routeById.values()].flatMap(route => route.patterns);
@@ -48,8 +46,7 @@ export async function findNeighbors(
   const stopIndexes: number[] = [];
   const distancesM: number[] = [];
   const unguidedFlags: boolean[] = [];
-  for (const center of stops) {
-    if (center.index % STOP_BATCH_SIZE === 0) await setImmediate();
+  await visitInSlices(stops, center => {
     for (const stop of findNearbyPlatforms(center, MAX_TRANSFER_DISTANCE_M)) {
       stopIndexes.push(stop.index);
       const distanceM = getDistanceM(center, stop);
@@ -61,7 +58,7 @@ export async function findNeighbors(
       );
     }
     firstEdges.push(stopIndexes.length);
-  }
+  });
   return {
     firstEdgeByStop: Uint32Array.from(firstEdges),
     stopIndexByEdge: Uint32Array.from(stopIndexes),

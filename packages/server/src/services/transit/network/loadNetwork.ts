@@ -1,5 +1,7 @@
 import type { Selectable } from 'kysely';
 import type { Database, Tables } from '../../../db/database';
+import { visitPagedRows } from '../../../db/visitPagedRows';
+import { visitInSlices } from '../../../timeSlices';
 import { createRadiusSearch } from '../../regions/spatialIndex';
 import type { Region } from '../../regions/types';
 import { appendValue } from '../../../multimap';
@@ -10,21 +12,19 @@ import { addLinkedPatterns, findNeighbors, listPatterns } from './connections';
 import { createPattern } from './createPattern';
 import { toTransitLine } from './lines';
 import { listServedCalls } from './stops';
-import type { Feed, Pattern, TransitNetwork } from './types';
+import type { Feed, Pattern, Stop, TransitNetwork } from './types';
 
-/** Other requests run between pages, so a large feed does not block the event loop. */
-const PATTERN_PAGE_SIZE = 50;
+/** A pattern's row holds all of its trips. */
+const PATTERN_PAGE_SIZE = 10;
 
 type FeedRow = Selectable<Tables['transit_feeds']>;
 
 async function loadStops(db: Database, feedId: number, feed: Feed) {
-  const rows = await db
+  const query = db
     .selectFrom('transit_stops')
     .selectAll()
-    .where('feed_id', '=', feedId)
-    .orderBy('id')
-    .execute();
-  for (const row of rows) {
+    .where('feed_id', '=', feedId);
+  await visitPagedRows(query, 'id', row => {
     if (row.spoken_name) feed.spokenNameByName.set(row.name, row.spoken_name);
     feed.stopById.set(row.id, {
       id: row.id,
@@ -47,7 +47,7 @@ async function loadStops(db: Database, feedId: number, feed: Feed) {
       calls: [],
       hasRailService: false,
     });
-  }
+  });
   for (const stop of feed.stopById.values()) {
     stop.parent = feed.stopById.get(stop.parentId ?? '') ?? null;
     if (stop.kind === 'entrance') stop.parent?.entrances.push(stop);
@@ -56,20 +56,19 @@ async function loadStops(db: Database, feedId: number, feed: Feed) {
 }
 
 async function loadPathways(db: Database, feedId: number, feed: Feed) {
-  const pathways = await db
+  const query = db
     .selectFrom('transit_pathways')
     .select([
+      'index',
       'from_id as fromId',
       'to_id as toId',
       'traversal_sec as traversalSec',
       'step',
     ])
-    .where('feed_id', '=', feedId)
-    .orderBy('index')
-    .execute();
-  for (const pathway of pathways) {
-    appendValue(feed.pathwaysByFromId, pathway.fromId, pathway);
-  }
+    .where('feed_id', '=', feedId);
+  await visitPagedRows(query, 'index', pathway =>
+    appendValue(feed.pathwaysByFromId, pathway.fromId, pathway)
+  );
 }
 
 async function loadRoutes(db: Database, feedId: number) {
@@ -130,27 +129,24 @@ async function loadPatterns(
   period: DayRange
 ) {
   const calendarById = await loadCalendars(db, feedId, period);
-  for (let firstIndex = 0; ; firstIndex += PATTERN_PAGE_SIZE) {
-    const records = await db
-      .selectFrom('transit_patterns')
-      .select([
-        'route_id as routeId',
-        'direction_id as directionId',
-        'headsign',
-        'calls',
-        'shape',
-        'timings',
-      ])
-      .where('feed_id', '=', feedId)
-      .where('index', '>=', firstIndex)
-      .orderBy('index')
-      .limit(PATTERN_PAGE_SIZE)
-      .execute();
-    for (const record of records) {
-      registerPattern(createPattern(feed, record, calendarById));
-    }
-    if (records.length < PATTERN_PAGE_SIZE) return;
-  }
+  const query = db
+    .selectFrom('transit_patterns')
+    .select([
+      'index',
+      'route_id as routeId',
+      'direction_id as directionId',
+      'headsign',
+      'calls',
+      'shape',
+      'timings',
+    ])
+    .where('feed_id', '=', feedId);
+  await visitPagedRows(
+    query,
+    'index',
+    record => registerPattern(createPattern(feed, record, calendarById)),
+    PATTERN_PAGE_SIZE
+  );
 }
 
 /** Returns the days on which `row` applies. `rows` is in order of `first_service_day`. */
@@ -185,7 +181,7 @@ async function loadFeed(
   await loadStops(db, row.id, feed);
   await loadPathways(db, row.id, feed);
   await loadPatterns(db, row.id, feed, period);
-  listPatterns(feed).forEach(addLinkedPatterns);
+  await visitInSlices(listPatterns(feed), addLinkedPatterns);
   return feed;
 }
 
@@ -210,7 +206,10 @@ export async function loadNetwork(
 
   const stops = feeds.flatMap(feed => [...feed.stopById.values()]);
   for (const [index, stop] of stops.entries()) stop.index = index;
-  const servedStops = stops.filter(stop => listServedCalls(stop).length > 0);
+  const servedStops: Stop[] = [];
+  await visitInSlices(stops, stop => {
+    if (listServedCalls(stop).length > 0) servedStops.push(stop);
+  });
   const stations = servedStops.filter(stop => !stop.parent);
   const findNearbyStations = createRadiusSearch(stations);
   await addMappedEntrances(db, region, findNearbyStations);
