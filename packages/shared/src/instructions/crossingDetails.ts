@@ -3,7 +3,7 @@
 import { formatList, roundDistance } from '../i18n/formatQuantities';
 import type { FormatContext } from '../i18n/translator';
 import type { CrossingFeature, Curb } from '../schemas/features';
-import { getPhrases } from './sentences';
+import { formatPhrase, getPhrases } from './sentences';
 
 export type CrossingTopic =
   | 'name'
@@ -24,32 +24,48 @@ interface CrossingDetail {
   text: string;
 }
 
-/** False and undefined stand for a detail that does not apply. */
-type Candidate = [topic: CrossingTopic, text: string | false | undefined];
 type CurbKey = Curb['height'] | 'tactilePaving' | 'noTactilePaving';
 
+/** A `text` of false or undefined stands for a detail that does not apply. */
+function addDetail(
+  details: CrossingDetail[],
+  topic: CrossingTopic,
+  text: string | false | undefined
+): void {
+  if (text) details.push({ topic, text });
+}
+
 /** Describes both curbs in one detail when their keys are equal. */
-function listCurbDetails(
+function addCurbDetails(
+  details: CrossingDetail[],
   topic: CrossingTopic,
   { nearCurb, farCurb, stageNumber, stageCount }: CrossingFeature,
   { t }: FormatContext,
-  getKey: (curb: Curb) => CurbKey
-): Candidate[] {
+  getKey: (curb: Curb | undefined) => CurbKey
+): void {
   const { near, far, island, both } = getPhrases(t).feature.curb;
-  const nearKey = getKey(nearCurb ?? {});
-  const farKey = getKey(farCurb ?? {});
-  if (nearKey === farKey) return [[topic, nearKey && both[nearKey]]];
-  return [
-    [topic, nearKey && (stageNumber > 1 ? island : near)[nearKey]],
-    [topic, farKey && (stageNumber < stageCount ? island : far)[farKey]],
-  ];
+  const nearKey = getKey(nearCurb);
+  const farKey = getKey(farCurb);
+  if (nearKey === farKey)
+    return addDetail(details, topic, nearKey && both[nearKey]);
+  addDetail(
+    details,
+    topic,
+    nearKey && (stageNumber > 1 ? island : near)[nearKey]
+  );
+  addDetail(
+    details,
+    topic,
+    farKey && (stageNumber < stageCount ? island : far)[farKey]
+  );
 }
 
 /** What is crossed, and its control. */
-function listBriefDetails(
+function addBriefDetails(
+  details: CrossingDetail[],
   crossing: CrossingFeature,
   { t }: FormatContext
-): Candidate[] {
+): void {
   const phrases = getPhrases(t).feature;
   const { control, stageNumber, stageCount, cyclewayPosition } = crossing;
   const isDriveway =
@@ -57,43 +73,45 @@ function listBriefDetails(
   const names = formatList(crossing.streetNames, t);
   // Spoken at every verbosity, because an island must not be mistaken for the far curb.
   const stage =
-    stageCount > 1 &&
-    t('instructions.feature.stage', { stageNumber, stageCount });
-  return [
-    ['name', names || (isDriveway && phrases.serviceRoad)],
-    ['control', control !== 'unknown' && phrases.control[control]],
-    ['island', stage],
-    ['tramTracks', crossing.hasTramTracks && phrases.tramTracks],
-    ['bicycles', cyclewayPosition && phrases.cycleway[cyclewayPosition]],
-  ];
+    stageCount > 1 && formatPhrase(phrases.stage, { stageNumber, stageCount });
+  addDetail(details, 'name', names || (isDriveway && phrases.serviceRoad));
+  addDetail(
+    details,
+    'control',
+    control !== 'unknown' && phrases.control[control]
+  );
+  addDetail(details, 'island', stage);
+  addDetail(
+    details,
+    'tramTracks',
+    crossing.hasTramTracks && phrases.tramTracks
+  );
+  addDetail(
+    details,
+    'bicycles',
+    cyclewayPosition && phrases.cycleway[cyclewayPosition]
+  );
 }
 
 /** What changes how one crosses. */
-function listNormalDetails(
+function addNormalDetails(
+  details: CrossingDetail[],
   crossing: CrossingFeature,
   context: FormatContext
-): Candidate[] {
+): void {
   const phrases = getPhrases(context.t).feature;
-  return [
-    ['signalJunction', crossing.isAtSignalJunction && phrases.signalJunction],
-    ['pushButton', crossing.hasPushButton && phrases.pushButton],
-    ...listCurbDetails('curb', crossing, context, ({ height }) =>
-      height === 'flush' || context.verbosity === 'detailed'
-        ? height
-        : undefined
-    ),
-  ];
-}
-
-function listPavingDetails(
-  crossing: CrossingFeature,
-  context: FormatContext
-): Candidate[] {
-  return listCurbDetails('tactilePaving', crossing, context, curb => {
-    const hasPaving = crossing.hasTactilePaving ?? curb.hasTactilePaving;
-    if (hasPaving === undefined) return undefined;
-    return hasPaving ? 'tactilePaving' : 'noTactilePaving';
-  });
+  const { isAtSignalJunction, hasPushButton } = crossing;
+  addDetail(
+    details,
+    'signalJunction',
+    isAtSignalJunction && phrases.signalJunction
+  );
+  addDetail(details, 'pushButton', hasPushButton && phrases.pushButton);
+  addCurbDetails(details, 'curb', crossing, context, curb =>
+    curb?.height === 'flush' || context.verbosity === 'detailed'
+      ? curb?.height
+      : undefined
+  );
 }
 
 /** Meters are not rounded to fives, which is more than a lane. */
@@ -102,44 +120,62 @@ function formatWidth(widthM: number, { t, units }: FormatContext): string {
     units === 'metric'
       ? Math.round(widthM)
       : roundDistance(widthM, units).count;
-  return t(`instructions.feature.width.${units}`, { size });
+  return formatPhrase(getPhrases(t).feature.width[units], { size });
 }
 
-function listLayoutDetails(
+function addLayoutDetails(
+  details: CrossingDetail[],
   crossing: CrossingFeature,
   context: FormatContext
-): Candidate[] {
+): void {
   const phrases = getPhrases(context.t).feature;
-  const { laneCount, widthM, trafficSide } = crossing;
+  const {
+    laneCount,
+    widthM,
+    trafficSide,
+    hasPushButton,
+    hasContraflowBicycles,
+  } = crossing;
   const lanes =
     laneCount !== undefined &&
     (phrases.laneCounts[laneCount - 1] ?? phrases.manyLanes);
-  return [
-    ...listPavingDetails(crossing, context),
-    ['pushButton', crossing.hasPushButton === false && phrases.noPushButton],
-    ['island', crossing.hasIsland === true && phrases.island],
-    ['lanes', lanes],
-    ['width', widthM !== undefined && formatWidth(widthM, context)],
-    ['traffic', trafficSide && phrases.trafficSide[trafficSide]],
-    ['bicycles', crossing.hasContraflowBicycles && phrases.contraflowBicycles],
-  ];
+  addCurbDetails(details, 'tactilePaving', crossing, context, curb => {
+    const hasPaving = crossing.hasTactilePaving ?? curb?.hasTactilePaving;
+    if (hasPaving === undefined) return undefined;
+    return hasPaving ? 'tactilePaving' : 'noTactilePaving';
+  });
+  addDetail(
+    details,
+    'pushButton',
+    hasPushButton === false && phrases.noPushButton
+  );
+  addDetail(details, 'island', crossing.hasIsland === true && phrases.island);
+  addDetail(details, 'lanes', lanes);
+  addDetail(
+    details,
+    'width',
+    widthM !== undefined && formatWidth(widthM, context)
+  );
+  addDetail(
+    details,
+    'traffic',
+    trafficSide && phrases.trafficSide[trafficSide]
+  );
+  addDetail(
+    details,
+    'bicycles',
+    hasContraflowBicycles && phrases.contraflowBicycles
+  );
 }
-
-const DETAIL_GROUPS_BY_VERBOSITY = {
-  brief: [listBriefDetails],
-  normal: [listBriefDetails, listNormalDetails],
-  detailed: [listBriefDetails, listNormalDetails, listLayoutDetails],
-};
 
 export function listCrossingDetails(
   crossing: CrossingFeature,
   context: FormatContext
 ): CrossingDetail[] {
+  const { verbosity } = context;
   const details: CrossingDetail[] = [];
-  for (const listCandidates of DETAIL_GROUPS_BY_VERBOSITY[context.verbosity]) {
-    for (const [topic, text] of listCandidates(crossing, context)) {
-      if (text) details.push({ topic, text });
-    }
-  }
+  addBriefDetails(details, crossing, context);
+  if (verbosity !== 'brief') addNormalDetails(details, crossing, context);
+  if (verbosity === 'detailed') addLayoutDetails(details, crossing, context);
   return details;
 }

@@ -8,6 +8,7 @@ import type { Arrival } from '../schemas/routes';
 import {
   capitalizeText,
   DETAIL_SEPARATOR,
+  formatPhrase,
   formatSentence,
   getPhrases,
 } from './sentences';
@@ -17,8 +18,9 @@ export function formatArrivalPosition(
   { side, distanceM }: Arrival,
   context: FormatContext
 ): string {
-  if (distanceM === 0) return context.t('instructions.arrival.here');
-  return context.t(`instructions.arrival.${side ?? 'ahead'}`, {
+  const phrases = getPhrases(context.t).arrival;
+  if (distanceM === 0) return phrases.here;
+  return formatPhrase(phrases[side ?? 'ahead'], {
     distance: formatSpokenDistance(distanceM, context),
   });
 }
@@ -57,7 +59,7 @@ export function formatArrivalSentence(
   const subject = arrival.isEntranceMapped ? 'entrance' : 'destination';
   const position = formatArrivalPosition(arrival, context);
   const sentences: string[] = [
-    t(`instructions.arrival.${subject}`, { position }),
+    formatPhrase(getPhrases(t).arrival[subject], { position }),
   ];
   if (hasUnmappedDoor(arrival))
     sentences.push(getPhrases(t).arrival.doorNotMapped);

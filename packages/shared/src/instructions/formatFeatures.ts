@@ -4,7 +4,12 @@ import type { FormatContext } from '../i18n/translator';
 import type { Feature, StairsFeature } from '../schemas/features';
 import type { Verbosity } from '../schemas/settings';
 import { listCrossingDetails } from './crossingDetails';
-import { capitalizeText, DETAIL_SEPARATOR, getPhrases } from './sentences';
+import {
+  capitalizeText,
+  DETAIL_SEPARATOR,
+  formatPhrase,
+  getPhrases,
+} from './sentences';
 
 function listStairsDetails(
   { incline, stepCount, hasHandrail }: StairsFeature,
@@ -27,17 +32,17 @@ function listSectionDetails(
   feature: Extract<Feature, { type: 'shared_path' | 'underpass' | 'bridge' }>,
   context: FormatContext
 ): string[] {
-  const { t } = context;
+  const phrases = getPhrases(context.t).feature;
   const details: string[] = [];
   if (feature.type === 'underpass') {
-    details.push(t('instructions.feature.gpsLoss'));
+    details.push(phrases.gpsLoss);
   }
   if (context.verbosity !== 'detailed') return details;
   if (feature.type === 'shared_path' && feature.isSegregated) {
-    details.push(t('instructions.feature.segregated'));
+    details.push(phrases.segregated);
   }
   const distance = formatSpokenDistance(feature.lengthM, context);
-  return [...details, t('instructions.feature.length', { distance })];
+  return [...details, formatPhrase(phrases.length, { distance })];
 }
 
 /** The distance is spoken at every verbosity, because the edge can continue where the route leaves it. */
@@ -46,12 +51,12 @@ function listSquareDetails(
   context: FormatContext
 ): string[] {
   if (!guideEdge) return [];
-  const { t } = context;
-  const clause = t(`instructions.feature.followEdge.${guideEdge.side}`, {
-    edge: t(`instructions.feature.guideEdge.${guideEdge.type}`),
+  const phrases = getPhrases(context.t).feature;
+  const clause = formatPhrase(phrases.followEdge[guideEdge.side], {
+    edge: phrases.guideEdge[guideEdge.type],
   });
   const distance = formatSpokenDistance(lengthM, context);
-  return [t('instructions.feature.followLength', { clause, distance })];
+  return [formatPhrase(phrases.followLength, { clause, distance })];
 }
 
 function listFeatureDetails(

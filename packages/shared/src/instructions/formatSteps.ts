@@ -6,7 +6,12 @@ import {
 } from '../i18n/formatQuantities';
 import type { FormatContext } from '../i18n/translator';
 import type { Landmark, Step } from '../schemas/routes';
-import { capitalizeText, formatSentence, getPhrases } from './sentences';
+import {
+  capitalizeText,
+  formatPhrase,
+  formatSentence,
+  getPhrases,
+} from './sentences';
 
 const MIN_SHARP_TURN_DEG = 130;
 /** A higher count is not spoken, because one unmapped path would falsify it. */
@@ -42,17 +47,18 @@ export function formatTurnClause(step: Step, t: TFunction): string {
 
 function formatActionClause(step: Step, t: TFunction): string {
   const { maneuver, turnAngleDeg = 0 } = step;
+  const phrases = getPhrases(t);
   if (isDeparture(step)) {
     const direction = formatCompassDirection(step.bearingDeg, t);
-    return t('instructions.departure', { direction });
+    return formatPhrase(phrases.departure, { direction });
   }
   if (step.crossingSide) {
-    const name = step.name ?? t('instructions.sideChange.unnamedRoad');
-    return t(`instructions.sideChange.${step.crossingSide}`, { name });
+    const name = step.name ?? phrases.sideChange.unnamedRoad;
+    return formatPhrase(phrases.sideChange[step.crossingSide], { name });
   }
   const isSharp = Math.abs(turnAngleDeg) >= MIN_SHARP_TURN_DEG;
   return isSharp && (maneuver === 'left' || maneuver === 'right')
-    ? getPhrases(t).sharpManeuver[maneuver]
+    ? phrases.sharpManeuver[maneuver]
     : formatTurnClause(step, t);
 }
 
@@ -74,21 +80,22 @@ function getStepTemplateName(step: Step) {
 
 function formatStepClause(step: Step, t: TFunction): string {
   const { name, maneuver, crossedStreetName } = step;
+  const phrases = getPhrases(t);
   let action = formatActionClause(step, t);
   if (maneuver === 'arrive') return action;
   if (step.crossingSide) {
     const direction = maneuver === 'u_turn' ? 'back' : 'onward';
-    return t(`instructions.sideChange.${direction}`, { action });
+    return formatPhrase(phrases.sideChange[direction], { action });
   }
   if (crossedStreetName !== undefined) {
-    action = t('instructions.crossAndContinue', {
+    action = formatPhrase(phrases.crossAndContinue, {
       action,
       name: crossedStreetName,
     });
   }
   return name === null
-    ? t(`instructions.unnamedStep.${step.wayType}`, { action })
-    : t(`instructions.step.${getStepTemplateName(step)}`, { action, name });
+    ? formatPhrase(phrases.unnamedStep[step.wayType], { action })
+    : formatPhrase(phrases.step[getStepTemplateName(step)], { action, name });
 }
 
 /** Example: "the second path on your left". */

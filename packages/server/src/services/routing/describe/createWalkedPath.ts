@@ -1,7 +1,7 @@
 // Expands a path of arcs into the geometry that is walked, in the direction of travel.
 
 import {
-  getDistanceM,
+  createPlaneProjection,
   unprojectPoint,
   type PlanePoint,
 } from '@shoreline/shared';
@@ -30,10 +30,18 @@ function appendSegment(
   segment: number,
   end: PlanePoint
 ): void {
-  const { graph, points, segments, lengthM: startOffsetM } = walkedPath;
+  const {
+    graph,
+    projection,
+    points,
+    segments,
+    lengthM: startOffsetM,
+  } = walkedPath;
+  const previous = points[points.length - 1];
   const point = createPathPoint(graph, end);
-  // Offsets are measured as the phone measures the decoded polyline.
-  point.offsetM = startOffsetM + getDistanceM(points[points.length - 1], point);
+  const eastM = (point.lon - previous.lon) * projection.metersPerLonDeg;
+  const northM = (point.lat - previous.lat) * projection.metersPerLatDeg;
+  point.offsetM = startOffsetM + Math.sqrt(eastM * eastM + northM * northM);
   if (point.offsetM === startOffsetM) return;
   points.push(point);
   segments.push({ segment, edge, startOffsetM, endOffsetM: point.offsetM });
@@ -95,9 +103,11 @@ export function createWalkedPath(
   network: WalkingNetwork,
   { arcs, source, target }: Path
 ): WalkedPath {
+  const start = createPathPoint(network.graph, source.point);
   const walkedPath: WalkedPath = {
     graph: network.graph,
-    points: [createPathPoint(network.graph, source.point)],
+    projection: createPlaneProjection(start),
+    points: [start],
     segments: [],
     edges: [],
     visits: [],

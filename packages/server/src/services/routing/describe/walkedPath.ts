@@ -9,6 +9,7 @@ import {
   type Coordinates,
   type MeasuredPath,
   type PlanePoint,
+  type PlaneProjection,
   type Side,
 } from '@shoreline/shared';
 import { bisector } from 'd3-array';
@@ -51,6 +52,8 @@ export interface NodeVisit {
 
 export interface WalkedPath extends MeasuredPath {
   graph: StreetGraph;
+  /** The plane on which the phone measures the decoded polyline, so that both get the same offsets. */
+  projection: PlaneProjection;
   points: PathPoint[];
   /** Segment `i` runs from point `i` to point `i + 1`. */
   segments: WalkedSegment[];
