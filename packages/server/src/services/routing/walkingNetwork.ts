@@ -1,11 +1,10 @@
 import {
   findBlocks,
   findComponents,
-  findStairFreeComponents,
   isAlwaysOpen,
   type Blocks,
 } from './graph/edgeGroups';
-import { getArmEdge } from './graph/edges';
+import { getArmEdge, getEdgeWay } from './graph/edges';
 import type { StreetGraph } from './graph/streetGraph';
 import {
   computePotentials,
@@ -27,6 +26,7 @@ export interface WalkingNetwork extends Blocks {
   transitions: Transitions;
   componentByEdge: Int32Array;
   alwaysOpenComponentByEdge: Int32Array;
+  /** Of the ways that are always open. */
   stairFreeComponentByEdge: Int32Array;
   blockByArc: Uint32Array;
   pathFinder: PathFinder;
@@ -63,7 +63,10 @@ export function createWalkingNetwork(graph: StreetGraph): WalkingNetwork {
     alwaysOpenComponentByEdge: findComponents(graph, edge =>
       isAlwaysOpen(graph, edge)
     ),
-    stairFreeComponentByEdge: findStairFreeComponents(graph),
+    stairFreeComponentByEdge: findComponents(
+      graph,
+      edge => isAlwaysOpen(graph, edge) && !getEdgeWay(graph, edge).stairs
+    ),
     pathFinder,
     potentials,
     streetMap: buildStreetMap(graph),

@@ -189,6 +189,32 @@ describe('preferences', () => {
     expect(routes).toMatchObject([{ stairsCount: 0 }]);
   });
 
+  it('takes only the unavoidable stairs when avoidStairs is set', async () => {
+    const preferences = routePreferencesSchema.parse({ avoidStairs: true });
+    const map = createMap({
+      ...STAIRS_AND_RAMP,
+      '0,240 0,250': { highway: 'steps' },
+      '0,250 0,300': FOOTWAY,
+    });
+
+    const routes = await findMapRoutes(map, '0,-40 0,300', { preferences });
+
+    expect(routes).toMatchObject([{ stairsCount: 1 }]);
+  });
+
+  it('offers no railway platform as the way around stairs', async () => {
+    const map = createMap({
+      '0,-900 0,100': FOOTWAY,
+      '0,100 0,110': { highway: 'steps' },
+      '0,100 60,100 60,110 0,110': { ...FOOTWAY, railway: 'platform' },
+      '0,110 0,240': FOOTWAY,
+    });
+
+    const routes = await findMapRoutes(map, '0,-900 0,240');
+
+    expect(routes).toMatchObject([{ stairsCount: 1 }]);
+  });
+
   it('computes the duration from the walking pace', async () => {
     const preferences = routePreferencesSchema.parse({ walkingPace: 'slow' });
 

@@ -107,16 +107,6 @@ export function findComponents(
   );
 }
 
-/** Returns each edge's component in the network without stairs. */
-export function findStairFreeComponents(graph: StreetGraph): Int32Array {
-  return groupEdges(
-    graph,
-    edge =>
-      getEdgeWay(graph, edge).isWalkable && !getEdgeWay(graph, edge).stairs,
-    node => isPassableNode(graph, node)
-  );
-}
-
 export function findBlocks(graph: StreetGraph): Blocks {
   const blockByRoadEdge = groupEdges(
     graph,

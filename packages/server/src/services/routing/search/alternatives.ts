@@ -2,8 +2,6 @@
 // blocks already used. The opposite sidewalk is in the same block, so it is not an alternative.
 
 import type { RoutePreferences, RouteProfile } from '@shoreline/shared';
-import { getArmEdge } from '../graph/edges';
-import { NO_INDEX } from '../graph/streetData';
 import type { WalkingNetwork } from '../walkingNetwork';
 import {
   findOpenPath,
@@ -24,6 +22,7 @@ interface Attempt {
   profile: RouteProfile;
   penaltyPerM: number;
   inflationFactor: number;
+  excludesStairs?: boolean;
 }
 
 const FIRST_INFLATION_FACTOR = 1.02;
@@ -31,6 +30,7 @@ const STAIR_FREE_ATTEMPT: Attempt = {
   profile: 'no_stairs',
   penaltyPerM: 0,
   inflationFactor: 1.2,
+  excludesStairs: true,
 };
 const ATTEMPTS: Attempt[] = [
   { profile: 'shortest', penaltyPerM: 0.6, inflationFactor: 1.9 },
@@ -54,39 +54,41 @@ export interface ProfiledPath<Target extends Terminal = Terminal> {
   lengthMByBlock: Map<number, number>;
 }
 
-function measurePath({ arcs, blockByEdge }: WalkingNetwork, path: Path) {
+function measurePath({ arcs, blockByArc }: WalkingNetwork, path: Path) {
   const lengthMByBlock = new Map<number, number>();
   let lengthM = 0;
   path.arcs.forEach((arc, index) => {
     const walkedM = getWalkedLengthM(arcs, path, index);
-    const block = blockByEdge[getArmEdge(arcs.armByArc[arc])];
+    const block = blockByArc[arc];
     lengthMByBlock.set(block, (lengthMByBlock.get(block) ?? 0) + walkedM);
     lengthM += walkedM;
   });
   return { lengthM, lengthMByBlock };
 }
 
+/** A walker who avoids stairs gets them only when no path is without. */
 function runAttempt<Target extends Terminal>(
   network: WalkingNetwork,
   { sources, targets, preferences, timing }: PathRequest<Target>,
   goal: Goal,
-  { profile, penaltyPerM, inflationFactor }: Attempt,
+  { profile, penaltyPerM, inflationFactor, excludesStairs }: Attempt,
   earlierPaths: ProfiledPath[]
 ): ProfiledPath<Target> | SearchFailure {
   const weights = getCostWeights(profile, preferences);
-  const path = findOpenPath(
-    network,
-    {
-      sources,
-      targets,
-      weights,
-      goal,
-      inflationFactor,
-      earlierPaths: earlierPaths.map(({ path }) => path),
-      penaltyPerM,
-    },
-    timing
-  );
+  const avoidsStairs = preferences.avoidStairs || profile === 'no_stairs';
+  const query = {
+    sources,
+    targets,
+    weights: avoidsStairs ? { ...weights, stairs: Infinity } : weights,
+    goal,
+    inflationFactor,
+    earlierPaths: earlierPaths.map(({ path }) => path),
+    penaltyPerM,
+  };
+  let path = findOpenPath(network, query, timing);
+  if (isFailure(path) && avoidsStairs && !excludesStairs) {
+    path = findOpenPath(network, { ...query, weights }, timing);
+  }
   return isFailure(path)
     ? path
     : { path, profile, ...measurePath(network, path) };
@@ -94,22 +96,6 @@ function runAttempt<Target extends Terminal>(
 
 function hasStairs({ arcs }: WalkingNetwork, { path }: ProfiledPath): boolean {
   return path.arcs.some(arc => arcs.stairsCostMByArc[arc] > 0);
-}
-
-/** A search for a way around unavoidable stairs would visit most of the region. */
-function canAvoidStairs(
-  { arcs, stairFreeComponentByEdge }: WalkingNetwork,
-  { sources, targets }: PathRequest<Terminal>
-): boolean {
-  const [sourceComponents, targetComponents] = [sources, targets].map(
-    terminals =>
-      terminals.map(
-        ({ arc }) => stairFreeComponentByEdge[getArmEdge(arcs.armByArc[arc])]
-      )
-  );
-  return sourceComponents.some(
-    component => component !== NO_INDEX && targetComponents.includes(component)
-  );
 }
 
 function areDistinct(first: ProfiledPath, second: ProfiledPath): boolean {
@@ -140,19 +126,9 @@ export function findDistinctPaths<Target extends Terminal>(
   const maxLengthM =
     recommended.lengthM * MAX_LENGTH_RATIO + LENGTH_ALLOWANCE_M;
   // A stair-free detour is exempt from the overlap limit.
-  if (
-    hasStairs(network, recommended) &&
-    !request.preferences.avoidStairs &&
-    canAvoidStairs(network, request)
-  ) {
+  if (hasStairs(network, recommended) && !request.preferences.avoidStairs) {
     const detour = runAttempt(network, request, goal, STAIR_FREE_ATTEMPT, []);
-    if (
-      !isFailure(detour) &&
-      detour.lengthM <= maxLengthM &&
-      !hasStairs(network, detour)
-    ) {
-      paths.push(detour);
-    }
+    if (!isFailure(detour) && detour.lengthM <= maxLengthM) paths.push(detour);
   }
   for (const attempt of ATTEMPTS) {
     const candidate = runAttempt(network, request, goal, attempt, paths);

@@ -100,11 +100,12 @@ export function getArcCostM(
   weights: CostWeights,
   arc: number
 ): number {
+  const stairsCostM = arcs.stairsCostMByArc[arc];
   return (
     arcs.lengthMByArc[arc] +
     arcs.wayCostMByArc[arc] * weights.way +
     arcs.bendCostMByArc[arc] * weights.turn +
-    arcs.stairsCostMByArc[arc] * weights.stairs
+    (stairsCostM > 0 ? stairsCostM * weights.stairs : 0)
   );
 }
 

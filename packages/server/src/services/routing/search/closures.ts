@@ -8,7 +8,7 @@ import { getArmEdge, getArmWay } from '../graph/edges';
 import { NO_INDEX, type AccessSchedule } from '../graph/streetData';
 import type { StreetGraph } from '../graph/streetGraph';
 import type { WalkingNetwork } from '../walkingNetwork';
-import { listNodeArcs } from './arcs';
+import { getArcCostM, listNodeArcs } from './arcs';
 import {
   getWalkedLengthM,
   type Path,
@@ -184,28 +184,34 @@ function selectTerminals<End extends Terminal>(
 }
 
 /**
- * Returns true when `excluded` disconnects `targets` from `sources` and from the ways that never close.
- * The path search would visit the whole region before it failed.
+ * Returns true when `excluded`, and stairs if the query excludes them, disconnect its targets from its
+ * sources and from the rest of the network. The path search would visit the whole region before it failed.
  */
 function areTargetsIsolated(
-  { graph, arcs, alwaysOpenComponentByEdge }: WalkingNetwork,
-  sources: Terminal[],
-  targets: Terminal[],
+  network: WalkingNetwork,
+  { sources, targets, weights }: PathQuery<Terminal>,
   excluded: { arcs: Set<number>; nodes: Set<number> }
 ): boolean {
+  const { graph, arcs } = network;
   const sourceArcs = sources.map(({ arc }) => arc);
   // A path that starts on an excluded arc can follow others.
   if (sourceArcs.some(arc => excluded.arcs.has(arc))) return false;
+  const componentByEdge =
+    weights.stairs === Infinity
+      ? network.stairFreeComponentByEdge
+      : network.alwaysOpenComponentByEdge;
   const connectedArcs = new Set(targets.map(({ arc }) => arc));
   for (const arc of connectedArcs) {
+    if (excluded.arcs.has(arc) || getArcCostM(arcs, weights, arc) === Infinity)
+      continue;
     const arm = arcs.armByArc[arc];
-    const isPublic = alwaysOpenComponentByEdge[getArmEdge(arm)] !== NO_INDEX;
-    if (isPublic || sourceArcs.includes(arc)) return false;
+    const isInNetwork = componentByEdge[getArmEdge(arm)] !== NO_INDEX;
+    if (isInNetwork || sourceArcs.includes(arc)) return false;
     const node = graph.nodeByArm[arm];
-    if (excluded.nodes.has(node)) continue;
+    if (excluded.nodes.has(node) || arcs.costMByNode[node] === Infinity)
+      continue;
     for (const outgoingArc of listNodeArcs(arcs, node)) {
-      const incomingArc = arcs.reverseArcByArc[outgoingArc];
-      if (!excluded.arcs.has(incomingArc)) connectedArcs.add(incomingArc);
+      connectedArcs.add(arcs.reverseArcByArc[outgoingArc]);
     }
   }
   return true;
@@ -223,11 +229,9 @@ export function findOpenPath<Target extends Terminal>(
     const openSources = selectTerminals(network, query.sources, excluded.arcs);
     const sources = openSources.length > 0 ? openSources : query.sources;
     const targets = selectTerminals(network, query.targets, excluded.arcs);
-    if (areTargetsIsolated(network, sources, targets, excluded)) break;
-    const path = network.pathFinder.findPath(
-      { ...query, sources, targets },
-      excluded
-    );
+    const openQuery = { ...query, sources, targets };
+    if (areTargetsIsolated(network, openQuery, excluded)) break;
+    const path = network.pathFinder.findPath(openQuery, excluded);
     if (!path) break;
     if (!path.arcs.some(arc => network.arcs.isConditionalByArc[arc]))
       return path;
@@ -240,7 +244,9 @@ export function findOpenPath<Target extends Terminal>(
     if (restrictions.length === 0) return path;
     const closures = restrictions.filter(({ reason }) => reason === 'closed');
     const isClosed = closures.length > 0;
-    if (isFailure(fallback)) fallback = isClosed ? 'route_closed' : path;
+    // Stairs are preferred to a platform, and to a way that may be closed.
+    const isUsable = !isClosed && query.weights.stairs < Infinity;
+    if (isFailure(fallback)) fallback = isUsable ? path : 'route_closed';
     for (const { arcs, nodes } of isClosed ? closures : restrictions) {
       for (const arc of arcs) excluded.arcs.add(arc);
       for (const node of nodes) excluded.nodes.add(node);

@@ -23,6 +23,7 @@ export interface CostWeights {
   way: number;
   crossing: number;
   turn: number;
+  /** Infinity excludes stairs. */
   stairs: number;
 }
 
@@ -36,7 +37,7 @@ export const BASE_WEIGHTS: CostWeights = {
 const WEIGHTS_BY_PROFILE: Record<RouteProfile, CostWeights> = {
   easiest_crossings: BASE_WEIGHTS,
   shortest: { way: 0.35, crossing: 0.1, turn: 0.1, stairs: 0.2 },
-  no_stairs: { way: 1, crossing: 1, turn: 1, stairs: 100 },
+  no_stairs: { way: 1, crossing: 1, turn: 1, stairs: 10 },
   fewest_turns: { way: 1, crossing: 1, turn: 2, stairs: 1 },
 };
 const CROSSING_WEIGHT_WITHOUT_SIGNAL_PREFERENCE = 0.1;
