@@ -26,17 +26,24 @@ export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
+export function createMeasuredPoint(
+  { eastM, northM }: PlanePoint,
+  offsetM: number
+): MeasuredPoint {
+  return { eastM, northM, offsetM };
+}
+
 /** Omits each vertex that repeats the previous one. */
 export function createMeasuredPath([
   start,
   ...vertices
 ]: PlanePoint[]): MeasuredPath {
-  const points = [{ ...start, offsetM: 0 }];
+  const points = [createMeasuredPoint(start, 0)];
   let lengthM = 0;
   for (const vertex of vertices) {
     const segmentLengthM = getPlaneDistanceM(points[points.length - 1], vertex);
     lengthM += segmentLengthM;
-    if (segmentLengthM > 0) points.push({ ...vertex, offsetM: lengthM });
+    if (segmentLengthM > 0) points.push(createMeasuredPoint(vertex, lengthM));
   }
   return { points, lengthM };
 }

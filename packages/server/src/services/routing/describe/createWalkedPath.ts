@@ -1,6 +1,7 @@
 // Expands a path of arcs into the geometry that is walked, in the direction of travel.
 
 import {
+  createMeasuredPoint,
   createPlaneProjection,
   unprojectPoint,
   type PlanePoint,
@@ -13,16 +14,10 @@ import {
   isForwardArm,
 } from '../graph/edges';
 import { NO_INDEX } from '../graph/streetData';
-import type { StreetGraph } from '../graph/streetGraph';
 import { getArcRoadSide } from '../search/arcs';
 import type { Path, Terminal } from '../search/PathFinder';
 import type { WalkingNetwork } from '../walkingNetwork';
-import type { PathPoint, WalkedEdge, WalkedPath } from './walkedPath';
-
-function createPathPoint(graph: StreetGraph, point: PlanePoint): PathPoint {
-  const { lat, lon } = unprojectPoint(graph.projection, point);
-  return { eastM: point.eastM, northM: point.northM, lat, lon, offsetM: 0 };
-}
+import type { WalkedEdge, WalkedPath } from './walkedPath';
 
 function appendSegment(
   walkedPath: WalkedPath,
@@ -30,23 +25,18 @@ function appendSegment(
   segment: number,
   end: PlanePoint
 ): void {
-  const {
-    graph,
-    projection,
-    points,
-    segments,
-    lengthM: startOffsetM,
-  } = walkedPath;
-  const previous = points[points.length - 1];
-  const point = createPathPoint(graph, end);
-  const eastM = (point.lon - previous.lon) * projection.metersPerLonDeg;
-  const northM = (point.lat - previous.lat) * projection.metersPerLatDeg;
-  point.offsetM = startOffsetM + Math.sqrt(eastM * eastM + northM * northM);
-  if (point.offsetM === startOffsetM) return;
-  points.push(point);
-  segments.push({ segment, edge, startOffsetM, endOffsetM: point.offsetM });
-  walkedPath.lengthM = point.offsetM;
-  edge.endOffsetM = point.offsetM;
+  const { graph, projection, vertices, lengthM: startOffsetM } = walkedPath;
+  const previous = vertices[vertices.length - 1];
+  const vertex = unprojectPoint(graph.projection, end);
+  const eastM = (vertex.lon - previous.lon) * projection.metersPerLonDeg;
+  const northM = (vertex.lat - previous.lat) * projection.metersPerLatDeg;
+  const endOffsetM = startOffsetM + Math.sqrt(eastM * eastM + northM * northM);
+  if (endOffsetM === startOffsetM) return;
+  vertices.push(vertex);
+  walkedPath.points.push(createMeasuredPoint(end, endOffsetM));
+  walkedPath.segments.push({ segment, edge, startOffsetM, endOffsetM });
+  walkedPath.lengthM = endOffsetM;
+  edge.endOffsetM = endOffsetM;
 }
 
 function appendEdge(
@@ -103,11 +93,12 @@ export function createWalkedPath(
   network: WalkingNetwork,
   { arcs, source, target }: Path
 ): WalkedPath {
-  const start = createPathPoint(network.graph, source.point);
+  const start = unprojectPoint(network.graph.projection, source.point);
   const walkedPath: WalkedPath = {
     graph: network.graph,
     projection: createPlaneProjection(start),
-    points: [start],
+    vertices: [start],
+    points: [createMeasuredPoint(source.point, 0)],
     segments: [],
     edges: [],
     visits: [],

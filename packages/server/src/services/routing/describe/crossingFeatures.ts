@@ -172,13 +172,9 @@ function mergeAdjacentCrossings(crossings: Crossing[]): Crossing[] {
   ).map(group => {
     const first = group[0];
     const last = group[group.length - 1];
-    return group.length > 1
-      ? {
-          ...first,
-          endOffsetM: last.endOffsetM,
-          farCurbVisit: last.farCurbVisit,
-        }
-      : first;
+    const merged = copyCrossing(first, first.startOffsetM, last.endOffsetM);
+    merged.farCurbVisit = last.farCurbVisit;
+    return merged;
   });
 }
 

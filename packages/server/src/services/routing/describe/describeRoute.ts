@@ -80,7 +80,7 @@ export function describeRoute(
     destPlaceId: destination.placeId,
     durationSec: Math.round(walkingSec + delaySec),
     distanceM: Math.round(path.lengthM),
-    polyline: encodePolyline(path.points),
+    polyline: encodePolyline(path.vertices),
     steps,
     arrival,
     hasTransit: false,

@@ -99,12 +99,24 @@ function createCrossing(
   };
 }
 
+/** A spread would give each copy another hidden class, which slows every read of a crossing. */
 export function copyCrossing(
   crossing: Crossing,
   startOffsetM: number,
   endOffsetM = startOffsetM + getSpanLengthM(crossing)
 ): Crossing {
-  return { ...crossing, startOffsetM, endOffsetM };
+  return {
+    way: crossing.way,
+    wayBearingDeg: crossing.wayBearingDeg,
+    nodeOffsetM: crossing.nodeOffsetM,
+    nodeAttributes: crossing.nodeAttributes,
+    nearCurbVisit: crossing.nearCurbVisit,
+    farCurbVisit: crossing.farCurbVisit,
+    startOffsetM,
+    endOffsetM,
+    wayStartSide: crossing.wayStartSide,
+    crossingSide: crossing.crossingSide,
+  };
 }
 
 /** Returns the lower-cost direction around the node, with the costs of the search. */

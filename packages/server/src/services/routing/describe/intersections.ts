@@ -7,11 +7,7 @@ import { getArmEdge, getEdgeWay } from '../graph/edges';
 import { NO_INDEX } from '../graph/streetData';
 import type { StreetGraph } from '../graph/streetGraph';
 import type { WalkingNetwork } from '../walkingNetwork';
-import {
-  getSpanLengthM,
-  type WalkedPath,
-  type WalkedSegment,
-} from './walkedPath';
+import { type WalkedPath, type WalkedSegment } from './walkedPath';
 
 const MAX_JUNCTION_DISTANCE_M = 22;
 /** A shorter segment is a curb ramp or part of a corner, and does not follow its road. */
@@ -32,15 +28,15 @@ interface Approach {
 /** Returns the road edge that a segment is on or beside, or NO_INDEX. */
 function getFollowedRoadEdge(
   graph: StreetGraph,
-  walkedSegment: WalkedSegment
+  { segment, edge }: WalkedSegment,
+  lengthM: number
 ): number {
-  const { segment, edge } = walkedSegment;
   if (edge.way.road) return getArmEdge(edge.arm);
   const roadEdge = graph.roadEdgeBySegment[segment];
   // A sidewalk beside an unnamed slip lane would report its own street as a cross street.
   const followsNamedRoad =
     roadEdge !== NO_INDEX &&
-    getSpanLengthM(walkedSegment) >= MIN_SIDEWALK_SEGMENT_M &&
+    lengthM >= MIN_SIDEWALK_SEGMENT_M &&
     getEdgeWay(graph, roadEdge).name !== null;
   return followsNamedRoad ? roadEdge : NO_INDEX;
 }
@@ -51,15 +47,17 @@ function findNearestApproaches(
 ): Map<RoadJunction, Approach> {
   const approachByJunction = new Map<RoadJunction, Approach>();
   for (let index = 0; index < segments.length; index += 1) {
-    const roadEdge = getFollowedRoadEdge(graph, segments[index]);
-    if (roadEdge === NO_INDEX) continue;
     const start = points[index];
-    const reachM = getSpanLengthM(segments[index]) + MAX_JUNCTION_DISTANCE_M;
+    const end = points[index + 1];
+    const lengthM = end.offsetM - start.offsetM;
+    const roadEdge = getFollowedRoadEdge(graph, segments[index], lengthM);
+    if (roadEdge === NO_INDEX) continue;
+    const reachM = lengthM + MAX_JUNCTION_DISTANCE_M;
     for (const junctionIndex of junctionsByBlock.get(blockByEdge[roadEdge]) ??
       []) {
       const junction = junctions[junctionIndex];
       if (getPlaneDistanceM(start, junction) > reachM) continue;
-      const nearest = getNearestPoint(start, points[index + 1], junction);
+      const nearest = getNearestPoint(start, end, junction);
       const distanceM = getPlaneDistanceM(nearest, junction);
       const maxDistanceM =
         approachByJunction.get(junction)?.distanceM ?? MAX_JUNCTION_DISTANCE_M;

@@ -35,6 +35,21 @@ export interface StepPoint extends Turn {
   crossingSide?: Side;
 }
 
+function createStepPoint(
+  { offsetM, angleDeg }: Turn,
+  way: WayDescription,
+  { crossedStreetName, crossingSide }: Partial<StepPoint> = {}
+): StepPoint {
+  return {
+    offsetM,
+    angleDeg,
+    way,
+    wayChanges: undefined,
+    crossedStreetName,
+    crossingSide,
+  };
+}
+
 function findLeadingCrossing(
   crossings: Crossing[],
   span: Span
@@ -95,22 +110,22 @@ function findWayAhead(
 }
 
 function describeManeuver(
-  { offsetM, angleDeg, sideChange }: PathManeuver,
+  maneuver: PathManeuver,
   span: Span,
   stretches: Stretch[],
   crossings: Crossing[]
 ): StepPoint {
+  const { offsetM, angleDeg, sideChange } = maneuver;
   if (sideChange?.crossingSide) {
     const { crossingSide, way } = sideChange;
     // A change of side with a reversal of direction leaves `roadSide` unchanged.
     const roadSide =
       angleDeg === 0 ? getOppositeSide(crossingSide) : crossingSide;
-    return {
-      offsetM,
-      angleDeg,
-      crossingSide,
-      way: { wayType: 'road', name: way.name, nameRelation: 'along', roadSide },
-    };
+    return createStepPoint(
+      maneuver,
+      { wayType: 'road', name: way.name, nameRelation: 'along', roadSide },
+      { crossingSide }
+    );
   }
   const crossing = findLeadingCrossing(crossings, span);
   const lastStage = crossing && findLastStage(crossing, crossings, span);
@@ -119,23 +134,16 @@ function describeManeuver(
   const endOffsetM = Math.min(span.endOffsetM, startOffsetM + NAMING_WINDOW_M);
   const way = findWayAhead(stretches, crossings, { startOffsetM, endOffsetM });
   if (!way || (crossing && endOffsetM - startOffsetM <= MAX_CROSSING_TAIL_M)) {
-    return {
-      offsetM,
-      angleDeg,
-      way: {
-        wayType: crossing ? 'crossing' : 'path',
-        name: crossedName,
-        nameRelation: 'across',
-        roadSide: null,
-      },
-    };
+    return createStepPoint(maneuver, {
+      wayType: crossing ? 'crossing' : 'path',
+      name: crossedName,
+      nameRelation: 'across',
+      roadSide: null,
+    });
   }
-  return {
-    offsetM,
-    angleDeg,
-    way,
+  return createStepPoint(maneuver, way, {
     crossedStreetName: crossedName ?? undefined,
-  };
+  });
 }
 
 /** Entering a park or a change of `roadSide` starts a step. A change of street name does not. */
@@ -157,11 +165,9 @@ function addWayChanges(
       way.roadSide !== null &&
       stretch.roadSide === getOppositeSide(way.roadSide);
     if (entersArea || hasRoadMoved) {
-      stepPoints.push({
-        offsetM: stretch.startOffsetM,
-        angleDeg: 0,
-        way: stretch,
-      });
+      stepPoints.push(
+        createStepPoint({ offsetM: stretch.startOffsetM, angleDeg: 0 }, stretch)
+      );
     } else {
       stepPoint.wayChanges = [...wayChanges, stretch];
     }

@@ -20,8 +20,6 @@ interface PathPosition extends Coordinates {
   offsetM: number;
 }
 
-export interface PathPoint extends PlanePoint, PathPosition {}
-
 export interface Span {
   startOffsetM: number;
   endOffsetM: number;
@@ -54,7 +52,8 @@ export interface WalkedPath extends MeasuredPath {
   graph: StreetGraph;
   /** The plane on which the phone measures the decoded polyline, so that both get the same offsets. */
   projection: PlaneProjection;
-  points: PathPoint[];
+  /** The coordinates of `points`. */
+  vertices: Coordinates[];
   /** Segment `i` runs from point `i` to point `i + 1`. */
   segments: WalkedSegment[];
   edges: WalkedEdge[];
