@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import { getClockHour, getCompassDirection } from '../geo/directions';
 import type { Units } from '../schemas/settings';
 import type { quantities } from './en/quantities';
+import { formatPhrase, getPhrases } from './phrases';
 import type { FormatContext } from './translator';
 
 const METERS_PER_FOOT = 0.3048;
@@ -100,7 +101,7 @@ export function formatCompassDirection(
   bearingDeg: number,
   t: TFunction
 ): string {
-  return t(`quantities.compass.${getCompassDirection(bearingDeg)}`);
+  return getPhrases(t).quantities.compass[getCompassDirection(bearingDeg)];
 }
 
 /** Returns a clock direction, or a compass direction when `headingDeg` is null. */
@@ -119,7 +120,7 @@ export function formatDirection(
 /** Joins `items` as "a, b and c". Hermes has no `Intl.ListFormat`. */
 export function formatList(items: string[], t: TFunction): string {
   if (items.length < 2) return items.join('');
-  return t('quantities.list', {
+  return formatPhrase(getPhrases(t).quantities.list, {
     leadingItems: items.slice(0, -1).join(', '),
     lastItem: items[items.length - 1],
   });

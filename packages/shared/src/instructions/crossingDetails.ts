@@ -1,9 +1,9 @@
 // The details of a crossing. Each verbosity adds to the one below it.
 
 import { formatList, roundDistance } from '../i18n/formatQuantities';
+import { formatPhrase, getPhrases } from '../i18n/phrases';
 import type { FormatContext } from '../i18n/translator';
 import type { CrossingFeature, Curb } from '../schemas/features';
-import { formatPhrase, getPhrases } from './sentences';
 
 export type CrossingTopic =
   | 'name'

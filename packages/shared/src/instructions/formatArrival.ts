@@ -3,15 +3,10 @@ import {
   formatSpokenDistance,
   formatWrittenDistance,
 } from '../i18n/formatQuantities';
+import { formatPhrase, getPhrases } from '../i18n/phrases';
 import type { FormatContext } from '../i18n/translator';
 import type { Arrival } from '../schemas/routes';
-import {
-  capitalizeText,
-  DETAIL_SEPARATOR,
-  formatPhrase,
-  formatSentence,
-  getPhrases,
-} from './sentences';
+import { capitalizeText, DETAIL_SEPARATOR, formatSentence } from './sentences';
 
 /** Example: "on your right, about 6 meters away". */
 export function formatArrivalPosition(

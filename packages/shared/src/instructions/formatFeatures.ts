@@ -1,15 +1,11 @@
 import type { TFunction } from 'i18next';
 import { formatList, formatSpokenDistance } from '../i18n/formatQuantities';
+import { formatPhrase, getPhrases } from '../i18n/phrases';
 import type { FormatContext } from '../i18n/translator';
 import type { Feature, StairsFeature } from '../schemas/features';
 import type { Verbosity } from '../schemas/settings';
 import { listCrossingDetails } from './crossingDetails';
-import {
-  capitalizeText,
-  DETAIL_SEPARATOR,
-  formatPhrase,
-  getPhrases,
-} from './sentences';
+import { capitalizeText, DETAIL_SEPARATOR } from './sentences';
 
 function listStairsDetails(
   { incline, stepCount, hasHandrail }: StairsFeature,

@@ -4,14 +4,10 @@ import {
   formatCompassDirection,
   formatSpokenDistance,
 } from '../i18n/formatQuantities';
+import { formatPhrase, getPhrases } from '../i18n/phrases';
 import type { FormatContext } from '../i18n/translator';
 import type { Landmark, Step } from '../schemas/routes';
-import {
-  capitalizeText,
-  formatPhrase,
-  formatSentence,
-  getPhrases,
-} from './sentences';
+import { capitalizeText, formatSentence } from './sentences';
 
 const MIN_SHARP_TURN_DEG = 130;
 /** A higher count is not spoken, because one unmapped path would falsify it. */
