@@ -28,7 +28,7 @@ export interface PathQuery<Target extends Terminal> {
   weights: CostWeights;
   /** Null searches in all directions. */
   goal: Goal | null;
-  /** Multiplies the heuristic. Above 1, the search is faster and its path can cost up to this multiple of the optimum. */
+  /** Multiplies the heuristic. Above 1, the search also drops dominated arcs, and its path can cost about this multiple of the optimum. */
   inflationFactor: number;
   earlierPaths: Path[];
   /** Extra cost of each meter in a block that one of `earlierPaths` uses. */
@@ -84,6 +84,8 @@ export class PathFinder {
   private readonly queue: FlatQueue<number>;
   /** Cost of the best known path to the end of each arc. */
   private readonly costMByArc: Float32Array;
+  /** The lowest cost of an arrival at each sector, plus a turn. */
+  private readonly maxCostMBySectorId: Float32Array;
   private readonly previousArcByArc: Int32Array;
   private readonly isExpandedByArc: Uint8Array;
   private readonly isTargetByArc: Uint8Array;
@@ -103,6 +105,7 @@ export class PathFinder {
     const queueCapacity = arcs.arcCount + transitions.turnCostsM.length;
     this.queue = new FlatQueue(queueCapacity, Float32Array);
     this.costMByArc = new Float32Array(arcs.arcCount).fill(Infinity);
+    this.maxCostMBySectorId = new Float32Array(arcs.arcCount).fill(Infinity);
     this.previousArcByArc = new Int32Array(arcs.arcCount);
     this.isExpandedByArc = new Uint8Array(arcs.arcCount);
     this.isTargetByArc = new Uint8Array(arcs.arcCount);
@@ -164,8 +167,10 @@ export class PathFinder {
 
   private resetBuffers(): void {
     for (let index = 0; index < this.reachedArcCount; index += 1) {
-      this.costMByArc[this.reachedArcs[index]] = Infinity;
-      this.isExpandedByArc[this.reachedArcs[index]] = 0;
+      const arc = this.reachedArcs[index];
+      this.costMByArc[arc] = Infinity;
+      this.maxCostMBySectorId[this.arcs.endSectorIdByArc[arc]] = Infinity;
+      this.isExpandedByArc[arc] = 0;
     }
     this.reachedArcCount = 0;
     this.queue.clear();
@@ -239,6 +244,22 @@ export class PathFinder {
       : costM;
   }
 
+  /** Returns false when `arc` is dominated: another arc reaches the same sector for over a turn less. */
+  private recordArrival(
+    weights: CostWeights,
+    arc: number,
+    costM: number
+  ): boolean {
+    const sectorId = this.arcs.endSectorIdByArc[arc];
+    const maxCostM = this.maxCostMBySectorId[sectorId];
+    if (costM > maxCostM) return false;
+    this.maxCostMBySectorId[sectorId] = Math.min(
+      maxCostM,
+      costM + this.arcs.turnCostMByArc[arc] * weights.turn
+    );
+    return true;
+  }
+
   private relaxArc(
     { query, potentialScale }: Search,
     arc: number,
@@ -247,10 +268,11 @@ export class PathFinder {
   ): void {
     const knownCostM = this.costMByArc[arc];
     if (costM >= knownCostM || this.isExpandedByArc[arc]) return;
+    const { goal, inflationFactor, weights } = query;
+    if (inflationFactor > 1 && !this.recordArrival(weights, arc, costM)) return;
     if (knownCostM === Infinity) this.reachedArcs[this.reachedArcCount++] = arc;
     this.costMByArc[arc] = costM;
     this.previousArcByArc[arc] = previousArc;
-    const { goal, inflationFactor } = query;
     const remainingCostM = goal
       ? estimateCostM(this.arcs, goal, potentialScale, arc) * inflationFactor +
         goal.connectorCostM

@@ -68,6 +68,8 @@ function allocateArcs(graph: StreetGraph) {
     /** The arc on the same edge and side in the opposite direction. */
     reverseArcByArc: new Uint32Array(arcCount),
     endNodeByArc: new Uint32Array(arcCount),
+    /** A sector's id is the first arc that leaves it. */
+    endSectorIdByArc: new Uint32Array(arcCount),
     startBearingDegByArc: new Uint16Array(arcCount),
     endBearingDegByArc: new Uint16Array(arcCount),
     /** Cost of crossing clockwise from sector 0 of the node to the arc's sector. */
@@ -169,7 +171,12 @@ function writeArcCosts(graph: StreetGraph, arcs: Arcs, arc: number): void {
   arcs.isConditionalByArc[arc] = isConditional ? 1 : 0;
 }
 
-function writeNode(graph: StreetGraph, arcs: Arcs, node: number): void {
+function writeNode(
+  graph: StreetGraph,
+  arcs: Arcs,
+  startSectorIdByArc: Uint32Array,
+  node: number
+): void {
   const junction = createJunction(graph, node);
   const { eastM, northM } = getNodePoint(graph, node);
   arcs.xByNode[node] = eastM;
@@ -181,13 +188,17 @@ function writeNode(graph: StreetGraph, arcs: Arcs, node: number): void {
     graph.attributesByNode.get(node) ?? {},
     ways
   );
+  const idBySector: number[] = [];
   let arc = arcs.firstArcByNode[node];
   for (const arm of junction.arms) {
     for (const roadSide of listRoadSides(getArmWay(graph, arm))) {
+      const sector = getSector(junction, arm, roadSide);
+      idBySector[sector] ??= arc;
+      startSectorIdByArc[arc] = idBySector[sector];
       arcs.armByArc[arc] = arm;
       arcs.roadSideByArc[arc] = ROAD_SIDES.indexOf(roadSide);
       arcs.startSectorCostMByArc[arc] = sumCrossingCostM(
-        listArmsBetween(junction, 0, getSector(junction, arm, roadSide))
+        listArmsBetween(junction, 0, sector)
       );
       writeArcShape(graph, arcs, arc);
       writeArcCosts(graph, arcs, arc);
@@ -199,19 +210,21 @@ function writeNode(graph: StreetGraph, arcs: Arcs, node: number): void {
 
 export function createArcs(graph: StreetGraph): Arcs {
   const arcs = allocateArcs(graph);
+  const startSectorIdByArc = new Uint32Array(arcs.arcCount);
   for (let node = 0; node < graph.nodeCount; node += 1) {
-    writeNode(graph, arcs, node);
+    writeNode(graph, arcs, startSectorIdByArc, node);
   }
   arcs.armByArc.forEach((arm, arc) => {
     const roadSide = getArcRoadSide(arcs, arc);
-    arcs.reverseArcByArc[arc] = findArc(
+    const reverseArc = findArc(
       graph,
       arcs,
       getOppositeArm(arm),
       roadSide && getOppositeSide(roadSide)
     );
-    arcs.endSectorCostMByArc[arc] =
-      arcs.startSectorCostMByArc[arcs.reverseArcByArc[arc]];
+    arcs.reverseArcByArc[arc] = reverseArc;
+    arcs.endSectorIdByArc[arc] = startSectorIdByArc[reverseArc];
+    arcs.endSectorCostMByArc[arc] = arcs.startSectorCostMByArc[reverseArc];
   });
   return arcs;
 }

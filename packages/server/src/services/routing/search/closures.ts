@@ -64,11 +64,10 @@ function getScheduleState(
     : state;
 }
 
-/** Returns the worse of the states at the earliest and the latest time of passing the span. */
+/** Returns the worse of the states at the earliest and the latest time of passing the part. */
 function getStateOnArrival(
   graph: StreetGraph,
-  schedule: AccessSchedule,
-  [startOffsetM, endOffsetM]: number[],
+  { schedule, startOffsetM, endOffsetM }: ScheduledPart,
   { departAtMs, speedMps }: WalkTiming
 ): OpeningState {
   return getWorstState(
@@ -96,35 +95,45 @@ function listScheduleArcs(
   return scheduleArcs;
 }
 
-/** Returns the gates and ways of `path` that have a schedule. `nodes` is empty for a way. */
+/** A gate, or consecutive ways with one schedule. */
+interface ScheduledPart {
+  schedule: AccessSchedule;
+  gateNode: number | null;
+  startOffsetM: number;
+  endOffsetM: number;
+}
+
 function listScheduledParts({ graph, arcs }: WalkingNetwork, path: Path) {
+  const parts: ScheduledPart[] = [];
+  let wayPart: ScheduledPart | undefined;
   let endOffsetM = 0;
-  return path.arcs.flatMap((arc, index) => {
+  path.arcs.forEach((arc, index) => {
     const startOffsetM = endOffsetM;
     endOffsetM += getWalkedLengthM(arcs, path, index);
-    const node = graph.nodeByArm[arcs.armByArc[arc]];
-    const gateSchedule =
-      index > 0 && graph.attributesByNode.get(node)?.schedule;
-    const { schedule } = getArmWay(graph, arcs.armByArc[arc]);
-    const parts = [];
-    if (gateSchedule) {
+    const gateNode = graph.nodeByArm[arcs.armByArc[arc]];
+    const gateSchedule = graph.attributesByNode.get(gateNode)?.schedule;
+    if (gateSchedule && index > 0) {
       parts.push({
-        arc,
-        nodes: [node],
         schedule: gateSchedule,
-        spanM: [startOffsetM, startOffsetM],
+        gateNode,
+        startOffsetM,
+        endOffsetM: startOffsetM,
       });
     }
-    if (schedule) {
-      parts.push({
-        arc,
-        nodes: [],
+    const { schedule } = getArmWay(graph, arcs.armByArc[arc]);
+    if (wayPart && wayPart.schedule.key === schedule?.key) {
+      wayPart.endOffsetM = endOffsetM;
+    } else {
+      wayPart = schedule && {
         schedule,
-        spanM: [startOffsetM, endOffsetM],
-      });
+        gateNode: null,
+        startOffsetM,
+        endOffsetM,
+      };
+      if (wayPart) parts.push(wayPart);
     }
-    return parts;
   });
+  return parts;
 }
 
 function findClosures(
@@ -132,19 +141,13 @@ function findClosures(
   path: Path,
   timing: WalkTiming
 ): Restriction[] {
-  const restrictions: Restriction[] = [];
-  for (const { arc, nodes, schedule, spanM } of listScheduledParts(
-    network,
-    path
-  )) {
-    const isWay = nodes.length === 0;
-    if (isWay && restrictions.some(({ arcs }) => arcs.includes(arc))) continue;
-    const reason = getStateOnArrival(network.graph, schedule, spanM, timing);
-    if (reason === 'open') continue;
-    const arcs = isWay ? listScheduleArcs(network, schedule) : [];
-    restrictions.push({ reason, arcs, nodes });
-  }
-  return restrictions;
+  return listScheduledParts(network, path).flatMap(part => {
+    const reason = getStateOnArrival(network.graph, part, timing);
+    if (reason === 'open') return [];
+    return part.gateNode === null
+      ? { reason, arcs: listScheduleArcs(network, part.schedule), nodes: [] }
+      : { reason, arcs: [], nodes: [part.gateNode] };
+  });
 }
 
 function isPlatformArc({ graph, arcs }: WalkingNetwork, arc: number): boolean {

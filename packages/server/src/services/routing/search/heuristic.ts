@@ -10,7 +10,7 @@ import type { Terminal } from './PathFinder';
 import { getTransitionCostM } from './transitions';
 
 /** A request uses only the potentials that bound it best at its source. */
-const ACTIVE_POTENTIAL_COUNT = 6;
+const ACTIVE_POTENTIAL_COUNT = 8;
 
 /** The part of the heuristic that all searches of one request share. */
 export interface Goal {
