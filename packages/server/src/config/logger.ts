@@ -3,6 +3,8 @@ import SonicBoom from 'sonic-boom';
 
 /** While the reader of stdout is stalled, lines beyond this are dropped. */
 const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
+/** Each write wakes a thread, so the lines of this period share one. */
+const FLUSH_DELAY_MS = 50;
 
 /** Returns the HTTP or SMTP status, as the Google, Apple and SMTP clients name it. */
 function getResponseStatus(error: Error): number | undefined {
@@ -38,7 +40,16 @@ function createStdoutDestination(): DestinationStream {
       maxLength: MAX_BUFFERED_BYTES,
     }).on('error', () => (stream = openStream()));
   }
-  return { write: line => stream.write(line) };
+  const pendingLines: string[] = [];
+  function flushLines(): void {
+    stream.write(pendingLines.splice(0).join(''));
+  }
+  return {
+    write(line) {
+      // The timer also keeps the process alive until its last lines are written.
+      if (pendingLines.push(line) === 1) setTimeout(flushLines, FLUSH_DELAY_MS);
+    },
+  };
 }
 
 /** Returns a JSON logger. */

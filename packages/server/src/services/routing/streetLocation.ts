@@ -1,6 +1,11 @@
 // Reverse geocodes a position to the nearest street or park and its cross streets.
 
-import { projectCoordinates, type Coordinates } from '@shoreline/shared';
+import {
+  projectCoordinates,
+  type Coordinates,
+  type PlanePoint,
+} from '@shoreline/shared';
+import { least } from 'd3-array';
 import {
   getArmEdge,
   getArmWay,
@@ -23,6 +28,8 @@ import {
 } from './graph/streetGraph';
 import type { StreetLocation } from './types';
 
+/** Most positions are decided within the smaller radius, which has far fewer segments. */
+const NEAR_RADIUS_M = 40;
 const SEARCH_RADIUS_M = 150;
 const MAX_CROSS_STREET_DISTANCE_M = 600;
 const BRIDGE_PENALTY_M = 15;
@@ -83,24 +90,46 @@ function getLocationName(graph: StreetGraph, segment: number): string | null {
     : null;
 }
 
+function getScoreM(
+  graph: StreetGraph,
+  { segment, distanceM }: SegmentPosition
+): number {
+  const isBridge = getSegmentWay(graph, segment).level === 'bridge';
+  return distanceM + (isBridge ? BRIDGE_PENALTY_M : 0);
+}
+
+/** Returns the nearest position outside tunnels on a segment for which `isMatch` is true. */
+function findBestPosition(
+  graph: StreetGraph,
+  point: PlanePoint,
+  isMatch: (segment: number) => boolean,
+  radiusM = NEAR_RADIUS_M
+): SegmentPosition | undefined {
+  const positions = findNearbyPositions(graph, point, radiusM).filter(
+    ({ segment }) =>
+      getSegmentWay(graph, segment).level !== 'tunnel' && isMatch(segment)
+  );
+  const position = least(positions, candidate => getScoreM(graph, candidate));
+  const isFinal =
+    radiusM === SEARCH_RADIUS_M ||
+    (position && getScoreM(graph, position) <= radiusM);
+  return isFinal
+    ? position
+    : findBestPosition(graph, point, isMatch, SEARCH_RADIUS_M);
+}
+
 export function describeStreetLocation(
   graph: StreetGraph,
   coordinates: Coordinates
 ): StreetLocation {
   const point = projectCoordinates(graph.projection, coordinates);
-  const getScoreM = ({ segment, distanceM }: SegmentPosition) =>
-    distanceM +
-    (getSegmentWay(graph, segment).level === 'bridge' ? BRIDGE_PENALTY_M : 0);
-  const positions = findNearbyPositions(graph, point, SEARCH_RADIUS_M)
-    .filter(({ segment }) => getSegmentWay(graph, segment).level !== 'tunnel')
-    .sort((first, second) => getScoreM(first) - getScoreM(second));
-  const nearestNamed = positions.find(({ segment }) =>
-    getLocationName(graph, segment)
+  const nearestNamed = findBestPosition(graph, point, segment =>
+    Boolean(getLocationName(graph, segment))
   );
   if (!nearestNamed) return { streetName: null, crossStreets: [] };
 
   const streetName = getLocationName(graph, nearestNamed.segment);
-  const centerline = positions.find(({ segment }) => {
+  const centerline = findBestPosition(graph, point, segment => {
     const { kind, name } = getSegmentWay(graph, segment);
     return name === streetName && kind !== 'sidewalk';
   });
