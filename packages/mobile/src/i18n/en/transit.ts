@@ -74,7 +74,7 @@ export const transit = {
   stayOnBoard: 'Stay on board at {{name}}, where it becomes {{service}}.',
   unguided: {
     access:
-      'There is no guidance for the walk to {{name}}, which is beyond the street map. It is about {{distance}} in a straight line, and may cross streets.',
+      'There is no guidance for the walk to {{name}}, because the street map has no path for it. It is about {{distance}} in a straight line, and may cross streets.',
     end: 'Guidance ends at {{name}}, which is beyond the street map.',
     endNearby:
       'Guidance ends at {{name}}, which is beyond the street map. Your destination is about {{distance}} from there in a straight line.',

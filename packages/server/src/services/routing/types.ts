@@ -18,11 +18,16 @@ export interface DestinationSite {
   outlinePolylines: string[];
 }
 
+export interface RouteDoor extends Coordinates {
+  /** The cost of the path behind the door. */
+  costM: number;
+}
+
 export interface RouteDestination extends Coordinates {
   placeId: string | null;
   name: string | null;
   /** Mapped public entrances. The route ends at a main one when there is one. */
-  entrances: Entrance[];
+  entrances: (Entrance & Partial<RouteDoor>)[];
   /** Absent for bare coordinates. */
   site?: DestinationSite;
 }
@@ -34,6 +39,8 @@ export interface TravelTime {
 
 export interface WalkingRouteQuery {
   origin: Coordinates;
+  /** With any, the route starts at the best one, which becomes its `origin`. */
+  originDoors?: RouteDoor[];
   destination: RouteDestination;
   preferences: RoutePreferences;
   /** Requests a single route of this kind instead of alternatives. */

@@ -34,7 +34,15 @@ export interface PathwayLabel {
 
 type LabelByNodeId = Map<string, PathwayLabel>;
 
-const searchResultsByFeed = new WeakMap<Feed, Map<string, LabelByNodeId>>();
+interface SearchResult extends Pick<
+  RoutePreferences,
+  'walkingPace' | 'avoidStairs'
+> {
+  labelByNodeId: LabelByNodeId;
+}
+
+/** Keyed by the pathways that leave the source node. */
+const resultsBySource = new WeakMap<PathwayRecord[], SearchResult[]>();
 
 function getPathwaySec(
   { step, traversalSec }: PathwayRecord,
@@ -87,16 +95,20 @@ export function searchPathways(
   toId: string,
   preferences: RoutePreferences
 ): PathwayLabel | undefined {
-  if (!feed.pathwaysByFromId.has(fromId)) return undefined;
-  const resultByKey =
-    searchResultsByFeed.get(feed) ?? new Map<string, LabelByNodeId>();
-  const key = `${preferences.walkingPace} ${preferences.avoidStairs} ${fromId}`;
-  let result = resultByKey.get(key);
+  const source = feed.pathwaysByFromId.get(fromId);
+  if (!source) return undefined;
+  const { walkingPace, avoidStairs } = preferences;
+  const results = resultsBySource.get(source) ?? [];
+  let result = results.find(
+    other =>
+      other.walkingPace === walkingPace && other.avoidStairs === avoidStairs
+  );
   if (!result) {
-    result = searchFrom(feed, fromId, preferences);
-    searchResultsByFeed.set(feed, resultByKey.set(key, result));
+    const labelByNodeId = searchFrom(feed, fromId, preferences);
+    result = { walkingPace, avoidStairs, labelByNodeId };
+    resultsBySource.set(source, [...results, result]);
   }
-  return result.get(toId);
+  return result.labelByNodeId.get(toId);
 }
 
 /** Joins consecutive walkways, because a cane finds nothing where one ends and the next begins. */

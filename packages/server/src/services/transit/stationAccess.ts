@@ -1,7 +1,7 @@
 // The street-level endpoints of a walk to or from a stop.
 
-import { toCoordinates, type StopFacts } from '@shoreline/shared';
-import type { RouteDestination } from '../routing/types';
+import type { StopFacts } from '@shoreline/shared';
+import type { RouteDestination, RouteDoor } from '../routing/types';
 import { getStation, getStopPlaceId } from './network/stops';
 import type { Door, Stop } from './network/types';
 
@@ -44,14 +44,17 @@ export function listDoors(stop: Stop, direction: DoorDirection): Door[] {
 
 export function toStopDestination(
   stop: Stop,
-  entrances = listDoors(stop, 'entranceIds')
+  entrances: (Door & Partial<RouteDoor>)[] = listDoors(stop, 'entranceIds')
 ): RouteDestination {
   return {
-    ...toCoordinates(stop),
+    lat: stop.lat,
+    lon: stop.lon,
     placeId: getStopPlaceId(stop),
     name: getStation(stop).name,
-    entrances: entrances.map(entrance => ({
-      ...toCoordinates(entrance),
+    entrances: entrances.map(({ lat, lon, costM }) => ({
+      lat,
+      lon,
+      costM,
       isMain: false,
       doorType: null,
     })),

@@ -93,23 +93,14 @@ export function findTransferPath(
   };
 }
 
-/** Returns the time from `entrance` to `platform`, or from the best entrance when it is undefined. */
-export function getEnteringSec(
+/** Returns the time between `platform` and `door`, or its fastest door when that is undefined. */
+export function getDoorSec(
   platform: Stop,
-  entrance: Door | undefined,
+  direction: DoorDirection,
+  door: Door | undefined,
   preferences: RoutePreferences
 ): number {
-  const path = findDoorPath(platform, 'entranceIds', entrance, preferences);
-  return path?.durationSec ?? 0;
-}
-
-/** Returns the time from `platform` to `exit`, or to the best exit when it is undefined. */
-export function getLeavingSec(
-  platform: Stop,
-  exit: Door | undefined,
-  preferences: RoutePreferences
-): number {
-  return findDoorPath(platform, 'exitIds', exit, preferences)?.durationSec ?? 0;
+  return findDoorPath(platform, direction, door, preferences)?.durationSec ?? 0;
 }
 
 /** Returns the time between two platforms, or null when the path between them leads over the street. */

@@ -75,7 +75,7 @@ export function describeRoute(
   const delaySec = sum(features, getDelaySec);
   return {
     id: randomUUID(),
-    origin: toCoordinates(origin),
+    origin: toCoordinates(arcPath.source.door ?? origin),
     destination: toCoordinates(destination),
     destPlaceId: destination.placeId,
     durationSec: Math.round(walkingSec + delaySec),

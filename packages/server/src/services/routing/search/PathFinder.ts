@@ -1,6 +1,7 @@
 // A* whose states are arcs, because the cost of a turn or a crossing depends on the arc before it.
 
-import type { PlanePoint } from '@shoreline/shared';
+import type { Coordinates, PlanePoint } from '@shoreline/shared';
+import { minIndex } from 'd3-array';
 import FlatQueue from 'flatqueue';
 import { NO_INDEX } from '../graph/streetData';
 import { getArcCostM, listNodeArcs, type Arcs } from './arcs';
@@ -20,6 +21,8 @@ export interface Terminal {
   point: PlanePoint;
   /** Cost of the connector between `point` and the origin or destination. */
   costM: number;
+  /** The one of `originDoors` that a source belongs to. */
+  door?: Coordinates;
 }
 
 export interface PathQuery<Target extends Terminal> {
@@ -291,13 +294,20 @@ export class PathFinder {
       const costM = entryCostM + target.fraction * arcCostM + target.costM;
       if (target.arc === arc && costM < search.bestCostM) {
         const arcs = [...this.traceArcs(previousArc), arc];
-        const [source] = search.query.sources.filter(
-          terminal => terminal.arc === arcs[0]
-        );
+        const source = this.findSource(search.query, arcs[0]);
         search.bestCostM = costM;
         search.bestPath = { arcs, source, target };
       }
     }
+  }
+
+  /** Returns the source with the least cost to the end of `arc`. */
+  private findSource(query: PathQuery<Terminal>, arc: number): Terminal {
+    const arcCostM = this.getPenalizedCostM(query, arc);
+    const sources = query.sources.filter(source => source.arc === arc);
+    return sources[
+      minIndex(sources, ({ costM, fraction }) => costM - fraction * arcCostM)
+    ];
   }
 
   private traceArcs(lastArc: number): number[] {

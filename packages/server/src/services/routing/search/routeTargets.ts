@@ -57,7 +57,7 @@ function createSiteTargets(
 
 function snapEntrance(
   network: WalkingNetwork,
-  entrance: Entrance
+  entrance: RouteDestination['entrances'][number]
 ): RouteTarget[] {
   const door = projectCoordinates(network.graph.projection, entrance);
   const terminals = snapGoal(network, door);
@@ -66,7 +66,10 @@ function snapEntrance(
     ({ point }) => getPlaneDistanceM(point, door) <= MAX_DOOR_DISTANCE_M
   );
   return (doorTerminals.length > 0 ? doorTerminals : terminals).map(terminal =>
-    createTarget(terminal, { goal: entrance, entrance })
+    createTarget(
+      { ...terminal, costM: terminal.costM + (entrance.costM ?? 0) },
+      { goal: entrance, entrance }
+    )
   );
 }
 

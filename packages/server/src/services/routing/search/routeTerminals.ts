@@ -20,12 +20,26 @@ function snapOrigin(
   return snapPoint(network, point, { knownStreetName: originSide?.streetName });
 }
 
+function findSources(
+  network: WalkingNetwork,
+  query: WalkingRouteQuery
+): Terminal[] {
+  if (!query.originDoors?.length) return snapOrigin(network, query);
+  return query.originDoors.flatMap(door =>
+    snapOrigin(network, { ...query, origin: door }).map(source => ({
+      door,
+      ...source,
+      costM: source.costM + door.costM,
+    }))
+  );
+}
+
 /** Returns no targets when none is connected to a source. Throws `outside_coverage` when the origin has no terminal. */
 export function findTerminals(
   network: WalkingNetwork,
   query: WalkingRouteQuery
 ): { sources: Terminal[]; targets: RouteTarget[] } {
-  const sources = snapOrigin(network, query);
+  const sources = findSources(network, query);
   if (sources.length === 0) {
     throw new ApiError(
       'outside_coverage',

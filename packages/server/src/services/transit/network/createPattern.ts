@@ -20,10 +20,14 @@ function getDefaultHeadsign(route: TransitRoute, stops: Stop[]): string {
   return (isLoop && route.longName) || lastStation.name;
 }
 
-function listMinOffsetsSec({ calls, timings }: PatternRecord): Float64Array {
-  return cumsum(calls, (_call, index) =>
-    min(timings, ({ arrivalOffsetsSec, departureOffsetsSec }) =>
-      index > 0 ? arrivalOffsetsSec[index] - departureOffsetsSec[index - 1] : 0
+function listMinOffsetsSec({ calls, timings }: PatternRecord): Int32Array {
+  return Int32Array.from(
+    cumsum(calls, (_call, index) =>
+      min(timings, ({ arrivalOffsetsSec, departureOffsetsSec }) =>
+        index > 0
+          ? arrivalOffsetsSec[index] - departureOffsetsSec[index - 1]
+          : 0
+      )
     )
   );
 }

@@ -8,6 +8,7 @@ import { appendValue } from '../../../multimap';
 import { clipCalendar, type DayRange } from '../serviceDays';
 import { addMappedEntrances } from './addMappedEntrances';
 import { addMappedFacts } from './addMappedFacts';
+import { appendPatterns, createEmptyCallTable } from './callTable';
 import { addLinkedPatterns, findNeighbors, listPatterns } from './connections';
 import { createPattern } from './createPattern';
 import { toTransitLine } from './lines';
@@ -222,6 +223,10 @@ export async function loadNetwork(
     feeds,
     stops,
     neighbors: await findNeighbors(stops, findNearbyPlatforms, region.bounds),
+    callTable: appendPatterns(
+      createEmptyCallTable(stops.length),
+      feeds.flatMap(listPatterns)
+    ),
     stations,
     findNearbyStations,
     findNearbyPlatforms,

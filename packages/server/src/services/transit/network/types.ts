@@ -104,12 +104,29 @@ export interface Neighbors {
   isUnguidedByEdge: Uint8Array;
 }
 
+/** Numbers the calls of `patterns` consecutively. Its arrays hold indexes of calls, patterns and stops. */
+export interface CallTable {
+  patterns: Pattern[];
+  indexByPattern: Map<Pattern, number>;
+  /** The calls of a pattern range from its entry to that of the next pattern. */
+  firstCallByPattern: Int32Array;
+  /** True for a pattern with any `linkedPatterns`. */
+  isLinkedByPattern: boolean[];
+  /** With `nextCallByCall`, a linked list of each stop's calls. */
+  firstCallByStop: Int32Array;
+  nextCallByCall: Int32Array;
+  patternByCall: Int32Array;
+  stopByCall: Int32Array;
+  minOffsetSecByCall: Int32Array;
+}
+
 export interface TransitNetwork {
   /** Stops can lie outside these, but streets cannot. */
   regionBounds: BoundingBox;
   feeds: Feed[];
   stops: Stop[];
   neighbors: Neighbors;
+  callTable: CallTable;
   /** The served stations, and the served stops that belong to none. */
   stations: Stop[];
   findNearbyStations: RadiusSearch<Stop>;

@@ -19,7 +19,7 @@ import { describeJoinedTrip, getSequenceOffset } from '../inSeatTransfers';
 import { formatTimestamp } from '../serviceDays';
 import { describeAccess, describeExit } from './describeStations';
 import { getArrivalSec, getDepartureSec } from './journeyRules';
-import type { SearchSpace } from './searchSpace';
+import { getRealtime, type SearchSpace } from './searchSpace';
 import type { Journey, JourneyQuery, Ride, Walk } from './types';
 
 interface JourneyContext {
@@ -48,7 +48,7 @@ function toRideLeg(
   };
   const endsBeyondStreets =
     !nextWalk.toStop && (nextWalk.status === 'unguided' || !hasStreetsAtEnd);
-  const realtime = space.getRealtime(fromCall.pattern);
+  const realtime = getRealtime(space, fromCall.pattern);
   return {
     type: 'ride',
     trip: describeJoinedTrip(runs[0], realtime, segment),

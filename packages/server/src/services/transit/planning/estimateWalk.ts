@@ -5,7 +5,7 @@ import {
 } from '../network/connections';
 import { getStation, getStopPlaceId } from '../network/stops';
 import type { Stop } from '../network/types';
-import { getTransferSec, getEnteringSec, getLeavingSec } from '../stationTimes';
+import { getDoorSec, getTransferSec } from '../stationTimes';
 import type { JourneyQuery, WalkPath } from './types';
 
 /** The typical ratio of a routed walk to the straight line. */
@@ -21,8 +21,8 @@ export function getStationSec(
   { preferences }: JourneyQuery
 ): number {
   return (
-    (fromStop ? getLeavingSec(fromStop, exit, preferences) : 0) +
-    (toStop ? getEnteringSec(toStop, entrance, preferences) : 0)
+    (fromStop ? getDoorSec(fromStop, 'exitIds', exit, preferences) : 0) +
+    (toStop ? getDoorSec(toStop, 'entranceIds', entrance, preferences) : 0)
   );
 }
 
@@ -79,9 +79,8 @@ export function estimateWalk(
 
 /** Finishes `estimate` where no streets are mapped. Returns null when it is too far to walk without guidance. */
 export function toUnguidedWalk(estimate: WalkPath): WalkPath | null {
-  const { fromStop, toStop, durationSec } = estimate;
   const distanceM = estimate.distanceM / DETOUR_FACTOR;
   if (distanceM > MAX_TRANSFER_DISTANCE_M) return null;
   const status = isSamePosition(estimate, distanceM) ? 'routed' : 'unguided';
-  return { fromStop, toStop, status, distanceM, durationSec };
+  return { ...estimate, status, distanceM };
 }

@@ -10,7 +10,7 @@ import { getHazardCostM } from '../../routing/search/costModel';
 import { getStation } from '../network/stops';
 import type { Stop } from '../network/types';
 import { getBoardingSec, getExpectedArrivalSec } from '../runs';
-import { HOUR_SEC } from '../serviceDays';
+import { DAY_SEC, HOUR_SEC } from '../serviceDays';
 import type { Journey, JourneyQuery, Walk, WalkPath } from './types';
 
 export const MAX_RIDE_COUNT = 4;
@@ -23,7 +23,8 @@ export const TRANSFER_MARGIN_SEC = 300;
 export const TRANSFER_PENALTY_SEC = 600;
 /** A walk without guidance needs help from a passer-by, and can include any crossing. */
 export const UNGUIDED_PENALTY_SEC = 600;
-export const MIN_TRANSFER_COST_SEC = TRANSFER_MARGIN_SEC + TRANSFER_PENALTY_SEC;
+/** What crossings and longer detours typically add to the cost of an estimated walk once it is routed. */
+const ESTIMATE_PENALTY_SEC_PER_M = 0.45;
 /** An alternative costs at most this much more than the best journey, or than walking. */
 export const MAX_EXTRA_COST_SEC = 20 * 60;
 
@@ -70,33 +71,37 @@ export function createWalk(
   path: WalkPath,
   preferences: RoutePreferences
 ): Walk {
-  const { fromStop, toStop, status, durationSec, route } = path;
+  const { fromStop, toStop, status, distanceM, durationSec, route } = path;
   const penaltySec =
     durationSec +
     (route ? getHazardPenaltySec(route, preferences) : 0) +
+    (status === 'estimate' ? distanceM * ESTIMATE_PENALTY_SEC_PER_M : 0) +
     (fromStop && toStop ? TRANSFER_PENALTY_SEC : 0) +
     (status === 'unguided' ? UNGUIDED_PENALTY_SEC : 0);
   return {
+    fromStop,
+    toStop,
+    status,
+    distanceM,
+    durationSec,
+    route,
+    exit: path.exit,
+    entrance: path.entrance,
     requiredSec: Math.round(getRequiredSec(path)),
     penaltySec: Math.round(penaltySec),
-    ...path,
   };
 }
 
-/** Returns the least that each meter of a walk's straight line adds to the cost. */
-export function getMinCostSecPerM({ walkingPace }: RoutePreferences): number {
-  return 2 / WALKING_SPEED_MPS[walkingPace];
-}
-
-/** Returns the cost of walking all the way. */
-export function getWalkingCostSec({
+/** Returns the cost that every journey must be below. */
+export function getMaxCostSec({
   walkingRoute,
   preferences,
 }: JourneyQuery): number {
-  return walkingRoute
-    ? 2 * walkingRoute.durationSec +
-        getHazardPenaltySec(walkingRoute, preferences)
-    : Infinity;
+  if (!walkingRoute) return DAY_SEC;
+  const walkingCostSec =
+    2 * walkingRoute.durationSec +
+    getHazardPenaltySec(walkingRoute, preferences);
+  return Math.round(walkingCostSec) + MAX_EXTRA_COST_SEC;
 }
 
 export function getMaxElapsedSec({

@@ -1,140 +1,198 @@
 // The least cost that remains from each stop to the target of a search, with no waiting.
 // It lets the search skip the parts of a network that cannot lead to a good journey.
 
+import { WALKING_SPEED_MPS } from '@shoreline/shared';
 import { MAX_LINK_COUNT } from '../inSeatTransfers';
-import { DETOUR_FACTOR } from './estimateWalk';
+import { getPatternIndex, NO_CALL } from '../network/callTable';
 import {
-  getMinCostSecPerM,
-  getWalkingCostSec,
-  MAX_EXTRA_COST_SEC,
+  getMaxCostSec,
   MAX_RIDE_COUNT,
-  MIN_TRANSFER_COST_SEC,
+  TRANSFER_MARGIN_SEC,
+  TRANSFER_PENALTY_SEC,
   UNGUIDED_PENALTY_SEC,
 } from './journeyRules';
-import { DIRECTION_BY_TIME_TYPE } from './searchDirection';
-import type { PatternRuns, SearchSpace } from './searchSpace';
+import {
+  DIRECTION_BY_TIME_TYPE,
+  type SearchDirection,
+} from './searchDirection';
+import { mayHaveRuns, type SearchSpace } from './searchSpace';
 import type { GetWalk, JourneyQuery } from './types';
 
 export interface LowerBounds {
   /** By `Stop.index`, for a passenger who is about to enter a run. */
-  entryCostsSec: Float64Array;
+  entryCostsSec: Int32Array;
   /** By `Stop.index`, for a passenger who has exited one. */
-  exitCostsSec: Float64Array;
-  /** By call of the search space, for a passenger who enters a run there. */
-  rideCostsSec: Float32Array;
+  exitCostsSec: Int32Array;
+  /** By index in the call table, for a passenger who enters a run there. */
+  rideCostsSec: Int32Array;
+}
+
+export interface SearchBounds {
+  cost: LowerBounds;
+  /** With `minElapsedSec`, it limits the detours that a long wait leaves time for. */
+  penalty: LowerBounds;
+  /** No journey is faster than this. */
+  minElapsedSec: number;
+}
+
+interface Relaxation extends LowerBounds {
+  space: SearchSpace;
+  direction: SearchDirection;
+  timeWeight: number;
+  /** 1 for a pattern with a stop whose exit cost has decreased in this round. */
+  isMarkedByPattern: Uint8Array;
+  /** 1 for a stop whose entry cost has decreased in this round. */
+  isMarkedByStop: Uint8Array;
 }
 
 export function createLowerBounds(
-  { stops, callCount }: SearchSpace,
+  { stops, callTable }: SearchSpace,
   costSec: number
 ): LowerBounds {
   return {
-    entryCostsSec: new Float64Array(stops.length).fill(costSec),
-    exitCostsSec: new Float64Array(stops.length).fill(costSec),
-    rideCostsSec: new Float32Array(callCount).fill(costSec),
+    entryCostsSec: new Int32Array(stops.length).fill(costSec),
+    exitCostsSec: new Int32Array(stops.length).fill(costSec),
+    rideCostsSec: new Int32Array(callTable.stopByCall.length).fill(costSec),
   };
 }
 
-/** Takes the cost for a passenger who stays on board at the pattern's end, and returns that at its start. */
-function relaxPattern(
-  { entryCostsSec, exitCostsSec, rideCostsSec }: LowerBounds,
-  { stopIndexes, minOffsetsSec, firstCallIndex }: PatternRuns,
-  sign: number,
-  endCostSec: number
+/** Returns the least cost of a journey that continues from `index` of the bounds named `key`. */
+export function getMinCostSec(
+  { cost, penalty, minElapsedSec }: SearchBounds,
+  key: keyof LowerBounds,
+  index: number,
+  elapsedSec: number,
+  penaltySec: number
 ): number {
-  const endIndex = sign > 0 ? stopIndexes.length - 1 : 0;
-  let costSec = endCostSec;
-  for (let step = 0; step < stopIndexes.length; step++) {
-    const callIndex = endIndex - sign * step;
-    const stopIndex = stopIndexes[callIndex];
-    if (step > 0) {
-      costSec +=
-        sign * (minOffsetsSec[callIndex + sign] - minOffsetsSec[callIndex]);
-    }
-    const rideIndex = firstCallIndex + callIndex;
-    if (costSec < rideCostsSec[rideIndex]) rideCostsSec[rideIndex] = costSec;
-    if (costSec < entryCostsSec[stopIndex]) entryCostsSec[stopIndex] = costSec;
-    if (exitCostsSec[stopIndex] < costSec) costSec = exitCostsSec[stopIndex];
-  }
-  return costSec;
+  return (
+    penaltySec +
+    Math.max(elapsedSec + cost[key][index], minElapsedSec + penalty[key][index])
+  );
 }
 
-/** Skips each stop whose entry cost is not below that of `relaxedCostsSec`, which it updates. */
-function relaxTransfers(
-  { entryCostsSec, exitCostsSec }: LowerBounds,
-  { neighbors }: SearchSpace,
-  costSecPerM: number,
-  relaxedCostsSec: Float64Array
+function relaxExit(
+  { exitCostsSec, space, isMarkedByPattern }: Relaxation,
+  stopIndex: number,
+  costSec: number
 ): void {
+  if (costSec >= exitCostsSec[stopIndex]) return;
+  exitCostsSec[stopIndex] = costSec;
+  const { firstCallByStop, nextCallByCall, patternByCall } = space.callTable;
+  for (
+    let call = firstCallByStop[stopIndex];
+    call !== NO_CALL;
+    call = nextCallByCall[call]
+  ) {
+    isMarkedByPattern[patternByCall[call]] = 1;
+  }
+}
+
+/** `endCostSec` is for a passenger who stays on board at the pattern's end, for `linkCount` more trips. */
+function relaxPattern(
+  relaxation: Relaxation,
+  patternIndex: number,
+  endCostSec: number,
+  linkCount: number
+): void {
+  const { entryCostsSec, exitCostsSec, rideCostsSec, space } = relaxation;
+  const {
+    patterns,
+    firstCallByPattern,
+    isLinkedByPattern,
+    stopByCall,
+    minOffsetSecByCall,
+  } = space.callTable;
+  if (!mayHaveRuns(space, patternIndex)) return;
+  const { sign, sourceLink } = relaxation.direction;
+  const firstCall = firstCallByPattern[patternIndex];
+  const lastCall = firstCallByPattern[patternIndex + 1] - 1;
+  let call = sign > 0 ? lastCall : firstCall;
+  let offsetSec = minOffsetSecByCall[call];
+  let costSec = endCostSec;
+  for (; call >= firstCall && call <= lastCall; call -= sign) {
+    const stopIndex = stopByCall[call];
+    costSec +=
+      relaxation.timeWeight * Math.abs(offsetSec - minOffsetSecByCall[call]);
+    offsetSec = minOffsetSecByCall[call];
+    rideCostsSec[call] = Math.min(rideCostsSec[call], costSec);
+    if (costSec < entryCostsSec[stopIndex]) {
+      entryCostsSec[stopIndex] = costSec;
+      relaxation.isMarkedByStop[stopIndex] = 1;
+    }
+    costSec = Math.min(costSec, exitCostsSec[stopIndex]);
+  }
+  if (linkCount === MAX_LINK_COUNT || !isLinkedByPattern[patternIndex]) return;
+  for (const pattern of patterns[patternIndex].linkedPatterns[sourceLink]) {
+    const linkedIndex = getPatternIndex(space.callTable, pattern);
+    relaxPattern(relaxation, linkedIndex, costSec, linkCount + 1);
+  }
+}
+
+function relaxTransfers(relaxation: Relaxation, speedMps: number): void {
+  const { space, timeWeight, entryCostsSec, isMarkedByStop } = relaxation;
   const {
     firstEdgeByStop,
     stopIndexByEdge,
     distanceMByEdge,
     isUnguidedByEdge,
-  } = neighbors;
-  for (let stopIndex = 0; stopIndex < entryCostsSec.length; stopIndex++) {
-    if (entryCostsSec[stopIndex] >= relaxedCostsSec[stopIndex]) continue;
-    relaxedCostsSec[stopIndex] = entryCostsSec[stopIndex];
-    const costSec = entryCostsSec[stopIndex] + MIN_TRANSFER_COST_SEC;
+  } = space.neighbors;
+  const costSecPerM = (1 + timeWeight) / speedMps;
+  const transferCostSec =
+    TRANSFER_PENALTY_SEC + timeWeight * TRANSFER_MARGIN_SEC;
+  for (let stopIndex = 0; stopIndex < isMarkedByStop.length; stopIndex++) {
+    if (!isMarkedByStop[stopIndex]) continue;
+    const costSec = entryCostsSec[stopIndex] + transferCostSec;
     const endEdge = firstEdgeByStop[stopIndex + 1];
     for (let edge = firstEdgeByStop[stopIndex]; edge < endEdge; edge++) {
-      const neighborIndex = stopIndexByEdge[edge];
-      exitCostsSec[neighborIndex] = Math.min(
-        exitCostsSec[neighborIndex],
-        costSec +
-          distanceMByEdge[edge] * costSecPerM +
-          isUnguidedByEdge[edge] * UNGUIDED_PENALTY_SEC
-      );
+      const walkCostSec =
+        Math.floor(distanceMByEdge[edge] * costSecPerM) +
+        isUnguidedByEdge[edge] * UNGUIDED_PENALTY_SEC;
+      relaxExit(relaxation, stopIndexByEdge[edge], costSec + walkCostSec);
     }
   }
+  isMarkedByStop.fill(0);
 }
 
-/** Works back from the target, one ride in each round. */
+/**
+ * Works back from the target, one ride in each round, with the final walks at their estimates.
+ * With a `timeWeight` of 0, the result bounds the penalty alone.
+ */
 export function computeLowerBounds(
   query: JourneyQuery,
   space: SearchSpace,
-  getWalk: GetWalk
+  getWalk: GetWalk,
+  timeWeight: 0 | 1
 ): LowerBounds {
-  const { sign, sourceLink, targetStops, orientWalks } =
-    DIRECTION_BY_TIME_TYPE[query.time.type];
-  const bounds = createLowerBounds(space, Infinity);
-
-  function relaxLinkedPatterns(
-    patternRuns: PatternRuns | undefined,
-    endCostSec: number,
-    linkCount: number
-  ): void {
-    if (!patternRuns || linkCount > MAX_LINK_COUNT) return;
-    const costSec = relaxPattern(bounds, patternRuns, sign, endCostSec);
-    for (const pattern of patternRuns.pattern.linkedPatterns[sourceLink]) {
-      relaxLinkedPatterns(
-        space.runsByPattern.get(pattern),
-        costSec,
-        linkCount + 1
-      );
-    }
-  }
-
-  for (const stop of space[targetStops]) {
-    const walk = orientWalks(getWalk)(stop, null);
+  const direction = DIRECTION_BY_TIME_TYPE[query.time.type];
+  // The search excludes this cost, so no higher one needs to be computed.
+  const maxCostSec = getMaxCostSec(query);
+  const relaxation = {
+    space,
+    direction,
+    timeWeight,
+    isMarkedByPattern: new Uint8Array(space.callTable.patterns.length),
+    isMarkedByStop: new Uint8Array(space.stops.length),
+    ...createLowerBounds(space, maxCostSec),
+  };
+  const getOrientedWalk = direction.orientWalks(getWalk);
+  for (const stop of space[direction.targetStops]) {
+    const walk = getOrientedWalk(stop, null);
     if (!walk) continue;
-    // Routing can make an estimate shorter, down to the straight line.
-    const divisor = walk.status === 'estimate' ? DETOUR_FACTOR : 1;
-    bounds.exitCostsSec[stop.index] =
-      (walk.requiredSec + walk.penaltySec) / divisor;
+    relaxExit(
+      relaxation,
+      stop.index,
+      timeWeight * walk.requiredSec + walk.penaltySec
+    );
   }
-  const costSecPerM = getMinCostSecPerM(query.preferences);
-  // No journey within the search's cost limit transfers to a stop with a higher cost.
-  const maxEntryCostSec =
-    getWalkingCostSec(query) + MAX_EXTRA_COST_SEC - MIN_TRANSFER_COST_SEC;
-  const relaxedCostsSec = new Float64Array(space.stops.length).fill(
-    maxEntryCostSec
-  );
   for (let rideCount = 0; rideCount < MAX_RIDE_COUNT; rideCount++) {
-    relaxTransfers(bounds, space, costSecPerM, relaxedCostsSec);
-    for (const patternRuns of space.runsByPattern.values()) {
-      relaxLinkedPatterns(patternRuns, Infinity, 0);
-    }
+    relaxTransfers(
+      relaxation,
+      WALKING_SPEED_MPS[query.preferences.walkingPace]
+    );
+    relaxation.isMarkedByPattern.forEach((isMarked, patternIndex) => {
+      if (isMarked) relaxPattern(relaxation, patternIndex, maxCostSec, 0);
+    });
+    relaxation.isMarkedByPattern.fill(0);
   }
-  return bounds;
+  return relaxation;
 }

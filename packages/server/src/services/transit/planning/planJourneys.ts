@@ -1,4 +1,5 @@
 import type { Route } from '@shoreline/shared';
+import { min } from 'd3-array';
 import type { TransitNetwork } from '../network/types';
 import type { GetRealtimeState } from '../realtime/realtimeCache';
 import { getExpectedArrivalSec } from '../runs';
@@ -12,7 +13,7 @@ import { MIN_TIME_ADVANTAGE_SEC, selectJourneys } from './selectJourneys';
 import type { Journey, JourneyQuery, WalkingRouter } from './types';
 import { createWalkTable, type WalkTable } from './walkTable';
 
-const MAX_REFINEMENT_COUNT = 4;
+const MAX_REFINEMENT_COUNT = 7;
 
 interface PlanningDependencies {
   network: TransitNetwork;
@@ -49,19 +50,17 @@ async function routeEstimatedWalks(
  * estimates and routes only the walks of its results, until they contain no
  * estimate. The last pass uses finished walks alone.
  */
-async function findRoutedJourneys(
-  planner: Planner,
-  maxCount: number
-): Promise<Journey[]> {
-  const { getWalk, getFinishedWalk } = planner.walkTable;
-  let journeys: Journey[] = [];
+async function findRoutedJourneys(planner: Planner): Promise<Journey[]> {
+  const { query, bounds, walkTable } = planner;
   for (let passCount = 0; ; passCount++) {
-    const input = {
-      getWalk: passCount < MAX_REFINEMENT_COUNT ? getWalk : getFinishedWalk,
-      ...planner,
-    };
-    const candidates = searchJourneys(input, journeys.at(0)?.costSec);
-    journeys = selectJourneys(candidates, maxCount);
+    const getWalk =
+      passCount < MAX_REFINEMENT_COUNT
+        ? walkTable.getWalk
+        : walkTable.getFinishedWalk;
+    const candidates = searchJourneys({ getWalk, ...planner });
+    const journeys = selectJourneys(candidates, query.maxJourneyCount);
+    // A routed walk is rarely faster than its estimate, and a later start never is.
+    bounds.minElapsedSec = min(candidates, journey => journey.elapsedSec) ?? 0;
     if (!journeys.some(hasEstimate)) return journeys;
     for (const journey of journeys) await routeEstimatedWalks(planner, journey);
   }
@@ -75,7 +74,11 @@ function findFallbackJourneys(planner: Planner, journey: Journey) {
       ? getDepartureSec(journey) - epochSec
       : epochSec - getArrivalSec(journey);
   const startDelaySec = slackSec + MIN_TIME_ADVANTAGE_SEC;
-  return findRoutedJourneys({ ...planner, startDelaySec }, 1);
+  return findRoutedJourneys({
+    ...planner,
+    query: { ...planner.query, maxJourneyCount: 1 },
+    startDelaySec,
+  });
 }
 
 /** A backward search takes the last vehicle at each transfer. This takes the first, so that a later one remains after a missed transfer. */
@@ -85,6 +88,7 @@ function advanceConnections(
 ): Journey {
   if (query.time.type === 'departAt' || journey.rides.length === 1)
     return journey;
+  const zeroBounds = createLowerBounds(space, 0);
   const input: SearchInput = {
     query: {
       ...query,
@@ -92,17 +96,16 @@ function advanceConnections(
       walkingRoute: null,
     },
     space,
-    bounds: createLowerBounds(space, 0),
+    bounds: { cost: zeroBounds, penalty: zeroBounds, minElapsedSec: 0 },
     getWalk: (fromStop, toStop) =>
       journey.walks.find(
         walk => walk.fromStop === fromStop && walk.toStop === toStop
       ) ?? null,
     startDelaySec: 0,
   };
-  const [advancedJourney = journey] = searchJourneys(
-    input,
-    journey.costSec
-  ).filter(candidate => getArrivalSec(candidate) <= getArrivalSec(journey));
+  const [advancedJourney = journey] = searchJourneys(input).filter(
+    candidate => getArrivalSec(candidate) <= getArrivalSec(journey)
+  );
   return advancedJourney;
 }
 
@@ -113,7 +116,14 @@ export async function planJourneys(
 ): Promise<Route[]> {
   const space = await createSearchSpace(query, network, getRealtimeState);
   const walkTable = createWalkTable(query, network);
-  const bounds = computeLowerBounds(query, space, walkTable.getWalk);
+  const bounds = {
+    cost: computeLowerBounds(query, space, walkTable.getWalk, 1),
+    // A walking route already excludes long waits.
+    penalty: query.walkingRoute
+      ? createLowerBounds(space, 0)
+      : computeLowerBounds(query, space, walkTable.getWalk, 0),
+    minElapsedSec: 0,
+  };
   const planner = {
     query,
     space,
@@ -122,7 +132,7 @@ export async function planJourneys(
     walkTable,
     startDelaySec: 0,
   };
-  const journeys = await findRoutedJourneys(planner, query.maxJourneyCount);
+  const journeys = await findRoutedJourneys(planner);
   const results = journeys.map(journey => advanceConnections(planner, journey));
   if (results.length === 1 && query.maxJourneyCount > 1) {
     for (const journey of await findFallbackJourneys(planner, results[0])) {

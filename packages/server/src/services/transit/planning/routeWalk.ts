@@ -2,21 +2,24 @@ import {
   getDistanceM,
   toCoordinates,
   WALKING_SPEED_MPS,
-  type RoutePreferences,
   type ApiErrorCode,
+  type Coordinates,
+  type RoutePreferences,
   type WalkingRoute,
 } from '@shoreline/shared';
+import { cross, least, sort } from 'd3-array';
 import { ApiError } from '../../../ApiError';
 import { findNearestPoint } from '../../regions/spatialIndex';
-import type { WalkingRouteQuery } from '../../routing/types';
+import type { RouteDoor, WalkingRouteQuery } from '../../routing/types';
 import type { Door, Stop } from '../network/types';
+import { getStation } from '../network/stops';
 import {
   hasPathways,
   listDoors,
   toStopDestination,
   type DoorDirection,
 } from '../stationAccess';
-import { findDoorPath } from '../stationTimes';
+import { getDoorSec } from '../stationTimes';
 import {
   getStationSec,
   isSamePosition,
@@ -27,25 +30,38 @@ import type { JourneyQuery, WalkingRouter, WalkPath } from './types';
 
 /** A door up to this far from the walker's point of a way needs no route. */
 const MAX_SETBACK_M = 50;
+/** About the cost of a meter of a street route, with its turns and crossings. */
+const INDOOR_COST_PER_M = 2;
 const UNPROCESSABLE_STATUS = 422;
 
-/** Pathways show which doors avoid stairs. Without them, `wheelchair_boarding` does. */
+/**
+ * Returns the doors in order of the cost of their path to the platform.
+ * Pathways show which doors avoid stairs. Without them, `wheelchair_boarding` does.
+ */
 function listUsableDoors(
   stop: Stop | null,
   direction: DoorDirection,
   preferences: RoutePreferences
-): Door[] {
+): (Door & RouteDoor)[] {
   if (!stop) return [];
-  const doors = listDoors(stop, direction);
-  if (hasPathways(stop)) {
-    return doors.filter(
-      door => findDoorPath(stop, direction, door, preferences)?.label
-    );
-  }
-  const stepFreeDoors = doors.filter(door => door.isStepFree);
-  return preferences.avoidStairs && stepFreeDoors.length > 0
-    ? stepFreeDoors
-    : doors;
+  const costMPerSec =
+    WALKING_SPEED_MPS[preferences.walkingPace] * INDOOR_COST_PER_M;
+  const doors = listDoors(stop, direction)
+    .map(door => {
+      const { id, name, lat, lon, isStepFree } = door;
+      const costM =
+        getDoorSec(stop, direction, door, preferences) * costMPerSec;
+      return { id, name, lat, lon, isStepFree, costM };
+    })
+    .filter(({ costM }) => costM < Infinity);
+  const needsStepFreeDoor =
+    preferences.avoidStairs &&
+    !hasPathways(stop) &&
+    doors.some(door => door.isStepFree);
+  return sort(
+    doors.filter(door => door.isStepFree || !needsStepFreeDoor),
+    door => door.costM
+  );
 }
 
 async function findStreetRoute(
@@ -68,7 +84,12 @@ function getConnectorDistanceM({ origin, steps, arrival }: WalkingRoute) {
   return getDistanceM(origin, steps[0]) + arrival.distanceM;
 }
 
-/** Routes `estimate` on streets, between station doors where there are any. Returns null when there is no route. */
+function findNearestPair(starts: Coordinates[], ends: Coordinates[]) {
+  const pairs = cross(starts, ends);
+  return least(pairs, pair => getDistanceM(...pair)) ?? pairs[0];
+}
+
+/** Routes `estimate` on streets. The street search chooses among the doors of a station. Returns null when there is no route. */
 export async function routeWalk(
   estimate: WalkPath,
   query: JourneyQuery,
@@ -82,17 +103,21 @@ export async function routeWalk(
   const destination = toStop
     ? toStopDestination(toStop, entrances)
     : query.destination;
-  const exit = findNearestPoint(exits, destination);
-  const origin = toCoordinates(exit ?? fromStop ?? query.origin);
+  const [start, end] = findNearestPair(
+    exits.length > 0 ? exits : [fromStop ?? query.origin],
+    [...destination.entrances, destination]
+  );
   const { route, errorCode } = await findStreetRoute(routing, {
-    origin,
+    origin: toCoordinates(start),
+    originDoors: exits,
     destination,
     preferences,
     profile,
     departAtMs: startSec * 1000,
     omitsText: true,
   });
-  const entrance = findNearestPoint(entrances, route?.arrival ?? origin);
+  const exit = findNearestPoint(exits, route?.origin ?? start);
+  const entrance = findNearestPoint(entrances, route?.arrival ?? start);
   const ends = { fromStop, toStop, exit, entrance };
   const walk: WalkPath = {
     status: 'routed',
@@ -101,34 +126,33 @@ export async function routeWalk(
     ...ends,
   };
 
-  const straightM = Math.min(
-    getDistanceM(origin, entrance ?? destination),
-    getDistanceM(origin, destination)
-  );
+  const straightM = getDistanceM(start, end);
   const speedMps = WALKING_SPEED_MPS[preferences.walkingPace];
   if (!route) {
-    // Two stops that share their nearest point of a way can be on opposite sides of it.
-    const isAtEnd =
-      errorCode === 'already_at_destination' &&
-      !(fromStop && toStop) &&
-      straightM <= MAX_SETBACK_M;
     if (isSamePosition(ends, straightM)) return walk;
-    if (isAtEnd)
+    const sharesWayPoint = errorCode === 'already_at_destination';
+    if (sharesWayPoint && fromStop && toStop) {
+      // The two can be on opposite sides of the way, so only a station's own stops are offered, with a warning.
+      const isSameStation = getStation(fromStop) === getStation(toStop);
+      return isSameStation ? toUnguidedWalk({ ...estimate, ...ends }) : null;
+    }
+    if (sharesWayPoint && (exit || straightM <= MAX_SETBACK_M)) {
       return { ...walk, durationSec: walk.durationSec + straightM / speedMps };
+    }
     const hasStreets =
-      (await routing.hasStreetsAt(origin)) &&
+      (await routing.hasStreetsAt(start)) &&
       (await routing.hasStreetsAt(destination));
     return hasStreets ? null : toUnguidedWalk(estimate);
   }
+  const connectorM = getConnectorDistanceM(route);
   const isNegligible =
-    Math.max(straightM, route.distanceM) <= NEGLIGIBLE_DISTANCE_M &&
-    route.crossingCount === 0;
+    Math.max(getDistanceM(route.origin, route.arrival), route.distanceM) <=
+      NEGLIGIBLE_DISTANCE_M && route.crossingCount === 0;
   if (isNegligible) return walk;
-  const connectorSec = getConnectorDistanceM(route) / speedMps;
   return {
     ...walk,
     route,
     distanceM: route.distanceM,
-    durationSec: walk.durationSec + route.durationSec + connectorSec,
+    durationSec: walk.durationSec + route.durationSec + connectorM / speedMps,
   };
 }

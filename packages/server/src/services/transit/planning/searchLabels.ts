@@ -1,16 +1,21 @@
-// A label is one path to a stop. Each stop keeps the labels that no other dominates in time and penalty.
+// A label is one path to a stop. Each stop keeps the labels that no other dominates in time, penalty and ride count.
 
 import type { Call } from '../network/types';
+import type { RealtimeState } from '../realtime/realtimeCache';
 import type { Run } from '../runs';
 import type { SearchDirection } from './searchDirection';
 import type { Journey, Ride, Walk } from './types';
+
+const BUCKET_WIDTH_SEC = 30;
 
 interface Label {
   /** The time from the start of the search, which is positive in both directions. */
   elapsedSec: number;
   penaltySec: number;
-  /** The round that created the label. */
   rideCount: number;
+  /** The lower bound of the cost of a journey that continues the label. */
+  minCostSec: number;
+  stopIndex: number;
 }
 
 export interface WalkLabel extends Label {
@@ -18,12 +23,47 @@ export interface WalkLabel extends Label {
   previous: RideLabel | null;
 }
 
-export interface RideLabel extends Label {
+export interface RideStart {
   /** In the order of the search. */
   runs: Run[];
   entryCall: Call;
-  exitCall: Call;
   previous: WalkLabel;
+  realtime: RealtimeState;
+}
+
+export interface RideLabel extends Label {
+  start: RideStart;
+  exitCall: Call;
+}
+
+/** A bucket queue in order of `minCostSec`. The order affects only the speed of a search, so it need not be exact. */
+export class LabelQueue {
+  private readonly buckets: (WalkLabel | RideLabel)[][] = [];
+  private bucketIndex = 0;
+  private labelIndex = 0;
+
+  push(label: WalkLabel | RideLabel): void {
+    const index = Math.max(
+      this.bucketIndex,
+      Math.floor(label.minCostSec / BUCKET_WIDTH_SEC)
+    );
+    while (this.buckets.length <= index) this.buckets.push([]);
+    this.buckets[index].push(label);
+  }
+
+  /** Returns undefined when no label is below `maxCostSec`. */
+  pop(maxCostSec: number): WalkLabel | RideLabel | undefined {
+    while (
+      this.bucketIndex <
+      Math.min(this.buckets.length, maxCostSec / BUCKET_WIDTH_SEC)
+    ) {
+      const bucket = this.buckets[this.bucketIndex];
+      if (this.labelIndex < bucket.length) return bucket[this.labelIndex++];
+      this.bucketIndex++;
+      this.labelIndex = 0;
+    }
+    return undefined;
+  }
 }
 
 /** The labels of each stop, by `Stop.index`. */
@@ -34,16 +74,24 @@ export class LabelSets<StopLabel extends Label> {
     this.labelsByStop = new Array(stopCount);
   }
 
-  /** Includes the labels of earlier rounds. */
-  getLabels(stopIndex: number): StopLabel[] | undefined {
-    return this.labelsByStop[stopIndex];
+  hasLabel(label: StopLabel): boolean {
+    return this.labelsByStop[label.stopIndex]?.includes(label) ?? false;
   }
 
-  isDominated(stopIndex: number, elapsedSec: number, penaltySec: number) {
+  isDominated(
+    stopIndex: number,
+    elapsedSec: number,
+    penaltySec: number,
+    rideCount: number
+  ): boolean {
     const labels = this.labelsByStop[stopIndex];
     if (!labels) return false;
     for (const label of labels) {
-      if (label.elapsedSec <= elapsedSec && label.penaltySec <= penaltySec) {
+      if (
+        label.elapsedSec <= elapsedSec &&
+        label.penaltySec <= penaltySec &&
+        label.rideCount <= rideCount
+      ) {
         return true;
       }
     }
@@ -51,36 +99,47 @@ export class LabelSets<StopLabel extends Label> {
   }
 
   /** Replaces the labels that `label` dominates. */
-  addLabel(stopIndex: number, label: StopLabel): void {
-    const labels = (this.labelsByStop[stopIndex] ?? []).filter(
-      ({ elapsedSec, penaltySec }) =>
-        elapsedSec < label.elapsedSec || penaltySec < label.penaltySec
+  addLabel(label: StopLabel): void {
+    const labels = this.labelsByStop[label.stopIndex]?.filter(
+      ({ elapsedSec, penaltySec, rideCount }) =>
+        elapsedSec < label.elapsedSec ||
+        penaltySec < label.penaltySec ||
+        rideCount < label.rideCount
     );
-    labels.push(label);
-    this.labelsByStop[stopIndex] = labels;
+    labels?.push(label);
+    this.labelsByStop[label.stopIndex] = labels ?? [label];
   }
 }
 
-/** Returns the journey that ends with `lastLabel`, in the order of travel. */
+/** Returns the journey that ends with `lastLabel` and `lastWalk`, in the order of travel. */
 export function traceJourney(
-  lastLabel: WalkLabel,
+  lastLabel: RideLabel,
+  lastWalk: Walk,
   { sign }: SearchDirection
 ): Journey {
-  const walks = [lastLabel.walk];
+  const walks = [lastWalk];
   const rides: Ride[] = [];
-  for (let label = lastLabel.previous; label; label = label.previous.previous) {
-    const { runs, entryCall, exitCall } = label;
+  for (
+    let label: RideLabel | null = lastLabel;
+    label;
+    label = label.start.previous.previous
+  ) {
+    const {
+      start: { runs, entryCall, previous },
+      exitCall,
+    } = label;
     rides.push(
       sign > 0
         ? { runs, fromCall: entryCall, toCall: exitCall }
         : { runs: runs.toReversed(), fromCall: exitCall, toCall: entryCall }
     );
-    walks.push(label.previous.walk);
+    walks.push(previous.walk);
   }
+  const elapsedSec = lastLabel.elapsedSec + lastWalk.requiredSec;
   return {
     rides: sign > 0 ? rides.reverse() : rides,
     walks: sign > 0 ? walks.reverse() : walks,
-    elapsedSec: lastLabel.elapsedSec,
-    costSec: lastLabel.elapsedSec + lastLabel.penaltySec,
+    elapsedSec,
+    costSec: elapsedSec + lastLabel.penaltySec + lastWalk.penaltySec,
   };
 }

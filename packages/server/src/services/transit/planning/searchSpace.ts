@@ -1,170 +1,181 @@
 // The stops and runs that can serve one query.
 
 import assert from 'node:assert';
-import { bisector } from 'd3-array';
-import { LRUCache } from 'lru-cache';
+import { bisector, range } from 'd3-array';
 import { includesRun } from '../liveTimetable';
-import { listPatterns } from '../network/connections';
-import type { Feed, Pattern, TransitNetwork } from '../network/types';
+import { appendPatterns, getPatternIndex } from '../network/callTable';
+import type {
+  CallTable,
+  Feed,
+  Pattern,
+  Stop,
+  TransitNetwork,
+} from '../network/types';
 import type {
   GetRealtimeState,
   RealtimeState,
 } from '../realtime/realtimeCache';
-import { createRun, type Run } from '../runs';
-import { getServiceDay, isCalendarActive } from '../serviceDays';
+import type { Run } from '../runs';
+import { getServiceDay } from '../serviceDays';
 import { getMaxElapsedSec } from './journeyRules';
+import {
+  getMaxDurationSec,
+  getServiceDayRuns,
+  type ServiceDayRuns,
+} from './serviceDayRuns';
 import type { JourneyQuery } from './types';
 
 /** In a straight line. */
 const MAX_ACCESS_DISTANCE_M = 1000;
-const MAX_CACHED_DAY_COUNT = 4;
 
-/** A pattern's runs, with compact copies of the call fields that a search reads for every pattern. */
 export interface PatternRuns {
-  pattern: Pattern;
-  stopIndexes: Int32Array;
-  minOffsetsSec: Float32Array;
+  /** The runs with trip updates, and then the others in the order of the search. */
   runs: Run[];
-  /** The index of the pattern's first call among all calls of the search space. */
-  firstCallIndex: number;
+  updatedRunCount: number;
+  realtime: RealtimeState;
 }
 
-/** `runs` holds one service day, in order of `startSec`. */
-interface PatternDay extends PatternRuns {
-  maxDurationSec: number;
-  /** No run is under way after this time. */
-  endSec: number;
+export interface SearchSpace extends Pick<
+  TransitNetwork,
+  'stops' | 'neighbors'
+> {
+  /** The network's table, followed by the patterns of trips that realtime feeds add. */
+  callTable: CallTable;
+  originStops: Set<Stop>;
+  destinationStops: Set<Stop>;
+  isBackward: boolean;
+  fromSec: number;
+  untilSec: number;
+  days: ServiceDayRuns[];
+  realtimeByFeed: Map<Feed, RealtimeState>;
+  /** Filled on first use, except for the patterns with trip updates. */
+  runsByPattern: (PatternRuns | undefined)[];
 }
 
-const dayCacheByFeed = new WeakMap<Feed, LRUCache<number, PatternDay[]>>();
 const runBisector = bisector((run: Run) => run.startSec);
 
-function createPatternRuns(pattern: Pattern, runs: Run[]): PatternRuns {
+export function getRealtime(
+  space: SearchSpace,
+  { feed }: Pattern
+): RealtimeState {
+  const realtime = space.realtimeByFeed.get(feed);
+  assert(realtime, 'feed is not one of network.feeds');
+  return realtime;
+}
+
+function isInService(
+  space: SearchSpace,
+  day: ServiceDayRuns,
+  patternIndex: number
+): boolean {
+  return (
+    day.fromSecByPattern[patternIndex] <= space.untilSec &&
+    day.untilSecByPattern[patternIndex] >= space.fromSec
+  );
+}
+
+function listPatternRuns(
+  space: SearchSpace,
+  patternIndex: number
+): PatternRuns {
+  const pattern = space.callTable.patterns[patternIndex];
+  const realtime = getRealtime(space, pattern);
+  const updatedRuns = realtime.tripUpdates?.runsByPattern.get(pattern) ?? [];
+  const runs: Run[] = [];
+  for (const day of space.days) {
+    if (!isInService(space, day, patternIndex)) continue;
+    const dayRuns = day.runsByPattern[patternIndex];
+    let index = runBisector.left(
+      dayRuns,
+      space.fromSec - getMaxDurationSec(pattern)
+    );
+    for (; dayRuns[index]?.startSec <= space.untilSec; index++) {
+      if (!includesRun(updatedRuns, dayRuns[index])) runs.push(dayRuns[index]);
+    }
+  }
+  // The trips of two service days overlap after midnight.
+  runs.sort((first, second) => first.startSec - second.startSec);
+  if (space.isBackward) runs.reverse();
   return {
-    pattern,
-    stopIndexes: new Int32Array(pattern.calls.map(call => call.stop.index)),
-    minOffsetsSec: new Float32Array(
-      pattern.calls.map(call => call.minOffsetSec)
-    ),
-    runs,
-    firstCallIndex: 0,
+    runs: updatedRuns.concat(runs),
+    updatedRunCount: updatedRuns.length,
+    realtime,
   };
 }
 
-function createPatternDays(feed: Feed, day: number): PatternDay[] {
-  return listPatterns(feed).flatMap(pattern => {
-    const runs = pattern.trips
-      .filter(trip => isCalendarActive(trip.calendar, day))
-      .map(trip => createRun(trip, day));
-    if (runs.length === 0) return [];
-    const maxDurationSec = pattern.calls[pattern.calls.length - 1].maxOffsetSec;
-    const endSec = runs[runs.length - 1].startSec + maxDurationSec;
-    return { maxDurationSec, endSec, ...createPatternRuns(pattern, runs) };
-  });
+export function getPatternRuns(
+  space: SearchSpace,
+  patternIndex: number
+): PatternRuns {
+  return (space.runsByPattern[patternIndex] ??= listPatternRuns(
+    space,
+    patternIndex
+  ));
 }
 
-function getPatternDays(feed: Feed, day: number): PatternDay[] {
-  const cache =
-    dayCacheByFeed.get(feed) ??
-    new LRUCache<number, PatternDay[]>({
-      max: MAX_CACHED_DAY_COUNT,
-      memoMethod: missingDay => createPatternDays(feed, missingDay),
-    });
-  dayCacheByFeed.set(feed, cache);
-  return cache.memo(day);
-}
-
-/** Adds the runs of `feed` that are scheduled to be under way between `fromSec` and `untilSec`. */
-function addScheduledRuns(
-  runsByPattern: Map<Pattern, PatternRuns>,
-  feed: Feed,
-  fromSec: number,
-  untilSec: number
-): void {
-  // Trips run past midnight, into the next service day.
-  const firstDay = getServiceDay(fromSec, feed.timeZone) - 1;
-  const lastDay = getServiceDay(untilSec, feed.timeZone);
-  for (let day = firstDay; day <= lastDay; day++) {
-    for (const patternDay of getPatternDays(feed, day)) {
-      if (patternDay.endSec < fromSec) continue;
-      const { pattern, stopIndexes, minOffsetsSec, maxDurationSec } =
-        patternDay;
-      const runs = patternDay.runs.slice(
-        runBisector.left(patternDay.runs, fromSec - maxDurationSec),
-        runBisector.right(patternDay.runs, untilSec)
-      );
-      if (runs.length === 0) continue;
-      runs.unshift(...(runsByPattern.get(pattern)?.runs ?? []));
-      runsByPattern.set(pattern, {
-        pattern,
-        stopIndexes,
-        minOffsetsSec,
-        runs,
-        firstCallIndex: 0,
-      });
-    }
-  }
-}
-
-function applyTripUpdates(
-  runsByPattern: Map<Pattern, PatternRuns>,
-  { tripUpdates }: RealtimeState
-): void {
-  for (const [pattern, updatedRuns] of tripUpdates?.runsByPattern ?? []) {
-    const entry = runsByPattern.get(pattern) ?? createPatternRuns(pattern, []);
-    entry.runs = updatedRuns.concat(
-      entry.runs.filter(run => !includesRun(updatedRuns, run))
-    );
-    runsByPattern.set(pattern, entry);
-  }
+/** Returns false only when the pattern has no runs. It reads none of them. */
+export function mayHaveRuns(space: SearchSpace, patternIndex: number): boolean {
+  return (
+    space.days.some(day => isInService(space, day, patternIndex)) ||
+    Boolean(space.runsByPattern[patternIndex]?.updatedRunCount)
+  );
 }
 
 export async function createSearchSpace(
   query: JourneyQuery,
   network: TransitNetwork,
   getRealtimeState: GetRealtimeState
-) {
+): Promise<SearchSpace> {
+  const { feeds, stops, neighbors, findNearbyPlatforms } = network;
   const realtimeByFeed = new Map(
     await Promise.all(
-      network.feeds.map(
-        async feed => [feed, await getRealtimeState(feed)] as const
+      feeds.map(async feed => [feed, await getRealtimeState(feed)] as const)
+    )
+  );
+  const updatedPatterns = new Set(
+    [...realtimeByFeed.values()].flatMap(({ tripUpdates }) => [
+      ...(tripUpdates?.runsByPattern.keys() ?? []),
+    ])
+  );
+  const callTable = appendPatterns(
+    network.callTable,
+    [...updatedPatterns].filter(
+      pattern => !network.callTable.indexByPattern.has(pattern)
+    )
+  );
+  const isBackward = query.time.type === 'arriveBy';
+  const periodSec = getMaxElapsedSec(query);
+  const fromSec = query.time.epochSec - (isBackward ? periodSec : 0);
+  const untilSec = fromSec + periodSec;
+  // Trips run past midnight, into the next service day.
+  const days = new Set(
+    feeds.flatMap(({ timeZone }) =>
+      range(
+        getServiceDay(fromSec, timeZone) - 1,
+        getServiceDay(untilSec, timeZone) + 1
       )
     )
   );
-  const { type, epochSec } = query.time;
-  const periodSec = getMaxElapsedSec(query);
-  const fromSec = type === 'departAt' ? epochSec : epochSec - periodSec;
-  const runsByPattern = new Map<Pattern, PatternRuns>();
-  for (const feed of network.feeds) {
-    addScheduledRuns(runsByPattern, feed, fromSec, fromSec + periodSec);
-  }
-  for (const realtime of realtimeByFeed.values()) {
-    applyTripUpdates(runsByPattern, realtime);
-  }
-  let callCount = 0;
-  for (const patternRuns of runsByPattern.values()) {
-    patternRuns.firstCallIndex = callCount;
-    callCount += patternRuns.stopIndexes.length;
-  }
-
-  function getRealtime({ feed }: Pattern): RealtimeState {
-    const realtime = realtimeByFeed.get(feed);
-    assert(realtime, 'feed is not one of network.feeds');
-    return realtime;
-  }
-
-  const [originStops, destinationStops] = [query.origin, query.destination].map(
-    point => network.findNearbyPlatforms(point, MAX_ACCESS_DISTANCE_M)
-  );
-  return {
-    stops: network.stops,
-    neighbors: network.neighbors,
-    originStops,
-    destinationStops,
-    runsByPattern,
-    callCount,
-    getRealtime,
+  const space: SearchSpace = {
+    stops,
+    neighbors,
+    callTable,
+    originStops: new Set(
+      findNearbyPlatforms(query.origin, MAX_ACCESS_DISTANCE_M)
+    ),
+    destinationStops: new Set(
+      findNearbyPlatforms(query.destination, MAX_ACCESS_DISTANCE_M)
+    ),
+    isBackward,
+    fromSec,
+    untilSec,
+    days: await Promise.all(
+      [...days].map(day => getServiceDayRuns(network, day))
+    ),
+    realtimeByFeed,
+    runsByPattern: new Array(callTable.patterns.length),
   };
+  for (const pattern of updatedPatterns)
+    getPatternRuns(space, getPatternIndex(callTable, pattern));
+  return space;
 }
-
-export type SearchSpace = Awaited<ReturnType<typeof createSearchSpace>>;

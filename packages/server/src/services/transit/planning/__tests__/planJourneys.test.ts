@@ -9,7 +9,6 @@ import {
   toTimestamp,
 } from '../../../../../test/gtfsFixtures';
 import { importOsmMap } from '../../../../../test/osmFixtures';
-import { STATION_FEED_FILES } from '../../__tests__/stationFeed';
 import { TRIP_RELATIONSHIP, TripUpdate } from '../../realtime/messages';
 import {
   createPathMap,
@@ -299,60 +298,4 @@ describe('realtime data', () => {
       'extra A-D'
     );
   });
-});
-
-describe('stations', () => {
-  const files = STATION_FEED_FILES;
-
-  it('are entered by the door that leads to the platform, not the nearest door', async () => {
-    const route = await planScenario({ files, from: [200, 0] });
-
-    expect(route?.legs?.slice(0, 2)).toMatchObject([
-      { route: { distanceM: 260, arrival: { isEntranceMapped: true } } },
-      { entranceName: 'West door' },
-    ]);
-  });
-
-  it('are entered by an OpenStreetMap entrance when the feed has none', async () => {
-    const map = createPathMap();
-    const stationId = map.addNode([0, 20], {
-      railway: 'station',
-      station: 'subway',
-      name: 'A',
-    });
-    const doorId = map.addNode([100, 0], { railway: 'subway_entrance' });
-    map.addRelation(
-      [stationId, doorId].map(id => ({ type: 'node', id, role: '' })),
-      { type: 'public_transport', public_transport: 'stop_area' }
-    );
-    await importOsmMap(getDatabase(), map);
-
-    const route = await planScenario({
-      files: createTripFiles({
-        first: { calls: 'A 08:05, D 08:10', fields: { route_id: 'subway' } },
-      }),
-    });
-
-    expect(route?.legs?.[0]).toMatchObject({ route: { distanceM: 200 } });
-  });
-
-  it.each([
-    [false, 'Escalator', 110],
-    [true, 'East door', 140],
-  ])(
-    'are left, with avoidStairs %s, by %s',
-    async (avoidStairs, exitName, distanceM) => {
-      const route = await planScenario({
-        files,
-        from: [3000, 0],
-        to: [200, 0],
-        preferences: { avoidStairs },
-      });
-
-      expect(route?.legs).toMatchObject([
-        { exitName },
-        { route: { distanceM } },
-      ]);
-    }
-  );
 });

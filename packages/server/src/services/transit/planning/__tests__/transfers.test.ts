@@ -68,20 +68,31 @@ describe('transfers', () => {
     ]);
   });
 
-  it('are not made without guidance between stops on opposite sides of a way', async () => {
-    const files = {
+  function createOppositeStopFiles(fields = {}): FeedFiles {
+    return {
       'stops.txt': formatCsv([
         ...DEFAULT_STOP_ROWS,
-        createStopRow('north', [1500, 6]),
-        createStopRow('south', [1500, -6]),
+        createStopRow('hub', [1500, 0], { location_type: 1 }),
+        createStopRow('north', [1500, 6], fields),
+        createStopRow('south', [1500, -6], fields),
       ]),
       ...createTripFiles({
         feeder: 'A 08:00, north 08:05',
         connection: 'south 08:15, D 08:20',
       }),
     };
+  }
 
-    expect(await planScenario({ files })).toBeNull();
+  it('are not made without guidance between stops on opposite sides of a way', async () => {
+    expect(await planScenario({ files: createOppositeStopFiles() })).toBeNull();
+  });
+
+  it('are unguided between two stops of one station that no way connects', async () => {
+    const files = createOppositeStopFiles({ parent_station: 'hub' });
+
+    const route = await planScenario({ files });
+
+    expect(route?.legs?.[2]).toMatchObject({ unguidedAccessM: 12 });
   });
 
   it('are the second option when a direct ride is only slightly slower', async () => {
