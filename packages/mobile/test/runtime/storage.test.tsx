@@ -69,6 +69,12 @@ describe('version 1 of the stored state', () => {
       guidance: {
         session: { route, destinationName, previousTotals, progressM },
       },
+      explore: {
+        spokenAtMsByPlaceId: {
+          'way:7': 1803974536000,
+          'stop:sample:quay-road-south': 1803974979000,
+        },
+      },
       placeArea: {
         result: {
           ...slices.placeArea.result,

@@ -54,7 +54,7 @@ function updatePendingPlaces(
     ({ id, distanceM }) =>
       (distanceM <= ANNOUNCEMENT_RADIUS_M ||
         state.pendingPlaceIds.includes(id)) &&
-      !state.spokenPlaces.some(({ placeId }) => placeId === id)
+      !(id in state.spokenAtMsByPlaceId)
   );
   const pendingIds = pendingPlaces.map(({ id }) => id);
   // A place that is no longer in `places` was filtered out, not omitted.

@@ -36,7 +36,7 @@ export const INITIAL_EXPLORE_STATE: ExploreState = {
   hasWarnedOfGps: false,
   announcement: null,
   lastSpeechEndedAtMs: null,
-  spokenPlaces: [],
+  spokenAtMsByPlaceId: {},
   pendingPlaceIds: [],
   omittedCount: 0,
   spokenIntersections: [],
@@ -48,16 +48,17 @@ export function isWeakFix({ accuracyM }: LocationFix): boolean {
 }
 
 function expireSuppressions({ state, nowMs }: Update): void {
-  const suppressedPlaces = state.spokenPlaces.filter(
-    ({ spokenAtMs }) => nowMs - spokenAtMs < SUPPRESSION_DURATION_MS
+  const entries = Object.entries(state.spokenAtMsByPlaceId);
+  const currentEntries = entries.filter(
+    ([, spokenAtMs]) => nowMs - spokenAtMs < SUPPRESSION_DURATION_MS
   );
-  // A new array is written to storage, even when it has the same items.
-  if (suppressedPlaces.length < state.spokenPlaces.length)
-    state.spokenPlaces = suppressedPlaces;
+  // A new object is written to storage, even when it has the same entries.
+  if (currentEntries.length < entries.length)
+    state.spokenAtMsByPlaceId = Object.fromEntries(currentEntries);
 }
 
 function enableExplore(update: Update): void {
-  const { isEnabled, spokenPlaces } = update.state;
+  const { isEnabled, spokenAtMsByPlaceId } = update.state;
   if (isEnabled) return;
   update.state = {
     ...INITIAL_EXPLORE_STATE,
@@ -65,7 +66,7 @@ function enableExplore(update: Update): void {
     wasEnabled: true,
     movement: createMovement(null, update.nowMs),
     gps: createGpsHealth(update.nowMs),
-    spokenPlaces,
+    spokenAtMsByPlaceId,
   };
   expireSuppressions(update);
 }
@@ -100,10 +101,10 @@ function endAnnouncement({ state, nowMs }: Update, wasSpoken: boolean): void {
     state.hasWarnedOfGps = announcement.quality !== 'good';
   } else if (announcement.type === 'places') {
     const ids = announcement.places.map(({ id }) => id);
-    state.spokenPlaces = [
-      ...state.spokenPlaces,
-      ...ids.map(placeId => ({ placeId, spokenAtMs: nowMs })),
-    ];
+    state.spokenAtMsByPlaceId = {
+      ...state.spokenAtMsByPlaceId,
+      ...Object.fromEntries(ids.map(id => [id, nowMs])),
+    };
     state.pendingPlaceIds = state.pendingPlaceIds.filter(
       id => !ids.includes(id)
     );

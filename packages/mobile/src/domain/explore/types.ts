@@ -47,7 +47,7 @@ export interface ExploreState {
   /** The announcement that is being spoken. */
   announcement: Announcement | null;
   lastSpeechEndedAtMs: number | null;
-  spokenPlaces: { placeId: string; spokenAtMs: number }[];
+  spokenAtMsByPlaceId: Record<string, number>;
   /** The places that have come within the announcement radius and are not spoken yet. */
   pendingPlaceIds: string[];
   omittedCount: number;

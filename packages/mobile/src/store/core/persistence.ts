@@ -1,8 +1,11 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
 import {
   createMigrate,
+  createTransform,
   persistReducer,
   type MigrationManifest,
+  type PersistConfig,
+  type PersistedState,
 } from 'redux-persist';
 import type { KeyValueStorage } from '../../platform/system';
 
@@ -12,12 +15,20 @@ export const userDataCleared = createAction('userDataCleared');
 /** Resets every such slice that lacks `outlivesSession`, once neither a session nor a journey remains. */
 export const sessionDataCleared = createAction('sessionDataCleared');
 
+/** A compact stored form of the non-null values of one field. Migrations operate on that form. */
+interface FieldCodec<State> {
+  field: keyof State & string;
+  encodeValue(value: unknown): unknown;
+  decodeValue(storedValue: unknown): unknown;
+}
+
 /** How a slice is stored on the phone. */
 export interface Persistence<State> {
   /** Increment it, and add a migration, whenever the shape of a stored field changes. */
   version: number;
   fields: (keyof State & string)[];
   migrations?: MigrationManifest;
+  codec?: FieldCodec<State>;
   /** Batches the writes of a slice that changes with every location fix. */
   isThrottled?: boolean;
   /** Keeps the slice for the same user's next sign-in. */
@@ -51,16 +62,29 @@ export function createPersistedReducer<State>(
     version,
     fields,
     migrations = {},
+    codec,
     isThrottled,
     outlivesSession,
   }: Persistence<State>
 ): Reducer<State> {
-  const config = {
+  const encodeField = (value: unknown, field: PropertyKey) =>
+    value && field === codec?.field ? codec.encodeValue(value) : value;
+
+  // An outbound transform cannot decode, because redux-persist runs it before the migrations.
+  async function restoreState(storedState: PersistedState) {
+    const state = await createMigrate(migrations)(storedState, version);
+    if (!state || !codec) return state;
+    const value = (state as State)[codec.field];
+    return { ...state, [codec.field]: value && codec.decodeValue(value) };
+  }
+
+  const config: PersistConfig<State> = {
     key: slice.name,
     storage,
     version,
     whitelist: fields,
-    migrate: createMigrate(migrations),
+    transforms: [createTransform(encodeField)],
+    migrate: restoreState,
     throttle: isThrottled ? STORAGE_FLUSH_INTERVAL_MS : 0,
     // With the default timeout, slow storage loads as empty and is then overwritten.
     timeout: 0,

@@ -14,11 +14,24 @@ import {
   type RemoteResult,
 } from '../../core/remoteResult';
 import type { RootState } from '../../types';
+import { decodeArea, encodeArea } from './areaCodec';
+
+/** Version 1 has the spoken places as a list. */
+function indexSpokenPlaces(stored: PersistedState): PersistedState {
+  const { spokenPlaces, ...state } = stored as NonNullable<PersistedState> & {
+    spokenPlaces: { placeId: string; spokenAtMs: number }[];
+  };
+  const spokenAtMsByPlaceId = Object.fromEntries(
+    spokenPlaces.map(({ placeId, spokenAtMs }) => [placeId, spokenAtMs])
+  );
+  return { ...state, spokenAtMsByPlaceId } as PersistedState;
+}
 
 /** Explore is off after every launch. */
 export const explorePersistence: Persistence<ExploreState> = {
-  version: 1,
-  fields: ['spokenPlaces', 'wasEnabled'],
+  version: 2,
+  fields: ['spokenAtMsByPlaceId', 'wasEnabled'],
+  migrations: { 2: indexSpokenPlaces },
   isThrottled: true,
 };
 
@@ -32,9 +45,21 @@ function nestStoredPlaces(stored: PersistedState): PersistedState {
   } as PersistedState;
 }
 
+/** Version 2 has `result` without encoding. */
+function encodeStoredArea(stored: PersistedState): PersistedState {
+  const { result } = stored as PersistedState &
+    RemoteResult<Coordinates, AreaContents>;
+  return { ...stored, result: result && encodeArea(result) } as PersistedState;
+}
+
 export const placeAreaPersistence: Persistence<
   RemoteResult<Coordinates, AreaContents>
-> = { version: 2, fields: ['result'], migrations: { 2: nestStoredPlaces } };
+> = {
+  version: 3,
+  fields: ['result'],
+  migrations: { 2: nestStoredPlaces, 3: encodeStoredArea },
+  codec: { field: 'result', encodeValue: encodeArea, decodeValue: decodeArea },
+};
 
 export const exploreSlice = createSlice({
   name: 'explore',
