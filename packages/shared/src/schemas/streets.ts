@@ -35,6 +35,8 @@ export type StreetBlock = z.infer<typeof streetBlockSchema>;
 
 export const streetMapSchema = z.object({
   intersections: z.array(intersectionSchema),
+  /** The mapped pedestrian crossings. The only arm of each is the street that it crosses. */
+  crossings: z.array(intersectionSchema).optional(),
   blocks: z.array(streetBlockSchema),
 });
 export type StreetMap = z.infer<typeof streetMapSchema>;

@@ -16,8 +16,8 @@ const CATEGORY_PENALTY_M = 20;
 const MIN_GROUP_SIZE = 3;
 const MAX_GROUP_SIZE: Record<Verbosity, number> = {
   brief: 3,
-  normal: 5,
-  detailed: 6,
+  normal: 6,
+  detailed: 8,
 };
 /** GPS error makes the side arbitrary for a place that is nearer to the line of travel. */
 const MIN_SIDE_OFFSET_M = 4;

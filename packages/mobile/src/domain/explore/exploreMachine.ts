@@ -5,7 +5,7 @@ import {
   createGpsHealth,
   recordFixAccuracy,
 } from '../guidance/position/gpsHealth';
-import { INITIAL_COURSE_TRACK, updateCourseTrack } from '../location/course';
+import { INITIAL_COURSE_TRACK, updateCourseTrack } from './course';
 import type { LocationFix } from '../location/types';
 import type { Transition } from '../transition';
 import { ANNOUNCEMENT_RADIUS_M, chooseAnnouncement } from './announcements';
@@ -94,6 +94,7 @@ function startAnnouncement(
 
 function endAnnouncement({ state, nowMs }: Update, wasSpoken: boolean): void {
   const { announcement } = state;
+  const spokenAt = state.track.recentFixes.at(0);
   state.announcement = null;
   state.lastSpeechEndedAtMs = nowMs;
   if (!announcement || !wasSpoken) return;
@@ -109,10 +110,10 @@ function endAnnouncement({ state, nowMs }: Update, wasSpoken: boolean): void {
       id => !ids.includes(id)
     );
     state.omittedCount = 0;
-  } else {
+  } else if (spokenAt) {
     state.spokenIntersections = [
       ...state.spokenIntersections,
-      announcement.intersection,
+      { intersection: announcement.intersection, spokenAt },
     ];
   }
 }

@@ -5,6 +5,7 @@ import { getSpokenPlaceName } from '../transit/stops';
 import { getSide } from './choosePlaces';
 import {
   formatApproach,
+  formatCrossing,
   formatCurrentIntersection,
 } from './formatIntersection';
 import { formatPlaceAnnouncement } from './formatNearbyPlace';
@@ -53,6 +54,8 @@ export function formatAnnouncement(
       return formatPlaces(announcement, context);
     case 'approach':
       return formatApproach(announcement, context);
+    case 'crossing':
+      return formatCrossing(announcement, context);
     case 'corner':
       return formatCurrentIntersection(announcement.intersection, t);
     case 'gps': {

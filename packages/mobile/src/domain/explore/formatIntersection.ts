@@ -66,7 +66,9 @@ export function formatCrossStreets(
   const names = intersection.arms.flatMap(({ name }) =>
     name === null || name === entryArm?.name ? [] : [name]
   );
-  return formatList([...new Set(names)], t) || t('explore.streets.unnamed');
+  // A block has no name also when it has several.
+  const fallback = isMidBlock(intersection) ? 'road' : 'unnamed';
+  return formatList([...new Set(names)], t) || t(`explore.streets.${fallback}`);
 }
 
 function formatLights({ hasTrafficLights }: Intersection, t: TFunction) {
@@ -83,20 +85,29 @@ export function listLayoutDetails(layout: Layout, t: TFunction): string[] {
   ];
 }
 
+/** States no distance that the error of the fix could halve. */
+function formatPointAhead(
+  names: string,
+  { distanceM, accuracyM = 0 }: Approach,
+  context: FormatContext,
+  formatDistance = formatSpokenDistance
+): string {
+  return distanceM < Math.max(MIN_STATED_DISTANCE_M, 2 * accuracyM)
+    ? context.t('explore.streets.justAhead', { names })
+    : context.t('explore.streets.inDistance', {
+        names,
+        distance: formatDistance(distanceM, context),
+      });
+}
+
 /** Example: "5th Avenue in 40 meters". */
 export function formatApproachTitle(
   approach: Approach,
   context: FormatContext,
   formatDistance = formatSpokenDistance
 ): string {
-  const { t } = context;
-  const names = formatCrossStreets(approach, t);
-  return approach.distanceM < MIN_STATED_DISTANCE_M
-    ? t('explore.streets.justAhead', { names })
-    : t('explore.streets.inDistance', {
-        names,
-        distance: formatDistance(approach.distanceM, context),
-      });
+  const names = formatCrossStreets(approach, context.t);
+  return formatPointAhead(names, approach, context, formatDistance);
 }
 
 /** Example: "5th Avenue in 30 meters. Four-way with Alder Street, traffic lights." */
@@ -120,6 +131,20 @@ export function formatApproach(
     formatApproachTitle(approach, context),
     details.filter(Boolean).join(', '),
   ]);
+}
+
+/** Example: "Alder Street crossing in 20 meters, traffic lights." */
+export function formatCrossing(
+  approach: Approach,
+  context: FormatContext
+): string {
+  const { t } = context;
+  const { intersection } = approach;
+  const [{ name }] = intersection.arms;
+  const title = name
+    ? t('explore.streets.namedCrossing', { name })
+    : t('explore.streets.crossing');
+  return `${formatPointAhead(title, approach, context)}, ${formatLights(intersection, t)}.`;
 }
 
 /** Example: "Near Alder Street and 5th Avenue. Four-way, traffic lights." */

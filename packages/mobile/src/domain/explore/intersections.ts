@@ -28,8 +28,8 @@ const ANGLE_COST_M_PER_DEG = 0.4;
 const MAX_STREET_AHEAD_M = 18;
 /** The crosswalks and corners of an intersection lie within this distance of its curbs. */
 const CORNER_MARGIN_M = 8;
-/** From the center of a large roundabout to beyond its corners. */
-const MAX_INTERSECTION_REACH_M = 60;
+/** The `radiusM` of a large roundabout. */
+const MAX_RADIUS_M = 60;
 
 export interface Approach {
   intersection: Intersection;
@@ -37,9 +37,11 @@ export interface Approach {
   entryArm: IntersectionArm | null;
   /** To the near curb. */
   distanceM: number;
+  /** The error of `distanceM`, where it is known. */
+  accuracyM?: number;
 }
 
-/** Returns true for the point at which a path meets a street between its intersections. */
+/** Returns true for a point on one street: a mapped crossing, or where a path meets it. */
 export function isMidBlock({ arms }: Intersection): boolean {
   return arms.length === 1;
 }
@@ -56,10 +58,9 @@ export function getCurbDistanceM(
 
 export function isAtIntersection(
   intersection: Intersection,
-  position: Coordinates,
-  errorM = 0
+  position: Coordinates
 ): boolean {
-  return getCurbDistanceM(intersection, position) <= CORNER_MARGIN_M + errorM;
+  return getCurbDistanceM(intersection, position) <= CORNER_MARGIN_M;
 }
 
 /** Returns true when a straight line from `position` along `courseDeg` reaches the corners of `intersection`. */
@@ -76,29 +77,41 @@ export function isOnCourse(
   return angleDeg < 90 && crossTrackM <= intersection.radiusM + CORNER_MARGIN_M;
 }
 
-/** Considers the intersections whose center is within `radiusM`. */
-export function findNearestIntersection(
-  map: StreetMap,
+function listByCurbDistance(
+  points: Intersection[],
   position: Coordinates,
-  radiusM = MAX_INTERSECTION_REACH_M
+  maxDistanceM: number
+): Intersection[] {
+  const getKeyM = (point: Intersection) => getCurbDistanceM(point, position);
+  return listWithinRadius(points, position, maxDistanceM + MAX_RADIUS_M)
+    .filter(point => getKeyM(point) <= maxDistanceM)
+    .sort((first, second) => getKeyM(first) - getKeyM(second));
+}
+
+/** Returns the intersections, mapped crossings and `otherPoints` with a curb within `maxDistanceM`, nearest first. */
+export function listCrossingPoints(
+  { intersections, crossings = [] }: StreetMap,
+  position: Coordinates,
+  maxDistanceM: number,
+  otherPoints: Intersection[] = []
+): Intersection[] {
+  const points = intersections.concat(crossings, otherPoints);
+  return listByCurbDistance(points, position, maxDistanceM);
+}
+
+export function findNearestIntersection(
+  { intersections }: StreetMap,
+  position: Coordinates,
+  maxDistanceM: number
 ): Intersection | null {
-  const [nearest = null] = listWithinRadius(
-    map.intersections,
-    position,
-    radiusM
-  ).sort(
-    (first, second) =>
-      getCurbDistanceM(first, position) - getCurbDistanceM(second, position)
-  );
-  return nearest;
+  return listByCurbDistance(intersections, position, maxDistanceM)[0] ?? null;
 }
 
 export function findCurrentIntersection(
   map: StreetMap,
   position: Coordinates
 ): Intersection | null {
-  const nearest = findNearestIntersection(map, position);
-  return nearest && isAtIntersection(nearest, position) ? nearest : null;
+  return findNearestIntersection(map, position, CORNER_MARGIN_M);
 }
 
 /** Returns the end of the block that the walker follows, or null when no block is near and parallel to `courseDeg`. */
@@ -197,5 +210,33 @@ export function findApproach(
       entryArm: null,
       distanceM: getCurbDistanceM(intersection, position),
     }
+  );
+}
+
+/** Returns the arm of `intersection` that continues the street of `approach`. */
+export function findEntryArm(
+  intersection: Intersection,
+  { entryArm, ...approach }: Approach
+): IntersectionArm | null {
+  if (!entryArm || intersection === approach.intersection) return entryArm;
+  const arm = intersection.arms.find(
+    ({ name, bearingDeg }) =>
+      name === entryArm.name &&
+      Math.abs(getTurnAngleDeg(entryArm.bearingDeg, bearingDeg)) <=
+        MAX_STREET_ANGLE_DEG
+  );
+  return arm ?? null;
+}
+
+/** Returns true when a user who has turned from `courseDeg` to `headingDeg` faces no street, and so is not waiting to cross one. */
+export function isFacingAwayFromStreets(
+  map: StreetMap,
+  position: Coordinates,
+  courseDeg: number,
+  headingDeg: number
+): boolean {
+  return (
+    Math.abs(getTurnAngleDeg(courseDeg, headingDeg)) > MAX_STREET_ANGLE_DEG &&
+    !findStreetAhead(map, position, headingDeg)
   );
 }

@@ -1,11 +1,12 @@
 import type {
+  Coordinates,
   Intersection,
   Place,
   StreetMap,
   Verbosity,
 } from '@shoreline/shared';
 import type { GpsHealth } from '../guidance/position/gpsHealth';
-import type { CourseTrack } from '../location/course';
+import type { CourseTrack } from './course';
 import type { LocationFix } from '../location/types';
 import type { Transition } from '../transition';
 import type { Approach } from './intersections';
@@ -22,8 +23,8 @@ export interface PlacesAnnouncement {
 
 export type Announcement =
   | PlacesAnnouncement
-  | ({ type: 'approach' } & Approach)
-  /** An intersection that the walker has reached with no approach, such as the one at the start of a walk. */
+  | ({ type: 'approach' | 'crossing' } & Approach)
+  /** An intersection that the walker is moving toward before the course is known. */
   | { type: 'corner'; intersection: Intersection }
   | { type: 'gps'; quality: GpsHealth['quality'] };
 
@@ -52,7 +53,7 @@ export interface ExploreState {
   pendingPlaceIds: string[];
   omittedCount: number;
   /** The announced intersections that the walker is still close to. */
-  spokenIntersections: Intersection[];
+  spokenIntersections: { intersection: Intersection; spokenAt: Coordinates }[];
 }
 
 export interface AnnouncementContext {

@@ -6,7 +6,7 @@ import type { WithoutTimestamp } from '../../transition';
 import { INITIAL_EXPLORE_STATE, reduceExplore } from '../exploreMachine';
 import { formatAnnouncement } from '../formatAnnouncement';
 import type { ExploreEffect, ExploreEvent } from '../types';
-import { createPlace, createStreetMap, FORMAT } from './fixtures';
+import { createCrossing, createPlace, createStreetMap, FORMAT } from './fixtures';
 
 const SPEECH_DURATION_SEC = 3;
 const CAFE = createPlace('Café', [5, 20]);
@@ -15,6 +15,7 @@ interface Conditions extends Partial<LocationFix> {
   isMuted?: boolean;
   wasSpoken?: boolean;
   hasSignal?: boolean;
+  compassDeg?: number;
 }
 
 /** Simulates a user on a north-south street with Explore on. */
@@ -41,6 +42,7 @@ function createWalk(places: Place[], streets?: StreetMap) {
       isMuted = false,
       wasSpoken = true,
       hasSignal = true,
+      compassDeg,
       ...fixFields
     }: Conditions = {}
   ): void {
@@ -68,7 +70,7 @@ function createWalk(places: Place[], streets?: StreetMap) {
       sendEvent({
         type: 'fixReceived',
         fix,
-        headingDeg: fix.courseDeg,
+        headingDeg: compassDeg ?? fix.courseDeg,
         places,
         streets,
         isMuted,
@@ -218,7 +220,7 @@ describe('announcements', () => {
 
 describe('intersections', () => {
   const MILL_LANE_TEXT =
-    'Mill Lane in 25 meters. Four-way with Alder Street, traffic lights.';
+    'Mill Lane in 20 meters. Four-way with Alder Street, traffic lights.';
 
   it.each<Conditions>([{}, { speedMps: null, courseDeg: null }])(
     'announces the one ahead once, with fix fields %j',
@@ -240,7 +242,7 @@ describe('intersections', () => {
     expect(walk.getSpeech()).toEqual([MILL_LANE_TEXT, MILL_LANE_TEXT]);
   });
 
-  it('announces none for drift within the accuracy of the fixes', () => {
+  it('gives no direction for drift within the accuracy of the fixes', () => {
     const walk = createWalk([], createStreetMap());
 
     for (let northM = 60; northM <= 80; northM += 1)
@@ -250,17 +252,88 @@ describe('intersections', () => {
         speedMps: null,
       });
 
-    expect(walk.getSpeech()).toEqual([]);
-  });
-
-  it('names one 20 m before its curb to a walker who follows no block', () => {
-    const walk = createWalk([], { ...createStreetMap(), blocks: [] });
-
-    walk.walkNorth(76);
-
     expect(walk.getSpeech()).toEqual([
       'Near the corner of Alder Street and Mill Lane. Four-way, traffic lights.',
     ]);
+  });
+
+  it('names all of its streets to a walker who follows no block', () => {
+    const walk = createWalk([], { ...createStreetMap(), blocks: [] });
+
+    walk.walkNorth(80);
+
+    expect(walk.getSpeech()).toEqual([
+      'Alder Street and Mill Lane in 20 meters. Four-way, traffic lights.',
+    ]);
+  });
+
+  it('announces it earlier and with no distance when accuracyM is 20', () => {
+    const walk = createWalk([], createStreetMap());
+
+    walk.walkNorth(65, { accuracyM: 20 });
+
+    expect(walk.getSpeech()).toEqual([
+      expect.stringMatching(/^Mill Lane just ahead\./),
+    ]);
+  });
+
+  it('announces a crossing between intersections', () => {
+    const crossings = [createCrossing('Alder Street', [-6, 45])];
+    const walk = createWalk([], { ...createStreetMap(), crossings });
+
+    walk.walkNorth(60);
+
+    expect(walk.getSpeech()).toEqual([
+      'Alder Street crossing in 20 meters, no lights mapped.',
+    ]);
+  });
+
+  it('announces an intersection and its crossings once', () => {
+    const crossings = [90, 110, 118].map(northM =>
+      createCrossing('Alder Street', [-6, northM])
+    );
+    const walk = createWalk([], { ...createStreetMap(), crossings });
+
+    walk.walkNorth(150);
+
+    expect(walk.getSpeech()).toEqual([MILL_LANE_TEXT]);
+  });
+
+  it('delays the next announcement until the walker has left the corners', () => {
+    const crossings = [createCrossing('Dock Lane', [0, 126])];
+    const walk = createWalk([], { ...createStreetMap(), crossings });
+
+    walk.walkNorth(120);
+
+    expect(walk.getAnnouncements()).toMatchObject([{}, { atSec: 111 }]);
+  });
+
+  it.each([
+    ['the shops', 90, ['Deli']],
+    ['Mill Lane', 0, []],
+    ['Alder Street', 270, []],
+  ])(
+    'to a user who stops at a corner and faces %s (%i degrees), names %j',
+    (_target, compassDeg, expectedNames) => {
+      const walk = createWalk([createPlace('Deli', [5, 95])], createStreetMap());
+      walk.walkNorth(94, { isMuted: true });
+
+      walk.waitSeconds(10, { compassDeg });
+
+      expect(walk.getNames()).toEqual(expectedNames);
+    }
+  );
+
+  it('names a place after a 30 s stop at a corner without lights', () => {
+    const walk = createWalk([createPlace('Deli', [5, 222])], createStreetMap());
+    walk.walkNorth(194);
+
+    walk.waitSeconds(40);
+
+    expect(walk.getAnnouncements().at(-1)).toMatchObject({
+      announcement: { type: 'places' },
+      atSec: 225,
+    });
   });
 
   it('keeps a place for the far side, also during a wait at the curb', () => {

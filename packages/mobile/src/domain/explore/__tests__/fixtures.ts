@@ -1,6 +1,7 @@
 import {
   encodePolyline,
   type FormatContext,
+  type Intersection,
   type PlaceCategory,
   type PlaceResult,
   type StreetMap,
@@ -35,6 +36,16 @@ export const FORMAT: FormatContext = {
   units: 'metric',
   verbosity: 'normal',
 };
+
+export function createCrossing(name: string, position: Position): Intersection {
+  return {
+    ...getCoordinates(position),
+    radiusM: 4,
+    arms: [{ name, bearingDeg: 0 }],
+    isRoundabout: false,
+    hasTrafficLights: false,
+  };
+}
 
 /** Alder Street runs north, 6 m west of ORIGIN. Mill Lane crosses it after 100 m, and Quay Road after 200 m. */
 export function createStreetMap(): StreetMap {

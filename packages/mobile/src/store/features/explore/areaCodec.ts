@@ -76,6 +76,7 @@ export function encodeArea({ data: { places, streets }, ...area }: PlaceArea) {
     places: places.map(encodePlace),
     streets: streets && {
       intersections: streets.intersections.map(encodeIntersection),
+      crossings: streets.crossings?.map(encodeIntersection),
       blocks: streets.blocks.map(encodeBlock),
     },
   };
@@ -90,6 +91,7 @@ export function decodeArea({
     places: places.map(decodePlace),
     streets: streets && {
       intersections: streets.intersections.map(decodeIntersection),
+      crossings: streets.crossings?.map(decodeIntersection),
       blocks: streets.blocks.map(decodeBlock),
     },
   };

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { isWeakFix } from '../../../domain/explore/exploreMachine';
 import type { SwitchOffCause } from '../../../domain/explore/types';
-import { getCourseDeg } from '../../../domain/location/course';
+import { getCourseDeg } from '../../../domain/explore/course';
 import {
   selectCurrentFix,
   selectHeadingDeg,

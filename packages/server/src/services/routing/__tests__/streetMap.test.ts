@@ -39,6 +39,17 @@ it('reports traffic lights', async () => {
   expect(intersections).toMatchObject([{ hasTrafficLights: true }]);
 });
 
+it('lists a crossing between intersections with its street and its lights', async () => {
+  const { crossings } = await loadStreetMap({
+    '0,50': { highway: 'crossing', crossing: 'traffic_signals' },
+    '0,-100 0,50 0,100': ALDER_STREET,
+  });
+
+  expect(crossings).toMatchObject([
+    { arms: [{ name: 'Alder Street' }], hasTrafficLights: true },
+  ]);
+});
+
 it('merges the junctions of two carriageways', async () => {
   const { intersections } = await loadStreetMap({
     '0,-100 0,-10 0,10 0,100': ALDER_STREET,

@@ -11,13 +11,15 @@ import {
   type Intersection,
   type IntersectionArm,
   type PlanePoint,
+  type PlaneProjection,
   type StreetBlock,
 } from '@shoreline/shared';
 import { mean } from 'd3-array';
 import { getArmWay, getOppositeArm } from '../graph/edges';
 import { simplifyPoints } from '../graph/simplifyPoints';
 import { listStreetNames, type StreetGraph } from '../graph/streetGraph';
-import { traceStreets, type StreetTrace } from './traceStreets';
+import { listCrossings } from './listCrossings';
+import { getStreetWidthM, traceStreets, type StreetTrace } from './traceStreets';
 
 /** Two junctions that are this close have no sidewalk between their crossings. */
 const MAX_STAGGER_M = 15;
@@ -25,13 +27,13 @@ const MAX_STAGGER_M = 15;
 const MAX_MEDIAN_WIDTH_M = 30;
 const ARM_BEARING_SPAN_M = 20;
 const MAX_CARRIAGEWAY_ANGLE_DEG = 40;
-/** For a pedestrian street, which has no lanes to estimate from. */
-const DEFAULT_WIDTH_M = 6;
 const SIMPLIFICATION_TOLERANCE_M = 1.5;
 
 export interface RegionStreetMap {
   intersections: Intersection[];
+  crossings: Intersection[];
   blocks: StreetBlock[];
+  projection: PlaneProjection;
   /** The bounding circle of each block, in parallel arrays, so that a scan reads contiguous memory. */
   circles: Record<'eastM' | 'northM' | 'radiusM', Float64Array>;
 }
@@ -40,7 +42,7 @@ const getFirstWay = (graph: StreetGraph, { arms }: StreetTrace) =>
   getArmWay(graph, arms[0]);
 
 const getWidthM = (graph: StreetGraph, trace: StreetTrace) =>
-  getFirstWay(graph, trace).road?.widthM ?? DEFAULT_WIDTH_M;
+  getStreetWidthM(getFirstWay(graph, trace));
 
 function isWithinIntersection(graph: StreetGraph, trace: StreetTrace): boolean {
   const { lengthM } = trace.path;
@@ -183,5 +185,7 @@ export function buildStreetMap(graph: StreetGraph): RegionStreetMap {
     northM: Float64Array.from(midpoints, point => point.northM),
     radiusM: Float64Array.from(radiiM),
   };
-  return { intersections, blocks, circles };
+  const { projection } = graph;
+  const crossings = listCrossings(graph);
+  return { intersections, crossings, blocks, projection, circles };
 }

@@ -1,12 +1,13 @@
 import {
   getPlaneDistanceM,
+  projectCoordinates,
   type BlockEnd,
   type PlanePoint,
   type StreetMap,
 } from '@shoreline/shared';
 import type { RegionStreetMap } from './buildStreetMap';
 
-/** Returns every block that can reach within `radiusM` of `center`, whole and with the intersections at its ends. */
+/** Returns the crossings within `radiusM` of `center`, and every block that can reach there, whole and with the intersections at its ends. */
 export function clipStreetMap(
   region: RegionStreetMap,
   center: PlanePoint,
@@ -39,6 +40,13 @@ export function clipStreetMap(
     }));
   return {
     blocks,
+    crossings: region.crossings.filter(
+      crossing =>
+        getPlaneDistanceM(
+          center,
+          projectCoordinates(region.projection, crossing)
+        ) <= radiusM
+    ),
     intersections: [...indexByRegionIndex.keys()].map(
       index => region.intersections[index]
     ),

@@ -11,6 +11,9 @@ import type { WayAttributes } from '../graph/streetData';
 import { listNodeArms, type StreetGraph } from '../graph/streetGraph';
 import { isStreet } from '../graph/wayKinds';
 
+/** For a pedestrian street, which has no lanes to estimate from. */
+const DEFAULT_WIDTH_M = 6;
+
 export interface StreetTrace {
   startNode: number;
   endNode: number;
@@ -29,7 +32,11 @@ function isSurfaceStreet(way: WayAttributes): boolean {
   );
 }
 
-function listStreetArms(graph: StreetGraph, node: number): number[] {
+export function getStreetWidthM({ road }: WayAttributes): number {
+  return road?.widthM ?? DEFAULT_WIDTH_M;
+}
+
+export function listStreetArms(graph: StreetGraph, node: number): number[] {
   return listNodeArms(graph, node).filter(arm =>
     isSurfaceStreet(getArmWay(graph, arm))
   );

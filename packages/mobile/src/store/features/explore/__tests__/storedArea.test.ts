@@ -2,6 +2,7 @@ import { legacy_createStore as createStore } from '@reduxjs/toolkit';
 import { createMemoryStorage } from '@shoreline/dev/fakes/storage';
 import { persistStore, type Persistor } from 'redux-persist';
 import {
+  createCrossing,
   createPlace,
   createStreetMap,
   ORIGIN,
@@ -15,7 +16,7 @@ const AREA: PlaceArea = {
   query: ORIGIN,
   fetchedAtMs: 1000,
   data: {
-    streets: createStreetMap(),
+    streets: { ...createStreetMap(), crossings: [createCrossing('Alder Street', [-6, 45])] },
     places: [
       createPlace('Deli', [6, 10]),
       {

@@ -5,25 +5,28 @@ import {
   getDistanceM,
   type Coordinates,
 } from '@shoreline/shared';
-import { getHeadingDeg } from './heading';
-import type { LocationFix } from './types';
+import { getHeadingDeg } from '../location/heading';
+import type { LocationFix } from '../location/types';
 
 /** A shorter displacement has the direction of the GPS error. */
 const MIN_BASELINE_M = 10;
 /** A slower displacement over MIN_BASELINE_M is drift. */
 const MAX_BASELINE_DURATION_MS = 20_000;
-/** Exceeds two cycles of a traffic light. After a longer stop, the user can face any way. */
+/** After a longer stop, the user can face any way. */
 const COURSE_HOLD_MS = 5 * 60_000;
 /** A slow walker covers the error radii of two urban fixes within this time. */
 const MAX_DISPLACEMENT_AGE_MS = 60_000;
-/** Shorter than the baseline of the course, so that it shows a turn first. */
+/** Shorter than the baseline of the course, so that it shows a turn or a stop first. */
 const CLOSING_INTERVAL_MS = 3000;
+/** A slow walker's displacement in CLOSING_INTERVAL_MS. */
+const MIN_CLOSING_BASELINE_M = 2;
 /** The decrease in distance per meter of displacement, at 50 degrees from the bearing of a target. */
 const MIN_CLOSING_RATIO = 0.64;
 
 export interface CourseTrack {
   /** The fixes of the last MAX_BASELINE_DURATION_MS, newest first. */
   recentFixes: LocationFix[];
+  /** Measured only within MAX_DISPLACEMENT_AGE_MS of `displacedAtMs`, so that drift does not set it. */
   course: { bearingDeg: number; measuredAtMs: number } | null;
   /** Replaced by the first fix whose error circle does not overlap its own. */
   referenceFix: LocationFix | null;
@@ -59,40 +62,34 @@ export function updateCourseTrack(
   const earlierFixes = track.recentFixes.filter(
     ({ timestampMs }) => measuredAtMs - timestampMs <= MAX_BASELINE_DURATION_MS
   );
-  const bearingDeg = measureCourseDeg(earlierFixes, fix);
   const referenceFix = track.referenceFix ?? fix;
   const isDisplaced =
     getDistanceM(referenceFix, fix) > referenceFix.accuracyM + fix.accuracyM;
+  const displacedAtMs = isDisplaced ? measuredAtMs : track.displacedAtMs;
+  const bearingDeg =
+    measuredAtMs - (displacedAtMs ?? -Infinity) <= MAX_DISPLACEMENT_AGE_MS
+      ? measureCourseDeg(earlierFixes, fix)
+      : null;
   return {
     recentFixes: [fix, ...earlierFixes],
     course: bearingDeg === null ? track.course : { bearingDeg, measuredAtMs },
     referenceFix: isDisplaced ? fix : referenceFix,
-    displacedAtMs: isDisplaced ? measuredAtMs : track.displacedAtMs,
+    displacedAtMs,
   };
 }
 
-/** Returns the last course, for up to COURSE_HOLD_MS after a stop. */
+/** Returns the last course, unless it is older than `maxAgeMs`. */
 export function getCourseDeg(
   { course }: CourseTrack,
-  nowMs: number
+  nowMs: number,
+  maxAgeMs = COURSE_HOLD_MS
 ): number | null {
-  return course && nowMs - course.measuredAtMs <= COURSE_HOLD_MS
+  return course && nowMs - course.measuredAtMs <= maxAgeMs
     ? course.bearingDeg
     : null;
 }
 
-/** Returns the course that `fix` measured. Null for a held course, and without a recent displacement beyond the GPS error. */
-export function getWalkingCourseDeg(
-  { course, displacedAtMs }: CourseTrack,
-  { timestampMs }: LocationFix
-): number | null {
-  return course?.measuredAtMs === timestampMs &&
-    timestampMs - (displacedAtMs ?? -Infinity) <= MAX_DISPLACEMENT_AGE_MS
-    ? course.bearingDeg
-    : null;
-}
-
-/** Returns true when the displacement in the CLOSING_INTERVAL_MS before `fix` leads toward `target`. */
+/** Returns true when the displacement in the CLOSING_INTERVAL_MS before `fix` leads toward `target` at walking speed. */
 export function isMovingToward(
   { recentFixes }: CourseTrack,
   fix: LocationFix,
@@ -104,6 +101,7 @@ export function isMovingToward(
   return (
     start !== undefined &&
     getDistanceM(start, target) - getDistanceM(fix, target) >
-      MIN_CLOSING_RATIO * getDistanceM(start, fix)
+      MIN_CLOSING_RATIO *
+        Math.max(MIN_CLOSING_BASELINE_M, getDistanceM(start, fix))
   );
 }

@@ -1,0 +1,85 @@
+// Decides which intersection or crossing to announce at a fix.
+
+import {
+  getDistanceM,
+  type Intersection,
+  type StreetMap,
+} from '@shoreline/shared';
+import type { LocationFix } from '../location/types';
+import { getCourseDeg, isMovingToward } from './course';
+import {
+  findApproach,
+  findCurrentIntersection,
+  findEntryArm,
+  getCurbDistanceM,
+  isAtIntersection,
+  isMidBlock,
+  isOnCourse,
+  listCrossingPoints,
+} from './intersections';
+import type { Announcement, ExploreState } from './types';
+
+/** Added to the accuracy of the fix. It covers the lag of the fix and the whole sentence. */
+const LEAD_DISTANCE_M = 15;
+/** The same for a walker who can still be crossing the previous street, or turn into it. It covers only the names. */
+const MIN_LEAD_DISTANCE_M = 5;
+/** A crossing is not announced when its street was named within this distance of it. */
+const NAME_VALIDITY_M = 50;
+
+function isSpoken(state: ExploreState, point: Intersection): boolean {
+  const [{ name }] = point.arms;
+  return state.spokenIntersections.some(({ intersection, spokenAt }) =>
+    isMidBlock(point)
+      ? getCurbDistanceM(point, spokenAt) <= NAME_VALIDITY_M &&
+        intersection.arms.some(arm => name === null || arm.name === name)
+      : getDistanceM(intersection, point) === 0
+  );
+}
+
+function getLeadDistanceM(state: ExploreState, fix: LocationFix): number {
+  const isAtPrevious = state.spokenIntersections.some(({ intersection }) =>
+    isAtIntersection(intersection, fix)
+  );
+  return fix.accuracyM + (isAtPrevious ? MIN_LEAD_DISTANCE_M : LEAD_DISTANCE_M);
+}
+
+/** Returns the announcement of the nearest unspoken point that the walker is moving toward. */
+export function chooseIntersection(
+  state: ExploreState,
+  streets: StreetMap,
+  fix: LocationFix
+): Announcement | null {
+  const courseDeg = getCourseDeg(state.track, fix.timestampMs);
+  const next =
+    courseDeg === null ? null : findApproach(streets, fix, courseDeg);
+  const points = listCrossingPoints(
+    streets,
+    fix,
+    getLeadDistanceM(state, fix),
+    // A fix within its error of a street can belong to a walker on either sidewalk.
+    next && next.distanceM >= fix.accuracyM ? [next.intersection] : []
+  ).filter(point => isMovingToward(state.track, fix, point));
+
+  for (const point of points) {
+    // A crossing at a corner is announced as its intersection.
+    const intersection =
+      (isMidBlock(point) && findCurrentIntersection(streets, point)) || point;
+    if (isSpoken(state, intersection)) continue;
+    if (courseDeg === null) {
+      if (!isMidBlock(point)) return { type: 'corner', intersection };
+    } else if (
+      intersection === next?.intersection ||
+      isOnCourse(point, fix, courseDeg)
+    ) {
+      const isCrossing = streets.crossings?.includes(intersection);
+      return {
+        type: isCrossing ? 'crossing' : 'approach',
+        intersection,
+        entryArm: next && findEntryArm(intersection, next),
+        distanceM: getCurbDistanceM(point, fix),
+        accuracyM: fix.accuracyM,
+      };
+    }
+  }
+  return null;
+}
