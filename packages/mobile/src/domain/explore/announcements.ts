@@ -81,7 +81,8 @@ export function chooseAnnouncement(
   if (state.announcement) return null;
   const pendingPlaces = updatePendingPlaces(update, context);
   state.spokenIntersections = state.spokenIntersections.filter(
-    ({ intersection }) => getCurbDistanceM(intersection, fix) < INTERSECTION_RESET_DISTANCE_M
+    ({ intersection }) =>
+      getCurbDistanceM(intersection, fix) < INTERSECTION_RESET_DISTANCE_M
   );
   if (context.isMuted) return null;
 

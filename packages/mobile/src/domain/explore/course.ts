@@ -26,7 +26,6 @@ const MIN_CLOSING_RATIO = 0.64;
 export interface CourseTrack {
   /** The fixes of the last MAX_BASELINE_DURATION_MS, newest first. */
   recentFixes: LocationFix[];
-  /** Measured only within MAX_DISPLACEMENT_AGE_MS of `displacedAtMs`, so that drift does not set it. */
   course: { bearingDeg: number; measuredAtMs: number } | null;
   /** Replaced by the first fix whose error circle does not overlap its own. */
   referenceFix: LocationFix | null;
@@ -66,10 +65,10 @@ export function updateCourseTrack(
   const isDisplaced =
     getDistanceM(referenceFix, fix) > referenceFix.accuracyM + fix.accuracyM;
   const displacedAtMs = isDisplaced ? measuredAtMs : track.displacedAtMs;
-  const bearingDeg =
-    measuredAtMs - (displacedAtMs ?? -Infinity) <= MAX_DISPLACEMENT_AGE_MS
-      ? measureCourseDeg(earlierFixes, fix)
-      : null;
+  // Positions that have stayed within their error give the course of the drift.
+  const hasMoved =
+    measuredAtMs - (displacedAtMs ?? -Infinity) <= MAX_DISPLACEMENT_AGE_MS;
+  const bearingDeg = measureCourseDeg(hasMoved ? earlierFixes : [], fix);
   return {
     recentFixes: [fix, ...earlierFixes],
     course: bearingDeg === null ? track.course : { bearingDeg, measuredAtMs },

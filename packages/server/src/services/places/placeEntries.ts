@@ -45,12 +45,22 @@ export function createLocationEntry(
   return createEntry(createLocationPlace(point, { name, address: '' }));
 }
 
+/** The category `service` states no kind, so a name that is only a brand gets the first keyword: "USPS post box". */
+function getDescriptiveName({ name, category, keywords }: PlaceRow): string {
+  const isBrand = keywords.indexOf(name) > 0;
+  return category === 'service' &&
+    isBrand &&
+    !keywords.some(keyword => name.toLowerCase().includes(keyword))
+    ? `${name} ${keywords[0]}`
+    : name;
+}
+
 export function createPlaceEntry(row: PlaceRow): PlaceEntry {
   const { id, name, category, lat, lon, address } = row;
   return {
     id,
     providerPlaceId: getProviderPlaceId(id),
-    name,
+    name: getDescriptiveName(row),
     category,
     lat,
     lon,

@@ -6,7 +6,12 @@ import type { WithoutTimestamp } from '../../transition';
 import { INITIAL_EXPLORE_STATE, reduceExplore } from '../exploreMachine';
 import { formatAnnouncement } from '../formatAnnouncement';
 import type { ExploreEffect, ExploreEvent } from '../types';
-import { createCrossing, createPlace, createStreetMap, FORMAT } from './fixtures';
+import {
+  createCrossing,
+  createPlace,
+  createStreetMap,
+  FORMAT,
+} from './fixtures';
 
 const SPEECH_DURATION_SEC = 3;
 const CAFE = createPlace('Café', [5, 20]);
@@ -162,7 +167,7 @@ describe('announcements', () => {
 
   it('counts the places that went out of range unspoken', () => {
     const walk = createWalk([CAFE, createPlace('Deli', [6, 10])]);
-    walk.walkNorth(70, { isMuted: true });
+    walk.walkNorth(90, { isMuted: true });
 
     walk.walkNorth(30);
 
@@ -315,7 +320,10 @@ describe('intersections', () => {
   ])(
     'to a user who stops at a corner and faces %s (%i degrees), names %j',
     (_target, compassDeg, expectedNames) => {
-      const walk = createWalk([createPlace('Deli', [5, 95])], createStreetMap());
+      const walk = createWalk(
+        [createPlace('Deli', [5, 95])],
+        createStreetMap()
+      );
       walk.walkNorth(94, { isMuted: true });
 
       walk.waitSeconds(10, { compassDeg });

@@ -23,6 +23,7 @@ let client: TestClient;
 
 beforeAll(async () => {
   const map = createStreetMap();
+  map.addNode([-300, 10], { amenity: 'post_box', brand: 'USPS' });
   map.addNode([90, 10], { shop: 'bakery', name: 'Crust' });
   map.addNode([30, 40], { amenity: 'cafe', name: 'Beans' });
   map.addNode([90, 90], { amenity: 'bank', name: 'Savings' });
@@ -59,6 +60,10 @@ describe('GET /places/nearby', () => {
       { name: 'Beans', category: 'cafe', distanceM: 50 },
       { name: 'Crust', category: 'bakery', distanceM: 91 },
     ]);
+  });
+
+  it('adds the kind to a service that is named by its brand', async () => {
+    expect((await requestNearbyPlaces(310)).at(-1)?.name).toBe('USPS post box');
   });
 
   it('applies the radius', async () => {

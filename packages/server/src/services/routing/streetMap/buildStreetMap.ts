@@ -19,7 +19,11 @@ import { getArmWay, getOppositeArm } from '../graph/edges';
 import { simplifyPoints } from '../graph/simplifyPoints';
 import { listStreetNames, type StreetGraph } from '../graph/streetGraph';
 import { listCrossings } from './listCrossings';
-import { getStreetWidthM, traceStreets, type StreetTrace } from './traceStreets';
+import {
+  getStreetWidthM,
+  traceStreets,
+  type StreetTrace,
+} from './traceStreets';
 
 /** Two junctions that are this close have no sidewalk between their crossings. */
 const MAX_STAGGER_M = 15;

@@ -16,7 +16,10 @@ const AREA: PlaceArea = {
   query: ORIGIN,
   fetchedAtMs: 1000,
   data: {
-    streets: { ...createStreetMap(), crossings: [createCrossing('Alder Street', [-6, 45])] },
+    streets: {
+      ...createStreetMap(),
+      crossings: [createCrossing('Alder Street', [-6, 45])],
+    },
     places: [
       createPlace('Deli', [6, 10]),
       {
