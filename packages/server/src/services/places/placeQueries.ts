@@ -114,11 +114,11 @@ export async function listAddressesNear(
   regionId: number,
   center: Coordinates,
   radiusM: number
-): Promise<AddressRow[]> {
+) {
   const { minLon, minLat, maxLon, maxLat } = getBoundsAround([center], radiusM);
   const rows = await db
     .selectFrom('addresses')
-    .selectAll()
+    .select(['name', 'street', 'lat', 'lon'])
     .where('region_id', '=', regionId)
     .where(
       sql<boolean>`point(lon, lat) <@ box(point(${minLon}, ${minLat}), point(${maxLon}, ${maxLat}))`

@@ -20,12 +20,12 @@ import { formatTimestamp } from '../serviceDays';
 import { describeAccess, describeExit } from './describeStations';
 import { getArrivalSec, getDepartureSec } from './journeyRules';
 import { getRealtime, type SearchSpace } from './searchSpace';
-import type { Journey, JourneyQuery, Ride, Walk } from './types';
+import type { EndCoverage, Journey, JourneyQuery, Ride, Walk } from './types';
 
 interface JourneyContext {
   query: JourneyQuery;
   space: SearchSpace;
-  hasStreetsAtEnd: boolean;
+  coverage: EndCoverage;
 }
 
 function toWalkLegs({ route }: Walk): Leg[] {
@@ -40,14 +40,14 @@ function toRideLeg(
   { runs, fromCall, toCall }: Ride,
   accessWalk: Walk,
   nextWalk: Walk,
-  { query, space, hasStreetsAtEnd }: JourneyContext
+  { query, space, coverage }: JourneyContext
 ): RideLeg {
   const segment = {
     fromStopSequence: fromCall.stopSequence,
     toStopSequence: toCall.stopSequence + sum(pairs(runs, getSequenceOffset)),
   };
   const endsBeyondStreets =
-    !nextWalk.toStop && (nextWalk.status === 'unguided' || !hasStreetsAtEnd);
+    !nextWalk.toStop && !nextWalk.route && (nextWalk.status === 'unguided' || !coverage.hasStreetsAtEnd);
   const realtime = getRealtime(space, fromCall.pattern);
   return {
     type: 'ride',

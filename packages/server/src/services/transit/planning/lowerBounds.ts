@@ -39,6 +39,7 @@ interface Relaxation extends LowerBounds {
   space: SearchSpace;
   direction: SearchDirection;
   timeWeight: number;
+  maxCostSec: number;
   /** 1 for a pattern with a stop whose exit cost has decreased in this round. */
   isMarkedByPattern: Uint8Array;
   /** 1 for a stop whose entry cost has decreased in this round. */
@@ -142,6 +143,7 @@ function relaxTransfers(relaxation: Relaxation, speedMps: number): void {
   for (let stopIndex = 0; stopIndex < isMarkedByStop.length; stopIndex++) {
     if (!isMarkedByStop[stopIndex]) continue;
     const costSec = entryCostsSec[stopIndex] + transferCostSec;
+    if (costSec >= relaxation.maxCostSec) continue;
     const endEdge = firstEdgeByStop[stopIndex + 1];
     for (let edge = firstEdgeByStop[stopIndex]; edge < endEdge; edge++) {
       const walkCostSec =
@@ -170,6 +172,7 @@ export function computeLowerBounds(
     space,
     direction,
     timeWeight,
+    maxCostSec,
     isMarkedByPattern: new Uint8Array(space.callTable.patterns.length),
     isMarkedByStop: new Uint8Array(space.stops.length),
     ...createLowerBounds(space, maxCostSec),

@@ -6,7 +6,7 @@ import { getExpectedArrivalSec } from '../runs';
 import { describeJourney } from './describeJourney';
 import { getArrivalSec, getDepartureSec, hasEstimate } from './journeyRules';
 import { computeLowerBounds, createLowerBounds } from './lowerBounds';
-import { routeWalk } from './routeWalk';
+import { routeWalk, type WalkContext } from './routeWalk';
 import { searchJourneys, type SearchInput } from './searchJourneys';
 import { createSearchSpace } from './searchSpace';
 import { MIN_TIME_ADVANTAGE_SEC, selectJourneys } from './selectJourneys';
@@ -21,8 +21,7 @@ interface PlanningDependencies {
   getRealtimeState: GetRealtimeState;
 }
 
-interface Planner extends Omit<SearchInput, 'getWalk'> {
-  routing: WalkingRouter;
+interface Planner extends Omit<SearchInput, 'getWalk'>, WalkContext {
   walkTable: WalkTable;
 }
 
@@ -33,14 +32,15 @@ function getWalkStartSec(journey: Journey, walkIndex: number): number {
 }
 
 async function routeEstimatedWalks(
-  { query, routing, walkTable }: Planner,
+  planner: Planner,
   journey: Journey
 ): Promise<void> {
+  const { walkTable } = planner;
   for (const [index, walk] of journey.walks.entries()) {
     const { fromStop, toStop } = walk;
     if (walkTable.getWalk(fromStop, toStop)?.status !== 'estimate') continue;
     const startSec = getWalkStartSec(journey, index);
-    const path = await routeWalk(walk, query, routing, startSec);
+    const path = await routeWalk(walk, planner, startSec);
     walkTable.setWalk(fromStop, toStop, path);
   }
 }
@@ -115,7 +115,12 @@ export async function planJourneys(
   { network, routing, getRealtimeState }: PlanningDependencies
 ): Promise<Route[]> {
   const space = await createSearchSpace(query, network, getRealtimeState);
-  const walkTable = createWalkTable(query, network);
+  const isWalkable = query.walkingRoute !== null;
+  const coverage = {
+    hasStreetsAtOrigin: isWalkable || (await routing.hasStreetsAt(query.origin)),
+    hasStreetsAtEnd: isWalkable || (await routing.hasStreetsAt(query.destination)),
+  };
+  const walkTable = createWalkTable(query, network, coverage);
   const bounds = {
     cost: computeLowerBounds(query, space, walkTable.getWalk, 1),
     // A walking route already excludes long waits.
@@ -129,6 +134,7 @@ export async function planJourneys(
     space,
     bounds,
     routing,
+    coverage,
     walkTable,
     startDelaySec: 0,
   };
@@ -139,8 +145,7 @@ export async function planJourneys(
       results.push(advanceConnections(planner, journey));
     }
   }
-  const hasStreetsAtEnd = await routing.hasStreetsAt(query.destination);
   return results.map(journey =>
-    describeJourney(journey, { query, space, hasStreetsAtEnd })
+    describeJourney(journey, planner)
   );
 }

@@ -26,13 +26,19 @@ import {
   NEGLIGIBLE_DISTANCE_M,
   toUnguidedWalk,
 } from './estimateWalk';
-import type { JourneyQuery, WalkingRouter, WalkPath } from './types';
+import type { EndCoverage, JourneyQuery, WalkingRouter, WalkPath } from './types';
 
 /** A door up to this far from the walker's point of a way needs no route. */
 const MAX_SETBACK_M = 50;
 /** About the cost of a meter of a street route, with its turns and crossings. */
 const INDOOR_COST_PER_M = 2;
 const UNPROCESSABLE_STATUS = 422;
+
+export interface WalkContext {
+ query: JourneyQuery;
+ routing: WalkingRouter;
+ coverage: EndCoverage;
+}
 
 /**
  * Returns the doors in order of the cost of their path to the platform.
@@ -92,8 +98,7 @@ function findNearestPair(starts: Coordinates[], ends: Coordinates[]) {
 /** Routes `estimate` on streets. The street search chooses among the doors of a station. Returns null when there is no route. */
 export async function routeWalk(
   estimate: WalkPath,
-  query: JourneyQuery,
-  routing: WalkingRouter,
+  { query, routing, coverage }: WalkContext,
   startSec: number
 ): Promise<WalkPath | null> {
   const { fromStop, toStop } = estimate;
@@ -140,8 +145,8 @@ export async function routeWalk(
       return { ...walk, durationSec: walk.durationSec + straightM / speedMps };
     }
     const hasStreets =
-      (await routing.hasStreetsAt(start)) &&
-      (await routing.hasStreetsAt(destination));
+ (!fromStop || (await routing.hasStreetsAt(start))) &&
+ (toStop ? await routing.hasStreetsAt(toStop) : coverage.hasStreetsAtEnd);
     return hasStreets ? null : toUnguidedWalk(estimate);
   }
   const connectorM = getConnectorDistanceM(route);

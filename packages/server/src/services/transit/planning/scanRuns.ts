@@ -28,8 +28,8 @@ export interface RunScan {
   maxCostSec: number;
   queue: LabelQueue;
   exitLabels: LabelSets<RideLabel>;
-  /** By index in the call table, the ride with the least penalty that passes the call. */
-  rideByCall: (RideStart | undefined)[];
+  /** By `Call.index`, the ride with the least penalty that passes each call of a pattern. */
+  ridesByPattern: (RideStart | undefined)[][];
 }
 
 function getElapsedSec({ direction, startSec }: RunScan, epochSec: number) {
@@ -133,8 +133,8 @@ function isNoWorse({ previous }: RideStart, label: WalkLabel): boolean {
 
 /** Adds the exits after the call at `entryIndex` of the call table, until a ride that is no worse is on the same run. */
 function addExits(scan: RunScan, start: RideStart, entryIndex: number): void {
-  const { direction, bounds, exitLabels, rideByCall } = scan;
-  const { stopByCall, minOffsetSecByCall } = scan.space.callTable;
+  const { direction, bounds, exitLabels } = scan;
+  const { patternByCall, stopByCall, minOffsetSecByCall } = scan.space.callTable;
   const {
     runs: [run],
     entryCall,
@@ -142,6 +142,7 @@ function addExits(scan: RunScan, start: RideStart, entryIndex: number): void {
   } = start;
   const { calls } = entryCall.pattern;
   const { penaltySec, rideCount } = previous;
+  const rides = (scan.ridesByPattern[patternByCall[entryIndex]] ??= new Array(calls.length));
   const firstIndex = entryIndex - entryCall.index;
   const entrySec = getElapsedSec(
     scan,
@@ -152,8 +153,8 @@ function addExits(scan: RunScan, start: RideStart, entryIndex: number): void {
     index >= firstIndex && index < firstIndex + calls.length;
     index += direction.sign
   ) {
-    const other = rideByCall[index];
-    if (!other || !isNoWorse(other, previous)) rideByCall[index] = start;
+    const other = rides[index - firstIndex];
+    if (!other || !isNoWorse(other, previous)) rides[index - firstIndex] = start;
     else if (other.runs[0] === run) return;
     // The shortest travel time excludes most exits without reading their calls.
     const minSec =
@@ -212,7 +213,8 @@ export function scanRuns(scan: RunScan, label: WalkLabel): void {
     const patternIndex = patternByCall[index];
     const entryCall =
       patterns[patternIndex].calls[index - firstCallByPattern[patternIndex]];
-    if (precedesLabel(scan, scan.rideByCall[index], label, entryCall)) continue;
+    const ride = scan.ridesByPattern[patternIndex]?.[entryCall.index];
+    if (precedesLabel(scan, ride, label, entryCall)) continue;
     const patternRuns = getPatternRuns(space, patternIndex);
     const { realtime } = patternRuns;
     for (const run of listNextRuns(scan, patternRuns, entryCall, elapsedSec)) {

@@ -166,7 +166,7 @@ export function searchJourneys({
     queue: new LabelQueue(),
     entryLabels: new LabelSets(space.stops.length),
     exitLabels: new LabelSets(space.stops.length),
-    rideByCall: new Array(space.callTable.stopByCall.length),
+    ridesByPattern: new Array(space.callTable.patterns.length),
     journeys: [],
   };
   for (const stop of space[direction.sourceStops]) addEntry(search, null, stop);

@@ -32,6 +32,12 @@ export interface JourneyQuery {
   maxJourneyCount: number;
 }
 
+/** Whether the street map reaches the ends of a query. */
+export interface EndCoverage {
+  hasStreetsAtOrigin: boolean;
+  hasStreetsAtEnd: boolean;
+}
+
 /** A walk before, between or after rides. */
 export interface WalkPath {
   /** Null for the origin. */

@@ -2,15 +2,21 @@ import { containsCoordinates } from '../../regions/boundingBox';
 import type { Stop, TransitNetwork } from '../network/types';
 import { estimateWalk, toUnguidedWalk } from './estimateWalk';
 import { createWalk } from './journeyRules';
-import type { GetWalk, JourneyQuery, Walk, WalkPath } from './types';
+import type { EndCoverage, GetWalk, JourneyQuery, Walk, WalkPath } from './types';
 
 /** Holds the walks of one query. A walk on streets is an estimate until `setWalk` replaces it. */
 export function createWalkTable(
   query: JourneyQuery,
-  { regionBounds, stops }: TransitNetwork
+  { regionBounds, stops }: TransitNetwork,
+  { hasStreetsAtOrigin, hasStreetsAtEnd }: EndCoverage
 ) {
   const stopCount = stops.length;
   const walkByKey = new Map<number, Walk | null>();
+
+  const { entrances, site } = query.destination;
+  // A route can end at a door, a frontage or an outline when no way reaches the center.
+  const hasOtherTargets = [entrances, site?.streetNames, site?.outlinePolylines].some(items => items?.length);
+  const isEndRoutable = hasStreetsAtEnd || (hasOtherTargets && containsCoordinates(regionBounds, query.destination));
 
   function getKey(fromStop: Stop | null, toStop: Stop | null): number {
     const fromIndex = fromStop?.index ?? stopCount;
@@ -31,12 +37,10 @@ export function createWalkTable(
     const walk = walkByKey.get(getKey(fromStop, toStop));
     if (walk !== undefined) return walk;
     const path = estimateWalk(fromStop, toStop, query);
-    const isBeyondStreets =
-      path.status === 'estimate' &&
-      !(
-        containsCoordinates(regionBounds, fromStop ?? query.origin) &&
-        containsCoordinates(regionBounds, toStop ?? query.destination)
-      );
+    const isRoutable =
+      (fromStop ? containsCoordinates(regionBounds, fromStop) : hasStreetsAtOrigin) &&
+      (toStop ? containsCoordinates(regionBounds, toStop) : isEndRoutable);
+    const isBeyondStreets = path.status === 'estimate' && !isRoutable;
     return setWalk(
       fromStop,
       toStop,
