@@ -12,6 +12,11 @@ export function normalizeName(text: string): string {
     .normalize();
 }
 
+/** A data frame library writes the integers of a column with blanks as "12.0". */
+function removeZeroFraction(text: string): string {
+  return text.replace(/^(\d+)\.0+$/, '$1');
+}
+
 /** A fault that affects one row. The importer skips the row and continues. */
 export class GtfsRowError extends Error {}
 
@@ -41,6 +46,10 @@ export class GtfsRow {
   getName(column: string): string {
     return normalizeName(this.getText(column));
   }
+
+  getCode(column: string): string {
+ return removeZeroFraction(this.getName(column));
+ }
 
   getRequiredText(column: string): string {
     const text = this.getText(column);
@@ -73,10 +82,7 @@ export class GtfsRow {
   }
 
   getDay(column: string): number {
-    // A data frame library writes a numeric column with blanks as 20300107.0.
-    const day = parseServiceDay(
-      this.getRequiredText(column).replace(/\.0+$/, '')
-    );
+    const day = parseServiceDay(removeZeroFraction(this.getRequiredText(column)));
     if (day === null) throw this.createValueError(column, 'a date (YYYYMMDD)');
     return day;
   }

@@ -8,7 +8,7 @@ import type { GtfsFile } from './parseRows';
 
 const PATHWAYS_FILE: GtfsFile = {
   name: 'pathways.txt',
-  requiredColumns: [],
+  requiredColumns: ['from_stop_id', 'to_stop_id', 'pathway_mode'],
   presence: 'supplementary',
 };
 const LEVELS_FILE: GtfsFile = {

@@ -33,15 +33,15 @@ function parseStop(row: GtfsRow, kind: StopRecord['kind']): StopRecord {
   return {
     id,
     kind,
-    name: row.getName('stop_name') || row.getName('stop_code') || id,
+    name: row.getName('stop_name') || row.getCode('stop_code') || id,
     spokenName: row.getName('tts_stop_name') || null,
     ...row.getCoordinates('stop_lat', 'stop_lon'),
     parentId: (kind !== 'station' && row.getText('parent_station')) || null,
-    platformCode: row.getName('platform_code') || null,
+    platformCode: row.getCode('platform_code') || null,
     isStepFree: Number(row.getText('wheelchair_boarding')) === 1,
     pathwayAccess: null,
     transferRules: [],
-    facts: { code: row.getName('stop_code') || undefined },
+    facts: { code: row.getCode('stop_code') || undefined },
   };
 }
 
