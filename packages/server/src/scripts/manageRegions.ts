@@ -1,5 +1,6 @@
 // The `npm run region:list`, `region:refresh` and `region:remove` commands.
 
+import { constants, getPriority, setPriority } from 'node:os';
 import { Command } from 'commander';
 import type { DatabaseConnection } from '../db/database';
 import {
@@ -64,6 +65,10 @@ async function refreshRegions(
   { name, force }: RefreshArguments,
   signal: AbortSignal
 ): Promise<void> {
+  // A refresh runs beside the API, whose requests come first.
+  setPriority(
+    Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL)
+  );
   const { db } = connection;
   const regions = name
     ? [await requireStoredRegion(db, name)]

@@ -48,8 +48,8 @@ export class GtfsRow {
   }
 
   getCode(column: string): string {
- return removeZeroFraction(this.getName(column));
- }
+    return removeZeroFraction(this.getName(column));
+  }
 
   getRequiredText(column: string): string {
     const text = this.getText(column);
@@ -82,7 +82,9 @@ export class GtfsRow {
   }
 
   getDay(column: string): number {
-    const day = parseServiceDay(removeZeroFraction(this.getRequiredText(column)));
+    const day = parseServiceDay(
+      removeZeroFraction(this.getRequiredText(column))
+    );
     if (day === null) throw this.createValueError(column, 'a date (YYYYMMDD)');
     return day;
   }

@@ -47,7 +47,9 @@ function toRideLeg(
     toStopSequence: toCall.stopSequence + sum(pairs(runs, getSequenceOffset)),
   };
   const endsBeyondStreets =
-    !nextWalk.toStop && !nextWalk.route && (nextWalk.status === 'unguided' || !coverage.hasStreetsAtEnd);
+    !nextWalk.toStop &&
+    !nextWalk.route &&
+    (nextWalk.status === 'unguided' || !coverage.hasStreetsAtEnd);
   const realtime = getRealtime(space, fromCall.pattern);
   return {
     type: 'ride',

@@ -117,8 +117,10 @@ export async function planJourneys(
   const space = await createSearchSpace(query, network, getRealtimeState);
   const isWalkable = query.walkingRoute !== null;
   const coverage = {
-    hasStreetsAtOrigin: isWalkable || (await routing.hasStreetsAt(query.origin)),
-    hasStreetsAtEnd: isWalkable || (await routing.hasStreetsAt(query.destination)),
+    hasStreetsAtOrigin:
+      isWalkable || (await routing.hasStreetsAt(query.origin)),
+    hasStreetsAtEnd:
+      isWalkable || (await routing.hasStreetsAt(query.destination)),
   };
   const walkTable = createWalkTable(query, network, coverage);
   const bounds = {
@@ -145,7 +147,5 @@ export async function planJourneys(
       results.push(advanceConnections(planner, journey));
     }
   }
-  return results.map(journey =>
-    describeJourney(journey, planner)
-  );
+  return results.map(journey => describeJourney(journey, planner));
 }

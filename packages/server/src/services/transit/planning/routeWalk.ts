@@ -26,7 +26,12 @@ import {
   NEGLIGIBLE_DISTANCE_M,
   toUnguidedWalk,
 } from './estimateWalk';
-import type { EndCoverage, JourneyQuery, WalkingRouter, WalkPath } from './types';
+import type {
+  EndCoverage,
+  JourneyQuery,
+  WalkingRouter,
+  WalkPath,
+} from './types';
 
 /** A door up to this far from the walker's point of a way needs no route. */
 const MAX_SETBACK_M = 50;
@@ -35,9 +40,9 @@ const INDOOR_COST_PER_M = 2;
 const UNPROCESSABLE_STATUS = 422;
 
 export interface WalkContext {
- query: JourneyQuery;
- routing: WalkingRouter;
- coverage: EndCoverage;
+  query: JourneyQuery;
+  routing: WalkingRouter;
+  coverage: EndCoverage;
 }
 
 /**
@@ -145,8 +150,8 @@ export async function routeWalk(
       return { ...walk, durationSec: walk.durationSec + straightM / speedMps };
     }
     const hasStreets =
- (!fromStop || (await routing.hasStreetsAt(start))) &&
- (toStop ? await routing.hasStreetsAt(toStop) : coverage.hasStreetsAtEnd);
+      (!fromStop || (await routing.hasStreetsAt(start))) &&
+      (toStop ? await routing.hasStreetsAt(toStop) : coverage.hasStreetsAtEnd);
     return hasStreets ? null : toUnguidedWalk(estimate);
   }
   const connectorM = getConnectorDistanceM(route);

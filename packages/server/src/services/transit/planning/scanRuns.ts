@@ -134,7 +134,8 @@ function isNoWorse({ previous }: RideStart, label: WalkLabel): boolean {
 /** Adds the exits after the call at `entryIndex` of the call table, until a ride that is no worse is on the same run. */
 function addExits(scan: RunScan, start: RideStart, entryIndex: number): void {
   const { direction, bounds, exitLabels } = scan;
-  const { patternByCall, stopByCall, minOffsetSecByCall } = scan.space.callTable;
+  const { patternByCall, stopByCall, minOffsetSecByCall } =
+    scan.space.callTable;
   const {
     runs: [run],
     entryCall,
@@ -142,7 +143,9 @@ function addExits(scan: RunScan, start: RideStart, entryIndex: number): void {
   } = start;
   const { calls } = entryCall.pattern;
   const { penaltySec, rideCount } = previous;
-  const rides = (scan.ridesByPattern[patternByCall[entryIndex]] ??= new Array(calls.length));
+  const rides = (scan.ridesByPattern[patternByCall[entryIndex]] ??= new Array(
+    calls.length
+  ));
   const firstIndex = entryIndex - entryCall.index;
   const entrySec = getElapsedSec(
     scan,
@@ -154,7 +157,8 @@ function addExits(scan: RunScan, start: RideStart, entryIndex: number): void {
     index += direction.sign
   ) {
     const other = rides[index - firstIndex];
-    if (!other || !isNoWorse(other, previous)) rides[index - firstIndex] = start;
+    if (!other || !isNoWorse(other, previous))
+      rides[index - firstIndex] = start;
     else if (other.runs[0] === run) return;
     // The shortest travel time excludes most exits without reading their calls.
     const minSec =

@@ -2,7 +2,13 @@ import { containsCoordinates } from '../../regions/boundingBox';
 import type { Stop, TransitNetwork } from '../network/types';
 import { estimateWalk, toUnguidedWalk } from './estimateWalk';
 import { createWalk } from './journeyRules';
-import type { EndCoverage, GetWalk, JourneyQuery, Walk, WalkPath } from './types';
+import type {
+  EndCoverage,
+  GetWalk,
+  JourneyQuery,
+  Walk,
+  WalkPath,
+} from './types';
 
 /** Holds the walks of one query. A walk on streets is an estimate until `setWalk` replaces it. */
 export function createWalkTable(
@@ -15,8 +21,14 @@ export function createWalkTable(
 
   const { entrances, site } = query.destination;
   // A route can end at a door, a frontage or an outline when no way reaches the center.
-  const hasOtherTargets = [entrances, site?.streetNames, site?.outlinePolylines].some(items => items?.length);
-  const isEndRoutable = hasStreetsAtEnd || (hasOtherTargets && containsCoordinates(regionBounds, query.destination));
+  const hasOtherTargets = [
+    entrances,
+    site?.streetNames,
+    site?.outlinePolylines,
+  ].some(items => items?.length);
+  const isEndRoutable =
+    hasStreetsAtEnd ||
+    (hasOtherTargets && containsCoordinates(regionBounds, query.destination));
 
   function getKey(fromStop: Stop | null, toStop: Stop | null): number {
     const fromIndex = fromStop?.index ?? stopCount;
@@ -38,7 +50,9 @@ export function createWalkTable(
     if (walk !== undefined) return walk;
     const path = estimateWalk(fromStop, toStop, query);
     const isRoutable =
-      (fromStop ? containsCoordinates(regionBounds, fromStop) : hasStreetsAtOrigin) &&
+      (fromStop
+        ? containsCoordinates(regionBounds, fromStop)
+        : hasStreetsAtOrigin) &&
       (toStop ? containsCoordinates(regionBounds, toStop) : isEndRoutable);
     const isBeyondStreets = path.status === 'estimate' && !isRoutable;
     return setWalk(
