@@ -159,20 +159,6 @@ export function formatStepPreview(
   });
 }
 
-/** Example: "Turn left in 10 meters." */
-export function formatManeuverInDistance(
-  step: Step,
-  distanceM: number,
-  context: FormatContext
-): string {
-  const { t } = context;
-  const clause = t('instructions.inDistance', {
-    subject: formatActionClause(step, t),
-    distance: formatSpokenDistance(distanceM, context),
-  });
-  return formatSentence(clause, t);
-}
-
 /**
  * Example: "At the corner of Mill Lane, turn left." A location fix can be 10 m
  * out, so the cue always names a landmark instead of a moment.

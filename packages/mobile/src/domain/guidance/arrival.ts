@@ -10,26 +10,25 @@ import { hasGpsSignal } from './position/gpsHealth';
 import { STEP_ADVANCE_DISTANCE_M } from './position/stepAdvance';
 import { getRouteGeometry } from './routeGeometry';
 import type { GuidanceState, RoutePosition, RouteState } from './types';
-import { getRemainingWalk, isPastMiddle } from './upcoming';
+import { getRemainingWalk } from './upcoming';
 import {
   getFeatureEndOffsetM,
+  getMiddleOffsetM,
   getRouteFeatures,
   getWaypoints,
   isHazard,
+  MIN_GROUP_GAP_M,
 } from './waypoints';
 
 export const FINAL_APPROACH_DISTANCE_M = 30;
-const MAX_DOOR_PATH_LENGTH_M = 12;
 
 /** Returns the hazards that may be ahead. Nobody stops in a road, so a stop past its middle is a stop at the far curb. */
 export function listUnconfirmedHazards(position: RoutePosition): Feature[] {
+  const getOffsetM =
+    position.speedMps === 0 ? getMiddleOffsetM : getFeatureEndOffsetM;
   return getRouteFeatures(position.route)
     .filter(isHazard)
-    .filter(hazard =>
-      position.speedMps === 0
-        ? !isPastMiddle(position, hazard)
-        : position.confirmedProgressM < getFeatureEndOffsetM(hazard)
-    );
+    .filter(hazard => position.confirmedProgressM < getOffsetM(hazard));
 }
 
 function getArrivalOffsetM({ route }: RoutePosition): number {
@@ -63,7 +62,7 @@ export function isOnFinalApproach(state: RouteState): boolean {
     getWaypoints(route)[prompts.waypointIndex].offsetM;
   return (
     isNearRouteEnd(state) &&
-    lastLegM <= MAX_DOOR_PATH_LENGTH_M &&
+    lastLegM <= MIN_GROUP_GAP_M &&
     listUnconfirmedHazards(state).length === 0
   );
 }

@@ -3,10 +3,10 @@
 import { getPlaneDistanceM } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
 import { FINAL_APPROACH_DISTANCE_M, isNearRouteEnd } from './arrival';
-import { ON_ROUTE_DISTANCE_M } from './deviation';
 import {
   estimatePosition,
   getDistanceToRouteM,
+  ON_ROUTE_DISTANCE_M,
   startTrack,
 } from './position/estimate';
 import {

@@ -45,6 +45,7 @@ export function createGuidanceState(
     lastFix: null,
     gps: createGpsHealth(nowMs),
     lastReroute: null,
+    hasOfferedOtherSide: false,
     arrivalSource: null,
     arrivalReview: null,
   };
@@ -140,6 +141,7 @@ export function reduceGuidance(
 ): Transition<GuidanceState, GuidanceEffect> {
   if (!acceptsEvent(state, event)) return { state, effects: [] };
   const { nowMs, headingDeg, hasLocationPermission, speech } = event;
+  const verbosity = speech.isQuiet ? 'brief' : event.format.verbosity;
   const update: Update = {
     state: { ...state },
     effects: [],
@@ -147,7 +149,7 @@ export function reduceGuidance(
     headingDeg,
     hasLocationPermission,
     speech,
-    format: { ...getWalkFormat(state, event.format), speechRate: speech.rate },
+    format: getWalkFormat(state, { ...event.format, verbosity }),
   };
 
   if (state.status === 'arrived') applyEventAfterArrival(update, event);

@@ -6,6 +6,7 @@ import {
   createExactEstimate,
   estimatePosition,
   getDistanceToRouteM,
+  getErrorRadiusM,
   startTrack,
   type Track,
 } from './position/estimate';
@@ -15,6 +16,7 @@ import { emitText } from './prompts/speechEffects';
 import { createPromptState } from './prompts/waypointPrompts';
 import { getAssumedSide } from './streetSide';
 import type { RouteState, Update } from './types';
+import { getCurbClearanceM } from './upcoming';
 import { findWayToRoute } from './wayToRoute';
 
 /** From farther away, guidance first leads to the start of the route. */
@@ -64,11 +66,15 @@ export function enterRoute({ state, nowMs }: Update, track: Track): void {
   restartTrail(state, track);
 }
 
+/** The estimate can pass a turn that is missed, so the side is the one before it, unless a road may have been crossed. */
 export function restartTrail(state: RouteState, { point }: Track): void {
+  const progressM =
+    getCurbClearanceM(state) > 0 ? state.minProgressM : state.progressM;
   state.trail = {
     offsetM: state.progressM,
-    side: getAssumedSide(state),
+    side: getAssumedSide({ ...state, progressM }),
     points: [point],
+    hasWarning: false,
   };
 }
 
@@ -81,13 +87,19 @@ export function joinRoute(
   speakOrientation(update, introduction);
 }
 
+/** When GPS error explains the distance, a direction to the route could lead a walker who is on it into the road. */
+function mayBeOnRoute(state: RouteState, fix: LocationFix): boolean {
+  const maxDistanceM = Math.max(MAX_START_DISTANCE_M, getErrorRadiusM(fix));
+  return getDistanceToRouteM(state, fix) <= maxDistanceM;
+}
+
 /** Speaks the first instruction of `state.route`, or the way to its start. */
 export function beginRoute(update: Update, introduction: string | null): void {
   const { state, format } = update;
   const fix = state.lastFix;
   if (!fix) {
     speakOrientation(update, introduction);
-  } else if (getDistanceToRouteM(state, fix) <= MAX_START_DISTANCE_M) {
+  } else if (mayBeOnRoute(state, fix)) {
     joinRoute(update, fix, introduction);
   } else {
     state.status = 'joining';

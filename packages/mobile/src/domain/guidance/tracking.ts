@@ -19,6 +19,7 @@ import { emitText, GPS_NOTICE_OPTIONS } from './prompts/speechEffects';
 import { speakWaypointPrompts } from './prompts/waypointPrompts';
 import { beginRoute, joinRoute } from './routeEntry';
 import type { Update } from './types';
+import { findWayToRoute } from './wayToRoute';
 
 /** Some phones deliver several fixes a second. The filter's bins cannot resolve the movement between those. */
 const MIN_FIX_INTERVAL_MS = 800;
@@ -29,8 +30,11 @@ function announceProgress(update: Update): void {
   if (needsOrientation || warning?.type === 'wrongWay') return;
 
   const isNearRoute = state.deviationStartedAtMs === null;
-  // After a failed re-route, the deviation may still have been GPS error.
-  if (isNearRoute && state.rerouteFailure) speakWaypointPrompts(update, false);
+  const isOffConnector = status === 'joining' && !findWayToRoute(state);
+  // In both cases, the distance from the route may have been GPS error.
+  if (isNearRoute && (state.rerouteFailure || isOffConnector)) {
+    speakWaypointPrompts(update, false);
+  }
   if (status !== 'guiding') return;
 
   const isOnRoute = isNearRoute && warning === null;

@@ -13,7 +13,7 @@ import {
 } from '@shoreline/shared';
 import { getBearingAtOffsetDeg, getRouteGeometry } from './routeGeometry';
 import { getRouteSide, getShiftTowardRoadM } from './streetSide';
-import { getRouteCrossings } from './waypoints';
+import { getMiddleOffsetM, getRouteCrossings } from './waypoints';
 
 const POINT_SPACING_M = 10;
 /** The track between two points that are farther apart was not observed. */
@@ -29,6 +29,8 @@ export interface Trail {
   side: StreetSide | null;
   /** Fixes, from the last one that was on the route. */
   points: PlanePoint[];
+  /** A departure is warned of once. */
+  hasWarning: boolean;
 }
 
 /** Appends `point`, or removes the loop that it closes. */
@@ -67,8 +69,7 @@ function listKnownRoads(route: WalkingRoute, offsetM: number) {
     end: offsetPoint(center, ROAD_EXTENT_M, normalDeg + 90),
   });
   const crossedRoads = getRouteCrossings(route).flatMap(crossing => {
-    const centerM = crossing.offsetM + crossing.lengthM / 2;
-    const center = getPointAtOffset(geometry, centerM);
+    const center = getPointAtOffset(geometry, getMiddleOffsetM(crossing));
     const normalDeg = getBearingAtOffsetDeg(geometry, crossing.offsetM);
     return crossing.streetNames.map(name =>
       createRoad(name, center, normalDeg)

@@ -99,6 +99,7 @@ export interface GuidanceState extends RouteState {
   gps: GpsHealth;
   /** `requestedAtMs` also identifies the request. */
   lastReroute: (RerouteRequest & { reason: RerouteReason }) | null;
+  hasOfferedOtherSide: boolean;
   /** What was walked on the routes that re-routes replaced. */
   previousTotals: WalkTotals;
   /** What last ended the walk. After "Not there yet" it stays set, and only the user ends the walk. */

@@ -22,6 +22,7 @@ import type {
 } from './types';
 import {
   getFeatureEndOffsetM,
+  getMiddleOffsetM,
   getRouteCrossings,
   getRouteFeatures,
   getWaypoints,
@@ -108,22 +109,14 @@ export function findUpcomingCrossing({
   );
 }
 
-/** False while the walker may be waiting at the start of `feature`. */
-export function isPastMiddle(
-  { confirmedProgressM }: RoutePosition,
-  feature: Feature
-): boolean {
-  return (
-    confirmedProgressM >= (feature.offsetM + getFeatureEndOffsetM(feature)) / 2
-  );
-}
-
 /** False while the walker may be waiting at the near curb of the crossing before `waypoint`. */
 export function hasLeftCurb(
-  position: RoutePosition,
+  { certainProgressM }: RoutePosition,
   { previousCrossing }: Waypoint
 ): boolean {
-  return !previousCrossing || isPastMiddle(position, previousCrossing);
+  return (
+    !previousCrossing || certainProgressM >= getMiddleOffsetM(previousCrossing)
+  );
 }
 
 export function isAcross(position: RoutePosition, waypoint: Waypoint): boolean {

@@ -5,17 +5,10 @@ import {
   getPlaneBearingDeg,
   getPlaneDistanceM,
 } from '@shoreline/shared';
+import { ON_ROUTE_DISTANCE_M } from './position/estimate';
 import { getRouteGeometry } from './routeGeometry';
 import { findWayBack } from './trail';
 import type { GuidanceState } from './types';
-
-const MAX_CONNECTOR_DISTANCE_M = 8;
-
-export interface WayToRoute {
-  distanceM: number;
-  bearingDeg: number;
-  roadNames: string[];
-}
 
 export function isAwayFromRoute({
   status,
@@ -26,11 +19,7 @@ export function isAwayFromRoute({
 }
 
 /** Returns the walked track in reverse or, before the start, the router's connector from the origin. Null when neither applies. */
-export function findWayToRoute({
-  route,
-  trail,
-  lastFix,
-}: GuidanceState): WayToRoute | null {
+export function findWayToRoute({ route, trail, lastFix }: GuidanceState) {
   if (!lastFix) return null;
   const { points, toPlanePoint } = getRouteGeometry(route);
   const point = toPlanePoint(lastFix);
@@ -38,7 +27,7 @@ export function findWayToRoute({
 
   const [start] = points;
   const nearest = getNearestPoint(toPlanePoint(route.origin), start, point);
-  if (getPlaneDistanceM(point, nearest) > MAX_CONNECTOR_DISTANCE_M) return null;
+  if (getPlaneDistanceM(point, nearest) > ON_ROUTE_DISTANCE_M) return null;
   return {
     distanceM: getPlaneDistanceM(point, start),
     bearingDeg: getPlaneBearingDeg(point, start),

@@ -10,15 +10,12 @@ import {
 } from '@shoreline/shared';
 import { memoizeByRoute } from './routeGeometry';
 
-/** A hazard that begins this soon after a turn is announced as part of that turn. */
-const MAX_TURN_HAZARD_GAP_M = 6;
-/** The same for a crossing that the turn names. Announced separately, it would sound like a second crossing. */
-const MAX_NAMED_CROSSING_GAP_M = 12;
-const MAX_FAR_CURB_GAP_M = 7;
+/** A turn and a curb or staircase within this distance are announced as one point. */
+const MAX_ADJACENT_GAP_M = 7;
 /** A shorter gap leaves no time for a description, so the waypoints on both sides of it form a group. */
-const MIN_GROUP_GAP_M = 12;
-/** The further gap that is needed beside a hazard, at speech rate 1. */
-const HAZARD_DESCRIPTION_M = 13;
+export const MIN_GROUP_GAP_M = 12;
+/** The same before a hazard and after a crossing. */
+const MIN_HAZARD_GAP_M = 25;
 
 type Subject =
   { step: Step; feature: Feature | null } | { step: null; feature: Feature };
@@ -50,6 +47,10 @@ export function getFeatureEndOffsetM(feature: Feature): number {
   return feature.offsetM + (feature.type === 'crossing' ? feature.lengthM : 0);
 }
 
+export function getMiddleOffsetM(feature: Feature): number {
+  return (feature.offsetM + getFeatureEndOffsetM(feature)) / 2;
+}
+
 /** Returns true for a step without a turn, such as the departure. */
 export function isStraightOn(step: Step): boolean {
   return step.maneuver === 'straight' && !step.crossingSide;
@@ -70,13 +71,12 @@ export function getCrossedStreetName(step: Step): string | null {
   return step.crossedStreetName ?? (crossesOwnStreet ? step.name : null);
 }
 
+/** A crossing that the turn names would sound like a second crossing if it were announced separately. */
 function isPartOfTurn(feature: Feature, step: Step): boolean {
   const isNamedByStep =
     feature.type === 'crossing' &&
     feature.streetNames.some(name => name === getCrossedStreetName(step));
-  const maxGapM = isNamedByStep
-    ? MAX_NAMED_CROSSING_GAP_M
-    : MAX_TURN_HAZARD_GAP_M;
+  const maxGapM = isNamedByStep ? MIN_GROUP_GAP_M : MAX_ADJACENT_GAP_M;
   return isHazard(feature) && feature.offsetM - step.offsetM <= maxGapM;
 }
 
@@ -119,12 +119,15 @@ export const getRouteCrossings = memoizeByRoute((route: WalkingRoute) =>
   getRouteFeatures(route).filter(feature => feature.type === 'crossing')
 );
 
-/** True for a driveway, and for a feature that is not a hazard, unless the route turns there. */
-export function isMinorFeature({ step, feature }: Waypoint): boolean {
-  if (step) return false;
-  return feature.type === 'crossing'
-    ? feature.crossedWayType === 'service_road' && !feature.isBusway
-    : !isHazard(feature);
+/** True for a turn, stairs, tracks, a main road, and a curb that a cane cannot find. */
+export function needsTwoWarnings({ step, feature }: Waypoint): boolean {
+  if (step) return true;
+  if (feature.type !== 'crossing') return feature.type === 'stairs';
+  return (
+    ['rail', 'tram'].includes(feature.crossedWayType) ||
+    feature.nearCurb?.height === 'flush' ||
+    Boolean(feature.hasTramTracks || feature.isMajorRoad || feature.isBusway)
+  );
 }
 
 export function endsOnIsland(crossing: CrossingFeature | null): boolean {
@@ -135,7 +138,7 @@ export function endsOnIsland(crossing: CrossingFeature | null): boolean {
 export function isAtFarCurb({ offsetM, previousCrossing }: Waypoint): boolean {
   return (
     previousCrossing !== null &&
-    offsetM - getFeatureEndOffsetM(previousCrossing) <= MAX_FAR_CURB_GAP_M
+    offsetM - getFeatureEndOffsetM(previousCrossing) <= MAX_ADJACENT_GAP_M
   );
 }
 
@@ -150,20 +153,19 @@ export function isTurn(waypoint: Waypoint): waypoint is Turn {
 /** Returns the waypoint at `startIndex` and the rest of its group. */
 export function listGroupWaypoints(
   route: WalkingRoute,
-  startIndex: number,
-  speechRate = 1
+  startIndex: number
 ): Waypoint[] {
-  const hazardGapM =
-    MIN_GROUP_GAP_M + HAZARD_DESCRIPTION_M / Math.min(1, speechRate);
   const waypoints = getWaypoints(route);
   const group = [waypoints[startIndex]];
   for (const waypoint of waypoints.slice(startIndex + 1)) {
     const { index, offsetM, previousCrossing } = waypoint;
     const isNearCrossing =
       previousCrossing !== null &&
-      offsetM - getFeatureEndOffsetM(previousCrossing) < hazardGapM;
+      offsetM - getFeatureEndOffsetM(previousCrossing) < MIN_HAZARD_GAP_M;
     const gapM = offsetM - waypoints[index - 1].endOffsetM;
-    const minGapM = isHazard(waypoint.feature) ? hazardGapM : MIN_GROUP_GAP_M;
+    const minGapM = isHazard(waypoint.feature)
+      ? MIN_HAZARD_GAP_M
+      : MIN_GROUP_GAP_M;
     if (!isNearCrossing && gapM >= minGapM) break;
     group.push(waypoint);
   }

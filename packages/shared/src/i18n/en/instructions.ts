@@ -126,6 +126,8 @@ export const instructions = {
     noTactilePaving: 'no tactile paving',
     island: 'traffic island',
     signalJunction: 'at a junction with traffic lights',
+    shortSignalJunction: 'junction with traffic lights',
+    briefSignal: 'signal',
     pushButton: 'push button',
     noPushButton: 'no push button',
     cycleway: {

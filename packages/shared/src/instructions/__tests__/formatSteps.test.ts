@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import type { Step } from '../../schemas/routes';
 import {
-  formatManeuverInDistance,
   formatRoadSide,
   formatStepInstruction,
   formatStepPreview,
@@ -70,12 +69,6 @@ describe('formatTurnCue', () => {
 });
 
 describe('prompts before a step', () => {
-  it('gives the maneuver and its distance', () => {
-    expect(formatManeuverInDistance(STEP, 10, context)).toBe(
-      'Turn left in 10 meters.'
-    );
-  });
-
   it("previews a step in the user's units", () => {
     expect(formatStepPreview(STEP, 30, { ...context, units: 'imperial' })).toBe(
       'In 100 feet, turn left onto Mill Lane.'

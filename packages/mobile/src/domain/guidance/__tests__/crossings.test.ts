@@ -51,10 +51,10 @@ describe('a corner with two crossings', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "62 s: In 35 meters, cross Mill Lane: audible signal. Once across, turn right to cross Alder Street: marked.",
-        "62 s: Once across, turn left.",
-        "87 s: Mill Lane crossing ahead.",
-        "118 s: At the far curb, cross right.",
+        "60 s: In 35 meters, cross Mill Lane: audible signal. Once across, turn right to cross Alder Street: marked.",
+        "60 s: Once across, turn left.",
+        "85 s: Mill Lane crossing ahead.",
+        "119 s: At the far curb, cross right.",
         "132 s: At the far curb, turn left.",
       ]
     `);
@@ -81,7 +81,7 @@ describe('a corner with two crossings', () => {
     const [normal, slow] = [1, 0.5].map(speechRate =>
       new Replay(CORNER_ROUTE, { speechRate })
         .clearEffects()
-        .walkTo([0, 61])
+        .walkTo([0, 58])
         .getTranscript()
     );
 
@@ -91,15 +91,22 @@ describe('a corner with two crossings', () => {
 
   it('loses its details, and no crossing, when it is reached too soon for them', () => {
     const replay = new Replay(CORNER_ROUTE, { speechRate: 0.5 }).clearEffects();
-    replay.isSpeechBusy = true;
 
-    replay.walkTo([0, 100]);
+    replay.standAt([0, 88], 12);
 
     expect(replay.getTranscript()).toMatchInlineSnapshot(`
       [
-        "Ahead, cross Mill Lane. Once across, turn right to cross Alder Street. Once across, turn left.",
+        "Ahead, cross Mill Lane. Once across, turn right to cross Alder Street. Once across, left.",
       ]
     `);
+  });
+
+  it('has a shorter cue at half the speech rate', () => {
+    const replay = new Replay(CORNER_ROUTE, { speechRate: 0.5 });
+
+    replay.walkTo([0, 116], [3, 116]);
+
+    expect(replay.getTranscript().at(-1)).toBe('At far curb, cross right.');
   });
 
   it('is described again when Quiet has interrupted its description', () => {
@@ -141,8 +148,8 @@ it('says "island", not "far curb", between the stages of a crossing', () => {
   expect(replay.getTranscript()).toMatchInlineSnapshot(`
     [
       "In 35 meters, cross Mill Lane: audible signal, stage 1 of 2.",
-      "From the island, turn right to cross Mill Lane: audible signal, stage 2 of 2.",
-      "Mill Lane crossing ahead.",
+      "From the island, turn right to cross Mill Lane: audible signal.",
+      "Mill Lane crossing ahead. From the island, turn right to cross Mill Lane.",
       "On the island, cross right.",
     ]
   `);
@@ -174,19 +181,25 @@ it('cues a change to the other side of the street like a turn', () => {
 });
 
 it.each([
-  { crossedWayType: 'road', expected: 'Road crossing ahead.' },
-  { crossedWayType: 'service_road', expected: 'Ahead, cross a driveway.' },
-  { crossedWayType: 'tram', expected: 'Tram crossing ahead.' },
+  [{ isMajorRoad: true }, 'Road crossing ahead.'],
+  [{ crossedWayType: 'tram' }, 'Tram crossing ahead.'],
+  [
+    { crossedWayType: 'service_road', nearCurb: { height: 'flush' } },
+    'Driveway crossing ahead.',
+  ],
+  [{ crossedWayType: 'service_road' }, 'Ahead, cross a driveway.'],
+  [{}, 'Ahead, cross the road: unmarked.'],
 ] as const)(
-  'names an unnamed $crossedWayType in its last warning',
-  ({ crossedWayType, expected }) => {
+  'ends the warnings of an unnamed crossing with %j in "%s"',
+  (fields, expected) => {
     const route = createStraightRoute([
       {
         type: 'crossing',
         atM: 80,
         streetNames: [],
-        crossedWayType,
         control: 'unmarked',
+        isMajorRoad: false,
+        ...fields,
       },
     ]);
 
@@ -207,6 +220,35 @@ describe('a turn after a crossing', () => {
       { bearingDeg: 90, lengthM: 100, landmark },
     ]);
   }
+
+  it('is repeated in the last warning of a narrow road', () => {
+    const replay = new Replay(createTurnRoute(67, 'far_curb')).walkTo([0, 60]);
+
+    expect(replay.getTranscript().at(-1)).toBe(
+      'Mill Lane crossing ahead. Once across, turn right along the sidewalk.'
+    );
+  });
+
+  it('does not delay the next hazard while its cue waits for a fix', () => {
+    const route = createRoute([
+      {
+        bearingDeg: 0,
+        lengthM: 104,
+        features: [{ type: 'crossing', atM: 100, lengthM: 4 }],
+      },
+      { bearingDeg: 20, lengthM: 100, features: [{ type: 'stairs', atM: 26 }] },
+    ]);
+    const replay = new Replay(route)
+      .walkTo([0, 104], [0.5, 105.5])
+      .clearEffects();
+    replay.accuracyM = null;
+
+    replay.waitSeconds(10);
+
+    expect(replay.getTranscript()).toEqual([
+      expect.stringContaining('stairs: going down'),
+    ]);
+  });
 
   it('has a conditional cue when its landmark also fits the near curb', () => {
     const replay = new Replay(createTurnRoute(72, 'corner')).walkTo(
@@ -251,10 +293,10 @@ it('describes a turn and its crossing as one, and a section that starts between 
 
   expect(replay.getTimeline()).toMatchInlineSnapshot(`
     [
-      "21 s: In 35 meters, turn right to cross Mill Lane: audible signal.",
-      "47 s: Turn right in 10 meters to cross Mill Lane.",
-      "55 s: At the corner, cross right.",
-      "75 s: Path shared with bikes.",
+      "20 s: In 35 meters, turn right to cross Mill Lane: audible signal.",
+      "45 s: Turn right in 10 meters to cross Mill Lane.",
+      "53 s: At the corner, cross right.",
+      "74 s: Path shared with bikes.",
     ]
   `);
 });

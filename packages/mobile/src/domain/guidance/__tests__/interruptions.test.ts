@@ -17,13 +17,13 @@ function walkWithAccuracy(
 
 describe('GPS health', () => {
   it('keeps prompting through a short gap without announcing it', () => {
-    const replay = walkNorth(85);
+    const replay = walkNorth(84);
 
     walkWithAccuracy(replay, null, 14);
 
     expect(replay.getTranscript()).toEqual([
       'Turn left in 10 meters.',
-      'At the corner of 5th Avenue, turn left.',
+      'At the corner, turn left.',
     ]);
   });
 
@@ -34,8 +34,8 @@ describe('GPS health', () => {
     walkWithAccuracy(replay, 5, 2);
 
     expect(replay.getTranscript()).toEqual([
-      'GPS signal lost. Turns and crossings may not be announced.',
-      'This is from your last known position on the route. In 65 meters, turn left onto 5th Avenue.',
+      'GPS signal lost. Turns and crossings may not be announced. This is from your last known position on the route.',
+      'In 65 meters, turn left onto 5th Avenue.',
       'GPS signal is back.',
     ]);
   });
@@ -60,6 +60,7 @@ describe('GPS health', () => {
 
     expect(replay.getTranscript()).toEqual([
       expect.stringMatching(/^Location permission is off/),
+      expect.stringMatching(/^This is from your last known position/),
     ]);
   });
 
@@ -84,7 +85,7 @@ describe('GPS health', () => {
 
 describe('Repeat', () => {
   it('gives the current distance', () => {
-    const replay = walkNorth(55).sendInput({ type: 'repeatRequested' });
+    const replay = walkNorth(53).sendInput({ type: 'repeatRequested' });
 
     expect(replay.getTranscript()).toEqual([
       'In 45 meters, turn left onto 5th Avenue.',
@@ -117,10 +118,10 @@ describe('Repeat', () => {
       { name: 'Quay Road', bearingDeg: 90, lengthM: 50 },
     ]);
 
-    const replay = walkNorth(20, route).sendInput({ type: 'repeatRequested' });
+    const replay = walkNorth(18, route).sendInput({ type: 'repeatRequested' });
 
     expect(replay.getTranscript()).toEqual([
-      'In 20 meters, cross Mill Lane: audible signal. In 80 meters, turn right onto Quay Road.',
+      'Ahead, cross Mill Lane: audible signal. In 80 meters, turn right onto Quay Road.',
     ]);
   });
 });
@@ -145,7 +146,7 @@ describe('Pause', () => {
     expect(replay.getTranscript()).toEqual([
       'Guidance resumed.',
       'Head north along Alder Street. In 100 meters, arrive at Riverside Chemist.',
-      'The road should be on your right. If not, choose “I’m on the other side”.',
+      'The road should be on your right.',
     ]);
   });
 
@@ -190,7 +191,7 @@ describe('a prompt that is due during other speech', () => {
     const replay = walkNorth(60);
 
     replay.isSpeechBusy = true;
-    replay.walkTo([0, 79]);
+    replay.walkTo([0, 77]);
     replay.isSpeechBusy = false;
 
     expect(replay.walkTo([0, 82]).getTranscript()).toEqual([
@@ -204,14 +205,14 @@ describe('a prompt that is due during other speech', () => {
     replay.isSpeechBusy = true;
 
     expect(replay.walkTo([0, 100]).getTranscript()).toEqual([
-      'At the corner of 5th Avenue, turn left.',
+      'At the corner, turn left.',
     ]);
   });
 });
 
 describe('interrupted speech', () => {
   it('is restated with the current distance', () => {
-    const replay = walkNorth(77).sendInput({
+    const replay = walkNorth(75).sendInput({
       type: 'speechLost',
       outcome: 'interrupted',
     });
@@ -222,7 +223,7 @@ describe('interrupted speech', () => {
   });
 
   it('is not restated after a newer prompt', () => {
-    const replay = walkNorth(85).sendInput({
+    const replay = walkNorth(84).sendInput({
       type: 'speechLost',
       outcome: 'interrupted',
     });

@@ -7,7 +7,7 @@ import {
   STRAIGHT_ROUTE,
 } from './routeFixtures';
 
-const CUE = 'At the corner of 5th Avenue, turn left.';
+const CUE = 'At the corner, turn left.';
 /** Its return leg is 10 m beside its first. */
 const HAIRPIN_ROUTE = createRoute([
   { bearingDeg: 0, lengthM: 80 },
@@ -49,15 +49,15 @@ describe('step advance', () => {
 });
 
 describe('the position estimate', () => {
-  it.each([0.3, 0.6, 1.2, 2])(
-    'is within 6 m of the true offset at %f m/s',
+  it.each([0.45, 0.9, 1.2, 1.8])(
+    'is within 4 m of the fix plus 2 s of lag at %f m/s',
     speedMps => {
       const { state } = new Replay(STRAIGHT_ROUTE).moveTo(
-        [0, 120],
-        120 / speedMps
+        [0, 180],
+        180 / speedMps
       );
 
-      expect(Math.abs(state.progressM - 120)).toBeLessThan(6);
+      expect(Math.abs(state.progressM - 180 - 2 * speedMps)).toBeLessThan(4);
     }
   );
 

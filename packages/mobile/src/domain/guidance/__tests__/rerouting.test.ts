@@ -84,8 +84,8 @@ describe('a wrong turn', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "114 s: You may have missed the turn onto 5th Avenue. If so, finish any crossing, then go back about 15 meters.",
-        "114 s: You may have to cross 5th Avenue again.",
+        "114 s: You may have missed the turn onto 5th Avenue.",
+        "114 s: If so, finish any crossing, then go back about 15 meters, maybe across 5th Avenue.",
         "135 s: Off route. Re-routing.",
       ]
     `);
@@ -99,7 +99,7 @@ describe('a wrong turn', () => {
     expect(replay.getTranscript()).toMatchInlineSnapshot(`
       [
         "Back on route. At the corner, head west along 5th Avenue. In 60 meters, arrive at Riverside Chemist.",
-        "The road should be on your right. If not, choose “I’m on the other side”.",
+        "The road should be on your right.",
       ]
     `);
   });
@@ -137,13 +137,21 @@ describe('a wrong turn', () => {
   });
 
   it('is withdrawn with no new direction when the walker has kept advancing', () => {
-    const replay = leaveRoute().moveTo([-15, 65], 15).clearEffects();
+    const replay = leaveRoute().moveTo([-17, 65], 15).clearEffects();
 
-    replay.moveTo([-15, 75], 10).moveTo([0, 85], 10);
+    replay.moveTo([-17, 75], 10).moveTo([0, 85], 10);
 
     expect(replay.getTranscript()).toEqual([
       'You seem to be on the route, or beside it.',
     ]);
+  });
+
+  it('is warned of once until the walker is back on the route', () => {
+    const replay = leaveRoute([-16, 50], [-13, 130]).clearEffects();
+
+    replay.walkTo([-31, 130]);
+
+    expect(replay.getTranscript()).toEqual([]);
   });
 
   it('is not inferred from a drift of 20 m in two minutes', () => {
@@ -211,7 +219,7 @@ describe('without a connection', () => {
         "Go back the way you came: about 35 meters, to the west. You may have to cross Alder Street again.",
         "Go back the way you came: about 15 meters, to the west. You may have to cross Alder Street again.",
         "Back on route. Head north along Alder Street. In 250 meters, arrive at Riverside Chemist.",
-        "The road should be on your right. If not, choose “I’m on the other side”.",
+        "The road should be on your right.",
       ]
     `);
   });
@@ -269,6 +277,28 @@ it('re-routes, and gives no direction, from a start that is beside neither the r
   );
 });
 
+it('gives no direction to a route whose distance the accuracy of the fix explains', () => {
+  const replay = leaveRoute();
+  replay.accuracyM = 19;
+  replay.standAt([-28, 50], 11).clearEffects();
+
+  replay.answerReroute(createRouteFrom([0, 50]));
+
+  expect(replay.getTranscript()[0]).toMatch(/^New route\. Head north/);
+});
+
+it('warns of a crossing before the fixes have reached the route', () => {
+  const route = createRoute([
+    { bearingDeg: 0, lengthM: 200, features: [{ type: 'crossing', atM: 15 }] },
+  ]);
+
+  const replay = new Replay(route, { position: [20, 0] }).walkTo([12, 5]);
+
+  expect(replay.getTranscript().join(' ')).toMatch(
+    /If you are on the route: .*cross Mill Lane/
+  );
+});
+
 describe('the side of the street', () => {
   it('is sent when the walker has continued along the same street', () => {
     const replay = new Replay(ONE_TURN_ROUTE).walkTo([0, 140]);
@@ -283,12 +313,12 @@ describe('the side of the street', () => {
   it('is questioned, with no direction to walk, when the walker continues on the opposite sidewalk', () => {
     expect(leaveRoute([20, 50], [20, 120]).getTranscript())
       .toMatchInlineSnapshot(`
-      [
-        "You may have left the route. If so, finish any crossing, then go back about 15 meters.",
-        "You may have to cross Alder Street again.",
-        "Alder Street should be on your right. If it is on your left, choose “I’m on the other side”.",
-      ]
-    `);
+        [
+          "You may have left the route.",
+          "If so, finish any crossing, then go back about 15 meters, maybe across Alder Street.",
+          "Alder Street should be on your right. If it is on your left, choose “I’m on the other side”.",
+        ]
+      `);
   });
 
   it('is not sent after a walk on the opposite sidewalk', () => {

@@ -20,6 +20,7 @@ const FEATURE_DEFAULTS: Partial<Record<Feature['type'], object>> = {
     crossedWayType: 'road',
     streetNames: ['Mill Lane'],
     control: 'audible_signal',
+    isMajorRoad: true,
     lengthM: 10,
     hasTactilePaving: true,
     hasIsland: null,

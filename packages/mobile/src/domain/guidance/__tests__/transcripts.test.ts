@@ -36,13 +36,13 @@ describe('speech transcript', () => {
       [
         "0 s: Head north along Alder Street, at 3 o'clock. In 100 meters, turn left onto 5th Avenue.",
         "0 s: The road should be on your right. If not, choose “I’m on the other side”.",
-        "67 s: In 30 meters, turn left onto 5th Avenue.",
-        "87 s: Turn left in 10 meters.",
-        "98 s: At the corner of 5th Avenue, turn left.",
+        "65 s: In 30 meters, turn left onto 5th Avenue.",
+        "85 s: Turn left in 10 meters.",
+        "96 s: At the corner, turn left.",
         "128 s: Entrance: about 30 meters, at 12 o'clock.",
-        "138 s: 20 meters.",
-        "148 s: 10 meters.",
-        "157 s: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
+        "139 s: 20 meters.",
+        "150 s: 5 meters.",
+        "155 s: You have arrived at Riverside Chemist. The entrance is on your right, about 6 meters away.",
       ]
     `);
   });
@@ -61,17 +61,17 @@ describe('speech transcript', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "0 s: Head north along Alder Street. In 300 meters, cross Mill Lane.",
-        "38 s: Intersection in 20 meters: Union Way.",
-        "189 s: Continue along Alder Street for 110 meters.",
-        "262 s: In 35 meters, cross Mill Lane: audible signal.",
-        "287 s: Mill Lane crossing ahead.",
+        "37 s: Intersection in 20 meters: Union Way.",
+        "188 s: Continue along Alder Street for 110 meters.",
+        "261 s: In 35 meters, cross Mill Lane: audible signal.",
+        "286 s: Mill Lane crossing ahead.",
         "342 s: In 35 meters, stairs: going down, 12 steps.",
         "367 s: Stairs ahead.",
         "417 s: In 30 meters, turn right onto Quay Road.",
         "437 s: Turn right in 10 meters.",
         "447 s: At the corner, turn right.",
         "479 s: Ahead, bike path crossing.",
-        "517 s: Bridge in 20 meters.",
+        "518 s: Bridge in 20 meters.",
       ]
     `);
   });
@@ -85,10 +85,10 @@ describe('speech transcript', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "0 s: Head north along Alder Street. In 300 meters, cross Mill Lane.",
-        "276 s: Ahead, cross Mill Lane: audible signal.",
+        "275 s: Ahead, cross Mill Lane: audible signal.",
         "356 s: Ahead, stairs: going down, 12 steps.",
-        "437 s: Turn right in 10 meters.",
-        "447 s: At corner, right.",
+        "437 s: Right in 10 meters.",
+        "447 s: Corner, right.",
         "479 s: Ahead, bike path crossing.",
       ]
     `);
@@ -103,8 +103,8 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "262 s: In 35 meters, cross Mill Lane: audible signal, tactile paving.",
-        "287 s: Mill Lane crossing ahead.",
+        "261 s: In 35 meters, cross Mill Lane: audible signal, tactile paving.",
+        "286 s: Mill Lane crossing ahead.",
         "342 s: In 35 meters, stairs: going down, 12 steps, handrail.",
         "367 s: Stairs ahead.",
         "417 s: In 30 meters, turn right onto Quay Road.",
@@ -122,9 +122,9 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "276 s: Ahead, cross Mill Lane: audible signal.",
+        "275 s: Ahead, cross Mill Lane: audible signal.",
         "356 s: Ahead, stairs: going down, 12 steps.",
-        "447 s: At corner, right.",
+        "447 s: Corner, right.",
         "479 s: Ahead, bike path crossing.",
       ]
     `);
@@ -143,9 +143,9 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "26 s: In 30 meters, turn left onto Quay Road. Then turn right.",
-        "47 s: Turn left in 10 meters.",
-        "58 s: At the corner, turn left.",
+        "26 s: In 30 meters, turn left onto Quay Road. Then turn right onto Union Way.",
+        "45 s: Turn left in 10 meters.",
+        "57 s: At the corner, turn left.",
         "61 s: Turn right in 5 meters.",
         "64 s: At the corner, turn right.",
       ]
@@ -197,9 +197,9 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "64 s: You seem to be walking the wrong way. The route continues to the north.",
-        "81 s: Back on route. Head north along Alder Street. In 65 meters, turn left onto 5th Avenue.",
-        "81 s: The road should be on your right. If not, choose “I’m on the other side”.",
+        "63 s: You seem to be walking the wrong way. The route continues to the north.",
+        "81 s: Back on route. Head north along Alder Street. In 70 meters, turn left onto 5th Avenue.",
+        "81 s: The road should be on your right.",
       ]
     `);
   });

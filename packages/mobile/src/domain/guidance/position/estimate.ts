@@ -26,17 +26,26 @@ const ERROR_TIME_CONSTANT_SEC = 100;
 const BIAS_TIME_CONSTANT_SEC = 20;
 /** `accuracyM` is the radius that holds 68% of a two-dimensional normal error. */
 const SIGMAS_PER_ACCURACY = 1.5;
+const ERROR_RADIUS_SIGMAS = 2.5;
+/** A fix within this distance of a line is on it. */
+export const ON_ROUTE_DISTANCE_M = 8;
 /** The search window on each side of the estimate, and beyond the ends of the route. */
 const WINDOW_MARGIN_M = 36;
 /** The window also covers a route that is this many times longer than the straight line to a fix. */
 const WINDOW_DETOUR_FACTOR = 3;
-/** On a restart, the prior falls by a factor of e over this distance from the previous estimate. */
-const RESTART_PRIOR_SCALE_M = 15;
+/** GPS error seldom moves the estimate this far along the route. */
+export const MAX_PROGRESS_ERROR_M = 15;
 /** Phones smooth their positions, so a fix is about this much older than its timestamp. */
 const POSITION_LAG_SEC = 2;
 const MAX_GAP_SEC = 20;
 const MIN_STANDING_PROBABILITY = 0.8;
-const QUANTILES = { confirmed: 0.01, min: 0.1, median: 0.5, max: 0.9 };
+const QUANTILES = {
+  certain: 0.002,
+  confirmed: 0.01,
+  min: 0.1,
+  median: 0.5,
+  max: 0.9,
+};
 const ZERO_VECTOR: PlanePoint = { eastM: 0, northM: 0 };
 
 /** Offsets along the route. They are negative before its start, and exceed its length after its end. */
@@ -47,6 +56,8 @@ export interface PositionEstimate {
   maxProgressM: number;
   /** The walker has almost certainly come this far. It never grows while the walker stands. */
   confirmedProgressM: number;
+  /** The same with less risk, for the far-curb cue, which is decided anew in every second of every wait. */
+  certainProgressM: number;
   /** 0 while standing, and negative toward the start. */
   speedMps: number;
 }
@@ -72,13 +83,18 @@ export function createExactEstimate(progressM: number): PositionEstimate {
     minProgressM: progressM,
     maxProgressM: progressM,
     confirmedProgressM: progressM,
+    certainProgressM: progressM,
     speedMps: 0,
   };
 }
 
 /** Returns the estimate at `nowMs`, by dead reckoning from the last accepted fix. */
 export function estimatePosition(
-  { route, confirmedProgressM }: Omit<TrackedPosition, 'track'>,
+  {
+    route,
+    confirmedProgressM,
+    certainProgressM,
+  }: Omit<TrackedPosition, 'track'>,
   { distribution, timestampMs }: Track,
   nowMs: number
 ): PositionEstimate {
@@ -86,31 +102,39 @@ export function estimatePosition(
   const isStanding = standingProbability >= MIN_STANDING_PROBABILITY;
   const speedMps = isStanding ? 0 : meanSpeedMps;
   const medianM = getOffsetQuantileM(distribution, QUANTILES.median);
-  const confirmedM = getOffsetQuantileM(distribution, QUANTILES.confirmed);
+  const getReachedM = (probability: number, previousM: number) =>
+    Math.min(
+      getOffsetQuantileM(distribution, probability),
+      isStanding ? previousM : Infinity
+    );
   const ageSec = (nowMs - timestampMs) / 1000 + POSITION_LAG_SEC;
-  // The walker may wait at the next curb, so dead reckoning stops there.
-  const curbOffsetM =
+  // The walker may wait at the next curb or the destination, so dead reckoning stops there.
+  const stopOffsetM =
     getRouteCrossings(route).find(({ offsetM }) => offsetM >= medianM)
-      ?.offsetM ?? Infinity;
+      ?.offsetM ?? Math.max(medianM, getRouteGeometry(route).lengthM);
   const advanceM = clampValue(
     speedMps * Math.min(ageSec, MAX_GAP_SEC),
     0,
-    curbOffsetM - medianM
+    stopOffsetM - medianM
   );
   return {
     progressM: medianM + advanceM,
     minProgressM: getOffsetQuantileM(distribution, QUANTILES.min),
     maxProgressM: getOffsetQuantileM(distribution, QUANTILES.max) + advanceM,
-    confirmedProgressM: isStanding
-      ? Math.min(confirmedProgressM, confirmedM)
-      : confirmedM,
+    confirmedProgressM: getReachedM(QUANTILES.confirmed, confirmedProgressM),
+    certainProgressM: getReachedM(QUANTILES.certain, certainProgressM),
     speedMps,
   };
 }
 
 /** Phones overstate their accuracy downtown, so `accuracyM` can only widen the estimate. */
-export function getErrorSigmaM({ accuracyM }: LocationFix): number {
+function getErrorSigmaM({ accuracyM }: LocationFix): number {
   return Math.max(MIN_ERROR_SIGMA_M, accuracyM / SIGMAS_PER_ACCURACY);
+}
+
+/** Returns the distance that the error of about 95% of such fixes stays below. */
+export function getErrorRadiusM(fix: LocationFix): number {
+  return ERROR_RADIUS_SIGMAS * getErrorSigmaM(fix);
 }
 
 function getErrorVector(
@@ -170,7 +194,7 @@ export function startTrack(
       );
       return (
         -((distanceM / getErrorSigmaM(fix)) ** 2) / 2 -
-        Math.abs(offsetM - position.progressM) / RESTART_PRIOR_SCALE_M
+        Math.abs(offsetM - position.progressM) / MAX_PROGRESS_ERROR_M
       );
     }
   );

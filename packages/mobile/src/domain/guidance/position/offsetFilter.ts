@@ -5,6 +5,7 @@
 
 import {
   getPointAtOffset,
+  WALKING_SPEED_MPS,
   type PlanePoint,
   type WalkingRoute,
 } from '@shoreline/shared';
@@ -13,14 +14,12 @@ import {
   createModeTransition,
   createStopDensity,
   SPEED_MODES,
-  updatePaceShares,
 } from './speedModes';
 
 const BIN_WIDTH_M = 0.5;
 const MODE_COUNT = SPEED_MODES.length;
 const MIN_BIN_PROBABILITY = 1e-5;
-/** The standard deviation of an advance, as a fraction of its mean. */
-const ADVANCE_VARIATION = 0.3;
+const PACE_MEMORY_SEC = 30;
 
 /** The error's increments have a Student's t distribution, so that a step of a few meters is not taken for walking. */
 const ERROR_DEGREES_OF_FREEDOM = 6;
@@ -33,8 +32,8 @@ export interface OffsetDistribution {
   binProbabilities: number[];
   meanSpeedMps: number;
   standingProbability: number;
-  /** The probability of each speed mode when this walker starts or changes pace. */
-  paceShares: number[];
+  /** The walker's usual speed. It is learned, so that a slower drift at a curb is not taken for a crossing. */
+  paceMps: number;
 }
 
 interface Observation {
@@ -47,14 +46,6 @@ interface Observation {
   errorDiffusionM2PerSec: number;
 }
 
-interface Move {
-  mode: number;
-  /** In bins. */
-  advance: number;
-  /** Conditional on `mode`. */
-  probability: number;
-}
-
 function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
@@ -63,7 +54,7 @@ function sumValues(values: number[]): number {
 function normalizeWeights(
   startOffsetM: number,
   weights: Float64Array,
-  paceShares = SPEED_MODES.map(mode => mode.share),
+  paceMps: number = WALKING_SPEED_MPS.normal,
   elapsedSec = 0
 ): OffsetDistribution {
   const binWeights: number[] = [];
@@ -87,19 +78,19 @@ function normalizeWeights(
   for (let index = 0; index < probabilities.length; index++) {
     probabilities[index] /= total;
   }
+  const getMean = (getValue: (paceFactor: number) => number) =>
+    sumValues(
+      SPEED_MODES.map(
+        ({ paceFactor }, mode) => getValue(paceFactor) * modeWeights[mode]
+      )
+    ) / total;
+  const paceExcess = getMean(factor => (factor > 0 ? factor - 1 : 0));
   return {
     startOffsetM: startOffsetM + startBin * BIN_WIDTH_M,
     probabilities,
-    meanSpeedMps:
-      sumValues(
-        SPEED_MODES.map(({ speedMps }, mode) => speedMps * modeWeights[mode])
-      ) / total,
+    meanSpeedMps: getMean(factor => factor * paceMps),
     standingProbability: modeWeights[0] / total,
-    paceShares: updatePaceShares(
-      paceShares,
-      modeWeights.map(weight => weight / total),
-      elapsedSec
-    ),
+    paceMps: paceMps * Math.exp((paceExcess * elapsedSec) / PACE_MEMORY_SEC),
     binProbabilities: binWeights
       .slice(startBin, endBin)
       .map(weight => weight / total),
@@ -119,35 +110,11 @@ export function createDistribution(
   const maxLogWeight = logWeights.reduce((max, value) => Math.max(max, value));
   const weights = logWeights.flatMap(logWeight =>
     SPEED_MODES.map(
-      ({ speedMps, share }) =>
-        Math.exp(logWeight - maxLogWeight) * (speedMps === 0 ? 1 : share)
+      ({ paceFactor, share }) =>
+        Math.exp(logWeight - maxLogWeight) * (paceFactor === 0 ? 1 : share)
     )
   );
   return normalizeWeights(minOffsetM, Float64Array.from(weights));
-}
-
-/** Returns the advances that each speed mode can make in `elapsedSec`, from a truncated normal distribution. */
-function listMoves(elapsedSec: number): Move[] {
-  const moves: Move[] = [{ mode: 0, advance: 0, probability: 1 }];
-  for (let mode = 1; mode < MODE_COUNT; mode++) {
-    const mean = (SPEED_MODES[mode].speedMps * elapsedSec) / BIN_WIDTH_M;
-    const sigma = Math.max(0.5, ADVANCE_VARIATION * Math.abs(mean));
-    // Math.ceil can return -0, which would turn every array index below into a floating-point number.
-    const minAdvance = Math.ceil(mean - 2.5 * sigma) | 0;
-    const weights: number[] = [];
-    for (let advance = minAdvance; advance <= mean + 2.5 * sigma; advance++) {
-      weights.push(Math.exp(-(((advance - mean) / sigma) ** 2) / 2));
-    }
-    const total = sumValues(weights);
-    weights.forEach((weight, index) =>
-      moves.push({
-        mode,
-        advance: minAdvance + index,
-        probability: weight / total,
-      })
-    );
-  }
-  return moves;
 }
 
 /** Returns the likelihood of a move between two route points when the GPS error is a first-order autoregressive process. */
@@ -162,14 +129,12 @@ function createErrorModel({
   const correlation = Math.exp(-elapsedSec / timeConstantSec);
   const scaleM2 =
     ERROR_DEGREES_OF_FREEDOM * errorSigmaM ** 2 * (1 - correlation ** 2);
+  const changeEastM = point.eastM - correlation * previousPoint.eastM;
+  const changeNorthM = point.northM - correlation * previousPoint.northM;
 
-  return (from: PlanePoint, to: PlanePoint): number => {
-    const eastM =
-      point.eastM - to.eastM - correlation * (previousPoint.eastM - from.eastM);
-    const northM =
-      point.northM -
-      to.northM -
-      correlation * (previousPoint.northM - from.northM);
+  return (from: PlanePoint, toEastM: number, toNorthM: number): number => {
+    const eastM = changeEastM - toEastM + correlation * from.eastM;
+    const northM = changeNorthM - toNorthM + correlation * from.northM;
     const base = 1 + (eastM * eastM + northM * northM) / scaleM2;
     // The exponent is (ERROR_DEGREES_OF_FREEDOM + 2) / 2. Math.pow would dominate the filter's run time.
     return 1 / (base * base * base * base);
@@ -182,52 +147,52 @@ export function updateDistribution(
   route: WalkingRoute,
   observation: Observation
 ): OffsetDistribution {
-  const moves = listMoves(observation.elapsedSec);
-  const advances = moves.map(move => move.advance);
-  const minAdvance = Math.min(...advances);
-  const advanceCount = Math.max(...advances) - minAdvance + 1;
+  const { elapsedSec } = observation;
+  const advances = SPEED_MODES.map(
+    ({ paceFactor }) => (paceFactor * prior.paceMps * elapsedSec) / BIN_WIDTH_M
+  );
+  const minAdvance = Math.floor(Math.min(...advances));
+  const shifts = advances.map(advance => Math.floor(advance) - minAdvance);
+  const fractions = advances.map(advance => advance - Math.floor(advance));
   const priorBinCount = prior.binProbabilities.length;
+  const binCount = priorBinCount + Math.max(...shifts) + 1;
   const startOffsetM = prior.startOffsetM + minAdvance * BIN_WIDTH_M;
   const geometry = getRouteGeometry(route);
   const points: PlanePoint[] = [];
-  for (let bin = 0; bin < priorBinCount + advanceCount; bin++) {
+  for (let bin = 0; bin < binCount; bin++) {
     points.push(getPointAtOffset(geometry, startOffsetM + bin * BIN_WIDTH_M));
   }
   const endOffsetM = startOffsetM + points.length * BIN_WIDTH_M;
   const getStopsPerM = createStopDensity(route, startOffsetM, endOffsetM);
-  const predictModes = createModeTransition(
-    observation.elapsedSec,
-    prior.paceShares
-  );
+  const predictModes = createModeTransition(elapsedSec, prior.paceMps);
   const getLikelihood = createErrorModel(observation);
   const weights = new Float64Array(points.length * MODE_COUNT);
-  const likelihoods = new Float64Array(advanceCount);
 
-  // Prior bin `bin` is posterior bin `bin - minAdvance`.
+  // Prior bin `bin` is posterior bin `bin - minAdvance`. A move is weighted at its exact
+  // end and then split between two bins, since rounding it first would favor some speeds.
   for (let bin = 0; bin < priorBinCount; bin++) {
     const modeProbabilities = predictModes(
       prior.probabilities,
       bin * MODE_COUNT,
       getStopsPerM(prior.startOffsetM + bin * BIN_WIDTH_M)
     );
-    for (let shift = 0; shift < advanceCount; shift++) {
-      likelihoods[shift] = getLikelihood(
-        points[bin - minAdvance],
-        points[bin + shift]
-      );
-    }
-    for (const { mode, advance, probability } of moves) {
-      const shift = advance - minAdvance;
-      weights[(bin + shift) * MODE_COUNT + mode] +=
-        modeProbabilities[mode] * probability * likelihoods[shift];
+    for (let mode = 0; mode < MODE_COUNT; mode++) {
+      const endBin = bin + shifts[mode];
+      const fraction = fractions[mode];
+      const { eastM, northM } = points[endBin];
+      const next = points[endBin + 1];
+      const weight =
+        modeProbabilities[mode] *
+        getLikelihood(
+          points[bin - minAdvance],
+          eastM + fraction * (next.eastM - eastM),
+          northM + fraction * (next.northM - northM)
+        );
+      weights[endBin * MODE_COUNT + mode] += weight * (1 - fraction);
+      weights[(endBin + 1) * MODE_COUNT + mode] += weight * fraction;
     }
   }
-  return normalizeWeights(
-    startOffsetM,
-    weights,
-    prior.paceShares,
-    observation.elapsedSec
-  );
+  return normalizeWeights(startOffsetM, weights, prior.paceMps, elapsedSec);
 }
 
 export function getOffsetQuantileM(

@@ -9,7 +9,7 @@ import {
 } from '../arrival';
 import type { ArrivalSource, Update } from '../types';
 import { findUpcomingCrossing, getRemainingWalk } from '../upcoming';
-import { getWaypoints, isDestination } from '../waypoints';
+import { getMiddleOffsetM, getWaypoints, isDestination } from '../waypoints';
 import {
   formatArrivalOffer,
   formatEntrancePosition,
@@ -96,8 +96,7 @@ function speakEntrancePosition(update: Update): void {
 function offerArrivalReport(update: Update): void {
   const { state, format } = update;
   const crossing = findUpcomingCrossing(state);
-  const isAtCurb =
-    crossing && state.progressM < crossing.offsetM + crossing.lengthM / 2;
+  const isAtCurb = crossing && state.progressM < getMiddleOffsetM(crossing);
   if (state.speedMps !== 0 || state.prompts.hasOfferedArrival || isAtCurb) {
     return;
   }

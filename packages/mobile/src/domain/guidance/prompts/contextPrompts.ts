@@ -14,12 +14,16 @@ import {
   formatPromptDistance,
   roundPromptDistanceM,
 } from '../wording/formatStep';
-import { CONTEXT_OPTIONS, emitText, wouldWaitInQueue } from './speechEffects';
+import {
+  CONTEXT_OPTIONS,
+  emitText,
+  SHORT_PROMPT_TTL_MS,
+  wouldWaitInQueue,
+} from './speechEffects';
 
 /** A context feature is announced this far ahead, and an intersection only when it is this far from every waypoint. */
 const CONTEXT_DISTANCE_M = 21;
 const REASSURANCE_INTERVAL_M = 150;
-const CONTEXT_TTL_MS = 8000;
 
 function getLengthM(feature: Feature): number {
   return 'lengthM' in feature ? feature.lengthM : 0;
@@ -92,8 +96,8 @@ function formatReassurance({ state, format }: Update): string | null {
 }
 
 export function speakContextPrompts(update: Update): void {
-  const { state, format, speech } = update;
-  if (format.verbosity === 'brief' || speech.isQuiet) return;
+  const { state, format } = update;
+  if (format.verbosity === 'brief') return;
   if (wouldWaitInQueue(update) || getCurbClearanceM(state) <= 0) return;
   const previous = getWaypoints(state.route)[state.prompts.waypointIndex - 1];
   if (previous && state.progressM < previous.endOffsetM) return;
@@ -103,6 +107,6 @@ export function speakContextPrompts(update: Update): void {
   emitText(update, text, {
     ...CONTEXT_OPTIONS,
     key: `${CONTEXT_OPTIONS.key}:${state.prompts.contextIndex}`,
-    ttlMs: CONTEXT_TTL_MS,
+    ttlMs: SHORT_PROMPT_TTL_MS,
   });
 }

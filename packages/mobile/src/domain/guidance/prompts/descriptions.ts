@@ -4,7 +4,6 @@ import { estimateSpeechDurationMs } from '../../speech/speechText';
 import type { Prompt, RoutePosition, Update } from '../types';
 import { isTurnPassed } from '../upcoming';
 import { listGroupWaypoints, type Waypoint } from '../waypoints';
-import type { WalkFormat } from '../wording/formatStep';
 import {
   formatDescription,
   formatFollowingDescription,
@@ -36,18 +35,15 @@ export function getSpeechDistanceM(
 /** Omits a turn that is already made, because a second one could lead into the road. Its hazard stays. */
 export function listSpokenWaypoints(
   position: RoutePosition,
-  startIndex: number,
-  { speechRate }: WalkFormat
+  startIndex: number
 ): Waypoint[] {
-  return listGroupWaypoints(position.route, startIndex, speechRate).flatMap(
-    waypoint => {
-      const { step, feature } = waypoint;
-      if (step && !isTurnPassed(step, position)) return waypoint;
-      return feature
-        ? { ...waypoint, step: null, feature, offsetM: feature.offsetM }
-        : [];
-    }
-  );
+  return listGroupWaypoints(position.route, startIndex).flatMap(waypoint => {
+    const { step, feature } = waypoint;
+    if (step && !isTurnPassed(step, position)) return waypoint;
+    return feature
+      ? { ...waypoint, step: null, feature, offsetM: feature.offsetM }
+      : [];
+  });
 }
 
 export function describeWaypoints(

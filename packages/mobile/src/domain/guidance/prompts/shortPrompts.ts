@@ -1,5 +1,6 @@
 // The reminder before a waypoint, and the cue at a turn.
 
+import { joinSentences } from '../../speech/speechText';
 import type { Update } from '../types';
 import {
   getCurbClearanceM,
@@ -11,6 +12,8 @@ import {
 import {
   getTurnDirection,
   getWaypoints,
+  isAtFarCurb,
+  isTurn,
   type Turn,
   type Waypoint,
 } from '../waypoints';
@@ -19,12 +22,15 @@ import {
   formatLateCue,
   formatShortCue,
 } from '../wording/formatCues';
-import type { WalkFormat } from '../wording/formatStep';
-import { formatReminder } from '../wording/formatWaypoints';
+import {
+  formatFollowingDescription,
+  formatReminder,
+} from '../wording/formatWaypoints';
 import { getPlanningSpeedMps, getSpeechDistanceM } from './descriptions';
 import {
   emitPrompt,
   INSTRUCTION_KEY_PREFIX,
+  SHORT_PROMPT_TTL_MS,
   toPrompts,
   wouldWaitInQueue,
 } from './speechEffects';
@@ -33,12 +39,6 @@ import {
 export const REMINDER_DISTANCE_M = 12;
 /** The duration of a typical reminder or cue at speech rate 1. */
 const SHORT_PROMPT_SEC = 2.5;
-const SHORT_PROMPT_TTL_MS = 8000;
-
-/** A quiet period has the wording of brief verbosity. */
-export function getPromptFormat({ format, speech }: Update): WalkFormat {
-  return speech.isQuiet ? { ...format, verbosity: 'brief' } : format;
-}
 
 export function getShortPromptDistanceM({ state, speech }: Update): number {
   return (getPlanningSpeedMps(state) * SHORT_PROMPT_SEC) / speech.rate;
@@ -74,16 +74,34 @@ export function speakDueReminder(update: Update, waypoint: Waypoint): void {
   const speechM = getShortPromptDistanceM(update);
   const isNear =
     distanceM <= REMINDER_DISTANCE_M ||
-    waypoint.offsetM - state.maxProgressM <= speechM;
+    waypoint.offsetM - state.maxProgressM <= 2 * speechM;
   // Stairs can follow a long wait at a curb, so their reminder is neither postponed to the far curb nor skipped.
   const hasTime =
     waypoint.step || waypoint.feature.type !== 'stairs'
       ? isAcross(state, waypoint) && distanceM >= 2 * speechM
       : hasLeftCurb(state, waypoint);
-  const previous = getWaypoints(state.route)[waypoint.index - 1];
+  const waypoints = getWaypoints(state.route);
+  const previous = waypoints[waypoint.index - 1];
   const isNext = !previous || state.progressM >= previous.offsetM;
   if (!isNear || !isNext || !hasTime || wouldWaitInQueue(update)) return;
-  const text = formatReminder(waypoint, distanceM, format);
+
+  // GPS may not confirm a road that is narrower than the likely interval, and the turn after it then has no cue.
+  const next = waypoints[waypoint.index + 1];
+  const repeatsTurn =
+    !waypoint.step &&
+    next.previousCrossing === waypoint.feature &&
+    isTurn(next) &&
+    isAtFarCurb(next) &&
+    waypoint.endOffsetM - waypoint.offsetM <
+      state.maxProgressM - state.minProgressM;
+  const text = joinSentences([
+    formatReminder(waypoint, distanceM, format),
+    repeatsTurn &&
+      formatFollowingDescription(next, waypoint, {
+        ...format,
+        omitsDetails: true,
+      }),
+  ]);
   emitShortPrompt(update, 'reminder', waypoint, text);
 }
 
@@ -102,9 +120,24 @@ export function isCueDue(update: Update, waypoint: Waypoint): boolean {
   );
 }
 
+/** Returns the fullest cue that ends before the next curb, or else lasts at most SHORT_PROMPT_SEC. */
+function fitCue(update: Update, turn: Turn): string {
+  const { state, format } = update;
+  const availableM = Math.max(
+    getCurbClearanceM(state),
+    getPlanningSpeedMps(state) * SHORT_PROMPT_SEC
+  );
+  const texts =
+    format.verbosity === 'detailed' ? [formatCue(turn, format)] : [];
+  return (
+    [...texts, formatShortCue(turn, format)].find(
+      text => getSpeechDistanceM(update, toPrompts([text])) <= availableM
+    ) ?? formatShortCue(turn, { ...format, verbosity: 'brief' })
+  );
+}
+
 export function speakCue(update: Update, waypoint: Turn): void {
-  const { state } = update;
-  const format = getPromptFormat(update);
+  const { state, format } = update;
   // An instruction for a turn that is already made could be taken for the next corner or, on a crossing, lead along the road.
   if (
     isTurnPassed(waypoint.step, waypoint.feature ? state : toMinPosition(state))
@@ -114,14 +147,7 @@ export function speakCue(update: Update, waypoint: Turn): void {
     }
     return;
   }
-  const fullText = formatCue(waypoint, format);
-  const isShort =
-    format.verbosity === 'brief' ||
-    (format.verbosity === 'normal' && !waypoint.step.cornerStreetName) ||
-    getCurbClearanceM(state) <
-      getSpeechDistanceM(update, toPrompts([fullText]));
-  const text = isShort ? formatShortCue(waypoint, format) : fullText;
-  emitShortPrompt(update, 'cue', waypoint, text);
+  emitShortPrompt(update, 'cue', waypoint, fitCue(update, waypoint));
   state.prompts = { ...state.prompts, lastCueOffsetM: waypoint.offsetM };
   const direction = getTurnDirection(waypoint.step);
   const pattern = direction === 'back' ? 'warning' : direction;

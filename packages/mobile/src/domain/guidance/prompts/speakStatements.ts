@@ -9,12 +9,10 @@ import {
   type Waypoint,
 } from '../waypoints';
 import { findWayToRoute, isAwayFromRoute } from '../wayToRoute';
-import { formatArrivalOffer } from '../wording/formatArrival';
 import {
   formatAssumedSide,
   formatOrientation,
 } from '../wording/formatOrientation';
-import { getNoticeType } from '../wording/notice';
 import {
   describeWaypoints,
   fitDescription,
@@ -27,21 +25,11 @@ import {
   GPS_NOTICE_OPTIONS,
   toPrompts,
 } from './speechEffects';
-import {
-  createStatement,
-  describeWayAhead,
-  MAX_GROUP_DISTANCE_M,
-} from './statements';
-import {
-  createPromptState,
-  getPreviewDistanceM,
-  recordDescription,
-} from './waypointPrompts';
+import { createStatement, MAX_GROUP_DISTANCE_M } from './statements';
+import { createPromptState, recordDescription } from './waypointPrompts';
 
 /** While the walker is away from the route, the way to it is restated at this interval. */
 export const DIRECTION_INTERVAL_MS = 20_000;
-/** A description that would be due within this distance is spoken with the orientation instead. */
-const ORIENTATION_LOOKAHEAD_M = 15;
 
 export function speakStatement(
   update: Update,
@@ -58,36 +46,24 @@ export function speakStatement(
       : null;
 }
 
-/** No prompt follows until GPS returns, so a nearby waypoint that is not yet described is described here. */
+/** No prompt follows until GPS returns, so the way ahead is stated unless it is already described. */
 export function announceGpsLoss(update: Update): void {
   const { state, effects, format } = update;
   const { waypointIndex, describedCount } = state.prompts;
-  const notice = format.t(`guidance.speech.gps.${state.gps.quality}`);
   effects.push({ type: 'vibrate', pattern: 'warning' });
-  emitText(update, notice, GPS_NOTICE_OPTIONS);
-  if (getNoticeType(state)) return;
-
-  const distanceM =
-    getWaypoints(state.route)[waypointIndex].offsetM - state.progressM;
-  if (isNearRouteEnd(state)) {
-    emitInstructions(update, toPrompts(formatArrivalOffer(state, format)));
-  } else if (
-    waypointIndex >= describedCount &&
-    distanceM <= MAX_GROUP_DISTANCE_M
-  ) {
-    emitInstructions(update, [
-      ...toPrompts([format.t('guidance.speech.lastKnown')]),
-      ...describeWayAhead(state, update),
-    ]);
+  if (waypointIndex >= describedCount || isNearRouteEnd(state)) {
+    speakStatement(update);
+  } else {
+    const notice = format.t(`guidance.speech.gps.${state.gps.quality}`);
+    emitText(update, notice, GPS_NOTICE_OPTIONS);
   }
 }
 
 function takeFirstDescription(update: Update, waypoint: Waypoint): Prompt[] {
   const { state, format } = update;
   const { progressM } = state;
-  const waypoints = listSpokenWaypoints(state, waypoint.index, format);
-  const dueOffsetM = waypoint.offsetM - getPreviewDistanceM(update, waypoint);
-  if (dueOffsetM - progressM > ORIENTATION_LOOKAHEAD_M) {
+  const waypoints = listSpokenWaypoints(state, waypoint.index);
+  if (waypoint.offsetM - progressM > MAX_GROUP_DISTANCE_M) {
     return describeWaypoints(waypoints.slice(0, 1), progressM, {
       ...format,
       omitsDetails: true,
@@ -106,8 +82,11 @@ function speakAssumedSide(update: Update): void {
   const { state, format } = update;
   const assumedSide = formatAssumedSide(state, format);
   if (!assumedSide) return;
-  const offersCorrection = !state.reportedSide && format.verbosity !== 'brief';
-  const offer = offersCorrection && format.t('guidance.speech.otherSideOffer');
+  const offer =
+    !state.hasOfferedOtherSide &&
+    format.verbosity !== 'brief' &&
+    format.t('guidance.speech.otherSideOffer');
+  state.hasOfferedOtherSide = true;
   emitText(update, joinSentences([assumedSide, offer]), CONTEXT_OPTIONS);
 }
 

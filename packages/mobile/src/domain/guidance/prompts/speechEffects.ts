@@ -9,6 +9,8 @@ export const INSTRUCTION_KEY_PREFIX = `${GUIDANCE_KEY_PREFIX}instruction:`;
 const MAX_UTTERANCE_WORD_COUNT = 20;
 /** Exceeds the duration of a long description at the lowest speech rate, so that its last part never expires. */
 const DESCRIPTION_TTL_MS = 60_000;
+/** The distance in a short prompt is out of date after this time. */
+export const SHORT_PROMPT_TTL_MS = 8000;
 
 export type SpeechOptions = Omit<SpeechRequest, 'text'>;
 

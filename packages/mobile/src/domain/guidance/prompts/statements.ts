@@ -19,7 +19,10 @@ import {
   isOrientationCurrent,
 } from '../upcoming';
 import { isDestination } from '../waypoints';
-import { formatEntrancePosition } from '../wording/formatArrival';
+import {
+  formatArrivalOffer,
+  formatEntrancePosition,
+} from '../wording/formatArrival';
 import {
   formatAssumedSide,
   formatOrientation,
@@ -35,10 +38,10 @@ import { describeWaypoints, listSpokenWaypoints } from './descriptions';
 import { toPrompts } from './speechEffects';
 
 /** The rest of a more distant group is left to its own description. */
-export const MAX_GROUP_DISTANCE_M = 80;
+export const MAX_GROUP_DISTANCE_M = 55;
 
 /** Describes the current group of waypoints and, on the final approach, the position of the entrance. */
-export function describeWayAhead(
+function describeWayAhead(
   state: GuidanceState,
   context: DirectionContext
 ): Prompt[] {
@@ -46,8 +49,7 @@ export function describeWayAhead(
   const format = getWalkFormat(state, context.format);
   const waypoints = listSpokenWaypoints(
     state,
-    findCurrentWaypointIndex(state),
-    format
+    findCurrentWaypointIndex(state)
   ).filter(
     (_, index, [first]) =>
       index === 0 || first.offsetM - progressM <= MAX_GROUP_DISTANCE_M
@@ -83,11 +85,9 @@ export function createStatement(
     ]);
   }
   const offer = isNearRouteEnd(state)
-    ? context.format.t('guidance.speech.arrivalOffer', {
-        name: state.destinationName,
-      })
-    : null;
-  const wayAhead = [...describeWayAhead(state, context), ...toPrompts([offer])];
+    ? formatArrivalOffer(state, context.format)
+    : [];
+  const wayAhead = [...describeWayAhead(state, context), ...toPrompts(offer)];
   const notices = [
     gpsNotice,
     gpsNotice && context.format.t('guidance.speech.lastKnown'),

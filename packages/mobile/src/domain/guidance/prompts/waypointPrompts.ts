@@ -1,5 +1,6 @@
 // Times the prompts of each waypoint: the description of its group, a reminder and, for a turn, a cue.
 
+import { MAX_PROGRESS_ERROR_M } from '../position/estimate';
 import type { Prompt, PromptState, RoutePosition, Update } from '../types';
 import {
   findCurrentWaypointIndex,
@@ -11,12 +12,13 @@ import {
   getWaypoints,
   isDestination,
   isHazard,
-  isMinorFeature,
   isTurn,
   listGroupWaypoints,
+  needsTwoWarnings,
   type Waypoint,
 } from '../waypoints';
 import type { WalkFormat } from '../wording/formatStep';
+import { MAX_AHEAD_DISTANCE_M } from '../wording/formatWaypoints';
 import {
   describeWaypoints,
   fitDescription,
@@ -26,7 +28,6 @@ import {
   listSpokenWaypoints,
 } from './descriptions';
 import {
-  getPromptFormat,
   getShortPromptDistanceM,
   isCueDue,
   REMINDER_DISTANCE_M,
@@ -37,8 +38,6 @@ import { emitInstructions, wouldWaitInQueue } from './speechEffects';
 
 /** It exceeds the nominal 30 m by about the 1 s between fixes. */
 const PREVIEW_DISTANCE_M = 32;
-/** The estimate can be this far past the next waypoint, or before the previous one, until the prompts follow it. */
-const MAX_MISALIGNMENT_M = 15;
 
 /** Returns the state in which every waypoint that may be ahead is still to be announced. */
 export function createPromptState(position: RoutePosition): PromptState {
@@ -57,17 +56,13 @@ export function createPromptState(position: RoutePosition): PromptState {
 }
 
 /** Returns the distance before `waypoint` at which the description of its group is due. */
-export function getPreviewDistanceM(
-  update: Update,
-  waypoint: Waypoint
-): number {
-  const { state, speech } = update;
-  const format = getPromptFormat(update);
+function getPreviewDistanceM(update: Update, waypoint: Waypoint): number {
+  const { state, speech, format } = update;
   const descriptionSec =
     state.prompts.descriptionSec ??
     getSpeechDurationSec(
       describeWaypoints(
-        listSpokenWaypoints(state, waypoint.index, format),
+        listSpokenWaypoints(state, waypoint.index),
         state.progressM,
         format
       ),
@@ -78,10 +73,9 @@ export function getPreviewDistanceM(
   const branchOffsetM = waypoint.step?.passedBranchOffsetsM?.find(
     offsetM => waypoint.offsetM - offsetM < 2 * PREVIEW_DISTANCE_M
   );
+  const hasPreview = format.verbosity !== 'brief' && needsTwoWarnings(waypoint);
   return Math.max(
-    format.verbosity === 'brief' || isMinorFeature(waypoint)
-      ? 0
-      : PREVIEW_DISTANCE_M,
+    hasPreview ? PREVIEW_DISTANCE_M : 0,
     waypoint.offsetM -
       (branchOffsetM ?? waypoint.offsetM) +
       REMINDER_DISTANCE_M +
@@ -90,29 +84,25 @@ export function getPreviewDistanceM(
   );
 }
 
-/** Records that `prompts` describe the group of `waypoint`. At brief verbosity, for a minor feature, or when they end near it, they also replace its reminder. */
+/** Records that `prompts` describe the group of `waypoint`. At brief verbosity, or near it, they also replace its reminder. */
 export function recordDescription(
   update: Update,
   waypoint: Waypoint,
   prompts: Prompt[]
 ): void {
-  const { state } = update;
+  const { state, format } = update;
   const { index, offsetM } = waypoint;
-  const endOffsetM = state.progressM + getSpeechDistanceM(update, prompts);
-  const describedCount =
-    index + listGroupWaypoints(state.route, index, update.speech.rate).length;
-  const isBrief = getPromptFormat(update).verbosity === 'brief';
-  const isNear =
-    isMinorFeature(waypoint) || offsetM - endOffsetM < REMINDER_DISTANCE_M;
-  const remindedIndexes = prompts
-    .flatMap(prompt => prompt.waypointIndexes)
-    .filter(spokenIndex => isBrief || (isNear && spokenIndex === index));
-  const remindedCount = Math.max(index - 1, ...remindedIndexes) + 1;
+  const nearDistanceM = needsTwoWarnings(waypoint)
+    ? REMINDER_DISTANCE_M + getSpeechDistanceM(update, prompts)
+    : MAX_AHEAD_DISTANCE_M;
+  const isNear = offsetM - state.progressM < nearDistanceM;
+  const lastPrompt =
+    format.verbosity === 'brief' ? prompts.at(-1) : isNear && prompts[0];
   if (state.status === 'guiding') state.restateAtMs = null;
   state.prompts = {
     ...state.prompts,
-    describedCount,
-    remindedCount,
+    describedCount: index + listGroupWaypoints(state.route, index).length,
+    remindedCount: lastPrompt ? lastPrompt.waypointIndexes[0] + 1 : index,
     descriptionSec: null,
     lastPromptOffsetM: state.progressM,
   };
@@ -133,30 +123,40 @@ function needsDescription(
   );
 }
 
-function speakDueDescription(
-  update: Update,
-  waypoint: Waypoint,
-  isNearRoute: boolean
-): void {
-  const { state } = update;
-  const distanceM =
-    waypoint.offsetM -
-    (waypoint.feature ? state.maxProgressM : state.progressM);
-  const { previousCrossing } = waypoint;
+function isDescriptionDue(update: Update, waypoint: Waypoint): boolean {
+  const { route, prompts, progressM, minProgressM, maxProgressM } =
+    update.state;
+  const { index, offsetM, feature, previousCrossing } = waypoint;
+  const distanceM = offsetM - (feature ? maxProgressM : progressM);
   const farCurbOffsetM = previousCrossing
     ? getFeatureEndOffsetM(previousCrossing)
     : -Infinity;
-  // A late warning is worse than speech at a curb, so a description does not wait until that crossing is confirmed.
-  const isUrgent = distanceM <= REMINDER_DISTANCE_M;
-  const isDue = isUrgent
-    ? state.progressM >= farCurbOffsetM
-    : state.minProgressM >= farCurbOffsetM &&
-      !wouldWaitInQueue(update) &&
-      distanceM <= getPreviewDistanceM(update, waypoint);
-  if (!isDue) return;
+  const isNext = index === prompts.waypointIndex;
+  // A late warning is worse than speech at a curb, so it waits neither for a confirmed crossing nor for the cue after it.
+  if (distanceM <= REMINDER_DISTANCE_M + 2 * getShortPromptDistanceM(update)) {
+    return (
+      progressM >= farCurbOffsetM &&
+      (isNext || progressM >= getWaypoints(route)[index - 1].offsetM)
+    );
+  }
+  return (
+    isNext &&
+    minProgressM >= farCurbOffsetM &&
+    !wouldWaitInQueue(update) &&
+    distanceM <= getPreviewDistanceM(update, waypoint)
+  );
+}
 
-  const format = getPromptFormat(update);
-  const waypoints = listSpokenWaypoints(state, waypoint.index, format);
+function speakDueDescription(update: Update, isNearRoute: boolean): void {
+  const { state, format } = update;
+  const { waypointIndex, describedCount } = state.prompts;
+  const waypoint = getWaypoints(state.route).at(
+    Math.max(waypointIndex, describedCount)
+  );
+  if (!waypoint || isDestination(waypoint)) return;
+  if (!isDescriptionDue(update, waypoint)) return;
+
+  const waypoints = listSpokenWaypoints(state, waypoint.index);
   if (!isNearRoute && !waypoints.some(({ feature }) => feature)) return;
   const spokenCount =
     waypoints
@@ -184,29 +184,23 @@ function alignPrompts({ state }: Update): void {
     waypoints[prompts.waypointIndex - 1]?.offsetM ?? -Infinity;
   const isCuePending =
     prompts.waypointIndex < prompts.describedCount &&
-    progressM - waypoints[prompts.waypointIndex].offsetM <= MAX_MISALIGNMENT_M;
-  if (previousOffsetM - progressM > MAX_MISALIGNMENT_M) {
+    progressM - waypoints[prompts.waypointIndex].offsetM <=
+      MAX_PROGRESS_ERROR_M;
+  if (previousOffsetM - progressM > MAX_PROGRESS_ERROR_M) {
     state.prompts = createPromptState(state);
   } else if (waypointIndex > prompts.waypointIndex && !isCuePending) {
     state.prompts = { ...prompts, waypointIndex, descriptionSec: null };
   }
 }
 
-/** Without `isNearRoute`, only features are announced. */
-export function speakWaypointPrompts(
-  update: Update,
-  isNearRoute: boolean
-): void {
+function speakDueShortPrompt(update: Update, isNearRoute: boolean): void {
   const { state, speech } = update;
-  alignPrompts(update);
   const { waypointIndex, describedCount, remindedCount } = state.prompts;
   const waypoint = getWaypoints(state.route)[waypointIndex];
-  if (isDestination(waypoint)) return;
+  if (isDestination(waypoint) || waypointIndex >= describedCount) return;
 
   const overrunM = state.progressM - waypoint.offsetM;
-  if (waypointIndex >= describedCount) {
-    speakDueDescription(update, waypoint, isNearRoute);
-  } else if (isTurn(waypoint) && isCueDue(update, waypoint)) {
+  if (isTurn(waypoint) && isCueDue(update, waypoint)) {
     if (isNearRoute) speakCue(update, waypoint);
     if (isNearRoute || overrunM > 0) advanceWaypoint(update);
   } else if (!waypoint.step && overrunM >= 0) {
@@ -218,6 +212,16 @@ export function speakWaypointPrompts(
   ) {
     speakDueReminder(update, waypoint);
   }
+}
+
+/** Without `isNearRoute`, only features are announced. */
+export function speakWaypointPrompts(
+  update: Update,
+  isNearRoute: boolean
+): void {
+  alignPrompts(update);
+  speakDueShortPrompt(update, isNearRoute);
+  speakDueDescription(update, isNearRoute);
 }
 
 /** Quiet may have cut off the description of a hazard. It becomes due again, unless the walker is already at it. */

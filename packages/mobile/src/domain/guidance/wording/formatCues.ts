@@ -2,6 +2,7 @@
 
 import {
   capitalizeText,
+  formatManeuver,
   formatRoadSide,
   formatTurnClause,
   formatTurnCue,
@@ -64,20 +65,30 @@ export function formatAtLandmark(
   );
 }
 
+/** Examples: "turn left", and "left" at brief verbosity. */
+export function formatTurnAction(step: Step, format: FormatContext): string {
+  const maneuver = step.crossingSide ?? step.maneuver;
+  if (
+    format.verbosity === 'brief' &&
+    (maneuver === 'left' || maneuver === 'right')
+  ) {
+    return format.t(`guidance.speech.briefTurn.${maneuver}`);
+  }
+  return step.crossingSide
+    ? formatTurnClause(step, format.t)
+    : lowercaseFirstLetter(formatManeuver(step, format));
+}
+
 /** A cue of about 2 s. Examples: "At the far curb, turn left.", "On the island, cross right." */
 export function formatShortCue(turn: Turn, format: FormatContext): string {
-  const { t } = format;
   const { step, feature } = turn;
-  const maneuver = step.crossingSide ?? step.maneuver;
+  const side = step.crossingSide ?? step.maneuver;
   const namesCrossing =
     feature?.type === 'crossing' && step.landmark !== 'crossing';
-  const isSideTurn = maneuver === 'left' || maneuver === 'right';
-  let clause = formatTurnClause(step, t);
-  if (isSideTurn && namesCrossing) {
-    clause = t(`guidance.speech.crossToward.${maneuver}`);
-  } else if (isSideTurn && format.verbosity === 'brief') {
-    clause = t(`guidance.speech.briefTurn.${maneuver}`);
-  }
+  const clause =
+    namesCrossing && (side === 'left' || side === 'right')
+      ? format.t(`guidance.speech.crossToward.${side}`)
+      : formatTurnAction(step, format);
   const text = joinSentences([
     formatAtLandmark(getCueStep(turn), clause, format),
   ]);

@@ -83,12 +83,13 @@ export function formatOrientation(
 /** Example: "The road should be on your right." */
 export function formatAssumedSide(
   state: RoutePosition,
-  { t }: FormatContext
+  { t, verbosity }: FormatContext
 ): string | null {
+  const form = verbosity === 'brief' ? 'briefSide' : 'assumedSide';
   const position = getOrientationPosition(state);
   const { roadSide } = getWalkedStep(position);
   return roadSide && getRouteSide(position)
-    ? t(`guidance.speech.assumedSide.${roadSide}`)
+    ? t(`guidance.speech.${form}.${roadSide}`)
     : null;
 }
 
@@ -131,10 +132,11 @@ export function listWayToRouteSentences(
   }
   const names = formatList(way.roadNames, t);
   // A warning may be GPS drift, whose direction can point into a road. It can also come in the middle of one.
-  const warningKey = names ? 'goBackAfterCrossing' : 'goBackIfSo';
-  const instruction = state.warning
-    ? t(`guidance.speech.${warningKey}`, { distance })
-    : t('guidance.speech.goBack', { distance, direction });
+  if (state.warning) {
+    const key = names ? 'goBackAfterCrossing' : 'goBackIfSo';
+    return [t(`guidance.speech.${key}`, { distance, names })];
+  }
+  const instruction = t('guidance.speech.goBack', { distance, direction });
   return names
     ? [instruction, t('guidance.speech.crossAgain', { names })]
     : [instruction];

@@ -12,8 +12,7 @@ import type { GuidanceState } from '../types';
 /** A finer spoken distance would claim more precision than GPS has. */
 export const DISTANCE_INCREMENT_M = 5;
 
-export type WalkFormat = FormatContext &
-  Pick<GuidanceState, 'destinationName'> & { speechRate?: number };
+export type WalkFormat = FormatContext & Pick<GuidanceState, 'destinationName'>;
 
 export function getWalkFormat(
   { destinationName }: GuidanceState,

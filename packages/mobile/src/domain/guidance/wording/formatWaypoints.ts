@@ -5,9 +5,6 @@ import {
   formatFeatureSentence,
   formatFeatureTitle,
   formatList,
-  formatManeuver,
-  formatManeuverInDistance,
-  formatTurnClause,
   hasSignal,
   listCrossingDetails,
   type CrossingFeature,
@@ -19,12 +16,12 @@ import {
   endsOnIsland,
   isAtFarCurb,
   isDestination,
-  isMinorFeature,
   isTurn,
   type Waypoint,
 } from '../waypoints';
 import {
   formatAtLandmark,
+  formatTurnAction,
   getCueStep,
   lowercaseFirstLetter,
 } from './formatCues';
@@ -37,12 +34,13 @@ import {
   type WalkFormat,
 } from './formatStep';
 
-/** Within this distance, a description that no reminder follows says "ahead" instead of a number. */
-const MAX_AHEAD_DISTANCE_M = 30;
+/** Within this distance, a description can be the last warning of a feature, so it says "ahead" instead of a number. */
+export const MAX_AHEAD_DISTANCE_M = 30;
 
 export type DescriptionFormat = WalkFormat & {
   /** A feature is only named. */
   omitsDetails?: boolean;
+  followsIsland?: boolean;
   /** The walker may have left the route. */
   isConditional?: boolean;
 };
@@ -60,25 +58,25 @@ export function formatCrossedWay(
     : t(`guidance.crossedWay.${crossedWayType}`);
 }
 
+/** A later stage follows "From the island", so it needs no number. Markings matter only on a road without lights. */
 function listSpokenDetails(
   crossing: CrossingFeature,
   format: DescriptionFormat
 ): string[] {
-  const { stageNumber, stageCount, crossedWayType } = crossing;
-  const stage = format.t('instructions.feature.stage', {
-    stageNumber,
-    stageCount,
-  });
-  const omitsMarkings =
-    !hasSignal(crossing) &&
-    (format.verbosity === 'brief' ||
-      (format.verbosity === 'normal' && crossedWayType === 'service_road'));
+  const { crossedWayType, isAtSignalJunction } = crossing;
+  const { verbosity, omitsDetails } = format;
+  const hasMarkings =
+    verbosity === 'detailed' ||
+    (verbosity === 'normal' &&
+      crossedWayType !== 'service_road' &&
+      !isAtSignalJunction);
   return listCrossingDetails(crossing, format)
-    .filter(
-      ({ topic }) => topic !== 'name' && !(topic === 'control' && omitsMarkings)
-    )
-    .map(({ text }) => text)
-    .filter(text => !format.omitsDetails || text === stage);
+    .filter(({ topic }) => {
+      if (topic === 'island') return !format.followsIsland;
+      if (topic === 'name' || omitsDetails) return false;
+      return topic !== 'control' || hasSignal(crossing) || hasMarkings;
+    })
+    .map(({ text }) => text);
 }
 
 /** Example: "cross Mill Lane: audible signal". */
@@ -112,16 +110,15 @@ function formatClause(waypoint: Waypoint, format: DescriptionFormat): string {
   const { t } = format;
   const { step, feature } = waypoint;
   if (!step) return formatFeatureClause(feature, format);
-  const action = step.crossingSide
-    ? formatTurnClause(step, t)
-    : lowercaseFirstLetter(formatManeuver(step, format));
   if (!feature) {
     const isShort =
       format.verbosity === 'brief' && isTurn(waypoint) && !step.crossingSide;
     return isShort
-      ? action
+      ? formatTurnAction(step, format)
       : lowercaseFirstLetter(formatStepTitle(step, format));
   }
+  // "In 5 meters, left to cross" could be heard as the remaining width of the road.
+  const action = formatTurnAction(step, { ...format, verbosity: 'normal' });
   const key = feature.type === 'crossing' ? 'turnToCross' : 'turnToStairs';
   const direction = step.maneuver === 'u_turn' ? 'back' : 'onward';
   return joinSentences([
@@ -161,11 +158,7 @@ export function formatDescription(
         : t('guidance.speech.nearHere', { clause }),
     ]);
   }
-  if (
-    !waypoint.step &&
-    (format.verbosity === 'brief' || isMinorFeature(waypoint)) &&
-    distanceM < MAX_AHEAD_DISTANCE_M
-  ) {
+  if (!waypoint.step && distanceM < MAX_AHEAD_DISTANCE_M) {
     return joinSentences([t('guidance.speech.ahead', { clause })]);
   }
   if (waypoint.step && !waypoint.feature && format.verbosity !== 'brief') {
@@ -174,21 +167,6 @@ export function formatDescription(
   }
   const distance = formatPromptDistance(distanceM, format);
   return joinSentences([t('guidance.speech.inDistance', { distance, clause })]);
-}
-
-/** Returns true when `feature` is the next stage of `previous`, and differs from it in no spoken detail. */
-function isIdenticalStage(
-  feature: CrossingFeature,
-  previous: CrossingFeature,
-  format: DescriptionFormat
-): boolean {
-  return (
-    formatCrossingClause(feature, format) ===
-    formatCrossingClause(
-      { ...previous, stageNumber: previous.stageNumber + 1 },
-      format
-    )
-  );
 }
 
 /** Examples: "Then turn right.", "Once across, turn left onto Quay Road." */
@@ -201,25 +179,30 @@ export function formatFollowingDescription(
   const { step, feature } = waypoint;
   const crossing =
     previous.feature?.type === 'crossing' ? previous.feature : null;
-  // The street of a turn is named by its cue or, at a far curb, here unless it is the crossed one.
   const omitsName =
     isTurn(waypoint) &&
     !feature &&
-    (!crossing || crossing.streetNames.some(name => name === step?.name));
-  const clause = formatClause(
-    waypoint,
-    omitsName ? { ...format, verbosity: 'brief' } : format
-  );
+    !step?.crossingSide &&
+    (crossing?.streetNames ?? [previous.step?.name, null]).some(
+      name => name === step?.name
+    );
+  const followsIsland = endsOnIsland(crossing);
+  const clauseFormat = { ...format, followsIsland };
+  const clause =
+    step && omitsName
+      ? formatTurnAction(step, format)
+      : formatClause(waypoint, clauseFormat);
   if (!crossing) return joinSentences([t('guidance.speech.then', { clause })]);
-  if (endsOnIsland(crossing)) {
-    return !step &&
-      feature.type === 'crossing' &&
-      isIdenticalStage(feature, crossing, format)
-      ? t('guidance.speech.nextStage', { stageNumber: feature.stageNumber })
+  if (followsIsland) {
+    return clause === formatCrossingClause(crossing, clauseFormat)
+      ? t('guidance.speech.nextStage', {
+          stageNumber: crossing.stageNumber + 1,
+        })
       : joinSentences([t('guidance.speech.fromIsland', { clause })]);
   }
   // After a crossing, a bare "then turn" could be carried out in the road.
-  const key = isAtFarCurb(waypoint) ? 'onceAcross' : 'afterCrossing';
+  const farCurbKey = isDestination(waypoint) ? 'arriveAcross' : 'onceAcross';
+  const key = isAtFarCurb(waypoint) ? farCurbKey : 'afterCrossing';
   const distance = formatPromptDistance(
     waypoint.offsetM - previous.endOffsetM,
     format
@@ -256,11 +239,8 @@ export function formatReminder(
     const title = formatHazardName(feature, format);
     return t('guidance.speech.featureAhead', { title });
   }
-  if (!feature) {
-    const roundedM = roundPromptDistanceM(distanceM);
-    return formatManeuverInDistance(step, roundedM, format);
-  }
-  const action = capitalizeText(formatTurnClause(step, t));
+  const action = capitalizeText(formatTurnAction(step, format));
+  if (!feature) return t('guidance.speech.turnIn', { action, distance });
   return feature.type === 'crossing'
     ? t('guidance.speech.turnToCrossIn', {
         action,

@@ -2,6 +2,7 @@
 
 import type { FormatContext } from '@shoreline/shared';
 import { joinSentences } from '../../speech/speechText';
+import { MAX_PROGRESS_ERROR_M } from '../position/estimate';
 import type { GuidanceState, RerouteFailure } from '../types';
 import { getCrossedStreetName, getWaypoints, isTurn } from '../waypoints';
 import {
@@ -9,9 +10,6 @@ import {
   listWayToRouteSentences,
   type DirectionContext,
 } from './formatOrientation';
-
-/** A departure within this distance of a turn is attributed to that turn. */
-const MISSED_TURN_RADIUS_M = 15;
 
 export type NoticeType =
   | 'joining'
@@ -49,7 +47,7 @@ function formatDepartureWarning(
     Math.abs(offsetM - (warning?.offsetM ?? progressM));
   const step = getWaypoints(route)
     .filter(isTurn)
-    .filter(turn => getGapM(turn) <= MISSED_TURN_RADIUS_M)
+    .filter(turn => getGapM(turn) <= MAX_PROGRESS_ERROR_M)
     .sort((first, second) => getGapM(first) - getGapM(second))
     .at(0)?.step;
   if (!step) return t('guidance.speech.leftRoute');
@@ -90,44 +88,22 @@ export function listNoticeSentences(
   }
 }
 
-function formatNoticeDetail(
-  type: NoticeType,
-  state: GuidanceState,
-  context: DirectionContext
-): string {
-  const { t } = context.format;
-  switch (type) {
-    case 'joining':
-    case 'offRoute':
-    case 'departure':
-      return joinSentences(listNoticeSentences(type, state, context));
-    case 'offline':
-    case 'unavailable':
-      return joinSentences([
-        t(`guidance.notice.${type}Detail`),
-        ...listNoticeSentences(type, state, context),
-      ]);
-    case 'wrongWay':
-      return formatRouteDirection(state, context);
-    case 'locating':
-    case 'paused':
-    case 'rerouting':
-      return t(`guidance.notice.${type}Detail`, {
-        name: state.destinationName,
-      });
-  }
-}
-
 export function formatNotice(
   state: GuidanceState,
   context: DirectionContext
 ): Notice | null {
+  const { t } = context.format;
   const type = getNoticeType(state);
-  return (
-    type && {
-      type,
-      title: context.format.t(`guidance.notice.${type}`),
-      detail: formatNoticeDetail(type, state, context),
-    }
-  );
+  if (!type) return null;
+  let sentences = listNoticeSentences(type, state, context);
+  if (type === 'wrongWay') {
+    sentences = [formatRouteDirection(state, context)];
+  } else if (type === 'offline' || type === 'unavailable') {
+    sentences.unshift(t(`guidance.notice.${type}Detail`));
+  } else if (type === 'locating' || type === 'paused' || type === 'rerouting') {
+    const name = state.destinationName;
+    sentences = [t(`guidance.notice.${type}Detail`, { name })];
+  }
+  const title = t(`guidance.notice.${type}`);
+  return { type, title, detail: joinSentences(sentences) };
 }
