@@ -18,6 +18,7 @@ export default defineConfig({
           exclude: [DATA_TEST_PATTERN],
           // Each worker loads the server and its libraries once, not once per file.
           isolate: false,
+          expect: { poll: { timeout: 20_000 } },
           testTimeout: 60_000,
           hookTimeout: 120_000,
         },

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type Axe from 'axe-core';
 import {
   applyDisplayMode,
-  DISPLAY_MODES,
+  LARGE_TEXT_MODE,
   type DisplayMode,
 } from './support/displayModes';
 import { expect, test } from './support/fixtures';
@@ -14,23 +14,27 @@ declare const axe: typeof Axe;
 
 const AXE_PATH = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
 
+/** A scene opens in light mode at normal size, so this one mode covers the other palette and the other layout. */
+const DARK_LARGE_MODE: DisplayMode = {
+  ...LARGE_TEXT_MODE,
+  colorScheme: 'dark',
+};
+
 async function injectAxe(page: Page): Promise<void> {
   const isInjected = await page.evaluate(() => 'axe' in window);
   if (!isInjected) await page.addScriptTag({ path: AXE_PATH });
 }
 
-function findViolations(page: Page, mode: DisplayMode): Promise<string[]> {
-  // Dark mode differs from light mode only in color.
-  const ruleIds = mode.name === 'dark' ? ['color-contrast'] : undefined;
-  return page.evaluate(async runOnly => {
+function findViolations(page: Page): Promise<string[]> {
+  return page.evaluate(async () => {
     const { violations } = await axe.run({
-      runOnly,
       resultTypes: ['violations'],
+      selectors: false,
     });
     return violations.flatMap(({ id, nodes }) =>
       nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`)
     );
-  }, ruleIds);
+  });
 }
 
 for (const scene of await loadScenes()) {
@@ -40,10 +44,10 @@ for (const scene of await loadScenes()) {
 
     // axe treats a full-screen positioned view as a modal, and then skips its own heading rule.
     await expect(page.getByRole('heading', { level: 1 })).not.toHaveCount(0);
-    for (const mode of DISPLAY_MODES) {
-      await applyDisplayMode(app, mode);
-      await app.expectText(scene.expectedText);
-      expect(await findViolations(page, mode), `${mode.name} mode`).toEqual([]);
-    }
+    expect(await findViolations(page), 'light, normal text').toEqual([]);
+
+    await applyDisplayMode(app, DARK_LARGE_MODE);
+    await app.expectText(scene.expectedText);
+    expect(await findViolations(page), 'dark, large text').toEqual([]);
   });
 }

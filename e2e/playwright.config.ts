@@ -12,8 +12,8 @@ export default defineConfig({
   outputDir: `../test-results/${process.env.E2E_RUN_ID}`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // Each worker has a browser and an API process, which need CPU time and database connections.
-  workers: Math.min(Math.ceil(availableParallelism() * 0.75), 6),
+  // A worker, its browser and its API process wait for each other, so they share a core. The maximum limits database connections.
+  workers: Math.min(availableParallelism(), 6),
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -41,7 +41,9 @@ async function fitViewportToContent(
 
 for (const scene of await loadScenes()) {
   test(scene.name, async ({ launchApp, page }) => {
-    const app = await openScene(scene, launchApp);
+    const app = await openScene(scene, options =>
+      launchApp({ map: 'streets', ...options })
+    );
 
     for (const mode of DISPLAY_MODES) {
       await applyDisplayMode(app, mode);

@@ -1,5 +1,6 @@
 // Runs the app on a simulated phone. The panel and the browser tests use the same controls.
 
+import { RouteSketch } from '@shoreline/mobile/src/platform/map/RouteSketch';
 import type {
   PermissionName,
   PermissionStatus,
@@ -14,12 +15,12 @@ import { selectUser } from '@shoreline/mobile/src/store/core/session/slice';
 import { subscriptionReceived } from '@shoreline/mobile/src/store/features/subscription/slice';
 import type { SubscriptionStatus } from '@shoreline/shared';
 import type { StartLocation } from '../api/startLocationRouter';
+import { batchRenders } from '../fakes/batchRenders';
 import {
   createFakePlatform,
   type FakePlatform,
 } from '../fakes/createFakePlatform';
 import { createSimulation } from '../fakes/simulation';
-import { batchRenders } from './batchRenders';
 import { startClockDriver } from './clockDriver';
 import { API_PATH, devApi } from './devApi';
 import type { LaunchOptions } from './launchOptions';
@@ -28,7 +29,7 @@ import { StreetMap } from './StreetMap';
 import { createTraveler } from './traveler';
 
 async function createPhone(
-  { lat, lon, nowMs, ...options }: LaunchOptions,
+  { lat, lon, nowMs, map, ...options }: LaunchOptions,
   defaultStart?: StartLocation
 ): Promise<FakePlatform> {
   const savedState = loadPhoneState();
@@ -43,7 +44,7 @@ async function createPhone(
       lat !== undefined && lon !== undefined ? { lat, lon } : lastPosition,
     storage: browserStorage,
     storeAccount: savedState.storeAccount,
-    MapView: StreetMap,
+    MapView: map === 'plain' ? RouteSketch : StreetMap,
   });
   for (const [name, status] of savedState.permissions ?? []) {
     platform.permissions.setStatus(name, status);
@@ -97,13 +98,16 @@ export async function createSimulator(
   const runtime = createAppRuntime({ platform, apiUrl: API_PATH });
   const simulation = createSimulation(runtime, platform);
   await runtime.ready;
+  const app =
+    options.speed === 0
+      ? batchRenders(runtime, simulation, platform.clock)
+      : { runtime, simulation };
 
   return {
-    ...simulation,
+    ...app.simulation,
     ...createSettingControls(runtime, platform),
     platform,
-    runtime:
-      options.speed === 0 ? batchRenders(runtime, platform.clock) : runtime,
+    runtime: app.runtime,
     startLocations: data.locations,
     speed: startClockDriver(platform.clock, options.speed, signal),
     traveler: createTraveler(runtime, platform),

@@ -12,6 +12,8 @@ export const launchOptionsSchema = z.object({
   nowMs: numberSchema.optional(),
   lat: numberSchema.optional(),
   lon: numberSchema.optional(),
+  /** `plain` is the map of a phone build without a Maps key. */
+  map: z.enum(['streets', 'plain']).default('streets'),
   /** The status of every permission on a fresh install. */
   permissionStatus: z.enum(['granted', 'denied', 'blocked']).default('denied'),
 });

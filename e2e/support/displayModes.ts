@@ -1,16 +1,23 @@
 import type { AppDriver } from './appDriver';
 
+export interface DisplayMode {
+  name: string;
+  colorScheme: 'light' | 'dark';
+  viewport: { width: number; height: number };
+  fontScale: number;
+}
+
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 /** The same phone with Display Zoom. */
-export const LARGE_TEXT_MODE = {
+export const LARGE_TEXT_MODE: DisplayMode = {
   name: 'large',
   colorScheme: 'light',
   viewport: { width: 320, height: 693 },
   fontScale: 2,
-} as const;
+};
 
-export const DISPLAY_MODES = [
+export const DISPLAY_MODES: DisplayMode[] = [
   {
     name: 'light',
     colorScheme: 'light',
@@ -19,9 +26,7 @@ export const DISPLAY_MODES = [
   },
   { name: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT, fontScale: 1 },
   LARGE_TEXT_MODE,
-] as const;
-
-export type DisplayMode = (typeof DISPLAY_MODES)[number];
+];
 
 export async function applyDisplayMode(
   app: AppDriver,

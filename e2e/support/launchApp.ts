@@ -11,7 +11,7 @@ export const START_TIME_MS = Date.parse('2027-03-02T08:02:00Z');
 let launchCount = 0;
 
 export interface AppLaunchOptions extends Partial<
-  Pick<LaunchOptions, 'os' | 'locale' | 'nowMs' | 'permissionStatus'>
+  Pick<LaunchOptions, 'os' | 'locale' | 'map' | 'nowMs' | 'permissionStatus'>
 > {
   /** When true, the default, the app starts on Home with a new account. */
   isSignedIn?: boolean;
@@ -37,6 +37,7 @@ export async function launchApp(
   await app.installApp({
     nowMs: START_TIME_MS,
     permissionStatus: 'granted',
+    map: 'plain',
     ...position,
     ...options,
   });
@@ -45,10 +46,10 @@ export async function launchApp(
     await app.runInPage(({ platform }) => platform.location.setAccuracyM(null));
   if (isSignedIn) {
     await app.runInPage(
-      async ({ runtime, devApi, signIn }, { status, ...credentials }) => {
-        await runtime.http.post('/auth/sign-up', credentials);
+      async ({ runtime, devApi, openSession }, { status, ...credentials }) => {
+        const { data } = await runtime.http.post('/auth/sign-up', credentials);
         await devApi.put('/subscription', { email: credentials.email, status });
-        await signIn(credentials);
+        await openSession(data);
       },
       { email, password: TEST_PASSWORD, status: subscriptionStatus }
     );

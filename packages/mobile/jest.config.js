@@ -25,17 +25,13 @@ function createProject(platform, testMatch) {
       '<rootDir>/jest.setup.js',
     ],
     // Reading a global is slow inside Jest's sandbox.
-    sandboxInjectedGlobals: [
-      'Array',
-      'Error',
-      'Math',
-      'Object',
-      'Symbol',
-      'process',
-    ],
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'process'],
     transform: { '\\.(m?js|tsx?)$': '<rootDir>/jest.transformer.js' },
     transformIgnorePatterns: [
       'node_modules/(?!(@?react-native|@react-navigation|@gorhom|lucide-react-native|react-redux|@reduxjs|immer|uuid|cheap-ruler|standard-navigation))',
+      // These are already CommonJS.
+      '/lib/commonjs/.*\\.js$',
+      '/Libraries/Renderer/implementations/',
     ],
   };
 }
@@ -47,8 +43,8 @@ module.exports = {
   ],
   globalSetup: '<rootDir>/test/globalSetup.ts',
   globalTeardown: '<rootDir>/test/globalTeardown.ts',
-  // Each worker has an API process of its own, which needs CPU time and database connections.
-  maxWorkers: Math.min(Math.ceil(availableParallelism() * 0.75), 6),
+  // A worker waits while its API process runs, so the two share a core. The maximum limits database connections.
+  maxWorkers: Math.min(availableParallelism(), 6),
   workerIdleMemoryLimit: '1.5GB',
   testTimeout: 120_000,
 };

@@ -14,4 +14,7 @@ jest.mock('react-native-reanimated', () => {
 });
 
 // React captures a stack for each element that it creates, and Jest raises this limit to 100.
-Error.stackTraceLimit = 10;
+Error.stackTraceLimit = 5;
+
+// The preset's `now` is a mock function, which records each of React's many calls.
+performance.now = Date.now;

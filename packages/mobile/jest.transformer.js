@@ -5,16 +5,34 @@ const fs = require('node:fs');
 const path = require('node:path');
 const babelConfig = require('./babel.config');
 
-const appTransformer = createTransformer();
+/** With `isLazy`, a module loads on first use, as under Metro's `inlineRequires`. */
+function createBabelTransformer({ isLazy, plugins = babelConfig.plugins }) {
+  const presetOptions = {
+    lazyImportExportTransform: () => isLazy,
+    // Metro's profile, which transforms less syntax than the default.
+    unstable_transformProfile: 'hermes-stable',
+  };
+  return createTransformer({
+    babelrc: false,
+    configFile: false,
+    presets: babelConfig.presets.map(name => [name, presetOptions]),
+    plugins,
+  });
+}
+
+// Test code imports modules that register hooks, which must not happen inside a test.
+const testTransformer = createBabelTransformer({ isLazy: false });
+const appTransformer = createBabelTransformer({ isLazy: true });
 // Jest has no UI runtime, so it does not need the animation libraries' own worklets, which are slow to compile.
-const animationTransformer = createTransformer({
-  ...babelConfig,
-  configFile: false,
+const animationTransformer = createBabelTransformer({
+  isLazy: true,
   plugins: babelConfig.plugins.filter(name => !name.includes('worklets')),
 });
 
 function getTransformer(sourcePath) {
-  return /react-native-(reanimated|worklets)/.test(sourcePath)
+  const relativePath = path.relative(__dirname, sourcePath);
+  if (/^test\b|__tests__|jest/.test(relativePath)) return testTransformer;
+  return /react-native-(reanimated|worklets)/.test(relativePath)
     ? animationTransformer
     : appTransformer;
 }

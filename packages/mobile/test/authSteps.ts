@@ -5,7 +5,7 @@ import { TEST_PASSWORD } from '@shoreline/dev/api/testLogins';
 import type { SubscriptionStatus } from '@shoreline/shared';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { RootStackParamList } from '../src/navigation/types';
-import { fillField, REAL_TIMER_OPTIONS } from './navigateSteps';
+import { fillField } from './navigateSteps';
 import type { TestApp } from './testApp';
 
 /** Longer than the delays of narration and of announcements. */
@@ -62,7 +62,7 @@ export function waitForMailedCode(
     const messages = data.messages.filter(({ to }) => to === email);
     expect(messages).toHaveLength(mailCount);
     return messages[0].code;
-  }, REAL_TIMER_OPTIONS);
+  });
 }
 
 export async function resumeApp(app: TestApp): Promise<void> {

@@ -14,9 +14,6 @@ import { openRouteOptions } from '../src/store/features/routeOptions/thunks';
 import { searchPlaces } from '../src/store/features/search/thunks';
 import type { TestApp } from './testApp';
 
-/** Debouncing and announcements use real timers. */
-export const REAL_TIMER_OPTIONS = { timeout: 10_000 };
-
 export function getPositionAhead(distanceM: number) {
   return offsetCoordinates(SAMPLE_START, distanceM, SAMPLE_START_HEADING_DEG);
 }
@@ -46,10 +43,7 @@ export async function waitForAnnouncement(
   app: TestApp,
   text: string
 ): Promise<void> {
-  await waitFor(
-    () => expect(getAnnouncements(app).join('\n')).toContain(text),
-    REAL_TIMER_OPTIONS
-  );
+  await waitFor(() => expect(getAnnouncements(app).join('\n')).toContain(text));
 }
 
 export function setOnline(app: TestApp, isOnline: boolean): Promise<void> {

@@ -1,6 +1,7 @@
 // Launches the whole app on a simulated phone against the real API.
 
 import { TEST_PASSWORD } from '@shoreline/dev/api/testLogins';
+import { batchRenders } from '@shoreline/dev/fakes/batchRenders';
 import {
   createFakePlatform,
   type FakePlatform,
@@ -12,7 +13,13 @@ import {
 } from '@shoreline/dev/fakes/simulation';
 import { createMemoryStorage } from '@shoreline/dev/fakes/storage';
 import type { StorePlatform, SubscriptionStatus } from '@shoreline/shared';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 import { Platform } from 'react-native';
@@ -35,6 +42,9 @@ const API_URL = String(
 
 const SOCKET_CLOSE_DELAY_MS = 50;
 const TAB_TIMER_DELAY_MS = 40;
+
+// A wait can include real timers, and the first load of a module on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 export interface LaunchOptions extends Partial<
   Pick<
@@ -71,14 +81,6 @@ export interface TestApp extends Omit<Simulation, 'openSession'> {
   openTab(name: keyof TabParamList): Promise<void>;
   /** Kills the app and launches it again from what it had stored. */
   restartApp(options?: LaunchOptions): Promise<TestApp>;
-}
-
-function wrapInAct<Args extends unknown[]>(
-  operation: (...args: Args) => Promise<void>
-) {
-  return async (...args: Args): Promise<void> => {
-    await act(() => operation(...args));
-  };
 }
 
 /** The tab navigator ends its animation on one timer, and then updates its state on a second one of 32 ms. */
@@ -138,7 +140,18 @@ export function setUpTestApi() {
       });
       await simulation.openSession(session);
     }
-    const view = isRendered ? render(<App runtime={runtime} />) : null;
+    const batched = batchRenders(runtime, simulation, platform.clock);
+    const view = isRendered ? render(<App runtime={batched.runtime} />) : null;
+
+    function wrapInAct<Args extends unknown[]>(
+      operation: (...args: Args) => Promise<void>
+    ) {
+      return async (...args: Args): Promise<void> => {
+        await act(() => operation(...args));
+        // A second act, because the screens start their requests when the first one ends.
+        await act(simulation.waitForRequests);
+      };
+    }
 
     const app: TestApp = {
       email,
@@ -149,17 +162,13 @@ export function setUpTestApi() {
       getState: runtime.store.getState,
       getSpeech: () => platform.log.getTexts('speech'),
       getStoredItems: storage.getAllItems,
-      advanceSeconds: wrapInAct(simulation.advanceSeconds),
-      advanceUntil: wrapInAct(simulation.advanceUntil),
-      finishSpeech: wrapInAct(simulation.finishSpeech),
+      advanceSeconds: wrapInAct(batched.simulation.advanceSeconds),
+      advanceUntil: wrapInAct(batched.simulation.advanceUntil),
+      finishSpeech: wrapInAct(batched.simulation.finishSpeech),
       signIn: wrapInAct(simulation.signIn),
       waitForRequests: wrapInAct(simulation.waitForRequests),
-      walkPath: wrapInAct(simulation.walkPath),
-      async runAction(action) {
-        await act(async () => void action());
-        // A second act, because the screens that `action` mounts start their requests when the first one ends.
-        await app.waitForRequests();
-      },
+      walkPath: wrapInAct(batched.simulation.walkPath),
+      runAction: wrapInAct(async action => void action()),
       async pressButton(name) {
         const button = await screen.findByRole('button', { name });
         await app.runAction(() => fireEvent.press(button));

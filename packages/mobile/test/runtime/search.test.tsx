@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { savePlace } from '../../src/store/features/savedPlaces/thunks';
 import { endJourney } from '../../src/store/workflows/journey/thunks';
+import { waitForNarration } from '../authSteps';
 import {
   delayNextRequest,
   failNextRequest,
@@ -8,7 +9,6 @@ import {
   getAnnouncements,
   moveAhead,
   openRoutesTo,
-  REAL_TIMER_OPTIONS,
   recordRequests,
   searchFor,
   setOnline,
@@ -30,11 +30,8 @@ describe('Home', () => {
 
     await moveAhead(app, 85);
     expect(screen.getByText(/^At the corner of 5th Avenue/)).toBeOnTheScreen();
-    await expect(
-      waitFor(() =>
-        expect(getAnnouncements(app).join()).toContain('At the corner')
-      )
-    ).rejects.toThrow();
+    await waitForNarration();
+    expect(getAnnouncements(app).join()).not.toContain('At the corner');
   });
 
   it('reloads the address only after 20 m of movement', async () => {
@@ -82,9 +79,7 @@ describe('Home', () => {
 
     await app.pressButton('Coffee nearby');
 
-    expect(
-      await screen.findByText('Juniper Café', {}, REAL_TIMER_OPTIONS)
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Juniper Café')).toBeOnTheScreen();
   });
 });
 
@@ -124,9 +119,7 @@ describe('Search', () => {
 
     await findPlace(app, 'Juniper');
 
-    expect(
-      await screen.findByText('Market Drugs', {}, REAL_TIMER_OPTIONS)
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Market Drugs')).toBeOnTheScreen();
   });
 
   it('searches for dictated text without a subscription', async () => {

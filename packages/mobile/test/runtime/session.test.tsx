@@ -69,6 +69,7 @@ describe('session', () => {
       .spyOn(app.platform.secureStorage, 'clearToken')
       .mockRejectedValue(new Error('The keychain is locked'));
     await app.dispatch(signOut());
+    await app.waitForRequests();
     app.platform.log.clearEntries();
 
     const restartedApp = await app.restartApp({ isOnline: false });

@@ -1,3 +1,4 @@
+import '@react-native-voice/voice';
 import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 import { createSpeechRecognition } from '../speechRecognition';
 import { describeOnPlatform, flushPromises } from './mockHelpers';

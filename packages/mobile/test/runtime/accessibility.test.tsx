@@ -63,7 +63,13 @@ function createRideStep(pressCount: number): ReachState {
   };
 }
 
-/** The type requires an entry for each new screen. */
+function createRouteStep(name: keyof RootStackParamList): ReachState {
+  return async app => {
+    await openRoutesTo(app, 'Juniper Café');
+    await openScreen(app, name);
+  };
+}
+
 const STEP_BY_SCREEN: Record<ScreenName, ReachState> = {
   Welcome: createScreenStep('Welcome'),
   SignIn: createScreenStep('SignIn', { email: EMAIL }),
@@ -87,9 +93,12 @@ const STEP_BY_SCREEN: Record<ScreenName, ReachState> = {
   Settings: app => app.openTab('Settings'),
   Search: app => searchFor(app, 'pharmacy'),
   RouteOptions: app => openRoutesTo(app, 'Riverside Chemist'),
-  async RouteSteps(app) {
-    await openRoutesTo(app, 'Market Drugs');
-    await openScreen(app, 'RouteSteps');
+  RouteOrigin: createRouteStep('RouteOrigin'),
+  RouteTime: createRouteStep('RouteTime'),
+  RouteSteps: createRouteStep('RouteSteps'),
+  async Place(app) {
+    const place = await fetchSamplePlace(app);
+    await createScreenStep('Place', { place })(app);
   },
   Guidance: app => startSampleJourney(app),
   async Arrival(app) {
@@ -99,6 +108,10 @@ const STEP_BY_SCREEN: Record<ScreenName, ReachState> = {
   },
   Transit: createRideStep(0),
   Departures: createRideStep(1),
+  async DepartureTime(app) {
+    await STEP_BY_SCREEN.Departures(app);
+    await app.pressButton('Leave now');
+  },
   RideDestination: createRideStep(2),
   RideTracking: createRideStep(3),
   async Saved(app) {
@@ -116,6 +129,8 @@ const STEP_BY_SCREEN: Record<ScreenName, ReachState> = {
     await pairFakeCane(app);
     await openScreen(app, 'Cane');
   },
+  Headset: createScreenStep('Headset'),
+  SpeakingVoice: createScreenStep('SpeakingVoice'),
   RoutePreferences: createScreenStep('RoutePreferences'),
   ExploreCategories: createScreenStep('ExploreCategories'),
   async Intersection(app) {
@@ -177,6 +192,19 @@ async function expectAccessibleTree(): Promise<void> {
     screen.queryAllByRole('heading', { name: /\S/ }).length
   ).toBeGreaterThan(0);
 }
+
+it.each([true, false])(
+  'STEP_BY_SCREEN has every screen of the flow with isSignedIn=%s',
+  async isSignedIn => {
+    const { runtime } = await launchApp({ isSignedIn });
+
+    const { routeNames } = runtime.navigator.containerRef.getRootState();
+
+    expect(['Tabs', ...Object.keys(STEP_BY_SCREEN)]).toEqual(
+      expect.arrayContaining(routeNames)
+    );
+  }
+);
 
 it.each(Object.entries(STEP_BY_SCREEN))(
   '%s has a heading, and a role and a name for each control',
