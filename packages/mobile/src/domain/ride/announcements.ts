@@ -10,16 +10,19 @@ import {
   getBoardingCall,
   getDepartureTime,
   getDestinationCall,
-  getExpectedArrivalMs,
   isOnBoard,
   isWaiting,
 } from './selectors';
 import { formatServiceAlerts } from './serviceAlerts';
-import { APPROACH_STAGE, FIRST_ALERT_STAGE, isStageCertain } from './stages';
+import {
+  APPROACH_STAGE,
+  FIRST_ALERT_STAGE,
+  isStageCertain,
+  isStageMeasured,
+} from './stages';
 import {
   formatDropOffRequest,
   formatIntroduction,
-  formatNearEstimate,
   formatProgress,
   formatSpokenWarning,
 } from './statements';
@@ -44,7 +47,6 @@ import {
 
 export const RIDE_KEY_PREFIX = 'ride.';
 const SPEECH_TTL_MS = 60_000;
-const NEAR_ESTIMATE_LEAD_MS = 60_000;
 
 interface Announcement {
   /** An utterance replaces a queued one of the same topic. */
@@ -194,15 +196,16 @@ const announceQuestion: Announcer<OnboardRide> = (ride, { format }) => {
   return { topic: 'question', urgency: 'warning', text, log: { questionType } };
 };
 
-/** An estimated approach or arrival is announced again once it is certain. */
+/** A projected approach is announced again once it is measured, and an estimated arrival once it is certain. */
 const announceProgress: Announcer<OnboardRide> = (ride, { format }) => {
   const { stage, log } = ride;
   const previousStage = log.progress?.stage ?? Infinity;
-  const awaitsCertainty = stage <= APPROACH_STAGE && !log.progress?.isCertain;
-  if (!isCounting(ride) || (stage === previousStage && !awaitsCertainty))
-    return null;
+  const isRepeat = stage === previousStage;
+  if (!isCounting(ride) || (isRepeat && log.progress?.isConfirmed)) return null;
   const isCertain = isStageCertain(ride);
-  if (stage === previousStage && !isCertain) return null;
+  const isConfirmed =
+    stage === APPROACH_STAGE ? isStageMeasured(ride) : stage > 0 || isCertain;
+  if (isRepeat && !isConfirmed) return null;
 
   const isCorrection = stage > previousStage;
   const isAlert = Math.min(stage, previousStage) <= FIRST_ALERT_STAGE;
@@ -218,29 +221,7 @@ const announceProgress: Announcer<OnboardRide> = (ride, { format }) => {
     topic: 'position',
     urgency: isAlert ? 'alert' : 'status',
     text: isSpoken ? text : '',
-    log: {
-      progress: { stage, isCertain },
-      hasNearEstimate: log.hasNearEstimate && !isCorrection,
-    },
-  };
-};
-
-/** Alerts by time when the position is too old to trigger the approach alert before the stop. */
-const announceNearEstimate: Announcer<OnboardRide> = (ride, context) => {
-  const isDue =
-    !ride.log.hasNearEstimate &&
-    ride.stage > APPROACH_STAGE &&
-    ride.position.source !== 'gps' &&
-    ride.question?.type !== 'alighting' &&
-    isCounting(ride) &&
-    ride.position.maxOffsetM >= getDestinationCall(ride).offsetM &&
-    getExpectedArrivalMs(ride) - context.wallTimeMs <= NEAR_ESTIMATE_LEAD_MS;
-  if (!isDue) return null;
-  return {
-    topic: 'nearEstimate',
-    urgency: 'alert',
-    text: formatNearEstimate(ride, context.format),
-    log: { hasNearEstimate: true },
+    log: { progress: { stage, isConfirmed } },
   };
 };
 
@@ -273,7 +254,6 @@ const ONBOARD_ANNOUNCERS = [
   createWarningAnnouncer('warning'),
   announceQuestion,
   announceProgress,
-  announceNearEstimate,
   announceServiceAlerts,
 ];
 

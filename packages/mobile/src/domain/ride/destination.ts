@@ -1,14 +1,12 @@
 // Moves the destination when the vehicle skips it or has passed it, and derives the warnings.
 
-import { getDistanceM, type Coordinates } from '@shoreline/shared';
-import { isRiding } from './position/motion';
+import { getDistanceM } from '@shoreline/shared';
+import { hasSurfaced, isRiding } from './position/motion';
 import {
-  hasSurfaced,
-  hasVehicleLeftCall,
   LINE_TOLERANCE_M,
   STATION_EXIT_RADIUS_M,
 } from './position/observations';
-import { getStopRadiusM, getStopZone } from './position/stopZones';
+import { getStopRadiusM, getStopZone, hasLeftCall } from './position/stopZones';
 import type { Motion, RideCall } from './position/types';
 import {
   findNearestCall,
@@ -19,13 +17,14 @@ import {
 import { isLineKnown, listCountedCalls } from './stages';
 import type { OnboardRide, RideBase, RideWarning } from './types';
 
-/** A station's exit can be nearer to another station than to its own platform. */
-export function isNearDestination(
+/** Returns true when the user slowed at the destination, or has come out of it. A station's exit can be nearer to another station. */
+export function hasHaltedAtDestination(
   ride: RideBase,
-  motion: Motion,
-  point: Coordinates
+  motion: Motion | null
 ): boolean {
+  if (motion?.mode !== 'slow') return false;
   const { trip, plan } = ride;
+  const point = motion.modeStart;
   const destination = getDestinationCall(ride);
   if (!hasSurfaced(motion))
     return getDistanceM(point, destination) <= getStopRadiusM(trip);
@@ -42,8 +41,8 @@ export function isNearDestination(
 }
 
 /** Returns true when the latest fix did not match the line. */
-export function isOffLine({ observation }: RideBase, motion: Motion): boolean {
-  return (observation?.atMs ?? 0) < motion.fix.timestampMs;
+export function isOffLine(ride: OnboardRide, motion: Motion | null): boolean {
+  return motion !== null && ride.observation.atMs < motion.fix.timestampMs;
 }
 
 export function setDestination(ride: OnboardRide, call: RideCall): OnboardRide {
@@ -54,7 +53,7 @@ export function setDestination(ride: OnboardRide, call: RideCall): OnboardRide {
   return {
     ...movedRide,
     stage: listCountedCalls(movedRide).length,
-    log: { ...ride.log, progress: undefined, hasNearEstimate: false },
+    log: { ...ride.log, progress: undefined },
   };
 }
 
@@ -77,7 +76,7 @@ export function isCounting({ diversion, warning }: OnboardRide): boolean {
   );
 }
 
-function applySkippedStop(ride: OnboardRide): OnboardRide {
+export function applySkippedStop(ride: OnboardRide): OnboardRide {
   const { trip, position, plan, diversion } = ride;
   const destination = getDestinationCall(ride);
   if (!destination.isSkipped && diversion?.type !== 'skipped') return ride;
@@ -92,63 +91,49 @@ function applySkippedStop(ride: OnboardRide): OnboardRide {
 }
 
 /** Only the user's own position shows that they are past the destination: the vehicle can have left without them. */
-function applyPassedStop(
+export function applyPassedStop(
   ride: OnboardRide,
   motion: Motion | null
 ): OnboardRide {
-  const { trip, position, destinationIndex } = ride;
-  const { endM } = getStopZone(trip, destinationIndex);
-  const isCertain = position.minOffsetM > endM;
-  // Travel soon makes it certain. For a stationary user, the likely offset is all the evidence.
+  const { trip, position, diversion } = ride;
+  const { source, offsetM, minOffsetM, maxOffsetM } = position;
+  const { endM } = getStopZone(trip, ride.destinationIndex);
+  // Travel soon moves the bounds past the stop. For a stationary user, the likely offset is all the evidence.
   const isPast =
-    (position.source === 'gps' || position.source === 'user') &&
-    (motion && hasSurfaced(motion) ? position.offsetM > endM : isCertain);
-  const mayHaveAlighted =
-    motion?.mode === 'slow' &&
-    isNearDestination(ride, motion, motion.modeStart);
-  if (!isPast || mayHaveAlighted || ride.diversion?.alternative === null)
+    (source === 'gps' || source === 'user') &&
+    (hasSurfaced(motion) ? offsetM : minOffsetM) > endM &&
+    !hasHaltedAtDestination(ride, motion);
+  if (!isPast || ride.lookupReason || diversion?.alternative === null)
     return ride;
-  const isMoving = isRiding(motion);
+
   const [alternative] = listAlightingCalls(
     trip,
-    isMoving
-      ? position.maxOffsetM
-      : Math.max(endM, position.minOffsetM - getStopRadiusM(trip))
+    isRiding(motion)
+      ? maxOffsetM
+      : Math.max(endM, minOffsetM - getStopRadiusM(trip))
   );
-  if (!isCertain || (ride.diversion?.alternative && !isLineKnown(ride)))
-    return divertRide(ride, 'mayHavePassed', alternative);
-  if (isMoving || position.source === 'user')
-    return divertRide(ride, 'passed', alternative);
+  const isOnVehicle = isRiding(motion) || source === 'user';
   const isWithinWalk =
     !motion ||
     getDistanceM(motion.fix, getDestinationCall(ride)) <=
       STATION_EXIT_RADIUS_M + motion.errorM;
-  return divertRide(
-    ride,
-    isWithinWalk ? 'mayHavePassed' : 'passedUnobserved',
-    alternative
-  );
-}
-
-export function updateDestination(
-  ride: OnboardRide,
-  motion: Motion | null
-): OnboardRide {
-  return applyPassedStop(applySkippedStop(ride), motion);
+  const isCertain =
+    minOffsetM > endM && (isOnVehicle || !isWithinWalk) && isLineKnown(ride);
+  const type = isOnVehicle ? 'passed' : 'passedUnobserved';
+  return divertRide(ride, isCertain ? type : 'mayHavePassed', alternative);
 }
 
 export function findWarning(
   ride: OnboardRide,
   motion: Motion | null
 ): RideWarning | null {
-  const { trip, destinationIndex, warning } = ride;
-  const stop = getDestinationCall(ride);
-  if (trip.isCancelled) return { type: 'cancelled', stop, alternative: null };
-  if (motion && isOffLine(ride, motion)) {
-    const isOnVehicle = isRiding(motion) || warning?.type === 'offLine';
-    return isOnVehicle ? { type: 'offLine', stop, alternative: null } : null;
-  }
-  return !motion && hasVehicleLeftCall(trip, destinationIndex)
-    ? { type: 'vehicleLeft', stop, alternative: null }
+  const { trip, destinationIndex } = ride;
+  const stops = { stop: getDestinationCall(ride), alternative: null };
+  if (trip.isCancelled) return { type: 'cancelled', ...stops };
+  const isOnVehicle = isRiding(motion) || ride.warning?.type === 'offLine';
+  if (isOnVehicle && isOffLine(ride, motion))
+    return { type: 'offLine', ...stops };
+  return !motion && hasLeftCall(trip, trip.vehicle, destinationIndex)
+    ? { type: 'vehicleLeft', ...stops }
     : null;
 }

@@ -35,6 +35,7 @@ import type {
   WaitingRide,
 } from './types';
 import {
+  formatBoardingStop,
   formatDisruption,
   getReminderLevel,
   REMINDER_LEVELS,
@@ -72,10 +73,7 @@ function formatWaitingHeadline(
       title: t(`ride.headline.disruption.${disruption}`),
       detail: formatDisruption(ride, disruption, format, getWrittenName),
     };
-  const { name, platform } = getBoardingCall(ride);
-  const detail = platform
-    ? t('ride.boardAtPlatform', { name, platform })
-    : t('ride.boardAt', { name });
+  const detail = formatBoardingStop(ride, format, getWrittenName);
   const { timeMs } = getDepartureTime(ride, context);
   const count = getMinutesLeft(timeMs, wallTimeMs);
   if (count === 0) return { title: t('ride.headline.due'), detail };

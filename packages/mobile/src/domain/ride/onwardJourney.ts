@@ -9,7 +9,6 @@ import {
   type StopCall,
 } from '@shoreline/shared';
 import { listRiddenCalls } from '../routes/rideTiming';
-import { getCurrentMotion } from './position/motion';
 import {
   getBoardingCall,
   getExitCall,
@@ -24,11 +23,9 @@ interface ReplanOrigin {
   call: StopCall | null;
 }
 
-export function getReplanOrigin(ride: RideState, nowMs: number): ReplanOrigin {
+export function getReplanOrigin(ride: RideState): ReplanOrigin {
   const hasArrived = ride.status === 'arrived';
-  const fixPoint =
-    getCurrentMotion(ride.motion, nowMs)?.fix ??
-    (hasArrived ? ride.exit.fixPoint : null);
+  const fixPoint = ride.motion?.fix ?? (hasArrived ? ride.exit.fixPoint : null);
   if (fixPoint) return { point: toCoordinates(fixPoint), call: null };
   const call = (hasArrived && getExitCall(ride)) || getBoardingCall(ride);
   return { point: toCoordinates(call), call };

@@ -3,9 +3,8 @@
 import type { EventTime } from '../transition';
 import { finishAtCall, reportAlighting } from './alighting';
 import { setDestination } from './destination';
-import { observeCall } from './position/observations';
-import { getStopZone } from './position/stopZones';
-import type { Observation } from './position/types';
+import { observeOffset } from './position/observations';
+import { hasLeftCall } from './position/stopZones';
 import {
   findCallIndex,
   getBoardingCall,
@@ -15,77 +14,56 @@ import {
   isWaiting,
 } from './selectors';
 import { enterOnboard, enterWaiting } from './transitions';
-import type {
-  Introduction,
-  LookupReason,
-  OnboardRide,
-  RideReport,
-  RideState,
-} from './types';
+import type { LookupReason, RideReport, RideState } from './types';
 import { chooseVehicle } from './vehicleIdentity';
 
 /** The user is on a vehicle, so the time and distance at walking speed so far are no evidence of alighting. */
 function resetSlowMotion<Ride extends RideState>(ride: Ride): Ride {
-  const { motion } = ride;
-  if (motion?.mode !== 'slow') return ride;
-  return {
-    ...ride,
-    motion: { ...motion, modeStart: motion.fix, followsOutage: false },
-  };
+  if (ride.motion?.mode !== 'slow') return ride;
+  const modeStart = ride.motion.fix;
+  const motion = { ...ride.motion, modeStart, followsOutage: false };
+  return { ...ride, motion };
 }
 
-function boardAt(
+/** The count starts at the boarding stop as of now, unless the user's position is known. */
+function reportVehicle(
   ride: RideState,
-  observation: Observation,
-  introduction: Introduction | null,
-  lookupReason: LookupReason | null,
+  lookupReason: LookupReason,
   time: EventTime
-): OnboardRide {
+): RideState {
+  const { trip, boardingIndex } = ride;
+  const isPositionKnown =
+    isOnBoard(ride) &&
+    !isBoardingAssumed(ride) &&
+    (lookupReason === 'other' ||
+      hasLeftCall(trip, ride.observation, boardingIndex));
+  const isFirstReport = isWaiting(ride) && lookupReason === 'reported';
   return enterOnboard(
     resetSlowMotion(ride),
-    { introduction, observation, tripMatch: 'none', lookupReason },
+    isPositionKnown || isFirstReport ? 'boardingReported' : 'countRestarted',
+    isPositionKnown
+      ? ride.observation
+      : observeOffset(getBoardingCall(ride).offsetM, 'user', time.nowMs),
+    lookupReason,
     time
   );
 }
 
-function reportBoarding(ride: RideState, time: EventTime): RideState {
-  const atStop = observeCall(getBoardingCall(ride), 'user', time.nowMs);
-  if (isWaiting(ride))
-    return boardAt(ride, atStop, 'boardingReported', 'reported', time);
-  if (!isOnBoard(ride)) {
-    // The report says nothing about where the vehicle is.
-    const atExit = {
-      ...observeCall({ offsetM: getRideOffsetM(ride) }, 'user', time.nowMs),
-      errorM: ride.trip.calls[ride.trip.calls.length - 1].offsetM,
+function reportBoarding(previousRide: RideState, time: EventTime): RideState {
+  const ride = resetSlowMotion(previousRide);
+  if (isWaiting(ride) || (isOnBoard(ride) && isBoardingAssumed(ride)))
+    return reportVehicle(ride, 'reported', time);
+  if (isOnBoard(ride))
+    return {
+      ...ride,
+      question: ride.question?.type === 'alighting' ? null : ride.question,
+      log: { ...ride.log, pendingIntroduction: 'boardingReported' },
     };
-    return boardAt(ride, atExit, 'boardingReported', null, time);
-  }
-  if (isBoardingAssumed(ride))
-    return boardAt(ride, atStop, 'countRestarted', 'reported', time);
-  return {
-    ...resetSlowMotion(ride),
-    question: ride.question?.type === 'alighting' ? null : ride.question,
-    log: { ...ride.log, pendingIntroduction: 'boardingReported' },
-  };
-}
-
-/** The count restarts at the boarding stop, unless the user's position is known. */
-function reportVehicleChange(
-  ride: RideState,
-  lookupReason: 'later' | 'other',
-  time: EventTime
-): RideState {
-  const { trip, boardingIndex, observation } = ride;
-  const isPositionKnown =
-    observation &&
-    isOnBoard(ride) &&
-    !isBoardingAssumed(ride) &&
-    (lookupReason === 'other' ||
-      observation.offsetM > getStopZone(trip, boardingIndex).endM);
-  if (isPositionKnown)
-    return boardAt(ride, observation, 'boardingReported', lookupReason, time);
-  const atStop = observeCall(getBoardingCall(ride), 'user', time.nowMs);
-  return boardAt(ride, atStop, 'countRestarted', lookupReason, time);
+  // After an exit, the report says nothing about where the vehicle is.
+  const errorM = ride.trip.calls[ride.trip.calls.length - 1].offsetM;
+  const offsetM = getRideOffsetM(ride);
+  const atExit = observeOffset(offsetM, 'user', time.nowMs, errorM);
+  return enterOnboard(ride, 'boardingReported', atExit, null, time);
 }
 
 function reportStop(
@@ -97,11 +75,15 @@ function reportStop(
     return finishAtCall(ride, callIndex, true, time.nowMs);
   if (isWaiting(ride) && callIndex === ride.boardingIndex)
     return enterWaiting(ride, 'summary', time.wallTimeMs);
-  const atStop = observeCall(ride.trip.calls[callIndex], 'user', time.nowMs);
   // A stop that several lines serve does not answer the question about the vehicle.
   const isLineInQuestion = isOnBoard(ride) && ride.question?.type === 'vehicle';
-  const lookupReason = isLineInQuestion ? 'other' : 'reported';
-  return boardAt(ride, atStop, 'stopReported', lookupReason, time);
+  return enterOnboard(
+    resetSlowMotion(ride),
+    'stopReported',
+    observeOffset(ride.trip.calls[callIndex].offsetM, 'user', time.nowMs),
+    isLineInQuestion ? 'other' : 'reported',
+    time
+  );
 }
 
 function chooseDestination(ride: RideState, callIndex: number): RideState {
@@ -129,9 +111,9 @@ export function applyReport(
     case 'notOnBoardReported':
       return enterWaiting(ride, 'notOnBoard', time.wallTimeMs);
     case 'laterVehicleReported':
-      return reportVehicleChange(ride, 'later', time);
+      return reportVehicle(ride, 'later', time);
     case 'otherVehicleReported':
-      return reportVehicleChange(ride, 'other', time);
+      return reportVehicle(ride, 'other', time);
     case 'vehicleChosen':
       return isOnBoard(ride)
         ? chooseVehicle(ride, report.tripId, report.type, time)

@@ -3,10 +3,10 @@
 
 import type { RideLeg, Trip } from '@shoreline/shared';
 import type { EventTime, Transition } from '../transition';
-import { advanceAlighted, advanceArrived } from './alighting';
+import { advanceFinished } from './alighting';
 import { announceChanges, createRideSpeech } from './announcements';
 import { advanceOnboard } from './onboard';
-import { getCurrentMotion, updateMotion } from './position/motion';
+import { addFix, getCurrentMotion } from './position/motion';
 import { applyReport } from './reports';
 import { mergeTrip } from './rideTrip';
 import { isOnBoard, isWaiting } from './selectors';
@@ -27,8 +27,7 @@ function applyPoll(ride: RideState, trip: Trip, time: EventTime): RideState {
   if (isOnBoard(ride) && ride.tripMatch === 'none')
     return { ...ride, trip: { ...ride.trip, alerts: trip.alerts } };
   // Without a fix, the introduction also waits for GPS.
-  const hasCurrentData =
-    isWaiting(ride) && getCurrentMotion(ride.motion, time.nowMs);
+  const hasCurrentData = isWaiting(ride) && ride.motion;
   return {
     ...ride,
     trip: mergeTrip(ride.trip, trip, time),
@@ -63,7 +62,7 @@ function applyEvent(ride: RideState, event: RideEvent): RideState {
         },
       };
     case 'fixReceived':
-      return { ...ride, motion: updateMotion(ride.motion, event.fix) };
+      return { ...ride, motion: addFix(ride.motion, event.fix) };
     case 'tripPolled':
       return applyPoll(ride, event.trip, event);
     case 'vehiclesFound':
@@ -82,40 +81,43 @@ function applyEvent(ride: RideState, event: RideEvent): RideState {
   }
 }
 
-function advanceRide(ride: RideState, context: RideContext): RideState {
+function advanceStatus(ride: RideState, context: RideContext): RideState {
+  if (isWaiting(ride)) return advanceWaiting(ride, context);
   if (isOnBoard(ride)) return advanceOnboard(ride, context);
-  if (ride.status === 'alighted') return advanceAlighted(ride, context);
-  const nextRide = isWaiting(ride)
-    ? advanceWaiting(
-        context.isWalkingToPlatform
-          ? { ...ride, readyAtMs: context.wallTimeMs }
-          : ride,
-        context
-      )
-    : advanceArrived(ride, context);
-  return isOnBoard(nextRide) ? advanceOnboard(nextRide, context) : nextRide;
+  return advanceFinished(ride, context);
+}
+
+/** A ride that boards, or stops being on board, is advanced by the rules of both statuses. */
+function advanceRide(previousRide: RideState, context: RideContext): RideState {
+  const motion = getCurrentMotion(previousRide.motion, context.nowMs);
+  const ride = advanceStatus(
+    motion === previousRide.motion ? previousRide : { ...previousRide, motion },
+    context
+  );
+  return isOnBoard(ride) === isOnBoard(previousRide)
+    ? ride
+    : advanceStatus(ride, context);
 }
 
 /** Returns true when waiting for another departure at the stop does not continue the journey. */
-function needsReplan(ride: RideState, nowMs: number): boolean {
+function needsReplan(ride: RideState): boolean {
   return (
     isWaiting(ride) &&
     ride.disruption !== null &&
     ((ride.offer === 'none' && ride.disruption !== 'overdue') ||
-      (isAwayFromStop(ride, nowMs) && ride.motion?.mode === 'slow'))
+      (isAwayFromStop(ride) && ride.motion?.mode === 'slow'))
   );
 }
 
 function listJourneyEffects(
   previous: RideState,
-  next: RideState,
-  nowMs: number
+  next: RideState
 ): RideEffect[] {
   const previousExit = previous.status === 'arrived' ? previous.exit : null;
   if (next.status === 'arrived')
     return next.exit === previousExit ? [] : [{ type: 'reportCompletion' }];
   if (previousExit) return [{ type: 'reportResumption' }];
-  return needsReplan(next, nowMs) && !needsReplan(previous, nowMs)
+  return needsReplan(next) && !needsReplan(previous)
     ? [{ type: 'requestReplan' }]
     : [];
 }
@@ -140,6 +142,6 @@ export function reduceRide(
   );
   return {
     state,
-    effects: [...effects, ...listJourneyEffects(ride, state, event.nowMs)],
+    effects: [...effects, ...listJourneyEffects(ride, state)],
   };
 }

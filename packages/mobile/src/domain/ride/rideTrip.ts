@@ -3,8 +3,11 @@
 import { getTripShape, type StopCall, type Trip } from '@shoreline/shared';
 import type { EventTime } from '../transition';
 import { observeVehicle } from './position/observations';
-import { createTimeline } from './position/timeline';
+import { createTimeline, getObservedDelayMs } from './position/timeline';
 import type { RideCall, RideTrip } from './position/types';
+
+/** A vehicle that seems earlier than this is still on its previous trip. */
+const MAX_EARLINESS_MS = 5 * 60_000;
 
 /** `trip` can be of any age, so its vehicle is omitted and its predictions are not live. */
 export function toRideTrip(trip: Trip): RideTrip {
@@ -55,7 +58,11 @@ export function mergeTrip(
       : trip.predictedAtMs,
   };
   const observation = vehicle && observeVehicle(mergedTrip, vehicle, time);
-  return { ...mergedTrip, vehicle: observation ?? trip.vehicle };
+  const isOnTrip =
+    observation &&
+    (trip.vehicle ||
+      getObservedDelayMs(mergedTrip, observation, time) >= -MAX_EARLINESS_MS);
+  return isOnTrip ? { ...mergedTrip, vehicle: observation } : mergedTrip;
 }
 
 export function toLiveTrip(trip: Trip, time: EventTime): RideTrip {

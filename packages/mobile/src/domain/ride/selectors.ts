@@ -7,10 +7,8 @@ import {
 import { listRiddenCalls } from '../routes/rideTiming';
 import { MAX_LIVE_AGE_MS } from '../transit/departures';
 import type { EventTime } from '../transition';
-import {
-  getObservedDelayMs,
-  isObservationCurrent,
-} from './position/observations';
+import { isObservationCurrent } from './position/observations';
+import { getObservedDelayMs } from './position/timeline';
 import type { RideCall, RideTrip } from './position/types';
 import type {
   ArrivedRide,
@@ -36,7 +34,7 @@ export function isOnBoard(ride: RideState): ride is OnboardRide {
 
 /** Returns true while neither GPS nor the user has confirmed the boarding. */
 export function isBoardingAssumed({ observation }: OnboardRide): boolean {
-  return !observation || observation.source === 'schedule';
+  return observation.source === 'schedule';
 }
 
 export function getBoardingCall({ trip, boardingIndex }: RideBase): RideCall {

@@ -1,9 +1,15 @@
 // The stage of a ride: the number of remaining stops, then the approach, then the arrival.
 
-import { isRiding, isWalking } from './position/motion';
-import { hasSurfaced } from './position/observations';
-import { findReachedCallIndex, getStopZone } from './position/stopZones';
-import type { RideCall } from './position/types';
+import type { EventTime } from '../transition';
+import { isRiding } from './position/motion';
+import { extrapolateOffsetM } from './position/observations';
+import {
+  findReachedCallIndex,
+  getStopZone,
+  STREET_STOP_RADIUS_M,
+} from './position/stopZones';
+import { getExpectedOffsetM } from './position/timeline';
+import type { Motion, RideCall } from './position/types';
 import { getDestinationCall, getRideOffsetM } from './selectors';
 import type { OnboardRide, RideBase, RideState } from './types';
 
@@ -12,8 +18,6 @@ export const ARRIVAL_STAGE = -1;
 /** The first stage that vibrates and notifies. */
 export const FIRST_ALERT_STAGE = 2;
 export const APPROACH_DISTANCE_M = 300;
-/** With wider bounds, the vehicle can have closed its doors and left. */
-const MAX_ARRIVAL_BOUNDS_M = 110;
 
 /** Returns the served calls after the boarding call. The last is the destination. */
 export function listCountedCalls(ride: RideBase): RideCall[] {
@@ -39,56 +43,62 @@ export function getReachedCall(ride: RideState): RideCall {
   return ride.trip.calls[findReachedCallIndex(ride.trip, getRideOffsetM(ride))];
 }
 
-/** An old position starts the approach as soon as the vehicle can have reached the destination. */
-function getStageAtOffset(ride: OnboardRide, offsetM: number): number {
+/** Returns the offsets between which the statement of the ride's stage is true. */
+function getStageInterval(ride: OnboardRide): [fromM: number, toM: number] {
+  const { trip, stage } = ride;
+  const previous = getStopZone(trip, getPreviousCallIndex(ride, stage));
+  const destination = getStopZone(trip, ride.destinationIndex);
+  if (stage === ARRIVAL_STAGE) return [destination.startM, destination.endM];
+  return stage === APPROACH_STAGE
+    ? [previous.innerEndM, destination.innerEndM]
+    : [previous.startM, listRemainingCalls(ride)[0].offsetM];
+}
+
+/** Once a position is so old that the vehicle can have arrived, the approach follows its projection. */
+function isApproachDue(ride: OnboardRide, time: EventTime): boolean {
   const { trip, position } = ride;
-  const reachedCall = trip.calls[findReachedCallIndex(trip, offsetM)];
-  const stopCount = listCountedCalls(ride).filter(
-    call => call.offsetM > reachedCall.offsetM
-  ).length;
-  if (stopCount === 0) return ARRIVAL_STAGE;
-  const isApproaching =
-    stopCount === 1 &&
-    offsetM >= getStopZone(trip, getPreviousCallIndex(ride, 1)).endM &&
-    (ride.stage <= APPROACH_STAGE ||
-      Math.max(offsetM + APPROACH_DISTANCE_M, position.reachableOffsetM) >=
-        getDestinationCall(ride).offsetM);
-  return isApproaching ? APPROACH_STAGE : stopCount;
+  const previous = getStopZone(trip, getPreviousCallIndex(ride, 1));
+  const destinationM = getDestinationCall(ride).offsetM;
+  const mayHaveArrived = position.maxOffsetM >= destinationM;
+  const offsetM = mayHaveArrived
+    ? Math.max(
+        getExpectedOffsetM(trip, time.wallTimeMs - position.delayMs),
+        position.minOffsetM >= previous.startM
+          ? extrapolateOffsetM(position.anchor, time.nowMs)
+          : position.offsetM,
+        trip.vehicle?.offsetM ?? 0
+      )
+    : position.offsetM;
+  const isNear =
+    destinationM - offsetM <= APPROACH_DISTANCE_M ||
+    (mayHaveArrived && position.minOffsetM >= previous.startM);
+  return isNear && offsetM >= previous.endM;
 }
 
-function mayBeOnFoot({ observation, motion }: OnboardRide): boolean {
-  return (
-    observation?.source === 'gps' &&
-    motion !== null &&
-    (isWalking(motion) || hasSurfaced(motion))
-  );
+/** Returns the stage at the likely position. While GPS shows travel, the arrival waits for a halt. */
+export function getLikelyStage(
+  ride: OnboardRide,
+  motion: Motion | null,
+  time: EventTime
+): number {
+  const reachedM = getReachedCall(ride).offsetM;
+  const calls = listCountedCalls(ride).filter(call => call.offsetM > reachedM);
+  if (calls.length > 0)
+    return isApproachDue(ride, time) ? APPROACH_STAGE : calls.length;
+  if (!isRiding(motion)) return ARRIVAL_STAGE;
+  const isPast = ride.position.minOffsetM >= getDestinationCall(ride).offsetM;
+  return isPast ? ride.stage : APPROACH_STAGE;
 }
 
-/** By GPS, an approach needs travel toward the stop, and an arrival needs a halt. */
-function limitStage(ride: OnboardRide, stage: number): number {
-  const { position, motion } = ride;
-  if (position.source !== 'gps' || !motion) return stage;
-  if (isRiding(motion))
-    return position.minOffsetM < getDestinationCall(ride).offsetM
-      ? Math.max(APPROACH_STAGE, stage)
-      : ride.stage;
-  return stage === APPROACH_STAGE && !isWalking(motion) ? 1 : stage;
+/** Returns true when a measurement since the start of the stage is short of it. */
+export function isStageRefuted(ride: OnboardRide): boolean {
+  const { atMs, maxOffsetM } = ride.position.anchor;
+  return atMs > ride.stageSinceMs && maxOffsetM < getStageInterval(ride)[0];
 }
 
-/** The stage goes back only when a measurement contradicts it by more than its error. */
-export function getNextStage(ride: OnboardRide): number {
-  const { position, stage } = ride;
-  const likelyStage = getStageAtOffset(ride, position.offsetM);
-  if (likelyStage < stage)
-    return Math.min(stage, limitStage(ride, likelyStage));
-  const isContradicted =
-    position.source !== 'schedule' &&
-    getStageAtOffset(ride, position.offsetM + 2 * position.errorM) > stage;
-  const mayHaveAlighted =
-    position.source === 'gps' &&
-    !isRiding(ride.motion) &&
-    likelyStage <= APPROACH_STAGE;
-  return isContradicted && !mayHaveAlighted ? likelyStage : stage;
+/** Returns true when a measurement has reached the stage, and not only a projection. */
+export function isStageMeasured(ride: OnboardRide): boolean {
+  return ride.position.minOffsetM >= getStageInterval(ride)[0];
 }
 
 /** The lookup compares the stops up to the destination. After it, a line can branch. */
@@ -101,25 +111,12 @@ export function isLineKnown(ride: OnboardRide): boolean {
 
 /** Returns true when the statement of the stage holds at every offset within the position's bounds. */
 export function isStageCertain(ride: OnboardRide): boolean {
-  if (!isLineKnown(ride) || mayBeOnFoot(ride)) return false;
-  const { trip, stage, position } = ride;
-  const { minOffsetM, maxOffsetM } = position;
-  const previous = getStopZone(trip, getPreviousCallIndex(ride, stage));
-  const destination = getStopZone(trip, ride.destinationIndex);
-  if (stage === ARRIVAL_STAGE)
-    return (
-      minOffsetM >= destination.startM &&
-      maxOffsetM <= destination.endM &&
-      maxOffsetM - minOffsetM <= MAX_ARRIVAL_BOUNDS_M
-    );
-  if (listRemainingCalls(ride).some(call => call.followsOmittedCall))
-    return false;
-  if (stage === APPROACH_STAGE)
-    return (
-      minOffsetM >= previous.innerEndM && maxOffsetM <= destination.innerEndM
-    );
-  return (
-    minOffsetM >= previous.startM &&
-    maxOffsetM < listRemainingCalls(ride)[0].offsetM
-  );
+  const { minOffsetM, maxOffsetM, isReliable } = ride.position;
+  const [fromM, toM] = getStageInterval(ride);
+  if (!isReliable || !isLineKnown(ride)) return false;
+  if (minOffsetM < fromM || maxOffsetM > toM) return false;
+  // Within the zone of a station, a train can have closed its doors and started.
+  return ride.stage === ARRIVAL_STAGE
+    ? maxOffsetM - minOffsetM <= 2 * STREET_STOP_RADIUS_M
+    : !listRemainingCalls(ride).some(call => call.followsOmittedCall);
 }

@@ -38,14 +38,6 @@ import type {
 import { hasVehicleDeparted } from './waiting';
 import { formatOffer, formatWaitingStatement } from './waitingStatements';
 
-/** Another line can rejoin the tracked one without having passed the stop. */
-function getWarningType(ride: RideState, { type }: RideWarning) {
-  const isLineInQuestion = isOnBoard(ride) && ride.question?.type === 'vehicle';
-  return isLineInQuestion && (type === 'passed' || type === 'passedUnobserved')
-    ? 'mayHavePassed'
-    : type;
-}
-
 export function formatWarning(
   ride: RideState,
   warning: RideWarning,
@@ -53,8 +45,7 @@ export function formatWarning(
   getName: (call: StopCall) => string
 ) {
   const { t } = format;
-  const { stop, alternative } = warning;
-  const type = getWarningType(ride, warning);
+  const { type, stop, alternative } = warning;
   const needsAlternative =
     type !== 'cancelled' && type !== 'offLine' && type !== 'vehicleLeft';
   const values = {
@@ -80,50 +71,33 @@ export function formatSpokenWarning(
   return joinSentences([text.title, text.message]);
 }
 
-/** Names the previous stop while the user can be there, because "Your stop is next" as its doors open would be misunderstood. */
-function formatLastStop(
+/** Names the previous stop while the user can be there, because an alert as its doors open would be misunderstood. */
+function formatStage(
   ride: OnboardRide,
   isCertain: boolean,
   { t }: FormatContext
 ): string {
-  const { trip, position } = ride;
-  const name = getSpokenStopName(getDestinationCall(ride));
+  const { stage, trip, position } = ride;
   const previousIndex = getPreviousCallIndex(ride, 1);
-  if (
-    previousIndex === ride.boardingIndex ||
-    position.minOffsetM > getStopZone(trip, previousIndex).endM
-  )
-    return t('ride.speech.next', { name });
-  return t(isCertain ? 'ride.speech.stayOn' : 'ride.speech.nextAfter', {
-    name,
+  const values = {
+    stopCount: stage,
+    name: getSpokenStopName(getDestinationCall(ride)),
+    nextName: getSpokenStopName(listRemainingCalls(ride)[0]),
     previousName: getSpokenStopName(trip.calls[previousIndex]),
-  });
-}
-
-function formatStage(
-  ride: OnboardRide,
-  isCertain: boolean,
-  format: FormatContext
-): string {
-  const { t } = format;
-  const { stage, trip } = ride;
-  const name = getSpokenStopName(getDestinationCall(ride));
+  };
+  if (stage > 1)
+    return t(`ride.speech.${stage > 2 ? 'stopCount' : 'lastTwoStops'}`, values);
   if (stage === ARRIVAL_STAGE)
-    return t(`ride.speech.${isCertain ? 'arrival' : 'estimatedArrival'}`, {
-      name,
-    });
-  if (stage === APPROACH_STAGE)
-    return t(
-      `ride.speech.${trip.mode === 'bus' ? 'busApproach' : 'approach'}`,
-      {
-        name,
-      }
-    );
-  if (stage === 1) return formatLastStop(ride, isCertain, format);
-  const nextName = getSpokenStopName(listRemainingCalls(ride)[0]);
-  return stage === 2
-    ? t('ride.speech.lastTwoStops', { nextName, name })
-    : t('ride.speech.stopCount', { stopCount: stage, nextName });
+    return t(`ride.speech.${isCertain ? 'arrival' : 'likelyArrival'}`, values);
+  const mayBeAtPrevious =
+    previousIndex !== ride.boardingIndex &&
+    position.minOffsetM < getStopZone(trip, previousIndex).innerEndM;
+  if (mayBeAtPrevious && isCertain && stage === 1)
+    return t('ride.speech.stayOn', values);
+  const approachKey = trip.mode === 'bus' ? 'busApproach' : 'approach';
+  return t(`ride.speech.${stage === APPROACH_STAGE ? approachKey : 'next'}`, {
+    name: mayBeAtPrevious ? t('ride.speech.stopAfter', values) : values.name,
+  });
 }
 
 export function getExitName(ride: OnboardRide): string | undefined {
@@ -166,15 +140,6 @@ export function formatDropOffRequest(ride: OnboardRide, { t }: FormatContext) {
     (call.dropOffType ?? 'regular') !== 'regular' &&
     t('ride.speech.dropOffRequest', { name: getSpokenStopName(call) })
   );
-}
-
-export function formatNearEstimate(
-  ride: OnboardRide,
-  { t }: FormatContext
-): string {
-  return t('ride.speech.nearEstimate', {
-    name: getSpokenStopName(getDestinationCall(ride)),
-  });
 }
 
 function formatCompletion(ride: ArrivedRide, { t }: FormatContext): string {

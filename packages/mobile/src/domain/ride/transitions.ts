@@ -4,7 +4,8 @@ import { getDistanceM, isPathMapped, type RideLeg } from '@shoreline/shared';
 import type { EventTime } from '../transition';
 import { estimatePosition } from './position/estimator';
 import { getStopRadiusM } from './position/stopZones';
-import type { Observation, RideTrip, TripMatch } from './position/types';
+import { DWELL_MS } from './position/timeline';
+import type { Observation, RideTrip } from './position/types';
 import { detachTrip, toLiveTrip, toRideTrip } from './rideTrip';
 import { findCallIndex, hasEndedAtPlannedStop, isWaiting } from './selectors';
 import { listCountedCalls } from './stages';
@@ -24,9 +25,7 @@ import type {
 /** The longest time that speech waits for a poll or a lookup. */
 export const RESPONSE_TIMEOUT_MS = 4000;
 const MIN_ENTRANCE_TO_PLATFORM_MS = 60_000;
-/** A ride that starts this long after its departure time can still be caught. */
-const READY_TOLERANCE_MS = 30_000;
-export const REVISABLE_DURATION_MS = 5 * 60_000;
+const REVISABLE_DURATION_MS = 5 * 60_000;
 
 /** Returns the fields that all statuses share, with a log that holds only `introduction` and the spoken alerts. */
 function createBase(
@@ -104,7 +103,8 @@ export function createRideState(
       alertIds: [],
       areStopFactsPending: true,
     },
-    readyAtMs: wallTimeMs + accessMs - READY_TOLERANCE_MS,
+    // A vehicle that is due can still be caught during its dwell.
+    readyAtMs: wallTimeMs + accessMs - DWELL_MS,
     disruption: null,
     offer: null,
   };
@@ -123,30 +123,27 @@ export function followLeg(
   );
 }
 
-interface Boarding {
-  introduction: Introduction | null;
-  observation: Observation | null;
-  tripMatch: TripMatch;
-  lookupReason: LookupReason | null;
-}
-
+/** Only an assumed boarding keeps the tracked vehicle. Any other has to identify its own. */
 export function enterOnboard(
   ride: RideBase,
-  { introduction, ...boarding }: Boarding,
+  introduction: Introduction | null,
+  observation: Observation,
+  lookupReason: LookupReason | null,
   time: EventTime
 ): OnboardRide {
-  const silentUntilMs = boarding.lookupReason
-    ? time.nowMs + RESPONSE_TIMEOUT_MS
-    : 0;
+  const silentUntilMs = lookupReason ? time.nowMs + RESPONSE_TIMEOUT_MS : 0;
+  const isAssumed = observation.source === 'schedule';
   const evidence = {
     ...createBase(ride, introduction, silentUntilMs),
-    ...boarding,
-    trip: boarding.tripMatch === 'none' ? detachTrip(ride.trip) : ride.trip,
-  };
+    observation,
+    trip: isAssumed ? ride.trip : detachTrip(ride.trip),
+    tripMatch: isAssumed ? 'likely' : 'none',
+  } as const;
   return {
     ...evidence,
     status: 'onboard',
-    position: estimatePosition(evidence, time),
+    lookupReason,
+    position: estimatePosition(evidence, ride.motion, time),
     stage: listCountedCalls(evidence).length,
     stageSinceMs: time.nowMs,
     diversion: null,

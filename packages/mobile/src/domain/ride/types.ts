@@ -94,8 +94,7 @@ export interface SpeechLog {
   diversionKey?: string | null;
   warningKey?: string | null;
   questionType?: string | null;
-  progress?: { stage: number; isCertain: boolean };
-  hasNearEstimate?: boolean;
+  progress?: { stage: number; isConfirmed: boolean };
 }
 
 export interface RideBase {
@@ -103,6 +102,7 @@ export interface RideBase {
   trip: RideTrip;
   boardingIndex: number;
   destinationIndex: number;
+  /** Null while GPS is lost. */
   motion: Motion | null;
   /** The user's own last position on the trip. */
   observation: Observation | null;
@@ -120,6 +120,7 @@ export interface WaitingRide extends RideBase {
 
 export interface OnboardRide extends RideBase {
   status: 'onboard' | 'approaching';
+  observation: Observation;
   tripMatch: TripMatch;
   /** Set while the vehicle is being looked up. */
   lookupReason: LookupReason | null;
@@ -153,6 +154,8 @@ export interface ArrivedRide extends RideBase {
   exit: RideExit;
   /** Until this time, travel along the line resumes the ride. Null once it has passed. */
   revisableUntilMs: number | null;
+  /** True once the user has been seen walking away from the exit. */
+  hasWalked?: boolean;
 }
 
 export type RideState = WaitingRide | OnboardRide | AlightedRide | ArrivedRide;

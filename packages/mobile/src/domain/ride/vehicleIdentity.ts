@@ -2,8 +2,10 @@
 
 import { getSpokenHeadsign, getTripShape } from '@shoreline/shared';
 import type { EventTime } from '../transition';
-import { getObservedDelayMs, LINE_TOLERANCE_M } from './position/observations';
+import { LINE_TOLERANCE_M, observeOffset } from './position/observations';
 import { getShapePoint, matchToShape } from './position/shapeMatching';
+import { findCurrentCallIndex } from './position/stopZones';
+import { DWELL_MS, getObservedDelayMs } from './position/timeline';
 import type { Motion, Observation, RideTrip } from './position/types';
 import { detachTrip, toLiveTrip } from './rideTrip';
 import {
@@ -20,95 +22,90 @@ import type { OnboardRide, VehicleCandidate } from './types';
 const MAX_CLOSE_LAG_MS = 90_000;
 /** A trip without realtime data can be this late. */
 export const MAX_UNREPORTED_DELAY_MS = 10 * 60_000;
+const WHOLE_LINE = { offsetM: 0, minOffsetM: 0, maxOffsetM: Infinity };
 
-interface Fit {
-  candidate: VehicleCandidate;
-  trip: RideTrip;
-  /** How long after the trip's vehicle the user passed the same point. */
-  lagMs: number;
-  departureMs: number;
-  isLive: boolean;
-  isClose: boolean;
-  /** True when the trip has the ride's stops up to its destination. */
-  hasSameStops: boolean;
-}
+type Fit = ReturnType<typeof fitCandidate>;
 
-function getLagMs(
-  trip: RideTrip,
-  observation: Observation,
-  time: EventTime
-): number {
+/** Returns how long after the vehicle of `trip` the user passed the same point. */
+function getLagMs(trip: RideTrip, observation: Observation, time: EventTime) {
   const { vehicle } = trip;
   const delayMs = getObservedDelayMs(trip, observation, time);
   if (!vehicle) return delayMs;
   // A vehicle waits at its first stop, so the age of its position is no lag.
-  const isWaiting =
-    Math.max(vehicle.offsetM, observation.offsetM) <=
-    trip.calls[0].offsetM + observation.errorM;
-  return isWaiting ? 0 : delayMs - getObservedDelayMs(trip, vehicle, time);
+  const offsetM = Math.max(vehicle.offsetM, observation.offsetM);
+  if (findCurrentCallIndex(trip, offsetM) === 0) return 0;
+  // A user reports a stop about halfway through its dwell.
+  const reportDelayMs = observation.source === 'user' ? DWELL_MS / 2 : 0;
+  return delayMs - reportDelayMs - getObservedDelayMs(trip, vehicle, time);
 }
 
 /** Returns the ride's observation as an offset along `trip`, or null when it is off that line. */
-function transferObservation(
-  ride: OnboardRide,
-  trip: RideTrip,
-  boardingIndex: number
-): Observation | null {
-  const { observation } = ride;
-  if (!observation) return null;
-  const traveledM = observation.offsetM - getBoardingCall(ride).offsetM;
+function transferObservation(ride: OnboardRide, trip: RideTrip, fromM: number) {
+  const { offsetM, minOffsetM, maxOffsetM } = ride.observation;
+  const traveledM = offsetM - getBoardingCall(ride).offsetM;
+  const errorM = Math.max(offsetM - minOffsetM, maxOffsetM - offsetM);
   const match = matchToShape(
     trip.shape,
-    getShapePoint(ride.trip.shape, observation.offsetM),
-    {
-      toleranceM: LINE_TOLERANCE_M,
-      expectedOffsetM: trip.calls[boardingIndex].offsetM + traveledM,
-    }
+    getShapePoint(ride.trip.shape, offsetM),
+    { ...WHOLE_LINE, offsetM: fromM + traveledM },
+    { errorM, toleranceM: LINE_TOLERANCE_M }
   );
-  return match && { ...observation, offsetM: match.offsetM };
+  return match && { ...ride.observation, ...match };
 }
 
 function fitCandidate(
   ride: OnboardRide,
   candidate: VehicleCandidate,
   time: EventTime
-): Fit {
+) {
   const trip = toLiveTrip(candidate.trip, time);
   const boardingIndex = findCallIndex(trip, candidate.fromStopSequence);
-  const observation = transferObservation(ride, trip, boardingIndex);
-  const lagMs = observation ? getLagMs(trip, observation, time) : Infinity;
   const calls = trip.calls.slice(boardingIndex);
+  const observation = transferObservation(ride, trip, calls[0].offsetM);
+  const lagMs = observation ? getLagMs(trip, observation, time) : Infinity;
   return {
     candidate,
     trip,
+    boardingIndex,
     lagMs,
-    departureMs: calls[0].departureMs,
+    observation:
+      observation ??
+      observeOffset(calls[0].offsetM, 'user', ride.observation.atMs),
+    /** Of two vehicles at a stop, the later one is boarding. At a first stop, the earlier one is. */
+    rank:
+      (boardingIndex > 0 ? -1 : 1) * Date.parse(calls[0].scheduledArrivalAt),
     isLive: trip.vehicle !== null || trip.predictedAtMs !== null,
     isClose: Math.abs(lagMs) <= MAX_CLOSE_LAG_MS,
+    /** True when the trip has the ride's stops up to its destination. */
     hasSameStops: ride.trip.calls
       .slice(ride.boardingIndex, ride.destinationIndex + 1)
       .every((call, index) => calls[index] && isSameStop(call, calls[index])),
   };
 }
 
-/** A trip without realtime data can be late. It is ruled out only when GPS places the user at a live trip. */
-function listPlausibleFits({ observation }: OnboardRide, fits: Fit[]): Fit[] {
-  const hasLiveFit =
-    observation?.source === 'gps' &&
-    fits.some(fit => fit.isLive && fit.isClose);
-  return fits.filter(
-    ({ isLive, isClose, lagMs }) =>
-      isClose ||
-      (!hasLiveFit && !isLive && lagMs > 0 && lagMs <= MAX_UNREPORTED_DELAY_MS)
+function isPlausible({ isClose, isLive, lagMs }: Fit): boolean {
+  return isClose || (!isLive && lagMs > 0 && lagMs <= MAX_UNREPORTED_DELAY_MS);
+}
+
+function compareFits(first: Fit, second: Fit): number {
+  return (
+    Math.abs(first.lagMs) - Math.abs(second.lagMs) || first.rank - second.rank
   );
 }
 
-/** At a first stop, every trip that has yet to leave has no lag. */
-function compareFits(first: Fit, second: Fit): number {
-  return (
-    Math.abs(first.lagMs) - Math.abs(second.lagMs) ||
-    first.departureMs - second.departureMs
-  );
+/** The best fit is first. When GPS places the user at a live vehicle, no unreported delay is considered. */
+function listFits(
+  ride: OnboardRide,
+  candidates: VehicleCandidate[],
+  time: EventTime
+): Fit[] {
+  const fits = candidates.map(candidate => fitCandidate(ride, candidate, time));
+  const isAtLiveVehicle =
+    ride.observation.source === 'gps' &&
+    fits.some(fit => fit.trip.vehicle && Math.abs(fit.lagMs) <= DWELL_MS);
+  return fits
+    .filter(fit => fit.isLive || fit.isClose || !isAtLiveVehicle)
+    .sort(compareFits);
 }
 
 /** Keeps the first fit of each spoken name, so that no two choices sound the same. */
@@ -121,38 +118,30 @@ function listServices(fits: Fit[]): Fit[] {
 
 /** Continues the ride on the trip of `fit`, to its call nearest to the planned stop. */
 function adoptTrip(
-  ride: OnboardRide,
-  fit: Fit,
+  previousRide: OnboardRide,
+  { trip: liveTrip, boardingIndex, observation, hasSameStops }: Fit,
   tripMatch: OnboardRide['tripMatch']
 ): OnboardRide {
+  const trip = tripMatch === 'none' ? detachTrip(liveTrip) : liveTrip;
+  const ride = { ...previousRide, trip, tripMatch, boardingIndex, observation };
+  ride.destinationIndex += boardingIndex - previousRide.boardingIndex;
+  if (hasSameStops) return ride;
+
   const { stop } = ride.plan;
-  const trip = tripMatch === 'none' ? detachTrip(fit.trip) : fit.trip;
-  const boardingIndex = findCallIndex(trip, fit.candidate.fromStopSequence);
-  const observation = transferObservation(ride, trip, boardingIndex);
   const calls = listAlightingCalls(trip, trip.calls[boardingIndex].offsetM);
-  const destination = fit.hasSameStops
-    ? trip.calls[boardingIndex + ride.destinationIndex - ride.boardingIndex]
-    : (findNearestCall(calls, stop) ?? trip.calls[trip.calls.length - 1]);
-  const adoptedRide: OnboardRide = {
-    ...ride,
-    trip,
-    tripMatch,
-    boardingIndex,
-    destinationIndex: trip.calls.indexOf(destination),
-    observation,
-    question: null,
-  };
-  if (fit.hasSameStops) return adoptedRide;
+  const alternative =
+    findNearestCall(calls, stop) ?? trip.calls[trip.calls.length - 1];
+  ride.destinationIndex = trip.calls.indexOf(alternative);
   return {
-    ...adoptedRide,
-    stage: listCountedCalls(adoptedRide).length,
-    diversion: isSameStop(destination, stop)
+    ...ride,
+    stage: listCountedCalls(ride).length,
+    diversion: isSameStop(alternative, stop)
       ? null
-      : { type: 'skipped', stop, alternative: destination },
+      : { type: 'skipped', stop, alternative },
   };
 }
 
-/** The tracked trip as a candidate without realtime data, for when the lookup did not return it. */
+/** The tracked trip as a candidate without realtime data, for when no trip of its line fits. */
 function toOwnCandidate(ride: OnboardRide): VehicleCandidate {
   const calls = ride.trip.calls.map(call => ({ ...call, realtime: false }));
   return {
@@ -161,81 +150,52 @@ function toOwnCandidate(ride: OnboardRide): VehicleCandidate {
   };
 }
 
-/** Returns the trips with other stops that are plausible, or that fit better than `bestFit`. */
-function listCompetingFits(
-  ride: OnboardRide,
-  fits: Fit[],
-  bestFit: Fit
-): Fit[] {
-  const { lookupReason } = ride;
-  if (lookupReason === 'other') return fits;
-  if (lookupReason === 'later') return [];
-  // When the user has named the line and a trip of it fits, only an equally close trip competes.
-  const needsCloseFit = lookupReason === 'reported' && bestFit.isClose;
-  const plausibleFits = needsCloseFit
-    ? fits.filter(fit => fit.isClose)
-    : listPlausibleFits(ride, fits);
-  return fits.filter(
-    fit =>
-      !fit.hasSameStops &&
-      (plausibleFits.includes(fit) ||
-        Math.abs(fit.lagMs) < Math.abs(bestFit.lagMs))
-  );
-}
-
 /** Applies the result of the lookup. `candidates` is empty when the lookup failed. */
 export function identifyVehicle(
-  pendingRide: OnboardRide,
+  ride: OnboardRide,
   candidates: VehicleCandidate[],
   time: EventTime
 ): OnboardRide {
-  const ride: OnboardRide = {
-    ...pendingRide,
-    lookupReason: null,
-    log: { ...pendingRide.log, silentUntilMs: 0 },
-  };
-  const fits = candidates
-    .map(candidate => fitCandidate(ride, candidate, time))
-    .sort(compareFits);
-  const sameFits = listPlausibleFits(ride, fits).filter(
-    fit => fit.hasSameStops
+  const reason = ride.lookupReason;
+  const fits = listFits(ride, candidates, time);
+  const sameFits = fits.filter(fit => fit.hasSameStops && isPlausible(fit));
+  const match = sameFits.find(
+    ({ isClose, trip }) =>
+      isClose &&
+      (reason === 'other'
+        ? trip.tripId !== ride.trip.tripId
+        : trip.line === ride.trip.line)
   );
-  const { lookupReason } = pendingRide;
-  const isMatch = ({ isClose, trip }: Fit) =>
-    isClose &&
-    (lookupReason === 'other'
-      ? trip.tripId !== ride.trip.tripId
-      : trip.line === ride.trip.line);
-  const bestFit =
-    sameFits.find(isMatch) ?? fitCandidate(ride, toOwnCandidate(ride), time);
+  // An earlier trip that the feed omits can be the user's at any delay.
+  const isUnique = fits.every(
+    fit => fit === match || (!fit.isClose && (fit.isLive || fit.lagMs < 0))
+  );
+  const closeMatch = isUnique && match?.trip.vehicle ? 'confirmed' : 'likely';
+  const bestFit = match ?? fitCandidate(ride, toOwnCandidate(ride), time);
 
-  const competingFits = listCompetingFits(pendingRide, fits, bestFit);
   const isUnexplained =
-    (lookupReason === 'detected' || lookupReason === 'other') &&
-    sameFits.length === 0 &&
-    !isMatch(bestFit);
+    reason !== 'reported' && sameFits.length === 0 && !bestFit.isClose;
+  // When the user has named the line and a trip of it fits, only an equally close trip competes.
+  const isLineNamed = reason === 'reported' && bestFit.isClose;
+  const choices = fits.filter(
+    fit =>
+      reason === 'other' ||
+      compareFits(fit, bestFit) < 0 ||
+      (isLineNamed ? fit.isClose : isPlausible(fit))
+  );
+  const competitors = choices.filter(
+    fit => reason === 'other' || !fit.hasSameStops
+  );
   const needsQuestion =
-    listServices([bestFit, ...competingFits]).length > 1 || isUnexplained;
-  const choices = listServices([
-    bestFit,
-    ...fits.filter(
-      fit => competingFits.includes(fit) || sameFits.includes(fit)
-    ),
-  ]);
-  // Without GPS, an earlier trip that the feed omits can be the user's at any delay.
-  const isFeedComplete =
-    ride.observation?.source === 'gps' ||
-    fits.every(fit => fit.isLive || fit.lagMs < 0);
-  const isUnique =
-    isFeedComplete &&
-    sameFits.length === 1 &&
-    competingFits.length === 0 &&
-    bestFit.trip.vehicle;
-  const closeMatch = isUnique ? 'confirmed' : 'likely';
+    reason !== 'later' &&
+    (isUnexplained || listServices([bestFit, ...competitors]).length > 1);
+  const services = listServices([bestFit, ...choices]);
   return {
-    ...adoptTrip(ride, bestFit, isMatch(bestFit) ? closeMatch : 'none'),
+    ...adoptTrip(ride, bestFit, match ? closeMatch : 'none'),
+    lookupReason: null,
+    log: { ...ride.log, silentUntilMs: 0 },
     question: needsQuestion
-      ? { type: 'vehicle', candidates: choices.map(fit => fit.candidate) }
+      ? { type: 'vehicle', candidates: services.map(fit => fit.candidate) }
       : null,
   };
 }
@@ -251,39 +211,26 @@ export function chooseVehicle(
     ride.question?.type === 'vehicle' &&
     ride.question.candidates.find(({ trip }) => trip.tripId === tripId);
   if (!candidate) return ride;
+  const log = { ...ride.log, pendingIntroduction, progress: undefined };
+  const answeredRide = { ...ride, question: null, log };
+  if (tripId === ride.trip.tripId) return answeredRide;
   const fit = fitCandidate(ride, candidate, time);
-  return {
-    ...(tripId === ride.trip.tripId
-      ? { ...ride, question: null }
-      : adoptTrip(ride, fit, fit.isClose ? 'likely' : 'none')),
-    log: {
-      ...ride.log,
-      pendingIntroduction,
-      progress: undefined,
-    },
-  };
+  return adoptTrip(answeredRide, fit, fit.isClose ? 'likely' : 'none');
 }
 
 /** Answers the question about the vehicle when the user rides along the line of exactly one choice. */
 export function eliminateCandidates(
   ride: OnboardRide,
-  { fix, errorM }: Motion,
+  { fix, errorM, mode }: Motion,
   time: EventTime
 ): OnboardRide {
-  if (ride.question?.type !== 'vehicle') return ride;
+  if (ride.question?.type !== 'vehicle' || mode !== 'riding') return ride;
   const { candidates } = ride.question;
-  const remainingCandidates = candidates.filter(({ trip }) =>
-    matchToShape(getTripShape(trip), fix, {
-      toleranceM: 2 * LINE_TOLERANCE_M + errorM,
-      expectedOffsetM: 0,
-    })
+  const toleranceM = 2 * LINE_TOLERANCE_M + errorM;
+  const matches = candidates.filter(({ trip }) =>
+    matchToShape(getTripShape(trip), fix, WHOLE_LINE, { errorM, toleranceM })
   );
-  return candidates.length > 1 && remainingCandidates.length === 1
-    ? chooseVehicle(
-        ride,
-        remainingCandidates[0].trip.tripId,
-        'vehicleInferred',
-        time
-      )
+  return candidates.length > 1 && matches.length === 1
+    ? chooseVehicle(ride, matches[0].trip.tripId, 'vehicleInferred', time)
     : ride;
 }

@@ -3,21 +3,20 @@
 import { getDistanceM } from '@shoreline/shared';
 import type { EventTime } from '../transition';
 import {
-  getCurrentMotion,
+  hasSurfaced,
   isRiding,
   MAX_WALKING_SPEED_MPS,
 } from './position/motion';
 import {
-  hasSurfaced,
-  hasVehicleLeftCall,
+  extrapolateOffsetM,
   isAheadOf,
   isObservationCurrent,
-  observeCall,
   observeFix,
+  observeOffset,
   STATION_EXIT_RADIUS_M,
 } from './position/observations';
-import { getStopRadiusM, getStopZone } from './position/stopZones';
-import type { Motion } from './position/types';
+import { getStopRadiusM, getStopZone, hasLeftCall } from './position/stopZones';
+import { DWELL_MS } from './position/timeline';
 import {
   getBoardingCall,
   getDepartureTime,
@@ -25,117 +24,98 @@ import {
   getLegDepartureMs,
 } from './selectors';
 import { enterOnboard, followLeg } from './transitions';
-import type { Disruption, OnboardRide, RideBase, WaitingRide } from './types';
+import type {
+  Disruption,
+  OnboardRide,
+  RideBase,
+  RideContext,
+  WaitingRide,
+} from './types';
 
 /** A departure is due from this long before its time until this long after it. */
 export const DEPARTURE_WINDOW_MS = 120_000;
-const ASSUMED_DEPARTURE_DELAY_MS = 10_000;
 
 export function hasVehicleDeparted({ trip, boardingIndex }: RideBase): boolean {
-  return hasVehicleLeftCall(trip, boardingIndex);
+  return hasLeftCall(trip, trip.vehicle, boardingIndex);
 }
 
-export function isAwayFromStop(ride: WaitingRide, nowMs: number): boolean {
-  const motion = getCurrentMotion(ride.motion, nowMs);
-  return (
-    motion !== null &&
-    getDistanceM(motion.fix, getBoardingCall(ride)) > STATION_EXIT_RADIUS_M
-  );
+export function isAwayFromStop(ride: WaitingRide): boolean {
+  const call = getBoardingCall(ride);
+  return getDistanceM(ride.motion?.fix ?? call, call) > STATION_EXIT_RADIUS_M;
 }
 
 /** Records that the user is at the stop, or else the earliest time at which they can be. */
-function updateReadiness(
-  ride: WaitingRide,
-  { fix }: Motion,
-  { wallTimeMs }: EventTime
-): WaitingRide {
+function updateReadiness(ride: WaitingRide, context: RideContext): WaitingRide {
+  const { wallTimeMs, isWalkingToPlatform } = context;
   const call = getBoardingCall(ride);
-  const remainingM = getDistanceM(fix, call) - getStopRadiusM(ride.trip);
-  if (remainingM <= 0) {
-    const observation = observeCall(call, 'gps', fix.timestampMs);
-    return { ...ride, observation: { ...observation, speedMps: null } };
+  let { observation, readyAtMs } = ride;
+  if (isWalkingToPlatform) readyAtMs = wallTimeMs;
+  if (ride.motion) {
+    const { fix } = ride.motion;
+    const remainingM = getDistanceM(fix, call) - getStopRadiusM(ride.trip);
+    const atStop = observeOffset(call.offsetM, 'gps', fix.timestampMs);
+    if (remainingM <= 0) observation = atStop;
+    if (!observation)
+      readyAtMs = wallTimeMs + (1000 * remainingM) / MAX_WALKING_SPEED_MPS;
   }
-  const readyAtMs = wallTimeMs + (1000 * remainingM) / MAX_WALKING_SPEED_MPS;
-  return ride.observation ? ride : { ...ride, readyAtMs };
+  return { ...ride, observation, readyAtMs };
 }
 
 /**
  * Boards when the user travels along the line past the stop, or far from the stop in any direction.
  * After a ride without GPS, the evidence is a position at or beyond the destination.
  */
-function detectBoarding(
-  ride: WaitingRide,
-  motion: Motion,
-  time: EventTime
-): OnboardRide | null {
-  const { trip, boardingIndex, observation: stopObservation } = ride;
+function detectBoarding(ride: WaitingRide, time: EventTime) {
+  const { trip, motion } = ride;
   const isMoving = isRiding(motion);
-  const hasMovedAway = stopObservation && isAwayFromStop(ride, time.nowMs);
-  if (!isMoving && !(hasMovedAway && hasSurfaced(motion))) return null;
-  const observation = observeFix(
-    trip,
-    motion,
-    stopObservation ?? observeCall(getBoardingCall(ride), 'schedule', 0)
-  );
-  const minOffsetM = isMoving
-    ? getStopZone(trip, boardingIndex).endM
+  const stopObservation = isAwayFromStop(ride) ? ride.observation : null;
+  if (!motion || !(isMoving || (stopObservation && hasSurfaced(motion))))
+    return null;
+  const start = observeOffset(getBoardingCall(ride).offsetM, 'schedule', 0);
+  const match = observeFix(trip, motion, start);
+  const fromM = isMoving
+    ? getStopZone(trip, ride.boardingIndex).endM
     : getStopZone(trip, ride.destinationIndex).startM;
-  const hasLeftStop = observation
-    ? observation.offsetM > minOffsetM
-    : isMoving && hasMovedAway;
-  if (!hasLeftStop) return null;
-  return enterOnboard(
-    ride,
-    {
-      introduction: isMoving ? 'boardingDetected' : null,
-      observation: observation ?? stopObservation,
-      tripMatch: 'none',
-      lookupReason: isMoving ? 'detected' : null,
-    },
-    time
-  );
+  const isAtStop =
+    match &&
+    (match.minOffsetM <= start.offsetM ||
+      extrapolateOffsetM(match, time.nowMs) <= fromM);
+  if (isAtStop) return null;
+  if (!isMoving) return match && enterOnboard(ride, null, match, null, time);
+  const observation = match ?? stopObservation;
+  if (!observation) return null;
+  return enterOnboard(ride, 'boardingDetected', observation, 'detected', time);
 }
 
-/** A fix after the departure time shows that the vehicle left no earlier than that. */
+/** The vehicle left no earlier than the last fix at the stop. */
 function assumeBoarding(ride: WaitingRide, time: EventTime): OnboardRide {
-  const lastSeenAtMs = ride.observation?.atMs ?? 0;
-  const isLate =
-    time.nowMs - lastSeenAtMs <
-    time.wallTimeMs - getDepartureTime(ride, time).timeMs;
-  return enterOnboard(
-    ride,
-    {
-      introduction: 'boardingAssumed',
-      observation: isLate
-        ? observeCall(getBoardingCall(ride), 'schedule', lastSeenAtMs)
-        : null,
-      tripMatch: 'likely',
-      lookupReason: null,
-    },
-    time
+  const { offsetM, arrivalMs } = getBoardingCall(ride);
+  const atMs = Math.max(
+    ride.observation?.atMs ?? 0,
+    time.nowMs - (time.wallTimeMs - arrivalMs)
   );
+  const observation = observeOffset(offsetM, 'schedule', atMs);
+  return enterOnboard(ride, 'boardingAssumed', observation, null, time);
 }
 
 function isDepartureOver(ride: WaitingRide, time: EventTime): boolean {
   return (
     hasVehicleDeparted(ride) ||
     (!isObservationCurrent(ride.trip.vehicle, time.nowMs) &&
-      time.wallTimeMs >=
-        getDepartureTime(ride, time).timeMs + ASSUMED_DEPARTURE_DELAY_MS)
+      time.wallTimeMs >= getDepartureTime(ride, time).timeMs + DWELL_MS)
   );
 }
 
 function isLeftBehind(ride: WaitingRide, time: EventTime): boolean {
-  const { trip, observation, disruption, readyAtMs } = ride;
+  const { trip, motion, observation, disruption, readyAtMs } = ride;
   const departureMs = getDepartureTime(ride, time).timeMs;
   if (disruption === 'missed' || disruption === 'overdue') return true;
-  const motion = getCurrentMotion(ride.motion, time.nowMs);
   if (motion && motion.mode !== 'slow') return false;
   if (readyAtMs > departureMs) return true;
   if (!motion) return false;
-  return trip.vehicle && hasVehicleDeparted(ride)
+  return hasVehicleDeparted(ride)
     ? observation?.atMs !== motion.fix.timestampMs ||
-        isAheadOf(trip.vehicle, observation, trip.mode)
+        isAheadOf(trip, trip.vehicle, observation)
     : time.wallTimeMs >= departureMs + DEPARTURE_WINDOW_MS;
 }
 
@@ -158,25 +138,22 @@ function acceptDueOffer(ride: WaitingRide, time: EventTime): WaitingRide {
   const isAccepted =
     getLegDepartureMs(offer) - time.wallTimeMs <= DEPARTURE_WINDOW_MS &&
     (disruption !== 'overdue' || offer.trip.line === trip.line) &&
-    !isAwayFromStop(ride, time.nowMs);
+    !isAwayFromStop(ride);
   return isAccepted ? followLeg(ride, offer, time) : ride;
 }
 
 export function advanceWaiting(
   previousRide: WaitingRide,
-  time: EventTime
+  time: RideContext
 ): WaitingRide | OnboardRide {
-  const motion = getCurrentMotion(previousRide.motion, time.nowMs);
-  const ride = motion
-    ? updateReadiness(previousRide, motion, time)
-    : previousRide;
-  const boardedRide = motion && detectBoarding(ride, motion, time);
+  const ride = updateReadiness(previousRide, time);
+  const boardedRide = detectBoarding(ride, time);
   if (boardedRide) return boardedRide;
   // The cached trip can be outdated until the first poll.
   if (time.nowMs < ride.log.silentUntilMs) return ride;
 
   const disruption = findDisruption(ride, time);
-  if (!disruption && !motion && isDepartureOver(ride, time))
+  if (!disruption && !ride.motion && isDepartureOver(ride, time))
     return assumeBoarding(ride, time);
   const isRunning =
     !disruption || disruption === 'missed' || disruption === 'overdue';

@@ -25,7 +25,10 @@ import {
   formatPickupNotice,
 } from '../transit/formatStopService';
 import type { EventTime } from '../transition';
-import { getOffsetBounds, isObservationCurrent } from './position/observations';
+import {
+  getReachableOffsetM,
+  isObservationCurrent,
+} from './position/observations';
 import { getStopZone } from './position/stopZones';
 import {
   getBoardingCall,
@@ -83,12 +86,14 @@ function formatDepartureTime(ride: WaitingRide, context: RideContext): string {
   });
 }
 
-function formatBoardingStop(ride: WaitingRide, { t }: FormatContext): string {
+export function formatBoardingStop(
+  ride: WaitingRide,
+  { t }: FormatContext,
+  getName: (call: StopCall) => string = getSpokenStopName
+): string {
   const call = getBoardingCall(ride);
-  const name = getSpokenStopName(call);
-  return call.platform
-    ? t('ride.boardAtPlatform', { name, platform: call.platform })
-    : t('ride.boardAt', { name });
+  const key = call.platform ? 'ride.boardAtPlatform' : 'ride.boardAt';
+  return t(key, { name: getName(call), platform: call.platform ?? '' });
 }
 
 /** Returns how to book a ride between the two calls, or an empty string when it needs no booking. */
@@ -110,7 +115,7 @@ export function formatDisruption(
   ride: WaitingRide,
   disruption: Disruption,
   format: FormatContext,
-  getName: (call: StopCall) => string
+  getName: (call: StopCall) => string = getSpokenStopName
 ): string {
   const boardingCall = getBoardingCall(ride);
   return format.t(`ride.disruption.${disruption}`, {
@@ -156,7 +161,7 @@ export function formatWaitingStatement(
   const { disruption, plan, trip } = ride;
   if (disruption)
     return joinSentences([
-      formatDisruption(ride, disruption, format, getSpokenStopName),
+      formatDisruption(ride, disruption, format),
       (disruption === 'missed' ||
         (disruption === 'overdue' && context.isWalkingToPlatform)) &&
         t('ride.speech.ifOnBoard'),
@@ -205,13 +210,11 @@ function formatVehicleArrival(
   { trip, boardingIndex }: WaitingRide,
   { nowMs, format }: RideContext
 ): string {
-  const bounds =
-    trip.vehicle && getOffsetBounds(trip.vehicle, trip.mode, nowMs);
   const { innerStartM, innerEndM } = getStopZone(trip, boardingIndex);
   const isCertain =
-    bounds &&
-    bounds.minOffsetM >= innerStartM - APPROACH_DISTANCE_M &&
-    bounds.maxOffsetM <= innerEndM;
+    trip.vehicle &&
+    trip.vehicle.minOffsetM >= innerStartM - APPROACH_DISTANCE_M &&
+    getReachableOffsetM(trip, trip.vehicle, nowMs) <= innerEndM;
   return format.t(
     `ride.speech.${isCertain ? 'vehicleArriving' : 'estimatedVehicleArrival'}`,
     { service: formatServiceName(trip, format) }

@@ -32,15 +32,13 @@ export const ride = {
     lastTwoStops:
       '2 stops to go. First {{nextName}}, then your stop, {{name}}.',
     stayOn: 'Stay on at {{previousName}}. Your stop is next: {{name}}.',
-    nextAfter: 'Your stop is next: {{name}}, the one after {{previousName}}.',
+    stopAfter: '{{name}}, the one after {{previousName}}',
     next: 'Your stop is next: {{name}}.',
     approach: 'Approaching {{name}}. Get ready to get off.',
     busApproach:
       'Approaching {{name}}. Signal the driver and get ready to get off.',
     arrival: 'This is your stop: {{name}}.',
-    estimatedArrival: 'You should be at {{name}} about now.',
-    nearEstimate:
-      'Estimate: {{name}} is about a minute away or less. Listen for its name.',
+    likelyArrival: 'You should be at {{name}} about now.',
     estimate: 'Estimate: {{statement}}',
     conditional: 'If this is {{lineName}}: {{statement}}',
     checkStopName: 'Check the stop name first.',

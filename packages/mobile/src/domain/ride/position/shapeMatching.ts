@@ -6,45 +6,26 @@ import {
   decodePolyline,
   findSegmentIndex,
   getDistanceM,
-  getNearestPoint,
-  getPlaneBearingDeg,
-  getPlaneDistanceM,
   getPointAtOffset,
-  getTurnAngleDeg,
   projectCoordinates,
+  projectOntoPath,
   unprojectPoint,
   type Coordinates,
-  type MeasuredPath,
-  type PlaneProjection,
   type TripShape,
 } from '@shoreline/shared';
+import type { OffsetRange } from './types';
 
 /** A road can be this share of a segment's length from an approximate shape. */
 const APPROXIMATE_TOLERANCE_SHARE = 0.5;
-/** The two costs select between the passes of a line that uses a street twice. */
-const OPPOSITE_DIRECTION_COST_M = 50;
+/** It selects the likely pass of a line that uses a street twice. */
 const COST_PER_METER_FROM_EXPECTED = 0.02;
-/** GPS error can reverse the order of two matches whose costs are this close. */
-const AMBIGUOUS_COST_M = 15;
 
-interface ShapeGeometry {
-  projection: PlaneProjection;
-  path: MeasuredPath;
-}
-
-interface MatchOptions {
-  toleranceM: number;
-  expectedOffsetM: number;
-  minOffsetM?: number;
-  maxOffsetM?: number;
-  /** The direction of travel, when known. */
-  bearingDeg?: number;
-}
+type ShapeGeometry = ReturnType<typeof createGeometry>;
 
 const geometryByShape = new WeakMap<TripShape, ShapeGeometry>();
 
 /** Offsets are geodesic, like those of the shape's calls. */
-function createGeometry({ polyline }: TripShape): ShapeGeometry {
+function createGeometry({ polyline }: TripShape) {
   const vertices = decodePolyline(polyline);
   const projection = createPlaneProjection(vertices[0]);
   let lengthM = 0;
@@ -65,56 +46,53 @@ function getGeometry(shape: TripShape): ShapeGeometry {
 }
 
 /**
- * Returns null when no part of `shape` within the offset limits is within `toleranceM` of
- * `coordinates`. `errorM` covers the distance from the line and every ambiguous match.
+ * Matches `coordinates` to the part of `shape` within `expected`, or returns null when that part
+ * is further than `toleranceM`. The bounds cover every pass of the line that `errorM` allows.
  */
 export function matchToShape(
   shape: TripShape,
   coordinates: Coordinates,
-  options: MatchOptions
-): { offsetM: number; errorM: number } | null {
-  const { minOffsetM = 0, maxOffsetM = Infinity, bearingDeg } = options;
+  expected: OffsetRange,
+  { errorM, toleranceM }: { errorM: number; toleranceM: number }
+): OffsetRange | null {
   const { projection, path } = getGeometry(shape);
   const point = projectCoordinates(projection, coordinates);
   const matches = [];
-  for (
-    let index = findSegmentIndex(path, minOffsetM);
-    index < path.points.length - 1 && path.points[index].offsetM <= maxOffsetM;
-    index++
-  ) {
-    const start = path.points[index];
-    const end = path.points[index + 1];
-    const nearestPoint = getNearestPoint(start, end, point);
-    const distanceM = getPlaneDistanceM(point, nearestPoint);
+  const lastIndex = findSegmentIndex(path, expected.maxOffsetM);
+  let index = findSegmentIndex(path, expected.minOffsetM);
+  for (; index <= lastIndex; index++) {
+    const [start, end = start] = path.points.slice(index, index + 2);
+    const match = projectOntoPath(
+      path,
+      point,
+      Math.max(start.offsetM, expected.minOffsetM),
+      Math.min(end.offsetM, expected.maxOffsetM)
+    );
     const shapeErrorM = shape.isApproximate
       ? APPROXIMATE_TOLERANCE_SHARE * (end.offsetM - start.offsetM)
       : 0;
-    if (distanceM > options.toleranceM + shapeErrorM) continue;
-
-    const offsetM = start.offsetM + getPlaneDistanceM(start, nearestPoint);
-    const isOpposite =
-      bearingDeg !== undefined &&
-      Math.abs(getTurnAngleDeg(bearingDeg, getPlaneBearingDeg(start, end))) >
-        90;
-    const costM =
-      distanceM +
-      (isOpposite ? OPPOSITE_DIRECTION_COST_M : 0) +
-      COST_PER_METER_FROM_EXPECTED *
-        Math.abs(offsetM - options.expectedOffsetM);
-    matches.push({ offsetM, distanceM, costM, isOpposite });
+    if (match.distanceM <= toleranceM + shapeErrorM) matches.push(match);
   }
   if (matches.length === 0) return null;
-  const best = matches.reduce((first, second) =>
-    second.costM < first.costM ? second : first
+
+  const costsM = matches.map(
+    ({ distanceM, offsetM }) =>
+      distanceM +
+      COST_PER_METER_FROM_EXPECTED * Math.abs(offsetM - expected.offsetM)
   );
-  // Travel against the line means that another pass of it can be the true one.
-  if (best.isOpposite) return { offsetM: best.offsetM, errorM: path.lengthM };
-  const differencesM = matches
-    .filter(({ costM }) => costM <= best.costM + AMBIGUOUS_COST_M)
-    .map(({ offsetM }) => Math.abs(offsetM - best.offsetM));
+  const best = matches[costsM.indexOf(Math.min(...costsM))];
+  // The error along the line is at least the error across it.
+  const radiusM = Math.hypot(best.distanceM, Math.max(errorM, best.distanceM));
+  const offsetsM = matches
+    .filter(({ distanceM }) => distanceM <= radiusM)
+    .map(({ offsetM }) => offsetM);
   return {
     offsetM: best.offsetM,
-    errorM: Math.max(best.distanceM, ...differencesM),
+    minOffsetM: Math.max(
+      expected.minOffsetM,
+      Math.min(best.offsetM - radiusM, ...offsetsM)
+    ),
+    maxOffsetM: Math.max(best.offsetM + radiusM, ...offsetsM),
   };
 }
 

@@ -1,18 +1,11 @@
 // The part of the line that belongs to a stop. A transition is triggered at one edge of the zone
 // and verified at the other, which leaves half of the radius for measurement error.
 
-import type { RideTrip } from './types';
+import type { OffsetRange, RideTrip } from './types';
 
-const STREET_STOP_RADIUS_M = 60;
+export const STREET_STOP_RADIUS_M = 60;
 /** A passenger can be a train's length from the point of a station. */
 const STATION_RADIUS_M = 160;
-
-interface StopZone {
-  startM: number;
-  innerStartM: number;
-  innerEndM: number;
-  endM: number;
-}
 
 export function getStopRadiusM({ mode }: Pick<RideTrip, 'mode'>): number {
   return mode === 'subway' || mode === 'train' || mode === 'ferry'
@@ -21,7 +14,7 @@ export function getStopRadiusM({ mode }: Pick<RideTrip, 'mode'>): number {
 }
 
 /** A zone ends at the midpoint to the adjacent call at the latest. */
-export function getStopZone(trip: RideTrip, callIndex: number): StopZone {
+export function getStopZone(trip: RideTrip, callIndex: number) {
   const { offsetM } = trip.calls[callIndex];
   const [beforeM, afterM] = [callIndex - 1, callIndex + 1].map(index =>
     Math.min(
@@ -60,4 +53,14 @@ export function findCurrentCallIndex(
 ): number | null {
   const index = findReachedCallIndex(trip, offsetM);
   return offsetM <= getStopZone(trip, index).innerEndM ? index : null;
+}
+
+/** Returns true when `range` is likely past the zone of the call, and certainly past its inner zone. */
+export function hasLeftCall(
+  trip: RideTrip,
+  range: OffsetRange | null,
+  callIndex: number
+): boolean {
+  const { innerEndM, endM } = getStopZone(trip, callIndex);
+  return !!range && range.offsetM >= endM && range.minOffsetM >= innerEndM;
 }

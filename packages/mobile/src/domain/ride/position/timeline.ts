@@ -1,29 +1,24 @@
 // A model of when the vehicle is at each offset, from the trip's expected times.
 
 import { clampValue, type StopCall } from '@shoreline/shared';
-import type { RideCall } from './types';
+import type { EventTime } from '../../transition';
+import { findCurrentCallIndex } from './stopZones';
+import type { Observation, RideCall, RideTrip } from './types';
 
-const DWELL_MS = 25_000;
+export const DWELL_MS = 25_000;
 const MAX_DWELL_SHARE = 0.4;
 
 type MeasuredCall = StopCall & { offsetM: number };
+type Interval = [start: number, end: number];
 
-/** A timetable in whole minutes gives consecutive calls one time. These are spread by distance up to the next time. */
-function spreadEqualTimes(calls: RideCall[]): RideCall[] {
-  return calls.map(call => {
-    const first = calls.find(other => other.departureMs === call.arrivalMs);
-    const next = calls.find(other => other.arrivalMs > call.arrivalMs);
-    if (!first || !next || call.departureMs > call.arrivalMs) return call;
-    const fraction =
-      (call.offsetM - first.offsetM) / (next.offsetM - first.offsetM || 1);
-    const timeMs =
-      call.arrivalMs + fraction * (next.arrivalMs - call.arrivalMs);
-    return { ...call, arrivalMs: timeMs, departureMs: timeMs };
-  });
+/** Maps `value` linearly from the first interval to the second, and clamps it. */
+function mapInterval(value: number, [from, to]: Interval, target: Interval) {
+  const fraction = clampValue((value - from) / (to - from || 1), 0, 1);
+  return target[0] + fraction * (target[1] - target[0]);
 }
 
 /** A feed drops the predictions of the calls behind its vehicle. They take the delay of the first predicted call, so that running times stay true. */
-function listExpectedTimes(calls: MeasuredCall[]): RideCall[] {
+function listExpectedTimes(calls: MeasuredCall[]) {
   const predictedCall =
     calls.find(call => call.realtime) ??
     calls.find(call => call.isLastKnown) ??
@@ -31,69 +26,68 @@ function listExpectedTimes(calls: MeasuredCall[]): RideCall[] {
   const delayMs =
     Date.parse(predictedCall.expectedArrivalAt) -
     Date.parse(predictedCall.scheduledArrivalAt);
+  let departureMs = 0;
   return calls.map(call => {
-    const timeMs = Date.parse(call.scheduledArrivalAt) + delayMs;
     const isBehind = call.offsetM < predictedCall.offsetM;
-    return {
-      ...call,
-      arrivalMs: isBehind ? timeMs : Date.parse(call.expectedArrivalAt),
-      departureMs: isBehind ? timeMs : Date.parse(call.expectedDepartureAt),
-    };
+    const timesMs = isBehind
+      ? [Date.parse(call.scheduledArrivalAt) + delayMs]
+      : [call.expectedArrivalAt, call.expectedDepartureAt].map(Date.parse);
+    const arrivalMs = Math.max(departureMs, timesMs[0]);
+    departureMs = Math.max(departureMs, ...timesMs);
+    return { offsetM: call.offsetM, arrivalMs, departureMs };
   });
 }
 
 /** Returns `calls` with times that never decrease, and with a dwell at each call that the timetable gives none. */
 export function createTimeline(calls: MeasuredCall[]): RideCall[] {
-  let departureMs = 0;
-  const orderedCalls = listExpectedTimes(calls).map(call => {
-    const arrivalMs = Math.max(departureMs, call.arrivalMs);
-    departureMs = Math.max(arrivalMs, call.departureMs);
+  const times = listExpectedTimes(calls);
+  // A timetable in whole minutes gives consecutive calls one time. They are spread by distance.
+  const arrivalsMs = times.map(({ offsetM, arrivalMs }) => {
+    const first = times.find(other => other.departureMs === arrivalMs);
+    const next = times.find(other => other.arrivalMs > arrivalMs);
+    if (!first || !next) return arrivalMs;
+    const offsetsM: Interval = [first.offsetM, next.offsetM];
+    return mapInterval(offsetM, offsetsM, [arrivalMs, next.arrivalMs]);
+  });
+  return calls.map((call, index) => {
+    let { arrivalMs, departureMs } = times[index];
+    if (arrivalMs === departureMs) {
+      arrivalMs = arrivalsMs[index];
+      const intervalMs = (arrivalsMs[index + 1] ?? arrivalMs) - arrivalMs;
+      departureMs =
+        arrivalMs + Math.min(DWELL_MS, MAX_DWELL_SHARE * intervalMs);
+    }
     return { ...call, arrivalMs, departureMs };
   });
-  return spreadEqualTimes(orderedCalls).map((call, index, spreadCalls) => {
-    const next = spreadCalls[index + 1];
-    if (!next || call.departureMs > call.arrivalMs) return call;
-    const dwellMs = Math.min(
-      DWELL_MS,
-      MAX_DWELL_SHARE * (next.arrivalMs - call.arrivalMs)
-    );
-    return { ...call, departureMs: call.arrivalMs + dwellMs };
-  });
 }
 
-/** A vehicle at a call has its dwell still to come, and does not leave the first call early. */
-export function getDelayAtCallMs(call: RideCall, wallTimeMs: number): number {
-  if (wallTimeMs < call.arrivalMs && call.offsetM > 0)
-    return wallTimeMs - call.arrivalMs;
-  const dwellMs = Math.min(DWELL_MS, call.departureMs - call.arrivalMs);
-  return Math.max(0, wallTimeMs + dwellMs - call.departureMs);
+/** Returns the first call that `isAhead` and the call before it, or the two calls at that end of the trip. */
+function findCallPair(calls: RideCall[], isAhead: (call: RideCall) => boolean) {
+  const index = calls.findIndex(isAhead);
+  return index < 0 ? calls.slice(-2) : calls.slice(Math.max(0, index - 1));
 }
 
-export function getExpectedTimeMs(calls: RideCall[], offsetM: number): number {
-  const nextIndex = calls.findIndex(call => call.offsetM > offsetM);
-  if (nextIndex < 0) return calls[calls.length - 1].arrivalMs;
-  if (nextIndex === 0) return calls[0].departureMs;
-  const [previous, next] = [calls[nextIndex - 1], calls[nextIndex]];
-  const fraction =
-    (offsetM - previous.offsetM) / (next.offsetM - previous.offsetM);
-  return (
-    previous.departureMs + fraction * (next.arrivalMs - previous.departureMs)
-  );
+export function getExpectedOffsetM({ calls }: RideTrip, wallTimeMs: number) {
+  const [from, to] = findCallPair(calls, call => call.arrivalMs > wallTimeMs);
+  const timesMs: Interval = [from.departureMs, to.arrivalMs];
+  return mapInterval(wallTimeMs, timesMs, [from.offsetM, to.offsetM]);
 }
 
-export function getExpectedOffsetM(
-  calls: RideCall[],
-  wallTimeMs: number
+/** Returns how much later `observation` is than the trip's expected times. */
+export function getObservedDelayMs(
+  trip: RideTrip,
+  { offsetM, atMs }: Observation,
+  { nowMs, wallTimeMs }: EventTime
 ): number {
-  const nextIndex = calls.findIndex(call => call.arrivalMs > wallTimeMs);
-  if (nextIndex < 0) return calls[calls.length - 1].offsetM;
-  if (nextIndex === 0) return calls[0].offsetM;
-  const [previous, next] = [calls[nextIndex - 1], calls[nextIndex]];
-  const fraction = clampValue(
-    (wallTimeMs - previous.departureMs) /
-      (next.arrivalMs - previous.departureMs),
-    0,
-    1
-  );
-  return previous.offsetM + fraction * (next.offsetM - previous.offsetM);
+  const timeMs = wallTimeMs - (nowMs - atMs);
+  const callIndex = findCurrentCallIndex(trip, offsetM);
+  if (callIndex === null) {
+    const [from, to] = findCallPair(trip.calls, call => call.offsetM > offsetM);
+    const timesMs: Interval = [from.departureMs, to.arrivalMs];
+    return timeMs - mapInterval(offsetM, [from.offsetM, to.offsetM], timesMs);
+  }
+  // A vehicle at a call has its dwell still to come, and does not leave the first call early.
+  const { arrivalMs, departureMs } = trip.calls[callIndex];
+  if (timeMs < arrivalMs && callIndex > 0) return timeMs - arrivalMs;
+  return Math.max(0, timeMs - Math.max(arrivalMs, departureMs - DWELL_MS));
 }

@@ -1,6 +1,6 @@
 // An offset is a distance in meters along the trip's shape.
 
-import type { Coordinates, StopCall, Trip, TripShape } from '@shoreline/shared';
+import type { StopCall, Trip, TripShape } from '@shoreline/shared';
 import type { LocationFix } from '../../location/types';
 
 /** `arrivalMs` and `departureMs` are the wall times of the model in timeline.ts. */
@@ -13,10 +13,15 @@ export interface RideCall extends StopCall {
 /** `user` is the user's own report, and `schedule` is the timetable with the last known delay. */
 export type PositionSource = 'gps' | 'vehicle' | 'user' | 'schedule';
 
-export interface Observation {
-  source: PositionSource;
+/** The most likely offset, and the two between which the true one lies. */
+export interface OffsetRange {
   offsetM: number;
-  errorM: number;
+  minOffsetM: number;
+  maxOffsetM: number;
+}
+
+export interface Observation extends OffsetRange {
+  source: PositionSource;
   /** Null when unknown. */
   speedMps: number | null;
   /** On the monotonic clock. */
@@ -36,17 +41,13 @@ export interface RideTrip extends Omit<Trip, 'calls' | 'shape' | 'vehicle'> {
 /** Whether the user is on the vehicle of the tracked trip, and so whether its realtime data applies. */
 export type TripMatch = 'confirmed' | 'likely' | 'none';
 
-export interface PositionEstimate {
-  /** The most likely offset. */
-  offsetM: number;
-  /** The measurement error, without the distance traveled since. */
-  errorM: number;
-  /** The user is between these two offsets. */
-  minOffsetM: number;
-  maxOffsetM: number;
-  /** The furthest offset that a measurement since the last stop allows. Without one, it is `offsetM`. */
-  reachableOffsetM: number;
+export interface PositionEstimate extends OffsetRange {
+  /** The observation from which the estimate is projected. */
+  anchor: Observation;
+  /** `schedule` once `anchor` is no longer current. */
   source: PositionSource;
+  /** False when `anchor` can be of another vehicle, or of a user on foot. */
+  isReliable: boolean;
   /** Relative to the trip's expected times. */
   delayMs: number;
 }
@@ -57,11 +58,10 @@ export interface Motion {
   fix: LocationFix;
   errorM: number;
   speedMps: number;
-  bearingDeg: number;
   /** `unknown` until there are enough fixes. `slow` is stationary or at walking speed. */
   mode: 'unknown' | 'slow' | 'riding';
   /** The fix at which `mode` began. */
-  modeStart: Coordinates & { timestampMs: number };
+  modeStart: LocationFix;
   /** True when `mode` has not been `riding` since GPS was last lost. */
   followsOutage: boolean;
 }

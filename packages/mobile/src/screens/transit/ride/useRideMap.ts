@@ -9,6 +9,7 @@ import {
 import {
   getBoardingCall,
   getDestinationCall,
+  getExitCall,
   getRideOffsetM,
   isOnBoard,
   isWaiting,
@@ -26,7 +27,9 @@ const MAX_FOCUS_LENGTH_M = 2500;
 export function useRideMap(ride: RideState): MapContent {
   const fix = useThrottledFix();
   const { shape, calls, mode, vehicle } = ride.trip;
-  const destination = getDestinationCall(ride);
+  const destination =
+    (ride.status === 'arrived' && getExitCall(ride)) ||
+    getDestinationCall(ride);
   const awaitedVehicle = isWaiting(ride) ? vehicle : null;
   const hasVehicle = isOnBoard(ride) || awaitedVehicle !== null;
   const [userM, vehicleM] = [

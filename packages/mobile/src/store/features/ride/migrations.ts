@@ -1,15 +1,19 @@
 import type { Coordinates, Trip } from '@shoreline/shared';
 import type { MigrationManifest, PersistedState } from 'redux-persist';
 import { finishAtCall } from '../../../domain/ride/alighting';
-import { observeCall } from '../../../domain/ride/position/observations';
-import type { PositionSource } from '../../../domain/ride/position/types';
+import { observeOffset } from '../../../domain/ride/position/observations';
+import type {
+  Observation,
+  PositionSource,
+} from '../../../domain/ride/position/types';
+import { getBoardingCall, isOnBoard } from '../../../domain/ride/selectors';
 import {
   createRideState,
   enterOnboard,
 } from '../../../domain/ride/transitions';
 import type { RideState } from '../../../domain/ride/types';
 
-/** The fields of version 1 that version 2 needs. */
+/** The fields of version 1 that the current version needs. */
 interface RideVersion1 {
   status: 'waiting' | 'onboard' | 'approaching' | 'arrived' | 'cancelled';
   trip: Omit<Trip, 'vehicle'>;
@@ -32,7 +36,13 @@ interface RideVersion1 {
   spokenServiceAlertIds: string[];
 }
 
-function convertRide(stored: RideVersion1): RideState {
+/** Earlier versions store no observation for an assumed boarding. */
+function observeAssumedBoarding(ride: RideState): Observation {
+  const { offsetM, arrivalMs } = getBoardingCall(ride);
+  return observeOffset(offsetM, 'schedule', arrivalMs);
+}
+
+function convertVersion1(stored: RideVersion1): RideState {
   const { trip, userMeasurement, announcedStopCount, readyAtMs } = stored;
   const time = { nowMs: readyAtMs, wallTimeMs: readyAtMs };
   const initialRide = createRideState(
@@ -69,35 +79,57 @@ function convertRide(stored: RideVersion1): RideState {
   const fromM = calls[Math.floor(progress)].offsetM;
   const offsetM =
     fromM + (progress % 1) * (calls[Math.ceil(progress)].offsetM - fromM);
-  const ride = enterOnboard(
-    waitingRide,
-    {
-      introduction: null,
-      observation:
-        userMeasurement &&
-        observeCall({ offsetM }, userMeasurement.source, userMeasurement.atMs),
-      tripMatch: stored.isTripIdentified ? 'likely' : 'none',
-      lookupReason: null,
-    },
-    time
-  );
+  const observation = userMeasurement
+    ? observeOffset(offsetM, userMeasurement.source, userMeasurement.atMs)
+    : observeAssumedBoarding(waitingRide);
+  const ride = {
+    ...enterOnboard(waitingRide, null, observation, null, time),
+    ...(stored.isTripIdentified &&
+      ({ trip: waitingRide.trip, tripMatch: 'likely' } as const)),
+  };
   if (announcedStopCount === null) return ride;
   return {
     ...ride,
     stage: stored.remainingStops,
     log: {
       ...ride.log,
-      progress: { stage: announcedStopCount, isCertain: true },
+      progress: { stage: announcedStopCount, isConfirmed: true },
     },
   };
 }
 
-function migrateToVersion2(
-  stored?: PersistedState & { session?: RideVersion1 | null }
-) {
-  return stored?.session
-    ? { ...stored, session: convertRide(stored.session) }
-    : stored;
+/** Version 2 stores an error instead of bounds. */
+function addBounds({ errorM, ...stored }: Observation & { errorM?: number }) {
+  const { offsetM, source, atMs } = stored;
+  return { ...observeOffset(offsetM, source, atMs, errorM), ...stored };
 }
 
-export const rideMigrations: MigrationManifest = { 2: migrateToVersion2 };
+function convertVersion2(stored: RideState): RideState {
+  const { vehicle } = stored.trip;
+  const trip = { ...stored.trip, vehicle: vehicle && addBounds(vehicle) };
+  const observation = stored.observation && addBounds(stored.observation);
+  if (!isOnBoard(stored)) return { ...stored, trip, observation };
+  const anchor = observation ?? observeAssumedBoarding(stored);
+  const { progress } = stored.log;
+  return {
+    ...stored,
+    trip,
+    observation: anchor,
+    position: { ...stored.position, anchor, isReliable: false },
+    log: {
+      ...stored.log,
+      progress: progress && { stage: progress.stage, isConfirmed: true },
+    },
+  };
+}
+
+function migrateRide(stored?: PersistedState & { session?: unknown }) {
+  if (!stored?.session) return stored;
+  const session =
+    stored._persist.version === 1
+      ? convertVersion1(stored.session as RideVersion1)
+      : convertVersion2(stored.session as RideState);
+  return { ...stored, session };
+}
+
+export const rideMigrations: MigrationManifest = { 3: migrateRide };

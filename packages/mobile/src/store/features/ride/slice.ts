@@ -25,7 +25,7 @@ interface RideSliceState {
 const initialState: RideSliceState = { session: null, replanStatus: 'idle' };
 
 export const ridePersistence: Persistence<RideSliceState> = {
-  version: 2,
+  version: 3,
   fields: ['session'],
   migrations: rideMigrations,
   isThrottled: true,

@@ -36,6 +36,7 @@ import {
   rideCompleted,
   rideResumed,
   rideUnavailable,
+  selectIsRideRevisable,
   selectReplanStatus,
   selectRide,
 } from '../../features/ride/slice';
@@ -72,11 +73,15 @@ function returnToRide(): AppThunk {
   };
 }
 
-function selectReplanOrigin(state: RootState, ride: RideState, nowMs: number) {
-  const exitPoint = selectCurrentFix(state) ?? ride.plan.walkOrigin;
-  return selectHasLeftStation(state) && exitPoint
-    ? { point: toCoordinates(exitPoint), call: null }
-    : getReplanOrigin(ride, nowMs);
+/** A ride that is no longer revisable receives no fixes. */
+function selectReplanOrigin(state: RootState, ride: RideState) {
+  const isFinal = ride.status === 'arrived' && !selectIsRideRevisable(state);
+  const point = selectHasLeftStation(state)
+    ? (selectCurrentFix(state) ?? ride.plan.walkOrigin)
+    : isFinal && selectCurrentFix(state);
+  return point
+    ? { point: toCoordinates(point), call: null }
+    : getReplanOrigin(ride);
 }
 
 /** Resolves to no legs when the user is at `destination`, and to null when the request fails. */
@@ -84,12 +89,8 @@ function fetchOnwardLegs(
   ride: RideState,
   destination: Place
 ): AppThunk<Promise<Leg[] | null>> {
-  return async (_dispatch, getState, { http, platform }) => {
-    const origin = selectReplanOrigin(
-      getState(),
-      ride,
-      platform.clock.getNowMs()
-    );
+  return async (_dispatch, getState, { http }) => {
+    const origin = selectReplanOrigin(getState(), ride);
     // With the platform as its origin, a journey starts with the steps from there.
     const exitCall = ride.status === 'arrived' ? origin.call : null;
     try {

@@ -7,7 +7,6 @@ import {
   type RideLeg,
 } from '@shoreline/shared';
 import { isIntroduced } from '../../../domain/ride/announcements';
-import { getCurrentMotion } from '../../../domain/ride/position/motion';
 import { getStopRadiusM } from '../../../domain/ride/position/stopZones';
 import {
   getBoardingCall,
@@ -109,21 +108,18 @@ export function startAccessPath(leg: RideLeg): AppThunk {
   };
 }
 
-function getStationArea(
-  { plan, trip, motion }: ArrivedRide,
-  nowMs: number
-): StationArea {
+function getStationArea({ plan, trip, motion }: ArrivedRide): StationArea {
   const exitDistanceM = getDistanceM(plan.stop, plan.walkOrigin ?? plan.stop);
   return {
     center: toCoordinates(plan.stop),
     radiusM: Math.max(getStopRadiusM(trip), exitDistanceM),
-    hasSignal: getCurrentMotion(motion, nowMs)?.followsOutage === false,
+    hasSignal: motion?.followsOutage === false,
   };
 }
 
 /** Starts the way out once, unless the user has alighted elsewhere or is outside already. */
 export function startExitPath(ride: ArrivedRide): AppThunk {
-  return (dispatch, getState, { platform }) => {
+  return (dispatch, getState) => {
     const leg = selectCurrentLeg(getState());
     const hasStarted = selectStation(getState())?.path.type === 'leave';
     if (
@@ -133,7 +129,7 @@ export function startExitPath(ride: ArrivedRide): AppThunk {
       hasStarted
     )
       return;
-    const area = getStationArea(ride, platform.clock.getNowMs());
+    const area = getStationArea(ride);
     const fix = selectCurrentFix(getState());
     if (fix && isOutside({ area, changedAtMs: null }, fix)) return;
     dispatch(
