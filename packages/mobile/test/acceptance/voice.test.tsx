@@ -172,12 +172,14 @@ describe('with the cane button and voice, and no component mounted', () => {
     );
   });
 
-  it('adds the planned times to "when will I arrive"', async () => {
+  it('adds the live times to "when will I arrive"', async () => {
     const app = await launchWithCane();
     await startSampleJourney(app, true);
 
+    await app.advanceSeconds(2);
+
     expect(await speakCommand(app, 'when will I arrive')).toMatch(
-      /As planned, it leaves at .+, and the route ends at about .+\.$/
+      /Bus 14 to Central, expected at .+\. The route ends at about .+\.$/
     );
   });
 

@@ -168,6 +168,7 @@ describe('leg transitions', () => {
     expect(
       filterSpeech(app, /has left|is next, |^Ride (started|finished)/)
     ).toEqual([
+      'Bus 14 has left Alder and 5th. At the stop, I’ll look for the next one.',
       'Bus 14 has left Alder and 5th. If you are on it, choose “I’m on board”.',
       expect.stringMatching(
         /^Bus 14 to Central is next, expected in \d minutes/

@@ -119,11 +119,13 @@ function isLeftBehind(ride: WaitingRide, time: EventTime): boolean {
     : time.wallTimeMs >= departureMs + DEPARTURE_WINDOW_MS;
 }
 
-/** It is derived again at every event, so that a disruption ends with its cause. */
-function findDisruption(ride: WaitingRide, time: EventTime): Disruption | null {
+export function findServiceChange(ride: RideBase): Disruption | null {
   if (ride.trip.isCancelled) return 'cancelled';
   if (getBoardingCall(ride).isSkipped) return 'boardingSkipped';
-  if (getDestinationCall(ride).isSkipped) return 'destinationSkipped';
+  return getDestinationCall(ride).isSkipped ? 'destinationSkipped' : null;
+}
+
+function findMissedDeparture(ride: WaitingRide, time: EventTime) {
   if (!isDepartureOver(ride, time) || !isLeftBehind(ride, time)) return null;
   return hasVehicleDeparted(ride) ? 'missed' : 'overdue';
 }
@@ -152,15 +154,15 @@ export function advanceWaiting(
   // The cached trip can be outdated until the first poll.
   if (time.nowMs < ride.log.silentUntilMs) return ride;
 
-  const disruption = findDisruption(ride, time);
+  // It is derived again at every event, so that a disruption ends with its cause.
+  const serviceChange = findServiceChange(ride);
+  const disruption = serviceChange ?? findMissedDeparture(ride, time);
   if (!disruption && !ride.motion && isDepartureOver(ride, time))
     return assumeBoarding(ride, time);
-  const isRunning =
-    !disruption || disruption === 'missed' || disruption === 'overdue';
   return acceptDueOffer(
     {
       ...ride,
-      status: isRunning ? 'waiting' : 'cancelled',
+      status: serviceChange ? 'cancelled' : 'waiting',
       disruption,
       offer: ride.disruption && !disruption ? null : ride.offer,
     },

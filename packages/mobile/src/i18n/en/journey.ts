@@ -18,9 +18,17 @@ export const journey = {
   thenRide: 'Then take {{service}}.',
   thenWalk: 'Then walk {{distance}}.',
   connection: {
-    planned:
-      'Then take {{service}}. As planned, it leaves at {{departureTime}}, and the route ends at about {{endTime}}.',
-    atRisk: 'You may miss {{service}}, planned for {{departureTime}}.',
+    reachable: 'Then take {{service}}, {{departure}}.',
+    atRisk: 'You may miss {{service}}, {{departure}}.',
+    departure: {
+      live: 'expected at {{time}}',
+      lastKnown: 'last known to be due at {{time}}',
+      scheduled: 'scheduled for {{time}}',
+    },
+    end: 'The route ends at about {{time}}.',
+    laterRideAtRisk: 'You may miss the ride after it.',
+    nextDeparture: 'At the stop, I’ll look for the next one.',
+    recovered: 'You should reach the stop in time after all.',
   },
   sessionExpired:
     'You have been signed out. This journey continues, without re-routing or live times.',

@@ -21,6 +21,18 @@ describe('at the destination', () => {
     );
   });
 
+  it('keeps the arrival when the user walks back along the line', () => {
+    const replay = new RideReplay({
+      run: createStraightRun({ spacingM: 100, intervalSec: 40 }),
+      walkVelocity: [-1.8, 0],
+    });
+
+    expect(replay.advanceTo(300).listSpeech().slice(-2)).toEqual([
+      'This is your stop: Dock.',
+      'You seem to be off at Dock.',
+    ]);
+  });
+
   it.each([
     [true, 'approaching'],
     [false, 'arrived'],
@@ -88,14 +100,24 @@ describe('a missed stop', () => {
     expect(replay.countEffects('reportResumption')).toBe(1);
   });
 
-  it('resumes a finished ride when GPS returns at a later stop', () => {
+  it('resumes a finished ride when GPS returns at a later stop within walking distance', () => {
     const replay = new RideReplay({
-      run: extendDwell(createStraightRun(), 4, 50),
+      run: extendDwell(createStraightRun({ spacingM: 280 }), 4, 50),
       exitIndex: 5,
       hasGps: timeSec => timeSec < 568 || timeSec > 655,
     });
 
     expect(replay.advanceTo(670).countEffects('reportResumption')).toBe(1);
+  });
+
+  it('does not resume after a loss of GPS once the user has walked away', () => {
+    const replay = new RideReplay({
+      run: createStraightRun({ spacingM: 280 }),
+      walkVelocity: [1.2, 0],
+      hasGps: timeSec => timeSec < 620 || timeSec > 740,
+    });
+
+    expect(replay.advanceTo(760).countEffects('reportResumption')).toBe(0);
   });
 
   it('does not resume a ride that finished over 5 minutes ago', () => {

@@ -102,6 +102,25 @@ describe('the count', () => {
     ).toBe(421);
   });
 
+  it('projects the approach from a vehicle position that is still at the previous stop', () => {
+    const run = createStraightRun({ spacingM: 150, intervalSec: 40 });
+    const replay = new RideReplay({
+      run,
+      hasGps: () => false,
+      hasVehiclePosition: timeSec => timeSec < run[3].departureSec,
+    });
+
+    expect(
+      replay
+        .advanceTo(run[4].arrivalSec)
+        .listSpeech(/Approaching/, run[3].departureSec)
+    ).toEqual([
+      expect.stringMatching(
+        /^Estimate: Approaching Dock, the one after Cedar\./
+      ),
+    ]);
+  });
+
   it('is an estimate while a call that the import omitted is ahead', () => {
     const replay = new RideReplay({
       editTrip: trip => editCall(trip, 'Dock', { followsOmittedCall: true }),

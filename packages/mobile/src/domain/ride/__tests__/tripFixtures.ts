@@ -46,13 +46,14 @@ export function toTimestamp(timeSec: number): string {
   return new Date(START_MS + timeSec * 1000).toISOString();
 }
 
-/** Call N is scheduled from N x 100 + 100 s for 20 s, so the vehicle leaves Alder at 220 s. */
+/** By default, call N is scheduled from N x 100 + 100 s for 20 s, so the vehicle leaves Alder at 220 s. */
 export function createStraightRun({
   delaySec = 0,
   spacingM = 600,
+  intervalSec = 100,
 } = {}): RunCall[] {
   return STOP_NAMES.map((name, index) => {
-    const scheduledArrivalSec = 100 * (index + 1);
+    const scheduledArrivalSec = intervalSec * (index + 1);
     return {
       name,
       point: [index * spacingM, 0],

@@ -8,6 +8,8 @@ import {
   createTrip,
   editCall,
   START_MS,
+  toCoordinates,
+  toTimestamp,
 } from './tripFixtures';
 
 /** The user stays at the boarding stop. */
@@ -230,6 +232,37 @@ describe('boarding', () => {
     replay.advanceTo(210).sendEvent({ type: 'otherVehicleReported' });
 
     expect(replay.state).toMatchObject({ tripMatch: 'none' });
+  });
+
+  it('selects the later of two vehicles that are at the stop', () => {
+    const followingTrip = {
+      ...createTrip(createStraightRun({ intervalSec: 105 }), {
+        tripId: 'second',
+      }),
+      vehicle: {
+        ...toCoordinates([600, 0]),
+        measuredAt: toTimestamp(215),
+        stopSequence: 20,
+        isAtStop: true,
+      },
+    };
+    const replay = new RideReplay({
+      hasVehiclePosition: () => true,
+      otherTrips: [followingTrip],
+    });
+
+    replay.advanceTo(215).sendEvent({ type: 'boardingReported' });
+
+    expect(replay.state).toMatchObject({
+      trip: { tripId: 'second' },
+      tripMatch: 'likely',
+    });
+  });
+
+  it('is detected when a gap in the fixes begins before the end of the stop zone', () => {
+    const replay = new RideReplay({ hasGps: timeSec => timeSec <= 235 });
+
+    expect(replay.advanceTo(245).listSpeech()).toContain('Ride started.');
   });
 
   it('identifies a late trip whose feed has dropped the boarding call', () => {

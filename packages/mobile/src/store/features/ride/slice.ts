@@ -8,7 +8,7 @@ import {
   getRideQuestion,
   type RideQuestion,
 } from '../../../domain/ride/questions';
-import type { RideState } from '../../../domain/ride/types';
+import type { RideState, WaitingRide } from '../../../domain/ride/types';
 import type { Persistence } from '../../core/persistence';
 import { selectFormatContext } from '../../core/settings/slice';
 import type { RootState } from '../../types';
@@ -18,11 +18,17 @@ type ReplanStatus = 'idle' | 'loading' | 'failed';
 
 interface RideSliceState {
   session: RideState | null;
+  /** The ride that follows the current walk, once it has been polled. */
+  nextRide: WaitingRide | null;
   /** Of the request that plans the rest of the journey after a finished ride. */
   replanStatus: ReplanStatus;
 }
 
-const initialState: RideSliceState = { session: null, replanStatus: 'idle' };
+const initialState: RideSliceState = {
+  session: null,
+  nextRide: null,
+  replanStatus: 'idle',
+};
 
 export const ridePersistence: Persistence<RideSliceState> = {
   version: 3,
@@ -37,7 +43,12 @@ export const rideSlice = createSlice({
   reducers: {
     rideChanged(state, { payload }: PayloadAction<RideState | null>) {
       state.session = payload;
-      if (payload?.status !== 'arrived') state.replanStatus = 'idle';
+      if (payload?.status === 'arrived') return;
+      state.replanStatus = 'idle';
+      state.nextRide = null;
+    },
+    nextRideChanged(state, { payload }: PayloadAction<WaitingRide | null>) {
+      state.nextRide = payload;
     },
     replanStatusChanged(state, { payload }: PayloadAction<ReplanStatus>) {
       state.replanStatus = payload;
@@ -45,7 +56,8 @@ export const rideSlice = createSlice({
   },
 });
 
-export const { replanStatusChanged, rideChanged } = rideSlice.actions;
+export const { nextRideChanged, replanStatusChanged, rideChanged } =
+  rideSlice.actions;
 
 /** Also dispatched when the user corrects the stop of a finished ride. */
 export const rideCompleted = createAction('ride/completed');
@@ -56,6 +68,7 @@ export const rideUnavailable = createAction('ride/unavailable');
 
 /** The current or last completed ride of the journey. */
 export const selectRide = (state: RootState) => state.ride.session;
+export const selectNextRide = (state: RootState) => state.ride.nextRide;
 export const selectReplanStatus = (state: RootState) => state.ride.replanStatus;
 
 export function selectActiveRide(state: RootState): RideState | null {

@@ -30,7 +30,7 @@ import type { AppThunk } from '../../types';
 import { loadTrip } from '../transit/thunks';
 import { findNextLeg, findVehicleCandidates, type TransitApi } from './lookups';
 import { sendRideEvent } from './sendRideEvent';
-import { rideChanged, selectActiveRide } from './slice';
+import { rideChanged, selectActiveRide, selectNextRide } from './slice';
 
 function getEventTime(clock: Clock): EventTime {
   return { nowMs: clock.getNowMs(), wallTimeMs: clock.getWallTimeMs() };
@@ -45,7 +45,10 @@ function createTransitApi(http: HttpClient): TransitApi {
 
 export function startRide(start: RideStart): AppThunk {
   return (dispatch, getState, { platform, t }) => {
-    dispatch(rideChanged(createRideState(start, getEventTime(platform.clock))));
+    const ride = createRideState(start, getEventTime(platform.clock));
+    const polledTrip = selectNextRide(getState())?.trip;
+    if (polledTrip?.tripId === ride.trip.tripId) ride.trip = polledTrip;
+    dispatch(rideChanged(ride));
     if (!selectIsPermissionGranted(getState(), 'backgroundLocation')) {
       dispatch(
         speakText(createRideSpeech('lock', t('ride.speech.stopsOnLock')))

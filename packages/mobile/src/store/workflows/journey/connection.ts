@@ -1,88 +1,137 @@
-// Compares the walk to a stop with the planned departure from it.
+// Polls the next ride during the walk to its stop, and says when it can no longer be caught.
 
-import { hasGuidancePrecedence } from '../../../domain/guidance/guidancePrecedence';
-import { getRemainingWalk } from '../../../domain/guidance/upcoming';
 import {
-  formatConnection,
-  isConnectionAtRisk,
+  canAnnounceStatus,
+  getConnectionStatus,
+  hasStatusChanged,
   type Connection,
-} from '../../../domain/routes/formatConnection';
-import { tickReceived } from '../../core/device/slice';
+  type ConnectionStatus,
+} from '../../../domain/connection/connection';
+import { formatConnection } from '../../../domain/connection/formatConnection';
+import { mergeTrip } from '../../../domain/ride/rideTrip';
+import { createRideState } from '../../../domain/ride/transitions';
+import { joinSentences } from '../../../domain/speech/speechText';
+import { selectCurrentFix, tickReceived } from '../../core/device/slice';
+import { watchState } from '../../core/observeState';
 import { selectFormatContext } from '../../core/settings/slice';
-import { selectIsQuiet, selectIsSpeaking } from '../../core/speech/slice';
+import {
+  selectIsQuiet,
+  selectIsSpeaking,
+  utteranceEnded,
+} from '../../core/speech/slice';
 import { speakText } from '../../core/speech/thunks';
 import { selectGuidance } from '../../features/guidance/slice';
 import {
-  journeyStarted,
   selectCurrentLeg,
   selectIsJourneyActive,
   selectJourney,
   selectNextLeg,
 } from '../../features/journey/slice';
-import type { ListenerContext, RootState } from '../../types';
+import { nextRideChanged, selectNextRide } from '../../features/ride/slice';
+import { loadTrip } from '../../features/transit/thunks';
+import type { AppThunk, ListenerContext, RootState } from '../../types';
+
+const POLL_INTERVAL_MS = 30_000;
+const SPEECH_KEY = 'journey.connection';
 
 /** Returns null unless the current leg is a walk to a ride. */
+function selectConnectingLeg(state: RootState) {
+  const leg = selectNextLeg(state);
+  const isWalking =
+    selectIsJourneyActive(state) && selectCurrentLeg(state)?.type === 'walk';
+  return isWalking && leg?.type === 'ride' ? leg : null;
+}
+
 export function selectConnection(
   state: RootState,
   wallTimeMs: number
 ): Connection | null {
-  const ride = selectNextLeg(state);
+  const leg = selectConnectingLeg(state);
   const guidance = selectGuidance(state);
-  if (
-    selectCurrentLeg(state)?.type !== 'walk' ||
-    ride?.type !== 'ride' ||
-    !guidance
-  )
-    return null;
+  if (!leg || !guidance) return null;
   const { legs, legIndex } = selectJourney(state);
+  const time = { nowMs: state.device.nowMs, wallTimeMs };
   return {
-    walkEndMs: wallTimeMs + getRemainingWalk(guidance).durationSec * 1000,
-    ride,
+    ...time,
+    guidance,
+    fix: selectCurrentFix(state),
+    leg,
+    ride:
+      selectNextRide(state) ?? createRideState({ leg, walkOrigin: null }, time),
     legsAfterRide: legs.slice(legIndex + 2),
   };
 }
 
-/** The warning is deferred near a turn or crossing, and during other speech. */
-function selectCanWarn(state: RootState): boolean {
-  const guidance = selectGuidance(state);
-  return (
-    selectIsJourneyActive(state) &&
-    !selectIsSpeaking(state) &&
-    !selectIsQuiet(state) &&
-    guidance !== null &&
-    !hasGuidancePrecedence(guidance)
-  );
+/** A failed request keeps the last known state. */
+function refreshConnection({ leg, ride }: Connection): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { platform: { clock } }) => {
+    const { trip, fromStopSequence, toStopSequence } = leg;
+    const { data } = await dispatch(
+      loadTrip(trip.tripId, { fromStopSequence, toStopSequence })
+    );
+    if (selectConnectingLeg(getState()) !== leg) return;
+    const time = { nowMs: clock.getNowMs(), wallTimeMs: clock.getWallTimeMs() };
+    dispatch(
+      nextRideChanged(
+        data ? { ...ride, trip: mergeTrip(ride.trip, data, time) } : ride
+      )
+    );
+  };
 }
 
-/** Warns once per ride of a journey. */
-export function warnOfConnectionAtRisk({
-  dispatch,
-  getState,
-  startListening,
-  t,
-}: ListenerContext): void {
-  let warnedTripId: string | null = null;
+export function startConnectionListeners(context: ListenerContext): void {
+  const { dispatch, getState, startListening, t } = context;
+  let nextPollAtMs = 0;
+  let announcedStatus: ConnectionStatus | null = null;
+  let previousStatus: ConnectionStatus | null = null;
 
-  startListening({
-    actionCreator: journeyStarted,
-    effect: () => {
-      warnedTripId = null;
-    },
+  function announceStatus(connection: Connection): void {
+    const state = getState();
+    const status = getConnectionStatus(connection);
+    const isDue =
+      hasStatusChanged(announcedStatus, status) &&
+      !selectIsSpeaking(state) &&
+      !selectIsQuiet(state) &&
+      canAnnounceStatus(connection);
+    if (!isDue) return;
+    [previousStatus, announcedStatus] = [announcedStatus, status];
+    const text = joinSentences([
+      status.type === 'reachable' && t('journey.connection.recovered'),
+      formatConnection(connection, selectFormatContext(state, t)),
+    ]);
+    dispatch(
+      speakText({
+        text,
+        priority: 'status',
+        key: SPEECH_KEY,
+        isReplayable: false,
+      })
+    );
+  }
+
+  watchState(context, selectConnectingLeg, leg => {
+    nextPollAtMs = 0;
+    announcedStatus = previousStatus = null;
+    // At the end of the walk, the ride takes over the last known state.
+    if (leg) dispatch(nextRideChanged(null));
   });
-
   startListening({
     actionCreator: tickReceived,
-    effect: ({ payload: { wallTimeMs } }) => {
+    effect: ({ payload: { nowMs, wallTimeMs } }) => {
       const connection = selectConnection(getState(), wallTimeMs);
-      if (!connection || !isConnectionAtRisk(connection)) return;
-      const { tripId } = connection.ride.trip;
-      if (tripId === warnedTripId || !selectCanWarn(getState())) return;
-      warnedTripId = tripId;
-      const text = formatConnection(
-        connection,
-        selectFormatContext(getState(), t)
-      );
-      dispatch(speakText({ text, priority: 'status' }));
+      if (!connection) return;
+      // The planned times can be outdated until the first poll has ended.
+      if (selectNextRide(getState())) announceStatus(connection);
+      if (nowMs < nextPollAtMs) return;
+      nextPollAtMs = nowMs + POLL_INTERVAL_MS;
+      void dispatch(refreshConnection(connection));
+    },
+  });
+  startListening({
+    actionCreator: utteranceEnded,
+    effect: ({ payload: { utterance, outcome } }) => {
+      if (utterance.key === SPEECH_KEY && outcome === 'interrupted')
+        announcedStatus = previousStatus;
     },
   });
 }

@@ -18,7 +18,7 @@ import {
 } from '../../features/journey/slice';
 import { selectActiveRide } from '../../features/ride/slice';
 import type { AppThunk, ListenerContext, RootState } from '../../types';
-import { warnOfConnectionAtRisk } from './connection';
+import { startConnectionListeners } from './connection';
 import { completeCurrentLeg } from './legs';
 import {
   warnOfBackgroundLaunch,
@@ -108,7 +108,7 @@ export function startJourneyListeners(context: ListenerContext): void {
   platform.foregroundService.onAction(actionId =>
     dispatch(actionId === 'repeat' ? repeatJourneyStatus() : endJourney())
   );
-  warnOfConnectionAtRisk(context);
+  startConnectionListeners(context);
   warnOfLowBattery(context);
   warnOfSpeechFailure(context);
   warnOfSessionExpiry(context);

@@ -1,6 +1,6 @@
 import { formatArrivalSentence, formatSpokenDistance } from '@shoreline/shared';
 import { formatArrival } from '../../../../domain/guidance/wording/formatArrival';
-import { formatConnection } from '../../../../domain/routes/formatConnection';
+import { formatConnection } from '../../../../domain/connection/formatConnection';
 import { joinSentences } from '../../../../domain/speech/speechText';
 import { formatRemainingSteps } from '../../../../domain/station/formatSteps';
 import { formatServiceName } from '../../../../domain/transit/formatDepartures';

@@ -1,0 +1,202 @@
+import type { Leg, StationPath, Trip } from '@shoreline/shared';
+import { describe, expect, it } from 'vitest';
+import {
+  createRoute,
+  getCoordinates,
+} from '../../guidance/__tests__/routeFixtures';
+import {
+  createStraightRun,
+  createTrip,
+  START_MS,
+} from '../../ride/__tests__/tripFixtures';
+import { mergeTrip } from '../../ride/rideTrip';
+import { createRideState } from '../../ride/transitions';
+import { context } from '../../routes/__tests__/fixtures';
+import {
+  canAnnounceStatus,
+  getConnectionStatus,
+  hasStatusChanged,
+  type Connection,
+} from '../connection';
+import { formatConnection } from '../formatConnection';
+
+/** 200 m north in 200 s, with a crossing at 100 m. */
+const ROUTE = {
+  ...createRoute([
+    { bearingDeg: 0, lengthM: 200, features: [{ type: 'crossing', atM: 100 }] },
+  ]),
+  durationSec: 200,
+};
+/** It leaves at 220 s, and arrives at 500 s. */
+const LEG = {
+  type: 'ride',
+  trip: createTrip(createStraightRun()),
+  fromStopSequence: 20,
+  toStopSequence: 50,
+} as const;
+const LATE_TRIP = createTrip(createStraightRun(), { delaySec: 360 });
+const TEN_MINUTE_PATH: StationPath = {
+  type: 'enter',
+  station: { name: 'Alder' },
+  platformId: 'Alder',
+  steps: [],
+  durationSec: 600,
+};
+
+type Overrides = Partial<Omit<Connection, 'guidance'>> & {
+  guidance?: Partial<Connection['guidance']>;
+  timeSec?: number;
+  /** The response to a poll at 0 s. */
+  polledTrip?: Trip;
+};
+
+function createConnection({
+  guidance,
+  timeSec = 0,
+  polledTrip = LEG.trip,
+  ...overrides
+}: Overrides): Connection {
+  const pollTime = { nowMs: START_MS, wallTimeMs: START_MS };
+  const ride = createRideState({ leg: LEG, walkOrigin: null }, pollTime);
+  const nowMs = START_MS + timeSec * 1000;
+  return {
+    nowMs,
+    wallTimeMs: nowMs,
+    guidance: {
+      status: 'guiding',
+      route: ROUTE,
+      progressM: 0,
+      rerouteFailure: null,
+      ...guidance,
+    },
+    fix: null,
+    leg: LEG,
+    ride: { ...ride, trip: mergeTrip(ride.trip, polledTrip, pollTime) },
+    legsAfterRide: [],
+    ...overrides,
+  };
+}
+
+describe('formatConnection', () => {
+  const finalWalk: Leg = { type: 'walk', route: ROUTE };
+
+  it.each<[string, Overrides, string]>([
+    [
+      'the end of the exit path and the final walk',
+      {
+        leg: { ...LEG, exitPath: TEN_MINUTE_PATH },
+        legsAfterRide: [finalWalk],
+      },
+      'Then take Bus 14 to Central, scheduled for 8:03 AM. The route ends at about 8:21 AM.',
+    ],
+    [
+      'a walk that ends after the departure',
+      { timeSec: 30 },
+      'You may miss Bus 14 to Central, scheduled for 8:03 AM.',
+    ],
+    [
+      'a delay that leaves time for a late walk',
+      { timeSec: 30, polledTrip: LATE_TRIP },
+      'Then take Bus 14 to Central, expected at 8:09 AM. The route ends at about 8:14 AM.',
+    ],
+    [
+      'an outdated delay as last known',
+      { timeSec: 500, polledTrip: LATE_TRIP },
+      'You may miss Bus 14 to Central, last known to be due at 8:09 AM.',
+    ],
+    [
+      'a delay that breaks the next connection',
+      {
+        polledTrip: LATE_TRIP,
+        legsAfterRide: [{ ...LEG, fromStopSequence: 60, toStopSequence: 70 }],
+      },
+      'Then take Bus 14 to Central, expected at 8:09 AM. You may miss the ride after it.',
+    ],
+    [
+      'a cancellation',
+      { polledTrip: { ...LEG.trip, isCancelled: true } },
+      'The 8:03 AM Bus 14 is cancelled. At the stop, I’ll look for the next one.',
+    ],
+  ])('states %s', (_name, overrides, expectedText) => {
+    expect(formatConnection(createConnection(overrides), context)).toBe(
+      expectedText
+    );
+  });
+});
+
+describe('getConnectionStatus', () => {
+  it.each<[string, Overrides, string]>([
+    [
+      'the access path',
+      { leg: { ...LEG, accessPath: TEN_MINUTE_PATH } },
+      'atRisk',
+    ],
+    [
+      'the way back to the route',
+      {
+        guidance: { status: 'offRoute', progressM: 150 },
+        fix: getCoordinates([200, 150]),
+      },
+      'atRisk',
+    ],
+    [
+      'the progress made during a pause',
+      {
+        guidance: { status: 'paused' },
+        fix: getCoordinates([0, 150]),
+        timeSec: 150,
+      },
+      'reachable',
+    ],
+  ])('includes %s', (_name, overrides, expectedType) => {
+    expect(getConnectionStatus(createConnection(overrides)).type).toBe(
+      expectedType
+    );
+  });
+});
+
+describe('canAnnounceStatus', () => {
+  it.each([
+    [60, true],
+    [95, false],
+  ])('during a pause at %i m, returns %s', (northM, expectedResult) => {
+    const connection = createConnection({
+      guidance: { status: 'paused' },
+      fix: getCoordinates([0, northM]),
+    });
+
+    expect(canAnnounceStatus(connection)).toBe(expectedResult);
+  });
+
+  it.each([
+    [null, false],
+    ['offline', true],
+  ] as const)(
+    'off the route with rerouteFailure %s, returns %s',
+    (rerouteFailure, expectedResult) => {
+      const connection = createConnection({
+        guidance: { status: 'offRoute', rerouteFailure },
+        fix: getCoordinates([60, 0]),
+      });
+
+      expect(canAnnounceStatus(connection)).toBe(expectedResult);
+    }
+  );
+});
+
+describe('hasStatusChanged', () => {
+  it.each([
+    [0, false],
+    [360_000, true],
+  ])(
+    'after a warning and a delay of %i ms, returns %s for a reachable ride',
+    (departureMs, expectedResult) => {
+      expect(
+        hasStatusChanged(
+          { type: 'atRisk', departureMs: 0 },
+          { type: 'reachable', departureMs }
+        )
+      ).toBe(expectedResult);
+    }
+  );
+});

@@ -1,0 +1,92 @@
+// Compares the walk to a stop with the departure from it.
+
+import {
+  projectOntoPath,
+  type Coordinates,
+  type Leg,
+  type RideLeg,
+} from '@shoreline/shared';
+import { getRouteGeometry } from '../guidance/routeGeometry';
+import type { GuidanceState } from '../guidance/types';
+import { getWaypoints } from '../guidance/waypoints';
+import { getDepartureTime } from '../ride/selectors';
+import type { Disruption, WaitingRide } from '../ride/types';
+import {
+  DEPARTURE_WINDOW_MS,
+  findServiceChange,
+  hasVehicleDeparted,
+} from '../ride/waiting';
+import type { EventTime } from '../transition';
+
+/** GPS error, plus the distance walked during the warning. */
+const FEATURE_CLEARANCE_M = 20;
+
+/** A walk in progress and the ride that follows it. */
+export interface Connection extends EventTime {
+  guidance: Pick<
+    GuidanceState,
+    'status' | 'route' | 'progressM' | 'rerouteFailure'
+  >;
+  /** Null without a current fix. */
+  fix: Coordinates | null;
+  leg: RideLeg;
+  /** `leg` with the last known state of its trip. */
+  ride: WaitingRide;
+  legsAfterRide: Leg[];
+}
+
+export interface ConnectionStatus {
+  type: Disruption | 'reachable' | 'atRisk';
+  departureMs: number;
+}
+
+/** Guidance keeps its last progress while it is paused or off the route, so the fix replaces it. */
+function locateWalker({ guidance, fix }: Connection) {
+  const geometry = getRouteGeometry(guidance.route);
+  return fix && guidance.status !== 'guiding'
+    ? projectOntoPath(geometry, geometry.toPlanePoint(fix))
+    : { offsetM: guidance.progressM, distanceM: 0 };
+}
+
+/** Returns the duration of the way back to the route, the rest of it, and the way to the platform. */
+function getRemainingSec(connection: Connection): number {
+  const { route } = connection.guidance;
+  const { lengthM } = getRouteGeometry(route);
+  const { offsetM, distanceM } = locateWalker(connection);
+  const walkShare = (distanceM + lengthM - offsetM) / (lengthM || 1);
+  const accessSec = connection.leg.accessPath?.durationSec ?? 0;
+  return walkShare * route.durationSec + accessSec;
+}
+
+export function getConnectionStatus(connection: Connection): ConnectionStatus {
+  const { ride, wallTimeMs } = connection;
+  const departureMs = getDepartureTime(ride, connection).timeMs;
+  const disruption =
+    findServiceChange(ride) ?? (hasVehicleDeparted(ride) ? 'missed' : null);
+  const isLate = wallTimeMs + 1000 * getRemainingSec(connection) > departureMs;
+  return { type: disruption ?? (isLate ? 'atRisk' : 'reachable'), departureMs };
+}
+
+/** A walker's pace varies, so only a later departure withdraws a warning. */
+export function hasStatusChanged(
+  announced: ConnectionStatus | null,
+  { type, departureMs }: ConnectionStatus
+): boolean {
+  return announced?.type === 'atRisk' && type === 'reachable'
+    ? departureMs - announced.departureMs >= DEPARTURE_WINDOW_MS
+    : type !== (announced?.type ?? 'reachable');
+}
+
+/** A warning could make the user hurry, so it waits near a crossing or stairs, and for a re-route. */
+export function canAnnounceStatus(connection: Connection): boolean {
+  const { status, route, rerouteFailure } = connection.guidance;
+  const { offsetM, distanceM } = locateWalker(connection);
+  if (distanceM > FEATURE_CLEARANCE_M)
+    return status === 'paused' || rerouteFailure !== null;
+  return !getWaypoints(route).some(
+    waypoint =>
+      waypoint.feature &&
+      offsetM >= waypoint.offsetM - FEATURE_CLEARANCE_M &&
+      offsetM <= waypoint.endOffsetM + FEATURE_CLEARANCE_M
+  );
+}

@@ -1,0 +1,33 @@
+import { createTripShape } from '@shoreline/shared';
+import { expect, it } from 'vitest';
+import { matchToShape } from '../position/shapeMatching';
+import { toCoordinates, type Point } from './tripFixtures';
+
+const POINTS: Point[] = [
+  [0, 0],
+  [500, 0],
+  [500, 20],
+  [0, 20],
+];
+/** 500 m east, and back on the other side of the street. */
+const SHAPE = createTripShape(POINTS.map(toCoordinates), [], false);
+
+function matchPoint(point: Point, minOffsetM = 0) {
+  return matchToShape(
+    SHAPE,
+    toCoordinates(point),
+    { offsetM: minOffsetM, minOffsetM, maxOffsetM: Infinity },
+    { errorM: 20, toleranceM: 80 }
+  );
+}
+
+it('bounds a position by both passes that are within its error', () => {
+  const match = matchPoint([300, 19]);
+
+  expect(match?.minOffsetM).toBeLessThan(301);
+  expect(match?.maxOffsetM).toBeGreaterThan(720);
+});
+
+it('excludes a pass that is behind the expected range', () => {
+  expect(matchPoint([300, 0], 600)?.offsetM).toBeCloseTo(720, 0);
+});
