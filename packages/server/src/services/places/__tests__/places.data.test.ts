@@ -44,6 +44,7 @@ describe('search', () => {
     ['boston', 'the nearest drugstore', 'CVS Pharmacy', 'pharmacy'],
     ['boston', 'dunkin donuts', "Dunkin'", 'fast_food'],
     ['boston', 'duncan donuts', "Dunkin'", 'fast_food'],
+    ['boston', 'farmacy', 'CVS Pharmacy', 'pharmacy'],
     ['boston', 'fanuel hall', 'Faneuil Hall', 'building'],
     [
       'boston',

@@ -106,6 +106,10 @@ describe('search by name', () => {
     }
   );
 
+  it('prefers a part of a compound word to a whole name that sounds the same', async () => {
+    expect(await searchNames('clean')).toEqual(['McClean House']);
+  });
+
   it('lists every branch of a chain with the exact name', async () => {
     expect(await searchNames('freshway')).toEqual([
       'Freshway Express',

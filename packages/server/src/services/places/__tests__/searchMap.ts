@@ -43,6 +43,8 @@ const PLACE_TAGS: OsmTags[] = [
   { place: 'neighbourhood', name: 'Park Road' },
   { amenity: 'bar', name: 'Farmacia' },
   { building: 'yes', name: 'Leighton Hall' },
+  { building: 'yes', name: 'Kleen' },
+  { building: 'yes', name: 'McClean House' },
   { natural: 'water', water: 'pond', name: 'Mill Pond' },
 ];
 

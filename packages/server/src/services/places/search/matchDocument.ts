@@ -8,8 +8,8 @@ export const MatchTier = {
   prefixes: 2,
   wholeWithTypo: 3,
   wordsWithTypo: 4,
-  wholeBySound: 5,
-  fragments: 6,
+  fragments: 5,
+  wholeBySound: 6,
   wordsBySound: 7,
   none: 8,
 } as const;

@@ -7,7 +7,7 @@ export const WordMatch = {
   exact: 0,
   prefix: 1,
   typo: 2,
-  /** A part of a compound word, or a prefix with a typo. */
+  /** A part of a compound word, or a prefix with a typo inside it. */
   fragment: 3,
   sound: 4,
   none: 5,
@@ -106,10 +106,11 @@ export function createWordMatcher(queryWord: Word): (word: Word) => number {
 
   function isFragmentOf(text: string): boolean {
     if (!canBeFragment || text.length <= queryText.length) return false;
-    return (
-      text.includes(queryText) ||
-      (text[0] === queryText[0] && isTypoOf(text.slice(0, queryText.length)))
-    );
+    // With another last letter, it is the prefix of another word: "farmacy" and "Farmacia".
+    const prefix = text.slice(0, queryText.length);
+    const hasSameEnds =
+      prefix[0] === queryText[0] && prefix.at(-1) === queryText.at(-1);
+    return text.includes(queryText) || (hasSameEnds && isTypoOf(prefix));
   }
 
   return word => {
