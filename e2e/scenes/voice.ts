@@ -55,6 +55,11 @@ export const scenes: Scene[] = [
     expectedText: 'Go on without that?',
   },
   {
+    name: 'suggestion',
+    reachState: app => runDialogue(app, 'I need to swing by Market Drugs'),
+    expectedText: 'Did you mean “Take me to Market Drugs”?',
+  },
+  {
     name: 'lines',
     reachState: app => runDialogue(app, 'Which lines stop here?'),
     expectedText: 'Bus 6 to Quay Road',
@@ -79,7 +84,7 @@ export const scenes: Scene[] = [
     name: 'offline',
     async reachState(app) {
       await app.setOnline(false);
-      await runDialogue(app, 'Find a bakery');
+      await runDialogue(app, 'Harbor Books');
     },
     expectedText: '“Cane battery”',
   },

@@ -1,3 +1,4 @@
+import { RequestError } from '../../src/services/RequestError';
 import { selectIsSignedIn } from '../../src/store/core/session/slice';
 import { selectAccountSettings } from '../../src/store/core/settings/slice';
 import { speakText } from '../../src/store/core/speech/thunks';
@@ -205,11 +206,35 @@ describe('failures and gating', () => {
 
   it('gives the same answer when the API is unreachable', async () => {
     const app = await launchRuntime();
-    await setOnline(app, false);
+    jest
+      .spyOn(app.runtime.http, 'post')
+      .mockRejectedValue(new RequestError('offline'));
 
     expect(await speakCommand(app, 'take me to the library')).toMatch(
       NOT_UNDERSTOOD_PATTERN
     );
+  });
+
+  it('lists the stored nearby places offline, with their age', async () => {
+    const app = await launchRuntime();
+    await speakCommand(app, 'what’s nearby');
+    await setOnline(app, false);
+
+    expect(await speakCommand(app, 'what’s nearby')).toMatch(
+      /offline.* ago\. .*1: /
+    );
+  });
+
+  it('changes a setting on a suggestion only after "yes"', async () => {
+    const app = await launchRuntime();
+
+    expect(await speakCommand(app, 'more quick the voice')).toMatch(
+      /Did you mean “Speak faster”\?$/
+    );
+    expect(selectAccountSettings(app.getState()).speechRate).toBe(1);
+    await speakCommand(app, 'yes');
+
+    expect(selectAccountSettings(app.getState()).speechRate).toBe(1.25);
   });
 
   it.each<[LaunchOptions, string]>([

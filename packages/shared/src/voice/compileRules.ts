@@ -4,7 +4,8 @@ import type { Language, SlotSource, Template } from './types';
 export type Pattern =
   | { type: 'word'; word: string }
   | { type: 'wordClass'; expression: RegExp }
-  | { type: 'freeText'; isRemainder: boolean }
+  | { type: 'freeText'; symbol: string }
+  | { type: 'clauseBoundary' }
   /** `name` includes its brackets. */
   | { type: 'reference'; name: string }
   | { type: 'sequence' | 'choice'; items: Pattern[] }
@@ -19,8 +20,19 @@ export interface Rule {
 type TokenCompiler = (token: string) => Pattern[];
 
 const SYMBOL_PATTERN = /[()[\]|*~]|[^\s()[\]|*~]+/g;
-const SEQUENCE_TERMINATORS = ['|', ')', ']', undefined];
+const FREE_TEXT_SYMBOLS = ['...', '...$', '_', '@'];
+const SEQUENCE_TERMINATORS = ['&', '|', ')', ']', undefined];
 const EMPTY_SEQUENCE: Pattern = { type: 'sequence', items: [] };
+const GAP: Pattern = { type: 'reference', name: '<gap>' };
+
+function combineInAnyOrder(parts: Pattern[]): Pattern {
+  if (parts.length === 1) return parts[0];
+  const items = parts.map((first): Pattern => {
+    const rest = combineInAnyOrder(parts.filter(part => part !== first));
+    return { type: 'sequence', items: [first, GAP, rest] };
+  });
+  return { type: 'choice', items };
+}
 
 /** Throws when the brackets of `template` are unbalanced. */
 function compileTemplate(template: string, compileToken: TokenCompiler) {
@@ -28,11 +40,17 @@ function compileTemplate(template: string, compileToken: TokenCompiler) {
   let index = 0;
 
   function readChoice(closingBracket?: string): Pattern {
-    const items = [readSequence()];
-    while (symbols[index++] === '|') items.push(readSequence());
+    const items = [readParts()];
+    while (symbols[index - 1] === '|') items.push(readParts());
     if (symbols[index - 1] !== closingBracket)
       throw new Error(`Unbalanced brackets in template "${template}"`);
     return items.length === 1 ? items[0] : { type: 'choice', items };
+  }
+
+  function readParts(): Pattern {
+    const parts = [readSequence()];
+    while (symbols[index++] === '&') parts.push(readSequence());
+    return combineInAnyOrder(parts);
   }
 
   function readSequence(): Pattern {
@@ -51,8 +69,9 @@ function compileTemplate(template: string, compileToken: TokenCompiler) {
     if (symbol === '(') return [readChoice(')')];
     if (symbol === '[')
       return [{ type: 'choice', items: [EMPTY_SEQUENCE, readChoice(']')] }];
-    if (symbol.startsWith('...'))
-      return [{ type: 'freeText', isRemainder: symbol === '...$' }];
+    if (FREE_TEXT_SYMBOLS.includes(symbol))
+      return [{ type: 'freeText', symbol }];
+    if (symbol === '#') return [{ type: 'clauseBoundary' }];
     if (/^[<{]/.test(symbol)) return [{ type: 'reference', name: symbol }];
     return compileToken(symbol);
   }
@@ -83,11 +102,13 @@ export function compileRules(language: Language): Map<string, Rule[]> {
     rulesByName.set(name, [...(rulesByName.get(name) ?? []), ...rules]);
   }
 
-  for (const { intents, partialIntents, phrases, slots } of language.grammars) {
-    for (const [intent, templates] of Object.entries(intents ?? {}))
-      addRules('{command}', templates, intent as VoiceIntent);
-    for (const [intent, templates] of Object.entries(partialIntents ?? {}))
-      addRules('{partialCommand}', templates, intent as VoiceIntent);
+  for (const { intents, suggestions, phrases, slots } of language.grammars) {
+    for (const intent in intents) {
+      addRules(`{intent.${intent}}`, intents[intent], intent as VoiceIntent);
+      addRules('{command}', [`{intent.${intent}}`]);
+    }
+    for (const suggestion in suggestions)
+      addRules('{suggestion}', [[suggestions[suggestion], { suggestion }]]);
     for (const name in phrases) addRules(`<${name}>`, [phrases[name]]);
     for (const name in slots) addRules(`{${name}}`, slots[name]);
   }

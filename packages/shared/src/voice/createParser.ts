@@ -1,5 +1,6 @@
 import { compileRules, type Rule } from './compileRules';
 import { matchWords } from './matchWords';
+import { pruneRules } from './pruneRules';
 import type { VoiceCommand } from './schemas';
 import type { Language } from './types';
 
@@ -9,13 +10,6 @@ export const MAX_WORD_COUNT = 60;
 /** Returns a function that matches a whole transcript against the rule `rootName`. */
 export function createParser(language: Language) {
   let rulesByName: Map<string, Rule[]> | undefined;
-
-  function getRules(name: string): Rule[] {
-    // Compiled on first use, so that the app's launch does not wait for it.
-    const rules = (rulesByName ??= compileRules(language)).get(name);
-    if (!rules) throw new Error(`No grammar defines the reference "${name}"`);
-    return rules;
-  }
 
   function splitText(text: string) {
     const tokens = text.split(/\s+/);
@@ -27,24 +21,31 @@ export function createParser(language: Language) {
   return (rootName: string, transcript: string, knownNames: string[] = []) => {
     const command: VoiceCommand = { intent: 'unknown', slots: {} };
     const { tokens, tokenIndices, words } = splitText(transcript);
-    if (words.length > MAX_WORD_COUNT) return command;
+    if (words.length > MAX_WORD_COUNT)
+      return { command, freeWordCount: Infinity };
 
     const names = new Set(knownNames.map(name => splitText(name).words.join()));
     const match = matchWords(rootName, {
       words,
       skipWords: language.skipWords,
-      getRules,
+      // Compiled on first use, so that the app's launch does not wait for it.
+      getRules: pruneRules((rulesByName ??= compileRules(language)), words),
       isKnownName: (start, end) => names.has(words.slice(start, end).join()),
     });
-    for (const { rule, start, end } of match?.captures ?? []) {
+    const textByName: Record<string, string> = {};
+    for (const { name, rule, start, end } of match?.captures ?? []) {
       const { intent = command.intent, slots = {} } = rule;
       const span = tokens.slice(tokenIndices[start], tokenIndices[end - 1] + 1);
+      textByName[name] = span.join(' ');
       const { groups, ...values } =
-        typeof slots === 'function' ? slots(span.join(' ')) : slots;
+        typeof slots === 'function' ? slots(textByName[name]) : slots;
       command.intent = intent;
       Object.assign(command.slots, values);
       if (groups) (command.slots.groups ??= []).push(...groups);
     }
-    return command;
+    command.slots.suggestion &&= command.slots.suggestion
+      .replace(/\{\w+\}/g, name => textByName[name] ?? '')
+      .replace(/ (?= )|^ +|[ ,.]+$/g, '');
+    return { command, freeWordCount: match?.freeWordCount ?? Infinity };
   };
 }

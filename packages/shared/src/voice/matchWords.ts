@@ -21,7 +21,7 @@ interface MatchInput {
 const COST = { freeWord: 1e6, knownName: 1e5, fillerWord: 1e2, placeholder: 1 };
 
 /** Bounds the time that a transcript of repeated words can take. */
-const MAX_STEP_COUNT = 20_000;
+const MAX_STEP_COUNT = 50_000;
 
 function createMatch(end: number, cost = 0): Match {
   return { end, cost, captures: [] };
@@ -32,6 +32,11 @@ function addMatch(matches: Match[], match: Match): void {
   const index = matches.findIndex(({ end }) => end === match.end);
   if (index < 0) matches.push(match);
   else if (match.cost < matches[index].cost) matches[index] = match;
+}
+
+/** A name of several words costs less than a filler, and than a name that it contains. */
+function getKnownNameCost(wordCount: number): number {
+  return wordCount === 1 ? COST.knownName : COST.fillerWord / wordCount;
 }
 
 function hasCapture({ captures }: Match, name: string): boolean {
@@ -51,15 +56,22 @@ export function matchWords(rootName: string, input: MatchInput) {
     return canSkip ? [createMatch(start + 2, COST.fillerWord)] : [];
   }
 
-  function matchFreeText(start: number): Match[] {
-    return words.slice(start).map((_word, offset) => {
-      const end = start + offset + 1;
-      // A longer known name is more specific than one that it contains.
-      const cost = isKnownName(start, end)
-        ? COST.knownName / (end - start)
-        : COST.freeWord * (end - start);
-      return createMatch(end, cost + COST.placeholder);
-    });
+  function matchFreeText(symbol: string, start: number): Match[] {
+    const matches: Match[] = [];
+    const lastEnd = symbol === '_' ? start + 1 : words.length;
+    for (let end = start + 1; end <= lastEnd && words[start]; end += 1) {
+      if (symbol !== '_' && isKnownName(start, end))
+        matches.push(createMatch(end, getKnownNameCost(end - start)));
+      else if (symbol !== '@')
+        matches.push(createMatch(end, COST.freeWord * (end - start)));
+    }
+    for (const match of matches) match.cost += COST.placeholder;
+    return symbol === '...$' ? matches.slice(-1) : matches;
+  }
+
+  function isClauseBoundary(index: number): boolean {
+    const isEdge = index === 0 || index === words.length;
+    return isEdge || matchReference('<clauseOpener>', index).length > 0;
   }
 
   function matchReference(name: string, start: number): Match[] {
@@ -97,16 +109,15 @@ export function matchWords(rootName: string, input: MatchInput) {
           ? [createMatch(start + 1, COST.placeholder)]
           : [];
       case 'freeText':
-        return matchFreeText(start).slice(pattern.isRemainder ? -1 : 0);
+        return matchFreeText(pattern.symbol, start);
+      case 'clauseBoundary':
+        return isClauseBoundary(start) ? [createMatch(start)] : [];
       case 'reference':
         return matchReference(pattern.name, start);
       case 'choice':
-        for (const item of pattern.items) {
-          const first = item.type === 'sequence' ? item.items[0] : item;
-          if (first?.type === 'word' && !words.includes(first.word)) continue;
+        for (const item of pattern.items)
           for (const match of matchPattern(item, start))
             addMatch(matches, match);
-        }
         return matches;
       case 'sequence':
         matches = [createMatch(start)];
@@ -128,7 +139,7 @@ export function matchWords(rootName: string, input: MatchInput) {
     }
   }
 
-  const matches = matchReference(rootName, 0);
-  if (stepCount > MAX_STEP_COUNT) return undefined;
-  return matches.find(({ end }) => end === words.length);
+  const match = matchReference(rootName, 0).find(({ end }) => !words[end]);
+  if (!match || stepCount > MAX_STEP_COUNT) return undefined;
+  return { ...match, freeWordCount: Math.floor(match.cost / COST.freeWord) };
 }

@@ -1,6 +1,6 @@
 // What the user last heard, which gives "it", "there" and "the second one" their meaning.
 
-import type { Place, VoiceIntent } from '@shoreline/shared';
+import type { Place, VoiceCommand, VoiceIntent } from '@shoreline/shared';
 import type { Answer, Choice, DialogueContext } from './types';
 
 /** More spoken options than this are hard to remember. */
@@ -33,12 +33,29 @@ export function getCurrentContext(
   const ageMs = nowMs - context.updatedAtMs;
   if (ageMs >= CONTEXT_TTL_MS)
     return { ...EMPTY_CONTEXT, departures: context.departures };
-  const pendingIntent = context.answer?.question?.confirmation?.intent;
   const isExpired =
-    pendingIntent &&
-    DESTRUCTIVE_INTENTS.includes(pendingIntent) &&
-    ageMs >= DESTRUCTIVE_QUESTION_TTL_MS;
+    ageMs >= DESTRUCTIVE_QUESTION_TTL_MS &&
+    [context.answer, context.answer?.previousAnswer].some(answer =>
+      DESTRUCTIVE_INTENTS.some(
+        intent => intent === answer?.question?.confirmation?.intent
+      )
+    );
   return isExpired ? { ...context, answer: null } : context;
+}
+
+/** A question about a suggestion takes only these replies. Any other command belongs to the answer before it. */
+export function getReplyContext(
+  context: DialogueContext,
+  { intent, slots }: VoiceCommand
+): DialogueContext {
+  const answer = context.answer?.previousAnswer;
+  const isAboutSuggestion =
+    ['yes', 'no', 'repeat'].includes(intent) ||
+    (intent === 'pause' && slots.value === 'wait') ||
+    (intent === 'stop' && slots.value === 'request');
+  return answer === undefined || isAboutSuggestion
+    ? context
+    : { ...context, answer };
 }
 
 export function listOfferedChoices(answer: Answer | null): Choice[] {

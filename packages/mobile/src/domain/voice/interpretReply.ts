@@ -1,18 +1,16 @@
 // Interprets a command as a reply to the previous answer.
 
 import {
+  getDistanceM,
   parseNameReply,
+  type Coordinates,
   type VoiceCommand,
   type VoiceIntent,
 } from '@shoreline/shared';
-import {
-  getItemAtOrdinal,
-  listOfferedChoices,
-  listOfferedPlaces,
-} from './dialogue';
-import { filterByStopName } from './names';
+import { getItemAtOrdinal, listOfferedChoices } from './dialogue';
+import { filterByName, filterByStopName } from './names';
 import { omitSlots } from './slots';
-import type { Answer, DialogueContext, VoiceRequest } from './types';
+import type { Answer, Choice, DialogueContext, VoiceRequest } from './types';
 
 /** These keep their meaning when the question asked for free text. */
 const ESCAPE_INTENTS: VoiceIntent[] = [
@@ -52,25 +50,44 @@ function findConfirmedRequest(
   return isRepetition ? confirmation : undefined;
 }
 
+/** Returns undefined when the user or one of `choices` has no position. */
+function findNearestChoice(
+  choices: Choice[],
+  position: Coordinates | null
+): Choice | undefined {
+  const distancesM = choices.map(({ point, request }) => {
+    const target = point ?? request.place ?? request.departures?.current.stop;
+    return target && position ? getDistanceM(position, target) : NaN;
+  });
+  return choices[distancesM.indexOf(Math.min(...distancesM))];
+}
+
 function resolveOrdinal(
   { intent, slots }: VoiceCommand,
   ordinal: number,
-  { answer, placeList }: DialogueContext
+  { answer, placeList }: DialogueContext,
+  position: Coordinates | null
 ): VoiceRequest | undefined {
   if (slots.value === 'route') return undefined;
-  if (intent === 'choose' && answer?.choices)
-    return getItemAtOrdinal(listOfferedChoices(answer), ordinal)?.request;
-  const place = getItemAtOrdinal(
-    listOfferedPlaces(answer?.choices ? answer : placeList),
-    ordinal
-  );
+  const list = answer?.choices ? answer : placeList;
+  const choice = slots.isNearest
+    ? findNearestChoice(list?.choices ?? [], list?.center ?? position)
+    : getItemAtOrdinal(listOfferedChoices(list), ordinal);
+  if (intent === 'choose' && answer?.choices) return choice?.request;
+  const place = choice?.request.place;
   return (
     place && {
       intent: intent === 'choose' ? 'navigate_to' : intent,
-      slots: omitSlots(slots, ['ordinal']),
+      slots: omitSlots(slots, ['ordinal', 'isNearest']),
       place,
     }
   );
+}
+
+function chooseAmong(choices: Choice[]): VoiceRequest | undefined {
+  return choices.length > 1
+    ? { intent: 'choose', slots: {}, choices }
+    : choices.at(0)?.request;
 }
 
 function resolveName(
@@ -102,9 +119,7 @@ function resolveName(
         : { ...request, slots: { ...request.slots, ...qualifiers } },
     })
   );
-  if (matches.length > 1)
-    return { intent: 'choose', slots: {}, choices: matches };
-  if (matches.length === 1) return matches[0].request;
+  if (matches.length > 0) return chooseAmong(matches);
 
   const isBareName = intent === 'unknown' || slots.query === name;
   if (!dictation || !isBareName) return undefined;
@@ -114,12 +129,23 @@ function resolveName(
   return { ...request, slots: { ...request.slots, ...nameSlots } };
 }
 
-/** Returns the request that `command` makes in `context`, or undefined when it is independent of it. */
+/** A suggestion must not choose or confirm anything, and "I meant Central" names a choice. */
+function canOnlyBeName({ intent, slots }: VoiceCommand): boolean {
+  return Boolean(
+    slots.suggestion ?? (intent === 'refine' && slots.destination)
+  );
+}
+
+/** Returns the request that `parsedCommand` makes in `context`, or undefined when it is independent of it. */
 export function interpretReply(
-  command: VoiceCommand,
+  parsedCommand: VoiceCommand,
   transcript: string,
-  context: DialogueContext
+  context: DialogueContext,
+  position: Coordinates | null
 ): VoiceRequest | undefined {
+  const command: VoiceCommand = canOnlyBeName(parsedCommand)
+    ? { intent: 'unknown', slots: {} }
+    : parsedCommand;
   const { intent, slots } = command;
   const { answer } = context;
   const { request, slotName } = answer?.question?.dictation ?? {};
@@ -132,8 +158,17 @@ export function interpretReply(
     return { ...request, slots };
 
   if (slots.ordinal !== undefined)
-    return resolveOrdinal(command, slots.ordinal, context);
+    return resolveOrdinal(command, slots.ordinal, context, position);
   if (!answer) return undefined;
+  // "The one on Baker Street" refers to what was said about a choice.
+  if (intent === 'choose' && slots.destination)
+    return chooseAmong(
+      filterByName(
+        answer.choices ?? [],
+        slots.destination,
+        choice => `${choice.spokenText} ${choice.request.place?.address ?? ''}`
+      )
+    );
   return NAME_INTENTS.includes(intent)
     ? resolveName(command, transcript, answer)
     : findConfirmedRequest(command, answer);

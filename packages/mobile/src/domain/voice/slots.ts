@@ -1,4 +1,5 @@
 import type { VoiceSlotName, VoiceSlots } from '@shoreline/shared';
+import type { VoiceRequest } from './types';
 
 export const PLACE_SLOTS: VoiceSlotName[] = [
   'destination',
@@ -34,7 +35,7 @@ export function listUnsupportedSlots(
   supportedNames: VoiceSlotName[]
 ): VoiceSlotName[] {
   const takesQualifiers = supportedNames.some(name => name !== 'value');
-  return listSlotNames(slots).filter(
+  return listSlotNames(omitSlots(slots, ['suggestion'])).filter(
     name =>
       !supportedNames.includes(name) && (name !== 'remark' || takesQualifiers)
   );
@@ -56,7 +57,7 @@ export function omitSlots(
 }
 
 /** A new time of day, day or origin replaces the previous one, and keeps the other two. */
-export function mergeSlots(slots: VoiceSlots, changes: VoiceSlots): VoiceSlots {
+function mergeSlots(slots: VoiceSlots, changes: VoiceSlots): VoiceSlots {
   // "In the morning" completes "at 9".
   if (slots.isTimeAmbiguous && changes.dayPeriod && !changes.time)
     return { ...slots, ...changes };
@@ -70,4 +71,24 @@ export function mergeSlots(slots: VoiceSlots, changes: VoiceSlots): VoiceSlots {
       name => mergedSlots[name] === DEFAULT_SLOTS[name]
     )
   );
+}
+
+/** Applies the slots of "what about tomorrow" or "I meant the library" to the previous search. */
+export function refineRequest(
+  { anchors, intent, place, slots, ...references }: VoiceRequest,
+  { destination, ...changes }: VoiceSlots
+): VoiceRequest {
+  const nameSlot = intent === 'nearby' ? 'query' : 'destination';
+  return {
+    ...references,
+    intent,
+    anchors: hasAnySlot(changes, ORIGIN_SLOTS) ? undefined : anchors,
+    place: destination ? undefined : place,
+    slots: destination
+      ? mergeSlots(omitSlots(slots, [...PLACE_SLOTS, 'value']), {
+          ...changes,
+          [nameSlot]: destination,
+        })
+      : mergeSlots(slots, changes),
+  };
 }

@@ -1,4 +1,5 @@
 import type {
+  Coordinates,
   Departure,
   DeparturesResponse,
   Place,
@@ -34,6 +35,8 @@ export interface Choice {
   title: string;
   subtitle?: string;
   spokenText: string;
+  /** The position of what it names, when that is not `request.place`. */
+  point?: Coordinates;
   request: VoiceRequest;
 }
 
@@ -67,10 +70,14 @@ export interface Answer {
   isReplayable?: boolean;
   /** Leaves the previous question open. */
   keepsQuestion?: boolean;
+  /** Set when `question` asks about a suggestion: the answer that the suggested sentence replies to. */
+  previousAnswer?: Answer | null;
   /** What "it" and "there" mean after this answer. */
   place?: Place;
   /** True when `choices` are places, which later commands can refer to by ordinal. */
   isPlaceList?: boolean;
+  /** The origin of the distances in `choices`, when that is not the user. */
+  center?: Coordinates;
   departures?: DepartureContext;
   /** A phrase to suggest while listening for a follow-up. */
   followUpPhrase?: string;

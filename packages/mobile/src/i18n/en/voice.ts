@@ -26,6 +26,11 @@ export const voice = {
   nothingToSpell: 'There was no name in what I last said.',
   waiting: 'Take your time. Press when you are ready.',
   unlockPhone: 'Unlock your phone to use it.',
+  suggestion: {
+    text: 'I did not understand all of that.',
+    question: 'Did you mean “{{suggestion}}”?',
+  },
+  volumeHint: 'Your phone’s volume buttons make me louder. Then say “repeat”.',
   helpAnswer:
     'I can guide you to a place, tell you what is nearby, find the next bus or train, save places and change settings. For every command, say “open help”.',
   helpQuestion: 'What would you like?',
@@ -102,6 +107,7 @@ export const voice = {
     more: 'For others, say “more”.',
     showMore: 'More',
     noMore: 'There are no more.',
+    noNearest: 'I cannot tell which is nearest.',
     noMatch: 'There is no such option.',
   },
   menu: voiceMenu,
@@ -122,6 +128,8 @@ export const voice = {
     matchCount_other: 'I found {{count}} places for “{{name}}”.',
     nearbyCount_one: 'One place is nearby.',
     nearbyCount_other: '{{count}} places are nearby.',
+    storedAge:
+      'You are offline. These are from the map that I loaded {{age}} ago.',
     noneNearby: 'No places are mapped nearby.',
   },
   routes: {
@@ -196,8 +204,6 @@ export const voice = {
       outbound: 'in either direction',
     },
     undefinedDirection: 'Timetables do not say which way is inbound.',
-    oppositeInstead:
-      'Timetables do not say which way is inbound. This is the other direction.',
     edge: {
       first_one: 'First departure from {{name}}.',
       first_other: 'First departures from {{name}}.',

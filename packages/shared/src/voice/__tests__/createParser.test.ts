@@ -9,6 +9,7 @@ function parseWith(
 ) {
   const grammar: Grammar = {
     intents,
+    phrases: { gap: '_*', clauseOpener: 'und' },
     slots: {
       destination: [['...', destination => ({ destination })]],
       origin: [['...', origin => ({ origin })]],
@@ -19,7 +20,7 @@ function parseWith(
     skipWords: ['äh'],
     splitToken: token => [token],
   });
-  return parseText('{command}', transcript, knownNames);
+  return parseText('{command}', transcript, knownNames).command;
 }
 
 describe('createParser', () => {
@@ -56,6 +57,35 @@ describe('createParser', () => {
     expect(
       parseWith(navigation, 'nach haus von anna', ['haus von anna']).slots
     ).toEqual({ destination: 'haus von anna' });
+  });
+
+  it.each(['halt bitte an', 'an halt'])(
+    'matches the parts of & in "%s"',
+    transcript => {
+      expect(parseWith({ stop: ['halt & an'] }, transcript).intent).toBe(
+        'stop'
+      );
+    }
+  );
+
+  it.each([
+    ['halt', 'stop'],
+    ['halt und warte', 'stop'],
+    ['halt mich', 'unknown'],
+  ])(
+    'with a clause boundary after the first word, resolves "%s" to %s',
+    (transcript, expectedIntent) => {
+      expect(parseWith({ stop: ['halt # _*'] }, transcript).intent).toBe(
+        expectedIntent
+      );
+    }
+  );
+
+  it('matches @ only to a known name', () => {
+    const parseName = (name: string) =>
+      parseWith({ navigate_to: ['@'] }, name, ['haus']).intent;
+
+    expect(['haus', 'maus'].map(parseName)).toEqual(['navigate_to', 'unknown']);
   });
 
   it('fills a slot at most once', () => {

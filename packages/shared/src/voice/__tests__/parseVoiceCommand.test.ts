@@ -39,6 +39,9 @@ describe('parseVoiceCommand', () => {
     'let me know if I need to stop',
     'my trip was cancelled',
     'I want to quit my job',
+    'this is the end of the route',
+    'listen, I really don’t want you to end the navigation',
+    'stop walking so fast',
     'I can’t make dinner so cancel it',
   ])('does not resolve "%s" to stop', transcript => {
     expect(parseVoiceCommand(transcript).intent).not.toBe('stop');
@@ -48,7 +51,6 @@ describe('parseVoiceCommand', () => {
     '',
     '…',
     'repeat this song',
-    'let Ana know where I am',
     'buy a train ticket',
     'I need milk can you add it to my list',
     'how do you say where am I in French',

@@ -141,10 +141,6 @@ const SLOTS_BY_TRANSCRIPT: Partial<
     },
     'any bus at 12 a.m.': { mode: 'bus', time: '00:00' },
     'next train in twenty five minutes': { mode: 'train', delayMinutes: 25 },
-    'when is the next wheelchair accessible bus': {
-      mode: 'bus',
-      remark: 'wheelchair accessible',
-    },
     'when is the last train': { mode: 'train', departureOrder: 'last' },
     'first bus on Sunday': { mode: 'bus', departureOrder: 'first', weekday: 0 },
     'next orange line northbound': { line: 'orange', direction: 'north' },
@@ -176,7 +172,10 @@ const SLOTS_BY_TRANSCRIPT: Partial<
   list_lines: { 'which buses stop here': { mode: 'bus' } },
   describe_crossing: { 'is there an island in the middle': {} },
   missed_ride: { 'the bus drove straight past me': {} },
-  repeat: { louder: {}, 'it’s noisy here, say that once more': {} },
+  repeat: {
+    louder: { value: 'louder' },
+    'it’s noisy here, say that once more': {},
+  },
   choose: {
     'the second one': { ordinal: 2 },
     'number three please': { ordinal: 3 },
@@ -294,13 +293,15 @@ describe('the English grammars', () => {
       JSON.stringify(english.grammars).match(/<\w+>|\{\w+\}/g)
     );
 
-    expect([...definedNames, '{command}', '{partialCommand}'].sort()).toEqual(
-      [
-        ...referencedNames,
-        '<sentence>',
-        '<partialSentence>',
-        '<nameReply>',
-      ].sort()
+    const matcherNames = [
+      '<sentence>',
+      '<keywords>',
+      '<nameReply>',
+      '<clauseOpener>',
+    ];
+
+    expect([...definedNames, '{command}', '{suggestion}'].sort()).toEqual(
+      [...referencedNames, ...matcherNames].sort()
     );
   });
 });

@@ -9,6 +9,8 @@ export const english: Language = {
   splitToken: token =>
     convertNumberWords(normalizeSearchText(token))
       .replace(/(\d)([ap]m)\b/, '$1 $2')
+      // "7-Eleven" is one word, so that it is not the time "7:11".
+      .replace(/^(\d+) (\d+)$/, /\d[:.]\d/.test(token) ? '$&' : '$1-$2')
       .split(' ')
       .filter(Boolean)
       .flatMap(word => (STANDARD_SPELLINGS.get(word) ?? word).split(' ')),

@@ -1,12 +1,28 @@
-import { parseVoiceCommand, type Place } from '@shoreline/shared';
+import {
+  parseVoiceCommand,
+  type Coordinates,
+  type Place,
+} from '@shoreline/shared';
 import { describe, expect, it } from 'vitest';
-import { EMPTY_CONTEXT, getCurrentContext, updateContext } from '../dialogue';
+import {
+  EMPTY_CONTEXT,
+  getCurrentContext,
+  getReplyContext,
+  updateContext,
+} from '../dialogue';
 import { interpretReply } from '../interpretReply';
 import { createChoice } from '../menuItems';
 import type { Answer, DialogueContext, VoiceRequest } from '../types';
 
 const PLACES = ['Hill Apothecary', 'Quay Drugs', 'Market Drugs'].map(
-  name => ({ id: name, name }) as Place
+  (name, index) =>
+    ({
+      id: name,
+      name,
+      address: `${index + 1} Mill Lane`,
+      lat: index,
+      lon: 0,
+    }) as Place
 );
 const PLACE_LIST: Answer = {
   text: '',
@@ -32,11 +48,16 @@ function createContext(...answers: Answer[]): DialogueContext {
   );
 }
 
-function interpretAfter(answers: Answer[], transcript: string) {
+function interpretAfter(
+  answers: Answer[],
+  transcript: string,
+  position: Coordinates | null = null
+) {
   return interpretReply(
     parseVoiceCommand(transcript),
     transcript,
-    createContext(...answers)
+    createContext(...answers),
+    position
   );
 }
 
@@ -82,6 +103,28 @@ describe('after a list of places', () => {
     ).toBeUndefined();
   });
 
+  it('resolves "the nearest one" by distance', () => {
+    expect(
+      interpretAfter([PLACE_LIST], 'take me to the nearest one', PLACES[1])
+    ).toEqual({ intent: 'navigate_to', slots: {}, place: PLACES[1] });
+  });
+
+  it('does not resolve "the nearest one" without a position', () => {
+    expect(interpretAfter([PLACE_LIST], 'the nearest one')).toBeUndefined();
+  });
+
+  it('resolves "I meant" and a listed name to that choice', () => {
+    expect(interpretAfter([PLACE_LIST], 'I meant Quay Drugs')?.place).toBe(
+      PLACES[1]
+    );
+  });
+
+  it('resolves a choice by its address', () => {
+    expect(interpretAfter([PLACE_LIST], 'the one at 3 Mill Lane')?.place).toBe(
+      PLACES[2]
+    );
+  });
+
   it('does not resolve "route two" to a place', () => {
     expect(interpretAfter([PLACE_LIST], 'route two')).toBeUndefined();
   });
@@ -105,12 +148,39 @@ describe('at "End the journey?"', () => {
     }
   );
 
-  it.each(['cancel', 'stop talking', 'nearest bus stop'])(
-    'does not confirm on "%s"',
-    transcript => {
-      expect(interpretAfter([END_QUESTION], transcript)).toBeUndefined();
-    }
-  );
+  it.each([
+    'cancel',
+    'stop talking',
+    'nearest bus stop',
+    'plans changed, kill the route',
+  ])('does not confirm on "%s"', transcript => {
+    expect(interpretAfter([END_QUESTION], transcript)).toBeUndefined();
+  });
+});
+
+describe('after a suggestion that interrupts a question', () => {
+  const suggestion: Answer = {
+    text: '',
+    question: { text: 'Did you mean “Pause”?' },
+    previousAnswer: END_QUESTION,
+  };
+  const context = createContext(suggestion);
+
+  it('applies "yes" to the suggestion', () => {
+    expect(getReplyContext(context, parseVoiceCommand('yes')).answer).toBe(
+      suggestion
+    );
+  });
+
+  it('applies another command to the question', () => {
+    expect(
+      getReplyContext(context, parseVoiceCommand('end the journey')).answer
+    ).toBe(END_QUESTION);
+  });
+
+  it('discards both when the question expires', () => {
+    expect(getCurrentContext(context, 60_000).answer).toBeNull();
+  });
 });
 
 it('runs the refusal of a question on "no"', () => {

@@ -1,18 +1,26 @@
 // From a transcript to its answer: resolve, read back, run the handler.
 
-import { parseNameReply, parseVoiceCommand } from '@shoreline/shared';
+import {
+  parseNameReply,
+  parseVoiceCommand,
+  type VoiceCommand,
+  type VoiceIntent,
+} from '@shoreline/shared';
 import { findSavedPlaces } from '../../../domain/voice/destinations';
+import { getReplyContext } from '../../../domain/voice/dialogue';
 import { interpretReply } from '../../../domain/voice/interpretReply';
 import {
-  hasAnySlot,
   listUnsupportedSlots,
-  mergeSlots,
-  ORIGIN_SLOTS,
+  refineRequest,
 } from '../../../domain/voice/slots';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import { getErrorCode, RequestError } from '../../../services/RequestError';
 import { fetchVoiceCommand } from '../../../services/voice';
-import { selectLastFix } from '../../core/device/slice';
+import {
+  selectCurrentFix,
+  selectIsOnline,
+  selectLastFix,
+} from '../../core/device/slice';
 import { selectIsSignedIn } from '../../core/session/slice';
 import { selectSavedPlaces } from '../../features/savedPlaces/slice';
 import { selectIsEntitled } from '../../features/subscription/slice';
@@ -24,6 +32,7 @@ import {
   declineSlots,
 } from './failures';
 import { HANDLER_BY_INTENT } from './handlers';
+import { askYesOrNo } from './questions';
 import { selectReplyTarget } from './selectors';
 import { announcementStarted, selectVoiceSession } from './slice';
 import { speakTranscript } from './speech';
@@ -35,17 +44,30 @@ import {
   type Turn,
 } from './turn';
 
+/** A suggestion of these runs at once: `stop` asks its own question, and the others change nothing. */
+const UNCONFIRMED_INTENTS: VoiceIntent[] = [
+  'stop',
+  'repeat',
+  'spell',
+  'dismiss',
+];
+
+function listSavedLabels({ getState }: Turn): string[] {
+  return selectSavedPlaces(getState()).map(({ label }) => label);
+}
+
 /** Returns null when the API has to resolve `transcript`, because only it knows the names of places. */
 function resolveOnPhone(
+  command: VoiceCommand,
   transcript: string,
-  { dialogue, getState, t }: Turn
+  turn: Turn
 ): VoiceRequest | null {
-  const savedPlaces = selectSavedPlaces(getState());
-  const labels = savedPlaces.map(({ label }) => label);
+  const { getState, t } = turn;
+  const dialogue = getReplyContext(turn.dialogue, command);
   const isSavedName = (name?: string) =>
-    name !== undefined && findSavedPlaces(savedPlaces, name).length > 0;
+    name !== undefined &&
+    findSavedPlaces(selectSavedPlaces(getState()), name).length > 0;
 
-  const command = parseVoiceCommand(transcript, labels);
   // After the overlay has closed, a new command must not become a label or a note.
   const slotName = dialogue.answer?.question?.dictation?.slotName;
   const isStaleDictation =
@@ -54,12 +76,17 @@ function resolveOnPhone(
   const answer = selectReplyTarget(getState(), dialogue.answer, t);
   const reply =
     !isStaleDictation &&
-    interpretReply(command, transcript, { ...dialogue, answer });
+    interpretReply(
+      command,
+      transcript,
+      { ...dialogue, answer },
+      selectCurrentFix(getState())
+    );
   if (reply) return reply;
 
-  if (command.intent === 'unknown') {
+  if (command.intent === 'unknown' || command.slots.suggestion) {
     // A saved label by itself, such as "Home", asks for a route.
-    const slots = parseNameReply(transcript, labels);
+    const slots = parseNameReply(transcript, listSavedLabels(turn));
     return isSavedName(slots.destination)
       ? { intent: 'navigate_to', slots }
       : null;
@@ -71,19 +98,21 @@ function resolveOnPhone(
     : command;
 }
 
-/** Applies the qualifiers of "what about tomorrow" to the previous search. */
-function applyRefinement(
-  request: VoiceRequest,
-  { dialogue }: Turn
-): VoiceRequest {
-  const { intent, slots } = request;
-  if (intent !== 'refine' || !dialogue.request) return request;
+function askAboutSuggestion(
+  { intent, slots: { suggestion = '', ...slots } }: VoiceCommand,
+  turn: Turn
+): Answer {
+  const { dialogue, getState, t } = turn;
+  const command = { intent, slots };
   return {
-    ...dialogue.request,
-    anchors: hasAnySlot(slots, ORIGIN_SLOTS)
-      ? undefined
-      : dialogue.request.anchors,
-    slots: mergeSlots(dialogue.request.slots, slots),
+    ...askYesOrNo(
+      t('voice.suggestion.question', {
+        suggestion: suggestion.replace(/\?$/, ''),
+      }),
+      resolveOnPhone(command, suggestion, turn) ?? command,
+      t('voice.suggestion.text')
+    ),
+    previousAnswer: selectReplyTarget(getState(), dialogue.answer, t),
   };
 }
 
@@ -91,7 +120,16 @@ async function runHandler(
   spokenRequest: VoiceRequest,
   turn: Turn
 ): Promise<Answer | null> {
-  const request = applyRefinement(spokenRequest, turn);
+  turn.dialogue = getReplyContext(turn.dialogue, spokenRequest);
+  if (
+    spokenRequest.slots.suggestion &&
+    !UNCONFIRMED_INTENTS.includes(spokenRequest.intent)
+  )
+    return askAboutSuggestion(spokenRequest, turn);
+  const request =
+    spokenRequest.intent === 'refine' && turn.dialogue.request
+      ? refineRequest(turn.dialogue.request, spokenRequest.slots)
+      : spokenRequest;
   // A newer API can return an intent that this build does not have.
   if (!(request.intent in HANDLER_BY_INTENT))
     return createNotUnderstoodAnswer(turn);
@@ -120,7 +158,8 @@ async function resolveAndRun(
   transcript: string,
   turn: Turn
 ): Promise<Answer | null> {
-  const localRequest = resolveOnPhone(transcript, turn);
+  const command = parseVoiceCommand(transcript, listSavedLabels(turn));
+  const localRequest = resolveOnPhone(command, transcript, turn);
   if (localRequest?.intent === 'dismiss') return runHandler(localRequest, turn);
 
   const [resolution] = await waitForResult(
@@ -135,8 +174,11 @@ async function resolveAndRun(
       turn.dispatch(speakTranscript(transcript)),
     ])
   );
-  return resolution.status === 'fulfilled'
-    ? runHandler(resolution.value, turn)
+  if (resolution.status === 'fulfilled')
+    return runHandler(resolution.value, turn);
+  // With no network, a handler uses stored data or names the cause without waiting.
+  return command.intent !== 'unknown' && !selectIsOnline(turn.getState())
+    ? runHandler(command, turn)
     : createUnresolvedAnswer(getErrorCode(resolution.reason), turn);
 }
 

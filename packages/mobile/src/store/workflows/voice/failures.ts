@@ -3,6 +3,7 @@ import { joinSentences } from '../../../domain/speech/speechText';
 import { omitSlots } from '../../../domain/voice/slots';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import { formatMissingFix } from '../../features/address/thunks';
+import { askYesOrNo } from './questions';
 import { selectExampleSet, selectLockRestriction } from './selectors';
 import { selectVoiceSession } from './slice';
 import type { Turn, TurnErrorCode } from './turn';
@@ -37,17 +38,14 @@ export function declineSlots(
     'voice.unsupported.slots',
     { remark: request.slots.remark ?? '', returnObjects: true }
   );
-  return {
-    text: joinSentences([
-      ...new Set(
-        slotNames.map(name => reasons[name] ?? t('voice.unsupported.other'))
-      ),
-    ]),
-    question: {
-      text: t('voice.unsupported.question'),
-      confirmation: { ...request, slots: omitSlots(request.slots, slotNames) },
-    },
-  };
+  const sentences = new Set(
+    slotNames.map(name => reasons[name] ?? t('voice.unsupported.other'))
+  );
+  return askYesOrNo(
+    t('voice.unsupported.question'),
+    { ...request, slots: omitSlots(request.slots, slotNames) },
+    joinSentences([...sentences])
+  );
 }
 
 export function createErrorAnswer(

@@ -1,7 +1,7 @@
 import type { Grammar } from '../../types';
 import { readName } from '../text/slotReaders';
 
-export const cane: Grammar = {
+export const cane = {
   intents: {
     cane_status: [
       `(<ask>|how's) [<cane>|<the>] (battery|charge) [level|status|life]
@@ -78,4 +78,4 @@ export const cane: Grammar = {
       ['far | long | high', { value: 'far' }],
     ],
   },
-};
+} satisfies Grammar;

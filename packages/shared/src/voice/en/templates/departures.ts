@@ -1,8 +1,8 @@
-import { CARDINAL_DIRECTIONS } from '../../schemas';
+import { CARDINAL_DIRECTIONS } from '../../slots';
 import type { Grammar, Template } from '../../types';
 import { readLine, readName } from '../text/slotReaders';
 
-export const departures: Grammar = {
+export const departures = {
   intents: {
     next_departure: [
       `[<atStop>|<when>] [the] <departureCue> <beforeService>~
@@ -10,15 +10,15 @@ export const departures: Grammar = {
       `[<atStop>] <service> (<afterService>|<departureQualifier>)
           <departureDetails>`,
       `[<the>] (<timetable>|{departureOrder} {vehicle}|{direction} {vehicle}
-          |[{departureOrder}] <namedService>) <departureDetails>
+          |[{departureOrder}] <namedService>|next [{direction}] {line}) <departureDetails>
         | the {line}`,
-      `[<tell>] (what|what's|[is] anything)
+      `[<tell>] (what|what's [the next thing]|[is] anything)
           (coming|leaving|leaves|departing|departs|arriving|due)
           <departureDetails>`,
       // Without a time or a verb, a number can be a name: "is there a 7 Eleven".
       'is there (a|an|another) {line} (<when>|due|coming|soon) <departureDetails>',
       '(does|do|will) <service> (stop at|call at|go to) [the] {alightingStop}',
-      `(where's|any sign of) (my|the) ([<line>] {vehicle}|{shortLine})
+      `(where's|any sign of) (my|the) ([<line>] {vehicle}|{shortLine}) [at]
         | (what|how) about <service> <departureDetails>`,
     ],
     other_direction: [
@@ -30,7 +30,7 @@ export const departures: Grammar = {
       `[<tell>] (what|which) [other] (lines|services)
           [are there|are|stop|run|go|leave|can I take] [<aroundUser>|[from] here]`,
       `[<tell>] (what|which) [other] ({vehicle} [lines|routes]|lines|routes)
-          (stop|run|go|come|serve|can I (get|catch|take))
+          (stop|call|pass|run|go|come|serve|(can I|I can) (get|catch|take))
           (<aroundUser>|[from|at|by|past] <currentStop>)`,
       `[<choose>|<tell>] (another|[a] different|[the] other) (line|lines)
         | choose a line`,
@@ -38,7 +38,7 @@ export const departures: Grammar = {
   },
   phrases: {
     /** "This" counts as filler, so that a ride's templates win for "this bus". */
-    service: `([the|my|our|your|that|a|an|any]|this~) [next]
+    service: `([the|my|our|your|that|a|an|any]|this~) [next|soonest]
         [{departureOrder}|{dayPeriod}] [{direction}]
         ({vehicle}|<namedService>)
       | (the|my|[the] (next|{departureOrder})) [{direction}] {line}`,
@@ -54,21 +54,22 @@ export const departures: Grammar = {
       | are | does | do | did | will | has | have I missed | did I miss
       | <iAm> waiting for
       | any | next [few]
-      | how (long|much longer|soon|many minutes|much time|far [away|off] is)
+      | how (long|much longer|soon|many minutes|much time|far [away|off|out] is)
       | {frequency}
       | upcoming | schedule | schedules | status | eta | <timetable>`,
     /** Any other word asks for something else: "buy a train ticket". */
     beforeService: `<departureCue> | should | must | can | there | if | until
       | before | it | be | I | we | (have|need) to | [to] wait | [to] catch
       | expect | the | a | all | of | for | on | about | out | another | more
-      | available | scheduled | arrival | delays | exact | estimated | expected
+      | still | available | scheduled | arrival | delays | exact | estimated | expected
       | [service] (alerts|disruptions) | problems`,
-    afterService: `is | are | will | be | it | that | there | here | next | soon
+    afterService: `is | are | will | be | it | that | there | here | next
+      | [anytime] soon
       | yet | still | already | due | expected | scheduled | supposed to
       | going to | to (come|arrive|leave) | come | comes | coming | arrive
       | arrives | arriving | arrival | leave | leaves | leaving | left | depart
       | departs | departing | go | goes | going | gone | been | run | runs | running
-      | (pass|passing) [by] | (get|gets) here | (pull|pulls) in | how long | when
+      | (pass|passing) [by] | by | through | along | (get|gets) here | (pull|pulls) in | how long | when
       | (show|turn) up | (stop|stops) here | late | delayed | canceled | on time
       | on (its|the) way | (nearly|almost) here | available | time | times
       | timing | timings | schedule | schedules | status | <timetable> | and`,
@@ -97,7 +98,7 @@ export const departures: Grammar = {
     vehicle: [
       ['bus | buses | busses | coach | shuttle', { mode: 'bus' }],
       [
-        'tram | trams | streetcar | street car | trolley | light rail',
+        'tram | trams | streetcar | streetcars | street car | trolley | light rail',
         { mode: 'tram' },
       ],
       ['subway [train] | metro | tube | underground | T', { mode: 'subway' }],
@@ -149,4 +150,4 @@ export const departures: Grammar = {
       ['outbound', { direction: 'outbound' }],
     ],
   },
-};
+} satisfies Grammar;

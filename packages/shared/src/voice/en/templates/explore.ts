@@ -22,7 +22,7 @@ function createGroupSlot(group: CategoryGroup): [string, Template[]] {
   ];
 }
 
-export const explore: Grammar = {
+export const explore = {
   intents: {
     set_explore: [
       '{switch} <explore> | [<set>] <explore> {switchState}',
@@ -69,4 +69,4 @@ export const explore: Grammar = {
     ...Object.fromEntries(GROUPS.map(createGroupSlot)),
     allGroups: [['everything | all (categories|places)', { groups: GROUPS }]],
   },
-};
+} satisfies Grammar;

@@ -6,7 +6,6 @@ import { explore } from './explore';
 import { journey } from './journey';
 import { location } from './location';
 import { navigation } from './navigation';
-import { partialSentences } from './partialSentences';
 import { placePhrases } from './placePhrases';
 import { places } from './places';
 import { repetition } from './repetition';
@@ -18,6 +17,12 @@ import { screens } from './screens';
 import { sentence } from './sentence';
 import { settings } from './settings';
 import { stations } from './stations';
+import { keywords } from './suggestions/keywords';
+import { placeSuggestions } from './suggestions/places';
+import { settingSuggestions } from './suggestions/settings';
+import { topics } from './suggestions/topics';
+import { transitSuggestions } from './suggestions/transit';
+import { walkSuggestions } from './suggestions/walks';
 import { times } from './times';
 
 /** They share one namespace, and their order has no meaning. */
@@ -29,7 +34,6 @@ export const GRAMMARS: Grammar[] = [
   journey,
   location,
   navigation,
-  partialSentences,
   placePhrases,
   places,
   repetition,
@@ -42,4 +46,30 @@ export const GRAMMARS: Grammar[] = [
   settings,
   stations,
   times,
+  keywords,
+  placeSuggestions,
+  settingSuggestions,
+  topics,
+  transitSuggestions,
+  walkSuggestions,
 ];
+
+/** Its keys define the type VoiceIntent. */
+export const TEMPLATES_BY_INTENT = {
+  ...cane.intents,
+  ...departures.intents,
+  ...dialogue.intents,
+  ...explore.intents,
+  ...journey.intents,
+  ...location.intents,
+  ...navigation.intents,
+  ...places.intents,
+  ...repetition.intents,
+  ...replies.intents,
+  ...rides.intents,
+  ...routes.intents,
+  ...savedPlaces.intents,
+  ...screens.intents,
+  ...settings.intents,
+  ...stations.intents,
+};

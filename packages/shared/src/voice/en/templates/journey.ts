@@ -1,15 +1,15 @@
 import type { Grammar } from '../../types';
 
-export const journey: Grammar = {
+export const journey = {
   intents: {
     // No template has free text, so "cancel my dinner" never offers to end a journey.
     stop: [
       [
         `<stopReason>~ (<stop>|<cancel>|<finish>) [<the>] [current|whole]
             <journey> [here] <stopReason>~
-          | (turn|switch) [<the>] <journey> off
+          | [turn|switch|shut|call] [<the>] [whole] <journey> off
           | finish
-          | I (don't|no longer) (want|need)
+          | I (don't|no longer) (want|need|require)
             (to (go|continue) [there]|[<the>] (directions|guidance|navigation))
             [anymore]
           | (<stop>|<cancel>) (following|tracking) [<ride>]`,
@@ -20,7 +20,7 @@ export const journey: Grammar = {
         | call (it|that) off
         | (turn|switch|shut) off <the> <task>
         | <the> <task> (needs to|must) stop
-        | shut <it> down`,
+        | shut [<it>] (down|off)`,
       [
         `<stopReason>~ [I (repeat|said)|<stop>|<cancel>] <cancel> [<activity>]
             <stopReason>~
@@ -32,12 +32,12 @@ export const journey: Grammar = {
     ],
     pause: [
       `(pause|suspend|hold) [<it>|[<the>] <journey>] [[for] <shortTime>]
-        | pause [<it>|[<the>] <journey>] [[for] <shortTime>] (while|<iAm>|I) {remark}
+        | pause [<it>|[<the>] <journey>] [[for] <shortTime>] (<iAm>|I) {remark}
         | put (<it>|[<the>] <journey>) on (hold|pause)
         | (take|I need|<iAm> taking) a (break|rest|breather)
         | stop for <shortTime>`,
       [
-        `(wait|(hold|hang) on) [[for] <shortTime>]
+        `(wait|(hold|hang) on|hold up) [[for] <shortTime>]
           | [give me|I need] <shortTime>
           | let me think`,
         { value: 'wait' },
@@ -55,7 +55,7 @@ export const journey: Grammar = {
           |many [more] (minutes|meters|feet|blocks)) [away] [is
           [it|that|there|the (walk|trip|route|journey)]|it is|am I|are we
           |(do|have) (I|we) [still] [have|got]|(will|does|would) (it|that|this)
-          (take|be) [me|us]] [left|remaining] [to
+          (take|be) [me|us]|is (it|that|this) going to (take|be)] [left|remaining] [to
           (go|walk)] [[to get|from|to
           |(until|before) (I|we) (get|arrive|reach|am|are)] [<goal>]]`,
       `where (am I|are we) (going|heading|headed) [to]
@@ -66,13 +66,13 @@ export const journey: Grammar = {
         | is it (near|close)`,
       '(when|what time) (will|do|would) (I|we) (arrive|(get|be) <goal>)',
       `<ask> [<the>] (eta|arrival time|remaining (distance|time)
-          |(distance|time) (left|remaining|to go)|distance)`,
+          |(distance|time) (left|remaining|to go|to [<the>] destination)|distance)`,
     ],
     whats_next: [
       `[<tell>] what [is|comes|(do|should) I do] (next|coming up|ahead)
         | what (do|should) I do [after (this|that)] | what now | (now|then) what
         | what (is|comes|happens) after (this|that) [turn|crossing]`,
-      `(<ask>|(where|when) is|how far [is it] (is|to|until)) [<the>] next
+      `(<ask>|(where|when) is|how far [is it] (is|to|until)) [<the>] (next|upcoming)
           (instruction|instructions|direction|directions|turn|crossing)`,
       // Without a question word, it is the command `next_step`.
       `([<tell>] (what|where|when) is|<tell>|how far [is it] (is|to|until))
@@ -114,35 +114,36 @@ export const journey: Grammar = {
           [from]`,
     ],
     describe_entrance: [
-      `(where's|find|(which|what) side is) the [front|main] (door|entrance|way in)
-          [on]
+      `([<tell>] <whereIs>|[<howTo>] find|(which|what) (side|way) is) <entrance> [on|at]
+        | <tell> (where|(which|what) side) <entrance> is [on]
         | how do I get (in|inside|into the building)
-        | (describe|tell me about) the (door|entrance)
-        | are there [any] (steps|stairs) (at|[up] to) the (door|entrance)
-        | is the (door|entrance) on (the|my) (left|right|left or [the] right)`,
+        | (describe|tell me about) <entrance>
+        | are there [any] (steps|stairs) (at|[up] to) <entrance>
+        | is <entrance> (on|to) (the|my) (left|right|left or [the] right)`,
     ],
     other_side: [
       `[I'm [walking]|you have [got] me] [on] [the] (other|opposite|wrong|far)
-          (side [of the (street|road)]|pavement|sidewalk)
+          (side [of the (street|road)]|pavement|sidewalk|footpath)
         | I'm across the (street|road)`,
     ],
     arrived: [
-      `<iAm> (here|there|at the (door|entrance))
-        | [(I|we) [have]] (arrived|made it|found (it|the (door|entrance)))`,
+      `<iAm> (here|there|at (<entrance>|(my|the|our) destination))
+        | [(I|we) [have]] (arrived|made it|found (it|<entrance>))`,
     ],
     not_arrived: [
       `[<iAm>] not (there|here) [yet]
         | (I|we) haven't arrived [yet]
         | this (isn't (it|the [right] (place|building|door))
-          |is the wrong (building|door))
-        | I can't find (it|the (door|entrance))`,
+          |is the wrong (place|building|door))
+        | I can't find (it|<entrance>)`,
     ],
   },
   phrases: {
-    journey: `navigation | navigating | guidance
+    journey: `navigation | nav | navigating | guidance
       | (guiding|directing|routing) [me]
       | taking me there | [giving [me]] directions | journey | route | trip
       | walk | walking | ride | tracking`,
+    entrance: 'the [front|main] (door|entrance|way in)',
     thisCrossing: '(the|this) [next] (crossing|crosswalk)',
     crossingFeature: `[audible|audio|beeping|accessible|pedestrian|walk] signal
       | (audible|audio|accessible|pedestrian|walk) signals
@@ -156,7 +157,7 @@ export const journey: Grammar = {
     cancel: `cancel | abort | abandon | scrap | scratch | kill | rescind | revoke
       | call off`,
     /** These mean `stop` only when the journey is their object. */
-    finish: `finish | close | leave | clear | delete | drop | forget [about]
+    finish: `finish | close | leave | clear | delete | drop | ditch | forget [about]
       | (turn|switch|shut) off | give up [on] | no more
       | [that's] enough [of|with]
       | [<iAm>] (done|finished) [with]`,
@@ -182,4 +183,4 @@ export const journey: Grammar = {
       | operation | procedure | function | mission | processing | query | search
       | input | thing`,
   },
-};
+} satisfies Grammar;

@@ -1,13 +1,14 @@
 import type { Grammar } from '../../types';
 import { readDictation, readName } from '../text/slotReaders';
 
-export const location: Grammar = {
+export const location = {
   intents: {
     where_am_i: [
       '<locationWord>~ <locationCue> <locationWord>~',
       `[<tell>|I (don't know|am not sure)] (which|what) (way|direction)
           (am I|I'm|are we)
-          (facing|heading|headed|going|walking|pointing) [in]`,
+          (facing|heading|headed|going|walking|pointing) [in]
+        | (which|what) (way|direction) is this`,
       `<ask> [the] (<position> [and <position>]|my heading|(street|road) name)`,
       `((am I|are we) [still] [walking] (on|in|at|along|down)|is this [still])
           ({street}|{streetDescription}) [yet]`,
@@ -21,7 +22,7 @@ export const location: Grammar = {
         | what (kind|type|sort) of (intersection|junction) is this`,
       `(what|which|how many) (streets|roads) (meet|cross|join)
           [here|at (the|this) <intersection>]
-        | is (this|it) a (crossroads|roundabout|<smallNumber> way [<intersection>]
+        | is (this|it) a (crossroads|roundabout|<smallNumber> way [stop|<intersection>]
           |T <intersection>)
         | how is (the|this) <intersection> laid out`,
       `(are there|does (the|this) [next] <intersection> have) [any] [traffic]
@@ -49,20 +50,20 @@ export const location: Grammar = {
       | where [have|did] (I|we) [have] (ended up|end up|got to)
       | where (might|could) I be | where have you (brought|taken) (me|us)
       | <area> (did|have) (I|we) (turn|turned) (onto|into|on to|down)
-      | (number|address) (am I|are we) [standing] (outside|at)
+      | ([house] number|address) (am I|are we) [standing] (outside|at)
       | (<iAm>|(I|we) [have] (got|gotten|seem to be|might be))
-        [a (bit|little)|totally|completely|so] (lost|disoriented|turned around)
+        [a (bit|little)|totally|completely|so] (lost|disoriented|disorientated|turned around)
       | lost (my|our) (way|bearings)
       | (my|our|this|current|present|gps|exact) <precision>~ <position>
       | (what|which) <position>
       | (locate|find|pinpoint|orient) (me|myself)
-      | my bearings | my address [right] now | me [up|out] on (the|a) map
+      | my bearings | my <precision>~ address [right] now | me [up|out] on (the|a) map
       | (current|nearest|closest)
         (address|street|intersection|corner|cross (street|streets))
       | <area> [that] (am I|are we|is this|<iAm>|this is|here)
       | (is|of|know|recognize) this <area>
-      | <iAm> [located|standing] (in|on|at) (what|which) <area>`,
-    area: `street | road | avenue | intersection | junction | corner | block
+      | (<iAm> [located|standing] (in|on|at)|this is) (what|which) <area>`,
+    area: `street | road | avenue | lane | suburb | zone | intersection | junction | corner | block
       | neighborhood | area | district | town | city | county | state | country
       | place | spot | cross streets | building | address | location`,
     position: `location | position | whereabouts | coordinates | latitude
@@ -77,7 +78,7 @@ export const location: Grammar = {
       | inform | talk to me about | help | can you | name | called | located
       | situated | standing | walking | map | maps | using | use | according to
       | based on | part | details | information | info | to | of | on | in | at
-      | for | about | and | up | out | here | right | now | again | that | you
+      | along | down | for | about | and | up | out | here | right | now | again | that | you
       | me | if | can | think | way | points | have | got | one | front | could
       | would | open | search | assistance | pin point | please | with`,
   },
@@ -98,4 +99,4 @@ export const location: Grammar = {
       ],
     ],
   },
-};
+} satisfies Grammar;

@@ -1,7 +1,7 @@
 import type { Grammar } from '../../types';
 import { readName } from '../text/slotReaders';
 
-export const navigation: Grammar = {
+export const navigation = {
   intents: {
     navigate_to: [
       `<when>* <intention>~ [<fromOrigin>|<iAm> (at|in|on) [the] {origin}
@@ -11,7 +11,7 @@ export const navigation: Grammar = {
       `<namedPlace> [please|and|can you]
           ((take|get|guide|lead) me there|how (do|can) I get there)
           <routeQualifier>*`,
-      '[<tell>] <namedPlace> directions',
+      '[<tell>] [the] {knownDestination} directions',
       [
         `navigate [to] | [<tell>] [{travelMode}] directions [to] | <lead> me [to]
           | (take me|go) somewhere [else]
@@ -36,7 +36,7 @@ export const navigation: Grammar = {
       | [<tell>] <howTo> (<travel> <toPlace>|reach <place>|find the {destination})
       | [<tell>] <howLong> (<travel> <toDestination>|reach <place>)
       | (how long [is it|until (I|we) get]
-        |<ask> the [estimated] (travel|journey) time|how (long|far) is the
+        |<ask> the [estimated] (travel|journey|commute) time|how (long|far) is the
         ({walk}|trip|journey)) <toDestination>
       | (<ask>|start|begin|plan [me]|plot|set [up]|make|create|calculate
         |search [for]|map [out]) <path> ([to <travel>] <toPlace>
@@ -50,18 +50,18 @@ export const navigation: Grammar = {
       | [<howTo>] (take|catch|get|ride) [the|a] {vehicle} <toPlace>
       | (can|will|what|which) [a|the] {vehicle} [will] (get|gets|take|takes) me
         <toPlace>
-      | (set|change) [the|my] destination (to|as) <place>
+      | (set|change) [the|my] destination [to|as] <place>
       | [my] destination [is] <namedPlace>
       | (visit|reach) <place>
       | (help me|talk me through getting) <toDestination>
-      | ({beAt}|{whenToLeave} for) <place>
+      | ([{whenToLeave} to] {beAt}|{whenToLeave} for) <place>
       | [<howTo>] (go|<lead> me|directions) {categoryDestination}`,
     lead: `take | taking | get | bring | guide | guiding | lead | direct
-      | directing | navigate | route | point | steer | escort | send | walk with`,
-    travel: `get | getting | go | going | {walk} | travel | head | navigate
+      | directing | navigate | route | map | point | steer | escort | accompany | send | walk with`,
+    travel: `[<helpMeTo>] (get|go) | getting | going | {walk} | travel | head | navigate
       | return | be (taken|guided|directed) | make it
       | (find|make) (my|our|the) way`,
-    howTo: `how [(do|can|would|should|could|might|will|shall|to) (I|we|you)
+    howTo: `how [(do|can|would|should|could|might|will|shall|to) (I|we|you|one)
         |does one|(I|we) [can|would|should]|to|best to] [go about]
       | {whenToLeave} to`,
     howLong: `how (long|much time|many minutes|far)
@@ -73,7 +73,7 @@ export const navigation: Grammar = {
         |instructions|map|trip|journey|course|{walk})`,
 
     toPlace: '<toDestination> | [back|over] there',
-    toDestination: `[<byMode>] [<fromOrigin>] [back|over|down|up|across|straight]
+    toDestination: `[<byMode>] [<fromOrigin>] [back|over|round|out|down|up|across|straight]
         ((to|towards|into|in the direction of) <place>
         |{adverbDestination})`,
     toStart: 'to where (I|we) (started|came from|was)',
@@ -120,4 +120,4 @@ export const navigation: Grammar = {
       ],
     ],
   },
-};
+} satisfies Grammar;

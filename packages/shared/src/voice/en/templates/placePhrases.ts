@@ -54,7 +54,7 @@ export const placePhrases: Grammar = {
       | (my|our|this) [current|present] (location|position|spot)
       | this place`,
     toUser: '(to|from) <userLocation>',
-    aroundUser: `(near|around|round|about|by|next to|(near|close) to)
+    aroundUser: `(near|around|round|about|along|by|next to|(near|close) to)
         <userLocation>
       | nearby | close [by] | near | around | hereabouts | locally
       | (in|around) [the|this|my] [local|immediate]
@@ -71,6 +71,7 @@ export const placePhrases: Grammar = {
   },
   slots: {
     destination: [['<category> | home | work | ...', readDestination]],
+    knownDestination: [['<category> | home | work | @', readDestination]],
     categoryDestination: [['<category> | [...] <venue>', readDestination]],
     /** These follow a verb without a preposition. */
     adverbDestination: [['home | downtown | uptown', readDestination]],
@@ -108,7 +109,10 @@ export const placePhrases: Grammar = {
       ],
     ],
     nearestItem: [
-      ['[the] (nearest|closest) one | the (nearest|closest)', { ordinal: 1 }],
+      [
+        '[the] (nearest|closest) one | the (nearest|closest)',
+        { ordinal: 1, isNearest: true },
+      ],
     ],
     isOpenNow: [['[still] open [now|right now]', { isOpenNow: true }]],
     ranking: [

@@ -42,16 +42,16 @@ const NEEDS: [PlaceCategory, string][] = [
   ['gym', 'work out | exercise'],
 ];
 
-export const places: Grammar = {
+export const places = {
   intents: {
     nearby: [
       '[<tell>] <whatIsThere> <placeQualifier> <placeQualifier>*',
       `[<tell>] [the] (nearby|local) [<anything>]
         | look around | nearest
         | (describe|what are|tell me about) (my|the) (surroundings|area)
-        | what am I [standing|walking]
+        | what (am I|are we) [standing|walking]
           (near|passing|past|next to|close to|outside [of]|in front of)
-        | what's (here|in front of me|closest|nearest)`,
+        | what's (here|in front of me|across the (street|road)|closest|nearest)`,
       // A name needs a search verb or a word of proximity. A category is evidence by itself.
       `[<iAm> (at|in|on|near) <center> <opening>~] (<search>|[<tell>] <whereIs>)
           <subject> <searchQualifier>*`,
@@ -84,10 +84,10 @@ export const places: Grammar = {
       '<call> [the|an|for] {emergencyService}',
       `(where's|how far [away] is) (that (place|one)|<listItem>)
         | where's (it|that)`,
-      'tell me more about <place>',
+      'tell me [<degree>] more about <place>',
       '[<tell>] [more] (details|information|info) (on|about|for) <place>',
-      '(tell me about|describe) <placeReference>',
-      `<ask> (the|its|their) address
+      '(tell me [<degree>] about|describe) <placeReference>',
+      `<ask> (the|its|their) [street] address
           [(of|for) (<placeReference>|[the] {destination})]`,
       '<ask> (the|my) (note|notes) [(for|on|about) <place>]',
       `<ask> [the|its|their] {detail} [(of|for) <place>] [<when>]
@@ -129,9 +129,9 @@ export const places: Grammar = {
   },
   phrases: {
     call: 'call | phone | ring | dial',
-    search: `search [for] | look (for|up)
+    search: `search [for] | (look|check) for | look up
       | [<iAm>] (looking|searching) for
-      | find [me|us] | finding | locate`,
+      | [<helpMeTo>] find [me|us] | finding | locate`,
     whatIsThere: `what [else] (is [there]|have (we|I) got|do (we|I) have|can I find)
       | [what|which|<exists>] [any|some] <anything> [<be>]`,
     whereIs: `(where|whereabouts) (is|are) [there]
@@ -207,4 +207,4 @@ export const places: Grammar = {
       ['website', { detail: 'website' }],
     ],
   },
-};
+} satisfies Grammar;

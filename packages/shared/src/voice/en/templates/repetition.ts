@@ -1,6 +1,6 @@
 import type { Grammar } from '../../types';
 
-export const repetition: Grammar = {
+export const repetition = {
   intents: {
     repeat: [
       '<repeatWord>~ <repeatCue> <repeatWord>~',
@@ -31,17 +31,17 @@ export const repetition: Grammar = {
     instruction:
       'instruction | instructions | direction | directions | turn | step',
     repeatCue: `repeat | repeated | repeating | replay | restate | reiterate
-      | rephrase | rewind | louder | speak up | [once] again | once more
+      | rephrase | rewind | {louder} | [once] again | once more
       | (one more|another|a second) time
       | <say> [me] (that|it) (over|back)
-      | <say> [me] <the> (last|previous)
+      | <say> [me] <the> (last|previous) | last (announcement|message|answer)
       | you [last] (say|said|mention|ask|asked|told me)
       | did you tell me
       | (you were|were you) (saying|talking about)
       | not [able to] (hear|catch|understand|make [that|it] out
         |(get|follow) (you|that|it|what)|listening|paying attention)
       | missed (that|what|the last)
-      | lost you [there]
+      | go [back] over (that|it) | lost you [there]
       | play (that|it) (again|back)
       | what was (that|said|the (last|question)|your (last|answer|response|reply))`,
     /** Any other word names something else: "repeat this song". */
@@ -54,6 +54,7 @@ export const repetition: Grammar = {
       | street | address | number | distance | list | options | time | before
       | earlier | <shortTime> ago | little | know | hear | heard | forgot
       | remind | come | clearly | properly | spoken | get | more | now | loud
-      | huh | eh | go | too (fast|quiet)`,
+      | huh | eh | go | too (fast|quiet) | try | spoke | things`,
   },
-};
+  slots: { louder: [['louder | speak up', { value: 'louder' }]] },
+} satisfies Grammar;

@@ -1,6 +1,6 @@
 import type { Grammar } from '../../types';
 
-export const rides: Grammar = {
+export const rides = {
   intents: {
     follow_departure: [
       '(<follow>|<board>) (<it>|<the> (ride|departure)) [<untilStop>] | follow',
@@ -55,7 +55,7 @@ export const rides: Grammar = {
       `[(I|we) [am|are|have] [now|already]] [still] (on board|aboard|boarded|got on)
           [<boardedRide>]`,
       '<iAm> [now|already|still] on [<boardedRide>]',
-      '(<iAm> on|(I|we) [have] (got on|boarded)) ([the] <namedService>|the {line})',
+      '(<iAm> (on|aboard)|(I|we) [have] (got on|boarded)) ([the] <namedService>|the {line})',
       '(I|we) [have] (caught|made it (on|onto)) the <anyVehicle>',
     ],
     not_on_board: [
@@ -99,7 +99,7 @@ export const rides: Grammar = {
       | <iAm> (taking|catching|getting [on])`,
     alert: '(tell|alert|warn|notify) me | wake me [up] | let me know',
     anyVehicle: `bus | train | tram | subway | trolley | ferry | boat | line
-      | vehicle | ride`,
+      | vehicle | ride | streetcar | metro | tube`,
     ride: '<it> | [<the>] <anyVehicle>',
     boardedRide: '<it> | [<the>] ({vehicle}|line|vehicle|ride)',
     rideStop: '[the] {stop} | {isLastStop}',
@@ -117,4 +117,4 @@ export const rides: Grammar = {
       ],
     ],
   },
-};
+} satisfies Grammar;

@@ -1,6 +1,6 @@
 import type { Grammar } from '../../types';
 
-export const routes: Grammar = {
+export const routes = {
   intents: {
     compare_routes: [
       'compare [them|[all] [<the>] (routes|options|ways)]',
@@ -25,7 +25,7 @@ export const routes: Grammar = {
       `what's <the> route like
         | is <thisRoute> (step|stair) free
         | (which|what) way does <thisRoute> (go|take me)`,
-      "(tell me [more] about|describe|summarize|what's) <the> route",
+      "(tell me [more] about|describe|summarize|what's) <the> route | route (summary|overview|details)",
     ],
     read_steps: [
       `(read|list|tell|preview|what are) [me] [out|through] [all] <the> [whole]
@@ -34,7 +34,7 @@ export const routes: Grammar = {
         | (walk|talk|take) me through (it|the [whole] (route|steps|directions|journey|trip))`,
     ],
     start_route: [
-      `(start|begin) [<it>|[<the>] <journey>]
+      `(start|begin|launch|kick off) [<it>|[<the>] [walking] <journey>] [up]
         | go | get (going|started|moving) | set off | off we go | lead the way
         | I'm ready [to go]`,
       '(start|begin) [with] ({routeItem} | <listItem> | <routeDescription>)',
@@ -60,7 +60,7 @@ export const routes: Grammar = {
       | [<the>] <route> [with|that has] [the] {routeLabel}
       | [<the>] {travelMode} (route|option|way)
       | the {travelMode} one
-      | [go|[<the>] <route>] (by|on|with the) {travelMode}`,
+      | [go|[<the>] <route>] (by|on|with [the]) {travelMode}`,
     changes: 'changes | changing | transfers',
     withoutStairs: `(no|without [any|the|using]|avoiding [the]) (stairs|steps)
       | (that|which) doesn't (have|use|involve) [any] (stairs|steps)
@@ -102,4 +102,4 @@ export const routes: Grammar = {
     ],
     travelMode: ['{vehicle}', ['foot | walk | walking', { mode: 'walk' }]],
   },
-};
+} satisfies Grammar;

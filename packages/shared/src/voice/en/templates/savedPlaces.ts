@@ -1,7 +1,7 @@
 import type { Grammar } from '../../types';
 import { readDictation } from '../text/slotReaders';
 
-export const savedPlaces: Grammar = {
+export const savedPlaces = {
   intents: {
     save_place: [
       'save [<asLabel>] | (save|bookmark) <namedPlace> [<asLabel>]',
@@ -53,7 +53,8 @@ export const savedPlaces: Grammar = {
     editedPlace: `<place> | {here}
       | [<the>] (saved place|place|favorite|bookmark)
         [[called|named] {destination}]`,
-    asLabel: '(as|under|and (call|name) it) (my {personalLabel}|{label})',
+    asLabel:
+      '(as|under|called|and (call|name) it) (my {personalLabel}|{label})',
     noteDetails: `[(to|for|on) <editedPlace>] [<saying> {note}]
       | (to|for|on) [the|my] {destination} {note}`,
     saying: 'saying [that] | (that|which) (says|reads) | to say | that',
@@ -63,4 +64,4 @@ export const savedPlaces: Grammar = {
     personalLabel: [['home | work', text => ({ label: readDictation(text) })]],
     note: [['...$', text => ({ note: readDictation(text) })]],
   },
-};
+} satisfies Grammar;

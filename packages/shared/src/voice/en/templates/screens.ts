@@ -1,6 +1,6 @@
 import type { Grammar } from '../../types';
 
-export const screens: Grammar = {
+export const screens = {
   intents: {
     open_screen: [
       `<open> [<the>] {screen} [<screenNoun>]
@@ -48,7 +48,7 @@ export const screens: Grammar = {
   },
   phrases: {
     open: `open [up] | show [me] | view | display
-      | (go|switch|return|take me) [back] to
+      | (go|switch|return|navigate|(take|get) me) [back] to
       | go into | back to | bring up | manage`,
     screenNoun: 'screen | page | tab | menu | settings',
     subscription: '[free] (subscription|trial)',
@@ -79,4 +79,4 @@ export const screens: Grammar = {
       ['about | credits | privacy', { screen: 'about' }],
     ],
   },
-};
+} satisfies Grammar;

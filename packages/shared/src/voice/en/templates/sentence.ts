@@ -1,7 +1,7 @@
 // The frame of every sentence, and the phrases that several intents use.
 
 import type { Grammar } from '../../types';
-import { readNumber } from '../text/slotReaders';
+import { readDictation, readNumber } from '../text/slotReaders';
 
 export const sentence: Grammar = {
   phrases: {
@@ -22,8 +22,10 @@ export const sentence: Grammar = {
       | yes | yeah | sure | no | nope | great | wait | (hold|hang) on
       | never mind | nevermind | on second thought | I [have] changed my mind
       | thanks | thank you | that was a mistake | <assistantName>
-      | erm | ugh | damn [it] | darn [it] | blast | oh (dear|god) | phew
-      | listen | anyway | yep | nah | lovely | brilliant | you know [what]`,
+      | erm | ugh | damn [it] | darn [it] | blast | dear | (oh|my|thank) god | phew
+      | listen | anyway | yep | nah | lovely | brilliant | you know [what]
+      | yo | whoa | wow | cool | eh | dude | come on | honestly | seriously
+      | righto | fine | good | basically | perhaps | I (said|mean)`,
     assistantName:
       'shoreline | [voice] assistant | ai | computer | siri | alexa | (hey|ok) google',
     politeRequest: `(can|could|would|will|may) you
@@ -32,17 +34,17 @@ export const sentence: Grammar = {
       | are you able to
       | (is it|would it be) possible [for you] to
       | is there (a|any) way (to|I can|you can|you could)
-      | (<iWant>|I'm going to need|(can|could) I (get|ask)) [for] you to
+      | (<iWant>|I'm going to need|(can|could) I (get|ask)|I like) [for] you [to]
       | I'd (like|love|appreciate) it if you [would|could]
       | I (was|am) wondering [if you (can|could)]
       | I wonder [if you (can|could)]
       | (can|could|may|shall) (I|we)
-      | [<iWant> [some]] (help|assist) [me] [to|with|in]
+      | [<iWant> [some]] (help|assist) [me] [with|in]
       | go ahead and | try (to|and) | let's
-      | you (can|should|need to|have to)`,
-    intention: `(<iWant>|<iHave>|I wish|<iAm> (trying|hoping|looking|ready)|want)
-        to
-      | (I|we) (must|should) | I'd (rather|prefer to) | I (think|guess)
+      | you (can|may|should|must|need to|have to)`,
+    intention: `(<iWant>|<iHave>|I (wish|ought|like)|have
+        |(<iAm>|I was) (trying|hoping|looking|ready|planning|supposed)|trying) to
+      | (I|we) (must|should|can|shall) | I'd (rather|better|prefer to) | I (think|guess)
       | [it's] time to`,
     circumstance: `<iAm> [a (bit|little)|so|very|totally|completely]
         (lost|tired|blind|confused|[running] late|in a (hurry|rush)
@@ -51,39 +53,42 @@ export const sentence: Grammar = {
       | I was distracted | (I|we) have been waiting [for] (ages|a while|forever)
       | (it's|it was) [too|very|so|getting] (late|loud|noisy|dark|cold|raining)
         [[in|out] here]`,
-    closing: `please | thanks [a lot] | thank you [very much] | cheers
+    courtesy: `please | thanks [a lot] | thank you [(very|so) much|kindly] | cheers
+      | ta | mate | buddy | dear | love | man | dude | bro | sir`,
+    closing: `<courtesy> | or (not|no|what|something) | already | real quick
       | for (me|us) | [right|for] now | (right|straight) away | immediately
       | at once | asap
       | as (soon|fast|quickly) as (possible|you can)
       | quickly | urgently | exactly | currently
       | (at|right) (the|this) (moment|time|minute)
       | instead | then | ok | shoreline | ai | actually | anyway | though
-      | sorry | mate | buddy | ta | roughly | from now on | after all
+      | sorry | roughly | from now on | after all
       | by any chance | I (think|guess) | <iAm> (fine|ok|all right) now
-      | if (you (can|could|would|don't mind)|possible|that's (ok|all right))
+      | if (you (can|could|would|don't mind)|I may|possible|that's (ok|all right))
       | (will|would|can|could) you [help [me]|tell me]
       | do you know | I [have] changed my mind | [<because>] <circumstance>
-      | <because> {remark}`,
+      | (<because>|while) {remark}`,
     because: 'because | cause | cos | cuz',
 
     iAm: "I'm | we're",
     iHave: '(I|we) (have|have got|got)',
-    iWant: `(I|we) (want|wanted|need|would like|would love|require)
+    iWant: `[I|we] (want|need|(would|should) (like|love)) | (I|we) (wanted|require)
       | I'm (needing|wanting|in need of)`,
     tell: `(tell|show|give|read|get|find|telling|showing|giving|finding|remind)
         [me|us]
-      | (find|figure|work) out
+      | [<helpMeTo>] ((find|figure|work) out|know)
       | let me (know|see|hear|have)
-      | know | see | hear | have | list | display | check | provide [me] [with]
+      | see | hear | have | list | display | check | provide [me] [with]
       | (bring|pull|look) up | <iWant> | do you (know|have)
       | do you happen to know | any idea`,
+    helpMeTo: '(help|assist) me to',
     ask: "[<tell>] [what's|what are|which is]",
     the: 'the | my | this | that | a | an | our | your',
     it: 'it | (this|that) [one]',
     shortTime: `(a|one) (moment|minute|second|sec|mo|tick|bit|while)
       | a (few|couple of) (minutes|seconds)`,
-    choose: `[I'll] (choose|pick|select|take|use|try|have|do|go (with|for))
-      | <iWant> | I (prefer|said|mean|meant) | (give|show) me | switch to
+    choose: `[I|I'll|we'll] (choose|pick|select|take|use|try|have|do|go (with|for))
+      | <iWant> | I (like|prefer|said|mean|meant) | (give|show) me | switch to
       | (what|how) about`,
 
     smallNumber: /^\d{1,2}$/,
@@ -93,9 +98,11 @@ export const sentence: Grammar = {
       | (number|option|choice) {position}`,
   },
   slots: {
+    remark: [['...', text => ({ remark: readDictation(text) })]],
     ordinal: [
       ['<ordinalNumber>', text => ({ ordinal: readNumber(text) })],
-      ['last', { ordinal: -1 }],
+      ['top', { ordinal: 1 }],
+      ['last | final | bottom', { ordinal: -1 }],
     ],
     position: [['<smallNumber>', text => ({ ordinal: readNumber(text) })]],
   },

@@ -1,6 +1,6 @@
 import type { Grammar } from '../../types';
 
-export const settings: Grammar = {
+export const settings = {
   intents: {
     set_speech_rate: [
       [
@@ -15,14 +15,14 @@ export const settings: Grammar = {
         `[<speak>] [<degree>] (slower|[more] slowly)
           | [<tooFast>] slow [it] down [<degree>]
           | <tooFast>
-          | (<decrease>|slower|slow [down]) <rate>
+          | (decrease|reduce|lower|turn down|slower|slow [down]) <rate>
           | [<set>|slow] <rate> [<degree>] (down|lower|slower)`,
         { value: 'decrease' },
       ],
-      '[<set>] <rate> <toValue> {extreme}',
+      '[<set>] <rate> <toValue> {extreme} | [go] {extreme} <rate>',
       [
         `[<set>] <rate> <toValue> (normal|default|one)
-          | [<speak> at] (normal|default|reset) <rate>
+          | [<speak> at|[go] back to] [<the>] (normal|regular|default|reset) <rate>
           | <speak> normally`,
         { value: '1' },
       ],
@@ -38,7 +38,7 @@ export const settings: Grammar = {
       ],
       [
         `(<decrease>|shorter|give me (less|fewer)) <verbosity>
-          | (say|talk|speak) less | (you talk|you're talking) too much
+          | (say|talk|speak) less | less (talk|talking) | (you talk|you're talking) too much
           | you're too (chatty|wordy)`,
         { value: 'decrease' },
       ],
@@ -71,7 +71,7 @@ export const settings: Grammar = {
     ],
     set_headset: ['{switch} <headset> | [<set>] <headset> {switchState}'],
     set_appearance: [
-      `[<enable>|<set>] [to] [the] {appearance} (mode|theme|appearance) [on]
+      `[<enable>|<set> [it]] [to|on|in] [the] {appearance} (mode|theme|appearance) [on]
         | [<set>] [<the>] (theme|appearance) <toValue> {appearance}`,
       ['<disable> dark mode | [turn] dark mode off', { value: 'light' }],
     ],
@@ -161,4 +161,4 @@ export const settings: Grammar = {
       ['fast | quick | brisk', { value: 'fast' }],
     ],
   },
-};
+} satisfies Grammar;

@@ -1,6 +1,6 @@
 import type { Grammar } from '../../types';
 
-export const stations: Grammar = {
+export const stations = {
   intents: {
     next_step: [
       `[(go|move) [on] to the] next step
@@ -9,25 +9,27 @@ export const stations: Grammar = {
     ],
     previous_step: [
       `[go] back (a|one) step | [one] step back
-        | go [back] to the (previous|last) step
+        | (go [back]|back|return) to [the] ((previous|last) step|step before)
         | previous [step]`,
     ],
     end_station_steps: [
+      '(skip|end) [the] (station|remaining) (steps|directions|instructions)',
       [
         '(<iAm> (on|at)|(I|we) [have] (found|reached)) (the|my|our) platform',
         { value: 'platform' },
       ],
       [
-        `<iAm> (outside [the station]|out [of the station]|on the street)
+        `<iAm> (outside [the station]|out [of the station]|on the street|at street level)
           | (I|we) [have] left the station`,
         { value: 'exit' },
       ],
     ],
     describe_stop: [
       `(describe|tell me about) <thisStop> | what's <thisStop> like`,
+      '<howTo> (find|recognize) (this|the|my) [actual|exact] stop',
       `is there [a] <stopEquipment> (at|by) <thisStop>
         | does <thisStop> have [a] <stopEquipment>`,
-      `<ask> [<the>] stop (code|number)`,
+      `<ask> [<the>] stop (code|number) | where's <thisStop> (pole|sign)`,
       `(where|(which|what) (way|side|direction)) (does|will) (the|my) bus come from
         | (which|what) side of the (street|road) is <thisStop> [on]`,
     ],
@@ -36,4 +38,4 @@ export const stations: Grammar = {
     thisStop: '(this|the|my) [bus|tram] stop',
     stopEquipment: 'shelter | bench | seat | pole | tactile paving',
   },
-};
+} satisfies Grammar;

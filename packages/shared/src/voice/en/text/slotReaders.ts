@@ -6,7 +6,7 @@ import {
   normalizeSearchText,
   SYNONYMS_BY_CATEGORY,
 } from '../../../places';
-import type { VoiceSlots } from '../../schemas';
+import type { VoiceSlots } from '../../slots';
 import { removeLineNoun } from './placeNames';
 
 /** Joins numbers that are said in groups: "four twelve", "one oh one". */

@@ -18,6 +18,7 @@ import {
   testCaneVibration,
   unpairCane,
 } from '../../../features/cane/thunks';
+import { askForConfirmation, askYesOrNo } from '../questions';
 import {
   waitForResult,
   type HandleRequest,
@@ -73,13 +74,10 @@ async function connectCane(request: VoiceRequest, turn: Turn): Promise<Answer> {
   );
   // The only cane in range can be someone else's.
   return choices.length === 1
-    ? {
-        text: '',
-        question: {
-          text: t('voice.cane.confirmPair', { name: canes[0].name }),
-          confirmation: choices[0].request,
-        },
-      }
+    ? askYesOrNo(
+        t('voice.cane.confirmPair', { name: canes[0].name }),
+        choices[0].request
+      )
     : { text: '', choices, question: { text: t('voice.cane.whichOne') } };
 }
 
@@ -92,13 +90,7 @@ function requirePairedCane(handleRequest: HandleRequest): HandleRequest {
 
 function removeCane(request: VoiceRequest, { dispatch, t }: Turn): Answer {
   if (!request.isConfirmed)
-    return {
-      text: '',
-      question: {
-        text: t('voice.cane.confirmUnpair'),
-        confirmation: { ...request, isConfirmed: true },
-      },
-    };
+    return askForConfirmation(t('voice.cane.confirmUnpair'), request);
   dispatch(unpairCane());
   return { text: t('voice.cane.unpaired') };
 }

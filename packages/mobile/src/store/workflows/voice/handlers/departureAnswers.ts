@@ -26,6 +26,7 @@ import type {
   VoiceRequest,
 } from '../../../../domain/voice/types';
 import { selectHeadingDeg, selectLastFix } from '../../../core/device/slice';
+import { askWhichOne, askYesOrNo } from '../questions';
 import { updateDialogue, type Turn } from '../turn';
 
 const MENU_INTENTS = [
@@ -94,27 +95,24 @@ export function askWhichService(
   turn: Turn,
   slots: VoiceSlots = {}
 ): Answer {
-  const { format, getWallTimeMs, t } = turn;
-  return {
-    text: '',
-    choices: listServices(candidates).map(current => {
-      const { line, mode } = current.departure;
-      return {
-        title: formatServiceName(current.departure, format),
-        subtitle: `${formatWaitTitle(current, turn)} · ${current.stop.name}`,
-        spokenText: formatSpokenDeparture(
-          current.departure,
-          getWallTimeMs(),
-          format
-        ),
-        request: {
-          ...request,
-          departures: { current, slots: { ...slots, line, mode } },
-        },
-      };
-    }),
-    question: { text: t('voice.choices.whichOne') },
-  };
+  const { format, getWallTimeMs } = turn;
+  const choices = listServices(candidates).map(current => {
+    const { line, mode } = current.departure;
+    return {
+      title: formatServiceName(current.departure, format),
+      subtitle: `${formatWaitTitle(current, turn)} · ${current.stop.name}`,
+      spokenText: formatSpokenDeparture(
+        current.departure,
+        getWallTimeMs(),
+        format
+      ),
+      request: {
+        ...request,
+        departures: { current, slots: { ...slots, line, mode } },
+      },
+    };
+  });
+  return askWhichOne(choices, turn);
 }
 
 /** "Follow it" then has no meaning, instead of that of an earlier departure. */
@@ -138,18 +136,14 @@ export function reportMissingDeparture(
   });
   if (!destination) return { failure: 'unavailable', text };
   // The destination can be a place rather than a stop, or can need a transfer.
-  return {
-    text,
-    question: {
-      text: t('voice.transit.planInstead'),
-      confirmation: {
-        intent: 'navigate_to',
-        slots: {
-          ...omitSlots(slots, ['direction', 'line', 'stop']),
-          origin: stop,
-          mode: 'transit',
-        },
-      },
-    },
+  const routeSlots: VoiceSlots = {
+    ...omitSlots(slots, ['direction', 'line', 'stop']),
+    origin: stop,
+    mode: 'transit',
   };
+  return askYesOrNo(
+    t('voice.transit.planInstead'),
+    { intent: 'navigate_to', slots: routeSlots },
+    text
+  );
 }

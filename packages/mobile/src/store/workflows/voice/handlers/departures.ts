@@ -32,7 +32,10 @@ import {
   describeDeparture,
   reportMissingDeparture,
 } from './departureAnswers';
-import { describeEdgeDepartures, findEdgeDepartures } from './edgeDepartures';
+import {
+  describeEdgeDepartures,
+  findRequestedDepartures,
+} from './edgeDepartures';
 import { findDepartures, reloadDepartures } from './findDepartures';
 import { prependText } from './placeAnswers';
 import { withAnchor } from './resolvePlace';
@@ -94,10 +97,8 @@ async function searchDepartures(
     stop: center ? undefined : slots.stop,
     direction: hasUndefinedDirection(slots) ? undefined : slots.direction,
   };
-  const search = { slots: filter, center, fromMs };
-  const candidates = await (edge
-    ? findEdgeDepartures({ ...search, edge }, turn)
-    : findDepartures(search, turn));
+  const search = { slots: filter, center, fromMs, edge };
+  const candidates = await findRequestedDepartures(search, turn);
   if (candidates.length === 0)
     return filter.stop
       ? searchFromDistantStop(request, turn)
@@ -180,7 +181,7 @@ async function describeOtherDirection(
     line,
     mode,
   };
-  if (direction && !hasUndefinedDirection({ direction }))
+  if (direction)
     return searchDepartures(
       {
         ...DEPARTURE_REQUEST,
@@ -194,21 +195,16 @@ async function describeOtherDirection(
     ? listSpokenTimes(slots, getWallTimeMs(), turn.format.timeZone)[0]
     : undefined;
   const edge = getEdge(slots);
-  const search = { slots, center: stop, fromMs };
+  const search = { slots, center: stop, fromMs, edge };
   const current = findOppositeDeparture(
     departures.current,
-    await (edge
-      ? findEdgeDepartures({ ...search, edge }, turn)
-      : findDepartures(search, turn))
+    await findRequestedDepartures(search, turn)
   );
   if (!current)
     return { failure: 'unavailable', text: t('voice.transit.noOpposite') };
-  return prependText(
-    direction ? t('voice.transit.oppositeInstead') : null,
-    edge
-      ? describeEdgeDepartures([current], edge, slots, turn)
-      : describeDeparture({ current, slots }, turn)
-  );
+  return edge
+    ? describeEdgeDepartures([current], edge, slots, turn)
+    : describeDeparture({ current, slots }, turn);
 }
 
 async function listNearbyLines(

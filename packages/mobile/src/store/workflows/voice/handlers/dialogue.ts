@@ -19,6 +19,8 @@ const ANSWER_REPEAT_WINDOW_MS = 30_000;
 
 function repeatLastSpeech({ slots }: VoiceRequest, turn: Turn): Answer | null {
   const { dialogue, dispatch, getNowMs, getState, t } = turn;
+  if (slots.value === 'louder')
+    return { text: t('voice.volumeHint'), keepsQuestion: true };
   const isInstructionRequested = slots.value === 'instruction';
   const announcement = selectLastAnnouncement(getState());
   const answer =
@@ -46,9 +48,11 @@ function acknowledgeAgreement(
     : { text: turn.t('voice.nothingToConfirm') };
 }
 
-/** "That's not right" after a ride's announcement offers its corrections. */
+/** A refused suggestion returns to the question before it. "That's not right" after a ride's announcement offers its corrections. */
 function acknowledgeRefusal(_request: VoiceRequest, turn: Turn): Answer | null {
   const { dialogue, getState, t } = turn;
+  const previousAnswer = dialogue.answer?.previousAnswer;
+  if (previousAnswer?.question) return { ...previousAnswer, text: '' };
   const corrections = selectRideCorrections(getState());
   if (
     dialogue.answer?.question ||

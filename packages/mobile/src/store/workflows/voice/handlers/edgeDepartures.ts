@@ -20,10 +20,11 @@ import { prependText } from './placeAnswers';
 type Edge = NonNullable<DepartureSearch['edge']>;
 
 /** Without a day, the first departure is tomorrow's once today's has left. */
-export async function findEdgeDepartures(
-  search: DepartureSearch & { edge: Edge },
+export async function findRequestedDepartures(
+  search: DepartureSearch,
   turn: Turn
 ): Promise<StopDeparture[]> {
+  if (!search.edge) return findDepartures(search, turn);
   const center = search.center ?? (await requireFix(turn));
   await waitForResult(turn, turn.dispatch(loadTimeZone(center)));
   const { timeZone } = turn.format;

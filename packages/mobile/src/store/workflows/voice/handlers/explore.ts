@@ -17,6 +17,7 @@ import {
   setExploreCategory,
   setExploreEnabled,
 } from '../../../features/explore/thunks';
+import { askYesOrNo } from '../questions';
 import {
   requireData,
   requireFix,
@@ -58,13 +59,11 @@ function setCategories(
     t('voice.explore.categories', { names: formatList(names, t) }),
   ]);
   if (selectIsExploreEnabled(getState()) || value === 'off') return { text };
-  return {
-    text,
-    question: {
-      text: t('voice.explore.confirmOn'),
-      confirmation: { intent: 'set_explore', slots: { value: 'on' } },
-    },
-  };
+  return askYesOrNo(
+    t('voice.explore.confirmOn'),
+    { intent: 'set_explore', slots: { value: 'on' } },
+    text
+  );
 }
 
 function createIntersectionHandler(

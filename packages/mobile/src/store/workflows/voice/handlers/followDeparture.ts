@@ -35,6 +35,7 @@ import {
 import { selectActiveRide } from '../../../features/ride/slice';
 import { loadTrip } from '../../../features/transit/thunks';
 import { replaceCurrentRide, startRideJourney } from '../../journey/thunks';
+import { askForConfirmation } from '../questions';
 import { selectRidePosition } from '../selectors';
 import { requireData, type Turn } from '../turn';
 import {
@@ -54,23 +55,13 @@ function startRide(
   const isSameTrip = ride?.trip.tripId === leg.trip.tripId;
   if (selectIsJourneyInProgress(getState()) && !isConfirmed) {
     const [name] = listRiddenCalls(leg).slice(-1).map(getSpokenStopName);
-    return {
-      text: '',
-      question: {
-        text: t(
-          isSameTrip && selectUpcomingFinalWalkLeg(getState())
-            ? 'voice.transit.confirmNewStop'
-            : 'voice.transit.confirmReplace',
-          { name }
-        ),
-        confirmation: {
-          intent: 'follow_departure',
-          slots: {},
-          leg,
-          isConfirmed: true,
-        },
-      },
-    };
+    const keepsJourney = isSameTrip && selectUpcomingFinalWalkLeg(getState());
+    return askForConfirmation(
+      t(`voice.transit.${keepsJourney ? 'confirmNewStop' : 'confirmReplace'}`, {
+        name,
+      }),
+      { intent: 'follow_departure', slots: {}, leg }
+    );
   }
   dispatch(isSameTrip ? replaceCurrentRide(leg) : startRideJourney(leg));
   return null;

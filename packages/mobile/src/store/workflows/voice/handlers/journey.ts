@@ -42,6 +42,7 @@ import {
   repeatJourneyStatus,
   resumeJourney,
 } from '../../journey/thunks';
+import { askForConfirmation, askYesOrNo } from '../questions';
 import { selectIsJourneyResumable, selectIsWalking } from '../selectors';
 import { selectVoiceSession } from '../slice';
 import {
@@ -101,7 +102,9 @@ function stopActivity(
 ): Answer | null {
   const { dispatch, getState, t } = turn;
   const { status, destination } = selectJourney(getState());
-  if (isConfirmed || (status === 'arrived' && slots.value === 'journey')) {
+  const isFinished =
+    status === 'arrived' && slots.value === 'journey' && !slots.suggestion;
+  if (isConfirmed || isFinished) {
     dispatch(endJourney());
     return status === 'active'
       ? null
@@ -117,23 +120,13 @@ function stopActivity(
     const text = destination
       ? t('voice.journey.confirmEnd', { name: destination.name })
       : t('voice.journey.confirmEndRide');
-    return {
-      text: '',
-      question: {
-        text,
-        confirmation: { intent: 'stop', slots: {}, isConfirmed: true },
-      },
-    };
+    return askForConfirmation(text, { intent: 'stop', slots: {} });
   }
-  if (selectIsExploreEnabled(getState()) && slots.value !== 'journey') {
-    return {
-      text: '',
-      question: {
-        text: t('voice.explore.confirmOff'),
-        confirmation: { intent: 'set_explore', slots: { value: 'off' } },
-      },
-    };
-  }
+  if (selectIsExploreEnabled(getState()) && slots.value !== 'journey')
+    return askYesOrNo(t('voice.explore.confirmOff'), {
+      intent: 'set_explore',
+      slots: { value: 'off' },
+    });
   return describeMissingJourney(turn);
 }
 
@@ -197,13 +190,11 @@ function describeCrossing(
 ): Answer {
   const text = dispatch(describeNextCrossing());
   if (text) return { text };
-  return {
-    text: t('voice.journey.crossingNeedsWalk'),
-    question: {
-      text: t('voice.journey.offerIntersection'),
-      confirmation: { intent: 'describe_intersection', slots: {} },
-    },
-  };
+  return askYesOrNo(
+    t('voice.journey.offerIntersection'),
+    { intent: 'describe_intersection', slots: {} },
+    t('voice.journey.crossingNeedsWalk')
+  );
 }
 
 function describeEntrance(_request: VoiceRequest, turn: Turn): Answer {

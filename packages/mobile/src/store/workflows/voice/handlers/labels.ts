@@ -10,18 +10,9 @@ import { isSameName } from '../../../../domain/voice/names';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { selectSavedPlaces } from '../../../features/savedPlaces/slice';
 import { renameSavedPlace } from '../../../features/savedPlaces/thunks';
+import { askForConfirmation } from '../questions';
 import type { Turn } from '../turn';
 import { recordEdit } from './undo';
-
-export function askForConfirmation(
-  text: string,
-  request: VoiceRequest
-): Answer {
-  return {
-    text: '',
-    question: { text, confirmation: { ...request, isConfirmed: true } },
-  };
-}
 
 function findLabelOwner(
   label: string,
@@ -56,13 +47,11 @@ export function checkLabel(
     name: owner.place.name,
     formerLabel: formatFormerLabel(owner.label, turn),
   };
-  return {
-    ...askForConfirmation(
-      t('voice.saved.confirmLabelTransfer', values),
-      request
-    ),
-    text: t('voice.saved.labelInUse', values),
-  };
+  return askForConfirmation(
+    t('voice.saved.confirmLabelTransfer', values),
+    request,
+    t('voice.saved.labelInUse', values)
+  );
 }
 
 /** A place that has `label` is renamed first, so that the label means one place. `isNew` makes Undo delete `record`. */

@@ -46,6 +46,7 @@ export async function listPlaceChoices(
         : undefined;
     return {
       title: place.name,
+      point: place,
       subtitle: formatNearbyPlaceDetails(
         nearbyPlace,
         headingDeg,
@@ -91,6 +92,7 @@ export async function describePlaces(
     return {
       text: introduction,
       choices,
+      center,
       isPlaceList: true,
       followUpPhrase: t('voice.followUps.choose'),
     };

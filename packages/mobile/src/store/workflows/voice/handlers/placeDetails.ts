@@ -46,6 +46,7 @@ import {
 } from '../../../features/savedPlaces/slice';
 import { sharePlace } from '../../../features/savedPlaces/thunks';
 import { declineSlots } from '../failures';
+import { askForConfirmation } from '../questions';
 import {
   TurnError,
   updateDialogue,
@@ -181,16 +182,11 @@ async function contactPlace(
     return {
       place,
       title: place.name,
-      text,
-      question: {
-        text: t(`place.spokenContact.${type}.question`),
-        confirmation: {
-          intent: 'describe_place',
-          slots: { detail: type },
-          place,
-          isConfirmed: true,
-        },
-      },
+      ...askForConfirmation(
+        t(`place.spokenContact.${type}.question`),
+        { intent: 'describe_place', slots: { detail: type }, place },
+        text
+      ),
     };
   return toFailure(await dispatch(openContact(type, value)));
 }

@@ -1,9 +1,16 @@
-import { MAX_NEARBY_RADIUS_M, type Place } from '@shoreline/shared';
+import {
+  formatSpokenDuration,
+  MAX_NEARBY_RADIUS_M,
+  type Place,
+} from '@shoreline/shared';
 import { isOpenResult } from '../../../../domain/places/openingStatus';
 import { PLACE_SLOTS, TIME_SLOTS } from '../../../../domain/voice/slots';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { fetchNearbyPlaces } from '../../../../services/places';
 import { toDestination } from '../../../../domain/savedPlaces/destinations';
+import { joinSentences } from '../../../../domain/speech/speechText';
+import { selectIsOnline } from '../../../core/device/slice';
+import { selectPlaceArea } from '../../../features/explore/slice';
 import { loadNearbyPlaces } from '../../../features/explore/thunks';
 import { selectSavedPlaces } from '../../../features/savedPlaces/slice';
 import {
@@ -32,29 +39,42 @@ const navigateToPlace: HandleRequest = (request, turn) =>
     ? askForPlaceName(request, turn)
     : planRoute(request, turn);
 
+async function fetchSurroundings(center: Place | undefined, turn: Turn) {
+  const origin = center ?? (await requireFix(turn));
+  const { places } = await waitForResult(
+    turn,
+    fetchNearbyPlaces(turn.http, origin, MAX_NEARBY_RADIUS_M)
+  );
+  return places.filter(({ name }) => name !== center?.name);
+}
+
+/** Returns null unless the phone is offline and has a stored area. */
+function formatStoredAge({ getNowMs, getState, t }: Turn): string | null {
+  const { result } = selectPlaceArea(getState());
+  if (!result || selectIsOnline(getState())) return null;
+  const ageSec = (getNowMs() - result.fetchedAtMs) / 1000;
+  return t('voice.places.storedAge', { age: formatSpokenDuration(ageSec, t) });
+}
+
 async function describeSurroundings(
   center: Place | undefined,
   turn: Turn
 ): Promise<Answer> {
-  const origin = center ?? (await requireFix(turn));
-  const adjacentPlaces = center
-    ? []
-    : await requireData(
-        turn,
-        loadNearbyPlaces(selectSavedPlaces(turn.getState()).map(toDestination))
+  if (!center) {
+    await requireFix(turn);
+    const savedPlaces = selectSavedPlaces(turn.getState()).map(toDestination);
+    const places = await requireData(turn, loadNearbyPlaces(savedPlaces));
+    const count = places.length;
+    if (count > 0)
+      return prependText(
+        joinSentences([
+          formatStoredAge(turn),
+          turn.t('voice.places.nearbyCount', { count }),
+        ]),
+        await describePlaces(places, turn)
       );
-  if (adjacentPlaces.length > 0)
-    return prependText(
-      turn.t('voice.places.nearbyCount', { count: adjacentPlaces.length }),
-      await describePlaces(adjacentPlaces, turn)
-    );
-
-  const places = (
-    await waitForResult(
-      turn,
-      fetchNearbyPlaces(turn.http, origin, MAX_NEARBY_RADIUS_M)
-    )
-  ).places.filter(({ name }) => name !== center?.name);
+  }
+  const places = await fetchSurroundings(center, turn);
   return places.length > 0
     ? describePlaces(places, turn, { center })
     : { text: turn.t('voice.places.noneNearby') };
@@ -65,11 +85,7 @@ async function describeOpenPlaces(
   center: Place | undefined,
   turn: Turn
 ): Promise<Answer> {
-  const origin = center ?? (await requireFix(turn));
-  const { places } = await waitForResult(
-    turn,
-    fetchNearbyPlaces(turn.http, origin, MAX_NEARBY_RADIUS_M)
-  );
+  const places = await fetchSurroundings(center, turn);
   const openPlaces = places.filter(isOpenResult);
   if (openPlaces.length === 0)
     return { text: turn.t('place.openNow.noneKnown') };

@@ -23,6 +23,7 @@ import { omitSlots, PLACE_SLOTS } from '../../../../domain/voice/slots';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { selectSavedPlaces } from '../../../features/savedPlaces/slice';
 import { loadSearchResults } from '../../../features/search/thunks';
+import { askForText, askWhichOne, askYesOrNo } from '../questions';
 import {
   requireData,
   requireFix,
@@ -76,16 +77,11 @@ export function offerClosedPlaces(
   { dispatch, t }: Turn
 ): Answer {
   dispatch(updateDialogue({ place: null }));
-  return {
-    text: t('place.openNow.allClosed', { name }),
-    question: {
-      text: t('place.openNow.includeClosed'),
-      confirmation: {
-        ...request,
-        slots: omitSlots(request.slots, ['isOpenNow']),
-      },
-    },
-  };
+  return askYesOrNo(
+    t('place.openNow.includeClosed'),
+    { ...request, slots: omitSlots(request.slots, ['isOpenNow']) },
+    t('place.openNow.allClosed', { name })
+  );
 }
 
 /** Prefers the nearest of `places` that is known to be open to a nearer one without hours. */
@@ -123,14 +119,12 @@ async function askWhichPlace(
   createRequest: (place: Place) => VoiceRequest,
   turn: Turn
 ): Promise<Answer> {
-  return {
-    text: joinSentences([
-      notice,
-      turn.t('voice.places.matchCount', { count: places.length, name }),
-    ]),
-    choices: await listPlaceChoices(places, createRequest, turn),
-    question: { text: turn.t('voice.choices.whichOne') },
-  };
+  const summary = turn.t('voice.places.matchCount', {
+    count: places.length,
+    name,
+  });
+  const choices = await listPlaceChoices(places, createRequest, turn);
+  return askWhichOne(choices, turn, joinSentences([notice, summary]));
 }
 
 export function hasPlaceReference({ dialogue }: Turn): boolean {
@@ -138,39 +132,25 @@ export function hasPlaceReference({ dialogue }: Turn): boolean {
 }
 
 /** Asks which place of the last list `request` refers to. */
-export function askWhichListedPlace(
-  request: VoiceRequest,
-  { dialogue, t }: Turn
-): Answer {
-  const slots = omitSlots(request.slots, ['ordinal']);
-  return {
-    text: request.slots.ordinal === undefined ? '' : t('voice.choices.noMatch'),
-    choices: listOfferedChoices(dialogue.placeList).map(choice => ({
-      ...choice,
-      request: { ...request, slots, place: choice.request.place },
-    })),
-    question: { text: t('voice.choices.whichOne') },
-  };
+export function askWhichListedPlace(request: VoiceRequest, turn: Turn): Answer {
+  const { isNearest, ordinal, ...slots } = request.slots;
+  const choices = listOfferedChoices(turn.dialogue.placeList).map(choice => ({
+    ...choice,
+    request: { ...request, slots, place: choice.request.place },
+  }));
+  const reason = turn.t(`voice.choices.${isNearest ? 'noNearest' : 'noMatch'}`);
+  return askWhichOne(choices, turn, ordinal === undefined ? '' : reason);
 }
 
 export function askForPlaceName(
   { intent, slots }: VoiceRequest,
   { t }: Turn
 ): Answer {
-  return {
-    text: '',
-    question: {
-      text: t(
-        intent === 'navigate_to'
-          ? 'voice.places.whereTo'
-          : 'voice.places.whichPlace'
-      ),
-      dictation: {
-        request: { intent, slots: omitSlots(slots, [...PLACE_SLOTS, 'value']) },
-        slotName: 'destination',
-      },
-    },
-  };
+  const key = intent === 'navigate_to' ? 'whereTo' : 'whichPlace';
+  return askForText(t(`voice.places.${key}`), {
+    request: { intent, slots: omitSlots(slots, [...PLACE_SLOTS, 'value']) },
+    slotName: 'destination',
+  });
 }
 
 /** Returns a handler that adds to `request.anchors` the place that the slot `slotName` names or refers to. */
@@ -189,17 +169,13 @@ export function withAnchor(
     if (name === 'there') {
       const { place, placeList } = turn.dialogue;
       if (place) return handleRequest(addAnchor(place), turn);
-      return placeList
-        ? {
-            text: '',
-            choices: await listPlaceChoices(
-              listOfferedPlaces(placeList),
-              addAnchor,
-              turn
-            ),
-            question: { text: turn.t('voice.choices.whichOne') },
-          }
-        : { failure: 'unavailable', text: turn.t('voice.places.noReference') };
+      if (!placeList)
+        return {
+          failure: 'unavailable',
+          text: turn.t('voice.places.noReference'),
+        };
+      const places = listOfferedPlaces(placeList);
+      return askWhichOne(await listPlaceChoices(places, addAnchor, turn), turn);
     }
     const matches = await findPlaces(name, turn);
     if (matches.places.length === 0) return reportMissingPlace(name, turn);

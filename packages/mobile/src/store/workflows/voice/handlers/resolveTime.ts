@@ -6,6 +6,7 @@ import { listSpokenTimes } from '../../../../domain/voice/listSpokenTimes';
 import { createChoice } from '../../../../domain/voice/menuItems';
 import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { loadTimeZone } from '../../../features/transit/thunks';
+import { askWhichOne } from '../questions';
 import { waitForResult, type Turn } from '../turn';
 
 /** Resolves to the time in epoch milliseconds, or to an answer when it has passed or has two readings. */
@@ -24,14 +25,11 @@ export async function resolveTime(
   if (timesMs.length === 1) return timesMs[0];
   if (timesMs.length === 0)
     return { failure: 'unavailable', text: t('voice.transit.timePassed') };
-  return {
-    text: '',
-    choices: (['morning', 'afternoon'] as const).map((dayPeriod, index) =>
-      createChoice(formatTimeOfDay(timesMs[index], format), {
-        ...request,
-        slots: { ...request.slots, dayPeriod },
-      })
-    ),
-    question: { text: t('voice.choices.whichOne') },
-  };
+  const choices = (['morning', 'afternoon'] as const).map((dayPeriod, index) =>
+    createChoice(formatTimeOfDay(timesMs[index], format), {
+      ...request,
+      slots: { ...request.slots, dayPeriod },
+    })
+  );
+  return askWhichOne(choices, turn);
 }

@@ -25,6 +25,7 @@ import {
   selectSelectedRoute,
 } from '../../../features/routeOptions/slice';
 import { startSelectedRoute } from '../../journey/startSelectedRoute';
+import { askWhichOne } from '../questions';
 import type { HandleRequest, IntentHandlers, Turn } from '../turn';
 import { describeNextStep, resumeActivity } from './journey';
 import { askWhichListedPlace } from './resolvePlace';
@@ -112,12 +113,16 @@ const chooseOption: HandleRequest = (request, turn) => {
   }
   if (request.choices)
     return {
-      text: '',
-      choices: request.choices,
+      ...askWhichOne(request.choices, turn),
       isPlaceList: answer?.isPlaceList,
-      question: { text: turn.t('voice.choices.whichOne') },
     };
-  if (answer?.choices && !isChoosingRoute(turn))
+  // `interpretReply` resolves "the nearest one" whenever the distances are known.
+  if (request.slots.isNearest)
+    return {
+      ...describeMissingChoice(turn),
+      text: turn.t('voice.choices.noNearest'),
+    };
+  if (request.slots.destination || (answer?.choices && !isChoosingRoute(turn)))
     return describeMissingChoice(turn);
   return requireCurrentRoutes(chooseRoute)(request, turn);
 };
@@ -193,7 +198,10 @@ const ROUTE_SLOTS: VoiceSlotName[] = ['ordinal', 'mode', 'routeLabel', 'value'];
 
 export const routeHandlers = {
   compare_routes: { handle: requireCurrentRoutes(compareRoutes) },
-  choose: { slots: ROUTE_SLOTS, handle: chooseOption },
+  choose: {
+    slots: [...ROUTE_SLOTS, 'isNearest', 'destination'],
+    handle: chooseOption,
+  },
   start_route: { slots: ROUTE_SLOTS, handle: startRoute },
   describe_route: { handle: requireCurrentRoutes(describeRoute) },
   read_steps: { handle: requireCurrentRoutes(readSteps) },

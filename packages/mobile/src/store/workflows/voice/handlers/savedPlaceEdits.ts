@@ -15,13 +15,14 @@ import {
   deleteSavedPlace,
   setSavedPlaceNote,
 } from '../../../features/savedPlaces/thunks';
+import { askForConfirmation, askForText } from '../questions';
 import {
   updateDialogue,
   type HandleRequest,
   type IntentHandlers,
   type Turn,
 } from '../turn';
-import { askForConfirmation, assignLabel, checkLabel } from './labels';
+import { assignLabel, checkLabel } from './labels';
 import { recordEdit, undoLastEdit } from './undo';
 
 interface EditTarget {
@@ -96,13 +97,10 @@ const renamePlace: EditHandler = ({ record, isExplicit }, request, turn) => {
   const { t } = turn;
   const oldLabel = record.label;
   if (request.slots.label === undefined)
-    return {
-      text: '',
-      question: {
-        text: t('voice.saved.askLabel', { label: oldLabel }),
-        dictation: { request, slotName: 'label' },
-      },
-    };
+    return askForText(t('voice.saved.askLabel', { label: oldLabel }), {
+      request,
+      slotName: 'label',
+    });
 
   const label = formatLabel(request.slots.label);
   const objection = checkLabel(label, request, turn);
@@ -142,13 +140,10 @@ const annotatePlace: EditHandler = ({ record, isExplicit }, request, turn) => {
   const { id, label, placeId } = record;
   const { note: spokenNote, value } = request.slots;
   if (spokenNote === undefined)
-    return {
-      text: '',
-      question: {
-        text: t('voice.saved.askNote', { label }),
-        dictation: { request, slotName: 'note' },
-      },
-    };
+    return askForText(t('voice.saved.askNote', { label }), {
+      request,
+      slotName: 'note',
+    });
   if (!spokenNote && !record.note)
     return { text: t('voice.saved.noNote', { label }) };
   if (!spokenNote && !isExplicit)

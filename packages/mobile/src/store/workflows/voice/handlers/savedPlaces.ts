@@ -21,13 +21,14 @@ import {
   savePlace,
 } from '../../../features/savedPlaces/thunks';
 import type { AppThunk } from '../../../types';
+import { askForConfirmation, askYesOrNo } from '../questions';
 import {
   assertLocationAvailable,
   type HandleRequest,
   type IntentHandlers,
   type Turn,
 } from '../turn';
-import { askForConfirmation, assignLabel, checkLabel } from './labels';
+import { assignLabel, checkLabel } from './labels';
 import { createRouteRequest } from './placeAnswers';
 import { hasPlaceReference, withPlace } from './resolvePlace';
 import { recordEdit } from './undo';
@@ -94,15 +95,11 @@ const saveNamedPlace = withPlace((place, request, turn) => {
   const resolvedRequest = { ...request, place };
   if (request.place || !destination || isSameName(destination, place.name))
     return saveWithLabel(savePlace(place), resolvedRequest, turn);
-  return {
-    text: '',
-    question: {
-      text: turn.t('voice.saved.confirmSave', {
-        name: formatDestination(place, turn.t),
-      }),
-      confirmation: resolvedRequest,
-    },
-  };
+  const name = formatDestination(place, turn.t);
+  return askYesOrNo(
+    turn.t('voice.saved.confirmSave', { name }),
+    resolvedRequest
+  );
 });
 
 const saveRequestedPlace: HandleRequest = (request, turn) => {

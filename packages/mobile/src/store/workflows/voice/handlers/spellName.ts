@@ -8,6 +8,7 @@ import type { Answer, VoiceRequest } from '../../../../domain/voice/types';
 import { selectAddress } from '../../../features/address/slice';
 import { selectGuidance } from '../../../features/guidance/slice';
 import { selectActiveRide } from '../../../features/ride/slice';
+import { askWhichOne } from '../questions';
 import { selectLastAnnouncement } from '../slice';
 import type { Turn } from '../turn';
 
@@ -39,14 +40,10 @@ export function spellName({ place, slots }: VoiceRequest, turn: Turn): Answer {
   const chosenName = slots.label ?? place?.name;
   const names = chosenName ? [chosenName] : listHeardNames(turn);
   if (names.length === 0) return { text: turn.t('voice.nothingToSpell') };
-  if (names.length > 1)
-    return {
-      text: '',
-      choices: names.map(label =>
-        createChoice(label, { intent: 'spell', slots: { label } })
-      ),
-      question: { text: turn.t('voice.choices.whichOne') },
-    };
+  const choices = names.map(label =>
+    createChoice(label, { intent: 'spell', slots: { label } })
+  );
+  if (choices.length > 1) return askWhichOne(choices, turn);
   const words = names[0].toUpperCase().match(/[\p{L}\p{N}]+/gu) ?? [];
   return {
     text: joinSentences([names[0], ...words.map(word => [...word].join(', '))]),
