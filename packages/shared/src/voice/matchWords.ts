@@ -34,11 +34,6 @@ function addMatch(matches: Match[], match: Match): void {
   else if (match.cost < matches[index].cost) matches[index] = match;
 }
 
-/** A name of several words costs less than a filler, and than a name that it contains. */
-function getKnownNameCost(wordCount: number): number {
-  return wordCount === 1 ? COST.knownName : COST.fillerWord / wordCount;
-}
-
 function hasCapture({ captures }: Match, name: string): boolean {
   return captures.some(capture => capture.name === name);
 }
@@ -57,15 +52,16 @@ export function matchWords(rootName: string, input: MatchInput) {
   }
 
   function matchFreeText(symbol: string, start: number): Match[] {
-    const matches: Match[] = [];
-    const lastEnd = symbol === '_' ? start + 1 : words.length;
-    for (let end = start + 1; end <= lastEnd && words[start]; end += 1) {
-      if (symbol !== '_' && isKnownName(start, end))
-        matches.push(createMatch(end, getKnownNameCost(end - start)));
-      else if (symbol !== '@')
-        matches.push(createMatch(end, COST.freeWord * (end - start)));
-    }
-    for (const match of matches) match.cost += COST.placeholder;
+    const run = words.slice(start, symbol === '_' ? start + 1 : undefined);
+    const matches = run.flatMap((_word, offset) => {
+      const [wordCount, end] = [offset + 1, start + offset + 1];
+      const isName = symbol !== '_' && isKnownName(start, end);
+      // A name of several words costs less than a filler, and than a name that it contains.
+      const nameCost = offset ? COST.fillerWord / wordCount : COST.knownName;
+      const cost = isName ? nameCost : COST.freeWord * wordCount;
+      if (symbol === '@' && !isName) return [];
+      return createMatch(end, cost + COST.placeholder);
+    });
     return symbol === '...$' ? matches.slice(-1) : matches;
   }
 

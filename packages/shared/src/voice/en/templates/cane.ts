@@ -62,7 +62,7 @@ export const cane = {
     set_cane_standby: ['{switch} <standby> | [<set>] <standby> {switchState}'],
   },
   phrases: {
-    cane: '[<the>] [new|smart|white] (cane|stick)',
+    cane: '[<the>] [new|old|smart|white] (cane|stick)',
     strength: `[<the>] ([cane] (vibration|vibrations|buzz|buzzing|haptics)
         [strength|level|intensity]
         |[cane] strength|cane)`,

@@ -29,7 +29,7 @@ export const departures = {
     list_lines: [
       `[<tell>] (what|which) [other] (lines|services)
           [are there|are|stop|run|go|leave|can I take] [<aroundUser>|[from] here]`,
-      `[<tell>] (what|which) [other] ({vehicle} [lines|routes]|lines|routes)
+      `[<tell>] (what|which) [other|all] ({vehicle} [lines|routes]|lines|routes)
           (stop|call|pass|run|go|come|serve|(can I|I can) (get|catch|take))
           (<aroundUser>|[from|at|by|past] <currentStop>)`,
       `[<choose>|<tell>] (another|[a] different|[the] other) (line|lines)

@@ -55,14 +55,14 @@ export const journey = {
           |many [more] (minutes|meters|feet|blocks)) [away] [is
           [it|that|there|the (walk|trip|route|journey)]|it is|am I|are we
           |(do|have) (I|we) [still] [have|got]|(will|does|would) (it|that|this)
-          (take|be) [me|us]|is (it|that|this) going to (take|be)] [left|remaining] [to
+          (take|be) [me|us]|it will take|is (it|that|this) going to (take|be)] [left|remaining] [to
           (go|walk)] [[to get|from|to
           |(until|before) (I|we) (get|arrive|reach|am|are)] [<goal>]]`,
       `where (am I|are we) (going|heading|headed) [to]
         | where are you taking me | what's my destination`,
-      `(are we|am I) [nearly|almost|getting] (there|close) [yet]
+      `(are we|am I) [nearly|almost|getting] (there|close|near [it]) [yet]
         | [is it] much (further|farther|longer) [to go]
-        | (is it|(have I|do I have) [got]) [still] (far|a long way) [to go]
+        | (is it|(have I|do I have) [got]) [still] ([very] far|a long way) [still|to go]
         | is it (near|close)`,
       '(when|what time) (will|do|would) (I|we) (arrive|(get|be) <goal>)',
       `<ask> [<the>] (eta|arrival time|remaining (distance|time)
@@ -81,7 +81,7 @@ export const journey = {
           (go|turn|walk|head|be (going|walking|heading)) [next|from here]
         | (do|should) I turn [left|right|left or right] [here|yet]
         | [is it|(do|should) I go] left or right [here|next]
-        | (do|should) I (go|keep [going|walking]|carry on|continue) straight
+        | (do|should) I (go|keep [on|going|walking]|carry on|continue) straight
           [on|ahead] [here]
         | (did I (miss|pass)|have I (missed|passed)) <the> (turn|turning)
         | (have I (gone|walked)|did I (go|walk)) too far`,

@@ -13,7 +13,7 @@ export const location = {
       `((am I|are we) [still] [walking] (on|in|at|along|down)|is this [still])
           ({street}|{streetDescription}) [yet]`,
       `(am I|are we) [still] (facing|heading|headed|going|walking|pointing)
-          {compassDirection}`,
+          [to|towards] [the] {compassDirection}`,
     ],
     describe_intersection: [
       `(describe|tell me about|what's the (layout|shape) of) (the|this) [next]
@@ -43,7 +43,7 @@ export const location = {
     intersection:
       'intersection | junction | cross street | crossroads | corner',
     ahead: '[up] ahead [of (me|us)] | coming [up] [next] | in front of (me|us)',
-    locationCue: `(where|whereabouts)
+    locationCue: `(where [abouts]|whereabouts)
         [on earth|in the world|the (heck|hell)|precisely|is it that
         |do you think] (am I|are we|<iAm>)
       | where (is this|this is|is here)

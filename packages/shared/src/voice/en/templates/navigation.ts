@@ -33,6 +33,7 @@ export const navigation = {
       | navigate <place>
       | [<desire>] <travel> <toPlace>
       | <iAm> (going|heading|headed|walking|traveling|off|on my way) <toPlace>
+      | (<iAm> (heading|headed)|head) for <place>
       | [<tell>] <howTo> (<travel> <toPlace>|reach <place>|find the {destination})
       | [<tell>] <howLong> (<travel> <toDestination>|reach <place>)
       | (how long [is it|until (I|we) get]

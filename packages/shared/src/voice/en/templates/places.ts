@@ -84,7 +84,7 @@ export const places = {
       '<call> [the|an|for] {emergencyService}',
       `(where's|how far [away] is) (that (place|one)|<listItem>)
         | where's (it|that)`,
-      'tell me [<degree>] more about <place>',
+      'tell (me|us) [<degree>] more about <place>',
       '[<tell>] [more] (details|information|info) (on|about|for) <place>',
       '(tell me [<degree>] about|describe) <placeReference>',
       `<ask> (the|its|their) [street] address
@@ -138,7 +138,7 @@ export const places = {
       | how (far|close) [away] (is|are|is it to|to|am I from)
       | <whereCan> find
       | [what's] the (distance to|location of)`,
-    whereCan: `where (can|could|do|should|might|would) (I|we|you) [go (to|and|for)]
+    whereCan: `where (can|could|do|should|might|will|would) (I|we|you) [go (to|and|for)]
       | where ((I|we) (can|could)|to) [go (to|and|for)]`,
     placeFor: `[<exists>|<search>|<whereIs>|<recommend>|what's] [<article>]
         <modifier>* <placeNoun> [good|nice] [<aroundUser>]
@@ -154,7 +154,7 @@ export const places = {
     desire: `<iWant>
       | I (fancy|feel like|could (use|do with|go for|murder))
       | I'm (after|craving|dying for|in the mood for)`,
-    acquire: `buy | get | grab | find | have | eat | drink | pick up | sells
+    acquire: `buy | purchase | get | grab | find | have | eat | drink | pick up | sells
       | sell | serves | serve | has`,
     locationOf: '(the|an|a) (location|address|name|names|list) (of|for)',
     be: '(is|are) [there|located|available]',

@@ -10,11 +10,11 @@ export const replies = {
   },
   phrases: {
     acknowledgement: `ok | all right | fine | good | great | cool | got it
-      | lovely | brilliant | awesome | understood`,
+      | lovely | brilliant | awesome | grand | understood`,
     agreement: `(yes|yeah) [please|I (am|do|would|want [to])|it is|you are]
       | I do | ya | yeh | roger [that] | spot on | yep | yup | yea | aye | uh huh | mm hmm | mhm | righto | okey dokey | sure [thing] | for sure
       | indeed | absolutely | definitely | certainly | of course | by all means
-      | exactly | totally | perfect | agreed | I agree | confirm | confirmed | why not
+      | exactly | totally | perfect | agreed | I agree | proceed | confirm | confirmed | why not
       | [please] do [it|that|so] | let's do (it|that|this)
       | go (ahead|for it|on then) | I'm sure | you (bet|got it)
       | [that] sounds (good|great|fine|perfect|right|ok|like a plan) [to me]
@@ -33,7 +33,7 @@ export const replies = {
     refusal: `no [way|need|thanks|thank you [very much]]
       | nope | nah | naw | nay | negative | neither [of them]
       | none [of (them|those|these)]
-      | not (yet|now|right now|at the moment|today|really|at all|that [one]|this one|true)
+      | not (yet|now|right now|at the moment|today|really|needed|required|necessary|at all|that [one]|this one|true)
       | (definitely|absolutely|certainly|better|I'd (rather|prefer)|I think) not
       | [<verdict>] [<emphasis>]
         (wrong|false|incorrect|inaccurate|untrue|invalid)

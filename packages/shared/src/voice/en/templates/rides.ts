@@ -12,7 +12,7 @@ export const rides = {
         | <board> ((this|that) {vehicle}|[the] [next] <namedService>
           |the [next] {line}) <untilStop>`,
       [
-        `([<iAm>|I'll [be]] (get|getting|let me|drop me|hop) (off|out) at
+        `([<iAm>|I'll [be]] (get|getting|let me|drop me|hop) (off|out|down) at
             |my stop is|change my stop to) <rideStop>
           | <alert> when (I|we) (get to|reach|arrive at|(am|are) (at|near))
             <rideStop>
@@ -97,7 +97,7 @@ export const rides = {
     board: `[I'll] (take|catch|ride|board|get on|hop on)
       | I'll get
       | <iAm> (taking|catching|getting [on])`,
-    alert: '(tell|alert|warn|notify) me | wake me [up] | let me know',
+    alert: '(tell|alert|warn|notify|inform) me | wake me [up] | let me know',
     anyVehicle: `bus | train | tram | subway | trolley | ferry | boat | line
       | vehicle | ride | streetcar | metro | tube`,
     ride: '<it> | [<the>] <anyVehicle>',

@@ -45,7 +45,7 @@ export const routes = {
     ],
   },
   phrases: {
-    route: 'one | route | way | option | path',
+    route: 'one | route | way | walk | option | path',
     thisRoute: '<it> | <the> (route|way|walk)',
     routeFeatures: `[road|street] crossings | crosswalks | stairs | steps
       | staircases | signals | changes | transfers

@@ -96,8 +96,8 @@ export const settings = {
     ],
   },
   phrases: {
-    set: 'set | change | switch | make | put | turn | use | adjust',
-    toValue: '[back] [to|at|on] [the]',
+    set: 'set | change | switch | make | put | keep | turn | use | adjust',
+    toValue: '[back] [to|at|on|as] [the]',
     enable:
       '(turn|switch|put) on | enable | activate | start | begin | resume | use',
     disable: `(turn|switch|shut) off | disable | deactivate | stop | end | quit

@@ -20,7 +20,7 @@ export const stations = {
       ],
       [
         `<iAm> (outside [the station]|out [of the station]|on the street|at street level)
-          | (I|we) [have] left the station`,
+          | (I|we) [have] (left|exited|(come|got) out of) the station`,
         { value: 'exit' },
       ],
     ],

@@ -16,6 +16,7 @@ export const SKIP_WORDS = [
   'finally',
   'already',
   'pretty',
+  'wee',
   'even',
   'ever',
   'rather',

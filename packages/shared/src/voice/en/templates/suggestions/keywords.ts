@@ -4,7 +4,7 @@
 import type { Grammar } from '../../../types';
 
 /** Another intent's sentence is also a fragment of ordinary talk: "no", "at 5", "cancel it". */
-const QUOTABLE_INTENTS = `next_departure where_am_i spell help
+const QUOTABLE_INTENTS = `next_departure where_am_i spell
   subscription_status read_steps resume
   whats_next other_side describe_entrance describe_crossing
   describe_intersection next_intersection arrived not_arrived other_direction
@@ -42,14 +42,14 @@ export const keywords: Grammar = {
       | (pressed|hit|press|tapped) & (accident|accidentally|mistake)`,
     'What can I say?': `commands <end> | help & (the|this) <app> <end> | (need|give|some|any) & examples <end>
       | (what|which) [(kind|sort|kinds|sorts) of] [things|stuff|words|questions]
-        <minor>~ [supposed to|allowed to|meant to|able to] (say|ask) <end>
+        <minor>~ [supposed to|allowed to|meant to|able to] (say|ask|saying|asking) <end>
       | what [else|all|things|stuff] <minor>~ you [can] [able to]
         (do|capable of|help|understand) <end>
       | how <minor>~ (use|work|operate|talk to) (this|it|you|the <app>) [<app>] <end>
       | how <minor>~ (this [<app>]|the <app>|you) (work|works) <end>`,
     'The {quotedOrdinal} one': `<start> [<choose>] the {quotedOrdinal} [one|option]
         [(sounds|seems|looks|is) (best|better|good|fine|right|nice)|works] <end>
-      | <start> {quotedOrdinal} (one|option) <end>`,
+      | <start> {quotedOrdinal} (one|one'll|option) <end>`,
     'And the one after?': `(what|anything|where|something) else <end>
       | <start> [read|show] <minor>~ (more [choices|options]|others|other ones
         |more after (that|this)|another [one]|the rest|the next [few]|next (one|option)|skip (that|this) one|not those|is that all) <end>
@@ -97,7 +97,7 @@ export const keywords: Grammar = {
       | give | tell | let | make | know | think | still | yet | already | again
       | really | very | even | ever | exactly | quite | rather | kinda | bit
       | little | literally | back | over | go | going | see | put | seem
-      | supposed | <interjection> | <courtesy>`,
+      | supposed | only | once | <interjection> | <courtesy>`,
 
     wh: 'what | which | where | when | how',
     not: "not | no | never | needn't | shan't | ain't | no (more|longer)",

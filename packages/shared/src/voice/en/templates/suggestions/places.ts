@@ -17,11 +17,11 @@ export const placeSuggestions: Grammar = {
     'Take me there': '(<lead> (me|us)|<howTo> <travel>|walk|head) there <end>',
     'Find the nearest {quotedQuery}': `(nearest|closest|most (near|close))
         {quotedQuery}
-      | <whereCan> (buy|grab) (a|an|some) {quotedQuery}
+      | <whereCan> (buy|purchase|grab) [a|an|some] {quotedQuery}
       | <start> (a|an|any|some) {quotedQuery} [or something] <nearHere>`,
     'Find {quotedCategory} nearby': `<lookFor> [<article>] <modifier>~ {quotedCategory}
         (<end>|<nearHere>|with|in|anything)
-      | {quotedCategory} & (<nearHere>|nearest|closest)`,
+      | {quotedCategory} & (<nearHere>|nearest|closest|is where)`,
     'Where can I get {quotedNeed}':
       '<whereCan> <acquire> <quantity>~ {quotedNeed}',
     'What’s nearby?': `(what|anything|places|things|stuff) <minor>~ <nearHere> <end>
@@ -34,7 +34,8 @@ export const placeSuggestions: Grammar = {
     'Is {quotedSubject} open?': `(when|what time|how late) (does|is) {quotedSubject} (open|close)`,
     'Is it open {quotedTime}': `(<thatPlace>|they|when|what (time|hour)|how late) <minor>~
         (open|opens|close|closes|closed|closing|shut|shuts) [on a] [{quotedTime}] <end>
-      | (their|opening|its|closing) hours | (opening|closing) (time|times)`,
+      | (their|opening|its|closing) hours | (opening|closing) (time|times)
+      | (hours|timings) (of|for) <thatPlace>`,
     'Call it': `(call|phone|ring|telephone|dial) <minor>~
         (them|(this|that) (place|<category>)) <end>
       | (their|its) [phone] number`,
@@ -105,7 +106,7 @@ export const placeSuggestions: Grammar = {
       | there (is|must be) | recommend | suggest | address (of|for|to)
       | (am I|are we) (near|close to)`,
     addNote: '(add|leave|write|attach|put|make|save|stick|pop) <minor>~ note',
-    thatPlace: 'it | (this|that|the) (place|one|spot|shop|store)',
+    thatPlace: 'it | (this|that|the) (place|one|spot) | (this|that) <category>',
     savedWord:
       'saved [places|list] | favorite | favorites | bookmarks | my places',
   },

@@ -40,7 +40,7 @@ export const settingSuggestions: Grammar = {
       | (only|just) (<announce>|[want to] (care|hear|know) about|interested in) {quotedGroups}
       | (filter|limit|restrict) [explore|it] to {quotedGroups}`,
     'Stop announcing {quotedGroups}': `(<not> (care|want to hear|need to hear|need to know) about
-        |leave out|skip|ignore) [the] {quotedGroups}`,
+        |<not> [_] <announce>|leave out|skip|ignore) [the] {quotedGroups}`,
 
     'Speak faster': `<speech> & (faster|quicker|more (quick|quickly|fast)|speed up
         |<tooMuch> (slow|slowly))
@@ -49,7 +49,7 @@ export const settingSuggestions: Grammar = {
         |<tooMuch> (fast|quick|quickly))
       | # too fast | <not> keep up <end>`,
     'More detail': `(more|fuller|longer|extra|detailed) <detailWord> <minor>~ [[along the] way|walk] <end>
-      | more (verbose|detailed|descriptive)`,
+      | (in|full) detail <end> | more (verbose|detailed|descriptive)`,
     'Less detail': `(less|fewer|shorter|briefer|too (much|many)) <detailWord>
       | (<tooMuch>|less) (chatty|wordy|verbose|talkative)
       | (talk|talking|say|tell me) [quite] (so much|too much|less)
@@ -71,9 +71,9 @@ export const settingSuggestions: Grammar = {
       | make it dark <end> | on black <end>`,
     'Light mode': '(theme|colors|colours|background) & (light|lighter|white)',
     'Avoid stairs': `(avoid|avoiding|no more|hate|away from|skip
-        |<not> (want|do|use|manage|take|climb|like|give|send|route)) & (stairs|staircases)
+        |<not> (want|do|use|manage|take|climb|like|give|send|route)) & (stairs|staircase|staircases)
       | (always|only) & (step free|ramps|elevators|lifts)`,
-    'Allow stairs': `(stairs|steps) <minor>~ (fine|ok|no problem|all right) <end>
+    'Allow stairs': `(stairs|steps) <minor>~ (fine|ok|no _|all right) <end>
       | (<not> mind|(fine|ok|cool|good) with|<not> care about|allow) & (stairs|steps)`,
     'Prefer signals': `(prefer|I like|rather|sooner|stick to|only|always|favor|prioritize)
         & (cross|crossing|crossings|crosswalks|intersections)

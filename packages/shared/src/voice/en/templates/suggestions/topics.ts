@@ -3,7 +3,8 @@
 import type { Grammar, Template } from '../../../types';
 
 export const TOPIC_BY_SUGGESTION = {
-  'Where am I?': 'whereabouts | bearings | (street|road) name | what street',
+  'Where am I?':
+    'where am I <minor>~ [_] # | whereabouts | bearings | (street|road) name | what street',
   'Which way am I facing?':
     'am I (facing|pointing|(going|heading) {compassDirection})',
   'What’s nearby?': '<aroundUser> (me|us|here) | nearby | (this|the) area',
@@ -39,6 +40,7 @@ export const TOPIC_BY_SUGGESTION = {
   'Open settings': 'units | verbosity | speech rate | sensitivity',
   'Spell that': 'spell (it|that|this|the last)',
   'What can I say?': 'commands',
+  'Set my pace to slow': 'slow walker',
   'Add a note': 'a note',
   'Tell me more about it': 'that place | opening hours',
   'I’m here': '# (arrived|reached)',

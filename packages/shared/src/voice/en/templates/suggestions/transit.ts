@@ -11,14 +11,15 @@ export const transitSuggestions: Grammar = {
         & (the|next|my|number|line|route) {quotedLine}
           <afterService>~ [{quotedDetails}] <end>
       | (#|the|my) {quotedLine} <gap> <departureWord> <end>
-      | (when|what time) <minor>~ next [_] {quotedLine}`,
+      | (when|what time) <minor>~ next [_] {quotedLine}
+      | (when|what time) (is|does|will) {quotedLine} <departureWord>`,
     'When is the next {quotedWord} line {quotedDetails}': `(when|what (time|time's))
         [is] the next {quotedWord} {quotedDetails}
       | (when|what time) does the [next] {quotedWord} (come|depart) <end>`,
     'When is the {quotedOrder} {quotedService} {quotedDetails}': `(<departureWord>
         |gone|missed) & {quotedOrder} [_] {quotedService} [{quotedDetails}]`,
     'When is the next departure?': `departures <end>
-      | (when|what (time|time's)) [is] the next _ <closing>~ #
+      | (when|what (time|time's)|how long until) [is] the next _ <closing>~ #
       | (when|what time) does the [next] _ (leave|arrive) <closing>~ #
       | how long is the wait | next [_] [_] service <end>
       | (next|any) departure | anything (coming|leaving|due)`,
@@ -39,7 +40,7 @@ export const transitSuggestions: Grammar = {
         & (my (<station>|stop's)|(when|before) <minor>~ <alight>)
       | <not> (let me|want to) miss my <station>
       | <start> (<follow>|tracking|watch|monitor) <minor>~ (<vehicle>|ride)`,
-    'Get off at {quotedStop}': `((alert|warn|notify|ping|buzz) me|heads up) (before|at) {quotedStop}
+    'Get off at {quotedStop}': `((alert|warn|notify|ping|buzz) me|heads up|a shout) (before|at) {quotedStop}
       | (<iAm> getting|<intention> get|I'll get) off at {quotedStop}`,
     'How many stops are left?': `(many|number of) [more] (stops|stations)
       | (stops|stations) <minor>~ (left|missing|remaining|to go|until|away|more)
@@ -51,6 +52,7 @@ export const transitSuggestions: Grammar = {
     'What stop are we at?': '(what|which) <station> <end>',
     'Which ride am I following?': `(what|which) (<vehicle>|line|ride|route|trip)
         <minor>~ ((I|me|we|<iAm>) (on|in)|riding|following|tracking|is this) <end>
+      | <iAm> (on|in) (what|which) <vehicle>
       | (right|correct) (<vehicle>|line) <end>
       | where & this <vehicle> & (go|goes|going|headed|heading|end|terminate)`,
 
@@ -70,11 +72,11 @@ export const transitSuggestions: Grammar = {
         |(driver|announcement|they) [just] (says|said|announced|called) [this is|we're at])
         {quotedStop}`,
     'I got off': `<start> ((got|gotten|hopped|stepped|jumped|had to get|came|<iAm>)
-        (off|out|down)|off|left|exited) <minor>~ <vehicle> <end>
+        (off|out|down)|off|left|exited|deboarded) <minor>~ <vehicle> <end>
       | <start> ((got|gotten|hopped|stepped|jumped|had to get|<iAm>) off|got down
         |alighted|disembarked) [early] <end>`,
-    'I missed it': `(missed|lost|<not> (catch|make)) <minor>~ <vehicle> <end>
-      | (<vehicle>|it|driver) <minor>~ (gone|left|pulled (away|out|off)|took off
+    'I missed it': `(missed|missing|lost|<not> (catch|make) [it]) & <vehicle> <end>
+      | (<vehicle>|# it|driver) <minor>~ (gone|left|pulled (away|out|off)|took off
         |drove (off|away)|(went|drove|blew|flew|sailed|passed)
         [right|straight|me] (past|by) [me]|<not> stop)
         [without me] <end>

@@ -2,8 +2,8 @@ import type { Grammar } from '../../../types';
 
 export const walkSuggestions: Grammar = {
   suggestions: {
-    'Where am I?': `(where|whereabouts) [the _|on earth] <minor>~
-        (am I|are we|<iAm>|is (this|here)|this (is|be)|(end|ended) up) <end>
+    'Where am I?': `(where|whereabouts) [the _|on earth|in _ name] <minor>~
+        (am I|are we|<iAm>|is (this|here)|this (is|be)|(end|ended) up|I reached) <end>
       | (<iAm>|here is|this is) where <end>
       | (my|our|current|present) [actual|<precision>] (<position>|bearings) <end>
       | <start> (location|position) [check] <end>
@@ -14,7 +14,7 @@ export const walkSuggestions: Grammar = {
       | where did & (drop|leave) (me|us)
       | (am I|are we) still (on|in) _ [_] <end>
       | <iAm> <minor>~ [_] (lost|disoriented|turned around) <end>`,
-    'Which way am I facing?': `(way|direction) & (facing|pointing|pointed|looking|face)
+    'Which way am I facing?': `(way|direction|which side) & (facing|pointing|pointed|looking|face)
       | (which|what) (way|direction) <minor>~ (heading|headed|walking|going) <end>
       | compass | {compassDirection} or (south|west|north|east)
       | (where|which way) is {compassDirection} <end>`,
@@ -37,7 +37,7 @@ export const walkSuggestions: Grammar = {
       | <start> entrance <end>`,
 
     'Compare routes': `compare <minor>~ [routes|options|ways] <end>
-      | difference & routes
+      | difference & routes | which route is _
       | (other|another|different|alternative|alternate|all|possible|better)
         <minor>~ (routes|route|ways)
       | (another|different|better) way <end>
@@ -61,7 +61,7 @@ export const walkSuggestions: Grammar = {
       | next (turn|turning|instruction|direction|maneuver) <end>
       | (<wh>|do I|should I|must I) <minor>~ (turn [left|right|soon|next]
         |(take|hang|make) a (left|right)) <end>
-      | (where|which way) & I <minor>~ go <end> | I go where | (which way|where to) [after (this|that)] <end>
+      | (where|(which|what) (way|side)) & I <minor>~ go <end> | I go where | ((which|what) way|where to) [after (this|that)] <end>
       | what [do|should] I do <end> | left or right <end>
       | (keep|go|still|continue) [going] straight <end>
       | (right|correct) (way|direction|track) <end>`,
@@ -100,7 +100,7 @@ export const walkSuggestions: Grammar = {
       | <not> (need|want|worry about) <minor>~ [more] (directions|direction|guidance|navigation
         |route|guiding|guide me) [any more] <end>
       | <start> <not> [be] (going|want to go|want go) [there] (any more|after all)
-      | <not> (going|go) [there] <end> & <start> <cancel> [<activity>] <end>
+      | <not> [want to] (going|go) [there] <end> & <start> <cancel> [<activity>] <end>
       | (changed my mind|forget it|never mind) & <not> going [there] <closing>~ #`,
   },
   phrases: {
