@@ -164,7 +164,7 @@ export function interpretReply(
   if (intent === 'choose' && slots.destination)
     return chooseAmong(
       filterByName(
-        answer.choices ?? [],
+        listOfferedChoices(answer),
         slots.destination,
         choice => `${choice.spokenText} ${choice.request.place?.address ?? ''}`
       )

@@ -27,7 +27,7 @@ export const voice = {
   waiting: 'Take your time. Press when you are ready.',
   unlockPhone: 'Unlock your phone to use it.',
   suggestion: {
-    text: 'I did not understand all of that.',
+    text: 'I did not fully understand.',
     question: 'Did you mean “{{suggestion}}”?',
   },
   volumeHint: 'Your phone’s volume buttons make me louder. Then say “repeat”.',

@@ -10,7 +10,7 @@ export const departures = {
       `[<atStop>] <service> (<afterService>|<departureQualifier>)
           <departureDetails>`,
       `[<the>] (<timetable>|{departureOrder} {vehicle}|{direction} {vehicle}
-          |[{departureOrder}] <namedService>|next [{direction}] {line}) <departureDetails>
+          |[{departureOrder}] <namedService>|next ([{direction}] {line}|{direction})) <departureDetails>
         | the {line}`,
       `[<tell>] (what|what's [the next thing]|[is] anything)
           (coming|leaving|leaves|departing|departs|arriving|due)

@@ -12,7 +12,7 @@ export const location = {
       `<ask> [the] (<position> [and <position>]|my heading|(street|road) name)`,
       `((am I|are we) [still] [walking] (on|in|at|along|down)|is this [still])
           ({street}|{streetDescription}) [yet]`,
-      `(am I|are we) [still] (facing|heading|headed|going|walking|pointing)
+      `(am I|are we) [still] (facing|heading|headed|going|walking|pointing|pointed)
           [to|towards] [the] {compassDirection}`,
     ],
     describe_intersection: [

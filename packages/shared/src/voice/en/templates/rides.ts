@@ -92,7 +92,7 @@ export const rides = {
     ],
   },
   phrases: {
-    boarded: '<iAm> on | (I|we) (got on|took|caught|boarded)',
+    boarded: '[<iAm>] on | [I|we] (got on|took|caught|boarded)',
     follow: 'follow | track | keep (an eye on|track of)',
     board: `[I'll] (take|catch|ride|board|get on|hop on)
       | I'll get

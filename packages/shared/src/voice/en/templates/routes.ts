@@ -35,7 +35,7 @@ export const routes = {
     ],
     start_route: [
       `(start|begin|launch|kick off) [<it>|[<the>] [walking] <journey>] [up]
-        | go | get (going|started|moving) | set off | off we go | lead the way
+        | go go~ | get (going|started|moving) | set off | off we go | lead the way
         | I'm ready [to go]`,
       '(start|begin) [with] ({routeItem} | <listItem> | <routeDescription>)',
     ],

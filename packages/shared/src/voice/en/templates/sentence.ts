@@ -25,7 +25,7 @@ export const sentence: Grammar = {
       | erm | ugh | damn [it] | darn [it] | blast | dear | (oh|my|thank) god | phew
       | listen | anyway | yep | nah | lovely | brilliant | you know [what]
       | yo | whoa | wow | cool | eh | dude | come on | honestly | seriously
-      | righto | grand | fine | good | basically | perhaps | I (said|mean)`,
+      | hurry [up] | righto | grand | fine | good | basically | perhaps | I (said|mean)`,
     assistantName:
       'shoreline | [voice] assistant | ai | computer | siri | alexa | (hey|ok) google',
     politeRequest: `(can|could|would|will|may) you
@@ -55,7 +55,7 @@ export const sentence: Grammar = {
         [[in|out] here]`,
     courtesy: `please | thanks [a lot] | thank you [(very|so) much|kindly] | cheers
       | ta | mate | buddy | dear | love | man | dude | bro | sir`,
-    closing: `<courtesy> | or (not|no|what|something) | already | real quick | so | eh
+    closing: `<courtesy> | or (not|no|what|something) | already | [real] quick | hurry [up] | so | eh
       | for (me|us) | [right|for] now | (right|straight) away | immediately
       | at once | asap
       | as (soon|fast|quickly) as (possible|you can)

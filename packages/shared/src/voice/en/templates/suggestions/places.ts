@@ -6,14 +6,12 @@ export const placeSuggestions: Grammar = {
         <goTo> {quotedPlace} [{quotedQualifiers}]
       | # <opening>~ {quotedPlace} ({quotedMode}|let's go) <closing>~ #
       | {quotedPlace} <minor>~ (<lead> (me|us)|<howTo> <travel>|head) [over] there
-      | (going|heading|headed|off) to {quotedPlace} <minor>~ <lead> (me|us) <end>`,
-    'Take me to {quotedName}':
-      '# <opening>~ [<iWant>|[back|off] to] [the] {quotedName} <closing>~ #',
+      | ((going|heading|headed|off) to|late for) {quotedPlace} <minor>~ <lead> (me|us) <end>`,
+    'Take me to {quotedName} {quotedQualifiers}': `# <opening>~ [<iWant>|[back|off] to]
+        [the] {quotedName} [{quotedQualifiers}] <closing>~ #`,
     'Take me to the {quotedPlace}': '# <opening>~ to the {quotedPlace} <end>',
-    'Take me to {quotedWord}': '# {quotedWord} directions <closing>~ #',
     'Take me to {quotedAddress}': '<start> {quotedAddress} <end>',
-    'Take me home': `(<lead> (me|us)|<travel>|heading|see me|way|back) [back] home <end>
-      | # home <end>`,
+    'Take me home': `(<lead> (me|us)|<travel>|heading|see me|way|back) [back] home <end>`,
     'Take me there': '(<lead> (me|us)|<howTo> <travel>|walk|head) there <end>',
     'Find the nearest {quotedQuery}': `(nearest|closest|most (near|close))
         {quotedQuery}
@@ -35,7 +33,7 @@ export const placeSuggestions: Grammar = {
     'Is it open {quotedTime}': `(<thatPlace>|they|when|what (time|hour)|how late) <minor>~
         (open|opens|close|closes|closed|closing|shut|shuts) [on a] [{quotedTime}] <end>
       | (their|opening|its|closing) hours | (opening|closing) (time|times)
-      | (hours|timings) (of|for) <thatPlace>`,
+      | (opens|closes) when | (hours|timings) (of|for) <thatPlace>`,
     'Call it': `(call|phone|ring|telephone|dial) <minor>~
         (them|(this|that) (place|<category>)) <end>
       | (their|its) [phone] number`,
@@ -117,8 +115,7 @@ export const placeSuggestions: Grammar = {
     quotedAddress: ['<lineCode> {street}'],
     quotedNeed: ['{need}'],
     quotedNote: ['...$'],
-    quotedWord: ['_'],
-    quotedName: ['@'],
+    quotedName: ['@ | home | work'],
     quotedCategory: ['[_] <category> | _ <venue>'],
     quotedTime: ['<when> <when>*'],
     quotedLabel: ['<nameText>'],

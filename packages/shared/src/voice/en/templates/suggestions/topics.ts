@@ -20,7 +20,7 @@ export const TOPIC_BY_SUGGESTION = {
   'Describe this intersection':
     'intersection | junction | crossroads | roundabout | layout',
   'Where is the entrance?':
-    'entrance | entrances | way in | the door | front of the building',
+    'entrance | entrances | way in | (to|for|at) the door | front of the building',
   'Which ride am I following?':
     'this (<vehicle>|ride) | am I riding | <vehicle> am I on',
   'How many stops are left?': 'my stop | our stop | stops',
@@ -41,6 +41,7 @@ export const TOPIC_BY_SUGGESTION = {
   'Spell that': 'spell (it|that|this|the last)',
   'What can I say?': 'commands',
   'Set my pace to slow': 'slow walker',
+  'Which lines stop here?': '(lines|buses) here',
   'Add a note': 'a note',
   'Tell me more about it': 'that place | opening hours',
   'I’m here': '# (arrived|reached)',

@@ -115,6 +115,7 @@ export const transitSuggestions: Grammar = {
   slots: {
     quotedService: ['[{direction}] ({vehicle}|<namedService>)'],
     quotedLine: ['<lineCode> | <letter>'],
+    quotedWord: ['_'],
     quotedOrder: ['{departureOrder}'],
     quotedDetails: ['<departureQualifier> <departureQualifier>*'],
     quotedStop: ['<nameText>'],

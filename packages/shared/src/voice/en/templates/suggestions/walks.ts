@@ -12,7 +12,7 @@ export const walkSuggestions: Grammar = {
       | (name of|called) this <area>
       | (what|which) (part|side|end) of [the] _ (am I|are we)
       | where did & (drop|leave) (me|us)
-      | (am I|are we) still (on|in) _ [_] <end>
+      | ((am I|are we) [still]|# still) on _ [_] <closing>~ #
       | <iAm> <minor>~ [_] (lost|disoriented|turned around) <end>`,
     'Which way am I facing?': `(way|direction|which side) & (facing|pointing|pointed|looking|face)
       | (which|what) (way|direction) <minor>~ (heading|headed|walking|going) <end>
@@ -46,7 +46,7 @@ export const walkSuggestions: Grammar = {
     'Describe the route': `(many|any|number of|lots of|a lot of|are there|has|have
         |involve) [_] (crossings|crosswalks|stairs|steps|staircases|transfers|turns)
         <minor>~ [way|route|total|altogether] <end>
-      | (many|any|main|busy|big) [_] <street> & cross
+      | (crossings|stairs) how many | (many|any|main|busy|big) [_] <street> & cross
       | (describe|about|summary|overview|like) & (this|that|the) route <end>`,
     'Read the steps': `(read|list|hear|preview|through|all|every|full|whole|entire)
         <minor>~ [whole|full|entire] (steps|step|directions|turns|turn|instructions
