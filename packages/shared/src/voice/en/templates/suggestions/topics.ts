@@ -4,7 +4,7 @@ import type { Grammar, Template } from '../../../types';
 
 export const TOPIC_BY_SUGGESTION = {
   'Where am I?':
-    'where am I <minor>~ [_] # | whereabouts | bearings | (street|road) name | what street',
+    'where am I [_] # | whereabouts | bearings | (street|road) name | what street',
   'Which way am I facing?':
     'am I (facing|pointing|(going|heading) {compassDirection})',
   'What’s nearby?': '<aroundUser> (me|us|here) | nearby | (this|the) area',
