@@ -1,5 +1,5 @@
 import type { Departure, DeparturesResponse } from '@shoreline/shared';
-import { flatGroup, sort } from 'd3-array';
+import { groups, sort } from 'd3-array';
 import { describeBooking, describeHeadsign } from './describeCall';
 import { describeTimeZone } from './describeTimeZone';
 import { listBoardingCalls, listRuns } from './liveTimetable';
@@ -124,20 +124,16 @@ function findEdgeRunCalls(
   { fromSec, limit }: DepartureFilter,
   edge: ServiceEdge
 ): RunCall[] {
-  const edgeRunCalls = flatGroup(
-    calls,
-    call => call.pattern.route.line.line,
-    call => call.headsign
-  ).flatMap(([, , serviceCalls]) => {
-    const day = getEdgeDay(edge, fromSec, serviceCalls[0].stop.feed.timeZone);
-    const runCalls = serviceCalls.flatMap(call =>
-      listRuns(call, realtime, day.startSec - DAY_SEC, day.endSec + DAY_SEC)
-        .filter(run => !isCallCancelled(run, call))
-        .map(run => ({ run, call }))
-    );
-    const time = findEdgeTime(edge, sort(runCalls.map(getTimeSec)), day);
-    const runCall = runCalls.find(item => getTimeSec(item) === time?.timeSec);
-    return runCall ? { ...runCall, runsAllNight: time?.runsAllNight } : [];
+  const edgeRunCalls = groups(calls, call => call.pattern.route.line.line).flatMap(([, lineCalls]) => {
+    const day = getEdgeDay(edge, fromSec, lineCalls[0].stop.feed.timeZone);
+    const lineRunCalls = listRunCalls(lineCalls, realtime, day.startSec - DAY_SEC, 3 * DAY_SEC)
+      .filter(({ run, call }) => !isCallCancelled(run, call));
+    const lineTimesSec = lineRunCalls.map(getTimeSec);
+    return groups(lineRunCalls, ({ call }) => call.headsign).flatMap(([, runCalls]) => {
+      const time = findEdgeTime(edge, runCalls.map(getTimeSec), lineTimesSec, day);
+      const runCall = runCalls.find(item => getTimeSec(item) === time?.timeSec);
+      return runCall ? { ...runCall, runsAllNight: time?.runsAllNight } : [];
+    });
   });
   const sortedRunCalls = sort(edgeRunCalls, getTimeSec);
   return edge === 'first'

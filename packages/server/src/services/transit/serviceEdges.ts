@@ -36,19 +36,25 @@ function findNightBreak(timesSec: number[], midnightSec: number): number[] {
   return greatest(breaks, ([startSec, endSec]) => endSec - startSec) ?? [];
 }
 
-/** `timesSec` is ascending, and covers the nights at both ends of `day`. Returns null when `day` has no service. */
+/**
+ * Returns the first or last of `timesSec` within the service of `day`, or null when there is none.
+ * `lineTimesSec` includes the line's other headsigns, so that one which runs only after midnight ends
+ * a day instead of starting the next. Both are ascending, and cover the nights at both ends of `day`.
+ */
 export function findEdgeTime(
   edge: ServiceEdge,
   timesSec: number[],
+  lineTimesSec: number[],
   day: ReturnType<typeof getEdgeDay>
 ) {
-  const [previousSec, firstSec] = findNightBreak(timesSec, day.startSec);
-  const [lastSec, nextSec] = findNightBreak(timesSec, day.endSec);
-  if (firstSec > lastSec) return null;
-  const breakSec =
-    edge === 'first' ? firstSec - previousSec : nextSec - lastSec;
+  const [, firstSec] = findNightBreak(lineTimesSec, day.startSec);
+  const [lastSec] = findNightBreak(lineTimesSec, day.endSec);
+  const isInService = (timeSec: number) => timeSec >= firstSec && timeSec <= lastSec;
+  const index = edge === 'first' ? timesSec.findIndex(isInService) : timesSec.findLastIndex(isInService);
+  if (index < 0) return null;
+  const adjacentSec = timesSec[index + (edge === 'first' ? -1 : 1)] ?? Infinity;
   return {
-    timeSec: edge === 'first' ? firstSec : lastSec,
-    runsAllNight: breakSec <= MAX_HEADWAY_SEC,
+    timeSec: timesSec[index],
+    runsAllNight: Math.abs(adjacentSec - timesSec[index]) <= MAX_HEADWAY_SEC,
   };
 }

@@ -6,10 +6,11 @@ import { findEdgeTime, getEdgeDay, type ServiceEdge } from '../serviceEdges';
 const MIDNIGHT_SEC = toEpochSec('00:00');
 
 /** `hours` count from the test date's midnight. */
-function findEdge(edge: ServiceEdge, fromTime: string, hours: number[]) {
+function findEdge(edge: ServiceEdge, fromTime: string, hours: number[], lineHours = hours) {
   const time = findEdgeTime(
     edge,
     hours.map(hour => MIDNIGHT_SEC + hour * HOUR_SEC),
+    lineHours.map(hour => MIDNIGHT_SEC + hour * HOUR_SEC),
     getEdgeDay(edge, toEpochSec(fromTime), 'UTC')
   );
   return time && { ...time, hour: (time.timeSec - MIDNIGHT_SEC) / HOUR_SEC };
@@ -30,6 +31,12 @@ it.each([
     });
   }
 );
+
+it('does not start a day with a headsign that only ends the night before', () => {
+  const lineHours = [-1, 1, 5, 23, 25, 29];
+
+  expect(findEdge('first', '12:00', [1, 25], lineHours)?.hour).toBe(25);
+});
 
 it('finds none on a day without service', () => {
   expect(findEdge('last', '12:00', [-10, 30])).toBeNull();
