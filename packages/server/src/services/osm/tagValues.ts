@@ -5,7 +5,9 @@ import type { OsmTags } from './types';
 export function listTagValues(tags: OsmTags, keys: string[]): string[] {
   const values: string[] = [];
   for (const key of keys) {
-    for (const value of tags[key]?.split(';') ?? []) {
+    const text = tags[key];
+    if (!text) continue;
+    for (const value of text.includes(';') ? text.split(';') : [text]) {
       if (value.trim()) values.push(value.trim());
     }
   }

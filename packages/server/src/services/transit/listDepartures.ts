@@ -124,16 +124,32 @@ function findEdgeRunCalls(
   { fromSec, limit }: DepartureFilter,
   edge: ServiceEdge
 ): RunCall[] {
-  const edgeRunCalls = groups(calls, call => call.pattern.route.line.line).flatMap(([, lineCalls]) => {
+  const edgeRunCalls = groups(
+    calls,
+    call => call.pattern.route.line.line
+  ).flatMap(([, lineCalls]) => {
     const day = getEdgeDay(edge, fromSec, lineCalls[0].stop.feed.timeZone);
-    const lineRunCalls = listRunCalls(lineCalls, realtime, day.startSec - DAY_SEC, 3 * DAY_SEC)
-      .filter(({ run, call }) => !isCallCancelled(run, call));
+    const lineRunCalls = listRunCalls(
+      lineCalls,
+      realtime,
+      day.startSec - DAY_SEC,
+      3 * DAY_SEC
+    ).filter(({ run, call }) => !isCallCancelled(run, call));
     const lineTimesSec = lineRunCalls.map(getTimeSec);
-    return groups(lineRunCalls, ({ call }) => call.headsign).flatMap(([, runCalls]) => {
-      const time = findEdgeTime(edge, runCalls.map(getTimeSec), lineTimesSec, day);
-      const runCall = runCalls.find(item => getTimeSec(item) === time?.timeSec);
-      return runCall ? { ...runCall, runsAllNight: time?.runsAllNight } : [];
-    });
+    return groups(lineRunCalls, ({ call }) => call.headsign).flatMap(
+      ([, runCalls]) => {
+        const time = findEdgeTime(
+          edge,
+          runCalls.map(getTimeSec),
+          lineTimesSec,
+          day
+        );
+        const runCall = runCalls.find(
+          item => getTimeSec(item) === time?.timeSec
+        );
+        return runCall ? { ...runCall, runsAllNight: time?.runsAllNight } : [];
+      }
+    );
   });
   const sortedRunCalls = sort(edgeRunCalls, getTimeSec);
   return edge === 'first'

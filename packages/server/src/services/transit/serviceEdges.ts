@@ -49,8 +49,12 @@ export function findEdgeTime(
 ) {
   const [, firstSec] = findNightBreak(lineTimesSec, day.startSec);
   const [lastSec] = findNightBreak(lineTimesSec, day.endSec);
-  const isInService = (timeSec: number) => timeSec >= firstSec && timeSec <= lastSec;
-  const index = edge === 'first' ? timesSec.findIndex(isInService) : timesSec.findLastIndex(isInService);
+  const isInService = (timeSec: number) =>
+    timeSec >= firstSec && timeSec <= lastSec;
+  const index =
+    edge === 'first'
+      ? timesSec.findIndex(isInService)
+      : timesSec.findLastIndex(isInService);
   if (index < 0) return null;
   const adjacentSec = timesSec[index + (edge === 'first' ? -1 : 1)] ?? Infinity;
   return {

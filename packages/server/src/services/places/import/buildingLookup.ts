@@ -38,10 +38,8 @@ export function createBuildingLookup(
 ): FindBuilding {
   const listOutlineNodeIds = (index: number) =>
     listNodeIds(elements.get(index, geometry), geometry);
-  const createIndexSearch = (indexes: number[]) =>
-    createBoundsSearch(indexes, index =>
-      getBoundsAround(listPoints(listOutlineNodeIds(index), geometry), 0)
-    );
+  const getBounds = (nodeIds: number[]) =>
+    getBoundsAround(listPoints(nodeIds, geometry), 0);
 
   const retainedBuildingByIndex = new Map<number, Building>();
 
@@ -62,14 +60,16 @@ export function createBuildingLookup(
     };
   }
 
-  const locatedIndexes: number[] = [];
-  for (const index of range(elements.length)) {
-    const nodeIds = listOutlineNodeIds(index);
-    if (nodeIds.some(geometry.getNodeCoordinates)) locatedIndexes.push(index);
-    if (nodeIds.some(isDoor))
-      retainedBuildingByIndex.set(index, resolveBuilding(index));
-  }
-  const searchAllBuildings = createIndexSearch(locatedIndexes);
+  // A building with no node in the extract has empty bounds, which no search finds.
+  const searchAllBuildings = createBoundsSearch(
+    range(elements.length),
+    index => {
+      const nodeIds = listOutlineNodeIds(index);
+      if (nodeIds.some(isDoor))
+        retainedBuildingByIndex.set(index, resolveBuilding(index));
+      return getBounds(nodeIds);
+    }
+  );
 
   function findContainer(object: MappedObject) {
     const objectAreaM2 = getAreaM2(object.rings);
@@ -88,9 +88,10 @@ export function createBuildingLookup(
     container.places.push(place);
     retainedBuildingByIndex.set(container.index, container);
   }
-  const searchRetainedBuildings = createIndexSearch([
-    ...retainedBuildingByIndex.keys(),
-  ]);
+  const searchRetainedBuildings = createBoundsSearch(
+    [...retainedBuildingByIndex.keys()],
+    index => getBounds(listOutlineNodeIds(index))
+  );
 
   function findBuilding(object: MappedObject): Building | undefined {
     const bounds = getBoundsAround([object], 0);

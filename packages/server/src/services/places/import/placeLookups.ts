@@ -12,17 +12,18 @@ const LOCALITY_RADIUS_M = 400;
 /** A grid cell of about 200 m. */
 const LOCALITY_CELLS_PER_DEGREE = 500;
 
+function getCellId({ lat, lon }: Coordinates): number {
+  const row = Math.round(lat * LOCALITY_CELLS_PER_DEGREE);
+  const column = Math.round(lon * LOCALITY_CELLS_PER_DEGREE);
+  return row * 360 * LOCALITY_CELLS_PER_DEGREE + column;
+}
+
 /** Returns a lookup of the `addr:city` of nearby addresses, of which it keeps one for each grid cell. */
 function createLocalityLookup(addresses: ObjectList) {
-  const toCellIndex = (degrees: number) =>
-    Math.round(degrees * LOCALITY_CELLS_PER_DEGREE);
-  const addressByCell = new Map<string, MappedObject>();
+  const addressByCell = new Map<number, MappedObject>();
   for (const address of addresses) {
-    if (!address.tags['addr:city']) continue;
-    addressByCell.set(
-      `${toCellIndex(address.lat)},${toCellIndex(address.lon)}`,
-      address
-    );
+    if (address.tags['addr:city'])
+      addressByCell.set(getCellId(address), address);
   }
   const searchAddresses = createRadiusSearch([...addressByCell.values()]);
   const findNearbyCity = (point: Coordinates) =>

@@ -6,7 +6,12 @@ import { findEdgeTime, getEdgeDay, type ServiceEdge } from '../serviceEdges';
 const MIDNIGHT_SEC = toEpochSec('00:00');
 
 /** `hours` count from the test date's midnight. */
-function findEdge(edge: ServiceEdge, fromTime: string, hours: number[], lineHours = hours) {
+function findEdge(
+  edge: ServiceEdge,
+  fromTime: string,
+  hours: number[],
+  lineHours = hours
+) {
   const time = findEdgeTime(
     edge,
     hours.map(hour => MIDNIGHT_SEC + hour * HOUR_SEC),
