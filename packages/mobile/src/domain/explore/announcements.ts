@@ -10,9 +10,10 @@ import {
   listCrossingPoints,
 } from './intersections';
 import { listNearbyPlaces, type NearbyPlace } from './nearbyPlaces';
-import type { Announcement, AnnouncementContext, Update } from './types';
+import type { Announcement, AnnouncementContext, ExploreState, Update } from './types';
 
 export const ANNOUNCEMENT_RADIUS_M = 30;
+const SUPPRESSION_DURATION_MS = 10 * 60_000;
 /** A pending place beyond this distance is omitted. One that was held back at a curb is still within it on the far side. */
 const MAX_PENDING_DISTANCE_M = 2 * ANNOUNCEMENT_RADIUS_M;
 /** The distance walked between the measurement of a fix and its delivery. */
@@ -29,6 +30,16 @@ const SPEECH_GAP_MS: Record<Verbosity, number> = {
   detailed: 2000,
 };
 
+/** Suppression is measured up to the last step, so a place is not repeated to a stationary user. */
+export function isPlaceSuppressed(
+  { enabledAtMs, spokenAtMsByPlaceId, track }: ExploreState,
+  placeId: string
+): boolean {
+  const lastStepAtMs = track.course?.measuredAtMs ?? enabledAtMs;
+  const spokenAtMs = spokenAtMsByPlaceId[placeId] ?? -Infinity;
+  return lastStepAtMs - spokenAtMs < SUPPRESSION_DURATION_MS;
+}
+
 /** Returns the places that wait for an announcement, and counts those that have gone out of range. */
 function updatePendingPlaces(
   { state }: Update,
@@ -42,7 +53,7 @@ function updatePendingPlaces(
     ({ id, distanceM }) =>
       (distanceM <= ANNOUNCEMENT_RADIUS_M ||
         state.pendingPlaceIds.includes(id)) &&
-      !(id in state.spokenAtMsByPlaceId)
+      !isPlaceSuppressed(state, id)
   );
   const pendingIds = pendingPlaces.map(({ id }) => id);
   // A place that is no longer in `places` was filtered out, not omitted.

@@ -8,7 +8,7 @@ import {
 import { INITIAL_COURSE_TRACK, updateCourseTrack } from './course';
 import type { LocationFix } from '../location/types';
 import type { Transition } from '../transition';
-import { ANNOUNCEMENT_RADIUS_M, chooseAnnouncement } from './announcements';
+import { ANNOUNCEMENT_RADIUS_M, chooseAnnouncement, isPlaceSuppressed } from './announcements';
 import { createMovement, updateMovement } from './movement';
 import type {
   Announcement,
@@ -20,7 +20,6 @@ import type {
   Update,
 } from './types';
 
-const SUPPRESSION_DURATION_MS = 10 * 60_000;
 const INACTIVITY_TIMEOUT_MS = 60 * 60_000;
 const MAX_FIX_AGE_MS = 8000;
 /** A faster user is in a vehicle. */
@@ -29,6 +28,7 @@ const MAX_PEDESTRIAN_SPEED_MPS = 5;
 export const INITIAL_EXPLORE_STATE: ExploreState = {
   isEnabled: false,
   wasEnabled: false,
+  enabledAtMs: 0,
   switchOffCause: null,
   movement: createMovement(null, 0),
   track: INITIAL_COURSE_TRACK,
@@ -47,16 +47,6 @@ export function isWeakFix({ accuracyM }: LocationFix): boolean {
   return accuracyM > ANNOUNCEMENT_RADIUS_M;
 }
 
-function expireSuppressions({ state, nowMs }: Update): void {
-  const entries = Object.entries(state.spokenAtMsByPlaceId);
-  const currentEntries = entries.filter(
-    ([, spokenAtMs]) => nowMs - spokenAtMs < SUPPRESSION_DURATION_MS
-  );
-  // A new object is written to storage, even when it has the same entries.
-  if (currentEntries.length < entries.length)
-    state.spokenAtMsByPlaceId = Object.fromEntries(currentEntries);
-}
-
 function enableExplore(update: Update): void {
   const { isEnabled, spokenAtMsByPlaceId } = update.state;
   if (isEnabled) return;
@@ -66,9 +56,9 @@ function enableExplore(update: Update): void {
     wasEnabled: true,
     movement: createMovement(null, update.nowMs),
     gps: createGpsHealth(update.nowMs),
+    enabledAtMs: update.nowMs,
     spokenAtMsByPlaceId,
   };
-  expireSuppressions(update);
 }
 
 function disableExplore(
@@ -102,10 +92,13 @@ function endAnnouncement({ state, nowMs }: Update, wasSpoken: boolean): void {
     state.hasWarnedOfGps = announcement.quality !== 'good';
   } else if (announcement.type === 'places') {
     const ids = announcement.places.map(({ id }) => id);
-    state.spokenAtMsByPlaceId = {
-      ...state.spokenAtMsByPlaceId,
-      ...Object.fromEntries(ids.map(id => [id, nowMs])),
-    };
+    // Expired entries are removed only here, because each change is a storage write.
+    state.spokenAtMsByPlaceId = Object.fromEntries([
+      ...Object.entries(state.spokenAtMsByPlaceId).filter(([id]) =>
+        isPlaceSuppressed(state, id)
+      ),
+      ...ids.map(id => [id, nowMs] as const),
+    ]);
     state.pendingPlaceIds = state.pendingPlaceIds.filter(
       id => !ids.includes(id)
     );
@@ -126,10 +119,7 @@ function handleFix(update: Update, context: AnnouncementContext): void {
   state.movement = updateMovement(state.movement, fix, nowMs);
   if (isWeakFix(fix)) return;
 
-  const previousCourse = state.track.course;
   state.track = updateCourseTrack(state.track, fix);
-  // Suppression expires only on movement, so a place is not repeated to a stationary user.
-  if (state.track.course !== previousCourse) expireSuppressions(update);
   if ((fix.speedMps ?? 0) > MAX_PEDESTRIAN_SPEED_MPS) {
     state.pendingPlaceIds = [];
     state.omittedCount = 0;

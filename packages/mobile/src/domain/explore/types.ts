@@ -40,6 +40,7 @@ export interface ExploreState {
   isEnabled: boolean;
   /** The stored copy of `isEnabled`, which shows after a launch that the previous process ended with Explore on. */
   wasEnabled: boolean;
+  enabledAtMs: number;
   switchOffCause: SwitchOffCause | null;
   movement: Movement;
   track: CourseTrack;
