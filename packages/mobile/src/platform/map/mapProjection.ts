@@ -7,7 +7,7 @@ const METERS_PER_DEGREE_LAT = 111_320;
 const SINGLE_POINT_SPAN_M = 300;
 const MIN_SPAN_M = 120;
 /** The side margin keeps markers clear of the Back and Voice buttons. */
-const MARGIN = { x: 80, y: 24 };
+const MARGIN = { x: 92, y: 24 };
 
 export interface Point {
   x: number;
