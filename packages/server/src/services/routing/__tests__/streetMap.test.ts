@@ -39,6 +39,23 @@ it('reports traffic lights', async () => {
   expect(intersections).toMatchObject([{ hasTrafficLights: true }]);
 });
 
+it.each([
+  ['traffic_signals', true],
+  ['marked', false],
+])(
+  'with a signal across one street and crossing=%s across the other, has hasTrafficLights=%s',
+  async (crossing, hasTrafficLights) => {
+    const { intersections } = await loadStreetMap({
+      '0,8': { highway: 'crossing', crossing: 'traffic_signals' },
+      '8,0': { highway: 'crossing', crossing },
+      '0,-100 0,0 0,8 0,100': ALDER_STREET,
+      '-100,0 0,0 8,0 100,0': MILL_LANE,
+    });
+
+    expect(intersections).toMatchObject([{ hasTrafficLights }]);
+  }
+);
+
 it('lists a crossing between intersections with its street and its lights', async () => {
   const { crossings } = await loadStreetMap({
     '0,50': { highway: 'crossing', crossing: 'traffic_signals' },

@@ -6,6 +6,7 @@ import {
   getPlaneDistanceM,
   getPointAtOffset,
   getTurnAngleDeg,
+  SIGNAL_CONTROLS,
   unprojectPoint,
   type BlockEnd,
   type Intersection,
@@ -14,10 +15,14 @@ import {
   type PlaneProjection,
   type StreetBlock,
 } from '@shoreline/shared';
-import { mean } from 'd3-array';
+import { group as groupBy, mean } from 'd3-array';
 import { getArmWay, getOppositeArm } from '../graph/edges';
 import { simplifyPoints } from '../graph/simplifyPoints';
-import { listStreetNames, type StreetGraph } from '../graph/streetGraph';
+import {
+  getNodePoint,
+  listStreetNames,
+  type StreetGraph,
+} from '../graph/streetGraph';
 import { listCrossings } from './listCrossings';
 import {
   getStreetWidthM,
@@ -29,6 +34,8 @@ import {
 const MAX_STAGGER_M = 15;
 /** The limit for junctions of the same streets, such as those of two carriageways. */
 const MAX_MEDIAN_WIDTH_M = 30;
+/** A crossing that is farther from a junction node is not part of its junction. */
+const MAX_CROSSING_SETBACK_M = 20;
 const ARM_BEARING_SPAN_M = 20;
 const MAX_CARRIAGEWAY_ANGLE_DEG = 40;
 const SIMPLIFICATION_TOLERANCE_M = 1.5;
@@ -112,6 +119,36 @@ function addArm(
   return index;
 }
 
+function startsWithSignalCrossing(
+  graph: StreetGraph,
+  { arms, path }: StreetTrace
+): boolean {
+  return arms.some(arm => {
+    const node = graph.nodeByArm[arm];
+    const crossing = graph.attributesByNode.get(node)?.crossing;
+    return (
+      crossing &&
+      SIGNAL_CONTROLS.includes(crossing.control) &&
+      getPlaneDistanceM(path.points[0], getNodePoint(graph, node)) <=
+        MAX_CROSSING_SETBACK_M
+    );
+  });
+}
+
+/** Lights are mapped either on the junction, or on a crossing of each of its streets. */
+function hasTrafficLights(graph: StreetGraph, traces: StreetTrace[]): boolean {
+  const tracesByName = groupBy(traces, trace => getFirstWay(graph, trace).name);
+  return (
+    traces.some(
+      ({ startNode }) =>
+        graph.attributesByNode.get(startNode)?.isAtSignalJunction
+    ) ||
+    [...tracesByName.values()].every(streetTraces =>
+      streetTraces.some(trace => startsWithSignalCrossing(graph, trace))
+    )
+  );
+}
+
 function createIntersection(
   graph: StreetGraph,
   traces: StreetTrace[],
@@ -133,10 +170,7 @@ function createIntersection(
     isRoundabout: traces.some(
       trace => getFirstWay(graph, trace).road?.isRoundabout
     ),
-    hasTrafficLights: traces.some(
-      ({ startNode }) =>
-        graph.attributesByNode.get(startNode)?.isAtSignalJunction
-    ),
+    hasTrafficLights: hasTrafficLights(graph, traces),
   };
 }
 
