@@ -1,14 +1,13 @@
 import { formatList, type FormatContext } from '@shoreline/shared';
 import type { TFunction } from 'i18next';
 import { joinSentences } from '../speech/speechText';
-import { getSpokenPlaceName } from '../transit/stops';
 import { getSide } from './choosePlaces';
 import {
   formatApproach,
   formatCrossing,
   formatCurrentIntersection,
 } from './formatIntersection';
-import { formatPlaceAnnouncement } from './formatNearbyPlace';
+import { formatListedName, formatPlaceAnnouncement } from './formatNearbyPlace';
 import type { Announcement, PlacesAnnouncement } from './types';
 
 /** Example: "On your left: Harbor Books and Juniper Café; on your right: Little Saigon". */
@@ -21,7 +20,7 @@ function formatPlaceGroup(
     .map(side => {
       const names = places
         .filter(place => getSide(place, headingDeg) === side)
-        .map(getSpokenPlaceName);
+        .map(place => formatListedName(place, t));
       return t(`explore.sides.${side}`, {
         names: formatList([...new Set(names)], t),
       });

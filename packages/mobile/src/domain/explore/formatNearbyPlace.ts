@@ -2,9 +2,11 @@ import {
   formatDirection,
   formatSpokenDistance,
   formatWrittenDistance,
+  GROUP_BY_CATEGORY,
   normalizeSearchText,
   type FormatContext,
 } from '@shoreline/shared';
+import type { TFunction } from 'i18next';
 import { getSpokenPlaceName } from '../transit/stops';
 import type { NearbyPlace } from './nearbyPlaces';
 
@@ -36,6 +38,16 @@ function containsWords(text: string, words: string): boolean {
   return ` ${normalizeSearchText(text)} `.includes(
     ` ${normalizeSearchText(words)} `
   );
+}
+
+/** The name for a list without categories. A stop keeps its own, because it is often named like a street. */
+export function formatListedName(place: NearbyPlace, t: TFunction): string {
+  const name = getSpokenPlaceName(place);
+  const category = t(`categories.names.${place.category}`).toLowerCase();
+  return GROUP_BY_CATEGORY[place.category] === 'transit' &&
+    !containsWords(name, category)
+    ? t('explore.namedStop', { name, category })
+    : name;
 }
 
 /** Example: "Café · 25 m · 2 o'clock". A `label` replaces the category. */

@@ -49,6 +49,7 @@ export const explore = {
     south: 'to the south: {{names}}',
     west: 'to the west: {{names}}',
   },
+  namedStop: '{{name}} {{category}}',
   omitted_one: 'Skipped {{count}} place.',
   omitted_other: 'Skipped {{count}} places.',
   streets: {

@@ -50,6 +50,20 @@ describe('announcements', () => {
     ]);
   });
 
+  it('says the category of a stop in a group', () => {
+    const walk = createWalk([
+      createPlace('Quay Road', [6, 15], 'bus_stop'),
+      createPlace('Deli', [6, 10]),
+      CAFE,
+    ]);
+
+    walk.walkNorth(10);
+
+    expect(walk.getSpeech()).toEqual([
+      'On your right: Quay Road bus stop, Deli and Café.',
+    ]);
+  });
+
   it('ranks a stop before a nearer café, and an office after it', () => {
     const walk = createWalk([
       createPlace('Office', [5, 18], 'office'),
