@@ -10,7 +10,12 @@ import {
   listCrossingPoints,
 } from './intersections';
 import { listNearbyPlaces, type NearbyPlace } from './nearbyPlaces';
-import type { Announcement, AnnouncementContext, ExploreState, Update } from './types';
+import type {
+  Announcement,
+  AnnouncementContext,
+  ExploreState,
+  Update,
+} from './types';
 
 export const ANNOUNCEMENT_RADIUS_M = 30;
 const SUPPRESSION_DURATION_MS = 10 * 60_000;

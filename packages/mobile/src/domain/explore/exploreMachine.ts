@@ -8,7 +8,11 @@ import {
 import { INITIAL_COURSE_TRACK, updateCourseTrack } from './course';
 import type { LocationFix } from '../location/types';
 import type { Transition } from '../transition';
-import { ANNOUNCEMENT_RADIUS_M, chooseAnnouncement, isPlaceSuppressed } from './announcements';
+import {
+  ANNOUNCEMENT_RADIUS_M,
+  chooseAnnouncement,
+  isPlaceSuppressed,
+} from './announcements';
 import { createMovement, updateMovement } from './movement';
 import type {
   Announcement,
