@@ -3,10 +3,17 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 
-export function SectionHeading({ children }: { children: ReactNode }) {
+interface SectionHeadingProps {
+  /** Replaces `children` for screen readers. */
+  spokenLabel?: string;
+  children: ReactNode;
+}
+
+export function SectionHeading({ spokenLabel, children }: SectionHeadingProps) {
   return (
     <AppText
       role="heading"
+      aria-label={spokenLabel}
       aria-level={2}
       variant="label"
       color="textSecondary"

@@ -24,6 +24,8 @@ export interface FormatContext {
   verbosity: Verbosity;
   /** The zone of times of day. It defaults to the phone's. */
   timeZone?: TimeZone;
+  /** Keeps names and codes as the agency prints them. By default they are spelled for speech. */
+  isWritten?: boolean;
 }
 
 /** Returns an initialized i18next instance with the shared sections and `additionalSections`. */

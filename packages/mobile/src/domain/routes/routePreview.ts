@@ -1,7 +1,6 @@
 // Converts a route to the rows of the Steps screen.
 
 import {
-  expandAbbreviations,
   formatArrivalSentence,
   formatBranchSentence,
   formatFeatureSentence,
@@ -9,8 +8,6 @@ import {
   formatSpokenDistance,
   formatSpokenDuration,
   formatStepInstruction,
-  getSpokenHeadsign,
-  getSpokenStopName,
   type Feature,
   type FormatContext,
   type Leg,
@@ -30,6 +27,11 @@ import {
 } from '../station/formatSteps';
 import { formatTimeOfDay } from '../time/formatTime';
 import { formatLineName } from '../transit/formatDepartures';
+import {
+  formatHeadsign,
+  formatSign,
+  formatStopName,
+} from '../transit/formatNames';
 import {
   formatUnguidedAccess,
   formatUnguidedEnd,
@@ -111,7 +113,7 @@ function createAccessSection(
   ride: RideLeg,
   context: FormatContext
 ): PreviewSection {
-  const name = getSpokenStopName(listRiddenCalls(ride)[0]);
+  const name = formatStopName(listRiddenCalls(ride)[0], context);
   const { heading, rows } = createWalkSection(route, name, context);
   return { heading, rows: rows.slice(0, -1) };
 }
@@ -121,7 +123,7 @@ function createBoardingRow(leg: RideLeg, context: FormatContext): PreviewRow {
   const { trip, entranceName } = leg;
   const [call] = listRiddenCalls(leg);
   const { platform, realtime, isLastKnown, expectedDepartureAt } = call;
-  const name = getSpokenStopName(call);
+  const name = formatStopName(call, context);
   const unconfirmedKey = isLastKnown
     ? 'lastKnownDeparture'
     : 'scheduledDeparture';
@@ -130,7 +132,7 @@ function createBoardingRow(leg: RideLeg, context: FormatContext): PreviewRow {
     action: { type: 'board', line: trip },
     title: t('navigate.steps.board', {
       line: formatLineName(trip, context),
-      headsign: getSpokenHeadsign(trip),
+      headsign: formatHeadsign(trip, context),
     }),
     details: omitMissing([
       formatUnguidedAccess(leg, call, context),
@@ -139,7 +141,7 @@ function createBoardingRow(leg: RideLeg, context: FormatContext): PreviewRow {
         : t('navigate.steps.from', { name }),
       entranceName &&
         t('navigate.steps.entrance', {
-          name: expandAbbreviations(entranceName),
+          name: formatSign(entranceName, context),
         }),
       t(`navigate.steps.${departureKey}`, {
         time: formatTimeOfDay(Date.parse(expectedDepartureAt), context),
@@ -175,7 +177,7 @@ function createRideSection(
   const { t } = context;
   const calls = listRiddenCalls(leg);
   const lastCall = calls[calls.length - 1];
-  const name = getSpokenStopName(lastCall);
+  const name = formatStopName(lastCall, context);
   const durationMs =
     Date.parse(lastCall.expectedArrivalAt) -
     Date.parse(calls[0].expectedDepartureAt);
@@ -189,7 +191,7 @@ function createRideSection(
       }),
       formatDropOffNotice(lastCall, context),
       leg.exitName &&
-        t('navigate.steps.exit', { name: expandAbbreviations(leg.exitName) }),
+        t('navigate.steps.exit', { name: formatSign(leg.exitName, context) }),
       formatUnguidedEnd(leg, context),
     ]),
     features: [],

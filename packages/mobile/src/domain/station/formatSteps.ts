@@ -1,15 +1,14 @@
 // The wording of the steps through a station. Pathways have no geometry, so none gives a left or right.
 
 import {
-  expandAbbreviations,
   formatSpokenDistance,
   formatSpokenDuration,
-  getSpokenStopName,
   type FormatContext,
   type StationPath,
   type StationStep,
 } from '@shoreline/shared';
 import { joinSentences } from '../speech/speechText';
+import { formatSign, formatStopName } from '../transit/formatNames';
 import type { StationPlan, StationState } from './types';
 
 type DescribedPath = Pick<StationPlan, 'path' | 'platformCode'>;
@@ -83,20 +82,15 @@ function formatStepEnd(
 export function listStepDetails(
   plan: DescribedPath,
   stepIndex: number,
-  format: FormatContext,
-  formatSign = (sign: string) => sign
+  format: FormatContext
 ): string[] {
   const { t } = format;
   const { type, direction, sign } = plan.path.steps[stepIndex];
   return [
     type === 'stairs' && !direction && t('station.unknownDirection'),
-    sign && t('station.sign', { sign: formatSign(sign) }),
+    sign && t('station.sign', { sign: formatSign(sign, format) }),
     formatStepEnd(plan, stepIndex, format),
   ].flatMap(detail => detail || []);
-}
-
-function formatSpokenSign(sign: string): string {
-  return expandAbbreviations(sign.replaceAll('|', ','));
 }
 
 export function formatSpokenStep(
@@ -106,7 +100,7 @@ export function formatSpokenStep(
 ): string {
   return joinSentences([
     formatStepTitle(plan.path.steps[stepIndex], format),
-    ...listStepDetails(plan, stepIndex, format, formatSpokenSign),
+    ...listStepDetails(plan, stepIndex, format),
   ]);
 }
 
@@ -127,9 +121,11 @@ export function formatNumberedStep(
 /** Example: "Change at State". */
 export function formatSpokenHeading(
   { type, station }: StationPath,
-  { t }: FormatContext
+  format: FormatContext
 ): string {
-  return t(`station.heading.${type}`, { name: getSpokenStopName(station) });
+  return format.t(`station.heading.${type}`, {
+    name: formatStopName(station, format),
+  });
 }
 
 export function formatOverview(
@@ -152,7 +148,7 @@ export function formatIntroduction(
   const doorKey = path.type === 'leave' ? 'ride.exit' : 'ride.speech.entrance';
   return joinSentences([
     doorName
-      ? t(doorKey, { name: expandAbbreviations(doorName) })
+      ? t(doorKey, { name: formatSign(doorName, format) })
       : formatSpokenHeading(path, format),
     formatOverview(plan, format),
     format.verbosity !== 'brief' && t('station.speech.limits'),
@@ -182,10 +178,11 @@ export function formatRemainingSteps(
 /** Returns null unless `path` is through a station without pathways. */
 export function formatUnmappedNotice(
   path: StationPath | undefined,
-  { t }: FormatContext
+  format: FormatContext
 ): string | null {
+  const { t } = format;
   if (path?.steps.length !== 0) return null;
   return t(`station.unmapped.${getPurpose(path)}`, {
-    name: getSpokenStopName(path.station),
+    name: formatStopName(path.station, format),
   });
 }

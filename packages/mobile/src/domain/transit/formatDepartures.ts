@@ -1,7 +1,6 @@
 import {
   formatSpokenDuration,
   formatWrittenDuration,
-  getSpokenHeadsign,
   type Departure,
   type FormatContext,
   type TransitLine,
@@ -19,6 +18,7 @@ import {
   isUnavailableStatus,
   type DepartureStatus,
 } from './departures';
+import { formatHeadsign } from './formatNames';
 import { formatPickupNotice } from './formatStopService';
 
 /** A later departure is given as a time of day. */
@@ -42,14 +42,14 @@ export function formatLineName(
     : t(`transit.lineName.${mode}`, { line });
 }
 
-/** Uses the spoken headsign. Example: "Bus 14 to Central". */
+/** Example: "Bus 14 to Central". */
 export function formatServiceName(
   service: TransitLine & Pick<Departure, 'headsign' | 'spokenHeadsign'>,
   context: FormatContext
 ): string {
   return context.t('transit.serviceName', {
     lineName: formatLineName(service, context),
-    headsign: getSpokenHeadsign(service),
+    headsign: formatHeadsign(service, context),
   });
 }
 

@@ -2,13 +2,13 @@
 
 import {
   formatSpokenDistance,
-  getSpokenStopName,
   type FormatContext,
   type RideLeg,
   type StopCall,
   type Trip,
 } from '@shoreline/shared';
 import { formatServiceName } from './formatDepartures';
+import { formatStopName } from './formatNames';
 
 export function formatUnguidedAccess(
   { unguidedAccessM }: Pick<RideLeg, 'unguidedAccessM'>,
@@ -17,7 +17,7 @@ export function formatUnguidedAccess(
 ): string | null {
   if (unguidedAccessM === undefined) return null;
   return context.t('transit.unguided.access', {
-    name: getSpokenStopName(boardingCall),
+    name: formatStopName(boardingCall, context),
     distance: formatSpokenDistance(unguidedAccessM, context),
   });
 }
@@ -33,7 +33,7 @@ export function formatUnguidedEnd(
   return context.t(
     `transit.unguided.${unguidedEndM > 0 ? 'endNearby' : 'end'}`,
     {
-      name: getSpokenStopName(call),
+      name: formatStopName(call, context),
       distance: formatSpokenDistance(unguidedEndM, context),
     }
   );
@@ -42,11 +42,13 @@ export function formatUnguidedEnd(
 /** `countedCalls` are the calls after the boarding call, up to the destination. */
 export function listOmittedStopNotices(
   countedCalls: StopCall[],
-  { t }: FormatContext
+  context: FormatContext
 ): string[] {
   return countedCalls
     .filter(call => call.followsOmittedCall)
-    .map(call => t('transit.omittedStop', { name: getSpokenStopName(call) }));
+    .map(call =>
+      context.t('transit.omittedStop', { name: formatStopName(call, context) })
+    );
 }
 
 /** `riddenCalls` are the calls from boarding to alighting. */
@@ -61,7 +63,7 @@ export function listContinuationNotices(
       .find(({ stopSequence }) => stopSequence === continuation.stopSequence);
     if (!call) return [];
     return context.t('transit.stayOnBoard', {
-      name: getSpokenStopName(call),
+      name: formatStopName(call, context),
       service: formatServiceName(continuation, context),
     });
   });

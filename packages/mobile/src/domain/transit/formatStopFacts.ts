@@ -7,6 +7,7 @@ import {
   type StopFacts,
 } from '@shoreline/shared';
 import { joinSentences } from '../speech/speechText';
+import { formatStopCode } from './formatNames';
 
 const EQUIPMENT_FACT_NAMES = [
   'hasShelter',
@@ -55,8 +56,9 @@ export function formatSpokenStopFacts(
   return joinSentences([
     ...listStopEquipment(facts, format).map(({ text }) => text),
     ...listStopOrientation(facts, format),
-    // A code is read character by character, not as a quantity.
     facts.code &&
-      format.t('transit.facts.code', { code: [...facts.code].join(' ') }),
+      format.t('transit.facts.code', {
+        code: formatStopCode(facts.code, format),
+      }),
   ]);
 }

@@ -13,7 +13,10 @@ import { RowContent } from '../../components/RowContent';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useAccessibility } from '../../context/AccessibilityContext';
-import { createRoutePreview } from '../../domain/routes/routePreview';
+import {
+  createRoutePreview,
+  formatSpokenPreviewRow,
+} from '../../domain/routes/routePreview';
 import {
   useAppDispatch,
   useAppSelector,
@@ -76,6 +79,11 @@ export function RouteStepsScreen() {
   if (!destination || !route)
     return <Screen title={t('navigate.steps.title')} />;
 
+  const sections = createRoutePreview(route, destination.name, {
+    ...context,
+    isWritten: true,
+  });
+  const spokenSections = createRoutePreview(route, destination.name, context);
   const footer = (
     <>
       <StaleRoutesBanner />
@@ -96,23 +104,27 @@ export function RouteStepsScreen() {
       {isLargeText && <StaleRoutesBanner />}
       {isLargeText && <ReadAloudButton />}
       <RouteOverview route={route} />
-      {createRoutePreview(route, destination.name, context).map(
-        ({ heading, rows }, sectionIndex) => (
-          <Fragment key={sectionIndex}>
-            <SectionHeading>{heading}</SectionHeading>
-            <ListGroup>
-              {rows.map((row, rowIndex) => (
-                <StepRow
-                  key={rowIndex}
-                  row={row}
-                  sectionIndex={sectionIndex}
-                  rowIndex={rowIndex}
-                />
-              ))}
-            </ListGroup>
-          </Fragment>
-        )
-      )}
+      {sections.map(({ heading, rows }, sectionIndex) => (
+        <Fragment key={sectionIndex}>
+          <SectionHeading spokenLabel={spokenSections[sectionIndex].heading}>
+            {heading}
+          </SectionHeading>
+          <ListGroup>
+            {rows.map((row, rowIndex) => (
+              <StepRow
+                key={rowIndex}
+                row={row}
+                spokenLabel={formatSpokenPreviewRow(
+                  spokenSections[sectionIndex].rows[rowIndex],
+                  context
+                )}
+                sectionIndex={sectionIndex}
+                rowIndex={rowIndex}
+              />
+            ))}
+          </ListGroup>
+        </Fragment>
+      ))}
     </Screen>
   );
 }

@@ -68,6 +68,26 @@ describe('createRoutePreview', () => {
     );
   });
 
+  it.each([
+    [true, /From Alder St & 5th\..*Stop code 1005\./],
+    [false, /From Alder Street and 5th\..*Stop code 1 0 0 5\./],
+  ])(
+    'spells the stop name and code for isWritten=%s',
+    (isWritten, expectedText) => {
+      const ride = createRideLeg('14', {
+        'Mill Lane': { name: 'Alder St & 5th', facts: { code: '1005' } },
+      });
+
+      const [, { rows }] = createRoutePreview(
+        createTransitRoute([ride]),
+        'Market Drugs',
+        { ...context, isWritten }
+      );
+
+      expect(rows[0].details.join(' ')).toMatch(expectedText);
+    }
+  );
+
   it('formats a departure with no realtime data as scheduled', () => {
     const ride = createRideLeg('14', { 'Mill Lane': { realtime: false } });
 

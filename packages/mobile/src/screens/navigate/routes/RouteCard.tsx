@@ -17,7 +17,7 @@ export function RouteCard({ route, index, isSelected }: RouteCardProps) {
   const dispatch = useAppDispatch();
   const context = useFormatContext();
   const { summary, ...text } = useRouteText(route);
-  const stopNotices = listStopNotices(route, context);
+  const stopNotices = listStopNotices(route, { ...context, isWritten: true });
   return (
     <SelectableCard
       {...text}

@@ -19,7 +19,6 @@ import { SpokenGroup } from '../../../components/SpokenGroup';
 import { useAccessibility } from '../../../context/AccessibilityContext';
 import { useTheme } from '../../../context/ThemeContext';
 import {
-  formatSpokenPreviewRow,
   getFeatureContext,
   type PreviewRow,
 } from '../../../domain/routes/routePreview';
@@ -64,9 +63,9 @@ function FeatureNote({ feature }: { feature: Feature }) {
 
 export function StepRow({
   row,
+  spokenLabel,
   ...position
-}: RowPosition & { row: PreviewRow }) {
-  const context = useFormatContext();
+}: RowPosition & { row: PreviewRow; spokenLabel: string }) {
   const { isLargeText } = useAccessibility();
   const isBeingRead = useAppSelector(state =>
     selectIsReadingRow(state, position)
@@ -75,7 +74,7 @@ export function StepRow({
 
   return (
     <SpokenGroup
-      label={formatSpokenPreviewRow(row, context)}
+      label={spokenLabel}
       style={[styles.row, !isLargeText && styles.inline]}
     >
       {isBeingRead ? (

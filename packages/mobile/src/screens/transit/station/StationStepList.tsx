@@ -93,7 +93,7 @@ export function StationStepList({ station }: { station: StationState }) {
   const rows = path.steps.map((step, index) => ({
     icon: STEP_ICONS[step.type],
     title: formatStepTitle(step, format, formatWrittenDistance),
-    subtitle: listStepDetails(station, index, format),
+    subtitle: listStepDetails(station, index, { ...format, isWritten: true }),
     spokenLabel: formatNumberedStep(station, index, format),
   }));
   const previousRow = stepIndex > 0 && (
