@@ -1,12 +1,21 @@
 import { startWalk, startWalkAndOpenHome } from '../steps/guidance';
 import { openRoutesTo } from '../steps/navigate';
 import { startRide } from '../steps/transit';
+import type { AppDriver } from '../support/appDriver';
 import { applyDisplayMode, LARGE_TEXT_MODE } from '../support/displayModes';
 import { expect, test } from '../support/fixtures';
 
 const MAIN_ACTIONS = [
   { screen: 'Home', name: 'Where to?', openScreen: startWalkAndOpenHome },
   { screen: 'Guidance', name: 'Repeat', openScreen: startWalk },
+  {
+    screen: 'Guidance',
+    name: 'Resume',
+    async openScreen(app: AppDriver) {
+      await startWalk(app);
+      await app.pressButton('Pause');
+    },
+  },
   { screen: 'Ride Tracking', name: 'Repeat', openScreen: startRide },
 ];
 

@@ -86,6 +86,11 @@ export const scenes: Scene[] = [
     },
   },
   createWalkScene('paused', 'Resume', app => app.pressButton('Pause')),
+  createWalkScene('locating', 'Finding your position', async app => {
+    await app.pressButton('Pause');
+    await degradeGps(app, null);
+    await app.pressButton('Resume');
+  }),
   createWalkScene('rerouting', 'Re-routing', async app => {
     await app.stallRequests('/routes');
     await leaveRoute(app);
@@ -106,7 +111,7 @@ export const scenes: Scene[] = [
     app.setOnline(false)
   ),
   createWalkScene('weak-gps', 'Weak GPS signal', app => degradeGps(app, 40)),
-  createWalkScene('gps-lost', 'GPS signal lost', app => degradeGps(app, null)),
+  createWalkScene('gps-lost', 'Distance unknown', app => degradeGps(app, null)),
   createWalkScene(
     'permission-revoked',
     'Location permission is off',

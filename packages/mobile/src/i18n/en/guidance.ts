@@ -148,6 +148,7 @@ export const guidance = {
   },
   screen: {
     nearby: 'Near here',
+    unknownDistance: 'Distance unknown',
     whereAmI: 'Where am I',
     pause: 'Pause',
     quiet: 'Quiet',

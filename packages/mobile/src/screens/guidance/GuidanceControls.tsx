@@ -55,7 +55,7 @@ export function OtherSideButton({ isOnHero = false }: { isOnHero?: boolean }) {
   );
 }
 
-function PauseButton({ isPaused }: { isPaused: boolean }) {
+export function PauseButton({ isPaused }: { isPaused: boolean }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
@@ -89,7 +89,7 @@ interface GuidanceControlsProps {
   onEnd: () => void;
 }
 
-/** Memoized, because its parent renders on every location fix. */
+/** At large text, the screen pins Repeat or Resume. Memoized, because its parent renders on every location fix. */
 export const GuidanceControls = memo(function GuidanceControls({
   isPaused,
   offersArrival,
@@ -102,7 +102,7 @@ export const GuidanceControls = memo(function GuidanceControls({
   return (
     <>
       <ButtonRow>
-        {!isLargeText && !isScreenReaderEnabled && (
+        {(!isLargeText || isPaused) && !isScreenReaderEnabled && (
           <RepeatButton isPaused={isPaused} />
         )}
         <Button
@@ -117,7 +117,7 @@ export const GuidanceControls = memo(function GuidanceControls({
         {offersArrival && !isPaused ? (
           <ArrivalButton />
         ) : (
-          <PauseButton isPaused={isPaused} />
+          !(isLargeText && isPaused) && <PauseButton isPaused={isPaused} />
         )}
         <Button
           variant="danger"

@@ -12,6 +12,7 @@ import { GpsBanner, GuidanceBanners } from './GuidanceBanners';
 import {
   GuidanceControls,
   OtherSideButton,
+  PauseButton,
   RepeatButton,
 } from './GuidanceControls';
 import { InstructionHeader } from './InstructionHeader';
@@ -20,16 +21,19 @@ import { useGuidanceMap } from './useGuidanceMap';
 import { useInstruction, type Instruction } from './useInstruction';
 import { WalkProgress } from './WalkProgress';
 
-/** The button is in the panel when the panel names the road's side and has the width. With a screen reader, Repeat follows the heading instead. */
+/**
+ * The button answers the sentence about the road's side. Elsewhere, as at a crossing, its label would mean "I have crossed".
+ * It is in the panel when that has the width. With a screen reader, Repeat follows the heading instead.
+ */
 function useOtherSidePosition(
   guidance: GuidanceState,
   { phase, detail }: Instruction
 ): 'panel' | 'body' | null {
   const { isNarrow, isScreenReaderEnabled } = useAccessibility();
-  if (!canReportOtherSide(guidance)) return null;
   const isSideShown =
     (phase === 'beforeTurn' || phase === 'atTurn') && Boolean(detail);
-  return isSideShown && !isNarrow && !isScreenReaderEnabled ? 'panel' : 'body';
+  if (!isSideShown || !canReportOtherSide(guidance)) return null;
+  return isNarrow || isScreenReaderEnabled ? 'body' : 'panel';
 }
 
 function GuidanceContent({ guidance }: { guidance: GuidanceState }) {
@@ -62,7 +66,11 @@ function GuidanceContent({ guidance }: { guidance: GuidanceState }) {
       map={map}
       isMapHidden={'caption' in instruction}
       pinnedAction={
-        !isScreenReaderEnabled && <RepeatButton isPaused={isPaused} />
+        isPaused ? (
+          <PauseButton isPaused />
+        ) : (
+          !isScreenReaderEnabled && <RepeatButton isPaused={false} />
+        )
       }
       footer={
         <>

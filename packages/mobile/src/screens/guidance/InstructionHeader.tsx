@@ -47,6 +47,15 @@ function ManeuverHeader({ icon, distanceM, phase }: ManeuverInstruction) {
           {t('guidance.screen.nearby')}
         </AppText>
       )}
+      {phase === 'unlocated' && (
+        <AppText
+          variant={isLargeText ? 'label' : 'title'}
+          color="onHeroSecondary"
+          style={styles.subject}
+        >
+          {t('guidance.screen.unknownDistance')}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -23,13 +23,19 @@ import type { Instruction } from './useInstruction';
 /** A longer instruction takes more than two lines at display size. */
 const MAX_DISPLAY_TITLE_LENGTH = 40;
 
-function FeatureBanner({ guidance }: { guidance: GuidanceState }) {
+function FeatureBanner({
+  guidance,
+  isLocated,
+}: {
+  guidance: GuidanceState;
+  isLocated: boolean;
+}) {
   const format = useFormatContext();
   const feature = findUpcomingFeature(guidance, format.verbosity);
   if (!feature) return null;
 
   const title = formatFeatureTitle(feature, format);
-  const isAhead = feature.offsetM > guidance.progressM;
+  const hasDistance = isLocated && feature.offsetM > guidance.progressM;
   const distanceM = roundPromptDistanceM(feature.offsetM - guidance.progressM);
   const distance = formatWrittenDistance(distanceM, format);
   return (
@@ -37,14 +43,14 @@ function FeatureBanner({ guidance }: { guidance: GuidanceState }) {
       tone="accent"
       icon={FEATURE_ICONS[feature.type]}
       title={
-        isAhead
+        hasDistance
           ? format.t('instructions.inDistance', { subject: title, distance })
           : title
       }
       message={formatFeatureDetail(feature, format)}
       spokenLabel={formatFeatureSentence(
         feature,
-        isAhead ? distanceM : null,
+        hasDistance ? distanceM : null,
         format
       )}
     />
@@ -107,8 +113,8 @@ export function InstructionPanel({
       {isScreenReaderEnabled && (
         <RepeatButton isPaused={guidance.status === 'paused'} isOnHero />
       )}
-      {(phase === 'beforeTurn' || phase === 'atTurn') && (
-        <FeatureBanner guidance={guidance} />
+      {!isTitleInHeader && phase !== 'notice' && (
+        <FeatureBanner guidance={guidance} isLocated={phase !== 'unlocated'} />
       )}
       {isLargeText && detailText}
     </>
@@ -116,5 +122,5 @@ export function InstructionPanel({
 }
 
 const styles = StyleSheet.create({
-  text: { gap: spacing.xs },
+  text: { gap: spacing.sm },
 });

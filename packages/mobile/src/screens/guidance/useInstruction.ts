@@ -76,8 +76,8 @@ interface InstructionText {
 }
 
 export interface ManeuverInstruction extends InstructionText {
-  /** `atTurn` is within 8 m of the step point, where a distance would be false precision. */
-  phase: 'beforeTurn' | 'atTurn' | 'notice';
+  /** `atTurn` is within 8 m of the step point, where a distance would be false precision. `unlocated` has no GPS signal. */
+  phase: 'beforeTurn' | 'atTurn' | 'unlocated' | 'notice';
   icon: IconComponent;
   distanceM: number | null;
 }
@@ -222,15 +222,39 @@ function describeUpcomingStep(
   };
 }
 
+/** The walker may have moved since the last fix, so the step has no distance. */
+function describeUnlocatedStep(
+  guidance: GuidanceState,
+  format: WalkFormat
+): Instruction {
+  const step = getUpcomingStep(guidance);
+  const title = formatStepTitle(step, format);
+  return {
+    phase: 'unlocated',
+    icon: MANEUVER_ICONS[step.crossingSide ?? step.maneuver],
+    distanceM: null,
+    title,
+    spokenTitle: joinSentences([
+      format.t('guidance.screen.unknownDistance'),
+      title,
+    ]),
+    detail: null,
+  };
+}
+
 export function useInstruction(guidance: GuidanceState): Instruction {
   const { t } = useTranslation();
   const context = useAppSelector(state => selectDirectionContext(state, t));
   const notice = formatNotice(guidance, context);
   if (notice) return describeNotice(guidance, notice);
+  const format = getWalkFormat(guidance, context.format);
+  const { quality } = guidance.gps;
+  if (quality === 'lost' || quality === 'denied') {
+    return describeUnlocatedStep(guidance, format);
+  }
   if (isOnFinalApproach(guidance)) {
     return describeFinalApproach(guidance, context);
   }
-  const format = getWalkFormat(guidance, context.format);
   return (
     (!isOrientationCurrent(guidance) && describeCrossing(guidance, format)) ||
     describeUpcomingStep(guidance, context)
