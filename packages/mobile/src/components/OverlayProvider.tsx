@@ -14,6 +14,7 @@ import { useAppSelector } from '../hooks/store';
 import { useGlobalAnnouncement } from '../hooks/useAnnouncement';
 import { useFocusReturn } from '../hooks/useFocusReturn';
 import { selectUserId } from '../store/core/session/slice';
+import { selectRejectedChanges } from '../store/features/sync/slice';
 import { ActionMenu } from './ActionMenu';
 import { ConfirmDialog } from './ConfirmDialog';
 import { ModalWindow } from './ModalWindow';
@@ -37,6 +38,13 @@ function useSessionState<Value>() {
 function useSnackbarState() {
   const { isScreenReaderEnabled } = useAccessibility();
   const [snackbar, setSnackbar] = useSessionState<SnackbarRequest>();
+  const lastRejectedId = useAppSelector(
+    state => selectRejectedChanges(state).at(-1)?.id
+  );
+  // A snackbar confirms an edit before it syncs, so a rejection withdraws it.
+  useEffect(() => {
+    if (lastRejectedId) setSnackbar(null);
+  }, [lastRejectedId, setSnackbar]);
   useGlobalAnnouncement(snackbar?.message ?? null, snackbar);
 
   useEffect(() => {

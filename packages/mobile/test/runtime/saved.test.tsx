@@ -132,8 +132,7 @@ describe('sync problems', () => {
     expect({ note, conflicts }).toEqual({ note: 'Ramp closed. Ring twice.' });
   });
 
-  it('names a rejected save, also after a restart', async () => {
-    const app = await launchApp({ isRendered: false });
+  function rejectChanges(app: TestApp): void {
     app.runtime.http.interceptors.response.use(response => {
       if (response.config.url === '/sync')
         response.data.rejectedChangeIds = app
@@ -141,6 +140,21 @@ describe('sync problems', () => {
           .sync.outbox.map(({ id }) => id);
       return response;
     });
+  }
+
+  it('withdraws the confirmation of a rejected save', async () => {
+    const app = await launchOnSavedTab();
+    rejectChanges(app);
+
+    await app.pressButton('Save current location');
+
+    expect(screen.getByText(/no room for: 412 Alder/)).toBeOnTheScreen();
+    expect(screen.queryByText('Saved 412 Alder Street')).toBeNull();
+  });
+
+  it('names a rejected save after a restart', async () => {
+    const app = await launchApp({ isRendered: false });
+    rejectChanges(app);
     await addSavedPlace(app, await fetchSamplePlace(app));
     await app.runtime.flushStorage();
 
