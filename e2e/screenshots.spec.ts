@@ -16,6 +16,8 @@ async function saveScreenshot(page: Page, name: string): Promise<void> {
   await page.screenshot({
     path: fileURLToPath(new URL(`${name}.png`, OUTPUT_DIRECTORY_URL)),
     animations: 'disabled',
+    // The browser focuses a dialog's first button, which a phone does not outline.
+    style: '[role="button"] { outline: none !important; }',
   });
 }
 

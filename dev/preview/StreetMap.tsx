@@ -14,7 +14,11 @@ import type { Coordinates } from '@shoreline/shared';
 import { useEffect, useId, useState } from 'react';
 import type { MapResponse } from '../api/mapRouter';
 import { devApi } from './devApi';
-import { LABEL_FONT_SIZE, listStreetLabels } from './streetLabels';
+import {
+  LABEL_FONT_SIZE,
+  listStreetLabels,
+  type MapOverlays,
+} from './streetLabels';
 
 /** Requests are aligned to this grid, so that a moving camera rarely needs a new one. */
 const GRID_SIZE_DEG = 0.004;
@@ -118,7 +122,7 @@ function LayerGroup({
   );
 }
 
-interface StreetsProps extends Pick<MapViewProps, 'insets' | 'lines'> {
+interface StreetsProps extends MapOverlays {
   projection: MapProjection;
 }
 
@@ -183,11 +187,7 @@ export function StreetMap(props: MapViewProps) {
     <RouteSketch
       {...props}
       renderBackdrop={projection => (
-        <Streets
-          projection={projection}
-          insets={props.insets}
-          lines={props.lines}
-        />
+        <Streets {...props} projection={projection} />
       )}
     />
   );

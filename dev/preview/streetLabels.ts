@@ -14,11 +14,18 @@ const CHARACTER_WIDTH = 0.55 * LABEL_FONT_SIZE;
 /** The minimum distance between the centerlines of two labels. */
 const LABEL_SPACING = 26;
 const ROUTE_CLEARANCE = 16;
+const MARKER_CLEARANCE = 22;
 /** How far a street can curve away from its label. */
 const MAX_DEVIATION = 5;
 const SAMPLE_FRACTIONS = [-0.5, -0.25, 0, 0.25, 0.5];
 
 type Segment = [Point, Point];
+
+/** What a label must stay clear of. */
+export type MapOverlays = Pick<
+  MapViewProps,
+  'insets' | 'lines' | 'markers' | 'userLocation'
+>;
 
 interface StreetLabel extends Point {
   name: string;
@@ -56,7 +63,7 @@ function createLabel(name: string, [start, end]: Segment): StreetLabel {
 export function listStreetLabels(
   lines: MapResponse['lines'],
   { project, width, height }: MapProjection,
-  { insets, lines: routeLines }: Pick<MapViewProps, 'insets' | 'lines'>
+  { insets, lines: routeLines, markers, userLocation }: MapOverlays
 ): StreetLabel[] {
   const isVisible = ({ x, y }: Point) =>
     x > 0 && x < width && y > insets.top && y < height - insets.bottom;
@@ -72,6 +79,12 @@ export function listStreetLabels(
     routeSegments.every(
       segment => getSegmentDistance(point, segment) > ROUTE_CLEARANCE
     );
+  const markerPoints = markers
+    .map(({ point }) => point)
+    .concat(userLocation ?? [])
+    .map(project);
+  const isUncovered = (point: Point) =>
+    markerPoints.every(marker => getDistance(marker, point) > MARKER_CLEARANCE);
   const isFree = (point: Point) =>
     labels.every(({ samples }) =>
       samples.every(sample => getDistance(sample, point) > LABEL_SPACING)
@@ -89,7 +102,7 @@ export function listStreetLabels(
     const label = sort(segments, segment => -getDistance(...segment))
       .map(segment => createLabel(name, segment))
       .find(({ samples }) =>
-        [isVisible, isFree, isOnStreet, isOffRoute].every(test =>
+        [isVisible, isFree, isOnStreet, isOffRoute, isUncovered].every(test =>
           samples.every(test)
         )
       );

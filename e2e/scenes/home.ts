@@ -61,7 +61,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'error',
-    expectedText: 'The address didn’t load',
+    expectedText: 'Your current address didn’t load',
     async reachState(app) {
       await app.failRequests('/places');
       await moveNearby(app);

@@ -1,6 +1,11 @@
-import type { StopCall, Trip } from '@shoreline/shared';
+import type { Trip } from '@shoreline/shared';
 import type { RideIncident } from '../../dev/preview/passenger';
-import { rideUntil, startRide, startTransitJourney } from '../steps/transit';
+import {
+  editCall,
+  rideUntil,
+  startRide,
+  startTransitJourney,
+} from '../steps/transit';
 import type { AppDriver } from '../support/appDriver';
 import type { Scene } from '../support/scenes';
 
@@ -9,16 +14,6 @@ function setIncident(app: AppDriver, incident: RideIncident): Promise<void> {
     ({ traveler }, value) => traveler.setRideIncident(value),
     incident
   );
-}
-
-/** Overrides the call `stopName` in each later response. */
-function editCall(app: AppDriver, stopName: string, values: Partial<StopCall>) {
-  return app.editResponses<Trip>(/trips/, trip => ({
-    ...trip,
-    calls: trip.calls.map(call =>
-      call.name === stopName ? { ...call, ...values } : call
-    ),
-  }));
 }
 
 async function getOffWithoutSignal(app: AppDriver): Promise<void> {
@@ -114,6 +109,14 @@ export const scenes: Scene[] = [
       await editCall(app, 'Quay Road', { dropOffType: 'request' });
       await startTransitJourney(app);
       await rideUntil(app, 2);
+    },
+  },
+  {
+    name: 'signal-to-board',
+    expectedText: 'Signal the driver to stop',
+    async reachState(app) {
+      await editCall(app, 'Alder & 5th', { pickupType: 'request' });
+      await startRide(app);
     },
   },
   {

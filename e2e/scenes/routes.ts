@@ -105,6 +105,23 @@ export const scenes: Scene[] = [
     reachState: selectTransitRoute,
   },
   {
+    name: 'request-stops',
+    expectedText: 'Signal the driver to board',
+    async reachState(app) {
+      await app.editResponses<RoutesResponse>(/routes$/, body => {
+        const calls = body.routes
+          .flatMap(route => route.legs ?? [])
+          .flatMap(leg => (leg.type === 'ride' ? leg.trip.calls : []));
+        for (const call of calls) {
+          call.pickupType = 'request';
+          call.dropOffType = 'request';
+        }
+        return body;
+      });
+      await selectTransitRoute(app);
+    },
+  },
+  {
     name: 'two-transfers',
     expectedText: 'beyond the street map',
     reachState: app => openRoutesTo(app, 'Lighthouse Point'),

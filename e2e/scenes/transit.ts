@@ -5,7 +5,7 @@ import type {
 } from '@shoreline/shared';
 import { UNMAPPED_POSITION } from '../steps/location';
 import { chooseTimeTomorrow } from '../steps/navigate';
-import { chooseDeparture, openDepartures } from '../steps/transit';
+import { chooseDeparture, editCall, openDepartures } from '../steps/transit';
 import type { Scene } from '../support/scenes';
 
 export const scenes: Scene[] = [
@@ -58,7 +58,7 @@ export const scenes: Scene[] = [
         /stops$/,
         ({ stops: [first, second], ...body }) => ({
           ...body,
-          stops: [second, { ...first, isOutOfService: true }],
+          stops: [second, { ...first, isOutOfService: true, departures: [] }],
         })
       );
       await app.openTab('Transit');
@@ -131,6 +131,17 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'departures-time-zone',
+    expectedText: 'New York',
+    async reachState(app) {
+      await app.editResponses<object>(/transit/, body => ({
+        ...body,
+        timeZone: { name: 'America/New_York', utcOffsetMinutes: -300 },
+      }));
+      await openDepartures(app);
+    },
+  },
+  {
     name: 'departures-offline',
     expectedText: 'No longer due',
     async reachState(app) {
@@ -155,6 +166,14 @@ export const scenes: Scene[] = [
     name: 'destination',
     expectedText: 'Stops after Alder & 5th',
     reachState: chooseDeparture,
+  },
+  {
+    name: 'destination-request-stop',
+    expectedText: 'Request stop',
+    async reachState(app) {
+      await editCall(app, 'Quay Road', { dropOffType: 'request' });
+      await chooseDeparture(app);
+    },
   },
   {
     name: 'destination-cancelled',

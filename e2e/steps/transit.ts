@@ -1,3 +1,4 @@
+import type { StopCall, Trip } from '@shoreline/shared';
 import type { AppDriver } from '../support/appDriver';
 import { selectTransitRoute } from './navigate';
 
@@ -41,4 +42,18 @@ export function rideUntil(
 export async function startTransitJourney(app: AppDriver): Promise<void> {
   await selectTransitRoute(app);
   await app.pressButton(/^Start/);
+}
+
+/** Overrides the call `stopName` in each later response. */
+export function editCall(
+  app: AppDriver,
+  stopName: string,
+  values: Partial<StopCall>
+) {
+  return app.editResponses<Trip>(/trips/, trip => ({
+    ...trip,
+    calls: trip.calls.map(call =>
+      call.name === stopName ? { ...call, ...values } : call
+    ),
+  }));
 }

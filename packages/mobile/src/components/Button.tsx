@@ -24,7 +24,7 @@ const SIZES = {
 } as const;
 
 const DISABLED_COLORS: ColorPair = {
-  foreground: 'outline',
+  foreground: 'textSecondary',
   background: 'fill',
 };
 
@@ -75,12 +75,10 @@ export function Button({
       onPress={onPress}
       style={[
         styles.button,
+        variant === 'heroOutline' && styles.outlined,
         styles[size],
+        { borderColor: colors[foreground] },
         background && { backgroundColor: colors[background] },
-        variant === 'heroOutline' && {
-          borderWidth: 2,
-          borderColor: colors[foreground],
-        },
       ]}
     >
       {isLoading && (
@@ -105,6 +103,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  outlined: { borderWidth: 2, paddingVertical: spacing.sm - 2 },
   compact: {
     minHeight: targets.minimum,
     paddingVertical: 2,

@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { ScreenHeading } from './ScreenHeading';
 
+const RING_SIZE = 148;
 const RING_RADIUS = 72;
 const RING_DOT_COUNT = 64;
 const RING_DOT_SPACING = (2 * Math.PI * RING_RADIUS) / RING_DOT_COUNT;
@@ -26,23 +27,14 @@ interface EmptyStateProps {
 
 function DottedRing({ icon, tone }: { icon: IconComponent; tone: Tone }) {
   const { colors } = useTheme();
-  const { isLargeText } = useAccessibility();
   const { foreground, background } = TONES[tone];
-  const size = isLargeText ? 72 : 148;
 
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.ring,
-        !isLargeText && styles.centered,
-        { width: size, height: size },
-      ]}
-    >
+    <View aria-hidden style={styles.ring}>
       <Svg
         viewBox="-74 -74 148 148"
-        width={size}
-        height={size}
+        width={RING_SIZE}
+        height={RING_SIZE}
         style={StyleSheet.absoluteFill}
       >
         <Circle r={56} fill={colors[background]} />
@@ -55,17 +47,12 @@ function DottedRing({ icon, tone }: { icon: IconComponent; tone: Tone }) {
           strokeDasharray={[0.1, RING_DOT_SPACING - 0.1]}
         />
       </Svg>
-      <Icon
-        icon={icon}
-        size={size * 0.36}
-        color={foreground}
-        strokeWidth={1.75}
-      />
+      <Icon icon={icon} size={53} color={foreground} strokeWidth={1.75} />
     </View>
   );
 }
 
-/** Centered in the free space, or left-aligned at large text for readability. */
+/** Centered in the free space. At large text it is left-aligned, and the title has the tone of the omitted icon. */
 export function EmptyState({
   icon,
   title,
@@ -78,9 +65,14 @@ export function EmptyState({
   const Title = isScreenHeading ? ScreenHeading : AppText;
   return (
     <View style={isLargeText ? styles.compactState : styles.state}>
-      <DottedRing icon={icon} tone={tone} />
+      {!isLargeText && <DottedRing icon={icon} tone={tone} />}
       <View style={[styles.text, !isLargeText && styles.narrowText]}>
-        <Title key={title} variant="title" isCentered={!isLargeText}>
+        <Title
+          key={title}
+          variant="title"
+          color={isLargeText ? TONES[tone].foreground : 'text'}
+          isCentered={!isLargeText}
+        >
           {title}
         </Title>
         {message ? (
@@ -101,9 +93,14 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.lg,
   },
-  compactState: { gap: spacing.md },
-  centered: { alignSelf: 'center' },
-  ring: { alignItems: 'center', justifyContent: 'center' },
+  compactState: { gap: spacing.md, paddingTop: spacing.sm },
+  ring: {
+    width: RING_SIZE,
+    height: RING_SIZE,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   text: { gap: spacing.sm },
   narrowText: { paddingHorizontal: spacing.xl },
   actions: { gap: spacing.md },

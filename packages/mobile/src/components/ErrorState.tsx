@@ -15,6 +15,7 @@ export function RetryButton({ onPress }: { onPress: () => void }) {
 interface ErrorStateProps {
   title?: string;
   message?: string;
+  /** Undefined when the cause is unknown. */
   isOffline?: boolean;
   onRetry: () => void;
 }
@@ -22,13 +23,15 @@ interface ErrorStateProps {
 export function ErrorState({
   title,
   message,
-  isOffline = false,
+  isOffline,
   onRetry,
 }: ErrorStateProps) {
   const { t } = useTranslation();
   const text = {
     title: title ?? t(isOffline ? 'common.offline' : 'common.errorTitle'),
-    message: message ?? t('common.errorMessage'),
+    message:
+      message ??
+      t(isOffline === false ? 'common.serverError' : 'common.errorMessage'),
   };
   useAnnouncement(joinSpokenParts([text.title, text.message]));
 

@@ -22,7 +22,13 @@ export function FilterChip({ label, isSelected, onToggle }: FilterChipProps) {
       aria-label={label}
       aria-checked={isSelected}
       onPress={onToggle}
-      style={[styles.chip, { backgroundColor: colors[background] }]}
+      style={[
+        styles.chip,
+        {
+          backgroundColor: colors[background],
+          borderColor: isSelected ? colors[background] : colors.outline,
+        },
+      ]}
     >
       {isSelected && (
         <Icon
@@ -48,6 +54,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
+    borderWidth: 1,
     borderRadius: radii.pill,
   },
 });

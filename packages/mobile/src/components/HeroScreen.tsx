@@ -12,8 +12,10 @@ import { ScreenFooter } from './ScreenFooter';
 import { ScreenFrame } from './ScreenFrame';
 import { Snackbar } from './Snackbar';
 
-/** In less height, the markers of a route overlap, so the map is hidden. */
-const MIN_MAP_HEIGHT = 120;
+/** In less height, the markers of a route overlap, so the map shows only the first focus point. */
+const MIN_ROUTE_HEIGHT = 120;
+/** In less height, a marker does not fit, so the map is hidden. */
+const MIN_MAP_HEIGHT = 56;
 
 interface HeroScreenProps extends FooterProps {
   /** The top row of the panel, beside the Voice button. */
@@ -39,8 +41,12 @@ function MapBody({ panel, map, isMapHidden, footer, children }: MapBodyProps) {
   const sheetStyle = useSheetStyle();
   const [coveredHeight, setCoveredHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
-  const isMapVisible =
-    !isMapHidden && viewportHeight - coveredHeight >= MIN_MAP_HEIGHT;
+  const mapHeight = viewportHeight - coveredHeight;
+  const isMapVisible = !isMapHidden && mapHeight >= MIN_MAP_HEIGHT;
+  const focusPoints =
+    mapHeight >= MIN_ROUTE_HEIGHT
+      ? map.focusPoints
+      : map.focusPoints.slice(0, 1);
 
   return (
     <>
@@ -50,6 +56,7 @@ function MapBody({ panel, map, isMapHidden, footer, children }: MapBodyProps) {
       >
         <MapBackdrop
           {...map}
+          focusPoints={focusPoints}
           insets={{ top: coveredHeight, bottom: radii.sheet }}
           style={[styles.map, !isMapVisible && styles.hidden]}
         />

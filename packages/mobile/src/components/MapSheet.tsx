@@ -9,6 +9,8 @@ import { useSheetStyle } from '../hooks/useScreenLayout';
 import { radii, spacing } from '../theme/metrics';
 import { Touchable } from './Touchable';
 
+export const HANDLE_HEIGHT = spacing.xl;
+
 interface SheetState {
   isExpanded: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
@@ -75,7 +77,7 @@ export function MapSheet({
 
 const styles = StyleSheet.create({
   handle: {
-    height: spacing.xl,
+    height: HANDLE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -10,9 +10,10 @@ import {
 import { radii, spacing, targets } from '../theme/metrics';
 import { HeaderBar } from './HeaderBar';
 import { MapBackdrop, type MapContent } from './MapBackdrop';
-import { MapSheet } from './MapSheet';
+import { HANDLE_HEIGHT, MapSheet } from './MapSheet';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenFrame } from './ScreenFrame';
+import { ScrollEdge } from './ScrollEdge';
 import { Snackbar } from './Snackbar';
 
 const LAYOUT_WITH_HEADER = {
@@ -36,6 +37,8 @@ interface MapSheetScreenProps {
   heading?: ReactNode;
   /** The height of the collapsed sheet, as a fraction of its full height. */
   collapsedFraction?: number;
+  /** Gives the map any part of the collapsed height that `children` do not need. Not for use with `heading`. */
+  fitsContent?: boolean;
   /** Replaces the back action, for a screen with its own button in place of Back. */
   onBack?: () => void;
   hasBackButton?: boolean;
@@ -47,7 +50,8 @@ interface MapSheetScreenProps {
 export function MapSheetScreen({
   map,
   hasHeader = false,
-  collapsedFraction = getLayout(hasHeader).collapsedFraction,
+  collapsedFraction: maxFraction = getLayout(hasHeader).collapsedFraction,
+  fitsContent = false,
   onBack,
   hasBackButton = !onBack,
   heading,
@@ -58,13 +62,18 @@ export function MapSheetScreen({
   const bottomInset = useBottomInset();
   const sheetStyle = useSheetStyle();
   const { isScreenReaderEnabled, isLargeText } = useAccessibility();
-  const { isOverflowing, scrollProps } = useScrollOverflow();
+  const { contentHeight, isOverflowing, isScrolled, scrollProps } =
+    useScrollOverflow();
   const [isExpanded, setIsExpanded] = useState(false);
   const [expandedHeight, setExpandedHeight] = useState(0);
 
   const { topMargin } = getLayout(hasHeader);
   const isFullHeight = isScreenReaderEnabled || isLargeText;
   const expandedTop = insets.top + topMargin;
+  const collapsedFraction =
+    fitsContent && contentHeight > 0
+      ? Math.min(maxFraction, (HANDLE_HEIGHT + contentHeight) / expandedHeight)
+      : maxFraction;
   const collapsedOffset = expandedHeight * (1 - collapsedFraction);
   const paddingBottom = footer ? spacing.sm : bottomInset;
   const content = (
@@ -72,15 +81,22 @@ export function MapSheetScreen({
       {heading && !isLargeText ? (
         <View style={styles.heading}>{heading}</View>
       ) : null}
-      <ScrollView
-        {...scrollProps}
-        tabIndex={0}
-        alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-      >
-        {isLargeText && heading}
-        {children}
-      </ScrollView>
+      <View style={styles.fill}>
+        <ScrollView
+          {...scrollProps}
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          contentContainerStyle={[
+            styles.content,
+            !fitsContent && styles.growing,
+            { paddingBottom },
+          ]}
+        >
+          {isLargeText && heading}
+          {children}
+        </ScrollView>
+        {isScrolled && <ScrollEdge />}
+      </View>
     </>
   );
 
@@ -141,5 +157,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  growing: { flexGrow: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

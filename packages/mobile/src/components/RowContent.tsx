@@ -15,12 +15,13 @@ export interface RowContentProps {
   isDestructive?: boolean;
   leading?: ReactNode;
   value?: string;
+  /** Shown when there is no `value`. */
   trailing?: ReactNode;
   /** Content under the subtitle. */
   children?: ReactNode;
 }
 
-/** The visual layout of a row. Its parts stack at large text. */
+/** The visual layout of a row. At large text its parts stack, and `leading` shares a line with the value. */
 export function RowContent({
   title,
   subtitle = [],
@@ -34,6 +35,8 @@ export function RowContent({
   const { isLargeText, isNarrow } = useAccessibility();
   const isIconShown = value ? !isNarrow : !isLargeText;
   const subtitleLines = [subtitle].flat().filter(Boolean);
+  const end = value ? <AppText variant="headline">{value}</AppText> : trailing;
+  const hasTopLine = isLargeText && Boolean(leading && end);
 
   return (
     <View
@@ -42,7 +45,14 @@ export function RowContent({
       {icon && isIconShown && (
         <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
       )}
-      {leading}
+      {hasTopLine ? (
+        <View style={styles.topLine}>
+          {leading}
+          {end}
+        </View>
+      ) : (
+        leading
+      )}
       <View style={isLargeText ? styles.stackedText : styles.inlineText}>
         <AppText variant="headline" color={isDestructive ? 'danger' : 'text'}>
           {title}
@@ -54,8 +64,7 @@ export function RowContent({
         ))}
         {children ? <View style={styles.details}>{children}</View> : null}
       </View>
-      {value ? <AppText variant="headline">{value}</AppText> : null}
-      {trailing}
+      {!hasTopLine && end}
     </View>
   );
 }
@@ -70,6 +79,14 @@ const styles = StyleSheet.create({
   },
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stacked: { alignItems: 'flex-start', gap: spacing.xs },
+  topLine: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   details: { gap: 2, marginTop: 2 },
   inlineText: { flex: 1 },
   stackedText: { alignSelf: 'stretch' },

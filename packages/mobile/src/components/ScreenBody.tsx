@@ -4,12 +4,13 @@ import { useAccessibility } from '../context/AccessibilityContext';
 import { useBottomInset, useScrollOverflow } from '../hooks/useScreenLayout';
 import { spacing } from '../theme/metrics';
 import { ScreenFooter } from './ScreenFooter';
+import { ScrollEdge } from './ScrollEdge';
 import { Snackbar } from './Snackbar';
 
 export interface FooterProps {
   /** Fixed, except at large text, where it could fill the viewport and so follows the content. */
   footer?: ReactNode;
-  /** Shown only at large text, where it stays on screen while `footer` scrolls. */
+  /** Stays on screen at large text. At other sizes it is the default `footer`. */
   pinnedAction?: ReactNode;
 }
 
@@ -30,10 +31,10 @@ export function ScreenBody({
   children,
 }: ScreenBodyProps) {
   const bottomInset = useBottomInset();
-  const { isOverflowing, scrollProps } = useScrollOverflow();
+  const { isOverflowing, isScrolled, scrollProps } = useScrollOverflow();
   const isFooterFixed = !useAccessibility().isLargeText && !isFooterScrolling;
   const scrollingFooter = !isFooterFixed && footer;
-  const fixedFooter = isFooterFixed ? footer : pinnedAction;
+  const fixedFooter = isFooterFixed ? (footer ?? pinnedAction) : pinnedAction;
   const paddingBottom =
     scrollingFooter || fixedFooter ? spacing.sm : bottomInset;
 
@@ -53,6 +54,7 @@ export function ScreenBody({
             {scrollingFooter}
           </ScreenFooter>
         </ScrollView>
+        {isScrolled && !header && <ScrollEdge />}
         <Snackbar bottomOffset={fixedFooter ? spacing.xs : bottomInset} />
       </View>
       <ScreenFooter hasDivider={isOverflowing}>{fixedFooter}</ScreenFooter>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useTheme } from '../context/ThemeContext';
 import { useBottomInset } from '../hooks/useScreenLayout';
 import { spacing } from '../theme/metrics';
+import { ScrollEdge } from './ScrollEdge';
 
 interface ScreenFooterProps {
   /** Marks the edge that content scrolls under. */
@@ -16,14 +16,11 @@ export function ScreenFooter({
   style,
   children,
 }: ScreenFooterProps) {
-  const { colors } = useTheme();
   const paddingBottom = useBottomInset();
   if (!children) return null;
   return (
     <View style={[styles.footer, { paddingBottom }, style]}>
-      {hasDivider && (
-        <View style={[styles.divider, { backgroundColor: colors.border }]} />
-      )}
+      {hasDivider && <ScrollEdge />}
       {children}
     </View>
   );
@@ -35,6 +32,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  // Positioned, so that showing it does not resize the content above.
-  divider: { position: 'absolute', top: 0, left: 0, right: 0, height: 1 },
 });

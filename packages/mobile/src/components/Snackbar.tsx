@@ -18,7 +18,7 @@ import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
 /** Of the window. A longer message scrolls. */
-const MAX_HEIGHT_FRACTION = 0.3;
+const MAX_HEIGHT_FRACTION = 0.45;
 
 /** Shows the message of `showSnackbar` on the focused screen. It takes its own space in the layout, so it covers nothing. */
 export function Snackbar({ bottomOffset }: { bottomOffset: number }) {
@@ -63,7 +63,9 @@ export function Snackbar({ bottomOffset }: { bottomOffset: number }) {
         style={styles.messageViewport}
         contentContainerStyle={styles.message}
       >
-        <AppText color="onHero">{snackbar.message}</AppText>
+        <AppText variant={isLargeText ? 'secondary' : 'body'} color="onHero">
+          {snackbar.message}
+        </AppText>
       </ScrollView>
       <View style={styles.row}>
         {undo && (

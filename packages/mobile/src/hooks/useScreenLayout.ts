@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useRef, useState } from 'react';
+import { useContext, useState } from 'react';
 import type { ScrollViewProps, ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
@@ -12,22 +12,23 @@ export function useBottomInset(): number {
   return hasTabBar ? spacing.md : Math.max(insets.bottom, spacing.lg);
 }
 
-/** Reports whether the ScrollView that receives `scrollProps` has more content than it shows. */
+/** Measures the ScrollView that receives `scrollProps`. */
 export function useScrollOverflow() {
-  const heightsRef = useRef({ viewport: 0, content: 0 });
-  const [isOverflowing, setIsOverflowing] = useState(false);
-
-  function setHeight(name: 'viewport' | 'content', height: number): void {
-    heightsRef.current[name] = Math.round(height);
-    const { viewport, content } = heightsRef.current;
-    setIsOverflowing(viewport > 0 && content > viewport);
-  }
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   const scrollProps: ScrollViewProps = {
-    onLayout: event => setHeight('viewport', event.nativeEvent.layout.height),
-    onContentSizeChange: (_width, height) => setHeight('content', height),
+    onLayout: ({ nativeEvent }) =>
+      setViewportHeight(Math.round(nativeEvent.layout.height)),
+    onContentSizeChange: (_width, height) =>
+      setContentHeight(Math.round(height)),
+    onScroll: ({ nativeEvent }) =>
+      setIsScrolled(nativeEvent.contentOffset.y > 0),
+    scrollEventThrottle: 16,
   };
-  return { isOverflowing, scrollProps };
+  const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight;
+  return { contentHeight, isOverflowing, isScrolled, scrollProps };
 }
 
 /** Returns the surface of a panel at the bottom of the screen. */

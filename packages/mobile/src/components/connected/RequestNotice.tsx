@@ -41,6 +41,7 @@ export function RequestNotice({
     <OfflineBanner ageMs={ageMs} resultKind={resultKind} />
   ) : (
     <Banner
+      tone="danger"
       title={t('transit.refreshFailed')}
       message={t(`common.offlineResults.${resultKind}`, {
         age: formatSpokenDuration(ageMs / 1000, t),

@@ -144,7 +144,7 @@ export function TimePickerScreen<Type extends TimeType>({
   return (
     <Screen
       title={t('time.picker.title')}
-      footer={
+      pinnedAction={
         <Button
           label={t('common.done')}
           hint={error ?? summary}

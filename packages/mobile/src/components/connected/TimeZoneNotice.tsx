@@ -2,7 +2,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import { formatZoneName } from '../../domain/time/formatTime';
 import { useAppSelector, useFormatContext } from '../../hooks/store';
 import { selectWallTimeMs } from '../../store/core/device/slice';
-import { Chip } from '../Chip';
+import { Banner } from '../Banner';
 
 /** Shown when the agency's clock differs from the phone's at `timeMs`, which defaults to now. */
 export function TimeZoneNotice({ timeMs }: { timeMs?: number }) {
@@ -12,10 +12,10 @@ export function TimeZoneNotice({ timeMs }: { timeMs?: number }) {
   );
   if (!zone) return null;
   return (
-    <Chip
+    <Banner
       icon={Globe}
       tone="primary"
-      label={context.t('time.zoneNotice', { zone })}
+      title={context.t('time.zoneNotice', { zone })}
     />
   );
 }

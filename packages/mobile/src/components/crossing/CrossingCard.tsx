@@ -65,6 +65,7 @@ export function CrossingCard({
   crossing: CrossingFeature;
   format: FormatContext;
 }) {
+  const { isLargeText } = useAccessibility();
   const context: FormatContext = { ...format, verbosity: 'detailed' };
   const details = listCrossingDetails(crossing, context).filter(
     ({ topic }) => topic !== 'name'
@@ -75,7 +76,7 @@ export function CrossingCard({
   return (
     <Card
       spokenLabel={notice ? `${sentence} ${notice}` : sentence}
-      style={styles.card}
+      style={[styles.card, isLargeText && styles.textFirst]}
     >
       <CrossingDiagram crossing={crossing} />
       <View style={styles.details}>
@@ -94,6 +95,7 @@ export function CrossingCard({
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
+  textFirst: { flexDirection: 'column-reverse' },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -60,9 +60,9 @@ export const auth = {
   code: {
     title: 'Check your e-mail',
     summary:
-      'We sent a {{length}}-digit code to <address/>. It works for {{minutes}} minutes.',
+      'We sent a {{length}}-digit code to <address/>. It works for {{minutes}}\u00A0minutes.',
     conditionalSummary:
-      'If <address/> has an account, we sent it a {{length}}-digit code. It works for {{minutes}} minutes.',
+      'If <address/> has an account, we sent it a {{length}}-digit code. It works for {{minutes}}\u00A0minutes.',
     labels: {
       signIn: 'Sign-in code',
       reset: 'Reset code',

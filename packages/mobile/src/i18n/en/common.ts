@@ -19,6 +19,7 @@ export const common = {
   decrease: 'Decrease {{label}}',
   errorTitle: 'That didn’t load',
   errorMessage: 'Check your connection and try again.',
+  serverError: 'Something went wrong on our side. Try again in a moment.',
   offline: 'Offline',
   offlineWithoutResults: 'Check your connection.',
   offlineResults: {

@@ -47,7 +47,10 @@ export const navigate = {
         title: 'No map here yet',
         message: 'Shoreline does not cover this area.',
       },
-      failed: { title: 'No address', message: 'The address didn’t load.' },
+      failed: {
+        title: 'No address',
+        message: 'Your current address didn’t load.',
+      },
     },
   },
   journeyBar: { current: 'Your journey', interrupted: 'Journey interrupted' },

@@ -126,7 +126,7 @@ export const transit = {
     },
   },
   departures: {
-    heading: 'Choose a departure to follow',
+    heading: 'Choose a departure',
     walk: 'Walk to this stop',
     hint: 'Asks where you get off',
     cancelledMessage: 'That one is cancelled. Choose another.',
@@ -147,10 +147,13 @@ export const transit = {
     stopCount_other: '{{count}} stops',
     arrival: 'arrives at {{time}}',
     hint: 'Starts ride alerts',
+    cancelled: {
+      title: 'This departure is cancelled',
+      message: 'Choose another one.',
+    },
     unavailable: {
-      title: 'This one can’t be followed',
-      message:
-        'It is cancelled or has no more stops. Choose another departure.',
+      title: 'No ride from this stop',
+      message: 'This departure skips the stop, or has none after it.',
     },
     otherDepartures: 'Other departures',
   },

@@ -108,7 +108,7 @@ export function PairedCaneView({ device }: { device: PairedCane }) {
   return (
     <Screen
       title={t('cane.title')}
-      footer={isBluetoothAvailable && <LinkButton />}
+      pinnedAction={isBluetoothAvailable && <LinkButton />}
     >
       <CaneStatusCard device={device} />
       <LinkBanner />

@@ -60,7 +60,7 @@ export function PairingView() {
   const hasFailed = step === 'noneFound' || step === 'pairingFailed';
   useAnnouncement(step === 'introduction' ? null : spokenLabel);
 
-  const footer = isBusy ? (
+  const button = isBusy ? (
     <Button
       variant="secondary"
       label={t('common.cancel')}
@@ -76,7 +76,7 @@ export function PairingView() {
   );
 
   return (
-    <Screen title={t('cane.title')} footer={footer}>
+    <Screen title={t('cane.title')} pinnedAction={button}>
       <CaneHero title={title} spokenLabel={spokenLabel} hasWaves={!hasFailed}>
         <AppText variant="secondary" color="onHeroSecondary">
           {message}

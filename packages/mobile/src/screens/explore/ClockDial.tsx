@@ -1,6 +1,7 @@
+import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, ClipPath, G, Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { CATEGORY_ICONS } from '../../components/icons/categoryIcons';
@@ -15,8 +16,8 @@ import { radii, spacing } from '../../theme/metrics';
 
 const FACE_RADIUS = 78;
 const FACE_SIZE = 2 * FACE_RADIUS;
-const MARKER_SIZE = 28;
-const STREET_WIDTH = 11;
+const MARKER_SIZE = 30;
+const STREET_WIDTH = 7;
 /** More markers would hide the streets. */
 const MAX_MARKER_COUNT = 5;
 
@@ -37,10 +38,11 @@ function formatSubpath(vertices: DialOffset[]): string {
 
 function DialFace({ places, headingDeg, layOutStreets }: ClockDialProps) {
   const { colors } = useTheme();
+  const clipId = useId();
   const dial = {
     upBearingDeg: headingDeg ?? 0,
     radius: FACE_RADIUS,
-    markerSize: MARKER_SIZE + 1,
+    markerSize: MARKER_SIZE,
   };
   return (
     <View style={styles.centered}>
@@ -49,20 +51,26 @@ function DialFace({ places, headingDeg, layOutStreets }: ClockDialProps) {
         height={FACE_SIZE}
         viewBox={`${-FACE_RADIUS} ${-FACE_RADIUS} ${FACE_SIZE} ${FACE_SIZE}`}
       >
+        <ClipPath id={clipId}>
+          <Circle r={FACE_RADIUS} />
+        </ClipPath>
         <Circle r={FACE_RADIUS} fill={colors.primaryTint} />
         <Path
           d={layOutStreets(dial).map(formatSubpath).join('')}
           fill="none"
-          stroke={colors.card}
+          clipPath={`url(#${clipId})`}
+          stroke={colors.outline}
           strokeWidth={STREET_WIDTH}
           strokeLinecap="round"
           strokeLinejoin="round"
         />
-        {headingDeg === null ? (
-          <Circle r={6} fill={colors.text} />
-        ) : (
-          <Path d="M0-13 10 10 0 5-10 10Z" fill={colors.text} />
-        )}
+        <G fill={colors.text} stroke={colors.primaryTint} strokeWidth={2}>
+          {headingDeg === null ? (
+            <Circle r={8} />
+          ) : (
+            <Path d="M0-16 12 12 0 6-12 12Z" />
+          )}
+        </G>
       </Svg>
       {layOutDialMarkers(places, dial)
         .slice(0, MAX_MARKER_COUNT)
@@ -74,6 +82,7 @@ function DialFace({ places, headingDeg, layOutStreets }: ClockDialProps) {
               styles.marker,
               {
                 backgroundColor: colors.primary,
+                borderColor: colors.primaryTint,
                 transform: [{ translateX: right }, { translateY: down }],
               },
             ]}
@@ -125,6 +134,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: MARKER_SIZE,
     height: MARKER_SIZE,
+    borderWidth: 1.5,
     borderRadius: radii.pill,
   },
 });

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { LocationNotice } from '../../components/connected/LocationNotice';
 import { RequestNotice } from '../../components/connected/RequestNotice';
 import { EmptyState } from '../../components/EmptyState';
+import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { useAccessibility } from '../../context/AccessibilityContext';
 import { layOutDialStreets } from '../../domain/explore/dialLayout';
@@ -44,7 +45,11 @@ function Surroundings({ origin }: { origin: Coordinates }) {
     streets && headingDeg !== null && !signalFault
       ? findApproach(streets, origin, headingDeg)
       : null;
+  const intersectionRow = approach && (
+    <NextIntersectionRow approach={approach} headingDeg={headingDeg} />
+  );
 
+  // At large text the notices precede the intersection, so that they show without scrolling.
   return (
     <>
       <ExploreControls>
@@ -57,9 +62,7 @@ function Surroundings({ origin }: { origin: Coordinates }) {
             }
           />
         )}
-        {approach && (
-          <NextIntersectionRow approach={approach} headingDeg={headingDeg} />
-        )}
+        {!isLargeText && intersectionRow}
       </ExploreControls>
       {hasResults && signalFault && <SignalNotice fault={signalFault} />}
       {request.errorCode === 'outside_coverage' ? (
@@ -76,6 +79,7 @@ function Surroundings({ origin }: { origin: Coordinates }) {
           onRetry={() => dispatch(refreshPlaceArea(origin))}
         />
       )}
+      {isLargeText && <ListGroup>{intersectionRow}</ListGroup>}
       {hasResults && <CategoryFilter />}
       {hasPlaces && (
         <NearbyPlaceList

@@ -9,6 +9,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { FEATURE_ICONS } from '../../components/icons/routeIcons';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -85,36 +86,41 @@ export function ArrivalDetails({ note }: { note: string }) {
   // A journey that resumed after a restart has no cached details.
   usePlaceDetailsRequest(hours.details ? undefined : destination?.id);
 
-  const status =
+  const openingStatus =
     hours.period && formatOpeningStatus(hours.period, hours.context);
+  const closedWarning = hours.period?.state === 'closed' ? openingStatus : null;
+  const status = closedWarning ? null : openingStatus;
   const entrance =
     walk && walk.arrivalSource !== 'router' && formatEntrance(walk, context);
 
   return (
-    <ListGroup>
-      {entrance && (
-        <ListRow
-          icon={
-            walk.route.arrival.isEntranceMapped
-              ? FEATURE_ICONS.entrance
-              : MapPin
-          }
-          title={entrance.title}
-          subtitle={[entrance.subtitle, status].filter(Boolean).join(' · ')}
-          spokenLabel={
-            entrance.spokenLabel &&
-            joinSentences([entrance.spokenLabel, status])
-          }
-        />
-      )}
-      {!entrance && status ? <ListRow icon={Clock} title={status} /> : null}
-      {note ? (
-        <ListRow
-          icon={StickyNote}
-          title={t('guidance.arrival.note')}
-          subtitle={note}
-        />
-      ) : null}
-    </ListGroup>
+    <>
+      {closedWarning ? <Banner icon={Clock} title={closedWarning} /> : null}
+      <ListGroup>
+        {entrance && (
+          <ListRow
+            icon={
+              walk.route.arrival.isEntranceMapped
+                ? FEATURE_ICONS.entrance
+                : MapPin
+            }
+            title={entrance.title}
+            subtitle={[entrance.subtitle, status].filter(Boolean).join(' · ')}
+            spokenLabel={
+              entrance.spokenLabel &&
+              joinSentences([entrance.spokenLabel, status])
+            }
+          />
+        )}
+        {!entrance && status ? <ListRow icon={Clock} title={status} /> : null}
+        {note ? (
+          <ListRow
+            icon={StickyNote}
+            title={t('guidance.arrival.note')}
+            subtitle={note}
+          />
+        ) : null}
+      </ListGroup>
+    </>
   );
 }

@@ -39,8 +39,6 @@ import { JourneyTotals } from './JourneyTotals';
 import { useArrivalMap } from './useGuidanceMap';
 
 const BADGE_SIZE = 64;
-/** The sheet has room for the heading, the entrance and the totals, and grows for a warning and for a note. */
-const SHEET_FRACTIONS = { base: 0.53, perRow: 0.15 };
 
 function ArrivalHeading({ name }: { name: string }) {
   const format = useFormatContext();
@@ -103,10 +101,8 @@ function ArrivalContent({ destination }: { destination: Place }) {
   const note = savedPlace?.note ?? '';
   const rideLeg = useAppSelector(selectUnguidedEndLeg);
   const warning = rideLeg
-    ? formatUnguidedEnd(rideLeg, format)
+    ? formatUnguidedEnd(rideLeg, { ...format, isWritten: true })
     : walk && formatArrivalWarning(walk, format);
-  // The warning about `rideLeg` has the height of two rows.
-  const extraRowCount = [warning, rideLeg, note].filter(Boolean).length;
   const { isLargeText } = useAccessibility();
   const closeSummary = () => dispatch(endJourney());
   const doneButton = (
@@ -138,9 +134,7 @@ function ArrivalContent({ destination }: { destination: Place }) {
     <MapSheetScreen
       hasHeader
       map={map}
-      collapsedFraction={
-        SHEET_FRACTIONS.base + extraRowCount * SHEET_FRACTIONS.perRow
-      }
+      fitsContent
       onBack={closeSummary}
       footer={isLargeText ? doneButton : actions}
     >

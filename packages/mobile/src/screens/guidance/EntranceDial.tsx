@@ -6,6 +6,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { FEATURE_ICONS } from '../../components/icons/routeIcons';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { useTheme } from '../../context/ThemeContext';
 import { getVectorToEntrance } from '../../domain/guidance/arrival';
 import type { GuidanceState } from '../../domain/guidance/types';
@@ -35,6 +36,7 @@ function getDialPoint(angleDeg: number, radius: number) {
 export function EntranceDial({ guidance }: { guidance: GuidanceState }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isLargeText } = useAccessibility();
   const context = useAppSelector(state => selectDirectionContext(state, t));
   const { distanceM, bearingDeg } = getVectorToEntrance(guidance);
   const angleDeg = bearingDeg - (context.headingDeg ?? 0);
@@ -52,7 +54,7 @@ export function EntranceDial({ guidance }: { guidance: GuidanceState }) {
   const { isEntranceMapped } = guidance.route.arrival;
 
   return (
-    <View aria-hidden style={styles.dial}>
+    <View aria-hidden style={[styles.dial, isLargeText && styles.textFirst]}>
       <View>
         <Svg width={2 * CENTER} height={2 * CENTER}>
           <Circle
@@ -102,7 +104,8 @@ export function EntranceDial({ guidance }: { guidance: GuidanceState }) {
 }
 
 const styles = StyleSheet.create({
-  dial: { alignItems: 'center' },
+  dial: { alignItems: 'center', paddingTop: spacing.lg },
+  textFirst: { flexDirection: 'column-reverse' },
   badge: {
     position: 'absolute',
     width: BADGE_SIZE,

@@ -12,12 +12,13 @@ import { useAppSelector, useFormatContext } from '../../hooks/store';
 import { selectJourney } from '../../store/features/journey/slice';
 
 function Total({ value, label }: { value: string; label: string }) {
+  const { isLargeText } = useAccessibility();
   return (
     <View style={styles.total}>
-      <AppText variant="title" isCentered>
+      <AppText variant="title" isCentered={!isLargeText}>
         {value}
       </AppText>
-      <AppText variant="secondary" isCentered>
+      <AppText variant="secondary" isCentered={!isLargeText}>
         {label}
       </AppText>
     </View>

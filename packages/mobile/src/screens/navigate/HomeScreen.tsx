@@ -29,6 +29,7 @@ function HomeLayout({ children }: { children: ReactNode }) {
   return (
     <MapSheetScreen
       map={{ ...marker, focusPoints, lines: [], markers: [] }}
+      fitsContent
       collapsedFraction={
         hasLocation ? COLLAPSED_FRACTION : COLLAPSED_FRACTION_WITHOUT_LOCATION
       }

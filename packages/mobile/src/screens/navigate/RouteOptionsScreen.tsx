@@ -127,7 +127,7 @@ function RouteOptions({ destination }: { destination: Place }) {
     >
       <ClosedWarning />
       {!hasFullFooter && <StaleRoutesBanner />}
-      <TripPlanControls />
+      {!isLargeText && <TripPlanControls />}
       {hasTimes && <TimeZoneNotice timeMs={time?.timeMs} />}
       {route?.arrival.site?.type === 'approximate_address' && (
         <Banner
@@ -139,6 +139,7 @@ function RouteOptions({ destination }: { destination: Place }) {
       )}
       <RouteResults destination={destination} />
       {(!hasFullFooter || isPreview) && otherButton}
+      {isLargeText && <TripPlanControls />}
       {!hasFullFooter && <PlaceButton place={destination} />}
     </MapSheetScreen>
   );

@@ -47,7 +47,12 @@ function DetailsError({
       action={action}
     />
   ) : (
-    <Banner isAnnounced title={t('place.loadFailed.title')} action={action} />
+    <Banner
+      isAnnounced
+      tone="danger"
+      title={t('place.loadFailed.title')}
+      action={action}
+    />
   );
 }
 

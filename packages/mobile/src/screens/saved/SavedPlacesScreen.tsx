@@ -78,6 +78,7 @@ export function SavedPlacesScreen() {
   const hasDelayedChanges = useAppSelector(
     state => selectHasUnsyncedChanges(state) && selectIsSyncUnavailable(state)
   );
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   const isEmpty = savedPlaces.length === 0;
   const isAccountEmpty = useAppSelector(selectHasSnapshot) && isEmpty;
   const requestSync = useCallback(
@@ -91,12 +92,14 @@ export function SavedPlacesScreen() {
       header="large"
       title={t('saved.title')}
       footer={
-        <>
-          {isAccountEmpty && <EmptyListActions />}
-          <SaveLocationButton
-            variant={isAccountEmpty ? 'plain' : 'secondary'}
-          />
-        </>
+        isSignedIn && (
+          <>
+            {isAccountEmpty && <EmptyListActions />}
+            <SaveLocationButton
+              variant={isAccountEmpty ? 'plain' : 'secondary'}
+            />
+          </>
+        )
       }
     >
       <SyncBanners />

@@ -8,6 +8,7 @@ import {
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { RequestNotice } from '../../components/connected/RequestNotice';
 import { TimeZoneNotice } from '../../components/connected/TimeZoneNotice';
@@ -17,6 +18,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { joinSpokenParts } from '../../components/SpokenGroup';
+import { useAccessibility } from '../../context/AccessibilityContext';
 import { listRiddenCalls } from '../../domain/routes/rideTiming';
 import { formatTimeOfDay } from '../../domain/time/formatTime';
 import { formatServiceName } from '../../domain/transit/formatDepartures';
@@ -36,6 +38,8 @@ import { selectIsOnline } from '../../store/core/device/slice';
 import type { RequestOutcome } from '../../store/core/remoteResult';
 import { loadTrip } from '../../store/features/transit/thunks';
 import { startRideJourney } from '../../store/workflows/journey/thunks';
+import { spacing } from '../../theme/metrics';
+import { StopConnector } from './StopConnector';
 
 const RETRY_INTERVAL_MS = 10_000;
 
@@ -100,17 +104,19 @@ function DestinationList({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLargeText } = useAccessibility();
   const legs = listDestinationCalls(trip, fromStopSequence).map(call =>
     createRideLeg(trip, fromStopSequence, call)
   );
 
   if (legs.length === 0) {
+    const cause = trip.isCancelled ? 'cancelled' : 'unavailable';
     return (
       <EmptyState
         icon={CircleX}
         tone="warning"
-        title={t('transit.destination.unavailable.title')}
-        message={t('transit.destination.unavailable.message')}
+        title={t(`transit.destination.${cause}.title`)}
+        message={t(`transit.destination.${cause}.message`)}
       >
         <Button
           label={t('transit.destination.otherDepartures')}
@@ -129,7 +135,20 @@ function DestinationList({
       </SectionHeading>
       <ListGroup>
         {legs.map(leg => (
-          <DestinationRow key={leg.toStopSequence} leg={leg} />
+          <View key={leg.toStopSequence} style={styles.row}>
+            {!isLargeText && (
+              <View style={styles.connector}>
+                <StopConnector
+                  marker="dot"
+                  isFirst={false}
+                  isLast={leg === legs.at(-1)}
+                />
+              </View>
+            )}
+            <View style={styles.fill}>
+              <DestinationRow leg={leg} />
+            </View>
+          </View>
         ))}
       </ListGroup>
     </>
@@ -146,7 +165,8 @@ export function RideDestinationScreen({
   return (
     <Screen
       title={format.t('transit.destination.title')}
-      subtitle={formatServiceName(departure, format)}
+      subtitle={formatServiceName(departure, { ...format, isWritten: true })}
+      spokenSubtitle={formatServiceName(departure, format)}
     >
       {trip ? (
         <DestinationList
@@ -163,3 +183,15 @@ export function RideDestinationScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  // The negative top margin continues the line across the row's divider.
+  connector: {
+    flexDirection: 'row',
+    marginTop: -1,
+    marginLeft: spacing.md,
+    marginRight: -spacing.sm,
+  },
+  fill: { flex: 1 },
+});

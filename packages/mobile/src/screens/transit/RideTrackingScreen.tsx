@@ -12,7 +12,7 @@ import { BoardingStopNotice } from './ride/BoardingStopNotice';
 import { NextDepartureOffer } from './ride/NextDepartureOffer';
 import { RideBanner } from './ride/RideBanner';
 import { MainRideButton, RideControls } from './ride/RideControls';
-import { RideHeader } from './ride/RideHeader';
+import { RideHeader, RideSource } from './ride/RideHeader';
 import { RidePanel } from './ride/RidePanel';
 import { RideQuestionChoices } from './ride/RideQuestionChoices';
 import { RideTimeline } from './ride/RideTimeline';
@@ -39,11 +39,19 @@ function RideContent({ ride }: { ride: RideState }) {
   ) : (
     !question && <RideTimeline ride={ride} context={context} />
   );
+  // At large text the panel fills the screen, and the banner can qualify what it says.
+  const banner = <RideBanner ride={ride} />;
 
   return (
     <HeroScreen
       heroHeader={<RideHeader ride={ride} context={context} />}
-      hero={<RidePanel ride={ride} context={context} />}
+      hero={
+        <>
+          {isLargeText && banner}
+          <RidePanel ride={ride} context={context} />
+          {isLargeText && <RideSource ride={ride} context={context} />}
+        </>
+      }
       map={question?.type === 'exitStop' ? undefined : map}
       pinnedAction={<MainRideButton ride={ride} />}
       footer={
@@ -54,7 +62,7 @@ function RideContent({ ride }: { ride: RideState }) {
       }
     >
       {question && <RideQuestionChoices question={question} />}
-      <RideBanner ride={ride} />
+      {!isLargeText && banner}
       <BoardingStopNotice ride={ride} />
       {isLargeText && details}
       {ride.status !== 'arrived' && (

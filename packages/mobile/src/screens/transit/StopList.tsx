@@ -46,25 +46,31 @@ const COUNTDOWN_INTERVAL_MS = 10_000;
 function DepartureLine({ departure, status, wallTimeMs }: DepartureRowProps) {
   const format = useFormatContext();
   const { isLargeText } = useAccessibility();
-  return (
-    <View
-      style={isLargeText ? styles.stackedDeparture : styles.inlineDeparture}
+  const badge = (
+    <LineBadge line={departure.line} color={departure.color} size="small" />
+  );
+  const wait = (
+    <StatusLine
+      icon={STATUS_STYLES[status].icon}
+      variant="bodyStrong"
+      color={status === 'live' ? 'success' : 'text'}
     >
-      <View style={!isLargeText && styles.limitedWidth}>
-        <LineBadge line={departure.line} color={departure.color} size="small" />
+      {formatWrittenWait(getDepartureTimeMs(departure), wallTimeMs, format)}
+    </StatusLine>
+  );
+  return isLargeText ? (
+    <View>
+      <View style={[styles.departure, styles.topLine]}>
+        {badge}
+        {wait}
       </View>
-      <AppText style={!isLargeText && styles.fill}>
-        {departure.headsign}
-      </AppText>
-      <View style={!isLargeText && styles.limitedWidth}>
-        <StatusLine
-          icon={STATUS_STYLES[status].icon}
-          variant="bodyStrong"
-          color={status === 'live' ? 'success' : 'text'}
-        >
-          {formatWrittenWait(getDepartureTimeMs(departure), wallTimeMs, format)}
-        </StatusLine>
-      </View>
+      <AppText>{departure.headsign}</AppText>
+    </View>
+  ) : (
+    <View style={styles.departure}>
+      <View style={styles.limitedWidth}>{badge}</View>
+      <AppText style={styles.fill}>{departure.headsign}</AppText>
+      <View style={styles.limitedWidth}>{wait}</View>
     </View>
   );
 }
@@ -187,12 +193,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  inlineDeparture: {
+  departure: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
   },
-  stackedDeparture: { alignItems: 'flex-start', marginTop: spacing.xs },
+  topLine: { flexWrap: 'wrap', justifyContent: 'space-between' },
   limitedWidth: { maxWidth: '38%' },
   fill: { flex: 1 },
 });

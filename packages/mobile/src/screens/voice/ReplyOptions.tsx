@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -46,7 +47,12 @@ export function ReplyOptions({ answer }: { answer: Answer }) {
             <ListRow
               key={index}
               leading={
-                <AppText variant="title" color="primary">
+                <AppText
+                  variant="title"
+                  color="primary"
+                  isCentered
+                  style={styles.number}
+                >
                   {index + 1}
                 </AppText>
               }
@@ -72,3 +78,8 @@ export function ReplyOptions({ answer }: { answer: Answer }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The digits differ in width.
+  number: { minWidth: 16 },
+});

@@ -16,7 +16,14 @@ const TEXT_PAIRS: ColorNamePair[] = [
     tone.background,
   ]),
   ...(
-    ['text', 'textSecondary', 'primary', 'success', 'danger'] as const
+    [
+      'text',
+      'textSecondary',
+      'primary',
+      'success',
+      'warning',
+      'danger',
+    ] as const
   ).flatMap(pairWithSurfaces),
   ['onHero', 'hero'],
   ['onHero', 'heroFill'],
@@ -58,9 +65,12 @@ describe.each([
     }
   );
 
-  it.each(SURFACES)('has 3:1 contrast for control outlines on %s', surface => {
-    expect(
-      getContrastRatio(colors.outline, colors[surface])
-    ).toBeGreaterThanOrEqual(3);
-  });
+  it.each<ColorName>([...SURFACES, 'primaryTint'])(
+    'has 3:1 contrast for outlines on %s',
+    surface => {
+      expect(
+        getContrastRatio(colors.outline, colors[surface])
+      ).toBeGreaterThanOrEqual(3);
+    }
+  );
 });

@@ -137,12 +137,7 @@ export function CurrentAddress() {
       <ScreenHeading
         variant={hasLocation ? 'secondary' : 'title'}
         aria-label={heading}
-        style={
-          hasLocation && [
-            styles.besideButton,
-            isLargeText && styles.largeHeading,
-          ]
-        }
+        style={hasLocation && !isLargeText && styles.besideButton}
       >
         {hasLocation && caption ? caption : heading}
       </ScreenHeading>
@@ -158,7 +153,12 @@ export function CurrentAddress() {
             </AppText>
             <AppText variant="secondary">{message}</AppText>
           </SpokenGroup>
-          <View style={styles.cornerButtons}>
+          <View
+            style={[
+              styles.buttons,
+              isLargeText ? styles.belowText : styles.inCorner,
+            ]}
+          >
             <AddressButton status={status} onRetry={reloadAddress} />
             <ShareLocationButton />
           </View>
@@ -171,12 +171,7 @@ export function CurrentAddress() {
 const styles = StyleSheet.create({
   spaced: { gap: spacing.md },
   besideButton: { paddingRight: 2 * (targets.minimum + spacing.sm) },
-  cornerButtons: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    flexDirection: 'row',
-    gap: spacing.sm,
-  },
-  largeHeading: { minHeight: targets.minimum },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  inCorner: { position: 'absolute', top: 0, right: 0 },
+  belowText: { marginTop: spacing.sm },
 });

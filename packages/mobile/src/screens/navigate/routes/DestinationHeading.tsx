@@ -7,6 +7,7 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { ScreenHeading } from '../../../components/ScreenHeading';
 import { joinSpokenParts } from '../../../components/SpokenGroup';
+import { useAccessibility } from '../../../context/AccessibilityContext';
 import {
   formatOpeningState,
   formatOpeningStatus,
@@ -54,6 +55,7 @@ export function DestinationHeading({
   const address =
     getDistinctAddress(destination) ||
     t(`categories.names.${destination.category}`);
+  const separator = useAccessibility().isLargeText ? '\n' : ' · ';
   const routeCount = count > 0 ? t('navigate.routes.count', { count }) : null;
   const spokenLabel = joinSpokenParts([
     period && formatOpeningStatus(period, context),
@@ -77,8 +79,11 @@ export function DestinationHeading({
             </AppText>
           )}
           {period
-            ? `${formatPeriodEnd(period, context)} · ${address}`.trim()
-            : [address, routeCount].filter(Boolean).join(' · ')}
+            ? `${formatPeriodEnd(period, context)}${separator}${address}`.replace(
+                /^ /,
+                ''
+              )
+            : [address, routeCount].filter(Boolean).join(separator)}
         </AppText>
       </View>
       {hasPlaceButton && <PlaceButton place={destination} isIconOnly />}

@@ -50,7 +50,7 @@ function PlaceRow({
   const onChoose = useContext(ChoosePlaceContext);
   const context = useFormatContext();
   const { t } = context;
-  const { isNarrow } = useAccessibility();
+  const { isLargeText, isNarrow } = useAccessibility();
   const { isSaved, onSave } = useSavePlace(place);
 
   function choosePlace() {
@@ -70,7 +70,7 @@ function PlaceRow({
     .join(' · ');
   const saveAction = {
     icon: isSaved ? FilledBookmarkIcon : Bookmark,
-    variant: 'plain',
+    variant: isLargeText ? 'tint' : 'plain',
     label: t(isSaved ? 'navigate.home.saved' : 'common.save'),
     onPress: onSave,
   } as const;

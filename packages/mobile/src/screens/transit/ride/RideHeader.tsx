@@ -46,7 +46,21 @@ function getSourceName({
     : source;
 }
 
-/** The line, its headsign, and the source of the ride's data. */
+/** A screen reader gets the source from RideHeader. */
+export function RideSource(props: RideProps) {
+  const sourceName = getSourceName(props);
+  return (
+    sourceName && (
+      <View aria-hidden>
+        <StatusLine icon={SOURCE_ICONS[sourceName]} color="onHeroSecondary">
+          {props.context.format.t(`ride.screen.source.${sourceName}`)}
+        </StatusLine>
+      </View>
+    )
+  );
+}
+
+/** The line, its headsign, and the source of the ride's data. At large text, the screen shows the source last. */
 export function RideHeader({ ride, context }: RideProps) {
   const { format } = context;
   const { isLargeText } = useAccessibility();
@@ -68,11 +82,7 @@ export function RideHeader({ ride, context }: RideProps) {
         <AppText variant="headline" color="onHero">
           {format.t('ride.screen.to', { name: headsign })}
         </AppText>
-        {sourceName && (
-          <StatusLine icon={SOURCE_ICONS[sourceName]} color="onHeroSecondary">
-            {sourceText}
-          </StatusLine>
-        )}
+        {!isLargeText && <RideSource ride={ride} context={context} />}
       </View>
     </SpokenGroup>
   );

@@ -5,24 +5,20 @@ import {
   type FormatContext,
   type Leg,
 } from '@shoreline/shared';
-import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
 import { joinSpokenParts, SpokenGroup } from '../../../components/SpokenGroup';
 import { useAccessibility } from '../../../context/AccessibilityContext';
-import { useTheme } from '../../../context/ThemeContext';
 import { listCallRows, type CallRow } from '../../../domain/ride/display';
 import { getDestinationCall, isSameStop } from '../../../domain/ride/selectors';
 import { formatTimeOfDay } from '../../../domain/time/formatTime';
 import { formatLineName } from '../../../domain/transit/formatDepartures';
 import { useAppSelector, useFormatContext } from '../../../hooks/store';
 import { selectNextLeg } from '../../../store/features/journey/slice';
-import { radii, spacing } from '../../../theme/metrics';
+import { spacing } from '../../../theme/metrics';
+import { StopConnector } from '../StopConnector';
 import type { RideProps } from './types';
-
-const MARKER_SIZE = 32;
 
 interface TimelineRowProps {
   row: CallRow;
@@ -52,27 +48,6 @@ function formatContinuation(
     : null;
 }
 
-/** The vertical line through one row, with the row's marker on it. */
-function Connector({ isFirst, isLast }: TimelineRowProps) {
-  const { colors } = useTheme();
-  const lineColor = { backgroundColor: colors.primary };
-  return (
-    <View style={styles.connector}>
-      <View style={[styles.line, !isFirst && lineColor]} />
-      {isLast ? (
-        <View style={[styles.marker, { backgroundColor: colors.accent }]}>
-          <Icon icon={Flag} color="onAccent" size={18} strokeWidth={2.5} />
-        </View>
-      ) : (
-        <View
-          style={[styles.marker, styles.ring, { borderColor: colors.primary }]}
-        />
-      )}
-      <View style={[styles.line, !isLast && lineColor]} />
-    </View>
-  );
-}
-
 function TimelineRow(props: TimelineRowProps) {
   const { call, status, timeMs } = props.row;
   const format = useFormatContext();
@@ -91,7 +66,11 @@ function TimelineRow(props: TimelineRowProps) {
       ])}
       style={styles.row}
     >
-      <Connector {...props} />
+      <StopConnector
+        marker={props.isLast ? 'flag' : 'ring'}
+        isFirst={props.isFirst}
+        isLast={props.isLast}
+      />
       <View style={[styles.content, !isLargeText && styles.inline]}>
         <View style={!isLargeText && styles.fill}>
           <AppText variant="headline">{call.name}</AppText>
@@ -134,16 +113,6 @@ export function RideTimeline({ ride, context }: RideProps) {
 const styles = StyleSheet.create({
   container: { gap: 0 },
   row: { flexDirection: 'row', gap: spacing.md },
-  connector: { width: MARKER_SIZE, alignItems: 'center' },
-  line: { flex: 1, width: 6 },
-  marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    borderRadius: radii.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  ring: { borderWidth: 7 },
   content: { flex: 1, paddingVertical: spacing.sm },
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
