@@ -130,6 +130,8 @@ describe('during a journey', () => {
   it.each([
     [['stop', 'yes'], 'idle'],
     [['stop', 'no'], 'active'],
+    [['stop', 'more quick the voice', 'yes'], 'active'],
+    [['stop', 'more quick the voice', 'no', 'yes'], 'idle'],
     [['stop', 'cancel', 'yes'], 'active'],
   ])('%j leaves the journey %s', async (transcripts, expectedStatus) => {
     const app = await launchOnJourney();

@@ -116,11 +116,19 @@ function askAboutSuggestion(
   };
 }
 
+/** Restores the answer before a suggestion, unless `request` replies to the suggestion. */
+function withdrawSuggestion(request: VoiceRequest, turn: Turn): Turn {
+  const { answer } = getReplyContext(turn.dialogue, request);
+  if (answer === turn.dialogue.answer) return turn;
+  turn.dispatch(updateDialogue({ answer }));
+  return turn.dispatch(createTurn());
+}
+
 async function runHandler(
   spokenRequest: VoiceRequest,
-  turn: Turn
+  currentTurn: Turn
 ): Promise<Answer | null> {
-  turn.dialogue = getReplyContext(turn.dialogue, spokenRequest);
+  const turn = withdrawSuggestion(spokenRequest, currentTurn);
   if (
     spokenRequest.slots.suggestion &&
     !UNCONFIRMED_INTENTS.includes(spokenRequest.intent)

@@ -24,7 +24,9 @@ export function createNotUnderstoodAnswer(turn: Turn): Answer {
     failure: 'notUnderstood',
     text: turn.t('voice.failures.notUnderstood'),
     examples: listExamples(turn),
-    question: selectVoiceSession(turn.getState()).answer?.question,
+    question:
+      selectVoiceSession(turn.getState()).answer?.question &&
+      turn.dialogue.answer?.question,
   };
 }
 

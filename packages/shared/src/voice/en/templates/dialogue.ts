@@ -13,7 +13,8 @@ export const dialogue = {
         | nothing
         | (that's|that'll be|that would be) (all|everything) | I'm all set
         | that's it [thanks] (bye|goodbye)
-        | [that's] enough | bye | goodbye | go away | [I'm] done | thanks
+        | [that's] enough | bye | goodbye | go away | go to sleep
+        | shut (down|off) | [I'm] done | thanks
         | thank you [very much]`,
       `[I (wasn't|am not)|not] (talking|speaking) to you
         | I was (talking|speaking) to (someone else|(my|the) <anyWord>)

@@ -20,7 +20,7 @@ export const journey = {
         | call (it|that) off
         | (turn|switch|shut) off <the> <task>
         | <the> <task> (needs to|must) stop
-        | shut [<it>] (down|off)`,
+        | shut <it> down`,
       [
         `<stopReason>~ [I (repeat|said)|<stop>|<cancel>] <cancel> [<activity>]
             <stopReason>~
@@ -32,7 +32,7 @@ export const journey = {
     ],
     pause: [
       `(pause|suspend|hold) [<it>|[<the>] <journey>] [[for] <shortTime>]
-        | pause [<it>|[<the>] <journey>] [[for] <shortTime>] (<iAm>|I) {remark}
+        | pause [<it>|[<the>] <journey>] [[for] <shortTime>] (while|<iAm>|I) {remark}
         | put (<it>|[<the>] <journey>) on (hold|pause)
         | (take|I need|<iAm> taking) a (break|rest|breather)
         | stop for <shortTime>`,

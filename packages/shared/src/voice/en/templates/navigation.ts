@@ -13,7 +13,7 @@ export const navigation = {
           <routeQualifier>*`,
       '[<tell>] [the] {knownDestination} directions',
       [
-        `navigate [to] | [<tell>] [{travelMode}] directions [to] | <lead> me [to]
+        `navigate [to] | [<tell>] [{walk}] directions [to] | <lead> me [to]
           | (take me|go) somewhere [else]
           | (new|change [<the>]|set a) destination
           | plan a (route|journey|trip)`,
@@ -59,7 +59,7 @@ export const navigation = {
       | [<howTo>] (go|<lead> me|directions) {categoryDestination}`,
     lead: `take | taking | get | bring | guide | guiding | lead | direct
       | directing | navigate | route | map | point | steer | escort | accompany | send | walk with`,
-    travel: `[<helpMeTo>] (get|go) | getting | going | {walk} | travel | head | navigate
+    travel: `[<helpMeTo>] (get|go) | getting | going | {walk} | {drive} | travel | head | navigate
       | return | be (taken|guided|directed) | make it
       | (find|make) (my|our|the) way`,
     howTo: `how [(do|can|would|should|could|might|will|shall|to) (I|we|you|one)
@@ -100,6 +100,7 @@ export const navigation = {
   slots: {
     walk: [['walk | walking', { mode: 'walk' }]],
     walking: [['walking', { mode: 'walk' }]],
+    drive: [['drive | cycle', text => ({ privateVehicle: readName(text) })]],
     beAt: [['(be|arrive) (at|in)', { isArrivalTime: true }]],
     whenToLeave: [
       [

@@ -119,7 +119,7 @@ export const placePhrases: Grammar = {
       [
         `best
           | (top|best|highly|highest) rated
-          | [most] popular | cheap | cheapest | [most] affordable`,
+          | [most] popular | cheap | cheapest | [most] (affordable|expensive)`,
         text => ({ ranking: readName(text) }),
       ],
     ],

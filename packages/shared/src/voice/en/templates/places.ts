@@ -74,7 +74,7 @@ export const places = {
       'is <subject> (far|close|near) [away|<toUser>]',
       '[<tell>] (<whereCan>|<placeFor>) <acquire> <subject> <searchQualifier>*',
       `[[<tell>] (<whereCan>|<placeFor>)|<desire>|<iAm>] [go (for|and)]
-          [[go] <acquire>] <quantity>~ ([go] {need}|{categoryQuery})
+          [go] [<acquire>] <quantity>~ ({need}|{categoryQuery})
           <searchQualifier>*`,
       `[<tell>] (<whereCan>|<placeFor>) [go] [<acquire>] <quantity>~
           ({need}|{categoryQuery}) <inArea>`,
@@ -88,7 +88,7 @@ export const places = {
       '[<tell>] [more] (details|information|info) (on|about|for) <place>',
       '(tell me [<degree>] about|describe) <placeReference>',
       `<ask> (the|its|their) [street] address
-          [(of|for) (<placeReference>|[the] {destination})]`,
+          [(of|for|to) <place>] | address (of|for) <place>`,
       '<ask> (the|my) (note|notes) [(for|on|about) <place>]',
       `<ask> [the|its|their] {detail} [(of|for) <place>] [<when>]
         | [the] {detail} (of|for) <place> [<when>]

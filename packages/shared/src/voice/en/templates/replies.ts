@@ -27,7 +27,7 @@ export const replies = {
       'very | totally | completely | absolutely | [most] definitely | indeed',
     correct: `[<emphasis>]
         (true|right|correct|accurate|affirmative)`,
-    verdict: `[I (believe|know)] ([that|it|this|<the> (answer|response|statement
+    verdict: `[I (believe|know)] ([that|it|this|what you said|<the> (answer|response|statement
         |information)] (is|was|seems|would be|will be)|you're)
       | I (would|must|have to) say`,
     refusal: `no [way|need|thanks|thank you [very much]]

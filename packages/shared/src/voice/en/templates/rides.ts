@@ -3,7 +3,7 @@ import type { Grammar } from '../../types';
 export const rides = {
   intents: {
     follow_departure: [
-      '(<follow>|<board>) (<it>|<the> (ride|departure)) [<untilStop>] | follow',
+      '(<follow>|<board>) (<it>|(the|this|that|my) (ride|departure)) [<untilStop>] | follow',
       '(<follow>|<board>) <service> [{direction}] [<when>]',
       `<alert> when (<it>|<service>)
           (is (coming|close|near|[nearly|almost] here)|gets (here|close))`,

@@ -67,7 +67,7 @@ export const sentence: Grammar = {
       | if (you (can|could|would|don't mind)|I may|possible|that's (ok|all right))
       | (will|would|can|could) you [help [me]|tell me]
       | do you know | I [have] changed my mind | [<because>] <circumstance>
-      | (<because>|while) {remark}`,
+      | <because> {remark}`,
     because: 'because | cause | cos | cuz',
 
     iAm: "I'm | we're",

@@ -18,7 +18,12 @@ import {
   selectAccountSettings,
   selectDeviceSettings,
 } from '../../../core/settings/slice';
-import type { IntentHandlers, Turn } from '../turn';
+import type {
+  HandleRequest,
+  IntentHandler,
+  IntentHandlers,
+  Turn,
+} from '../turn';
 import { isChoosingRoute, offerRoutes } from './routeOffers';
 
 const SPEECH_RATES = [
@@ -119,24 +124,15 @@ function setSpeechChannel({ slots }: VoiceRequest, turn: Turn): Answer {
   );
 }
 
-function setCaneStandby({ slots }: VoiceRequest, turn: Turn): Answer {
-  const isCaneStandbyEnabled = slots.value === 'on';
-  turn.dispatch(deviceSettingsChanged({ isCaneStandbyEnabled }));
-  return describeSetting(
-    turn.t('cane.standby.title'),
-    isCaneStandbyEnabled,
-    turn
-  );
-}
-
-function setHeadset({ slots }: VoiceRequest, turn: Turn): Answer {
-  const isHeadsetEnabled = slots.value === 'on';
-  turn.dispatch(deviceSettingsChanged({ isHeadsetEnabled }));
-  return describeSetting(
-    turn.t('settings.links.Headset'),
-    isHeadsetEnabled,
-    turn
-  );
+function createDeviceSwitchHandler(
+  name: 'isCaneStandbyEnabled' | 'isHeadsetEnabled',
+  titleKey: 'cane.standby.title' | 'settings.links.Headset'
+): HandleRequest {
+  return ({ slots }, turn) => {
+    const isOn = slots.value === 'on';
+    turn.dispatch(deviceSettingsChanged({ [name]: isOn }));
+    return describeSetting(turn.t(titleKey), isOn, turn);
+  };
 }
 
 /** The answer is spoken in the new voice, so it is also the sample. */
@@ -178,21 +174,15 @@ async function changeRoutePreferences(
   return { ...offer, text: joinSentences([confirmation.text, offer.text]) };
 }
 
-function setRouteSwitch(
-  name: 'avoidStairs' | 'preferSignals',
-  { slots }: VoiceRequest,
-  turn: Turn
-): Promise<Answer> {
-  const isOn = slots.value === 'on';
-  return changeRoutePreferences(
-    { [name]: isOn },
-    describeSetting(
-      turn.t(`settings.routePreferences.${name}.title`),
-      isOn,
-      turn
-    ),
-    turn
-  );
+function createRouteSwitchHandler(
+  name: 'avoidStairs' | 'preferSignals'
+): HandleRequest {
+  return ({ slots }, turn) => {
+    const isOn = slots.value === 'on';
+    const title = turn.t(`settings.routePreferences.${name}.title`);
+    const confirmation = describeSetting(title, isOn, turn);
+    return changeRoutePreferences({ [name]: isOn }, confirmation, turn);
+  };
 }
 
 function setWalkingPace({ slots }: VoiceRequest, turn: Turn): Promise<Answer> {
@@ -206,22 +196,24 @@ function setWalkingPace({ slots }: VoiceRequest, turn: Turn): Promise<Answer> {
   return changeRoutePreferences({ walkingPace }, confirmation, turn);
 }
 
+function acceptValue(handle: HandleRequest): IntentHandler {
+  return { slots: ['value'], handle };
+}
+
 export const settingHandlers = {
-  set_speech_rate: { slots: ['value'], handle: setSpeechRate },
-  set_verbosity: { slots: ['value'], handle: setVerbosity },
-  set_units: { slots: ['value'], handle: setUnits },
-  set_appearance: { slots: ['value'], handle: setAppearance },
-  set_speech_channel: { slots: ['value'], handle: setSpeechChannel },
-  set_voice: { slots: ['value'], handle: setVoice },
-  set_headset: { slots: ['value'], handle: setHeadset },
-  set_cane_standby: { slots: ['value'], handle: setCaneStandby },
-  set_avoid_stairs: {
-    slots: ['value'],
-    handle: (request, turn) => setRouteSwitch('avoidStairs', request, turn),
-  },
-  set_prefer_signals: {
-    slots: ['value'],
-    handle: (request, turn) => setRouteSwitch('preferSignals', request, turn),
-  },
-  set_walking_pace: { slots: ['value'], handle: setWalkingPace },
+  set_speech_rate: acceptValue(setSpeechRate),
+  set_verbosity: acceptValue(setVerbosity),
+  set_units: acceptValue(setUnits),
+  set_appearance: acceptValue(setAppearance),
+  set_speech_channel: acceptValue(setSpeechChannel),
+  set_voice: acceptValue(setVoice),
+  set_headset: acceptValue(
+    createDeviceSwitchHandler('isHeadsetEnabled', 'settings.links.Headset')
+  ),
+  set_cane_standby: acceptValue(
+    createDeviceSwitchHandler('isCaneStandbyEnabled', 'cane.standby.title')
+  ),
+  set_avoid_stairs: acceptValue(createRouteSwitchHandler('avoidStairs')),
+  set_prefer_signals: acceptValue(createRouteSwitchHandler('preferSignals')),
+  set_walking_pace: acceptValue(setWalkingPace),
 } satisfies IntentHandlers;

@@ -81,7 +81,7 @@ export const keywords: Grammar = {
       | while | just | please | then | let's | (it|that|there|this) (is|was)
       | you (are|can|may|have|keep) | (can|could|would|will|did|do) (you|I|we)
       | (is|are) (there|it|this|that) | am I | are we
-      | (take|walk|guide|get|give|tell|show) me | say (it|that) | repeat | spell | cancel | skip
+      | (take|walk|guide|get|give|tell|show) me | (say|repeat|spell) (it|that) | cancel | skip
       | (<stop>|<cancel>|call|use|switch|change|save|delete|undo) (<the>|it)
       | (<stop>|<cancel>) <guidance> | pause | resume | continue | keep (going|guiding)
       | (my|the) (_ (is|was|has|are)|<contractedNoun>)`,

@@ -5,7 +5,7 @@ export const placeSuggestions: Grammar = {
     'Take me to {quotedPlace} {quotedOrigin} {quotedMode} {quotedQualifiers}': `[{quotedMode}]
         <goTo> {quotedPlace} [{quotedQualifiers}]
       | # <opening>~ {quotedPlace} ({quotedMode}|let's go) <closing>~ #
-      | {quotedPlace} <minor>~ (<lead> (me|us)|<howTo> <travel>|head) [over] there
+      | (#|at|to) {quotedPlace} <gap> (<lead> (me|us)|<howTo> <travel>|head) [over] there
       | ((going|heading|headed|off) to|late for) {quotedPlace} <minor>~ <lead> (me|us) <end>`,
     'Take me to {quotedName} {quotedQualifiers}': `# <opening>~ [<iWant>|[back|off] to]
         [the] {quotedName} [{quotedQualifiers}] <closing>~ #`,
@@ -50,8 +50,8 @@ export const placeSuggestions: Grammar = {
     'Save it': `(add|put|keep|save|stick|make|pop|chuck) (<it>|<thatPlace>) <minor>~
         <savedWord>
       | <start> (save|bookmark|favorite|star|pin) <it> <end>`,
-    'List my saved places': `(what|which|list|read|tell|hear|through|give)
-        & (<savedWord>|my list of places) <end>
+    'List my saved places': `(what|which|list|read|tell|hear|through|give) <gap>
+        (<savedWord>|my list of places) <end>
       | (places|spots|locations|addresses) & (saved|save|bookmarked|stored)`,
     'Recent destinations': `(recent|recently|lately|last|latest|previous|past)
         & (places|destinations|trips|journeys|locations)
@@ -64,10 +64,7 @@ export const placeSuggestions: Grammar = {
       '(call|name|rename) it [to|as] {quotedLabel} [instead] <end>',
     'Rename it': `(rename|relabel) <end>
       | (change|edit) (the|its) (name|label) | (<it>|<thatPlace>) a (new|different) name`,
-    'Add a note saying {quotedNote}': `(<addNote>|# note) [here|for next time|to self]
-        <saying> {quotedNote}
-      | (add|write|#) note [for next time|to self] {quotedNote}`,
-    'Add a note': `<addNote>
+    'Add a note': `(add|leave|write|attach|put|make|save|stick|pop) <minor>~ note
       | (reminder|comment|memo) & (this|that) (place|spot)
       | # note
       | remind me & when I (arrive|get) (here|there)`,
@@ -86,7 +83,8 @@ export const placeSuggestions: Grammar = {
     goTo: `((<lead>|walk|carry|accompany) (me|us)
         |(<howTo>|<intention>|<politeRequest>|# <opening>~ [I|we]) [be] <move>
         |(<tell>|what's|#) <path> [for me] [to <travel>]
-        |directions|route|navigate|navigating|nav|for a walk|turn by turn|try going)
+        |directions|route|navigate|navigating|nav|for a walk|turn by turn|try going
+        |(way|route|take) to (get|go))
         [now] [back|over|round|down|up|along|out] [{quotedMode}] [{quotedOrigin}]
         (to|towards|until|into)
       | # <opening>~ (back|off|{quotedMode}) to | (head|route|directions) for
@@ -103,7 +101,7 @@ export const placeSuggestions: Grammar = {
     lookFor: `<search> | <desire> | where [is|are] | <whereCan> <acquire> | (is|are) there | any
       | there (is|must be) | recommend | suggest | address (of|for|to)
       | (am I|are we) (near|close to)`,
-    addNote: '(add|leave|write|attach|put|make|save|stick|pop) <minor>~ note',
+    houseNumber: /^\d{2,5}$/,
     thatPlace: 'it | (this|that|the) (place|one|spot) | (this|that) <category>',
     savedWord:
       'saved [places|list] | favorite | favorites | bookmarks | my places',
@@ -112,9 +110,8 @@ export const placeSuggestions: Grammar = {
     quotedPlace: ['<nameText>'],
     quotedSubject: ['<nameText>'],
     quotedQuery: ['<category> | ...'],
-    quotedAddress: ['<lineCode> {street}'],
+    quotedAddress: ['<houseNumber> {street}'],
     quotedNeed: ['{need}'],
-    quotedNote: ['...$'],
     quotedName: ['@ | home | work'],
     quotedCategory: ['[_] <category> | _ <venue>'],
     quotedTime: ['<when> <when>*'],

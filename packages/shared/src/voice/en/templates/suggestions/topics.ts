@@ -47,7 +47,7 @@ export const TOPIC_BY_SUGGESTION = {
   'I’m here': '# (arrived|reached)',
   'Speak slower': 'slower | slow down',
   'Speak faster': 'faster | speed up',
-  Repeat: '(say|said) & (that|again)',
+  Repeat: '(say|said) & again',
   Pause: 'pause (it|this|that|for)',
   Resume: '(ready|going|moving) again',
   Undo: 'undo',

@@ -3,7 +3,7 @@ import type { Grammar } from '../../../types';
 export const transitSuggestions: Grammar = {
   suggestions: {
     'When is the next {quotedService} {quotedDetails}': `<departureWord>
-        & {quotedService} [<afterService>~ {quotedDetails}]
+        & [a] {quotedService} [<afterService>~ [_] {quotedDetails}]
       | (when|what time|how long|where|next) <minor>~ [next|soonest] [_] [_]
         {quotedService} <afterService>~ [{quotedDetails}] [<gap> <departureWord>]
       | # <opening>~ {quotedService} [{quotedDetails}] <closing>~ #`,

@@ -5,7 +5,7 @@ export const walkSuggestions: Grammar = {
     'Where am I?': `(where|whereabouts) [the _|on earth|in _ name] <minor>~
         (am I|are we|<iAm>|is (this|here)|this (is|be)|(end|ended) up|I reached) <end>
       | (<iAm>|here is|this is) where <end>
-      | (my|our|current|present) [actual|<precision>] (<position>|bearings) <end>
+      | <start> (my|our|current|present) [actual|<precision>] (<position>|bearings) <end>
       | <start> (location|position) [check] <end>
       | (what|which|name of|how) <minor>~ [part of] [called] (<area>|street's|road's)
         <minor>~ (called|name|this|here|(am I|are we|<iAm>) [standing|walking]) <end>
@@ -85,7 +85,7 @@ export const walkSuggestions: Grammar = {
     Pause: `<start> pause <minor>~ [<journey>] <end>
       | (need|needs|take|taking|have|want|for) <minor>~ [quick|short] (break|rest|breather) <end>
       | (stop|stopping|hold|wait|hang on) [it|on|up] [for] (<shortTime>|small time)
-      | catch my breath`,
+      | catch my breath | <journey> on hold`,
     Resume: `<start> (resume|continue|unpause|carry on|go on|keep (going|guiding)
         |pick [it] [back] up) <minor>~ [<journey>] <end>
       | <journey> back on | back (to|on) the <journey> | start [it] (back up|[up] again) <end>
