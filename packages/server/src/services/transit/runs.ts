@@ -1,6 +1,7 @@
 // A run is one trip on one service day. Times in this module are epoch seconds.
 
 import { bisector } from 'd3-array';
+import type { Timing } from '../../db/tables/feedRecords';
 import type { Call, ScheduledTrip, Stop } from './network/types';
 import {
   DAY_SEC,
@@ -69,12 +70,28 @@ export function parseRunId(runId: string) {
   return serviceDay === null ? null : { gtfsTripId, serviceDay };
 }
 
+function getArrivalOffsetSec(trip: ScheduledTrip, call: Call): number {
+  return trip.pattern.offsetsSec[trip.firstOffsetIndex + 2 * call.index];
+}
+
+function getDepartureOffsetSec(trip: ScheduledTrip, call: Call): number {
+  return trip.pattern.offsetsSec[trip.firstOffsetIndex + 2 * call.index + 1];
+}
+
+export function getTiming(trip: ScheduledTrip): Timing {
+  const { calls } = trip.pattern;
+  return {
+    arrivalOffsetsSec: calls.map(call => getArrivalOffsetSec(trip, call)),
+    departureOffsetsSec: calls.map(call => getDepartureOffsetSec(trip, call)),
+  };
+}
+
 export function getScheduledArrivalSec(run: Run, call: Call): number {
-  return run.startSec + run.trip.timing.arrivalOffsetsSec[call.index];
+  return run.startSec + getArrivalOffsetSec(run.trip, call);
 }
 
 export function getScheduledDepartureSec(run: Run, call: Call): number {
-  return run.startSec + run.trip.timing.departureOffsetsSec[call.index];
+  return run.startSec + getDepartureOffsetSec(run.trip, call);
 }
 
 /** Applies the last known delay where the prediction is not live. */

@@ -32,6 +32,18 @@ function listMinOffsetsSec({ calls, timings }: PatternRecord): Int32Array {
   );
 }
 
+function packOffsets({ calls, timings }: PatternRecord): Int32Array {
+  const offsetsSec = new Int32Array(2 * calls.length * timings.length);
+  let index = 0;
+  for (const { arrivalOffsetsSec, departureOffsetsSec } of timings) {
+    for (let callIndex = 0; callIndex < calls.length; callIndex++) {
+      offsetsSec[index++] = arrivalOffsetsSec[callIndex];
+      offsetsSec[index++] = departureOffsetsSec[callIndex];
+    }
+  }
+  return offsetsSec;
+}
+
 /** Links `record` to the stops and routes of `feed`, which it leaves unchanged. */
 export function createPattern(
   feed: Feed,
@@ -52,6 +64,7 @@ export function createPattern(
       getDefaultHeadsign(route, stops),
     calls: [],
     shape: record.shape,
+    offsetsSec: packOffsets(record),
     calendars: [],
     trips: [],
     linkedPatterns: { previous: [], next: [] },
@@ -76,13 +89,13 @@ export function createPattern(
     ),
   }));
   pattern.trips = record.timings
-    .flatMap(({ trips, ...timing }) =>
+    .flatMap(({ trips }, timingIndex) =>
       trips.map(({ id, serviceId, startOffsetSec, linkedTripIds }) => ({
         id,
         pattern,
         calendar: getRequired(calendarById, serviceId),
         startOffsetSec,
-        timing,
+        firstOffsetIndex: 2 * stops.length * timingIndex,
         linkedTripIds,
       }))
     )

@@ -10,7 +10,6 @@ import type {
   RealtimeConfig,
   RouteRecord,
   StopRecord,
-  Timing,
 } from '../../../db/tables/feedRecords';
 import type { RadiusSearch } from '../../regions/spatialIndex';
 import type { BoundingBox } from '../../regions/types';
@@ -66,6 +65,8 @@ export interface Pattern {
   headsign: string;
   calls: Call[];
   shape: TripShape | null;
+  /** The arrival and then the departure of each call, for each distinct timing. It is outside the heap, which shortens collections. */
+  offsetsSec: Int32Array;
   /** The distinct calendars of `trips`. */
   calendars: CalendarRecord[];
   /** In ascending order of `startOffsetSec`. */
@@ -90,7 +91,8 @@ export interface ScheduledTrip {
   pattern: Pattern;
   calendar: CalendarRecord;
   startOffsetSec: number;
-  timing: Timing;
+  /** The index of the trip's first call in the offsets of `pattern`. */
+  firstOffsetIndex: number;
   linkedTripIds?: InSeatLinks;
 }
 

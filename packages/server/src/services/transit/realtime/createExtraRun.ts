@@ -8,7 +8,7 @@ import type {
 import { createPattern } from '../network/createPattern';
 import { getStation } from '../network/stops';
 import type { Feed, Stop, TransitRoute } from '../network/types';
-import { createRun, type Run } from '../runs';
+import { createRun, getTiming, type Run } from '../runs';
 import {
   createCalendar,
   DAY_SEC,
@@ -61,7 +61,7 @@ export function createDuplicatedRun(
     id,
     serviceDay,
     startOffsetSec,
-    timing: original.timing,
+    timing: getTiming(original),
     routeId: route.id,
     directionId,
     headsign,
