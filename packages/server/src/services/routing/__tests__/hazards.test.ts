@@ -89,6 +89,14 @@ describe('hazards along the way', () => {
 });
 
 describe('the details of a crossing', () => {
+  it('omits a width tag that the lanes cannot fill', async () => {
+    const elements = { [EASTWARD]: { ...MILL_LANE, lanes: '2', width: '22' } };
+
+    expect(await listWalkNotes(elements)).toEqual([
+      'Crossing: Mill Lane, 2 lanes.',
+    ]);
+  });
+
   it.each<[Elements, string]>([
     [
       { '0,0': { crossing: 'traffic_signals', button_operated: 'yes' } },

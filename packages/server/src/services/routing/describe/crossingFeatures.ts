@@ -21,6 +21,8 @@ import {
 const MAX_ISLAND_LENGTH_M = 20;
 const MAX_MERGED_GAP_M = 6;
 const MIN_TRACK_OVERLAP_M = 2;
+/** A parking lane and a cycle lane on each side. */
+const MAX_ROAD_MARGINS_M = 8;
 
 function getCrossedWayType({
   kind,
@@ -52,13 +54,14 @@ function getMappedWidthM(
   if (nearCurbVisit && farCurbVisit) {
     return roundToDecimeter(farCurbVisit.offsetM - nearCurbVisit.offsetM);
   }
-  const widthM = way.road?.mappedWidthM;
-  if (!widthM) return undefined;
-  // Imported `width` tags often measure the whole right of way, which is longer than the mapped crossing.
-  const isContradicted =
-    getEdgeAtOffset(path, crossing.nodeOffsetM).way.kind === 'crossing' &&
-    widthM > getSpanLengthM(crossing);
-  return isContradicted ? undefined : roundToDecimeter(widthM);
+  if (!way.road?.mappedWidthM) return undefined;
+  const { mappedWidthM, widthM: lanesWidthM } = way.road;
+  // Imported `width` tags often measure the whole right of way.
+  const maxWidthM =
+    getEdgeAtOffset(path, crossing.nodeOffsetM).way.kind === 'crossing'
+      ? getSpanLengthM(crossing)
+      : lanesWidthM + MAX_ROAD_MARGINS_M;
+  return mappedWidthM > maxWidthM ? undefined : roundToDecimeter(mappedWidthM);
 }
 
 function getTrafficSide({ way, wayStartSide }: Crossing) {

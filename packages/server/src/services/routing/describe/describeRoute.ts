@@ -13,10 +13,9 @@ import type { RouteTarget } from '../search/routeTargets';
 import type { WalkingRouteQuery } from '../types';
 import type { WalkingNetwork } from '../walkingNetwork';
 import { createArrival } from './arrival';
-import { createWalkedPath } from './createWalkedPath';
 import { createFeatures } from './features';
-import { findCrossings } from './findCrossings';
 import { findIntersections } from './intersections';
+import { tracePathToFarCurb } from './routeEnd';
 import { findStepPoints } from './stepPoints';
 import { createSteps } from './steps';
 import { findStretches } from './stretches';
@@ -59,10 +58,10 @@ export function describeRoute(
   { path: arcPath, profile }: ProfiledPath<RouteTarget>,
   { origin, destination, preferences }: WalkingRouteQuery
 ): WalkingRoute {
-  const path = createWalkedPath(network, arcPath);
+  const { path, crossings } = tracePathToFarCurb(network, arcPath);
   const surroundings = {
     path,
-    crossings: findCrossings(path),
+    crossings,
     intersections: findIntersections(network, path),
     stretches: findStretches(path),
   };

@@ -21,7 +21,7 @@ import {
 } from './outlines';
 import type { Terminal } from './PathFinder';
 import { snapGoal } from './snapping';
-import { snapCorners, snapFrontage } from './streetTargets';
+import { snapCorners, snapFrontage, snapStreetSides } from './streetTargets';
 
 const MAX_ENTRANCE_COUNT = 12;
 const MAX_DOOR_DISTANCE_M = 1;
@@ -148,6 +148,10 @@ function* generateTargetSets(query: TargetQuery): Iterable<RouteTarget[]> {
       );
       break;
     case 'street':
+      yield createSiteTargets(snapStreetSides(network, center), {
+        type: 'street',
+      });
+      return;
     case 'neighborhood':
       break;
     default:

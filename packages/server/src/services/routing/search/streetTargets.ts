@@ -10,7 +10,7 @@ import {
   type CompassDirection,
   type PlanePoint,
 } from '@shoreline/shared';
-import { group, least } from 'd3-array';
+import { group, least, range } from 'd3-array';
 import { getArmWay, getOppositeArm, getStartArm } from '../graph/edges';
 import { findNearbyPositions } from '../graph/spatialQueries';
 import type { WayAttributes } from '../graph/streetData';
@@ -33,6 +33,8 @@ const STREET_SEARCH_RADIUS_M = 150;
 const MAX_SETBACK_M = 60;
 /** From the curb to the middle of a typical sidewalk. */
 const SIDEWALK_OFFSET_M = 3;
+/** From the centerline of a two-lane street. */
+const TYPICAL_SIDEWALK_DISTANCE_M = 6.5;
 /** Arms at a wider angle are one street that passes the junction, and form no corner. */
 const MAX_CORNER_ANGLE_DEG = 160;
 const MAX_JUNCTION_DISTANCE_M = 1;
@@ -104,6 +106,19 @@ export function snapFrontage(
     ({ costM }) => costM
   );
   return terminals.filter(({ segment }) => segment === nearest?.segment);
+}
+
+/** Returns terminals all around a point on a street's centerline, so that a route ends on the side that it reaches first. */
+export function snapStreetSides(
+  network: WalkingNetwork,
+  center: PlanePoint
+): Terminal[] {
+  return range(0, 360, 45).flatMap(bearingDeg =>
+    snapGoal(
+      network,
+      offsetPoint(center, TYPICAL_SIDEWALK_DISTANCE_M, bearingDeg)
+    )
+  );
 }
 
 function findJunction(
