@@ -12,6 +12,7 @@ describe('suggestions', () => {
     ],
     ['when is the next wheelchair accessible bus', 'When is the next bus'],
     ['come on, there must be a toilet somewhere', 'Find toilet nearby'],
+    ['I’m parched, where can I get a coffee round here', 'Find coffee nearby'],
     ['this crosswalk got a signal', 'Describe this crossing'],
     ['there was a siren, which way do I go', 'which way do I go'],
     ['plans changed, kill the route', 'End the journey'],

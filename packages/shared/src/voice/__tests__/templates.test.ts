@@ -132,6 +132,7 @@ const SLOTS_BY_TRANSCRIPT: Partial<
       destination: 'gull island',
       dayPeriod: 'evening',
     },
+    'departures at 7-Eleven': { stop: '711' },
     'next bus from this stop': { mode: 'bus' },
     'the forty three at 5:30pm': { line: '43', time: '17:30' },
     'next bus after a quarter to twelve': {
@@ -155,6 +156,7 @@ const SLOTS_BY_TRANSCRIPT: Partial<
     'tell me when we get to Quay Road': { stop: 'quay road', value: 'alight' },
     'I’ll get on that one': {},
   },
+  refine: { 'what about a bakery': { destination: 'bakery' } },
   other_direction: { 'no, inbound': { direction: 'inbound' } },
   stops_left: {
     'how many stops until Harvard': { stop: 'harvard' },

@@ -81,7 +81,7 @@ export const departures = {
         (<currentStop>|[the] {stop})
       | (to|into|towards|for|(heading|headed) (to|for|towards)|bound for) [the]
         {alightingStop}
-      | {adverbDestination}
+      | [back] {adverbDestination}
       | between (<currentStop>|[the] {stop}) and [the] {alightingStop}
       | {arrivesIn} [the] {alightingStop}`,
     currentStop: `<userLocation>

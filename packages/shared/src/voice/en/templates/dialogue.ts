@@ -14,7 +14,7 @@ export const dialogue = {
         | (that's|that'll be|that would be) (all|everything) | I'm all set
         | that's it [thanks] (bye|goodbye)
         | [that's] enough | bye | goodbye | go away | go to sleep
-        | shut (down|off) | [I'm] done | thanks
+        | shut down | (shut|switch) off | [I'm] done | thanks
         | thank you [very much]`,
       `[I (wasn't|am not)|not] (talking|speaking) to you
         | I was (talking|speaking) to (someone else|(my|the) <anyWord>)
@@ -84,7 +84,7 @@ export const dialogue = {
       | [the] same [thing|search|route|trip] [but]`,
   },
   slots: {
-    newName: [['...', text => ({ destination: readName(text) })]],
+    newName: [['<category> | ...', text => ({ destination: readName(text) })]],
     now: [['[right] now', { delayMinutes: 0, isArrivalTime: false }]],
   },
 } satisfies Grammar;

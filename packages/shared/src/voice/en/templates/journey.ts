@@ -165,7 +165,7 @@ export const journey = {
         (<it>|everything|it all|what (you're|you were) doing
         |what I (asked|said) [for]|[<the>]
         [whole|current|present|last|previous|ongoing|running|active] <task>
-        [[that] (you're (doing|running|working on)|I gave you)|in progress
+        [[that] (you're (doing|running|working on)|I gave you)|in progress|happening
         |at hand]|(the|this|that) [current] job) [altogether|completely]`,
     stopReason: `forget [about] (it|that)
       | that's (all|enough|wrong|not (right|what I (want|wanted|meant)))

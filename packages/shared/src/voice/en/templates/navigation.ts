@@ -13,7 +13,7 @@ export const navigation = {
           <routeQualifier>*`,
       '[<tell>] [the] {knownDestination} directions',
       [
-        `navigate [to] | [<tell>] [{walk}] directions [to] | <lead> me [to]
+        `navigate [to] | [<tell>] [{walk}] directions [to] | route | <lead> me [to]
           | (take me|go) somewhere [else]
           | (new|change [<the>]|set a) destination
           | plan a (route|journey|trip)`,
@@ -55,7 +55,7 @@ export const navigation = {
       | [my] destination [is] <namedPlace>
       | (visit|reach) <place>
       | (help me|talk me through getting) <toDestination>
-      | ([{whenToLeave} to] {beAt}|{whenToLeave} for) <place>
+      | ([{whenToLeave} to] {beAt}|{whenToLeave} (for|to)) <place>
       | [<howTo>] (go|<lead> me|directions) {categoryDestination}`,
     lead: `take | taking | get | bring | guide | guiding | lead | direct
       | directing | navigate | route | map | point | steer | escort | accompany | send | walk with`,

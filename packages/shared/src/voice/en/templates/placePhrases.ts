@@ -83,6 +83,8 @@ export const placePhrases: Grammar = {
       ],
     ],
     query: [['<category> | ...', readQuery]],
+    /** Without a verb before it, longer text is a clause and not a name. */
+    shortQuery: [['<category> | @ | _ [_] [_]', readQuery]],
     categoryQuery: [['<category>', readQuery]],
     venueQuery: [
       [

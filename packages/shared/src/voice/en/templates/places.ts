@@ -36,7 +36,7 @@ const NEEDS: [PlaceCategory, string][] = [
   [
     'restaurant',
     `hungry | starving | peckish | eat [out] | dine | meal
-      | (bite|anything) to eat | bite`,
+      | (bite|anything|what's good) to eat | bite`,
   ],
   ['cinema', '(see|watch|catch) a (film|movie)'],
   ['gym', 'work out | exercise'],
@@ -56,8 +56,9 @@ export const places = {
       `[<iAm> (at|in|on|near) <center> <opening>~] (<search>|[<tell>] <whereIs>)
           <subject> <searchQualifier>*`,
       '<tell> where <subject> <searchQualifier>* (is|are) <searchQualifier>*',
-      `[<ask>|<exists>|<recommend>|what|which|how many] <subject> [<be>]
-          <placeQualifier> <searchQualifier>*`,
+      `(<tell>|[<tell>] (what|which) [is|are]|<exists>|<recommend>|how many)
+          <subject> [<be>] <placeQualifier> <searchQualifier>*`,
+      `[<article>] <modifier>* {shortQuery} <placeQualifier> <searchQualifier>*`,
       `[<ask>|<exists>|<recommend>] [<locationOf>] <nearSubject> <searchQualifier>*`,
       '(what|which) <subject> (is|are) [the] {nearest} <searchQualifier>*',
       `(<tell> [about]|<exists>|<recommend>|<desire>|any|what|which|where)
@@ -131,7 +132,7 @@ export const places = {
     call: 'call | phone | ring | dial',
     search: `search [for] | (look|check) for | look up
       | [<iAm>] (looking|searching) for
-      | [<helpMeTo>] find [me|us] | finding | locate`,
+      | [<helpMeTo>] find [me|us] | finding | locate | pinpoint`,
     whatIsThere: `what [else] (is [there]|have (we|I) got|do (we|I) have|can I find)
       | [what|which|<exists>] [any|some] <anything> [<be>]`,
     whereIs: `(where|whereabouts) (is|are) [there]

@@ -49,7 +49,7 @@ export const repetition = {
       | you | yourself | it | what | one | all | is | was | am | be | do | did
       | can | could | have | need | want | would like | to | of | for | by | with
       | over | back | last | previous | latest | first | whole | thing | part
-      | bit | word | words | sentence | statement | phrase | message | answer
+      | bit | word | words | sentence | utterance | statement | phrase | message | answer
       | response | reply | comment | question | announcement | information | name
       | street | address | number | distance | list | options | time | before
       | earlier | <shortTime> ago | little | know | hear | heard | forgot

@@ -30,6 +30,7 @@ export const keywords: Grammar = {
         |missed (that|what|the [street] (name|number|instruction|end)))
         [left or right] <closing>~ #
       | (<wh>|<say>|missed|<not> (hear|catch|get)) & (last|first) (bit|part|thing) <end>
+      | <start> start over <end>
       | (zoned|tuned|spaced|drowned [you|it]) out | you (cut out|broke up)`,
     'Spell that': `(spell|spelled|spelt|spelling|letter by letter|letters)
         <minor>~ [name|word|<street>|place|stop]* <end>
@@ -38,6 +39,7 @@ export const keywords: Grammar = {
         |zip it|pipe down|never mind|nevermind|forget (it|I (asked|said))
         |doesn't matter|leave me alone|goodbye|bye) <end>
       | (<off>|enough) (talking|speaking|yapping|chatter|chattering|listening)
+      | <not> (want|need) you to (talk|speak) [anymore] <end>
       | <not> (talking|speaking) to you | (talk|speak) to you later
       | (pressed|hit|press|tapped) & (accident|accidentally|mistake)`,
     'What can I say?': `commands <end> | help & (the|this) <app> <end> | (need|give|some|any) & examples <end>

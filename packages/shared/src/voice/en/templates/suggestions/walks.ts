@@ -94,6 +94,7 @@ export const walkSuggestions: Grammar = {
     // Each names the journey or the going, so that "cancel it" about a dinner suggests nothing.
     'End the journey': `<start> (<stop>|<cancel>|<finish>|get me out of|never mind|bail on|get rid of)
         [<the>|to] [whole|current|stupid|damn] <guidance> [needed] <end>
+      | <start> (<stop>|<cancel>) [<the>] (last|current) <task> <end>
       | <not> guide me | (clear|cancel) (the|my) destination
       | # <guidance> (<stop>|<cancel>|off) <end>
       | I (know (my|the) way|can (take it|manage)) from here
