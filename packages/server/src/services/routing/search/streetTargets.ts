@@ -12,7 +12,7 @@ import {
 } from '@shoreline/shared';
 import { group, least, range } from 'd3-array';
 import { getArmWay, getOppositeArm, getStartArm } from '../graph/edges';
-import { findNearbyPositions } from '../graph/spatialQueries';
+import { findNearbyPositions, type SegmentPosition } from '../graph/spatialQueries';
 import type { WayAttributes } from '../graph/streetData';
 import {
   getNodePoint,
@@ -23,7 +23,7 @@ import {
 } from '../graph/streetGraph';
 import { isStreet } from '../graph/wayKinds';
 import type { WalkingNetwork } from '../walkingNetwork';
-import { isConnectorBlocked } from './connectors';
+import { getSideOfSegment, isConnectorBlocked } from './connectors';
 import { findFacadePoint, isInsideOutline, type Outline } from './outlines';
 import type { Terminal } from './PathFinder';
 import { snapGoal } from './snapping';
@@ -38,6 +38,11 @@ const TYPICAL_SIDEWALK_DISTANCE_M = 6.5;
 /** Arms at a wider angle are one street that passes the junction, and form no corner. */
 const MAX_CORNER_ANGLE_DEG = 160;
 const MAX_JUNCTION_DISTANCE_M = 1;
+
+interface Site {
+ center: PlanePoint;
+ outline: Outline;
+}
 
 function getSidewalkOffsetM({ road }: WayAttributes): number {
   return road ? road.widthM / 2 + SIDEWALK_OFFSET_M : 0;
@@ -68,12 +73,30 @@ function findStreetPosition(
   );
 }
 
+/** Where a street passes through the grounds, a walker on its far sidewalk is in them too, and need not cross. */
+function snapOppositeSidewalk(network: WalkingNetwork, { center, outline }: Site, street: SegmentPosition): Terminal[] {
+  const { graph } = network;
+  const centerSide = getSideOfSegment(graph, street.segment, center);
+  const sidewalk = least(
+    findNearbyPositions(graph, street.point, MAX_SETBACK_M).filter(
+      ({ segment, point }) =>
+        getSegmentWay(graph, segment).kind === 'sidewalk' &&
+        getSegmentStreetName(graph, segment) === getSegmentStreetName(graph, street.segment) &&
+        getSideOfSegment(graph, street.segment, point) !== centerSide &&
+        isInsideOutline(outline, point)
+    ),
+    ({ distanceM }) => distanceM
+  );
+  return sidewalk ? snapGoal(network, sidewalk.point).filter(({ segment }) => segment === sidewalk.segment) : [];
+}
+
 /** Returns terminals in front of a building on `streetName`, or none when the building does not face that street. */
 export function snapFrontage(
   network: WalkingNetwork,
-  { center, outline }: { center: PlanePoint; outline: Outline },
+  site: Site,
   streetName: string
 ): Terminal[] {
+  const { center, outline } = site;
   const { graph } = network;
   const street = findStreetPosition(graph, center, streetName);
   if (!street) return [];
@@ -105,7 +128,10 @@ export function snapFrontage(
     streetTerminals.length > 0 ? streetTerminals : terminals,
     ({ costM }) => costM
   );
-  return terminals.filter(({ segment }) => segment === nearest?.segment);
+  const frontTerminals = terminals.filter(({ segment }) => segment === nearest?.segment);
+  return isInsideOutline(outline, street.point)
+    ? [...frontTerminals, ...snapOppositeSidewalk(network, site, street)]
+    : frontTerminals;
 }
 
 /** Returns terminals all around a point on a street's centerline, so that a route ends on the side that it reaches first. */
