@@ -1,4 +1,4 @@
-import { configureHeap } from '@shoreline/server/src/config/configureHeap';
+import { limitHeapGrowth } from '@shoreline/server/src/config/limitHeapGrowth';
 import { exitWithError } from '../exitWithError';
 import { getDatabaseUrl } from './localDatabase';
 import type { LoopbackServer } from './loopbackServer';
@@ -9,7 +9,7 @@ const DEFAULT_PORT = 3000;
 
 /** Starts the dev API on PORT and prints its URL and logins. On failure it prints one message and exits. */
 export async function runDevApi(): Promise<LoopbackServer> {
-  configureHeap();
+  limitHeapGrowth();
   const api = await startDevApi({
     port: Number(process.env.PORT ?? DEFAULT_PORT),
     databaseUrl: getDatabaseUrl(),

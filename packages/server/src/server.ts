@@ -5,7 +5,7 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { createApp } from './app';
 import { ConfigError, parseConfig } from './config/environment';
-import { configureHeap } from './config/configureHeap';
+import { limitHeapGrowth } from './config/limitHeapGrowth';
 import { createProductionDependencies } from './config/productionDependencies';
 import { migrateDatabaseAt } from './db/migrate';
 import type { AppDependencies } from './dependencies';
@@ -68,7 +68,7 @@ async function waitUntilListening(server: Server, settingNames: string) {
 
 async function runServer(): Promise<void> {
   Error.stackTraceLimit = STACK_FRAME_LIMIT;
-  configureHeap();
+  limitHeapGrowth();
   dotenv.config({ quiet: true });
   const config = parseConfig(process.env);
   const dependencies = createProductionDependencies(config);

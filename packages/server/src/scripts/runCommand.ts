@@ -4,7 +4,7 @@ import { CommanderError } from 'commander';
 import { config as loadEnvFile } from 'dotenv';
 import pg from 'pg';
 import { getDatabaseUrl } from '../config/databaseUrl';
-import { configureHeap } from '../config/configureHeap';
+import { limitHeapGrowth } from '../config/limitHeapGrowth';
 import { createDatabaseIfMissing } from '../db/createDatabaseIfMissing';
 import { connectDatabase, type DatabaseConnection } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
@@ -50,7 +50,7 @@ export async function runCommand(
   executeCommand: (signal: AbortSignal) => Promise<unknown>,
   { failureNote = '' } = {}
 ): Promise<void> {
-  configureHeap();
+  limitHeapGrowth();
   loadEnvFile({ quiet: true });
   const controller = new AbortController();
   process.on('SIGINT', () => controller.abort());

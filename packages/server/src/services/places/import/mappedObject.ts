@@ -111,14 +111,6 @@ function findPosition(
   return points[Math.floor(points.length / 2)];
 }
 
-function createObject(
-  { type, id, tags }: ListedElement,
-  { nodeIds, rings }: Outline,
-  { lat, lon }: Coordinates
-): MappedObject {
-  return { type, id, tags, nodeIds, rings, lat, lon };
-}
-
 /** Returns null when none of the element's nodes is in the extract. */
 export function resolveObject(
   element: ListedElement,
@@ -126,7 +118,10 @@ export function resolveObject(
 ): MappedObject | null {
   const outline = resolveOutline(element, geometry);
   const position = findPosition(outline, geometry);
-  return position ? createObject(element, outline, position) : null;
+  if (!position) return null;
+  const { type, id, tags } = element;
+  const { nodeIds, rings } = outline;
+  return { type, id, tags, nodeIds, rings, lat: position.lat, lon: position.lon };
 }
 
 /** Creates an object each time that it is read, so that a list of millions takes little memory. */
@@ -156,10 +151,10 @@ export function resolveObjectList(
     length: elementIndexes.length,
     get(index) {
       const element = elements.get(elementIndexes.get(index), geometry);
-      return createObject(element, resolveOutline(element, geometry), {
-        lat: lats.get(index),
-        lon: lons.get(index),
-      });
+      const { type, id, tags } = element;
+      // No literal is shared with resolveObject. Its objects last, so V8 allocates them in the old generation.
+      const { nodeIds, rings } = type === 'node' ? { nodeIds: [id], rings: [] } : resolveOutline(element, geometry);
+      return { type, id, tags, nodeIds, rings, lat: lats.get(index), lon: lons.get(index) };
     },
     *[Symbol.iterator]() {
       for (let index = 0; index < this.length; index++) yield this.get(index);
