@@ -121,7 +121,15 @@ export function resolveObject(
   if (!position) return null;
   const { type, id, tags } = element;
   const { nodeIds, rings } = outline;
-  return { type, id, tags, nodeIds, rings, lat: position.lat, lon: position.lon };
+  return {
+    type,
+    id,
+    tags,
+    nodeIds,
+    rings,
+    lat: position.lat,
+    lon: position.lon,
+  };
 }
 
 /** Creates an object each time that it is read, so that a list of millions takes little memory. */
@@ -153,8 +161,19 @@ export function resolveObjectList(
       const element = elements.get(elementIndexes.get(index), geometry);
       const { type, id, tags } = element;
       // No literal is shared with resolveObject. Its objects last, so V8 allocates them in the old generation.
-      const { nodeIds, rings } = type === 'node' ? { nodeIds: [id], rings: [] } : resolveOutline(element, geometry);
-      return { type, id, tags, nodeIds, rings, lat: lats.get(index), lon: lons.get(index) };
+      const { nodeIds, rings } =
+        type === 'node'
+          ? { nodeIds: [id], rings: [] }
+          : resolveOutline(element, geometry);
+      return {
+        type,
+        id,
+        tags,
+        nodeIds,
+        rings,
+        lat: lats.get(index),
+        lon: lons.get(index),
+      };
     },
     *[Symbol.iterator]() {
       for (let index = 0; index < this.length; index++) yield this.get(index);

@@ -12,7 +12,10 @@ import {
 } from '@shoreline/shared';
 import { group, least, range } from 'd3-array';
 import { getArmWay, getOppositeArm, getStartArm } from '../graph/edges';
-import { findNearbyPositions, type SegmentPosition } from '../graph/spatialQueries';
+import {
+  findNearbyPositions,
+  type SegmentPosition,
+} from '../graph/spatialQueries';
 import type { WayAttributes } from '../graph/streetData';
 import {
   getNodePoint,
@@ -40,8 +43,8 @@ const MAX_CORNER_ANGLE_DEG = 160;
 const MAX_JUNCTION_DISTANCE_M = 1;
 
 interface Site {
- center: PlanePoint;
- outline: Outline;
+  center: PlanePoint;
+  outline: Outline;
 }
 
 function getSidewalkOffsetM({ road }: WayAttributes): number {
@@ -74,20 +77,29 @@ function findStreetPosition(
 }
 
 /** Where a street passes through the grounds, a walker on its far sidewalk is in them too, and need not cross. */
-function snapOppositeSidewalk(network: WalkingNetwork, { center, outline }: Site, street: SegmentPosition): Terminal[] {
+function snapOppositeSidewalk(
+  network: WalkingNetwork,
+  { center, outline }: Site,
+  street: SegmentPosition
+): Terminal[] {
   const { graph } = network;
   const centerSide = getSideOfSegment(graph, street.segment, center);
   const sidewalk = least(
     findNearbyPositions(graph, street.point, MAX_SETBACK_M).filter(
       ({ segment, point }) =>
         getSegmentWay(graph, segment).kind === 'sidewalk' &&
-        getSegmentStreetName(graph, segment) === getSegmentStreetName(graph, street.segment) &&
+        getSegmentStreetName(graph, segment) ===
+          getSegmentStreetName(graph, street.segment) &&
         getSideOfSegment(graph, street.segment, point) !== centerSide &&
         isInsideOutline(outline, point)
     ),
     ({ distanceM }) => distanceM
   );
-  return sidewalk ? snapGoal(network, sidewalk.point).filter(({ segment }) => segment === sidewalk.segment) : [];
+  return sidewalk
+    ? snapGoal(network, sidewalk.point).filter(
+        ({ segment }) => segment === sidewalk.segment
+      )
+    : [];
 }
 
 /** Returns terminals in front of a building on `streetName`, or none when the building does not face that street. */
@@ -128,7 +140,9 @@ export function snapFrontage(
     streetTerminals.length > 0 ? streetTerminals : terminals,
     ({ costM }) => costM
   );
-  const frontTerminals = terminals.filter(({ segment }) => segment === nearest?.segment);
+  const frontTerminals = terminals.filter(
+    ({ segment }) => segment === nearest?.segment
+  );
   return isInsideOutline(outline, street.point)
     ? [...frontTerminals, ...snapOppositeSidewalk(network, site, street)]
     : frontTerminals;
