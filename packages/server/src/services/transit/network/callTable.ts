@@ -1,7 +1,7 @@
 // The calls of all patterns in typed arrays, so that a journey search reads few objects.
 
 import assert from 'node:assert';
-import type { CallTable, Pattern } from './types';
+import type { Call, CallTable, Pattern } from './types';
 
 export const NO_CALL = -1;
 
@@ -68,4 +68,10 @@ export function getPatternIndex(table: CallTable, pattern: Pattern): number {
   const index = table.indexByPattern.get(pattern);
   assert(index !== undefined, 'pattern is not in the call table');
   return index;
+}
+
+export function getCall(table: CallTable, index: number): Call {
+  const patternIndex = table.patternByCall[index];
+  const { calls } = table.patterns[patternIndex];
+  return calls[index - table.firstCallByPattern[patternIndex]];
 }

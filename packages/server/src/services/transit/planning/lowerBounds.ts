@@ -27,18 +27,16 @@ export interface LowerBounds {
   rideCostsSec: Int32Array;
 }
 
-export interface SearchBounds {
-  cost: LowerBounds;
-  /** With `minElapsedSec`, it limits the detours that a long wait leaves time for. */
-  penalty: LowerBounds;
-  /** No journey is faster than this. */
-  minElapsedSec: number;
+/** The parts of the cost that bounds include. */
+interface CostParts {
+  time: 0 | 1;
+  penalty: 0 | 1;
 }
 
 interface Relaxation extends LowerBounds {
   space: SearchSpace;
   direction: SearchDirection;
-  timeWeight: number;
+  parts: CostParts;
   maxCostSec: number;
   /** 1 for a pattern with a stop whose exit cost has decreased in this round. */
   isMarkedByPattern: Uint8Array;
@@ -55,20 +53,6 @@ export function createLowerBounds(
     exitCostsSec: new Int32Array(stops.length).fill(costSec),
     rideCostsSec: new Int32Array(callTable.stopByCall.length).fill(costSec),
   };
-}
-
-/** Returns the least cost of a journey that continues from `index` of the bounds named `key`. */
-export function getMinCostSec(
-  { cost, penalty, minElapsedSec }: SearchBounds,
-  key: keyof LowerBounds,
-  index: number,
-  elapsedSec: number,
-  penaltySec: number
-): number {
-  return (
-    penaltySec +
-    Math.max(elapsedSec + cost[key][index], minElapsedSec + penalty[key][index])
-  );
 }
 
 function relaxExit(
@@ -113,7 +97,7 @@ function relaxPattern(
   for (; call >= firstCall && call <= lastCall; call -= sign) {
     const stopIndex = stopByCall[call];
     costSec +=
-      relaxation.timeWeight * Math.abs(offsetSec - minOffsetSecByCall[call]);
+      relaxation.parts.time * Math.abs(offsetSec - minOffsetSecByCall[call]);
     offsetSec = minOffsetSecByCall[call];
     rideCostsSec[call] = Math.min(rideCostsSec[call], costSec);
     if (costSec < entryCostsSec[stopIndex]) {
@@ -130,16 +114,16 @@ function relaxPattern(
 }
 
 function relaxTransfers(relaxation: Relaxation, speedMps: number): void {
-  const { space, timeWeight, entryCostsSec, isMarkedByStop } = relaxation;
+  const { space, parts, entryCostsSec, isMarkedByStop } = relaxation;
   const {
     firstEdgeByStop,
     stopIndexByEdge,
     distanceMByEdge,
     isUnguidedByEdge,
   } = space.neighbors;
-  const costSecPerM = (1 + timeWeight) / speedMps;
+  const costSecPerM = (parts.time + parts.penalty) / speedMps;
   const transferCostSec =
-    TRANSFER_PENALTY_SEC + timeWeight * TRANSFER_MARGIN_SEC;
+    parts.penalty * TRANSFER_PENALTY_SEC + parts.time * TRANSFER_MARGIN_SEC;
   for (let stopIndex = 0; stopIndex < isMarkedByStop.length; stopIndex++) {
     if (!isMarkedByStop[stopIndex]) continue;
     const costSec = entryCostsSec[stopIndex] + transferCostSec;
@@ -148,22 +132,19 @@ function relaxTransfers(relaxation: Relaxation, speedMps: number): void {
     for (let edge = firstEdgeByStop[stopIndex]; edge < endEdge; edge++) {
       const walkCostSec =
         Math.floor(distanceMByEdge[edge] * costSecPerM) +
-        isUnguidedByEdge[edge] * UNGUIDED_PENALTY_SEC;
+        isUnguidedByEdge[edge] * parts.penalty * UNGUIDED_PENALTY_SEC;
       relaxExit(relaxation, stopIndexByEdge[edge], costSec + walkCostSec);
     }
   }
   isMarkedByStop.fill(0);
 }
 
-/**
- * Works back from the target, one ride in each round, with the final walks at their estimates.
- * With a `timeWeight` of 0, the result bounds the penalty alone.
- */
+/** Works back from the target, one ride in each round, with the final walks at their estimates. */
 export function computeLowerBounds(
   query: JourneyQuery,
   space: SearchSpace,
   getWalk: GetWalk,
-  timeWeight: 0 | 1
+  parts: CostParts
 ): LowerBounds {
   const direction = DIRECTION_BY_TIME_TYPE[query.time.type];
   // The search excludes this cost, so no higher one needs to be computed.
@@ -171,7 +152,7 @@ export function computeLowerBounds(
   const relaxation = {
     space,
     direction,
-    timeWeight,
+    parts,
     maxCostSec,
     isMarkedByPattern: new Uint8Array(space.callTable.patterns.length),
     isMarkedByStop: new Uint8Array(space.stops.length),
@@ -184,7 +165,7 @@ export function computeLowerBounds(
     relaxExit(
       relaxation,
       stop.index,
-      timeWeight * walk.requiredSec + walk.penaltySec
+      parts.time * walk.requiredSec + parts.penalty * walk.penaltySec
     );
   }
   for (let rideCount = 0; rideCount < MAX_RIDE_COUNT; rideCount++) {

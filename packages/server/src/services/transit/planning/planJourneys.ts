@@ -5,8 +5,12 @@ import type { GetRealtimeState } from '../realtime/realtimeCache';
 import { getExpectedArrivalSec } from '../runs';
 import { describeJourney } from './describeJourney';
 import { getArrivalSec, getDepartureSec, hasEstimate } from './journeyRules';
-import { computeLowerBounds, createLowerBounds } from './lowerBounds';
 import { routeWalk, type WalkContext } from './routeWalk';
+import {
+  computeSearchBounds,
+  createZeroBounds,
+  findNextArrivalSec,
+} from './searchBounds';
 import { searchJourneys, type SearchInput } from './searchJourneys';
 import { createSearchSpace } from './searchSpace';
 import { MIN_TIME_ADVANTAGE_SEC, selectJourneys } from './selectJourneys';
@@ -51,7 +55,19 @@ async function routeEstimatedWalks(
  * estimate. The last pass uses finished walks alone.
  */
 async function findRoutedJourneys(planner: Planner): Promise<Journey[]> {
-  const { query, bounds, walkTable } = planner;
+  const { query, space, bounds, walkTable, startDelaySec } = planner;
+  if (!query.walkingRoute) {
+    const fromSec = Math.max(
+      bounds.minElapsedSec,
+      startDelaySec + bounds.minTravelSec
+    );
+    bounds.minElapsedSec = findNextArrivalSec(
+      query,
+      space,
+      walkTable.getWalk,
+      fromSec
+    );
+  }
   for (let passCount = 0; ; passCount++) {
     const getWalk =
       passCount < MAX_REFINEMENT_COUNT
@@ -88,7 +104,6 @@ function advanceConnections(
 ): Journey {
   if (query.time.type === 'departAt' || journey.rides.length === 1)
     return journey;
-  const zeroBounds = createLowerBounds(space, 0);
   const input: SearchInput = {
     query: {
       ...query,
@@ -96,7 +111,7 @@ function advanceConnections(
       walkingRoute: null,
     },
     space,
-    bounds: { cost: zeroBounds, penalty: zeroBounds, minElapsedSec: 0 },
+    bounds: createZeroBounds(space),
     getWalk: (fromStop, toStop) =>
       journey.walks.find(
         walk => walk.fromStop === fromStop && walk.toStop === toStop
@@ -123,14 +138,7 @@ export async function planJourneys(
       isWalkable || (await routing.hasStreetsAt(query.destination)),
   };
   const walkTable = createWalkTable(query, network, coverage);
-  const bounds = {
-    cost: computeLowerBounds(query, space, walkTable.getWalk, 1),
-    // A walking route already excludes long waits.
-    penalty: query.walkingRoute
-      ? createLowerBounds(space, 0)
-      : computeLowerBounds(query, space, walkTable.getWalk, 0),
-    minElapsedSec: 0,
-  };
+  const bounds = computeSearchBounds(query, space, walkTable.getWalk);
   const planner = {
     query,
     space,

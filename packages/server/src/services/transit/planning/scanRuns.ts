@@ -1,10 +1,10 @@
 // Extends a label at a stop by one ride: it enters the next runs there, and exits them at later stops.
 
 import { MAX_LINK_COUNT } from '../inSeatTransfers';
-import { NO_CALL } from '../network/callTable';
+import { getCall, NO_CALL } from '../network/callTable';
 import type { Call } from '../network/types';
 import type { Run } from '../runs';
-import { getMinCostSec, type SearchBounds } from './lowerBounds';
+import { getMinCostSec, type SearchBounds } from './searchBounds';
 import type { SearchDirection } from './searchDirection';
 import type {
   LabelQueue,
@@ -193,13 +193,7 @@ function precedesLabel(
 
 export function scanRuns(scan: RunScan, label: WalkLabel): void {
   const { space, bounds } = scan;
-  const {
-    patterns,
-    patternByCall,
-    firstCallByPattern,
-    firstCallByStop,
-    nextCallByCall,
-  } = space.callTable;
+  const { patternByCall, firstCallByStop, nextCallByCall } = space.callTable;
   const { elapsedSec, penaltySec } = label;
   for (
     let index = firstCallByStop[label.stopIndex];
@@ -215,8 +209,7 @@ export function scanRuns(scan: RunScan, label: WalkLabel): void {
     );
     if (minCostSec >= scan.maxCostSec) continue;
     const patternIndex = patternByCall[index];
-    const entryCall =
-      patterns[patternIndex].calls[index - firstCallByPattern[patternIndex]];
+    const entryCall = getCall(space.callTable, index);
     const ride = scan.ridesByPattern[patternIndex]?.[entryCall.index];
     if (precedesLabel(scan, ride, label, entryCall)) continue;
     const patternRuns = getPatternRuns(space, patternIndex);

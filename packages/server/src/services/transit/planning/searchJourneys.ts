@@ -12,7 +12,7 @@ import {
   TRANSFER_PENALTY_SEC,
   UNGUIDED_PENALTY_SEC,
 } from './journeyRules';
-import { getMinCostSec, type SearchBounds } from './lowerBounds';
+import { getMinCostSec, type SearchBounds } from './searchBounds';
 import { scanRuns, type RunScan } from './scanRuns';
 import { DIRECTION_BY_TIME_TYPE } from './searchDirection';
 import {

@@ -239,6 +239,21 @@ describe('beyond the streets', () => {
     ).rejects.toMatchObject({ code: 'arrival_too_soon' });
   });
 
+  it('waits hours for a last ride when the one before it cannot be reached', async () => {
+    const sparseFiles = {
+      ...files,
+      ...createTripFiles({
+        feeder: 'A 08:00, B 08:05',
+        missed: 'B 08:08, far 08:20',
+        next: 'B 10:08, far 10:20',
+      }),
+    };
+
+    expect(await planLegs({ files: sparseFiles, to: [9000, 0] })).toContain(
+      'next B-far'
+    );
+  });
+
   it('fails with no_journey after the last trip', async () => {
     await expect(
       requestRoutes({ files, to: [9000, 0], departTime: '09:00' })
