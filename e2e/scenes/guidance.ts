@@ -140,7 +140,7 @@ export const scenes: Scene[] = [
     expectedText: 'GPS is not exact here',
     async reachState(app) {
       await startWalk(app, 'Little Saigon');
-      await stopBeforeEnd(app, 13);
+      await stopBeforeEnd(app, 8);
       await app.advanceSeconds(30);
     },
   },

@@ -64,7 +64,7 @@ function addCurbDetails(
 function addBriefDetails(
   details: CrossingDetail[],
   crossing: CrossingFeature,
-  { t, verbosity }: FormatContext
+  { t }: FormatContext
 ): void {
   const phrases = getPhrases(t).feature;
   const { control, stageNumber, stageCount, cyclewayPosition } = crossing;
@@ -75,11 +75,11 @@ function addBriefDetails(
   const stage =
     stageCount > 1 && formatPhrase(phrases.stage, { stageNumber, stageCount });
   addDetail(details, 'name', names || (isDriveway && phrases.serviceRoad));
-  const controlText =
-    control === 'signal' && verbosity === 'brief'
-      ? phrases.briefSignal
-      : control !== 'unknown' && phrases.control[control];
-  addDetail(details, 'control', controlText);
+  addDetail(
+    details,
+    'control',
+    control !== 'unknown' && phrases.control[control]
+  );
   addDetail(details, 'island', stage);
   addDetail(
     details,
@@ -101,11 +101,11 @@ function addNormalDetails(
 ): void {
   const phrases = getPhrases(context.t).feature;
   const { isAtSignalJunction, hasPushButton } = crossing;
-  const junctionText =
-    context.verbosity === 'detailed'
-      ? phrases.signalJunction
-      : phrases.shortSignalJunction;
-  addDetail(details, 'signalJunction', isAtSignalJunction && junctionText);
+  addDetail(
+    details,
+    'signalJunction',
+    isAtSignalJunction && phrases.signalJunction
+  );
   addDetail(details, 'pushButton', hasPushButton && phrases.pushButton);
   addCurbDetails(details, 'curb', crossing, context, curb =>
     curb?.height === 'flush' || context.verbosity === 'detailed'

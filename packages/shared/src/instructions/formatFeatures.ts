@@ -141,18 +141,17 @@ export function formatFeatureDetail(
 /** Example: "Crossing in 20 meters: Mill Lane, audible signal." A null `distanceM` omits the distance. */
 export function formatFeatureSentence(
   feature: Feature,
-  distanceM: number | null,
+  distanceM: number | 'ahead' | null,
   context: FormatContext
 ): string {
   const { t } = context;
-  const title = formatFeatureTitle(feature, context);
-  const subject =
-    distanceM === null
-      ? title
-      : t('instructions.inDistance', {
-          subject: title,
-          distance: formatSpokenDistance(distanceM, context),
-        });
+  let subject = formatFeatureTitle(feature, context);
+  if (distanceM === 'ahead') {
+    subject = t('instructions.ahead', { subject });
+  } else if (distanceM !== null) {
+    const distance = formatSpokenDistance(distanceM, context);
+    subject = t('instructions.inDistance', { subject, distance });
+  }
   const details = listFeatureDetails(feature, context).join(', ');
   return details ? `${subject}: ${details}.` : `${subject}.`;
 }

@@ -24,11 +24,13 @@ export const FINAL_APPROACH_DISTANCE_M = 30;
 
 /** Returns the hazards that may be ahead. Nobody stops in a road, so a stop past its middle is a stop at the far curb. */
 export function listUnconfirmedHazards(position: RoutePosition): Feature[] {
-  const getOffsetM =
-    position.speedMps === 0 ? getMiddleOffsetM : getFeatureEndOffsetM;
   return getRouteFeatures(position.route)
     .filter(isHazard)
-    .filter(hazard => position.confirmedProgressM < getOffsetM(hazard));
+    .filter(hazard =>
+      position.speedMps === 0
+        ? position.confirmedProgressM < getMiddleOffsetM(hazard)
+        : position.certainProgressM < getFeatureEndOffsetM(hazard)
+    );
 }
 
 function getArrivalOffsetM({ route }: RoutePosition): number {

@@ -159,14 +159,21 @@ export function listGroupWaypoints(
   const group = [waypoints[startIndex]];
   for (const waypoint of waypoints.slice(startIndex + 1)) {
     const { index, offsetM, previousCrossing } = waypoint;
-    const isNearCrossing =
-      previousCrossing !== null &&
-      offsetM - getFeatureEndOffsetM(previousCrossing) < MIN_HAZARD_GAP_M;
-    const gapM = offsetM - waypoints[index - 1].endOffsetM;
-    const minGapM = isHazard(waypoint.feature)
-      ? MIN_HAZARD_GAP_M
-      : MIN_GROUP_GAP_M;
-    if (!isNearCrossing && gapM >= minGapM) break;
+    const { endOffsetM } = waypoints[index - 1];
+    const nextHazard = waypoints
+      .slice(index)
+      .find(next => isHazard(next.feature));
+    const hazardGapM = Math.min(
+      previousCrossing
+        ? offsetM - getFeatureEndOffsetM(previousCrossing)
+        : Infinity,
+      nextHazard ? nextHazard.offsetM - endOffsetM : Infinity
+    );
+    if (
+      offsetM - endOffsetM >= MIN_GROUP_GAP_M &&
+      hazardGapM >= MIN_HAZARD_GAP_M
+    )
+      break;
     group.push(waypoint);
   }
   return group;

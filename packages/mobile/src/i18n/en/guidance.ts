@@ -82,6 +82,10 @@ export const guidance = {
     },
     cross: 'cross {{name}}',
     crossWithDetails: 'cross {{name}}: {{details}}',
+    shortDetail: {
+      signal: 'signal',
+      signalJunction: 'junction with traffic lights',
+    },
     crossToward: { left: 'cross left', right: 'cross right' },
     turnToCross: '{{action}} to {{clause}}',
     turnToStairs: '{{action}} to the {{clause}}',
@@ -117,7 +121,6 @@ export const guidance = {
     arriveAt: 'Arrive at {{name}}',
     arriveIn: 'In {{distance}}, arrive at {{name}}.',
     continue: 'Continue for {{distance}}.',
-    continueAlong: 'Continue along {{name}} for {{distance}}.',
     wrongWay: 'You seem to be walking the wrong way.',
     offRoute: 'Off route. Re-routing.',
     rerouting: 'Re-routing.',

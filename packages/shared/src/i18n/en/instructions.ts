@@ -72,6 +72,7 @@ export const instructions = {
   },
   namedCorner: 'at the corner of {{name}}',
   sentence: '{{clause}}.',
+  ahead: '{{subject}} ahead',
   inDistance: '{{subject}} in {{distance}}',
   preview: 'In {{distance}}, {{clause}}.',
   turnCue: '{{landmark}}, {{clause}}.',
@@ -126,8 +127,6 @@ export const instructions = {
     noTactilePaving: 'no tactile paving',
     island: 'traffic island',
     signalJunction: 'at a junction with traffic lights',
-    shortSignalJunction: 'junction with traffic lights',
-    briefSignal: 'signal',
     pushButton: 'push button',
     noPushButton: 'no push button',
     cycleway: {

@@ -58,7 +58,7 @@ describe('feature text', () => {
     ['brief', 'Slip lane crossing: marked, bike lane first.'],
     [
       'normal',
-      'Slip lane crossing: marked, bike lane first, junction with traffic lights, push button, flush near curb.',
+      'Slip lane crossing: marked, bike lane first, at a junction with traffic lights, push button, flush near curb.',
     ],
     [
       'detailed',

@@ -53,7 +53,7 @@ describe('a corner with two crossings', () => {
       [
         "60 s: In 35 meters, cross Mill Lane: audible signal. Once across, turn right to cross Alder Street: marked.",
         "60 s: Once across, turn left.",
-        "85 s: Mill Lane crossing ahead.",
+        "85 s: Mill Lane crossing ahead. Once across, turn right to cross Alder Street.",
         "119 s: At the far curb, cross right.",
         "132 s: At the far curb, turn left.",
       ]
@@ -221,12 +221,24 @@ describe('a turn after a crossing', () => {
     ]);
   }
 
-  it('is repeated in the last warning of a narrow road', () => {
+  it('is repeated in the last warning of the crossing', () => {
     const replay = new Replay(createTurnRoute(67, 'far_curb')).walkTo([0, 60]);
 
     expect(replay.getTranscript().at(-1)).toBe(
-      'Mill Lane crossing ahead. Once across, turn right along the sidewalk.'
+      'Mill Lane crossing ahead. Once across, right.'
     );
+  });
+
+  it('is described before the curb, also when another turn precedes it', () => {
+    const route = createRoute([
+      { bearingDeg: 0, lengthM: 70, features: [{ type: 'crossing', atM: 60 }] },
+      { bearingDeg: 90, lengthM: 9 },
+      { bearingDeg: 0, lengthM: 100 },
+    ]);
+
+    const replay = new Replay(route).walkTo([0, 50]);
+
+    expect(replay.getTranscript().join(' ')).toContain('Then turn left.');
   });
 
   it('does not delay the next hazard while its cue waits for a fix', () => {

@@ -61,8 +61,8 @@ describe('speech transcript', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "0 s: Head north along Alder Street. In 300 meters, cross Mill Lane.",
-        "37 s: Intersection in 20 meters: Union Way.",
-        "188 s: Continue along Alder Street for 110 meters.",
+        "37 s: Intersection ahead: Union Way.",
+        "188 s: Continue for 110 meters.",
         "261 s: In 35 meters, cross Mill Lane: audible signal.",
         "286 s: Mill Lane crossing ahead.",
         "342 s: In 35 meters, stairs: going down, 12 steps.",
@@ -71,7 +71,7 @@ describe('speech transcript', () => {
         "437 s: Turn right in 10 meters.",
         "447 s: At the corner, turn right.",
         "479 s: Ahead, bike path crossing.",
-        "518 s: Bridge in 20 meters.",
+        "518 s: Bridge ahead.",
       ]
     `);
   });

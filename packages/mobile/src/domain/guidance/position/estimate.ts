@@ -41,7 +41,7 @@ const MAX_GAP_SEC = 20;
 const MIN_STANDING_PROBABILITY = 0.8;
 const QUANTILES = {
   certain: 0.002,
-  confirmed: 0.01,
+  confirmed: 0.02,
   min: 0.1,
   median: 0.5,
   max: 0.9,
@@ -54,9 +54,9 @@ export interface PositionEstimate {
   /** The bounds of the likely interval around `progressM`. */
   minProgressM: number;
   maxProgressM: number;
-  /** The walker has almost certainly come this far. It never grows while the walker stands. */
+  /** The walker has very likely come this far. It never grows while the walker stands. */
   confirmedProgressM: number;
-  /** The same with less risk, for the far-curb cue, which is decided anew in every second of every wait. */
+  /** The same with less risk, for decisions that can wait for more fixes. */
   certainProgressM: number;
   /** 0 while standing, and negative toward the start. */
   speedMps: number;

@@ -12,7 +12,6 @@ import { getRouteFeatures, getWaypoints, isContextFeature } from '../waypoints';
 import {
   DISTANCE_INCREMENT_M,
   formatPromptDistance,
-  roundPromptDistanceM,
 } from '../wording/formatStep';
 import {
   CONTEXT_OPTIONS,
@@ -72,10 +71,8 @@ function takeFeatureText({ state, format }: Update): string | null {
   state.prompts = { ...prompts, contextIndex: index + 1 };
   const feature = getSpokenFeature(features[index], state);
   if (!feature) return null;
-  const aheadM = feature.offsetM - progressM;
-  const distanceM =
-    aheadM < DISTANCE_INCREMENT_M ? null : roundPromptDistanceM(aheadM);
-  return formatFeatureSentence(feature, distanceM, format);
+  const isAhead = feature.offsetM - progressM >= DISTANCE_INCREMENT_M;
+  return formatFeatureSentence(feature, isAhead ? 'ahead' : null, format);
 }
 
 function formatReassurance({ state, format }: Update): string | null {
@@ -88,11 +85,8 @@ function formatReassurance({ state, format }: Update): string | null {
   ) {
     return null;
   }
-  const { name, nameRelation } = getWalkedStep(state);
   const distance = formatPromptDistance(distanceM, format);
-  return name !== null && nameRelation === 'along'
-    ? format.t('guidance.speech.continueAlong', { name, distance })
-    : format.t('guidance.speech.continue', { distance });
+  return format.t('guidance.speech.continue', { distance });
 }
 
 export function speakContextPrompts(update: Update): void {

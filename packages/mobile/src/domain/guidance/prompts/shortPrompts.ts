@@ -85,20 +85,19 @@ export function speakDueReminder(update: Update, waypoint: Waypoint): void {
   const isNext = !previous || state.progressM >= previous.offsetM;
   if (!isNear || !isNext || !hasTime || wouldWaitInQueue(update)) return;
 
-  // GPS may not confirm a road that is narrower than the likely interval, and the turn after it then has no cue.
+  // GPS may not confirm the crossing, and the turn after it then has no cue.
   const next = waypoints[waypoint.index + 1];
   const repeatsTurn =
     !waypoint.step &&
     next.previousCrossing === waypoint.feature &&
     isTurn(next) &&
-    isAtFarCurb(next) &&
-    waypoint.endOffsetM - waypoint.offsetM <
-      state.maxProgressM - state.minProgressM;
+    isAtFarCurb(next);
   const text = joinSentences([
     formatReminder(waypoint, distanceM, format),
     repeatsTurn &&
       formatFollowingDescription(next, waypoint, {
         ...format,
+        verbosity: 'brief',
         omitsDetails: true,
       }),
   ]);

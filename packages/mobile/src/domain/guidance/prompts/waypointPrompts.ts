@@ -1,6 +1,6 @@
 // Times the prompts of each waypoint: the description of its group, a reminder and, for a turn, a cue.
 
-import { MAX_PROGRESS_ERROR_M } from '../position/estimate';
+import { getErrorRadiusM, MAX_PROGRESS_ERROR_M } from '../position/estimate';
 import type { Prompt, PromptState, RoutePosition, Update } from '../types';
 import {
   findCurrentWaypointIndex,
@@ -10,6 +10,7 @@ import {
 import {
   getFeatureEndOffsetM,
   getWaypoints,
+  isAtFarCurb,
   isDestination,
   isHazard,
   isTurn,
@@ -55,6 +56,13 @@ export function createPromptState(position: RoutePosition): PromptState {
   };
 }
 
+/** A description ends this far before its waypoint, since GPS error can put the estimate behind the walker. */
+function getWarningMarginM(update: Update): number {
+  const { lastFix } = update.state;
+  const errorM = lastFix ? getErrorRadiusM(lastFix) : 0;
+  return Math.min(errorM, PREVIEW_DISTANCE_M) + getShortPromptDistanceM(update);
+}
+
 /** Returns the distance before `waypoint` at which the description of its group is due. */
 function getPreviewDistanceM(update: Update, waypoint: Waypoint): number {
   const { state, speech, format } = update;
@@ -78,8 +86,7 @@ function getPreviewDistanceM(update: Update, waypoint: Waypoint): number {
     hasPreview ? PREVIEW_DISTANCE_M : 0,
     waypoint.offsetM -
       (branchOffsetM ?? waypoint.offsetM) +
-      REMINDER_DISTANCE_M +
-      getShortPromptDistanceM(update) +
+      getWarningMarginM(update) +
       getPlanningSpeedMps(state) * descriptionSec
   );
 }
@@ -115,8 +122,11 @@ function needsDescription(
   { verbosity }: WalkFormat
 ): boolean {
   const { step, feature } = waypoints[index];
-  if (feature || waypoints[index - 1]?.feature?.type === 'crossing')
-    return true;
+  if (isDestination(waypoints[index])) return isAtFarCurb(waypoints[index]);
+  const followsCrossing = waypoints
+    .slice(0, index)
+    .some(waypoint => waypoint.feature?.type === 'crossing');
+  if (feature || followsCrossing) return true;
   return (
     verbosity === 'detailed' ||
     (verbosity === 'normal' && index <= 1 && step?.landmark !== 'bend')
@@ -133,7 +143,10 @@ function isDescriptionDue(update: Update, waypoint: Waypoint): boolean {
     : -Infinity;
   const isNext = index === prompts.waypointIndex;
   // A late warning is worse than speech at a curb, so it waits neither for a confirmed crossing nor for the cue after it.
-  if (distanceM <= REMINDER_DISTANCE_M + 2 * getShortPromptDistanceM(update)) {
+  if (
+    distanceM <=
+    getWarningMarginM(update) + getShortPromptDistanceM(update)
+  ) {
     return (
       progressM >= farCurbOffsetM &&
       (isNext || progressM >= getWaypoints(route)[index - 1].offsetM)
@@ -186,7 +199,7 @@ function alignPrompts({ state }: Update): void {
     prompts.waypointIndex < prompts.describedCount &&
     progressM - waypoints[prompts.waypointIndex].offsetM <=
       MAX_PROGRESS_ERROR_M;
-  if (previousOffsetM - progressM > MAX_PROGRESS_ERROR_M) {
+  if (previousOffsetM - state.maxProgressM > MAX_PROGRESS_ERROR_M) {
     state.prompts = createPromptState(state);
   } else if (waypointIndex > prompts.waypointIndex && !isCuePending) {
     state.prompts = { ...prompts, waypointIndex, descriptionSec: null };

@@ -76,7 +76,13 @@ function listSpokenDetails(
       if (topic === 'name' || omitsDetails) return false;
       return topic !== 'control' || hasSignal(crossing) || hasMarkings;
     })
-    .map(({ text }) => text);
+    .map(({ topic, text }) => {
+      const key = topic === 'control' ? crossing.control : topic;
+      const isShort =
+        verbosity !== 'detailed' &&
+        (key === 'signal' || key === 'signalJunction');
+      return isShort ? format.t(`guidance.speech.shortDetail.${key}`) : text;
+    });
 }
 
 /** Example: "cross Mill Lane: audible signal". */
