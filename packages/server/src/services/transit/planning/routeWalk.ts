@@ -158,7 +158,8 @@ export async function routeWalk(
   const isNegligible =
     Math.max(getDistanceM(route.origin, route.arrival), route.distanceM) <=
       NEGLIGIBLE_DISTANCE_M && route.crossingCount === 0;
-  if (isNegligible) return walk;
+  // The end of a walk to a place says where its door is, or that none is mapped.
+  if (isNegligible && !destination.site) return walk;
   return {
     ...walk,
     route,

@@ -15,6 +15,7 @@ import {
 } from '../../../../../test/osmFixtures';
 import { registerTransitDatabase } from '../../../../../test/transitFixtures';
 import { planRoutes } from '../../../routing/planRoutes';
+import type { DestinationSite } from '../../../routing/types';
 
 /** A path along the stops, and a branch whose end is 120 m from A but 2 km from it on foot. */
 export function createPathMap() {
@@ -43,6 +44,8 @@ interface Scenario {
   entities?: TestEntity[];
   from?: Offset;
   to?: Offset;
+  /** Makes `to` a place. */
+  site?: DestinationSite;
   departTime?: string;
   /** Replaces `departTime`. */
   arriveTime?: string;
@@ -75,16 +78,25 @@ export function registerJourneyScenarios() {
     entities = [],
     from = [-100, 0],
     to = [3100, 0],
+    site,
     departTime = '07:50',
     arriveTime,
     preferences = {},
   }: Scenario) {
     const services = await loadRealtimeFeed(entities, files);
+    const place = site && {
+      ...getMapCoordinates(to),
+      placeId: 'node:1',
+      name: 'Clinic',
+      entrances: [],
+      site,
+    };
     const routes = await planRoutes(
-      { ...services, places: { findDestination: async () => null } },
+      { ...services, places: { findDestination: async () => place ?? null } },
       routeRequestSchema.parse({
         origin: getMapCoordinates(from),
         destination: getMapCoordinates(to),
+        destPlaceId: place?.placeId,
         includeTransit: true,
         preferences,
         [arriveTime ? 'arriveBy' : 'departAt']: toTimestamp(

@@ -65,6 +65,15 @@ describe('a direct journey', () => {
     ]);
   });
 
+  it('keeps a short last walk to a place', async () => {
+    const legs = await planLegs({
+      to: [3010, 0],
+      site: { type: 'building', streetNames: [], outlinePolylines: [] },
+    });
+
+    expect(legs).toEqual(['walk', 'first A-D', 'walk']);
+  });
+
   it('boards at a stop that shares its nearest point of a way with the origin', async () => {
     expect(await planLegs({ from: [0, -25] })).toEqual(['first A-D', 'walk']);
   });
