@@ -12,15 +12,15 @@ import {
   findCurrentIntersection,
   findEntryArm,
   getCurbDistanceM,
+  isAhead,
   isAtIntersection,
   isMidBlock,
-  isOnCourse,
   listCrossingPoints,
 } from './intersections';
 import type { Announcement, ExploreState } from './types';
 
 /** Added to the accuracy of the fix. It covers the lag of the fix and the whole sentence. */
-const LEAD_DISTANCE_M = 15;
+const LEAD_DISTANCE_M = 14;
 /** The same for a walker who can still be crossing the previous street, or turn into it. It covers only the names. */
 const MIN_LEAD_DISTANCE_M = 5;
 /** A crossing is not announced when its street was named within this distance of it. */
@@ -67,10 +67,7 @@ export function chooseIntersection(
     if (isSpoken(state, intersection)) continue;
     if (courseDeg === null) {
       if (!isMidBlock(point)) return { type: 'corner', intersection };
-    } else if (
-      intersection === next?.intersection ||
-      isOnCourse(point, fix, courseDeg)
-    ) {
+    } else if (isAhead(point, fix, courseDeg)) {
       const isCrossing = streets.crossings?.includes(intersection);
       return {
         type: isCrossing ? 'crossing' : 'approach',

@@ -63,18 +63,13 @@ export function isAtIntersection(
   return getCurbDistanceM(intersection, position) <= CORNER_MARGIN_M;
 }
 
-/** Returns true when a straight line from `position` along `courseDeg` reaches the corners of `intersection`. */
-export function isOnCourse(
-  intersection: Intersection,
+export function isAhead(
+  point: Coordinates,
   position: Coordinates,
   courseDeg: number
 ): boolean {
-  const angleDeg = Math.abs(
-    getTurnAngleDeg(courseDeg, getBearingDeg(position, intersection))
-  );
-  const crossTrackM =
-    getDistanceM(position, intersection) * Math.sin((angleDeg * Math.PI) / 180);
-  return angleDeg < 90 && crossTrackM <= intersection.radiusM + CORNER_MARGIN_M;
+  const angleDeg = getTurnAngleDeg(courseDeg, getBearingDeg(position, point));
+  return Math.abs(angleDeg) <= MAX_STREET_ANGLE_DEG;
 }
 
 function listByCurbDistance(
