@@ -21,8 +21,8 @@ import type { Announcement, ExploreState } from './types';
 
 /** Added to the accuracy of the fix. It covers the lag of the fix and the whole sentence. */
 const LEAD_DISTANCE_M = 14;
-/** The same for a walker who can still be crossing the previous street, or turn into it. It covers only the names. */
-const MIN_LEAD_DISTANCE_M = 5;
+/** The same for a walker who is still at the previous street, or is hearing places. It covers only the names. */
+export const MIN_LEAD_DISTANCE_M = 5;
 /** A crossing is not announced when its street was named within this distance of it. */
 const NAME_VALIDITY_M = 50;
 
@@ -40,14 +40,15 @@ function getLeadDistanceM(state: ExploreState, fix: LocationFix): number {
   const isAtPrevious = state.spokenIntersections.some(({ intersection }) =>
     isAtIntersection(intersection, fix)
   );
-  return fix.accuracyM + (isAtPrevious ? MIN_LEAD_DISTANCE_M : LEAD_DISTANCE_M);
+  return isAtPrevious ? MIN_LEAD_DISTANCE_M : LEAD_DISTANCE_M;
 }
 
 /** Returns the announcement of the nearest unspoken point that the walker is moving toward. */
 export function chooseIntersection(
   state: ExploreState,
   streets: StreetMap,
-  fix: LocationFix
+  fix: LocationFix,
+  leadDistanceM = getLeadDistanceM(state, fix)
 ): Announcement | null {
   const courseDeg = getCourseDeg(state.track, fix.timestampMs);
   const next =
@@ -55,7 +56,7 @@ export function chooseIntersection(
   const points = listCrossingPoints(
     streets,
     fix,
-    getLeadDistanceM(state, fix),
+    fix.accuracyM + leadDistanceM,
     // A fix within its error of a street can belong to a walker on either sidewalk.
     next && next.distanceM >= fix.accuracyM ? [next.intersection] : []
   ).filter(point => isMovingToward(state.track, fix, point));
@@ -66,17 +67,22 @@ export function chooseIntersection(
       (isMidBlock(point) && findCurrentIntersection(streets, point)) || point;
     if (isSpoken(state, intersection)) continue;
     if (courseDeg === null) {
-      if (!isMidBlock(point)) return { type: 'corner', intersection };
-    } else if (isAhead(point, fix, courseDeg)) {
-      const isCrossing = streets.crossings?.includes(intersection);
-      return {
-        type: isCrossing ? 'crossing' : 'approach',
-        intersection,
-        entryArm: next && findEntryArm(intersection, next),
-        distanceM: getCurbDistanceM(point, fix),
-        accuracyM: fix.accuracyM,
-      };
+      if (isMidBlock(point)) continue;
+      return { type: 'corner', intersection };
     }
+    const entryArm = next && findEntryArm(intersection, next);
+    const isOnOtherStreet =
+      next?.entryArm &&
+      !isMidBlock(intersection) &&
+      !intersection.arms.some(({ name }) => name === next.entryArm?.name);
+    if (isOnOtherStreet || !isAhead(point, fix, courseDeg)) continue;
+    return {
+      type: streets.crossings?.includes(intersection) ? 'crossing' : 'approach',
+      intersection,
+      entryArm,
+      distanceM: getCurbDistanceM(point, fix),
+      accuracyM: fix.accuracyM,
+    };
   }
   return null;
 }

@@ -20,8 +20,8 @@ const MAX_DISPLACEMENT_AGE_MS = 60_000;
 const CLOSING_INTERVAL_MS = 3000;
 /** A slow walker's displacement in CLOSING_INTERVAL_MS. */
 const MIN_CLOSING_BASELINE_M = 2;
-/** The decrease in distance per meter of displacement, at 45 degrees from the bearing of a target. */
-const MIN_CLOSING_RATIO = Math.SQRT1_2;
+/** The decrease in distance per meter of displacement, at 50 degrees from the bearing of a target. */
+const MIN_CLOSING_RATIO = 0.64;
 
 export interface CourseTrack {
   /** The fixes of the last MAX_BASELINE_DURATION_MS, newest first. */

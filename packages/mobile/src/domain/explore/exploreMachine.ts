@@ -13,6 +13,7 @@ import {
   chooseAnnouncement,
   isPlaceSuppressed,
 } from './announcements';
+import { chooseIntersection, MIN_LEAD_DISTANCE_M } from './chooseIntersection';
 import { createMovement, updateMovement } from './movement';
 import type {
   Announcement,
@@ -117,7 +118,7 @@ function endAnnouncement({ state, nowMs }: Update, wasSpoken: boolean): void {
 
 function handleFix(update: Update, context: AnnouncementContext): void {
   const { state, nowMs } = update;
-  const { fix } = context;
+  const { fix, streets } = context;
   if (nowMs - fix.timestampMs > MAX_FIX_AGE_MS) return;
   state.gps = recordFixAccuracy(state.gps, fix.accuracyM, nowMs);
   state.movement = updateMovement(state.movement, fix, nowMs);
@@ -127,6 +128,16 @@ function handleFix(update: Update, context: AnnouncementContext): void {
   if ((fix.speedMps ?? 0) > MAX_PEDESTRIAN_SPEED_MPS) {
     state.pendingPlaceIds = [];
     state.omittedCount = 0;
+    return;
+  }
+  if (
+    state.announcement?.type === 'places' &&
+    streets &&
+    chooseIntersection(state, streets, fix, MIN_LEAD_DISTANCE_M)
+  ) {
+    // The places stay pending, and the next fix announces the intersection.
+    state.announcement = null;
+    update.effects.push({ type: 'cancelAnnouncement' });
     return;
   }
   const announcement = chooseAnnouncement(update, context);

@@ -49,11 +49,7 @@ export function createWalk(places: Place[], streets?: StreetMap) {
     for (let elapsedSec = 0; elapsedSec < durationSec; elapsedSec += 1) {
       nowSec += 1;
       northM += velocityMps;
-      if (
-        getAnnouncements().some(
-          ({ atSec }) => atSec + SPEECH_DURATION_SEC === nowSec
-        )
-      )
+      if (getAnnouncements().at(-1)?.atSec === nowSec - SPEECH_DURATION_SEC)
         sendEvent({ type: 'announcementEnded', wasSpoken });
       const fix = {
         ...getCoordinates([0, northM]),

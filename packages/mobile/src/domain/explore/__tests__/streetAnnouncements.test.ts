@@ -131,3 +131,30 @@ it('keeps a place for the far side, also during a wait at the curb', () => {
   walk.walkNorth(10);
   expect(walk.getNames()).toEqual(['Deli']);
 });
+
+it('interrupts a place for a curb that is close, and names it again afterwards', () => {
+  const walk = createWalk([createPlace('Deli', [0, 104.5])], createStreetMap());
+  walk.walkNorth(75);
+
+  walk.walkNorth(2, getCoordinates([0, 88]));
+  expect(walk.getAnnouncements().at(-1)).toMatchObject({
+    announcement: { type: 'approach' },
+    atSec: 77,
+  });
+
+  walk.walkNorth(45);
+  expect(walk.getNames()).toEqual(['Deli', 'Deli']);
+});
+
+it('does not announce a nearby junction of another street', () => {
+  const streets = createStreetMap();
+  streets.intersections.push({
+    ...createCrossing('Dock Lane', [10, 50]),
+    arms: [0, 90, 180].map(bearingDeg => ({ name: 'Dock Lane', bearingDeg })),
+  });
+  const walk = createWalk([], streets);
+
+  walk.walkNorth(70);
+
+  expect(walk.getSpeech()).toEqual([]);
+});
