@@ -4,7 +4,10 @@ import {
   CENTERLINE_CROSSROADS,
   createMap,
   findMapRoutes,
+  FOOTWAY,
   listCrossings,
+  MILL_LANE,
+  SIDEWALK,
 } from './routeFixtures';
 
 it('ends at the far curb when the destination snaps into the crossed road', async () => {
@@ -16,6 +19,19 @@ it('ends at the far curb when the destination snaps into the crossed road', asyn
   const [{ offsetM, lengthM }] = listCrossings(route);
   expect(lengthM).toBeCloseTo(7, 0);
   expect(route.steps.at(-1)?.offsetM).toBeCloseTo(offsetM + lengthM, 0);
+});
+
+it('does not end on a crossing that is drawn as a footway', async () => {
+  const map = createMap({
+    '-100,0 0,0 100,0': { ...MILL_LANE, sidewalk: 'separate' },
+    '-100,-8 0,-8 100,-8': SIDEWALK,
+    '0,-8 0,0 0,8': FOOTWAY,
+    '0,0': { highway: 'crossing' },
+  });
+
+  const [route] = await findMapRoutes(map, '-60,-8 0,-2');
+
+  expect(route.distanceM).toBe(60);
 });
 
 it.each(['-60,5', '60,5', '-60,-5', '60,-5'])(

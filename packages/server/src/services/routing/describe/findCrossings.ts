@@ -18,7 +18,11 @@ import {
   getEdgeLengthM,
   type StreetGraph,
 } from '../graph/streetGraph';
-import { isDrivable, isRailway } from '../graph/wayKinds';
+import {
+  isDrivable,
+  isRailway,
+  MAX_HALF_CROSSING_LENGTH_M,
+} from '../graph/wayKinds';
 import {
   createJunction,
   getSector,
@@ -35,7 +39,6 @@ import {
 } from './walkedPath';
 
 const DEFAULT_WIDTH_M = 4;
-const MAX_HALF_CROSSING_LENGTH_M = 15;
 /** A crossed road within this angle of the direction of travel lies beside the walker, not ahead. */
 const MAX_ALONGSIDE_ANGLE_DEG = 35;
 const MIN_TURN_ACROSS_ROAD_DEG = 45;

@@ -1,5 +1,8 @@
 import type { WayAttributes } from './streetData';
 
+/** A longer edge from a crossed node continues past the curb. */
+export const MAX_HALF_CROSSING_LENGTH_M = 15;
+
 export function isMajorRoad({ road }: WayAttributes): boolean {
   return road?.roadClass === 'arterial' || road?.roadClass === 'collector';
 }

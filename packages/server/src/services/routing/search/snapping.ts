@@ -2,7 +2,7 @@
 
 import type { PlanePoint } from '@shoreline/shared';
 import { min } from 'd3-array';
-import { getSidewalkState, getStartArm } from '../graph/edges';
+import { getOppositeArm, getSidewalkState, getStartArm } from '../graph/edges';
 import {
   findNearbyPositions,
   getEdgeOffsetM,
@@ -11,7 +11,6 @@ import {
 import {
   NO_INDEX,
   type SidewalkState,
-  type WayAttributes,
   type WayKind,
 } from '../graph/streetData';
 import {
@@ -20,7 +19,11 @@ import {
   getSegmentWay,
   type StreetGraph,
 } from '../graph/streetGraph';
-import { isPartOfCrossing } from '../graph/wayKinds';
+import {
+  isDrivable,
+  isPartOfCrossing,
+  MAX_HALF_CROSSING_LENGTH_M,
+} from '../graph/wayKinds';
 import type { WalkingNetwork } from '../walkingNetwork';
 import { findArc } from './arcs';
 import {
@@ -61,7 +64,7 @@ const PENALTY_M_BY_SIDEWALK: Partial<Record<SidewalkState, number>> = {
 
 interface SnapOptions {
   knownStreetName?: string;
-  isAllowed?: (way: WayAttributes) => boolean;
+  isAllowed?: (segment: number) => boolean;
 }
 
 interface Candidate extends SegmentPosition {
@@ -168,9 +171,7 @@ export function snapPoint(
   for (const radiusM of SEARCH_RADII_M) {
     const candidates = findNearbyPositions(graph, point, radiusM)
       .filter(
-        ({ segment }) =>
-          isSnappable(network, segment) &&
-          isAllowed(getSegmentWay(graph, segment))
+        ({ segment }) => isSnappable(network, segment) && isAllowed(segment)
       )
       .map(position => ({
         segment: position.segment,
@@ -188,12 +189,27 @@ export function snapPoint(
   );
 }
 
+/** Many crossings are tagged only on their node, and drawn as an ordinary path. */
+function isOnCrossing(graph: StreetGraph, segment: number): boolean {
+  const way = getSegmentWay(graph, segment);
+  if (isPartOfCrossing(way)) return true;
+  const edge = graph.edgeByPoint[segment];
+  const startArm = getStartArm(edge);
+  return (
+    !isDrivable(way) &&
+    getEdgeLengthM(graph, edge) <= MAX_HALF_CROSSING_LENGTH_M &&
+    [startArm, getOppositeArm(startArm)].some(
+      arm => graph.attributesByNode.get(graph.nodeByArm[arm])?.crossing
+    )
+  );
+}
+
 /** A walker stops at the end of a route, so it is never on a crossing. */
 export function snapGoal(
   network: WalkingNetwork,
   point: PlanePoint
 ): Terminal[] {
   return snapPoint(network, point, {
-    isAllowed: way => !isPartOfCrossing(way),
+    isAllowed: segment => !isOnCrossing(network.graph, segment),
   });
 }
