@@ -110,9 +110,9 @@ function isLeftBehind(ride: WaitingRide, time: EventTime): boolean {
   const { trip, motion, observation, disruption, readyAtMs } = ride;
   const departureMs = getDepartureTime(ride, time).timeMs;
   if (disruption === 'missed' || disruption === 'overdue') return true;
-  if (motion && motion.mode !== 'slow') return false;
+  if (isRiding(motion)) return false;
   if (readyAtMs > departureMs) return true;
-  if (!motion) return false;
+  if (motion?.mode !== 'slow') return false;
   return hasVehicleDeparted(ride)
     ? observation?.atMs !== motion.fix.timestampMs ||
         isAheadOf(trip, trip.vehicle, observation)

@@ -59,22 +59,22 @@ function isVehicleArriving(ride: WaitingRide, nowMs: number): boolean {
   );
 }
 
+function getLevelAtWait(waitMs: number): number {
+  if (waitMs > DEPARTURE_WINDOW_MS) return REMINDER_LEVELS.none;
+  return REMINDER_LEVELS[waitMs > VEHICLE_DUE_LEAD_MS ? 'soon' : 'due'];
+}
+
 export function getReminderLevel(ride: WaitingRide, time: EventTime): number {
-  const waitMs = getDepartureTime(ride, time).timeMs - time.wallTimeMs;
-  if (waitMs > DEPARTURE_WINDOW_MS || hasVehicleDeparted(ride))
-    return REMINDER_LEVELS.none;
-  if (isVehicleArriving(ride, time.nowMs)) return REMINDER_LEVELS.arriving;
-  return waitMs <= VEHICLE_DUE_LEAD_MS
-    ? REMINDER_LEVELS.due
-    : REMINDER_LEVELS.soon;
+  const { timeMs } = getDepartureTime(ride, time);
+  const level = getLevelAtWait(timeMs - time.wallTimeMs);
+  if (!level || hasVehicleDeparted(ride)) return REMINDER_LEVELS.none;
+  return isVehicleArriving(ride, time.nowMs) ? REMINDER_LEVELS.arriving : level;
 }
 
 /** Returns the highest reminder that would only repeat an introduction made now. */
 export function getIntroducedLevel(ride: WaitingRide, time: EventTime): number {
-  const waitMs =
-    getDepartureTime(ride, time).timeMs - time.wallTimeMs - VEHICLE_DUE_LEAD_MS;
-  if (waitMs <= 0) return REMINDER_LEVELS.due;
-  return REMINDER_LEVELS[waitMs <= DEPARTURE_WINDOW_MS ? 'soon' : 'none'];
+  const { timeMs } = getDepartureTime(ride, time);
+  return getLevelAtWait(timeMs - time.wallTimeMs - VEHICLE_DUE_LEAD_MS);
 }
 
 function formatDepartureTime(ride: WaitingRide, context: RideContext): string {

@@ -28,6 +28,7 @@ const DEFAULT_SCENARIO = {
   run: createStraightRun(),
   mode: 'bus' as TransitMode,
   verbosity: 'normal' as Verbosity,
+  startSec: 0,
   destinationIndex: 4,
   hasWalkAfter: true,
   hasGps: (_timeSec: number): boolean => true,
@@ -48,7 +49,7 @@ export type RideScenario = Partial<typeof DEFAULT_SCENARIO> & {
 
 export class RideReplay {
   state: RideState;
-  timeSec = 0;
+  timeSec: number;
   readonly effects: (RideEffect & { timeSec: number })[] = [];
   private readonly scenario;
   private readonly format;
@@ -57,6 +58,7 @@ export class RideReplay {
     this.scenario = { ...DEFAULT_SCENARIO, ...overrides };
     const { run, mode, destinationIndex, hasWalkAfter, verbosity } =
       this.scenario;
+    this.timeSec = this.scenario.startSec;
     this.format = { t, units: 'metric', verbosity } as const;
     this.state = createRideState(
       {

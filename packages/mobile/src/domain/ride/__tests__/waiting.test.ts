@@ -90,6 +90,14 @@ describe('a disruption', () => {
     expect(replay.listSpeech().at(-1)).toMatch(/^Your ride is running again/);
   });
 
+  it('is the first statement of a ride that starts after its departure time', () => {
+    const replay = new RideReplay({ ...STATIONARY_USER, startSec: 300 });
+
+    expect(replay.advanceTo(310).listSpeech()).toEqual([
+      expect.stringMatching(/^Bus 14 was due at /),
+    ]);
+  });
+
   it('names a skipped stop instead of a cancellation', () => {
     const replay = new RideReplay({
       editTrip: trip => editCall(trip, 'Dock', { isSkipped: true }),

@@ -18,6 +18,7 @@ import type {
   RideReport,
   RideState,
 } from '../../../domain/ride/types';
+import { formatOffer } from '../../../domain/ride/waitingStatements';
 import type { EventTime } from '../../../domain/transition';
 import type { Clock } from '../../../platform/clock';
 import type { HttpClient } from '../../../services/httpClient';
@@ -74,6 +75,21 @@ export function restoreRide(): AppThunk {
 
 export function repeatRideStatus(): AppThunk {
   return sendRideEvent({ type: 'repeatRequested' });
+}
+
+/** States the departure to wait for. The user has heard of a disruption already, so only its offer is repeated. */
+export function restateDeparture(): AppThunk {
+  return (dispatch, getState, { platform, t }) => {
+    const ride = selectActiveRide(getState());
+    const offer = ride && isWaiting(ride) ? ride.offer : null;
+    if (!offer || typeof offer === 'string')
+      return dispatch(repeatRideStatus());
+    const text = formatOffer(offer, {
+      ...getEventTime(platform.clock),
+      format: selectFormatContext(getState(), t),
+    });
+    dispatch(speakText(createRideSpeech('offer', text)));
+  };
 }
 
 /** Returns the answer to "how many stops", or null when there is no ride in progress. */

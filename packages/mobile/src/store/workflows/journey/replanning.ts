@@ -40,7 +40,7 @@ import {
   selectReplanStatus,
   selectRide,
 } from '../../features/ride/slice';
-import { repeatRideStatus } from '../../features/ride/thunks';
+import { restateDeparture } from '../../features/ride/thunks';
 import {
   stationChanged,
   stationPathCompleted,
@@ -208,7 +208,7 @@ export function startReplanningListeners({
       dispatch(
         selectHasLeftStation(getState())
           ? continueAfterRide()
-          : repeatRideStatus()
+          : restateDeparture()
       ),
   });
   startListening({
