@@ -18,7 +18,7 @@ import {
   APPROACH_STAGE,
   FIRST_ALERT_STAGE,
   isStageCertain,
-  isStageMeasured,
+  hasLeftPreviousCall,
 } from './stages';
 import {
   formatDropOffRequest,
@@ -204,7 +204,8 @@ const announceProgress: Announcer<OnboardRide> = (ride, { format }) => {
   if (!isCounting(ride) || (isRepeat && log.progress?.isConfirmed)) return null;
   const isCertain = isStageCertain(ride);
   const isConfirmed =
-    stage === APPROACH_STAGE ? isStageMeasured(ride) : stage > 0 || isCertain;
+    isCertain ||
+    (stage === APPROACH_STAGE ? hasLeftPreviousCall(ride) : stage > 0);
   if (isRepeat && !isConfirmed) return null;
 
   const isCorrection = stage > previousStage;

@@ -1,11 +1,13 @@
 // The stage of a ride: the number of remaining stops, then the approach, then the arrival.
 
 import type { EventTime } from '../transition';
-import { isRiding } from './position/motion';
+import { isRiding, MAX_WALKING_SPEED_MPS } from './position/motion';
 import { extrapolateOffsetM } from './position/observations';
 import {
+  findCurrentCallIndex,
   findReachedCallIndex,
   getStopZone,
+  hasLeftCall,
   STREET_STOP_RADIUS_M,
 } from './position/stopZones';
 import { getExpectedOffsetM } from './position/timeline';
@@ -57,22 +59,21 @@ function getStageInterval(ride: OnboardRide): [fromM: number, toM: number] {
 /** Once a position is so old that the vehicle can have arrived, the approach follows its projection. */
 function isApproachDue(ride: OnboardRide, time: EventTime): boolean {
   const { trip, position } = ride;
-  const previous = getStopZone(trip, getPreviousCallIndex(ride, 1));
+  const previousIndex = getPreviousCallIndex(ride, 1);
+  const { startM, endM } = getStopZone(trip, previousIndex);
   const destinationM = getDestinationCall(ride).offsetM;
-  const mayHaveArrived = position.maxOffsetM >= destinationM;
-  const offsetM = mayHaveArrived
-    ? Math.max(
-        getExpectedOffsetM(trip, time.wallTimeMs - position.delayMs),
-        position.minOffsetM >= previous.startM
-          ? extrapolateOffsetM(position.anchor, time.nowMs)
-          : position.offsetM,
-        trip.vehicle?.offsetM ?? 0
-      )
-    : position.offsetM;
-  const isNear =
-    destinationM - offsetM <= APPROACH_DISTANCE_M ||
-    (mayHaveArrived && position.minOffsetM >= previous.startM);
-  return isNear && offsetM >= previous.endM;
+  const approachM = Math.max(endM, destinationM - APPROACH_DISTANCE_M);
+  if (position.maxOffsetM < destinationM) return position.offsetM >= approachM;
+  // A measured speed ignores a dwell ahead. A gap in GPS is shorter than the timetable's error.
+  const { anchor, source, delayMs } = position;
+  const isPastPrevious = anchor.offsetM > trip.calls[previousIndex].offsetM;
+  const projectedM = Math.max(
+    isPastPrevious ? extrapolateOffsetM(anchor, time.nowMs) : 0,
+    source === 'gps'
+      ? (trip.vehicle?.offsetM ?? 0)
+      : getExpectedOffsetM(trip, time.wallTimeMs - delayMs)
+  );
+  return projectedM >= (position.minOffsetM >= startM ? endM : approachM);
 }
 
 /** Returns the stage at the likely position. While GPS shows travel, the arrival waits for a halt. */
@@ -96,9 +97,10 @@ export function isStageRefuted(ride: OnboardRide): boolean {
   return atMs > ride.stageSinceMs && maxOffsetM < getStageInterval(ride)[0];
 }
 
-/** Returns true when a measurement has reached the stage, and not only a projection. */
-export function isStageMeasured(ride: OnboardRide): boolean {
-  return ride.position.minOffsetM >= getStageInterval(ride)[0];
+/** Returns true when a measurement shows it, and not only a projection. */
+export function hasLeftPreviousCall(ride: OnboardRide): boolean {
+  const { trip, position } = ride;
+  return hasLeftCall(trip, position.anchor, getPreviousCallIndex(ride, 1));
 }
 
 /** The lookup compares the stops up to the destination. After it, a line can branch. */
@@ -111,12 +113,16 @@ export function isLineKnown(ride: OnboardRide): boolean {
 
 /** Returns true when the statement of the stage holds at every offset within the position's bounds. */
 export function isStageCertain(ride: OnboardRide): boolean {
-  const { minOffsetM, maxOffsetM, isReliable } = ride.position;
+  const { anchor, minOffsetM, maxOffsetM, isReliable } = ride.position;
   const [fromM, toM] = getStageInterval(ride);
   if (!isReliable || !isLineKnown(ride)) return false;
   if (minOffsetM < fromM || maxOffsetM > toM) return false;
-  // Within the zone of a station, a train can have closed its doors and started.
-  return ride.stage === ARRIVAL_STAGE
-    ? maxOffsetM - minOffsetM <= 2 * STREET_STOP_RADIUS_M
-    : !listRemainingCalls(ride).some(call => call.followsOmittedCall);
+  if (ride.stage !== ARRIVAL_STAGE)
+    return !listRemainingCalls(ride).some(call => call.followsOmittedCall);
+  // Within the zone of a station, a train can be in the tunnel, or can have closed its doors.
+  return (
+    (anchor.speedMps ?? Infinity) < MAX_WALKING_SPEED_MPS &&
+    findCurrentCallIndex(ride.trip, anchor.offsetM) !== null &&
+    maxOffsetM - minOffsetM <= 2 * STREET_STOP_RADIUS_M
+  );
 }

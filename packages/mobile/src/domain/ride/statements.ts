@@ -10,7 +10,7 @@ import { joinSentences } from '../speech/speechText';
 import { formatLineName, formatServiceName } from '../transit/formatDepartures';
 import { listOmittedStopNotices } from '../transit/formatRideNotices';
 import { isCounting } from './destination';
-import { findNearestCallIndex, getStopZone } from './position/stopZones';
+import { findNearestCallIndex } from './position/stopZones';
 import { formatSpokenQuestion } from './questions';
 import {
   getDestinationCall,
@@ -24,6 +24,7 @@ import {
   APPROACH_STAGE,
   ARRIVAL_STAGE,
   getPreviousCallIndex,
+  hasLeftPreviousCall,
   isStageCertain,
   listRemainingCalls,
 } from './stages';
@@ -77,7 +78,7 @@ function formatStage(
   isCertain: boolean,
   { t }: FormatContext
 ): string {
-  const { stage, trip, position } = ride;
+  const { stage, trip } = ride;
   const previousIndex = getPreviousCallIndex(ride, 1);
   const values = {
     stopCount: stage,
@@ -90,13 +91,15 @@ function formatStage(
   if (stage === ARRIVAL_STAGE)
     return t(`ride.speech.${isCertain ? 'arrival' : 'likelyArrival'}`, values);
   const mayBeAtPrevious =
-    previousIndex !== ride.boardingIndex &&
-    position.minOffsetM < getStopZone(trip, previousIndex).innerEndM;
+    previousIndex !== ride.boardingIndex && !hasLeftPreviousCall(ride);
   if (mayBeAtPrevious && isCertain && stage === 1)
     return t('ride.speech.stayOn', values);
   const approachKey = trip.mode === 'bus' ? 'busApproach' : 'approach';
   return t(`ride.speech.${stage === APPROACH_STAGE ? approachKey : 'next'}`, {
-    name: mayBeAtPrevious ? t('ride.speech.stopAfter', values) : values.name,
+    name:
+      mayBeAtPrevious && !isCertain
+        ? t('ride.speech.stopAfter', values)
+        : values.name,
   });
 }
 

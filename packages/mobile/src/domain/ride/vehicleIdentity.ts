@@ -141,7 +141,7 @@ function adoptTrip(
   };
 }
 
-/** The tracked trip as a candidate without realtime data, for when no trip of its line fits. */
+/** The tracked trip as a candidate without realtime data, for when the lookup did not return it. */
 function toOwnCandidate(ride: OnboardRide): VehicleCandidate {
   const calls = ride.trip.calls.map(call => ({ ...call, realtime: false }));
   return {
@@ -171,7 +171,10 @@ export function identifyVehicle(
     fit => fit === match || (!fit.isClose && (fit.isLive || fit.lagMs < 0))
   );
   const closeMatch = isUnique && match?.trip.vehicle ? 'confirmed' : 'likely';
-  const bestFit = match ?? fitCandidate(ride, toOwnCandidate(ride), time);
+  const bestFit =
+    match ??
+    fits.find(fit => fit.trip.tripId === ride.trip.tripId) ??
+    fitCandidate(ride, toOwnCandidate(ride), time);
 
   const isUnexplained =
     reason !== 'reported' && sameFits.length === 0 && !bestFit.isClose;
@@ -213,7 +216,8 @@ export function chooseVehicle(
   if (!candidate) return ride;
   const log = { ...ride.log, pendingIntroduction, progress: undefined };
   const answeredRide = { ...ride, question: null, log };
-  if (tripId === ride.trip.tripId) return answeredRide;
+  if (tripId === ride.trip.tripId && ride.tripMatch !== 'none')
+    return answeredRide;
   const fit = fitCandidate(ride, candidate, time);
   return adoptTrip(answeredRide, fit, fit.isClose ? 'likely' : 'none');
 }

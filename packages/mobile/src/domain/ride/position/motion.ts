@@ -78,16 +78,16 @@ export function addFix(motion: Motion | null, fix: LocationFix): Motion | null {
   let { mode } = motion;
   if (speedMps < MAX_WALKING_SPEED_MPS) mode = 'slow';
   if (speedMps >= MIN_RIDING_SPEED_MPS) mode = 'riding';
-  const isContinuous =
-    mode === motion.mode && getDistanceM(motion.fix, fix) <= MAX_FIX_ACCURACY_M;
+  // After a jump or a long gap, the point at which the user slowed is unknown.
+  const hasJumped = getDistanceM(motion.fix, fix) > MAX_FIX_ACCURACY_M;
   return {
     fixes,
     fix,
     errorM: Math.max(MIN_ERROR_M, fix.accuracyM, residualM),
     speedMps,
     mode,
-    modeStart: isContinuous ? motion.modeStart : fix,
-    followsOutage: motion.followsOutage && mode !== 'riding',
+    modeStart: mode === motion.mode && !hasJumped ? motion.modeStart : fix,
+    followsOutage: (motion.followsOutage || hasJumped) && mode !== 'riding',
   };
 }
 

@@ -99,7 +99,7 @@ export function observeVehicle(
   // The status shows a departure before the position does.
   const zone = trip.hasStopStatus && index > 0 && getStopZone(trip, index - 1);
   if (zone && match.offsetM >= zone.innerStartM) {
-    match.minOffsetM = Math.max(match.minOffsetM, zone.innerEndM);
+    match.minOffsetM = Math.max(match.minOffsetM, calls[index - 1].offsetM);
     match.offsetM = Math.max(match.offsetM, zone.endM);
     match.maxOffsetM = Math.max(match.maxOffsetM, zone.endM);
   }
@@ -118,13 +118,15 @@ export function observeFix(
   expectedOffsetM = previous.offsetM
 ): Observation | null {
   const { fix, speedMps } = motion;
+  // In a turn, the fitted speed is lower than the speed along the line.
+  const start = { ...previous, speedMps: null };
   const expected = {
     offsetM: expectedOffsetM,
     minOffsetM: previous.minOffsetM,
-    maxOffsetM: getReachableOffsetM(trip, previous, fix.timestampMs),
+    maxOffsetM: getReachableOffsetM(trip, start, fix.timestampMs),
   };
   const match = matchToShape(trip.shape, fix, expected, {
-    errorM: Math.max(motion.errorM, getSlowDistanceM(motion)),
+    errorM: motion.errorM + getSlowDistanceM(motion),
     toleranceM: hasSurfaced(motion) ? STATION_EXIT_RADIUS_M : LINE_TOLERANCE_M,
   });
   return match && { ...match, source: 'gps', speedMps, atMs: fix.timestampMs };

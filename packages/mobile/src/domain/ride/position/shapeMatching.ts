@@ -71,28 +71,31 @@ export function matchToShape(
     const shapeErrorM = shape.isApproximate
       ? APPROXIMATE_TOLERANCE_SHARE * (end.offsetM - start.offsetM)
       : 0;
-    if (match.distanceM <= toleranceM + shapeErrorM) matches.push(match);
+    const costM =
+      match.distanceM > toleranceM + shapeErrorM
+        ? Infinity
+        : match.distanceM +
+          COST_PER_METER_FROM_EXPECTED *
+            Math.abs(match.offsetM - expected.offsetM);
+    matches.push({ start, end, costM, ...match });
   }
-  if (matches.length === 0) return null;
+  const [best] = matches.sort((first, second) => first.costM - second.costM);
+  if (!best || best.costM === Infinity) return null;
 
-  const costsM = matches.map(
-    ({ distanceM, offsetM }) =>
-      distanceM +
-      COST_PER_METER_FROM_EXPECTED * Math.abs(offsetM - expected.offsetM)
-  );
-  const best = matches[costsM.indexOf(Math.min(...costsM))];
   // The error along the line is at least the error across it.
   const radiusM = Math.hypot(best.distanceM, Math.max(errorM, best.distanceM));
-  const offsetsM = matches
-    .filter(({ distanceM }) => distanceM <= radiusM)
-    .map(({ offsetM }) => offsetM);
+  const offsetsM = matches.flatMap(({ start, end, offsetM, distanceM }) => {
+    if (distanceM > radiusM) return [];
+    const halfChordM = Math.sqrt(radiusM ** 2 - distanceM ** 2);
+    return [
+      Math.max(offsetM - halfChordM, start.offsetM, expected.minOffsetM),
+      Math.min(offsetM + halfChordM, end.offsetM),
+    ];
+  });
   return {
     offsetM: best.offsetM,
-    minOffsetM: Math.max(
-      expected.minOffsetM,
-      Math.min(best.offsetM - radiusM, ...offsetsM)
-    ),
-    maxOffsetM: Math.max(best.offsetM + radiusM, ...offsetsM),
+    minOffsetM: Math.min(...offsetsM),
+    maxOffsetM: Math.max(...offsetsM),
   };
 }
 

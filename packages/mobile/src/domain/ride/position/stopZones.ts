@@ -55,12 +55,15 @@ export function findCurrentCallIndex(
   return offsetM <= getStopZone(trip, index).innerEndM ? index : null;
 }
 
-/** Returns true when `range` is likely past the zone of the call, and certainly past its inner zone. */
+/** Returns true when `range` is likely past the zone of the call, and certainly past its point. */
 export function hasLeftCall(
   trip: RideTrip,
   range: OffsetRange | null,
   callIndex: number
 ): boolean {
-  const { innerEndM, endM } = getStopZone(trip, callIndex);
-  return !!range && range.offsetM >= endM && range.minOffsetM >= innerEndM;
+  return (
+    range !== null &&
+    range.offsetM >= getStopZone(trip, callIndex).endM &&
+    range.minOffsetM >= trip.calls[callIndex].offsetM
+  );
 }
