@@ -211,6 +211,19 @@ describe('leg transitions', () => {
     ]);
   });
 
+  it('applies a new plan when storage is flushed during its request', async () => {
+    const app = await startTransitJourney();
+    await travelToLeg(app, 1);
+    const { http, flushStorage } = app.runtime;
+    http.interceptors.request.use(config => flushStorage().then(() => config));
+
+    await app.advanceSeconds(10);
+    await app.runAction(() => app.dispatch(reportGotOff()));
+    await app.finishSpeech();
+
+    expect(app.getSpeech()).toContain('New route to Riverside Chemist.');
+  });
+
   it('returns to the ride when the walk started on the vehicle, and plans again from the next stop', async () => {
     const app = await startTransitJourney();
     await travelToLeg(app, 2);

@@ -143,8 +143,11 @@ function replanJourney(): AppThunk<Promise<void>> {
     if (!ride) return;
     const destination = journey.destination ?? getPlannedStopPlace(ride);
     const legs = await dispatch(fetchOnwardLegs(ride, destination));
+    // A storage flush replaces the slice object, so its fields are compared.
+    const { legs: currentLegs, legIndex } = selectJourney(getState());
     if (
-      selectJourney(getState()) !== journey ||
+      currentLegs !== journey.legs ||
+      legIndex !== journey.legIndex ||
       !isUnchanged(ride, selectRide(getState()))
     )
       return;
