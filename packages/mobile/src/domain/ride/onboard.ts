@@ -92,6 +92,7 @@ function updateProgress(
     stage,
     stageSinceMs: stage === ride.stage ? ride.stageSinceMs : time.nowMs,
     warning: findWarning(ride, motion),
+    hasDeviated: ride.hasDeviated || ride.warning?.type === 'offLine',
   };
 }
 

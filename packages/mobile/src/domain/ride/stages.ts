@@ -103,11 +103,11 @@ export function hasLeftPreviousCall(ride: OnboardRide): boolean {
   return hasLeftCall(trip, position.anchor, getPreviousCallIndex(ride, 1));
 }
 
-/** The lookup compares the stops up to the destination. After it, a line can branch. */
+/** The lookup compares only the stops up to the destination. Another line can branch after it, or reach it by other streets. */
 export function isLineKnown(ride: OnboardRide): boolean {
-  const { question, lookupReason, diversion, tripMatch } = ride;
+  if (ride.question || ride.lookupReason) return false;
   return (
-    !question && !lookupReason && (!diversion || tripMatch === 'confirmed')
+    ride.tripMatch === 'confirmed' || !(ride.diversion || ride.hasDeviated)
   );
 }
 

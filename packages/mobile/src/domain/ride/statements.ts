@@ -148,12 +148,12 @@ export function formatDropOffRequest(ride: OnboardRide, { t }: FormatContext) {
 function formatCompletion(ride: ArrivedRide, { t }: FormatContext): string {
   const call = getExitCall(ride);
   if (!call) return t('ride.speech.finished');
-  const { exit, plan, trip, boardingIndex } = ride;
-  const hasPassedStop =
-    !isSameStop(call, plan.stop) &&
-    trip.calls
-      .slice(boardingIndex + 1, trip.calls.indexOf(call))
-      .some(passedCall => isSameStop(passedCall, plan.stop));
+  const { exit, plan, trip } = ride;
+  // A loop can serve the stop again.
+  const lastCall = trip.calls
+    .filter(other => isSameStop(other, plan.stop))
+    .pop();
+  const hasPassedStop = lastCall && lastCall.offsetM < call.offsetM;
   const name = getSpokenStopName(call);
   return t(`ride.speech.${exit.isCertain ? 'finishedAt' : 'seemsFinished'}`, {
     name: hasPassedStop

@@ -132,6 +132,8 @@ export interface OnboardRide extends RideBase {
   diversion: RideWarning | null;
   warning: RideWarning | null;
   question: OnboardQuestion | null;
+  /** True once the vehicle has been off the line. */
+  hasDeviated?: boolean;
 }
 
 /** The user has alighted at an unknown stop. */

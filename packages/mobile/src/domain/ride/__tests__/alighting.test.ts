@@ -147,6 +147,18 @@ describe('an early exit', () => {
     ]);
   });
 
+  it('does not state the exit of a user who has walked to the next stop', () => {
+    const replay = new RideReplay({
+      run: createStraightRun({ spacingM: 150, intervalSec: 40 }),
+      exitIndex: 3,
+      walkVelocity: [1.5, 0],
+    });
+
+    replay.advanceTo(270).sendEvent({ type: 'alightingReported' });
+
+    expect(replay.listSpeech().at(-1)).toBe('You seem to be off at Cedar.');
+  });
+
   it('withdraws the question on "Still on board"', () => {
     const replay = new RideReplay({
       exitIndex: 2,

@@ -146,6 +146,19 @@ describe('the count', () => {
     );
   });
 
+  it('does not confirm an estimated arrival until the train has halted', () => {
+    const run = extendDwell(createStraightRun(), 3, 60);
+    const replay = new RideReplay({
+      mode: 'subway',
+      run,
+      hasGps: timeSec => timeSec < 300 || timeSec > 534,
+    });
+
+    expect(
+      replay.advanceTo(570).getSpeechTimeSec(/^This is your stop/)
+    ).toBeGreaterThanOrEqual(run[4].arrivalSec);
+  });
+
   it('counts both passes of a street that the line uses in each direction', () => {
     const eastsM = [0, 600, 1200, 1800, 1200, 600, 0];
     const run = createStraightRun().map((call, index) => ({
@@ -214,6 +227,17 @@ describe('service changes', () => {
     expect(replay.advanceTo(500).listSpeech(/Dock is a request stop/)).toEqual([
       expect.stringMatching(/^3 stops to go/),
       expect.stringMatching(/^Stay on at Cedar/),
+    ]);
+  });
+
+  it('gives only estimates after the vehicle has rejoined the line', () => {
+    const userRun = createStraightRun();
+    userRun[3].cornerPoint = [1500, 500];
+
+    const replay = new RideReplay({ userRun }).advanceTo(520);
+
+    expect(replay.listSpeech(/^(?!Estimate)/, 330)).toEqual([
+      expect.stringMatching(/^You seem to be off the route/),
     ]);
   });
 

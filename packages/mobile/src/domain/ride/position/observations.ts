@@ -16,7 +16,7 @@ const MAX_ACCELERATION_MPS2 = 1.3;
 const MAX_URBAN_SPEED_MPS = 25;
 const MAX_TRAIN_SPEED_MPS = 45;
 /** A working source replaces an observation within this time. */
-export const MAX_OBSERVATION_AGE_MS = 45_000;
+const MAX_OBSERVATION_AGE_MS = 45_000;
 
 export function isObservationCurrent(
   observation: Observation | null,
