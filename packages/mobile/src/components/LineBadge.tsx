@@ -6,7 +6,7 @@ import { radii, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
 
 /** A longer line name wraps, which reserves width for the headsign. */
-const MAX_WIDTH = 120;
+const MAX_WIDTH = 128;
 
 interface LineBadgeProps {
   line: string;
@@ -29,7 +29,8 @@ export function LineBadge({
   const textColor = isOnHero
     ? colors.hero
     : getReadableTextColor(backgroundColor);
-  const maxWidth = isLargeText || size === 'small' ? '100%' : MAX_WIDTH;
+  const maxWidth =
+    isLargeText || isOnHero || size === 'small' ? '100%' : MAX_WIDTH;
 
   return (
     <View style={[styles.badge, styles[size], { backgroundColor, maxWidth }]}>

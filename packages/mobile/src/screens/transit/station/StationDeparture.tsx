@@ -9,7 +9,7 @@ import {
 import type { WaitingRide } from '../../../domain/ride/types';
 import { formatOffer } from '../../../domain/ride/waitingStatements';
 import { spacing } from '../../../theme/metrics';
-import { RideHeader } from '../ride/RideHeader';
+import { RideHeader, RideSource } from '../ride/RideHeader';
 import type { RideProps } from '../ride/types';
 
 /** The ride that the steps lead to, with its countdown, and the next departure once it is missed. */
@@ -44,11 +44,15 @@ export function StationDeparture({ ride, context }: RideProps<WaitingRide>) {
           )}
         </SpokenGroup>
       </View>
+      {isLargeText && <RideSource ride={ride} context={context} />}
       {offer && (
         <AppText variant="secondary" color="onHeroSecondary">
           {typeof offer === 'string'
             ? t(`ride.lookupFailure.${offer}`)
-            : formatOffer(offer, context)}
+            : formatOffer(offer, {
+                ...context,
+                format: { ...context.format, isWritten: true },
+              })}
         </AppText>
       )}
     </>
