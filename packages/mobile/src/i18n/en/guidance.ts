@@ -163,6 +163,7 @@ export const guidance = {
     hereHint: 'Ends this walk as arrived',
     almostThere: 'Almost there',
     otherSide: 'I’m on the other side',
+    otherSideAtCrossing: 'Correct my side of the street',
     otherSideHint: 'Re-routes from the opposite side of the street',
     remaining: '{{distance}} to {{name}}',
     progress: 'Walk progress',

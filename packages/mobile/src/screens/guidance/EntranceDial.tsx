@@ -104,7 +104,7 @@ export function EntranceDial({ guidance }: { guidance: GuidanceState }) {
 }
 
 const styles = StyleSheet.create({
-  dial: { alignItems: 'center', paddingTop: spacing.lg },
+  dial: { alignItems: 'center' },
   textFirst: { flexDirection: 'column-reverse' },
   badge: {
     position: 'absolute',

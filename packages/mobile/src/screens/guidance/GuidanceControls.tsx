@@ -40,7 +40,16 @@ export function RepeatButton({ isPaused, isOnHero }: RepeatButtonProps) {
   );
 }
 
-export function OtherSideButton({ isOnHero = false }: { isOnHero?: boolean }) {
+interface OtherSideButtonProps {
+  isOnHero?: boolean;
+  /** Changes the label, which would otherwise read as "I have crossed". */
+  isAtCrossing?: boolean;
+}
+
+export function OtherSideButton({
+  isOnHero,
+  isAtCrossing,
+}: OtherSideButtonProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
@@ -48,7 +57,9 @@ export function OtherSideButton({ isOnHero = false }: { isOnHero?: boolean }) {
       size={isOnHero ? 'compact' : 'regular'}
       variant={isOnHero ? 'heroOutline' : 'secondary'}
       icon={ArrowLeftRight}
-      label={t('guidance.screen.otherSide')}
+      label={t(
+        `guidance.screen.${isAtCrossing ? 'otherSideAtCrossing' : 'otherSide'}`
+      )}
       hint={t('guidance.screen.otherSideHint')}
       onPress={() => dispatch(reportOtherSide())}
     />

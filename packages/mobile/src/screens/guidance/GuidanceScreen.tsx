@@ -21,19 +21,16 @@ import { useGuidanceMap } from './useGuidanceMap';
 import { useInstruction, type Instruction } from './useInstruction';
 import { WalkProgress } from './WalkProgress';
 
-/**
- * The button answers the sentence about the road's side. Elsewhere, as at a crossing, its label would mean "I have crossed".
- * It is in the panel when that has the width. With a screen reader, Repeat follows the heading instead.
- */
+/** The button is in the panel when the panel names the road's side and has the width. With a screen reader, Repeat follows the heading instead. */
 function useOtherSidePosition(
   guidance: GuidanceState,
   { phase, detail }: Instruction
 ): 'panel' | 'body' | null {
   const { isNarrow, isScreenReaderEnabled } = useAccessibility();
+  if (!canReportOtherSide(guidance)) return null;
   const isSideShown =
     (phase === 'beforeTurn' || phase === 'atTurn') && Boolean(detail);
-  if (!isSideShown || !canReportOtherSide(guidance)) return null;
-  return isNarrow || isScreenReaderEnabled ? 'body' : 'panel';
+  return isSideShown && !isNarrow && !isScreenReaderEnabled ? 'panel' : 'body';
 }
 
 function GuidanceContent({ guidance }: { guidance: GuidanceState }) {
@@ -93,7 +90,9 @@ function GuidanceContent({ guidance }: { guidance: GuidanceState }) {
       {instruction.phase === 'finalApproach' && (
         <EntranceDial guidance={guidance} />
       )}
-      {otherSidePosition === 'body' && <OtherSideButton />}
+      {otherSidePosition === 'body' && (
+        <OtherSideButton isAtCrossing={instruction.phase === 'crossing'} />
+      )}
     </HeroScreen>
   );
 }

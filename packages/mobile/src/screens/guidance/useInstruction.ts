@@ -20,6 +20,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconComponent } from '../../components/Icon';
 import { MANEUVER_ICONS } from '../../components/icons/routeIcons';
 import { isOnFinalApproach } from '../../domain/guidance/arrival';
+import { hasGpsSignal } from '../../domain/guidance/position/gpsHealth';
 import type { GuidanceState } from '../../domain/guidance/types';
 import {
   findUpcomingCrossing,
@@ -248,8 +249,7 @@ export function useInstruction(guidance: GuidanceState): Instruction {
   const notice = formatNotice(guidance, context);
   if (notice) return describeNotice(guidance, notice);
   const format = getWalkFormat(guidance, context.format);
-  const { quality } = guidance.gps;
-  if (quality === 'lost' || quality === 'denied') {
+  if (!hasGpsSignal(guidance.gps)) {
     return describeUnlocatedStep(guidance, format);
   }
   if (isOnFinalApproach(guidance)) {
