@@ -105,7 +105,7 @@ export function ArrivalDetails({ note }: { note: string }) {
                 : MapPin
             }
             title={entrance.title}
-            subtitle={[entrance.subtitle, status].filter(Boolean).join(' · ')}
+            subtitle={[entrance.subtitle, status ?? '']}
             spokenLabel={
               entrance.spokenLabel &&
               joinSentences([entrance.spokenLabel, status])

@@ -93,9 +93,11 @@ export function StepRow({
           </View>
         )}
         <AppText variant="headline">{title}</AppText>
-        {details.length > 0 && (
-          <AppText variant="secondary">{details.join('\n')}</AppText>
-        )}
+        {details.map((detail, index) => (
+          <AppText key={index} variant="secondary" style={styles.detail}>
+            {detail}
+          </AppText>
+        ))}
         {features.map((feature, index) => (
           <FeatureNote key={index} feature={feature} />
         ))}
@@ -113,6 +115,7 @@ const styles = StyleSheet.create({
   inline: { flexDirection: 'row' },
   fill: { flex: 1 },
   badge: { alignItems: 'flex-start', marginBottom: spacing.xs },
+  detail: { marginTop: spacing.xs },
   feature: {
     columnGap: spacing.sm,
     marginTop: spacing.sm,
