@@ -143,7 +143,7 @@ export function reduceGuidance(
   const { nowMs, headingDeg, hasLocationPermission, speech } = event;
   const verbosity = speech.isQuiet ? 'brief' : event.format.verbosity;
   const update: Update = {
-    state: { ...state },
+    state: { ...state, prompts: { ...state.prompts } },
     effects: [],
     nowMs,
     headingDeg,

@@ -165,7 +165,7 @@ export type GuidanceEffect =
   | { type: 'reportArrival' }
   | { type: 'revokeArrival'; totals: WalkTotals };
 
-/** The transition under construction. `state` is a shallow copy: assign its fields, never their contents. */
+/** The transition under construction. `state` and `state.prompts` are shallow copies: assign their fields, never the contents of those. */
 export interface Update
   extends Transition<GuidanceState, GuidanceEffect>, EventContext {
   format: WalkFormat;

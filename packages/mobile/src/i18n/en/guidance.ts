@@ -90,8 +90,7 @@ export const guidance = {
     turnToCross: '{{action}} to {{clause}}',
     turnToStairs: '{{action}} to the {{clause}}',
     turnIn: '{{action}} in {{distance}}.',
-    turnToCrossIn: '{{action}} in {{distance}} to cross {{name}}.',
-    turnToStairsIn: '{{action}} in {{distance}}, at the stairs.',
+    turnToHazardIn: '{{action}} in {{distance}}: {{title}}.',
     afterSideChange: {
       onward: 'On the other side, resume your direction.',
       back: 'On the other side, walk back.',
@@ -146,6 +145,7 @@ export const guidance = {
     stoppedByLock: 'Guidance stopped. Open Shoreline to continue.',
     remaining: '{{distance}} to {{name}}, about {{duration}}.',
     arrived: 'You have arrived at {{name}}.',
+    unmappedDoor: 'It is {{position}}. Door not mapped.',
     arrivalRevoked: 'Correction: you may not be at {{name}} yet.',
     arrivedNearby: 'You are near {{name}}.',
   },

@@ -53,7 +53,7 @@ describe('a corner with two crossings', () => {
       [
         "60 s: In 35 meters, cross Mill Lane: audible signal. Once across, turn right to cross Alder Street: marked.",
         "60 s: Once across, turn left.",
-        "85 s: Mill Lane crossing ahead. Once across, turn right to cross Alder Street.",
+        "85 s: Mill Lane crossing ahead. Once across, cross right.",
         "119 s: At the far curb, cross right.",
         "132 s: At the far curb, turn left.",
       ]
@@ -149,7 +149,7 @@ it('says "island", not "far curb", between the stages of a crossing', () => {
     [
       "In 35 meters, cross Mill Lane: audible signal, stage 1 of 2.",
       "From the island, turn right to cross Mill Lane: audible signal.",
-      "Mill Lane crossing ahead. From the island, turn right to cross Mill Lane.",
+      "Mill Lane crossing ahead. From the island, cross right.",
       "On the island, cross right.",
     ]
   `);
@@ -174,7 +174,7 @@ it('cues a change to the other side of the street like a turn', () => {
   expect(replay.getTranscript()).toMatchInlineSnapshot(`
     [
       "In 35 meters, turn left to cross Mill Lane: audible signal. On the other side, resume your direction.",
-      "Turn left in 10 meters to cross Mill Lane.",
+      "Turn left in 10 meters: Mill Lane crossing.",
       "At the crossing, turn left.",
     ]
   `);
@@ -225,7 +225,7 @@ describe('a turn after a crossing', () => {
     const replay = new Replay(createTurnRoute(67, 'far_curb')).walkTo([0, 60]);
 
     expect(replay.getTranscript().at(-1)).toBe(
-      'Mill Lane crossing ahead. Once across, right.'
+      'Mill Lane crossing ahead. Once across, turn right.'
     );
   });
 
@@ -306,7 +306,7 @@ it('describes a turn and its crossing as one, and a section that starts between 
   expect(replay.getTimeline()).toMatchInlineSnapshot(`
     [
       "20 s: In 35 meters, turn right to cross Mill Lane: audible signal.",
-      "45 s: Turn right in 10 meters to cross Mill Lane.",
+      "45 s: Turn right in 10 meters: Mill Lane crossing.",
       "53 s: At the corner, cross right.",
       "74 s: Path shared with bikes.",
     ]
@@ -324,6 +324,18 @@ it('warns of a crossing although inaccurate fixes have not confirmed the one bef
   replay.walkTo([0, 165]);
 
   expect(replay.getTranscript().join(' ')).toContain('cross Quay Road');
+});
+
+it('describes a side street earlier when the fixes are inaccurate', () => {
+  const route = createStraightRoute([
+    { type: 'crossing', atM: 150, isMajorRoad: false },
+  ]);
+  const replay = new Replay(route).clearEffects();
+  replay.accuracyM = 20;
+
+  replay.walkTo([0, 110]);
+
+  expect(replay.getTranscript().join(' ')).toContain('cross Mill Lane');
 });
 
 describe('a hazard at the start', () => {

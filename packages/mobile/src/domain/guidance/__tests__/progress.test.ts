@@ -61,6 +61,14 @@ describe('the position estimate', () => {
     }
   );
 
+  it('follows a walk after 4 minutes at 3 m/s along the route', () => {
+    const route = createRoute([{ bearingDeg: 0, lengthM: 1500 }]);
+
+    const replay = new Replay(route).moveTo([0, 720], 240).walkTo([0, 820]);
+
+    expect(Math.abs(replay.state.progressM - 820)).toBeLessThan(15);
+  });
+
   it('has a narrower interval after a turn', () => {
     const replay = new Replay(ONE_TURN_ROUTE);
     const getWidthM = ({ state }: Replay) =>

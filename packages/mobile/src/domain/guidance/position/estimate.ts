@@ -228,13 +228,14 @@ export function updateTrack(
     track.knownErrorM,
     getPlaneDistanceM(track.bias, ZERO_VECTOR)
   );
+  // A known error is larger than usual, and changes no faster.
+  const scale = Math.max(1, knownErrorM / getErrorSigmaM(fix));
   const distribution = updateDistribution(track.distribution, route, {
     previousPoint: track.point,
     point,
     elapsedSec,
-    errorSigmaM: Math.max(getErrorSigmaM(fix), knownErrorM),
-    errorDiffusionM2PerSec:
-      (2 * getErrorSigmaM(fix) ** 2) / ERROR_TIME_CONSTANT_SEC,
+    errorSigmaM: scale * getErrorSigmaM(fix),
+    errorTimeConstantSec: scale ** 2 * ERROR_TIME_CONSTANT_SEC,
   });
   const error = getErrorVector(route, point, distribution);
   const biasWeight = 1 - Math.exp(-elapsedSec / BIAS_TIME_CONSTANT_SEC);

@@ -4,6 +4,7 @@
 // projection, the estimate neither cuts corners nor jumps to a parallel segment.
 
 import {
+  clampValue,
   getPointAtOffset,
   WALKING_SPEED_MPS,
   type PlanePoint,
@@ -20,6 +21,8 @@ const BIN_WIDTH_M = 0.5;
 const MODE_COUNT = SPEED_MODES.length;
 const MIN_BIN_PROBABILITY = 1e-5;
 const PACE_MEMORY_SEC = 30;
+/** Outside this range, as after a ride along the route, no mode would match a walk again. */
+const PACE_RANGE_MPS = [0.5, 2] as const;
 
 /** The error's increments have a Student's t distribution, so that a step of a few meters is not taken for walking. */
 const ERROR_DEGREES_OF_FREEDOM = 6;
@@ -42,8 +45,7 @@ interface Observation {
   elapsedSec: number;
   /** Standard deviation of the GPS error per axis. */
   errorSigmaM: number;
-  /** The variance that the error gains per axis. */
-  errorDiffusionM2PerSec: number;
+  errorTimeConstantSec: number;
 }
 
 function sumValues(values: number[]): number {
@@ -85,12 +87,13 @@ function normalizeWeights(
       )
     ) / total;
   const paceExcess = getMean(factor => (factor > 0 ? factor - 1 : 0));
+  const paceGain = Math.exp((paceExcess * elapsedSec) / PACE_MEMORY_SEC);
   return {
     startOffsetM: startOffsetM + startBin * BIN_WIDTH_M,
     probabilities,
     meanSpeedMps: getMean(factor => factor * paceMps),
     standingProbability: modeWeights[0] / total,
-    paceMps: paceMps * Math.exp((paceExcess * elapsedSec) / PACE_MEMORY_SEC),
+    paceMps: clampValue(paceMps * paceGain, ...PACE_RANGE_MPS),
     binProbabilities: binWeights
       .slice(startBin, endBin)
       .map(weight => weight / total),
@@ -123,10 +126,9 @@ function createErrorModel({
   point,
   elapsedSec,
   errorSigmaM,
-  errorDiffusionM2PerSec,
+  errorTimeConstantSec,
 }: Observation) {
-  const timeConstantSec = (2 * errorSigmaM ** 2) / errorDiffusionM2PerSec;
-  const correlation = Math.exp(-elapsedSec / timeConstantSec);
+  const correlation = Math.exp(-elapsedSec / errorTimeConstantSec);
   const scaleM2 =
     ERROR_DEGREES_OF_FREEDOM * errorSigmaM ** 2 * (1 - correlation ** 2);
   const changeEastM = point.eastM - correlation * previousPoint.eastM;

@@ -83,7 +83,7 @@ function speakEntrancePosition(update: Update): void {
     if (!hasChanged || format.verbosity === 'brief') return;
   }
   const direction = formatRelativeDirection(vector.bearingDeg, update);
-  state.prompts = { ...state.prompts, lastApproach: { ...vector, direction } };
+  state.prompts.lastApproach = { ...vector, direction };
   emitText(
     update,
     lastApproach
@@ -100,7 +100,7 @@ function offerArrivalReport(update: Update): void {
   if (state.speedMps !== 0 || state.prompts.hasOfferedArrival || isAtCurb) {
     return;
   }
-  state.prompts = { ...state.prompts, hasOfferedArrival: true };
+  state.prompts.hasOfferedArrival = true;
   emitInstructions(update, toPrompts(formatArrivalOffer(state, format)));
 }
 

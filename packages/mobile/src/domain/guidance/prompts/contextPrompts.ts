@@ -68,7 +68,7 @@ function takeFeatureText({ state, format }: Update): string | null {
   );
   if (index < 0 || features[index].offsetM >= maxOffsetM) return null;
 
-  state.prompts = { ...prompts, contextIndex: index + 1 };
+  state.prompts.contextIndex = index + 1;
   const feature = getSpokenFeature(features[index], state);
   if (!feature) return null;
   const isAhead = feature.offsetM - progressM >= DISTANCE_INCREMENT_M;
@@ -97,7 +97,7 @@ export function speakContextPrompts(update: Update): void {
   if (previous && state.progressM < previous.endOffsetM) return;
   const text = takeFeatureText(update) ?? formatReassurance(update);
   if (!text) return;
-  state.prompts = { ...state.prompts, lastPromptOffsetM: state.progressM };
+  state.prompts.lastPromptOffsetM = state.progressM;
   emitText(update, text, {
     ...CONTEXT_OPTIONS,
     key: `${CONTEXT_OPTIONS.key}:${state.prompts.contextIndex}`,

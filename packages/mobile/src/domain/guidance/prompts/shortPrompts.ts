@@ -21,11 +21,9 @@ import {
   formatCue,
   formatLateCue,
   formatShortCue,
+  formatTurnAfterCrossing,
 } from '../wording/formatCues';
-import {
-  formatFollowingDescription,
-  formatReminder,
-} from '../wording/formatWaypoints';
+import { formatReminder } from '../wording/formatWaypoints';
 import { getPlanningSpeedMps, getSpeechDistanceM } from './descriptions';
 import {
   emitPrompt,
@@ -52,11 +50,11 @@ function emitShortPrompt(
 ): void {
   const { state } = update;
   if (state.status === 'guiding') state.restateAtMs = null;
-  state.prompts = {
-    ...state.prompts,
-    remindedCount: Math.max(state.prompts.remindedCount, index + 1),
-    lastPromptOffsetM: state.progressM,
-  };
+  state.prompts.remindedCount = Math.max(
+    state.prompts.remindedCount,
+    index + 1
+  );
+  state.prompts.lastPromptOffsetM = state.progressM;
   emitPrompt(
     update,
     { text, waypointIndexes: [index] },
@@ -94,12 +92,7 @@ export function speakDueReminder(update: Update, waypoint: Waypoint): void {
     isAtFarCurb(next);
   const text = joinSentences([
     formatReminder(waypoint, distanceM, format),
-    repeatsTurn &&
-      formatFollowingDescription(next, waypoint, {
-        ...format,
-        verbosity: 'brief',
-        omitsDetails: true,
-      }),
+    repeatsTurn && formatTurnAfterCrossing(next, format),
   ]);
   emitShortPrompt(update, 'reminder', waypoint, text);
 }
@@ -147,7 +140,7 @@ export function speakCue(update: Update, waypoint: Turn): void {
     return;
   }
   emitShortPrompt(update, 'cue', waypoint, fitCue(update, waypoint));
-  state.prompts = { ...state.prompts, lastCueOffsetM: waypoint.offsetM };
+  state.prompts.lastCueOffsetM = waypoint.offsetM;
   const direction = getTurnDirection(waypoint.step);
   const pattern = direction === 'back' ? 'warning' : direction;
   update.effects.push({ type: 'vibrate', pattern });

@@ -72,7 +72,7 @@ function takeFirstDescription(update: Update, waypoint: Waypoint): Prompt[] {
   // A walker stands while starting a journey, but keeps moving after leaving the route.
   const prompts =
     state.lastReroute?.reason === 'offRoute'
-      ? fitDescription(update, waypoints, format)
+      ? fitDescription(update, waypoints)
       : describeWaypoints(waypoints, progressM, format);
   recordDescription(update, waypoint, prompts);
   return prompts;

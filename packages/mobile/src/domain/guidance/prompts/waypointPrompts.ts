@@ -18,8 +18,8 @@ import {
   needsTwoWarnings,
   type Waypoint,
 } from '../waypoints';
+import { lowercaseFirstLetter } from '../wording/formatCues';
 import type { WalkFormat } from '../wording/formatStep';
-import { MAX_AHEAD_DISTANCE_M } from '../wording/formatWaypoints';
 import {
   describeWaypoints,
   fitDescription,
@@ -66,17 +66,14 @@ function getWarningMarginM(update: Update): number {
 /** Returns the distance before `waypoint` at which the description of its group is due. */
 function getPreviewDistanceM(update: Update, waypoint: Waypoint): number {
   const { state, speech, format } = update;
-  const descriptionSec =
-    state.prompts.descriptionSec ??
-    getSpeechDurationSec(
-      describeWaypoints(
-        listSpokenWaypoints(state, waypoint.index),
-        state.progressM,
-        format
-      ),
-      speech.rate
-    );
-  state.prompts = { ...state.prompts, descriptionSec };
+  state.prompts.descriptionSec ??= getSpeechDurationSec(
+    describeWaypoints(
+      listSpokenWaypoints(state, waypoint.index),
+      state.progressM,
+      format
+    ),
+    speech.rate
+  );
   // A count of park paths is valid only when it is heard before the first of them.
   const branchOffsetM = waypoint.step?.passedBranchOffsetsM?.find(
     offsetM => waypoint.offsetM - offsetM < 2 * PREVIEW_DISTANCE_M
@@ -87,11 +84,11 @@ function getPreviewDistanceM(update: Update, waypoint: Waypoint): number {
     waypoint.offsetM -
       (branchOffsetM ?? waypoint.offsetM) +
       getWarningMarginM(update) +
-      getPlanningSpeedMps(state) * descriptionSec
+      getPlanningSpeedMps(state) * state.prompts.descriptionSec
   );
 }
 
-/** Records that `prompts` describe the group of `waypoint`. At brief verbosity, or near it, they also replace its reminder. */
+/** Records that `prompts` describe the group of `waypoint`. They can also replace its reminder. */
 export function recordDescription(
   update: Update,
   waypoint: Waypoint,
@@ -99,20 +96,19 @@ export function recordDescription(
 ): void {
   const { state, format } = update;
   const { index, offsetM } = waypoint;
-  const nearDistanceM = needsTwoWarnings(waypoint)
-    ? REMINDER_DISTANCE_M + getSpeechDistanceM(update, prompts)
-    : MAX_AHEAD_DISTANCE_M;
-  const isNear = offsetM - state.progressM < nearDistanceM;
+  const endOffsetM = state.progressM + getSpeechDistanceM(update, prompts);
+  const isLastWarning =
+    !needsTwoWarnings(waypoint) || offsetM - endOffsetM < REMINDER_DISTANCE_M;
   const lastPrompt =
-    format.verbosity === 'brief' ? prompts.at(-1) : isNear && prompts[0];
+    format.verbosity === 'brief' ? prompts.at(-1) : isLastWarning && prompts[0];
   if (state.status === 'guiding') state.restateAtMs = null;
-  state.prompts = {
-    ...state.prompts,
-    describedCount: index + listGroupWaypoints(state.route, index).length,
-    remindedCount: lastPrompt ? lastPrompt.waypointIndexes[0] + 1 : index,
-    descriptionSec: null,
-    lastPromptOffsetM: state.progressM,
-  };
+  state.prompts.describedCount =
+    index + listGroupWaypoints(state.route, index).length;
+  state.prompts.remindedCount = lastPrompt
+    ? lastPrompt.waypointIndexes[0] + 1
+    : index;
+  state.prompts.descriptionSec = null;
+  state.prompts.lastPromptOffsetM = state.progressM;
 }
 
 /** A turn can rely on its reminder and cue, except after a crossing, where those can be withheld. */
@@ -175,17 +171,13 @@ function speakDueDescription(update: Update, isNearRoute: boolean): void {
     waypoints
       .map((_, index) => needsDescription(waypoints, index, format))
       .lastIndexOf(true) + 1;
-  const prompts = fitDescription(update, waypoints.slice(0, spokenCount), {
-    ...format,
-    isConditional: !isNearRoute || state.warning !== null,
-  });
+  const prompts = fitDescription(update, waypoints.slice(0, spokenCount));
+  if (prompts.length > 0 && (!isNearRoute || state.warning)) {
+    const sentence = lowercaseFirstLetter(prompts[0].text);
+    prompts[0].text = format.t('guidance.speech.ifOnRoute', { sentence });
+  }
   emitInstructions(update, prompts);
   recordDescription(update, waypoint, prompts);
-}
-
-function advanceWaypoint({ state }: Update): void {
-  const waypointIndex = state.prompts.waypointIndex + 1;
-  state.prompts = { ...state.prompts, waypointIndex };
 }
 
 /** Restarts the prompts when the estimate has jumped far ahead of the next waypoint or behind the previous one. */
@@ -202,7 +194,8 @@ function alignPrompts({ state }: Update): void {
   if (previousOffsetM - state.maxProgressM > MAX_PROGRESS_ERROR_M) {
     state.prompts = createPromptState(state);
   } else if (waypointIndex > prompts.waypointIndex && !isCuePending) {
-    state.prompts = { ...prompts, waypointIndex, descriptionSec: null };
+    state.prompts.waypointIndex = waypointIndex;
+    state.prompts.descriptionSec = null;
   }
 }
 
@@ -215,9 +208,9 @@ function speakDueShortPrompt(update: Update, isNearRoute: boolean): void {
   const overrunM = state.progressM - waypoint.offsetM;
   if (isTurn(waypoint) && isCueDue(update, waypoint)) {
     if (isNearRoute) speakCue(update, waypoint);
-    if (isNearRoute || overrunM > 0) advanceWaypoint(update);
+    if (isNearRoute || overrunM > 0) state.prompts.waypointIndex += 1;
   } else if (!waypoint.step && overrunM >= 0) {
-    advanceWaypoint(update);
+    state.prompts.waypointIndex += 1;
   } else if (
     waypointIndex >= remindedCount &&
     (isHazard(waypoint.feature) ||
@@ -241,9 +234,6 @@ export function speakWaypointPrompts(
 export function resetInterruptedDescription({ state, speech }: Update): void {
   const { waypointIndex } = state.prompts;
   if (!speech.isBusy || getCurbClearanceM(state) <= 0) return;
-  state.prompts = {
-    ...state.prompts,
-    describedCount: waypointIndex,
-    descriptionSec: null,
-  };
+  state.prompts.describedCount = waypointIndex;
+  state.prompts.descriptionSec = null;
 }

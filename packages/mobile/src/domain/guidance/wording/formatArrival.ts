@@ -147,9 +147,12 @@ function formatDestinationPosition(
     );
   }
   if (!state.isFinalLeg) return null;
-  return format.verbosity === 'brief'
-    ? joinSentences([capitalizeText(formatArrivalPosition(arrival, format))])
-    : formatArrivalSentence(arrival, format);
+  const position = formatArrivalPosition(arrival, format);
+  if (format.verbosity === 'brief')
+    return joinSentences([capitalizeText(position)]);
+  return arrival.isEntranceMapped || arrival.site
+    ? formatArrivalSentence(arrival, format)
+    : format.t('guidance.speech.unmappedDoor', { position });
 }
 
 export function listArrivalSentences(

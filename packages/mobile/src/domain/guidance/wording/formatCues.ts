@@ -79,16 +79,34 @@ export function formatTurnAction(step: Step, format: FormatContext): string {
     : lowercaseFirstLetter(formatManeuver(step, format));
 }
 
+/** Examples: "turn left", and "cross left" with `isCrossing`. */
+function formatCueClause(
+  step: Step,
+  isCrossing: boolean,
+  format: FormatContext
+): string {
+  const side = step.crossingSide ?? step.maneuver;
+  return isCrossing && (side === 'left' || side === 'right')
+    ? format.t(`guidance.speech.crossToward.${side}`)
+    : formatTurnAction(step, format);
+}
+
+/** Examples: "Once across, turn left", "From the island, cross right". */
+export function formatTurnAfterCrossing(
+  { step, feature, previousCrossing }: Turn,
+  format: FormatContext
+): string {
+  const key = endsOnIsland(previousCrossing) ? 'fromIsland' : 'onceAcross';
+  const clause = formatCueClause(step, feature?.type === 'crossing', format);
+  return format.t(`guidance.speech.${key}`, { clause });
+}
+
 /** A cue of about 2 s. Examples: "At the far curb, turn left.", "On the island, cross right." */
 export function formatShortCue(turn: Turn, format: FormatContext): string {
   const { step, feature } = turn;
-  const side = step.crossingSide ?? step.maneuver;
   const namesCrossing =
     feature?.type === 'crossing' && step.landmark !== 'crossing';
-  const clause =
-    namesCrossing && (side === 'left' || side === 'right')
-      ? format.t(`guidance.speech.crossToward.${side}`)
-      : formatTurnAction(step, format);
+  const clause = formatCueClause(step, namesCrossing, format);
   const text = joinSentences([
     formatAtLandmark(getCueStep(turn), clause, format),
   ]);

@@ -35,14 +35,12 @@ import {
 } from './formatStep';
 
 /** Within this distance, a description can be the last warning of a feature, so it says "ahead" instead of a number. */
-export const MAX_AHEAD_DISTANCE_M = 30;
+const MAX_AHEAD_DISTANCE_M = 30;
 
 export type DescriptionFormat = WalkFormat & {
   /** A feature is only named. */
   omitsDetails?: boolean;
   followsIsland?: boolean;
-  /** The walker may have left the route. */
-  isConditional?: boolean;
 };
 
 /** Examples: "Mill Lane", "the tram tracks". */
@@ -143,15 +141,6 @@ export function formatDescription(
   format: DescriptionFormat
 ): string {
   const { t } = format;
-  if (format.isConditional) {
-    const text = formatDescription(waypoint, distanceM, {
-      ...format,
-      isConditional: false,
-    });
-    return t('guidance.speech.ifOnRoute', {
-      sentence: lowercaseFirstLetter(text),
-    });
-  }
   const clause = formatClause(waypoint, format);
   const lengthM = waypoint.endOffsetM - waypoint.offsetM;
   if (!waypoint.step && lengthM > 0 && distanceM < -lengthM / 2) {
@@ -247,11 +236,6 @@ export function formatReminder(
   }
   const action = capitalizeText(formatTurnAction(step, format));
   if (!feature) return t('guidance.speech.turnIn', { action, distance });
-  return feature.type === 'crossing'
-    ? t('guidance.speech.turnToCrossIn', {
-        action,
-        distance,
-        name: formatCrossedWay(feature, format),
-      })
-    : t('guidance.speech.turnToStairsIn', { action, distance });
+  const title = formatHazardName(feature, format);
+  return t('guidance.speech.turnToHazardIn', { action, distance, title });
 }
