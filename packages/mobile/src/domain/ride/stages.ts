@@ -57,21 +57,24 @@ function getStageInterval(ride: OnboardRide): [fromM: number, toM: number] {
 }
 
 /** Once a position is so old that the vehicle can have arrived, the approach follows its projection. */
-function isApproachDue(ride: OnboardRide, time: EventTime): boolean {
+function isApproachDue(
+  ride: OnboardRide,
+  hasGps: boolean,
+  time: EventTime
+): boolean {
   const { trip, position } = ride;
   const previousIndex = getPreviousCallIndex(ride, 1);
   const { startM, endM } = getStopZone(trip, previousIndex);
   const destinationM = getDestinationCall(ride).offsetM;
   const approachM = Math.max(endM, destinationM - APPROACH_DISTANCE_M);
   if (position.maxOffsetM < destinationM) return position.offsetM >= approachM;
-  // A measured speed ignores a dwell ahead. A gap in GPS is shorter than the timetable's error.
-  const { anchor, source, delayMs } = position;
+  // A measured speed ignores a dwell ahead. The timetable's error exceeds a short gap in GPS.
+  const { anchor, delayMs } = position;
   const isPastPrevious = anchor.offsetM > trip.calls[previousIndex].offsetM;
   const projectedM = Math.max(
     isPastPrevious ? extrapolateOffsetM(anchor, time.nowMs) : 0,
-    source === 'gps'
-      ? (trip.vehicle?.offsetM ?? 0)
-      : getExpectedOffsetM(trip, time.wallTimeMs - delayMs)
+    hasGps ? 0 : getExpectedOffsetM(trip, time.wallTimeMs - delayMs),
+    trip.vehicle?.offsetM ?? 0
   );
   return projectedM >= (position.minOffsetM >= startM ? endM : approachM);
 }
@@ -85,7 +88,7 @@ export function getLikelyStage(
   const reachedM = getReachedCall(ride).offsetM;
   const calls = listCountedCalls(ride).filter(call => call.offsetM > reachedM);
   if (calls.length > 0)
-    return isApproachDue(ride, time) ? APPROACH_STAGE : calls.length;
+    return isApproachDue(ride, !!motion, time) ? APPROACH_STAGE : calls.length;
   if (!isRiding(motion)) return ARRIVAL_STAGE;
   const isPast = ride.position.minOffsetM >= getDestinationCall(ride).offsetM;
   return isPast ? ride.stage : APPROACH_STAGE;

@@ -151,6 +151,7 @@ function formatCompletion(ride: ArrivedRide, { t }: FormatContext): string {
   const { exit, plan, trip } = ride;
   // A loop can serve the stop again.
   const lastCall = trip.calls
+    .slice(ride.boardingIndex + 1)
     .filter(other => isSameStop(other, plan.stop))
     .pop();
   const hasPassedStop = lastCall && lastCall.offsetM < call.offsetM;

@@ -178,13 +178,9 @@ export function identifyVehicle(
 
   const isUnexplained =
     reason !== 'reported' && sameFits.length === 0 && !bestFit.isClose;
-  // When the user has named the line and a trip of it fits, only an equally close trip competes.
-  const isLineNamed = reason === 'reported' && bestFit.isClose;
   const choices = fits.filter(
     fit =>
-      reason === 'other' ||
-      compareFits(fit, bestFit) < 0 ||
-      (isLineNamed ? fit.isClose : isPlausible(fit))
+      reason === 'other' || isPlausible(fit) || compareFits(fit, bestFit) < 0
   );
   const competitors = choices.filter(
     fit => reason === 'other' || !fit.hasSameStops

@@ -186,6 +186,23 @@ describe('boarding', () => {
     ]);
   });
 
+  it('asks after a reported boarding when an unreported delay fits another line', () => {
+    const earlierTrip = editCall(
+      {
+        ...createTrip(createStraightRun({ intervalSec: 40 })),
+        tripId: 'other',
+        line: '6',
+      },
+      'Dock',
+      { stopId: 'Pier', name: 'Pier' }
+    );
+    const replay = new RideReplay({ otherTrips: [earlierTrip] });
+
+    replay.advanceTo(210).sendEvent({ type: 'boardingReported' });
+
+    expect(replay.state).toMatchObject({ question: { type: 'vehicle' } });
+  });
+
   it('moves the destination when the chosen bus does not serve it', () => {
     const replay = new RideReplay({
       run: createStraightRun({ delaySec: 200 }),
