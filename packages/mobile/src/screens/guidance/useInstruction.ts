@@ -239,7 +239,7 @@ function describeUnlocatedStep(
       format.t('guidance.screen.unknownDistance'),
       title,
     ]),
-    detail: null,
+    detail: formatAssumedSide(guidance, format),
   };
 }
 
