@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import { getClockHour, getCompassDirection } from '../geo/directions';
 import type { Units } from '../schemas/settings';
 import type { quantities } from './en/quantities';
-import { formatPhrase, getPhrases } from './phrases';
+import { formatPhrase, getPhrases, getPluralSuffix } from './phrases';
 import type { FormatContext } from './translator';
 
 const METERS_PER_FOOT = 0.3048;
@@ -55,7 +55,8 @@ function roundDuration(durationSec: number): Quantity[] {
 }
 
 function formatSpokenQuantity({ count, unit }: Quantity, t: TFunction): string {
-  return t(`quantities.spoken.${unit}`, { count });
+  const phrases = getPhrases(t).quantities.spoken;
+  return formatPhrase(phrases[`${unit}${getPluralSuffix(count)}`], { count });
 }
 
 function formatWrittenQuantity(

@@ -1,4 +1,4 @@
-// A route has hundreds of phrases, so the formatters read those without plural forms from their sections.
+// A route has hundreds of phrases, so the formatters read them from their sections.
 
 import type { InterpolationMap, TFunction } from 'i18next';
 import { createTranslator, type TranslationResources } from './translator';
@@ -6,7 +6,7 @@ import { createTranslator, type TranslationResources } from './translator';
 type Phrases = TranslationResources['instructions'] &
   Pick<TranslationResources, 'quantities'>;
 
-const { interpolator } = createTranslator().services;
+const { interpolator, pluralResolver } = createTranslator().services;
 const phrasesByTranslator = new WeakMap<TFunction, Phrases>();
 
 /** Returns the `instructions` section, with `quantities` as one more entry. */
@@ -22,6 +22,10 @@ export function getPhrases(t: TFunction): Phrases {
     phrasesByTranslator.set(t, phrases);
   }
   return phrases;
+}
+
+export function getPluralSuffix(count: number): '_one' | '_other' {
+  return pluralResolver.getSuffix('en', count);
 }
 
 /** Fills the placeholders of a phrase from `getPhrases`. */
