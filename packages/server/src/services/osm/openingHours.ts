@@ -12,6 +12,7 @@ const SUN_EVENT_PATTERN = /\p{L}{4}/u;
 
 /** A parsed value retains about 20 kB. */
 const parsedValues = new LRUCache<string, OpeningHours>({ max: 1000 });
+const minuteStates = new LRUCache<string, OpeningState>({ max: 10_000 });
 
 export function hasHolidayRule(value: string): boolean {
   return /\b[PS]H\b/.test(value);
@@ -56,8 +57,7 @@ export function parseOpeningHours(
   );
 }
 
-/** Returns `unknown` for a `value` that is malformed, is only a comment, or names a sun event that does not occur that day. */
-export function getOpeningState(
+function evaluateOpeningHours(
   value: string,
   { lat, lon }: Coordinates,
   timeMs: number
@@ -78,4 +78,18 @@ export function getOpeningState(
   } catch {
     return 'unknown';
   }
+}
+
+/** Returns `unknown` for a `value` that is malformed, is only a comment, or names a sun event that does not occur that day. */
+export function getOpeningState(
+  value: string,
+  position: Coordinates,
+  timeMs: number
+): OpeningState {
+  // The syntax has a resolution of one minute, and one evaluation takes as long as a path search.
+  const key = `${Math.floor(timeMs / 60_000)} ${position.lat} ${position.lon} ${value}`;
+  const state =
+    minuteStates.get(key) ?? evaluateOpeningHours(value, position, timeMs);
+  minuteStates.set(key, state);
+  return state;
 }

@@ -6,6 +6,7 @@ import type { WalkingNetwork } from '../walkingNetwork';
 import {
   findOpenPath,
   isFailure,
+  type Restriction,
   type SearchFailure,
   type WalkTiming,
 } from './closures';
@@ -47,6 +48,12 @@ interface PathRequest<Target extends Terminal> {
   profile?: RouteProfile;
 }
 
+/** What the searches of one request share. */
+interface SearchContext {
+  goal: Goal;
+  knownClosures: Restriction[];
+}
+
 export interface ProfiledPath<Target extends Terminal = Terminal> {
   path: Path<Target>;
   profile: RouteProfile;
@@ -70,7 +77,7 @@ function measurePath({ arcs, blockByArc }: WalkingNetwork, path: Path) {
 function runAttempt<Target extends Terminal>(
   network: WalkingNetwork,
   { sources, targets, preferences, timing }: PathRequest<Target>,
-  goal: Goal,
+  { goal, knownClosures }: SearchContext,
   { profile, penaltyPerM, inflationFactor, excludesStairs }: Attempt,
   earlierPaths: ProfiledPath[]
 ): ProfiledPath<Target> | SearchFailure {
@@ -85,9 +92,9 @@ function runAttempt<Target extends Terminal>(
     earlierPaths: earlierPaths.map(({ path }) => path),
     penaltyPerM,
   };
-  let path = findOpenPath(network, query, timing);
+  let path = findOpenPath(network, query, timing, knownClosures);
   if (isFailure(path) && avoidsStairs && !excludesStairs) {
-    path = findOpenPath(network, { ...query, weights }, timing);
+    path = findOpenPath(network, { ...query, weights }, timing, knownClosures);
   }
   return isFailure(path)
     ? path
@@ -118,7 +125,8 @@ export function findDistinctPaths<Target extends Terminal>(
     inflationFactor: FIRST_INFLATION_FACTOR,
   };
   const goal = createGoal(network, request.sources[0], request.targets);
-  const recommended = runAttempt(network, request, goal, firstAttempt, []);
+  const context = { goal, knownClosures: [] };
+  const recommended = runAttempt(network, request, context, firstAttempt, []);
   if (isFailure(recommended)) return recommended;
   const paths = [recommended];
   if (request.profile) return paths;
@@ -127,11 +135,17 @@ export function findDistinctPaths<Target extends Terminal>(
     recommended.lengthM * MAX_LENGTH_RATIO + LENGTH_ALLOWANCE_M;
   // A stair-free detour is exempt from the overlap limit.
   if (hasStairs(network, recommended) && !request.preferences.avoidStairs) {
-    const detour = runAttempt(network, request, goal, STAIR_FREE_ATTEMPT, []);
+    const detour = runAttempt(
+      network,
+      request,
+      context,
+      STAIR_FREE_ATTEMPT,
+      []
+    );
     if (!isFailure(detour) && detour.lengthM <= maxLengthM) paths.push(detour);
   }
   for (const attempt of ATTEMPTS) {
-    const candidate = runAttempt(network, request, goal, attempt, paths);
+    const candidate = runAttempt(network, request, context, attempt, paths);
     if (isFailure(candidate) || candidate.lengthM > maxLengthM) continue;
     if (paths.every(path => areDistinct(path, candidate))) {
       paths.push(candidate);

@@ -34,7 +34,7 @@ export function isFailure(
 }
 
 /** Arcs and nodes to exclude from a search. Only a `closed` one rules a path out when there is no other. */
-interface Restriction {
+export interface Restriction {
   reason: 'closed' | 'unknown' | 'platform';
   arcs: number[];
   nodes: number[];
@@ -169,6 +169,30 @@ function findPlatformShortcuts(
   return arcs.length > 0 ? [{ reason: 'platform', arcs, nodes: [] }] : [];
 }
 
+function findRestrictions(
+  network: WalkingNetwork,
+  path: Path,
+  timing: WalkTiming
+): Restriction[] {
+  return path.arcs.some(arc => network.arcs.isConditionalByArc[arc])
+    ? [
+        ...findClosures(network, path, timing),
+        ...findPlatformShortcuts(network, path),
+      ]
+    : [];
+}
+
+function isClosure({ reason }: Restriction): boolean {
+  return reason === 'closed';
+}
+
+function collectExclusions(restrictions: Restriction[]) {
+  return {
+    arcs: new Set(restrictions.flatMap(({ arcs }) => arcs)),
+    nodes: new Set(restrictions.flatMap(({ nodes }) => nodes)),
+  };
+}
+
 /** Omits the terminals on excluded arcs, and those on a platform that is not the nearest way. */
 function selectTerminals<End extends Terminal>(
   network: WalkingNetwork,
@@ -220,15 +244,20 @@ function areTargetsIsolated(
   return true;
 }
 
-/** A walker who is already on a closed way is led off it. */
+/**
+ * A walker who is already on a closed way is led off it. `knownClosures` are excluded
+ * from the start, and a search that succeeds appends those that it met.
+ */
 export function findOpenPath<Target extends Terminal>(
   network: WalkingNetwork,
   query: PathQuery<Target>,
-  timing: WalkTiming
+  timing: WalkTiming,
+  knownClosures: Restriction[]
 ): Path<Target> | SearchFailure {
-  const excluded = { arcs: new Set<number>(), nodes: new Set<number>() };
+  const applied: Restriction[] = [];
   let fallback: Path<Target> | SearchFailure = 'unreachable';
   for (let searchCount = 0; searchCount < MAX_SEARCH_COUNT; searchCount += 1) {
+    const excluded = collectExclusions([...knownClosures, ...applied]);
     const openSources = selectTerminals(network, query.sources, excluded.arcs);
     const sources = openSources.length > 0 ? openSources : query.sources;
     const targets = selectTerminals(network, query.targets, excluded.arcs);
@@ -236,24 +265,19 @@ export function findOpenPath<Target extends Terminal>(
     if (areTargetsIsolated(network, openQuery, excluded)) break;
     const path = network.pathFinder.findPath(openQuery, excluded);
     if (!path) break;
-    if (!path.arcs.some(arc => network.arcs.isConditionalByArc[arc]))
-      return path;
-    const restrictions = [
-      ...findClosures(network, path, timing),
-      ...findPlatformShortcuts(network, path),
-    ].filter(
+    const restrictions = findRestrictions(network, path, timing).filter(
       ({ arcs, nodes }) => nodes.length > 0 || !excluded.arcs.has(arcs[0])
     );
-    if (restrictions.length === 0) return path;
-    const closures = restrictions.filter(({ reason }) => reason === 'closed');
+    if (restrictions.length === 0) {
+      knownClosures.push(...applied.filter(isClosure));
+      return path;
+    }
+    const closures = restrictions.filter(isClosure);
     const isClosed = closures.length > 0;
     // Stairs are preferred to a platform, and to a way that may be closed.
     const isUsable = !isClosed && query.weights.stairs < Infinity;
     if (isFailure(fallback)) fallback = isUsable ? path : 'route_closed';
-    for (const { arcs, nodes } of isClosed ? closures : restrictions) {
-      for (const arc of arcs) excluded.arcs.add(arc);
-      for (const node of nodes) excluded.nodes.add(node);
-    }
+    applied.push(...(isClosed ? closures : restrictions));
   }
   return fallback;
 }
