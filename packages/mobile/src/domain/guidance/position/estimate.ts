@@ -238,6 +238,12 @@ export function updateTrack(
     errorTimeConstantSec: scale ** 2 * ERROR_TIME_CONSTANT_SEC,
   });
   const error = getErrorVector(route, point, distribution);
+  // The filter cannot follow a shortcut or a ride, and would stay behind a walker who is on the route.
+  const isLost =
+    getPlaneDistanceM(error, ZERO_VECTOR) >
+      scale * getErrorRadiusM(fix) + MAX_PROGRESS_ERROR_M &&
+    getDistanceToRouteM(position, fix) <= ON_ROUTE_DISTANCE_M;
+  if (isLost) return startTrack(position, fix);
   const biasWeight = 1 - Math.exp(-elapsedSec / BIAS_TIME_CONSTANT_SEC);
   const bias = interpolatePoint(track.bias, error, biasWeight);
   const driftM = getPlaneDistanceM(error, bias);

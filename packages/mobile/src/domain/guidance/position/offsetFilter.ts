@@ -4,7 +4,6 @@
 // projection, the estimate neither cuts corners nor jumps to a parallel segment.
 
 import {
-  clampValue,
   getPointAtOffset,
   WALKING_SPEED_MPS,
   type PlanePoint,
@@ -21,8 +20,6 @@ const BIN_WIDTH_M = 0.5;
 const MODE_COUNT = SPEED_MODES.length;
 const MIN_BIN_PROBABILITY = 1e-5;
 const PACE_MEMORY_SEC = 30;
-/** Outside this range, as after a ride along the route, no mode would match a walk again. */
-const PACE_RANGE_MPS = [0.5, 2] as const;
 
 /** The error's increments have a Student's t distribution, so that a step of a few meters is not taken for walking. */
 const ERROR_DEGREES_OF_FREEDOM = 6;
@@ -87,13 +84,12 @@ function normalizeWeights(
       )
     ) / total;
   const paceExcess = getMean(factor => (factor > 0 ? factor - 1 : 0));
-  const paceGain = Math.exp((paceExcess * elapsedSec) / PACE_MEMORY_SEC);
   return {
     startOffsetM: startOffsetM + startBin * BIN_WIDTH_M,
     probabilities,
     meanSpeedMps: getMean(factor => factor * paceMps),
     standingProbability: modeWeights[0] / total,
-    paceMps: clampValue(paceMps * paceGain, ...PACE_RANGE_MPS),
+    paceMps: paceMps * Math.exp((paceExcess * elapsedSec) / PACE_MEMORY_SEC),
     binProbabilities: binWeights
       .slice(startBin, endBin)
       .map(weight => weight / total),
