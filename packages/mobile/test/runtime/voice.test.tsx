@@ -102,6 +102,33 @@ describe('destinations', () => {
     ).toMatch(/From Harbor Books.* to Market Drugs.* Read the steps/);
   });
 
+  it('keeps the origin when a changed preference reloads the routes', async () => {
+    const app = await launchRuntime();
+
+    await speakCommands(
+      app,
+      'how do I get from Harbor Books to Market Drugs',
+      'avoid stairs'
+    );
+
+    expect(selectRouteOptions(app.getState()).origin?.name).toBe(
+      'Harbor Books'
+    );
+  });
+
+  it('offers Avoid stairs when every route has stairs', async () => {
+    const app = await launchRuntime();
+    app.runtime.http.interceptors.response.use(response => {
+      for (const route of response.data.routes ?? [])
+        Object.assign(route, { labels: [], stairsCount: 1 });
+      return response;
+    });
+
+    expect(
+      await speakCommands(app, 'take me to Market Drugs without stairs', 'yes')
+    ).toMatch(/Avoid stairs: on\..* I found no route without stairs\./);
+  });
+
   it('declines an unsupported slot, and runs the rest after a confirmation', async () => {
     const app = await launchRuntime();
 

@@ -159,6 +159,8 @@ export const voice = {
     onlyOne: 'There is only one route.',
     none: 'There is no route yet. Say “take me to” and a place.',
     noTransit: 'None of the routes that I found uses {{vehicles}}.',
+    usualHaveStairs: 'The usual routes have stairs.',
+    confirmAvoidStairs: 'Turn on the Avoid stairs setting, and search again?',
     noStepFree: 'I found no route without stairs.',
     noSuchRoute: 'I found no route of that kind.',
     noWalk: 'I found no route that is all on foot.',

@@ -26,6 +26,7 @@ import type {
   Question,
   VoiceRequest,
 } from '../../../../domain/voice/types';
+import { selectAccountSettings } from '../../../core/settings/slice';
 import {
   selectIsJourneyInProgress,
   selectJourneyStatus,
@@ -39,6 +40,7 @@ import {
   selectSelectedRoute,
 } from '../../../features/routeOptions/slice';
 import { openRouteOptions } from '../../../features/routeOptions/thunks';
+import { askYesOrNo } from '../questions';
 import { assertLocationAvailable, waitForResult, type Turn } from '../turn';
 import { resolveTime } from './resolveTime';
 
@@ -184,6 +186,14 @@ function formatTripPlan(
   ]);
 }
 
+function offerStairAvoidance(place: Place, { t }: Turn): Answer {
+  return askYesOrNo(
+    t('voice.routes.confirmAvoidStairs'),
+    { intent: 'set_avoid_stairs', slots: { value: 'on' }, place },
+    t('voice.routes.usualHaveStairs')
+  );
+}
+
 export async function offerRoutes(
   place: Place,
   slots: VoiceSlots,
@@ -192,7 +202,18 @@ export async function offerRoutes(
 ): Promise<Answer> {
   const failure = await loadRoutesTo(place, turn, plan);
   if (failure) return failure;
-  applyRouteSelection({ mode: slots.mode, routeLabel: slots.routeLabel }, turn);
+  const { mode, routeLabel } = slots;
+  const hasMode = applyRouteSelection({ mode }, turn);
+  const hasLabel = applyRouteSelection({ mode, routeLabel }, turn);
+  const { routePreferences } = selectAccountSettings(turn.getState());
+  // Only the setting makes the planner take a station's elevators, and re-routes keep it.
+  if (
+    hasMode &&
+    !hasLabel &&
+    routeLabel === 'no_stairs' &&
+    !routePreferences.avoidStairs
+  )
+    return offerStairAvoidance(place, turn);
   return offerSelectedRoute(
     turn,
     joinSentences([

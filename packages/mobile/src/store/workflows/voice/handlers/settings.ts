@@ -18,6 +18,7 @@ import {
   selectAccountSettings,
   selectDeviceSettings,
 } from '../../../core/settings/slice';
+import { selectRouteOptions } from '../../../features/routeOptions/slice';
 import type {
   HandleRequest,
   IntentHandler,
@@ -154,10 +155,11 @@ async function setVoice({ slots }: VoiceRequest, turn: Turn): Promise<Answer> {
   return describeSetting(t('settings.links.SpeakingVoice'), title, turn);
 }
 
-/** Routes that are being offered are loaded again with the new preferences. */
+/** Loads the routes again when they are being offered, or when `request.place` needs one without stairs. */
 async function changeRoutePreferences(
   changes: Partial<RoutePreferences>,
   confirmation: Answer,
+  request: VoiceRequest,
   turn: Turn
 ): Promise<Answer> {
   const { dialogue, dispatch, getState } = turn;
@@ -169,31 +171,46 @@ async function changeRoutePreferences(
       },
     })
   );
-  if (!dialogue.place || !isChoosingRoute(turn)) return confirmation;
-  const offer = await offerRoutes(dialogue.place, {}, turn);
+  const { destination, origin, time } = selectRouteOptions(getState());
+  if (!destination || !(request.place || isChoosingRoute(turn)))
+    return confirmation;
+  const offer = await offerRoutes(
+    destination,
+    {
+      mode: dialogue.request?.slots.mode,
+      routeLabel: request.place && 'no_stairs',
+    },
+    turn,
+    { origin, time }
+  );
   return { ...offer, text: joinSentences([confirmation.text, offer.text]) };
 }
 
 function createRouteSwitchHandler(
   name: 'avoidStairs' | 'preferSignals'
 ): HandleRequest {
-  return ({ slots }, turn) => {
-    const isOn = slots.value === 'on';
+  return (request, turn) => {
+    const isOn = request.slots.value === 'on';
     const title = turn.t(`settings.routePreferences.${name}.title`);
     const confirmation = describeSetting(title, isOn, turn);
-    return changeRoutePreferences({ [name]: isOn }, confirmation, turn);
+    return changeRoutePreferences(
+      { [name]: isOn },
+      confirmation,
+      request,
+      turn
+    );
   };
 }
 
-function setWalkingPace({ slots }: VoiceRequest, turn: Turn): Promise<Answer> {
+function setWalkingPace(request: VoiceRequest, turn: Turn): Promise<Answer> {
   const { t } = turn;
-  const walkingPace = walkingPaceSchema.parse(slots.value);
+  const walkingPace = walkingPaceSchema.parse(request.slots.value);
   const confirmation = describeSetting(
     t('settings.routePreferences.pace.label'),
     t(`settings.routePreferences.pace.names.${walkingPace}`),
     turn
   );
-  return changeRoutePreferences({ walkingPace }, confirmation, turn);
+  return changeRoutePreferences({ walkingPace }, confirmation, request, turn);
 }
 
 function acceptValue(handle: HandleRequest): IntentHandler {
