@@ -45,7 +45,7 @@ async function routeEstimatedWalks(
     if (walkTable.getWalk(fromStop, toStop)?.status !== 'estimate') continue;
     const startSec = getWalkStartSec(journey, index);
     const path = await routeWalk(walk, planner, startSec);
-    walkTable.setWalk(fromStop, toStop, path);
+    walkTable.finishWalk(walk, path);
   }
 }
 

@@ -10,7 +10,7 @@ import type {
   WalkPath,
 } from './types';
 
-/** Holds the walks of one query. A walk on streets is an estimate until `setWalk` replaces it. */
+/** Holds the walks of one query. A walk on streets is an estimate until `finishWalk` replaces it. */
 export function createWalkTable(
   query: JourneyQuery,
   { regionBounds, stops }: TransitNetwork,
@@ -19,16 +19,9 @@ export function createWalkTable(
   const stopCount = stops.length;
   const walkByKey = new Map<number, Walk | null>();
 
-  const { entrances, site } = query.destination;
-  // A route can end at a door, a frontage or an outline when no way reaches the center.
-  const hasOtherTargets = [
-    entrances,
-    site?.streetNames,
-    site?.outlinePolylines,
-  ].some(items => items?.length);
-  const isEndRoutable =
-    hasStreetsAtEnd ||
-    (hasOtherTargets && containsCoordinates(regionBounds, query.destination));
+  // A route can end at a door or an outline when no way reaches the destination's center.
+  let isEndRoutable =
+    hasStreetsAtEnd || containsCoordinates(regionBounds, query.destination);
 
   function getKey(fromStop: Stop | null, toStop: Stop | null): number {
     const fromIndex = fromStop?.index ?? stopCount;
@@ -67,7 +60,20 @@ export function createWalkTable(
     return walk?.status === 'estimate' ? null : walk;
   };
 
-  return { getWalk, getFinishedWalk, setWalk };
+  function finishWalk(
+    { fromStop, toStop }: WalkPath,
+    path: WalkPath | null
+  ): void {
+    setWalk(fromStop, toStop, path);
+    if (toStop || hasStreetsAtEnd || path?.status === 'routed') return;
+    // No way reaches the destination, and finding that again for each stop is slow.
+    isEndRoutable = false;
+    for (const [key, walk] of walkByKey) {
+      if (walk?.status === 'estimate' && !walk.toStop) walkByKey.delete(key);
+    }
+  }
+
+  return { getWalk, getFinishedWalk, finishWalk };
 }
 
 export type WalkTable = ReturnType<typeof createWalkTable>;
