@@ -169,6 +169,9 @@ export function searchJourneys({
     ridesByPattern: new Array(space.callTable.patterns.length),
     journeys: [],
   };
+  // `bounds` precede the routing of walks. If every final walk has failed since, the search would cover the whole network.
+  const targetStops = [...space[direction.targetStops]];
+  if (!targetStops.some(stop => search.getWalk(stop, null))) return [];
   for (const stop of space[direction.sourceStops]) addEntry(search, null, stop);
   let label;
   while ((label = search.queue.pop(search.maxCostSec))) {
