@@ -45,12 +45,10 @@ export function createLocationEntry(
   return createEntry(createLocationPlace(point, { name, address: '' }));
 }
 
-/** The category `service` states no kind, so a name that is only a brand gets the first keyword: "USPS post box". */
+/** The category `service` states no kind, so a brand of one or two words gets the first keyword: "USPS post box". */
 function getDescriptiveName({ name, category, keywords }: PlaceRow): string {
-  const isBrand = keywords.indexOf(name) > 0;
-  return category === 'service' &&
-    isBrand &&
-    !keywords.some(keyword => name.toLowerCase().includes(keyword))
+  const isShortBrand = keywords.indexOf(name) > 0 && name.split(' ').length < 3;
+  return category === 'service' && isShortBrand
     ? `${name} ${keywords[0]}`
     : name;
 }
