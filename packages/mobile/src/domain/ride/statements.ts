@@ -149,12 +149,14 @@ function formatCompletion(ride: ArrivedRide, { t }: FormatContext): string {
   const call = getExitCall(ride);
   if (!call) return t('ride.speech.finished');
   const { exit, plan, trip } = ride;
-  // A loop can serve the stop again.
-  const lastCall = trip.calls
+  // A loop can serve the stop twice, and another trip has other stop sequences.
+  const calls = trip.calls
     .slice(ride.boardingIndex + 1)
-    .filter(other => isSameStop(other, plan.stop))
-    .pop();
-  const hasPassedStop = lastCall && lastCall.offsetM < call.offsetM;
+    .filter(other => isSameStop(other, plan.stop));
+  const plannedCall =
+    calls.find(other => other.stopSequence === plan.stop.stopSequence) ??
+    calls.pop();
+  const hasPassedStop = plannedCall && plannedCall.offsetM < call.offsetM;
   const name = getSpokenStopName(call);
   return t(`ride.speech.${exit.isCertain ? 'finishedAt' : 'seemsFinished'}`, {
     name: hasPassedStop

@@ -129,6 +129,26 @@ describe('a missed stop', () => {
     expect(replay.advanceTo(990).state.status).toBe('arrived');
   });
 
+  it.each([
+    [6, 60, 'Ride finished at Elm, past your stop, Dock.'],
+    [2, 40, 'Ride finished at Cedar.'],
+  ])(
+    'refers to the planned call when call %i has the same name',
+    (callIndex, stopSequence, expectedText) => {
+      const run = createStraightRun();
+      run[callIndex].name = 'Dock';
+      const replay = new RideReplay({ run, hasGps: () => false }).advanceTo(
+        300
+      );
+
+      replay
+        .sendEvent({ type: 'alightingReported' })
+        .sendEvent({ type: 'stopReported', stopSequence });
+
+      expect(replay.listSpeech().at(-1)).toBe(expectedText);
+    }
+  );
+
   it('is reported when the user names a later stop', () => {
     const replay = new RideReplay({ hasGps: () => false }).advanceTo(400);
 
