@@ -36,7 +36,7 @@ export interface StreetQuery {
 function findIntersections({ streets, fix, headingDeg }: StreetQuery) {
   const approach =
     headingDeg === null ? null : findApproach(streets, fix, headingDeg);
-  const current = findCurrentIntersection(streets, fix);
+  const current = findCurrentIntersection(streets, fix, fix.accuracyM);
   return {
     approach,
     corner: current === approach?.intersection ? null : current,

@@ -104,9 +104,10 @@ export function findNearestIntersection(
 
 export function findCurrentIntersection(
   map: StreetMap,
-  position: Coordinates
+  position: Coordinates,
+  errorM = 0
 ): Intersection | null {
-  return findNearestIntersection(map, position, CORNER_MARGIN_M);
+  return findNearestIntersection(map, position, CORNER_MARGIN_M + errorM);
 }
 
 /** Returns the end of the block that the walker follows, or null when no block is near and parallel to `courseDeg`. */

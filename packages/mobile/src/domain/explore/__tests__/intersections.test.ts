@@ -47,6 +47,11 @@ describe('formatNextIntersection', () => {
       'Near the corner of Alder Street and Mill Lane. Four-way, traffic lights. After it: Quay Road in 90 meters.',
     ],
     [
+      'within the error of the fix of a corner',
+      createQuery([0, 114], 0),
+      'Near the corner of Alder Street and Mill Lane.',
+    ],
+    [
       'on a path toward a street',
       createQuery([10, 50], 270),
       'Alder Street in 10 meters.',
