@@ -29,7 +29,7 @@ function useOtherSidePosition(
   const { isNarrow, isScreenReaderEnabled } = useAccessibility();
   if (!canReportOtherSide(guidance)) return null;
   const isSideShown =
-    (phase === 'beforeTurn' || phase === 'atTurn') && Boolean(detail);
+    ['beforeTurn', 'atTurn', 'unlocated'].includes(phase) && Boolean(detail);
   return isSideShown && !isNarrow && !isScreenReaderEnabled ? 'panel' : 'body';
 }
 
