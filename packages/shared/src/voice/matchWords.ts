@@ -52,6 +52,7 @@ export function matchWords(rootName: string, input: MatchInput) {
   }
 
   function matchFreeText(symbol: string, start: number): Match[] {
+    if (symbol === '_' && matchReference('<negation>', start)[0]) return [];
     const run = words.slice(start, symbol === '_' ? start + 1 : undefined);
     const matches = run.flatMap((_word, offset) => {
       const [wordCount, end] = [offset + 1, start + offset + 1];

@@ -72,11 +72,9 @@ export const voiceSlotsSchema = z
     direction: z.enum([...CARDINAL_DIRECTIONS, 'inbound', 'outbound']),
     isOpenNow: z.boolean(),
     detail: z.enum(['hours', 'phone', 'website']),
-    /** Examples: "best", "cheapest". */
+    /** Three conditions on a place: "cheapest", "2 miles", "outdoor seating". */
     ranking: z.string(),
-    /** Example: "2 miles". */
     radius: z.string(),
-    /** A condition on a place, such as "outdoor seating". */
     requirement: z.string(),
     /** The person to share with. */
     recipient: z.string(),

@@ -78,6 +78,7 @@ export const voice = {
         'I can find the first or last departure only to a stop, with no changes.',
       recipient:
         'I cannot choose who gets it. You choose that on the next screen.',
+      line: 'I cannot choose a line for that.',
       ranking: 'I do not have ratings or prices.',
       radius: 'I cannot limit a search by distance. I list the nearest first.',
       requirement: 'I cannot check what a place offers.',

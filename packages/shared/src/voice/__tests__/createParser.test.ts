@@ -9,7 +9,7 @@ function parseWith(
 ) {
   const grammar: Grammar = {
     intents,
-    phrases: { gap: '_*', clauseOpener: 'und' },
+    phrases: { gap: '_*', clauseOpener: 'und', negation: 'nicht' },
     slots: {
       destination: [['...', destination => ({ destination })]],
       origin: [['...', origin => ({ origin })]],
@@ -80,6 +80,12 @@ describe('createParser', () => {
       );
     }
   );
+
+  it('does not match _ to a negation', () => {
+    expect(parseWith({ stop: ['halt _'] }, 'halt nicht').intent).toBe(
+      'unknown'
+    );
+  });
 
   it('matches @ only to a known name', () => {
     const parseName = (name: string) =>

@@ -10,6 +10,31 @@ describe('suggestions', () => {
       'my knee hurts so get me to Central by 9 am',
       'Take me to Central by 9 am',
     ],
+    [
+      'tomorrow at 9 I need to pop over to Central',
+      'Take me to Central tomorrow at 9',
+    ],
+    [
+      'my knee hurts so no stairs please, take me home',
+      'Take me home no stairs',
+    ],
+    [
+      'tomorrow morning, any clue when the first bus turns up',
+      'When is the first bus tomorrow morning',
+    ],
+    [
+      'I’m curious when the Red Line rolls in on Sunday',
+      'When is the next Red Line on Sunday',
+    ],
+    [
+      'I’m parched, where can I get a coffee near Central',
+      'Find coffee near Central',
+    ],
+    [
+      'my head hurts, find a pharmacy that’s open now',
+      'Find pharmacy open now',
+    ],
+    ['how many blooming stops until Central', 'How many stops until Central'],
     ['when is the next wheelchair accessible bus', 'When is the next bus'],
     ['come on, there must be a toilet somewhere', 'Find toilet nearby'],
     ['I’m parched, where can I get a coffee round here', 'Find coffee nearby'],
@@ -25,6 +50,22 @@ describe('suggestions', () => {
       intent,
       slots: { ...slots, suggestion },
     });
+  });
+
+  it.each([
+    'don’t unpair my cane',
+    'do not save this place',
+    'I haven’t missed the bus',
+    'I’m not on the other side',
+  ])('does not suggest the opposite of "%s"', transcript => {
+    expect(parseVoiceCommand(transcript).intent).toBe('unknown');
+  });
+
+  it('takes no qualifier from another clause', () => {
+    expect(
+      parseVoiceCommand('I got up at 6 and I need to pop over to Central').slots
+        .suggestion
+    ).toBe('Take me to Central');
   });
 
   it('suggests a route for a known name alone', () => {

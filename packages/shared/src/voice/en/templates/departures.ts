@@ -39,7 +39,7 @@ export const departures = {
   phrases: {
     /** "This" counts as filler, so that a ride's templates win for "this bus". */
     service: `([the|my|our|your|that|a|an|any]|this~) [next|soonest]
-        [{departureOrder}|{dayPeriod}] [{direction}]
+        [{departureOrder}|{dayPeriod}|{explicitTime}] [{direction}]
         ({vehicle}|<namedService>)
       | (the|my|[the] (next|{departureOrder})) [{direction}] {line}`,
     namedService: `[{direction}] ({vehicle} [number|line|route] {line}
@@ -74,7 +74,7 @@ export const departures = {
       | on (its|the) way | (nearly|almost) here | available | time | times
       | timing | timings | schedule | schedules | status | <timetable> | and`,
     departureDetails: '<afterService>~ (<departureQualifier> <afterService>~)*',
-    departureQualifier: `<when> | {serviceEnd}
+    departureQualifier: `<when> | {serviceEnd} | {exclusion}
       | [heading|headed] {direction}
       | <aroundUser>
       | (from|at|out of|leave|leaves|leaving|depart|departs|departing)

@@ -63,7 +63,7 @@ export const journey = {
       `(are we|am I) [nearly|almost|getting] (there|close|near [it]) [yet]
         | [is it] much (further|farther|longer) [to go]
         | (is it|(have I|do I have) [got]) [still] ([very] far|a long way) [still|to go]
-        | is it (near|close)`,
+        | is it (near|close) | have (I|we) arrived [yet]`,
       '(when|what time) (will|do|would) (I|we) (arrive|(get|be) <goal>)',
       `<ask> [<the>] (eta|arrival time|remaining (distance|time)
           |(distance|time) (left|remaining|to go|to [<the>] destination)|distance)`,
@@ -89,11 +89,14 @@ export const journey = {
         | am I [still] ((going|heading|walking) [in] the right (way|direction)
           |(on|off) [the] [right] (route|track|path|course)
           |on the (right|correct|wrong) (street|road))
-        | is this the (right|correct|wrong) (way|street|road)`,
+        | is this the (right|correct|wrong) (way|street|road)
+        | (am I|should I be) on the (other|right|correct|wrong) side
+          [of the (street|road)]`,
       [
         `[is it (safe|ok|clear) to|(should|do|can|when can) I] cross
             [here|the (street|road)]
-          | is the (light|signal) (green|red)`,
+          | is the (light|signal) (green|red)
+          | (is it (safe|clear) to|can I|should I) go`,
         { value: 'crossing' },
       ],
     ],
@@ -132,7 +135,7 @@ export const journey = {
     ],
     not_arrived: [
       `[<iAm>] not (there|here) [yet]
-        | (I|we) haven't arrived [yet]
+        | (I|we) haven't arrived [yet] [keep (going|guiding)]
         | this (isn't (it|the [right] (place|building|door))
           |is the wrong (place|building|door))
         | I can't find (it|<entrance>)`,

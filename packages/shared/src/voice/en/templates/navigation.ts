@@ -83,7 +83,7 @@ export const navigation = {
       | for {travelMode} traffic
       | (by|in a|in my) {privateVehicle}`,
     routeQualifier: `<byMode> | {walking} | fast | <fromOrigin> | <when>
-      | <placeQualifier>
+      | <placeQualifier> | {exclusion} | (by|on|via|using|taking) [the] <namedService>
       | [but|and|<because>] ([with] {stepFree}|(<iWant>|<iHave>) {arrival} {time})
       | {withoutChanges} | {forTime} {fullTime}
       | [by|using|via|on] the {routeLabel} (way|route)

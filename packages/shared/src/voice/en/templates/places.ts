@@ -176,7 +176,7 @@ export const places = {
       | (a|an|some|any|[the] <modifier>) <modifier>* {venueQuery}`,
     searchQualifier: `[anywhere|somewhere] <placeQualifier>
       | [{nearest}] <toUser> | {nearest} to <center> | <when> | located
-      | available | about | at | here | somewhere | anywhere
+      | available | about | at | here | somewhere | anywhere | {exclusion}
       | (with|that (has|have|sells|serves)) {requirement}`,
     inArea: '(in|on|at|by) <center>',
   },

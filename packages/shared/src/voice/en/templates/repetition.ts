@@ -5,7 +5,7 @@ export const repetition = {
     repeat: [
       '<repeatWord>~ <repeatCue> <repeatWord>~',
       `what | huh | eh | (say|you) what | what's that | [I] beg [your] pardon
-        | pardon [me] | [I'm] sorry | excuse me`,
+        | pardon [me] | [I'm] sorry | excuse me | yes or no`,
       [
         `(repeat|what was|<say> [me]) [<the>] (last|previous|current)
             <instruction> [again]

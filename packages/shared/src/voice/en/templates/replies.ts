@@ -30,7 +30,7 @@ export const replies = {
     verdict: `[I (believe|know)] ([that|it|this|what you said|<the> (answer|response|statement
         |information)] (is|was|seems|would be|will be)|you're)
       | I (would|must|have to) say`,
-    refusal: `no [way|need|thanks|thank you [very much]]
+    refusal: `no [way|go|need|thanks|thank you [very much]]
       | nope | nah | naw | nay | negative | neither [of them]
       | none [of (them|those|these)]
       | not (yet|now|right now|at the moment|today|really|needed|required|necessary|at all|that [one]|this one|true)

@@ -23,7 +23,7 @@ export const rides = {
       ],
     ],
     stops_left: [
-      `[<tell>] how many [more] (stops|stations) <stopsWord>~
+      `[<tell>] how many [more] (stops|stations) <stopsWord>~ [<fromOrigin>]
           [(to|until|before) [(I|we) (get to|reach)] (<ownStop>|<rideStop>)]`,
       `[<tell>] how many (stops|stations) [away] is <rideStop>
         | (does|will) this [<anyVehicle>] ((stop|call) at|go to) <rideStop>
@@ -41,14 +41,14 @@ export const rides = {
         | (did (I|we) (miss|pass)|have (I|we) (missed|passed|gone past)) my stop`,
       [
         `(what|which) (stop|station) (is (this|it)|was that|(are we|am I) (at|in))
-          | what's (this|the current) (stop|station)`,
+          | what's (this|the current) (stop|station) | are we at (@|_) [yet]`,
         { value: 'current' },
       ],
     ],
     describe_ride: [
       `[<tell>] (what|which) <anyVehicle>
           (is this|(am I|are we|<iAm>) (on|taking|riding|following|waiting for))`,
-      `(am I on|is this) the right <anyVehicle>
+      `(am I on|is this) the right <anyVehicle> | am I on board
         | where (is|does) this <anyVehicle> (go|going|headed|heading) [to]`,
     ],
     on_board: [

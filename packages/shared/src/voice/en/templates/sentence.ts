@@ -69,6 +69,8 @@ export const sentence: Grammar = {
       | do you know | I [have] changed my mind | [<because>] <circumstance>
       | <because> {remark}`,
     because: 'because | cause | cos | cuz',
+    /** `_` matches none of these, so that no suggestion reverses a request. */
+    negation: 'not | never | without | except | avoiding | other than',
 
     iAm: "I'm | we're",
     iHave: '(I|we) (have|have got|got)',
@@ -99,6 +101,14 @@ export const sentence: Grammar = {
   },
   slots: {
     remark: [['...', text => ({ remark: readDictation(text) })]],
+    /** No handler can exclude a line, a mode or a place: "not by bus". */
+    exclusion: [
+      [
+        `[but|and] [do|that's] <negation> [take|taking|use|using|near] <minor>~
+          (<anyVehicle>|...)`,
+        text => ({ remark: readDictation(text) }),
+      ],
+    ],
     ordinal: [
       ['<ordinalNumber>', text => ({ ordinal: readNumber(text) })],
       ['top', { ordinal: 1 }],

@@ -38,10 +38,12 @@ export const times: Grammar = {
     ],
     /** Unlike a bare number, it cannot be a position in a list. */
     fullTime: [
-      [
-        "<clockTime> (am|pm|a.m.|p.m.) | <hour> (<minute>|o'clock) | <fractionalTime>",
-        readTime,
-      ],
+      '{explicitTime}',
+      ['<hour> <minute> | <fractionalTime>', readTime],
+    ],
+    /** Unlike "one eleven", it cannot be a line. */
+    explicitTime: [
+      ["<clockTime> (am|pm|a.m.|p.m.) | <hour> o'clock", readTime],
     ],
     forTime: [['for', { isArrivalTime: true }]],
     arrival: [
@@ -67,7 +69,7 @@ export const times: Grammar = {
       ['[for] tomorrow', { dayOffset: 1 }],
       ['the day after tomorrow', { dayOffset: 2 }],
       ...WEEKDAYS.map((name, weekday): Template => [
-        `[on|for|this] ${name}`,
+        `[on|for|this|next] ${name}`,
         { weekday },
       ]),
     ],

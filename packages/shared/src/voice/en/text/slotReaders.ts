@@ -46,10 +46,10 @@ export function readTime(text: string): VoiceSlots {
   const [, hour, minute = 0] = /(\d\d??)(\d\d)?(?!\d)/.exec(name) ?? [];
   const meridiem = /([ap]) ?m$/.exec(name)?.[1];
   const isTimeAmbiguous = !meridiem && /^([1-9]|1[0-2])$/.test(hour);
-  let minuteOfDay = Number(hour) * 60 + Number(minute);
+  let minuteOfDay = (Number(hour) % (meridiem ? 12 : 24)) * 60 + Number(minute);
   if (name.includes('half')) minuteOfDay += 30;
   if (name.includes('quarter')) minuteOfDay += / too? /.test(name) ? -15 : 15;
-  if (meridiem || isTimeAmbiguous) minuteOfDay %= 12 * 60;
+  if (isTimeAmbiguous) minuteOfDay %= 12 * 60;
   if (meridiem === 'p') minuteOfDay += 12 * 60;
   const time = new Date(minuteOfDay * 60_000).toISOString().slice(11, 16);
   return isTimeAmbiguous ? { time, isTimeAmbiguous } : { time };

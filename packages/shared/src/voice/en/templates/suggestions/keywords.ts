@@ -70,9 +70,18 @@ export const keywords: Grammar = {
       | (paying|charged|billed|pay) & (this|the) app`,
   },
   phrases: {
-    keywords: `(<minor>|_)~ {suggestion} (<minor>|_)~
+    keywords: `<otherWords> {suggestion} (<minor>|_|<negation>)~
       | <gap> {topic} <minor>~ | <minor>~ {topic} <gap>
       | <minor>~ _ <minor>~ {topic} <minor>~ _ <minor>~`,
+    /** Before keywords, a negation is omitted only with the whole of its clause. */
+    otherWords: `(<minor> | _
+      | # (<minor>|_)* <negation> (<minor>|_|<negation>)* (<minor>|_) #)~`,
+    /** Qualifiers that other words separate from their request. */
+    before: '# <opening>~ {leadingQualifiers} <otherWords>',
+    after: '[_] (up|in|out|by|along|<opening>)~ {trailingQualifiers}',
+    /** None has free text, which would turn any "to ..." into a place. */
+    detachedQualifier: `<when> | {compassDirection} bound | from [the] @
+      | {stepFree} | by {travelMode}`,
     /** What can separate the parts of `a & b`. */
     gap: '<minor>~ [_ <minor>~ [_ <minor>~]]',
     /** Only minor words precede the keywords in their clause, or follow them. */
@@ -83,13 +92,14 @@ export const keywords: Grammar = {
       | while | just | please | then | let's | (it|that|there|this) (is|was)
       | you (are|can|may|have|keep) | (can|could|would|will|did|do) (you|I|we)
       | (is|are) (there|it|this|that) | am I | are we
-      | (take|walk|guide|get|give|tell|show) me | (say|repeat|spell) (it|that) | cancel | skip
+      | (take|walk|guide|get|give|tell|show) me | (say|repeat|spell|put|make) (it|that)
+      | cancel | skip
       | (<stop>|<cancel>|call|use|switch|change|save|delete|undo) (<the>|it)
       | (<stop>|<cancel>) <guidance> | pause | resume | continue | keep (going|guiding)
       | (my|the) (_ (is|was|has|are)|<contractedNoun>)`,
     /** "Friend's", without its apostrophe. */
     contractedNoun: /^[a-z]{2,}[^s]s$/,
-    /** Words that name no topic. A negation is not one of them. */
+    /** Words that name no topic. "Not sure" introduces a question, and negates no request. */
     minor: `<the> | these | those | some | any | all | I | me | we | us | you | it
       | myself | one | there | here | thing | stuff | something
       | am | is | are | was | be | been | do | does | did | have | has | had
@@ -99,7 +109,7 @@ export const keywords: Grammar = {
       | give | tell | let | make | know | think | still | yet | already | again
       | really | very | even | ever | exactly | quite | rather | kinda | bit
       | little | literally | back | over | go | going | see | put | seem
-      | supposed | only | once | <interjection> | <courtesy>`,
+      | supposed | only | once | not (sure|know) | <interjection> | <courtesy>`,
 
     wh: 'what | which | where | when | how',
     not: "not | no | never | needn't | shan't | ain't | no (more|longer)",
@@ -121,6 +131,8 @@ export const keywords: Grammar = {
   },
   slots: {
     quotedCommand: QUOTABLE_INTENTS.map(intent => `{intent.${intent}}`),
+    leadingQualifiers: ['<detachedQualifier> <detachedQualifier>*'],
+    trailingQualifiers: ['<detachedQualifier> <detachedQualifier>*'],
     quotedOrdinal: ['{ordinal}'],
     quotedScreen: ['{screen}'],
   },

@@ -2,8 +2,8 @@ import type { Grammar } from '../../../types';
 
 export const placeSuggestions: Grammar = {
   suggestions: {
-    'Take me to {quotedPlace} {quotedOrigin} {quotedMode} {quotedQualifiers}': `[{quotedMode}]
-        <goTo> {quotedPlace} [{quotedQualifiers}]
+    'Take me to {quotedPlace} {quotedOrigin} {quotedMode} {quotedQualifiers} {leadingQualifiers} {trailingQualifiers}': `[<before>]
+        [{quotedMode}] <goTo> {quotedPlace} [{quotedQualifiers}] [<after>]
       | # <opening>~ {quotedPlace} ({quotedMode}|let's go) <closing>~ #
       | (#|at|to) {quotedPlace} <gap> (<lead> (me|us)|<howTo> <travel>|head) [over] there
       | ((going|heading|headed|off) to|late for) {quotedPlace} <minor>~ <lead> (me|us) <end>`,
@@ -11,7 +11,8 @@ export const placeSuggestions: Grammar = {
         [the] {quotedName} [{quotedQualifiers}] <closing>~ #`,
     'Take me to the {quotedPlace}': '# <opening>~ to the {quotedPlace} <end>',
     'Take me to {quotedAddress}': '<start> {quotedAddress} <end>',
-    'Take me home': `(<lead> (me|us)|<travel>|heading|see me|way|back) [back] home <end>`,
+    'Take me home {leadingQualifiers} {trailingQualifiers}': `[<before>]
+        (<lead> (me|us)|<travel>|heading|see me|way|back) [back] home [<after>] <end>`,
     'Take me there': '(<lead> (me|us)|<howTo> <travel>|walk|head) there <end>',
     'Find the nearest {quotedQuery}': `(nearest|closest|most (near|close))
         {quotedQuery}
@@ -20,6 +21,8 @@ export const placeSuggestions: Grammar = {
     'Find {quotedCategory} nearby': `<lookFor> [<article>] <modifier>~ {quotedCategory}
         (<end>|<nearHere>|with|in|anything)
       | {quotedCategory} & (<nearHere>|nearest|closest|is where)`,
+    'Find {quotedCategory} {quotedFilters}': `<lookFor> [<article>] <modifier>~
+        {quotedCategory} <minor>~ {quotedFilters}`,
     'Where can I get {quotedNeed}':
       '<whereCan> <acquire> <quantity>~ {quotedNeed}',
     'What’s nearby?': `(what|anything|places|things|stuff) <minor>~ <nearHere> <end>
@@ -29,7 +32,8 @@ export const placeSuggestions: Grammar = {
         <minor>~ (this|that) (place|one|<category>) <end>
       | what [(kind|sort|type) of] <minor>~ (that place|place is (it|that)) <end>
       | address & (<thatPlace>|their) <end>`,
-    'Is {quotedSubject} open?': `(when|what time|how late) (does|is) {quotedSubject} (open|close)`,
+    'Is {quotedSubject} open {quotedTime}': `(when|what time|how late) (does|is)
+        {quotedSubject} (open|close) [<gap> {quotedTime}]`,
     'Is it open {quotedTime}': `(<thatPlace>|they|when|what (time|hour)|how late) <minor>~
         (open|opens|close|closes|closed|closing|shut|shuts) [on a] [{quotedTime}] <end>
       | (their|opening|its|closing) hours | (opening|closing) (time|times)
@@ -101,6 +105,8 @@ export const placeSuggestions: Grammar = {
     lookFor: `<search> | <desire> | where [is|are] | <whereCan> <acquire> | (is|are) there | any
       | there (is|must be) | recommend | suggest | address (of|for|to)
       | (am I|are we) (near|close to)`,
+    filter: `[somewhere|anywhere]
+        ({isOpenNow}|(near|next to|close to) (<userLocation>|<nameText>))`,
     houseNumber: /^\d{2,5}$/,
     thatPlace: 'it | (this|that|the) (place|one|spot) | (this|that) <category>',
     savedWord:
@@ -114,6 +120,7 @@ export const placeSuggestions: Grammar = {
     quotedNeed: ['{need}'],
     quotedName: ['@ | home | work'],
     quotedCategory: ['[_] <category> | _ <venue>'],
+    quotedFilters: ['<filter> <filter>*'],
     quotedTime: ['<when> <when>*'],
     quotedLabel: ['<nameText>'],
     quotedMode: ['(by|via|with) [the] {travelMode} | on foot'],

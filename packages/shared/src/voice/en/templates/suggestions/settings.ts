@@ -3,7 +3,7 @@ import type { Grammar } from '../../../types';
 export const settingSuggestions: Grammar = {
   suggestions: {
     'Cane battery': `<caneWord> & (battery|charge|charged|charging|power|juice
-        |connected|paired|status|dead|dying|working|disconnected)
+        |connected|paired|status|dead|dying|working|disconnected|not (connected|working|<vibration>))
       | (did|has) <the> cane _`,
     'Pair my cane': `<caneWord> & (pair|pairing|connect|reconnect|link|sync
         |make connection|(hook|set) [it] up|bluetooth|add)`,
@@ -13,7 +13,7 @@ export const settingSuggestions: Grammar = {
       | (make it|give (me|it|<cane>) a) (buzz|vibrate) <end>`,
     'Stronger vibration': `(<vibration>|<caneWord>) & (stronger|harder|more strong
         |<tooMuch> (weak|faint|soft|light|gentle)|(<not>|barely|hardly) feel)
-      | <vibration> & <more> | feel & stronger | (barely|hardly) feel it`,
+      | <vibration> & <more> | feel & stronger | (not|barely|hardly) feel it`,
     'Weaker vibration': `(<vibration>|<caneWord>) & (weaker|softer|gentler|lighter
         |<tooMuch> (strong|hard|intense|harsh|aggressive))
       | <vibration> & (<less>|too much)`,

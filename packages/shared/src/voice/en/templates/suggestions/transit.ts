@@ -2,22 +2,24 @@ import type { Grammar } from '../../../types';
 
 export const transitSuggestions: Grammar = {
   suggestions: {
-    'When is the next {quotedService} {quotedDetails}': `<departureWord>
-        & [a] {quotedService} [<afterService>~ [_] {quotedDetails}]
-      | (when|what time|how long|where|next) <minor>~ [next|soonest] [_] [_]
-        {quotedService} <afterService>~ [{quotedDetails}] [<gap> <departureWord>]
+    'When is the next {quotedService} {quotedDetails} {leadingQualifiers} {trailingQualifiers}': `[<before>]
+        (<departureWord> & [a] {quotedService} [<afterService>~ [_] {quotedDetails}])
+        [<after>]
+      | [<before>] (when|what time|how long|where|next) <minor>~ [next|soonest] [_] [_]
+        {quotedService} <afterService>~ [{quotedDetails}] [<gap> <departureWord>] [<after>]
       | # <opening>~ {quotedService} [{quotedDetails}] <closing>~ #`,
-    'When is the next {quotedLine} {quotedDetails}': `(<departureWord>|where)
-        & (the|next|my|number|line|route) {quotedLine}
-          <afterService>~ [{quotedDetails}] <end>
+    'When is the next {quotedLine} {quotedDetails} {leadingQualifiers} {trailingQualifiers}': `[<before>]
+        ((<departureWord>|where) & (the|next|my|number|line|route) {quotedLine}
+          <afterService>~ [{quotedDetails}] [<after>] <end>)
       | (#|the|my) {quotedLine} <gap> <departureWord> <end>
       | (when|what time) <minor>~ next [_] {quotedLine}
       | (when|what time) (is|does|will) {quotedLine} <departureWord>`,
     'When is the next {quotedWord} line {quotedDetails}': `(when|what (time|time's))
         [is] the next {quotedWord} {quotedDetails}
       | (when|what time) does the [next] {quotedWord} (come|depart) <end>`,
-    'When is the {quotedOrder} {quotedService} {quotedDetails}': `(<departureWord>
-        |gone|missed) & {quotedOrder} [_] {quotedService} [{quotedDetails}]`,
+    'When is the {quotedOrder} {quotedService} {quotedDetails} {leadingQualifiers} {trailingQualifiers}': `[<before>]
+        ((<departureWord>|gone|missed) & {quotedOrder} [_] {quotedService} [{quotedDetails}])
+        [<after>]`,
     'When is the next departure?': `departures <end>
       | (when|what (time|time's)|how long until) [is] the next _ <closing>~ #
       | (when|what time) does the [next] _ (leave|arrive) <closing>~ #
@@ -47,6 +49,10 @@ export const transitSuggestions: Grammar = {
       | (when|where|should|do|time to|until|before) <minor>~ <alight> <end>
       | (my <station>|mine) & (next|close|near|soon|yet|coming|missed|miss
         |passed|nearly|almost|far|long)`,
+    'How many stops until {quotedStop}': `((many|number of) & (stops|stations)) <gap>
+        (until|to|for|before) {quotedStop}
+      | when (do|will) we (get to|reach|arrive at) {quotedStop}`,
+    'How many stops until {quotedName}': 'how long until {quotedName} <end>',
     'What’s the next stop?': `(next|upcoming|following) <station> <end>
       | (what|which) <station> & (next|coming)`,
     'What stop are we at?': '(what|which) <station> <end>',
