@@ -178,6 +178,22 @@ describe('during a journey', () => {
     expect(selectJourneyStatus(app.getState())).toBe('active');
   });
 
+  it.each(['OK', 'start'])(
+    'repeats an offer on "%s" after a later announcement',
+    async transcript => {
+      const app = await launchOnJourney();
+      await speakCommand(app, 'take me to Harbor Books');
+      await app.advanceSeconds(20);
+      await app.runAction(() =>
+        app.dispatch(speakText({ text: 'Turn left.', priority: 'alert' }))
+      );
+
+      expect(await speakCommand(app, transcript)).toMatch(
+        /To Harbor Books.* This replaces your current journey\..*\?/
+      );
+    }
+  );
+
   it('releases the microphone for a turn prompt, and then listens again', async () => {
     const app = await launchOnJourney();
     const { speechRecognition } = app.platform;
@@ -335,6 +351,18 @@ describe('other features', () => {
     expect(await speakCommand(app, "I'm on the train")).toContain(
       'This ride is for Bus 14 to Central'
     );
+  });
+
+  it('answers "is this Quay Road" on board with the stop, not the nearest street', async () => {
+    const reply = await speakCommands(
+      await launchRuntime(),
+      'follow the 14 to Union Bridge',
+      "I'm on board",
+      'is this Quay Road'
+    );
+
+    expect(reply).toContain('stops');
+    expect(reply).not.toContain('GPS');
   });
 
   it('answers "when is my bus" with the planned ride', async () => {

@@ -55,6 +55,19 @@ describe('saved places by voice', () => {
     ]);
   });
 
+  it('does not apply "I meant" to the search before an edit', async () => {
+    const app = await launchRuntime();
+
+    expect(
+      await speakCommands(
+        app,
+        'take me to Harbor Books',
+        'save it as shop',
+        'I meant the library'
+      )
+    ).toContain("didn't understand");
+  });
+
   it('asks before it changes an existing note', async () => {
     const app = await launchWithHome();
 

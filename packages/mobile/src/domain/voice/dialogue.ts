@@ -17,6 +17,7 @@ const DESTRUCTIVE_INTENTS: VoiceIntent[] = [
 
 export const EMPTY_CONTEXT: DialogueContext = {
   answer: null,
+  isAnswerStale: false,
   request: null,
   place: null,
   placeList: null,

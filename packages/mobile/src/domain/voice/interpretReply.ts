@@ -19,6 +19,7 @@ const ESCAPE_INTENTS: VoiceIntent[] = [
   'no',
   'pause',
   'repeat',
+  'where_am_i',
   'help',
 ];
 /** A bare name can resolve to any of these: "Hospital", "going to Central", "Red Line". */
@@ -129,6 +130,16 @@ function resolveName(
   return { ...request, slots: { ...request.slots, ...nameSlots } };
 }
 
+/** Returns undefined unless `hour` is 1 to 12. */
+function addHour(request: VoiceRequest, hour = 0): VoiceRequest | undefined {
+  if (hour < 1 || hour > 12) return undefined;
+  const time = `${String(hour % 12).padStart(2, '0')}:00`;
+  return {
+    ...request,
+    slots: { ...request.slots, time, isTimeAmbiguous: true },
+  };
+}
+
 /** A suggestion must not choose or confirm anything, and "I meant Central" names a choice. */
 function canOnlyBeName({ intent, slots }: VoiceCommand): boolean {
   return Boolean(
@@ -153,6 +164,9 @@ export function interpretReply(
     return ESCAPE_INTENTS.includes(intent)
       ? undefined
       : { ...request, slots: { ...request.slots, [slotName]: transcript } };
+  // A bare number parses as a position in a list. Any other time is a refinement.
+  if (request && slotName === 'time')
+    return intent === 'choose' ? addHour(request, slots.ordinal) : undefined;
   // "Get off at the last stop" completes the ride that the question is about.
   if (slotName === 'stop' && intent === request?.intent && !slots.line)
     return { ...request, slots };
@@ -169,7 +183,10 @@ export function interpretReply(
         choice => `${choice.spokenText} ${choice.request.place?.address ?? ''}`
       )
     );
-  return NAME_INTENTS.includes(intent)
-    ? resolveName(command, transcript, answer)
+  if (NAME_INTENTS.includes(intent))
+    return resolveName(command, transcript, answer);
+  // An "OK" that can acknowledge a later announcement makes the assistant ask again.
+  return context.isAnswerStale
+    ? undefined
     : findConfirmedRequest(command, answer);
 }

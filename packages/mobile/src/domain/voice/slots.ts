@@ -1,4 +1,4 @@
-import type { VoiceSlotName, VoiceSlots } from '@shoreline/shared';
+import type { VoiceIntent, VoiceSlotName, VoiceSlots } from '@shoreline/shared';
 import type { VoiceRequest } from './types';
 
 export const PLACE_SLOTS: VoiceSlotName[] = [
@@ -21,6 +21,10 @@ const DEFAULT_SLOTS: VoiceSlots = {
   isArrivalTime: false,
   delayMinutes: 0,
   origin: 'here',
+};
+const NAME_SLOT_BY_INTENT: Partial<Record<VoiceIntent, VoiceSlotName>> = {
+  nearby: 'query',
+  follow_departure: 'stop',
 };
 
 export function listSlotNames(slots: VoiceSlots): VoiceSlotName[] {
@@ -75,20 +79,27 @@ function mergeSlots(slots: VoiceSlots, changes: VoiceSlots): VoiceSlots {
 
 /** Applies the slots of "what about tomorrow" or "I meant the library" to the previous search. */
 export function refineRequest(
-  { anchors, intent, place, slots, ...references }: VoiceRequest,
+  { anchors, boarding, departures, intent, place, slots }: VoiceRequest,
   { destination, ...changes }: VoiceSlots
 ): VoiceRequest {
-  const nameSlot = intent === 'nearby' ? 'query' : 'destination';
+  const nameSlot = NAME_SLOT_BY_INTENT[intent] ?? 'destination';
   return {
-    ...references,
+    boarding,
+    departures,
     intent,
     anchors: hasAnySlot(changes, ORIGIN_SLOTS) ? undefined : anchors,
     place: destination ? undefined : place,
     slots: destination
-      ? mergeSlots(omitSlots(slots, [...PLACE_SLOTS, 'value']), {
-          ...changes,
-          [nameSlot]: destination,
-        })
+      ? mergeSlots(
+          omitSlots(slots, [
+            ...PLACE_SLOTS,
+            intent === 'follow_departure' ? 'isLastStop' : 'value',
+          ]),
+          {
+            ...changes,
+            [nameSlot]: destination,
+          }
+        )
       : mergeSlots(slots, changes),
   };
 }

@@ -49,7 +49,7 @@ export interface Question {
   /** The reply is free text, which becomes `slotName` of `request`. */
   dictation?: {
     request: VoiceRequest;
-    slotName: 'destination' | 'stop' | 'label' | 'note';
+    slotName: 'destination' | 'stop' | 'time' | 'label' | 'note';
   };
 }
 
@@ -109,7 +109,9 @@ export interface SavedPlaceChange {
 export interface DialogueContext {
   /** The last answer that was not a failure. */
   answer: Answer | null;
-  /** The last search, which "what about tomorrow" changes. */
+  /** True when the app has said something else since the assistant stopped listening for a reply to `answer`. */
+  isAnswerStale: boolean;
+  /** The last search, which "what about tomorrow" changes. An edit of a saved place clears it. */
   request: VoiceRequest | null;
   /** What "it" and "there" refer to. */
   place: Place | null;

@@ -158,6 +158,30 @@ describe('at "End the journey?"', () => {
   });
 });
 
+it('does not confirm a stale question', () => {
+  const context = { ...createContext(END_QUESTION), isAnswerStale: true };
+
+  expect(
+    interpretReply(parseVoiceCommand('OK'), 'OK', context, null)
+  ).toBeUndefined();
+});
+
+it('reads a bare number as the hour at "What time?"', () => {
+  const request = parseVoiceCommand('take me home tomorrow');
+
+  expect(
+    interpretAfter(
+      [
+        {
+          text: '',
+          question: { text: '', dictation: { request, slotName: 'time' } },
+        },
+      ],
+      'nine'
+    )
+  ).toEqual(parseVoiceCommand('take me home tomorrow at nine'));
+});
+
 describe('after a suggestion that interrupts a question', () => {
   const suggestion: Answer = {
     text: '',

@@ -28,6 +28,7 @@ describe('refineRequest', () => {
   it.each([
     ['take me to a bank by bus', 'take me to Juniper by bus'],
     ['banks near Central', 'Juniper near Central'],
+    ['get off at the last stop', 'get off at Juniper'],
   ])('replaces only the name in "%s"', (transcript, expectedTranscript) => {
     const { slots } = parseVoiceCommand('no, I meant Juniper');
 

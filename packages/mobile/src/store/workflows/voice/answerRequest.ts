@@ -74,12 +74,13 @@ function resolveOnPhone(
     (slotName === 'label' || slotName === 'note') &&
     !selectVoiceSession(getState()).answer;
   const answer = selectReplyTarget(getState(), dialogue.answer, t);
+  const isAnswerStale = dialogue.isAnswerStale && answer === dialogue.answer;
   const reply =
     !isStaleDictation &&
     interpretReply(
       command,
       transcript,
-      { ...dialogue, answer },
+      { ...dialogue, answer, isAnswerStale },
       selectCurrentFix(getState())
     );
   if (reply) return reply;

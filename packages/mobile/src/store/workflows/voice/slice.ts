@@ -41,10 +41,14 @@ export const voiceSlice = createSlice({
         getCurrentContext(state.dialogue, payload.updatedAtMs),
         payload
       );
-      if (payload.answer) state.lastAnnouncement = null;
+      if (!payload.answer) return;
+      state.lastAnnouncement = null;
+      state.dialogue.isAnswerStale = false;
     },
     announcementStarted(state, { payload: text }: PayloadAction<string>) {
       state.lastAnnouncement = text;
+      if (['closed', 'idle'].includes(state.session.status))
+        state.dialogue.isAnswerStale = true;
     },
   },
 });

@@ -10,7 +10,11 @@ import { selectLastAnnouncement } from '../slice';
 import type { IntentHandlers, Turn } from '../turn';
 import { declineQuestion, describeNextStep } from './journey';
 import { describeNextResult } from './nextResult';
-import { isAboutOfferedRoute, offerSelectedRoute } from './routeOffers';
+import {
+  isAboutOfferedRoute,
+  isChoosingRoute,
+  repeatOffer,
+} from './routeOffers';
 import { spellName } from './spellName';
 
 const ALL_SLOTS = voiceSlotsSchema.keyof().options;
@@ -35,16 +39,18 @@ function repeatLastSpeech({ slots }: VoiceRequest, turn: Turn): Answer | null {
   return null;
 }
 
-/** A "yes" to a question that can be confirmed never arrives here. */
+/** A "yes" to a question that can be confirmed arrives here only when the question is stale. */
 function acknowledgeAgreement(
   { slots }: VoiceRequest,
   turn: Turn
 ): Answer | null {
   const { answer } = turn.dialogue;
+  if (answer?.question?.confirmation)
+    return isChoosingRoute(turn) ? repeatOffer(turn) : answer;
   if (answer?.question) return { ...answer, text: '' };
   if (answer && slots.value === 'acknowledgement') return null;
   return isAboutOfferedRoute(turn)
-    ? offerSelectedRoute(turn)
+    ? repeatOffer(turn)
     : { text: turn.t('voice.nothingToConfirm') };
 }
 

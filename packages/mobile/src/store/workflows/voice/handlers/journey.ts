@@ -43,7 +43,11 @@ import {
   resumeJourney,
 } from '../../journey/thunks';
 import { askForConfirmation, askYesOrNo } from '../questions';
-import { selectIsJourneyResumable, selectIsWalking } from '../selectors';
+import {
+  selectIsJourneyResumable,
+  selectIsWalking,
+  selectRidePosition,
+} from '../selectors';
 import { selectVoiceSession } from '../slice';
 import {
   assertLocationAvailable,
@@ -54,6 +58,7 @@ import {
 } from '../turn';
 import { describePlaces } from './placeAnswers';
 import { hasPlaceReference, withPlace } from './resolvePlace';
+import { rideHandlers } from './rides';
 import { describeOfferedLength, isAboutOfferedRoute } from './routeOffers';
 import {
   describeStationLocation,
@@ -243,11 +248,17 @@ async function describeRemainingDistance(
 async function describeLocation(
   { slots }: VoiceRequest,
   turn: Turn
-): Promise<Answer> {
+): Promise<Answer | null> {
   const { dispatch, getState, t } = turn;
   const station = selectActiveStation(getState());
   if (station && !selectCurrentFix(getState()))
     return describeStationLocation(station, turn);
+  // On board, "is this Park Street" asks about a stop, which the nearest street does not identify.
+  if (slots.destination && selectRidePosition(getState())?.isOnBoard)
+    return rideHandlers.stops_left.handle(
+      { intent: 'stops_left', slots: { value: 'current' } },
+      turn
+    );
   assertLocationAvailable(turn);
   const locationText = await waitForResult(
     turn,

@@ -40,7 +40,7 @@ import {
   selectSelectedRoute,
 } from '../../../features/routeOptions/slice';
 import { openRouteOptions } from '../../../features/routeOptions/thunks';
-import { askYesOrNo } from '../questions';
+import { askForText, askYesOrNo } from '../questions';
 import { assertLocationAvailable, waitForResult, type Turn } from '../turn';
 import { resolveTime } from './resolveTime';
 
@@ -186,6 +186,14 @@ function formatTripPlan(
   ]);
 }
 
+/** Offers the selected route with its destination, origin and time. */
+export function repeatOffer(turn: Turn): Answer {
+  const { destination } = selectRouteOptions(turn.getState());
+  return destination
+    ? offerSelectedRoute(turn, formatTripPlan(destination, turn))
+    : describeMissingRoutes(turn);
+}
+
 function offerStairAvoidance(place: Place, { t }: Turn): Answer {
   return askYesOrNo(
     t('voice.routes.confirmAvoidStairs'),
@@ -242,7 +250,10 @@ export async function planTrip(
   if (!time && delayMinutes === undefined) {
     const isLater = dayOffset || weekday !== undefined || dayPeriod;
     return isLater
-      ? { text: '', question: { text: turn.t('voice.routes.whatTime') } }
+      ? askForText(turn.t('voice.routes.whatTime'), {
+          request: { ...request, place },
+          slotName: 'time',
+        })
       : offerRoutes(place, slots, turn, { origin, time: null });
   }
   const timeMs = await resolveTime({ ...request, place }, place, turn);

@@ -38,6 +38,7 @@ import {
   loadRoutesTo,
   offerRoutes,
   offerSelectedRoute,
+  repeatOffer,
 } from './routeOffers';
 
 /** True when "the route" means the journey in progress, not one that was just offered. */
@@ -168,9 +169,10 @@ async function startRoute(
   // Only the offer of a single route says that it replaces the journey.
   const hasOffer =
     isConfirmed ||
-    dialogue.answer?.question?.confirmation?.intent === 'start_route';
+    (!dialogue.isAnswerStale &&
+      dialogue.answer?.question?.confirmation?.intent === 'start_route');
   if (selectIsJourneyInProgress(getState()) && !hasOffer)
-    return offerSelectedRoute(turn);
+    return repeatOffer(turn);
   void dispatch(startSelectedRoute());
   return null;
 }

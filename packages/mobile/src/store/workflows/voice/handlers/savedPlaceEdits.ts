@@ -69,7 +69,7 @@ function withSavedPlace(editPlace: EditHandler): HandleRequest {
     const targets = findEditTargets(request, turn);
     if (targets.length === 1) {
       const place = toDestination(targets[0].record);
-      dispatch(updateDialogue({ place }));
+      dispatch(updateDialogue({ place, request: null }));
       return editPlace(targets[0], { ...request, place }, turn);
     }
 

@@ -24,7 +24,7 @@ export function recordEdit(
     ...change,
     after: selectSavedPlaceByPlaceId(getState(), change.placeId),
   }));
-  dispatch(updateDialogue({ edits: [...dialogue.edits, edit] }));
+  dispatch(updateDialogue({ edits: [...dialogue.edits, edit], request: null }));
 }
 
 function hasSameDetails(
