@@ -15,8 +15,10 @@ import {
   isWaiting,
 } from '../../../domain/ride/selectors';
 import type { RideState } from '../../../domain/ride/types';
+import { useAppSelector } from '../../../hooks/store';
 import { useThrottledFix } from '../../../hooks/store/useDeviceState';
 import type { MapMarker } from '../../../platform/map/types';
+import { selectCurrentFix } from '../../../store/core/device/slice';
 
 /** The lines are redrawn after the vehicle has moved this far. */
 const OFFSET_STEP_M = 10;
@@ -26,6 +28,9 @@ const MAX_FOCUS_LENGTH_M = 2500;
 /** Frames the line from the vehicle to the boarding stop, and after boarding toward the destination. The part behind the vehicle is gray. */
 export function useRideMap(ride: RideState): MapContent {
   const fix = useThrottledFix();
+  const isFixCurrent = useAppSelector(
+    state => selectCurrentFix(state) !== null
+  );
   const { shape, calls, mode, vehicle } = ride.trip;
   const destination =
     (ride.status === 'arrived' && getExitCall(ride)) ||
@@ -86,5 +91,6 @@ export function useRideMap(ride: RideState): MapContent {
   ]);
 
   const isOnLine = isOnBoard(ride) && ride.warning?.type !== 'offLine';
-  return { ...geometry, userLocation: isOnLine ? null : fix, headingDeg: null };
+  const userLocation = isFixCurrent && !isOnLine ? fix : null;
+  return { ...geometry, userLocation, headingDeg: null };
 }
