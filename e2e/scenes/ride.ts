@@ -159,7 +159,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'alighting-question',
-    expectedText: 'Have you got off?',
+    expectedText: 'Did you get off?',
     async reachState(app) {
       await setIncident(app, 'earlyExit');
       await startRide(app);
@@ -174,7 +174,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'replan-failed',
-    expectedText: 'No way on was found yet',
+    expectedText: 'No new route yet',
     async reachState(app) {
       await getOffWithoutSignal(app);
       await app.pressButton('Market Square');

@@ -206,7 +206,7 @@ describe('leg transitions', () => {
 
     expect(filterSpeech(app, /^(Ride finished|No way|New route)/)).toEqual([
       'Ride finished at Market Square.',
-      expect.stringMatching(/^No way on was found yet/),
+      expect.stringMatching(/^No new route yet/),
       'New route to Riverside Chemist.',
     ]);
   });
@@ -232,7 +232,7 @@ describe('leg transitions', () => {
     await app.walkPath([trip.calls[destinationIndex + 1]], 7);
     expect(selectGuidance(app.getState())).toBeNull();
     expect(app.getSpeech()).toContain(
-      'You have passed Quay Road. Get off at Union Bridge, and I’ll find a way on.'
+      'You have passed Quay Road. Get off at Union Bridge, and I’ll find a new route.'
     );
     await app.advanceUntil(() => selectGuidance(app.getState()) !== null);
 

@@ -80,8 +80,8 @@ export const ride = {
       instruction: 'Ask if you are not sure, then choose it.',
     },
     alighting: {
-      title: 'Have you got off?',
-      spoken: 'You seem to be on foot. Have you got off?',
+      title: 'Did you get off?',
+      spoken: 'You seem to be on foot. Did you get off?',
       instruction: 'Choose “I got off” or “Still on board”.',
     },
     exitStop: {
@@ -115,12 +115,12 @@ export const ride = {
     },
     passed: {
       title: 'You have passed {{stopName}}',
-      message: 'Get off at {{alternativeName}}, and I’ll find a way on.',
+      message: 'Get off at {{alternativeName}}, and I’ll find a new route.',
     },
     passedUnobserved: {
       title: 'You have passed {{stopName}}',
       message:
-        'If you are still on board, get off at {{alternativeName}}, and I’ll find a way on.',
+        'If you are still on board, get off at {{alternativeName}}, and I’ll find a new route.',
     },
     mayHavePassed: {
       title: 'You seem to have passed {{stopName}}',
@@ -144,9 +144,9 @@ export const ride = {
   replan: {
     found: 'New route to {{name}}.',
     near: 'You are very close to {{name}}.',
-    loading: 'Finding a way on',
+    loading: 'Finding a new route',
     failed: {
-      title: 'No way on was found yet',
+      title: 'No new route yet',
       message: 'Shoreline will keep trying. You can also ask for help nearby.',
     },
   },
@@ -231,7 +231,7 @@ export const ride = {
     },
     gotOffDialog: {
       title: 'Off before {{name}}?',
-      message: 'Shoreline will find a way on from where you are.',
+      message: 'Shoreline will find a new route from where you are.',
       confirm: 'Yes, I’m off',
       cancel: 'Still on board',
     },

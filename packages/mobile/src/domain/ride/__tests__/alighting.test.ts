@@ -3,7 +3,7 @@ import { RideReplay } from './RideReplay';
 import { createStraightRun, extendDwell, type RunCall } from './tripFixtures';
 
 const PASSED_TEXT =
-  'You have passed Dock. Get off at Elm, and I’ll find a way on.';
+  'You have passed Dock. Get off at Elm, and I’ll find a new route.';
 
 describe('at the destination', () => {
   it('states the end of the ride when the vehicle leaves without the user', () => {
@@ -163,7 +163,7 @@ describe('an early exit', () => {
     const replay = new RideReplay({ exitIndex: 2, walkVelocity: [0, 1.2] });
 
     expect(replay.advanceTo(650).listSpeech(/./, 320)).toEqual([
-      expect.stringContaining('Have you got off?'),
+      expect.stringContaining('Did you get off?'),
     ]);
   });
 

@@ -212,7 +212,7 @@ it('runs the refusal of a question on "no"', () => {
 
   expect(
     interpretAfter(
-      [{ text: '', question: { text: 'Have you got off?', refusal } }],
+      [{ text: '', question: { text: 'Did you get off?', refusal } }],
       'no'
     )
   ).toBe(refusal);
