@@ -166,6 +166,24 @@ describe('a system dialog, without background location,', () => {
   });
 });
 
+it.each([
+  ['location', 'Location permission is off'],
+  ['backgroundLocation', 'Guidance stopped.'],
+] as const)(
+  'announces the revocation of %s while the app is in the background',
+  async (name, expected) => {
+    await startSampleJourney(app);
+    await setLocked(app, true);
+    await app.finishSpeech();
+    app.platform.log.clearEntries();
+
+    app.platform.permissions.setStatus(name, 'blocked');
+    await app.advanceSeconds(20);
+
+    expect(app.getSpeech()[0]).toContain(expected);
+  }
+);
+
 describe('wake lock', () => {
   it('is held until the cane retries end', async () => {
     await enterStandby();

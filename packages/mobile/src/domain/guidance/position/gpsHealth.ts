@@ -55,6 +55,13 @@ export function recordFixAccuracy(
     : createGpsHealth(nowMs, quality);
 }
 
+/** True during the second half of the timeout after which GPS is lost. */
+export function isFixOverdue(health: GpsHealth, nowMs: number): boolean {
+  return (
+    hasGpsSignal(health) && nowMs - health.lastFixAtMs >= LOST_TIMEOUT_MS / 2
+  );
+}
+
 export function checkFixTimeout(health: GpsHealth, nowMs: number): GpsHealth {
   const hasTimedOut = nowMs - health.lastFixAtMs >= LOST_TIMEOUT_MS;
   return hasTimedOut ? { ...health, quality: 'lost' } : health;

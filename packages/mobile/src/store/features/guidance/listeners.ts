@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { isFixOverdue } from '../../../domain/guidance/position/gpsHealth';
 import {
   GUIDANCE_KEY_PREFIX,
   INSTRUCTION_KEY_PREFIX,
@@ -9,6 +10,8 @@ import {
   tickReceived,
   visibilityChanged,
 } from '../../core/device/slice';
+import { permissionChecked } from '../../core/permissions/slice';
+import { checkPermissions } from '../../core/permissions/thunks';
 import { selectIsScreenReaderAvailable } from '../../core/speech/channels';
 import { utteranceEnded } from '../../core/speech/slice';
 import { cancelSpeech } from '../../core/speech/thunks';
@@ -35,6 +38,21 @@ function handleLockChange(isStoppedByLock: boolean): AppThunk {
   };
 }
 
+/** The system reports no revocation to an app in the background. Its fixes just stop. */
+function checkPermissionsIfFixOverdue(): AppThunk {
+  return (dispatch, getState, { platform }) => {
+    const session = selectGuidance(getState());
+    if (
+      session?.status === 'guiding' &&
+      selectIsJourneyActive(getState()) &&
+      !selectIsStoppedByLock(getState()) &&
+      isFixOverdue(session.gps, platform.clock.getNowMs())
+    ) {
+      void dispatch(checkPermissions());
+    }
+  };
+}
+
 export function startGuidanceListeners(context: ListenerContext): void {
   const { dispatch, getState, startListening } = context;
   dispatch(loadStoredWalk());
@@ -53,6 +71,17 @@ export function startGuidanceListeners(context: ListenerContext): void {
         ? sendGuidanceEvent
         : sendEventUnlessLocked;
       dispatch(sendEvent({ type: 'tick' }));
+      dispatch(checkPermissionsIfFixOverdue());
+    },
+  });
+
+  // Without the permission, iOS suspends an app in the background before its next tick.
+  startListening({
+    actionCreator: permissionChecked,
+    effect: ({ payload: { name, status } }) => {
+      if (name === 'location' && status !== 'granted') {
+        dispatch(sendEventUnlessLocked({ type: 'tick' }));
+      }
     },
   });
 
@@ -73,7 +102,11 @@ export function startGuidanceListeners(context: ListenerContext): void {
   });
 
   startListening({
-    matcher: isAnyOf(visibilityChanged, activityVisibilityChanged),
+    matcher: isAnyOf(
+      visibilityChanged,
+      activityVisibilityChanged,
+      permissionChecked
+    ),
     effect: (_action, { getOriginalState }) => {
       const isStoppedByLock = selectIsStoppedByLock(getState());
       if (isStoppedByLock !== selectIsStoppedByLock(getOriginalState())) {
