@@ -4,6 +4,7 @@ import {
   getPlaneBearingDeg,
   getPlaneDistanceM,
   getPointAtOffset,
+  WALKING_SPEED_MPS,
   type Feature,
 } from '@shoreline/shared';
 import { hasGpsSignal } from './position/gpsHealth';
@@ -22,15 +23,26 @@ import {
 
 export const FINAL_APPROACH_DISTANCE_M = 30;
 
-/** Returns the hazards that may be ahead. Nobody stops in a road, so a stop past its middle is a stop at the far curb. */
+/**
+ * Nobody stops in a road, so a stop past its middle is a stop at the far curb. GPS error that
+ * recedes at walking speed also looks like a stop, so it must last as long as the rest of the crossing takes.
+ */
+function isHazardPassed(hazard: Feature, position: RoutePosition): boolean {
+  const { certainProgressM, confirmedProgressM, standingSec } = position;
+  const endOffsetM = getFeatureEndOffsetM(hazard);
+  return (
+    certainProgressM >= endOffsetM ||
+    (standingSec > 0 &&
+      confirmedProgressM >= getMiddleOffsetM(hazard) &&
+      certainProgressM + standingSec * WALKING_SPEED_MPS.slow >= endOffsetM)
+  );
+}
+
+/** Returns the hazards that may be ahead. */
 export function listUnconfirmedHazards(position: RoutePosition): Feature[] {
-  return getRouteFeatures(position.route)
-    .filter(isHazard)
-    .filter(hazard =>
-      position.speedMps === 0
-        ? position.confirmedProgressM < getMiddleOffsetM(hazard)
-        : position.certainProgressM < getFeatureEndOffsetM(hazard)
-    );
+  return getRouteFeatures(position.route).filter(
+    feature => isHazard(feature) && !isHazardPassed(feature, position)
+  );
 }
 
 function getArrivalOffsetM({ route }: RoutePosition): number {

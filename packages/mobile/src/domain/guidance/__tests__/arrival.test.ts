@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { hasArrived } from '../arrival';
+import { createExactEstimate } from '../position/estimate';
 import { Replay } from './Replay';
 import { createRoute, ONE_TURN_ROUTE } from './routeFixtures';
 
@@ -105,6 +107,24 @@ describe('a route that ends at a far curb', () => {
     expect(replay.walkTo([0, 100]).state.status).toBe('guiding');
     expect(replay.waitSeconds(10).state.status).toBe('arrived');
   });
+
+  it.each([
+    [1, false],
+    [5, true],
+  ])(
+    'after an apparent stop of %i s with up to 3 m of road left, hasArrived is %s',
+    (standingSec, expected) => {
+      const position = {
+        ...createExactEstimate(100),
+        route: FAR_CURB_ROUTE,
+        orientedAtOffsetM: 0,
+        certainProgressM: 97,
+        standingSec,
+      };
+
+      expect(hasArrived(position)).toBe(expected);
+    }
+  );
 
   it.each([0, 6, 12])(
     'continues through a 10-minute wait at the near curb, with fixes that drift %i m past it',

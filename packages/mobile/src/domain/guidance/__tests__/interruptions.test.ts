@@ -23,7 +23,7 @@ describe('GPS health', () => {
 
     expect(replay.getTranscript()).toEqual([
       'Turn left in 10 meters.',
-      'At the corner, turn left.',
+      'At the corner of 5th Avenue, turn left.',
     ]);
   });
 
@@ -195,7 +195,7 @@ describe('a prompt that is due during other speech', () => {
     replay.isSpeechBusy = false;
 
     expect(replay.walkTo([0, 82]).getTranscript()).toEqual([
-      'In 20 meters, turn left onto 5th Avenue.',
+      'Turn left in 20 meters.',
     ]);
   });
 
@@ -205,7 +205,7 @@ describe('a prompt that is due during other speech', () => {
     replay.isSpeechBusy = true;
 
     expect(replay.walkTo([0, 100]).getTranscript()).toEqual([
-      'At the corner, turn left.',
+      'At the corner of 5th Avenue, turn left.',
     ]);
   });
 });

@@ -7,7 +7,7 @@ import {
   STRAIGHT_ROUTE,
 } from './routeFixtures';
 
-const CUE = 'At the corner, turn left.';
+const CUE = 'At the corner of 5th Avenue, turn left.';
 /** Its return leg is 10 m beside its first. */
 const HAIRPIN_ROUTE = createRoute([
   { bearingDeg: 0, lengthM: 80 },

@@ -36,9 +36,9 @@ describe('speech transcript', () => {
       [
         "0 s: Head north along Alder Street, at 3 o'clock. In 100 meters, turn left onto 5th Avenue.",
         "0 s: The road should be on your right. If not, choose “I’m on the other side”.",
-        "65 s: In 30 meters, turn left onto 5th Avenue.",
+        "65 s: Turn left in 30 meters.",
         "85 s: Turn left in 10 meters.",
-        "96 s: At the corner, turn left.",
+        "96 s: At the corner of 5th Avenue, turn left.",
         "128 s: Entrance: about 30 meters, at 12 o'clock.",
         "139 s: 20 meters.",
         "150 s: 5 meters.",

@@ -60,6 +60,8 @@ export interface PositionEstimate {
   certainProgressM: number;
   /** 0 while standing, and negative toward the start. */
   speedMps: number;
+  /** The time for which the fixes have shown the walker standing. */
+  standingSec: number;
 }
 
 export interface Track extends FixHistory {
@@ -70,6 +72,7 @@ export interface Track extends FixHistory {
   driftM: number;
   /** The part of `bias` that a known side of the street proves to be GPS error. */
   knownErrorM: number;
+  standingSec: number;
 }
 
 interface TrackedPosition extends PositionEstimate {
@@ -85,6 +88,7 @@ export function createExactEstimate(progressM: number): PositionEstimate {
     confirmedProgressM: progressM,
     certainProgressM: progressM,
     speedMps: 0,
+    standingSec: 0,
   };
 }
 
@@ -95,12 +99,11 @@ export function estimatePosition(
     confirmedProgressM,
     certainProgressM,
   }: Omit<TrackedPosition, 'track'>,
-  { distribution, timestampMs }: Track,
+  { distribution, timestampMs, standingSec }: Track,
   nowMs: number
 ): PositionEstimate {
-  const { meanSpeedMps, standingProbability } = distribution;
-  const isStanding = standingProbability >= MIN_STANDING_PROBABILITY;
-  const speedMps = isStanding ? 0 : meanSpeedMps;
+  const isStanding = standingSec > 0;
+  const speedMps = isStanding ? 0 : distribution.meanSpeedMps;
   const medianM = getOffsetQuantileM(distribution, QUANTILES.median);
   const getReachedM = (probability: number, previousM: number) =>
     Math.min(
@@ -124,6 +127,7 @@ export function estimatePosition(
     confirmedProgressM: getReachedM(QUANTILES.confirmed, confirmedProgressM),
     certainProgressM: getReachedM(QUANTILES.certain, certainProgressM),
     speedMps,
+    standingSec,
   };
 }
 
@@ -206,6 +210,7 @@ export function startTrack(
     bias: getErrorVector(position.route, point, distribution),
     driftM: 0,
     knownErrorM: getPlaneDistanceM(point, knownPoint ?? point),
+    standingSec: 0,
   };
 }
 
@@ -255,5 +260,9 @@ export function updateTrack(
     bias,
     driftM,
     knownErrorM,
+    standingSec:
+      distribution.standingProbability >= MIN_STANDING_PROBABILITY
+        ? track.standingSec + elapsedSec
+        : 0,
   };
 }

@@ -6,6 +6,7 @@ import {
   getVectorToEntrance,
   isNearRouteEnd,
   isOnFinalApproach,
+  listUnconfirmedHazards,
 } from '../arrival';
 import type { ArrivalSource, Update } from '../types';
 import { findUpcomingCrossing, getRemainingWalk } from '../upcoming';
@@ -100,6 +101,11 @@ function offerArrivalReport(update: Update): void {
   if (state.speedMps !== 0 || state.prompts.hasOfferedArrival || isAtCurb) {
     return;
   }
+  // The stop itself confirms such a hazard within seconds.
+  const awaitsConfirmation = listUnconfirmedHazards(state).some(
+    hazard => state.confirmedProgressM >= getMiddleOffsetM(hazard)
+  );
+  if (awaitsConfirmation) return;
   state.prompts.hasOfferedArrival = true;
   emitInstructions(update, toPrompts(formatArrivalOffer(state, format)));
 }

@@ -63,10 +63,10 @@ export function describeWaypoints(
 /** Returns the fullest description that ends before the first waypoint. Details are dropped, never waypoints. */
 export function fitDescription(
   update: Update,
-  waypoints: Waypoint[]
+  waypoints: Waypoint[],
+  format: DescriptionFormat = update.format
 ): Prompt[] {
   if (waypoints.length === 0) return [];
-  const { format } = update;
   const { progressM, maxProgressM } = update.state;
   const briefFormat = { ...format, verbosity: 'brief' } as const;
   const deadline = waypoints.find(({ feature }) => feature) ?? waypoints[0];

@@ -1,7 +1,7 @@
 // The reminder before a waypoint, and the cue at a turn.
 
-import { joinSentences } from '../../speech/speechText';
-import type { Update } from '../types';
+import { hasSignal } from '@shoreline/shared';
+import type { RoutePosition, Update } from '../types';
 import {
   getCurbClearanceM,
   hasLeftCurb,
@@ -10,18 +10,18 @@ import {
   toMinPosition,
 } from '../upcoming';
 import {
+  getMiddleOffsetM,
   getTurnDirection,
   getWaypoints,
   isAtFarCurb,
-  isTurn,
   type Turn,
   type Waypoint,
 } from '../waypoints';
 import {
+  formatConditionalCue,
   formatCue,
   formatLateCue,
   formatShortCue,
-  formatTurnAfterCrossing,
 } from '../wording/formatCues';
 import { formatReminder } from '../wording/formatWaypoints';
 import { getPlanningSpeedMps, getSpeechDistanceM } from './descriptions';
@@ -37,6 +37,8 @@ import {
 export const REMINDER_DISTANCE_M = 12;
 /** The duration of a typical reminder or cue at speech rate 1. */
 const SHORT_PROMPT_SEC = 2.5;
+/** Exceeds a usual stop to listen for traffic. */
+const LONG_STOP_SEC = 12;
 
 export function getShortPromptDistanceM({ state, speech }: Update): number {
   return (getPlanningSpeedMps(state) * SHORT_PROMPT_SEC) / speech.rate;
@@ -44,7 +46,7 @@ export function getShortPromptDistanceM({ state, speech }: Update): number {
 
 function emitShortPrompt(
   update: Update,
-  type: 'reminder' | 'cue',
+  type: 'reminder' | 'cue' | 'conditionalCue',
   { index }: Waypoint,
   text: string
 ): void {
@@ -78,27 +80,34 @@ export function speakDueReminder(update: Update, waypoint: Waypoint): void {
     waypoint.step || waypoint.feature.type !== 'stairs'
       ? isAcross(state, waypoint) && distanceM >= 2 * speechM
       : hasLeftCurb(state, waypoint);
-  const waypoints = getWaypoints(state.route);
-  const previous = waypoints[waypoint.index - 1];
+  const previous = getWaypoints(state.route)[waypoint.index - 1];
   const isNext = !previous || state.progressM >= previous.offsetM;
   if (!isNear || !isNext || !hasTime || wouldWaitInQueue(update)) return;
 
-  // GPS may not confirm the crossing, and the turn after it then has no cue.
-  const next = waypoints[waypoint.index + 1];
-  const repeatsTurn =
-    !waypoint.step &&
-    next.previousCrossing === waypoint.feature &&
-    isTurn(next) &&
-    isAtFarCurb(next);
-  const text = joinSentences([
-    formatReminder(waypoint, distanceM, format),
-    repeatsTurn && formatTurnAfterCrossing(next, format),
-  ]);
+  const text = formatReminder(waypoint, distanceM, format);
   emitShortPrompt(update, 'reminder', waypoint, text);
 }
 
-export function isCueDue(update: Update, waypoint: Waypoint): boolean {
+/** True when the walker seems to stand at the far curb that `turn` directly follows. No later fix can confirm that. */
+function isWaitingForCue(position: RoutePosition, turn: Turn): boolean {
+  const { route, minProgressM, progressM, maxProgressM, standingSec } =
+    position;
+  const crossing = turn.previousCrossing;
+  if (!crossing || !isAtFarCurb(turn) || standingSec === 0) return false;
+  const previous = getWaypoints(route)[turn.index - 1];
+  if (previous.step && previous.feature !== crossing) return false;
+
+  const middleOffsetM = getMiddleOffsetM(crossing);
+  const isLongStop = standingSec > LONG_STOP_SEC;
+  // At lights, a long stop is typical of the near curb, and the fixes drift during it. Elsewhere it suggests the far curb.
+  return hasSignal(crossing) || crossing.isAtSignalJunction
+    ? !isLongStop && minProgressM >= middleOffsetM
+    : (isLongStop ? maxProgressM : progressM) >= middleOffsetM;
+}
+
+export function isCueDue(update: Update, waypoint: Turn): boolean {
   const { state } = update;
+  if (isWaitingForCue(state, waypoint)) return true;
   // On a crossing, an early turn would lead along the road.
   const leadM = isAcross(state, waypoint) ? getShortPromptDistanceM(update) : 1;
   // A cue to cross must not come when the walker has already turned into the road.
@@ -119,8 +128,10 @@ function fitCue(update: Update, turn: Turn): string {
     getCurbClearanceM(state),
     getPlanningSpeedMps(state) * SHORT_PROMPT_SEC
   );
-  const texts =
-    format.verbosity === 'detailed' ? [formatCue(turn, format)] : [];
+  const hasFullCue =
+    format.verbosity === 'detailed' ||
+    (format.verbosity === 'normal' && turn.step.cornerStreetName !== null);
+  const texts = hasFullCue ? [formatCue(turn, format)] : [];
   return (
     [...texts, formatShortCue(turn, format)].find(
       text => getSpeechDistanceM(update, toPrompts([text])) <= availableM
@@ -130,6 +141,16 @@ function fitCue(update: Update, turn: Turn): string {
 
 export function speakCue(update: Update, waypoint: Turn): void {
   const { state, format } = update;
+  if (waypoint.previousCrossing && !hasLeftCurb(state, waypoint)) {
+    // A vibration cannot state the condition, so there is none.
+    const text = formatConditionalCue(
+      waypoint,
+      waypoint.previousCrossing,
+      format
+    );
+    emitShortPrompt(update, 'conditionalCue', waypoint, text);
+    return;
+  }
   // An instruction for a turn that is already made could be taken for the next corner or, on a crossing, lead along the road.
   if (
     isTurnPassed(waypoint.step, waypoint.feature ? state : toMinPosition(state))

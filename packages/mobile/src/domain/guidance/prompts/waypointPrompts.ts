@@ -63,6 +63,10 @@ function getWarningMarginM(update: Update): number {
   return Math.min(errorM, PREVIEW_DISTANCE_M) + getShortPromptDistanceM(update);
 }
 
+function hasPreview(waypoint: Waypoint, { verbosity }: WalkFormat): boolean {
+  return verbosity !== 'brief' && needsTwoWarnings(waypoint);
+}
+
 /** Returns the distance before `waypoint` at which the description of its group is due. */
 function getPreviewDistanceM(update: Update, waypoint: Waypoint): number {
   const { state, speech, format } = update;
@@ -78,9 +82,8 @@ function getPreviewDistanceM(update: Update, waypoint: Waypoint): number {
   const branchOffsetM = waypoint.step?.passedBranchOffsetsM?.find(
     offsetM => waypoint.offsetM - offsetM < 2 * PREVIEW_DISTANCE_M
   );
-  const hasPreview = format.verbosity !== 'brief' && needsTwoWarnings(waypoint);
   return Math.max(
-    hasPreview ? PREVIEW_DISTANCE_M : 0,
+    hasPreview(waypoint, format) ? PREVIEW_DISTANCE_M : 0,
     waypoint.offsetM -
       (branchOffsetM ?? waypoint.offsetM) +
       getWarningMarginM(update) +
@@ -97,10 +100,12 @@ export function recordDescription(
   const { state, format } = update;
   const { index, offsetM } = waypoint;
   const endOffsetM = state.progressM + getSpeechDistanceM(update, prompts);
+  // An orientation can describe any waypoint from too far away for a last warning.
   const isLastWarning =
-    !needsTwoWarnings(waypoint) || offsetM - endOffsetM < REMINDER_DISTANCE_M;
+    offsetM - endOffsetM <
+    (hasPreview(waypoint, format) ? REMINDER_DISTANCE_M : PREVIEW_DISTANCE_M);
   const lastPrompt =
-    format.verbosity === 'brief' ? prompts.at(-1) : isLastWarning && prompts[0];
+    isLastWarning && prompts.at(format.verbosity === 'brief' ? -1 : 0);
   if (state.status === 'guiding') state.restateAtMs = null;
   state.prompts.describedCount =
     index + listGroupWaypoints(state.route, index).length;
@@ -171,7 +176,10 @@ function speakDueDescription(update: Update, isNearRoute: boolean): void {
     waypoints
       .map((_, index) => needsDescription(waypoints, index, format))
       .lastIndexOf(true) + 1;
-  const prompts = fitDescription(update, waypoints.slice(0, spokenCount));
+  const prompts = fitDescription(update, waypoints.slice(0, spokenCount), {
+    ...format,
+    omitsCornerName: format.verbosity === 'normal',
+  });
   if (prompts.length > 0 && (!isNearRoute || state.warning)) {
     const sentence = lowercaseFirstLetter(prompts[0].text);
     prompts[0].text = format.t('guidance.speech.ifOnRoute', { sentence });

@@ -16,12 +16,12 @@ import {
   listUnconfirmedHazards,
 } from '../arrival';
 import type { Approach, GuidanceState } from '../types';
+import { formatCrossedWay } from './formatCues';
 import {
   formatRelativeDirection,
   type DirectionContext,
 } from './formatOrientation';
 import { formatPromptDistance } from './formatStep';
-import { formatCrossedWay } from './formatWaypoints';
 
 function getEntranceValues(state: GuidanceState, context: DirectionContext) {
   const { distanceM, bearingDeg } = getVectorToEntrance(state);

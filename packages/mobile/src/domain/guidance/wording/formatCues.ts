@@ -2,10 +2,12 @@
 
 import {
   capitalizeText,
+  formatList,
   formatManeuver,
   formatRoadSide,
   formatTurnClause,
   formatTurnCue,
+  type CrossingFeature,
   type FormatContext,
   type Step,
 } from '@shoreline/shared';
@@ -19,6 +21,19 @@ import {
 
 export function lowercaseFirstLetter(text: string): string {
   return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+/** Examples: "Mill Lane", "the tram tracks". */
+export function formatCrossedWay(
+  { streetNames, crossedWayType, isBusway, isSlipLane }: CrossingFeature,
+  { t }: FormatContext
+): string {
+  if (isBusway) return t('guidance.crossedWay.busway');
+  if (isSlipLane) return t('guidance.crossedWay.slip_lane');
+  const isRoad = crossedWayType === 'road' || crossedWayType === 'service_road';
+  return isRoad && streetNames.length > 0
+    ? formatList(streetNames, t)
+    : t(`guidance.crossedWay.${crossedWayType}`);
 }
 
 /** Returns the step with a landmark that agrees with the features around it. */
@@ -91,14 +106,24 @@ function formatCueClause(
     : formatTurnAction(step, format);
 }
 
-/** Examples: "Once across, turn left", "From the island, cross right". */
-export function formatTurnAfterCrossing(
-  { step, feature, previousCrossing }: Turn,
+/**
+ * A cue that is also true at the near curb of `crossing`. Examples: "If across Mill Lane, turn left.",
+ * and "If across, cross right.", which is shorter because it is heard at the next near curb.
+ */
+export function formatConditionalCue(
+  { step, feature }: Turn,
+  crossing: CrossingFeature,
   format: FormatContext
 ): string {
-  const key = endsOnIsland(previousCrossing) ? 'fromIsland' : 'onceAcross';
-  const clause = formatCueClause(step, feature?.type === 'crossing', format);
-  return format.t(`guidance.speech.${key}`, { clause });
+  const isCrossing = feature?.type === 'crossing';
+  const acrossKey = isCrossing ? 'ifAcross' : 'ifAcrossNamed';
+  const key = endsOnIsland(crossing) ? 'ifOnIsland' : acrossKey;
+  return joinSentences([
+    format.t(`guidance.speech.${key}`, {
+      name: formatCrossedWay(crossing, format),
+      clause: formatCueClause(step, isCrossing, format),
+    }),
+  ]);
 }
 
 /** A cue of about 2 s. Examples: "At the far curb, turn left.", "On the island, cross right." */
@@ -113,7 +138,7 @@ export function formatShortCue(turn: Turn, format: FormatContext): string {
   return addCrossingCondition(text, turn, format);
 }
 
-/** States a turn that seems to be made. Example: "The route has turned left." */
+/** States a turn that seems to be made. Example: "The route turned left." */
 export function formatLateCue({ step }: Turn, { t }: FormatContext): string {
   return t(`guidance.speech.hasTurned.${getTurnDirection(step)}`);
 }

@@ -21,6 +21,7 @@ import {
 } from '../waypoints';
 import {
   formatAtLandmark,
+  formatCrossedWay,
   formatTurnAction,
   getCueStep,
   lowercaseFirstLetter,
@@ -41,46 +42,33 @@ export type DescriptionFormat = WalkFormat & {
   /** A feature is only named. */
   omitsDetails?: boolean;
   followsIsland?: boolean;
+  /** A street that the cue will name is omitted. */
+  omitsCornerName?: boolean;
 };
 
-/** Examples: "Mill Lane", "the tram tracks". */
-export function formatCrossedWay(
-  { streetNames, crossedWayType, isBusway, isSlipLane }: CrossingFeature,
-  { t }: FormatContext
-): string {
-  if (isBusway) return t('guidance.crossedWay.busway');
-  if (isSlipLane) return t('guidance.crossedWay.slip_lane');
-  const isRoad = crossedWayType === 'road' || crossedWayType === 'service_road';
-  return isRoad && streetNames.length > 0
-    ? formatList(streetNames, t)
-    : t(`guidance.crossedWay.${crossedWayType}`);
-}
-
-/** A later stage follows "From the island", so it needs no number. Markings matter only on a road without lights. */
+/** A later stage follows "From the island", so it needs no number. At traffic lights, only the lack of markings is spoken. */
 function listSpokenDetails(
   crossing: CrossingFeature,
   format: DescriptionFormat
 ): string[] {
-  const { crossedWayType, isAtSignalJunction } = crossing;
+  const { control, crossedWayType, isAtSignalJunction } = crossing;
   const { verbosity, omitsDetails } = format;
   const hasMarkings =
     verbosity === 'detailed' ||
     (verbosity === 'normal' &&
       crossedWayType !== 'service_road' &&
-      !isAtSignalJunction);
+      (!isAtSignalJunction || control === 'unmarked'));
   return listCrossingDetails(crossing, format)
     .filter(({ topic }) => {
       if (topic === 'island') return !format.followsIsland;
       if (topic === 'name' || omitsDetails) return false;
       return topic !== 'control' || hasSignal(crossing) || hasMarkings;
     })
-    .map(({ topic, text }) => {
-      const key = topic === 'control' ? crossing.control : topic;
-      const isShort =
-        verbosity !== 'detailed' &&
-        (key === 'signal' || key === 'signalJunction');
-      return isShort ? format.t(`guidance.speech.shortDetail.${key}`) : text;
-    });
+    .map(({ topic, text }) =>
+      topic === 'control' && control === 'signal' && verbosity !== 'detailed'
+        ? format.t('guidance.speech.shortSignal')
+        : text
+    );
 }
 
 /** Example: "cross Mill Lane: audible signal". */
@@ -157,8 +145,10 @@ export function formatDescription(
     return joinSentences([t('guidance.speech.ahead', { clause })]);
   }
   if (waypoint.step && !waypoint.feature && format.verbosity !== 'brief') {
-    const roundedM = roundPromptDistanceM(distanceM);
-    return formatStepAhead(waypoint.step, roundedM, format);
+    const { name, cornerStreetName } = waypoint.step;
+    return format.omitsCornerName && name && name === cornerStreetName
+      ? formatReminder(waypoint, distanceM, format)
+      : formatStepAhead(waypoint.step, roundPromptDistanceM(distanceM), format);
   }
   const distance = formatPromptDistance(distanceM, format);
   return joinSentences([t('guidance.speech.inDistance', { distance, clause })]);
