@@ -1,4 +1,5 @@
 import { group } from 'd3-array';
+import { packPoints, unpackPoints } from './packedPoints';
 import type { PlaceEntry } from './types';
 
 /** An intersection's place id is the ids of its two streets, joined by this. */
@@ -12,7 +13,10 @@ export function listIntersections(
   street: PlaceEntry,
   crossStreets: PlaceEntry[]
 ): PlaceEntry[] {
-  const pointsByLat = group(street.streetPoints, ({ lat }) => lat);
+  const pointsByLat = group(
+    unpackPoints(street.streetPoints),
+    ({ lat }) => lat
+  );
   return crossStreets
     .filter(({ id }) => id !== street.id)
     .map((crossStreet): PlaceEntry => ({
@@ -26,9 +30,11 @@ export function listIntersections(
         streetNames: [street.name, crossStreet.name],
         outlinePolylines: [],
       },
-      streetPoints: crossStreet.streetPoints.filter(({ lat, lon }) =>
-        pointsByLat.get(lat)?.some(point => point.lon === lon)
+      streetPoints: packPoints(
+        unpackPoints(crossStreet.streetPoints).filter(({ lat, lon }) =>
+          pointsByLat.get(lat)?.some(point => point.lon === lon)
+        )
       ),
     }))
-    .filter(({ streetPoints }) => streetPoints.length > 0);
+    .filter(({ streetPoints }) => streetPoints !== undefined);
 }

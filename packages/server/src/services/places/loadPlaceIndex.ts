@@ -5,7 +5,7 @@ import { mapInSlices, visitInSlices } from '../../timeSlices';
 import { containsCoordinates } from '../regions/boundingBox';
 import type { Region } from '../regions/types';
 import { createStopMerger } from './mergeStops';
-import { createEntry, createPlaceEntry } from './placeEntries';
+import { createEntry, createIndexEntry } from './placeEntries';
 import {
   listAddressStreets,
   listLocalities,
@@ -29,7 +29,7 @@ async function loadEntries(
     selectPlaceRows(db, region.id).selectAll(),
     'id',
     row => {
-      const entry = createPlaceEntry(row);
+      const entry = createIndexEntry(row);
       if (!mergeIntoStop(entry)) entries.push(entry);
     }
   );

@@ -5,7 +5,6 @@ import type {
   OpeningSchedule,
   OpeningState,
 } from '@shoreline/shared';
-import { LRUCache } from 'lru-cache';
 import { DateTime, FixedOffsetZone } from 'luxon';
 import {
   getValueKey,
@@ -41,17 +40,17 @@ interface Interval {
   endMs: number;
 }
 
-interface ScheduleRange {
+/** The schedules from `start` to `end`, which apply on the day from `dayStartMs` to `dayEndMs`. */
+interface DaySchedules {
+  dayStartMs: number;
+  dayEndMs: number;
   start: DateTime;
   end: DateTime;
+  scheduleByValue: Map<string, OpeningSchedule | undefined>;
 }
 
-/** Luxon calls Intl for each operation in a named zone, which takes longer than an evaluation. */
-const rangeByDayKey = new LRUCache<string, ScheduleRange>({ max: 100 });
 /** Evaluation takes about a millisecond, and many places share a value. */
-const schedules = new LRUCache<string, { schedule?: OpeningSchedule }>({
-  max: 20_000,
-});
+const schedulesByZoneName = new Map<string | null, DaySchedules>();
 
 /**
  * In "Fr 18:00-02:00; Sa 10:00-16:00", the syntax lets Saturday's rule cancel the end of Friday night,
@@ -139,29 +138,34 @@ function toPeriods(
   return periods;
 }
 
-function getDayKey({ zoneName, year, month, day }: DateTime): string {
-  return `${zoneName} ${year}-${month}-${day}`;
-}
-
-/** The range has a fixed UTC offset, unless it contains a clock change. */
-function getScheduleRange(now: DateTime): ScheduleRange {
-  const cachedRange = rangeByDayKey.get(getDayKey(now));
-  if (cachedRange) return cachedRange;
-  const start = now.startOf('day').minus({ days: 1 });
-  const end = now.startOf('day').plus({ days: DAY_COUNT });
+function getDaySchedules(now: DateTime): DaySchedules {
+  const cached = schedulesByZoneName.get(now.zoneName);
+  const nowMs = now.toMillis();
+  if (cached && cached.dayStartMs <= nowMs && nowMs <= cached.dayEndMs)
+    return cached;
+  const dayStart = now.startOf('day');
+  const start = dayStart.minus({ days: 1 });
+  const end = dayStart.plus({ days: DAY_COUNT });
+  // Luxon calls Intl for each operation in a named zone, which takes longer than an evaluation.
   const zone =
     start.offset === end.offset
       ? FixedOffsetZone.instance(start.offset)
       : now.zone;
-  const range = { start: start.setZone(zone), end: end.setZone(zone) };
-  rangeByDayKey.set(getDayKey(now), range);
-  return range;
+  const schedules = {
+    dayStartMs: dayStart.toMillis(),
+    dayEndMs: now.endOf('day').toMillis(),
+    start: start.setZone(zone),
+    end: end.setZone(zone),
+    scheduleByValue: new Map(),
+  };
+  schedulesByZoneName.set(now.zoneName, schedules);
+  return schedules;
 }
 
 function createSchedule(
   value: string,
   point: Coordinates,
-  { start, end }: ScheduleRange
+  { start, end }: DaySchedules
 ): OpeningSchedule | undefined {
   try {
     const intervals = listIntervals(value, point, start, end);
@@ -184,16 +188,15 @@ export function getSchedule(
   now: DateTime
 ): OpeningSchedule | undefined {
   if (!openingHours || openingHours.length > MAX_VALUE_LENGTH) return undefined;
-  const key = `${getDayKey(now)} ${getValueKey(openingHours, { lat, lon })}`;
-  const cached = schedules.get(key);
-  if (cached) return cached.schedule;
-  const schedule = createSchedule(
-    openingHours,
-    { lat, lon },
-    getScheduleRange(now)
-  );
-  schedules.set(key, { schedule });
-  return schedule;
+  const schedules = getDaySchedules(now);
+  const { scheduleByValue } = schedules;
+  const key = getValueKey(openingHours, { lat, lon });
+  if (!scheduleByValue.has(key))
+    scheduleByValue.set(
+      key,
+      createSchedule(openingHours, { lat, lon }, schedules)
+    );
+  return scheduleByValue.get(key);
 }
 
 /** Returns the part of the schedule that a list needs. Its first period includes `now`. */

@@ -11,9 +11,17 @@ import {
   type PlaceResult,
 } from '@shoreline/shared';
 import type { AddressRow, PlaceRow } from '../../db/tables/places';
+import type { DestinationSite } from '../routing/types';
+import { packPoints, unpackPoints } from './packedPoints';
 import { listShortNames } from './search/shortNames';
 import { findNearestPoint } from '../regions/spatialIndex';
 import type { PlaceEntry } from './types';
+
+const ROADSIDE_STOP_SITE: DestinationSite = {
+  type: 'outdoor',
+  streetNames: [],
+  outlinePolylines: [],
+};
 
 /** Returns the OSM element at the end of a place id in the form `way/123`. */
 function getProviderPlaceId(placeId: string): string {
@@ -21,18 +29,22 @@ function getProviderPlaceId(placeId: string): string {
 }
 
 export function createEntry(place: Place): PlaceEntry {
+  const { id, providerPlaceId, name, category, lat, lon, address } = place;
   return {
-    names: [place.name],
-    kinds: SYNONYMS_BY_CATEGORY[place.category],
+    id,
+    providerPlaceId,
+    name,
+    category,
+    lat,
+    lon,
+    address,
+    names: [name],
+    kinds: SYNONYMS_BY_CATEGORY[category],
     locality: '',
     isNamed: true,
     isNotable: false,
     entrances: [],
-    site: isRoadsideStop(place)
-      ? { type: 'outdoor', streetNames: [], outlinePolylines: [] }
-      : undefined,
-    streetPoints: [],
-    ...place,
+    site: isRoadsideStop(place) ? ROADSIDE_STOP_SITE : undefined,
   };
 }
 
@@ -53,7 +65,8 @@ function getDescriptiveName({ name, category, keywords }: PlaceRow): string {
     : name;
 }
 
-export function createPlaceEntry(row: PlaceRow): PlaceEntry {
+/** Omits the details that no search reads, because the entry stays in memory. */
+export function createIndexEntry(row: PlaceRow): PlaceEntry {
   const { id, name, category, lat, lon, address } = row;
   return {
     id,
@@ -63,13 +76,20 @@ export function createPlaceEntry(row: PlaceRow): PlaceEntry {
     lat,
     lon,
     address,
-    names: [name, ...row.alternative_names, ...listShortNames(row)],
-    kinds: [...SYNONYMS_BY_CATEGORY[category], ...row.keywords],
+    names: [name].concat(row.alternative_names, listShortNames(row)),
+    kinds: SYNONYMS_BY_CATEGORY[category].concat(row.keywords),
     locality: normalizeSearchText(row.locality),
     isNamed: row.is_named,
     isNotable: row.is_notable,
     entrances: row.entrances,
     openingHours: row.opening_hours || undefined,
+    streetPoints: packPoints(decodePolyline(row.street_polyline)),
+  };
+}
+
+export function createPlaceEntry(row: PlaceRow): PlaceEntry {
+  return {
+    ...createIndexEntry(row),
     phone: row.phone || undefined,
     website: row.website || undefined,
     site: {
@@ -79,7 +99,6 @@ export function createPlaceEntry(row: PlaceRow): PlaceEntry {
         row.street && row.site_type === 'building' ? [row.street] : [],
       outlinePolylines: row.outline_polylines,
     },
-    streetPoints: decodePolyline(row.street_polyline),
   };
 }
 
@@ -107,7 +126,10 @@ export function getPosition(
   entry: PlaceEntry,
   origin: Coordinates
 ): Coordinates {
-  return findNearestPoint(entry.streetPoints, origin) ?? toCoordinates(entry);
+  const streetPoint =
+    entry.streetPoints &&
+    findNearestPoint(unpackPoints(entry.streetPoints), origin);
+  return streetPoint ?? toCoordinates(entry);
 }
 
 export function toPlaceResult(

@@ -40,7 +40,7 @@ const NO_REGION_ID = 0;
 /** Away from every street and address, a location is described by a place within this distance. */
 const MAX_LANDMARK_DISTANCE_M = 150;
 /** The average heap use on real cities. */
-const BYTES_PER_INDEX_ENTRY = 3000;
+const BYTES_PER_INDEX_ENTRY = 2300;
 
 interface PlaceServiceDependencies {
   db: Database;

@@ -1,7 +1,8 @@
-import type { Coordinates, Place } from '@shoreline/shared';
+import type { Place } from '@shoreline/shared';
 import type { Entrance } from '../../db/tables/places';
 import type { RadiusSearch } from '../regions/spatialIndex';
 import type { DestinationSite } from '../routing/types';
+import type { PackedPoints } from './packedPoints';
 import type { SearchTerms, TextIndex } from './search/TextIndex';
 
 export interface PlaceEntry extends Place, SearchTerms {
@@ -14,8 +15,8 @@ export interface PlaceEntry extends Place, SearchTerms {
   openingHours?: string;
   phone?: string;
   website?: string;
-  /** Points along a street. Empty for other categories. */
-  streetPoints: Coordinates[];
+  /** Only for a street or an intersection. */
+  streetPoints?: PackedPoints;
 }
 
 /** Everything in a region that has one street name. */

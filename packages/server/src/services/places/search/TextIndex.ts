@@ -12,6 +12,7 @@ import {
   type QueryWordMatches,
 } from './matchDocument';
 import {
+  allowsInexactMatches,
   createWord,
   createPrefixMatcher,
   createWordMatcher,
@@ -94,14 +95,11 @@ export class TextIndex<Item> {
     if (queryWords.length === 0 || queryWords.length > MAX_QUERY_WORD_COUNT) {
       return [];
     }
-    const matchByItem = new Map(
-      this.matchWords(queryWords, matchVocabulary).map(match => [
-        match.item,
-        match,
-      ])
-    );
-    for (const item of this.itemsByJoinedName.get(joinWords(queryWords)) ??
-      []) {
+    const matches = this.matchWords(queryWords, matchVocabulary);
+    const joinedItems = this.itemsByJoinedName.get(joinWords(queryWords));
+    if (!joinedItems) return matches;
+    const matchByItem = new Map(matches.map(match => [match.item, match]));
+    for (const item of joinedItems) {
       if (matchByItem.get(item)?.tier === MatchTier.whole) continue;
       matchByItem.set(item, {
         item,
@@ -145,6 +143,8 @@ export class TextIndex<Item> {
   }
 
   private matchSimilarWords(queryWord: Word) {
+    if (!allowsInexactMatches(queryWord))
+      return this.matchPrefixedWords(queryWord);
     const { text, stem, phoneticCodes } = queryWord;
     const queryMask = getCharacterMask(text);
     const { words, characterMasks } = this;
@@ -166,7 +166,8 @@ export class TextIndex<Item> {
   private internWord(text: string): IndexedWord<Item> {
     const knownWord = this.wordByText.get(text);
     if (knownWord) return knownWord;
-    const word = { documents: [], ...createWord(text) };
+    const { stem, phoneticCodes } = createWord(text);
+    const word = { text, stem, phoneticCodes, documents: [] };
     this.wordByText.set(text, word);
     appendValue(this.wordsByStem, word.stem, word);
     const maxLength = Math.min(text.length, MAX_PREFIX_KEY_LENGTH);

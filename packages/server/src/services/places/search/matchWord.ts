@@ -83,6 +83,18 @@ function isNumber({ text }: Word): boolean {
   return /^\d+$/.test(text);
 }
 
+function canBeFragment({ text }: Word): boolean {
+  return (
+    text.length >= MIN_FRAGMENT_LENGTH || UNSPACED_SCRIPT_PATTERN.test(text)
+  );
+}
+
+/** Returns false when `queryWord` has no match worse than `WordMatch.prefix`. */
+export function allowsInexactMatches(queryWord: Word): boolean {
+  if (isNumber(queryWord)) return false;
+  return queryWord.text.length >= MIN_TYPO_LENGTH || canBeFragment(queryWord);
+}
+
 /** Like `createWordMatcher`, with no match worse than `WordMatch.prefix`. */
 export function createPrefixMatcher(queryWord: Word): (word: Word) => number {
   const canBePrefix = !isNumber(queryWord);
@@ -94,18 +106,15 @@ export function createPrefixMatcher(queryWord: Word): (word: Word) => number {
   };
 }
 
-/** Returns a function that gives the WordMatch of an indexed word. */
+/** Returns a function that gives the WordMatch of an indexed word, for a `queryWord` that allows inexact matches. */
 export function createWordMatcher(queryWord: Word): (word: Word) => number {
   const matchPrefix = createPrefixMatcher(queryWord);
-  if (isNumber(queryWord)) return matchPrefix;
   const queryText = queryWord.text;
   const isTypoOf = createTypoTest(queryText);
-  const canBeFragment =
-    queryText.length >= MIN_FRAGMENT_LENGTH ||
-    UNSPACED_SCRIPT_PATTERN.test(queryText);
+  const matchesFragments = canBeFragment(queryWord);
 
   function isFragmentOf(text: string): boolean {
-    if (!canBeFragment || text.length <= queryText.length) return false;
+    if (!matchesFragments || text.length <= queryText.length) return false;
     // With another last letter, it is the prefix of another word: "farmacy" and "Farmacia".
     const prefix = text.slice(0, queryText.length);
     const hasSameEnds =

@@ -2,6 +2,7 @@
 
 import type { Coordinates } from '@shoreline/shared';
 import { createRadiusSearch } from '../../regions/spatialIndex';
+import { unpackPoints } from '../packedPoints';
 import type { PlaceEntry } from '../types';
 import { MatchTier } from './matchDocument';
 import { findNameMatches } from './searchNames';
@@ -45,8 +46,8 @@ export function searchAround(
   )
     return NO_RESULTS;
   const { tier, entries } = findNameMatches(context.index, placeText);
-  const streetPoints = landmarks.entries.flatMap(
-    landmark => landmark.streetPoints ?? []
+  const streetPoints = landmarks.entries.flatMap(landmark =>
+    unpackPoints(landmark.streetPoints)
   );
   const places = entries.filter(({ category }) => category !== 'street');
   const nearEntries =

@@ -7,7 +7,7 @@ import {
 import type { DateTime } from 'luxon';
 import type { Database } from '../../../db/database';
 import { getScheduleSummary } from '../openingSchedule';
-import { toPlaceResult } from '../placeEntries';
+import { getPosition, toPlaceResult } from '../placeEntries';
 import type { PlaceEntry, PlaceIndex } from '../types';
 import { MatchTier } from './matchDocument';
 
@@ -58,7 +58,10 @@ export function preferLocalities(
   return entries.filter(entry => !entry.locality || isInLocality(entry));
 }
 
-function compareByDistance(first: PlaceResult, second: PlaceResult): number {
+function compareByDistance(
+  first: { distanceM: number },
+  second: { distanceM: number }
+): number {
   return first.distanceM - second.distanceM;
 }
 
@@ -80,13 +83,17 @@ export function createOutcome(
 ): SearchOutcome {
   const candidates = entryGroups.flatMap(entries =>
     entries
-      .map(entry => ({ entry, place: toPlaceResult(entry, origin) }))
-      .sort((first, second) => compareByDistance(first.place, second.place))
+      .map(entry => ({
+        entry,
+        distanceM: Math.round(getDistanceM(origin, getPosition(entry, origin))),
+      }))
+      .sort(compareByDistance)
   );
   const places: PlaceResult[] = [];
   let hasClosedMatches = false;
-  for (const { entry, place } of candidates) {
+  for (const { entry } of candidates) {
     if (places.length === MAX_RESULT_COUNT) break;
+    const place = toPlaceResult(entry, origin);
     if (places.some(other => isDuplicate(other, place))) continue;
     const schedule = getScheduleSummary(entry, now);
     if (omitsClosed && schedule?.periods[0].state === 'closed')
