@@ -37,7 +37,9 @@ export interface Run {
 
 const RUN_ID_PATTERN = /^[^:]+:(\d{8})(?:-\d+)?:(.+)$/s;
 
-const tripBisector = bisector((trip: ScheduledTrip) => trip.startOffsetSec);
+export const tripBisector = bisector(
+  (trip: ScheduledTrip) => trip.startOffsetSec
+);
 
 export function createRun(trip: ScheduledTrip, serviceDay: number): Run {
   const dayStartSec = getDayStartSec(serviceDay, trip.pattern.feed.timeZone);

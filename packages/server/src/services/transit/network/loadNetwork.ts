@@ -13,6 +13,7 @@ import { addLinkedPatterns, findNeighbors, listPatterns } from './connections';
 import { createPattern } from './createPattern';
 import { toTransitLine } from './lines';
 import { listServedCalls } from './stops';
+import { TripIndex } from './TripIndex';
 import type { Feed, Pattern, Stop, TransitNetwork } from './types';
 
 /** A pattern's row holds all of its trips. */
@@ -118,9 +119,7 @@ function registerPattern(pattern: Pattern): void {
     call.stop.calls.push(call);
     call.stop.hasRailService ||= isRail;
   }
-  for (const trip of pattern.trips) {
-    appendValue(pattern.feed.tripsById, trip.id, trip);
-  }
+  for (const trip of pattern.trips) pattern.feed.tripsById.add(trip);
 }
 
 async function loadPatterns(
@@ -177,7 +176,7 @@ async function loadFeed(
     pathwaysByFromId: new Map(),
     spokenNameByName: new Map(),
     routeById: await loadRoutes(db, row.id),
-    tripsById: new Map(),
+    tripsById: new TripIndex(),
   };
   await loadStops(db, row.id, feed);
   await loadPathways(db, row.id, feed);

@@ -12,12 +12,12 @@ import type { Feed, TransitNetwork } from './types';
 const STOP_COVERAGE_RADIUS_M = 2000;
 
 /** The average heap use on real feeds. */
-const BYTES_PER_TRIP = 260;
+const BYTES_PER_TRIP = 200;
 const BYTES_PER_STOP = 1800;
 
-function estimateFeedBytes({ tripsById, stopById }: Feed): number {
-  const tripCount = sum(tripsById.values(), trips => trips.length);
-  return tripCount * BYTES_PER_TRIP + stopById.size * BYTES_PER_STOP;
+function estimateNetworkBytes({ callTable, stops }: TransitNetwork): number {
+  const tripCount = sum(callTable.patterns, ({ trips }) => trips.length);
+  return tripCount * BYTES_PER_TRIP + stops.length * BYTES_PER_STOP;
 }
 
 /** Loads each region's network on first use, and finds networks, feeds and stops. */
@@ -30,7 +30,7 @@ export function createNetworkStore(db: Database, regions: RegionService) {
         const value = await readSnapshot(db, snapshot =>
           loadNetwork(snapshot, region)
         );
-        return { value, sizeBytes: sum(value.feeds, estimateFeedBytes) };
+        return { value, sizeBytes: estimateNetworkBytes(value) };
       },
     });
 

@@ -13,6 +13,7 @@ import type {
 } from '../../../db/tables/feedRecords';
 import type { RadiusSearch } from '../../regions/spatialIndex';
 import type { BoundingBox } from '../../regions/types';
+import type { TripIndex } from './TripIndex';
 
 /** One version of an agency's timetable. */
 export interface Feed {
@@ -30,7 +31,7 @@ export interface Feed {
   spokenNameByName: Map<string, string>;
   routeById: Map<string, TransitRoute>;
   /** A frequency-based `trip_id` has one trip for each start time. */
-  tripsById: Map<string, ScheduledTrip[]>;
+  tripsById: TripIndex<ScheduledTrip>;
 }
 
 /** A station door from the feed or from OpenStreetMap, where `id` and `name` are empty. */

@@ -38,38 +38,10 @@ interface Relaxation extends LowerBounds {
   direction: SearchDirection;
   parts: CostParts;
   maxCostSec: number;
-  /** 1 for a pattern with a stop whose exit cost has decreased in this round. */
-  isMarkedByPattern: Uint8Array;
   /** 1 for a stop whose entry cost has decreased in this round. */
-  isMarkedByStop: Uint8Array;
-}
-
-export function createLowerBounds(
-  { stops, callTable }: SearchSpace,
-  costSec: number
-): LowerBounds {
-  return {
-    entryCostsSec: new Int32Array(stops.length).fill(costSec),
-    exitCostsSec: new Int32Array(stops.length).fill(costSec),
-    rideCostsSec: new Int32Array(callTable.stopByCall.length).fill(costSec),
-  };
-}
-
-function relaxExit(
-  { exitCostsSec, space, isMarkedByPattern }: Relaxation,
-  stopIndex: number,
-  costSec: number
-): void {
-  if (costSec >= exitCostsSec[stopIndex]) return;
-  exitCostsSec[stopIndex] = costSec;
-  const { firstCallByStop, nextCallByCall, patternByCall } = space.callTable;
-  for (
-    let call = firstCallByStop[stopIndex];
-    call !== NO_CALL;
-    call = nextCallByCall[call]
-  ) {
-    isMarkedByPattern[patternByCall[call]] = 1;
-  }
+  isEntryMarkedByStop: Uint8Array;
+  /** The same for its exit cost. */
+  isExitMarkedByStop: Uint8Array;
 }
 
 /** `endCostSec` is for a passenger who stays on board at the pattern's end, for `linkCount` more trips. */
@@ -102,7 +74,7 @@ function relaxPattern(
     rideCostsSec[call] = Math.min(rideCostsSec[call], costSec);
     if (costSec < entryCostsSec[stopIndex]) {
       entryCostsSec[stopIndex] = costSec;
-      relaxation.isMarkedByStop[stopIndex] = 1;
+      relaxation.isEntryMarkedByStop[stopIndex] = 1;
     }
     costSec = Math.min(costSec, exitCostsSec[stopIndex]);
   }
@@ -113,8 +85,37 @@ function relaxPattern(
   }
 }
 
+/** Relaxes each pattern that calls at a stop with a marked exit. */
+function relaxRides(relaxation: Relaxation): void {
+  const { space, isExitMarkedByStop, maxCostSec } = relaxation;
+  const { patterns, firstCallByStop, nextCallByCall, patternByCall } =
+    space.callTable;
+  const isRelaxedByPattern = new Uint8Array(patterns.length);
+  for (let stopIndex = 0; stopIndex < isExitMarkedByStop.length; stopIndex++) {
+    if (!isExitMarkedByStop[stopIndex]) continue;
+    for (
+      let call = firstCallByStop[stopIndex];
+      call !== NO_CALL;
+      call = nextCallByCall[call]
+    ) {
+      const patternIndex = patternByCall[call];
+      if (isRelaxedByPattern[patternIndex]) continue;
+      isRelaxedByPattern[patternIndex] = 1;
+      relaxPattern(relaxation, patternIndex, maxCostSec, 0);
+    }
+  }
+  isExitMarkedByStop.fill(0);
+}
+
 function relaxTransfers(relaxation: Relaxation, speedMps: number): void {
-  const { space, parts, entryCostsSec, isMarkedByStop } = relaxation;
+  const {
+    space,
+    parts,
+    entryCostsSec,
+    exitCostsSec,
+    isEntryMarkedByStop,
+    isExitMarkedByStop,
+  } = relaxation;
   const {
     firstEdgeByStop,
     stopIndexByEdge,
@@ -124,8 +125,8 @@ function relaxTransfers(relaxation: Relaxation, speedMps: number): void {
   const costSecPerM = (parts.time + parts.penalty) / speedMps;
   const transferCostSec =
     parts.penalty * TRANSFER_PENALTY_SEC + parts.time * TRANSFER_MARGIN_SEC;
-  for (let stopIndex = 0; stopIndex < isMarkedByStop.length; stopIndex++) {
-    if (!isMarkedByStop[stopIndex]) continue;
+  for (let stopIndex = 0; stopIndex < isEntryMarkedByStop.length; stopIndex++) {
+    if (!isEntryMarkedByStop[stopIndex]) continue;
     const costSec = entryCostsSec[stopIndex] + transferCostSec;
     if (costSec >= relaxation.maxCostSec) continue;
     const endEdge = firstEdgeByStop[stopIndex + 1];
@@ -133,10 +134,13 @@ function relaxTransfers(relaxation: Relaxation, speedMps: number): void {
       const walkCostSec =
         Math.floor(distanceMByEdge[edge] * costSecPerM) +
         isUnguidedByEdge[edge] * parts.penalty * UNGUIDED_PENALTY_SEC;
-      relaxExit(relaxation, stopIndexByEdge[edge], costSec + walkCostSec);
+      const neighborIndex = stopIndexByEdge[edge];
+      if (costSec + walkCostSec >= exitCostsSec[neighborIndex]) continue;
+      exitCostsSec[neighborIndex] = costSec + walkCostSec;
+      isExitMarkedByStop[neighborIndex] = 1;
     }
   }
-  isMarkedByStop.fill(0);
+  isEntryMarkedByStop.fill(0);
 }
 
 /** Works back from the target, one ride in each round, with the final walks at their estimates. */
@@ -149,34 +153,35 @@ export function computeLowerBounds(
   const direction = DIRECTION_BY_TIME_TYPE[query.time.type];
   // The search excludes this cost, so no higher one needs to be computed.
   const maxCostSec = getMaxCostSec(query);
+  const stopCount = space.stops.length;
+  const callCount = space.callTable.stopByCall.length;
   const relaxation = {
     space,
     direction,
     parts,
     maxCostSec,
-    isMarkedByPattern: new Uint8Array(space.callTable.patterns.length),
-    isMarkedByStop: new Uint8Array(space.stops.length),
-    ...createLowerBounds(space, maxCostSec),
+    isEntryMarkedByStop: new Uint8Array(stopCount),
+    isExitMarkedByStop: new Uint8Array(stopCount),
+    entryCostsSec: new Int32Array(stopCount).fill(maxCostSec),
+    exitCostsSec: new Int32Array(stopCount).fill(maxCostSec),
+    rideCostsSec: new Int32Array(callCount).fill(maxCostSec),
   };
   const getOrientedWalk = direction.orientWalks(getWalk);
   for (const stop of space[direction.targetStops]) {
     const walk = getOrientedWalk(stop, null);
     if (!walk) continue;
-    relaxExit(
-      relaxation,
-      stop.index,
+    relaxation.exitCostsSec[stop.index] = Math.min(
+      maxCostSec,
       parts.time * walk.requiredSec + parts.penalty * walk.penaltySec
     );
+    relaxation.isExitMarkedByStop[stop.index] = 1;
   }
   for (let rideCount = 0; rideCount < MAX_RIDE_COUNT; rideCount++) {
     relaxTransfers(
       relaxation,
       WALKING_SPEED_MPS[query.preferences.walkingPace]
     );
-    relaxation.isMarkedByPattern.forEach((isMarked, patternIndex) => {
-      if (isMarked) relaxPattern(relaxation, patternIndex, maxCostSec, 0);
-    });
-    relaxation.isMarkedByPattern.fill(0);
+    relaxRides(relaxation);
   }
   return relaxation;
 }

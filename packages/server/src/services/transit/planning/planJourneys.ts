@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Route } from '@shoreline/shared';
 import { min } from 'd3-array';
 import type { TransitNetwork } from '../network/types';
@@ -6,11 +7,7 @@ import { getExpectedArrivalSec } from '../runs';
 import { describeJourney } from './describeJourney';
 import { getArrivalSec, getDepartureSec, hasEstimate } from './journeyRules';
 import { routeWalk, type WalkContext } from './routeWalk';
-import {
-  computeSearchBounds,
-  createZeroBounds,
-  findNextArrivalSec,
-} from './searchBounds';
+import { computeSearchBounds } from './searchBounds';
 import { searchJourneys, type SearchInput } from './searchJourneys';
 import { createSearchSpace } from './searchSpace';
 import { MIN_TIME_ADVANTAGE_SEC, selectJourneys } from './selectJourneys';
@@ -55,19 +52,7 @@ async function routeEstimatedWalks(
  * estimate. The last pass uses finished walks alone.
  */
 async function findRoutedJourneys(planner: Planner): Promise<Journey[]> {
-  const { query, space, bounds, walkTable, startDelaySec } = planner;
-  if (!query.walkingRoute) {
-    const fromSec = Math.max(
-      bounds.minElapsedSec,
-      startDelaySec + bounds.minTravelSec
-    );
-    bounds.minElapsedSec = findNextArrivalSec(
-      query,
-      space,
-      walkTable.getWalk,
-      fromSec
-    );
-  }
+  const { query, bounds, walkTable } = planner;
   for (let passCount = 0; ; passCount++) {
     const getWalk =
       passCount < MAX_REFINEMENT_COUNT
@@ -79,6 +64,7 @@ async function findRoutedJourneys(planner: Planner): Promise<Journey[]> {
     bounds.minElapsedSec = min(candidates, journey => journey.elapsedSec) ?? 0;
     if (!journeys.some(hasEstimate)) return journeys;
     for (const journey of journeys) await routeEstimatedWalks(planner, journey);
+    await yieldToEventLoop();
   }
 }
 
@@ -111,7 +97,7 @@ function advanceConnections(
       walkingRoute: null,
     },
     space,
-    bounds: createZeroBounds(space),
+    bounds: { minElapsedSec: 0 },
     getWalk: (fromStop, toStop) =>
       journey.walks.find(
         walk => walk.fromStop === fromStop && walk.toStop === toStop

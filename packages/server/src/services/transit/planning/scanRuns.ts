@@ -43,35 +43,37 @@ function hasSkippedCall({ predictions }: Run): boolean {
 /** Returns the runs to enter at `call`: the next one that skips no stop, and those that skip some before it. */
 function listNextRuns(
   scan: RunScan,
-  { runs, updatedRunCount, realtime }: PatternRuns,
+  { updatedRuns, scheduledRuns, realtime }: PatternRuns,
   call: Call,
   readySec: number
 ): Run[] {
   const { entry, sign } = scan.direction;
-  const nextRuns: Run[] = [];
-  let nextRun: Run | null = null;
+  const skippingRuns: Run[] = [];
+  let nextRun: Run | undefined;
   let nextSec = scan.maxElapsedSec;
   const offsetRangeSec = call.maxOffsetSec - call.minOffsetSec;
   const nearOffsetSec = sign > 0 ? call.minOffsetSec : call.maxOffsetSec;
-  for (let index = 0; index < runs.length; index++) {
-    const run = runs[index];
-    if (index >= updatedRunCount) {
-      // The call's range of offsets excludes most runs without reading their timings.
-      const minSec = getElapsedSec(scan, run.startSec + nearOffsetSec);
-      if (minSec >= nextSec) break;
-      if (minSec + offsetRangeSec < readySec) continue;
-    }
-    const elapsedSec = getElapsedSec(scan, entry.getTimeSec(run, call));
-    if (elapsedSec < readySec || elapsedSec >= nextSec) continue;
-    if (!entry.isPossible(run, call, realtime)) continue;
-    if (hasSkippedCall(run)) {
-      nextRuns.push(run);
-    } else {
-      nextRun = run;
-      nextSec = elapsedSec;
+  for (const runs of [updatedRuns, scheduledRuns]) {
+    for (let index = 0; index < runs.length; index++) {
+      const run = runs[sign > 0 ? index : runs.length - 1 - index];
+      if (runs === scheduledRuns) {
+        // The call's range of offsets excludes most runs without reading their timings.
+        const minSec = getElapsedSec(scan, run.startSec + nearOffsetSec);
+        if (minSec >= nextSec) break;
+        if (minSec + offsetRangeSec < readySec) continue;
+      }
+      const elapsedSec = getElapsedSec(scan, entry.getTimeSec(run, call));
+      if (elapsedSec < readySec || elapsedSec >= nextSec) continue;
+      if (!entry.isPossible(run, call, realtime)) continue;
+      if (hasSkippedCall(run)) {
+        skippingRuns.push(run);
+      } else {
+        nextRun = run;
+        nextSec = elapsedSec;
+      }
     }
   }
-  return nextRun ? [nextRun, ...nextRuns] : nextRuns;
+  return nextRun ? [nextRun, ...skippingRuns] : skippingRuns;
 }
 
 function addExit(scan: RunScan, start: RideStart, exitCall: Call): void {

@@ -1,9 +1,9 @@
 // The stops and runs that can serve one query.
 
 import assert from 'node:assert';
-import { bisector, range } from 'd3-array';
+import { range } from 'd3-array';
 import { includesRun } from '../liveTimetable';
-import { appendPatterns, getPatternIndex } from '../network/callTable';
+import { getPatternIndex } from '../network/callTable';
 import type {
   CallTable,
   Feed,
@@ -15,23 +15,25 @@ import type {
   GetRealtimeState,
   RealtimeState,
 } from '../realtime/realtimeCache';
-import type { Run } from '../runs';
-import { getServiceDay } from '../serviceDays';
+import { createRun, tripBisector, type Run } from '../runs';
+import { getDayStartSec, getServiceDay } from '../serviceDays';
 import { getMaxElapsedSec } from './journeyRules';
+import { createLiveCallTable } from './liveCallTable';
 import {
   getMaxDurationSec,
-  getServiceDayRuns,
-  type ServiceDayRuns,
-} from './serviceDayRuns';
+  getServiceDayTrips,
+  type ServiceDayTrips,
+} from './serviceDayTrips';
 import type { JourneyQuery } from './types';
 
 /** In a straight line. */
 const MAX_ACCESS_DISTANCE_M = 1000;
 
 export interface PatternRuns {
-  /** The runs with trip updates, and then the others in the order of the search. */
-  runs: Run[];
-  updatedRunCount: number;
+  /** The runs with trip updates, in no order. */
+  updatedRuns: Run[];
+  /** The other runs, in order of `startSec`. */
+  scheduledRuns: Run[];
   realtime: RealtimeState;
 }
 
@@ -39,20 +41,17 @@ export interface SearchSpace extends Pick<
   TransitNetwork,
   'stops' | 'neighbors'
 > {
-  /** The network's table, followed by the patterns of trips that realtime feeds add. */
   callTable: CallTable;
   originStops: Set<Stop>;
   destinationStops: Set<Stop>;
-  isBackward: boolean;
   fromSec: number;
   untilSec: number;
-  days: ServiceDayRuns[];
+  days: ServiceDayTrips[];
   realtimeByFeed: Map<Feed, RealtimeState>;
-  /** Filled on first use, except for the patterns with trip updates. */
+  updatedPatternIndexes: Set<number>;
+  /** Filled on first use. */
   runsByPattern: (PatternRuns | undefined)[];
 }
-
-const runBisector = bisector((run: Run) => run.startSec);
 
 export function getRealtime(
   space: SearchSpace,
@@ -65,7 +64,7 @@ export function getRealtime(
 
 function isInService(
   space: SearchSpace,
-  day: ServiceDayRuns,
+  day: ServiceDayTrips,
   patternIndex: number
 ): boolean {
   return (
@@ -81,26 +80,22 @@ function listPatternRuns(
   const pattern = space.callTable.patterns[patternIndex];
   const realtime = getRealtime(space, pattern);
   const updatedRuns = realtime.tripUpdates?.runsByPattern.get(pattern) ?? [];
-  const runs: Run[] = [];
-  for (const day of space.days) {
-    if (!isInService(space, day, patternIndex)) continue;
-    const dayRuns = day.runsByPattern[patternIndex];
-    let index = runBisector.left(
-      dayRuns,
-      space.fromSec - getMaxDurationSec(pattern)
-    );
-    for (; dayRuns[index]?.startSec <= space.untilSec; index++) {
-      if (!includesRun(updatedRuns, dayRuns[index])) runs.push(dayRuns[index]);
+  const minStartSec = space.fromSec - getMaxDurationSec(pattern);
+  const scheduledRuns: Run[] = [];
+  for (const dayTrips of space.days) {
+    if (!isInService(space, dayTrips, patternIndex)) continue;
+    const trips = dayTrips.tripsByPattern[patternIndex];
+    const dayStartSec = getDayStartSec(dayTrips.day, pattern.feed.timeZone);
+    const firstIndex = tripBisector.left(trips, minStartSec - dayStartSec);
+    const endIndex = tripBisector.right(trips, space.untilSec - dayStartSec);
+    for (const trip of trips.slice(firstIndex, endIndex)) {
+      const run = createRun(trip, dayTrips.day);
+      if (!includesRun(updatedRuns, run)) scheduledRuns.push(run);
     }
   }
   // The trips of two service days overlap after midnight.
-  runs.sort((first, second) => first.startSec - second.startSec);
-  if (space.isBackward) runs.reverse();
-  return {
-    runs: updatedRuns.concat(runs),
-    updatedRunCount: updatedRuns.length,
-    realtime,
-  };
+  scheduledRuns.sort((first, second) => first.startSec - second.startSec);
+  return { updatedRuns, scheduledRuns, realtime };
 }
 
 export function getPatternRuns(
@@ -117,7 +112,7 @@ export function getPatternRuns(
 export function mayHaveRuns(space: SearchSpace, patternIndex: number): boolean {
   return (
     space.days.some(day => isInService(space, day, patternIndex)) ||
-    Boolean(space.runsByPattern[patternIndex]?.updatedRunCount)
+    space.updatedPatternIndexes.has(patternIndex)
   );
 }
 
@@ -132,16 +127,14 @@ export async function createSearchSpace(
       feeds.map(async feed => [feed, await getRealtimeState(feed)] as const)
     )
   );
-  const updatedPatterns = new Set(
+  const updatedRunsByPattern = new Map(
     [...realtimeByFeed.values()].flatMap(({ tripUpdates }) => [
-      ...(tripUpdates?.runsByPattern.keys() ?? []),
+      ...(tripUpdates?.runsByPattern ?? []),
     ])
   );
-  const callTable = appendPatterns(
+  const callTable = createLiveCallTable(
     network.callTable,
-    [...updatedPatterns].filter(
-      pattern => !network.callTable.indexByPattern.has(pattern)
-    )
+    updatedRunsByPattern
   );
   const isBackward = query.time.type === 'arriveBy';
   const periodSec = getMaxElapsedSec(query);
@@ -156,7 +149,7 @@ export async function createSearchSpace(
       )
     )
   );
-  const space: SearchSpace = {
+  return {
     stops,
     neighbors,
     callTable,
@@ -166,16 +159,17 @@ export async function createSearchSpace(
     destinationStops: new Set(
       findNearbyPlatforms(query.destination, MAX_ACCESS_DISTANCE_M)
     ),
-    isBackward,
     fromSec,
     untilSec,
     days: await Promise.all(
-      [...days].map(day => getServiceDayRuns(network, day))
+      [...days].map(day => getServiceDayTrips(network, day))
     ),
     realtimeByFeed,
+    updatedPatternIndexes: new Set(
+      [...updatedRunsByPattern.keys()].map(pattern =>
+        getPatternIndex(callTable, pattern)
+      )
+    ),
     runsByPattern: new Array(callTable.patterns.length),
   };
-  for (const pattern of updatedPatterns)
-    getPatternRuns(space, getPatternIndex(callTable, pattern));
-  return space;
 }

@@ -263,6 +263,20 @@ describe('beyond the streets', () => {
     );
   });
 
+  it('takes a last trip that recovers from its delay', async () => {
+    const tripUpdate = {
+      trip: { tripId: 'out' },
+      stopTimeUpdate: [
+        { stopSequence: 1, departure: { delay: 600 } },
+        { stopSequence: 2, arrival: { delay: 60 } },
+      ],
+    };
+
+    expect(
+      await planLegs({ files, entities: [{ tripUpdate }], to: [9000, 0] })
+    ).toContain('out A-far');
+  });
+
   it('fails with no_journey after the last trip', async () => {
     await expect(
       requestRoutes({ files, to: [9000, 0], departTime: '09:00' })
