@@ -220,6 +220,32 @@ describe('crossings inferred from centerlines', () => {
     ]);
   });
 
+  it('separates and orders two carriageways that meet at the junction node', async () => {
+    const map = createMap({
+      '0,-100 0,0 0,100': ALDER_STREET,
+      '0,0 300,-30': { ...MILL_LANE, oneway: 'yes', lanes: '2' },
+      '300,30 0,0': { ...MILL_LANE, oneway: 'yes', lanes: '4' },
+    });
+
+    const [route] = await findMapRoutes(map, '5,-80 5,80');
+
+    const [first, second] = listCrossings(route);
+    expect(first).toMatchObject({ stageNumber: 1, trafficSide: 'left' });
+    expect(first.offsetM + first.lengthM).toBeCloseTo(second.offsetM, 0);
+  });
+
+  it('crosses a slip lane once instead of the followed street twice', async () => {
+    const map = createMap({
+      '0,-100 0,0 0,100': { ...ALDER_STREET, highway: 'tertiary' },
+      '0,0 100,0': { highway: 'primary_link' },
+      '0,0': { highway: 'traffic_signals' },
+    });
+
+    const [route] = await findMapRoutes(map, '5,-80 5,80');
+
+    expect(listCrossings(route)).toMatchObject([{ isSlipLane: true }]);
+  });
+
   it('reports a turn before crossing the followed street', async () => {
     const [route] = await findMapRoutes(
       createMap(CENTERLINE_CROSSROADS),

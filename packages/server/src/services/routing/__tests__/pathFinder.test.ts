@@ -101,16 +101,15 @@ it.each([
         sources,
         targets,
         weights,
-        inflationFactor,
         earlierPaths: [],
         penaltyPerM: 0,
       };
-      // Without a goal, the heuristic is 0 and the search is Dijkstra's algorithm.
+      // Without a goal or inflation, the search is Dijkstra's algorithm and drops no dominated arc.
       const [dijkstraCostM, costM] = [
-        null,
-        createGoal(network, sources[0], targets),
-      ].map(goal => {
-        const path = network.pathFinder.findPath({ ...query, goal });
+        { goal: null, inflationFactor: 1 },
+        { goal: createGoal(network, sources[0], targets), inflationFactor },
+      ].map(heuristic => {
+        const path = network.pathFinder.findPath({ ...query, ...heuristic });
         return path ? computePathCostM(network, weights, path) : NaN;
       });
 

@@ -181,25 +181,43 @@ function mergeAdjacentCrossings(crossings: Crossing[]): Crossing[] {
   });
 }
 
-/** One edge can join the centerlines of two roads. Each crossing then spans all of it, so they are cut at its middle. */
+/** Returns null when `second` starts at a turn in the middle of `first`, whose far curb must not move into the road. */
+function findBoundaryAtNodeM(first: Crossing, second: Crossing): number | null {
+  const { nodeOffsetM } = first;
+  const isBeforeNode = first.startOffsetM < nodeOffsetM;
+  if (isBeforeNode && second.startOffsetM >= nodeOffsetM) return null;
+  // Both start on the same side of any turn at the node.
+  const limitM = isBeforeNode ? nodeOffsetM : second.endOffsetM;
+  return Math.max(second.startOffsetM, (first.startOffsetM + limitM) / 2);
+}
+
+/** One edge can join the centerlines of two roads. Each crossing then spans all of it, so they meet at its middle. */
+function findBoundaryM(first: Crossing, second: Crossing): number | null {
+  if (first.nodeOffsetM === second.nodeOffsetM) {
+    return findBoundaryAtNodeM(first, second);
+  }
+  const middleM = (first.nodeOffsetM + second.nodeOffsetM) / 2;
+  const boundaryM = Math.min(
+    first.endOffsetM,
+    Math.max(second.startOffsetM, middleM)
+  );
+  return first.nodeOffsetM < boundaryM && boundaryM < second.nodeOffsetM
+    ? boundaryM
+    : null;
+}
+
 function separateOverlappingCrossings(crossings: Crossing[]): Crossing[] {
   const separated = [...crossings];
   for (let index = 1; index < separated.length; index++) {
     const first = separated[index - 1];
     const second = separated[index];
-    const middleM = (first.nodeOffsetM + second.nodeOffsetM) / 2;
-    const boundaryM = Math.min(
-      first.endOffsetM,
-      Math.max(second.startOffsetM, middleM)
-    );
-    const isBetweenNodes =
-      first.nodeOffsetM < boundaryM && boundaryM < second.nodeOffsetM;
-    const isWithinBoth =
-      first.startOffsetM < boundaryM && boundaryM < second.endOffsetM;
-    if (getOverlapM(first, second) > 0 && isBetweenNodes && isWithinBoth) {
-      separated[index - 1] = copyCrossing(first, first.startOffsetM, boundaryM);
-      separated[index] = copyCrossing(second, boundaryM, second.endOffsetM);
-    }
+    if (getOverlapM(first, second) <= 0) continue;
+    const boundaryM = findBoundaryM(first, second);
+    if (boundaryM === null || boundaryM <= first.startOffsetM) continue;
+    const endOffsetM = Math.max(first.endOffsetM, second.endOffsetM);
+    if (boundaryM >= endOffsetM) continue;
+    separated[index - 1] = copyCrossing(first, first.startOffsetM, boundaryM);
+    separated[index] = copyCrossing(second, boundaryM, endOffsetM);
   }
   return separated;
 }

@@ -99,7 +99,7 @@ const SIDEWALK_TURN_COST_M = 125;
 const BLOCK_CORNER_TURN_COST_M = 80;
 const MIN_BLOCK_LENGTH_M = 50;
 /** A mapped crossing has its own cost, which includes the turn onto it. */
-const CROSSING_TURN_COST_M = 25;
+export const CROSSING_TURN_COST_M = 25;
 /** The bearing of a short edge, such as a curb ramp, rarely corresponds to a maneuver. */
 const CURB_RAMP_TURN_COST_M = 45;
 const MAX_CURB_RAMP_LENGTH_M = 3.5;

@@ -8,11 +8,16 @@ import { getArmWay } from '../graph/edges';
 import type { NodeAttributes } from '../graph/streetData';
 import { listNodeArms, type StreetGraph } from '../graph/streetGraph';
 import { isServiceRoad, isTrafficWay } from '../graph/wayKinds';
-import { getCrossingCostM, getIrregularTrafficCostM } from './costModel';
+import {
+  CROSSING_TURN_COST_M,
+  getCrossingCostM,
+  getIrregularTrafficCostM,
+} from './costModel';
 
 interface RoadArm {
   arm: number;
   bearingDeg: number;
+  /** Includes a turn at the curb, so that two easy crossings do not replace one that is slightly harder. */
   crossingCostM: number;
 }
 
@@ -74,6 +79,7 @@ export function createJunction(graph: StreetGraph, node: number): Junction {
       arm,
       bearingDeg: bearingDegByArm[arm],
       crossingCostM:
+        CROSSING_TURN_COST_M +
         getCrossingCostM(way.road.roadClass, attributes, isAtCorner) +
         getIrregularTrafficCostM(way, attributes),
     });

@@ -5,6 +5,7 @@ import { findThroughArm, type StreetGraph } from '../graph/streetGraph';
 import { isCycleway } from '../graph/wayKinds';
 import type { Arcs } from './arcs';
 import {
+  CROSSING_TURN_COST_M,
   CYCLEWAY_CROSSING_COST_M,
   getTurnFraction,
   type CostWeights,
@@ -52,7 +53,9 @@ function computeCrossingCostM(
   const sectorDifferenceM = Math.abs(
     arcs.startSectorCostMByArc[nextArc] - arcs.endSectorCostMByArc[arc]
   );
-  return Math.min(sectorDifferenceM, circuitCostM - sectorDifferenceM);
+  const costM = Math.min(sectorDifferenceM, circuitCostM - sectorDifferenceM);
+  // computeTurnCostM already has any turn at the first curb.
+  return Math.max(0, costM - CROSSING_TURN_COST_M);
 }
 
 function computeCyclewayCostM(
