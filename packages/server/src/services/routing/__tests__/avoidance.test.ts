@@ -1,6 +1,13 @@
+import { routePreferencesSchema } from '@shoreline/shared';
 import { describe, expect, it } from 'vitest';
 import type { OsmTags } from '../../osm/types';
-import { createMap, findMapRoutes, FOOTWAY, listNotes } from './routeFixtures';
+import {
+  createMap,
+  findMapRoutes,
+  FOOTWAY,
+  listNotes,
+  SIDEWALK,
+} from './routeFixtures';
 
 /** The test map is in Europe/Rome, which is UTC+1 in January. The sun sets there at about 17:00. */
 const NOON = '2027-01-12T12:00+01:00';
@@ -91,6 +98,7 @@ describe('closures', () => {
     [{ ...NIGHT_GATE, foot: 'yes' }, NIGHT, true],
     [{ barrier: 'gate', opening_hours: 'sunrise-sunset' }, NIGHT, false],
     [{ barrier: 'gate', 'locked:conditional': 'yes @ Tu' }, NOON, false],
+    [{ barrier: 'gate', opening_hours: '08:00-18:00; PH off' }, NOON, false],
   ])(
     'passes the gate %o on a departure at %s: %s',
     async (nodeTags, time, isExpected) => {
@@ -170,6 +178,20 @@ describe('closures', () => {
     expect(listNotes(route)).toEqual(['Gate.']);
   });
 
+  it('avoids a platform when a gate with unknown hours is unavoidable', async () => {
+    const map = createMap({
+      '0,0 140,0': FOOTWAY,
+      '140,0 160,0': PLATFORM,
+      '160,0 300,0 350,0 400,0': FOOTWAY,
+      '0,0 0,40 300,40 300,0': FOOTWAY,
+      '350,0': { barrier: 'gate', opening_hours: 'term time' },
+    });
+
+    const routes = await findMapRoutes(map, '0,0 400,0');
+
+    expect(routes).toMatchObject([{ distanceM: 480 }]);
+  });
+
   it('leaves a closed way that contains the origin by its nearer end', async () => {
     const map = createMap({
       '0,0 280,0': { ...FOOTWAY, opening_hours: '08:00-18:00' },
@@ -182,6 +204,92 @@ describe('closures', () => {
 
     expect(route.distanceM).toBe(410);
   });
+});
+
+describe('a park with opening hours', () => {
+  async function findParkRoutes(
+    endpoints: string,
+    time: string,
+    pathTags: OsmTags = FOOTWAY
+  ) {
+    const map = createMap({
+      '100,-20 200,-20 200,20 100,20 100,-20': {
+        leisure: 'park',
+        opening_hours: 'sunrise-sunset',
+      },
+      '0,0 100,0': FOOTWAY,
+      '100,0 200,0': pathTags,
+      '200,0 300,0': FOOTWAY,
+      '0,0 0,60 300,60 300,0': FOOTWAY,
+    });
+    return findMapRoutes(map, endpoints, { departAtMs: Date.parse(time) });
+  }
+
+  it.each([
+    [NOON, [300, 420]],
+    [NIGHT, [420]],
+  ])('at %s gives routes of %j m', async (time, expectedDistancesM) => {
+    const routes = await findParkRoutes('0,0 300,0', time);
+
+    expect(routes.map(({ distanceM }) => distanceM)).toEqual(
+      expectedDistancesM
+    );
+  });
+
+  it('keeps a sidewalk through it open at night', async () => {
+    const [route] = await findParkRoutes('0,0 300,0', NIGHT, SIDEWALK);
+
+    expect(route.distanceM).toBe(300);
+  });
+
+  it('is entered at night for a destination inside it', async () => {
+    const [route] = await findParkRoutes('0,0 150,0', NIGHT);
+
+    expect(route.distanceM).toBe(150);
+  });
+});
+
+describe('avoidStairs', () => {
+  const STAIRS = { highway: 'steps' };
+  const overrides = {
+    departAtMs: Date.parse(NIGHT),
+    preferences: routePreferencesSchema.parse({ avoidStairs: true }),
+  };
+
+  it.each(['150,0 300,0', '0,0 150,0'])(
+    'reports the stairs that contain an end of %s',
+    async endpoints => {
+      const map = createMap({
+        '0,0 120,0': FOOTWAY,
+        '120,0 180,0': STAIRS,
+        '180,0 300,0': FOOTWAY,
+      });
+
+      const routes = await findMapRoutes(map, endpoints, overrides);
+
+      expect(routes).toMatchObject([{ distanceM: 150, stairsCount: 1 }]);
+    }
+  );
+
+  it.each<[OsmTags, OsmTags]>([
+    [FOOTWAY, NIGHT_GATE],
+    [PLATFORM, {}],
+  ])(
+    'uses stairs when the detour is %o with the node %o',
+    async (wayTags, nodeTags) => {
+      const map = createMap({
+        '0,0 140,0': FOOTWAY,
+        '140,0 160,0': STAIRS,
+        '140,0 150,40 160,0': wayTags,
+        '150,40': nodeTags,
+        '160,0 300,0': FOOTWAY,
+      });
+
+      const routes = await findMapRoutes(map, '0,0 300,0', overrides);
+
+      expect(routes).toMatchObject([{ distanceM: 300, stairsCount: 1 }]);
+    }
+  );
 });
 
 describe('the end of a road', () => {

@@ -64,7 +64,7 @@ export interface CrossingAttributes {
 
 /** Access that depends on time. Conditions are in the opening_hours syntax. */
 export interface AccessSchedule {
-  /** Equal for equal schedules. */
+  /** The other fields as JSON. */
   key: string;
   isOpenByDefault: boolean;
   /** The last rule whose condition holds overrides the default. */

@@ -85,6 +85,14 @@ function isVehicleCondition(condition: string): boolean {
   return /[<>=]/.test(condition);
 }
 
+function parseLimitedHours(tags: OsmTags): string | undefined {
+  return tags.opening_hours === '24/7' ? undefined : tags.opening_hours;
+}
+
+function createSchedule(schedule: Omit<AccessSchedule, 'key'>): AccessSchedule {
+  return { ...schedule, key: JSON.stringify(schedule) };
+}
+
 /** Returns undefined when access does not depend on time. `isOpenByDefault` is the access from the unconditional tags. */
 export function parseSchedule(
   tags: OsmTags,
@@ -94,8 +102,7 @@ export function parseSchedule(
   const generalText = tags.foot ? undefined : tags['access:conditional'];
   const footText = tags['foot:conditional'];
   const lockText = tags['locked:conditional'];
-  const openingHours =
-    tags.opening_hours === '24/7' ? undefined : tags.opening_hours;
+  const openingHours = parseLimitedHours(tags);
   if (!generalText && !footText && !lockText && !openingHours) return undefined;
 
   const accessRules = [generalText, footText].flatMap(parseConditionalTag);
@@ -115,10 +122,23 @@ export function parseSchedule(
     !(tags.foot ?? tags.access) &&
     accessRules.length > 0 &&
     accessRules.every(({ value }) => isOneOf(value, ALLOWED_ACCESS_VALUES));
-  const schedule = {
+  return createSchedule({
     isOpenByDefault: isOpenByDefault && !hasOnlyPermissions,
     rules,
     openingHours,
-  };
-  return { ...schedule, key: JSON.stringify(schedule) };
+  });
+}
+
+/** Returns the schedule of the paths in a park or cemetery. Outside its hours their state is unknown, since it may have no gates. */
+export function parseAreaSchedule(tags: OsmTags): AccessSchedule | undefined {
+  const openingHours = parseLimitedHours(tags);
+  if (!openingHours || !(tags.leisure ?? tags.landuse)) return undefined;
+  return createSchedule({
+    isOpenByDefault: true,
+    rules: [
+      { isOpen: false, condition: '24/7 unknown' },
+      { isOpen: true, condition: openingHours },
+    ],
+    openingHours: undefined,
+  });
 }

@@ -22,6 +22,7 @@ import type {
 import { createStreetGraph } from '../graph/streetGraph';
 import {
   assignAreas,
+  assignAreaSchedules,
   locateAreas,
   parseAreaTags,
   type SourceArea,
@@ -97,6 +98,7 @@ function assembleStreets(
   const graph = createStreetGraph(data);
   matchSidewalks(graph);
   assignAreas(graph);
+  assignAreaSchedules(graph, source.areas, geometry);
   assignSquares(graph, source.squares, geometry);
   resolveCrossings(graph);
   markSignalJunctions(

@@ -3,7 +3,7 @@
 
 import type { OpeningState } from '@shoreline/shared';
 import { min } from 'd3-array';
-import { getOpeningState } from '../../osm/openingHours';
+import { getOpeningState, hasHolidayRule } from '../../osm/openingHours';
 import { getArmEdge, getArmWay } from '../graph/edges';
 import { NO_INDEX, type AccessSchedule } from '../graph/streetData';
 import type { StreetGraph } from '../graph/streetGraph';
@@ -16,7 +16,7 @@ import {
   type Terminal,
 } from './PathFinder';
 
-const MAX_SEARCH_COUNT = 20;
+const MAX_RETRY_COUNT = 20;
 /** Waits and wrong turns can make a walk take this multiple of its walking time. */
 const MAX_DELAY_FACTOR = 1.5;
 
@@ -70,15 +70,12 @@ function getStateOnArrival(
   { schedule, startOffsetM, endOffsetM }: ScheduledPart,
   { departAtMs, speedMps }: WalkTiming
 ): OpeningState {
-  return getWorstState(
-    [startOffsetM, endOffsetM * MAX_DELAY_FACTOR].map(offsetM =>
-      getScheduleState(
-        graph,
-        schedule,
-        departAtMs + (offsetM / speedMps) * 1000
-      )
-    )
+  const states = [startOffsetM, endOffsetM * MAX_DELAY_FACTOR].map(offsetM =>
+    getScheduleState(graph, schedule, departAtMs + (offsetM / speedMps) * 1000)
   );
+  // A region has no holiday calendar, so any date can be a holiday.
+  if (hasHolidayRule(schedule.key)) states.push('unknown');
+  return getWorstState(states);
 }
 
 /** A closed way excludes every way with the same schedule, such as all paths of its park. */
@@ -186,11 +183,16 @@ function isClosure({ reason }: Restriction): boolean {
   return reason === 'closed';
 }
 
-function collectExclusions(restrictions: Restriction[]) {
-  return {
-    arcs: new Set(restrictions.flatMap(({ arcs }) => arcs)),
-    nodes: new Set(restrictions.flatMap(({ nodes }) => nodes)),
-  };
+function includesRestriction(
+  restrictions: Restriction[],
+  { reason, arcs, nodes }: Restriction
+): boolean {
+  return restrictions.some(
+    other =>
+      other.reason === reason &&
+      other.arcs[0] === arcs[0] &&
+      other.nodes[0] === nodes[0]
+  );
 }
 
 /** Omits the terminals on excluded arcs, and those on a platform that is not the nearest way. */
@@ -222,7 +224,8 @@ function areTargetsIsolated(
   const { graph, arcs } = network;
   const sourceArcs = sources.map(({ arc }) => arc);
   // A path that starts on an excluded arc can follow others.
-  if (sourceArcs.some(arc => excluded.arcs.has(arc))) return false;
+  if (sourceArcs.some(arc => excluded.arcs.has(arc)))
+    return targets.length === 0;
   const componentByEdge =
     weights.stairs === Infinity
       ? network.stairFreeComponentByEdge
@@ -244,40 +247,85 @@ function areTargetsIsolated(
   return true;
 }
 
-/**
- * A walker who is already on a closed way is led off it. `knownClosures` are excluded
- * from the start, and a search that succeeds appends those that it met.
- */
+function findPathExcluding<Target extends Terminal>(
+  network: WalkingNetwork,
+  query: PathQuery<Target>,
+  restrictions: Restriction[]
+): Path<Target> | null {
+  const excluded = {
+    arcs: new Set(restrictions.flatMap(({ arcs }) => arcs)),
+    nodes: new Set(restrictions.flatMap(({ nodes }) => nodes)),
+  };
+  const openSources = selectTerminals(network, query.sources, excluded.arcs);
+  // A walker who is already on a closed way is led off it.
+  const sources = openSources.length > 0 ? openSources : query.sources;
+  const targets = selectTerminals(network, query.targets, excluded.arcs);
+  const openQuery = { ...query, sources, targets };
+  return areTargetsIsolated(network, openQuery, excluded)
+    ? null
+    : network.pathFinder.findPath(openQuery, excluded);
+}
+
+interface CheckedPath<Target extends Terminal> {
+  path: Path<Target>;
+  /** The restrictions that its search excluded. */
+  excluded: Restriction[];
+  /** The other restrictions on the path. */
+  remaining: Restriction[];
+}
+
+function findPathWithoutClosures<Target extends Terminal>(
+  network: WalkingNetwork,
+  query: PathQuery<Target>,
+  timing: WalkTiming,
+  restrictions: Restriction[]
+): CheckedPath<Target> | SearchFailure {
+  const excluded = [...restrictions];
+  for (let retryCount = 0; retryCount < MAX_RETRY_COUNT; retryCount += 1) {
+    const path = findPathExcluding(network, query, excluded);
+    if (!path) return retryCount === 0 ? 'unreachable' : 'route_closed';
+    const remaining = findRestrictions(network, path, timing).filter(
+      restriction => !includesRestriction(excluded, restriction)
+    );
+    if (!remaining.some(isClosure)) return { path, excluded, remaining };
+    excluded.push(...remaining.filter(isClosure));
+  }
+  return 'route_closed';
+}
+
+/** `knownRestrictions` are excluded from the start, and a search that succeeds appends those that it avoided. */
 export function findOpenPath<Target extends Terminal>(
   network: WalkingNetwork,
   query: PathQuery<Target>,
   timing: WalkTiming,
-  knownClosures: Restriction[]
+  knownRestrictions: Restriction[]
 ): Path<Target> | SearchFailure {
-  const applied: Restriction[] = [];
-  let fallback: Path<Target> | SearchFailure = 'unreachable';
-  for (let searchCount = 0; searchCount < MAX_SEARCH_COUNT; searchCount += 1) {
-    const excluded = collectExclusions([...knownClosures, ...applied]);
-    const openSources = selectTerminals(network, query.sources, excluded.arcs);
-    const sources = openSources.length > 0 ? openSources : query.sources;
-    const targets = selectTerminals(network, query.targets, excluded.arcs);
-    const openQuery = { ...query, sources, targets };
-    if (areTargetsIsolated(network, openQuery, excluded)) break;
-    const path = network.pathFinder.findPath(openQuery, excluded);
-    if (!path) break;
-    const restrictions = findRestrictions(network, path, timing).filter(
-      ({ arcs, nodes }) => nodes.length > 0 || !excluded.arcs.has(arcs[0])
+  let result = findPathWithoutClosures(
+    network,
+    query,
+    timing,
+    knownRestrictions
+  );
+  if (isFailure(result)) return result;
+  // Each restriction is tried alone, so that an unavoidable one does not admit the others.
+  const tried: Restriction[] = [];
+  while (tried.length < MAX_RETRY_COUNT) {
+    const restriction: Restriction | undefined = result.remaining.find(
+      candidate => !includesRestriction(tried, candidate)
     );
-    if (restrictions.length === 0) {
-      knownClosures.push(...applied.filter(isClosure));
-      return path;
-    }
-    const closures = restrictions.filter(isClosure);
-    const isClosed = closures.length > 0;
+    if (!restriction) break;
+    tried.push(restriction);
+    const restrictions: Restriction[] = [...result.excluded, restriction];
+    const detour = findPathWithoutClosures(
+      network,
+      query,
+      timing,
+      restrictions
+    );
+    if (!isFailure(detour)) result = detour;
     // Stairs are preferred to a platform, and to a way that may be closed.
-    const isUsable = !isClosed && query.weights.stairs < Infinity;
-    if (isFailure(fallback)) fallback = isUsable ? path : 'route_closed';
-    applied.push(...(isClosed ? closures : restrictions));
+    else if (query.weights.stairs === Infinity) return 'route_closed';
   }
-  return fallback;
+  knownRestrictions.push(...result.excluded.slice(knownRestrictions.length));
+  return result.path;
 }
