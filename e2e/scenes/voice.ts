@@ -35,6 +35,11 @@ export const scenes: Scene[] = [
     expectedText: 'Working on it…',
   },
   {
+    name: 'stop-description',
+    reachState: app => runDialogue(app, 'Describe this stop'),
+    expectedText: /Stop code \d{4}\./,
+  },
+  {
     name: 'answer',
     reachState: app => runDialogue(app, 'When is the next bus?'),
     expectedText: 'Listening. Try “take me there”.',

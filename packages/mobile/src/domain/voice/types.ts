@@ -56,6 +56,8 @@ export interface Question {
 export interface Answer {
   /** Full sentences, both shown and spoken. Empty when `question` says everything. */
   text: string;
+  /** Shown in place of `text` when that spells out a code. */
+  writtenText?: string;
   /** Shown, not spoken. */
   title?: string;
   line?: TransitLine;

@@ -17,7 +17,7 @@ const FAILURE_ICONS = {
 };
 
 export function AnswerCard({
-  answer: { failure, line, text, title },
+  answer: { failure, line, text, title, writtenText = text },
 }: {
   answer: Answer;
 }) {
@@ -30,10 +30,10 @@ export function AnswerCard({
         )}
         {line && <LineBadge line={line.line} color={line.color} />}
         <AppText variant={title ? 'title' : 'headline'} style={styles.heading}>
-          {title ?? text}
+          {title ?? writtenText}
         </AppText>
       </View>
-      {title ? <AppText variant="paragraph">{text}</AppText> : null}
+      {title ? <AppText variant="paragraph">{writtenText}</AppText> : null}
     </Card>
   );
 }

@@ -95,13 +95,13 @@ async function describeStop(turn: Turn): Promise<Answer> {
   if (!stop) return { failure: 'unavailable', text: t('transit.facts.noStop') };
   const { label, facts = {} } = stop;
   const hasEquipment = listStopEquipment(facts, format).length > 0;
-  return {
-    text: joinSentences([
+  const formatText = (isWritten: boolean) =>
+    joinSentences([
       label,
-      formatSpokenStopFacts(facts, format),
+      formatSpokenStopFacts(facts, { ...format, isWritten }),
       t(`transit.facts.${hasEquipment ? 'nothingElse' : 'noEquipment'}`),
-    ]),
-  };
+    ]);
+  return { text: formatText(false), writtenText: formatText(true) };
 }
 
 export const stationHandlers = {
