@@ -65,7 +65,7 @@ export const scenes: Scene[] = [
   {
     name: 'error',
     launchOptions: { isSignedIn: false },
-    expectedText: 'Your places didn’t load',
+    expectedText: 'Something went wrong on our side',
     async reachState(app) {
       await app.failRequests('/sync');
       await signUpAndOpenTab(app);

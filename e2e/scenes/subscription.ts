@@ -103,7 +103,7 @@ export const scenes: Scene[] = [
   {
     name: 'unknown',
     launchOptions: { isSignedIn: false },
-    expectedText: 'Can’t check your subscription',
+    expectedText: 'Something went wrong on our side',
     async reachState(app) {
       await app.failRequests('/subscription');
       await startSetup(app);

@@ -15,7 +15,6 @@ export function RetryButton({ onPress }: { onPress: () => void }) {
 interface ErrorStateProps {
   title?: string;
   message?: string;
-  /** Undefined when the cause is unknown. */
   isOffline?: boolean;
   onRetry: () => void;
 }
@@ -30,8 +29,7 @@ export function ErrorState({
   const text = {
     title: title ?? t(isOffline ? 'common.offline' : 'common.errorTitle'),
     message:
-      message ??
-      t(isOffline === false ? 'common.serverError' : 'common.errorMessage'),
+      message ?? t(isOffline ? 'common.errorMessage' : 'common.serverError'),
   };
   useAnnouncement(joinSpokenParts([text.title, text.message]));
 

@@ -23,8 +23,7 @@ export const subscription = {
   checking: 'Checking your subscription',
   unknown: {
     title: 'Can’t check your subscription',
-    spoken:
-      'Can’t check your subscription. Check your connection and try again.',
+    spoken: 'Can’t check your subscription right now. Try again in a moment.',
   },
   needed: 'That needs a subscription.',
   startStillPending: 'What you chose before is still waiting.',

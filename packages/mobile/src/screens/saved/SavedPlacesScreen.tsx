@@ -20,7 +20,7 @@ import { selectSavedPlaces } from '../../store/features/savedPlaces/slice';
 import {
   selectHasSnapshot,
   selectHasUnsyncedChanges,
-  selectIsSyncUnavailable,
+  selectSyncErrorCode,
   syncRequested,
 } from '../../store/features/sync/slice';
 import { SavedPlaceList } from './SavedPlaceList';
@@ -31,12 +31,16 @@ import { SyncBanners } from './SyncBanners';
 function EmptyListContent({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   const hasSnapshot = useAppSelector(selectHasSnapshot);
-  const isSyncUnavailable = useAppSelector(selectIsSyncUnavailable);
+  const errorCode = useAppSelector(selectSyncErrorCode);
   const isSignedIn = useAppSelector(selectIsSignedIn);
   if (!isSignedIn) return <SignedOutState />;
   if (!hasSnapshot) {
-    return isSyncUnavailable ? (
-      <ErrorState title={t('saved.loadFailed')} onRetry={onRetry} />
+    return errorCode ? (
+      <ErrorState
+        title={t('saved.loadFailed')}
+        isOffline={errorCode === 'offline'}
+        onRetry={onRetry}
+      />
     ) : (
       <SkeletonRows />
     );
@@ -76,7 +80,8 @@ export function SavedPlacesScreen() {
   const dispatch = useAppDispatch();
   const savedPlaces = useAppSelector(selectSavedPlaces);
   const hasDelayedChanges = useAppSelector(
-    state => selectHasUnsyncedChanges(state) && selectIsSyncUnavailable(state)
+    state =>
+      selectHasUnsyncedChanges(state) && selectSyncErrorCode(state) !== null
   );
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const isEmpty = savedPlaces.length === 0;

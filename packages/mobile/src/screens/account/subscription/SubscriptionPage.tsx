@@ -7,6 +7,7 @@ import { SkeletonRows } from '../../../components/SkeletonRows';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import {
   selectIsRefreshing,
+  selectRefreshErrorCode,
   selectSubscription,
 } from '../../../store/features/subscription/slice';
 import { refreshSubscription } from '../../../store/features/subscription/thunks';
@@ -23,6 +24,7 @@ function UnknownStatusView({ onSkip }: SubscriptionPageProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isRefreshing = useAppSelector(selectIsRefreshing);
+  const errorCode = useAppSelector(selectRefreshErrorCode);
 
   return (
     <Screen
@@ -43,6 +45,7 @@ function UnknownStatusView({ onSkip }: SubscriptionPageProps) {
       ) : (
         <ErrorState
           title={t('subscription.unknown.title')}
+          isOffline={errorCode === 'offline'}
           onRetry={() => void dispatch(refreshSubscription())}
         />
       )}

@@ -130,7 +130,7 @@ export function SearchResults(props: SearchResultsProps) {
       </SearchNotice>
     );
   }
-  if (errorCode) return <ErrorState isOffline={false} onRetry={onRetry} />;
+  if (errorCode) return <ErrorState onRetry={onRetry} />;
   if (!result || !isQueryRefinement(query, result.query))
     return <SkeletonRows />;
   return <PlaceMatches {...props} response={result.data} />;

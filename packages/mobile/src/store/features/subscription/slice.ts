@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { isEntitled, type Subscription } from '@shoreline/shared';
+import type { RequestErrorCode } from '../../../services/RequestError';
 import type { Persistence } from '../../core/persistence';
 import type { RootState } from '../../types';
 
@@ -11,6 +12,8 @@ interface SubscriptionState {
   record: Subscription | null;
   /** Identifies the refresh in progress. */
   refreshId: string | null;
+  /** Of the last refresh that failed. */
+  lastErrorCode: RequestErrorCode | null;
   /** True when a refresh or a receipt has had a temporary failure since the last refresh began. */
   isRetryNeeded: boolean;
   /** Identifies the gated start that waits for an entitlement. */
@@ -22,6 +25,7 @@ interface SubscriptionState {
 const initialState: SubscriptionState = {
   record: null,
   refreshId: null,
+  lastErrorCode: null,
   isRetryNeeded: false,
   pendingStartId: null,
   pendingPurchaseStatus: null,
@@ -40,17 +44,23 @@ export const subscriptionSlice = createSlice({
       state.refreshId = refreshId;
       state.isRetryNeeded = false;
     },
-    /** `record` is null after a failure. */
     refreshEnded(
       state,
       {
         payload,
-      }: PayloadAction<Pick<SubscriptionState, 'record' | 'refreshId'>>
+      }: PayloadAction<{
+        refreshId: string;
+        result: Subscription | RequestErrorCode;
+      }>
     ) {
       if (payload.refreshId !== state.refreshId) return;
       state.refreshId = null;
-      if (payload.record) state.record = payload.record;
-      else state.isRetryNeeded = true;
+      if (typeof payload.result === 'string') {
+        state.lastErrorCode = payload.result;
+        state.isRetryNeeded = true;
+      } else {
+        state.record = payload.result;
+      }
     },
     /** Supersedes a refresh in progress, whose response can predate a purchase. */
     subscriptionReceived(state, { payload }: PayloadAction<Subscription>) {
@@ -92,6 +102,8 @@ export const selectSubscription = (state: RootState) =>
   state.subscription.record;
 export const selectIsRefreshing = (state: RootState) =>
   state.subscription.refreshId !== null;
+export const selectRefreshErrorCode = (state: RootState) =>
+  state.subscription.lastErrorCode;
 export const selectIsRetryNeeded = (state: RootState) =>
   state.subscription.isRetryNeeded;
 export const selectPendingStartId = (state: RootState) =>

@@ -72,9 +72,9 @@ export function refreshSubscription(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { http, platform }) => {
     const refreshId = nanoid();
     dispatch(refreshStarted(refreshId));
-    const record = await fetchSubscription(http).catch(() => null);
-    dispatch(refreshEnded({ refreshId, record }));
-    if (!record) return;
+    const result = await fetchSubscription(http).catch(getErrorCode);
+    dispatch(refreshEnded({ refreshId, result }));
+    if (typeof result === 'string') return;
 
     // It rejects on a phone without Google Play.
     const receipts = await platform.billing

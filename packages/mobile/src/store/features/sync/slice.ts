@@ -5,6 +5,7 @@ import {
   type SyncRequest,
   type SyncResponse,
 } from '@shoreline/shared';
+import type { RequestErrorCode } from '../../../services/RequestError';
 import { selectIsOnline } from '../../core/device/slice';
 import type { Persistence } from '../../core/persistence';
 import { lastSessionDiscarded, sessionEnded } from '../../core/session/slice';
@@ -18,6 +19,7 @@ interface SyncState {
   hasSnapshot: boolean;
   /** Consecutive failed requests. */
   failureCount: number;
+  lastErrorCode: RequestErrorCode | null;
 }
 
 const initialState: SyncState = {
@@ -25,6 +27,7 @@ const initialState: SyncState = {
   rejectedChanges: [],
   hasSnapshot: false,
   failureCount: 0,
+  lastErrorCode: null,
 };
 
 export const syncPersistence: Persistence<SyncState> = {
@@ -58,7 +61,8 @@ export const syncSlice = createSlice({
       state.hasSnapshot = true;
       state.failureCount = 0;
     },
-    syncFailed(state) {
+    syncFailed(state, { payload }: PayloadAction<RequestErrorCode>) {
+      state.lastErrorCode = payload;
       state.failureCount += 1;
     },
     rejectedChangesCleared(state) {
@@ -90,6 +94,8 @@ export const selectHasSnapshot = (state: RootState) => state.sync.hasSnapshot;
 export const selectSyncFailureCount = (state: RootState) =>
   state.sync.failureCount;
 
-export function selectIsSyncUnavailable(state: RootState): boolean {
-  return !selectIsOnline(state) || selectSyncFailureCount(state) > 0;
+/** Returns null while sync is available. */
+export function selectSyncErrorCode(state: RootState): RequestErrorCode | null {
+  if (!selectIsOnline(state)) return 'offline';
+  return selectSyncFailureCount(state) > 0 ? state.sync.lastErrorCode : null;
 }

@@ -8,6 +8,7 @@ import {
   type Operation,
 } from '@shoreline/shared';
 import { v4 as createUuid } from 'uuid';
+import { getErrorCode } from '../../../services/RequestError';
 import { sendSyncRequest } from '../../../services/sync';
 import { selectOwnerId, selectUserId } from '../../core/session/slice';
 import {
@@ -67,14 +68,14 @@ export function syncNextBatch(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { http }) => {
     const userId = selectUserId(getState());
     const request = createSyncRequest(selectOutbox(getState()));
-    const snapshot = await sendSyncRequest(http, request).catch(() => null);
+    const result = await sendSyncRequest(http, request).catch(getErrorCode);
     if (selectUserId(getState()) !== userId) return;
 
-    if (snapshot) {
-      dispatch(syncSucceeded({ request, snapshot }));
-      dispatch(receiveSettings(snapshot));
+    if (typeof result === 'string') {
+      dispatch(syncFailed(result));
     } else {
-      dispatch(syncFailed());
+      dispatch(syncSucceeded({ request, snapshot: result }));
+      dispatch(receiveSettings(result));
     }
   };
 }
