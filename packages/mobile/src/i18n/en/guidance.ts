@@ -229,9 +229,9 @@ export const guidance = {
     crossings_one: 'crossing',
     crossings_other: 'crossings',
     totalsLabel_one:
-      'Walked {{distance}} in {{duration}}, with {{count}} crossing',
+      'Walked {{distance}}, with {{count}} crossing. The journey took {{duration}}.',
     totalsLabel_other:
-      'Walked {{distance}} in {{duration}}, with {{count}} crossings',
+      'Walked {{distance}}, with {{count}} crossings. The journey took {{duration}}.',
     note: 'Your note',
     notThere: 'Not there yet',
     notThereHint: 'Resumes guidance',
