@@ -3,7 +3,12 @@ import { selectJourney } from '../../src/store/features/journey/slice';
 import { openRouteOptions } from '../../src/store/features/routeOptions/thunks';
 import { pressButtons } from '../authSteps';
 import { startSampleJourney } from '../caneSteps';
-import { RIDE_BUTTON_NAMES, RIDE_START_MS } from '../rideSteps';
+import {
+  followJourney,
+  getRideStage,
+  RIDE_BUTTON_NAMES,
+  RIDE_START_MS,
+} from '../rideSteps';
 import { fetchSamplePlace } from '../savedPlaceSteps';
 import { setUpTestApi } from '../testApp';
 import { speakCommand } from '../voiceSteps';
@@ -37,6 +42,17 @@ it('asks before Choose your stop replaces a journey', async () => {
   await pressButtons(app, ...RIDE_BUTTON_NAMES);
 
   expect(screen.getByText('Start a new journey?')).toBeVisible();
+});
+
+it('warns that a new route ends the alerts of a ride on board', async () => {
+  const app = await launchApp({ isRendered: false, nowMs: RIDE_START_MS });
+  await startSampleJourney(app, true);
+  followJourney(app);
+  await app.advanceUntil(() => getRideStage(app) === 2);
+
+  const reply = await speakCommand(app, 'take me to the library');
+
+  expect(reply).toContain('This ends the stop alerts for your ride');
 });
 
 it('keeps the journey when a route is started by voice from a comparison', async () => {

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { selectIsJourneyInProgress } from '../../store/features/journey/slice';
 import type { AppThunk } from '../../store/types';
+import { formatReplaceWarning } from '../../store/workflows/journey/formatReplaceWarning';
 import { endJourney } from '../../store/workflows/journey/thunks';
 import { useOverlays } from '../useOverlays';
 import { useAppDispatch, useAppSelector } from '.';
@@ -31,13 +31,13 @@ export function useJourneyStart(): (startJourney: AppThunk<unknown>) => void {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showConfirmDialog } = useOverlays();
-  const isJourneyInProgress = useAppSelector(selectIsJourneyInProgress);
+  const warning = useAppSelector(state => formatReplaceWarning(state, t));
   return startJourney => {
     const onConfirm = () => void dispatch(startJourney);
-    if (!isJourneyInProgress) return onConfirm();
+    if (!warning) return onConfirm();
     showConfirmDialog({
       title: t('journey.replaceDialog.title'),
-      message: t('journey.replaceDialog.message'),
+      message: warning,
       confirmLabel: t('journey.replaceDialog.confirm'),
       onConfirm,
     });

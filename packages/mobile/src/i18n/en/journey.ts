@@ -4,9 +4,13 @@ export const journey = {
   repeat: 'Repeat',
   end: 'End',
   ended: 'Journey ended.',
+  replaceWarning: {
+    onFoot: 'This replaces your current journey.',
+    onBoard:
+      'This ends the stop alerts for your ride, so start it once you are off.',
+  },
   replaceDialog: {
     title: 'Start a new journey?',
-    message: 'This ends the journey in progress.',
     confirm: 'Start new journey',
   },
   resume: 'Resume',

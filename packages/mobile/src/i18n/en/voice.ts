@@ -153,7 +153,6 @@ export const voice = {
     previewOnly: 'That route does not start here and now.',
     whatTime:
       'What time? Say, for example, “leave at 8 AM” or “arrive by 9 AM”.',
-    replacesJourney: 'This replaces your current journey.',
     compare: 'Compare',
     count: 'There are {{count}} routes.',
     wholeWalk: 'The whole walk: {{summary}}',

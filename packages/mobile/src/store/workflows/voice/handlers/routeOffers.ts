@@ -27,10 +27,7 @@ import type {
   VoiceRequest,
 } from '../../../../domain/voice/types';
 import { selectAccountSettings } from '../../../core/settings/slice';
-import {
-  selectIsJourneyInProgress,
-  selectJourneyStatus,
-} from '../../../features/journey/slice';
+import { selectJourneyStatus } from '../../../features/journey/slice';
 import { selectClosedWarning } from '../../../features/routeOptions/selectClosedWarning';
 import {
   routeSelected,
@@ -40,6 +37,7 @@ import {
   selectSelectedRoute,
 } from '../../../features/routeOptions/slice';
 import { openRouteOptions } from '../../../features/routeOptions/thunks';
+import { formatReplaceWarning } from '../../journey/formatReplaceWarning';
 import { askForText, askYesOrNo } from '../questions';
 import { assertLocationAvailable, waitForResult, type Turn } from '../turn';
 import { resolveTime } from './resolveTime';
@@ -87,9 +85,7 @@ export function offerSelectedRoute(turn: Turn, introduction = ''): Answer {
     text: joinSentences([
       introduction,
       // It precedes the summary, because a guidance prompt can interrupt a long answer.
-      !isPreview &&
-        selectIsJourneyInProgress(getState()) &&
-        t('voice.routes.replacesJourney'),
+      !isPreview && formatReplaceWarning(getState(), t),
       formatSpokenRoute(route, getWallTimeMs(), format),
       closedWarning?.title,
       closedWarning?.message,
