@@ -192,6 +192,20 @@ describe('closures', () => {
     expect(routes).toMatchObject([{ distanceM: 480 }]);
   });
 
+  it('leaves a closed way that an open path rejoins', async () => {
+    const map = createMap({
+      '0,0 50,0 150,0 200,0': { ...FOOTWAY, opening_hours: '08:00-18:00' },
+      '50,0 100,10 150,0': FOOTWAY,
+      '200,0 600,0': FOOTWAY,
+    });
+
+    const [route] = await findMapRoutes(map, '0,0 600,0', {
+      departAtMs: Date.parse(NIGHT),
+    });
+
+    expect(route.distanceM).toBe(600);
+  });
+
   it('leaves a closed way that contains the origin by its nearer end', async () => {
     const map = createMap({
       '0,0 280,0': { ...FOOTWAY, opening_hours: '08:00-18:00' },

@@ -272,7 +272,9 @@ export class PathFinder {
     const knownCostM = this.costMByArc[arc];
     if (costM >= knownCostM || this.isExpandedByArc[arc]) return;
     const { goal, inflationFactor, weights } = query;
-    if (inflationFactor > 1 && !this.recordArrival(weights, arc, costM)) return;
+    // Only an excluded arc can continue onto another, so no open arc dominates it.
+    const canBeDominated = inflationFactor > 1 && !this.isExcludedByArc[arc];
+    if (canBeDominated && !this.recordArrival(weights, arc, costM)) return;
     if (knownCostM === Infinity) this.reachedArcs[this.reachedArcCount++] = arc;
     this.costMByArc[arc] = costM;
     this.previousArcByArc[arc] = previousArc;

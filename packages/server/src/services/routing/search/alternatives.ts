@@ -51,7 +51,7 @@ interface PathRequest<Target extends Terminal> {
 /** What the searches of one request share. */
 interface SearchContext {
   goal: Goal;
-  knownClosures: Restriction[];
+  knownRestrictions: Restriction[];
 }
 
 export interface ProfiledPath<Target extends Terminal = Terminal> {
@@ -77,7 +77,7 @@ function measurePath({ arcs, blockByArc }: WalkingNetwork, path: Path) {
 function runAttempt<Target extends Terminal>(
   network: WalkingNetwork,
   { sources, targets, preferences, timing }: PathRequest<Target>,
-  { goal, knownClosures }: SearchContext,
+  { goal, knownRestrictions }: SearchContext,
   { profile, penaltyPerM, inflationFactor, excludesStairs }: Attempt,
   earlierPaths: ProfiledPath[]
 ): ProfiledPath<Target> | SearchFailure {
@@ -92,9 +92,14 @@ function runAttempt<Target extends Terminal>(
     earlierPaths: earlierPaths.map(({ path }) => path),
     penaltyPerM,
   };
-  let path = findOpenPath(network, query, timing, knownClosures);
+  let path = findOpenPath(network, query, timing, knownRestrictions);
   if (isFailure(path) && avoidsStairs && !excludesStairs) {
-    path = findOpenPath(network, { ...query, weights }, timing, knownClosures);
+    path = findOpenPath(
+      network,
+      { ...query, weights },
+      timing,
+      knownRestrictions
+    );
   }
   return isFailure(path)
     ? path
@@ -125,7 +130,7 @@ export function findDistinctPaths<Target extends Terminal>(
     inflationFactor: FIRST_INFLATION_FACTOR,
   };
   const goal = createGoal(network, request.sources[0], request.targets);
-  const context = { goal, knownClosures: [] };
+  const context = { goal, knownRestrictions: [] };
   const recommended = runAttempt(network, request, context, firstAttempt, []);
   if (isFailure(recommended)) return recommended;
   const paths = [recommended];
