@@ -31,7 +31,9 @@ import { findFacadePoint, isInsideOutline, type Outline } from './outlines';
 import type { Terminal } from './PathFinder';
 import { snapGoal } from './snapping';
 
-const STREET_SEARCH_RADIUS_M = 150;
+/** Most buildings are this near their street, and the smaller search is much faster. */
+const FIRST_SEARCH_RADIUS_M = 40;
+const MAX_SEARCH_RADIUS_M = 150;
 /** A building that is farther than this from the street of its address does not face it. */
 const MAX_SETBACK_M = 60;
 /** From the curb to the middle of a typical sidewalk. */
@@ -54,7 +56,8 @@ function getSidewalkOffsetM({ road }: WayAttributes): number {
 function findStreetPosition(
   graph: StreetGraph,
   point: PlanePoint,
-  streetName: string
+  streetName: string,
+  radiusM: number
 ) {
   const addressStems = listStems(streetName);
   // An address can shorten the name, as in "Land Boulevard" for "Edwin Land Boulevard".
@@ -63,7 +66,7 @@ function findStreetPosition(
     return addressStems.every(stem => stems.includes(stem));
   }
   const positionsByName = group(
-    findNearbyPositions(graph, point, STREET_SEARCH_RADIUS_M).filter(
+    findNearbyPositions(graph, point, radiusM).filter(
       ({ segment }) => getSegmentWay(graph, segment).level !== 'tunnel'
     ),
     ({ segment }) => getSegmentWay(graph, segment).name
@@ -110,7 +113,9 @@ export function snapFrontage(
 ): Terminal[] {
   const { center, outline } = site;
   const { graph } = network;
-  const street = findStreetPosition(graph, center, streetName);
+  const street =
+    findStreetPosition(graph, center, streetName, FIRST_SEARCH_RADIUS_M) ??
+    findStreetPosition(graph, center, streetName, MAX_SEARCH_RADIUS_M);
   if (!street) return [];
   const facade = findFacadePoint(outline, street.point, center);
   const facesStreet =
