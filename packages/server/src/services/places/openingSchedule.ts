@@ -40,6 +40,12 @@ interface Interval {
   endMs: number;
 }
 
+/** Not a DateTime, whose construction calls Intl. */
+export interface LocalTime {
+  epochMs: number;
+  zoneName: string;
+}
+
 /** The schedules from `start` to `end`, which apply on the day from `dayStartMs` to `dayEndMs`. */
 interface DaySchedules {
   dayStartMs: number;
@@ -50,7 +56,7 @@ interface DaySchedules {
 }
 
 /** Evaluation takes about a millisecond, and many places share a value. */
-const schedulesByZoneName = new Map<string | null, DaySchedules>();
+const schedulesByZoneName = new Map<string, DaySchedules>();
 
 /**
  * In "Fr 18:00-02:00; Sa 10:00-16:00", the syntax lets Saturday's rule cancel the end of Friday night,
@@ -138,11 +144,11 @@ function toPeriods(
   return periods;
 }
 
-function getDaySchedules(now: DateTime): DaySchedules {
-  const cached = schedulesByZoneName.get(now.zoneName);
-  const nowMs = now.toMillis();
-  if (cached && cached.dayStartMs <= nowMs && nowMs <= cached.dayEndMs)
+function getDaySchedules({ epochMs, zoneName }: LocalTime): DaySchedules {
+  const cached = schedulesByZoneName.get(zoneName);
+  if (cached && cached.dayStartMs <= epochMs && epochMs <= cached.dayEndMs)
     return cached;
+  const now = DateTime.fromMillis(epochMs, { zone: zoneName });
   const dayStart = now.startOf('day');
   const start = dayStart.minus({ days: 1 });
   const end = dayStart.plus({ days: DAY_COUNT });
@@ -158,7 +164,7 @@ function getDaySchedules(now: DateTime): DaySchedules {
     end: end.setZone(zone),
     scheduleByValue: new Map(),
   };
-  schedulesByZoneName.set(now.zoneName, schedules);
+  schedulesByZoneName.set(zoneName, schedules);
   return schedules;
 }
 
@@ -185,7 +191,7 @@ type PlaceHours = Pick<PlaceEntry, 'lat' | 'lon' | 'openingHours'>;
 /** `now` is in the place's zone. Returns undefined for hours that are absent, malformed or ambiguous. */
 export function getSchedule(
   { lat, lon, openingHours }: PlaceHours,
-  now: DateTime
+  now: LocalTime
 ): OpeningSchedule | undefined {
   if (!openingHours || openingHours.length > MAX_VALUE_LENGTH) return undefined;
   const schedules = getDaySchedules(now);
@@ -202,13 +208,13 @@ export function getSchedule(
 /** Returns the part of the schedule that a list needs. Its first period includes `now`. */
 export function getScheduleSummary(
   place: PlaceHours,
-  now: DateTime
+  now: LocalTime
 ): OpeningSchedule | undefined {
   const schedule = getSchedule(place, now);
   if (!schedule) return undefined;
   const { from, periods } = schedule;
   const index = periods.findIndex(
-    ({ until }) => Date.parse(until) > now.toMillis()
+    ({ until }) => Date.parse(until) > now.epochMs
   );
   return {
     ...schedule,

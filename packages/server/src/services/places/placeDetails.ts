@@ -1,8 +1,7 @@
 import { getNameKey, type PlaceDetails } from '@shoreline/shared';
-import type { DateTime } from 'luxon';
 import type { StreetLocation } from '../routing/types';
 import { describeTimeZone } from '../transit/describeTimeZone';
-import { getSchedule } from './openingSchedule';
+import { getSchedule, type LocalTime } from './openingSchedule';
 import { toPlaceResult } from './placeEntries';
 import type { PlaceEntry } from './types';
 
@@ -16,7 +15,7 @@ export function selectEntrance({ entrances }: PlaceEntry) {
 export function toPlaceDetails(
   entry: PlaceEntry,
   location: StreetLocation | null,
-  now: DateTime
+  now: LocalTime
 ): PlaceDetails {
   const { distanceM, ...place } = toPlaceResult(entry, entry);
   const { openingHours, phone, site, website } = entry;
@@ -37,7 +36,7 @@ export function toPlaceDetails(
     website,
     openingHours,
     schedule,
-    timeZone: schedule && describeTimeZone(now.zone.name, now.toSeconds()),
+    timeZone: schedule && describeTimeZone(now.zoneName, now.epochMs / 1000),
     crossStreetName: isOnAddressStreet ? crossStreet?.name : undefined,
     entrance: entrance && {
       isMain: entrance.isMain,

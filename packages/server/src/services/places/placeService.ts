@@ -13,7 +13,6 @@ import {
   type PlaceResult,
   type PlaceSearchResponse,
 } from '@shoreline/shared';
-import { DateTime } from 'luxon';
 import { ApiError } from '../../ApiError';
 import type { Clock } from '../../clock';
 import type { Database } from '../../db/database';
@@ -25,7 +24,7 @@ import type { TransitService } from '../transit/transitService';
 import { findEntry } from './findEntry';
 import { findNearestAddress } from './findNearestAddress';
 import { loadPlaceIndex } from './loadPlaceIndex';
-import { getScheduleSummary } from './openingSchedule';
+import { getScheduleSummary, type LocalTime } from './openingSchedule';
 import { selectEntrance, toPlaceDetails } from './placeDetails';
 import {
   createEntry,
@@ -76,15 +75,13 @@ export function createPlaceService({
   const findRegion = async (position: Coordinates) =>
     regions.selectRegion(await regions.listRegions(), [position]);
 
-  async function getLocalTime(position: Coordinates): Promise<DateTime> {
+  async function getLocalTime(position: Coordinates): Promise<LocalTime> {
     const zone = findTimeZone(position.lat, position.lon);
     // The lookup gives a nautical zone wherever its coarse map has no land.
     const agencyZone = zone.startsWith('Etc/')
       ? await transit.findTimeZone(position)
       : undefined;
-    return DateTime.fromMillis(clock.getNowMs(), {
-      zone: agencyZone?.name ?? zone,
-    });
+    return { epochMs: clock.getNowMs(), zoneName: agencyZone?.name ?? zone };
   }
 
   async function searchPlaces(

@@ -8,7 +8,10 @@ const FRIDAY_NOON = '2025-08-15T12:00';
 function getSummary(openingHours: string, localTime = FRIDAY_NOON) {
   return getScheduleSummary(
     { lat: 42.36, lon: -71.06, openingHours },
-    DateTime.fromISO(localTime, { zone })
+    {
+      epochMs: DateTime.fromISO(localTime, { zone }).toMillis(),
+      zoneName: zone,
+    }
   );
 }
 

@@ -4,9 +4,8 @@ import {
   type PlaceResult,
   type PlaceSearchResponse,
 } from '@shoreline/shared';
-import type { DateTime } from 'luxon';
 import type { Database } from '../../../db/database';
-import { getScheduleSummary } from '../openingSchedule';
+import { getScheduleSummary, type LocalTime } from '../openingSchedule';
 import { getPosition, toPlaceResult } from '../placeEntries';
 import type { PlaceEntry, PlaceIndex } from '../types';
 import { MatchTier } from './matchDocument';
@@ -19,7 +18,7 @@ export interface SearchContext {
   index: PlaceIndex;
   origin: Coordinates;
   /** In the time zone of `origin`. */
-  now: DateTime;
+  now: LocalTime;
   omitsClosed: boolean;
 }
 
