@@ -209,6 +209,36 @@ it.each([
   }
 );
 
+it.each(['normal', 'brief'] as const)(
+  'warns again of a side street that the first instruction described from 50 m, at %s verbosity',
+  verbosity => {
+    const route = createStraightRoute([
+      { type: 'crossing', atM: 50, isMajorRoad: false },
+    ]);
+    const replay = new Replay(route, { verbosity }).clearEffects();
+
+    replay.walkTo([0, 50]);
+
+    expect(replay.getTranscript()).toEqual(['Mill Lane crossing ahead.']);
+  }
+);
+
+it.each([
+  ['marked', 'at a junction with traffic lights'],
+  ['unmarked', 'unmarked, at a junction with traffic lights'],
+] as const)(
+  'describes a crossing with control "%s" at a signal junction as "%s"',
+  (control, expected) => {
+    const route = createStraightRoute([
+      { type: 'crossing', atM: 40, control, isAtSignalJunction: true },
+    ]);
+
+    expect(new Replay(route).getTranscript().join(' ')).toContain(
+      `cross Mill Lane: ${expected}.`
+    );
+  }
+);
+
 it('describes a turn and its crossing as one, and a section that starts between them on the far side', () => {
   const route = createRoute([
     { bearingDeg: 0, lengthM: 60 },

@@ -106,6 +106,22 @@ describe('a stop at a far curb that the fixes cannot confirm', () => {
     }
   );
 
+  it('is not followed by the crossing again on a return from the missed turn', () => {
+    const replay = new Replay(createFarCurbRoute('marked', 7))
+      .walkTo([0, 60])
+      .waitSeconds(8)
+      .walkTo([0, 67])
+      .waitSeconds(20)
+      .walkTo([0, 89])
+      .clearEffects();
+
+    replay.walkTo([0, 72]);
+
+    expect(replay.getTranscript()[0]).toMatch(
+      /^Back on route\. At the corner, head east/
+    );
+  });
+
   it('is not inferred from a long wait at a signal', () => {
     const replay = new Replay(createFarCurbRoute('signal', 4))
       .walkTo([0, 60])
@@ -116,33 +132,3 @@ describe('a stop at a far curb that the fixes cannot confirm', () => {
     expect(replay.getTranscript()).toEqual([]);
   });
 });
-
-it.each(['normal', 'brief'] as const)(
-  'warns again of a side street that the first instruction described from 50 m, at %s verbosity',
-  verbosity => {
-    const route = createStraightRoute([
-      { type: 'crossing', atM: 50, isMajorRoad: false },
-    ]);
-    const replay = new Replay(route, { verbosity }).clearEffects();
-
-    replay.walkTo([0, 50]);
-
-    expect(replay.getTranscript()).toEqual(['Mill Lane crossing ahead.']);
-  }
-);
-
-it.each([
-  ['marked', 'at a junction with traffic lights'],
-  ['unmarked', 'unmarked, at a junction with traffic lights'],
-] as const)(
-  'describes a crossing with control "%s" at a signal junction as "%s"',
-  (control, expected) => {
-    const route = createStraightRoute([
-      { type: 'crossing', atM: 40, control, isAtSignalJunction: true },
-    ]);
-
-    expect(new Replay(route).getTranscript().join(' ')).toContain(
-      `cross Mill Lane: ${expected}.`
-    );
-  }
-);

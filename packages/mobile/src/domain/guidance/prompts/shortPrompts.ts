@@ -149,6 +149,7 @@ export function speakCue(update: Update, waypoint: Turn): void {
       format
     );
     emitShortPrompt(update, 'conditionalCue', waypoint, text);
+    state.prompts.lastCueOffsetM = waypoint.offsetM;
     return;
   }
   // An instruction for a turn that is already made could be taken for the next corner or, on a crossing, lead along the road.

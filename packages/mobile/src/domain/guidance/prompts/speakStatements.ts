@@ -94,7 +94,7 @@ function speakAssumedSide(update: Update): void {
 function getOrientationOffsetM(state: RouteState): number {
   const { route, progressM, prompts } = state;
   const waypoints = getWaypoints(route);
-  // The cue of a turn has confirmed the crossing before it, which a walker who returns to that turn must not repeat.
+  // A walker who returns to a cued turn must not repeat the crossing before it.
   if (
     prompts.lastCueOffsetM !== null &&
     Math.abs(prompts.lastCueOffsetM - progressM) <= TURN_HOLD_DISTANCE_M
