@@ -204,7 +204,9 @@ describe('leg transitions', () => {
     await app.advanceUntil(() => selectJourney(app.getState()).legIndex === 2);
     await app.finishSpeech();
 
-    expect(filterSpeech(app, /^(Ride finished|No way|New route)/)).toEqual([
+    expect(
+      filterSpeech(app, /^(Ride finished|No new route|New route)/)
+    ).toEqual([
       'Ride finished at Market Square.',
       expect.stringMatching(/^No new route yet/),
       'New route to Riverside Chemist.',

@@ -170,7 +170,10 @@ export function advanceFinished(
   if (!isRiding(motion) && !mayHaveStayedOn) return ride;
   const { offsetM } = getExitCall(ride) ?? ride.exit;
   const match = observeFix(trip, motion, observeOffset(offsetM, 'schedule', 0));
+  // After an early exit, the user can have boarded another line.
+  const isLineIdentified =
+    ride.isLineIdentified && ride.exit.callIndex === ride.destinationIndex;
   return match && match.minOffsetM > offsetM + getStopRadiusM(trip)
-    ? enterOnboard(ride, 'resumed', match, null, time)
+    ? enterOnboard({ ...ride, isLineIdentified }, 'resumed', match, null, time)
     : ride;
 }

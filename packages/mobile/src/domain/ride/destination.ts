@@ -1,9 +1,10 @@
 // Moves the destination when the vehicle skips it or has passed it, and derives the warnings.
 
 import { getDistanceM } from '@shoreline/shared';
-import { hasSurfaced, isRiding } from './position/motion';
+import { hasSurfaced, isInterrupted, isRiding } from './position/motion';
 import {
   LINE_TOLERANCE_M,
+  observeFix,
   STATION_EXIT_RADIUS_M,
 } from './position/observations';
 import { getStopRadiusM, getStopZone, hasLeftCall } from './position/stopZones';
@@ -123,9 +124,18 @@ export function applyPassedStop(
   return divertRide(ride, isCertain ? type : 'mayHavePassed', alternative);
 }
 
+/** An isolated fix can be an outlier, so it gives a warning and does not move the position. */
+function observeIsolatedFix(ride: OnboardRide, nowMs: number) {
+  const { trip, motion, observation, position } = ride;
+  return motion && isInterrupted(motion, nowMs)
+    ? observeFix(trip, motion, observation, position.offsetM)
+    : null;
+}
+
 export function findWarning(
   ride: OnboardRide,
-  motion: Motion | null
+  motion: Motion | null,
+  nowMs: number
 ): RideWarning | null {
   const { trip, destinationIndex } = ride;
   const stops = { stop: getDestinationCall(ride), alternative: null };
@@ -133,6 +143,11 @@ export function findWarning(
   const isOnVehicle = isRiding(motion) || ride.warning?.type === 'offLine';
   if (isOnVehicle && isOffLine(ride, motion))
     return { type: 'offLine', ...stops };
+  const match = observeIsolatedFix(ride, nowMs);
+  if (match && hasLeftCall(trip, match, destinationIndex)) {
+    const [alternative = null] = listAlightingCalls(trip, match.minOffsetM);
+    return { type: 'mayHavePassed', ...stops, alternative };
+  }
   return !motion && hasLeftCall(trip, trip.vehicle, destinationIndex)
     ? { type: 'vehicleLeft', ...stops }
     : null;

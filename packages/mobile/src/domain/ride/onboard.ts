@@ -91,8 +91,8 @@ function updateProgress(
     status: stage <= APPROACH_STAGE ? 'approaching' : 'onboard',
     stage,
     stageSinceMs: stage === ride.stage ? ride.stageSinceMs : time.nowMs,
-    warning: findWarning(ride, motion),
-    hasDeviated: ride.hasDeviated || ride.warning?.type === 'offLine',
+    warning: findWarning(ride, motion, time.nowMs),
+    isLineIdentified: ride.isLineIdentified && ride.warning?.type !== 'offLine',
   };
 }
 

@@ -37,10 +37,14 @@ function reportVehicle(
     !isBoardingAssumed(ride) &&
     (lookupReason === 'other' ||
       hasLeftCall(trip, ride.observation, boardingIndex));
-  const isFirstReport = isWaiting(ride) && lookupReason === 'reported';
+  // After a missed departure, the user can be further along the line.
+  const isAtBoarding =
+    isWaiting(ride) &&
+    ride.disruption !== 'missed' &&
+    lookupReason === 'reported';
   return enterOnboard(
     resetSlowMotion(ride),
-    isPositionKnown || isFirstReport ? 'boardingReported' : 'countRestarted',
+    isPositionKnown || isAtBoarding ? 'boardingReported' : 'countRestarted',
     isPositionKnown
       ? ride.observation
       : observeOffset(getBoardingCall(ride).offsetM, 'user', time.nowMs),
@@ -90,7 +94,15 @@ function chooseDestination(ride: RideState, callIndex: number): RideState {
   const stop = ride.trip.calls[callIndex];
   const plan = { ...ride.plan, stop, exitName: undefined, isObsolete: true };
   if (isOnBoard(ride))
-    return { ...setDestination(ride, stop), plan, diversion: null };
+    return {
+      ...setDestination(ride, stop),
+      plan,
+      diversion: null,
+      isLineIdentified:
+        ride.isLineIdentified &&
+        !ride.diversion &&
+        callIndex <= ride.destinationIndex,
+    };
   return {
     ...ride,
     plan,

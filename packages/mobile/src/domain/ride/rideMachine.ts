@@ -26,8 +26,8 @@ function applyPoll(ride: RideState, trip: Trip, time: EventTime): RideState {
   if (trip.tripId !== ride.trip.tripId) return ride;
   if (isOnBoard(ride) && ride.tripMatch === 'none')
     return { ...ride, trip: { ...ride.trip, alerts: trip.alerts } };
-  // Without a fix, the introduction also waits for GPS.
-  const hasCurrentData = isWaiting(ride) && ride.motion;
+  // Without a position of the user, the introduction also waits for GPS.
+  const hasCurrentData = isWaiting(ride) ? ride.motion : trip.vehicle;
   return {
     ...ride,
     trip: mergeTrip(ride.trip, trip, time),

@@ -1,8 +1,8 @@
 // The stage of a ride: the number of remaining stops, then the approach, then the arrival.
 
 import type { EventTime } from '../transition';
-import { isRiding, MAX_WALKING_SPEED_MPS } from './position/motion';
-import { extrapolateOffsetM } from './position/observations';
+import { isRiding } from './position/motion';
+import { extrapolateOffsetM, isHalted } from './position/observations';
 import {
   findCurrentCallIndex,
   findReachedCallIndex,
@@ -10,7 +10,7 @@ import {
   hasLeftCall,
   STREET_STOP_RADIUS_M,
 } from './position/stopZones';
-import { getExpectedOffsetM } from './position/timeline';
+import { DWELL_MS, getExpectedOffsetM } from './position/timeline';
 import type { Motion, RideCall } from './position/types';
 import { getDestinationCall, getRideOffsetM } from './selectors';
 import type { OnboardRide, RideBase, RideState } from './types';
@@ -68,15 +68,20 @@ function isApproachDue(
   const destinationM = getDestinationCall(ride).offsetM;
   const approachM = Math.max(endM, destinationM - APPROACH_DISTANCE_M);
   if (position.maxOffsetM < destinationM) return position.offsetM >= approachM;
-  // A measured speed ignores a dwell ahead. The timetable's error exceeds a short gap in GPS.
-  const { anchor, delayMs } = position;
+  const { anchor, source, delayMs } = position;
+  const isInZone = anchor.minOffsetM >= startM;
   const isPastPrevious = anchor.offsetM > trip.calls[previousIndex].offsetM;
+  // Between close stops, a timetable allows no time for the dwell that is still ahead.
+  const isDwellAhead =
+    source !== 'schedule' && !isPastPrevious && !(isInZone && isHalted(anchor));
+  const timeMs = time.wallTimeMs - delayMs - (isDwellAhead ? DWELL_MS : 0);
+  // The timetable's error exceeds a short gap in GPS.
   const projectedM = Math.max(
     isPastPrevious ? extrapolateOffsetM(anchor, time.nowMs) : 0,
-    hasGps ? 0 : getExpectedOffsetM(trip, time.wallTimeMs - delayMs),
+    hasGps ? 0 : getExpectedOffsetM(trip, timeMs),
     trip.vehicle?.offsetM ?? 0
   );
-  return projectedM >= (position.minOffsetM >= startM ? endM : approachM);
+  return projectedM >= (isInZone ? endM : approachM);
 }
 
 /** Returns the stage at the likely position. While GPS shows travel, the arrival waits for a halt. */
@@ -106,11 +111,12 @@ export function hasLeftPreviousCall(ride: OnboardRide): boolean {
   return hasLeftCall(trip, position.anchor, getPreviousCallIndex(ride, 1));
 }
 
-/** The lookup compares only the stops up to the destination. Another line can branch after it, or reach it by other streets. */
+/** The lookup compares only the stops up to the destination. Another line can branch after it. */
 export function isLineKnown(ride: OnboardRide): boolean {
   if (ride.question || ride.lookupReason) return false;
   return (
-    ride.tripMatch === 'confirmed' || !(ride.diversion || ride.hasDeviated)
+    ride.tripMatch === 'confirmed' ||
+    (!!ride.isLineIdentified && !ride.diversion)
   );
 }
 
@@ -124,7 +130,7 @@ export function isStageCertain(ride: OnboardRide): boolean {
     return !listRemainingCalls(ride).some(call => call.followsOmittedCall);
   // Within the zone of a station, a train can be in the tunnel, or can have closed its doors.
   return (
-    (anchor.speedMps ?? Infinity) < MAX_WALKING_SPEED_MPS &&
+    isHalted(anchor) &&
     findCurrentCallIndex(ride.trip, anchor.offsetM) !== null &&
     maxOffsetM - minOffsetM <= 2 * STREET_STOP_RADIUS_M
   );

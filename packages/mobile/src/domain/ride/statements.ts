@@ -92,15 +92,16 @@ function formatStage(
     return t(`ride.speech.${isCertain ? 'arrival' : 'likelyArrival'}`, values);
   const mayBeAtPrevious =
     previousIndex !== ride.boardingIndex && !hasLeftPreviousCall(ride);
-  if (mayBeAtPrevious && isCertain && stage === 1)
-    return t('ride.speech.stayOn', values);
-  const approachKey = trip.mode === 'bus' ? 'busApproach' : 'approach';
-  return t(`ride.speech.${stage === APPROACH_STAGE ? approachKey : 'next'}`, {
-    name:
-      mayBeAtPrevious && !isCertain
-        ? t('ride.speech.stopAfter', values)
-        : values.name,
-  });
+  if (stage === APPROACH_STAGE) {
+    const key =
+      mayBeAtPrevious && !isCertain ? 'projectedApproach' : 'approach';
+    return t(
+      `ride.speech.${key}.${trip.mode === 'bus' ? 'bus' : 'other'}`,
+      values
+    );
+  }
+  if (!mayBeAtPrevious) return t('ride.speech.next', values);
+  return t(`ride.speech.${isCertain ? 'stayOn' : 'nextAfter'}`, values);
 }
 
 export function getExitName(ride: OnboardRide): string | undefined {
@@ -147,8 +148,9 @@ export function formatDropOffRequest(ride: OnboardRide, { t }: FormatContext) {
 
 function formatCompletion(ride: ArrivedRide, { t }: FormatContext): string {
   const call = getExitCall(ride);
-  if (!call) return t('ride.speech.finished');
   const { exit, plan, trip } = ride;
+  if (!call)
+    return t(`ride.speech.${exit.isCertain ? 'finished' : 'seemsOver'}`);
   // A loop can serve the stop twice, and another trip has other stop sequences.
   const calls = trip.calls
     .slice(ride.boardingIndex + 1)

@@ -40,6 +40,7 @@ function createBase(
     destinationIndex: ride.destinationIndex,
     motion: ride.motion,
     observation: ride.observation,
+    isLineIdentified: ride.isLineIdentified,
     log: {
       pendingIntroduction: introduction,
       silentUntilMs,
@@ -65,6 +66,7 @@ export function enterWaiting(
     ...createBase(ride, introduction),
     status: 'waiting',
     observation: null,
+    isLineIdentified: false,
     readyAtMs,
     disruption: null,
     offer: null,

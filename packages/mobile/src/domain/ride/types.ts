@@ -106,6 +106,8 @@ export interface RideBase {
   motion: Motion | null;
   /** The user's own last position on the trip. */
   observation: Observation | null;
+  /** True while the lookup or the user shows that their vehicle has the stops of `trip` up to the destination. */
+  isLineIdentified?: boolean;
   log: SpeechLog;
 }
 
@@ -132,8 +134,6 @@ export interface OnboardRide extends RideBase {
   diversion: RideWarning | null;
   warning: RideWarning | null;
   question: OnboardQuestion | null;
-  /** True once the vehicle has been off the line. */
-  hasDeviated?: boolean;
 }
 
 /** The user has alighted at an unknown stop. */

@@ -192,6 +192,9 @@ export function identifyVehicle(
   return {
     ...adoptTrip(ride, bestFit, match ? closeMatch : 'none'),
     lookupReason: null,
+    isLineIdentified:
+      !needsQuestion &&
+      (candidates.length > 0 || reason === 'reported' || reason === 'later'),
     log: { ...ride.log, silentUntilMs: 0 },
     question: needsQuestion
       ? { type: 'vehicle', candidates: services.map(fit => fit.candidate) }
@@ -211,7 +214,7 @@ export function chooseVehicle(
     ride.question.candidates.find(({ trip }) => trip.tripId === tripId);
   if (!candidate) return ride;
   const log = { ...ride.log, pendingIntroduction, progress: undefined };
-  const answeredRide = { ...ride, question: null, log };
+  const answeredRide = { ...ride, question: null, isLineIdentified: true, log };
   if (tripId === ride.trip.tripId && ride.tripMatch !== 'none')
     return answeredRide;
   const fit = fitCandidate(ride, candidate, time);

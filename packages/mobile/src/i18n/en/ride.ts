@@ -32,11 +32,17 @@ export const ride = {
     lastTwoStops:
       '2 stops to go. First {{nextName}}, then your stop, {{name}}.',
     stayOn: 'Stay on at {{previousName}}. Your stop is next: {{name}}.',
-    stopAfter: '{{name}}, the one after {{previousName}}',
     next: 'Your stop is next: {{name}}.',
-    approach: 'Approaching {{name}}. Get ready to get off.',
-    busApproach:
-      'Approaching {{name}}. Signal the driver and get ready to get off.',
+    nextAfter: 'Your stop is next: {{name}}, the one after {{previousName}}.',
+    approach: {
+      bus: 'Approaching {{name}}. Signal the driver and get ready to get off.',
+      other: 'Approaching {{name}}. Get ready to get off.',
+    },
+    projectedApproach: {
+      bus: 'Approaching {{name}}. Once past {{previousName}}, signal the driver and get ready to get off.',
+      other:
+        'Approaching {{name}}. Once past {{previousName}}, get ready to get off.',
+    },
     arrival: 'This is your stop: {{name}}.',
     likelyArrival: 'You should be at {{name}} about now.',
     estimate: 'Estimate: {{statement}}',
@@ -52,6 +58,7 @@ export const ride = {
     seemsFinished: 'You seem to be off at {{name}}.',
     pastStop: '{{name}}, past your stop, {{stopName}}',
     finished: 'Ride finished.',
+    seemsOver: 'You seem to be off, but not at a stop of this ride.',
     stopsOnLock:
       'Keep Shoreline open. Ride alerts may stop when the screen locks, because background location is off.',
   },

@@ -21,6 +21,19 @@ describe('at the destination', () => {
     );
   });
 
+  it('marks the end of the ride as an estimate after a halt far from every stop', () => {
+    const userRun = extendDwell(createStraightRun(), 4, 200);
+    userRun[4].point = [2400, 500];
+    const replay = new RideReplay({
+      userRun,
+      hasGps: timeSec => timeSec < 400 || timeSec > 520,
+    });
+
+    expect(replay.advanceTo(600).listSpeech().at(-1)).toBe(
+      'You seem to be off, but not at a stop of this ride.'
+    );
+  });
+
   it('keeps the arrival when the user walks back along the line', () => {
     const replay = new RideReplay({
       run: createStraightRun({ spacingM: 100, intervalSec: 40 }),
@@ -66,6 +79,18 @@ describe('a missed stop', () => {
       'You seem to be off at Elm, past your stop, Dock.',
     ]);
     expect(replay.state.plan.isObsolete).toBe(true);
+  });
+
+  it('is reported as an estimate from an isolated fix, which does not move the destination', () => {
+    const replay = new RideReplay({
+      exitIndex: 5,
+      hasGps: timeSec => timeSec === 605,
+    }).advanceTo(630);
+
+    expect(replay.listSpeech(/./, 605)).toEqual([
+      'You seem to have passed Dock. If you are still on board, get off at Elm.',
+    ]);
+    expect(replay.state.destinationIndex).toBe(4);
   });
 
   it('is reported after a halt of 125 s, 100 m before the stop', () => {
@@ -177,6 +202,18 @@ describe('an early exit', () => {
     replay.advanceTo(270).sendEvent({ type: 'alightingReported' });
 
     expect(replay.listSpeech().at(-1)).toBe('You seem to be off at Cedar.');
+  });
+
+  it('gives only estimates when travel resumes the ride', () => {
+    const replay = new RideReplay({
+      run: extendDwell(createStraightRun(), 2, 100),
+    }).advanceTo(330);
+
+    replay.sendEvent({ type: 'alightingReported' }).advanceTo(560);
+
+    expect(replay.listSpeech(/^(?!Estimate)/, 331)).toEqual([
+      'Correction: you seem to be still on board.',
+    ]);
   });
 
   it('withdraws the question on "Still on board"', () => {

@@ -116,9 +116,43 @@ describe('the count', () => {
         .listSpeech(/Approaching/, run[3].departureSec)
     ).toEqual([
       expect.stringMatching(
-        /^Estimate: Approaching Dock, the one after Cedar\./
+        /^Estimate: Approaching Dock\. Once past Cedar, signal the driver/
       ),
     ]);
+  });
+
+  it('projects no approach before a dwell at a close previous stop', () => {
+    const run = createStraightRun({ spacingM: 130, intervalSec: 30 }).map(
+      call => ({
+        ...call,
+        scheduledDepartureSec: call.scheduledArrivalSec,
+      })
+    );
+    const replay = new RideReplay({
+      run: extendDwell(run, 3, 10),
+      hasGps: () => false,
+      hasVehiclePosition: timeSec => timeSec < run[3].arrivalSec,
+    });
+
+    expect(
+      replay.advanceTo(run[3].departureSec + 5).listSpeech(/Approaching/)
+    ).toEqual([]);
+  });
+
+  it('is an estimate when the lookup of a detected boarding fails', () => {
+    const replay = new RideReplay({ editTrip: () => null }).advanceTo(520);
+
+    expect(replay.listSpeech(/^(?!Estimate)/, 221)).toEqual(['Ride started.']);
+  });
+
+  it('is an estimate toward a new destination beyond the stops that the lookup compared', () => {
+    const replay = new RideReplay().advanceTo(260);
+
+    replay.sendEvent({ type: 'destinationChosen', stopSequence: 60 });
+
+    expect(replay.listSpeech().at(-1)).toBe(
+      'Estimate: 4 stops to go. Next is Birch.'
+    );
   });
 
   it('is an estimate while a call that the import omitted is ahead', () => {
@@ -172,6 +206,17 @@ describe('the count', () => {
       run[3].departureSec
     );
     expect(replay.listSpeech().at(-1)).toMatch(/Dock/);
+  });
+
+  it('resumes after a restart at the first poll with a vehicle position', () => {
+    const replay = new RideReplay({
+      ...UNDERGROUND,
+      hasVehiclePosition: () => true,
+    }).advanceTo(340);
+
+    replay.sendEvent({ type: 'restored' }).advanceTo(341);
+
+    expect(replay.listSpeech(/2 stops to go/, 341)).toHaveLength(1);
   });
 
   it('does not repeat a notification after a restart', () => {

@@ -45,6 +45,16 @@ function fitVelocity(fixes: LocationFix[]) {
   };
 }
 
+/** Returns the speed needed to reach `fix` from each of `fixes`. A jump is spread over at least a second for each step. */
+function getMinSpeedMps(fixes: LocationFix[], fix: LocationFix): number {
+  const speedsMps = fixes.map(
+    other =>
+      (getDistanceM(other, fix) - MAX_FIX_ACCURACY_M) /
+      Math.max(fixes.length - 1, (fix.timestampMs - other.timestampMs) / 1000)
+  );
+  return Math.max(...speedsMps);
+}
+
 /** Returns null when GPS is lost. */
 export function getCurrentMotion(motion: Motion | null, nowMs: number) {
   const isLost = !motion || nowMs - motion.fix.timestampMs >= MIN_OUTAGE_MS;
@@ -70,11 +80,7 @@ export function addFix(motion: Motion | null, fix: LocationFix): Motion | null {
 
   const { medianSpeedMps, residualM } = fitVelocity(fixes);
   // The median also ignores the travel during a gap in the fixes.
-  const speedMps = Math.max(
-    medianSpeedMps,
-    (1000 * (getDistanceM(fixes[0], fix) - MAX_FIX_ACCURACY_M)) /
-      (fix.timestampMs - fixes[0].timestampMs)
-  );
+  const speedMps = Math.max(medianSpeedMps, getMinSpeedMps(fixes, fix));
   let { mode } = motion;
   if (speedMps < MAX_WALKING_SPEED_MPS) mode = 'slow';
   if (speedMps >= MIN_RIDING_SPEED_MPS) mode = 'riding';
@@ -89,6 +95,11 @@ export function addFix(motion: Motion | null, fix: LocationFix): Motion | null {
     modeStart: mode === motion.mode && !hasJumped ? motion.modeStart : fix,
     followsOutage: (motion.followsOutage || hasJumped) && mode !== 'riding',
   };
+}
+
+/** Returns true when the fixes have stopped again before there were enough to classify `motion`. */
+export function isInterrupted({ mode, fix }: Motion, nowMs: number): boolean {
+  return mode === 'unknown' && nowMs - fix.timestampMs >= MIN_OUTAGE_MS / 2;
 }
 
 export function isRiding(motion: Motion | null): boolean {

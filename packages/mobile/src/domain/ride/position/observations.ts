@@ -2,7 +2,12 @@
 
 import type { VehiclePosition } from '@shoreline/shared';
 import type { EventTime } from '../../transition';
-import { getSlowDistanceM, hasSurfaced, MIN_ERROR_M } from './motion';
+import {
+  getSlowDistanceM,
+  hasSurfaced,
+  MAX_WALKING_SPEED_MPS,
+  MIN_ERROR_M,
+} from './motion';
 import { matchToShape } from './shapeMatching';
 import { getStopRadiusM, getStopZone } from './stopZones';
 import { getExpectedOffsetM } from './timeline';
@@ -15,14 +20,18 @@ export const STATION_EXIT_RADIUS_M = 250;
 const MAX_ACCELERATION_MPS2 = 1.3;
 const MAX_URBAN_SPEED_MPS = 25;
 const MAX_TRAIN_SPEED_MPS = 45;
-/** A working source replaces an observation within this time. */
-const MAX_OBSERVATION_AGE_MS = 45_000;
+/** A feed replaces a position within 30 s. Its latency, the server's cache and the poll add to that. */
+const MAX_OBSERVATION_AGE_MS = 60_000;
 
 export function isObservationCurrent(
   observation: Observation | null,
   nowMs: number
 ): boolean {
   return !!observation && nowMs - observation.atMs <= MAX_OBSERVATION_AGE_MS;
+}
+
+export function isHalted({ speedMps }: Observation): boolean {
+  return (speedMps ?? Infinity) < MAX_WALKING_SPEED_MPS;
 }
 
 /** Returns the offset at `nowMs` at the observed speed. */

@@ -1,31 +1,16 @@
 import { RIDE_KEY_PREFIX } from '../../../domain/ride/announcements';
-import {
-  getBoardingCall,
-  isOnBoard,
-  isWaiting,
-} from '../../../domain/ride/selectors';
-import type { RideState } from '../../../domain/ride/types';
+import { isOnBoard, isWaiting } from '../../../domain/ride/selectors';
 import { fixReceived, tickReceived } from '../../core/device/slice';
 import { watchState } from '../../core/observeState';
 import { utteranceEnded } from '../../core/speech/slice';
 import type { ListenerContext, RootState } from '../../types';
 import { selectIsJourneyActive } from '../journey/slice';
+import { getPollIntervalMs } from './pollInterval';
 import { sendRideEvent } from './sendRideEvent';
 import { selectActiveRide } from './slice';
 import { refreshRide, repeatRideStatus } from './thunks';
 
-const POLL_INTERVAL_MS = 10_000;
-const SLOW_POLL_INTERVAL_MS = 30_000;
-const SLOW_POLL_MIN_WAIT_MS = 15 * 60_000;
 const RESTATE_DELAY_MS = 3000;
-
-function getPollIntervalMs(ride: RideState, wallTimeMs: number): number {
-  const isSlow =
-    isWaiting(ride) &&
-    (ride.disruption ||
-      getBoardingCall(ride).departureMs - wallTimeMs > SLOW_POLL_MIN_WAIT_MS);
-  return isSlow ? SLOW_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
-}
 
 /** Identifies what is polled. Null when nothing is. */
 function selectPollKey(state: RootState): string | null {

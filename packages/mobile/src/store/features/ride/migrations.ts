@@ -84,6 +84,7 @@ function convertVersion1(stored: RideVersion1): RideState {
     : observeAssumedBoarding(waitingRide);
   const ride = {
     ...enterOnboard(waitingRide, null, observation, null, time),
+    isLineIdentified: stored.isTripIdentified,
     ...(stored.isTripIdentified &&
       ({ trip: waitingRide.trip, tripMatch: 'likely' } as const)),
   };
@@ -115,6 +116,7 @@ function convertVersion2(stored: RideState): RideState {
     ...stored,
     trip,
     observation: anchor,
+    isLineIdentified: stored.question?.type !== 'vehicle',
     position: { ...stored.position, anchor, isReliable: false },
     log: {
       ...stored.log,
