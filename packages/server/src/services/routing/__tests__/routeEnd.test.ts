@@ -51,3 +51,24 @@ it.each(['-60,5', '60,5', '-60,-5', '60,-5'])(
     expect(route.crossingCount).toBe(0);
   }
 );
+
+it('ends at a corner when the nearest shared node of two streets has none', async () => {
+  const map = createMap({
+    '0,-100 0,-20': ALDER_STREET,
+    '0,-20 0,0': MILL_LANE,
+    '-100,0 0,0 100,0': MILL_LANE,
+    '0,0 0,100': ALDER_STREET,
+  });
+  const streetNames = [ALDER_STREET.name, MILL_LANE.name];
+
+  const [route] = await findMapRoutes(map, '5,-90 0,-20', {
+    destination: {
+      site: { type: 'intersection', streetNames, outlinePolylines: [] },
+    },
+  });
+
+  expect(route.arrival.site).toMatchObject({
+    type: 'corner',
+    direction: 'southeast',
+  });
+});

@@ -139,12 +139,13 @@ function* generateTargetSets(query: TargetQuery): Iterable<RouteTarget[]> {
       );
       break;
     case 'intersection':
-      yield snapCorners(network, center).flatMap(({ direction, ...terminal }) =>
-        createSiteTargets([terminal], {
-          type: 'corner',
-          direction,
-          streetNames: site.streetNames,
-        })
+      yield snapCorners(network, center, site.streetNames).flatMap(
+        ({ direction, ...terminal }) =>
+          createSiteTargets([terminal], {
+            type: 'corner',
+            direction,
+            streetNames: site.streetNames,
+          })
       );
       break;
     case 'street':

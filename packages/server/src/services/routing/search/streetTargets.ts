@@ -10,7 +10,7 @@ import {
   type CompassDirection,
   type PlanePoint,
 } from '@shoreline/shared';
-import { group, least, range } from 'd3-array';
+import { group, least, range, sort, subset } from 'd3-array';
 import { getArmWay, getOppositeArm, getStartArm } from '../graph/edges';
 import {
   findNearbyPositions,
@@ -22,6 +22,7 @@ import {
   getSegmentStreetName,
   getSegmentWay,
   listNodeArms,
+  listStreetNames,
   type StreetGraph,
 } from '../graph/streetGraph';
 import { isStreet } from '../graph/wayKinds';
@@ -43,6 +44,9 @@ const TYPICAL_SIDEWALK_DISTANCE_M = 6.5;
 /** Arms at a wider angle are one street that passes the junction, and form no corner. */
 const MAX_CORNER_ANGLE_DEG = 160;
 const MAX_JUNCTION_DISTANCE_M = 1;
+const INTERSECTION_RADIUS_M = 30;
+
+type Corner = Terminal & { direction: CompassDirection };
 
 interface Site {
   center: PlanePoint;
@@ -166,31 +170,9 @@ export function snapStreetSides(
   );
 }
 
-function findJunction(
-  graph: StreetGraph,
-  point: PlanePoint
-): number | undefined {
-  return findNearbyPositions(graph, point, MAX_JUNCTION_DISTANCE_M)
-    .map(({ segment }) => getStartArm(graph.edgeByPoint[segment]))
-    .flatMap(arm => [
-      graph.nodeByArm[arm],
-      graph.nodeByArm[getOppositeArm(arm)],
-    ])
-    .find(
-      node =>
-        getPlaneDistanceM(getNodePoint(graph, node), point) <=
-        MAX_JUNCTION_DISTANCE_M
-    );
-}
-
-/** Returns terminals at each corner of the junction at `center`. */
-export function snapCorners(
-  network: WalkingNetwork,
-  center: PlanePoint
-): (Terminal & { direction: CompassDirection })[] {
+function snapNodeCorners(network: WalkingNetwork, node: number): Corner[] {
   const { graph } = network;
-  const node = findJunction(graph, center);
-  if (node === undefined) return [];
+  const center = getNodePoint(graph, node);
   const arms = listNodeArms(graph, node).filter(arm => {
     const way = getArmWay(graph, arm);
     return isStreet(way) || (way.isWalkable && way.name !== null);
@@ -210,4 +192,28 @@ export function snapCorners(
       terminal => ({ ...terminal, direction: getCompassDirection(bearingDeg) })
     );
   });
+}
+
+/** Two streets can share several nodes. Returns terminals at the corners of the nearest to `center` that has any. */
+export function snapCorners(
+  network: WalkingNetwork,
+  center: PlanePoint,
+  streetNames: string[]
+): Corner[] {
+  const { graph } = network;
+  const getDistanceM = (node: number) =>
+    getPlaneDistanceM(getNodePoint(graph, node), center);
+  const nodes = findNearbyPositions(graph, center, INTERSECTION_RADIUS_M)
+    .map(({ segment }) => getStartArm(graph.edgeByPoint[segment]))
+    .flatMap(arm => [arm, getOppositeArm(arm)])
+    .map(arm => graph.nodeByArm[arm])
+    .filter(node => getDistanceM(node) <= INTERSECTION_RADIUS_M);
+  for (const node of sort(new Set(nodes), getDistanceM)) {
+    const isShared =
+      getDistanceM(node) <= MAX_JUNCTION_DISTANCE_M ||
+      subset(streetNames, listStreetNames(graph, node));
+    const corners = isShared ? snapNodeCorners(network, node) : [];
+    if (corners.length > 0) return corners;
+  }
+  return [];
 }
