@@ -113,15 +113,10 @@ export function applyPassedStop(
       ? maxOffsetM
       : Math.max(endM, minOffsetM - getStopRadiusM(trip))
   );
-  const isOnVehicle = isRiding(motion) || source === 'user';
-  const isWithinWalk =
-    !motion ||
-    getDistanceM(motion.fix, getDestinationCall(ride)) <=
-      STATION_EXIT_RADIUS_M + motion.errorM;
+  // A slow user can have alighted at the destination, and walked on without GPS.
   const isCertain =
-    minOffsetM > endM && (isOnVehicle || !isWithinWalk) && isLineKnown(ride);
-  const type = isOnVehicle ? 'passed' : 'passedUnobserved';
-  return divertRide(ride, isCertain ? type : 'mayHavePassed', alternative);
+    (isRiding(motion) || source === 'user') && isLineKnown(ride);
+  return divertRide(ride, isCertain ? 'passed' : 'mayHavePassed', alternative);
 }
 
 /** An isolated fix can be an outlier, so it gives a warning and does not move the position. */

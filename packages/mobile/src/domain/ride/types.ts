@@ -42,7 +42,6 @@ export interface RideWarning {
     | 'skipped'
     | 'reinstated'
     | 'passed'
-    | 'passedUnobserved'
     | 'mayHavePassed'
     | 'vehicleLeft'
     | 'cancelled'

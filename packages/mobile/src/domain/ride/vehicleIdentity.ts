@@ -93,21 +93,6 @@ function compareFits(first: Fit, second: Fit): number {
   );
 }
 
-/** The best fit is first. When GPS places the user at a live vehicle, no unreported delay is considered. */
-function listFits(
-  ride: OnboardRide,
-  candidates: VehicleCandidate[],
-  time: EventTime
-): Fit[] {
-  const fits = candidates.map(candidate => fitCandidate(ride, candidate, time));
-  const isAtLiveVehicle =
-    ride.observation.source === 'gps' &&
-    fits.some(fit => fit.trip.vehicle && Math.abs(fit.lagMs) <= DWELL_MS);
-  return fits
-    .filter(fit => fit.isLive || fit.isClose || !isAtLiveVehicle)
-    .sort(compareFits);
-}
-
 /** Keeps the first fit of each spoken name, so that no two choices sound the same. */
 function listServices(fits: Fit[]): Fit[] {
   const names = fits.map(({ trip }) =>
@@ -157,7 +142,9 @@ export function identifyVehicle(
   time: EventTime
 ): OnboardRide {
   const reason = ride.lookupReason;
-  const fits = listFits(ride, candidates, time);
+  const fits = candidates
+    .map(candidate => fitCandidate(ride, candidate, time))
+    .sort(compareFits);
   const sameFits = fits.filter(fit => fit.hasSameStops && isPlausible(fit));
   const match = sameFits.find(
     ({ isClose, trip }) =>
@@ -214,7 +201,9 @@ export function chooseVehicle(
     ride.question.candidates.find(({ trip }) => trip.tripId === tripId);
   if (!candidate) return ride;
   const log = { ...ride.log, pendingIntroduction, progress: undefined };
-  const answeredRide = { ...ride, question: null, isLineIdentified: true, log };
+  // The choices can omit the user's line, so an inference among them is an estimate.
+  const isLineIdentified = pendingIntroduction === 'vehicleChosen';
+  const answeredRide = { ...ride, question: null, isLineIdentified, log };
   if (tripId === ride.trip.tripId && ride.tripMatch !== 'none')
     return answeredRide;
   const fit = fitCandidate(ride, candidate, time);

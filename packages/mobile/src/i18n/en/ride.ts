@@ -124,11 +124,6 @@ export const ride = {
       title: 'You have passed {{stopName}}',
       message: 'Get off at {{alternativeName}}, and I’ll find a new route.',
     },
-    passedUnobserved: {
-      title: 'You have passed {{stopName}}',
-      message:
-        'If you are still on board, get off at {{alternativeName}}, and I’ll find a new route.',
-    },
     mayHavePassed: {
       title: 'You seem to have passed {{stopName}}',
       message: 'If you are still on board, get off at {{alternativeName}}.',

@@ -74,7 +74,7 @@ describe('a missed stop', () => {
 
     expect(replay.advanceTo(630).listSpeech(/Dock/, 605)).toEqual([
       expect.stringMatching(
-        /^You have passed Dock\. If you are still on board, get off at Elm/
+        /^You seem to have passed Dock\. If you are still on board, get off at Elm/
       ),
       'You seem to be off at Elm, past your stop, Dock.',
     ]);

@@ -203,6 +203,38 @@ describe('boarding', () => {
     expect(replay.state).toMatchObject({ question: { type: 'vehicle' } });
   });
 
+  it('asks when a line without realtime data can be beside the live vehicle', () => {
+    const replay = new RideReplay({
+      run: createStraightRun({ delaySec: 200 }),
+      hasVehiclePosition: () => true,
+      otherTrips: [
+        {
+          ...editCall(createTrip(createStraightRun()), 'Dock', {
+            stopId: 'Pier',
+            name: 'Pier',
+          }),
+          tripId: 'other',
+          line: '6',
+        },
+      ],
+    });
+
+    expect(replay.advanceTo(460).state).toMatchObject({
+      question: { type: 'vehicle' },
+    });
+  });
+
+  it('gives only estimates on a line that GPS has inferred', () => {
+    const replay = new RideReplay({
+      run: createStraightRun({ delaySec: 200 }),
+      otherTrips: [{ ...otherTrip, calls: otherTrip.calls.slice(0, 3) }],
+    });
+
+    expect(
+      replay.advanceTo(720).listSpeech(/^(?!Estimate|If this is)/, 460)
+    ).toEqual(['You seem to be on Bus 14 to Central.']);
+  });
+
   it('moves the destination when the chosen bus does not serve it', () => {
     const replay = new RideReplay({
       run: createStraightRun({ delaySec: 200 }),

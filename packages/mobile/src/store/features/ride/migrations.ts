@@ -112,10 +112,15 @@ function convertVersion2(stored: RideState): RideState {
   if (!isOnBoard(stored)) return { ...stored, trip, observation };
   const anchor = observation ?? observeAssumedBoarding(stored);
   const { progress } = stored.log;
+  const { diversion } = stored;
   return {
     ...stored,
     trip,
     observation: anchor,
+    diversion:
+      diversion && (diversion.type as string) === 'passedUnobserved'
+        ? { ...diversion, type: 'mayHavePassed' }
+        : diversion,
     isLineIdentified: stored.question?.type !== 'vehicle',
     position: { ...stored.position, anchor, isReliable: false },
     log: {

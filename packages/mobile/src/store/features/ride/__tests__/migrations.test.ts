@@ -10,17 +10,33 @@ import storedRides from './storedRidesVersion2.json';
 
 const { t } = createAppTranslator();
 
+async function migrateSession(session: object): Promise<RideState> {
+  const stored = { session, _persist: { version: 2, rehydrated: true } };
+  const migrated = await createMigrate(rideMigrations)(
+    stored,
+    ridePersistence.version
+  );
+  return (migrated as unknown as { session: RideState }).session;
+}
+
+it('converts the diversion type passedUnobserved of version 2', async () => {
+  const [session] = Object.values(storedRides);
+
+  const ride = await migrateSession({
+    ...session,
+    diversion: { type: 'passedUnobserved' },
+  });
+
+  expect(ride).toMatchObject({ diversion: { type: 'mayHavePassed' } });
+});
+
 it.each(Object.entries(storedRides))(
   'gives the next alert of a version 2 ride whose boarding was %s',
   async (_name, session) => {
-    const stored = { session, _persist: { version: 2, rehydrated: true } };
-    const migrated = (await createMigrate(rideMigrations)(
-      stored,
-      ridePersistence.version
-    )) as unknown as { session: RideState };
+    const ride = await migrateSession(session);
     const wallTimeMs = session.trip.calls[3].departureMs;
 
-    const { effects } = reduceRide(migrated.session, {
+    const { effects } = reduceRide(ride, {
       type: 'tick',
       wallTimeMs,
       nowMs: wallTimeMs,
