@@ -69,6 +69,7 @@ describe('search', () => {
       'Helsingin tuomiokirkko',
       'place_of_worship',
     ],
+    ['helsinki', 'stokman', 'Stockmann', 'shop'],
     ['helsinki', 'Атенеум', 'Ateneum', 'museum'],
     ['helsinki', 'toolonlahdenkatu', 'Töölönlahdenkatu', 'street'],
     ['helsinki', 'Mannerheimvägen 5', 'Mannerheimintie 5', 'address'],

@@ -10,8 +10,9 @@ export const MatchTier = {
   wordsWithTypo: 4,
   fragments: 5,
   wholeBySound: 6,
-  wordsBySound: 7,
-  none: 8,
+  prefixesWithTypo: 7,
+  wordsBySound: 8,
+  none: 9,
 } as const;
 
 export function isWholeNameTier(tier: number): boolean {
@@ -79,6 +80,8 @@ function getTier(worstMatch: number, isWhole: boolean): number {
       return MatchTier.fragments;
     case WordMatch.sound:
       return isWhole ? MatchTier.wholeBySound : MatchTier.wordsBySound;
+    case WordMatch.prefixWithTypo:
+      return MatchTier.prefixesWithTypo;
     default:
       return MatchTier.none;
   }

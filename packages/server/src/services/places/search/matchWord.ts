@@ -7,10 +7,11 @@ export const WordMatch = {
   exact: 0,
   prefix: 1,
   typo: 2,
-  /** A part of a compound word, or a prefix with a typo inside it. */
+  /** A part of a compound word. */
   fragment: 3,
   sound: 4,
-  none: 5,
+  prefixWithTypo: 5,
+  none: 6,
 } as const;
 
 export interface Word {
@@ -113,20 +114,16 @@ export function createWordMatcher(queryWord: Word): (word: Word) => number {
   const isTypoOf = createTypoTest(queryText);
   const matchesFragments = canBeFragment(queryWord);
 
-  function isFragmentOf(text: string): boolean {
-    if (!matchesFragments || text.length <= queryText.length) return false;
-    // With another last letter, it is the prefix of another word: "farmacy" and "Farmacia".
-    const prefix = text.slice(0, queryText.length);
-    const hasSameEnds =
-      prefix[0] === queryText[0] && prefix.at(-1) === queryText.at(-1);
-    return text.includes(queryText) || (hasSameEnds && isTypoOf(prefix));
-  }
-
   return word => {
     const prefixMatch = matchPrefix(word);
     if (prefixMatch !== WordMatch.none) return prefixMatch;
-    if (isTypoOf(word.text)) return WordMatch.typo;
-    if (isFragmentOf(word.text)) return WordMatch.fragment;
+    const { text } = word;
+    if (isTypoOf(text)) return WordMatch.typo;
+    if (matchesFragments && text.length > queryText.length) {
+      if (text.includes(queryText)) return WordMatch.fragment;
+      if (text[0] === queryText[0] && isTypoOf(text.slice(0, queryText.length)))
+        return WordMatch.prefixWithTypo;
+    }
     return areHomophones(queryWord, word) ? WordMatch.sound : WordMatch.none;
   };
 }

@@ -84,10 +84,7 @@ export function findNameMatches(index: PlaceIndex, text: string): NameMatches {
   const tier = getBestTier(matches);
   const bestMatches = matches.filter(match => match.tier === tier);
   const isKindMatch = bestMatches.some(match => match.isKindMatch);
-  const isCategoryQuery =
-    isKindMatch &&
-    (tier === MatchTier.wholeBySound || findCategories(text).length > 0);
-  if (isCategoryQuery) {
+  if (isKindMatch && findCategories(text).length > 0) {
     // "Library" means libraries and not a bar of that name, but "Subway" also means the fast food chain.
     const entries = bestMatches
       .filter(match => match.isKindMatch || match.item.category === 'fast_food')

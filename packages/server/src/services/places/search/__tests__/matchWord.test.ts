@@ -15,7 +15,7 @@ describe('createWordMatcher', () => {
     ['lib', 'library', 'prefix'],
     ['libary', 'library', 'typo'],
     ['museum', 'spoorwegmuseum', 'fragment'],
-    ['aquer', 'aquarium', 'fragment'],
+    ['aquer', 'aquarium', 'prefixWithTypo'],
     ['fanuel', 'faneuil', 'sound'],
     ['duncan', 'dunkin', 'sound'],
     ['bar', 'car', 'none'],
