@@ -219,6 +219,10 @@ describe('during a journey', () => {
   it.each([
     [['repeat'], /\d+ meters/],
     [['where am I'], /Offline.*Facing east.*\d+ meters/],
+    [
+      ['which side am I on'],
+      /The road should be on your (left|right)\. If not/,
+    ],
     [['pause'], /Guidance paused/],
     [['pause', 'resume'], /Guidance resumed/],
   ])('answers %j offline', async (transcripts, expectedReply) => {

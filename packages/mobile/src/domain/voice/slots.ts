@@ -15,6 +15,7 @@ export const CLOCK_SLOTS: VoiceSlotName[] = [
 ];
 const DAY_SLOTS: VoiceSlotName[] = ['dayOffset', 'weekday', 'delayMinutes'];
 export const ORIGIN_SLOTS: VoiceSlotName[] = ['origin', 'near', 'stop'];
+const SERVICE_SLOTS: VoiceSlotName[] = ['line', 'mode', 'direction'];
 export const TIME_SLOTS = [...CLOCK_SLOTS, ...DAY_SLOTS];
 /** "Leaving at 8", "leave now" and "from here" only remove an earlier qualifier. */
 const DEFAULT_SLOTS: VoiceSlots = {
@@ -60,14 +61,17 @@ export function omitSlots(
   );
 }
 
-/** A new time of day, day or origin replaces the previous one, and keeps the other two. */
+/** A new time of day, day, origin or service replaces the previous one, and keeps the others. */
 function mergeSlots(slots: VoiceSlots, changes: VoiceSlots): VoiceSlots {
   // "In the morning" completes "at 9".
   if (slots.isTimeAmbiguous && changes.dayPeriod && !changes.time)
     return { ...slots, ...changes };
-  const replacedNames = [CLOCK_SLOTS, DAY_SLOTS, ORIGIN_SLOTS].filter(names =>
-    hasAnySlot(changes, names)
-  );
+  const replacedNames = [
+    CLOCK_SLOTS,
+    DAY_SLOTS,
+    ORIGIN_SLOTS,
+    SERVICE_SLOTS,
+  ].filter(names => hasAnySlot(changes, names));
   const mergedSlots = { ...omitSlots(slots, replacedNames.flat()), ...changes };
   return omitSlots(
     mergedSlots,
@@ -78,14 +82,14 @@ function mergeSlots(slots: VoiceSlots, changes: VoiceSlots): VoiceSlots {
 }
 
 /** Applies the slots of "what about tomorrow" or "I meant the library" to the previous search. */
-export function refineRequest(
+function refineRequest(
   { anchors, boarding, departures, intent, place, slots }: VoiceRequest,
   { destination, ...changes }: VoiceSlots
 ): VoiceRequest {
   const nameSlot = NAME_SLOT_BY_INTENT[intent] ?? 'destination';
   return {
     boarding,
-    departures,
+    departures: hasAnySlot(changes, SERVICE_SLOTS) ? undefined : departures,
     intent,
     anchors: hasAnySlot(changes, ORIGIN_SLOTS) ? undefined : anchors,
     place: destination ? undefined : place,
@@ -102,4 +106,19 @@ export function refineRequest(
         )
       : mergeSlots(slots, changes),
   };
+}
+
+/** "What about the bus" changes a previous search for a departure or a route, and otherwise asks for a departure. */
+export function resolveRefinement(
+  request: VoiceRequest,
+  previousRequest: VoiceRequest | null
+): VoiceRequest {
+  const { value, ...slots } = request.slots;
+  if (request.intent === 'refine' && previousRequest)
+    return refineRequest(previousRequest, slots);
+  if (value !== 'refinement') return request;
+  return previousRequest?.intent === 'next_departure' ||
+    (previousRequest?.intent === 'navigate_to' && !slots.line)
+    ? refineRequest(previousRequest, slots)
+    : { ...request, slots };
 }

@@ -175,6 +175,7 @@ export const voice = {
       'From the end of the route, facing the way you walked: {{sentence}}',
     cannotJudgeCrossing:
       'I cannot detect traffic or signals, so I cannot tell you when to cross.',
+    sideUnknown: 'GPS cannot tell which side of the street you are on.',
     crossingNeedsWalk:
       'I have the details of a crossing only on a walk that I am guiding.',
     offerIntersection: 'Describe the intersection instead?',

@@ -126,7 +126,7 @@ const SLOTS_BY_TRANSCRIPT: Partial<
       time: '04:45',
       isTimeAmbiguous: true,
     },
-    'what about the 6': { line: '6' },
+    'what about the 6': { line: '6', value: 'refinement' },
     'has the 6 gone yet': { line: '6' },
     'how long must I wait for a tram': { mode: 'tram' },
     'next inbound Red Line': { line: 'red', direction: 'inbound' },
@@ -184,7 +184,7 @@ const SLOTS_BY_TRANSCRIPT: Partial<
   },
   whats_next: {
     'can I go': { value: 'crossing' },
-    'am I on the other side': {},
+    'am I on the other side': { value: 'side' },
   },
   how_far: { 'have I arrived': {} },
   describe_ride: { 'am I on board': {} },

@@ -14,7 +14,10 @@ import type {
   GuidanceInput,
   GuidanceState,
 } from '../../../domain/guidance/types';
-import type { DirectionContext } from '../../../domain/guidance/wording/formatOrientation';
+import {
+  formatAssumedSide,
+  type DirectionContext,
+} from '../../../domain/guidance/wording/formatOrientation';
 import { joinSentences } from '../../../domain/speech/speechText';
 import { selectCurrentFix } from '../../core/device/slice';
 import { selectIsPermissionGranted } from '../../core/permissions/slice';
@@ -200,6 +203,16 @@ export function describeNextInstruction(): AppThunk<string | null> {
   return describeWalk((session, context) =>
     joinSentences(createStatement(session, context).map(({ text }) => text))
   );
+}
+
+/** Answers "which side am I on". */
+export function describeAssumedSide(): AppThunk<string | null> {
+  return describeWalk((session, { format }) => {
+    const side = formatAssumedSide(session, format);
+    return side
+      ? joinSentences([side, format.t('guidance.speech.otherSideOffer')])
+      : format.t('guidance.speech.noSideAssumed');
+  });
 }
 
 /** Answers "how far". */

@@ -11,7 +11,7 @@ import { getReplyContext } from '../../../domain/voice/dialogue';
 import { interpretReply } from '../../../domain/voice/interpretReply';
 import {
   listUnsupportedSlots,
-  refineRequest,
+  resolveRefinement,
 } from '../../../domain/voice/slots';
 import type { Answer, VoiceRequest } from '../../../domain/voice/types';
 import { getErrorCode, RequestError } from '../../../services/RequestError';
@@ -135,10 +135,7 @@ async function runHandler(
     !UNCONFIRMED_INTENTS.includes(spokenRequest.intent)
   )
     return askAboutSuggestion(spokenRequest, turn);
-  const request =
-    spokenRequest.intent === 'refine' && turn.dialogue.request
-      ? refineRequest(turn.dialogue.request, spokenRequest.slots)
-      : spokenRequest;
+  const request = resolveRefinement(spokenRequest, turn.dialogue.request);
   // A newer API can return an intent that this build does not have.
   if (!(request.intent in HANDLER_BY_INTENT))
     return createNotUnderstoodAnswer(turn);

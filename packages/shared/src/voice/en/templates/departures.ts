@@ -18,8 +18,11 @@ export const departures = {
       // Without a time or a verb, a number can be a name: "is there a 7 Eleven".
       'is there (a|an|another) {line} (<when>|due|coming|soon) <departureDetails>',
       '(does|do|will) <service> (stop at|call at|go to) [the] {alightingStop}',
-      `(where's|any sign of) (my|the) ([<line>] {vehicle}|{shortLine}) [at]
-        | (what|how) about <service> <departureDetails>`,
+      "(where's|any sign of) (my|the) ([<line>] {vehicle}|{shortLine}) [at]",
+      [
+        '(what|how) about <service> <departureDetails>',
+        { value: 'refinement' },
+      ],
     ],
     other_direction: [
       `[(what|how) about|<iWant>|I meant] [the one] [going|in] [the]

@@ -89,9 +89,13 @@ export const journey = {
         | am I [still] ((going|heading|walking) [in] the right (way|direction)
           |(on|off) [the] [right] (route|track|path|course)
           |on the (right|correct|wrong) (street|road))
-        | is this the (right|correct|wrong) (way|street|road)
-        | (am I|should I be) on the (other|right|correct|wrong) side
-          [of the (street|road)]`,
+        | is this the (right|correct|wrong) (way|street|road)`,
+      [
+        `(am I|should I be) on the (other|right|correct|wrong) side
+            [of the (street|road)]
+          | (which|what) side [of the (street|road)] (am I|should I be) on`,
+        { value: 'side' },
+      ],
       [
         `[is it (safe|ok|clear) to|(should|do|can|when can) I] cross
             [here|the (street|road)]

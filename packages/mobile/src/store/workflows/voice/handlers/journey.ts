@@ -13,6 +13,7 @@ import {
   selectGuidance,
 } from '../../../features/guidance/slice';
 import {
+  describeAssumedSide,
   describeNextCrossing,
   describeNextInstruction,
   describeRemainingWalk,
@@ -294,10 +295,13 @@ export const journeyHandlers = {
   how_far: { handle: describeRemainingDistance },
   whats_next: {
     slots: ['value'],
-    handle: ({ slots }, turn) =>
-      slots.value === 'crossing'
-        ? { text: turn.t('voice.journey.cannotJudgeCrossing') }
-        : describeNextStep(turn),
+    handle: ({ slots }, turn) => {
+      if (slots.value === 'crossing')
+        return { text: turn.t('voice.journey.cannotJudgeCrossing') };
+      if (slots.value !== 'side') return describeNextStep(turn);
+      const text = turn.dispatch(describeAssumedSide());
+      return { text: text ?? turn.t('voice.journey.sideUnknown') };
+    },
   },
   // Outside a station, it is a question.
   next_step: {
