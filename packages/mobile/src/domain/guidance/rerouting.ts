@@ -7,6 +7,7 @@ import {
 } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
 import { joinSentences } from '../speech/speechText';
+import { listUnconfirmedHazards } from './arrival';
 import { startTrack } from './position/estimate';
 import { completeWalk } from './prompts/arrivalPrompts';
 import {
@@ -15,7 +16,12 @@ import {
   speakStatement,
 } from './prompts/speakStatements';
 import { emitText } from './prompts/speechEffects';
-import { beginRoute, createRouteState, enterRoute } from './routeEntry';
+import {
+  beginRoute,
+  createRouteState,
+  enterRoute,
+  mayBeOnRoute,
+} from './routeEntry';
 import { getRouteGeometry } from './routeGeometry';
 import {
   createReportedSide,
@@ -100,7 +106,15 @@ export function applyNewRoute(update: Update, route: WalkingRoute): void {
 
 export function handleRerouteFailure(update: Update, errorCode: string): void {
   const { state, format } = update;
-  if (errorCode === 'already_at_destination' && state.arrivalSource === null) {
+  const mayHaveHazardAhead =
+    state.lastFix !== null &&
+    mayBeOnRoute(state, state.lastFix) &&
+    listUnconfirmedHazards(state).length > 0;
+  if (
+    errorCode === 'already_at_destination' &&
+    state.arrivalSource === null &&
+    !mayHaveHazardAhead
+  ) {
     completeWalk(update, 'router');
     return;
   }

@@ -87,8 +87,8 @@ export function joinRoute(
   speakOrientation(update, introduction);
 }
 
-/** When GPS error explains the distance, a direction to the route could lead a walker who is on it into the road. */
-function mayBeOnRoute(state: RouteState, fix: LocationFix): boolean {
+/** True when GPS error explains the distance of `fix` from the route. */
+export function mayBeOnRoute(state: RouteState, fix: LocationFix): boolean {
   const maxDistanceM = Math.max(MAX_START_DISTANCE_M, getErrorRadiusM(fix));
   return getDistanceToRouteM(state, fix) <= maxDistanceM;
 }
@@ -100,6 +100,7 @@ export function beginRoute(update: Update, introduction: string | null): void {
   if (!fix) {
     speakOrientation(update, introduction);
   } else if (mayBeOnRoute(state, fix)) {
+    // A direction to the route could lead a walker who is on it into the road.
     joinRoute(update, fix, introduction);
   } else {
     state.status = 'joining';

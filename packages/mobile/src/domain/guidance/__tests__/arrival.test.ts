@@ -126,6 +126,24 @@ describe('a route that ends at a far curb', () => {
     }
   );
 
+  it.each([
+    [5, 'arrived'],
+    [20, 'offRoute'],
+  ])(
+    'after already_at_destination for a fix 28 m off the route with accuracyM %i, has status %s',
+    (accuracyM, expected) => {
+      const replay = new Replay(FAR_CURB_ROUTE).walkTo([0, 70]);
+      replay.accuracyM = accuracyM;
+
+      replay
+        .walkTo([28, 80])
+        .waitSeconds(12)
+        .answerReroute('already_at_destination');
+
+      expect(replay.state.status).toBe(expected);
+    }
+  );
+
   it.each([0, 6, 12])(
     'continues through a 10-minute wait at the near curb, with fixes that drift %i m past it',
     driftM => {
