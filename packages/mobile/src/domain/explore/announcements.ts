@@ -9,7 +9,7 @@ import {
   isFacingAwayFromStreets,
   listCrossingPoints,
 } from './intersections';
-import { listNearbyPlaces, type NearbyPlace } from './nearbyPlaces';
+import { listNearbyPlaces, listWithinRadius, type NearbyPlace } from './nearbyPlaces';
 import type {
   Announcement,
   AnnouncementContext,
@@ -45,28 +45,16 @@ export function isPlaceSuppressed(
   return lastStepAtMs - spokenAtMs < SUPPRESSION_DURATION_MS;
 }
 
-/** Returns the places that wait for an announcement, and counts those that have gone out of range. */
-function updatePendingPlaces(
-  { state }: Update,
+/** Returns the places that are in range or already pending, nearest first. */
+function listPendingPlaces(
+  state: ExploreState,
   { fix, places }: AnnouncementContext
 ): NearbyPlace[] {
-  const pendingPlaces = listNearbyPlaces(
-    places,
-    fix,
-    MAX_PENDING_DISTANCE_M
-  ).filter(
-    ({ id, distanceM }) =>
-      (distanceM <= ANNOUNCEMENT_RADIUS_M ||
-        state.pendingPlaceIds.includes(id)) &&
-      !isPlaceSuppressed(state, id)
-  );
-  const pendingIds = pendingPlaces.map(({ id }) => id);
-  // A place that is no longer in `places` was filtered out, not omitted.
-  state.omittedCount += state.pendingPlaceIds.filter(
-    id => !pendingIds.includes(id) && places.some(place => place.id === id)
-  ).length;
-  state.pendingPlaceIds = pendingIds;
-  return pendingPlaces;
+  const pendingIds = new Set(state.pendingPlaceIds);
+  for (const { id } of listWithinRadius(places, fix, ANNOUNCEMENT_RADIUS_M))
+    if (!isPlaceSuppressed(state, id)) pendingIds.add(id);
+  const pendingPlaces = places.filter(({ id }) => pendingIds.has(id));
+  return listNearbyPlaces(pendingPlaces, fix, Infinity);
 }
 
 /** Returns true when the walker can be at a curb or in the road. */
@@ -93,14 +81,13 @@ export function chooseAnnouncement(
 ): Announcement | null {
   const { state, nowMs } = update;
   const { fix, streets, verbosity } = context;
-  // A place that goes out of range while it is being named is not omitted.
-  if (state.announcement) return null;
-  const pendingPlaces = updatePendingPlaces(update, context);
+  const pendingPlaces = listPendingPlaces(state, context);
+  state.pendingPlaceIds = pendingPlaces.map(({ id }) => id);
   state.spokenIntersections = state.spokenIntersections.filter(
     ({ intersection }) =>
       getCurbDistanceM(intersection, fix) < INTERSECTION_RESET_DISTANCE_M
   );
-  if (context.isMuted) return null;
+  if (state.announcement || context.isMuted) return null;
 
   if (streets) {
     const announcement = chooseIntersection(state, streets, fix);
@@ -109,13 +96,17 @@ export function chooseAnnouncement(
   }
 
   const silenceMs = nowMs - (state.lastSpeechEndedAtMs ?? -Infinity);
-  const { omittedCount } = state;
   if (
     silenceMs < SPEECH_GAP_MS[verbosity] ||
-    pendingPlaces.length + omittedCount === 0
+    pendingPlaces.length === 0
   )
     return null;
   const headingDeg = context.headingDeg ?? getCourseDeg(state.track, nowMs);
-  const places = choosePlaces(pendingPlaces, headingDeg, verbosity);
-  return { type: 'places', places, headingDeg, omittedCount };
+  const candidates = listWithinRadius(pendingPlaces, fix, MAX_PENDING_DISTANCE_M);
+  return {
+    type: 'places',
+    places: choosePlaces(candidates, headingDeg, verbosity),
+    omittedPlaces: pendingPlaces.filter(place => !candidates.includes(place)),
+    headingDeg,
+  };
 }

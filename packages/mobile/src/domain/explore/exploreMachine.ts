@@ -43,7 +43,6 @@ export const INITIAL_EXPLORE_STATE: ExploreState = {
   lastSpeechEndedAtMs: null,
   spokenAtMsByPlaceId: {},
   pendingPlaceIds: [],
-  omittedCount: 0,
   spokenIntersections: [],
 };
 
@@ -96,18 +95,17 @@ function endAnnouncement({ state, nowMs }: Update, wasSpoken: boolean): void {
   if (announcement.type === 'gps') {
     state.hasWarnedOfGps = announcement.quality !== 'good';
   } else if (announcement.type === 'places') {
-    const ids = announcement.places.map(({ id }) => id);
+    const { places, omittedPlaces } = announcement;
     // Expired entries are removed only here, because each change is a storage write.
     state.spokenAtMsByPlaceId = Object.fromEntries([
       ...Object.entries(state.spokenAtMsByPlaceId).filter(([id]) =>
         isPlaceSuppressed(state, id)
       ),
-      ...ids.map(id => [id, nowMs] as const),
+      ...places.map(({ id }) => [id, nowMs] as const),
     ]);
     state.pendingPlaceIds = state.pendingPlaceIds.filter(
-      id => !ids.includes(id)
+      id => ![...places, ...omittedPlaces].some(place => place.id === id)
     );
-    state.omittedCount = 0;
   } else if (spokenAt) {
     state.spokenIntersections = [
       ...state.spokenIntersections,
@@ -127,7 +125,6 @@ function handleFix(update: Update, context: AnnouncementContext): void {
   state.track = updateCourseTrack(state.track, fix);
   if ((fix.speedMps ?? 0) > MAX_PEDESTRIAN_SPEED_MPS) {
     state.pendingPlaceIds = [];
-    state.omittedCount = 0;
     return;
   }
   if (

@@ -34,12 +34,12 @@ function formatPlaces(
   context: FormatContext
 ): string {
   const { t } = context;
-  const { places, headingDeg, omittedCount } = announcement;
+  const { places, headingDeg, omittedPlaces } = announcement;
   return joinSentences([
     places.length === 1 &&
       formatPlaceAnnouncement(places[0], headingDeg, context),
     places.length > 1 && formatPlaceGroup(announcement, t),
-    omittedCount > 0 && t('explore.omitted', { count: omittedCount }),
+    omittedPlaces.length > 0 && t('explore.omitted', { count: omittedPlaces.length }),
   ]);
 }
 

@@ -17,8 +17,8 @@ export interface PlacesAnnouncement {
   type: 'places';
   places: NearbyPlace[];
   headingDeg: number | null;
-  /** The number of places that were passed without an announcement. */
-  omittedCount: number;
+  /** The places that were passed without an announcement. Only their count is spoken. */
+  omittedPlaces: NearbyPlace[];
 }
 
 export type Announcement =
@@ -50,9 +50,8 @@ export interface ExploreState {
   announcement: Announcement | null;
   lastSpeechEndedAtMs: number | null;
   spokenAtMsByPlaceId: Record<string, number>;
-  /** The places that have come within the announcement radius and are not spoken yet. */
+  /** The places that have come within the announcement radius and are neither named nor counted yet. */
   pendingPlaceIds: string[];
-  omittedCount: number;
   /** The announced intersections that the walker is still close to. */
   spokenIntersections: { intersection: Intersection; spokenAt: Coordinates }[];
 }

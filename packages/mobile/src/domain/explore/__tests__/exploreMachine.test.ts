@@ -85,6 +85,16 @@ describe('announcements', () => {
     expect(walk.getSpeech()).toEqual(['Skipped 2 places.']);
   });
 
+  it('names a place that is within 30 m only during another announcement', () => {
+    const walk = createWalk([CAFE, createPlace('Deli', [45, 2])]);
+    walk.walkNorth(1);
+    walk.walkNorth(1, getCoordinates([20, 2]));
+
+    walk.walkNorth(10);
+
+    expect(walk.getNames()).toEqual(['Café', 'Deli']);
+  });
+
   it.each([
     [60, "Café, 10 meters, 5 o'clock."],
     [360, 'Café, 10 meters, southeast.'],
