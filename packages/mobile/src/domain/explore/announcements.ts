@@ -1,15 +1,15 @@
 // Decides what Explore says at a fix: the intersection ahead, nothing at a crossing, or else places.
 
 import type { StreetMap, Verbosity } from '@shoreline/shared';
-import { chooseIntersection } from './chooseIntersection';
+import { chooseIntersection, hasLeftPoint } from './chooseIntersection';
 import { choosePlaces } from './choosePlaces';
 import { getCourseDeg } from './course';
+import { isFacingAwayFromStreets, listCrossingPoints } from './intersections';
 import {
-  getCurbDistanceM,
-  isFacingAwayFromStreets,
-  listCrossingPoints,
-} from './intersections';
-import { listNearbyPlaces, listWithinRadius, type NearbyPlace } from './nearbyPlaces';
+  listNearbyPlaces,
+  listWithinRadius,
+  type NearbyPlace,
+} from './nearbyPlaces';
 import type {
   Announcement,
   AnnouncementContext,
@@ -26,8 +26,6 @@ const FIX_LAG_M = 3;
 /** A longer stop is not a wait to cross: for a cycle of traffic lights, and for a gap in traffic. */
 const MAX_SIGNAL_WAIT_MS = 150_000;
 const MAX_GAP_WAIT_MS = 30_000;
-/** An intersection is announced again after the walker has been this far from it. */
-const INTERSECTION_RESET_DISTANCE_M = 60;
 /** The minimum interval between any utterance and the next places, which keeps traffic audible. */
 const SPEECH_GAP_MS: Record<Verbosity, number> = {
   brief: 8000,
@@ -84,8 +82,7 @@ export function chooseAnnouncement(
   const pendingPlaces = listPendingPlaces(state, context);
   state.pendingPlaceIds = pendingPlaces.map(({ id }) => id);
   state.spokenIntersections = state.spokenIntersections.filter(
-    ({ intersection }) =>
-      getCurbDistanceM(intersection, fix) < INTERSECTION_RESET_DISTANCE_M
+    intersection => !hasLeftPoint(state, intersection, fix)
   );
   if (state.announcement || context.isMuted) return null;
 
@@ -96,13 +93,14 @@ export function chooseAnnouncement(
   }
 
   const silenceMs = nowMs - (state.lastSpeechEndedAtMs ?? -Infinity);
-  if (
-    silenceMs < SPEECH_GAP_MS[verbosity] ||
-    pendingPlaces.length === 0
-  )
+  if (silenceMs < SPEECH_GAP_MS[verbosity] || pendingPlaces.length === 0)
     return null;
   const headingDeg = context.headingDeg ?? getCourseDeg(state.track, nowMs);
-  const candidates = listWithinRadius(pendingPlaces, fix, MAX_PENDING_DISTANCE_M);
+  const candidates = listWithinRadius(
+    pendingPlaces,
+    fix,
+    MAX_PENDING_DISTANCE_M
+  );
   return {
     type: 'places',
     places: choosePlaces(candidates, headingDeg, verbosity),

@@ -23,21 +23,31 @@ import type { Announcement, ExploreState } from './types';
 const LEAD_DISTANCE_M = 14;
 /** The same for a walker who is still at the previous street, or is hearing places. It covers only the names. */
 export const MIN_LEAD_DISTANCE_M = 5;
-/** A crossing is not announced when its street was named within this distance of it. */
-const NAME_VALIDITY_M = 50;
 
+/** Returns true when the walker has left `point`, so that a return to it is announced. The limit exceeds the lead by `accuracyM`, as hysteresis. */
+export function hasLeftPoint(
+  state: ExploreState,
+  point: Intersection,
+  fix: LocationFix
+): boolean {
+  return (
+    getCurbDistanceM(point, fix) >= LEAD_DISTANCE_M + 2 * fix.accuracyM &&
+    !isMovingToward(state.track, fix, point)
+  );
+}
+
+/** A crossing counts as spoken when one of `spokenIntersections` has named its street. */
 function isSpoken(state: ExploreState, point: Intersection): boolean {
   const [{ name }] = point.arms;
-  return state.spokenIntersections.some(({ intersection, spokenAt }) =>
+  return state.spokenIntersections.some(intersection =>
     isMidBlock(point)
-      ? getCurbDistanceM(point, spokenAt) <= NAME_VALIDITY_M &&
-        intersection.arms.some(arm => name === null || arm.name === name)
+      ? intersection.arms.some(arm => name === null || arm.name === name)
       : getDistanceM(intersection, point) === 0
   );
 }
 
 function getLeadDistanceM(state: ExploreState, fix: LocationFix): number {
-  const isAtPrevious = state.spokenIntersections.some(({ intersection }) =>
+  const isAtPrevious = state.spokenIntersections.some(intersection =>
     isAtIntersection(intersection, fix)
   );
   return isAtPrevious ? MIN_LEAD_DISTANCE_M : LEAD_DISTANCE_M;

@@ -88,7 +88,6 @@ function startAnnouncement(
 
 function endAnnouncement({ state, nowMs }: Update, wasSpoken: boolean): void {
   const { announcement } = state;
-  const spokenAt = state.track.recentFixes.at(0);
   state.announcement = null;
   state.lastSpeechEndedAtMs = nowMs;
   if (!announcement || !wasSpoken) return;
@@ -106,10 +105,10 @@ function endAnnouncement({ state, nowMs }: Update, wasSpoken: boolean): void {
     state.pendingPlaceIds = state.pendingPlaceIds.filter(
       id => ![...places, ...omittedPlaces].some(place => place.id === id)
     );
-  } else if (spokenAt) {
+  } else {
     state.spokenIntersections = [
       ...state.spokenIntersections,
-      { intersection: announcement.intersection, spokenAt },
+      announcement.intersection,
     ];
   }
 }

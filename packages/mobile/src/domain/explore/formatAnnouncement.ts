@@ -39,7 +39,8 @@ function formatPlaces(
     places.length === 1 &&
       formatPlaceAnnouncement(places[0], headingDeg, context),
     places.length > 1 && formatPlaceGroup(announcement, t),
-    omittedPlaces.length > 0 && t('explore.omitted', { count: omittedPlaces.length }),
+    omittedPlaces.length > 0 &&
+      t('explore.omitted', { count: omittedPlaces.length }),
   ]);
 }
 

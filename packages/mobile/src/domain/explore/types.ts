@@ -1,5 +1,4 @@
 import type {
-  Coordinates,
   Intersection,
   Place,
   StreetMap,
@@ -53,7 +52,7 @@ export interface ExploreState {
   /** The places that have come within the announcement radius and are neither named nor counted yet. */
   pendingPlaceIds: string[];
   /** The announced intersections that the walker is still close to. */
-  spokenIntersections: { intersection: Intersection; spokenAt: Coordinates }[];
+  spokenIntersections: Intersection[];
 }
 
 export interface AnnouncementContext {

@@ -7,7 +7,7 @@ const MILL_LANE_TEXT =
   'Mill Lane in 20 meters. Four-way with Alder Street, traffic lights.';
 
 it.each<Conditions>([{}, { speedMps: null, courseDeg: null }])(
-  'announces the one ahead once, with fix fields %j',
+  'announces the intersection ahead once, with fix fields %j',
   conditions => {
     const walk = createWalk([], createStreetMap());
 
@@ -17,11 +17,11 @@ it.each<Conditions>([{}, { speedMps: null, courseDeg: null }])(
   }
 );
 
-it('announces it again on the way back', () => {
+it('announces an intersection again after a reversal 30 m beyond it', () => {
   const walk = createWalk([], createStreetMap());
-  walk.walkNorth(168);
+  walk.walkNorth(130);
 
-  walk.walkSouth(60);
+  walk.walkSouth(20);
 
   expect(walk.getSpeech()).toEqual([MILL_LANE_TEXT, MILL_LANE_TEXT]);
 });
@@ -41,7 +41,7 @@ it('gives no direction for drift within the accuracy of the fixes', () => {
   ]);
 });
 
-it('names all of its streets to a walker who follows no block', () => {
+it('names every street of an intersection to a walker who follows no block', () => {
   const walk = createWalk([], { ...createStreetMap(), blocks: [] });
 
   walk.walkNorth(80);
@@ -51,7 +51,7 @@ it('names all of its streets to a walker who follows no block', () => {
   ]);
 });
 
-it('announces it earlier and with no distance when accuracyM is 20', () => {
+it('announces an intersection earlier and with no distance when accuracyM is 20', () => {
   const walk = createWalk([], createStreetMap());
 
   walk.walkNorth(65, { accuracyM: 20 });
