@@ -67,6 +67,18 @@ it('lists a crossing between intersections with its street and its lights', asyn
   ]);
 });
 
+it('gives a crossing both names of a street that changes its name there', async () => {
+  const { crossings } = await loadStreetMap({
+    '0,50': { highway: 'crossing' },
+    '0,-100 0,50': MILL_LANE,
+    '0,50 0,100': ALDER_STREET,
+  });
+
+  expect(crossings).toMatchObject([
+    { arms: [{ name: 'Alder Street, Mill Lane' }] },
+  ]);
+});
+
 it('merges the junctions of two carriageways', async () => {
   const { intersections } = await loadStreetMap({
     '0,-100 0,-10 0,10 0,100': ALDER_STREET,
