@@ -23,6 +23,9 @@ const ROADSIDE_STOP_SITE: DestinationSite = {
   outlinePolylines: [],
 };
 
+/** The brand alone would suggest a staffed branch. */
+const UNSTAFFED_KINDS = ['parcel locker', 'payment terminal', 'post box'];
+
 /** Returns the OSM element at the end of a place id in the form `way/123`. */
 function getProviderPlaceId(placeId: string): string {
   return placeId.split(':').slice(-2).join('/');
@@ -57,11 +60,11 @@ export function createLocationEntry(
   return createEntry(createLocationPlace(point, { name, address: '' }));
 }
 
-/** The category `service` states no kind, so a brand of one or two words gets the first keyword: "USPS post box". */
-function getDescriptiveName({ name, category, keywords }: PlaceRow): string {
-  const isShortBrand = keywords.indexOf(name) > 0 && name.split(' ').length < 3;
-  return category === 'service' && isShortBrand
-    ? `${name} ${keywords[0]}`
+/** Adds the kind to a box or machine that has only its operator's name: "USPS post box". */
+function getDescriptiveName({ name, keywords }: PlaceRow): string {
+  const [kind, ...otherKeywords] = keywords;
+  return UNSTAFFED_KINDS.includes(kind) && otherKeywords.includes(name)
+    ? `${name} ${kind}`
     : name;
 }
 

@@ -24,6 +24,10 @@ let client: TestClient;
 beforeAll(async () => {
   const map = createStreetMap();
   map.addNode([-300, 10], { amenity: 'post_box', brand: 'USPS' });
+  map.addNode([-280, 10], {
+    amenity: 'social_facility',
+    brand: 'Visiting Angels',
+  });
   map.addNode([90, 10], { shop: 'bakery', name: 'Crust' });
   map.addNode([30, 40], { amenity: 'cafe', name: 'Beans' });
   map.addNode([90, 90], { amenity: 'bank', name: 'Savings' });
@@ -62,8 +66,11 @@ describe('GET /places/nearby', () => {
     ]);
   });
 
-  it('adds the kind to a service that is named by its brand', async () => {
-    expect((await requestNearbyPlaces(310)).at(-1)?.name).toBe('USPS post box');
+  it('adds the kind to a brand name only for an unstaffed place', async () => {
+    expect((await requestNearbyPlaces(310)).slice(-2)).toMatchObject([
+      { name: 'Visiting Angels' },
+      { name: 'USPS post box' },
+    ]);
   });
 
   it('applies the radius', async () => {
