@@ -25,7 +25,8 @@ import { setUpTestApi, type TestApp } from '../testApp';
 
 type PermissionStatuses = Partial<Record<PermissionName, PermissionStatus>>;
 
-const DISCLOSURE_PATTERN = /even when the app is closed or not in use/;
+const DISCLOSURE_PATTERN =
+  /guidance.*ride alerts.*Explore.*voice assistant.*cane.*headset.*even when the app is closed or not in use/;
 
 const { launchApp } = setUpTestApi();
 

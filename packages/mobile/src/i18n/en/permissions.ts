@@ -40,7 +40,7 @@ export const permissions = {
     use: 'Guidance with your phone locked',
     title: 'Keep guiding with your phone locked',
     reason:
-      'Shoreline collects location data for walking guidance, ride alerts, Explore, and voice commands from your cane, even when the app is closed or not in use. It is sent to Shoreline to find routes and places. Without it, guidance stops when the screen locks.',
+      'Shoreline collects location data for walking guidance, ride alerts, Explore, the voice assistant, and cane and headset buttons, even when the app is closed or not in use. It is sent to Shoreline to find routes and places. Without it, guidance stops when the screen locks.',
     limitTitle: 'Keep your screen on',
     limit: 'Guidance and alerts stop when the screen locks.',
     settingsStep: {
