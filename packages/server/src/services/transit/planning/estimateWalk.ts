@@ -9,7 +9,7 @@ import { getDoorSec, getTransferSec } from '../stationTimes';
 import type { JourneyQuery, WalkPath } from './types';
 
 /** The typical ratio of a routed walk to the straight line. */
-export const DETOUR_FACTOR = 1.3;
+const DETOUR_FACTOR = 1.3;
 /** A walk up to this long needs no guidance, unless it crosses a street. */
 export const NEGLIGIBLE_DISTANCE_M = 15;
 
