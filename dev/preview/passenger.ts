@@ -1,7 +1,10 @@
 // Moves the simulated user through a ride: to the platform, along the line, and to the exit.
 
 import { listShapePoints } from '@shoreline/mobile/src/domain/ride/position/shapeMatching';
-import { isWaiting } from '@shoreline/mobile/src/domain/ride/selectors';
+import {
+  isOnBoard,
+  isWaiting,
+} from '@shoreline/mobile/src/domain/ride/selectors';
 import { getReachedCall } from '@shoreline/mobile/src/domain/ride/stages';
 import type { RideState } from '@shoreline/mobile/src/domain/ride/types';
 import {
@@ -37,6 +40,8 @@ export function createPassenger({ clock, location }: FakePlatform) {
   /** The call that the user is at or traveling to. */
   let callIndex = 0;
   let offsetM = 0;
+  /** Beyond the reached call when the simulation begins between two stops, as after a reload. */
+  let initialOffsetM = 0;
   let lastMovedAtMs = 0;
   let hasAlighted = false;
 
@@ -72,13 +77,14 @@ export function createPassenger({ clock, location }: FakePlatform) {
       offsetM,
       call.offsetM - (hasHalt ? HALT_DISTANCE_M : 0)
     );
+    const startM = clampValue(initialOffsetM, offsetM, endM);
     const durationSec = Math.max(
       1,
       (call.arrivalMs + getDelayMs() - nowMs) / 1000
     );
     location.followPath(
-      listShapePoints(trip.shape, offsetM, endM),
-      clampValue((endM - offsetM) / durationSec, MIN_SPEED_MPS, MAX_SPEED_MPS)
+      listShapePoints(trip.shape, startM, endM),
+      clampValue((endM - startM) / durationSec, MIN_SPEED_MPS, MAX_SPEED_MPS)
     );
     offsetM = endM;
   }
@@ -98,6 +104,7 @@ export function createPassenger({ clock, location }: FakePlatform) {
     const call = getReachedCall(appRide);
     callIndex = appRide.trip.calls.indexOf(call);
     offsetM = call.offsetM;
+    initialOffsetM = isOnBoard(appRide) ? appRide.observation.offsetM : 0;
     hasAlighted = false;
     if (isWaiting(appRide)) location.followPath([call]);
   }
