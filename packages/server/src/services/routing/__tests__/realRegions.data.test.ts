@@ -1,6 +1,9 @@
 import {
+  createMeasuredPath,
+  createPlaneProjection,
   decodePolyline,
   getDistanceM,
+  projectCoordinates,
   routeSchema,
   SIGNAL_CONTROLS,
   type Coordinates,
@@ -78,13 +81,12 @@ describe.each(['boston', 'helsinki', 'newport'])('routes in %s', regionName => {
     expect(routes.flatMap(findContradictedTurns)).toEqual([]);
   });
 
-  it('has step distances that add up to the length of the polyline', () => {
+  it('has step distances that add up to the polyline length that the phone measures', () => {
     for (const { polyline, steps } of routes) {
       const points = decodePolyline(polyline);
-      const lengthM = sum(
-        points
-          .slice(1)
-          .map((point, index) => getDistanceM(points[index], point))
+      const projection = createPlaneProjection(points[0]);
+      const { lengthM } = createMeasuredPath(
+        points.map(point => projectCoordinates(projection, point))
       );
 
       expect(sum(steps.map(step => step.distanceM))).toBe(Math.round(lengthM));
