@@ -118,7 +118,7 @@ describe('leg transitions', () => {
     await travelToEnd(app);
 
     expect(
-      filterSpeech(app, /Bus 14|Ride |stop|Approaching|Now walk|arrived/)
+      filterSpeech(app, /Bus 14|Ride |off at|stop|Approaching|Now walk|arrived/)
     ).toEqual([
       expect.stringMatching(
         /^Walk \d+ meters to Alder and 5th for Bus 14 to Central\.$/
@@ -132,7 +132,7 @@ describe('leg transitions', () => {
       'Stay on at Market Square. Your stop is next: Quay Road.',
       'Approaching Quay Road. Signal the driver and get ready to get off.',
       'This is your stop: Quay Road.',
-      'Ride finished at Quay Road.',
+      'You seem to be off at Quay Road.',
       expect.stringMatching(/^Now walk \d+ meters to Riverside Chemist\.$/),
       expect.stringMatching(/^You have arrived at Riverside Chemist\./),
     ]);
@@ -150,12 +150,12 @@ describe('leg transitions', () => {
 
     await travelToEnd(app);
 
-    expect(filterSpeech(app, /^Ride (started|finished)|^New route/)).toEqual([
+    expect(filterSpeech(app, /^Ride started|off at|^New route/)).toEqual([
       'Ride started.',
-      'Ride finished at Market Square.',
+      'You seem to be off at Market Square.',
       'New route to Riverside Chemist.',
       'Ride started.',
-      'Ride finished at Quay Road.',
+      'You seem to be off at Quay Road.',
     ]);
   });
 
@@ -166,7 +166,7 @@ describe('leg transitions', () => {
     await travelToEnd(app);
 
     expect(
-      filterSpeech(app, /has left|is next, |^Ride (started|finished)/)
+      filterSpeech(app, /has left|is next, |^Ride started|off at/)
     ).toEqual([
       'Bus 14 has left Alder and 5th. At the stop, I’ll look for the next one.',
       'Bus 14 has left Alder and 5th. If you are on it, choose “I’m on board”.',
@@ -174,7 +174,7 @@ describe('leg transitions', () => {
         /^Bus 14 to Central is next, expected in \d minutes/
       ),
       'Ride started.',
-      'Ride finished at Quay Road.',
+      'You seem to be off at Quay Road.',
     ]);
   });
 
