@@ -15,7 +15,7 @@ export const MIN_ERROR_M = 20;
 /** A shorter gap between fixes is not a loss of signal. */
 const MIN_OUTAGE_MS = 30_000;
 const MIN_FIX_COUNT = 4;
-const MAX_FIX_COUNT = 10;
+export const MAX_FIX_COUNT = 10;
 const MIN_RIDING_SPEED_MPS = 3.5;
 export const MAX_WALKING_SPEED_MPS = 2;
 

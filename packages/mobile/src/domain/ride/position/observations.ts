@@ -5,6 +5,7 @@ import type { EventTime } from '../../transition';
 import {
   getSlowDistanceM,
   hasSurfaced,
+  MAX_FIX_COUNT,
   MAX_WALKING_SPEED_MPS,
   MIN_ERROR_M,
 } from './motion';
@@ -51,8 +52,13 @@ export function getReachableOffsetM(
     mode === 'train' ? MAX_TRAIN_SPEED_MPS : MAX_URBAN_SPEED_MPS,
     speedMps ?? 0
   );
+  // A fitted speed is that of the middle fix, at one fix a second. From rest, it doubles by the last.
+  const fittedMps = speedMps ?? Infinity;
+  const startSpeedMps =
+    fittedMps +
+    Math.min(fittedMps, (MAX_ACCELERATION_MPS2 * MAX_FIX_COUNT) / 2);
   const acceleratedSpeedMps =
-    (speedMps ?? Infinity) + (MAX_ACCELERATION_MPS2 * ageSec) / 2;
+    startSpeedMps + (MAX_ACCELERATION_MPS2 * ageSec) / 2;
   return maxOffsetM + Math.min(maxSpeedMps, acceleratedSpeedMps) * ageSec;
 }
 
