@@ -99,6 +99,16 @@ export const scenes: Scene[] = [
     expectedText: 'You have arrived',
     async reachState(app) {
       await startRide(app);
+      await rideUntil(app, -1);
+      await app.advanceSeconds(15);
+      await app.pressButton('I got off');
+    },
+  },
+  {
+    name: 'arrived-estimate',
+    expectedText: 'You seem to be off',
+    async reachState(app) {
+      await startRide(app);
       await app.followJourney();
     },
   },

@@ -23,7 +23,7 @@ export async function startRide(
   await app.pressButton(new RegExp(`^${stopName}, `));
 }
 
-/** Follows the journey until the ride is at `stage`, or has arrived. */
+/** Follows the journey until the ride is at `stage` (0 on approach, -1 at the stop), or has arrived. */
 export function rideUntil(
   app: AppDriver,
   stage: number | 'arrived'
