@@ -106,7 +106,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'arrived-estimate',
-    expectedText: 'You seem to be off',
+    expectedText: 'You seem to have gotten off',
     async reachState(app) {
       await startRide(app);
       await app.followJourney();

@@ -132,7 +132,7 @@ describe('leg transitions', () => {
       'Stay on at Market Square. Your stop is next: Quay Road.',
       'Approaching Quay Road. Signal the driver and get ready to get off.',
       'This is your stop: Quay Road.',
-      'You seem to be off at Quay Road.',
+      'You seem to have gotten off at Quay Road.',
       expect.stringMatching(/^Now walk \d+ meters to Riverside Chemist\.$/),
       expect.stringMatching(/^You have arrived at Riverside Chemist\./),
     ]);
@@ -152,10 +152,10 @@ describe('leg transitions', () => {
 
     expect(filterSpeech(app, /^Ride started|off at|^New route/)).toEqual([
       'Ride started.',
-      'You seem to be off at Market Square.',
+      'You seem to have gotten off at Market Square.',
       'New route to Riverside Chemist.',
       'Ride started.',
-      'You seem to be off at Quay Road.',
+      'You seem to have gotten off at Quay Road.',
     ]);
   });
 
@@ -174,7 +174,7 @@ describe('leg transitions', () => {
         /^Bus 14 to Central is next, expected in \d minutes/
       ),
       'Ride started.',
-      'You seem to be off at Quay Road.',
+      'You seem to have gotten off at Quay Road.',
     ]);
   });
 

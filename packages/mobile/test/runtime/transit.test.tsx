@@ -192,7 +192,7 @@ describe('Ride Tracking', () => {
       () => selectJourneyStatus(app.getState()) === 'arrived'
     );
     expect(
-      screen.getByRole('heading', { name: 'You seem to be off' })
+      screen.getByRole('heading', { name: 'You seem to have gotten off' })
     ).toBeVisible();
 
     await app.pressButton('Done');

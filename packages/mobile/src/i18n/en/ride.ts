@@ -55,10 +55,10 @@ export const ride = {
     moreAlerts_one: '{{count}} more alert is on the ride screen.',
     moreAlerts_other: '{{count}} more alerts are on the ride screen.',
     finishedAt: 'Ride finished at {{name}}.',
-    seemsFinished: 'You seem to be off at {{name}}.',
+    seemsFinished: 'You seem to have gotten off at {{name}}.',
     pastStop: '{{name}}, past your stop, {{stopName}}',
     finished: 'Ride finished.',
-    seemsOver: 'You seem to be off, but not at a stop of this ride.',
+    seemsOver: 'You seem to have gotten off, but not at a stop of this ride.',
     stopsOnLock:
       'Keep Shoreline open. Ride alerts may stop when the screen locks, because background location is off.',
   },
@@ -165,7 +165,7 @@ export const ride = {
     atDestination: 'This is your stop',
     checkStop: 'Check where you are',
     arrived: 'You have arrived',
-    seemsFinished: 'You seem to be off',
+    seemsFinished: 'You seem to have gotten off',
     finished: 'Ride finished',
     estimate: '{{title}} (estimate)',
     disruption: {

@@ -17,7 +17,7 @@ describe('at the destination', () => {
 
   it('marks the end of the ride as an estimate with GPS alone', () => {
     expect(new RideReplay().advanceTo(570).listSpeech().at(-1)).toBe(
-      'You seem to be off at Dock.'
+      'You seem to have gotten off at Dock.'
     );
   });
 
@@ -30,7 +30,7 @@ describe('at the destination', () => {
     });
 
     expect(replay.advanceTo(600).listSpeech().at(-1)).toBe(
-      'You seem to be off, but not at a stop of this ride.'
+      'You seem to have gotten off, but not at a stop of this ride.'
     );
   });
 
@@ -42,7 +42,7 @@ describe('at the destination', () => {
 
     expect(replay.advanceTo(300).listSpeech().slice(-2)).toEqual([
       'This is your stop: Dock.',
-      'You seem to be off at Dock.',
+      'You seem to have gotten off at Dock.',
     ]);
   });
 
@@ -76,7 +76,7 @@ describe('a missed stop', () => {
       expect.stringMatching(
         /^You seem to have passed Dock\. If you are still on board, get off at Elm/
       ),
-      'You seem to be off at Elm, past your stop, Dock.',
+      'You seem to have gotten off at Elm, past your stop, Dock.',
     ]);
     expect(replay.state.plan.isObsolete).toBe(true);
   });
@@ -201,7 +201,9 @@ describe('an early exit', () => {
 
     replay.advanceTo(270).sendEvent({ type: 'alightingReported' });
 
-    expect(replay.listSpeech().at(-1)).toBe('You seem to be off at Cedar.');
+    expect(replay.listSpeech().at(-1)).toBe(
+      'You seem to have gotten off at Cedar.'
+    );
   });
 
   it('gives only estimates when travel resumes the ride', () => {
@@ -250,7 +252,7 @@ describe('an early exit', () => {
     replay.advanceTo(310).sendEvent({ type: 'alightingReported' });
 
     expect(replay.advanceTo(410).listSpeech().at(-1)).toBe(
-      'You seem to be off at Birch.'
+      'You seem to have gotten off at Birch.'
     );
   });
 });
