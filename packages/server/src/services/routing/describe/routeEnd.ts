@@ -36,7 +36,10 @@ function advanceTerminal(
   };
 }
 
-/** Returns the walked path and its crossings. The path ends no sooner than the last far curb. */
+/**
+ * Returns the walked path, extended toward the last far curb, and its crossings.
+ * When the last arc is too short to reach that curb, the crossing is clamped to the path.
+ */
 export function tracePathToFarCurb(network: WalkingNetwork, arcPath: Path) {
   let path = createWalkedPath(network, arcPath);
   let crossings = findCrossings(path);
