@@ -21,6 +21,33 @@ it('ends at the far curb when the destination snaps into the crossed road', asyn
   expect(route.steps.at(-1)?.offsetM).toBeCloseTo(offsetM + lengthM, 0);
 });
 
+it.each([
+  ['a 2 m edge', { '0,0 0,2': ALDER_STREET, '0,2 0,100': ALDER_STREET }],
+  ['a dead end', { '0,0 0,2': ALDER_STREET, '0,2': { noexit: 'yes' } }],
+])('ends beyond the far curb when the last way is %s', async (_name, ways) => {
+  const map = createMap({
+    '0,-100 0,0': ALDER_STREET,
+    '-100,0 0,0 100,0': { ...MILL_LANE, foot: 'no' },
+    ...ways,
+  });
+
+  const [route] = await findMapRoutes(map, '5,-60 0.5,1');
+
+  expect(listCrossings(route)).toMatchObject([{ offsetM: 56.5, lengthM: 7 }]);
+  expect(route.steps.at(-1)?.offsetM).toBeGreaterThan(63.5);
+});
+
+it('starts before the near curb when the origin snaps into the crossed road', async () => {
+  const [route] = await findMapRoutes(
+    createMap(CENTERLINE_CROSSROADS),
+    '1,-2 5,60'
+  );
+
+  const [{ offsetM, lengthM }] = listCrossings(route);
+  expect(offsetM).toBeGreaterThan(0);
+  expect(route.steps.at(-1)?.offsetM).toBeCloseTo(offsetM + lengthM + 56.5, 0);
+});
+
 it('does not end on a crossing that is drawn as a footway', async () => {
   const map = createMap({
     '-100,0 0,0 100,0': { ...MILL_LANE, sidewalk: 'separate' },

@@ -196,7 +196,7 @@ function createRoadCrossing(
 
   const isAtNode = isFirst && isLast && !isTurn;
   const setbackM = isAtNode ? 0 : CORNER_SETBACK_M;
-  const startOffsetM = offsetM + (isAhead ? setbackM : -setbackM);
+  const startOffsetM = Math.max(0, offsetM + (isAhead ? setbackM : -setbackM));
   crossing.crossingSide = side;
   return copyCrossing(crossing, startOffsetM);
 }
