@@ -56,7 +56,7 @@ export function findSegmentIndex(
   let lowIndex = 0;
   let highIndex = points.length - 2;
   while (lowIndex < highIndex) {
-    const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
+    const middleIndex = (lowIndex + highIndex + 1) >> 1;
     if (points[middleIndex].offsetM < offsetM) lowIndex = middleIndex;
     else highIndex = middleIndex - 1;
   }

@@ -1,12 +1,11 @@
 // A route has hundreds of phrases, so the formatters read them from their sections.
 
 import type { InterpolationMap, TFunction } from 'i18next';
-import { createTranslator, type TranslationResources } from './translator';
+import type { TranslationResources } from './translator';
 
 type Phrases = TranslationResources['instructions'] &
   Pick<TranslationResources, 'quantities'>;
 
-const { interpolator, pluralResolver } = createTranslator().services;
 const phrasesByTranslator = new WeakMap<TFunction, Phrases>();
 
 /** Returns the `instructions` section, with `quantities` as one more entry. */
@@ -24,14 +23,24 @@ export function getPhrases(t: TFunction): Phrases {
   return phrases;
 }
 
+/** Follows the plural rule of English, the only language of the phrases. */
 export function getPluralSuffix(count: number): '_one' | '_other' {
-  return pluralResolver.getSuffix('en', count);
+  return count === 1 ? '_one' : '_other';
 }
 
-/** Fills the placeholders of a phrase from `getPhrases`. */
+/** Fills each `{{name}}` of a phrase from `getPhrases`. */
 export function formatPhrase<Phrase extends string>(
   phrase: Phrase,
-  values: InterpolationMap<Phrase> & object
+  values: InterpolationMap<Phrase> & Record<string, string | number>
 ): string {
-  return interpolator.interpolate(phrase, values, 'en', {});
+  let text = '';
+  let index = 0;
+  let start = phrase.indexOf('{{');
+  while (start >= 0) {
+    const end = phrase.indexOf('}}', start);
+    text += phrase.slice(index, start) + values[phrase.slice(start + 2, end)];
+    index = end + 2;
+    start = phrase.indexOf('{{', index);
+  }
+  return text + phrase.slice(index);
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { formatList, formatSpokenDistance } from '../i18n/formatQuantities';
-import { formatPhrase, getPhrases } from '../i18n/phrases';
+import { formatPhrase, getPhrases, getPluralSuffix } from '../i18n/phrases';
 import type { FormatContext } from '../i18n/translator';
 import type { Feature, StairsFeature } from '../schemas/features';
 import type { Verbosity } from '../schemas/settings';
@@ -12,14 +12,15 @@ function listStairsDetails(
   isDetailed: boolean,
   t: TFunction
 ): string[] {
+  const phrases = getPhrases(t).feature;
   const details: string[] = [];
-  if (incline) details.push(t(`instructions.feature.incline.${incline}`));
+  if (incline) details.push(phrases.incline[incline]);
   if (stepCount) {
-    details.push(t('instructions.feature.stepCount', { count: stepCount }));
+    const phrase = phrases[`stepCount${getPluralSuffix(stepCount)}`];
+    details.push(formatPhrase(phrase, { count: stepCount }));
   }
   if (isDetailed && hasHandrail !== null) {
-    const key = hasHandrail ? 'handrail' : 'noHandrail';
-    details.push(t(`instructions.feature.${key}`));
+    details.push(hasHandrail ? phrases.handrail : phrases.noHandrail);
   }
   return details;
 }
