@@ -13,6 +13,7 @@ import * as syncConflicts from './migrations/010_sync_conflicts';
 import * as addressCascade from './migrations/011_address_cascade';
 import * as stations from './migrations/012_stations';
 import * as placeDetails from './migrations/013_place_details';
+import * as realtimeSources from './migrations/014_realtime_sources';
 
 const MIGRATIONS = {
   '001_regions': regions,
@@ -28,6 +29,7 @@ const MIGRATIONS = {
   '011_address_cascade': addressCascade,
   '012_stations': stations,
   '013_place_details': placeDetails,
+  '014_realtime_sources': realtimeSources,
 };
 
 export async function migrateDatabase(db: Database): Promise<void> {

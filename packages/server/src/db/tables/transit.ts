@@ -10,7 +10,40 @@ import type {
   TransferRule,
 } from './feedRecords';
 
+/** A cancellation, or the skipped calls of a run. It outlasts the message that reported it. */
+export interface Disruption {
+  runId: string;
+  status: 'running' | 'cancelled' | 'deleted';
+  skippedCalls: { stopSequence: number; stopId: string }[];
+}
+
+export interface MessageMetadata {
+  timestampSec: number;
+  etag?: string;
+  lastModified?: string;
+  /** Those of this message and of earlier ones. */
+  disruptions: Disruption[];
+}
+
 export interface TransitTables {
+  /** The last usable message and the fetch schedule of one realtime URL, for all API processes. */
+  realtime_sources: {
+    region_id: number;
+    feed_name: string;
+    kind: string;
+    url: string;
+    /** Null unless a process is fetching. */
+    claimed_at_ms: number | null;
+    fetched_at_ms: Generated<number>;
+    refresh_delay_ms: Generated<number>;
+    failure_count: Generated<number>;
+    message_bytes: Buffer | null;
+    message_metadata: JSONColumnType<
+      MessageMetadata | null,
+      string | null,
+      string | null
+    >;
+  };
   /** A row is one version of the feed `name`, which the next version replaces on its `first_service_day`. */
   transit_feeds: {
     id: Generated<number>;

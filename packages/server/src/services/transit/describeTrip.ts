@@ -6,41 +6,23 @@ import {
 } from '@shoreline/shared';
 import { describeBooking, describeHeadsign } from './describeCall';
 import { describeTimeZone } from './describeTimeZone';
-import { getVersionOnDay } from './network/feedVersions';
 import { getGtfsId, getStation, getStationNames } from './network/stops';
-import type { Call, Feed } from './network/types';
+import type { Call } from './network/types';
 import { findAlerts } from './realtime/alerts';
 import type { RealtimeState } from './realtime/realtimeCache';
 import { findVehiclePosition } from './realtime/vehicles';
 import {
-  createRun,
   getCallStop,
   getExpectedArrivalSec,
   getExpectedEndSec,
   getRunId,
   getScheduledArrivalSec,
   getScheduledDepartureSec,
-  parseRunId,
   type CallPrediction,
   type Run,
 } from './runs';
-import { formatTimestamp, isCalendarActive } from './serviceDays';
+import { formatTimestamp } from './serviceDays';
 import { getStreetStopFacts } from './stationAccess';
-
-export function findRun(
-  feed: Feed,
-  runId: string,
-  realtime: RealtimeState
-): Run | undefined {
-  const updatedRun = realtime.tripUpdates?.runById.get(runId);
-  const parts = parseRunId(runId);
-  if (updatedRun || !parts) return updatedRun;
-  return getVersionOnDay(feed, parts.serviceDay)
-    .tripsById.get(parts.gtfsTripId)
-    ?.filter(trip => isCalendarActive(trip.calendar, parts.serviceDay))
-    .map(trip => createRun(trip, parts.serviceDay))
-    .find(run => getRunId(run) === runId);
-}
 
 /** A delay is also unconfirmed where it propagates past NO_DATA. */
 function isLastKnown({ isLive, isStale, arrivalDelaySec }: CallPrediction) {

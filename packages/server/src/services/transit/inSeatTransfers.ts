@@ -11,7 +11,13 @@ import type { InSeatLinks } from '../../db/tables/feedRecords';
 import { describeTrip } from './describeTrip';
 import { listLinkedTrips } from './network/connections';
 import type { RealtimeState } from './realtime/realtimeCache';
-import { createRun, getExpectedEndSec, getRunId, type Run } from './runs';
+import {
+  createPredictions,
+  createRun,
+  getExpectedEndSec,
+  getRunId,
+  type Run,
+} from './runs';
 import { isCalendarActive } from './serviceDays';
 
 /** The most in-seat transfers of one ride. */
@@ -41,15 +47,7 @@ export function findNextRun(run: Run, realtime: RealtimeState) {
   if (!nextRun || nextRun.predictions) return nextRun;
   const delaySec = getExpectedEndSec(run) - nextRun.startSec;
   if (delaySec <= 0) return nextRun;
-  const predictions = nextRun.trip.pattern.calls.map(({ stop }) => ({
-    arrivalDelaySec: delaySec,
-    departureDelaySec: delaySec,
-    isLive: false,
-    isStale: false,
-    isSkipped: false,
-    stop,
-  }));
-  return { ...nextRun, predictions };
+  return { ...nextRun, predictions: createPredictions(nextRun, delaySec) };
 }
 
 /** Returns the run that continues as `run`, unless it is late enough to delay it. */

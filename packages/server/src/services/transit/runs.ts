@@ -2,7 +2,8 @@
 
 import { bisector } from 'd3-array';
 import type { Timing } from '../../db/tables/feedRecords';
-import type { Call, ScheduledTrip, Stop } from './network/types';
+import { getVersionOnDay } from './network/feedVersions';
+import type { Call, Feed, ScheduledTrip, Stop } from './network/types';
 import {
   DAY_SEC,
   formatIsoDate,
@@ -66,10 +67,40 @@ export function getRunId({ trip, serviceDay }: Run): string {
   return `${feed.name}:${date}${suffix}:${trip.id}`;
 }
 
-export function parseRunId(runId: string) {
+export function findScheduledRun(feed: Feed, runId: string): Run | undefined {
   const [, date = '', gtfsTripId] = RUN_ID_PATTERN.exec(runId) ?? [];
   const serviceDay = parseServiceDay(date);
-  return serviceDay === null ? null : { gtfsTripId, serviceDay };
+  if (serviceDay === null) return undefined;
+  return getVersionOnDay(feed, serviceDay)
+    .tripsById.get(gtfsTripId)
+    ?.filter(trip => isCalendarActive(trip.calendar, serviceDay))
+    .map(trip => createRun(trip, serviceDay))
+    .find(run => getRunId(run) === runId);
+}
+
+/** Returns predictions for a run that has none from the feed. */
+export function createPredictions(
+  run: Run,
+  delaySec: number
+): CallPrediction[] {
+  return run.trip.pattern.calls.map(({ stop }) => ({
+    arrivalDelaySec: delaySec,
+    departureDelaySec: delaySec,
+    isLive: false,
+    isStale: false,
+    isSkipped: false,
+    stop,
+  }));
+}
+
+/** Returns a run that also skips `calls`, and leaves `run` unchanged. */
+export function skipCalls(run: Run, calls: Call[]): Run {
+  if (calls.length === 0) return run;
+  const predictions = [...(run.predictions ?? createPredictions(run, 0))];
+  for (const { index } of calls) {
+    predictions[index] = { ...predictions[index], isSkipped: true };
+  }
+  return { ...run, predictions };
 }
 
 function getArrivalOffsetSec(trip: ScheduledTrip, call: Call): number {

@@ -21,7 +21,6 @@ import type { Region } from '../regions/types';
 import type { RouteDestination } from '../routing/types';
 import { toStopPlace, toTransitStop } from './describeStop';
 import { describeTimeZone } from './describeTimeZone';
-import { findRun } from './describeTrip';
 import { describeJoinedTrip } from './inSeatTransfers';
 import { listDepartures, listServiceDepartures } from './listDepartures';
 import {
@@ -35,6 +34,7 @@ import type { Stop } from './network/types';
 import { planJourneys } from './planning/planJourneys';
 import type { JourneyQuery, WalkingRouter } from './planning/types';
 import { createRealtimeCache } from './realtime/realtimeCache';
+import { findScheduledRun } from './runs';
 import { isFeedExpired } from './serviceDays';
 import { toStopDestination } from './stationAccess';
 
@@ -51,12 +51,10 @@ interface TransitDependencies {
 }
 
 export function createTransitService(dependencies: TransitDependencies) {
-  const { db, clock, logger, regions, routing } = dependencies;
+  const { db, clock, regions, routing } = dependencies;
   const networks = createNetworkStore(db, regions);
-  const { getRealtimeState, listRealtimeStatuses } = createRealtimeCache(
-    clock,
-    logger
-  );
+  const { getRealtimeState, listRealtimeStatuses } =
+    createRealtimeCache(dependencies);
 
   /** Returns `timestamp`, or else the current time, in epoch seconds. */
   function getTimeSec(timestamp?: string): number {
@@ -147,7 +145,9 @@ export function createTransitService(dependencies: TransitDependencies) {
     const feed = await networks.findFeed(tripId);
     if (feed) {
       const realtime = await getRealtimeState(feed);
-      const run = findRun(feed, tripId, realtime);
+      const run =
+        realtime.tripUpdates?.runById.get(tripId) ??
+        findScheduledRun(feed, tripId);
       if (run) return describeJoinedTrip(run, realtime, segment);
     }
     throw new ApiError('not_found', `Unknown tripId "${tripId}"`);

@@ -5,6 +5,12 @@ const FETCH_TIMEOUT_MS = 5000;
 const MAX_MESSAGE_BYTES = 16 * 1024 * 1024;
 const NOT_MODIFIED_HTTP_STATUS = 304;
 
+export interface FeedResponse {
+  bytes: Buffer;
+  etag?: string;
+  lastModified?: string;
+}
+
 export class FeedHttpError extends Error {
   constructor(
     httpStatus: number,
@@ -28,7 +34,7 @@ function getRetryAfterMs({ headers }: AxiosResponse): number {
   return Number(value) * 1000 || Math.max(0, Date.parse(value) - sentAtMs) || 0;
 }
 
-function decodeMessage(bytes: Buffer): GtfsRealtime.FeedMessage {
+export function decodeMessage(bytes: Buffer): GtfsRealtime.FeedMessage {
   const message = FeedMessage.decode(bytes);
   // The reference leaves the meaning of a differential feed unspecified.
   if (
@@ -39,35 +45,34 @@ function decodeMessage(bytes: Buffer): GtfsRealtime.FeedMessage {
   return message;
 }
 
-/** Returns a function that fetches the message at `url`, with a conditional request after the first. */
-export function createFeedFetcher(url: string, authHeader: string | undefined) {
+/** With `cached`, sends a conditional request, and returns `cached` after status 304. */
+export async function fetchFeed(
+  url: string,
+  authHeader: string | undefined,
+  cached: FeedResponse | null
+): Promise<FeedResponse> {
   const authHeaders = parseHeader(authHeader);
-  let cached: Pick<AxiosResponse<Buffer>, 'data' | 'headers'> | undefined;
-
-  return async (): Promise<GtfsRealtime.FeedMessage> => {
-    const response = await axios.get<Buffer>(url, {
-      headers: {
-        Accept: '*/*',
-        'If-None-Match': cached?.headers.etag,
-        'If-Modified-Since': cached?.headers['last-modified'],
-        ...authHeaders,
-      },
-      sensitiveHeaders: Object.keys(authHeaders),
-      responseType: 'arraybuffer',
-      maxContentLength: MAX_MESSAGE_BYTES,
-      proxy: false,
-      validateStatus: null,
-      // Unlike the `timeout` option, a signal also ends a response that arrives slowly.
-      signal: AbortSignal.timeout(FETCH_TIMEOUT_MS),
-    });
-    const { status, data, headers } = response;
-    if (cached && status === NOT_MODIFIED_HTTP_STATUS) {
-      return decodeMessage(cached.data);
-    }
-    if (status >= 300)
-      throw new FeedHttpError(status, getRetryAfterMs(response));
-    const message = decodeMessage(data);
-    cached = { data, headers };
-    return message;
+  const response = await axios.get<Buffer>(url, {
+    headers: {
+      Accept: '*/*',
+      'If-None-Match': cached?.etag,
+      'If-Modified-Since': cached?.lastModified,
+      ...authHeaders,
+    },
+    sensitiveHeaders: Object.keys(authHeaders),
+    responseType: 'arraybuffer',
+    maxContentLength: MAX_MESSAGE_BYTES,
+    proxy: false,
+    validateStatus: null,
+    // Unlike the `timeout` option, a signal also ends a response that arrives slowly.
+    signal: AbortSignal.timeout(FETCH_TIMEOUT_MS),
+  });
+  const { status, data, headers } = response;
+  if (cached && status === NOT_MODIFIED_HTTP_STATUS) return cached;
+  if (status >= 300) throw new FeedHttpError(status, getRetryAfterMs(response));
+  return {
+    bytes: data,
+    etag: headers.etag as string | undefined,
+    lastModified: headers['last-modified'] as string | undefined,
   };
 }

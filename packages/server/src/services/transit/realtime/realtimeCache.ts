@@ -1,10 +1,11 @@
 import type { Logger } from 'pino';
 import type { Clock } from '../../../clock';
+import type { Database } from '../../../db/database';
 import { getVersionAt } from '../network/feedVersions';
 import type { Feed } from '../network/types';
 import { createAlertSnapshot, type FeedAlert } from './alerts';
-import { createFeedFetcher } from './feedFetcher';
-import type { GtfsRealtime } from './messages';
+import { listDisruptions } from './disruptions';
+import { fetchFeed } from './feedFetcher';
 import {
   createRealtimeMonitor,
   type RealtimeKind,
@@ -14,7 +15,9 @@ import {
   createSnapshotCache,
   MAX_REALTIME_AGE_SEC,
   type MatchCounts,
+  type SnapshotType,
 } from './snapshotCache';
+import { createSourceStore } from './sourceStore';
 import {
   createTripUpdateSnapshot,
   toStaleSnapshot,
@@ -35,22 +38,15 @@ export interface RealtimeState {
 
 export type GetRealtimeState = (feed: Feed) => Promise<RealtimeState>;
 
-interface SnapshotType<Snapshot> {
-  maxAgeSec: number;
-  createSnapshot(
-    feed: Feed,
-    entities: GtfsRealtime.IFeedEntity[],
-    timestampSec: number,
-    previous: Snapshot | null
-  ): Snapshot | Promise<Snapshot>;
-  getMatchCounts?(snapshot: Snapshot): MatchCounts;
-  toStaleSnapshot?(snapshot: Snapshot): Snapshot;
+interface RealtimeDependencies {
+  db: Database;
+  clock: Clock;
+  logger: Logger;
 }
 
 function createFeedCache(
   feed: Feed,
-  clock: Clock,
-  logger: Logger,
+  { db, clock, logger }: RealtimeDependencies,
   monitor: RealtimeMonitor
 ) {
   // The latest import has the operator's current options.
@@ -59,24 +55,27 @@ function createFeedCache(
 
   function createGetter<Snapshot>(
     kind: RealtimeKind,
-    { createSnapshot, getMatchCounts, ...options }: SnapshotType<Snapshot>
+    type: SnapshotType<Snapshot>,
+    getMatchCounts?: (snapshot: Snapshot) => MatchCounts
   ): () => Promise<Snapshot | null> {
     const url = realtimeConfig[`${kind}Url`];
     if (!url) return async () => null;
     const recordSnapshot = monitor.registerSource(feed.name, kind);
+    // The URL itself is not logged, since it can contain an API key.
+    const sourceLogger = logger.child({ feedName: feed.name, kind });
     return createSnapshotCache<Snapshot>({
-      ...options,
+      ...type,
       clock,
-      // The URL itself is not logged, since it can contain an API key.
-      logger: logger.child({ feedName: feed.name, kind }),
+      logger: sourceLogger,
       refreshIntervalSec,
-      fetchMessage: createFeedFetcher(url, authHeader),
-      async createSnapshot(entities, timestampSec, previous) {
-        const snapshot = await createSnapshot(
-          feed,
+      store: createSourceStore(db, sourceLogger, feed.name, kind),
+      url,
+      fetchResponse: cached => fetchFeed(url, authHeader, cached),
+      async createSnapshot(entities, timestampSec, disruptions) {
+        const snapshot = await type.createSnapshot(
           entities,
           timestampSec,
-          previous
+          disruptions
         );
         recordSnapshot(timestampSec, getMatchCounts?.(snapshot));
         return snapshot;
@@ -84,20 +83,30 @@ function createFeedCache(
     });
   }
 
-  const getTripUpdates = createGetter<TripUpdateSnapshot>('tripUpdates', {
-    maxAgeSec: MAX_REALTIME_AGE_SEC,
-    createSnapshot: createTripUpdateSnapshot,
-    getMatchCounts: snapshot => snapshot.matchCounts,
-    toStaleSnapshot,
-  });
-  const getVehicles = createGetter<VehicleSnapshot>('vehiclePositions', {
-    maxAgeSec: MAX_REALTIME_AGE_SEC,
-    createSnapshot: createVehicleSnapshot,
-    getMatchCounts: snapshot => snapshot.matchCounts,
-  });
+  const getTripUpdates = createGetter<TripUpdateSnapshot>(
+    'tripUpdates',
+    {
+      maxAgeSec: MAX_REALTIME_AGE_SEC,
+      createSnapshot: (...message) =>
+        createTripUpdateSnapshot(feed, ...message),
+      listDisruptions,
+      toStaleSnapshot,
+    },
+    snapshot => snapshot.matchCounts
+  );
+  const getVehicles = createGetter<VehicleSnapshot>(
+    'vehiclePositions',
+    {
+      maxAgeSec: MAX_REALTIME_AGE_SEC,
+      createSnapshot: (entities, timestampSec) =>
+        createVehicleSnapshot(feed, entities, timestampSec),
+    },
+    snapshot => snapshot.matchCounts
+  );
   const getAlerts = createGetter('alerts', {
     maxAgeSec: MAX_ALERT_AGE_SEC,
-    createSnapshot: createAlertSnapshot,
+    createSnapshot: (entities, timestampSec) =>
+      createAlertSnapshot(feed, entities, timestampSec),
   });
 
   return async (): Promise<RealtimeState> => {
@@ -112,7 +121,8 @@ function createFeedCache(
 }
 
 /** Snapshots refer to the objects of one loaded feed, so they are collected with it. */
-export function createRealtimeCache(clock: Clock, logger: Logger) {
+export function createRealtimeCache(dependencies: RealtimeDependencies) {
+  const { clock, logger } = dependencies;
   const cacheByFeed = new WeakMap<Feed, () => Promise<RealtimeState>>();
   const monitor = createRealtimeMonitor(clock, logger);
 
@@ -120,7 +130,7 @@ export function createRealtimeCache(clock: Clock, logger: Logger) {
   const getRealtimeState: GetRealtimeState = anyVersion => {
     const feed = getVersionAt(anyVersion, clock.getNowMs() / 1000);
     const getState =
-      cacheByFeed.get(feed) ?? createFeedCache(feed, clock, logger, monitor);
+      cacheByFeed.get(feed) ?? createFeedCache(feed, dependencies, monitor);
     cacheByFeed.set(feed, getState);
     return getState();
   };

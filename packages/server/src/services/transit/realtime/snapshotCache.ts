@@ -1,8 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { Clock } from '../../../clock';
-import { FeedHttpError } from './feedFetcher';
+import type { Disruption } from '../../../db/tables/transit';
+import { decodeMessage, FeedHttpError, type FeedResponse } from './feedFetcher';
 import { getNumberField, type GtfsRealtime } from './messages';
+import type { SourceState, SourceStore, StoredMessage } from './sourceStore';
 
 /** An older prediction or vehicle position is not live. */
 export const MAX_REALTIME_AGE_SEC = 90;
@@ -14,6 +16,8 @@ const MAX_RETRY_AFTER_MS = 60 * 60_000;
 const MAX_OVERDUE_MS = 20_000;
 /** Requests wait for a fetch until this long after its start. */
 const WAIT_TIMEOUT_MS = 800;
+/** Applies while another process fetches. */
+const POLL_INTERVAL_MS = 50;
 
 /** How many of a message's trips were found in the timetable or added to it. */
 export interface MatchCounts {
@@ -21,25 +25,26 @@ export interface MatchCounts {
   totalCount: number;
 }
 
-interface SnapshotCacheOptions<Snapshot> {
-  clock: Clock;
-  logger: Logger;
+export interface SnapshotType<Snapshot> {
   maxAgeSec: number;
-  refreshIntervalSec?: number;
-  fetchMessage(): Promise<GtfsRealtime.FeedMessage>;
   createSnapshot(
     entities: GtfsRealtime.IFeedEntity[],
     timestampSec: number,
-    previous: Snapshot | null
+    disruptions: Disruption[]
   ): Snapshot | Promise<Snapshot>;
+  /** Returns the `disruptions` for the next message. */
+  listDisruptions?(snapshot: Snapshot): Disruption[];
   /** Returns what remains of a snapshot after `maxAgeSec`. By default, nothing does. */
   toStaleSnapshot?(snapshot: Snapshot): Snapshot;
 }
 
-interface CacheEntry<Snapshot> {
-  snapshot: Snapshot;
-  staleSnapshot?: Snapshot;
-  timestampSec: number;
+interface SnapshotCacheOptions<Snapshot> extends SnapshotType<Snapshot> {
+  clock: Clock;
+  logger: Logger;
+  store: SourceStore;
+  url: string;
+  refreshIntervalSec?: number;
+  fetchResponse(cached: FeedResponse | null): Promise<FeedResponse>;
 }
 
 /** Doubles `intervalMs` with each consecutive failure, and obeys a longer Retry-After. */
@@ -57,76 +62,140 @@ function getRetryDelayMs(
 }
 
 /**
- * Returns a getter for the contents of one realtime URL. It fetches on demand, one
- * request at a time. A failed fetch leaves the last snapshot in use.
+ * Returns a getter for the contents of one realtime URL. When they are due and a request needs
+ * them, one process fetches them and the others read its result from `store`. A failed fetch
+ * leaves the last message in use.
  */
-export function createSnapshotCache<Snapshot>({
-  clock,
-  logger,
-  maxAgeSec,
-  refreshIntervalSec = DEFAULT_REFRESH_INTERVAL_SEC,
-  fetchMessage,
-  createSnapshot,
-  toStaleSnapshot,
-}: SnapshotCacheOptions<Snapshot>): () => Promise<Snapshot | null> {
-  const intervalMs = refreshIntervalSec * 1000;
-  let entry: CacheEntry<Snapshot> | null = null;
-  let fetchedAtMs = -Infinity;
-  let refreshDelayMs = intervalMs;
-  let failureCount = 0;
-  let pendingWait: Promise<void> | null = null;
+export function createSnapshotCache<Snapshot>(
+  options: SnapshotCacheOptions<Snapshot>
+): () => Promise<Snapshot | null> {
+  const { clock, logger, store, url, maxAgeSec } = options;
+  const intervalMs =
+    (options.refreshIntervalSec ?? DEFAULT_REFRESH_INTERVAL_SEC) * 1000;
+  let state: SourceState = {
+    url,
+    fetchedAtMs: 0,
+    refreshDelayMs: 0,
+    failureCount: 0,
+    message: null,
+  };
+  let entry: { snapshot: Snapshot; staleSnapshot?: Snapshot } | null = null;
+  let pending: { read: Promise<void>; refresh: Promise<void> } | null = null;
 
-  async function fetchEntry(): Promise<CacheEntry<Snapshot>> {
-    const { header, entity: entities } = await fetchMessage();
+  function getOverdueMs(): number {
+    if (state.url !== url) return Infinity;
+    // The absolute value also causes a refresh after the clock is set back.
+    return (
+      Math.abs(clock.getNowMs() - state.fetchedAtMs) - state.refreshDelayMs
+    );
+  }
+
+  function isMessageFresh(): boolean {
+    const minTimestampSec = clock.getNowMs() / 1000 - maxAgeSec;
+    return (state.message?.timestampSec ?? -Infinity) >= minTimestampSec;
+  }
+
+  function createSnapshot(
+    { entity }: GtfsRealtime.FeedMessage,
+    timestampSec: number,
+    disruptions: Disruption[] = []
+  ) {
+    const entities = entity.filter(({ isDeleted }) => !isDeleted);
+    return options.createSnapshot(entities, timestampSec, disruptions);
+  }
+
+  function logFailure(error: unknown, retryDelayMs?: number): void {
+    logger.warn(
+      { reason: (error as Error).message, retryDelayMs },
+      'The GTFS-realtime feed is unusable'
+    );
+  }
+
+  async function loadMessage({
+    bytes,
+    timestampSec,
+    disruptions,
+  }: StoredMessage) {
+    const message = decodeMessage(bytes);
+    entry = {
+      snapshot: await createSnapshot(message, timestampSec, disruptions),
+    };
+  }
+
+  async function readState(): Promise<void> {
+    const storedState = await store.readChangedState();
+    if (!storedState) return;
+    if (storedState.message)
+      await loadMessage(storedState.message).catch(logFailure);
+    state = storedState;
+  }
+
+  async function fetchMessage(): Promise<[StoredMessage, Snapshot]> {
+    const response = await options.fetchResponse(
+      state.url === url ? state.message : null
+    );
+    const message = decodeMessage(response.bytes);
     const nowSec = Math.floor(clock.getNowMs() / 1000);
-    const headerSec = getNumberField(header, 'timestamp') || nowSec;
+    const headerSec = getNumberField(message.header, 'timestamp') || nowSec;
     const timestampSec = Math.min(headerSec, nowSec);
     if (nowSec - timestampSec > maxAgeSec) {
       throw new Error(`The header timestamp is ${nowSec - timestampSec} s old`);
     }
     const snapshot = await createSnapshot(
-      entities.filter(entity => !entity.isDeleted),
+      message,
       timestampSec,
-      entry?.snapshot ?? null
+      state.message?.disruptions
     );
-    return { snapshot, timestampSec };
+    const disruptions = options.listDisruptions?.(snapshot) ?? [];
+    return [{ ...response, timestampSec, disruptions }, snapshot];
   }
 
-  async function refreshEntry(): Promise<void> {
+  async function fetchState(): Promise<void> {
+    let { message } = state;
+    let failureCount = 0;
+    let refreshDelayMs = intervalMs;
     try {
-      entry = await fetchEntry();
-      failureCount = 0;
-      refreshDelayMs = intervalMs;
+      const [fetchedMessage, snapshot] = await fetchMessage();
+      message = fetchedMessage;
+      entry = { snapshot };
     } catch (error) {
-      refreshDelayMs = getRetryDelayMs(error, ++failureCount, intervalMs);
-      logger.warn(
-        { reason: (error as Error).message, retryDelayMs: refreshDelayMs },
-        'The GTFS-realtime feed is unusable'
-      );
+      failureCount = state.failureCount + 1;
+      refreshDelayMs = getRetryDelayMs(error, failureCount, intervalMs);
+      logFailure(error, refreshDelayMs);
     }
-    fetchedAtMs = clock.getNowMs();
-    pendingWait = null;
+    const fetchedAtMs = clock.getNowMs();
+    state = { url, fetchedAtMs, refreshDelayMs, failureCount, message };
+    await store.writeState(state);
   }
 
-  function isEntryFresh(): boolean {
-    const minTimestampSec = clock.getNowMs() / 1000 - maxAgeSec;
-    return entry !== null && entry.timestampSec >= minTimestampSec;
+  async function refreshState(): Promise<void> {
+    while (getOverdueMs() >= 0) {
+      if (await store.claimFetch(url, clock.getNowMs())) return fetchState();
+      await sleep(POLL_INTERVAL_MS);
+      await readState();
+    }
+  }
+
+  /** Both promises resolve after WAIT_TIMEOUT_MS at the latest. */
+  function startRefresh() {
+    const read = readState();
+    const refresh = read.then(refreshState).finally(() => (pending = null));
+    const timeout = sleep(WAIT_TIMEOUT_MS, undefined, { ref: false });
+    return {
+      read: Promise.race([read, timeout]),
+      refresh: Promise.race([refresh, timeout]),
+    };
   }
 
   return async () => {
-    // The absolute value also causes a refresh after the clock is set back.
-    const overdueMs = Math.abs(clock.getNowMs() - fetchedAtMs) - refreshDelayMs;
-    if (overdueMs >= 0) {
-      pendingWait ??= Promise.race([
-        refreshEntry(),
-        sleep(WAIT_TIMEOUT_MS, undefined, { ref: false }),
-      ]);
+    if (getOverdueMs() >= 0) {
+      const { read, refresh } = (pending ??= startRefresh());
+      await read;
+      if (getOverdueMs() >= MAX_OVERDUE_MS || !isMessageFresh()) await refresh;
     }
-    if (overdueMs >= MAX_OVERDUE_MS || !isEntryFresh()) await pendingWait;
-
     if (!entry) return null;
-    if (isEntryFresh()) return entry.snapshot;
-    entry.staleSnapshot ??= toStaleSnapshot?.(entry.snapshot);
+    if (isMessageFresh()) return entry.snapshot;
+    entry.staleSnapshot ??= options.toStaleSnapshot?.(entry.snapshot);
     return entry.staleSnapshot ?? null;
   };
 }

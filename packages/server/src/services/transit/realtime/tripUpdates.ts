@@ -1,9 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
+import type { Disruption } from '../../../db/tables/transit';
 import { appendValue } from '../../../multimap';
 import type { Call, Feed, Pattern, Stop } from '../network/types';
-import { getExpectedEndSec, getRunId, isExtraRun, type Run } from '../runs';
-import { HOUR_SEC } from '../serviceDays';
+import { getRunId, isExtraRun, type Run } from '../runs';
 import { createAddedRun, createDuplicatedRun } from './createExtraRun';
+import { restoreRun, retainSkips } from './disruptions';
 import { matchRun, type Observation } from './matchRun';
 import {
   getNumberField,
@@ -15,8 +16,6 @@ import type { MatchCounts } from './snapshotCache';
 
 /** Other requests run between batches, so a large feed does not block the event loop. */
 const ENTITY_BATCH_SIZE = 100;
-/** A cancellation or skip is retained this long after the end of its run. */
-const RETENTION_SEC = HOUR_SEC;
 
 /** The runs that differ from the timetable or add to it. */
 export interface TripUpdateSnapshot {
@@ -109,35 +108,17 @@ export function toStaleSnapshot(
   return indexRuns(snapshot.runs.map(toStaleRun), snapshot.matchCounts);
 }
 
-/** Only a live time revokes a skip, since producers omit the calls that a vehicle has passed. */
-function retainSkips(run: Run, previousRun: Run | undefined): void {
-  if (previousRun?.trip !== run.trip) return;
-  run.predictions?.forEach((prediction, index) => {
-    const wasSkipped = previousRun.predictions?.[index].isSkipped ?? false;
-    prediction.isSkipped ||= wasSkipped && !prediction.isLive;
-  });
-}
-
-/** A message that omits a run does not reinstate it. */
-function shouldRetainRun(run: Run, timestampSec: number): boolean {
-  const isDisrupted =
-    run.status !== 'running' ||
-    (run.predictions?.some(prediction => prediction.isSkipped) ?? false);
-  return (
-    isDisrupted &&
-    !isExtraRun(run) &&
-    timestampSec < getExpectedEndSec(run) + RETENTION_SEC
-  );
-}
-
 export async function createTripUpdateSnapshot(
   feed: Feed,
   entities: GtfsRealtime.IFeedEntity[],
   timestampSec: number,
-  previous: TripUpdateSnapshot | null
+  disruptions: Disruption[]
 ): Promise<TripUpdateSnapshot> {
   const runs: Run[] = [];
   const runIds = new Set<string>();
+  const disruptionByRunId = new Map(
+    disruptions.map(item => [item.runId, item])
+  );
   const matchCounts = { matchedCount: 0, totalCount: 0 };
 
   for (const [index, { tripUpdate }] of entities.entries()) {
@@ -152,15 +133,14 @@ export async function createTripUpdateSnapshot(
     const newRuns = resolvedRuns.filter(run => !runIds.has(getRunId(run)));
     for (const run of newRuns) {
       const runId = getRunId(run);
-      retainSkips(run, previous?.runById.get(runId));
       runIds.add(runId);
-      runs.push(run);
+      runs.push(retainSkips(run, disruptionByRunId.get(runId)));
     }
   }
-  for (const [runId, run] of previous?.runById ?? []) {
-    if (!runIds.has(runId) && shouldRetainRun(run, timestampSec)) {
-      runs.push(toStaleRun(run));
-    }
+  for (const disruption of disruptions) {
+    if (runIds.has(disruption.runId)) continue;
+    const run = restoreRun(feed, disruption, timestampSec);
+    if (run) runs.push(run);
   }
   return indexRuns(runs, matchCounts);
 }

@@ -3,7 +3,7 @@ import {
   encodeFeedMessage,
   startFeedServer,
 } from '../../../../../test/feedServer';
-import { createFeedFetcher } from '../feedFetcher';
+import { decodeMessage, fetchFeed, type FeedResponse } from '../feedFetcher';
 
 const SENT_AT = 'Mon, 07 Jan 2030 08:00:00 GMT';
 
@@ -11,7 +11,9 @@ async function startFetcher() {
   const server = await startFeedServer();
   onTestFinished(server.close);
   const { alertsUrl } = server.realtimeConfig;
-  return { server, fetchMessage: createFeedFetcher(alertsUrl, undefined) };
+  const fetchMessage = (cached: FeedResponse | null = null) =>
+    fetchFeed(alertsUrl, undefined, cached);
+  return { server, fetchMessage };
 }
 
 it('sends a conditional request and reuses the message after status 304', async () => {
@@ -21,12 +23,12 @@ it('sends a conditional request and reuses the message after status 304', async 
       .writeHead(200, { ETag: '"v1"', 'Last-Modified': SENT_AT })
       .end(encodeFeedMessage([{ id: 'closure' }]))
   );
-  await fetchMessage();
+  const cached = await fetchMessage();
   server.setResponse('alerts', response => response.writeHead(304).end());
 
-  const message = await fetchMessage();
+  const { bytes } = await fetchMessage(cached);
 
-  expect(message.entity[0].id).toBe('closure');
+  expect(decodeMessage(bytes).entity[0].id).toBe('closure');
   expect(
     server.requests.map(({ headers }) => [
       headers['if-none-match'],

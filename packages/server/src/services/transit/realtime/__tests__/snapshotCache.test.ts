@@ -3,13 +3,12 @@ import { pino } from 'pino';
 import { expect, it, vi } from 'vitest';
 import { encodeFeedMessage } from '../../../../../test/feedServer';
 import { FeedHttpError } from '../feedFetcher';
-import { FeedMessage } from '../messages';
 import { createSnapshotCache } from '../snapshotCache';
 
 const START_SEC = 1_900_000_000;
 
 function createMessage(id: string, timestamp?: number) {
-  return FeedMessage.decode(encodeFeedMessage([{ id }], { timestamp }));
+  return { bytes: Buffer.from(encodeFeedMessage([{ id }], { timestamp })) };
 }
 
 /** The snapshot is the id of the message's only entity. */
@@ -21,7 +20,13 @@ function createCache(refreshIntervalSec?: number) {
     logger: pino({ enabled: false }),
     maxAgeSec: 90,
     refreshIntervalSec,
-    fetchMessage,
+    url: 'https://feed.test',
+    store: {
+      readChangedState: async () => null,
+      claimFetch: async () => true,
+      writeState: async () => {},
+    },
+    fetchResponse: fetchMessage,
     createSnapshot: ([entity]) => entity.id,
   });
   return {
