@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash as computeDigest } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 
 /** From the OWASP Password Storage Cheat Sheet. `memoryCost` is in KiB. The library's default variant is Argon2id. */
@@ -21,5 +21,5 @@ export async function verifySecret(
 
 /** Returns a deterministic digest by which a row is found without storing `value`. */
 export function hashLookupKey(value: string): string {
-  return createHash('sha256').update(value).digest('hex');
+  return computeDigest('sha256', value);
 }

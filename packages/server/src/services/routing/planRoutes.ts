@@ -207,12 +207,13 @@ export async function planRoutes(
     : await findWalks(services, plan, profile);
   const routes = candidates.filter(route => isInTime(plan, route));
   if (routes.length === 0) throw createTooSoonError();
-  const timeZone = request.includeTransit
-    ? await transit.findTimeZone(plan.origin, plan.time.epochSec)
-    : undefined;
+  if (request.includeTransit) {
+    const timeZone = await transit.findTimeZone(
+      plan.origin,
+      plan.time.epochSec
+    );
+    for (const route of routes) route.timeZone ??= timeZone;
+  }
   const isScheduled = Boolean(request.departAt ?? request.arriveBy);
-  return assignLabels(
-    routes.map(route => ({ timeZone, ...route })),
-    isScheduled ? plan.time.type : undefined
-  );
+  return assignLabels(routes, isScheduled ? plan.time.type : undefined);
 }

@@ -19,7 +19,11 @@ export function findCurbVisit(
   const { offsetM, incoming, outgoing } = visits[visitIndex];
   const { way } = direction < 0 ? incoming : outgoing;
   if (way.road) return undefined;
-  for (let index = visitIndex + direction; visits[index]; index += direction) {
+  for (
+    let index = visitIndex + direction;
+    index >= 0 && index < visits.length;
+    index += direction
+  ) {
     const visit = visits[index];
     if (visit.crossesRoad || Math.abs(visit.offsetM - offsetM) > maxDistanceM) {
       return undefined;

@@ -3,6 +3,7 @@ import {
   SIGNAL_CONTROLS,
   toCoordinates,
   WALKING_SPEED_MPS,
+  type CrossingFeature,
   type Feature,
   type WalkingRoute,
 } from '@shoreline/shared';
@@ -37,7 +38,7 @@ function getDelaySec(feature: Feature): number {
     : (DELAY_SEC_BY_FEATURE_TYPE[feature.type] ?? 0);
 }
 
-function countCrossingsByControl(features: Feature[]) {
+function countCrossingsByControl(crossings: CrossingFeature[]) {
   const countByControl: WalkingRoute['crossingCountByControl'] = {
     audible_signal: 0,
     vibrating_signal: 0,
@@ -46,9 +47,7 @@ function countCrossingsByControl(features: Feature[]) {
     unmarked: 0,
     unknown: 0,
   };
-  for (const feature of features) {
-    if (feature.type === 'crossing') countByControl[feature.control] += 1;
-  }
+  for (const { control } of crossings) countByControl[control] += 1;
   return countByControl;
 }
 
@@ -72,6 +71,9 @@ export function describeRoute(
 
   const walkingSec = path.lengthM / WALKING_SPEED_MPS[preferences.walkingPace];
   const delaySec = sum(features, getDelaySec);
+  const crossingFeatures = features.filter(
+    feature => feature.type === 'crossing'
+  );
   return {
     id: randomUUID(),
     origin: toCoordinates(arcPath.source.door ?? origin),
@@ -83,8 +85,8 @@ export function describeRoute(
     steps,
     arrival,
     hasTransit: false,
-    crossingCount: features.filter(({ type }) => type === 'crossing').length,
-    crossingCountByControl: countCrossingsByControl(features),
+    crossingCount: crossingFeatures.length,
+    crossingCountByControl: countCrossingsByControl(crossingFeatures),
     stairsCount: features.filter(({ type }) => type === 'stairs').length,
     turnCount: stepPoints.filter(({ angleDeg }) => angleDeg !== 0).length,
     viaName: null,

@@ -84,18 +84,15 @@ function isAlreadyAnnounced(
   crossings: Crossing[],
   stepPoints: StepPoint[]
 ): boolean {
-  return (
-    crossings.some(
-      ({ way, startOffsetM }) =>
-        Math.abs(startOffsetM - offsetM) <= SAME_FEATURE_DISTANCE_M &&
-        crossStreetNames.some(name => name === way.name)
-    ) ||
-    stepPoints.some(
-      stepPoint =>
-        Math.abs(stepPoint.offsetM - offsetM) <= SAME_FEATURE_DISTANCE_M &&
-        crossStreetNames.every(name => name === stepPoint.way.name)
-    )
-  );
+  for (const { way, startOffsetM } of crossings) {
+    if (Math.abs(startOffsetM - offsetM) > SAME_FEATURE_DISTANCE_M) continue;
+    if (crossStreetNames.some(name => name === way.name)) return true;
+  }
+  for (const { way, offsetM: stepOffsetM } of stepPoints) {
+    if (Math.abs(stepOffsetM - offsetM) > SAME_FEATURE_DISTANCE_M) continue;
+    if (crossStreetNames.every(name => name === way.name)) return true;
+  }
+  return false;
 }
 
 /** Cross streets come first. */

@@ -46,15 +46,20 @@ function findNearestApproaches(
   { segments, points }: WalkedPath
 ): Map<RoadJunction, Approach> {
   const approachByJunction = new Map<RoadJunction, Approach>();
+  let block = NO_INDEX;
+  let junctionIndexes: number[] = [];
   for (let index = 0; index < segments.length; index += 1) {
     const start = points[index];
     const end = points[index + 1];
     const lengthM = end.offsetM - start.offsetM;
     const roadEdge = getFollowedRoadEdge(graph, segments[index], lengthM);
     if (roadEdge === NO_INDEX) continue;
+    if (blockByEdge[roadEdge] !== block) {
+      block = blockByEdge[roadEdge];
+      junctionIndexes = junctionsByBlock.get(block) ?? [];
+    }
     const reachM = lengthM + MAX_JUNCTION_DISTANCE_M;
-    for (const junctionIndex of junctionsByBlock.get(blockByEdge[roadEdge]) ??
-      []) {
+    for (const junctionIndex of junctionIndexes) {
       const junction = junctions[junctionIndex];
       if (getPlaneDistanceM(start, junction) > reachM) continue;
       const nearest = getNearestPoint(start, end, junction);

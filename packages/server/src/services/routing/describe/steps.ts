@@ -122,9 +122,8 @@ export function createSteps(
     createStep(surroundings, stepPoints, index)
   );
   for (const feature of features) {
-    steps
-      .findLast(step => step.offsetM <= feature.offsetM)
-      ?.features.push(feature);
+    const { offsetM } = feature;
+    steps.findLast(step => step.offsetM <= offsetM)?.features.push(feature);
   }
   return [...steps, createArrivalStep(surroundings, steps[steps.length - 1])];
 }

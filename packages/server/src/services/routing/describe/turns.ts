@@ -87,7 +87,7 @@ function findLocalTurns(path: WalkedPath, crossings: Crossing[]): Turn[] {
   const turns: Turn[] = [];
   bends.forEach(({ offsetM, startOffsetM, endOffsetM }, index) => {
     // Simplification turns a long curve into sharp vertices, so each angle is measured again locally.
-    const previousOffsetM = bends[index - 1]?.endOffsetM ?? 0;
+    const previousOffsetM = index > 0 ? bends[index - 1].endOffsetM : 0;
     const nextOffsetM = bends[index + 1]?.startOffsetM ?? path.lengthM;
     const approachBearingDeg = getPathBearingDeg(
       path,
@@ -121,7 +121,7 @@ function changesCourse(
   const { offsetM, angleDeg } = turns[index];
   if (Math.abs(angleDeg) >= MIN_UNBRANCHED_TURN_DEG) return true;
   const startOffsetM = Math.max(
-    turns[index - 1]?.offsetM ?? 0,
+    index > 0 ? turns[index - 1].offsetM : 0,
     offsetM - COURSE_WINDOW_M
   );
   const endOffsetM = Math.min(
