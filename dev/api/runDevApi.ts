@@ -1,4 +1,3 @@
-import { limitHeapGrowth } from '@shoreline/server/src/config/limitHeapGrowth';
 import { exitWithError } from '../exitWithError';
 import { getDatabaseUrl } from './localDatabase';
 import type { LoopbackServer } from './loopbackServer';
@@ -9,7 +8,6 @@ const DEFAULT_PORT = 3000;
 
 /** Starts the dev API on PORT and prints its URL and logins. On failure it prints one message and exits. */
 export async function runDevApi(): Promise<LoopbackServer> {
-  limitHeapGrowth();
   const api = await startDevApi({
     port: Number(process.env.PORT ?? DEFAULT_PORT),
     databaseUrl: getDatabaseUrl(),

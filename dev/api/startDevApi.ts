@@ -58,7 +58,8 @@ export async function startDevApi({
   port,
   databaseUrl,
 }: DevApiOptions): Promise<LoopbackServer> {
-  const { REGION_MEMORY_MB, METRICS_PORT } = operationSchema.parse(process.env);
+  const { REGION_MEMORY_MB, REGION_THREAD_COUNT, METRICS_PORT } =
+    operationSchema.parse(process.env);
   const clock = createDevClock();
   const logger = createLogger(process.env.LOG_LEVEL ?? 'warn');
   await prepareDatabase(databaseUrl);
@@ -78,6 +79,7 @@ export async function startDevApi({
     receiptVerifiers: createFakeReceiptVerifiers(clock),
     rateLimits: DEV_RATE_LIMITS,
     regionMemoryMb: REGION_MEMORY_MB,
+    regionThreadCount: REGION_THREAD_COUNT,
     trustedProxyCount: 0,
   };
   const services = createServices(dependencies);
@@ -98,6 +100,10 @@ export async function startDevApi({
     apiUrl: server.url,
     nowMs: clock.getNowMs(),
   });
+  // The preview's map reads the streets in the main thread, so a thread would load a single region twice.
+  const regions = await services.regions.listRegions();
+  if (regions.length === 1 && !process.env.REGION_THREAD_COUNT)
+    services.regionThreads.assignMainThread(regions[0]);
   await preloadRegion(services);
   const importTimer = services.regions.watchImports();
   const metricsServer = METRICS_PORT
@@ -114,6 +120,7 @@ export async function startDevApi({
       await metricsServer?.close();
       await server.close();
       await inbox.close();
+      await services.regionThreads.stopThreads();
       await db.destroy();
     },
   };

@@ -21,7 +21,9 @@ function createEndpointHandlers(
     const result = await endpoint.handleRequest(request, authenticate);
     // Keeps tokens and locations out of the HTTP caches of phones and proxies.
     response.setHeader('Cache-Control', 'no-store');
-    if (endpoint.response) response.json(result);
+    // A region thread has already serialized its result.
+    if (result instanceof Uint8Array) response.type('json').end(result);
+    else if (endpoint.response) response.json(result);
     else response.status(204).end();
   };
   return endpoint.body ? [parseJsonBody, sendResult] : [sendResult];

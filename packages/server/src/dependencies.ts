@@ -13,6 +13,8 @@ export interface AppDependencies extends DatabaseConnection {
   rateLimits: RateLimits;
   /** The memory budget of the loaded regions. */
   regionMemoryMb?: number;
+  /** With 0, the default, the main thread holds the regions. */
+  regionThreadCount?: number;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustedProxyCount: number;
 }

@@ -1,6 +1,6 @@
 // A label is a route pattern or a name that the operator chose, never a value from a request.
 
-import { Counter, Gauge, Histogram, Registry } from 'prom-client';
+import { Counter, Histogram, Registry } from 'prom-client';
 
 export function createMetrics() {
   const registry = new Registry();
@@ -24,12 +24,6 @@ export function createMetrics() {
     regionEvictions: new Counter({
       name: 'shoreline_region_evictions_total',
       help: 'Regions evicted to stay within REGION_MEMORY_MB',
-      labelNames: ['region'],
-      registers,
-    }),
-    regionMemory: new Gauge({
-      name: 'shoreline_region_memory_bytes',
-      help: 'Estimated memory of a loaded region',
       labelNames: ['region'],
       registers,
     }),

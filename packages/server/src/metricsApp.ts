@@ -1,18 +1,25 @@
+import { sort } from 'd3-array';
 import express, { type Express } from 'express';
 import { collectDefaultMetrics, Gauge, Registry } from 'prom-client';
 import type { AppDependencies } from './dependencies';
 import { handleErrors } from './middleware/handleErrors';
 import type { Services } from './services/createServices';
+import { BYTES_PER_MB } from './services/regions/regionCache';
 import { listFeedSummaries } from './services/transit/feedSummaries';
 
-/** Returns a new registry for each scrape, so that a removed feed leaves no series. */
-async function collectFeedMetrics(
+/** Returns a new registry for each scrape, so that a removed feed or region leaves no series. */
+async function collectRegionMetrics(
   { db, clock, logger }: AppDependencies,
-  { transit }: Services
+  { memoryBudget, regionThreads, transit }: Services
 ): Promise<Registry> {
   const registry = new Registry();
   const createGauge = (name: string, help: string, labelNames: string[]) =>
     new Gauge({ name, help, labelNames, registers: [registry] });
+  const regionMemory = createGauge(
+    'shoreline_region_memory_bytes',
+    'Estimated memory of a loaded region',
+    ['region']
+  );
   const remainingDays = createGauge(
     'shoreline_feed_days_until_expiry',
     'Days until the last service date of a feed, negative after it',
@@ -29,6 +36,9 @@ async function collectFeedMetrics(
     ['feed', 'kind']
   );
 
+  for (const { name, sizeMb } of await memoryBudget.listLoadedRegions()) {
+    regionMemory.inc({ region: name }, Math.round(sizeMb * BYTES_PER_MB));
+  }
   // The other metrics matter most while the database fails.
   const feeds = await listFeedSummaries(db, clock.getNowMs()).catch(error => {
     logger.warn({ err: error }, 'Feed metrics are unavailable');
@@ -37,12 +47,14 @@ async function collectFeedMetrics(
   for (const { feedName, remainingDayCount } of feeds) {
     remainingDays.set({ feed: feedName }, remainingDayCount);
   }
-  for (const {
-    feedName,
-    kind,
-    ageSec,
-    matchRate,
-  } of transit.listRealtimeStatuses()) {
+  const statusLists = await Promise.all(
+    [transit, ...regionThreads.threads].map(source =>
+      source.listRealtimeStatuses()
+    )
+  );
+  // Where two threads hold a feed, the newest message is set last.
+  const statuses = sort(statusLists.flat(), ({ ageSec }) => -(ageSec ?? 0));
+  for (const { feedName, kind, ageSec, matchRate } of statuses) {
     const labels = { feed: feedName, kind };
     if (ageSec !== null) realtimeAge.set(labels, ageSec);
     if (matchRate !== null) realtimeMatchRatio.set(labels, matchRate);
@@ -60,7 +72,7 @@ export function createMetricsApp(
     .get('/metrics', async (_request, response) => {
       const registry = Registry.merge([
         services.metrics.registry,
-        await collectFeedMetrics(dependencies, services),
+        await collectRegionMetrics(dependencies, services),
       ]);
       response.type(registry.contentType).send(await registry.metrics());
     })

@@ -5,7 +5,7 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { createApp } from './app';
 import { ConfigError, parseConfig } from './config/environment';
-import { limitHeapGrowth } from './config/limitHeapGrowth';
+import { STACK_FRAME_LIMIT } from './config/logger';
 import { createProductionDependencies } from './config/productionDependencies';
 import { migrateDatabaseAt } from './db/migrate';
 import type { AppDependencies } from './dependencies';
@@ -23,8 +23,6 @@ import {
 
 const MAINTENANCE_INTERVAL_MS = 10 * 60_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
-/** With the default of 10, the stack of a query error contains only library frames. */
-const STACK_FRAME_LIMIT = 25;
 
 function scheduleMaintenance(
   { db, clock, logger }: AppDependencies,
@@ -50,13 +48,17 @@ function waitForStopSignal(): Promise<unknown> {
 }
 
 /** Lets requests and mail in progress finish, for at most SHUTDOWN_TIMEOUT_MS. */
-async function stopServers(servers: Server[], { db, logger }: AppDependencies) {
+async function stopServers(
+  servers: Server[],
+  { db, logger }: AppDependencies,
+  { regionThreads }: Services
+) {
   logger.info('Shutting down');
   setTimeout(() => process.exit(), SHUTDOWN_TIMEOUT_MS).unref();
   // `close` ends only idle connections. This ends the others after their response.
   for (const server of servers) server.keepAliveTimeout = 1;
   await Promise.all(servers.map(server => once(server.close(), 'close')));
-  await db.destroy();
+  await Promise.all([regionThreads.stopThreads(), db.destroy()]);
   logger.info('Stopped');
 }
 
@@ -68,7 +70,6 @@ async function waitUntilListening(server: Server, settingNames: string) {
 
 async function runServer(): Promise<void> {
   Error.stackTraceLimit = STACK_FRAME_LIMIT;
-  limitHeapGrowth();
   dotenv.config({ quiet: true });
   const config = parseConfig(process.env);
   const dependencies = createProductionDependencies(config);
@@ -105,7 +106,7 @@ async function runServer(): Promise<void> {
 
   await waitForStopSignal();
   clearInterval(importTimer);
-  await stopServers(servers, dependencies);
+  await stopServers(servers, dependencies, services);
 }
 
 try {

@@ -12,6 +12,7 @@ import { createApp } from '../src/app';
 import { createLogger } from '../src/config/logger';
 import { connectDatabase } from '../src/db/database';
 import type { AppDependencies } from '../src/dependencies';
+import { createServices } from '../src/services/createServices';
 import { createTestDatabase, type TestDatabase } from './testDatabase';
 
 interface TestApiOptions extends Partial<
@@ -63,7 +64,8 @@ export async function createTestApi(options: TestApiOptions = {}) {
     trustedProxyCount: 0,
     ...overrides,
   };
-  const server = await startLoopbackServer(createApp(dependencies));
+  const services = createServices(dependencies);
+  const server = await startLoopbackServer(createApp(dependencies, services));
   const anonymousClient = supertest.agent(server.url);
 
   function createClient(token: string) {
@@ -84,6 +86,7 @@ export async function createTestApi(options: TestApiOptions = {}) {
     url: server.url,
     database,
     dependencies,
+    services,
     clock,
     mailMessages: inbox.messages,
     logLines,
@@ -92,6 +95,7 @@ export async function createTestApi(options: TestApiOptions = {}) {
     signUp,
     async close() {
       await server.close();
+      await services.regionThreads.stopThreads();
       await inbox.close();
       await dependencies.pool.end();
       if (!sharedDatabase) await database.close();

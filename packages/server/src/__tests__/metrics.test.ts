@@ -3,9 +3,7 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import { encodeFeedMessage, startFeedServer } from '../../test/feedServer';
 import { importFeeds, toEpochSec } from '../../test/gtfsFixtures';
 import { createTestApi, type TestApi } from '../../test/testApi';
-import { createApp } from '../app';
 import { createMetricsApp } from '../metricsApp';
-import { createServices } from '../services/createServices';
 
 let api: TestApi;
 let metricsText: string;
@@ -25,15 +23,11 @@ beforeAll(async () => {
   await importFeeds(api.database, [{}], {
     realtimeConfig: feedServer.realtimeConfig,
   });
-  const { token } = await api.signUp();
-  const services = createServices(api.dependencies);
-  const client = supertest
-    .agent(createApp(api.dependencies, services))
-    .auth(token, { type: 'bearer' });
+  const { client } = await api.signUp();
   await client.get('/transit/stops/test:A/departures?line=secret').expect(200);
   await client.get('/secret').expect(404);
   const response = await supertest(
-    createMetricsApp(api.dependencies, services)
+    createMetricsApp(api.dependencies, api.services)
   ).get('/metrics');
   metricsText = response.text;
   await feedServer.close();

@@ -1,11 +1,15 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { z } from 'zod';
 
 /** A fault in the deployment. The entry prints its message without a stack trace. */
 export class ConfigError extends Error {}
 
 type Variables = Record<string, string | undefined>;
+
+/** Each thread has a connection pool, and PostgreSQL allows 100 connections by default. */
+const MAX_DEFAULT_THREAD_COUNT = 6;
 
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 
@@ -31,6 +35,11 @@ export const operationSchema = z.object({
     .regex(/^[1-9]\d*$/, 'must be a positive number of megabytes')
     .transform(Number)
     .optional(),
+  REGION_THREAD_COUNT: z
+    .string()
+    .regex(/^\d\d?$/, 'must be a number of threads, from 0 to 99')
+    .transform(Number)
+    .default(Math.min(availableParallelism(), MAX_DEFAULT_THREAD_COUNT)),
   METRICS_PORT: portSchema.optional(),
 });
 

@@ -5,6 +5,8 @@ import SonicBoom from 'sonic-boom';
 const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 /** Each write wakes a thread, so the lines of this period share one. */
 const FLUSH_DELAY_MS = 50;
+/** With the default of 10, the stack of a query error contains only library frames. */
+export const STACK_FRAME_LIMIT = 25;
 
 /** Returns the HTTP or SMTP status, as the Google, Apple and SMTP clients name it. */
 function getResponseStatus(error: Error): number | undefined {

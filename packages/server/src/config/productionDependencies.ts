@@ -37,6 +37,7 @@ export function createProductionDependencies(config: Config): AppDependencies {
     },
     rateLimits: DEFAULT_RATE_LIMITS,
     regionMemoryMb: server.REGION_MEMORY_MB,
+    regionThreadCount: server.REGION_THREAD_COUNT,
     trustedProxyCount: server.TRUSTED_PROXY_COUNT,
   };
 }

@@ -19,6 +19,7 @@ export type Tables = AccountTables &
 export type Database = Kysely<Tables>;
 
 export interface DatabaseConnection {
+  databaseUrl: string;
   db: Database;
   /** The pool under `db`, for COPY and the rate limiter. `db.destroy()` ends it. */
   pool: pg.Pool;
@@ -66,5 +67,5 @@ export function connectDatabase(
       end: () => pool.end(),
     },
   });
-  return { db: new Kysely({ dialect }), pool };
+  return { databaseUrl, db: new Kysely({ dialect }), pool };
 }

@@ -9,7 +9,7 @@ export interface Session {
   userId: string;
 }
 
-interface EndpointSchemas<Params, Query, Body, Result> {
+export interface EndpointSchemas<Params, Query, Body, Result> {
   method: 'get' | 'head' | 'post' | 'put' | 'patch' | 'delete';
   /** In Express syntax, for example `/transit/trips/:tripId`. */
   path: string;
@@ -21,7 +21,7 @@ interface EndpointSchemas<Params, Query, Body, Result> {
   response?: z.ZodType<Result>;
 }
 
-interface EndpointInput<Params, Query, Body> {
+export interface EndpointInput<Params, Query, Body> {
   params: Params;
   query: Query;
   body: Body;

@@ -30,15 +30,26 @@ function convertToApiError(error: unknown): ApiError {
     : new ApiError('invalid_input', `Malformed request: ${error.message}`);
 }
 
+/** Returns the response to `error`, and logs an unexpected one. */
+export function reportRequestError(
+  logger: Logger,
+  error: unknown,
+  route?: string
+): ApiError {
+  const apiError = convertToApiError(error);
+  if (apiError.status >= 500 && apiError !== error) {
+    logger.error({ err: error, route }, 'Request failed');
+  }
+  return apiError;
+}
+
 export function handleErrors(logger: Logger): ErrorRequestHandler {
   return (error, request, response, _next) => {
-    const { status, code, message } = convertToApiError(error);
-    if (status >= 500 && !(error instanceof ApiError)) {
-      logger.error(
-        { err: error, route: request.route?.path },
-        'Request failed'
-      );
-    }
+    const { status, code, message } = reportRequestError(
+      logger,
+      error,
+      request.route?.path
+    );
     if (error instanceof RateLimitError) {
       response.setHeader('Retry-After', error.retryAfterSec);
     }

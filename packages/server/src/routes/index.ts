@@ -1,14 +1,27 @@
-import type { Endpoint } from '../http/endpoint';
+import { defineEndpoint, type Endpoint } from '../http/endpoint';
 import type { Services } from '../services/createServices';
 import { createAccountEndpoints } from './account';
 import { createAuthEndpoints } from './auth';
 import { createHealthEndpoints } from './health';
-import { createPlaceEndpoints } from './places';
-import { createRouteEndpoints } from './routes';
+import { createRegionEndpoints } from './regionEndpoints';
 import { createSubscriptionEndpoints } from './subscription';
 import { createSyncEndpoints } from './sync';
-import { createTransitEndpoints } from './transit';
 import { createVoiceEndpoints } from './voice';
+
+/** Sends each request to the thread that holds its region. */
+function dispatchRegionEndpoints(services: Services): Endpoint[] {
+  return createRegionEndpoints(services).map(
+    ({ schemas, findRegion, handleInput }, endpointIndex) =>
+      defineEndpoint(schemas, async input => {
+        const thread = services.regionThreads.getThread(
+          await findRegion(input)
+        );
+        return thread
+          ? thread.forwardRequest({ endpointIndex, input })
+          : handleInput(input);
+      })
+  );
+}
 
 export function createEndpoints(services: Services): Endpoint[] {
   return [
@@ -16,9 +29,7 @@ export function createEndpoints(services: Services): Endpoint[] {
     ...createAuthEndpoints(services),
     ...createAccountEndpoints(services),
     ...createSubscriptionEndpoints(services),
-    ...createPlaceEndpoints(services),
-    ...createRouteEndpoints(services),
-    ...createTransitEndpoints(services),
+    ...dispatchRegionEndpoints(services),
     ...createSyncEndpoints(services),
     ...createVoiceEndpoints(services),
   ];

@@ -9,51 +9,58 @@ import {
   placeSearchQuerySchema,
   placeSearchResponseSchema,
 } from '@shoreline/shared';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import type { Services } from '../services/createServices';
+import {
+  defineRegionEndpoint,
+  type RegionEndpoint,
+} from '../http/regionEndpoint';
+import type { RegionServices } from '../services/createRegionServices';
 
 export function createPlaceEndpoints({
   places,
+  regions,
   routing,
-}: Services): Endpoint[] {
+}: RegionServices): RegionEndpoint[] {
   return [
-    defineEndpoint(
-      {
+    defineRegionEndpoint({
+      schemas: {
         method: 'get',
         path: '/places/search',
         summary: 'Search places, addresses, streets and stops',
         query: placeSearchQuerySchema,
         response: placeSearchResponseSchema,
       },
-      ({ query: { q: queryText, ...origin } }) =>
-        places.searchPlaces(queryText, origin)
-    ),
-    defineEndpoint(
-      {
+      findRegion: ({ query }) => regions.findRegionAt(query),
+      handleInput: ({ query: { q: queryText, ...origin } }) =>
+        places.searchPlaces(queryText, origin),
+    }),
+    defineRegionEndpoint({
+      schemas: {
         method: 'get',
         path: '/places/nearby',
         summary: `List up to ${MAX_NEARBY_PLACE_COUNT} named places within a radius, nearest first, and its streets and intersections`,
         query: nearbyPlacesQuerySchema,
         response: nearbyPlacesResponseSchema,
       },
-      async ({ query: { radius, ...origin } }) => ({
+      findRegion: ({ query }) => regions.findRegionAt(query),
+      handleInput: async ({ query: { radius, ...origin } }) => ({
         places: await places.listNearbyPlaces(origin, radius),
         streets: await routing.findStreetMap(origin, radius),
-      })
-    ),
-    defineEndpoint(
-      {
+      }),
+    }),
+    defineRegionEndpoint({
+      schemas: {
         method: 'get',
         path: '/places/reverse',
         summary: 'Get the address and cross streets of a location',
         query: coordinatesQuerySchema,
         response: locationDescriptionSchema,
       },
-      ({ query }) => places.describeLocation(query)
-    ),
+      findRegion: ({ query }) => regions.findRegionAt(query),
+      handleInput: ({ query }) => places.describeLocation(query),
+    }),
     // Last, because its path also matches the others.
-    defineEndpoint(
-      {
+    defineRegionEndpoint({
+      schemas: {
         method: 'get',
         path: '/places/:id',
         summary:
@@ -61,7 +68,8 @@ export function createPlaceEndpoints({
         params: placeParamsSchema,
         response: placeDetailsSchema,
       },
-      ({ params }) => places.getPlaceDetails(params.id)
-    ),
+      findRegion: ({ params }) => places.findPlaceRegion(params.id),
+      handleInput: ({ params }) => places.getPlaceDetails(params.id),
+    }),
   ];
 }

@@ -1,19 +1,27 @@
 import { routeRequestSchema, routesResponseSchema } from '@shoreline/shared';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import type { Services } from '../services/createServices';
+import {
+  defineRegionEndpoint,
+  type RegionEndpoint,
+} from '../http/regionEndpoint';
+import type { RegionServices } from '../services/createRegionServices';
 import { planRoutes } from '../services/routing/planRoutes';
 
-export function createRouteEndpoints(services: Services): Endpoint[] {
+export function createRouteEndpoints(
+  services: RegionServices
+): RegionEndpoint[] {
   return [
-    defineEndpoint(
-      {
+    defineRegionEndpoint({
+      schemas: {
         method: 'post',
         path: '/routes',
         summary: 'Find up to 3 routes, recommended first',
         body: routeRequestSchema,
         response: routesResponseSchema,
       },
-      async ({ body }) => ({ routes: await planRoutes(services, body) })
-    ),
+      findRegion: ({ body }) => services.regions.findRegionAt(body.origin),
+      handleInput: async ({ body }) => ({
+        routes: await planRoutes(services, body),
+      }),
+    }),
   ];
 }

@@ -10,13 +10,19 @@ import {
   tripSchema,
   tripSegmentSchema,
 } from '@shoreline/shared';
-import { defineEndpoint, type Endpoint } from '../http/endpoint';
-import type { Services } from '../services/createServices';
+import {
+  defineRegionEndpoint,
+  type RegionEndpoint,
+} from '../http/regionEndpoint';
+import type { RegionServices } from '../services/createRegionServices';
 
-export function createTransitEndpoints({ transit }: Services): Endpoint[] {
+export function createTransitEndpoints({
+  regions,
+  transit,
+}: RegionServices): RegionEndpoint[] {
   return [
-    defineEndpoint(
-      {
+    defineRegionEndpoint({
+      schemas: {
         method: 'get',
         path: '/transit/stops',
         summary:
@@ -24,10 +30,11 @@ export function createTransitEndpoints({ transit }: Services): Endpoint[] {
         query: transitStopsQuerySchema,
         response: transitStopsResponseSchema,
       },
-      ({ query }) => transit.findStops(query, query.radius)
-    ),
-    defineEndpoint(
-      {
+      findRegion: ({ query }) => regions.findRegionAt(query),
+      handleInput: ({ query }) => transit.findStops(query, query.radius),
+    }),
+    defineRegionEndpoint({
+      schemas: {
         method: 'get',
         path: '/transit/stops/:gtfsId/departures',
         summary:
@@ -36,10 +43,12 @@ export function createTransitEndpoints({ transit }: Services): Endpoint[] {
         query: departuresQuerySchema,
         response: departuresResponseSchema,
       },
-      ({ params, query }) => transit.findDepartures(params.gtfsId, query)
-    ),
-    defineEndpoint(
-      {
+      findRegion: ({ params }) => regions.findFeedRegion(params.gtfsId),
+      handleInput: ({ params, query }) =>
+        transit.findDepartures(params.gtfsId, query),
+    }),
+    defineRegionEndpoint({
+      schemas: {
         method: 'get',
         path: '/transit/trips/:tripId',
         summary: 'Get the calls, vehicle position and alerts of a trip',
@@ -47,10 +56,11 @@ export function createTransitEndpoints({ transit }: Services): Endpoint[] {
         query: tripSegmentSchema,
         response: tripSchema,
       },
-      ({ params, query }) => transit.getTrip(params.tripId, query)
-    ),
-    defineEndpoint(
-      {
+      findRegion: ({ params }) => regions.findFeedRegion(params.tripId),
+      handleInput: ({ params, query }) => transit.getTrip(params.tripId, query),
+    }),
+    defineRegionEndpoint({
+      schemas: {
         method: 'get',
         path: '/transit/agencies',
         summary:
@@ -58,10 +68,11 @@ export function createTransitEndpoints({ transit }: Services): Endpoint[] {
         query: coordinatesQuerySchema,
         response: transitAgenciesResponseSchema,
       },
-      async ({ query }) => ({
+      findRegion: ({ query }) => regions.findRegionAt(query),
+      handleInput: async ({ query }) => ({
         agencies: await transit.listAgencies(query),
         timeZone: await transit.findTimeZone(query),
-      })
-    ),
+      }),
+    }),
   ];
 }

@@ -1,41 +1,43 @@
 import type { AppDependencies } from '../dependencies';
 import { createMetrics } from '../metrics';
 import { createAccountServices } from './accounts/createAccountServices';
-import { createPlaceService } from './places/placeService';
-import { createRegionService } from './regions/regionService';
-import { createRoutingService } from './routing/routingService';
+import { createRegionServices } from './createRegionServices';
+import { createMemoryBudget } from './regions/memoryBudget';
+import type { RegionLoad } from './regions/regionCache';
+import { createRegionThreads } from './regions/regionThreads';
 import { createSyncService } from './sync/syncService';
-import { createTransitService } from './transit/transitService';
 import { createVoiceService } from './voice/voiceService';
 
 export function createServices(dependencies: AppDependencies) {
   const { db, clock, logger, regionMemoryMb } = dependencies;
   const metrics = createMetrics();
-  const regions = createRegionService({ db, logger, metrics, regionMemoryMb });
-  const routing = createRoutingService({ db, regions, clock });
-  const transit = createTransitService({ db, clock, logger, regions, routing });
+  const onLoadEnd = (load: RegionLoad): void => memoryBudget.recordLoad(load);
+  const regionServices = createRegionServices({ db, clock, logger, onLoadEnd });
+  const regionThreads = createRegionThreads(dependencies, onLoadEnd);
+  const { regions } = regionServices;
+  const memoryBudget = createMemoryBudget({
+    listCaches: () => [regions, ...regionThreads.threads],
+    logger,
+    metrics,
+    budgetMb: regionMemoryMb,
+  });
   return {
     ...createAccountServices(dependencies),
-    clock,
+    ...regionServices,
+    memoryBudget,
     metrics,
-    places: createPlaceService({ db, clock, regions, routing, transit }),
-    regions,
-    routing,
+    regionThreads,
     sync: createSyncService({ db, clock }),
-    transit,
     voice: createVoiceService({ db, regions }),
   };
 }
 
 export type Services = ReturnType<typeof createServices>;
 
-/** Loads the preferred region, so that the first request does not wait. Other regions load on first use. */
-export async function preloadRegion({
-  places,
-  regions,
-  routing,
-}: Services): Promise<void> {
-  const [region] = await regions.listRegions();
-  if (region?.hasStreets)
-    await Promise.all([places.loadRegion(region), routing.loadRegion(region)]);
+/** Starts the regions' threads and loads the preferred region, so that the first request does not wait. Other regions load on first use. */
+export async function preloadRegion(services: Services): Promise<void> {
+  const regions = await services.regions.listRegions();
+  const threads = regions.map(services.regionThreads.getThread);
+  if (regions.at(0)?.hasStreets)
+    await (threads[0] ?? services).loadRegion(regions[0]);
 }

@@ -62,6 +62,7 @@ it.each(Object.keys(ALL_VARIABLES))('names a missing %s', name => {
 it.each([
   ['DATABASE_URL', 'mysql://127.0.0.1/shoreline'],
   ['PORT', '70000'],
+  ['REGION_THREAD_COUNT', '-1'],
   ['MAIL_FROM', 'Shoreline'],
   ['TRUSTED_PROXY_COUNT', 'true'],
   ['NODE_TLS_REJECT_UNAUTHORIZED', '0'],

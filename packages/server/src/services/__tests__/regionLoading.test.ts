@@ -85,6 +85,22 @@ it('keeps the loaded streets after an import of only a feed', async () => {
   expect(await services.routing.loadRegion(region)).toBe(network);
 });
 
+it('serves a point beyond all streets from the nearest region with stops there', async () => {
+  for (const [name, way] of [
+    ['far', '0,0 100,0'],
+    ['near', '1000,0 2000,0'],
+  ]) {
+    await importOsmMap(api.database, createMap({ [way]: FOOTWAY }), { name });
+    await importFeeds(api.database, [{}], { name });
+  }
+
+  const region = await services.regions.findTransitRegion(
+    getMapCoordinates([4000, 0])
+  );
+
+  expect(region?.name).toBe('near');
+});
+
 describe('regions whose bounds overlap', () => {
   async function importWays(name: string, ...ways: string[]) {
     const map = createMap(Object.fromEntries(ways.map(way => [way, FOOTWAY])));

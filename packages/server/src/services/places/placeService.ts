@@ -221,6 +221,14 @@ export function createPlaceService({
       : findEntry(db, placeId, NO_REGION_ID);
   }
 
+  /** Loads no region. */
+  async function findPlaceRegion(placeId: string) {
+    if (placeId.startsWith(STOP_ID_PREFIX))
+      return regions.findFeedRegion(placeId.slice(STOP_ID_PREFIX.length));
+    const entry = await findEntryOfAnyKind(placeId);
+    return entry ? findRegion(entry) : undefined;
+  }
+
   async function getPlaceDetails(placeId: string): Promise<PlaceDetails> {
     const entry = await findEntryOfAnyKind(placeId);
     if (!entry)
@@ -239,6 +247,7 @@ export function createPlaceService({
     listNearbyPlaces,
     describeLocation,
     findDestination,
+    findPlaceRegion,
     getPlaceDetails,
   };
 }

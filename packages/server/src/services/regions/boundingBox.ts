@@ -1,4 +1,4 @@
-import type { Coordinates } from '@shoreline/shared';
+import { clampValue, getDistanceM, type Coordinates } from '@shoreline/shared';
 import CheapRuler from 'cheap-ruler';
 import type { BoundingBox } from './types';
 
@@ -12,6 +12,16 @@ export function containsCoordinates(
     lon >= bounds.minLon &&
     lon <= bounds.maxLon
   );
+}
+
+export function getDistanceToBoundsM(
+  bounds: BoundingBox,
+  point: Coordinates
+): number {
+  return getDistanceM(point, {
+    lat: clampValue(point.lat, bounds.minLat, bounds.maxLat),
+    lon: clampValue(point.lon, bounds.minLon, bounds.maxLon),
+  });
 }
 
 export function getAreaDeg2(bounds: BoundingBox): number {

@@ -1,12 +1,10 @@
-// Keeps the loaded parts of regions in memory, within one budget.
+// Keeps the loaded parts of regions in the memory of one thread.
 
-import { getHeapStatistics } from 'node:v8';
 import { sum } from 'd3-array';
 import { pino, type Logger } from 'pino';
-import { createMetrics, type Metrics } from '../../metrics';
 import type { Region } from './types';
 
-const BYTES_PER_MB = 1_000_000;
+export const BYTES_PER_MB = 1_000_000;
 const RELOAD_RETRY_INTERVAL_MS = 30_000;
 
 export interface SizedValue<Value> {
@@ -27,100 +25,76 @@ interface LoadedPart extends SizedValue<unknown> {
   nextReloadAtMs: number;
 }
 
-interface LoadedRegion {
-  id: number;
-  name: string;
+export interface RegionUsage extends Pick<Region, 'id' | 'name'> {
+  sizeMb: number;
+  /** From `process.hrtime`, which all threads share. */
+  usedAtNs: bigint;
+}
+
+interface LoadedRegion extends Omit<RegionUsage, 'sizeMb'> {
   parts: Map<RegionPart<unknown>, LoadedPart>;
+}
+
+export interface RegionLoad {
+  region: string;
+  part: string;
+  result: 'success' | 'failure';
+  durationMs: number;
 }
 
 export interface RegionCacheOptions {
   logger?: Logger;
-  metrics?: Metrics;
-  /** By default half of the heap limit, which Node derives from the machine's memory. */
-  regionMemoryMb?: number;
-}
-
-function getSizeBytes({ parts }: LoadedRegion): number {
-  return sum(parts.values(), part => part.sizeBytes);
-}
-
-function toMegabytes(sizeBytes: number): number {
-  return Math.round(sizeBytes / BYTES_PER_MB);
+  onLoadEnd?(load: RegionLoad): void;
 }
 
 export function createRegionCache({
   logger = pino({ enabled: false }),
-  metrics = createMetrics(),
-  regionMemoryMb = toMegabytes(getHeapStatistics().heap_size_limit / 2),
+  onLoadEnd,
 }: RegionCacheOptions) {
-  /** In order of last use, oldest first. */
   const loadedRegionById = new Map<number, LoadedRegion>();
   const pendingLoadByKey = new Map<string, Promise<unknown>>();
 
   function markAsUsed({ id, name }: Region): LoadedRegion {
-    const loadedRegion = loadedRegionById.get(id) ?? {
-      id,
-      name,
-      parts: new Map(),
-    };
-    loadedRegionById.delete(id);
+    const parts = loadedRegionById.get(id)?.parts ?? new Map();
+    const loadedRegion = { id, name, parts, usedAtNs: process.hrtime.bigint() };
     loadedRegionById.set(id, loadedRegion);
     return loadedRegion;
   }
 
-  function releaseRegion({ id, name }: LoadedRegion): void {
-    loadedRegionById.delete(id);
-    metrics.regionMemory.remove(name);
+  function releaseRegion(regionId: number): void {
+    loadedRegionById.delete(regionId);
   }
 
-  /** `retainedRegion` stays even when it exceeds the budget alone, since each request would otherwise load it. */
-  function enforceBudget(retainedRegion: LoadedRegion): void {
-    for (const loadedRegion of loadedRegionById.values()) {
-      const totalBytes = sum(loadedRegionById.values(), getSizeBytes);
-      if (totalBytes <= regionMemoryMb * BYTES_PER_MB) return;
-      if (loadedRegion === retainedRegion || loadedRegion.parts.size === 0)
-        continue;
-      releaseRegion(loadedRegion);
-      metrics.regionEvictions.inc({ region: loadedRegion.name });
-      logger.warn(
-        {
-          region: loadedRegion.name,
-          sizeMb: toMegabytes(getSizeBytes(loadedRegion)),
-          totalMb: toMegabytes(totalBytes),
-          budgetMb: regionMemoryMb,
-        },
-        'Region evicted to stay within REGION_MEMORY_MB'
-      );
-    }
+  function listLoadedRegions(): RegionUsage[] {
+    return [...loadedRegionById.values()]
+      .filter(({ parts }) => parts.size > 0)
+      .map(({ parts, ...usage }) => ({
+        ...usage,
+        sizeMb: sum(parts.values(), part => part.sizeBytes) / BYTES_PER_MB,
+      }));
   }
 
   async function loadPart(part: RegionPart<unknown>, region: Region) {
-    const labels = { region: region.name, part: part.name };
-    const stopTimer = metrics.regionLoadDuration.startTimer(labels);
+    const startedAtMs = performance.now();
+    const describeLoad = () => ({
+      region: region.name,
+      part: part.name,
+      durationMs: Math.round(performance.now() - startedAtMs),
+    });
     const { value, sizeBytes } = await part.loadValue(region).catch(error => {
-      stopTimer({ result: 'failure' });
-      logger.warn({ ...labels, err: error }, 'Region load failed');
+      logger.warn({ ...describeLoad(), err: error }, 'Region load failed');
+      onLoadEnd?.({ ...describeLoad(), result: 'failure' });
       throw error;
     });
-    const durationMs = Math.round(stopTimer({ result: 'success' }) * 1000);
+
+    const { parts } = loadedRegionById.get(region.id) ?? markAsUsed(region);
+    const version = part.getVersion(region);
+    parts.set(part, { value, sizeBytes, version, nextReloadAtMs: 0 });
     logger.info(
-      { ...labels, durationMs, sizeMb: toMegabytes(sizeBytes) },
+      { ...describeLoad(), sizeMb: Math.round(sizeBytes / BYTES_PER_MB) },
       'Region loaded'
     );
-
-    const loadedRegion = loadedRegionById.get(region.id) ?? markAsUsed(region);
-    const version = part.getVersion(region);
-    loadedRegion.parts.set(part, {
-      value,
-      sizeBytes,
-      version,
-      nextReloadAtMs: 0,
-    });
-    metrics.regionMemory.set(
-      { region: region.name },
-      getSizeBytes(loadedRegion)
-    );
-    enforceBudget(loadedRegion);
+    onLoadEnd?.({ ...describeLoad(), result: 'success' });
     return value;
   }
 
@@ -146,11 +120,10 @@ export function createRegionCache({
 
   /** Starts to load each new import of a loaded region, and releases the regions that are not in `regions`. */
   function reconcileRegions(regions: Region[]): void {
-    // A copy, because a load can reorder the map.
-    for (const loadedRegion of [...loadedRegionById.values()]) {
+    for (const loadedRegion of loadedRegionById.values()) {
       const region = regions.find(({ id }) => id === loadedRegion.id);
       if (region) reloadOutdatedParts(loadedRegion, region);
-      else releaseRegion(loadedRegion);
+      else releaseRegion(loadedRegion.id);
     }
   }
 
@@ -173,5 +146,5 @@ export function createRegionCache({
     };
   }
 
-  return { cachePart, reconcileRegions };
+  return { cachePart, reconcileRegions, listLoadedRegions, releaseRegion };
 }

@@ -1,22 +1,34 @@
 import type { Coordinates } from '@shoreline/shared';
+import { least } from 'd3-array';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { ApiError } from '../../ApiError';
 import type { Database } from '../../db/database';
-import { containsCoordinates, getAreaDeg2 } from './boundingBox';
+import {
+  containsCoordinates,
+  getAreaDeg2,
+  getBoundsAround,
+  getDistanceToBoundsM,
+} from './boundingBox';
 import { createRegionCache, type RegionCacheOptions } from './regionCache';
 import { selectByStreets } from './selectByStreets';
 import type { Region } from './types';
 
 /** A process starts to load a new import at most this long after its commit. */
 const REGION_LIST_TTL_MS = 1000;
+/** A point outside every region is still covered this close to a stop. */
+const STOP_COVERAGE_RADIUS_M = 2000;
 
 async function loadRegions(db: Database): Promise<Region[]> {
   const rows = await db
     .selectFrom('regions')
     .selectAll()
     .select(
-      sql<boolean>`id IN (SELECT region_id FROM transit_feeds)`.as('has_feeds')
+      sql<
+        string[]
+      >`ARRAY(SELECT name FROM transit_feeds WHERE region_id = regions.id)`.as(
+        'feed_names'
+      )
     )
     .orderBy('id', 'desc')
     .execute();
@@ -27,7 +39,8 @@ async function loadRegions(db: Database): Promise<Region[]> {
       importVersion: row.import_version,
       streetsVersion: row.streets_version,
       hasStreets: row.has_streets,
-      hasFeeds: row.has_feeds,
+      hasFeeds: row.feed_names.length > 0,
+      feedNames: row.feed_names,
       bounds: {
         minLat: row.min_lat,
         minLon: row.min_lon,
@@ -42,6 +55,27 @@ async function loadRegions(db: Database): Promise<Region[]> {
     );
 }
 
+/** Returns the nearest of the `regions` that have a stop around `point`. */
+async function selectByStops(
+  db: Database,
+  regions: Region[],
+  point: Coordinates
+): Promise<Region | undefined> {
+  const bounds = getBoundsAround([point], STOP_COVERAGE_RADIUS_M);
+  const rows = await db
+    .selectFrom('transit_stops')
+    .innerJoin('transit_feeds', 'transit_feeds.id', 'feed_id')
+    .select('region_id')
+    .distinct()
+    .where(({ between }) => between('lat', bounds.minLat, bounds.maxLat))
+    .where(({ between }) => between('lon', bounds.minLon, bounds.maxLon))
+    .execute();
+  return least(
+    regions.filter(({ id }) => rows.some(row => row.region_id === id)),
+    region => getDistanceToBoundsM(region.bounds, point)
+  );
+}
+
 interface RegionServiceDependencies extends RegionCacheOptions {
   db: Database;
 }
@@ -50,7 +84,7 @@ export function createRegionService({
   db,
   ...cacheOptions
 }: RegionServiceDependencies) {
-  const { cachePart, reconcileRegions } = createRegionCache(cacheOptions);
+  const { reconcileRegions, ...cache } = createRegionCache(cacheOptions);
   const listCache = new LRUCache<'regions', Region[]>({
     max: 1,
     ttl: REGION_LIST_TTL_MS,
@@ -100,7 +134,40 @@ export function createRegionService({
     return region;
   }
 
-  return { cachePart, listRegions, watchImports, selectRegion, requireRegion };
+  /** A feed usually reaches beyond its region's streets, so stops count as coverage too. */
+  async function findTransitRegion(point: Coordinates) {
+    const regions = (await listRegions()).filter(({ hasFeeds }) => hasFeeds);
+    return (
+      (await selectRegion(regions, [point])) ??
+      selectByStops(db, regions, point)
+    );
+  }
+
+  /** Returns the region whose streets, or else whose stops, cover `point`. */
+  async function findRegionAt(point: Coordinates) {
+    return (
+      (await selectRegion(await listRegions(), [point])) ??
+      findTransitRegion(point)
+    );
+  }
+
+  /** `qualifiedId` is a stop or trip id, which starts with `FEED:`. */
+  async function findFeedRegion(qualifiedId: string) {
+    return (await listRegions()).find(({ feedNames }) =>
+      feedNames.some(name => qualifiedId.startsWith(`${name}:`))
+    );
+  }
+
+  return {
+    ...cache,
+    listRegions,
+    watchImports,
+    selectRegion,
+    requireRegion,
+    findTransitRegion,
+    findRegionAt,
+    findFeedRegion,
+  };
 }
 
 export type RegionService = ReturnType<typeof createRegionService>;

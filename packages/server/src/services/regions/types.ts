@@ -14,6 +14,7 @@ export interface Region {
   /** False for a region that has only transit feeds. */
   hasStreets: boolean;
   hasFeeds: boolean;
+  feedNames: string[];
   bounds: BoundingBox;
 }
 

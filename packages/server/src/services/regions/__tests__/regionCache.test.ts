@@ -1,5 +1,8 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { describe, expect, it, vi } from 'vitest';
 import { createLogger } from '../../../config/logger';
+import { createMetrics } from '../../../metrics';
+import { createMemoryBudget } from '../memoryBudget';
 import { createRegionCache } from '../regionCache';
 import type { Region } from '../types';
 
@@ -11,15 +14,25 @@ function createRegion(id: number, importVersion = 'first'): Region {
     streetsVersion: '',
     hasStreets: true,
     hasFeeds: false,
+    feedNames: [],
     bounds: { minLat: 0, minLon: 0, maxLat: 1, maxLon: 1 },
   };
 }
 
 /** The cached value is the import version, with a size of 10 MB. */
-function createFixture(regionMemoryMb = 100) {
+function createFixture(budgetMb = 100) {
   const logLines: string[] = [];
   const logger = createLogger('warn', { write: line => logLines.push(line) });
-  const cache = createRegionCache({ logger, regionMemoryMb });
+  const cache = createRegionCache({
+    logger,
+    onLoadEnd: (load): void => budget.recordLoad(load),
+  });
+  const budget = createMemoryBudget({
+    listCaches: () => [cache],
+    logger,
+    metrics: createMetrics(),
+    budgetMb,
+  });
   const loadValue = vi.fn(async (region: Region) => ({
     value: region.importVersion,
     sizeBytes: 10_000_000,
@@ -32,7 +45,10 @@ function createFixture(regionMemoryMb = 100) {
 
   /** Requests the regions in sequence, and returns the ids of all loads so far. */
   async function requestRegions(...ids: number[]): Promise<number[]> {
-    for (const id of ids) await part.getValue(createRegion(id));
+    for (const id of ids) {
+      await part.getValue(createRegion(id));
+      await yieldToEventLoop();
+    }
     return loadValue.mock.calls.map(([region]) => region.id);
   }
 

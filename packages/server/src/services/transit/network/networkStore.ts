@@ -2,14 +2,9 @@ import type { Coordinates } from '@shoreline/shared';
 import { sum } from 'd3-array';
 import type { Database } from '../../../db/database';
 import { readSnapshot } from '../../../db/readSnapshot';
-import { getBoundsAround } from '../../regions/boundingBox';
 import type { RegionService } from '../../regions/regionService';
-import type { Region } from '../../regions/types';
 import { loadNetwork } from './loadNetwork';
 import type { Feed, TransitNetwork } from './types';
-
-/** A point outside every region is still covered this close to a stop. */
-const STOP_COVERAGE_RADIUS_M = 2000;
 
 /** The average heap use on real feeds. */
 const BYTES_PER_TRIP = 200;
@@ -34,28 +29,10 @@ export function createNetworkStore(db: Database, regions: RegionService) {
       },
     });
 
-  async function findRegionByStops(point: Coordinates, candidates: Region[]) {
-    const bounds = getBoundsAround([point], STOP_COVERAGE_RADIUS_M);
-    const rows = await db
-      .selectFrom('transit_stops')
-      .innerJoin('transit_feeds', 'transit_feeds.id', 'feed_id')
-      .select('region_id')
-      .distinct()
-      .where(({ between }) => between('lat', bounds.minLat, bounds.maxLat))
-      .where(({ between }) => between('lon', bounds.minLon, bounds.maxLon))
-      .execute();
-    return candidates.find(({ id }) => rows.some(row => row.region_id === id));
-  }
-
-  /** A feed usually reaches beyond its region's streets, so stops count as coverage too. */
   async function findNetwork(
     point: Coordinates
   ): Promise<TransitNetwork | undefined> {
-    const allRegions = await regions.listRegions();
-    const feedRegions = allRegions.filter(({ hasFeeds }) => hasFeeds);
-    const region =
-      (await regions.selectRegion(feedRegions, [point])) ??
-      (await findRegionByStops(point, feedRegions));
+    const region = await regions.findTransitRegion(point);
     return region && getNetwork(region);
   }
 
@@ -69,14 +46,11 @@ export function createNetworkStore(db: Database, regions: RegionService) {
 
   /** `qualifiedId` is a stop or trip id, which starts with `FEED:`. */
   async function findFeed(qualifiedId: string): Promise<Feed | undefined> {
-    for (const region of await regions.listRegions()) {
-      const prefixes = [`${region.name}:`, `${region.name}.`];
-      if (!prefixes.some(prefix => qualifiedId.startsWith(prefix))) continue;
-      const { feeds } = await getNetwork(region);
-      const feed = feeds.find(({ name }) => qualifiedId.startsWith(`${name}:`));
-      if (feed) return feed;
-    }
-    return undefined;
+    const region = await regions.findFeedRegion(qualifiedId);
+    const network = region && (await getNetwork(region));
+    return network?.feeds.find(({ name }) =>
+      qualifiedId.startsWith(`${name}:`)
+    );
   }
 
   return { getCurrentNetwork, findNetwork, requireNetwork, findFeed };

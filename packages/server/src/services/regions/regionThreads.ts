@@ -1,0 +1,106 @@
+// Runs each region's requests in one of several worker threads. A region is then loaded
+// once, and a search or a garbage collection delays only the regions of its own thread.
+
+import type { Level } from 'pino';
+import { Piscina } from 'piscina';
+import { ApiError } from '../../ApiError';
+import type { AppDependencies } from '../../dependencies';
+import type {
+  RegionRequest,
+  ThreadEvent,
+  ThreadOptions,
+  ThreadTasks,
+} from '../../regionThread';
+import type { RegionLoad } from './regionCache';
+import type { Region } from './types';
+
+const ENTRY_URL = new URL('../../regionThreadEntry.js', import.meta.url).href;
+
+function startRegionThread(
+  { clock, databaseUrl, logger }: AppDependencies,
+  onLoadEnd: (load: RegionLoad) => void
+) {
+  // A pool of one thread, which Piscina replaces after a crash.
+  const pool = new Piscina({
+    filename: ENTRY_URL,
+    workerData: { databaseUrl, logLevel: logger.level } satisfies ThreadOptions,
+    minThreads: 1,
+    maxThreads: 1,
+    concurrentTasksPerWorker: Infinity,
+    // By default, a thread without tasks blocks its event loop, which would stall reloads.
+    atomics: 'disabled',
+    recordTiming: false,
+  });
+  // The thread has already serialized its errors.
+  const lineLogger = logger.child({}, { serializers: { err: value => value } });
+  pool.on('message', (event: ThreadEvent) => {
+    if (event.type === 'loadEnd') return onLoadEnd(event.load);
+    const { level, time, pid, hostname, ...fields } = JSON.parse(event.line);
+    lineLogger[logger.levels.labels[level] as Level](fields);
+  });
+  pool.on('error', error =>
+    logger.error({ err: error }, 'Region thread failed')
+  );
+
+  function runTask<Name extends keyof ThreadTasks>(
+    name: Name,
+    ...parameters: Parameters<ThreadTasks[Name]>
+  ): Promise<Awaited<ReturnType<ThreadTasks[Name]>>> {
+    return pool.run({ name, parameters });
+  }
+
+  /** Returns the response body as JSON in UTF-8. */
+  async function forwardRequest(request: RegionRequest): Promise<Uint8Array> {
+    const clockOffsetMs = clock.getNowMs() - Date.now();
+    const result = await runTask('answerRequest', request, clockOffsetMs);
+    if (result instanceof Uint8Array) return result;
+    throw new ApiError(result.code, result.message);
+  }
+
+  return {
+    forwardRequest,
+    loadRegion: (region: Region) => runTask('loadRegion', region),
+    releaseRegion: (regionId: number) => runTask('releaseRegion', regionId),
+    listLoadedRegions: () => runTask('listLoadedRegions'),
+    listRealtimeStatuses: () => runTask('listRealtimeStatuses'),
+    stopThread: () => runTask('closeDatabase').finally(() => pool.destroy()),
+  };
+}
+
+type RegionThread = ReturnType<typeof startRegionThread>;
+
+export function createRegionThreads(
+  dependencies: AppDependencies,
+  onLoadEnd: (load: RegionLoad) => void
+) {
+  const { regionThreadCount = 0 } = dependencies;
+  const threads: RegionThread[] = [];
+  /** Null stands for the main thread. */
+  const threadByRegionId = new Map<number, RegionThread | null>();
+  let nextIndex = 0;
+
+  /** Returns the threads in rotation, and starts each on its first turn. */
+  function selectNextThread(): RegionThread | null {
+    if (regionThreadCount === 0) return null;
+    const index = nextIndex++ % regionThreadCount;
+    return (threads[index] ??= startRegionThread(dependencies, onLoadEnd));
+  }
+
+  /** A request with no region goes to the first thread. Any thread can answer any request, by loading what it lacks. */
+  function getThread(region: Region | undefined): RegionThread | null {
+    if (!region) return threads.at(0) ?? null;
+    if (!threadByRegionId.has(region.id))
+      threadByRegionId.set(region.id, selectNextThread());
+    return threadByRegionId.get(region.id) ?? null;
+  }
+
+  function assignMainThread(region: Region): void {
+    threadByRegionId.set(region.id, null);
+  }
+
+  async function stopThreads(): Promise<void> {
+    await Promise.all(threads.map(thread => thread.stopThread()));
+  }
+
+  return { threads, getThread, assignMainThread, stopThreads };
+}
