@@ -5,7 +5,7 @@ import Flatbush from 'flatbush';
 import { move, Piscina, transferableSymbol, valueSymbol } from 'piscina';
 import type { SizedValue } from '../regions/regionCache';
 import { parseStreetGraph, type StoredStreets } from './graph/streetStore';
-import { PathFinder } from './search/PathFinder';
+import { createPathFinder } from './search/PathFinder';
 import {
   createSlicedClone,
   listBuffers,
@@ -54,7 +54,12 @@ async function restoreNetwork(
     ...network,
     graph: { ...graph, spatialIndex: Flatbush.from(message.spatialIndexData) },
     streetMap: await restoreSlicedClone(message.streetMap),
-    pathFinder: new PathFinder(arcs, transitions, blockByArc, graph.edgeCount),
+    pathFinder: createPathFinder(
+      arcs,
+      transitions,
+      blockByArc,
+      graph.edgeCount
+    ),
   };
 }
 

@@ -12,7 +12,7 @@ import {
   type Potential,
 } from './search/anchors';
 import { createArcs, type Arcs } from './search/arcs';
-import { PathFinder } from './search/PathFinder';
+import { createPathFinder, type PathFinder } from './search/PathFinder';
 import { createTransitions, type Transitions } from './search/transitions';
 import {
   buildStreetMap,
@@ -41,7 +41,7 @@ export function createWalkingNetwork(graph: StreetGraph): WalkingNetwork {
   const arcs = createArcs(graph);
   const transitions = createTransitions(graph, arcs);
   const blockByArc = arcs.armByArc.map(arm => blockByEdge[getArmEdge(arm)]);
-  const pathFinder = new PathFinder(
+  const pathFinder = createPathFinder(
     arcs,
     transitions,
     blockByArc,

@@ -82,58 +82,61 @@ function createSearch<Target extends Terminal>(
   };
 }
 
-/** Reuses its buffers between searches, which is safe because a search is synchronous. */
-export class PathFinder {
-  private readonly queue: FlatQueue<number>;
-  /** Cost of the best known path to the end of each arc. */
-  private readonly costMByArc: Float32Array;
-  /** The lowest cost of an arrival at each sector, plus a turn. */
-  private readonly maxCostMBySectorId: Float32Array;
-  private readonly previousArcByArc: Int32Array;
-  private readonly isExpandedByArc: Uint8Array;
-  private readonly isTargetByArc: Uint8Array;
-  private readonly isExcludedByArc: Uint8Array;
-  private readonly isExcludedByNode: Uint8Array;
-  private readonly isPenalizedByBlock: Uint8Array;
-  private readonly reachedArcs: Uint32Array;
-  private reachedArcCount = 0;
+function allocateBuffers(
+  arcs: Arcs,
+  transitions: Transitions,
+  edgeCount: number
+) {
+  const { arcCount } = arcs;
+  // A search queues each source and follows each transition at most once.
+  const queueCapacity = arcCount + transitions.turnCostsM.length;
+  return {
+    queue: new FlatQueue<number>(queueCapacity, Float32Array),
+    /** Cost of the best known path to the end of each arc. */
+    costMByArc: new Float32Array(arcCount).fill(Infinity),
+    /** The lowest cost of an arrival at each sector, plus a turn. */
+    maxCostMBySectorId: new Float32Array(arcCount).fill(Infinity),
+    previousArcByArc: new Int32Array(arcCount),
+    isExpandedByArc: new Uint8Array(arcCount),
+    isTargetByArc: new Uint8Array(arcCount),
+    isExcludedByArc: new Uint8Array(arcCount),
+    isExcludedByNode: new Uint8Array(arcs.costMByNode.length),
+    isPenalizedByBlock: new Uint8Array(edgeCount),
+    reachedArcs: new Uint32Array(arcCount),
+  };
+}
 
-  constructor(
-    private readonly arcs: Arcs,
-    private readonly transitions: Transitions,
-    private readonly blockByArc: Uint32Array,
-    edgeCount: number
-  ) {
-    // A search queues each source and follows each transition at most once.
-    const queueCapacity = arcs.arcCount + transitions.turnCostsM.length;
-    this.queue = new FlatQueue(queueCapacity, Float32Array);
-    this.costMByArc = new Float32Array(arcs.arcCount).fill(Infinity);
-    this.maxCostMBySectorId = new Float32Array(arcs.arcCount).fill(Infinity);
-    this.previousArcByArc = new Int32Array(arcs.arcCount);
-    this.isExpandedByArc = new Uint8Array(arcs.arcCount);
-    this.isTargetByArc = new Uint8Array(arcs.arcCount);
-    this.isExcludedByArc = new Uint8Array(arcs.arcCount);
-    this.isExcludedByNode = new Uint8Array(arcs.costMByNode.length);
-    this.reachedArcs = new Uint32Array(arcs.arcCount);
-    this.isPenalizedByBlock = new Uint8Array(edgeCount);
-  }
+export type PathFinder = ReturnType<typeof createPathFinder>;
+
+/** Reuses its buffers between searches, which is safe because a search is synchronous. */
+export function createPathFinder(
+  arcs: Arcs,
+  transitions: Transitions,
+  blockByArc: Uint32Array,
+  edgeCount: number
+) {
+  const buffers = allocateBuffers(arcs, transitions, edgeCount);
+  const { queue, costMByArc, maxCostMBySectorId, previousArcByArc } = buffers;
+  const { isExpandedByArc, isTargetByArc, isPenalizedByBlock } = buffers;
+  const { isExcludedByArc, isExcludedByNode, reachedArcs } = buffers;
+  let reachedArcCount = 0;
 
   /** Returns null when no target is reached within MAX_EXPANDED_ARC_COUNT expansions. */
-  findPath<Target extends Terminal>(
+  function findPath<Target extends Terminal>(
     query: PathQuery<Target>,
     exclusions: Exclusions = { arcs: [], nodes: [] }
   ): Path<Target> | null {
     const search = createSearch(query, false);
-    this.setQueryFlags(query, exclusions, 1);
-    for (const source of query.sources) this.addSource(search, source);
-    this.runSearch(search, MAX_EXPANDED_ARC_COUNT);
-    this.setQueryFlags(query, exclusions, 0);
-    this.resetBuffers();
+    setQueryFlags(query, exclusions, 1);
+    for (const source of query.sources) addSource(search, source);
+    runSearch(search, MAX_EXPANDED_ARC_COUNT);
+    setQueryFlags(query, exclusions, 0);
+    resetBuffers();
     return search.bestPath;
   }
 
   /** Returns the cost from `node` to the end of every arc. Turning back is allowed, so that dead ends have a cost in both directions. */
-  computeCostsFrom(node: number): Float32Array {
+  function computeCostsFrom(node: number): Float32Array {
     const query = {
       sources: [],
       targets: [],
@@ -144,46 +147,46 @@ export class PathFinder {
       penaltyPerM: 0,
     };
     const search = createSearch(query, true);
-    for (const arc of listNodeArcs(this.arcs, node)) {
-      this.relaxArc(search, arc, NO_INDEX, this.getPenalizedCostM(query, arc));
+    for (const arc of listNodeArcs(arcs, node)) {
+      relaxArc(search, arc, NO_INDEX, getPenalizedCostM(query, arc));
     }
-    this.runSearch(search, this.arcs.arcCount);
-    const costMByArc = this.costMByArc.slice();
-    this.resetBuffers();
-    return costMByArc;
+    runSearch(search, arcs.arcCount);
+    const costsM = costMByArc.slice();
+    resetBuffers();
+    return costsM;
   }
 
-  private setQueryFlags(
+  function setQueryFlags(
     query: PathQuery<Terminal>,
     exclusions: Exclusions,
     value: 0 | 1
   ): void {
-    for (const arc of exclusions.arcs) this.isExcludedByArc[arc] = value;
-    for (const node of exclusions.nodes) this.isExcludedByNode[node] = value;
-    for (const { arc } of query.targets) this.isTargetByArc[arc] = value;
+    for (const arc of exclusions.arcs) isExcludedByArc[arc] = value;
+    for (const node of exclusions.nodes) isExcludedByNode[node] = value;
+    for (const { arc } of query.targets) isTargetByArc[arc] = value;
     for (const path of query.earlierPaths) {
       for (const arc of path.arcs) {
-        this.isPenalizedByBlock[this.blockByArc[arc]] = value;
+        isPenalizedByBlock[blockByArc[arc]] = value;
       }
     }
   }
 
-  private resetBuffers(): void {
-    for (let index = 0; index < this.reachedArcCount; index += 1) {
-      const arc = this.reachedArcs[index];
-      this.costMByArc[arc] = Infinity;
-      this.maxCostMBySectorId[this.arcs.endSectorIdByArc[arc]] = Infinity;
-      this.isExpandedByArc[arc] = 0;
+  function resetBuffers(): void {
+    for (let index = 0; index < reachedArcCount; index += 1) {
+      const arc = reachedArcs[index];
+      costMByArc[arc] = Infinity;
+      maxCostMBySectorId[arcs.endSectorIdByArc[arc]] = Infinity;
+      isExpandedByArc[arc] = 0;
     }
-    this.reachedArcCount = 0;
-    this.queue.clear();
+    reachedArcCount = 0;
+    queue.clear();
   }
 
-  private addSource(search: Search, source: Terminal): void {
+  function addSource(search: Search, source: Terminal): void {
     const { arc, fraction, costM } = source;
-    const arcCostM = this.getPenalizedCostM(search.query, arc);
+    const arcCostM = getPenalizedCostM(search.query, arc);
     if (arcCostM === Infinity) return;
-    this.relaxArc(search, arc, NO_INDEX, costM + (1 - fraction) * arcCostM);
+    relaxArc(search, arc, NO_INDEX, costM + (1 - fraction) * arcCostM);
     for (const target of search.query.targets) {
       if (target.arc !== arc || target.fraction < fraction) continue;
       const totalCostM =
@@ -195,132 +198,129 @@ export class PathFinder {
     }
   }
 
-  private runSearch(search: Search, maxExpandedArcCount: number): void {
+  function runSearch(search: Search, maxExpandedArcCount: number): void {
     let expandedArcCount = 0;
     while (expandedArcCount < maxExpandedArcCount) {
-      const estimateM = this.queue.peekValue() ?? Infinity;
-      const arc = this.queue.pop();
+      const estimateM = queue.peekValue() ?? Infinity;
+      const arc = queue.pop();
       if (arc === undefined || estimateM >= search.bestCostM) return;
-      if (this.isExpandedByArc[arc]) continue;
-      this.isExpandedByArc[arc] = 1;
-      this.expandArc(search, arc);
+      if (isExpandedByArc[arc]) continue;
+      isExpandedByArc[arc] = 1;
+      expandArc(search, arc);
       expandedArcCount += 1;
     }
   }
 
-  private expandArc(search: Search, arc: number): void {
-    const { arcs, transitions } = this;
+  function expandArc(search: Search, arc: number): void {
     const { query, allowsReversal } = search;
     const node = arcs.endNodeByArc[arc];
-    if (this.isExcludedByNode[node]) return;
+    if (isExcludedByNode[node]) return;
     const reverseArc = allowsReversal ? NO_INDEX : arcs.reverseArcByArc[arc];
-    const nodeCostM = this.costMByArc[arc] + arcs.costMByNode[node];
+    const nodeCostM = costMByArc[arc] + arcs.costMByNode[node];
     const endArc = arcs.firstArcByNode[node + 1];
     for (
       let nextArc = arcs.firstArcByNode[node];
       nextArc < endArc;
       nextArc += 1
     ) {
-      const isTarget = this.isTargetByArc[nextArc];
+      const isTarget = isTargetByArc[nextArc];
       if (nextArc === reverseArc) continue;
-      if (this.isExcludedByArc[nextArc] && !this.isExcludedByArc[arc]) continue;
-      if (this.isExpandedByArc[nextArc] && !isTarget) continue;
+      if (isExcludedByArc[nextArc] && !isExcludedByArc[arc]) continue;
+      if (isExpandedByArc[nextArc] && !isTarget) continue;
       const entryCostM =
         nodeCostM +
         getTransitionCostM(transitions, query.weights, arc, nextArc);
-      if (isTarget) this.reachTargets(search, arc, nextArc, entryCostM);
-      const costM = entryCostM + this.getPenalizedCostM(query, nextArc);
-      this.relaxArc(search, nextArc, arc, costM);
+      if (isTarget) reachTargets(search, arc, nextArc, entryCostM);
+      const costM = entryCostM + getPenalizedCostM(query, nextArc);
+      relaxArc(search, nextArc, arc, costM);
     }
   }
 
-  private getPenalizedCostM(
+  function getPenalizedCostM(
     { weights, penaltyPerM }: PathQuery<Terminal>,
     arc: number
   ): number {
-    const costM = getArcCostM(this.arcs, weights, arc);
-    if (this.isExcludedByArc[arc]) {
-      return costM + this.arcs.lengthMByArc[arc] * EXCLUDED_ARC_COST_PER_M;
+    const costM = getArcCostM(arcs, weights, arc);
+    if (isExcludedByArc[arc]) {
+      return costM + arcs.lengthMByArc[arc] * EXCLUDED_ARC_COST_PER_M;
     }
-    return this.isPenalizedByBlock[this.blockByArc[arc]]
-      ? costM + this.arcs.lengthMByArc[arc] * penaltyPerM
+    return isPenalizedByBlock[blockByArc[arc]]
+      ? costM + arcs.lengthMByArc[arc] * penaltyPerM
       : costM;
   }
 
   /** Returns false when `arc` is dominated: another arc reaches the same sector for over a turn less. */
-  private recordArrival(
+  function recordArrival(
     weights: CostWeights,
     arc: number,
     costM: number
   ): boolean {
-    const sectorId = this.arcs.endSectorIdByArc[arc];
-    const maxCostM = this.maxCostMBySectorId[sectorId];
+    const sectorId = arcs.endSectorIdByArc[arc];
+    const maxCostM = maxCostMBySectorId[sectorId];
     if (costM > maxCostM) return false;
-    this.maxCostMBySectorId[sectorId] = Math.min(
+    maxCostMBySectorId[sectorId] = Math.min(
       maxCostM,
-      costM + this.arcs.turnCostMByArc[arc] * weights.turn
+      costM + arcs.turnCostMByArc[arc] * weights.turn
     );
     return true;
   }
 
-  private relaxArc(
+  function relaxArc(
     { query, potentialScale }: Search,
     arc: number,
     previousArc: number,
     costM: number
   ): void {
-    const knownCostM = this.costMByArc[arc];
-    if (costM >= knownCostM || this.isExpandedByArc[arc]) return;
+    const knownCostM = costMByArc[arc];
+    if (costM >= knownCostM || isExpandedByArc[arc]) return;
     const { goal, inflationFactor, weights } = query;
     // Only an excluded arc can continue onto another, so no open arc dominates it.
-    const canBeDominated = inflationFactor > 1 && !this.isExcludedByArc[arc];
-    if (canBeDominated && !this.recordArrival(weights, arc, costM)) return;
-    if (knownCostM === Infinity) this.reachedArcs[this.reachedArcCount++] = arc;
-    this.costMByArc[arc] = costM;
-    this.previousArcByArc[arc] = previousArc;
+    const canBeDominated = inflationFactor > 1 && !isExcludedByArc[arc];
+    if (canBeDominated && !recordArrival(weights, arc, costM)) return;
+    if (knownCostM === Infinity) reachedArcs[reachedArcCount++] = arc;
+    costMByArc[arc] = costM;
+    previousArcByArc[arc] = previousArc;
     const remainingCostM = goal
-      ? estimateCostM(this.arcs, goal, potentialScale, arc) * inflationFactor +
+      ? estimateCostM(arcs, goal, potentialScale, arc) * inflationFactor +
         goal.connectorCostM
       : 0;
-    this.queue.push(arc, Math.floor(costM + remainingCostM));
+    queue.push(arc, Math.floor(costM + remainingCostM));
   }
 
-  private reachTargets(
+  function reachTargets(
     search: Search,
     previousArc: number,
     arc: number,
     entryCostM: number
   ): void {
-    const arcCostM = this.getPenalizedCostM(search.query, arc);
+    const arcCostM = getPenalizedCostM(search.query, arc);
     for (const target of search.query.targets) {
       const costM = entryCostM + target.fraction * arcCostM + target.costM;
       if (target.arc === arc && costM < search.bestCostM) {
-        const arcs = [...this.traceArcs(previousArc), arc];
-        const source = this.findSource(search.query, arcs[0]);
+        const pathArcs = [...traceArcs(previousArc), arc];
+        const source = findSource(search.query, pathArcs[0]);
         search.bestCostM = costM;
-        search.bestPath = { arcs, source, target };
+        search.bestPath = { arcs: pathArcs, source, target };
       }
     }
   }
 
   /** Returns the source with the least cost to the end of `arc`. */
-  private findSource(query: PathQuery<Terminal>, arc: number): Terminal {
-    const arcCostM = this.getPenalizedCostM(query, arc);
+  function findSource(query: PathQuery<Terminal>, arc: number): Terminal {
+    const arcCostM = getPenalizedCostM(query, arc);
     const sources = query.sources.filter(source => source.arc === arc);
     return sources[
       minIndex(sources, ({ costM, fraction }) => costM - fraction * arcCostM)
     ];
   }
 
-  private traceArcs(lastArc: number): number[] {
-    const arcs: number[] = [];
-    for (
-      let arc = lastArc;
-      arc !== NO_INDEX;
-      arc = this.previousArcByArc[arc]
-    ) {
-      arcs.push(arc);
+  function traceArcs(lastArc: number): number[] {
+    const pathArcs: number[] = [];
+    for (let arc = lastArc; arc !== NO_INDEX; arc = previousArcByArc[arc]) {
+      pathArcs.push(arc);
     }
-    return arcs.reverse();
+    return pathArcs.reverse();
   }
+
+  return { findPath, computeCostsFrom, buffers };
 }
