@@ -215,6 +215,17 @@ describe('headsigns', () => {
     ]);
   });
 
+  it('omit a "via" that nothing follows', async () => {
+    const fieldsBySequence = { 1: { stop_headsign: 'Airport via' } };
+    const { listDepartures } = await loadFeed(
+      createTripFiles({
+        first: { calls: 'A 08:00, B 08:05', fieldsBySequence },
+      })
+    );
+
+    expect((await listDepartures('A'))[0].headsign).toBe('Airport');
+  });
+
   it("default to the route's long name on a loop", async () => {
     const { listDepartures } = await loadFeed(
       createTripFiles({ loop: 'A 08:00, B 08:05, A 08:10' })

@@ -20,6 +20,11 @@ function getDefaultHeadsign(route: TransitRoute, stops: Stop[]): string {
   return (isLoop && route.longName) || lastStation.name;
 }
 
+/** Some feeds keep the word after the vehicle has passed the place that followed it. */
+function removeTrailingVia(headsign: string): string {
+  return headsign.replace(/,? via$/i, '');
+}
+
 function listMinOffsetsSec({ calls, timings }: PatternRecord): Int32Array {
   return Int32Array.from(
     cumsum(calls, (_call, index) =>
@@ -59,8 +64,7 @@ export function createPattern(
     route,
     directionId: record.directionId,
     headsign:
-      record.headsign ||
-      record.calls[0].headsign ||
+      removeTrailingVia(record.headsign || record.calls[0].headsign) ||
       getDefaultHeadsign(route, stops),
     calls: [],
     shape: record.shape,
@@ -75,7 +79,7 @@ export function createPattern(
     index,
     stop: stops[index],
     stopSequence: call.stopSequence,
-    headsign: call.headsign || pattern.headsign,
+    headsign: removeTrailingVia(call.headsign) || pattern.headsign,
     allowsPickup: call.allowsPickup && index < stops.length - 1,
     allowsDropOff: call.allowsDropOff,
     pickupType: call.pickupType,
