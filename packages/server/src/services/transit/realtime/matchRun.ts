@@ -1,6 +1,7 @@
 // Resolves the identifiers in realtime messages to runs and calls of the timetable.
 
 import { least } from 'd3-array';
+import { getVersionOnDay } from '../network/feedVersions';
 import { getStation } from '../network/stops';
 import type { Call, Feed, ScheduledTrip } from '../network/types';
 import { createRun, getScheduledArrivalSec, type Run } from '../runs';
@@ -80,36 +81,34 @@ function listTripsByStart(
 }
 
 /**
- * Returns a function that lists the trips of a day that `descriptor` can refer to:
- * by `trip_id`, else by a unique suffix of it, else by route, direction and start time.
+ * Returns the trips of `day` that `descriptor` can refer to: by `trip_id`, else by
+ * a unique suffix of it, else by route, direction and start time.
  */
-function createTripSelector(
+function listTrips(
   feed: Feed,
-  descriptor: GtfsRealtime.ITripDescriptor
-): (day: number) => ScheduledTrip[] {
+  descriptor: GtfsRealtime.ITripDescriptor,
+  day: number
+): ScheduledTrip[] {
   const { tripId, routeId } = descriptor;
   const startOffsetSec = parseTimeSec(descriptor.startTime ?? '');
-  const filterByDay = (trips: ScheduledTrip[], day: number) =>
-    trips.filter(trip => isCalendarActive(trip.calendar, day));
+  const runsOnDay = (trip: ScheduledTrip) =>
+    isCalendarActive(trip.calendar, day);
 
   const idMatches = feed.tripsById.get(tripId ?? '');
-  if (idMatches) {
-    return day => filterByDay(filterByStart(idMatches, startOffsetSec), day);
-  }
+  if (idMatches)
+    return filterByStart(idMatches, startOffsetSec).filter(runsOnDay);
   const route = feed.routeById.get(routeId ?? '');
   const suffixMatches = findTripIdsBySuffix(feed, tripId ?? '')
     .flatMap(id => feed.tripsById.get(id) ?? [])
-    .filter(trip => !route || trip.pattern.route === route);
-  const startMatches =
-    startOffsetSec === null
-      ? []
-      : listTripsByStart(feed, descriptor, startOffsetSec);
-  return day => {
-    const trips = filterByDay(suffixMatches, day);
-    return new Set(trips.map(trip => trip.id)).size === 1
-      ? filterByStart(trips, startOffsetSec)
-      : filterByDay(startMatches, day);
-  };
+    .filter(
+      trip => (!route || trip.pattern.route === route) && runsOnDay(trip)
+    );
+  if (new Set(suffixMatches.map(trip => trip.id)).size === 1) {
+    return filterByStart(suffixMatches, startOffsetSec);
+  }
+  return startOffsetSec === null
+    ? []
+    : listTripsByStart(feed, descriptor, startOffsetSec).filter(runsOnDay);
 }
 
 /** Returns how far `observation` is from the timetable of `run`. */
@@ -129,9 +128,10 @@ export function matchRun(
   descriptor: GtfsRealtime.ITripDescriptor,
   observation: Observation
 ): Run | null {
-  const listTrips = createTripSelector(feed, descriptor);
   const listRuns = (day: number) =>
-    listTrips(day).map(trip => createRun(trip, day));
+    listTrips(getVersionOnDay(feed, day), descriptor, day).map(trip =>
+      createRun(trip, day)
+    );
   const isPlausible = (run: Run) =>
     getDeviationSec(run, observation) < MAX_DELAY_SEC;
 

@@ -78,6 +78,19 @@ describe('a version that starts in 12 days', () => {
     ]);
   });
 
+  it("keeps realtime data for the current one's last trips after midnight", async () => {
+    await loadRealtimeFeed(
+      [{ tripUpdate: { trip: { tripId: 'night' }, delay: 60 } }],
+      createTripFiles({ night: 'A 24:30, B 24:35' })
+    );
+    const { listDepartures, clock } = await loadFeed(FUTURE_FEED_FILES);
+    clock.nowSec = toEpochSec('00:20', START_DATE);
+
+    const [departure] = await listDepartures('A');
+
+    expect(departure.expectedAt).toBe(toTimestamp('00:31', START_DATE));
+  });
+
   it('is summarized with the current one as one feed', async () => {
     await loadFeed();
     const { clock } = await loadFeed(FUTURE_FEED_FILES);
