@@ -22,6 +22,8 @@ const stationStepSchema = z.object({
   levelName: z.string().optional(),
   sign: z.string().optional(),
   endsOnPlatform: z.boolean().optional(),
+  /** The header of an alert about an elevator or escalator of the platform, which can be this one. */
+  outageHeader: z.string().optional(),
 });
 export type StationStep = z.infer<typeof stationStepSchema>;
 

@@ -10,6 +10,7 @@ import {
 import type { InSeatLinks } from '../../db/tables/feedRecords';
 import { describeTrip } from './describeTrip';
 import { listLinkedTrips } from './network/connections';
+import { applyClosures } from './realtime/closures';
 import type { RealtimeState } from './realtime/realtimeCache';
 import {
   createPredictions,
@@ -44,10 +45,12 @@ function findLinkedRun(
 /** Returns the run that `run` continues as. Without predictions of its own, it starts no earlier than `run` ends. */
 export function findNextRun(run: Run, realtime: RealtimeState) {
   const nextRun = findLinkedRun(run, 'next', realtime);
-  if (!nextRun || nextRun.predictions) return nextRun;
+  if (!nextRun) return undefined;
   const delaySec = getExpectedEndSec(run) - nextRun.startSec;
-  if (delaySec <= 0) return nextRun;
-  return { ...nextRun, predictions: createPredictions(nextRun, delaySec) };
+  const predictions =
+    nextRun.predictions ??
+    (delaySec > 0 ? createPredictions(nextRun, delaySec) : null);
+  return applyClosures({ ...nextRun, predictions }, realtime.alerts);
 }
 
 /** Returns the run that continues as `run`, unless it is late enough to delay it. */
@@ -55,8 +58,9 @@ export function findPreviousRun(run: Run, realtime: RealtimeState) {
   const previousRun = findLinkedRun(run, 'previous', realtime);
   const isOnTime =
     previousRun &&
-    (run.predictions || getExpectedEndSec(previousRun) <= run.startSec);
-  return isOnTime ? previousRun : undefined;
+    (run.predictions?.some(({ isLive }) => isLive) ||
+      getExpectedEndSec(previousRun) <= run.startSec);
+  return isOnTime ? applyClosures(previousRun, realtime.alerts) : undefined;
 }
 
 /** Returns what a joined trip adds to the stop sequences of `nextRun`. A stop that ends one run and starts the next is one call. */

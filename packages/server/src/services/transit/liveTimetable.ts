@@ -1,9 +1,15 @@
-// The timetable with trip updates applied.
+// The timetable with trip updates and closures applied.
 
-import type { Call, Stop } from './network/types';
+import type { Call, Feed, Stop } from './network/types';
+import { applyClosures } from './realtime/closures';
 import type { RealtimeState } from './realtime/realtimeCache';
 import { findVehiclePosition } from './realtime/vehicles';
-import { getBoardingSec, listScheduledRuns, type Run } from './runs';
+import {
+  findScheduledRun,
+  getBoardingSec,
+  listScheduledRuns,
+  type Run,
+} from './runs';
 
 /** Returns the scheduled and added calls at `stop`. */
 function listCalls(stop: Stop, realtime: RealtimeState): Call[] {
@@ -13,6 +19,16 @@ function listCalls(stop: Stop, realtime: RealtimeState): Call[] {
 
 export function listBoardingCalls(stop: Stop, realtime: RealtimeState): Call[] {
   return listCalls(stop, realtime).filter(call => call.allowsPickup);
+}
+
+export function findRun(
+  feed: Feed,
+  runId: string,
+  realtime: RealtimeState
+): Run | undefined {
+  const run =
+    realtime.tripUpdates?.runById.get(runId) ?? findScheduledRun(feed, runId);
+  return run && applyClosures(run, realtime.alerts);
 }
 
 export function includesRun(runs: Run[], { trip, serviceDay }: Run): boolean {
@@ -52,7 +68,9 @@ export function listRuns(
     const departureSec = getDepartureSec(run, call);
     if (departureSec >= fromSec && departureSec < untilSec) runs.push(run);
   }
-  return runs.filter(
-    run => run.status !== 'deleted' && !hasVehiclePassed(run, call, realtime)
-  );
+  return runs
+    .filter(
+      run => run.status !== 'deleted' && !hasVehiclePassed(run, call, realtime)
+    )
+    .map(run => applyClosures(run, realtime.alerts));
 }

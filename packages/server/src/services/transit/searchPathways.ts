@@ -1,4 +1,4 @@
-// Finds the fastest path between two doors or platforms along a feed's pathways.
+// Finds the best path between two doors or platforms along a feed's pathways.
 
 import {
   isStairway,
@@ -9,6 +9,7 @@ import {
 import { minIndex } from 'd3-array';
 import type { PathwayRecord } from '../../db/tables/feedRecords';
 import type { Feed } from './network/types';
+import type { Outages } from './realtime/closures';
 
 /** The time to find the start of a pathway. It also favors paths with fewer steps. */
 const ORIENTATION_SEC = 5;
@@ -25,24 +26,28 @@ const DEFAULT_SEC_BY_TYPE: Record<StationStep['type'], number> = {
   exit_gate: 5,
 };
 
-/** The last pathway of the fastest path to a node. */
+/** For a step that may be out of service. It exceeds a ride to the next station and back. */
+const OUTAGE_PENALTY_SEC = 30 * 60;
+
+export interface PathwayOptions extends Pick<Outages, 'headerByStepType'> {
+  preferences: RoutePreferences;
+}
+
+/** The last pathway of the best path to a node. */
 export interface PathwayLabel {
   durationSec: number;
+  outagePenaltySec: number;
   pathway: PathwayRecord;
   previous: PathwayLabel | null;
 }
 
 type LabelByNodeId = Map<string, PathwayLabel>;
 
-interface SearchResult extends Pick<
-  RoutePreferences,
-  'walkingPace' | 'avoidStairs'
-> {
-  labelByNodeId: LabelByNodeId;
-}
-
-/** Keyed by the pathways that leave the source node. */
-const resultsBySource = new WeakMap<PathwayRecord[], SearchResult[]>();
+/** Keyed by the pathways that leave the source node, and then by the options of the search. */
+const resultsBySource = new WeakMap<
+  PathwayRecord[],
+  Map<string, LabelByNodeId>
+>();
 
 function getPathwaySec(
   { step, traversalSec }: PathwayRecord,
@@ -61,7 +66,7 @@ function getPathwaySec(
 function searchFrom(
   feed: Feed,
   sourceId: string,
-  preferences: RoutePreferences
+  { preferences, headerByStepType }: PathwayOptions
 ): LabelByNodeId {
   const labelByNodeId: LabelByNodeId = new Map();
   // A FlatQueue of objects would deoptimize the typed one of the street search, which shares its code.
@@ -72,13 +77,19 @@ function searchFrom(
       if (preferences.avoidStairs && isStairway(pathway.step)) continue;
       const durationSec =
         (previous?.durationSec ?? 0) + getPathwaySec(pathway, preferences);
-      queue.push({ durationSec, pathway, previous });
+      const outagePenaltySec = headerByStepType[pathway.step.type]
+        ? OUTAGE_PENALTY_SEC
+        : (previous?.outagePenaltySec ?? 0);
+      queue.push({ durationSec, outagePenaltySec, pathway, previous });
     }
   }
 
   expandNode(sourceId, null);
   while (queue.length > 0) {
-    const index = minIndex(queue, ({ durationSec }) => durationSec);
+    const index = minIndex(
+      queue,
+      item => item.durationSec + item.outagePenaltySec
+    );
     const [label] = queue.splice(index, 1);
     const { toId } = label.pathway;
     if (toId === sourceId || labelByNodeId.has(toId)) continue;
@@ -88,27 +99,24 @@ function searchFrom(
   return labelByNodeId;
 }
 
-/** Returns undefined when no pathways that `preferences` allow connect the two. Searches are memoized. */
+/** Returns undefined when no pathways that `options` allow connect the two. Searches are memoized. */
 export function searchPathways(
   feed: Feed,
   fromId: string,
   toId: string,
-  preferences: RoutePreferences
+  options: PathwayOptions
 ): PathwayLabel | undefined {
   const source = feed.pathwaysByFromId.get(fromId);
   if (!source) return undefined;
-  const { walkingPace, avoidStairs } = preferences;
-  const results = resultsBySource.get(source) ?? [];
-  let result = results.find(
-    other =>
-      other.walkingPace === walkingPace && other.avoidStairs === avoidStairs
-  );
-  if (!result) {
-    const labelByNodeId = searchFrom(feed, fromId, preferences);
-    result = { walkingPace, avoidStairs, labelByNodeId };
-    resultsBySource.set(source, [...results, result]);
-  }
-  return result.labelByNodeId.get(toId);
+  const { walkingPace, avoidStairs } = options.preferences;
+  let key: string = walkingPace;
+  if (avoidStairs) key += ' avoidStairs';
+  for (const type in options.headerByStepType) key += ` ${type}`;
+  let resultByKey = resultsBySource.get(source);
+  if (!resultByKey) resultsBySource.set(source, (resultByKey = new Map()));
+  if (!resultByKey.has(key))
+    resultByKey.set(key, searchFrom(feed, fromId, options));
+  return resultByKey.get(key)?.get(toId);
 }
 
 /** Joins consecutive walkways, because a cane finds nothing where one ends and the next begins. */

@@ -23,6 +23,7 @@ import { toStopPlace, toTransitStop } from './describeStop';
 import { describeTimeZone } from './describeTimeZone';
 import { describeJoinedTrip } from './inSeatTransfers';
 import { listDepartures, listServiceDepartures } from './listDepartures';
+import { findRun } from './liveTimetable';
 import {
   getVersionAt,
   isCurrentVersion,
@@ -34,7 +35,6 @@ import type { Stop } from './network/types';
 import { planJourneys } from './planning/planJourneys';
 import type { JourneyQuery, WalkingRouter } from './planning/types';
 import { createRealtimeCache } from './realtime/realtimeCache';
-import { findScheduledRun } from './runs';
 import { isFeedExpired } from './serviceDays';
 import { toStopDestination } from './stationAccess';
 
@@ -145,9 +145,7 @@ export function createTransitService(dependencies: TransitDependencies) {
     const feed = await networks.findFeed(tripId);
     if (feed) {
       const realtime = await getRealtimeState(feed);
-      const run =
-        realtime.tripUpdates?.runById.get(tripId) ??
-        findScheduledRun(feed, tripId);
+      const run = findRun(feed, tripId, realtime);
       if (run) return describeJoinedTrip(run, realtime, segment);
     }
     throw new ApiError('not_found', `Unknown tripId "${tripId}"`);

@@ -20,10 +20,10 @@ import { formatTimestamp } from '../serviceDays';
 import { describeAccess, describeExit } from './describeStations';
 import { getArrivalSec, getDepartureSec } from './journeyRules';
 import { getRealtime, type SearchSpace } from './searchSpace';
-import type { EndCoverage, Journey, JourneyQuery, Ride, Walk } from './types';
+import type { EndCoverage, Journey, LiveQuery, Ride, Walk } from './types';
 
 interface JourneyContext {
-  query: JourneyQuery;
+  query: LiveQuery;
   space: SearchSpace;
   coverage: EndCoverage;
 }

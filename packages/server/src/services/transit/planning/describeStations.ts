@@ -4,10 +4,10 @@ import type { RideLeg } from '@shoreline/shared';
 import { getStation, getStopPlaceId } from '../network/stops';
 import type { Stop } from '../network/types';
 import { findTransferPath, findDoorPath, toStationPath } from '../stationTimes';
-import type { JourneyQuery, WalkPath } from './types';
+import type { LiveQuery, WalkPath } from './types';
 
 /** `originPlaceId` names a platform when a journey is planned again inside a station. */
-function findOriginPlatform(platform: Stop, { originPlaceId }: JourneyQuery) {
+function findOriginPlatform(platform: Stop, { originPlaceId }: LiveQuery) {
   return getStation(platform).platforms.find(
     candidate => getStopPlaceId(candidate) === originPlaceId
   );
@@ -16,19 +16,18 @@ function findOriginPlatform(platform: Stop, { originPlaceId }: JourneyQuery) {
 export function describeAccess(
   { fromStop, entrance }: WalkPath,
   platform: Stop,
-  query: JourneyQuery
+  query: LiveQuery
 ): Pick<RideLeg, 'accessPath' | 'entranceName'> {
-  const { preferences } = query;
   const fromPlatform = fromStop ?? findOriginPlatform(platform, query);
   if (fromPlatform === platform) return {};
   const transferPath =
-    fromPlatform && findTransferPath(fromPlatform, platform, preferences);
+    fromPlatform && findTransferPath(fromPlatform, platform, query);
   if (transferPath) {
     return {
       accessPath: toStationPath('change', platform, transferPath, fromPlatform),
     };
   }
-  const path = findDoorPath(platform, 'entranceIds', entrance, preferences);
+  const path = findDoorPath(platform, 'entranceIds', entrance, query);
   if (!path) return {};
   return {
     accessPath: toStationPath('enter', platform, path),
@@ -39,13 +38,12 @@ export function describeAccess(
 export function describeExit(
   { toStop, exit }: WalkPath,
   platform: Stop,
-  { preferences }: JourneyQuery
+  query: LiveQuery
 ): Pick<RideLeg, 'exitPath' | 'exitName'> {
   const staysInside =
     toStop === platform ||
-    (toStop && findTransferPath(platform, toStop, preferences));
-  const path =
-    !staysInside && findDoorPath(platform, 'exitIds', exit, preferences);
+    (toStop && findTransferPath(platform, toStop, query));
+  const path = !staysInside && findDoorPath(platform, 'exitIds', exit, query);
   if (!path) return {};
   return {
     exitPath: toStationPath('leave', platform, path),

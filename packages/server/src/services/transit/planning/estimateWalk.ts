@@ -5,8 +5,12 @@ import {
 } from '../network/connections';
 import { getStation, getStopPlaceId } from '../network/stops';
 import type { Stop } from '../network/types';
-import { getDoorSec, getTransferSec } from '../stationTimes';
-import type { JourneyQuery, WalkPath } from './types';
+import {
+  findDoorPath,
+  findTransferPath,
+  type IndoorPath,
+} from '../stationTimes';
+import type { LiveQuery, WalkPath } from './types';
 
 /** The typical ratio of a routed walk to the straight line. */
 const DETOUR_FACTOR = 1.3;
@@ -15,15 +19,35 @@ export const NEGLIGIBLE_DISTANCE_M = 15;
 
 type WalkEnds = Pick<WalkPath, 'fromStop' | 'toStop' | 'exit' | 'entrance'>;
 
-/** Returns the time of a walk inside the stations at its two ends. */
-export function getStationSec(
+function createPath(
   { fromStop, toStop, exit, entrance }: WalkEnds,
-  { preferences }: JourneyQuery
-): number {
-  return (
-    (fromStop ? getDoorSec(fromStop, 'exitIds', exit, preferences) : 0) +
-    (toStop ? getDoorSec(toStop, 'entranceIds', entrance, preferences) : 0)
-  );
+  indoorPaths: (IndoorPath | null)[]
+): WalkPath {
+  let durationSec = 0;
+  let outagePenaltySec = 0;
+  for (const path of indoorPaths) {
+    durationSec += path?.durationSec ?? 0;
+    outagePenaltySec += path?.label?.outagePenaltySec ?? 0;
+  }
+  return {
+    fromStop,
+    toStop,
+    exit,
+    entrance,
+    status: 'routed',
+    distanceM: 0,
+    durationSec,
+    outagePenaltySec,
+  };
+}
+
+/** Returns the part of a walk that is inside the stations at its two ends. */
+export function createIndoorWalk(ends: WalkEnds, query: LiveQuery): WalkPath {
+  const { fromStop, toStop, exit, entrance } = ends;
+  return createPath(ends, [
+    fromStop && findDoorPath(fromStop, 'exitIds', exit, query),
+    toStop && findDoorPath(toStop, 'entranceIds', entrance, query),
+  ]);
 }
 
 /** Returns true when no street can lie between two ends that are `straightM` apart. */
@@ -45,7 +69,7 @@ function isStopOfPlace(stop: Stop | null, placeId?: string | null): boolean {
 
 function hasSameEnds(
   { fromStop, toStop }: WalkEnds,
-  { originPlaceId, destination }: JourneyQuery
+  { originPlaceId, destination }: LiveQuery
 ): boolean {
   if (!fromStop) return isStopOfPlace(toStop, originPlaceId);
   return !toStop && isStopOfPlace(fromStop, destination.placeId);
@@ -55,26 +79,22 @@ function hasSameEnds(
 export function estimateWalk(
   fromStop: Stop | null,
   toStop: Stop | null,
-  query: JourneyQuery
+  query: LiveQuery
 ): WalkPath {
   const { origin, destination, preferences } = query;
-  const transferSec =
-    fromStop === toStop
-      ? 0
-      : fromStop && toStop && getTransferSec(fromStop, toStop, preferences);
   const ends = { fromStop, toStop };
-  const usesStreets = transferSec === null && !hasSameEnds(ends, query);
-  const distanceM = usesStreets
-    ? getDistanceM(fromStop ?? origin, toStop ?? destination) * DETOUR_FACTOR
-    : 0;
-  const streetSec = distanceM / WALKING_SPEED_MPS[preferences.walkingPace];
-  return {
-    fromStop,
-    toStop,
-    status: usesStreets ? 'estimate' : 'routed',
-    distanceM,
-    durationSec: transferSec ?? streetSec + getStationSec(ends, query),
-  };
+  if (fromStop === toStop) return createPath(ends, []);
+  const transferPath =
+    fromStop && toStop && findTransferPath(fromStop, toStop, query);
+  if (transferPath) return createPath(ends, [transferPath]);
+  const walk = createIndoorWalk(ends, query);
+  if (hasSameEnds(ends, query)) return walk;
+  walk.status = 'estimate';
+  walk.distanceM =
+    getDistanceM(fromStop ?? origin, toStop ?? destination) * DETOUR_FACTOR;
+  walk.durationSec +=
+    walk.distanceM / WALKING_SPEED_MPS[preferences.walkingPace];
+  return walk;
 }
 
 /** Finishes `estimate` where no streets are mapped. Returns null when it is too far to walk without guidance. */

@@ -11,7 +11,7 @@ import { getStation } from '../network/stops';
 import type { Stop } from '../network/types';
 import { getBoardingSec, getExpectedArrivalSec } from '../runs';
 import { DAY_SEC, HOUR_SEC } from '../serviceDays';
-import type { Journey, JourneyQuery, Walk, WalkPath } from './types';
+import type { Journey, JourneyQuery, Ride, Walk, WalkPath } from './types';
 
 export const MAX_RIDE_COUNT = 4;
 
@@ -20,9 +20,9 @@ const BOARDING_MARGIN_SEC = 120;
 /** The same after a ride, plus time to orient and to absorb a late arrival. */
 export const TRANSFER_MARGIN_SEC = 300;
 
-export const TRANSFER_PENALTY_SEC = 600;
+const TRANSFER_PENALTY_SEC = 600;
 /** A walk without guidance needs help from a passer-by, and can include any crossing. */
-export const UNGUIDED_PENALTY_SEC = 600;
+const UNGUIDED_PENALTY_SEC = 600;
 /** What crossings and longer detours typically add to the cost of an estimated walk once it is routed. */
 const ESTIMATE_PENALTY_SEC_PER_M = 0.45;
 /** An alternative costs at most this much more than the best journey, or than walking. */
@@ -74,6 +74,7 @@ export function createWalk(
   const { fromStop, toStop, status, distanceM, durationSec, route } = path;
   const penaltySec =
     durationSec +
+    path.outagePenaltySec +
     (route ? getHazardPenaltySec(route, preferences) : 0) +
     (status === 'estimate' ? distanceM * ESTIMATE_PENALTY_SEC_PER_M : 0) +
     (fromStop && toStop ? TRANSFER_PENALTY_SEC : 0) +
@@ -84,12 +85,21 @@ export function createWalk(
     status,
     distanceM,
     durationSec,
+    outagePenaltySec: path.outagePenaltySec,
     route,
     exit: path.exit,
     entrance: path.entrance,
     requiredSec: Math.round(getRequiredSec(path)),
     penaltySec: Math.round(penaltySec),
   };
+}
+
+/** Returns the least penalty of a transfer whose straight line takes `walkSec`. `isUnguided` is 0 or 1. */
+export function getMinTransferPenaltySec(
+  walkSec: number,
+  isUnguided: number
+): number {
+  return walkSec + TRANSFER_PENALTY_SEC + isUnguided * UNGUIDED_PENALTY_SEC;
 }
 
 /** Returns the cost that every journey must be below. */
@@ -123,10 +133,14 @@ export function getDepartureSec({ rides, walks }: Journey): number {
   return getBoardingSec(runs[0], fromCall) - walks[0].requiredSec;
 }
 
+export function getAlightingSec({ runs, toCall }: Ride): number {
+  return getExpectedArrivalSec(runs[runs.length - 1], toCall);
+}
+
 export function getArrivalSec({ rides, walks }: Journey): number {
-  const { runs, toCall } = rides[rides.length - 1];
-  const alightingSec = getExpectedArrivalSec(runs[runs.length - 1], toCall);
-  return alightingSec + walks[rides.length].requiredSec;
+  return (
+    getAlightingSec(rides[rides.length - 1]) + walks[rides.length].requiredSec
+  );
 }
 
 export function hasEstimate({ walks }: Journey): boolean {

@@ -1,187 +1,191 @@
-// The least cost that remains from each stop to the target of a search, with no waiting.
-// It lets the search skip the parts of a network that cannot lead to a good journey.
+// The least time, penalty and ride count that remain from each node to the target of a search,
+// with no waiting. They let the search skip the parts of a network that cannot lead to a good journey.
 
 import { WALKING_SPEED_MPS } from '@shoreline/shared';
 import { MAX_LINK_COUNT } from '../inSeatTransfers';
 import { getPatternIndex, NO_CALL } from '../network/callTable';
 import {
   getMaxCostSec,
+  getMaxElapsedSec,
+  getMinTransferPenaltySec,
   MAX_RIDE_COUNT,
   TRANSFER_MARGIN_SEC,
-  TRANSFER_PENALTY_SEC,
-  UNGUIDED_PENALTY_SEC,
 } from './journeyRules';
 import {
   DIRECTION_BY_TIME_TYPE,
   type SearchDirection,
 } from './searchDirection';
-import { mayHaveRuns, type SearchSpace } from './searchSpace';
+import type { SearchSpace } from './searchSpace';
 import type { GetWalk, JourneyQuery } from './types';
 
-export interface LowerBounds {
-  /** By `Stop.index`, for a passenger who is about to enter a run. */
-  entryCostsSec: Int32Array;
-  /** By `Stop.index`, for a passenger who has exited one. */
-  exitCostsSec: Int32Array;
-  /** By index in the call table, for a passenger who enters a run there. */
-  rideCostsSec: Int32Array;
-}
+const UNREACHABLE = 0xffff;
 
-/** The parts of the cost that bounds include. */
-interface CostParts {
-  time: 0 | 1;
-  penalty: 0 | 1;
+/** By node. */
+export interface LowerBounds {
+  timesSec: Uint16Array;
+  penaltiesSec: Uint16Array;
+  rideCounts: Uint8Array;
 }
 
 interface Relaxation extends LowerBounds {
   space: SearchSpace;
   direction: SearchDirection;
-  parts: CostParts;
+  maxElapsedSec: number;
   maxCostSec: number;
-  /** 1 for a stop whose entry cost has decreased in this round. */
-  isEntryMarkedByStop: Uint8Array;
-  /** The same for its exit cost. */
-  isExitMarkedByStop: Uint8Array;
+  rideCount: number;
+  /** 1 for a node whose bounds have decreased since it was last followed. */
+  isMarkedByNode: Uint8Array;
 }
 
-/** `endCostSec` is for a passenger who stays on board at the pattern's end, for `linkCount` more trips. */
+export function createZeroBounds({ nodeCount }: SearchSpace): LowerBounds {
+  return {
+    timesSec: new Uint16Array(nodeCount),
+    penaltiesSec: new Uint16Array(nodeCount),
+    rideCounts: new Uint8Array(nodeCount),
+  };
+}
+
+function relaxNode(
+  relaxation: Relaxation,
+  node: number,
+  timeSec: number,
+  penaltySec: number
+): void {
+  const { timesSec, penaltiesSec } = relaxation;
+  const isImprovement =
+    (timeSec < timesSec[node] || penaltySec < penaltiesSec[node]) &&
+    timeSec <= relaxation.maxElapsedSec &&
+    timeSec + penaltySec < relaxation.maxCostSec;
+  if (!isImprovement) return;
+  if (timesSec[node] === UNREACHABLE) {
+    relaxation.rideCounts[node] = relaxation.rideCount;
+  }
+  timesSec[node] = Math.min(timesSec[node], timeSec);
+  penaltiesSec[node] = Math.min(penaltiesSec[node], penaltySec);
+  relaxation.isMarkedByNode[node] = 1;
+}
+
+/** The initial `timeSec` and `penaltySec` are for a passenger who stays on board at the pattern's end, for `linkCount` more trips. */
 function relaxPattern(
   relaxation: Relaxation,
   patternIndex: number,
-  endCostSec: number,
-  linkCount: number
+  timeSec = UNREACHABLE,
+  penaltySec = UNREACHABLE,
+  linkCount = 0
 ): void {
-  const { entryCostsSec, exitCostsSec, rideCostsSec, space } = relaxation;
-  const {
-    patterns,
-    firstCallByPattern,
-    isLinkedByPattern,
-    stopByCall,
-    minOffsetSecByCall,
-  } = space.callTable;
-  if (!mayHaveRuns(space, patternIndex)) return;
+  const { timesSec, penaltiesSec, space } = relaxation;
+  const { callTable, firstExitNode, firstCallNode } = space;
+  const { firstCallByPattern, stopByCall, minOffsetSecByCall } = callTable;
   const { sign, sourceLink } = relaxation.direction;
   const firstCall = firstCallByPattern[patternIndex];
   const lastCall = firstCallByPattern[patternIndex + 1] - 1;
   let call = sign > 0 ? lastCall : firstCall;
   let offsetSec = minOffsetSecByCall[call];
-  let costSec = endCostSec;
   for (; call >= firstCall && call <= lastCall; call -= sign) {
     const stopIndex = stopByCall[call];
-    costSec +=
-      relaxation.parts.time * Math.abs(offsetSec - minOffsetSecByCall[call]);
+    timeSec += Math.abs(offsetSec - minOffsetSecByCall[call]);
     offsetSec = minOffsetSecByCall[call];
-    rideCostsSec[call] = Math.min(rideCostsSec[call], costSec);
-    if (costSec < entryCostsSec[stopIndex]) {
-      entryCostsSec[stopIndex] = costSec;
-      relaxation.isEntryMarkedByStop[stopIndex] = 1;
+    const node = firstCallNode + call;
+    if (timeSec < timesSec[node] || penaltySec < penaltiesSec[node]) {
+      relaxNode(relaxation, node, timeSec, penaltySec);
+      relaxNode(relaxation, stopIndex, timeSec, penaltySec);
     }
-    costSec = Math.min(costSec, exitCostsSec[stopIndex]);
+    timeSec = Math.min(timeSec, timesSec[firstExitNode + stopIndex]);
+    penaltySec = Math.min(penaltySec, penaltiesSec[firstExitNode + stopIndex]);
   }
-  if (linkCount === MAX_LINK_COUNT || !isLinkedByPattern[patternIndex]) return;
-  for (const pattern of patterns[patternIndex].linkedPatterns[sourceLink]) {
-    const linkedIndex = getPatternIndex(space.callTable, pattern);
-    relaxPattern(relaxation, linkedIndex, costSec, linkCount + 1);
+  if (linkCount === MAX_LINK_COUNT) return;
+  if (!callTable.isLinkedByPattern[patternIndex]) return;
+  const { linkedPatterns } = callTable.patterns[patternIndex];
+  for (const pattern of linkedPatterns[sourceLink]) {
+    const linkedIndex = getPatternIndex(callTable, pattern);
+    relaxPattern(relaxation, linkedIndex, timeSec, penaltySec, linkCount + 1);
   }
 }
 
-/** Relaxes each pattern that calls at a stop with a marked exit. */
+/** Relaxes each pattern that is in service and has a marked exit. */
 function relaxRides(relaxation: Relaxation): void {
-  const { space, isExitMarkedByStop, maxCostSec } = relaxation;
-  const { patterns, firstCallByStop, nextCallByCall, patternByCall } =
-    space.callTable;
-  const isRelaxedByPattern = new Uint8Array(patterns.length);
-  for (let stopIndex = 0; stopIndex < isExitMarkedByStop.length; stopIndex++) {
-    if (!isExitMarkedByStop[stopIndex]) continue;
+  const { space, isMarkedByNode } = relaxation;
+  const { firstExitNode } = space;
+  const { firstCallByStop, nextCallByCall, patternByCall } = space.callTable;
+  const isPendingByPattern = space.mayHaveRunsByPattern.slice();
+  for (let stopIndex = 0; stopIndex < firstExitNode; stopIndex++) {
+    if (!isMarkedByNode[firstExitNode + stopIndex]) continue;
+    isMarkedByNode[firstExitNode + stopIndex] = 0;
     for (
       let call = firstCallByStop[stopIndex];
       call !== NO_CALL;
       call = nextCallByCall[call]
     ) {
       const patternIndex = patternByCall[call];
-      if (isRelaxedByPattern[patternIndex]) continue;
-      isRelaxedByPattern[patternIndex] = 1;
-      relaxPattern(relaxation, patternIndex, maxCostSec, 0);
+      if (!isPendingByPattern[patternIndex]) continue;
+      isPendingByPattern[patternIndex] = 0;
+      relaxPattern(relaxation, patternIndex);
     }
   }
-  isExitMarkedByStop.fill(0);
 }
 
-function relaxTransfers(relaxation: Relaxation, speedMps: number): void {
-  const {
-    space,
-    parts,
-    entryCostsSec,
-    exitCostsSec,
-    isEntryMarkedByStop,
-    isExitMarkedByStop,
-  } = relaxation;
+/** Relaxes the exits from which a passenger can walk to the entry at `stopIndex`. */
+function relaxTransfers(
+  relaxation: Relaxation,
+  stopIndex: number,
+  secPerM: number
+): void {
+  const { neighbors, firstExitNode } = relaxation.space;
   const {
     firstEdgeByStop,
     stopIndexByEdge,
     distanceMByEdge,
     isUnguidedByEdge,
-  } = space.neighbors;
-  const costSecPerM = (parts.time + parts.penalty) / speedMps;
-  const transferCostSec =
-    parts.penalty * TRANSFER_PENALTY_SEC + parts.time * TRANSFER_MARGIN_SEC;
-  for (let stopIndex = 0; stopIndex < isEntryMarkedByStop.length; stopIndex++) {
-    if (!isEntryMarkedByStop[stopIndex]) continue;
-    const costSec = entryCostsSec[stopIndex] + transferCostSec;
-    if (costSec >= relaxation.maxCostSec) continue;
-    const endEdge = firstEdgeByStop[stopIndex + 1];
-    for (let edge = firstEdgeByStop[stopIndex]; edge < endEdge; edge++) {
-      const walkCostSec =
-        Math.floor(distanceMByEdge[edge] * costSecPerM) +
-        isUnguidedByEdge[edge] * parts.penalty * UNGUIDED_PENALTY_SEC;
-      const neighborIndex = stopIndexByEdge[edge];
-      if (costSec + walkCostSec >= exitCostsSec[neighborIndex]) continue;
-      exitCostsSec[neighborIndex] = costSec + walkCostSec;
-      isExitMarkedByStop[neighborIndex] = 1;
-    }
+  } = neighbors;
+  const timeSec = relaxation.timesSec[stopIndex] + TRANSFER_MARGIN_SEC;
+  const penaltySec = relaxation.penaltiesSec[stopIndex];
+  const endEdge = firstEdgeByStop[stopIndex + 1];
+  relaxation.isMarkedByNode[stopIndex] = 0;
+  for (let edge = firstEdgeByStop[stopIndex]; edge < endEdge; edge++) {
+    const walkSec = Math.floor(distanceMByEdge[edge] * secPerM);
+    relaxNode(
+      relaxation,
+      firstExitNode + stopIndexByEdge[edge],
+      timeSec + walkSec,
+      penaltySec + getMinTransferPenaltySec(walkSec, isUnguidedByEdge[edge])
+    );
   }
-  isEntryMarkedByStop.fill(0);
 }
 
 /** Works back from the target, one ride in each round, with the final walks at their estimates. */
 export function computeLowerBounds(
   query: JourneyQuery,
   space: SearchSpace,
-  getWalk: GetWalk,
-  parts: CostParts
+  getWalk: GetWalk
 ): LowerBounds {
   const direction = DIRECTION_BY_TIME_TYPE[query.time.type];
-  // The search excludes this cost, so no higher one needs to be computed.
-  const maxCostSec = getMaxCostSec(query);
-  const stopCount = space.stops.length;
-  const callCount = space.callTable.stopByCall.length;
+  const bounds = createZeroBounds(space);
   const relaxation = {
     space,
     direction,
-    parts,
-    maxCostSec,
-    isEntryMarkedByStop: new Uint8Array(stopCount),
-    isExitMarkedByStop: new Uint8Array(stopCount),
-    entryCostsSec: new Int32Array(stopCount).fill(maxCostSec),
-    exitCostsSec: new Int32Array(stopCount).fill(maxCostSec),
-    rideCostsSec: new Int32Array(callCount).fill(maxCostSec),
+    maxElapsedSec: getMaxElapsedSec(query),
+    maxCostSec: getMaxCostSec(query),
+    rideCount: 0,
+    isMarkedByNode: new Uint8Array(space.nodeCount),
+    timesSec: bounds.timesSec.fill(UNREACHABLE),
+    penaltiesSec: bounds.penaltiesSec.fill(UNREACHABLE),
+    rideCounts: bounds.rideCounts,
   };
+  relaxNode(relaxation, space.targetNode, 0, 0);
   const getOrientedWalk = direction.orientWalks(getWalk);
   for (const stop of space[direction.targetStops]) {
     const walk = getOrientedWalk(stop, null);
-    if (!walk) continue;
-    relaxation.exitCostsSec[stop.index] = Math.min(
-      maxCostSec,
-      parts.time * walk.requiredSec + parts.penalty * walk.penaltySec
-    );
-    relaxation.isExitMarkedByStop[stop.index] = 1;
+    const node = space.firstExitNode + stop.index;
+    if (walk) relaxNode(relaxation, node, walk.requiredSec, walk.penaltySec);
   }
-  for (let rideCount = 0; rideCount < MAX_RIDE_COUNT; rideCount++) {
-    relaxTransfers(
-      relaxation,
-      WALKING_SPEED_MPS[query.preferences.walkingPace]
-    );
+  const secPerM = 1 / WALKING_SPEED_MPS[query.preferences.walkingPace];
+  while (relaxation.rideCount < MAX_RIDE_COUNT) {
+    for (let node = 0; node < space.firstExitNode; node++) {
+      if (relaxation.isMarkedByNode[node])
+        relaxTransfers(relaxation, node, secPerM);
+    }
+    relaxation.rideCount++;
     relaxRides(relaxation);
   }
-  return relaxation;
+  return bounds;
 }

@@ -4,7 +4,6 @@ import {
   WALKING_SPEED_MPS,
   type ApiErrorCode,
   type Coordinates,
-  type RoutePreferences,
   type WalkingRoute,
 } from '@shoreline/shared';
 import { cross, least, sort } from 'd3-array';
@@ -19,19 +18,14 @@ import {
   toStopDestination,
   type DoorDirection,
 } from '../stationAccess';
-import { getDoorSec } from '../stationTimes';
+import { findDoorPath, getPathCostSec } from '../stationTimes';
 import {
-  getStationSec,
+  createIndoorWalk,
   isSamePosition,
   NEGLIGIBLE_DISTANCE_M,
   toUnguidedWalk,
 } from './estimateWalk';
-import type {
-  EndCoverage,
-  JourneyQuery,
-  WalkingRouter,
-  WalkPath,
-} from './types';
+import type { EndCoverage, LiveQuery, WalkingRouter, WalkPath } from './types';
 
 /** A door up to this far from the walker's point of a way needs no route. */
 const MAX_SETBACK_M = 50;
@@ -40,7 +34,7 @@ const INDOOR_COST_PER_M = 2;
 const UNPROCESSABLE_STATUS = 422;
 
 export interface WalkContext {
-  query: JourneyQuery;
+  query: LiveQuery;
   routing: WalkingRouter;
   coverage: EndCoverage;
 }
@@ -52,16 +46,18 @@ export interface WalkContext {
 function listUsableDoors(
   stop: Stop | null,
   direction: DoorDirection,
-  preferences: RoutePreferences
+  query: LiveQuery
 ): (Door & RouteDoor)[] {
   if (!stop) return [];
+  const { preferences } = query;
   const costMPerSec =
     WALKING_SPEED_MPS[preferences.walkingPace] * INDOOR_COST_PER_M;
   const doors = listDoors(stop, direction)
     .map(door => {
       const { id, name, lat, lon, isStepFree } = door;
       const costM =
-        getDoorSec(stop, direction, door, preferences) * costMPerSec;
+        getPathCostSec(findDoorPath(stop, direction, door, query)) *
+        costMPerSec;
       return { id, name, lat, lon, isStepFree, costM };
     })
     .filter(({ costM }) => costM < Infinity);
@@ -108,8 +104,8 @@ export async function routeWalk(
 ): Promise<WalkPath | null> {
   const { fromStop, toStop } = estimate;
   const { preferences, profile } = query;
-  const exits = listUsableDoors(fromStop, 'exitIds', preferences);
-  const entrances = listUsableDoors(toStop, 'entranceIds', preferences);
+  const exits = listUsableDoors(fromStop, 'exitIds', query);
+  const entrances = listUsableDoors(toStop, 'entranceIds', query);
   const destination = toStop
     ? toStopDestination(toStop, entrances)
     : query.destination;
@@ -129,12 +125,7 @@ export async function routeWalk(
   const exit = findNearestPoint(exits, route?.origin ?? start);
   const entrance = findNearestPoint(entrances, route?.arrival ?? start);
   const ends = { fromStop, toStop, exit, entrance };
-  const walk: WalkPath = {
-    status: 'routed',
-    distanceM: 0,
-    durationSec: getStationSec(ends, query),
-    ...ends,
-  };
+  const walk = createIndoorWalk(ends, query);
 
   const straightM = getDistanceM(start, end);
   const speedMps = WALKING_SPEED_MPS[preferences.walkingPace];

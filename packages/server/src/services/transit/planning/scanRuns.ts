@@ -4,224 +4,179 @@ import { MAX_LINK_COUNT } from '../inSeatTransfers';
 import { getCall, NO_CALL } from '../network/callTable';
 import type { Call } from '../network/types';
 import type { Run } from '../runs';
-import { getMinCostSec, type SearchBounds } from './searchBounds';
 import type { SearchDirection } from './searchDirection';
-import type {
-  LabelQueue,
-  LabelSets,
-  RideLabel,
-  RideStart,
-  WalkLabel,
-} from './searchLabels';
-import {
-  getPatternRuns,
-  type PatternRuns,
-  type SearchSpace,
-} from './searchSpace';
+import type { Label, LabelStore } from './searchLabels';
+import { getRealtime, getRunSequences, type SearchSpace } from './searchSpace';
+
+/** A passenger's entry into a run of a sequence. */
+interface Entry {
+  label: Label;
+  call: Call;
+  /** Counts in the order of the search. */
+  runIndex: number;
+}
 
 export interface RunScan {
   space: SearchSpace;
-  bounds: SearchBounds;
   direction: SearchDirection;
   startSec: number;
-  maxElapsedSec: number;
-  maxCostSec: number;
-  queue: LabelQueue;
-  exitLabels: LabelSets<RideLabel>;
-  /** By `Call.index`, the ride with the least penalty that passes each call of a pattern. */
-  ridesByPattern: (RideStart | undefined)[][];
+  labels: LabelStore;
+  /** For each sequence, by `Call.index`, the latest entry whose passenger rides on from that call. */
+  entriesBySequence: Map<Run[], (Entry | undefined)[]>;
 }
 
 function getElapsedSec({ direction, startSec }: RunScan, epochSec: number) {
   return direction.sign > 0 ? epochSec - startSec : startSec - epochSec;
 }
 
-function hasSkippedCall({ predictions }: Run): boolean {
-  return predictions?.some(({ isSkipped }) => isSkipped) ?? false;
+function getRun({ direction }: RunScan, sequence: Run[], runIndex: number) {
+  return sequence[
+    direction.sign > 0 ? runIndex : sequence.length - 1 - runIndex
+  ];
 }
 
-/** Returns the runs to enter at `call`: the next one that skips no stop, and those that skip some before it. */
-function listNextRuns(
+/** Returns the first run index from which `entry` dominates the rides of `label`. */
+function getDominatedRunIndex(
+  entry: Entry | undefined,
+  label: Label,
+  sequence: Run[]
+): number {
+  return entry &&
+    entry.label.penaltySec <= label.penaltySec &&
+    entry.label.rideCount <= label.rideCount
+    ? entry.runIndex
+    : sequence.length;
+}
+
+/** Returns the first run index below `endIndex` that `label` can enter at `call`, or else `endIndex`. */
+function findRunIndex(
   scan: RunScan,
-  { updatedRuns, scheduledRuns, realtime }: PatternRuns,
+  sequence: Run[],
+  endIndex: number,
   call: Call,
-  readySec: number
-): Run[] {
-  const { entry, sign } = scan.direction;
-  const skippingRuns: Run[] = [];
-  let nextRun: Run | undefined;
-  let nextSec = scan.maxElapsedSec;
-  const offsetRangeSec = call.maxOffsetSec - call.minOffsetSec;
-  const nearOffsetSec = sign > 0 ? call.minOffsetSec : call.maxOffsetSec;
-  for (const runs of [updatedRuns, scheduledRuns]) {
-    for (let index = 0; index < runs.length; index++) {
-      const run = runs[sign > 0 ? index : runs.length - 1 - index];
-      if (runs === scheduledRuns) {
-        // The call's range of offsets excludes most runs without reading their timings.
-        const minSec = getElapsedSec(scan, run.startSec + nearOffsetSec);
-        if (minSec >= nextSec) break;
-        if (minSec + offsetRangeSec < readySec) continue;
-      }
-      const elapsedSec = getElapsedSec(scan, entry.getTimeSec(run, call));
-      if (elapsedSec < readySec || elapsedSec >= nextSec) continue;
-      if (!entry.isPossible(run, call, realtime)) continue;
-      if (hasSkippedCall(run)) {
-        skippingRuns.push(run);
-      } else {
-        nextRun = run;
-        nextSec = elapsedSec;
-      }
-    }
+  label: Label
+): number {
+  const { entry } = scan.direction;
+  let runIndex = 0;
+  for (let highIndex = endIndex; runIndex < highIndex;) {
+    const middleIndex = (runIndex + highIndex) >> 1;
+    const epochSec = entry.getTimeSec(
+      getRun(scan, sequence, middleIndex),
+      call
+    );
+    if (getElapsedSec(scan, epochSec) < label.elapsedSec)
+      runIndex = middleIndex + 1;
+    else highIndex = middleIndex;
   }
-  return nextRun ? [nextRun, ...skippingRuns] : skippingRuns;
+  for (; runIndex < endIndex; runIndex++) {
+    const realtime = getRealtime(scan.space, call.pattern);
+    if (entry.isPossible(getRun(scan, sequence, runIndex), call, realtime))
+      break;
+  }
+  return runIndex;
 }
 
-function addExit(scan: RunScan, start: RideStart, exitCall: Call): void {
-  const { direction, exitLabels } = scan;
-  const { runs, previous, realtime } = start;
+/** `runs` is in the order of the search. Returns the elapsed time at `exitCall`. */
+function addExit(
+  scan: RunScan,
+  { label, call }: Entry,
+  runs: Run[],
+  exitCall: Call
+): number {
+  const { space, direction, labels } = scan;
   const run = runs[runs.length - 1];
-  const stopIndex = exitCall.stop.index;
+  const node = space.firstExitNode + exitCall.stop.index;
   const elapsedSec = getElapsedSec(
     scan,
     direction.exit.getTimeSec(run, exitCall)
   );
-  const { penaltySec } = previous;
-  const rideCount = previous.rideCount + 1;
-  const minCostSec = getMinCostSec(
-    scan.bounds,
-    'exitCostsSec',
-    stopIndex,
-    elapsedSec,
-    penaltySec
-  );
-  const isImprovement =
-    elapsedSec >= previous.elapsedSec &&
-    elapsedSec <= scan.maxElapsedSec &&
-    minCostSec < scan.maxCostSec &&
-    !exitLabels.isDominated(stopIndex, elapsedSec, penaltySec, rideCount) &&
-    direction.exit.isPossible(run, exitCall, realtime);
-  if (!isImprovement) return;
-  const label = {
-    elapsedSec,
-    penaltySec,
-    rideCount,
-    minCostSec,
-    stopIndex,
-    start,
-    exitCall,
-  };
-  exitLabels.addLabel(label);
-  scan.queue.push(label);
+  const { penaltySec } = label;
+  const rideCount = label.rideCount + 1;
+  if (
+    elapsedSec >= label.elapsedSec &&
+    labels.isImprovement(node, elapsedSec, penaltySec, rideCount) &&
+    direction.exit.isPossible(run, exitCall, getRealtime(space, call.pattern))
+  ) {
+    const leg =
+      direction.sign > 0
+        ? { runs, fromCall: call, toCall: exitCall }
+        : { runs: runs.toReversed(), fromCall: exitCall, toCall: call };
+    labels.addLabel({
+      node,
+      elapsedSec,
+      penaltySec,
+      rideCount,
+      leg,
+      previous: label,
+    });
+  }
+  return elapsedSec;
 }
 
-/** Adds the exits of the runs that the vehicle of `start` continues as. */
-function addLinkedExits(scan: RunScan, start: RideStart): void {
-  const { runs, realtime } = start;
+/** Adds the exits of the runs that the last of `runs` continues as. */
+function addLinkedExits(scan: RunScan, entry: Entry, runs: Run[]): void {
   if (runs.length > MAX_LINK_COUNT) return;
+  const realtime = getRealtime(scan.space, entry.call.pattern);
   const run = scan.direction.findOnwardRun(runs[runs.length - 1], realtime);
   if (run?.status !== 'running') return;
-  const linkedStart = { ...start, runs: [...runs, run] };
-  for (const call of run.trip.pattern.calls) addExit(scan, linkedStart, call);
-  addLinkedExits(scan, linkedStart);
+  const linkedRuns = [...runs, run];
+  for (const call of run.trip.pattern.calls)
+    addExit(scan, entry, linkedRuns, call);
+  addLinkedExits(scan, entry, linkedRuns);
 }
 
-/** Returns true when `ride` has no more penalty and no more rides than a ride from `label`. */
-function isNoWorse({ previous }: RideStart, label: WalkLabel): boolean {
-  return (
-    previous.penaltySec <= label.penaltySec &&
-    previous.rideCount <= label.rideCount
-  );
-}
-
-/** Adds the exits after the call at `entryIndex` of the call table, until a ride that is no worse is on the same run. */
-function addExits(scan: RunScan, start: RideStart, entryIndex: number): void {
-  const { direction, bounds, exitLabels } = scan;
-  const { patternByCall, stopByCall, minOffsetSecByCall } =
-    scan.space.callTable;
-  const {
-    runs: [run],
-    entryCall,
-    previous,
-  } = start;
-  const { calls } = entryCall.pattern;
-  const { penaltySec, rideCount } = previous;
-  const rides = (scan.ridesByPattern[patternByCall[entryIndex]] ??= new Array(
-    calls.length
-  ));
-  const firstIndex = entryIndex - entryCall.index;
-  const entrySec = getElapsedSec(
-    scan,
-    direction.entry.getTimeSec(run, entryCall)
-  );
-  for (
-    let index = entryIndex + direction.sign;
-    index >= firstIndex && index < firstIndex + calls.length;
-    index += direction.sign
-  ) {
-    const other = rides[index - firstIndex];
-    if (!other || !isNoWorse(other, previous))
-      rides[index - firstIndex] = start;
-    else if (other.runs[0] === run) return;
-    // The shortest travel time excludes most exits without reading their calls.
-    const minSec =
-      entrySec +
-      Math.abs(minOffsetSecByCall[index] - minOffsetSecByCall[entryIndex]);
-    const stopIndex = stopByCall[index];
-    if (
-      getMinCostSec(bounds, 'exitCostsSec', stopIndex, minSec, penaltySec) <
-        scan.maxCostSec &&
-      !exitLabels.isDominated(stopIndex, minSec, penaltySec, rideCount + 1)
-    ) {
-      addExit(scan, start, calls[index - firstIndex]);
-    }
-  }
-  addLinkedExits(scan, start);
-}
-
-/** Returns true when `ride` is no worse than a later run of its pattern that `label` could enter at `call`. */
-function precedesLabel(
+/** Rides the next run of `sequence` from the call at `callIndex` of the call table, as far as that can be of use. */
+function scanSequence(
   scan: RunScan,
-  ride: RideStart | undefined,
-  label: WalkLabel,
-  call: Call
-): boolean {
-  if (!ride || !isNoWorse(ride, label)) return false;
-  const [run] = ride.runs;
-  const epochSec = scan.direction.entry.getTimeSec(run, call);
-  return (
-    getElapsedSec(scan, epochSec) <= label.elapsedSec && !hasSkippedCall(run)
-  );
+  sequence: Run[],
+  callIndex: number,
+  label: Label
+): void {
+  const { space, direction, labels, entriesBySequence } = scan;
+  const call = getCall(space.callTable, callIndex);
+  const { calls } = call.pattern;
+  let entries = entriesBySequence.get(sequence);
+  if (!entries)
+    entriesBySequence.set(sequence, (entries = new Array(calls.length)));
+  const endIndex = getDominatedRunIndex(entries[call.index], label, sequence);
+  const runIndex = findRunIndex(scan, sequence, endIndex, call, label);
+  if (runIndex === endIndex) return;
+
+  const entry = { label, call, runIndex };
+  const runs = [getRun(scan, sequence, runIndex)];
+  const firstNode = space.firstCallNode + callIndex - call.index;
+  const lastIndex = direction.sign > 0 ? calls.length - 1 : 0;
+  for (let index = call.index; index !== lastIndex;) {
+    entries[index] = entry;
+    index += direction.sign;
+    const elapsedSec = addExit(scan, entry, runs, calls[index]);
+    const ridesOn =
+      runIndex < getDominatedRunIndex(entries[index], label, sequence) &&
+      labels.canImproveJourneys(
+        firstNode + index,
+        elapsedSec,
+        label.penaltySec,
+        label.rideCount
+      );
+    if (!ridesOn) return;
+  }
+  addLinkedExits(scan, entry, runs);
 }
 
-export function scanRuns(scan: RunScan, label: WalkLabel): void {
-  const { space, bounds } = scan;
+export function scanRuns(scan: RunScan, label: Label): void {
+  const { space, labels } = scan;
   const { patternByCall, firstCallByStop, nextCallByCall } = space.callTable;
-  const { elapsedSec, penaltySec } = label;
+  const { elapsedSec, penaltySec, rideCount } = label;
   for (
-    let index = firstCallByStop[label.stopIndex];
+    let index = firstCallByStop[label.node];
     index !== NO_CALL;
     index = nextCallByCall[index]
   ) {
-    const minCostSec = getMinCostSec(
-      bounds,
-      'rideCostsSec',
-      index,
-      elapsedSec,
-      penaltySec
-    );
-    if (minCostSec >= scan.maxCostSec) continue;
-    const patternIndex = patternByCall[index];
-    const entryCall = getCall(space.callTable, index);
-    const ride = scan.ridesByPattern[patternIndex]?.[entryCall.index];
-    if (precedesLabel(scan, ride, label, entryCall)) continue;
-    const patternRuns = getPatternRuns(space, patternIndex);
-    const { realtime } = patternRuns;
-    for (const run of listNextRuns(scan, patternRuns, entryCall, elapsedSec)) {
-      addExits(
-        scan,
-        { runs: [run], entryCall, previous: label, realtime },
-        index
-      );
+    const node = space.firstCallNode + index;
+    if (!labels.canImproveJourneys(node, elapsedSec, penaltySec, rideCount))
+      continue;
+    for (const sequence of getRunSequences(space, patternByCall[index])) {
+      scanSequence(scan, sequence, index, label);
     }
   }
 }

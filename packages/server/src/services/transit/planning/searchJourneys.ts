@@ -5,179 +5,145 @@ import type { Stop } from '../network/types';
 import {
   getMaxCostSec,
   getMaxElapsedSec,
+  getMinTransferPenaltySec,
   MAX_EXTRA_COST_SEC,
-  MAX_RIDE_COUNT,
   meetsOfferCriteria,
   TRANSFER_MARGIN_SEC,
-  TRANSFER_PENALTY_SEC,
-  UNGUIDED_PENALTY_SEC,
 } from './journeyRules';
-import { getMinCostSec, type SearchBounds } from './searchBounds';
+import type { LowerBounds } from './lowerBounds';
 import { scanRuns, type RunScan } from './scanRuns';
 import { DIRECTION_BY_TIME_TYPE } from './searchDirection';
-import {
-  LabelQueue,
-  LabelSets,
-  traceJourney,
-  type RideLabel,
-  type WalkLabel,
-} from './searchLabels';
+import { LabelStore, type Label } from './searchLabels';
 import type { SearchSpace } from './searchSpace';
 import type { GetWalk, Journey, JourneyQuery } from './types';
 
 export interface SearchInput {
   query: JourneyQuery;
   space: SearchSpace;
-  bounds: SearchBounds;
+  bounds: LowerBounds;
   getWalk: GetWalk;
   /** The passenger starts this long after `departAt`, or ends this long before `arriveBy`. */
   startDelaySec: number;
+  /** No journey ends sooner. */
+  minElapsedSec: number;
 }
 
-interface Search extends RunScan, SearchInput {
-  entryLabels: LabelSets<WalkLabel>;
+interface Search extends RunScan, Pick<SearchInput, 'query' | 'getWalk'> {
   journeys: Journey[];
 }
 
-function addJourney(search: Search, label: RideLabel): void {
-  const { query, space, direction } = search;
-  const { stop } = label.exitCall;
-  const walk =
-    space[direction.targetStops].has(stop) && search.getWalk(stop, null);
-  if (!walk) return;
-  const journey = traceJourney(label, walk, direction);
-  const isAcceptable =
-    journey.elapsedSec <= search.maxElapsedSec &&
-    journey.costSec < search.maxCostSec &&
-    meetsOfferCriteria(journey, query.walkingRoute);
-  if (!isAcceptable) return;
-  search.journeys.push(journey);
-  const extraCostSec = query.maxJourneyCount > 1 ? MAX_EXTRA_COST_SEC : 0;
-  search.maxCostSec = Math.min(
-    search.maxCostSec,
-    journey.costSec + extraCostSec
-  );
+function traceJourney({ direction }: Search, lastLabel: Label): Journey {
+  const legs = [];
+  for (
+    let label: Label | null = lastLabel;
+    label?.leg;
+    label = label.previous
+  ) {
+    legs.push(label.leg);
+  }
+  if (direction.sign > 0) legs.reverse();
+  return {
+    rides: legs.filter(leg => 'runs' in leg),
+    walks: legs.filter(leg => 'status' in leg),
+    elapsedSec: lastLabel.elapsedSec,
+    costSec: lastLabel.elapsedSec + lastLabel.penaltySec,
+  };
 }
 
-/** Extends `previous`, or the start of the search when that is null, by the walk to `stop`. */
-function addEntry(search: Search, previous: RideLabel | null, stop: Stop) {
-  const walk = search.getWalk(previous?.exitCall.stop ?? null, stop);
-  if (!walk) return;
-  const { bounds, entryLabels } = search;
-  const stopIndex = stop.index;
-  const elapsedSec =
-    (previous?.elapsedSec ?? search.startDelaySec) + walk.requiredSec;
-  const penaltySec = (previous?.penaltySec ?? 0) + walk.penaltySec;
-  const rideCount = previous?.rideCount ?? 0;
-  const minCostSec = getMinCostSec(
-    bounds,
-    'entryCostsSec',
-    stopIndex,
-    elapsedSec,
-    penaltySec
-  );
-  const isImprovement =
-    elapsedSec <= search.maxElapsedSec &&
-    minCostSec < search.maxCostSec &&
-    !entryLabels.isDominated(stopIndex, elapsedSec, penaltySec, rideCount);
-  if (!isImprovement) return;
-  const label = {
-    elapsedSec,
-    penaltySec,
-    rideCount,
-    minCostSec,
-    stopIndex,
-    walk,
-    previous,
-  };
-  entryLabels.addLabel(label);
-  search.queue.push(label);
+/** Extends `previous` by the walk between two stops. Null stands for the source or the target. */
+function addWalk(
+  search: Search,
+  previous: Label,
+  fromStop: Stop | null,
+  toStop: Stop | null
+): void {
+  const { query, space, labels } = search;
+  const leg = search.getWalk(fromStop, toStop);
+  if (!leg) return;
+  const node = toStop?.index ?? space.targetNode;
+  const elapsedSec = previous.elapsedSec + leg.requiredSec;
+  const penaltySec = previous.penaltySec + leg.penaltySec;
+  const { rideCount } = previous;
+  if (!labels.isImprovement(node, elapsedSec, penaltySec, rideCount)) return;
+  const label = { node, elapsedSec, penaltySec, rideCount, leg, previous };
+  if (!toStop) {
+    const journey = traceJourney(search, label);
+    if (!meetsOfferCriteria(journey, query.walkingRoute)) return;
+    search.journeys.push(journey);
+    labels.limits.maxCostSec = Math.min(
+      labels.limits.maxCostSec,
+      journey.costSec + (query.maxJourneyCount > 1 ? MAX_EXTRA_COST_SEC : 0)
+    );
+  }
+  labels.addLabel(label);
 }
 
 /** Tests each transfer with its straight line first, which avoids creating most walks. */
-function addTransfers(search: Search, label: RideLabel): void {
-  const { bounds, entryLabels, query, space } = search;
+function addWalksFromExit(search: Search, label: Label): void {
+  const { labels, query, space, direction } = search;
   const {
     firstEdgeByStop,
     stopIndexByEdge,
     distanceMByEdge,
     isUnguidedByEdge,
   } = space.neighbors;
+  const stopIndex = label.node - space.firstExitNode;
+  const stop = space.stops[stopIndex];
+  if (space[direction.targetStops].has(stop))
+    addWalk(search, label, stop, null);
   const speedMps = WALKING_SPEED_MPS[query.preferences.walkingPace];
-  const endEdge = firstEdgeByStop[label.stopIndex + 1];
-  for (let edge = firstEdgeByStop[label.stopIndex]; edge < endEdge; edge++) {
-    const stopIndex = stopIndexByEdge[edge];
+  const endEdge = firstEdgeByStop[stopIndex + 1];
+  for (let edge = firstEdgeByStop[stopIndex]; edge < endEdge; edge++) {
     const walkSec = Math.floor(distanceMByEdge[edge] / speedMps);
-    const elapsedSec = label.elapsedSec + walkSec + TRANSFER_MARGIN_SEC;
-    const penaltySec =
+    const isImprovement = labels.isImprovement(
+      stopIndexByEdge[edge],
+      label.elapsedSec + walkSec + TRANSFER_MARGIN_SEC,
       label.penaltySec +
-      walkSec +
-      TRANSFER_PENALTY_SEC +
-      isUnguidedByEdge[edge] * UNGUIDED_PENALTY_SEC;
-    const minCostSec = getMinCostSec(
-      bounds,
-      'entryCostsSec',
-      stopIndex,
-      elapsedSec,
-      penaltySec
+        getMinTransferPenaltySec(walkSec, isUnguidedByEdge[edge]),
+      label.rideCount
     );
-    if (
-      minCostSec < search.maxCostSec &&
-      !entryLabels.isDominated(
-        stopIndex,
-        elapsedSec,
-        penaltySec,
-        label.rideCount
-      )
-    ) {
-      addEntry(search, label, space.stops[stopIndex]);
-    }
-  }
-}
-
-function expandLabel(search: Search, label: WalkLabel | RideLabel): void {
-  if ('walk' in label) {
-    if (search.entryLabels.hasLabel(label)) scanRuns(search, label);
-  } else if (search.exitLabels.hasLabel(label)) {
-    addJourney(search, label);
-    if (label.rideCount < MAX_RIDE_COUNT) addTransfers(search, label);
+    if (isImprovement)
+      addWalk(search, label, stop, space.stops[stopIndexByEdge[edge]]);
   }
 }
 
 /** Returns the best journey that meets the offer criteria and, if `query` has room for them, its alternatives, in order of cost. */
-export function searchJourneys({
-  query,
-  space,
-  bounds,
-  getWalk,
-  startDelaySec,
-}: SearchInput): Journey[] {
+export function searchJourneys(input: SearchInput): Journey[] {
+  const { query, space } = input;
   const direction = DIRECTION_BY_TIME_TYPE[query.time.type];
+  const labels = new LabelStore(space, input.bounds, {
+    minElapsedSec: input.minElapsedSec,
+    maxElapsedSec: getMaxElapsedSec(query),
+    maxCostSec: getMaxCostSec(query),
+  });
   const search: Search = {
     query,
     space,
-    bounds,
-    getWalk: direction.orientWalks(getWalk),
-    startDelaySec,
     direction,
+    labels,
+    getWalk: direction.orientWalks(input.getWalk),
     startSec: query.time.epochSec,
-    maxElapsedSec: getMaxElapsedSec(query),
-    maxCostSec: getMaxCostSec(query),
-    queue: new LabelQueue(),
-    entryLabels: new LabelSets(space.stops.length),
-    exitLabels: new LabelSets(space.stops.length),
-    ridesByPattern: new Array(space.callTable.patterns.length),
+    entriesBySequence: new Map(),
     journeys: [],
   };
-  // `bounds` precede the routing of walks. If every final walk has failed since, the search would cover the whole network.
+  // The bounds precede the routing of walks. If every final walk has failed since, the search would cover the whole network.
   const targetStops = [...space[direction.targetStops]];
   if (!targetStops.some(stop => search.getWalk(stop, null))) return [];
-  for (const stop of space[direction.sourceStops]) addEntry(search, null, stop);
-  let label;
-  while ((label = search.queue.pop(search.maxCostSec))) {
-    expandLabel(search, label);
-  }
+  const source: Label = {
+    node: -1,
+    elapsedSec: input.startDelaySec,
+    penaltySec: 0,
+    rideCount: 0,
+    leg: null,
+    previous: null,
+  };
+  for (const stop of space[direction.sourceStops])
+    addWalk(search, source, null, stop);
+  labels.expandLabels(label => {
+    if (label.node < space.firstExitNode) scanRuns(search, label);
+    else if (label.node < space.targetNode) addWalksFromExit(search, label);
+  });
   return search.journeys
-    .filter(({ costSec }) => costSec <= search.maxCostSec)
+    .filter(({ costSec }) => costSec <= labels.limits.maxCostSec)
     .sort((first, second) => first.costSec - second.costSec);
 }

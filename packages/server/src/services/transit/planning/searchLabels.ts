@@ -1,145 +1,140 @@
-// A label is one path to a stop. Each stop keeps the labels that no other dominates in time, penalty and ride count.
+// A label is one path to a node. It is kept unless another dominates it in time, penalty and ride count.
 
-import type { Call } from '../network/types';
-import type { RealtimeState } from '../realtime/realtimeCache';
-import type { Run } from '../runs';
-import type { SearchDirection } from './searchDirection';
-import type { Journey, Ride, Walk } from './types';
+import { MAX_RIDE_COUNT } from './journeyRules';
+import type { LowerBounds } from './lowerBounds';
+import type { SearchSpace } from './searchSpace';
+import type { Ride, Walk } from './types';
 
+/** The order of expansion affects only the speed of a search, so it need not be exact. */
 const BUCKET_WIDTH_SEC = 30;
+const NO_LABEL = -1;
 
-interface Label {
+export interface Label {
+  node: number;
   /** The time from the start of the search, which is positive in both directions. */
   elapsedSec: number;
   penaltySec: number;
   rideCount: number;
-  /** The lower bound of the cost of a journey that continues the label. */
-  minCostSec: number;
-  stopIndex: number;
+  /** The walk or ride from `previous`. Both are null at the start of the search. */
+  leg: Walk | Ride | null;
+  previous: Label | null;
 }
 
-export interface WalkLabel extends Label {
-  walk: Walk;
-  previous: RideLabel | null;
+export interface LabelLimits {
+  /** No journey ends sooner. */
+  minElapsedSec: number;
+  maxElapsedSec: number;
+  maxCostSec: number;
 }
 
-export interface RideStart {
-  /** In the order of the search. */
-  runs: Run[];
-  entryCall: Call;
-  previous: WalkLabel;
-  realtime: RealtimeState;
-}
-
-export interface RideLabel extends Label {
-  start: RideStart;
-  exitCall: Call;
-}
-
-/** A bucket queue in order of `minCostSec`. The order affects only the speed of a search, so it need not be exact. */
-export class LabelQueue {
-  private readonly buckets: (WalkLabel | RideLabel)[][] = [];
+export class LabelStore {
+  private readonly labels: Label[] = [];
+  /** With `nextIndexes`, a linked list of each node's `labels`, newest first. */
+  private readonly firstIndexByNode: Int32Array;
+  private readonly nextIndexes: number[] = [];
+  private readonly buckets: Label[][] = [];
   private bucketIndex = 0;
-  private labelIndex = 0;
 
-  push(label: WalkLabel | RideLabel): void {
-    const index = Math.max(
-      this.bucketIndex,
-      Math.floor(label.minCostSec / BUCKET_WIDTH_SEC)
-    );
-    while (this.buckets.length <= index) this.buckets.push([]);
-    this.buckets[index].push(label);
+  constructor(
+    private readonly space: SearchSpace,
+    private readonly bounds: LowerBounds,
+    readonly limits: LabelLimits
+  ) {
+    this.firstIndexByNode = new Int32Array(space.firstCallNode).fill(NO_LABEL);
   }
 
-  /** Returns undefined when no label is below `maxCostSec`. */
-  pop(maxCostSec: number): WalkLabel | RideLabel | undefined {
-    while (
-      this.bucketIndex <
-      Math.min(this.buckets.length, maxCostSec / BUCKET_WIDTH_SEC)
-    ) {
-      const bucket = this.buckets[this.bucketIndex];
-      if (this.labelIndex < bucket.length) return bucket[this.labelIndex++];
-      this.bucketIndex++;
-      this.labelIndex = 0;
-    }
-    return undefined;
-  }
-}
-
-/** The labels of each stop, by `Stop.index`. */
-export class LabelSets<StopLabel extends Label> {
-  private readonly labelsByStop: (StopLabel[] | undefined)[];
-
-  constructor(stopCount: number) {
-    this.labelsByStop = new Array(stopCount);
-  }
-
-  hasLabel(label: StopLabel): boolean {
-    return this.labelsByStop[label.stopIndex]?.includes(label) ?? false;
-  }
-
-  isDominated(
-    stopIndex: number,
+  /** Returns the newest label of `node` that is no worse than the given values. */
+  private findDominantLabel(
+    node: number,
     elapsedSec: number,
     penaltySec: number,
     rideCount: number
-  ): boolean {
-    const labels = this.labelsByStop[stopIndex];
-    if (!labels) return false;
-    for (const label of labels) {
+  ): Label | undefined {
+    for (
+      let index = this.firstIndexByNode[node];
+      index !== NO_LABEL;
+      index = this.nextIndexes[index]
+    ) {
+      const label = this.labels[index];
       if (
         label.elapsedSec <= elapsedSec &&
         label.penaltySec <= penaltySec &&
         label.rideCount <= rideCount
       ) {
-        return true;
+        return label;
       }
     }
-    return false;
+    return undefined;
   }
 
-  /** Replaces the labels that `label` dominates. */
-  addLabel(label: StopLabel): void {
-    const labels = this.labelsByStop[label.stopIndex]?.filter(
-      ({ elapsedSec, penaltySec, rideCount }) =>
-        elapsedSec < label.elapsedSec ||
-        penaltySec < label.penaltySec ||
-        rideCount < label.rideCount
+  /** Returns false when every journey that continues such a path exceeds the limits, or a known one dominates it. */
+  canImproveJourneys(
+    node: number,
+    elapsedSec: number,
+    penaltySec: number,
+    rideCount: number
+  ): boolean {
+    const { bounds, limits } = this;
+    const minElapsedSec = Math.max(
+      elapsedSec + bounds.timesSec[node],
+      limits.minElapsedSec
     );
-    labels?.push(label);
-    this.labelsByStop[label.stopIndex] = labels ?? [label];
+    const minPenaltySec = penaltySec + bounds.penaltiesSec[node];
+    const minRideCount = rideCount + bounds.rideCounts[node];
+    return (
+      minElapsedSec <= limits.maxElapsedSec &&
+      minElapsedSec + minPenaltySec < limits.maxCostSec &&
+      minRideCount <= MAX_RIDE_COUNT &&
+      !this.findDominantLabel(
+        this.space.targetNode,
+        minElapsedSec,
+        minPenaltySec,
+        minRideCount
+      )
+    );
   }
-}
 
-/** Returns the journey that ends with `lastLabel` and `lastWalk`, in the order of travel. */
-export function traceJourney(
-  lastLabel: RideLabel,
-  lastWalk: Walk,
-  { sign }: SearchDirection
-): Journey {
-  const walks = [lastWalk];
-  const rides: Ride[] = [];
-  for (
-    let label: RideLabel | null = lastLabel;
-    label;
-    label = label.start.previous.previous
-  ) {
-    const {
-      start: { runs, entryCall, previous },
-      exitCall,
-    } = label;
-    rides.push(
-      sign > 0
-        ? { runs, fromCall: entryCall, toCall: exitCall }
-        : { runs: runs.toReversed(), fromCall: exitCall, toCall: entryCall }
+  /** Takes the values of a label, since most fail the test and need no object. */
+  isImprovement(
+    node: number,
+    elapsedSec: number,
+    penaltySec: number,
+    rideCount: number
+  ): boolean {
+    return (
+      this.canImproveJourneys(node, elapsedSec, penaltySec, rideCount) &&
+      !this.findDominantLabel(node, elapsedSec, penaltySec, rideCount)
     );
-    walks.push(previous.walk);
   }
-  const elapsedSec = lastLabel.elapsedSec + lastWalk.requiredSec;
-  return {
-    rides: sign > 0 ? rides.reverse() : rides,
-    walks: sign > 0 ? walks.reverse() : walks,
-    elapsedSec,
-    costSec: elapsedSec + lastLabel.penaltySec + lastWalk.penaltySec,
-  };
+
+  addLabel(label: Label): void {
+    const { node, penaltySec } = label;
+    this.nextIndexes.push(this.firstIndexByNode[node]);
+    this.firstIndexByNode[node] = this.labels.push(label) - 1;
+    const index = Math.max(
+      this.bucketIndex,
+      Math.floor(
+        (penaltySec + this.bounds.penaltiesSec[node]) / BUCKET_WIDTH_SEC
+      )
+    );
+    while (this.buckets.length <= index) this.buckets.push([]);
+    this.buckets[index].push(label);
+  }
+
+  /**
+   * Visits the labels in order of the least penalty of their journeys, including those that
+   * `expandLabel` adds. Waits add no penalty, so this order reaches a first journey almost directly.
+   */
+  expandLabels(expandLabel: (label: Label) => void): void {
+    for (; this.bucketIndex < this.buckets.length; this.bucketIndex++) {
+      for (const label of this.buckets[this.bucketIndex]) {
+        const { node, elapsedSec, penaltySec, rideCount } = label;
+        const isCurrent =
+          this.findDominantLabel(node, elapsedSec, penaltySec, rideCount) ===
+            label &&
+          this.canImproveJourneys(node, elapsedSec, penaltySec, rideCount);
+        if (isCurrent) expandLabel(label);
+      }
+    }
+  }
 }

@@ -3,7 +3,6 @@
 import assert from 'node:assert';
 import { range } from 'd3-array';
 import { includesRun } from '../liveTimetable';
-import { getPatternIndex } from '../network/callTable';
 import type {
   CallTable,
   Feed,
@@ -11,11 +10,19 @@ import type {
   Stop,
   TransitNetwork,
 } from '../network/types';
+import { applyClosures } from '../realtime/closures';
 import type {
   GetRealtimeState,
   RealtimeState,
 } from '../realtime/realtimeCache';
-import { createRun, tripBisector, type Run } from '../runs';
+import {
+  createRun,
+  getBoardingSec,
+  getExpectedArrivalSec,
+  isCallCancelled,
+  tripBisector,
+  type Run,
+} from '../runs';
 import { getDayStartSec, getServiceDay } from '../serviceDays';
 import { getMaxElapsedSec } from './journeyRules';
 import { createLiveCallTable } from './liveCallTable';
@@ -29,33 +36,34 @@ import type { JourneyQuery } from './types';
 /** In a straight line. */
 const MAX_ACCESS_DISTANCE_M = 1000;
 
-export interface PatternRuns {
-  /** The runs with trip updates, in no order. */
-  updatedRuns: Run[];
-  /** The other runs, in order of `startSec`. */
-  scheduledRuns: Run[];
-  realtime: RealtimeState;
-}
-
 export interface SearchSpace extends Pick<
   TransitNetwork,
   'stops' | 'neighbors'
 > {
   callTable: CallTable;
+  /**
+   * The nodes of a search are, in this order: the entry of each stop, by `Stop.index`, the exit
+   * of each stop, the target, and each call of `callTable`, for a passenger who rides on from it.
+   */
+  firstExitNode: number;
+  targetNode: number;
+  firstCallNode: number;
+  nodeCount: number;
   originStops: Set<Stop>;
   destinationStops: Set<Stop>;
   fromSec: number;
   untilSec: number;
   days: ServiceDayTrips[];
   realtimeByFeed: Map<Feed, RealtimeState>;
-  updatedPatternIndexes: Set<number>;
+  /** 0 for a pattern that has no run in the period. */
+  mayHaveRunsByPattern: Uint8Array;
   /** Filled on first use. */
-  runsByPattern: (PatternRuns | undefined)[];
+  sequencesByPattern: (Run[][] | undefined)[];
 }
 
 export function getRealtime(
   space: SearchSpace,
-  { feed }: Pattern
+  { feed }: Pattern | Stop
 ): RealtimeState {
   const realtime = space.realtimeByFeed.get(feed);
   assert(realtime, 'feed is not one of network.feeds');
@@ -73,15 +81,12 @@ function isInService(
   );
 }
 
-function listPatternRuns(
-  space: SearchSpace,
-  patternIndex: number
-): PatternRuns {
+function listPatternRuns(space: SearchSpace, patternIndex: number): Run[] {
   const pattern = space.callTable.patterns[patternIndex];
   const realtime = getRealtime(space, pattern);
   const updatedRuns = realtime.tripUpdates?.runsByPattern.get(pattern) ?? [];
   const minStartSec = space.fromSec - getMaxDurationSec(pattern);
-  const scheduledRuns: Run[] = [];
+  const runs = [...updatedRuns];
   for (const dayTrips of space.days) {
     if (!isInService(space, dayTrips, patternIndex)) continue;
     const trips = dayTrips.tripsByPattern[patternIndex];
@@ -90,30 +95,55 @@ function listPatternRuns(
     const endIndex = tripBisector.right(trips, space.untilSec - dayStartSec);
     for (const trip of trips.slice(firstIndex, endIndex)) {
       const run = createRun(trip, dayTrips.day);
-      if (!includesRun(updatedRuns, run)) scheduledRuns.push(run);
+      if (!includesRun(updatedRuns, run)) runs.push(run);
     }
   }
-  // The trips of two service days overlap after midnight.
-  scheduledRuns.sort((first, second) => first.startSec - second.startSec);
-  return { updatedRuns, scheduledRuns, realtime };
+  return runs
+    .map(run => applyClosures(run, realtime.alerts))
+    .filter(run => run.status === 'running')
+    .sort((first, second) => first.startSec - second.startSec);
 }
 
-export function getPatternRuns(
+/** Returns true when a passenger who can take either of the two runs needs only one: `run` never overtakes, and serves the same calls. */
+function followsRun(run: Run, previous: Run): boolean {
+  if (run.trip.linkedTripIds || previous.trip.linkedTripIds) return false;
+  const { calls } = run.trip.pattern;
+  if (!run.predictions && !previous.predictions) {
+    const { minOffsetSec, maxOffsetSec } = calls[calls.length - 1];
+    if (run.trip.firstOffsetIndex === previous.trip.firstOffsetIndex)
+      return true;
+    if (run.startSec + minOffsetSec >= previous.startSec + maxOffsetSec)
+      return true;
+  }
+  return calls.every(
+    call =>
+      getBoardingSec(run, call) >= getBoardingSec(previous, call) &&
+      getExpectedArrivalSec(run, call) >=
+        getExpectedArrivalSec(previous, call) &&
+      isCallCancelled(run, call) === isCallCancelled(previous, call)
+  );
+}
+
+function groupRuns(runs: Run[]): Run[][] {
+  const sequences: Run[][] = [];
+  for (const run of runs) {
+    const sequence = sequences.find(items =>
+      followsRun(run, items[items.length - 1])
+    );
+    if (sequence) sequence.push(run);
+    else sequences.push([run]);
+  }
+  return sequences;
+}
+
+/** Returns the runs of a pattern in sequences, of which a search needs only the next run each. */
+export function getRunSequences(
   space: SearchSpace,
   patternIndex: number
-): PatternRuns {
-  return (space.runsByPattern[patternIndex] ??= listPatternRuns(
-    space,
-    patternIndex
+): Run[][] {
+  return (space.sequencesByPattern[patternIndex] ??= groupRuns(
+    listPatternRuns(space, patternIndex)
   ));
-}
-
-/** Returns false only when the pattern has no runs. It reads none of them. */
-export function mayHaveRuns(space: SearchSpace, patternIndex: number): boolean {
-  return (
-    space.days.some(day => isInService(space, day, patternIndex)) ||
-    space.updatedPatternIndexes.has(patternIndex)
-  );
 }
 
 export async function createSearchSpace(
@@ -149,10 +179,15 @@ export async function createSearchSpace(
       )
     )
   );
-  return {
+  const targetNode = 2 * stops.length;
+  const space: SearchSpace = {
     stops,
     neighbors,
     callTable,
+    firstExitNode: stops.length,
+    targetNode,
+    firstCallNode: targetNode + 1,
+    nodeCount: targetNode + 1 + callTable.stopByCall.length,
     originStops: new Set(
       findNearbyPlatforms(query.origin, MAX_ACCESS_DISTANCE_M)
     ),
@@ -165,11 +200,14 @@ export async function createSearchSpace(
       [...days].map(day => getServiceDayTrips(network, day))
     ),
     realtimeByFeed,
-    updatedPatternIndexes: new Set(
-      [...updatedRunsByPattern.keys()].map(pattern =>
-        getPatternIndex(callTable, pattern)
-      )
-    ),
-    runsByPattern: new Array(callTable.patterns.length),
+    mayHaveRunsByPattern: new Uint8Array(callTable.patterns.length),
+    sequencesByPattern: new Array(callTable.patterns.length),
   };
+  callTable.patterns.forEach((pattern, index) => {
+    const mayHaveRuns =
+      space.days.some(day => isInService(space, day, index)) ||
+      updatedRunsByPattern.has(pattern);
+    space.mayHaveRunsByPattern[index] = Number(mayHaveRuns);
+  });
+  return space;
 }

@@ -11,6 +11,7 @@ import type {
 } from '../../routing/types';
 import type { Call, Door, Stop } from '../network/types';
 import type { Run } from '../runs';
+import type { StationContext } from '../stationTimes';
 
 export type WalkingRouter = Pick<
   RoutingService,
@@ -32,6 +33,8 @@ export interface JourneyQuery {
   maxJourneyCount: number;
 }
 
+export type LiveQuery = JourneyQuery & StationContext;
+
 /** Whether the street map reaches the ends of a query. */
 export interface EndCoverage {
   hasStreetsAtOrigin: boolean;
@@ -50,6 +53,7 @@ export interface WalkPath {
   distanceM: number;
   /** Includes the time inside stations. */
   durationSec: number;
+  outagePenaltySec: number;
   /** Absent unless the walk is `routed` along streets and longer than negligible. */
   route?: WalkingRoute;
   exit?: Door;

@@ -2,17 +2,11 @@ import { containsCoordinates } from '../../regions/boundingBox';
 import type { Stop, TransitNetwork } from '../network/types';
 import { estimateWalk, toUnguidedWalk } from './estimateWalk';
 import { createWalk } from './journeyRules';
-import type {
-  EndCoverage,
-  GetWalk,
-  JourneyQuery,
-  Walk,
-  WalkPath,
-} from './types';
+import type { EndCoverage, GetWalk, LiveQuery, Walk, WalkPath } from './types';
 
 /** Holds the walks of one query. A walk on streets is an estimate until `finishWalk` replaces it. */
 export function createWalkTable(
-  query: JourneyQuery,
+  query: LiveQuery,
   { regionBounds, stops }: TransitNetwork,
   { hasStreetsAtOrigin, hasStreetsAtEnd }: EndCoverage
 ) {
@@ -33,7 +27,10 @@ export function createWalkTable(
     toStop: Stop | null,
     path: WalkPath | null
   ): Walk | null {
-    const walk = path && createWalk(path, query.preferences);
+    const walk =
+      path && path.durationSec < Infinity
+        ? createWalk(path, query.preferences)
+        : null;
     walkByKey.set(getKey(fromStop, toStop), walk);
     return walk;
   }

@@ -1,6 +1,6 @@
 import type { AlertEffect, ServiceAlert } from '@shoreline/shared';
-import { getGtfsId } from '../network/stops';
-import type { Call, Feed } from '../network/types';
+import { getGtfsId, getStation } from '../network/stops';
+import type { Call, Feed, Pattern, Stop } from '../network/types';
 import { getRunId, type Run } from '../runs';
 import { parseServiceDay } from '../serviceDays';
 import { matchRun } from './matchRun';
@@ -19,7 +19,7 @@ const EFFECT_BY_CODE: Partial<Record<number, AlertEffect>> = {
 };
 
 /** An informed entity. All of its fields must match, and a null or empty one matches anything. */
-interface AlertSelector {
+export interface AlertSelector {
   agencyId: string;
   routeId: string;
   routeType: number | null;
@@ -34,6 +34,8 @@ export interface FeedAlert {
   /** Empty when the alert is always active. */
   periods: { startSec: number; endSec: number }[];
   selectors: AlertSelector[];
+  /** The stations of the stops that `selectors` name. */
+  stationIds: Set<string>;
 }
 
 /** The scope of an alert query: calls, their runs, and a period. */
@@ -83,9 +85,33 @@ function parseSelector(
     agencyId: (feed.agencies[0].id && selector.agencyId) || '',
     routeId: selector.routeId || trip?.routeId || '',
     routeType: getNumberField(selector, 'routeType'),
-    directionId: getNumberField(selector, 'directionId'),
+    directionId:
+      getNumberField(selector, 'directionId') ??
+      getNumberField(trip, 'directionId'),
     stopId: selector.stopId ?? '',
     matchesRun: trip ? createRunPredicate(feed, trip, timestampSec) : null,
+  };
+}
+
+/** A station that is named beside some of its platforms or doors does not stand for the others. */
+function parseSelectors(
+  feed: Feed,
+  alert: GtfsRealtime.IAlert,
+  timestampSec: number
+) {
+  // An entity with only extension fields would match the whole network.
+  const entities = (alert.informedEntity ?? []).filter(
+    entity => Object.keys(entity).length > 0
+  );
+  const stops = entities.flatMap(
+    ({ stopId }) => feed.stopById.get(stopId ?? '') ?? []
+  );
+  const parentIds = new Set(stops.flatMap(stop => stop.parentId ?? []));
+  return {
+    selectors: entities
+      .map(entity => parseSelector(feed, entity, timestampSec))
+      .filter(({ stopId }) => !parentIds.has(stopId)),
+    stationIds: new Set(stops.map(stop => getStation(stop).id)),
   };
 }
 
@@ -115,34 +141,39 @@ export function createAlertSnapshot(
           startSec: getNumberField(period, 'start') ?? -Infinity,
           endSec: getNumberField(period, 'end') || Infinity,
         })),
-        selectors: (alert.informedEntity ?? []).map(selector =>
-          parseSelector(feed, selector, timestampSec)
-        ),
+        ...parseSelectors(feed, alert, timestampSec),
       };
     })
     .sort((first, second) => second.severityLevel - first.severityLevel);
 }
 
-function namesStop(stopId: string, { stop }: Call): boolean {
+export function namesStop({ stopId }: AlertSelector, stop: Stop): boolean {
   return stopId === stop.id || stopId === stop.parentId;
 }
 
-/** An alert for an entrance is shown for its station's calls, but does not name them. */
-function matchesStop(stopId: string, call: Call): boolean {
-  return (
-    namesStop(stopId, call) ||
-    (call.stop.parent?.entrances.some(({ id }) => id === stopId) ?? false)
-  );
-}
-
-function matchesCall(selector: AlertSelector, call: Call): boolean {
-  const { route, directionId } = call.pattern;
+export function matchesPattern(
+  selector: AlertSelector,
+  { route, directionId }: Pattern
+): boolean {
   return (
     (!selector.routeId || selector.routeId === route.id) &&
     (!selector.agencyId || selector.agencyId === route.agencyId) &&
     (selector.routeType ?? route.routeType) === route.routeType &&
-    (selector.directionId ?? directionId) === directionId &&
-    (!selector.stopId || matchesStop(selector.stopId, call))
+    (selector.directionId ?? directionId) === directionId
+  );
+}
+
+/** An alert for an entrance is shown for its station's calls, but does not name them. */
+function matchesCall(
+  selector: AlertSelector,
+  { pattern, stop }: Call
+): boolean {
+  const { stopId } = selector;
+  return (
+    matchesPattern(selector, pattern) &&
+    (!stopId ||
+      namesStop(selector, stop) ||
+      (stop.parent?.entrances.some(({ id }) => id === stopId) ?? false))
   );
 }
 
@@ -153,27 +184,29 @@ function matchesScope(selector: AlertSelector, scope: AlertScope): boolean {
   );
 }
 
-function isActive({ periods }: FeedAlert, scope: AlertScope): boolean {
+export function isActive(
+  { periods }: FeedAlert,
+  fromSec: number,
+  untilSec = fromSec
+): boolean {
   return (
     periods.length === 0 ||
     periods.some(
-      ({ startSec, endSec }) =>
-        startSec <= scope.untilSec && endSec > scope.fromSec
+      ({ startSec, endSec }) => startSec <= untilSec && endSec > fromSec
     )
   );
 }
 
 /** Returns `alert` with the stops and runs of `scope` that it names, or null when it does not apply. */
 function scopeAlert(alert: FeedAlert, scope: AlertScope) {
-  if (!isActive(alert, scope)) return null;
+  if (!isActive(alert, scope.fromSec, scope.untilSec)) return null;
   const selectors = alert.selectors.filter(selector =>
     matchesScope(selector, scope)
   );
   if (selectors.length === 0) return null;
   const calls = scope.calls.filter(call =>
     selectors.some(
-      selector =>
-        namesStop(selector.stopId, call) && matchesCall(selector, call)
+      selector => namesStop(selector, call.stop) && matchesCall(selector, call)
     )
   );
   const runs = scope.runs.filter(run =>

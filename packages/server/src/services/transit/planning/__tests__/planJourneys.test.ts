@@ -9,6 +9,7 @@ import {
   toTimestamp,
 } from '../../../../../test/gtfsFixtures';
 import { importOsmMap } from '../../../../../test/osmFixtures';
+import { createClosure } from '../../realtime/__tests__/tripUpdateFixtures';
 import { TRIP_RELATIONSHIP, TripUpdate } from '../../realtime/messages';
 import {
   createPathMap,
@@ -307,6 +308,12 @@ describe('realtime data', () => {
     expect(await planLegs({ entities: [{ tripUpdate }] })).toContain(
       'second A-D'
     );
+  });
+
+  it('alights before a stop that an alert closes', async () => {
+    const entities = [createClosure([{ stopId: 'D' }])];
+
+    expect(await planLegs({ entities, to: [2900, 0] })).toContain('first A-C');
   });
 
   it('includes a trip that its delay makes reachable', async () => {

@@ -35,3 +35,15 @@ it.each([{ departTime: '08:12' }, { arriveTime: '08:40' }])(
     expect(route?.departAt).toBe(toTimestamp('08:16:33'));
   }
 );
+
+it.each([{ departTime: '07:50' }, { arriveTime: '08:40' }])(
+  'takes a trip that overtakes another of its line for %o',
+  async time => {
+    const files = createTripFiles({
+      slow: 'A 08:00, D 08:30',
+      fast: 'A 08:10, D 08:20',
+    });
+
+    expect(await planLegs({ files, ...time })).toContain('fast A-D');
+  }
+);

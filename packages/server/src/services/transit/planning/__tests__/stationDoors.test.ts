@@ -7,6 +7,7 @@ import {
 } from '../../../../../test/gtfsFixtures';
 import { importOsmMap } from '../../../../../test/osmFixtures';
 import { STATION_FEED_FILES } from '../../__tests__/stationFeed';
+import { createClosure } from '../../realtime/__tests__/tripUpdateFixtures';
 import { createPathMap, registerJourneyScenarios } from './journeyScenarios';
 
 const { getDatabase, planScenario } = registerJourneyScenarios();
@@ -50,6 +51,15 @@ describe('stations', () => {
       { route: { distanceM: 260, arrival: { isEntranceMapped: true } } },
       { entranceName: 'West door' },
     ]);
+  });
+
+  it('are not entered by a door that an alert closes', async () => {
+    const route = await planScenario({
+      files: createDoorFiles({ south: 20, east: 20 }),
+      entities: [createClosure([{ stopId: 'south' }])],
+    });
+
+    expect(route?.legs?.[1]).toMatchObject({ entranceName: 'east' });
   });
 
   it('are entered by an OpenStreetMap entrance when the feed has none', async () => {

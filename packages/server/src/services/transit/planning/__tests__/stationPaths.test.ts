@@ -6,6 +6,8 @@ import {
   DEFAULT_STOP_ROWS,
   formatCsv,
 } from '../../../../../test/gtfsFixtures';
+import { createClosure } from '../../realtime/__tests__/tripUpdateFixtures';
+import { Alert } from '../../realtime/messages';
 import { registerJourneyScenarios } from './journeyScenarios';
 
 const { planScenario, planLegs } = registerJourneyScenarios();
@@ -127,5 +129,56 @@ describe('a change inside a station', () => {
     });
 
     expect(route).toBeNull();
+  });
+});
+
+describe('an accessibility alert', () => {
+  function createOutage(stopId: string, text: string) {
+    return createClosure([{ stopId }], {
+      effect: Alert.Effect.ACCESSIBILITY_ISSUE,
+      headerText: { translation: [{ text }] },
+    });
+  }
+
+  const ELEVATOR = 'P1,P2,5,0';
+  const LONG_RAMP = 'P1,P2,1,0,200,,-0.08';
+
+  it.each([
+    ['Elevator 1 is closed', [ELEVATOR, LONG_RAMP], 'ramp', undefined],
+    ['Elevator 1 is closed', [ELEVATOR], 'elevator', 'Elevator 1 is closed'],
+    ['Escalator 2 is closed', [ELEVATOR, LONG_RAMP], 'elevator', undefined],
+  ])(
+    '"%s" with the pathways %j gives the step %s',
+    async (text, pathways, type, outageHeader) => {
+      const route = await planScenario({
+        files: createFiles(pathways),
+        entities: [createOutage('P2', text)],
+        preferences: { avoidStairs: true },
+      });
+
+      const [step] = listRides(route)[1].accessPath?.steps ?? [];
+      expect([step.type, step.outageHeader]).toEqual([type, outageHeader]);
+    }
+  );
+
+  it('moves the exit to the next station when every path has the elevator', async () => {
+    const files = {
+      ...createFiles(DOOR_PATHWAYS),
+      ...createTripFiles({
+        first: {
+          calls: 'A 08:00, P1 08:02, C 08:03',
+          fields: { route_id: 'subway' },
+        },
+      }),
+    };
+
+    const legs = await planLegs({
+      files,
+      entities: [createOutage('hub', 'Lift out of order')],
+      preferences: { avoidStairs: true },
+      to: [1600, 0],
+    });
+
+    expect(legs).toContain('first A-C');
   });
 });

@@ -120,6 +120,25 @@ describe('transfers', () => {
     ).toContain('after5Min B-D');
   });
 
+  it('follow a later start instead of a long wait, with 10 minutes to spare', async () => {
+    const files = {
+      'stops.txt': formatCsv([
+        ...DEFAULT_STOP_ROWS,
+        createStopRow('far', [9000, 0]),
+      ]),
+      ...createTripFiles({
+        next: 'A 08:00, B 08:05',
+        spare10Min: 'A 09:40, B 09:45',
+        spare9Min: 'A 09:41, B 09:46',
+        rural: 'B 10:00, far 10:20',
+      }),
+    };
+
+    expect(await planLegs({ files, to: [9000, 0] })).toContain(
+      'spare10Min A-B'
+    );
+  });
+
   it('are limited to three', async () => {
     const files = {
       'stops.txt': formatCsv(
@@ -163,6 +182,18 @@ describe('an in-seat transfer', () => {
       ]);
     }
   );
+
+  it('is found behind an earlier trip that does not continue', async () => {
+    const tripFiles = createTripFiles({
+      early: 'A 07:57, B 08:02',
+      first: 'A 08:00, B 08:05',
+      onward: 'B 08:06, D 08:15',
+    });
+
+    expect(await planLegs({ files: { ...files, ...tripFiles } })).toContain(
+      'first A-D'
+    );
+  });
 
   it('extends the trip to toStopSequence, with the delay that carries over', async () => {
     const { transit } = await loadRealtimeFeed(

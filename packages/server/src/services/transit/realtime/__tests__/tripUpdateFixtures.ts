@@ -1,5 +1,5 @@
 import type { TestEntity } from '../../../../../test/feedServer';
-import type { GtfsRealtime } from '../messages';
+import { Alert, type GtfsRealtime } from '../messages';
 
 export type StopTimeUpdate = GtfsRealtime.TripUpdate.IStopTimeUpdate;
 
@@ -11,4 +11,19 @@ export function createUpdate(
   trip: GtfsRealtime.ITripDescriptor = {}
 ): TestEntity {
   return { tripUpdate: { trip: { tripId: 'first', ...trip }, stopTimeUpdate } };
+}
+
+export function createClosure(
+  informedEntity: GtfsRealtime.IEntitySelector[],
+  fields: GtfsRealtime.IAlert = {}
+): TestEntity {
+  const headerText = { translation: [{ text: 'Closed' }] };
+  return {
+    alert: {
+      effect: Alert.Effect.NO_SERVICE,
+      headerText,
+      informedEntity,
+      ...fields,
+    },
+  };
 }
