@@ -5,7 +5,7 @@ import {
 } from '../i18n/formatQuantities';
 import { formatPhrase, getPhrases } from '../i18n/phrases';
 import type { FormatContext } from '../i18n/translator';
-import type { Arrival } from '../schemas/routes';
+import type { Arrival, Obstacle } from '../schemas/routes';
 import { capitalizeText, DETAIL_SEPARATOR, formatSentence } from './sentences';
 
 /** Example: "on your right, about 6 meters away". */
@@ -39,23 +39,49 @@ function formatSite(
   });
 }
 
+/** Example: "The map shows a fence in between." */
+export function formatObstacleSentence(
+  obstacle: Obstacle,
+  { t }: FormatContext
+): string {
+  const phrases = getPhrases(t).obstacle;
+  return formatPhrase(phrases.sentence, { obstacle: phrases[obstacle] });
+}
+
+/** A line through an obstacle is not worded as a way to walk. */
+function listPositionSentences(
+  arrival: Arrival,
+  context: FormatContext
+): string[] {
+  const { side, obstacle } = arrival;
+  const phrases = getPhrases(context.t).arrival;
+  const subject = arrival.isEntranceMapped ? 'entrance' : 'destination';
+  const sideSentences = side ? [phrases.expectedSide[side]] : [];
+  const siteSentence = formatSite(arrival, 'site', context);
+  if (siteSentence) return [siteSentence, ...sideSentences];
+  if (!obstacle) {
+    const position = formatArrivalPosition(arrival, context);
+    return [formatPhrase(phrases[subject], { position })];
+  }
+  const distance = formatSpokenDistance(arrival.distanceM, context);
+  return [
+    formatPhrase(phrases.obstructed[subject], { distance }),
+    ...sideSentences,
+    formatObstacleSentence(obstacle, context),
+  ];
+}
+
 /** Example: "The entrance is on your right, about 6 meters away. Automatic door." */
 export function formatArrivalSentence(
   arrival: Arrival,
   context: FormatContext
 ): string {
   const { t } = context;
-  const siteSentence = formatSite(arrival, 'site', context);
-  if (siteSentence) {
-    return arrival.side
-      ? `${siteSentence} ${t(`instructions.arrival.expectedSide.${arrival.side}`)}`
-      : siteSentence;
+  const sentences = listPositionSentences(arrival, context);
+  if (arrival.entranceStreetName) {
+    const name = arrival.entranceStreetName;
+    sentences.push(t('instructions.arrival.otherStreet', { name }));
   }
-  const subject = arrival.isEntranceMapped ? 'entrance' : 'destination';
-  const position = formatArrivalPosition(arrival, context);
-  const sentences: string[] = [
-    formatPhrase(getPhrases(t).arrival[subject], { position }),
-  ];
   if (hasUnmappedDoor(arrival))
     sentences.push(getPhrases(t).arrival.doorNotMapped);
   if (arrival.doorType) {
@@ -78,6 +104,10 @@ export function formatArrivalDetail(
   if (arrival.distanceM > 0) {
     const distance = formatWrittenDistance(arrival.distanceM, context);
     details.push(t('instructions.arrival.distance', { distance }));
+  }
+  if (arrival.obstacle) {
+    const obstacle = t(`instructions.obstacle.${arrival.obstacle}`);
+    details.push(t('instructions.arrival.shortObstacle', { obstacle }));
   }
   if (arrival.doorType) {
     details.push(t(`instructions.door.${arrival.doorType}`));

@@ -32,6 +32,7 @@ function listSectionDetails(
   const phrases = getPhrases(context.t).feature;
   const details: string[] = [];
   if (feature.type === 'underpass') {
+    if (feature.isUnderBridge) return [phrases.underBridge];
     details.push(phrases.gpsLoss);
   }
   if (context.verbosity !== 'detailed') return details;

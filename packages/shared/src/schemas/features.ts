@@ -50,7 +50,7 @@ export const barrierTypeSchema = z.enum([
 export type BarrierType = z.infer<typeof barrierTypeSchema>;
 
 /** A continuous edge that a cane can follow. */
-const guideEdgeSchema = z.object({
+export const guideEdgeSchema = z.object({
   type: z.enum(['building', 'wall', 'fence', 'hedge', 'curb', 'grass']),
   side: sideSchema,
 });
@@ -132,7 +132,11 @@ export const featureSchema = z.discriminatedUnion('type', [
     /** True when walkers and cyclists have separate lanes throughout. */
     isSegregated: z.boolean(),
   }),
-  sectionFeatureSchema.extend({ type: z.literal('underpass') }),
+  sectionFeatureSchema.extend({
+    type: z.literal('underpass'),
+    /** True when it is inferred from a bridge overhead. `lengthM` is then an estimate. */
+    isUnderBridge: z.boolean().optional(),
+  }),
   sectionFeatureSchema.extend({ type: z.literal('bridge') }),
   sectionFeatureSchema.extend({
     type: z.literal('open_square'),

@@ -96,6 +96,23 @@ export function getWayAtOffset(step: Step, offsetM: number): WayDescription {
   return passedChanges?.pop() ?? step;
 }
 
+/** What the straight line to or from an end of a route passes through, the most dangerous first. */
+export const obstacleSchema = z.enum([
+  'water',
+  'drop',
+  'bridge_edge',
+  'building',
+  'wall',
+  'fence',
+  'hedge',
+  'barrier',
+]);
+export type Obstacle = z.infer<typeof obstacleSchema>;
+
+export function isFallHazard(obstacle: Obstacle): boolean {
+  return ['water', 'drop', 'bridge_edge'].includes(obstacle);
+}
+
 /** Where a route ends when it does not end at a mapped building. */
 export const arrivalSiteSchema = z.discriminatedUnion('type', [
   z.object({
@@ -122,7 +139,7 @@ export type ArrivalSite = z.infer<typeof arrivalSiteSchema>;
 
 /**
  * The entrance, or else the destination point, relative to the end of the polyline.
- * With a `site` other than `outdoor`, it is the end of the polyline itself.
+ * With an `obstacle` or a `site` other than `outdoor`, its coordinates are those of the end of the polyline.
  */
 export const arrivalSchema = coordinatesSchema.extend({
   /** Null when it is straight ahead or at the end point. */
@@ -131,12 +148,20 @@ export const arrivalSchema = coordinatesSchema.extend({
   isEntranceMapped: z.boolean(),
   doorType: doorTypeSchema.nullable(),
   site: arrivalSiteSchema.optional(),
+  obstacle: obstacleSchema.optional(),
+  /** Present when the mapped entrance is on another street than that of the address. */
+  entranceStreetName: z.string().optional(),
 });
 export type Arrival = z.infer<typeof arrivalSchema>;
 
 /** True when nothing is to be walked beyond the polyline, where a road or water can lie. */
-export function endsAtSite({ site }: Arrival): boolean {
-  return site !== undefined && site.type !== 'outdoor';
+export function endsAtSite({
+  site,
+  obstacle,
+}: Pick<Arrival, 'site' | 'obstacle'>): boolean {
+  return (
+    obstacle !== undefined || (site !== undefined && site.type !== 'outdoor')
+  );
 }
 
 /** The cost model that produced a route. A re-route sends it back to get the same kind. */
@@ -171,6 +196,8 @@ export const walkingRouteSchema = z.object({
   /** Precision 6. It starts and ends on the walking network. */
   polyline: z.string(),
   steps: z.array(stepSchema),
+  /** Lies between `origin` and the start of the polyline. */
+  startObstacle: obstacleSchema.optional(),
   arrival: arrivalSchema,
   hasTransit: z.boolean(),
   crossingCount: z.int(),

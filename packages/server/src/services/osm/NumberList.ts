@@ -1,7 +1,7 @@
 const PAGE_BITS = 14;
 const PAGE_LENGTH = 1 << PAGE_BITS;
 
-type NumberArray = Float64Array | Int32Array | Uint8Array;
+type NumberArray = Float64Array | Int32Array | Int16Array | Uint8Array;
 
 /** An append-only list of numbers, stored outside the JavaScript heap. It grows by pages, with no copy. */
 export class NumberList {
@@ -18,5 +18,16 @@ export class NumberList {
 
   get(index: number): number {
     return this.pages[index >> PAGE_BITS][index & (PAGE_LENGTH - 1)];
+  }
+
+  toArray<Result extends NumberArray>(
+    ArrayType: new (length: number) => Result
+  ): Result {
+    const array = new ArrayType(this.length);
+    this.pages.forEach((page, pageIndex) => {
+      const offset = pageIndex * PAGE_LENGTH;
+      array.set(page.subarray(0, this.length - offset), offset);
+    });
+    return array;
   }
 }

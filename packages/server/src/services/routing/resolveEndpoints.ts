@@ -38,6 +38,7 @@ async function resolveDestination(
     placeId: destPlaceId ?? null,
     name: null,
     entrances: [],
+    site: { type: 'coordinates', streetNames: [], outlinePolylines: [] },
   };
 }
 

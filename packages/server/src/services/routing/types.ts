@@ -12,7 +12,7 @@ import type { Region } from '../regions/types';
 import type { WalkingNetwork } from './walkingNetwork';
 
 export interface DestinationSite {
-  type: SiteType | 'intersection' | 'approximate_address';
+  type: SiteType | 'intersection' | 'approximate_address' | 'coordinates';
   /** The street of an address, or the two streets of an intersection. */
   streetNames: string[];
   outlinePolylines: string[];
@@ -28,7 +28,7 @@ export interface RouteDestination extends Coordinates {
   name: string | null;
   /** Mapped public entrances. The route ends at a main one when there is one. */
   entrances: (Entrance & Partial<RouteDoor>)[];
-  /** Absent for bare coordinates. */
+  /** Absent for a building of which nothing more is known. */
   site?: DestinationSite;
 }
 

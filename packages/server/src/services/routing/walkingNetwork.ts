@@ -5,6 +5,7 @@ import {
   type Blocks,
 } from './graph/edgeGroups';
 import { getArmEdge, getEdgeWay } from './graph/edges';
+import { findOverpasses, type Overpasses } from './graph/overpasses';
 import type { StreetGraph } from './graph/streetGraph';
 import {
   computePotentials,
@@ -13,6 +14,7 @@ import {
 } from './search/anchors';
 import { createArcs, type Arcs } from './search/arcs';
 import { createPathFinder, type PathFinder } from './search/PathFinder';
+import { groupBySchedule, type ScheduleGroup } from './search/schedules';
 import { createTransitions, type Transitions } from './search/transitions';
 import {
   buildStreetMap,
@@ -20,7 +22,7 @@ import {
 } from './streetMap/buildStreetMap';
 
 /** Everything that a process keeps in memory to route within one region. */
-export interface WalkingNetwork extends Blocks {
+export interface WalkingNetwork extends Blocks, Overpasses {
   graph: StreetGraph;
   arcs: Arcs;
   transitions: Transitions;
@@ -29,6 +31,7 @@ export interface WalkingNetwork extends Blocks {
   /** Of the ways that are always open. */
   stairFreeComponentByEdge: Int32Array;
   blockByArc: Uint32Array;
+  groupByScheduleKey: Map<string, ScheduleGroup>;
   pathFinder: PathFinder;
   potentials: Potential[];
   streetMap: RegionStreetMap;
@@ -67,6 +70,8 @@ export function createWalkingNetwork(graph: StreetGraph): WalkingNetwork {
       graph,
       edge => isAlwaysOpen(graph, edge) && !getEdgeWay(graph, edge).stairs
     ),
+    groupByScheduleKey: groupBySchedule(graph, arcs),
+    ...findOverpasses(graph),
     pathFinder,
     potentials,
     streetMap: buildStreetMap(graph),

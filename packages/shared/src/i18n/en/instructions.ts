@@ -186,6 +186,7 @@ export const instructions = {
     contraflowBicycles: 'bikes both ways',
     length: 'about {{distance}} long',
     gpsLoss: 'GPS will drop',
+    underBridge: 'GPS may drop under the bridge',
     segregated: 'separate lanes',
     followEdge: {
       left: 'follow the {{edge}} on your left',
@@ -222,6 +223,14 @@ export const instructions = {
     doorNotMapped: 'The door is not mapped.',
     distance: 'About {{distance}} away',
     shortDoorNotMapped: 'door not mapped',
+    otherStreet:
+      'This mapped entrance is on {{name}}, not on the street of the address.',
+    obstructed: {
+      entrance: 'The entrance is about {{distance}} from the end of the route.',
+      destination:
+        'Your destination is about {{distance}} from the end of the route.',
+    },
+    shortObstacle: '{{obstacle}} in between',
     expectedSide: {
       left: 'It should be on your left.',
       right: 'It should be on your right.',
@@ -252,6 +261,17 @@ export const instructions = {
       neighborhood: 'Near the middle of the neighborhood',
       corner: 'At the {{direction}} corner',
     },
+  },
+  obstacle: {
+    sentence: 'The map shows {{obstacle}} in between.',
+    water: 'water',
+    drop: 'a drop',
+    bridge_edge: 'the edge of a bridge',
+    building: 'a building',
+    wall: 'a wall',
+    fence: 'a fence',
+    hedge: 'a hedge',
+    barrier: 'a barrier',
   },
   routeLabel: {
     easiest_crossings: 'Easiest crossings',

@@ -3,6 +3,8 @@
 import {
   formatDirection,
   formatList,
+  formatObstacleSentence,
+  isFallHazard,
   formatStepInstruction,
   type FormatContext,
   type Step,
@@ -128,7 +130,15 @@ export function listWayToRouteSentences(
 
   const direction = formatRelativeDirection(way.bearingDeg, context);
   if (!state.trail) {
-    return [t('guidance.speech.routeStart', { distance, direction })];
+    const { startObstacle } = state.route;
+    const start = t('guidance.speech.routeStart', { distance, direction });
+    if (!startObstacle) return [start];
+    return [
+      isFallHazard(startObstacle)
+        ? t('guidance.speech.routeDistance', { distance })
+        : start,
+      formatObstacleSentence(startObstacle, format),
+    ];
   }
   const names = formatList(way.roadNames, t);
   // A warning may be GPS drift, whose direction can point into a road. It can also come in the middle of one.

@@ -105,6 +105,32 @@ describe('findDestination', () => {
     );
   });
 
+  it('gives a station the doors of both its outline and its stop_area', async () => {
+    const map = createStreetMap();
+    map.addNode([40, 20], { entrance: 'main' });
+    const stationId = map.addArea(
+      [
+        [40, 20],
+        [80, 20],
+        [80, 60],
+      ],
+      { railway: 'station', building: 'yes', name: 'Terminus' }
+    );
+    const doorId = map.addNode([120, 10], { railway: 'subway_entrance' });
+    map.addRelation(
+      [
+        { type: 'way', id: stationId, role: '' },
+        { type: 'node', id: doorId, role: '' },
+      ],
+      { public_transport: 'stop_area' }
+    );
+    await importOsmMap(api.database, map);
+
+    const { entrances } = await findFirstDestination('Terminus');
+
+    expect(entrances).toMatchObject([{ isMain: false }, { isMain: true }]);
+  });
+
   it('resolves a street to its point nearest to the origin', async () => {
     const destination = await findFirstDestination(
       'Park Road',

@@ -164,6 +164,17 @@ describe('the end of a route to a search result', () => {
     }
   );
 
+  it('does not mention a door at bare coordinates', async () => {
+    const { body } = await client.post('/routes').send({
+      origin: getMapCoordinates([0, 5]),
+      destination: getMapCoordinates([80, 10]),
+    });
+
+    expect(body.routes[0].steps.at(-1).instruction).toBe(
+      'Your destination is on your left, about 10 meters away.'
+    );
+  });
+
   it('is already reached from inside a park', async () => {
     const { body } = await requestRoutes('Harbor Green', [600, 100]);
 

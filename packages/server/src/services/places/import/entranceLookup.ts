@@ -134,8 +134,6 @@ export function createEntranceLookup(
     if (place.tags.entrance) return listDoors(place.nodeIds);
     if (place.tags.highway === 'bus_stop') return [];
     const stationDoors = listStationDoors(place);
-    if (stationDoors.length > 0) return stationDoors;
-
     const building = findBuilding(place);
     const hasOtherTenants = building && building.places.length > 1;
     const outlineDoors = listDoors(place.nodeIds).filter(
@@ -143,7 +141,8 @@ export function createEntranceLookup(
         canServeAnyPlace(door) &&
         !(place.tags.building && hasOtherTenants && isShopDoor(door))
     );
-    if (outlineDoors.length > 0 || !building) return outlineDoors;
+    const ownDoors = [...new Set([...stationDoors, ...outlineDoors])];
+    if (ownDoors.length > 0 || !building) return ownDoors;
     const buildingDoors = listDoors(building.nodeIds).filter(
       door => canServeAnyPlace(door) && !hasOtherHouseNumber(door, place)
     );

@@ -11,6 +11,8 @@ import {
 
 /** The test map is in Europe/Rome, which is UTC+1 in January. The sun sets there at about 17:00. */
 const NOON = '2027-01-12T12:00+01:00';
+const MORNING = '2027-01-12T09:00+01:00';
+const HOLIDAY_HOURS = 'Mo-Fr 08:00-18:00; Sa,Su,PH 10:00-16:00';
 const NIGHT = '2027-01-12T23:30+01:00';
 const NIGHT_GATE = {
   barrier: 'gate',
@@ -99,6 +101,15 @@ describe('closures', () => {
     [{ barrier: 'gate', opening_hours: 'sunrise-sunset' }, NIGHT, false],
     [{ barrier: 'gate', 'locked:conditional': 'yes @ Tu' }, NOON, false],
     [{ barrier: 'gate', opening_hours: '08:00-18:00; PH off' }, NOON, false],
+    [{ barrier: 'gate', opening_hours: 'Mo-Su,PH 06:00-22:00' }, NOON, true],
+    [{ barrier: 'gate', opening_hours: HOLIDAY_HOURS }, NOON, true],
+    [{ barrier: 'gate', opening_hours: HOLIDAY_HOURS }, MORNING, false],
+    [
+      { barrier: 'gate', 'access:conditional': 'no @ (PH 08:00-10:00)' },
+      NOON,
+      true,
+    ],
+    [{ barrier: 'gate', 'access:conditional': 'no @ SH' }, NOON, false],
   ])(
     'passes the gate %o on a departure at %s: %s',
     async (nodeTags, time, isExpected) => {

@@ -52,6 +52,12 @@ describe('hazards along the way', () => {
       { [MIDDLE]: { ...FOOTWAY, bridge: 'viaduct' } },
       ['Bridge: about 20 meters long.'],
     ],
+    [
+      { '-50,5 50,5': { railway: 'rail', bridge: 'yes' } },
+      ['Underpass: GPS may drop under the bridge.'],
+    ],
+    [{ '-50,5 50,5': { ...FOOTWAY, bridge: 'yes' } }, []],
+    [{ [EASTWARD]: { ...MILL_LANE, bridge: 'yes' } }, ['Crossing: Mill Lane.']],
     [{ '0,0': { barrier: 'swing_gate' } }, ['Gate.']],
     [{ '0,0': { barrier: 'yes' } }, ['Barrier.']],
     [{ '0,0': { barrier: 'height_restrictor' } }, []],

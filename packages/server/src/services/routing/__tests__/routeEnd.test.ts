@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { getMapCoordinates, type Offset } from '../../../../test/osmFixtures';
 import {
   ALDER_STREET,
   CENTERLINE_CROSSROADS,
@@ -99,3 +100,59 @@ it('ends at a corner when the nearest shared node of two streets has none', asyn
     direction: 'southeast',
   });
 });
+
+it('gives no direction to coordinates in a parking lane', async () => {
+  const map = createMap({
+    '-100,0 100,0': { ...MILL_LANE, foot: 'no' },
+    '-100,-10 100,-10': SIDEWALK,
+  });
+
+  const [route] = await findMapRoutes(map, '-60,-10 0,-6', {
+    destination: {
+      site: { type: 'coordinates', streetNames: [], outlinePolylines: [] },
+    },
+  });
+
+  expect(route.arrival).toMatchObject({
+    side: null,
+    site: { type: 'roadside' },
+  });
+});
+
+it.each<[Offset[], string]>([
+  [
+    [[40, 8]],
+    'The entrance is on your left, about 8 meters away. This mapped entrance is on Mill Lane, not on the street of the address.',
+  ],
+  [
+    [
+      [40, 8],
+      [8, 60],
+    ],
+    'The entrance is on your right, about 8 meters away.',
+  ],
+])(
+  'describes the doors %j of an address on Alder Street',
+  async (offsets, expectedText) => {
+    const [route] = await findMapRoutes(
+      createMap(CENTERLINE_CROSSROADS),
+      '5,-60 30,30',
+      {
+        destination: {
+          entrances: offsets.map(offset => ({
+            ...getMapCoordinates(offset),
+            isMain: false,
+            doorType: null,
+          })),
+          site: {
+            type: 'building',
+            streetNames: [ALDER_STREET.name],
+            outlinePolylines: [],
+          },
+        },
+      }
+    );
+
+    expect(route.steps.at(-1)?.instruction).toBe(expectedText);
+  }
+);

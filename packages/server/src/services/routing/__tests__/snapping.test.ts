@@ -37,6 +37,28 @@ describe('the start of a route', () => {
     expect(route.distanceM).toBe(300);
   });
 
+  it.each([
+    ['on a bridge', {}, 424],
+    [
+      'under it from a building',
+      { '-5,95 5,95 5,105 -5,105 -5,95': { building: 'yes' } },
+      100,
+    ],
+  ])(
+    'is %s when the ground is 24 m away',
+    async (_name, elements, expectedDistanceM) => {
+      const map = createMap({
+        '0,0 0,250': { ...FOOTWAY, bridge: 'yes' },
+        '0,250 24,250 24,0': FOOTWAY,
+        ...elements,
+      });
+
+      const [route] = await findMapRoutes(map, '0,100 24,0');
+
+      expect(route.distanceM).toBe(expectedDistanceM);
+    }
+  );
+
   it('is not on a bridge whose deck excludes the origin', async () => {
     const map = createMap({
       '40,0 40,300': { ...FOOTWAY, bridge: 'yes' },

@@ -1,13 +1,17 @@
 import {
+  endsAtSite,
   getBearingDeg,
   getDistanceM,
   getTurnAngleDeg,
   getTurnSide,
+  projectCoordinates,
   type Arrival,
   type Coordinates,
   type Side,
   type Step,
 } from '@shoreline/shared';
+import type { StreetGraph } from '../graph/streetGraph';
+import { findObstacle } from '../search/obstacles';
 import type { RouteTarget } from '../search/routeTargets';
 
 const MAX_AHEAD_ANGLE_DEG = 30;
@@ -24,19 +28,30 @@ function getGoalSide(arrivalStep: Step, goal: Coordinates): Side | null {
 }
 
 export function createArrival(
+  graph: StreetGraph,
   arrivalStep: Step,
-  { goal, entrance, site }: RouteTarget
+  target: RouteTarget
 ): Arrival {
+  const { goal, entrance, site } = target;
   // Of an estimated position, only the side of the street is stated.
-  const point =
-    goal && site?.type !== 'approximate_address' ? goal : arrivalStep;
+  const exactGoal = goal && !endsAtSite({ site }) ? goal : undefined;
+  const obstacle =
+    exactGoal &&
+    findObstacle(
+      graph,
+      projectCoordinates(graph.projection, exactGoal),
+      target
+    );
+  const { lat, lon } = exactGoal && !obstacle ? exactGoal : arrivalStep;
   return {
-    lat: point.lat,
-    lon: point.lon,
+    lat,
+    lon,
     side: goal && getGoalSide(arrivalStep, goal),
-    distanceM: Math.round(getDistanceM(arrivalStep, point)),
+    distanceM: exactGoal ? Math.round(getDistanceM(arrivalStep, exactGoal)) : 0,
     isEntranceMapped: entrance !== null || site?.type === 'park_entrance',
     doorType: entrance?.doorType ?? null,
     site,
+    obstacle,
+    entranceStreetName: entrance?.otherStreetName,
   };
 }

@@ -3,6 +3,8 @@
 import {
   createMeasuredPoint,
   createPlaneProjection,
+  getNearestPoint,
+  getPlaneDistanceM,
   unprojectPoint,
   type PlanePoint,
 } from '@shoreline/shared';
@@ -89,6 +91,29 @@ function appendEdgeSegments(
   if (target) appendSegment(walkedPath, edge, segment, target.point);
 }
 
+function appendOverpassSpans(
+  { hasOverpassBySegment, overpassesBySegment }: WalkingNetwork,
+  { segments, points, overpassSpans }: WalkedPath
+): void {
+  segments.forEach(({ segment }, index) => {
+    if (!hasOverpassBySegment[segment]) return;
+    const start = points[index];
+    for (const { point, widthM } of overpassesBySegment.get(segment) ?? []) {
+      // The first and last segments are walked only in part.
+      const nearest = getNearestPoint(start, points[index + 1], point);
+      if (getPlaneDistanceM(nearest, point) > widthM / 2) continue;
+      const offsetM = start.offsetM + getPlaneDistanceM(start, nearest);
+      overpassSpans.push({
+        startOffsetM: offsetM - widthM / 2,
+        endOffsetM: offsetM + widthM / 2,
+      });
+    }
+  });
+  overpassSpans.sort(
+    (first, second) => first.startOffsetM - second.startOffsetM
+  );
+}
+
 export function createWalkedPath(
   network: WalkingNetwork,
   { arcs, source, target }: Path
@@ -102,6 +127,7 @@ export function createWalkedPath(
     segments: [],
     edges: [],
     visits: [],
+    overpassSpans: [],
     lengthM: 0,
   };
   arcs.forEach((arc, index) => {
@@ -113,5 +139,6 @@ export function createWalkedPath(
       index === arcs.length - 1 ? target : null
     );
   });
+  appendOverpassSpans(network, walkedPath);
   return walkedPath;
 }

@@ -1,5 +1,6 @@
 import {
   encodePolyline,
+  projectCoordinates,
   SIGNAL_CONTROLS,
   toCoordinates,
   WALKING_SPEED_MPS,
@@ -10,6 +11,7 @@ import {
 import { sum } from 'd3-array';
 import { randomUUID } from 'node:crypto';
 import type { ProfiledPath } from '../search/alternatives';
+import { findObstacle } from '../search/obstacles';
 import type { RouteTarget } from '../search/routeTargets';
 import type { WalkingRouteQuery } from '../types';
 import type { WalkingNetwork } from '../walkingNetwork';
@@ -57,6 +59,8 @@ export function describeRoute(
   { path: arcPath, profile }: ProfiledPath<RouteTarget>,
   { origin, destination, preferences }: WalkingRouteQuery
 ): WalkingRoute {
+  const { graph } = network;
+  const { source, target } = arcPath;
   const { path, crossings } = tracePathToFarCurb(network, arcPath);
   const surroundings = {
     path,
@@ -67,7 +71,8 @@ export function describeRoute(
   const stepPoints = findStepPoints(surroundings, destination.name);
   const features = createFeatures(surroundings, stepPoints);
   const steps = createSteps(surroundings, stepPoints, features);
-  const arrival = createArrival(steps[steps.length - 1], arcPath.target);
+  const arrival = createArrival(graph, steps[steps.length - 1], target);
+  const start = toCoordinates(source.door ?? origin);
 
   const walkingSec = path.lengthM / WALKING_SPEED_MPS[preferences.walkingPace];
   const delaySec = sum(features, getDelaySec);
@@ -76,13 +81,18 @@ export function describeRoute(
   );
   return {
     id: randomUUID(),
-    origin: toCoordinates(arcPath.source.door ?? origin),
+    origin: start,
     destination: toCoordinates(destination),
     destPlaceId: destination.placeId,
     durationSec: Math.round(walkingSec + delaySec),
     distanceM: Math.round(path.lengthM),
     polyline: encodePolyline(path.vertices),
     steps,
+    startObstacle: findObstacle(
+      graph,
+      projectCoordinates(graph.projection, start),
+      source
+    ),
     arrival,
     hasTransit: false,
     crossingCount: crossingFeatures.length,

@@ -107,6 +107,14 @@ function createStructureFeatures(
   }));
 }
 
+function createUnderBridgeFeatures(path: WalkedPath): Feature[] {
+  return findSections(path.overpassSpans, STRUCTURE_LIMITS).map(section => ({
+    type: 'underpass',
+    ...locateSection(path, section),
+    isUnderBridge: true,
+  }));
+}
+
 /** Returns the segments in open squares, each with its edge as the walker meets it. */
 function listSquareParts({ graph, segments }: WalkedPath) {
   return segments
@@ -273,6 +281,7 @@ export function createHazardFeatures(
     ...createBarrierFeatures(path),
     ...createFlushCurbFeatures(path, crossings),
     ...createStructureFeatures(path, 'underpass'),
+    ...createUnderBridgeFeatures(path),
     ...createStructureFeatures(path, 'bridge'),
     ...createSharedPathFeatures(path),
     ...createSquareFeatures(path),

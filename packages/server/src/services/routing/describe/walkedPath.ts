@@ -58,6 +58,8 @@ export interface WalkedPath extends MeasuredPath {
   segments: WalkedSegment[];
   edges: WalkedEdge[];
   visits: NodeVisit[];
+  /** The estimated extent of each bridge overhead. */
+  overpassSpans: Span[];
 }
 
 export function getSpanLengthM({ startOffsetM, endOffsetM }: Span): number {

@@ -14,10 +14,12 @@ import type {
   Curb,
   DoorType,
   GuideEdge,
+  Obstacle,
   PlaneProjection,
   Side,
   StairsFeature,
 } from '@shoreline/shared';
+import type { Boundaries } from './boundaries';
 
 export type RoadClass = 'arterial' | 'collector' | 'local' | 'shared';
 
@@ -162,4 +164,6 @@ export interface StreetData {
   areaBySegment: Int32Array;
   /** Has an entry for each path segment in an open square. */
   guideEdgeBySquareSegment: Map<number, GuideEdge | null>;
+  /** Absent before format version 3. */
+  obstacles?: Boundaries<Obstacle>;
 }

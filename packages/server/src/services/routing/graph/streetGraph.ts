@@ -2,10 +2,12 @@
 
 import {
   getPlaneBearingDeg,
+  type Obstacle,
   type PlanePoint,
   type Side,
 } from '@shoreline/shared';
 import Flatbush from 'flatbush';
+import { indexBoundaries, type IndexedBoundaries } from './boundaries';
 import {
   getArmEdge,
   getArmWay,
@@ -33,6 +35,7 @@ export interface StreetGraph extends StreetData {
   firstArmIndexByNode: Uint32Array;
   spatialIndex: Flatbush;
   segmentBySpatialItem: Uint32Array;
+  obstacles: IndexedBoundaries<Obstacle> | undefined;
   /** 1 where a railway or a cycleway meets the node. */
   hasRailOrCyclewayByNode: Uint8Array;
   /** 1 for each key of `guideEdgeBySquareSegment`. */
@@ -122,6 +125,7 @@ export function createStreetGraph(data: StreetData): StreetGraph {
     ...buildAdjacency(data),
     ...indexSegments(data),
     ...createHazardFlags(data),
+    obstacles: data.obstacles && indexBoundaries(data.obstacles),
   };
 }
 

@@ -10,7 +10,7 @@ import type { StreetData } from './streetData';
 import { createStreetGraph, type StreetGraph } from './streetGraph';
 
 /** Increment it when StreetData changes, and convert the older versions in `parseStreetGraph`. */
-const FORMAT_VERSION = 2;
+const FORMAT_VERSION = 3;
 /** PostgreSQL limits a value to 1 GB. */
 const MAX_DATA_BYTES = 1_000_000_000;
 /** The driver decodes a value synchronously. */
@@ -79,7 +79,7 @@ export async function readStoredStreets(
   return { formatVersion: row.format_version, bytes };
 }
 
-/** Version 1 has no squares. The other facts that version 2 added are optional attributes. */
+/** Version 1 has no squares. The other facts that later versions added are optional. */
 export function parseStreetGraph({
   bytes,
   formatVersion,

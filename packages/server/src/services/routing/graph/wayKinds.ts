@@ -2,6 +2,8 @@ import type { WayAttributes } from './streetData';
 
 /** A longer edge from a crossed node continues past the curb. */
 export const MAX_HALF_CROSSING_LENGTH_M = 15;
+/** Two sidewalks, or the whole of a bridge for a path or a track. */
+const DECK_MARGINS_M = 8;
 
 export function isMajorRoad({ road }: WayAttributes): boolean {
   return road?.roadClass === 'arterial' || road?.roadClass === 'collector';
@@ -33,4 +35,9 @@ export function isStreet({ kind }: WayAttributes): boolean {
 
 export function isCycleway({ cycling }: WayAttributes): boolean {
   return cycling === 'designated' || cycling === 'segregated';
+}
+
+/** Of a bridge that carries `way`. */
+export function estimateDeckWidthM({ road }: WayAttributes): number {
+  return (road?.widthM ?? 0) + DECK_MARGINS_M;
 }

@@ -2,9 +2,11 @@
 
 import {
   createPlaneProjection,
+  obstacleSchema,
   projectCoordinates,
   toCoordinates,
   type Coordinates,
+  type Obstacle,
 } from '@shoreline/shared';
 import type {
   OsmCollector,
@@ -28,6 +30,11 @@ import {
   type SourceArea,
 } from './areas';
 import {
+  createBoundaryCollector,
+  type BoundaryCollector,
+} from './boundaryCollector';
+import { parseObstacle, parseSurfaceEdge } from './boundaryTags';
+import {
   buildEdges,
   generateCoordinates,
   splitAtMissingNodes,
@@ -41,12 +48,7 @@ import {
   markSignalJunctions,
   resolveCrossings,
 } from './resolveCrossings';
-import {
-  assignSquares,
-  isOpenSquare,
-  parseGuideEdgeType,
-  type SquareSource,
-} from './squares';
+import { assignSquares, isOpenSquare } from './squares';
 import { parseWayTags } from './wayTags';
 
 /** Buildings beside the outermost street are inside the region. */
@@ -55,7 +57,10 @@ const COVERAGE_MARGIN_M = 100;
 interface StreetSource {
   ways: SourceWay[];
   areas: SourceArea[];
-  squares: SquareSource;
+  /** The node ids of each square's outline. */
+  squareRings: number[][];
+  obstacles: BoundaryCollector<Obstacle>;
+  surfaceEdges: BoundaryCollector<'curb' | 'grass'>;
   signals: Coordinates[];
   junctionSignals: Coordinates[];
   attributesByNodeId: Map<number, NodeAttributes>;
@@ -93,13 +98,19 @@ function assembleStreets(
   const data = {
     ...buildEdges(ways, source.attributesByNodeId, geometry, projection),
     areas: locateAreas(source.areas, geometry),
+    obstacles: source.obstacles.buildBoundaries(geometry, projection),
   };
   // These passes write through the graph into the arrays of `data`.
   const graph = createStreetGraph(data);
   matchSidewalks(graph);
   assignAreas(graph);
   assignAreaSchedules(graph, source.areas, geometry);
-  assignSquares(graph, source.squares, geometry);
+  assignSquares(
+    graph,
+    source.squareRings,
+    source.surfaceEdges.buildBoundaries(geometry, projection),
+    geometry
+  );
   resolveCrossings(graph);
   markSignalJunctions(
     graph,
@@ -115,7 +126,9 @@ export function createStreetCollector(): StreetCollector {
   const source: StreetSource = {
     ways: [],
     areas: [],
-    squares: { rings: [], edgeWayIds: [], edgeTypes: [] },
+    squareRings: [],
+    obstacles: createBoundaryCollector(obstacleSchema.options, parseObstacle),
+    surfaceEdges: createBoundaryCollector(['curb', 'grass'], parseSurfaceEdge),
     signals: [],
     junctionSignals: [],
     attributesByNodeId: new Map(),
@@ -128,7 +141,7 @@ export function createStreetCollector(): StreetCollector {
     const isClosed = nodeIds[0] === nodeIds[nodeIds.length - 1];
     const area = isClosed && parseAreaTags(tags);
     if (area) source.areas.push({ ...area, nodeIds });
-    if (isClosed && isOpenSquare(tags)) source.squares.rings.push(nodeIds);
+    if (isClosed && isOpenSquare(tags)) source.squareRings.push(nodeIds);
 
     const parsedAttributes = parseWayTags(tags);
     if (!parsedAttributes) return;
@@ -141,11 +154,8 @@ export function createStreetCollector(): StreetCollector {
 
   return {
     addWay(way) {
-      const edgeType = parseGuideEdgeType(way.tags);
-      if (edgeType) {
-        source.squares.edgeWayIds.push(way.id);
-        source.squares.edgeTypes.push(edgeType);
-      }
+      source.obstacles.addWay(way);
+      source.surfaceEdges.addWay(way);
       addWay(way);
     },
     addNode(node) {
@@ -157,6 +167,8 @@ export function createStreetCollector(): StreetCollector {
       }
     },
     addRelation(relation) {
+      source.obstacles.addRelation(relation);
+      source.surfaceEdges.addRelation(relation);
       const { tags } = relation;
       const isRelevant = tags.highway === 'pedestrian' || parseAreaTags(tags);
       if (tags.type === 'multipolygon' && isRelevant) {

@@ -3,7 +3,6 @@
 
 import type { OpeningState } from '@shoreline/shared';
 import { min } from 'd3-array';
-import { getOpeningState, hasHolidayRule } from '../../osm/openingHours';
 import { getArmEdge, getArmWay } from '../graph/edges';
 import { NO_INDEX, type AccessSchedule } from '../graph/streetData';
 import type { StreetGraph } from '../graph/streetGraph';
@@ -15,6 +14,7 @@ import {
   type PathQuery,
   type Terminal,
 } from './PathFinder';
+import { getScheduleState, getWorstState } from './schedules';
 
 const MAX_RETRY_COUNT = 20;
 /** Waits and wrong turns can make a walk take this multiple of its walking time. */
@@ -40,30 +40,6 @@ export interface Restriction {
   nodes: number[];
 }
 
-function getWorstState(states: OpeningState[]): OpeningState {
-  if (states.includes('closed')) return 'closed';
-  return states.includes('unknown') ? 'unknown' : 'open';
-}
-
-function getScheduleState(
-  { projection: { center } }: StreetGraph,
-  { isOpenByDefault, rules, openingHours }: AccessSchedule,
-  timeMs: number
-): OpeningState {
-  let state: OpeningState = isOpenByDefault ? 'open' : 'closed';
-  for (const { isOpen, condition } of rules) {
-    const ruleState = isOpen ? 'open' : 'closed';
-    if (ruleState === state) continue;
-    // A condition holds during the hours that it names as open.
-    const conditionState = getOpeningState(condition, center, timeMs);
-    if (conditionState === 'open') state = ruleState;
-    if (conditionState === 'unknown') state = 'unknown';
-  }
-  return openingHours
-    ? getWorstState([state, getOpeningState(openingHours, center, timeMs)])
-    : state;
-}
-
 /** Returns the worse of the states at the earliest and the latest time of passing the part. */
 function getStateOnArrival(
   graph: StreetGraph,
@@ -71,25 +47,13 @@ function getStateOnArrival(
   { departAtMs, speedMps }: WalkTiming
 ): OpeningState {
   const states = [startOffsetM, endOffsetM * MAX_DELAY_FACTOR].map(offsetM =>
-    getScheduleState(graph, schedule, departAtMs + (offsetM / speedMps) * 1000)
+    getScheduleState(
+      schedule,
+      graph.projection.center,
+      departAtMs + (offsetM / speedMps) * 1000
+    )
   );
-  // A region has no holiday calendar, so any date can be a holiday.
-  if (hasHolidayRule(schedule.key)) states.push('unknown');
   return getWorstState(states);
-}
-
-/** A closed way excludes every way with the same schedule, such as all paths of its park. */
-function listScheduleArcs(
-  { graph, arcs }: WalkingNetwork,
-  { key }: AccessSchedule
-): number[] {
-  const scheduleArcs: number[] = [];
-  for (let arc = 0; arc < arcs.arcCount; arc += 1) {
-    if (!arcs.isConditionalByArc[arc]) continue;
-    const { schedule } = getArmWay(graph, arcs.armByArc[arc]);
-    if (schedule?.key === key) scheduleArcs.push(arc);
-  }
-  return scheduleArcs;
 }
 
 /** A gate, or consecutive ways with one schedule. */
@@ -107,6 +71,10 @@ function listScheduledParts({ graph, arcs }: WalkingNetwork, path: Path) {
   path.arcs.forEach((arc, index) => {
     const startOffsetM = endOffsetM;
     endOffsetM += getWalkedLengthM(arcs, path, index);
+    if (!arcs.isConditionalByArc[arc]) {
+      wayPart = undefined;
+      return;
+    }
     const gateNode = graph.nodeByArm[arcs.armByArc[arc]];
     const gateSchedule = graph.attributesByNode.get(gateNode)?.schedule;
     if (gateSchedule && index > 0) {
@@ -141,14 +109,25 @@ function findClosures(
   return listScheduledParts(network, path).flatMap(part => {
     const reason = getStateOnArrival(network.graph, part, timing);
     if (reason === 'open') return [];
-    return part.gateNode === null
-      ? { reason, arcs: listScheduleArcs(network, part.schedule), nodes: [] }
-      : { reason, arcs: [], nodes: [part.gateNode] };
+    const { schedule, gateNode } = part;
+    const { arcs = [], nodes = [] } =
+      network.groupByScheduleKey.get(schedule.key) ?? {};
+    const { center } = network.graph.projection;
+    // When a schedule closes during the walk, a gate nearer to the start can still be open.
+    if (getScheduleState(schedule, center, timing.departAtMs) === 'closed') {
+      return { reason, arcs, nodes };
+    }
+    return gateNode === null
+      ? { reason, arcs, nodes: [] }
+      : { reason, arcs: [], nodes: [gateNode] };
   });
 }
 
 function isPlatformArc({ graph, arcs }: WalkingNetwork, arc: number): boolean {
-  return getArmWay(graph, arcs.armByArc[arc]).isRailPlatform === true;
+  return (
+    arcs.isConditionalByArc[arc] === 1 &&
+    getArmWay(graph, arcs.armByArc[arc]).isRailPlatform === true
+  );
 }
 
 /** A path may start or end on a platform. */

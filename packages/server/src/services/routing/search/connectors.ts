@@ -2,6 +2,7 @@
 // It has no instructions, so it must cross no traffic.
 
 import {
+  findIntersectionFraction,
   getOppositeSide,
   getPlaneBearingDeg,
   getPlaneDistanceM,
@@ -11,7 +12,6 @@ import {
 } from '@shoreline/shared';
 import { getOppositeArm, getPoint, getStartArm } from '../graph/edges';
 import {
-  castRay,
   findNearbyPositions,
   type SegmentPosition,
 } from '../graph/spatialQueries';
@@ -31,6 +31,8 @@ const MAX_STREET_TRACK_DISTANCE_M = 5;
 /** A point farther from a bridge than its half-width plus a location error is not on its deck. */
 export const MAX_DECK_DISTANCE_M = 15;
 const MAX_ROAD_HALF_WIDTH_M = 15;
+/** A parking lane and a cycle lane, which a road's estimated width omits. */
+const ROAD_MARGIN_M = 4;
 
 export function getSideOfSegment(
   graph: StreetGraph,
@@ -41,7 +43,7 @@ export function getSideOfSegment(
   return getSideOfLine(start, getPoint(graph, segment + 1), point);
 }
 
-function isObstacle({ kind, name }: WayAttributes): boolean {
+function isTrafficOrRiver({ kind, name }: WayAttributes): boolean {
   return (
     kind === 'road' ||
     kind === 'rail' ||
@@ -51,30 +53,43 @@ function isObstacle({ kind, name }: WayAttributes): boolean {
   );
 }
 
-function crossesObstacle(
+/** Returns those of `positions` that a connector must not cross, nearest first. */
+export function selectUncrossable(
+  graph: StreetGraph,
+  positions: SegmentPosition[]
+): SegmentPosition[] {
+  return positions
+    .filter(({ segment }) => isTrafficOrRiver(getSegmentWay(graph, segment)))
+    .sort((first, second) => first.distanceM - second.distanceM);
+}
+
+function crossesTrafficOrRiver(
   graph: StreetGraph,
   point: PlanePoint,
-  position: SegmentPosition
+  position: SegmentPosition,
+  uncrossable: SegmentPosition[]
 ): boolean {
   const targetWay = getSegmentWay(graph, position.segment);
-  return castRay(graph, point, position.point).some(
-    ({ segment, distanceM }) => {
-      const way = getSegmentWay(graph, segment);
-      const isOnLevel =
-        way.level === targetWay.level ||
-        (way.level === 'ground' && position.distanceM > MAX_DECK_DISTANCE_M);
-      const endToleranceM =
-        way.kind === 'tram' && isStreet(targetWay)
-          ? MAX_STREET_TRACK_DISTANCE_M
-          : CONNECTOR_END_TOLERANCE_M;
-      return (
-        isObstacle(way) &&
-        isOnLevel &&
-        distanceM > CONNECTOR_END_TOLERANCE_M &&
-        distanceM < position.distanceM - endToleranceM
-      );
-    }
-  );
+  const lengthM = position.distanceM;
+  for (const { segment, distanceM } of uncrossable) {
+    if (distanceM > lengthM) break;
+    const fraction = findIntersectionFraction(
+      [point, position.point],
+      [getPoint(graph, segment), getPoint(graph, segment + 1)]
+    );
+    const offsetM = (fraction ?? 0) * lengthM;
+    if (offsetM <= CONNECTOR_END_TOLERANCE_M) continue;
+    const way = getSegmentWay(graph, segment);
+    const isOnLevel =
+      way.level === targetWay.level ||
+      (way.level === 'ground' && lengthM > MAX_DECK_DISTANCE_M);
+    const endToleranceM =
+      way.kind === 'tram' && isStreet(targetWay)
+        ? MAX_STREET_TRACK_DISTANCE_M
+        : CONNECTOR_END_TOLERANCE_M;
+    if (isOnLevel && offsetM < lengthM - endToleranceM) return true;
+  }
+  return false;
 }
 
 /** Returns the side that a road's centerline is on for a walker at `point` who follows the order of its nodes. */
@@ -135,32 +150,43 @@ export function getBarrierDistanceM(
   return distanceM;
 }
 
+/** `uncrossable` must be measured from `point`. */
 export function isConnectorBlocked(
   graph: StreetGraph,
   point: PlanePoint,
-  position: SegmentPosition
+  position: SegmentPosition,
+  uncrossable = selectUncrossable(
+    graph,
+    findNearbyPositions(graph, point, position.distanceM)
+  )
 ): boolean {
   return (
-    crossesObstacle(graph, point, position) ||
+    crossesTrafficOrRiver(graph, point, position, uncrossable) ||
     isOnOtherCorner(graph, point, position)
   );
 }
 
-/** Returns true when `goal` is in a roadway, and a walk to it from `start` leads toward the centerline. */
+/**
+ * Returns true when `goal` is in a roadway, and a walk to it from `start` leads toward the centerline.
+ * A `goal` that is not a mapped object can also be in a parking lane or on a track.
+ */
 export function entersRoadway(
   graph: StreetGraph,
   start: Pick<SegmentPosition, 'segment' | 'point'>,
-  goal: PlanePoint
+  goal: PlanePoint,
+  isMappedObject: boolean
 ): boolean {
   // A route along a centerline stands for a walk beside that road.
   const isOnCenterline = getSegmentWay(graph, start.segment).road !== undefined;
+  const marginM = isMappedObject ? 0 : ROAD_MARGIN_M;
   return findNearbyPositions(graph, goal, MAX_ROAD_HALF_WIDTH_M).some(
     ({ segment, point, distanceM }) => {
-      const { road, level } = getSegmentWay(graph, segment);
-      if (!road || level === 'tunnel' || distanceM >= road.widthM / 2)
-        return false;
+      const way = getSegmentWay(graph, segment);
+      if (!isTrafficOrRiver(way) || way.level === 'tunnel') return false;
+      const clearanceM = distanceM - (way.road?.widthM ?? 0) / 2;
+      if (isOnCenterline && clearanceM < 0) return true;
       const approachM = getPlaneDistanceM(start.point, point) - distanceM;
-      return isOnCenterline || approachM > CONNECTOR_END_TOLERANCE_M;
+      return clearanceM < marginM && approachM > CONNECTOR_END_TOLERANCE_M;
     }
   );
 }

@@ -8,7 +8,6 @@ import {
   type Coordinates,
   type PlanePoint,
 } from '@shoreline/shared';
-import type { Entrance } from '../../../db/tables/places';
 import type { RouteDestination, WalkingRouteQuery } from '../types';
 import type { WalkingNetwork } from '../walkingNetwork';
 import { snapBoundary, snapParkEntrances } from './areaTargets';
@@ -21,15 +20,25 @@ import {
 } from './outlines';
 import type { Terminal } from './PathFinder';
 import { snapGoal } from './snapping';
-import { snapCorners, snapFrontage, snapStreetSides } from './streetTargets';
+import {
+  findOtherStreetName,
+  snapCorners,
+  snapFrontage,
+  snapStreetSides,
+} from './streetTargets';
 
 const MAX_ENTRANCE_COUNT = 12;
 const MAX_DOOR_DISTANCE_M = 1;
 
+type TargetEntrance = RouteDestination['entrances'][number] & {
+  /** The street that the entrance is on, unless it is that of the address. */
+  otherStreetName?: string;
+};
+
 export interface RouteTarget extends Terminal {
   /** The entrance, the facade or the destination point. Null when no direction is given from the route's end. */
   goal: Coordinates | null;
-  entrance: Entrance | null;
+  entrance: TargetEntrance | null;
   site?: ArrivalSite;
 }
 
@@ -57,7 +66,7 @@ function createSiteTargets(
 
 function snapEntrance(
   network: WalkingNetwork,
-  entrance: RouteDestination['entrances'][number]
+  entrance: TargetEntrance
 ): RouteTarget[] {
   const door = projectCoordinates(network.graph.projection, entrance);
   const terminals = snapGoal(network, door);
@@ -73,11 +82,25 @@ function snapEntrance(
   );
 }
 
+/** Prefers a main entrance, and then one on the street of the address. */
 function findDoorTargets({ network, destination }: TargetQuery): RouteTarget[] {
-  const mainEntrances = destination.entrances.filter(({ isMain }) => isMain);
-  return (mainEntrances.length > 0 ? mainEntrances : destination.entrances)
+  const { entrances, site } = destination;
+  const streetName = site?.streetNames.at(0);
+  const mainEntrances = entrances.filter(({ isMain }) => isMain);
+  const targets = (mainEntrances.length > 0 ? mainEntrances : entrances)
     .slice(0, MAX_ENTRANCE_COUNT)
-    .flatMap(entrance => snapEntrance(network, entrance));
+    .flatMap(entrance =>
+      snapEntrance(network, {
+        ...entrance,
+        otherStreetName:
+          streetName &&
+          findOtherStreetName(network.graph, entrance, streetName),
+      })
+    );
+  const frontTargets = targets.filter(
+    ({ entrance }) => !entrance?.otherStreetName
+  );
+  return frontTargets.length > 0 ? frontTargets : targets;
 }
 
 function createPointTarget(
@@ -88,11 +111,17 @@ function createPointTarget(
   if (type === 'approximate_address') {
     return createTarget(terminal, { goal: destination, site: { type } });
   }
-  if (type !== 'building' && entersRoadway(graph, terminal, center)) {
+  if (
+    type !== 'building' &&
+    entersRoadway(graph, terminal, center, type !== 'coordinates')
+  ) {
     return createTarget(terminal, { site: { type: 'roadside' } });
   }
-  if (type === 'outdoor') {
-    return createTarget(terminal, { goal: destination, site: { type } });
+  if (type === 'outdoor' || type === 'coordinates') {
+    return createTarget(terminal, {
+      goal: destination,
+      site: { type: 'outdoor' },
+    });
   }
   const facade = findFacadePoint(outline, terminal.point, center);
   return createTarget(terminal, {

@@ -33,7 +33,9 @@ import {
   getSideOfSegment,
   isConnectorBlocked,
   MAX_DECK_DISTANCE_M,
+  selectUncrossable,
 } from './connectors';
+import { findObstacle, mayBeIndoors } from './obstacles';
 import type { Terminal } from './PathFinder';
 
 export const MAX_SNAP_DISTANCE_M = 300;
@@ -44,8 +46,13 @@ const MAX_CANDIDATE_COUNT = 4;
 /** A connector has no instructions, so it costs more per meter than any ordinary path. */
 const CONNECTOR_COST_PER_M = 5;
 
-/** A point is taken to be on a bridge only when no ground-level way is nearly as close. */
-const BRIDGE_PENALTY_M = 40;
+/** A short connector through an obstacle can be a location error, so the penalty grows with the length. */
+const OBSTACLE_PENALTY_PER_M = 3;
+const MAX_OBSTACLE_PENALTY_M = 30;
+
+/** A point outdoors is on a bridge when every way on the ground is farther by more than a location error. */
+const BRIDGE_PENALTY_M = 16;
+const OFF_DECK_PENALTY_M = 40;
 const OFF_DECK_PENALTY_PER_M = 5;
 const PENALTY_M_BY_KIND: Partial<Record<WayKind, number>> = {
   crossing: 6,
@@ -71,25 +78,38 @@ interface Candidate extends SegmentPosition {
   scoreM: number;
 }
 
-function getPenaltyM(
+function getBridgePenaltyM(
   graph: StreetGraph,
   { segment, distanceM }: SegmentPosition,
   point: PlanePoint,
   knownStreetName: string | undefined
 ): number {
+  const offDeckPenaltyM =
+    Math.max(0, distanceM - MAX_DECK_DISTANCE_M) * OFF_DECK_PENALTY_PER_M;
+  if (getSegmentStreetName(graph, segment) === knownStreetName) {
+    return offDeckPenaltyM;
+  }
+  return offDeckPenaltyM > 0 || mayBeIndoors(graph, point)
+    ? OFF_DECK_PENALTY_M + offDeckPenaltyM
+    : BRIDGE_PENALTY_M;
+}
+
+function getPenaltyM(
+  graph: StreetGraph,
+  position: SegmentPosition,
+  point: PlanePoint,
+  knownStreetName: string | undefined
+): number {
+  const { segment } = position;
   const { kind, level } = getSegmentWay(graph, segment);
   const side = getSideOfSegment(graph, segment, point);
   const sidewalk = getSidewalkState(graph, graph.edgeByPoint[segment], side);
-  const mayBeOverhead =
-    level === 'bridge' &&
-    getSegmentStreetName(graph, segment) !== knownStreetName;
-  const offDeckM =
-    level === 'bridge' ? Math.max(0, distanceM - MAX_DECK_DISTANCE_M) : 0;
   return (
     (PENALTY_M_BY_KIND[kind] ?? 0) +
     (PENALTY_M_BY_SIDEWALK[sidewalk] ?? 0) +
-    (mayBeOverhead ? BRIDGE_PENALTY_M : 0) +
-    offDeckM * OFF_DECK_PENALTY_PER_M
+    (level === 'bridge'
+      ? getBridgePenaltyM(graph, position, point, knownStreetName)
+      : 0)
   );
 }
 
@@ -104,37 +124,58 @@ export function isSnappable(
   );
 }
 
-/** Returns the best unblocked candidates, at most one on each edge. */
+/**
+ * Returns the best unblocked candidates, at most one on each edge. One behind an obstacle
+ * is returned, alone, when no other scores within SCORE_TOLERANCE_M of it after its penalty.
+ */
 function selectCandidates(
   graph: StreetGraph,
   point: PlanePoint,
-  candidates: Candidate[]
+  candidates: Candidate[],
+  uncrossable: SegmentPosition[],
+  knownStreetName: string | undefined
 ): Candidate[] {
   const candidateByEdge = new Map<number, Candidate>();
-  let obstacleDistanceM =
+  const ownLines: number[] = [];
+  let best: Candidate | undefined;
+  let obstructed: Candidate | undefined;
+  let hazardDistanceM =
     min(candidates, ({ segment, distanceM }) =>
       getSegmentWay(graph, segment).stairs ? distanceM : undefined
     ) ?? Infinity;
-  let maxScoreM = Infinity;
   candidates.sort((first, second) => first.scoreM - second.scoreM);
   for (const candidate of candidates) {
-    if (candidate.scoreM > maxScoreM) break;
-    const edge = graph.edgeByPoint[candidate.segment];
+    const { segment, distanceM, scoreM } = candidate;
+    const bestScoreM = (best ?? obstructed)?.scoreM ?? Infinity;
+    if (scoreM > bestScoreM + SCORE_TOLERANCE_M) break;
+    const edge = graph.edgeByPoint[segment];
     if (candidateByEdge.has(edge)) continue;
-    // The search would prefer a connector past stairs or a closed gate, because it has no cost for them.
-    if (candidateByEdge.size > 0 && candidate.distanceM > obstacleDistanceM) {
+    const { level } = getSegmentWay(graph, segment);
+    // The search would prefer a connector past stairs or a closed gate, or off a bridge, because it has no cost for them.
+    if (best && distanceM > hazardDistanceM) continue;
+    if (best && level !== getSegmentWay(graph, best.segment).level) continue;
+    if (isConnectorBlocked(graph, point, candidate, uncrossable)) continue;
+    const isObstructed =
+      level === 'ground' &&
+      getSegmentStreetName(graph, segment) !== knownStreetName &&
+      findObstacle(graph, point, candidate, ownLines);
+    if (isObstructed) {
+      const penaltyM = Math.min(
+        distanceM * OBSTACLE_PENALTY_PER_M,
+        MAX_OBSTACLE_PENALTY_M
+      );
+      obstructed ??= { ...candidate, scoreM: scoreM + penaltyM };
       continue;
     }
-    if (isConnectorBlocked(graph, point, candidate)) continue;
+    best ??= candidate;
     candidateByEdge.set(edge, candidate);
     if (candidateByEdge.size === MAX_CANDIDATE_COUNT) break;
-    obstacleDistanceM = Math.min(
-      obstacleDistanceM,
+    hazardDistanceM = Math.min(
+      hazardDistanceM,
       getBarrierDistanceM(graph, point, candidate) - CONNECTOR_END_TOLERANCE_M
     );
-    maxScoreM = Math.min(maxScoreM, candidate.scoreM + SCORE_TOLERANCE_M);
   }
-  return [...candidateByEdge.values()];
+  return obstructed && !best ? [obstructed] : [...candidateByEdge.values()];
 }
 
 /** Returns a terminal for each direction of travel, on the side of the road where `point` is. */
@@ -169,7 +210,8 @@ export function snapPoint(
   const { graph } = network;
   let selected: Candidate[] = [];
   for (const radiusM of SEARCH_RADII_M) {
-    const candidates = findNearbyPositions(graph, point, radiusM)
+    const positions = findNearbyPositions(graph, point, radiusM);
+    const candidates = positions
       .filter(
         ({ segment }) => isSnappable(network, segment) && isAllowed(segment)
       )
@@ -181,7 +223,13 @@ export function snapPoint(
           position.distanceM +
           getPenaltyM(graph, position, point, knownStreetName),
       }));
-    selected = selectCandidates(graph, point, candidates);
+    selected = selectCandidates(
+      graph,
+      point,
+      candidates,
+      selectUncrossable(graph, positions),
+      knownStreetName
+    );
     if (selected.length > 0 && selected[0].scoreM <= radiusM) break;
   }
   return selected.flatMap(candidate =>

@@ -7,7 +7,9 @@ import {
   listStems,
   normalizeBearingDeg,
   offsetPoint,
+  projectCoordinates,
   type CompassDirection,
+  type Coordinates,
   type PlanePoint,
 } from '@shoreline/shared';
 import { group, least, range, sort, subset } from 'd3-array';
@@ -25,9 +27,10 @@ import {
   listStreetNames,
   type StreetGraph,
 } from '../graph/streetGraph';
-import { isStreet } from '../graph/wayKinds';
+import { isServiceRoad, isStreet } from '../graph/wayKinds';
 import type { WalkingNetwork } from '../walkingNetwork';
 import { getSideOfSegment, isConnectorBlocked } from './connectors';
+import { findObstacle } from './obstacles';
 import { findFacadePoint, isInsideOutline, type Outline } from './outlines';
 import type { Terminal } from './PathFinder';
 import { snapGoal } from './snapping';
@@ -37,6 +40,8 @@ const FIRST_SEARCH_RADIUS_M = 40;
 const MAX_SEARCH_RADIUS_M = 150;
 /** A building that is farther than this from the street of its address does not face it. */
 const MAX_SETBACK_M = 60;
+/** A door at a corner is on both streets, although one centerline can be this much nearer. */
+const CORNER_TOLERANCE_M = 10;
 /** From the curb to the middle of a typical sidewalk. */
 const SIDEWALK_OFFSET_M = 3;
 /** From the centerline of a two-lane street. */
@@ -80,6 +85,37 @@ function findStreetPosition(
       name !== null && isSameStreet(name) ? positions : []
     ),
     ({ distanceM }) => distanceM
+  );
+}
+
+/** Returns the street nearest to `door` when `streetName` is clearly farther away. */
+export function findOtherStreetName(
+  graph: StreetGraph,
+  door: Coordinates,
+  streetName: string
+): string | undefined {
+  const point = projectCoordinates(graph.projection, door);
+  const nearest = least(
+    findNearbyPositions(graph, point, FIRST_SEARCH_RADIUS_M).filter(
+      ({ segment }) => {
+        const way = getSegmentWay(graph, segment);
+        return (
+          way.name !== null &&
+          way.level === 'ground' &&
+          (isStreet(way) || isServiceRoad(way))
+        );
+      }
+    ),
+    ({ distanceM }) => distanceM
+  );
+  if (!nearest || findObstacle(graph, point, nearest)) return undefined;
+  const maxDistanceM = nearest.distanceM + CORNER_TOLERANCE_M;
+  // A street that is not found at all can be `nearest` in another spelling.
+  const isElsewhere =
+    !findStreetPosition(graph, point, streetName, maxDistanceM) &&
+    findStreetPosition(graph, point, streetName, MAX_SEARCH_RADIUS_M);
+  return (
+    (isElsewhere && getSegmentWay(graph, nearest.segment).name) || undefined
   );
 }
 

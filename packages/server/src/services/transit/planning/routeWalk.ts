@@ -150,7 +150,8 @@ export async function routeWalk(
     Math.max(getDistanceM(route.origin, route.arrival), route.distanceM) <=
       NEGLIGIBLE_DISTANCE_M && route.crossingCount === 0;
   // The end of a walk to a place says where its door is, or that none is mapped.
-  if (isNegligible && !destination.site) return walk;
+  const isPlace = destination.site && destination.site.type !== 'coordinates';
+  if (isNegligible && !isPlace) return walk;
   return {
     ...walk,
     route,
