@@ -42,10 +42,13 @@ export function createPlaceEndpoints({
         response: nearbyPlacesResponseSchema,
       },
       findRegion: ({ query }) => regions.findRegionAt(query),
-      handleInput: async ({ query: { radius, ...origin } }) => ({
-        places: await places.listNearbyPlaces(origin, radius),
-        streets: await routing.findStreetMap(origin, radius),
-      }),
+      async handleInput({ query: { radius, ...origin } }) {
+        const [nearbyPlaces, streets] = await Promise.all([
+          places.listNearbyPlaces(origin, radius),
+          routing.findStreetMap(origin, radius),
+        ]);
+        return { places: nearbyPlaces, streets };
+      },
     }),
     defineRegionEndpoint({
       schemas: {

@@ -1,4 +1,4 @@
-// Builds a region's walking network in a worker thread, because it takes seconds for a large region.
+// Builds a region's walking network and street map in a worker thread, because each takes seconds for a large region.
 
 import { sum } from 'd3-array';
 import Flatbush from 'flatbush';
@@ -11,6 +11,10 @@ import {
   listBuffers,
   restoreSlicedClone,
 } from './slicedClone';
+import {
+  buildStreetMap,
+  type RegionStreetMap,
+} from './streetMap/buildStreetMap';
 import { createWalkingNetwork, type WalkingNetwork } from './walkingNetwork';
 
 /** A smaller graph is built in a few milliseconds, which is less than a worker takes to start. */
@@ -18,7 +22,7 @@ const MIN_WORKER_INPUT_BYTES = 50_000;
 /** The average ratio of the heap use of ways, areas and junctions to their serialized size. */
 const HEAP_BYTES_PER_SERIALIZED_BYTE = 2;
 
-const workerPool = new Piscina<StoredStreets, NetworkMessage>({
+const workerPool = new Piscina({
   filename: new URL('networkWorkerEntry.js', import.meta.url).href,
   minThreads: 0,
   maxThreads: 2,
@@ -31,13 +35,11 @@ function createNetworkMessage(storedStreets: StoredStreets) {
   const {
     graph: { spatialIndex, ...graph },
     pathFinder,
-    streetMap,
     ...network
   } = createWalkingNetwork(parseStreetGraph(storedStreets));
   return {
     graph: createSlicedClone(graph),
     network: createSlicedClone(network),
-    streetMap: createSlicedClone(streetMap),
     spatialIndexData: spatialIndex.data,
   };
 }
@@ -53,7 +55,6 @@ async function restoreNetwork(
   return {
     ...network,
     graph: { ...graph, spatialIndex: Flatbush.from(message.spatialIndexData) },
-    streetMap: await restoreSlicedClone(message.streetMap),
     pathFinder: createPathFinder(
       arcs,
       transitions,
@@ -67,22 +68,50 @@ function sumBufferBytes(...values: unknown[]): number {
   return sum(listBuffers(values), buffer => buffer.byteLength);
 }
 
+const BUILDER_BY_PART = {
+  network: createNetworkMessage,
+  streetMap: (storedStreets: StoredStreets) =>
+    createSlicedClone(buildStreetMap(parseStreetGraph(storedStreets))),
+};
+
+type Builders = typeof BUILDER_BY_PART;
+
 /** The task of networkWorkerEntry.js. */
-export async function runWorkerTask(storedStreets: StoredStreets) {
-  const message = await createNetworkMessage(storedStreets);
+export function runWorkerTask([part, storedStreets]: [
+  keyof Builders,
+  StoredStreets,
+]) {
+  const message = BUILDER_BY_PART[part](storedStreets);
   return move({
     [valueSymbol]: message,
     [transferableSymbol]: listBuffers(message),
   });
 }
 
+async function buildPart<Part extends keyof Builders>(
+  part: Part,
+  storedStreets: StoredStreets
+): Promise<ReturnType<Builders[Part]>> {
+  const { buffer } = storedStreets.bytes;
+  return buffer.byteLength < MIN_WORKER_INPUT_BYTES
+    ? (BUILDER_BY_PART[part](storedStreets) as ReturnType<Builders[Part]>)
+    : workerPool.run([part, storedStreets], { transferList: [buffer] });
+}
+
+export async function buildStreetMapInWorker(
+  storedStreets: StoredStreets
+): Promise<SizedValue<RegionStreetMap>> {
+  const clone = await buildPart('streetMap', storedStreets);
+  return {
+    value: await restoreSlicedClone(clone),
+    sizeBytes: sumBufferBytes(clone) * HEAP_BYTES_PER_SERIALIZED_BYTE,
+  };
+}
+
 export async function buildNetworkInWorker(
   storedStreets: StoredStreets
 ): Promise<SizedValue<WalkingNetwork>> {
-  const { buffer } = storedStreets.bytes;
-  const message = await (buffer.byteLength < MIN_WORKER_INPUT_BYTES
-    ? createNetworkMessage(storedStreets)
-    : workerPool.run(storedStreets, { transferList: [buffer] }));
+  const message = await buildPart('network', storedStreets);
   const value = await restoreNetwork(message);
   const { spatialIndexData, ...cloneByName } = message;
   const clones = Object.values(cloneByName);

@@ -2,10 +2,11 @@ import { projectCoordinates } from '@shoreline/shared';
 import { systemClock, type Clock } from '../../clock';
 import type { Database } from '../../db/database';
 import { readSnapshot } from '../../db/readSnapshot';
+import type { SizedValue } from '../regions/regionCache';
 import type { RegionService } from '../regions/regionService';
 import { findRoutes } from './findRoutes';
-import { readStoredStreets } from './graph/streetStore';
-import { buildNetworkInWorker } from './networkWorker';
+import { readStoredStreets, type StoredStreets } from './graph/streetStore';
+import { buildNetworkInWorker, buildStreetMapInWorker } from './networkWorker';
 import { snapPoint } from './search/snapping';
 import { describeStreetLocation } from './streetLocation';
 import { clipStreetMap } from './streetMap/clipStreetMap';
@@ -20,14 +21,23 @@ export function createRoutingService({
   regions: RegionService;
   clock?: Clock;
 }): RoutingService {
-  const { getValue: getNetwork } = regions.cachePart({
-    name: 'streets',
-    getVersion: region => region.streetsVersion,
-    loadValue: async region =>
-      buildNetworkInWorker(
-        await readSnapshot(db, snapshot => readStoredStreets(snapshot, region))
-      ),
-  });
+  function cacheStreetsPart<Value>(
+    name: string,
+    buildValue: (storedStreets: StoredStreets) => Promise<SizedValue<Value>>
+  ) {
+    return regions.cachePart({
+      name,
+      getVersion: region => region.streetsVersion,
+      loadValue: async region =>
+        buildValue(
+          await readSnapshot(db, snapshot =>
+            readStoredStreets(snapshot, region)
+          )
+        ),
+    }).getValue;
+  }
+  const getNetwork = cacheStreetsPart('streets', buildNetworkInWorker);
+  const getStreetMap = cacheStreetsPart('street_map', buildStreetMapInWorker);
 
   return {
     loadRegion: getNetwork,
@@ -53,8 +63,8 @@ export function createRoutingService({
     async findStreetMap(center, radiusM) {
       const region = await regions.requireRegion(center);
       if (!region.hasStreets) return { intersections: [], blocks: [] };
-      const { graph, streetMap } = await getNetwork(region);
-      const point = projectCoordinates(graph.projection, center);
+      const streetMap = await getStreetMap(region);
+      const point = projectCoordinates(streetMap.projection, center);
       return clipStreetMap(streetMap, point, radiusM);
     },
     async findStreetLocation(coordinates) {

@@ -16,10 +16,6 @@ import { createArcs, type Arcs } from './search/arcs';
 import { createPathFinder, type PathFinder } from './search/PathFinder';
 import { groupBySchedule, type ScheduleGroup } from './search/schedules';
 import { createTransitions, type Transitions } from './search/transitions';
-import {
-  buildStreetMap,
-  type RegionStreetMap,
-} from './streetMap/buildStreetMap';
 
 /** Everything that a process keeps in memory to route within one region. */
 export interface WalkingNetwork extends Blocks, Overpasses {
@@ -34,7 +30,6 @@ export interface WalkingNetwork extends Blocks, Overpasses {
   groupByScheduleKey: Map<string, ScheduleGroup>;
   pathFinder: PathFinder;
   potentials: Potential[];
-  streetMap: RegionStreetMap;
 }
 
 /** Takes seconds for a large region, so the API calls it through networkWorker.ts. */
@@ -50,10 +45,6 @@ export function createWalkingNetwork(graph: StreetGraph): WalkingNetwork {
     blockByArc,
     graph.edgeCount
   );
-  const potentials: Potential[] = [];
-  for (const anchor of selectAnchors(arcs, componentByEdge)) {
-    potentials.push(...computePotentials(arcs, pathFinder, anchor));
-  }
   return {
     blockByEdge,
     blockByArc,
@@ -73,7 +64,10 @@ export function createWalkingNetwork(graph: StreetGraph): WalkingNetwork {
     groupByScheduleKey: groupBySchedule(graph, arcs),
     ...findOverpasses(graph),
     pathFinder,
-    potentials,
-    streetMap: buildStreetMap(graph),
+    potentials: computePotentials(
+      arcs,
+      transitions,
+      selectAnchors(arcs, componentByEdge)
+    ),
   };
 }

@@ -43,18 +43,23 @@ function groupEdges(
   isConnectingNode: (node: number) => boolean
 ): Int32Array {
   const groupByEdge = new Int32Array(graph.edgeCount).fill(NO_INDEX);
+  const { nodeByArm, sortedArms, firstArmIndexByNode } = graph;
+  const isVisitedByNode = new Uint8Array(graph.nodeCount);
+  const pendingNodes: number[] = [];
+  function addEdge(edge: number, group: number): void {
+    if (groupByEdge[edge] !== NO_INDEX || !isMemberEdge(edge)) return;
+    groupByEdge[edge] = group;
+    const startArm = getStartArm(edge);
+    pendingNodes.push(nodeByArm[startArm], nodeByArm[getOppositeArm(startArm)]);
+  }
   for (let group = 0; group < graph.edgeCount; group += 1) {
-    const pendingEdges = [group];
-    for (const edge of pendingEdges) {
-      if (groupByEdge[edge] !== NO_INDEX || !isMemberEdge(edge)) continue;
-      groupByEdge[edge] = group;
-      const startArm = getStartArm(edge);
-      for (const arm of [startArm, getOppositeArm(startArm)]) {
-        const node = graph.nodeByArm[arm];
-        if (isConnectingNode(node)) {
-          pendingEdges.push(...listNodeArms(graph, node).map(getArmEdge));
-        }
-      }
+    addEdge(group, group);
+    for (let node; (node = pendingNodes.pop()) !== undefined;) {
+      if (isVisitedByNode[node] || !isConnectingNode(node)) continue;
+      isVisitedByNode[node] = 1;
+      const endIndex = firstArmIndexByNode[node + 1];
+      for (let index = firstArmIndexByNode[node]; index < endIndex; index++)
+        addEdge(getArmEdge(sortedArms[index]), group);
     }
   }
   return groupByEdge;

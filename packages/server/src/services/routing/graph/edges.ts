@@ -59,10 +59,10 @@ export function getPoint(data: StreetData, pointIndex: number): PlanePoint {
 /** Returns the points of an arm's edge, starting at the arm's node. */
 export function listArmPoints(data: StreetData, arm: number): PlanePoint[] {
   const edge = getArmEdge(arm);
-  const points = range(
-    data.firstPointByEdge[edge],
-    data.firstPointByEdge[edge + 1]
-  ).map(pointIndex => getPoint(data, pointIndex));
+  const points: PlanePoint[] = [];
+  const endIndex = data.firstPointByEdge[edge + 1];
+  for (let index = data.firstPointByEdge[edge]; index < endIndex; index += 1)
+    points.push(getPoint(data, index));
   return isForwardArm(arm) ? points : points.reverse();
 }
 

@@ -6,6 +6,7 @@ export function simplifyPoints<Point extends PlanePoint>(
   points: Point[],
   toleranceM: number
 ): Point[] {
+  if (points.length <= 2) return points;
   const vertices = points.map(point => ({
     x: point.eastM,
     y: point.northM,

@@ -50,22 +50,33 @@ function getArmPointIndex(data: StreetData, arm: number): number {
 }
 
 function buildAdjacency(data: StreetData) {
-  const { nodeByArm } = data;
-  const bearingDegByArm = Float32Array.from(nodeByArm, (_node, arm) => {
-    const pointIndex = getArmPointIndex(data, arm);
-    return getPlaneBearingDeg(
-      getPoint(data, pointIndex),
-      getPoint(data, pointIndex + (isForwardArm(arm) ? 1 : -1))
-    );
-  });
-  const sortedArms = Uint32Array.from(nodeByArm.keys()).sort(
-    (first, second) =>
-      nodeByArm[first] - nodeByArm[second] ||
-      bearingDegByArm[first] - bearingDegByArm[second]
+  const { nodeByArm, nodeCount } = data;
+  const bearingDegByArm = new Float32Array(nodeByArm.length).map(
+    (_zero, arm) => {
+      const pointIndex = getArmPointIndex(data, arm);
+      return getPlaneBearingDeg(
+        getPoint(data, pointIndex),
+        getPoint(data, pointIndex + (isForwardArm(arm) ? 1 : -1))
+      );
+    }
   );
-  const firstArmIndexByNode = new Uint32Array(data.nodeCount + 1);
-  sortedArms.forEach((arm, armIndex) => {
-    firstArmIndexByNode[nodeByArm[arm] + 1] = armIndex + 1;
+  const firstArmIndexByNode = new Uint32Array(nodeCount + 1);
+  for (const node of nodeByArm) firstArmIndexByNode[node + 1] += 1;
+  for (let node = 0; node < nodeCount; node += 1)
+    firstArmIndexByNode[node + 1] += firstArmIndexByNode[node];
+  // A counting sort by node, with an insertion sort by bearing within each node.
+  const sortedArms = new Uint32Array(nodeByArm.length);
+  const endIndexByNode = firstArmIndexByNode.slice();
+  nodeByArm.forEach((node, arm) => {
+    let index = endIndexByNode[node]++;
+    while (
+      index > firstArmIndexByNode[node] &&
+      bearingDegByArm[sortedArms[index - 1]] > bearingDegByArm[arm]
+    ) {
+      sortedArms[index] = sortedArms[index - 1];
+      index -= 1;
+    }
+    sortedArms[index] = arm;
   });
   return { bearingDegByArm, sortedArms, firstArmIndexByNode };
 }
@@ -190,14 +201,22 @@ export function listRoadArms(graph: StreetGraph, node: number): number[] {
  */
 export function isOnRoadCenterline(graph: StreetGraph, arm: number): boolean {
   if (getArmWay(graph, arm).road) return false;
-  const { bearingDegByArm, nodeByArm } = graph;
-  return listNodeArms(graph, nodeByArm[arm]).some(otherArm => {
+  const { bearingDegByArm, firstArmIndexByNode, nodeByArm, sortedArms } = graph;
+  const endIndex = firstArmIndexByNode[nodeByArm[arm] + 1];
+  for (
+    let index = firstArmIndexByNode[nodeByArm[arm]];
+    index < endIndex;
+    index++
+  ) {
+    const otherArm = sortedArms[index];
     const isSameLine =
       bearingDegByArm[otherArm] === bearingDegByArm[arm] &&
       nodeByArm[getOppositeArm(otherArm)] === nodeByArm[getOppositeArm(arm)];
+    if (!isSameLine) continue;
     const { road, isWalkable } = getArmWay(graph, otherArm);
-    return isSameLine && road && isWalkable;
-  });
+    if (road && isWalkable) return true;
+  }
+  return false;
 }
 
 export function getNodePoint(graph: StreetGraph, node: number): PlanePoint {

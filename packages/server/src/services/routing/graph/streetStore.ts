@@ -14,7 +14,7 @@ const FORMAT_VERSION = 3;
 /** PostgreSQL limits a value to 1 GB. */
 const MAX_DATA_BYTES = 1_000_000_000;
 /** The driver decodes a value synchronously. */
-const READ_CHUNK_BYTES = 1024 * 1024;
+const READ_CHUNK_BYTES = 256 * 1024;
 
 export async function saveStreetData(
   db: Database,

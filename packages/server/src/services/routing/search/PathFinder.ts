@@ -4,8 +4,8 @@ import type { Coordinates, PlanePoint } from '@shoreline/shared';
 import { minIndex } from 'd3-array';
 import FlatQueue from 'flatqueue';
 import { NO_INDEX } from '../graph/streetData';
-import { getArcCostM, listNodeArcs, type Arcs } from './arcs';
-import { BASE_WEIGHTS, type CostWeights } from './costModel';
+import { getArcCostM, type Arcs } from './arcs';
+import type { CostWeights } from './costModel';
 import { estimateCostM, getPotentialScale, type Goal } from './heuristic';
 import { getTransitionCostM, type Transitions } from './transitions';
 
@@ -63,19 +63,16 @@ export function getWalkedLengthM(
 
 interface Search<Target extends Terminal = Terminal> {
   query: PathQuery<Target>;
-  allowsReversal: boolean;
   potentialScale: number;
   bestCostM: number;
   bestPath: Path<Target> | null;
 }
 
 function createSearch<Target extends Terminal>(
-  query: PathQuery<Target>,
-  allowsReversal: boolean
+  query: PathQuery<Target>
 ): Search<Target> {
   return {
     query,
-    allowsReversal,
     potentialScale: getPotentialScale(query.weights),
     bestCostM: Infinity,
     bestPath: null,
@@ -126,34 +123,13 @@ export function createPathFinder(
     query: PathQuery<Target>,
     exclusions: Exclusions = { arcs: [], nodes: [] }
   ): Path<Target> | null {
-    const search = createSearch(query, false);
+    const search = createSearch(query);
     setQueryFlags(query, exclusions, 1);
     for (const source of query.sources) addSource(search, source);
-    runSearch(search, MAX_EXPANDED_ARC_COUNT);
+    runSearch(search);
     setQueryFlags(query, exclusions, 0);
     resetBuffers();
     return search.bestPath;
-  }
-
-  /** Returns the cost from `node` to the end of every arc. Turning back is allowed, so that dead ends have a cost in both directions. */
-  function computeCostsFrom(node: number): Float32Array {
-    const query = {
-      sources: [],
-      targets: [],
-      weights: BASE_WEIGHTS,
-      goal: null,
-      inflationFactor: 1,
-      earlierPaths: [],
-      penaltyPerM: 0,
-    };
-    const search = createSearch(query, true);
-    for (const arc of listNodeArcs(arcs, node)) {
-      relaxArc(search, arc, NO_INDEX, getPenalizedCostM(query, arc));
-    }
-    runSearch(search, arcs.arcCount);
-    const costsM = costMByArc.slice();
-    resetBuffers();
-    return costsM;
   }
 
   function setQueryFlags(
@@ -198,9 +174,9 @@ export function createPathFinder(
     }
   }
 
-  function runSearch(search: Search, maxExpandedArcCount: number): void {
+  function runSearch(search: Search): void {
     let expandedArcCount = 0;
-    while (expandedArcCount < maxExpandedArcCount) {
+    while (expandedArcCount < MAX_EXPANDED_ARC_COUNT) {
       const estimateM = queue.peekValue() ?? Infinity;
       const arc = queue.pop();
       if (arc === undefined || estimateM >= search.bestCostM) return;
@@ -212,10 +188,10 @@ export function createPathFinder(
   }
 
   function expandArc(search: Search, arc: number): void {
-    const { query, allowsReversal } = search;
+    const { query } = search;
     const node = arcs.endNodeByArc[arc];
     if (isExcludedByNode[node]) return;
-    const reverseArc = allowsReversal ? NO_INDEX : arcs.reverseArcByArc[arc];
+    const reverseArc = arcs.reverseArcByArc[arc];
     const nodeCostM = costMByArc[arc] + arcs.costMByNode[node];
     const endArc = arcs.firstArcByNode[node + 1];
     for (
@@ -322,5 +298,5 @@ export function createPathFinder(
     return pathArcs.reverse();
   }
 
-  return { findPath, computeCostsFrom, buffers };
+  return { findPath, buffers };
 }

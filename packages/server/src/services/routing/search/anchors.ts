@@ -2,11 +2,13 @@
 // Harrelson, 2005). ALT calls these nodes landmarks; here a landmark is what a cane finds.
 
 import { getPlaneDistanceM, type PlanePoint } from '@shoreline/shared';
+import { range } from 'd3-array';
+import FlatQueue from 'flatqueue';
 import { getArmEdge } from '../graph/edges';
 import { NO_INDEX } from '../graph/streetData';
 import { getArcCostM, type Arcs } from './arcs';
 import { BASE_WEIGHTS } from './costModel';
-import type { PathFinder } from './PathFinder';
+import { getTransitionCostM, type Transitions } from './transitions';
 
 const ANCHOR_COUNT = 16;
 /** Sampling makes an anchor on an outlying way of the extract unlikely. */
@@ -46,23 +48,69 @@ export function selectAnchors(
   return anchors;
 }
 
-/** Returns the potentials from the cost of walking to `anchor` and from the cost of walking away from it. */
+/** Returns a Dijkstra search for the cost from a node to the end of every arc. Turning back is allowed, so that dead ends have a cost in both directions. */
+function createCostSearch(
+  { arcCount, costMByNode, endNodeByArc, firstArcByNode }: Arcs,
+  transitions: Transitions,
+  arcCostsM: Float32Array
+) {
+  // A search follows each transition at most once.
+  const queueCapacity = arcCount + transitions.turnCostsM.length;
+  const queue = new FlatQueue<number>(queueCapacity, Float32Array);
+  return (startNode: number): Float32Array => {
+    const costsM = new Float32Array(arcCount).fill(Infinity);
+    const isExpandedByArc = new Uint8Array(arcCount);
+    for (const arc of range(
+      firstArcByNode[startNode],
+      firstArcByNode[startNode + 1]
+    )) {
+      costsM[arc] = arcCostsM[arc];
+      queue.push(arc, costsM[arc]);
+    }
+    for (let arc = queue.pop(); arc !== undefined; arc = queue.pop()) {
+      if (isExpandedByArc[arc]) continue;
+      isExpandedByArc[arc] = 1;
+      const node = endNodeByArc[arc];
+      const nodeCostM = costsM[arc] + costMByNode[node];
+      const endArc = firstArcByNode[node + 1];
+      for (let nextArc = firstArcByNode[node]; nextArc < endArc; nextArc++) {
+        const costM =
+          nodeCostM +
+          getTransitionCostM(transitions, BASE_WEIGHTS, arc, nextArc) +
+          arcCostsM[nextArc];
+        if (costM >= costsM[nextArc]) continue;
+        costsM[nextArc] = costM;
+        queue.push(nextArc, costM);
+      }
+    }
+    return costsM;
+  };
+}
+
+/** Returns two potentials for each anchor: from the cost of walking to it, and from the cost of walking away from it. */
 export function computePotentials(
   arcs: Arcs,
-  pathFinder: PathFinder,
-  anchor: number
+  transitions: Transitions,
+  anchors: number[]
 ): Potential[] {
-  const outwardCostsM = pathFinder.computeCostsFrom(anchor);
-  const inward = new Uint16Array(arcs.arcCount);
-  const outward = new Uint16Array(arcs.arcCount);
-  outwardCostsM.forEach((costM, arc) => {
-    if (costM === Infinity) return;
-    outward[arc] = Math.max(0, MAX_STORED_COST_M - costM);
-    // Costs are symmetric, so the walk to the anchor is the walk from it in reverse.
-    inward[arcs.reverseArcByArc[arc]] = Math.min(
-      costM - getArcCostM(arcs, BASE_WEIGHTS, arc),
-      MAX_STORED_COST_M
-    );
+  const { arcCount, reverseArcByArc } = arcs;
+  const arcCostsM = arcs.lengthMByArc.map((_lengthM, arc) =>
+    getArcCostM(arcs, BASE_WEIGHTS, arc)
+  );
+  const computeCostsFrom = createCostSearch(arcs, transitions, arcCostsM);
+  return anchors.flatMap(anchor => {
+    const costsM = computeCostsFrom(anchor);
+    const inward = new Uint16Array(arcCount);
+    const outward = new Uint16Array(arcCount);
+    for (let arc = 0; arc < arcCount; arc++) {
+      if (costsM[arc] === Infinity) continue;
+      outward[arc] = Math.max(0, MAX_STORED_COST_M - costsM[arc]);
+      // Costs are symmetric, so the walk to the anchor is the walk from it in reverse.
+      inward[reverseArcByArc[arc]] = Math.min(
+        costsM[arc] - arcCostsM[arc],
+        MAX_STORED_COST_M
+      );
+    }
+    return [inward, outward];
   });
-  return [inward, outward];
 }
