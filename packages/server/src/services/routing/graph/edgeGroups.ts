@@ -13,7 +13,6 @@ import {
   getEdgeLengthM,
   getNodePoint,
   isOnRoadCenterline,
-  listNodeArms,
   listRoadArms,
   listStreetNames,
   type StreetGraph,
