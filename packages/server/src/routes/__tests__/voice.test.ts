@@ -46,6 +46,26 @@ describe('POST /voice/resolve', () => {
     expect(body.slots).toEqual({ destination: 'letters from lisbon' });
   });
 
+  it('uses the names of the nearest region at a position outside it', async () => {
+    const { body } = await client.post('/voice/resolve').send({
+      transcript: 'take me to Letters from Lisbon',
+      position: getMapCoordinates([9000, 0]),
+    });
+
+    expect(body.slots).toEqual({ destination: 'letters from lisbon' });
+  });
+
+  it('uses the names of a new import', async () => {
+    const map = createMap(SIDEWALK_CROSSROADS);
+    map.addNode([60, -14], { amenity: 'cafe', name: 'Notes from Naples' });
+
+    await importOsmMap(api.database, map);
+
+    await expect
+      .poll(() => api.services.voice.resolveTranscript('go to Notes from Naples'), { timeout: 10_000 })
+      .toMatchObject({ slots: { destination: 'notes from naples' } });
+  });
+
   it('resolves a blank transcript to unknown', async () => {
     const { body } = await client
       .post('/voice/resolve')

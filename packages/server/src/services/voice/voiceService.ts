@@ -10,11 +10,17 @@ import type { Database } from '../../db/database';
 import { visitPagedRows } from '../../db/visitPagedRows';
 import { mapInSlices } from '../../timeSlices';
 import { selectPlaceRows } from '../places/placeQueries';
-import { containsCoordinates } from '../regions/boundingBox';
+import { getDistanceToBoundsM } from '../regions/boundingBox';
 import type { RegionService } from '../regions/regionService';
+import type { Region } from '../regions/types';
 
 const MAX_CACHED_REGION_COUNT = 100;
 const MAX_NAME_WORD_COUNT = 16;
+
+interface RegionNames {
+  importVersion: string;
+  nameKeys: Set<string>;
+}
 
 async function loadNameKeys(
   db: Database,
@@ -68,19 +74,33 @@ export function createVoiceService({
   regions: RegionService;
 }) {
   // A request can use every region. The region cache would count that as use.
-  const nameKeysByImportVersion = new LRUCache<string, Set<string>, number>({
+  const namesByRegionId = new LRUCache<number, RegionNames, string>({
     max: MAX_CACHED_REGION_COUNT,
-    fetchMethod: (_version, _staleKeys, { context: regionId }) =>
-      loadNameKeys(db, regionId),
+    fetchMethod: async (regionId, _staleNames, { context: importVersion }) => ({
+      importVersion,
+      nameKeys: await loadNameKeys(db, regionId),
+    }),
+    allowStale: true,
+    noDeleteOnFetchRejection: true,
   });
 
-  /** Returns the regions that contain `position`, or every region when none does. */
+  /** Returns the previous version while a new import loads. */
+  async function getNameKeys({ id, importVersion }: Region) {
+    const { nameKeys } = await namesByRegionId.forceFetch(id, {
+      context: importVersion,
+      forceRefresh: namesByRegionId.peek(id)?.importVersion !== importVersion,
+    });
+    return nameKeys;
+  }
+
+  /** Returns the regions that contain `position` or else the nearest. Without a `position`, returns all. */
   async function listNameRegions(position?: Coordinates) {
     const allRegions = await regions.listRegions();
-    const localRegions = allRegions.filter(
-      ({ bounds }) => position && containsCoordinates(bounds, position)
+    const distancesM = allRegions.map(({ bounds }) =>
+      position ? getDistanceToBoundsM(bounds, position) : 0
     );
-    return localRegions.length > 0 ? localRegions : allRegions;
+    const minDistanceM = Math.min(...distancesM);
+    return allRegions.filter((_region, index) => distancesM[index] === minDistanceM);
   }
 
   /** The names of the imported places and stops are not split into qualifiers. */
@@ -89,9 +109,7 @@ export function createVoiceService({
     position?: Coordinates
   ): Promise<VoiceCommand> {
     const nameKeySets = await Promise.all(
-      (await listNameRegions(position)).map(({ id, importVersion }) =>
-        nameKeysByImportVersion.forceFetch(importVersion, { context: id })
-      )
+      (await listNameRegions(position)).map(getNameKeys)
     );
     return parseVoiceCommand(
       transcript,
