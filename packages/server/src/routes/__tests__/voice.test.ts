@@ -62,7 +62,10 @@ describe('POST /voice/resolve', () => {
     await importOsmMap(api.database, map);
 
     await expect
-      .poll(() => api.services.voice.resolveTranscript('go to Notes from Naples'), { timeout: 10_000 })
+      .poll(
+        () => api.services.voice.resolveTranscript('go to Notes from Naples'),
+        { timeout: 10_000 }
+      )
       .toMatchObject({ slots: { destination: 'notes from naples' } });
   });
 

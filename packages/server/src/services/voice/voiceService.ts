@@ -100,7 +100,9 @@ export function createVoiceService({
       position ? getDistanceToBoundsM(bounds, position) : 0
     );
     const minDistanceM = Math.min(...distancesM);
-    return allRegions.filter((_region, index) => distancesM[index] === minDistanceM);
+    return allRegions.filter(
+      (_region, index) => distancesM[index] === minDistanceM
+    );
   }
 
   /** The names of the imported places and stops are not split into qualifiers. */

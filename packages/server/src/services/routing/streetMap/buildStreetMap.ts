@@ -6,6 +6,7 @@ import {
   getPlaneDistanceM,
   getPointAtOffset,
   getTurnAngleDeg,
+  projectCoordinates,
   SIGNAL_CONTROLS,
   unprojectPoint,
   type BlockEnd,
@@ -45,8 +46,19 @@ export interface RegionStreetMap {
   crossings: Intersection[];
   blocks: StreetBlock[];
   projection: PlaneProjection;
-  /** The bounding circle of each block, in parallel arrays, so that a scan reads contiguous memory. */
-  circles: Record<'eastM' | 'northM' | 'radiusM', Float64Array>;
+  blockCircles: Circles;
+  crossingCircles: Circles;
+}
+
+/** The bounding circle of each item, in parallel arrays, so that a scan reads contiguous memory. */
+export type Circles = Record<'eastM' | 'northM' | 'radiusM', Float64Array>;
+
+function createCircles(centers: PlanePoint[], radiiM: number[]): Circles {
+  return {
+    eastM: Float64Array.from(centers, point => point.eastM),
+    northM: Float64Array.from(centers, point => point.northM),
+    radiusM: Float64Array.from(radiiM),
+  };
 }
 
 const getFirstWay = (graph: StreetGraph, { arms }: StreetTrace) =>
@@ -218,12 +230,17 @@ export function buildStreetMap(graph: StreetGraph): RegionStreetMap {
     midpoints.push(getPointAtOffset(path, path.lengthM / 2));
     radiiM.push(path.lengthM / 2);
   }
-  const circles = {
-    eastM: Float64Array.from(midpoints, point => point.eastM),
-    northM: Float64Array.from(midpoints, point => point.northM),
-    radiusM: Float64Array.from(radiiM),
-  };
   const { projection } = graph;
   const crossings = listCrossings(graph);
-  return { intersections, crossings, blocks, projection, circles };
+  return {
+    intersections,
+    crossings,
+    blocks,
+    projection,
+    blockCircles: createCircles(midpoints, radiiM),
+    crossingCircles: createCircles(
+      crossings.map(crossing => projectCoordinates(projection, crossing)),
+      crossings.map(() => 0)
+    ),
+  };
 }

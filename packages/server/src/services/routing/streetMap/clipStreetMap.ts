@@ -1,11 +1,22 @@
-import {
-  getPlaneDistanceM,
-  projectCoordinates,
-  type BlockEnd,
-  type PlanePoint,
-  type StreetMap,
-} from '@shoreline/shared';
-import type { RegionStreetMap } from './buildStreetMap';
+import type { BlockEnd, PlanePoint, StreetMap } from '@shoreline/shared';
+import type { Circles, RegionStreetMap } from './buildStreetMap';
+
+/** Returns the `items` whose circle comes within `distanceM` of `center`. */
+function selectNearbyItems<Item>(
+  items: Item[],
+  { eastM, northM, radiusM }: Circles,
+  center: PlanePoint,
+  distanceM: number
+): Item[] {
+  const nearbyItems: Item[] = [];
+  for (let index = 0; index < items.length; index++) {
+    const squaredDistanceM2 =
+      (eastM[index] - center.eastM) ** 2 + (northM[index] - center.northM) ** 2;
+    if (squaredDistanceM2 <= (distanceM + radiusM[index]) ** 2)
+      nearbyItems.push(items[index]);
+  }
+  return nearbyItems;
+}
 
 /** Returns the crossings within `radiusM` of `center`, and every block that can reach there, whole and with the intersections at its ends. */
 export function clipStreetMap(
@@ -23,29 +34,23 @@ export function clipStreetMap(
     return [index, armIndex];
   }
 
-  const { circles } = region;
-  const blocks = region.blocks
-    .filter(
-      (_block, index) =>
-        getPlaneDistanceM(center, {
-          eastM: circles.eastM[index],
-          northM: circles.northM[index],
-        }) <=
-        radiusM + circles.radiusM[index]
-    )
-    .map(block => ({
-      ...block,
-      start: reindexEnd(block.start),
-      end: reindexEnd(block.end),
-    }));
+  const blocks = selectNearbyItems(
+    region.blocks,
+    region.blockCircles,
+    center,
+    radiusM
+  ).map(block => ({
+    ...block,
+    start: reindexEnd(block.start),
+    end: reindexEnd(block.end),
+  }));
   return {
     blocks,
-    crossings: region.crossings.filter(
-      crossing =>
-        getPlaneDistanceM(
-          center,
-          projectCoordinates(region.projection, crossing)
-        ) <= radiusM
+    crossings: selectNearbyItems(
+      region.crossings,
+      region.crossingCircles,
+      center,
+      radiusM
     ),
     intersections: [...indexByRegionIndex.keys()].map(
       index => region.intersections[index]
