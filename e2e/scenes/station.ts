@@ -1,4 +1,4 @@
-import type { StationPath } from '@shoreline/shared';
+import type { RoutesResponse, StationPath } from '@shoreline/shared';
 import { openRoutesTo } from '../steps/navigate';
 import type { AppDriver } from '../support/appDriver';
 import type { Scene } from '../support/scenes';
@@ -38,6 +38,18 @@ async function enterAndPressNext(app: AppDriver): Promise<void> {
   await app.pressButton('Next');
 }
 
+function addElevatorOutage(response: RoutesResponse): RoutesResponse {
+  for (const leg of response.routes.flatMap(route => route.legs ?? [])) {
+    if (leg.type !== 'ride') continue;
+    leg.accessPath?.steps.unshift({
+      type: 'elevator',
+      direction: 'down',
+      outageHeader: 'Market Square elevator 2 (street to lobby) is closed',
+    });
+  }
+  return response;
+}
+
 export const scenes: Scene[] = [
   {
     name: 'entering',
@@ -74,6 +86,24 @@ export const scenes: Scene[] = [
     launchOptions: launchAtStation('Airport'),
     expectedText: 'Go to the exit',
     reachState: app => reachPath(app, 'Market Drugs', 'leave'),
+  },
+  {
+    name: 'just-left',
+    launchOptions: launchAtStation('Airport'),
+    expectedText: 'Back to the station steps',
+    async reachState(app) {
+      await reachPath(app, 'Market Drugs', 'leave');
+      await app.pressButton('I’m outside');
+    },
+  },
+  {
+    name: 'outage',
+    launchOptions: launchAtStation('Market Square'),
+    expectedText: 'It may be out of service',
+    async reachState(app) {
+      await app.editResponses(/routes/, addElevatorOutage);
+      await reachPath(app, 'Airport', 'enter');
+    },
   },
   {
     name: 'not-mapped',

@@ -115,14 +115,28 @@ it('says that a station without pathways is not mapped', async () => {
   );
 });
 
-it('starts the walk only after the steps to the exit', async () => {
+async function alightAtMarketSquare() {
   const app = await enterStation('Airport', 'Market Drugs');
   const stopSequence = selectRide(app.getState())?.plan.stop.stopSequence ?? 0;
   await app.runAction(() => app.dispatch(reportGotOff()));
   await app.runAction(() => app.dispatch(reportCurrentStop(stopSequence)));
+  return app;
+}
+
+it('starts the walk only after the steps to the exit', async () => {
+  const app = await alightAtMarketSquare();
   expect(selectActiveStation(app.getState())?.path.type).toBe('leave');
 
   await speakCommand(app, 'I’m outside');
 
   expect(selectCurrentLeg(app.getState())?.type).toBe('walk');
+});
+
+it('returns from the walk to the steps to the exit', async () => {
+  const app = await alightAtMarketSquare();
+  await speakCommand(app, 'I’m outside');
+
+  await speakCommand(app, 'I’m still in the station');
+
+  expect(selectActiveStation(app.getState())?.path.type).toBe('leave');
 });

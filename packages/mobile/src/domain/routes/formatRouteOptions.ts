@@ -12,6 +12,7 @@ import {
   type Place,
   type Route,
 } from '@shoreline/shared';
+import { formatOutageNotice } from '../station/formatSteps';
 import {
   formatSpokenTime,
   formatTimeOfDay,
@@ -152,7 +153,7 @@ function formatRides(route: Route, context: FormatContext): string {
   return t('navigate.routes.take', { lines });
 }
 
-/** Returns a notice for each request stop, booking and unguided walk of `route`. */
+/** Returns a notice for each request stop, booking, outage and unguided walk of `route`. */
 export function listStopNotices(
   route: Route,
   context: FormatContext
@@ -162,8 +163,10 @@ export function listStopNotices(
       const calls = listRiddenCalls(leg);
       return [
         formatUnguidedAccess(leg, calls[0], context),
+        formatOutageNotice(leg.accessPath, context),
         formatPickupNotice(calls[0], context),
         formatDropOffNotice(calls[calls.length - 1], context),
+        formatOutageNotice(leg.exitPath, context),
         formatUnguidedEnd(leg, context),
       ];
     })

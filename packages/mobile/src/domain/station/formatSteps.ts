@@ -85,8 +85,10 @@ export function listStepDetails(
   format: FormatContext
 ): string[] {
   const { t } = format;
-  const { type, direction, sign } = plan.path.steps[stepIndex];
+  const { type, direction, sign, outageHeader } = plan.path.steps[stepIndex];
   return [
+    outageHeader && t('station.outage.warning'),
+    outageHeader && t('station.outage.alert', { header: outageHeader }),
     type === 'stairs' && !direction && t('station.unknownDirection'),
     sign && t('station.sign', { sign: formatSign(sign, format) }),
     formatStepEnd(plan, stepIndex, format),
@@ -138,6 +140,19 @@ export function formatOverview(
   });
 }
 
+/** Returns null unless an alert can concern a step of `path`. */
+export function formatOutageNotice(
+  path: StationPath | undefined,
+  format: FormatContext
+): string | null {
+  const step = path?.steps.find(({ outageHeader }) => outageHeader);
+  if (!path || !step || step.type === 'walkway') return null;
+  return format.t('station.outage.notice', {
+    name: formatStopName(path.station, format),
+    landmark: format.t(`station.landmark.${step.type}`),
+  });
+}
+
 export function formatIntroduction(
   plan: StationPlan,
   hasCane: boolean,
@@ -151,6 +166,7 @@ export function formatIntroduction(
       ? t(doorKey, { name: formatSign(doorName, format) })
       : formatSpokenHeading(path, format),
     formatOverview(plan, format),
+    formatOutageNotice(path, format),
     format.verbosity !== 'brief' && t('station.speech.limits'),
     t(`station.speech.${hasCane ? 'caneControls' : 'controls'}`),
   ]);

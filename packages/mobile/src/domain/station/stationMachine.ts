@@ -1,7 +1,11 @@
 // The steps through a station. No sensor can follow them, so the user's reports move the step index.
 // docs/stations.md lists the rules.
 
-import { getDistanceM, getSpokenStopName } from '@shoreline/shared';
+import {
+  getDistanceM,
+  getSpokenStopName,
+  isPathMapped,
+} from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
 import { joinSentences } from '../speech/speechText';
 import type { SpeechRequest } from '../speech/types';
@@ -12,6 +16,8 @@ import {
   formatNumberedStep,
 } from './formatSteps';
 import type {
+  StationArea,
+  StationCommand,
   StationEffect,
   StationEvent,
   StationPlan,
@@ -34,6 +40,11 @@ export function createStationState(plan: StationPlan): StationState {
 
 export function isFinished({ path, stepIndex }: StationState): boolean {
   return stepIndex >= path.steps.length;
+}
+
+/** These commands also apply to a finished path. */
+export function isBackwardCommand(command: StationCommand): boolean {
+  return command === 'previousRequested' || command === 'reopened';
 }
 
 export function createStationSpeech(text: string): SpeechRequest {
@@ -98,16 +109,31 @@ function moveToStep(
   );
 }
 
+function isBeyondArea({ center, radiusM }: StationArea, fix: LocationFix) {
+  return getDistanceM(center, fix) - fix.accuracyM > radiusM;
+}
+
+/** The way out can end too early, by one Next too many or by a signal on the stairs. Only a later fix beyond the station rules that out. */
+export function canReopenExit(
+  state: StationState,
+  lastFix: LocationFix | null
+): boolean {
+  const { area, changedAtMs, path } = state;
+  if (!area || !isPathMapped(path) || !isFinished(state)) return false;
+  return (
+    !lastFix ||
+    lastFix.timestampMs < (changedAtMs ?? 0) ||
+    !isBeyondArea(area, lastFix)
+  );
+}
+
 /** The return of the signal counts only for a user who ignores the steps, since it can precede the last stairs. */
 export function isOutside(
   { area, changedAtMs }: Pick<StationState, 'area' | 'changedAtMs'>,
   fix: LocationFix
 ): boolean {
   if (!area || fix.accuracyM > MAX_OUTDOOR_ACCURACY_M) return false;
-  return (
-    (!area.hasSignal && changedAtMs === null) ||
-    getDistanceM(area.center, fix) - fix.accuracyM > area.radiusM
-  );
+  return (!area.hasSignal && changedAtMs === null) || isBeyondArea(area, fix);
 }
 
 function announcePath(

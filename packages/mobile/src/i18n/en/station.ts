@@ -35,6 +35,12 @@ export const station = {
   stairCount_one: '{{count}} step',
   stairCount_other: '{{count}} steps',
   unknownDirection: 'Up or down is not mapped',
+  outage: {
+    warning: 'It may be out of service',
+    alert: 'Alert: {{header}}',
+    notice:
+      'The way through {{name}} uses {{landmark}} that may be out of service.',
+  },
   sign: 'Sign: {{sign}}',
   leadsTo: 'Leads to {{goal}}',
   otherPlatform: {
@@ -66,7 +72,8 @@ export const station = {
     onPlatform:
       'You should be on {{goal}} now. Keep clear of the edge, and check the destination before you board.',
     outside: 'You should be outside now.',
-    surfaced: 'You seem to be outside the station.',
+    surfaced:
+      'You seem to be outside the station. If not, choose or say “Back to the station steps”.',
     platformChanged:
       'The station steps lead to the old platform, so they stop here. Ask for the way to the new one.',
     boardingAssumed:

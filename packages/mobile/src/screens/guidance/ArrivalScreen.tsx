@@ -34,6 +34,7 @@ import {
 import { selectSavedPlaceByPlaceId } from '../../store/features/savedPlaces/slice';
 import { endJourney } from '../../store/workflows/journey/thunks';
 import { radii, spacing } from '../../theme/metrics';
+import { ReopenStepsButton } from '../transit/station/ReopenStepsButton';
 import { ArrivalDetails } from './ArrivalDetails';
 import { JourneyTotals } from './JourneyTotals';
 import { useArrivalMap } from './useGuidanceMap';
@@ -142,6 +143,7 @@ function ArrivalContent({ destination }: { destination: Place }) {
       {warning ? <Banner title={warning} /> : null}
       <ArrivalDetails note={note} />
       <JourneyTotals />
+      <ReopenStepsButton />
       {isLargeText && actions}
     </MapSheetScreen>
   );

@@ -7,6 +7,7 @@ import type { GuidanceState } from '../../domain/guidance/types';
 import { useAppSelector, useFormatContext } from '../../hooks/store';
 import { useEndJourneyDialog } from '../../hooks/store/useJourneyDialogs';
 import { selectGuidance } from '../../store/features/guidance/slice';
+import { ReopenStepsButton } from '../transit/station/ReopenStepsButton';
 import { EntranceDial } from './EntranceDial';
 import { GpsBanner, GuidanceBanners } from './GuidanceBanners';
 import {
@@ -93,6 +94,7 @@ function GuidanceContent({ guidance }: { guidance: GuidanceState }) {
       {otherSidePosition === 'body' && (
         <OtherSideButton isAtCrossing={instruction.phase === 'crossing'} />
       )}
+      <ReopenStepsButton />
     </HeroScreen>
   );
 }

@@ -4,6 +4,7 @@ import { createAppTranslator } from '../../../i18n';
 import type { LocationFix } from '../../location/types';
 import { formatSpokenStep } from '../formatSteps';
 import {
+  canReopenExit,
   createStationState,
   isFinished,
   reduceStation,
@@ -63,6 +64,18 @@ describe('formatSpokenStep', () => {
     [3, 'Elevator up to Lobby. Leads to platform 2.'],
   ])('formats step %i as "%s"', (stepIndex, expectedText) => {
     expect(formatSpokenStep(PLAN, stepIndex, format)).toBe(expectedText);
+  });
+
+  it('warns of an outage that can concern the step', () => {
+    const steps = [
+      { type: 'elevator' as const, outageHeader: 'Elevator 8 is closed.' },
+    ];
+
+    expect(
+      formatSpokenStep({ ...PLAN, path: { ...PLAN.path, steps } }, 0, format)
+    ).toBe(
+      'Elevator. It may be out of service. Alert: Elevator 8 is closed. Leads to platform 2.'
+    );
   });
 });
 
@@ -127,3 +140,24 @@ describe('a fix on the way out of a station without a signal', () => {
     ).toBe(expected);
   });
 });
+
+it.each([
+  ['near the station', true, 50, 6000],
+  ['beyond the station', false, 150, 6000],
+  ['from before the last step', true, 3000, 4000],
+])(
+  'with a last fix %s, canReopenExit is %s',
+  (_title, expected, distanceM, timestampMs) => {
+    const state = {
+      ...sendCommands(['nextRequested', 'endReported']),
+      area: { center: CENTER, radiusM: 100, hasSignal: false },
+    };
+    const fix = {
+      ...offsetCoordinates(CENTER, distanceM, 0),
+      accuracyM: 10,
+      timestampMs,
+    } as LocationFix;
+
+    expect(canReopenExit(state, fix)).toBe(expected);
+  }
+);

@@ -1,34 +1,21 @@
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { getBoardingCall, isWaiting } from '../../../domain/ride/selectors';
 import type { RideState } from '../../../domain/ride/types';
-import { useAppDispatch, useAppSelector } from '../../../hooks/store';
+import { useAppSelector } from '../../../hooks/store';
 import { selectStation } from '../../../store/features/station/slice';
-import {
-  selectResumableStation,
-  sendStationCommand,
-} from '../../../store/workflows/journey/stationSteps';
+import { selectResumableStation } from '../../../store/workflows/journey/stationSteps';
+import { ReopenStepsButton } from '../station/ReopenStepsButton';
 import { StopFactsCard } from '../StopFactsCard';
 
 /** What is known of the place to board: the way back to its steps, their absence, or the facts of a stop on the street. */
 export function BoardingStopNotice({ ride }: { ride: RideState }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const isInStation = useAppSelector(selectStation) !== null;
   const hasSteps = useAppSelector(selectResumableStation) !== null;
 
-  if (hasSteps)
-    return (
-      <Button
-        variant="secondary"
-        icon={ListOrdered}
-        label={t('station.screen.reopen')}
-        onPress={() => dispatch(sendStationCommand('reopened'))}
-      />
-    );
+  if (hasSteps) return <ReopenStepsButton />;
   if (!isWaiting(ride) || ride.disruption) return null;
   return isInStation ? (
     <Banner

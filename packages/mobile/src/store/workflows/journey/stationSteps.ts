@@ -18,8 +18,10 @@ import type { ArrivedRide } from '../../../domain/ride/types';
 import { listRiddenCalls } from '../../../domain/routes/rideTiming';
 import { formatUnmappedNotice } from '../../../domain/station/formatSteps';
 import {
+  canReopenExit,
   createStationSpeech,
   createStationState,
+  isBackwardCommand,
   isFinished,
   isOutside,
   STEP_SPEECH_KEY,
@@ -33,12 +35,15 @@ import type {
 import {
   fixReceived,
   selectCurrentFix,
+  selectLastFix,
   tickReceived,
 } from '../../core/device/slice';
 import { watchState } from '../../core/observeState';
 import { selectFormatContext } from '../../core/settings/slice';
 import { cancelSpeech, speakText } from '../../core/speech/thunks';
+import { stopGuidance } from '../../features/guidance/thunks';
 import {
+  rideReopened,
   selectCurrentLeg,
   selectIsJourneyActive,
   selectJourney,
@@ -86,6 +91,25 @@ export function selectHasLeftStation(state: RootState): boolean {
     isPathMapped(station.path) &&
     isFinished(station)
   );
+}
+
+/** True while the walk or the arrival that followed the way out can have begun too early. */
+export function selectCanReopenExit(state: RootState): boolean {
+  const { session } = state.station;
+  const ride = selectRide(state);
+  const { status, legIndex } = selectJourney(state);
+  if (!session || ride?.status !== 'arrived' || ride.plan.isObsolete)
+    return false;
+  return (
+    ride.plan.legIndex === session.legIndex &&
+    (status === 'arrived' ||
+      (status === 'active' && legIndex > session.legIndex)) &&
+    canReopenExit(session, selectLastFix(state))
+  );
+}
+
+export function selectCanReopenSteps(state: RootState): boolean {
+  return selectResumableStation(state) !== null || selectCanReopenExit(state);
 }
 
 function startPath(plan: Omit<StationPlan, 'legIndex'>): AppThunk {
@@ -145,7 +169,14 @@ export function startExitPath(ride: ArrivedRide): AppThunk {
 
 /** A command shows that the user is on foot, so it also withdraws an assumed boarding. */
 export function sendStationCommand(type: StationCommand): AppThunk {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { navigator }) => {
+    if (isBackwardCommand(type) && selectCanReopenExit(getState())) {
+      dispatch(rideReopened());
+      dispatch(stopGuidance());
+      dispatch(sendStationEvent({ type }));
+      navigator.replaceStack('RideTracking');
+      return;
+    }
     const ride = selectRide(getState());
     if (!ride || !selectResumableStation(getState())) return;
     if (isOnBoard(ride)) dispatch(reportNotOnBoard());

@@ -44,6 +44,7 @@ import type { RootState } from '../../types';
 import { selectLastAnnouncement } from './slice';
 import {
   selectActiveStation,
+  selectCanReopenExit,
   selectResumableStation,
 } from '../journey/stationSteps';
 
@@ -176,6 +177,7 @@ export function selectReplyTarget(
 
 function selectJourneyControls(state: RootState): JourneyControl[] {
   const corrections = selectRideCorrections(state);
+  if (selectCanReopenExit(state)) corrections.unshift('previous_step');
   if (selectFinalLegGuidance(state)?.status === 'arrived')
     return ['not_arrived'];
   if (!selectIsJourneyInProgress(state)) return corrections;

@@ -11,6 +11,11 @@ export const stations = {
       `[go] back (a|one) step | [one] step back
         | (go [back]|back|return) to [the] ((previous|last) step|step before)
         | previous [step]`,
+      [
+        `(go back|back|return) to [the] station steps
+          | <iAm> still (inside|(in|inside) the station)`,
+        { value: 'station' },
+      ],
     ],
     end_station_steps: [
       '(skip|end) [the] (station|remaining) (steps|directions|instructions)',

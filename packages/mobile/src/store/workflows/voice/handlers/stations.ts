@@ -5,7 +5,10 @@ import {
   formatNumberedStep,
   formatSpokenStep,
 } from '../../../../domain/station/formatSteps';
-import { isFinished } from '../../../../domain/station/stationMachine';
+import {
+  isBackwardCommand,
+  isFinished,
+} from '../../../../domain/station/stationMachine';
 import type {
   StationCommand,
   StationState,
@@ -21,6 +24,7 @@ import { loadStops } from '../../../features/transit/thunks';
 import { selectNextLeg } from '../../../features/journey/slice';
 import { listRiddenCalls } from '../../../../domain/routes/rideTiming';
 import {
+  selectCanReopenSteps,
   selectResumableStation,
   sendStationCommand,
 } from '../../journey/stationSteps';
@@ -37,7 +41,10 @@ export function runStationCommand(
   { dispatch, getState, t }: Turn
 ): Answer | null {
   const station = selectResumableStation(getState());
-  if (!station || (isFinished(station) && command !== 'previousRequested'))
+  const isAvailable = isBackwardCommand(command)
+    ? selectCanReopenSteps(getState())
+    : station && !isFinished(station);
+  if (!isAvailable)
     return { failure: 'unavailable', text: t('station.speech.notInStation') };
   dispatch(sendStationCommand(command));
   return null;
@@ -106,7 +113,12 @@ async function describeStop(turn: Turn): Promise<Answer> {
 
 export const stationHandlers = {
   previous_step: {
-    handle: (_request, turn) => runStationCommand('previousRequested', turn),
+    slots: ['value'],
+    handle: ({ slots }, turn) =>
+      runStationCommand(
+        slots.value === 'station' ? 'reopened' : 'previousRequested',
+        turn
+      ),
   },
   end_station_steps: {
     slots: ['value'],
