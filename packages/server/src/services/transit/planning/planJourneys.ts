@@ -1,6 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Route } from '@shoreline/shared';
-import { min } from 'd3-array';
 import type { TransitNetwork } from '../network/types';
 import { findOutages } from '../realtime/closures';
 import type { GetRealtimeState } from '../realtime/realtimeCache';
@@ -63,8 +62,6 @@ async function findRoutedJourneys(planner: Planner): Promise<Journey[]> {
         : walkTable.getFinishedWalk;
     const candidates = searchJourneys({ getWalk, ...planner });
     const journeys = selectJourneys(candidates, query.maxJourneyCount);
-    // A routed walk is rarely faster than its estimate, and a later start never is.
-    planner.minElapsedSec = min(candidates, journey => journey.elapsedSec) ?? 0;
     if (!journeys.some(hasEstimate)) return journeys;
     for (const journey of journeys) await routeEstimatedWalks(planner, journey);
     await yieldToEventLoop();
@@ -119,7 +116,6 @@ export async function planJourneys(
     coverage,
     walkTable,
     startDelaySec: 0,
-    minElapsedSec: 0,
   };
   const journeys = await findRoutedJourneys(planner);
   const results = journeys.map(journey => retimeJourney(planner, journey));

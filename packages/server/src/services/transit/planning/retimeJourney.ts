@@ -31,7 +31,6 @@ function searchWithWalks(
         walk => walk.fromStop === fromStop && walk.toStop === toStop
       ) ?? null,
     startDelaySec: 0,
-    minElapsedSec: 0,
   });
 }
 

@@ -24,8 +24,6 @@ export interface SearchInput {
   getWalk: GetWalk;
   /** The passenger starts this long after `departAt`, or ends this long before `arriveBy`. */
   startDelaySec: number;
-  /** No journey ends sooner. */
-  minElapsedSec: number;
 }
 
 interface Search extends RunScan, Pick<SearchInput, 'query' | 'getWalk'> {
@@ -70,8 +68,8 @@ function addWalk(
     const journey = traceJourney(search, label);
     if (!meetsOfferCriteria(journey, query.walkingRoute)) return;
     search.journeys.push(journey);
-    labels.limits.maxCostSec = Math.min(
-      labels.limits.maxCostSec,
+    labels.maxCostSec = Math.min(
+      labels.maxCostSec,
       journey.costSec + (query.maxJourneyCount > 1 ? MAX_EXTRA_COST_SEC : 0)
     );
   }
@@ -111,11 +109,12 @@ function addWalksFromExit(search: Search, label: Label): void {
 export function searchJourneys(input: SearchInput): Journey[] {
   const { query, space } = input;
   const direction = DIRECTION_BY_TIME_TYPE[query.time.type];
-  const labels = new LabelStore(space, input.bounds, {
-    minElapsedSec: input.minElapsedSec,
-    maxElapsedSec: getMaxElapsedSec(query),
-    maxCostSec: getMaxCostSec(query),
-  });
+  const labels = new LabelStore(
+    space,
+    input.bounds,
+    getMaxElapsedSec(query),
+    getMaxCostSec(query)
+  );
   const search: Search = {
     query,
     space,
@@ -144,6 +143,6 @@ export function searchJourneys(input: SearchInput): Journey[] {
     else if (label.node < space.targetNode) addWalksFromExit(search, label);
   });
   return search.journeys
-    .filter(({ costSec }) => costSec <= labels.limits.maxCostSec)
+    .filter(({ costSec }) => costSec <= labels.maxCostSec)
     .sort((first, second) => first.costSec - second.costSec);
 }

@@ -20,13 +20,6 @@ export interface Label {
   previous: Label | null;
 }
 
-export interface LabelLimits {
-  /** No journey ends sooner. */
-  minElapsedSec: number;
-  maxElapsedSec: number;
-  maxCostSec: number;
-}
-
 export class LabelStore {
   private readonly labels: Label[] = [];
   /** With `nextIndexes`, a linked list of each node's `labels`, newest first. */
@@ -38,7 +31,8 @@ export class LabelStore {
   constructor(
     private readonly space: SearchSpace,
     private readonly bounds: LowerBounds,
-    readonly limits: LabelLimits
+    private readonly maxElapsedSec: number,
+    public maxCostSec: number
   ) {
     this.firstIndexByNode = new Int32Array(space.firstCallNode).fill(NO_LABEL);
   }
@@ -74,16 +68,13 @@ export class LabelStore {
     penaltySec: number,
     rideCount: number
   ): boolean {
-    const { bounds, limits } = this;
-    const minElapsedSec = Math.max(
-      elapsedSec + bounds.timesSec[node],
-      limits.minElapsedSec
-    );
+    const { bounds } = this;
+    const minElapsedSec = elapsedSec + bounds.timesSec[node];
     const minPenaltySec = penaltySec + bounds.penaltiesSec[node];
     const minRideCount = rideCount + bounds.rideCounts[node];
     return (
-      minElapsedSec <= limits.maxElapsedSec &&
-      minElapsedSec + minPenaltySec < limits.maxCostSec &&
+      minElapsedSec <= this.maxElapsedSec &&
+      minElapsedSec + minPenaltySec < this.maxCostSec &&
       minRideCount <= MAX_RIDE_COUNT &&
       !this.findDominantLabel(
         this.space.targetNode,
