@@ -49,13 +49,16 @@ function DepartureLine({ departure, status, wallTimeMs }: DepartureRowProps) {
   const badge = (
     <LineBadge line={departure.line} color={departure.color} size="small" />
   );
+  const statusStyle = STATUS_STYLES[status];
   const wait = (
     <StatusLine
-      icon={STATUS_STYLES[status].icon}
+      icon={statusStyle.icon}
       variant="bodyStrong"
-      color={status === 'live' ? 'success' : 'text'}
+      color={'color' in statusStyle ? statusStyle.color : 'text'}
     >
-      {formatWrittenWait(getDepartureTimeMs(departure), wallTimeMs, format)}
+      {departure.isCancelled
+        ? format.t(`transit.status.${status}`)
+        : formatWrittenWait(getDepartureTimeMs(departure), wallTimeMs, format)}
     </StatusLine>
   );
   return isLargeText ? (

@@ -189,7 +189,21 @@ function isSameService(first: Call, second: Call): boolean {
   );
 }
 
-/** Returns the next running departure of each of the first `serviceCount` lines and headsigns. */
+/** Returns the first of `runCalls` for each of the first `serviceCount` lines and headsigns. */
+function selectServiceDepartures(
+  runCalls: RunCall[],
+  serviceCount: number
+): Departure[] {
+  const selected: RunCall[] = [];
+  for (const runCall of runCalls) {
+    if (selected.some(({ call }) => isSameService(call, runCall.call)))
+      continue;
+    if (selected.push(runCall) === serviceCount) break;
+  }
+  return selected.map(toDeparture);
+}
+
+/** Returns the next running departures of a stop's services. Only a stop without any for a day lists cancelled ones. */
 export function listServiceDepartures(
   stopVersions: Stop[],
   realtime: RealtimeState,
@@ -197,17 +211,17 @@ export function listServiceDepartures(
   serviceCount: number
 ): Departure[] {
   const calls = listStopCalls(stopVersions, realtime);
+  let runCalls: RunCall[] = [];
   for (const windowSec of LOOKAHEAD_WINDOWS_SEC) {
-    const runCalls: RunCall[] = [];
-    for (const runCall of listRunCalls(calls, realtime, fromSec, windowSec)) {
-      const { run, call } = runCall;
-      const isListed = runCalls.some(other => isSameService(other.call, call));
-      if (!isListed && !isCallCancelled(run, call)) runCalls.push(runCall);
-      if (runCalls.length === serviceCount) break;
-    }
-    if (runCalls.length > 0) return runCalls.map(toDeparture);
+    runCalls = listRunCalls(calls, realtime, fromSec, windowSec);
+    const running = runCalls.filter(
+      ({ run, call }) => !isCallCancelled(run, call)
+    );
+    if (running.length > 0)
+      return selectServiceDepartures(running, serviceCount);
+    if (runCalls.length > 0 && windowSec >= DAY_SEC) break;
   }
-  return [];
+  return selectServiceDepartures(runCalls, serviceCount);
 }
 
 /** Returns the next departures from a stop and its platforms, in order of expected time. */

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import type { TestEntity } from '../../../../../test/feedServer';
 import { toEpochSec } from '../../../../../test/gtfsFixtures';
+import { TEST_MAP_ORIGIN } from '../../../../../test/osmFixtures';
 import { registerTransitDatabase } from '../../../../../test/transitFixtures';
 import { STATION_FEED_FILES } from '../../__tests__/stationFeed';
 import { Alert } from '../messages';
@@ -113,3 +114,13 @@ it.each([
     expect(departures.map(({ isCancelled }) => isCancelled)).toEqual(expected);
   }
 );
+
+it('lists a closed stop among the nearby ones with a skipped departure', async () => {
+  const { transit } = await loadRealtimeFeed([
+    createClosure([{ stopId: 'A' }]),
+  ]);
+
+  const { stops } = await transit.findStops(TEST_MAP_ORIGIN, 100);
+
+  expect(stops[0].departures).toMatchObject([{ isSkipped: true }]);
+});
