@@ -16,7 +16,7 @@ import {
   type SearchDirection,
 } from './searchDirection';
 import type { SearchSpace } from './searchSpace';
-import type { GetWalk, JourneyQuery } from './types';
+import type { GetWalk, Journey, JourneyQuery } from './types';
 
 const UNREACHABLE = 0xffff;
 
@@ -188,4 +188,28 @@ export function computeLowerBounds(
     relaxRides(relaxation);
   }
   return bounds;
+}
+
+/** Returns `bounds` for a search that exits only near the target and the lines of `journeys`. It can still ride any line. */
+export function narrowBounds(
+  bounds: LowerBounds,
+  { neighbors, firstExitNode, targetNode }: SearchSpace,
+  journeys: Journey[]
+): LowerBounds {
+  const timesSec = bounds.timesSec.slice();
+  for (let node = firstExitNode; node < targetNode; node++) {
+    if (bounds.rideCounts[node] > 0) timesSec[node] = UNREACHABLE;
+  }
+  const { firstEdgeByStop, stopIndexByEdge } = neighbors;
+  const stopIndexes = journeys
+    .flatMap(({ rides }) => rides.flatMap(ride => ride.runs))
+    .flatMap(run => run.trip.pattern.calls.map(call => call.stop.index));
+  for (const index of new Set(stopIndexes)) {
+    const endEdge = firstEdgeByStop[index + 1];
+    for (let edge = firstEdgeByStop[index]; edge < endEdge; edge++) {
+      const node = firstExitNode + stopIndexByEdge[edge];
+      timesSec[node] = bounds.timesSec[node];
+    }
+  }
+  return { ...bounds, timesSec };
 }

@@ -10,7 +10,7 @@ import {
   getDepartureSec,
   hasEstimate,
 } from './journeyRules';
-import { computeLowerBounds } from './lowerBounds';
+import { computeLowerBounds, narrowBounds } from './lowerBounds';
 import { retimeJourney } from './retimeJourney';
 import { routeWalk, type WalkContext } from './routeWalk';
 import { searchJourneys, type SearchInput } from './searchJourneys';
@@ -62,6 +62,10 @@ async function findRoutedJourneys(planner: Planner): Promise<Journey[]> {
         : walkTable.getFinishedWalk;
     const candidates = searchJourneys({ getWalk, ...planner });
     const journeys = selectJourneys(candidates, query.maxJourneyCount);
+    // Without a walking route to limit the wait, a pass can cover the whole network.
+    if (!query.walkingRoute && passCount === 0) {
+      planner.bounds = narrowBounds(planner.bounds, planner.space, candidates);
+    }
     if (!journeys.some(hasEstimate)) return journeys;
     for (const journey of journeys) await routeEstimatedWalks(planner, journey);
     await yieldToEventLoop();

@@ -105,7 +105,7 @@ function addWalksFromExit(search: Search, label: Label): void {
   }
 }
 
-/** Returns the best journey that meets the offer criteria and, if `query` has room for them, its alternatives, in order of cost. */
+/** Returns the best journey that meets the offer criteria and the candidates for its alternatives, in order of cost. */
 export function searchJourneys(input: SearchInput): Journey[] {
   const { query, space } = input;
   const direction = DIRECTION_BY_TIME_TYPE[query.time.type];
@@ -142,7 +142,7 @@ export function searchJourneys(input: SearchInput): Journey[] {
     if (label.node < space.firstExitNode) scanRuns(search, label);
     else if (label.node < space.targetNode) addWalksFromExit(search, label);
   });
-  return search.journeys
-    .filter(({ costSec }) => costSec <= labels.maxCostSec)
-    .sort((first, second) => first.costSec - second.costSec);
+  return search.journeys.sort(
+    (first, second) => first.costSec - second.costSec
+  );
 }

@@ -1,7 +1,7 @@
 // Chooses the journeys that differ enough to be compared.
 
 import { sort } from 'd3-array';
-import { getWalkedM } from './journeyRules';
+import { getWalkedM, MAX_EXTRA_COST_SEC } from './journeyRules';
 import type { Journey } from './types';
 
 export const MIN_TIME_ADVANTAGE_SEC = 180;
@@ -35,6 +35,7 @@ export function selectJourneys(
 ): Journey[] {
   const distinctJourneys = journeys.filter(
     journey =>
+      journey.costSec <= journeys[0].costSec + MAX_EXTRA_COST_SEC &&
       journeys.find(other => hasSameVehicles(journey, other)) === journey
   );
   const fastest = sort(distinctJourneys, ({ elapsedSec }) => elapsedSec).slice(
