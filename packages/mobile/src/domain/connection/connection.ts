@@ -21,7 +21,10 @@ import type { EventTime } from '../transition';
 /** GPS error, plus the distance walked during the warning. */
 const FEATURE_CLEARANCE_M = 20;
 
-/** A walk in progress and the ride that follows it. */
+/** A leg that has not started. `ride` has the last known state of its trip. */
+export type UpcomingRideLeg = RideLeg & { ride: WaitingRide };
+
+/** A walk in progress and the legs that follow it. */
 export interface Connection extends EventTime {
   guidance: Pick<
     GuidanceState,
@@ -29,10 +32,7 @@ export interface Connection extends EventTime {
   >;
   /** Null without a current fix. */
   fix: Coordinates | null;
-  leg: RideLeg;
-  /** `leg` with the last known state of its trip. */
-  ride: WaitingRide;
-  legsAfterRide: Leg[];
+  legs: [UpcomingRideLeg, ...(UpcomingRideLeg | Exclude<Leg, RideLeg>)[]];
 }
 
 export interface ConnectionStatus {
@@ -54,15 +54,21 @@ function getRemainingSec(connection: Connection): number {
   const { lengthM } = getRouteGeometry(route);
   const { offsetM, distanceM } = locateWalker(connection);
   const walkShare = (distanceM + lengthM - offsetM) / (lengthM || 1);
-  const accessSec = connection.leg.accessPath?.durationSec ?? 0;
+  const accessSec = connection.legs[0].accessPath?.durationSec ?? 0;
   return walkShare * route.durationSec + accessSec;
 }
 
+export function findDisruption(ride: WaitingRide): Disruption | null {
+  return (
+    findServiceChange(ride) ?? (hasVehicleDeparted(ride) ? 'missed' : null)
+  );
+}
+
 export function getConnectionStatus(connection: Connection): ConnectionStatus {
-  const { ride, wallTimeMs } = connection;
+  const { legs, wallTimeMs } = connection;
+  const { ride } = legs[0];
   const departureMs = getDepartureTime(ride, connection).timeMs;
-  const disruption =
-    findServiceChange(ride) ?? (hasVehicleDeparted(ride) ? 'missed' : null);
+  const disruption = findDisruption(ride);
   const isLate = wallTimeMs + 1000 * getRemainingSec(connection) > departureMs;
   return { type: disruption ?? (isLate ? 'atRisk' : 'reachable'), departureMs };
 }

@@ -1,36 +1,45 @@
 import type { FormatContext } from '@shoreline/shared';
-import { isConnectionMissed } from '../ride/onwardJourney';
 import {
   getBoardingCall,
   getDepartureTime,
   getDestinationCall,
 } from '../ride/selectors';
 import { formatDisruption } from '../ride/waitingStatements';
-import { listRiddenCalls } from '../routes/rideTiming';
 import { joinSentences } from '../speech/speechText';
 import { formatTimeOfDay } from '../time/formatTime';
 import { formatServiceName } from '../transit/formatDepartures';
-import { getConnectionStatus, type Connection } from './connection';
+import {
+  findDisruption,
+  getConnectionStatus,
+  type Connection,
+} from './connection';
 
-/** Returns null when the ride arrives too late for the one after it. */
-function getEndMs(connection: Connection, departureMs: number): number | null {
-  const { leg, ride, legsAfterRide } = connection;
-  const rideMs =
-    Date.parse(getDestinationCall(ride).expectedArrivalAt) -
-    Date.parse(getBoardingCall(ride).expectedDepartureAt);
-  let endMs = departureMs + rideMs + (leg.exitPath?.durationSec ?? 0) * 1000;
-  if (isConnectionMissed(legsAfterRide, endMs)) return null;
-  for (const laterLeg of legsAfterRide) {
-    if (laterLeg.type === 'walk') {
-      endMs += laterLeg.route.durationSec * 1000;
-    } else {
-      const calls = listRiddenCalls(laterLeg);
-      endMs =
-        Date.parse(calls[calls.length - 1].expectedArrivalAt) +
-        (laterLeg.exitPath?.durationSec ?? 0) * 1000;
+/** Returns the time at which the route ends, or why a later ride cannot be taken. */
+function formatRouteEnd(connection: Connection, format: FormatContext): string {
+  const { t } = format;
+  let endMs = connection.wallTimeMs;
+  for (const leg of connection.legs) {
+    if (leg.type === 'walk') {
+      endMs += leg.route.durationSec * 1000;
+      continue;
     }
+    const { ride, accessPath, exitPath } = leg;
+    const disruption = findDisruption(ride);
+    if (disruption)
+      return t('journey.connection.laterDisruption', {
+        statement: formatDisruption(ride, disruption, format),
+      });
+    const departureMs = getDepartureTime(ride, connection).timeMs;
+    if (departureMs < endMs + (accessPath?.durationSec ?? 0) * 1000)
+      return t('journey.connection.laterRideAtRisk', {
+        service: formatServiceName(ride.trip, format),
+      });
+    const rideMs =
+      Date.parse(getDestinationCall(ride).expectedArrivalAt) -
+      Date.parse(getBoardingCall(ride).expectedDepartureAt);
+    endMs = departureMs + rideMs + (exitPath?.durationSec ?? 0) * 1000;
   }
-  return endMs;
+  return t('journey.connection.end', { time: formatTimeOfDay(endMs, format) });
 }
 
 /** States the departure and its source. The end of the route follows only when the ride can be caught. */
@@ -39,7 +48,7 @@ export function formatConnection(
   format: FormatContext
 ): string {
   const { t } = format;
-  const { ride } = connection;
+  const { ride } = connection.legs[0];
   const { type, departureMs } = getConnectionStatus(connection);
   if (type !== 'reachable' && type !== 'atRisk')
     return joinSentences([
@@ -53,12 +62,8 @@ export function formatConnection(
       time: formatTimeOfDay(departureMs, format),
     }),
   });
-  if (type === 'atRisk') return statement;
-  const endMs = getEndMs(connection, departureMs);
   return joinSentences([
     statement,
-    endMs === null
-      ? t('journey.connection.laterRideAtRisk')
-      : t('journey.connection.end', { time: formatTimeOfDay(endMs, format) }),
+    type === 'reachable' && formatRouteEnd(connection, format),
   ]);
 }

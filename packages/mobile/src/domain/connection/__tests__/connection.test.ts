@@ -1,4 +1,4 @@
-import type { Leg, StationPath, Trip } from '@shoreline/shared';
+import type { RideLeg, StationPath, Trip } from '@shoreline/shared';
 import { describe, expect, it } from 'vitest';
 import {
   createRoute,
@@ -17,6 +17,7 @@ import {
   getConnectionStatus,
   hasStatusChanged,
   type Connection,
+  type UpcomingRideLeg,
 } from '../connection';
 import { formatConnection } from '../formatConnection';
 
@@ -46,18 +47,23 @@ const TEN_MINUTE_PATH: StationPath = {
 type Overrides = Partial<Omit<Connection, 'guidance'>> & {
   guidance?: Partial<Connection['guidance']>;
   timeSec?: number;
-  /** The response to a poll at 0 s. */
   polledTrip?: Trip;
 };
+
+/** `polledTrip` is the response to a poll at 0 s. */
+function pollLeg(leg: RideLeg, polledTrip = leg.trip): UpcomingRideLeg {
+  const time = { nowMs: START_MS, wallTimeMs: START_MS };
+  const ride = createRideState({ leg, walkOrigin: null }, time);
+  const trip = mergeTrip(ride.trip, polledTrip, time);
+  return { ...leg, ride: { ...ride, trip } };
+}
 
 function createConnection({
   guidance,
   timeSec = 0,
-  polledTrip = LEG.trip,
+  polledTrip,
   ...overrides
 }: Overrides): Connection {
-  const pollTime = { nowMs: START_MS, wallTimeMs: START_MS };
-  const ride = createRideState({ leg: LEG, walkOrigin: null }, pollTime);
   const nowMs = START_MS + timeSec * 1000;
   return {
     nowMs,
@@ -70,22 +76,26 @@ function createConnection({
       ...guidance,
     },
     fix: null,
-    leg: LEG,
-    ride: { ...ride, trip: mergeTrip(ride.trip, polledTrip, pollTime) },
-    legsAfterRide: [],
+    legs: [pollLeg(LEG, polledTrip)],
     ...overrides,
   };
 }
 
 describe('formatConnection', () => {
-  const finalWalk: Leg = { type: 'walk', route: ROUTE };
+  const finalWalk = { type: 'walk', route: ROUTE } as const;
+  /** It leaves at 620 s, and arrives at 700 s. */
+  const laterLeg = {
+    ...LEG,
+    trip: { ...LEG.trip, line: '6' },
+    fromStopSequence: 60,
+    toStopSequence: 70,
+  };
 
   it.each<[string, Overrides, string]>([
     [
       'the end of the exit path and the final walk',
       {
-        leg: { ...LEG, exitPath: TEN_MINUTE_PATH },
-        legsAfterRide: [finalWalk],
+        legs: [pollLeg({ ...LEG, exitPath: TEN_MINUTE_PATH }), finalWalk],
       },
       'Then take Bus 14 to Central, scheduled for 8:03 AM. The route ends at about 8:21 AM.',
     ],
@@ -106,11 +116,23 @@ describe('formatConnection', () => {
     ],
     [
       'a delay that breaks the next connection',
+      { legs: [pollLeg(LEG, LATE_TRIP), pollLeg(laterLeg)] },
+      'Then take Bus 14 to Central, expected at 8:09 AM. After it, you may miss Bus 6 to Central.',
+    ],
+    [
+      'the end after a delay of a later ride',
+      { legs: [pollLeg(LEG), pollLeg(laterLeg, LATE_TRIP)] },
+      'Then take Bus 14 to Central, scheduled for 8:03 AM. The route ends at about 8:17 AM.',
+    ],
+    [
+      'a cancellation of a later ride instead of the end',
       {
-        polledTrip: LATE_TRIP,
-        legsAfterRide: [{ ...LEG, fromStopSequence: 60, toStopSequence: 70 }],
+        legs: [
+          pollLeg(LEG),
+          pollLeg(laterLeg, { ...LEG.trip, isCancelled: true }),
+        ],
       },
-      'Then take Bus 14 to Central, expected at 8:09 AM. You may miss the ride after it.',
+      'Then take Bus 14 to Central, scheduled for 8:03 AM. A later ride is affected: The 8:10 AM Bus 6 is cancelled.',
     ],
     [
       'a cancellation',
@@ -128,7 +150,7 @@ describe('getConnectionStatus', () => {
   it.each<[string, Overrides, string]>([
     [
       'the access path',
-      { leg: { ...LEG, accessPath: TEN_MINUTE_PATH } },
+      { legs: [pollLeg({ ...LEG, accessPath: TEN_MINUTE_PATH })] },
       'atRisk',
     ],
     [

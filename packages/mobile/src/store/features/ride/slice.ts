@@ -18,15 +18,15 @@ type ReplanStatus = 'idle' | 'loading' | 'failed';
 
 interface RideSliceState {
   session: RideState | null;
-  /** The ride that follows the current walk, once it has been polled. */
-  nextRide: WaitingRide | null;
+  /** The rides after the current walk, once they have been polled. */
+  upcomingRides: WaitingRide[];
   /** Of the request that plans the rest of the journey after a finished ride. */
   replanStatus: ReplanStatus;
 }
 
 const initialState: RideSliceState = {
   session: null,
-  nextRide: null,
+  upcomingRides: [],
   replanStatus: 'idle',
 };
 
@@ -45,10 +45,10 @@ export const rideSlice = createSlice({
       state.session = payload;
       if (payload?.status === 'arrived') return;
       state.replanStatus = 'idle';
-      state.nextRide = null;
+      state.upcomingRides = initialState.upcomingRides;
     },
-    nextRideChanged(state, { payload }: PayloadAction<WaitingRide | null>) {
-      state.nextRide = payload;
+    upcomingRidesChanged(state, { payload }: PayloadAction<WaitingRide[]>) {
+      state.upcomingRides = payload;
     },
     replanStatusChanged(state, { payload }: PayloadAction<ReplanStatus>) {
       state.replanStatus = payload;
@@ -56,7 +56,7 @@ export const rideSlice = createSlice({
   },
 });
 
-export const { nextRideChanged, replanStatusChanged, rideChanged } =
+export const { replanStatusChanged, rideChanged, upcomingRidesChanged } =
   rideSlice.actions;
 
 /** Also dispatched when the user corrects the stop of a finished ride. */
@@ -68,7 +68,8 @@ export const rideUnavailable = createAction('ride/unavailable');
 
 /** The current or last completed ride of the journey. */
 export const selectRide = (state: RootState) => state.ride.session;
-export const selectNextRide = (state: RootState) => state.ride.nextRide;
+export const selectUpcomingRides = (state: RootState) =>
+  state.ride.upcomingRides;
 export const selectReplanStatus = (state: RootState) => state.ride.replanStatus;
 
 export function selectActiveRide(state: RootState): RideState | null {

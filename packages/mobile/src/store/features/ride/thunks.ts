@@ -31,7 +31,7 @@ import type { AppThunk } from '../../types';
 import { loadTrip } from '../transit/thunks';
 import { findNextLeg, findVehicleCandidates, type TransitApi } from './lookups';
 import { sendRideEvent } from './sendRideEvent';
-import { rideChanged, selectActiveRide, selectNextRide } from './slice';
+import { rideChanged, selectActiveRide, selectUpcomingRides } from './slice';
 
 function getEventTime(clock: Clock): EventTime {
   return { nowMs: clock.getNowMs(), wallTimeMs: clock.getWallTimeMs() };
@@ -47,7 +47,7 @@ function createTransitApi(http: HttpClient): TransitApi {
 export function startRide(start: RideStart): AppThunk {
   return (dispatch, getState, { platform, t }) => {
     const ride = createRideState(start, getEventTime(platform.clock));
-    const polledTrip = selectNextRide(getState())?.trip;
+    const polledTrip = selectUpcomingRides(getState())[0]?.trip;
     if (polledTrip?.tripId === ride.trip.tripId) ride.trip = polledTrip;
     dispatch(rideChanged(ride));
     if (!selectIsPermissionGranted(getState(), 'backgroundLocation')) {

@@ -1,5 +1,6 @@
-// Polls the next ride during the walk to its stop, and says when it can no longer be caught.
+// Polls the remaining rides during the walk to a stop, and says when the next one can no longer be caught.
 
+import type { RideLeg } from '@shoreline/shared';
 import {
   canAnnounceStatus,
   getConnectionStatus,
@@ -27,7 +28,10 @@ import {
   selectJourney,
   selectNextLeg,
 } from '../../features/journey/slice';
-import { nextRideChanged, selectNextRide } from '../../features/ride/slice';
+import {
+  selectUpcomingRides,
+  upcomingRidesChanged,
+} from '../../features/ride/slice';
 import { loadTrip } from '../../features/transit/thunks';
 import type { AppThunk, ListenerContext, RootState } from '../../types';
 
@@ -46,36 +50,46 @@ export function selectConnection(
   state: RootState,
   wallTimeMs: number
 ): Connection | null {
-  const leg = selectConnectingLeg(state);
+  const nextLeg = selectConnectingLeg(state);
   const guidance = selectGuidance(state);
-  if (!leg || !guidance) return null;
+  if (!nextLeg || !guidance) return null;
   const { legs, legIndex } = selectJourney(state);
   const time = { nowMs: state.device.nowMs, wallTimeMs };
-  return {
-    ...time,
-    guidance,
-    fix: selectCurrentFix(state),
-    leg,
-    ride:
-      selectNextRide(state) ?? createRideState({ leg, walkOrigin: null }, time),
-    legsAfterRide: legs.slice(legIndex + 2),
+  const addRide = (leg: RideLeg) => {
+    const start = { leg, legIndex: legs.indexOf(leg), walkOrigin: null };
+    const ride = selectUpcomingRides(state).find(
+      ({ plan }) => plan.legIndex === start.legIndex
+    );
+    return { ...leg, ride: ride ?? createRideState(start, time) };
   };
+  const laterLegs = legs
+    .slice(legIndex + 2)
+    .map(leg => (leg.type === 'ride' ? addRide(leg) : leg));
+  const fix = selectCurrentFix(state);
+  return { ...time, guidance, fix, legs: [addRide(nextLeg), ...laterLegs] };
 }
 
 /** A failed request keeps the last known state. */
-function refreshConnection({ leg, ride }: Connection): AppThunk<Promise<void>> {
+function refreshConnection({ legs }: Connection): AppThunk<Promise<void>> {
   return async (dispatch, getState, { platform: { clock } }) => {
-    const { trip, fromStopSequence, toStopSequence } = leg;
-    const { data } = await dispatch(
-      loadTrip(trip.tripId, { fromStopSequence, toStopSequence })
-    );
-    if (selectConnectingLeg(getState()) !== leg) return;
-    const time = { nowMs: clock.getNowMs(), wallTimeMs: clock.getWallTimeMs() };
-    dispatch(
-      nextRideChanged(
-        data ? { ...ride, trip: mergeTrip(ride.trip, data, time) } : ride
-      )
-    );
+    const nextLeg = selectConnectingLeg(getState());
+    const requests = legs
+      .filter(leg => leg.type === 'ride')
+      .map(async ({ ride, fromStopSequence, toStopSequence }) => {
+        const { data } = await dispatch(
+          loadTrip(ride.trip.tripId, { fromStopSequence, toStopSequence })
+        );
+        const time = {
+          nowMs: clock.getNowMs(),
+          wallTimeMs: clock.getWallTimeMs(),
+        };
+        return data
+          ? { ...ride, trip: mergeTrip(ride.trip, data, time) }
+          : ride;
+      });
+    const rides = await Promise.all(requests);
+    if (selectConnectingLeg(getState()) === nextLeg)
+      dispatch(upcomingRidesChanged(rides));
   };
 }
 
@@ -113,7 +127,7 @@ export function startConnectionListeners(context: ListenerContext): void {
     nextPollAtMs = 0;
     announcedStatus = previousStatus = null;
     // At the end of the walk, the ride takes over the last known state.
-    if (leg) dispatch(nextRideChanged(null));
+    if (leg) dispatch(upcomingRidesChanged([]));
   });
   startListening({
     actionCreator: tickReceived,
@@ -121,7 +135,8 @@ export function startConnectionListeners(context: ListenerContext): void {
       const connection = selectConnection(getState(), wallTimeMs);
       if (!connection) return;
       // The planned times can be outdated until the first poll has ended.
-      if (selectNextRide(getState())) announceStatus(connection);
+      if (selectUpcomingRides(getState()).length > 0)
+        announceStatus(connection);
       if (nowMs < nextPollAtMs) return;
       nextPollAtMs = nowMs + POLL_INTERVAL_MS;
       void dispatch(refreshConnection(connection));
