@@ -26,13 +26,20 @@ export function toRideTrip(trip: Trip): RideTrip {
   };
 }
 
+/** `facts` and `booking` are static, so only their presence is compared. */
+function hasChanged(call: RideCall, polledCall: StopCall): boolean {
+  return (Object.keys(polledCall) as (keyof StopCall)[]).some(
+    key => call[key] !== polledCall[key] && !(call[key] instanceof Object)
+  );
+}
+
 /** A call that has lost its prediction keeps the last one. `stopId` is not compared, because a platform change replaces it. */
 function mergeCall(call: RideCall, polledCalls: StopCall[]): RideCall {
   const polledCall = polledCalls.find(
     ({ stopSequence, name }) =>
       stopSequence === call.stopSequence && name === call.name
   );
-  if (!polledCall) return call;
+  if (!polledCall || !hasChanged(call, polledCall)) return call;
   const isLastKnown =
     !polledCall.realtime && (call.realtime || call.isLastKnown === true);
   return isLastKnown
@@ -47,11 +54,14 @@ export function mergeTrip(
   time: EventTime
 ): RideTrip {
   const { alerts, isCancelled, calls, vehicle } = polledTrip;
+  const mergedCalls = trip.calls.map(call => mergeCall(call, calls));
   const mergedTrip = {
     ...trip,
     alerts,
     isCancelled,
-    calls: createTimeline(trip.calls.map(call => mergeCall(call, calls))),
+    calls: mergedCalls.every((call, index) => call === trip.calls[index])
+      ? trip.calls
+      : createTimeline(mergedCalls),
     hasStopStatus: trip.hasStopStatus || vehicle?.isAtStop === true,
     predictedAtMs: calls.some(call => call.realtime)
       ? time.nowMs

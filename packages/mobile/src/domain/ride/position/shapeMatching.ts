@@ -6,6 +6,7 @@ import {
   decodePolyline,
   findSegmentIndex,
   getDistanceM,
+  getPlaneDistanceM,
   getPointAtOffset,
   projectCoordinates,
   projectOntoPath,
@@ -58,38 +59,42 @@ export function matchToShape(
   const { projection, path } = getGeometry(shape);
   const point = projectCoordinates(projection, coordinates);
   const matches = [];
+  let best = { costM: Infinity, offsetM: 0, distanceM: 0 };
   const lastIndex = findSegmentIndex(path, expected.maxOffsetM);
   let index = findSegmentIndex(path, expected.minOffsetM);
   for (; index <= lastIndex; index++) {
-    const [start, end = start] = path.points.slice(index, index + 2);
-    const match = projectOntoPath(
+    const start = path.points[index];
+    const endM = (path.points[index + 1] ?? start).offsetM;
+    const lengthM = endM - start.offsetM;
+    const maxDistanceM =
+      toleranceM +
+      (shape.isApproximate ? APPROXIMATE_TOLERANCE_SHARE * lengthM : 0);
+    const minDistanceM = getPlaneDistanceM(point, start) - lengthM;
+    if (minDistanceM > 2 * maxDistanceM + errorM) continue;
+    const startM = Math.max(start.offsetM, expected.minOffsetM);
+    const { offsetM, distanceM } = projectOntoPath(
       path,
       point,
-      Math.max(start.offsetM, expected.minOffsetM),
-      Math.min(end.offsetM, expected.maxOffsetM)
+      startM,
+      Math.min(endM, expected.maxOffsetM)
     );
-    const shapeErrorM = shape.isApproximate
-      ? APPROXIMATE_TOLERANCE_SHARE * (end.offsetM - start.offsetM)
-      : 0;
+    matches.push({ startM, endM, offsetM, distanceM });
     const costM =
-      match.distanceM > toleranceM + shapeErrorM
-        ? Infinity
-        : match.distanceM +
-          COST_PER_METER_FROM_EXPECTED *
-            Math.abs(match.offsetM - expected.offsetM);
-    matches.push({ start, end, costM, ...match });
+      distanceM +
+      COST_PER_METER_FROM_EXPECTED * Math.abs(offsetM - expected.offsetM);
+    if (distanceM <= maxDistanceM && costM < best.costM)
+      best = { costM, offsetM, distanceM };
   }
-  const [best] = matches.sort((first, second) => first.costM - second.costM);
-  if (!best || best.costM === Infinity) return null;
+  if (best.costM === Infinity) return null;
 
   // The error along the line is at least the error across it.
   const radiusM = Math.hypot(best.distanceM, Math.max(errorM, best.distanceM));
-  const offsetsM = matches.flatMap(({ start, end, offsetM, distanceM }) => {
+  const offsetsM = matches.flatMap(({ startM, endM, offsetM, distanceM }) => {
     if (distanceM > radiusM) return [];
     const halfChordM = Math.sqrt(radiusM ** 2 - distanceM ** 2);
     return [
-      Math.max(offsetM - halfChordM, start.offsetM, expected.minOffsetM),
-      Math.min(offsetM + halfChordM, end.offsetM),
+      Math.max(offsetM - halfChordM, startM),
+      Math.min(offsetM + halfChordM, endM),
     ];
   });
   return {

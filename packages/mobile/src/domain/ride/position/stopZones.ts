@@ -16,12 +16,11 @@ export function getStopRadiusM({ mode }: Pick<RideTrip, 'mode'>): number {
 /** A zone ends at the midpoint to the adjacent call at the latest. */
 export function getStopZone(trip: RideTrip, callIndex: number) {
   const { offsetM } = trip.calls[callIndex];
-  const [beforeM, afterM] = [callIndex - 1, callIndex + 1].map(index =>
-    Math.min(
-      getStopRadiusM(trip),
-      Math.abs((trip.calls[index]?.offsetM ?? Infinity) - offsetM) / 2
-    )
-  );
+  const radiusM = getStopRadiusM(trip);
+  const previousM = trip.calls[callIndex - 1]?.offsetM ?? -Infinity;
+  const nextM = trip.calls[callIndex + 1]?.offsetM ?? Infinity;
+  const beforeM = Math.min(radiusM, (offsetM - previousM) / 2);
+  const afterM = Math.min(radiusM, (nextM - offsetM) / 2);
   return {
     startM: offsetM - beforeM,
     innerStartM: offsetM - beforeM / 2,

@@ -1,23 +1,19 @@
 import { RIDE_KEY_PREFIX } from '../../../domain/ride/announcements';
-import { isOnBoard, isWaiting } from '../../../domain/ride/selectors';
 import { fixReceived, tickReceived } from '../../core/device/slice';
 import { watchState } from '../../core/observeState';
 import { utteranceEnded } from '../../core/speech/slice';
 import type { ListenerContext, RootState } from '../../types';
 import { selectIsJourneyActive } from '../journey/slice';
-import { getPollIntervalMs } from './pollInterval';
+import { getPollIntervalMs, getPollKey } from './pollInterval';
 import { sendRideEvent } from './sendRideEvent';
 import { selectActiveRide } from './slice';
 import { refreshRide, repeatRideStatus } from './thunks';
 
 const RESTATE_DELAY_MS = 3000;
 
-/** Identifies what is polled. Null when nothing is. */
 function selectPollKey(state: RootState): string | null {
   const ride = selectActiveRide(state);
-  if (!ride || !selectIsJourneyActive(state)) return null;
-  if (isOnBoard(ride)) return `${ride.trip.tripId} ${ride.lookupReason}`;
-  return isWaiting(ride) ? `${ride.trip.tripId} ${ride.disruption}` : null;
+  return ride && selectIsJourneyActive(state) ? getPollKey(ride) : null;
 }
 
 function startPolling(context: ListenerContext): void {
