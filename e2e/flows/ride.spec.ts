@@ -13,7 +13,7 @@ test('rides from a departure to Done with the panel’s Ride control', async ({
   await app.pressButton('Ride');
   await app.advanceSeconds(600);
 
-  await app.expectText('You seem to have gotten off');
+  await app.expectText('You have arrived');
   expect(await app.getOutput('notification')).toEqual([
     expect.stringContaining('is arriving'),
     expect.stringContaining('2 stops to go'),

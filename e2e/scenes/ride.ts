@@ -109,6 +109,7 @@ export const scenes: Scene[] = [
     expectedText: 'You seem to have gotten off',
     async reachState(app) {
       await startRide(app);
+      await app.setGpsAccuracy(null);
       await app.followJourney();
     },
   },

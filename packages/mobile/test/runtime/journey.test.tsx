@@ -118,7 +118,10 @@ describe('leg transitions', () => {
     await travelToEnd(app);
 
     expect(
-      filterSpeech(app, /Bus 14|Ride |off at|stop|Approaching|Now walk|arrived/)
+      filterSpeech(
+        app,
+        /Bus 14|Ride |have reached|stop|Approaching|Now walk|arrived/
+      )
     ).toEqual([
       expect.stringMatching(
         /^Walk \d+ meters to Alder and 5th for Bus 14 to Central\.$/
@@ -132,7 +135,7 @@ describe('leg transitions', () => {
       'Stay on at Market Square. Your stop is next: Quay Road.',
       'Approaching Quay Road. Signal the driver and get ready to get off.',
       'This is your stop: Quay Road.',
-      'You seem to have gotten off at Quay Road.',
+      'You have reached Quay Road. Get off, if you haven’t yet.',
       expect.stringMatching(/^Now walk \d+ meters to Riverside Chemist\.$/),
       expect.stringMatching(/^You have arrived at Riverside Chemist\./),
     ]);
@@ -150,12 +153,12 @@ describe('leg transitions', () => {
 
     await travelToEnd(app);
 
-    expect(filterSpeech(app, /^Ride started|off at|^New route/)).toEqual([
+    expect(filterSpeech(app, /^Ride started|have reached|^New route/)).toEqual([
       'Ride started.',
-      'You seem to have gotten off at Market Square.',
+      'You have reached Market Square. Get off, if you haven’t yet.',
       'New route to Riverside Chemist.',
       'Ride started.',
-      'You seem to have gotten off at Quay Road.',
+      'You have reached Quay Road. Get off, if you haven’t yet.',
     ]);
   });
 
@@ -166,7 +169,7 @@ describe('leg transitions', () => {
     await travelToEnd(app);
 
     expect(
-      filterSpeech(app, /has left|is next, |^Ride started|off at/)
+      filterSpeech(app, /has left|is next, |^Ride started|have reached/)
     ).toEqual([
       'Bus 14 has left Alder and 5th. At the stop, I’ll look for the next one.',
       'Bus 14 has left Alder and 5th. If you are on it, choose “I’m on board”.',
@@ -174,7 +177,7 @@ describe('leg transitions', () => {
         /^Bus 14 to Central is next, expected in \d minutes/
       ),
       'Ride started.',
-      'You seem to have gotten off at Quay Road.',
+      'You have reached Quay Road. Get off, if you haven’t yet.',
     ]);
   });
 

@@ -185,14 +185,14 @@ describe('Ride Tracking', () => {
     expect(getScreenName(app)).toBe('Subscription');
   });
 
-  it('shows the estimated exit of a ride-only journey until Done', async () => {
+  it('shows the end of a ride-only journey until Done', async () => {
     const app = await startRide();
     followJourney(app);
     await app.advanceUntil(
       () => selectJourneyStatus(app.getState()) === 'arrived'
     );
     expect(
-      screen.getByRole('heading', { name: 'You seem to have gotten off' })
+      screen.getByRole('heading', { name: 'You have arrived' })
     ).toBeVisible();
 
     await app.pressButton('Done');

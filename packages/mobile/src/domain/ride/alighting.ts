@@ -27,13 +27,14 @@ import {
   getRideOffsetM,
   isOnBoard,
 } from './selectors';
-import { ARRIVAL_STAGE } from './stages';
+import { ARRIVAL_STAGE, isLineKnown } from './stages';
 import { enterAlighted, enterArrived, enterOnboard } from './transitions';
 import type {
   AlightedRide,
   ArrivedRide,
   OnboardRide,
   RideBase,
+  RideExit,
   RideState,
 } from './types';
 
@@ -48,17 +49,17 @@ function hasWalked(motion: Motion): boolean {
 export function finishAtCall(
   ride: RideBase,
   callIndex: number,
-  isCertain: boolean,
+  certainty: RideExit['certainty'],
   nowMs: number
 ): ArrivedRide {
   const { offsetM } = ride.trip.calls[callIndex];
-  const exit = { callIndex, fixPoint: null, offsetM, isCertain };
+  const exit = { callIndex, fixPoint: null, offsetM, certainty };
   return enterArrived(ride, exit, nowMs);
 }
 
 /** Returns the only call within the position's bounds, or null. */
 function findCertainExitIndex(ride: RideState): number | null {
-  if (!isOnBoard(ride) || ride.question?.type === 'vehicle') return null;
+  if (!isOnBoard(ride) || !isLineKnown(ride)) return null;
   const { minOffsetM, maxOffsetM, isReliable } = ride.position;
   const indexes = [...ride.trip.calls.keys()].filter(index => {
     const { innerStartM, innerEndM } = getStopZone(ride.trip, index);
@@ -87,11 +88,12 @@ function finishAtFix(
 ): ArrivedRide {
   const certainIndex = findCertainExitIndex(ride);
   const callIndex = certainIndex ?? findLikelyExitIndex(ride, motion);
-  const exit = {
+  const certainty = isOffVehicle ? 'exit' : 'stop';
+  const exit: RideExit = {
     callIndex,
     fixPoint: toCoordinates(motion.fix),
     offsetM: getRideOffsetM(ride),
-    isCertain: isOffVehicle && callIndex === certainIndex,
+    certainty: callIndex === certainIndex ? certainty : 'none',
   };
   return enterArrived(ride, exit, nowMs);
 }
@@ -102,7 +104,7 @@ export function reportAlighting(ride: RideState, nowMs: number): RideState {
   if (motion?.mode === 'slow') return finishAtFix(ride, motion, true, nowMs);
   const hasArrived = isOnBoard(ride) && ride.stage === ARRIVAL_STAGE;
   return hasArrived && findCertainExitIndex(ride) === destinationIndex
-    ? finishAtCall(ride, destinationIndex, true, nowMs)
+    ? finishAtCall(ride, destinationIndex, 'exit', nowMs)
     : enterAlighted(ride, getRideOffsetM(ride));
 }
 
@@ -124,7 +126,7 @@ export function checkAlighting(
       : ride.log.warningKey?.startsWith('vehicleLeft');
     // The user may still be on board, so a following walk waits for a fix or for "I got off".
     return hasVehicleFinished && !ride.plan.walkOrigin
-      ? finishAtCall(ride, destinationIndex, false, nowMs)
+      ? finishAtCall(ride, destinationIndex, 'none', nowMs)
       : ride;
   }
   if (isRiding(motion) && question?.type === 'alighting')
@@ -162,7 +164,7 @@ export function advanceFinished(
   if (hasWalked(motion)) return { ...ride, hasWalked: true };
 
   const mayHaveStayedOn =
-    !ride.exit.isCertain &&
+    ride.exit.certainty !== 'exit' &&
     !ride.hasWalked &&
     hasSurfaced(motion) &&
     motion.modeStart === motion.fix &&

@@ -21,6 +21,7 @@ import {
   hasLeftPreviousCall,
 } from './stages';
 import {
+  formatContinuation,
   formatDropOffRequest,
   formatIntroduction,
   formatProgress,
@@ -202,22 +203,23 @@ const announceProgress: Announcer<OnboardRide> = (ride, { format }) => {
   const previousStage = log.progress?.stage ?? Infinity;
   const isRepeat = stage === previousStage;
   if (!isCounting(ride) || (isRepeat && log.progress?.isConfirmed)) return null;
-  const isCertain = isStageCertain(ride);
   const isConfirmed =
-    isCertain ||
+    isStageCertain(ride) ||
     (stage === APPROACH_STAGE ? hasLeftPreviousCall(ride) : stage > 0);
   if (isRepeat && !isConfirmed) return null;
 
-  const isCorrection = stage > previousStage;
   const isAlert = Math.min(stage, previousStage) <= FIRST_ALERT_STAGE;
   const isLastStop = stage <= 1 && previousStage > 1;
   const text = joinSentences([
-    isCorrection &&
-      format.t(`ride.speech.${isCertain ? 'notThereYet' : 'correction'}`),
+    stage > previousStage && format.t('ride.speech.correction'),
     formatProgress(ride, format),
     (!log.progress || isLastStop) && formatDropOffRequest(ride, format),
   ]);
-  const isSpoken = isAlert || !log.progress || format.verbosity !== 'brief';
+  const isSpoken =
+    isAlert ||
+    !log.progress ||
+    format.verbosity !== 'brief' ||
+    formatContinuation(ride, format) !== '';
   return {
     topic: 'position',
     urgency: isAlert ? 'alert' : 'status',

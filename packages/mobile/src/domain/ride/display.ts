@@ -111,8 +111,9 @@ function formatArrivedHeadline(
   ride: ArrivedRide,
   { t }: FormatContext
 ): RideHeadline {
+  const { certainty } = ride.exit;
   const detail = getExitCall(ride)?.name ?? '';
-  if (!ride.exit.isCertain)
+  if (certainty === 'none' || (certainty === 'stop' && !detail))
     return { title: t('ride.headline.seemsFinished'), detail };
   const key = hasEndedAtPlannedStop(ride) ? 'arrived' : 'finished';
   return { title: t(`ride.headline.${key}`), detail };

@@ -21,11 +21,16 @@ import { isAheadOf, observeFix, observeOffset } from './position/observations';
 import { getStopRadiusM } from './position/stopZones';
 import type { Motion } from './position/types';
 import { detachTrip } from './rideTrip';
-import { getBoardingCall, isBoardingAssumed, isOnBoard } from './selectors';
+import {
+  getBoardingCall,
+  getDestinationCall,
+  isBoardingAssumed,
+  isOnBoard,
+} from './selectors';
 import { APPROACH_STAGE, getLikelyStage, isStageRefuted } from './stages';
 import { enterWaiting, RESPONSE_TIMEOUT_MS } from './transitions';
 import type { OnboardRide, RideState } from './types';
-import { eliminateCandidates } from './vehicleIdentity';
+import { eliminateCandidates, repeatLookup } from './vehicleIdentity';
 
 /** Underground, a phone can keep reporting the last station that it recognized. */
 function getUsableMotion(ride: OnboardRide): Motion | null {
@@ -69,7 +74,7 @@ function checkSeparation(ride: OnboardRide, motion: Motion): OnboardRide {
     : { ...ride, tripMatch: 'none', trip: detachTrip(trip) };
 }
 
-/** The stage goes back only when it is refuted. Off the line, nothing shows the next stop. */
+/** The stage goes back only when it is refuted, or when travel replaces the timetable. Off the line, nothing shows the next stop. */
 function updateProgress(
   previousRide: OnboardRide,
   motion: Motion | null,
@@ -80,9 +85,10 @@ function updateProgress(
     applySkippedStop({ ...previousRide, position }),
     motion
   );
-  const likelyStage = getLikelyStage(ride, motion, time);
+  const likelyStage = getLikelyStage(ride, motion, time.nowMs);
   const isChanged =
     likelyStage < ride.stage ||
+    (isRiding(motion) && !previousRide.position.isReliable) ||
     (isStageRefuted(ride) && !hasHaltedAtDestination(ride, motion));
   const stage =
     isChanged && !isOffLine(ride, motion) ? likelyStage : ride.stage;
@@ -99,12 +105,18 @@ function updateProgress(
 export function advanceOnboard(ride: OnboardRide, time: EventTime): RideState {
   const motion = getUsableMotion(ride);
   if (!motion)
-    return checkAlighting(updateProgress(ride, null, time), null, time.nowMs);
+    return checkAlighting(
+      updateProgress(repeatLookup(ride, time.nowMs), null, time),
+      null,
+      time.nowMs
+    );
   const isStillAtStop =
     isBoardingAssumed(ride) &&
     getDistanceM(motion.fix, getBoardingCall(ride)) <=
-      getStopRadiusM(ride.trip) &&
-    !hasHaltedAtDestination(ride, motion);
+      Math.min(
+        getStopRadiusM(ride.trip),
+        getDistanceM(motion.fix, getDestinationCall(ride))
+      );
   if (isStillAtStop)
     return hasStayedSlow(motion)
       ? enterWaiting(ride, 'stillAtStop', time.wallTimeMs)

@@ -29,7 +29,16 @@ export interface RideQuestion {
   choices: RideChoice[];
 }
 
-/** Returns the stops at which the user can be, nearest to the estimated position first. Of stops that sound the same, only the nearest is listed. */
+/** Keeps the first of the items that sound the same. */
+function omitDuplicateNames<Item>(
+  items: Item[],
+  getName: (item: Item) => string
+) {
+  const names = items.map(item => getName(item).toLowerCase());
+  return items.filter((_item, index) => names.indexOf(names[index]) === index);
+}
+
+/** Returns the stops at which the user can be, nearest to the estimated position first. */
 export function listPossibleStops(ride: RideState): RideCall[] {
   const offsetM = getRideOffsetM(ride);
   const calls = ride.trip.calls
@@ -38,8 +47,7 @@ export function listPossibleStops(ride: RideState): RideCall[] {
       (first, second) =>
         Math.abs(first.offsetM - offsetM) - Math.abs(second.offsetM - offsetM)
     );
-  const names = calls.map(call => getSpokenStopName(call).toLowerCase());
-  return calls.filter((_call, index) => names.indexOf(names[index]) === index);
+  return omitDuplicateNames(calls, getSpokenStopName);
 }
 
 function formatAlternatives(
@@ -94,7 +102,10 @@ export function getRideQuestion(
       ],
     };
   }
-  const choices = ride.question.candidates.map(({ trip }): RideChoice => ({
+  const candidates = omitDuplicateNames(ride.question.candidates, ({ trip }) =>
+    formatServiceName(trip, format)
+  );
+  const choices = candidates.map(({ trip }): RideChoice => ({
     label: t('ride.screen.to', { name: trip.headsign }),
     spokenLabel: formatServiceName(trip, format),
     line: trip,

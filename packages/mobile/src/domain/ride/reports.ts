@@ -8,6 +8,7 @@ import { hasLeftCall } from './position/stopZones';
 import {
   findCallIndex,
   getBoardingCall,
+  getDestinationCall,
   getRideOffsetM,
   isBoardingAssumed,
   isOnBoard,
@@ -37,17 +38,19 @@ function reportVehicle(
     !isBoardingAssumed(ride) &&
     (lookupReason === 'other' ||
       hasLeftCall(trip, ride.observation, boardingIndex));
-  // After a missed departure, the user can be further along the line.
+  // After a departure, the user can be anywhere on the ride, so the count is an estimate.
   const isAtBoarding =
-    isWaiting(ride) &&
-    ride.disruption !== 'missed' &&
-    lookupReason === 'reported';
+    isWaiting(ride) && !ride.disruption && lookupReason === 'reported';
+  const atStop = observeOffset(
+    getBoardingCall(ride).offsetM,
+    'user',
+    time.nowMs
+  );
+  if (!isAtBoarding) atStop.maxOffsetM = getDestinationCall(ride).offsetM;
   return enterOnboard(
     resetSlowMotion(ride),
     isPositionKnown || isAtBoarding ? 'boardingReported' : 'countRestarted',
-    isPositionKnown
-      ? ride.observation
-      : observeOffset(getBoardingCall(ride).offsetM, 'user', time.nowMs),
+    isPositionKnown ? ride.observation : atStop,
     lookupReason,
     time
   );
@@ -76,7 +79,7 @@ function reportStop(
   time: EventTime
 ): RideState {
   if (ride.status === 'alighted' || ride.status === 'arrived')
-    return finishAtCall(ride, callIndex, true, time.nowMs);
+    return finishAtCall(ride, callIndex, 'exit', time.nowMs);
   if (isWaiting(ride) && callIndex === ride.boardingIndex)
     return enterWaiting(ride, 'summary', time.wallTimeMs);
   // A stop that several lines serve does not answer the question about the vehicle.

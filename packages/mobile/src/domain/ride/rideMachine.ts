@@ -26,12 +26,15 @@ function applyPoll(ride: RideState, trip: Trip, time: EventTime): RideState {
   if (trip.tripId !== ride.trip.tripId) return ride;
   if (isOnBoard(ride) && ride.tripMatch === 'none')
     return { ...ride, trip: { ...ride.trip, alerts: trip.alerts } };
-  // Without a position of the user, the introduction also waits for GPS.
-  const hasCurrentData = isWaiting(ride) ? ride.motion : trip.vehicle;
+  // Without a position, the introduction also waits for GPS.
+  const hasCurrentData = ride.motion ?? (isOnBoard(ride) && trip.vehicle);
   return {
     ...ride,
     trip: mergeTrip(ride.trip, trip, time),
-    log: hasCurrentData ? { ...ride.log, silentUntilMs: 0 } : ride.log,
+    log:
+      hasCurrentData && !(isOnBoard(ride) && ride.lookupReason)
+        ? { ...ride.log, silentUntilMs: 0 }
+        : ride.log,
   };
 }
 

@@ -1,8 +1,7 @@
 // The stage of a ride: the number of remaining stops, then the approach, then the arrival.
 
-import type { EventTime } from '../transition';
-import { isRiding } from './position/motion';
-import { extrapolateOffsetM, isHalted } from './position/observations';
+import { isRiding, MIN_ERROR_M } from './position/motion';
+import { isBraking, isHalted, projectOffsetM } from './position/observations';
 import {
   findCurrentCallIndex,
   findReachedCallIndex,
@@ -10,7 +9,7 @@ import {
   hasLeftCall,
   STREET_STOP_RADIUS_M,
 } from './position/stopZones';
-import { DWELL_MS, getExpectedOffsetM } from './position/timeline';
+import { DWELL_MS } from './position/timeline';
 import type { Motion, RideCall } from './position/types';
 import { getDestinationCall, getRideOffsetM } from './selectors';
 import type { OnboardRide, RideBase, RideState } from './types';
@@ -56,64 +55,88 @@ function getStageInterval(ride: OnboardRide): [fromM: number, toM: number] {
     : [previous.startM, listRemainingCalls(ride)[0].offsetM];
 }
 
-/** Once a position is so old that the vehicle can have arrived, the approach follows its projection. */
-function isApproachDue(
-  ride: OnboardRide,
-  hasGps: boolean,
-  time: EventTime
-): boolean {
+/** Returns true when a measurement shows it, and not only a projection. */
+export function hasLeftPreviousCall(ride: OnboardRide): boolean {
+  const { anchor } = ride.position;
+  const index = getPreviousCallIndex(ride, 1);
+  const isLeaving =
+    !isHalted(anchor) &&
+    !isBraking(anchor) &&
+    anchor.offsetM > ride.trip.calls[index].offsetM + MIN_ERROR_M;
+  return isLeaving || hasLeftCall(ride.trip, anchor, index);
+}
+
+/** Returns the fewest halts before the destination. A bus can pass one stop, unless it is braking for it. */
+function countHaltsAhead(ride: OnboardRide, stopCount: number): number {
+  const { anchor } = ride.position;
+  const isBus = ride.trip.mode === 'bus';
+  if (stopCount > 1) return stopCount - (isBus ? 2 : 1);
+  return isHalted(anchor) || (isBus && !isBraking(anchor)) ? 0 : 1;
+}
+
+/**
+ * A measurement can be older than the run between two stops. The alert waits for the next one, but
+ * only until a vehicle that makes the fewest halts would have to brake for the destination.
+ */
+function isApproachDue(ride: OnboardRide, stopCount: number, nowMs: number) {
   const { trip, position } = ride;
   const previousIndex = getPreviousCallIndex(ride, 1);
-  const { startM, endM } = getStopZone(trip, previousIndex);
   const destinationM = getDestinationCall(ride).offsetM;
-  const approachM = Math.max(endM, destinationM - APPROACH_DISTANCE_M);
-  if (position.maxOffsetM < destinationM) return position.offsetM >= approachM;
-  const { anchor, source, delayMs } = position;
-  const isInZone = anchor.minOffsetM >= startM;
-  const isPastPrevious = anchor.offsetM > trip.calls[previousIndex].offsetM;
-  // Between close stops, a timetable allows no time for the dwell that is still ahead.
-  const isDwellAhead =
-    source !== 'schedule' && !isPastPrevious && !(isInZone && isHalted(anchor));
-  const timeMs = time.wallTimeMs - delayMs - (isDwellAhead ? DWELL_MS : 0);
-  // The timetable's error exceeds a short gap in GPS.
-  const projectedM = Math.max(
-    isPastPrevious ? extrapolateOffsetM(anchor, time.nowMs) : 0,
-    hasGps ? 0 : getExpectedOffsetM(trip, timeMs),
-    trip.vehicle?.offsetM ?? 0
+  const approachM = Math.max(
+    getStopZone(trip, previousIndex).endM,
+    destinationM - APPROACH_DISTANCE_M
   );
-  return projectedM >= (isInZone ? endM : approachM);
+  const { anchor, source, offsetM, maxOffsetM } = position;
+  const canHaveArrived =
+    (source === 'gps' || source === 'vehicle') && maxOffsetM >= destinationM;
+  if (!canHaveArrived) return offsetM >= approachM;
+  if (Math.max(offsetM, trip.vehicle?.offsetM ?? 0) >= approachM) return true;
+  if (hasLeftPreviousCall(ride))
+    return projectOffsetM(anchor, nowMs) >= approachM;
+  const dwellMs = DWELL_MS * countHaltsAhead(ride, stopCount);
+  return projectOffsetM(anchor, nowMs - dwellMs) >= destinationM;
 }
 
 /** Returns the stage at the likely position. While GPS shows travel, the arrival waits for a halt. */
 export function getLikelyStage(
   ride: OnboardRide,
   motion: Motion | null,
-  time: EventTime
+  nowMs: number
 ): number {
+  const { stage, position, log } = ride;
   const reachedM = getReachedCall(ride).offsetM;
-  const calls = listCountedCalls(ride).filter(call => call.offsetM > reachedM);
-  if (calls.length > 0)
-    return isApproachDue(ride, !!motion, time) ? APPROACH_STAGE : calls.length;
-  if (!isRiding(motion)) return ARRIVAL_STAGE;
-  const isPast = ride.position.minOffsetM >= getDestinationCall(ride).offsetM;
-  return isPast ? ride.stage : APPROACH_STAGE;
+  const { length } = listCountedCalls(ride).filter(
+    call => call.offsetM > reachedM
+  );
+  if (length > 0)
+    return isApproachDue(ride, length, nowMs) ? APPROACH_STAGE : length;
+  if (isRiding(motion))
+    return position.minOffsetM >= getDestinationCall(ride).offsetM
+      ? stage
+      : APPROACH_STAGE;
+  // A vehicle that is still moving can need the signal that the approach alert asks for.
+  const needsAlert =
+    stage > APPROACH_STAGE ||
+    (stage === APPROACH_STAGE &&
+      !log.progress?.isConfirmed &&
+      hasLeftPreviousCall(ride));
+  return needsAlert && !isHalted(position.anchor)
+    ? APPROACH_STAGE
+    : ARRIVAL_STAGE;
 }
 
 /** Returns true when a measurement since the start of the stage is short of it. */
 export function isStageRefuted(ride: OnboardRide): boolean {
-  const { atMs, maxOffsetM } = ride.position.anchor;
-  return atMs > ride.stageSinceMs && maxOffsetM < getStageInterval(ride)[0];
-}
-
-/** Returns true when a measurement shows it, and not only a projection. */
-export function hasLeftPreviousCall(ride: OnboardRide): boolean {
-  const { trip, position } = ride;
-  return hasLeftCall(trip, position.anchor, getPreviousCallIndex(ride, 1));
+  const { anchor } = ride.position;
+  // A user who has heard the approach must not take a halt at the previous stop for their own.
+  const isApproachHalted = ride.stage === APPROACH_STAGE && isHalted(anchor);
+  const offsetM = isApproachHalted ? anchor.offsetM : anchor.maxOffsetM;
+  return anchor.atMs > ride.stageSinceMs && offsetM < getStageInterval(ride)[0];
 }
 
 /** The lookup compares only the stops up to the destination. Another line can branch after it. */
 export function isLineKnown(ride: OnboardRide): boolean {
-  if (ride.question || ride.lookupReason) return false;
+  if (ride.question?.type === 'vehicle' || ride.lookupReason) return false;
   return (
     ride.tripMatch === 'confirmed' ||
     (!!ride.isLineIdentified && !ride.diversion)
@@ -124,7 +147,7 @@ export function isLineKnown(ride: OnboardRide): boolean {
 export function isStageCertain(ride: OnboardRide): boolean {
   const { anchor, minOffsetM, maxOffsetM, isReliable } = ride.position;
   const [fromM, toM] = getStageInterval(ride);
-  if (!isReliable || !isLineKnown(ride)) return false;
+  if (!isReliable || !isLineKnown(ride) || ride.question) return false;
   if (minOffsetM < fromM || maxOffsetM > toM) return false;
   if (ride.stage !== ARRIVAL_STAGE)
     return !listRemainingCalls(ride).some(call => call.followsOmittedCall);

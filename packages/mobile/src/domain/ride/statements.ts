@@ -8,14 +8,18 @@ import {
 } from '@shoreline/shared';
 import { joinSentences } from '../speech/speechText';
 import { formatLineName, formatServiceName } from '../transit/formatDepartures';
-import { listOmittedStopNotices } from '../transit/formatRideNotices';
+import {
+  listContinuationNotices,
+  listOmittedStopNotices,
+} from '../transit/formatRideNotices';
 import { isCounting } from './destination';
-import { findNearestCallIndex } from './position/stopZones';
+import { findNearestCallIndex, hasLeftCall } from './position/stopZones';
 import { formatSpokenQuestion } from './questions';
 import {
   getDestinationCall,
   getExitCall,
   getRideOffsetM,
+  hasEndedAtPlannedStop,
   isOnBoard,
   isSameStop,
   isWaiting,
@@ -109,6 +113,19 @@ export function getExitName(ride: OnboardRide): string | undefined {
   return isSameStop(getDestinationCall(ride), stop) ? exitName : undefined;
 }
 
+/** A change of line is announced from the stop before it until the vehicle has left. */
+export function formatContinuation(
+  ride: OnboardRide,
+  format: FormatContext
+): string {
+  const { trip, position, stage, boardingIndex } = ride;
+  const index = getPreviousCallIndex(ride, stage);
+  const calls = listRemainingCalls(ride).slice(0, 2);
+  if (index > boardingIndex && !hasLeftCall(trip, position, index))
+    calls.unshift(trip.calls[index]);
+  return joinSentences(listContinuationNotices(trip, calls, format));
+}
+
 export function formatProgress(
   ride: OnboardRide,
   format: FormatContext
@@ -131,6 +148,7 @@ export function formatProgress(
     ...(ride.stage === 1
       ? listOmittedStopNotices(listRemainingCalls(ride), format)
       : []),
+    formatContinuation(ride, format),
     exitName && t('ride.exit', { name: expandAbbreviations(exitName) }),
     isArrival &&
       ride.position.source !== 'gps' &&
@@ -150,7 +168,9 @@ function formatCompletion(ride: ArrivedRide, { t }: FormatContext): string {
   const call = getExitCall(ride);
   const { exit, plan, trip } = ride;
   if (!call)
-    return t(`ride.speech.${exit.isCertain ? 'finished' : 'seemsOver'}`);
+    return t(
+      `ride.speech.${exit.certainty === 'exit' ? 'finished' : 'seemsOver'}`
+    );
   // A loop can serve the stop twice, and another trip has other stop sequences.
   const calls = trip.calls
     .slice(ride.boardingIndex + 1)
@@ -160,7 +180,10 @@ function formatCompletion(ride: ArrivedRide, { t }: FormatContext): string {
     calls.pop();
   const hasPassedStop = plannedCall && plannedCall.offsetM < call.offsetM;
   const name = getSpokenStopName(call);
-  return t(`ride.speech.${exit.isCertain ? 'finishedAt' : 'seemsFinished'}`, {
+  // A user who is found beside another stop can have walked there.
+  const none = hasEndedAtPlannedStop(ride) ? 'seemsFinished' : 'seemsNear';
+  const keys = { exit: 'finishedAt', stop: 'reached', none } as const;
+  return t(`ride.speech.${keys[exit.certainty]}`, {
     name: hasPassedStop
       ? t('ride.speech.pastStop', {
           name,

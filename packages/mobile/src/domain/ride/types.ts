@@ -147,7 +147,8 @@ export interface RideExit {
   /** The position from GPS, or null without it. */
   fixPoint: Coordinates | null;
   offsetM: number;
-  isCertain: boolean;
+  /** `stop` is certain of the call, but a long dwell there looks the same as an exit. */
+  certainty: 'exit' | 'stop' | 'none';
 }
 
 export interface ArrivedRide extends RideBase {

@@ -1,17 +1,18 @@
 // Decides which of the trips that left the boarding stop the user is on, or asks.
 
-import { getSpokenHeadsign, getTripShape } from '@shoreline/shared';
+import { clampValue, getSpokenHeadsign, getTripShape } from '@shoreline/shared';
 import type { EventTime } from '../transition';
 import { LINE_TOLERANCE_M, observeOffset } from './position/observations';
 import { getShapePoint, matchToShape } from './position/shapeMatching';
-import { findCurrentCallIndex } from './position/stopZones';
+import { findCurrentCallIndex, getStopRadiusM } from './position/stopZones';
 import { DWELL_MS, getObservedDelayMs } from './position/timeline';
-import type { Motion, Observation, RideTrip } from './position/types';
+import type { Motion, Observation, RideCall, RideTrip } from './position/types';
 import { detachTrip, toLiveTrip } from './rideTrip';
 import {
   findCallIndex,
   findNearestCall,
   getBoardingCall,
+  getDestinationCall,
   isSameStop,
   listAlightingCalls,
 } from './selectors';
@@ -30,10 +31,17 @@ type Fit = ReturnType<typeof fitCandidate>;
 function getLagMs(trip: RideTrip, observation: Observation, time: EventTime) {
   const { vehicle } = trip;
   const delayMs = getObservedDelayMs(trip, observation, time);
+  // A vehicle waits at its first stop, where it can be boarded long before it leaves.
+  const offsetM = Math.max(vehicle?.offsetM ?? 0, observation.offsetM);
+  if (findCurrentCallIndex(trip, offsetM) === 0 && (vehicle || delayMs === 0)) {
+    const boardedAtMs = time.wallTimeMs - (time.nowMs - observation.atMs);
+    return -clampValue(
+      trip.calls[0].departureMs - boardedAtMs,
+      0,
+      MAX_CLOSE_LAG_MS
+    );
+  }
   if (!vehicle) return delayMs;
-  // A vehicle waits at its first stop, so the age of its position is no lag.
-  const offsetM = Math.max(vehicle.offsetM, observation.offsetM);
-  if (findCurrentCallIndex(trip, offsetM) === 0) return 0;
   // A user reports a stop about halfway through its dwell.
   const reportDelayMs = observation.source === 'user' ? DWELL_MS / 2 : 0;
   return delayMs - reportDelayMs - getObservedDelayMs(trip, vehicle, time);
@@ -53,6 +61,10 @@ function transferObservation(ride: OnboardRide, trip: RideTrip, fromM: number) {
   return match && { ...ride.observation, ...match };
 }
 
+function getSpacingM(calls: RideCall[], index: number): number {
+  return calls[index].offsetM - calls[Math.max(0, index - 1)].offsetM;
+}
+
 function fitCandidate(
   ride: OnboardRide,
   candidate: VehicleCandidate,
@@ -61,6 +73,10 @@ function fitCandidate(
   const trip = toLiveTrip(candidate.trip, time);
   const boardingIndex = findCallIndex(trip, candidate.fromStopSequence);
   const calls = trip.calls.slice(boardingIndex);
+  const ownCalls = ride.trip.calls.slice(
+    ride.boardingIndex,
+    ride.destinationIndex + 1
+  );
   const observation = transferObservation(ride, trip, calls[0].offsetM);
   const lagMs = observation ? getLagMs(trip, observation, time) : Infinity;
   return {
@@ -75,16 +91,23 @@ function fitCandidate(
     rank:
       (boardingIndex > 0 ? -1 : 1) * Date.parse(calls[0].scheduledArrivalAt),
     isLive: trip.vehicle !== null || trip.predictedAtMs !== null,
+    isSameLine: trip.line === ride.trip.line,
     isClose: Math.abs(lagMs) <= MAX_CLOSE_LAG_MS,
-    /** True when the trip has the ride's stops up to its destination. */
-    hasSameStops: ride.trip.calls
-      .slice(ride.boardingIndex, ride.destinationIndex + 1)
-      .every((call, index) => calls[index] && isSameStop(call, calls[index])),
+    /** True when the trip has the ride's stops up to its destination. Two stops of one name can be a block apart, so the spacing is compared too. */
+    hasSameStops: ownCalls.every(
+      (call, index) =>
+        calls[index] &&
+        isSameStop(call, calls[index]) &&
+        Math.abs(getSpacingM(ownCalls, index) - getSpacingM(calls, index)) <=
+          getStopRadiusM(trip) / 2
+    ),
   };
 }
 
-function isPlausible({ isClose, isLive, lagMs }: Fit): boolean {
-  return isClose || (!isLive && lagMs > 0 && lagMs <= MAX_UNREPORTED_DELAY_MS);
+/** An overdue trip of the user's own line is replaced by the next, but can still come. */
+function isPlausible({ isClose, isLive, isSameLine, lagMs }: Fit): boolean {
+  const canBeLate = isSameLine || lagMs <= MAX_UNREPORTED_DELAY_MS;
+  return isClose || (!isLive && lagMs > 0 && canBeLate);
 }
 
 function compareFits(first: Fit, second: Fit): number {
@@ -93,12 +116,16 @@ function compareFits(first: Fit, second: Fit): number {
   );
 }
 
-/** Keeps the first fit of each spoken name, so that no two choices sound the same. */
-function listServices(fits: Fit[]): Fit[] {
-  const names = fits.map(({ trip }) =>
-    `${trip.fullLineName ?? trip.line} ${getSpokenHeadsign(trip)}`.toLowerCase()
+/** The user cannot distinguish two trips of one spoken name. */
+function getServiceKey({ trip }: Fit): string {
+  return `${trip.fullLineName ?? trip.line} ${getSpokenHeadsign(trip)}`.toLowerCase();
+}
+
+/** Returns true when each of `fits` that is named like `service` has the ride's stops. */
+function hasUniqueStops(fits: Fit[], service: Fit): boolean {
+  return fits.every(
+    fit => fit.hasSameStops || getServiceKey(fit) !== getServiceKey(service)
   );
-  return fits.filter((_fit, index) => names.indexOf(names[index]) === index);
 }
 
 /** Continues the ride on the trip of `fit`, to its call nearest to the planned stop. */
@@ -117,8 +144,12 @@ function adoptTrip(
   const alternative =
     findNearestCall(calls, stop) ?? trip.calls[trip.calls.length - 1];
   ride.destinationIndex = trip.calls.indexOf(alternative);
+  // The position was matched to the other line, so it has no lower bound on this one.
+  const minOffsetM = trip.calls[boardingIndex].offsetM;
+  const maxOffsetM = observation.maxOffsetM + 2 * LINE_TOLERANCE_M;
   return {
     ...ride,
+    observation: { ...observation, minOffsetM, maxOffsetM },
     stage: listCountedCalls(ride).length,
     diversion: isSameStop(alternative, stop)
       ? null
@@ -147,17 +178,26 @@ export function identifyVehicle(
     .sort(compareFits);
   const sameFits = fits.filter(fit => fit.hasSameStops && isPlausible(fit));
   const match = sameFits.find(
-    ({ isClose, trip }) =>
+    ({ isClose, isSameLine, trip }) =>
       isClose &&
-      (reason === 'other'
-        ? trip.tripId !== ride.trip.tripId
-        : trip.line === ride.trip.line)
+      (reason === 'other' ? trip.tripId !== ride.trip.tripId : isSameLine)
   );
+  if (ride.tripMatch === 'ambiguous') {
+    const matchedRide = match ? adoptTrip(ride, match, 'likely') : ride;
+    return { ...matchedRide, tripMatch: 'likely', lookupReason: null };
+  }
   // An earlier trip that the feed omits can be the user's at any delay.
   const isUnique = fits.every(
     fit => fit === match || (!fit.isClose && (fit.isLive || fit.lagMs < 0))
   );
-  const closeMatch = isUnique && match?.trip.vehicle ? 'confirmed' : 'likely';
+  const likelyMatch =
+    sameFits.filter(fit => fit.isClose && fit.isLive).length > 1
+      ? 'ambiguous'
+      : 'likely';
+  const isLocated =
+    ride.observation.maxOffsetM < getDestinationCall(ride).offsetM;
+  const closeMatch =
+    isUnique && isLocated && match?.trip.vehicle ? 'confirmed' : likelyMatch;
   const bestFit =
     match ??
     fits.find(fit => fit.trip.tripId === ride.trip.tripId) ??
@@ -174,19 +214,30 @@ export function identifyVehicle(
   );
   const needsQuestion =
     reason !== 'later' &&
-    (isUnexplained || listServices([bestFit, ...competitors]).length > 1);
-  const services = listServices([bestFit, ...choices]);
+    (isUnexplained ||
+      competitors.some(fit => getServiceKey(fit) !== getServiceKey(bestFit)));
+  const services = [...new Set([bestFit, ...choices])];
   return {
     ...adoptTrip(ride, bestFit, match ? closeMatch : 'none'),
     lookupReason: null,
     isLineIdentified:
       !needsQuestion &&
+      hasUniqueStops(services, bestFit) &&
       (candidates.length > 0 || reason === 'reported' || reason === 'later'),
     log: { ...ride.log, silentUntilMs: 0 },
     question: needsQuestion
       ? { type: 'vehicle', candidates: services.map(fit => fit.candidate) }
       : null,
   };
+}
+
+/** Two vehicles at one stop separate after it, so a ride without GPS looks its vehicle up once more. */
+export function repeatLookup(ride: OnboardRide, nowMs: number): OnboardRide {
+  const isDue =
+    ride.tripMatch === 'ambiguous' &&
+    ride.observation.source === 'user' &&
+    nowMs - ride.observation.atMs >= MAX_CLOSE_LAG_MS;
+  return isDue ? { ...ride, lookupReason: 'later' } : ride;
 }
 
 /** Answers the question about the vehicle. */
@@ -196,18 +247,24 @@ export function chooseVehicle(
   pendingIntroduction: 'vehicleChosen' | 'vehicleInferred',
   time: EventTime
 ): OnboardRide {
-  const candidate =
-    ride.question?.type === 'vehicle' &&
-    ride.question.candidates.find(({ trip }) => trip.tripId === tripId);
+  const candidates =
+    ride.question?.type === 'vehicle' ? ride.question.candidates : [];
+  const candidate = candidates.find(({ trip }) => trip.tripId === tripId);
   if (!candidate) return ride;
-  const log = { ...ride.log, pendingIntroduction, progress: undefined };
-  // The choices can omit the user's line, so an inference among them is an estimate.
-  const isLineIdentified = pendingIntroduction === 'vehicleChosen';
-  const answeredRide = { ...ride, question: null, isLineIdentified, log };
-  if (tripId === ride.trip.tripId && ride.tripMatch !== 'none')
-    return answeredRide;
   const fit = fitCandidate(ride, candidate, time);
-  return adoptTrip(answeredRide, fit, fit.isClose ? 'likely' : 'none');
+  const chosenRide =
+    tripId === ride.trip.tripId && ride.tripMatch !== 'none'
+      ? ride
+      : adoptTrip(ride, fit, fit.isClose ? 'likely' : 'none');
+  const fits = candidates.map(other => fitCandidate(chosenRide, other, time));
+  return {
+    ...chosenRide,
+    question: null,
+    // The choices can omit the user's line, so an inference among them is an estimate.
+    isLineIdentified:
+      pendingIntroduction === 'vehicleChosen' && hasUniqueStops(fits, fit),
+    log: { ...ride.log, pendingIntroduction, progress: undefined },
+  };
 }
 
 /** Answers the question about the vehicle when the user rides along the line of exactly one choice. */

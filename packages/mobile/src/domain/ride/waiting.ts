@@ -3,19 +3,26 @@
 import { getDistanceM } from '@shoreline/shared';
 import type { EventTime } from '../transition';
 import {
+  getLastStep,
   hasSurfaced,
   isRiding,
   MAX_WALKING_SPEED_MPS,
+  MIN_RIDING_SPEED_MPS,
 } from './position/motion';
 import {
-  extrapolateOffsetM,
   isAheadOf,
   isObservationCurrent,
   observeFix,
   observeOffset,
+  projectOffsetM,
   STATION_EXIT_RADIUS_M,
 } from './position/observations';
-import { getStopRadiusM, getStopZone, hasLeftCall } from './position/stopZones';
+import {
+  findCurrentCallIndex,
+  getStopRadiusM,
+  getStopZone,
+  hasLeftCall,
+} from './position/stopZones';
 import { DWELL_MS } from './position/timeline';
 import {
   getBoardingCall,
@@ -79,12 +86,21 @@ function detectBoarding(ride: WaitingRide, time: EventTime) {
   const isAtStop =
     match &&
     (match.minOffsetM <= start.offsetM ||
-      extrapolateOffsetM(match, time.nowMs) <= fromM);
+      projectOffsetM(match, time.nowMs) <= fromM);
   if (isAtStop) return null;
   if (!isMoving) return match && enterOnboard(ride, null, match, null, time);
   const observation = match ?? stopObservation;
   if (!observation) return null;
   return enterOnboard(ride, 'boardingDetected', observation, 'detected', time);
+}
+
+/** Returns true when the recent fixes start at the stop, and the last shows a speed that `motion.mode` does not yet. */
+function isAcceleratingAtStop({ motion, observation }: WaitingRide): boolean {
+  return (
+    motion !== null &&
+    (observation?.atMs ?? 0) >= motion.fixes[0].timestampMs &&
+    getLastStep(motion).speedMps >= MIN_RIDING_SPEED_MPS
+  );
 }
 
 /** The vehicle left no earlier than the last fix at the stop. */
@@ -94,8 +110,20 @@ function assumeBoarding(ride: WaitingRide, time: EventTime): OnboardRide {
     ride.observation?.atMs ?? 0,
     time.nowMs - (time.wallTimeMs - arrivalMs)
   );
-  const observation = observeOffset(offsetM, 'schedule', atMs);
-  return enterOnboard(ride, 'boardingAssumed', observation, null, time);
+  const fromM = isAcceleratingAtStop(ride)
+    ? getStopZone(ride.trip, ride.boardingIndex).endM
+    : offsetM;
+  const observation = {
+    ...observeOffset(fromM, 'schedule', atMs),
+    maxSpeedMps: null,
+  };
+  return enterOnboard(
+    { ...ride, motion: null },
+    'boardingAssumed',
+    observation,
+    null,
+    time
+  );
 }
 
 function isDepartureOver(ride: WaitingRide, time: EventTime): boolean {
@@ -103,6 +131,29 @@ function isDepartureOver(ride: WaitingRide, time: EventTime): boolean {
     hasVehicleDeparted(ride) ||
     (!isObservationCurrent(ride.trip.vehicle, time.nowMs) &&
       time.wallTimeMs >= getDepartureTime(ride, time).timeMs + DWELL_MS)
+  );
+}
+
+/** Returns true when the last position can be the start of the ride, and is as old as the ride is long. */
+function canRideEndUnobserved(ride: WaitingRide, time: EventTime): boolean {
+  const { trip, motion, observation, boardingIndex, disruption } = ride;
+  const start = motion
+    ? observation && {
+        ...observation,
+        offsetM: observation.maxOffsetM,
+        maxSpeedMps: null,
+      }
+    : trip.vehicle;
+  if (
+    !start ||
+    projectOffsetM(start, time.nowMs) < getDestinationCall(ride).offsetM
+  )
+    return false;
+  if (motion) return isAcceleratingAtStop(ride);
+  return (
+    !disruption &&
+    findCurrentCallIndex(trip, start.offsetM) === boardingIndex &&
+    time.wallTimeMs >= getDepartureTime(ride, time).timeMs
   );
 }
 
@@ -157,8 +208,10 @@ export function advanceWaiting(
   // It is derived again at every event, so that a disruption ends with its cause.
   const serviceChange = findServiceChange(ride);
   const disruption = serviceChange ?? findMissedDeparture(ride, time);
-  if (!disruption && !ride.motion && isDepartureOver(ride, time))
-    return assumeBoarding(ride, time);
+  const mayHaveBoarded =
+    (!disruption && !ride.motion && isDepartureOver(ride, time)) ||
+    canRideEndUnobserved(ride, time);
+  if (!serviceChange && mayHaveBoarded) return assumeBoarding(ride, time);
   return acceptDueOffer(
     {
       ...ride,

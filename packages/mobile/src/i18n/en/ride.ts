@@ -50,13 +50,14 @@ export const ride = {
     checkStopName: 'Check the stop name first.',
     reportAlighting: 'Once you are off, choose “I got off”.',
     correction: 'Correction.',
-    notThereYet: 'Correction: not there yet.',
     serviceAlert: 'Service alert: {{header}}',
     moreAlerts_one: '{{count}} more alert is on the ride screen.',
     moreAlerts_other: '{{count}} more alerts are on the ride screen.',
     finishedAt: 'Ride finished at {{name}}.',
     seemsFinished: 'You seem to have gotten off at {{name}}.',
-    pastStop: '{{name}}, past your stop, {{stopName}}',
+    reached: 'You have reached {{name}}. Get off, if you haven’t yet.',
+    seemsNear: 'You seem to be near {{name}}.',
+    pastStop: '{{name}}, which comes after your stop, {{stopName}}',
     finished: 'Ride finished.',
     seemsOver: 'You seem to have gotten off, but not at a stop of this ride.',
     stopsOnLock:
@@ -125,8 +126,8 @@ export const ride = {
       message: 'Get off at {{alternativeName}}, and I’ll find a new route.',
     },
     mayHavePassed: {
-      title: 'You seem to have passed {{stopName}}',
-      message: 'If you are still on board, get off at {{alternativeName}}.',
+      title: 'If you are still on board, you seem to have passed {{stopName}}',
+      message: 'Get off at {{alternativeName}}.',
     },
     vehicleLeft: {
       title: '{{lineName}} has left {{stopName}}',

@@ -4,6 +4,8 @@ import { createStraightRun, extendDwell, type RunCall } from './tripFixtures';
 
 const PASSED_TEXT =
   'You have passed Dock. Get off at Elm, and I’ll find a new route.';
+const MAY_HAVE_PASSED_TEXT =
+  'If you are still on board, you seem to have passed Dock. Get off at Elm.';
 
 describe('at the destination', () => {
   it('states the end of the ride when the vehicle leaves without the user', () => {
@@ -15,9 +17,9 @@ describe('at the destination', () => {
     expect(replay.state.plan.isObsolete).toBe(false);
   });
 
-  it('marks the end of the ride as an estimate with GPS alone', () => {
+  it('states the stop, and not the exit, with GPS alone', () => {
     expect(new RideReplay().advanceTo(570).listSpeech().at(-1)).toBe(
-      'You seem to have gotten off at Dock.'
+      'You have reached Dock. Get off, if you haven’t yet.'
     );
   });
 
@@ -65,7 +67,7 @@ describe('at the destination', () => {
 });
 
 describe('a missed stop', () => {
-  it('is reported when GPS returns at the next stop', () => {
+  it('is reported in words that also hold for a walker when GPS returns at the next stop', () => {
     const replay = new RideReplay({
       mode: 'tram',
       exitIndex: 5,
@@ -73,10 +75,8 @@ describe('a missed stop', () => {
     });
 
     expect(replay.advanceTo(630).listSpeech(/Dock/, 605)).toEqual([
-      expect.stringMatching(
-        /^You seem to have passed Dock\. If you are still on board, get off at Elm/
-      ),
-      'You seem to have gotten off at Elm, past your stop, Dock.',
+      MAY_HAVE_PASSED_TEXT,
+      'You seem to be near Elm, which comes after your stop, Dock.',
     ]);
     expect(replay.state.plan.isObsolete).toBe(true);
   });
@@ -87,9 +87,7 @@ describe('a missed stop', () => {
       hasGps: timeSec => timeSec === 605,
     }).advanceTo(630);
 
-    expect(replay.listSpeech(/./, 605)).toEqual([
-      'You seem to have passed Dock. If you are still on board, get off at Elm.',
-    ]);
+    expect(replay.listSpeech(/./, 605)).toEqual([MAY_HAVE_PASSED_TEXT]);
     expect(replay.state.destinationIndex).toBe(4);
   });
 
@@ -155,7 +153,7 @@ describe('a missed stop', () => {
   });
 
   it.each([
-    [6, 60, 'Ride finished at Elm, past your stop, Dock.'],
+    [6, 60, 'Ride finished at Elm, which comes after your stop, Dock.'],
     [2, 40, 'Ride finished at Cedar.'],
   ])(
     'refers to the planned call when call %i has the same name',
@@ -201,9 +199,7 @@ describe('an early exit', () => {
 
     replay.advanceTo(270).sendEvent({ type: 'alightingReported' });
 
-    expect(replay.listSpeech().at(-1)).toBe(
-      'You seem to have gotten off at Cedar.'
-    );
+    expect(replay.listSpeech().at(-1)).toBe('You seem to be near Cedar.');
   });
 
   it('gives only estimates when travel resumes the ride', () => {
@@ -252,7 +248,7 @@ describe('an early exit', () => {
     replay.advanceTo(310).sendEvent({ type: 'alightingReported' });
 
     expect(replay.advanceTo(410).listSpeech().at(-1)).toBe(
-      'You seem to have gotten off at Birch.'
+      'You seem to be near Birch.'
     );
   });
 });

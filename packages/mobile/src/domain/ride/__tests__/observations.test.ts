@@ -1,17 +1,19 @@
 import { expect, it } from 'vitest';
-import { getReachableOffsetM, observeOffset } from '../position/observations';
-import { toRideTrip } from '../rideTrip';
-import { createStraightRun, createTrip } from './tripFixtures';
+import { isOnBoard } from '../selectors';
+import { RideReplay } from './RideReplay';
+import { createStraightRun, getVehicleState } from './tripFixtures';
 
-it('bounds a vehicle that has accelerated from rest throughout the fitted fixes', () => {
-  const trip = toRideTrip(createTrip(createStraightRun()));
-  const getOffsetM = (timeSec: number) => timeSec ** 2 / 2;
-  const observation = {
-    ...observeOffset(getOffsetM(9), 'gps', 9000, 0),
-    speedMps: getOffsetM(9) / 9,
-  };
+it('keeps the vehicle within the bounds when GPS ends during its acceleration', () => {
+  const run = createStraightRun({ spacingM: 220, intervalSec: 50 });
+  const lastFixSec = run[2].departureSec + 3;
+  const replay = new RideReplay({
+    run,
+    hasGps: timeSec => timeSec <= lastFixSec,
+  });
 
-  expect(getReachableOffsetM(trip, observation, 16_000)).toBeGreaterThan(
-    getOffsetM(16)
+  const { state, timeSec } = replay.advanceTo(lastFixSec + 10);
+
+  expect(isOnBoard(state) && state.position.maxOffsetM).toBeGreaterThan(
+    getVehicleState(run, timeSec).point[0]
   );
 });

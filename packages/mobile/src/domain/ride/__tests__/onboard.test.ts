@@ -121,22 +121,49 @@ describe('the count', () => {
     ]);
   });
 
-  it('projects no approach before a dwell at a close previous stop', () => {
-    const run = createStraightRun({ spacingM: 130, intervalSec: 30 }).map(
-      call => ({
-        ...call,
-        scheduledDepartureSec: call.scheduledArrivalSec,
-      })
+  it.each<[string, RideScenario]>([
+    [
+      'a tram that was last measured before it',
+      {
+        mode: 'tram',
+        hasGps: () => false,
+        hasVehiclePosition: timeSec => timeSec < 160,
+      },
+    ],
+    [
+      'a bus that was braking at its last fix',
+      { hasGps: timeSec => timeSec < 159 },
+    ],
+  ])('allows a dwell at the previous stop for %s', (_name, scenario) => {
+    const run = createStraightRun({ spacingM: 130, intervalSec: 40 });
+
+    const replay = new RideReplay({ ...scenario, run }).advanceTo(
+      run[3].departureSec
     );
+
+    expect(replay.listSpeech(/Approaching/)).toEqual([]);
+  });
+
+  it('projects the approach of a bus that can pass the previous stop without a halt', () => {
     const replay = new RideReplay({
-      run: extendDwell(run, 3, 10),
+      run: createStraightRun({ spacingM: 130, intervalSec: 40 }),
       hasGps: () => false,
-      hasVehiclePosition: timeSec => timeSec < run[3].arrivalSec,
+      hasVehiclePosition: timeSec => timeSec < 160,
     });
 
-    expect(
-      replay.advanceTo(run[3].departureSec + 5).listSpeech(/Approaching/)
-    ).toEqual([]);
+    expect(replay.advanceTo(175).listSpeech(/Approaching/)).toEqual([
+      expect.stringMatching(/^Estimate: Approaching Dock\. Once past Cedar/),
+    ]);
+  });
+
+  it('is an estimate after a boarding that is reported after the departure', () => {
+    const replay = new RideReplay(UNDERGROUND).advanceTo(330);
+
+    replay.sendEvent({ type: 'boardingReported' });
+
+    expect(replay.listSpeech().at(-1)).toBe(
+      'Estimate: 3 stops to go. Next is Birch.'
+    );
   });
 
   it('is an estimate when the lookup of a detected boarding fails', () => {
@@ -176,7 +203,7 @@ describe('the count', () => {
     });
 
     expect(replay.advanceTo(510).listSpeech().at(-1)).toBe(
-      'Correction: not there yet. 2 stops to go. First Cedar, then your stop, Dock.'
+      'Correction. 2 stops to go. First Cedar, then your stop, Dock.'
     );
   });
 
@@ -272,6 +299,22 @@ describe('service changes', () => {
     expect(replay.advanceTo(500).listSpeech(/Dock is a request stop/)).toEqual([
       expect.stringMatching(/^3 stops to go/),
       expect.stringMatching(/^Stay on at Cedar/),
+    ]);
+  });
+
+  it('says to stay on board before and at the stop where the line changes, at verbosity brief', () => {
+    const replay = new RideReplay({
+      verbosity: 'brief',
+      destinationIndex: 6,
+      editTrip: trip => ({
+        ...trip,
+        continuations: [{ ...trip, line: '6', stopSequence: 40 }],
+      }),
+    });
+
+    expect(replay.advanceTo(600).listSpeech(/Stay on board/, 221)).toEqual([
+      '4 stops to go. Next is Cedar. Stay on board at Cedar, where it becomes Bus 6 to Central.',
+      '3 stops to go. Next is Dock. Stay on board at Cedar, where it becomes Bus 6 to Central.',
     ]);
   });
 

@@ -31,3 +31,25 @@ it('bounds a position by both passes that are within its error', () => {
 it('excludes a pass that is behind the expected range', () => {
   expect(matchPoint([300, 0], 600)?.offsetM).toBeCloseTo(720, 0);
 });
+
+it('matches a long segment far from the start of the line', () => {
+  const points = [
+    { lat: 60, lon: 25 },
+    { lat: 61, lon: 25 },
+    { lat: 61, lon: 25.2 },
+  ];
+  const shape = createTripShape(
+    points,
+    [{ stopSequence: 1, pointIndex: 2 }],
+    false
+  );
+
+  const match = matchToShape(
+    shape,
+    { lat: 61, lon: 25.19 },
+    { offsetM: 0, minOffsetM: 0, maxOffsetM: Infinity },
+    { errorM: 20, toleranceM: 80 }
+  );
+
+  expect(match?.offsetM).toBeCloseTo(shape.calls[0].offsetM - 541, -1);
+});

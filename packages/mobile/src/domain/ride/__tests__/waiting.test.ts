@@ -2,7 +2,7 @@ import type { RideLeg, Trip } from '@shoreline/shared';
 import { describe, expect, it } from 'vitest';
 import { createAppTranslator } from '../../../i18n';
 import { formatOfferAnnouncement } from '../waitingStatements';
-import { RideReplay } from './RideReplay';
+import { RideReplay, type RideScenario } from './RideReplay';
 import {
   createStraightRun,
   createTrip,
@@ -258,7 +258,7 @@ describe('boarding', () => {
     });
 
     expect(replay.advanceTo(770).listSpeech(/passed/)).toEqual([
-      expect.stringMatching(/^You seem to have passed Dock/),
+      expect.stringMatching(/you seem to have passed Dock/),
     ]);
   });
 
@@ -291,29 +291,80 @@ describe('boarding', () => {
     expect(replay.state).toMatchObject({ tripMatch: 'none' });
   });
 
-  it('selects the later of two vehicles that are at the stop', () => {
-    const followingTrip = {
-      ...createTrip(createStraightRun({ intervalSec: 105 }), {
-        tripId: 'second',
-      }),
-      vehicle: {
-        ...toCoordinates([600, 0]),
-        measuredAt: toTimestamp(215),
-        stopSequence: 20,
-        isAtStop: true,
-      },
+  describe('with two vehicles at the stop', () => {
+    /** The second vehicle stays at the stop, where the feed last measures it at `measuredSec`. */
+    function createFollowingTrip(measuredSec: number): Trip {
+      return {
+        ...createTrip(createStraightRun({ intervalSec: 105 }), {
+          tripId: 'second',
+        }),
+        vehicle: {
+          ...toCoordinates([600, 0]),
+          measuredAt: toTimestamp(measuredSec),
+          stopSequence: 20,
+          isAtStop: true,
+        },
+      };
+    }
+
+    function reportBoarding(otherTrips: Trip[]): RideReplay {
+      return new RideReplay({
+        hasGps: () => false,
+        hasVehiclePosition: () => true,
+        otherTrips,
+      })
+        .advanceTo(215)
+        .sendEvent({ type: 'boardingReported' });
+    }
+
+    it('selects the later one', () => {
+      const replay = reportBoarding([createFollowingTrip(215)]);
+
+      expect(replay.state.trip.tripId).toBe('second');
+    });
+
+    it('changes to the one that has left since the report', () => {
+      const otherTrips = [createFollowingTrip(215)];
+      const replay = reportBoarding(otherTrips);
+
+      otherTrips[0] = createFollowingTrip(300);
+
+      expect(replay.advanceTo(310).state.trip.tripId).toBe('first');
+    });
+  });
+
+  it.each<[string, RideScenario]>([
+    ['GPS ends as the bus pulls away', { hasGps: timeSec => timeSec <= 104 }],
+    [
+      'the last vehicle position is at the stop',
+      { hasGps: () => false, hasVehiclePosition: timeSec => timeSec <= 100 },
+    ],
+  ])(
+    'is assumed in time for the alert of a one-stop ride when %s',
+    (_name, sources) => {
+      const run = createStraightRun({ spacingM: 150, intervalSec: 40 });
+      const replay = new RideReplay({ ...sources, run, destinationIndex: 2 });
+
+      replay.advanceTo(run[2].arrivalSec);
+
+      expect(
+        replay.listSpeech(/^Estimate: Approaching Birch/, run[1].departureSec)
+      ).toHaveLength(1);
+    }
+  );
+
+  it('gives estimates when an overdue trip of the same name has other stops', () => {
+    const variant = {
+      ...otherTrip,
+      line: '14',
+      calls: createLateTrip(-800)
+        .calls.slice(0, 4)
+        .map(call => ({ ...call, realtime: false })),
     };
-    const replay = new RideReplay({
-      hasVehiclePosition: () => true,
-      otherTrips: [followingTrip],
-    });
 
-    replay.advanceTo(215).sendEvent({ type: 'boardingReported' });
+    const replay = new RideReplay({ otherTrips: [variant] }).advanceTo(520);
 
-    expect(replay.state).toMatchObject({
-      trip: { tripId: 'second' },
-      tripMatch: 'likely',
-    });
+    expect(replay.listSpeech(/^(?!Estimate)/, 221)).toEqual(['Ride started.']);
   });
 
   it('is detected when a gap in the fixes begins before the end of the stop zone', () => {
@@ -369,7 +420,7 @@ describe('boarding', () => {
     });
 
     expect(
-      replay.advanceTo(820).listSpeech(/^You seem to have passed Dock/)
+      replay.advanceTo(820).listSpeech(/you seem to have passed Dock/)
     ).toHaveLength(1);
   });
 

@@ -2,7 +2,6 @@
 
 import { clampValue } from '@shoreline/shared';
 import type { EventTime } from '../../transition';
-import { MAX_WALKING_SPEED_MPS } from './motion';
 import { getReachableOffsetM, isObservationCurrent } from './observations';
 import { getExpectedOffsetM, getObservedDelayMs } from './timeline';
 import type {
@@ -31,9 +30,7 @@ export function estimatePosition(
   const isAssumed = observation.source === 'schedule';
   const isGps = observation.source === 'gps';
   const usesVehicle =
-    vehicle &&
-    !(isGps && motion) &&
-    (isAssumed || vehicle.atMs > observation.atMs);
+    vehicle && !motion && (isAssumed || vehicle.atMs > observation.atMs);
   const anchor = usesVehicle ? vehicle : observation;
   const isCurrent = isObservationCurrent(anchor, time.nowMs);
   // Predictions replace the delay of an observation that was outdated when they arrived.
@@ -44,9 +41,8 @@ export function estimatePosition(
 
   const fromM = Math.max(calls[boardingIndex].offsetM, anchor.offsetM);
   // The timetable never shows that the destination has been passed.
-  const limitM = source === 'schedule' ? calls[destinationIndex].offsetM : 0;
-  const mayHaveAlighted =
-    isGps && (observation.speedMps ?? 0) < MAX_WALKING_SPEED_MPS;
+  const isProjected = source === 'schedule' || source === 'user';
+  const limitM = isProjected ? calls[destinationIndex].offsetM : 0;
   return {
     anchor,
     source,
@@ -58,8 +54,9 @@ export function estimatePosition(
     ),
     minOffsetM: anchor.minOffsetM,
     maxOffsetM: getReachableOffsetM(trip, anchor, time.nowMs),
+    // A user who relies on GPS can have alighted during its outage, without a report.
     isReliable: usesVehicle
-      ? tripMatch === 'confirmed' && !mayHaveAlighted
+      ? tripMatch === 'confirmed' && !isGps
       : !isAssumed && !(isGps && (motion?.followsOutage ?? true)),
   };
 }

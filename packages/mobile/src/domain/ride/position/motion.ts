@@ -15,8 +15,8 @@ export const MIN_ERROR_M = 20;
 /** A shorter gap between fixes is not a loss of signal. */
 const MIN_OUTAGE_MS = 30_000;
 const MIN_FIX_COUNT = 4;
-export const MAX_FIX_COUNT = 10;
-const MIN_RIDING_SPEED_MPS = 3.5;
+const MAX_FIX_COUNT = 10;
+export const MIN_RIDING_SPEED_MPS = 3.5;
 export const MAX_WALKING_SPEED_MPS = 2;
 
 function getMedian(values: number[]): number {
@@ -89,7 +89,7 @@ export function addFix(motion: Motion | null, fix: LocationFix): Motion | null {
   return {
     fixes,
     fix,
-    errorM: Math.max(MIN_ERROR_M, fix.accuracyM, residualM),
+    errorM: Math.max(MIN_ERROR_M, fix.accuracyM) + residualM,
     speedMps,
     mode,
     modeStart: mode === motion.mode && !hasJumped ? motion.modeStart : fix,
@@ -100,6 +100,16 @@ export function addFix(motion: Motion | null, fix: LocationFix): Motion | null {
 /** Returns true when the fixes have stopped again before there were enough to classify `motion`. */
 export function isInterrupted({ mode, fix }: Motion, nowMs: number): boolean {
   return mode === 'unknown' && nowMs - fix.timestampMs >= MIN_OUTAGE_MS / 2;
+}
+
+/** Returns the speed between the last two fixes. It is noisy, but `speedMps` trails it by seconds. */
+export function getLastStep({ fixes, fix }: Motion) {
+  const previous = fixes[fixes.length - 2] ?? fix;
+  const durationSec = (fix.timestampMs - previous.timestampMs) / 1000;
+  return {
+    durationSec,
+    speedMps: getDistanceM(previous, fix) / durationSec || 0,
+  };
 }
 
 export function isRiding(motion: Motion | null): boolean {

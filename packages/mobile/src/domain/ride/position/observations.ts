@@ -3,9 +3,9 @@
 import type { VehiclePosition } from '@shoreline/shared';
 import type { EventTime } from '../../transition';
 import {
+  getLastStep,
   getSlowDistanceM,
   hasSurfaced,
-  MAX_FIX_COUNT,
   MAX_WALKING_SPEED_MPS,
   MIN_ERROR_M,
 } from './motion';
@@ -19,6 +19,7 @@ export const LINE_TOLERANCE_M = 80;
 /** A station's exit can be this far from its platform. */
 export const STATION_EXIT_RADIUS_M = 250;
 const MAX_ACCELERATION_MPS2 = 1.3;
+const TYPICAL_SPEED_MPS = 8;
 const MAX_URBAN_SPEED_MPS = 25;
 const MAX_TRAIN_SPEED_MPS = 45;
 /** A feed replaces a position within 30 s. Its latency, the server's cache and the poll add to that. */
@@ -31,35 +32,37 @@ export function isObservationCurrent(
   return !!observation && nowMs - observation.atMs <= MAX_OBSERVATION_AGE_MS;
 }
 
-export function isHalted({ speedMps }: Observation): boolean {
-  return (speedMps ?? Infinity) < MAX_WALKING_SPEED_MPS;
+export function isHalted({ speedMps, maxSpeedMps }: Observation): boolean {
+  return maxSpeedMps !== null && speedMps < MAX_WALKING_SPEED_MPS;
 }
 
-/** Returns the offset at `nowMs` at the observed speed. */
-export function extrapolateOffsetM(observation: Observation, nowMs: number) {
-  const { offsetM, speedMps, atMs } = observation;
-  return offsetM + ((speedMps ?? 0) * (nowMs - atMs)) / 1000;
+/** Returns true when the speed is below its mean by more than a second of braking. */
+export function isBraking({ speedMps, maxSpeedMps }: Observation): boolean {
+  return speedMps - (maxSpeedMps ?? Infinity) > MAX_ACCELERATION_MPS2;
+}
+
+/** Returns the offset at `nowMs` of a vehicle that makes no further halt. */
+export function projectOffsetM(observation: Observation, nowMs: number) {
+  const speedMps = Math.max(observation.speedMps, TYPICAL_SPEED_MPS);
+  const startSec = isHalted(observation) ? speedMps / MAX_ACCELERATION_MPS2 : 0;
+  const ageSec = (nowMs - observation.atMs) / 1000;
+  return observation.offsetM + speedMps * Math.max(0, ageSec - startSec);
 }
 
 /** Returns the furthest offset that the subject of `observation` can have reached at `nowMs`. */
 export function getReachableOffsetM(
   { mode }: RideTrip,
-  { maxOffsetM, speedMps, atMs }: Observation,
+  { maxOffsetM, speedMps, maxSpeedMps, atMs }: Observation,
   nowMs: number
 ): number {
   const ageSec = Math.max(0, nowMs - atMs) / 1000;
-  const maxSpeedMps = Math.max(
+  const limitMps = Math.max(
     mode === 'train' ? MAX_TRAIN_SPEED_MPS : MAX_URBAN_SPEED_MPS,
-    speedMps ?? 0
+    speedMps
   );
-  // A fitted speed is that of the middle fix, at one fix a second. From rest, it doubles by the last.
-  const fittedMps = speedMps ?? Infinity;
-  const startSpeedMps =
-    fittedMps +
-    Math.min(fittedMps, (MAX_ACCELERATION_MPS2 * MAX_FIX_COUNT) / 2);
-  const acceleratedSpeedMps =
-    startSpeedMps + (MAX_ACCELERATION_MPS2 * ageSec) / 2;
-  return maxOffsetM + Math.min(maxSpeedMps, acceleratedSpeedMps) * ageSec;
+  const acceleratedMps =
+    (maxSpeedMps ?? Infinity) + (MAX_ACCELERATION_MPS2 * ageSec) / 2;
+  return maxOffsetM + Math.min(limitMps, acceleratedMps) * ageSec;
 }
 
 /** Returns true when the subject of `first` is too far ahead of that of `second` to be the same vehicle. */
@@ -79,8 +82,8 @@ export function observeOffset(
   atMs: number,
   errorM = MIN_ERROR_M
 ): Observation {
-  const [minOffsetM, maxOffsetM] = [offsetM - errorM, offsetM + errorM];
-  return { source, offsetM, minOffsetM, maxOffsetM, speedMps: 0, atMs };
+  const bounds = { minOffsetM: offsetM - errorM, maxOffsetM: offsetM + errorM };
+  return { source, offsetM, speedMps: 0, maxSpeedMps: 0, atMs, ...bounds };
 }
 
 /** Returns null when `vehicle` is off the line, or travels to its first call. */
@@ -118,7 +121,14 @@ export function observeVehicle(
     match.offsetM = Math.max(match.offsetM, zone.endM);
     match.maxOffsetM = Math.max(match.maxOffsetM, zone.endM);
   }
-  return { ...match, source: 'vehicle', speedMps: null, atMs };
+  const previous = trip.vehicle ?? { ...match, speedMps: 0, atMs };
+  // Several polls return the same position, and the two clocks can drift between them.
+  const intervalSec = Math.round((atMs - previous.atMs) / 1000);
+  const speedMps =
+    intervalSec > 0
+      ? (match.offsetM - previous.offsetM) / intervalSec
+      : previous.speedMps;
+  return { source: 'vehicle', speedMps, maxSpeedMps: null, atMs, ...match };
 }
 
 /**
@@ -133,16 +143,20 @@ export function observeFix(
   expectedOffsetM = previous.offsetM
 ): Observation | null {
   const { fix, speedMps } = motion;
-  // In a turn, the fitted speed is lower than the speed along the line.
-  const start = { ...previous, speedMps: null };
+  const atMs = fix.timestampMs;
+  // In a turn, the measured speed is lower than the speed along the line.
+  const start = { ...previous, maxSpeedMps: null };
   const expected = {
     offsetM: expectedOffsetM,
     minOffsetM: previous.minOffsetM,
-    maxOffsetM: getReachableOffsetM(trip, start, fix.timestampMs),
+    maxOffsetM: getReachableOffsetM(trip, start, atMs),
   };
   const match = matchToShape(trip.shape, fix, expected, {
     errorM: motion.errorM + getSlowDistanceM(motion),
     toleranceM: hasSurfaced(motion) ? STATION_EXIT_RADIUS_M : LINE_TOLERANCE_M,
   });
-  return match && { ...match, source: 'gps', speedMps, atMs: fix.timestampMs };
+  const step = getLastStep(motion);
+  const maxSpeedMps =
+    step.speedMps + (MAX_ACCELERATION_MPS2 * step.durationSec) / 2;
+  return match && { source: 'gps', speedMps, maxSpeedMps, atMs, ...match };
 }

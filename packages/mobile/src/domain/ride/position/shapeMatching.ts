@@ -6,10 +6,10 @@ import {
   decodePolyline,
   findSegmentIndex,
   getDistanceM,
+  getNearestPoint,
   getPlaneDistanceM,
   getPointAtOffset,
   projectCoordinates,
-  projectOntoPath,
   unprojectPoint,
   type Coordinates,
   type TripShape,
@@ -64,20 +64,25 @@ export function matchToShape(
   let index = findSegmentIndex(path, expected.minOffsetM);
   for (; index <= lastIndex; index++) {
     const start = path.points[index];
-    const endM = (path.points[index + 1] ?? start).offsetM;
+    const end = path.points[index + 1] ?? start;
+    const endM = end.offsetM;
     const lengthM = endM - start.offsetM;
     const maxDistanceM =
       toleranceM +
       (shape.isApproximate ? APPROXIMATE_TOLERANCE_SHARE * lengthM : 0);
-    const minDistanceM = getPlaneDistanceM(point, start) - lengthM;
-    if (minDistanceM > 2 * maxDistanceM + errorM) continue;
+    if (getPlaneDistanceM(point, start) - lengthM > 2 * maxDistanceM + errorM)
+      continue;
+    // Far from its origin the plane distorts lengths, so only a fraction converts to an offset.
+    const fraction =
+      getPlaneDistanceM(start, getNearestPoint(start, end, point)) /
+      (getPlaneDistanceM(start, end) || 1);
     const startM = Math.max(start.offsetM, expected.minOffsetM);
-    const { offsetM, distanceM } = projectOntoPath(
-      path,
-      point,
+    const offsetM = clampValue(
+      start.offsetM + fraction * lengthM,
       startM,
       Math.min(endM, expected.maxOffsetM)
     );
+    const distanceM = getPlaneDistanceM(point, getPointAtOffset(path, offsetM));
     matches.push({ startM, endM, offsetM, distanceM });
     const costM =
       distanceM +

@@ -22,8 +22,10 @@ export interface OffsetRange {
 
 export interface Observation extends OffsetRange {
   source: PositionSource;
-  /** Null when unknown. */
-  speedMps: number | null;
+  /** The mean over the last positions. */
+  speedMps: number;
+  /** The upper bound of the speed at `atMs`, or null when there is none. */
+  maxSpeedMps: number | null;
   /** On the monotonic clock. */
   atMs: number;
 }
@@ -38,8 +40,8 @@ export interface RideTrip extends Omit<Trip, 'calls' | 'shape' | 'vehicle'> {
   predictedAtMs: number | null;
 }
 
-/** Whether the user is on the vehicle of the tracked trip, and so whether its realtime data applies. */
-export type TripMatch = 'confirmed' | 'likely' | 'none';
+/** Whether the user is on the vehicle of the tracked trip, and so whether its realtime data applies. `ambiguous` is `likely` with a second lookup still to come. */
+export type TripMatch = 'confirmed' | 'likely' | 'ambiguous' | 'none';
 
 export interface PositionEstimate extends OffsetRange {
   /** The observation from which the estimate is projected. */

@@ -8,7 +8,10 @@ import type {
   Trip,
   TripSegment,
 } from '@shoreline/shared';
-import { getBoardingCall } from '../../../domain/ride/selectors';
+import {
+  getBoardingCall,
+  getDestinationCall,
+} from '../../../domain/ride/selectors';
 import type {
   LookupFailure,
   OnboardRide,
@@ -61,6 +64,17 @@ async function fetchRunningDepartures(
   return departures.filter(departure => !departure.isCancelled);
 }
 
+/** The API joins a trip with the one that it continues as only when the segment ends there. */
+function fetchRideTrip(api: TransitApi, ride: RideState, departure: Departure) {
+  const fromStopSequence = departure.stopSequence;
+  const sequenceCount =
+    getDestinationCall(ride).stopSequence - getBoardingCall(ride).stopSequence;
+  return api.fetchTrip(departure.tripId, {
+    fromStopSequence,
+    toStopSequence: ride.trip.continuations && fromStopSequence + sequenceCount,
+  });
+}
+
 /** Returns the next ride to the planned stop: on any line from the same platform, or on the same line from another. */
 export async function findNextLeg(
   api: TransitApi,
@@ -77,9 +91,9 @@ export async function findNextLeg(
           (departure.stopId === stopId || departure.line === ride.trip.line)
       )
     );
-    for (const { tripId, stopSequence: fromStopSequence } of candidates) {
-      const trip = await api.fetchTrip(tripId, { fromStopSequence });
-      const leg = findRideLeg(trip, fromStopSequence, ride.plan.stop);
+    for (const departure of candidates) {
+      const trip = await fetchRideTrip(api, ride, departure);
+      const leg = findRideLeg(trip, departure.stopSequence, ride.plan.stop);
       if (leg) return leg;
     }
     return 'none';
@@ -115,9 +129,9 @@ export async function findVehicleCandidates(
         )
     );
     return await Promise.all(
-      candidates.map(async ({ tripId, stopSequence: fromStopSequence }) => ({
-        trip: await api.fetchTrip(tripId, { fromStopSequence }),
-        fromStopSequence,
+      candidates.map(async departure => ({
+        trip: await fetchRideTrip(api, ride, departure),
+        fromStopSequence: departure.stopSequence,
       }))
     );
   } catch (error) {

@@ -11,7 +11,7 @@ import {
   createRideState,
   enterOnboard,
 } from '../../../domain/ride/transitions';
-import type { RideState } from '../../../domain/ride/types';
+import type { RideExit, RideState } from '../../../domain/ride/types';
 
 /** The fields of version 1 that the current version needs. */
 interface RideVersion1 {
@@ -69,7 +69,7 @@ function convertVersion1(stored: RideVersion1): RideState {
     return waitingRide;
   if (stored.status === 'arrived')
     return {
-      ...finishAtCall(waitingRide, stored.destinationIndex, false, readyAtMs),
+      ...finishAtCall(waitingRide, stored.destinationIndex, 'none', readyAtMs),
       log,
       revisableUntilMs: stored.resumableUntilMs || null,
     };
@@ -130,13 +130,36 @@ function convertVersion2(stored: RideState): RideState {
   };
 }
 
-function migrateRide(stored?: PersistedState & { session?: unknown }) {
-  if (!stored?.session) return stored;
-  const session =
-    stored._persist.version === 1
-      ? convertVersion1(stored.session as RideVersion1)
-      : convertVersion2(stored.session as RideState);
-  return { ...stored, session };
+/** Before version 4, a null speed has no bound. */
+function addSpeedBound(stored: Observation): Observation {
+  const speedMps = stored.speedMps ?? 0;
+  return { ...stored, speedMps, maxSpeedMps: stored.speedMps === 0 ? 0 : null };
 }
 
-export const rideMigrations: MigrationManifest = { 3: migrateRide };
+function convertVersion3(stored: RideState): RideState {
+  const { vehicle } = stored.trip;
+  const ride = { ...stored };
+  ride.trip = { ...stored.trip, vehicle: vehicle && addSpeedBound(vehicle) };
+  ride.observation &&= addSpeedBound(ride.observation);
+  if (isOnBoard(ride))
+    ride.position = {
+      ...ride.position,
+      anchor: addSpeedBound(ride.position.anchor),
+    };
+  if (ride.status !== 'arrived') return ride;
+  const { isCertain, ...exit } = ride.exit as RideExit & {
+    isCertain?: boolean;
+  };
+  return { ...ride, exit: { ...exit, certainty: isCertain ? 'exit' : 'none' } };
+}
+
+function migrateRide(stored?: PersistedState & { session?: unknown }) {
+  if (!stored?.session) return stored;
+  const { version } = stored._persist;
+  let session = stored.session as RideState;
+  if (version === 1) session = convertVersion1(stored.session as RideVersion1);
+  if (version === 2) session = convertVersion2(session);
+  return { ...stored, session: convertVersion3(session) };
+}
+
+export const rideMigrations: MigrationManifest = { 4: migrateRide };

@@ -31,7 +31,7 @@ const initialState: RideSliceState = {
 };
 
 export const ridePersistence: Persistence<RideSliceState> = {
-  version: 3,
+  version: 4,
   fields: ['session'],
   migrations: rideMigrations,
   isThrottled: true,

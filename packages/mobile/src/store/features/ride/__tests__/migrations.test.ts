@@ -1,4 +1,4 @@
-// Release 1.2 wrote the fixture from a RideReplay at 350 s. Never edit it: add a migration instead.
+// Releases 1.2 and 1.3 wrote the fixtures from a RideReplay. Never edit them: add a migration instead.
 
 import { createMigrate } from 'redux-persist';
 import { reduceRide } from '../../../../domain/ride/rideMachine';
@@ -7,11 +7,15 @@ import { createAppTranslator } from '../../../../i18n';
 import { rideMigrations } from '../migrations';
 import { ridePersistence } from '../slice';
 import storedRides from './storedRidesVersion2.json';
+import storedRidesVersion3 from './storedRidesVersion3.json';
 
 const { t } = createAppTranslator();
 
-async function migrateSession(session: object): Promise<RideState> {
-  const stored = { session, _persist: { version: 2, rehydrated: true } };
+async function migrateSession(
+  session: object,
+  version = 2
+): Promise<RideState> {
+  const stored = { session, _persist: { version, rehydrated: true } };
   const migrated = await createMigrate(rideMigrations)(
     stored,
     ridePersistence.version
@@ -30,10 +34,32 @@ it('converts the diversion type passedUnobserved of version 2', async () => {
   expect(ride).toMatchObject({ diversion: { type: 'mayHavePassed' } });
 });
 
-it.each(Object.entries(storedRides))(
-  'gives the next alert of a version 2 ride whose boarding was %s',
-  async (_name, session) => {
-    const ride = await migrateSession(session);
+it.each([
+  [true, 'exit'],
+  [false, 'none'],
+])(
+  'converts an exit of version 3 with isCertain %s',
+  async (isCertain, certainty) => {
+    const { arrived } = storedRidesVersion3;
+
+    const ride = await migrateSession(
+      { ...arrived, exit: { ...arrived.exit, isCertain } },
+      3
+    );
+
+    expect(ride).toMatchObject({ exit: { callIndex: 4, certainty } });
+  }
+);
+
+it.each([
+  ...Object.entries(storedRides).map(
+    ([name, session]) => [2, name, session] as const
+  ),
+  [3, 'observed', storedRidesVersion3.onboard] as const,
+])(
+  'gives the next alert of a version %i ride whose boarding was %s',
+  async (version, _name, session) => {
+    const ride = await migrateSession(session, version);
     const wallTimeMs = session.trip.calls[3].departureMs;
 
     const { effects } = reduceRide(ride, {
