@@ -169,7 +169,7 @@ describe('leg transitions', () => {
     await travelToEnd(app);
 
     expect(
-      filterSpeech(app, /has left|is next, |^Ride started|have reached/)
+      filterSpeech(app, /has left|is next, |^Ride started|off at/)
     ).toEqual([
       'Bus 14 has left Alder and 5th. At the stop, I’ll look for the next one.',
       'Bus 14 has left Alder and 5th. If you are on it, choose “I’m on board”.',
@@ -177,7 +177,7 @@ describe('leg transitions', () => {
         /^Bus 14 to Central is next, expected in \d minutes/
       ),
       'Ride started.',
-      'You have reached Quay Road. Get off, if you haven’t yet.',
+      'You seem to have gotten off at Quay Road.',
     ]);
   });
 

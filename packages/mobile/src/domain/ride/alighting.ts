@@ -57,15 +57,14 @@ export function finishAtCall(
   return enterArrived(ride, exit, nowMs);
 }
 
-/** Returns the only call within the position's bounds, or null. */
-function findCertainExitIndex(ride: RideState): number | null {
-  if (!isOnBoard(ride) || !isLineKnown(ride)) return null;
+/** Returns the calls within the position's bounds, or none when those are not reliable. */
+function listBoundedCallIndexes(ride: RideState): number[] {
+  if (!isOnBoard(ride) || !isLineKnown(ride)) return [];
   const { minOffsetM, maxOffsetM, isReliable } = ride.position;
-  const indexes = [...ride.trip.calls.keys()].filter(index => {
+  return [...ride.trip.calls.keys()].filter(index => {
     const { innerStartM, innerEndM } = getStopZone(ride.trip, index);
-    return innerEndM >= minOffsetM && innerStartM <= maxOffsetM;
+    return isReliable && innerEndM >= minOffsetM && innerStartM <= maxOffsetM;
   });
-  return isReliable && indexes.length === 1 ? indexes[0] : null;
 }
 
 function findLikelyExitIndex(ride: RideState, motion: Motion): number | null {
@@ -80,20 +79,35 @@ function findLikelyExitIndex(ride: RideState, motion: Motion): number | null {
     : null;
 }
 
+function hasReachedDestination(ride: RideState): boolean {
+  const { startM } = getStopZone(ride.trip, ride.destinationIndex);
+  return isOnBoard(ride) && ride.position.minOffsetM >= startM;
+}
+
 function finishAtFix(
   ride: RideState,
   motion: Motion,
-  isOffVehicle: boolean,
+  evidence: 'report' | 'vehicle' | 'motion',
   nowMs: number
 ): ArrivedRide {
-  const certainIndex = findCertainExitIndex(ride);
-  const callIndex = certainIndex ?? findLikelyExitIndex(ride, motion);
-  const certainty = isOffVehicle ? 'exit' : 'stop';
-  const exit: RideExit = {
+  const indexes = listBoundedCallIndexes(ride);
+  const callIndex =
+    indexes.length === 1 ? indexes[0] : findLikelyExitIndex(ride, motion);
+  let certainty: RideExit['certainty'] = hasSurfaced(motion)
+    ? 'nearby'
+    : 'likely';
+  if (
+    evidence !== 'report' &&
+    callIndex === indexes[0] &&
+    hasReachedDestination(ride)
+  )
+    certainty = 'stop';
+  if (evidence !== 'motion' && indexes.length === 1) certainty = 'certain';
+  const exit = {
     callIndex,
     fixPoint: toCoordinates(motion.fix),
     offsetM: getRideOffsetM(ride),
-    certainty: callIndex === certainIndex ? certainty : 'none',
+    certainty,
   };
   return enterArrived(ride, exit, nowMs);
 }
@@ -101,10 +115,12 @@ function finishAtFix(
 /** Handles "I got off". The report can come late, so a vehicle's position only confirms the destination. */
 export function reportAlighting(ride: RideState, nowMs: number): RideState {
   const { motion, destinationIndex } = ride;
-  if (motion?.mode === 'slow') return finishAtFix(ride, motion, true, nowMs);
+  if (motion?.mode === 'slow')
+    return finishAtFix(ride, motion, 'report', nowMs);
   const hasArrived = isOnBoard(ride) && ride.stage === ARRIVAL_STAGE;
-  return hasArrived && findCertainExitIndex(ride) === destinationIndex
-    ? finishAtCall(ride, destinationIndex, 'exit', nowMs)
+  const [index, ...otherIndexes] = listBoundedCallIndexes(ride);
+  return hasArrived && index === destinationIndex && otherIndexes.length === 0
+    ? finishAtCall(ride, destinationIndex, 'certain', nowMs)
     : enterAlighted(ride, getRideOffsetM(ride));
 }
 
@@ -126,7 +142,7 @@ export function checkAlighting(
       : ride.log.warningKey?.startsWith('vehicleLeft');
     // The user may still be on board, so a following walk waits for a fix or for "I got off".
     return hasVehicleFinished && !ride.plan.walkOrigin
-      ? finishAtCall(ride, destinationIndex, 'none', nowMs)
+      ? finishAtCall(ride, destinationIndex, 'likely', nowMs)
       : ride;
   }
   if (isRiding(motion) && question?.type === 'alighting')
@@ -135,14 +151,21 @@ export function checkAlighting(
 
   const isLeftBehind = isAheadOf(trip, trip.vehicle, ride.observation);
   const isOffVehicle = isLeftBehind && ride.tripMatch === 'confirmed';
-  const hasLeftLine = isOffLine(ride, motion) && !ride.warning;
+  const isOnFoot =
+    (isOffLine(ride, motion) && !ride.warning) || hasWalked(motion);
   const hasLeftStation = hasSurfaced(motion) && trip.mode !== 'bus';
   const hasAlighted =
     (isDwellOver && getSlowDurationMs(motion) >= MAX_DWELL_MS) ||
     (hasHaltedAtDestination(ride, motion) &&
-      (isLeftBehind || hasLeftLine || hasLeftStation));
-  if (hasAlighted) return finishAtFix(ride, motion, isOffVehicle, nowMs);
-  return !question && (isOffVehicle || hasLeftLine || hasWalked(motion))
+      (isLeftBehind || isOnFoot || hasLeftStation));
+  if (hasAlighted)
+    return finishAtFix(
+      ride,
+      motion,
+      isOffVehicle ? 'vehicle' : 'motion',
+      nowMs
+    );
+  return !question && (isOffVehicle || isOnFoot)
     ? { ...ride, question: { type: 'alighting' } }
     : ride;
 }
@@ -164,7 +187,7 @@ export function advanceFinished(
   if (hasWalked(motion)) return { ...ride, hasWalked: true };
 
   const mayHaveStayedOn =
-    ride.exit.certainty !== 'exit' &&
+    ride.exit.certainty !== 'certain' &&
     !ride.hasWalked &&
     hasSurfaced(motion) &&
     motion.modeStart === motion.fix &&

@@ -113,7 +113,7 @@ function formatArrivedHeadline(
 ): RideHeadline {
   const { certainty } = ride.exit;
   const detail = getExitCall(ride)?.name ?? '';
-  if (certainty === 'none' || (certainty === 'stop' && !detail))
+  if (certainty === 'likely' || certainty === 'nearby')
     return { title: t('ride.headline.seemsFinished'), detail };
   const key = hasEndedAtPlannedStop(ride) ? 'arrived' : 'finished';
   return { title: t(`ride.headline.${key}`), detail };

@@ -30,7 +30,7 @@ import {
 import { APPROACH_STAGE, getLikelyStage, isStageRefuted } from './stages';
 import { enterWaiting, RESPONSE_TIMEOUT_MS } from './transitions';
 import type { OnboardRide, RideState } from './types';
-import { eliminateCandidates, repeatLookup } from './vehicleIdentity';
+import { eliminateCandidates } from './vehicleIdentity';
 
 /** Underground, a phone can keep reporting the last station that it recognized. */
 function getUsableMotion(ride: OnboardRide): Motion | null {
@@ -105,11 +105,7 @@ function updateProgress(
 export function advanceOnboard(ride: OnboardRide, time: EventTime): RideState {
   const motion = getUsableMotion(ride);
   if (!motion)
-    return checkAlighting(
-      updateProgress(repeatLookup(ride, time.nowMs), null, time),
-      null,
-      time.nowMs
-    );
+    return checkAlighting(updateProgress(ride, null, time), null, time.nowMs);
   const isStillAtStop =
     isBoardingAssumed(ride) &&
     getDistanceM(motion.fix, getBoardingCall(ride)) <=

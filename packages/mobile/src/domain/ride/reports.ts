@@ -79,7 +79,7 @@ function reportStop(
   time: EventTime
 ): RideState {
   if (ride.status === 'alighted' || ride.status === 'arrived')
-    return finishAtCall(ride, callIndex, 'exit', time.nowMs);
+    return finishAtCall(ride, callIndex, 'certain', time.nowMs);
   if (isWaiting(ride) && callIndex === ride.boardingIndex)
     return enterWaiting(ride, 'summary', time.wallTimeMs);
   // A stop that several lines serve does not answer the question about the vehicle.

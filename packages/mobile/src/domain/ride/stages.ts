@@ -87,9 +87,8 @@ function isApproachDue(ride: OnboardRide, stopCount: number, nowMs: number) {
     destinationM - APPROACH_DISTANCE_M
   );
   const { anchor, source, offsetM, maxOffsetM } = position;
-  const canHaveArrived =
-    (source === 'gps' || source === 'vehicle') && maxOffsetM >= destinationM;
-  if (!canHaveArrived) return offsetM >= approachM;
+  if (source === 'schedule' || maxOffsetM < destinationM)
+    return offsetM >= approachM;
   if (Math.max(offsetM, trip.vehicle?.offsetM ?? 0) >= approachM) return true;
   if (hasLeftPreviousCall(ride))
     return projectOffsetM(anchor, nowMs) >= approachM;

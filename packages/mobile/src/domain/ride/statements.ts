@@ -19,7 +19,6 @@ import {
   getDestinationCall,
   getExitCall,
   getRideOffsetM,
-  hasEndedAtPlannedStop,
   isOnBoard,
   isSameStop,
   isWaiting,
@@ -167,10 +166,7 @@ export function formatDropOffRequest(ride: OnboardRide, { t }: FormatContext) {
 function formatCompletion(ride: ArrivedRide, { t }: FormatContext): string {
   const call = getExitCall(ride);
   const { exit, plan, trip } = ride;
-  if (!call)
-    return t(
-      `ride.speech.${exit.certainty === 'exit' ? 'finished' : 'seemsOver'}`
-    );
+  if (!call) return t('ride.speech.seemsOver');
   // A loop can serve the stop twice, and another trip has other stop sequences.
   const calls = trip.calls
     .slice(ride.boardingIndex + 1)
@@ -180,10 +176,7 @@ function formatCompletion(ride: ArrivedRide, { t }: FormatContext): string {
     calls.pop();
   const hasPassedStop = plannedCall && plannedCall.offsetM < call.offsetM;
   const name = getSpokenStopName(call);
-  // A user who is found beside another stop can have walked there.
-  const none = hasEndedAtPlannedStop(ride) ? 'seemsFinished' : 'seemsNear';
-  const keys = { exit: 'finishedAt', stop: 'reached', none } as const;
-  return t(`ride.speech.${keys[exit.certainty]}`, {
+  return t(`ride.speech.exit.${exit.certainty}`, {
     name: hasPassedStop
       ? t('ride.speech.pastStop', {
           name,

@@ -147,8 +147,11 @@ export interface RideExit {
   /** The position from GPS, or null without it. */
   fixPoint: Coordinates | null;
   offsetM: number;
-  /** `stop` is certain of the call, but a long dwell there looks the same as an exit. */
-  certainty: 'exit' | 'stop' | 'none';
+  /**
+   * `stop`: the call is certain, but a long dwell there looks the same as an exit.
+   * `nearby`: GPS has found the user near the call, and they can have walked there.
+   */
+  certainty: 'certain' | 'stop' | 'likely' | 'nearby';
 }
 
 export interface ArrivedRide extends RideBase {

@@ -182,22 +182,14 @@ export function identifyVehicle(
       isClose &&
       (reason === 'other' ? trip.tripId !== ride.trip.tripId : isSameLine)
   );
-  if (ride.tripMatch === 'ambiguous') {
-    const matchedRide = match ? adoptTrip(ride, match, 'likely') : ride;
-    return { ...matchedRide, tripMatch: 'likely', lookupReason: null };
-  }
   // An earlier trip that the feed omits can be the user's at any delay.
   const isUnique = fits.every(
     fit => fit === match || (!fit.isClose && (fit.isLive || fit.lagMs < 0))
   );
-  const likelyMatch =
-    sameFits.filter(fit => fit.isClose && fit.isLive).length > 1
-      ? 'ambiguous'
-      : 'likely';
   const isLocated =
     ride.observation.maxOffsetM < getDestinationCall(ride).offsetM;
   const closeMatch =
-    isUnique && isLocated && match?.trip.vehicle ? 'confirmed' : likelyMatch;
+    isUnique && isLocated && match?.trip.vehicle ? 'confirmed' : 'likely';
   const bestFit =
     match ??
     fits.find(fit => fit.trip.tripId === ride.trip.tripId) ??
@@ -229,15 +221,6 @@ export function identifyVehicle(
       ? { type: 'vehicle', candidates: services.map(fit => fit.candidate) }
       : null,
   };
-}
-
-/** Two vehicles at one stop separate after it, so a ride without GPS looks its vehicle up once more. */
-export function repeatLookup(ride: OnboardRide, nowMs: number): OnboardRide {
-  const isDue =
-    ride.tripMatch === 'ambiguous' &&
-    ride.observation.source === 'user' &&
-    nowMs - ride.observation.atMs >= MAX_CLOSE_LAG_MS;
-  return isDue ? { ...ride, lookupReason: 'later' } : ride;
 }
 
 /** Answers the question about the vehicle. */

@@ -24,6 +24,7 @@ import {
   hasLeftCall,
 } from './position/stopZones';
 import { DWELL_MS } from './position/timeline';
+import type { Observation } from './position/types';
 import {
   getBoardingCall,
   getDepartureTime,
@@ -94,67 +95,49 @@ function detectBoarding(ride: WaitingRide, time: EventTime) {
   return enterOnboard(ride, 'boardingDetected', observation, 'detected', time);
 }
 
-/** Returns true when the recent fixes start at the stop, and the last shows a speed that `motion.mode` does not yet. */
-function isAcceleratingAtStop({ motion, observation }: WaitingRide): boolean {
-  return (
-    motion !== null &&
-    (observation?.atMs ?? 0) >= motion.fixes[0].timestampMs &&
-    getLastStep(motion).speedMps >= MIN_RIDING_SPEED_MPS
-  );
-}
-
-/** The vehicle left no earlier than the last fix at the stop. */
-function assumeBoarding(ride: WaitingRide, time: EventTime): OnboardRide {
-  const { offsetM, arrivalMs } = getBoardingCall(ride);
-  const atMs = Math.max(
-    ride.observation?.atMs ?? 0,
-    time.nowMs - (time.wallTimeMs - arrivalMs)
-  );
-  const fromM = isAcceleratingAtStop(ride)
-    ? getStopZone(ride.trip, ride.boardingIndex).endM
-    : offsetM;
-  const observation = {
-    ...observeOffset(fromM, 'schedule', atMs),
-    maxSpeedMps: null,
-  };
-  return enterOnboard(
-    { ...ride, motion: null },
-    'boardingAssumed',
-    observation,
-    null,
-    time
-  );
+/** Returns true when `start` is so old that the whole ride can end before the next position. */
+function canRideHaveEnded(ride: RideBase, start: Observation, nowMs: number) {
+  return projectOffsetM(start, nowMs) >= getDestinationCall(ride).offsetM;
 }
 
 function isDepartureOver(ride: WaitingRide, time: EventTime): boolean {
+  const { trip, boardingIndex } = ride;
+  const { vehicle } = trip;
+  if (hasVehicleDeparted(ride)) return true;
+  const overdueMs = time.wallTimeMs - getDepartureTime(ride, time).timeMs;
+  if (!vehicle || !isObservationCurrent(vehicle, time.nowMs))
+    return overdueMs >= DWELL_MS;
   return (
-    hasVehicleDeparted(ride) ||
-    (!isObservationCurrent(ride.trip.vehicle, time.nowMs) &&
-      time.wallTimeMs >= getDepartureTime(ride, time).timeMs + DWELL_MS)
+    overdueMs >= 0 &&
+    findCurrentCallIndex(trip, vehicle.offsetM) === boardingIndex &&
+    canRideHaveEnded(ride, vehicle, time.nowMs)
   );
 }
 
-/** Returns true when the last position can be the start of the ride, and is as old as the ride is long. */
-function canRideEndUnobserved(ride: WaitingRide, time: EventTime): boolean {
-  const { trip, motion, observation, boardingIndex, disruption } = ride;
-  const start = motion
-    ? observation && {
-        ...observation,
-        offsetM: observation.maxOffsetM,
-        maxSpeedMps: null,
-      }
-    : trip.vehicle;
-  if (
-    !start ||
-    projectOffsetM(start, time.nowMs) < getDestinationCall(ride).offsetM
-  )
-    return false;
-  if (motion) return isAcceleratingAtStop(ride);
-  return (
-    !disruption &&
-    findCurrentCallIndex(trip, start.offsetM) === boardingIndex &&
-    time.wallTimeMs >= getDepartureTime(ride, time).timeMs
-  );
+/**
+ * Returns the start of a ride that GPS cannot show: after a departure without GPS, or when the
+ * fixes end as the user accelerates. The vehicle left no earlier than the last fix at the stop.
+ */
+function findAssumedStart(
+  ride: WaitingRide,
+  time: EventTime
+): Observation | null {
+  const { trip, motion, observation, disruption } = ride;
+  const { offsetM, arrivalMs } = getBoardingCall(ride);
+  const atStopMs = observation?.atMs ?? 0;
+  if (!motion) {
+    if (disruption || !isDepartureOver(ride, time)) return null;
+    const dueAtMs = time.nowMs - (time.wallTimeMs - arrivalMs);
+    return observeOffset(offsetM, 'schedule', Math.max(atStopMs, dueAtMs));
+  }
+  const isAccelerating =
+    atStopMs >= motion.fixes[0].timestampMs &&
+    getLastStep(motion).speedMps >= MIN_RIDING_SPEED_MPS;
+  const { endM } = getStopZone(trip, ride.boardingIndex);
+  const start = observeOffset(endM, 'schedule', atStopMs);
+  return isAccelerating && canRideHaveEnded(ride, start, time.nowMs)
+    ? start
+    : null;
 }
 
 function isLeftBehind(ride: WaitingRide, time: EventTime): boolean {
@@ -208,17 +191,14 @@ export function advanceWaiting(
   // It is derived again at every event, so that a disruption ends with its cause.
   const serviceChange = findServiceChange(ride);
   const disruption = serviceChange ?? findMissedDeparture(ride, time);
-  const mayHaveBoarded =
-    (!disruption && !ride.motion && isDepartureOver(ride, time)) ||
-    canRideEndUnobserved(ride, time);
-  if (!serviceChange && mayHaveBoarded) return assumeBoarding(ride, time);
-  return acceptDueOffer(
-    {
-      ...ride,
-      status: serviceChange ? 'cancelled' : 'waiting',
-      disruption,
-      offer: ride.disruption && !disruption ? null : ride.offer,
-    },
-    time
-  );
+  const nextRide: WaitingRide = {
+    ...ride,
+    status: serviceChange ? 'cancelled' : 'waiting',
+    disruption,
+    offer: ride.disruption && !disruption ? null : ride.offer,
+  };
+  const start = !serviceChange && findAssumedStart(nextRide, time);
+  if (!start) return acceptDueOffer(nextRide, time);
+  const unobservedRide = { ...ride, motion: null };
+  return enterOnboard(unobservedRide, 'boardingAssumed', start, null, time);
 }

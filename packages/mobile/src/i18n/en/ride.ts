@@ -53,12 +53,13 @@ export const ride = {
     serviceAlert: 'Service alert: {{header}}',
     moreAlerts_one: '{{count}} more alert is on the ride screen.',
     moreAlerts_other: '{{count}} more alerts are on the ride screen.',
-    finishedAt: 'Ride finished at {{name}}.',
-    seemsFinished: 'You seem to have gotten off at {{name}}.',
-    reached: 'You have reached {{name}}. Get off, if you haven’t yet.',
-    seemsNear: 'You seem to be near {{name}}.',
+    exit: {
+      certain: 'Ride finished at {{name}}.',
+      stop: 'You have reached {{name}}. Get off, if you haven’t yet.',
+      likely: 'You seem to have gotten off at {{name}}.',
+      nearby: 'You seem to be near {{name}}.',
+    },
     pastStop: '{{name}}, which comes after your stop, {{stopName}}',
-    finished: 'Ride finished.',
     seemsOver: 'You seem to have gotten off, but not at a stop of this ride.',
     stopsOnLock:
       'Keep Shoreline open. Ride alerts may stop when the screen locks, because background location is off.',

@@ -47,6 +47,9 @@ export type RideScenario = Partial<typeof DEFAULT_SCENARIO> & {
   walkVelocity?: Point;
 };
 
+/** The user stays at the boarding stop. */
+export const STATIONARY_USER = { exitIndex: BOARDING_INDEX };
+
 export class RideReplay {
   state: RideState;
   timeSec: number;

@@ -44,7 +44,7 @@ describe('at the destination', () => {
 
     expect(replay.advanceTo(300).listSpeech().slice(-2)).toEqual([
       'This is your stop: Dock.',
-      'You seem to have gotten off at Dock.',
+      'You have reached Dock. Get off, if you haven’t yet.',
     ]);
   });
 
@@ -199,7 +199,9 @@ describe('an early exit', () => {
 
     replay.advanceTo(270).sendEvent({ type: 'alightingReported' });
 
-    expect(replay.listSpeech().at(-1)).toBe('You seem to be near Cedar.');
+    expect(replay.listSpeech().at(-1)).toBe(
+      'You seem to have gotten off at Cedar.'
+    );
   });
 
   it('gives only estimates when travel resumes the ride', () => {

@@ -108,6 +108,10 @@ export function createTrip(
   };
 }
 
+export function createLateTrip(delaySec: number): Trip {
+  return createTrip(createStraightRun(), { delaySec });
+}
+
 function getLengthM(from: Point, to: Point): number {
   return Math.hypot(to[0] - from[0], to[1] - from[1]);
 }

@@ -41,8 +41,7 @@ export function estimatePosition(
 
   const fromM = Math.max(calls[boardingIndex].offsetM, anchor.offsetM);
   // The timetable never shows that the destination has been passed.
-  const isProjected = source === 'schedule' || source === 'user';
-  const limitM = isProjected ? calls[destinationIndex].offsetM : 0;
+  const limitM = source === 'schedule' ? calls[destinationIndex].offsetM : 0;
   return {
     anchor,
     source,

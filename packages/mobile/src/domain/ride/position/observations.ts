@@ -61,7 +61,8 @@ export function getReachableOffsetM(
     speedMps
   );
   const acceleratedMps =
-    (maxSpeedMps ?? Infinity) + (MAX_ACCELERATION_MPS2 * ageSec) / 2;
+    Math.max(speedMps, maxSpeedMps ?? Infinity) +
+    (MAX_ACCELERATION_MPS2 * ageSec) / 2;
   return maxOffsetM + Math.min(limitMps, acceleratedMps) * ageSec;
 }
 
@@ -76,6 +77,7 @@ export function isAheadOf(
   return gapM > Math.max(LINE_TOLERANCE_M, getStopRadiusM(trip));
 }
 
+/** Observes a halt at `offsetM`. The timetable does not show whether the vehicle is moving. */
 export function observeOffset(
   offsetM: number,
   source: PositionSource,
@@ -83,7 +85,8 @@ export function observeOffset(
   errorM = MIN_ERROR_M
 ): Observation {
   const bounds = { minOffsetM: offsetM - errorM, maxOffsetM: offsetM + errorM };
-  return { source, offsetM, speedMps: 0, maxSpeedMps: 0, atMs, ...bounds };
+  const maxSpeedMps = source === 'schedule' ? null : 0;
+  return { source, offsetM, speedMps: 0, maxSpeedMps, atMs, ...bounds };
 }
 
 /** Returns null when `vehicle` is off the line, or travels to its first call. */

@@ -29,17 +29,12 @@ function listExpectedTimes(calls: MeasuredCall[]) {
   let departureMs = 0;
   return calls.map(call => {
     const isBehind = call.offsetM < predictedCall.offsetM;
-    const arrivalMs = Math.max(
-      departureMs,
-      isBehind
-        ? Date.parse(call.scheduledArrivalAt) + delayMs
-        : Date.parse(call.expectedArrivalAt)
-    );
-    departureMs = Math.max(
-      arrivalMs,
-      isBehind ? 0 : Date.parse(call.expectedDepartureAt)
-    );
-    return { arrivalMs, departureMs };
+    const timesMs = isBehind
+      ? [Date.parse(call.scheduledArrivalAt) + delayMs]
+      : [call.expectedArrivalAt, call.expectedDepartureAt].map(Date.parse);
+    const arrivalMs = Math.max(departureMs, timesMs[0]);
+    departureMs = Math.max(departureMs, ...timesMs);
+    return { offsetM: call.offsetM, arrivalMs, departureMs };
   });
 }
 
@@ -47,16 +42,12 @@ function listExpectedTimes(calls: MeasuredCall[]) {
 export function createTimeline(calls: MeasuredCall[]): RideCall[] {
   const times = listExpectedTimes(calls);
   // A timetable in whole minutes gives consecutive calls one time. They are spread by distance.
-  const arrivalsMs = times.map(({ arrivalMs }, index) => {
-    let [firstIndex, nextIndex] = [index, index];
-    while (times[firstIndex - 1]?.departureMs === arrivalMs) firstIndex--;
-    while (times[nextIndex]?.arrivalMs === arrivalMs) nextIndex++;
-    if (nextIndex === calls.length) return arrivalMs;
-    return mapInterval(
-      calls[index].offsetM,
-      [calls[firstIndex].offsetM, calls[nextIndex].offsetM],
-      [arrivalMs, times[nextIndex].arrivalMs]
-    );
+  const arrivalsMs = times.map(({ offsetM, arrivalMs }) => {
+    const first = times.find(other => other.departureMs === arrivalMs);
+    const next = times.find(other => other.arrivalMs > arrivalMs);
+    if (!first || !next) return arrivalMs;
+    const offsetsM: Interval = [first.offsetM, next.offsetM];
+    return mapInterval(offsetM, offsetsM, [arrivalMs, next.arrivalMs]);
   });
   return calls.map((call, index) => {
     let { arrivalMs, departureMs } = times[index];

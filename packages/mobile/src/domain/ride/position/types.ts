@@ -40,8 +40,8 @@ export interface RideTrip extends Omit<Trip, 'calls' | 'shape' | 'vehicle'> {
   predictedAtMs: number | null;
 }
 
-/** Whether the user is on the vehicle of the tracked trip, and so whether its realtime data applies. `ambiguous` is `likely` with a second lookup still to come. */
-export type TripMatch = 'confirmed' | 'likely' | 'ambiguous' | 'none';
+/** Whether the user is on the vehicle of the tracked trip, and so whether its realtime data applies. */
+export type TripMatch = 'confirmed' | 'likely' | 'none';
 
 export interface PositionEstimate extends OffsetRange {
   /** The observation from which the estimate is projected. */

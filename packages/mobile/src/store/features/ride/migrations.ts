@@ -69,7 +69,12 @@ function convertVersion1(stored: RideVersion1): RideState {
     return waitingRide;
   if (stored.status === 'arrived')
     return {
-      ...finishAtCall(waitingRide, stored.destinationIndex, 'none', readyAtMs),
+      ...finishAtCall(
+        waitingRide,
+        stored.destinationIndex,
+        'likely',
+        readyAtMs
+      ),
       log,
       revisableUntilMs: stored.resumableUntilMs || null,
     };
@@ -150,7 +155,10 @@ function convertVersion3(stored: RideState): RideState {
   const { isCertain, ...exit } = ride.exit as RideExit & {
     isCertain?: boolean;
   };
-  return { ...ride, exit: { ...exit, certainty: isCertain ? 'exit' : 'none' } };
+  return {
+    ...ride,
+    exit: { ...exit, certainty: isCertain ? 'certain' : 'likely' },
+  };
 }
 
 function migrateRide(stored?: PersistedState & { session?: unknown }) {

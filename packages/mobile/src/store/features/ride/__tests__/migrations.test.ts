@@ -35,8 +35,8 @@ it('converts the diversion type passedUnobserved of version 2', async () => {
 });
 
 it.each([
-  [true, 'exit'],
-  [false, 'none'],
+  [true, 'certain'],
+  [false, 'likely'],
 ])(
   'converts an exit of version 3 with isCertain %s',
   async (isCertain, certainty) => {
@@ -65,7 +65,8 @@ it.each([
     const { effects } = reduceRide(ride, {
       type: 'tick',
       wallTimeMs,
-      nowMs: wallTimeMs,
+      // The monotonic clock of the version 3 fixture is an hour behind.
+      nowMs: wallTimeMs - (version === 3 ? 3_600_000 : 0),
       format: { t, units: 'metric', verbosity: 'normal' },
     });
 
