@@ -54,9 +54,12 @@ export type RadiusSearch<Item> = (
 export function createRadiusSearch<Item extends Coordinates>(
   items: Item[]
 ): RadiusSearch<Item> {
-  const searchBounds = createBoundsSearch(items, item =>
-    getBoundsAround([item], 0)
-  );
+  const searchBounds = createBoundsSearch(items, ({ lat, lon }) => ({
+    minLat: lat,
+    minLon: lon,
+    maxLat: lat,
+    maxLon: lon,
+  }));
   return (center, radiusM) =>
     selectWithinRadius(
       searchBounds(getBoundsAround([center], radiusM)),

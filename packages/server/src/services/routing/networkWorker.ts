@@ -4,12 +4,13 @@ import { sum } from 'd3-array';
 import Flatbush from 'flatbush';
 import { move, Piscina, transferableSymbol, valueSymbol } from 'piscina';
 import type { SizedValue } from '../regions/regionCache';
+import type { StreetGraph } from './graph/streetGraph';
 import { parseStreetGraph, type StoredStreets } from './graph/streetStore';
 import { createPathFinder } from './search/PathFinder';
 import {
   createSlicedClone,
-  listBuffers,
   restoreSlicedClone,
+  type SlicedClone,
 } from './slicedClone';
 import {
   buildStreetMap,
@@ -19,10 +20,8 @@ import { createWalkingNetwork, type WalkingNetwork } from './walkingNetwork';
 
 /** A smaller graph is built in a few milliseconds, which is less than a worker takes to start. */
 const MIN_WORKER_INPUT_BYTES = 50_000;
-/** The average ratio of the heap use of ways, areas and junctions to their serialized size. */
-const HEAP_BYTES_PER_SERIALIZED_BYTE = 2;
 
-const workerPool = new Piscina({
+const workerPool = new Piscina<BuildTask, SlicedClone>({
   filename: new URL('networkWorkerEntry.js', import.meta.url).href,
   minThreads: 0,
   maxThreads: 2,
@@ -30,98 +29,80 @@ const workerPool = new Piscina({
   idleTimeout: 10_000,
 });
 
-/** Omits the class instances, which cannot be cloned. */
-function createNetworkMessage(storedStreets: StoredStreets) {
+/** Omits the class instances and functions, which cannot be cloned. */
+function buildPlainNetwork(streetGraph: StreetGraph) {
   const {
     graph: { spatialIndex, ...graph },
     pathFinder,
     ...network
-  } = createWalkingNetwork(parseStreetGraph(storedStreets));
-  return {
-    graph: createSlicedClone(graph),
-    network: createSlicedClone(network),
-    spatialIndexData: spatialIndex.data,
-  };
-}
-
-type NetworkMessage = ReturnType<typeof createNetworkMessage>;
-
-async function restoreNetwork(
-  message: NetworkMessage
-): Promise<WalkingNetwork> {
-  const graph = await restoreSlicedClone(message.graph);
-  const network = await restoreSlicedClone(message.network);
-  const { arcs, transitions, blockByArc } = network;
-  return {
-    ...network,
-    graph: { ...graph, spatialIndex: Flatbush.from(message.spatialIndexData) },
-    pathFinder: createPathFinder(
-      arcs,
-      transitions,
-      blockByArc,
-      graph.edgeCount
-    ),
-  };
-}
-
-function sumBufferBytes(...values: unknown[]): number {
-  return sum(listBuffers(values), buffer => buffer.byteLength);
+  } = createWalkingNetwork(streetGraph);
+  return { graph, network, spatialIndexData: spatialIndex.data };
 }
 
 const BUILDER_BY_PART = {
-  network: createNetworkMessage,
-  streetMap: (storedStreets: StoredStreets) =>
-    createSlicedClone(buildStreetMap(parseStreetGraph(storedStreets))),
+  network: buildPlainNetwork,
+  streetMap: buildStreetMap,
 };
 
-type Builders = typeof BUILDER_BY_PART;
+type PartName = keyof typeof BUILDER_BY_PART;
+
+interface BuildTask extends StoredStreets {
+  part: PartName;
+}
+
+function buildClone(task: BuildTask): SlicedClone {
+  return createSlicedClone(BUILDER_BY_PART[task.part](parseStreetGraph(task)));
+}
 
 /** The task of networkWorkerEntry.js. */
-export function runWorkerTask([part, storedStreets]: [
-  keyof Builders,
-  StoredStreets,
-]) {
-  const message = BUILDER_BY_PART[part](storedStreets);
-  return move({
-    [valueSymbol]: message,
-    [transferableSymbol]: listBuffers(message),
-  });
+export function runWorkerTask(task: BuildTask) {
+  const clone = buildClone(task);
+  return move({ [valueSymbol]: clone, [transferableSymbol]: [clone.port] });
 }
 
-async function buildPart<Part extends keyof Builders>(
+async function buildPart<Part extends PartName>(
   part: Part,
   storedStreets: StoredStreets
-): Promise<ReturnType<Builders[Part]>> {
-  const { buffer } = storedStreets.bytes;
-  return buffer.byteLength < MIN_WORKER_INPUT_BYTES
-    ? (BUILDER_BY_PART[part](storedStreets) as ReturnType<Builders[Part]>)
-    : workerPool.run([part, storedStreets], { transferList: [buffer] });
+) {
+  const task = { part, ...storedStreets };
+  const { buffer } = task.bytes;
+  const clone =
+    buffer.byteLength < MIN_WORKER_INPUT_BYTES
+      ? buildClone(task)
+      : await workerPool.run(task, { transferList: [buffer] });
+  const value = await restoreSlicedClone(clone);
+  return {
+    value: value as ReturnType<(typeof BUILDER_BY_PART)[Part]>,
+    sizeBytes: clone.sizeBytes,
+  };
 }
 
-export async function buildStreetMapInWorker(
+export function buildStreetMapInWorker(
   storedStreets: StoredStreets
 ): Promise<SizedValue<RegionStreetMap>> {
-  const clone = await buildPart('streetMap', storedStreets);
-  return {
-    value: await restoreSlicedClone(clone),
-    sizeBytes: sumBufferBytes(clone) * HEAP_BYTES_PER_SERIALIZED_BYTE,
-  };
+  return buildPart('streetMap', storedStreets);
 }
 
 export async function buildNetworkInWorker(
   storedStreets: StoredStreets
 ): Promise<SizedValue<WalkingNetwork>> {
-  const message = await buildPart('network', storedStreets);
-  const value = await restoreNetwork(message);
-  const { spatialIndexData, ...cloneByName } = message;
-  const clones = Object.values(cloneByName);
-  const sizeBytes =
-    sumBufferBytes(
-      clones.map(clone => clone.otherFields),
-      spatialIndexData,
-      value.pathFinder
-    ) +
-    sumBufferBytes(clones.map(clone => clone.collections)) *
-      HEAP_BYTES_PER_SERIALIZED_BYTE;
-  return { value, sizeBytes };
+  const { value, sizeBytes } = await buildPart('network', storedStreets);
+  const { graph, network, spatialIndexData } = value;
+  const pathFinder = createPathFinder(
+    network.arcs,
+    network.transitions,
+    network.blockByArc,
+    graph.edgeCount
+  );
+  // Most of the queue's capacity is never written, and so takes no memory.
+  const { queue, ...buffers } = pathFinder.buffers;
+  return {
+    value: {
+      ...network,
+      graph: { ...graph, spatialIndex: Flatbush.from(spatialIndexData) },
+      pathFinder,
+    },
+    sizeBytes:
+      sizeBytes + sum(Object.values(buffers), array => array.byteLength),
+  };
 }
