@@ -100,10 +100,6 @@ export async function startDevApi({
     apiUrl: server.url,
     nowMs: clock.getNowMs(),
   });
-  // The preview's map reads the streets in the main thread, so a thread would load a single region twice.
-  const regions = await services.regions.listRegions();
-  if (regions.length === 1 && !process.env.REGION_THREAD_COUNT)
-    services.regionThreads.assignMainThread(regions[0]);
   await preloadRegion(services);
   const importTimer = services.regions.watchImports();
   const metricsServer = METRICS_PORT

@@ -13,7 +13,7 @@ export interface AppDependencies extends DatabaseConnection {
   rateLimits: RateLimits;
   /** The memory budget of the loaded regions. */
   regionMemoryMb?: number;
-  /** With 0, the default, the main thread holds the regions. */
+  /** By default one for each core. With 0, the main thread holds every region. */
   regionThreadCount?: number;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustedProxyCount: number;

@@ -61,6 +61,8 @@ export async function createTestApi(options: TestApiOptions = {}) {
     mailer: inbox.mailer,
     receiptVerifiers: createFakeReceiptVerifiers(clock),
     rateLimits: DEV_RATE_LIMITS,
+    // A thread takes over a second to start.
+    regionThreadCount: 0,
     trustedProxyCount: 0,
     ...overrides,
   };

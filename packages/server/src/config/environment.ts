@@ -1,15 +1,11 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 import { z } from 'zod';
 
 /** A fault in the deployment. The entry prints its message without a stack trace. */
 export class ConfigError extends Error {}
 
 type Variables = Record<string, string | undefined>;
-
-/** Each thread has a connection pool, and PostgreSQL allows 100 connections by default. */
-const MAX_DEFAULT_THREAD_COUNT = 6;
 
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 
@@ -39,7 +35,7 @@ export const operationSchema = z.object({
     .string()
     .regex(/^\d\d?$/, 'must be a number of threads, from 0 to 99')
     .transform(Number)
-    .default(Math.min(availableParallelism(), MAX_DEFAULT_THREAD_COUNT)),
+    .optional(),
   METRICS_PORT: portSchema.optional(),
 });
 

@@ -37,7 +37,9 @@ export type Services = ReturnType<typeof createServices>;
 /** Starts the regions' threads and loads the preferred region, so that the first request does not wait. Other regions load on first use. */
 export async function preloadRegion(services: Services): Promise<void> {
   const regions = await services.regions.listRegions();
-  const threads = regions.map(services.regionThreads.getThread);
-  if (regions.at(0)?.hasStreets)
-    await (threads[0] ?? services).loadRegion(regions[0]);
+  const { startThreads, getThread } = services.regionThreads;
+  startThreads(regions);
+  const region = regions.at(0);
+  if (region?.hasStreets)
+    await (getThread(region) ?? services).loadRegion(region);
 }

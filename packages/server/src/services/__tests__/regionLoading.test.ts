@@ -52,6 +52,18 @@ describe('preloadRegion', () => {
     expect(route.distanceM).toBe(80);
   });
 
+  it('starts no thread for a single region by default', async () => {
+    await importOsmMap(api.database, createStreetMap());
+    services = createServices({
+      ...api.dependencies,
+      regionThreadCount: undefined,
+    });
+
+    await preloadRegion(services);
+
+    expect(services.regionThreads.threads).toEqual([]);
+  });
+
   it('resolves when no region is imported', async () => {
     await expect(preloadRegion(services)).resolves.toBeUndefined();
   });

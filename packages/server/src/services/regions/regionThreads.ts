@@ -1,6 +1,7 @@
 // Runs each region's requests in one of several worker threads. A region is then loaded
 // once, and a search or a garbage collection delays only the regions of its own thread.
 
+import { availableParallelism } from 'node:os';
 import type { Level } from 'pino';
 import { Piscina } from 'piscina';
 import { ApiError } from '../../ApiError';
@@ -15,6 +16,8 @@ import type { RegionLoad } from './regionCache';
 import type { Region } from './types';
 
 const ENTRY_URL = new URL('../../regionThreadEntry.js', import.meta.url).href;
+/** Each thread has a connection pool, and PostgreSQL allows 100 connections by default. */
+const DEFAULT_THREAD_COUNT = Math.min(availableParallelism(), 6);
 
 function startRegionThread(
   { clock, databaseUrl, logger }: AppDependencies,
@@ -73,7 +76,7 @@ export function createRegionThreads(
   dependencies: AppDependencies,
   onLoadEnd: (load: RegionLoad) => void
 ) {
-  const { regionThreadCount = 0 } = dependencies;
+  const { regionThreadCount = DEFAULT_THREAD_COUNT } = dependencies;
   const threads: RegionThread[] = [];
   /** Null stands for the main thread. */
   const threadByRegionId = new Map<number, RegionThread | null>();
@@ -94,13 +97,16 @@ export function createRegionThreads(
     return threadByRegionId.get(region.id) ?? null;
   }
 
-  function assignMainThread(region: Region): void {
-    threadByRegionId.set(region.id, null);
+  /** By default a single region stays in the main thread: it has no other to delay, and saves two messages a request. */
+  function startThreads(regions: Region[]): void {
+    if (regions.length === 1 && dependencies.regionThreadCount === undefined)
+      threadByRegionId.set(regions[0].id, null);
+    regions.forEach(getThread);
   }
 
   async function stopThreads(): Promise<void> {
     await Promise.all(threads.map(thread => thread.stopThread()));
   }
 
-  return { threads, getThread, assignMainThread, stopThreads };
+  return { threads, getThread, startThreads, stopThreads };
 }
