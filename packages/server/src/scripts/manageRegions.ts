@@ -1,5 +1,6 @@
 // The `npm run region:list`, `region:refresh` and `region:remove` commands.
 
+import { readdirSync } from 'node:fs';
 import { constants, getPriority, setPriority } from 'node:os';
 import { Command } from 'commander';
 import type { DatabaseConnection } from '../db/database';
@@ -60,15 +61,26 @@ async function refreshRegion(
   }
 }
 
+function lowerPriority(): void {
+  const priority = Math.max(
+    getPriority(),
+    constants.priority.PRIORITY_BELOW_NORMAL
+  );
+  // On Linux each thread has a priority, including those of the garbage collector.
+  const ids =
+    process.platform === 'linux'
+      ? readdirSync('/proc/self/task')
+      : [process.pid];
+  for (const id of ids) setPriority(Number(id), priority);
+}
+
 async function refreshRegions(
   connection: DatabaseConnection,
   { name, force }: RefreshArguments,
   signal: AbortSignal
 ): Promise<void> {
   // A refresh runs beside the API, whose requests come first.
-  setPriority(
-    Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL)
-  );
+  lowerPriority();
   const { db } = connection;
   const regions = name
     ? [await requireStoredRegion(db, name)]
