@@ -56,6 +56,8 @@ describe('dangerous ways', () => {
     { highway: 'path', smoothness: 'very_bad' },
     { highway: 'path', trail_visibility: 'no' },
     { ladder: 'yes' },
+    { hazard: 'animal_crossing;rockfall' },
+    { construction: 'yes' },
     PLATFORM,
     { highway: 'platform', tram: 'yes' },
   ])('offers no route along %o', async wayTags => {
@@ -132,6 +134,7 @@ describe('closures', () => {
     [{ 'access:conditional': 'no @ Jan; yes @ (11:00-13:00)' }, NOON, true],
     [{ 'access:conditional': 'no @ (weight>7.5)' }, NOON, true],
     [{ 'access:conditional': 'no @ flood' }, NOON, false],
+    [{ seasonal: 'summer' }, NOON, false],
   ])(
     'follows the way %o on a departure at %s: %s',
     async (wayTags, time, isExpected) => {

@@ -79,6 +79,21 @@ describe('hazards along the way', () => {
     }
   );
 
+  it('reports a shared path again after a crossing', async () => {
+    const map = createMap({
+      '0,-100 0,0 0,100': { highway: 'pedestrian', bicycle: 'yes' },
+      [EASTWARD]: MILL_LANE,
+    });
+
+    const [route] = await findMapRoutes(map, '0,-90 0,50');
+
+    expect(route.steps[0].features).toMatchObject([
+      { type: 'shared_path', offsetM: 0 },
+      { type: 'crossing', offsetM: 86.5 },
+      { type: 'shared_path', offsetM: 93.5 },
+    ]);
+  });
+
   it('reports a gate between the end of the path and the destination', async () => {
     const elements = { '0,100': { barrier: 'gate' } };
 
@@ -109,6 +124,8 @@ describe('the details of a crossing', () => {
       'traffic signal, push button',
     ],
     [{ '0,0': { highway: 'crossing', kerb: 'flush' } }, 'flush curbs'],
+    [{ '0,0': { highway: 'crossing', 'kerb:both': 'flush' } }, 'flush curbs'],
+    [{ '0,-10': { kerb: 'flush', button_operated: 'yes' } }, 'push button, flush near curb'],
     [
       { '0,-10': { kerb: 'flush' }, '0,10': { kerb: 'raised' } },
       'flush near curb, raised far curb, about 20 meters wide',

@@ -2,8 +2,10 @@
 
 import {
   getAxisAngleDeg,
+  getOppositeSide,
   getPlaneBearingDeg,
   getTurnAngleDeg,
+  getTurnSide,
   offsetPoint,
 } from '@shoreline/shared';
 import { simplifyPoints } from '../graph/simplifyPoints';
@@ -19,7 +21,7 @@ import {
 const SIMPLIFY_TOLERANCE_M = 2;
 /** Two opposite bends that shift the path sideways by less than this are one straight line. */
 const MAX_JOG_OFFSET_M = 5;
-/** Centerlines that are offset by less than a road's width meet at one junction. */
+/** Adds the distance from a centerline to the sidewalk that it stands for. */
 const MAX_CENTERLINE_JOG_OFFSET_M = 8;
 /** Two bends in one direction within this distance are one rounded corner. */
 const MAX_CORNER_LENGTH_M = 12;
@@ -73,6 +75,17 @@ function getSidewaysDistanceM(lengthM: number, angleDeg: number): number {
     .eastM;
 }
 
+/** Returns true for a leg along a centerline, and for a link between one and a path on the walker's own side of the road. */
+function isOffsetOfCenterline(path: WalkedPath, first: Bend, second: Bend): boolean {
+  const getRoadSide = (offsetM: number) => getEdgeAtOffset(path, offsetM).roadSide;
+  const side = getTurnSide(first.angleDeg);
+  return (
+    getRoadSide((first.offsetM + second.offsetM) / 2) !== null ||
+    getRoadSide(first.offsetM - SIMPLIFY_TOLERANCE_M) === getOppositeSide(side) ||
+    getRoadSide(second.offsetM + SIMPLIFY_TOLERANCE_M) === side
+  );
+}
+
 function isLateralOffset(path: WalkedPath, first: Bend, second: Bend): boolean {
   const lengthM = second.offsetM - first.offsetM;
   if (first.angleDeg * second.angleDeg > 0 || lengthM > MAX_CORNER_LENGTH_M) {
@@ -85,10 +98,7 @@ function isLateralOffset(path: WalkedPath, first: Bend, second: Bend): boolean {
   const hiddenAngleDeg = isStillTurn
     ? Math.min(...anglesDeg)
     : Math.max(...anglesDeg);
-  const middleEdge = getEdgeAtOffset(path, second.offsetM - lengthM / 2);
-  const maxOffsetM = middleEdge.way.road
-    ? MAX_CENTERLINE_JOG_OFFSET_M
-    : MAX_JOG_OFFSET_M;
+  const maxOffsetM = isOffsetOfCenterline(path, first, second) ? MAX_CENTERLINE_JOG_OFFSET_M : MAX_JOG_OFFSET_M;
   return getSidewaysDistanceM(lengthM, hiddenAngleDeg) < maxOffsetM;
 }
 

@@ -92,6 +92,7 @@ function createCrossingFeature(
   const control = tags?.control ?? 'unknown';
   const hasSignal = SIGNAL_CONTROLS.includes(control);
   const isSignalStated = hasSignal || tags?.isUnsignalized;
+  const hasPushButton = tags?.hasPushButton ?? crossing.nearCurbVisit?.attributes?.crossing?.hasPushButton;
   const nearCurb = describeCurb(crossing, crossing.nearCurbVisit);
   const farCurb = describeCurb(crossing, crossing.farCurbVisit);
   const hasTactilePaving = nearCurb?.hasTactilePaving ?? null;
@@ -112,9 +113,7 @@ function createCrossingFeature(
       ? undefined
       : nodeAttributes.isAtSignalJunction,
     // The absence of a button matters only at a signal.
-    hasPushButton: hasSignal
-      ? tags?.hasPushButton
-      : tags?.hasPushButton || undefined,
+    hasPushButton: hasSignal ? hasPushButton : hasPushButton || undefined,
     isBusway: way.isBusway || undefined,
     isSlipLane: way.road?.isSlipLane || undefined,
     nearCurb,

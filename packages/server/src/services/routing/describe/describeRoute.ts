@@ -12,6 +12,7 @@ import { sum } from 'd3-array';
 import { randomUUID } from 'node:crypto';
 import type { ProfiledPath } from '../search/alternatives';
 import { findObstacle } from '../search/obstacles';
+import { chooseRoadSides } from '../search/roadSides';
 import type { RouteTarget } from '../search/routeTargets';
 import type { WalkingRouteQuery } from '../types';
 import type { WalkingNetwork } from '../walkingNetwork';
@@ -61,7 +62,7 @@ export function describeRoute(
 ): WalkingRoute {
   const { graph } = network;
   const { source, target } = arcPath;
-  const { path, crossings } = tracePathToFarCurb(network, arcPath);
+  const { path, crossings } = tracePathToFarCurb(network, chooseRoadSides(network, arcPath));
   const surroundings = {
     path,
     crossings,

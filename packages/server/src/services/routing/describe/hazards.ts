@@ -6,6 +6,7 @@ import {
   type CrossingFeature,
   type Feature,
 } from '@shoreline/shared';
+import { pairs, sort } from 'd3-array';
 import { getArmWay, getOppositeArm, isForwardArm } from '../graph/edges';
 import {
   countNodeArms,
@@ -70,8 +71,25 @@ function locateSection(path: WalkedPath, section: Span) {
   return { lat, lon, offsetM, note: '', lengthM };
 }
 
+/** Nothing announces the end of a shared path, so one that continues beyond a crossing is announced again. */
+function splitAtFarCurbs(section: Span, crossings: CrossingFeature[]): Span[] {
+  const { minLengthM } = SHARED_PATH_LIMITS;
+  const isClearOfCrossings = (startOffsetM: number) =>
+    crossings.every(
+      ({ offsetM, lengthM }) => offsetM + lengthM <= startOffsetM || offsetM >= startOffsetM + minLengthM
+    );
+  const farCurbOffsetsM = crossings
+    .filter(({ offsetM }) => offsetM >= section.startOffsetM + minLengthM)
+    .map(({ offsetM, lengthM }) => offsetM + lengthM)
+    .filter(offsetM => offsetM <= section.endOffsetM - minLengthM && isClearOfCrossings(offsetM));
+  return pairs(
+    [section.startOffsetM, ...sort(farCurbOffsetsM), section.endOffsetM],
+    (startOffsetM, endOffsetM) => ({ startOffsetM, endOffsetM })
+  );
+}
+
 /** A footway that merely permits cycling is not announced next to a cycleway, which has the warning. */
-function createSharedPathFeatures(path: WalkedPath): Feature[] {
+function createSharedPathFeatures(path: WalkedPath, crossings: CrossingFeature[]): Feature[] {
   const cycleways = findSections(
     path.edges.filter(({ way }) => isCycleway(way)),
     SHARED_PATH_LIMITS
@@ -87,13 +105,13 @@ function createSharedPathFeatures(path: WalkedPath): Feature[] {
           startOffsetM <= cycleway.endOffsetM + SHARED_PATH_LIMITS.maxGapM
       )
   );
-  return [...cycleways, ...footways].map(section => ({
-    type: 'shared_path',
-    ...locateSection(path, section),
-    isSegregated: section.parts.every(
-      ({ way }) => way.cycling === 'segregated'
-    ),
-  }));
+  return [...cycleways, ...footways].flatMap(section =>
+    splitAtFarCurbs(section, crossings).map(span => ({
+      type: 'shared_path',
+      ...locateSection(path, span),
+      isSegregated: section.parts.every(({ way }) => way.cycling === 'segregated'),
+    }))
+  );
 }
 
 function createStructureFeatures(
@@ -283,7 +301,7 @@ export function createHazardFeatures(
     ...createStructureFeatures(path, 'underpass'),
     ...createUnderBridgeFeatures(path),
     ...createStructureFeatures(path, 'bridge'),
-    ...createSharedPathFeatures(path),
+    ...createSharedPathFeatures(path, crossingFeatures),
     ...createSquareFeatures(path),
   ];
 }

@@ -1,10 +1,10 @@
 // Combines the turns of a path with its changes to the other side of a street.
 
-import { getTurnSide } from '@shoreline/shared';
+import { getAxisAngleDeg, getTurnSide } from '@shoreline/shared';
 import { MIN_UNBRANCHED_TURN_DEG } from './bends';
 import type { Crossing } from './findCrossings';
-import { findTurns, type Turn } from './turns';
-import { getEdgeAtOffset, type WalkedPath } from './walkedPath';
+import { BEARING_WINDOW_M, findTurns, type Turn } from './turns';
+import { getEdgeAtOffset, getPathBearingDeg, type WalkedPath } from './walkedPath';
 
 const SAME_POINT_DISTANCE_M = 3;
 const MIN_REVERSAL_DEG = 120;
@@ -24,6 +24,21 @@ function isBendOfCrossedRoad(
     Math.abs(angleDeg) < MIN_UNBRANCHED_TURN_DEG &&
     way.kind === 'road' &&
     way.name === crossing.way.name
+  );
+}
+
+/** The edge beside the road can be too short to have a turn, so the walker's direction is measured over a longer approach. */
+function isRoadAhead(
+  path: WalkedPath,
+  maneuvers: PathManeuver[],
+  { nodeOffsetM, wayBearingDeg }: Crossing
+): boolean {
+  const startOffsetM = nodeOffsetM - BEARING_WINDOW_M;
+  const approachDeg = getPathBearingDeg(path, startOffsetM, nodeOffsetM);
+  return (
+    startOffsetM >= 0 &&
+    getAxisAngleDeg(approachDeg, wayBearingDeg) >= MIN_UNBRANCHED_TURN_DEG &&
+    !maneuvers.some(({ offsetM }) => offsetM > startOffsetM && offsetM <= nodeOffsetM)
   );
 }
 
@@ -50,11 +65,11 @@ function addSideChange(
   } else if (turn && isBendOfCrossedRoad(path, turn, sideChange)) {
     maneuvers[maneuvers.indexOf(turn)] = maneuver;
   } else if (
-    turn &&
-    turn.offsetM <= offsetM &&
-    getTurnSide(turn.angleDeg) === sideChange.crossingSide
+    turn
+      ? turn.offsetM <= offsetM && getTurnSide(turn.angleDeg) === sideChange.crossingSide
+      : isRoadAhead(path, maneuvers, sideChange)
   ) {
-    // The turn already leads across the road, which makes this an ordinary crossing.
+    // The walker already faces across the road, which makes this an ordinary crossing.
     sideChange.crossingSide = undefined;
   } else {
     maneuvers.push(maneuver);

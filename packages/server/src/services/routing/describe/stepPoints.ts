@@ -58,14 +58,12 @@ function findLeadingCrossing(
   return crossings.find(crossing => {
     const { way, crossingSide, startOffsetM } = crossing;
     const centerOffsetM = getSpanCenterM(crossing);
-    return (
-      way.road &&
-      !crossingSide &&
-      (isShortStep ||
-        startOffsetM <= span.startOffsetM + MAX_CROSSING_LEAD_M) &&
-      centerOffsetM > span.startOffsetM + CENTER_TOLERANCE_M &&
-      centerOffsetM < span.endOffsetM - CENTER_TOLERANCE_M
-    );
+    if (!way.road || crossingSide) return false;
+    if (centerOffsetM <= span.startOffsetM + CENTER_TOLERANCE_M) return false;
+    // A turn onto the far side of a centerline is drawn at the middle of the crossing.
+    return startOffsetM <= span.startOffsetM + MAX_CROSSING_LEAD_M
+      ? centerOffsetM <= span.endOffsetM + CENTER_TOLERANCE_M
+      : isShortStep && centerOffsetM < span.endOffsetM - CENTER_TOLERANCE_M;
   });
 }
 

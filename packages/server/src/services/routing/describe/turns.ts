@@ -13,7 +13,7 @@ import {
 } from './walkedPath';
 
 /** Directions before and after a turn are measured over this distance. */
-const BEARING_WINDOW_M = 12;
+export const BEARING_WINDOW_M = 12;
 const COURSE_WINDOW_M = 20;
 const MIN_COURSE_CHANGE_DEG = 15;
 /** A smaller bend is an instruction where another way is straighter, or at the start of a crossing. */

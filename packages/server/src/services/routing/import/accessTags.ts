@@ -1,15 +1,18 @@
 // Whether, and when, a pedestrian can use a node or a way.
 
+import { listTagValues } from '../../osm/tagValues';
 import type { OsmTags } from '../../osm/types';
 import type { AccessSchedule } from '../graph/streetData';
 import { isOneOf, isTagSet } from './commonTags';
 
-const ALLOWED_ACCESS_VALUES = ['yes', 'designated', 'permissive'];
-const RESTRICTED_ACCESS_VALUES = ['customers', 'destination', 'delivery'];
+const ALLOWED_ACCESS_VALUES = ['yes', 'designated', 'official', 'permissive'];
+const RESTRICTED_ACCESS_VALUES = ['customers', 'destination', 'delivery', 'discouraged'];
 const DENIED_ACCESS_VALUES = [
   'no',
   'private',
   'permit',
+  'residents',
+  'employees',
   'military',
   'emergency',
   'agricultural',
@@ -17,10 +20,12 @@ const DENIED_ACCESS_VALUES = [
   'use_sidepath',
 ];
 
-/** Any value but "no" means water, a ladder or a climb. */
+/** Any value but "no" means water, ice, undergrowth, a ladder or a climb. */
 const DANGER_KEYS = [
   'ford',
   'tidal',
+  'ice_road',
+  'overgrown',
   'via_ferrata_scale',
   'ladder',
   'rungs',
@@ -34,19 +39,25 @@ const DANGER_VALUES_BY_KEY = Object.entries({
   highway: ['ford', 'ladder'],
   stile: ['ladder'],
   sport: ['climbing', 'via_ferrata'],
-  surface: ['stepping_stones', 'mud', 'rock', 'bare_rock', 'scree'],
+  surface: ['stepping_stones', 'mud', 'rock', 'bare_rock', 'scree', 'ice', 'snow'],
+  wetland: ['tidalflat'],
+  obstacle: ['vegetation', 'fallen_tree', 'precipice', 'hole', 'unevenness'],
   trail_visibility: ['bad', 'horrible', 'no'],
   hazard: [
+    'avalanche',
     'cliff',
     'falling_rocks',
     'landslide',
     'minefield',
     'quicksand',
+    'rockfall',
     'shooting_range',
     'tide',
     'unexploded_ordnance',
   ],
 });
+
+const MAY_BE_CLOSED_RULE = { isOpen: false, condition: '24/7 unknown' };
 
 export function parseFootAccess(
   tags: OsmTags
@@ -64,7 +75,7 @@ export function hasFootPermission(tags: OsmTags): boolean {
 export function isDangerousTerrain(tags: OsmTags): boolean {
   return (
     DANGER_KEYS.some(key => isTagSet(tags[key])) ||
-    DANGER_VALUES_BY_KEY.some(([key, values]) => isOneOf(tags[key], values)) ||
+    DANGER_VALUES_BY_KEY.some(([key, values]) => listTagValues(tags, [key]).some(value => values.includes(value))) ||
     (isTagSet(tags.sac_scale) &&
       !isOneOf(tags.sac_scale, ['strolling', 'hiking']))
   );
@@ -103,7 +114,8 @@ export function parseSchedule(
   const footText = tags['foot:conditional'];
   const lockText = tags['locked:conditional'];
   const openingHours = parseLimitedHours(tags);
-  if (!generalText && !footText && !lockText && !openingHours) return undefined;
+  const isSeasonal = isTagSet(tags.seasonal);
+  if (!generalText && !footText && !lockText && !openingHours && !isSeasonal) return undefined;
 
   const accessRules = [generalText, footText].flatMap(parseConditionalTag);
   const rules = [
@@ -115,6 +127,7 @@ export function parseSchedule(
       isOpen: value === 'no' && parseFootAccess(tags) !== 'denied',
       condition,
     })),
+    ...(isSeasonal ? [MAY_BE_CLOSED_RULE] : []),
   ];
   if (!isOpenByDefault && !rules.some(({ isOpen }) => isOpen)) return undefined;
   // "yes @ 08:00-18:00" with no other access tag implies "no" at other times.
@@ -136,7 +149,7 @@ export function parseAreaSchedule(tags: OsmTags): AccessSchedule | undefined {
   return createSchedule({
     isOpenByDefault: true,
     rules: [
-      { isOpen: false, condition: '24/7 unknown' },
+      MAY_BE_CLOSED_RULE,
       { isOpen: true, condition: openingHours },
     ],
     openingHours: undefined,

@@ -112,6 +112,10 @@ function parseCycling(tags: OsmTags): WayAttributes['cycling'] {
     'footway',
     'bridleway',
   ]);
+  if (tags.highway === 'pedestrian') {
+    const hasCyclists = isOneOf(tags.bicycle, ['yes', 'permissive', 'designated']);
+    return hasCyclists ? 'permitted' : undefined;
+  }
   if (!isPath) return undefined;
   if (
     tags.highway === 'cycleway' ||
@@ -152,6 +156,7 @@ function isRoughPath(tags: OsmTags, kind: WayKind): boolean {
 /** Access tags are not considered. */
 function isSuitableForWalking(tags: OsmTags, kind: WayKind): boolean {
   if (!tags.highway || tags.highway.startsWith('motorway')) return false;
+  if ([tags.construction, tags.disused, tags.abandoned].includes('yes')) return false;
   if (isDangerousTerrain(tags) || isRoughPath(tags, kind)) return false;
   const isForVehiclesOnly =
     tags.motorroad === 'yes' ||

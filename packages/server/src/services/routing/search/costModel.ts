@@ -151,6 +151,7 @@ export function getStairsCostM({
 
 /** Returns the cost of a full turn onto, off or within an edge. */
 export function getTurnCostM(way: WayAttributes, edgeLengthM: number): number {
+  if (way.road) return TURN_COST_M;
   if (edgeLengthM < MAX_CURB_RAMP_LENGTH_M) return CURB_RAMP_TURN_COST_M;
   if (way.kind === 'crossing') return CROSSING_TURN_COST_M;
   if (way.kind !== 'sidewalk') return TURN_COST_M;
