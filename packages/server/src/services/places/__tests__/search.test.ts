@@ -219,8 +219,8 @@ describe('search by address', () => {
 
 describe('search by a pasted or spoken address', () => {
   it.each([
-    '221 Park Rd, Riverton, MA 02116',
-    '221 Park Road Riverton MA 02116',
+    '221 Park Rd, Seaton, MA 02116',
+    '221 Park Road Seaton MA 02116',
     '221 Park Rd Apt 4B',
     '221 park apt 4',
     '221 Park Road #201',
@@ -228,11 +228,25 @@ describe('search by a pasted or spoken address', () => {
     'Flat 201, 221 Park Road',
     '2nd floor, 221 Park Road, Seaton AB1 2CD, Scotland',
     'Riverton Eye Clinic, 221 Park Road',
-    'Riverton Eye Clinic\r\n221 Park Road\r\nSuite 100\r\nRiverton',
+    'Riverton Eye Clinic\r\n221 Park Road\r\nSuite 100\r\nSeaton',
     'Studio 201, Park Road 221, 00100 Seaton, Finland',
     'two twenty one park road',
+    '221 Park Road, Sea',
+    '221 Park Road, Seatno',
+    '221 Park Road, The Netherlands',
+    '221 Park Road, rear entrance',
   ])('finds the house in %j', async queryText => {
     expect(await searchNames(queryText)).toEqual(['221 Park Road']);
+  });
+
+  it.each([
+    '221 Park Rd, Riverton, MA 02116',
+    'Park Road 221 00100 Riverton',
+    'Crumbs, 221 Park Road, Riverton',
+    'Crumbs, 5 Unknown Lane, Riverton',
+    '221 Park Road, Eastwick',
+  ])('finds nothing in another city for %j', async queryText => {
+    expect(await searchNames(queryText)).toEqual([]);
   });
 
   it('offers both houses when either number can be the unit', async () => {

@@ -6,13 +6,13 @@ import { createAddressEntry } from '../placeEntries';
 import { listAddressesByNumber } from '../placeQueries';
 import type { PlaceEntry } from '../types';
 import { interpolateAddress } from './interpolateAddress';
+import { selectInLocalities } from './localities';
 import { MatchTier } from './matchDocument';
 import { parseAddress, type ParsedAddress } from './parseAddress';
 import type { QueryVariant } from './queryVariants';
 import {
   createOutcome,
   NO_RESULTS,
-  preferLocalities,
   type SearchContext,
   type SearchOutcome,
 } from './searchResults';
@@ -107,31 +107,28 @@ export async function searchAddresses(
     }))
     .sort((first, second) => first.tier - second.tier);
   if (!bestParse || bestParse.tier === MatchTier.none) return NO_RESULTS;
-  const { address, tier, streets, addressSpellings } = bestParse;
+  const { address, tier, addressSpellings } = bestParse;
+  const selectLocal = (entries: PlaceEntry[]) =>
+    selectInLocalities(context.index, entries, localities);
 
-  const houses = (
-    await findHousesOfEitherNumber(context, addressSpellings, address)
-  ).map(createAddressEntry);
-  if (houses.length > 0) {
-    return createOutcome(tier, [preferLocalities(houses, localities)], context);
-  }
+  const rows = await findHousesOfEitherNumber(
+    context,
+    addressSpellings,
+    address
+  );
+  const houses = selectLocal(rows.map(createAddressEntry));
+  if (houses.length > 0) return createOutcome(tier, [houses], context);
   // A name that contains every word, such as "Pier 4 Cafe", ranks above a number that is not mapped.
   const unmappedTier = Math.max(tier, MatchTier.prefixes);
-  const estimates = await estimateHouses(context, addressSpellings, address);
-  if (estimates.length > 0) {
-    return createOutcome(
-      unmappedTier,
-      [preferLocalities(estimates, localities)],
-      context
-    );
-  }
+  const estimates = selectLocal(
+    await estimateHouses(context, addressSpellings, address)
+  );
+  if (estimates.length > 0)
+    return createOutcome(unmappedTier, [estimates], context);
+  const streets = selectLocal(bestParse.streets);
   if (streets.length === 0) return NO_RESULTS;
   return {
-    ...createOutcome(
-      unmappedTier,
-      [preferLocalities(streets, localities)],
-      context
-    ),
+    ...createOutcome(unmappedTier, [streets], context),
     unmatchedHouseNumber: address.houseNumber,
   };
 }

@@ -6,6 +6,7 @@ import {
   removeFillerWords,
 } from '@shoreline/shared';
 import { range } from 'd3-array';
+import { listLocalitiesIn, namesOtherCity } from './localities';
 import { isWholeNameTier, MatchTier } from './matchDocument';
 import {
   convertSpokenNumbers,
@@ -78,19 +79,21 @@ function findAddressSplit(
   return splits.find(isOnOneLine) ?? splits.at(0);
 }
 
-/** Returns the business that is named before the address when it is mapped there, and otherwise the address. */
+/**
+ * Returns the business that is named before the address when it is mapped there, and otherwise the address.
+ * Returns null when `queryText` has no number beside the name of a street of the region.
+ */
 export async function searchEmbeddedAddress(
   context: SearchContext,
   queryText: string
-): Promise<SearchOutcome> {
+): Promise<SearchOutcome | null> {
   const { index } = context;
   const split = findAddressSplit(context, queryText);
-  if (!split) return NO_RESULTS;
+  if (!split) return null;
+  if (namesOtherCity(index, split.suffix)) return NO_RESULTS;
   const addresses = await searchAddresses(context, {
     text: split.addressText,
-    localities: [...index.localities].filter(locality =>
-      ` ${split.suffix} `.includes(` ${locality} `)
-    ),
+    localities: listLocalitiesIn(index, split.suffix),
   });
   if (addresses.unmatchedHouseNumber) return addresses;
   const placeText = removeFillerWords(split.prefix);

@@ -4,7 +4,9 @@ import {
   type PlaceSearchResponse,
 } from '@shoreline/shared';
 import { addRemoteStops } from './addRemoteStops';
+import { namesOtherCity } from './localities';
 import { MatchTier } from './matchDocument';
+import { removeUnits } from './parseAddress';
 import {
   listQueryVariants,
   splitLines,
@@ -64,10 +66,13 @@ async function searchText(
   if (wholeText.tier <= MatchTier.words) return wholeText;
 
   const embedded = await searchEmbeddedAddress(context, queryText);
-  const outcome = selectBestOutcome([wholeText, embedded]);
+  const outcome = selectBestOutcome([wholeText, embedded ?? NO_RESULTS]);
   const [firstLine, ...otherLines] = splitLines(queryText);
-  const hasHouse = embedded.places.length > 0 && !embedded.unmatchedHouseNumber;
-  if (hasHouse || otherLines.length === 0) return outcome;
+  const isAddressDecided = embedded && !embedded.unmatchedHouseNumber;
+  if (isAddressDecided || otherLines.length === 0) return outcome;
+  // In "Name, street, city", a branch in another city must not find the branches here.
+  const cityText = normalizeSearchText(otherLines.slice(1).join(' '));
+  if (namesOtherCity(context.index, removeUnits(cityText))) return outcome;
 
   const firstLineVariant = {
     text: removeFillerWords(normalizeSearchText(firstLine)),

@@ -63,7 +63,9 @@ it('does not cross a street and cross back on the shortest route', async () => {
     '0,20': { crossing: 'traffic_signals' },
   });
 
-  const [route] = await findMapRoutes(map, '4,-90 4,90', { profile: 'shortest' });
+  const [route] = await findMapRoutes(map, '4,-90 4,90', {
+    profile: 'shortest',
+  });
 
   expect(listNotes(route)).toEqual([]);
 });

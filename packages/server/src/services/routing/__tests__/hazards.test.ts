@@ -125,7 +125,10 @@ describe('the details of a crossing', () => {
     ],
     [{ '0,0': { highway: 'crossing', kerb: 'flush' } }, 'flush curbs'],
     [{ '0,0': { highway: 'crossing', 'kerb:both': 'flush' } }, 'flush curbs'],
-    [{ '0,-10': { kerb: 'flush', button_operated: 'yes' } }, 'push button, flush near curb'],
+    [
+      { '0,-10': { kerb: 'flush', button_operated: 'yes' } },
+      'push button, flush near curb',
+    ],
     [
       { '0,-10': { kerb: 'flush' }, '0,10': { kerb: 'raised' } },
       'flush near curb, raised far curb, about 20 meters wide',

@@ -76,12 +76,18 @@ function getSidewaysDistanceM(lengthM: number, angleDeg: number): number {
 }
 
 /** Returns true for a leg along a centerline, and for a link between one and a path on the walker's own side of the road. */
-function isOffsetOfCenterline(path: WalkedPath, first: Bend, second: Bend): boolean {
-  const getRoadSide = (offsetM: number) => getEdgeAtOffset(path, offsetM).roadSide;
+function isOffsetOfCenterline(
+  path: WalkedPath,
+  first: Bend,
+  second: Bend
+): boolean {
+  const getRoadSide = (offsetM: number) =>
+    getEdgeAtOffset(path, offsetM).roadSide;
   const side = getTurnSide(first.angleDeg);
   return (
     getRoadSide((first.offsetM + second.offsetM) / 2) !== null ||
-    getRoadSide(first.offsetM - SIMPLIFY_TOLERANCE_M) === getOppositeSide(side) ||
+    getRoadSide(first.offsetM - SIMPLIFY_TOLERANCE_M) ===
+      getOppositeSide(side) ||
     getRoadSide(second.offsetM + SIMPLIFY_TOLERANCE_M) === side
   );
 }
@@ -98,7 +104,9 @@ function isLateralOffset(path: WalkedPath, first: Bend, second: Bend): boolean {
   const hiddenAngleDeg = isStillTurn
     ? Math.min(...anglesDeg)
     : Math.max(...anglesDeg);
-  const maxOffsetM = isOffsetOfCenterline(path, first, second) ? MAX_CENTERLINE_JOG_OFFSET_M : MAX_JOG_OFFSET_M;
+  const maxOffsetM = isOffsetOfCenterline(path, first, second)
+    ? MAX_CENTERLINE_JOG_OFFSET_M
+    : MAX_JOG_OFFSET_M;
   return getSidewaysDistanceM(lengthM, hiddenAngleDeg) < maxOffsetM;
 }
 

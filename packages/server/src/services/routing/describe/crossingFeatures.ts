@@ -92,7 +92,9 @@ function createCrossingFeature(
   const control = tags?.control ?? 'unknown';
   const hasSignal = SIGNAL_CONTROLS.includes(control);
   const isSignalStated = hasSignal || tags?.isUnsignalized;
-  const hasPushButton = tags?.hasPushButton ?? crossing.nearCurbVisit?.attributes?.crossing?.hasPushButton;
+  const hasPushButton =
+    tags?.hasPushButton ??
+    crossing.nearCurbVisit?.attributes?.crossing?.hasPushButton;
   const nearCurb = describeCurb(crossing, crossing.nearCurbVisit);
   const farCurb = describeCurb(crossing, crossing.farCurbVisit);
   const hasTactilePaving = nearCurb?.hasTactilePaving ?? null;

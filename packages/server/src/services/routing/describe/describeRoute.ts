@@ -62,7 +62,10 @@ export function describeRoute(
 ): WalkingRoute {
   const { graph } = network;
   const { source, target } = arcPath;
-  const { path, crossings } = tracePathToFarCurb(network, chooseRoadSides(network, arcPath));
+  const { path, crossings } = tracePathToFarCurb(
+    network,
+    chooseRoadSides(network, arcPath)
+  );
   const surroundings = {
     path,
     crossings,

@@ -76,12 +76,18 @@ function splitAtFarCurbs(section: Span, crossings: CrossingFeature[]): Span[] {
   const { minLengthM } = SHARED_PATH_LIMITS;
   const isClearOfCrossings = (startOffsetM: number) =>
     crossings.every(
-      ({ offsetM, lengthM }) => offsetM + lengthM <= startOffsetM || offsetM >= startOffsetM + minLengthM
+      ({ offsetM, lengthM }) =>
+        offsetM + lengthM <= startOffsetM ||
+        offsetM >= startOffsetM + minLengthM
     );
   const farCurbOffsetsM = crossings
     .filter(({ offsetM }) => offsetM >= section.startOffsetM + minLengthM)
     .map(({ offsetM, lengthM }) => offsetM + lengthM)
-    .filter(offsetM => offsetM <= section.endOffsetM - minLengthM && isClearOfCrossings(offsetM));
+    .filter(
+      offsetM =>
+        offsetM <= section.endOffsetM - minLengthM &&
+        isClearOfCrossings(offsetM)
+    );
   return pairs(
     [section.startOffsetM, ...sort(farCurbOffsetsM), section.endOffsetM],
     (startOffsetM, endOffsetM) => ({ startOffsetM, endOffsetM })
@@ -89,7 +95,10 @@ function splitAtFarCurbs(section: Span, crossings: CrossingFeature[]): Span[] {
 }
 
 /** A footway that merely permits cycling is not announced next to a cycleway, which has the warning. */
-function createSharedPathFeatures(path: WalkedPath, crossings: CrossingFeature[]): Feature[] {
+function createSharedPathFeatures(
+  path: WalkedPath,
+  crossings: CrossingFeature[]
+): Feature[] {
   const cycleways = findSections(
     path.edges.filter(({ way }) => isCycleway(way)),
     SHARED_PATH_LIMITS
@@ -109,7 +118,9 @@ function createSharedPathFeatures(path: WalkedPath, crossings: CrossingFeature[]
     splitAtFarCurbs(section, crossings).map(span => ({
       type: 'shared_path',
       ...locateSection(path, span),
-      isSegregated: section.parts.every(({ way }) => way.cycling === 'segregated'),
+      isSegregated: section.parts.every(
+        ({ way }) => way.cycling === 'segregated'
+      ),
     }))
   );
 }

@@ -4,7 +4,11 @@ import { getAxisAngleDeg, getTurnSide } from '@shoreline/shared';
 import { MIN_UNBRANCHED_TURN_DEG } from './bends';
 import type { Crossing } from './findCrossings';
 import { BEARING_WINDOW_M, findTurns, type Turn } from './turns';
-import { getEdgeAtOffset, getPathBearingDeg, type WalkedPath } from './walkedPath';
+import {
+  getEdgeAtOffset,
+  getPathBearingDeg,
+  type WalkedPath,
+} from './walkedPath';
 
 const SAME_POINT_DISTANCE_M = 3;
 const MIN_REVERSAL_DEG = 120;
@@ -38,7 +42,9 @@ function isRoadAhead(
   return (
     startOffsetM >= 0 &&
     getAxisAngleDeg(approachDeg, wayBearingDeg) >= MIN_UNBRANCHED_TURN_DEG &&
-    !maneuvers.some(({ offsetM }) => offsetM > startOffsetM && offsetM <= nodeOffsetM)
+    !maneuvers.some(
+      ({ offsetM }) => offsetM > startOffsetM && offsetM <= nodeOffsetM
+    )
   );
 }
 
@@ -66,7 +72,8 @@ function addSideChange(
     maneuvers[maneuvers.indexOf(turn)] = maneuver;
   } else if (
     turn
-      ? turn.offsetM <= offsetM && getTurnSide(turn.angleDeg) === sideChange.crossingSide
+      ? turn.offsetM <= offsetM &&
+        getTurnSide(turn.angleDeg) === sideChange.crossingSide
       : isRoadAhead(path, maneuvers, sideChange)
   ) {
     // The walker already faces across the road, which makes this an ordinary crossing.

@@ -6,7 +6,12 @@ import type { AccessSchedule } from '../graph/streetData';
 import { isOneOf, isTagSet } from './commonTags';
 
 const ALLOWED_ACCESS_VALUES = ['yes', 'designated', 'official', 'permissive'];
-const RESTRICTED_ACCESS_VALUES = ['customers', 'destination', 'delivery', 'discouraged'];
+const RESTRICTED_ACCESS_VALUES = [
+  'customers',
+  'destination',
+  'delivery',
+  'discouraged',
+];
 const DENIED_ACCESS_VALUES = [
   'no',
   'private',
@@ -39,7 +44,15 @@ const DANGER_VALUES_BY_KEY = Object.entries({
   highway: ['ford', 'ladder'],
   stile: ['ladder'],
   sport: ['climbing', 'via_ferrata'],
-  surface: ['stepping_stones', 'mud', 'rock', 'bare_rock', 'scree', 'ice', 'snow'],
+  surface: [
+    'stepping_stones',
+    'mud',
+    'rock',
+    'bare_rock',
+    'scree',
+    'ice',
+    'snow',
+  ],
   wetland: ['tidalflat'],
   obstacle: ['vegetation', 'fallen_tree', 'precipice', 'hole', 'unevenness'],
   trail_visibility: ['bad', 'horrible', 'no'],
@@ -75,7 +88,9 @@ export function hasFootPermission(tags: OsmTags): boolean {
 export function isDangerousTerrain(tags: OsmTags): boolean {
   return (
     DANGER_KEYS.some(key => isTagSet(tags[key])) ||
-    DANGER_VALUES_BY_KEY.some(([key, values]) => listTagValues(tags, [key]).some(value => values.includes(value))) ||
+    DANGER_VALUES_BY_KEY.some(([key, values]) =>
+      listTagValues(tags, [key]).some(value => values.includes(value))
+    ) ||
     (isTagSet(tags.sac_scale) &&
       !isOneOf(tags.sac_scale, ['strolling', 'hiking']))
   );
@@ -115,7 +130,8 @@ export function parseSchedule(
   const lockText = tags['locked:conditional'];
   const openingHours = parseLimitedHours(tags);
   const isSeasonal = isTagSet(tags.seasonal);
-  if (!generalText && !footText && !lockText && !openingHours && !isSeasonal) return undefined;
+  if (!generalText && !footText && !lockText && !openingHours && !isSeasonal)
+    return undefined;
 
   const accessRules = [generalText, footText].flatMap(parseConditionalTag);
   const rules = [
@@ -148,10 +164,7 @@ export function parseAreaSchedule(tags: OsmTags): AccessSchedule | undefined {
   if (!openingHours || !(tags.leisure ?? tags.landuse)) return undefined;
   return createSchedule({
     isOpenByDefault: true,
-    rules: [
-      MAY_BE_CLOSED_RULE,
-      { isOpen: true, condition: openingHours },
-    ],
+    rules: [MAY_BE_CLOSED_RULE, { isOpen: true, condition: openingHours }],
     openingHours: undefined,
   });
 }

@@ -74,7 +74,8 @@ export function parseName(tags: OsmTags): string | null {
 }
 
 export function parseCurbHeight(tags: OsmTags): Curb['height'] {
-  const sideValue = tags['kerb:left'] === tags['kerb:right'] ? tags['kerb:left'] : undefined;
+  const sideValue =
+    tags['kerb:left'] === tags['kerb:right'] ? tags['kerb:left'] : undefined;
   return Number.parseFloat(tags['kerb:height'] ?? '') === 0
     ? 'flush'
     : CURB_HEIGHT_BY_KERB.get(tags.kerb ?? tags['kerb:both'] ?? sideValue);

@@ -113,7 +113,11 @@ function parseCycling(tags: OsmTags): WayAttributes['cycling'] {
     'bridleway',
   ]);
   if (tags.highway === 'pedestrian') {
-    const hasCyclists = isOneOf(tags.bicycle, ['yes', 'permissive', 'designated']);
+    const hasCyclists = isOneOf(tags.bicycle, [
+      'yes',
+      'permissive',
+      'designated',
+    ]);
     return hasCyclists ? 'permitted' : undefined;
   }
   if (!isPath) return undefined;
@@ -156,7 +160,8 @@ function isRoughPath(tags: OsmTags, kind: WayKind): boolean {
 /** Access tags are not considered. */
 function isSuitableForWalking(tags: OsmTags, kind: WayKind): boolean {
   if (!tags.highway || tags.highway.startsWith('motorway')) return false;
-  if ([tags.construction, tags.disused, tags.abandoned].includes('yes')) return false;
+  if ([tags.construction, tags.disused, tags.abandoned].includes('yes'))
+    return false;
   if (isDangerousTerrain(tags) || isRoughPath(tags, kind)) return false;
   const isForVehiclesOnly =
     tags.motorroad === 'yes' ||

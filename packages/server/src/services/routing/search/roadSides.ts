@@ -42,14 +42,27 @@ export function chooseRoadSides(network: WalkingNetwork, path: Path): Path {
     const nextPrefixes = [appendArc(network, prefixes, arc)];
     const roadSide = getArcRoadSide(arcs, arc);
     if (roadSide && index < lastIndex) {
-      const otherArc = findArc(graph, arcs, arcs.armByArc[arc], getOppositeSide(roadSide));
+      const otherArc = findArc(
+        graph,
+        arcs,
+        arcs.armByArc[arc],
+        getOppositeSide(roadSide)
+      );
       nextPrefixes.push(appendArc(network, prefixes, otherArc));
     }
     prefixes = nextPrefixes;
   }
   const chosenArcs: number[] = [];
-  for (let prefix: Prefix | null = prefixes[0]; prefix; prefix = prefix.previous) {
+  for (
+    let prefix: Prefix | null = prefixes[0];
+    prefix;
+    prefix = prefix.previous
+  ) {
     chosenArcs.push(prefix.arc);
   }
-  return { arcs: chosenArcs.reverse(), source: path.source, target: path.target };
+  return {
+    arcs: chosenArcs.reverse(),
+    source: path.source,
+    target: path.target,
+  };
 }
