@@ -49,16 +49,13 @@ function DepartureLine({ departure, status, wallTimeMs }: DepartureRowProps) {
   const badge = (
     <LineBadge line={departure.line} color={departure.color} size="small" />
   );
-  const statusStyle = STATUS_STYLES[status];
   const wait = (
     <StatusLine
-      icon={statusStyle.icon}
+      icon={STATUS_STYLES[status].icon}
       variant="bodyStrong"
-      color={'color' in statusStyle ? statusStyle.color : 'text'}
+      color={status === 'live' ? 'success' : 'text'}
     >
-      {departure.isCancelled
-        ? format.t(`transit.status.${status}`)
-        : formatWrittenWait(getDepartureTimeMs(departure), wallTimeMs, format)}
+      {formatWrittenWait(getDepartureTimeMs(departure), wallTimeMs, format)}
     </StatusLine>
   );
   return isLargeText ? (

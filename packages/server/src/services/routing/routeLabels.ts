@@ -91,6 +91,17 @@ function countRides({ legs = [] }: Route): number {
   return legs.filter(leg => leg.type === 'ride').length;
 }
 
+/** `distanceM` omits the walks without guidance. */
+function getWalkedM({ distanceM, legs = [] }: Route): number {
+  return legs
+    .filter(leg => leg.type === 'ride')
+    .reduce(
+      (sumM, leg) =>
+        sumM + (leg.unguidedAccessM ?? 0) + (leg.unguidedEndM ?? 0),
+      distanceM
+    );
+}
+
 /** Returns the labels that apply when `routes` includes a journey, most important first. */
 function listJourneyLabels(
   routes: Route[],
@@ -108,7 +119,7 @@ function listJourneyLabels(
     [isDirect ? 'no_changes' : 'fewest_changes', fewestChanges],
     ['earliest_arrival', timeType === 'departAt' ? findEarliest(routes) : []],
     ['latest_departure', timeType === 'arriveBy' ? findLatest(routes) : []],
-    ['least_walking', findLowest(routes, route => route.distanceM)],
+    ['least_walking', findLowest(routes, getWalkedM)],
     ['fastest', findLowest(routes, route => route.durationSec)],
     timeType === 'arriveBy'
       ? ['earliest_arrival', findEarliest(journeys)]

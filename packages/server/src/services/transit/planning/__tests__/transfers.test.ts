@@ -139,6 +139,27 @@ describe('transfers', () => {
     );
   });
 
+  it('count as walking in the labels when they are unguided', async () => {
+    const files = {
+      'stops.txt': formatCsv([
+        ...DEFAULT_STOP_ROWS,
+        ...[6000, 6200, 7000, 9000].map(eastM =>
+          createStopRow(`${eastM}`, [eastM, 0])
+        ),
+      ]),
+      ...createTripFiles({
+        express: 'A 08:00, 6000 08:05',
+        expressOnward: '6200 08:15, 9000 08:20',
+        local: 'A 08:00, 7000 08:20',
+        localOnward: '7000 08:25, 9000 08:30',
+      }),
+    };
+
+    const [route] = await requestRoutes({ files, to: [9000, 0] });
+
+    expect(route.labels).toContain('least_walking');
+  });
+
   it('are limited to three', async () => {
     const files = {
       'stops.txt': formatCsv(
