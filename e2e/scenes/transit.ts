@@ -65,6 +65,18 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'stops-closed',
+    expectedText: 'Nothing is stopping here at present',
+    async reachState(app) {
+      await app.editResponses<TransitStopsResponse>(/stops$/, body => {
+        for (const departure of body.stops[0].departures ?? [])
+          departure.isCancelled = true;
+        return body;
+      });
+      await app.openTab('Transit');
+    },
+  },
+  {
     name: 'stops-outside-coverage',
     launchOptions: { position: UNMAPPED_POSITION },
     expectedText: 'No transit here yet',

@@ -109,6 +109,7 @@ export const transit = {
   stops: {
     heading: 'Stops near you',
     shelter: 'shelter',
+    closed: 'Nothing is stopping here at present',
     toward: 'Toward {{headsigns}}',
     dropOffOnly: 'Drop-off only',
     outOfService: 'No service in the next 7 days',

@@ -91,10 +91,10 @@ function GuidanceContent({ guidance }: { guidance: GuidanceState }) {
       {instruction.phase === 'finalApproach' && (
         <EntranceDial guidance={guidance} />
       )}
+      <ReopenStepsButton />
       {otherSidePosition === 'body' && (
         <OtherSideButton isAtCrossing={instruction.phase === 'crossing'} />
       )}
-      <ReopenStepsButton />
     </HeroScreen>
   );
 }

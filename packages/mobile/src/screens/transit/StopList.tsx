@@ -123,7 +123,9 @@ function StopCard({ stop, bearingDeg, wallTimeMs, ageMs }: StopCardProps) {
     direction,
     stop.facts?.hasShelter ? t('transit.stops.shelter') : null,
   ];
+  const isClosed = stop.departures?.at(0)?.isCancelled ?? false;
   const rows = (stop.departures ?? [])
+    .filter(({ isCancelled }) => !isCancelled)
     .map(departure => ({
       departure,
       wallTimeMs,
@@ -131,7 +133,11 @@ function StopCard({ stop, bearingDeg, wallTimeMs, ageMs }: StopCardProps) {
     }))
     .filter(({ status }) => status !== 'expired');
   const spokenLabel = [
-    joinSpokenParts([formatSpokenStop(stop, format), ...details]),
+    joinSpokenParts([
+      formatSpokenStop(stop, format),
+      isClosed ? t('transit.stops.closed') : null,
+      ...details,
+    ]),
     ...rows.map(({ departure, status }) =>
       formatSpokenDeparture(departure, wallTimeMs, format, status)
     ),
@@ -159,6 +165,11 @@ function StopCard({ stop, bearingDeg, wallTimeMs, ageMs }: StopCardProps) {
           {rows.map(row => (
             <DepartureLine key={getDepartureKey(row.departure)} {...row} />
           ))}
+          {isClosed && (
+            <StatusLine {...STATUS_STYLES.cancelled}>
+              {t('transit.stops.closed')}
+            </StatusLine>
+          )}
           {rows.length === 0 && <StopService stop={stop} />}
         </View>
       </Touchable>

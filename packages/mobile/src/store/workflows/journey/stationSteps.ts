@@ -102,8 +102,7 @@ export function selectCanReopenExit(state: RootState): boolean {
     return false;
   return (
     ride.plan.legIndex === session.legIndex &&
-    (status === 'arrived' ||
-      (status === 'active' && legIndex > session.legIndex)) &&
+    status === (legIndex > session.legIndex ? 'active' : 'arrived') &&
     canReopenExit(session, selectLastFix(state))
   );
 }
