@@ -92,6 +92,11 @@ export function chooseIntersection(
       entryArm,
       distanceM: getCurbDistanceM(point, fix),
       accuracyM: fix.accuracyM,
+      mayHaveTurned: state.spokenIntersections.some(
+        previous =>
+          isAtIntersection(previous, fix, fix.accuracyM) &&
+          !isAhead(previous, fix, courseDeg)
+      ),
     };
   }
   return null;

@@ -88,16 +88,20 @@ export function listLayoutDetails(layout: Layout, t: TFunction): string[] {
 /** States no distance that the error of the fix could halve. */
 function formatPointAhead(
   names: string,
-  { distanceM, accuracyM = 0 }: Approach,
+  { distanceM, accuracyM = 0, mayHaveTurned }: Approach,
   context: FormatContext,
   formatDistance = formatSpokenDistance
 ): string {
-  return distanceM < Math.max(MIN_STATED_DISTANCE_M, 2 * accuracyM)
-    ? context.t('explore.streets.justAhead', { names })
-    : context.t('explore.streets.inDistance', {
-        names,
-        distance: formatDistance(distanceM, context),
-      });
+  const text =
+    distanceM < Math.max(MIN_STATED_DISTANCE_M, 2 * accuracyM)
+      ? context.t('explore.streets.justAhead', { names })
+      : context.t('explore.streets.inDistance', {
+          names,
+          distance: formatDistance(distanceM, context),
+        });
+  return mayHaveTurned
+    ? context.t('explore.streets.unlessTurned', { text })
+    : text;
 }
 
 /** Example: "5th Avenue in 40 meters". */

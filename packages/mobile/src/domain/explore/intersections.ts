@@ -39,6 +39,8 @@ export interface Approach {
   distanceM: number;
   /** The error of `distanceM`, where it is known. */
   accuracyM?: number;
+  /** True when a turn at the previous street would not show in the fixes yet. */
+  mayHaveTurned?: boolean;
 }
 
 /** Returns true for a point on one street: a mapped crossing, or where a path meets it. */
@@ -58,9 +60,10 @@ export function getCurbDistanceM(
 
 export function isAtIntersection(
   intersection: Intersection,
-  position: Coordinates
+  position: Coordinates,
+  errorM = 0
 ): boolean {
-  return getCurbDistanceM(intersection, position) <= CORNER_MARGIN_M;
+  return getCurbDistanceM(intersection, position) <= CORNER_MARGIN_M + errorM;
 }
 
 export function isAhead(

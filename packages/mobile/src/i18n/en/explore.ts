@@ -55,6 +55,7 @@ export const explore = {
   streets: {
     inDistance: '{{names}} in {{distance}}',
     justAhead: '{{names}} just ahead',
+    unlessTurned: '{{text}}, unless you turned',
     current: 'Near the corner of {{names}}',
     crossing: 'Crossing',
     namedCrossing: '{{name}} crossing',

@@ -92,6 +92,17 @@ it('delays the next announcement until the walker has left the corners', () => {
   expect(walk.getAnnouncements()).toMatchObject([{}, { atSec: 111 }]);
 });
 
+it('adds a condition just after an intersection, where a turn would not show yet', () => {
+  const crossings = [createCrossing('Dock Lane', [0, 135])];
+  const walk = createWalk([], { ...createStreetMap(), crossings });
+
+  walk.walkNorth(120);
+
+  expect(walk.getSpeech().at(-1)).toBe(
+    'Dock Lane crossing in 20 meters, unless you turned, no lights mapped.'
+  );
+});
+
 it.each([
   ['the shops', 90, ['Deli']],
   ['Mill Lane', 0, []],
