@@ -79,9 +79,12 @@ export const scenes: Scene[] = [
       await startWalk(app, 'Little Saigon');
       await app.runInPage(({ advanceUntil, runtime, traveler }) => {
         traveler.followJourney();
-        return advanceUntil(
-          () => runtime.store.getState().guidance.session?.stepIndex === 1
-        );
+        return advanceUntil(() => {
+          const { session } = runtime.store.getState().guidance;
+          return (
+            !session || session.route.steps[1].offsetM - session.progressM < 8
+          );
+        });
       });
     },
   },

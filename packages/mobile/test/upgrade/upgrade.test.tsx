@@ -174,7 +174,7 @@ describe.each(['release-1.1', 'release-1.2'])('%s', release => {
       await travelToArrival(app);
 
       expect(app.getSpeech().join(' ')).toMatch(
-        /crossing ahead\..* You have arrived at .* Your note: Side door, ring twice/
+        /crossing ahead.* You have arrived at .* Your note: Side door, ring twice/
       );
       expect(app.runtime.navigator.getScreenName()).toBe('Arrival');
     });

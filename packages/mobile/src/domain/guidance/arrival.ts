@@ -11,7 +11,7 @@ import { hasGpsSignal } from './position/gpsHealth';
 import { STEP_ADVANCE_DISTANCE_M } from './position/stepAdvance';
 import { getRouteGeometry } from './routeGeometry';
 import type { GuidanceState, RoutePosition, RouteState } from './types';
-import { getRemainingWalk } from './upcoming';
+import { getRemainingWalk, isAcross } from './upcoming';
 import {
   getFeatureEndOffsetM,
   getMiddleOffsetM,
@@ -24,16 +24,16 @@ import {
 export const FINAL_APPROACH_DISTANCE_M = 30;
 
 /**
- * Nobody stops in a road, so a stop past its middle is a stop at the far curb. GPS error that
+ * Nobody stops in a road, so a stop that is likely past its middle is one at the far curb. GPS error that
  * recedes at walking speed also looks like a stop, so it must last as long as the rest of the crossing takes.
  */
 function isHazardPassed(hazard: Feature, position: RoutePosition): boolean {
-  const { certainProgressM, confirmedProgressM, standingSec } = position;
+  const { certainProgressM, minProgressM, standingSec } = position;
   const endOffsetM = getFeatureEndOffsetM(hazard);
   return (
     certainProgressM >= endOffsetM ||
     (standingSec > 0 &&
-      confirmedProgressM >= getMiddleOffsetM(hazard) &&
+      minProgressM >= getMiddleOffsetM(hazard) &&
       certainProgressM + standingSec * WALKING_SPEED_MPS.slow >= endOffsetM)
   );
 }
@@ -41,7 +41,7 @@ function isHazardPassed(hazard: Feature, position: RoutePosition): boolean {
 /** Returns the hazards that may be ahead. */
 export function listUnconfirmedHazards(position: RoutePosition): Feature[] {
   return getRouteFeatures(position.route).filter(
-    feature => isHazard(feature) && !isHazardPassed(feature, position)
+    feature => isHazard(feature) && !isAcross(position, feature)
   );
 }
 
@@ -60,7 +60,9 @@ export function hasArrived(position: RoutePosition): boolean {
     position.progressM >= getArrivalOffsetM(position);
   return (
     (isAtRouteEnd(position) || hasStoppedAtEnd) &&
-    listUnconfirmedHazards(position).length === 0
+    getRouteFeatures(position.route)
+      .filter(isHazard)
+      .every(hazard => isHazardPassed(hazard, position))
   );
 }
 
@@ -94,9 +96,10 @@ export function canReportArrival(state: GuidanceState): boolean {
 export function isArrivalCertain(state: GuidanceState | null): boolean {
   if (!state) return true;
   if (state.route.arrival.site?.type === 'approximate_address') return false;
-  return state.arrivalSource === 'user'
-    ? listUnconfirmedHazards(state).length === 0
-    : state.arrivalSource === 'estimate' && isAtRouteEnd(state);
+  const isAtEnd =
+    state.arrivalSource === 'user' ||
+    (state.arrivalSource === 'estimate' && isAtRouteEnd(state));
+  return isAtEnd && listUnconfirmedHazards(state).length === 0;
 }
 
 /** Measured from the estimated route point, because a single fix is too coarse at this range. */

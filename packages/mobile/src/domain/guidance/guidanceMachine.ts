@@ -131,6 +131,7 @@ function applyEvent(update: Update, event: GuidanceEvent): void {
       }
       return;
     case 'speechLost':
+      if (state.status !== 'guiding') state.prompts.lastApproach = null;
       state.restateAtMs = nowMs + RESTATE_DELAY_MS[event.outcome];
   }
 }

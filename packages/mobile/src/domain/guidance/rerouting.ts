@@ -8,18 +8,14 @@ import {
 import type { LocationFix } from '../location/types';
 import { joinSentences } from '../speech/speechText';
 import { listUnconfirmedHazards } from './arrival';
-import { startTrack } from './position/estimate';
+import { getErrorRadiusM } from './position/estimate';
 import { completeWalk } from './prompts/arrivalPrompts';
-import {
-  DIRECTION_INTERVAL_MS,
-  speakOrientation,
-  speakStatement,
-} from './prompts/speakStatements';
+import { speakStatement } from './prompts/speakStatements';
 import { emitText } from './prompts/speechEffects';
 import {
   beginRoute,
   createRouteState,
-  enterRoute,
+  joinRoute,
   mayBeOnRoute,
 } from './routeEntry';
 import { getRouteGeometry } from './routeGeometry';
@@ -33,6 +29,7 @@ import { getUnchangedSide } from './trail';
 import type { GuidanceState, RerouteReason, Update } from './types';
 import { getWalkTotals } from './upcoming';
 
+export const OFF_ROUTE_DISTANCE_M = 25;
 const MIN_REROUTE_INTERVAL_MS = 15_000;
 
 function requestReroute(
@@ -48,27 +45,28 @@ function requestReroute(
   effects.push({ type: 'requestReroute', ...request });
 }
 
-export function handleOffRoute(update: Update): void {
+export function handleOffRoute(update: Update, fix: LocationFix): void {
   const { state, effects, nowMs, format } = update;
-  const { route, trail, lastFix, lastReroute } = state;
+  const { route, trail, lastReroute } = state;
   if (state.status === 'guiding' || state.status === 'joining') {
     state.status = 'offRoute';
     state.warning = null;
-    state.restateAtMs = nowMs + DIRECTION_INTERVAL_MS;
-    effects.push(
-      { type: 'cancelSpeech' },
-      { type: 'vibrate', pattern: 'warning' }
-    );
-    emitText(update, format.t('guidance.speech.offRoute'));
+    state.restateAtMs = null;
+    effects.push({ type: 'vibrate', pattern: 'warning' });
+    // A walker who may still be on the route needs the rest of a warning.
+    const isCertain = getErrorRadiusM(fix) < OFF_ROUTE_DISTANCE_M;
+    if (isCertain) effects.push({ type: 'cancelSpeech' });
+    const key = isCertain ? 'offRoute' : 'maybeOffRoute';
+    emitText(update, format.t(`guidance.speech.${key}`));
   }
   state.referenceProgressM = state.progressM;
   const isThrottled =
     lastReroute !== null &&
     nowMs - lastReroute.requestedAtMs < MIN_REROUTE_INTERVAL_MS;
-  if (state.status !== 'offRoute' || isThrottled || !lastFix) return;
-  const point = getRouteGeometry(route).toPlanePoint(lastFix);
+  if (state.status !== 'offRoute' || isThrottled) return;
+  const point = getRouteGeometry(route).toPlanePoint(fix);
   const side = trail && getUnchangedSide(trail, point);
-  requestReroute(update, 'offRoute', lastFix, side);
+  requestReroute(update, 'offRoute', fix, side);
 }
 
 /** Returns false for a request that was superseded, or abandoned by a pause or a return to the route. */
@@ -97,8 +95,7 @@ export function applyNewRoute(update: Update, route: WalkingRoute): void {
     side &&
     getShiftTowardRoadM(side, points[0], toPlanePoint(route.origin)) > 0;
   if (lastFix && (isSideReported || isFixAcrossRoad)) {
-    enterRoute(update, startTrack(state, lastFix, points[0]));
-    speakOrientation(update, introduction);
+    joinRoute(update, lastFix, introduction, route.steps[0]);
   } else {
     beginRoute(update, introduction);
   }

@@ -1,6 +1,6 @@
 // Starts a route, and returns the walker to it.
 
-import type { WalkingRoute } from '@shoreline/shared';
+import type { Step, WalkingRoute } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
 import {
   createExactEstimate,
@@ -10,7 +10,6 @@ import {
   startTrack,
   type Track,
 } from './position/estimate';
-import { getWalkedStep } from './position/stepAdvance';
 import { speakOrientation, speakStatement } from './prompts/speakStatements';
 import { emitText } from './prompts/speechEffects';
 import { createPromptState } from './prompts/waypointPrompts';
@@ -34,7 +33,6 @@ export function createRouteState(
   return {
     ...position,
     status: 'guiding',
-    stepIndex: getWalkedStep(position).index,
     track: null,
     trail: null,
     prompts: createPromptState(position),
@@ -57,15 +55,6 @@ export function clearDeviation(state: RouteState): void {
   state.restateAtMs = null;
 }
 
-/** Replaces the position with that of a new `track`, and sets the status to `guiding`. */
-export function enterRoute({ state, nowMs }: Update, track: Track): void {
-  Object.assign(state, estimatePosition(state, track, nowMs));
-  state.track = track;
-  state.stepIndex = getWalkedStep(state).index;
-  clearDeviation(state);
-  restartTrail(state, track);
-}
-
 /** The estimate can pass a turn that is missed, so the side is the one before it, unless a road may have been crossed. */
 export function restartTrail(state: RouteState, { point }: Track): void {
   const progressM =
@@ -74,17 +63,23 @@ export function restartTrail(state: RouteState, { point }: Track): void {
     offsetM: state.progressM,
     side: getAssumedSide({ ...state, progressM }),
     points: [point],
-    hasWarning: false,
+    warningOffsetM: null,
   };
 }
 
+/** `step` is where the walker is known to be. */
 export function joinRoute(
   update: Update,
   fix: LocationFix,
-  introduction: string | null
+  introduction: string | null,
+  step?: Step
 ): void {
-  enterRoute(update, startTrack(update.state, fix));
-  speakOrientation(update, introduction);
+  const { state, nowMs } = update;
+  state.track = startTrack(state, fix, step);
+  Object.assign(state, estimatePosition(state, state.track, nowMs));
+  clearDeviation(state);
+  restartTrail(state, state.track);
+  speakOrientation(update, introduction, step?.offsetM);
 }
 
 /** True when GPS error explains the distance of `fix` from the route. */

@@ -11,10 +11,9 @@ import {
   isUsableFix,
   recordFixAccuracy,
 } from './position/gpsHealth';
-import { advanceStepIndex } from './position/stepAdvance';
 import { completeWalk, speakFinalApproach } from './prompts/arrivalPrompts';
 import { speakContextPrompts } from './prompts/contextPrompts';
-import { announceGpsLoss, speakStatement } from './prompts/speakStatements';
+import { announceGpsLoss, speakDueStatement } from './prompts/speakStatements';
 import { emitText, GPS_NOTICE_OPTIONS } from './prompts/speechEffects';
 import { speakWaypointPrompts } from './prompts/waypointPrompts';
 import { beginRoute, joinRoute } from './routeEntry';
@@ -27,26 +26,24 @@ const MIN_FIX_INTERVAL_MS = 800;
 function announceProgress(update: Update): void {
   const { state } = update;
   const { status, needsOrientation, warning } = state;
-  if (needsOrientation || warning?.type === 'wrongWay') return;
+  if (needsOrientation || warning === 'wrongWay') return;
 
   const isNearRoute = state.deviationStartedAtMs === null;
   const isOffConnector = status === 'joining' && !findWayToRoute(state);
-  // In both cases, the distance from the route may have been GPS error.
-  if (isNearRoute && (state.rerouteFailure || isOffConnector)) {
+  if (status === 'guiding' && isNearRoute && !warning) {
+    if (state.track && !state.arrivalSource && hasArrived(state)) {
+      return completeWalk(update, 'estimate');
+    }
+    speakWaypointPrompts(update, true);
+    speakContextPrompts(update);
+    speakFinalApproach(update);
+  } else if (
+    status === 'guiding' ||
+    (isNearRoute && (state.rerouteFailure || isOffConnector))
+  ) {
+    // The distance from the route may be GPS error, so the hazards are still announced.
     speakWaypointPrompts(update, false);
   }
-  if (status !== 'guiding') return;
-
-  const isOnRoute = isNearRoute && warning === null;
-  if (isOnRoute && state.track && !state.arrivalSource && hasArrived(state)) {
-    completeWalk(update, 'estimate');
-    return;
-  }
-  // A suspected departure may be GPS error, so the waypoints are still announced.
-  speakWaypointPrompts(update, isNearRoute);
-  if (!isOnRoute) return;
-  speakFinalApproach(update);
-  speakContextPrompts(update);
 }
 
 function applyFix(update: Update, fix: LocationFix): void {
@@ -55,7 +52,6 @@ function applyFix(update: Update, fix: LocationFix): void {
   Object.assign(state, estimatePosition(state, track, nowMs));
   state.lastFix = fix;
   state.track = track;
-  if (!track.outlierPoint) state.stepIndex = advanceStepIndex(state, fix);
 
   if (state.needsOrientation && !state.hasReachedRoute && !state.trail) {
     state.needsOrientation = false;
@@ -103,7 +99,5 @@ export function handleTick(update: Update): void {
   } else if (state.gps.quality !== previousQuality) {
     announceGpsLoss(update);
   }
-  if (state.restateAtMs !== null && nowMs >= state.restateAtMs) {
-    speakStatement(update);
-  }
+  speakDueStatement(update);
 }

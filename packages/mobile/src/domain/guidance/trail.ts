@@ -11,9 +11,16 @@ import {
   type StreetSide,
   type WalkingRoute,
 } from '@shoreline/shared';
+import { MAX_PROGRESS_ERROR_M } from './position/estimate';
 import { getBearingAtOffsetDeg, getRouteGeometry } from './routeGeometry';
 import { getRouteSide, getShiftTowardRoadM } from './streetSide';
-import { getMiddleOffsetM, getRouteCrossings } from './waypoints';
+import {
+  getMiddleOffsetM,
+  getRouteCrossings,
+  getWaypoints,
+  isTurn,
+  type Turn,
+} from './waypoints';
 
 const POINT_SPACING_M = 10;
 /** The track between two points that are farther apart was not observed. */
@@ -29,8 +36,21 @@ export interface Trail {
   side: StreetSide | null;
   /** Fixes, from the last one that was on the route. */
   points: PlanePoint[];
-  /** A departure is warned of once. */
-  hasWarning: boolean;
+  /** The progress at the last warning. */
+  warningOffsetM: number | null;
+}
+
+/** Returns the turn nearest to the warning of `trail`, if GPS error can explain the distance to it. */
+export function findMissedTurn(
+  route: WalkingRoute,
+  trail: Trail | null
+): Turn | undefined {
+  const getGapM = ({ offsetM }: Turn) =>
+    Math.abs(offsetM - (trail?.warningOffsetM ?? Infinity));
+  return getWaypoints(route)
+    .filter(isTurn)
+    .filter(turn => getGapM(turn) <= MAX_PROGRESS_ERROR_M)
+    .sort((first, second) => getGapM(first) - getGapM(second))[0];
 }
 
 /** Appends `point`, or removes the loop that it closes. */

@@ -27,8 +27,8 @@ export interface Prompt {
 export interface Approach {
   distanceM: number;
   bearingDeg: number;
-  /** `bearingDeg` as it was spoken. */
-  direction: string;
+  /** `bearingDeg` as the final approach worded it. */
+  direction?: string;
 }
 
 export interface PromptState {
@@ -38,14 +38,10 @@ export interface PromptState {
   describedCount: number;
   /** The same count for reminders. */
   remindedCount: number;
-  /** The cached duration of the next description. */
-  descriptionSec: number | null;
-  /** The context features before this index of the route's features are announced or skipped. */
+  /** The number of context features that are announced or skipped. */
   contextIndex: number;
   lastPromptOffsetM: number;
-  /** The offset of the last turn that was cued. */
-  lastCueOffsetM: number | null;
-  /** What the last prompt of the final approach stated. */
+  /** The way to the entrance or to the route that was last spoken. */
   lastApproach: Approach | null;
   hasOfferedArrival: boolean;
 }
@@ -67,16 +63,14 @@ export interface RoutePosition extends PositionEstimate {
 /** The part of the state that a new route replaces. */
 export interface RouteState extends RoutePosition {
   status: GuidanceStatus;
-  /** The last step whose point has been reached. */
-  stepIndex: number;
   /** Null until the first fix after a start or a resume. */
   track: Track | null;
   trail: Trail | null;
   prompts: PromptState;
-  /** The highest progress while the walker follows the route, and the lowest while not. A reversal is measured from it. */
+  /** The highest progress while the walker follows the route, and the lowest during a `wrongWay` warning. A reversal is measured from it. */
   referenceProgressM: number;
-  /** A suspected error that does not yet meet the off-route rule, and the progress at which it applies. */
-  warning: { type: 'wrongWay' | 'departure'; offsetM: number } | null;
+  /** A suspected error that does not yet meet the off-route rule. */
+  warning: 'wrongWay' | 'departure' | null;
   deviationStartedAtMs: number | null;
   /** True once a fix has been on the route. */
   hasReachedRoute: boolean;
@@ -117,6 +111,8 @@ export type GuidancePlan = Pick<
 export interface SpeechContext {
   /** True when a new prompt would have to wait for the utterance in progress. */
   isBusy: boolean;
+  /** False during any utterance, and while the microphone is open. */
+  isIdle: boolean;
   isQuiet: boolean;
   rate: number;
 }

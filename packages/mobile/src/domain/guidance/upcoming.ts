@@ -8,6 +8,7 @@ import {
   type Step,
   type Verbosity,
 } from '@shoreline/shared';
+import { STOP_ZONE_RADIUS_M } from './position/speedModes';
 import { getWalkedStep, type StepPosition } from './position/stepAdvance';
 import {
   BEARING_SPAN_M,
@@ -22,13 +23,11 @@ import type {
 } from './types';
 import {
   getFeatureEndOffsetM,
-  getMiddleOffsetM,
   getRouteCrossings,
   getRouteFeatures,
   getWaypoints,
   isDestination,
   isStraightOn,
-  type Waypoint,
 } from './waypoints';
 
 /** A turn stays current this far past its point, because the estimate can be ahead of the walker. */
@@ -109,22 +108,21 @@ export function findUpcomingCrossing({
   );
 }
 
-/** False while the walker may be waiting at the near curb of the crossing before `waypoint`. */
+/** False while the walker may be waiting at the start of `hazard`. */
 export function hasLeftCurb(
   { certainProgressM }: RoutePosition,
-  { previousCrossing }: Waypoint
+  hazard: Feature | null
 ): boolean {
-  return (
-    !previousCrossing || certainProgressM >= getMiddleOffsetM(previousCrossing)
-  );
+  return !hazard || certainProgressM > hazard.offsetM + STOP_ZONE_RADIUS_M;
 }
 
-export function isAcross(position: RoutePosition, waypoint: Waypoint): boolean {
-  const { previousCrossing } = waypoint;
+export function isAcross(
+  position: RoutePosition,
+  hazard: Feature | null
+): boolean {
   return (
-    !previousCrossing ||
-    (position.minProgressM >= getFeatureEndOffsetM(previousCrossing) &&
-      hasLeftCurb(position, waypoint))
+    hasLeftCurb(position, hazard) &&
+    (!hazard || position.minProgressM >= getFeatureEndOffsetM(hazard))
   );
 }
 

@@ -4,11 +4,28 @@ import {
   getNearestPoint,
   getPlaneBearingDeg,
   getPlaneDistanceM,
+  getTurnAngleDeg,
 } from '@shoreline/shared';
 import { ON_ROUTE_DISTANCE_M } from './position/estimate';
 import { getRouteGeometry } from './routeGeometry';
 import { findWayBack } from './trail';
-import type { GuidanceState } from './types';
+import type { Approach, GuidanceState } from './types';
+
+const MIN_APPROACH_CHANGE = { distanceM: 10, angleDeg: 60 };
+
+/** True when `approach` differs from the last spoken one by more than the drift of a standing walker's fixes. */
+export function hasApproachChanged(
+  { prompts: { lastApproach }, speedMps }: GuidanceState,
+  { distanceM, bearingDeg }: Approach
+): boolean {
+  if (!lastApproach) return true;
+  const angleDeg = getTurnAngleDeg(lastApproach.bearingDeg, bearingDeg);
+  return (
+    Math.abs(distanceM - lastApproach.distanceM) >=
+      MIN_APPROACH_CHANGE.distanceM ||
+    (speedMps !== 0 && Math.abs(angleDeg) >= MIN_APPROACH_CHANGE.angleDeg)
+  );
+}
 
 export function isAwayFromRoute({
   status,

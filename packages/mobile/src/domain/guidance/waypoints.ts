@@ -27,6 +27,8 @@ export type Waypoint = Subject & {
   endOffsetM: number;
   /** The last crossing of the waypoints before this one. */
   previousCrossing: CrossingFeature | null;
+  /** True when a crossing begins within MIN_HAZARD_GAP_M. */
+  isBeforeCrossing: boolean;
 };
 
 export type Turn = Waypoint & { step: Step };
@@ -105,6 +107,10 @@ export const getWaypoints = memoizeByRoute((route: WalkingRoute) => {
       offsetM,
       endOffsetM: feature ? getFeatureEndOffsetM(feature) : offsetM,
       previousCrossing,
+      isBeforeCrossing: getRouteCrossings(route).some(
+        next =>
+          next.offsetM >= offsetM && next.offsetM < offsetM + MIN_HAZARD_GAP_M
+      ),
     });
     if (feature?.type === 'crossing') previousCrossing = feature;
   }

@@ -21,6 +21,7 @@ import type { IconComponent } from '../../components/Icon';
 import { MANEUVER_ICONS } from '../../components/icons/routeIcons';
 import { isOnFinalApproach } from '../../domain/guidance/arrival';
 import { hasGpsSignal } from '../../domain/guidance/position/gpsHealth';
+import { isStepReached } from '../../domain/guidance/position/stepAdvance';
 import type { GuidanceState } from '../../domain/guidance/types';
 import {
   findUpcomingCrossing,
@@ -134,7 +135,7 @@ function describeCrossing(
   }
   const step = getUpcomingStep(guidance);
   const hasTurnFirst = step.offsetM <= crossing.offsetM;
-  if (hasTurnFirst && step.index > guidance.stepIndex) return null;
+  if (hasTurnFirst && !isStepReached(step, guidance.progressM)) return null;
 
   const waypoints = getWaypoints(guidance.route);
   const index = waypoints.findIndex(({ feature }) => feature === crossing);
@@ -194,7 +195,7 @@ function describeUpcomingStep(
 ): Instruction {
   const format = getWalkFormat(guidance, context.format);
   const step = getUpcomingStep(guidance);
-  const isAtTurn = step.index <= guidance.stepIndex;
+  const isAtTurn = isStepReached(step, guidance.progressM);
   const distanceM = roundPromptDistanceM(step.offsetM - guidance.progressM);
   if (!isAtTurn && isOrientationCurrent(guidance)) {
     const title = formatOrientation(guidance, context);

@@ -5,7 +5,7 @@ import { createAppTranslator } from '../../../i18n';
 import type { LocationFix } from '../../location/types';
 import { createGuidanceState, reduceGuidance } from '../guidanceMachine';
 import type { GuidanceEffect, GuidanceInput, GuidanceState } from '../types';
-import { getCoordinates, type Position } from './routeFixtures';
+import { getCoordinates, STRAIGHT_ROUTE, type Position } from './routeFixtures';
 
 const { t } = createAppTranslator();
 
@@ -23,6 +23,7 @@ export class Replay {
   /** Null stops the fixes. */
   accuracyM: number | null = 5;
   isSpeechBusy = false;
+  isAnswering = false;
   isQuiet = false;
   hasLocationPermission = true;
   private effects: GuidanceEffect[] = [];
@@ -65,7 +66,12 @@ export class Replay {
       nowMs: this.nowMs,
       headingDeg,
       hasLocationPermission: this.hasLocationPermission,
-      speech: { isBusy: this.isSpeechBusy, isQuiet: this.isQuiet, rate },
+      speech: {
+        isBusy: this.isSpeechBusy,
+        isIdle: !this.isSpeechBusy && !this.isAnswering,
+        isQuiet: this.isQuiet,
+        rate,
+      },
       format: { t, units, verbosity },
     });
     this.state = state;
@@ -162,4 +168,12 @@ export class Replay {
   getTimeline(): string[] {
     return this.timeline;
   }
+}
+
+/** Follows Alder Street, whose road is to the east, for 50 m and then walks through `targets`. */
+export function leaveRoute(...targets: Position[]): Replay {
+  return new Replay(STRAIGHT_ROUTE)
+    .walkTo([0, 50])
+    .clearEffects()
+    .walkTo(...targets);
 }

@@ -61,6 +61,17 @@ describe('arrival', () => {
     expect(replay.state.status).toBe('guiding');
   });
 
+  it('has a countdown that waits for an answer to end', () => {
+    const replay = new Replay(PLAIN_ROUTE).walkTo([0, 60]).clearEffects();
+    replay.isAnswering = true;
+    replay.walkTo([0, 82]);
+    replay.isAnswering = false;
+
+    expect(replay.walkTo([0, 83]).getTranscript()).toEqual([
+      'Entrance: about 15 meters, to the north.',
+    ]);
+  });
+
   it('describes no door at a transit stop', () => {
     const replay = new Replay(PLAIN_ROUTE, { isFinalLeg: false }).walkTo([
       0, 100,
@@ -105,7 +116,20 @@ describe('a route that ends at a far curb', () => {
     const replay = new Replay(FAR_CURB_ROUTE).walkTo([0, 88]).waitSeconds(30);
 
     expect(replay.walkTo([0, 100]).state.status).toBe('guiding');
-    expect(replay.waitSeconds(10).state.status).toBe('arrived');
+    expect(replay.waitSeconds(20).state.status).toBe('arrived');
+  });
+
+  it('names the crossing in an arrival that leaves it unconfirmed', () => {
+    const replay = new Replay(FAR_CURB_ROUTE)
+      .walkTo([0, 88])
+      .waitSeconds(30)
+      .clearEffects();
+
+    replay.walkTo([0, 100]).waitSeconds(20);
+
+    expect(replay.getTranscript()[0]).toBe(
+      `You are near Riverside Chemist. ${CROSSING_WARNING}`
+    );
   });
 
   it.each([
@@ -193,7 +217,8 @@ describe('after an arrival', () => {
 
   it('resumes guidance after a short jump to before the last crossing', () => {
     const replay = new Replay(FAR_CURB_ROUTE)
-      .walkTo([0, 115])
+      .walkTo([0, 110])
+      .waitSeconds(20)
       .standAt([0, 86], 10);
 
     expect(replay.getEffects('revokeArrival')).toHaveLength(1);

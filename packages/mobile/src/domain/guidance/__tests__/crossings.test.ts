@@ -47,15 +47,18 @@ describe('a corner with two crossings', () => {
   it('is described before the first curb, and has only short cues after it', () => {
     const replay = new Replay(CORNER_ROUTE).clearEffects();
 
-    replay.walkTo([0, 116], [18, 116], [18, 130]);
+    replay
+      .walkTo([0, 100])
+      .waitSeconds(10)
+      .walkTo([0, 116], [18, 116], [18, 130]);
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "60 s: In 35 meters, cross Mill Lane: audible signal. Once across, turn right to cross Alder Street: marked.",
         "60 s: Once across, turn left.",
-        "85 s: Mill Lane crossing ahead.",
-        "119 s: At the far curb, cross right.",
-        "132 s: At the far curb, turn left.",
+        "85 s: Mill Lane crossing ahead, then cross right, then left.",
+        "123 s: At the corner, cross right.",
+        "140 s: At the far curb, turn left.",
       ]
     `);
   });
@@ -104,9 +107,9 @@ describe('a corner with two crossings', () => {
   it('has a shorter cue at half the speech rate', () => {
     const replay = new Replay(CORNER_ROUTE, { speechRate: 0.5 });
 
-    replay.walkTo([0, 116], [3, 116]);
+    replay.walkTo([0, 100]).waitSeconds(10).walkTo([0, 116], [3, 116]);
 
-    expect(replay.getTranscript().at(-1)).toBe('At far curb, cross right.');
+    expect(replay.getTranscript().at(-1)).toBe('Corner, cross right.');
   });
 
   it('is described again when Quiet has interrupted its description', () => {
@@ -124,15 +127,15 @@ describe('a corner with two crossings', () => {
 });
 
 it('says "island", not "far curb", between the stages of a crossing', () => {
-  const stage = { type: 'crossing', lengthM: 8, stageCount: 2 } as const;
+  const stage = { type: 'crossing', lengthM: 14, stageCount: 2 } as const;
   const route = createRoute([
     {
       bearingDeg: 0,
-      lengthM: 70,
+      lengthM: 76,
       features: [{ ...stage, atM: 60, stageNumber: 1 }],
     },
     {
-      landmark: 'far_curb',
+      landmark: 'island',
       bearingDeg: 90,
       lengthM: 100,
       features: [{ ...stage, atM: 3, stageNumber: 2 }],
@@ -143,13 +146,13 @@ it('says "island", not "far curb", between the stages of a crossing', () => {
     .clearEffects()
     .walkTo([0, 60])
     .waitSeconds(10)
-    .walkTo([0, 70], [20, 70]);
+    .walkTo([0, 76], [20, 76]);
 
   expect(replay.getTranscript()).toMatchInlineSnapshot(`
     [
       "In 35 meters, cross Mill Lane: audible signal, stage 1 of 2.",
       "From the island, turn right to cross Mill Lane: audible signal.",
-      "Mill Lane crossing ahead.",
+      "Mill Lane crossing ahead, then cross right.",
       "On the island, cross right.",
     ]
   `);
@@ -262,6 +265,18 @@ it('describes a turn and its crossing as one, and a section that starts between 
       "74 s: Path shared with bikes.",
     ]
   `);
+});
+
+it('announces a section between two crossings after their description', () => {
+  const route = createStraightRoute([
+    { type: 'crossing', atM: 100 },
+    { type: 'shared_path', atM: 110, lengthM: 8 },
+    { type: 'crossing', atM: 118, streetNames: ['Quay Road'] },
+  ]);
+
+  const replay = new Replay(route).walkTo([0, 80]);
+
+  expect(replay.getTranscript().at(-1)).toBe('Path shared with bikes ahead.');
 });
 
 it('warns of a crossing although inaccurate fixes have not confirmed the one before it', () => {

@@ -195,7 +195,7 @@ describe('a prompt that is due during other speech', () => {
     replay.isSpeechBusy = false;
 
     expect(replay.walkTo([0, 82]).getTranscript()).toEqual([
-      'Turn left in 20 meters.',
+      'Left in 20 meters.',
     ]);
   });
 

@@ -36,7 +36,7 @@ describe('speech transcript', () => {
       [
         "0 s: Head north along Alder Street, at 3 o'clock. In 100 meters, turn left onto 5th Avenue.",
         "0 s: The road should be on your right. If not, choose “I’m on the other side”.",
-        "65 s: Turn left in 30 meters.",
+        "65 s: Left in 30 meters.",
         "85 s: Turn left in 10 meters.",
         "96 s: At the corner of 5th Avenue, turn left.",
         "128 s: Entrance: about 30 meters, at 12 o'clock.",
@@ -70,7 +70,7 @@ describe('speech transcript', () => {
         "417 s: In 30 meters, turn right onto Quay Road.",
         "437 s: Turn right in 10 meters.",
         "447 s: At the corner, turn right.",
-        "479 s: Ahead, bike path crossing.",
+        "477 s: Ahead, bike path crossing.",
         "518 s: Bridge ahead.",
       ]
     `);
@@ -85,11 +85,11 @@ describe('speech transcript', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "0 s: Head north along Alder Street. In 300 meters, cross Mill Lane.",
-        "275 s: Ahead, cross Mill Lane: audible signal.",
-        "356 s: Ahead, stairs: going down, 12 steps.",
+        "274 s: Ahead, cross Mill Lane: audible signal.",
+        "355 s: Ahead, stairs: going down, 12 steps.",
         "437 s: Right in 10 meters.",
         "447 s: Corner, right.",
-        "479 s: Ahead, bike path crossing.",
+        "477 s: Ahead, bike path crossing.",
       ]
     `);
   });
@@ -122,10 +122,10 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "275 s: Ahead, cross Mill Lane: audible signal.",
-        "356 s: Ahead, stairs: going down, 12 steps.",
+        "274 s: Ahead, cross Mill Lane: audible signal.",
+        "355 s: Ahead, stairs: going down, 12 steps.",
         "447 s: Corner, right.",
-        "479 s: Ahead, bike path crossing.",
+        "477 s: Ahead, bike path crossing.",
       ]
     `);
   });
@@ -143,10 +143,10 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "26 s: In 30 meters, turn left onto Quay Road. Then turn right onto Union Way.",
+        "26 s: In 30 meters, turn left onto Quay Road. Then turn right.",
         "45 s: Turn left in 10 meters.",
         "57 s: At the corner, turn left.",
-        "61 s: Turn right in 5 meters.",
+        "57 s: Turn right in 10 meters.",
         "64 s: At the corner, turn right.",
       ]
     `);

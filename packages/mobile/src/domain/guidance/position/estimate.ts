@@ -6,6 +6,7 @@ import {
   getPointAtOffset,
   interpolatePoint,
   projectOntoPath,
+  type Coordinates,
   type PlanePoint,
   type WalkingRoute,
 } from '@shoreline/shared';
@@ -39,13 +40,7 @@ export const MAX_PROGRESS_ERROR_M = 15;
 const POSITION_LAG_SEC = 2;
 const MAX_GAP_SEC = 20;
 const MIN_STANDING_PROBABILITY = 0.8;
-const QUANTILES = {
-  certain: 0.002,
-  confirmed: 0.02,
-  min: 0.1,
-  median: 0.5,
-  max: 0.9,
-};
+const QUANTILES = { certain: 0.0003, min: 0.1, median: 0.5, max: 0.9 };
 const ZERO_VECTOR: PlanePoint = { eastM: 0, northM: 0 };
 
 /** Offsets along the route. They are negative before its start, and exceed its length after its end. */
@@ -54,9 +49,7 @@ export interface PositionEstimate {
   /** The bounds of the likely interval around `progressM`. */
   minProgressM: number;
   maxProgressM: number;
-  /** The walker has very likely come this far. It never grows while the walker stands. */
-  confirmedProgressM: number;
-  /** The same with less risk, for decisions that can wait for more fixes. */
+  /** The walker has almost certainly come this far. */
   certainProgressM: number;
   /** 0 while standing, and negative toward the start. */
   speedMps: number;
@@ -85,7 +78,6 @@ export function createExactEstimate(progressM: number): PositionEstimate {
     progressM,
     minProgressM: progressM,
     maxProgressM: progressM,
-    confirmedProgressM: progressM,
     certainProgressM: progressM,
     speedMps: 0,
     standingSec: 0,
@@ -94,17 +86,14 @@ export function createExactEstimate(progressM: number): PositionEstimate {
 
 /** Returns the estimate at `nowMs`, by dead reckoning from the last accepted fix. */
 export function estimatePosition(
-  {
-    route,
-    confirmedProgressM,
-    certainProgressM,
-  }: Omit<TrackedPosition, 'track'>,
+  { route, minProgressM, certainProgressM }: Omit<TrackedPosition, 'track'>,
   { distribution, timestampMs, standingSec }: Track,
   nowMs: number
 ): PositionEstimate {
   const isStanding = standingSec > 0;
   const speedMps = isStanding ? 0 : distribution.meanSpeedMps;
   const medianM = getOffsetQuantileM(distribution, QUANTILES.median);
+  // GPS error can last for minutes, so a wait must not raise the lower bounds.
   const getReachedM = (probability: number, previousM: number) =>
     Math.min(
       getOffsetQuantileM(distribution, probability),
@@ -122,9 +111,8 @@ export function estimatePosition(
   );
   return {
     progressM: medianM + advanceM,
-    minProgressM: getOffsetQuantileM(distribution, QUANTILES.min),
+    minProgressM: getReachedM(QUANTILES.min, minProgressM),
     maxProgressM: getOffsetQuantileM(distribution, QUANTILES.max) + advanceM,
-    confirmedProgressM: getReachedM(QUANTILES.confirmed, confirmedProgressM),
     certainProgressM: getReachedM(QUANTILES.certain, certainProgressM),
     speedMps,
     standingSec,
@@ -181,20 +169,21 @@ export function getDistanceToRouteM(
     .distanceM;
 }
 
-/** Starts the filter from `fix` alone. `knownPoint` replaces the fix when the walker is known to be elsewhere. */
+/** Starts the filter from `fix` alone. `knownPosition` replaces the fix when the walker is known to be elsewhere. */
 export function startTrack(
   position: TrackedPosition,
   fix: LocationFix,
-  knownPoint?: PlanePoint
+  knownPosition: Coordinates = fix
 ): Track {
   const geometry = getRouteGeometry(position.route);
   const point = geometry.toPlanePoint(fix);
+  const knownPoint = geometry.toPlanePoint(knownPosition);
   const distribution = createDistribution(
     ...getSearchWindow(position, point),
     offsetM => {
       const distanceM = getPlaneDistanceM(
         getPointAtOffset(geometry, offsetM),
-        knownPoint ?? point
+        knownPoint
       );
       return (
         -((distanceM / getErrorSigmaM(fix)) ** 2) / 2 -
@@ -209,7 +198,7 @@ export function startTrack(
     distribution,
     bias: getErrorVector(position.route, point, distribution),
     driftM: 0,
-    knownErrorM: getPlaneDistanceM(point, knownPoint ?? point),
+    knownErrorM: getPlaneDistanceM(point, knownPoint),
     standingSec: 0,
   };
 }

@@ -17,37 +17,24 @@ export const SPEED_MODES = [
 
 const MEAN_STOP_DURATION_SEC = 25;
 const MEAN_PACE_DURATION_SEC = 12;
-const STOP_ZONE_RADIUS_M = 2;
-/** A stop zone surrounds each waypoint and near curb. Nearly every walker stops at a signal and at the destination. */
-const STOPS_PER_M = {
-  required: 0.6,
-  stopZone: 0.2,
-  road: 0.001,
-  elsewhere: 0.004,
-};
+/** A walker stops within this distance of a curb or a waypoint. */
+export const STOP_ZONE_RADIUS_M = 2;
+/** Nearly every walker stops at a signal and at the destination. */
+const STOPS_PER_M = { required: 0.6, waypoint: 0.2, elsewhere: 0.004 };
 
 /** Where zones overlap, the first applies. */
 const getStopZones = memoizeByRoute(route => {
   const crossings = getRouteCrossings(route);
   const waypoints = getWaypoints(route);
   const createZones = (points: { offsetM: number }[], stopsPerM: number) =>
-    points.map(({ offsetM }) => ({
-      startM: offsetM - STOP_ZONE_RADIUS_M,
-      endM: offsetM + STOP_ZONE_RADIUS_M,
-      stopsPerM,
-    }));
+    points.map(({ offsetM }) => ({ centerM: offsetM, stopsPerM }));
   const requiredStops = [
     ...crossings.filter(hasSignal),
     ...waypoints.slice(-1),
   ];
   return [
     ...createZones(requiredStops, STOPS_PER_M.required),
-    ...createZones([...crossings, ...waypoints], STOPS_PER_M.stopZone),
-    ...crossings.map(({ offsetM, lengthM }) => ({
-      startM: offsetM,
-      endM: offsetM + lengthM,
-      stopsPerM: STOPS_PER_M.road,
-    })),
+    ...createZones([...crossings, ...waypoints], STOPS_PER_M.waypoint),
   ];
 });
 
@@ -58,11 +45,14 @@ export function createStopDensity(
   maxOffsetM: number
 ): (offsetM: number) => number {
   const zones = getStopZones(route).filter(
-    ({ startM, endM }) => startM <= maxOffsetM && endM >= minOffsetM
+    ({ centerM }) =>
+      centerM >= minOffsetM - STOP_ZONE_RADIUS_M &&
+      centerM <= maxOffsetM + STOP_ZONE_RADIUS_M
   );
   return offsetM =>
-    zones.find(({ startM, endM }) => startM <= offsetM && offsetM <= endM)
-      ?.stopsPerM ?? STOPS_PER_M.elsewhere;
+    zones.find(
+      ({ centerM }) => Math.abs(offsetM - centerM) <= STOP_ZONE_RADIUS_M
+    )?.stopsPerM ?? STOPS_PER_M.elsewhere;
 }
 
 /** Returns a function from the mode probabilities of the bin at `startIndex` to those `elapsedSec` later. Each call overwrites the previous result. */

@@ -1,16 +1,16 @@
 // The prompts of the final approach, and the end of the walk.
 
-import { getTurnAngleDeg } from '@shoreline/shared';
 import {
   canReportArrival,
   getVectorToEntrance,
+  hasArrived,
   isNearRouteEnd,
   isOnFinalApproach,
-  listUnconfirmedHazards,
 } from '../arrival';
 import type { ArrivalSource, Update } from '../types';
 import { findUpcomingCrossing, getRemainingWalk } from '../upcoming';
 import { getMiddleOffsetM, getWaypoints, isDestination } from '../waypoints';
+import { hasApproachChanged } from '../wayToRoute';
 import {
   formatArrivalOffer,
   formatEntrancePosition,
@@ -22,15 +22,12 @@ import { formatPromptDistance } from '../wording/formatStep';
 import {
   emitInstructions,
   emitText,
+  isSilent,
   toPrompts,
-  wouldWaitInQueue,
 } from './speechEffects';
 
 /** It differs from GUIDANCE_KEY_PREFIX, so the start of the next leg does not cancel the announcement. */
 export const ARRIVAL_KEY_PREFIX = 'arrival:';
-
-/** The position of the entrance is spoken again after either change. */
-const MIN_APPROACH_CHANGE = { distanceM: 10, angleDeg: 60 };
 
 const ARRIVAL_REVIEW_DURATION_MS = 3 * 60_000;
 
@@ -74,15 +71,8 @@ function speakEntrancePosition(update: Update): void {
   const { state, format } = update;
   const { lastApproach } = state.prompts;
   const vector = getVectorToEntrance(state);
-  if (lastApproach) {
-    const hasChanged =
-      Math.abs(vector.distanceM - lastApproach.distanceM) >=
-        MIN_APPROACH_CHANGE.distanceM ||
-      (state.speedMps !== 0 &&
-        Math.abs(getTurnAngleDeg(lastApproach.bearingDeg, vector.bearingDeg)) >=
-          MIN_APPROACH_CHANGE.angleDeg);
-    if (!hasChanged || format.verbosity === 'brief') return;
-  }
+  if (lastApproach && format.verbosity === 'brief') return;
+  if (!hasApproachChanged(state, vector)) return;
   const direction = formatRelativeDirection(vector.bearingDeg, update);
   state.prompts.lastApproach = { ...vector, direction };
   emitText(
@@ -101,11 +91,9 @@ function offerArrivalReport(update: Update): void {
   if (state.speedMps !== 0 || state.prompts.hasOfferedArrival || isAtCurb) {
     return;
   }
-  // The stop itself confirms such a hazard within seconds.
-  const awaitsConfirmation = listUnconfirmedHazards(state).some(
-    hazard => state.confirmedProgressM >= getMiddleOffsetM(hazard)
-  );
-  if (awaitsConfirmation) return;
+  // The stop itself can end the walk within seconds.
+  if (!state.arrivalSource && hasArrived({ ...state, standingSec: Infinity }))
+    return;
   state.prompts.hasOfferedArrival = true;
   emitInstructions(update, toPrompts(formatArrivalOffer(state, format)));
 }
@@ -117,8 +105,8 @@ export function speakFinalApproach(update: Update): void {
   const isLastLeg = isDestination(
     getWaypoints(state.route)[state.prompts.waypointIndex]
   );
-  if (!wouldWaitInQueue(update) && isLastLeg && isOnFinalApproach(state)) {
+  if (isSilent(update) && isLastLeg && isOnFinalApproach(state)) {
     speakEntrancePosition(update);
   }
-  if (!wouldWaitInQueue(update)) offerArrivalReport(update);
+  if (isSilent(update)) offerArrivalReport(update);
 }

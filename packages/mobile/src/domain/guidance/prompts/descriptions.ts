@@ -13,11 +13,6 @@ import {
 /** A walker who stands or walks slowly can reach this speed during a prompt. */
 const MIN_PLANNING_SPEED_MPS = 1;
 
-export function getSpeechDurationSec(prompts: Prompt[], rate: number): number {
-  const text = prompts.map(prompt => prompt.text).join(' ');
-  return estimateSpeechDurationMs(text, rate) / 1000;
-}
-
 export function getPlanningSpeedMps({ speedMps }: RoutePosition): number {
   return Math.max(MIN_PLANNING_SPEED_MPS, speedMps);
 }
@@ -27,9 +22,9 @@ export function getSpeechDistanceM(
   { state, speech }: Update,
   prompts: Prompt[]
 ): number {
-  return (
-    getPlanningSpeedMps(state) * getSpeechDurationSec(prompts, speech.rate)
-  );
+  const text = prompts.map(prompt => prompt.text).join(' ');
+  const durationSec = estimateSpeechDurationMs(text, speech.rate) / 1000;
+  return getPlanningSpeedMps(state) * durationSec;
 }
 
 /** Omits a turn that is already made, because a second one could lead into the road. Its hazard stays. */
@@ -60,7 +55,7 @@ export function describeWaypoints(
   }));
 }
 
-/** Returns the fullest description that ends before the first waypoint. Details are dropped, never waypoints. */
+/** A description that would not end before its first feature loses its details, never a waypoint. */
 export function fitDescription(
   update: Update,
   waypoints: Waypoint[],
@@ -68,16 +63,13 @@ export function fitDescription(
 ): Prompt[] {
   if (waypoints.length === 0) return [];
   const { progressM, maxProgressM } = update.state;
-  const briefFormat = { ...format, verbosity: 'brief' } as const;
   const deadline = waypoints.find(({ feature }) => feature) ?? waypoints[0];
-  for (const candidateFormat of [format, briefFormat]) {
-    const prompts = describeWaypoints(waypoints, progressM, candidateFormat);
-    if (maxProgressM + getSpeechDistanceM(update, prompts) < deadline.offsetM) {
-      return prompts;
-    }
-  }
-  return describeWaypoints(waypoints, progressM, {
-    ...briefFormat,
-    omitsDetails: true,
-  });
+  const prompts = describeWaypoints(waypoints, progressM, format);
+  return maxProgressM + getSpeechDistanceM(update, prompts) < deadline.offsetM
+    ? prompts
+    : describeWaypoints(waypoints, progressM, {
+        ...format,
+        verbosity: 'brief',
+        omitsDetails: true,
+      });
 }

@@ -1,7 +1,6 @@
 // The reminder before a waypoint, and the cue at a turn.
 
-import { hasSignal } from '@shoreline/shared';
-import type { RoutePosition, Update } from '../types';
+import type { Update } from '../types';
 import {
   getCurbClearanceM,
   hasLeftCurb,
@@ -10,19 +9,14 @@ import {
   toMinPosition,
 } from '../upcoming';
 import {
-  getMiddleOffsetM,
   getTurnDirection,
   getWaypoints,
   isAtFarCurb,
+  isTurn,
   type Turn,
   type Waypoint,
 } from '../waypoints';
-import {
-  formatConditionalCue,
-  formatCue,
-  formatLateCue,
-  formatShortCue,
-} from '../wording/formatCues';
+import { formatCue, formatShortCue } from '../wording/formatCues';
 import { formatReminder } from '../wording/formatWaypoints';
 import { getPlanningSpeedMps, getSpeechDistanceM } from './descriptions';
 import {
@@ -37,8 +31,6 @@ import {
 export const REMINDER_DISTANCE_M = 12;
 /** The duration of a typical reminder or cue at speech rate 1. */
 const SHORT_PROMPT_SEC = 2.5;
-/** Exceeds a usual stop to listen for traffic. */
-const LONG_STOP_SEC = 12;
 
 export function getShortPromptDistanceM({ state, speech }: Update): number {
   return (getPlanningSpeedMps(state) * SHORT_PROMPT_SEC) / speech.rate;
@@ -46,26 +38,38 @@ export function getShortPromptDistanceM({ state, speech }: Update): number {
 
 function emitShortPrompt(
   update: Update,
-  type: 'reminder' | 'cue' | 'conditionalCue',
-  { index }: Waypoint,
+  type: 'reminder' | 'cue',
+  waypoints: Waypoint[],
   text: string
 ): void {
   const { state } = update;
+  const [{ index }] = waypoints;
   if (state.status === 'guiding') state.restateAtMs = null;
   state.prompts.remindedCount = Math.max(
     state.prompts.remindedCount,
     index + 1
   );
-  state.prompts.lastPromptOffsetM = state.progressM;
   emitPrompt(
     update,
-    { text, waypointIndexes: [index] },
+    { text, waypointIndexes: waypoints.map(waypoint => waypoint.index) },
     {
       priority: 'alert',
       key: `${INSTRUCTION_KEY_PREFIX}${type}:${index}`,
       ttlMs: SHORT_PROMPT_TTL_MS / Math.min(1, update.speech.rate),
     }
   );
+}
+
+/** GPS often cannot confirm a far curb in time for a cue, so the reminder of a crossing includes the turns there. */
+function listReminderWaypoints({ state }: Update, first: Waypoint): Waypoint[] {
+  const waypoints = getWaypoints(state.route);
+  let lastIndex = first.index;
+  for (const waypoint of waypoints.slice(first.index + 1)) {
+    const previous = waypoints[waypoint.index - 1];
+    if (previous.feature?.type !== 'crossing' || !isAtFarCurb(waypoint)) break;
+    if (isTurn(waypoint)) lastIndex = waypoint.index;
+  }
+  return waypoints.slice(first.index, lastIndex + 1);
 }
 
 export function speakDueReminder(update: Update, waypoint: Waypoint): void {
@@ -78,46 +82,27 @@ export function speakDueReminder(update: Update, waypoint: Waypoint): void {
   // Stairs can follow a long wait at a curb, so their reminder is neither postponed to the far curb nor skipped.
   const hasTime =
     waypoint.step || waypoint.feature.type !== 'stairs'
-      ? isAcross(state, waypoint) && distanceM >= 2 * speechM
-      : hasLeftCurb(state, waypoint);
-  const previous = getWaypoints(state.route)[waypoint.index - 1];
-  const isNext = !previous || state.progressM >= previous.offsetM;
-  if (!isNear || !isNext || !hasTime || wouldWaitInQueue(update)) return;
+      ? isAcross(state, waypoint.previousCrossing) && distanceM >= 2 * speechM
+      : hasLeftCurb(state, waypoint.previousCrossing);
+  if (!isNear || !hasTime || wouldWaitInQueue(update)) return;
 
-  const text = formatReminder(waypoint, distanceM, format);
-  emitShortPrompt(update, 'reminder', waypoint, text);
+  const waypoints = listReminderWaypoints(update, waypoint);
+  const text = formatReminder(waypoints, distanceM, format);
+  emitShortPrompt(update, 'reminder', waypoints, text);
 }
 
-/** True when the walker seems to stand at the far curb that `turn` directly follows. No later fix can confirm that. */
-function isWaitingForCue(position: RoutePosition, turn: Turn): boolean {
-  const { route, minProgressM, progressM, maxProgressM, standingSec } =
-    position;
-  const crossing = turn.previousCrossing;
-  if (!crossing || !isAtFarCurb(turn) || standingSec === 0) return false;
-  const previous = getWaypoints(route)[turn.index - 1];
-  if (previous.step && previous.feature !== crossing) return false;
-
-  const middleOffsetM = getMiddleOffsetM(crossing);
-  const isLongStop = standingSec > LONG_STOP_SEC;
-  // At lights, a long stop is typical of the near curb, and the fixes drift during it. Elsewhere it suggests the far curb.
-  return hasSignal(crossing) || crossing.isAtSignalJunction
-    ? !isLongStop && minProgressM >= middleOffsetM
-    : (isLongStop ? maxProgressM : progressM) >= middleOffsetM;
-}
-
-export function isCueDue(update: Update, waypoint: Turn): boolean {
+export function isCueDue(update: Update, turn: Turn): boolean {
   const { state } = update;
-  if (isWaitingForCue(state, waypoint)) return true;
-  // On a crossing, an early turn would lead along the road.
-  const leadM = isAcross(state, waypoint) ? getShortPromptDistanceM(update) : 1;
+  const { offsetM, feature, previousCrossing } = turn;
   // A cue to cross must not come when the walker has already turned into the road.
   const mayBeAtHazard =
-    waypoint.feature !== null &&
-    isAcross(state, waypoint) &&
-    state.maxProgressM >= waypoint.offsetM;
+    feature !== null &&
+    isAcross(state, previousCrossing) &&
+    state.maxProgressM >= offsetM;
   return (
-    (waypoint.offsetM - state.progressM <= leadM || mayBeAtHazard) &&
-    hasLeftCurb(state, waypoint)
+    hasLeftCurb(state, previousCrossing) &&
+    (mayBeAtHazard ||
+      offsetM - state.progressM <= getShortPromptDistanceM(update))
   );
 }
 
@@ -140,29 +125,11 @@ function fitCue(update: Update, turn: Turn): string {
 }
 
 export function speakCue(update: Update, waypoint: Turn): void {
-  const { state, format } = update;
-  if (waypoint.previousCrossing && !hasLeftCurb(state, waypoint)) {
-    // A vibration cannot state the condition, so there is none.
-    const text = formatConditionalCue(
-      waypoint,
-      waypoint.previousCrossing,
-      format
-    );
-    emitShortPrompt(update, 'conditionalCue', waypoint, text);
-    state.prompts.lastCueOffsetM = waypoint.offsetM;
-    return;
-  }
+  const { state } = update;
   // An instruction for a turn that is already made could be taken for the next corner or, on a crossing, lead along the road.
-  if (
-    isTurnPassed(waypoint.step, waypoint.feature ? state : toMinPosition(state))
-  ) {
-    if (getCurbClearanceM(state) > 0) {
-      emitShortPrompt(update, 'cue', waypoint, formatLateCue(waypoint, format));
-    }
-    return;
-  }
-  emitShortPrompt(update, 'cue', waypoint, fitCue(update, waypoint));
-  state.prompts.lastCueOffsetM = waypoint.offsetM;
+  const position = waypoint.feature ? state : toMinPosition(state);
+  if (isTurnPassed(waypoint.step, position)) return;
+  emitShortPrompt(update, 'cue', [waypoint], fitCue(update, waypoint));
   const direction = getTurnDirection(waypoint.step);
   const pattern = direction === 'back' ? 'warning' : direction;
   update.effects.push({ type: 'vibrate', pattern });

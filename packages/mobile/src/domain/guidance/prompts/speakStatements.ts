@@ -8,7 +8,11 @@ import {
   isTurn,
   type Waypoint,
 } from '../waypoints';
-import { findWayToRoute, isAwayFromRoute } from '../wayToRoute';
+import {
+  findWayToRoute,
+  hasApproachChanged,
+  isAwayFromRoute,
+} from '../wayToRoute';
 import {
   formatAssumedSide,
   formatOrientation,
@@ -28,8 +32,8 @@ import {
 import { createStatement, MAX_GROUP_DISTANCE_M } from './statements';
 import { createPromptState, recordDescription } from './waypointPrompts';
 
-/** While the walker is away from the route, the way to it is restated at this interval. */
-export const DIRECTION_INTERVAL_MS = 20_000;
+/** The minimum interval between two statements of the way to the route. */
+const DIRECTION_INTERVAL_MS = 20_000;
 
 export function speakStatement(
   update: Update,
@@ -40,10 +44,17 @@ export function speakStatement(
     ...toPrompts([introduction]),
     ...createStatement(state, update),
   ]);
-  state.restateAtMs =
-    isAwayFromRoute(state) && findWayToRoute(state)
-      ? nowMs + DIRECTION_INTERVAL_MS
-      : null;
+  const way = isAwayFromRoute(state) ? findWayToRoute(state) : null;
+  state.restateAtMs = way && nowMs + DIRECTION_INTERVAL_MS;
+  if (way) state.prompts.lastApproach = way;
+}
+
+/** The way to the route is restated only when it has changed. */
+export function speakDueStatement(update: Update): void {
+  const { state, nowMs } = update;
+  if (nowMs < (state.restateAtMs ?? Infinity)) return;
+  const way = isAwayFromRoute(state) && findWayToRoute(state);
+  if (!way || hasApproachChanged(state, way)) speakStatement(update);
 }
 
 /** No prompt follows until GPS returns, so the way ahead is stated unless it is already described. */
@@ -92,17 +103,9 @@ function speakAssumedSide(update: Update): void {
 
 /** The walker can face any way, so a turn within TURN_HOLD_DISTANCE_M is replaced by the direction after it. */
 function getOrientationOffsetM(state: RouteState): number {
-  const { route, progressM, prompts } = state;
-  const waypoints = getWaypoints(route);
-  // A walker who returns to a cued turn must not repeat the crossing before it.
-  if (
-    prompts.lastCueOffsetM !== null &&
-    Math.abs(prompts.lastCueOffsetM - progressM) <= TURN_HOLD_DISTANCE_M
-  ) {
-    return prompts.lastCueOffsetM;
-  }
+  const { route, progressM } = state;
   const waypoint =
-    waypoints[
+    getWaypoints(route)[
       findCurrentWaypointIndex({ ...state, orientedAtOffsetM: -Infinity })
     ];
   const isAtTurn =
@@ -113,10 +116,11 @@ function getOrientationOffsetM(state: RouteState): number {
 /** Speaks the direction to walk and the next waypoint, and restarts the prompts from the current progress. */
 export function speakOrientation(
   update: Update,
-  introduction: string | null
+  introduction: string | null,
+  offsetM = getOrientationOffsetM(update.state)
 ): void {
   const { state } = update;
-  state.orientedAtOffsetM = getOrientationOffsetM(state);
+  state.orientedAtOffsetM = offsetM;
   state.prompts = createPromptState(state);
   state.needsOrientation = false;
   state.restateAtMs = null;

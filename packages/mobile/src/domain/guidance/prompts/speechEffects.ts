@@ -40,8 +40,12 @@ export function getSpeechContext(
   queue: SpeechQueueState,
   rate: number
 ): SpeechContext {
-  const isQuiet = queue.quietUntilMs !== null;
-  return { isBusy: isAlertInProgress(queue), isQuiet, rate };
+  return {
+    isBusy: isAlertInProgress(queue),
+    isIdle: queue.current === null && !queue.isListening,
+    isQuiet: queue.quietUntilMs !== null,
+    rate,
+  };
 }
 
 /** A distance would be out of date after a wait in the speech queue. */
@@ -49,11 +53,17 @@ export function wouldWaitInQueue({ speech, effects }: Update): boolean {
   return speech.isBusy || effects.some(effect => effect.type === 'speak');
 }
 
+/** A prompt that is not urgent also waits for an answer. */
+export function isSilent(update: Update): boolean {
+  return update.speech.isIdle && !wouldWaitInQueue(update);
+}
+
 export function emitPrompt(
-  { effects }: Update,
+  { state, effects }: Update,
   { text, waypointIndexes }: Prompt,
   options: SpeechOptions
 ): void {
+  state.prompts.lastPromptOffsetM = state.progressM;
   effects.push({
     type: 'speak',
     request: { text, ...options },

@@ -21,11 +21,8 @@ import {
 import { lowercaseFirstLetter } from '../wording/formatCues';
 import type { WalkFormat } from '../wording/formatStep';
 import {
-  describeWaypoints,
   fitDescription,
-  getPlanningSpeedMps,
   getSpeechDistanceM,
-  getSpeechDurationSec,
   listSpokenWaypoints,
 } from './descriptions';
 import {
@@ -47,10 +44,8 @@ export function createPromptState(position: RoutePosition): PromptState {
     waypointIndex,
     describedCount: waypointIndex,
     remindedCount: waypointIndex,
-    descriptionSec: null,
     contextIndex: 0,
     lastPromptOffsetM: position.progressM,
-    lastCueOffsetM: null,
     lastApproach: null,
     hasOfferedArrival: false,
   };
@@ -69,15 +64,12 @@ function hasPreview(waypoint: Waypoint, { verbosity }: WalkFormat): boolean {
 
 /** Returns the distance before `waypoint` at which the description of its group is due. */
 function getPreviewDistanceM(update: Update, waypoint: Waypoint): number {
-  const { state, speech, format } = update;
-  state.prompts.descriptionSec ??= getSpeechDurationSec(
-    describeWaypoints(
-      listSpokenWaypoints(state, waypoint.index),
-      state.progressM,
-      format
-    ),
-    speech.rate
-  );
+  const { state, format } = update;
+  // The description of a waypoint takes about 1.5 times as long as a short prompt.
+  const speechM =
+    1.5 *
+    getShortPromptDistanceM(update) *
+    listGroupWaypoints(state.route, waypoint.index).length;
   // A count of park paths is valid only when it is heard before the first of them.
   const branchOffsetM = waypoint.step?.passedBranchOffsetsM?.find(
     offsetM => waypoint.offsetM - offsetM < 2 * PREVIEW_DISTANCE_M
@@ -87,7 +79,7 @@ function getPreviewDistanceM(update: Update, waypoint: Waypoint): number {
     waypoint.offsetM -
       (branchOffsetM ?? waypoint.offsetM) +
       getWarningMarginM(update) +
-      getPlanningSpeedMps(state) * state.prompts.descriptionSec
+      speechM
   );
 }
 
@@ -112,8 +104,6 @@ export function recordDescription(
   state.prompts.remindedCount = lastPrompt
     ? lastPrompt.waypointIndexes[0] + 1
     : index;
-  state.prompts.descriptionSec = null;
-  state.prompts.lastPromptOffsetM = state.progressM;
 }
 
 /** A turn can rely on its reminder and cue, except after a crossing, where those can be withheld. */
@@ -161,7 +151,7 @@ function isDescriptionDue(update: Update, waypoint: Waypoint): boolean {
   );
 }
 
-function speakDueDescription(update: Update, isNearRoute: boolean): void {
+function speakDueDescription(update: Update, isOnRoute: boolean): void {
   const { state, format } = update;
   const { waypointIndex, describedCount } = state.prompts;
   const waypoint = getWaypoints(state.route).at(
@@ -171,16 +161,16 @@ function speakDueDescription(update: Update, isNearRoute: boolean): void {
   if (!isDescriptionDue(update, waypoint)) return;
 
   const waypoints = listSpokenWaypoints(state, waypoint.index);
-  if (!isNearRoute && !waypoints.some(({ feature }) => feature)) return;
+  if (!isOnRoute && !waypoints.some(({ feature }) => feature)) return;
   const spokenCount =
     waypoints
       .map((_, index) => needsDescription(waypoints, index, format))
       .lastIndexOf(true) + 1;
   const prompts = fitDescription(update, waypoints.slice(0, spokenCount), {
     ...format,
-    omitsCornerName: format.verbosity === 'normal',
+    omitsStreetName: format.verbosity === 'normal',
   });
-  if (prompts.length > 0 && (!isNearRoute || state.warning)) {
+  if (prompts.length > 0 && !isOnRoute) {
     const sentence = lowercaseFirstLetter(prompts[0].text);
     prompts[0].text = format.t('guidance.speech.ifOnRoute', { sentence });
   }
@@ -189,25 +179,22 @@ function speakDueDescription(update: Update, isNearRoute: boolean): void {
 }
 
 /** Restarts the prompts when the estimate has jumped far ahead of the next waypoint or behind the previous one. */
-function alignPrompts({ state }: Update): void {
-  const { route, prompts, progressM } = state;
+function alignPrompts({ state }: Update, isOnRoute: boolean): void {
+  const { route, prompts } = state;
   const waypointIndex = findCurrentWaypointIndex(toMinPosition(state));
-  const waypoints = getWaypoints(route);
   const previousOffsetM =
-    waypoints[prompts.waypointIndex - 1]?.offsetM ?? -Infinity;
-  const isCuePending =
-    prompts.waypointIndex < prompts.describedCount &&
-    progressM - waypoints[prompts.waypointIndex].offsetM <=
-      MAX_PROGRESS_ERROR_M;
-  if (previousOffsetM - state.maxProgressM > MAX_PROGRESS_ERROR_M) {
+    getWaypoints(route)[prompts.waypointIndex - 1]?.offsetM ?? -Infinity;
+  if (
+    isOnRoute &&
+    previousOffsetM - state.maxProgressM > MAX_PROGRESS_ERROR_M
+  ) {
     state.prompts = createPromptState(state);
-  } else if (waypointIndex > prompts.waypointIndex && !isCuePending) {
+  } else if (waypointIndex > prompts.waypointIndex) {
     state.prompts.waypointIndex = waypointIndex;
-    state.prompts.descriptionSec = null;
   }
 }
 
-function speakDueShortPrompt(update: Update, isNearRoute: boolean): void {
+function speakDueShortPrompt(update: Update, isOnRoute: boolean): void {
   const { state, speech } = update;
   const { waypointIndex, describedCount, remindedCount } = state.prompts;
   const waypoint = getWaypoints(state.route)[waypointIndex];
@@ -215,27 +202,24 @@ function speakDueShortPrompt(update: Update, isNearRoute: boolean): void {
 
   const overrunM = state.progressM - waypoint.offsetM;
   if (isTurn(waypoint) && isCueDue(update, waypoint)) {
-    if (isNearRoute) speakCue(update, waypoint);
-    if (isNearRoute || overrunM > 0) state.prompts.waypointIndex += 1;
+    if (isOnRoute) speakCue(update, waypoint);
+    if (isOnRoute || overrunM > 0) state.prompts.waypointIndex += 1;
   } else if (!waypoint.step && overrunM >= 0) {
     state.prompts.waypointIndex += 1;
   } else if (
     waypointIndex >= remindedCount &&
     (isHazard(waypoint.feature) ||
-      (waypoint.step && isNearRoute && !speech.isQuiet))
+      (waypoint.step && isOnRoute && !speech.isQuiet))
   ) {
     speakDueReminder(update, waypoint);
   }
 }
 
-/** Without `isNearRoute`, only features are announced. */
-export function speakWaypointPrompts(
-  update: Update,
-  isNearRoute: boolean
-): void {
-  alignPrompts(update);
-  speakDueShortPrompt(update, isNearRoute);
-  speakDueDescription(update, isNearRoute);
+/** Without `isOnRoute` the walker can face any way, so only features are announced. */
+export function speakWaypointPrompts(update: Update, isOnRoute: boolean): void {
+  alignPrompts(update, isOnRoute);
+  speakDueShortPrompt(update, isOnRoute);
+  speakDueDescription(update, isOnRoute);
 }
 
 /** Quiet may have cut off the description of a hazard. It becomes due again, unless the walker is already at it. */
@@ -243,5 +227,4 @@ export function resetInterruptedDescription({ state, speech }: Update): void {
   const { waypointIndex } = state.prompts;
   if (!speech.isBusy || getCurbClearanceM(state) <= 0) return;
   state.prompts.describedCount = waypointIndex;
-  state.prompts.descriptionSec = null;
 }

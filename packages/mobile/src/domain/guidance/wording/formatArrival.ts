@@ -117,13 +117,12 @@ export function formatArrivalWarning(
   state: GuidanceState,
   format: FormatContext
 ): string | null {
-  if (isArrivalCertain(state)) return null;
-  if (state.arrivalSource === 'user')
-    return formatHazardWarning(state, format) || null;
   if (state.arrivalSource === 'router') {
     return format.t('guidance.arrival.otherWay');
   }
-  if (isAtRouteEnd(state)) return null;
+  const hazardWarning = formatHazardWarning(state, format);
+  if (hazardWarning) return hazardWarning;
+  if (state.arrivalSource === 'user' || isAtRouteEnd(state)) return null;
   const key = endsAtSite(state.route.arrival) ? 'notExact' : 'fartherOn';
   return format.t(`guidance.arrival.${key}`);
 }

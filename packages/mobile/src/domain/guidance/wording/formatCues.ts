@@ -12,12 +12,7 @@ import {
   type Step,
 } from '@shoreline/shared';
 import { joinSentences } from '../../speech/speechText';
-import {
-  endsOnIsland,
-  getTurnDirection,
-  isAtFarCurb,
-  type Turn,
-} from '../waypoints';
+import { type Turn } from '../waypoints';
 
 export function lowercaseFirstLetter(text: string): string {
   return text.charAt(0).toLowerCase() + text.slice(1);
@@ -37,31 +32,20 @@ export function formatCrossedWay(
 }
 
 /** Returns the step with a landmark that agrees with the features around it. */
-export function getCueStep({ step, feature, previousCrossing }: Turn): Step {
-  if (step.landmark === 'far_curb' && endsOnIsland(previousCrossing)) {
-    return { ...step, landmark: 'island' };
+export function getCueStep({ step, feature, isBeforeCrossing }: Turn): Step {
+  // A walker who already faces the next road would take "the far curb" for the one across it.
+  if (step.landmark === 'far_curb' && isBeforeCrossing) {
+    return { ...step, landmark: 'corner' };
   }
   return step.landmark === 'stairs_end' && feature?.type === 'stairs'
     ? { ...step, landmark: 'stairs' }
     : step;
 }
 
-/** GPS drift can trigger a cue during the wait at a near curb, which is also a corner and a crossing. */
-function addCrossingCondition(
-  text: string,
-  turn: Turn,
-  { t }: FormatContext
-): string {
-  const { landmark } = turn.step;
-  return isAtFarCurb(turn) && landmark !== 'far_curb' && landmark !== 'island'
-    ? t('guidance.speech.onceAcross', { clause: lowercaseFirstLetter(text) })
-    : text;
-}
-
 /** Example: "At the corner of Mill Lane, turn left." */
 export function formatCue(turn: Turn, format: FormatContext): string {
   return joinSentences([
-    addCrossingCondition(formatTurnCue(getCueStep(turn), format), turn, format),
+    formatTurnCue(getCueStep(turn), format),
     format.verbosity === 'detailed' && formatRoadSide(turn.step, format),
   ]);
 }
@@ -95,7 +79,7 @@ export function formatTurnAction(step: Step, format: FormatContext): string {
 }
 
 /** Examples: "turn left", and "cross left" with `isCrossing`. */
-function formatCueClause(
+export function formatCueClause(
   step: Step,
   isCrossing: boolean,
   format: FormatContext
@@ -106,39 +90,11 @@ function formatCueClause(
     : formatTurnAction(step, format);
 }
 
-/**
- * A cue that is also true at the near curb of `crossing`. Examples: "If across Mill Lane, turn left.",
- * and "If across, cross right.", which is shorter because it is heard at the next near curb.
- */
-export function formatConditionalCue(
-  { step, feature }: Turn,
-  crossing: CrossingFeature,
-  format: FormatContext
-): string {
-  const isCrossing = feature?.type === 'crossing';
-  const acrossKey = isCrossing ? 'ifAcross' : 'ifAcrossNamed';
-  const key = endsOnIsland(crossing) ? 'ifOnIsland' : acrossKey;
-  return joinSentences([
-    format.t(`guidance.speech.${key}`, {
-      name: formatCrossedWay(crossing, format),
-      clause: formatCueClause(step, isCrossing, format),
-    }),
-  ]);
-}
-
 /** A cue of about 2 s. Examples: "At the far curb, turn left.", "On the island, cross right." */
 export function formatShortCue(turn: Turn, format: FormatContext): string {
   const { step, feature } = turn;
   const namesCrossing =
     feature?.type === 'crossing' && step.landmark !== 'crossing';
   const clause = formatCueClause(step, namesCrossing, format);
-  const text = joinSentences([
-    formatAtLandmark(getCueStep(turn), clause, format),
-  ]);
-  return addCrossingCondition(text, turn, format);
-}
-
-/** States a turn that seems to be made. Example: "The route turned left." */
-export function formatLateCue({ step }: Turn, { t }: FormatContext): string {
-  return t(`guidance.speech.hasTurned.${getTurnDirection(step)}`);
+  return joinSentences([formatAtLandmark(getCueStep(turn), clause, format)]);
 }

@@ -22,6 +22,7 @@ import {
 import {
   formatAtLandmark,
   formatCrossedWay,
+  formatCueClause,
   formatTurnAction,
   getCueStep,
   lowercaseFirstLetter,
@@ -42,8 +43,8 @@ export type DescriptionFormat = WalkFormat & {
   /** A feature is only named. */
   omitsDetails?: boolean;
   followsIsland?: boolean;
-  /** A street that the cue will name is omitted. */
-  omitsCornerName?: boolean;
+  /** A turn leaves the name of its street to the cue. */
+  omitsStreetName?: boolean;
 };
 
 /** A later stage follows "From the island", so it needs no number. At traffic lights, only the lack of markings is spoken. */
@@ -146,8 +147,8 @@ export function formatDescription(
   }
   if (waypoint.step && !waypoint.feature && format.verbosity !== 'brief') {
     const { name, cornerStreetName } = waypoint.step;
-    return format.omitsCornerName && name && name === cornerStreetName
-      ? formatReminder(waypoint, distanceM, format)
+    return format.omitsStreetName && name && name === cornerStreetName
+      ? formatReminder([waypoint], distanceM, { ...format, verbosity: 'brief' })
       : formatStepAhead(waypoint.step, roundPromptDistanceM(distanceM), format);
   }
   const distance = formatPromptDistance(distanceM, format);
@@ -164,13 +165,13 @@ export function formatFollowingDescription(
   const { step, feature } = waypoint;
   const crossing =
     previous.feature?.type === 'crossing' ? previous.feature : null;
+  // A count of park paths cannot wait for the cue.
   const omitsName =
+    format.omitsStreetName &&
     isTurn(waypoint) &&
     !feature &&
     !step?.crossingSide &&
-    (crossing?.streetNames ?? [previous.step?.name, null]).some(
-      name => name === step?.name
-    );
+    !step?.passedBranchOffsetsM?.length;
   const followsIsland = endsOnIsland(crossing);
   const clauseFormat = { ...format, followsIsland };
   const clause =
@@ -211,21 +212,31 @@ function formatHazardName(feature: Feature, format: FormatContext): string {
   return t(`guidance.speech.${isDriveway ? 'driveway' : 'roadCrossing'}`);
 }
 
-/** Examples: "Turn left in 10 meters.", "Mill Lane crossing ahead." */
+/** Examples: "Turn left in 10 meters.", and "Mill Lane crossing ahead, then left." with a second waypoint. */
 export function formatReminder(
-  { step, feature }: Waypoint,
+  [{ step, feature }, ...followingWaypoints]: Waypoint[],
   distanceM: number,
   format: FormatContext
 ): string {
   const { t } = format;
   const distance = formatPromptDistance(distanceM, format);
-  if (!step) {
-    // A walker who trusts "in 10 meters" could step off a curb that is much nearer.
-    const title = formatHazardName(feature, format);
-    return t('guidance.speech.featureAhead', { title });
-  }
-  const action = capitalizeText(formatTurnAction(step, format));
+  const action = step ? capitalizeText(formatTurnAction(step, format)) : '';
   if (!feature) return t('guidance.speech.turnIn', { action, distance });
   const title = formatHazardName(feature, format);
-  return t('guidance.speech.turnToHazardIn', { action, distance, title });
+  // A walker who trusts "in 10 meters" could step off a curb that is much nearer.
+  let first: string = step
+    ? t('guidance.speech.turnToHazardIn', { action, distance, title })
+    : t('guidance.speech.featureAhead', { title });
+  const briefFormat = { ...format, verbosity: 'brief' } as const;
+  for (const next of followingWaypoints) {
+    const second = next.step
+      ? formatCueClause(
+          next.step,
+          next.feature?.type === 'crossing',
+          briefFormat
+        )
+      : t('guidance.speech.nextCrossing');
+    first = t('guidance.speech.sequence', { first, second });
+  }
+  return joinSentences([first]);
 }

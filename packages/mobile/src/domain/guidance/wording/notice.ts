@@ -2,9 +2,9 @@
 
 import type { FormatContext } from '@shoreline/shared';
 import { joinSentences } from '../../speech/speechText';
-import { MAX_PROGRESS_ERROR_M } from '../position/estimate';
+import { findMissedTurn } from '../trail';
 import type { GuidanceState, RerouteFailure } from '../types';
-import { getCrossedStreetName, getWaypoints, isTurn } from '../waypoints';
+import { getCrossedStreetName } from '../waypoints';
 import {
   formatRouteDirection,
   listWayToRouteSentences,
@@ -35,21 +35,15 @@ export function getNoticeType({
 }: GuidanceState): NoticeType | null {
   if (status === 'arrived') return null;
   if (status !== 'guiding') return rerouteFailure ?? status;
-  return needsOrientation ? 'locating' : (warning?.type ?? null);
+  return needsOrientation ? 'locating' : warning;
 }
 
 /** Example: "You may have missed the turn onto Mill Lane." */
 function formatDepartureWarning(
-  { route, warning, progressM }: GuidanceState,
+  { route, trail }: GuidanceState,
   { t }: FormatContext
 ): string {
-  const getGapM = ({ offsetM }: { offsetM: number }) =>
-    Math.abs(offsetM - (warning?.offsetM ?? progressM));
-  const step = getWaypoints(route)
-    .filter(isTurn)
-    .filter(turn => getGapM(turn) <= MAX_PROGRESS_ERROR_M)
-    .sort((first, second) => getGapM(first) - getGapM(second))
-    .at(0)?.step;
+  const step = findMissedTurn(route, trail)?.step;
   if (!step) return t('guidance.speech.leftRoute');
   const crossedName = getCrossedStreetName(step);
   if (crossedName !== null) {
