@@ -245,6 +245,7 @@ describe('search by a pasted or spoken address', () => {
     'Crumbs, 221 Park Road, Riverton',
     'Crumbs, 5 Unknown Lane, Riverton',
     '221 Park Road, Eastwick',
+    'Main Street, Riverton',
   ])('finds nothing in another city for %j', async queryText => {
     expect(await searchNames(queryText)).toEqual([]);
   });

@@ -2,10 +2,8 @@
 
 import {
   encodePolyline,
-  getBearingDeg,
   getDistanceM,
   normalizeSearchText,
-  offsetCoordinates,
   type Coordinates,
 } from '@shoreline/shared';
 import { group } from 'd3-array';
@@ -31,18 +29,21 @@ interface Segment {
 
 /** Returns each node, and points between consecutive nodes. It adds none across a missing node. */
 function samplePoints(nodeIds: number[], geometry: OsmGeometry): Coordinates[] {
-  return nodeIds
-    .map(geometry.getNodeCoordinates)
-    .flatMap((from, index, points) => {
-      const to = points[index + 1];
-      if (!from || !to) return from ?? [];
-      const lengthM = getDistanceM(from, to);
-      const bearingDeg = getBearingDeg(from, to);
-      const pointCount = Math.ceil(lengthM / MAX_POINT_SPACING_M);
-      return Array.from({ length: pointCount }, (_, pointIndex) =>
-        offsetCoordinates(from, (lengthM * pointIndex) / pointCount, bearingDeg)
-      );
-    });
+  const nodes = nodeIds.map(geometry.getNodeCoordinates);
+  const points: Coordinates[] = [];
+  nodes.forEach((from, index) => {
+    if (!from) return;
+    const to = nodes[index + 1] ?? from;
+    const pointCount = Math.ceil(getDistanceM(from, to) / MAX_POINT_SPACING_M) || 1;
+    for (let pointIndex = 0; pointIndex < pointCount; pointIndex += 1) {
+      const fraction = pointIndex / pointCount;
+      points.push({
+        lat: from.lat + (to.lat - from.lat) * fraction,
+        lon: from.lon + (to.lon - from.lon) * fraction,
+      });
+    }
+  });
+  return points;
 }
 
 function toSegment(object: MappedObject, geometry: OsmGeometry): Segment {

@@ -82,10 +82,16 @@ export function createBuildingLookup(
     return least(containers, ({ areaM2 }) => areaM2);
   }
 
+  const buildingByOccupantId = {
+    node: new Map<number, Building>(),
+    way: new Map<number, Building>(),
+    relation: new Map<number, Building>(),
+  };
   for (const place of occupants.places) {
     const container = findContainer(place);
     if (!container) continue;
     container.places.push(place);
+    buildingByOccupantId[place.type].set(place.id, container);
     retainedBuildingByIndex.set(container.index, container);
   }
   const searchRetainedBuildings = createBoundsSearch(
@@ -93,15 +99,14 @@ export function createBuildingLookup(
     index => getBounds(listOutlineNodeIds(index))
   );
 
-  function findBuilding(object: MappedObject): Building | undefined {
-    const bounds = getBoundsAround([object], 0);
-    if (searchRetainedBuildings(bounds).length === 0) return undefined;
-    const container = findContainer(object);
-    return container && retainedBuildingByIndex.get(container.index);
-  }
-
   for (const address of occupants.addresses) {
-    findBuilding(address)?.addresses.push(address);
+    const bounds = getBoundsAround([address], 0);
+    if (searchRetainedBuildings(bounds).length === 0) continue;
+    const container = findContainer(address);
+    const building = container && retainedBuildingByIndex.get(container.index);
+    if (!building) continue;
+    building.addresses.push(address);
+    buildingByOccupantId[address.type].set(address.id, building);
   }
-  return findBuilding;
+  return ({ type, id }) => buildingByOccupantId[type].get(id);
 }

@@ -26,8 +26,11 @@ function createLocalityLookup(addresses: ObjectList) {
       addressByCell.set(getCellId(address), address);
   }
   const searchAddresses = createRadiusSearch([...addressByCell.values()]);
-  const findNearbyCity = (point: Coordinates) =>
-    searchAddresses(point, LOCALITY_RADIUS_M).at(0)?.tags['addr:city'];
+  function findNearbyCity(point: Coordinates): string | undefined {
+    const address =
+      addressByCell.get(getCellId(point)) ?? searchAddresses(point, LOCALITY_RADIUS_M).at(0);
+    return address?.tags['addr:city'];
+  }
   return (object: MappedObject) =>
     cleanName(object.tags['addr:city'] ?? findNearbyCity(object) ?? '');
 }

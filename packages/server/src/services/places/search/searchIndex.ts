@@ -70,19 +70,20 @@ async function searchText(
   const [firstLine, ...otherLines] = splitLines(queryText);
   const isAddressDecided = embedded && !embedded.unmatchedHouseNumber;
   if (isAddressDecided || otherLines.length === 0) return outcome;
-  // In "Name, street, city", a branch in another city must not find the branches here.
-  const cityText = normalizeSearchText(otherLines.slice(1).join(' '));
-  if (namesOtherCity(context.index, removeUnits(cityText))) return outcome;
 
   const firstLineVariant = {
     text: removeFillerWords(normalizeSearchText(firstLine)),
     localities: variants[variants.length - 1].localities,
     isTruncated: true,
   };
-  return selectBestOutcome([
-    outcome,
-    await searchVariants(context, [firstLineVariant]),
-  ]);
+  const named = await searchVariants(context, [firstLineVariant]);
+  // The city follows the street, which is the first line or follows the name of a place.
+  const isStreet = named.places.at(0)?.category === 'street';
+  const cityLines = otherLines.slice(isStreet ? 0 : 1);
+  const cityText = removeUnits(normalizeSearchText(cityLines.join(' ')));
+  return namesOtherCity(context.index, cityText)
+    ? outcome
+    : selectBestOutcome([outcome, named]);
 }
 
 export async function searchIndex(

@@ -1,5 +1,6 @@
 // Whether, and when, a pedestrian can use a node or a way.
 
+import { disjoint } from 'd3-array';
 import { listTagValues } from '../../osm/tagValues';
 import type { OsmTags } from '../../osm/types';
 import type { AccessSchedule } from '../graph/streetData';
@@ -26,7 +27,7 @@ const DENIED_ACCESS_VALUES = [
 ];
 
 /** Any value but "no" means water, ice, undergrowth, a ladder or a climb. */
-const DANGER_KEYS = [
+const DANGER_KEYS = new Set([
   'ford',
   'tidal',
   'ice_road',
@@ -39,8 +40,8 @@ const DANGER_KEYS = [
   'scramble',
   'climbing',
   'climbing:grade:uiaa',
-];
-const DANGER_VALUES_BY_KEY = Object.entries({
+]);
+const DANGER_VALUES_BY_KEY = new Map(Object.entries({
   highway: ['ford', 'ladder'],
   stile: ['ladder'],
   sport: ['climbing', 'via_ferrata'],
@@ -68,7 +69,7 @@ const DANGER_VALUES_BY_KEY = Object.entries({
     'tide',
     'unexploded_ordnance',
   ],
-});
+}));
 
 const MAY_BE_CLOSED_RULE = { isOpen: false, condition: '24/7 unknown' };
 
@@ -86,14 +87,12 @@ export function hasFootPermission(tags: OsmTags): boolean {
 
 /** Returns true for terrain that no route uses, whatever its access tags allow. */
 export function isDangerousTerrain(tags: OsmTags): boolean {
-  return (
-    DANGER_KEYS.some(key => isTagSet(tags[key])) ||
-    DANGER_VALUES_BY_KEY.some(([key, values]) =>
-      listTagValues(tags, [key]).some(value => values.includes(value))
-    ) ||
-    (isTagSet(tags.sac_scale) &&
-      !isOneOf(tags.sac_scale, ['strolling', 'hiking']))
-  );
+  for (const key in tags) {
+    if (DANGER_KEYS.has(key) && isTagSet(tags[key])) return true;
+    const values = DANGER_VALUES_BY_KEY.get(key);
+    if (values && !disjoint(listTagValues(tags, [key]), values)) return true;
+  }
+  return isTagSet(tags.sac_scale) && !isOneOf(tags.sac_scale, ['strolling', 'hiking']);
 }
 
 /** Parses "no @ (Mo-Fr 20:00-06:00; Su); yes @ Dec 24". A semicolon in parentheses belongs to the condition. */
