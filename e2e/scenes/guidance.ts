@@ -1,4 +1,4 @@
-import { offsetCoordinates } from '@shoreline/shared';
+import { offsetCoordinates, type RoutesResponse } from '@shoreline/shared';
 import { convertToCoordinates } from '../../dev/sample-region/geometry/projection';
 import {
   SAMPLE_START,
@@ -152,6 +152,20 @@ export const scenes: Scene[] = [
     expectedText: 'Closed until 10 AM',
     async reachState(app) {
       await startWalk(app, 'Alder Pharmacy');
+      await app.followJourney();
+    },
+  },
+  {
+    name: 'arrival-obstacle',
+    expectedText: 'a fence in between',
+    async reachState(app) {
+      await app.editResponses<RoutesResponse>(/\/routes$/, ({ routes }) => ({
+        routes: routes.map(route => ({
+          ...route,
+          arrival: { ...route.arrival, distanceM: 15, obstacle: 'fence' },
+        })),
+      }));
+      await startWalk(app, 'Little Saigon');
       await app.followJourney();
     },
   },

@@ -95,7 +95,8 @@ export function canReportArrival(state: GuidanceState): boolean {
 /** `state` is null for a journey that ends with a ride. */
 export function isArrivalCertain(state: GuidanceState | null): boolean {
   if (!state) return true;
-  if (state.route.arrival.site?.type === 'approximate_address') return false;
+  const { site, obstacle } = state.route.arrival;
+  if (obstacle || site?.type === 'approximate_address') return false;
   const isAtEnd =
     state.arrivalSource === 'user' ||
     (state.arrivalSource === 'estimate' && isAtRouteEnd(state));

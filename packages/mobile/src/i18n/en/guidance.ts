@@ -104,6 +104,7 @@ export const guidance = {
     crossingUnknown:
       'I can’t tell which crossing is next until guidance has found you on the route.',
     approach: {
+      routeEnd: 'End of the route: about {{distance}}, {{direction}}.',
       entrance: 'Entrance: about {{distance}}, {{direction}}.',
       destination: '{{name}}: about {{distance}}, {{direction}}.',
       update: '{{distance}}, {{direction}}.',

@@ -37,7 +37,9 @@ export function formatEntrancePosition(
   state: GuidanceState,
   context: DirectionContext
 ): string {
-  const key = state.route.arrival.isEntranceMapped ? 'entrance' : 'destination';
+  const { isEntranceMapped, obstacle } = state.route.arrival;
+  const goalKey = isEntranceMapped ? 'entrance' : 'destination';
+  const key = obstacle ? 'routeEnd' : goalKey;
   return context.format.t(
     `guidance.speech.approach.${key}`,
     getEntranceValues(state, context)

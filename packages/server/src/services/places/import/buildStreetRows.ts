@@ -34,7 +34,8 @@ function samplePoints(nodeIds: number[], geometry: OsmGeometry): Coordinates[] {
   nodes.forEach((from, index) => {
     if (!from) return;
     const to = nodes[index + 1] ?? from;
-    const pointCount = Math.ceil(getDistanceM(from, to) / MAX_POINT_SPACING_M) || 1;
+    const pointCount =
+      Math.ceil(getDistanceM(from, to) / MAX_POINT_SPACING_M) || 1;
     for (let pointIndex = 0; pointIndex < pointCount; pointIndex += 1) {
       const fraction = pointIndex / pointCount;
       points.push({

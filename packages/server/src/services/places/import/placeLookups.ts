@@ -28,7 +28,8 @@ function createLocalityLookup(addresses: ObjectList) {
   const searchAddresses = createRadiusSearch([...addressByCell.values()]);
   function findNearbyCity(point: Coordinates): string | undefined {
     const address =
-      addressByCell.get(getCellId(point)) ?? searchAddresses(point, LOCALITY_RADIUS_M).at(0);
+      addressByCell.get(getCellId(point)) ??
+      searchAddresses(point, LOCALITY_RADIUS_M).at(0);
     return address?.tags['addr:city'];
   }
   return (object: MappedObject) =>

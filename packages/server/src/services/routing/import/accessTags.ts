@@ -41,35 +41,37 @@ const DANGER_KEYS = new Set([
   'climbing',
   'climbing:grade:uiaa',
 ]);
-const DANGER_VALUES_BY_KEY = new Map(Object.entries({
-  highway: ['ford', 'ladder'],
-  stile: ['ladder'],
-  sport: ['climbing', 'via_ferrata'],
-  surface: [
-    'stepping_stones',
-    'mud',
-    'rock',
-    'bare_rock',
-    'scree',
-    'ice',
-    'snow',
-  ],
-  wetland: ['tidalflat'],
-  obstacle: ['vegetation', 'fallen_tree', 'precipice', 'hole', 'unevenness'],
-  trail_visibility: ['bad', 'horrible', 'no'],
-  hazard: [
-    'avalanche',
-    'cliff',
-    'falling_rocks',
-    'landslide',
-    'minefield',
-    'quicksand',
-    'rockfall',
-    'shooting_range',
-    'tide',
-    'unexploded_ordnance',
-  ],
-}));
+const DANGER_VALUES_BY_KEY = new Map(
+  Object.entries({
+    highway: ['ford', 'ladder'],
+    stile: ['ladder'],
+    sport: ['climbing', 'via_ferrata'],
+    surface: [
+      'stepping_stones',
+      'mud',
+      'rock',
+      'bare_rock',
+      'scree',
+      'ice',
+      'snow',
+    ],
+    wetland: ['tidalflat'],
+    obstacle: ['vegetation', 'fallen_tree', 'precipice', 'hole', 'unevenness'],
+    trail_visibility: ['bad', 'horrible', 'no'],
+    hazard: [
+      'avalanche',
+      'cliff',
+      'falling_rocks',
+      'landslide',
+      'minefield',
+      'quicksand',
+      'rockfall',
+      'shooting_range',
+      'tide',
+      'unexploded_ordnance',
+    ],
+  })
+);
 
 const MAY_BE_CLOSED_RULE = { isOpen: false, condition: '24/7 unknown' };
 
@@ -92,7 +94,10 @@ export function isDangerousTerrain(tags: OsmTags): boolean {
     const values = DANGER_VALUES_BY_KEY.get(key);
     if (values && !disjoint(listTagValues(tags, [key]), values)) return true;
   }
-  return isTagSet(tags.sac_scale) && !isOneOf(tags.sac_scale, ['strolling', 'hiking']);
+  return (
+    isTagSet(tags.sac_scale) &&
+    !isOneOf(tags.sac_scale, ['strolling', 'hiking'])
+  );
 }
 
 /** Parses "no @ (Mo-Fr 20:00-06:00; Su); yes @ Dec 24". A semicolon in parentheses belongs to the condition. */
