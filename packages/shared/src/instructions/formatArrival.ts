@@ -105,6 +105,10 @@ export function formatArrivalDetail(
     const distance = formatWrittenDistance(arrival.distanceM, context);
     details.push(t('instructions.arrival.distance', { distance }));
   }
+  if (arrival.entranceStreetName) {
+    const name = arrival.entranceStreetName;
+    details.push(t('instructions.arrival.shortOtherStreet', { name }));
+  }
   if (arrival.obstacle) {
     const obstacle = t(`instructions.obstacle.${arrival.obstacle}`);
     details.push(t('instructions.arrival.shortObstacle', { obstacle }));

@@ -230,6 +230,7 @@ export const instructions = {
       destination:
         'Your destination is about {{distance}} from the end of the route.',
     },
+    shortOtherStreet: 'mapped on {{name}}',
     shortObstacle: '{{obstacle}} in between',
     expectedSide: {
       left: 'It should be on your left.',

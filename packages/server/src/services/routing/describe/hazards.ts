@@ -71,7 +71,7 @@ function locateSection(path: WalkedPath, section: Span) {
   return { lat, lon, offsetM, note: '', lengthM };
 }
 
-/** Nothing announces the end of a shared path, so one that continues beyond a crossing is announced again. */
+/** Nothing announces the end of a shared path, so one that continues beyond a street is announced again. */
 function splitAtFarCurbs(section: Span, crossings: CrossingFeature[]): Span[] {
   const { minLengthM } = SHARED_PATH_LIMITS;
   const isClearOfCrossings = (startOffsetM: number) =>
@@ -81,6 +81,10 @@ function splitAtFarCurbs(section: Span, crossings: CrossingFeature[]): Span[] {
         offsetM >= startOffsetM + minLengthM
     );
   const farCurbOffsetsM = crossings
+    .filter(
+      ({ crossedWayType, streetNames }) =>
+        crossedWayType === 'road' || streetNames.length > 0
+    )
     .filter(({ offsetM }) => offsetM >= section.startOffsetM + minLengthM)
     .map(({ offsetM, lengthM }) => offsetM + lengthM)
     .filter(
