@@ -3,11 +3,10 @@
 import { isRiding, MIN_ERROR_M } from './position/motion';
 import { isBraking, isHalted, projectOffsetM } from './position/observations';
 import {
-  findCurrentCallIndex,
   findReachedCallIndex,
   getStopZone,
   hasLeftCall,
-  STREET_STOP_RADIUS_M,
+  PLATFORM_RADIUS_M,
 } from './position/stopZones';
 import { DWELL_MS } from './position/timeline';
 import type { Motion, RideCall } from './position/types';
@@ -47,12 +46,20 @@ export function getReachedCall(ride: RideState): RideCall {
 /** Returns the offsets between which the statement of the ride's stage is true. */
 function getStageInterval(ride: OnboardRide): [fromM: number, toM: number] {
   const { trip, stage } = ride;
-  const previous = getStopZone(trip, getPreviousCallIndex(ride, stage));
-  const destination = getStopZone(trip, ride.destinationIndex);
-  if (stage === ARRIVAL_STAGE) return [destination.startM, destination.endM];
-  return stage === APPROACH_STAGE
-    ? [previous.innerEndM, destination.innerEndM]
-    : [previous.startM, listRemainingCalls(ride)[0].offsetM];
+  const index =
+    stage === ARRIVAL_STAGE
+      ? ride.destinationIndex
+      : getPreviousCallIndex(ride, stage);
+  const { startM, innerEndM, endM } = getStopZone(trip, index);
+  if (stage === APPROACH_STAGE)
+    return [innerEndM, getStopZone(trip, ride.destinationIndex).innerEndM];
+  const { offsetM } = trip.calls[index];
+  return [
+    Math.max(startM, offsetM - PLATFORM_RADIUS_M),
+    stage === ARRIVAL_STAGE
+      ? Math.min(endM, offsetM + PLATFORM_RADIUS_M)
+      : listRemainingCalls(ride)[0].offsetM,
+  ];
 }
 
 /** Returns true when a measurement shows it, and not only a projection. */
@@ -110,7 +117,7 @@ export function getLikelyStage(
   if (length > 0)
     return isApproachDue(ride, length, nowMs) ? APPROACH_STAGE : length;
   if (isRiding(motion))
-    return position.minOffsetM >= getDestinationCall(ride).offsetM
+    return position.offsetM >= getDestinationCall(ride).offsetM
       ? stage
       : APPROACH_STAGE;
   // A vehicle that is still moving can need the signal that the approach alert asks for.
@@ -148,12 +155,7 @@ export function isStageCertain(ride: OnboardRide): boolean {
   const [fromM, toM] = getStageInterval(ride);
   if (!isReliable || !isLineKnown(ride) || ride.question) return false;
   if (minOffsetM < fromM || maxOffsetM > toM) return false;
-  if (ride.stage !== ARRIVAL_STAGE)
-    return !listRemainingCalls(ride).some(call => call.followsOmittedCall);
-  // Within the zone of a station, a train can be in the tunnel, or can have closed its doors.
-  return (
-    isHalted(anchor) &&
-    findCurrentCallIndex(ride.trip, anchor.offsetM) !== null &&
-    maxOffsetM - minOffsetM <= 2 * STREET_STOP_RADIUS_M
-  );
+  return ride.stage === ARRIVAL_STAGE
+    ? isHalted(anchor)
+    : !listRemainingCalls(ride).some(call => call.followsOmittedCall);
 }

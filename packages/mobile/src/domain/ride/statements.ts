@@ -168,13 +168,13 @@ function formatCompletion(ride: ArrivedRide, { t }: FormatContext): string {
   const { exit, plan, trip } = ride;
   if (!call) return t('ride.speech.seemsOver');
   // A loop can serve the stop twice, and another trip has other stop sequences.
-  const calls = trip.calls
-    .slice(ride.boardingIndex + 1)
-    .filter(other => isSameStop(other, plan.stop));
+  const riddenCalls = trip.calls.slice(ride.boardingIndex + 1);
+  const calls = riddenCalls.filter(other => isSameStop(other, plan.stop));
   const plannedCall =
     calls.find(other => other.stopSequence === plan.stop.stopSequence) ??
     calls.pop();
-  const hasPassedStop = plannedCall && plannedCall.offsetM < call.offsetM;
+  const firstCall = riddenCalls.find(other => isSameStop(other, call)) ?? call;
+  const hasPassedStop = plannedCall && plannedCall.offsetM < firstCall.offsetM;
   const name = getSpokenStopName(call);
   return t(`ride.speech.exit.${exit.certainty}`, {
     name: hasPassedStop

@@ -55,7 +55,7 @@ function transferObservation(ride: OnboardRide, trip: RideTrip, fromM: number) {
   const match = matchToShape(
     trip.shape,
     getShapePoint(ride.trip.shape, offsetM),
-    { ...WHOLE_LINE, offsetM: fromM + traveledM },
+    { ...WHOLE_LINE, offsetM: fromM + traveledM, minOffsetM: fromM - errorM },
     { errorM, toleranceM: LINE_TOLERANCE_M }
   );
   return match && { ...ride.observation, ...match };
@@ -141,8 +141,10 @@ function adoptTrip(
 
   const { stop } = ride.plan;
   const calls = listAlightingCalls(trip, trip.calls[boardingIndex].offsetM);
+  const sameCalls = calls.filter(call => isSameStop(call, stop));
   const alternative =
-    findNearestCall(calls, stop) ?? trip.calls[trip.calls.length - 1];
+    findNearestCall(sameCalls.length > 0 ? sameCalls : calls, stop) ??
+    trip.calls[trip.calls.length - 1];
   ride.destinationIndex = trip.calls.indexOf(alternative);
   // The position was matched to the other line, so it has no lower bound on this one.
   const minOffsetM = trip.calls[boardingIndex].offsetM;
@@ -192,7 +194,9 @@ export function identifyVehicle(
     isUnique && isLocated && match?.trip.vehicle ? 'confirmed' : 'likely';
   const bestFit =
     match ??
-    fits.find(fit => fit.trip.tripId === ride.trip.tripId) ??
+    fits.find(
+      fit => fit.hasSameStops && fit.trip.tripId === ride.trip.tripId
+    ) ??
     fitCandidate(ride, toOwnCandidate(ride), time);
 
   const isUnexplained =

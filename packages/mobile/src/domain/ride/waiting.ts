@@ -4,6 +4,7 @@ import { getDistanceM } from '@shoreline/shared';
 import type { EventTime } from '../transition';
 import {
   getLastStep,
+  hasStayedSlow,
   hasSurfaced,
   isRiding,
   MAX_WALKING_SPEED_MPS,
@@ -17,12 +18,7 @@ import {
   projectOffsetM,
   STATION_EXIT_RADIUS_M,
 } from './position/observations';
-import {
-  findCurrentCallIndex,
-  getStopRadiusM,
-  getStopZone,
-  hasLeftCall,
-} from './position/stopZones';
+import { getStopRadiusM, getStopZone, hasLeftCall } from './position/stopZones';
 import { DWELL_MS } from './position/timeline';
 import type { Observation } from './position/types';
 import {
@@ -76,10 +72,17 @@ function updateReadiness(ride: WaitingRide, context: RideContext): WaitingRide {
 function detectBoarding(ride: WaitingRide, time: EventTime) {
   const { trip, motion } = ride;
   const isMoving = isRiding(motion);
-  const stopObservation = isAwayFromStop(ride) ? ride.observation : null;
-  if (!motion || !(isMoving || (stopObservation && hasSurfaced(motion))))
+  const hasLeftStop = ride.observation !== null && isAwayFromStop(ride);
+  if (!motion || !(isMoving || (hasLeftStop && hasSurfaced(motion))))
     return null;
-  const start = observeOffset(getBoardingCall(ride).offsetM, 'schedule', 0);
+  // The time since the last fix at the stop excludes a later pass of a loop.
+  const start = observeOffset(
+    getBoardingCall(ride).offsetM,
+    'gps',
+    ride.observation?.atMs ?? 0,
+    getStopRadiusM(trip) + motion.errorM
+  );
+  start.maxSpeedMps = null;
   const match = observeFix(trip, motion, start);
   const fromM = isMoving
     ? getStopZone(trip, ride.boardingIndex).endM
@@ -90,7 +93,7 @@ function detectBoarding(ride: WaitingRide, time: EventTime) {
       projectOffsetM(match, time.nowMs) <= fromM);
   if (isAtStop) return null;
   if (!isMoving) return match && enterOnboard(ride, null, match, null, time);
-  const observation = match ?? stopObservation;
+  const observation = match ?? (hasLeftStop && start);
   if (!observation) return null;
   return enterOnboard(ride, 'boardingDetected', observation, 'detected', time);
 }
@@ -101,15 +104,14 @@ function canRideHaveEnded(ride: RideBase, start: Observation, nowMs: number) {
 }
 
 function isDepartureOver(ride: WaitingRide, time: EventTime): boolean {
-  const { trip, boardingIndex } = ride;
-  const { vehicle } = trip;
+  const { vehicle } = ride.trip;
   if (hasVehicleDeparted(ride)) return true;
   const overdueMs = time.wallTimeMs - getDepartureTime(ride, time).timeMs;
   if (!vehicle || !isObservationCurrent(vehicle, time.nowMs))
     return overdueMs >= DWELL_MS;
   return (
     overdueMs >= 0 &&
-    findCurrentCallIndex(trip, vehicle.offsetM) === boardingIndex &&
+    vehicle.offsetM >= getBoardingCall(ride).offsetM &&
     canRideHaveEnded(ride, vehicle, time.nowMs)
   );
 }
@@ -147,10 +149,12 @@ function isLeftBehind(ride: WaitingRide, time: EventTime): boolean {
   if (isRiding(motion)) return false;
   if (readyAtMs > departureMs) return true;
   if (motion?.mode !== 'slow') return false;
-  return hasVehicleDeparted(ride)
-    ? observation?.atMs !== motion.fix.timestampMs ||
-        isAheadOf(trip, trip.vehicle, observation)
-    : time.wallTimeMs >= departureMs + DEPARTURE_WINDOW_MS;
+  if (!hasVehicleDeparted(ride))
+    return time.wallTimeMs >= departureMs + DEPARTURE_WINDOW_MS;
+  // A user who has just left the stop can be on the vehicle.
+  return observation?.atMs === motion.fix.timestampMs
+    ? isAheadOf(trip, trip.vehicle, observation)
+    : !observation || hasStayedSlow(motion);
 }
 
 export function findServiceChange(ride: RideBase): Disruption | null {

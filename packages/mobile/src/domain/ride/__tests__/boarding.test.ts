@@ -98,6 +98,29 @@ describe('boarding', () => {
     ]);
   });
 
+  it('keeps a destination that the chosen bus serves further away than another stop', () => {
+    const replay = new RideReplay({
+      run: createStraightRun({ delaySec: 200 }),
+      otherTrips: [editCall(otherTrip, 'Elm', { name: 'Dock' })],
+    });
+
+    replay.advanceTo(460).answerQuestion('Bus 6 to Central');
+
+    expect(replay.state).toMatchObject({
+      destinationIndex: 5,
+      diversion: null,
+    });
+  });
+
+  it('reports no missed departure while sparse fixes leave the stop with the vehicle', () => {
+    const replay = new RideReplay({
+      hasVehiclePosition: () => true,
+      hasGps: timeSec => timeSec <= 215 || timeSec === 238,
+    });
+
+    expect(replay.advanceTo(245).listSpeech(/has left Alder/)).toEqual([]);
+  });
+
   it('does not state a passed stop while the line is in question', () => {
     const replay = new RideReplay({
       run: createStraightRun({ delaySec: 200 }),

@@ -3,9 +3,11 @@
 
 import type { OffsetRange, RideTrip } from './types';
 
-export const STREET_STOP_RADIUS_M = 60;
+const STREET_STOP_RADIUS_M = 60;
 /** A passenger can be a train's length from the point of a station. */
 const STATION_RADIUS_M = 160;
+/** Further from the point of a station, a train can be in the tunnel. */
+export const PLATFORM_RADIUS_M = 100;
 
 export function getStopRadiusM({ mode }: Pick<RideTrip, 'mode'>): number {
   return mode === 'subway' || mode === 'train' || mode === 'ferry'
