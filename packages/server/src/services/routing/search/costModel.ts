@@ -94,8 +94,10 @@ const STAIRS_COST_M = 220;
 const UNDIRECTED_ESCALATOR_COST_M = 400;
 
 const TURN_COST_M = 155;
-/** A sidewalk turns along a continuous curb. */
-const SIDEWALK_TURN_COST_M = 60;
+const SIDEWALK_TURN_COST_M = 125;
+/** A long sidewalk turns at the corner of a block, along a continuous curb. */
+const BLOCK_CORNER_TURN_COST_M = 80;
+const MIN_BLOCK_LENGTH_M = 50;
 /** A mapped crossing has its own cost, which includes the turn onto it. */
 export const CROSSING_TURN_COST_M = 25;
 /** The bearing of a short edge, such as a curb ramp, rarely corresponds to a maneuver. */
@@ -152,7 +154,10 @@ export function getTurnCostM(way: WayAttributes, edgeLengthM: number): number {
   if (way.road) return TURN_COST_M;
   if (edgeLengthM < MAX_CURB_RAMP_LENGTH_M) return CURB_RAMP_TURN_COST_M;
   if (way.kind === 'crossing') return CROSSING_TURN_COST_M;
-  return way.kind === 'sidewalk' ? SIDEWALK_TURN_COST_M : TURN_COST_M;
+  if (way.kind !== 'sidewalk') return TURN_COST_M;
+  return edgeLengthM > MIN_BLOCK_LENGTH_M
+    ? BLOCK_CORNER_TURN_COST_M
+    : SIDEWALK_TURN_COST_M;
 }
 
 /** Returns how much of a turn a change of direction is, from 0 to 1. Both bearings are in [0, 360]. */
