@@ -2,7 +2,11 @@
 
 import { clampValue, getSpokenHeadsign, getTripShape } from '@shoreline/shared';
 import type { EventTime } from '../transition';
-import { LINE_TOLERANCE_M, observeOffset } from './position/observations';
+import {
+  isAheadOf,
+  LINE_TOLERANCE_M,
+  observeOffset,
+} from './position/observations';
 import { getShapePoint, matchToShape } from './position/shapeMatching';
 import { findCurrentCallIndex, getStopRadiusM } from './position/stopZones';
 import { DWELL_MS, getObservedDelayMs } from './position/timeline';
@@ -61,6 +65,24 @@ function transferObservation(ride: OnboardRide, trip: RideTrip, fromM: number) {
   return match && { ...ride.observation, ...match };
 }
 
+/**
+ * A timetable with slack gives a large lag between two positions of one vehicle, so only their
+ * bounds exclude it. At its first stop, the lag does.
+ */
+function canCarryUser(trip: RideTrip, observation: Observation): boolean {
+  const { vehicle } = trip;
+  // A late report has no upper bound, and is taken to be at its stop.
+  const { source, offsetM, atMs } = observation;
+  const user =
+    source === 'user' ? observeOffset(offsetM, source, atMs) : observation;
+  return (
+    vehicle !== null &&
+    findCurrentCallIndex(trip, vehicle.offsetM) !== 0 &&
+    !isAheadOf(trip, vehicle, user) &&
+    !isAheadOf(trip, user, vehicle)
+  );
+}
+
 function getSpacingM(calls: RideCall[], index: number): number {
   return calls[index].offsetM - calls[Math.max(0, index - 1)].offsetM;
 }
@@ -93,6 +115,7 @@ function fitCandidate(
     isLive: trip.vehicle !== null || trip.predictedAtMs !== null,
     isSameLine: trip.line === ride.trip.line,
     isClose: Math.abs(lagMs) <= MAX_CLOSE_LAG_MS,
+    isWithinBounds: observation !== null && canCarryUser(trip, observation),
     /** True when the trip has the ride's stops up to its destination. Two stops of one name can be a block apart, so the spacing is compared too. */
     hasSameStops: ownCalls.every(
       (call, index) =>
@@ -105,9 +128,10 @@ function fitCandidate(
 }
 
 /** An overdue trip of the user's own line is replaced by the next, but can still come. */
-function isPlausible({ isClose, isLive, isSameLine, lagMs }: Fit): boolean {
+function isPlausible(fit: Fit): boolean {
+  const { isClose, isWithinBounds, isLive, isSameLine, lagMs } = fit;
   const canBeLate = isSameLine || lagMs <= MAX_UNREPORTED_DELAY_MS;
-  return isClose || (!isLive && lagMs > 0 && canBeLate);
+  return isClose || isWithinBounds || (!isLive && lagMs > 0 && canBeLate);
 }
 
 function compareFits(first: Fit, second: Fit): number {
@@ -186,7 +210,7 @@ export function identifyVehicle(
   );
   // An earlier trip that the feed omits can be the user's at any delay.
   const isUnique = fits.every(
-    fit => fit === match || (!fit.isClose && (fit.isLive || fit.lagMs < 0))
+    fit => fit === match || (!isPlausible(fit) && (fit.isLive || fit.lagMs < 0))
   );
   const isLocated =
     ride.observation.maxOffsetM < getDestinationCall(ride).offsetM;

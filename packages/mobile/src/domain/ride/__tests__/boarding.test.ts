@@ -72,6 +72,29 @@ describe('boarding', () => {
     });
   });
 
+  it('asks when a live vehicle of another line is minutes behind by its timetable, and 100 m by its position', () => {
+    const run = createStraightRun({ intervalSec: 900 });
+    const slackTrip = {
+      ...editCall(
+        createTrip(run, { tripId: 'other', delaySec: -1500 }),
+        'Dock',
+        { stopId: 'Pier', name: 'Pier' }
+      ),
+      line: '6',
+      vehicle: {
+        ...toCoordinates([500, 0]),
+        measuredAt: toTimestamp(190),
+        stopSequence: 20,
+        isAtStop: false,
+      },
+    };
+    const replay = new RideReplay({ otherTrips: [slackTrip] }).advanceTo(210);
+
+    replay.sendEvent({ type: 'boardingReported' });
+
+    expect(replay.state).toMatchObject({ question: { type: 'vehicle' } });
+  });
+
   it('gives only estimates on a line that GPS has inferred', () => {
     const replay = new RideReplay({
       run: createStraightRun({ delaySec: 200 }),
