@@ -122,7 +122,7 @@ export function applyPassedStop(
 /** An isolated fix can be an outlier, so it gives a warning and does not move the position. */
 function observeIsolatedFix(ride: OnboardRide, nowMs: number) {
   const { trip, motion, observation, position } = ride;
-  return motion && isInterrupted(motion, nowMs)
+  return motion?.mode === 'unknown' && isInterrupted(motion, nowMs)
     ? observeFix(trip, motion, observation, position.offsetM)
     : null;
 }

@@ -62,14 +62,18 @@ function recordFix(ride: OnboardRide, motion: Motion, nowMs: number) {
 }
 
 /** Stops following a vehicle that is not where the user is. A subway's own position is more reliable than a stationary phone's. */
-function checkSeparation(ride: OnboardRide, motion: Motion): OnboardRide {
+function checkSeparation(
+  ride: OnboardRide,
+  motion: Motion | null
+): OnboardRide {
   const { trip, observation } = ride;
   const isSeparated =
     isAheadOf(trip, observation, trip.vehicle) ||
-    (isAheadOf(trip, trip.vehicle, observation) &&
+    (motion &&
+      isAheadOf(trip, trip.vehicle, observation) &&
       (isRiding(motion) || hasStayedSlow(motion)));
   if (!isSeparated || observation.source !== 'gps') return ride;
-  return trip.mode === 'subway' && motion.mode === 'slow'
+  return trip.mode === 'subway' && motion?.mode === 'slow'
     ? { ...ride, tripMatch: 'likely' }
     : { ...ride, tripMatch: 'none', trip: detachTrip(trip) };
 }
@@ -104,8 +108,10 @@ function updateProgress(
 
 export function advanceOnboard(ride: OnboardRide, time: EventTime): RideState {
   const motion = getUsableMotion(ride);
-  if (!motion)
-    return checkAlighting(updateProgress(ride, null, time), null, time.nowMs);
+  if (!motion) {
+    const nextRide = updateProgress(checkSeparation(ride, null), null, time);
+    return checkAlighting(nextRide, null, time.nowMs);
+  }
   const isStillAtStop =
     isBoardingAssumed(ride) &&
     getDistanceM(motion.fix, getBoardingCall(ride)) <=

@@ -6,6 +6,7 @@ import {
   getLastStep,
   hasStayedSlow,
   hasSurfaced,
+  isInterrupted,
   isRiding,
   MAX_WALKING_SPEED_MPS,
   MIN_RIDING_SPEED_MPS,
@@ -132,12 +133,13 @@ function findAssumedStart(
     const dueAtMs = time.nowMs - (time.wallTimeMs - arrivalMs);
     return observeOffset(offsetM, 'schedule', Math.max(atStopMs, dueAtMs));
   }
-  const isAccelerating =
+  const hasEndedInAcceleration =
+    isInterrupted(motion, time.nowMs) &&
     atStopMs >= motion.fixes[0].timestampMs &&
     getLastStep(motion).speedMps >= MIN_RIDING_SPEED_MPS;
   const { endM } = getStopZone(trip, ride.boardingIndex);
   const start = observeOffset(endM, 'schedule', atStopMs);
-  return isAccelerating && canRideHaveEnded(ride, start, time.nowMs)
+  return hasEndedInAcceleration && canRideHaveEnded(ride, start, time.nowMs)
     ? start
     : null;
 }

@@ -97,9 +97,9 @@ export function addFix(motion: Motion | null, fix: LocationFix): Motion | null {
   };
 }
 
-/** Returns true when the fixes have stopped again before there were enough to classify `motion`. */
-export function isInterrupted({ mode, fix }: Motion, nowMs: number): boolean {
-  return mode === 'unknown' && nowMs - fix.timestampMs >= MIN_OUTAGE_MS / 2;
+/** Returns true when the last fix is older than any delivery lag. */
+export function isInterrupted({ fix }: Motion, nowMs: number): boolean {
+  return nowMs - fix.timestampMs >= MIN_OUTAGE_MS / 2;
 }
 
 /** Returns the speed between the last two fixes. It is noisy, but `speedMps` trails it by seconds. */

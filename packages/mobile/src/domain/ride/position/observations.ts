@@ -44,7 +44,9 @@ export function isBraking({ speedMps, maxSpeedMps }: Observation): boolean {
 /** Returns the offset at `nowMs` of a vehicle that makes no further halt. */
 export function projectOffsetM(observation: Observation, nowMs: number) {
   const speedMps = Math.max(observation.speedMps, TYPICAL_SPEED_MPS);
-  const startSec = isHalted(observation) ? speedMps / MAX_ACCELERATION_MPS2 : 0;
+  const startSec = isHalted(observation)
+    ? speedMps / (2 * MAX_ACCELERATION_MPS2)
+    : 0;
   const ageSec = (nowMs - observation.atMs) / 1000;
   return observation.offsetM + speedMps * Math.max(0, ageSec - startSec);
 }
