@@ -8,7 +8,13 @@ import {
 import { joinSentences } from '../speech/speechText';
 import { formatServiceName } from '../transit/formatDepartures';
 import type { RideCall } from './position/types';
-import { getRideOffsetM, isOnBoard } from './selectors';
+import {
+  findNearestCall,
+  getDestinationCall,
+  getRideOffsetM,
+  isOnBoard,
+  isSameStop,
+} from './selectors';
 import type { RideReport, RideState } from './types';
 
 const MAX_SPOKEN_CHOICE_COUNT = 3;
@@ -61,6 +67,26 @@ function formatAlternatives(
   return labels.join(t('ride.question.separator'));
 }
 
+/** A walker far from the line has no offset, so only the nearest stop shows that they are beyond their own. */
+function formatAlightingQuestion(
+  ride: RideState,
+  { t }: FormatContext
+): string {
+  const { trip, motion, plan } = ride;
+  const call = motion && findNearestCall(trip.calls, motion.fix);
+  const destination = getDestinationCall(ride);
+  if (
+    !call ||
+    call.offsetM <= destination.offsetM ||
+    !isSameStop(destination, plan.stop)
+  )
+    return t('ride.question.alighting.spoken');
+  return t('ride.question.alighting.spokenPastStop', {
+    name: getSpokenStopName(call),
+    stopName: getSpokenStopName(destination),
+  });
+}
+
 export function getRideQuestion(
   ride: RideState,
   format: FormatContext
@@ -91,7 +117,7 @@ export function getRideQuestion(
     return {
       type: 'alighting',
       title: t('ride.question.alighting.title'),
-      spokenText: t('ride.question.alighting.spoken'),
+      spokenText: formatAlightingQuestion(ride, format),
       choices: [
         createChoice(t('ride.screen.gotOff'), {
           type: 'alightingReported',

@@ -91,6 +91,8 @@ export const ride = {
     alighting: {
       title: 'Did you get off?',
       spoken: 'You seem to be on foot. Did you get off?',
+      spokenPastStop:
+        'You seem to be on foot. The nearest stop is {{name}}, which comes after your stop, {{stopName}}. Did you get off?',
       instruction: 'Choose “I got off” or “Still on board”.',
     },
     exitStop: {

@@ -91,6 +91,18 @@ describe('a missed stop', () => {
     expect(replay.state.destinationIndex).toBe(4);
   });
 
+  it('names the nearest stop when GPS returns far from the line', () => {
+    const replay = new RideReplay({
+      exitIndex: 5,
+      walkVelocity: [0, 1.2],
+      hasGps: timeSec => timeSec < 480 || timeSec > 860,
+    });
+
+    expect(replay.advanceTo(890).listSpeech().at(-1)).toContain(
+      'The nearest stop is Elm, which comes after your stop, Dock. Did you get off?'
+    );
+  });
+
   it('is reported after a halt of 125 s, 100 m before the stop', () => {
     const run = extendDwell(createStraightRun(), 3, 145);
     const halt: RunCall = {
