@@ -95,10 +95,10 @@ describe('a missed stop', () => {
     const replay = new RideReplay({
       exitIndex: 5,
       walkVelocity: [0, 1.2],
-      hasGps: timeSec => timeSec < 480 || timeSec > 860,
+      hasGps: timeSec => timeSec < 480 || timeSec > 1100,
     });
 
-    expect(replay.advanceTo(890).listSpeech().at(-1)).toContain(
+    expect(replay.advanceTo(1130).listSpeech().at(-1)).toContain(
       'The nearest stop is Elm, which comes after your stop, Dock. Did you get off?'
     );
   });
