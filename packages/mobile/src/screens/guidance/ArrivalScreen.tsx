@@ -34,7 +34,7 @@ import {
 import { selectSavedPlaceByPlaceId } from '../../store/features/savedPlaces/slice';
 import { endJourney } from '../../store/workflows/journey/thunks';
 import { radii, spacing } from '../../theme/metrics';
-import { ReopenStepsButton } from '../transit/station/ReopenStepsButton';
+import { ReopenStepsButton } from '../transit/ReopenStepsButton';
 import { ArrivalDetails } from './ArrivalDetails';
 import { JourneyTotals } from './JourneyTotals';
 import { useArrivalMap } from './useGuidanceMap';

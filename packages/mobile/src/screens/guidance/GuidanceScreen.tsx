@@ -7,7 +7,7 @@ import type { GuidanceState } from '../../domain/guidance/types';
 import { useAppSelector, useFormatContext } from '../../hooks/store';
 import { useEndJourneyDialog } from '../../hooks/store/useJourneyDialogs';
 import { selectGuidance } from '../../store/features/guidance/slice';
-import { ReopenStepsButton } from '../transit/station/ReopenStepsButton';
+import { ReopenStepsButton } from '../transit/ReopenStepsButton';
 import { EntranceDial } from './EntranceDial';
 import { GpsBanner, GuidanceBanners } from './GuidanceBanners';
 import {

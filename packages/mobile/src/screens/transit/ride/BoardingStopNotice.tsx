@@ -6,7 +6,7 @@ import type { RideState } from '../../../domain/ride/types';
 import { useAppSelector } from '../../../hooks/store';
 import { selectStation } from '../../../store/features/station/slice';
 import { selectResumableStation } from '../../../store/workflows/journey/stationSteps';
-import { ReopenStepsButton } from '../station/ReopenStepsButton';
+import { ReopenStepsButton } from '../ReopenStepsButton';
 import { StopFactsCard } from '../StopFactsCard';
 
 /** What is known of the place to board: the way back to its steps, their absence, or the facts of a stop on the street. */
