@@ -54,8 +54,7 @@ describe('a corner with two crossings', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "60 s: In 35 meters, cross Mill Lane: audible signal. Once across, turn right to cross Alder Street: marked.",
-        "60 s: Once across, turn left.",
+        "60 s: In 35 meters, cross Mill Lane: audible signal. Once across, turn right to cross Alder Street: marked. Once across, left.",
         "85 s: Mill Lane crossing ahead, then cross right, then left.",
         "123 s: At the corner, cross right.",
         "140 s: At the far curb, turn left.",
@@ -177,7 +176,7 @@ it('cues a change to the other side of the street like a turn', () => {
   expect(replay.getTranscript()).toMatchInlineSnapshot(`
     [
       "In 35 meters, turn left to cross Mill Lane: audible signal. On the other side, resume your direction.",
-      "Turn left in 10 meters: Mill Lane crossing.",
+      "Left in 10 meters: Mill Lane crossing.",
       "At the crossing, turn left.",
     ]
   `);
@@ -260,7 +259,7 @@ it('describes a turn and its crossing as one, and a section that starts between 
   expect(replay.getTimeline()).toMatchInlineSnapshot(`
     [
       "20 s: In 35 meters, turn right to cross Mill Lane: audible signal.",
-      "45 s: Turn right in 10 meters: Mill Lane crossing.",
+      "45 s: Right in 10 meters: Mill Lane crossing.",
       "53 s: At the corner, cross right.",
       "74 s: Path shared with bikes.",
     ]

@@ -12,7 +12,7 @@ describe('a turn after a crossing', () => {
 
     const replay = new Replay(route).walkTo([0, 50]);
 
-    expect(replay.getTranscript().join(' ')).toContain('Then turn left.');
+    expect(replay.getTranscript().join(' ')).toContain('Then left.');
   });
 
   it('does not delay the next hazard while its cue waits for a fix', () => {

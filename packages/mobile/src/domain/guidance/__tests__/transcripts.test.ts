@@ -143,7 +143,7 @@ describe('speech transcript', () => {
 
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
-        "26 s: In 30 meters, turn left onto Quay Road. Then turn right.",
+        "26 s: In 30 meters, turn left onto Quay Road. Then right.",
         "45 s: Turn left in 10 meters.",
         "57 s: At the corner, turn left.",
         "57 s: Turn right in 10 meters.",

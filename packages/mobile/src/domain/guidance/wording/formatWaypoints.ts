@@ -176,7 +176,7 @@ export function formatFollowingDescription(
   const clauseFormat = { ...format, followsIsland };
   const clause =
     step && omitsName
-      ? formatTurnAction(step, format)
+      ? formatTurnAction(step, { ...format, verbosity: 'brief' })
       : formatClause(waypoint, clauseFormat);
   if (!crossing) return joinSentences([t('guidance.speech.then', { clause })]);
   if (followsIsland) {
@@ -220,14 +220,14 @@ export function formatReminder(
 ): string {
   const { t } = format;
   const distance = formatPromptDistance(distanceM, format);
-  const action = step ? capitalizeText(formatTurnAction(step, format)) : '';
+  const briefFormat = { ...format, verbosity: 'brief' } as const;
+  const action = step ? capitalizeText(formatTurnAction(step, feature ? briefFormat : format)) : '';
   if (!feature) return t('guidance.speech.turnIn', { action, distance });
   const title = formatHazardName(feature, format);
   // A walker who trusts "in 10 meters" could step off a curb that is much nearer.
   let first: string = step
     ? t('guidance.speech.turnToHazardIn', { action, distance, title })
     : t('guidance.speech.featureAhead', { title });
-  const briefFormat = { ...format, verbosity: 'brief' } as const;
   for (const next of followingWaypoints) {
     const second = next.step
       ? formatCueClause(
