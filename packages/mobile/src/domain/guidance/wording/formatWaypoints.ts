@@ -221,7 +221,9 @@ export function formatReminder(
   const { t } = format;
   const distance = formatPromptDistance(distanceM, format);
   const briefFormat = { ...format, verbosity: 'brief' } as const;
-  const action = step ? capitalizeText(formatTurnAction(step, feature ? briefFormat : format)) : '';
+  const action = step
+    ? capitalizeText(formatTurnAction(step, feature ? briefFormat : format))
+    : '';
   if (!feature) return t('guidance.speech.turnIn', { action, distance });
   const title = formatHazardName(feature, format);
   // A walker who trusts "in 10 meters" could step off a curb that is much nearer.
