@@ -14,6 +14,7 @@ import * as addressCascade from './migrations/011_address_cascade';
 import * as stations from './migrations/012_stations';
 import * as placeDetails from './migrations/013_place_details';
 import * as realtimeSources from './migrations/014_realtime_sources';
+import * as addressPositionIndex from './migrations/015_address_position_index';
 
 const MIGRATIONS = {
   '001_regions': regions,
@@ -30,6 +31,7 @@ const MIGRATIONS = {
   '012_stations': stations,
   '013_place_details': placeDetails,
   '014_realtime_sources': realtimeSources,
+  '015_address_position_index': addressPositionIndex,
 };
 
 export async function migrateDatabase(db: Database): Promise<void> {

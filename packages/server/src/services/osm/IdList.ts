@@ -28,12 +28,14 @@ export class IdList {
   findIndex(id: number): number {
     const { ids } = this;
     const sortedIndexes = this.isAscending ? null : this.getSortedIndexes();
-    let low = Math.max(0, this.lastFoundIndex - NEARBY_INDEX_COUNT);
-    let high = Math.min(
-      ids.length - 1,
-      this.lastFoundIndex + NEARBY_INDEX_COUNT
+    if (ids.length === 0) return NOT_FOUND;
+    const nearbyCount = Math.min(
+      NEARBY_INDEX_COUNT,
+      Math.abs(id - ids.get(this.lastFoundIndex))
     );
-    if (sortedIndexes || high < 0 || id < ids.get(low) || id > ids.get(high)) {
+    let low = Math.max(0, this.lastFoundIndex - nearbyCount);
+    let high = Math.min(ids.length - 1, this.lastFoundIndex + nearbyCount);
+    if (sortedIndexes || id < ids.get(low) || id > ids.get(high)) {
       low = 0;
       high = ids.length - 1;
     }

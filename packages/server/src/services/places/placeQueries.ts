@@ -1,4 +1,5 @@
 import type { Coordinates } from '@shoreline/shared';
+import { range } from 'd3-array';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type {
@@ -11,6 +12,8 @@ import { selectWithinRadius } from '../regions/spatialIndex';
 
 /** Enough for several streets of one name, and for houses with several letters. */
 const NEIGHBOR_COUNT = 12;
+/** The bands of latitude in the index `addresses_by_position`. */
+const BANDS_PER_DEGREE = 1000;
 
 export function selectPlaceRows(db: Database, regionId: number) {
   return db.selectFrom('places').where('region_id', '=', regionId);
@@ -130,13 +133,19 @@ export async function listAddressesNear(
   radiusM: number
 ) {
   const { minLon, minLat, maxLon, maxLat } = getBoundsAround([center], radiusM);
+  const bands = range(
+    Math.floor(minLat * BANDS_PER_DEGREE),
+    maxLat * BANDS_PER_DEGREE
+  );
   const rows = await db
     .selectFrom('addresses')
     .select(['name', 'street', 'lat', 'lon'])
     .where('region_id', '=', regionId)
     .where(
-      sql<boolean>`point(lon, lat) <@ box(point(${minLon}, ${minLat}), point(${maxLon}, ${maxLat}))`
+      sql<boolean>`floor(lat * ${sql.lit(BANDS_PER_DEGREE)}) = ANY(${bands})`
     )
+    .where('lon', '>=', minLon)
+    .where('lon', '<=', maxLon)
     .execute();
   return selectWithinRadius(rows, center, radiusM);
 }

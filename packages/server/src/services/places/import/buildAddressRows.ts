@@ -1,5 +1,5 @@
 import { getDistanceM } from '@shoreline/shared';
-import { group, groups, range } from 'd3-array';
+import { group, groups, range, sort } from 'd3-array';
 import { LRUCache } from 'lru-cache';
 import type { AddressRow } from '../../../db/tables/places';
 import { listCoveredNumbers, normalizeAddressText } from '../houseNumbers';
@@ -64,13 +64,14 @@ function toAddressRow(
   };
 }
 
-/** Yields the objects of one street name at a time, since a city can have a million. */
+/** Yields the objects of one street name at a time, since a city can have a million. Sorted names fill the index fastest. */
 function* groupByStreet(objects: ObjectList, { getStreet }: PlaceLookups) {
   const spellings = groups(range(objects.length), index =>
     getStreet(objects.get(index))
   ).filter(([street]) => street);
-  const spellingsByName = group(spellings, ([street]) =>
-    normalizeAddressText(street)
+  const spellingsByName = group(
+    sort(spellings, ([street]) => street),
+    ([street]) => normalizeAddressText(street)
   );
   for (const sameNameSpellings of spellingsByName.values()) {
     yield sameNameSpellings

@@ -1,6 +1,5 @@
 // Whether, and when, a pedestrian can use a node or a way.
 
-import { disjoint } from 'd3-array';
 import { listTagValues } from '../../osm/tagValues';
 import type { OsmTags } from '../../osm/types';
 import type { AccessSchedule } from '../graph/streetData';
@@ -92,7 +91,11 @@ export function isDangerousTerrain(tags: OsmTags): boolean {
   for (const key in tags) {
     if (DANGER_KEYS.has(key) && isTagSet(tags[key])) return true;
     const values = DANGER_VALUES_BY_KEY.get(key);
-    if (values && !disjoint(listTagValues(tags, [key]), values)) return true;
+    if (
+      values &&
+      listTagValues(tags, [key]).some(value => values.includes(value))
+    )
+      return true;
   }
   return (
     isTagSet(tags.sac_scale) &&
