@@ -13,7 +13,7 @@ import { findNearbyPositions } from './graph/spatialQueries';
 import { NO_INDEX } from './graph/streetData';
 import { findDistinctPaths } from './search/alternatives';
 import { isFailure, type SearchFailure } from './search/closures';
-import type { Terminal } from './search/PathFinder';
+import type { Terminal } from './search/pathFinder';
 import { findTerminals } from './search/routeTerminals';
 import type { WalkingRouteQuery } from './types';
 import type { WalkingNetwork } from './walkingNetwork';

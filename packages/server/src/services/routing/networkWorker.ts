@@ -6,7 +6,7 @@ import { move, Piscina, transferableSymbol, valueSymbol } from 'piscina';
 import type { SizedValue } from '../regions/regionCache';
 import type { StreetGraph } from './graph/streetGraph';
 import { parseStreetGraph, type StoredStreets } from './graph/streetStore';
-import { createPathFinder } from './search/PathFinder';
+import { createPathFinder } from './search/pathFinder';
 import {
   createSlicedClone,
   restoreSlicedClone,

@@ -13,7 +13,7 @@ import {
   type Potential,
 } from './search/anchors';
 import { createArcs, type Arcs } from './search/arcs';
-import { createPathFinder, type PathFinder } from './search/PathFinder';
+import { createPathFinder, type PathFinder } from './search/pathFinder';
 import { groupBySchedule, type ScheduleGroup } from './search/schedules';
 import { createTransitions, type Transitions } from './search/transitions';
 

@@ -9,7 +9,7 @@ import {
 import { getArcCostM } from '../search/arcs';
 import { getCostWeights, type CostWeights } from '../search/costModel';
 import { createGoal } from '../search/heuristic';
-import type { Path } from '../search/PathFinder';
+import type { Path } from '../search/pathFinder';
 import { findTerminals } from '../search/routeTerminals';
 import { getTransitionCostM } from '../search/transitions';
 import { createWalkingNetwork, type WalkingNetwork } from '../walkingNetwork';

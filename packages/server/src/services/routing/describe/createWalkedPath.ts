@@ -17,7 +17,7 @@ import {
 } from '../graph/edges';
 import { NO_INDEX } from '../graph/streetData';
 import { getArcRoadSide } from '../search/arcs';
-import type { Path, Terminal } from '../search/PathFinder';
+import type { Path, Terminal } from '../search/pathFinder';
 import type { WalkingNetwork } from '../walkingNetwork';
 import type { WalkedEdge, WalkedPath } from './walkedPath';
 

@@ -10,7 +10,7 @@ import { least, max, min } from 'd3-array';
 import { getArmSegment, isForwardArm, listArmPoints } from '../graph/edges';
 import { listNodeArcs } from '../search/arcs';
 import { BASE_WEIGHTS } from '../search/costModel';
-import type { Path, Terminal } from '../search/PathFinder';
+import type { Path, Terminal } from '../search/pathFinder';
 import { getTransitionCostM } from '../search/transitions';
 import type { WalkingNetwork } from '../walkingNetwork';
 import { createWalkedPath } from './createWalkedPath';

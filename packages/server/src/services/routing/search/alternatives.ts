@@ -12,7 +12,7 @@ import {
 } from './closures';
 import { getCostWeights } from './costModel';
 import { createGoal, type Goal } from './heuristic';
-import { getWalkedLengthM, type Path, type Terminal } from './PathFinder';
+import { getWalkedLengthM, type Path, type Terminal } from './pathFinder';
 
 export const MAX_ROUTE_COUNT = 3;
 const MAX_SHARED_LENGTH_RATIO = 0.75;

@@ -27,7 +27,7 @@ import {
   sampleBoundary,
   type Outline,
 } from './outlines';
-import type { Terminal } from './PathFinder';
+import type { Terminal } from './pathFinder';
 import { createTerminals, isSnappable, snapGoal } from './snapping';
 
 const SAMPLE_SPACING_M = 15;

@@ -13,7 +13,7 @@ import {
   type Path,
   type PathQuery,
   type Terminal,
-} from './PathFinder';
+} from './pathFinder';
 import { getScheduleState, getWorstState } from './schedules';
 
 const MAX_RETRY_COUNT = 20;

@@ -6,7 +6,7 @@ import type { WalkingNetwork } from '../walkingNetwork';
 import type { Potential } from './anchors';
 import { getArcCostM, listNodeArcs, type Arcs } from './arcs';
 import { BASE_WEIGHTS, type CostWeights } from './costModel';
-import type { Terminal } from './PathFinder';
+import type { Terminal } from './pathFinder';
 import { getTransitionCostM } from './transitions';
 
 /** A request uses only the potentials that bound it best at its source. */

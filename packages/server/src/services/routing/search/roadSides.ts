@@ -4,7 +4,7 @@ import { getOppositeSide } from '@shoreline/shared';
 import type { WalkingNetwork } from '../walkingNetwork';
 import { findArc, getArcCostM, getArcRoadSide } from './arcs';
 import { BASE_WEIGHTS } from './costModel';
-import type { Path } from './PathFinder';
+import type { Path } from './pathFinder';
 import { getTransitionCostM } from './transitions';
 
 /** The cheapest sequence of arcs that ends with `arc`. */

@@ -18,7 +18,7 @@ import {
   isInsideOutline,
   type Outline,
 } from './outlines';
-import type { Terminal } from './PathFinder';
+import type { Terminal } from './pathFinder';
 import { snapGoal } from './snapping';
 import {
   findOtherStreetName,

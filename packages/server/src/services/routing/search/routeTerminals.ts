@@ -4,7 +4,7 @@ import { projectCoordinates } from '@shoreline/shared';
 import { ApiError } from '../../../ApiError';
 import type { WalkingRouteQuery } from '../types';
 import type { WalkingNetwork } from '../walkingNetwork';
-import type { Terminal } from './PathFinder';
+import type { Terminal } from './pathFinder';
 import { findTargets, type RouteTarget } from './routeTargets';
 import { MAX_SNAP_DISTANCE_M, snapPoint } from './snapping';
 import { moveToStreetSide } from './streetSide';

@@ -36,7 +36,7 @@ import {
   selectUncrossable,
 } from './connectors';
 import { findObstacle, mayBeIndoors } from './obstacles';
-import type { Terminal } from './PathFinder';
+import type { Terminal } from './pathFinder';
 
 export const MAX_SNAP_DISTANCE_M = 300;
 const SEARCH_RADII_M = [30, 90, MAX_SNAP_DISTANCE_M];

@@ -32,7 +32,7 @@ import type { WalkingNetwork } from '../walkingNetwork';
 import { getSideOfSegment, isConnectorBlocked } from './connectors';
 import { findObstacle } from './obstacles';
 import { findFacadePoint, isInsideOutline, type Outline } from './outlines';
-import type { Terminal } from './PathFinder';
+import type { Terminal } from './pathFinder';
 import { snapGoal } from './snapping';
 
 /** Most buildings are this near their street, and the smaller search is much faster. */
