@@ -7,7 +7,7 @@ export function createFakeDeviceInfo(os: StorePlatform, locale: string) {
   return {
     os,
     locale,
-    appVersion: '1.3.0',
+    appVersion: '1.4.0',
     getFontScale: () => fontScale,
     getBatteryState: async () => batteryState,
 

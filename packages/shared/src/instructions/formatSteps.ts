@@ -102,8 +102,9 @@ function formatBranch(
 ): string | null {
   const ordinal = BRANCH_ORDINALS.at(passedBranchCount);
   if (!ordinal) return null;
-  return t(`instructions.branch.${getTurnSide(turnAngleDeg)}`, {
-    position: getPhrases(t).branch.ordinal[ordinal],
+  const phrases = getPhrases(t).branch;
+  return formatPhrase(phrases[getTurnSide(turnAngleDeg)], {
+    position: phrases.ordinal[ordinal],
   });
 }
 
@@ -129,7 +130,9 @@ export function formatBranchSentence(
 ): string | null {
   const offsetsM = step.passedBranchOffsetsM;
   const branch = offsetsM && formatBranch(step, offsetsM.length, t);
-  return branch ? t('instructions.branch.sentence', { branch }) : null;
+  return branch
+    ? formatPhrase(getPhrases(t).branch.sentence, { branch })
+    : null;
 }
 
 /** Example: "Turn left onto 5th Avenue". */
