@@ -50,7 +50,7 @@ export function findNextRun(run: Run, realtime: RealtimeState) {
   const predictions =
     nextRun.predictions ??
     (delaySec > 0 ? createPredictions(nextRun, delaySec) : null);
-  return applyClosures({ ...nextRun, predictions }, realtime.alerts);
+  return applyClosures({ ...nextRun, predictions }, realtime);
 }
 
 /** Returns the run that continues as `run`, unless it is late enough to delay it. */
@@ -60,7 +60,7 @@ export function findPreviousRun(run: Run, realtime: RealtimeState) {
     previousRun &&
     (run.predictions?.some(({ isLive }) => isLive) ||
       getExpectedEndSec(previousRun) <= run.startSec);
-  return isOnTime ? applyClosures(previousRun, realtime.alerts) : undefined;
+  return isOnTime ? applyClosures(previousRun, realtime) : undefined;
 }
 
 /** Returns what a joined trip adds to the stop sequences of `nextRun`. A stop that ends one run and starts the next is one call. */

@@ -28,7 +28,7 @@ export function findRun(
 ): Run | undefined {
   const run =
     realtime.tripUpdates?.runById.get(runId) ?? findScheduledRun(feed, runId);
-  return run && applyClosures(run, realtime.alerts);
+  return run && applyClosures(run, realtime);
 }
 
 export function includesRun(runs: Run[], { trip, serviceDay }: Run): boolean {
@@ -72,5 +72,5 @@ export function listRuns(
     .filter(
       run => run.status !== 'deleted' && !hasVehiclePassed(run, call, realtime)
     )
-    .map(run => applyClosures(run, realtime.alerts));
+    .map(run => applyClosures(run, realtime));
 }

@@ -99,7 +99,7 @@ function listPatternRuns(space: SearchSpace, patternIndex: number): Run[] {
     }
   }
   return runs
-    .map(run => applyClosures(run, realtime.alerts))
+    .map(run => applyClosures(run, realtime))
     .filter(run => run.status === 'running')
     .sort((first, second) => first.startSec - second.startSec);
 }

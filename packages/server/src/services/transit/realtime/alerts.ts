@@ -99,9 +99,9 @@ function parseSelectors(
   alert: GtfsRealtime.IAlert,
   timestampSec: number
 ) {
-  // An entity with only extension fields would match the whole network.
+  // An entity with only empty or extension fields would match the whole network.
   const entities = (alert.informedEntity ?? []).filter(
-    entity => Object.keys(entity).length > 0
+    entity => Object.values(entity).some(value => value !== '')
   );
   const stops = entities.flatMap(
     ({ stopId }) => feed.stopById.get(stopId ?? '') ?? []

@@ -1,6 +1,7 @@
 // The effects of service alerts on runs and on the paths through stations.
 
 import type { StationStep } from '@shoreline/shared';
+import { groups } from 'd3-array';
 import type { Call, Pattern, Stop } from '../network/types';
 import { getBoardingSec, skipCalls, type Run } from '../runs';
 import {
@@ -10,6 +11,7 @@ import {
   type AlertSelector,
   type FeedAlert,
 } from './alerts';
+import type { RealtimeState } from './realtimeCache';
 
 const ESCALATOR_PATTERN = /\bescalator/i;
 const ELEVATOR_PATTERN = /\b(elevator|lift)/i;
@@ -18,6 +20,7 @@ interface Closure {
   alert: FeedAlert;
   selector: AlertSelector;
   calls: Call[];
+  includesRun(run: Run): boolean;
 }
 
 /** What is out of service on the way to or from one platform. */
@@ -32,40 +35,71 @@ const closuresByAlerts = new WeakMap<
   WeakMap<Pattern, Closure[]>
 >();
 
+/** Returns 0 for a stop, 1 for a trip, 2 for a line, and 3 for a mode or an agency. */
+function getScopeRank({ stopId, matchesRun, routeId }: AlertSelector): number {
+  return [stopId, matchesRun, routeId, true].findIndex(Boolean);
+}
+
+/**
+ * Some producers send a line and a stop as two entities, for that line at that stop.
+ * So only an alert's narrowest selectors close anything, and its wider ones restrict them.
+ */
+function listAlertClosures(alert: FeedAlert, pattern: Pattern): Closure[] {
+  const [selectors = [], ...widerGroups] = groups(alert.selectors, getScopeRank)
+    .sort(([firstRank], [secondRank]) => firstRank - secondRank)
+    .map(([, group]) => group.filter(item => matchesPattern(item, pattern)));
+  return selectors.map(selector => ({
+    alert,
+    selector,
+    calls: pattern.calls.filter(
+      ({ stop }) => !selector.stopId || namesStop(selector, stop)
+    ),
+    includesRun: run =>
+      [[selector], ...widerGroups].every(group =>
+        group.some(({ matchesRun }) => matchesRun?.(run) ?? true)
+      ),
+  }));
+}
+
 function listClosures(alerts: FeedAlert[], pattern: Pattern): Closure[] {
   return alerts
     .filter(({ content }) => content.effect === 'no_service')
-    .flatMap(alert =>
-      alert.selectors
-        .filter(selector => matchesPattern(selector, pattern))
-        .map(selector => ({
-          alert,
-          selector,
-          calls: pattern.calls.filter(
-            ({ stop }) => !selector.stopId || namesStop(selector, stop)
-          ),
-        }))
-    )
+    .flatMap(alert => listAlertClosures(alert, pattern))
     .filter(({ calls }) => calls.length > 0);
 }
 
-function applyClosure(run: Run, { alert, selector, calls }: Closure): Run {
+function hasLiveTime({ predictions }: Run): boolean {
+  return predictions?.some(({ isLive }) => isLive) ?? false;
+}
+
+/** Agencies also name a whole line for a part of it, or in advance. A live run with the same stops shows that `run` operates. */
+function isOperating(run: Run, alert: FeedAlert, realtime: RealtimeState) {
+  const otherRuns =
+    realtime.tripUpdates?.runsByPattern.get(run.trip.pattern) ?? [];
+  return (
+    hasLiveTime(run) ||
+    otherRuns.some(other => hasLiveTime(other) && isActive(alert, other.startSec))
+  );
+}
+
+function applyClosure(run: Run, closure: Closure, realtime: RealtimeState): Run {
+  const { alert, selector, calls } = closure;
   const { stopId, matchesRun } = selector;
-  if (run.status !== 'running' || matchesRun?.(run) === false) return run;
+  if (run.status !== 'running' || !closure.includesRun(run)) return run;
   const closedCalls = calls.filter(call =>
     isActive(alert, getBoardingSec(run, call))
   );
   if (stopId || closedCalls.length === 0) return skipCalls(run, closedCalls);
-  // Agencies also name a whole line when a part of it is suspended. A live time shows that this run operates.
-  if (!matchesRun && run.predictions?.some(({ isLive }) => isLive)) return run;
+  if (!matchesRun && isOperating(run, alert, realtime)) return run;
   const [{ index }] = closedCalls;
   return index === 0
     ? { ...run, status: 'cancelled' }
     : skipCalls(run, calls.slice(index));
 }
 
-/** Returns `run` with the skips or the cancellation that follow from the NO_SERVICE `alerts`. */
-export function applyClosures(run: Run, alerts: FeedAlert[]): Run {
+/** Returns `run` with the skips or the cancellation that follow from the NO_SERVICE alerts. */
+export function applyClosures(run: Run, realtime: RealtimeState): Run {
+  const { alerts } = realtime;
   if (alerts.length === 0) return run;
   const { pattern } = run.trip;
   const closuresByPattern =
@@ -73,7 +107,7 @@ export function applyClosures(run: Run, alerts: FeedAlert[]): Run {
   const closures =
     closuresByPattern.get(pattern) ?? listClosures(alerts, pattern);
   closuresByAlerts.set(alerts, closuresByPattern.set(pattern, closures));
-  return closures.reduce(applyClosure, run);
+  return closures.reduce((result, closure) => applyClosure(result, closure, realtime), run);
 }
 
 /** Only the text tells an escalator from an elevator. In another language, it is taken to be an elevator. */

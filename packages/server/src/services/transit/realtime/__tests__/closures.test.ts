@@ -43,7 +43,37 @@ it.each<[string, TestEntity[], string[]]>([
   [
     'a suspended line whose first trip is live',
     [createClosure([{ routeId: 'bus' }]), PREDICTION],
+    ['running', 'running'],
+  ],
+  [
+    'a line suspended from 08:10, after its live trip has started',
+    [
+      createClosure([{ routeId: 'bus' }], {
+        activePeriod: [{ start: toEpochSec('08:10') }],
+      }),
+      PREDICTION,
+    ],
     ['running', 'cancelled'],
+  ],
+  [
+    'the line and another stop as two entities',
+    [createClosure([{ routeId: 'bus' }, { stopId: 'C' }])],
+    ['running', 'running'],
+  ],
+  [
+    'the line and the stop as two entities',
+    [createClosure([{ routeId: 'bus' }, { stopId: 'A' }])],
+    ['skipped', 'skipped'],
+  ],
+  [
+    'another line and the stop as two entities',
+    [createClosure([{ routeId: 'subway' }, { stopId: 'A' }])],
+    ['running', 'running'],
+  ],
+  [
+    'the line and one trip as two entities',
+    [createClosure([{ routeId: 'bus' }, { trip: { tripId: 'first' } }])],
+    ['cancelled', 'running'],
   ],
   [
     'a suspended trip',
@@ -52,7 +82,7 @@ it.each<[string, TestEntity[], string[]]>([
   ],
   [
     'a closure that names nothing',
-    [createClosure([{}])],
+    [createClosure([{}, { routeId: '', stopId: '' }])],
     ['running', 'running'],
   ],
   [
