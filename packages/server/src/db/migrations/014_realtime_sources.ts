@@ -7,7 +7,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       region_id integer NOT NULL REFERENCES regions ON DELETE CASCADE,
       feed_name text NOT NULL,
       kind text NOT NULL,
-      url text NOT NULL,
+      url_hash text NOT NULL,
       claimed_at_ms double precision,
       fetched_at_ms double precision NOT NULL DEFAULT 0,
       refresh_delay_ms double precision NOT NULL DEFAULT 0,

@@ -31,7 +31,8 @@ export interface TransitTables {
     region_id: number;
     feed_name: string;
     kind: string;
-    url: string;
+    /** The URL can contain an API key, and a row outlasts its feed. */
+    url_hash: string;
     /** Null unless a process is fetching. */
     claimed_at_ms: number | null;
     fetched_at_ms: Generated<number>;

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import type { Clock } from '../../../clock';
@@ -69,11 +70,12 @@ function getRetryDelayMs(
 export function createSnapshotCache<Snapshot>(
   options: SnapshotCacheOptions<Snapshot>
 ): () => Promise<Snapshot | null> {
-  const { clock, logger, store, url, maxAgeSec } = options;
+  const { clock, logger, store, maxAgeSec } = options;
+  const urlHash = createHash('sha256').update(options.url).digest('hex');
   const intervalMs =
     (options.refreshIntervalSec ?? DEFAULT_REFRESH_INTERVAL_SEC) * 1000;
   let state: SourceState = {
-    url,
+    urlHash,
     fetchedAtMs: 0,
     refreshDelayMs: 0,
     failureCount: 0,
@@ -83,7 +85,7 @@ export function createSnapshotCache<Snapshot>(
   let pending: { read: Promise<void>; refresh: Promise<void> } | null = null;
 
   function getOverdueMs(): number {
-    if (state.url !== url) return Infinity;
+    if (state.urlHash !== urlHash) return Infinity;
     // The absolute value also causes a refresh after the clock is set back.
     return (
       Math.abs(clock.getNowMs() - state.fetchedAtMs) - state.refreshDelayMs
@@ -132,7 +134,7 @@ export function createSnapshotCache<Snapshot>(
 
   async function fetchMessage(): Promise<[StoredMessage, Snapshot]> {
     const response = await options.fetchResponse(
-      state.url === url ? state.message : null
+      state.urlHash === urlHash ? state.message : null
     );
     const message = decodeMessage(response.bytes);
     const nowSec = Math.floor(clock.getNowMs() / 1000);
@@ -164,13 +166,13 @@ export function createSnapshotCache<Snapshot>(
       logFailure(error, refreshDelayMs);
     }
     const fetchedAtMs = clock.getNowMs();
-    state = { url, fetchedAtMs, refreshDelayMs, failureCount, message };
+    state = { urlHash, fetchedAtMs, refreshDelayMs, failureCount, message };
     await store.writeState(state);
   }
 
   async function refreshState(): Promise<void> {
     while (getOverdueMs() >= 0) {
-      if (await store.claimFetch(url, clock.getNowMs())) return fetchState();
+      if (await store.claimFetch(urlHash, clock.getNowMs())) return fetchState();
       await sleep(POLL_INTERVAL_MS);
       await readState();
     }

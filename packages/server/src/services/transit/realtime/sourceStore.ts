@@ -13,7 +13,7 @@ export interface StoredMessage extends MessageMetadata {
 }
 
 export interface SourceState {
-  url: string;
+  urlHash: string;
   /** The end of the last fetch, or 0 before the first. */
   fetchedAtMs: number;
   refreshDelayMs: number;
@@ -50,7 +50,7 @@ export function createSourceStore(
     knownFetchedAtMs = row.fetched_at_ms;
     const { message_bytes: bytes, message_metadata: metadata } = row;
     return {
-      url: row.url,
+      urlHash: row.url_hash,
       fetchedAtMs: row.fetched_at_ms,
       refreshDelayMs: row.refresh_delay_ms,
       failureCount: row.failure_count,
@@ -59,7 +59,7 @@ export function createSourceStore(
   }
 
   /** Returns false when another process is fetching, or has written a state since the last read. */
-  async function claimFetch(url: string, nowMs: number): Promise<boolean> {
+  async function claimFetch(urlHash: string, nowMs: number): Promise<boolean> {
     const row = await db
       .insertInto('realtime_sources')
       .values({
@@ -69,7 +69,7 @@ export function createSourceStore(
           .select('region_id')
           .where('name', '=', feedName)
           .limit(1),
-        url,
+        url_hash: urlHash,
         claimed_at_ms: nowMs,
       })
       .onConflict(conflict =>
@@ -93,7 +93,7 @@ export function createSourceStore(
     const result = await db
       .updateTable('realtime_sources')
       .set({
-        url: state.url,
+        url_hash: state.urlHash,
         claimed_at_ms: null,
         fetched_at_ms: state.fetchedAtMs,
         refresh_delay_ms: state.refreshDelayMs,
