@@ -267,6 +267,11 @@ const SLOTS_BY_TRANSCRIPT: Partial<
     'announce post offices': { value: 'on', groups: ['services'] },
   },
   set_speech_rate: { 'you’re talking too fast': { value: 'decrease' } },
+  set_avoid_stairs: {
+    'Turn on avoid stairs': { value: 'on' },
+    'turn avoid stairs off': { value: 'off' },
+  },
+  set_prefer_signals: { 'disable the prefer signals setting': { value: 'off' } },
   set_units: { 'switch to miles': { value: 'imperial' } },
   open_screen: {
     'go to the home screen': { screen: 'home' },

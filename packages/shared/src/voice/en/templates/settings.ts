@@ -76,6 +76,7 @@ export const settings = {
       ['<disable> dark mode | [turn] dark mode off', { value: 'light' }],
     ],
     set_avoid_stairs: [
+      '{switch} <avoidStairs> | [<set>] <avoidStairs> [to] {switchState}',
       [
         '([always] avoid|keep me (off|away from)|never use) <stairs> | <cannotUseStairs>',
         { value: 'on' },
@@ -87,6 +88,7 @@ export const settings = {
       ],
     ],
     set_prefer_signals: [
+      '{switch} <preferSignals> | [<set>] <preferSignals> [to] {switchState}',
       ['[I] prefer <signals>', { value: 'on' }],
       ["(don't prefer|stop preferring) <signals>", { value: 'off' }],
     ],
@@ -120,6 +122,8 @@ export const settings = {
     stairs: '[the] (stairs|steps|staircases)',
     cannotUseStairs: `I (can't|don't) (use|do|take|want|manage|climb|handle) <stairs>
       | I (struggle|have trouble|am (not|no) good) with <stairs>`,
+    avoidStairs: '[<the>] avoid stairs [setting|option]',
+    preferSignals: '[<the>] prefer signals [setting|option]',
     signals: '[crossings with] [audible|traffic] (signals|lights)',
   },
   slots: {
