@@ -20,6 +20,7 @@ export * from './schemas/streets';
 export * from './schemas/subscription';
 export * from './schemas/transit';
 export * from './sync';
+export * from './transit/outages';
 export * from './transit/spokenNames';
 export * from './transit/tripShape';
 export * from './voice';

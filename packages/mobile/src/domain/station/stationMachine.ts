@@ -5,6 +5,9 @@ import {
   getDistanceM,
   getSpokenStopName,
   isPathMapped,
+  listOutageStepTypes,
+  type ServiceAlert,
+  type StationStep,
 } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
 import { joinSentences } from '../speech/speechText';
@@ -14,6 +17,7 @@ import {
   formatGoal,
   formatIntroduction,
   formatNumberedStep,
+  formatOutageNotice,
 } from './formatSteps';
 import type {
   StationArea,
@@ -72,16 +76,17 @@ function speakStep(
   };
 }
 
+function createSpeechEffects(text: string | null): StationEffect[] {
+  return text ? [{ type: 'speak', request: createStationSpeech(text) }] : [];
+}
+
 function finishPath(
   state: StationState,
   text: string | null
 ): StationTransition {
-  const speech: StationEffect[] = text
-    ? [{ type: 'speak', request: createStationSpeech(text) }]
-    : [];
   return {
     state: { ...state, stepIndex: state.path.steps.length },
-    effects: [...speech, { type: 'reportCompletion' }],
+    effects: [...createSpeechEffects(text), { type: 'reportCompletion' }],
   };
 }
 
@@ -156,8 +161,37 @@ function speakNotice(
   name: 'platformChanged' | 'boardingAssumed',
   { format }: StationEvent
 ): StationTransition {
-  const request = createStationSpeech(format.t(`station.speech.${name}`));
-  return { state, effects: [{ type: 'speak', request }] };
+  const text = format.t(`station.speech.${name}`);
+  return { state, effects: createSpeechEffects(text) };
+}
+
+/** Marks the steps of outages that began after planning. Until the path is announced, its introduction gives the notice. */
+function applyOutages(
+  state: StationState,
+  alerts: ServiceAlert[],
+  { format }: StationEvent
+): StationTransition {
+  const { path, stepIndex, isAnnounced } = state;
+  const steps = path.steps.map(step => {
+    const outage = alerts.find(
+      alert =>
+        alert.stopIds?.includes(path.platformId) &&
+        listOutageStepTypes(alert).includes(step.type)
+    );
+    return outage && !step.outageHeader
+      ? { ...step, outageHeader: outage.header }
+      : step;
+  });
+  const isChanged = (step: StationStep) => !path.steps.includes(step);
+  if (!steps.some(isChanged)) return { state, effects: [] };
+  const notice = formatOutageNotice(
+    { ...path, steps: steps.slice(stepIndex).filter(isChanged) },
+    format
+  );
+  return {
+    state: { ...state, path: { ...path, steps } },
+    effects: isAnnounced ? createSpeechEffects(notice) : [],
+  };
 }
 
 export function reduceStation(
@@ -181,6 +215,8 @@ export function reduceStation(
   switch (event.type) {
     case 'announcementDue':
       return announcePath(state, event);
+    case 'alertsReceived':
+      return applyOutages(state, event.alerts, event);
     case 'boardingAssumed':
       return speakNotice({ ...state, isAnnounced: false }, event.type, event);
     case 'repeatRequested':

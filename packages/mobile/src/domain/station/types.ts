@@ -1,6 +1,7 @@
 import type {
   Coordinates,
   FormatContext,
+  ServiceAlert,
   StationPath,
 } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
@@ -46,6 +47,7 @@ type StationInput =
         | 'platformChanged'
         | 'boardingAssumed';
     }
+  | { type: 'alertsReceived'; alerts: ServiceAlert[] }
   | { type: 'fixReceived'; fix: LocationFix };
 
 export type StationEvent = StationInput &

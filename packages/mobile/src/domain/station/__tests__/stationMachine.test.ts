@@ -1,4 +1,4 @@
-import { offsetCoordinates, type FormatContext } from '@shoreline/shared';
+import { offsetCoordinates, type FormatContext, type ServiceAlert } from '@shoreline/shared';
 import { describe, expect, it } from 'vitest';
 import { createAppTranslator } from '../../../i18n';
 import type { LocationFix } from '../../location/types';
@@ -76,6 +76,54 @@ describe('formatSpokenStep', () => {
     ).toBe(
       'Elevator. It may be out of service. Alert: Elevator 8 is closed. Leads to platform 2.'
     );
+  });
+});
+
+describe('an alert that arrives after planning', () => {
+  const announcedState = sendCommands(['nextRequested']);
+
+  function sendAlert(state: StationState, fields: Partial<ServiceAlert> = {}) {
+    const alert: ServiceAlert = {
+      id: 'test:1',
+      header: 'Elevator 8 is closed',
+      description: '',
+      effect: 'accessibility_issue',
+      stopIds: ['test:P2'],
+      ...fields,
+    };
+    return reduceStation(state, {
+      type: 'alertsReceived',
+      alerts: [alert],
+      ...createContext(0),
+    });
+  }
+
+  it('is spoken with the elevator step', () => {
+    const { state } = sendAlert(announcedState);
+
+    expect(formatSpokenStep(state, 3, format)).toContain(
+      'It may be out of service. Alert: Elevator 8 is closed.'
+    );
+  });
+
+  it('gives one notice during the steps', () => {
+    const { state, effects } = sendAlert(announcedState);
+
+    expect([...effects, ...sendAlert(state).effects]).toMatchObject([
+      {
+        request: {
+          text: 'The way through Hub uses an elevator that may be out of service.',
+        },
+      },
+    ]);
+  });
+
+  it.each<Partial<ServiceAlert>>([
+    { stopIds: ['test:P1'] },
+    { header: 'Escalator 4 is closed' },
+    { effect: 'detour' },
+  ])('changes no step with %j', fields => {
+    expect(sendAlert(announcedState, fields).state).toBe(announcedState);
   });
 });
 

@@ -189,6 +189,8 @@ function updateStation(): AppThunk {
     const station = selectResumableStation(getState());
     const ride = selectRide(getState());
     if (!station || !ride || !isIntroduced(ride)) return;
+    const { alerts } = ride.trip;
+    dispatch(sendStationEvent({ type: 'alertsReceived', alerts }));
     if (
       isWaiting(ride) &&
       getBoardingCall(ride).stopId !== station.path.platformId

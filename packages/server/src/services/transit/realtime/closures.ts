@@ -1,6 +1,6 @@
 // The effects of service alerts on runs and on the paths through stations.
 
-import type { StationStep } from '@shoreline/shared';
+import { listOutageStepTypes, type StationStep } from '@shoreline/shared';
 import { groups } from 'd3-array';
 import type { Call, Pattern, Stop } from '../network/types';
 import { getBoardingSec, skipCalls, type Run } from '../runs';
@@ -12,9 +12,6 @@ import {
   type FeedAlert,
 } from './alerts';
 import type { RealtimeState } from './realtimeCache';
-
-const ESCALATOR_PATTERN = /\bescalator/i;
-const ELEVATOR_PATTERN = /\b(elevator|lift)/i;
 
 interface Closure {
   alert: FeedAlert;
@@ -110,14 +107,6 @@ export function applyClosures(run: Run, realtime: RealtimeState): Run {
   return closures.reduce((result, closure) => applyClosure(result, closure, realtime), run);
 }
 
-/** Only the text tells an escalator from an elevator. In another language, it is taken to be an elevator. */
-function listAffectedStepTypes(header: string): StationStep['type'][] {
-  if (!ESCALATOR_PATTERN.test(header)) return ['elevator'];
-  return ELEVATOR_PATTERN.test(header)
-    ? ['escalator', 'elevator']
-    : ['escalator'];
-}
-
 export function findOutages(
   alerts: FeedAlert[],
   platform: Stop,
@@ -135,9 +124,8 @@ export function findOutages(
       );
       if (effect === 'no_service' && namesDoor)
         outages.closedDoorIds.push(selector.stopId);
-      if (effect !== 'accessibility_issue') continue;
       if (!namesDoor && !namesStop(selector, platform)) continue;
-      for (const type of listAffectedStepTypes(header)) {
+      for (const type of listOutageStepTypes(alert.content)) {
         outages.headerByStepType[type] ??= header;
       }
     }
