@@ -38,6 +38,8 @@ export interface Connection extends EventTime {
 export interface ConnectionStatus {
   type: Disruption | 'reachable' | 'atRisk';
   departureMs: number;
+  /** The first later ride that cannot be taken. */
+  disruptedTripId?: string;
 }
 
 /** Guidance keeps its last progress while it is paused or off the route, so the fix replaces it. */
@@ -58,10 +60,20 @@ function getRemainingSec(connection: Connection): number {
   return walkShare * route.durationSec + accessSec;
 }
 
-export function findDisruption(ride: WaitingRide): Disruption | null {
+function findDisruption(ride: WaitingRide): Disruption | null {
   return (
     findServiceChange(ride) ?? (hasVehicleDeparted(ride) ? 'missed' : null)
   );
+}
+
+/** Returns the first ride after the next one that cannot be taken. */
+export function findLaterDisruption({ legs }: Connection) {
+  for (const leg of legs.slice(1)) {
+    if (leg.type !== 'ride') continue;
+    const disruption = findDisruption(leg.ride);
+    if (disruption) return { ride: leg.ride, disruption };
+  }
+  return null;
 }
 
 export function getConnectionStatus(connection: Connection): ConnectionStatus {
@@ -70,14 +82,16 @@ export function getConnectionStatus(connection: Connection): ConnectionStatus {
   const departureMs = getDepartureTime(ride, connection).timeMs;
   const disruption = findDisruption(ride);
   const isLate = wallTimeMs + 1000 * getRemainingSec(connection) > departureMs;
-  return { type: disruption ?? (isLate ? 'atRisk' : 'reachable'), departureMs };
+  return {
+ type: disruption ?? (isLate ? 'atRisk' : 'reachable'), departureMs, disruptedTripId: findLaterDisruption(connection)?.ride.trip.tripId };
 }
 
 /** A walker's pace varies, so only a later departure withdraws a warning. */
 export function hasStatusChanged(
   announced: ConnectionStatus | null,
-  { type, departureMs }: ConnectionStatus
+  { type, departureMs, disruptedTripId }: ConnectionStatus
 ): boolean {
+  if (disruptedTripId !== announced?.disruptedTripId) return true;
   return announced?.type === 'atRisk' && type === 'reachable'
     ? departureMs - announced.departureMs >= DEPARTURE_WINDOW_MS
     : type !== (announced?.type ?? 'reachable');

@@ -9,12 +9,12 @@ import { joinSentences } from '../speech/speechText';
 import { formatTimeOfDay } from '../time/formatTime';
 import { formatServiceName } from '../transit/formatDepartures';
 import {
-  findDisruption,
+  findLaterDisruption,
   getConnectionStatus,
   type Connection,
 } from './connection';
 
-/** Returns the time at which the route ends, or why a later ride cannot be taken. */
+/** Returns the time at which the route ends, or the first later ride that leaves too early. */
 function formatRouteEnd(connection: Connection, format: FormatContext): string {
   const { t } = format;
   let endMs = connection.wallTimeMs;
@@ -24,11 +24,6 @@ function formatRouteEnd(connection: Connection, format: FormatContext): string {
       continue;
     }
     const { ride, accessPath, exitPath } = leg;
-    const disruption = findDisruption(ride);
-    if (disruption)
-      return t('journey.connection.laterDisruption', {
-        statement: formatDisruption(ride, disruption, format),
-      });
     const departureMs = getDepartureTime(ride, connection).timeMs;
     if (departureMs < endMs + (accessPath?.durationSec ?? 0) * 1000)
       return t('journey.connection.laterRideAtRisk', {
@@ -42,8 +37,8 @@ function formatRouteEnd(connection: Connection, format: FormatContext): string {
   return t('journey.connection.end', { time: formatTimeOfDay(endMs, format) });
 }
 
-/** States the departure and its source. The end of the route follows only when the ride can be caught. */
-export function formatConnection(
+/** States the departure and its source. */
+function formatNextRide(
   connection: Connection,
   format: FormatContext
 ): string {
@@ -56,14 +51,27 @@ export function formatConnection(
       t('journey.connection.nextDeparture'),
     ]);
   const { kind } = getDepartureTime(ride, connection);
-  const statement = t(`journey.connection.${type}`, {
+  return t(`journey.connection.${type}`, {
     service: formatServiceName(ride.trip, format),
     departure: t(`journey.connection.departure.${kind}`, {
       time: formatTimeOfDay(departureMs, format),
     }),
   });
+}
+
+/** The end of the route follows only when every ride can be caught. */
+export function formatConnection(
+  connection: Connection,
+  format: FormatContext
+): string {
+  const later = findLaterDisruption(connection);
+  const isReachable = getConnectionStatus(connection).type === 'reachable';
   return joinSentences([
-    statement,
-    type === 'reachable' && formatRouteEnd(connection, format),
+    formatNextRide(connection, format),
+    later
+      ? format.t('journey.connection.laterDisruption', {
+          statement: formatDisruption(later.ride, later.disruption, format),
+        })
+      : isReachable && formatRouteEnd(connection, format),
   ]);
 }

@@ -135,6 +135,17 @@ describe('formatConnection', () => {
       'Then take Bus 14 to Central, scheduled for 8:03 AM. A later ride is affected: The 8:10 AM Bus 6 is cancelled.',
     ],
     [
+      'a cancellation of a later ride after a likely miss',
+      {
+        timeSec: 30,
+        legs: [
+          pollLeg(LEG),
+          pollLeg(laterLeg, { ...LEG.trip, isCancelled: true }),
+        ],
+      },
+      'You may miss Bus 14 to Central, scheduled for 8:03 AM. A later ride is affected: The 8:10 AM Bus 6 is cancelled.',
+    ],
+    [
       'a cancellation',
       { polledTrip: { ...LEG.trip, isCancelled: true } },
       'The 8:03 AM Bus 14 is cancelled. At the stop, I’ll look for the next one.',
@@ -221,4 +232,12 @@ describe('hasStatusChanged', () => {
       ).toBe(expectedResult);
     }
   );
+
+  it('returns true after the cancellation of a later ride', () => {
+    const connection = createConnection({
+      legs: [pollLeg(LEG), pollLeg(LEG, { ...LEG.trip, isCancelled: true })],
+    });
+
+    expect(hasStatusChanged(null, getConnectionStatus(connection))).toBe(true);
+  });
 });

@@ -1,4 +1,4 @@
-// Polls the remaining rides during the walk to a stop, and says when the next one can no longer be caught.
+// Polls the remaining rides during the walk to a stop, and says when one can no longer be taken.
 
 import type { RideLeg } from '@shoreline/shared';
 import {
@@ -109,8 +109,9 @@ export function startConnectionListeners(context: ListenerContext): void {
       canAnnounceStatus(connection);
     if (!isDue) return;
     [previousStatus, announcedStatus] = [announcedStatus, status];
+    const hasRecovered = status.type === 'reachable' && (previousStatus ?? status).type !== 'reachable';
     const text = joinSentences([
-      status.type === 'reachable' && t('journey.connection.recovered'),
+      hasRecovered && t('journey.connection.recovered'),
       formatConnection(connection, selectFormatContext(state, t)),
     ]);
     dispatch(
