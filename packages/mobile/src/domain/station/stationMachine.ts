@@ -76,8 +76,9 @@ function speakStep(
   };
 }
 
-function createSpeechEffects(text: string | null): StationEffect[] {
-  return text ? [{ type: 'speak', request: createStationSpeech(text) }] : [];
+function createSpeechEffects(text: string | null, priority: SpeechRequest['priority'] = 'alert'): StationEffect[] {
+  if (!text) return [];
+  return [{ type: 'speak', request: { ...createStationSpeech(text), priority } }];
 }
 
 function finishPath(
@@ -190,7 +191,8 @@ function applyOutages(
   );
   return {
     state: { ...state, path: { ...path, steps } },
-    effects: isAnnounced ? createSpeechEffects(notice) : [],
+    // A higher priority would interrupt the service alert itself.
+    effects: isAnnounced ? createSpeechEffects(notice, 'status') : [],
   };
 }
 
