@@ -141,7 +141,7 @@ function compareFits(first: Fit, second: Fit): number {
 }
 
 /** The user cannot distinguish two trips of one spoken name. */
-function getServiceKey({ trip }: Fit): string {
+function getServiceKey({ trip }: Fit | VehicleCandidate): string {
   return `${trip.fullLineName ?? trip.line} ${getSpokenHeadsign(trip)}`.toLowerCase();
 }
 
@@ -278,7 +278,7 @@ export function chooseVehicle(
   };
 }
 
-/** Answers the question about the vehicle when the user rides along the line of exactly one choice. */
+/** Answers the question about the vehicle when the user rides along the line of exactly one choice, which can have several trips. */
 export function eliminateCandidates(
   ride: OnboardRide,
   { fix, errorM, mode }: Motion,
@@ -290,7 +290,8 @@ export function eliminateCandidates(
   const matches = candidates.filter(({ trip }) =>
     matchToShape(getTripShape(trip), fix, WHOLE_LINE, { errorM, toleranceM })
   );
-  return candidates.length > 1 && matches.length === 1
+  const serviceCount = new Set(matches.map(getServiceKey)).size;
+  return matches.length < candidates.length && serviceCount === 1
     ? chooseVehicle(ride, matches[0].trip.tripId, 'vehicleInferred', time)
     : ride;
 }

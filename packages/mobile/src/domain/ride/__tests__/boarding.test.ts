@@ -106,6 +106,20 @@ describe('boarding', () => {
     ).toEqual(['You seem to be on Bus 14 to Central.']);
   });
 
+  it('infers a line of which two trips fit the boarding', () => {
+    const replay = new RideReplay({
+      run: createStraightRun({ delaySec: 200 }),
+      otherTrips: [
+        { ...otherTrip, calls: otherTrip.calls.slice(0, 3) },
+        { ...createLateTrip(60), tripId: 'later' },
+      ],
+    });
+
+    expect(replay.advanceTo(720).listSpeech(/^You seem to be on/)).toEqual([
+      'You seem to be on Bus 14 to Central.',
+    ]);
+  });
+
   it('moves the destination when the chosen bus does not serve it', () => {
     const replay = new RideReplay({
       run: createStraightRun({ delaySec: 200 }),
