@@ -83,7 +83,10 @@ export function getConnectionStatus(connection: Connection): ConnectionStatus {
   const disruption = findDisruption(ride);
   const isLate = wallTimeMs + 1000 * getRemainingSec(connection) > departureMs;
   return {
- type: disruption ?? (isLate ? 'atRisk' : 'reachable'), departureMs, disruptedTripId: findLaterDisruption(connection)?.ride.trip.tripId };
+    type: disruption ?? (isLate ? 'atRisk' : 'reachable'),
+    departureMs,
+    disruptedTripId: findLaterDisruption(connection)?.ride.trip.tripId,
+  };
 }
 
 /** A walker's pace varies, so only a later departure withdraws a warning. */

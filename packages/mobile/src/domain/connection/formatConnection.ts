@@ -38,10 +38,7 @@ function formatRouteEnd(connection: Connection, format: FormatContext): string {
 }
 
 /** States the departure and its source. */
-function formatNextRide(
-  connection: Connection,
-  format: FormatContext
-): string {
+function formatNextRide(connection: Connection, format: FormatContext): string {
   const { t } = format;
   const { ride } = connection.legs[0];
   const { type, departureMs } = getConnectionStatus(connection);

@@ -76,9 +76,14 @@ function speakStep(
   };
 }
 
-function createSpeechEffects(text: string | null, priority: SpeechRequest['priority'] = 'alert'): StationEffect[] {
+function createSpeechEffects(
+  text: string | null,
+  priority: SpeechRequest['priority'] = 'alert'
+): StationEffect[] {
   if (!text) return [];
-  return [{ type: 'speak', request: { ...createStationSpeech(text), priority } }];
+  return [
+    { type: 'speak', request: { ...createStationSpeech(text), priority } },
+  ];
 }
 
 function finishPath(

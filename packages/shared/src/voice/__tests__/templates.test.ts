@@ -271,7 +271,9 @@ const SLOTS_BY_TRANSCRIPT: Partial<
     'Turn on avoid stairs': { value: 'on' },
     'turn avoid stairs off': { value: 'off' },
   },
-  set_prefer_signals: { 'disable the prefer signals setting': { value: 'off' } },
+  set_prefer_signals: {
+    'disable the prefer signals setting': { value: 'off' },
+  },
   set_units: { 'switch to miles': { value: 'imperial' } },
   open_screen: {
     'go to the home screen': { screen: 'home' },

@@ -1,4 +1,8 @@
-import { offsetCoordinates, type FormatContext, type ServiceAlert } from '@shoreline/shared';
+import {
+  offsetCoordinates,
+  type FormatContext,
+  type ServiceAlert,
+} from '@shoreline/shared';
 import { describe, expect, it } from 'vitest';
 import { createAppTranslator } from '../../../i18n';
 import type { LocationFix } from '../../location/types';

@@ -109,7 +109,9 @@ export function startConnectionListeners(context: ListenerContext): void {
       canAnnounceStatus(connection);
     if (!isDue) return;
     [previousStatus, announcedStatus] = [announcedStatus, status];
-    const hasRecovered = status.type === 'reachable' && (previousStatus ?? status).type !== 'reachable';
+    const hasRecovered =
+      status.type === 'reachable' &&
+      (previousStatus ?? status).type !== 'reachable';
     const text = joinSentences([
       hasRecovered && t('journey.connection.recovered'),
       formatConnection(connection, selectFormatContext(state, t)),

@@ -100,8 +100,8 @@ function parseSelectors(
   timestampSec: number
 ) {
   // An entity with only empty or extension fields would match the whole network.
-  const entities = (alert.informedEntity ?? []).filter(
-    entity => Object.values(entity).some(value => value !== '')
+  const entities = (alert.informedEntity ?? []).filter(entity =>
+    Object.values(entity).some(value => value !== '')
   );
   const stops = entities.flatMap(
     ({ stopId }) => feed.stopById.get(stopId ?? '') ?? []

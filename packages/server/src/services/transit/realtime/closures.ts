@@ -75,11 +75,17 @@ function isOperating(run: Run, alert: FeedAlert, realtime: RealtimeState) {
     realtime.tripUpdates?.runsByPattern.get(run.trip.pattern) ?? [];
   return (
     hasLiveTime(run) ||
-    otherRuns.some(other => hasLiveTime(other) && isActive(alert, other.startSec))
+    otherRuns.some(
+      other => hasLiveTime(other) && isActive(alert, other.startSec)
+    )
   );
 }
 
-function applyClosure(run: Run, closure: Closure, realtime: RealtimeState): Run {
+function applyClosure(
+  run: Run,
+  closure: Closure,
+  realtime: RealtimeState
+): Run {
   const { alert, selector, calls } = closure;
   const { stopId, matchesRun } = selector;
   if (run.status !== 'running' || !closure.includesRun(run)) return run;
@@ -104,7 +110,10 @@ export function applyClosures(run: Run, realtime: RealtimeState): Run {
   const closures =
     closuresByPattern.get(pattern) ?? listClosures(alerts, pattern);
   closuresByAlerts.set(alerts, closuresByPattern.set(pattern, closures));
-  return closures.reduce((result, closure) => applyClosure(result, closure, realtime), run);
+  return closures.reduce(
+    (result, closure) => applyClosure(result, closure, realtime),
+    run
+  );
 }
 
 export function findOutages(

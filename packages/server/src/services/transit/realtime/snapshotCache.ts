@@ -172,7 +172,8 @@ export function createSnapshotCache<Snapshot>(
 
   async function refreshState(): Promise<void> {
     while (getOverdueMs() >= 0) {
-      if (await store.claimFetch(urlHash, clock.getNowMs())) return fetchState();
+      if (await store.claimFetch(urlHash, clock.getNowMs()))
+        return fetchState();
       await sleep(POLL_INTERVAL_MS);
       await readState();
     }
