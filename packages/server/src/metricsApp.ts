@@ -1,4 +1,3 @@
-import { sort } from 'd3-array';
 import express, { type Express } from 'express';
 import { collectDefaultMetrics, Gauge, Registry } from 'prom-client';
 import type { AppDependencies } from './dependencies';
@@ -52,9 +51,7 @@ async function collectRegionMetrics(
       source.listRealtimeStatuses()
     )
   );
-  // Where two threads hold a feed, the newest message is set last.
-  const statuses = sort(statusLists.flat(), ({ ageSec }) => -(ageSec ?? 0));
-  for (const { feedName, kind, ageSec, matchRate } of statuses) {
+  for (const { feedName, kind, ageSec, matchRate } of statusLists.flat()) {
     const labels = { feed: feedName, kind };
     if (ageSec !== null) realtimeAge.set(labels, ageSec);
     if (matchRate !== null) realtimeMatchRatio.set(labels, matchRate);

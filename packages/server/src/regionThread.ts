@@ -1,14 +1,20 @@
 // The entry of a worker thread that holds regions. services/regions/regionThreads.ts calls its tasks.
 
-import { parentPort } from 'node:worker_threads';
+import { once } from 'node:events';
+import {
+  MessageChannel,
+  parentPort,
+  type MessagePort,
+} from 'node:worker_threads';
 import { move, workerData } from 'piscina';
 import { createLogger, STACK_FRAME_LIMIT } from './config/logger';
 import { connectDatabase, DATABASE_TIMEOUT_MS } from './db/database';
 import type { RegionEndpoint } from './http/regionEndpoint';
-import { reportRequestError } from './middleware/handleErrors';
 import { createRegionEndpoints } from './routes/regionEndpoints';
 import { createRegionServices } from './services/createRegionServices';
 import type { RegionLoad } from './services/regions/regionCache';
+import type { RegionCall } from './services/regions/regionQueries';
+import { unwrapResult, wrapResult } from './services/regions/taskResult';
 
 export interface ThreadOptions {
   databaseUrl: string;
@@ -16,7 +22,9 @@ export interface ThreadOptions {
 }
 
 export type ThreadEvent =
-  { type: 'log'; line: string } | { type: 'loadEnd'; load: RegionLoad };
+  | { type: 'log'; line: string }
+  | { type: 'loadEnd'; load: RegionLoad }
+  | { type: 'call'; call: RegionCall; replyPort: MessagePort };
 
 /** A request that the main thread has authenticated and validated. */
 export interface RegionRequest {
@@ -25,8 +33,17 @@ export interface RegionRequest {
   input: Parameters<RegionEndpoint['handleInput']>[0];
 }
 
-function sendEvent(event: ThreadEvent): void {
-  parentPort?.postMessage(event);
+function sendEvent(event: ThreadEvent, transferList?: MessagePort[]): void {
+  parentPort?.postMessage(event, transferList);
+}
+
+/** The main thread passes `call` to the thread that holds its region. */
+async function sendCall(call: RegionCall): Promise<unknown> {
+  const { port1: resultPort, port2: replyPort } = new MessageChannel();
+  sendEvent({ type: 'call', call, replyPort }, [replyPort]);
+  const [result] = await once(resultPort, 'message');
+  resultPort.close();
+  return unwrapResult(result);
 }
 
 Error.stackTraceLimit = STACK_FRAME_LIMIT;
@@ -39,11 +56,15 @@ const { db } = connectDatabase(databaseUrl, {
 });
 /** The main thread's clock minus the system clock, as of the latest request. */
 let clockOffsetMs = 0;
+/** The regions whose calls the main thread has passed to this thread. */
+const ownRegionIds = new Set<number>();
 const services = createRegionServices({
   db,
   logger,
   clock: { getNowMs: () => Date.now() + clockOffsetMs },
   onLoadEnd: load => sendEvent({ type: 'loadEnd', load }),
+  forwardCall: call =>
+    ownRegionIds.has(call.region.id) ? undefined : sendCall(call),
 });
 const endpoints = createRegionEndpoints(services);
 const importTimer = services.regions.watchImports();
@@ -54,18 +75,21 @@ async function answerRequest(
 ) {
   clockOffsetMs = mainClockOffsetMs;
   const { schemas, handleInput } = endpoints[endpointIndex];
-  try {
-    const json = JSON.stringify(await handleInput(input));
-    return move(new TextEncoder().encode(json)) as Uint8Array;
-  } catch (error) {
-    // A structured clone would drop the class and the code of the error.
-    const { code, message } = reportRequestError(logger, error, schemas.path);
-    return { code, message };
-  }
+  const result = await wrapResult(handleInput(input), logger, schemas.path);
+  if ('error' in result) return result;
+  const json = JSON.stringify(result.value);
+  return move(new TextEncoder().encode(json)) as Uint8Array;
+}
+
+function runCall(call: RegionCall, mainClockOffsetMs: number) {
+  clockOffsetMs = mainClockOffsetMs;
+  ownRegionIds.add(call.region.id);
+  return wrapResult(services.regions.runCall(call), logger);
 }
 
 export const tasks = {
   answerRequest,
+  runCall,
   loadRegion: services.loadRegion,
   listLoadedRegions: services.regions.listLoadedRegions,
   releaseRegion: services.regions.releaseRegion,

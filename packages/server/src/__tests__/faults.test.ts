@@ -10,6 +10,7 @@ import {
   startSilentServer,
 } from '../../test/tcpServers';
 import { createTestApi, type TestApi } from '../../test/testApi';
+import { waitForBlockedQuery } from '../../test/waitForBlockedQuery';
 import type { Database } from '../db/database';
 import { createSmtpMailer } from '../services/mail/mailer';
 
@@ -29,13 +30,6 @@ describe('a lost database connection', () => {
     `.execute(db);
   }
 
-  async function hasBlockedQuery(db: Database): Promise<boolean> {
-    const { rows } = await sql`
-      SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))
-    `.execute(db);
-    return rows.length > 0;
-  }
-
   it('is replaced when it was idle', async () => {
     const { user } = await api.signUp();
 
@@ -52,7 +46,7 @@ describe('a lost database connection', () => {
       .execute(async transaction => {
         await sql`LOCK TABLE users`.execute(transaction);
         const blockedRequest = client.delete('/account').then();
-        await vi.waitUntil(() => hasBlockedQuery(transaction), WAIT_TIMEOUT_MS);
+        await waitForBlockedQuery(transaction);
         await terminateOtherConnections(transaction);
         return blockedRequest;
       });

@@ -9,7 +9,7 @@ export interface RegionEndpoint<
   Result = unknown,
 > {
   schemas: EndpointSchemas<Params, Query, Body, Result>;
-  /** Selects the thread. It runs in the main thread, so it must load no region. */
+  /** Selects the thread, which forwards its queries on other regions to theirs. */
   findRegion(
     input: EndpointInput<Params, Query, Body>
   ): Promise<Region | undefined>;

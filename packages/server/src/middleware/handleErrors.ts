@@ -1,9 +1,9 @@
 import type { ErrorResponse } from '@shoreline/shared';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { ApiError, createDatabaseUnavailableError } from '../ApiError';
-import { isConnectionError, isWriteRefusal } from '../db/databaseErrors';
+import { ApiError } from '../ApiError';
 import { RateLimitError } from '../http/rateLimit';
+import { reportRequestError } from '../reportRequestError';
 import { MAX_BODY_BYTES } from './parseJsonBody';
 
 /** Express reports an unreadable URL or body as an error with a 4xx `status`. */
@@ -13,41 +13,18 @@ function isRequestError(error: unknown): error is Error & { status: number } {
   );
 }
 
-function convertToApiError(error: unknown): ApiError {
-  if (error instanceof ApiError) return error;
-  if (isConnectionError(error)) return createDatabaseUnavailableError();
-  if (isWriteRefusal(error)) {
-    return new ApiError(
-      'service_unavailable',
-      'The database is read-only or full'
-    );
-  }
-  if (!isRequestError(error)) {
-    return new ApiError('internal_error', 'Internal server error');
-  }
+function convertExpressError(error: unknown): unknown {
+  if (error instanceof ApiError || !isRequestError(error)) return error;
   return error.status === 413
     ? new ApiError('payload_too_large', `body exceeds ${MAX_BODY_BYTES} bytes`)
     : new ApiError('invalid_input', `Malformed request: ${error.message}`);
-}
-
-/** Returns the response to `error`, and logs an unexpected one. */
-export function reportRequestError(
-  logger: Logger,
-  error: unknown,
-  route?: string
-): ApiError {
-  const apiError = convertToApiError(error);
-  if (apiError.status >= 500 && apiError !== error) {
-    logger.error({ err: error, route }, 'Request failed');
-  }
-  return apiError;
 }
 
 export function handleErrors(logger: Logger): ErrorRequestHandler {
   return (error, request, response, _next) => {
     const { status, code, message } = reportRequestError(
       logger,
-      error,
+      convertExpressError(error),
       request.route?.path
     );
     if (error instanceof RateLimitError) {

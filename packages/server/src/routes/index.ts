@@ -13,9 +13,8 @@ function dispatchRegionEndpoints(services: Services): Endpoint[] {
   return createRegionEndpoints(services).map(
     ({ schemas, findRegion, handleInput }, endpointIndex) =>
       defineEndpoint(schemas, async input => {
-        const thread = services.regionThreads.getThread(
-          await findRegion(input)
-        );
+        const region = await findRegion(input);
+        const thread = region && services.regionThreads.getThread(region);
         return thread
           ? thread.forwardRequest({ endpointIndex, input })
           : handleInput(input);

@@ -30,7 +30,7 @@ export function createTransitEndpoints({
         query: transitStopsQuerySchema,
         response: transitStopsResponseSchema,
       },
-      findRegion: ({ query }) => regions.findRegionAt(query),
+      findRegion: ({ query }) => regions.requireTransitRegion(query),
       handleInput: ({ query }) => transit.findStops(query, query.radius),
     }),
     defineRegionEndpoint({
@@ -68,7 +68,7 @@ export function createTransitEndpoints({
         query: coordinatesQuerySchema,
         response: transitAgenciesResponseSchema,
       },
-      findRegion: ({ query }) => regions.findRegionAt(query),
+      findRegion: ({ query }) => regions.requireTransitRegion(query),
       handleInput: async ({ query }) => ({
         agencies: await transit.listAgencies(query),
         timeZone: await transit.findTimeZone(query),

@@ -4,17 +4,28 @@ import { createAccountServices } from './accounts/createAccountServices';
 import { createRegionServices } from './createRegionServices';
 import { createMemoryBudget } from './regions/memoryBudget';
 import type { RegionLoad } from './regions/regionCache';
+import type { ForwardCall } from './regions/regionQueries';
 import { createRegionThreads } from './regions/regionThreads';
 import { createSyncService } from './sync/syncService';
-import { createVoiceService } from './voice/voiceService';
 
 export function createServices(dependencies: AppDependencies) {
   const { db, clock, logger, regionMemoryMb } = dependencies;
   const metrics = createMetrics();
   const onLoadEnd = (load: RegionLoad): void => memoryBudget.recordLoad(load);
-  const regionServices = createRegionServices({ db, clock, logger, onLoadEnd });
-  const regionThreads = createRegionThreads(dependencies, onLoadEnd);
+  const forwardCall: ForwardCall = call =>
+    regionThreads.getThread(call.region)?.runCall(call);
+  const regionServices = createRegionServices({
+    db,
+    clock,
+    logger,
+    onLoadEnd,
+    forwardCall,
+  });
   const { regions } = regionServices;
+  const regionThreads = createRegionThreads(dependencies, {
+    onLoadEnd,
+    onCall: call => forwardCall(call) ?? regions.runCall(call),
+  });
   const memoryBudget = createMemoryBudget({
     listCaches: () => [regions, ...regionThreads.threads],
     logger,
@@ -28,7 +39,6 @@ export function createServices(dependencies: AppDependencies) {
     metrics,
     regionThreads,
     sync: createSyncService({ db, clock }),
-    voice: createVoiceService({ db, regions }),
   };
 }
 

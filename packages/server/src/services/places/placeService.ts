@@ -33,6 +33,7 @@ import {
   toPlaceResult,
 } from './placeEntries';
 import { searchIndex } from './search/searchIndex';
+import type { PlaceIndex } from './types';
 
 const STOP_ID_PREFIX = 'stop:';
 const NO_REGION_ID = 0;
@@ -52,6 +53,17 @@ interface PlaceServiceDependencies {
   >;
 }
 
+function listNearbyEntries(
+  index: PlaceIndex,
+  origin: Coordinates,
+  radiusM: number
+) {
+  return index
+    .findWithinRadius(origin, radiusM)
+    .filter(({ isNamed, category }) => isNamed && GROUP_BY_CATEGORY[category])
+    .slice(0, MAX_NEARBY_PLACE_COUNT);
+}
+
 export function createPlaceService({
   db,
   clock,
@@ -59,7 +71,7 @@ export function createPlaceService({
   routing,
   transit,
 }: PlaceServiceDependencies) {
-  const { getValue: getRegionIndex } = regions.cachePart({
+  const { getValue: loadRegion, defineQuery } = regions.cachePart({
     name: 'places',
     getVersion: region => region.importVersion,
     async loadValue(region) {
@@ -70,8 +82,6 @@ export function createPlaceService({
       return { value, sizeBytes: value.entryCount * BYTES_PER_INDEX_ENTRY };
     },
   });
-  const getIndexAt = async (position: Coordinates) =>
-    getRegionIndex(await regions.requireRegion(position));
   const findRegion = async (position: Coordinates) =>
     regions.selectRegion(await regions.listRegions(), [position]);
 
@@ -83,6 +93,20 @@ export function createPlaceService({
       : undefined;
     return { epochMs: clock.getNowMs(), zoneName: agencyZone?.name ?? zone };
   }
+
+  const queryIndex = defineQuery(
+    async (index, query: string, origin: Coordinates) =>
+      searchIndex(
+        {
+          db,
+          index,
+          origin,
+          now: await getLocalTime(origin),
+          omitsClosed: hasOpenNow(query),
+        },
+        removeOpenNow(query).slice(0, MAX_SEARCH_QUERY_LENGTH)
+      )
+  );
 
   async function searchPlaces(
     queryText: string,
@@ -96,46 +120,33 @@ export function createPlaceService({
         unmatchedHouseNumber: null,
       };
     }
-    return searchIndex(
-      {
-        db,
-        index: await getIndexAt(origin),
-        origin,
-        now: await getLocalTime(origin),
-        omitsClosed: hasOpenNow(query),
-      },
-      removeOpenNow(query).slice(0, MAX_SEARCH_QUERY_LENGTH)
-    );
+    return queryIndex(await regions.requireRegion(origin), query, origin);
   }
 
-  async function listNearbyEntries(origin: Coordinates, radiusM: number) {
-    const index = await getIndexAt(origin);
-    return index
-      .findWithinRadius(origin, radiusM)
-      .filter(({ isNamed, category }) => isNamed && GROUP_BY_CATEGORY[category])
-      .slice(0, MAX_NEARBY_PLACE_COUNT);
-  }
+  const queryNearbyPlaces = defineQuery(
+    async (index, origin: Coordinates, radiusM: number) => {
+      const now = await getLocalTime(origin);
+      // The day's first request in a city center evaluates hundreds of opening_hours values.
+      return mapInSlices(listNearbyEntries(index, origin, radiusM), entry => {
+        const place = toPlaceResult(entry, origin);
+        place.schedule = getScheduleSummary(entry, now);
+        return place;
+      });
+    }
+  );
 
   async function listNearbyPlaces(
     origin: Coordinates,
     radiusM: number
   ): Promise<PlaceResult[]> {
-    const entries = await listNearbyEntries(origin, radiusM);
-    const now = await getLocalTime(origin);
-    // The day's first request in a city center evaluates hundreds of opening_hours values.
-    return mapInSlices(entries, entry => {
-      const place = toPlaceResult(entry, origin);
-      place.schedule = getScheduleSummary(entry, now);
-      return place;
-    });
+    const region = await regions.requireRegion(origin);
+    return queryNearbyPlaces(region, origin, radiusM);
   }
 
-  async function findLandmarkName(
-    position: Coordinates
-  ): Promise<string | undefined> {
-    const entries = await listNearbyEntries(position, MAX_LANDMARK_DISTANCE_M);
-    return entries.at(0)?.name;
-  }
+  const findLandmarkName = defineQuery(
+    (index, position: Coordinates) =>
+      listNearbyEntries(index, position, MAX_LANDMARK_DISTANCE_M).at(0)?.name
+  );
 
   async function describeLocation(
     position: Coordinates
@@ -150,7 +161,7 @@ export function createPlaceService({
         crossStreets,
       })) ??
       streetName ??
-      (await findLandmarkName(position));
+      (await findLandmarkName(region, position));
     if (!address) {
       throw new ApiError(
         'outside_coverage',
@@ -159,6 +170,19 @@ export function createPlaceService({
     }
     return { address, streetName, crossStreets };
   }
+
+  const addMappedEntrances = defineQuery(
+    (index, destination: RouteDestination, placeId: string) => {
+      const entry = index
+        .findWithinRadius(destination, 1)
+        .find(({ id }) => id === placeId);
+      return {
+        ...destination,
+        entrances: entry?.entrances ?? [],
+        site: entry?.site,
+      };
+    }
+  );
 
   /** Uses the OSM entrances of a station whose feed lists none. */
   async function findStopDestination(
@@ -169,16 +193,9 @@ export function createPlaceService({
     );
     if (!destination || destination.entrances.length > 0) return destination;
     const region = await findRegion(destination);
-    if (!region) return destination;
-    const index = await getRegionIndex(region);
-    const entry = index
-      .findWithinRadius(destination, 1)
-      .find(({ id }) => id === placeId);
-    return {
-      ...destination,
-      entrances: entry?.entrances ?? [],
-      site: entry?.site,
-    };
+    return region
+      ? addMappedEntrances(region, destination, placeId)
+      : destination;
   }
 
   /** For a street, the destination is its point nearest to `origin`. */
@@ -242,7 +259,7 @@ export function createPlaceService({
   }
 
   return {
-    loadRegion: getRegionIndex,
+    loadRegion,
     searchPlaces,
     listNearbyPlaces,
     describeLocation,

@@ -2,6 +2,7 @@
 
 import { sum } from 'd3-array';
 import { pino, type Logger } from 'pino';
+import { createRegionQueries, type ForwardCall } from './regionQueries';
 import type { Region } from './types';
 
 export const BYTES_PER_MB = 1_000_000;
@@ -45,12 +46,15 @@ export interface RegionLoad {
 export interface RegionCacheOptions {
   logger?: Logger;
   onLoadEnd?(load: RegionLoad): void;
+  forwardCall?: ForwardCall;
 }
 
 export function createRegionCache({
   logger = pino({ enabled: false }),
   onLoadEnd,
+  forwardCall,
 }: RegionCacheOptions) {
+  const queries = createRegionQueries(forwardCall);
   const loadedRegionById = new Map<number, LoadedRegion>();
   const pendingLoadByKey = new Map<string, Promise<unknown>>();
 
@@ -138,7 +142,17 @@ export function createRegionCache({
       ) as Value;
     }
     return {
-      /** Returns the previous version while a new import loads. */
+      /** Returns a query that calls `readValue` in the thread that holds the region. */
+      defineQuery: <Parameters extends unknown[], Result>(
+        readValue: (
+          value: Value,
+          ...parameters: Parameters
+        ) => Result | Promise<Result>
+      ) =>
+        queries.defineQuery<Parameters, Result>(async (region, ...parameters) =>
+          readValue(await getValue(region), ...parameters)
+        ),
+      /** Loads into the current thread. Returns the previous version while a new import loads. */
       getValue: (region: Region) => getValue(region),
       /** Waits for the version of `region`, for a part that is derived from this one. */
       getCurrentValue: (region: Region) =>
@@ -146,5 +160,11 @@ export function createRegionCache({
     };
   }
 
-  return { cachePart, reconcileRegions, listLoadedRegions, releaseRegion };
+  return {
+    ...queries,
+    cachePart,
+    reconcileRegions,
+    listLoadedRegions,
+    releaseRegion,
+  };
 }

@@ -151,6 +151,11 @@ export function createRegionService({
     );
   }
 
+  /** Like findTransitRegion, but also returns a region without feeds, and throws `outside_coverage` elsewhere. */
+  async function requireTransitRegion(point: Coordinates): Promise<Region> {
+    return (await findTransitRegion(point)) ?? requireRegion(point);
+  }
+
   /** `qualifiedId` is a stop or trip id, which starts with `FEED:`. */
   async function findFeedRegion(qualifiedId: string) {
     return (await listRegions()).find(({ feedNames }) =>
@@ -165,6 +170,7 @@ export function createRegionService({
     selectRegion,
     requireRegion,
     findTransitRegion,
+    requireTransitRegion,
     findRegionAt,
     findFeedRegion,
   };

@@ -4,7 +4,6 @@
 import { availableParallelism } from 'node:os';
 import type { Level } from 'pino';
 import { Piscina } from 'piscina';
-import { ApiError } from '../../ApiError';
 import type { AppDependencies } from '../../dependencies';
 import type {
   RegionRequest,
@@ -13,15 +12,23 @@ import type {
   ThreadTasks,
 } from '../../regionThread';
 import type { RegionLoad } from './regionCache';
+import type { RegionCall } from './regionQueries';
+import { unwrapResult, wrapResult } from './taskResult';
 import type { Region } from './types';
 
 const ENTRY_URL = new URL('../../regionThreadEntry.js', import.meta.url).href;
 /** Each thread has a connection pool, and PostgreSQL allows 100 connections by default. */
 const DEFAULT_THREAD_COUNT = Math.min(availableParallelism(), 6);
 
+interface ThreadListeners {
+  onLoadEnd(load: RegionLoad): void;
+  /** Runs a thread's call in the thread that holds its region. */
+  onCall(call: RegionCall): Promise<unknown>;
+}
+
 function startRegionThread(
   { clock, databaseUrl, logger }: AppDependencies,
-  onLoadEnd: (load: RegionLoad) => void
+  { onLoadEnd, onCall }: ThreadListeners
 ) {
   // A pool of one thread, which Piscina replaces after a crash.
   const pool = new Piscina({
@@ -36,8 +43,12 @@ function startRegionThread(
   });
   // The thread has already serialized its errors.
   const lineLogger = logger.child({}, { serializers: { err: value => value } });
-  pool.on('message', (event: ThreadEvent) => {
+  pool.on('message', async (event: ThreadEvent) => {
     if (event.type === 'loadEnd') return onLoadEnd(event.load);
+    if (event.type === 'call') {
+      const result = await wrapResult(onCall(event.call), logger);
+      return event.replyPort.postMessage(result);
+    }
     const { level, time, pid, hostname, ...fields } = JSON.parse(event.line);
     lineLogger[logger.levels.labels[level] as Level](fields);
   });
@@ -52,16 +63,18 @@ function startRegionThread(
     return pool.run({ name, parameters });
   }
 
+  const getClockOffsetMs = () => clock.getNowMs() - Date.now();
+
   /** Returns the response body as JSON in UTF-8. */
   async function forwardRequest(request: RegionRequest): Promise<Uint8Array> {
-    const clockOffsetMs = clock.getNowMs() - Date.now();
-    const result = await runTask('answerRequest', request, clockOffsetMs);
-    if (result instanceof Uint8Array) return result;
-    throw new ApiError(result.code, result.message);
+    const result = await runTask('answerRequest', request, getClockOffsetMs());
+    return result instanceof Uint8Array ? result : unwrapResult(result);
   }
 
   return {
     forwardRequest,
+    runCall: async (call: RegionCall): Promise<unknown> =>
+      unwrapResult(await runTask('runCall', call, getClockOffsetMs())),
     loadRegion: (region: Region) => runTask('loadRegion', region),
     releaseRegion: (regionId: number) => runTask('releaseRegion', regionId),
     listLoadedRegions: () => runTask('listLoadedRegions'),
@@ -74,7 +87,7 @@ type RegionThread = ReturnType<typeof startRegionThread>;
 
 export function createRegionThreads(
   dependencies: AppDependencies,
-  onLoadEnd: (load: RegionLoad) => void
+  listeners: ThreadListeners
 ) {
   const { regionThreadCount = DEFAULT_THREAD_COUNT } = dependencies;
   const threads: RegionThread[] = [];
@@ -86,12 +99,10 @@ export function createRegionThreads(
   function selectNextThread(): RegionThread | null {
     if (regionThreadCount === 0) return null;
     const index = nextIndex++ % regionThreadCount;
-    return (threads[index] ??= startRegionThread(dependencies, onLoadEnd));
+    return (threads[index] ??= startRegionThread(dependencies, listeners));
   }
 
-  /** A request with no region goes to the first thread. Any thread can answer any request, by loading what it lacks. */
-  function getThread(region: Region | undefined): RegionThread | null {
-    if (!region) return threads.at(0) ?? null;
+  function getThread(region: Region): RegionThread | null {
     if (!threadByRegionId.has(region.id))
       threadByRegionId.set(region.id, selectNextThread());
     return threadByRegionId.get(region.id) ?? null;

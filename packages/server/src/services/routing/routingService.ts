@@ -1,4 +1,4 @@
-import { projectCoordinates } from '@shoreline/shared';
+import { projectCoordinates, type Coordinates } from '@shoreline/shared';
 import { systemClock, type Clock } from '../../clock';
 import type { Database } from '../../db/database';
 import { readSnapshot } from '../../db/readSnapshot';
@@ -34,19 +34,32 @@ export function createRoutingService({
             readStoredStreets(snapshot, region)
           )
         ),
-    }).getValue;
+    });
   }
-  const getNetwork = cacheStreetsPart('streets', buildNetworkInWorker);
-  const getStreetMap = cacheStreetsPart('street_map', buildStreetMapInWorker);
+  const streets = cacheStreetsPart('streets', buildNetworkInWorker);
+  const streetMap = cacheStreetsPart('street_map', buildStreetMapInWorker);
+  const queryRoutes = streets.defineQuery(findRoutes);
+  const canSnap = streets.defineQuery((network, coordinates: Coordinates) => {
+    const point = projectCoordinates(network.graph.projection, coordinates);
+    return snapPoint(network, point, {}).length > 0;
+  });
+  const queryLocation = streets.defineQuery(
+    ({ graph }, coordinates: Coordinates) =>
+      describeStreetLocation(graph, coordinates)
+  );
+  const queryStreetMap = streetMap.defineQuery(
+    (map, center: Coordinates, radiusM: number) =>
+      clipStreetMap(map, projectCoordinates(map.projection, center), radiusM)
+  );
 
   return {
-    loadRegion: getNetwork,
+    loadRegion: streets.getValue,
     async findWalkingRoutes(query) {
       const region = await regions.requireRegion(
         query.origin,
         query.destination
       );
-      return findRoutes(await getNetwork(region), {
+      return queryRoutes(region, {
         ...query,
         departAtMs: query.departAtMs ?? clock.getNowMs(),
       });
@@ -55,22 +68,16 @@ export function createRoutingService({
       const region = await regions.selectRegion(await regions.listRegions(), [
         coordinates,
       ]);
-      if (!region?.hasStreets) return false;
-      const network = await getNetwork(region);
-      const point = projectCoordinates(network.graph.projection, coordinates);
-      return snapPoint(network, point, {}).length > 0;
+      return region?.hasStreets ? canSnap(region, coordinates) : false;
     },
     async findStreetMap(center, radiusM) {
       const region = await regions.requireRegion(center);
       if (!region.hasStreets) return { intersections: [], blocks: [] };
-      const streetMap = await getStreetMap(region);
-      const point = projectCoordinates(streetMap.projection, center);
-      return clipStreetMap(streetMap, point, radiusM);
+      return queryStreetMap(region, center, radiusM);
     },
     async findStreetLocation(coordinates) {
       const region = await regions.requireRegion(coordinates);
-      const { graph } = await getNetwork(region);
-      return describeStreetLocation(graph, coordinates);
+      return queryLocation(region, coordinates);
     },
   };
 }

@@ -31,7 +31,7 @@ import {
 } from './network/feedVersions';
 import { createNetworkStore } from './network/networkStore';
 import { getGtfsId } from './network/stops';
-import type { Stop } from './network/types';
+import type { Feed, Stop, TransitNetwork } from './network/types';
 import { planJourneys } from './planning/planJourneys';
 import type { JourneyQuery, WalkingRouter } from './planning/types';
 import { createRealtimeCache } from './realtime/realtimeCache';
@@ -62,8 +62,7 @@ export function createTransitService(dependencies: TransitDependencies) {
     return Math.floor(timeMs / 1000);
   }
 
-  async function findStopVersions(gtfsId: string) {
-    const feed = await networks.findFeed(gtfsId);
+  function findStopVersions(feed: Feed | undefined, gtfsId: string) {
     return feed ? listStopVersions(feed, gtfsId, getTimeSec()) : [];
   }
 
@@ -86,10 +85,10 @@ export function createTransitService(dependencies: TransitDependencies) {
 
   /** Returns the stops nearest first, with those that are out of service last. */
   async function findStops(
+    network: TransitNetwork,
     center: Coordinates,
     radiusM: number
   ): Promise<TransitStopsResponse> {
-    const network = await networks.requireNetwork(center);
     const nowSec = getTimeSec();
     const nearbyStops = network
       .findNearbyStations(center, radiusM)
@@ -119,10 +118,11 @@ export function createTransitService(dependencies: TransitDependencies) {
   }
 
   async function findDepartures(
+    feed: Feed | undefined,
     gtfsId: string,
     { from, limit, line, edge, includeTripId = [] }: DeparturesQuery
   ): Promise<DeparturesResponse> {
-    const stopVersions = await findStopVersions(gtfsId);
+    const stopVersions = findStopVersions(feed, gtfsId);
     if (stopVersions.length === 0)
       throw new ApiError(
         'not_found',
@@ -139,10 +139,10 @@ export function createTransitService(dependencies: TransitDependencies) {
   }
 
   async function getTrip(
+    feed: Feed | undefined,
     tripId: string,
     segment: TripSegment = {}
   ): Promise<Trip> {
-    const feed = await networks.findFeed(tripId);
     if (feed) {
       const realtime = await getRealtimeState(feed);
       const run = findRun(feed, tripId, realtime);
@@ -151,8 +151,7 @@ export function createTransitService(dependencies: TransitDependencies) {
     throw new ApiError('not_found', `Unknown tripId "${tripId}"`);
   }
 
-  async function listAgencies(point: Coordinates): Promise<TransitAgency[]> {
-    const { feeds } = await networks.requireNetwork(point);
+  function listAgencies({ feeds }: TransitNetwork): TransitAgency[] {
     const agencyByName = new Map(
       feeds
         .flatMap(feed => feed.agencies)
@@ -177,24 +176,32 @@ export function createTransitService(dependencies: TransitDependencies) {
     return places;
   }
 
-  async function findStopPlace(gtfsId: string): Promise<Place | null> {
-    const stop = (await findStopVersions(gtfsId)).at(0);
+  function findStopPlace(feed: Feed | undefined, gtfsId: string): Place | null {
+    const stop = findStopVersions(feed, gtfsId).at(0);
     return stop ? toStopPlace(stop) : null;
   }
 
-  async function findStopDestination(
+  function findStopDestination(
+    feed: Feed | undefined,
     gtfsId: string
-  ): Promise<RouteDestination | null> {
-    const stop = (await findStopVersions(gtfsId)).at(0);
+  ): RouteDestination | null {
+    const stop = findStopVersions(feed, gtfsId).at(0);
     return stop ? toStopDestination(stop) : null;
   }
 
+  const queryStops = networks.defineQuery(findStops);
+  const queryAgencies = networks.defineQuery(listAgencies);
+  const queryJourneys = networks.defineQuery((network, query: JourneyQuery) =>
+    planJourneys(query, { network, routing, getRealtimeState })
+  );
+  const queryZoneName = networks.defineQuery(
+    ({ feeds }) => feeds.at(0)?.timeZone
+  );
+
   /** Returns the journeys that save time or much walking over `query.walkingRoute`, recommended first. */
   async function findJourneys(query: JourneyQuery): Promise<Route[]> {
-    const network = await networks.findNetwork(query.origin);
-    return network
-      ? planJourneys(query, { network, routing, getRealtimeState })
-      : [];
+    const region = await regions.findTransitRegion(query.origin);
+    return region ? queryJourneys(region, query) : [];
   }
 
   /** Returns the time zone of the agencies that cover `point`, or undefined when none does. */
@@ -202,18 +209,21 @@ export function createTransitService(dependencies: TransitDependencies) {
     point: Coordinates,
     epochSec = getTimeSec()
   ): Promise<TimeZone | undefined> {
-    const feed = (await networks.findNetwork(point))?.feeds.at(0);
-    return feed && describeTimeZone(feed.timeZone, epochSec);
+    const region = await regions.findTransitRegion(point);
+    const zoneName = region && (await queryZoneName(region));
+    return zoneName ? describeTimeZone(zoneName, epochSec) : undefined;
   }
 
   return {
-    findStops,
-    findDepartures,
-    getTrip,
-    listAgencies,
+    findStops: async (center: Coordinates, radiusM: number) =>
+      queryStops(await regions.requireTransitRegion(center), center, radiusM),
+    findDepartures: networks.defineFeedQuery(findDepartures),
+    getTrip: networks.defineFeedQuery(getTrip),
+    listAgencies: async (point: Coordinates) =>
+      queryAgencies(await regions.requireTransitRegion(point)),
     listStopPlaces,
-    findStopPlace,
-    findStopDestination,
+    findStopPlace: networks.defineFeedQuery(findStopPlace),
+    findStopDestination: networks.defineFeedQuery(findStopDestination),
     findJourneys,
     findTimeZone,
     listRealtimeStatuses,

@@ -44,11 +44,8 @@ async function loadNameKeys(
   return nameKeys;
 }
 
-/** Returns each run of consecutive words in `transcript` whose name key is in one of `nameKeySets`. */
-function findKnownNames(
-  transcript: string,
-  nameKeySets: Set<string>[]
-): string[] {
+/** Returns each run of consecutive words in `transcript` whose name key is in `nameKeys`. */
+function findKnownNames(transcript: string, nameKeys: Set<string>): string[] {
   const words = transcript.trim().split(/\s+/, MAX_WORD_COUNT);
   return words.flatMap((_word, start) => {
     const spans = words
@@ -60,8 +57,7 @@ function findKnownNames(
     // A key omits words such as "and", which must not extend the name before them.
     return spans.filter(
       (_span, index) =>
-        keys[index] !== keys[index - 1] &&
-        nameKeySets.some(nameKeys => nameKeys.has(keys[index]))
+        keys[index] !== keys[index - 1] && nameKeys.has(keys[index])
     );
   });
 }
@@ -93,6 +89,11 @@ export function createVoiceService({
     return nameKeys;
   }
 
+  const queryKnownNames = regions.defineQuery(
+    async (region, transcript: string) =>
+      findKnownNames(transcript, await getNameKeys(region))
+  );
+
   /** Returns the regions that contain `position` or else the nearest. Without a `position`, returns all. */
   async function listNameRegions(position?: Coordinates) {
     const allRegions = await regions.listRegions();
@@ -110,13 +111,11 @@ export function createVoiceService({
     transcript: string,
     position?: Coordinates
   ): Promise<VoiceCommand> {
-    const nameKeySets = await Promise.all(
-      (await listNameRegions(position)).map(getNameKeys)
+    const nameRegions = await listNameRegions(position);
+    const nameLists = await Promise.all(
+      nameRegions.map(region => queryKnownNames(region, transcript))
     );
-    return parseVoiceCommand(
-      transcript,
-      findKnownNames(transcript, nameKeySets)
-    );
+    return parseVoiceCommand(transcript, nameLists.flat());
   }
 
   return { resolveTranscript };

@@ -1,4 +1,3 @@
-import type { Coordinates } from '@shoreline/shared';
 import { sum } from 'd3-array';
 import type { Database } from '../../../db/database';
 import { readSnapshot } from '../../../db/readSnapshot';
@@ -15,10 +14,10 @@ function estimateNetworkBytes({ callTable, stops }: TransitNetwork): number {
   return tripCount * BYTES_PER_TRIP + stops.length * BYTES_PER_STOP;
 }
 
-/** Loads each region's network on first use, and finds networks, feeds and stops. */
+/** Loads each region's network on first use, and defines queries on networks and feeds. */
 export function createNetworkStore(db: Database, regions: RegionService) {
-  const { getValue: getNetwork, getCurrentValue: getCurrentNetwork } =
-    regions.cachePart({
+  const { defineQuery, getCurrentValue: getCurrentNetwork } = regions.cachePart(
+    {
       name: 'timetables',
       getVersion: region => region.importVersion,
       async loadValue(region) {
@@ -27,31 +26,32 @@ export function createNetworkStore(db: Database, regions: RegionService) {
         );
         return { value, sizeBytes: estimateNetworkBytes(value) };
       },
-    });
+    }
+  );
 
-  async function findNetwork(
-    point: Coordinates
-  ): Promise<TransitNetwork | undefined> {
-    const region = await regions.findTransitRegion(point);
-    return region && getNetwork(region);
-  }
-
-  /** Like findNetwork, but returns an empty network in a region without feeds and throws `outside_coverage` elsewhere. */
-  async function requireNetwork(point: Coordinates): Promise<TransitNetwork> {
-    return (
-      (await findNetwork(point)) ??
-      getNetwork(await regions.requireRegion(point))
+  /** Returns a query by `qualifiedId`, a stop or trip id that starts with `FEED:`. `feed` is undefined when it is unknown. */
+  function defineFeedQuery<Parameters extends unknown[], Result>(
+    readFeed: (
+      feed: Feed | undefined,
+      qualifiedId: string,
+      ...parameters: Parameters
+    ) => Result | Promise<Result>
+  ) {
+    const runQuery = defineQuery(
+      ({ feeds }, qualifiedId: string, parameters: Parameters) => {
+        const feed = feeds.find(({ name }) =>
+          qualifiedId.startsWith(`${name}:`)
+        );
+        return readFeed(feed, qualifiedId, ...parameters);
+      }
     );
+    return async (qualifiedId: string, ...parameters: Parameters) => {
+      const region = await regions.findFeedRegion(qualifiedId);
+      return region
+        ? runQuery(region, qualifiedId, parameters)
+        : readFeed(undefined, qualifiedId, ...parameters);
+    };
   }
 
-  /** `qualifiedId` is a stop or trip id, which starts with `FEED:`. */
-  async function findFeed(qualifiedId: string): Promise<Feed | undefined> {
-    const region = await regions.findFeedRegion(qualifiedId);
-    const network = region && (await getNetwork(region));
-    return network?.feeds.find(({ name }) =>
-      qualifiedId.startsWith(`${name}:`)
-    );
-  }
-
-  return { getCurrentNetwork, findNetwork, requireNetwork, findFeed };
+  return { getCurrentNetwork, defineQuery, defineFeedQuery };
 }
