@@ -1,6 +1,6 @@
-import { compileRules, type Rule } from './compileRules';
+import { compileRules } from './compileRules';
 import { matchWords } from './matchWords';
-import { pruneRules } from './pruneRules';
+import { createRulePruner } from './pruneRules';
 import type { VoiceCommand } from './schemas';
 import type { Language } from './types';
 
@@ -9,7 +9,7 @@ export const MAX_WORD_COUNT = 60;
 
 /** Returns a function that matches a whole transcript against the rule `rootName`. */
 export function createParser(language: Language) {
-  let rulesByName: Map<string, Rule[]> | undefined;
+  let pruneRules: ReturnType<typeof createRulePruner> | undefined;
 
   function splitText(text: string) {
     const tokens = text.split(/\s+/);
@@ -24,12 +24,13 @@ export function createParser(language: Language) {
     if (words.length > MAX_WORD_COUNT)
       return { command, freeWordCount: Infinity };
 
+    // Compiled on first use, so that the app's launch does not wait for it.
+    pruneRules ??= createRulePruner(compileRules(language));
     const names = new Set(knownNames.map(name => splitText(name).words.join()));
     const match = matchWords(rootName, {
       words,
       skipWords: language.skipWords,
-      // Compiled on first use, so that the app's launch does not wait for it.
-      getRules: pruneRules((rulesByName ??= compileRules(language)), words),
+      getRules: pruneRules(words),
       isKnownName: (start, end) => names.has(words.slice(start, end).join()),
     });
     const textByName: Record<string, string> = {};

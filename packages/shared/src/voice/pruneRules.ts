@@ -1,33 +1,81 @@
+// Reduces the grammar to the alternatives whose words all occur in a transcript. It works
+// upward from those words, so it never visits the rest of the grammar.
+
 import type { Pattern, Rule } from './compileRules';
 
-/** Returns a lookup of `rulesByName` that omits every alternative with a word not in `words`. */
-export function pruneRules(rulesByName: Map<string, Rule[]>, words: string[]) {
-  const prunedRulesByName: Record<string, Rule[]> = {};
-  const wordSet = new Set(words);
+/** A word, a rule name or another pattern. */
+type GrammarNode = string | Pattern;
 
-  function prunePattern(pattern: Pattern): Pattern | false {
-    const { type } = pattern;
-    if (type === 'word') return wordSet.has(pattern.word) && pattern;
-    if (type === 'reference')
-      return getRules(pattern.name).length > 0 && pattern;
-    if (type !== 'sequence' && type !== 'choice') return pattern;
-    const items: Pattern[] = [];
-    for (const item of pattern.items) {
-      const prunedItem = prunePattern(item);
-      if (prunedItem) items.push(prunedItem);
-      else if (type === 'sequence') return false;
+function toNode(pattern: Pattern): GrammarNode {
+  if (pattern.type === 'word') return pattern.word;
+  return pattern.type === 'reference' ? pattern.name : pattern;
+}
+
+function indexGrammar(rulesByName: Map<string, Rule[]>) {
+  const parentsByNode = new Map<GrammarNode, GrammarNode[]>();
+  const wordlessLeaves: Pattern[] = [];
+
+  function addPattern(pattern: Pattern, parent: GrammarNode): void {
+    const parents = parentsByNode.get(toNode(pattern));
+    parents?.push(parent);
+    if (parents) return;
+    parentsByNode.set(toNode(pattern), [parent]);
+    if (pattern.type === 'word' || pattern.type === 'reference') return;
+    const items = 'items' in pattern ? pattern.items : [];
+    if (items.length === 0) wordlessLeaves.push(pattern);
+    for (const item of items) addPattern(item, pattern);
+  }
+
+  for (const [name, rules] of rulesByName)
+    for (const { pattern } of rules) addPattern(pattern, name);
+  return { parentsByNode, wordlessLeaves };
+}
+
+/** Returns a function that gives, for `words`, a lookup of `rulesByName` without the alternatives that need another word. */
+export function createRulePruner(rulesByName: Map<string, Rule[]>) {
+  const { parentsByNode, wordlessLeaves } = indexGrammar(rulesByName);
+
+  /** Returns a predicate for the nodes that can match when `leaves` and the nodes of `isAlwaysMatchable` can. */
+  function findMatchableNodes(
+    leaves: GrammarNode[],
+    isAlwaysMatchable: (node: GrammarNode) => boolean
+  ) {
+    const nodes = new Set<GrammarNode>();
+    const isMatchable = (node: GrammarNode) =>
+      nodes.has(node) || isAlwaysMatchable(node);
+
+    function addNode(node: GrammarNode): void {
+      if (isMatchable(node)) return;
+      const isSequence = typeof node !== 'string' && node.type === 'sequence';
+      if (isSequence && !node.items.every(item => isMatchable(toNode(item))))
+        return;
+      nodes.add(node);
+      parentsByNode.get(node)?.forEach(addNode);
     }
-    return (type === 'sequence' || items.length > 0) && { type, items };
+
+    leaves.forEach(addNode);
+    return isMatchable;
   }
 
-  function getRules(name: string): Rule[] {
-    const rules = rulesByName.get(name);
-    if (!rules) throw new Error(`No grammar defines the reference "${name}"`);
-    return (prunedRulesByName[name] ??= rules.flatMap(rule => {
-      const pattern = prunePattern(rule.pattern);
-      return pattern ? { ...rule, pattern } : [];
-    }));
-  }
+  const isWordless = findMatchableNodes(wordlessLeaves, () => false);
 
-  return getRules;
+  return (words: string[]) => {
+    const isMatchable = findMatchableNodes(words, isWordless);
+    const canMatch = (pattern: Pattern) => isMatchable(toNode(pattern));
+    const prunedRulesByName: Record<string, Rule[]> = {};
+
+    function prunePattern(pattern: Pattern): Pattern {
+      const { type } = pattern;
+      if (type !== 'sequence' && type !== 'choice') return pattern;
+      return { type, items: pattern.items.filter(canMatch).map(prunePattern) };
+    }
+
+    return (name: string): Rule[] => {
+      const rules = rulesByName.get(name);
+      if (!rules) throw new Error(`No grammar defines the reference "${name}"`);
+      return (prunedRulesByName[name] ??= rules
+        .filter(rule => canMatch(rule.pattern))
+        .map(rule => ({ ...rule, pattern: prunePattern(rule.pattern) })));
+    };
+  };
 }
