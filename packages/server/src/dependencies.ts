@@ -13,7 +13,7 @@ export interface AppDependencies extends DatabaseConnection {
   rateLimits: RateLimits;
   /** The memory budget of the loaded regions. */
   regionMemoryMb?: number;
-  /** By default one for each core. With 0, the main thread holds every region. */
+  /** With 0, the main thread holds every region. */
   regionThreadCount?: number;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   trustedProxyCount: number;

@@ -1,16 +1,11 @@
 // One memory budget for the loaded regions of all threads.
 
-import { getHeapStatistics } from 'node:v8';
 import { sum } from 'd3-array';
 import pLimit from 'p-limit';
 import type { Logger } from 'pino';
 import type { Metrics } from '../../metrics';
-import { BYTES_PER_MB, type RegionLoad, type RegionUsage } from './regionCache';
-
-/** Half of the heap limit, which Node derives from the machine's memory. */
-const DEFAULT_BUDGET_MB = Math.round(
-  getHeapStatistics().heap_size_limit / BYTES_PER_MB / 2
-);
+import { getDefaultBudgetMb } from './defaultLimits';
+import type { RegionLoad, RegionUsage } from './regionCache';
 
 /** The region cache of one thread. */
 interface BudgetedCache {
@@ -29,7 +24,7 @@ export function createMemoryBudget({
   listCaches,
   logger,
   metrics,
-  budgetMb = DEFAULT_BUDGET_MB,
+  budgetMb: configuredBudgetMb,
 }: MemoryBudgetOptions) {
   const runExclusively = pLimit(1);
 
@@ -47,6 +42,8 @@ export function createMemoryBudget({
 
   /** The region `retainedName` stays even when it exceeds the budget alone, since each request would otherwise load it. */
   async function enforceBudget(retainedName: string): Promise<void> {
+    const budgetMb =
+      configuredBudgetMb ?? getDefaultBudgetMb(listCaches().length);
     const loadedRegions = await listLoadedRegions();
     let totalMb = sum(loadedRegions, ({ sizeMb }) => sizeMb);
     for (const { id, name, sizeMb, cache } of loadedRegions) {

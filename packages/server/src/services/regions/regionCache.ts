@@ -1,6 +1,7 @@
 // Keeps the loaded parts of regions in the memory of one thread.
 
 import { sum } from 'd3-array';
+import pLimit from 'p-limit';
 import { pino, type Logger } from 'pino';
 import { createRegionQueries, type ForwardCall } from './regionQueries';
 import type { Region } from './types';
@@ -57,6 +58,8 @@ export function createRegionCache({
   const queries = createRegionQueries(forwardCall);
   const loadedRegionById = new Map<number, LoadedRegion>();
   const pendingLoadByKey = new Map<string, Promise<unknown>>();
+  /** No request waits for a reload, so reloads run in sequence and leave the other cores to requests. */
+  const enqueueReload = pLimit(1);
 
   function markAsUsed({ id, name }: Region): LoadedRegion {
     const parts = loadedRegionById.get(id)?.parts ?? new Map();
@@ -117,8 +120,12 @@ export function createRegionCache({
       const isCurrent = loadedPart.version === part.getVersion(region);
       if (isCurrent || performance.now() < loadedPart.nextReloadAtMs) continue;
       loadedPart.nextReloadAtMs = performance.now() + RELOAD_RETRY_INTERVAL_MS;
-      // loadPart logs a failure, and the previous version continues to serve.
-      loadPartOnce(part, region).catch(() => {});
+      enqueueReload(async () => {
+        const currentPart = loadedRegionById.get(region.id)?.parts.get(part);
+        if (currentPart === loadedPart) await loadPartOnce(part, region);
+      }).catch(() => {
+        // loadPart logs a failure, and the previous version continues to serve.
+      });
     }
   }
 

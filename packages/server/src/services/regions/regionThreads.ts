@@ -1,7 +1,6 @@
 // Runs each region's requests in one of several worker threads. A region is then loaded
 // once, and a search or a garbage collection delays only the regions of its own thread.
 
-import { availableParallelism } from 'node:os';
 import type { Level } from 'pino';
 import { Piscina } from 'piscina';
 import type { AppDependencies } from '../../dependencies';
@@ -11,14 +10,13 @@ import type {
   ThreadOptions,
   ThreadTasks,
 } from '../../regionThread';
+import { getDefaultThreadCount } from './defaultLimits';
 import type { RegionLoad } from './regionCache';
 import type { RegionCall } from './regionQueries';
 import { unwrapResult, wrapResult } from './taskResult';
 import type { Region } from './types';
 
 const ENTRY_URL = new URL('../../regionThreadEntry.js', import.meta.url).href;
-/** Each thread has a connection pool, and PostgreSQL allows 100 connections by default. */
-const DEFAULT_THREAD_COUNT = Math.min(availableParallelism(), 6);
 
 interface ThreadListeners {
   onLoadEnd(load: RegionLoad): void;
@@ -89,7 +87,7 @@ export function createRegionThreads(
   dependencies: AppDependencies,
   listeners: ThreadListeners
 ) {
-  const { regionThreadCount = DEFAULT_THREAD_COUNT } = dependencies;
+  const { regionThreadCount = getDefaultThreadCount() } = dependencies;
   const threads: RegionThread[] = [];
   /** Null stands for the main thread. */
   const threadByRegionId = new Map<number, RegionThread | null>();

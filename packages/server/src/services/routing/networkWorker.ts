@@ -4,8 +4,9 @@ import { sum } from 'd3-array';
 import Flatbush from 'flatbush';
 import { move, Piscina, transferableSymbol, valueSymbol } from 'piscina';
 import type { SizedValue } from '../regions/regionCache';
-import type { StreetGraph } from './graph/streetGraph';
-import { parseStreetGraph, type StoredStreets } from './graph/streetStore';
+import type { StreetData } from './graph/streetData';
+import { createStreetGraph } from './graph/streetGraph';
+import { parseStreetData, type StoredStreets } from './graph/streetStore';
 import { createPathFinder } from './search/pathFinder';
 import {
   createSlicedClone,
@@ -27,21 +28,25 @@ const workerPool = new Piscina<BuildTask, SlicedClone>({
   maxThreads: 2,
   // The exit of a worker releases its heap.
   idleTimeout: 10_000,
+  // Requests come first. Only Linux applies a nice value to a single thread.
+  niceIncrement: process.platform === 'linux' ? 10 : 0,
 });
 
 /** Omits the class instances and functions, which cannot be cloned. */
-function buildPlainNetwork(streetGraph: StreetGraph) {
+function buildPlainNetwork(data: StreetData) {
   const {
     graph: { spatialIndex, ...graph },
     pathFinder,
     ...network
-  } = createWalkingNetwork(streetGraph);
+  } = createWalkingNetwork(createStreetGraph(data));
   return { graph, network, spatialIndexData: spatialIndex.data };
 }
 
 const BUILDER_BY_PART = {
   network: buildPlainNetwork,
-  streetMap: buildStreetMap,
+  // The street map reads no obstacles, so they are not indexed.
+  streetMap: (data: StreetData) =>
+    buildStreetMap(createStreetGraph({ ...data, obstacles: undefined })),
 };
 
 type PartName = keyof typeof BUILDER_BY_PART;
@@ -51,7 +56,7 @@ interface BuildTask extends StoredStreets {
 }
 
 function buildClone(task: BuildTask): SlicedClone {
-  return createSlicedClone(BUILDER_BY_PART[task.part](parseStreetGraph(task)));
+  return createSlicedClone(BUILDER_BY_PART[task.part](parseStreetData(task)));
 }
 
 /** The task of networkWorkerEntry.js. */

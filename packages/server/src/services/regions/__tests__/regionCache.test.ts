@@ -3,7 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { createLogger } from '../../../config/logger';
 import { createMetrics } from '../../../metrics';
 import { createMemoryBudget } from '../memoryBudget';
-import { createRegionCache } from '../regionCache';
+import { createRegionCache, type RegionLoad } from '../regionCache';
 import type { Region } from '../types';
 
 function createRegion(id: number, importVersion = 'first'): Region {
@@ -20,6 +20,17 @@ function createRegion(id: number, importVersion = 'first'): Region {
 }
 
 /** The cached value is the import version, with a size of 10 MB. */
+function createPart() {
+  return {
+    name: 'test',
+    getVersion: (region: Region) => region.importVersion,
+    loadValue: vi.fn(async (region: Region) => ({
+      value: region.importVersion,
+      sizeBytes: 10_000_000,
+    })),
+  };
+}
+
 function createFixture(budgetMb = 100) {
   const logLines: string[] = [];
   const logger = createLogger('warn', { write: line => logLines.push(line) });
@@ -33,15 +44,9 @@ function createFixture(budgetMb = 100) {
     metrics: createMetrics(),
     budgetMb,
   });
-  const loadValue = vi.fn(async (region: Region) => ({
-    value: region.importVersion,
-    sizeBytes: 10_000_000,
-  }));
-  const part = cache.cachePart({
-    name: 'test',
-    getVersion: region => region.importVersion,
-    loadValue,
-  });
+  const definition = createPart();
+  const { loadValue } = definition;
+  const part = cache.cachePart(definition);
 
   /** Requests the regions in sequence, and returns the ids of all loads so far. */
   async function requestRegions(...ids: number[]): Promise<number[]> {
@@ -111,6 +116,23 @@ describe('the memory budget', () => {
 
     expect(await requestRegions(1, 2, 1, 3, 1, 2)).toEqual([1, 2, 3, 2]);
     expect(logLines[0]).toMatch(/region2.*Region evicted/);
+  });
+
+  it('evicts from one cache after a load in another', async () => {
+    const logger = createLogger('silent');
+    const onLoadEnd = (load: RegionLoad): void => budget.recordLoad(load);
+    const caches = [1, 2].map(() => createRegionCache({ onLoadEnd }));
+    const budget = createMemoryBudget({
+      listCaches: () => caches,
+      logger,
+      metrics: createMetrics(),
+      budgetMb: 10,
+    });
+
+    for (const [id, cache] of caches.entries())
+      await cache.cachePart(createPart()).getValue(createRegion(id));
+
+    await expect.poll(budget.listLoadedRegions).toMatchObject([{ id: 1 }]);
   });
 
   it('keeps a region that exceeds it alone', async () => {

@@ -7,9 +7,8 @@ import type { Database } from '../../../db/database';
 import { replaceStreetTiles } from '../../../db/tables/streetTiles';
 import { RegionImportError, type Region } from '../../regions/types';
 import type { StreetData } from './streetData';
-import { createStreetGraph, type StreetGraph } from './streetGraph';
 
-/** Increment it when StreetData changes, and convert the older versions in `parseStreetGraph`. */
+/** Increment it when StreetData changes, and convert the older versions in `parseStreetData`. */
 const FORMAT_VERSION = 3;
 /** PostgreSQL limits a value to 1 GB. */
 const MAX_DATA_BYTES = 1_000_000_000;
@@ -80,11 +79,11 @@ export async function readStoredStreets(
 }
 
 /** Version 1 has no squares. The other facts that later versions added are optional. */
-export function parseStreetGraph({
+export function parseStreetData({
   bytes,
   formatVersion,
-}: StoredStreets): StreetGraph {
+}: StoredStreets): StreetData {
   const data = deserialize(bytes) as StreetData;
   if (formatVersion === 1) data.guideEdgeBySquareSegment = new Map();
-  return createStreetGraph(data);
+  return data;
 }
