@@ -13,7 +13,7 @@ import {
   selectPlaceRows,
 } from './placeQueries';
 import { TextIndex } from './search/TextIndex';
-import { createRadiusSearch } from '../regions/spatialIndex';
+import { createRadiusSearchInSlices } from '../regions/spatialIndex';
 import type { PlaceEntry, PlaceIndex, StreetName } from './types';
 
 async function loadEntries(
@@ -99,6 +99,6 @@ export async function loadPlaceIndex(
     cities: new Set(
       (await listAddressCities(db, region.id)).map(normalizeSearchText)
     ),
-    findWithinRadius: createRadiusSearch(entries),
+    findWithinRadius: await createRadiusSearchInSlices(entries),
   };
 }

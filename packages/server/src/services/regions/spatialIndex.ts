@@ -1,9 +1,13 @@
 import { getDistanceM, type Coordinates } from '@shoreline/shared';
 import CheapRuler from 'cheap-ruler';
-import { least } from 'd3-array';
+import { least, merge, range } from 'd3-array';
 import Flatbush from 'flatbush';
+import { mapInSlices } from '../../timeSlices';
 import { getBoundsAround } from './boundingBox';
 import type { BoundingBox } from './types';
+
+/** A tree is built synchronously, in about a microsecond for each item. */
+const ITEMS_PER_SLICED_TREE = 5000;
 
 /** Returns a search for the `items` whose bounds intersect a box. */
 export function createBoundsSearch<Item>(
@@ -51,19 +55,40 @@ export type RadiusSearch<Item> = (
   radiusM: number
 ) => Item[];
 
-export function createRadiusSearch<Item extends Coordinates>(
-  items: Item[]
+function getPointBounds({ lat, lon }: Coordinates): BoundingBox {
+  return { minLat: lat, minLon: lon, maxLat: lat, maxLon: lon };
+}
+
+function toRadiusSearch<Item extends Coordinates>(
+  searchBounds: (bounds: BoundingBox) => Item[]
 ): RadiusSearch<Item> {
-  const searchBounds = createBoundsSearch(items, ({ lat, lon }) => ({
-    minLat: lat,
-    minLon: lon,
-    maxLat: lat,
-    maxLon: lon,
-  }));
   return (center, radiusM) =>
     selectWithinRadius(
       searchBounds(getBoundsAround([center], radiusM)),
       center,
       radiusM
     );
+}
+
+export function createRadiusSearch<Item extends Coordinates>(
+  items: Item[]
+): RadiusSearch<Item> {
+  return toRadiusSearch(createBoundsSearch(items, getPointBounds));
+}
+
+/** Like createRadiusSearch, but builds several trees and lets requests run between them. */
+export async function createRadiusSearchInSlices<Item extends Coordinates>(
+  items: Item[]
+): Promise<RadiusSearch<Item>> {
+  const searches = await mapInSlices(
+    range(0, items.length, ITEMS_PER_SLICED_TREE),
+    start =>
+      createBoundsSearch(
+        items.slice(start, start + ITEMS_PER_SLICED_TREE),
+        getPointBounds
+      )
+  );
+  return toRadiusSearch(bounds =>
+    merge<Item>(searches.map(searchBounds => searchBounds(bounds)))
+  );
 }

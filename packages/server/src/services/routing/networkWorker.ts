@@ -1,6 +1,5 @@
 // Builds a region's walking network and street map in a worker thread, because each takes seconds for a large region.
 
-import { sum } from 'd3-array';
 import Flatbush from 'flatbush';
 import { move, Piscina, transferableSymbol, valueSymbol } from 'piscina';
 import type { SizedValue } from '../regions/regionCache';
@@ -39,7 +38,12 @@ function buildPlainNetwork(data: StreetData) {
     pathFinder,
     ...network
   } = createWalkingNetwork(createStreetGraph(data));
-  return { graph, network, spatialIndexData: spatialIndex.data };
+  return {
+    graph,
+    network,
+    searchBuffers: pathFinder.buffers,
+    spatialIndexData: spatialIndex.data,
+  };
 }
 
 const BUILDER_BY_PART = {
@@ -92,22 +96,19 @@ export async function buildNetworkInWorker(
   storedStreets: StoredStreets
 ): Promise<SizedValue<WalkingNetwork>> {
   const { value, sizeBytes } = await buildPart('network', storedStreets);
-  const { graph, network, spatialIndexData } = value;
+  const { graph, network, searchBuffers, spatialIndexData } = value;
   const pathFinder = createPathFinder(
     network.arcs,
     network.transitions,
     network.blockByArc,
-    graph.edgeCount
+    searchBuffers
   );
-  // Most of the queue's capacity is never written, and so takes no memory.
-  const { queue, ...buffers } = pathFinder.buffers;
   return {
     value: {
       ...network,
       graph: { ...graph, spatialIndex: Flatbush.from(spatialIndexData) },
       pathFinder,
     },
-    sizeBytes:
-      sizeBytes + sum(Object.values(buffers), array => array.byteLength),
+    sizeBytes,
   };
 }

@@ -13,7 +13,11 @@ import {
   type Potential,
 } from './search/anchors';
 import { createArcs, type Arcs } from './search/arcs';
-import { createPathFinder, type PathFinder } from './search/pathFinder';
+import {
+  allocateBuffers,
+  createPathFinder,
+  type PathFinder,
+} from './search/pathFinder';
 import { groupBySchedule, type ScheduleGroup } from './search/schedules';
 import { createTransitions, type Transitions } from './search/transitions';
 
@@ -43,7 +47,7 @@ export function createWalkingNetwork(graph: StreetGraph): WalkingNetwork {
     arcs,
     transitions,
     blockByArc,
-    graph.edgeCount
+    allocateBuffers(arcs, graph.edgeCount)
   );
   return {
     blockByEdge,

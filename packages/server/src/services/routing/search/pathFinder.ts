@@ -79,16 +79,9 @@ function createSearch<Target extends Terminal>(
   };
 }
 
-function allocateBuffers(
-  arcs: Arcs,
-  transitions: Transitions,
-  edgeCount: number
-) {
+export function allocateBuffers(arcs: Arcs, edgeCount: number) {
   const { arcCount } = arcs;
-  // A search queues each source and follows each transition at most once.
-  const queueCapacity = arcCount + transitions.turnCostsM.length;
   return {
-    queue: new FlatQueue<number>(queueCapacity, Float32Array),
     /** Cost of the best known path to the end of each arc. */
     costMByArc: new Float32Array(arcCount).fill(Infinity),
     /** The lowest cost of an arrival at each sector, plus a turn. */
@@ -105,15 +98,17 @@ function allocateBuffers(
 
 export type PathFinder = ReturnType<typeof createPathFinder>;
 
-/** Reuses its buffers between searches, which is safe because a search is synchronous. */
+/** Reuses `buffers` between searches, which is safe because a search is synchronous. */
 export function createPathFinder(
   arcs: Arcs,
   transitions: Transitions,
   blockByArc: Uint32Array,
-  edgeCount: number
+  buffers: ReturnType<typeof allocateBuffers>
 ) {
-  const buffers = allocateBuffers(arcs, transitions, edgeCount);
-  const { queue, costMByArc, maxCostMBySectorId, previousArcByArc } = buffers;
+  // A search queues each source and follows each transition at most once.
+  const queueCapacity = arcs.arcCount + transitions.turnCostsM.length;
+  const queue = new FlatQueue<number>(queueCapacity, Float32Array);
+  const { costMByArc, maxCostMBySectorId, previousArcByArc } = buffers;
   const { isExpandedByArc, isTargetByArc, isPenalizedByBlock } = buffers;
   const { isExcludedByArc, isExcludedByNode, reachedArcs } = buffers;
   let reachedArcCount = 0;
