@@ -101,6 +101,12 @@ it('loads each region of that journey in one thread', async () => {
   ]);
 });
 
+it('passes only the coordinates of a stop to another thread', async () => {
+  const stop = { ...TEST_MAP_ORIGIN, feed: Symbol('not cloneable') };
+
+  expect(await api.services.routing.hasStreetsAt(stop)).toBe(true);
+});
+
 it('writes the log lines of a thread to the main log', () => {
   expect(api.logLines.map(line => JSON.parse(line))).toContainEqual(
     expect.objectContaining({ msg: 'Region loaded', region: 'east', level: 30 })

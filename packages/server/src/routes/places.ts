@@ -29,7 +29,7 @@ export function createPlaceEndpoints({
         query: placeSearchQuerySchema,
         response: placeSearchResponseSchema,
       },
-      findRegion: ({ query }) => regions.findRegionAt(query),
+      findRegion: ({ query }) => regions.findRegion(query),
       handleInput: ({ query: { q: queryText, ...origin } }) =>
         places.searchPlaces(queryText, origin),
     }),
@@ -41,7 +41,7 @@ export function createPlaceEndpoints({
         query: nearbyPlacesQuerySchema,
         response: nearbyPlacesResponseSchema,
       },
-      findRegion: ({ query }) => regions.findRegionAt(query),
+      findRegion: ({ query }) => regions.findRegion(query),
       async handleInput({ query: { radius, ...origin } }) {
         const [nearbyPlaces, streets] = await Promise.all([
           places.listNearbyPlaces(origin, radius),
@@ -58,7 +58,7 @@ export function createPlaceEndpoints({
         query: coordinatesQuerySchema,
         response: locationDescriptionSchema,
       },
-      findRegion: ({ query }) => regions.findRegionAt(query),
+      findRegion: ({ query }) => regions.findRegion(query),
       handleInput: ({ query }) => places.describeLocation(query),
     }),
     // Last, because its path also matches the others.

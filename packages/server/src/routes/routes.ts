@@ -18,7 +18,7 @@ export function createRouteEndpoints(
         body: routeRequestSchema,
         response: routesResponseSchema,
       },
-      findRegion: ({ body }) => services.regions.findRegionAt(body.origin),
+      findRegion: ({ body }) => services.regions.findRegion(body.origin),
       handleInput: async ({ body }) => ({
         routes: await planRoutes(services, body),
       }),

@@ -82,8 +82,6 @@ export function createPlaceService({
       return { value, sizeBytes: value.entryCount * BYTES_PER_INDEX_ENTRY };
     },
   });
-  const findRegion = async (position: Coordinates) =>
-    regions.selectRegion(await regions.listRegions(), [position]);
 
   async function getLocalTime(position: Coordinates): Promise<LocalTime> {
     const zone = findTimeZone(position.lat, position.lon);
@@ -192,7 +190,7 @@ export function createPlaceService({
       placeId.slice(STOP_ID_PREFIX.length)
     );
     if (!destination || destination.entrances.length > 0) return destination;
-    const region = await findRegion(destination);
+    const region = await regions.findRegion(destination);
     return region
       ? addMappedEntrances(region, destination, placeId)
       : destination;
@@ -205,7 +203,7 @@ export function createPlaceService({
   ): Promise<RouteDestination | null> {
     if (placeId.startsWith(STOP_ID_PREFIX)) return findStopDestination(placeId);
     // A journey can start at a stop outside every region.
-    const region = await findRegion(origin);
+    const region = await regions.findRegion(origin);
     const entry = await findEntry(db, placeId, region?.id ?? NO_REGION_ID);
     if (!entry) return null;
     return {
@@ -243,7 +241,7 @@ export function createPlaceService({
     if (placeId.startsWith(STOP_ID_PREFIX))
       return regions.findFeedRegion(placeId.slice(STOP_ID_PREFIX.length));
     const entry = await findEntryOfAnyKind(placeId);
-    return entry ? findRegion(entry) : undefined;
+    return entry ? regions.findRegion(entry) : undefined;
   }
 
   async function getPlaceDetails(placeId: string): Promise<PlaceDetails> {
@@ -251,7 +249,7 @@ export function createPlaceService({
     if (!entry)
       throw new ApiError('not_found', `No place has the id "${placeId}"`);
     const position = selectEntrance(entry) ?? entry;
-    const region = await findRegion(position);
+    const region = await regions.findRegion(position);
     const location = region?.hasStreets
       ? await routing.findStreetLocation(position)
       : null;

@@ -122,9 +122,13 @@ export function createRegionService({
       : candidates.at(0);
   }
 
+  async function findRegion(...points: Coordinates[]) {
+    return selectRegion(await listRegions(), points);
+  }
+
   /** Returns the region that serves all `points`, or throws `outside_coverage`. */
   async function requireRegion(...points: Coordinates[]): Promise<Region> {
-    const region = await selectRegion(await listRegions(), points);
+    const region = await findRegion(...points);
     if (!region) {
       throw new ApiError(
         'outside_coverage',
@@ -140,14 +144,6 @@ export function createRegionService({
     return (
       (await selectRegion(regions, [point])) ??
       selectByStops(db, regions, point)
-    );
-  }
-
-  /** Returns the region whose streets, or else whose stops, cover `point`. */
-  async function findRegionAt(point: Coordinates) {
-    return (
-      (await selectRegion(await listRegions(), [point])) ??
-      findTransitRegion(point)
     );
   }
 
@@ -167,11 +163,10 @@ export function createRegionService({
     ...cache,
     listRegions,
     watchImports,
-    selectRegion,
+    findRegion,
     requireRegion,
     findTransitRegion,
     requireTransitRegion,
-    findRegionAt,
     findFeedRegion,
   };
 }

@@ -1,4 +1,8 @@
-import { projectCoordinates, type Coordinates } from '@shoreline/shared';
+import {
+  projectCoordinates,
+  toCoordinates,
+  type Coordinates,
+} from '@shoreline/shared';
 import { systemClock, type Clock } from '../../clock';
 import type { Database } from '../../db/database';
 import { readSnapshot } from '../../db/readSnapshot';
@@ -65,10 +69,11 @@ export function createRoutingService({
       });
     },
     async hasStreetsAt(coordinates) {
-      const region = await regions.selectRegion(await regions.listRegions(), [
-        coordinates,
-      ]);
-      return region?.hasStreets ? canSnap(region, coordinates) : false;
+      const region = await regions.findRegion(coordinates);
+      // `coordinates` can be a Stop, which references its whole feed.
+      return region?.hasStreets
+        ? canSnap(region, toCoordinates(coordinates))
+        : false;
     },
     async findStreetMap(center, radiusM) {
       const region = await regions.requireRegion(center);
