@@ -19,6 +19,8 @@ import type { WalkingRouteQuery } from './types';
 import type { WalkingNetwork } from './walkingNetwork';
 
 const MIN_ROUTE_LENGTH_M = 3;
+/** Waits and wrong turns can make a walk take this multiple of its walking time. */
+const MAX_DELAY_FACTOR = 1.5;
 /** An end that is farther from every public way is taken to be inside the closed grounds. */
 const MAX_PUBLIC_WAY_DISTANCE_M = 30;
 const FAILURE_MESSAGES: Record<SearchFailure, string> = {
@@ -42,11 +44,12 @@ function assertMinimumLength(lengthM: number): void {
 function searchBetween(
   network: WalkingNetwork,
   { sources, targets }: Terminals,
-  { preferences, profile, departAtMs }: TimedQuery
+  { preferences, profile, departAtMs }: TimedQuery,
+  delayFactor = MAX_DELAY_FACTOR
 ) {
   if (targets.length === 0) return 'unreachable';
   const speedMps = WALKING_SPEED_MPS[preferences.walkingPace];
-  const timing = { departAtMs, speedMps };
+  const timing = { departAtMs, speedMps, delayFactor };
   return findDistinctPaths(network, {
     sources,
     targets,
@@ -76,14 +79,15 @@ function findPaths(network: WalkingNetwork, query: TimedQuery) {
   const paths = searchBetween(network, terminals, query);
   if (paths !== 'route_closed') return paths;
   const { sources, targets } = terminals;
+  // A walker inside grounds that are about to close needs the way out, even with no time for delays.
+  if (!isByPublicWay(network, query.origin, sources))
+    return searchBetween(network, terminals, query, 1);
   // A mapped entrance leaves no doubt about the way that leads to it.
   const targetRadiusM = targets.some(({ entrance }) => entrance)
     ? 0
     : undefined;
-  const canSnapAgain =
-    isByPublicWay(network, query.origin, sources) &&
-    isByPublicWay(network, query.destination, targets, targetRadiusM);
-  if (!canSnapAgain) return paths;
+  if (!isByPublicWay(network, query.destination, targets, targetRadiusM))
+    return paths;
   const publicNetwork = {
     ...network,
     componentByEdge: network.alwaysOpenComponentByEdge,

@@ -167,6 +167,16 @@ describe('closures', () => {
     ).rejects.toMatchObject({ code: 'route_closed' });
   });
 
+  it('leaves a park by a gate that closes just after the walker reaches it', async () => {
+    const map = createMap({ '0,0 300,0 900,0': FOOTWAY, '300,0': NIGHT_GATE });
+
+    const [route] = await findMapRoutes(map, '0,0 900,0', {
+      departAtMs: Date.parse('2027-01-12T19:55+01:00'),
+    });
+
+    expect(listNotes(route)).toEqual(['Gate.']);
+  });
+
   it('starts on the street when the nearest path is in a closed park', async () => {
     const map = createMap({
       '0,0 300,0': { highway: 'residential' },

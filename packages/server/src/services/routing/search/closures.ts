@@ -17,12 +17,12 @@ import {
 import { getScheduleState, getWorstState } from './schedules';
 
 const MAX_RETRY_COUNT = 20;
-/** Waits and wrong turns can make a walk take this multiple of its walking time. */
-const MAX_DELAY_FACTOR = 1.5;
 
 export interface WalkTiming {
   departAtMs: number;
   speedMps: number;
+  /** A way must stay open for this multiple of the walking time to it. */
+  delayFactor: number;
 }
 
 export type SearchFailure = 'route_closed' | 'unreachable';
@@ -44,9 +44,9 @@ export interface Restriction {
 function getStateOnArrival(
   graph: StreetGraph,
   { schedule, startOffsetM, endOffsetM }: ScheduledPart,
-  { departAtMs, speedMps }: WalkTiming
+  { departAtMs, speedMps, delayFactor }: WalkTiming
 ): OpeningState {
-  const states = [startOffsetM, endOffsetM * MAX_DELAY_FACTOR].map(offsetM =>
+  const states = [startOffsetM, endOffsetM * delayFactor].map(offsetM =>
     getScheduleState(
       schedule,
       graph.projection.center,
