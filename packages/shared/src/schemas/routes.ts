@@ -109,10 +109,6 @@ export const obstacleSchema = z.enum([
 ]);
 export type Obstacle = z.infer<typeof obstacleSchema>;
 
-export function isFallHazard(obstacle: Obstacle): boolean {
-  return ['water', 'drop', 'bridge_edge'].includes(obstacle);
-}
-
 /** Where a route ends when it does not end at a mapped building. */
 export const arrivalSiteSchema = z.discriminatedUnion('type', [
   z.object({
@@ -142,7 +138,7 @@ export type ArrivalSite = z.infer<typeof arrivalSiteSchema>;
  * With an `obstacle` or a `site` other than `outdoor`, its coordinates are those of the end of the polyline.
  */
 export const arrivalSchema = coordinatesSchema.extend({
-  /** Null when it is straight ahead or at the end point. */
+  /** Null when it is straight ahead, at the end point, or behind water or a drop. */
   side: sideSchema.nullable(),
   distanceM: z.int(),
   isEntranceMapped: z.boolean(),

@@ -4,7 +4,6 @@ import {
   formatDirection,
   formatList,
   formatObstacleSentence,
-  isFallHazard,
   formatStepInstruction,
   type FormatContext,
   type Step,
@@ -118,28 +117,22 @@ export function listWayToRouteSentences(
       ? way.distanceM
       : getDistanceToRouteM(state, state.lastFix);
   const distance = formatPromptDistance(distanceM, format);
-  if (!way) {
+  const obstacle = way && !state.trail && state.route.startObstacle;
+  if (!way || obstacle) {
     const { name } = getWalkedStep(state);
     return [
       name === null
         ? t('guidance.speech.routeDistance', { distance })
         : t('guidance.speech.routeDistanceNear', { distance, name }),
-      t('guidance.speech.noKnownWay'),
+      obstacle
+        ? formatObstacleSentence(obstacle, format)
+        : t('guidance.speech.noKnownWay'),
     ];
   }
 
   const direction = formatRelativeDirection(way.bearingDeg, context);
-  if (!state.trail) {
-    const { startObstacle } = state.route;
-    const start = t('guidance.speech.routeStart', { distance, direction });
-    if (!startObstacle) return [start];
-    return [
-      isFallHazard(startObstacle)
-        ? t('guidance.speech.routeDistance', { distance })
-        : start,
-      formatObstacleSentence(startObstacle, format),
-    ];
-  }
+  if (!state.trail)
+    return [t('guidance.speech.routeStart', { distance, direction })];
   const names = formatList(way.roadNames, t);
   // A warning may be GPS drift, whose direction can point into a road. It can also come in the middle of one.
   if (state.warning) {

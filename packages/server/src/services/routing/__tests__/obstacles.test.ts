@@ -100,7 +100,7 @@ describe('an arrival with no clear connector', () => {
       lat: arrival.lat,
       lon: arrival.lon,
       instruction: expect.stringContaining(
-        'about 20 meters from the end of the route. It should be on your right. The map shows water in between.'
+        'about 20 meters from the end of the route. The map shows water in between.'
       ),
     });
   });

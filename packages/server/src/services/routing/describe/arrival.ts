@@ -7,6 +7,7 @@ import {
   projectCoordinates,
   type Arrival,
   type Coordinates,
+  type Obstacle,
   type Side,
   type Step,
 } from '@shoreline/shared';
@@ -15,6 +16,8 @@ import { findObstacle } from '../search/obstacles';
 import type { RouteTarget } from '../search/routeTargets';
 
 const MAX_AHEAD_ANGLE_DEG = 30;
+/** A side helps to find the gate in a fence, but would lead over one of these. */
+const FALL_HAZARDS: Obstacle[] = ['water', 'drop', 'bridge_edge'];
 
 function getGoalSide(arrivalStep: Step, goal: Coordinates): Side | null {
   const angleDeg = getTurnAngleDeg(
@@ -43,10 +46,11 @@ export function createArrival(
       target
     );
   const { lat, lon } = exactGoal && !obstacle ? exactGoal : arrivalStep;
+  const hasFallHazard = obstacle && FALL_HAZARDS.includes(obstacle);
   return {
     lat,
     lon,
-    side: goal && getGoalSide(arrivalStep, goal),
+    side: goal && !hasFallHazard ? getGoalSide(arrivalStep, goal) : null,
     distanceM: exactGoal ? Math.round(getDistanceM(arrivalStep, exactGoal)) : 0,
     isEntranceMapped: entrance !== null || site?.type === 'park_entrance',
     doorType: entrance?.doorType ?? null,
