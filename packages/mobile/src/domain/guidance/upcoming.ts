@@ -2,6 +2,7 @@
 
 import {
   clampValue,
+  getTurnAngleDeg,
   isFeatureSpoken,
   type CrossingFeature,
   type Feature,
@@ -153,6 +154,23 @@ export function getRouteBearingDeg(position: StepPosition): number {
   return getBearingAtOffsetDeg(
     getRouteGeometry(position.route),
     Math.min(position.progressM, lastOffsetM)
+  );
+}
+
+/** True when `headingDeg` is nearer to the direction after the turn of `step` than to the one before it. */
+export function isFacingStep(
+  { route }: StepPosition,
+  step: Step,
+  headingDeg: number | null
+): boolean {
+  if (headingDeg === null) return false;
+  const approachDeg = getBearingAtOffsetDeg(
+    getRouteGeometry(route),
+    step.offsetM - BEARING_SPAN_M
+  );
+  return (
+    Math.abs(getTurnAngleDeg(headingDeg, step.bearingDeg)) <
+    Math.abs(getTurnAngleDeg(headingDeg, approachDeg))
   );
 }
 

@@ -26,6 +26,7 @@ import type { GuidanceState } from '../../domain/guidance/types';
 import {
   findUpcomingCrossing,
   getUpcomingStep,
+  isFacingStep,
   isOrientationCurrent,
 } from '../../domain/guidance/upcoming';
 import { getWaypoints, isTurn } from '../../domain/guidance/waypoints';
@@ -124,7 +125,8 @@ function formatUpcomingCue(
 /** Returns null unless a crossing is near, with no turn still to be reached before it. */
 function describeCrossing(
   guidance: GuidanceState,
-  format: WalkFormat
+  format: WalkFormat,
+  headingDeg: number | null
 ): Instruction | null {
   const crossing = findUpcomingCrossing(guidance);
   if (
@@ -141,7 +143,11 @@ function describeCrossing(
   const index = waypoints.findIndex(({ feature }) => feature === crossing);
   const featureTitle = formatFeatureTitle(crossing, format);
   const name = formatList(crossing.streetNames, format.t);
-  const cue = hasTurnFirst && formatUpcomingCue(guidance, format);
+  // A walker who waits at the curb has already turned, and a second turn would lead along the road.
+  const cue =
+    hasTurnFirst &&
+    !isFacingStep(guidance, step, headingDeg) &&
+    formatUpcomingCue(guidance, format);
   const next = formatFollowingDescription(
     waypoints[index + 1],
     waypoints[index],
@@ -257,7 +263,8 @@ export function useInstruction(guidance: GuidanceState): Instruction {
     return describeFinalApproach(guidance, context);
   }
   return (
-    (!isOrientationCurrent(guidance) && describeCrossing(guidance, format)) ||
+    (!isOrientationCurrent(guidance) &&
+      describeCrossing(guidance, format, context.headingDeg)) ||
     describeUpcomingStep(guidance, context)
   );
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { isStepReached } from '../position/stepAdvance';
+import { isFacingStep } from '../upcoming';
 import { Replay } from './Replay';
 import {
   createRoute,
@@ -15,6 +16,21 @@ const HAIRPIN_ROUTE = createRoute([
   { bearingDeg: 90, lengthM: 10 },
   { bearingDeg: 180, lengthM: 80 },
 ]);
+
+it.each([
+  [null, false],
+  [340, false],
+  [280, true],
+])(
+  'isFacingStep at the heading %s, for a turn from north to west, is %s',
+  (headingDeg, expected) => {
+    const position = { route: ONE_TURN_ROUTE, progressM: 100 };
+
+    expect(isFacingStep(position, ONE_TURN_ROUTE.steps[1], headingDeg)).toBe(
+      expected
+    );
+  }
+);
 
 describe('step advance', () => {
   it.each([
