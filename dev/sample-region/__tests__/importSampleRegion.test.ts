@@ -98,6 +98,7 @@ it.each<[Point, Point, string]>([
   [[-425, -210], [-425, -315], 'follow the building on your right'],
   [[-378, -400], [-378, -468], 'Slip lane crossing'],
   [[-150, 720], [-150, 790], 'Underpass'],
+  [[-150, 790], [-150, 850], 'under the bridge'],
   [[-52, -460], [-52, -490], 'at a junction with traffic lights'],
 ])(
   'notes on the walk from %j to %j "%s"',
@@ -114,6 +115,15 @@ it.each<[Point, Point, string]>([
     expect(notes.join(' ')).toContain(expectedText);
   }
 );
+
+it('reports the fence beside the footway north of the underpass', async () => {
+  const { body } = await client.post('/routes').send({
+    origin: convertToCoordinates([-150, 850]),
+    destination: convertToCoordinates([-140, 802]),
+  });
+
+  expect(body.routes[0].arrival.obstacle).toBe('fence');
+});
 
 it('offers bus 14 to Riverside Chemist', async () => {
   expect(listRiddenLines(await findRoutes('Riverside Chemist'))).toEqual([

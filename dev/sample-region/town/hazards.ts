@@ -78,4 +78,11 @@ export const HAZARD_DETAILS: PlanElement[] = [
     points: createRing([-425, -230], [-425, -300], [-445, -300], [-445, -230]),
     tags: { building: 'yes' },
   },
+
+  // Beside and over the footway north of the underpass
+  { points: createLine([-145, 785], [-145, 820]), tags: { barrier: 'fence' } },
+  {
+    points: createLine([-190, 825], [-110, 830]),
+    tags: { railway: 'rail', name: 'Goods Line', bridge: 'yes', layer: '1' },
+  },
 ];
