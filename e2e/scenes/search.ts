@@ -78,6 +78,11 @@ export const scenes: Scene[] = [
     reachState: app => searchFor(app, '9999 Alder Street'),
   },
   {
+    name: 'other-town',
+    expectedText: 'Check that this is the right town',
+    reachState: app => searchFor(app, '88 Alder Street, Brookline'),
+  },
+  {
     name: 'empty',
     expectedText: 'No places found',
     reachState: app => searchFor(app, 'planetarium'),

@@ -68,12 +68,13 @@ describe('destinations', () => {
     expect(selectRouteOptions(app.getState()).destination?.id).toBe(place.id);
   });
 
-  it('says when a house number is not mapped', async () => {
+  it.each([
+    ['nine ninety nine Alder Street', /999.* map/],
+    ['88 Alder Street in Brookline', /^No match for “brookline”.*\?$/],
+  ])('reports the unmatched part of the address %j', async (text, pattern) => {
     const app = await launchRuntime();
 
-    expect(
-      await speakCommand(app, 'take me to nine ninety nine Alder Street')
-    ).toMatch(/999.* map/);
+    expect(await speakCommand(app, `take me to ${text}`)).toMatch(pattern);
   });
 
   it('selects the transit route when asked to go by bus', async () => {

@@ -94,6 +94,8 @@ export const placeSearchResponseSchema = z.object({
   places: z.array(placeResultSchema),
   /** Set when the query's house number is not mapped and `places` offers the street instead. */
   unmatchedHouseNumber: z.string().nullable(),
+  /** The normalized text after an address or a name, when it matches neither the city nor the surroundings of `places`. */
+  unmatchedLocality: z.string().optional(),
   /** True when the query says "open now" and a match was omitted as closed. */
   hasClosedMatches: z.boolean().optional(),
 });

@@ -33,16 +33,19 @@ export function formatSpokenPlace(
     .join(', ');
 }
 
-/** Returns null unless the response offers a street in place of an unmapped house number. */
-export function formatHouseNumberNotice(
-  { unmatchedHouseNumber }: Pick<PlaceSearchResponse, 'unmatchedHouseNumber'>,
+/** Says which parts of an address the results do not match. Returns null when they match all. */
+export function formatAddressNotice(
+  {
+    unmatchedHouseNumber: houseNumber,
+    unmatchedLocality: text,
+  }: Omit<PlaceSearchResponse, 'places'>,
   { t }: FormatContext
 ): string | null {
   return (
-    unmatchedHouseNumber &&
-    t('navigate.search.unknownHouseNumber', {
-      houseNumber: unmatchedHouseNumber,
-    })
+    joinSentences([
+      text && t('navigate.search.unknownLocality', { text }),
+      houseNumber && t('navigate.search.unknownHouseNumber', { houseNumber }),
+    ]) || null
   );
 }
 

@@ -66,6 +66,8 @@ export const navigate = {
     savedCount_one: '{{count}} saved place',
     savedCount_other: '{{count}} saved places',
     lastResults: 'Last results, for “{{query}}”',
+    unknownLocality:
+      'No match for “{{text}}”. Check that this is the right town.',
     unknownHouseNumber:
       'Number {{houseNumber}} is not on the map, so this is the street instead.',
     instructions:

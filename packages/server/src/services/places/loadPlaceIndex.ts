@@ -1,4 +1,4 @@
-import { getNameKey, normalizeSearchText, type Place } from '@shoreline/shared';
+import { getNameKey, type Place } from '@shoreline/shared';
 import type { Database } from '../../db/database';
 import { visitPagedRows } from '../../db/visitPagedRows';
 import { mapInSlices, visitInSlices } from '../../timeSlices';
@@ -7,7 +7,6 @@ import type { Region } from '../regions/types';
 import { createStopMerger } from './mergeStops';
 import { createEntry, createIndexEntry } from './placeEntries';
 import {
-  listAddressCities,
   listAddressStreets,
   listLocalities,
   selectPlaceRows,
@@ -96,9 +95,6 @@ export async function loadPlaceIndex(
       await listAddressStreets(db, region.id)
     ),
     localities: new Set(await listLocalities(db, region.id)),
-    cities: new Set(
-      (await listAddressCities(db, region.id)).map(normalizeSearchText)
-    ),
     findWithinRadius: await createRadiusSearchInSlices(entries),
   };
 }

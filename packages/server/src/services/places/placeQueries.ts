@@ -19,20 +19,6 @@ export function selectPlaceRows(db: Database, regionId: number) {
   return db.selectFrom('places').where('region_id', '=', regionId);
 }
 
-export async function listAddressCities(
-  db: Database,
-  regionId: number
-): Promise<string[]> {
-  const rows = await db
-    .selectFrom('addresses')
-    .select('locality')
-    .distinct()
-    .where('region_id', '=', regionId)
-    .where('locality', '<>', '')
-    .execute();
-  return rows.map(({ locality }) => locality);
-}
-
 export async function listLocalities(
   db: Database,
   regionId: number

@@ -35,7 +35,5 @@ export interface PlaceIndex {
   remoteStops: TextIndex<PlaceEntry>;
   streetNames: TextIndex<StreetName>;
   localities: ReadonlySet<string>;
-  /** The normalized `locality` values of the addresses. */
-  cities: ReadonlySet<string>;
   findWithinRadius: RadiusSearch<PlaceEntry>;
 }

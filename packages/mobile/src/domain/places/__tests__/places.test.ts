@@ -1,7 +1,7 @@
 import type { Place } from '@shoreline/shared';
 import { describe, expect, it } from 'vitest';
 import { context } from '../../routes/__tests__/fixtures';
-import { formatHouseNumberNotice, formatSpokenPlace } from '../formatPlaces';
+import { formatAddressNotice, formatSpokenPlace } from '../formatPlaces';
 import { excludePlaces, filterPlacesByName } from '../placeLists';
 
 function createPlace(name: string, fields: Partial<Place> = {}): Place {
@@ -38,16 +38,24 @@ describe('formatSpokenPlace', () => {
   });
 });
 
-describe('formatHouseNumberNotice', () => {
+describe('formatAddressNotice', () => {
   it('names the unmatched house number', () => {
     expect(
-      formatHouseNumberNotice({ unmatchedHouseNumber: '999' }, context)
+      formatAddressNotice({ unmatchedHouseNumber: '999' }, context)
     ).toMatch(/^Number 999 is not on the map/);
+  });
+
+  it('quotes the unmatched locality', () => {
+    const response = { unmatchedHouseNumber: null, unmatchedLocality: 'gwent' };
+
+    expect(formatAddressNotice(response, context)).toBe(
+      'No match for “gwent”. Check that this is the right town.'
+    );
   });
 
   it('returns null when the house number matched', () => {
     expect(
-      formatHouseNumberNotice({ unmatchedHouseNumber: null }, context)
+      formatAddressNotice({ unmatchedHouseNumber: null }, context)
     ).toBeNull();
   });
 });

@@ -18,7 +18,7 @@ import { FilterChip } from '../../../components/FilterChip';
 import { SkeletonRows } from '../../../components/SkeletonRows';
 import { joinSpokenParts } from '../../../components/SpokenGroup';
 import {
-  formatHouseNumberNotice,
+  formatAddressNotice,
   formatOpenNowNotice,
 } from '../../../domain/places/formatPlaces';
 import { excludePlaces } from '../../../domain/places/placeLists';
@@ -49,7 +49,7 @@ function PlaceMatches({
   const context = useFormatContext();
   const { t } = context;
   const places = excludePlaces(response.places, savedMatches);
-  const notice = formatHouseNumberNotice(response, context);
+  const notice = formatAddressNotice(response, context);
   const isOpenNow = hasOpenNow(query);
   const openNowNotice =
     isOpenNow && !isPending && places.length > 0

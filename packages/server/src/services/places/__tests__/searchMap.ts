@@ -78,6 +78,12 @@ export function createSearchMap(): OsmMap {
     )
   );
   map.addNode([2900, -15], createAddressTags('12', 'Main St', 'Eastwick'));
+  map.addNode([420, 260], { amenity: 'pub', name: 'The Eastwick' });
+  map.addNode([1800, 300], {
+    place: 'town',
+    name: 'Seaton',
+    'name:da': 'Havnby',
+  });
   map.addNode([215, 100], createAddressTags('1', 'Fifth Avenue'));
   addParkRoadAddresses(map);
   return map;

@@ -1,98 +1,76 @@
-// Compares the city that follows an address with that of its results. Many cities have a 12 Main Street.
+// Compares the text after an address with its results, because many cities have a 12 Main Street.
+// An unknown word can be another city, a county or a remark, so a mismatch is reported and excludes no result.
 
-import { normalizeSearchText } from '@shoreline/shared';
-import { cross } from 'd3-array';
+import {
+  getDistanceM,
+  normalizeSearchText,
+  type Coordinates,
+} from '@shoreline/shared';
 import type { PlaceEntry, PlaceIndex } from '../types';
 import { MatchTier } from './matchDocument';
-import { createWord, createWordMatcher, WordMatch } from './matchWord';
-import { preferLocalities } from './searchResults';
 
 /** Neighbors can be tagged with either their city or their district. */
 const SAME_CITY_RADIUS_M = 400;
 const NEIGHBORHOOD_RADIUS_M = 1000;
+const MAX_NAME_WORD_COUNT = 4;
 
 /** A postcode, a unit number or the code of a state. */
 const CODE_PATTERN = /\d|^.{0,2}$/;
-/** The start of a remark on the address, as in "rear entrance" or "at noon". */
-const REMARK_PATTERN =
-  /^(?:rear|front|side|main|lobby|entrance|basement|upstairs|top|floor|level|building|and|at|behind|between|by|for|near|next|on|opposite|please)\b/;
 
-function listCountryNames(): string[] {
-  const names = new Intl.DisplayNames('en', {
-    type: 'region',
-    fallback: 'none',
-  });
-  const letters = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
-  return cross(letters, letters)
-    .flatMap(code => names.of(code.join('')) ?? [])
-    .map(normalizeSearchText);
-}
+type Location = Coordinates & { locality?: string };
 
-const COUNTRY_NAMES = [
-  'usa',
-  'england',
-  'scotland',
-  'wales',
-  ...listCountryNames(),
-];
-
-/** `text` can be unfinished, or have a typo. */
-function startsWithName(text: string, names: Iterable<string>): boolean {
-  const matchFirstWord = createWordMatcher(createWord(text.split(' ')[0]));
-  return [...names].some(
-    name =>
-      `${text} `.startsWith(`${name} `) ||
-      name.startsWith(text) ||
-      matchFirstWord(createWord(name)) === WordMatch.typo
-  );
-}
-
-/** Returns true when `suffix`, the normalized text after an address, names a city that is not in the region. */
-export function namesOtherCity(index: PlaceIndex, suffix: string): boolean {
-  const text = suffix
-    .split(' ')
-    .filter(word => !CODE_PATTERN.test(word) && word !== 'the')
-    .join(' ');
-  if (!text || REMARK_PATTERN.test(suffix) || index.cities.size === 0)
-    return false;
-  const isBusinessName = index.places
+function findWholeMatches(index: PlaceIndex, text: string): PlaceEntry[] {
+  return index.places
     .findPrefixMatches(text)
-    .some(
-      ({ tier, item }) =>
-        tier === MatchTier.whole && item.address && item.category !== 'street'
-    );
-  return (
-    !isBusinessName &&
-    !listLocalitiesIn(index, suffix).some(name => index.cities.has(name)) &&
-    !startsWithName(text, [...index.localities, ...COUNTRY_NAMES])
-  );
+    .filter(({ tier }) => tier === MatchTier.whole)
+    .map(({ item }) => item);
 }
 
-export function listLocalitiesIn(index: PlaceIndex, text: string): string[] {
-  return [...index.localities].filter(name =>
-    ` ${text} `.includes(` ${name} `)
-  );
+/** Returns the cities and neighborhoods whose name, in any language, starts `words`. */
+function findNamedAreas(index: PlaceIndex, words: string[]): PlaceEntry[] {
+  return words
+    .slice(0, MAX_NAME_WORD_COUNT)
+    .flatMap((_, lastIndex) =>
+      findWholeMatches(index, words.slice(0, lastIndex + 1).join(' '))
+    )
+    .filter(({ category }) => category === 'neighborhood');
 }
 
-/** Removes the `entries` that are in another city of the region than those among `localities`. */
-export function selectInLocalities(
+/** Returns the `locations` that the normalized `localityText` can refer to, and all of them when it has only codes. */
+export function selectInLocality<Item extends Location>(
   index: PlaceIndex,
-  entries: PlaceEntry[],
-  localities: string[]
-): PlaceEntry[] {
-  if (!localities.some(name => index.cities.has(name))) return entries;
-  const isInLocality = ({ locality }: PlaceEntry) =>
-    localities.includes(locality);
-  const isNamedNeighborhood = ({ category, name }: PlaceEntry) =>
-    category === 'neighborhood' &&
-    localities.includes(normalizeSearchText(name));
-  return preferLocalities(entries, localities).filter(
-    entry =>
-      !entry.locality ||
-      isInLocality(entry) ||
-      index.findWithinRadius(entry, SAME_CITY_RADIUS_M).some(isInLocality) ||
-      index
-        .findWithinRadius(entry, NEIGHBORHOOD_RADIUS_M)
-        .some(isNamedNeighborhood)
+  locations: Item[],
+  localityText: string
+): Item[] {
+  const words = localityText
+    .split(' ')
+    .filter(word => !CODE_PATTERN.test(word));
+  if (words.length === 0 || locations.length === 0) return locations;
+  const text = words.join(' ');
+  const isInText = (name: string) => ` ${localityText} `.includes(` ${name} `);
+  // `text` can be unfinished.
+  const hasLeadingCity = ({ locality = '' }: Location) =>
+    text.startsWith(`${locality} `) || locality.startsWith(text);
+  const hasNamedCity = (item: Location) =>
+    isInText(item.locality ?? '') || hasLeadingCity(item);
+  if (locations.some(hasNamedCity))
+    return locations.filter(item => !item.locality || hasNamedCity(item));
+
+  const namedPlaces = [
+    ...findNamedAreas(index, words),
+    // A building can have the name of another city.
+    ...(index.localities.has(text)
+      ? []
+      : findWholeMatches(index, localityText)),
+  ];
+  return locations.filter(
+    item =>
+      (item.locality === '' && [...index.localities].some(isInText)) ||
+      namedPlaces.some(
+        place =>
+          getDistanceM(item, place) <= NEIGHBORHOOD_RADIUS_M ||
+          normalizeSearchText(place.name) === item.locality
+      ) ||
+      index.findWithinRadius(item, SAME_CITY_RADIUS_M).some(hasLeadingCity)
   );
 }

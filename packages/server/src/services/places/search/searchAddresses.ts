@@ -6,7 +6,7 @@ import { createAddressEntry } from '../placeEntries';
 import { listAddressesByNumber } from '../placeQueries';
 import type { PlaceEntry } from '../types';
 import { interpolateAddress } from './interpolateAddress';
-import { selectInLocalities } from './localities';
+import { selectInLocality } from './localities';
 import { MatchTier } from './matchDocument';
 import { parseAddress, type ParsedAddress } from './parseAddress';
 import type { QueryVariant } from './queryVariants';
@@ -108,27 +108,40 @@ export async function searchAddresses(
     .sort((first, second) => first.tier - second.tier);
   if (!bestParse || bestParse.tier === MatchTier.none) return NO_RESULTS;
   const { address, tier, addressSpellings } = bestParse;
+  const localityText = localities.join(' ');
   const selectLocal = (entries: PlaceEntry[]) =>
-    selectInLocalities(context.index, entries, localities);
+    selectInLocality(context.index, entries, localityText);
 
   const rows = await findHousesOfEitherNumber(
     context,
     addressSpellings,
     address
   );
-  const houses = selectLocal(rows.map(createAddressEntry));
-  if (houses.length > 0) return createOutcome(tier, [houses], context);
-  // A name that contains every word, such as "Pier 4 Cafe", ranks above a number that is not mapped.
-  const unmappedTier = Math.max(tier, MatchTier.prefixes);
-  const estimates = selectLocal(
-    await estimateHouses(context, addressSpellings, address)
-  );
-  if (estimates.length > 0)
-    return createOutcome(unmappedTier, [estimates], context);
-  const streets = selectLocal(bestParse.streets);
-  if (streets.length === 0) return NO_RESULTS;
+  const houses = rows.map(createAddressEntry);
+  const localHouses = selectLocal(houses);
+  if (localHouses.length > 0)
+    return createOutcome(tier, [localHouses], context);
+
+  // A name that contains every word, such as "Pier 4 Cafe", ranks above an inexact address.
+  const inexactTier = Math.max(tier, MatchTier.prefixes);
+  function createInexactOutcome(
+    entries: PlaceEntry[],
+    fallback = entries
+  ): SearchOutcome {
+    const localEntries = selectLocal(entries);
+    return localEntries.length > 0
+      ? createOutcome(inexactTier, [localEntries], context)
+      : {
+          ...createOutcome(inexactTier, [fallback], context),
+          unmatchedLocality: localityText,
+        };
+  }
+  const estimates = await estimateHouses(context, addressSpellings, address);
+  if (houses.length > 0) return createInexactOutcome(estimates, houses);
+  if (estimates.length > 0) return createInexactOutcome(estimates);
+  if (bestParse.streets.length === 0) return NO_RESULTS;
   return {
-    ...createOutcome(unmappedTier, [streets], context),
+    ...createInexactOutcome(bestParse.streets),
     unmatchedHouseNumber: address.houseNumber,
   };
 }

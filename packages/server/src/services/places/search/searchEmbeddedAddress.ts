@@ -6,7 +6,6 @@ import {
   removeFillerWords,
 } from '@shoreline/shared';
 import { range } from 'd3-array';
-import { listLocalitiesIn, namesOtherCity } from './localities';
 import { isWholeNameTier, MatchTier } from './matchDocument';
 import {
   convertSpokenNumbers,
@@ -19,7 +18,6 @@ import { findNameMatches } from './searchNames';
 import { searchAround } from './searchNearLandmark';
 import {
   createOutcome,
-  NO_RESULTS,
   type SearchContext,
   type SearchOutcome,
 } from './searchResults';
@@ -79,31 +77,19 @@ function findAddressSplit(
   return splits.find(isOnOneLine) ?? splits.at(0);
 }
 
-/**
- * Returns the business that is named before the address when it is mapped there, and otherwise the address.
- * Returns null when `queryText` has no number beside the name of a street of the region.
- */
-export async function searchEmbeddedAddress(
+/** Returns the places that `placeText` names at or near `addresses`, and otherwise `addresses`. */
+function searchAtAddresses(
   context: SearchContext,
-  queryText: string
-): Promise<SearchOutcome | null> {
-  const { index } = context;
-  const split = findAddressSplit(context, queryText);
-  if (!split) return null;
-  if (namesOtherCity(index, split.suffix)) return NO_RESULTS;
-  const addresses = await searchAddresses(context, {
-    text: split.addressText,
-    localities: listLocalitiesIn(index, split.suffix),
-  });
-  if (addresses.unmatchedHouseNumber) return addresses;
-  const placeText = removeFillerWords(split.prefix);
+  placeText: string,
+  addresses: SearchOutcome
+): SearchOutcome {
   if (PROXIMITY_PATTERN.test(placeText)) {
     return searchAround(context, placeText.replace(PROXIMITY_PATTERN, ''), {
       tier: addresses.tier,
       entries: addresses.places,
     });
   }
-  const { tier, entries } = findNameMatches(index, placeText);
+  const { tier, entries } = findNameMatches(context.index, placeText);
   if (tier > MatchTier.wordsWithTypo) return addresses;
   const businesses = entries.filter(entry =>
     addresses.places.some(
@@ -115,4 +101,22 @@ export async function searchEmbeddedAddress(
   return businesses.length > 0
     ? createOutcome(addresses.tier, [businesses], context)
     : addresses;
+}
+
+/** Returns null when `queryText` has no number beside the name of a street of the region. */
+export async function searchEmbeddedAddress(
+  context: SearchContext,
+  queryText: string
+): Promise<SearchOutcome | null> {
+  const split = findAddressSplit(context, queryText);
+  if (!split) return null;
+  const addresses = await searchAddresses(context, {
+    text: split.addressText,
+    localities: [split.suffix.replace(/^in /, '')],
+  });
+  if (addresses.unmatchedHouseNumber) return addresses;
+  return {
+    ...searchAtAddresses(context, removeFillerWords(split.prefix), addresses),
+    unmatchedLocality: addresses.unmatchedLocality,
+  };
 }

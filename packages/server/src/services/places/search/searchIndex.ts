@@ -4,7 +4,7 @@ import {
   type PlaceSearchResponse,
 } from '@shoreline/shared';
 import { addRemoteStops } from './addRemoteStops';
-import { namesOtherCity } from './localities';
+import { selectInLocality } from './localities';
 import { MatchTier } from './matchDocument';
 import { removeUnits } from './parseAddress';
 import {
@@ -77,13 +77,14 @@ async function searchText(
     isTruncated: true,
   };
   const named = await searchVariants(context, [firstLineVariant]);
-  // The city follows the street, which is the first line or follows the name of a place.
-  const isStreet = named.places.at(0)?.category === 'street';
-  const cityLines = otherLines.slice(isStreet ? 0 : 1);
-  const cityText = removeUnits(normalizeSearchText(cityLines.join(' ')));
-  return namesOtherCity(context.index, cityText)
-    ? outcome
-    : selectBestOutcome([outcome, named]);
+  const localityText = removeUnits(normalizeSearchText(otherLines.join(' ')));
+  const isElsewhere =
+    named.places.length > 0 &&
+    selectInLocality(context.index, named.places, localityText).length === 0;
+  return selectBestOutcome([
+    outcome,
+    isElsewhere ? { ...named, unmatchedLocality: localityText } : named,
+  ]);
 }
 
 export async function searchIndex(

@@ -6,7 +6,7 @@ import {
   type Place,
   type VoiceSlots,
 } from '@shoreline/shared';
-import { formatHouseNumberNotice } from '../../../../domain/places/formatPlaces';
+import { formatAddressNotice } from '../../../../domain/places/formatPlaces';
 import { isOpenResult } from '../../../../domain/places/openingStatus';
 import { toDestination } from '../../../../domain/savedPlaces/destinations';
 import { joinSentences } from '../../../../domain/speech/speechText';
@@ -35,8 +35,9 @@ import { listPlaceChoices, prependText } from './placeAnswers';
 
 interface PlaceMatches {
   places: Place[];
-  /** Reports a house number that is not mapped. */
+  /** Reports a house number or a city that `places` do not match. */
   notice: string | null;
+  unmatchedLocality?: string;
   hasClosedMatches?: boolean;
 }
 
@@ -66,7 +67,8 @@ export async function findPlaces(
   );
   return {
     places: filterSearchResults(response.places, name),
-    notice: formatHouseNumberNotice(response, turn.format),
+    notice: formatAddressNotice(response, turn.format),
+    unmatchedLocality: response.unmatchedLocality,
     hasClosedMatches: response.hasClosedMatches,
   };
 }
@@ -221,7 +223,7 @@ export function withPlace(
         reportMissingPlace(name, turn).text,
         askForPlaceName(request, turn)
       );
-    if (!isAmbiguousDestination(places, name)) {
+    if (!matches.unmatchedLocality && !isAmbiguousDestination(places, name)) {
       const choice = isOpenNow
         ? chooseOpenPlace(places, turn)
         : { place: places[0], notice };
