@@ -51,7 +51,7 @@ export function EntranceDial({ guidance }: { guidance: GuidanceState }) {
     backgroundColor: colors.accent,
     borderColor: colors.onAccent,
   };
-  const { isEntranceMapped } = guidance.route.arrival;
+  const { isEntranceMapped, obstacle } = guidance.route.arrival;
 
   return (
     <View aria-hidden style={[styles.dial, isLargeText && styles.textFirst]}>
@@ -83,7 +83,7 @@ export function EntranceDial({ guidance }: { guidance: GuidanceState }) {
         </Svg>
         <View style={[styles.badge, badgeStyle]}>
           <Icon
-            icon={isEntranceMapped ? FEATURE_ICONS.entrance : Flag}
+            icon={isEntranceMapped && !obstacle ? FEATURE_ICONS.entrance : Flag}
             color="onAccent"
           />
         </View>
