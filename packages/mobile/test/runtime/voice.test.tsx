@@ -70,7 +70,7 @@ describe('destinations', () => {
 
   it.each([
     ['nine ninety nine Alder Street', /999.* map/],
-    ['88 Alder Street in Brookline', /^No match for “brookline”.*\?$/],
+    ['88 Alder Street in Brookline', /No match for “brookline”.*Which one/],
   ])('reports the unmatched part of the address %j', async (text, pattern) => {
     const app = await launchRuntime();
 

@@ -117,7 +117,7 @@ export function reportMissingPlace(
 
 async function askWhichPlace(
   name: string,
-  { places, notice }: PlaceMatches,
+  { places, notice, unmatchedLocality }: PlaceMatches,
   createRequest: (place: Place) => VoiceRequest,
   turn: Turn
 ): Promise<Answer> {
@@ -126,7 +126,7 @@ async function askWhichPlace(
     name,
   });
   const choices = await listPlaceChoices(places, createRequest, turn);
-  return askWhichOne(choices, turn, joinSentences([notice, summary]));
+  return askWhichOne(choices, turn, joinSentences([notice, !unmatchedLocality && summary]));
 }
 
 export function hasPlaceReference({ dialogue }: Turn): boolean {
