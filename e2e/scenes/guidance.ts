@@ -157,7 +157,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'arrival-obstacle',
-    expectedText: 'a fence in between',
+    expectedText: 'A fence in between',
     async reachState(app) {
       await app.editResponses<RoutesResponse>(/\/routes$/, ({ routes }) => ({
         routes: routes.map(route => ({

@@ -1,4 +1,5 @@
 import {
+  capitalizeText,
   endsAtSite,
   formatArrivalDetail,
   formatArrivalSentence,
@@ -53,6 +54,18 @@ function formatEntrance(walk: GuidanceState, context: DirectionContext) {
   const { format } = context;
   const { t } = format;
   const { arrival } = walk.route;
+  if (arrival.obstacle) {
+    const obstacle = t(`instructions.obstacle.${arrival.obstacle}`);
+    return {
+      title: capitalizeText(
+        t('instructions.arrival.shortObstacle', { obstacle })
+      ),
+      subtitle: formatArrivalDetail(
+        { ...arrival, obstacle: undefined },
+        format
+      ),
+    };
+  }
   if (endsAtSite(arrival)) {
     return {
       title: formatArrivalDetail(arrival, format),

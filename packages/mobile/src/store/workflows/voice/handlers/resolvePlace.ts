@@ -126,7 +126,11 @@ async function askWhichPlace(
     name,
   });
   const choices = await listPlaceChoices(places, createRequest, turn);
-  return askWhichOne(choices, turn, joinSentences([notice, !unmatchedLocality && summary]));
+  return askWhichOne(
+    choices,
+    turn,
+    joinSentences([notice, !unmatchedLocality && summary])
+  );
 }
 
 export function hasPlaceReference({ dialogue }: Turn): boolean {
