@@ -24,6 +24,7 @@ import type {
 } from './types';
 import {
   getFeatureEndOffsetM,
+  getMiddleOffsetM,
   getRouteCrossings,
   getRouteFeatures,
   getWaypoints,
@@ -124,6 +125,17 @@ export function isAcross(
   return (
     hasLeftCurb(position, hazard) &&
     (!hazard || position.minProgressM >= getFeatureEndOffsetM(hazard))
+  );
+}
+
+/** True when the walker may be past the middle of a crossing. At the start of a route, the interval is only GPS error. */
+export function mayBeAcross(
+  { hasReachedRoute, progressM, maxProgressM }: RouteState,
+  feature: Feature | null
+): boolean {
+  return (
+    feature?.type === 'crossing' &&
+    (hasReachedRoute ? maxProgressM : progressM) > getMiddleOffsetM(feature)
   );
 }
 

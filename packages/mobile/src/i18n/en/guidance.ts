@@ -92,7 +92,6 @@ export const guidance = {
     driveway: 'Driveway crossing',
     ahead: 'Ahead, {{clause}}',
     featureAhead: '{{title}} ahead',
-    sequence: '{{first}}, then {{second}}',
     nextCrossing: 'cross again',
     then: 'Then {{clause}}',
     onceAcross: 'Once across, {{clause}}',

@@ -55,7 +55,7 @@ describe('a corner with two crossings', () => {
     expect(replay.getTimeline()).toMatchInlineSnapshot(`
       [
         "60 s: In 35 meters, cross Mill Lane: audible signal. Once across, turn right to cross Alder Street: marked. Once across, left.",
-        "85 s: Mill Lane crossing ahead, then cross right, then left.",
+        "85 s: Mill Lane crossing ahead. Once across, cross right. Once across, left.",
         "123 s: At the corner, cross right.",
         "140 s: At the far curb, turn left.",
       ]
@@ -151,7 +151,7 @@ it('says "island", not "far curb", between the stages of a crossing', () => {
     [
       "In 35 meters, cross Mill Lane: audible signal, stage 1 of 2.",
       "From the island, turn right to cross Mill Lane: audible signal.",
-      "Mill Lane crossing ahead, then cross right.",
+      "Mill Lane crossing ahead. From the island, cross right.",
       "On the island, cross right.",
     ]
   `);

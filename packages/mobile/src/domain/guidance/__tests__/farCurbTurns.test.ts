@@ -37,6 +37,37 @@ describe('a turn after a crossing', () => {
   });
 });
 
+describe('the reminder of a crossing', () => {
+  it.each<[string, number, Partial<LegSpec>]>([
+    ['From the island, right.', 2, {}],
+    [
+      'Once across, bear right to cross again.',
+      1,
+      { maneuver: 'slight_right', features: [{ type: 'crossing', atM: 2 }] },
+    ],
+    [
+      'Once across, turn right to the stairs: going down.',
+      1,
+      { features: [{ type: 'stairs', atM: 2 }] },
+    ],
+  ])('ends with "%s"', (expected, stageCount, nextLeg) => {
+    const route = createRoute([
+      {
+        bearingDeg: 0,
+        lengthM: 110,
+        features: [{ type: 'crossing', atM: 100, stageCount }],
+      },
+      { bearingDeg: 90, lengthM: 100, ...nextLeg },
+    ]);
+
+    const replay = new Replay(route).walkTo([0, 100]);
+
+    expect(replay.getTranscript().at(-1)).toBe(
+      `Mill Lane crossing ahead. ${expected}`
+    );
+  });
+});
+
 describe('a turn at a far curb', () => {
   function createFarCurbRoute(
     control: 'signal' | 'marked',
@@ -71,8 +102,27 @@ describe('a turn at a far curb', () => {
       replay.walkTo([0, 60 + lengthM]).waitSeconds(60);
 
       expect(replay.getTranscript().at(-1)).toBe(
-        'Mill Lane crossing ahead, then right.'
+        'Mill Lane crossing ahead. Once across, right.'
       );
+    }
+  );
+
+  it.each([
+    { minProgressM: 58, progressM: 61, maxProgressM: 65 },
+    { minProgressM: 63, progressM: 72, maxProgressM: 75 },
+  ])(
+    'is in Repeat, after a conditional crossing, while the likely interval includes the far curb: %j',
+    estimate => {
+      const replay = new Replay(createFarCurbRoute('marked', 4))
+        .waitSeconds(1)
+        .clearEffects();
+      replay.state = { ...replay.state, ...estimate };
+
+      replay.sendInput({ type: 'repeatRequested' });
+
+      expect(replay.getTranscript()).toEqual([
+        'Unless you already have, cross Mill Lane: marked. Once across, turn right along the sidewalk.',
+      ]);
     }
   );
 
@@ -125,6 +175,22 @@ describe('a turn at a far curb', () => {
 
     expect(replay.getTranscript()[0]).toMatch(
       /^Back on route\. At the corner, head east/
+    );
+  });
+
+  it('becomes a direction on a return from missing it while the crossing is unconfirmed', () => {
+    const replay = new Replay(createFarCurbRoute('marked', 5))
+      .walkTo([0, 60])
+      .waitSeconds(20)
+      .walkTo([0, 65])
+      .waitSeconds(20)
+      .walkTo([0, 87])
+      .clearEffects();
+
+    replay.walkTo([0, 70]);
+
+    expect(replay.getTranscript().join(' ')).toBe(
+      'Back on route. Unless you already have, head north to cross Mill Lane: marked. Once across, at the corner, head east along the sidewalk.'
     );
   });
 

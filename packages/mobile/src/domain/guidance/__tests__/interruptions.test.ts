@@ -169,7 +169,7 @@ describe('Pause', () => {
     replay.clearEffects().waitSeconds(1);
 
     expect(replay.getTranscript()).toEqual([
-      'Head east along Quay Road. Near here, cross Mill Lane: audible signal.',
+      'Head east along Quay Road. Unless you already have, cross Mill Lane: audible signal.',
     ]);
   });
 

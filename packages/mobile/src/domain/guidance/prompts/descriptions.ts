@@ -1,7 +1,7 @@
 // Describes a group of waypoints in as much detail as the time before it allows.
 
 import { estimateSpeechDurationMs } from '../../speech/speechText';
-import type { Prompt, RoutePosition, Update } from '../types';
+import type { Prompt, RoutePosition, RouteState, Update } from '../types';
 import { isTurnPassed } from '../upcoming';
 import { listGroupWaypoints, type Waypoint } from '../waypoints';
 import {
@@ -27,14 +27,22 @@ export function getSpeechDistanceM(
   return getPlanningSpeedMps(state) * durationSec;
 }
 
-/** Omits a turn that is already made, because a second one could lead into the road. Its hazard stays. */
+/**
+ * Omits a turn that is already made, because a second one could lead into the road.
+ * Its feature stays, and so does every turn after a feature, since the walker may still be at that feature.
+ */
 export function listSpokenWaypoints(
   position: RoutePosition,
   startIndex: number
 ): Waypoint[] {
-  return listGroupWaypoints(position.route, startIndex).flatMap(waypoint => {
+  const group = listGroupWaypoints(position.route, startIndex);
+  return group.flatMap((waypoint, index) => {
     const { step, feature } = waypoint;
-    if (step && !isTurnPassed(step, position)) return waypoint;
+    const followsFeature = group
+      .slice(0, index)
+      .some(previous => previous.feature);
+    if (step && (followsFeature || !isTurnPassed(step, position)))
+      return waypoint;
     return feature
       ? { ...waypoint, step: null, feature, offsetM: feature.offsetM }
       : [];
@@ -43,13 +51,13 @@ export function listSpokenWaypoints(
 
 export function describeWaypoints(
   waypoints: Waypoint[],
-  progressM: number,
+  state: RouteState,
   format: DescriptionFormat
 ): Prompt[] {
   return waypoints.map((waypoint, index) => ({
     text:
       index === 0
-        ? formatDescription(waypoint, waypoint.offsetM - progressM, format)
+        ? formatDescription(waypoint, state, format)
         : formatFollowingDescription(waypoint, waypoints[index - 1], format),
     waypointIndexes: [waypoint.index],
   }));
@@ -62,12 +70,13 @@ export function fitDescription(
   format: DescriptionFormat = update.format
 ): Prompt[] {
   if (waypoints.length === 0) return [];
-  const { progressM, maxProgressM } = update.state;
+  const { state } = update;
   const deadline = waypoints.find(({ feature }) => feature) ?? waypoints[0];
-  const prompts = describeWaypoints(waypoints, progressM, format);
-  return maxProgressM + getSpeechDistanceM(update, prompts) < deadline.offsetM
+  const prompts = describeWaypoints(waypoints, state, format);
+  return state.maxProgressM + getSpeechDistanceM(update, prompts) <
+    deadline.offsetM
     ? prompts
-    : describeWaypoints(waypoints, progressM, {
+    : describeWaypoints(waypoints, state, {
         ...format,
         verbosity: 'brief',
         omitsDetails: true,

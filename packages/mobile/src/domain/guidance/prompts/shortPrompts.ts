@@ -21,6 +21,7 @@ import { formatReminder } from '../wording/formatWaypoints';
 import { getPlanningSpeedMps, getSpeechDistanceM } from './descriptions';
 import {
   emitPrompt,
+  fitsOneUtterance,
   INSTRUCTION_KEY_PREFIX,
   SHORT_PROMPT_TTL_MS,
   toPrompts,
@@ -60,16 +61,21 @@ function emitShortPrompt(
   );
 }
 
-/** GPS often cannot confirm a far curb in time for a cue, so the reminder of a crossing includes the turns there. */
-function listReminderWaypoints({ state }: Update, first: Waypoint): Waypoint[] {
+/** GPS often cannot confirm a far curb in time for a cue, so the reminder of a crossing includes as many turns there as fit one utterance. */
+function listReminderWaypoints(
+  { state, format }: Update,
+  first: Waypoint
+): Waypoint[] {
   const waypoints = getWaypoints(state.route);
-  let lastIndex = first.index;
+  let included = [first];
   for (const waypoint of waypoints.slice(first.index + 1)) {
     const previous = waypoints[waypoint.index - 1];
     if (previous.feature?.type !== 'crossing' || !isAtFarCurb(waypoint)) break;
-    if (isTurn(waypoint)) lastIndex = waypoint.index;
+    const candidates = waypoints.slice(first.index, waypoint.index + 1);
+    const text = formatReminder(candidates, REMINDER_DISTANCE_M, format);
+    if (isTurn(waypoint) && fitsOneUtterance(text)) included = candidates;
   }
-  return waypoints.slice(first.index, lastIndex + 1);
+  return included;
 }
 
 export function speakDueReminder(update: Update, waypoint: Waypoint): void {

@@ -13,10 +13,7 @@ import {
   hasApproachChanged,
   isAwayFromRoute,
 } from '../wayToRoute';
-import {
-  formatAssumedSide,
-  formatOrientation,
-} from '../wording/formatOrientation';
+import { formatAssumedSide } from '../wording/formatOrientation';
 import {
   describeWaypoints,
   fitDescription,
@@ -29,7 +26,11 @@ import {
   GPS_NOTICE_OPTIONS,
   toPrompts,
 } from './speechEffects';
-import { createStatement, MAX_GROUP_DISTANCE_M } from './statements';
+import {
+  addOrientation,
+  createStatement,
+  MAX_GROUP_DISTANCE_M,
+} from './statements';
 import { createPromptState, recordDescription } from './waypointPrompts';
 
 /** The minimum interval between two statements of the way to the route. */
@@ -72,10 +73,9 @@ export function announceGpsLoss(update: Update): void {
 
 function takeFirstDescription(update: Update, waypoint: Waypoint): Prompt[] {
   const { state, format } = update;
-  const { progressM } = state;
   const waypoints = listSpokenWaypoints(state, waypoint.index);
-  if (waypoint.offsetM - progressM > MAX_GROUP_DISTANCE_M) {
-    return describeWaypoints(waypoints.slice(0, 1), progressM, {
+  if (waypoint.offsetM - state.progressM > MAX_GROUP_DISTANCE_M) {
+    return describeWaypoints(waypoints.slice(0, 1), state, {
       ...format,
       omitsDetails: true,
     });
@@ -84,7 +84,7 @@ function takeFirstDescription(update: Update, waypoint: Waypoint): Prompt[] {
   const prompts =
     state.lastReroute?.reason === 'offRoute'
       ? fitDescription(update, waypoints)
-      : describeWaypoints(waypoints, progressM, format);
+      : describeWaypoints(waypoints, state, format);
   recordDescription(update, waypoint, prompts);
   return prompts;
 }
@@ -130,10 +130,9 @@ export function speakOrientation(
     return;
   }
 
-  const orientation = joinSentences([formatOrientation(state, update)]);
   emitInstructions(update, [
-    ...toPrompts([introduction, orientation]),
-    ...takeFirstDescription(update, waypoint),
+    ...toPrompts([introduction]),
+    ...addOrientation(state, update, takeFirstDescription(update, waypoint)),
   ]);
   speakAssumedSide(update);
 }

@@ -83,6 +83,10 @@ export function emitText(
   emitPrompt(update, { text, waypointIndexes: [] }, options);
 }
 
+export function fitsOneUtterance(text: string): boolean {
+  return text.split(' ').length <= MAX_UTTERANCE_WORD_COUNT;
+}
+
 /** Joins `prompts` into short utterances, so that an obstacle warning restarts only a part of them. */
 export function emitInstructions(
   update: Update,
@@ -93,7 +97,7 @@ export function emitInstructions(
   for (const { text, waypointIndexes } of prompts) {
     const last = utterances.at(-1);
     const joinedText = joinSentences([last?.text, text]);
-    if (last && joinedText.split(' ').length <= MAX_UTTERANCE_WORD_COUNT) {
+    if (last && fitsOneUtterance(joinedText)) {
       last.text = joinedText;
       last.waypointIndexes.push(...waypointIndexes);
     } else {

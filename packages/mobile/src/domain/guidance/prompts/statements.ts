@@ -17,12 +17,21 @@ import {
   getRemainingWalk,
   getUpcomingStep,
   isOrientationCurrent,
+  mayBeAcross,
+  TURN_HOLD_DISTANCE_M,
 } from '../upcoming';
-import { isDestination } from '../waypoints';
+import {
+  getWaypoints,
+  isAtFarCurb,
+  isDestination,
+  isTurn,
+  type Waypoint,
+} from '../waypoints';
 import {
   formatArrivalOffer,
   formatEntrancePosition,
 } from '../wording/formatArrival';
+import { lowercaseFirstLetter } from '../wording/formatCues';
 import {
   formatAssumedSide,
   formatOrientation,
@@ -33,6 +42,7 @@ import {
   getWalkFormat,
   roundPromptDistanceM,
 } from '../wording/formatStep';
+import { formatActionAtFeature } from '../wording/formatWaypoints';
 import { getNoticeType, listNoticeSentences } from '../wording/notice';
 import { describeWaypoints, listSpokenWaypoints } from './descriptions';
 import { toPrompts } from './speechEffects';
@@ -57,15 +67,59 @@ function describeWayAhead(
   if (isOnFinalApproach(state)) {
     const turns = waypoints.filter(waypoint => !isDestination(waypoint));
     return [
-      ...describeWaypoints(turns, progressM, format),
+      ...describeWaypoints(turns, state, format),
       ...toPrompts([formatEntrancePosition(state, context)]),
     ];
   }
-  const prompts = describeWaypoints(waypoints, progressM, format);
+  const prompts = describeWaypoints(waypoints, state, format);
   if (waypoints.some(({ step }) => step)) return prompts;
   const step = getUpcomingStep(state);
   const distanceM = roundPromptDistanceM(step.offsetM - progressM);
   return [...prompts, ...toPrompts([formatStepAhead(step, distanceM, format)])];
+}
+
+/** Example: "Once across, at the corner, head east along Mill Lane." */
+function describeDirectionAt(
+  { index, offsetM, feature }: Waypoint,
+  key: 'unlessAcross' | 'onceAcross',
+  state: GuidanceState,
+  context: DirectionContext
+): Prompt {
+  const format = getWalkFormat(state, context.format);
+  const position = { ...state, progressM: offsetM, orientedAtOffsetM: offsetM };
+  const action = lowercaseFirstLetter(
+    formatOrientation(position, context, { omitsWay: feature !== null })
+  );
+  const clause = formatActionAtFeature(action, feature, format);
+  const text = joinSentences([format.t(`guidance.speech.${key}`, { clause })]);
+  return { text, waypointIndexes: [index] };
+}
+
+/** Prepends the direction to walk to `prompts`. A walker who may be across can face any way, so the turn there also becomes a direction. */
+export function addOrientation(
+  state: GuidanceState,
+  context: DirectionContext,
+  prompts: Prompt[]
+): Prompt[] {
+  const [current, next] = getWaypoints(state.route).slice(
+    findCurrentWaypointIndex(state)
+  );
+  const mayBeAtNextTurn =
+    current.offsetM - state.progressM <= TURN_HOLD_DISTANCE_M &&
+    mayBeAcross(state, current.feature) &&
+    isTurn(next) &&
+    isAtFarCurb(next);
+  if (!mayBeAtNextTurn) {
+    const orientation = joinSentences([formatOrientation(state, context)]);
+    return [...toPrompts([orientation]), ...prompts];
+  }
+  return [
+    describeDirectionAt(current, 'unlessAcross', state, context),
+    describeDirectionAt(next, 'onceAcross', state, context),
+    ...prompts.filter(({ waypointIndexes }) =>
+      waypointIndexes.every(index => index > next.index)
+    ),
+  ];
 }
 
 export function createStatement(
@@ -95,10 +149,9 @@ export function createStatement(
   if (!isOrientationCurrent(state) || isOnFinalApproach(state)) {
     return [...toPrompts(notices), ...wayAhead];
   }
-  const orientation = joinSentences([formatOrientation(state, context)]);
   return [
-    ...toPrompts([...notices, orientation]),
-    ...wayAhead,
+    ...toPrompts(notices),
+    ...addOrientation(state, context, wayAhead),
     ...toPrompts([formatAssumedSide(state, context.format)]),
   ];
 }

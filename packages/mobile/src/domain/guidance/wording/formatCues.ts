@@ -78,16 +78,15 @@ export function formatTurnAction(step: Step, format: FormatContext): string {
     : lowercaseFirstLetter(formatManeuver(step, format));
 }
 
-/** Examples: "turn left", and "cross left" with `isCrossing`. */
-export function formatCueClause(
+/** Example: "cross left". Null for a slight turn, a sharp turn or a U-turn. */
+export function formatCrossingDirection(
   step: Step,
-  isCrossing: boolean,
-  format: FormatContext
-): string {
+  { t }: FormatContext
+): string | null {
   const side = step.crossingSide ?? step.maneuver;
-  return isCrossing && (side === 'left' || side === 'right')
-    ? format.t(`guidance.speech.crossToward.${side}`)
-    : formatTurnAction(step, format);
+  return side === 'left' || side === 'right'
+    ? t(`guidance.speech.crossToward.${side}`)
+    : null;
 }
 
 /** A cue of about 2 s. Examples: "At the far curb, turn left.", "On the island, cross right." */
@@ -95,6 +94,8 @@ export function formatShortCue(turn: Turn, format: FormatContext): string {
   const { step, feature } = turn;
   const namesCrossing =
     feature?.type === 'crossing' && step.landmark !== 'crossing';
-  const clause = formatCueClause(step, namesCrossing, format);
+  const clause =
+    (namesCrossing && formatCrossingDirection(step, format)) ||
+    formatTurnAction(step, format);
   return joinSentences([formatAtLandmark(getCueStep(turn), clause, format)]);
 }

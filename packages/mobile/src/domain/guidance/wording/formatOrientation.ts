@@ -45,10 +45,11 @@ function getOrientationPosition(position: RoutePosition): StepPosition {
   return { route: position.route, progressM };
 }
 
-/** Examples: "Head north along Alder Street, at 2 o'clock", "At the corner, head west along 5th Avenue". */
+/** Examples: "Head north along Alder Street, at 2 o'clock", "At the corner, head west along 5th Avenue", and "Head north" with `omitsWay`. */
 export function formatOrientation(
   state: RoutePosition,
-  context: DirectionContext
+  context: DirectionContext,
+  { omitsWay = false } = {}
 ): string {
   const { headingDeg, format } = context;
   const position = getOrientationPosition(state);
@@ -61,7 +62,11 @@ export function formatOrientation(
     maneuver: 'straight',
     bearingDeg,
   };
-  const clause = formatStepInstruction(departureStep, format);
+  const clause = omitsWay
+    ? format.t('instructions.departure', {
+        direction: formatDirection(bearingDeg, null, format.t),
+      })
+    : formatStepInstruction(departureStep, format);
   const isAtTurn =
     step.index > 0 && state.progressM - step.offsetM <= TURN_HOLD_DISTANCE_M;
   // To a walker who comes from the other direction, the far curb would be across the road.

@@ -12,6 +12,8 @@ import {
   type FormatContext,
 } from '@shoreline/shared';
 import { joinSentences } from '../../speech/speechText';
+import type { RouteState } from '../types';
+import { mayBeAcross } from '../upcoming';
 import {
   endsOnIsland,
   isAtFarCurb,
@@ -22,7 +24,7 @@ import {
 import {
   formatAtLandmark,
   formatCrossedWay,
-  formatCueClause,
+  formatCrossingDirection,
   formatTurnAction,
   getCueStep,
   lowercaseFirstLetter,
@@ -98,6 +100,18 @@ function formatFeatureClause(
   );
 }
 
+/** Example: "turn right to cross Mill Lane: audible signal". */
+export function formatActionAtFeature(
+  action: string,
+  feature: Feature | null,
+  format: DescriptionFormat
+): string {
+  if (!feature) return action;
+  const key = feature.type === 'crossing' ? 'turnToCross' : 'turnToStairs';
+  const clause = formatFeatureClause(feature, format);
+  return format.t(`guidance.speech.${key}`, { action, clause });
+}
+
 /** Each detail directly follows the crossing that it belongs to. */
 function formatClause(waypoint: Waypoint, format: DescriptionFormat): string {
   const { t } = format;
@@ -112,13 +126,9 @@ function formatClause(waypoint: Waypoint, format: DescriptionFormat): string {
   }
   // "In 5 meters, left to cross" could be heard as the remaining width of the road.
   const action = formatTurnAction(step, { ...format, verbosity: 'normal' });
-  const key = feature.type === 'crossing' ? 'turnToCross' : 'turnToStairs';
   const direction = step.maneuver === 'u_turn' ? 'back' : 'onward';
   return joinSentences([
-    t(`guidance.speech.${key}`, {
-      action,
-      clause: formatFeatureClause(feature, format),
-    }),
+    formatActionAtFeature(action, feature, format),
     step.crossingSide && t(`guidance.speech.afterSideChange.${direction}`),
   ]);
 }
@@ -126,20 +136,23 @@ function formatClause(waypoint: Waypoint, format: DescriptionFormat): string {
 /** Describes the first waypoint of a group. Example: "In 30 meters, turn right to cross Mill Lane: audible signal." */
 export function formatDescription(
   waypoint: Waypoint,
-  distanceM: number,
+  state: RouteState,
   format: DescriptionFormat
 ): string {
   const { t } = format;
   const clause = formatClause(waypoint, format);
-  const lengthM = waypoint.endOffsetM - waypoint.offsetM;
-  if (!waypoint.step && lengthM > 0 && distanceM < -lengthM / 2) {
-    return joinSentences([t('guidance.speech.unlessAcross', { clause })]);
-  }
+  const distanceM = waypoint.offsetM - state.progressM;
   if (distanceM < DISTANCE_INCREMENT_M && !isDestination(waypoint)) {
+    const turn = isTurn(waypoint)
+      ? formatAtLandmark(getCueStep(waypoint), clause, format)
+      : null;
+    // At the far curb, an unconditional instruction would lead back into the road.
     return joinSentences([
-      isTurn(waypoint)
-        ? formatAtLandmark(getCueStep(waypoint), clause, format)
-        : t('guidance.speech.nearHere', { clause }),
+      mayBeAcross(state, waypoint.feature)
+        ? t('guidance.speech.unlessAcross', {
+            clause: lowercaseFirstLetter(turn ?? clause),
+          })
+        : (turn ?? t('guidance.speech.nearHere', { clause })),
     ]);
   }
   if (!waypoint.step && distanceM < MAX_AHEAD_DISTANCE_M) {
@@ -212,11 +225,31 @@ function formatHazardName(feature: Feature, format: FormatContext): string {
   return t(`guidance.speech.${isDriveway ? 'driveway' : 'roadCrossing'}`);
 }
 
-/** Examples: "Turn left in 10 meters.", and "Mill Lane crossing ahead, then left." with a second waypoint. */
+/** A short form for a waypoint at the end of a crossing. Examples: "Once across, left.", "From the island, cross right." */
+function formatFollowingReminder(
+  waypoint: Waypoint,
+  format: WalkFormat
+): string {
+  const { t } = format;
+  const { step, feature, previousCrossing } = waypoint;
+  let clause: string = t('guidance.speech.nextCrossing');
+  if (feature?.type !== 'crossing') {
+    clause = formatClause(waypoint, { ...format, omitsDetails: true });
+  } else if (step) {
+    const action = formatTurnAction(step, format);
+    clause =
+      formatCrossingDirection(step, format) ??
+      t('guidance.speech.turnToCross', { action, clause });
+  }
+  const key = endsOnIsland(previousCrossing) ? 'fromIsland' : 'onceAcross';
+  return t(`guidance.speech.${key}`, { clause });
+}
+
+/** Examples: "Turn left in 10 meters.", and "Mill Lane crossing ahead. Once across, left." with a second waypoint. */
 export function formatReminder(
   [{ step, feature }, ...followingWaypoints]: Waypoint[],
   distanceM: number,
-  format: FormatContext
+  format: WalkFormat
 ): string {
   const { t } = format;
   const distance = formatPromptDistance(distanceM, format);
@@ -227,18 +260,13 @@ export function formatReminder(
   if (!feature) return t('guidance.speech.turnIn', { action, distance });
   const title = formatHazardName(feature, format);
   // A walker who trusts "in 10 meters" could step off a curb that is much nearer.
-  let first: string = step
+  const warning = step
     ? t('guidance.speech.turnToHazardIn', { action, distance, title })
     : t('guidance.speech.featureAhead', { title });
-  for (const next of followingWaypoints) {
-    const second = next.step
-      ? formatCueClause(
-          next.step,
-          next.feature?.type === 'crossing',
-          briefFormat
-        )
-      : t('guidance.speech.nextCrossing');
-    first = t('guidance.speech.sequence', { first, second });
-  }
-  return joinSentences([first]);
+  return joinSentences([
+    warning,
+    ...followingWaypoints.map(next =>
+      formatFollowingReminder(next, briefFormat)
+    ),
+  ]);
 }
