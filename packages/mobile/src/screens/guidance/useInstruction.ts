@@ -22,6 +22,7 @@ import { MANEUVER_ICONS } from '../../components/icons/routeIcons';
 import { isOnFinalApproach } from '../../domain/guidance/arrival';
 import { hasGpsSignal } from '../../domain/guidance/position/gpsHealth';
 import { isStepReached } from '../../domain/guidance/position/stepAdvance';
+import { describeFarCurbDirections } from '../../domain/guidance/prompts/statements';
 import type { GuidanceState } from '../../domain/guidance/types';
 import {
   findUpcomingCrossing,
@@ -203,6 +204,20 @@ function describeUpcomingStep(
   const step = getUpcomingStep(guidance);
   const isAtTurn = isStepReached(step, guidance.progressM);
   const distanceM = roundPromptDistanceM(step.offsetM - guidance.progressM);
+  const directions =
+    isOrientationCurrent(guidance) &&
+    describeFarCurbDirections(guidance, context);
+  if (directions) {
+    const { crossing, turn } = directions;
+    return {
+      phase: 'atTurn',
+      icon: Compass,
+      distanceM: null,
+      title: turn.text,
+      spokenTitle: joinSentences([crossing.text, turn.text]),
+      detail: null,
+    };
+  }
   if (!isAtTurn && isOrientationCurrent(guidance)) {
     const title = formatOrientation(guidance, context);
     const detail = formatAssumedSide(guidance, format);

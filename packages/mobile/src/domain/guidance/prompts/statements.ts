@@ -95,12 +95,11 @@ function describeDirectionAt(
   return { text, waypointIndexes: [index] };
 }
 
-/** Prepends the direction to walk to `prompts`. A walker who may be across can face any way, so the turn there also becomes a direction. */
-export function addOrientation(
+/** Returns the directions of a crossing that may be behind the walker and of the turn after it. Null elsewhere. */
+export function describeFarCurbDirections(
   state: GuidanceState,
-  context: DirectionContext,
-  prompts: Prompt[]
-): Prompt[] {
+  context: DirectionContext
+): { crossing: Prompt; turn: Prompt } | null {
   const [current, next] = getWaypoints(state.route).slice(
     findCurrentWaypointIndex(state)
   );
@@ -109,17 +108,29 @@ export function addOrientation(
     mayBeAcross(state, current.feature) &&
     isTurn(next) &&
     isAtFarCurb(next);
-  if (!mayBeAtNextTurn) {
+  if (!mayBeAtNextTurn) return null;
+  return {
+    crossing: describeDirectionAt(current, 'unlessAcross', state, context),
+    turn: describeDirectionAt(next, 'onceAcross', state, context),
+  };
+}
+
+/** Prepends the direction to walk to `prompts`. The walker can face any way, so a turn at a far curb that may be reached also becomes a direction. */
+export function addOrientation(
+  state: GuidanceState,
+  context: DirectionContext,
+  prompts: Prompt[]
+): Prompt[] {
+  const directions = describeFarCurbDirections(state, context);
+  if (!directions) {
     const orientation = joinSentences([formatOrientation(state, context)]);
     return [...toPrompts([orientation]), ...prompts];
   }
-  return [
-    describeDirectionAt(current, 'unlessAcross', state, context),
-    describeDirectionAt(next, 'onceAcross', state, context),
-    ...prompts.filter(({ waypointIndexes }) =>
-      waypointIndexes.every(index => index > next.index)
-    ),
-  ];
+  const { crossing, turn } = directions;
+  const laterPrompts = prompts.filter(({ waypointIndexes }) =>
+    waypointIndexes.every(index => index > turn.waypointIndexes[0])
+  );
+  return [crossing, turn, ...laterPrompts];
 }
 
 export function createStatement(
