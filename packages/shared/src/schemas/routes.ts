@@ -109,6 +109,10 @@ export const obstacleSchema = z.enum([
 ]);
 export type Obstacle = z.infer<typeof obstacleSchema>;
 
+export function isFallHazard(obstacle: Obstacle): boolean {
+  return ['water', 'drop', 'bridge_edge'].includes(obstacle);
+}
+
 /** Where a route ends when it does not end at a mapped building. */
 export const arrivalSiteSchema = z.discriminatedUnion('type', [
   z.object({

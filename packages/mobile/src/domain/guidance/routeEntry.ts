@@ -1,7 +1,8 @@
 // Starts a route, and returns the walker to it.
 
-import type { Step, WalkingRoute } from '@shoreline/shared';
+import { isFallHazard, type Step, type WalkingRoute } from '@shoreline/shared';
 import type { LocationFix } from '../location/types';
+import { joinSentences } from '../speech/speechText';
 import {
   createExactEstimate,
   estimatePosition,
@@ -88,6 +89,20 @@ export function mayBeOnRoute(state: RouteState, fix: LocationFix): boolean {
   return getDistanceToRouteM(state, fix) <= maxDistanceM;
 }
 
+/** GPS error often puts a fix behind a wall or a fence, so only an obstacle with a risk of a fall is named. */
+function addStartHazard(
+  { state, format: { t } }: Update,
+  introduction: string | null
+): string | null {
+  const { startObstacle } = state.route;
+  if (!startObstacle || !isFallHazard(startObstacle)) return introduction;
+  const obstacle = t(`instructions.obstacle.${startObstacle}`);
+  return joinSentences([
+    introduction,
+    t('guidance.speech.startHazard', { obstacle }),
+  ]);
+}
+
 /** Speaks the first instruction of `state.route`, or the way to its start. */
 export function beginRoute(update: Update, introduction: string | null): void {
   const { state, format } = update;
@@ -96,7 +111,7 @@ export function beginRoute(update: Update, introduction: string | null): void {
     speakOrientation(update, introduction);
   } else if (mayBeOnRoute(state, fix)) {
     // A direction to the route could lead a walker who is on it into the road.
-    joinRoute(update, fix, introduction);
+    joinRoute(update, fix, addStartHazard(update, introduction));
   } else {
     state.status = 'joining';
     speakStatement(update, introduction);

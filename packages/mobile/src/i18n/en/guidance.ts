@@ -24,6 +24,7 @@ export const guidance = {
       'The directions are still for the opposite side of the street.',
     noSideAssumed: 'The route does not assume a side of the street here.',
     routeStart: 'The route starts about {{distance}} away, {{direction}}.',
+    startHazard: 'The map shows {{obstacle}} near the start.',
     unmappedWay: 'No path to it is mapped.',
     routeDistance: 'The route is about {{distance}} away.',
     routeDistanceNear: 'The route is about {{distance}} away, near {{name}}.',

@@ -84,6 +84,15 @@ export function splitLines(queryText: string): string[] {
   return queryText.split(/[,;|·•\r\n]/);
 }
 
+/** In "165 Cambridge Street Cambridge", the city would otherwise match the street's own word. */
+function endsWithRepeatedLocality(
+  text: string,
+  knownLocalities: ReadonlySet<string>
+): boolean {
+  const locality = findTrailingLocality(text, knownLocalities);
+  return locality !== undefined && ` ${text}`.includes(` ${locality} `);
+}
+
 /** Returns the distinct normalized forms of a query, the most literal first. */
 export function listQueryVariants(
   queryText: string,
@@ -93,5 +102,11 @@ export function listQueryVariants(
     [...generateVariants(queryText, knownLocalities)],
     ({ text }) => text
   );
-  return [...variantsByText.values()].map(([firstVariant]) => firstVariant);
+  return [...variantsByText.values()]
+    .map(([firstVariant]) => firstVariant)
+    .filter(
+      ({ text }, index) =>
+        index === variantsByText.size - 1 ||
+        !endsWithRepeatedLocality(text, knownLocalities)
+    );
 }

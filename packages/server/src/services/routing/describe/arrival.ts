@@ -4,10 +4,10 @@ import {
   getDistanceM,
   getTurnAngleDeg,
   getTurnSide,
+  isFallHazard,
   projectCoordinates,
   type Arrival,
   type Coordinates,
-  type Obstacle,
   type Side,
   type Step,
 } from '@shoreline/shared';
@@ -16,8 +16,6 @@ import { findObstacle } from '../search/obstacles';
 import type { RouteTarget } from '../search/routeTargets';
 
 const MAX_AHEAD_ANGLE_DEG = 30;
-/** A side helps to find the gate in a fence, but would lead over one of these. */
-const FALL_HAZARDS: Obstacle[] = ['water', 'drop', 'bridge_edge'];
 
 function getGoalSide(arrivalStep: Step, goal: Coordinates): Side | null {
   const angleDeg = getTurnAngleDeg(
@@ -46,7 +44,8 @@ export function createArrival(
       target
     );
   const { lat, lon } = exactGoal && !obstacle ? exactGoal : arrivalStep;
-  const hasFallHazard = obstacle && FALL_HAZARDS.includes(obstacle);
+  // A side helps to find the gate in a fence, but would lead into water or over a drop.
+  const hasFallHazard = obstacle && isFallHazard(obstacle);
   return {
     lat,
     lon,
