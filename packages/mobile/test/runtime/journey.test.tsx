@@ -110,6 +110,13 @@ function filterSpeech(app: TestApp, pattern: RegExp): string[] {
   return app.getSpeech().filter(text => pattern.test(text));
 }
 
+/** The API refreshes its feed in the background, so the vehicle's position may be too old to confirm the exit. */
+function matchExitFact(stopName: string) {
+  return expect.stringMatching(
+    `^(Ride finished at|You have reached) ${stopName}\\.`
+  );
+}
+
 describe('leg transitions', () => {
   it('runs walk, ride and walk on a locked phone with no component mounted', async () => {
     const app = await startTransitJourney();
@@ -135,7 +142,7 @@ describe('leg transitions', () => {
       'Stay on at Market Square. Your stop is next: Quay Road.',
       'Approaching Quay Road. Signal the driver and get ready to get off.',
       'This is your stop: Quay Road.',
-      'You have reached Quay Road. Get off, if you haven’t yet.',
+      matchExitFact('Quay Road'),
       expect.stringMatching(/^Now walk \d+ meters to Riverside Chemist\.$/),
       expect.stringMatching(/^You have arrived at Riverside Chemist\./),
     ]);
@@ -153,12 +160,12 @@ describe('leg transitions', () => {
 
     await travelToEnd(app);
 
-    expect(filterSpeech(app, /^Ride started|have reached|^New route/)).toEqual([
+    expect(filterSpeech(app, /^Ride |have reached|^New route/)).toEqual([
       'Ride started.',
-      'You have reached Market Square. Get off, if you haven’t yet.',
+      matchExitFact('Market Square'),
       'New route to Riverside Chemist.',
       'Ride started.',
-      'You have reached Quay Road. Get off, if you haven’t yet.',
+      matchExitFact('Quay Road'),
     ]);
   });
 
