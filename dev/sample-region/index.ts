@@ -33,6 +33,8 @@ export async function importSampleRegion(
     tripUpdatesUrl: new URL(getFeedPath('trip-updates'), apiUrl).href,
     vehiclePositionsUrl: new URL(getFeedPath('vehicle-positions'), apiUrl).href,
     alertsUrl: new URL(getFeedPath('alerts'), apiUrl).href,
+    // Each poll then waits for its refresh. A background one would race the simulated clock.
+    refreshIntervalSec: 1,
   };
   try {
     await writeFile(osmSource, formatOsmXml(createTownMap()));

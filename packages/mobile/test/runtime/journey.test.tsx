@@ -110,13 +110,6 @@ function filterSpeech(app: TestApp, pattern: RegExp): string[] {
   return app.getSpeech().filter(text => pattern.test(text));
 }
 
-/** The API refreshes its feed in the background, so the vehicle's position may be too old to confirm the exit. */
-function matchExitFact(stopName: string) {
-  return expect.stringMatching(
-    `^(Ride finished at|You have reached) ${stopName}\\.`
-  );
-}
-
 describe('leg transitions', () => {
   it('runs walk, ride and walk on a locked phone with no component mounted', async () => {
     const app = await startTransitJourney();
@@ -142,7 +135,7 @@ describe('leg transitions', () => {
       'Stay on at Market Square. Your stop is next: Quay Road.',
       'Approaching Quay Road. Signal the driver and get ready to get off.',
       'This is your stop: Quay Road.',
-      matchExitFact('Quay Road'),
+      'You have reached Quay Road. Get off, if you haven’t yet.',
       expect.stringMatching(/^Now walk \d+ meters to Riverside Chemist\.$/),
       expect.stringMatching(/^You have arrived at Riverside Chemist\./),
     ]);
@@ -160,12 +153,12 @@ describe('leg transitions', () => {
 
     await travelToEnd(app);
 
-    expect(filterSpeech(app, /^Ride |have reached|^New route/)).toEqual([
+    expect(filterSpeech(app, /^Ride started|have reached|^New route/)).toEqual([
       'Ride started.',
-      matchExitFact('Market Square'),
+      'You have reached Market Square. Get off, if you haven’t yet.',
       'New route to Riverside Chemist.',
       'Ride started.',
-      matchExitFact('Quay Road'),
+      'You have reached Quay Road. Get off, if you haven’t yet.',
     ]);
   });
 

@@ -13,8 +13,8 @@ export const MAX_REALTIME_AGE_SEC = 90;
 const DEFAULT_REFRESH_INTERVAL_SEC = 10;
 const MAX_BACKOFF_MS = 60_000;
 const MAX_RETRY_AFTER_MS = 60 * 60_000;
-/** A request waits for a refresh that is overdue by this much. Otherwise it takes the current snapshot. */
-const MAX_OVERDUE_MS = 20_000;
+/** A request waits for a refresh that is overdue by this many intervals. Otherwise it takes the current snapshot. */
+const MAX_OVERDUE_INTERVAL_COUNT = 2;
 /** Requests wait for a fetch until this long after its start. */
 const WAIT_TIMEOUT_MS = 800;
 /** Applies while another process fetches. */
@@ -194,7 +194,8 @@ export function createSnapshotCache<Snapshot>(
     if (getOverdueMs() >= 0) {
       const { read, refresh } = (pending ??= startRefresh());
       await read;
-      if (getOverdueMs() >= MAX_OVERDUE_MS || !isMessageFresh()) await refresh;
+      const isLate = getOverdueMs() >= MAX_OVERDUE_INTERVAL_COUNT * intervalMs;
+      if (isLate || !isMessageFresh()) await refresh;
     }
     if (!entry) return null;
     if (isMessageFresh()) return entry.snapshot;
