@@ -7,6 +7,7 @@ import {
   getLongestSegment,
   getOppositeArm,
   getStartArm,
+  listEdgeNodes,
 } from './edges';
 import { NO_INDEX } from './streetData';
 import {
@@ -66,11 +67,10 @@ function groupEdges(
 
 /** Returns true when neither the way of `edge` nor its nodes have a schedule. */
 export function isAlwaysOpen(graph: StreetGraph, edge: number): boolean {
-  const startArm = getStartArm(edge);
   return (
     !getEdgeWay(graph, edge).schedule &&
-    [startArm, getOppositeArm(startArm)].every(
-      arm => !graph.attributesByNode.get(graph.nodeByArm[arm])?.schedule
+    listEdgeNodes(graph, edge).every(
+      node => !graph.attributesByNode.get(node)?.schedule
     )
   );
 }

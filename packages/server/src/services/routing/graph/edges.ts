@@ -33,6 +33,11 @@ export function isForwardArm(arm: number): boolean {
   return arm % 2 === 0;
 }
 
+export function listEdgeNodes(data: StreetData, edge: number): number[] {
+  const startArm = getStartArm(edge);
+  return [data.nodeByArm[startArm], data.nodeByArm[getOppositeArm(startArm)]];
+}
+
 export function getEdgeWay(data: StreetData, edge: number): WayAttributes {
   return data.ways[data.wayByEdge[edge]];
 }

@@ -4,10 +4,9 @@ import { interpolatePoint, type PlanePoint } from '@shoreline/shared';
 import { appendValue } from '../../../multimap';
 import {
   getEdgeWay,
-  getOppositeArm,
   getPoint,
   getSegmentLengthM,
-  getStartArm,
+  listEdgeNodes,
   listEdgeSegments,
 } from './edges';
 import { castRay } from './spatialQueries';
@@ -24,11 +23,6 @@ export interface Overpasses {
   overpassesBySegment: Map<number, Overpass[]>;
   /** 1 for each key of `overpassesBySegment`. */
   hasOverpassBySegment: Uint8Array;
-}
-
-function listEdgeNodes(graph: StreetGraph, edge: number): number[] {
-  const startArm = getStartArm(edge);
-  return [graph.nodeByArm[startArm], graph.nodeByArm[getOppositeArm(startArm)]];
 }
 
 function passesUnder(graph: StreetGraph, edge: number, bridgeEdge: number) {

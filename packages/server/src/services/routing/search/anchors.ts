@@ -2,11 +2,10 @@
 // Harrelson, 2005). ALT calls these nodes landmarks; here a landmark is what a cane finds.
 
 import { getPlaneDistanceM, type PlanePoint } from '@shoreline/shared';
-import { range } from 'd3-array';
 import FlatQueue from 'flatqueue';
 import { getArmEdge } from '../graph/edges';
 import { NO_INDEX } from '../graph/streetData';
-import { getArcCostM, type Arcs } from './arcs';
+import { getArcCostM, listNodeArcs, type Arcs } from './arcs';
 import { BASE_WEIGHTS } from './costModel';
 import { getTransitionCostM, type Transitions } from './transitions';
 
@@ -50,20 +49,18 @@ export function selectAnchors(
 
 /** Returns a Dijkstra search for the cost from a node to the end of every arc. Turning back is allowed, so that dead ends have a cost in both directions. */
 function createCostSearch(
-  { arcCount, costMByNode, endNodeByArc, firstArcByNode }: Arcs,
+  arcs: Arcs,
   transitions: Transitions,
   arcCostsM: Float32Array
 ) {
+  const { arcCount, costMByNode, endNodeByArc, firstArcByNode } = arcs;
   // A search follows each transition at most once.
   const queueCapacity = arcCount + transitions.turnCostsM.length;
   const queue = new FlatQueue<number>(queueCapacity, Float32Array);
   return (startNode: number): Float32Array => {
     const costsM = new Float32Array(arcCount).fill(Infinity);
     const isExpandedByArc = new Uint8Array(arcCount);
-    for (const arc of range(
-      firstArcByNode[startNode],
-      firstArcByNode[startNode + 1]
-    )) {
+    for (const arc of listNodeArcs(arcs, startNode)) {
       costsM[arc] = arcCostsM[arc];
       queue.push(arc, costsM[arc]);
     }
