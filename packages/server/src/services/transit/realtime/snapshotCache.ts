@@ -13,7 +13,8 @@ export const MAX_REALTIME_AGE_SEC = 90;
 const DEFAULT_REFRESH_INTERVAL_SEC = 10;
 const MAX_BACKOFF_MS = 60_000;
 const MAX_RETRY_AFTER_MS = 60 * 60_000;
-/** A request waits for a refresh that is overdue by this many intervals. Otherwise it takes the current snapshot. */
+/** A request waits for a refresh that is overdue by either limit. Otherwise it takes the current snapshot. */
+const MAX_OVERDUE_MS = 20_000;
 const MAX_OVERDUE_INTERVAL_COUNT = 2;
 /** Requests wait for a fetch until this long after its start. */
 const WAIT_TIMEOUT_MS = 800;
@@ -74,6 +75,10 @@ export function createSnapshotCache<Snapshot>(
   const urlHash = createHash('sha256').update(options.url).digest('hex');
   const intervalMs =
     (options.refreshIntervalSec ?? DEFAULT_REFRESH_INTERVAL_SEC) * 1000;
+  const maxOverdueMs = Math.min(
+    MAX_OVERDUE_MS,
+    MAX_OVERDUE_INTERVAL_COUNT * intervalMs
+  );
   let state: SourceState = {
     urlHash,
     fetchedAtMs: 0,
@@ -194,8 +199,7 @@ export function createSnapshotCache<Snapshot>(
     if (getOverdueMs() >= 0) {
       const { read, refresh } = (pending ??= startRefresh());
       await read;
-      const isLate = getOverdueMs() >= MAX_OVERDUE_INTERVAL_COUNT * intervalMs;
-      if (isLate || !isMessageFresh()) await refresh;
+      if (getOverdueMs() >= maxOverdueMs || !isMessageFresh()) await refresh;
     }
     if (!entry) return null;
     if (isMessageFresh()) return entry.snapshot;
